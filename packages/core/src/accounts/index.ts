@@ -1,0 +1,3 @@
+export * from './roles';
+export * from './sessionSchemas';
+export * from './userSchemas';

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import { cleanText } from './text';
+
+// Forms show these messages beside the field, so they are written for users.
+
+const MIN_TIMESTAMP_MS = Date.UTC(1900, 0, 1);
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
+
+function isSupportedTime(text: string): boolean {
+  const timeMs = Date.parse(text);
+  return timeMs >= MIN_TIMESTAMP_MS && timeMs < MAX_TIMESTAMP_MS;
+}
+
+/** A UUID, normalised to lower case as PostgreSQL returns it. */
+export const idSchema = z.guid('Must be a UUID').toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** An ISO 8601 time with an offset, normalised to UTC with milliseconds, which sorts as text. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true, error: 'Must be an ISO 8601 time with an offset' })
+  .refine(isSupportedTime, { abort: true, error: 'The year must be from 1900 to 9998' })
+  .overwrite((text) => (isSupportedTime(text) ? new Date(text).toISOString() : text));
+
+/** A calendar day as `YYYY-MM-DD`. */
+export const dateSchema = z.iso
+  .date({ abort: true, error: 'Must be a date written as YYYY-MM-DD' })
+  .refine(isSupportedTime, 'The year must be from 1900 to 9998');
+
+/** Cleaned and trimmed text of at most `maxLength` code points. */
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .overwrite(cleanText)
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`);
+}
+
+/** Required text on one line: each run of white space becomes one space. */
+export function createLineSchema(maxLength: number, emptyMessage: string) {
+  return z
+    .string(emptyMessage)
+    .overwrite((text) => cleanText(text).replace(/\s+/g, ' '))
+    .trim()
+    .min(1, emptyMessage)
+    .max(maxLength, `Use at most ${maxLength} characters`);
+}
+
+/** Accepts an omitted or `null` value, and outputs `fallback` for both. */
+export function createOptionalSchema<Schema extends z.ZodType, const Fallback>(
+  schema: Schema,
+  fallback: Fallback,
+) {
+  return schema.nullish().transform((value) => value ?? fallback);
+}
+
+export const nameSchema = createLineSchema(LIMITS.nameLength, 'Enter a name');
+
+export const noteSchema = createTextSchema(LIMITS.noteLength);
+
+export const emailSchema = z
+  .string('Enter an e-mail address')
+  .trim()
+  .toLowerCase()
+  .min(1, { abort: true, error: 'Enter an e-mail address' })
+  .max(LIMITS.emailLength, { abort: true, error: `Use at most ${LIMITS.emailLength} characters` })
+  .regex(z.regexes.html5Email, { abort: true, error: 'Enter an address like name@example.org' })
+  .regex(/@.+\./, 'Enter an address like name@example.org');

@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './fieldSchemas';
+export * from './limits';
+export * from './text';

@@ -1,0 +1,38 @@
+import deburr from 'lodash/deburr.js';
+import sortBy from 'lodash/sortBy.js';
+
+// With the `u` flag, the surrogate range matches lone surrogates only.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+const COMBINING_MARKS = /[\u0300-\u036F]/g;
+const SORT_KEY_DIGIT_COUNT = 12;
+
+/** Removes NUL characters and lone surrogates, which PostgreSQL cannot store. */
+export function cleanText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '');
+}
+
+/** Truncates to `maxLength` code points without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : [...text].slice(0, maxLength).join('');
+}
+
+/** Folds letter case and accents, so that `Café` matches `cafe`. */
+export function normaliseSearchText(text: string): string {
+  return deburr(text.normalize('NFD').replace(COMBINING_MARKS, '')).toLowerCase();
+}
+
+/** Returns a key whose code unit order is the natural order: `Room 2` before `room 10`. */
+export function getNaturalSortKey(text: string): string {
+  return normaliseSearchText(text).replace(/\d+/g, (digits) =>
+    digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
+  );
+}
+
+export function sortByName<Entry extends { name: string }>(entries: readonly Entry[]): Entry[] {
+  return sortBy(entries, (entry) => getNaturalSortKey(entry.name));
+}
+
+/** Formats `1 item` or `2 items`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

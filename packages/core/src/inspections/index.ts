@@ -1,0 +1,4 @@
+export * from './inspectionSchemas';
+export * from './itemOutcomes';
+export * from './scoring';
+export * from './submission';

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { createOptionalSchema, idSchema, LIMITS, noteSchema, timestampSchema } from '../common';
+import { templateItemSchema } from '../setup';
+
+export const EMAIL_STATUSES = ['pending', 'sent', 'failed'] as const;
+export type EmailStatus = (typeof EMAIL_STATUSES)[number];
+
+export const itemResultSchema = z.object({
+  itemId: z.string(),
+  /** `null` is N/A when `answered` is true, and "Not rated" when it is false. */
+  rating: z.number().nullable(),
+  answered: z.boolean(),
+  note: z.string(),
+  photoIds: z.array(z.string()),
+});
+export type ItemResult = z.infer<typeof itemResultSchema>;
+
+const itemResultBodySchema = z
+  .object({
+    itemId: idSchema,
+    // The valid range depends on the template version; see evaluateSubmission.
+    rating: z.number().nullish(),
+    answered: z.boolean().nullish(),
+    note: noteSchema.nullish(),
+    photoIds: z
+      .array(idSchema)
+      .max(LIMITS.itemPhotoCount, `An item can have ${LIMITS.itemPhotoCount} photos at most`)
+      .nullish(),
+  })
+  .transform(({ itemId, rating = null, answered, note, photoIds }): ItemResult => ({
+    itemId,
+    rating,
+    answered: rating !== null || (answered ?? true),
+    note: note ?? '',
+    photoIds: [...new Set(photoIds)],
+  }));
+
+export const inspectionBodySchema = z.object({
+  siteId: idSchema,
+  areaId: idSchema,
+  templateId: idSchema,
+  templateVersion: z.int32(),
+  startedAt: timestampSchema,
+  submittedAt: timestampSchema,
+  results: z
+    .array(itemResultBodySchema)
+    .max(LIMITS.templateItemCount, `results can have ${LIMITS.templateItemCount} entries at most`)
+    .refine(
+      (results) => new Set(results.map((result) => result.itemId)).size === results.length,
+      'results must not repeat an itemId',
+    ),
+});
+export type InspectionBody = z.infer<typeof inspectionBodySchema>;
+
+export const inspectionSummarySchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  siteId: z.string(),
+  areaId: z.string(),
+  templateId: z.string(),
+  templateVersion: z.number(),
+  inspectorId: z.string(),
+  /** The server always replies `synced`; `draft` and `submitted` exist on the phone only. */
+  status: z.enum(['draft', 'submitted', 'synced']),
+  startedAt: z.string(),
+  submittedAt: z.string(),
+  scorePercent: z.number(),
+  passed: z.boolean(),
+  emailStatus: z.enum(EMAIL_STATUSES),
+  updatedAt: z.string(),
+});
+export type InspectionSummary = z.infer<typeof inspectionSummarySchema>;
+
+export const inspectionSchema = inspectionSummarySchema.extend({
+  results: z.array(itemResultSchema),
+  items: z.array(templateItemSchema),
+  passThreshold: z.number(),
+  recipients: z.array(z.object({ email: z.string(), status: z.enum(EMAIL_STATUSES) })),
+});
+export type Inspection = z.infer<typeof inspectionSchema>;
+
+export const photoFieldsSchema = z.object({ takenAt: createOptionalSchema(timestampSchema, null) });
+
+export const photoUploadReplySchema = z.object({
+  id: z.string(),
+  /** Omitted in the reply to a deactivated user. */
+  remotePath: z.string().optional(),
+  /** Lower-case hexadecimal digest of the bytes received. */
+  sha256: z.string(),
+});
+export type PhotoUploadReply = z.infer<typeof photoUploadReplySchema>;

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { idSchema, LIMITS, nameSchema } from '../common';
+
+const MAX_MINUTES_OVERDUE = 365 * 24 * 60;
+const MAX_LEVEL_USER_COUNT = 100;
+const MINUTES_MESSAGE = `Enter whole minutes from 0 to ${MAX_MINUTES_OVERDUE}`;
+
+const escalationLevelBodySchema = z.object({
+  afterMinutesOverdue: z
+    .int(MINUTES_MESSAGE)
+    .min(0, MINUTES_MESSAGE)
+    .max(MAX_MINUTES_OVERDUE, MINUTES_MESSAGE),
+  notifyUserIds: z
+    .array(idSchema)
+    .overwrite((userIds) => [...new Set(userIds)])
+    .max(MAX_LEVEL_USER_COUNT, `A level can have ${MAX_LEVEL_USER_COUNT} people at most`),
+});
+
+export const escalationRuleBodySchema = z.object({
+  name: nameSchema,
+  levels: z
+    .array(escalationLevelBodySchema)
+    .max(
+      LIMITS.escalationLevelCount,
+      `A rule can have ${LIMITS.escalationLevelCount} levels at most`,
+    )
+    .superRefine((levels, context) => {
+      levels.forEach((level, levelIndex) => {
+        const previousLevel = levels[levelIndex - 1];
+        if (previousLevel && level.afterMinutesOverdue <= previousLevel.afterMinutesOverdue) {
+          context.addIssue({
+            code: 'custom',
+            path: [levelIndex, 'afterMinutesOverdue'],
+            message: `Must be later than level ${levelIndex}`,
+          });
+        }
+      });
+    }),
+});
+export type EscalationRuleBody = z.infer<typeof escalationRuleBodySchema>;
+
+export const escalationRuleSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  name: z.string(),
+  levels: z.array(
+    z.object({ afterMinutesOverdue: z.number(), notifyUserIds: z.array(z.string()) }),
+  ),
+});
+export type EscalationRule = z.infer<typeof escalationRuleSchema>;

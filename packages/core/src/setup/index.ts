@@ -1,0 +1,4 @@
+export * from './escalationRuleSchemas';
+export * from './locationSchemas';
+export * from './organisationSchemas';
+export * from './templateSchemas';

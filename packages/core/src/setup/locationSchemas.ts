@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import {
+  createOptionalSchema,
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  LIMITS,
+  nameSchema,
+} from '../common';
+
+export const siteBodySchema = z.object({
+  name: nameSchema,
+  recipientEmails: z
+    .array(emailSchema)
+    .overwrite((emails) => [...new Set(emails)])
+    .max(
+      LIMITS.siteRecipientCount,
+      `A site can have ${LIMITS.siteRecipientCount} recipients at most`,
+    ),
+  escalationRuleId: createOptionalSchema(idSchema, null),
+  archived: createOptionalSchema(z.boolean(), false),
+});
+export type SiteBody = z.infer<typeof siteBodySchema>;
+
+export const siteSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  name: z.string(),
+  recipientEmails: z.array(z.string()),
+  escalationRuleId: z.string().nullable(),
+  archived: z.boolean(),
+});
+export type Site = z.infer<typeof siteSchema>;
+
+export const areaBodySchema = z.object({
+  siteId: idSchema,
+  name: nameSchema,
+  code: createTextSchema(LIMITS.nameLength)
+    .nullish()
+    .transform((code) => code || null),
+  archived: createOptionalSchema(z.boolean(), false),
+});
+export type AreaBody = z.infer<typeof areaBodySchema>;
+
+export const areaSchema = z.object({
+  id: z.string(),
+  siteId: z.string(),
+  name: z.string(),
+  code: z.string().nullable(),
+  archived: z.boolean(),
+});
+export type Area = z.infer<typeof areaSchema>;
