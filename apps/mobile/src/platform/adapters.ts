@@ -1,0 +1,26 @@
+import type { Camera } from './camera';
+import type { HttpTransport } from './network';
+import type { DocumentFiles, KeyValueStorage, SecretStorage } from './storage';
+import type { Clock, Haptics, SystemFlag } from './system';
+
+/** Everything that the app needs from the device. The entry point creates it. */
+export interface PlatformAdapters {
+  keyValueStorage: KeyValueStorage;
+  secretStorage: SecretStorage;
+  documentFiles: DocumentFiles;
+  httpTransport: HttpTransport;
+  /** A hint only: the system can report `false` while the server is reachable. */
+  isConnected: SystemFlag;
+  isForeground: SystemFlag;
+  camera: Camera;
+  haptics: Haptics;
+  clock: Clock;
+  getRandomBytes(byteCount: number): Uint8Array;
+}
+
+export interface BuildSettings {
+  /** `null` makes Sign-in ask for the server address. */
+  serverUrl: string | null;
+  /** `false` in a release build, which accepts `https:` only. */
+  allowsCleartext: boolean;
+}

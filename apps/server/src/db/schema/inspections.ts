@@ -1,0 +1,77 @@
+import type { ItemResult } from '@tallywalk/core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { bytea, isoTimestamp } from './columnTypes';
+
+/** Rows are immutable. `emailStatus` is derived from `email_deliveries`. */
+export const inspections = pgTable(
+  'inspections',
+  {
+    orgId: uuid().notNull(),
+    id: uuid().notNull(),
+    siteId: uuid().notNull(),
+    areaId: uuid().notNull(),
+    templateId: uuid().notNull(),
+    templateVersion: integer().notNull(),
+    inspectorId: uuid().notNull(),
+    startedAt: isoTimestamp().notNull(),
+    submittedAt: isoTimestamp().notNull(),
+    receivedAt: isoTimestamp().notNull(),
+    scoreTenths: smallint().notNull(),
+    passed: boolean().notNull(),
+    answeredCount: smallint().notNull(),
+    failingItemIds: uuid().array().notNull(),
+    results: jsonb().$type<ItemResult[]>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.orgId, table.id] }),
+    // Serves keyset pages, and answers reports with an index-only scan.
+    index('inspections_submitted').on(
+      table.orgId,
+      table.submittedAt,
+      table.id,
+      table.siteId,
+      table.areaId,
+      table.templateId,
+      table.scoreTenths,
+      table.passed,
+    ),
+  ],
+);
+
+export const photos = pgTable(
+  'photos',
+  {
+    orgId: uuid().notNull(),
+    id: uuid().notNull(),
+    uploaderId: uuid().notNull(),
+    /** Digest of the bytes received, which `image` need not equal. */
+    sha256: text().notNull(),
+    takenAt: isoTimestamp().notNull(),
+    /** An upright JPEG without metadata. */
+    image: bytea().notNull(),
+    thumbnail: bytea().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.id] })],
+);
+
+/** The records that hold each photo, which decide who may read it. */
+export const photoAttachments = pgTable(
+  'photo_attachments',
+  {
+    orgId: uuid().notNull(),
+    photoId: uuid().notNull(),
+    entity: text({ enum: ['inspection', 'work_order'] }).notNull(),
+    entityId: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.photoId, table.entity, table.entityId] })],
+);
