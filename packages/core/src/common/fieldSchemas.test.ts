@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+import { emailSchema, idSchema, nameSchema, noteSchema, timestampSchema } from './fieldSchemas';
+
+describe('field schemas', () => {
+  it('removes NUL characters and lone surrogates, and keeps surrogate pairs', () => {
+    expect(noteSchema.parse(' a\0b\ud800c\udc00 😀\n')).toBe('abc 😀');
+  });
+
+  it('measures length in code points', () => {
+    expect(nameSchema.safeParse('😀'.repeat(120)).success).toBe(true);
+    expect(nameSchema.safeParse('😀'.repeat(121)).success).toBe(false);
+  });
+
+  it('puts a name on one line, and rejects one of white space only', () => {
+    expect(nameSchema.parse(' North\r\n  Clinic ')).toBe('North Clinic');
+    expect(nameSchema.safeParse(' \0\t').error.issues[0].message).toBe('Enter a name');
+  });
+
+  it('normalises the letter case of ids and e-mail addresses', () => {
+    const id = crypto.randomUUID();
+    expect(idSchema.parse(id.toUpperCase())).toBe(id);
+    expect(emailSchema.parse(" Pat.O'Neil@Example.ORG ")).toBe("pat.o'neil@example.org");
+  });
+
+  it.each([
+    'pat',
+    'pat@example',
+    'a@example.org, b@example.org',
+    'a@example.org\nBcc: b@example.org',
+  ])('rejects the e-mail address %j', (email) => {
+    expect(emailSchema.safeParse(email).error.issues).toHaveLength(1);
+  });
+
+  it('converts a time with an offset to UTC', () => {
+    expect(timestampSchema.parse('2026-03-01T01:30:00+02:00')).toBe('2026-02-28T23:30:00.000Z');
+  });
+
+  it.each(['2026-03-01T01:30:00', '2026-02-30T00:00:00Z', '0000-01-01T00:00:00Z'])(
+    'rejects the time %s',
+    (time) => {
+      expect(timestampSchema.safeParse(time).error.issues).toHaveLength(1);
+    },
+  );
+});
