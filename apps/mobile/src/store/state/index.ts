@@ -1,0 +1,9 @@
+export type * from './actionResult';
+export type * from './draftsState';
+export type * from './inspectionsState';
+export type * from './photosState';
+export type * from './reportsState';
+export type * from './sessionState';
+export type * from './setupState';
+export type * from './syncState';
+export type * from './workOrdersState';

@@ -1,0 +1,32 @@
+import type { Inspection, InspectionSummary } from '@tallywalk/core';
+import type { ActionResult } from './actionResult';
+import type { InspectionTarget } from './draftsState';
+import type { LoadErrorCode } from './photosState';
+
+export type LastInspection = Pick<
+  InspectionSummary,
+  'id' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed'
+>;
+
+export interface InspectionsState {
+  /** At most 20: the user's unsent ones (`status: 'submitted'`), then the organisation's newest. */
+  recentInspections: readonly InspectionSummary[];
+  /** "Inspect again": the user's own distinct, unarchived targets, newest first. */
+  recentTargets: readonly InspectionTarget[];
+  /** The pickers' recent choices: distinct, unarchived, newest first, at most 3. */
+  recentSiteIds: readonly string[];
+  getRecentAreaIds: (siteId: string) => readonly string[];
+  /** The template last used in the area comes first. */
+  getRecentTemplateIds: (areaId: string) => readonly string[];
+  getLastInspection: (areaId: string) => LastInspection | null;
+  /** The unarchived template last used in the area, else `fallbackTemplateId` if it is unarchived. */
+  getNextTemplateId: (areaId: string, fallbackTemplateId: string) => string | null;
+  /** Empty unless the phone holds the item results of that last visit. */
+  getPreviousFailingItemIds: (areaId: string, templateId: string) => ReadonlySet<string>;
+  /** Returns `null` unless the phone holds the item results; see `loadInspection`. */
+  getInspection: (inspectionId: string) => Inspection | null;
+  /** Finds the summary of any inspection that a list has shown. */
+  getSummary: (inspectionId: string) => InspectionSummary | null;
+  /** Fetches the item results, unless the phone holds them. */
+  loadInspection: (inspectionId: string) => Promise<ActionResult<LoadErrorCode>>;
+}

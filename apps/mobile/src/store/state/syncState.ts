@@ -1,0 +1,69 @@
+import type { ActionResult } from './actionResult';
+
+export interface SyncFailure {
+  kind:
+    | 'network'
+    | 'timeout'
+    /** Not the API's JSON: a captive portal, a proxy's page or half a body. */
+    | 'invalid_reply'
+    /** 5xx, 408 or 429. */
+    | 'server_error'
+    /** Any other 4xx; `code` has the API's error code. */
+    | 'refused'
+    | 'unauthenticated'
+    | 'photo_file_missing'
+    | 'storage';
+  code: string | null;
+  /** Technical text, for "Details" only. */
+  detail: string;
+}
+
+export interface PendingRecord {
+  /** The inspection's or the work order's id. */
+  id: string;
+  entity: 'inspection' | 'workOrder';
+  /** The area's name, or the order's title. */
+  name: string;
+  /** `waiting` is a backoff. `flagged` is still retried unless `nextAttemptAt` is `null`. */
+  status: 'queued' | 'sending' | 'waiting' | 'flagged';
+  photoCount: number;
+  uploadedPhotoCount: number;
+  attempts: number;
+  nextAttemptAt: string | null;
+  lastError: SyncFailure | null;
+  /** The server refused it, so `discardRecord` is allowed. */
+  canDiscard: boolean;
+  /** A photo's file is gone, so `sendWithoutMissingPhotos` is allowed. */
+  hasMissingPhoto: boolean;
+}
+
+export interface SentRecord {
+  /** Unique in the list: an order has one entry for each write. */
+  key: string;
+  id: string;
+  entity: PendingRecord['entity'];
+  name: string;
+  sentAt: string;
+}
+
+export interface SyncState {
+  /** Inspections and work orders with anything unsent. Photos and drafts do not count. */
+  pendingCount: number;
+  flaggedCount: number;
+  isSyncing: boolean;
+  /** The server is unreachable: show the banner. */
+  isOffline: boolean;
+  lastSyncAt: string | null;
+  /** Cleared by a run that leaves nothing failed. */
+  lastError: (SyncFailure & { at: string }) | null;
+  /** Oldest first. */
+  getPendingRecords: () => readonly PendingRecord[];
+  /** The last 50 sent, newest first. */
+  getHistory: () => readonly SentRecord[];
+  /** Always tries, and skips every backoff. Resolves when the run has ended. */
+  syncNow: () => Promise<void>;
+  retryRecord: (recordId: string) => Promise<void>;
+  /** Deletes the refused item. Call it only after a confirmation that names it. */
+  discardRecord: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
+  sendWithoutMissingPhotos: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
+}

@@ -1,0 +1,64 @@
+import type { Priority, WorkOrder, WorkOrderStatus } from '@tallywalk/core';
+import type { FormResult } from './actionResult';
+
+/** The server's copy with the pending writes applied. */
+export interface LocalWorkOrder extends WorkOrder {
+  hasPendingWrites: boolean;
+  /** The server does not have the order yet, so nobody has been told. */
+  isUnsent: boolean;
+}
+
+export interface WorkOrderFields {
+  title: string;
+  description: string;
+  siteId: string | null;
+  areaId: string | null;
+  priority: Priority;
+  assigneeId: string | null;
+  dueAt: string;
+  photoIds: readonly string[];
+}
+
+export interface NewWorkOrder extends WorkOrderFields {
+  /** Assigned when the form opens, so a second Save creates nothing. */
+  id: string;
+  inspectionId: string | null;
+  itemId: string | null;
+}
+
+export interface InspectionItemReference {
+  /** The id of a draft, or of an inspection whose item results the phone holds. */
+  inspectionId: string;
+  itemId: string;
+}
+
+export type WorkOrderResult = FormResult<
+  'not_allowed' | 'unavailable' | 'completion_note_required' | 'storage_failed',
+  keyof WorkOrderFields | 'note'
+>;
+
+export interface WorkOrdersState {
+  workOrderById: ReadonlyMap<string, LocalWorkOrder>;
+  /** Each list has the unfinished orders first, soonest due first; then the rest, newest first. */
+  allWorkOrders: readonly LocalWorkOrder[];
+  assignedToMe: readonly LocalWorkOrder[];
+  createdByMe: readonly LocalWorkOrder[];
+  /** Assigned to the user, and `open` or `in_progress`. */
+  myOpenWorkOrders: readonly LocalWorkOrder[];
+  /** The newest order raised from that item that is not cancelled. Usable inside a selector. */
+  getItemWorkOrder: (inspectionId: string, itemId: string) => LocalWorkOrder | null;
+  /** The active assignee of the user's newest order at the site, else of anyone's. */
+  getLastAssigneeId: (siteId: string) => string | null;
+  /** Returns a new form's initial values, prefilled from `source` if given. */
+  prepareWorkOrder: (source?: InspectionItemReference) => NewWorkOrder;
+  createWorkOrder: (input: NewWorkOrder) => WorkOrderResult;
+  /** Pass only the fields that the user changed. `photoIds` are added; none is removed. */
+  editWorkOrder: (workOrderId: string, changes: Partial<WorkOrderFields>) => WorkOrderResult;
+  changeStatus: (
+    workOrderId: string,
+    toStatus: WorkOrderStatus,
+    details?: { note?: string; photoIds?: readonly string[]; dueAt?: string },
+  ) => WorkOrderResult;
+  /** Needs a note or a photo. */
+  addNote: (workOrderId: string, note: string, photoIds?: readonly string[]) => WorkOrderResult;
+}
