@@ -1,6 +1,12 @@
+import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import moment from 'moment-timezone';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** The lengths of the ready-made report ranges. */
+export const REPORT_DAY_COUNTS = [7, 30, 90] as const;
 
 /** Calendar days as `YYYY-MM-DD`, both included. */
 export interface DateRange {
@@ -8,17 +14,75 @@ export interface DateRange {
   to: string;
 }
 
+/**
+ * A date range in a time zone as plain numbers. The phone's calculation and the server's SQL both
+ * take their days from it, so neither depends on the time zone data of its host.
+ */
+export interface ZonedRange {
+  /** Included. */
+  startMs: number;
+  /** Excluded. */
+  endMs: number;
+  /** The times of the clock changes within the range, ascending. */
+  transitionTimesMs: number[];
+  /** The offset from UTC before the first transition, then after each one. */
+  utcOffsetsMs: number[];
+}
+
 /** Returns the calendar day of an ISO time or epoch milliseconds in `timeZone`. */
 export function getCalendarDay(time: string | number, timeZone: string): string {
   return moment.tz(new Date(time), timeZone).format(DATE_FORMAT);
+}
+
+/** Returns the first instant of `date` in `timeZone`, also when a clock change skips midnight. */
+export function getDayStartMs(date: string, timeZone: string): number {
+  return moment.tz(date, timeZone).valueOf();
 }
 
 export function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
+/** Returns `date` minus `baseDate` in days. */
+export function getDayDifference(date: string, baseDate: string): number {
+  return (Date.parse(date) - Date.parse(baseDate)) / DAY_MS;
+}
+
 /** Returns today and the `dayCount - 1` days before it. */
 export function getRecentDateRange(dayCount: number, nowMs: number, timeZone: string): DateRange {
   const to = getCalendarDay(nowMs, timeZone);
   return { from: addDays(to, 1 - dayCount), to };
+}
+
+/** Returns as many days as `range` has, ending the day before it and starting in year 1 at the earliest. */
+export function getPreviousDateRange({ from, to }: DateRange): DateRange {
+  const dayCount = Math.min(getDayDifference(to, from) + 1, getDayDifference(from, '0001-01-02'));
+  return { from: addDays(from, -dayCount), to: addDays(from, -1) };
+}
+
+export function getZonedRange({ from, to }: DateRange, timeZone: string): ZonedRange {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new Error(`timeZone must be an IANA name, got ${timeZone}`);
+  const startMs = getDayStartMs(from, timeZone);
+  const endMs = getDayStartMs(addDays(to, 1), timeZone);
+  const transitionTimesMs = zone.untils.filter((timeMs) => timeMs > startMs && timeMs < endMs);
+  // moment-timezone counts minutes west of UTC.
+  const utcOffsetsMs = [startMs, ...transitionTimesMs].map((timeMs) =>
+    Math.round(0 - zone.utcOffset(timeMs) * MINUTE_MS),
+  );
+  return { startMs, endMs, transitionTimesMs, utcOffsetsMs };
+}
+
+/** Shifts a time within `range` so that its UTC fields read as the local clock. */
+export function getLocalTimeMs(timeMs: number, range: ZonedRange): number {
+  return timeMs + (range.utcOffsetsMs[sortedLastIndex(range.transitionTimesMs, timeMs)] ?? 0);
+}
+
+/** Returns the calendar day of a time within `range`, as days since 1970-01-01. */
+export function getEpochDay(timeMs: number, range: ZonedRange): number {
+  return Math.floor(getLocalTimeMs(timeMs, range) / DAY_MS);
+}
+
+export function formatEpochDay(epochDay: number): string {
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, DATE_FORMAT.length);
 }

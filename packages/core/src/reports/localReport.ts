@@ -1,0 +1,85 @@
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+import type { InspectionSummary } from '../inspections';
+import type { Area, Site } from '../setup';
+import { getEpochDay, getZonedRange } from './calendarDays';
+import { assembleReport, type InspectionTotals } from './reportAssembly';
+import type { ReportQuery } from './reportQuerySchemas';
+import type { Report } from './reportSchemas';
+
+/** `submittedAt` must be in the form of `Date.toISOString`, which sorts as text. */
+export type ReportInspection = Pick<
+  InspectionSummary,
+  'siteId' | 'areaId' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed'
+>;
+
+export interface LocalReportSource<Entry extends ReportInspection> {
+  /** Submitted and synced inspections in any order, and no drafts. */
+  inspections: readonly Entry[];
+  /** Archived records included. */
+  sites: readonly Pick<Site, 'id' | 'name' | 'archived'>[];
+  areas: readonly Pick<Area, 'id' | 'name'>[];
+  timeZone: string;
+}
+
+export interface LocalReport<Entry extends ReportInspection = InspectionSummary> extends Report {
+  /** The inspections behind the figures, newest first. */
+  inspections: Entry[];
+}
+
+function compareNewestFirst(left: ReportInspection, right: ReportInspection): number {
+  if (left.submittedAt === right.submittedAt) return 0;
+  return left.submittedAt < right.submittedAt ? 1 : -1;
+}
+
+function calculateTotals(inspections: readonly ReportInspection[]): InspectionTotals {
+  return {
+    inspectionCount: inspections.length,
+    scoreTenthsSum: sumBy(inspections, (inspection) => Math.round(inspection.scorePercent * 10)),
+    passedCount: sumBy(inspections, (inspection) => Number(inspection.passed)),
+  };
+}
+
+/** Calculates on the device the same figures as `GET /reports`. */
+export function calculateLocalReport<Entry extends ReportInspection>(
+  source: LocalReportSource<Entry>,
+  query: ReportQuery,
+): LocalReport<Entry> {
+  const range = getZonedRange(query, source.timeZone);
+  const startAt = new Date(range.startMs).toISOString();
+  const endAt = new Date(range.endMs).toISOString();
+
+  const inspections: Entry[] = [];
+  const previousTimeBySiteId = new Map<string, string>();
+  for (const inspection of source.inspections) {
+    const { siteId, templateId, submittedAt } = inspection;
+    if (query.siteId && siteId !== query.siteId) continue;
+    if (query.templateId && templateId !== query.templateId) continue;
+    if (submittedAt >= startAt) {
+      if (submittedAt < endAt) inspections.push(inspection);
+    } else if (submittedAt > (previousTimeBySiteId.get(siteId) ?? '')) {
+      previousTimeBySiteId.set(siteId, submittedAt);
+    }
+  }
+  inspections.sort(compareNewestFirst);
+
+  const areaNameById = new Map<string, string>();
+  for (const area of source.areas) areaNameById.set(area.id, area.name);
+  const areaTotals = Object.entries(groupBy(inspections, 'siteId')).flatMap(([siteId, siteGroup]) =>
+    Object.entries(groupBy(siteGroup, 'areaId')).map(([areaId, group]) => ({
+      siteId,
+      areaId,
+      name: areaNameById.get(areaId) ?? '',
+      lastInspectedAt: group[0]?.submittedAt ?? '',
+      ...calculateTotals(group),
+    })),
+  );
+  const dayTotals = Object.entries(
+    groupBy(inspections, (inspection) => getEpochDay(Date.parse(inspection.submittedAt), range)),
+  ).map(([epochDay, group]) => ({ epochDay: Number(epochDay), ...calculateTotals(group) }));
+  const sites = source.sites
+    .filter((site) => !query.siteId || site.id === query.siteId)
+    .map((site) => ({ ...site, previouslyInspectedAt: previousTimeBySiteId.get(site.id) ?? null }));
+
+  return { ...assembleReport(sites, areaTotals, dayTotals), inspections };
+}

@@ -1,0 +1,101 @@
+import groupBy from 'lodash/groupBy.js';
+import max from 'lodash/max.js';
+import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { getNaturalSortKey } from '../common';
+import { calculateAverageScore } from '../inspections';
+import type { Site } from '../setup';
+import { formatEpochDay } from './calendarDays';
+import type { Report, ReportFigures } from './reportSchemas';
+
+const FULL_SCORE_TENTHS = 1000;
+
+export interface InspectionTotals {
+  inspectionCount: number;
+  scoreTenthsSum: number;
+  passedCount: number;
+}
+
+export interface AreaTotals extends InspectionTotals {
+  siteId: string;
+  areaId: string;
+  name: string;
+  lastInspectedAt: string;
+}
+
+export interface DayTotals extends InspectionTotals {
+  epochDay: number;
+}
+
+interface ReportSite extends Pick<Site, 'id' | 'name' | 'archived'> {
+  /** The latest inspection before the range. */
+  previouslyInspectedAt: string | null;
+}
+
+export function sumTotals(totals: readonly InspectionTotals[]): InspectionTotals {
+  return {
+    inspectionCount: sumBy(totals, 'inspectionCount'),
+    scoreTenthsSum: sumBy(totals, 'scoreTenthsSum'),
+    passedCount: sumBy(totals, 'passedCount'),
+  };
+}
+
+export function calculateFigures(totals: InspectionTotals): ReportFigures {
+  const { inspectionCount, scoreTenthsSum, passedCount } = totals;
+  return {
+    inspectionCount,
+    averageScore: calculateAverageScore(scoreTenthsSum, inspectionCount),
+    passRate: calculateAverageScore(passedCount * FULL_SCORE_TENTHS, inspectionCount),
+  };
+}
+
+/** Orders by lowest average, with no average last, then by name. Sort keys are made for ties only. */
+function createRankComparator() {
+  type Entry = Pick<ReportFigures, 'averageScore'> & { name: string };
+  const getSortKey = memoize(getNaturalSortKey);
+  return (left: Entry, right: Entry): number => {
+    if (left.averageScore !== right.averageScore) {
+      return (left.averageScore ?? Infinity) - (right.averageScore ?? Infinity);
+    }
+    const leftKey = getSortKey(left.name);
+    const rightKey = getSortKey(right.name);
+    return Number(leftKey > rightKey) - Number(leftKey < rightKey);
+  };
+}
+
+/** Turns grouped totals, from the phone's store or from SQL, into the ordered figures of a report. */
+export function assembleReport(
+  sites: readonly ReportSite[],
+  areaTotals: readonly AreaTotals[],
+  dayTotals: readonly DayTotals[],
+): Report {
+  const compareRank = createRankComparator();
+  const areaTotalsBySiteId = groupBy(areaTotals, 'siteId');
+  const siteReports = sites
+    .filter((site) => !site.archived || site.id in areaTotalsBySiteId)
+    .map(({ id, name, previouslyInspectedAt }) => {
+      const siteAreaTotals = areaTotalsBySiteId[id] ?? [];
+      const areas = siteAreaTotals.map((totals) => ({
+        areaId: totals.areaId,
+        name: totals.name,
+        lastInspectedAt: totals.lastInspectedAt,
+        ...calculateFigures(totals),
+      }));
+      return {
+        siteId: id,
+        name,
+        lastInspectedAt: max(areas.map((area) => area.lastInspectedAt)) ?? previouslyInspectedAt,
+        ...calculateFigures(sumTotals(siteAreaTotals)),
+        areas: areas.sort(compareRank),
+      };
+    });
+  return {
+    ...calculateFigures(sumTotals(dayTotals)),
+    sites: siteReports.sort(compareRank),
+    days: sortBy(dayTotals, 'epochDay').map((totals) => ({
+      date: formatEpochDay(totals.epochDay),
+      ...calculateFigures(totals),
+    })),
+  };
+}

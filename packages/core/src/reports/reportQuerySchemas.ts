@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { dateSchema, idSchema } from '../common';
+
+const MAX_PAGE_SIZE = 200;
+
+/** An optional query parameter, for which an empty value means the same as none. */
+function createParameterSchema<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+}
+
+const rangeOrderCheck = z.refine<{ from?: string; to?: string }>(
+  ({ from, to }) => !from || !to || from <= to,
+  { path: ['to'], error: 'The last day must not be before the first day' },
+);
+
+/** A custom range, as the phone's and the console's forms take it. */
+export const dateRangeSchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .check(rangeOrderCheck);
+
+const idParameterSchema = createParameterSchema(idSchema);
+const limitParameterSchema = createParameterSchema(
+  z.coerce.number().int().min(1).max(MAX_PAGE_SIZE),
+);
+
+export const reportQuerySchema = dateRangeSchema.safeExtend({
+  siteId: idParameterSchema,
+  templateId: idParameterSchema,
+});
+export type ReportQuery = z.infer<typeof reportQuerySchema>;
+
+export const failingItemsQuerySchema = reportQuerySchema.safeExtend({
+  limit: limitParameterSchema,
+});
+
+export const inspectionFilterSchema = z
+  .object({
+    from: createParameterSchema(dateSchema),
+    to: createParameterSchema(dateSchema),
+    siteId: idParameterSchema,
+    areaId: idParameterSchema,
+    templateId: idParameterSchema,
+    inspectorId: idParameterSchema,
+    band: createParameterSchema(z.enum(['pass', 'fail'])),
+    /** Keeps the inspections in which this template item has a failing rating. */
+    failingItemId: idParameterSchema,
+  })
+  .check(rangeOrderCheck);
+export type InspectionFilter = z.infer<typeof inspectionFilterSchema>;
+
+export const inspectionListQuerySchema = inspectionFilterSchema.safeExtend({
+  cursor: createParameterSchema(z.string()),
+  limit: limitParameterSchema,
+});
+
+const granularitySchema = z.enum(['inspection', 'item']);
+export type ExportGranularity = z.infer<typeof granularitySchema>;
+
+export const exportQuerySchema = inspectionFilterSchema.safeExtend({
+  granularity: createParameterSchema(granularitySchema),
+});

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { inspectionSummarySchema } from '../inspections';
+
+const figuresSchema = z.object({
+  inspectionCount: z.number(),
+  /** `null` with no inspections, like `passRate`. */
+  averageScore: z.number().nullable(),
+  /** A percentage, rounded like a score. */
+  passRate: z.number().nullable(),
+});
+export type ReportFigures = z.infer<typeof figuresSchema>;
+
+const areaReportSchema = figuresSchema.extend({
+  areaId: z.string(),
+  name: z.string(),
+  lastInspectedAt: z.string(),
+});
+export type AreaReport = z.infer<typeof areaReportSchema>;
+
+const siteReportSchema = figuresSchema.extend({
+  siteId: z.string(),
+  name: z.string(),
+  /** The latest inspection up to the end of the range, which may be before its start. */
+  lastInspectedAt: z.string().nullable(),
+  /** Lowest average first. Omits areas with no inspections. */
+  areas: z.array(areaReportSchema),
+});
+export type SiteReport = z.infer<typeof siteReportSchema>;
+
+const reportSchema = figuresSchema.extend({
+  /** Lowest average first, then the unarchived sites with no inspections. */
+  sites: z.array(siteReportSchema),
+  /** Oldest first. Omits days with no inspections. */
+  days: z.array(figuresSchema.extend({ date: z.string() })),
+});
+/** What the phone and the server both calculate. */
+export type Report = z.infer<typeof reportSchema>;
+
+export const reportReplySchema = reportSchema.extend({
+  sites: z.array(siteReportSchema.extend({ previousAverageScore: z.number().nullable() })),
+  /** The period of the same length that ends the day before `from`. */
+  previous: figuresSchema.extend({ from: z.string(), to: z.string() }),
+});
+export type ReportReply = z.infer<typeof reportReplySchema>;
+
+const failingItemSchema = z.object({
+  templateId: z.string(),
+  templateName: z.string(),
+  itemId: z.string(),
+  label: z.string(),
+  failedCount: z.number(),
+  /** The inspections whose version of the template has this item. */
+  inspectionCount: z.number(),
+});
+export type FailingItem = z.infer<typeof failingItemSchema>;
+
+/** Highest `failedCount` first. */
+export const failingItemsReplySchema = z.object({ items: z.array(failingItemSchema) });
+export type FailingItemsReply = z.infer<typeof failingItemsReplySchema>;
+
+const inspectionListEntrySchema = inspectionSummarySchema.extend({ failingItemCount: z.number() });
+export type InspectionListEntry = z.infer<typeof inspectionListEntrySchema>;
+
+export const inspectionListReplySchema = z.object({
+  /** Newest first. */
+  inspections: z.array(inspectionListEntrySchema),
+  /** `null` on the last page. */
+  nextCursor: z.string().nullable(),
+});
+export type InspectionListReply = z.infer<typeof inspectionListReplySchema>;
