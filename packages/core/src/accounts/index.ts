@@ -1,3 +1,4 @@
 export * from './roles';
 export * from './sessionSchemas';
 export * from './userSchemas';
+export * from './userStatusSchemas';

@@ -1,4 +1,6 @@
+export * from './areaImportSchemas';
 export * from './escalationRuleSchemas';
 export * from './locationSchemas';
 export * from './organisationSchemas';
+export * from './pastedLists';
 export * from './templateSchemas';

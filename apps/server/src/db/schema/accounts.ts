@@ -1,5 +1,5 @@
 import { ROLES } from '@tallywalk/core';
-import { boolean, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columnTypes';
 
 export const organisations = pgTable('organisations', {
@@ -27,4 +27,18 @@ export const users = pgTable(
     removed: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.id] })],
+);
+
+/** The token of an invitation or a password reset. */
+export const passwordTokens = pgTable(
+  'password_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    orgId: uuid().notNull(),
+    userId: uuid().notNull(),
+    /** The address that received the token, which is valid only while the user has that address. */
+    email: text().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [index('password_tokens_user').on(table.orgId, table.userId)],
 );

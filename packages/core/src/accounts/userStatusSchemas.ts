@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+const invitationSchema = z.object({
+  userId: z.string(),
+  status: z.enum(['pending', 'sent', 'failed', 'expired']),
+});
+export type Invitation = z.infer<typeof invitationSchema>;
+
+/** One entry for each active user who has no password yet. */
+export const invitationListReplySchema = z.object({ invitations: z.array(invitationSchema) });
+
+/** What stays with a user who is deactivated or removed. */
+export const userResponsibilitiesSchema = z.object({
+  openWorkOrderCount: z.number(),
+  /** A bounded sample of the open orders assigned to the user, earliest due time first. */
+  openWorkOrders: z.array(z.object({ id: z.string(), title: z.string() })),
+  escalationLevels: z.array(
+    z.object({
+      ruleId: z.string(),
+      ruleName: z.string(),
+      level: z.number(),
+      /** Without another active user, the level's e-mails go to the admins. */
+      hasOtherActiveUser: z.boolean(),
+    }),
+  ),
+});
+export type UserResponsibilities = z.infer<typeof userResponsibilitiesSchema>;

@@ -1,0 +1,44 @@
+// Commas are absent, because they also occur inside display names: `Reyes, Ana <ana@example.org>`.
+const RECIPIENT_SEPARATORS = /[;\r\n]+|(?<=>)/;
+const ADDRESS_SEPARATORS = /[\s,<>()[\]"“”]+/;
+const ADDRESS_DECORATION = /^(?:['‘]|mailto:|to:|b?cc:)+|['’]?\.?$/gi;
+const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
+
+// A number is a marker only with its punctuation or a tab, so `2 exits are clear` stays whole.
+const LIST_MARKER =
+  /^(?:(?:[•◦▪●○■□☐☑☒✓✔·\uF0A7\uF0B7]|\[[ x]?\])\s*|(?:[-–—*]|\(?\d+(?:\.\d+)*[.)]|\(?[a-z]\))(?:\s+|$)|(?:\d+(?:\.\d+)*|[a-z]\.?)\t\s*)+/i;
+
+/**
+ * Extracts the addresses from text that was typed, or pasted from a mail program or a spreadsheet.
+ * Display names are dropped. Malformed entries are returned too, so that validation can name them.
+ */
+export function parseRecipientList(text: string): string[] {
+  const entries = text.replace(INVISIBLE_CHARACTERS, '').split(RECIPIENT_SEPARATORS);
+  return entries.flatMap((entry) => {
+    const bracketedAddress = /<([^<>]+)>$/.exec(entry)?.[1]?.trim();
+    const hasDisplayName = bracketedAddress !== undefined || entry.includes('\t');
+    return (hasDisplayName ? [entry] : entry.split(',')).flatMap((recipient) => {
+      const words = recipient
+        .split(ADDRESS_SEPARATORS)
+        .map((word) => word.replace(ADDRESS_DECORATION, ''))
+        .filter(Boolean);
+      const addresses = words.filter(
+        (word) =>
+          word.includes('@') ||
+          (bracketedAddress === undefined
+            ? /\w\.[a-z]{2,}$/.test(word)
+            : word === bracketedAddress),
+      );
+      return addresses.length > 0 || words.length === 0 ? addresses : [words.join(' ')];
+    });
+  });
+}
+
+/** Returns one label for each non-empty line, without its bullet, number or check box. */
+export function parseLabelList(text: string): string[] {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .split(/[\r\n]+/)
+    .map((line) => line.trim().replace(LIST_MARKER, '').replace(/\s+/g, ' '))
+    .filter(Boolean);
+}
