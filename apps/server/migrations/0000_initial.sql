@@ -4,6 +4,14 @@ CREATE TABLE "organisations" (
 	"time_zone" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "password_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"org_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -178,6 +186,7 @@ ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organisations_id_fk" FOREIGN KE
 ALTER TABLE "sites" ADD CONSTRAINT "sites_escalation_rule_fk" FOREIGN KEY ("org_id","escalation_rule_id") REFERENCES "public"."escalation_rules"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_template_fk" FOREIGN KEY ("org_id","template_id") REFERENCES "public"."templates"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "password_tokens_user" ON "password_tokens" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "changes_sequence" ON "changes" USING btree ("org_id","sequence");--> statement-breakpoint
 CREATE INDEX "email_deliveries_inspection" ON "email_deliveries" USING btree ("org_id","inspection_id");--> statement-breakpoint
 CREATE INDEX "email_deliveries_link_token" ON "email_deliveries" USING btree ("link_token");--> statement-breakpoint
