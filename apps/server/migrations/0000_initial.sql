@@ -96,14 +96,25 @@ CREATE TABLE "photos" (
 	CONSTRAINT "photos_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "access_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
-	"access_token_hash" text NOT NULL,
-	"access_expires_at" timestamp(3) with time zone NOT NULL,
 	"refresh_token_hash" text,
 	"previous_refresh_token_hash" text,
+	"rotation_salt" text,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_failures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"attempt_key" text NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -178,6 +189,7 @@ CREATE TABLE "work_orders" (
 --> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_counters" ADD CONSTRAINT "change_counters_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_org_id_user_id_users_org_id_id_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "areas" ADD CONSTRAINT "areas_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "areas" ADD CONSTRAINT "areas_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -191,8 +203,9 @@ CREATE INDEX "changes_sequence" ON "changes" USING btree ("org_id","sequence");-
 CREATE INDEX "email_deliveries_inspection" ON "email_deliveries" USING btree ("org_id","inspection_id");--> statement-breakpoint
 CREATE INDEX "email_deliveries_link_token" ON "email_deliveries" USING btree ("link_token");--> statement-breakpoint
 CREATE INDEX "inspections_submitted" ON "inspections" USING btree ("org_id","submitted_at","id","site_id","area_id","template_id","score_tenths","passed");--> statement-breakpoint
+CREATE INDEX "access_tokens_session" ON "access_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("org_id","user_id");--> statement-breakpoint
-CREATE INDEX "sessions_access_token" ON "sessions" USING btree ("access_token_hash");--> statement-breakpoint
 CREATE INDEX "sessions_refresh_token" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
 CREATE INDEX "sessions_previous_refresh_token" ON "sessions" USING btree ("previous_refresh_token_hash");--> statement-breakpoint
+CREATE INDEX "sign_in_failures_attempt_key" ON "sign_in_failures" USING btree ("attempt_key");--> statement-breakpoint
 CREATE INDEX "areas_site" ON "areas" USING btree ("org_id","site_id");
