@@ -1,0 +1,4 @@
+import { join } from 'node:path';
+
+export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
+export const DEV_DIRECTORY = import.meta.dirname;

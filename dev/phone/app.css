@@ -1,0 +1,42 @@
+/* A FlashList inside `display: none` measures every row as 0 px high and mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+.large-text [data-scalable='true'] {
+  font-size: var(--large-font-size) !important;
+  line-height: var(--large-line-height) !important;
+}
+
+.date-picker {
+  border: none;
+  border-radius: 12px;
+  padding: 20px;
+  color-scheme: light dark;
+  font:
+    16px system-ui,
+    sans-serif;
+}
+
+.date-picker::backdrop {
+  background: rgb(0 0 0 / 40%);
+}
+
+.date-picker label {
+  display: grid;
+  gap: 12px;
+}
+
+.date-picker :is(input, button) {
+  min-height: 44px;
+  padding: 0 16px;
+  font: inherit;
+}
+
+.date-picker div {
+  display: flex;
+  justify-content: flex-end;
+  gap: 8px;
+  margin-top: 16px;
+}

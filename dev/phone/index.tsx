@@ -1,0 +1,36 @@
+import '@expo/metro-runtime';
+import { App } from '@tallywalk/mobile/src/App';
+import type { BuildSettings } from '@tallywalk/mobile/src/platform/adapters';
+import { registerRootComponent } from 'expo';
+import './app.css';
+import { SERVER_URL_PARAMETER } from './contract';
+import { followLargeTextSwitch } from './largeText';
+import { PhoneFrame } from './PhoneFrame';
+import { createBrowserAdapters } from './stand-ins/browserAdapters';
+import { BrowserDatePicker } from './stand-ins/BrowserDatePicker';
+import { createSwitchStore } from './switchStore';
+
+const MIN_FRAME_WINDOW_WIDTH_PX = 800;
+
+function readBuildSettings(): BuildSettings {
+  const serverUrl =
+    new URLSearchParams(window.location.search).get(SERVER_URL_PARAMETER) ??
+    (process.env.EXPO_PUBLIC_API_URL as string | undefined);
+  return { serverUrl: serverUrl || null, allowsCleartext: true };
+}
+
+async function startPage(): Promise<void> {
+  const switchStore = createSwitchStore();
+  if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH_PX) {
+    registerRootComponent(() => <PhoneFrame switchStore={switchStore} />);
+    return;
+  }
+  followLargeTextSwitch(switchStore);
+  const adapters = await createBrowserAdapters(switchStore);
+  const settings = readBuildSettings();
+  registerRootComponent(() => (
+    <App adapters={adapters} settings={settings} DatePicker={BrowserDatePicker} />
+  ));
+}
+
+void startPage();
