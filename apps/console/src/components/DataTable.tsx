@@ -1,0 +1,61 @@
+import { VisuallyHidden } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Link, type LinkProps } from 'react-router';
+import classes from './DataTable.module.css';
+
+export interface Column<Row> {
+  header: string;
+  renderCell: (row: Row) => ReactNode;
+  align?: 'left' | 'right';
+  width?: number | string;
+  isHeaderHidden?: boolean;
+  /** Hides the column while the table is narrower than 30 rem (`sm`) or 44 rem (`md`). */
+  visibleFrom?: 'sm' | 'md';
+}
+
+interface DataTableProps<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: readonly Row[];
+  getRowKey: (row: Row) => string;
+}
+
+export function DataTable<Row>({ label, columns, rows, getRowKey }: DataTableProps<Row>) {
+  return (
+    <div className={classes.container}>
+      <table className={classes.table} aria-label={label}>
+        <thead>
+          <tr>
+            {columns.map(({ header, align, width, isHeaderHidden, visibleFrom }) => (
+              <th
+                key={header}
+                scope="col"
+                style={{ width }}
+                data-align={align}
+                data-visible-from={visibleFrom}
+              >
+                {isHeaderHidden ? <VisuallyHidden>{header}</VisuallyHidden> : header}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          {rows.map((row) => (
+            <tr key={getRowKey(row)}>
+              {columns.map(({ header, align, visibleFrom, renderCell }) => (
+                <td key={header} data-align={align} data-visible-from={visibleFrom}>
+                  {renderCell(row)}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+}
+
+/** A row's main link. Its target covers the row, beneath the row's other links and buttons. */
+export function RowLink(props: LinkProps) {
+  return <Link {...props} className={classes.rowLink} />;
+}

@@ -1,0 +1,50 @@
+import { ActionIcon, Group, Text } from '@mantine/core';
+import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { useRef } from 'react';
+import { Icon } from './Icon';
+
+interface PagerProps {
+  summary: string;
+  /** Omitted on the first page. */
+  onPrevious?: () => void;
+  /** Omitted on the last page. */
+  onNext?: () => void;
+}
+
+/** Follows its list inside one parent element, whose top it reveals when the page changes. */
+export function Pager({ summary, onPrevious, onNext }: PagerProps) {
+  const rootRef = useRef<HTMLDivElement>(null);
+  if (!onPrevious && !onNext) return null;
+
+  function revealListTop() {
+    const list = rootRef.current?.parentElement;
+    if (list && list.getBoundingClientRect().top < 0) list.scrollIntoView();
+  }
+
+  const buttons = [
+    { label: 'Previous page', icon: mdiChevronLeft, changePage: onPrevious },
+    { label: 'Next page', icon: mdiChevronRight, changePage: onNext },
+  ];
+  return (
+    <Group ref={rootRef} justify="flex-end" gap="xs" mt="sm">
+      <Text size="sm" c="dimmed" role="status">
+        {summary}
+      </Text>
+      {buttons.map(({ label, icon, changePage }) => (
+        <ActionIcon
+          key={label}
+          variant="light"
+          aria-label={label}
+          data-print="hidden"
+          disabled={!changePage}
+          onClick={() => {
+            changePage?.();
+            revealListTop();
+          }}
+        >
+          <Icon path={icon} />
+        </ActionIcon>
+      ))}
+    </Group>
+  );
+}

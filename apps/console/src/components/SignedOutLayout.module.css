@@ -1,0 +1,25 @@
+.hero {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: 4px;
+  height: clamp(14rem, 38vh, 22rem);
+  padding: 0 16px 4rem;
+  border-radius: 0 0 50% 50% / 0 0 3rem 3rem;
+  background: radial-gradient(
+    ellipse 70% 110% at 100% 0,
+    var(--colour-primary-dark) 99.8%,
+    var(--colour-primary) 100%
+  );
+  color: var(--colour-on-primary);
+  text-align: center;
+}
+
+.sheet {
+  width: min(26rem, 100% - 32px);
+  margin: -4.5rem auto 32px;
+  padding: clamp(20px, 5vw, 32px);
+  border: 1px solid var(--colour-border);
+  border-radius: var(--mantine-radius-md);
+  background: var(--colour-surface);
+}

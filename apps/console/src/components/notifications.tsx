@@ -1,0 +1,26 @@
+import { notifications } from '@mantine/notifications';
+import { mdiCheck, mdiExclamationThick } from '@mdi/js';
+import { getErrorMessage, type MessageByCode } from '../api/errorMessages';
+import { Icon } from './Icon';
+
+const ERROR_DURATION_MS = 10_000;
+
+export function showSuccess(message: string): void {
+  notifications.show({
+    message,
+    color: 'green',
+    icon: <Icon path={mdiCheck} size={18} />,
+    role: 'status',
+    withBorder: true,
+  });
+}
+
+export function showError(error: unknown, overrides?: MessageByCode): void {
+  notifications.show({
+    message: getErrorMessage(error, overrides),
+    color: 'red',
+    icon: <Icon path={mdiExclamationThick} size={18} />,
+    autoClose: ERROR_DURATION_MS,
+    withBorder: true,
+  });
+}

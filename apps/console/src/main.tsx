@@ -1,0 +1,41 @@
+import '@fontsource-variable/montserrat/index.css';
+import '@mantine/core/styles.layer.css';
+import '@mantine/notifications/styles.layer.css';
+import './theme/global.css';
+import './theme/print.css';
+import { MantineProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { setNonce } from 'get-nonce';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { createBrowserRouter } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
+import { z } from 'zod';
+import { createQueryClient } from './api/queryClient';
+import { routes } from './routes';
+import { resolveCssVariables, theme } from './theme/theme';
+
+// The content security policy forbids eval, and allows a style element only with this nonce.
+z.config({ jitless: true });
+const styleNonce = document.querySelector<HTMLElement>('meta[property=csp-nonce]')?.nonce ?? '';
+setNonce(styleNonce);
+
+const rootElement = document.getElementById('root');
+if (!rootElement) throw new Error('index.html must contain an element with id "root"');
+
+createRoot(rootElement).render(
+  <StrictMode>
+    <MantineProvider
+      theme={theme}
+      cssVariablesResolver={resolveCssVariables}
+      getStyleNonce={() => styleNonce}
+      forceColorScheme="light"
+    >
+      <Notifications position="top-center" limit={3} />
+      <QueryClientProvider client={createQueryClient()}>
+        <RouterProvider router={createBrowserRouter(routes, { basename: '/console' })} />
+      </QueryClientProvider>
+    </MantineProvider>
+  </StrictMode>,
+);

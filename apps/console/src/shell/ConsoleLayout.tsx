@@ -1,0 +1,71 @@
+import { Burger } from '@mantine/core';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
+import { hasPermission } from '@tallywalk/core';
+import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { Outlet, ScrollRestoration, useLocation } from 'react-router';
+import { bootstrapQuery, SetupDataContext } from '../api/bootstrap';
+import { useCurrentUser } from '../api/session';
+import { Logo } from '../components/Logo';
+import { QueryContent } from '../components/QueryContent';
+import { FailedEmailBanner } from '../pages/setup';
+import classes from './ConsoleLayout.module.css';
+import { Sidebar } from './Sidebar';
+
+export function ConsoleLayout() {
+  const user = useCurrentUser();
+  const setupDataQuery = useQuery(bootstrapQuery);
+  const [isMenuOpen, menu] = useDisclosure();
+  const mainRef = useRef<HTMLElement>(null);
+  const { pathname } = useLocation();
+
+  // A client-side navigation does not move the focus or reload names, as a document load would.
+  useDidUpdate(() => {
+    mainRef.current?.focus({ preventScroll: true });
+    if (setupDataQuery.isStale) void setupDataQuery.refetch({ cancelRefetch: false });
+  }, [pathname]);
+
+  return (
+    <div className={classes.layout}>
+      <header className={classes.sidebar} data-print="hidden">
+        <a
+          href="#content"
+          className={classes.skipLink}
+          onClick={(event) => {
+            event.preventDefault();
+            mainRef.current?.focus();
+          }}
+        >
+          Skip to content
+        </a>
+        <div className={classes.brand}>
+          <Logo />
+          <Burger
+            className={classes.menuButton}
+            opened={isMenuOpen}
+            onClick={menu.toggle}
+            color="white"
+            size="sm"
+            aria-label="Menu"
+            aria-expanded={isMenuOpen}
+            aria-controls="menu"
+          />
+        </div>
+        <div id="menu" className={classes.menu} data-open={isMenuOpen}>
+          <Sidebar onNavigate={menu.close} />
+        </div>
+      </header>
+      <main id="content" ref={mainRef} tabIndex={-1} className={classes.main}>
+        <QueryContent query={setupDataQuery}>
+          {(setupData) => (
+            <SetupDataContext value={setupData}>
+              {hasPermission(user.role, 'manageSetup') && <FailedEmailBanner />}
+              <Outlet />
+            </SetupDataContext>
+          )}
+        </QueryContent>
+      </main>
+      <ScrollRestoration />
+    </div>
+  );
+}

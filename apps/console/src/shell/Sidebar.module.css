@@ -1,0 +1,41 @@
+.entry,
+.account {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  width: 100%;
+  min-height: 2.75rem;
+  padding: 0 12px;
+  overflow-wrap: anywhere;
+}
+
+.entry {
+  border: 0;
+  border-radius: var(--mantine-radius-sm);
+  background: none;
+  color: inherit;
+  text-decoration: none;
+  cursor: pointer;
+
+  &:hover,
+  &:global(.pending) {
+    background: var(--colour-primary-dark);
+  }
+
+  &[aria-current='page'] {
+    background: var(--colour-surface);
+    color: var(--colour-primary);
+    font-weight: 600;
+  }
+}
+
+.groupLabel {
+  padding: 20px 12px 4px;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+}
+
+.account {
+  padding-block: 14px 6px;
+  border-top: 1px solid rgb(255 255 255 / 25%);
+}

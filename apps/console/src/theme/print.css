@@ -1,0 +1,31 @@
+@page {
+  margin: 14mm;
+}
+
+@media screen {
+  [data-print='only'] {
+    display: none;
+  }
+}
+
+@media print {
+  html {
+    font-size: 13px;
+    print-color-adjust: exact;
+  }
+
+  body {
+    background: none;
+  }
+
+  [data-print='hidden'],
+  [data-portal] {
+    display: none !important;
+  }
+
+  tr,
+  li,
+  figure {
+    break-inside: avoid;
+  }
+}

@@ -1,0 +1,61 @@
+import { createTheme, type CSSVariablesResolver, type MantineColorsTuple } from '@mantine/core';
+import { PALETTE, RADII } from '@tallywalk/core';
+import kebabCase from 'lodash/kebabCase.js';
+import mapKeys from 'lodash/mapKeys.js';
+
+/** Mantine takes backgrounds from the low shades, and text and fills from the high ones. */
+function createShades(tint: string, colour: string, hoverColour = colour): MantineColorsTuple {
+  return [tint, tint, tint, tint, colour, colour, colour, hoverColour, hoverColour, colour];
+}
+
+const FONT_FAMILY = "'Montserrat Variable', system-ui, sans-serif";
+
+export const theme = createTheme({
+  fontFamily: FONT_FAMILY,
+  black: PALETTE.text,
+  primaryColor: 'blue',
+  colors: {
+    blue: createShades(PALETTE.primaryTint, PALETTE.primary, PALETTE.primaryDark),
+    green: createShades(PALETTE.successTint, PALETTE.success),
+    orange: createShades(PALETTE.warningTint, PALETTE.warning),
+    red: createShades(PALETTE.errorTint, PALETTE.error),
+  },
+  fontSizes: { xs: '0.75rem', sm: '0.8125rem', md: '0.875rem', lg: '1rem', xl: '1.25rem' },
+  headings: {
+    fontFamily: FONT_FAMILY,
+    sizes: {
+      h1: { fontSize: '1.5rem', lineHeight: '1.25' },
+      h2: { fontSize: '1rem', lineHeight: '1.4' },
+      h3: { fontSize: '0.875rem', lineHeight: '1.4' },
+    },
+  },
+  radius: { sm: `${RADII.chip}px`, md: `${RADII.control}px` },
+  defaultRadius: 'md',
+  cursorType: 'pointer',
+  respectReducedMotion: true,
+  components: {
+    ActionIcon: { defaultProps: { size: 44, variant: 'subtle' } },
+    Button: { defaultProps: { size: 'md' } },
+    Checkbox: { defaultProps: { radius: 4 } },
+    CloseButton: { defaultProps: { 'aria-label': 'Close' } },
+    Input: { defaultProps: { size: 'md' } },
+    InputWrapper: { defaultProps: { size: 'md' } },
+    Menu: { defaultProps: { shadow: 'md', position: 'bottom-end' } },
+    Modal: { defaultProps: { centered: true, padding: 'lg', closeButtonProps: { size: 44 } } },
+  },
+});
+
+/** Exposes each palette token as `--colour-<token>`, and maps Mantine's greys onto the palette. */
+export const resolveCssVariables: CSSVariablesResolver = () => ({
+  variables: mapKeys(PALETTE, (_colour, token) => `--colour-${kebabCase(token)}`),
+  light: {
+    '--mantine-color-dimmed': PALETTE.mutedText,
+    '--mantine-color-placeholder': PALETTE.mutedText,
+    '--mantine-color-default-border': PALETTE.controlBorder,
+    '--mantine-color-default-hover': PALETTE.card,
+    '--mantine-color-gray-3': PALETTE.border,
+    '--mantine-color-gray-4': PALETTE.controlBorder,
+    '--mantine-color-gray-6': PALETTE.mutedText,
+  },
+  dark: {},
+});
