@@ -1,1 +1,10 @@
+export * from './dueTimes';
+export * from './escalation';
+export * from './history';
+export * from './labels';
+export * from './listSchemas';
+export * from './mergeWorkOrder';
+export * from './permissions';
 export * from './workOrderSchemas';
+export * from './writeBuilders';
+export { getFormerAssigneeIds } from './writeLog';

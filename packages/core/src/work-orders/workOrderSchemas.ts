@@ -23,6 +23,37 @@ export type WorkOrderStatus = (typeof WORK_ORDER_STATUSES)[number];
 
 const EVENT_TYPES = ['created', 'status', 'reassigned', 'escalated', 'note'] as const;
 
+/** The fields that merge by last write wins. */
+export const EDITABLE_WORK_ORDER_FIELDS = [
+  'title',
+  'description',
+  'siteId',
+  'areaId',
+  'priority',
+  'assigneeId',
+  'dueAt',
+] as const;
+export type EditableWorkOrderField = (typeof EDITABLE_WORK_ORDER_FIELDS)[number];
+
+/** The rules of the work order form, which are also those of the request body. */
+export const workOrderFormSchema = z.object({
+  title: createLineSchema(LIMITS.nameLength, 'Enter a title'),
+  description: createOptionalSchema(noteSchema, ''),
+  siteId: z.guid('Choose a site').toLowerCase(),
+  areaId: createOptionalSchema(idSchema, null),
+  priority: z.enum(PRIORITIES),
+  assigneeId: z.guid('Choose an assignee').toLowerCase(),
+  dueAt: timestampSchema,
+  photoIds: z
+    .array(idSchema)
+    .nullish()
+    .transform((photoIds) => [...new Set(photoIds)]),
+});
+export type WorkOrderForm = z.infer<typeof workOrderFormSchema>;
+
+export const COMPLETION_NOTE_MESSAGE = 'Add a note saying what was done';
+export const completionNoteSchema = noteSchema.min(1, COMPLETION_NOTE_MESSAGE);
+
 const eventBodySchema = z.object({
   id: idSchema,
   type: z.enum(EVENT_TYPES),
@@ -31,23 +62,14 @@ const eventBodySchema = z.object({
   fromStatus: createOptionalSchema(z.enum(WORK_ORDER_STATUSES), null),
   toStatus: createOptionalSchema(z.enum(WORK_ORDER_STATUSES), null),
 });
+export type WorkOrderEventBody = z.infer<typeof eventBodySchema>;
 
-export const workOrderBodySchema = z.object({
-  siteId: idSchema,
-  areaId: createOptionalSchema(idSchema, null),
+/** One write. `photoIds` and `events` need hold only what the write adds. */
+export const workOrderBodySchema = workOrderFormSchema.extend({
   inspectionId: createOptionalSchema(idSchema, null),
   itemId: createOptionalSchema(idSchema, null),
-  title: createLineSchema(LIMITS.nameLength, 'Enter a title'),
-  description: createOptionalSchema(noteSchema, ''),
-  priority: z.enum(PRIORITIES),
-  assigneeId: idSchema,
   status: z.enum(WORK_ORDER_STATUSES),
-  dueAt: timestampSchema,
   completionNote: createOptionalSchema(noteSchema, null),
-  photoIds: z
-    .array(idSchema)
-    .nullish()
-    .transform((photoIds) => [...new Set(photoIds)]),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   changedFields: createOptionalSchema(z.array(z.string()), null),
@@ -64,6 +86,14 @@ const workOrderEventSchema = z.object({
   at: z.string(),
   fromStatus: z.enum(WORK_ORDER_STATUSES).nullable(),
   toStatus: z.enum(WORK_ORDER_STATUSES).nullable(),
+  /** The photos that the event's write added. */
+  photoIds: z.array(z.string()).optional(),
+  /** Set on a completion. */
+  completionNote: z.string().optional(),
+  /** Set on a `reassigned` event: the new assignee. */
+  assigneeId: z.string().optional(),
+  /** Set on a `note` that a former assignee sent as a transition: its `toStatus`. */
+  attemptedStatus: z.enum(WORK_ORDER_STATUSES).optional(),
   /** Set on `escalated` events only. */
   escalation: z
     .object({
@@ -74,7 +104,23 @@ const workOrderEventSchema = z.object({
 });
 export type WorkOrderEvent = z.infer<typeof workOrderEventSchema>;
 
-export const workOrderSchema = z.object({
+const appliedWriteSchema = z.object({
+  userId: z.string(),
+  /** `updatedAt` as sent, which identifies the write. */
+  sentAt: z.string(),
+  /** `updatedAt` clamped to the server's clock, which orders the write. */
+  at: z.string(),
+  isCreation: z.boolean(),
+  fields: z.array(z.enum(EDITABLE_WORK_ORDER_FIELDS)),
+  photoIds: z.array(z.string()),
+  // The values that the write set, for the history and for the rights of former assignees.
+  assigneeId: z.string().optional(),
+  priority: z.enum(PRIORITIES).optional(),
+  dueAt: z.string().optional(),
+});
+export type AppliedWrite = z.infer<typeof appliedWriteSchema>;
+
+export const workOrderSummarySchema = z.object({
   id: z.string(),
   orgId: z.string(),
   siteId: z.string(),
@@ -93,7 +139,13 @@ export const workOrderSchema = z.object({
   photoIds: z.array(z.string()),
   createdAt: z.string(),
   updatedAt: z.string(),
+});
+export type WorkOrderSummary = z.infer<typeof workOrderSummarySchema>;
+
+export const workOrderSchema = workOrderSummarySchema.extend({
   /** Oldest first. */
   events: z.array(workOrderEventSchema),
+  /** Oldest first, so the last write that names a field is the version of that field. */
+  writes: z.array(appliedWriteSchema),
 });
 export type WorkOrder = z.infer<typeof workOrderSchema>;

@@ -1,0 +1,18 @@
+export interface EmailContent {
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface EmailMessage extends EmailContent {
+  /** One address, so that a refusal affects one recipient only. */
+  to: string;
+  /** The `Message-ID` header, which is the same for every attempt of a delivery. */
+  messageId: string;
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted the message, and rejects otherwise. */
+  sendMessage(message: EmailMessage): Promise<void>;
+  close(): void;
+}

@@ -1,0 +1,38 @@
+import { formatCount } from '../common';
+import { isActiveStatus } from './permissions';
+import type { Priority, WorkOrder } from './workOrderSchemas';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+const DUE_DELAY_MS_BY_PRIORITY: Record<Priority, number> = {
+  urgent: 4 * HOUR_MS,
+  high: DAY_MS,
+  normal: 3 * DAY_MS,
+  low: 7 * DAY_MS,
+};
+
+type DueState = Pick<WorkOrder, 'status' | 'dueAt'>;
+
+export function getDefaultDueAt(priority: Priority, nowMs: number): string {
+  return new Date(nowMs + DUE_DELAY_MS_BY_PRIORITY[priority]).toISOString();
+}
+
+export function isOverdue(order: DueState, nowMs: number): boolean {
+  return isActiveStatus(order.status) && Date.parse(order.dueAt) < nowMs;
+}
+
+/** Formats in one unit, rounded down: `11 minutes`, `5 hours`, `3 days`. */
+export function formatLateness(durationMs: number): string {
+  if (durationMs >= 2 * DAY_MS) return formatCount(Math.floor(durationMs / DAY_MS), 'day');
+  if (durationMs >= 2 * HOUR_MS) return formatCount(Math.floor(durationMs / HOUR_MS), 'hour');
+  return formatCount(Math.max(1, Math.floor(durationMs / MINUTE_MS)), 'minute');
+}
+
+/** Returns `5 hours overdue`, or `null` when the order is not overdue. */
+export function describeOverdue(order: DueState, nowMs: number): string | null {
+  return isOverdue(order, nowMs)
+    ? `${formatLateness(nowMs - Date.parse(order.dueAt))} overdue`
+    : null;
+}

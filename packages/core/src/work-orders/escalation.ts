@@ -1,0 +1,62 @@
+import type { User } from '../accounts';
+import type { EscalationRule } from '../setup';
+import { isActiveStatus } from './permissions';
+import type { WorkOrder } from './workOrderSchemas';
+
+const MINUTE_MS = 60_000;
+
+type EscalationState = Pick<WorkOrder, 'status' | 'dueAt' | 'escalationLevel'>;
+type EscalationLevels = Pick<EscalationRule, 'levels'> | null | undefined;
+type EscalationUser = Pick<User, 'id' | 'name' | 'role' | 'active'>;
+
+export interface NextEscalation {
+  level: number;
+  /** The order escalates at the first run of the job after this time. */
+  thresholdMs: number;
+  notifyUserIds: string[];
+}
+
+/** Returns `null` when the order is not active, or `rule` has no further level. */
+export function getNextEscalation(
+  order: EscalationState,
+  rule: EscalationLevels,
+): NextEscalation | null {
+  const nextLevel = rule?.levels[order.escalationLevel];
+  if (!nextLevel || !isActiveStatus(order.status)) return null;
+  return {
+    level: order.escalationLevel + 1,
+    thresholdMs: Date.parse(order.dueAt) + nextLevel.afterMinutesOverdue * MINUTE_MS,
+    notifyUserIds: nextLevel.notifyUserIds,
+  };
+}
+
+/** Returns the level's active users, or the active admins when it has none. */
+export function getLevelUsers<Candidate extends EscalationUser>(
+  notifyUserIds: readonly string[],
+  users: readonly Candidate[],
+): Candidate[] {
+  const levelUsers = users.filter((user) => user.active && notifyUserIds.includes(user.id));
+  return levelUsers.length > 0
+    ? levelUsers
+    : users.filter((user) => user.active && user.role === 'admin');
+}
+
+/** Returns `Goes to level 2 (Ana Reis, Tom Hale) after 10:00`, or `null` when no level follows. */
+export function describeNextEscalation(
+  order: EscalationState,
+  rule: EscalationLevels,
+  context: {
+    users: readonly EscalationUser[];
+    nowMs: number;
+    formatTime: (time: string) => string;
+  },
+): string | null {
+  const next = getNextEscalation(order, rule);
+  if (!next) return null;
+  const names = getLevelUsers(next.notifyUserIds, context.users).map((user) => user.name);
+  const timeText =
+    next.thresholdMs < context.nowMs
+      ? 'in the next few minutes'
+      : `after ${context.formatTime(new Date(next.thresholdMs).toISOString())}`;
+  return `Goes to level ${next.level} (${names.join(', ')}) ${timeText}`;
+}

@@ -1,0 +1,153 @@
+import findLast from 'lodash/findLast.js';
+import sortBy from 'lodash/sortBy.js';
+import { ApiError, LIMITS, truncateText } from '../common';
+import {
+  findTransition,
+  hasWorkOrderRight,
+  isFinalStatus,
+  type WorkOrderUser,
+} from './permissions';
+import {
+  COMPLETION_NOTE_MESSAGE,
+  type WorkOrder,
+  type WorkOrderBody,
+  type WorkOrderEvent,
+  type WorkOrderStatus,
+} from './workOrderSchemas';
+import { getUnassignedAt } from './writeLog';
+
+const NEXT_STATUS: Partial<Record<WorkOrderStatus, WorkOrderStatus>> = {
+  open: 'in_progress',
+  in_progress: 'completed',
+  completed: 'in_progress',
+};
+
+/** Derives the two fields that change only through `status` events. */
+export function resolveStatus(
+  events: readonly WorkOrderEvent[],
+): Pick<WorkOrder, 'status' | 'completionNote'> {
+  const transitions = sortBy(
+    events.filter((event) => event.type === 'status'),
+    ['at', 'byUserId'],
+  );
+  const decidingEvent =
+    transitions.find((event) => isFinalStatus(event.toStatus)) ?? transitions.at(-1);
+  const latestCompletion = findLast(transitions, (event) => event.toStatus === 'completed');
+  return {
+    status: decidingEvent?.toStatus ?? 'open',
+    completionNote: latestCompletion?.completionNote ?? null,
+  };
+}
+
+/** Joins the text that the user entered for an event, without repeating it. */
+export function getEventText({ text, completionNote = '' }: WorkOrderEvent): string {
+  return text.includes(completionNote) ? text : `${text}\n${completionNote}`.trim();
+}
+
+/** Refuses a write that sets `status` and has no `status` event for it. */
+function assertStatusUnchanged(order: WorkOrder, body: WorkOrderBody): void {
+  if (body.status === order.status || body.changedFields?.includes('status') === false) return;
+  if (body.changedFields === null) {
+    // An outdated copy has the status of the events that it carries, or that of its own time.
+    const sentEventIds = new Set(body.events.map((event) => event.id));
+    const outdatedHistories = [
+      order.events.filter((event) => sentEventIds.has(event.id)),
+      order.events.filter((event) => event.at <= body.updatedAt),
+    ];
+    if (outdatedHistories.some((events) => resolveStatus(events).status === body.status)) return;
+  }
+  throw new ApiError(
+    'invalid_transition',
+    `status can change from ${order.status} to ${body.status} only through a status event`,
+  );
+}
+
+/** Fills in an omitted `fromStatus` or `toStatus` from the order's status and the body's. */
+function inferTransitions(
+  order: WorkOrder,
+  body: WorkOrderBody,
+  events: readonly WorkOrderEvent[],
+): WorkOrderEvent[] {
+  const lastStatusEvent = findLast(events, (event) => event.type === 'status');
+  let currentStatus = order.status;
+  return events.map((event) => {
+    if (event.type !== 'status') return { ...event, fromStatus: null, toStatus: null };
+    const fromStatus = event.fromStatus ?? currentStatus;
+    const intermediateStatus = event === lastStatusEvent ? undefined : NEXT_STATUS[fromStatus];
+    currentStatus = event.toStatus ?? intermediateStatus ?? body.status;
+    return { ...event, fromStatus, toStatus: currentStatus };
+  });
+}
+
+function convertToNote(event: WorkOrderEvent): WorkOrderEvent {
+  return {
+    ...event,
+    type: 'note',
+    text: truncateText(getEventText(event), LIMITS.noteLength),
+    fromStatus: null,
+    toStatus: null,
+    attemptedStatus: event.toStatus ?? undefined,
+  };
+}
+
+/**
+ * Validates the new events of one write, and returns them as they are stored.
+ * `order` has the write's fields applied, but not yet its events.
+ */
+export function acceptEvents(
+  order: WorkOrder,
+  sender: WorkOrderUser,
+  body: WorkOrderBody,
+  newEvents: readonly WorkOrderEvent[],
+): WorkOrderEvent[] {
+  if (!newEvents.some((event) => event.type === 'status')) assertStatusUnchanged(order, body);
+
+  const pastStatuses = new Set<WorkOrderStatus | null | undefined>(['open']);
+  for (const event of order.events) {
+    pastStatuses.add(event.toStatus);
+    // On its sender's phone, a transition that the server kept as a note did change the status.
+    if (event.byUserId === sender.id) pastStatuses.add(event.attemptedStatus);
+  }
+  const unassignedAt = getUnassignedAt(order.writes, sender.id);
+
+  function acceptTransition(event: WorkOrderEvent): WorkOrderEvent {
+    const { fromStatus, toStatus } = event;
+    const transition = findTransition(fromStatus, toStatus);
+    if (!transition) {
+      throw new ApiError(
+        'invalid_transition',
+        `status cannot go from ${fromStatus} to ${toStatus}`,
+      );
+    }
+    if (!pastStatuses.has(fromStatus)) {
+      throw new ApiError('invalid_transition', `The work order has never been ${fromStatus}`);
+    }
+    const hasRight = hasWorkOrderRight(sender, order, transition);
+    const hadRight =
+      unassignedAt !== undefined &&
+      hasWorkOrderRight(sender, { ...order, assigneeId: sender.id }, transition);
+    if (!hasRight && !hadRight) {
+      throw new ApiError('forbidden', `You are not allowed to ${transition} this work order`);
+    }
+    const acceptedEvent = { ...event };
+    if (transition === 'complete') {
+      if (!body.completionNote) {
+        throw new ApiError('completion_note_required', COMPLETION_NOTE_MESSAGE);
+      }
+      acceptedEvent.completionNote = body.completionNote;
+    }
+    pastStatuses.add(toStatus);
+    const isAfterReassignment = !hasRight && hadRight && event.at > unassignedAt;
+    return isAfterReassignment ? convertToNote(acceptedEvent) : acceptedEvent;
+  }
+
+  return inferTransitions(order, body, newEvents).map((event) => {
+    if (event.type === 'status') return acceptTransition(event);
+    if (event.type === 'reassigned' && hasWorkOrderRight(sender, order, 'edit')) {
+      return { ...event, assigneeId: body.assigneeId };
+    }
+    if (event.type === 'created' && sender.id === order.createdById) return event;
+    // An event that claims what its sender cannot have done is kept as that sender's note.
+    return { ...event, type: 'note' };
+  });
+}

@@ -1,0 +1,229 @@
+import difference from 'lodash/difference.js';
+import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { ApiError, LIMITS } from '../common';
+import { acceptEvents, resolveStatus } from './mergeEvents';
+import { canReadWorkOrder, hasWorkOrderRight, type WorkOrderUser } from './permissions';
+import {
+  type AppliedWrite,
+  EDITABLE_WORK_ORDER_FIELDS,
+  type EditableWorkOrderField,
+  type WorkOrder,
+  type WorkOrderBody,
+  type WorkOrderEvent,
+} from './workOrderSchemas';
+import { getUnassignedAt, sortWrites } from './writeLog';
+
+export interface WorkOrderWrite {
+  workOrderId: string;
+  sender: WorkOrderUser & { orgId: string };
+  body: WorkOrderBody;
+}
+
+export interface WorkOrderMergeResult {
+  /** The stored object itself when the write is a repeat. */
+  workOrder: WorkOrder;
+  addedEvents: WorkOrderEvent[];
+  addedPhotoIds: string[];
+}
+
+const LOCATION_FIELDS: EditableWorkOrderField[] = ['siteId', 'areaId'];
+const LOGGED_VALUE_FIELDS = ['assigneeId', 'priority', 'dueAt'] as const;
+const UUID_NODE_LENGTH = 12;
+
+function clampTime(time: string, latestTime: string): string {
+  return time < latestTime ? time : latestTime;
+}
+
+function createEmptyOrder({ workOrderId, sender, body }: WorkOrderWrite, now: string): WorkOrder {
+  return {
+    ...pick(body, ...EDITABLE_WORK_ORDER_FIELDS, 'inspectionId', 'itemId'),
+    id: workOrderId,
+    orgId: sender.orgId,
+    createdById: sender.id,
+    status: 'open',
+    escalationLevel: 0,
+    completionNote: null,
+    photoIds: [],
+    createdAt: clampTime(body.createdAt, now),
+    updatedAt: clampTime(body.updatedAt, now),
+    events: [],
+    writes: [],
+  };
+}
+
+/**
+ * After a database restore, another user's write can arrive before the creator's. It rebuilds the
+ * order, and the creation is recognised when it follows.
+ */
+function isCreationWrite(stored: WorkOrder | null, body: WorkOrderBody): boolean {
+  const isDatedAtCreation = body.updatedAt === body.createdAt;
+  const hasCreatedEvent = body.events.some((event) => event.type === 'created');
+  return stored
+    ? isDatedAtCreation && hasCreatedEvent && !stored.writes.some((write) => write.isCreation)
+    : isDatedAtCreation || hasCreatedEvent || body.changedFields === null;
+}
+
+/** Returns the fields that the write sets, including those that a later write overrides. */
+function getWrittenFields(
+  order: WorkOrder,
+  { sender, body }: WorkOrderWrite,
+  overriddenFields: ReadonlySet<EditableWorkOrderField>,
+): EditableWorkOrderField[] {
+  const isDifferent = (field: EditableWorkOrderField) => body[field] !== order[field];
+  const isChanged = (field: EditableWorkOrderField) =>
+    body.changedFields?.includes(field) ?? (isDifferent(field) && !overriddenFields.has(field));
+
+  if (!hasWorkOrderRight(sender, order, 'edit')) {
+    if (!EDITABLE_WORK_ORDER_FIELDS.filter(isChanged).some(isDifferent)) return [];
+    throw new ApiError('forbidden', 'Only its creator or a supervisor can edit this work order');
+  }
+  // The site and the area merge as one value, so that the area always belongs to the site.
+  return EDITABLE_WORK_ORDER_FIELDS.filter((field) =>
+    LOCATION_FIELDS.includes(field) ? LOCATION_FIELDS.some(isChanged) : isChanged(field),
+  );
+}
+
+/** Applies the write's fields and photos, and adds the write to the log. */
+function mergeFields(
+  order: WorkOrder,
+  write: WorkOrderWrite,
+  version: Omit<AppliedWrite, 'fields'>,
+): WorkOrder {
+  const entry: AppliedWrite = { ...version, fields: [] };
+  const writes = sortWrites([...order.writes, entry]);
+  const overriddenFields = new Set(
+    writes.slice(writes.indexOf(entry) + 1).flatMap((laterWrite) => laterWrite.fields),
+  );
+  const isFirstWrite = order.writes.length === 0;
+  entry.fields =
+    isFirstWrite && entry.isCreation
+      ? [...EDITABLE_WORK_ORDER_FIELDS]
+      : getWrittenFields(order, write, overriddenFields);
+  const loggedFields = LOGGED_VALUE_FIELDS.filter(
+    (field) => isFirstWrite || entry.isCreation || entry.fields.includes(field),
+  );
+  Object.assign(entry, pick(write.body, loggedFields));
+
+  const winningFields = entry.fields.filter((field) => !overriddenFields.has(field));
+  return {
+    ...order,
+    ...pick(write.body, winningFields),
+    photoIds: writes.flatMap((loggedWrite) => loggedWrite.photoIds),
+    updatedAt: entry.at > order.updatedAt ? entry.at : order.updatedAt,
+    writes,
+  };
+}
+
+function createEscalationResetEvent(order: WorkOrder, now: string): WorkOrderEvent {
+  // The event count only grows, so it makes a unique id without a source of randomness.
+  const idSuffix = order.events.length.toString(16).padStart(UUID_NODE_LENGTH, '0');
+  return {
+    id: order.id.slice(0, -UUID_NODE_LENGTH) + idSuffix,
+    workOrderId: order.id,
+    type: 'note',
+    byUserId: null,
+    text: 'Escalation was reset because the due time moved',
+    at: now,
+    fromStatus: null,
+    toStatus: null,
+  };
+}
+
+function isRepeat(stored: WorkOrder, { sender, body }: WorkOrderWrite): boolean {
+  return stored.writes.some(
+    (write) => write.userId === sender.id && write.sentAt === body.updatedAt,
+  );
+}
+
+function assertMayWrite(order: WorkOrder, sender: WorkOrderUser): void {
+  if (!canReadWorkOrder(sender, order) && !getUnassignedAt(order.writes, sender.id)) {
+    throw new ApiError('forbidden', 'You do not have access to this work order');
+  }
+}
+
+function getAddedPhotoIds(order: WorkOrder, body: WorkOrderBody): string[] {
+  const addedPhotoIds = difference(body.photoIds, order.photoIds);
+  if (addedPhotoIds.length <= LIMITS.workOrderAddedPhotoCount) return addedPhotoIds;
+  const message = `Add at most ${LIMITS.workOrderAddedPhotoCount} photos at once`;
+  throw new ApiError('validation_failed', message, [{ path: 'photoIds', message }]);
+}
+
+/**
+ * Merges one write into the stored order, or creates the order when `stored` is `null`.
+ * Throws `ApiError` when the write is refused. The caller checks that the site, area, assignee and
+ * added photos exist.
+ */
+export function mergeWorkOrder(
+  stored: WorkOrder | null,
+  write: WorkOrderWrite,
+  nowMs: number,
+): WorkOrderMergeResult {
+  const { sender, body } = write;
+  // A write may always follow the stored copy, even when this clock is behind the one that dated it.
+  const now = new Date(
+    stored ? Math.max(nowMs, Date.parse(stored.updatedAt) + 1) : nowMs,
+  ).toISOString();
+  const isCreation = isCreationWrite(stored, body);
+  const baseOrder = stored ?? createEmptyOrder(write, now);
+  const unchangedResult = { workOrder: baseOrder, addedEvents: [], addedPhotoIds: [] };
+  if (isRepeat(baseOrder, write)) return unchangedResult;
+
+  const order = isCreation ? { ...baseOrder, createdById: sender.id } : baseOrder;
+  assertMayWrite(order, sender);
+
+  const addedPhotoIds = getAddedPhotoIds(order, body);
+  const storedEventIds = new Set(order.events.map((event) => event.id));
+  const newEvents = uniqBy(body.events, 'id')
+    .filter((event) => event.type !== 'escalated' && !storedEventIds.has(event.id))
+    .map((event) => ({
+      ...event,
+      at: clampTime(event.at, now),
+      workOrderId: order.id,
+      byUserId: sender.id,
+    }));
+  const isStoredCopy =
+    stored !== null &&
+    newEvents.length + addedPhotoIds.length === 0 &&
+    ([...EDITABLE_WORK_ORDER_FIELDS, 'status', 'updatedAt'] as const).every(
+      (field) => body[field] === stored[field],
+    );
+  if (isStoredCopy) return unchangedResult;
+
+  const edited = mergeFields(order, write, {
+    userId: sender.id,
+    sentAt: body.updatedAt,
+    at: clampTime(body.updatedAt, now),
+    isCreation,
+    photoIds: addedPhotoIds,
+  });
+  const addedEvents = acceptEvents(edited, sender, body, sortBy(newEvents, 'at'));
+  const lastEvent = addedEvents.at(-1);
+  if (lastEvent && addedPhotoIds.length > 0) lastEvent.photoIds = addedPhotoIds;
+
+  if (order.escalationLevel > 0 && edited.dueAt !== order.dueAt && edited.dueAt > now) {
+    edited.escalationLevel = 0;
+    addedEvents.push(createEscalationResetEvent(order, now));
+  }
+  const events = sortBy([...order.events, ...addedEvents], 'at');
+  return { workOrder: { ...edited, ...resolveStatus(events), events }, addedEvents, addedPhotoIds };
+}
+
+/** Returns the server's copy with unsent writes applied. A write that it would refuse is skipped. */
+export function applyPendingWrites(
+  stored: WorkOrder | null,
+  writes: readonly WorkOrderWrite[],
+  nowMs: number,
+): WorkOrder | null {
+  return writes.reduce((order, write) => {
+    try {
+      // Unsent writes keep their own time, so that the next write is dated after all of them.
+      const writeTimeMs = Math.max(nowMs, Date.parse(write.body.updatedAt));
+      return mergeWorkOrder(order, write, writeTimeMs).workOrder;
+    } catch (error) {
+      if (error instanceof ApiError) return order;
+      throw error;
+    }
+  }, stored);
+}

@@ -1,0 +1,93 @@
+import { hasPermission, type User } from '../accounts';
+import type { WorkOrder, WorkOrderStatus } from './workOrderSchemas';
+
+export type WorkOrderUser = Pick<User, 'id' | 'role'>;
+type WorkOrderParties = Pick<WorkOrder, 'assigneeId' | 'createdById'>;
+
+export type WorkOrderTransition = 'start' | 'complete' | 'close' | 'reopen' | 'cancel';
+export type WorkOrderAction = WorkOrderTransition | 'edit' | 'note';
+
+export const WORK_ORDER_TRANSITIONS: Record<
+  WorkOrderTransition,
+  { fromStatuses: WorkOrderStatus[]; toStatus: WorkOrderStatus }
+> = {
+  start: { fromStatuses: ['open'], toStatus: 'in_progress' },
+  complete: { fromStatuses: ['in_progress'], toStatus: 'completed' },
+  close: { fromStatuses: ['completed'], toStatus: 'closed' },
+  reopen: { fromStatuses: ['completed'], toStatus: 'in_progress' },
+  cancel: { fromStatuses: ['open', 'in_progress'], toStatus: 'cancelled' },
+};
+
+const TRANSITION_NAMES = Object.keys(WORK_ORDER_TRANSITIONS) as WorkOrderTransition[];
+
+/** Who may take each action, besides supervisors and admins. */
+const PARTIES_BY_ACTION: Record<WorkOrderAction, (keyof WorkOrderParties)[]> = {
+  start: ['assigneeId'],
+  complete: ['assigneeId'],
+  close: ['createdById'],
+  reopen: [],
+  cancel: ['createdById'],
+  edit: ['createdById'],
+  note: ['assigneeId', 'createdById'],
+};
+
+export const ACTIVE_WORK_ORDER_STATUSES: WorkOrderStatus[] = ['open', 'in_progress'];
+
+/** An active order still needs work, so it can be overdue and can escalate. */
+export function isActiveStatus(status: WorkOrderStatus): boolean {
+  return ACTIVE_WORK_ORDER_STATUSES.includes(status);
+}
+
+export function isFinalStatus(status: WorkOrderStatus | null): boolean {
+  return status === 'closed' || status === 'cancelled';
+}
+
+/** Returns `undefined` when no legal transition joins the two statuses. */
+export function findTransition(
+  fromStatus: WorkOrderStatus | null,
+  toStatus: WorkOrderStatus | null,
+): WorkOrderTransition | undefined {
+  return TRANSITION_NAMES.find((name) => {
+    const transition = WORK_ORDER_TRANSITIONS[name];
+    return (
+      transition.toStatus === toStatus &&
+      transition.fromStatuses.some((status) => status === fromStatus)
+    );
+  });
+}
+
+/** Checks the user's rights only, not the order's status. */
+export function hasWorkOrderRight(
+  user: WorkOrderUser,
+  order: WorkOrderParties,
+  action: WorkOrderAction,
+): boolean {
+  return (
+    hasPermission(user.role, 'manageAllWorkOrders') ||
+    PARTIES_BY_ACTION[action].some((party) => order[party] === user.id)
+  );
+}
+
+export function canReadWorkOrder(user: WorkOrderUser, order: WorkOrderParties): boolean {
+  return hasWorkOrderRight(user, order, 'note');
+}
+
+/** Returns the transitions that role and status allow, the main one first. */
+export function getWorkOrderTransitions(
+  user: WorkOrderUser,
+  order: WorkOrderParties & Pick<WorkOrder, 'status'>,
+): WorkOrderTransition[] {
+  return TRANSITION_NAMES.filter(
+    (name) =>
+      WORK_ORDER_TRANSITIONS[name].fromStatuses.includes(order.status) &&
+      hasWorkOrderRight(user, order, name),
+  );
+}
+
+/** Editing includes reassigning and moving the due time. */
+export function canEditWorkOrder(
+  user: WorkOrderUser,
+  order: WorkOrderParties & Pick<WorkOrder, 'status'>,
+): boolean {
+  return !isFinalStatus(order.status) && hasWorkOrderRight(user, order, 'edit');
+}
