@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { userSchema } from './userSchemas';
 
 const invitationSchema = z.object({
   userId: z.string(),
@@ -25,3 +26,9 @@ export const userResponsibilitiesSchema = z.object({
   ),
 });
 export type UserResponsibilities = z.infer<typeof userResponsibilitiesSchema>;
+
+/** The account that a set-password link belongs to. */
+export const passwordTokenOwnerSchema = userSchema
+  .pick({ email: true, role: true })
+  .extend({ organisationName: z.string() });
+export type PasswordTokenOwner = z.infer<typeof passwordTokenOwnerSchema>;

@@ -1,0 +1,45 @@
+import { setTimeout } from 'node:timers/promises';
+import { and, eq, gt, isNull } from 'drizzle-orm';
+import { DAY_MS, getTimestamp, MINUTE_MS } from '../../clock';
+import type { AppContext } from '../../context';
+import { emailDeliveries, users } from '../../db/schema';
+import { enqueueAccountEmail } from './invitations';
+
+/** Limits on the reset e-mails of one user, whichever clients request them. */
+const RESET_EMAIL_LIMITS = [
+  { windowMs: 60 * MINUTE_MS, maxCount: 3 },
+  { windowMs: DAY_MS, maxCount: 10 },
+];
+const MIN_REQUEST_DURATION_MS = 250;
+
+async function enqueueResetEmail({ db, clock, events }: AppContext, email: string): Promise<void> {
+  const isQueued = await db.transaction(async (transaction) => {
+    const [user] = await transaction
+      .select()
+      .from(users)
+      .where(and(eq(users.email, email), isNull(users.deactivatedAt)))
+      .for('no key update');
+    if (!user) return false;
+
+    for (const { windowMs, maxCount } of RESET_EMAIL_LIMITS) {
+      const emailCount = await transaction.$count(
+        emailDeliveries,
+        and(
+          eq(emailDeliveries.orgId, user.orgId),
+          eq(emailDeliveries.userId, user.id),
+          eq(emailDeliveries.kind, 'password_reset'),
+          gt(emailDeliveries.createdAt, getTimestamp(clock, -windowMs)),
+        ),
+      );
+      if (emailCount >= maxCount) return false;
+    }
+    await enqueueAccountEmail(transaction, clock, user, 'password_reset');
+    return true;
+  });
+  if (isQueued) events.emit('emailQueued');
+}
+
+/** Has the same result and minimum duration for a known, an unknown and a limited address. */
+export async function requestPasswordReset(context: AppContext, email: string): Promise<void> {
+  await Promise.all([setTimeout(MIN_REQUEST_DURATION_MS), enqueueResetEmail(context, email)]);
+}

@@ -1,0 +1,31 @@
+import { ApiError, type User } from '@tallywalk/core';
+import { and, eq } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { users } from '../../db/schema';
+import { matchRecords } from '../setup/setupQueries';
+
+export type UserRow = typeof users.$inferSelect;
+export type UserKey = Pick<UserRow, 'orgId' | 'id'>;
+
+export function convertToUser(row: UserRow): User {
+  const { id, orgId, name, email, role, removed, deactivatedAt } = row;
+  return { id, orgId: removed ? null : orgId, name, email, role, active: deactivatedAt === null };
+}
+
+export function matchUser({ orgId, id }: UserKey) {
+  return and(eq(users.orgId, orgId), eq(users.id, id));
+}
+
+export async function listUsers(db: Queryable, orgId: string, ids?: string[]): Promise<User[]> {
+  const rows = await db
+    .select()
+    .from(users)
+    .where(matchRecords(users, orgId, ids));
+  return rows.map(convertToUser);
+}
+
+export async function getUserRow(db: Queryable, key: UserKey): Promise<UserRow> {
+  const [row] = await db.select().from(users).where(matchUser(key));
+  if (!row) throw new ApiError('not_found', `No user has the id ${key.id}`);
+  return row;
+}

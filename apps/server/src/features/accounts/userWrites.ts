@@ -1,0 +1,111 @@
+import { ApiError, type FieldIssue, type User, type UserBody } from '@tallywalk/core';
+import { and, eq, isNull, ne } from 'drizzle-orm';
+import { getTimestamp } from '../../clock';
+import type { AppContext } from '../../context';
+import { recordChanges } from '../../db/changeLog';
+import type { Transaction } from '../../db/database';
+import { isUniqueViolation } from '../../db/errors';
+import { users } from '../../db/schema';
+import { hashPassword, verifyPassword } from '../auth/passwords';
+import { revokeUserSessions } from '../auth/sessions';
+import { runSetupTransaction } from '../setup/setupQueries';
+import { enqueueAccountEmail } from './invitations';
+import { revokePasswordTokens } from './passwordTokens';
+import { convertToUser, matchUser, type UserKey, type UserRow } from './userQueries';
+
+function createFieldConflict(message: string, issue: FieldIssue): ApiError {
+  return new ApiError('conflict', message, [issue]);
+}
+
+function isActiveAdmin(row: UserRow | undefined): boolean {
+  return row?.role === 'admin' && row.deactivatedAt === null;
+}
+
+async function assertOtherAdminExists(transaction: Transaction, row: UserRow): Promise<void> {
+  const otherAdminCount = await transaction.$count(
+    users,
+    and(
+      eq(users.orgId, row.orgId),
+      ne(users.id, row.id),
+      eq(users.role, 'admin'),
+      isNull(users.deactivatedAt),
+    ),
+  );
+  if (otherAdminCount > 0) return;
+  throw createFieldConflict(`User ${row.id} is the last active admin of the organisation`, {
+    path: row.role === 'admin' ? 'active' : 'role',
+    message: 'This is the only active admin. Make somebody else an admin first',
+  });
+}
+
+/** Stores the row that `buildRow` returns, with the effects that follow from what changed. */
+async function writeUser(
+  { db, clock, events }: AppContext,
+  key: UserKey,
+  buildRow: (stored: UserRow | undefined) => Promise<UserRow>,
+): Promise<User> {
+  const { row, isInvited } = await runSetupTransaction(db, key.orgId, async (transaction) => {
+    const [stored] = await transaction
+      .select()
+      .from(users)
+      .where(matchUser(key))
+      .for('no key update');
+    const row = await buildRow(stored);
+    if (isActiveAdmin(stored) && !isActiveAdmin(row))
+      await assertOtherAdminExists(transaction, row);
+    await transaction
+      .insert(users)
+      .values(row)
+      .onConflictDoUpdate({ target: [users.orgId, users.id], set: row });
+
+    const hasNewPassword = row.passwordHash !== stored?.passwordHash;
+    const hasNewAddressOrState =
+      row.email !== stored?.email || row.deactivatedAt !== stored.deactivatedAt;
+    if (stored && hasNewPassword) await revokeUserSessions(transaction, key.orgId, key.id);
+    if (stored && (hasNewPassword || hasNewAddressOrState)) {
+      await revokePasswordTokens(transaction, key);
+    }
+    const isInvited = hasNewAddressOrState && row.passwordHash === null && !row.deactivatedAt;
+    if (isInvited) await enqueueAccountEmail(transaction, clock, row, 'invitation');
+    await recordChanges(transaction, key.orgId, [{ entity: 'user', entityId: key.id }]);
+    return { row, isInvited };
+  });
+  if (isInvited) events.emit('emailQueued');
+  return convertToUser(row);
+}
+
+/** Keeps `storedHash` for an unchanged password, so that a repeated request signs nobody out. */
+async function resolvePasswordHash(storedHash: string | null, password: string | null) {
+  if (password === null) return storedHash;
+  const isUnchanged = storedHash !== null && (await verifyPassword(storedHash, password));
+  return isUnchanged ? storedHash : hashPassword(password);
+}
+
+/** Invites a user who has no password. Activating a removed user restores their membership. */
+export async function saveUser(context: AppContext, key: UserKey, body: UserBody): Promise<User> {
+  const { active, password, ...profile } = body;
+  try {
+    return await writeUser(context, key, async (stored) => ({
+      ...key,
+      ...profile,
+      passwordHash: await resolvePasswordHash(stored?.passwordHash ?? null, password),
+      deactivatedAt: active ? null : (stored?.deactivatedAt ?? getTimestamp(context.clock)),
+      removed: !active && stored?.removed === true,
+    }));
+  } catch (error) {
+    if (!isUniqueViolation(error, 'users_email_unique')) throw error;
+    throw createFieldConflict(`email ${body.email} belongs to another account`, {
+      path: 'email',
+      message: 'Another account has this address. Look among deactivated and removed users too',
+    });
+  }
+}
+
+/** Keeps the sessions, so that the user's phone can upload its queue as after a deactivation. */
+export function removeUser(context: AppContext, key: UserKey): Promise<User> {
+  return writeUser(context, key, async (stored) => {
+    if (!stored) throw new ApiError('not_found', `No user has the id ${key.id}`);
+    const deactivatedAt = stored.deactivatedAt ?? getTimestamp(context.clock);
+    return { ...stored, deactivatedAt, removed: true };
+  });
+}

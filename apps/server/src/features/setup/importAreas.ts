@@ -1,0 +1,71 @@
+import {
+  ApiError,
+  formatCount,
+  type AreaImportBody,
+  type AreaImportReply,
+  type RowIssue,
+} from '@tallywalk/core';
+import { sql } from 'drizzle-orm';
+import countBy from 'lodash/countBy.js';
+import sortBy from 'lodash/sortBy.js';
+import { recordChanges, type Change } from '../../db/changeLog';
+import type { Database, Transaction } from '../../db/database';
+import { parseAreaRows } from './parseAreaRows';
+import { planAreaImport, type AreaImportPlan } from './planAreaImport';
+import { listAreas, listSites, runSetupTransaction } from './setupQueries';
+
+const PREVIEW_ROW_COUNT = 100;
+const SUMMARISED_ISSUE_COUNT = 5;
+
+function assertNoIssues(unsortedIssues: RowIssue[]): void {
+  if (unsortedIssues.length === 0) return;
+  const issues = sortBy(unsortedIssues, 'row');
+  const summary = issues
+    .slice(0, SUMMARISED_ISSUE_COUNT)
+    .map(({ row, message }) => `Row ${row}: ${message}.`);
+  const message = `text has ${formatCount(issues.length, 'invalid row')}. ${summary.join(' ')}`;
+  throw new ApiError('invalid_rows', message, issues);
+}
+
+// Each list is one JSON parameter, because a statement takes 65,535 parameters at most.
+async function applyPlan(transaction: Transaction, orgId: string, plan: AreaImportPlan) {
+  await transaction.execute(sql`
+    insert into sites (org_id, id, name, recipient_emails)
+    select ${orgId}, id, name, '{}'
+    from json_to_recordset(${JSON.stringify(plan.createdSites)}) as input (id uuid, name text)`);
+  await transaction.execute(sql`
+    insert into areas (org_id, id, site_id, name, code)
+    select ${orgId}, id, "siteId", name, code
+    from json_to_recordset(${JSON.stringify(plan.writtenAreas)})
+      as input (id uuid, "siteId" uuid, name text, code text)
+    on conflict (org_id, id) do update set code = excluded.code`);
+  await recordChanges(transaction, orgId, [
+    ...plan.createdSites.map(({ id }): Change => ({ entity: 'site', entityId: id })),
+    ...plan.writtenAreas.map(({ id }): Change => ({ entity: 'area', entityId: id })),
+  ]);
+}
+
+/** Stores all rows of `text` or none. With `dryRun` it returns the same reply and stores none. */
+export async function importAreas(
+  db: Database,
+  orgId: string,
+  { text, dryRun }: AreaImportBody,
+): Promise<AreaImportReply> {
+  const { rows, issues } = parseAreaRows(text);
+  return runSetupTransaction(db, orgId, async (transaction) => {
+    const sites = await listSites(transaction, orgId);
+    const plan = planAreaImport(rows, sites, await listAreas(transaction, orgId));
+    assertNoIssues([...issues, ...plan.issues]);
+
+    const { created = 0, updated = 0, unchanged = 0 } = countBy(plan.rows, 'outcome');
+    const previewRows = sortBy(plan.rows, [(row) => row.outcome === 'unchanged', 'row']);
+    if (!dryRun) await applyPlan(transaction, orgId, plan);
+    return {
+      createdSiteCount: plan.createdSites.length,
+      createdAreaCount: created,
+      updatedAreaCount: updated,
+      unchangedCount: unchanged,
+      previewRows: previewRows.slice(0, PREVIEW_ROW_COUNT),
+    };
+  });
+}

@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { describe, expect, it } from 'vitest';
+import { parseAreaRows } from './parseAreaRows';
+
+const TABLE = [
+  ['Site', 'Area', 'Code'],
+  ['Harbour Office', 'Kitchen, level 2', '001'],
+  ['Harbour Office', 'Café; "North"', '1.10'],
+  ['Depot', 'Yard', ''],
+];
+const EXPECTED_VALUES = TABLE.slice(1).map(([site, area, code]) => [site, area, code || null]);
+
+const formatTable = (table, options = {}) => Papa.unparse(table, { newline: '\n', ...options });
+
+function parseValues(text) {
+  const { rows, issues } = parseAreaRows(text);
+  expect(issues).toEqual([]);
+  return rows.map((row) => [row.siteName, row.areaName, row.code]);
+}
+
+describe.each(['\t', ',', ';'])('with the delimiter %j', (delimiter) => {
+  const text = formatTable(TABLE, { delimiter });
+
+  it.each([
+    ['clean text', text],
+    ['a byte order mark and CRLF', `\uFEFF${text.replaceAll('\n', '\r\n')}\r\n`],
+    ['an upper-case header', text.replace(/.*/, (header) => header.toUpperCase())],
+    ['longer headings', text.replace('Site', 'Site name').replace('Code', 'Area code')],
+    ['empty rows', text.replaceAll('\n', `\n\n${delimiter}${delimiter}\n \n`)],
+    ['a title with other delimiters', `Sites, areas; codes\tMarch, 2027\n\n${text}`],
+    ['a title that starts with a quote', `"Final" list\n${text}`],
+    ['a repeated header', `${text}\n${TABLE[0].join(delimiter)}`],
+    [
+      'extra and reordered columns',
+      formatTable(
+        TABLE.map(([site, area, code]) => [code, 'Notes', area, '', site]),
+        { delimiter },
+      ),
+    ],
+    [
+      'spaces around quoted fields',
+      TABLE.map((cells) =>
+        cells.map((cell) => ` \u00A0" ${cell.replaceAll('"', '""')} "  `).join(delimiter),
+      ).join('\n'),
+    ],
+  ])('reads %s', (_, variant) => {
+    expect(parseValues(variant)).toEqual(EXPECTED_VALUES);
+  });
+
+  it('reads any name that a CSV writer has quoted', () => {
+    const name = fc
+      .string({ unit: fc.constantFrom('a', '"', ',', ';', ' ', '\n', '\t'), maxLength: 12 })
+      .filter((value) => value.trim() !== '');
+    fc.assert(
+      fc.property(fc.array(fc.tuple(name, name, name), { minLength: 1 }), (table) => {
+        expect(parseValues(formatTable([TABLE[0], ...table], { delimiter }))).toEqual(
+          table.map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ').trim())),
+        );
+      }),
+      { seed: 7, numRuns: 200 },
+    );
+  });
+});
+
+it('keeps the quotes that a spreadsheet copies unescaped', () => {
+  expect(parseValues('Site\tArea\nSchool\t"A" Block\nSchool\t6" pipe room')).toEqual([
+    ['School', '"A" Block', null],
+    ['School', '6" pipe room', null],
+  ]);
+});
+
+it.each([
+  ['Depot,Yard', 1, 'No header found'],
+  ['Title\nSite,Area', 2, 'no rows below the header'],
+  ['Site,Area,area\nDepot,Yard,120', 1, 'More than one column is named Area'],
+  ['Title\n\nSite,Area\n\n,Yard', 5, 'Site is empty'],
+  ['Site,Area\nDepot', 2, 'Area is empty'],
+  [`Site,Area,Code\nDepot,Yard,${'9'.repeat(121)}`, 2, 'Code is longer than 120'],
+  ['Site,Area\nDepot,Yard, north', 2, 'More cells than the header'],
+  ['Site,Area\nDepot,"Yard\nDepot,Gate', 2, 'quotation mark is not closed'],
+])('names the row and the cause for %j', (text, row, cause) => {
+  expect(parseAreaRows(text).issues).toEqual([{ row, message: expect.stringContaining(cause) }]);
+});
+
+it('accepts 50,000 rows and refuses one more', () => {
+  const text = `Title\nSite,Area\n${'a,b\n'.repeat(50_000)}`;
+  expect(parseAreaRows(text).rows).toHaveLength(50_000);
+  expect(() => parseAreaRows(`${text}a,b`)).toThrow('at most 50,000 rows');
+});

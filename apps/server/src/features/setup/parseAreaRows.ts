@@ -1,0 +1,148 @@
+import { ApiError, cleanText, LIMITS, type RowIssue } from '@tallywalk/core';
+import Papa from 'papaparse';
+
+export interface AreaRow {
+  /** Counted from 1, including title, header and empty rows. */
+  row: number;
+  siteName: string;
+  areaName: string;
+  code: string | null;
+}
+
+interface SourceRow {
+  row: number;
+  cells: string[];
+  hasQuoteError: boolean;
+}
+
+const DELIMITERS = ['\t', ',', ';'];
+const MAX_TITLE_ROW_COUNT = 50;
+const ZERO_WIDTH_CHARACTERS = /[\u200B\uFEFF]/g;
+
+/** In order of precedence, where a header has several. */
+const HEADINGS_BY_COLUMN = {
+  Site: ['site', 'site name', 'sites'],
+  Area: ['area', 'area name', 'areas'],
+  Code: ['code', 'area code', 'code optional', 'codes'],
+};
+type ColumnName = keyof typeof HEADINGS_BY_COLUMN;
+const COLUMN_NAMES: ColumnName[] = ['Site', 'Area', 'Code'];
+
+function normaliseCell(cell: string): string {
+  return cell.replace(/\s+/g, ' ').trim().normalize();
+}
+
+/** Folds letter case and white space. Accents and leading zeros stay significant. */
+export function getMatchKey(text: string): string {
+  return normaliseCell(text).toUpperCase();
+}
+
+/** Reads at most `maxRowCount` non-empty rows. */
+function readRows(text: string, delimiter: string, maxRowCount: number): SourceRow[] {
+  // Papa Parse takes any quote in a field's first position as an opening quote, and no other. So
+  // spaces around a quoted field are removed, and one is put before text like `"A" Block`.
+  const quotedField = new RegExp(
+    `(?<=^|[${delimiter}\\n]) *(?:("[^"]*(?:""[^"]*)*") *(?=[${delimiter}\\n]|$)|("[^"${delimiter}\\n]*"))`,
+    'g',
+  );
+  const rows: SourceRow[] = [];
+  let row = 0;
+  Papa.parse<string[]>(
+    text.replace(quotedField, (_, field?: string, prefix?: string) => field ?? ` ${prefix}`),
+    {
+      delimiter,
+      newline: '\n',
+      step: ({ data, errors }, parser) => {
+        row++;
+        const cells = data.map(normaliseCell);
+        if (cells.some(Boolean)) rows.push({ row, cells, hasQuoteError: errors.length > 0 });
+        if (rows.length === maxRowCount) parser.abort();
+      },
+    },
+  );
+  return rows;
+}
+
+function findColumnIndexes({ cells }: SourceRow, columnName: ColumnName): number[] {
+  const headings = cells.map((cell) =>
+    cell
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N}]+/gu, ' ')
+      .trim(),
+  );
+  const match = HEADINGS_BY_COLUMN[columnName].find((heading) => headings.includes(heading));
+  return headings.flatMap((heading, index) => (heading === match ? [index] : []));
+}
+
+/** The header decides the delimiter, because a title row misleads a guess from field counts. */
+function findHeader(text: string) {
+  const candidates = DELIMITERS.flatMap((delimiter) => {
+    const header = readRows(text, delimiter, MAX_TITLE_ROW_COUNT + 1).find(
+      (row) => findColumnIndexes(row, 'Site').length && findColumnIndexes(row, 'Area').length,
+    );
+    return header ? [{ ...header, delimiter }] : [];
+  });
+  return candidates.sort((left, right) => left.row - right.row)[0];
+}
+
+function findRowError(sourceRow: SourceRow, values: string[], columnCount: number) {
+  if (sourceRow.hasQuoteError) return 'A quotation mark is not closed';
+  if (sourceRow.cells.slice(columnCount).some(Boolean)) {
+    return 'More cells than the header has. Put a name with a comma or semicolon in quotation marks';
+  }
+  for (const [index, columnName] of COLUMN_NAMES.entries()) {
+    const value = values[index] ?? '';
+    if (value === '' && columnName !== 'Code') return `${columnName} is empty`;
+    if (value.length > LIMITS.nameLength && [...value].length > LIMITS.nameLength) {
+      return `${columnName} is longer than ${LIMITS.nameLength} characters`;
+    }
+  }
+  return undefined;
+}
+
+/** Reads the Site, Area and Code columns of text that was pasted from a spreadsheet. */
+export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: RowIssue[] } {
+  const text = cleanText(pastedText)
+    .replace(ZERO_WIDTH_CHARACTERS, '')
+    .replaceAll('\u00A0', ' ')
+    .replace(/\r\n?/g, '\n');
+  const rejectRow = (row: number, message: string) => ({ rows: [], issues: [{ row, message }] });
+
+  const header = findHeader(text);
+  if (!header) {
+    return rejectRow(1, 'No header found. Add a row that names the columns Site and Area');
+  }
+  const columnIndexes = COLUMN_NAMES.map((columnName) => findColumnIndexes(header, columnName));
+  const repeatedName = COLUMN_NAMES[columnIndexes.findIndex((indexes) => indexes.length > 1)];
+  if (repeatedName) return rejectRow(header.row, `More than one column is named ${repeatedName}`);
+
+  const maxRowCount = MAX_TITLE_ROW_COUNT + LIMITS.importRowCount + 2;
+  const sourceRows = readRows(text, header.delimiter, maxRowCount).filter(
+    ({ row }) => row > header.row,
+  );
+  if (sourceRows.length > LIMITS.importRowCount) {
+    const limit = LIMITS.importRowCount.toLocaleString('en');
+    throw new ApiError('payload_too_large', `Paste at most ${limit} rows at a time`);
+  }
+
+  const getValues = ({ cells }: SourceRow) =>
+    columnIndexes.map(([index = -1]) => cells[index] ?? '');
+  const headerKey = getValues(header).join('\t').toUpperCase();
+  // A name cannot contain a tab, so surplus cells are a fault with the other delimiters only.
+  const columnCount = header.delimiter === '\t' ? Infinity : header.cells.length;
+  const rows: AreaRow[] = [];
+  const issues: RowIssue[] = [];
+  for (const sourceRow of sourceRows) {
+    const values = getValues(sourceRow);
+    const isRepeatedHeader = values.join('\t').toUpperCase() === headerKey;
+    if (!sourceRow.hasQuoteError && (isRepeatedHeader || !values.some(Boolean))) continue;
+
+    const [siteName = '', areaName = '', code] = values;
+    const message = findRowError(sourceRow, values, columnCount);
+    if (message) issues.push({ row: sourceRow.row, message });
+    else rows.push({ row: sourceRow.row, siteName, areaName, code: code || null });
+  }
+  return rows.length + issues.length > 0
+    ? { rows, issues }
+    : rejectRow(header.row, 'There are no rows below the header');
+}

@@ -1,0 +1,95 @@
+import {
+  areaBodySchema,
+  areaImportBodySchema,
+  areaImportReplySchema,
+  areaSchema,
+  escalationRuleBodySchema,
+  escalationRuleSchema,
+  idParamsSchema,
+  organisationBodySchema,
+  organisationSchema,
+  siteBodySchema,
+  siteSchema,
+  templateBodySchema,
+  templateSchema,
+} from '@tallywalk/core';
+import type { z } from 'zod';
+import type { App, AppContext } from '../../context';
+import { importAreas } from './importAreas';
+import {
+  saveArea,
+  saveEscalationRule,
+  saveOrganisation,
+  saveSite,
+  saveTemplate,
+} from './setupWrites';
+
+const config = { access: 'manageSetup' } as const;
+const tags = ['Set-up'];
+
+function createPutOptions<Body extends z.ZodType, Reply extends z.ZodType>(
+  summary: string,
+  body: Body,
+  reply: Reply,
+) {
+  const schema = { tags, summary, params: idParamsSchema, body, response: { 200: reply } };
+  return { config, schema };
+}
+
+export function registerSetupRoutes(app: App, { db }: AppContext): void {
+  app.put(
+    '/admin/organisation',
+    {
+      config,
+      schema: {
+        tags,
+        summary: "Change the organisation's name and time zone",
+        body: organisationBodySchema,
+        response: { 200: organisationSchema },
+      },
+    },
+    ({ user, body }) => saveOrganisation(db, { ...body, id: user.orgId }),
+  );
+
+  app.put(
+    '/admin/sites/:id',
+    createPutOptions('Create or replace a site', siteBodySchema, siteSchema),
+    ({ user, params, body }) => saveSite(db, { ...body, ...params, orgId: user.orgId }),
+  );
+
+  app.put(
+    '/admin/areas/:id',
+    createPutOptions('Create or replace an area', areaBodySchema, areaSchema),
+    ({ user, params, body }) => saveArea(db, { ...body, ...params, orgId: user.orgId }),
+  );
+
+  app.put(
+    '/admin/templates/:id',
+    createPutOptions('Create a template or its next version', templateBodySchema, templateSchema),
+    ({ user, params, body }) => saveTemplate(db, { ...body, ...params, orgId: user.orgId }),
+  );
+
+  app.put(
+    '/admin/escalation-rules/:id',
+    createPutOptions(
+      'Create or replace an escalation rule',
+      escalationRuleBodySchema,
+      escalationRuleSchema,
+    ),
+    ({ user, params, body }) => saveEscalationRule(db, { ...body, ...params, orgId: user.orgId }),
+  );
+
+  app.post(
+    '/admin/imports/areas',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Create sites and areas from spreadsheet rows',
+        body: areaImportBodySchema,
+        response: { 200: areaImportReplySchema },
+      },
+    },
+    ({ user, body }) => importAreas(db, user.orgId, body),
+  );
+}

@@ -1,0 +1,122 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  ApiError,
+  type Area,
+  type EscalationRule,
+  type FieldIssue,
+  type Organisation,
+  type Site,
+  type Template,
+} from '@tallywalk/core';
+import { eq } from 'drizzle-orm';
+import sortBy from 'lodash/sortBy.js';
+import { recordChanges } from '../../db/changeLog';
+import type { Database, Transaction } from '../../db/database';
+import {
+  areas,
+  escalationRules,
+  organisations,
+  sites,
+  templates,
+  templateVersions,
+  users,
+} from '../../db/schema';
+import { listTemplates, matchRecords, runSetupTransaction } from './setupQueries';
+
+/** `ids` must be distinct. `path` is the field of the body that holds them. */
+async function assertReferencesExist(
+  transaction: Transaction,
+  table: typeof escalationRules | typeof sites | typeof users,
+  { orgId, ids, path }: { orgId: string; ids: string[]; path: string },
+): Promise<void> {
+  if ((await transaction.$count(table, matchRecords(table, orgId, ids))) === ids.length) return;
+  const issues: FieldIssue[] = [{ path, message: 'This no longer exists. Choose another' }];
+  throw new ApiError(
+    'unknown_reference',
+    `${path} must refer to records of the organisation, got ${ids.join(', ')}`,
+    issues,
+  );
+}
+
+export async function saveOrganisation(db: Database, organisation: Organisation) {
+  await db.update(organisations).set(organisation).where(eq(organisations.id, organisation.id));
+  return organisation;
+}
+
+export function saveSite(db: Database, site: Site): Promise<Site> {
+  const { orgId, id, escalationRuleId } = site;
+  return runSetupTransaction(db, orgId, async (transaction) => {
+    if (escalationRuleId !== null) {
+      const reference = { orgId, ids: [escalationRuleId], path: 'escalationRuleId' };
+      await assertReferencesExist(transaction, escalationRules, reference);
+    }
+    await transaction
+      .insert(sites)
+      .values(site)
+      .onConflictDoUpdate({ target: [sites.orgId, sites.id], set: site });
+    await recordChanges(transaction, orgId, [{ entity: 'site', entityId: id }]);
+    return site;
+  });
+}
+
+export function saveArea(db: Database, area: Area & { orgId: string }): Promise<Area> {
+  const { orgId, id, siteId } = area;
+  return runSetupTransaction(db, orgId, async (transaction) => {
+    await assertReferencesExist(transaction, sites, { orgId, ids: [siteId], path: 'siteId' });
+    const { rowCount } = await transaction
+      .insert(areas)
+      .values(area)
+      .onConflictDoUpdate({
+        target: [areas.orgId, areas.id],
+        set: area,
+        // Work queued on phones names both the site and the area, and a move would invalidate it.
+        setWhere: eq(areas.siteId, siteId),
+      });
+    if (rowCount === 0) {
+      throw new ApiError('conflict', `siteId of area ${id} cannot change; create another area`);
+    }
+    await recordChanges(transaction, orgId, [{ entity: 'area', entityId: id }]);
+    return area;
+  });
+}
+
+/** A change to `items` or `passThreshold` creates a version. Stored versions never change. */
+export function saveTemplate(db: Database, input: Omit<Template, 'version'>): Promise<Template> {
+  const { orgId, id, name, archived, passThreshold } = input;
+  const items = sortBy(input.items, 'order');
+  return runSetupTransaction(db, orgId, async (transaction) => {
+    const [stored] = await listTemplates(transaction, orgId, [id]);
+    const isSameContent =
+      stored?.passThreshold === passThreshold && isDeepStrictEqual(stored.items, items);
+    const version = (stored?.version ?? 0) + (isSameContent ? 0 : 1);
+
+    const row = { orgId, id, name, archived, version };
+    await transaction
+      .insert(templates)
+      .values(row)
+      .onConflictDoUpdate({ target: [templates.orgId, templates.id], set: row });
+    if (!isSameContent) {
+      await transaction
+        .insert(templateVersions)
+        .values({ orgId, templateId: id, version, passThreshold, items });
+    }
+    await recordChanges(transaction, orgId, [{ entity: 'template', entityId: id }]);
+    return { ...row, passThreshold, items };
+  });
+}
+
+export function saveEscalationRule(db: Database, rule: EscalationRule): Promise<EscalationRule> {
+  const { orgId, id } = rule;
+  return runSetupTransaction(db, orgId, async (transaction) => {
+    for (const [levelIndex, { notifyUserIds }] of rule.levels.entries()) {
+      const path = `levels.${levelIndex}.notifyUserIds`;
+      await assertReferencesExist(transaction, users, { orgId, ids: notifyUserIds, path });
+    }
+    await transaction
+      .insert(escalationRules)
+      .values(rule)
+      .onConflictDoUpdate({ target: [escalationRules.orgId, escalationRules.id], set: rule });
+    await recordChanges(transaction, orgId, [{ entity: 'escalation_rule', entityId: id }]);
+    return rule;
+  });
+}

@@ -1,0 +1,50 @@
+import { describe, expect, it } from 'vitest';
+import { parseLabelList, parseRecipientList } from './pastedLists';
+
+describe('parseRecipientList', () => {
+  it.each([
+    "ana@example.org\nb.o'neil@example.org",
+    " ana@example.org,b.o'neil@example.org, ",
+    "ana@example.org b.o'neil@example.org",
+    "ana@example.org;\r\n\r\nb.o'neil@example.org;",
+    "ana@example.org and b.o'neil@example.org.",
+    "Reyes, Ana <ana@example.org>; O'Neil, Ben <b.o'neil@example.org>",
+    `To: "Reyes, Ana" <ana@example.org>, ben.oneil <b.o'neil@example.org>`,
+    "'ana@example.org'; Ben (b.o'neil@example.org)",
+    "mailto:ana@example.org, \u202Ab.o'neil@example.org\u202C",
+    "Reyes, Ana\tana@example.org\nBen\tb.o'neil@example.org\tFacilities",
+  ])('reads %j', (text) => {
+    expect(parseRecipientList(text)).toEqual(['ana@example.org', "b.o'neil@example.org"]);
+  });
+
+  it.each([
+    ['ana@example.org, Ben Smith', 'Ben Smith'],
+    ['ana@example.org ben.example.org', 'ben.example.org'],
+    ['ana@example.org, Ben <ben.example.org>', 'ben.example.org'],
+    ['ana@example.org\nben@', 'ben@'],
+  ])('keeps the malformed entry of %j for validation', (text, expectedEntry) => {
+    expect(parseRecipientList(text)).toEqual(['ana@example.org', expectedEntry]);
+  });
+});
+
+describe('parseLabelList', () => {
+  it.each([
+    'Floors\nBins emptied',
+    '\r\n  Floors  \r\n\r\nBins   emptied\t\r\n',
+    '• Floors\n•Bins emptied',
+    '- Floors\n* Bins emptied\n-',
+    '1. Floors\n2) Bins emptied',
+    '1.1\tFloors\nb.\tBins emptied',
+    '- [ ] Floors\n☐ Bins emptied',
+    '(a) Floors\n\uF0B7\tBins emptied',
+  ])('reads %j', (text) => {
+    expect(parseLabelList(text)).toEqual(['Floors', 'Bins emptied']);
+  });
+
+  it.each(['2 exits are clear', '1.5 m clearance', '-18 °C in the freezer', 'E. coli swab taken'])(
+    'keeps %j whole',
+    (label) => {
+      expect(parseLabelList(label)).toEqual([label]);
+    },
+  );
+});
