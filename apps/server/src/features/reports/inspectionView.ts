@@ -1,0 +1,83 @@
+import { getItemOutcomes, type ItemOutcome } from '@tallywalk/core';
+import { and, eq } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import {
+  areas,
+  inspections,
+  organisations,
+  sites,
+  templates,
+  templateVersions,
+  users,
+} from '../../db/schema';
+
+/** An inspection with its names, as the score e-mail, the recipient's page and the PDF show it. */
+export interface InspectionView {
+  id: string;
+  orgId: string;
+  organisationName: string;
+  timeZone: string;
+  siteName: string;
+  areaName: string;
+  areaCode: string | null;
+  templateName: string;
+  inspectorName: string;
+  startedAt: string;
+  submittedAt: string;
+  scorePercent: number;
+  passed: boolean;
+  passThreshold: number;
+  answeredCount: number;
+  /** One for each item of the template version, in template order. */
+  outcomes: ItemOutcome[];
+}
+
+export async function loadInspectionView(
+  db: Queryable,
+  orgId: string,
+  inspectionId: string,
+): Promise<InspectionView | null> {
+  const [row] = await db
+    .select({
+      organisationName: organisations.name,
+      timeZone: organisations.timeZone,
+      siteName: sites.name,
+      areaName: areas.name,
+      areaCode: areas.code,
+      templateName: templates.name,
+      inspectorName: users.name,
+      startedAt: inspections.startedAt,
+      submittedAt: inspections.submittedAt,
+      scoreTenths: inspections.scoreTenths,
+      passed: inspections.passed,
+      answeredCount: inspections.answeredCount,
+      results: inspections.results,
+      passThreshold: templateVersions.passThreshold,
+      items: templateVersions.items,
+    })
+    .from(inspections)
+    .innerJoin(organisations, eq(organisations.id, orgId))
+    .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, inspections.siteId)))
+    .innerJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, inspections.areaId)))
+    .innerJoin(users, and(eq(users.orgId, orgId), eq(users.id, inspections.inspectorId)))
+    .innerJoin(templates, and(eq(templates.orgId, orgId), eq(templates.id, inspections.templateId)))
+    .innerJoin(
+      templateVersions,
+      and(
+        eq(templateVersions.orgId, orgId),
+        eq(templateVersions.templateId, inspections.templateId),
+        eq(templateVersions.version, inspections.templateVersion),
+      ),
+    )
+    .where(and(eq(inspections.orgId, orgId), eq(inspections.id, inspectionId)));
+  if (!row) return null;
+
+  const { scoreTenths, results, items, ...fields } = row;
+  return {
+    ...fields,
+    id: inspectionId,
+    orgId,
+    scorePercent: scoreTenths / 10,
+    outcomes: getItemOutcomes({ items, passThreshold: fields.passThreshold }, results),
+  };
+}
