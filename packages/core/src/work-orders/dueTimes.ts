@@ -1,4 +1,4 @@
-import { formatCount } from '../common';
+import { formatDuration } from '../reports';
 import { isActiveStatus } from './permissions';
 import type { Priority, WorkOrder } from './workOrderSchemas';
 
@@ -23,16 +23,9 @@ export function isOverdue(order: DueState, nowMs: number): boolean {
   return isActiveStatus(order.status) && Date.parse(order.dueAt) < nowMs;
 }
 
-/** Formats in one unit, rounded down: `11 minutes`, `5 hours`, `3 days`. */
-export function formatLateness(durationMs: number): string {
-  if (durationMs >= 2 * DAY_MS) return formatCount(Math.floor(durationMs / DAY_MS), 'day');
-  if (durationMs >= 2 * HOUR_MS) return formatCount(Math.floor(durationMs / HOUR_MS), 'hour');
-  return formatCount(Math.max(1, Math.floor(durationMs / MINUTE_MS)), 'minute');
-}
-
 /** Returns `5 hours overdue`, or `null` when the order is not overdue. */
 export function describeOverdue(order: DueState, nowMs: number): string | null {
   return isOverdue(order, nowMs)
-    ? `${formatLateness(nowMs - Date.parse(order.dueAt))} overdue`
+    ? `${formatDuration(nowMs - Date.parse(order.dueAt))} overdue`
     : null;
 }

@@ -31,7 +31,7 @@ export function getNextEscalation(
 }
 
 /** Returns the level's active users, or the active admins when it has none. */
-export function getLevelUsers<Candidate extends EscalationUser>(
+function getLevelUsers<Candidate extends EscalationUser>(
   notifyUserIds: readonly string[],
   users: readonly Candidate[],
 ): Candidate[] {
@@ -59,4 +59,27 @@ export function describeNextEscalation(
       ? 'in the next few minutes'
       : `after ${context.formatTime(new Date(next.thresholdMs).toISOString())}`;
   return `Goes to level ${next.level} (${names.join(', ')}) ${timeText}`;
+}
+
+/** `admin` stands in for a level with no active user. */
+export type EscalationReason = 'level' | 'admin' | 'assignee' | 'creator';
+
+/** Returns the active users to e-mail about one level, each once, with the reason. */
+export function getEscalationReasons(
+  order: Pick<WorkOrder, 'assigneeId' | 'createdById'>,
+  notifyUserIds: readonly string[],
+  users: readonly EscalationUser[],
+): Map<string, EscalationReason> {
+  const reasonByUserId = new Map<string, EscalationReason>(
+    getLevelUsers(notifyUserIds, users).map(({ id }) => [
+      id,
+      notifyUserIds.includes(id) ? 'level' : 'admin',
+    ]),
+  );
+  const isActive = (userId: string) => users.some((user) => user.active && user.id === userId);
+  if (isActive(order.assigneeId)) reasonByUserId.set(order.assigneeId, 'assignee');
+  if (isActive(order.createdById) && !reasonByUserId.has(order.createdById)) {
+    reasonByUserId.set(order.createdById, 'creator');
+  }
+  return reasonByUserId;
 }

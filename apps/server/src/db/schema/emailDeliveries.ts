@@ -1,6 +1,25 @@
-import { EMAIL_STATUSES } from '@tallywalk/core';
-import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  EMAIL_KINDS,
+  EMAIL_STATUSES,
+  type EscalationReason,
+  type NotificationReason,
+} from '@tallywalk/core';
+import { sql } from 'drizzle-orm';
+import { index, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columnTypes';
+
+export interface NotificationPayload {
+  authorId: string;
+  reasons: NotificationReason[];
+  /** The events that the write added. */
+  eventIds: string[];
+}
+
+export interface EscalationPayload {
+  eventId: string;
+  level: number;
+  reason: EscalationReason;
+}
 
 /** The transactional outbox: one row for each recipient of each message. */
 export const emailDeliveries = pgTable(
@@ -8,13 +27,19 @@ export const emailDeliveries = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     orgId: uuid().notNull(),
-    kind: text({
-      enum: ['score', 'work_order', 'escalation', 'invitation', 'password_reset', 'test'],
-    }).notNull(),
+    kind: text({ enum: EMAIL_KINDS }).notNull(),
+    /** Lower values are sent first. */
+    queueRank: smallint().generatedAlwaysAs(
+      sql`case kind when 'score' then 3 when 'work_order' then 2 when 'escalation' then 1 else 0 end`,
+    ),
     recipientEmail: text().notNull(),
     userId: uuid(),
     inspectionId: uuid(),
     workOrderId: uuid(),
+    /** Set when `kind` is `work_order`. */
+    notification: jsonb().$type<NotificationPayload>(),
+    /** Set when `kind` is `escalation`. */
+    escalation: jsonb().$type<EscalationPayload>(),
     /** Ends the recipient's link in a score e-mail. */
     linkToken: text(),
     /** Set at the first attempt. */
@@ -30,5 +55,17 @@ export const emailDeliveries = pgTable(
   (table) => [
     index('email_deliveries_inspection').on(table.orgId, table.inspectionId),
     index('email_deliveries_link_token').on(table.linkToken),
+    index('email_deliveries_escalation')
+      .on(table.orgId, table.workOrderId)
+      .where(sql`kind = 'escalation'`),
+    index('email_deliveries_queue')
+      .on(table.queueRank, table.nextAttemptAt)
+      .where(sql`status = 'pending'`),
+    index('email_deliveries_log').on(table.orgId, table.createdAt, table.id),
+    index('email_deliveries_failed')
+      .on(table.orgId, table.createdAt, table.id)
+      .where(sql`status = 'failed'`),
   ],
 );
+
+export type EmailDeliveryRow = typeof emailDeliveries.$inferSelect;

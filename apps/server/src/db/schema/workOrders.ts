@@ -1,5 +1,11 @@
-import { PRIORITIES, WORK_ORDER_STATUSES, type WorkOrderEvent } from '@tallywalk/core';
-import { jsonb, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  PRIORITIES,
+  WORK_ORDER_STATUSES,
+  type AppliedWrite,
+  type WorkOrderEvent,
+} from '@tallywalk/core';
+import { sql } from 'drizzle-orm';
+import { index, jsonb, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columnTypes';
 
 export const workOrders = pgTable(
@@ -25,6 +31,16 @@ export const workOrders = pgTable(
     createdAt: isoTimestamp().notNull(),
     updatedAt: isoTimestamp().notNull(),
     events: jsonb().$type<WorkOrderEvent[]>().notNull(),
+    writes: jsonb().$type<AppliedWrite[]>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.orgId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.orgId, table.id] }),
+    index('work_orders_created').on(table.orgId, table.createdAt, table.id),
+    index('work_orders_inspection').on(table.orgId, table.inspectionId),
+    index('work_orders_assignee').on(table.orgId, table.assigneeId),
+    index('work_orders_creator').on(table.orgId, table.createdById),
+    index('work_orders_active')
+      .on(table.dueAt)
+      .where(sql`status in ('open', 'in_progress')`),
+  ],
 );

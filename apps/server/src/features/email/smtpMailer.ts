@@ -1,0 +1,39 @@
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../../settings';
+import type { Mailer } from './mailer';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+const MAX_CONNECTION_COUNT = 10;
+
+/** `timeoutMs` bounds each wait for the mail server: look-up, connection, greeting and reply. */
+export function createSmtpMailer(
+  { smtpUrl, mailFrom }: Pick<Settings, 'smtpUrl' | 'mailFrom'>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    pool: true,
+    maxConnections: MAX_CONNECTION_COUNT,
+    // One requeue covers a pooled connection that the server has closed; the outbox does the rest.
+    maxRequeues: 1,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+
+  return {
+    async sendMessage({ to, ...message }) {
+      await transport.sendMail({
+        ...message,
+        from: mailFrom,
+        // An address object is never parsed as a list of addresses.
+        to: { name: '', address: to },
+        headers: { 'Auto-Submitted': 'auto-generated' },
+      });
+    },
+    close: () => transport.close(),
+  };
+}
