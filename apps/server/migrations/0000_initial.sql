@@ -43,10 +43,13 @@ CREATE TABLE "email_deliveries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"kind" text NOT NULL,
+	"queue_rank" smallint GENERATED ALWAYS AS (case kind when 'score' then 3 when 'work_order' then 2 when 'escalation' then 1 else 0 end) STORED,
 	"recipient_email" text NOT NULL,
 	"user_id" uuid,
 	"inspection_id" uuid,
 	"work_order_id" uuid,
+	"notification" jsonb,
+	"escalation" jsonb,
 	"link_token" text,
 	"subject" text,
 	"status" text DEFAULT 'pending' NOT NULL,
@@ -184,6 +187,7 @@ CREATE TABLE "work_orders" (
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"events" jsonb NOT NULL,
+	"writes" jsonb NOT NULL,
 	CONSTRAINT "work_orders_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
@@ -202,10 +206,19 @@ CREATE INDEX "password_tokens_user" ON "password_tokens" USING btree ("org_id","
 CREATE INDEX "changes_sequence" ON "changes" USING btree ("org_id","sequence");--> statement-breakpoint
 CREATE INDEX "email_deliveries_inspection" ON "email_deliveries" USING btree ("org_id","inspection_id");--> statement-breakpoint
 CREATE INDEX "email_deliveries_link_token" ON "email_deliveries" USING btree ("link_token");--> statement-breakpoint
+CREATE INDEX "email_deliveries_escalation" ON "email_deliveries" USING btree ("org_id","work_order_id") WHERE kind = 'escalation';--> statement-breakpoint
+CREATE INDEX "email_deliveries_queue" ON "email_deliveries" USING btree ("queue_rank","next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "email_deliveries_log" ON "email_deliveries" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "email_deliveries_failed" ON "email_deliveries" USING btree ("org_id","created_at","id") WHERE status = 'failed';--> statement-breakpoint
 CREATE INDEX "inspections_submitted" ON "inspections" USING btree ("org_id","submitted_at","id","site_id","area_id","template_id","score_tenths","passed");--> statement-breakpoint
 CREATE INDEX "access_tokens_session" ON "access_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "sessions_refresh_token" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
 CREATE INDEX "sessions_previous_refresh_token" ON "sessions" USING btree ("previous_refresh_token_hash");--> statement-breakpoint
 CREATE INDEX "sign_in_failures_attempt_key" ON "sign_in_failures" USING btree ("attempt_key");--> statement-breakpoint
-CREATE INDEX "areas_site" ON "areas" USING btree ("org_id","site_id");
+CREATE INDEX "areas_site" ON "areas" USING btree ("org_id","site_id");--> statement-breakpoint
+CREATE INDEX "work_orders_created" ON "work_orders" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "work_orders_inspection" ON "work_orders" USING btree ("org_id","inspection_id");--> statement-breakpoint
+CREATE INDEX "work_orders_assignee" ON "work_orders" USING btree ("org_id","assignee_id");--> statement-breakpoint
+CREATE INDEX "work_orders_creator" ON "work_orders" USING btree ("org_id","created_by_id");--> statement-breakpoint
+CREATE INDEX "work_orders_active" ON "work_orders" USING btree ("due_at") WHERE status in ('open', 'in_progress');
