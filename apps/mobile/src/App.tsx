@@ -1,0 +1,93 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useMemo, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SnackbarProvider } from './components/common/SnackbarProvider';
+import { OverlayHost } from './components/dialogs/Overlay';
+import { AppContext, useSession } from './hooks/appContext';
+import { CurrentTimeProvider } from './hooks/currentTime';
+import { AppNavigator } from './navigation/AppNavigator';
+import type { BuildSettings, PlatformAdapters } from './platform/adapters';
+import type { DatePickerComponent } from './platform/datePicker';
+import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
+import { UnreadableStorageScreen } from './screens/recovery/UnreadableStorageScreen';
+import { createAppRuntime } from './store/appRuntime';
+import { ThemeProvider, useTheme } from './theme';
+import { FONT_ASSETS } from './theme/fonts';
+import { createPaperTheme } from './theme/libraryThemes';
+
+interface AppProps {
+  adapters: PlatformAdapters;
+  settings: BuildSettings;
+  DatePicker: DatePickerComponent;
+}
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(props: AppProps) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <ErrorBoundary>
+            <RuntimeProviders {...props} />
+          </ErrorBoundary>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RuntimeProviders({ adapters, settings, DatePicker }: AppProps) {
+  const [runtime] = useState(() => createAppRuntime(adapters, settings));
+  const dependencies = useMemo(
+    () => ({ adapters, DatePicker, sessionStore: runtime.sessionStore }),
+    [adapters, DatePicker, runtime],
+  );
+  const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const paperTheme = useMemo(
+    () => createPaperTheme(theme, isMotionReduced),
+    [theme, isMotionReduced],
+  );
+
+  useEffect(() => {
+    void runtime.start();
+    return () => runtime.stop();
+  }, [runtime]);
+
+  // PaperProvider would reset `animation.scale` to 1, which undoes reduced motion.
+  return (
+    <AppContext value={dependencies}>
+      <PaperThemeProvider theme={paperTheme}>
+        <CurrentTimeProvider>
+          <SnackbarProvider>
+            <StartupGate />
+          </SnackbarProvider>
+        </CurrentTimeProvider>
+      </PaperThemeProvider>
+    </AppContext>
+  );
+}
+
+/** Keeps the splash screen up until the fonts and the cached session have loaded. */
+function StartupGate() {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const phase = useSession((state) => state.phase);
+  const isReady = (areFontsLoaded || fontError !== null) && phase !== 'starting';
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (phase !== 'storage_unreadable') return <AppNavigator />;
+  return (
+    <OverlayHost>
+      <UnreadableStorageScreen />
+    </OverlayHost>
+  );
+}

@@ -1,0 +1,97 @@
+import { RADII } from '@tallywalk/core';
+import { createContext, useContext } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type ViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { MIN_TARGET_SIZE, useTheme } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: 'filled' | 'outlined' | 'tonal' | 'text';
+  tone?: 'primary' | 'error';
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const IsInButtonRowContext = createContext(false);
+
+/** Shares its width between the buttons in it, and wraps those that do not fit. */
+export function ButtonRow({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+  return (
+    <View style={[styles.row, style]}>
+      <IsInButtonRowContext value>{children}</IsInButtonRowContext>
+    </View>
+  );
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  tone = 'primary',
+  icon,
+  trailingIcon,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const isInRow = useContext(IsInButtonRowContext);
+  const contentColor = variant === 'filled' ? 'onPrimary' : tone;
+  const variantStyle = {
+    filled: { backgroundColor: colors[tone], borderColor: colors[tone] },
+    outlined: { borderColor: colors[tone] },
+    tonal: { backgroundColor: colors.card, borderColor: colors.border },
+    text: styles.textButton,
+  }[variant];
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, variantStyle, isInRow && styles.rowButton, style]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
+      {icon && !isLoading && <Icon name={icon} color={contentColor} />}
+      <AppText variant="label" color={contentColor} style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} color={contentColor} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  rowButton: { flexGrow: 1, maxWidth: '100%' },
+  textButton: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 8, borderWidth: 0 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

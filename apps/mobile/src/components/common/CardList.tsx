@@ -1,0 +1,29 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CARD_GAP, SCREEN_MARGIN } from '../../theme';
+
+// Anchoring would keep a row in place when a filter or a new record changes the rows above it.
+const NO_ANCHORING = { disabled: true };
+
+function CardSeparator() {
+  return <View style={styles.separator} />;
+}
+
+/** A FlashList with the screen's margins and the gap between cards. */
+export function CardList<Row>(listProps: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={CardSeparator}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SCREEN_MARGIN },
+  separator: { height: CARD_GAP },
+});

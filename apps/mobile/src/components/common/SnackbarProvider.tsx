@@ -1,0 +1,104 @@
+import { RADII } from '@tallywalk/core';
+import { createContext, useCallback, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COMMON_STRINGS } from '../../constants/strings/common';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { CONTENT_COLUMN, PinnedBarTheme, useTheme } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+
+interface SnackbarRequest {
+  message: string;
+  tone?: 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+/** Replaces the visible snackbar, and returns a function that hides the new one. */
+type ShowSnackbar = (request: SnackbarRequest) => () => void;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+export function useSnackbar(): ShowSnackbar {
+  return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+}
+
+export function SnackbarProvider({ children }: PropsWithChildren) {
+  const [current, setCurrent] = useState<{ key: number; request: SnackbarRequest } | null>(null);
+  const showSnackbar = useCallback<ShowSnackbar>((request) => {
+    AccessibilityInfo.announceForAccessibility(request.message);
+    setCurrent((previous) => ({ key: (previous?.key ?? 0) + 1, request }));
+    return () => setCurrent((latest) => (latest?.request === request ? null : latest));
+  }, []);
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      {current && (
+        <PinnedBarTheme>
+          <TopSnackbar key={current.key} {...current.request} onDismiss={() => setCurrent(null)} />
+        </PinnedBarTheme>
+      )}
+    </SnackbarContext>
+  );
+}
+
+function TopSnackbar({
+  message,
+  tone,
+  action,
+  onDismiss,
+}: SnackbarRequest & { onDismiss: () => void }) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Snackbar
+      visible
+      duration={action || tone ? LONG_DURATION_MS : SHORT_DURATION_MS}
+      onDismiss={onDismiss}
+      wrapperStyle={[styles.wrapper, { top }]}
+      style={[styles.snackbar, { backgroundColor: colors[tone ?? 'text'] }]}
+      contentStyle={styles.content}
+    >
+      <View style={styles.row}>
+        <AppText variant="label" color="surface" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="label" color="surface" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+        <IconButton
+          icon="close"
+          label={COMMON_STRINGS.dismiss}
+          color="surface"
+          onPress={onDismiss}
+        />
+      </View>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { ...CONTENT_COLUMN, bottom: 'auto', paddingBottom: 0 },
+  snackbar: { borderRadius: RADII.control },
+  content: { marginVertical: 2, marginLeft: 16, marginRight: 4 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1, paddingVertical: 8 },
+  action: { justifyContent: 'center', paddingHorizontal: 8 },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,48 @@
+import { LIMITS, RADII } from '@tallywalk/core';
+import { View } from 'react-native';
+import { useUserStores } from '../../hooks';
+import { CARD_GAP, createThemedStyles } from '../../theme';
+import { CameraButton } from './CameraButton';
+import { PhotoThumbnails } from './PhotoThumbnails';
+import type { PhotoSetProps } from './PhotoViewer';
+
+const THUMBNAIL_SIZE = 64;
+
+interface PhotoStripProps extends PhotoSetProps {
+  /** Shows "Add photo", and receives each photo that is taken. */
+  onAdd?: (photoId: string) => void;
+}
+
+export function PhotoStrip({ onAdd, ...photoSet }: PhotoStripProps) {
+  const styles = useStyles();
+  const { photos } = useUserStores();
+  const { photoIds, removablePhotoIds = photoIds } = photoSet;
+  if (photoIds.length === 0 && !onAdd) return null;
+
+  async function capturePhoto() {
+    const result = await photos.getState().capturePhoto();
+    if (result.ok) onAdd?.(result.photoId);
+    return result;
+  }
+
+  return (
+    <View style={styles.strip}>
+      <PhotoThumbnails {...photoSet} size={THUMBNAIL_SIZE} />
+      {onAdd && removablePhotoIds.length < LIMITS.workOrderAddedPhotoCount && (
+        <CameraButton capturePhoto={capturePhoto} style={styles.addButton} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  addButton: {
+    minHeight: THUMBNAIL_SIZE,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADII.chip,
+    borderColor: colors.controlBorder,
+  },
+}));

@@ -1,0 +1,72 @@
+import { RADII } from '@tallywalk/core';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { PHOTO_STRINGS } from '../../constants/strings/photos';
+import { createThemedStyles } from '../../theme';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { PhotoViewer, type PhotoSetProps } from './PhotoViewer';
+import { usePhotoUri } from './usePhotoUri';
+
+/** Thumbnails that open the viewer. The parent lays them out. */
+export function PhotoThumbnails({ size, ...photoSet }: PhotoSetProps & { size: number }) {
+  const { photoIds } = photoSet;
+  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  return (
+    <>
+      {photoIds.map((photoId, index) => (
+        <Thumbnail
+          key={photoId}
+          photoId={photoId}
+          size={size}
+          label={PHOTO_STRINGS.formatPosition(index, photoIds.length)}
+          onPress={() => setOpenPhotoId(photoId)}
+        />
+      ))}
+      {openPhotoId !== null && photoIds.includes(openPhotoId) && (
+        <PhotoViewer {...photoSet} photoId={openPhotoId} onSelect={setOpenPhotoId} />
+      )}
+    </>
+  );
+}
+
+interface ThumbnailProps {
+  photoId: string;
+  size: number;
+  label: string;
+  onPress: () => void;
+}
+
+function Thumbnail({ photoId, size, label, onPress }: ThumbnailProps) {
+  const styles = useStyles();
+  const { uri, errorCode } = usePhotoUri(photoId, 'thumbnail');
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.thumbnail, { width: size, height: size }]}
+    >
+      {uri ? (
+        <Image
+          accessibilityLabel=""
+          source={uri}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={errorCode ? 'image-off-outline' : 'image-outline'} color="mutedText" />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.chip,
+    backgroundColor: colors.border,
+  },
+}));

@@ -1,0 +1,21 @@
+export const COMMON_STRINGS = {
+  appName: 'Tallywalk',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  offline: "You're offline. Your work is saved on this phone.",
+  sessionExpired: 'Sign in again to sync',
+  deactivated: 'Your account was deactivated. You will be signed out once your work is sent.',
+  saveFailed: "That wasn't saved. Free up some space on this phone and try again.",
+};
+
+/** Joins the non-empty `parts` into one secondary line: `North Clinic · Today 09:31`. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,26 @@
+import { createContext } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+import type { PlatformAdapters } from '../platform/adapters';
+import type { DatePickerComponent } from '../platform/datePicker';
+import type { SessionState } from '../store/state';
+import { useRequiredContext } from './useRequiredContext';
+
+interface AppDependencies {
+  adapters: PlatformAdapters;
+  DatePicker: DatePickerComponent;
+  sessionStore: StoreApi<SessionState>;
+}
+
+export const AppContext = createContext<AppDependencies | null>(null);
+
+export function useAppDependencies(): AppDependencies {
+  return useRequiredContext(AppContext, 'App');
+}
+
+export function useAdapters(): PlatformAdapters {
+  return useAppDependencies().adapters;
+}
+
+export function useSession<Selection>(selector: (state: SessionState) => Selection): Selection {
+  return useStore(useAppDependencies().sessionStore, selector);
+}

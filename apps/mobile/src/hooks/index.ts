@@ -1,0 +1,15 @@
+export { useAdapters, useAppDependencies, useSession } from './appContext';
+export { useCurrentTime } from './currentTime';
+export { useCanStartInspection, usePermission } from './permissions';
+export { useIsKeyboardVisible } from './useIsKeyboardVisible';
+export { useLocationNames } from './useLocationNames';
+export {
+  useDrafts,
+  useInspections,
+  usePhotos,
+  useReports,
+  useSetup,
+  useSync,
+  useUserStores,
+  useWorkOrders,
+} from './userStores';

@@ -1,0 +1,62 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { OverlayHost } from '../components/dialogs/Overlay';
+import { useSession } from '../hooks';
+import { UserStoresContext } from '../hooks/userStores';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { InspectionDetailScreen } from '../screens/inspection-detail/InspectionDetailScreen';
+import { InspectionRunScreen } from '../screens/inspection-run/InspectionRunScreen';
+import { ChangeTemplateScreen } from '../screens/new-inspection/ChangeTemplateScreen';
+import { NewInspectionScreen } from '../screens/new-inspection/NewInspectionScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
+import { WorkOrderDetailScreen } from '../screens/work-orders/WorkOrderDetailScreen';
+import { WorkOrderFormScreen } from '../screens/work-orders/WorkOrderFormScreen';
+import { WorkOrdersScreen } from '../screens/work-orders/WorkOrdersScreen';
+import { useTheme } from '../theme';
+import { createNavigationTheme } from '../theme/libraryThemes';
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function AppNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const userStores = useSession((state) => state.userStores);
+  // The key gives each user a new stack, so no screen keeps another user's state.
+  const userId = userStores?.setup.getState().currentUser.id;
+
+  return (
+    <UserStoresContext key={userId} value={userStores}>
+      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        <OverlayHost>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+            {userStores ? (
+              <>
+                <Stack.Screen name="Home" component={HomeScreen} />
+                <Stack.Screen name="NewInspection" component={NewInspectionScreen} />
+                <Stack.Screen name="ChangeTemplate" component={ChangeTemplateScreen} />
+                <Stack.Screen name="InspectionRun" component={InspectionRunScreen} />
+                <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+                <Stack.Screen name="Reports" component={ReportsScreen} />
+                <Stack.Screen name="WorkOrders" component={WorkOrdersScreen} />
+                <Stack.Screen name="WorkOrderForm" component={WorkOrderFormScreen} />
+                <Stack.Screen name="WorkOrderDetail" component={WorkOrderDetailScreen} />
+                <Stack.Screen name="Sync" component={SyncScreen} />
+                <Stack.Screen name="Reauthenticate" component={SignInScreen} />
+              </>
+            ) : (
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+            )}
+            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          </Stack.Navigator>
+        </OverlayHost>
+      </NavigationContainer>
+    </UserStoresContext>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { InspectionItemReference } from '../store/state';
+
+export type RouteParams = {
+  SignIn: undefined;
+  Reauthenticate: undefined;
+  ForgotPassword: { email?: string; serverUrl?: string };
+  Home: undefined;
+  /** With `previousInspection`, only the area is asked for. */
+  NewInspection: { previousInspection: { siteId: string; templateId: string } } | undefined;
+  ChangeTemplate: { draftId: string; areaId: string };
+  InspectionRun: { draftId: string };
+  InspectionDetail: { inspectionId: string };
+  Reports: undefined;
+  WorkOrders: undefined;
+  WorkOrderForm: { workOrderId?: string; source?: InspectionItemReference };
+  WorkOrderDetail: { workOrderId: string };
+  Sync: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  RouteName
+>;
+
+export function useAppNavigation() {
+  return useNavigation<NativeStackNavigationProp<RouteParams>>();
+}

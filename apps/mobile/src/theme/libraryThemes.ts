@@ -1,0 +1,46 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { FONT_FAMILIES } from './fonts';
+import type { Theme } from './theme';
+
+export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boolean): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    animation: { scale: isMotionReduced ? 0 : 1 },
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: colors.primary,
+      onPrimaryContainer: colors.onPrimary,
+      background: colors.surface,
+      surface: colors.surface,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.mutedText,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.surface,
+      outline: colors.controlBorder,
+      outlineVariant: colors.border,
+      error: colors.error,
+      backdrop: colors.backdrop,
+      elevation: { ...baseTheme.colors.elevation, level2: colors.dialog, level3: colors.dialog },
+    },
+  };
+}
+
+export function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.primary,
+      background: colors.surface,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.error,
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import mapValues from 'lodash/mapValues.js';
+import { StyleSheet } from 'react-native';
+import { FONT_FAMILIES } from './fonts';
+
+const { regular, medium, semibold, bold } = FONT_FAMILIES;
+
+/** Large variants grow less than body text, as the type ramps of iOS and Android do. */
+const TEXT_VARIANTS = {
+  display: { fontFamily: bold, fontSize: 32, lineHeight: 40, maxFontScale: 1.4 },
+  figure: { fontFamily: bold, fontSize: 26, lineHeight: 32, maxFontScale: 1.5 },
+  title: { fontFamily: bold, fontSize: 20, lineHeight: 25, maxFontScale: 1.6 },
+  heading: { fontFamily: bold, fontSize: 16, lineHeight: 22, maxFontScale: 2 },
+  label: { fontFamily: semibold, fontSize: 15, lineHeight: 20, maxFontScale: 2 },
+  input: { fontFamily: medium, fontSize: 16, lineHeight: 22, maxFontScale: 2 },
+  body: { fontFamily: regular, fontSize: 15, lineHeight: 21, maxFontScale: 2 },
+  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18, maxFontScale: 2 },
+  captionStrong: { fontFamily: semibold, fontSize: 13, lineHeight: 18, maxFontScale: 2 },
+};
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** The system multiplies each size by `systemFontScale`, so a size is divided by its excess. */
+export function createTypography(systemFontScale: number, fontScaleLimit: number) {
+  return StyleSheet.create(
+    mapValues(TEXT_VARIANTS, ({ fontFamily, fontSize, lineHeight, maxFontScale }) => {
+      const scale = Math.min(systemFontScale, fontScaleLimit, maxFontScale) / systemFontScale;
+      return { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+    }),
+  );
+}
