@@ -20,6 +20,8 @@ export const loginReplySchema = z.object({
 });
 export type LoginReply = z.infer<typeof loginReplySchema>;
 
+export const sessionReplySchema = z.object({ user: userSchema });
+
 export const refreshTokenBodySchema = z.object({ refreshToken: tokenSchema });
 
 export const passwordResetBodySchema = z.object({ email: emailSchema });

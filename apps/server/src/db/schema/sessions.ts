@@ -2,23 +2,46 @@ import { foreignKey, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { isoTimestamp } from './columnTypes';
 
+/** One row for each sign-in. A console sign-in has no refresh token. */
 export const sessions = pgTable(
   'sessions',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey(),
     orgId: uuid().notNull(),
     userId: uuid().notNull(),
-    accessTokenHash: text().notNull(),
-    accessExpiresAt: isoTimestamp().notNull(),
     refreshTokenHash: text(),
     previousRefreshTokenHash: text(),
+    /** Derives the current refresh token from the previous one. Replaced at each rotation. */
+    rotationSalt: text(),
     expiresAt: isoTimestamp().notNull(),
   },
   (table) => [
     foreignKey({ columns: [table.orgId, table.userId], foreignColumns: [users.orgId, users.id] }),
     index('sessions_user').on(table.orgId, table.userId),
-    index('sessions_access_token').on(table.accessTokenHash),
     index('sessions_refresh_token').on(table.refreshTokenHash),
     index('sessions_previous_refresh_token').on(table.previousRefreshTokenHash),
   ],
+);
+
+export const accessTokens = pgTable(
+  'access_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [index('access_tokens_session').on(table.sessionId)],
+);
+
+export const signInFailures = pgTable(
+  'sign_in_failures',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Digest of the e-mail address and the client's IP address. */
+    attemptKey: text().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [index('sign_in_failures_attempt_key').on(table.attemptKey)],
 );

@@ -1,0 +1,16 @@
+export interface Clock {
+  /** Epoch milliseconds. */
+  getTimeMs(): number;
+}
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export function createSystemClock(): Clock {
+  return { getTimeMs: () => Date.now() };
+}
+
+/** Returns the clock's time plus `offsetMs`, as ISO 8601 in UTC. */
+export function getTimestamp(clock: Clock, offsetMs = 0): string {
+  return new Date(clock.getTimeMs() + offsetMs).toISOString();
+}

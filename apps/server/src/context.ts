@@ -1,0 +1,37 @@
+import { EventEmitter } from 'node:events';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Clock } from './clock';
+import type { Database } from './db/database';
+import type { Mailer } from './features/email/mailer';
+import type { Logger } from './logger';
+import type { Settings } from './settings';
+
+export type App = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** The dependencies of routes and jobs. */
+export interface AppContext {
+  db: Database;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+  settings: Pick<Settings, 'publicUrl' | 'mailFrom' | 'trustedProxies'>;
+  /** In-process signals. Emit `emailQueued` after the commit that wrote outbox rows. */
+  events: EventEmitter<{ emailQueued: [] }>;
+}
+
+export function createContext(dependencies: Omit<AppContext, 'events'>): AppContext {
+  return { ...dependencies, events: new EventEmitter() };
+}

@@ -1,0 +1,55 @@
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Queryable, Transaction } from './database';
+import { changeCounters, type ChangeEntity } from './schema';
+
+export interface Change {
+  entity: ChangeEntity;
+  entityId: string;
+}
+
+/**
+ * Builds the last entries of a WITH list that defines `changed (entity, entity_id)`. They give each
+ * of its rows its own counter value. The counter's row lock is held to commit, so an organisation's
+ * values become visible in ascending order and a cursor never passes an uncommitted one.
+ */
+export function buildChangeLogCtes(orgId: string | Placeholder): SQL {
+  return sql`
+    counter as (
+      update change_counters set value = value + (select count(*) from changed)
+      where org_id = ${orgId} and exists (select from changed)
+      returning org_id, value
+    ),
+    logged as (
+      insert into changes (org_id, entity, entity_id, sequence)
+      select org_id, entity, entity_id, value - count(*) over () + row_number() over ()
+      from counter, changed
+      on conflict (org_id, entity, entity_id) do update set sequence = excluded.sequence
+    )`;
+}
+
+/** Adds records to the change feed. It locks the counter, so it must be the last statement. */
+export async function recordChanges(
+  transaction: Transaction,
+  orgId: string,
+  changes: readonly Change[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  await transaction.execute(sql`
+    with changed (entity, entity_id) as (
+      select entity, entity_id
+      from unnest(
+        ${sql.param(changes.map((change) => change.entity))}::text[],
+        ${sql.param(changes.map((change) => change.entityId))}::uuid[]
+      ) with ordinality as input (entity, entity_id, position)
+      group by entity, entity_id
+      order by min(position)
+    ),
+    ${buildChangeLogCtes(orgId)}
+    select`);
+}
+
+/** Gives every organisation a new epoch, which expires its cursors. Returns their count. */
+export async function resetSyncEpochs(db: Queryable): Promise<number> {
+  const { rowCount } = await db.update(changeCounters).set({ epoch: sql`gen_random_uuid()` });
+  return rowCount ?? 0;
+}

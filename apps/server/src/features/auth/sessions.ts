@@ -1,0 +1,137 @@
+import { createHmac, randomUUID } from 'node:crypto';
+import { ApiError, type LoginReply } from '@tallywalk/core';
+import { and, eq, gt, inArray, lte, or } from 'drizzle-orm';
+import { DAY_MS, getTimestamp, MINUTE_MS } from '../../clock';
+import type { AppContext } from '../../context';
+import type { Queryable, Transaction } from '../../db/database';
+import { accessTokens, sessions, signInFailures, users } from '../../db/schema';
+import {
+  accountColumns,
+  getAuthenticatedUser,
+  sessionUserJoin,
+  type AuthenticatedUser,
+} from './authenticator';
+import { createToken, hashToken } from './tokens';
+
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
+export const CONSOLE_SESSION_LIFETIME_MS = 7 * DAY_MS;
+
+type SessionContext = Pick<AppContext, 'db' | 'clock'>;
+
+async function issueAccessToken(transaction: Transaction, sessionId: string, expiresAt: string) {
+  const accessToken = createToken();
+  await transaction
+    .insert(accessTokens)
+    .values({ tokenHash: hashToken(accessToken), sessionId, expiresAt });
+  return accessToken;
+}
+
+function matchRefreshTokenHash(tokenHash: string) {
+  return or(
+    eq(sessions.refreshTokenHash, tokenHash),
+    eq(sessions.previousRefreshTokenHash, tokenHash),
+  );
+}
+
+export function createSession(
+  { db, clock }: SessionContext,
+  user: AuthenticatedUser,
+): Promise<LoginReply> {
+  return db.transaction(async (transaction) => {
+    const id = randomUUID();
+    const refreshToken = createToken();
+    await transaction.insert(sessions).values({
+      id,
+      orgId: user.orgId,
+      userId: user.id,
+      refreshTokenHash: hashToken(refreshToken),
+      expiresAt: getTimestamp(clock, REFRESH_TOKEN_LIFETIME_MS),
+    });
+    const accessExpiresAt = getTimestamp(clock, ACCESS_TOKEN_LIFETIME_MS);
+    const accessToken = await issueAccessToken(transaction, id, accessExpiresAt);
+    return { accessToken, refreshToken, user };
+  });
+}
+
+/** Returns the cookie's value: an access token that lasts as long as the session. */
+export function createConsoleSession(
+  { db, clock }: SessionContext,
+  user: AuthenticatedUser,
+): Promise<string> {
+  return db.transaction(async (transaction) => {
+    const id = randomUUID();
+    const expiresAt = getTimestamp(clock, CONSOLE_SESSION_LIFETIME_MS);
+    await transaction
+      .insert(sessions)
+      .values({ id, orgId: user.orgId, userId: user.id, expiresAt });
+    return issueAccessToken(transaction, id, expiresAt);
+  });
+}
+
+/**
+ * Rotates the refresh token. Until its successor is used, repeating a token returns the same
+ * successor, so a lost reply and a duplicated or delayed request sign nobody out.
+ */
+export function refreshSession(
+  { db, clock }: SessionContext,
+  presentedToken: string,
+): Promise<LoginReply> {
+  const presentedHash = hashToken(presentedToken);
+  return db.transaction(async (transaction) => {
+    const [row] = await transaction
+      .select({ session: sessions, account: accountColumns })
+      .from(sessions)
+      .innerJoin(users, sessionUserJoin)
+      .where(and(matchRefreshTokenHash(presentedHash), gt(sessions.expiresAt, getTimestamp(clock))))
+      .for('update', { of: sessions });
+    if (!row) throw new ApiError('unauthenticated', 'refreshToken is expired or revoked');
+
+    const { session, account } = row;
+    const user = getAuthenticatedUser(account, clock);
+    const isRepeat = session.previousRefreshTokenHash === presentedHash;
+    const rotationSalt = (isRepeat ? session.rotationSalt : null) ?? createToken();
+    const refreshToken = createHmac('sha256', rotationSalt)
+      .update(presentedToken)
+      .digest('base64url');
+    await transaction
+      .update(sessions)
+      .set({
+        refreshTokenHash: hashToken(refreshToken),
+        previousRefreshTokenHash: presentedHash,
+        rotationSalt,
+        expiresAt: getTimestamp(clock, REFRESH_TOKEN_LIFETIME_MS),
+      })
+      .where(eq(sessions.id, session.id));
+    const accessExpiresAt = getTimestamp(clock, ACCESS_TOKEN_LIFETIME_MS);
+    const accessToken = await issueAccessToken(transaction, session.id, accessExpiresAt);
+    return { accessToken, refreshToken, user };
+  });
+}
+
+export async function revokeSessionByRefreshToken(db: Queryable, token: string): Promise<void> {
+  await db.delete(sessions).where(matchRefreshTokenHash(hashToken(token)));
+}
+
+export async function revokeSessionByAccessToken(db: Queryable, token: string): Promise<void> {
+  const sessionIds = db
+    .select({ id: accessTokens.sessionId })
+    .from(accessTokens)
+    .where(eq(accessTokens.tokenHash, hashToken(token)));
+  await db.delete(sessions).where(inArray(sessions.id, sessionIds));
+}
+
+/** Revokes every token of a user, on phones and in the console. */
+export async function revokeUserSessions(
+  db: Queryable,
+  orgId: string,
+  userId: string,
+): Promise<void> {
+  await db.delete(sessions).where(and(eq(sessions.orgId, orgId), eq(sessions.userId, userId)));
+}
+
+export async function deleteExpiredSignInRecords({ db, clock }: SessionContext): Promise<void> {
+  for (const table of [accessTokens, sessions, signInFailures]) {
+    await db.delete(table).where(lte(table.expiresAt, getTimestamp(clock)));
+  }
+}

@@ -1,0 +1,63 @@
+import { ApiError, formatCount } from '@tallywalk/core';
+import { and, asc, eq, gt, sql } from 'drizzle-orm';
+import { getTimestamp, MINUTE_MS, type Clock } from '../../clock';
+import type { Database, Queryable } from '../../db/database';
+import { signInFailures } from '../../db/schema';
+import { hashToken } from './tokens';
+
+const MAX_FAILURE_COUNT = 10;
+const WINDOW_MINUTES = 15;
+
+export function getAttemptKey(email: string, clientAddress: string): string {
+  return hashToken(`${email} ${clientAddress}`);
+}
+
+/** Throws `rate_limited` while `attemptKey` has its maximum of failures within the window. */
+export async function assertBelowFailureLimit(
+  db: Queryable,
+  clock: Clock,
+  attemptKey: string,
+): Promise<void> {
+  const failures = await db
+    .select({ expiresAt: signInFailures.expiresAt })
+    .from(signInFailures)
+    .where(
+      and(
+        eq(signInFailures.attemptKey, attemptKey),
+        gt(signInFailures.expiresAt, getTimestamp(clock)),
+      ),
+    )
+    .orderBy(asc(signInFailures.expiresAt));
+  const limitingFailure = failures.at(-MAX_FAILURE_COUNT);
+  if (!limitingFailure) return;
+
+  const retryAfterMs = Date.parse(limitingFailure.expiresAt) - clock.getTimeMs();
+  throw new ApiError(
+    'rate_limited',
+    `The limit is ${MAX_FAILURE_COUNT} failed sign-ins in ${WINDOW_MINUTES} minutes; ` +
+      `retry in ${formatCount(Math.ceil(retryAfterMs / MINUTE_MS), 'minute')}`,
+    { retryAfterSeconds: Math.ceil(retryAfterMs / 1000) },
+  );
+}
+
+/**
+ * Checks the limit again, and counts a failure, under a lock shared by all server processes.
+ * Parallel attempts therefore learn the result of no more guesses than sequential ones.
+ */
+export function recordSignInAttempt(
+  db: Database,
+  clock: Clock,
+  attemptKey: string,
+  isPasswordCorrect: boolean,
+): Promise<void> {
+  return db.transaction(async (transaction) => {
+    await transaction.execute(
+      sql`select pg_advisory_xact_lock(hashtextextended(${attemptKey}, 0))`,
+    );
+    await assertBelowFailureLimit(transaction, clock, attemptKey);
+    if (isPasswordCorrect) return;
+    await transaction
+      .insert(signInFailures)
+      .values({ attemptKey, expiresAt: getTimestamp(clock, WINDOW_MINUTES * MINUTE_MS) });
+  });
+}

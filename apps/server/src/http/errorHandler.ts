@@ -1,0 +1,77 @@
+import { ApiError, LIMITS, type ErrorReply, type FieldIssue } from '@tallywalk/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseOutage } from '../db/errors';
+
+const MAX_ISSUE_COUNT = 50;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export function createValidationError(issues: FieldIssue[]): ApiError {
+  const [{ path, message } = { path: '', message: 'Invalid input' }] = issues;
+  return new ApiError(
+    'validation_failed',
+    path ? `${path}: ${message}` : message,
+    issues.slice(0, MAX_ISSUE_COUNT),
+  );
+}
+
+export function createPayloadTooLargeError(subject: string, maxByteCount: number): ApiError {
+  return new ApiError(
+    'payload_too_large',
+    `${subject} must be at most ${maxByteCount / BYTES_PER_MEGABYTE} MB`,
+  );
+}
+
+export function createErrorReply({ code, message, details }: ApiError): ErrorReply {
+  return { error: { code, message, details } };
+}
+
+function convertToApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.validation) {
+    return createValidationError(
+      error.validation.map(({ instancePath, message = 'Invalid input' }) => ({
+        path: instancePath.slice(1).replaceAll('/', '.'),
+        message,
+      })),
+    );
+  }
+  switch (error.statusCode) {
+    case 403:
+      return new ApiError('forbidden', error.message);
+    case 404:
+      return new ApiError('not_found', error.message);
+    case 413:
+      return createPayloadTooLargeError('The body', LIMITS.jsonBodyByteCount);
+    case 415:
+      return new ApiError('unsupported_media_type', 'Content-Type is not supported by this call');
+    case 429:
+      return new ApiError('rate_limited', error.message);
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return createValidationError([{ path: '', message: error.message }]);
+  }
+  return isDatabaseOutage(error)
+    ? new ApiError('service_unavailable', 'The database is unavailable; retry the request')
+    : new ApiError('internal_error', 'The server failed to handle the request');
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const apiError = convertToApiError(error);
+  if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  if (apiError.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
+  // A route that failed may already have set the headers of a download.
+  reply
+    .code(apiError.statusCode)
+    .removeHeader('content-disposition')
+    .header('cache-control', 'no-store')
+    .type('application/json')
+    .send(createErrorReply(apiError));
+}
+
+export function handleUnknownRoute(request: FastifyRequest): never {
+  throw new ApiError('not_found', `No route matches this ${request.method} request`);
+}

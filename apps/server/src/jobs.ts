@@ -1,0 +1,40 @@
+import { Cron } from 'croner';
+import type { AppContext } from './context';
+import { deleteExpiredSignInRecords } from './features/auth/sessions';
+
+export interface RunningJob {
+  /** Resolves once the run in progress has ended. */
+  stop(): Promise<void>;
+}
+
+/** Runs `runJob` now and then on `cronPattern`, one run at a time. A failed run is logged. */
+function scheduleJob(
+  context: AppContext,
+  cronPattern: string,
+  runJob: (context: AppContext) => Promise<unknown>,
+): RunningJob {
+  let currentRun: Promise<unknown> | null = null;
+  const startRun = () => {
+    currentRun ??= runJob(context)
+      .catch((error) => context.logger.error({ err: error, job: runJob.name }, 'job failed'))
+      .finally(() => (currentRun = null));
+  };
+  const schedule = new Cron(cronPattern, { timezone: 'UTC' }, startRun);
+  startRun();
+  return {
+    async stop() {
+      schedule.stop();
+      await currentRun;
+    },
+  };
+}
+
+/** Starts the background work. Any number of processes can run it on one database. */
+export function startJobs(context: AppContext): RunningJob {
+  const jobs = [scheduleJob(context, '0 * * * *', deleteExpiredSignInRecords)];
+  return {
+    async stop() {
+      await Promise.all(jobs.map((job) => job.stop()));
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+
+const MAX_PORT = 65_535;
+const PORT_MESSAGE = `must be an integer from 0 to ${MAX_PORT}`;
+
+/** A problem that the operator can fix. Entry points print its message without a stack trace. */
+export class ConfigurationError extends Error {
+  override readonly name = 'ConfigurationError';
+}
+
+// Messages never repeat a value, because a URL can hold a password.
+function createRequiredSchema(isValid: (value: string) => boolean, expectation: string) {
+  return z
+    .string(`is required: set it to ${expectation}`)
+    .refine(isValid, `must be ${expectation}`);
+}
+
+function isUrlWithHost(value: string, protocols: string[]): boolean {
+  const url = URL.canParse(value) ? new URL(value) : null;
+  return url !== null && protocols.includes(url.protocol) && url.hostname !== '';
+}
+
+function isOrigin(value: string): boolean {
+  if (!isUrlWithHost(value, ['http:', 'https:'])) return false;
+  const { href, origin } = new URL(value);
+  return href === `${origin}/`;
+}
+
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const environmentSchema = z.object({
+  DATABASE_URL: createRequiredSchema(
+    // A Unix socket address has no host, which the URL parser requires after a user name.
+    (value) => /^postgres(ql)?:\/\//.test(value) && URL.canParse(value.replace('@/', '@socket/')),
+    'a URL like postgres://user:password@127.0.0.1:5432/tallywalk',
+  ),
+  SMTP_URL: createRequiredSchema(
+    (value) => isUrlWithHost(value, ['smtp:', 'smtps:']),
+    'a URL like smtp://127.0.0.1:2525',
+  ),
+  MAIL_FROM: createRequiredSchema(
+    (value) => z.regexes.html5Email.test(/^[^<>\r\n]*<(.*)>$/.exec(value)?.[1] ?? value),
+    'an e-mail address like Tallywalk <tallywalk@example.org>',
+  ),
+  PUBLIC_URL: createRequiredSchema(isOrigin, 'a URL with no path, like https://example.org'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number(PORT_MESSAGE)
+    .refine((port) => Number.isInteger(port) && port >= 0 && port <= MAX_PORT, PORT_MESSAGE)
+    .default(3000),
+  TRUST_PROXY: z
+    .string()
+    .transform((value) => value.split(/[\s,]+/))
+    .refine(
+      (addresses) => addresses.every((address) => proxyAddressSchema.safeParse(address).success),
+      'must be IP addresses or CIDR ranges, separated by commas',
+    )
+    .default([]),
+});
+
+export interface Settings {
+  databaseUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  /** An origin, with no trailing slash. */
+  publicUrl: string;
+  host: string;
+  port: number;
+  trustedProxies: string[];
+}
+
+/** Treats an empty variable as unset. Throws a `ConfigurationError` that names each bad one. */
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const { data, error } = environmentSchema.safeParse(
+    Object.fromEntries(
+      Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+    ),
+  );
+  if (error) {
+    throw new ConfigurationError(
+      error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`).join('\n'),
+    );
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    publicUrl: new URL(data.PUBLIC_URL).origin,
+    host: data.HOST,
+    port: data.PORT,
+    trustedProxies: data.TRUST_PROXY,
+  };
+}
