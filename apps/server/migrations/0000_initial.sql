@@ -208,9 +208,11 @@ CREATE INDEX "email_deliveries_inspection" ON "email_deliveries" USING btree ("o
 CREATE INDEX "email_deliveries_link_token" ON "email_deliveries" USING btree ("link_token");--> statement-breakpoint
 CREATE INDEX "email_deliveries_escalation" ON "email_deliveries" USING btree ("org_id","work_order_id") WHERE kind = 'escalation';--> statement-breakpoint
 CREATE INDEX "email_deliveries_queue" ON "email_deliveries" USING btree ("queue_rank","next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "email_deliveries_account" ON "email_deliveries" USING btree ("org_id","user_id","kind","created_at") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "email_deliveries_log" ON "email_deliveries" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "email_deliveries_failed" ON "email_deliveries" USING btree ("org_id","created_at","id") WHERE status = 'failed';--> statement-breakpoint
 CREATE INDEX "inspections_submitted" ON "inspections" USING btree ("org_id","submitted_at","id","site_id","area_id","template_id","score_tenths","passed");--> statement-breakpoint
+CREATE INDEX "inspections_site" ON "inspections" USING btree ("org_id","site_id","submitted_at","id","area_id","template_id");--> statement-breakpoint
 CREATE INDEX "access_tokens_session" ON "access_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "sessions_refresh_token" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
