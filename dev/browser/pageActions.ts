@@ -28,13 +28,13 @@ export function getPhoneUrl(phoneHostUrl: string, serverUrl: string | null): str
 /** Fills in and submits the sign-in form of the phone or the console. */
 export async function submitSignIn(page: Page, { email, password }: Credentials): Promise<void> {
   await page.getByRole('textbox', { name: /^E-mail/ }).fill(email);
-  await page.getByRole('textbox', { name: /^Password/ }).fill(password);
+  await page.getByLabel(/^Password/).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
 export async function signIn(page: Page, credentials: Credentials): Promise<void> {
   await submitSignIn(page, credentials);
-  await page.getByRole('textbox', { name: /^Password/ }).waitFor({ state: 'hidden' });
+  await page.getByLabel(/^Password/).waitFor({ state: 'hidden' });
 }
 
 /** Takes effect at once, and persists over a reload. */

@@ -1,3 +1,10 @@
+.phone-screen {
+  display: flex;
+  flex: 1;
+  overflow: clip;
+  min-width: 0;
+}
+
 /* A FlashList inside `display: none` measures every row as 0 px high and mounts all of them. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -29,7 +29,9 @@ async function startPage(): Promise<void> {
   const adapters = await createBrowserAdapters(switchStore);
   const settings = readBuildSettings();
   registerRootComponent(() => (
-    <App adapters={adapters} settings={settings} DatePicker={BrowserDatePicker} />
+    <main className="phone-screen">
+      <App adapters={adapters} settings={settings} DatePicker={BrowserDatePicker} />
+    </main>
   ));
 }
 
