@@ -1,0 +1,1 @@
+export const DATE_PICKER_STRINGS = { cancel: 'Cancel', confirm: 'Done' };

@@ -1,0 +1,56 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Button, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DATE_PICKER_STRINGS } from '../../constants/strings/datePicker';
+import type { DatePickerProps } from '../datePicker';
+import { clampDate } from './dateBounds';
+
+/** The iOS picker is an inline view, so this puts it on a sheet with its own buttons. */
+export function IosDatePicker(props: DatePickerProps) {
+  const { title, mode, initialValue, minimumDate, maximumDate, onConfirm, onCancel } = props;
+  // The picker shows an out-of-range value as the nearest bound, without reporting a change.
+  const [value, setValue] = useState(clampDate(initialValue, props));
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom + 16 };
+
+  return (
+    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+      <View style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+        <Pressable accessible={false} style={styles.fill} onPress={onCancel} />
+        <View style={[styles.sheet, sheetStyle]} onAccessibilityEscape={onCancel}>
+          <Text variant="titleMedium" role="heading">
+            {title}
+          </Text>
+          <DateTimePicker
+            mode={mode}
+            display="spinner"
+            value={value}
+            minimumDate={minimumDate}
+            maximumDate={maximumDate}
+            onValueChange={(_event, newValue) => setValue(newValue)}
+            style={styles.picker}
+          />
+          <View style={styles.actions}>
+            <Button contentStyle={styles.button} onPress={onCancel}>
+              {DATE_PICKER_STRINGS.cancel}
+            </Button>
+            <Button mode="contained" contentStyle={styles.button} onPress={() => onConfirm(value)}>
+              {DATE_PICKER_STRINGS.confirm}
+            </Button>
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { padding: 16, borderTopLeftRadius: 12, borderTopRightRadius: 12 },
+  picker: { alignSelf: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+  button: { minHeight: 44 },
+});

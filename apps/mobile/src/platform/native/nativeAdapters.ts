@@ -1,0 +1,26 @@
+import { getRandomValues } from 'expo-crypto';
+import type { PlatformAdapters } from '../adapters';
+import { systemClock } from '../systemClock';
+import { camera } from './camera';
+import { documentFiles } from './documentFiles';
+import { haptics } from './haptics';
+import { httpTransport } from './httpTransport';
+import { createKeyValueStorage } from './keyValueStorage';
+import { secretStorage } from './secretStorage';
+import { createConnectedFlag, createForegroundFlag } from './systemFlags';
+
+export function createNativeAdapters(): PlatformAdapters {
+  return {
+    keyValueStorage: createKeyValueStorage(),
+    secretStorage,
+    documentFiles,
+    httpTransport,
+    isConnected: createConnectedFlag(),
+    isForeground: createForegroundFlag(),
+    camera,
+    haptics,
+    clock: systemClock,
+    // expo-crypto's own getRandomBytes falls back to Math.random in a development build.
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+  };
+}

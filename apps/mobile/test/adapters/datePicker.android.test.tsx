@@ -1,0 +1,56 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { AndroidDatePicker } from '../../src/platform/native/AndroidDatePicker';
+import { createDatePickerProps } from '../support/datePickerProps';
+import { dateDialogModule, timeDialogModule } from '../support/nativeModules';
+
+const DATE_RESULT = { action: 'dateSetAction', timestamp: Date.parse('2027-01-09T09:00:00Z') };
+const TIME_RESULT = { action: 'timeSetAction', timestamp: Date.parse('2027-01-09T07:30:00Z') };
+
+function renderPicker(overrides) {
+  const props = createDatePickerProps(overrides);
+  render(<AndroidDatePicker {...props} />);
+  return props;
+}
+
+beforeEach(() => {
+  dateDialogModule.open.mockResolvedValue(DATE_RESULT);
+  timeDialogModule.open.mockResolvedValue(TIME_RESULT);
+});
+
+test('asks for the date and then for the time on that date', async () => {
+  const { onConfirm } = renderPicker();
+
+  await waitFor(() => expect(onConfirm.mock.calls).toEqual([[new Date(TIME_RESULT.timestamp)]]));
+  expect(timeDialogModule.open.mock.lastCall[0].value).toBe(DATE_RESULT.timestamp);
+});
+
+test('asks for no time in date mode', async () => {
+  const { onConfirm } = renderPicker({ mode: 'date' });
+
+  await waitFor(() => expect(onConfirm).toHaveBeenCalledWith(new Date(DATE_RESULT.timestamp)));
+  expect(timeDialogModule.open).not.toHaveBeenCalled();
+});
+
+test('clamps a time that is before minimumDate', async () => {
+  const minimumDate = new Date('2027-01-09T08:00:00Z');
+  const { onConfirm } = renderPicker({ minimumDate });
+
+  await waitFor(() => expect(onConfirm).toHaveBeenCalledWith(minimumDate));
+});
+
+test('cancels when the time dialog is dismissed', async () => {
+  timeDialogModule.open.mockResolvedValue({ action: 'dismissedAction' });
+  const { onConfirm, onCancel } = renderPicker();
+
+  await waitFor(() => expect(onCancel).toHaveBeenCalledTimes(1));
+  expect(onConfirm).not.toHaveBeenCalled();
+});
+
+test('keeps its dialog open over a render, and calls the latest onConfirm', async () => {
+  renderPicker({ mode: 'date' });
+  const latestProps = createDatePickerProps({ mode: 'date' });
+  screen.rerender(<AndroidDatePicker {...latestProps} />);
+
+  await waitFor(() => expect(latestProps.onConfirm).toHaveBeenCalled());
+  expect(dateDialogModule.open).toHaveBeenCalledTimes(1);
+});

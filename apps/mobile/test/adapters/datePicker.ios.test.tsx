@@ -1,0 +1,44 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { IosDatePicker } from '../../src/platform/native/IosDatePicker';
+import { createDatePickerProps } from '../support/datePickerProps';
+
+const LATER_DATE = new Date('2027-01-09T07:30:00Z');
+
+function renderPicker(overrides) {
+  const props = createDatePickerProps(overrides);
+  render(<IosDatePicker {...props} />);
+  return props;
+}
+
+function selectDate(date) {
+  const nativeEvent = { timestamp: date.getTime(), utcOffset: 0 };
+  fireEvent(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', { nativeEvent });
+}
+
+test('confirms the selection only when Done is pressed', () => {
+  const { onConfirm } = renderPicker();
+
+  selectDate(LATER_DATE);
+  expect(onConfirm).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(onConfirm).toHaveBeenCalledWith(LATER_DATE);
+});
+
+test('confirms minimumDate, which the picker shows, for an earlier initialValue', () => {
+  const { onConfirm } = renderPicker({ minimumDate: LATER_DATE });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(onConfirm).toHaveBeenCalledWith(LATER_DATE);
+});
+
+test('discards the selection when Cancel is pressed', () => {
+  const { onConfirm, onCancel } = renderPicker();
+
+  selectDate(LATER_DATE);
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+  expect(onConfirm).not.toHaveBeenCalled();
+});
