@@ -9,6 +9,38 @@ import { SessionGate } from './shell/SessionGate';
 
 const signedInRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/reports" replace /> },
+  {
+    path: 'reports',
+    lazy: { Component: async () => (await import('./pages/reports/ReportsPage')).ReportsPage },
+  },
+  {
+    path: 'inspections',
+    lazy: {
+      Component: async () =>
+        (await import('./pages/inspections/InspectionListPage')).InspectionListPage,
+    },
+  },
+  {
+    path: 'inspections/:id',
+    lazy: {
+      Component: async () =>
+        (await import('./pages/inspections/InspectionDetailPage')).InspectionDetailPage,
+    },
+  },
+  {
+    path: 'work-orders',
+    lazy: {
+      Component: async () =>
+        (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
+    },
+  },
+  {
+    path: 'work-orders/:id',
+    lazy: {
+      Component: async () =>
+        (await import('./pages/work-orders/WorkOrderDetailPage')).WorkOrderDetailPage,
+    },
+  },
   { Component: AdminGate, children: setupRoutes },
   { path: '*', Component: NotFoundPage },
 ];

@@ -40,7 +40,7 @@
       background: var(--colour-card);
     }
 
-    :is(a, button):not(.rowLink) {
+    :where(a, button):where(:not(.rowLink)) {
       position: relative;
       z-index: 1;
     }
@@ -60,6 +60,23 @@
     position: absolute;
     inset: 0;
     content: '';
+  }
+}
+
+.cellDetail {
+  color: var(--colour-muted-text);
+  font-size: var(--mantine-font-size-sm);
+}
+
+@container (width >= 44rem) {
+  .table [data-hidden-from='md'] {
+    display: none;
+  }
+}
+
+@container (width >= 30rem) {
+  .table [data-hidden-from='sm'] {
+    display: none;
   }
 }
 

@@ -1,6 +1,6 @@
 import { VisuallyHidden } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Link, type LinkProps } from 'react-router';
+import { Link, type LinkProps, useLocation } from 'react-router';
 import classes from './DataTable.module.css';
 
 export interface Column<Row> {
@@ -57,5 +57,21 @@ export function DataTable<Row>({ label, columns, rows, getRowKey }: DataTablePro
 
 /** A row's main link. Its target covers the row, beneath the row's other links and buttons. */
 export function RowLink(props: LinkProps) {
-  return <Link {...props} className={classes.rowLink} />;
+  const { pathname } = useLocation();
+  return <Link state={{ listPathname: pathname }} {...props} className={classes.rowLink} />;
+}
+
+interface CellDetailProps {
+  /** Shows the line only while the columns with this `visibleFrom` are hidden. */
+  hiddenFrom?: Column<unknown>['visibleFrom'];
+  children: ReactNode;
+}
+
+/** A cell's secondary line. */
+export function CellDetail({ hiddenFrom, children }: CellDetailProps) {
+  return (
+    <div className={classes.cellDetail} data-hidden-from={hiddenFrom}>
+      {children}
+    </div>
+  );
 }

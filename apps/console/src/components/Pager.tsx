@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 
 interface PagerProps {
   summary: string;
+  unit?: string;
   /** Omitted on the first page. */
   onPrevious?: () => void;
   /** Omitted on the last page. */
@@ -12,7 +13,7 @@ interface PagerProps {
 }
 
 /** Follows its list inside one parent element, whose top it reveals when the page changes. */
-export function Pager({ summary, onPrevious, onNext }: PagerProps) {
+export function Pager({ summary, unit = 'page', onPrevious, onNext }: PagerProps) {
   const rootRef = useRef<HTMLDivElement>(null);
   if (!onPrevious && !onNext) return null;
 
@@ -22,8 +23,8 @@ export function Pager({ summary, onPrevious, onNext }: PagerProps) {
   }
 
   const buttons = [
-    { label: 'Previous page', icon: mdiChevronLeft, changePage: onPrevious },
-    { label: 'Next page', icon: mdiChevronRight, changePage: onNext },
+    { label: `Previous ${unit}`, icon: mdiChevronLeft, changePage: onPrevious },
+    { label: `Next ${unit}`, icon: mdiChevronRight, changePage: onNext },
   ];
   return (
     <Group ref={rootRef} justify="flex-end" gap="xs" mt="sm">

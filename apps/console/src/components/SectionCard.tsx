@@ -12,7 +12,15 @@ interface SectionCardProps {
 export function SectionCard({ title, description, actions, children }: SectionCardProps) {
   const titleId = useId();
   return (
-    <Paper component="section" aria-labelledby={title && titleId} withBorder p="md" miw={0}>
+    <Paper
+      component="section"
+      aria-labelledby={title && titleId}
+      withBorder
+      p="md"
+      miw={0}
+      display="flex"
+      style={{ flexDirection: 'column' }}
+    >
       {title && (
         <Group justify="space-between" gap="xs" mb="xs" style={{ breakAfter: 'avoid' }}>
           <Box flex="1 1 10rem" miw={0}>

@@ -2,7 +2,7 @@ import { Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Logo } from './Logo';
 import classes from './SignedOutLayout.module.css';
-import { usePageTitle } from './usePageTitle';
+import { usePageTitle } from '../hooks/usePageTitle';
 
 export function SignedOutLayout({ title, children }: { title: string; children: ReactNode }) {
   usePageTitle(title);

@@ -15,12 +15,16 @@ export function showSuccess(message: string): void {
   });
 }
 
-export function showError(error: unknown, overrides?: MessageByCode): void {
+export function showWarning(message: string): void {
   notifications.show({
-    message: getErrorMessage(error, overrides),
+    message,
     color: 'red',
     icon: <Icon path={mdiExclamationThick} size={18} />,
     autoClose: ERROR_DURATION_MS,
     withBorder: true,
   });
+}
+
+export function showError(error: unknown, overrides?: MessageByCode): void {
+  showWarning(getErrorMessage(error, overrides));
 }

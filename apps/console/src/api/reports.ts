@@ -1,0 +1,24 @@
+import type { FailingItemsReply, ReportQuery, ReportReply } from '@tallywalk/core';
+import { keepPreviousData, queryOptions } from '@tanstack/react-query';
+import { requestJson } from './client';
+
+export function createReportQuery(query: ReportQuery) {
+  return queryOptions({
+    queryKey: ['reports', 'figures', query],
+    // The data carries its query, because it stays on screen while the next filter's data loads.
+    queryFn: async ({ signal }) => ({
+      ...(await requestJson<ReportReply>('/reports', { query, signal })),
+      query,
+    }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function createFailingItemsQuery(query: ReportQuery) {
+  return queryOptions({
+    queryKey: ['reports', 'failingItems', query],
+    queryFn: ({ signal }) =>
+      requestJson<FailingItemsReply>('/reports/failing-items', { query, signal }),
+    placeholderData: keepPreviousData,
+  });
+}

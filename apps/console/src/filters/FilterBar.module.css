@@ -1,0 +1,46 @@
+.bar {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 10px;
+}
+
+.select {
+  flex: 1 1 9.5rem;
+  max-width: 14rem;
+
+  input {
+    text-overflow: ellipsis;
+
+    &::placeholder {
+      color: var(--colour-text);
+    }
+  }
+}
+
+.activeInput {
+  border-color: var(--colour-primary);
+  background: var(--colour-primary-tint);
+  color: var(--colour-primary);
+  font-weight: 600;
+}
+
+.segments > button {
+  flex: auto;
+  padding-inline: 12px;
+}
+
+@media (width < 36em) {
+  .select {
+    flex-basis: calc(50% - 5px);
+    max-width: none;
+  }
+
+  .segments {
+    width: 100%;
+
+    > button {
+      padding-inline: 2px;
+      font-size: var(--mantine-font-size-sm);
+    }
+  }
+}

@@ -1,0 +1,88 @@
+import { Button, Popover, Stack, TextInput } from '@mantine/core';
+import { schemaResolver, useForm } from '@mantine/form';
+import { useDisclosure } from '@mantine/hooks';
+import { type DateRange, dateRangeSchema, REPORT_DAY_COUNTS } from '@tallywalk/core';
+import { FilterSegment, FilterSegments } from './FilterSegments';
+import type { RangeFilter } from './rangeFilter';
+
+const validateDateRange = schemaResolver(dateRangeSchema, { sync: true });
+
+interface CustomRangeFormProps {
+  initialRange: DateRange;
+  onSubmit: (range: DateRange) => void;
+}
+
+function CustomRangeForm({ initialRange, onSubmit }: CustomRangeFormProps) {
+  const form = useForm({
+    initialValues: initialRange,
+    // An incomplete date input has an empty value, whatever format the browser shows it in.
+    validate: (range) => ({
+      ...validateDateRange(range),
+      ...(!range.from && { from: 'Choose the first day' }),
+      ...(!range.to && { to: 'Choose the last day' }),
+    }),
+  });
+  return (
+    <form onSubmit={form.onSubmit(onSubmit)} noValidate>
+      <Stack gap="sm">
+        <TextInput type="date" label="First day" {...form.getInputProps('from')} />
+        <TextInput type="date" label="Last day" {...form.getInputProps('to')} />
+        <Button type="submit">Apply</Button>
+      </Stack>
+    </form>
+  );
+}
+
+interface RangeControlProps {
+  value: RangeFilter;
+  initialCustomRange: DateRange;
+  allowsAllDates?: boolean;
+  onChange: (value: RangeFilter) => void;
+}
+
+export function RangeControl(props: RangeControlProps) {
+  const { value, initialCustomRange, allowsAllDates, onChange } = props;
+  const [isFormOpen, customForm] = useDisclosure();
+
+  function selectRange({ days, from, to }: RangeFilter) {
+    customForm.close();
+    onChange({ days, from, to });
+  }
+
+  return (
+    <FilterSegments label="Dates">
+      {allowsAllDates && (
+        <FilterSegment isSelected={!value.days && !value.from} onClick={() => selectRange({})}>
+          All
+        </FilterSegment>
+      )}
+      {REPORT_DAY_COUNTS.map((days) => (
+        <FilterSegment
+          key={days}
+          isSelected={value.days === days}
+          onClick={() => selectRange({ days })}
+        >
+          {days} days
+        </FilterSegment>
+      ))}
+      <Popover
+        opened={isFormOpen}
+        onDismiss={customForm.close}
+        position="bottom-end"
+        width={260}
+        shadow="md"
+        trapFocus
+        returnFocus
+      >
+        <Popover.Target>
+          <FilterSegment isSelected={Boolean(value.from)} onClick={customForm.toggle}>
+            Custom
+          </FilterSegment>
+        </Popover.Target>
+        <Popover.Dropdown>
+          <CustomRangeForm initialRange={initialCustomRange} onSubmit={selectRange} />
+        </Popover.Dropdown>
+      </Popover>
+    </FilterSegments>
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  type DateRange,
+  dateRangeSchema,
+  getRecentDateRange,
+  REPORT_DAY_COUNTS,
+} from '@tallywalk/core';
+
+/** A custom range, a number of recent days, or neither. */
+export type RangeFilter = { days?: number; from?: string; to?: string };
+
+export const DEFAULT_DAY_COUNT = 30;
+
+export function parseRangeFilter({ days, from, to }: Record<string, string>): RangeFilter {
+  const customRange = dateRangeSchema.safeParse({ from, to });
+  return customRange.data ?? { days: REPORT_DAY_COUNTS.find((count) => String(count) === days) };
+}
+
+export function resolveDateRange(
+  { days = DEFAULT_DAY_COUNT, from, to }: RangeFilter,
+  nowMs: number,
+  timeZone: string,
+): DateRange {
+  return from && to ? { from, to } : getRecentDateRange(days, nowMs, timeZone);
+}

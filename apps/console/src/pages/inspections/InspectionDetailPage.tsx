@@ -1,0 +1,71 @@
+import { Button, Stack } from '@mantine/core';
+import { mdiDownload } from '@mdi/js';
+import type { Inspection } from '@tallywalk/core';
+import { useQuery } from '@tanstack/react-query';
+import { useParams } from 'react-router';
+import { createInspectionQuery } from '../../api/inspections';
+import { Icon } from '../../components/Icon';
+import { PageHeader } from '../../components/PageHeader';
+import { RecordContent } from '../../components/RecordContent';
+import { SplitLayout } from '../../components/SplitLayout';
+import { TextLink } from '../../components/TextLink';
+import { getInspectionsUrl } from '../../filters/inspectionFilters';
+import { useDownload } from '../../hooks/useDownload';
+import { useNames } from '../../hooks/useNames';
+import { InspectionSummaryCard } from './InspectionSummaryCard';
+import { InspectionWorkOrdersCard } from './InspectionWorkOrdersCard';
+import { ItemOutcomesCard } from './ItemOutcomesCard';
+import { RecipientsCard } from './RecipientsCard';
+
+const LIST_LINK = { to: '/inspections', label: 'Inspections' };
+
+function InspectionDetail({ inspection }: { inspection: Inspection }) {
+  const { getSiteName, getAreaName } = useNames();
+  const download = useDownload();
+  const { id, siteId, areaId } = inspection;
+  return (
+    <>
+      <PageHeader
+        title={getAreaName(areaId)}
+        subtitle={
+          <>
+            {getSiteName(siteId)}
+            <span data-print="hidden">
+              {' · '}
+              <TextLink to={getInspectionsUrl({ siteId, areaId })} underline="always" fw={400}>
+                All inspections of this area
+              </TextLink>
+            </span>
+          </>
+        }
+        backLink={LIST_LINK}
+        actions={
+          <Button
+            leftSection={<Icon path={mdiDownload} />}
+            onClick={() => download.mutate(`/inspections/${id}/pdf`)}
+          >
+            Download PDF
+          </Button>
+        }
+      />
+      <InspectionSummaryCard inspection={inspection} />
+      <SplitLayout>
+        <ItemOutcomesCard inspection={inspection} />
+        <Stack>
+          <InspectionWorkOrdersCard inspectionId={id} />
+          <RecipientsCard inspection={inspection} />
+        </Stack>
+      </SplitLayout>
+    </>
+  );
+}
+
+export function InspectionDetailPage() {
+  const { id = '' } = useParams();
+  const query = useQuery(createInspectionQuery(id));
+  return (
+    <RecordContent query={query} recordName="Inspection" listLink={LIST_LINK}>
+      {(inspection) => <InspectionDetail key={inspection.id} inspection={inspection} />}
+    </RecordContent>
+  );
+}

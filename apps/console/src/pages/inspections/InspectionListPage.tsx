@@ -1,0 +1,62 @@
+import { mdiClipboardCheckOutline } from '@mdi/js';
+import { formatDateRange, formatTimeZone } from '@tallywalk/core';
+import { useQuery } from '@tanstack/react-query';
+import { useSetupData } from '../../api/bootstrap';
+import { createInspectionListQuery } from '../../api/inspections';
+import { EmptyState } from '../../components/EmptyState';
+import { PageHeader } from '../../components/PageHeader';
+import { Pager } from '../../components/Pager';
+import { QueryContent } from '../../components/QueryContent';
+import { SectionCard } from '../../components/SectionCard';
+import { parseInspectionFilters } from '../../filters/inspectionFilters';
+import { resolveDateRange } from '../../filters/rangeFilter';
+import { useUrlFilters } from '../../filters/useUrlFilters';
+import { useCursorPaging } from '../../hooks/useCursorPaging';
+import { useNowMs } from '../../hooks/useNowMs';
+import { ExportMenu } from './ExportMenu';
+import { InspectionFilterBar } from './InspectionFilterBar';
+import { InspectionTable } from './InspectionTable';
+
+export function InspectionListPage() {
+  const { timeZone } = useSetupData().organisation;
+  const urlFilters = useUrlFilters(parseInspectionFilters);
+  const { cursor, getPagerProps } = useCursorPaging();
+
+  const { days, ...otherFilters } = urlFilters.filters;
+  const range = resolveDateRange(urlFilters.filters, useNowMs(), timeZone);
+  const filter = days ? { ...otherFilters, ...range } : otherFilters;
+  const listQuery = useQuery(createInspectionListQuery({ ...filter, cursor }));
+
+  return (
+    <>
+      <PageHeader
+        title="Inspections"
+        subtitle={`${filter.from ? formatDateRange(range) : 'Newest first'} · ${formatTimeZone(timeZone)}`}
+        actions={<ExportMenu filter={filter} />}
+      />
+      <InspectionFilterBar {...urlFilters} range={range} />
+      <SectionCard>
+        <QueryContent query={listQuery}>
+          {({ inspections, nextCursor }) => (
+            <div>
+              {inspections.length > 0 ? (
+                <InspectionTable inspections={inspections} />
+              ) : (
+                <EmptyState
+                  icon={mdiClipboardCheckOutline}
+                  title={urlFilters.hasFilters ? 'No inspections match' : 'No inspections yet'}
+                  description={
+                    urlFilters.hasFilters
+                      ? 'Choose a longer period, or clear the filters.'
+                      : 'Run one in the phone app. It appears here as soon as the phone syncs.'
+                  }
+                />
+              )}
+              <Pager {...getPagerProps(nextCursor)} />
+            </div>
+          )}
+        </QueryContent>
+      </SectionCard>
+    </>
+  );
+}

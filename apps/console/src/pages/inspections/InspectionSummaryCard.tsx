@@ -1,0 +1,63 @@
+import { Box, Group, Stack, Text } from '@mantine/core';
+import {
+  countAnsweredItems,
+  formatBand,
+  formatDuration,
+  formatFullTime,
+  formatProgress,
+  formatScore,
+  type Inspection,
+} from '@tallywalk/core';
+import upperFirst from 'lodash/upperFirst.js';
+import { useSetupData } from '../../api/bootstrap';
+import { DetailList } from '../../components/DetailList';
+import { SectionCard } from '../../components/SectionCard';
+import { useNames } from '../../hooks/useNames';
+
+export function InspectionSummaryCard({ inspection }: { inspection: Inspection }) {
+  const { organisation, areaById } = useSetupData();
+  const { getTemplateName, getUserName } = useNames();
+  const { passed, startedAt, submittedAt, results, items } = inspection;
+  const colour = passed ? 'green' : 'red';
+  return (
+    <SectionCard>
+      <Group gap="lg" align="stretch">
+        <Stack
+          flex="1 1 15rem"
+          gap={0}
+          justify="center"
+          p="md"
+          bg={`${colour}.0`}
+          c={colour}
+          bdrs="sm"
+        >
+          <Group gap="sm" align="baseline">
+            <Text fz={44} fw={700} lh={1.2}>
+              {formatScore(inspection.scorePercent)}
+            </Text>
+            <Text size="xl" fw={700}>
+              {formatBand(passed)}
+            </Text>
+          </Group>
+          <Text size="sm" fw={500}>
+            Pass mark {inspection.passThreshold} ·{' '}
+            {formatProgress(countAnsweredItems(results), items.length)}
+          </Text>
+        </Stack>
+        <Box flex="20 1 20rem" miw={0}>
+          <DetailList
+            entries={{
+              Template: `${getTemplateName(inspection.templateId)}, version ${inspection.templateVersion}`,
+              'Area code': areaById.get(inspection.areaId)?.code,
+              Inspector: getUserName(inspection.inspectorId),
+              Submitted: formatFullTime(submittedAt, organisation.timeZone),
+              'Time taken': upperFirst(
+                formatDuration(Date.parse(submittedAt) - Date.parse(startedAt)),
+              ),
+            }}
+          />
+        </Box>
+      </Group>
+    </SectionCard>
+  );
+}

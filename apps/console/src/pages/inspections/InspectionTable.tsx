@@ -1,0 +1,75 @@
+import { Group, Text } from '@mantine/core';
+import { formatRelativeTime, formatScore, type InspectionListEntry } from '@tallywalk/core';
+import { useSetupData } from '../../api/bootstrap';
+import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
+import { StatusChip } from '../../components/StatusChip';
+import { useNames } from '../../hooks/useNames';
+import { useNowMs } from '../../hooks/useNowMs';
+import { BandChip } from './BandChip';
+
+export function InspectionTable({ inspections }: { inspections: InspectionListEntry[] }) {
+  const { timeZone } = useSetupData().organisation;
+  const { getSiteName, getAreaName, getTemplateName, getUserName } = useNames();
+  const nowMs = useNowMs();
+
+  const columns: Column<InspectionListEntry>[] = [
+    {
+      header: 'Area and site',
+      width: '30%',
+      renderCell: ({ id, siteId, areaId, submittedAt }) => (
+        <>
+          <RowLink to={`/inspections/${id}`}>{getAreaName(areaId)}</RowLink>
+          <CellDetail>{getSiteName(siteId)}</CellDetail>
+          <CellDetail hiddenFrom="sm">
+            {formatRelativeTime(submittedAt, nowMs, timeZone)}
+          </CellDetail>
+        </>
+      ),
+    },
+    {
+      header: 'Template',
+      visibleFrom: 'md',
+      width: '20%',
+      renderCell: ({ templateId }) => getTemplateName(templateId),
+    },
+    {
+      header: 'Submitted',
+      visibleFrom: 'sm',
+      width: '25%',
+      renderCell: ({ submittedAt, inspectorId, emailStatus }) => (
+        <>
+          {formatRelativeTime(submittedAt, nowMs, timeZone)}{' '}
+          {emailStatus === 'failed' && <StatusChip tone="warning">E-mail failed</StatusChip>}
+          <CellDetail>{getUserName(inspectorId)}</CellDetail>
+        </>
+      ),
+    },
+    {
+      header: 'Failing items',
+      align: 'right',
+      visibleFrom: 'md',
+      renderCell: ({ failingItemCount }) => failingItemCount || '–',
+    },
+    {
+      header: 'Score',
+      align: 'right',
+      width: '15%',
+      renderCell: ({ scorePercent, passed }) => (
+        <Group justify="flex-end" gap="xs" wrap="nowrap">
+          <Text fw={700}>{formatScore(scorePercent)}</Text>
+          <Group w="4rem">
+            <BandChip passed={passed} />
+          </Group>
+        </Group>
+      ),
+    },
+  ];
+  return (
+    <DataTable
+      label="Inspections"
+      columns={columns}
+      rows={inspections}
+      getRowKey={({ id }) => id}
+    />
+  );
+}

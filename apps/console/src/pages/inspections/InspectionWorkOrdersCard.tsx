@@ -1,0 +1,40 @@
+import { Stack, Text } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { createWorkOrderListQuery } from '../../api/workOrders';
+import { DividedList } from '../../components/DividedList';
+import { Pager } from '../../components/Pager';
+import { QueryContent } from '../../components/QueryContent';
+import { SectionCard } from '../../components/SectionCard';
+import { TextLink } from '../../components/TextLink';
+import { useCursorPaging } from '../../hooks/useCursorPaging';
+import { useNames } from '../../hooks/useNames';
+import { WorkOrderChips } from '../work-orders/WorkOrderChips';
+
+export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: string }) {
+  const { getUserName } = useNames();
+  const { cursor, getPagerProps } = useCursorPaging();
+  const listQuery = useQuery(createWorkOrderListQuery({ inspectionId, cursor }));
+  return (
+    <SectionCard title="Work orders">
+      <QueryContent query={listQuery}>
+        {({ workOrders, nextCursor }) => (
+          <div>
+            {workOrders.length === 0 && <Text c="dimmed">None came from this inspection</Text>}
+            <DividedList>
+              {workOrders.map((order) => (
+                <Stack component="li" key={order.id} gap={4}>
+                  <TextLink to={`/work-orders/${order.id}`}>{order.title}</TextLink>
+                  <Text size="sm" c="dimmed">
+                    {getUserName(order.assigneeId)}
+                  </Text>
+                  <WorkOrderChips order={order} />
+                </Stack>
+              ))}
+            </DividedList>
+            <Pager {...getPagerProps(nextCursor)} />
+          </div>
+        )}
+      </QueryContent>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,72 @@
+import { Box, Checkbox, Group, Stack, Text } from '@mantine/core';
+import {
+  formatCount,
+  formatRating,
+  getItemOutcomes,
+  type Inspection,
+  type ItemOutcome,
+} from '@tallywalk/core';
+import { useState } from 'react';
+import { DividedList } from '../../components/DividedList';
+import { PhotoGallery } from '../../components/PhotoGallery';
+import { ScoreBar } from '../../components/ScoreBar';
+import { SectionCard } from '../../components/SectionCard';
+import { StatusChip } from '../../components/StatusChip';
+import { UserText } from '../../components/UserText';
+
+function ItemRating({ outcome }: { outcome: ItemOutcome }) {
+  const { rating, maxRating, isFailing } = outcome;
+  if (rating === null) return <StatusChip>{formatRating(outcome)}</StatusChip>;
+  return (
+    <Group gap="xs" wrap="nowrap" flex="none">
+      <Box w="5rem" visibleFrom="xs">
+        <ScoreBar percent={(100 * rating) / maxRating} colour={isFailing ? 'red' : 'blue'} />
+      </Box>
+      <Text fw={700} w="2.5rem" ta="right" c={isFailing ? 'red' : undefined}>
+        {formatRating(outcome)}
+      </Text>
+    </Group>
+  );
+}
+
+export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
+  const [isFailingOnly, setIsFailingOnly] = useState(false);
+  const outcomes = getItemOutcomes(inspection, inspection.results);
+  const failingOutcomes = outcomes.filter((outcome) => outcome.isFailing);
+  const rows = (isFailingOnly ? failingOutcomes : outcomes).map((outcome) => ({
+    outcome,
+    photos: outcome.photoIds.map((id) => ({ id, caption: outcome.label })),
+  }));
+  const viewerPhotos = rows.flatMap((row) => row.photos);
+
+  return (
+    <SectionCard
+      title="Items"
+      description={`${formatCount(outcomes.length, 'item')}, ${failingOutcomes.length || 'none'} failing`}
+      actions={
+        failingOutcomes.length > 0 && (
+          <Checkbox
+            label="Failing only"
+            checked={isFailingOnly}
+            onChange={(event) => setIsFailingOnly(event.currentTarget.checked)}
+          />
+        )
+      }
+    >
+      <DividedList>
+        {rows.map(({ outcome, photos }) => (
+          <Stack component="li" key={outcome.itemId} gap={6}>
+            <Group justify="space-between" wrap="nowrap">
+              <Text fw={600}>
+                {outcome.label} {outcome.isFailing && <StatusChip tone="error">Failing</StatusChip>}
+              </Text>
+              <ItemRating outcome={outcome} />
+            </Group>
+            {outcome.note && <UserText>{outcome.note}</UserText>}
+            {photos.length > 0 && <PhotoGallery photos={photos} viewerPhotos={viewerPhotos} />}
+          </Stack>
+        ))}
+      </DividedList>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,54 @@
+.grid {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 10px;
+}
+
+.figure {
+  display: flex;
+  flex-direction: column;
+  gap: 3px;
+  padding: 14px var(--mantine-spacing-md);
+  border: 1px solid var(--colour-border);
+  border-radius: var(--mantine-radius-md);
+  background: var(--colour-surface);
+  color: inherit;
+  text-decoration: none;
+
+  &:hover {
+    border-color: var(--colour-primary);
+  }
+
+  &:active {
+    background: var(--colour-primary-tint);
+  }
+}
+
+.label {
+  display: flex;
+  justify-content: space-between;
+  margin-right: -6px;
+  color: var(--colour-muted-text);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+  line-height: 1.4;
+}
+
+.value {
+  font-size: 1.875rem;
+  font-weight: 700;
+  line-height: 1.25;
+}
+
+@media print, (width >= 48em) {
+  .grid {
+    grid-template-columns: repeat(4, minmax(0, 1fr));
+    gap: var(--mantine-spacing-md);
+  }
+}
+
+@media print {
+  .label svg {
+    display: none;
+  }
+}

@@ -1,0 +1,122 @@
+import { mdiCalendarSearchOutline } from '@mdi/js';
+import { formatDateRange, formatTimeZone } from '@tallywalk/core';
+import { useQuery } from '@tanstack/react-query';
+import { useSetupData } from '../../api/bootstrap';
+import { createFailingItemsQuery, createReportQuery } from '../../api/reports';
+import { createWorkOrderCountsQuery } from '../../api/workOrders';
+import { EmptyState } from '../../components/EmptyState';
+import { PageHeader } from '../../components/PageHeader';
+import { PrintButton } from '../../components/PrintButton';
+import { QueryContent } from '../../components/QueryContent';
+import { SectionCard } from '../../components/SectionCard';
+import { SplitLayout } from '../../components/SplitLayout';
+import { FilterBar } from '../../filters/FilterBar';
+import { FilterSelect } from '../../filters/FilterSelect';
+import { parseReportFilters } from '../../filters/inspectionFilters';
+import { RangeControl } from '../../filters/RangeControl';
+import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
+import { useUrlFilters } from '../../filters/useUrlFilters';
+import { useNames } from '../../hooks/useNames';
+import { useNowMs } from '../../hooks/useNowMs';
+import { ExportMenu } from '../inspections/ExportMenu';
+import { FailingItemsCard } from './FailingItemsCard';
+import { KeyFigures } from './KeyFigures';
+import { NoSitesPage } from './NoSitesPage';
+import { SitesCard } from './SitesCard';
+import { SlippingSitesCard } from './SlippingSitesCard';
+import { TrendCard } from './TrendCard';
+
+export function ReportsPage() {
+  const { organisation, sites, templates } = useSetupData();
+  const { getSiteName, getTemplateName } = useNames();
+  const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
+  const filters = urlFilters.from
+    ? urlFilters
+    : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
+  const { siteId, templateId } = filters;
+  const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);
+  const query = { ...range, siteId, templateId };
+
+  const reportQuery = useQuery(createReportQuery(query));
+  const failingItemsQuery = useQuery(createFailingItemsQuery(query));
+  const countsQuery = useQuery(createWorkOrderCountsQuery({ siteId }));
+  const counts = countsQuery.data;
+
+  if (sites.length === 0) return <NoSitesPage />;
+  return (
+    <>
+      <PageHeader
+        title="Reports"
+        subtitle={
+          <>
+            <div data-print="only">
+              {organisation.name} · {siteId ? getSiteName(siteId) : 'All sites'} ·{' '}
+              {templateId ? getTemplateName(templateId) : 'All templates'}
+            </div>
+            {formatDateRange(range)} · {formatTimeZone(organisation.timeZone)}
+          </>
+        }
+        actions={
+          <>
+            <ExportMenu filter={query} />
+            <PrintButton />
+          </>
+        }
+      />
+      <FilterBar hasFilters={hasFilters}>
+        <RangeControl value={filters} initialCustomRange={range} onChange={updateFilters} />
+        <FilterSelect
+          label="Site"
+          placeholder="All sites"
+          options={sites}
+          value={siteId}
+          onChange={(id) => updateFilters({ siteId: id })}
+        />
+        <FilterSelect
+          label="Template"
+          placeholder="All templates"
+          options={templates}
+          value={templateId}
+          onChange={(id) => updateFilters({ templateId: id })}
+        />
+      </FilterBar>
+      <QueryContent query={reportQuery}>
+        {(report) => (
+          <>
+            <KeyFigures report={report} filters={filters} countsQuery={countsQuery} />
+            {report.inspectionCount > 0 ? (
+              <>
+                <SplitLayout isNarrowFirst>
+                  <SlippingSitesCard
+                    report={report}
+                    query={report.query}
+                    filters={filters}
+                    counts={counts}
+                  />
+                  <TrendCard report={report} range={report.query} filters={filters} />
+                </SplitLayout>
+                <SplitLayout>
+                  <SitesCard sites={report.sites} filters={filters} counts={counts} />
+                  <FailingItemsCard query={failingItemsQuery} filters={filters} />
+                </SplitLayout>
+              </>
+            ) : (
+              <>
+                <SectionCard>
+                  <EmptyState
+                    icon={mdiCalendarSearchOutline}
+                    title="No inspections in this period"
+                    description="Choose a longer period or fewer filters. Work done offline appears once the phone syncs."
+                  />
+                </SectionCard>
+                {report.sites.length > 0 && (
+                  <SitesCard sites={report.sites} filters={filters} counts={counts} />
+                )}
+              </>
+            )}
+          </>
+        )}
+      </QueryContent>
+    </>
+  );
+}

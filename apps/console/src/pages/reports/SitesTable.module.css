@@ -1,0 +1,75 @@
+.name {
+  min-width: 7rem;
+  padding-left: 18px;
+}
+
+.siteButton {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  width: calc(100% + 24px);
+  margin: -6px 0 -6px -24px;
+  padding-block: 6px;
+  border-radius: var(--mantine-radius-sm);
+  font-weight: 600;
+
+  &:disabled {
+    cursor: default;
+
+    svg {
+      visibility: hidden;
+    }
+  }
+}
+
+/* The button has a line of its own beneath the last area's figures. */
+tr:has(.moreButton) {
+  position: relative;
+
+  > td {
+    padding-block: 11px 50px;
+  }
+
+  .name > button.moreButton {
+    position: absolute;
+    bottom: 0;
+    display: block;
+    height: 44px;
+    font-weight: 600;
+  }
+}
+
+.average {
+  display: flex;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 6px;
+
+  a {
+    min-width: 2.5rem;
+    font-weight: 700;
+  }
+}
+
+.bar {
+  width: clamp(2.5rem, 25cqw - 7rem, 10rem);
+}
+
+@container (width < 30rem) {
+  .bar {
+    display: none;
+  }
+}
+
+.change {
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+
+  &[data-sign='1'] {
+    color: var(--colour-success);
+  }
+
+  &[data-sign='-1'] {
+    color: var(--colour-error);
+  }
+}

@@ -1,0 +1,93 @@
+import { Anchor, UnstyledButton } from '@mantine/core';
+import { mdiChevronDown, mdiChevronRight } from '@mdi/js';
+import { formatCount, formatRelativeDay, type WorkOrderCountsReply } from '@tallywalk/core';
+import { useSetupData } from '../../api/bootstrap';
+import { CellDetail, DataTable } from '../../components/DataTable';
+import { formatNumber } from '../../components/formatNumber';
+import { Icon } from '../../components/Icon';
+import type { ReportFilters } from '../../filters/inspectionFilters';
+import { useHistoryState } from '../../hooks/useHistoryState';
+import { useNowMs } from '../../hooks/useNowMs';
+import { listSiteAreas, type SiteFigures } from './siteAnalysis';
+import { createFigureColumns, type LocationRow } from './siteColumns';
+import classes from './SitesTable.module.css';
+
+const INITIAL_AREA_COUNT = 15;
+const AREA_COUNT_INCREMENT = 100;
+
+interface SitesTableProps {
+  sites: SiteFigures[];
+  filters: ReportFilters;
+  counts: WorkOrderCountsReply | undefined;
+}
+
+export function SitesTable({ sites, filters, counts }: SitesTableProps) {
+  const { organisation, areasBySiteId } = useSetupData();
+  const nowMs = useNowMs();
+  const [areaLimits, setAreaLimits] = useHistoryState<Record<string, number>>('areaLimits', {});
+
+  /** Returns how many of a site's areas are shown. The site of a one-site report starts open. */
+  function getAreaLimit(siteId: string): number {
+    return areaLimits[siteId] ?? (siteId === filters.siteId ? INITIAL_AREA_COUNT : 0);
+  }
+
+  function listRows(site: SiteFigures): LocationRow[] {
+    const areaLimit = getAreaLimit(site.siteId);
+    if (areaLimit === 0) return [{ site }];
+    const areas = listSiteAreas(site, areasBySiteId.get(site.siteId) ?? []);
+    const areaRows = areas.slice(0, areaLimit).map((area, areaIndex) => ({
+      site,
+      area,
+      hiddenAreaCount: areaIndex === areaLimit - 1 ? areas.length - areaLimit : 0,
+    }));
+    return [{ site }, ...areaRows];
+  }
+
+  function renderName({ site, area, hiddenAreaCount = 0 }: LocationRow) {
+    const areaLimit = getAreaLimit(site.siteId);
+    const setAreaLimit = (limit: number) => setAreaLimits({ ...areaLimits, [site.siteId]: limit });
+    const { inspectionCount } = area ?? site;
+    const hasAreas =
+      inspectionCount > 0 || areasBySiteId.get(site.siteId)?.some(({ archived }) => !archived);
+    return (
+      <div className={classes.name}>
+        {area?.name ?? (
+          <UnstyledButton
+            className={classes.siteButton}
+            disabled={!hasAreas}
+            aria-expanded={areaLimit > 0}
+            onClick={() => setAreaLimit(areaLimit > 0 ? 0 : INITIAL_AREA_COUNT)}
+          >
+            <Icon path={areaLimit > 0 ? mdiChevronDown : mdiChevronRight} />
+            {site.name}
+          </UnstyledButton>
+        )}
+        {inspectionCount > 0 && (
+          <CellDetail hiddenFrom="sm">{formatCount(inspectionCount, 'inspection')}</CellDetail>
+        )}
+        {hiddenAreaCount > 0 && (
+          <Anchor
+            component="button"
+            className={classes.moreButton}
+            onClick={() => setAreaLimit(areaLimit + AREA_COUNT_INCREMENT)}
+          >
+            More areas ({formatNumber(hiddenAreaCount)})
+          </Anchor>
+        )}
+      </div>
+    );
+  }
+
+  const formatDay = (time: string) => formatRelativeDay(time, nowMs, organisation.timeZone);
+  return (
+    <DataTable
+      label="By site and area"
+      columns={[
+        { header: 'Site', width: '100%', renderCell: renderName },
+        ...createFigureColumns({ filters, counts, formatDay }),
+      ]}
+      rows={sites.flatMap(listRows)}
+      getRowKey={({ site, area }) => `${site.siteId}/${area?.areaId}`}
+    />
+  );
+}

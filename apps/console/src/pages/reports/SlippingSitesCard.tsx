@@ -1,0 +1,139 @@
+import { Group, Stack, Text } from '@mantine/core';
+import {
+  mdiCalendarBlankOutline,
+  mdiCheck,
+  mdiCloseCircleOutline,
+  mdiMapMarkerOutline,
+  mdiWrenchOutline,
+} from '@mdi/js';
+import type { ReportQuery, ReportReply, WorkOrderCountsReply } from '@tallywalk/core';
+import { useQuery } from '@tanstack/react-query';
+import { buildUrl } from '../../api/client';
+import { createFailingItemsQuery } from '../../api/reports';
+import { DividedList } from '../../components/DividedList';
+import { EmptyState } from '../../components/EmptyState';
+import { getPage } from '../../components/getPage';
+import { Icon } from '../../components/Icon';
+import { Pager } from '../../components/Pager';
+import { SectionCard } from '../../components/SectionCard';
+import { TextLink } from '../../components/TextLink';
+import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
+import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
+import { useHistoryState } from '../../hooks/useHistoryState';
+import { ChangeChip } from './ChangeChip';
+import { formatAverage } from './figureFormatting';
+import { findSlippingSites, type SiteFigures } from './siteAnalysis';
+
+// Each site shown makes one call for its failing items.
+const PAGE_SIZE = 2;
+
+function SiteFact({ icon, to, text }: { icon: string; to: string; text: string }) {
+  return (
+    <Group gap={6} wrap="nowrap" c="dimmed" fz="sm">
+      <Icon path={icon} size={16} />
+      <TextLink to={to} title={text} c="var(--colour-text)" fw={400} lh="1.5rem" truncate>
+        {text}
+      </TextLink>
+    </Group>
+  );
+}
+
+function describeWorkOrders(counts: WorkOrderCountsReply, siteId: string): string {
+  const siteCounts = counts.sites.find((entry) => entry.siteId === siteId);
+  if (!siteCounts) return 'No work order is open';
+  const { activeCount, overdueCount, escalatedCount } = siteCounts;
+  return [
+    `${activeCount} to do`,
+    overdueCount > 0 ? `${overdueCount} overdue` : 'none overdue',
+    ...(escalatedCount > 0 ? [`${escalatedCount} escalated`] : []),
+  ].join(', ');
+}
+
+interface ReportContext {
+  query: ReportQuery;
+  filters: ReportFilters;
+  counts: WorkOrderCountsReply | undefined;
+}
+
+function SlippingSite({ site, query, filters, counts }: ReportContext & { site: SiteFigures }) {
+  const { siteId } = site;
+  const failingItem = useQuery(createFailingItemsQuery({ ...query, siteId })).data?.items[0];
+  const [lowestArea] = site.areas;
+  return (
+    <li>
+      <Group justify="space-between" wrap="nowrap" gap="xs" mb={2}>
+        <TextLink
+          to={buildUrl('/reports', { ...filters, siteId })}
+          lineClamp={2}
+          lh="1.5rem"
+          flex={1}
+        >
+          {site.name}
+        </TextLink>
+        <Text fw={700}>{formatAverage(site.averageScore)}</Text>
+        <ChangeChip value={site.averageScore} previousValue={site.previousAverageScore} />
+      </Group>
+      <Stack gap={0} mih="4.5rem">
+        {lowestArea && (
+          <SiteFact
+            icon={mdiMapMarkerOutline}
+            to={getInspectionsUrl({ ...filters, siteId, areaId: lowestArea.areaId })}
+            text={`Lowest: ${lowestArea.name}, ${formatAverage(lowestArea.averageScore)}`}
+          />
+        )}
+        {failingItem && (
+          <SiteFact
+            icon={mdiCloseCircleOutline}
+            to={getInspectionsUrl({
+              ...filters,
+              siteId,
+              templateId: failingItem.templateId,
+              failingItemId: failingItem.itemId,
+            })}
+            text={`Fails most: ${failingItem.label}`}
+          />
+        )}
+        {counts && (
+          <SiteFact
+            icon={mdiWrenchOutline}
+            to={getWorkOrdersUrl({ siteId })}
+            text={describeWorkOrders(counts, siteId)}
+          />
+        )}
+      </Stack>
+    </li>
+  );
+}
+
+export function SlippingSitesCard({ report, ...context }: ReportContext & { report: ReportReply }) {
+  const slippingSites = findSlippingSites(report.sites);
+  const page = getPage(slippingSites, PAGE_SIZE, ...useHistoryState('slippingPageIndex', 0));
+  const hasComparison = report.sites.some(
+    (site) => site.averageScore !== null && site.previousAverageScore !== null,
+  );
+  return (
+    <SectionCard title="Sites that are slipping" description="Largest fall on the period before">
+      {!hasComparison && (
+        <EmptyState
+          icon={mdiCalendarBlankOutline}
+          title="Nothing to compare yet"
+          description="No site was inspected in both periods."
+        />
+      )}
+      {hasComparison && slippingSites.length === 0 && (
+        <EmptyState
+          icon={mdiCheck}
+          colour="green"
+          title="Nothing is slipping"
+          description="No site’s average fell by a point or more."
+        />
+      )}
+      <DividedList>
+        {page.rows.map((site) => (
+          <SlippingSite key={site.siteId} site={site} {...context} />
+        ))}
+      </DividedList>
+      <Pager {...page.pagerProps} unit="sites" />
+    </SectionCard>
+  );
+}

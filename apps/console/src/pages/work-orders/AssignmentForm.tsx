@@ -1,0 +1,120 @@
+import { Button, Group, Select, Stack, Text } from '@mantine/core';
+import {
+  buildEditWrite,
+  formatDateTimeInput,
+  PRIORITIES,
+  PRIORITY_LABELS,
+  type WorkOrder,
+} from '@tallywalk/core';
+import pickBy from 'lodash/pickBy.js';
+import { type SyntheticEvent, useMemo, useState } from 'react';
+import { useSetupData } from '../../api/bootstrap';
+import { useWorkOrderWrite } from '../../api/workOrders';
+import { showError, showSuccess } from '../../components/notifications';
+import { SearchableSelect } from '../../components/SearchableSelect';
+import { useNowMs } from '../../hooks/useNowMs';
+import { DUE_TIME_MESSAGE, DueTimeInput, parseDueTime } from './DueTimeInput';
+
+type AssignmentValues = Pick<WorkOrder, 'assigneeId' | 'priority' | 'dueAt'>;
+
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
+
+export function AssignmentForm({ order }: { order: WorkOrder }) {
+  const { organisation, users } = useSetupData();
+  const nowMs = useNowMs();
+  const write = useWorkOrderWrite(order, buildEditWrite);
+  // Only edited fields are state: the others follow `order`, and are not sent.
+  const [edits, setEdits] = useState<Partial<AssignmentValues>>({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const savedValues: AssignmentValues = {
+    assigneeId: order.assigneeId,
+    priority: order.priority,
+    dueAt: formatDateTimeInput(order.dueAt, organisation.timeZone),
+  };
+  const values = { ...savedValues, ...edits };
+  const dueAt = parseDueTime(values.dueAt, organisation.timeZone);
+  const resetsEscalation = order.escalationLevel > 0 && Date.parse(dueAt ?? '') > nowMs;
+
+  const assigneeOptions = useMemo(
+    () =>
+      users
+        .filter((user) => user.active || user.id === order.assigneeId)
+        .map(({ id, name, active }) => ({
+          value: id,
+          label: active ? name : `${name} (inactive)`,
+          disabled: !active,
+        })),
+    [users, order.assigneeId],
+  );
+
+  function setField<Field extends keyof AssignmentValues>(
+    field: Field,
+    value: AssignmentValues[Field],
+  ) {
+    const otherEdits = pickBy(edits, (_value, editedField) => editedField !== field);
+    setEdits(value === savedValues[field] ? otherEdits : { ...otherEdits, [field]: value });
+  }
+
+  function resetForm() {
+    setEdits({});
+    setIsSubmitted(false);
+  }
+
+  function handleSubmit(event: SyntheticEvent) {
+    event.preventDefault();
+    setIsSubmitted(true);
+    if (!dueAt || write.isPending) return;
+    write.mutate(edits.dueAt ? { ...edits, dueAt } : edits, {
+      onSuccess: () => {
+        resetForm();
+        showSuccess('Work order saved');
+      },
+      onError: (error) => showError(error),
+    });
+  }
+
+  return (
+    <form onSubmit={handleSubmit} noValidate data-print="hidden">
+      <Stack gap="sm">
+        <SearchableSelect
+          label="Assignee"
+          data={assigneeOptions}
+          readOnly={write.isPending}
+          value={values.assigneeId}
+          onChange={(assigneeId) => assigneeId && setField('assigneeId', assigneeId)}
+        />
+        <Select
+          label="Priority"
+          data={PRIORITY_OPTIONS}
+          allowDeselect={false}
+          readOnly={write.isPending}
+          value={values.priority}
+          onChange={(priority) => priority && setField('priority', priority)}
+        />
+        <DueTimeInput
+          label="Due"
+          readOnly={write.isPending}
+          value={values.dueAt}
+          error={isSubmitted && !dueAt && DUE_TIME_MESSAGE}
+          onChange={(event) => setField('dueAt', event.currentTarget.value)}
+        />
+        {resetsEscalation && (
+          <Text size="sm" c="dimmed">
+            Escalation starts again from the new due time.
+          </Text>
+        )}
+        {Object.keys(edits).length > 0 && (
+          <Group gap="xs">
+            <Button type="submit" loading={write.isPending}>
+              Save changes
+            </Button>
+            <Button variant="subtle" onClick={resetForm}>
+              Discard
+            </Button>
+          </Group>
+        )}
+      </Stack>
+    </form>
+  );
+}

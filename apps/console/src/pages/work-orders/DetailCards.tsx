@@ -1,0 +1,63 @@
+import { Stack } from '@mantine/core';
+import {
+  canEditWorkOrder,
+  formatDateTime,
+  formatFullTime,
+  PRIORITY_LABELS,
+  type WorkOrder,
+} from '@tallywalk/core';
+import { useSetupData } from '../../api/bootstrap';
+import { DetailList } from '../../components/DetailList';
+import { PhotoGallery } from '../../components/PhotoGallery';
+import { SectionCard } from '../../components/SectionCard';
+import { TextLink } from '../../components/TextLink';
+import { UserText } from '../../components/UserText';
+import { useCurrentUser } from '../../api/session';
+import { useNames } from '../../hooks/useNames';
+import { AssignmentForm } from './AssignmentForm';
+
+export function DescriptionCard({ order }: { order: WorkOrder }) {
+  const { timeZone } = useSetupData().organisation;
+  const { getUserName } = useNames();
+  const { description, completionNote, inspectionId, photoIds } = order;
+  return (
+    <SectionCard title="The job">
+      <Stack gap="sm">
+        {description && <UserText>{description}</UserText>}
+        {photoIds.length > 0 && (
+          <PhotoGallery photos={photoIds.map((id) => ({ id, caption: order.title }))} />
+        )}
+        <DetailList
+          entries={{
+            'Created by': getUserName(order.createdById),
+            Created: formatDateTime(order.createdAt, timeZone),
+            'Found in': inspectionId && (
+              <TextLink to={`/inspections/${inspectionId}`}>An inspection</TextLink>
+            ),
+            'Work done': completionNote && <UserText>{completionNote}</UserText>,
+          }}
+        />
+      </Stack>
+    </SectionCard>
+  );
+}
+
+export function AssignmentCard({ order }: { order: WorkOrder }) {
+  const { timeZone } = useSetupData().organisation;
+  const { getUserName } = useNames();
+  const canEdit = canEditWorkOrder(useCurrentUser(), order);
+  return (
+    <SectionCard title="Who and when">
+      {canEdit && <AssignmentForm order={order} />}
+      <div data-print={canEdit ? 'only' : undefined}>
+        <DetailList
+          entries={{
+            Assignee: getUserName(order.assigneeId),
+            Priority: PRIORITY_LABELS[order.priority],
+            Due: formatFullTime(order.dueAt, timeZone),
+          }}
+        />
+      </div>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,73 @@
+import { Group, Stack, Text, ThemeIcon } from '@mantine/core';
+import {
+  mdiAccountSwitchOutline,
+  mdiArrowUpBoldOutline,
+  mdiCommentTextOutline,
+  mdiFlagOutline,
+  mdiPencilOutline,
+  mdiPlus,
+} from '@mdi/js';
+import {
+  formatDateTime,
+  formatTimeZone,
+  getWorkOrderHistory,
+  type WorkOrder,
+  type WorkOrderHistoryEntry,
+} from '@tallywalk/core';
+import { useSetupData } from '../../api/bootstrap';
+import { Icon } from '../../components/Icon';
+import { PhotoGallery } from '../../components/PhotoGallery';
+import { SectionCard } from '../../components/SectionCard';
+import { UserText } from '../../components/UserText';
+import { useNames } from '../../hooks/useNames';
+import classes from './HistoryCard.module.css';
+import { NoteForm } from './NoteForm';
+
+const ICON_BY_TYPE: Record<WorkOrderHistoryEntry['type'], string> = {
+  created: mdiPlus,
+  status: mdiFlagOutline,
+  reassigned: mdiAccountSwitchOutline,
+  escalated: mdiArrowUpBoldOutline,
+  note: mdiCommentTextOutline,
+  edited: mdiPencilOutline,
+};
+
+export function HistoryCard({ order }: { order: WorkOrder }) {
+  const { timeZone } = useSetupData().organisation;
+  const { getUserName } = useNames();
+  const formatTime = (time: string) => formatDateTime(time, timeZone);
+  const entries = getWorkOrderHistory(order, { getUserName, formatTime });
+  return (
+    <SectionCard title="History" description={`Oldest first · ${formatTimeZone(timeZone)}`}>
+      <ol className={classes.timeline}>
+        {entries.map(({ id, type, at, title, detail, photoIds }) => (
+          <li key={id}>
+            <ThemeIcon
+              variant="light"
+              color={type === 'escalated' ? 'orange' : 'blue'}
+              size={32}
+              radius="50%"
+            >
+              <Icon path={ICON_BY_TYPE[type]} size={18} />
+            </ThemeIcon>
+            <Stack gap={4} pt={5}>
+              <Group justify="space-between" gap="0 12px">
+                <Text fw={600}>{title}</Text>
+                <Text component="time" dateTime={at} size="sm" c="dimmed">
+                  {formatTime(at)}
+                </Text>
+              </Group>
+              {detail && <UserText>{detail}</UserText>}
+              {photoIds.length > 0 && (
+                <PhotoGallery
+                  photos={photoIds.map((photoId) => ({ id: photoId, caption: title }))}
+                />
+              )}
+            </Stack>
+          </li>
+        ))}
+      </ol>
+      <NoteForm order={order} />
+    </SectionCard>
+  );
+}

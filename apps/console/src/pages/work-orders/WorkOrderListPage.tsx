@@ -1,0 +1,66 @@
+import { mdiWrenchOutline } from '@mdi/js';
+import { formatTimeZone, type WorkOrderCountsReply } from '@tallywalk/core';
+import { useQuery } from '@tanstack/react-query';
+import { useSetupData } from '../../api/bootstrap';
+import { createWorkOrderCountsQuery, createWorkOrderListQuery } from '../../api/workOrders';
+import { EmptyState } from '../../components/EmptyState';
+import { formatNumber } from '../../components/formatNumber';
+import { PageHeader } from '../../components/PageHeader';
+import { Pager } from '../../components/Pager';
+import { PrintButton } from '../../components/PrintButton';
+import { QueryContent } from '../../components/QueryContent';
+import { SectionCard } from '../../components/SectionCard';
+import { useUrlFilters } from '../../filters/useUrlFilters';
+import { parseWorkOrderFilters } from '../../filters/workOrderFilters';
+import { useCursorPaging } from '../../hooks/useCursorPaging';
+import { WorkOrderFilterBar } from './WorkOrderFilterBar';
+import { WorkOrderTable } from './WorkOrderTable';
+
+function describeCounts({ activeCount, overdueCount, escalatedCount }: WorkOrderCountsReply) {
+  return `${formatNumber(activeCount)} to do, ${formatNumber(overdueCount)} overdue, ${formatNumber(escalatedCount)} escalated`;
+}
+
+export function WorkOrderListPage() {
+  const { timeZone } = useSetupData().organisation;
+  const urlFilters = useUrlFilters(parseWorkOrderFilters);
+  const { cursor, getPagerProps } = useCursorPaging();
+
+  const { filters, hasFilters } = urlFilters;
+  const { siteId, assigneeId } = filters;
+  const status = filters.status === 'all' ? undefined : (filters.status ?? 'active');
+  const listQuery = useQuery(createWorkOrderListQuery({ ...filters, status, cursor }));
+  const counts = useQuery(createWorkOrderCountsQuery({ siteId, assigneeId })).data;
+
+  return (
+    <>
+      <PageHeader
+        title="Work orders"
+        subtitle={`${counts ? `${describeCounts(counts)} · ` : ''}${formatTimeZone(timeZone)}`}
+        actions={<PrintButton />}
+      />
+      <WorkOrderFilterBar {...urlFilters} />
+      <SectionCard>
+        <QueryContent query={listQuery}>
+          {({ workOrders, nextCursor }) => (
+            <div>
+              {workOrders.length > 0 ? (
+                <WorkOrderTable workOrders={workOrders} />
+              ) : (
+                <EmptyState
+                  icon={mdiWrenchOutline}
+                  title={hasFilters ? 'No work orders match' : 'Nothing to do'}
+                  description={
+                    hasFilters
+                      ? 'Choose another view, or clear the filters.'
+                      : 'Work orders are created in the phone app. Choose All to see finished ones.'
+                  }
+                />
+              )}
+              <Pager {...getPagerProps(nextCursor)} />
+            </div>
+          )}
+        </QueryContent>
+      </SectionCard>
+    </>
+  );
+}
