@@ -1,12 +1,10 @@
 import type { Inspection, InspectionSummary } from '@tallywalk/core';
+import type { LastInspection } from '../../database/inspectionCache';
 import type { ActionResult } from './actionResult';
 import type { InspectionTarget } from './draftsState';
 import type { LoadErrorCode } from './photosState';
 
-export type LastInspection = Pick<
-  InspectionSummary,
-  'id' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed'
->;
+export type { LastInspection };
 
 export interface InspectionsState {
   /** At most 20: the user's unsent ones (`status: 'submitted'`), then the organisation's newest. */

@@ -1,6 +1,7 @@
+import type { PhotoSize } from '../../services/api/serverApi';
 import type { ActionResult } from './actionResult';
 
-export type PhotoSize = 'thumbnail' | 'full';
+export type { PhotoSize };
 
 export type CaptureErrorCode =
   'cancelled' | 'permission_denied' | 'camera_failed' | 'storage_failed';

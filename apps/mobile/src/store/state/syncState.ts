@@ -1,22 +1,7 @@
+import type { SyncFailure } from '../../database/syncItem';
 import type { ActionResult } from './actionResult';
 
-export interface SyncFailure {
-  kind:
-    | 'network'
-    | 'timeout'
-    /** Not the API's JSON: a captive portal, a proxy's page or half a body. */
-    | 'invalid_reply'
-    /** 5xx, 408 or 429. */
-    | 'server_error'
-    /** Any other 4xx; `code` has the API's error code. */
-    | 'refused'
-    | 'unauthenticated'
-    | 'photo_file_missing'
-    | 'storage';
-  code: string | null;
-  /** Technical text, for "Details" only. */
-  detail: string;
-}
+export type { SyncFailure };
 
 export interface PendingRecord {
   /** The inspection's or the work order's id. */
@@ -33,7 +18,7 @@ export interface PendingRecord {
   lastError: SyncFailure | null;
   /** The server refused it, so `discardRecord` is allowed. */
   canDiscard: boolean;
-  /** A photo's file is gone, so `sendWithoutMissingPhotos` is allowed. */
+  /** A photo's file is gone or was refused, so `sendWithoutMissingPhotos` is allowed. */
   hasMissingPhoto: boolean;
 }
 

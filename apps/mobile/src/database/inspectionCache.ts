@@ -1,0 +1,169 @@
+import { type Inspection, type InspectionSummary, LIMITS } from '@tallywalk/core';
+import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import sum from 'lodash/sum.js';
+import uniqBy from 'lodash/uniqBy.js';
+import type { RecordStore } from './recordStore';
+
+export const RECENT_INSPECTION_COUNT = 20;
+const RECENT_TARGET_COUNT = 50;
+const DAY_LENGTH = 'YYYY-MM-DD'.length;
+
+export type LastInspection = Pick<
+  InspectionSummary,
+  'id' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed'
+>;
+
+/** What Home needs, so that start-up parses no day of summaries. */
+interface InspectionIndex {
+  countByDay: Record<string, number>;
+  /** The last UTC day that was deleted to stay within the limit. */
+  lastEvictedDay: string | null;
+  newest: InspectionSummary[];
+  /** The user's newest inspection of each area and template. */
+  ownNewestByTarget: InspectionSummary[];
+}
+
+const EMPTY_INDEX: InspectionIndex = {
+  countByDay: {},
+  lastEvictedDay: null,
+  newest: [],
+  ownNewestByTarget: [],
+};
+
+export const getUtcDay = (time: string) => time.slice(0, DAY_LENGTH);
+export const getTargetKey = (summary: InspectionSummary) => summary.areaId + summary.templateId;
+
+function compareNewestFirst(left: { submittedAt: string }, right: { submittedAt: string }): number {
+  if (left.submittedAt === right.submittedAt) return 0;
+  return left.submittedAt < right.submittedAt ? 1 : -1;
+}
+
+/** Returns the union by id, newest first. An entry of `changed` replaces that of `stored`. */
+export function mergeNewestFirst<Entry extends { id: string; submittedAt: string }>(
+  changed: readonly Entry[],
+  stored: readonly Entry[] = [],
+): Entry[] {
+  return uniqBy([...changed, ...stored], (entry) => entry.id).sort(compareNewestFirst);
+}
+
+function toSummary(inspection: Inspection | InspectionSummary): InspectionSummary {
+  if (!('results' in inspection)) return inspection;
+  const { results, items, passThreshold, recipients, ...summary } = inspection;
+  return summary;
+}
+
+function toLastInspection(summary: InspectionSummary): LastInspection {
+  const { id, templateId, submittedAt, scorePercent, passed } = summary;
+  return { id, templateId, submittedAt, scorePercent, passed };
+}
+
+/** Summaries are stored by UTC day, so a change of the organisation's time zone moves none. */
+export function createInspectionCache(records: RecordStore, userId: string) {
+  const days = records.openTable<InspectionSummary[]>('day', { isMemoised: false });
+  const visits = records.openTable<LastInspection[]>('visits');
+  const details = records.openTable<Inspection>('detail');
+  const index = records.openValue('inspectionIndex', EMPTY_INDEX);
+  const detailRanks = records.openValue<{ id: string; submittedAt: string }[]>('detailRanks', []);
+  let lastReadSummaries: InspectionSummary[] = [];
+
+  /** Keeps the newest details. `rankAt` ranks them by that time in place of `submittedAt`. */
+  function putDetails(inspections: readonly Inspection[], rankAt?: string): void {
+    if (inspections.length === 0) return;
+    const addedRanks = inspections.map(({ id, submittedAt }) => ({
+      id,
+      submittedAt: rankAt ?? submittedAt,
+    }));
+    const ranks = mergeNewestFirst(addedRanks, detailRanks.getValue());
+    ranks.splice(LIMITS.cachedInspectionDetailCount);
+    const retainedIds = new Set(ranks.map((rank) => rank.id));
+    detailRanks.setValue(ranks);
+    for (const id of details.getIds()) if (!retainedIds.has(id)) details.deleteRecord(id);
+    for (const inspection of inspections) {
+      if (retainedIds.has(inspection.id)) details.putRecord(inspection.id, inspection);
+    }
+  }
+
+  function putVisits(summaries: readonly InspectionSummary[]): void {
+    for (const [areaId, group] of Object.entries(groupBy(summaries, 'areaId'))) {
+      const stored = visits.getRecord(areaId);
+      const merged = uniqBy(mergeNewestFirst(group.map(toLastInspection), stored), 'templateId');
+      if (!isEqual(merged, stored)) visits.putRecord(areaId, merged);
+    }
+  }
+
+  function putDays(summaries: readonly InspectionSummary[]) {
+    const countByDay = { ...index.getValue().countByDay };
+    const groupByDay = groupBy(summaries, (summary) => getUtcDay(summary.submittedAt));
+    for (const [day, group] of Object.entries(groupByDay)) {
+      const merged = mergeNewestFirst(group, days.getRecord(day));
+      days.putRecord(day, merged);
+      countByDay[day] = merged.length;
+    }
+
+    const dayCounts = new Map(Object.entries(countByDay).sort());
+    let { lastEvictedDay } = index.getValue();
+    let excessCount = sum([...dayCounts.values()]) - LIMITS.cachedInspectionSummaryCount;
+    for (const [day, count] of dayCounts) {
+      if (count > excessCount) break;
+      days.deleteRecord(day);
+      dayCounts.delete(day);
+      excessCount -= count;
+      if (day > (lastEvictedDay ?? '')) lastEvictedDay = day;
+    }
+    return { countByDay: Object.fromEntries(dayCounts), lastEvictedDay };
+  }
+
+  /** Idempotent, so a page that a crash interrupted can be applied again. */
+  function putInspections(inspections: readonly (Inspection | InspectionSummary)[]): void {
+    if (inspections.length === 0) return;
+    const summaries = inspections.map(toSummary);
+    // A summary alone may outdate the recipients of a stored detail, which is then fetched again.
+    for (const entry of inspections) if (!('results' in entry)) details.deleteRecord(entry.id);
+    putDetails(inspections.filter((inspection) => 'results' in inspection));
+    putVisits(summaries);
+    const { newest, ownNewestByTarget } = index.getValue();
+    const ownSummaries = summaries.filter((summary) => summary.inspectorId === userId);
+    const ownNewest = uniqBy(mergeNewestFirst(ownSummaries, ownNewestByTarget), getTargetKey);
+    index.setValue({
+      ...putDays(summaries),
+      newest: mergeNewestFirst(summaries, newest).slice(0, RECENT_INSPECTION_COUNT),
+      ownNewestByTarget: ownNewest.slice(0, RECENT_TARGET_COUNT),
+    });
+  }
+
+  return {
+    putInspections,
+    getIndex: index.getValue,
+    getDetail: details.getRecord,
+    getDetailRevision: details.getRevision,
+    /** The area's newest inspection for each template, newest first. */
+    getVisits: (areaId: string): readonly LastInspection[] => visits.getRecord(areaId) ?? [],
+
+    /** Ranks a detail that the user has opened as the newest, so it is not the next one evicted. */
+    putOpenedDetail(inspection: Inspection): void {
+      putDetails([inspection], detailRanks.getValue()[0]?.submittedAt);
+    },
+
+    /** Reads the UTC days from `firstDay` to `lastDay`, both included. */
+    readSummaries(firstDay: string, lastDay: string): readonly InspectionSummary[] {
+      const dayIds = days.getIds().filter((day) => day >= firstDay && day <= lastDay);
+      dayIds.sort().reverse();
+      lastReadSummaries = dayIds.flatMap((day) => days.getRecord(day) ?? []);
+      return lastReadSummaries;
+    },
+
+    /** Searches the newest summaries and those last returned by `readSummaries`. */
+    findSummary(inspectionId: string): InspectionSummary | undefined {
+      const hasId = (summary: InspectionSummary) => summary.id === inspectionId;
+      return index.getValue().newest.find(hasId) ?? lastReadSummaries.find(hasId);
+    },
+
+    clearInspections(): void {
+      index.setValue(EMPTY_INDEX);
+      detailRanks.setValue([]);
+      lastReadSummaries = [];
+      for (const table of [days, visits, details]) table.getIds().forEach(table.deleteRecord);
+    },
+  };
+}

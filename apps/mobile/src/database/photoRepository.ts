@@ -1,0 +1,48 @@
+import type { DocumentFiles } from '../platform/storage';
+import type { RecordStore } from './recordStore';
+
+const FILE_EXTENSION = '.jpg';
+
+interface Photo {
+  takenAt: string;
+  uploaded: boolean;
+}
+
+/** The user's own photos. Paths are relative, because the documents directory can move. */
+export function createPhotoRepository(
+  records: RecordStore,
+  files: DocumentFiles,
+  directory: string,
+) {
+  const photos = records.openTable<Photo>('photo');
+  const getFilePath = (photoId: string) => `${directory}/${photoId}${FILE_EXTENSION}`;
+
+  return {
+    getFilePath,
+    getPhoto: photos.getRecord,
+    isUploaded: (photoId: string) => photos.getRecord(photoId)?.uploaded ?? true,
+    hasFile: (photoId: string) => files.hasFile(getFilePath(photoId)),
+
+    /** Includes the ids of files whose record a crash prevented. */
+    getPhotoIds(): string[] {
+      const fileNames = files.listFileNames(directory);
+      const fileIds = fileNames.map((fileName) => fileName.slice(0, -FILE_EXTENSION.length));
+      return [...new Set([...photos.getIds(), ...fileIds])];
+    },
+
+    async importPhoto(photoId: string, temporaryUri: string, takenAt: string): Promise<void> {
+      await files.importFile(temporaryUri, getFilePath(photoId));
+      photos.putRecord(photoId, { takenAt, uploaded: false });
+    },
+
+    setUploaded(photoId: string, uploaded: boolean): void {
+      const photo = photos.getRecord(photoId);
+      if (photo) photos.putRecord(photoId, { ...photo, uploaded });
+    },
+
+    deletePhoto(photoId: string): void {
+      photos.deleteRecord(photoId);
+      files.deleteFile(getFilePath(photoId));
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import type { Organisation, User } from '@tallywalk/core';
+import type { DocumentFiles, KeyValueStore } from '../platform/storage';
+import { createDraftRepository, isEmptyResult } from './draftRepository';
+import { migrateStore, WORK_MIGRATIONS } from './migrations';
+import { createPhotoRepository } from './photoRepository';
+import { createRecordStore } from './recordStore';
+import { createSyncQueue } from './syncQueue';
+
+const SENT_ITEM_RETENTION_MS = 30 * 24 * 60 * 60_000;
+
+export interface Account {
+  user: User;
+  organisation: Organisation;
+}
+
+/** The item that the open camera is taking a photo for. */
+export interface PendingCapture {
+  draftId: string;
+  itemId: string;
+}
+
+export type WorkDatabase = ReturnType<typeof openWorkDatabase>;
+
+/** Opens the user's own work. Throws, and changes no record, when any of it is unreadable. */
+export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, directory: string) {
+  migrateStore(store, WORK_MIGRATIONS);
+  const records = createRecordStore(store, (error) => {
+    throw error;
+  });
+  const drafts = createDraftRepository(records);
+  const queue = createSyncQueue(records);
+  const photos = createPhotoRepository(records, files, directory);
+  const account = records.openValue<Account | null>('account', null);
+  const epoch = records.openValue<string | null>('epoch', null);
+  const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
+
+  function getReferencedPhotoIds(): Set<string> {
+    const draftResults = drafts.getDrafts().flatMap((draft) => draft.results);
+    return new Set([...draftResults, ...queue.getAllItems()].flatMap((owner) => owner.photoIds));
+  }
+
+  /** Deletes each of `photoIds` that none of the user's own work refers to. */
+  function releasePhotos(photoIds: readonly string[]): void {
+    if (photoIds.length === 0) return;
+    const referencedIds = getReferencedPhotoIds();
+    for (const photoId of photoIds) {
+      if (!referencedIds.has(photoId)) photos.deletePhoto(photoId);
+    }
+  }
+
+  /** Completes what a crash interrupted, and deletes expired sent items. For start-up only. */
+  function deleteObsoleteRecords(nowMs: number): void {
+    for (const { id, results } of drafts.getDrafts()) {
+      const isAbandoned = results.every(isEmptyResult) && id !== pendingCapture.getValue()?.draftId;
+      if (isAbandoned || queue.getItem(id)) drafts.deleteDraft(id);
+    }
+    for (const item of queue.getAllItems()) {
+      const ageMs = item.sentAt === null ? 0 : nowMs - Date.parse(item.sentAt);
+      if (ageMs > SENT_ITEM_RETENTION_MS) queue.deleteItem(item);
+    }
+    queue.deleteOrphanPayloads();
+    releasePhotos(photos.getPhotoIds());
+  }
+
+  // These reads throw for a damaged record, so it is reported before any screen relies on it.
+  for (const photoId of getReferencedPhotoIds()) photos.getPhoto(photoId);
+  for (const value of [account, epoch, pendingCapture]) value.getValue();
+
+  return {
+    drafts,
+    queue,
+    photos,
+    account,
+    epoch,
+    pendingCapture,
+    releasePhotos,
+    deleteObsoleteRecords,
+    closeStore: records.closeStore,
+  };
+}

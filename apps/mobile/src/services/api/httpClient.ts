@@ -1,0 +1,115 @@
+import type { z } from 'zod';
+import type { PlatformAdapters } from '../../platform/adapters';
+import type { JsonRequest } from '../../platform/network';
+import { parseReply } from './replyParsing';
+import { getErrorMessage, SyncError } from './syncError';
+
+const TIMEOUT_MS = 15_000;
+
+interface Call {
+  path: string;
+  accessToken?: string;
+}
+
+interface RequestOptions {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: () => void;
+}
+
+export type HttpClient = ReturnType<typeof createHttpClient>;
+
+/** Every method rejects with `SyncError`. */
+export function createHttpClient(
+  { httpTransport, clock }: Pick<PlatformAdapters, 'httpTransport' | 'clock'>,
+  serverUrl: string,
+) {
+  const cancelCallbacks = new Set<(error: SyncError) => void>();
+  let isClosed = false;
+
+  /** Settles `TIMEOUT_MS` after the start or the last progress, even if the transport never does. */
+  function sendWithTimeout<Response>(
+    { path, accessToken }: Call,
+    sendRequest: (options: RequestOptions) => Promise<Response>,
+  ): Promise<Response> {
+    if (isClosed) return Promise.reject(new SyncError('network', 'the HTTP client is closed'));
+    return new Promise((resolve, reject) => {
+      const controller = new AbortController();
+      let cancelTimer = startTimer();
+
+      function startTimer() {
+        const onTimeout = () =>
+          cancelCall(new SyncError('timeout', `no response or progress for ${TIMEOUT_MS} ms`));
+        return clock.startTimer(onTimeout, TIMEOUT_MS);
+      }
+      function onProgress(): void {
+        cancelTimer();
+        if (cancelCallbacks.has(cancelCall)) cancelTimer = startTimer();
+      }
+      function releaseCall(): void {
+        cancelTimer();
+        cancelCallbacks.delete(cancelCall);
+      }
+      function cancelCall(error: SyncError): void {
+        releaseCall();
+        reject(error);
+        controller.abort();
+      }
+
+      cancelCallbacks.add(cancelCall);
+      const headers: Record<string, string> = {};
+      if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
+      sendRequest({ url: serverUrl + path, headers, signal: controller.signal, onProgress })
+        .finally(releaseCall)
+        .then(resolve, (error) => reject(new SyncError('network', getErrorMessage(error))));
+    });
+  }
+
+  async function sendJson<Reply>(
+    call: Call & { method: JsonRequest['method']; body?: object },
+    schema: z.ZodType<Reply>,
+  ): Promise<Reply> {
+    const response = await sendWithTimeout(call, ({ url, headers, signal }) =>
+      httpTransport.sendRequest({
+        method: call.method,
+        url,
+        signal,
+        headers: call.body ? { ...headers, 'Content-Type': 'application/json' } : headers,
+        body: call.body && JSON.stringify(call.body),
+      }),
+    );
+    return parseReply(response, schema);
+  }
+
+  async function uploadFile<Reply>(
+    { fileUri, fields, ...call }: Call & { fileUri: string; fields: Record<string, string> },
+    schema: z.ZodType<Reply>,
+  ): Promise<Reply> {
+    const response = await sendWithTimeout(call, (options) =>
+      httpTransport.uploadFile({ ...options, fileUri, fields }),
+    );
+    return parseReply(response, schema);
+  }
+
+  /** Resolves to the URI of a temporary file. */
+  async function downloadImage(call: Call): Promise<string> {
+    const { status, temporaryUri, contentType } = await sendWithTimeout(call, (options) =>
+      httpTransport.downloadFile(options),
+    );
+    if (temporaryUri && contentType?.startsWith('image/')) return temporaryUri;
+    const detail = `HTTP ${status} with content type ${contentType}`;
+    if (!contentType?.includes('json')) throw new SyncError('invalid_reply', detail);
+    if (status === 401) throw new SyncError('unauthenticated', detail);
+    throw new SyncError(status === 403 || status === 404 ? 'refused' : 'server_error', detail);
+  }
+
+  /** Cancels the calls in flight and rejects later ones. */
+  function closeClient(): void {
+    isClosed = true;
+    const error = new SyncError('network', 'the HTTP client is closed');
+    for (const cancelCall of cancelCallbacks) cancelCall(error);
+  }
+
+  return { sendJson, uploadFile, downloadImage, closeClient };
+}

@@ -1,0 +1,90 @@
+import {
+  acknowledgementSchema,
+  bootstrapReplySchema,
+  changesReplySchema,
+  type InspectionBody,
+  inspectionSchema,
+  photoUploadReplySchema,
+  type WorkOrderBody,
+  workOrderSchema,
+} from '@tallywalk/core';
+import { z } from 'zod';
+import type { HttpClient } from './httpClient';
+import { SyncError } from './syncError';
+
+const healthReplySchema = z.object({ status: z.literal('ok') });
+const inspectionReplySchema = z.union([inspectionSchema, acknowledgementSchema]);
+const workOrderReplySchema = z.union([workOrderSchema, acknowledgementSchema]);
+
+export type PhotoSize = 'thumbnail' | 'full';
+
+/** Runs `sendCall` with a valid access token. */
+export type Authoriser = <Reply>(
+  sendCall: (accessToken: string) => Promise<Reply>,
+) => Promise<Reply>;
+
+interface PhotoUpload {
+  id: string;
+  fileUri: string;
+  takenAt: string;
+  sha256: string;
+}
+
+export type ServerApi = ReturnType<typeof createServerApi>;
+
+function assertAcknowledged(field: string, actual: string, expected: string): void {
+  if (actual === expected) return;
+  throw new SyncError('invalid_reply', `the reply's ${field} must be ${expected}, got ${actual}`);
+}
+
+/** An upload resolves only when the server has acknowledged that very record. */
+export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
+  const getJson = <Reply>(path: string, schema: z.ZodType<Reply>) =>
+    authoriseCall((accessToken) => client.sendJson({ method: 'GET', path, accessToken }, schema));
+
+  async function putRecord<Reply extends { id: string }>(
+    collectionPath: string,
+    id: string,
+    body: object,
+    schema: z.ZodType<Reply>,
+  ): Promise<Reply> {
+    const path = `${collectionPath}/${id}`;
+    const reply = await authoriseCall((accessToken) =>
+      client.sendJson({ method: 'PUT', path, accessToken, body }, schema),
+    );
+    assertAcknowledged('id', reply.id, id);
+    return reply;
+  }
+
+  return {
+    getBootstrap: () => getJson('/sync/bootstrap', bootstrapReplySchema),
+    getChanges: (cursor: string) =>
+      getJson(`/sync/changes?since=${encodeURIComponent(cursor)}`, changesReplySchema),
+    getInspection: (id: string) => getJson(`/inspections/${id}`, inspectionSchema),
+    putInspection: (id: string, body: InspectionBody) =>
+      putRecord('/inspections', id, body, inspectionReplySchema),
+    putWorkOrder: (id: string, body: WorkOrderBody) =>
+      putRecord('/workorders', id, body, workOrderReplySchema),
+
+    /** Resolves to whether the server and its database answer. */
+    checkHealth: () =>
+      client.sendJson({ method: 'GET', path: '/health' }, healthReplySchema).then(
+        () => true,
+        () => false,
+      ),
+
+    async uploadPhoto({ id, fileUri, takenAt, sha256 }: PhotoUpload): Promise<void> {
+      const call = { path: `/photos/${id}`, fileUri, fields: { takenAt } };
+      const reply = await authoriseCall((accessToken) =>
+        client.uploadFile({ ...call, accessToken }, photoUploadReplySchema),
+      );
+      assertAcknowledged('id', reply.id, id);
+      assertAcknowledged('sha256', reply.sha256, sha256);
+    },
+
+    downloadPhoto(id: string, size: PhotoSize): Promise<string> {
+      const path = `/photos/${id}${size === 'thumbnail' ? '?size=thumbnail' : ''}`;
+      return authoriseCall((accessToken) => client.downloadImage({ path, accessToken }));
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { SyncFailure } from '../../database/syncItem';
+
+/** A failed call, or a failed step of one, with its cause classified. */
+export class SyncError extends Error {
+  override readonly name = 'SyncError';
+  readonly failure: SyncFailure;
+
+  constructor(
+    kind: SyncFailure['kind'],
+    detail: string,
+    fields?: Partial<Pick<SyncFailure, 'code' | 'photoIds'>>,
+  ) {
+    super(detail);
+    this.failure = { kind, detail, code: null, ...fields };
+  }
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Every network call throws `SyncError`, so any other error comes from the phone's storage. */
+export function getFailure(error: unknown): SyncFailure {
+  if (error instanceof SyncError) return error.failure;
+  return { kind: 'storage', code: null, detail: getErrorMessage(error) };
+}
+
+/** The reply did not come from the API, so the failure says nothing about the request. */
+export function isConnectionFailure({ kind }: SyncFailure): boolean {
+  return kind === 'network' || kind === 'timeout' || kind === 'invalid_reply';
+}
+
+/** The user is deactivated, or removed from the organisation. */
+export function isDeactivation({ code }: SyncFailure): boolean {
+  return code === 'user_inactive' || code === 'no_organisation';
+}

@@ -1,0 +1,45 @@
+import type { SyncFailure, SyncItem } from '../../database/syncItem';
+import { isConnectionFailure } from '../api/syncError';
+
+const MAX_ATTEMPT_COUNT = 5;
+const FIRST_RETRY_DELAY_MS = 60_000;
+const MAX_RETRY_DELAY_MS = 8 * 60_000;
+
+type AttemptState = Pick<SyncItem, 'attempts' | 'lastError'>;
+
+/** Returns 1, 2, 4 and then always 8 minutes. */
+export function getRetryDelayMs(attempts: number): number {
+  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attempts - 1), MAX_RETRY_DELAY_MS);
+}
+
+/** Sending the item again unchanged would fail again, so it waits for the user. */
+export function isRefused({ lastError }: AttemptState): boolean {
+  return lastError?.kind === 'refused' || lastError?.kind === 'photo_file_missing';
+}
+
+export function isFlagged(item: AttemptState): boolean {
+  return isRefused(item) || item.attempts >= MAX_ATTEMPT_COUNT;
+}
+
+/** Whether the failure could be the whole server's, and not this request's alone. */
+export function needsHealthCheck(failure: SyncFailure): boolean {
+  return isConnectionFailure(failure) || failure.kind === 'server_error';
+}
+
+/** No attempt is counted while the phone is offline. A 5xx shows that it is online. */
+export function isCountedAttempt(failure: SyncFailure, isServerHealthy: boolean): boolean {
+  return isServerHealthy || !isConnectionFailure(failure);
+}
+
+/** Returns each record's oldest item. Its later items depend on that one. */
+export function getHeadItems(pendingItems: readonly SyncItem[]): SyncItem[] {
+  const headByEntityId = new Map<string, SyncItem>();
+  for (const item of pendingItems) {
+    if (!headByEntityId.has(item.entityId)) headByEntityId.set(item.entityId, item);
+  }
+  return [...headByEntityId.values()];
+}
+
+export function hasRetryableItem(pendingItems: readonly SyncItem[]): boolean {
+  return getHeadItems(pendingItems).some((item) => !isRefused(item));
+}

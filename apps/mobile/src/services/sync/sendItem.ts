@@ -1,0 +1,66 @@
+import { type SyncItem, toInspectionHeader } from '../../database/syncItem';
+import { getFailure, SyncError } from '../api/syncError';
+import { getTimestamp, type SyncContext } from './syncContext';
+
+function assertFilesExist({ work }: SyncContext, photoIds: readonly string[]): void {
+  const missingIds = photoIds.filter((photoId) => !work.photos.hasFile(photoId));
+  if (missingIds.length === 0) return;
+  const detail = `no file exists for photoIds ${missingIds.join(', ')}`;
+  throw new SyncError('photo_file_missing', detail, { photoIds: missingIds });
+}
+
+async function uploadPhoto({ api, work, adapters }: SyncContext, id: string, takenAt: string) {
+  const filePath = work.photos.getFilePath(id);
+  const sha256 = await adapters.documentFiles.hashFile(filePath);
+  const fileUri = adapters.documentFiles.getFileUri(filePath);
+  try {
+    await api.uploadPhoto({ id, fileUri, takenAt, sha256 });
+  } catch (error) {
+    const { kind, detail, code } = getFailure(error);
+    throw new SyncError(kind, detail, { code, photoIds: [id] });
+  }
+  work.photos.setUploaded(id, true);
+}
+
+async function uploadPhotos(context: SyncContext, item: SyncItem): Promise<void> {
+  const { photos, queue } = context.work;
+  const unsentIds = item.photoIds.filter((photoId) => !photos.isUploaded(photoId));
+  assertFilesExist(context, unsentIds);
+  for (const photoId of unsentIds) {
+    await uploadPhoto(context, photoId, photos.getPhoto(photoId)?.takenAt ?? item.createdAt);
+    // Progress restarts the backoff, so a weak link does not flag a record with many photos.
+    if (queue.getItem(item.id)?.lastError) queue.requeueItem(item.id);
+    context.reportProgress();
+  }
+}
+
+/** Marks the item as sent only after the acknowledgement. */
+async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: SyncItem) {
+  const payload = work.queue.getPayload(item.id);
+  let { inspection } = item;
+  if (payload.entity === 'inspection') {
+    const reply = await api.putInspection(item.entityId, payload.body);
+    if ('results' in reply) inspection = toInspectionHeader(reply);
+    else inspection &&= { ...inspection, status: 'synced' };
+  } else {
+    const reply = await api.putWorkOrder(item.entityId, payload.body);
+    if ('events' in reply) cache.workOrders.putRecord(reply.id, reply);
+  }
+  const sentAt = getTimestamp(adapters.clock);
+  work.queue.updateItem(item.id, { sentAt, inspection, attempts: 0, lastError: null });
+}
+
+/** Sends the item's unconfirmed photos, then its record. */
+export async function sendItem(context: SyncContext, item: SyncItem): Promise<void> {
+  await uploadPhotos(context, item);
+  try {
+    await uploadRecord(context, item);
+  } catch (error) {
+    const { code, photoIds } = getFailure(error);
+    if (code !== 'photo_missing' || !photoIds) throw error;
+    assertFilesExist(context, photoIds);
+    for (const photoId of photoIds) context.work.photos.setUploaded(photoId, false);
+    await uploadPhotos(context, item);
+    await uploadRecord(context, item);
+  }
+}

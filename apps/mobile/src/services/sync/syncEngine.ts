@@ -1,0 +1,166 @@
+import type { User } from '@tallywalk/core';
+import type { SyncFailure } from '../../database/syncItem';
+import type { Unsubscribe } from '../../platform/system';
+import { getFailure, isDeactivation } from '../api/syncError';
+import { createBackoffSchedule } from './backoffSchedule';
+import { pullPage } from './pull';
+import { type PushContext, pushQueue } from './push';
+import { hasRetryableItem, needsHealthCheck } from './retryPolicy';
+import { createRunScheduler } from './runScheduler';
+import { getTimestamp, type SyncContext } from './syncContext';
+
+const RUN_INTERVAL_MS = 60_000;
+const PROBE_INTERVAL_MS = 15_000;
+const EMAIL_POLL_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
+
+interface SyncEngineOptions extends SyncContext {
+  getUser: () => User;
+  /** `false` from the expiry of the tokens until the next sign-in. */
+  hasTokens: () => boolean;
+  /** Called when `getStatus` changes in a way that must show at once. */
+  reportStatus: () => void;
+  /** `isQueueFinished`: nothing more can be sent, so the session should end. */
+  onDeactivated: (isQueueFinished: boolean) => void;
+}
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;
+
+/** Decides when to push and pull, and tracks whether the server is reachable. */
+export function createSyncEngine(options: SyncEngineOptions) {
+  const { api, work, cache, reportProgress, reportStatus } = options;
+  const { clock, isConnected, isForeground } = options.adapters;
+  const scheduler = createRunScheduler({
+    clock,
+    executeRun,
+    getIdleTask,
+    onBusyChange: reportStatus,
+  });
+  const backoff = createBackoffSchedule(clock, () => void scheduler.requestRun());
+  let isReachable = isConnected.getValue();
+  let sendingItemId: string | null = null;
+  let lastError: (SyncFailure & { at: string }) | null = null;
+  let emailPoll = { itemIds: [] as string[], delayIndex: 0 };
+  let subscriptions: Unsubscribe[] = [];
+
+  function syncNow(): Promise<void> {
+    backoff.cancelAllWaits();
+    return scheduler.requestRun();
+  }
+
+  function setReachable(value: boolean): void {
+    if (value === isReachable) return;
+    isReachable = value;
+    if (isReachable && backoff.hasWaits()) void syncNow();
+    reportStatus();
+  }
+
+  async function recordFailure(failure: SyncFailure): Promise<boolean> {
+    lastError = { ...failure, at: getTimestamp(clock) };
+    if (needsHealthCheck(failure)) setReachable(await api.checkHealth());
+    else if (failure.code !== null) setReachable(true);
+    return isReachable;
+  }
+
+  const pushContext: PushContext = {
+    ...options,
+    backoff,
+    onFailure: recordFailure,
+    onItemStarted(itemId) {
+      sendingItemId = itemId;
+      reportProgress();
+    },
+    onItemSent(itemId) {
+      emailPoll.itemIds.push(itemId);
+      emailPoll.delayIndex = 0;
+      setReachable(true);
+    },
+  };
+
+  /** Ends early when another run is requested, so history never delays an upload. */
+  async function pullChanges(): Promise<void> {
+    let outcome;
+    do {
+      outcome = await pullPage(options);
+      setReachable(true);
+      reportProgress();
+      if (outcome === 'rebuilt') void syncNow();
+    } while (outcome !== 'complete' && !scheduler.isRunRequested());
+    if (outcome !== 'complete') return;
+    cache.lastSyncAt.setValue(getTimestamp(clock));
+    if (!work.queue.getPendingItems().some((item) => item.lastError)) lastError = null;
+  }
+
+  async function executeRun(): Promise<void> {
+    if (!options.hasTokens()) return setReachable(await api.checkHealth());
+    let isPushComplete = false;
+    try {
+      isPushComplete = await pushQueue(pushContext).finally(() => (sendingItemId = null));
+      reportStatus();
+      if (isPushComplete) await pullChanges();
+    } catch (error) {
+      const failure = getFailure(error);
+      await recordFailure(failure);
+      if (!isDeactivation(failure)) return;
+      // During the push this failure means that the server no longer accepts the user's uploads.
+      options.onDeactivated(!isPushComplete || !hasRetryableItem(work.queue.getPendingItems()));
+    }
+  }
+
+  async function probeServer(): Promise<void> {
+    if (await api.checkHealth()) {
+      setReachable(true);
+      await syncNow();
+    } else {
+      scheduler.restartIdleTimer();
+    }
+  }
+
+  function takeEmailPollDelayMs(): number | undefined {
+    const { itemIds, delayIndex } = emailPoll;
+    const delayMs = EMAIL_POLL_DELAYS_MS[delayIndex];
+    const pendingIds = itemIds.filter(
+      (itemId) => delayMs && work.queue.getItem(itemId)?.inspection?.emailStatus === 'pending',
+    );
+    emailPoll = { itemIds: pendingIds, delayIndex: delayIndex + 1 };
+    return pendingIds.length > 0 ? delayMs : undefined;
+  }
+
+  function getIdleTask(): { delayMs: number; runTask: () => Promise<void> } | null {
+    if (!isForeground.getValue()) return null;
+    if (!isReachable) return { delayMs: PROBE_INTERVAL_MS, runTask: probeServer };
+    return { delayMs: takeEmailPollDelayMs() ?? RUN_INTERVAL_MS, runTask: scheduler.requestRun };
+  }
+
+  /** The flag is a hint: a loss shows at once, and a probe corrects it if it is wrong. */
+  function handleConnectivity(value: boolean): void {
+    if (!value) setReachable(false);
+    void (value ? syncNow() : probeServer());
+  }
+
+  function handleForeground(value: boolean): void {
+    if (value) void syncNow();
+    else scheduler.restartIdleTimer();
+  }
+
+  return {
+    syncNow,
+    requestRun: scheduler.requestRun,
+    getWaitEndMs: backoff.getWaitEndMs,
+    cancelWait: backoff.cancelWait,
+    getStatus: () => ({ isSyncing: scheduler.isBusy(), isReachable, sendingItemId, lastError }),
+
+    startEngine(): void {
+      subscriptions = [
+        isConnected.subscribe(handleConnectivity),
+        isForeground.subscribe(handleForeground),
+      ];
+      void syncNow();
+    },
+
+    stopEngine(): void {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      scheduler.stopScheduler();
+      backoff.cancelAllWaits();
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import type { SecretStorage } from '../platform/storage';
+
+const SESSION_KEY = 'session';
+const SERVER_URL_KEY = 'serverUrl';
+
+const storedSessionSchema = z.object({
+  serverUrl: z.string(),
+  orgId: z.string(),
+  userId: z.string(),
+  accessToken: z.string(),
+  refreshToken: z.string(),
+});
+export type StoredSession = z.infer<typeof storedSessionSchema>;
+
+export type SessionRepository = ReturnType<typeof createSessionRepository>;
+
+/** Keeps the session in one secret, so its tokens and its user always change together. */
+export function createSessionRepository(secrets: SecretStorage) {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  function runInSequence<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = lastOperation.then(operation, operation);
+    lastOperation = result;
+    return result;
+  }
+
+  async function readSession(): Promise<StoredSession | null> {
+    const text = await secrets.getSecret(SESSION_KEY);
+    return text === null ? null : storedSessionSchema.parse(JSON.parse(text));
+  }
+
+  const writeSession = (session: StoredSession) =>
+    secrets.setSecret(SESSION_KEY, JSON.stringify(session));
+
+  return {
+    loadSession: () => runInSequence(readSession),
+    saveSession: (session: StoredSession) => runInSequence(() => writeSession(session)),
+    deleteSession: () => runInSequence(() => secrets.deleteSecret(SESSION_KEY)),
+    loadServerUrl: () => secrets.getSecret(SERVER_URL_KEY),
+    saveServerUrl: (serverUrl: string) => secrets.setSecret(SERVER_URL_KEY, serverUrl),
+
+    /** Writes only if `previous` is still stored, so a late refresh cannot undo a sign-out. */
+    replaceSession: (previous: StoredSession, next: StoredSession) =>
+      runInSequence(async () => {
+        if ((await readSession())?.refreshToken === previous.refreshToken) await writeSession(next);
+      }),
+  };
+}

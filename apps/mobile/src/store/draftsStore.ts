@@ -1,0 +1,166 @@
+import { hasPermission, type ItemResult, LIMITS, truncateText } from '@tallywalk/core';
+import attempt from 'lodash/attempt.js';
+import orderBy from 'lodash/orderBy.js';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createId } from '../services/identifiers';
+import { getTimestamp } from '../services/sync/syncContext';
+import { createDraftPhotoActions } from './draftPhotos';
+import {
+  applyFullMarks,
+  buildSubmission,
+  changeResult,
+  createOpenDraft,
+  isStaleDraft,
+  type OpenDraft,
+  undoFullMarks,
+} from './draftRules';
+import type { DraftsState, InspectionTarget, StartDraftResult } from './state';
+import { runWrite, type StoreContext } from './storeContext';
+
+/** Unlike the other stores this one owns its data, so that a failed write loses nothing entered. */
+export function createDraftsStore(context: StoreContext) {
+  const { adapters, work, cache, engine, getAccount } = context;
+  const drafts = new Map<string, OpenDraft>();
+  for (const record of work.drafts.getDrafts()) {
+    if (!work.queue.getItem(record.id)) drafts.set(record.id, createOpenDraft(record));
+  }
+
+  function publishDrafts(): void {
+    const resumableDrafts = [...drafts.values()].filter((draft) => draft.progress.hasEntries);
+    const draftIds = orderBy(resumableDrafts, 'startedAt', 'desc').map((draft) => draft.id);
+    store.setState(({ resumableDraftIds }) => ({
+      draftById: new Map(drafts),
+      resumableDraftIds: shallow(resumableDraftIds, draftIds) ? resumableDraftIds : draftIds,
+    }));
+  }
+
+  function updateDraft(draftId: string, applyChange: (draft: OpenDraft) => OpenDraft): boolean {
+    const draft = drafts.get(draftId);
+    if (!draft) return false;
+    const changed = { ...applyChange(draft), updatedAt: getTimestamp(adapters.clock) };
+    const isSaved = !(attempt(work.drafts.saveResults, changed) instanceof Error);
+    drafts.set(draftId, { ...changed, isSaved });
+    publishDrafts();
+    return isSaved;
+  }
+
+  const getResult = (draftId: string, itemId: string) =>
+    drafts.get(draftId)?.resultByItemId[itemId];
+  const updateResult = (draftId: string, itemId: string, changes: Partial<ItemResult>) =>
+    updateDraft(draftId, (draft) => changeResult(draft, itemId, changes));
+
+  function removeDraft(draftId: string): void {
+    const photoIds = drafts.get(draftId)?.results.flatMap((result) => result.photoIds) ?? [];
+    work.drafts.deleteDraft(draftId);
+    drafts.delete(draftId);
+    publishDrafts();
+    attempt(work.releasePhotos, photoIds);
+  }
+
+  function createDraft({ siteId, areaId, templateId }: InspectionTarget): StartDraftResult {
+    const { user } = getAccount();
+    if (!user.active || !hasPermission(user.role, 'runInspections')) {
+      return { ok: false, errorCode: 'not_allowed' };
+    }
+    const template = cache.templates.getRecord(templateId);
+    if (!template || cache.areas.getRecord(areaId)?.siteId !== siteId) {
+      return { ok: false, errorCode: 'unavailable' };
+    }
+    const id = createId(adapters);
+    const startedAt = getTimestamp(adapters.clock);
+    const record = work.drafts.createDraft({ id, siteId, areaId, template, startedAt });
+    drafts.set(id, createOpenDraft(record));
+    publishDrafts();
+    return { ok: true, draftId: id, isStale: false };
+  }
+
+  function startDraft(target: InspectionTarget): StartDraftResult {
+    const existing = [...drafts.values()].find(
+      ({ areaId, template }) => areaId === target.areaId && template.id === target.templateId,
+    );
+    if (!existing) return runWrite(context, () => createDraft(target));
+    const isStale = isStaleDraft(existing, adapters.clock.getTimeMs());
+    return { ok: true, draftId: existing.id, isStale };
+  }
+
+  /** Removes the draft only once its replacement exists. */
+  function replaceDraft(draftId: string, startReplacement: (draft: OpenDraft) => StartDraftResult) {
+    return runWrite<StartDraftResult>(context, () => {
+      const draft = drafts.get(draftId);
+      if (!draft) return { ok: false, errorCode: 'unavailable' };
+      const result = startReplacement(draft);
+      if (result.ok && result.draftId !== draftId) removeDraft(draftId);
+      return result;
+    });
+  }
+
+  function submitDraft(draftId: string): ReturnType<DraftsState['submitDraft']> {
+    if (work.queue.getItem(draftId)) return { ok: true };
+    const draft = drafts.get(draftId);
+    if (!draft) return { ok: false, errorCode: 'unavailable' };
+    if (!draft.progress.score) return { ok: false, errorCode: 'no_rated_items' };
+
+    const createdAt = getTimestamp(adapters.clock);
+    const { header, payload } = buildSubmission(draft, {
+      score: draft.progress.score,
+      inspectorId: getAccount().user.id,
+      recipientEmails: cache.sites.getRecord(draft.siteId)?.recipientEmails ?? [],
+      submittedAt: createdAt,
+    });
+    const name = cache.areas.getRecord(draft.areaId)?.name ?? draft.template.name;
+    const item = { id: draftId, entityId: draftId, name, createdAt, inspection: header };
+    work.queue.enqueueItem(item, payload);
+    // The inspection is now saved. If this deletion fails, start-up repeats it.
+    attempt(work.drafts.deleteDraft, draftId);
+    drafts.delete(draftId);
+    publishDrafts();
+    void engine.requestRun();
+    return { ok: true };
+  }
+
+  const deleteDraft = (draftId: string) =>
+    runWrite(context, () => {
+      removeDraft(draftId);
+      return { ok: true };
+    });
+
+  const { recoverCapture, ...photoActions } = createDraftPhotoActions(context, {
+    getResult,
+    updateResult,
+  });
+
+  const store = createStore<DraftsState>(() => ({
+    draftById: new Map(),
+    resumableDraftIds: [],
+    ...photoActions,
+    startDraft,
+    deleteDraft,
+    submitDraft: (draftId) => runWrite(context, () => submitDraft(draftId)),
+    restartDraft: (draftId) =>
+      replaceDraft(draftId, (draft) => createDraft({ ...draft, templateId: draft.template.id })),
+    changeTemplate: (draftId, templateId) =>
+      replaceDraft(draftId, (draft) =>
+        draft.progress.hasEntries
+          ? { ok: false, errorCode: 'not_allowed' }
+          : startDraft({ ...draft, templateId }),
+      ),
+    setRating: (draftId, itemId, rating) => {
+      const result = getResult(draftId, itemId);
+      if (result?.answered && result.rating === rating && drafts.get(draftId)?.isSaved) return;
+      updateResult(draftId, itemId, { rating, answered: true });
+    },
+    setNote: (draftId, itemId, note) =>
+      void updateResult(draftId, itemId, { note: truncateText(note, LIMITS.noteLength) }),
+    applyFullMarks: (draftId) => void updateDraft(draftId, applyFullMarks),
+    undoFullMarks: (draftId) => void updateDraft(draftId, undoFullMarks),
+    retrySave: (draftId) => void updateDraft(draftId, (draft) => draft),
+    discardDraftIfEmpty: (draftId) => {
+      if (drafts.get(draftId)?.progress.hasEntries === false) deleteDraft(draftId);
+    },
+  }));
+
+  publishDrafts();
+  void recoverCapture();
+  return store;
+}

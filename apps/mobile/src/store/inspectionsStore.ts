@@ -1,0 +1,113 @@
+import { getItemOutcomes, type InspectionSummary } from '@tallywalk/core';
+import groupBy from 'lodash/groupBy.js';
+import once from 'lodash/once.js';
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
+import {
+  getTargetKey,
+  type LastInspection,
+  mergeNewestFirst,
+  RECENT_INSPECTION_COUNT,
+} from '../database/inspectionCache';
+import type { Table } from '../database/recordStore';
+import { createOwnInspectionReader, getOwnInspections } from './ownInspections';
+import type { InspectionsState } from './state';
+import {
+  createDerivedStore,
+  getLoadFailure,
+  memoiseByDependencies,
+  type StoreContext,
+} from './storeContext';
+
+const RECENT_CHOICE_COUNT = 3;
+
+type ArchivableTable = Pick<Table<{ archived: boolean }>, 'getRecord'>;
+
+const isAvailable = (table: ArchivableTable, id: string) => table.getRecord(id)?.archived === false;
+
+function getRecentChoices(table: ArchivableTable, ids: readonly string[]): string[] {
+  return uniq(ids)
+    .filter((id) => isAvailable(table, id))
+    .slice(0, RECENT_CHOICE_COUNT);
+}
+
+export function createInspectionsStore(context: StoreContext) {
+  const { work, cache, api } = context;
+  const { sites, areas, templates, inspections } = cache;
+  const readOwnInspection = createOwnInspectionReader(work.queue);
+  const findInspection = (id: string) => readOwnInspection(id) ?? inspections.getDetail(id) ?? null;
+
+  const isRepeatable = ({ siteId, areaId, templateId }: InspectionSummary) =>
+    isAvailable(sites, siteId) &&
+    isAvailable(templates, templateId) &&
+    isAvailable(areas, areaId) &&
+    areas.getRecord(areaId)?.siteId === siteId;
+
+  const loadInspection: InspectionsState['loadInspection'] = async (inspectionId) => {
+    if (findInspection(inspectionId)) return { ok: true };
+    try {
+      const inspection = await api.getInspection(inspectionId);
+      // A pull may have stored a later copy during the call.
+      if (!findInspection(inspectionId)) inspections.putOpenedDetail(inspection);
+      context.refreshStores();
+      return { ok: true };
+    } catch (error) {
+      return getLoadFailure(error);
+    }
+  };
+
+  function deriveState(): InspectionsState {
+    const { newest, ownNewestByTarget } = inspections.getIndex();
+    const own = getOwnInspections(work.queue);
+    const unsent = own.filter((inspection) => inspection.status === 'submitted');
+    const recent = [...unsent, ...mergeNewestFirst(own.slice(0, RECENT_INSPECTION_COUNT), newest)];
+    const recentTargets = uniqBy([...own, ...ownNewestByTarget], getTargetKey)
+      .filter(isRepeatable)
+      .map(({ siteId, areaId, templateId }) => ({ siteId, areaId, templateId }));
+    const getOwnByAreaId = once(() => groupBy(own, 'areaId'));
+    const getVisits = (areaId: string) =>
+      mergeNewestFirst<LastInspection>(
+        getOwnByAreaId()[areaId] ?? [],
+        inspections.getVisits(areaId),
+      );
+    const getTemplateChoices = (areaId: string, otherIds: readonly string[]) =>
+      getRecentChoices(templates, [
+        ...getVisits(areaId).map((visit) => visit.templateId),
+        ...otherIds,
+      ]);
+    const siteIds = recentTargets.map((target) => target.siteId);
+    const templateIds = recentTargets.map((target) => target.templateId);
+
+    return {
+      loadInspection,
+      recentTargets,
+      recentInspections: uniqBy(recent, 'id').slice(0, RECENT_INSPECTION_COUNT),
+      recentSiteIds: getRecentChoices(sites, siteIds),
+      getRecentAreaIds: (siteId) =>
+        getRecentChoices(
+          areas,
+          recentTargets.filter((target) => target.siteId === siteId).map((target) => target.areaId),
+        ),
+      getRecentTemplateIds: (areaId) => getTemplateChoices(areaId, templateIds),
+      getNextTemplateId: (areaId, fallbackId) =>
+        getTemplateChoices(areaId, [fallbackId])[0] ?? null,
+      getLastInspection: (areaId) => getVisits(areaId)[0] ?? null,
+      getPreviousFailingItemIds: (areaId, templateId) => {
+        const visit = getVisits(areaId).find((entry) => entry.templateId === templateId);
+        const inspection = visit && findInspection(visit.id);
+        const outcomes = inspection ? getItemOutcomes(inspection, inspection.results) : [];
+        return new Set(outcomes.filter((item) => item.isFailing).map((item) => item.itemId));
+      },
+      getInspection: (id) => findInspection(id),
+      getSummary: (id) => findInspection(id) ?? inspections.findSummary(id) ?? null,
+    };
+  }
+
+  const getDependencies = () => [
+    work.queue.getRevision('inspection'),
+    inspections.getIndex(),
+    inspections.getDetailRevision(),
+    ...[sites, areas, templates].map((table) => table.getRevision()),
+  ];
+  return createDerivedStore(context, memoiseByDependencies(getDependencies, deriveState));
+}

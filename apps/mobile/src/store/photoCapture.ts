@@ -1,0 +1,35 @@
+import type { CapturedImage } from '../platform/camera';
+import { createId } from '../services/identifiers';
+import { getTimestamp } from '../services/sync/syncContext';
+import type { ActionResult, CaptureErrorCode } from './state';
+import type { StoreContext } from './storeContext';
+
+const MAX_PHOTO_SIDE_PX = 1600;
+
+export type CaptureResult = ActionResult<CaptureErrorCode, { photoId: string }>;
+
+/** Resolves with `ok` only once the resized file is in the documents directory. */
+export async function importImage(
+  { adapters, work }: StoreContext,
+  getImage: () => Promise<CapturedImage | null>,
+): Promise<CaptureResult> {
+  let errorCode: CaptureErrorCode = 'camera_failed';
+  try {
+    const image = await getImage();
+    if (!image) return { ok: false, errorCode: 'cancelled' };
+    errorCode = 'storage_failed';
+    const resizedUri = await adapters.camera.resizeImage(image, MAX_PHOTO_SIDE_PX);
+    const photoId = createId(adapters);
+    await work.photos.importPhoto(photoId, resizedUri, getTimestamp(adapters.clock));
+    return { ok: true, photoId };
+  } catch {
+    return { ok: false, errorCode };
+  }
+}
+
+export async function capturePhoto(context: StoreContext): Promise<CaptureResult> {
+  const { camera } = context.adapters;
+  const isGranted = await camera.requestPermission().catch(() => false);
+  if (!isGranted) return { ok: false, errorCode: 'permission_denied' };
+  return importImage(context, () => camera.captureImage());
+}

@@ -1,0 +1,33 @@
+import type { UserSession } from '../session/userSession';
+import { createDraftsStore } from './draftsStore';
+import { createInspectionsStore } from './inspectionsStore';
+import { createPhotosStore } from './photosStore';
+import { createReportsStore } from './reportsStore';
+import { createSetupStore } from './setupStore';
+import type { UserStores } from './state';
+import type { StoreContext } from './storeContext';
+import { createSyncStore } from './syncStore';
+import { createWorkOrdersStore } from './workOrdersStore';
+
+export function createUserStores(userSession: UserSession) {
+  const refreshListeners: (() => void)[] = [];
+  const context: StoreContext = {
+    ...userSession,
+    refreshStores: () => refreshListeners.forEach((listener) => listener()),
+    onRefresh: (listener) => refreshListeners.push(listener),
+  };
+
+  const setup = createSetupStore(context);
+  const drafts = createDraftsStore(context);
+  const inspections = createInspectionsStore(context);
+  const userStores: UserStores = {
+    setup,
+    drafts,
+    inspections,
+    workOrders: createWorkOrdersStore(context, { drafts, inspections }),
+    photos: createPhotosStore(context),
+    reports: createReportsStore(context),
+    sync: createSyncStore(context),
+  };
+  return { userStores, refreshStores: context.refreshStores };
+}

@@ -1,0 +1,130 @@
+import {
+  buildCreateWrite,
+  buildEditWrite,
+  buildNoteWrite,
+  buildTransitionWrite,
+  canEditWorkOrder,
+  COMPLETION_NOTE_MESSAGE,
+  findTransition,
+  hasWorkOrderRight,
+  LIMITS,
+  noteSchema,
+  timestampSchema,
+  type WorkOrderBody,
+  workOrderFormSchema,
+  type WriteContext,
+} from '@tallywalk/core';
+import difference from 'lodash/difference.js';
+import { z } from 'zod';
+import { createId } from '../services/identifiers';
+import type { LocalWorkOrder, WorkOrderResult, WorkOrdersState } from './state';
+import { getInputFailure, runWrite, type StoreContext } from './storeContext';
+
+const DOUBLE_TAP_INTERVAL_MS = 5000;
+const MAX_PHOTO_COUNT = LIMITS.workOrderAddedPhotoCount;
+
+const photoIdsSchema = z
+  .array(z.string())
+  .max(MAX_PHOTO_COUNT, `Add at most ${MAX_PHOTO_COUNT} photos at once`)
+  .default([]);
+const formSchema = workOrderFormSchema.extend({ photoIds: photoIdsSchema });
+const detailsSchema = z.object({
+  note: noteSchema.default(''),
+  photoIds: photoIdsSchema,
+  dueAt: timestampSchema.optional(),
+});
+const noteFormSchema = detailsSchema.refine(({ note, photoIds }) => note || photoIds.length > 0, {
+  path: ['note'],
+  error: 'Write a note or add a photo',
+});
+
+type WorkOrderActions = Pick<
+  WorkOrdersState,
+  'createWorkOrder' | 'editWorkOrder' | 'changeStatus' | 'addNote'
+>;
+
+/** Each action queues one immutable write, and queues nothing when it is repeated. */
+export function createWorkOrderActions(
+  context: StoreContext,
+  findOrder: (workOrderId: string) => LocalWorkOrder | undefined,
+): WorkOrderActions {
+  const { adapters, work, engine, getAccount } = context;
+  let lastNote = { key: '', timeMs: 0 };
+
+  /** The server ignores a write that repeats an `updatedAt`, which a clock set back could cause. */
+  function getWriteContext(order?: LocalWorkOrder): WriteContext {
+    const usedTimes = new Set(order?.writes.map((write) => Date.parse(write.sentAt)));
+    const earliestMs = order ? Date.parse(order.updatedAt) + 1 : 0;
+    let nowMs = Math.max(adapters.clock.getTimeMs(), earliestMs);
+    while (usedTimes.has(nowMs)) nowMs++;
+    return { nowMs, createId: () => createId(adapters) };
+  }
+
+  function enqueueWrite(entityId: string, body: WorkOrderBody): WorkOrderResult {
+    if (!getAccount().user.active) return { ok: false, errorCode: 'not_allowed' };
+    return runWrite(context, () => {
+      const { title: name, updatedAt: createdAt } = body;
+      const item = { id: createId(adapters), entityId, name, createdAt, inspection: null };
+      work.queue.enqueueItem(item, { entity: 'workOrder', body });
+      void engine.requestRun();
+      return { ok: true };
+    });
+  }
+
+  return {
+    createWorkOrder: ({ id, inspectionId, itemId, ...fields }) => {
+      if (findOrder(id)) return { ok: true };
+      const { data, error } = formSchema.safeParse(fields);
+      if (error) return getInputFailure(error);
+      const body = buildCreateWrite({ ...data, inspectionId, itemId }, getWriteContext());
+      return enqueueWrite(id, body);
+    },
+
+    editWorkOrder: (id, changes) => {
+      const order = findOrder(id);
+      if (!order) return { ok: false, errorCode: 'unavailable' };
+      const photoIds = difference(changes.photoIds, order.photoIds);
+      const { data, error } = formSchema.safeParse({ ...order, ...changes, photoIds });
+      if (error) return getInputFailure(error);
+      const body = buildEditWrite(order, data, getWriteContext(order));
+      if (!body) return { ok: true };
+      const isAllowed = canEditWorkOrder(getAccount().user, order);
+      return isAllowed ? enqueueWrite(id, body) : { ok: false, errorCode: 'not_allowed' };
+    },
+
+    changeStatus: (id, toStatus, details = {}) => {
+      const order = findOrder(id);
+      if (!order) return { ok: false, errorCode: 'unavailable' };
+      const { user } = getAccount();
+      const lastTransition = order.events.filter((event) => event.type === 'status').pop();
+      if (order.status === toStatus && lastTransition?.byUserId === user.id) return { ok: true };
+      const transition = findTransition(order.status, toStatus);
+      if (!transition || !hasWorkOrderRight(user, order, transition)) {
+        return { ok: false, errorCode: 'not_allowed' };
+      }
+      const { data, error } = detailsSchema.safeParse(details);
+      if (error) return getInputFailure(error);
+      if (transition === 'complete' && data.note === '') {
+        const fieldErrors = { note: COMPLETION_NOTE_MESSAGE };
+        return { ok: false, errorCode: 'completion_note_required', fieldErrors };
+      }
+      const body = buildTransitionWrite(order, { transition, ...data }, getWriteContext(order));
+      return enqueueWrite(id, body);
+    },
+
+    addNote: (id, note, photoIds) => {
+      const order = findOrder(id);
+      if (!order) return { ok: false, errorCode: 'unavailable' };
+      const { data, error } = noteFormSchema.safeParse({ note, photoIds });
+      if (error) return getInputFailure(error);
+      const thisNote = { key: JSON.stringify([id, data]), timeMs: adapters.clock.getTimeMs() };
+      const intervalMs = Math.abs(thisNote.timeMs - lastNote.timeMs);
+      if (thisNote.key === lastNote.key && intervalMs < DOUBLE_TAP_INTERVAL_MS) return { ok: true };
+
+      const input = { text: data.note, photoIds: data.photoIds };
+      const result = enqueueWrite(id, buildNoteWrite(order, input, getWriteContext(order)));
+      if (result.ok) lastNote = thisNote;
+      return result;
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { applyPendingWrites, isActiveStatus, type WorkOrderWrite } from '@tallywalk/core';
+import attempt from 'lodash/attempt.js';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import once from 'lodash/once.js';
+import orderBy from 'lodash/orderBy.js';
+import partition from 'lodash/partition.js';
+import type { LocalWorkOrder } from './state';
+import type { StoreContext } from './storeContext';
+
+function getPendingWrites({ work, getAccount }: StoreContext): WorkOrderWrite[] {
+  const { user, organisation } = getAccount();
+  const sender = { id: user.id, role: user.role, orgId: organisation.id };
+  return work.queue.getPendingItems().flatMap(({ id, entityId }) => {
+    const payload = attempt(() => work.queue.getPayload(id));
+    return payload instanceof Error || payload.entity !== 'workOrder'
+      ? []
+      : { workOrderId: entityId, sender, body: payload.body };
+  });
+}
+
+function getWorkOrderById(context: StoreContext): Map<string, LocalWorkOrder> {
+  const { cache, adapters } = context;
+  const workOrderById = new Map<string, LocalWorkOrder>();
+  for (const order of cache.workOrders.getRecords()) {
+    workOrderById.set(order.id, { ...order, hasPendingWrites: false, isUnsent: false });
+  }
+  for (const [id, writes] of Object.entries(groupBy(getPendingWrites(context), 'workOrderId'))) {
+    const stored = cache.workOrders.getRecord(id) ?? null;
+    const order = applyPendingWrites(stored, writes, adapters.clock.getTimeMs());
+    // Without a stored copy or a pending creation, the user may no longer read the order.
+    if (order && (stored || order.writes.some((write) => write.isCreation))) {
+      workOrderById.set(id, { ...order, hasPendingWrites: true, isUnsent: !stored });
+    }
+  }
+  return workOrderById;
+}
+
+/** Derives the lists and queries of the work orders store. */
+export function deriveWorkOrderViews(context: StoreContext) {
+  const userId = context.getAccount().user.id;
+  const workOrderById = getWorkOrderById(context);
+  const [active, finished] = partition([...workOrderById.values()], (order) =>
+    isActiveStatus(order.status),
+  );
+  const allWorkOrders = [...orderBy(active, 'dueAt'), ...orderBy(finished, 'updatedAt', 'desc')];
+  const assignedToMe = allWorkOrders.filter((order) => order.assigneeId === userId);
+  const createdByMe = allWorkOrders.filter((order) => order.createdById === userId);
+  const getOrdersByInspectionId = once(() => groupBy(allWorkOrders, 'inspectionId'));
+
+  function getItemWorkOrder(inspectionId: string, itemId: string): LocalWorkOrder | null {
+    const orders = getOrdersByInspectionId()[inspectionId]?.filter(
+      (order) => order.itemId === itemId && order.status !== 'cancelled',
+    );
+    return maxBy(orders, 'createdAt') ?? null;
+  }
+
+  function getLastAssigneeId(siteId: string): string | null {
+    const isCandidate = (order: LocalWorkOrder) =>
+      order.siteId === siteId && context.cache.users.getRecord(order.assigneeId)?.active;
+    const findNewest = (orders: LocalWorkOrder[]) => maxBy(orders.filter(isCandidate), 'createdAt');
+    return (findNewest(createdByMe) ?? findNewest(allWorkOrders))?.assigneeId ?? null;
+  }
+
+  return {
+    workOrderById,
+    allWorkOrders,
+    assignedToMe,
+    createdByMe,
+    myOpenWorkOrders: assignedToMe.filter((order) => isActiveStatus(order.status)),
+    getItemWorkOrder,
+    getLastAssigneeId,
+  };
+}

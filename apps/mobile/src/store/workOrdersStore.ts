@@ -1,0 +1,58 @@
+import { getDefaultDueAt, getItemOutcomes, LIMITS, truncateText } from '@tallywalk/core';
+import { createId } from '../services/identifiers';
+import type { InspectionItemReference, NewWorkOrder, UserStores, WorkOrdersState } from './state';
+import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
+import { createWorkOrderActions } from './workOrderActions';
+import { deriveWorkOrderViews } from './workOrderViews';
+
+const DEFAULT_PRIORITY = 'normal';
+
+type SourceStores = Pick<UserStores, 'drafts' | 'inspections'>;
+
+function findSourceItem(stores: SourceStores, { inspectionId, itemId }: InspectionItemReference) {
+  const draft = stores.drafts.getState().draftById.get(inspectionId);
+  const inspection = draft
+    ? { ...draft.template, ...draft, results: Object.values(draft.resultByItemId) }
+    : stores.inspections.getState().getInspection(inspectionId);
+  if (!inspection) return undefined;
+  const outcomes = getItemOutcomes(inspection, inspection.results);
+  const outcome = outcomes.find((entry) => entry.itemId === itemId);
+  const { siteId, areaId } = inspection;
+  return outcome && { ...outcome, inspectionId, siteId, areaId };
+}
+
+export function createWorkOrdersStore(context: StoreContext, sourceStores: SourceStores) {
+  const { adapters, work, cache } = context;
+  const getViews = memoiseByDependencies(
+    () => [
+      work.queue.getRevision('workOrder'),
+      cache.workOrders.getRevision(),
+      cache.users.getRevision(),
+    ],
+    () => deriveWorkOrderViews(context),
+  );
+  const actions = createWorkOrderActions(context, (id) => getViews().workOrderById.get(id));
+
+  function prepareWorkOrder(source?: InspectionItemReference): NewWorkOrder {
+    const item = source && findSourceItem(sourceStores, source);
+    return {
+      id: createId(adapters),
+      inspectionId: item?.inspectionId ?? null,
+      itemId: item?.itemId ?? null,
+      siteId: item?.siteId ?? null,
+      areaId: item?.areaId ?? null,
+      title: truncateText(item?.label ?? '', LIMITS.nameLength),
+      description: item?.note ?? '',
+      photoIds: item?.photoIds ?? [],
+      assigneeId: item ? getViews().getLastAssigneeId(item.siteId) : null,
+      priority: DEFAULT_PRIORITY,
+      dueAt: getDefaultDueAt(DEFAULT_PRIORITY, adapters.clock.getTimeMs()),
+    };
+  }
+
+  return createDerivedStore<WorkOrdersState>(context, () => ({
+    ...getViews(),
+    ...actions,
+    prepareWorkOrder,
+  }));
+}
