@@ -21,12 +21,15 @@ import { useTheme } from '../theme';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import type { RouteParams } from './routes';
 
+// iOS ignores taps during a transition, and its default one lasts 500 ms.
+const TRANSITION_DURATION_MS = 180;
+
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function AppNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useReducedMotion() ? 'none' : 'simple_push';
   const userStores = useSession((state) => state.userStores);
   // The key gives each user a new stack, so no screen keeps another user's state.
   const userId = userStores?.setup.getState().currentUser.id;
@@ -35,7 +38,13 @@ export function AppNavigator() {
     <UserStoresContext key={userId} value={userStores}>
       <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
         <OverlayHost>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              animation,
+              animationDuration: TRANSITION_DURATION_MS,
+            }}
+          >
             {userStores ? (
               <>
                 <Stack.Screen name="Home" component={HomeScreen} />

@@ -10,8 +10,8 @@ export type RouteParams = {
   Reauthenticate: undefined;
   ForgotPassword: { email?: string; serverUrl?: string };
   Home: undefined;
-  /** With `previousInspection`, only the area is asked for. */
-  NewInspection: { previousInspection: { siteId: string; templateId: string } } | undefined;
+  /** One route for each step. `previousTemplateId` ("Next area here") skips the template step. */
+  NewInspection: { siteId: string; areaId?: string; previousTemplateId?: string } | undefined;
   ChangeTemplate: { draftId: string; areaId: string };
   InspectionRun: { draftId: string };
   InspectionDetail: { inspectionId: string };

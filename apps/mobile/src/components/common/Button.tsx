@@ -16,7 +16,8 @@ import { Touchable } from './Touchable';
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: 'filled' | 'outlined' | 'tonal' | 'text';
+  /** `inline` is `text` that lines up with the paragraph above it. */
+  variant?: 'filled' | 'outlined' | 'tonal' | 'text' | 'inline';
   tone?: 'primary' | 'error';
   icon?: IconName;
   trailingIcon?: IconName;
@@ -58,6 +59,7 @@ export function Button({
     outlined: { borderColor: colors[tone] },
     tonal: { backgroundColor: colors.card, borderColor: colors.border },
     text: styles.textButton,
+    inline: [styles.textButton, styles.inlineButton],
   }[variant];
 
   return (
@@ -70,7 +72,11 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isLoading && <Icon name={icon} color={contentColor} />}
-      <AppText variant="label" color={contentColor} style={styles.label}>
+      <AppText
+        variant="label"
+        color={contentColor}
+        style={variant === 'inline' ? styles.inlineLabel : styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} color={contentColor} />}
@@ -93,5 +99,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   rowButton: { flexGrow: 1, maxWidth: '100%' },
   textButton: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 8, borderWidth: 0 },
+  inlineButton: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 0,
+    marginVertical: -6,
+  },
   label: { flexShrink: 1, textAlign: 'center' },
+  inlineLabel: { flexShrink: 1 },
 });

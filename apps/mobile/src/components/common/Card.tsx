@@ -7,14 +7,20 @@ import { Touchable } from './Touchable';
 export interface CardProps extends PropsWithChildren {
   /** Makes the whole card one button, so it must then hold no other control. */
   onPress?: () => void;
+  /** Replaces the card's text for screen readers. */
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ onPress, style, children }: CardProps) {
+export function Card({ onPress, accessibilityLabel, style, children }: CardProps) {
   const styles = useStyles();
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={[styles.card, style]}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.card, style]}
+    >
       {children}
     </Touchable>
   );

@@ -9,15 +9,21 @@ export interface ChipProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  numberOfLines?: number;
 }
 
-export function Chip({ label, tone = 'primary', icon }: ChipProps) {
+export function Chip({ label, tone = 'primary', icon, numberOfLines }: ChipProps) {
   const { colors, fontScale } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={15 * fontScale} color={foreground} />}
-      <AppText variant="captionStrong" color={foreground} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={foreground}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -29,6 +35,16 @@ export function ScoreChip({ scorePercent, passed }: { scorePercent: number; pass
     <Chip
       label={`${formatScore(scorePercent)} ${formatBand(passed)}`}
       tone={passed ? 'success' : 'error'}
+    />
+  );
+}
+
+export function BandChip({ passed }: { passed: boolean }) {
+  return (
+    <Chip
+      label={formatBand(passed)}
+      tone={passed ? 'success' : 'error'}
+      icon={passed ? 'check' : 'alert-circle-outline'}
     />
   );
 }

@@ -5,6 +5,13 @@ export const INSPECTION_STRINGS = {
   unknownArea: 'Unknown area',
   synced: 'Synced',
   unsent: 'Waiting to sync',
+  noSites: 'No sites yet. Ask your admin, then sync.',
+  syncNow: 'Sync now',
+  noRecipients: 'No recipients are set for this site',
+  createWorkOrder: 'Create work order',
+  formatCreateWorkOrderLabel: (itemLabel: string) => `Create work order for ${itemLabel}`,
+  formatWorkOrderStatus: (statusLabel: string) => `Work order ${statusLabel.toLowerCase()}`,
+  formatPassMark: (passThreshold: number) => `Pass mark ${passThreshold}`,
   staleDraftTitle: 'Continue your earlier draft?',
   formatStaleDraft: (startedAt: string, progress: string) =>
     `Started ${startedAt}, with ${progress}. Starting again deletes it.`,

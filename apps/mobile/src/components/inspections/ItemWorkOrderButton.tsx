@@ -1,0 +1,50 @@
+import { WORK_ORDER_STATUS_LABELS } from '@tallywalk/core';
+import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
+import { useSession, useWorkOrders } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+import type { InspectionItemReference } from '../../store/state';
+import { Button } from '../common/Button';
+
+interface ItemWorkOrderButtonProps extends InspectionItemReference {
+  itemLabel: string;
+  isFailing: boolean;
+}
+
+/** Opens the item's work order, or offers to create one for a failing item. */
+export function ItemWorkOrderButton({
+  inspectionId,
+  itemId,
+  itemLabel,
+  isFailing,
+}: ItemWorkOrderButtonProps) {
+  const navigation = useAppNavigation();
+  const workOrder = useWorkOrders((state) => state.getItemWorkOrder(inspectionId, itemId));
+  const isDeactivated = useSession((state) => state.isDeactivated);
+
+  if (workOrder) {
+    const label = INSPECTION_STRINGS.formatWorkOrderStatus(
+      WORK_ORDER_STATUS_LABELS[workOrder.status],
+    );
+    return (
+      <Button
+        variant="inline"
+        icon="wrench-outline"
+        trailingIcon="chevron-right"
+        label={label}
+        accessibilityLabel={`${label}: ${itemLabel}`}
+        onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId: workOrder.id })}
+      />
+    );
+  }
+  if (!isFailing || isDeactivated) return null;
+  return (
+    <Button
+      variant="inline"
+      tone="error"
+      icon="wrench-outline"
+      label={INSPECTION_STRINGS.createWorkOrder}
+      accessibilityLabel={INSPECTION_STRINGS.formatCreateWorkOrderLabel(itemLabel)}
+      onPress={() => navigation.navigate('WorkOrderForm', { source: { inspectionId, itemId } })}
+    />
+  );
+}

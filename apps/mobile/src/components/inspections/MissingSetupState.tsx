@@ -1,0 +1,21 @@
+import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
+import { useSync } from '../../hooks';
+import { EmptyState } from '../common/EmptyState';
+
+/** The empty state for sites, areas or templates that an admin has yet to add. */
+export function MissingSetupState({ message }: { message: string }) {
+  const syncNow = useSync((state) => state.syncNow);
+  const isSyncing = useSync((state) => state.isSyncing);
+  return (
+    <EmptyState
+      illustration="building"
+      message={message}
+      action={{
+        icon: 'sync',
+        label: INSPECTION_STRINGS.syncNow,
+        isLoading: isSyncing,
+        onPress: () => void syncNow(),
+      }}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { CommonActions } from '@react-navigation/native';
+import { formatInlineRelativeTime, formatProgress } from '@tallywalk/core';
+import { useState } from 'react';
+import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
+import { useCurrentTime, useUserStores } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+import type { Draft, DraftsState, StartDraftResult } from '../../store/state';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { useSnackbar } from '../common/SnackbarProvider';
+import { AppDialog } from '../dialogs/AppDialog';
+
+/** Opens the draft that a store action yields. The caller renders `staleDraftDialog`. */
+export function useDraftLauncher() {
+  const navigation = useAppNavigation();
+  const { drafts } = useUserStores();
+  const showSnackbar = useSnackbar();
+  const [staleDraft, setStaleDraft] = useState<Draft>();
+
+  /** Drops the pickers from the stack, so that Back leads from the run to Home. */
+  function showDraft(draftId: string) {
+    setStaleDraft(undefined);
+    const { routes } = navigation.getState();
+    const runRoute = routes.find((route) => route.name === 'InspectionRun');
+    navigation.dispatch(
+      CommonActions.reset({
+        index: 1,
+        routes: [
+          ...routes.slice(0, 1).map(({ key, name }) => ({ key, name })),
+          { key: runRoute?.key, name: 'InspectionRun', params: { draftId } },
+        ],
+      }),
+    );
+  }
+
+  function launchDraft(startDraft: (state: DraftsState) => StartDraftResult) {
+    // The second tap of a double tap arrives after the first has navigated.
+    if (!navigation.isFocused()) return;
+    setStaleDraft(undefined);
+    const result = startDraft(drafts.getState());
+    if (!result.ok) {
+      showSnackbar({ tone: 'error', message: INSPECTION_STRINGS.startErrors[result.errorCode] });
+    } else if (result.isStale) {
+      setStaleDraft(drafts.getState().draftById.get(result.draftId));
+    } else {
+      showDraft(result.draftId);
+    }
+  }
+
+  const staleDraftDialog = staleDraft && (
+    <StaleDraftDialog
+      draft={staleDraft}
+      onContinue={() => showDraft(staleDraft.id)}
+      onRestart={() => launchDraft((state) => state.restartDraft(staleDraft.id))}
+      onDismiss={() => setStaleDraft(undefined)}
+    />
+  );
+  return { launchDraft, staleDraftDialog };
+}
+
+interface StaleDraftDialogProps {
+  draft: Draft;
+  onContinue: () => void;
+  onRestart: () => void;
+  onDismiss: () => void;
+}
+
+function StaleDraftDialog({ draft, onContinue, onRestart, onDismiss }: StaleDraftDialogProps) {
+  const { nowMs, timeZone } = useCurrentTime();
+  return (
+    <AppDialog
+      title={INSPECTION_STRINGS.staleDraftTitle}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button variant="outlined" label={INSPECTION_STRINGS.startAgain} onPress={onRestart} />
+          <Button label={INSPECTION_STRINGS.continueDraft} onPress={onContinue} />
+        </>
+      }
+    >
+      <AppText>
+        {INSPECTION_STRINGS.formatStaleDraft(
+          formatInlineRelativeTime(draft.startedAt, nowMs, timeZone),
+          formatProgress(draft.progress.answeredCount, draft.progress.itemCount),
+        )}
+      </AppText>
+    </AppDialog>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LoadErrorCode } from '../../store/state';
+
+export const DETAIL_STRINGS = {
+  title: 'Inspection',
+  unsentTitle: 'Nobody has been told yet',
+  unsentMessage: 'It is saved on this phone. Open the app when you have a signal to send it.',
+  flaggedMessage: "It is saved on this phone, but couldn't be sent.",
+  seeWhy: 'See why',
+  failingItems: 'Needs attention',
+  otherItems: 'Other items',
+  allItems: 'Items',
+  recipients: 'Score e-mails',
+  emailStatuses: { pending: 'Pending', sent: 'Sent', failed: 'Failed' },
+  emailFailedHint: 'An admin can send a failed e-mail again.',
+  home: 'Home',
+  nextArea: 'Next area here',
+  loadErrors: {
+    unreachable: "These ratings aren't on your phone yet. Open them when you have a signal.",
+    needs_sign_in: 'Sign in again to see these ratings.',
+    unavailable: "This inspection isn't available. It may not have been submitted yet.",
+  } satisfies Record<LoadErrorCode, string>,
+};

@@ -1,0 +1,30 @@
+import { formatInlineRelativeTime, formatProgress } from '@tallywalk/core';
+import { Chip, ListRow, ProgressBar } from '../../components';
+import { joinDetails } from '../../constants/strings/common';
+import { HOME_STRINGS } from '../../constants/strings/home';
+import { useCurrentTime, useLocationNames } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+import type { Draft } from '../../store/state';
+
+export function DraftRow({ draft }: { draft: Draft }) {
+  const navigation = useAppNavigation();
+  const { nowMs, timeZone } = useCurrentTime();
+  const { siteName, areaName } = useLocationNames(draft);
+  const { answeredCount, itemCount } = draft.progress;
+  const progressLine = joinDetails(
+    formatProgress(answeredCount, itemCount),
+    HOME_STRINGS.formatStarted(formatInlineRelativeTime(draft.startedAt, nowMs, timeZone)),
+  );
+  return (
+    <ListRow
+      icon="pencil-outline"
+      iconColor="warning"
+      title={HOME_STRINGS.formatContinue(areaName)}
+      subtitle={`${joinDetails(siteName, draft.template.name)}\n${progressLine}`}
+      trailing={!draft.isSaved && <Chip tone="error" label={HOME_STRINGS.notSaved} />}
+      onPress={() => navigation.navigate('InspectionRun', { draftId: draft.id })}
+    >
+      <ProgressBar fraction={answeredCount / itemCount} />
+    </ListRow>
+  );
+}

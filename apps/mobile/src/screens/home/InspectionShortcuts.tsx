@@ -1,0 +1,66 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { ListRow, useDraftLauncher } from '../../components';
+import { joinDetails } from '../../constants/strings/common';
+import { HOME_STRINGS } from '../../constants/strings/home';
+import { useInspections, useLocationNames, useSetup, useUserStores } from '../../hooks';
+import type { Draft, InspectionTarget } from '../../store/state';
+import { DraftRow } from './DraftRow';
+import { HomeSection } from './HomeSection';
+
+/** Subscribes only while Home is focused, so a rating on the run screen renders nothing here. */
+function useResumableDrafts(): Draft[] {
+  const { drafts } = useUserStores();
+  const [{ resumableDraftIds, draftById }, setDraftsState] = useState(() => drafts.getState());
+  useFocusEffect(
+    useCallback(() => {
+      setDraftsState(drafts.getState());
+      return drafts.subscribe((state) => setDraftsState(state));
+    }, [drafts]),
+  );
+  return resumableDraftIds.flatMap((draftId) => draftById.get(draftId) ?? []);
+}
+
+/** The rows that open the run screen in one tap: "Continue" and "Inspect again". */
+export function InspectionShortcuts() {
+  const { launchDraft, staleDraftDialog } = useDraftLauncher();
+  const resumableDrafts = useResumableDrafts();
+  const targets = useInspections((state) => state.recentTargets);
+
+  return (
+    <>
+      <HomeSection
+        title={HOME_STRINGS.drafts}
+        entries={resumableDrafts}
+        renderRow={(draft) => <DraftRow key={draft.id} draft={draft} />}
+      />
+      <HomeSection
+        title={HOME_STRINGS.inspectAgain}
+        entries={targets}
+        renderRow={(target) => (
+          <TargetRow
+            key={`${target.areaId}/${target.templateId}`}
+            target={target}
+            onPress={() => launchDraft((state) => state.startDraft(target))}
+          />
+        )}
+      />
+      {staleDraftDialog}
+    </>
+  );
+}
+
+function TargetRow({ target, onPress }: { target: InspectionTarget; onPress: () => void }) {
+  const { siteName, areaName } = useLocationNames(target);
+  const templateName = useSetup((state) => state.templateById.get(target.templateId)?.name);
+  const subtitle = joinDetails(siteName, templateName);
+  return (
+    <ListRow
+      icon="replay"
+      title={areaName}
+      subtitle={subtitle}
+      accessibilityLabel={`${HOME_STRINGS.inspectAgain}: ${areaName}, ${subtitle}`}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { formatRating, type ItemOutcome } from '@tallywalk/core';
+import { View } from 'react-native';
+import { AppText, Card, Chip, ItemWorkOrderButton, PhotoStrip } from '../../components';
+import { useStyles } from './inspectionDetailStyles';
+
+interface OutcomeCardProps {
+  inspectionId: string;
+  outcome: ItemOutcome;
+}
+
+export function OutcomeCard({ inspectionId, outcome }: OutcomeCardProps) {
+  const styles = useStyles();
+  const { itemId, label, rating, isFailing, note, photoIds } = outcome;
+  const ratedTone = isFailing ? 'error' : 'primary';
+  return (
+    <Card>
+      <View accessible style={styles.labelledChip}>
+        <AppText variant={isFailing ? 'label' : 'body'} style={styles.label}>
+          {label}
+        </AppText>
+        <Chip tone={rating === null ? 'neutral' : ratedTone} label={formatRating(outcome)} />
+      </View>
+      {note !== '' && (
+        <AppText selectable color="mutedText">
+          {note}
+        </AppText>
+      )}
+      <PhotoStrip photoIds={photoIds} />
+      <ItemWorkOrderButton
+        inspectionId={inspectionId}
+        itemId={itemId}
+        itemLabel={label}
+        isFailing={isFailing}
+      />
+    </Card>
+  );
+}

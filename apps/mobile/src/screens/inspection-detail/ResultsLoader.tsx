@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { EmptyState, LoadingState } from '../../components';
+import { COMMON_STRINGS } from '../../constants/strings/common';
+import { DETAIL_STRINGS } from '../../constants/strings/inspectionDetail';
+import { useInspections, useSession, useSync } from '../../hooks';
+import type { LoadErrorCode } from '../../store/state';
+
+/** Fetches item results that the phone does not hold, and again after a reconnect or a sign-in. */
+export function ResultsLoader({ inspectionId }: { inspectionId: string }) {
+  const loadInspection = useInspections((state) => state.loadInspection);
+  const isOffline = useSync((state) => state.isOffline);
+  const needsSignIn = useSession((state) => state.needsSignIn);
+  const [errorCode, setErrorCode] = useState<LoadErrorCode | null>(null);
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    void loadInspection(inspectionId).then((result) => {
+      if (!result.ok) setErrorCode(result.errorCode);
+    });
+  }, [loadInspection, inspectionId, isOffline, needsSignIn, retryCount]);
+
+  function retryLoad() {
+    setErrorCode(null);
+    setRetryCount(retryCount + 1);
+  }
+
+  if (!errorCode) return <LoadingState />;
+  return (
+    <EmptyState
+      illustration="warning"
+      message={DETAIL_STRINGS.loadErrors[errorCode]}
+      action={{ label: COMMON_STRINGS.tryAgain, onPress: retryLoad }}
+    />
+  );
+}

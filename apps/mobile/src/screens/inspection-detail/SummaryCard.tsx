@@ -1,0 +1,54 @@
+import {
+  countAnsweredItems,
+  formatProgress,
+  formatRelativeTime,
+  type Inspection,
+  type InspectionSummary,
+} from '@tallywalk/core';
+import { View } from 'react-native';
+import { AppText, BandChip, Card, Chip, ChipRow } from '../../components';
+import { joinDetails } from '../../constants/strings/common';
+import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
+import { useCurrentTime, useLocationNames, useSetup } from '../../hooks';
+import { useStyles } from './inspectionDetailStyles';
+import { ScoreRing } from './ScoreRing';
+
+export function SummaryCard({ inspection }: { inspection: InspectionSummary | Inspection }) {
+  const styles = useStyles();
+  const { nowMs, timeZone } = useCurrentTime();
+  const { siteName, areaName } = useLocationNames(inspection);
+  const templateName = useSetup((state) => state.templateById.get(inspection.templateId)?.name);
+  const inspectorName = useSetup((state) => state.userById.get(inspection.inspectorId)?.name);
+  const submittedAt = formatRelativeTime(inspection.submittedAt, nowMs, timeZone);
+
+  return (
+    <Card style={styles.summary}>
+      <ScoreRing scorePercent={inspection.scorePercent} passed={inspection.passed} />
+      <View style={styles.summaryText}>
+        <ChipRow>
+          <BandChip passed={inspection.passed} />
+          {inspection.status === 'synced' ? (
+            <Chip icon="cloud-check-outline" label={INSPECTION_STRINGS.synced} />
+          ) : (
+            <Chip tone="warning" icon="cloud-upload-outline" label={INSPECTION_STRINGS.unsent} />
+          )}
+        </ChipRow>
+        <View>
+          <AppText role="heading" aria-level={2} variant="heading">
+            {areaName}
+          </AppText>
+          <AppText variant="caption">{joinDetails(siteName, templateName)}</AppText>
+          <AppText variant="caption">{joinDetails(inspectorName, submittedAt)}</AppText>
+          {'results' in inspection && (
+            <AppText variant="caption">
+              {joinDetails(
+                formatProgress(countAnsweredItems(inspection.results), inspection.items.length),
+                INSPECTION_STRINGS.formatPassMark(inspection.passThreshold),
+              )}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { CARD_GAP, createThemedStyles } from '../../theme';
+
+const RING_SIZE = 96;
+const MAX_RING_SCALE = 1.6;
+
+export const useStyles = createThemedStyles(({ fontScale, isLargeText }) => ({
+  listHeader: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  summary: { flexDirection: isLargeText ? 'column' : 'row', alignItems: 'center', gap: 14 },
+  summaryText: isLargeText ? { gap: 6, alignSelf: 'stretch' } : { gap: 6, flex: 1 },
+  ring: {
+    width: RING_SIZE * Math.min(fontScale, MAX_RING_SCALE),
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ringArcs: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },
+  labelledChip: isLargeText
+    ? { alignItems: 'flex-start', gap: 6 }
+    : { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  label: isLargeText ? { alignSelf: 'stretch' } : { flex: 1 },
+}));

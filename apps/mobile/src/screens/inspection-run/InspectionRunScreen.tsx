@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { EmptyState, Screen } from '../../components';
+import { joinDetails } from '../../constants/strings/common';
+import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
+import { useDrafts, useIsKeyboardVisible, useLocationNames, useUserStores } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import type { Draft } from '../../store/state';
+import { PinnedBarTheme } from '../../theme';
+import { DraftHeaderAction } from './DraftHeaderAction';
+import { ItemList } from './ItemList';
+import { selectItems, type ItemFilter } from './itemSelection';
+import { RunActions } from './RunActions';
+import { ScorePanel } from './ScorePanel';
+
+export function InspectionRunScreen({ navigation, route }: ScreenProps<'InspectionRun'>) {
+  const { draftId } = route.params;
+  const { drafts } = useUserStores();
+  // Only the template is subscribed to, so an entry renders neither the screen nor the list.
+  const templateId = useDrafts((state) => state.draftById.get(draftId)?.template.id);
+  const draft = drafts.getState().draftById.get(draftId);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => drafts.getState().discardDraftIfEmpty(draftId)),
+    [navigation, drafts, draftId],
+  );
+
+  if (draft) return <DraftEditor key={`${draftId}/${templateId}`} initialDraft={draft} />;
+  return (
+    <Screen title={RUN_STRINGS.title}>
+      <EmptyState illustration="clipboard" message={RUN_STRINGS.draftGone} />
+    </Screen>
+  );
+}
+
+function DraftEditor({ initialDraft }: { initialDraft: Draft }) {
+  const { id: draftId, areaId, template } = initialDraft;
+  const { drafts } = useUserStores();
+  const { siteName, areaName } = useLocationNames(initialDraft);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // A new `listKey` mounts the list again, at the selection's `initialIndex`.
+  const [{ listKey, selection }, setListState] = useState(() => ({
+    listKey: 0,
+    selection: selectItems(initialDraft, 'all'),
+  }));
+
+  function applyFilter(filter: ItemFilter) {
+    const draft = drafts.getState().draftById.get(draftId);
+    if (draft) setListState({ listKey: listKey + 1, selection: selectItems(draft, filter) });
+  }
+  const showAllItems = () => applyFilter('all');
+
+  return (
+    <Screen
+      title={areaName}
+      subtitle={joinDetails(template.name, siteName)}
+      headerAction={<DraftHeaderAction draftId={draftId} areaId={areaId} />}
+      actions={!isKeyboardVisible && <RunActions draftId={draftId} onShowUnrated={showAllItems} />}
+      isScrollable={false}
+    >
+      <PinnedBarTheme>
+        <ScorePanel draftId={draftId} filter={selection.filter} onFilterChange={applyFilter} />
+      </PinnedBarTheme>
+      {selection.rows.length > 0 ? (
+        <ItemList key={listKey} draft={initialDraft} selection={selection} />
+      ) : (
+        <ScrollView>
+          <EmptyState
+            illustration="clipboard"
+            message={
+              selection.filter === 'failing'
+                ? RUN_STRINGS.noFailingItems
+                : RUN_STRINGS.noUnratedItems
+            }
+            action={{ label: RUN_STRINGS.showAll, onPress: showAllItems }}
+          />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}

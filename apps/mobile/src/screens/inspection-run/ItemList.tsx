@@ -1,0 +1,50 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { CardList } from '../../components';
+import { useUserStores } from '../../hooks';
+import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
+import type { Draft } from '../../store/state';
+import { useStyles } from './inspectionRunStyles';
+import { ItemCard } from './ItemCard';
+import { NARROW_WINDOW_WIDTH } from './itemCardStyles';
+import type { ItemSelection, NumberedItem } from './itemSelection';
+
+interface ItemListProps {
+  draft: Pick<Draft, 'id' | 'areaId' | 'template'>;
+  selection: ItemSelection;
+}
+
+export function ItemList({ draft, selection }: ItemListProps) {
+  const styles = useStyles();
+  const { inspections } = useUserStores();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const listRef = useRef<FlashListRef<NumberedItem>>(null);
+  const focusProps = useFocusedFieldScrolling(
+    useCallback(() => listRef.current?.getNativeScrollRef(), []),
+  );
+  // Read once: a sync during the run must not change the height of a card.
+  const [previousFailingItemIds] = useState(() =>
+    inspections.getState().getPreviousFailingItemIds(draft.areaId, draft.template.id),
+  );
+
+  return (
+    <CardList
+      ref={listRef}
+      {...focusProps}
+      data={selection.rows}
+      initialScrollIndex={selection.initialIndex || undefined}
+      keyExtractor={(row) => row.item.id}
+      contentContainerStyle={isNarrow ? styles.narrowList : styles.list}
+      renderItem={({ item: row }) => (
+        <ItemCard
+          {...row}
+          draftId={draft.id}
+          passThreshold={draft.template.passThreshold}
+          hasFailedLastVisit={previousFailingItemIds.has(row.item.id)}
+          isNarrow={isNarrow}
+        />
+      )}
+    />
+  );
+}

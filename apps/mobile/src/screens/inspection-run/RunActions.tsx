@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { Button, useSnackbar } from '../../components';
+import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
+import { useAdapters, useDrafts, useUserStores } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+import type { Draft } from '../../store/state';
+import { useStyles } from './inspectionRunStyles';
+import { SubmitDialog } from './SubmitDialog';
+
+interface RunActionsProps {
+  draftId: string;
+  onShowUnrated: () => void;
+}
+
+export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const { haptics } = useAdapters();
+  const { drafts } = useUserStores();
+  const untouchedCount = useDrafts(
+    (state) => state.draftById.get(draftId)?.progress.untouchedCount ?? 0,
+  );
+  const canUndo = useDrafts((state) => !!state.draftById.get(draftId)?.fullMarksItemIds.length);
+  const [draftToConfirm, setDraftToConfirm] = useState<Draft>();
+
+  function showSubmitError(errorCode: keyof typeof RUN_STRINGS.submitErrors) {
+    showSnackbar({ tone: 'error', message: RUN_STRINGS.submitErrors[errorCode] });
+  }
+
+  function toggleFullMarks() {
+    haptics.playSelection();
+    if (untouchedCount > 0) drafts.getState().applyFullMarks(draftId);
+    else drafts.getState().undoFullMarks(draftId);
+  }
+
+  function requestConfirmation() {
+    const draft = drafts.getState().draftById.get(draftId);
+    if (draft?.progress.score) setDraftToConfirm(draft);
+    else showSubmitError('no_rated_items');
+  }
+
+  function submitDraft() {
+    setDraftToConfirm(undefined);
+    if (!navigation.isFocused()) return;
+    const result = drafts.getState().submitDraft(draftId);
+    if (!result.ok) return showSubmitError(result.errorCode);
+    haptics.playSuccess();
+    navigation.replace('InspectionDetail', { inspectionId: draftId });
+  }
+
+  const hasFullMarksButton = untouchedCount > 0 || canUndo;
+  return (
+    <>
+      {hasFullMarksButton && (
+        <Button
+          variant="outlined"
+          icon={untouchedCount > 0 ? 'check-all' : 'undo'}
+          label={
+            untouchedCount > 0
+              ? RUN_STRINGS.formatFullMarks(untouchedCount)
+              : RUN_STRINGS.undoFullMarks
+          }
+          onPress={toggleFullMarks}
+          style={styles.fill}
+        />
+      )}
+      <Button
+        label={RUN_STRINGS.submit}
+        onPress={requestConfirmation}
+        style={hasFullMarksButton && styles.submitButton}
+      />
+      {draftToConfirm?.progress.score && (
+        <SubmitDialog
+          draft={draftToConfirm}
+          score={draftToConfirm.progress.score}
+          onConfirm={submitDraft}
+          onCancel={() => setDraftToConfirm(undefined)}
+          onShowUnrated={() => {
+            setDraftToConfirm(undefined);
+            onShowUnrated();
+          }}
+        />
+      )}
+    </>
+  );
+}

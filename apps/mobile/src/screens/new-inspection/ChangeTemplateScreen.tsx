@@ -1,0 +1,24 @@
+import { Screen, useDraftLauncher } from '../../components';
+import { NEW_INSPECTION_STRINGS } from '../../constants/strings/newInspection';
+import { useSetup } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { TemplatePicker } from './TemplatePicker';
+
+export function ChangeTemplateScreen({ route }: ScreenProps<'ChangeTemplate'>) {
+  const { draftId, areaId } = route.params;
+  const { launchDraft, staleDraftDialog } = useDraftLauncher();
+  const areaName = useSetup((state) => state.areaById.get(areaId)?.name);
+  return (
+    <Screen
+      title={NEW_INSPECTION_STRINGS.changeTemplateTitle}
+      subtitle={areaName}
+      isScrollable={false}
+    >
+      <TemplatePicker
+        areaId={areaId}
+        onPick={(templateId) => launchDraft((state) => state.changeTemplate(draftId, templateId))}
+      />
+      {staleDraftDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import compact from 'lodash/compact.js';
+import { Screen, useDraftLauncher } from '../../components';
+import { NEW_INSPECTION_STRINGS, PICKER_STRINGS } from '../../constants/strings/newInspection';
+import { useIsKeyboardVisible, useSetup, useUserStores } from '../../hooks';
+import type { RouteParams, ScreenProps } from '../../navigation/routes';
+import type { InspectionTarget } from '../../store/state';
+import { PinnedBarTheme } from '../../theme';
+import { AreaPicker } from './AreaPicker';
+import { SitePicker } from './SitePicker';
+import { StepTrail } from './StepTrail';
+import { TemplatePicker } from './TemplatePicker';
+
+export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspection'>) {
+  const { siteId, areaId, previousTemplateId } = route.params ?? {};
+  const { inspections } = useUserStores();
+  const { launchDraft, staleDraftDialog } = useDraftLauncher();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const siteName = useSetup((state) => siteId && state.siteById.get(siteId)?.name);
+  const areaName = useSetup((state) => areaId && state.areaById.get(areaId)?.name);
+  const pickedNames = compact([siteName, areaName]);
+
+  function startDraft(target: InspectionTarget) {
+    launchDraft((state) => state.startDraft(target));
+  }
+
+  function openNextStep(params: RouteParams['NewInspection']) {
+    if (navigation.isFocused()) navigation.push('NewInspection', params);
+  }
+
+  function pickLocation(location: Omit<InspectionTarget, 'templateId'>) {
+    const templateId =
+      previousTemplateId &&
+      inspections.getState().getNextTemplateId(location.areaId, previousTemplateId);
+    if (templateId) startDraft({ ...location, templateId });
+    else openNextStep(location);
+  }
+
+  function renderPicker() {
+    if (!siteId) return <SitePicker onPick={(id) => openNextStep({ siteId: id })} />;
+    if (!areaId) {
+      return <AreaPicker siteId={siteId} onPick={(id) => pickLocation({ siteId, areaId: id })} />;
+    }
+    return (
+      <TemplatePicker
+        areaId={areaId}
+        onPick={(templateId) => startDraft({ siteId, areaId, templateId })}
+      />
+    );
+  }
+
+  const header = previousTemplateId
+    ? { title: NEW_INSPECTION_STRINGS.nextAreaTitle, subtitle: siteName }
+    : {
+        title: NEW_INSPECTION_STRINGS.title,
+        subtitle: Object.values(PICKER_STRINGS)[pickedNames.length]?.step,
+      };
+  return (
+    <Screen {...header} isScrollable={false}>
+      {!previousTemplateId && !isKeyboardVisible && (
+        <PinnedBarTheme>
+          <StepTrail pickedNames={pickedNames} />
+        </PinnedBarTheme>
+      )}
+      {renderPicker()}
+      {staleDraftDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import noop from 'lodash/noop.js';
+import { useLayoutEffect, useRef } from 'react';
+import type { FlatListProps } from 'react-native';
+import { CardList } from '../../components';
+import { useStyles } from './newInspectionStyles';
+
+const NO_SEPARATORS = { highlight: noop, unhighlight: noop, updateProps: noop };
+
+/** Adapts the FlatList props of AutocompleteInput to FlashList. New `extraData` scrolls to the top. */
+export function ResultList<Row>({ data, renderItem, ...listProps }: FlatListProps<Row>) {
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<Row>>(null);
+
+  useLayoutEffect(() => {
+    if (listRef.current?.getAbsoluteLastScrollOffset()) listRef.current.scrollToTop();
+  }, [listProps.extraData]);
+
+  // Rows hold no state, so the default index keys let each cell stay in place between queries.
+  return (
+    <CardList
+      ref={listRef}
+      data={data as readonly Row[]}
+      getItemType={(row) => typeof row}
+      renderItem={({ item, index }) =>
+        renderItem?.({ item, index, separators: NO_SEPARATORS }) ?? null
+      }
+      contentContainerStyle={styles.results}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { RADII } from '@tallywalk/core';
+import { createThemedStyles, SCREEN_MARGIN } from '../../theme';
+
+export const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  fitContent: { flex: undefined },
+  finishedStep: { flexShrink: 1, minWidth: 56 },
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+  },
+  searchField: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: 12,
+    marginBottom: 4,
+    paddingLeft: 14,
+    paddingRight: 2,
+    borderRadius: RADII.control,
+    borderColor: colors.controlBorder,
+  },
+  focusedSearchField: { borderColor: colors.primary },
+  searchInput: { alignSelf: 'stretch', paddingVertical: 8 },
+  results: { padding: SCREEN_MARGIN, paddingTop: 8 },
+}));

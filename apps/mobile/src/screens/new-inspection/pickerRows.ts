@@ -1,0 +1,25 @@
+import {
+  NEW_INSPECTION_STRINGS,
+  PICKER_STRINGS,
+  type PickerKind,
+} from '../../constants/strings/newInspection';
+
+/** A string is a section heading. */
+export type PickerRow<Entry> = Entry | string;
+
+export function listRecentFirst<Entry extends { id: string }>(
+  entries: readonly Entry[],
+  recentIds: readonly string[],
+  kind: PickerKind,
+): readonly PickerRow<Entry>[] {
+  const recentEntries = recentIds.flatMap((id) => entries.filter((entry) => entry.id === id));
+  if (recentEntries.length === 0) return entries;
+  const otherEntries = entries.filter((entry) => !recentIds.includes(entry.id));
+  if (otherEntries.length === 0) return recentEntries;
+  return [
+    NEW_INSPECTION_STRINGS.recent,
+    ...recentEntries,
+    PICKER_STRINGS[kind].others,
+    ...otherEntries,
+  ];
+}
