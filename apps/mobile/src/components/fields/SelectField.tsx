@@ -1,0 +1,128 @@
+import { RADII } from '@tallywalk/core';
+import noop from 'lodash/noop.js';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import { FIELD_STRINGS } from '../../constants/strings/fields';
+import { createThemedStyles, MIN_TARGET_SIZE, useTheme } from '../../theme';
+import { AppText } from '../common/AppText';
+import { AppTextInput } from '../common/AppTextInput';
+import { FieldFrame, type FieldFrameProps } from '../common/FieldFrame';
+import { Icon } from '../common/Icon';
+
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 6;
+
+export interface SelectOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SelectFieldProps<Value> extends FieldFrameProps {
+  options: SelectOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...frameProps
+}: SelectFieldProps<Value>) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
+  const valueLabel =
+    options.find((option) => option.value === value)?.label ?? FIELD_STRINGS.choose;
+
+  return (
+    <FieldFrame {...frameProps} isFocused={isOpen}>
+      <Dropdown
+        data={options}
+        value={value}
+        labelField="label"
+        valueField="value"
+        placeholder={FIELD_STRINGS.choose}
+        search={isSearchable}
+        // A searchable list opens at the top of the screen, clear of the keyboard.
+        mode={isSearchable ? 'modal' : 'auto'}
+        dropdownPosition={isSearchable ? 'bottom' : 'auto'}
+        inverted={false}
+        autoScroll={false}
+        onChange={(option: SelectOption<Value>) => onChange(option.value)}
+        // The library keeps the search text across renders only when this handler is set.
+        onChangeText={noop}
+        onFocus={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+        onBlur={() => setIsOpen(false)}
+        style={styles.control}
+        containerStyle={styles.list}
+        selectedTextStyle={styles.value}
+        placeholderStyle={[styles.value, styles.placeholder]}
+        activeColor={colors.primaryTint}
+        backgroundColor={isSearchable ? colors.backdrop : undefined}
+        selectedTextProps={{
+          role: 'button',
+          'aria-label': `${frameProps.label}, ${valueLabel}`,
+          'aria-expanded': isOpen,
+        }}
+        flatListProps={{
+          role: 'radiogroup',
+          accessibilityLabel: frameProps.label,
+          ListEmptyComponent: (
+            <AppText color="mutedText" style={styles.option}>
+              {FIELD_STRINGS.noMatches}
+            </AppText>
+          ),
+        }}
+        renderRightIcon={() => <Icon name="menu-down" color="text" />}
+        renderInputSearch={(onSearch) => (
+          <View style={[styles.option, styles.search]}>
+            <Icon name="magnify" color="mutedText" />
+            <AppTextInput
+              aria-label={FIELD_STRINGS.search}
+              placeholder={FIELD_STRINGS.search}
+              autoCorrect={false}
+              onChangeText={onSearch}
+              style={styles.searchInput}
+            />
+          </View>
+        )}
+        renderItem={(option: SelectOption<Value>, isSelected) => (
+          <View accessible role="radio" aria-checked={isSelected} style={styles.option}>
+            <AppText variant="input" style={styles.optionLabel}>
+              {option.label}
+            </AppText>
+            {isSelected && <Icon name="check" />}
+          </View>
+        )}
+      />
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, typography }) => ({
+  control: { flex: 1, marginHorizontal: -14, paddingHorizontal: 14 },
+  value: { ...typography.input, paddingVertical: 16, color: colors.text },
+  placeholder: { color: colors.mutedText },
+  list: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: RADII.control,
+    borderColor: colors.border,
+    backgroundColor: colors.dialog,
+  },
+  option: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 14,
+  },
+  optionLabel: { flex: 1 },
+  search: { paddingVertical: 0, borderBottomWidth: 1, borderColor: colors.border },
+  searchInput: { paddingVertical: 16 },
+}));

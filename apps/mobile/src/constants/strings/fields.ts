@@ -1,0 +1,5 @@
+export const FIELD_STRINGS = {
+  choose: 'Choose',
+  search: 'Search',
+  noMatches: 'Nothing matches',
+};

@@ -1,0 +1,72 @@
+import { formatCount, type ErrorCode } from '@tallywalk/core';
+import type { SyncFailure } from '../../store/state';
+
+export const SYNC_STRINGS = {
+  title: 'Sync and settings',
+  syncNow: 'Sync now',
+  neverSynced: 'Not synced yet',
+  tabs: 'Sync lists',
+  pendingTab: 'Pending',
+  historyTab: 'History',
+  nothingPending: 'Everything on this phone has been sent.',
+  noHistory: 'What you send will be listed here.',
+  entity: { inspection: 'Inspection', workOrder: 'Work order' },
+  waiting: 'Waiting',
+  waitingForSignal: 'Sends when there is a signal',
+  waitingForSignIn: 'Sends once you sign in again',
+  sending: 'Sending',
+  sent: 'Sent',
+  retry: 'Retry',
+  discard: 'Discard',
+  sendWithoutPhoto: 'Send without this photo',
+  showDetails: 'Details',
+  hideDetails: 'Hide details',
+  keptOnPhone: 'It is safe on your phone.',
+  discardMessage: {
+    inspection:
+      "This inspection will be deleted from your phone, and nobody will get it. You can't undo this.",
+    workOrder:
+      "What you haven't sent of this work order will be deleted from your phone. You can't undo this.",
+  },
+  account: 'Account',
+  signOut: 'Sign out',
+  staySignedIn: 'Stay signed in',
+  signOutTitle: 'Sign out?',
+  signOutMessage: "You'll need a connection to sign in again.",
+  signOutUnsyncedMessage:
+    'Unsynced work stays on this phone. Nobody gets it until you sign in here again.',
+  signOutFailed: "This phone couldn't sign you out. Try again.",
+  formatPendingCount: (count: number) => `${count} pending`,
+  formatLastSync: (time: string) => `Last sync ${time}`,
+  formatLastError: (time: string) => `Last error, ${time}`,
+  formatNextTry: (time: string) => `Next try at ${time}`,
+  formatAttemptCount: (count: number) => `Tried ${count} times.`,
+  formatPhotoProgress: (photoNumber: number, photoCount: number) =>
+    `Sending photo ${photoNumber} of ${photoCount}`,
+  formatDiscardTitle: (name: string) => `Discard “${name}”?`,
+  formatUnsyncedTitle: (count: number) => `Sign out with ${formatCount(count, 'unsynced item')}?`,
+  formatMoreCount: (count: number) => `and ${count} more`,
+};
+
+export const FAILURE_STRINGS: Record<SyncFailure['kind'], string> = {
+  network: "The server couldn't be reached.",
+  timeout: "The server didn't answer in time.",
+  invalid_reply:
+    "The server's answer didn't get through. If you're on Wi-Fi, it may need you to sign in.",
+  server_error: 'The server is having trouble.',
+  refused: "The server didn't accept this. Show your admin the details.",
+  unauthenticated: 'Your sign-in has expired.',
+  photo_file_missing: 'A photo is no longer on this phone.',
+  storage: "This phone couldn't save. Free up some space.",
+};
+
+export const REFUSAL_STRINGS: Partial<Record<string, string>> = {
+  forbidden: "Your role doesn't allow this any more. Ask your admin, then retry.",
+  user_inactive: 'Your account is deactivated. Ask your admin.',
+  conflict: 'The server already has a different version of this.',
+  unknown_reference:
+    "The server doesn't know its site, area, template or assignee. Ask your admin.",
+  invalid_transition: "That status change isn't possible any more.",
+  payload_too_large: "It's too large for the server. Ask your admin, then retry.",
+  unsupported_media_type: "The server couldn't read one of its photos.",
+} satisfies Partial<Record<ErrorCode, string>>;

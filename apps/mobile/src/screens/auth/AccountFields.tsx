@@ -1,0 +1,57 @@
+import { useRef } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+import { TextField } from '../../components';
+import { AUTH_STRINGS } from '../../constants/strings/auth';
+import { useSession } from '../../hooks';
+import type { AuthErrors } from './useAuthRequest';
+
+interface Account {
+  serverUrl: string;
+  email: string;
+}
+
+interface AccountFieldsProps extends Pick<TextInputProps, 'returnKeyType' | 'onSubmitEditing'> {
+  account: Account;
+  errors: AuthErrors;
+  onChange: (account: Account) => void;
+}
+
+/** The e-mail field, after the server address where the build has none. */
+export function AccountFields({ account, errors, onChange, ...emailProps }: AccountFieldsProps) {
+  const showsServerUrl = useSession((state) => state.isServerUrlEditable && !state.userStores);
+  const emailRef = useRef<TextInput>(null);
+  return (
+    <>
+      {showsServerUrl && (
+        <TextField
+          label={AUTH_STRINGS.serverUrl}
+          hint={AUTH_STRINGS.serverUrlHint}
+          icon="web"
+          value={account.serverUrl}
+          error={errors.serverUrl}
+          onChangeText={(serverUrl) => onChange({ ...account, serverUrl })}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => emailRef.current?.focus()}
+        />
+      )}
+      <TextField
+        ref={emailRef}
+        label={AUTH_STRINGS.email}
+        icon="email-outline"
+        value={account.email}
+        error={errors.email}
+        onChangeText={(email) => onChange({ ...account, email })}
+        inputMode="email"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        submitBehavior="submit"
+        {...emailProps}
+      />
+    </>
+  );
+}

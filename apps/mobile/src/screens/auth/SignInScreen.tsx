@@ -1,0 +1,115 @@
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+import { AppText, Button, HeroScreen, Logo, Notice, Screen, TextField } from '../../components';
+import { AUTH_STRINGS } from '../../constants/strings/auth';
+import { COMMON_STRINGS } from '../../constants/strings/common';
+import { useIsKeyboardVisible, useSession } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+import { AccountFields } from './AccountFields';
+import { styles } from './authStyles';
+import { useAuthRequest } from './useAuthRequest';
+
+/** The first screen, and also "Sign in again" above the signed-in user's screens. */
+export function SignInScreen() {
+  const navigation = useAppNavigation();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { signIn, serverUrl, signOutReason, userStores } = useSession((state) => state);
+  const signedInUser = userStores?.setup.getState().currentUser;
+  const [account, setAccount] = useState({
+    serverUrl: serverUrl ?? '',
+    email: signedInUser?.email ?? '',
+  });
+  const [password, setPassword] = useState('');
+  const passwordRef = useRef<TextInput>(null);
+  const { isPending, errors, sendRequest } = useAuthRequest(() => {
+    if (signedInUser && navigation.isFocused()) navigation.goBack();
+  });
+
+  const submitForm = () => void sendRequest(() => signIn({ ...account, password }));
+  const submitButton = (
+    <Button label={AUTH_STRINGS.signIn} isLoading={isPending} onPress={submitForm} />
+  );
+  // The button moves to the bar above the keyboard, so that the keyboard cannot cover it.
+  const actions = isKeyboardVisible && submitButton;
+  const form = (
+    <View style={styles.form}>
+      <AccountFields
+        account={account}
+        errors={errors}
+        onChange={setAccount}
+        returnKeyType="next"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <TextField
+        ref={passwordRef}
+        label={AUTH_STRINGS.password}
+        icon="lock-outline"
+        value={password}
+        error={errors.password}
+        onChangeText={setPassword}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      {errors.form ? (
+        <Notice tone="error" icon="alert-circle-outline" message={errors.form} />
+      ) : null}
+      <View style={styles.buttons}>
+        {!isKeyboardVisible && submitButton}
+        <Button
+          variant="text"
+          label={AUTH_STRINGS.forgotPassword}
+          onPress={() => navigation.navigate('ForgotPassword', account)}
+        />
+      </View>
+    </View>
+  );
+
+  if (signedInUser) {
+    return (
+      <Screen title={AUTH_STRINGS.signInAgain} actions={actions}>
+        <AppText>{AUTH_STRINGS.signInAgainMessage}</AppText>
+        {form}
+      </Screen>
+    );
+  }
+  return (
+    <HeroScreen hero={<Brand />} actions={actions}>
+      <AppText role="heading" aria-level={2} variant="title" style={styles.heading}>
+        {AUTH_STRINGS.signIn}
+      </AppText>
+      {signOutReason === 'deactivated' && (
+        <Notice
+          tone="warning"
+          icon="account-off-outline"
+          message={AUTH_STRINGS.signedOutAsDeactivated}
+        />
+      )}
+      {form}
+      <AppText variant="caption" style={styles.footer}>
+        {AUTH_STRINGS.noAccount}
+      </AppText>
+    </HeroScreen>
+  );
+}
+
+function Brand() {
+  return (
+    <View style={styles.brand}>
+      <Logo size={64} />
+      <AppText
+        role="heading"
+        aria-level={1}
+        variant="display"
+        color="onHero"
+        style={styles.heading}
+      >
+        {COMMON_STRINGS.appName}
+      </AppText>
+      <AppText color="onHeroMuted">{AUTH_STRINGS.tagline}</AppText>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { AUTH_ERROR_STRINGS } from '../../constants/strings/auth';
+import type { AuthResult } from '../../store/state';
+
+export type AuthErrors = Partial<Record<'serverUrl' | 'email' | 'password' | 'form', string>>;
+
+function getErrors(result: AuthResult): AuthErrors {
+  if (result.ok) return {};
+  const { errorCode, fieldErrors = {} } = result;
+  if (errorCode === 'invalid_input') return fieldErrors;
+  const isAboutServerUrl =
+    errorCode === 'invalid_server_url' || errorCode === 'insecure_server_url';
+  return { [isAboutServerUrl ? 'serverUrl' : 'form']: AUTH_ERROR_STRINGS[errorCode] };
+}
+
+/** Runs one sign-in or reset request at a time, and keeps its errors by field. */
+export function useAuthRequest(onSuccess: () => void) {
+  const [isPending, setIsPending] = useState(false);
+  const [errors, setErrors] = useState<AuthErrors>({});
+
+  async function sendRequest(request: () => Promise<AuthResult>) {
+    if (isPending) return;
+    Keyboard.dismiss();
+    setIsPending(true);
+    setErrors({});
+    const result = await request();
+    setIsPending(false);
+    setErrors(getErrors(result));
+    if (result.ok) onSuccess();
+  }
+
+  return { isPending, errors, sendRequest };
+}

@@ -1,0 +1,51 @@
+import { formatDate, formatScore } from '@tallywalk/core';
+import { View } from 'react-native';
+import { AppText, Icon, Notice } from '../../components';
+import { REPORT_STRINGS } from '../../constants/strings/reports';
+import type { LocalReport } from '../../store/state';
+import { useStyles } from './reportsStyles';
+
+export function ReportTotals({
+  report,
+  completeFrom,
+}: Pick<LocalReport, 'report' | 'completeFrom'>) {
+  const styles = useStyles();
+  const { averageScore, passRate, inspectionCount } = report;
+  return (
+    <>
+      <View style={styles.note}>
+        <Icon name="cellphone" size={16} color="mutedText" />
+        <AppText variant="caption" style={styles.noteText}>
+          {REPORT_STRINGS.localData}
+        </AppText>
+      </View>
+      {completeFrom !== null && (
+        <Notice
+          tone="warning"
+          message={REPORT_STRINGS.formatCompleteFrom(formatDate(completeFrom))}
+        />
+      )}
+      {averageScore !== null && (
+        <View style={styles.tiles}>
+          <Tile figure={formatScore(averageScore)} label={REPORT_STRINGS.averageScore} />
+          <Tile figure={`${passRate}%`} label={REPORT_STRINGS.passRate} />
+          <Tile figure={String(inspectionCount)} label={REPORT_STRINGS.inspections} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function Tile({ figure, label }: { figure: string; label: string }) {
+  const styles = useStyles();
+  return (
+    <View accessible role="group" aria-label={`${label}, ${figure}`} style={styles.tile}>
+      <AppText variant="figure" color="onHero">
+        {figure}
+      </AppText>
+      <AppText variant="caption" color="onHeroMuted">
+        {label}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { formatScore, type Report, type ReportFigures } from '@tallywalk/core';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  Chip,
+  Icon,
+  ListRow,
+  ProgressBar,
+  Touchable,
+} from '../../components';
+import { REPORT_STRINGS } from '../../constants/strings/reports';
+import type { TextVariant } from '../../theme';
+import { useStyles } from './reportsStyles';
+
+export const INITIAL_AREA_COUNT = 5;
+const AREA_PAGE_SIZE = 25;
+
+export type SiteReport = Report['sites'][number];
+
+interface SiteCardProps {
+  site: SiteReport;
+  /** How many of the worst areas to show; 0 is collapsed. */
+  areaLimit: number;
+  onAreaLimitChange: (areaLimit: number) => void;
+}
+
+export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) {
+  const styles = useStyles();
+  if (site.inspectionCount === 0) {
+    return (
+      <ListRow
+        title={site.name}
+        trailing={<Chip tone="warning" label={REPORT_STRINGS.notInspected} />}
+      />
+    );
+  }
+  const isExpanded = areaLimit > 0;
+  const hiddenAreaCount = site.areas.length - areaLimit;
+  return (
+    <Card>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => onAreaLimitChange(isExpanded ? 0 : INITIAL_AREA_COUNT)}
+        style={styles.siteButton}
+      >
+        <ScoreBar figures={site} nameVariant="label">
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+        </ScoreBar>
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.areas}>
+          {site.areas.slice(0, areaLimit).map((area) => (
+            <ScoreBar key={area.areaId} figures={area} nameVariant="body" />
+          ))}
+        </View>
+      )}
+      {isExpanded && hiddenAreaCount > 0 && (
+        <Button
+          variant="text"
+          label={REPORT_STRINGS.formatMoreAreas(hiddenAreaCount)}
+          onPress={() => onAreaLimitChange(areaLimit + AREA_PAGE_SIZE)}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface ScoreBarProps extends PropsWithChildren {
+  figures: ReportFigures & { name: string };
+  nameVariant: TextVariant;
+}
+
+function ScoreBar({ figures, nameVariant, children }: ScoreBarProps) {
+  const styles = useStyles();
+  const averageScore = figures.averageScore ?? 0;
+  return (
+    <View style={styles.scoreBar}>
+      <View style={styles.scoreLine}>
+        <AppText variant={nameVariant} style={styles.scoreName}>
+          {figures.name}
+        </AppText>
+        <AppText variant="caption">
+          {REPORT_STRINGS.formatInspectionCount(figures.inspectionCount)}
+        </AppText>
+        <AppText variant="heading">{formatScore(averageScore)}</AppText>
+        {children}
+      </View>
+      <ProgressBar fraction={averageScore / 100} />
+    </View>
+  );
+}

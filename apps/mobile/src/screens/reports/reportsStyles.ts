@@ -1,0 +1,20 @@
+import { RADII } from '@tallywalk/core';
+import { CARD_GAP, createThemedStyles } from '../../theme';
+
+export const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+  header: { gap: CARD_GAP, marginBottom: CARD_GAP },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  noteText: { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  tile: { flexGrow: 1, padding: 12, borderRadius: RADII.control, backgroundColor: colors.hero },
+  siteButton: { justifyContent: 'center' },
+  areas: { gap: 12, paddingLeft: 16, paddingBottom: 4 },
+  scoreBar: { gap: 6 },
+  scoreLine: {
+    flexDirection: 'row',
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  scoreName: isLargeText ? { width: '100%' } : { flex: 1 },
+}));

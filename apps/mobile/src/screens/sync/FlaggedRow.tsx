@@ -1,0 +1,62 @@
+import { formatClockTime } from '@tallywalk/core';
+import { AppText, Button, ButtonRow, ListRow } from '../../components';
+import { joinDetails } from '../../constants/strings/common';
+import { SYNC_STRINGS } from '../../constants/strings/sync';
+import { useCurrentTime, useSync } from '../../hooks';
+import type { PendingRecord } from '../../store/state';
+import { FailureDetails } from './FailureDetails';
+import { describeFailure } from './failureText';
+import { useStyles } from './syncStyles';
+
+interface FlaggedRowProps {
+  record: PendingRecord;
+  onDiscard: () => void;
+  onSendWithoutPhoto: () => void;
+}
+
+export function FlaggedRow({ record, onDiscard, onSendWithoutPhoto }: FlaggedRowProps) {
+  const styles = useStyles();
+  const { timeZone } = useCurrentTime();
+  const retryRecord = useSync((state) => state.retryRecord);
+  const { name, lastError, attempts, nextAttemptAt } = record;
+  const nextTry =
+    nextAttemptAt && SYNC_STRINGS.formatNextTry(formatClockTime(nextAttemptAt, timeZone));
+  const sentences = [
+    lastError && describeFailure(lastError),
+    attempts > 1 && SYNC_STRINGS.formatAttemptCount(attempts),
+    !record.hasMissingPhoto && SYNC_STRINGS.keptOnPhone,
+  ];
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails(SYNC_STRINGS.entity[record.entity], nextTry)}
+      icon="alert-circle-outline"
+      iconColor="error"
+      style={styles.flaggedRow}
+    >
+      <AppText>{sentences.filter(Boolean).join(' ')}</AppText>
+      <ButtonRow>
+        {record.canDiscard && (
+          <Button
+            variant="outlined"
+            tone="error"
+            label={SYNC_STRINGS.discard}
+            accessibilityLabel={`${SYNC_STRINGS.discard} ${name}`}
+            onPress={onDiscard}
+          />
+        )}
+        <Button
+          variant="outlined"
+          label={SYNC_STRINGS.retry}
+          accessibilityLabel={`${SYNC_STRINGS.retry} ${name}`}
+          onPress={() => void retryRecord(record.id)}
+        />
+        {record.hasMissingPhoto && (
+          <Button label={SYNC_STRINGS.sendWithoutPhoto} onPress={onSendWithoutPhoto} />
+        )}
+      </ButtonRow>
+      {lastError && <FailureDetails key={record.id} failure={lastError} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,128 @@
+import { ROLE_LABELS } from '@tallywalk/core';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  CardList,
+  ConfirmDialog,
+  EmptyState,
+  ListRow,
+  Screen,
+  SectionHeading,
+  SegmentedControl,
+  useSnackbar,
+} from '../../components';
+import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
+import { SYNC_STRINGS } from '../../constants/strings/sync';
+import { useSetup, useSync } from '../../hooks';
+import type { PendingRecord, SentRecord, SyncState } from '../../store/state';
+import { FlaggedRow } from './FlaggedRow';
+import { PendingRow, SentRow } from './RecordRows';
+import { SignOutDialog } from './SignOutDialog';
+import { useStyles } from './syncStyles';
+import { SyncSummary } from './SyncSummary';
+
+const TABS = [
+  { value: 'pending', label: SYNC_STRINGS.pendingTab },
+  { value: 'history', label: SYNC_STRINGS.historyTab },
+] as const;
+
+export function SyncScreen() {
+  const styles = useStyles();
+  const showSnackbar = useSnackbar();
+  const { getPendingRecords, getHistory, discardRecord, sendWithoutMissingPhotos } = useSync(
+    (state) => state,
+  );
+  const [tab, setTab] = useState<'pending' | 'history'>('pending');
+  const [recordToDiscard, setRecordToDiscard] = useState<PendingRecord | null>(null);
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const pendingRecords = useMemo(() => getPendingRecords(), [getPendingRecords]);
+
+  function reportSaveFailure(result: ReturnType<SyncState['discardRecord']>) {
+    if (result.ok || result.errorCode !== 'storage_failed') return;
+    showSnackbar({ tone: 'error', message: COMMON_STRINGS.saveFailed });
+  }
+
+  function renderRecord({ item: record }: { item: PendingRecord | SentRecord }) {
+    if ('sentAt' in record) return <SentRow record={record} />;
+    if (record.status !== 'flagged') return <PendingRow record={record} />;
+    return (
+      <FlaggedRow
+        record={record}
+        onDiscard={() => setRecordToDiscard(record)}
+        onSendWithoutPhoto={() => reportSaveFailure(sendWithoutMissingPhotos(record.id))}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={SYNC_STRINGS.title}
+      isScrollable={false}
+      actions={
+        <Button
+          variant="outlined"
+          icon="logout"
+          label={SYNC_STRINGS.signOut}
+          onPress={() => setIsSignOutOpen(true)}
+        />
+      }
+    >
+      <CardList<PendingRecord | SentRecord>
+        data={tab === 'pending' ? pendingRecords : getHistory()}
+        keyExtractor={(record) => ('key' in record ? record.key : record.id)}
+        renderItem={renderRecord}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SyncSummary />
+            <SegmentedControl
+              label={SYNC_STRINGS.tabs}
+              options={TABS}
+              value={tab}
+              onChange={setTab}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="cloud"
+            message={tab === 'pending' ? SYNC_STRINGS.nothingPending : SYNC_STRINGS.noHistory}
+          />
+        }
+        ListFooterComponent={AccountSection}
+      />
+      {recordToDiscard && (
+        <ConfirmDialog
+          isDestructive
+          title={SYNC_STRINGS.formatDiscardTitle(recordToDiscard.name)}
+          message={SYNC_STRINGS.discardMessage[recordToDiscard.entity]}
+          confirmLabel={SYNC_STRINGS.discard}
+          onCancel={() => setRecordToDiscard(null)}
+          onConfirm={() => {
+            reportSaveFailure(discardRecord(recordToDiscard.id));
+            setRecordToDiscard(null);
+          }}
+        />
+      )}
+      {isSignOutOpen && (
+        <SignOutDialog pendingRecords={pendingRecords} onClose={() => setIsSignOutOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+function AccountSection() {
+  const styles = useStyles();
+  const user = useSetup((state) => state.currentUser);
+  const organisationName = useSetup((state) => state.organisation.name);
+  return (
+    <View style={styles.footer}>
+      <SectionHeading title={SYNC_STRINGS.account} />
+      <ListRow
+        icon="account-circle-outline"
+        title={user.name}
+        subtitle={`${user.email}\n${joinDetails(ROLE_LABELS[user.role], organisationName)}`}
+      />
+    </View>
+  );
+}

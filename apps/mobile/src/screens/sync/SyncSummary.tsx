@@ -1,0 +1,45 @@
+import { formatInlineRelativeTime } from '@tallywalk/core';
+import { View } from 'react-native';
+import { AppText, Button, Card, Notice } from '../../components';
+import { SYNC_STRINGS } from '../../constants/strings/sync';
+import { useCurrentTime, useSync } from '../../hooks';
+import { FailureDetails } from './FailureDetails';
+import { describeFailure } from './failureText';
+import { useStyles } from './syncStyles';
+
+export function SyncSummary() {
+  const styles = useStyles();
+  const { nowMs, timeZone } = useCurrentTime();
+  const { pendingCount, isSyncing, lastSyncAt, lastError, syncNow } = useSync((state) => state);
+  const formatTime = (time: string) => formatInlineRelativeTime(time, nowMs, timeZone);
+  return (
+    <>
+      <Card style={styles.summary}>
+        <View aria-live="polite" style={styles.summaryText}>
+          <AppText variant="title">{SYNC_STRINGS.formatPendingCount(pendingCount)}</AppText>
+          <AppText variant="caption">
+            {lastSyncAt
+              ? SYNC_STRINGS.formatLastSync(formatTime(lastSyncAt))
+              : SYNC_STRINGS.neverSynced}
+          </AppText>
+        </View>
+        <Button
+          icon="sync"
+          label={SYNC_STRINGS.syncNow}
+          isLoading={isSyncing}
+          onPress={() => void syncNow()}
+        />
+      </Card>
+      {lastError && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          title={SYNC_STRINGS.formatLastError(formatTime(lastError.at))}
+          message={describeFailure(lastError)}
+        >
+          <FailureDetails failure={lastError} />
+        </Notice>
+      )}
+    </>
+  );
+}

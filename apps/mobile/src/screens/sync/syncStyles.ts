@@ -1,0 +1,10 @@
+import { CARD_GAP, createThemedStyles } from '../../theme';
+
+export const useStyles = createThemedStyles(({ colors }) => ({
+  header: { gap: CARD_GAP, marginBottom: CARD_GAP },
+  footer: { gap: CARD_GAP, marginTop: 2 * CARD_GAP },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  summaryText: { flexGrow: 1, maxWidth: '100%' },
+  flaggedRow: { borderColor: colors.error, backgroundColor: colors.surface },
+  detailsButton: { alignSelf: 'flex-start', marginLeft: -8, marginBottom: -8 },
+}));

@@ -1,0 +1,45 @@
+import {
+  PRIORITY_LABELS,
+  WORK_ORDER_STATUS_LABELS,
+  type Priority,
+  type WorkOrderStatus,
+} from '@tallywalk/core';
+import { Chip, ChipRow } from '../../components';
+import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import type { LocalWorkOrder } from '../../store/state';
+import type { Tone } from '../../theme';
+
+const STATUS_TONES: Record<WorkOrderStatus, Tone> = {
+  open: 'primary',
+  in_progress: 'primary',
+  completed: 'success',
+  closed: 'neutral',
+  cancelled: 'neutral',
+};
+
+const PRIORITY_TONES: Record<Priority, Tone> = {
+  low: 'neutral',
+  normal: 'neutral',
+  high: 'warning',
+  urgent: 'error',
+};
+
+export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
+  const { status, priority, escalationLevel, hasPendingWrites } = workOrder;
+  return (
+    <ChipRow>
+      <Chip label={WORK_ORDER_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+      <Chip label={PRIORITY_LABELS[priority]} tone={PRIORITY_TONES[priority]} />
+      {escalationLevel > 0 && (
+        <Chip
+          label={WORK_ORDER_STRINGS.formatEscalation(escalationLevel)}
+          tone="warning"
+          icon="arrow-up-bold"
+        />
+      )}
+      {hasPendingWrites && (
+        <Chip label={WORK_ORDER_STRINGS.unsent} tone="warning" icon="cloud-upload-outline" />
+      )}
+    </ChipRow>
+  );
+}

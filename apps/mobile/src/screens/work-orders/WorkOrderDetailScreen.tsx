@@ -1,0 +1,143 @@
+import {
+  canEditWorkOrder,
+  getWorkOrderTransitions,
+  isActiveStatus,
+  TRANSITION_LABELS,
+  type WorkOrderTransition,
+} from '@tallywalk/core';
+import difference from 'lodash/difference.js';
+import { useState } from 'react';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  IconButton,
+  Notice,
+  PhotoStrip,
+  Screen,
+  SectionHeading,
+  useSnackbar,
+  type IconName,
+} from '../../components';
+import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import { useAdapters, useSession, useSetup, useSync, useWorkOrders } from '../../hooks';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { LocalWorkOrder } from '../../store/state';
+import { ActionDialog, type DialogAction } from './ActionDialog';
+import { describeSaveFailure } from './saveErrorText';
+import { WorkOrderChips } from './WorkOrderChips';
+import { WorkOrderFacts } from './WorkOrderFacts';
+import { WorkOrderHistory } from './WorkOrderHistory';
+
+/** The transitions that move an order forward. They go in the bottom bar, and the rest below the history. */
+const FORWARD_TRANSITION_ICONS: Partial<Record<WorkOrderTransition, IconName>> = {
+  start: 'play',
+  complete: 'check',
+  close: 'check-all',
+};
+
+export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>) {
+  const workOrder = useWorkOrders((state) => state.workOrderById.get(route.params.workOrderId));
+  if (workOrder) return <WorkOrderDetail key={workOrder.id} workOrder={workOrder} />;
+  return (
+    <Screen title={WORK_ORDER_STRINGS.detailTitle}>
+      <EmptyState illustration="toolbox" message={WORK_ORDER_STRINGS.unavailable} />
+    </Screen>
+  );
+}
+
+function WorkOrderDetail({ workOrder }: { workOrder: LocalWorkOrder }) {
+  const navigation = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const { haptics } = useAdapters();
+  const user = useSetup((state) => state.currentUser);
+  const canWrite = useSession((state) => !state.isDeactivated);
+  const isSending = useSync((state) => state.isSyncing && !state.isOffline);
+  const changeStatus = useWorkOrders((state) => state.changeStatus);
+  const [dialogAction, setDialogAction] = useState<DialogAction | null>(null);
+  const transitions = canWrite ? getWorkOrderTransitions(user, workOrder) : [];
+  const forwardTransition = transitions.find(
+    (transition) => transition in FORWARD_TRANSITION_ICONS,
+  );
+  const historyPhotoIds = workOrder.events.flatMap((event) =>
+    event.type === 'created' ? [] : (event.photoIds ?? []),
+  );
+
+  function beginTransition(transition: WorkOrderTransition) {
+    if (transition !== 'start') return setDialogAction(transition);
+    const result = changeStatus(workOrder.id, 'in_progress');
+    if (result.ok) haptics.playSuccess();
+    else showSnackbar({ tone: 'error', message: describeSaveFailure(result) });
+  }
+
+  const editButton = canWrite && canEditWorkOrder(user, workOrder) && (
+    <IconButton
+      icon="pencil-outline"
+      label={WORK_ORDER_STRINGS.editTitle}
+      onPress={() => navigation.push('WorkOrderForm', { workOrderId: workOrder.id })}
+    />
+  );
+  const actions = canWrite && (
+    <>
+      <Button
+        variant="outlined"
+        label={WORK_ORDER_STRINGS.addNote}
+        onPress={() => setDialogAction('note')}
+      />
+      {forwardTransition && (
+        <Button
+          icon={FORWARD_TRANSITION_ICONS[forwardTransition]}
+          label={TRANSITION_LABELS[forwardTransition]}
+          onPress={() => beginTransition(forwardTransition)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={WORK_ORDER_STRINGS.detailTitle} headerAction={editButton} actions={actions}>
+      <AppText role="heading" aria-level={2} variant="title">
+        {workOrder.title}
+      </AppText>
+      <WorkOrderChips workOrder={workOrder} />
+      {workOrder.hasPendingWrites && !isSending && (
+        <Notice
+          icon="cloud-upload-outline"
+          message={
+            workOrder.isUnsent ? WORK_ORDER_STRINGS.unsentOrder : WORK_ORDER_STRINGS.unsentChange
+          }
+        />
+      )}
+      {workOrder.completionNote && !isActiveStatus(workOrder.status) ? (
+        <Notice
+          tone="success"
+          title={WORK_ORDER_STRINGS.completionNote}
+          message={workOrder.completionNote}
+        />
+      ) : null}
+      <WorkOrderFacts workOrder={workOrder} />
+      {workOrder.description ? <AppText selectable>{workOrder.description}</AppText> : null}
+      <PhotoStrip photoIds={difference(workOrder.photoIds, historyPhotoIds)} />
+      <SectionHeading title={WORK_ORDER_STRINGS.history} />
+      <WorkOrderHistory workOrder={workOrder} />
+      {transitions
+        .filter((transition) => transition !== forwardTransition)
+        .map((transition) => (
+          <Button
+            key={transition}
+            variant="outlined"
+            tone={transition === 'cancel' ? 'error' : 'primary'}
+            label={TRANSITION_LABELS[transition]}
+            onPress={() => beginTransition(transition)}
+          />
+        ))}
+      {dialogAction && (
+        <ActionDialog
+          workOrder={workOrder}
+          action={dialogAction}
+          onClose={() => setDialogAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  describeNextEscalation,
+  formatRating,
+  getItemOutcomes,
+  type WorkOrder,
+} from '@tallywalk/core';
+import { View } from 'react-native';
+import { AppText, Card, Icon, Notice, Touchable, type IconName } from '../../components';
+import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import { useDrafts, useInspections, useSetup } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+import { useWorkOrderFormatters, useWorkOrderText } from './useWorkOrderText';
+import { useStyles } from './workOrderStyles';
+
+/** Where the work is, who has it, when it is due and what happens if it is late. */
+export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }) {
+  const formatters = useWorkOrderFormatters();
+  const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
+  const users = useSetup((state) => state.activeUsers);
+  const rule = useSetup((state) =>
+    state.escalationRuleById.get(state.siteById.get(workOrder.siteId)?.escalationRuleId ?? ''),
+  );
+  const nextEscalation = describeNextEscalation(workOrder, rule, { ...formatters, users }) ?? '';
+  const assignee = otherAssigneeName
+    ? WORK_ORDER_STRINGS.formatAssignee(otherAssigneeName)
+    : WORK_ORDER_STRINGS.assignedToYou;
+
+  return (
+    <>
+      {overdue ? <Notice tone="warning" title={overdue} message={nextEscalation} /> : null}
+      <Card>
+        <Fact icon="map-marker-outline" text={location} />
+        <Fact icon="account-outline" text={assignee} />
+        <Fact icon="clock-outline" text={due} />
+        {!overdue && nextEscalation ? (
+          <Fact icon="arrow-up-bold-outline" text={nextEscalation} />
+        ) : null}
+        {workOrder.inspectionId !== null && (
+          <SourceFact inspectionId={workOrder.inspectionId} itemId={workOrder.itemId} />
+        )}
+      </Card>
+    </>
+  );
+}
+
+function SourceFact({ inspectionId, itemId }: { inspectionId: string; itemId: string | null }) {
+  const navigation = useAppNavigation();
+  const inspection = useInspections((state) => state.getInspection(inspectionId));
+  const isDraft = useDrafts((state) => state.draftById.has(inspectionId));
+  const outcome =
+    inspection &&
+    getItemOutcomes(inspection, inspection.results).find(
+      (candidate) => candidate.itemId === itemId,
+    );
+  return (
+    <Fact
+      icon="clipboard-check-outline"
+      text={WORK_ORDER_STRINGS.formatSource(
+        outcome ? `${outcome.label}, ${formatRating(outcome)}` : undefined,
+      )}
+      onPress={isDraft ? undefined : () => navigation.push('InspectionDetail', { inspectionId })}
+    />
+  );
+}
+
+function Fact({ icon, text, onPress }: { icon: IconName; text: string; onPress?: () => void }) {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Icon name={icon} />
+      <AppText style={styles.factText}>{text}</AppText>
+    </>
+  );
+  if (!onPress) return <View style={styles.fact}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.fact}>
+      {content}
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}

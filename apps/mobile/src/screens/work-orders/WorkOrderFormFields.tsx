@@ -1,0 +1,104 @@
+import { getDefaultDueAt, PRIORITIES, PRIORITY_LABELS } from '@tallywalk/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { PhotoStrip, TextField } from '../../components';
+import { DateTimeField } from '../../components/fields/DateField';
+import { SelectField } from '../../components/fields/SelectField';
+import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import { useCurrentTime, useWorkOrders } from '../../hooks';
+import type { WorkOrderFields } from '../../store/state';
+import type { SaveFailure } from './saveErrorText';
+import { useFormOptions } from './useFormOptions';
+import { useStyles } from './workOrderStyles';
+
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
+
+interface WorkOrderFormFieldsProps {
+  isNew: boolean;
+  values: WorkOrderFields;
+  errors: SaveFailure['fieldErrors'];
+  onChange: (changes: Partial<WorkOrderFields>) => void;
+}
+
+export function WorkOrderFormFields({ isNew, values, errors, onChange }: WorkOrderFormFieldsProps) {
+  const styles = useStyles();
+  const { nowMs } = useCurrentTime();
+  const getLastAssigneeId = useWorkOrders((state) => state.getLastAssigneeId);
+  const { siteOptions, areaOptions, assigneeOptions } = useFormOptions(values);
+  const [isDueAtDefault, setIsDueAtDefault] = useState(isNew);
+
+  function changeSite(siteId: string) {
+    if (siteId === values.siteId) return;
+    onChange({ siteId, areaId: null, assigneeId: values.assigneeId ?? getLastAssigneeId(siteId) });
+  }
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        label={WORK_ORDER_STRINGS.title}
+        value={values.title}
+        error={errors?.title}
+        onChangeText={(title) => onChange({ title })}
+        returnKeyType="done"
+      />
+      <SelectField
+        label={WORK_ORDER_STRINGS.site}
+        options={siteOptions}
+        value={values.siteId}
+        error={errors?.siteId}
+        hint={siteOptions.length === 0 ? WORK_ORDER_STRINGS.noSites : undefined}
+        onChange={changeSite}
+      />
+      {values.siteId !== null && (
+        <SelectField
+          label={WORK_ORDER_STRINGS.area}
+          options={areaOptions}
+          value={values.areaId ?? ''}
+          onChange={(areaId) => onChange({ areaId: areaId || null })}
+        />
+      )}
+      <SelectField
+        label={WORK_ORDER_STRINGS.assignee}
+        options={assigneeOptions}
+        value={values.assigneeId}
+        error={errors?.assigneeId}
+        onChange={(assigneeId) => onChange({ assigneeId })}
+      />
+      <SelectField
+        label={WORK_ORDER_STRINGS.priority}
+        options={PRIORITY_OPTIONS}
+        value={values.priority}
+        onChange={(priority) =>
+          onChange({
+            priority,
+            dueAt: isDueAtDefault ? getDefaultDueAt(priority, nowMs) : values.dueAt,
+          })
+        }
+      />
+      <DateTimeField
+        label={WORK_ORDER_STRINGS.due}
+        value={values.dueAt}
+        error={errors?.dueAt}
+        hint={Date.parse(values.dueAt) < nowMs ? WORK_ORDER_STRINGS.pastDueHint : undefined}
+        onChange={(dueAt) => {
+          setIsDueAtDefault(false);
+          onChange({ dueAt });
+        }}
+      />
+      <TextField
+        multiline
+        label={WORK_ORDER_STRINGS.description}
+        value={values.description}
+        error={errors?.description}
+        onChangeText={(description) => onChange({ description })}
+      />
+      <PhotoStrip
+        photoIds={values.photoIds}
+        onAdd={(photoId) => onChange({ photoIds: [...values.photoIds, photoId] })}
+        onRemove={(photoId) =>
+          onChange({ photoIds: values.photoIds.filter((id) => id !== photoId) })
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { AppText, Card } from '../../components';
+import { joinDetails } from '../../constants/strings/common';
+import { useAppNavigation } from '../../navigation/routes';
+import type { LocalWorkOrder } from '../../store/state';
+import { useWorkOrderText } from './useWorkOrderText';
+import { WorkOrderChips } from './WorkOrderChips';
+
+export function WorkOrderRow({ workOrder }: { workOrder: LocalWorkOrder }) {
+  const navigation = useAppNavigation();
+  const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
+  return (
+    <Card onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId: workOrder.id })}>
+      <View>
+        <AppText variant="label">{workOrder.title}</AppText>
+        <AppText variant="caption">{joinDetails(location, otherAssigneeName)}</AppText>
+        <AppText variant="caption" color={overdue ? 'error' : 'mutedText'}>
+          {joinDetails(due, overdue)}
+        </AppText>
+      </View>
+      <WorkOrderChips workOrder={workOrder} />
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { CardList, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
+import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import { usePermission, useSession, useWorkOrders } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { WorkOrderRow } from './WorkOrderRow';
+import { useStyles } from './workOrderStyles';
+
+const TABS = ['assignedToMe', 'createdByMe', 'allWorkOrders'] as const;
+type Tab = (typeof TABS)[number];
+
+export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
+  const styles = useStyles();
+  const canReadAll = usePermission('manageAllWorkOrders');
+  const isDeactivated = useSession((state) => state.isDeactivated);
+  const lists = useWorkOrders((state) => state);
+  const tabs = TABS.filter((tab) => tab !== 'allWorkOrders' || canReadAll);
+  const [tab, setTab] = useState<Tab>(
+    () => tabs.find((name) => lists[name].length > 0) ?? 'assignedToMe',
+  );
+
+  // An order that the user has just saved must be in the list that they return to.
+  const [createdCount, setCreatedCount] = useState(lists.createdByMe.length);
+  if (createdCount !== lists.createdByMe.length) {
+    setCreatedCount(lists.createdByMe.length);
+    if (createdCount < lists.createdByMe.length && tab === 'assignedToMe') setTab('createdByMe');
+  }
+
+  return (
+    <Screen title={WORK_ORDER_STRINGS.listTitle} isScrollable={false}>
+      <CardList
+        data={lists[tab]}
+        keyExtractor={(workOrder) => workOrder.id}
+        renderItem={({ item }) => <WorkOrderRow workOrder={item} />}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <SegmentedControl
+              label={WORK_ORDER_STRINGS.listTitle}
+              options={tabs.map((value) => ({ value, label: WORK_ORDER_STRINGS.tabs[value] }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState illustration="toolbox" message={WORK_ORDER_STRINGS.emptyTabs[tab]} />
+        }
+        ListFooterComponent={<View style={styles.listFooter} />}
+      />
+      {!isDeactivated && (
+        <IconButton
+          icon="plus"
+          color="onPrimary"
+          label={WORK_ORDER_STRINGS.newTitle}
+          onPress={() => navigation.navigate('WorkOrderForm', {})}
+          style={styles.addButton}
+        />
+      )}
+    </Screen>
+  );
+}

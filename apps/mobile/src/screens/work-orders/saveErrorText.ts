@@ -1,0 +1,15 @@
+import { COMPLETION_NOTE_MESSAGE } from '@tallywalk/core';
+import { COMMON_STRINGS } from '../../constants/strings/common';
+import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import type { WorkOrderResult } from '../../store/state';
+
+export type SaveFailure = Extract<WorkOrderResult, { ok: false }>;
+
+export function describeSaveFailure({ errorCode, fieldErrors = {} }: SaveFailure): string {
+  return {
+    ...WORK_ORDER_STRINGS.errors,
+    invalid_input: Object.values(fieldErrors).join('. '),
+    completion_note_required: COMPLETION_NOTE_MESSAGE,
+    storage_failed: COMMON_STRINGS.saveFailed,
+  }[errorCode];
+}

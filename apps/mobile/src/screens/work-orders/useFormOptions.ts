@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { joinDetails } from '../../constants/strings/common';
+import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import { useSetup } from '../../hooks';
+import type { WorkOrderFields } from '../../store/state';
+
+/** Keeps the selected record in the list after it is archived or deactivated. */
+function includeSelected<Entry>(
+  entries: readonly Entry[],
+  entryById: ReadonlyMap<string, Entry>,
+  selectedId: string | null,
+): readonly Entry[] {
+  const selectedEntry = selectedId === null ? undefined : entryById.get(selectedId);
+  return selectedEntry && !entries.includes(selectedEntry) ? [selectedEntry, ...entries] : entries;
+}
+
+export function useFormOptions({ siteId, areaId, assigneeId }: WorkOrderFields) {
+  const setup = useSetup((state) => state);
+  return useMemo(() => {
+    const sites = includeSelected(setup.searchSites(''), setup.siteById, siteId);
+    const areas = includeSelected(
+      siteId ? setup.searchAreas(siteId, '') : [],
+      setup.areaById,
+      areaId,
+    );
+    const users = includeSelected(setup.activeUsers, setup.userById, assigneeId);
+    return {
+      siteOptions: sites.map(({ id, name }) => ({ value: id, label: name })),
+      areaOptions: [
+        { value: '', label: WORK_ORDER_STRINGS.wholeSite },
+        ...areas.map(({ id, name, code }) => ({ value: id, label: joinDetails(name, code) })),
+      ],
+      assigneeOptions: users.map(({ id, name, active }) => ({
+        value: id,
+        label: active ? name : WORK_ORDER_STRINGS.formatInactiveUser(name),
+      })),
+    };
+  }, [setup, siteId, areaId, assigneeId]);
+}
