@@ -4,7 +4,7 @@ import { dateSchema, idSchema } from '../common';
 const MAX_PAGE_SIZE = 200;
 
 /** An optional query parameter, for which an empty value means the same as none. */
-function createParameterSchema<Schema extends z.ZodType>(schema: Schema) {
+export function createParameterSchema<Schema extends z.ZodType>(schema: Schema) {
   return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
 }
 
@@ -19,7 +19,7 @@ export const dateRangeSchema = z
   .check(rangeOrderCheck);
 
 const idParameterSchema = createParameterSchema(idSchema);
-const limitParameterSchema = createParameterSchema(
+export const limitParameterSchema = createParameterSchema(
   z.coerce.number().int().min(1).max(MAX_PAGE_SIZE),
 );
 

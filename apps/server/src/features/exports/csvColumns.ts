@@ -1,0 +1,53 @@
+import { formatBand, formatRating, formatScore, type ItemOutcome } from '@tallywalk/core';
+import type { inspections } from '../../db/schema';
+import type { ReferencedRecords } from './exportLookups';
+
+type Cell = string | number | null;
+type Columns<Source> = Record<string, (source: Source) => Cell>;
+
+export interface ExportedInspection extends ReferencedRecords {
+  row: Pick<
+    typeof inspections.$inferSelect,
+    'id' | 'templateVersion' | 'scoreTenths' | 'passed' | 'answeredCount'
+  > & { failingItemCount: number };
+  localStartedAt: string;
+  localSubmittedAt: string;
+  timeZone: string;
+}
+
+export const INSPECTION_COLUMNS: Columns<ExportedInspection> = {
+  Submitted: ({ localSubmittedAt }) => localSubmittedAt,
+  Site: ({ site }) => site.name,
+  Area: ({ area }) => area.name,
+  'Area code': ({ area }) => area.code,
+  Template: ({ template }) => template.name,
+  Inspector: ({ inspector }) => inspector.name,
+  Score: ({ row }) => formatScore(row.scoreTenths / 10),
+  Result: ({ row }) => formatBand(row.passed),
+  'Pass mark': ({ version }) => version.passThreshold,
+  Items: ({ version }) => version.items.length,
+  'Items rated': ({ row }) => row.answeredCount,
+  'Items failing': ({ row }) => row.failingItemCount,
+  Started: ({ localStartedAt }) => localStartedAt,
+  'Time zone': ({ timeZone }) => timeZone,
+  'Template version': ({ row }) => row.templateVersion,
+  'Inspection ID': ({ row }) => row.id,
+};
+
+/** Follows `INSPECTION_COLUMNS` in an export by item. */
+export const ITEM_COLUMNS: Columns<ItemOutcome> = {
+  Item: ({ label }) => label,
+  Rating: ({ rating }) => rating,
+  'Out of': ({ maxRating }) => maxRating,
+  Weight: ({ weight }) => weight,
+  'Item result': (outcome) => {
+    if (outcome.rating === null) return formatRating(outcome);
+    return outcome.isFailing ? 'Failing' : 'OK';
+  },
+  Note: ({ note }) => note,
+  Photos: ({ photoIds }) => photoIds.length,
+};
+
+export function getCells<Source>(columns: Columns<Source>, source: Source): Cell[] {
+  return Object.values(columns).map((getCell) => getCell(source));
+}

@@ -1,0 +1,97 @@
+import type { ScoringTemplate } from '@tallywalk/core';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { matchAnyId } from '../../db/conditions';
+import type { Queryable } from '../../db/database';
+import { areas, sites, templates, templateVersions, users } from '../../db/schema';
+
+/** The references of an inspection row. */
+interface References {
+  siteId: string;
+  areaId: string;
+  inspectorId: string;
+  templateId: string;
+  templateVersion: number;
+}
+
+export interface ReferencedRecords {
+  site: { name: string };
+  area: { name: string; code: string | null };
+  inspector: { name: string };
+  template: { name: string };
+  version: ScoringTemplate;
+}
+
+/** Caches the records that rows refer to, so that an export reads each of them once. */
+function createRecordCache<Entry extends { key: string }>(
+  getKey: (row: References) => string,
+  loadRecords: (keys: string[]) => Promise<Entry[]>,
+) {
+  const recordByKey = new Map<string, Entry>();
+  return {
+    async loadMissing(rows: References[]): Promise<void> {
+      const keys = [...new Set(rows.map(getKey))].filter((key) => !recordByKey.has(key));
+      if (keys.length === 0) return;
+      for (const record of await loadRecords(keys)) recordByKey.set(record.key, record);
+    },
+    getRecord(row: References): Entry {
+      const record = recordByKey.get(getKey(row));
+      if (!record) throw new Error(`An inspection refers to the unknown record ${getKey(row)}`);
+      return record;
+    },
+  };
+}
+
+export function createExportLookup(db: Queryable, orgId: string) {
+  const createNameCache = (
+    field: 'siteId' | 'inspectorId' | 'templateId',
+    table: typeof sites | typeof users | typeof templates,
+  ) =>
+    createRecordCache(
+      (row) => row[field],
+      (ids) =>
+        db
+          .select({ key: table.id, name: table.name })
+          .from(table)
+          .where(and(eq(table.orgId, orgId), matchAnyId(table.id, ids))),
+    );
+  const versionKey = sql<string>`${templateVersions.templateId} || ' ' || ${templateVersions.version}`;
+  const caches = {
+    site: createNameCache('siteId', sites),
+    inspector: createNameCache('inspectorId', users),
+    template: createNameCache('templateId', templates),
+    area: createRecordCache(
+      (row) => row.areaId,
+      (ids) =>
+        db
+          .select({ key: areas.id, name: areas.name, code: areas.code })
+          .from(areas)
+          .where(and(eq(areas.orgId, orgId), matchAnyId(areas.id, ids))),
+    ),
+    version: createRecordCache(
+      (row) => `${row.templateId} ${row.templateVersion}`,
+      (keys) =>
+        db
+          .select({
+            key: versionKey,
+            items: templateVersions.items,
+            passThreshold: templateVersions.passThreshold,
+          })
+          .from(templateVersions)
+          .where(and(eq(templateVersions.orgId, orgId), inArray(versionKey, keys))),
+    ),
+  };
+
+  return {
+    async loadRecords(rows: References[]): Promise<void> {
+      for (const cache of Object.values(caches)) await cache.loadMissing(rows);
+    },
+    /** `row` must have been passed to `loadRecords`. */
+    getRecords: (row: References): ReferencedRecords => ({
+      site: caches.site.getRecord(row),
+      area: caches.area.getRecord(row),
+      inspector: caches.inspector.getRecord(row),
+      template: caches.template.getRecord(row),
+      version: caches.version.getRecord(row),
+    }),
+  };
+}

@@ -1,0 +1,86 @@
+import { ApiError } from '@tallywalk/core';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import sharp from 'sharp';
+import type { Database } from '../../db/database';
+import { loadPhotoImage } from '../photos/photoQueries';
+import { createInspectionDocument } from '../reports/inspectionDocument';
+import type { InspectionView } from '../reports/inspectionView';
+import { loadPdfFonts, type PdfFonts } from './pdfFonts';
+import { createPdfTask, type PdfTask } from './pdfLayout';
+
+const MAX_PENDING_COUNT = 50;
+const WORKER_IDLE_TIMEOUT_MS = 60_000;
+/** Leaves half of libuv's four threads to photo uploads. */
+const PHOTO_CONCURRENCY = 2;
+/** About 300 dots an inch at the printed size. */
+const MAX_PHOTO_SIDE_PIXELS = 720;
+/** Past this many photos they share the same pixel total, which bounds the file and the memory. */
+const FULL_SIZE_PHOTO_COUNT = 120;
+const THUMBNAIL_SOURCE_MAX_SIDE_PIXELS = 400;
+
+export interface PdfRenderer {
+  renderInspection(view: InspectionView): Promise<Buffer>;
+  close(): Promise<void>;
+}
+
+/** Returns a data URL for each photo of the inspection, by photo id. */
+async function loadPdfImages(db: Database, view: InspectionView): Promise<Record<string, string>> {
+  const photoIds = [...new Set(view.outcomes.flatMap((outcome) => outcome.photoIds))];
+  const scale = Math.min(1, Math.sqrt(FULL_SIZE_PHOTO_COUNT / photoIds.length));
+  const sidePixels = Math.round(MAX_PHOTO_SIDE_PIXELS * scale);
+  const size = sidePixels <= THUMBNAIL_SOURCE_MAX_SIDE_PIXELS ? 'thumbnail' : undefined;
+  const entries = await pLimit(PHOTO_CONCURRENCY).map(photoIds, async (photoId) => {
+    const image = await loadPhotoImage(db, view.orgId, photoId, size);
+    if (!image) throw new Error(`Inspection ${view.id} refers to the missing photo ${photoId}`);
+    const resizedImage = await sharp(image)
+      .resize(sidePixels, sidePixels, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: 75 })
+      .toBuffer();
+    return [photoId, `data:image/jpeg;base64,${resizedImage.toString('base64')}`] as const;
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Renders one PDF at a time, with layout on a worker thread that starts on demand. */
+export function createPdfRenderer(db: Database): PdfRenderer {
+  const workerPool = new Piscina<PdfTask, Uint8Array>({
+    filename: new URL('./pdfWorker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    execArgv: [],
+  });
+  const runExclusively = pLimit(1);
+  const pendingByKey = new Map<string, Promise<Buffer>>();
+  let fonts: PdfFonts | undefined;
+
+  async function renderPdf(view: InspectionView): Promise<Buffer> {
+    fonts ??= await loadPdfFonts();
+    const images = await loadPdfImages(db, view);
+    const bytes = await workerPool.run(
+      createPdfTask(createInspectionDocument(view), images, fonts),
+    );
+    return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  }
+
+  return {
+    // Concurrent requests for one inspection share a render, so one link cannot fill the queue.
+    async renderInspection(view) {
+      const key = view.orgId + view.id;
+      let pending = pendingByKey.get(key);
+      if (!pending) {
+        if (pendingByKey.size >= MAX_PENDING_COUNT) {
+          throw new ApiError(
+            'rate_limited',
+            `${MAX_PENDING_COUNT} PDFs are already queued; retry later`,
+          );
+        }
+        pending = runExclusively(renderPdf, view).finally(() => pendingByKey.delete(key));
+        pendingByKey.set(key, pending);
+      }
+      return pending;
+    },
+    close: () => workerPool.destroy(),
+  };
+}

@@ -1,0 +1,26 @@
+// A worker thread loads its file without the parent's TypeScript loader, so this is checked JavaScript.
+import pdfmake from 'pdfmake';
+
+/**
+ * @param {import('./pdfLayout').PdfTask} task
+ * @returns {Promise<Uint8Array>}
+ */
+export default function renderPdf({ definition, fonts, footerText }) {
+  const fontPaths = Object.values(fonts).flatMap((family) => [family.normal, family.bold]);
+  pdfmake.setFonts(fonts);
+  pdfmake.setLocalAccessPolicy((path) => fontPaths.includes(path));
+  pdfmake.setUrlAccessPolicy(() => false);
+  return pdfmake
+    .createPdf({
+      ...definition,
+      // A function cannot be sent to a worker thread.
+      footer: (pageNumber, pageCount) => ({
+        style: 'footer',
+        columns: [
+          structuredClone(footerText),
+          { text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right' },
+        ],
+      }),
+    })
+    .getBuffer();
+}

@@ -1,0 +1,58 @@
+import { Readable } from 'node:stream';
+import { ApiError, exportQuerySchema, idParamsSchema } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
+import type { App, AppContext } from '../../context';
+import { loadReportScope } from '../reports/inspectionFilters';
+import { loadInspectionView } from '../reports/inspectionView';
+import { generateCsv } from './csvExport';
+import { createFileResponseSchema, sendInspectionPdf, setAttachmentName } from './downloads';
+import { createPdfRenderer } from './pdfRenderer';
+
+export function registerExportRoutes(app: App, { db }: AppContext): void {
+  app.decorate('pdfRenderer', createPdfRenderer(db));
+  app.addHook('onClose', () => app.pdfRenderer.close());
+
+  app.get(
+    '/reports/export',
+    {
+      config: { access: 'useConsole' },
+      // Fastify answers HEAD by generating the whole body.
+      exposeHeadRoute: false,
+      schema: {
+        tags: ['Reports'],
+        summary: 'Download inspections as CSV, with a row for each inspection or for each item',
+        querystring: exportQuerySchema,
+        response: createFileResponseSchema('text/csv'),
+      },
+    },
+    async ({ user, query: { granularity = 'inspection', ...filter } }, reply) => {
+      const scope = await loadReportScope(db, user.orgId);
+      const baseName = compact([
+        granularity === 'item' ? 'Inspection items' : 'Inspections',
+        filter.from && `from ${filter.from}`,
+        filter.to && `to ${filter.to}`,
+      ]).join(' ');
+      return setAttachmentName(reply, `${baseName}.csv`)
+        .type('text/csv; charset=utf-8')
+        .send(Readable.from(generateCsv(db, scope, filter, granularity), { objectMode: false }));
+    },
+  );
+
+  app.get(
+    '/inspections/:id/pdf',
+    {
+      config: { access: 'useConsole' },
+      schema: {
+        tags: ['Reports'],
+        summary: 'Download an inspection as a PDF, with its photos',
+        params: idParamsSchema,
+        response: createFileResponseSchema('application/pdf'),
+      },
+    },
+    async ({ user, params: { id } }, reply) => {
+      const view = await loadInspectionView(db, user.orgId, id);
+      if (!view) throw new ApiError('not_found', `No inspection has the id ${id}`);
+      await sendInspectionPdf(reply, view);
+    },
+  );
+}

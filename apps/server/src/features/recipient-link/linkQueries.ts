@@ -1,0 +1,55 @@
+import { RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { DAY_MS, getTimestamp } from '../../clock';
+import type { AppContext } from '../../context';
+import type { Queryable } from '../../db/database';
+import { emailDeliveries, inspections, photoAttachments, sites } from '../../db/schema';
+
+interface LinkTarget {
+  orgId: string;
+  inspectionId: string;
+}
+
+/** Finds nothing for a token that is unknown, expired, or whose recipient has left the site. */
+export async function findLinkTarget(
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  token: string,
+): Promise<LinkTarget | undefined> {
+  const [target] = await db
+    .select({ orgId: inspections.orgId, inspectionId: inspections.id })
+    .from(emailDeliveries)
+    .innerJoin(
+      inspections,
+      and(
+        eq(inspections.orgId, emailDeliveries.orgId),
+        eq(inspections.id, emailDeliveries.inspectionId),
+      ),
+    )
+    .innerJoin(sites, and(eq(sites.orgId, inspections.orgId), eq(sites.id, inspections.siteId)))
+    .where(
+      and(
+        eq(emailDeliveries.linkToken, token),
+        eq(emailDeliveries.kind, 'score'),
+        gt(emailDeliveries.createdAt, getTimestamp(clock, -RECIPIENT_LINK_DAY_COUNT * DAY_MS)),
+        sql`${emailDeliveries.recipientEmail} = any(${sites.recipientEmails})`,
+      ),
+    );
+  return target;
+}
+
+export async function hasInspectionPhoto(
+  db: Queryable,
+  { orgId, inspectionId }: LinkTarget,
+  photoId: string,
+): Promise<boolean> {
+  const attachmentCount = await db.$count(
+    photoAttachments,
+    and(
+      eq(photoAttachments.orgId, orgId),
+      eq(photoAttachments.photoId, photoId),
+      eq(photoAttachments.entity, 'inspection'),
+      eq(photoAttachments.entityId, inspectionId),
+    ),
+  );
+  return attachmentCount > 0;
+}

@@ -1,0 +1,124 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { ApiError, idSchema } from '@tallywalk/core';
+import type { FastifyError, FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { App, AppContext } from '../../context';
+import { createFileResponseSchema, sendInspectionPdf } from '../exports/downloads';
+import { loadPhotoImage } from '../photos/photoQueries';
+import { createInspectionDocument } from '../reports/inspectionDocument';
+import { loadInspectionView } from '../reports/inspectionView';
+import { findLinkTarget, hasInspectionPhoto } from './linkQueries';
+import {
+  createInspectionPage,
+  createPageLayout,
+  NOT_FOUND_PAGE,
+  UNAVAILABLE_PAGE,
+  type Page,
+} from './pages';
+import { FONT_SUBSETS } from './pageStyles';
+
+const PREFIX = '/r';
+
+const config = { access: 'public' } as const;
+const tags = ['Recipient link'];
+const tokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]+$/) });
+
+function throwNotFound(): never {
+  throw new ApiError('not_found', 'The link is unknown, expired or revoked');
+}
+
+function registerLinkRoutes(app: App, context: AppContext): void {
+  const { db } = context;
+  const layout = createPageLayout(PREFIX);
+
+  function sendPage(reply: FastifyReply, page: Page): FastifyReply {
+    return reply
+      .header('content-security-policy', layout.contentSecurityPolicy)
+      .type('text/html; charset=utf-8')
+      .send(layout.renderPage(page));
+  }
+
+  async function loadLinkedView(token: string) {
+    const { orgId, inspectionId } = (await findLinkTarget(context, token)) ?? throwNotFound();
+    return (await loadInspectionView(db, orgId, inspectionId)) ?? throwNotFound();
+  }
+
+  // The app's default headers already forbid caching and referrers.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('x-robots-tag', 'noindex, nofollow, noarchive');
+  });
+  app.setNotFoundHandler((_request, reply) => sendPage(reply.code(404), NOT_FOUND_PAGE));
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    if (error.validation || error.statusCode === 404)
+      return sendPage(reply.code(404), NOT_FOUND_PAGE);
+    request.log.error({ err: error }, 'request failed');
+    return sendPage(reply.code(503), UNAVAILABLE_PAGE);
+  });
+
+  app.get(
+    '/:token',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Show the inspection of a score e-mail as a web page',
+        params: tokenParamsSchema,
+        response: createFileResponseSchema('text/html'),
+      },
+    },
+    async ({ params: { token } }, reply) => {
+      const document = createInspectionDocument(await loadLinkedView(token));
+      return sendPage(reply, createInspectionPage(document, `${PREFIX}/${token}`));
+    },
+  );
+
+  app.get(
+    '/:token/pdf',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Download the inspection of a score e-mail as a PDF',
+        params: tokenParamsSchema,
+        response: createFileResponseSchema('application/pdf'),
+      },
+    },
+    async ({ params }, reply) => sendInspectionPdf(reply, await loadLinkedView(params.token)),
+  );
+
+  app.get(
+    '/:token/photos/:id',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Get a photo from the inspection of a score e-mail',
+        params: tokenParamsSchema.extend({ id: idSchema }),
+        querystring: z.object({ size: z.literal('thumbnail').optional() }),
+        response: createFileResponseSchema('image/jpeg'),
+      },
+    },
+    async ({ params: { token, id }, query }, reply) => {
+      const target = (await findLinkTarget(context, token)) ?? throwNotFound();
+      if (!(await hasInspectionPhoto(db, target, id))) throwNotFound();
+      const image = (await loadPhotoImage(db, target.orgId, id, query.size)) ?? throwNotFound();
+      return reply.type('image/jpeg').send(image);
+    },
+  );
+
+  app.get(
+    '/fonts/:subset',
+    { config, schema: { hide: true, params: z.object({ subset: z.enum(FONT_SUBSETS) }) } },
+    async ({ params: { subset } }, reply) => {
+      const specifier = `@fontsource-variable/montserrat/files/montserrat-${subset}-wght-normal.woff2`;
+      const font = await readFile(createRequire(import.meta.url).resolve(specifier));
+      return reply.type('font/woff2').header('cache-control', 'public, max-age=2592000').send(font);
+    },
+  );
+}
+
+export async function registerRecipientLinkRoutes(app: App, context: AppContext): Promise<void> {
+  // A scope of its own, in which errors are pages.
+  await app.register(async (scope) => registerLinkRoutes(scope, context), { prefix: PREFIX });
+}

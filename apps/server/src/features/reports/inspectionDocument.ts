@@ -1,0 +1,67 @@
+import {
+  formatBand,
+  formatFullTime,
+  formatProgress,
+  formatRating,
+  formatScore,
+  type ItemOutcome,
+} from '@tallywalk/core';
+import partition from 'lodash/partition.js';
+import type { InspectionView } from './inspectionView';
+
+/** Names a `PALETTE` colour that has a tint. */
+export type Tone = 'primary' | 'success' | 'warning' | 'error';
+
+export interface DocumentChip {
+  text: string;
+  tone: Tone;
+}
+
+export interface DocumentItem extends Pick<ItemOutcome, 'label' | 'note' | 'photoIds'> {
+  rating: DocumentChip;
+}
+
+/** The text and order of an inspection report, which the PDF and the recipient's page lay out. */
+export interface InspectionDocument {
+  title: string;
+  organisationName: string;
+  heading: string;
+  subheading: string;
+  score: { percent: number; text: string; band: DocumentChip };
+  fields: [label: string, value: string][];
+  sections: { heading: string; items: DocumentItem[] }[];
+}
+
+function createItem(outcome: ItemOutcome): DocumentItem {
+  const { label, note, photoIds, answered, isFailing } = outcome;
+  const tone = isFailing ? 'error' : answered ? 'primary' : 'warning';
+  return { label, note, photoIds, rating: { text: formatRating(outcome), tone } };
+}
+
+export function createInspectionDocument(view: InspectionView): InspectionDocument {
+  const [failingOutcomes, otherOutcomes] = partition(view.outcomes, 'isFailing');
+  const progress = formatProgress(view.answeredCount, view.outcomes.length);
+  const hasFailures = failingOutcomes.length > 0;
+  return {
+    title: `${view.areaName}, ${view.siteName}: inspection report`,
+    organisationName: view.organisationName,
+    heading: view.areaName,
+    subheading: view.areaCode ? `${view.siteName} · ${view.areaCode}` : view.siteName,
+    score: {
+      percent: view.scorePercent,
+      text: formatScore(view.scorePercent),
+      band: { text: formatBand(view.passed), tone: view.passed ? 'success' : 'error' },
+    },
+    fields: [
+      ['Inspection', view.templateName],
+      ['Inspector', view.inspectorName],
+      ['Submitted', formatFullTime(view.submittedAt, view.timeZone)],
+      ['Pass mark', `${view.passThreshold} out of 100`],
+      ['Items', hasFailures ? `${progress}, ${failingOutcomes.length} failing` : progress],
+    ],
+    sections: [
+      { heading: 'Needs attention', items: failingOutcomes.map(createItem) },
+      { heading: hasFailures ? 'Other items' : 'All items', items: otherOutcomes.map(createItem) },
+    ].filter((section) => section.items.length > 0),
+  };
+}

@@ -1,0 +1,39 @@
+import { addDays, getDayStartMs, type InspectionFilter } from '@tallywalk/core';
+import { and, arrayContains, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { inspections, organisations } from '../../db/schema';
+
+/** The organisation that a query covers, and the zone of its calendar days. */
+export interface ReportScope {
+  orgId: string;
+  timeZone: string;
+}
+
+const ID_FILTER_NAMES = ['siteId', 'areaId', 'templateId', 'inspectorId'] as const;
+
+export const NEWEST_FIRST = [desc(inspections.submittedAt), desc(inspections.id)];
+
+export async function loadReportScope(db: Queryable, orgId: string): Promise<ReportScope> {
+  const [scope] = await db
+    .select({ orgId: organisations.id, timeZone: organisations.timeZone })
+    .from(organisations)
+    .where(eq(organisations.id, orgId));
+  if (!scope) throw new Error(`No organisation has orgId ${orgId}`);
+  return scope;
+}
+
+/** Every figure, list and export selects its inspections with this condition. */
+export function matchInspections(scope: ReportScope, filter: InspectionFilter): SQL | undefined {
+  const { from, to, band, failingItemId } = filter;
+  const getDayStart = (date: string) => new Date(getDayStartMs(date, scope.timeZone)).toISOString();
+  return and(
+    eq(inspections.orgId, scope.orgId),
+    from ? gte(inspections.submittedAt, getDayStart(from)) : undefined,
+    to ? lt(inspections.submittedAt, getDayStart(addDays(to, 1))) : undefined,
+    ...ID_FILTER_NAMES.map((name) =>
+      filter[name] ? eq(inspections[name], filter[name]) : undefined,
+    ),
+    band ? eq(inspections.passed, band === 'pass') : undefined,
+    failingItemId ? arrayContains(inspections.failingItemIds, [failingItemId]) : undefined,
+  );
+}

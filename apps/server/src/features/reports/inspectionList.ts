@@ -1,0 +1,37 @@
+import type { InspectionFilter, InspectionListReply } from '@tallywalk/core';
+import { and, sql } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { matchAfterCursor, splitPage } from '../../db/keysetPages';
+import { inspections } from '../../db/schema';
+import { summaryColumns, toInspectionSummary } from '../inspections/inspectionQueries';
+import { matchInspections, NEWEST_FIRST, type ReportScope } from './inspectionFilters';
+
+export async function listInspections(
+  db: Queryable,
+  scope: ReportScope,
+  filter: InspectionFilter,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<InspectionListReply> {
+  const rows = await db
+    .select({
+      ...summaryColumns,
+      failingItemCount: sql<number>`cardinality(${inspections.failingItemIds})`,
+    })
+    .from(inspections)
+    .where(
+      and(
+        matchInspections(scope, filter),
+        matchAfterCursor(inspections.submittedAt, inspections.id, cursor),
+      ),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit + 1);
+  const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.submittedAt);
+  return {
+    inspections: pageRows.map((row) => ({
+      ...toInspectionSummary(row),
+      failingItemCount: row.failingItemCount,
+    })),
+    nextCursor,
+  };
+}

@@ -1,0 +1,63 @@
+import {
+  failingItemsQuerySchema,
+  failingItemsReplySchema,
+  inspectionListQuerySchema,
+  inspectionListReplySchema,
+  reportQuerySchema,
+  reportReplySchema,
+} from '@tallywalk/core';
+import type { App, AppContext } from '../../context';
+import { loadFailingItems } from './failingItemQueries';
+import { loadReportScope } from './inspectionFilters';
+import { listInspections } from './inspectionList';
+import { loadReport } from './reportQueries';
+
+const DEFAULT_FAILING_ITEM_COUNT = 10;
+const DEFAULT_PAGE_SIZE = 50;
+
+export function registerReportRoutes(app: App, { db }: AppContext): void {
+  app.get(
+    '/reports',
+    {
+      config: { access: 'useConsole' },
+      schema: {
+        tags: ['Reports'],
+        summary: 'Get the figures of a date range, by site, area and day',
+        querystring: reportQuerySchema,
+        response: { 200: reportReplySchema },
+      },
+    },
+    async ({ user, query }) => loadReport(db, await loadReportScope(db, user.orgId), query),
+  );
+
+  app.get(
+    '/reports/failing-items',
+    {
+      config: { access: 'useConsole' },
+      schema: {
+        tags: ['Reports'],
+        summary: 'List the template items that fail most in a date range',
+        querystring: failingItemsQuerySchema,
+        response: { 200: failingItemsReplySchema },
+      },
+    },
+    async ({ user, query: { limit = DEFAULT_FAILING_ITEM_COUNT, ...query } }) => ({
+      items: await loadFailingItems(db, await loadReportScope(db, user.orgId), query, limit),
+    }),
+  );
+
+  app.get(
+    '/inspections',
+    {
+      config: { access: 'useConsole' },
+      schema: {
+        tags: ['Reports'],
+        summary: 'List inspections, newest first',
+        querystring: inspectionListQuerySchema,
+        response: { 200: inspectionListReplySchema },
+      },
+    },
+    async ({ user, query: { cursor, limit = DEFAULT_PAGE_SIZE, ...filter } }) =>
+      listInspections(db, await loadReportScope(db, user.orgId), filter, { cursor, limit }),
+  );
+}
