@@ -40,7 +40,7 @@ export function createFakeServer({ clock, pageSize = 100 }) {
     'POST /auth/login': (body) => createJsonResponse(200, sessions.logIn(body)),
     'POST /auth/refresh': (body) => createJsonResponse(200, sessions.refreshSession(body)),
     'POST /auth/logout': (body) => createJsonResponse(204, sessions.logOut(body)),
-    'POST /auth/password-reset': () => createJsonResponse(202, undefined),
+    'POST /auth/password-reset': () => createJsonResponse(202, {}),
   };
 
   function routeRequest({ method, url, headers, body: bodyText, file }) {

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { buildCreateWrite, changesReplySchema } from '@tallywalk/core';
+import sharp from 'sharp';
+import { expect } from 'vitest';
+
+export function expectError(reply, status, code) {
+  expect([reply.status, reply.body?.error?.code]).toEqual([status, code]);
+}
+
+export function createJpeg(background = 'red') {
+  return sharp({ create: { width: 64, height: 48, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+}
+
+export function putInspection(
+  { request, clock, inspector, site, area, template },
+  { id = randomUUID(), user = inspector, ratings = [5, 3], photoIds = [], ...overrides } = {},
+) {
+  const body = {
+    siteId: site.id,
+    areaId: area.id,
+    templateId: template.id,
+    templateVersion: template.version,
+    startedAt: clock.getTimestamp(),
+    submittedAt: clock.getTimestamp(),
+    results: ratings.map((rating, index) => ({
+      itemId: template.items[index].id,
+      rating,
+      photoIds: index === 0 ? photoIds : [],
+    })),
+    ...overrides,
+  };
+  return request('PUT', `/inspections/${id}`, { user, body });
+}
+
+export function createWriteContext({ clock }) {
+  clock.advanceTime(1000);
+  return { nowMs: clock.getTimeMs(), createId: randomUUID };
+}
+
+/** Creates an order of the inspector's for the assignee, and returns the stored record. */
+export async function createWorkOrder(organisation) {
+  const { request, clock, inspector, assignee, site } = organisation;
+  const fields = {
+    title: 'Fix the tap',
+    siteId: site.id,
+    priority: 'high',
+    assigneeId: assignee.id,
+    dueAt: clock.getTimestamp(3_600_000),
+  };
+  const body = buildCreateWrite(fields, createWriteContext(organisation));
+  return (await request('PUT', `/workorders/${randomUUID()}`, { user: inspector, body })).body;
+}
+
+/** Follows the feed to its end, from `since` or else from bootstrap's cursor. */
+export async function pullChanges({ request }, user, since = undefined) {
+  const pages = [];
+  let cursor = since ?? (await request('GET', '/sync/bootstrap', { user })).body.cursor;
+  do {
+    const reply = await request('GET', `/sync/changes?since=${cursor}`, { user });
+    pages.push(changesReplySchema.parse(reply.body));
+    cursor = reply.body.cursor;
+  } while (pages.at(-1).hasMore);
+  return { cursor, getRecords: (collectionName) => pages.flatMap((page) => page[collectionName]) };
+}
