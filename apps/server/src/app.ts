@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import { LIMITS } from '@tallywalk/core';
-import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
+import { fastify, type FastifyBaseLogger } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -11,18 +11,39 @@ import type { App, AppContext } from './context';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerConsoleRoutes } from './features/console/routes';
+import { registerEmailRoutes } from './features/email/routes';
+import { registerExportRoutes } from './features/exports/routes';
 import { registerHealthRoutes } from './features/health/routes';
+import { registerInspectionRoutes } from './features/inspections/routes';
+import { registerOpenApiRoutes } from './features/openapi/routes';
+import { registerPhotoRoutes } from './features/photos/routes';
+import { registerRecipientLinkRoutes } from './features/recipient-link/routes';
+import { registerReportRoutes } from './features/reports/routes';
 import { registerSetupRoutes } from './features/setup/routes';
+import { registerSyncRoutes } from './features/sync/routes';
+import { registerWorkOrderRoutes } from './features/work-orders/routes';
 import { registerAccessControl } from './http/access';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
-import { registerRequestLog } from './http/requestLog';
+import { RequestLogController } from './http/requestLog';
 import { registerSecurityHeaders } from './http/securityHeaders';
 
+/** Closes the socket of a client that stopped sending or reading, as a phone out of range does. */
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+
 const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>)[] = [
+  registerOpenApiRoutes,
   registerHealthRoutes,
   registerAuthRoutes,
+  registerSyncRoutes,
+  registerPhotoRoutes,
+  registerInspectionRoutes,
+  registerWorkOrderRoutes,
+  registerReportRoutes,
+  registerExportRoutes,
+  registerRecipientLinkRoutes,
   registerAccountRoutes,
   registerSetupRoutes,
+  registerEmailRoutes,
 ];
 
 export interface AppOptions {
@@ -38,8 +59,9 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
     loggerInstance,
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new RequestLogController(),
     bodyLimit: LIMITS.jsonBodyByteCount,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: handleError,
     return503OnClosing: false,
@@ -52,7 +74,6 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   app.removeContentTypeParser('text/plain');
 
   await options.configureApp?.(app);
-  registerRequestLog(app);
   await registerSecurityHeaders(app, publicUrl);
   await app.register(cookie);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -1,6 +1,10 @@
 import { Cron } from 'croner';
 import type { AppContext } from './context';
 import { deleteExpiredSignInRecords } from './features/auth/sessions';
+import { startOutboxWorker } from './features/email/outboxWorker';
+import { createEscalationJob, ESCALATION_CRON_PATTERN } from './features/escalation/escalationJob';
+
+const CLEAN_UP_CRON_PATTERN = '0 * * * *';
 
 export interface RunningJob {
   /** Resolves once the run in progress has ended. */
@@ -10,13 +14,14 @@ export interface RunningJob {
 /** Runs `runJob` now and then on `cronPattern`, one run at a time. A failed run is logged. */
 function scheduleJob(
   context: AppContext,
+  jobName: string,
   cronPattern: string,
   runJob: (context: AppContext) => Promise<unknown>,
 ): RunningJob {
   let currentRun: Promise<unknown> | null = null;
   const startRun = () => {
     currentRun ??= runJob(context)
-      .catch((error) => context.logger.error({ err: error, job: runJob.name }, 'job failed'))
+      .catch((error) => context.logger.error({ err: error, jobName }, 'job failed'))
       .finally(() => (currentRun = null));
   };
   const schedule = new Cron(cronPattern, { timezone: 'UTC' }, startRun);
@@ -31,7 +36,11 @@ function scheduleJob(
 
 /** Starts the background work. Any number of processes can run it on one database. */
 export function startJobs(context: AppContext): RunningJob {
-  const jobs = [scheduleJob(context, '0 * * * *', deleteExpiredSignInRecords)];
+  const jobs = [
+    startOutboxWorker(context),
+    scheduleJob(context, 'escalation', ESCALATION_CRON_PATTERN, createEscalationJob()),
+    scheduleJob(context, 'clean-up', CLEAN_UP_CRON_PATTERN, deleteExpiredSignInRecords),
+  ];
   return {
     async stop() {
       await Promise.all(jobs.map((job) => job.stop()));

@@ -42,7 +42,8 @@ export function createLogger(level: Level = 'info', destination?: DestinationStr
     {
       level,
       timestamp: pino.stdTimeFunctions.isoTime,
-      serializers: { err: serialiseError },
+      // Fastify's own `req` serialiser includes the URL, which can hold a link token.
+      serializers: { err: serialiseError, req: ({ method }: { method: string }) => ({ method }) },
     },
     destination,
   );

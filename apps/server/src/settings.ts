@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 
 const MAX_PORT = 65_535;
@@ -42,7 +43,10 @@ const environmentSchema = z.object({
     (value) => z.regexes.html5Email.test(/^[^<>\r\n]*<(.*)>$/.exec(value)?.[1] ?? value),
     'an e-mail address like Tallywalk <tallywalk@example.org>',
   ),
-  PUBLIC_URL: createRequiredSchema(isOrigin, 'a URL with no path, like https://example.org'),
+  PUBLIC_URL: createRequiredSchema(
+    isOrigin,
+    'a URL with no path, like https://example.org',
+  ).transform((url) => new URL(url).origin),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number(PORT_MESSAGE)
@@ -69,25 +73,35 @@ export interface Settings {
   trustedProxies: string[];
 }
 
+type Environment = Record<string, string | undefined>;
+
 /** Treats an empty variable as unset. Throws a `ConfigurationError` that names each bad one. */
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const { data, error } = environmentSchema.safeParse(
-    Object.fromEntries(
-      Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
-    ),
+function parseVariables<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+  const result = schema.safeParse(mapValues(environment, (value) => value?.trim() || undefined));
+  if (result.success) return result.data;
+  throw new ConfigurationError(
+    result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`).join('\n'),
   );
-  if (error) {
-    throw new ConfigurationError(
-      error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`).join('\n'),
-    );
-  }
+}
+
+/** Reads one variable, for a command that needs no other. */
+export function parseSetting(
+  environment: Environment,
+  name: 'DATABASE_URL' | 'PUBLIC_URL',
+): string {
+  const schema = z.record(z.literal(name), environmentSchema.shape[name]);
+  return parseVariables(schema, { [name]: environment[name] })[name];
+}
+
+export function parseSettings(environment: Environment): Settings {
+  const variables = parseVariables(environmentSchema, environment);
   return {
-    databaseUrl: data.DATABASE_URL,
-    smtpUrl: data.SMTP_URL,
-    mailFrom: data.MAIL_FROM,
-    publicUrl: new URL(data.PUBLIC_URL).origin,
-    host: data.HOST,
-    port: data.PORT,
-    trustedProxies: data.TRUST_PROXY,
+    databaseUrl: variables.DATABASE_URL,
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    publicUrl: variables.PUBLIC_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    trustedProxies: variables.TRUST_PROXY,
   };
 }

@@ -1,8 +1,16 @@
-import type { App } from '../context';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 
 /** Logs one line for each request. It has the route pattern, because a URL can hold a link token. */
-export function registerRequestLog(app: App): void {
-  app.addHook('onResponse', (request, reply, done) => {
+export class RequestLogController extends LogController {
+  override incomingRequest(): void {
+    // `requestCompleted` logs the same fields.
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
     const user: Partial<typeof request.user> = request.user ?? {};
     request.log.info(
       {
@@ -13,9 +21,9 @@ export function registerRequestLog(app: App): void {
         clientAddress: request.ip,
         orgId: user.orgId,
         userId: user.id,
+        err: error ?? undefined,
       },
       'request completed',
     );
-    done();
-  });
+  }
 }

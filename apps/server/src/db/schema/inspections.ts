@@ -45,6 +45,14 @@ export const inspections = pgTable(
       table.scoreTenths,
       table.passed,
     ),
+    index('inspections_site').on(
+      table.orgId,
+      table.siteId,
+      table.submittedAt,
+      table.id,
+      table.areaId,
+      table.templateId,
+    ),
   ],
 );
 

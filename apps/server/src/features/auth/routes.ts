@@ -1,6 +1,4 @@
 import {
-  ApiError,
-  hasPermission,
   loginBodySchema,
   loginReplySchema,
   refreshTokenBodySchema,
@@ -14,7 +12,7 @@ import {
   readSessionCookie,
   setSessionCookie,
 } from '../../http/sessionCookie';
-import { verifyCredentials } from './credentials';
+import { signIn } from './signIn';
 import {
   CONSOLE_SESSION_LIFETIME_MS,
   createConsoleSession,
@@ -38,7 +36,7 @@ function registerTokenRoutes(app: App, context: AppContext): void {
         response: { 200: loginReplySchema },
       },
     },
-    async ({ body, ip }) => createSession(context, await verifyCredentials(context, body, ip)),
+    ({ body, ip }) => signIn(context, body, ip, createSession),
   );
 
   app.post(
@@ -89,11 +87,7 @@ function registerCookieRoutes(app: App, context: AppContext): void {
     },
     async (request, reply) => {
       assertSameOrigin(request, publicUrl);
-      const user = await verifyCredentials(context, request.body, request.ip);
-      if (!hasPermission(user.role, 'useConsole')) {
-        throw new ApiError('forbidden', `Role ${user.role} cannot use the console`);
-      }
-      const token = await createConsoleSession(context, user);
+      const { user, token } = await signIn(context, request.body, request.ip, createConsoleSession);
       setSessionCookie(reply, publicUrl, token, CONSOLE_SESSION_LIFETIME_MS);
       return { user };
     },

@@ -1,8 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { ApiError, type LoginReply } from '@tallywalk/core';
+import { ApiError, hasPermission, type LoginReply } from '@tallywalk/core';
 import { and, eq, gt, inArray, lte, or } from 'drizzle-orm';
-import { DAY_MS, getTimestamp, MINUTE_MS } from '../../clock';
-import type { AppContext } from '../../context';
+import { DAY_MS, getTimestamp, MINUTE_MS, type Clock } from '../../clock';
 import type { Queryable, Transaction } from '../../db/database';
 import { accessTokens, sessions, signInFailures, users } from '../../db/schema';
 import {
@@ -17,7 +16,10 @@ const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 export const CONSOLE_SESSION_LIFETIME_MS = 7 * DAY_MS;
 
-type SessionContext = Pick<AppContext, 'db' | 'clock'>;
+export interface SessionContext {
+  db: Queryable;
+  clock: Clock;
+}
 
 async function issueAccessToken(transaction: Transaction, sessionId: string, expiresAt: string) {
   const accessToken = createToken();
@@ -54,18 +56,21 @@ export function createSession(
   });
 }
 
-/** Returns the cookie's value: an access token that lasts as long as the session. */
-export function createConsoleSession(
+/** `token` is the cookie's value: an access token that lasts as long as the session. */
+export async function createConsoleSession(
   { db, clock }: SessionContext,
   user: AuthenticatedUser,
-): Promise<string> {
+): Promise<{ user: AuthenticatedUser; token: string }> {
+  if (!hasPermission(user.role, 'useConsole')) {
+    throw new ApiError('forbidden', `Role ${user.role} cannot use the console`);
+  }
   return db.transaction(async (transaction) => {
     const id = randomUUID();
     const expiresAt = getTimestamp(clock, CONSOLE_SESSION_LIFETIME_MS);
     await transaction
       .insert(sessions)
       .values({ id, orgId: user.orgId, userId: user.id, expiresAt });
-    return issueAccessToken(transaction, id, expiresAt);
+    return { user, token: await issueAccessToken(transaction, id, expiresAt) };
   });
 }
 

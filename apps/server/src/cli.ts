@@ -1,0 +1,54 @@
+import { formatCount } from '@tallywalk/core';
+import { createSystemClock } from './clock';
+import { parseOptions, type Command } from './commands/command';
+import { prepareCreateOrganisation } from './commands/createOrganisationCommand';
+import { resetSyncEpochs } from './db/changeLog';
+import { openMigratedDatabase } from './db/migrate';
+import { runEntryPoint } from './entryPoint';
+import { runEscalations } from './features/escalation/escalationJob';
+import { createLogger } from './logger';
+import { ConfigurationError, parseSetting } from './settings';
+
+const USAGE = `Usage: npm run admin -- <command>
+
+  create-organisation --name NAME --time-zone ZONE --admin-name NAME --admin-email ADDRESS
+                      [--password-stdin]
+      Create an organisation and its first admin. Read the password as one line from standard
+      input, or print a link that sets it.
+  run-escalations
+      Run the escalation job once. A running server sends the e-mails.
+  reset-sync-epoch
+      Make every phone send its recent work again. Run it after a restore, before the server starts.`;
+
+const prepareRunEscalations: Command = async (args) => {
+  parseOptions(args, {});
+  return async (context) =>
+    `Escalated ${formatCount(await runEscalations(context), 'work order')}.`;
+};
+
+const prepareResetSyncEpoch: Command = async (args) => {
+  parseOptions(args, {});
+  return async ({ db }) =>
+    `Reset the sync epoch of ${formatCount(await resetSyncEpochs(db), 'organisation')}.`;
+};
+
+const COMMANDS = new Map([
+  ['create-organisation', prepareCreateOrganisation],
+  ['run-escalations', prepareRunEscalations],
+  ['reset-sync-epoch', prepareResetSyncEpoch],
+]);
+
+async function runCommand(): Promise<void> {
+  if (process.argv.includes('--help')) return console.log(USAGE);
+  const [commandName = '', ...args] = process.argv.slice(2);
+  const prepareCommand = COMMANDS.get(commandName);
+  if (!prepareCommand) throw new ConfigurationError(USAGE);
+
+  const databaseUrl = parseSetting(process.env, 'DATABASE_URL');
+  const runAction = await prepareCommand(args);
+  const db = await openMigratedDatabase(databaseUrl, createLogger('error', process.stderr));
+  console.log(await runAction({ db, clock: createSystemClock() }));
+  await db.$client.end();
+}
+
+await runEntryPoint(runCommand);

@@ -1,0 +1,47 @@
+import { ApiError, type LoginBody } from '@tallywalk/core';
+import { and, eq } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { users } from '../../db/schema';
+import { accountColumns, getAuthenticatedUser, type AuthenticatedUser } from './authenticator';
+import { verifyPassword } from './passwords';
+import type { SessionContext } from './sessions';
+import { assertBelowFailureLimit, getAttemptKey, recordSignInAttempt } from './signInLimit';
+
+function rejectCredentials(): never {
+  throw new ApiError('invalid_credentials', 'email or password is incorrect');
+}
+
+/** Calls `startSession` for an active user. Only a correct password reveals an account's state. */
+export async function signIn<Session>(
+  { db, clock }: AppContext,
+  { email, password }: LoginBody,
+  clientAddress: string,
+  startSession: (context: SessionContext, user: AuthenticatedUser) => Promise<Session>,
+): Promise<Session> {
+  const attemptKey = getAttemptKey(email, clientAddress);
+  await assertBelowFailureLimit(db, clock, attemptKey);
+
+  const [{ passwordHash } = { passwordHash: null }] = await db
+    .select({ passwordHash: users.passwordHash })
+    .from(users)
+    .where(eq(users.email, email));
+  const isPasswordCorrect = await verifyPassword(passwordHash, password);
+  await recordSignInAttempt(db, clock, attemptKey, isPasswordCorrect);
+  if (passwordHash === null || !isPasswordCorrect) rejectCredentials();
+
+  return db.transaction(async (transaction) => {
+    // With this lock, a concurrent password change either fails the sign-in or revokes its session.
+    const [row] = await transaction
+      .select({ account: accountColumns, removed: users.removed })
+      .from(users)
+      .where(and(eq(users.email, email), eq(users.passwordHash, passwordHash)))
+      .for('share');
+    if (!row) rejectCredentials();
+    if (row.removed)
+      throw new ApiError('no_organisation', 'No organisation linked to this account');
+
+    const user = getAuthenticatedUser(row.account, clock);
+    if (!user.active) throw new ApiError('user_inactive', 'The account is deactivated');
+    return startSession({ db: transaction, clock }, user);
+  });
+}

@@ -1,0 +1,105 @@
+import {
+  ApiError,
+  combineEmailStatuses,
+  type Inspection,
+  type InspectionSummary,
+} from '@tallywalk/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { matchAnyId } from '../../db/conditions';
+import type { Queryable } from '../../db/database';
+import { inspections, templateVersions } from '../../db/schema';
+
+type Recipients = Inspection['recipients'];
+
+export const summaryColumns = {
+  id: inspections.id,
+  orgId: inspections.orgId,
+  siteId: inspections.siteId,
+  areaId: inspections.areaId,
+  templateId: inspections.templateId,
+  templateVersion: inspections.templateVersion,
+  inspectorId: inspections.inspectorId,
+  startedAt: inspections.startedAt,
+  submittedAt: inspections.submittedAt,
+  receivedAt: inspections.receivedAt,
+  scoreTenths: inspections.scoreTenths,
+  passed: inspections.passed,
+  // Drizzle omits table names in a single-table select, so the subquery spells them out.
+  recipients: sql<Recipients>`(
+    select coalesce(json_agg(
+      json_build_object('email', recipient_email, 'status', delivery.status)
+      order by recipient_email collate "C"
+    ), '[]')
+    from email_deliveries delivery
+    where delivery.org_id = inspections.org_id
+      and delivery.inspection_id = inspections.id
+      and delivery.kind = 'score'
+  )`,
+};
+
+type SummaryRow = Pick<
+  typeof inspections.$inferSelect & { recipients: Recipients },
+  keyof typeof summaryColumns
+>;
+type DetailRow = SummaryRow & Pick<Inspection, 'results' | 'items' | 'passThreshold'>;
+
+export function toInspectionSummary(row: SummaryRow): InspectionSummary {
+  return {
+    id: row.id,
+    orgId: row.orgId,
+    siteId: row.siteId,
+    areaId: row.areaId,
+    templateId: row.templateId,
+    templateVersion: row.templateVersion,
+    inspectorId: row.inspectorId,
+    status: 'synced',
+    startedAt: row.startedAt,
+    submittedAt: row.submittedAt,
+    scorePercent: row.scoreTenths / 10,
+    passed: row.passed,
+    emailStatus: combineEmailStatuses(row.recipients.map((recipient) => recipient.status)),
+    updatedAt: row.receivedAt,
+  };
+}
+
+export function toInspection(row: DetailRow): Inspection {
+  const { results, items, passThreshold, recipients } = row;
+  return { ...toInspectionSummary(row), results, items, passThreshold, recipients };
+}
+
+function matchInspections(orgId: string, ids: string[]) {
+  return and(eq(inspections.orgId, orgId), matchAnyId(inspections.id, ids));
+}
+
+export async function listInspectionSummaries(db: Queryable, orgId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await db
+    .select(summaryColumns)
+    .from(inspections)
+    .where(matchInspections(orgId, ids));
+  return rows.map(toInspectionSummary);
+}
+
+export async function listInspectionDetails(db: Queryable, orgId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const { items, passThreshold } = templateVersions;
+  const rows = await db
+    .select({ ...summaryColumns, results: inspections.results, items, passThreshold })
+    .from(inspections)
+    .innerJoin(
+      templateVersions,
+      and(
+        eq(templateVersions.orgId, inspections.orgId),
+        eq(templateVersions.templateId, inspections.templateId),
+        eq(templateVersions.version, inspections.templateVersion),
+      ),
+    )
+    .where(matchInspections(orgId, ids));
+  return rows.map(toInspection);
+}
+
+export async function getInspection(db: Queryable, orgId: string, id: string): Promise<Inspection> {
+  const [inspection] = await listInspectionDetails(db, orgId, [id]);
+  if (!inspection) throw new ApiError('not_found', `No inspection has the id ${id}`);
+  return inspection;
+}

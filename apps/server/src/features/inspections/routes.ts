@@ -1,0 +1,48 @@
+import {
+  acknowledgementSchema,
+  idParamsSchema,
+  inspectionBodySchema,
+  inspectionSchema,
+} from '@tallywalk/core';
+import { z } from 'zod';
+import type { App, AppContext } from '../../context';
+import { getInspection } from './inspectionQueries';
+import { createInspectionWriter } from './inspectionWriter';
+
+const tags = ['Inspections'];
+
+export function registerInspectionRoutes(app: App, context: AppContext): void {
+  const storeInspection = createInspectionWriter(context);
+
+  app.put(
+    '/inspections/:id',
+    {
+      config: { access: 'runInspections', allowsInactiveUser: true },
+      schema: {
+        tags,
+        summary: "Submit an inspection, which e-mails its score to the site's recipients",
+        params: idParamsSchema,
+        body: inspectionBodySchema,
+        response: { 200: z.union([inspectionSchema, acknowledgementSchema]) },
+      },
+    },
+    async ({ user, params: { id }, body }) => {
+      const inspection = await storeInspection(user, id, body);
+      return user.active ? inspection : { id };
+    },
+  );
+
+  app.get(
+    '/inspections/:id',
+    {
+      config: { access: 'member' },
+      schema: {
+        tags,
+        summary: 'Get an inspection with its results, template items and recipients',
+        params: idParamsSchema,
+        response: { 200: inspectionSchema },
+      },
+    },
+    ({ user, params }) => getInspection(context.db, user.orgId, params.id),
+  );
+}
