@@ -37,13 +37,15 @@ export function createSyncEngine(options: SyncEngineOptions) {
   });
   const backoff = createBackoffSchedule(clock, () => void scheduler.requestRun());
   let isReachable = isConnected.getValue();
+  let skipsWaits = false;
   let sendingItemId: string | null = null;
   let lastError: (SyncFailure & { at: string }) | null = null;
   let emailPoll = { itemIds: [] as string[], delayIndex: 0 };
   let subscriptions: Unsubscribe[] = [];
 
+  /** The waits end when the next run starts, so that one begun by the current run ends too. */
   function syncNow(): Promise<void> {
-    backoff.cancelAllWaits();
+    skipsWaits = true;
     return scheduler.requestRun();
   }
 
@@ -92,6 +94,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
 
   async function executeRun(): Promise<void> {
     if (!options.hasTokens()) return setReachable(await api.checkHealth());
+    if (skipsWaits) backoff.cancelAllWaits();
+    skipsWaits = false;
     let isPushComplete = false;
     try {
       isPushComplete = await pushQueue(pushContext).finally(() => (sendingItemId = null));
