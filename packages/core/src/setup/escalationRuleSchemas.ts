@@ -3,7 +3,7 @@ import { idSchema, LIMITS, nameSchema } from '../common';
 
 const MAX_MINUTES_OVERDUE = 365 * 24 * 60;
 const MAX_LEVEL_USER_COUNT = 100;
-const MINUTES_MESSAGE = `Enter whole minutes from 0 to ${MAX_MINUTES_OVERDUE}`;
+const MINUTES_MESSAGE = 'Enter a time of up to 365 days, in whole minutes';
 
 const escalationLevelBodySchema = z.object({
   afterMinutesOverdue: z

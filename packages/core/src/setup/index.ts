@@ -1,6 +1,7 @@
 export * from './areaImportSchemas';
 export * from './escalationRuleSchemas';
 export * from './locationSchemas';
+export * from './matchKeys';
 export * from './organisationSchemas';
 export * from './pastedLists';
 export * from './templateSchemas';

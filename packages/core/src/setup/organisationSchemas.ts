@@ -2,12 +2,16 @@ import moment from 'moment-timezone';
 import { z } from 'zod';
 import { nameSchema } from '../common';
 
+export function listTimeZones(): string[] {
+  return moment.tz.names();
+}
+
 /** An IANA time zone name, normalised to its canonical letter case. */
 export const timeZoneSchema = z
   .string()
   .trim()
   .overwrite((name) => moment.tz.zone(name)?.name ?? name)
-  .refine((name) => moment.tz.names().includes(name), 'Choose a time zone like Europe/London');
+  .refine((name) => listTimeZones().includes(name), 'Choose a time zone like Europe/London');
 
 export const organisationBodySchema = z.object({ name: nameSchema, timeZone: timeZoneSchema });
 export type OrganisationBody = z.infer<typeof organisationBodySchema>;

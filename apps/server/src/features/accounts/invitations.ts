@@ -4,6 +4,7 @@ import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { emailDeliveries, passwordTokens, users } from '../../db/schema';
+import { queueEmails } from '../email/outbox';
 import type { PasswordLinkKind } from './passwordTokens';
 import { getUserRow, type UserKey } from './userQueries';
 
@@ -14,17 +15,7 @@ export async function enqueueAccountEmail(
   { orgId, id, email }: UserKey & { email: string },
   kind: PasswordLinkKind,
 ): Promise<void> {
-  const createdAt = getTimestamp(clock);
-  await db
-    .insert(emailDeliveries)
-    .values({
-      orgId,
-      kind,
-      userId: id,
-      recipientEmail: email,
-      createdAt,
-      nextAttemptAt: createdAt,
-    });
+  await queueEmails(db, clock, [{ orgId, kind, userId: id, recipientEmail: email }]);
 }
 
 export async function resendInvitation(

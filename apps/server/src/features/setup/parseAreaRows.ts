@@ -32,11 +32,6 @@ function normaliseCell(cell: string): string {
   return cell.replace(/\s+/g, ' ').trim().normalize();
 }
 
-/** Folds letter case and white space. Accents and leading zeros stay significant. */
-export function getMatchKey(text: string): string {
-  return normaliseCell(text).toUpperCase();
-}
-
 /** Reads at most `maxRowCount` non-empty rows. */
 function readRows(text: string, delimiter: string, maxRowCount: number): SourceRow[] {
   // Papa Parse takes any quote in a field's first position as an opening quote, and no other. So

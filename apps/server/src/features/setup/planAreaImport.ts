@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { Area, AreaImportRow, RowIssue, Site } from '@tallywalk/core';
+import {
+  getAreaMatchKey,
+  getMatchKey,
+  type Area,
+  type AreaImportRow,
+  type RowIssue,
+  type Site,
+} from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { type AreaRow, getMatchKey } from './parseAreaRows';
+import type { AreaRow } from './parseAreaRows';
 
 type SiteReference = Pick<Site, 'id' | 'name' | 'archived'>;
 
@@ -14,14 +21,12 @@ export interface AreaImportPlan {
   issues: RowIssue[];
 }
 
-// The prefixes keep names apart from codes, and from the properties of `Object.prototype`.
+// The prefix keeps numeric names in insertion order as object keys.
 const getNameKey = (name: string) => `name:${getMatchKey(name)}`;
-const getAreaKey = (name: string, code: string | null) =>
-  code === null ? getNameKey(name) : `code:${getMatchKey(code)}`;
 
 function planSiteRows(plan: AreaImportPlan, site: SiteReference, rows: AreaRow[], areas: Area[]) {
-  const rowsByKey = groupBy(rows, (row) => getAreaKey(row.areaName, row.code));
-  const areasByKey = groupBy(sortBy(areas, 'archived'), (area) => getAreaKey(area.name, area.code));
+  const rowsByKey = groupBy(rows, (row) => getAreaMatchKey({ name: row.areaName, code: row.code }));
+  const areasByKey = groupBy(sortBy(areas, 'archived'), getAreaMatchKey);
   // Lets a list that was imported without its codes match the same list with them, and vice versa.
   const unmatchedAreas = groupBy(
     Object.entries(areasByKey).flatMap(([key, group]) => (key in rowsByKey ? [] : group)),

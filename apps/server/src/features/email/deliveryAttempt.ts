@@ -1,0 +1,70 @@
+import { cleanText, truncateText, type EmailKind } from '@tallywalk/core';
+import { getTimestamp, MINUTE_MS } from '../../clock';
+import type { AppContext } from '../../context';
+import type { EmailDeliveryRow } from '../../db/schema';
+import { serialiseError } from '../../logger';
+import { renderInvitationEmail, renderPasswordResetEmail } from '../accounts/accountEmails';
+import { renderEscalationEmail } from '../escalation/escalationEmail';
+import { renderNotificationEmail } from '../work-orders/notificationEmail';
+import type { EmailRenderer } from './outbox';
+import { renderScoreEmail } from './scoreEmail';
+import { renderTestEmail } from './testEmail';
+
+/** Counted from the first attempt. */
+const RETRY_DELAYS_MS = [5 * MINUTE_MS, 10 * MINUTE_MS, 15 * MINUTE_MS];
+const MAX_ERROR_LENGTH = 500;
+const RENDER_ERROR_MESSAGE = 'The message could not be prepared. The server log has the cause.';
+
+const RENDERER_BY_KIND: Record<EmailKind, EmailRenderer> = {
+  score: renderScoreEmail,
+  work_order: renderNotificationEmail,
+  escalation: renderEscalationEmail,
+  invitation: renderInvitationEmail,
+  password_reset: renderPasswordResetEmail,
+  test: renderTestEmail,
+};
+
+function recordFailure(
+  delivery: EmailDeliveryRow & { firstAttemptAt: string },
+  errorMessage: string,
+): EmailDeliveryRow {
+  const lastError = truncateText(cleanText(errorMessage), MAX_ERROR_LENGTH);
+  // The admin who asks for a test e-mail is waiting for its result.
+  const delayMs = delivery.kind === 'test' ? undefined : RETRY_DELAYS_MS[delivery.attemptCount - 1];
+  if (delayMs === undefined) return { ...delivery, lastError, status: 'failed' };
+  const nextAttemptAt = new Date(Date.parse(delivery.firstAttemptAt) + delayMs).toISOString();
+  return { ...delivery, lastError, nextAttemptAt };
+}
+
+/** Renders and sends one delivery. Returns its new state, or `null` if it is obsolete. Never rejects. */
+export async function attemptDelivery(
+  context: AppContext,
+  delivery: EmailDeliveryRow,
+): Promise<EmailDeliveryRow | null> {
+  const { mailer, clock, logger, settings } = context;
+  const attempt = {
+    ...delivery,
+    attemptCount: delivery.attemptCount + 1,
+    firstAttemptAt: delivery.firstAttemptAt ?? getTimestamp(clock),
+  };
+  let isRendered = false;
+  try {
+    const content = await RENDERER_BY_KIND[delivery.kind](context, delivery);
+    if (!content) return null;
+    isRendered = true;
+    attempt.subject = content.subject;
+    await mailer.sendMessage({
+      ...content,
+      to: delivery.recipientEmail,
+      messageId: `<${delivery.id}@${new URL(settings.publicUrl).hostname}>`,
+    });
+    return { ...attempt, status: 'sent', sentAt: getTimestamp(clock), lastError: null };
+  } catch (error) {
+    const { id: deliveryId, attemptCount } = attempt;
+    logger.warn({ err: error, deliveryId, attemptCount }, 'e-mail attempt failed');
+    return recordFailure(
+      attempt,
+      isRendered ? serialiseError(error).message : RENDER_ERROR_MESSAGE,
+    );
+  }
+}
