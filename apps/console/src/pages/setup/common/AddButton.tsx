@@ -1,0 +1,13 @@
+import { Button } from '@mantine/core';
+import { mdiPlus } from '@mdi/js';
+import { Icon } from '../../../components/Icon';
+
+interface AddButtonProps {
+  variant?: 'outline';
+  onClick: () => void;
+  children: string;
+}
+
+export function AddButton(props: AddButtonProps) {
+  return <Button leftSection={<Icon path={mdiPlus} />} {...props} />;
+}

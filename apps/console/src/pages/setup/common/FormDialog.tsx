@@ -1,0 +1,68 @@
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+
+interface FormDialogProps {
+  title: string;
+  submitLabel?: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isSaving?: boolean;
+  /** While `true`, only the dialog's own buttons close it, so that a slip loses no input. */
+  isDirty?: boolean;
+  onSubmit: NonNullable<ComponentProps<'form'>['onSubmit']>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted, so that each opening starts with fresh state. */
+export function FormDialog({
+  title,
+  submitLabel = 'Save',
+  cancelLabel = 'Cancel',
+  isDestructive,
+  isSaving,
+  isDirty,
+  onSubmit,
+  onClose,
+  children,
+}: FormDialogProps) {
+  // Mantine returns the focus when `opened` becomes false, but not when the dialog unmounts.
+  const [opener] = useState(() => {
+    const menuButtonId = document.activeElement
+      ?.closest('[role=menu]')
+      ?.getAttribute('aria-labelledby');
+    return menuButtonId ? document.getElementById(menuButtonId) : document.activeElement;
+  });
+  useEffect(() => () => (opener instanceof HTMLElement ? opener.focus() : undefined), [opener]);
+
+  return (
+    <Modal
+      opened
+      title={title}
+      size="34rem"
+      onClose={onClose}
+      closeOnClickOutside={!isDirty}
+      closeOnEscape={!isDirty}
+    >
+      <form
+        noValidate
+        onSubmit={(event) => {
+          event.preventDefault();
+          onSubmit(event);
+        }}
+      >
+        <Stack>
+          {children}
+          <Group justify="flex-end" gap="xs" mt={4}>
+            <Button variant="outline" onClick={onClose}>
+              {cancelLabel}
+            </Button>
+            <Button type="submit" color={isDestructive ? 'red' : undefined} loading={isSaving}>
+              {submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Modal>
+  );
+}

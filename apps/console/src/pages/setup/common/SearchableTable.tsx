@@ -1,0 +1,79 @@
+import { Checkbox, Group, Stack, TextInput } from '@mantine/core';
+import { mdiMagnify } from '@mdi/js';
+import { normaliseSearchText } from '@tallywalk/core';
+import { useMemo, useState } from 'react';
+import type { Column } from '../../../components/DataTable';
+import { EmptyState } from '../../../components/EmptyState';
+import { formatNumber } from '../../../components/formatNumber';
+import { Icon } from '../../../components/Icon';
+import { PagedTable } from '../../../components/PagedTable';
+
+interface SearchableTableProps<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: Row[];
+  /** Must be stable between renders, because the search index depends on it. */
+  getSearchText: (row: Row) => string;
+  /** Rows that are listed only on request, and the adjective for them. */
+  isHidden: (row: Row) => boolean;
+  hiddenLabel?: string;
+}
+
+export function SearchableTable<Row extends { id: string }>({
+  rows,
+  getSearchText,
+  isHidden,
+  hiddenLabel = 'archived',
+  ...tableProps
+}: SearchableTableProps<Row>) {
+  const [search, setSearch] = useState('');
+  const [showsHiddenRows, setShowsHiddenRows] = useState(false);
+  const searchTexts = useMemo(
+    () => rows.map((row) => normaliseSearchText(getSearchText(row))),
+    [rows, getSearchText],
+  );
+  const words = normaliseSearchText(search).split(/\s+/);
+  const matches = rows.filter((_, index) =>
+    words.every((word) => searchTexts[index]?.includes(word)),
+  );
+  const hiddenMatchCount = matches.filter(isHidden).length;
+  const visibleRows = showsHiddenRows ? matches : matches.filter((row) => !isHidden(row));
+  const searchLabel = `Search ${tableProps.label.toLowerCase()}`;
+
+  return (
+    <Stack gap="xs">
+      <Group justify="space-between" gap="xs">
+        <TextInput
+          type="search"
+          aria-label={searchLabel}
+          placeholder={searchLabel}
+          leftSection={<Icon path={mdiMagnify} />}
+          flex="0 1 22rem"
+          value={search}
+          onChange={(event) => setSearch(event.currentTarget.value)}
+        />
+        {rows.some(isHidden) && (
+          <Checkbox
+            label={`Show ${hiddenLabel} (${formatNumber(hiddenMatchCount)})`}
+            py="sm"
+            checked={showsHiddenRows}
+            onChange={(event) => setShowsHiddenRows(event.currentTarget.checked)}
+          />
+        )}
+      </Group>
+      {visibleRows.length > 0 ? (
+        <PagedTable key={search} {...tableProps} rows={visibleRows} getRowKey={(row) => row.id} />
+      ) : (
+        <EmptyState
+          icon={mdiMagnify}
+          title={search.trim() ? 'Nothing matches' : `All are ${hiddenLabel}`}
+          description={
+            hiddenMatchCount > 0
+              ? `Tick “Show ${hiddenLabel}” to see more.`
+              : 'Check the spelling, or try fewer words.'
+          }
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import type { BootstrapReply } from '@tallywalk/core';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import kebabCase from 'lodash/kebabCase.js';
+import { bootstrapQuery } from '../../../api/bootstrap';
+import { requestJson } from '../../../api/client';
+import { showError, showSuccess } from '../../../components/notifications';
+
+type ArchivableListName = 'sites' | 'areas' | 'templates';
+type ListName = ArchivableListName | 'users' | 'escalationRules';
+type SetupRecord<Name extends ListName> = BootstrapReply[Name][number];
+
+/** Returns a function that writes one record, and puts the reply into the cached set-up data. */
+export function useSaveRecord<Name extends ListName>(listName: Name) {
+  const queryClient = useQueryClient();
+  return async (id: string, body: unknown, method: 'PUT' | 'DELETE' = 'PUT') => {
+    const path = `/admin/${kebabCase(listName)}/${id}`;
+    const record = await requestJson<SetupRecord<Name>>(path, { method, body });
+    await queryClient.cancelQueries(bootstrapQuery);
+    queryClient.setQueryData(bootstrapQuery.queryKey, (reply) => {
+      if (!reply) return reply;
+      const records: { id: string }[] = reply[listName];
+      const index = records.findIndex((entry) => entry.id === id);
+      return {
+        ...reply,
+        [listName]: index < 0 ? [...records, record] : records.with(index, record),
+      };
+    });
+    return record;
+  };
+}
+
+export function useToggleArchived<Name extends ArchivableListName>(listName: Name) {
+  const saveRecord = useSaveRecord(listName);
+  return useMutation({
+    mutationFn: (record: SetupRecord<Name>) =>
+      saveRecord(record.id, { ...record, archived: !record.archived }),
+    onSuccess: ({ name, archived }) =>
+      showSuccess(`${name} is ${archived ? 'archived' : 'restored'}`),
+    onError: (error) => showError(error),
+  });
+}

@@ -1,0 +1,70 @@
+import { ActionIcon, Fieldset, Group, MultiSelect, NativeSelect, TextInput } from '@mantine/core';
+import type { UseFormReturnType } from '@mantine/form';
+import { mdiTrashCanOutline } from '@mdi/js';
+import { useSetupData } from '../../../api/bootstrap';
+import { Icon } from '../../../components/Icon';
+import { DELAY_UNITS } from './describeRule';
+import type { RuleValues } from './ruleValues';
+
+const MAX_VISIBLE_OPTION_COUNT = 100;
+
+interface LevelFieldsProps {
+  form: UseFormReturnType<RuleValues>;
+  levelIndex: number;
+}
+
+export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
+  const path = `levels.${levelIndex}`;
+  // The body has one field for the two inputs of the delay.
+  const delayErrorPath = `${path}.afterMinutesOverdue`;
+  const selectedUserIds = form.values.levels[levelIndex]?.notifyUserIds ?? [];
+  const userOptions = useSetupData()
+    .users.filter(({ id, active }) => active || selectedUserIds.includes(id))
+    .map(({ id, name, active }) => ({ value: id, label: active ? name : `${name} (deactivated)` }));
+
+  return (
+    <Fieldset legend={<strong>Level {levelIndex + 1}</strong>} p="sm" pt={4}>
+      <Group
+        gap="xs"
+        align="flex-start"
+        wrap="nowrap"
+        onChange={() => form.clearFieldError(delayErrorPath)}
+      >
+        <TextInput
+          label="Overdue by"
+          inputMode="decimal"
+          flex={1}
+          {...form.getInputProps(`${path}.delay`)}
+          data-path={delayErrorPath}
+          error={form.errors[delayErrorPath]}
+        />
+        <NativeSelect
+          label="Unit"
+          flex={1}
+          data={DELAY_UNITS.map((unit) => ({ value: unit, label: `${unit}s` }))}
+          {...form.getInputProps(`${path}.unit`)}
+        />
+        <ActionIcon
+          aria-label={`Remove level ${levelIndex + 1}`}
+          color="red"
+          mt={26}
+          onClick={() => form.removeListItem('levels', levelIndex)}
+        >
+          <Icon path={mdiTrashCanOutline} />
+        </ActionIcon>
+      </Group>
+      <MultiSelect
+        label="People to e-mail"
+        placeholder={selectedUserIds.length > 0 ? undefined : 'The admins'}
+        mt="xs"
+        searchable
+        hidePickedOptions
+        limit={MAX_VISIBLE_OPTION_COUNT}
+        nothingFoundMessage="Nobody else matches"
+        comboboxProps={{ keepMounted: false, shadow: 'md' }}
+        data={userOptions}
+        {...form.getInputProps(`${path}.notifyUserIds`)}
+      />
+    </Fieldset>
+  );
+}

@@ -1,0 +1,38 @@
+import {
+  mdiAccountMultipleOutline,
+  mdiArrowUpBoldOutline,
+  mdiCogOutline,
+  mdiEmailOutline,
+  mdiFormatListChecks,
+  mdiOfficeBuildingOutline,
+} from '@mdi/js';
+import type { ComponentType } from 'react';
+import type { RouteObject } from 'react-router';
+import type { NavigationEntry } from '../../shell/navigation';
+
+export { FailedEmailBanner } from './email-log/FailedEmailBanner';
+
+export const SETUP_NAVIGATION: NavigationEntry[] = [
+  { to: '/sites', label: 'Sites and areas', icon: mdiOfficeBuildingOutline },
+  { to: '/templates', label: 'Templates', icon: mdiFormatListChecks },
+  { to: '/users', label: 'Users', icon: mdiAccountMultipleOutline },
+  { to: '/escalation-rules', label: 'Escalation rules', icon: mdiArrowUpBoldOutline },
+  { to: '/emails', label: 'E-mail log', icon: mdiEmailOutline },
+  { to: '/organisation', label: 'Organisation', icon: mdiCogOutline },
+];
+
+const PAGE_LOADER_BY_PATH: Record<string, () => Promise<ComponentType>> = {
+  sites: async () => (await import('./sites/SitesPage')).SitesPage,
+  'sites/import': async () => (await import('./sites/AreaImportPage')).AreaImportPage,
+  'sites/:id': async () => (await import('./sites/SitePage')).SitePage,
+  templates: async () => (await import('./templates/TemplatesPage')).TemplatesPage,
+  'templates/:id': async () => (await import('./templates/TemplatePage')).TemplatePage,
+  users: async () => (await import('./users/UsersPage')).UsersPage,
+  'escalation-rules': async () => (await import('./escalation-rules/RulesPage')).RulesPage,
+  emails: async () => (await import('./email-log/EmailLogPage')).EmailLogPage,
+  organisation: async () => (await import('./organisation/OrganisationPage')).OrganisationPage,
+};
+
+export const setupRoutes = Object.entries(PAGE_LOADER_BY_PATH).map(
+  ([path, loadPage]): RouteObject => ({ path, lazy: { Component: loadPage } }),
+);

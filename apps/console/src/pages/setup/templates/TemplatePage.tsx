@@ -1,0 +1,138 @@
+import { Button, Group, Stack, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { mdiContentPaste, mdiFormatListChecks } from '@mdi/js';
+import { LIMITS, type Template, templateBodySchema } from '@tallywalk/core';
+import { flushSync } from 'react-dom';
+import { useNavigate, useParams, useSearchParams } from 'react-router';
+import { useSetupData } from '../../../api/bootstrap';
+import { Icon } from '../../../components/Icon';
+import { MessagePage } from '../../../components/MessagePage';
+import { PageHeader } from '../../../components/PageHeader';
+import { SectionCard } from '../../../components/SectionCard';
+import { AddButton } from '../common/AddButton';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
+import { useSaveRecord } from '../common/useSaveRecord';
+import { useSetupForm } from '../common/useSetupForm';
+import { ItemList } from './ItemList';
+import { PasteLabelsDialog } from './PasteLabelsDialog';
+import {
+  buildTemplateBody,
+  createItemValues,
+  createTemplateCopy,
+  createTemplateValues,
+} from './templateValues';
+
+const LIST_LINK = { to: '/templates', label: 'All templates' };
+
+function TemplateForm({ template, original }: { template?: Template; original?: Template }) {
+  const navigate = useNavigate();
+  const [isPasteDialogOpen, pasteDialog] = useDisclosure();
+  const { form, handleSubmit, isSaving } = useSetupForm({
+    id: template?.id,
+    initialValues: createTemplateValues(template ?? (original && createTemplateCopy(original))),
+    bodySchema: templateBodySchema,
+    buildBody: (values) => buildTemplateBody(values, template),
+    saveRecord: useSaveRecord('templates'),
+    onSaved: () => navigate(LIST_LINK.to),
+  });
+  const { items } = form.values;
+  const labelledItems = items.filter((item) => item.label.trim() !== '');
+
+  function addItem() {
+    flushSync(() => form.setFieldValue('items', [...items, createItemValues('', items.at(-1))]));
+    form.getInputNode(`items.${items.length}.label`)?.focus();
+  }
+
+  function addLabels(labels: string[]) {
+    const pastedItems = labels.map((label) => createItemValues(label, items.at(-1)));
+    form.setFieldValue('items', [...labelledItems, ...pastedItems]);
+    form.clearErrors();
+    pasteDialog.close();
+  }
+
+  return (
+    <>
+      <PageHeader
+        title={template?.name ?? 'New template'}
+        subtitle={
+          template &&
+          `Version ${template.version}. Changes apply to new inspections, never to past scores.`
+        }
+        backLink={LIST_LINK}
+      />
+      <form onSubmit={handleSubmit} noValidate>
+        <Stack>
+          <SectionCard>
+            <Group align="flex-start">
+              <TextInput label="Name" flex="1 1 16rem" {...form.getInputProps('name')} />
+              <TextInput
+                label="Pass mark (0 to 100)"
+                inputMode="decimal"
+                w="11rem"
+                {...form.getInputProps('passThreshold')}
+              />
+            </Group>
+          </SectionCard>
+          <SectionCard
+            title={`Items (${items.length})`}
+            description="Inspectors see them in this order. A weight of 2 counts twice in the score."
+          >
+            <ItemList form={form} />
+            <Group gap="xs" mt="sm">
+              <AddButton variant="outline" onClick={addItem}>
+                Add item
+              </AddButton>
+              <Button
+                variant="outline"
+                leftSection={<Icon path={mdiContentPaste} />}
+                onClick={pasteDialog.open}
+              >
+                Paste a list
+              </Button>
+            </Group>
+          </SectionCard>
+          <Group
+            justify="flex-end"
+            pos="sticky"
+            bottom={0}
+            py="xs"
+            mt={-10}
+            bg="var(--colour-card)"
+            style={{ zIndex: 2 }}
+          >
+            <Button type="submit" loading={isSaving}>
+              Save template
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+      {isPasteDialogOpen && (
+        <PasteLabelsDialog
+          maxLabelCount={LIMITS.templateItemCount - labelledItems.length}
+          onAdd={addLabels}
+          onClose={pasteDialog.close}
+        />
+      )}
+      <UnsavedChangesGuard isDirty={form.isDirty} />
+    </>
+  );
+}
+
+export function TemplatePage() {
+  const { templateById } = useSetupData();
+  const { id = '' } = useParams();
+  const [searchParams] = useSearchParams();
+  const template = templateById.get(id);
+  if (!template && id !== 'new') {
+    return (
+      <MessagePage
+        pageTitle="Template"
+        icon={mdiFormatListChecks}
+        title="This template wasn’t found"
+        link={LIST_LINK}
+      />
+    );
+  }
+  const original = templateById.get(searchParams.get('copyOf') ?? '');
+  return <TemplateForm key={id} template={template} original={original} />;
+}

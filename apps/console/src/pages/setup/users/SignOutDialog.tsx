@@ -1,0 +1,37 @@
+import { Text } from '@mantine/core';
+import type { User } from '@tallywalk/core';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { requestJson } from '../../../api/client';
+import { markSessionExpired, useCurrentUser } from '../../../api/session';
+import { showError, showSuccess } from '../../../components/notifications';
+import { FormDialog } from '../common/FormDialog';
+
+export function SignOutDialog({ user, onClose }: { user: User; onClose: () => void }) {
+  const queryClient = useQueryClient();
+  const currentUser = useCurrentUser();
+  const signOut = useMutation({
+    mutationFn: () => requestJson(`/admin/users/${user.id}/sign-out`, { method: 'POST' }),
+    onSuccess: () => {
+      showSuccess(`${user.name} is signed out everywhere`);
+      onClose();
+      if (user.id === currentUser.id) markSessionExpired(queryClient);
+    },
+    onError: (error) => showError(error),
+  });
+
+  return (
+    <FormDialog
+      title={`Sign ${user.name} out everywhere?`}
+      submitLabel="Sign out everywhere"
+      isDestructive
+      isSaving={signOut.isPending}
+      onSubmit={() => signOut.mutate()}
+      onClose={onClose}
+    >
+      <Text>
+        Use this for a lost phone. Every phone and browser stops syncing until they sign in again.
+        Work that a phone hasn’t sent stays on it until then.
+      </Text>
+    </FormDialog>
+  );
+}
