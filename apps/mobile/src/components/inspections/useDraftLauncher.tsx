@@ -17,17 +17,20 @@ export function useDraftLauncher() {
   const showSnackbar = useSnackbar();
   const [staleDraft, setStaleDraft] = useState<Draft>();
 
+  const findRunRoute = () =>
+    navigation.getState().routes.find((route) => route.name === 'InspectionRun');
+
   /** Drops the pickers from the stack, so that Back leads from the run to Home. */
   function showDraft(draftId: string) {
     setStaleDraft(undefined);
     const { routes } = navigation.getState();
-    const runRoute = routes.find((route) => route.name === 'InspectionRun');
+
     navigation.dispatch(
       CommonActions.reset({
         index: 1,
         routes: [
           ...routes.slice(0, 1).map(({ key, name }) => ({ key, name })),
-          { key: runRoute?.key, name: 'InspectionRun', params: { draftId } },
+          { key: findRunRoute()?.key, name: 'InspectionRun', params: { draftId } },
         ],
       }),
     );
@@ -52,7 +55,8 @@ export function useDraftLauncher() {
       draft={staleDraft}
       onContinue={() => showDraft(staleDraft.id)}
       onRestart={() => launchDraft((state) => state.restartDraft(staleDraft.id))}
-      onDismiss={() => setStaleDraft(undefined)}
+      // After a change of template, the run below has no draft left to return to.
+      onDismiss={() => (findRunRoute() ? showDraft(staleDraft.id) : setStaleDraft(undefined))}
     />
   );
   return { launchDraft, staleDraftDialog };

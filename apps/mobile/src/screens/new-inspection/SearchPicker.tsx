@@ -16,7 +16,7 @@ import {
 } from '../../constants/strings/newInspection';
 import { PinnedBarTheme } from '../../theme';
 import { useStyles } from './newInspectionStyles';
-import { listRecentFirst, type PickerRow } from './pickerRows';
+import { listRecentFirst } from './pickerRows';
 import { ResultList } from './ResultList';
 
 interface SearchPickerProps<Entry> {
@@ -47,7 +47,7 @@ export function SearchPicker<Entry extends { id: string }>({
 
   return (
     <>
-      <AutocompleteInput<PickerRow<Entry>>
+      <AutocompleteInput
         data={rows}
         value={query}
         onChangeText={setQuery}

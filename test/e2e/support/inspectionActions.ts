@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+export function getButton(phone: Page, name: string | RegExp) {
+  return phone.getByRole('button', { name, exact: true });
+}
+
+export function getDialogButton(phone: Page, name: string) {
+  return phone.getByRole('dialog').getByRole('button', { name, exact: true });
+}
+
+/** Skips the screens lower in the stack, which stay in the document. */
+export function getVisibleText(phone: Page, text: string | RegExp) {
+  return phone.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Matches a list row by its title alone. */
+export function getRow(phone: Page, title: string) {
+  return phone.getByRole('button').filter({ has: phone.getByText(title, { exact: true }) });
+}
+
+export function getRating(phone: Page, itemNumber: number, rating: number | 'N/A') {
+  const name = `Item ${itemNumber}, ${rating === 'N/A' ? rating : `${rating} of 5`}`;
+  return phone.getByRole('radio', { name, exact: true });
+}
+
+export function getNote(phone: Page, itemNumber: number) {
+  return phone.getByRole('textbox', { name: `Note for Item ${itemNumber}`, exact: true });
+}
+
+/** Goes from Home to the run screen. */
+export async function startInspection(phone: Page, { site, area, template }) {
+  await getButton(phone, 'New inspection').tap();
+  for (const { name } of [site, area, template]) await getRow(phone, name).tap();
+}
+
+/** Rates the first items, in order. */
+export async function rateItems(phone: Page, ratings: (number | 'N/A')[]) {
+  for (const [index, rating] of ratings.entries()) await getRating(phone, index + 1, rating).tap();
+}
+
+/** Goes from the run screen to the inspection's detail. */
+export async function submitInspection(phone: Page) {
+  await getButton(phone, 'Submit').tap();
+  await getDialogButton(phone, 'Submit').tap();
+  await getButton(phone, 'Next area here').waitFor();
+}
