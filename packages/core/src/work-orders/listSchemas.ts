@@ -1,32 +1,27 @@
 import { z } from 'zod';
 import { idSchema } from '../common';
 import { EMAIL_STATUSES } from '../inspections';
+import { createParameterSchema, limitParameterSchema } from '../reports';
 import { PRIORITIES, WORK_ORDER_STATUSES, workOrderSummarySchema } from './workOrderSchemas';
 
 const DEFAULT_PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 200;
-
-/** A query parameter for which an empty value means the same as none. */
-function createFilterSchema<Schema extends z.ZodType>(schema: Schema) {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
-}
 
 const pageQueryShape = {
-  cursor: createFilterSchema(z.string().max(200)),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  cursor: createParameterSchema(z.string().max(200)),
+  limit: limitParameterSchema.transform((limit) => limit ?? DEFAULT_PAGE_SIZE),
 };
 
 export const workOrderListQuerySchema = z.object({
   /** `active` is `open` or `in_progress`. */
-  status: createFilterSchema(z.enum(['active', ...WORK_ORDER_STATUSES])),
-  siteId: createFilterSchema(idSchema),
-  assigneeId: createFilterSchema(idSchema),
-  inspectionId: createFilterSchema(idSchema),
-  priority: createFilterSchema(z.enum(PRIORITIES)),
+  status: createParameterSchema(z.enum(['active', ...WORK_ORDER_STATUSES])),
+  siteId: createParameterSchema(idSchema),
+  assigneeId: createParameterSchema(idSchema),
+  inspectionId: createParameterSchema(idSchema),
+  priority: createParameterSchema(z.enum(PRIORITIES)),
   /** `true` keeps active orders past their due time; `false` is no filter. */
-  overdue: createFilterSchema(z.stringbool()),
+  overdue: createParameterSchema(z.stringbool()),
   /** `true` keeps active orders at level 1 or above; `false` is no filter. */
-  escalated: createFilterSchema(z.stringbool()),
+  escalated: createParameterSchema(z.stringbool()),
   ...pageQueryShape,
 });
 export type WorkOrderListQuery = z.infer<typeof workOrderListQuerySchema>;
@@ -85,7 +80,7 @@ export const emailDeliverySchema = z.object({
 export type EmailDelivery = z.infer<typeof emailDeliverySchema>;
 
 export const emailLogQuerySchema = z.object({
-  status: createFilterSchema(z.enum(EMAIL_STATUSES)),
+  status: createParameterSchema(z.enum(EMAIL_STATUSES)),
   ...pageQueryShape,
 });
 export type EmailLogQuery = z.infer<typeof emailLogQuerySchema>;

@@ -61,6 +61,9 @@ export const emailDeliveries = pgTable(
     index('email_deliveries_queue')
       .on(table.queueRank, table.nextAttemptAt)
       .where(sql`status = 'pending'`),
+    index('email_deliveries_account')
+      .on(table.orgId, table.userId, table.kind, table.createdAt)
+      .where(sql`user_id is not null`),
     index('email_deliveries_log').on(table.orgId, table.createdAt, table.id),
     index('email_deliveries_failed')
       .on(table.orgId, table.createdAt, table.id)

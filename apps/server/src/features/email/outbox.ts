@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
+import type { Change } from '../../db/changeLog';
 import type { Queryable } from '../../db/database';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
 import type { EmailContent } from './mailer';
@@ -31,4 +32,16 @@ export async function queueEmails(
       .insert(emailDeliveries)
       .values(emailChunk.map((email) => ({ ...email, createdAt: now, nextAttemptAt: now })));
   }
+}
+
+/** Returns the record that shows the status of a delivery, for the change feed. */
+export function getStatusChanges({
+  kind,
+  inspectionId,
+  workOrderId,
+}: Pick<EmailDeliveryRow, 'kind' | 'inspectionId' | 'workOrderId'>): Change[] {
+  if (inspectionId) return [{ entity: 'inspection', entityId: inspectionId }];
+  return kind === 'escalation' && workOrderId
+    ? [{ entity: 'work_order', entityId: workOrderId }]
+    : [];
 }

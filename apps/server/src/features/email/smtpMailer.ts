@@ -1,9 +1,16 @@
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import type { Settings } from '../../settings';
 import type { Mailer } from './mailer';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 const MAX_CONNECTION_COUNT = 10;
+const ENCODED_WORD_LENGTH = 52;
+
+/** Nodemailer leaves ASCII as it is, and readers would decode text that resembles an encoded word. */
+function encodeSubject(subject: string): string {
+  return subject.includes('=?') ? encodeWord(subject, 'B', ENCODED_WORD_LENGTH) : subject;
+}
 
 /** `timeoutMs` bounds each wait for the mail server: look-up, connection, greeting and reply. */
 export function createSmtpMailer(
@@ -25,9 +32,10 @@ export function createSmtpMailer(
   });
 
   return {
-    async sendMessage({ to, ...message }) {
+    async sendMessage({ to, subject, ...message }) {
       await transport.sendMail({
         ...message,
+        subject: encodeSubject(subject),
         from: mailFrom,
         // An address object is never parsed as a list of addresses.
         to: { name: '', address: to },

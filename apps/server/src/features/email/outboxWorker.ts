@@ -1,0 +1,54 @@
+import clamp from 'lodash/clamp.js';
+import type { AppContext } from '../../context';
+import { sendDeliveryBatch } from './deliveryBatch';
+
+/** Finds due retries, and rows that another process has queued. */
+const POLL_INTERVAL_MS = 1000;
+const MAX_CONCURRENT_BATCH_COUNT = 3;
+
+/**
+ * Sends the outbox until stopped. Batches overlap, so one slow recipient does not stop the queue.
+ * `stop` resolves once the batches in progress are stored.
+ */
+export function startOutboxWorker(context: AppContext): { stop(): Promise<void> } {
+  const { db, events, logger } = context;
+  // A batch holds one connection during SMTP, while its renderers and the routes need others.
+  const maxBatchCount = clamp(
+    Math.floor(db.$client.options.max / 3),
+    1,
+    MAX_CONCURRENT_BATCH_COUNT,
+  );
+  const runningBatches = new Set<Promise<void>>();
+  let isBatchRequested = false;
+  let isStopped = false;
+
+  function requestBatch(): void {
+    isBatchRequested = true;
+    if (isStopped || runningBatches.size >= maxBatchCount) return;
+    isBatchRequested = false;
+    const batch = sendDeliveryBatch(context, requestBatch)
+      .catch((error: unknown) => {
+        logger.error({ err: error }, 'e-mail batch failed');
+        // The next poll retries, so that a database fault cannot resend messages in a tight loop.
+        isBatchRequested = false;
+      })
+      .then(() => {
+        runningBatches.delete(batch);
+        if (isBatchRequested) requestBatch();
+      });
+    runningBatches.add(batch);
+  }
+
+  const pollTimer = setInterval(requestBatch, POLL_INTERVAL_MS);
+  events.on('emailQueued', requestBatch);
+  requestBatch();
+
+  return {
+    async stop() {
+      isStopped = true;
+      clearInterval(pollTimer);
+      events.off('emailQueued', requestBatch);
+      await Promise.all(runningBatches);
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { formatFullTime } from '@tallywalk/core';
+import { getOrganisation } from '../setup/setupQueries';
+import { renderEmail } from './layout';
+import type { EmailRenderer } from './outbox';
+
+export const renderTestEmail: EmailRenderer = async ({ db, settings }, delivery) => {
+  const organisation = await getOrganisation(db, delivery.orgId);
+  return renderEmail({
+    subject: 'Test e-mail from Tallywalk',
+    organisationName: organisation.name,
+    heading: 'E-mail is working',
+    blocks: [
+      {
+        type: 'paragraph',
+        text: 'Scores, work orders and escalations are sent the same way as this message. Use the button to check that links work too.',
+      },
+      { type: 'button', label: 'Open the console', url: `${settings.publicUrl}/console/` },
+    ],
+    footer: `You asked for this test on ${formatFullTime(delivery.createdAt, organisation.timeZone)}.`,
+  });
+};

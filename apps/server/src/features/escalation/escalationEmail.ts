@@ -1,0 +1,65 @@
+import {
+  canReadWorkOrder,
+  formatDuration,
+  isActiveStatus,
+  isOverdue,
+  type EscalationReason,
+} from '@tallywalk/core';
+import { renderEmail, type EmailBlock } from '../email/layout';
+import type { EmailRenderer } from '../email/outbox';
+import {
+  buildActionBlock,
+  buildDetailBlocks,
+  buildNoteBlock,
+  loadWorkOrderView,
+  type WorkOrderView,
+} from '../work-orders/workOrderView';
+
+function describeReason(reason: EscalationReason, level: number, siteName: string): string {
+  return {
+    level: `you are on level ${level} of the escalation rule for ${siteName}`,
+    admin: `you are an admin, and level ${level} of the escalation rule for ${siteName} has no active user`,
+    assignee: 'this work order is assigned to you',
+    creator: 'you created this work order',
+  }[reason];
+}
+
+function buildBanner(view: WorkOrderView, level: number, nowMs: number): EmailBlock {
+  const { order, recipient } = view;
+  const title = `Escalated to level ${level}`;
+  // A retried message can be rendered after the order has been dealt with.
+  if (!isOverdue(order, nowMs)) {
+    const outcome = isActiveStatus(order.status) ? 'given a new due time' : order.status;
+    const text = `This work order was overdue, and has since been ${outcome}.`;
+    return { type: 'banner', tone: 'primary', title, text };
+  }
+  const lateness = formatDuration(nowMs - Date.parse(order.dueAt));
+  const subject =
+    recipient.id === order.assigneeId ? 'You have' : `${view.getUserName(order.assigneeId)} has`;
+  const progress = order.status === 'open' ? 'not started it' : 'started it, but not completed it';
+  const text = `This work order is ${lateness} overdue. ${subject} ${progress}.`;
+  return { type: 'banner', tone: 'error', title, text };
+}
+
+export const renderEscalationEmail: EmailRenderer = async (context, delivery) => {
+  const view = await loadWorkOrderView(context, delivery);
+  if (!view || !delivery.escalation) return null;
+  const { order, recipient } = view;
+  const { level, reason } = delivery.escalation;
+  const latestNote = order.events.findLast((event) => event.type === 'note' && event.byUserId);
+  return renderEmail({
+    subject: `Escalated to level ${level}: ${order.title}`,
+    organisationName: view.organisation.name,
+    heading: order.title,
+    blocks: [
+      buildBanner(view, level, context.clock.getTimeMs()),
+      buildActionBlock(view),
+      // A level can name a user whose role may not read the order's history.
+      latestNote &&
+        canReadWorkOrder(recipient, order) &&
+        buildNoteBlock(latestNote, view, 'Latest note'),
+      ...buildDetailBlocks(view),
+    ],
+    footer: `You get this e-mail because ${describeReason(reason, level, view.siteName)}.`,
+  });
+};

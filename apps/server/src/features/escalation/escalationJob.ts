@@ -1,0 +1,178 @@
+import { randomUUID } from 'node:crypto';
+import {
+  getEscalationReasons,
+  getNextEscalation,
+  type NextEscalation,
+  type User,
+  type WorkOrder,
+  type WorkOrderEvent,
+} from '@tallywalk/core';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import { getTimestamp, MINUTE_MS } from '../../clock';
+import type { AppContext } from '../../context';
+import { recordChanges } from '../../db/changeLog';
+import type { Queryable, Transaction } from '../../db/database';
+import { escalationRules, sites, workOrders } from '../../db/schema';
+import { listUsers } from '../accounts/userQueries';
+import { queueEmails, type QueuedEmail } from '../email/outbox';
+import { ACTIVE_CONDITION, matchWorkOrders } from '../work-orders/workOrderQueries';
+
+/** Bounds how long a transaction holds order rows and the organisation's change counter. */
+const BATCH_SIZE = 200;
+/** Covers the spread between the servers' starts of the same scheduled run. */
+const SAME_RUN_WINDOW_MS = MINUTE_MS;
+
+type JobContext = Pick<AppContext, 'db' | 'clock'> & Partial<Pick<AppContext, 'events'>>;
+type Candidate = Pick<WorkOrder, 'id' | 'escalationLevel'>;
+type LockedOrder = Pick<WorkOrder, 'id' | 'orgId' | 'assigneeId' | 'createdById' | 'events'>;
+
+const SITE_JOIN = and(eq(sites.orgId, workOrders.orgId), eq(sites.id, workOrders.siteId));
+const RULE_JOIN = and(
+  eq(escalationRules.orgId, sites.orgId),
+  eq(escalationRules.id, sites.escalationRuleId),
+);
+
+/** Narrows the search without locks. `getNextEscalation` decides, once a row is locked. */
+function findCandidates(db: Queryable, now: string) {
+  const { orgId, id, escalationLevel, dueAt } = workOrders;
+  const minutesOverdue = sql`(${escalationRules.levels} -> ${escalationLevel} ->> 'afterMinutesOverdue')::int`;
+  return db
+    .select({ orgId, id, escalationLevel })
+    .from(workOrders)
+    .innerJoin(sites, SITE_JOIN)
+    .innerJoin(escalationRules, RULE_JOIN)
+    .where(
+      and(
+        ACTIVE_CONDITION,
+        lt(dueAt, now),
+        sql`${dueAt} + make_interval(mins => ${minutesOverdue}) < ${now}`,
+      ),
+    )
+    .orderBy(dueAt, id);
+}
+
+function lockCandidates(transaction: Transaction, orgId: string, ids: string[]) {
+  // Locking in id order keeps concurrent runs from deadlocking.
+  return transaction
+    .select({ order: workOrders, levels: escalationRules.levels })
+    .from(workOrders)
+    .innerJoin(sites, SITE_JOIN)
+    .innerJoin(escalationRules, RULE_JOIN)
+    .where(matchWorkOrders(orgId, ids))
+    .orderBy(workOrders.id)
+    .for('update', { of: workOrders });
+}
+
+function buildEscalation(order: LockedOrder, next: NextEscalation, users: User[], now: string) {
+  const { level } = next;
+  const eventId = randomUUID();
+  const reasonByUserId = getEscalationReasons(order, next.notifyUserIds, users);
+  const latestEventAt = order.events.at(-1)?.at ?? now;
+  const event: WorkOrderEvent = {
+    id: eventId,
+    workOrderId: order.id,
+    type: 'escalated',
+    byUserId: null,
+    text: `Escalated to level ${level}`,
+    // The event is appended, so its time must keep the history sorted.
+    at: latestEventAt > now ? latestEventAt : now,
+    fromStatus: null,
+    toStatus: null,
+    escalation: {
+      level,
+      recipients: [...reasonByUserId.keys()].map((userId) => ({ userId, status: 'pending' })),
+    },
+  };
+  const emails = users.flatMap((user): QueuedEmail[] => {
+    const reason = reasonByUserId.get(user.id);
+    if (!reason) return [];
+    const recipient = { orgId: order.orgId, userId: user.id, recipientEmail: user.email };
+    const escalation = { eventId, level, reason };
+    return [{ ...recipient, kind: 'escalation', workOrderId: order.id, escalation }];
+  });
+  return { event, emails };
+}
+
+/** Writes the levels, their events and their e-mails in one transaction. Returns the count. */
+function escalateBatch(
+  { db, clock }: JobContext,
+  orgId: string,
+  candidates: Candidate[],
+  skipsEscalatedAfter: string | undefined,
+): Promise<number> {
+  const foundLevelById = new Map(candidates.map((order) => [order.id, order.escalationLevel]));
+  const isRecentEscalation = ({ escalation, at }: WorkOrderEvent) =>
+    escalation && skipsEscalatedAfter !== undefined && at > skipsEscalatedAfter;
+
+  return db.transaction(async (transaction) => {
+    const users = await listUsers(transaction, orgId);
+    const rows = await lockCandidates(transaction, orgId, [...foundLevelById.keys()]);
+    const now = getTimestamp(clock);
+    const escalations = rows.flatMap(({ order, levels }) => {
+      const next = getNextEscalation(order, { levels });
+      if (!next || next.thresholdMs >= Date.parse(now)) return [];
+      const isRaisedByAnotherRun =
+        order.escalationLevel !== foundLevelById.get(order.id) ||
+        order.events.some(isRecentEscalation);
+      return isRaisedByAnotherRun ? [] : buildEscalation(order, next, users, now);
+    });
+
+    const events = escalations.map(({ event }) => event);
+    await transaction.execute(sql`
+      update work_orders
+      set escalation_level = escalation_level + 1, events = events || event
+      from jsonb_array_elements(${JSON.stringify(events)}::jsonb) as event
+      where ${matchWorkOrders(orgId, [...foundLevelById.keys()])}
+        and id = (event ->> 'workOrderId')::uuid`);
+    await queueEmails(
+      transaction,
+      clock,
+      escalations.flatMap(({ emails }) => emails),
+    );
+    await recordChanges(
+      transaction,
+      orgId,
+      events.map((event) => ({ entity: 'work_order', entityId: event.workOrderId })),
+    );
+    return escalations.length;
+  });
+}
+
+/**
+ * Raises each order that is past its next level by one level, and returns their count. An order
+ * with an `escalated` event later than `skipsEscalatedAfter` is left alone.
+ */
+export async function runEscalations(
+  context: JobContext,
+  skipsEscalatedAfter?: string,
+): Promise<number> {
+  const candidates = await findCandidates(context.db, getTimestamp(context.clock));
+  let escalatedCount = 0;
+  for (const [orgId, orgCandidates] of Object.entries(groupBy(candidates, 'orgId'))) {
+    for (const batch of chunk(orgCandidates, BATCH_SIZE)) {
+      escalatedCount += await escalateBatch(context, orgId, batch, skipsEscalatedAfter);
+      context.events?.emit('emailQueued');
+    }
+  }
+  return escalatedCount;
+}
+
+export const ESCALATION_CRON_PATTERN = '*/5 * * * *';
+
+/**
+ * Returns the job for one process: its first call is the run at start-up. Every server starts the
+ * later runs at about the same time, and together they raise an order by one level only.
+ */
+export function createEscalationJob(): (context: AppContext) => Promise<void> {
+  let isStartUpRun = true;
+  return async function runEscalationJob(context) {
+    const skipsEscalatedAfter = isStartUpRun
+      ? undefined
+      : getTimestamp(context.clock, -SAME_RUN_WINDOW_MS);
+    isStartUpRun = false;
+    const escalatedCount = await runEscalations(context, skipsEscalatedAfter);
+    if (escalatedCount > 0) context.logger.info({ escalatedCount }, 'work orders escalated');
+  };
+}

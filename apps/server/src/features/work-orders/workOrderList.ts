@@ -1,0 +1,78 @@
+import type {
+  WorkOrderCountsQuery,
+  WorkOrderCountsReply,
+  WorkOrderListQuery,
+  WorkOrderListReply,
+} from '@tallywalk/core';
+import { and, count, desc, eq, getTableColumns, gt, lt, sql, type SQL } from 'drizzle-orm';
+import sumBy from 'lodash/sumBy.js';
+import { getTimestamp } from '../../clock';
+import type { AppContext } from '../../context';
+import { matchAfterCursor, splitPage } from '../../db/keysetPages';
+import { workOrders } from '../../db/schema';
+import { ACTIVE_CONDITION } from './workOrderQueries';
+
+type WorkOrderFilter = Omit<WorkOrderListQuery, 'cursor' | 'limit'>;
+
+const EQUALITY_FILTERS = ['siteId', 'assigneeId', 'inspectionId', 'priority'] as const;
+
+function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL | undefined {
+  return and(
+    ...EQUALITY_FILTERS.map((name) =>
+      filter[name] ? eq(workOrders[name], filter[name]) : undefined,
+    ),
+    status && status !== 'active' ? eq(workOrders.status, status) : undefined,
+    status === 'active' || filter.overdue || filter.escalated ? ACTIVE_CONDITION : undefined,
+    filter.overdue ? lt(workOrders.dueAt, now) : undefined,
+    filter.escalated ? gt(workOrders.escalationLevel, 0) : undefined,
+  );
+}
+
+export async function listWorkOrders(
+  { db, clock }: AppContext,
+  orgId: string,
+  { cursor, limit, ...filter }: WorkOrderListQuery,
+): Promise<WorkOrderListReply> {
+  const { events, writes, ...summaryColumns } = getTableColumns(workOrders);
+  const rows = await db
+    .select(summaryColumns)
+    .from(workOrders)
+    .where(
+      and(
+        eq(workOrders.orgId, orgId),
+        matchFilter(filter, getTimestamp(clock)),
+        matchAfterCursor(workOrders.createdAt, workOrders.id, cursor),
+      ),
+    )
+    .orderBy(desc(workOrders.createdAt), desc(workOrders.id))
+    .limit(limit + 1);
+  const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.createdAt);
+  return { workOrders: pageRows, nextCursor };
+}
+
+export async function countWorkOrders(
+  { db, clock }: AppContext,
+  orgId: string,
+  filter: WorkOrderCountsQuery,
+): Promise<WorkOrderCountsReply> {
+  const now = getTimestamp(clock);
+  const countMatches = (countFilter: WorkOrderFilter) =>
+    sql`count(*) filter (where ${matchFilter(countFilter, now)})`.mapWith(Number);
+  const sites = await db
+    .select({
+      siteId: workOrders.siteId,
+      activeCount: count(),
+      overdueCount: countMatches({ overdue: true }),
+      escalatedCount: countMatches({ escalated: true }),
+    })
+    .from(workOrders)
+    .where(and(eq(workOrders.orgId, orgId), matchFilter({ ...filter, status: 'active' }, now)))
+    .groupBy(workOrders.siteId)
+    .orderBy(workOrders.siteId);
+  return {
+    activeCount: sumBy(sites, 'activeCount'),
+    overdueCount: sumBy(sites, 'overdueCount'),
+    escalatedCount: sumBy(sites, 'escalatedCount'),
+    sites,
+  };
+}

@@ -1,0 +1,115 @@
+import {
+  canReadWorkOrder,
+  formatCount,
+  formatFullTime,
+  getEventText,
+  hasPermission,
+  PRIORITY_LABELS,
+  WORK_ORDER_STATUS_LABELS,
+  type Organisation,
+  type User,
+  type WorkOrder,
+  type WorkOrderEvent,
+} from '@tallywalk/core';
+import { and, eq } from 'drizzle-orm';
+import compact from 'lodash/compact.js';
+import type { AppContext } from '../../context';
+import { areas, organisations, sites, workOrders, type EmailDeliveryRow } from '../../db/schema';
+import { listUsers } from '../accounts/userQueries';
+import type { EmailBlock } from '../email/layout';
+import { matchWorkOrders } from './workOrderQueries';
+
+/** A work order with its names, as an e-mail shows it to one recipient. */
+export interface WorkOrderView {
+  order: WorkOrder;
+  organisation: Organisation;
+  /** `Staff kitchen, Harbour Office`, or the site's name alone. */
+  locationName: string;
+  siteName: string;
+  recipient: User;
+  getUserName: (userId: string) => string;
+  consoleUrl: string;
+}
+
+/** Returns `null` when the recipient has been deactivated since the delivery was queued. */
+export async function loadWorkOrderView(
+  { db, settings }: AppContext,
+  { orgId, workOrderId, userId, notification }: EmailDeliveryRow,
+): Promise<WorkOrderView | null> {
+  const [row] = await db
+    .select({
+      order: workOrders,
+      organisation: organisations,
+      siteName: sites.name,
+      areaName: areas.name,
+    })
+    .from(workOrders)
+    .innerJoin(organisations, eq(organisations.id, orgId))
+    .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, workOrders.siteId)))
+    .leftJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, workOrders.areaId)))
+    .where(matchWorkOrders(orgId, compact([workOrderId])));
+  if (!row) return null;
+
+  const { order, organisation, siteName, areaName } = row;
+  const userIds = [userId, notification?.authorId, order.assigneeId, order.createdById];
+  const authorIds = order.events.map((event) => event.byUserId);
+  const users = await listUsers(db, orgId, compact([...userIds, ...authorIds]));
+  const recipient = users.find((user) => user.id === userId);
+  if (!recipient?.active) return null;
+  return {
+    order,
+    organisation,
+    locationName: compact([areaName, siteName]).join(', '),
+    siteName,
+    recipient,
+    getUserName: (id) => users.find((user) => user.id === id)?.name ?? 'Someone',
+    consoleUrl: `${settings.publicUrl}/console/work-orders/${order.id}`,
+  };
+}
+
+/** Tells the recipient where to act, which depends on what their role may open. */
+export function buildActionBlock(view: WorkOrderView): EmailBlock | null {
+  const { order, recipient } = view;
+  if (hasPermission(recipient.role, 'useConsole')) {
+    return { type: 'button', label: 'Open the work order', url: view.consoleUrl };
+  }
+  if (!canReadWorkOrder(recipient, order)) return null;
+  const tabName = recipient.id === order.assigneeId ? 'Assigned to me' : 'Created by me';
+  return {
+    type: 'paragraph',
+    text: `Find it in the Tallywalk app, under Work orders, ${tabName}.`,
+  };
+}
+
+export function buildDetailBlocks(view: WorkOrderView): EmailBlock[] {
+  const { order, getUserName } = view;
+  const fields: [string, string][] = [
+    ['Where', view.locationName],
+    ['Due', formatFullTime(order.dueAt, view.organisation.timeZone)],
+    ['Priority', PRIORITY_LABELS[order.priority]],
+    ['Status', WORK_ORDER_STATUS_LABELS[order.status]],
+    ['Assigned to', getUserName(order.assigneeId)],
+    ['Created by', getUserName(order.createdById)],
+  ];
+  if (order.photoIds.length > 0) {
+    fields.push(['Photos', `${formatCount(order.photoIds.length, 'photo')} in Tallywalk`]);
+  }
+  const blocks: EmailBlock[] = [{ type: 'fields', fields }];
+  if (order.description) {
+    blocks.unshift({ type: 'quote', title: 'Description', text: order.description });
+  }
+  return blocks;
+}
+
+/** Returns `null` for an event that has neither text nor photos from a user. */
+export function buildNoteBlock(
+  event: WorkOrderEvent,
+  { getUserName }: WorkOrderView,
+  titlePrefix = 'Note',
+): EmailBlock | null {
+  if (event.byUserId === null || (event.type !== 'note' && event.type !== 'status')) return null;
+  const photoText = event.photoIds && `(${formatCount(event.photoIds.length, 'photo')} added)`;
+  const text = compact([getEventText(event), photoText]).join('\n');
+  const title = `${titlePrefix} from ${getUserName(event.byUserId)}`;
+  return text ? { type: 'quote', title, text } : null;
+}

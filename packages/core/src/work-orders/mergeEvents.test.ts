@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import {
+  applyWrite,
+  assignee,
+  buildEdit,
+  buildNote,
+  buildTransition,
+  createOrder,
+  creator,
+  getTime,
+  otherAssignee,
+  supervisor,
+} from '../../../../test/support/workOrderFixtures';
+import { getWorkOrderTransitions } from './permissions';
+import { workOrderBodySchema } from './workOrderSchemas';
+
+const matchCode = (code) => expect.objectContaining({ code });
+const createEvent = (fields) => ({ id: randomUUID(), type: 'status', at: getTime(10), ...fields });
+const createBody = (order, fields) =>
+  workOrderBodySchema.parse({ ...order, updatedAt: getTime(10), ...fields });
+
+describe('transitions', () => {
+  it.each([
+    ['start', [], [assignee, supervisor]],
+    ['cancel', [], [creator, supervisor]],
+    ['cancel', ['start'], [creator, supervisor]],
+    ['complete', ['start'], [assignee, supervisor]],
+    ['close', ['start', 'complete'], [creator, supervisor]],
+    ['reopen', ['start', 'complete'], [supervisor]],
+  ])('offers and accepts %s after %j for the permitted users only', (name, history, permitted) => {
+    const order = createOrder(...history);
+    const body = buildTransition(order, name, 10);
+    for (const user of [creator, assignee, otherAssignee, supervisor]) {
+      const isPermitted = permitted.includes(user);
+      expect(getWorkOrderTransitions(user, order).includes(name)).toBe(isPermitted);
+      if (isPermitted) expect(applyWrite(order, user, body).status).toBe(body.status);
+      else expect(() => applyWrite(order, user, body)).toThrow(matchCode('forbidden'));
+    }
+  });
+
+  it.each([
+    [
+      'an illegal transition',
+      { events: [createEvent({ fromStatus: 'open', toStatus: 'closed' })] },
+    ],
+    [
+      'a fromStatus that the order never had',
+      { events: [createEvent({ fromStatus: 'completed', toStatus: 'closed' })] },
+    ],
+    ['a new status without an event', { status: 'cancelled' }],
+    ['an earlier status without an event', { status: 'open' }],
+    [
+      'status in changedFields without an event',
+      { status: 'open', events: [], changedFields: ['status'] },
+    ],
+  ])('refuses %s', (_title, fields) => {
+    const order = createOrder('start');
+    expect(() => applyWrite(order, supervisor, createBody(order, fields))).toThrow(
+      matchCode('invalid_transition'),
+    );
+  });
+
+  it('accepts an edit of an outdated copy without changedFields, and keeps the status', () => {
+    const copy = createOrder();
+    const started = applyWrite(copy, assignee, buildTransition(copy, 'start', 5));
+    const order = applyWrite(started, supervisor, createBody(copy, { priority: 'high' }));
+    expect(order).toMatchObject({ status: 'in_progress', priority: 'high' });
+  });
+
+  it('infers an omitted fromStatus and toStatus', () => {
+    const copy = createOrder();
+    const events = [createEvent({}), createEvent({})];
+    const body = createBody(copy, { status: 'completed', completionNote: 'Done', events });
+    expect(applyWrite(copy, assignee, body).events.slice(1)).toMatchObject([
+      { fromStatus: 'open', toStatus: 'in_progress' },
+      { fromStatus: 'in_progress', toStatus: 'completed' },
+    ]);
+  });
+
+  it('requires a completion note that is more than white space', () => {
+    const order = createOrder('start');
+    const events = [createEvent({ text: 'Completed' })];
+    const body = createBody(order, { status: 'completed', completionNote: ' \n', events });
+    const expectedError = matchCode('completion_note_required');
+    expect(() => applyWrite(order, assignee, body)).toThrow(expectedError);
+    expect(() => buildTransition(order, 'complete', 5, { note: ' ' })).toThrow(expectedError);
+  });
+
+  it('keeps a completion that follows a cancellation in the history only', () => {
+    const copy = createOrder('start');
+    const cancelled = applyWrite(copy, creator, buildTransition(copy, 'cancel', 5));
+    const order = applyWrite(cancelled, assignee, buildTransition(copy, 'complete', 10));
+    expect(order.status).toBe('cancelled');
+    expect(order.events.at(-1).toStatus).toBe('completed');
+  });
+
+  it('takes completionNote from the latest completion', () => {
+    const copy = createOrder('start');
+    const order = applyWrite(copy, supervisor, buildTransition(copy, 'complete', 9, { note: 'B' }));
+    const earlierWrite = buildTransition(copy, 'complete', 8, { note: 'A' });
+    expect(applyWrite(order, assignee, earlierWrite).completionNote).toBe('B');
+  });
+});
+
+it('drops an escalated event from a client, and keeps other false claims as notes', () => {
+  const copy = createOrder();
+  const events = ['escalated', 'reassigned', 'created'].map((type) => createEvent({ type }));
+  const order = applyWrite(copy, assignee, createBody(copy, { events }));
+  expect(order.events.map((event) => event.type)).toEqual(['created', 'note', 'note']);
+});
+
+describe('a former assignee', () => {
+  const copy = createOrder();
+  const start = buildTransition(copy, 'start', 20);
+  const photoIds = [randomUUID()];
+  const completion = buildTransition(applyWrite(copy, assignee, start), 'complete', 30, {
+    photoIds,
+  });
+
+  function applyAfterReassignment(minute, bodies) {
+    const reassignment = buildEdit(copy, { assigneeId: otherAssignee.id }, minute);
+    const reassigned = applyWrite(copy, supervisor, reassignment);
+    return bodies.reduce((order, body) => applyWrite(order, assignee, body), reassigned);
+  }
+
+  it('completes the order with transitions dated before the reassignment', () => {
+    expect(applyAfterReassignment(40, [start, completion])).toMatchObject({
+      status: 'completed',
+      assigneeId: otherAssignee.id,
+    });
+  });
+
+  it('has transitions dated after the reassignment kept as notes, with text and photos', () => {
+    const order = applyAfterReassignment(10, [start, completion]);
+    expect(order).toMatchObject({ status: 'open', completionNote: null, photoIds });
+    expect(order.events.at(-1)).toMatchObject({ type: 'note', text: 'Hinge replaced', photoIds });
+  });
+
+  it('can add a note, but cannot cancel', () => {
+    const note = buildNote(copy, { text: 'Key is at reception' }, 20);
+    expect(applyAfterReassignment(10, [note]).events.at(-1).text).toBe('Key is at reception');
+    expect(() => applyAfterReassignment(10, [buildTransition(copy, 'cancel', 5)])).toThrow(
+      matchCode('forbidden'),
+    );
+  });
+});

@@ -1,0 +1,106 @@
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { DAY_MS } from '../../apps/server/src/clock';
+import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { createTestServer } from '../support/testServer';
+import {
+  createWorkOrderScenario,
+  getSubjectsByName,
+  sendDueEmails,
+} from '../support/workOrderScenario';
+
+let server, scenario;
+beforeAll(async () => {
+  server = await createTestServer();
+  scenario = await createWorkOrderScenario(server);
+});
+afterAll(() => server.close());
+
+const createOrder = (fields = {}) => scenario.createOrder({ title: 'Leak', ...fields });
+
+async function collectSubjects(operation) {
+  await sendDueEmails(server);
+  await operation();
+  return getSubjectsByName(await sendDueEmails(server), scenario.users);
+}
+
+it('tells the assignee of a new order once, however often it is sent', async () => {
+  const subjects = await collectSubjects(async () => {
+    const order = await createOrder();
+    await scenario.sendRequest(scenario.creator, 'PUT', `/workorders/${order.id}`, order);
+  });
+  expect(subjects).toEqual({ Abel: 'Assigned to you: Leak' });
+});
+
+it('tells neither the author nor an inactive user', async () => {
+  const inactiveUser = await scenario.org.createUser({ active: false });
+  for (const { id } of [scenario.creator, inactiveUser]) {
+    expect(await collectSubjects(() => createOrder({ assigneeId: id }))).toEqual({});
+  }
+});
+
+it.each([
+  ['the title', () => ({ title: 'Drip' }), {}],
+  ['the priority', () => ({ priority: 'urgent' }), { Abel: 'Priority now Urgent: Leak' }],
+  [
+    'the due time',
+    () => ({ dueAt: server.clock.getTimestamp(DAY_MS) }),
+    { Abel: 'New due time: Leak' },
+  ],
+  [
+    'the assignee and the priority',
+    () => ({ assigneeId: scenario.otherAssignee.id, priority: 'urgent' }),
+    { Omar: 'Urgent, assigned to you: Leak', Abel: 'Reassigned: Leak' },
+  ],
+])(
+  'sends the expected messages for an edit of %s',
+  async (_title, getChanges, expectedSubjects) => {
+    const order = await createOrder();
+    expect(
+      await collectSubjects(() => scenario.editOrder(scenario.supervisor, order, getChanges())),
+    ).toEqual(expectedSubjects);
+  },
+);
+
+it.each([
+  ['supervisor', { Ines: 'New note: Leak', Abel: 'New note: Leak' }],
+  ['assignee', { Ines: 'New note: Leak' }],
+])('tells the other parties of a note by the %s', async (authorKey, expectedSubjects) => {
+  const order = await createOrder();
+  expect(
+    await collectSubjects(() =>
+      scenario.addNote(scenario[authorKey], order, { text: 'Part ordered' }),
+    ),
+  ).toEqual(expectedSubjects);
+});
+
+it.each([
+  ['start', [], {}],
+  [
+    'complete',
+    ['start'],
+    { Ines: 'Completed: Leak', Abel: 'Completed: Leak', Sara: 'Completed: Leak' },
+  ],
+  ['cancel', [], { Ines: 'Cancelled: Leak', Abel: 'Cancelled: Leak', Sara: 'Cancelled: Leak' }],
+  ['reopen', ['start', 'complete'], { Abel: 'Reopened: Leak' }],
+  ['close', ['start', 'complete'], {}],
+])(
+  'sends the expected messages for %s on an escalated order',
+  async (transition, history, expectedSubjects) => {
+    const { admin } = scenario;
+    const overdueOrder = await scenario.createOverdueOrder(11, { title: 'Leak' });
+    await runEscalations(server.context);
+    const order = await scenario.applyTransitions(admin, overdueOrder, ...history);
+    expect(
+      await collectSubjects(() => scenario.applyTransitions(admin, order, transition)),
+    ).toEqual(expectedSubjects);
+  },
+);
+
+it('announces no completion that arrives after a cancellation', async () => {
+  const { assignee, creator } = scenario;
+  const order = await scenario.applyTransitions(assignee, await createOrder(), 'start');
+  await scenario.applyTransitions(creator, order, 'cancel');
+  expect(
+    await collectSubjects(() => scenario.applyTransitions(assignee, order, 'complete')),
+  ).toEqual({});
+});

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+import { MINUTE_MS } from '../../apps/server/src/clock';
+import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
+import { startOutboxWorker } from '../../apps/server/src/features/email/outboxWorker';
+import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { createEmail } from '../support/factories';
+import { createTestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
+import { createWorkOrderScenario, sendDueEmails } from '../support/workOrderScenario';
+
+let server;
+beforeAll(async () => {
+  server = await createTestServer();
+});
+afterAll(() => server.close());
+
+async function queueScoreEmails(recipientCount) {
+  const recipientEmails = Array.from({ length: recipientCount }, () => createEmail());
+  const scenario = await createWorkOrderScenario(server, { recipientEmails });
+  const body = scenario.org.createInspectionBody();
+  await scenario.sendRequest(scenario.creator, 'PUT', `/inspections/${randomUUID()}`, body);
+  return { ...scenario, recipientEmails };
+}
+
+const countMessages = (address) => server.mailer.getMessagesTo(address).length;
+
+it('is woken by a commit, and drains a backlog without its poll timer', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  const worker = startOutboxWorker(server.context);
+  vi.useRealTimers();
+  const { recipientEmails } = await queueScoreEmails(75);
+  await waitUntil(() => recipientEmails.every(countMessages));
+  await worker.stop();
+  expect(new Set(recipientEmails.map(countMessages))).toEqual(new Set([1]));
+});
+
+it('sends an escalation ahead of a backlog of score e-mails', async () => {
+  onTestFinished(() => sendDueEmails(server));
+  const { createOverdueOrder, supervisor, recipientEmails } = await queueScoreEmails(50);
+  server.clock.advanceTime(MINUTE_MS);
+  await createOverdueOrder(11);
+  await runEscalations(server.context);
+  await sendDeliveryBatch(server.context);
+  expect(countMessages(supervisor.email)).toBe(1);
+  expect(recipientEmails.filter(countMessages).length).toBeLessThan(10);
+});
+
+it('accepts writes and sends other messages while one message is stalled', async () => {
+  const { createOrder, assignee, recipientEmails } = await queueScoreEmails(1);
+  let releaseMessage;
+  async function sendMessage(message) {
+    if (message.to === recipientEmails[0])
+      await new Promise((resolve) => (releaseMessage = resolve));
+    await server.mailer.sendMessage(message);
+  }
+  const worker = startOutboxWorker({ ...server.context, mailer: { sendMessage } });
+  await waitUntil(() => releaseMessage);
+  await createOrder();
+  await waitUntil(() => countMessages(assignee.email));
+
+  const stopPromise = worker.stop();
+  releaseMessage();
+  await stopPromise;
+  expect(countMessages(recipientEmails[0])).toBe(1);
+  expect(await sendDueEmails(server)).toEqual([]);
+});
+
+it('uses one Message-ID for every attempt of a delivery, and another for each recipient', async () => {
+  await queueScoreEmails(2);
+  server.mailer.isOffline = true;
+  await sendDueEmails(server);
+  const failedIds = server.mailer.attempts.slice(-2).map((message) => message.messageId);
+  server.mailer.isOffline = false;
+  server.clock.advanceTime(5 * MINUTE_MS);
+  const sentIds = (await sendDueEmails(server)).map((message) => message.messageId);
+  expect(sentIds.sort()).toEqual(failedIds.sort());
+  expect(new Set(sentIds).size).toBe(2);
+});
