@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildCreateWrite, changesReplySchema } from '@tallywalk/core';
-import sharp from 'sharp';
 import { expect } from 'vitest';
 
 export function expectError(reply, status, code) {
   expect([reply.status, reply.body?.error?.code]).toEqual([status, code]);
-}
-
-export function createJpeg(background = 'red') {
-  return sharp({ create: { width: 64, height: 48, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
 }
 
 export function putInspection(

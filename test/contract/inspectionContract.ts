@@ -1,7 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { inspectionSchema } from '@tallywalk/core';
 import { expect, it } from 'vitest';
-import { createJpeg, expectError, putInspection } from './calls';
+import { createImage } from '../support/testImages';
+import { expectError, putInspection } from './calls';
 import { RECIPIENT_EMAILS } from './targets';
 
 const postPhoto = ({ request, inspector }, id, file) =>
@@ -103,7 +104,7 @@ export function defineInspectionTests() {
     organisation,
   }) => {
     const photoId = randomUUID();
-    const file = await createJpeg();
+    const file = await createImage().jpeg().toBuffer();
     const refusal = await putInspection(organisation, { photoIds: [photoId] });
     expectError(refusal, 422, 'photo_missing');
     expect(refusal.body.error.details).toEqual({ photoIds: [photoId] });
@@ -120,11 +121,15 @@ export function defineInspectionTests() {
     organisation,
   }) => {
     const photoId = randomUUID();
-    const file = await createJpeg();
+    const file = await createImage().jpeg().toBuffer();
     const { body: stored } = await postPhoto(organisation, photoId, file);
 
     expect((await postPhoto(organisation, photoId, file)).body).toEqual(stored);
-    expectError(await postPhoto(organisation, photoId, await createJpeg('blue')), 409, 'conflict');
+    expectError(
+      await postPhoto(organisation, photoId, await createImage(32, 32).jpeg().toBuffer()),
+      409,
+      'conflict',
+    );
     expectError(
       await postPhoto(organisation, randomUUID(), file.subarray(0, -20)),
       415,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeServer } from '../support/fakeServer';
 import { createTestClock } from '../support/testClock';
+import { createPhotoForm } from '../support/testImages';
 import { createTestServer } from '../support/testServer';
 
 export const RECIPIENT_EMAILS = ['client@example.org', 'manager@example.org'];
@@ -13,10 +14,11 @@ async function startRealTarget() {
   const server = await createTestServer();
 
   function request(method, path, { file = undefined, ...options } = {}) {
-    if (!file) return server.request(method, path, options);
-    const body = new FormData();
-    body.append('file', new Blob([file], { type: 'image/jpeg' }), 'photo.jpg');
-    return server.request(method, path, { ...options, body });
+    return server.request(
+      method,
+      path,
+      file ? { ...options, body: createPhotoForm(file) } : options,
+    );
   }
 
   async function createOrganisation() {

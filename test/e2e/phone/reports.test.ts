@@ -1,0 +1,69 @@
+import { addDays, getCalendarDay } from '@tallywalk/core';
+import { createUploader } from '../../support/consoleRecords';
+import { expect, expectAccessible, pickDate, setSwitches, test } from '../support';
+import { selectOption } from '../support/fieldActions';
+import {
+  getButton,
+  getRow,
+  getVisibleText,
+  rateItems,
+  startInspection,
+  submitInspection,
+} from '../support/inspectionActions';
+
+async function expectTotals(phone, averageScore, inspectionCount) {
+  for (const name of [`Average score, ${averageScore}`, `Inspections, ${inspectionCount}`]) {
+    await expect(phone.getByRole('group', { name, exact: true })).toBeVisible();
+  }
+}
+
+test('acceptance check 9: Reports', async ({ openPhone, organisation, server }) => {
+  const { uploadInspection } = createUploader(server, organisation);
+  await uploadInspection({ ratings: [4, 3], ageDays: 20 });
+  await uploadInspection({ ratings: [4, 4], ageDays: 10 });
+  await uploadInspection({ ratings: [5, 4] });
+  await uploadInspection({ ratings: [1, 1], ageDays: 40 });
+  const phone = await openPhone(organisation.inspector);
+  await getButton(phone, 'Reports').tap();
+
+  await expect(phone.getByRole('tab', { selected: true })).toHaveText('30 days');
+  await expect(getRow(phone, organisation.site.name)).toContainText(/3 inspections\s*80\.0/);
+  await expect(getVisibleText(phone, 'Showing data on this device')).toBeVisible();
+  await expectAccessible(phone);
+
+  await phone.getByRole('tab', { name: '90 days' }).tap();
+  await expectTotals(phone, '65.0', 4);
+  await getRow(phone, '90.0 Pass').tap();
+  await expect(getVisibleText(phone, '4 / 5')).toBeVisible();
+});
+
+test('counts an unsent inspection offline, by template and for a custom range', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
+  const safetyTemplate = await organisation.createTemplate({ name: 'Safety' });
+  await createUploader(server, organisation).uploadInspection({
+    template: safetyTemplate,
+    ratings: [3, 3],
+    ageDays: 10,
+  });
+  const phone = await openPhone(organisation.inspector);
+  await getRow(phone, '60.0 Fail').waitFor();
+  await setSwitches(phone, { airplaneMode: true });
+  await startInspection(phone, organisation);
+  await rateItems(phone, [5, 5]);
+  await submitInspection(phone);
+  await getButton(phone, 'Home').tap();
+  await getButton(phone, 'Reports').tap();
+  await expectTotals(phone, '80.0', 2);
+
+  await selectOption(phone, 'Template', 'Safety');
+  await expectTotals(phone, '60.0', 1);
+
+  await phone.getByRole('tab', { name: 'Custom' }).tap();
+  await getButton(phone, /^From, /).tap();
+  await pickDate(phone, addDays(getCalendarDay(Date.now(), 'UTC'), -5));
+  await expect(getVisibleText(phone, /^No inspections on these days/)).toBeVisible();
+  await expectAccessible(phone);
+});
