@@ -2,10 +2,10 @@
 import { join } from 'node:path';
 import { LOGO, PALETTE } from '@tallywalk/core';
 import sharp from 'sharp';
-import { ROOT_DIRECTORY } from './paths';
+import { MOBILE_DIRECTORY } from './paths';
 
 const SIDE_PX = 1024;
-const ASSETS_DIRECTORY = join(ROOT_DIRECTORY, 'apps/mobile/src/assets');
+const ASSETS_DIRECTORY = join(MOBILE_DIRECTORY, 'src/assets');
 const ICON_BACKGROUND = `
   <rect width="100%" height="100%" fill="${PALETTE.primary}"/>
   <path d="M0 800Q560 880 1024 520V1024H0Z" fill="${PALETTE.primaryDark}"/>`;

@@ -1,11 +1,9 @@
-import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { glob } from 'tinyglobby';
-import { runExpoCommand } from './expoCli';
+import { getExpoCommand, getViteCommand, runCommand } from './commands';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, '.cache', 'web-builds');
@@ -62,22 +60,20 @@ async function getCachedBuild(
 export function getPhoneBuild(): Promise<string> {
   const sourcePatterns = ['apps/mobile/src', 'dev/phone', 'dev/app.json'];
   return getCachedBuild('phone', sourcePatterns, (outputDirectory) =>
-    runExpoCommand(DEV_DIRECTORY, [
-      'export',
-      '--platform=web',
-      '--no-minify',
-      `--output-dir=${outputDirectory}`,
-    ]),
+    runCommand(
+      getExpoCommand(DEV_DIRECTORY, [
+        'export',
+        '--platform=web',
+        '--no-minify',
+        `--output-dir=${outputDirectory}`,
+      ]),
+    ),
   );
 }
 
 /** Resolves to a directory with the production build of the current sources. */
 export function getConsoleBuild(): Promise<string> {
-  const vitePath = join(ROOT_DIRECTORY, 'node_modules/vite/bin/vite.js');
   return getCachedBuild('console', ['apps/console'], (outputDirectory) =>
-    promisify(execFile)(process.execPath, [vitePath, 'build', '--outDir', outputDirectory], {
-      cwd: join(ROOT_DIRECTORY, 'apps/console'),
-      env: { ...process.env, NODE_ENV: 'production' },
-    }),
+    runCommand(getViteCommand(['build', '--outDir', outputDirectory])),
   );
 }

@@ -11,6 +11,11 @@
   visibility: hidden;
 }
 
+/* On a device, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .large-text [data-scalable='true'] {
   font-size: var(--large-font-size) !important;
   line-height: var(--large-line-height) !important;

@@ -1,0 +1,52 @@
+import { eq } from 'drizzle-orm';
+import { createContext, type AppContext } from '../../apps/server/src/context';
+import { createDatabase, type Database, type Transaction } from '../../apps/server/src/db/database';
+import { organisations, users } from '../../apps/server/src/db/schema';
+import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
+import type { Mailer } from '../../apps/server/src/features/email/mailer';
+import { createLogger } from '../../apps/server/src/logger';
+import { loadSetup } from './loadSetup';
+import { planTimeline } from './timeline';
+import { DEMO_USERS } from './users';
+
+/** Past e-mails are recorded as sent, and go nowhere. */
+const DISCARDING_MAILER: Mailer = { sendMessage: async () => {}, close() {} };
+const UNUSED_MAIL_SETTINGS = { publicUrl: 'http://localhost', mailFrom: '', trustedProxies: [] };
+
+async function replayHistory(db: Database, logger: AppContext['logger'], timeZone: string) {
+  const nowMs = Date.now();
+  let replayTimeMs = nowMs;
+  const context = createContext({
+    db,
+    logger,
+    clock: { getTimeMs: () => replayTimeMs },
+    mailer: DISCARDING_MAILER,
+    settings: UNUSED_MAIL_SETTINGS,
+  });
+  for (const step of planTimeline(context, await loadSetup(context, timeZone), nowMs)) {
+    replayTimeMs = step.timeMs;
+    await step.run();
+    await sendDeliveryBatch(context);
+  }
+}
+
+/**
+ * Loads the demo organisation through the server's own write functions, in one transaction,
+ * unless the database already has an organisation. Resolves to whether the demo logins exist.
+ */
+export async function loadDemoData(databaseUrl: string, timeZone: string): Promise<boolean> {
+  const logger = createLogger('warn');
+  // The pool has one connection that never expires, so every query and nested transaction runs
+  // between this BEGIN and COMMIT. Closing it earlier rolls everything back.
+  const db = createDatabase(databaseUrl, logger, 1);
+  db.$client.options.idleTimeoutMillis = 0;
+  db.transaction = (operation) => operation(db as unknown as Transaction);
+  try {
+    await db.execute('begin; lock table organisations in exclusive mode');
+    if ((await db.$count(organisations)) === 0) await replayHistory(db, logger, timeZone);
+    await db.execute('commit');
+    return (await db.$count(users, eq(users.email, DEMO_USERS.admin.email))) > 0;
+  } finally {
+    await db.$client.end();
+  }
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import type { Template } from '@tallywalk/core';
+import mapValues from 'lodash/mapValues.js';
+import type { AppContext } from '../../apps/server/src/context';
+import { saveUser } from '../../apps/server/src/features/accounts/userWrites';
+import type { AuthenticatedUser } from '../../apps/server/src/features/auth/authenticator';
+import { createOrganisation } from '../../apps/server/src/features/auth/createOrganisation';
+import {
+  saveArea,
+  saveEscalationRule,
+  saveSite,
+  saveTemplate,
+} from '../../apps/server/src/features/setup/setupWrites';
+import { DEMO_RULES, DEMO_SITES, type DemoSite } from './sites';
+import { DEMO_TEMPLATES, type DemoItem, type DemoTemplate } from './templates';
+import { DEMO_PASSWORD, DEMO_USERS, type UserKey } from './users';
+
+/** A stored area, with the template that it is inspected against. */
+export interface DemoLocation {
+  site: DemoSite;
+  siteId: string;
+  areaId: string;
+  areaCode: string;
+  template: Template;
+  demoItems: DemoItem[];
+}
+
+export interface DemoSetup {
+  timeZone: string;
+  users: Record<UserKey, AuthenticatedUser>;
+  locations: DemoLocation[];
+}
+
+function buildTemplate(orgId: string, demoTemplate: DemoTemplate): Template {
+  const { name, passThreshold, maxRating } = demoTemplate;
+  const items = demoTemplate.items.map(({ label, weight = 1 }, order) => {
+    return { id: randomUUID(), label, maxRating, weight, order };
+  });
+  return { id: randomUUID(), orgId, name, passThreshold, items, version: 1, archived: false };
+}
+
+export async function loadSetup(context: AppContext, timeZone: string): Promise<DemoSetup> {
+  const { db } = context;
+  const { admin } = await createOrganisation(db, {
+    name: 'Larkfield Facilities',
+    timeZone,
+    adminName: DEMO_USERS.admin.name,
+    adminEmail: DEMO_USERS.admin.email,
+    adminPassword: null,
+  });
+  const { orgId } = admin;
+
+  const users = mapValues(DEMO_USERS, (user): AuthenticatedUser =>
+    user.role === 'admin' ? admin : { ...user, id: randomUUID(), orgId, active: true },
+  );
+  for (const { id, name, email, role, active } of Object.values(users)) {
+    await saveUser(context, { orgId, id }, { name, email, role, active, password: DEMO_PASSWORD });
+  }
+
+  const rules = mapValues(DEMO_RULES, ({ name, levels }) => ({
+    id: randomUUID(),
+    orgId,
+    name,
+    levels: levels.map(({ afterMinutesOverdue, notifyUsers }) => ({
+      afterMinutesOverdue,
+      notifyUserIds: notifyUsers.map((userKey) => users[userKey].id),
+    })),
+  }));
+  for (const rule of Object.values(rules)) await saveEscalationRule(db, rule);
+
+  const templates = mapValues(DEMO_TEMPLATES, (template) => buildTemplate(orgId, template));
+  for (const template of Object.values(templates)) await saveTemplate(db, template);
+
+  const locations: DemoLocation[] = [];
+  const createRecord = () => ({ id: randomUUID(), orgId, archived: false });
+  for (const site of DEMO_SITES) {
+    const { id: siteId } = await saveSite(db, {
+      ...createRecord(),
+      name: site.name,
+      recipientEmails: site.recipientEmails,
+      escalationRuleId: site.rule && rules[site.rule].id,
+    });
+    for (const [code, name, templateKey] of site.areas) {
+      const { id: areaId } = await saveArea(db, { ...createRecord(), siteId, name, code });
+      const template = templates[templateKey];
+      const demoItems = DEMO_TEMPLATES[templateKey].items;
+      locations.push({ site, siteId, areaId, areaCode: code, template, demoItems });
+    }
+  }
+  return { timeZone, users, locations };
+}

@@ -1,0 +1,109 @@
+import type { TemplateKey } from './templates';
+import type { UserKey } from './users';
+
+interface DemoRule {
+  name: string;
+  levels: { afterMinutesOverdue: number; notifyUsers: UserKey[] }[];
+}
+
+export const DEMO_RULES = {
+  standard: {
+    name: 'Standard',
+    levels: [
+      { afterMinutesOverdue: 60, notifyUsers: ['supervisor'] },
+      { afterMinutesOverdue: 480, notifyUsers: ['admin'] },
+      { afterMinutesOverdue: 2880, notifyUsers: ['supervisor', 'admin'] },
+    ],
+  },
+  clinical: {
+    name: 'Clinical sites',
+    levels: [
+      { afterMinutesOverdue: 15, notifyUsers: ['supervisor'] },
+      { afterMinutesOverdue: 240, notifyUsers: ['supervisor', 'admin'] },
+    ],
+  },
+} satisfies Record<string, DemoRule>;
+
+export interface DemoSite {
+  name: string;
+  recipientEmails: string[];
+  rule: keyof typeof DEMO_RULES | null;
+  inspector: UserKey;
+  /** The probability that an item gets a low rating, or `null` on a day without a visit. */
+  getFaultProbability(daysAgo: number): number | null;
+  areas: [code: string, name: string, template: TemplateKey][];
+}
+
+export const DEMO_SITES: DemoSite[] = [
+  {
+    name: 'Harbour Office',
+    recipientEmails: ['facilities@harbour.example', 'reception@harbour.example'],
+    rule: 'standard',
+    inspector: 'inspector',
+    getFaultProbability: () => 0.06,
+    areas: [
+      ['HO-001', 'Reception', 'general'],
+      ['HO-012', 'Ground floor washroom', 'washroom'],
+      ['HO-101', 'Open office', 'general'],
+      ['HO-104', 'Staff kitchen', 'kitchen'],
+      ['HO-202', 'Meeting room 2', 'general'],
+      ['HO-210', 'Meeting room 10', 'general'],
+      ['HO-S1', 'East stairwell', 'safety'],
+    ],
+  },
+  {
+    name: 'Elm Street Clinic',
+    recipientEmails: ['practice.manager@elmstreet.example'],
+    rule: 'clinical',
+    inspector: 'inspector',
+    getFaultProbability: () => 0.015,
+    areas: [
+      ['EC-01', 'Waiting room', 'general'],
+      ['EC-03', 'Consulting room 1', 'general'],
+      ['EC-04', 'Consulting room 2', 'general'],
+      ['EC-07', 'Patient washroom', 'washroom'],
+      ['EC-09', 'Rear corridor', 'safety'],
+    ],
+  },
+  {
+    name: 'Northgate School',
+    recipientEmails: ['bursar@northgate.example'],
+    rule: 'standard',
+    inspector: 'secondInspector',
+    // Its scores have fallen over the last five weeks.
+    getFaultProbability: (daysAgo) => Math.max(0.04, 0.32 - daysAgo * 0.008),
+    areas: [
+      ['NS-A1', 'Main hall', 'general'],
+      ['NS-A4', 'Canteen', 'kitchen'],
+      ['NS-B2', 'Classroom 2', 'general'],
+      ['NS-B11', 'Classroom 11', 'general'],
+      ['NS-C1', 'Changing rooms', 'washroom'],
+      ['NS-C5', 'Science corridor', 'safety'],
+    ],
+  },
+  {
+    name: 'Riverside Library',
+    recipientEmails: ['buildings@riverside.example'],
+    rule: 'standard',
+    inspector: 'supervisor',
+    getFaultProbability: (daysAgo) => 0.03 + daysAgo * 0.001,
+    areas: [
+      ['RL-1', 'Reading room', 'general'],
+      ['RL-2', 'Café', 'kitchen'],
+      ['RL-3', 'Public washroom', 'washroom'],
+      ['RL-B', 'Basement archive', 'safety'],
+    ],
+  },
+  {
+    name: 'Westfield Road Depot',
+    recipientEmails: ['operations@depot.example'],
+    rule: null,
+    inspector: 'secondInspector',
+    getFaultProbability: (daysAgo) => (daysAgo > 40 ? 0.08 : null),
+    areas: [
+      ['WD-1', 'Loading bay', 'safety'],
+      ['WD-2', 'Drivers’ kitchen', 'kitchen'],
+      ['WD-3', 'Dispatch office', 'general'],
+    ],
+  },
+];

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildCreateWrite,
+  buildNoteWrite,
+  buildTransitionWrite,
+  getDefaultDueAt,
+  type WorkOrder,
+  type WorkOrderBody,
+} from '@tallywalk/core';
+import sortBy from 'lodash/sortBy.js';
+import { MINUTE_MS } from '../../apps/server/src/clock';
+import type { AppContext } from '../../apps/server/src/context';
+import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { createInspectionWriter } from '../../apps/server/src/features/inspections/inspectionWriter';
+import { storePhoto } from '../../apps/server/src/features/photos/storePhoto';
+import { saveWorkOrder } from '../../apps/server/src/features/work-orders/saveWorkOrder';
+import { buildInspection, planVisits } from './inspectionHistory';
+import type { DemoLocation, DemoSetup } from './loadSetup';
+import { drawPhoto } from './photoDrawings';
+import { DEMO_RULES } from './sites';
+import type { UserKey } from './users';
+import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders';
+
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** A past action, to run while the context's clock reads `timeMs`. */
+interface Step {
+  timeMs: number;
+  run(): Promise<unknown>;
+}
+
+/** Submits the inspection that found the fault, and returns the order's references to it. */
+async function submitFinding(
+  context: AppContext,
+  { users }: DemoSetup,
+  location: DemoLocation,
+  { finding, creator, title }: DemoWorkOrder,
+) {
+  if (!finding) return { photoIds: [] };
+  const { itemIndex, drawing } = finding;
+  const [inspectionId, photoId] = [randomUUID(), randomUUID()];
+  const photoIds = [photoId];
+  const bytes = await drawPhoto(drawing);
+  await storePhoto(context, users[creator], { id: photoId, bytes, takenAt: null });
+
+  const timeMs = context.clock.getTimeMs();
+  const body = buildInspection({ location, timeMs, faultProbability: 0.1, seed: title });
+  const note = location.demoItems[itemIndex]?.faultNote ?? '';
+  const results = body.results.map((result, index) =>
+    index === itemIndex ? { ...result, rating: 1, note, photoIds } : result,
+  );
+  await createInspectionWriter(context)(users[creator], inspectionId, { ...body, results });
+  return { inspectionId, itemId: results[itemIndex]?.itemId, photoIds };
+}
+
+function planWorkOrder(
+  context: AppContext,
+  setup: DemoSetup,
+  order: DemoWorkOrder,
+  nowMs: number,
+): Step[] {
+  const { title, description, priority, areaCode, updates = [] } = order;
+  const location = setup.locations.find((candidate) => candidate.areaCode === areaCode);
+  if (!location) throw new Error(`areaCode ${areaCode} is not in DEMO_SITES`);
+  const { site, siteId, areaId } = location;
+  const createdAtMs = nowMs - Math.round(order.createdHoursAgo * HOUR_MS);
+  const dueAt = getDefaultDueAt(priority, createdAtMs);
+  const assigneeId = setup.users[order.assignee].id;
+  const form = { title, description, priority, siteId, areaId, assigneeId, dueAt };
+  const getWriteContext = () => ({ nowMs: context.clock.getTimeMs(), createId: randomUUID });
+  const workOrderId = randomUUID();
+  let stored: WorkOrder;
+
+  async function saveWrite(userKey: UserKey, body: WorkOrderBody) {
+    stored = await saveWorkOrder(context, { workOrderId, sender: setup.users[userKey], body });
+  }
+
+  const creationStep = {
+    timeMs: createdAtMs,
+    async run() {
+      const references = await submitFinding(context, setup, location, order);
+      await saveWrite(
+        order.creator,
+        buildCreateWrite({ ...form, ...references }, getWriteContext()),
+      );
+    },
+  };
+  const updateSteps = updates.map(({ hoursLater, user, transition, note = '' }) => ({
+    timeMs: createdAtMs + hoursLater * HOUR_MS,
+    run: () =>
+      saveWrite(
+        user,
+        transition
+          ? buildTransitionWrite(stored, { transition, note }, getWriteContext())
+          : buildNoteWrite(stored, { text: note }, getWriteContext()),
+      ),
+  }));
+  const escalationSteps = (site.rule ? DEMO_RULES[site.rule].levels : []).map((level) => ({
+    timeMs: Date.parse(dueAt) + (level.afterMinutesOverdue + 1) * MINUTE_MS,
+    run: () => runEscalations(context),
+  }));
+  return [creationStep, ...updateSteps, ...escalationSteps];
+}
+
+/** Returns everything that the demo organisation did before `nowMs`, oldest first. */
+export function planTimeline(context: AppContext, setup: DemoSetup, nowMs: number): Step[] {
+  const saveInspection = createInspectionWriter(context);
+  const steps = [
+    ...planVisits(setup, nowMs).map((visit) => {
+      const inspector = setup.users[visit.location.site.inspector];
+      const run = () => saveInspection(inspector, randomUUID(), buildInspection(visit));
+      return { timeMs: visit.timeMs, run };
+    }),
+    ...DEMO_WORK_ORDERS.flatMap((order) => planWorkOrder(context, setup, order, nowMs)),
+  ];
+  return sortBy(steps, 'timeMs').filter(({ timeMs }) => timeMs < nowMs);
+}

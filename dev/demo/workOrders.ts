@@ -1,0 +1,109 @@
+import type { Priority, WorkOrderTransition } from '@tallywalk/core';
+import type { DrawingName } from './photoDrawings';
+import type { UserKey } from './users';
+
+export interface DemoWorkOrder {
+  title: string;
+  description: string;
+  areaCode: string;
+  priority: Priority;
+  creator: UserKey;
+  assignee: UserKey;
+  /** The due time is the priority's default. */
+  createdHoursAgo: number;
+  /** The failing item of an inspection that is submitted with the order. */
+  finding?: { itemIndex: number; drawing: DrawingName };
+  updates?: {
+    hoursLater: number;
+    user: UserKey;
+    transition?: WorkOrderTransition;
+    note?: string;
+  }[];
+}
+
+export const DEMO_WORK_ORDERS: DemoWorkOrder[] = [
+  {
+    title: 'Fire door won’t close',
+    description: 'The first-floor door stops about 10 cm short of the frame.',
+    areaCode: 'HO-S1',
+    priority: 'urgent',
+    creator: 'inspector',
+    assignee: 'assignee',
+    // Due after 4 hours, so it passes level 1, at 60 minutes overdue, 3 minutes after loading.
+    createdHoursAgo: 4.95,
+    finding: { itemIndex: 1, drawing: 'fire-door' },
+  },
+  {
+    title: 'Leak under the basin',
+    description: 'The tap drips and the trap leaks. A wet floor sign is out.',
+    areaCode: 'NS-C1',
+    priority: 'high',
+    creator: 'secondInspector',
+    assignee: 'assignee',
+    createdHoursAgo: 50,
+    finding: { itemIndex: 1, drawing: 'sink' },
+    updates: [
+      { hoursLater: 2, user: 'assignee', transition: 'start' },
+      { hoursLater: 26, user: 'assignee', note: 'The trap is cracked. A new one is on order.' },
+    ],
+  },
+  {
+    title: 'Kitchen bin overflowing',
+    description: 'Please empty it and add a lunchtime collection.',
+    areaCode: 'HO-104',
+    priority: 'high',
+    creator: 'inspector',
+    assignee: 'cleaningLead',
+    createdHoursAgo: 0.6,
+    finding: { itemIndex: 1, drawing: 'bin' },
+  },
+  {
+    title: 'Coffee stain by the planter',
+    description: 'It has dried into the grout.',
+    areaCode: 'EC-01',
+    priority: 'normal',
+    creator: 'inspector',
+    assignee: 'cleaningLead',
+    createdHoursAgo: 27,
+    finding: { itemIndex: 0, drawing: 'spill' },
+    updates: [
+      { hoursLater: 1, user: 'cleaningLead', transition: 'start' },
+      { hoursLater: 2, user: 'cleaningLead', transition: 'complete', note: 'Scrubbed and sealed.' },
+    ],
+  },
+  {
+    title: 'Check the canteen after its deep clean',
+    description: 'The school has asked for a second opinion.',
+    areaCode: 'NS-A4',
+    priority: 'normal',
+    creator: 'supervisor',
+    assignee: 'inspector',
+    createdHoursAgo: 23,
+  },
+  {
+    title: 'Replace flickering light panel',
+    description: 'Above the desks by the window.',
+    areaCode: 'RL-1',
+    priority: 'low',
+    creator: 'supervisor',
+    assignee: 'assignee',
+    createdHoursAgo: 240,
+    updates: [
+      { hoursLater: 47, user: 'assignee', transition: 'start' },
+      { hoursLater: 48, user: 'assignee', transition: 'complete', note: 'Fitted a new driver.' },
+      { hoursLater: 72, user: 'supervisor', transition: 'close' },
+    ],
+  },
+  {
+    title: 'Repaint scuffed wall',
+    description: 'Chair marks along the back wall.',
+    areaCode: 'HO-202',
+    priority: 'low',
+    creator: 'inspector',
+    assignee: 'assignee',
+    createdHoursAgo: 144,
+    updates: [
+      { hoursLater: 24, user: 'supervisor', transition: 'cancel', note: 'The refit covers this.' },
+    ],
+  },
+];

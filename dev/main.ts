@@ -1,0 +1,84 @@
+import { join } from 'node:path';
+import { ROLES } from '@tallywalk/core';
+import { MailDev } from 'maildev';
+import { createApp } from '../apps/server/src/app';
+import { createSystemClock } from '../apps/server/src/clock';
+import { createContext } from '../apps/server/src/context';
+import type { Database } from '../apps/server/src/db/database';
+import { openMigratedDatabase } from '../apps/server/src/db/migrate';
+import { runEntryPoint } from '../apps/server/src/entryPoint';
+import { createSmtpMailer } from '../apps/server/src/features/email/smtpMailer';
+import { startJobs } from '../apps/server/src/jobs';
+import { createLogger, type Logger } from '../apps/server/src/logger';
+import { startConsoleBundler, startPhoneBundler } from './bundlers';
+import { loadDemoData } from './demo/loadDemoData';
+import { DEMO_PASSWORD, DEMO_USERS } from './demo/users';
+import { ROOT_DIRECTORY } from './paths';
+import { allowPhoneOrigins } from './phoneCors';
+import { assertPortsAreFree, HOST, PORTS } from './ports';
+import { ensureDevDatabase } from './postgres';
+
+const SERVER_URL = `http://${HOST}:${PORTS.server}`;
+const PHONE_URL = `http://${HOST}:${PORTS.phone}`;
+const CONSOLE_DIRECTORY = join(ROOT_DIRECTORY, '.cache', 'console');
+const SETTINGS = {
+  publicUrl: SERVER_URL,
+  smtpUrl: `smtp://${HOST}:${PORTS.smtp}`,
+  mailFrom: 'Tallywalk <tallywalk@example.org>',
+  trustedProxies: [],
+};
+
+async function startMailViewer(): Promise<void> {
+  const ports = { smtp: PORTS.smtp, web: PORTS.mailViewer };
+  await new MailDev({ ...ports, ip: HOST, webIp: HOST, silent: true }).start();
+}
+
+async function startServer(db: Database, logger: Logger): Promise<void> {
+  const context = createContext({
+    db,
+    logger,
+    settings: SETTINGS,
+    mailer: createSmtpMailer(SETTINGS),
+    clock: createSystemClock(),
+  });
+  const app = await createApp(context, {
+    consoleDirectory: CONSOLE_DIRECTORY,
+    configureApp: (app) => allowPhoneOrigins(app, [PHONE_URL, `http://localhost:${PORTS.phone}`]),
+  });
+  await app.listen({ host: HOST, port: PORTS.server });
+  startJobs(context);
+}
+
+function printSummary(hasDemoLogins: boolean): void {
+  console.log('\nTallywalk is running. Ctrl-C stops it.\n');
+  console.log(`  Phone app    ${PHONE_URL}`);
+  console.log(`  Console      ${SERVER_URL}/console/  (supervisor or admin)`);
+  console.log(`  Mail viewer  http://${HOST}:${PORTS.mailViewer}\n`);
+  if (!hasDemoLogins) {
+    console.log('The database has its own organisation, so no demo data was loaded.');
+    return;
+  }
+  console.log(`Demo logins, all with the password ${DEMO_PASSWORD}\n`);
+  for (const role of ROLES) console.log(`  ${role.padEnd(13)}${DEMO_USERS[role].email}`);
+}
+
+async function runDevEnvironment(): Promise<void> {
+  // Exiting runs the listeners that stop the bundlers; dying of the signal would skip them.
+  for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+  await assertPortsAreFree();
+  const databaseUrl = await ensureDevDatabase();
+  const logger = createLogger('warn');
+  const db = await openMigratedDatabase(databaseUrl, logger);
+
+  console.log('Building the phone app and the console. The first start takes about a minute.');
+  const [hasDemoLogins] = await Promise.all([
+    loadDemoData(databaseUrl, Intl.DateTimeFormat().resolvedOptions().timeZone),
+    startPhoneBundler(PHONE_URL, SERVER_URL),
+    startConsoleBundler(CONSOLE_DIRECTORY),
+    startMailViewer(),
+  ]);
+  await startServer(db, logger);
+  printSummary(hasDemoLogins);
+}
+
+await runEntryPoint(runDevEnvironment);

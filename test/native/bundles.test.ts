@@ -1,0 +1,56 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { getExpoCommand, runCommand } from '../../dev/commands';
+import { DEMO_PASSWORD } from '../../dev/demo/users';
+import { MOBILE_DIRECTORY } from '../../dev/paths';
+
+const EXPORT_TIMEOUT_MS = 600_000;
+// On Linux, the Hermes compiler is published for x64 only.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
+let outputDirectory: string;
+
+beforeAll(async () => {
+  outputDirectory = await mkdtemp(join(tmpdir(), 'tallywalk-bundles-'));
+  const args = ['export', '--source-maps', `--output-dir=${outputDirectory}`];
+  if (!HAS_HERMES_COMPILER) args.push('--no-bytecode');
+  await runCommand(getExpoCommand(MOBILE_DIRECTORY, args));
+}, EXPORT_TIMEOUT_MS);
+
+afterAll(() => rm(outputDirectory, { recursive: true, force: true }));
+
+async function readJson(relativePath: string) {
+  return JSON.parse(await readFile(join(outputDirectory, relativePath), 'utf8'));
+}
+
+describe.each(['android', 'ios'])('the %s bundle', (platform) => {
+  let bundle: Buffer;
+  let sourcePaths: string[];
+
+  beforeAll(async () => {
+    const bundlePath = (await readJson('metadata.json')).fileMetadata[platform].bundle;
+    bundle = await readFile(join(outputDirectory, bundlePath));
+    const { sources } = await readJson(`${bundlePath}.map`);
+    sourcePaths = sources.map((path: string) => path.replaceAll('\\', '/'));
+  });
+
+  test('holds the entry point, the app and the native adapters', () => {
+    expect(sourcePaths).toEqual(
+      expect.arrayContaining([
+        '/apps/mobile/index.ts',
+        '/apps/mobile/src/App.tsx',
+        '/apps/mobile/src/platform/native/nativeAdapters.ts',
+      ]),
+    );
+  });
+
+  test('holds no development tool, stand-in, test or demo login', () => {
+    const ownPaths = sourcePaths.filter((path) => !path.includes('/node_modules/'));
+
+    expect(ownPaths.filter((path) => /\/(bench|dev|test)\/|\.test\./.test(path))).toEqual([]);
+    expect(sourcePaths.filter((path) => path.includes('/react-native-web/'))).toEqual([]);
+    expect(bundle.includes(DEMO_PASSWORD)).toBe(false);
+  });
+});
