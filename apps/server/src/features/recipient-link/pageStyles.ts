@@ -45,7 +45,8 @@ section.card, li {
 section.card { display: grid; gap: 16px; padding: clamp(16px, 4vw, 24px); }
 li { display: grid; grid-template-columns: 1fr auto; align-items: start; gap: 8px 12px; padding: 12px 16px; }
 .overview { display: flex; flex-wrap: wrap; align-items: center; gap: 16px; }
-.overview > :last-child { flex: 1 1 8rem; display: grid; justify-items: start; gap: 4px; }
+.overview > :last-child { flex: 1 1 8rem; max-width: 100%; overflow-wrap: break-word; }
+.overview h1 { margin: 4px 0; }
 .score { display: grid; place-items: center; width: 6.25rem; font-size: 1.5rem; font-weight: 700; }
 .score > * { grid-area: 1 / 1; }
 .muted, dt { color: ${PALETTE.mutedText}; }
@@ -53,7 +54,10 @@ dl { display: grid; gap: 6px; padding-top: 16px; border-top: 1px solid ${PALETTE
 dl > div { display: flex; flex-wrap: wrap; }
 dt { width: 5.75rem; }
 dd { flex: 1 1 9rem; font-weight: 500; }
-.chip { padding: 4px 10px; border-radius: ${RADII.chip}px; font-size: 0.8125rem; font-weight: 600; white-space: nowrap; }
+.chip {
+  display: inline-block; padding: 4px 10px; border-radius: ${RADII.chip}px;
+  font-size: 0.8125rem; font-weight: 600; white-space: nowrap;
+}
 ${CHIP_RULES.join('\n')}
 .note { grid-column: 1 / -1; white-space: pre-wrap; }
 .photos { grid-column: 1 / -1; display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; padding-bottom: 4px; }
