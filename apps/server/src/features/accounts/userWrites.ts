@@ -1,5 +1,5 @@
 import { ApiError, type FieldIssue, type User, type UserBody } from '@tallywalk/core';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
@@ -29,12 +29,14 @@ async function assertOtherAdminExists(transaction: Transaction, row: UserRow): P
       ne(users.id, row.id),
       eq(users.role, 'admin'),
       isNull(users.deactivatedAt),
+      // An invitation can have gone to a mistyped address, which would leave nobody to sign in.
+      isNotNull(users.passwordHash),
     ),
   );
   if (otherAdminCount > 0) return;
   throw createFieldConflict(`User ${row.id} is the last active admin of the organisation`, {
     path: row.role === 'admin' ? 'active' : 'role',
-    message: 'This is the only active admin. Make somebody else an admin first',
+    message: 'This is the only admin who can sign in. Make another active user an admin first',
   });
 }
 

@@ -10,7 +10,7 @@ import { FormDialog } from '../common/FormDialog';
 import { useSaveUser } from './userQueries';
 
 const MESSAGE_BY_CODE = {
-  conflict: 'This is the only active admin. Make somebody else an admin first.',
+  conflict: 'This is the only admin who can sign in. Make another active user an admin first.',
 };
 
 function Responsibilities({
