@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
 
@@ -10,31 +9,37 @@ const FIELD_CLEARANCE = 32;
  * the field grows or the focus moves. `getScrollView` must keep its identity.
  */
 export function useFocusedFieldScrolling(getScrollView: () => ScrollView | null | undefined) {
-  const navigation = useNavigation();
   const scrollOffsetRef = useRef(0);
+  const containsFocusRef = useRef(false);
 
   const scrollViewProps = useMemo(() => {
     function revealFocusedField() {
       const scrollView = getScrollView();
-      if (!scrollView || !Keyboard.isVisible() || !navigation.isFocused()) return;
+      if (!scrollView || !containsFocusRef.current || !Keyboard.isVisible()) return;
+      const viewport = scrollView.getNativeScrollRef();
       TextInput.State.currentlyFocusedInput()?.measureInWindow((_x, fieldY, _width, fieldHeight) =>
-        scrollView
-          .getNativeScrollRef()
-          ?.measureInWindow((_viewX, viewY, _viewWidth, viewHeight) => {
-            const overflow = fieldY + fieldHeight + FIELD_CLEARANCE - (viewY + viewHeight);
-            if (overflow > 0) scrollView.scrollTo({ y: scrollOffsetRef.current + overflow });
-          }),
+        viewport?.measureInWindow((_viewX, viewY, _viewWidth, viewHeight) => {
+          const overflow = fieldY + fieldHeight + FIELD_CLEARANCE - (viewY + viewHeight);
+          if (overflow > 0) scrollView.scrollTo({ y: scrollOffsetRef.current + overflow });
+        }),
       );
     }
+    // Focus and blur events bubble up from the fields.
     return {
       onLayout: revealFocusedField,
-      onFocus: revealFocusedField,
       onContentSizeChange: revealFocusedField,
+      onFocus: () => {
+        containsFocusRef.current = true;
+        revealFocusedField();
+      },
+      onBlur: () => {
+        containsFocusRef.current = false;
+      },
       onScroll: (event) => {
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       },
     } satisfies ScrollViewProps;
-  }, [getScrollView, navigation]);
+  }, [getScrollView]);
 
   // iOS shrinks the view before it reports the keyboard as visible, and Android after.
   useEffect(() => {

@@ -12,7 +12,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
-/** Limits the font scale in bars that never scroll, so that large text leaves room for content. */
+/** Limits the font scale in headers and bars, so that large text leaves room for content. */
 export function PinnedBarTheme({ children }: PropsWithChildren) {
   const theme = useTheme();
   const barTheme = useMemo(

@@ -24,7 +24,13 @@ export function createTypography(systemFontScale: number, fontScaleLimit: number
   return StyleSheet.create(
     mapValues(TEXT_VARIANTS, ({ fontFamily, fontSize, lineHeight, maxFontScale }) => {
       const scale = Math.min(systemFontScale, fontScaleLimit, maxFontScale) / systemFontScale;
-      return { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+      // `minWidth` lets a long word break inside a row.
+      return {
+        minWidth: 0,
+        fontFamily,
+        fontSize: fontSize * scale,
+        lineHeight: lineHeight * scale,
+      };
     }),
   );
 }

@@ -33,7 +33,7 @@ export function LoadingState() {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: 16, paddingVertical: 32, paddingHorizontal: 12 },
+  container: { alignItems: 'center', gap: 16, paddingVertical: 32, paddingHorizontal: 24 },
   message: { maxWidth: '100%', textAlign: 'center' },
   action: { maxWidth: '100%', paddingHorizontal: 24 },
 });

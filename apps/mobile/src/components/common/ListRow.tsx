@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, type ColorName } from '../../theme';
+import { createThemedStyles, useTheme, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Card, type CardProps } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -24,10 +24,11 @@ export function ListRow({
   ...cardProps
 }: ListRowProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Card {...cardProps}>
       <View style={styles.row}>
-        {icon && <Icon name={icon} color={iconColor} />}
+        {icon && !isLargeText && <Icon name={icon} color={iconColor} />}
         <View style={styles.content}>
           <View style={styles.text}>
             <AppText variant="label">{title}</AppText>

@@ -1,12 +1,16 @@
 import { RADII } from '@tallywalk/core';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
-import { PinnedBarTheme } from '../../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, PinnedBarTheme, SCREEN_MARGIN } from '../../theme';
 import { AppText } from '../common/AppText';
 import { ButtonRow } from '../common/Button';
 import { FieldBackgroundContext } from '../common/FieldFrame';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Overlay } from './Overlay';
+
+const MAX_DIALOG_WIDTH = 440;
 
 interface AppDialogProps extends PropsWithChildren {
   title: string;
@@ -18,33 +22,45 @@ interface AppDialogProps extends PropsWithChildren {
 
 /** A modal dialog that is open while it is mounted. */
 export function AppDialog({ title, actions, onDismiss, children }: AppDialogProps) {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(window.height);
+  // Percentages do not work here: on iOS, Paper splits the style between two nested views.
+  const size = {
+    width: Math.min(window.width - 2 * SCREEN_MARGIN, MAX_DIALOG_WIDTH),
+    maxHeight: viewportHeight - top - bottom - 2 * SCREEN_MARGIN,
+  };
+
   return (
     <Overlay label={title}>
-      <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" aria-level={2} variant="title">
-            {title}
-          </AppText>
-          <FieldBackgroundContext value="dialog">{children}</FieldBackgroundContext>
-        </ScrollView>
-        <ButtonRow style={styles.actions}>
-          <PinnedBarTheme>{actions}</PinnedBarTheme>
-        </ButtonRow>
-      </Dialog>
+      <View
+        style={styles.viewport}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      >
+        <Dialog visible onDismiss={onDismiss} style={[styles.dialog, size]}>
+          <FormScrollView
+            tabIndex={0}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" aria-level={2} variant="title">
+              {title}
+            </AppText>
+            <FieldBackgroundContext value="dialog">{children}</FieldBackgroundContext>
+          </FormScrollView>
+          <ButtonRow style={styles.actions}>
+            <PinnedBarTheme>{actions}</PinnedBarTheme>
+          </ButtonRow>
+        </Dialog>
+      </View>
     </Overlay>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+  viewport: { flex: 1 },
   dialog: {
-    width: '90%',
-    maxWidth: 440,
-    maxHeight: '90%',
     alignSelf: 'center',
     marginHorizontal: 0,
     marginVertical: 0,
@@ -52,5 +68,10 @@ const styles = StyleSheet.create({
   },
   scrollView: { flexGrow: 0, marginTop: 0 },
   content: { gap: 12, padding: 20, paddingBottom: 8 },
-  actions: { padding: 20, paddingTop: 12 },
-});
+  actions: {
+    padding: 20,
+    paddingTop: 12,
+    borderTopWidth: isLargeText ? 1 : 0,
+    borderColor: colors.border,
+  },
+}));

@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON_STRINGS } from '../../constants/strings/common';
+import { useIsCompactWindow } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { CONTENT_COLUMN, createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+
+/** A longer title uses the smaller variant, so that it fits its two lines. */
+const SINGLE_LINE_TITLE_LENGTHS = { compact: 15, regular: 24 };
 
 export interface ScreenHeaderProps {
   title: string;
@@ -17,6 +21,7 @@ export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProp
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
+  const maxTitleLength = SINGLE_LINE_TITLE_LENGTHS[useIsCompactWindow() ? 'compact' : 'regular'];
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.row}>
@@ -26,7 +31,12 @@ export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProp
           onPress={() => navigation.goBack()}
         />
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" color="primary" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={title.length > maxTitleLength ? 'heading' : 'title'}
+            color="primary"
+            numberOfLines={2}
+          >
             {title}
           </AppText>
           {subtitle ? (

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { COMMON_STRINGS } from '../../constants/strings/common';
-import { useSession, useSync } from '../../hooks';
+import { useIsCompactWindow, useSession, useSync } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { CONTENT_COLUMN, createThemedStyles, SCREEN_MARGIN } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -21,12 +21,15 @@ export function StatusBanner() {
   const isOffline = useSync((state) => state.isOffline);
   const needsSignIn = useSession((state) => state.needsSignIn);
   const isDeactivated = useSession((state) => state.isDeactivated);
+  const offlineMessage = useIsCompactWindow()
+    ? COMMON_STRINGS.offlineShort
+    : COMMON_STRINGS.offline;
   const isSigningIn = routeName === 'Reauthenticate' || routeName === 'ForgotPassword';
 
   return (
     <View aria-live="polite">
       {isDeactivated && <Banner icon="account-off-outline" message={COMMON_STRINGS.deactivated} />}
-      {isOffline && <Banner icon="cloud-off-outline" message={COMMON_STRINGS.offline} />}
+      {isOffline && <Banner icon="cloud-off-outline" message={offlineMessage} />}
       {needsSignIn && !isOffline && !isSigningIn && (
         <Banner
           icon="lock-outline"

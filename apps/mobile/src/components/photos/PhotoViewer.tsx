@@ -128,7 +128,8 @@ export function PhotoViewer({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   modal: { marginTop: 0, marginBottom: 0 },
-  viewer: { flex: 1, backgroundColor: colors.viewer },
+  // On iOS, Paper's surface fills its parent only when it has a `height`.
+  viewer: { height: '100%', backgroundColor: colors.viewer },
   bar: {
     minHeight: MIN_TARGET_SIZE + 16,
     flexDirection: 'row',

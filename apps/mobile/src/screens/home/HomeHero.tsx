@@ -4,6 +4,7 @@ import { AppText, Chip, Icon, IconButton, Logo, Touchable } from '../../componen
 import { HOME_STRINGS } from '../../constants/strings/home';
 import { useCurrentTime, useSetup, useSync } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
+import { PinnedBarTheme } from '../../theme';
 import { useStyles } from './homeStyles';
 
 export function HomeHero() {
@@ -22,12 +23,14 @@ export function HomeHero() {
       <View style={styles.greetingRow}>
         <Logo size={36} />
         <View style={styles.greeting}>
-          <AppText role="heading" variant="title" color="onHero">
-            {HOME_STRINGS.formatGreeting(hour)}
-          </AppText>
-          <AppText variant="caption" color="onHeroMuted">
-            {organisationName}
-          </AppText>
+          <PinnedBarTheme>
+            <AppText role="heading" variant="title" color="onHero">
+              {HOME_STRINGS.formatGreeting(hour)}
+            </AppText>
+            <AppText variant="caption" color="onHeroMuted">
+              {organisationName}
+            </AppText>
+          </PinnedBarTheme>
         </View>
         <IconButton
           icon="cog-outline"

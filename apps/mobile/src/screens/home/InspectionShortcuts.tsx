@@ -25,7 +25,10 @@ function useResumableDrafts(): Draft[] {
 export function InspectionShortcuts() {
   const { launchDraft, staleDraftDialog } = useDraftLauncher();
   const resumableDrafts = useResumableDrafts();
-  const targets = useInspections((state) => state.recentTargets);
+  const targets = useInspections((state) => state.recentTargets).filter(
+    ({ areaId, templateId }) =>
+      !resumableDrafts.some((draft) => draft.areaId === areaId && draft.template.id === templateId),
+  );
 
   return (
     <>

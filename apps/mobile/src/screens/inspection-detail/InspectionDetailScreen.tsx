@@ -1,6 +1,6 @@
 import { Button, Screen } from '../../components';
 import { DETAIL_STRINGS } from '../../constants/strings/inspectionDetail';
-import { useCanStartInspection, useInspections, useSetup } from '../../hooks';
+import { useCanStartInspection, useInspections, useIsCompactWindow, useSetup } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { InspectionReport } from './InspectionReport';
 import { ResultsLoader } from './ResultsLoader';
@@ -8,6 +8,7 @@ import { SummaryCard } from './SummaryCard';
 
 export function InspectionDetailScreen({ navigation, route }: ScreenProps<'InspectionDetail'>) {
   const { inspectionId } = route.params;
+  const isCompact = useIsCompactWindow();
   const inspection = useInspections((state) => state.getInspection(inspectionId));
   const summary = useInspections((state) => state.getSummary(inspectionId)) ?? inspection;
   const site = useSetup((state) => summary && state.siteById.get(summary.siteId));
@@ -26,7 +27,7 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
           />
           {summary && canContinueRound && (
             <Button
-              trailingIcon="arrow-right"
+              trailingIcon={isCompact ? undefined : 'arrow-right'}
               label={DETAIL_STRINGS.nextArea}
               onPress={() =>
                 navigation.navigate('NewInspection', {

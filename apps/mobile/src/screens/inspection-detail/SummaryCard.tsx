@@ -6,7 +6,7 @@ import {
   type InspectionSummary,
 } from '@tallywalk/core';
 import { View } from 'react-native';
-import { AppText, BandChip, Card, Chip, ChipRow } from '../../components';
+import { AppText, BandChip, Card, Chip, ChipRow, Icon, type IconName } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useCurrentTime, useLocationNames, useSetup } from '../../hooks';
@@ -22,33 +22,51 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
   const submittedAt = formatRelativeTime(inspection.submittedAt, nowMs, timeZone);
 
   return (
-    <Card style={styles.summary}>
-      <ScoreRing scorePercent={inspection.scorePercent} passed={inspection.passed} />
-      <View style={styles.summaryText}>
-        <ChipRow>
-          <BandChip passed={inspection.passed} />
-          {inspection.status === 'synced' ? (
-            <Chip icon="cloud-check-outline" label={INSPECTION_STRINGS.synced} />
-          ) : (
-            <Chip tone="warning" icon="cloud-upload-outline" label={INSPECTION_STRINGS.unsent} />
-          )}
-        </ChipRow>
-        <View>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {areaName}
-          </AppText>
-          <AppText variant="caption">{joinDetails(siteName, templateName)}</AppText>
-          <AppText variant="caption">{joinDetails(inspectorName, submittedAt)}</AppText>
-          {'results' in inspection && (
-            <AppText variant="caption">
-              {joinDetails(
-                formatProgress(countAnsweredItems(inspection.results), inspection.items.length),
-                INSPECTION_STRINGS.formatPassMark(inspection.passThreshold),
-              )}
+    <Card>
+      <View style={styles.summary}>
+        <ScoreRing scorePercent={inspection.scorePercent} passed={inspection.passed} />
+        <View style={styles.summaryText}>
+          <View>
+            <AppText role="heading" aria-level={2} variant="heading">
+              {areaName}
             </AppText>
-          )}
+            <AppText variant="caption">{siteName}</AppText>
+          </View>
+          <ChipRow>
+            <BandChip passed={inspection.passed} />
+            {inspection.status === 'synced' ? (
+              <Chip icon="cloud-check-outline" label={INSPECTION_STRINGS.synced} />
+            ) : (
+              <Chip tone="warning" icon="cloud-upload-outline" label={INSPECTION_STRINGS.unsent} />
+            )}
+          </ChipRow>
         </View>
       </View>
+      <View style={styles.details}>
+        <DetailLine icon="account-outline" text={joinDetails(inspectorName, submittedAt)} />
+        {templateName && <DetailLine icon="clipboard-text-outline" text={templateName} />}
+        {'results' in inspection && (
+          <DetailLine
+            icon="format-list-checks"
+            text={joinDetails(
+              formatProgress(countAnsweredItems(inspection.results), inspection.items.length),
+              INSPECTION_STRINGS.formatPassMark(inspection.passThreshold),
+            )}
+          />
+        )}
+      </View>
     </Card>
+  );
+}
+
+function DetailLine({ icon, text }: { icon: IconName; text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.detailLine}>
+      <Icon name={icon} size={18} />
+      <AppText variant="caption" color="text" style={styles.detailText}>
+        {text}
+      </AppText>
+    </View>
   );
 }

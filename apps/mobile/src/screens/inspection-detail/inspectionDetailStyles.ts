@@ -3,7 +3,7 @@ import { CARD_GAP, createThemedStyles } from '../../theme';
 const RING_SIZE = 96;
 const MAX_RING_SCALE = 1.6;
 
-export const useStyles = createThemedStyles(({ fontScale, isLargeText }) => ({
+export const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
   listHeader: { gap: CARD_GAP, paddingBottom: CARD_GAP },
   summary: { flexDirection: isLargeText ? 'column' : 'row', alignItems: 'center', gap: 14 },
   summaryText: isLargeText ? { gap: 6, alignSelf: 'stretch' } : { gap: 6, flex: 1 },
@@ -14,6 +14,9 @@ export const useStyles = createThemedStyles(({ fontScale, isLargeText }) => ({
     justifyContent: 'center',
   },
   ringArcs: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },
+  details: { gap: 6, marginTop: 4, paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
+  detailLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  detailText: { flex: 1 },
   labelledChip: isLargeText
     ? { alignItems: 'flex-start', gap: 6 }
     : { flexDirection: 'row', alignItems: 'center', gap: 10 },

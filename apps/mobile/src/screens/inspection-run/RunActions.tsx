@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Button, useSnackbar } from '../../components';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useAdapters, useDrafts, useUserStores } from '../../hooks';
+import { useAdapters, useDrafts, useIsCompactWindow, useUserStores } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Draft } from '../../store/state';
 import { useStyles } from './inspectionRunStyles';
@@ -14,6 +14,7 @@ interface RunActionsProps {
 
 export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactWindow();
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { haptics } = useAdapters();
@@ -23,9 +24,17 @@ export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
   );
   const canUndo = useDrafts((state) => !!state.draftById.get(draftId)?.fullMarksItemIds.length);
   const [draftToConfirm, setDraftToConfirm] = useState<Draft>();
+  const hasScore = useDrafts((state) => !!state.draftById.get(draftId)?.progress.score);
+  const hideErrorRef = useRef<() => void>(null);
+
+  // The first rating, or leaving the screen, makes a submit error obsolete.
+  useEffect(() => () => hideErrorRef.current?.(), [hasScore]);
 
   function showSubmitError(errorCode: keyof typeof RUN_STRINGS.submitErrors) {
-    showSnackbar({ tone: 'error', message: RUN_STRINGS.submitErrors[errorCode] });
+    hideErrorRef.current = showSnackbar({
+      tone: 'error',
+      message: RUN_STRINGS.submitErrors[errorCode],
+    });
   }
 
   function toggleFullMarks() {
@@ -49,18 +58,18 @@ export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
     navigation.replace('InspectionDetail', { inspectionId: draftId });
   }
 
+  const fullMarks =
+    untouchedCount > 0
+      ? { icon: 'check-all' as const, label: RUN_STRINGS.formatFullMarks(untouchedCount) }
+      : { icon: 'undo' as const, label: RUN_STRINGS.undoFullMarks };
   const hasFullMarksButton = untouchedCount > 0 || canUndo;
   return (
     <>
       {hasFullMarksButton && (
         <Button
           variant="outlined"
-          icon={untouchedCount > 0 ? 'check-all' : 'undo'}
-          label={
-            untouchedCount > 0
-              ? RUN_STRINGS.formatFullMarks(untouchedCount)
-              : RUN_STRINGS.undoFullMarks
-          }
+          icon={isCompact ? undefined : fullMarks.icon}
+          label={fullMarks.label}
           onPress={toggleFullMarks}
           style={styles.fill}
         />

@@ -1,6 +1,6 @@
 import { formatProgress, formatScore } from '@tallywalk/core';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   AppText,
   BandChip,
@@ -14,14 +14,11 @@ import {
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useDrafts } from '../../hooks';
-import { useTheme } from '../../theme';
+import { useDrafts, useIsCompactWindow } from '../../hooks';
 import { useStyles } from './inspectionRunStyles';
 import { ITEM_FILTERS, type ItemFilter } from './itemSelection';
 
 const MIN_FILTERABLE_ITEM_COUNT = 8;
-/** The window width, at a font scale of 1, that the score and the status need to share a row. */
-const SINGLE_ROW_WIDTH = 350;
 
 interface ScorePanelProps {
   draftId: string;
@@ -32,7 +29,7 @@ interface ScorePanelProps {
 /** The running score, band, progress and save state. A rating never changes its height. */
 export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < SINGLE_ROW_WIDTH * useTheme().fontScale;
+  const isCompact = useIsCompactWindow();
   const draft = useDrafts((state) => state.draftById.get(draftId));
   const retrySave = useDrafts((state) => state.retrySave);
   const [isFilterOpen, setIsFilterOpen] = useState(false);

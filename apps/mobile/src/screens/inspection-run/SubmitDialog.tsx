@@ -57,7 +57,7 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
           onPress={onShowUnrated}
         />
       )}
-      <AppText variant="caption">
+      <AppText variant="caption" color="text">
         {recipientEmails?.length
           ? RUN_STRINGS.formatRecipients(recipientEmails)
           : RUN_STRINGS.noRecipients}{' '}

@@ -16,6 +16,6 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   filterButton: { marginLeft: -4, marginRight: -12 },
   list: { padding: 12 },
   narrowList: { paddingVertical: 8 },
-  submitButton: { flexGrow: 0, minWidth: '33%' },
+  submitButton: { flexGrow: 0, minWidth: '28%' },
   summaryScoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 }));

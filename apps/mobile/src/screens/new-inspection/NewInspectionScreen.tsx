@@ -1,17 +1,19 @@
 import compact from 'lodash/compact.js';
-import { Screen, useDraftLauncher } from '../../components';
+import { View } from 'react-native';
+import { Chip, ChipRow, Screen, useDraftLauncher } from '../../components';
 import { NEW_INSPECTION_STRINGS, PICKER_STRINGS } from '../../constants/strings/newInspection';
 import { useIsKeyboardVisible, useSetup, useUserStores } from '../../hooks';
 import type { RouteParams, ScreenProps } from '../../navigation/routes';
 import type { InspectionTarget } from '../../store/state';
 import { PinnedBarTheme } from '../../theme';
 import { AreaPicker } from './AreaPicker';
+import { useStyles } from './newInspectionStyles';
 import { SitePicker } from './SitePicker';
-import { StepTrail } from './StepTrail';
 import { TemplatePicker } from './TemplatePicker';
 
 export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspection'>) {
   const { siteId, areaId, previousTemplateId } = route.params ?? {};
+  const styles = useStyles();
   const { inspections } = useUserStores();
   const { launchDraft, staleDraftDialog } = useDraftLauncher();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -56,9 +58,15 @@ export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspe
       };
   return (
     <Screen {...header} isScrollable={false}>
-      {!previousTemplateId && !isKeyboardVisible && (
+      {siteId && !previousTemplateId && !isKeyboardVisible && (
         <PinnedBarTheme>
-          <StepTrail pickedNames={pickedNames} />
+          <View style={styles.pickedNames}>
+            <ChipRow>
+              {pickedNames.map((name, index) => (
+                <Chip key={index} tone="success" icon="check" label={name} numberOfLines={1} />
+              ))}
+            </ChipRow>
+          </View>
         </PinnedBarTheme>
       )}
       {renderPicker()}

@@ -4,14 +4,7 @@ import { createThemedStyles, SCREEN_MARGIN } from '../../theme';
 export const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   fitContent: { flex: undefined },
-  finishedStep: { flexShrink: 1, minWidth: 56 },
-  steps: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 12,
-  },
+  pickedNames: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
   searchField: {
     minHeight: 50,
     flexDirection: 'row',
