@@ -3,44 +3,24 @@ import { LoadingState } from './components/LoadingState';
 import { accountRoutes } from './pages/account';
 import { setupRoutes } from './pages/setup';
 import { AdminGate } from './shell/AdminGate';
+import { createLazyRoutes } from './shell/lazyRoutes';
 import { NotFoundPage } from './shell/NotFoundPage';
 import { RootErrorPage, RouteErrorPage } from './shell/RouteErrorPage';
 import { SessionGate } from './shell/SessionGate';
 
 const signedInRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/reports" replace /> },
-  {
-    path: 'reports',
-    lazy: { Component: async () => (await import('./pages/reports/ReportsPage')).ReportsPage },
-  },
-  {
-    path: 'inspections',
-    lazy: {
-      Component: async () =>
-        (await import('./pages/inspections/InspectionListPage')).InspectionListPage,
-    },
-  },
-  {
-    path: 'inspections/:id',
-    lazy: {
-      Component: async () =>
-        (await import('./pages/inspections/InspectionDetailPage')).InspectionDetailPage,
-    },
-  },
-  {
-    path: 'work-orders',
-    lazy: {
-      Component: async () =>
-        (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
-    },
-  },
-  {
-    path: 'work-orders/:id',
-    lazy: {
-      Component: async () =>
-        (await import('./pages/work-orders/WorkOrderDetailPage')).WorkOrderDetailPage,
-    },
-  },
+  ...createLazyRoutes({
+    reports: async () => (await import('./pages/reports/ReportsPage')).ReportsPage,
+    inspections: async () =>
+      (await import('./pages/inspections/InspectionListPage')).InspectionListPage,
+    'inspections/:id': async () =>
+      (await import('./pages/inspections/InspectionDetailPage')).InspectionDetailPage,
+    'work-orders': async () =>
+      (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
+    'work-orders/:id': async () =>
+      (await import('./pages/work-orders/WorkOrderDetailPage')).WorkOrderDetailPage,
+  }),
   { Component: AdminGate, children: setupRoutes },
   { path: '*', Component: NotFoundPage },
 ];

@@ -1,4 +1,4 @@
-import { errorReplySchema } from '@tallywalk/core';
+import { errorReplySchema, idSchema } from '@tallywalk/core';
 
 const TIMEOUT_MS = 30_000;
 
@@ -61,4 +61,16 @@ export async function requestJson<Reply = undefined>(
     if (error instanceof RequestError) throw error;
     throw new RequestError('network_error', `${method} ${path} failed: ${String(error)}`);
   }
+}
+
+/** Loads the record whose `id` comes from a URL. A malformed `id` must not select another route. */
+export async function requestRecord<Reply>(
+  collectionPath: string,
+  id: string,
+  signal: AbortSignal,
+): Promise<Reply> {
+  if (!idSchema.safeParse(id).success) {
+    throw new RequestError('not_found', `id must be a UUID, got ${id}`);
+  }
+  return requestJson<Reply>(`${collectionPath}/${id}`, { signal });
 }

@@ -1,6 +1,6 @@
 import type { Inspection, InspectionFilter, InspectionListReply } from '@tallywalk/core';
 import { keepPreviousData, queryOptions } from '@tanstack/react-query';
-import { requestJson } from './client';
+import { requestJson, requestRecord } from './client';
 
 const PENDING_EMAIL_REFETCH_INTERVAL_MS = 5000;
 
@@ -15,8 +15,7 @@ export function createInspectionListQuery(query: InspectionFilter & { cursor?: s
 export function createInspectionQuery(inspectionId: string) {
   return queryOptions({
     queryKey: ['inspections', 'detail', inspectionId],
-    queryFn: ({ signal }) =>
-      requestJson<Inspection>(`/inspections/${encodeURIComponent(inspectionId)}`, { signal }),
+    queryFn: ({ signal }) => requestRecord<Inspection>('/inspections', inspectionId, signal),
     refetchInterval: ({ state }) =>
       state.data?.emailStatus === 'pending' && !state.error && PENDING_EMAIL_REFETCH_INTERVAL_MS,
   });

@@ -10,7 +10,7 @@ import type {
 import { keepPreviousData, queryOptions, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as createId } from 'uuid';
-import { requestJson } from './client';
+import { requestJson, requestRecord } from './client';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
@@ -35,8 +35,7 @@ export function createWorkOrderCountsQuery(query: WorkOrderCountsQuery) {
 export function createWorkOrderQuery(workOrderId: string) {
   return queryOptions({
     queryKey: ['workOrder', workOrderId.toLowerCase()],
-    queryFn: ({ signal }) =>
-      requestJson<WorkOrder>(`/workorders/${encodeURIComponent(workOrderId)}`, { signal }),
+    queryFn: ({ signal }) => requestRecord<WorkOrder>('/workorders', workOrderId, signal),
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,
   });

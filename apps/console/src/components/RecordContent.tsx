@@ -10,9 +10,9 @@ type RecordContentProps<Data> = ComponentProps<typeof QueryContent<Data>> & {
   listLink: { to: string; label: string };
 };
 
-/** The page of the record whose id is in the URL. A malformed id counts as an unknown one. */
+/** The page of the record whose id is in the URL. */
 export function RecordContent<Data>({ recordName, listLink, ...props }: RecordContentProps<Data>) {
-  if (hasErrorCode(props.query.error, 'not_found', 'validation_failed')) {
+  if (hasErrorCode(props.query.error, 'not_found')) {
     return (
       <MessagePage
         pageTitle={`${recordName} not found`}

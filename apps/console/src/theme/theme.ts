@@ -42,6 +42,8 @@ export const theme = createTheme({
     InputWrapper: { defaultProps: { size: 'md' } },
     Menu: { defaultProps: { shadow: 'md', position: 'bottom-end' } },
     Modal: { defaultProps: { centered: true, padding: 'lg', closeButtonProps: { size: 44 } } },
+    // Its default, a header element, would be the page's second banner landmark.
+    ModalHeader: { defaultProps: { component: 'div' } },
   },
 });
 

@@ -15,16 +15,21 @@ import { SearchableSelect } from '../../components/SearchableSelect';
 import { useNowMs } from '../../hooks/useNowMs';
 import { DUE_TIME_MESSAGE, DueTimeInput, parseDueTime } from './DueTimeInput';
 
-type AssignmentValues = Pick<WorkOrder, 'assigneeId' | 'priority' | 'dueAt'>;
+export type AssignmentValues = Pick<WorkOrder, 'assigneeId' | 'priority' | 'dueAt'>;
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
 
-export function AssignmentForm({ order }: { order: WorkOrder }) {
+interface AssignmentFormProps {
+  order: WorkOrder;
+  /** The edited fields only: the others follow `order`, and are not sent. */
+  edits: Partial<AssignmentValues>;
+  setEdits: (edits: Partial<AssignmentValues>) => void;
+}
+
+export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) {
   const { organisation, users } = useSetupData();
   const nowMs = useNowMs();
   const write = useWorkOrderWrite(order, buildEditWrite);
-  // Only edited fields are state: the others follow `order`, and are not sent.
-  const [edits, setEdits] = useState<Partial<AssignmentValues>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const savedValues: AssignmentValues = {

@@ -6,15 +6,15 @@ import {
   PRIORITY_LABELS,
   type WorkOrder,
 } from '@tallywalk/core';
+import type { ReactNode } from 'react';
 import { useSetupData } from '../../api/bootstrap';
+import { useCurrentUser } from '../../api/session';
 import { DetailList } from '../../components/DetailList';
 import { PhotoGallery } from '../../components/PhotoGallery';
 import { SectionCard } from '../../components/SectionCard';
 import { TextLink } from '../../components/TextLink';
 import { UserText } from '../../components/UserText';
-import { useCurrentUser } from '../../api/session';
 import { useNames } from '../../hooks/useNames';
-import { AssignmentForm } from './AssignmentForm';
 
 export function DescriptionCard({ order }: { order: WorkOrder }) {
   const { timeZone } = useSetupData().organisation;
@@ -42,13 +42,13 @@ export function DescriptionCard({ order }: { order: WorkOrder }) {
   );
 }
 
-export function AssignmentCard({ order }: { order: WorkOrder }) {
+export function AssignmentCard({ order, form }: { order: WorkOrder; form: ReactNode }) {
   const { timeZone } = useSetupData().organisation;
   const { getUserName } = useNames();
   const canEdit = canEditWorkOrder(useCurrentUser(), order);
   return (
     <SectionCard title="Who and when">
-      {canEdit && <AssignmentForm order={order} />}
+      {canEdit && form}
       <div data-print={canEdit ? 'only' : undefined}>
         <DetailList
           entries={{

@@ -14,6 +14,7 @@ import {
   type WorkOrder,
   type WorkOrderHistoryEntry,
 } from '@tallywalk/core';
+import type { ReactNode } from 'react';
 import { useSetupData } from '../../api/bootstrap';
 import { Icon } from '../../components/Icon';
 import { PhotoGallery } from '../../components/PhotoGallery';
@@ -21,7 +22,6 @@ import { SectionCard } from '../../components/SectionCard';
 import { UserText } from '../../components/UserText';
 import { useNames } from '../../hooks/useNames';
 import classes from './HistoryCard.module.css';
-import { NoteForm } from './NoteForm';
 
 const ICON_BY_TYPE: Record<WorkOrderHistoryEntry['type'], string> = {
   created: mdiPlus,
@@ -32,7 +32,7 @@ const ICON_BY_TYPE: Record<WorkOrderHistoryEntry['type'], string> = {
   edited: mdiPencilOutline,
 };
 
-export function HistoryCard({ order }: { order: WorkOrder }) {
+export function HistoryCard({ order, form }: { order: WorkOrder; form: ReactNode }) {
   const { timeZone } = useSetupData().organisation;
   const { getUserName } = useNames();
   const formatTime = (time: string) => formatDateTime(time, timeZone);
@@ -67,7 +67,7 @@ export function HistoryCard({ order }: { order: WorkOrder }) {
           </li>
         ))}
       </ol>
-      <NoteForm order={order} />
+      {form}
     </SectionCard>
   );
 }

@@ -8,17 +8,23 @@ import { focusFirstError } from '../../forms/formErrors';
 
 const noteFormSchema = z.object({ text: noteSchema.min(1, 'Write a note first') });
 
-export function NoteForm({ order }: { order: WorkOrder }) {
+interface NoteFormProps {
+  order: WorkOrder;
+  onDirtyChange: (isDirty: boolean) => void;
+}
+
+export function NoteForm({ order, onDirtyChange }: NoteFormProps) {
   const write = useWorkOrderWrite(order, buildNoteWrite);
   const form = useForm({
     initialValues: { text: '' },
     validate: schemaResolver(noteFormSchema, { sync: true }),
+    onValuesChange: ({ text }) => onDirtyChange(text.trim() !== ''),
   });
   const handleSubmit = form.onSubmit(
     (values) =>
       write.mutate(values, {
         onSuccess: () => {
-          form.reset();
+          form.setValues({ text: '' });
           showSuccess('Note added');
         },
         onError: (error) => showError(error),

@@ -1,5 +1,4 @@
-import { Button, Modal } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Button } from '@mantine/core';
 import {
   buildTransitionWrite,
   getWorkOrderTransitions,
@@ -10,26 +9,23 @@ import {
   type WorkOrder,
   type WorkOrderTransition,
 } from '@tallywalk/core';
-import upperFirst from 'lodash/upperFirst.js';
 import { useState } from 'react';
 import { useCurrentUser } from '../../api/session';
 import { useWorkOrderWrite } from '../../api/workOrders';
 import { showError, showSuccess, showWarning } from '../../components/notifications';
-import { TransitionForm } from './TransitionForm';
+import { TransitionDialog } from './TransitionDialog';
 
 const CONFLICT_MESSAGE = 'Somebody else changed the status first.';
 
 export function TransitionActions({ order }: { order: WorkOrder }) {
   const transitions = getWorkOrderTransitions(useCurrentUser(), order);
   const write = useWorkOrderWrite(order, buildTransitionWrite);
-  const [isDialogOpen, dialog] = useDisclosure();
-  const [dialogTransition, setDialogTransition] = useState<WorkOrderTransition>('complete');
-  const actionName = upperFirst(dialogTransition);
+  const [dialogTransition, setDialogTransition] = useState<WorkOrderTransition | null>(null);
 
   function saveTransition(input: TransitionInput) {
     write.mutate(input, {
       onSuccess: ({ status }) => {
-        dialog.close();
+        setDialogTransition(null);
         const statusText = `The work order is ${WORK_ORDER_STATUS_LABELS[status].toLowerCase()}`;
         // The server accepts a transition on an order that is already final, but keeps its status.
         if (status === WORK_ORDER_TRANSITIONS[input.transition].toStatus) showSuccess(statusText);
@@ -44,7 +40,6 @@ export function TransitionActions({ order }: { order: WorkOrder }) {
       saveTransition({ transition });
     } else {
       setDialogTransition(transition);
-      dialog.open();
     }
   }
 
@@ -55,29 +50,21 @@ export function TransitionActions({ order }: { order: WorkOrder }) {
         <Button
           key={index}
           variant={index === 0 ? 'filled' : 'outline'}
-          loading={write.isPending && transition === 'start' && !isDialogOpen}
+          loading={write.isPending && transition === 'start' && !dialogTransition}
           onClick={() => selectTransition(transition)}
         >
           {TRANSITION_LABELS[transition]}
         </Button>
       ))}
-      <Modal
-        opened={isDialogOpen}
-        onClose={dialog.close}
-        title={`${actionName} this work order?`}
-        withCloseButton={false}
-        closeOnClickOutside={false}
-      >
-        <TransitionForm
-          key={dialogTransition}
+      {dialogTransition && (
+        <TransitionDialog
           order={order}
           transition={dialogTransition}
-          submitLabel={`${actionName} work order`}
           isSaving={write.isPending}
           onSubmit={saveTransition}
-          onCancel={dialog.close}
+          onClose={() => setDialogTransition(null)}
         />
-      </Modal>
+      )}
     </>
   );
 }

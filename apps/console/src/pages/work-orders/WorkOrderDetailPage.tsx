@@ -1,15 +1,19 @@
 import { Group, Stack } from '@mantine/core';
-import type { WorkOrder } from '@tallywalk/core';
+import { isFinalStatus, type WorkOrder } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useParams } from 'react-router';
 import { createWorkOrderQuery } from '../../api/workOrders';
 import { PageHeader } from '../../components/PageHeader';
 import { RecordContent } from '../../components/RecordContent';
 import { SplitLayout } from '../../components/SplitLayout';
+import { UnsavedChangesGuard } from '../../forms/UnsavedChangesGuard';
 import { useNames } from '../../hooks/useNames';
+import { AssignmentForm, type AssignmentValues } from './AssignmentForm';
 import { AssignmentCard, DescriptionCard } from './DetailCards';
 import { EscalationNotice } from './EscalationNotice';
 import { HistoryCard } from './HistoryCard';
+import { NoteForm } from './NoteForm';
 import { TransitionActions } from './TransitionActions';
 import { WorkOrderChips } from './WorkOrderChips';
 
@@ -17,6 +21,9 @@ const LIST_LINK = { to: '/work-orders', label: 'Work orders' };
 
 function WorkOrderDetail({ order }: { order: WorkOrder }) {
   const { getLocationName } = useNames();
+  const [edits, setEdits] = useState<Partial<AssignmentValues>>({});
+  const [isNoteDirty, setIsNoteDirty] = useState(false);
+  const hasEdits = !isFinalStatus(order.status) && Object.keys(edits).length > 0;
   return (
     <>
       <PageHeader
@@ -34,10 +41,17 @@ function WorkOrderDetail({ order }: { order: WorkOrder }) {
       <SplitLayout isNarrowFirst>
         <Stack>
           <DescriptionCard order={order} />
-          <AssignmentCard order={order} />
+          <AssignmentCard
+            order={order}
+            form={<AssignmentForm order={order} edits={edits} setEdits={setEdits} />}
+          />
         </Stack>
-        <HistoryCard order={order} />
+        <HistoryCard
+          order={order}
+          form={<NoteForm order={order} onDirtyChange={setIsNoteDirty} />}
+        />
       </SplitLayout>
+      <UnsavedChangesGuard isDirty={() => isNoteDirty || hasEdits} />
     </>
   );
 }

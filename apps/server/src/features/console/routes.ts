@@ -7,6 +7,7 @@ import type { FastifyInstance } from 'fastify';
 const BASE_PATH = '/console/';
 /** Equals `html.cspNonce` in the console's Vite configuration. */
 const NONCE_PLACEHOLDER = '__CSP_NONCE__';
+const ASSET_NAME_PATTERN = /^[\w-][\w.-]*$/;
 const ROUTE_OPTIONS = { config: { access: 'public' }, schema: { hide: true } } as const;
 
 /** The nonce admits the style elements that Mantine generates. No inline script can run. */
@@ -44,7 +45,8 @@ export async function registerConsoleRoutes(
   app.get<{ Params: { fileName: string } }>(
     `${BASE_PATH}assets/:fileName`,
     ROUTE_OPTIONS,
-    (request, reply) => reply.sendFile(request.params.fileName),
+    ({ params: { fileName } }, reply) =>
+      ASSET_NAME_PATTERN.test(fileName) ? reply.sendFile(fileName) : reply.callNotFound(),
   );
 
   app.get(`${BASE_PATH}*`, ROUTE_OPTIONS, async (_request, reply) => {

@@ -2,7 +2,7 @@ import { Alert, TextInput } from '@mantine/core';
 import { type EscalationRule, escalationRuleBodySchema, LIMITS } from '@tallywalk/core';
 import { useSetupData } from '../../../api/bootstrap';
 import { AddButton } from '../common/AddButton';
-import { FormDialog } from '../common/FormDialog';
+import { FormDialog } from '../../../forms/FormDialog';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { describeRule } from './describeRule';

@@ -6,7 +6,7 @@ import { PageHeader } from '../../../components/PageHeader';
 import { SearchableSelect } from '../../../components/SearchableSelect';
 import { SectionCard } from '../../../components/SectionCard';
 import { NextStepNotice } from '../common/NextStepNotice';
-import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
 import { useSetupForm } from '../common/useSetupForm';
 
 const TIME_ZONE_OPTIONS = listTimeZones().map((name) => ({

@@ -1,7 +1,7 @@
 import { TextInput } from '@mantine/core';
 import { type Area, areaBodySchema, getAreaMatchKey } from '@tallywalk/core';
 import { useSetupData } from '../../../api/bootstrap';
-import { FormDialog } from '../common/FormDialog';
+import { FormDialog } from '../../../forms/FormDialog';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 

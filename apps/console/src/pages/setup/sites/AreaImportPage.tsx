@@ -18,7 +18,7 @@ import { showSuccess } from '../../../components/notifications';
 import { PagedTable } from '../../../components/PagedTable';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
-import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
 import { AreaImportPreview, describeImport } from './AreaImportPreview';
 import { PastedRowsInput } from './PastedRowsInput';
 

@@ -8,7 +8,7 @@ import {
 } from '@tallywalk/core';
 import truncate from 'lodash/truncate.js';
 import { useSetupData } from '../../../api/bootstrap';
-import { FormDialog } from '../common/FormDialog';
+import { FormDialog } from '../../../forms/FormDialog';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { describeRule } from '../escalation-rules/describeRule';

@@ -1,7 +1,7 @@
 import { Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { formatCount, LIMITS, parseLabelList } from '@tallywalk/core';
-import { FormDialog } from '../common/FormDialog';
+import { FormDialog } from '../../../forms/FormDialog';
 
 interface PasteLabelsDialogProps {
   maxLabelCount: number;

@@ -10,7 +10,7 @@ import { MessagePage } from '../../../components/MessagePage';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { AddButton } from '../common/AddButton';
-import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { ItemList } from './ItemList';

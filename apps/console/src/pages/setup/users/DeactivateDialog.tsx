@@ -6,7 +6,7 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { showSuccess } from '../../../components/notifications';
 import { QueryContent } from '../../../components/QueryContent';
 import { TextLink } from '../../../components/TextLink';
-import { FormDialog } from '../common/FormDialog';
+import { FormDialog } from '../../../forms/FormDialog';
 import { useSaveUser } from './userQueries';
 
 const MESSAGE_BY_CODE = {

@@ -4,7 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestJson } from '../../../api/client';
 import { markSessionExpired, useCurrentUser } from '../../../api/session';
 import { showError, showSuccess } from '../../../components/notifications';
-import { FormDialog } from '../common/FormDialog';
+import { FormDialog } from '../../../forms/FormDialog';
 
 export function SignOutDialog({ user, onClose }: { user: User; onClose: () => void }) {
   const queryClient = useQueryClient();

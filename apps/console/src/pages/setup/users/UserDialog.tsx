@@ -1,6 +1,6 @@
 import { Checkbox, NativeSelect, PasswordInput, TextInput } from '@mantine/core';
 import { LIMITS, type Role, ROLE_LABELS, ROLES, type User, userBodySchema } from '@tallywalk/core';
-import { FormDialog } from '../common/FormDialog';
+import { FormDialog } from '../../../forms/FormDialog';
 import { useSetupForm } from '../common/useSetupForm';
 import { useSaveUser } from './userQueries';
 

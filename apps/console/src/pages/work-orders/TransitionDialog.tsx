@@ -1,4 +1,4 @@
-import { Button, Group, Stack, Text, Textarea } from '@mantine/core';
+import { Text, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
   completionNoteSchema,
@@ -11,22 +11,23 @@ import {
   type WorkOrder,
   type WorkOrderTransition,
 } from '@tallywalk/core';
+import upperFirst from 'lodash/upperFirst.js';
 import { useSetupData } from '../../api/bootstrap';
+import { FormDialog } from '../../forms/FormDialog';
 import { focusFirstError } from '../../forms/formErrors';
 import { useNowMs } from '../../hooks/useNowMs';
 import { DUE_TIME_MESSAGE, DueTimeInput, parseDueTime } from './DueTimeInput';
 
-interface TransitionFormProps {
+interface TransitionDialogProps {
   order: WorkOrder;
   transition: WorkOrderTransition;
-  submitLabel: string;
   isSaving: boolean;
   onSubmit: (input: TransitionInput) => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
-export function TransitionForm(props: TransitionFormProps) {
-  const { order, transition, submitLabel, isSaving, onSubmit, onCancel } = props;
+export function TransitionDialog(props: TransitionDialogProps) {
+  const { order, transition, isSaving, onSubmit, onClose } = props;
   const { timeZone } = useSetupData().organisation;
   const nowMs = useNowMs();
   const isCompletion = transition === 'complete';
@@ -55,28 +56,27 @@ export function TransitionForm(props: TransitionFormProps) {
   );
 
   return (
-    <form onSubmit={handleSubmit} noValidate>
-      <Stack>
-        {isFinalStatus(WORK_ORDER_TRANSITIONS[transition].toStatus) && (
-          <Text>This is final: the work order can’t be reopened afterwards.</Text>
-        )}
-        <Textarea
-          label={isCompletion ? 'What was done' : 'Note (optional)'}
-          rows={3}
-          resize="vertical"
-          data-autofocus
-          {...form.getInputProps('note')}
-        />
-        {offersDueTime && <DueTimeInput label="New due time" {...form.getInputProps('dueAt')} />}
-        <Group justify="flex-end" gap="xs">
-          <Button variant="subtle" onClick={onCancel}>
-            Go back
-          </Button>
-          <Button type="submit" color={transition === 'cancel' ? 'red' : 'blue'} loading={isSaving}>
-            {submitLabel}
-          </Button>
-        </Group>
-      </Stack>
-    </form>
+    <FormDialog
+      title={`${upperFirst(transition)} this work order?`}
+      submitLabel={`${upperFirst(transition)} work order`}
+      cancelLabel="Go back"
+      isDestructive={transition === 'cancel'}
+      isSaving={isSaving}
+      isDirty={form.isDirty()}
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      {isFinalStatus(WORK_ORDER_TRANSITIONS[transition].toStatus) && (
+        <Text>This is final: the work order can’t be reopened afterwards.</Text>
+      )}
+      <Textarea
+        label={isCompletion ? 'What was done' : 'Note (optional)'}
+        rows={3}
+        resize="vertical"
+        data-autofocus
+        {...form.getInputProps('note')}
+      />
+      {offersDueTime && <DueTimeInput label="New due time" {...form.getInputProps('dueAt')} />}
+    </FormDialog>
   );
 }

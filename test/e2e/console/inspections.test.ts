@@ -1,0 +1,81 @@
+import { expect, expectAccessible } from '../support';
+import { downloadFile, getBodyRows, selectOption, test } from './consoleFixtures';
+
+test('pages and filters inspections, and returns to the same page', async ({
+  openConsole,
+  organisation,
+  uploader,
+}) => {
+  const area = await organisation.createArea({ siteId: organisation.site.id, name: 'Kitchen' });
+  await uploader.uploadInspection({ area, ratings: [1, 1], ageDays: 100 });
+  await Promise.all(Array.from({ length: 50 }, () => uploader.uploadInspection()));
+  const page = await openConsole(organisation.supervisor, '/inspections?band=x&cursor=x&areaId=1');
+  const rows = getBodyRows(page, 'Inspections');
+
+  await expect(rows).toHaveCount(50);
+  await page.getByRole('button', { name: 'Next page' }).click();
+  await expect(rows).toHaveText([/Kitchen.*20\.0Fail/]);
+  await expectAccessible(page);
+
+  await rows.click();
+  await page.getByRole('main').getByRole('link', { name: 'Inspections', exact: true }).click();
+  await expect(page.getByText('Page 2')).toBeVisible();
+
+  await selectOption(page, 'Site', 'Test site');
+  await expect(page.getByText('Page 1')).toBeVisible();
+  await selectOption(page, 'Area', 'Kitchen');
+  await expect(rows).toHaveText([/Kitchen/]);
+  await selectOption(page, 'Result', 'Pass');
+  await expect(page.getByText('No inspections match')).toBeVisible();
+  await page.getByRole('button', { name: 'Clear site' }).press('Enter');
+  await expect(rows).toHaveCount(50);
+});
+
+test('shows an inspection with its photos, work orders, recipients and PDF', async ({
+  openConsole,
+  organisation,
+  uploader,
+  waitForEmail,
+}) => {
+  const site = await organisation.createSite({ recipientEmails: ['client@example.org'] });
+  const area = await organisation.createArea({ siteId: site.id });
+  const template = await organisation.createTemplate({ itemCount: 4 });
+  const results = [
+    { rating: 5, photoIds: [await uploader.uploadPhoto()] },
+    { rating: 1, note: 'Tap drips', photoIds: [await uploader.uploadPhoto()] },
+    { rating: null },
+  ].map((result, index) => ({ ...result, itemId: template.items[index].id }));
+  const inspection = await uploader.uploadInspection({ area, template, results });
+  await uploader.uploadWorkOrder({ siteId: site.id, inspectionId: inspection.id });
+  await uploader.uploadWorkOrder({ title: 'Unrelated job' });
+  await waitForEmail('client@example.org');
+
+  const page = await openConsole(organisation.supervisor, `/inspections/${inspection.id}`);
+  const getEntries = (name) => page.getByRole('region', { name }).getByRole('listitem');
+  await expect(page.getByRole('main')).toContainText('60.0FailPass mark 80 · 3 of 4 rated');
+  await expect(getEntries('Items')).toHaveText([
+    /5 \/ 5/,
+    /Failing1 \/ 5Tap drips/,
+    /N\/A/,
+    /Not rated/,
+  ]);
+  await expect(getEntries('Work orders')).toHaveText([/Fix the tap.*Open/]);
+  await expect(getEntries('Score e-mails')).toHaveText(['client@example.orgSent']);
+  await expectAccessible(page);
+
+  const thumbnail = page.getByRole('button', { name: 'Open photo 1 of Item 1' });
+  const viewer = page.getByRole('dialog');
+  await thumbnail.click();
+  await expect(viewer.getByRole('button', { name: 'Close' })).toBeFocused();
+  await page.keyboard.press('ArrowRight');
+  await expect(viewer.getByRole('img', { name: 'Item 2' })).not.toHaveJSProperty('naturalWidth', 0);
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(thumbnail).toBeFocused();
+
+  await page.getByLabel('Failing only').check();
+  await expect(getEntries('Items')).toHaveText([/Item 2/]);
+
+  const pdf = await downloadFile(page.getByRole('button', { name: 'Download PDF' }));
+  expect(pdf.subarray(0, 5).toString()).toBe('%PDF-');
+});

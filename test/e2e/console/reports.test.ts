@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+import { expect, expectAccessible } from '../support';
+import { downloadFile, getBodyRows, getSelect, selectOption, test } from './consoleFixtures';
+
+function getKeyFigure(page, label) {
+  return page.getByRole('main').getByRole('link', { name: new RegExp(`^${label} `) });
+}
+
+const getLocationRows = (page) => getBodyRows(page, 'By site and area');
+
+test('acceptance check 9: reports in the console', async ({
+  openConsole,
+  organisation,
+  uploader,
+}) => {
+  await uploader.uploadInspection({ ratings: [4, 3], ageDays: 20 });
+  await uploader.uploadInspection({ ratings: [4, 4], ageDays: 10 });
+  await uploader.uploadInspection({ ratings: [4, 5] });
+
+  const page = await openConsole(organisation.admin);
+
+  await expect(page.getByRole('button', { name: '30 days', pressed: true })).toBeVisible();
+  await expect(getLocationRows(page)).toHaveText([/Test site.*80\.0/]);
+  await expect(getKeyFigure(page, 'Average score')).toContainText('80.0');
+  await expect(getKeyFigure(page, 'Pass rate')).toContainText('66.7%');
+});
+
+test('shows which site is slipping, why, and the records behind each figure', async ({
+  openConsole,
+  organisation,
+  uploader,
+}) => {
+  const site = await organisation.createSite({ name: 'Harbour' });
+  const kitchen = await organisation.createArea({ siteId: site.id, name: 'Kitchen' });
+  const lobby = await organisation.createArea({ siteId: site.id, name: 'Lobby' });
+  await organisation.createArea({ siteId: site.id, name: 'Attic' });
+  await organisation.createSite({ name: 'Depot' });
+  await uploader.uploadInspection({ area: kitchen, ratings: [5, 4], ageDays: 40 });
+  await uploader.uploadInspection({ area: kitchen, ratings: [5, 1], ageDays: 3 });
+  await uploader.uploadInspection({ area: lobby, ratings: [4, 4] });
+  await uploader.uploadInspection();
+  await uploader.uploadWorkOrder({ siteId: site.id, title: 'Late job', dueInMinutes: -60 });
+  await uploader.uploadWorkOrder({ siteId: site.id });
+
+  const page = await openConsole(organisation.supervisor);
+  const slippingSites = page.getByRole('region', { name: 'slipping' }).getByRole('listitem');
+  await expect(slippingSites).toHaveText([
+    /Harbour70\.020\.0 down.*Kitchen, 60\.0.*Item 2.*2 to do, 1 overdue/,
+  ]);
+  await expect(getKeyFigure(page, 'Average score')).toHaveText(/80\.010\.0 down90\.0 in the/);
+  await expect(getKeyFigure(page, 'Inspections')).toContainText('2 more');
+
+  await page.getByRole('button', { name: 'Harbour' }).press('Enter');
+  await expect(getLocationRows(page)).toHaveText([
+    /Harbour.*70\.0/,
+    /Kitchen.*60\.0/,
+    /Lobby.*80\.0/,
+    /Attic.*Not inspected/,
+    /Test site.*100\.0/,
+    /Depot.*Not inspected/,
+  ]);
+  const chart = page.getByRole('application', { name: 'Average score by day' });
+  await expect(chart).toBeVisible();
+  await expectAccessible(page);
+
+  for (const [target, tableName, expectedRows] of [
+    [getKeyFigure(page, 'Inspections'), 'Inspections', [/100\.0/, /80\.0/, /60\.0/]],
+    [getKeyFigure(page, 'Pass rate'), 'Inspections', [/60\.0/]],
+    [getLocationRows(page).filter({ hasText: 'Lobby' }), 'Inspections', [/80\.0/]],
+    [getBodyRows(page, 'Items that fail most'), 'Inspections', [/60\.0/]],
+    [getKeyFigure(page, 'Overdue work orders'), 'Work orders', [/Late job/]],
+  ]) {
+    await target.click();
+    await expect(getBodyRows(page, tableName)).toHaveText(expectedRows);
+    await page.goBack();
+  }
+
+  await chart.hover();
+  await expect(page.getByText('1 inspection, 0.0% passed')).toBeVisible();
+  await chart.click();
+  await expect(getBodyRows(page, 'Inspections')).toHaveText([/60\.0/]);
+  await page.goBack();
+  await page.getByRole('button', { name: 'Show as table' }).click();
+  await expect(getBodyRows(page, 'Average score by day')).toHaveText([/290\.0/, /160\.0/]);
+});
+
+test('keeps filters in the URL, exports what they select, and ignores invalid ones', async ({
+  openConsole,
+  organisation,
+  uploader,
+}) => {
+  const template = await organisation.createTemplate({ name: 'Café check', itemCount: 3 });
+  await uploader.uploadInspection({
+    template,
+    ratings: [1, 2, 3],
+    submittedAt: '2020-03-10T12:00:00Z',
+  });
+  await uploader.uploadInspection({ ratings: [3, 3], submittedAt: '2020-03-11T12:00:00Z' });
+  await uploader.uploadInspection();
+
+  const invalidQuery = `days=-1&from=2020-02-30&to=x&siteId=%00&templateId=${randomUUID()}`;
+  const page = await openConsole(organisation.supervisor, `/reports?${invalidQuery}`);
+  const averageScore = getKeyFigure(page, 'Average score');
+  await expect(averageScore).toContainText('100.0');
+
+  await page.getByRole('button', { name: 'Custom' }).click();
+  await page.getByLabel('Last day').fill('2020-03-31');
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await expect(page.getByText('The last day must not be before the first day')).toBeVisible();
+  await page.getByLabel('First day').fill('2020-03-01');
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await expect(averageScore).toContainText('50.0');
+
+  await selectOption(page, 'Template', 'Café check');
+  await expect(page).toHaveURL(
+    `/console/reports?from=2020-03-01&to=2020-03-31&templateId=${template.id}`,
+  );
+  await page.reload();
+  await expect(averageScore).toContainText('40.0');
+
+  for (const [name, expectedRowCount] of [
+    ['One row per inspection', 1],
+    ['One row per item', 3],
+  ] as const) {
+    await page.getByRole('button', { name: 'Export CSV' }).click();
+    const csv = await downloadFile(page.getByRole('menuitem', { name }));
+    const rows = csv.toString().trim().split('\n').slice(1);
+    expect(rows).toEqual(Array(expectedRowCount).fill(expect.stringContaining('Café check')));
+  }
+
+  await page.getByRole('button', { name: '7 days' }).click();
+  await expect(page.getByText('No inspections in this period')).toBeVisible();
+  await page.getByRole('link', { name: 'Clear filters' }).click();
+  await expect(averageScore).toContainText('100.0');
+  await expect(getSelect(page, 'Template')).toHaveValue('');
+});
+
+test('pages and searches many sites, and prints them all', async ({
+  openConsole,
+  organisation,
+  uploader,
+}) => {
+  for (let number = 1; number <= 20; number++) {
+    await organisation.createSite({ name: `Dépôt ${number}` });
+    await organisation.createArea({ siteId: organisation.site.id, name: `Room ${number}` });
+  }
+  await uploader.uploadInspection();
+  const page = await openConsole(organisation.supervisor);
+  const rows = getLocationRows(page);
+
+  await expect(rows).toHaveCount(12);
+  await page.getByRole('button', { name: 'Next page' }).click();
+  await expect(page.getByText('13–21 of 21')).toBeVisible();
+  await page.getByRole('searchbox', { name: 'Find a site' }).fill('DEPOT 2');
+  await expect(rows).toHaveText([/Dépôt 2/, /Dépôt 20/]);
+
+  await page.emulateMedia({ media: 'print' });
+  await page.evaluate(() => window.dispatchEvent(new Event('beforeprint')));
+  await expect(rows).toHaveCount(21);
+  await expect(page.getByText('Test organisation · All sites · All templates')).toBeVisible();
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await page.evaluate(() => window.dispatchEvent(new Event('afterprint')));
+  await page.emulateMedia({ media: 'screen' });
+
+  await getSelect(page, 'Site').fill('test');
+  await expect(page.getByRole('option')).toHaveText(['Test site']);
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'More areas (6)' }).click();
+  await expect(rows).toHaveCount(22);
+});

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { createEmptyOrganisation } from '../../support/factories';
+import { expect, expectAccessible } from '../support';
+import { expectNoHorizontalOverflow, getBodyRows, test } from './consoleFixtures';
+
+const HOSTILE_TEXT = `=1+1 <img src=x onerror="alert(1)"> 'Café' Ελλάδα Москва ${'W'.repeat(50)}`;
+
+test('shows the next step on each page of a new organisation', async ({ openConsole, server }) => {
+  const page = await openConsole((await createEmptyOrganisation(server)).admin);
+  await expect(page.getByText('No sites yet')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Add your sites' }).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sites and areas');
+
+  await page.getByRole('link', { name: 'Inspections' }).click();
+  await expect(page.getByText('No inspections yet')).toBeVisible();
+  await page.getByRole('link', { name: 'Work orders' }).click();
+  await expect(page.getByText('Nothing to do')).toBeVisible();
+  await expect(page).toHaveTitle('Work orders · Tallywalk');
+  await expect(page.getByRole('main')).toBeFocused();
+});
+
+test('explains an unknown address, and keeps set-up from a supervisor', async ({
+  openConsole,
+  organisation,
+}) => {
+  const page = await openConsole(organisation.supervisor, '/sites');
+  await expect(page.getByText('This page is for admins')).toBeVisible();
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
+    'Reports',
+    'Inspections',
+    'Work orders',
+  ]);
+
+  for (const [path, expectedTitle] of [
+    [`inspections/${randomUUID()}`, 'Inspection not found'],
+    ['work-orders/counts', 'Work order not found'],
+    ['no/such/page', 'Page not found'],
+  ]) {
+    await page.goto(`/console/${path}`);
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(expectedTitle);
+  }
+
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('link', { name: 'Skip to content' })).toBeInViewport();
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('link', { name: 'Go to Reports' })).toBeFocused();
+});
+
+test('recovers from a failed call and from a failed script', async ({
+  openConsole,
+  organisation,
+  uploader,
+  browserErrors,
+}) => {
+  browserErrors.allowError(/ERR_FAILED|dynamically imported module/);
+  await uploader.uploadInspection();
+  const page = await openConsole(organisation.supervisor, '/work-orders');
+
+  await page.route(
+    (url) => url.pathname === '/inspections',
+    (route) => route.abort(),
+  );
+  await page.getByRole('link', { name: 'Inspections' }).click();
+  await expect(page.getByRole('alert')).toContainText('The server can’t be reached');
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await page.route('**/assets/*.js', (route) => route.abort());
+  await getBodyRows(page, 'Inspections').click();
+  await expect(page.getByText('This page couldn’t be shown')).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Reload the page' }).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Test area');
+});
+
+test('shows markup as text, and fits long names on a 360 px screen', async ({
+  page,
+  openConsole,
+  organisation,
+  uploader,
+}) => {
+  const name = HOSTILE_TEXT;
+  const user = await organisation.createUser({ role: 'supervisor', name });
+  const site = await organisation.createSite({ name });
+  const area = await organisation.createArea({ siteId: site.id, name });
+  const template = await organisation.createTemplate({ name, items: [{ label: name }] });
+  const results = [{ itemId: template.items[0].id, rating: 1, note: name }];
+  await uploader.uploadInspection({ area, template, ageDays: 40 });
+  const inspection = await uploader.uploadInspection({ area, template, results });
+  const order = await uploader.uploadWorkOrder({
+    title: name,
+    description: name,
+    siteId: site.id,
+    areaId: area.id,
+    inspectionId: inspection.id,
+    assigneeId: user.id,
+  });
+
+  await page.setViewportSize({ width: 360, height: 740 });
+  await openConsole(user, '/work-orders');
+  for (const path of [
+    `reports?siteId=${site.id}`,
+    'inspections',
+    `inspections/${inspection.id}`,
+    'work-orders',
+    `work-orders/${order.id}`,
+  ]) {
+    await page.goto(`/console/${path}`);
+    await expect(page.getByRole('main')).toContainText(HOSTILE_TEXT);
+    await expect(page.getByText('Loading')).toHaveCount(0);
+    await expect(page.locator('img')).toHaveCount(0);
+    await expectNoHorizontalOverflow(page);
+  }
+
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await page.getByRole('button', { name: 'Menu' }).click();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Reports' }).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Reports');
+  await expect(page.getByRole('navigation')).toBeHidden();
+});
