@@ -144,6 +144,16 @@ describe('e-mail log', () => {
     expect(listener.getMessagesTo(email)).toHaveLength(2);
   });
 
+  it('drops a failed score e-mail whose address was taken off the site', async () => {
+    const address = createEmail();
+    listener.refusedAddresses.add(address);
+    const { callApi, org } = await uploadInspection([address]);
+    await exhaustRetries();
+    await callApi('PUT', `/admin/sites/${org.site.id}`, { ...org.site, recipientEmails: [] });
+    expect(await callApi('POST', '/admin/emails/retry')).toEqual({ queuedCount: 0 });
+    expect(await callApi('GET', '/admin/emails')).toMatchObject({ deliveries: [], failedCount: 0 });
+  });
+
   it('reports the result of a test e-mail after one attempt, and pages newest first', async () => {
     const { callApi, admin } = await uploadInspection([]);
     await callApi('POST', '/admin/emails/test');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { MINUTE_MS } from '../../apps/server/src/clock';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
@@ -25,10 +26,15 @@ async function queueScoreEmails(recipientCount) {
 
 const countMessages = (address) => server.mailer.getMessagesTo(address).length;
 
-it('is woken by a commit, and drains a backlog without its poll timer', async () => {
+function startWorkerWithoutPolling(context) {
   vi.useFakeTimers({ toFake: ['setInterval'] });
-  const worker = startOutboxWorker(server.context);
+  const worker = startOutboxWorker(context);
   vi.useRealTimers();
+  return worker;
+}
+
+it('is woken by a commit, and drains a backlog without its poll timer', async () => {
+  const worker = startWorkerWithoutPolling(server.context);
   const { recipientEmails } = await queueScoreEmails(75);
   await waitUntil(() => recipientEmails.every(countMessages));
   await worker.stop();
@@ -64,6 +70,23 @@ it('accepts writes and sends other messages while one message is stalled', async
   await stopPromise;
   expect(countMessages(recipientEmails[0])).toBe(1);
   expect(await sendDueEmails(server)).toEqual([]);
+});
+
+it('pauses instead of repeating messages when their outcome cannot be stored', async () => {
+  const { recipientEmails } = await queueScoreEmails(1);
+  await server.db.execute(
+    sql`alter table email_deliveries add constraint fault check (status = 'pending') not valid`,
+  );
+  onTestFinished(async () => {
+    await server.db.execute(sql`alter table email_deliveries drop constraint fault`);
+    await sendDueEmails(server);
+  });
+  const logger = { error: vi.fn() };
+  const worker = startWorkerWithoutPolling({ ...server.context, logger });
+  await waitUntil(() => logger.error.mock.calls.length);
+  server.context.events.emit('emailQueued');
+  await worker.stop();
+  expect(countMessages(recipientEmails[0])).toBe(1);
 });
 
 it('uses one Message-ID for every attempt of a delivery, and another for each recipient', async () => {

@@ -9,4 +9,4 @@ export * from './notifications';
 export * from './permissions';
 export * from './workOrderSchemas';
 export * from './writeBuilders';
-export { getFormerAssigneeIds } from './writeLog';
+export { getFormerAssigneeIds, type WorkOrderWrite } from './writeLog';

@@ -110,6 +110,14 @@ it('drops an escalated event from a client, and keeps other false claims as note
   expect(order.events.map((event) => event.type)).toEqual(['created', 'note', 'note']);
 });
 
+it('refuses more than 1,000 new events in one write', () => {
+  const order = createOrder();
+  const events = Array.from({ length: 1001 }, () => createEvent({ type: 'note' }));
+  expect(() => applyWrite(order, assignee, createBody(order, { events }))).toThrow(
+    'Add at most 1000 events at once',
+  );
+});
+
 describe('a former assignee', () => {
   const copy = createOrder();
   const start = buildTransition(copy, 'start', 20);

@@ -141,6 +141,16 @@ it('restores the creator when the assignee re-sends first after a database resto
   expect(order.events.map((event) => event.type)).toEqual(['created', 'status']);
 });
 
+it.each([[null], [[]], [['title', 'siteId', 'assigneeId']]])(
+  'lets nobody claim an order created without an event and with changedFields %j',
+  (changedFields) => {
+    const creation = buildCreation();
+    const body = { ...creation, updatedAt: getTime(1), events: [], changedFields };
+    const order = applyWrite(applyWrite(null, creator, body), assignee, creation);
+    expect(order.createdById).toBe(creator.id);
+  },
+);
+
 it('applies pending writes once, and skips those that the server would refuse', () => {
   const copy = createOrder();
   const start = buildTransition(copy, 'start', 5);

@@ -4,22 +4,15 @@ import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { ApiError, LIMITS } from '../common';
 import { acceptEvents, resolveStatus } from './mergeEvents';
-import { canReadWorkOrder, hasWorkOrderRight, type WorkOrderUser } from './permissions';
+import { mergeFields } from './mergeFields';
+import { canReadWorkOrder, type WorkOrderUser } from './permissions';
 import {
-  type AppliedWrite,
   EDITABLE_WORK_ORDER_FIELDS,
-  type EditableWorkOrderField,
   type WorkOrder,
   type WorkOrderBody,
   type WorkOrderEvent,
 } from './workOrderSchemas';
-import { getUnassignedAt, sortWrites } from './writeLog';
-
-export interface WorkOrderWrite {
-  workOrderId: string;
-  sender: WorkOrderUser & { orgId: string };
-  body: WorkOrderBody;
-}
+import { getUnassignedAt, type WorkOrderWrite } from './writeLog';
 
 export interface WorkOrderMergeResult {
   /** The stored object itself when the write is a repeat. */
@@ -28,8 +21,8 @@ export interface WorkOrderMergeResult {
   addedPhotoIds: string[];
 }
 
-const LOCATION_FIELDS: EditableWorkOrderField[] = ['siteId', 'areaId'];
-const LOGGED_VALUE_FIELDS = ['assigneeId', 'priority', 'dueAt'] as const;
+const MAX_ADDED_EVENT_COUNT = 1000;
+const REQUIRED_FIELDS = ['title', 'siteId', 'assigneeId'];
 const UUID_NODE_LENGTH = 12;
 
 function clampTime(time: string, latestTime: string): string {
@@ -60,60 +53,14 @@ function createEmptyOrder({ workOrderId, sender, body }: WorkOrderWrite, now: st
 function isCreationWrite(stored: WorkOrder | null, body: WorkOrderBody): boolean {
   const isDatedAtCreation = body.updatedAt === body.createdAt;
   const hasCreatedEvent = body.events.some((event) => event.type === 'created');
-  return stored
-    ? isDatedAtCreation && hasCreatedEvent && !stored.writes.some((write) => write.isCreation)
-    : isDatedAtCreation || hasCreatedEvent || body.changedFields === null;
-}
-
-/** Returns the fields that the write sets, including those that a later write overrides. */
-function getWrittenFields(
-  order: WorkOrder,
-  { sender, body }: WorkOrderWrite,
-  overriddenFields: ReadonlySet<EditableWorkOrderField>,
-): EditableWorkOrderField[] {
-  const isDifferent = (field: EditableWorkOrderField) => body[field] !== order[field];
-  const isChanged = (field: EditableWorkOrderField) =>
-    body.changedFields?.includes(field) ?? (isDifferent(field) && !overriddenFields.has(field));
-
-  if (!hasWorkOrderRight(sender, order, 'edit')) {
-    if (!EDITABLE_WORK_ORDER_FIELDS.filter(isChanged).some(isDifferent)) return [];
-    throw new ApiError('forbidden', 'Only its creator or a supervisor can edit this work order');
+  if (stored) {
+    return isDatedAtCreation && hasCreatedEvent && !stored.writes.some((write) => write.isCreation);
   }
-  // The site and the area merge as one value, so that the area always belongs to the site.
-  return EDITABLE_WORK_ORDER_FIELDS.filter((field) =>
-    LOCATION_FIELDS.includes(field) ? LOCATION_FIELDS.some(isChanged) : isChanged(field),
-  );
-}
-
-/** Applies the write's fields and photos, and adds the write to the log. */
-function mergeFields(
-  order: WorkOrder,
-  write: WorkOrderWrite,
-  version: Omit<AppliedWrite, 'fields'>,
-): WorkOrder {
-  const entry: AppliedWrite = { ...version, fields: [] };
-  const writes = sortWrites([...order.writes, entry]);
-  const overriddenFields = new Set(
-    writes.slice(writes.indexOf(entry) + 1).flatMap((laterWrite) => laterWrite.fields),
-  );
-  const isFirstWrite = order.writes.length === 0;
-  entry.fields =
-    isFirstWrite && entry.isCreation
-      ? [...EDITABLE_WORK_ORDER_FIELDS]
-      : getWrittenFields(order, write, overriddenFields);
-  const loggedFields = LOGGED_VALUE_FIELDS.filter(
-    (field) => isFirstWrite || entry.isCreation || entry.fields.includes(field),
-  );
-  Object.assign(entry, pick(write.body, loggedFields));
-
-  const winningFields = entry.fields.filter((field) => !overriddenFields.has(field));
-  return {
-    ...order,
-    ...pick(write.body, winningFields),
-    photoIds: writes.flatMap((loggedWrite) => loggedWrite.photoIds),
-    updatedAt: entry.at > order.updatedAt ? entry.at : order.updatedAt,
-    writes,
-  };
+  const isUpdate =
+    body.changedFields !== null &&
+    body.changedFields.length + body.events.length > 0 &&
+    difference(REQUIRED_FIELDS, body.changedFields).length > 0;
+  return isDatedAtCreation || hasCreatedEvent || !isUpdate;
 }
 
 function createEscalationResetEvent(order: WorkOrder, now: string): WorkOrderEvent {
@@ -143,11 +90,28 @@ function assertMayWrite(order: WorkOrder, sender: WorkOrderUser): void {
   }
 }
 
-function getAddedPhotoIds(order: WorkOrder, body: WorkOrderBody): string[] {
+function assertAddedCount(path: string, noun: string, count: number, maxCount: number): void {
+  if (count <= maxCount) return;
+  const message = `Add at most ${maxCount} ${noun} at once`;
+  throw new ApiError('validation_failed', message, [{ path, message }]);
+}
+
+/** Returns the photos and events of the write that `order` lacks. */
+function getAdditions(order: WorkOrder, { sender, body }: WorkOrderWrite, now: string) {
   const addedPhotoIds = difference(body.photoIds, order.photoIds);
-  if (addedPhotoIds.length <= LIMITS.workOrderAddedPhotoCount) return addedPhotoIds;
-  const message = `Add at most ${LIMITS.workOrderAddedPhotoCount} photos at once`;
-  throw new ApiError('validation_failed', message, [{ path: 'photoIds', message }]);
+  assertAddedCount('photoIds', 'photos', addedPhotoIds.length, LIMITS.workOrderAddedPhotoCount);
+
+  const storedEventIds = new Set(order.events.map((event) => event.id));
+  const newEvents = uniqBy(body.events, 'id')
+    .filter((event) => event.type !== 'escalated' && !storedEventIds.has(event.id))
+    .map((event) => ({
+      ...event,
+      at: clampTime(event.at, now),
+      workOrderId: order.id,
+      byUserId: sender.id,
+    }));
+  assertAddedCount('events', 'events', newEvents.length, MAX_ADDED_EVENT_COUNT);
+  return { addedPhotoIds, newEvents };
 }
 
 /**
@@ -173,16 +137,7 @@ export function mergeWorkOrder(
   const order = isCreation ? { ...baseOrder, createdById: sender.id } : baseOrder;
   assertMayWrite(order, sender);
 
-  const addedPhotoIds = getAddedPhotoIds(order, body);
-  const storedEventIds = new Set(order.events.map((event) => event.id));
-  const newEvents = uniqBy(body.events, 'id')
-    .filter((event) => event.type !== 'escalated' && !storedEventIds.has(event.id))
-    .map((event) => ({
-      ...event,
-      at: clampTime(event.at, now),
-      workOrderId: order.id,
-      byUserId: sender.id,
-    }));
+  const { addedPhotoIds, newEvents } = getAdditions(order, write, now);
   const isStoredCopy =
     stored !== null &&
     newEvents.length + addedPhotoIds.length === 0 &&

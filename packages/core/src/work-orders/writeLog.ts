@@ -1,6 +1,13 @@
 import findLastIndex from 'lodash/findLastIndex.js';
 import sortBy from 'lodash/sortBy.js';
-import type { AppliedWrite, WorkOrder } from './workOrderSchemas';
+import type { WorkOrderUser } from './permissions';
+import type { AppliedWrite, WorkOrder, WorkOrderBody } from './workOrderSchemas';
+
+export interface WorkOrderWrite {
+  workOrderId: string;
+  sender: WorkOrderUser & { orgId: string };
+  body: WorkOrderBody;
+}
 
 /** Sorts into last-write-wins order: by time, and on a tie by user id. */
 export function sortWrites(writes: readonly AppliedWrite[]): AppliedWrite[] {

@@ -36,9 +36,12 @@ async function storeAttempts(transaction: Transaction, attempts: EmailDeliveryRo
 /**
  * Claims due deliveries, attempts them and stores the outcomes. Returns their count.
  * The claim is the row lock itself, so the rows of a killed process are free again at once.
- * `onFullBatch` is called before sending, when more rows may be due.
+ * `onClaim` is called before sending, and is told whether more rows may be due.
  */
-export function sendDeliveryBatch(context: AppContext, onFullBatch?: () => void): Promise<number> {
+export function sendDeliveryBatch(
+  context: AppContext,
+  onClaim?: (isFullBatch: boolean) => void,
+): Promise<number> {
   return context.db.transaction(async (transaction) => {
     const deliveries = await transaction
       .select()
@@ -53,7 +56,7 @@ export function sendDeliveryBatch(context: AppContext, onFullBatch?: () => void)
       .limit(BATCH_SIZE)
       .for('update', { skipLocked: true });
     if (deliveries.length === 0) return 0;
-    if (deliveries.length === BATCH_SIZE) onFullBatch?.();
+    onClaim?.(deliveries.length === BATCH_SIZE);
     // Frees the rows of a host that vanishes without closing its connection.
     await transaction.execute(sql`set local idle_in_transaction_session_timeout = '5min'`);
 

@@ -13,6 +13,13 @@ import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
 import { getStatusChanges } from './outbox';
 
+const REMOVED_RECIPIENT_CONDITION = sql`exists (
+  select from inspections
+  join sites on sites.org_id = inspections.org_id and sites.id = inspections.site_id
+  where inspections.org_id = ${emailDeliveries.orgId}
+    and inspections.id = ${emailDeliveries.inspectionId}
+    and ${emailDeliveries.recipientEmail} <> all (sites.recipient_emails))`;
+
 /** The reply schema removes the columns that are not for the log, such as `linkToken`. */
 function convertToDelivery(row: EmailDeliveryRow): EmailDelivery {
   return { ...row, nextAttemptAt: row.status === 'pending' ? row.nextAttemptAt : null };
@@ -57,14 +64,25 @@ export async function listDeliveries(
   return { deliveries: pageRows.map(convertToDelivery), nextCursor, failedCount };
 }
 
-/** Restarts the retry schedule of the failed delivery `id`, or of all. Returns their count. */
+/**
+ * Restarts the retry schedule of the failed delivery `id`, or of all, and returns their count.
+ * A score e-mail to an address that has since been taken off the site is deleted instead.
+ */
 export async function retryFailedDeliveries(
   { db, clock, events }: AppContext,
   orgId: string,
   id?: string,
 ): Promise<number> {
   const { kind, inspectionId, workOrderId } = emailDeliveries;
+  const condition = and(
+    matchFailed(orgId),
+    id === undefined ? undefined : eq(emailDeliveries.id, id),
+  );
   const queuedCount = await db.transaction(async (transaction) => {
+    const deletedRows = await transaction
+      .delete(emailDeliveries)
+      .where(and(condition, REMOVED_RECIPIENT_CONDITION))
+      .returning({ kind, inspectionId, workOrderId });
     const rows = await transaction
       .update(emailDeliveries)
       .set({
@@ -78,9 +96,9 @@ export async function retryFailedDeliveries(
            where users.org_id = ${orgId} and users.id = user_id and work_order_id is not null),
           recipient_email)`,
       })
-      .where(and(matchFailed(orgId), id === undefined ? undefined : eq(emailDeliveries.id, id)))
+      .where(condition)
       .returning({ kind, inspectionId, workOrderId });
-    await recordChanges(transaction, orgId, rows.flatMap(getStatusChanges));
+    await recordChanges(transaction, orgId, [...deletedRows, ...rows].flatMap(getStatusChanges));
     return rows.length;
   });
   events.emit('emailQueued');

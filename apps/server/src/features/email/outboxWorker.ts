@@ -5,6 +5,7 @@ import { sendDeliveryBatch } from './deliveryBatch';
 /** Finds due retries, and rows that another process has queued. */
 const POLL_INTERVAL_MS = 1000;
 const MAX_CONCURRENT_BATCH_COUNT = 3;
+const MAX_PAUSED_POLL_COUNT = 900;
 
 /**
  * Sends the outbox until stopped. Batches overlap, so one slow recipient does not stop the queue.
@@ -21,25 +22,39 @@ export function startOutboxWorker(context: AppContext): { stop(): Promise<void> 
   const runningBatches = new Set<Promise<void>>();
   let isBatchRequested = false;
   let isStopped = false;
+  let unstoredBatchCount = 0;
+  let pausedPollCount = 0;
+
+  async function runBatch(): Promise<void> {
+    let hasClaimed = false;
+    try {
+      await sendDeliveryBatch(context, (isFullBatch) => {
+        hasClaimed = true;
+        if (isFullBatch) requestBatch();
+      });
+      if (hasClaimed) unstoredBatchCount = 0;
+    } catch (error) {
+      logger.error({ err: error }, 'e-mail batch failed');
+      // A batch that was sent but not stored is sent again, so a lasting fault needs a backoff.
+      if (hasClaimed) pausedPollCount = Math.min(2 ** unstoredBatchCount++, MAX_PAUSED_POLL_COUNT);
+    }
+  }
 
   function requestBatch(): void {
     isBatchRequested = true;
-    if (isStopped || runningBatches.size >= maxBatchCount) return;
+    if (isStopped || pausedPollCount > 0 || runningBatches.size >= maxBatchCount) return;
     isBatchRequested = false;
-    const batch = sendDeliveryBatch(context, requestBatch)
-      .catch((error: unknown) => {
-        logger.error({ err: error }, 'e-mail batch failed');
-        // The next poll retries, so that a database fault cannot resend messages in a tight loop.
-        isBatchRequested = false;
-      })
-      .then(() => {
-        runningBatches.delete(batch);
-        if (isBatchRequested) requestBatch();
-      });
+    const batch = runBatch().then(() => {
+      runningBatches.delete(batch);
+      if (isBatchRequested) requestBatch();
+    });
     runningBatches.add(batch);
   }
 
-  const pollTimer = setInterval(requestBatch, POLL_INTERVAL_MS);
+  const pollTimer = setInterval(() => {
+    if (pausedPollCount > 0) pausedPollCount--;
+    requestBatch();
+  }, POLL_INTERVAL_MS);
   events.on('emailQueued', requestBatch);
   requestBatch();
 

@@ -6,6 +6,19 @@ import type { Mailer } from './mailer';
 const DEFAULT_TIMEOUT_MS = 20_000;
 const MAX_CONNECTION_COUNT = 10;
 const ENCODED_WORD_LENGTH = 52;
+/** Bounds a whole message, its wait for a pooled connection included. */
+const MESSAGE_TIMEOUT_MS = 120_000;
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+/** A password crosses the network only over TLS, unless the URL says `requireTLS=false`. */
+export function isTlsRequired(smtpUrl: string): boolean {
+  const { password, hostname, searchParams } = new URL(smtpUrl);
+  return (
+    password !== '' &&
+    !LOOPBACK_HOSTS.includes(hostname) &&
+    searchParams.get('requireTLS') !== 'false'
+  );
+}
 
 /** Nodemailer leaves ASCII as it is, and readers would decode text that resembles an encoded word. */
 function encodeSubject(subject: string): string {
@@ -19,6 +32,7 @@ export function createSmtpMailer(
 ): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    requireTLS: isTlsRequired(smtpUrl),
     pool: true,
     maxConnections: MAX_CONNECTION_COUNT,
     // One requeue covers a pooled connection that the server has closed; the outbox does the rest.
@@ -39,6 +53,7 @@ export function createSmtpMailer(
         from: mailFrom,
         // An address object is never parsed as a list of addresses.
         to: { name: '', address: to },
+        signal: AbortSignal.timeout(MESSAGE_TIMEOUT_MS),
         headers: { 'Auto-Submitted': 'auto-generated' },
       });
     },

@@ -54,11 +54,11 @@ export const renderEscalationEmail: EmailRenderer = async (context, delivery) =>
     blocks: [
       buildBanner(view, level, context.clock.getTimeMs()),
       buildActionBlock(view),
+      ...buildDetailBlocks(view),
       // A level can name a user whose role may not read the order's history.
       latestNote &&
         canReadWorkOrder(recipient, order) &&
         buildNoteBlock(latestNote, view, 'Latest note'),
-      ...buildDetailBlocks(view),
     ],
     footer: `You get this e-mail because ${describeReason(reason, level, view.siteName)}.`,
   });

@@ -82,6 +82,7 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
   const [mainBanner] = banners;
   if (!mainBanner) return null;
 
+  const addedEventIds = new Set(eventIds);
   return renderEmail({
     subject: `${mainBanner.title}: ${order.title}`,
     organisationName: view.organisation.name,
@@ -89,7 +90,7 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
     blocks: [
       { type: 'banner', ...mainBanner, text: banners.map(({ text }) => text).join('\n') },
       ...order.events
-        .filter((event) => eventIds.includes(event.id))
+        .filter((event) => addedEventIds.has(event.id))
         .map((event) => buildNoteBlock(event, view)),
       buildActionBlock(view),
       ...buildDetailBlocks(view),

@@ -52,7 +52,7 @@ export async function loadWorkOrderView(
 
   const { order, organisation, siteName, areaName } = row;
   const userIds = [userId, notification?.authorId, order.assigneeId, order.createdById];
-  const authorIds = order.events.map((event) => event.byUserId);
+  const authorIds = new Set(order.events.map((event) => event.byUserId));
   const users = await listUsers(db, orgId, compact([...userIds, ...authorIds]));
   const recipient = users.find((user) => user.id === userId);
   if (!recipient?.active) return null;
@@ -96,7 +96,7 @@ export function buildDetailBlocks(view: WorkOrderView): EmailBlock[] {
   }
   const blocks: EmailBlock[] = [{ type: 'fields', fields }];
   if (order.description) {
-    blocks.unshift({ type: 'quote', title: 'Description', text: order.description });
+    blocks.push({ type: 'quote', title: 'Description', text: order.description });
   }
   return blocks;
 }
