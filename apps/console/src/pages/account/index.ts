@@ -1,12 +1,6 @@
-import type { RouteObject } from 'react-router';
+import { createLazyRoutes } from '../../shell/lazyRoutes';
 
-export const accountRoutes: RouteObject[] = [
-  {
-    path: 'forgot-password',
-    lazy: { Component: async () => (await import('./ForgotPasswordPage')).ForgotPasswordPage },
-  },
-  {
-    path: 'set-password',
-    lazy: { Component: async () => (await import('./SetPasswordPage')).SetPasswordPage },
-  },
-];
+export const accountRoutes = createLazyRoutes({
+  'forgot-password': async () => (await import('./ForgotPasswordPage')).ForgotPasswordPage,
+  'set-password': async () => (await import('./SetPasswordPage')).SetPasswordPage,
+});

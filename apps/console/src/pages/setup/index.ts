@@ -6,8 +6,7 @@ import {
   mdiFormatListChecks,
   mdiOfficeBuildingOutline,
 } from '@mdi/js';
-import type { ComponentType } from 'react';
-import type { RouteObject } from 'react-router';
+import { createLazyRoutes } from '../../shell/lazyRoutes';
 import type { NavigationEntry } from '../../shell/navigation';
 
 export { FailedEmailBanner } from './email-log/FailedEmailBanner';
@@ -21,7 +20,7 @@ export const SETUP_NAVIGATION: NavigationEntry[] = [
   { to: '/organisation', label: 'Organisation', icon: mdiCogOutline },
 ];
 
-const PAGE_LOADER_BY_PATH: Record<string, () => Promise<ComponentType>> = {
+export const setupRoutes = createLazyRoutes({
   sites: async () => (await import('./sites/SitesPage')).SitesPage,
   'sites/import': async () => (await import('./sites/AreaImportPage')).AreaImportPage,
   'sites/:id': async () => (await import('./sites/SitePage')).SitePage,
@@ -31,8 +30,4 @@ const PAGE_LOADER_BY_PATH: Record<string, () => Promise<ComponentType>> = {
   'escalation-rules': async () => (await import('./escalation-rules/RulesPage')).RulesPage,
   emails: async () => (await import('./email-log/EmailLogPage')).EmailLogPage,
   organisation: async () => (await import('./organisation/OrganisationPage')).OrganisationPage,
-};
-
-export const setupRoutes = Object.entries(PAGE_LOADER_BY_PATH).map(
-  ([path, loadPage]): RouteObject => ({ path, lazy: { Component: loadPage } }),
-);
+});

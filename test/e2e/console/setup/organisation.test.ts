@@ -1,0 +1,35 @@
+import { expect } from '../../support';
+import { getSelect, test } from '../consoleFixtures';
+import {
+  clickButton,
+  clickLink,
+  expectFieldError,
+  expectUsablePage,
+  fetchSetupData,
+  fillFields,
+  getField,
+} from './setupActions';
+
+test("changes the organisation's name and time zone", async ({
+  server,
+  organisation,
+  openConsole,
+}) => {
+  const page = await openConsole(organisation.admin, '/organisation');
+  await getSelect(page, 'Time zone').fill('new york');
+  await page.getByRole('option', { name: 'America/New York' }).click();
+  await fillFields(page, { Name: ' ' });
+  await clickButton(page, 'Save');
+  await expectFieldError(getField(page, 'Name'), /Enter a name/);
+  await expectUsablePage(page);
+
+  await fillFields(page, { Name: 'Brightside' });
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Brightside is saved')).toBeVisible();
+  await clickLink(page, 'Users');
+  await expect(page).toHaveURL(/users$/);
+  expect((await fetchSetupData(server, organisation)).organisation).toMatchObject({
+    name: 'Brightside',
+    timeZone: 'America/New_York',
+  });
+});

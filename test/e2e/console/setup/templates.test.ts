@@ -1,0 +1,82 @@
+import { createEmptyOrganisation } from '../../../support/factories';
+import { expect } from '../../support';
+import { getBodyRows, test } from '../consoleFixtures';
+import {
+  chooseRowAction,
+  clickButton,
+  clickLink,
+  expectFieldError,
+  expectUsablePage,
+  fetchSetupData,
+  fillFields,
+  getField,
+  submitDialog,
+} from './setupActions';
+
+test('builds a template from a pasted list, with order and weights', async ({
+  server,
+  openConsole,
+}) => {
+  const organisation = await createEmptyOrganisation(server);
+  const page = await openConsole(organisation.admin, '/templates');
+  await clickButton(page, 'Add template');
+  await clickButton(page, 'Paste a list');
+  await submitDialog(page, { Items: '1. Floors\n\n2. Bins\n3. Taps' }, 'Add 3 items');
+  await clickButton(page, 'Add item');
+  await page.keyboard.type('Mirrors');
+  await fillFields(page, { 'Weight of item 2': '1,000', 'Pass mark (0 to 100)': '120' });
+  await clickButton(page, 'Save template');
+  await expectFieldError(getField(page, 'Name'), /Enter a name/);
+  await expectFieldError(getField(page, 'Pass mark (0 to 100)'), /from 0 to 100/);
+  await clickButton(page, 'Move item 2 up');
+  await expectFieldError(getField(page, 'Weight of item 1'), /Enter a weight/);
+  await expect(getField(page, 'Weight of item 1')).toHaveValue('1,000');
+  await expectUsablePage(page);
+
+  await clickLink(page, 'Users');
+  await submitDialog(page, {}, 'Keep editing');
+  await clickButton(page, 'Remove item 3');
+  await getField(page, 'Ratings of item 3').selectOption('0 to 1');
+  await fillFields(page, {
+    Name: 'Washroom',
+    'Weight of item 1': '2,5',
+    'Pass mark (0 to 100)': '75%',
+  });
+  await clickButton(page, 'Save template');
+  await expect(getBodyRows(page, 'Templates')).toHaveText([/Washroom/]);
+  await expectUsablePage(page);
+  expect((await fetchSetupData(server, organisation)).templates).toMatchObject([
+    {
+      passThreshold: 75,
+      items: [
+        { label: 'Bins', maxRating: 5, weight: 2.5 },
+        { label: 'Floors', maxRating: 5, weight: 1 },
+        { label: 'Mirrors', maxRating: 1, weight: 1 },
+      ],
+    },
+  ]);
+});
+
+test('versions an edit of the items only, and copies and archives a template', async ({
+  server,
+  organisation,
+  openConsole,
+}) => {
+  const page = await openConsole(organisation.admin, `/templates/${organisation.template.id}`);
+  for (const [fields, expectedVersion] of [
+    [{ Name: 'Daily' }, 1],
+    [{ 'Label of item 1': 'Floors' }, 2],
+  ] as const) {
+    await fillFields(page, fields);
+    await clickButton(page, 'Save template');
+    await clickLink(page, 'Daily');
+    await expect(page.getByText(`Version ${expectedVersion}.`)).toBeVisible();
+  }
+  await clickLink(page, 'All templates');
+  await chooseRowAction(page, 'Daily', 'Make a copy');
+  await clickButton(page, 'Save template');
+  await chooseRowAction(page, 'Daily', 'Archive');
+  await expect(getBodyRows(page, 'Templates')).toHaveText([/Copy of Daily/]);
+  const { templates } = await fetchSetupData(server, organisation);
+  expect(templates.map(({ items }) => items[0].label)).toEqual(['Floors', 'Floors']);
+});
