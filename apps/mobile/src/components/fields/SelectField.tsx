@@ -1,14 +1,17 @@
 import { RADII } from '@tallywalk/core';
 import noop from 'lodash/noop.js';
-import { useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 import { FIELD_STRINGS } from '../../constants/strings/fields';
-import { createThemedStyles, MIN_TARGET_SIZE, useTheme } from '../../theme';
+import { createThemedStyles, MIN_TARGET_SIZE, SCREEN_MARGIN, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { AppTextInput } from '../common/AppTextInput';
 import { FieldFrame, type FieldFrameProps } from '../common/FieldFrame';
 import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 6;
 
@@ -31,6 +34,8 @@ export function SelectField<Value extends string>({
 }: SelectFieldProps<Value>) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dropdownRef = useRef<IDropdownRef>(null);
   const [isOpen, setIsOpen] = useState(false);
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
   const valueLabel =
@@ -39,15 +44,15 @@ export function SelectField<Value extends string>({
   return (
     <FieldFrame {...frameProps} isFocused={isOpen}>
       <Dropdown
+        ref={dropdownRef as RefObject<IDropdownRef>}
         data={options}
         value={value}
         labelField="label"
         valueField="value"
         placeholder={FIELD_STRINGS.choose}
-        search={isSearchable}
-        // A searchable list opens at the top of the screen, clear of the keyboard.
-        mode={isSearchable ? 'modal' : 'auto'}
-        dropdownPosition={isSearchable ? 'bottom' : 'auto'}
+        search
+        // An anchored list has no room below a field near the bottom of the screen.
+        mode="modal"
         inverted={false}
         autoScroll={false}
         onChange={(option: SelectOption<Value>) => onChange(option.value)}
@@ -59,11 +64,15 @@ export function SelectField<Value extends string>({
         }}
         onBlur={() => setIsOpen(false)}
         style={styles.control}
-        containerStyle={styles.list}
+        containerStyle={[
+          styles.list,
+          isSearchable && styles.searchableList,
+          { marginTop: insets.top, marginBottom: insets.bottom + SCREEN_MARGIN },
+        ]}
         selectedTextStyle={styles.value}
         placeholderStyle={[styles.value, styles.placeholder]}
         activeColor={colors.primaryTint}
-        backgroundColor={isSearchable ? colors.backdrop : undefined}
+        backgroundColor={colors.backdrop}
         selectedTextProps={{
           role: 'button',
           'aria-label': `${frameProps.label}, ${valueLabel}`,
@@ -71,6 +80,7 @@ export function SelectField<Value extends string>({
         }}
         flatListProps={{
           role: 'radiogroup',
+          keyboardDismissMode: 'on-drag',
           accessibilityLabel: frameProps.label,
           ListEmptyComponent: (
             <AppText color="mutedText" style={styles.option}>
@@ -80,15 +90,29 @@ export function SelectField<Value extends string>({
         }}
         renderRightIcon={() => <Icon name="menu-down" color="text" />}
         renderInputSearch={(onSearch) => (
-          <View style={[styles.option, styles.search]}>
-            <Icon name="magnify" color="mutedText" />
-            <AppTextInput
-              aria-label={FIELD_STRINGS.search}
-              placeholder={FIELD_STRINGS.search}
-              autoCorrect={false}
-              onChangeText={onSearch}
-              style={styles.searchInput}
-            />
+          <View style={styles.listHeader}>
+            <View style={[styles.option, styles.listTitle]}>
+              <AppText role="heading" aria-level={2} variant="heading" style={styles.optionLabel}>
+                {frameProps.label}
+              </AppText>
+              <IconButton
+                icon="close"
+                label={COMMON_STRINGS.close}
+                onPress={() => dropdownRef.current?.close()}
+              />
+            </View>
+            {isSearchable && (
+              <View style={[styles.option, styles.search]}>
+                <Icon name="magnify" color="mutedText" />
+                <AppTextInput
+                  aria-label={FIELD_STRINGS.search}
+                  placeholder={FIELD_STRINGS.search}
+                  autoCorrect={false}
+                  onChangeText={onSearch}
+                  style={styles.searchInput}
+                />
+              </View>
+            )}
           </View>
         )}
         renderItem={(option: SelectOption<Value>, isSelected) => (
@@ -123,6 +147,10 @@ const useStyles = createThemedStyles(({ colors, typography }) => ({
     padding: 14,
   },
   optionLabel: { flex: 1 },
-  search: { paddingVertical: 0, borderBottomWidth: 1, borderColor: colors.border },
-  searchInput: { paddingVertical: 16 },
+  // Full height keeps the search field and the first matches above the keyboard.
+  searchableList: { height: '100%' },
+  listHeader: { borderBottomWidth: 1, borderColor: colors.border },
+  listTitle: { paddingVertical: 4, paddingRight: 4 },
+  search: { paddingVertical: 0 },
+  searchInput: { paddingVertical: 13 },
 }));

@@ -1,5 +1,4 @@
 import { formatScore, type Report, type ReportFigures } from '@tallywalk/core';
-import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
@@ -46,9 +45,8 @@ export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) 
         onPress={() => onAreaLimitChange(isExpanded ? 0 : INITIAL_AREA_COUNT)}
         style={styles.siteButton}
       >
-        <ScoreBar figures={site} nameVariant="label">
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
-        </ScoreBar>
+        <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} />
+        <ScoreBar figures={site} nameVariant="label" />
       </Touchable>
       {isExpanded && (
         <View style={styles.areas}>
@@ -60,7 +58,7 @@ export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) 
       {isExpanded && hiddenAreaCount > 0 && (
         <Button
           variant="text"
-          label={REPORT_STRINGS.formatMoreAreas(hiddenAreaCount)}
+          label={REPORT_STRINGS.formatMoreAreas(Math.min(hiddenAreaCount, AREA_PAGE_SIZE))}
           onPress={() => onAreaLimitChange(areaLimit + AREA_PAGE_SIZE)}
         />
       )}
@@ -68,12 +66,12 @@ export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) 
   );
 }
 
-interface ScoreBarProps extends PropsWithChildren {
+interface ScoreBarProps {
   figures: ReportFigures & { name: string };
   nameVariant: TextVariant;
 }
 
-function ScoreBar({ figures, nameVariant, children }: ScoreBarProps) {
+function ScoreBar({ figures, nameVariant }: ScoreBarProps) {
   const styles = useStyles();
   const averageScore = figures.averageScore ?? 0;
   return (
@@ -86,7 +84,6 @@ function ScoreBar({ figures, nameVariant, children }: ScoreBarProps) {
           {REPORT_STRINGS.formatInspectionCount(figures.inspectionCount)}
         </AppText>
         <AppText variant="heading">{formatScore(averageScore)}</AppText>
-        {children}
       </View>
       <ProgressBar fraction={averageScore / 100} />
     </View>

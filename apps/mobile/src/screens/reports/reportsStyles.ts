@@ -7,9 +7,9 @@ export const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   noteText: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   tile: { flexGrow: 1, padding: 12, borderRadius: RADII.control, backgroundColor: colors.hero },
-  siteButton: { justifyContent: 'center' },
-  areas: { gap: 12, paddingLeft: 16, paddingBottom: 4 },
-  scoreBar: { gap: 6 },
+  siteButton: { flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: -6 },
+  areas: { gap: 12, paddingLeft: 20, paddingBottom: 4 },
+  scoreBar: { flexGrow: 1, flexShrink: 1, gap: 6 },
   scoreLine: {
     flexDirection: 'row',
     flexWrap: isLargeText ? 'wrap' : 'nowrap',

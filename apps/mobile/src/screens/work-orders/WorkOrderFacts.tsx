@@ -12,6 +12,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useWorkOrderFormatters, useWorkOrderText } from './useWorkOrderText';
 import { useStyles } from './workOrderStyles';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Where the work is, who has it, when it is due and what happens if it is late. */
 export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }) {
   const formatters = useWorkOrderFormatters();
@@ -56,7 +58,9 @@ function SourceFact({ inspectionId, itemId }: { inspectionId: string; itemId: st
     <Fact
       icon="clipboard-check-outline"
       text={WORK_ORDER_STRINGS.formatSource(
-        outcome ? `${outcome.label}, ${formatRating(outcome)}` : undefined,
+        outcome
+          ? `${outcome.label}, ${formatRating(outcome).replaceAll(' ', NO_BREAK_SPACE)}`
+          : undefined,
       )}
       onPress={isDraft ? undefined : () => navigation.push('InspectionDetail', { inspectionId })}
     />
