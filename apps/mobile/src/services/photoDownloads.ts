@@ -1,10 +1,12 @@
+import { isActiveStatus } from '@tallywalk/core';
+import sortBy from 'lodash/sortBy.js';
 import type { Partition } from '../database/partition';
 import type { DocumentFiles } from '../platform/storage';
 import type { PhotoSize, ServerApi } from './api/serverApi';
+import { getFailure } from './api/syncError';
 
 export const MAX_DOWNLOAD_COUNT = 300;
-
-export type PhotoDownloads = ReturnType<typeof createPhotoDownloads>;
+const MAX_PREFETCH_COUNT = 100;
 
 const getFileName = (photoId: string, size: PhotoSize) => `${photoId}.${size}.jpg`;
 
@@ -12,14 +14,16 @@ const getFileName = (photoId: string, size: PhotoSize) => `${photoId}.${size}.jp
 export function createPhotoDownloads(
   api: ServerApi,
   files: DocumentFiles,
-  { cache, downloadDirectory }: Partition,
+  { work, cache, downloadDirectory }: Partition,
 ) {
   const activeDownloadByFileName = new Map<string, Promise<string>>();
   const getFilePath = (fileName: string) => `${downloadDirectory}/${fileName}`;
+  let isPrefetching = false;
 
   function findUri(photoId: string, size: PhotoSize): string | null {
     const filePath = getFilePath(getFileName(photoId, size));
-    return files.hasFile(filePath) ? files.getFileUri(filePath) : null;
+    if (files.hasFile(filePath)) return files.getFileUri(filePath);
+    return size === 'thumbnail' ? findUri(photoId, 'full') : null;
   }
 
   async function storeFile(fileName: string, temporaryUri: string): Promise<string> {
@@ -46,5 +50,26 @@ export function createPhotoDownloads(
     return download;
   }
 
-  return { findUri, downloadPhoto };
+  /** Downloads the photos of the assignee's open orders, soonest due first, for use offline. */
+  async function prefetchPhotos(assigneeId: string, isUploading: () => boolean): Promise<void> {
+    if (isPrefetching) return;
+    const orders = cache.workOrders
+      .getRecords()
+      .filter((order) => order.assigneeId === assigneeId && isActiveStatus(order.status));
+    const photoIds = sortBy(orders, 'dueAt').flatMap((order) => order.photoIds);
+    isPrefetching = true;
+    for (const photoId of photoIds.slice(0, MAX_PREFETCH_COUNT)) {
+      if (isUploading()) break;
+      try {
+        const isStored = work.photos.getPhoto(photoId) ?? findUri(photoId, 'full');
+        if (!isStored) await downloadPhoto(photoId, 'full');
+      } catch (error) {
+        // The next pull starts again, so only a refusal of this one photo lets the rest go on.
+        if (getFailure(error).kind !== 'refused') break;
+      }
+    }
+    isPrefetching = false;
+  }
+
+  return { findUri, downloadPhoto, prefetchPhotos };
 }

@@ -58,6 +58,8 @@ export function createUserSession(options: UserSessionOptions) {
   const authApi = createAuthApi(client);
   const tokens = createTokenProvider({ session, repository, authApi, onExpired: reportStatus });
   const api = createServerApi(client, tokens.authoriseCall);
+  const downloads = createPhotoDownloads(api, adapters.documentFiles, partition);
+  const isUploading = (): boolean => engine.getStatus().sendingItemId !== null;
   const engine = createSyncEngine({
     adapters,
     api,
@@ -67,6 +69,7 @@ export function createUserSession(options: UserSessionOptions) {
     reportStatus,
     getUser: () => getAccount().user,
     hasTokens: tokens.hasTokens,
+    onPullComplete: () => void downloads.prefetchPhotos(session.userId, isUploading),
     onDeactivated: handleDeactivation,
   });
 
@@ -85,6 +88,5 @@ export function createUserSession(options: UserSessionOptions) {
     cache.closeStore();
   }
 
-  const downloads = createPhotoDownloads(api, adapters.documentFiles, partition);
   return { adapters, work, cache, api, engine, tokens, downloads, getAccount, closeSession };
 }

@@ -14,7 +14,8 @@ import {
 const HISTORY_LENGTH = 50;
 
 function getRecordStatus({ engine }: StoreContext, head: SyncItem): PendingRecord['status'] {
-  if (head.id === engine.getStatus().sendingItemId) return 'sending';
+  const { isReachable, sendingItemId } = engine.getStatus();
+  if (isReachable && head.id === sendingItemId) return 'sending';
   if (isFlagged(head)) return 'flagged';
   return engine.getWaitEndMs(head.id) === null ? 'queued' : 'waiting';
 }
@@ -88,9 +89,11 @@ export function createSyncStore(context: StoreContext) {
 
     discardRecord: (recordId) =>
       resolveRefusal(recordId, (head, items) => {
-        // Later writes to an order that the server holds get their own reply. The refused item goes
-        // last, so a crash cannot unblock the writes to an order that was never created.
-        const discardedItems = cache.workOrders.getRecord(recordId) ? [head] : items.reverse();
+        const { body } = queue.getPayload(head.id);
+        const isCreation = 'events' in body && body.events.some(({ type }) => type === 'created');
+        // A creation takes the order's later writes with it. It goes last, so that a crash cannot
+        // unblock them.
+        const discardedItems = isCreation ? items.reverse() : [head];
         for (const item of discardedItems) queue.deleteItem(item);
         work.releasePhotos(discardedItems.flatMap((item) => item.photoIds));
       }),

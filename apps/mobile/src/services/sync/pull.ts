@@ -71,8 +71,10 @@ export async function pullPage(
   }
 
   const page = await api.getChanges(pullState.cursor).catch((error: unknown) => {
-    if (getFailure(error).code === 'cursor_expired') return null;
-    throw error;
+    if (getFailure(error).code !== 'cursor_expired') throw error;
+    // Forgetting the epoch also covers a restore after which nobody reset it.
+    work.epoch.setValue(null);
+    return null;
   });
   const { id: userId, role } = getUser();
   if (!page || page.users.some((user) => user.id === userId && user.role !== role)) {

@@ -19,11 +19,10 @@ interface SyncEngineOptions extends SyncContext {
   hasTokens: () => boolean;
   /** Called when `getStatus` changes in a way that must show at once. */
   reportStatus: () => void;
+  onPullComplete: () => void;
   /** `isQueueFinished`: nothing more can be sent, so the session should end. */
   onDeactivated: (isQueueFinished: boolean) => void;
 }
-
-export type SyncEngine = ReturnType<typeof createSyncEngine>;
 
 /** Decides when to push and pull, and tracks whether the server is reachable. */
 export function createSyncEngine(options: SyncEngineOptions) {
@@ -90,6 +89,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     if (outcome !== 'complete') return;
     cache.lastSyncAt.setValue(getTimestamp(clock));
     if (!work.queue.getPendingItems().some((item) => item.lastError)) lastError = null;
+    options.onPullComplete();
   }
 
   async function executeRun(): Promise<void> {

@@ -1,0 +1,160 @@
+import { describe, expect, test } from 'vitest';
+import {
+  createPhoneFixture,
+  fillDraft,
+  HOUR_MS,
+  injectFault,
+  MINUTE_MS,
+  signInPhone,
+} from '../../../../test/support/phoneFixtures';
+import { createHtmlResponse, throwNetworkError } from '../../../../test/support/phoneTransport';
+import { createTestPhone } from '../../../../test/support/testPhone';
+
+async function createSignedOutFixture(options = {}) {
+  const { clock, server, user } = await createPhoneFixture();
+  const phone = createTestPhone({ clock, handleRequest: server.handleRequest, ...options });
+  await phone.launchApp();
+  return { phone, server, user };
+}
+
+describe('sign-in', () => {
+  test('names the cause of each failure and stays signed out', async () => {
+    const { phone, server, user } = await createSignedOutFixture();
+    const { signIn } = phone.getSession();
+    expect(await signIn({ email: 'name', password: '' })).toMatchObject({
+      fieldErrors: {
+        email: 'Enter an address like name@example.org',
+        password: 'Enter your password',
+      },
+    });
+    for (const [input, errorCode] of [
+      [{ ...user, password: 'wrong' }, 'invalid_credentials'],
+      [server.putUser({ orgId: null }), 'no_organisation'],
+      [server.putUser({ active: false }), 'user_inactive'],
+    ]) {
+      expect(await signIn(input)).toEqual({ ok: false, errorCode });
+    }
+    phone.disk.isFull = true;
+    expect(await signIn(user)).toEqual({ ok: false, errorCode: 'storage_failed' });
+    injectFault(phone, /bootstrap/, throwNetworkError);
+    expect(await signIn(user)).toEqual({ ok: false, errorCode: 'unreachable' });
+    expect(phone.getSession().phase).toBe('signed_out');
+  });
+
+  test('can be repeated after a kill at any step', async () => {
+    for (let stepCount = 0, wasKilled = true; wasKilled; stepCount++) {
+      const { phone, user } = await createSignedOutFixture();
+      phone.scheduleKill(stepCount);
+      await phone.getSession().signIn(user);
+      wasKilled = !phone.isAlive();
+      await phone.launchApp();
+      if (phone.getSession().phase === 'signed_out') await signInPhone(phone, user);
+      expect(phone.getSetup().searchSites('')).toHaveLength(1);
+    }
+  });
+
+  test('remembers a typed server address', async () => {
+    const { phone, user } = await createSignedOutFixture({ serverUrl: null });
+    expect(await phone.getSession().signIn(user)).toMatchObject({
+      errorCode: 'invalid_server_url',
+    });
+    await phone.getSession().signIn({ ...user, serverUrl: ' Example.org/ ' });
+    await phone.getSession().signOut();
+    await phone.launchApp();
+    expect(phone.getSession()).toMatchObject({
+      phase: 'signed_out',
+      serverUrl: 'https://example.org',
+    });
+  });
+
+  test("does not take a captive portal's page for a sent password reset", async () => {
+    const { phone, user } = await createSignedOutFixture();
+    expect(await phone.getSession().requestPasswordReset(user)).toEqual({ ok: true });
+    injectFault(phone, /./, () => createHtmlResponse(200));
+    expect(await phone.getSession().requestPasswordReset(user)).toMatchObject({
+      errorCode: 'unreachable',
+    });
+  });
+
+  test('ignores tokens that outlived an uninstall', async () => {
+    const { phone } = await createPhoneFixture();
+    phone.disk.stores.clear();
+    await phone.launchApp();
+    expect(phone.getSession().phase).toBe('signed_out');
+  });
+});
+
+describe('token refresh', () => {
+  test('runs one refresh for concurrent calls', async () => {
+    const { phone, server, countRequests } = await createPhoneFixture();
+    server.expireAccessTokens();
+    await Promise.all([
+      phone.getSync().syncNow(),
+      phone.getInspections().loadInspection(crypto.randomUUID()),
+      phone.getPhotos().loadPhotoUri(crypto.randomUUID(), 'full'),
+    ]);
+    expect(countRequests('POST /auth/refresh')).toBe(1);
+  });
+
+  test('survives a lost reply', async () => {
+    const { phone, clock, server } = await createPhoneFixture();
+    server.expireAccessTokens();
+    const removeFault = injectFault(phone, /refresh/, (request, forward) =>
+      forward(request).then(throwNetworkError),
+    );
+    await clock.advanceTime(3 * MINUTE_MS);
+    removeFault();
+    await phone.launchApp();
+    await phone.getSync().syncNow();
+    expect([phone.getSession().needsSignIn, phone.getSync().lastError]).toEqual([false, null]);
+  });
+});
+
+test('sign-out leaves no token, cache or timer, even during a refresh', async () => {
+  const { phone, clock, server, countRequests } = await createPhoneFixture();
+  server.expireAccessTokens();
+  injectFault(phone, /refresh/, async (request, forward) => {
+    const response = await forward(request);
+    void phone.getSession().signOut();
+    return response;
+  });
+  await clock.advanceTime(MINUTE_MS);
+  expect(phone.disk.secrets.has('session')).toBe(false);
+  expect(phone.getStoredValues('cache')).toBeUndefined();
+  expect([clock.getTimerCount(), countRequests('POST /auth/logout')]).toEqual([0, 1]);
+});
+
+describe('unreadable storage', () => {
+  test('keeps work whose key is lost until the user confirms a reset', async () => {
+    const { phone, clock, target, user } = await createPhoneFixture();
+    await fillDraft(phone, target, { photoCount: 1 });
+    const expectedValues = new Map(phone.getStoredValues('work'));
+    phone.disk.secrets.clear();
+    await phone.launchApp();
+    await phone.getSession().signIn(user);
+    await clock.advanceTime(HOUR_MS);
+    expect(phone.getSession().phase).toBe('storage_unreadable');
+    expect([phone.getStoredValues('work'), phone.disk.secrets.size]).toEqual([expectedValues, 0]);
+
+    await phone.getSession().resetStorage();
+    await signInPhone(phone, user);
+    expect([phone.getDrafts().draftById.size, phone.disk.files.size]).toEqual([0, 0]);
+  });
+
+  test('resets only the damaged record when the rest is readable', async () => {
+    const { phone, clock, server, target } = await createPhoneFixture();
+    phone.setAirplaneMode(true);
+    const damagedId = await fillDraft(phone, target);
+    phone.getDrafts().submitDraft(damagedId);
+    const intactId = await fillDraft(phone, target);
+    phone.getDrafts().submitDraft(intactId);
+    phone.getStoredValues('work').set(`payload/${damagedId}`, '{"entity');
+    await phone.launchApp();
+    expect(phone.getSession().phase).toBe('storage_unreadable');
+
+    phone.setAirplaneMode(false);
+    await phone.getSession().resetStorage();
+    await clock.waitUntilIdle();
+    expect([...server.records.inspections.keys()]).toEqual([intactId]);
+  });
+});

@@ -1,0 +1,177 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { resetSyncEpochs } from '../../apps/server/src/db/changeLog';
+import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
+import { createEmail, createTestOrganisation, signIn } from '../support/factories';
+import { createFakeClock } from '../support/fakeClock';
+import {
+  createSignedInPhone,
+  createWorkOrder,
+  DAY_MS,
+  getInspectionPhotoIds,
+  getTarget,
+  injectFault,
+  MINUTE_MS,
+  signInPhone,
+  submitInspection,
+  submitInspections,
+} from '../support/phoneFixtures';
+import { createErrorResponse, throwNetworkError } from '../support/phoneTransport';
+import { createTestServer } from '../support/testServer';
+
+const clock = createFakeClock();
+let server;
+beforeAll(async () => {
+  server = await createTestServer({ clock });
+});
+afterAll(() => server.close());
+
+const runQuery = async (text, values?) => (await server.db.$client.query(text, values)).rows;
+
+async function getIds(tableName, organisation) {
+  const rows = await runQuery(`select id from ${tableName} where org_id = $1`, [organisation.id]);
+  return new Set(rows.map((row) => row.id));
+}
+
+async function openPhone(user) {
+  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
+  onTestFinished(phone.killApp);
+  return phone;
+}
+
+async function updateUser({ admin }, { id, name, email, role }, changes) {
+  const body = { name, email, role, active: true, ...changes };
+  const user = await signIn(server, admin);
+  expect((await server.request('PUT', `/admin/users/${id}`, { user, body })).status).toBe(200);
+}
+
+/** Copies every table, and returns the function that puts the copies back. */
+async function createBackup() {
+  const tables = await runQuery(`select tablename from pg_tables where schemaname = 'public'`);
+  const names = tables.map((table) => table.tablename);
+  const copies = names.map((name) => `create table backup.${name} as table ${name}`);
+  await runQuery(`drop schema if exists backup cascade; create schema backup; ${copies.join(';')}`);
+  const columnLists = await runQuery(`
+    select table_name as name, string_agg(quote_ident(column_name), ',') as columns
+    from information_schema.columns
+    where table_schema = 'public' and is_generated = 'NEVER' group by table_name`);
+  // One statement inserts into every table, so foreign keys are checked only at its end.
+  const inserts = columnLists.map(
+    ({ name, columns }) =>
+      `restored_${name} as (insert into ${name} (${columns}) select ${columns} from backup.${name})`,
+  );
+  return () => runQuery(`truncate ${names.join()}; with ${inserts.join()} select`);
+}
+
+test('fault 1: stores one inspection and mails each recipient once when the reply is lost', async () => {
+  const recipientEmails = [createEmail(), createEmail()];
+  const organisation = await createTestOrganisation(server, { recipientEmails });
+  const phone = await openPhone(organisation.inspector);
+  const removeFault = injectFault(phone, /^PUT/, (request, forward) =>
+    forward(request).then(throwNetworkError),
+  );
+  const inspectionId = await submitInspection(phone, getTarget(organisation));
+  await clock.advanceTime(MINUTE_MS);
+  await sendDeliveryBatch(server.context);
+  expect(phone.getSync().getPendingRecords()).toMatchObject([{ attempts: 2 }]);
+
+  removeFault();
+  await clock.advanceTime(2 * MINUTE_MS);
+  await sendDeliveryBatch(server.context);
+  expect(await getIds('inspections', organisation)).toEqual(new Set([inspectionId]));
+  expect(recipientEmails.map((email) => server.mailer.getMessagesTo(email).length)).toEqual([1, 1]);
+  expect(phone.getInspections().recentInspections).toMatchObject([
+    { status: 'synced', emailStatus: 'sent' },
+  ]);
+});
+
+test("fault 16: sends a deactivated user's 50 items, then signs out", async () => {
+  const organisation = await createTestOrganisation(server);
+  const target = getTarget(organisation);
+  const phone = await openPhone(organisation.inspector);
+  phone.setAirplaneMode(true);
+  const delayedId = await submitInspection(phone, target, { photoCount: 1 });
+  await submitInspections(phone, target, 48);
+  createWorkOrder(phone, organisation);
+  await clock.advanceTime(20 * MINUTE_MS);
+  await updateUser(organisation, organisation.inspector, { active: false });
+
+  const removeFault = injectFault(phone, new RegExp(delayedId), () =>
+    createErrorResponse(500, 'internal_error'),
+  );
+  phone.setAirplaneMode(false);
+  await clock.waitUntilIdle();
+  expect(phone.getSession()).toMatchObject({ phase: 'signed_in', isDeactivated: true });
+  expect(phone.getDrafts().startDraft(target)).toEqual({ ok: false, errorCode: 'not_allowed' });
+
+  removeFault();
+  await clock.advanceTime(2 * MINUTE_MS);
+  expect((await getIds('inspections', organisation)).size).toBe(49);
+  expect((await getIds('work_orders', organisation)).size).toBe(1);
+  expect(phone.getSession()).toMatchObject({ phase: 'signed_out', signOutReason: 'deactivated' });
+});
+
+test("fault 19: sends today's work again, with its photos, after a restore", async () => {
+  const organisation = await createTestOrganisation(server);
+  const target = getTarget(organisation);
+  const phone = await openPhone(organisation.inspector);
+  const earlierId = await submitInspection(phone, target, { photoCount: 1 });
+  phone.isForeground.setValue(false);
+  await clock.waitUntilIdle();
+  const restoreBackup = await createBackup();
+  await clock.advanceTime(DAY_MS);
+
+  const laterId = await submitInspection(phone, target, { photoCount: 2 });
+  const laterPhotoIds = getInspectionPhotoIds(phone, laterId);
+  const orderId = createWorkOrder(phone, organisation);
+  await clock.advanceTime(MINUTE_MS);
+  // This sign-in is not in the backup.
+  const assigneePhone = await openPhone(organisation.assignee);
+  assigneePhone.getWorkOrders().changeStatus(orderId, 'in_progress');
+  await clock.waitUntilIdle();
+
+  await restoreBackup();
+  await resetSyncEpochs(server.db);
+  expect(await getIds('inspections', organisation)).toEqual(new Set([earlierId]));
+  await assigneePhone.getSync().syncNow();
+  expect(assigneePhone.getSession().needsSignIn).toBe(true);
+  await assigneePhone.getSession().signOut();
+  await signInPhone(assigneePhone, organisation.assignee);
+  const uploadedIds = [];
+  injectFault(phone, /^POST .*photos/, (request, forward) => {
+    uploadedIds.push(request.url.split('/').pop());
+    return forward(request);
+  });
+  phone.isForeground.setValue(true);
+  await clock.waitUntilIdle();
+  // The tokens have rotated since the backup.
+  expect(phone.getSession().needsSignIn).toBe(true);
+  await signInPhone(phone, organisation.inspector);
+  await clock.advanceTime(MINUTE_MS);
+
+  expect(await getIds('inspections', organisation)).toEqual(new Set([earlierId, laterId]));
+  expect(uploadedIds).toEqual(laterPhotoIds);
+  for (const reader of [phone, assigneePhone]) {
+    expect(reader.getSync().pendingCount).toBe(0);
+    expect(reader.getWorkOrders().allWorkOrders).toMatchObject([
+      { id: orderId, status: 'in_progress', createdById: organisation.inspector.id },
+    ]);
+    expect((await reader.getPhotos().loadPhotoUri(laterPhotoIds[0], 'thumbnail')).ok).toBe(true);
+  }
+});
+
+test('rebuilds the cache when the role changes', async () => {
+  const organisation = await createTestOrganisation(server);
+  const phone = await openPhone(organisation.inspector);
+  createWorkOrder(await openPhone(organisation.supervisor), organisation);
+
+  for (const [role, expectedCount] of [
+    ['inspector', 0],
+    ['supervisor', 1],
+    ['assignee', 0],
+  ]) {
+    await updateUser(organisation, organisation.inspector, { role });
+    await clock.advanceTime(MINUTE_MS);
+    expect(phone.getSetup().currentUser.role).toBe(role);
+    expect(phone.getWorkOrders().allWorkOrders).toHaveLength(expectedCount);
+  }
+});

@@ -1,0 +1,101 @@
+import { revokeUserSessions } from '../../apps/server/src/features/auth/sessions';
+import { DAY_MS, HOUR_MS } from '../support/phoneFixtures';
+import {
+  createErrorResponse,
+  createHtmlResponse,
+  throwNetworkError,
+} from '../support/phoneTransport';
+
+const REQUEST_FAULT_PROBABILITY = 0.2;
+const MAX_LATENCY_MS = 800;
+const MAX_DELAY_MS = 90_000;
+
+const REQUEST_FAULTS = {
+  droppedRequest: throwNetworkError,
+  captivePortal: () => createHtmlResponse(200),
+  serverError: () => createErrorResponse(503, 'service_unavailable'),
+
+  async droppedReply({ sendRequest }) {
+    await sendRequest();
+    throwNetworkError();
+  },
+  async proxyErrorAfterCommit({ sendRequest }) {
+    await sendRequest();
+    return createHtmlResponse(502);
+  },
+  async truncatedReply({ sendRequest }) {
+    const response = await sendRequest();
+    return { ...response, body: response.body.slice(0, response.body.length / 2) };
+  },
+  async concurrentDuplicate({ sendRequest }) {
+    const [response] = await Promise.all([sendRequest(), sendRequest()]);
+    return response;
+  },
+  lateDuplicate({ sendRequest, waitForDelay }) {
+    void waitForDelay().then(sendRequest);
+    return sendRequest();
+  },
+  async delayedRequest({ sendRequest, waitForDelay }) {
+    await waitForDelay();
+    return sendRequest();
+  },
+  async delayedReply({ sendRequest, waitForDelay }) {
+    const response = await sendRequest();
+    await waitForDelay();
+    return response;
+  },
+};
+
+const DEVICE_FAULTS = {
+  airplaneMode({ clock, random }, { phone }) {
+    phone.setAirplaneMode(true);
+    clock.startTimer(() => phone.setAirplaneMode(false), random.getInteger(HOUR_MS / 12));
+  },
+  clockSkew({ random }, actor) {
+    actor.clock.offsetMs = random.pickElement([
+      0,
+      0,
+      HOUR_MS,
+      -HOUR_MS,
+      365 * DAY_MS,
+      -365 * DAY_MS,
+    ]);
+  },
+  expiredAccessToken: ({ server }, { user }) =>
+    server.db.$client.query(
+      'delete from access_tokens where session_id in (select id from sessions where user_id = $1)',
+      [user.id],
+    ),
+  revokedSession: ({ server }, { user }) => revokeUserSessions(server.db, user.orgId, user.id),
+};
+
+export function countFault({ countByFault }, faultName: string) {
+  countByFault[faultName] = (countByFault[faultName] ?? 0) + 1;
+}
+
+function pickFault(simulation, faultByName) {
+  const faultName = simulation.random.pickElement(Object.keys(faultByName));
+  countFault(simulation, faultName);
+  return faultByName[faultName];
+}
+
+export async function injectDeviceFault(simulation, actor) {
+  await pickFault(simulation, DEVICE_FAULTS)(simulation, actor);
+}
+
+/** Gives every request a virtual latency, so the phones' calls interleave, and some a fault. */
+export function createFaultyNetwork(simulation) {
+  const { clock, random } = simulation;
+  const waitForDelay = (limitMs = MAX_DELAY_MS) => clock.waitForDelay(random.getInteger(limitMs));
+
+  return async (request, forward) => {
+    const sendRequest = () => forward(request);
+    if (!simulation.hasFaults) return sendRequest();
+    await waitForDelay(MAX_LATENCY_MS);
+    const response = random.getBoolean(REQUEST_FAULT_PROBABILITY)
+      ? await pickFault(simulation, REQUEST_FAULTS)({ sendRequest, waitForDelay })
+      : await sendRequest();
+    await waitForDelay(MAX_LATENCY_MS);
+    return response;
+  };
+}

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { canEditWorkOrder, getWorkOrderTransitions, WORK_ORDER_TRANSITIONS } from '@tallywalk/core';
+import { hashBytes } from '../support/memoryStorage';
+
+const CONTENDED_ORDER_COUNT = 4;
+
+/** Returns a write that the user's screens would offer. `eventText` is unique to it. */
+function pickWrite({ random, actors, expectedWrites }, { phone, user }, photoIds) {
+  const workOrders = phone.getWorkOrders();
+  const eventText = `Write ${expectedWrites.length}`;
+  const assigneeId = random.pickElement(actors).user.id;
+  // Choosing among the newest few makes different phones edit the same orders.
+  const orderIds = [...new Set(expectedWrites.map((write) => write.orderId))]
+    .filter((id) => workOrders.workOrderById.has(id))
+    .slice(-CONTENDED_ORDER_COUNT);
+
+  if (orderIds.length === 0 || random.getBoolean(0.2)) {
+    const [siteId] = phone.getSetup().siteById.keys();
+    const input = {
+      ...workOrders.prepareWorkOrder(),
+      title: eventText,
+      siteId,
+      assigneeId,
+      photoIds,
+    };
+    return { orderId: input.id, saveWrite: () => workOrders.createWorkOrder(input) };
+  }
+  const orderId = random.pickElement(orderIds);
+  const order = workOrders.workOrderById.get(orderId);
+  const changes = { description: eventText, assigneeId, photoIds };
+  const candidates = [
+    { eventText, saveWrite: () => workOrders.addNote(orderId, eventText, photoIds) },
+    ...(canEditWorkOrder(user, order)
+      ? [{ saveWrite: () => workOrders.editWorkOrder(orderId, changes) }]
+      : []),
+    ...getWorkOrderTransitions(user, order).map((transition) => {
+      const { toStatus } = WORK_ORDER_TRANSITIONS[transition];
+      const details = { note: eventText, photoIds };
+      return { eventText, saveWrite: () => workOrders.changeStatus(orderId, toStatus, details) };
+    }),
+  ];
+  return { orderId, ...random.pickElement(candidates) };
+}
+
+export async function writeWorkOrder(simulation, actor) {
+  const { phone } = actor;
+  const capture = simulation.random.getBoolean(0.2) && (await phone.getPhotos().capturePhoto());
+  if (!phone.isAlive()) return;
+  const photo = capture && { id: capture.photoId, sha256: hashBytes(phone.camera.lastImageBytes) };
+
+  const { saveWrite, ...write } = pickWrite(simulation, actor, photo ? [photo.id] : []);
+  const result = saveWrite();
+  // A write that a kill interrupted was never shown as saved, so it may or may not arrive.
+  const isSaved = phone.isAlive();
+  if (isSaved) assert.deepEqual(result, { ok: true });
+  simulation.expectedWrites.push({ ...write, photo, isSaved });
+}
