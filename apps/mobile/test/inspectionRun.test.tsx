@@ -1,0 +1,109 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createFakeClock } from '../../../test/support/fakeClock';
+import { createFakeServer } from '../../../test/support/fakeServer';
+import { createMemoryDisk, createMemoryStorage } from '../../../test/support/memoryStorage';
+import { createPhoneTransport } from '../../../test/support/phoneTransport';
+import { App } from '../src/App';
+import { Card } from '../src/components/common/Card';
+import { CardList } from '../src/components/common/CardList';
+import { createNativeAdapters } from '../src/platform/native/nativeAdapters';
+
+// Each spy calls the real component, so its calls are that component's renders.
+jest.mock('../src/components/common/Card', () => ({
+  Card: jest.fn(jest.requireActual('../src/components/common/Card').Card),
+}));
+jest.mock('../src/components/common/CardList', () => ({
+  CardList: jest.fn(jest.requireActual('../src/components/common/CardList').CardList),
+}));
+
+const SETTINGS = { serverUrl: 'https://server.invalid', allowsCleartext: false };
+
+async function pressText(text) {
+  fireEvent.press((await screen.findAllByText(text)).at(-1));
+}
+
+async function signIn({ email, password }) {
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await pressText('Sign in');
+}
+
+/** Renders the whole app on the fake server, and goes to the run screen of a new draft. */
+async function openRunScreen(itemCount = 2) {
+  const clock = createFakeClock();
+  const server = createFakeServer({ clock });
+  const user = server.putUser();
+  const site = server.putSite();
+  const area = server.putArea({ siteId: site.id });
+  const template = server.putTemplate({ itemCount });
+  const disk = createMemoryDisk();
+  const onWrite = jest.fn();
+  const adapters = {
+    ...createNativeAdapters(),
+    ...createMemoryStorage(disk, onWrite),
+    httpTransport: createPhoneTransport(disk, server.handleRequest),
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    clock,
+  };
+  const launchApp = () =>
+    render(<App adapters={adapters} settings={SETTINGS} DatePicker={() => null} />);
+
+  launchApp();
+  await signIn(user);
+  for (const text of ['New inspection', site.name, area.name, template.name]) await pressText(text);
+  await screen.findByText('1. Item 1');
+  return { disk, onWrite, launchApp, haptics: adapters.haptics };
+}
+
+test('a rating on 500 items renders one card and writes one storage key', async () => {
+  const { onWrite, haptics } = await openRunScreen(500);
+
+  for (const label of ['Item 1, 5 of 5', 'Item 2, 1 of 5', 'Item 2, 3 of 5']) {
+    await act(async () => {});
+    jest.clearAllMocks();
+    fireEvent.press(screen.getByLabelText(label));
+
+    expect(screen.getByLabelText(label)).toBeChecked();
+    expect(Card).toHaveBeenCalledTimes(1);
+    expect(CardList).not.toHaveBeenCalled();
+    expect(onWrite).toHaveBeenCalledTimes(1);
+    expect(haptics.playSelection).toHaveBeenCalledTimes(1);
+  }
+  expect(screen.getByText('80.0')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 500 rated')).toBeOnTheScreen();
+});
+
+test('shows a failed write as "Not saved" until a retry succeeds', async () => {
+  const { disk } = await openRunScreen();
+  disk.isFull = true;
+  fireEvent.press(screen.getByLabelText('Item 1, 4 of 5'));
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  expect(screen.queryByText('Saved')).toBeNull();
+
+  disk.isFull = false;
+  await pressText('Try again');
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Item 1, 4 of 5')).toBeChecked();
+});
+
+test('keeps a draft through a render error and a locked keychain', async () => {
+  const { disk, launchApp } = await openRunScreen();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  Card.withImplementation(
+    () => {
+      throw new Error('injected render error');
+    },
+    () => fireEvent.press(screen.getByLabelText('Item 1, 4 of 5')),
+  );
+  consoleError.mockRestore();
+  await pressText('Restart');
+  expect(await screen.findByText(/1 of 2 rated/)).toBeOnTheScreen();
+
+  screen.unmount();
+  disk.isKeychainLocked = true;
+  launchApp();
+  await screen.findByText("Your saved work can't be opened");
+  disk.isKeychainLocked = false;
+  await pressText('Try again');
+  expect(await screen.findByText(/1 of 2 rated/)).toBeOnTheScreen();
+});

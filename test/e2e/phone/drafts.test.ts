@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+import { createTestOrganisation } from '../../support/factories';
+import { expect, restartPhone, setSwitches, test } from '../support';
+import {
+  getButton,
+  getDialogButton,
+  getNote,
+  getRating,
+  getRow,
+  getVisibleText,
+  rateItems,
+  startInspection,
+} from '../support/inspectionActions';
+
+const HOUR_MS = 3_600_000;
+
+async function scrollUntilVisible(phone: Page, itemNumber: number, stepPx: number) {
+  await phone.mouse.move(6, 400);
+  await expect(async () => {
+    await phone.mouse.wheel(0, stepPx);
+    await expect(getNote(phone, itemNumber)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+test('keeps each note on its item when the list recycles cards', async ({ openPhone, server }) => {
+  const organisation = await createTestOrganisation(server, { itemCount: 60 });
+  const phone = await openPhone(organisation.inspector);
+  const listMountedNotes = () =>
+    phone
+      .getByRole('textbox')
+      .evaluateAll((inputs: HTMLTextAreaElement[]) => inputs.flatMap((input) => input.value || []));
+  await startInspection(phone, organisation);
+  await getNote(phone, 1).fill('Left tap drips');
+
+  await scrollUntilVisible(phone, 60, 5000);
+  await expect(getNote(phone, 1)).toHaveCount(0);
+  await phone.keyboard.type('stray');
+  expect(await listMountedNotes()).toEqual([]);
+  await getNote(phone, 60).fill('Door sticks');
+
+  await scrollUntilVisible(phone, 1, -5000);
+  await expect(getNote(phone, 1)).toHaveValue('Left tap drips');
+  await scrollUntilVisible(phone, 60, 5000);
+  await expect(getNote(phone, 60)).toHaveValue('Door sticks');
+  expect(await listMountedNotes()).toEqual(['Door sticks']);
+});
+
+test('reopens a draft at its first unrated item after a restart', async ({ openPhone, server }) => {
+  const organisation = await createTestOrganisation(server, { itemCount: 30 });
+  const phone = await openPhone(organisation.inspector);
+  await startInspection(phone, organisation);
+  await rateItems(phone, [5, 1, 5, 'N/A', 5, 0, 5, 5]);
+  await getNote(phone, 9).fill('Check with the caretaker');
+
+  await restartPhone(phone);
+  await expect(getButton(phone, /^Continue/)).toContainText('8 of 30 rated');
+  await getButton(phone, /^Continue/).tap();
+  await expect(getVisibleText(phone, '9. Item 9')).toBeInViewport({ ratio: 1 });
+  await expect(getRating(phone, 8, 5)).not.toBeInViewport();
+  await expect(getNote(phone, 9)).toHaveValue('Check with the caretaker');
+});
+
+test('applies and undoes full marks, filters items and jumps to the first unrated', async ({
+  openPhone,
+  server,
+}) => {
+  const recipientEmails = ['client@example.org'];
+  const organisation = await createTestOrganisation(server, { itemCount: 20, recipientEmails });
+  const phone = await openPhone(organisation.inspector);
+  const itemHeadings = phone.getByRole('heading', { level: 2 });
+  await startInspection(phone, organisation);
+  await getRating(phone, 1, 1).tap();
+  await getRating(phone, 1, 1).tap();
+  await getNote(phone, 2).fill('Locked today');
+
+  await getButton(phone, 'Full marks for 18 left').tap();
+  await expect(getRating(phone, 3, 5)).toBeChecked();
+  await getButton(phone, 'Undo full marks').tap();
+  await expect(getVisibleText(phone, '1 of 20 rated')).toBeVisible();
+  await expect(getRating(phone, 1, 1)).toBeChecked();
+  await getButton(phone, 'Full marks for 18 left').tap();
+
+  await getButton(phone, 'Filter items').tap();
+  await phone.getByRole('tab', { name: 'Unrated 1' }).tap();
+  await expect(itemHeadings).toHaveText(['2. Item 2']);
+  await phone.getByRole('tab', { name: 'Failing 1' }).tap();
+  await getRating(phone, 1, 4).tap();
+  await expect(phone.getByRole('tab', { name: 'Failing 0' })).toBeVisible();
+  await expect(itemHeadings).toHaveText(['1. Item 1']);
+
+  await getButton(phone, 'Submit').tap();
+  for (const text of ['98.9', '19 of 20 rated', '0 failing', '1 not rated', ...recipientEmails]) {
+    await expect(phone.getByRole('dialog')).toContainText(text);
+  }
+  await getDialogButton(phone, 'Go to the first unrated item').tap();
+  await expect(getNote(phone, 2)).toBeInViewport();
+  await expect(getRating(phone, 1, 4)).not.toBeInViewport();
+});
+
+test('changes the template until something is entered, then offers deletion', async ({
+  openPhone,
+  organisation,
+}) => {
+  await organisation.createTemplate({ name: 'Fire safety', itemCount: 3 });
+  const phone = await openPhone(organisation.inspector);
+  await startInspection(phone, organisation);
+  await getButton(phone, 'Change template').tap();
+  await getRow(phone, 'Fire safety').tap();
+  await expect(getVisibleText(phone, '0 of 3 rated')).toBeVisible();
+
+  await rateItems(phone, [5]);
+  await expect(getButton(phone, 'Change template')).toBeHidden();
+  await getButton(phone, 'Back').tap();
+  await getButton(phone, /^Continue/).tap();
+  await getButton(phone, 'Delete draft').tap();
+  await getDialogButton(phone, 'Delete').tap();
+  await expect(getButton(phone, 'New inspection')).toBeVisible();
+  await expect(getButton(phone, /^Continue/)).toBeHidden();
+});
+
+test('asks before it continues a draft that is over 12 hours old', async ({
+  openPhone,
+  organisation,
+}) => {
+  const phone = await openPhone(organisation.inspector);
+  await setSwitches(phone, { airplaneMode: true });
+  await startInspection(phone, organisation);
+  await rateItems(phone, [4]);
+  await getButton(phone, 'Back').tap();
+  await phone.clock.setSystemTime(Date.now() + 13 * HOUR_MS);
+
+  await startInspection(phone, organisation);
+  await getDialogButton(phone, 'Continue').tap();
+  await expect(getRating(phone, 1, 4)).toBeChecked();
+  await getButton(phone, 'Back').tap();
+  await startInspection(phone, organisation);
+  await getDialogButton(phone, 'Start again').tap();
+  await expect(getVisibleText(phone, '0 of 2 rated')).toBeVisible();
+});

@@ -1,0 +1,111 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { createTestOrganisation } from '../../support/factories';
+import { expect, expectAccessible, setSwitches, test } from '../support';
+import {
+  getButton,
+  getDialogButton,
+  getRow,
+  getVisibleText,
+  rateItems,
+} from '../support/inspectionActions';
+
+const DISPLAY_MODES = [
+  { name: 'at 390 pt', width: 390, height: 844, colorScheme: 'light', largeText: false },
+  {
+    name: 'at 320 pt, dark, 200% text',
+    width: 320,
+    height: 568,
+    colorScheme: 'dark',
+    largeText: true,
+  },
+] as const;
+
+/** Lists the controls that are under 44 pt or cross a side of the window. */
+function listUnusableControls(phone: Page) {
+  return phone
+    .getByRole('main')
+    .locator('button, input, textarea, [role=radio], [role=tab]')
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter((control) => {
+          const { width, height, left, right } = control.getBoundingClientRect();
+          return Math.round(Math.min(width, height)) < 44 || left < 0 || right > innerWidth;
+        })
+        .map((control) => control.ariaLabel ?? control.textContent),
+    );
+}
+
+for (const { name, width, height, colorScheme, largeText } of DISPLAY_MODES) {
+  test(`the inspection screens are accessible ${name}`, async ({ openPhone, server }) => {
+    const recipientEmails = ['client@example.org'];
+    const organisation = await createTestOrganisation(server, { itemCount: 10, recipientEmails });
+    const phone = await openPhone(organisation.inspector, {
+      viewport: { width, height },
+      colorScheme,
+      reducedMotion: 'reduce',
+    });
+    await setSwitches(phone, { airplaneMode: true, largeText });
+    async function checkScreen(expectedText: string) {
+      await expect(getVisibleText(phone, expectedText)).toBeVisible();
+      await expectAccessible(phone);
+      expect(await listUnusableControls(phone)).toEqual([]);
+    }
+
+    await getButton(phone, 'New inspection').tap();
+    await getRow(phone, organisation.site.name).tap();
+    await getRow(phone, organisation.area.name).tap();
+    await checkScreen(organisation.template.name);
+    await getRow(phone, organisation.template.name).tap();
+    await rateItems(phone, [1]);
+    await getButton(phone, 'Filter items').tap();
+    await checkScreen('Create work order');
+    await getButton(phone, 'Submit').tap();
+    await checkScreen('Submit this inspection?');
+    await getDialogButton(phone, 'Submit').tap();
+    await checkScreen('Nobody has been told yet');
+    await getButton(phone, 'Home').tap();
+    await checkScreen('1 pending');
+  });
+}
+
+test('finds an area by name or code, and shows the result of its last visit', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
+  const siteId = organisation.site.id;
+  const area = await organisation.createArea({ siteId, name: 'Staff Café', code: 'B.02' });
+  for (const name of ['Room 10', 'Room 2']) await organisation.createArea({ siteId, name });
+  await server.request('PUT', `/inspections/${randomUUID()}`, {
+    user: organisation.inspector,
+    body: organisation.createInspectionBody({ area, ratings: [5, 1] }),
+  });
+  const phone = await openPhone(organisation.inspector);
+  const areaRows = getButton(phone, /inspected/i);
+  const searchField = phone.getByRole('textbox', { name: 'Search areas' });
+  await expect(getRow(phone, '60.0 Fail')).toBeVisible();
+  await getButton(phone, 'New inspection').tap();
+  await getRow(phone, organisation.site.name).tap();
+
+  await expect(areaRows).toHaveText([
+    /^Staff Café.*Inspected .*60\.0 Fail/,
+    /^Room 2Not inspected yet/,
+    /^Room 10/,
+    /^Test area/,
+  ]);
+  await expect(searchField).not.toBeFocused();
+  for (const query of ['CAFE', 'b.02']) {
+    await searchField.fill('attic');
+    await expect(getVisibleText(phone, /^No area matches/)).toBeVisible();
+    await searchField.fill(query);
+    await expect(areaRows).toHaveText([/^Staff Café/]);
+  }
+  await searchField.press('Enter');
+  await getRow(phone, organisation.template.name).tap();
+  await expect(getVisibleText(phone, 'Failed at the last visit')).toHaveCount(1);
+  await expect(getVisibleText(phone, '2. Item 2').locator('..')).toContainText(
+    'Failed at the last',
+  );
+});

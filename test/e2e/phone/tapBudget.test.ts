@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { createTestOrganisation } from '../../support/factories';
+import { expect, setSwitches, test } from '../support';
+import {
+  getButton,
+  getRating,
+  getRow,
+  getVisibleText,
+  startInspection,
+  submitInspection,
+} from '../support/inspectionActions';
+
+/** Returns a function that counts the touches that the page receives during an operation. */
+async function createTapCounter(phone: Page) {
+  const counter = await phone.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    document.addEventListener('pointerdown', () => state.tapCount++, { capture: true });
+    return state;
+  });
+  return async (operation: () => Promise<void>) => {
+    const initialState = await counter.jsonValue();
+    await operation();
+    return (await counter.jsonValue()).tapCount - initialState.tapCount;
+  };
+}
+
+test('submits 20 items offline in 7 taps, then in 4, 6 and 5', async ({ openPhone, server }) => {
+  const organisation = await createTestOrganisation(server, { itemCount: 20 });
+  const nextArea = await organisation.createArea({ siteId: organisation.site.id, name: 'Lobby' });
+  const phone = await openPhone(organisation.inspector);
+  await setSwitches(phone, { airplaneMode: true });
+  const countTaps = await createTapCounter(phone);
+
+  async function submitWithFullMarks(remainingCount: number, expectedScore: string) {
+    await getButton(phone, `Full marks for ${remainingCount} left`).tap();
+    await submitInspection(phone);
+    await expect(getVisibleText(phone, expectedScore)).toBeVisible();
+    await expect(getVisibleText(phone, /^20 of 20 rated/)).toBeVisible();
+  }
+
+  const firstVisit = await countTaps(async () => {
+    await startInspection(phone, organisation);
+    await submitWithFullMarks(20, '100.0');
+  });
+  await getButton(phone, 'Home').tap();
+  const repeatVisit = await countTaps(async () => {
+    await getButton(phone, /^Inspect again/).tap();
+    await submitWithFullMarks(20, '100.0');
+  });
+  await getButton(phone, 'Home').tap();
+  const twoExceptions = await countTaps(async () => {
+    await getButton(phone, /^Inspect again/).tap();
+    await getRating(phone, 2, 1).tap();
+    await getRating(phone, 3, 3).tap();
+    await submitWithFullMarks(18, '94.0');
+  });
+  const nextAreaVisit = await countTaps(async () => {
+    await getButton(phone, 'Next area here').tap();
+    await getRow(phone, nextArea.name).tap();
+    await submitWithFullMarks(20, '100.0');
+  });
+
+  expect([firstVisit, repeatVisit, twoExceptions, nextAreaVisit]).toEqual([7, 4, 6, 5]);
+  await expect(phone.getByRole('heading', { name: nextArea.name })).toBeVisible();
+  await getButton(phone, 'Back').tap();
+  await expect(getVisibleText(phone, '4 pending')).toBeVisible();
+});
