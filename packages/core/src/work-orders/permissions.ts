@@ -31,7 +31,7 @@ const PARTIES_BY_ACTION: Record<WorkOrderAction, (keyof WorkOrderParties)[]> = {
   note: ['assigneeId', 'createdById'],
 };
 
-export const ACTIVE_WORK_ORDER_STATUSES: WorkOrderStatus[] = ['open', 'in_progress'];
+const ACTIVE_WORK_ORDER_STATUSES: WorkOrderStatus[] = ['open', 'in_progress'];
 
 /** An active order still needs work, so it can be overdue and can escalate. */
 export function isActiveStatus(status: WorkOrderStatus): boolean {
