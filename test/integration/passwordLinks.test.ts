@@ -82,6 +82,7 @@ describe('invitations', () => {
     const { refusedAddresses } = scenario.server.mailer;
     refusedAddresses.add(user.email);
     await receiveEmails(user);
+    expect(await listInvitationStatuses()).toEqual(['failed']);
     advanceTime(15 * MINUTE_MS);
     await receiveEmails(user);
     expect(await listInvitationStatuses()).toEqual(['failed']);

@@ -40,6 +40,8 @@ export function FormDialog({
       opened
       title={title}
       size="34rem"
+      // Keeps a focused field clear of the sticky header and buttons.
+      styles={{ content: { scrollPaddingBlock: '6rem' } }}
       onClose={onClose}
       closeOnClickOutside={!isDirty}
       closeOnEscape={!isDirty}
@@ -53,7 +55,18 @@ export function FormDialog({
       >
         <Stack>
           {children}
-          <Group justify="flex-end" gap="xs" mt={4}>
+          <Group
+            justify="flex-end"
+            gap="xs"
+            pos="sticky"
+            bottom={0}
+            bg="white"
+            p="sm"
+            mx="-sm"
+            mt={-8}
+            mb="-sm"
+            style={{ zIndex: 2 }}
+          >
             <Button variant="outline" onClick={onClose}>
               {cancelLabel}
             </Button>

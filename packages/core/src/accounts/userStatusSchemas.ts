@@ -3,6 +3,7 @@ import { userSchema } from './userSchemas';
 
 const invitationSchema = z.object({
   userId: z.string(),
+  /** `failed` refers to the latest attempt, which may still be retried. */
   status: z.enum(['pending', 'sent', 'failed', 'expired']),
 });
 export type Invitation = z.infer<typeof invitationSchema>;

@@ -45,12 +45,12 @@ async function renderAccountEmail(
       { type: 'button', label: buttonLabel, url: await createPasswordLink(context, user, kind) },
       {
         type: 'paragraph',
-        text: `The link works once, for ${formatDuration(LINK_LIFETIMES_MS[kind])}. Then open the Tallywalk app on your phone and sign in with that password and these details. If you don’t have the app, ask your admin for it.`,
+        text: `The link works once, for ${formatDuration(LINK_LIFETIMES_MS[kind])}. With your password set, open the Tallywalk app on your phone and sign in. Enter the server address if the app asks for it. If you don’t have the app, ask your admin.`,
       },
       {
         type: 'fields',
         fields: [
-          ['Server address', `${publicUrl} (if the app asks)`],
+          ['Server address', publicUrl],
           ['E-mail', user.email],
         ],
       },

@@ -42,7 +42,8 @@ export function listInvitations({ db, clock }: AppContext, orgId: string): Promi
       ),
     );
   const status = sql<Invitation['status']>`case
-    when ${emailDeliveries.status} <> 'sent' then ${emailDeliveries.status}
+    when ${emailDeliveries.lastError} is not null then 'failed'
+    when ${emailDeliveries.status} = 'pending' then 'pending'
     when ${exists(validTokens)} then 'sent'
     else 'expired' end`;
   return db

@@ -1,4 +1,4 @@
-import { Button, Group, Stack } from '@mantine/core';
+import { Box, Button, Group, Stack } from '@mantine/core';
 import { mdiEmailCheckOutline, mdiEmailOutline } from '@mdi/js';
 import { type EmailDelivery, formatCount, formatTimeZone } from '@tallywalk/core';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
@@ -76,7 +76,7 @@ export function EmailLogPage() {
       <SectionCard>
         <Stack gap="xs">
           <Group justify="space-between" gap="xs">
-            <div>
+            <Box w={{ base: '100%', xs: 'auto' }}>
               <FilterSegments label="Status">
                 <FilterSegment isSelected={!showsFailedOnly} onClick={showAll}>
                   All
@@ -88,7 +88,7 @@ export function EmailLogPage() {
                   Failed ({formatNumber(failedCount)})
                 </FilterSegment>
               </FilterSegments>
-            </div>
+            </Box>
             {failedCount > 0 && (
               <Button
                 disabled={retry.isPending}

@@ -23,7 +23,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
     .map(({ id, name, active }) => ({ value: id, label: active ? name : `${name} (deactivated)` }));
 
   return (
-    <Fieldset legend={<strong>Level {levelIndex + 1}</strong>} p="sm" pt={4}>
+    <Fieldset legend={<strong>Level {levelIndex + 1}</strong>} mx={0} miw={0} p="sm" pt={4}>
       <Group
         gap="xs"
         align="flex-start"
@@ -33,14 +33,15 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
         <TextInput
           label="Overdue by"
           inputMode="decimal"
-          flex={1}
+          flex="1 1 7rem"
           {...form.getInputProps(`${path}.delay`)}
           data-path={delayErrorPath}
           error={form.errors[delayErrorPath]}
         />
         <NativeSelect
           label="Unit"
-          flex={1}
+          flex="1 0 7rem"
+          rightSectionWidth={28}
           data={DELAY_UNITS.map((unit) => ({ value: unit, label: `${unit}s` }))}
           {...form.getInputProps(`${path}.unit`)}
         />

@@ -37,7 +37,7 @@ export function PastedRowsInput({ value, error, onChange }: PastedRowsInputProps
         wrap="off"
         resize="vertical"
         spellCheck={false}
-        styles={{ input: { tabSize: 16, overflow: 'auto' } }}
+        styles={{ input: { tabSize: '10rem', color: 'inherit', overflow: 'auto' } }}
         value={isExcerpt ? lines.slice(0, EXCERPT_LINE_COUNT).join('\n') : value}
         readOnly={isExcerpt}
         error={error}

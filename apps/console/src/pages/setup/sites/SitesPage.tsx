@@ -4,27 +4,31 @@ import { mdiContentPaste, mdiOfficeBuildingOutline } from '@mdi/js';
 import { formatCount, type Site } from '@tallywalk/core';
 import { Link, useNavigate } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
-import { type Column, RowLink } from '../../../components/DataTable';
+import { RowLink } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
-import { formatNumber } from '../../../components/formatNumber';
 import { Icon } from '../../../components/Icon';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
+import { createStackingColumns } from '../common/createStackingColumns';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { SearchableTable } from '../common/SearchableTable';
 import { SiteDialog } from './SiteDialog';
 
 const getSearchText = (site: Site) => [site.name, ...site.recipientEmails].join(' ');
 
+function renderCount(count: number, noun: string) {
+  return count > 0 ? formatCount(count, noun) : <StatusChip tone="warning">No {noun}s</StatusChip>;
+}
+
 export function SitesPage() {
   const { sites, areasBySiteId, escalationRuleById } = useSetupData();
   const [isDialogOpen, dialog] = useDisclosure();
   const navigate = useNavigate();
 
-  const columns: Column<Site>[] = [
+  const columns = createStackingColumns<Site>([
     {
       header: 'Site',
       renderCell: ({ id, name, archived }) => (
@@ -35,36 +39,23 @@ export function SitesPage() {
     },
     {
       header: 'Areas',
-      visibleFrom: 'sm',
-      width: '14%',
       renderCell: ({ id }) => {
         const areaCount = areasBySiteId.get(id)?.filter((area) => !area.archived).length;
-        return areaCount ? (
-          formatNumber(areaCount)
-        ) : (
-          <StatusChip tone="warning">No areas</StatusChip>
-        );
+        return renderCount(areaCount ?? 0, 'area');
       },
     },
     {
       header: 'Scores go to',
-      width: '20%',
-      renderCell: ({ recipientEmails }) =>
-        recipientEmails.length > 0 ? (
-          formatCount(recipientEmails.length, 'recipient')
-        ) : (
-          <StatusChip tone="warning">No recipients</StatusChip>
-        ),
+      renderCell: ({ recipientEmails }) => renderCount(recipientEmails.length, 'recipient'),
     },
     {
       header: 'Escalation',
-      width: '24%',
       renderCell: ({ escalationRuleId }) =>
         escalationRuleById.get(escalationRuleId ?? '')?.name ?? (
           <StatusChip tone="warning">No rule</StatusChip>
         ),
     },
-  ];
+  ]);
   const actions = (
     <Group gap="xs" justify={sites.length > 0 ? undefined : 'center'}>
       <Button

@@ -73,6 +73,10 @@ html:has(.list) {
 }
 
 @container (width >= 40rem) {
+  .position {
+    display: block;
+  }
+
   .row {
     grid-template: 'position label rating weight actions' / 1.75rem 1fr 7rem 7rem auto;
     padding-block: 4px;

@@ -47,7 +47,11 @@ const ItemRow = memo(function ItemRow(props: ItemRowProps) {
         {index + 1}
       </span>
       <TextInput {...getFieldProps('label', 'Label')} error={labelError} />
-      <NativeSelect {...getFieldProps('maxRating', 'Ratings')} data={RATING_OPTIONS} />
+      <NativeSelect
+        {...getFieldProps('maxRating', 'Ratings')}
+        data={RATING_OPTIONS}
+        rightSectionWidth={28}
+      />
       <TextInput {...getFieldProps('weight', 'Weight')} inputMode="decimal" error={weightError} />
       <div className={classes.actions}>
         <ActionIcon

@@ -10,6 +10,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
 import { AddButton } from '../common/AddButton';
+import { createStackingColumns } from '../common/createStackingColumns';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { SearchableTable } from '../common/SearchableTable';
 import { DeactivateDialog } from './DeactivateDialog';
@@ -47,23 +48,19 @@ export function UsersPage() {
   }
 
   const columns: Column<User>[] = [
-    {
-      header: 'Name',
-      renderCell: (user) => (
-        <>
-          <Text fw={600}>{user.id === currentUser.id ? `${user.name} (you)` : user.name}</Text>
-          <CellDetail>{user.email}</CellDetail>
-          <CellDetail hiddenFrom="sm">{ROLE_LABELS[user.role]}</CellDetail>
-        </>
-      ),
-    },
-    {
-      header: 'Role',
-      visibleFrom: 'sm',
-      width: '20%',
-      renderCell: (user) => ROLE_LABELS[user.role],
-    },
-    { header: 'Status', renderCell: renderStatus },
+    ...createStackingColumns<User>([
+      {
+        header: 'Name',
+        renderCell: (user) => (
+          <>
+            <Text fw={600}>{user.id === currentUser.id ? `${user.name} (you)` : user.name}</Text>
+            <CellDetail>{user.email}</CellDetail>
+          </>
+        ),
+      },
+      { header: 'Role', renderCell: (user) => ROLE_LABELS[user.role] },
+      { header: 'Status', renderCell: renderStatus },
+    ]),
     {
       header: 'Actions',
       isHeaderHidden: true,
