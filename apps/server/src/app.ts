@@ -23,12 +23,15 @@ import { registerSetupRoutes } from './features/setup/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerWorkOrderRoutes } from './features/work-orders/routes';
 import { registerAccessControl } from './http/access';
+import { registerArrayLimit } from './http/bodyLimits';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { RequestLogController } from './http/requestLog';
 import { registerSecurityHeaders } from './http/securityHeaders';
 
 /** Closes the socket of a client that stopped sending or reading, as a phone out of range does. */
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+/** A smaller reply fits TCP's initial window, so compressing it would save no round trip. */
+const MIN_COMPRESSED_BYTE_COUNT = 12 * 1024;
 
 const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>)[] = [
   registerOpenApiRoutes,
@@ -63,6 +66,8 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
     bodyLimit: LIMITS.jsonBodyByteCount,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
+    // Routes validate their own parameters, so that a mangled link gets its route's error page.
+    routerOptions: { maxParamLength: 4096 },
     frameworkErrors: handleError,
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
@@ -76,8 +81,13 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   await options.configureApp?.(app);
   await registerSecurityHeaders(app, publicUrl);
   await app.register(cookie);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    threshold: MIN_COMPRESSED_BYTE_COUNT,
+  });
   registerAccessControl(app, context);
+  registerArrayLimit(app);
 
   for (const registerRoutes of ROUTE_REGISTRARS) await registerRoutes(app, context);
   if (options.consoleDirectory) await registerConsoleRoutes(app, options.consoleDirectory);

@@ -6,6 +6,8 @@ import {
   type Inspection,
   type InspectionBody,
 } from '@tallywalk/core';
+import memoize from 'lodash/memoize.js';
+import pLimit from 'p-limit';
 import { clampTimestamp, getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import type { AuthenticatedUser } from '../auth/authenticator';
@@ -13,6 +15,9 @@ import { createToken } from '../auth/tokens';
 import { assertPhotosAttachable } from '../photos/photoAccess';
 import { getInspection, toInspection } from './inspectionQueries';
 import { prepareInsertStatement, prepareReferenceQuery } from './submissionStatements';
+
+// An organisation's commits are serial. Further writes would only hold connections while they wait.
+const MAX_CONCURRENT_WRITES_PER_ORGANISATION = 2;
 
 function assertIsResend(stored: Inspection, user: AuthenticatedUser, body: InspectionBody): void {
   if (stored.inspectorId !== user.id) {
@@ -31,6 +36,9 @@ export function createInspectionWriter({
 }: Pick<AppContext, 'db' | 'clock' | 'events'>) {
   const referenceQuery = prepareReferenceQuery(db);
   const insertInspection = prepareInsertStatement(db);
+  const getWriteLimiter = memoize((_orgId: string) =>
+    pLimit(MAX_CONCURRENT_WRITES_PER_ORGANISATION),
+  );
 
   async function getReferences(orgId: string, body: InspectionBody) {
     const { siteId, areaId, templateId, templateVersion } = body;
@@ -74,7 +82,9 @@ export function createInspectionWriter({
       failingItemIds,
     };
     const linkTokens = recipientEmails.map(createToken);
-    const { rowCount } = await insertInspection({ ...row, recipientEmails, linkTokens, photoIds });
+    const { rowCount } = await getWriteLimiter(user.orgId)(() =>
+      insertInspection({ ...row, recipientEmails, linkTokens, photoIds }),
+    );
 
     if (rowCount === 0) {
       const stored = await getInspection(db, user.orgId, id);

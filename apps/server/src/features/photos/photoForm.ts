@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { ApiError, LIMITS, photoFieldsSchema } from '@tallywalk/core';
 import type { FastifyRequest } from 'fastify';
-import get from 'lodash/get.js';
 import { createPayloadTooLargeError, createValidationError } from '../../http/errorHandler';
 
 const FORM_LIMITS = { fileSize: LIMITS.photoByteCount, files: 1, fields: 20, fieldSize: 1024 };
 const MAX_FORM_OVERHEAD_BYTE_COUNT = 64 * 1024;
 
-export interface PhotoForm {
-  /** A temporary file, which is deleted when the request ends. */
+interface PhotoForm {
   filePath: string;
   takenAt: string | null;
 }
@@ -16,14 +18,23 @@ function createFileTooLargeError(): ApiError {
   return createPayloadTooLargeError('file', LIMITS.photoByteCount);
 }
 
-async function saveFormFiles(request: FastifyRequest) {
+async function readParts(request: FastifyRequest, filePath: string) {
+  const parts: { hasFile: boolean; takenAt: unknown } = { hasFile: false, takenAt: null };
   try {
-    return await request.saveRequestFiles({ limits: FORM_LIMITS });
+    for await (const part of request.parts({ limits: FORM_LIMITS })) {
+      if (part.type === 'file') {
+        await writeFile(filePath, part.file, { flag: 'wx', mode: 0o600 });
+        parts.hasFile = part.fieldname === 'file';
+      } else if (part.fieldname === 'takenAt') {
+        parts.takenAt = part.value || null;
+      }
+    }
+    return parts;
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw createFileTooLargeError();
     }
-    // A failed system call, such as a write to a full disk, is not the sender's fault.
+    // A file system error, such as a full disk, is not the sender's fault.
     if (!(error instanceof Error) || 'syscall' in error) throw error;
     throw createValidationError([
       { path: '', message: `The body must be a whole form with one file (${error.message})` },
@@ -31,8 +42,14 @@ async function saveFormFiles(request: FastifyRequest) {
   }
 }
 
-/** Streams the upload to disk, so that memory use does not grow with the number of uploads. */
-export async function receivePhotoForm(request: FastifyRequest): Promise<PhotoForm> {
+/**
+ * Streams the upload to a temporary file, which exists until `handleForm` has settled. Memory use
+ * therefore does not grow with the number of uploads that are arriving or waiting.
+ */
+export async function receivePhotoForm<Result>(
+  request: FastifyRequest,
+  handleForm: (form: PhotoForm) => Promise<Result>,
+): Promise<Result> {
   if (!request.isMultipart()) {
     throw new ApiError('unsupported_media_type', 'Content-Type must be multipart/form-data');
   }
@@ -41,14 +58,18 @@ export async function receivePhotoForm(request: FastifyRequest): Promise<PhotoFo
     throw createFileTooLargeError();
   }
 
-  const { files, values } = await saveFormFiles(request);
-  const file = files.find((savedFile) => savedFile.fieldname === 'file');
-  if (!file) throw createValidationError([{ path: 'file', message: 'The file part is required' }]);
-
-  const takenAt: unknown = get(values, 'takenAt.value');
-  const { data: fields, error } = photoFieldsSchema.safeParse({ takenAt: takenAt || null });
-  if (error) {
-    throw createValidationError(error.issues.map(({ message }) => ({ path: 'takenAt', message })));
+  const filePath = path.join(tmpdir(), `tallywalk-upload-${randomUUID()}`);
+  try {
+    const { hasFile, takenAt } = await readParts(request, filePath);
+    if (!hasFile) throw createValidationError([{ path: 'file', message: 'The part is required' }]);
+    const { data: fields, error } = photoFieldsSchema.safeParse({ takenAt });
+    if (error) {
+      throw createValidationError(
+        error.issues.map(({ message }) => ({ path: 'takenAt', message })),
+      );
+    }
+    return await handleForm({ filePath, takenAt: fields.takenAt });
+  } finally {
+    await rm(filePath, { force: true });
   }
-  return { filePath: file.filepath, takenAt: fields.takenAt };
 }

@@ -36,9 +36,10 @@ async function registerUploadRoute(app: App, context: AppContext): Promise<void>
     async (request) => {
       const { user, params } = request;
       const { id } = params;
-      const { filePath, takenAt } = await receivePhotoForm(request);
-      const sha256 = await limitImageWork(async () =>
-        storePhoto(context, user, { id, takenAt, bytes: await readFile(filePath) }),
+      const sha256 = await receivePhotoForm(request, ({ filePath, takenAt }) =>
+        limitImageWork(async () =>
+          storePhoto(context, user, { id, takenAt, bytes: await readFile(filePath) }),
+        ),
       );
       return { id, sha256, ...(user.active && { remotePath: `/photos/${id}` }) };
     },
