@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { Area, EscalationRule, Role, Site, Template, TemplateItem } from '@tallywalk/core';
-import { getTimestamp } from '../../apps/server/src/clock';
+import {
+  buildCreateWrite,
+  type Area,
+  type EscalationRule,
+  type Role,
+  type Site,
+  type Template,
+  type TemplateItem,
+} from '@tallywalk/core';
+import { DAY_MS, getTimestamp } from '../../apps/server/src/clock';
 import type { AppContext } from '../../apps/server/src/context';
 import { recordChanges } from '../../apps/server/src/db/changeLog';
 import * as schema from '../../apps/server/src/db/schema';
@@ -163,12 +171,29 @@ export async function createTestOrganisation(
     };
   }
 
+  /** The write that creates an order for the organisation's assignee, due in a day. */
+  function createWorkOrderBody(overrides = {}) {
+    const fields = {
+      title: 'Test order',
+      description: '',
+      priority: 'normal' as const,
+      siteId: site.id,
+      areaId: defaultArea.id,
+      assigneeId: organisation.assignee.id,
+      dueAt: getTimestamp(context.clock, DAY_MS),
+      photoIds: [],
+      ...overrides,
+    };
+    return buildCreateWrite(fields, { nowMs: context.clock.getTimeMs(), createId: randomUUID });
+  }
+
   return {
     ...organisation,
     site,
     area: defaultArea,
     template: defaultTemplate,
     createInspectionBody,
+    createWorkOrderBody,
   };
 }
 

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { createEmail } from '../support/factories';
+import { createFeedReader } from '../support/feedReader';
+import { createServerBuild } from '../support/serverProcess';
+import { createTestDatabase } from '../support/testDatabase';
+
+let database;
+let build;
+let environment;
+let server;
+
+beforeAll(async () => {
+  database = await createTestDatabase({ migrate: false });
+  build = await createServerBuild();
+  environment = { DATABASE_URL: database.url };
+  [server] = await Promise.all([build.startServer(environment), build.startServer(environment)]);
+});
+afterAll(async () => {
+  await build?.remove();
+  await database.drop();
+});
+
+function createOrganisation({ email = createEmail(), timeZone = 'europe/london', input = '' }) {
+  const args = ['create-organisation', '--name', 'Harbour Services', '--time-zone', timeZone];
+  args.push('--admin-name', 'Ada', '--admin-email', email, ...(input ? ['--password-stdin'] : []));
+  return build.runAdminCommand(args, environment, input);
+}
+
+const logIn = (email, password) =>
+  server.request('POST', '/auth/login', { body: { email, password } });
+
+describe('start', () => {
+  it('migrates a new database from two processes at once, and leaves it empty', async () => {
+    expect((await server.request('GET', '/health')).body).toEqual({ status: 'ok' });
+    expect((await database.db.$client.query('select from organisations')).rowCount).toBe(0);
+  });
+
+  it.each([
+    [
+      /^Exit code 1: SMTP_URL is required.*\nPORT must be.*\n$/,
+      () => ({ SMTP_URL: '', PORT: 'x' }),
+    ],
+    [
+      /^Exit code 1: DATABASE_URL does not connect.*\n$/,
+      () => ({ DATABASE_URL: database.url.replace(database.name, `${database.name}_missing`) }),
+    ],
+    [/HOST and PORT must.*EADDRINUSE.*\n$/, () => ({ PORT: new URL(server.url).port })],
+  ])('fails with %s', async (expectedOutput, getOverrides) => {
+    await expect(build.startServer({ ...environment, ...getOverrides() })).rejects.toThrow(
+      expectedOutput,
+    );
+  });
+});
+
+describe('admin commands', () => {
+  it('creates an admin with a password from one line, once, and resets the epoch', async () => {
+    const email = createEmail();
+    const password = ` ${randomUUID()} é `;
+    const creation = await createOrganisation({
+      email: email.toUpperCase(),
+      input: `${password}\r\nx`,
+    });
+    expect(creation).toMatchObject({ exitCode: 0, stderr: '' });
+    const reader = await createFeedReader(
+      server,
+      (await logIn(email, password.normalize('NFD'))).body,
+    );
+    expect(reader.bootstrap).toMatchObject({
+      organisation: { name: 'Harbour Services', timeZone: 'Europe/London' },
+      users: [{ email, role: 'admin' }],
+      sites: [],
+    });
+
+    expect(await createOrganisation({ email })).toMatchObject({
+      exitCode: 1,
+      stderr: `${email} already has an account\n`,
+    });
+    const reset = await build.runAdminCommand(['reset-sync-epoch'], environment);
+    expect(reset.stdout).toBe('Reset the sync epoch of 1 organisation.\n');
+    expect((await reader.requestPage()).status).toBe(410);
+  });
+
+  it('prints a set-password link without --password-stdin', async () => {
+    const [email, password] = [createEmail(), randomUUID()];
+    const { stdout } = await createOrganisation({ email });
+    const [, token] = /^https:\/\/tallywalk\.example\.org\/console\/set-password#token=(.+)$/m.exec(
+      stdout,
+    );
+    await server.request('POST', '/auth/password', { body: { token, password } });
+    expect((await logIn(email, password)).status).toBe(200);
+  });
+
+  it('names each invalid option', async () => {
+    expect(await createOrganisation({ timeZone: 'Mars', input: 'short' })).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^--time-zone: .*\n--password-stdin: .*10 characters\n$/),
+    });
+  });
+
+  it.each([
+    [['unknown'], 'Usage:'],
+    [['reset-sync-epoch', '--dry-run'], "Unknown option '--dry-run'"],
+  ])('refuses %j', async (args, expectedMessage) => {
+    expect(await build.runAdminCommand(args, environment)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining(expectedMessage),
+    });
+  });
+});
