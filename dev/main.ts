@@ -1,52 +1,25 @@
 import { join } from 'node:path';
 import { ROLES } from '@tallywalk/core';
 import { MailDev } from 'maildev';
-import { createApp } from '../apps/server/src/app';
-import { createSystemClock } from '../apps/server/src/clock';
-import { createContext } from '../apps/server/src/context';
-import type { Database } from '../apps/server/src/db/database';
 import { openMigratedDatabase } from '../apps/server/src/db/migrate';
 import { runEntryPoint } from '../apps/server/src/entryPoint';
 import { createSmtpMailer } from '../apps/server/src/features/email/smtpMailer';
-import { startJobs } from '../apps/server/src/jobs';
-import { createLogger, type Logger } from '../apps/server/src/logger';
+import { createLogger } from '../apps/server/src/logger';
 import { startConsoleBundler, startPhoneBundler } from './bundlers';
 import { loadDemoData } from './demo/loadDemoData';
 import { DEMO_PASSWORD, DEMO_USERS } from './demo/users';
+import { MAIL_FROM, startDevServer } from './devServer';
 import { ROOT_DIRECTORY } from './paths';
-import { allowPhoneOrigins } from './phoneCors';
 import { assertPortsAreFree, HOST, PORTS } from './ports';
 import { ensureDevDatabase } from './postgres';
 
 const SERVER_URL = `http://${HOST}:${PORTS.server}`;
 const PHONE_URL = `http://${HOST}:${PORTS.phone}`;
 const CONSOLE_DIRECTORY = join(ROOT_DIRECTORY, '.cache', 'console');
-const SETTINGS = {
-  publicUrl: SERVER_URL,
-  smtpUrl: `smtp://${HOST}:${PORTS.smtp}`,
-  mailFrom: 'Tallywalk <tallywalk@example.org>',
-  trustedProxies: [],
-};
 
 async function startMailViewer(): Promise<void> {
   const ports = { smtp: PORTS.smtp, web: PORTS.mailViewer };
   await new MailDev({ ...ports, ip: HOST, webIp: HOST, silent: true }).start();
-}
-
-async function startServer(db: Database, logger: Logger): Promise<void> {
-  const context = createContext({
-    db,
-    logger,
-    settings: SETTINGS,
-    mailer: createSmtpMailer(SETTINGS),
-    clock: createSystemClock(),
-  });
-  const app = await createApp(context, {
-    consoleDirectory: CONSOLE_DIRECTORY,
-    configureApp: (app) => allowPhoneOrigins(app, [PHONE_URL, `http://localhost:${PORTS.phone}`]),
-  });
-  await app.listen({ host: HOST, port: PORTS.server });
-  startJobs(context);
 }
 
 function printSummary(hasDemoLogins: boolean): void {
@@ -77,7 +50,14 @@ async function runDevEnvironment(): Promise<void> {
     startConsoleBundler(CONSOLE_DIRECTORY),
     startMailViewer(),
   ]);
-  await startServer(db, logger);
+  await startDevServer({
+    db,
+    logger,
+    mailer: createSmtpMailer({ smtpUrl: `smtp://${HOST}:${PORTS.smtp}`, mailFrom: MAIL_FROM }),
+    port: PORTS.server,
+    consoleDirectory: CONSOLE_DIRECTORY,
+    phoneOrigins: [PHONE_URL, `http://localhost:${PORTS.phone}`],
+  });
   printSummary(hasDemoLogins);
 }
 

@@ -1,10 +1,13 @@
-import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
+import { randomBytes } from 'node:crypto';
+import { chromium, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { Role } from '@tallywalk/core';
-import { createSystemClock } from '../../apps/server/src/clock';
-import { createTestServer } from '../../test/support/testServer';
+import { openMigratedDatabase } from '../../apps/server/src/db/migrate';
+import { createLogger } from '../../apps/server/src/logger';
+import { DISCARDING_MAILER } from '../demo/discardingMailer';
 import { loadDemoData } from '../demo/loadDemoData';
 import { getDemoLogin } from '../demo/users';
-import { allowPhoneOrigins } from '../phoneCors';
+import { startDevServer } from '../devServer';
+import { createEmptyDatabase, findMaintenanceUrl, runStatement } from '../postgres';
 import { getChromiumLaunchOptions } from './chromium';
 import { CONSOLE_CONTEXT_OPTIONS, getPhoneUrl, PHONE_CONTEXT_OPTIONS, signIn } from './pageActions';
 import { startPhoneHost } from './phoneHost';
@@ -20,45 +23,64 @@ export interface DemoSession {
   openConsole: OpenPage;
 }
 
+async function openPage(
+  browser: Browser,
+  url: string,
+  role: Role | null,
+  options: BrowserContextOptions,
+) {
+  const page = await browser.newPage({ locale: 'en-GB', timezoneId: TIME_ZONE, ...options });
+  page.on('pageerror', console.error);
+  await page.goto(url);
+  if (role) await signIn(page, getDemoLogin(role));
+  return page;
+}
+
 /** Runs `operation` in Chromium, against the demo data in a temporary database. */
 export async function runDemoSession(
   { phoneDirectory, consoleDirectory }: { phoneDirectory?: string; consoleDirectory?: string },
   operation: (session: DemoSession) => Promise<void>,
 ): Promise<void> {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  const resources: { close(): Promise<void> }[] = [browser];
-
-  async function openPage(url: string, role: Role | null, options: BrowserContextOptions) {
-    const page = await browser.newPage({ locale: 'en-GB', timezoneId: TIME_ZONE, ...options });
-    page.on('pageerror', console.error);
-    await page.goto(url);
-    if (role) await signIn(page, getDemoLogin(role));
-    return page;
-  }
+  const launchOptions = getChromiumLaunchOptions();
+  const maintenanceUrl = await findMaintenanceUrl();
+  const databaseName = `tallywalk_demo_${randomBytes(8).toString('hex')}`;
+  const databaseUrl = await createEmptyDatabase(maintenanceUrl, databaseName);
+  const logger = createLogger('warn');
+  const resources: { close(): Promise<unknown> }[] = [];
 
   try {
+    const db = await openMigratedDatabase(databaseUrl, logger);
+    resources.push({ close: () => db.$client.end() });
+    await loadDemoData(databaseUrl, TIME_ZONE);
     const phoneHost = phoneDirectory ? await startPhoneHost(phoneDirectory) : null;
     if (phoneHost) resources.push(phoneHost);
-    const server = await createTestServer({
-      clock: createSystemClock(),
-      runJobs: true,
+    const server = await startDevServer({
+      db,
+      logger,
+      mailer: DISCARDING_MAILER,
+      port: 0,
       consoleDirectory,
-      configureApp: (app) => phoneHost && allowPhoneOrigins(app, [phoneHost.url]),
+      phoneOrigins: phoneHost ? [phoneHost.url] : [],
     });
     resources.push(server);
-    await loadDemoData(server.database.url, TIME_ZONE);
+    const browser = await chromium.launch(launchOptions);
+    resources.push(browser);
 
     await operation({
       serverUrl: server.url,
       async openPhone(role, options) {
         if (!phoneHost) throw new Error('openPhone needs phoneDirectory');
         const url = getPhoneUrl(phoneHost.url, server.url);
-        return openPage(url, role, { ...PHONE_CONTEXT_OPTIONS, ...options });
+        return openPage(browser, url, role, { ...PHONE_CONTEXT_OPTIONS, ...options });
       },
       openConsole: (role, options) =>
-        openPage(`${server.url}/console/`, role, { ...CONSOLE_CONTEXT_OPTIONS, ...options }),
+        openPage(browser, `${server.url}/console/`, role, {
+          ...CONSOLE_CONTEXT_OPTIONS,
+          ...options,
+        }),
     });
   } finally {
-    for (const resource of resources) await resource.close();
+    for (const resource of resources.reverse()) await resource.close();
+    await runStatement(maintenanceUrl, `drop database ${databaseName} with (force)`);
   }
 }

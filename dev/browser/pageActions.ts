@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, Locator, Page } from '@playwright/test';
+import type { BrowserContextOptions, FrameLocator, Locator, Page } from '@playwright/test';
 import { drawPhoto } from '../demo/photoDrawings';
 import {
   DEVICE_DATABASE,
@@ -26,13 +26,16 @@ export function getPhoneUrl(phoneHostUrl: string, serverUrl: string | null): str
 }
 
 /** Fills in and submits the sign-in form of the phone or the console. */
-export async function submitSignIn(page: Page, { email, password }: Credentials): Promise<void> {
+export async function submitSignIn(
+  page: Page | FrameLocator,
+  { email, password }: Credentials,
+): Promise<void> {
   await page.getByRole('textbox', { name: /^E-mail/ }).fill(email);
   await page.getByLabel(/^Password/).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
-export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+export async function signIn(page: Page | FrameLocator, credentials: Credentials): Promise<void> {
   await submitSignIn(page, credentials);
   await page.getByLabel(/^Password/).waitFor({ state: 'hidden' });
 }

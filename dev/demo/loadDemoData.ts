@@ -3,14 +3,12 @@ import { createContext, type AppContext } from '../../apps/server/src/context';
 import { createDatabase, type Database, type Transaction } from '../../apps/server/src/db/database';
 import { organisations, users } from '../../apps/server/src/db/schema';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
-import type { Mailer } from '../../apps/server/src/features/email/mailer';
 import { createLogger } from '../../apps/server/src/logger';
+import { DISCARDING_MAILER } from './discardingMailer';
 import { loadSetup } from './loadSetup';
 import { planTimeline } from './timeline';
 import { DEMO_USERS } from './users';
 
-/** Past e-mails are recorded as sent, and go nowhere. */
-const DISCARDING_MAILER: Mailer = { sendMessage: async () => {}, close() {} };
 const UNUSED_MAIL_SETTINGS = { publicUrl: 'http://localhost', mailFrom: '', trustedProxies: [] };
 
 async function replayHistory(db: Database, logger: AppContext['logger'], timeZone: string) {

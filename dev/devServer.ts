@@ -1,0 +1,29 @@
+import { createApp } from '../apps/server/src/app';
+import { createSystemClock } from '../apps/server/src/clock';
+import { createContext, type AppContext } from '../apps/server/src/context';
+import { startJobs } from '../apps/server/src/jobs';
+import { allowPhoneOrigins } from './phoneCors';
+import { HOST } from './ports';
+
+export const MAIL_FROM = 'Tallywalk <tallywalk@example.org>';
+
+interface DevServerOptions extends Pick<AppContext, 'db' | 'logger' | 'mailer'> {
+  /** 0 selects an ephemeral port. */
+  port: number;
+  consoleDirectory: string | undefined;
+  phoneOrigins: string[];
+}
+
+/** Starts the real server and its jobs in this process, on loopback. */
+export async function startDevServer(options: DevServerOptions) {
+  const { port, consoleDirectory, phoneOrigins, ...dependencies } = options;
+  const settings = { publicUrl: `http://${HOST}:${port}`, mailFrom: MAIL_FROM, trustedProxies: [] };
+  const context = createContext({ ...dependencies, settings, clock: createSystemClock() });
+  const app = await createApp(context, {
+    consoleDirectory,
+    configureApp: (newApp) => allowPhoneOrigins(newApp, phoneOrigins),
+  });
+  settings.publicUrl = await app.listen({ host: HOST, port });
+  const jobs = startJobs(context);
+  return { url: settings.publicUrl, close: () => Promise.all([app.close(), jobs.stop()]) };
+}

@@ -1,0 +1,54 @@
+import { ROLES, WORK_ORDER_STATUSES } from '@tallywalk/core';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { MINUTE_MS } from '../../apps/server/src/clock';
+import { inspections, organisations, users, workOrders } from '../../apps/server/src/db/schema';
+import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
+import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { loadDemoData } from '../../dev/demo/loadDemoData';
+import { getDemoLogin } from '../../dev/demo/users';
+import { createEmptyOrganisation } from '../support/factories';
+import { createTestServer } from '../support/testServer';
+
+let server;
+beforeEach(async () => {
+  server = await createTestServer();
+});
+afterEach(() => server.close());
+
+const loadDemo = () => loadDemoData(server.database.url, 'America/Toronto');
+
+test('loads once, with a login for each role, no unsent e-mail and an order about to escalate', async () => {
+  const startTimeMs = Date.now();
+  expect([await loadDemo(), await loadDemo()]).toEqual([true, true]);
+
+  expect(await server.db.$count(organisations)).toBe(1);
+  for (const role of ROLES) {
+    const reply = await server.request('POST', '/auth/login', { body: getDemoLogin(role) });
+    expect(reply.body.user.role).toBe(role);
+  }
+  const orders = await server.db.select().from(workOrders);
+  expect(new Set(orders.map(({ status }) => status))).toEqual(new Set(WORK_ORDER_STATUSES));
+
+  server.clock.setTime(startTimeMs);
+  expect(await runEscalations(server.context)).toBe(0);
+  server.clock.advanceTime(5 * MINUTE_MS);
+  expect(await sendDeliveryBatch(server.context)).toBe(0);
+  expect(await runEscalations(server.context)).toBe(1);
+});
+
+test('adds nothing to a database that has an organisation', async () => {
+  await createEmptyOrganisation(server);
+
+  expect(await loadDemo()).toBe(false);
+  expect(await server.db.$count(organisations)).toBe(1);
+});
+
+test('leaves the database empty when loading fails part-way', async () => {
+  await server.db.execute('alter table inspections add check (passed)');
+
+  await expect(loadDemo()).rejects.toThrow();
+
+  for (const table of [organisations, users, inspections]) {
+    expect(await server.db.$count(table)).toBe(0);
+  }
+});
