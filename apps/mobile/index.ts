@@ -10,7 +10,7 @@ import { createNativeAdapters } from './src/platform/native/nativeAdapters';
 
 const adapters = createNativeAdapters();
 const settings: BuildSettings = {
-  serverUrl: (process.env.EXPO_PUBLIC_API_URL as string | undefined) || null,
+  serverUrl: process.env.EXPO_PUBLIC_API_URL || null,
   allowsCleartext: __DEV__,
 };
 const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
