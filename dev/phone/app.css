@@ -16,7 +16,7 @@ textarea {
   field-sizing: content;
 }
 
-.large-text [data-scalable='true'] {
+[data-enlarged='true'] {
   font-size: var(--large-font-size) !important;
   line-height: var(--large-line-height) !important;
 }

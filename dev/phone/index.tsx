@@ -15,7 +15,7 @@ const MIN_FRAME_WINDOW_WIDTH_PX = 800;
 function readBuildSettings(): BuildSettings {
   const serverUrl =
     new URLSearchParams(window.location.search).get(SERVER_URL_PARAMETER) ??
-    (process.env.EXPO_PUBLIC_API_URL as string | undefined);
+    process.env.EXPO_PUBLIC_API_URL;
   return { serverUrl: serverUrl || null, allowsCleartext: true };
 }
 
