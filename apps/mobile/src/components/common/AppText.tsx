@@ -1,5 +1,6 @@
+import mapValues from 'lodash/mapValues.js';
 import { Text, type TextProps } from 'react-native';
-import { useTheme, type ColorName, type TextVariant } from '../../theme';
+import { createThemedStyles, useTheme, type ColorName, type TextVariant } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -12,6 +13,11 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { typography, colors } = useTheme();
-  return <Text {...textProps} style={[typography[variant], { color: colors[color] }, style]} />;
+  const { typography } = useTheme();
+  const colorStyles = useColorStyles();
+  return <Text {...textProps} style={[typography[variant], colorStyles[color], style]} />;
 }
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { useTheme, type ColorName } from '../../theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -10,7 +11,7 @@ interface IconProps {
 }
 
 /** Decorative: the text or control beside it carries the meaning for screen readers. */
-export function Icon({ name, size = 22, color = 'primary' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'primary' }: IconProps) {
   const { colors } = useTheme();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp.js';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createThemedStyles, useTheme, type ColorName } from '../../theme';
@@ -13,7 +14,11 @@ interface ProgressBarProps {
   color?: ColorName;
 }
 
-export function ProgressBar({ fraction, label, color = 'primary' }: ProgressBarProps) {
+export const ProgressBar = memo(function ProgressBar({
+  fraction,
+  label,
+  color = 'primary',
+}: ProgressBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const scale = clamp(fraction, 0, 1);
@@ -34,7 +39,7 @@ export function ProgressBar({ fraction, label, color = 'primary' }: ProgressBarP
       <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, animatedStyle]} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.border },

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { COMMON_STRINGS } from '../../constants/strings/common';
-import { useIsCompactWindow, useSession, useSync } from '../../hooks';
+import { useDrafts, useIsCompactWindow, useSession, useSync } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { CONTENT_COLUMN, createThemedStyles, SCREEN_MARGIN } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -21,9 +21,11 @@ export function StatusBanner() {
   const isOffline = useSync((state) => state.isOffline);
   const needsSignIn = useSession((state) => state.needsSignIn);
   const isDeactivated = useSession((state) => state.isDeactivated);
-  const offlineMessage = useIsCompactWindow()
-    ? COMMON_STRINGS.offlineShort
-    : COMMON_STRINGS.offline;
+  const hasUnsavedDraft = useDrafts((state) =>
+    [...state.draftById.values()].some((draft) => !draft.isSaved),
+  );
+  const offlineMessage =
+    useIsCompactWindow() || hasUnsavedDraft ? COMMON_STRINGS.offlineShort : COMMON_STRINGS.offline;
   const isSigningIn = routeName === 'Reauthenticate' || routeName === 'ForgotPassword';
 
   return (

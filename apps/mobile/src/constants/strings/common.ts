@@ -10,7 +10,7 @@ export const COMMON_STRINGS = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   offline: "You're offline. Your work is saved on this phone.",
-  offlineShort: "You're offline. Work is saved.",
+  offlineShort: "You're offline",
   sessionExpired: 'Sign in again to sync',
   deactivated: 'Your account was deactivated. You will be signed out once your work is sent.',
   saveFailed: "That wasn't saved. Free up some space on this phone and try again.",

@@ -26,7 +26,7 @@ export const useStyles = createThemedStyles(({ colors, fontScale, typography }) 
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   failing: { borderColor: colors.error, backgroundColor: colors.error },
-  noteRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
+  noteRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   note: {
     minHeight: MIN_TARGET_SIZE,
     maxHeight: 140 * fontScale,

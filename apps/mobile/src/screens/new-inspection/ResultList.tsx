@@ -5,6 +5,8 @@ import type { FlatListProps } from 'react-native';
 import { CardList } from '../../components';
 import { useStyles } from './newInspectionStyles';
 
+/** A keystroke renders every mounted row, so few are mounted beyond the viewport. */
+const DRAW_DISTANCE = 80;
 const NO_SEPARATORS = { highlight: noop, unhighlight: noop, updateProps: noop };
 
 /** Adapts the FlatList props of AutocompleteInput to FlashList. New `extraData` scrolls to the top. */
@@ -21,6 +23,7 @@ export function ResultList<Row>({ data, renderItem, ...listProps }: FlatListProp
     <CardList
       ref={listRef}
       data={data as readonly Row[]}
+      drawDistance={DRAW_DISTANCE}
       getItemType={(row) => typeof row}
       renderItem={({ item, index }) =>
         renderItem?.({ item, index, separators: NO_SEPARATORS }) ?? null
