@@ -11,7 +11,7 @@ beforeAll(async () => {
   consoleDirectory = await mkdtemp(join(tmpdir(), 'tallywalk-console-'));
   await mkdir(join(consoleDirectory, 'assets'));
   await writeFile(join(consoleDirectory, 'index.html'), '<meta nonce="__CSP_NONCE__">');
-  await writeFile(join(consoleDirectory, 'assets', 'index-1a2b.js'), 'export {};\n'.repeat(500));
+  await writeFile(join(consoleDirectory, 'assets', 'index-1a2b.js'), 'export {};\n'.repeat(5000));
   server = await createTestServer({ consoleDirectory });
 });
 

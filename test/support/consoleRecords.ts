@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { buildCreateWrite } from '@tallywalk/core';
 import { DAY_MS, getTimestamp, MINUTE_MS } from '../../apps/server/src/clock';
-import { drawPhoto } from '../../dev/demo/photoDrawings';
+import { uploadInspection } from './reportFixtures';
+import { uploadPhoto } from './testImages';
 
 /** Returns functions that upload records through the API, as the inspector's phone does. */
 export function createUploader(server, organisation) {
@@ -17,15 +18,10 @@ export function createUploader(server, organisation) {
   return {
     uploadInspection({ ageDays = 0, ...options } = {}) {
       const submittedAt = getTimestamp(server.clock, -ageDays * DAY_MS);
-      const body = organisation.createInspectionBody({ submittedAt, ...options });
-      return sendRequest('PUT', `/inspections/${randomUUID()}`, body);
+      return uploadInspection(server, organisation, { submittedAt, ...options });
     },
 
-    async uploadPhoto() {
-      const form = new FormData();
-      form.set('file', new Blob([await drawPhoto('bin')], { type: 'image/jpeg' }), 'photo.jpg');
-      return (await sendRequest('POST', `/photos/${randomUUID()}`, form)).id;
-    },
+    uploadPhoto: () => uploadPhoto(server, organisation.inspector),
 
     uploadWorkOrder({ dueInMinutes = 60, ...fields } = {}) {
       const form = {

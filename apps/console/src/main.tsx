@@ -12,7 +12,9 @@ import { createRoot } from 'react-dom/client';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { z } from 'zod';
+import { bootstrapQuery } from './api/bootstrap';
 import { createQueryClient } from './api/queryClient';
+import { sessionQuery } from './api/session';
 import { routes } from './routes';
 import { resolveCssVariables, theme } from './theme/theme';
 
@@ -20,6 +22,13 @@ import { resolveCssVariables, theme } from './theme/theme';
 z.config({ jitless: true });
 const styleNonce = document.querySelector<HTMLElement>('meta[property=csp-nonce]')?.nonce ?? '';
 setNonce(styleNonce);
+
+// Both calls run while the router is still loading the page's scripts.
+const queryClient = createQueryClient();
+void queryClient.prefetchQuery(sessionQuery).then(async () => {
+  if (queryClient.getQueryData(sessionQuery.queryKey))
+    await queryClient.prefetchQuery(bootstrapQuery);
+});
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html must contain an element with id "root"');
@@ -33,7 +42,7 @@ createRoot(rootElement).render(
       forceColorScheme="light"
     >
       <Notifications position="top-center" limit={3} />
-      <QueryClientProvider client={createQueryClient()}>
+      <QueryClientProvider client={queryClient}>
         <RouterProvider router={createBrowserRouter(routes, { basename: '/console' })} />
       </QueryClientProvider>
     </MantineProvider>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readPdf } from '../../support/reportFixtures';
 import { expect, expectAccessible } from '../support';
 import { downloadFile, getBodyRows, getSelect, selectOption, test } from './consoleFixtures';
 
@@ -45,9 +46,11 @@ test('shows which site is slipping, why, and the records behind each figure', as
   const page = await openConsole(organisation.supervisor);
   const slippingSites = page.getByRole('region', { name: 'slipping' }).getByRole('listitem');
   await expect(slippingSites).toHaveText([
-    /Harbour70\.020\.0 down.*Kitchen, 60\.0.*Item 2.*2 to do, 1 overdue/,
+    /Harbour70\.020\.0 down.*Kitchen \(60\.0\).*Item 2.*2 to do, 1 overdue/,
   ]);
-  await expect(getKeyFigure(page, 'Average score')).toHaveText(/80\.010\.0 down90\.0 in the/);
+  await expect(getKeyFigure(page, 'Average score')).toHaveText(
+    /80\.010\.0 downPeriod before: 90\.0/,
+  );
   await expect(getKeyFigure(page, 'Inspections')).toContainText('2 more');
 
   await page.getByRole('button', { name: 'Harbour' }).press('Enter');
@@ -154,13 +157,11 @@ test('pages and searches many sites, and prints them all', async ({
   await page.getByRole('searchbox', { name: 'Find a site' }).fill('DEPOT 2');
   await expect(rows).toHaveText([/Dépôt 2/, /Dépôt 20/]);
 
-  await page.emulateMedia({ media: 'print' });
-  await page.evaluate(() => window.dispatchEvent(new Event('beforeprint')));
-  await expect(rows).toHaveCount(21);
-  await expect(page.getByText('Test organisation · All sites · All templates')).toBeVisible();
-  await expect(page.getByRole('navigation')).toBeHidden();
-  await page.evaluate(() => window.dispatchEvent(new Event('afterprint')));
-  await page.emulateMedia({ media: 'screen' });
+  const { text, pageCount } = await readPdf(await page.pdf({ format: 'A4' }));
+  expect(pageCount).toBeGreaterThan(1);
+  expect(text.match(/Dépôt \d+/g)).toHaveLength(20);
+  expect(text).toContain('Test organisation · All sites · All templates');
+  expect(text).not.toMatch(/Sign out|Export CSV/);
 
   await getSelect(page, 'Site').fill('test');
   await expect(page.getByRole('option')).toHaveText(['Test site']);

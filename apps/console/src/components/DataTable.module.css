@@ -74,7 +74,7 @@
   }
 }
 
-@container (width >= 30rem) {
+@container (width >= 36rem) {
   .table [data-hidden-from='sm'] {
     display: none;
   }
@@ -86,12 +86,19 @@
   }
 }
 
-@container (width < 30rem) {
+@container (width < 36rem) {
   .table [data-visible-from='sm'] {
     display: none;
   }
 
   .table :is(th, td) {
     padding-inline: 4px;
+  }
+}
+
+/* A scroll container clips the rows that a page break moves down. */
+@media print {
+  .container {
+    overflow: visible;
   }
 }

@@ -9,7 +9,7 @@ export interface Column<Row> {
   align?: 'left' | 'right';
   width?: number | string;
   isHeaderHidden?: boolean;
-  /** Hides the column while the table is narrower than 30 rem (`sm`) or 44 rem (`md`). */
+  /** Hides the column while the table is narrower than 36 rem (`sm`) or 44 rem (`md`). */
   visibleFrom?: 'sm' | 'md';
 }
 

@@ -20,7 +20,11 @@ export function EmptyState({ icon, colour = 'blue', title, description, action }
         <Text fw={700} size="lg">
           {title}
         </Text>
-        {description && <Text c="dimmed">{description}</Text>}
+        {description && (
+          <Text c="dimmed" style={{ textWrap: 'balance' }}>
+            {description}
+          </Text>
+        )}
       </div>
       {action && <div data-print="hidden">{action}</div>}
     </Stack>

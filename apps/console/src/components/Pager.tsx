@@ -37,7 +37,9 @@ export function Pager({ summary, unit = 'page', onPrevious, onNext }: PagerProps
           variant="light"
           aria-label={label}
           data-print="hidden"
-          disabled={!changePage}
+          // A disabled button would drop the keyboard focus on reaching the last page.
+          aria-disabled={!changePage}
+          data-disabled={!changePage}
           onClick={() => {
             changePage?.();
             revealListTop();

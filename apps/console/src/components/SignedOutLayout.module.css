@@ -5,9 +5,9 @@
   gap: 4px;
   height: clamp(14rem, 38vh, 22rem);
   padding: 0 16px 4rem;
-  border-radius: 0 0 50% 50% / 0 0 3rem 3rem;
+  clip-path: ellipse(max(90%, 30rem) 100% at 50% 0);
   background: radial-gradient(
-    ellipse 70% 110% at 100% 0,
+    ellipse 36% 110% at 100% 0,
     var(--colour-primary-dark) 99.8%,
     var(--colour-primary) 100%
   );
@@ -16,6 +16,7 @@
 }
 
 .sheet {
+  position: relative;
   width: min(26rem, 100% - 32px);
   margin: -4.5rem auto 32px;
   padding: clamp(20px, 5vw, 32px);

@@ -4,7 +4,7 @@
   gap: var(--mantine-spacing-md);
 }
 
-@media screen and (width >= 75em) {
+@media screen and (width >= 77em) {
   .layout {
     grid-template-columns: minmax(0, 2fr) minmax(0, 1fr);
 

@@ -9,6 +9,7 @@
   max-width: 14rem;
 
   input {
+    padding-inline: 12px 34px;
     text-overflow: ellipsis;
 
     &::placeholder {
@@ -27,6 +28,10 @@
 .segments > button {
   flex: auto;
   padding-inline: 12px;
+
+  &:not(:first-child) {
+    margin-left: -1px;
+  }
 }
 
 @media (width < 36em) {

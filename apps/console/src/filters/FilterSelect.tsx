@@ -2,18 +2,17 @@ import { useMemo } from 'react';
 import { SearchableSelect } from '../components/SearchableSelect';
 import classes from './FilterBar.module.css';
 
-interface FilterSelectProps<Id extends string> {
+export interface FilterSelectProps {
   label: string;
   placeholder: string;
-  options: readonly { id: Id; name: string; archived?: boolean }[];
-  value: Id | undefined;
-  onChange: (value: Id | undefined) => void;
+  options: readonly { id: string; name: string; archived?: boolean }[];
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
 }
 
 const MIN_SEARCHABLE_OPTION_COUNT = 8;
 
-export function FilterSelect<Id extends string>(props: FilterSelectProps<Id>) {
-  const { label, placeholder, options, value, onChange } = props;
+export function FilterSelect({ label, placeholder, options, value, onChange }: FilterSelectProps) {
   const data = useMemo(
     () =>
       options.map(({ id, name, archived }) => ({
@@ -29,7 +28,7 @@ export function FilterSelect<Id extends string>(props: FilterSelectProps<Id>) {
       placeholder={placeholder}
       data={data}
       value={value ?? null}
-      onChange={(id) => onChange(options.find((option) => option.id === id)?.id)}
+      onChange={(id) => onChange(id ?? undefined)}
       searchable={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
       clearable
       clearSectionMode="clear"

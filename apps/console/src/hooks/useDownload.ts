@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { sessionQuery } from '../api/session';
-import { showError } from '../components/notifications';
+import { showError, showSuccess } from '../components/notifications';
 
 /**
  * Lets the browser stream a URL to disk. The page cannot observe that request, so the session and
@@ -13,6 +13,7 @@ export function useDownload() {
       const session = await queryClient.fetchQuery({ ...sessionQuery, staleTime: 0, retry: false });
       if (session?.isExpired) return;
       Object.assign(document.createElement('a'), { href: url, download: '' }).click();
+      showSuccess('Preparing your download');
     },
     onError: (error) => showError(error),
   });

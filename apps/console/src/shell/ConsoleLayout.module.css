@@ -57,6 +57,7 @@
   font-weight: 600;
 
   &:not(:focus) {
+    opacity: 0;
     translate: 0 -200%;
   }
 }

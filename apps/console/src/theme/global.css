@@ -20,7 +20,7 @@ button:focus-visible,
 }
 
 .mantine-Input-input:focus-within {
-  box-shadow: 0 0 0 1px var(--input-bd-focus);
+  box-shadow: 0 0 0 1px var(--input-bd);
 }
 
 .mantine-InputWrapper-label {

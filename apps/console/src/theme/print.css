@@ -25,7 +25,7 @@
 
   tr,
   li,
-  figure {
+  section:not(:has(tr:nth-child(12), li:nth-child(6))) {
     break-inside: avoid;
   }
 }

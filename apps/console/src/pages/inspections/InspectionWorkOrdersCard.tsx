@@ -1,4 +1,5 @@
 import { Stack, Text } from '@mantine/core';
+import { describeOverdue } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { createWorkOrderListQuery } from '../../api/workOrders';
 import { DividedList } from '../../components/DividedList';
@@ -8,10 +9,12 @@ import { SectionCard } from '../../components/SectionCard';
 import { TextLink } from '../../components/TextLink';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
 import { useNames } from '../../hooks/useNames';
+import { useNowMs } from '../../hooks/useNowMs';
 import { WorkOrderChips } from '../work-orders/WorkOrderChips';
 
 export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: string }) {
   const { getUserName } = useNames();
+  const nowMs = useNowMs();
   const { cursor, getPagerProps } = useCursorPaging();
   const listQuery = useQuery(createWorkOrderListQuery({ inspectionId, cursor }));
   return (
@@ -25,7 +28,9 @@ export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: strin
                 <Stack component="li" key={order.id} gap={4}>
                   <TextLink to={`/work-orders/${order.id}`}>{order.title}</TextLink>
                   <Text size="sm" c="dimmed">
-                    {getUserName(order.assigneeId)}
+                    {[getUserName(order.assigneeId), describeOverdue(order, nowMs)]
+                      .filter(Boolean)
+                      .join(' · ')}
                   </Text>
                   <WorkOrderChips order={order} />
                 </Stack>

@@ -1,4 +1,4 @@
-import { Box } from '@mantine/core';
+import { Box, Button } from '@mantine/core';
 import { mdiCheck } from '@mdi/js';
 import type { FailingItem, FailingItemsReply } from '@tallywalk/core';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -9,8 +9,11 @@ import { QueryContent } from '../../components/QueryContent';
 import { ScoreBar } from '../../components/ScoreBar';
 import { SectionCard } from '../../components/SectionCard';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
+import { useHistoryState } from '../../hooks/useHistoryState';
+import { useIsPrinting } from '../../hooks/useIsPrinting';
 
 const TITLE = 'Items that fail most';
+const COLLAPSED_ITEM_COUNT = 5;
 
 interface FailingItemsCardProps {
   query: UseQueryResult<FailingItemsReply>;
@@ -18,6 +21,8 @@ interface FailingItemsCardProps {
 }
 
 export function FailingItemsCard({ query, filters }: FailingItemsCardProps) {
+  const [isExpanded, setIsExpanded] = useHistoryState('isItemListExpanded', false);
+  const isPrinting = useIsPrinting();
   const columns: Column<FailingItem>[] = [
     {
       header: 'Item',
@@ -49,12 +54,24 @@ export function FailingItemsCard({ query, filters }: FailingItemsCardProps) {
       <QueryContent query={query}>
         {({ items }) =>
           items.length > 0 ? (
-            <DataTable
-              label={TITLE}
-              columns={columns}
-              rows={items}
-              getRowKey={(item) => `${item.templateId}/${item.itemId}`}
-            />
+            <div>
+              <DataTable
+                label={TITLE}
+                columns={columns}
+                rows={isExpanded || isPrinting ? items : items.slice(0, COLLAPSED_ITEM_COUNT)}
+                getRowKey={(item) => `${item.templateId}/${item.itemId}`}
+              />
+              {items.length > COLLAPSED_ITEM_COUNT && (
+                <Button
+                  variant="subtle"
+                  fullWidth
+                  data-print="hidden"
+                  onClick={() => setIsExpanded(!isExpanded)}
+                >
+                  {isExpanded ? 'Fewer items' : 'More items'}
+                </Button>
+              )}
+            </div>
           ) : (
             <EmptyState icon={mdiCheck} colour="green" title="No item failed" />
           )

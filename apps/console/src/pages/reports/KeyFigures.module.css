@@ -48,6 +48,10 @@
 }
 
 @media print {
+  .value {
+    width: 100%;
+  }
+
   .label svg {
     display: none;
   }

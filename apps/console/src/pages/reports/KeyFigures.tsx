@@ -50,7 +50,7 @@ export function KeyFigures({ report, filters, countsQuery }: KeyFiguresProps) {
   const counts = countsQuery.data;
 
   function describePrevious(valueText: string): string {
-    return `${previous.inspectionCount > 0 ? valueText : 'None'} in the period before`;
+    return `Period before: ${previous.inspectionCount > 0 ? valueText : 'none'}`;
   }
 
   function describeCounts(): string {

@@ -11,7 +11,6 @@ import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
 import { SplitLayout } from '../../components/SplitLayout';
 import { FilterBar } from '../../filters/FilterBar';
-import { FilterSelect } from '../../filters/FilterSelect';
 import { parseReportFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
 import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
@@ -63,22 +62,21 @@ export function ReportsPage() {
           </>
         }
       />
-      <FilterBar hasFilters={hasFilters}>
+      <FilterBar
+        filters={filters}
+        hasFilters={hasFilters}
+        updateFilters={updateFilters}
+        selects={[
+          { name: 'siteId', label: 'Site', placeholder: 'All sites', options: sites },
+          {
+            name: 'templateId',
+            label: 'Template',
+            placeholder: 'All templates',
+            options: templates,
+          },
+        ]}
+      >
         <RangeControl value={filters} initialCustomRange={range} onChange={updateFilters} />
-        <FilterSelect
-          label="Site"
-          placeholder="All sites"
-          options={sites}
-          value={siteId}
-          onChange={(id) => updateFilters({ siteId: id })}
-        />
-        <FilterSelect
-          label="Template"
-          placeholder="All templates"
-          options={templates}
-          value={templateId}
-          onChange={(id) => updateFilters({ templateId: id })}
-        />
       </FilterBar>
       <QueryContent query={reportQuery}>
         {(report) => (

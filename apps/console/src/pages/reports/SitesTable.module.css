@@ -55,7 +55,7 @@ tr:has(.moreButton) {
   width: clamp(2.5rem, 25cqw - 7rem, 10rem);
 }
 
-@container (width < 30rem) {
+@container (width < 36rem) {
   .bar {
     display: none;
   }

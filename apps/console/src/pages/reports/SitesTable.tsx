@@ -5,7 +5,9 @@ import { useSetupData } from '../../api/bootstrap';
 import { CellDetail, DataTable } from '../../components/DataTable';
 import { formatNumber } from '../../components/formatNumber';
 import { Icon } from '../../components/Icon';
+import { TextLink } from '../../components/TextLink';
 import type { ReportFilters } from '../../filters/inspectionFilters';
+import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useNowMs } from '../../hooks/useNowMs';
 import { listSiteAreas, type SiteFigures } from './siteAnalysis';
@@ -25,6 +27,9 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
   const { organisation, areasBySiteId } = useSetupData();
   const nowMs = useNowMs();
   const [areaLimits, setAreaLimits] = useHistoryState<Record<string, number>>('areaLimits', {});
+  const overdueCountBySiteId = new Map(
+    counts?.sites.map((site) => [site.siteId, site.overdueCount]),
+  );
 
   /** Returns how many of a site's areas are shown. The site of a one-site report starts open. */
   function getAreaLimit(siteId: string): number {
@@ -33,17 +38,18 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
 
   function listRows(site: SiteFigures): LocationRow[] {
     const areaLimit = getAreaLimit(site.siteId);
-    if (areaLimit === 0) return [{ site }];
+    const siteRow = { site, overdueCount: counts && (overdueCountBySiteId.get(site.siteId) ?? 0) };
+    if (areaLimit === 0) return [siteRow];
     const areas = listSiteAreas(site, areasBySiteId.get(site.siteId) ?? []);
     const areaRows = areas.slice(0, areaLimit).map((area, areaIndex) => ({
       site,
       area,
       hiddenAreaCount: areaIndex === areaLimit - 1 ? areas.length - areaLimit : 0,
     }));
-    return [{ site }, ...areaRows];
+    return [siteRow, ...areaRows];
   }
 
-  function renderName({ site, area, hiddenAreaCount = 0 }: LocationRow) {
+  function renderName({ site, area, hiddenAreaCount = 0, overdueCount = 0 }: LocationRow) {
     const areaLimit = getAreaLimit(site.siteId);
     const setAreaLimit = (limit: number) => setAreaLimits({ ...areaLimits, [site.siteId]: limit });
     const { inspectionCount } = area ?? site;
@@ -65,6 +71,13 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
         {inspectionCount > 0 && (
           <CellDetail hiddenFrom="sm">{formatCount(inspectionCount, 'inspection')}</CellDetail>
         )}
+        {overdueCount > 0 && (
+          <CellDetail hiddenFrom="md">
+            <TextLink to={getWorkOrdersUrl({ siteId: site.siteId, overdue: true })} c="orange">
+              {formatNumber(overdueCount)} overdue
+            </TextLink>
+          </CellDetail>
+        )}
         {hiddenAreaCount > 0 && (
           <Anchor
             component="button"
@@ -84,7 +97,7 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
       label="By site and area"
       columns={[
         { header: 'Site', width: '100%', renderCell: renderName },
-        ...createFigureColumns({ filters, counts, formatDay }),
+        ...createFigureColumns(filters, formatDay),
       ]}
       rows={sites.flatMap(listRows)}
       getRowKey={({ site, area }) => `${site.siteId}/${area?.areaId}`}

@@ -25,7 +25,7 @@ import { formatAverage } from './figureFormatting';
 import { findSlippingSites, type SiteFigures } from './siteAnalysis';
 
 // Each site shown makes one call for its failing items.
-const PAGE_SIZE = 2;
+const PAGE_SIZE = 3;
 
 function SiteFact({ icon, to, text }: { icon: string; to: string; text: string }) {
   return (
@@ -78,7 +78,7 @@ function SlippingSite({ site, query, filters, counts }: ReportContext & { site: 
           <SiteFact
             icon={mdiMapMarkerOutline}
             to={getInspectionsUrl({ ...filters, siteId, areaId: lowestArea.areaId })}
-            text={`Lowest: ${lowestArea.name}, ${formatAverage(lowestArea.averageScore)}`}
+            text={`Lowest: ${lowestArea.name} (${formatAverage(lowestArea.averageScore)})`}
           />
         )}
         {failingItem && (

@@ -1,4 +1,4 @@
-import { formatCount, type WorkOrderCountsReply } from '@tallywalk/core';
+import { formatCount } from '@tallywalk/core';
 import { CellDetail, type Column, RowLink } from '../../components/DataTable';
 import { formatNumber } from '../../components/formatNumber';
 import { ScoreBar } from '../../components/ScoreBar';
@@ -16,12 +16,8 @@ export interface LocationRow {
   area?: AreaFigures;
   /** Set in a site's last visible area row. */
   hiddenAreaCount?: number;
-}
-
-interface ColumnContext {
-  filters: ReportFilters;
-  counts: WorkOrderCountsReply | undefined;
-  formatDay: (time: string) => string;
+  /** Set in a site's own row, once the work order counts have loaded. */
+  overdueCount?: number;
 }
 
 function renderChange({ site, area }: LocationRow) {
@@ -54,28 +50,25 @@ function renderAverage(row: LocationRow, filters: ReportFilters) {
   );
 }
 
-export function createFigureColumns(context: ColumnContext): Column<LocationRow>[] {
-  const { filters, counts, formatDay } = context;
-  const overdueCountBySiteId = new Map(
-    counts?.sites.map((site) => [site.siteId, site.overdueCount]),
+function renderOverdueCount({ site, overdueCount }: LocationRow) {
+  if (overdueCount === undefined) return null;
+  if (overdueCount === 0) return NO_VALUE;
+  return (
+    <TextLink
+      to={getWorkOrdersUrl({ siteId: site.siteId, overdue: true })}
+      aria-label={`${formatCount(overdueCount, 'overdue work order')} at ${site.name}`}
+      display="block"
+      py={4}
+    >
+      <StatusChip tone="warning">{formatNumber(overdueCount)}</StatusChip>
+    </TextLink>
   );
+}
 
-  function renderOverdueCount({ site, area }: LocationRow) {
-    if (area || !counts) return null;
-    const overdueCount = overdueCountBySiteId.get(site.siteId) ?? 0;
-    if (overdueCount === 0) return NO_VALUE;
-    return (
-      <TextLink
-        to={getWorkOrdersUrl({ siteId: site.siteId, overdue: true })}
-        aria-label={`${formatCount(overdueCount, 'overdue work order')} at ${site.name}`}
-        display="block"
-        py={4}
-      >
-        <StatusChip tone="warning">{formatNumber(overdueCount)}</StatusChip>
-      </TextLink>
-    );
-  }
-
+export function createFigureColumns(
+  filters: ReportFilters,
+  formatDay: (time: string) => string,
+): Column<LocationRow>[] {
   return [
     { header: 'Average', align: 'right', renderCell: (row) => renderAverage(row, filters) },
     { header: 'Change', align: 'right', visibleFrom: 'sm', renderCell: renderChange },

@@ -14,7 +14,7 @@ export function SessionExpiredDialog({ email }: { email: string }) {
       zIndex={getDefaultZIndex('max')}
       overlayProps={{ color: PALETTE.primary, backgroundOpacity: 1 }}
     >
-      <Text mb="md">Your session has ended. Sign in to carry on where you were.</Text>
+      <Text mb="md">Your session has ended. Sign in to carry on.</Text>
       <SignInForm initialEmail={email} />
     </Modal>
   );

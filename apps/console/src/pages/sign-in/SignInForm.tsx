@@ -49,7 +49,14 @@ export function SignInForm({ initialEmail = '' }: { initialEmail?: string }) {
         <Button type="submit" loading={signIn.isPending} mt={4}>
           Sign in
         </Button>
-        <Anchor component={Link} to="/forgot-password" fw={600} mx="auto">
+        <Anchor
+          component={Link}
+          to="/forgot-password"
+          // A second tab leaves the page of an expired session mounted.
+          target={initialEmail ? '_blank' : undefined}
+          fw={600}
+          mx="auto"
+        >
           Forgot your password?
         </Anchor>
       </Stack>

@@ -58,7 +58,7 @@ export function HistoryCard({ order, form }: { order: WorkOrder; form: ReactNode
                 </Text>
               </Group>
               {detail && <UserText>{detail}</UserText>}
-              {photoIds.length > 0 && (
+              {type !== 'created' && photoIds.length > 0 && (
                 <PhotoGallery
                   photos={photoIds.map((photoId) => ({ id: photoId, caption: title }))}
                 />

@@ -7,7 +7,6 @@ import {
 import { useSetupData } from '../../api/bootstrap';
 import { FilterBar } from '../../filters/FilterBar';
 import { FilterSegment, FilterSegments } from '../../filters/FilterSegments';
-import { FilterSelect } from '../../filters/FilterSelect';
 import type { UrlFilters } from '../../filters/useUrlFilters';
 import type { WorkOrderFilters } from '../../filters/workOrderFilters';
 
@@ -31,7 +30,22 @@ export function WorkOrderFilterBar({
   }
 
   return (
-    <FilterBar hasFilters={hasFilters}>
+    <FilterBar
+      filters={{ ...filters, status: status === 'all' ? undefined : status }}
+      hasFilters={hasFilters}
+      updateFilters={updateFilters}
+      selects={[
+        { name: 'status', label: 'Status', placeholder: 'Status', options: STATUS_OPTIONS },
+        { name: 'siteId', label: 'Site', placeholder: 'All sites', options: sites },
+        { name: 'assigneeId', label: 'Assignee', placeholder: 'All assignees', options: users },
+        {
+          name: 'priority',
+          label: 'Priority',
+          placeholder: 'Any priority',
+          options: PRIORITY_OPTIONS,
+        },
+      ]}
+    >
       <FilterSegments label="View">
         <FilterSegment isSelected={!hasFlag && !status} onClick={() => selectView({})}>
           To do
@@ -49,34 +63,6 @@ export function WorkOrderFilterBar({
           All
         </FilterSegment>
       </FilterSegments>
-      <FilterSelect
-        label="Status"
-        placeholder="Any status"
-        options={STATUS_OPTIONS}
-        value={status === 'all' ? undefined : status}
-        onChange={(id) => updateFilters({ status: id ?? 'all' })}
-      />
-      <FilterSelect
-        label="Site"
-        placeholder="All sites"
-        options={sites}
-        value={filters.siteId}
-        onChange={(siteId) => updateFilters({ siteId })}
-      />
-      <FilterSelect
-        label="Assignee"
-        placeholder="All assignees"
-        options={users}
-        value={filters.assigneeId}
-        onChange={(assigneeId) => updateFilters({ assigneeId })}
-      />
-      <FilterSelect
-        label="Priority"
-        placeholder="Any priority"
-        options={PRIORITY_OPTIONS}
-        value={filters.priority}
-        onChange={(priority) => updateFilters({ priority })}
-      />
     </FilterBar>
   );
 }
