@@ -8,7 +8,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 // `isoTimestamp` parses ISO output in UTC. JIT compilation costs more than it saves on reports.
 const SESSION_SETTINGS = `set time zone 'UTC'; set datestyle = 'ISO'; set jit = off`;
 
-export const COLUMN_CASING = 'snake_case';
+const COLUMN_CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];

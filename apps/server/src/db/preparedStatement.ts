@@ -1,10 +1,18 @@
 import { fillPlaceholders, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import { COLUMN_CASING, type Database } from './database';
+import type { QueryResultRow } from 'pg';
+import type { Database } from './database';
+
+type PreparedStatement<Values, Row> = (placeholderValues: Values) => Promise<Row[]>;
 
 /** Compiles raw SQL with placeholders once, as Drizzle's `prepare` does for its query builders. */
-export function prepareStatement(db: Database, name: string, statement: SQL) {
-  const { sql: text, params } = new PgDialect({ casing: COLUMN_CASING }).sqlToQuery(statement);
-  return (placeholderValues: Record<string, unknown>) =>
-    db.$client.query({ name, text, values: fillPlaceholders(params, placeholderValues) });
+export function prepareStatement<
+  Values extends Record<string, unknown>,
+  Row extends QueryResultRow,
+>(db: Database, name: string, statement: SQL): PreparedStatement<Values, Row> {
+  const { sql: text, params } = new PgDialect().sqlToQuery(statement);
+  return async (placeholderValues) => {
+    const values = fillPlaceholders(params, placeholderValues);
+    return (await db.$client.query<Row>({ name, text, values })).rows;
+  };
 }

@@ -11,10 +11,10 @@ import pLimit from 'p-limit';
 import { clampTimestamp, getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import type { AuthenticatedUser } from '../auth/authenticator';
-import { createToken } from '../auth/tokens';
 import { assertPhotosAttachable } from '../photos/photoAccess';
+import { prepareInsertStatement } from './insertStatement';
 import { getInspection, toInspection } from './inspectionQueries';
-import { prepareInsertStatement, prepareReferenceQuery } from './submissionStatements';
+import { createTemplateVersionLoader } from './templateVersionCache';
 
 // An organisation's commits are serial. Further writes would only hold connections while they wait.
 const MAX_CONCURRENT_WRITES_PER_ORGANISATION = 2;
@@ -34,35 +34,14 @@ export function createInspectionWriter({
   clock,
   events,
 }: Pick<AppContext, 'db' | 'clock' | 'events'>) {
-  const referenceQuery = prepareReferenceQuery(db);
+  const loadTemplateVersion = createTemplateVersionLoader(db);
   const insertInspection = prepareInsertStatement(db);
   const getWriteLimiter = memoize((_orgId: string) =>
     pLimit(MAX_CONCURRENT_WRITES_PER_ORGANISATION),
   );
 
-  async function getReferences(orgId: string, body: InspectionBody) {
-    const { siteId, areaId, templateId, templateVersion } = body;
-    const [row] = await referenceQuery.execute({
-      orgId,
-      siteId,
-      areaId,
-      templateId,
-      templateVersion,
-    });
-    if (!row) {
-      throw new ApiError('unknown_reference', `areaId ${areaId} is no area of siteId ${siteId}`);
-    }
-    if (!row.template) {
-      throw new ApiError(
-        'unknown_reference',
-        `templateId ${templateId} has no templateVersion ${templateVersion}`,
-      );
-    }
-    return { template: row.template, recipientEmails: row.recipientEmails.sort() };
-  }
-
   return async (user: AuthenticatedUser, id: string, body: InspectionBody): Promise<Inspection> => {
-    const { template, recipientEmails } = await getReferences(user.orgId, body);
+    const template = await loadTemplateVersion(user.orgId, body.templateId, body.templateVersion);
     const { scoreTenths, passed, failingItemIds } = evaluateSubmission(template, body.results);
     const photoIds = [...new Set(body.results.flatMap((result) => result.photoIds))];
     await assertPhotosAttachable(db, user, photoIds);
@@ -80,19 +59,22 @@ export function createInspectionWriter({
       passed,
       answeredCount: countAnsweredItems(body.results),
       failingItemIds,
+      photoIds,
     };
-    const linkTokens = recipientEmails.map(createToken);
-    const { rowCount } = await getWriteLimiter(user.orgId)(() =>
-      insertInspection({ ...row, recipientEmails, linkTokens, photoIds }),
-    );
-
-    if (rowCount === 0) {
+    const [outcome] = await getWriteLimiter(user.orgId)(insertInspection, row);
+    if (!outcome) {
+      throw new ApiError('unknown_reference', `siteId ${body.siteId} has no areaId ${body.areaId}`);
+    }
+    if (!outcome.isInserted) {
       const stored = await getInspection(db, user.orgId, id);
       assertIsResend(stored, user, body);
       return stored;
     }
-    if (recipientEmails.length > 0) events.emit('emailQueued');
-    const recipients = recipientEmails.map((email) => ({ email, status: 'pending' as const }));
+
+    const recipients = outcome.recipientEmails
+      .sort()
+      .map((email) => ({ email, status: 'pending' as const }));
+    if (recipients.length > 0) events.emit('emailQueued');
     return toInspection({ ...row, ...template, recipients });
   };
 }
