@@ -77,7 +77,7 @@ export function createUserSession(options: UserSessionOptions) {
   const nowMs = Math.min(adapters.clock.getTimeMs(), cache.getLatestServerTimeMs());
   // Clean-up is repeated at the next start, so a full disk must not keep the app from opening.
   attempt(work.deleteObsoleteRecords, nowMs);
-  attempt(cache.deleteExpiredWorkOrders, nowMs);
+  attempt(() => cache.deleteExpiredWorkOrders(nowMs));
 
   function closeSession(): void {
     isClosed = true;

@@ -60,8 +60,8 @@ describe('retries', () => {
     const { phone, clock, server, target } = await createPhoneFixture();
     phone.setAirplaneMode(true);
     const inspectionIds = await submitInspections(phone, target, 3, { photoCount: 1 });
-    await clock.advanceTime(HOUR_MS);
     await phone.launchApp();
+    await clock.advanceTime(10 * MINUTE_MS);
     expect(phone.getSync()).toMatchObject({ pendingCount: 3, isOffline: true });
     expect(phone.getSync().getPendingRecords()[0]).toMatchObject({ status: 'queued', attempts: 0 });
 
