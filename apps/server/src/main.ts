@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { createApp } from './app';
 import { createSystemClock } from './clock';
 import { createContext, type App } from './context';
@@ -10,6 +11,8 @@ import { createLogger } from './logger';
 import { CONSOLE_DIRECTORY } from './paths';
 import { ConfigurationError, parseSettings } from './settings';
 
+/** One write for many lines under load. pino flushes the rest when the process exits. */
+const LOG_BUFFERING = { sync: false, minLength: 8192, periodicFlush: 100 };
 const IDLE_CHECK_INTERVAL_MS = 100;
 const REQUEST_DRAIN_TIMEOUT_MS = 8000;
 const SHUTDOWN_TIMEOUT_MS = 30_000;
@@ -29,7 +32,7 @@ async function closeApp(app: App): Promise<void> {
 
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
-  const logger = createLogger();
+  const logger = createLogger('info', destination(LOG_BUFFERING));
   const db = await openMigratedDatabase(settings.databaseUrl, logger);
   const mailer = createSmtpMailer(settings);
   const context = createContext({ db, mailer, logger, settings, clock: createSystemClock() });

@@ -48,9 +48,9 @@ export function createInspectionWriter({
 
     const receivedAt = getTimestamp(clock);
     const row = {
+      id,
       ...body,
       orgId: user.orgId,
-      id,
       inspectorId: user.id,
       startedAt: clampTimestamp(body.startedAt, receivedAt),
       submittedAt: clampTimestamp(body.submittedAt, receivedAt),
@@ -75,6 +75,6 @@ export function createInspectionWriter({
       .sort()
       .map((email) => ({ email, status: 'pending' as const }));
     if (recipients.length > 0) events.emit('emailQueued');
-    return toInspection({ ...row, ...template, recipients });
+    return toInspection({ recipients, ...row, ...template });
   };
 }

@@ -4,6 +4,7 @@ import { idParamsSchema, photoFieldsSchema, photoUploadReplySchema } from '@tall
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
+import { createFileResponseSchema } from '../exports/downloads';
 import { assertPhotoReadable } from './photoAccess';
 import { receivePhotoForm } from './photoForm';
 import { loadPhotoImage } from './photoQueries';
@@ -59,7 +60,7 @@ export async function registerPhotoRoutes(app: App, context: AppContext): Promis
         summary: 'Get a photo or its thumbnail, upright and without metadata',
         params: idParamsSchema,
         querystring: z.object({ size: z.enum(['thumbnail', 'full', '']).optional() }),
-        response: { 200: { content: { 'image/jpeg': { schema: z.unknown() } } } },
+        response: createFileResponseSchema('image/jpeg'),
       },
     },
     async ({ user, params: { id }, query }, reply) => {
