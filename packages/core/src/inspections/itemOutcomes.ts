@@ -19,9 +19,9 @@ export function getItemOutcomes(
 ): ItemOutcome[] {
   const resultByItemId = new Map(results.map((result) => [result.itemId, result]));
   return template.items.map(({ id, label, maxRating, weight }) => {
-    const result = resultByItemId.get(id) ?? createEmptyResult(id);
-    const isFailing = isFailingRating(result.rating, maxRating, template.passThreshold);
-    return { ...result, label, maxRating, weight, isFailing };
+    const { rating, answered, note, photoIds } = resultByItemId.get(id) ?? createEmptyResult(id);
+    const isFailing = isFailingRating(rating, maxRating, template.passThreshold);
+    return { itemId: id, rating, answered, note, photoIds, label, maxRating, weight, isFailing };
   });
 }
 
