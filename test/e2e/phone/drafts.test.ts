@@ -133,7 +133,7 @@ test('asks before it continues a draft that is over 12 hours old', async ({
   await getDialogButton(phone, 'Continue').tap();
   await expect(getRating(phone, 1, 4)).toBeChecked();
   await getButton(phone, 'Back').tap();
-  await startInspection(phone, organisation);
+  await getButton(phone, /^Continue/).tap();
   await getDialogButton(phone, 'Start again').tap();
   await expect(getVisibleText(phone, '0 of 2 rated')).toBeVisible();
 });

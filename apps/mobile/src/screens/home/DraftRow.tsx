@@ -3,11 +3,9 @@ import { Chip, ListRow, ProgressBar } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
 import { HOME_STRINGS } from '../../constants/strings/home';
 import { useCurrentTime, useLocationNames } from '../../hooks';
-import { useAppNavigation } from '../../navigation/routes';
 import type { Draft } from '../../store/state';
 
-export function DraftRow({ draft }: { draft: Draft }) {
-  const navigation = useAppNavigation();
+export function DraftRow({ draft, onPress }: { draft: Draft; onPress: () => void }) {
   const { nowMs, timeZone } = useCurrentTime();
   const { siteName, areaName } = useLocationNames(draft);
   const { answeredCount, itemCount } = draft.progress;
@@ -22,7 +20,7 @@ export function DraftRow({ draft }: { draft: Draft }) {
       title={HOME_STRINGS.formatContinue(areaName)}
       subtitle={`${joinDetails(siteName, draft.template.name)}\n${progressLine}`}
       trailing={!draft.isSaved && <Chip tone="error" label={HOME_STRINGS.notSaved} />}
-      onPress={() => navigation.navigate('InspectionRun', { draftId: draft.id })}
+      onPress={onPress}
     >
       <ProgressBar fraction={answeredCount / itemCount} />
     </ListRow>

@@ -30,12 +30,20 @@ export function InspectionShortcuts() {
       !resumableDrafts.some((draft) => draft.areaId === areaId && draft.template.id === templateId),
   );
 
+  const openTarget = (target: InspectionTarget) => launchDraft((state) => state.startDraft(target));
+
   return (
     <>
       <HomeSection
         title={HOME_STRINGS.drafts}
         entries={resumableDrafts}
-        renderRow={(draft) => <DraftRow key={draft.id} draft={draft} />}
+        renderRow={(draft) => (
+          <DraftRow
+            key={draft.id}
+            draft={draft}
+            onPress={() => openTarget({ ...draft, templateId: draft.template.id })}
+          />
+        )}
       />
       <HomeSection
         title={HOME_STRINGS.inspectAgain}
@@ -44,7 +52,7 @@ export function InspectionShortcuts() {
           <TargetRow
             key={`${target.areaId}/${target.templateId}`}
             target={target}
-            onPress={() => launchDraft((state) => state.startDraft(target))}
+            onPress={() => openTarget(target)}
           />
         )}
       />

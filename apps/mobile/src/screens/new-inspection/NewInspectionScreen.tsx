@@ -1,5 +1,5 @@
 import compact from 'lodash/compact.js';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Chip, ChipRow, Screen, useDraftLauncher } from '../../components';
 import { NEW_INSPECTION_STRINGS, PICKER_STRINGS } from '../../constants/strings/newInspection';
 import { useIsKeyboardVisible, useSetup, useUserStores } from '../../hooks';
@@ -22,10 +22,12 @@ export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspe
   const pickedNames = compact([siteName, areaName]);
 
   function startDraft(target: InspectionTarget) {
+    Keyboard.dismiss();
     launchDraft((state) => state.startDraft(target));
   }
 
   function openNextStep(params: RouteParams['NewInspection']) {
+    Keyboard.dismiss();
     if (navigation.isFocused()) navigation.push('NewInspection', params);
   }
 
