@@ -9,6 +9,7 @@ import { PhoneFrame } from './PhoneFrame';
 import { createBrowserAdapters } from './stand-ins/browserAdapters';
 import { BrowserDatePicker } from './stand-ins/BrowserDatePicker';
 import { createSwitchStore } from './switchStore';
+import { acquireTabLock } from './tabLock';
 
 const MIN_FRAME_WINDOW_WIDTH_PX = 800;
 
@@ -25,6 +26,7 @@ async function startPage(): Promise<void> {
     registerRootComponent(() => <PhoneFrame switchStore={switchStore} />);
     return;
   }
+  await acquireTabLock();
   followLargeTextSwitch(switchStore);
   const adapters = await createBrowserAdapters(switchStore);
   const settings = readBuildSettings();
