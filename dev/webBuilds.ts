@@ -7,7 +7,7 @@ import { getExpoCommand, getViteCommand, runCommand } from './commands';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, '.cache', 'web-builds');
-const MAX_UNUSED_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const MAX_UNUSED_AGE_MS = 24 * 60 * 60 * 1000;
 const SHARED_SOURCES = ['package-lock.json', 'dev/webBuilds.ts', 'packages/core/src'];
 
 async function hashSources(patterns: string[]): Promise<string> {

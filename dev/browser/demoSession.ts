@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
-import type { Role } from '@tallywalk/core';
+import { formatClockTime, type Role } from '@tallywalk/core';
 import { openMigratedDatabase } from '../../apps/server/src/db/migrate';
 import { createLogger } from '../../apps/server/src/logger';
 import { DISCARDING_MAILER } from '../demo/discardingMailer';
@@ -12,7 +12,22 @@ import { getChromiumLaunchOptions } from './chromium';
 import { CONSOLE_CONTEXT_OPTIONS, getPhoneUrl, PHONE_CONTEXT_OPTIONS, signIn } from './pageActions';
 import { startPhoneHost } from './phoneHost';
 
-const TIME_ZONE = 'Europe/London';
+const CANDIDATE_TIME_ZONES = [
+  'America/Vancouver',
+  'America/Toronto',
+  'Europe/London',
+  'Asia/Dubai',
+  'Asia/Singapore',
+  'Australia/Brisbane',
+  'Pacific/Auckland',
+];
+
+/** The demo's latest work is dated from the present, so it looks right in a zone's afternoon. */
+const TIME_ZONE =
+  CANDIDATE_TIME_ZONES.find((timeZone) => {
+    const clockTime = formatClockTime(Date.now(), timeZone);
+    return clockTime >= '12:00' && clockTime < '17:00';
+  }) ?? 'UTC';
 
 /** With `role: null`, the page stays on Sign-in. */
 type OpenPage = (role: Role | null, options?: BrowserContextOptions) => Promise<Page>;
