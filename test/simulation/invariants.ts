@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { canReadWorkOrder } from '@tallywalk/core';
+import { canReadWorkOrder, isFinalStatus, LIMITS } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import { signIn } from '../support/factories';
+import { DAY_MS } from '../support/phoneFixtures';
 
 const ALL_DAYS = { from: '2000-01-01', to: '2100-01-01', templateId: null };
 
@@ -81,6 +82,23 @@ function checkWrites(order, writes, hashByPhotoId) {
   }
 }
 
+function checkCachedOrders({ phone, user }, orderById, nowMs) {
+  const { workOrderById } = phone.getWorkOrders();
+  for (const id of workOrderById.keys()) assert(orderById.has(id), `only a phone has order ${id}`);
+  for (const [id, order] of orderById) {
+    // A clock that is a year behind can date a finished order before the days that phones hold.
+    const ageDayCount = (nowMs - Date.parse(order.updatedAt)) / DAY_MS;
+    const isExpired =
+      isFinalStatus(order.status) && ageDayCount > LIMITS.cachedFinalWorkOrderDayCount;
+    if (isExpired && !workOrderById.has(id)) continue;
+    const expectedOrder = { ...order, hasPendingWrites: false, isUnsent: false };
+    assert.deepEqual(
+      workOrderById.get(id),
+      canReadWorkOrder(user, order) ? expectedOrder : undefined,
+    );
+  }
+}
+
 async function checkWorkOrders(simulation, hashByPhotoId) {
   const { server, organisation, expectedWrites, actors } = simulation;
   const user = await signIn(server, organisation.admin);
@@ -94,12 +112,7 @@ async function checkWorkOrders(simulation, hashByPhotoId) {
     checkWrites(orderById.get(orderId), writes, hashByPhotoId);
   }
 
-  for (const actor of actors) {
-    const expectedEntries = [...orderById]
-      .filter(([, order]) => canReadWorkOrder(actor.user, order))
-      .map(([id, order]) => [id, { ...order, hasPendingWrites: false, isUnsent: false }] as const);
-    assert.deepEqual(actor.phone.getWorkOrders().workOrderById, new Map(expectedEntries));
-  }
+  for (const actor of actors) checkCachedOrders(actor, orderById, server.clock.getTimeMs());
 }
 
 /** Throws unless nothing was lost or duplicated, and every phone agrees with the server. */

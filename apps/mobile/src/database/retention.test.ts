@@ -36,16 +36,22 @@ test('deletes sent work after 30 days and cancelled orders after 90, but never u
   expect([phone.getSync().pendingCount, phone.getSync().getHistory()]).toEqual([1, []]);
 });
 
-test("keeps sent work when only the phone's clock says that it is old", async () => {
-  const { clock, user, target, openPhone } = await createPhoneFixture();
-  const skewedClock = createSkewedClock(clock);
-  const phone = await openPhone(user, { clock: skewedClock });
-  await submitInspection(phone, target);
-  await clock.waitUntilIdle();
-  skewedClock.offsetMs = 365 * DAY_MS;
-  await phone.launchApp();
-  expect(phone.getSync().getHistory()).toHaveLength(1);
-});
+test.each([
+  [0, 365],
+  [-365, 0],
+])(
+  "keeps sent work when the clock's error goes from %i to %i days",
+  async (firstDayCount, secondDayCount) => {
+    const { clock, user, target, openPhone } = await createPhoneFixture();
+    const skewedClock = createSkewedClock(clock, firstDayCount * DAY_MS);
+    const phone = await openPhone(user, { clock: skewedClock });
+    await submitInspection(phone, target);
+    await clock.waitUntilIdle();
+    skewedClock.offsetMs = secondDayCount * DAY_MS;
+    await phone.launchApp();
+    expect(phone.getSync().getHistory()).toHaveLength(1);
+  },
+);
 
 test('rebuilds the cache whichever of its records is damaged', async () => {
   const { phone, clock, server, target, openPhone } = await createPhoneFixture();

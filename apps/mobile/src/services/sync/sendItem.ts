@@ -1,3 +1,4 @@
+import max from 'lodash/max.js';
 import { type SyncItem, toInspectionHeader } from '../../database/syncItem';
 import { getFailure, SyncError } from '../api/syncError';
 import { getTimestamp, type SyncContext } from './syncContext';
@@ -46,7 +47,13 @@ async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: S
     const reply = await api.putWorkOrder(item.entityId, payload.body);
     if ('events' in reply) cache.workOrders.putRecord(reply.id, reply);
   }
-  const sentAt = getTimestamp(adapters.clock);
+  // Retention counts from sentAt, so a clock that is behind must not date it before a server time.
+  const [newestSummary] = cache.inspections.getIndex().newest;
+  const sentAt = max([
+    getTimestamp(adapters.clock),
+    inspection?.updatedAt,
+    newestSummary?.updatedAt,
+  ]);
   work.queue.updateItem(item.id, { sentAt, inspection, attempts: 0, lastError: null });
 }
 
