@@ -56,13 +56,16 @@ describe('calculateLocalReport', () => {
     const submittedAt = '2026-11-28T12:00:00.000Z';
     const inspections = [
       createInspection(90),
-      createInspection(10, { siteId: 'east', submittedAt }),
+      createInspection(10, { siteId: 'east', areaId: 'room10', submittedAt }),
     ];
     expect(calculateReport(inspections).sites).toMatchObject([
       { siteId: 'north' },
       { siteId: 'east', averageScore: null, lastInspectedAt: submittedAt, areas: [] },
     ]);
-    const report = calculateReport([...inspections, createInspection(0, { siteId: 'west' })]);
+    const report = calculateReport([
+      ...inspections,
+      createInspection(0, { siteId: 'west', areaId: 'room2' }),
+    ]);
     expect(report.sites.map((site) => site.siteId)).toEqual(['west', 'north', 'east']);
   });
 

@@ -13,7 +13,7 @@ export type ReportInspection = Pick<
   'siteId' | 'areaId' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed'
 >;
 
-export interface LocalReportSource<Entry extends ReportInspection> {
+interface LocalReportSource<Entry extends ReportInspection> {
   /** Submitted and synced inspections in any order, and no drafts. */
   inspections: readonly Entry[];
   /** Archived records included. */
@@ -65,15 +65,11 @@ export function calculateLocalReport<Entry extends ReportInspection>(
 
   const areaNameById = new Map<string, string>();
   for (const area of source.areas) areaNameById.set(area.id, area.name);
-  const areaTotals = Object.entries(groupBy(inspections, 'siteId')).flatMap(([siteId, siteGroup]) =>
-    Object.entries(groupBy(siteGroup, 'areaId')).map(([areaId, group]) => ({
-      siteId,
-      areaId,
-      name: areaNameById.get(areaId) ?? '',
-      lastInspectedAt: group[0]?.submittedAt ?? '',
-      ...calculateTotals(group),
-    })),
-  );
+  const areaTotals = Object.values(groupBy(inspections, 'areaId')).map((group) => {
+    const [{ siteId, areaId, submittedAt }] = group as [Entry, ...Entry[]];
+    const name = areaNameById.get(areaId) ?? '';
+    return { siteId, areaId, name, lastInspectedAt: submittedAt, ...calculateTotals(group) };
+  });
   const dayTotals = Object.entries(
     groupBy(inspections, (inspection) => getEpochDay(Date.parse(inspection.submittedAt), range)),
   ).map(([epochDay, group]) => ({ epochDay: Number(epochDay), ...calculateTotals(group) }));

@@ -11,22 +11,22 @@ import type { Report, ReportFigures } from './reportSchemas';
 
 const FULL_SCORE_TENTHS = 1000;
 
-export interface InspectionTotals {
+export type InspectionTotals = {
   inspectionCount: number;
   scoreTenthsSum: number;
   passedCount: number;
-}
+};
 
-export interface AreaTotals extends InspectionTotals {
+export type AreaTotals = InspectionTotals & {
   siteId: string;
   areaId: string;
   name: string;
   lastInspectedAt: string;
-}
+};
 
-export interface DayTotals extends InspectionTotals {
+export type DayTotals = InspectionTotals & {
   epochDay: number;
-}
+};
 
 interface ReportSite extends Pick<Site, 'id' | 'name' | 'archived'> {
   /** The latest inspection before the range. */
@@ -91,7 +91,7 @@ export function assembleReport(
       };
     });
   return {
-    ...calculateFigures(sumTotals(dayTotals)),
+    ...calculateFigures(sumTotals(areaTotals)),
     sites: siteReports.sort(compareRank),
     days: sortBy(dayTotals, 'epochDay').map((totals) => ({
       date: formatEpochDay(totals.epochDay),

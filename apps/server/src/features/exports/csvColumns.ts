@@ -1,22 +1,35 @@
-import { formatBand, formatRating, formatScore, type ItemOutcome } from '@tallywalk/core';
-import type { inspections } from '../../db/schema';
-import type { ReferencedRecords } from './exportLookups';
+import {
+  formatBand,
+  formatRating,
+  formatScore,
+  type ItemOutcome,
+  type ItemResult,
+} from '@tallywalk/core';
+import type { ReferencedRecords, References } from './exportLookups';
 
 type Cell = string | number | null;
 type Columns<Source> = Record<string, (source: Source) => Cell>;
 
-export interface ExportedInspection extends ReferencedRecords {
-  row: Pick<
-    typeof inspections.$inferSelect,
-    'id' | 'templateVersion' | 'scoreTenths' | 'passed' | 'answeredCount'
-  > & { failingItemCount: number };
-  localStartedAt: string;
-  localSubmittedAt: string;
+export type ExportRow = References & {
+  id: string;
+  startedAtMs: number;
+  submittedAtMs: number;
+  scoreTenths: number;
+  passed: boolean;
+  answeredCount: number;
+  failingItemCount: number;
+  /** `null` unless the export is by item. */
+  results: ItemResult[] | null;
+};
+
+interface ExportedInspection extends ReferencedRecords {
+  row: ExportRow;
   timeZone: string;
+  formatTime: (timeMs: number) => string;
 }
 
 export const INSPECTION_COLUMNS: Columns<ExportedInspection> = {
-  Submitted: ({ localSubmittedAt }) => localSubmittedAt,
+  Submitted: ({ row, formatTime }) => formatTime(row.submittedAtMs),
   Site: ({ site }) => site.name,
   Area: ({ area }) => area.name,
   'Area code': ({ area }) => area.code,
@@ -28,7 +41,7 @@ export const INSPECTION_COLUMNS: Columns<ExportedInspection> = {
   Items: ({ version }) => version.items.length,
   'Items rated': ({ row }) => row.answeredCount,
   'Items failing': ({ row }) => row.failingItemCount,
-  Started: ({ localStartedAt }) => localStartedAt,
+  Started: ({ row, formatTime }) => formatTime(row.startedAtMs),
   'Time zone': ({ timeZone }) => timeZone,
   'Template version': ({ row }) => row.templateVersion,
   'Inspection ID': ({ row }) => row.id,

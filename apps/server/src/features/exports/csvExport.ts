@@ -5,13 +5,13 @@ import {
   type ExportGranularity,
   type InspectionFilter,
 } from '@tallywalk/core';
-import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import Papa from 'papaparse';
 import type { Database } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
-import { matchInspections, NEWEST_FIRST, type ReportScope } from '../reports/inspectionFilters';
-import { getCells, INSPECTION_COLUMNS, ITEM_COLUMNS } from './csvColumns';
+import { matchInspections, type ReportScope } from '../reports/inspectionFilters';
+import { getCells, INSPECTION_COLUMNS, ITEM_COLUMNS, type ExportRow } from './csvColumns';
 import { createExportLookup } from './exportLookups';
 
 const BATCH_SIZES: Record<ExportGranularity, number> = { inspection: 500, item: 50 };
@@ -20,12 +20,8 @@ const LINE_END = '\r\n';
 // Spreadsheets skip leading white space, and some read the full-width signs as operators too.
 const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
-function formatLines(rows: unknown[][]): string {
-  return Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline: LINE_END }) + LINE_END;
-}
-
-function selectEpochMs(column: SQLWrapper) {
-  return sql<number>`round(date_part('epoch', ${column}) * 1000)`;
+function formatCells(cells: unknown[]): string {
+  return Papa.unparse([cells], { escapeFormulae: FORMULA_START });
 }
 
 async function loadBatch(
@@ -34,29 +30,20 @@ async function loadBatch(
   granularity: ExportGranularity,
   cursor: string | undefined,
 ) {
-  const rows = await db
-    .select({
-      id: inspections.id,
-      siteId: inspections.siteId,
-      areaId: inspections.areaId,
-      inspectorId: inspections.inspectorId,
-      templateId: inspections.templateId,
-      templateVersion: inspections.templateVersion,
-      startedAtMs: selectEpochMs(inspections.startedAt),
-      submittedAtMs: selectEpochMs(inspections.submittedAt),
-      scoreTenths: inspections.scoreTenths,
-      passed: inspections.passed,
-      answeredCount: inspections.answeredCount,
-      failingItemCount: sql<number>`cardinality(${inspections.failingItemIds})`,
-      results: granularity === 'item' ? inspections.results : sql<null>`null`,
-    })
-    .from(inspections)
-    .where(and(condition, matchAfterCursor(inspections.submittedAt, inspections.id, cursor)))
-    .orderBy(...NEWEST_FIRST)
-    .limit(BATCH_SIZES[granularity] + 1);
-  return splitPage(rows, BATCH_SIZES[granularity], (row) =>
-    new Date(row.submittedAtMs).toISOString(),
-  );
+  const batchSize = BATCH_SIZES[granularity];
+  const { rows } = await db.execute<ExportRow>(sql`
+    select id, site_id as "siteId", area_id as "areaId", inspector_id as "inspectorId",
+      template_id as "templateId", template_version as "templateVersion",
+      round(date_part('epoch', started_at) * 1000) as "startedAtMs",
+      round(date_part('epoch', submitted_at) * 1000) as "submittedAtMs",
+      score_tenths as "scoreTenths", passed, answered_count as "answeredCount",
+      cardinality(failing_item_ids) as "failingItemCount",
+      ${granularity === 'item' ? inspections.results : sql`null`} as results
+    from inspections
+    where ${and(condition, matchAfterCursor(inspections.submittedAt, inspections.id, cursor))}
+    order by submitted_at desc, id desc
+    limit ${batchSize + 1}`);
+  return splitPage(rows, batchSize, (row) => new Date(row.submittedAtMs).toISOString());
 }
 
 /**
@@ -69,37 +56,32 @@ export async function* generateCsv(
   filter: InspectionFilter,
   granularity: ExportGranularity,
 ): AsyncGenerator<string> {
-  const lookup = createExportLookup(db, scope.orgId);
-  const zonedRange = getZonedRange(WIDEST_RANGE, scope.timeZone);
-  const formatLocalTime = (timeMs: number) =>
+  const { orgId, timeZone } = scope;
+  const lookup = createExportLookup(db, orgId);
+  const zonedRange = getZonedRange(WIDEST_RANGE, timeZone);
+  const formatTime = (timeMs: number) =>
     new Date(getLocalTimeMs(timeMs, zonedRange)).toISOString().slice(0, 19).replace('T', ' ');
 
+  function formatLines(row: ExportRow): string {
+    const records = lookup.getRecords(row);
+    const text = formatCells(
+      getCells(INSPECTION_COLUMNS, { row, timeZone, formatTime, ...records }),
+    );
+    if (!row.results) return text + LINE_END;
+    return getItemOutcomes(records.version, row.results)
+      .map((outcome) => `${text},${formatCells(getCells(ITEM_COLUMNS, outcome))}${LINE_END}`)
+      .join('');
+  }
+
   const columns = { ...INSPECTION_COLUMNS, ...(granularity === 'item' && ITEM_COLUMNS) };
-  yield Papa.BYTE_ORDER_MARK + formatLines([Object.keys(columns)]);
+  yield Papa.BYTE_ORDER_MARK + formatCells(Object.keys(columns)) + LINE_END;
 
   const condition = matchInspections(scope, filter);
   let cursor: string | undefined;
   do {
-    const { pageRows: rows, nextCursor } = await loadBatch(db, condition, granularity, cursor);
-    if (rows.length === 0) return;
+    const { pageRows, nextCursor } = await loadBatch(db, condition, granularity, cursor);
+    await lookup.loadRecords(pageRows);
+    yield pageRows.map(formatLines).join('');
     cursor = nextCursor ?? undefined;
-
-    await lookup.loadRecords(rows);
-    yield formatLines(
-      rows.flatMap((row) => {
-        const records = lookup.getRecords(row);
-        const cells = getCells(INSPECTION_COLUMNS, {
-          row,
-          localStartedAt: formatLocalTime(row.startedAtMs),
-          localSubmittedAt: formatLocalTime(row.submittedAtMs),
-          timeZone: scope.timeZone,
-          ...records,
-        });
-        if (!row.results) return [cells];
-        return getItemOutcomes(records.version, row.results).map((outcome) =>
-          cells.concat(getCells(ITEM_COLUMNS, outcome)),
-        );
-      }),
-    );
   } while (cursor);
 }

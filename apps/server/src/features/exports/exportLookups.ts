@@ -5,13 +5,13 @@ import type { Queryable } from '../../db/database';
 import { areas, sites, templates, templateVersions, users } from '../../db/schema';
 
 /** The references of an inspection row. */
-interface References {
+export type References = {
   siteId: string;
   areaId: string;
   inspectorId: string;
   templateId: string;
   templateVersion: number;
-}
+};
 
 export interface ReferencedRecords {
   site: { name: string };

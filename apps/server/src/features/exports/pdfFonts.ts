@@ -23,7 +23,6 @@ const FONT_FILES = {
   },
 };
 
-const PRINTABLE_ASCII = /^[\n -~]*$/;
 const WORD_OR_CHARACTER = /[\p{L}\p{M}]+|./gsu;
 const NON_PRINTING = /[\n\p{Default_Ignorable_Code_Point}]/u;
 // pdfmake has no bidirectional layout, and would print these scripts' words in reverse order.
@@ -63,9 +62,11 @@ export async function loadPdfFonts(): Promise<PdfFonts> {
 
 function findFont(text: string, { families }: PdfFonts): string | undefined {
   if (RIGHT_TO_LEFT.test(text)) return undefined;
-  const characters = [...text].filter((character) => !NON_PRINTING.test(character));
+  const characters = [...text];
   return families.find(({ codePoints }) =>
-    characters.every((character) => codePoints.has(character.codePointAt(0) ?? 0)),
+    characters.every(
+      (character) => codePoints.has(character.codePointAt(0) ?? 0) || NON_PRINTING.test(character),
+    ),
   )?.name;
 }
 
@@ -81,7 +82,7 @@ export function splitTextRuns(
     .normalize()
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/(?!\n)[\p{Cc}\u3000]/gu, ' ');
-  if (PRINTABLE_ASCII.test(printableText)) {
+  if (findFont(printableText, fonts) === MAIN_FONT) {
     return { runs: [{ text: printableText, font: MAIN_FONT }], isComplete: true };
   }
 

@@ -2,6 +2,7 @@ import { ApiError } from '@tallywalk/core';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
+import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
 import { loadPhotoImage } from '../photos/photoQueries';
 import { createInspectionDocument } from '../reports/inspectionDocument';
@@ -10,7 +11,10 @@ import { loadPdfFonts, type PdfFonts } from './pdfFonts';
 import { createPdfTask, type PdfTask } from './pdfLayout';
 
 const MAX_PENDING_COUNT = 50;
+/** Ends the worker, so that no document holds the queue for longer. */
+const LAYOUT_TIMEOUT_MS = 120_000;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
+const WORKER_HEAP_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 1024 };
 /** Leaves half of libuv's four threads to photo uploads. */
 const PHOTO_CONCURRENCY = 2;
 /** About 300 dots an inch at the printed size. */
@@ -43,14 +47,17 @@ async function loadPdfImages(db: Database, view: InspectionView): Promise<Record
 }
 
 /** Renders one PDF at a time, with layout on a worker thread that starts on demand. */
-export function createPdfRenderer(db: Database): PdfRenderer {
+export function createPdfRenderer({ db, logger }: Pick<AppContext, 'db' | 'logger'>): PdfRenderer {
   const workerPool = new Piscina<PdfTask, Uint8Array>({
     filename: new URL('./pdfWorker.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    // The worker needs none of the parent's loaders.
     execArgv: [],
+    resourceLimits: WORKER_HEAP_LIMITS,
   });
+  workerPool.on('error', (error: Error) => logger.error({ err: error }, 'PDF worker failed'));
   const runExclusively = pLimit(1);
   const pendingByKey = new Map<string, Promise<Buffer>>();
   let fonts: PdfFonts | undefined;
@@ -58,9 +65,8 @@ export function createPdfRenderer(db: Database): PdfRenderer {
   async function renderPdf(view: InspectionView): Promise<Buffer> {
     fonts ??= await loadPdfFonts();
     const images = await loadPdfImages(db, view);
-    const bytes = await workerPool.run(
-      createPdfTask(createInspectionDocument(view), images, fonts),
-    );
+    const task = createPdfTask(createInspectionDocument(view), images, fonts);
+    const bytes = await workerPool.run(task, { signal: AbortSignal.timeout(LAYOUT_TIMEOUT_MS) });
     return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   }
 

@@ -10,17 +10,18 @@ export default function renderPdf({ definition, fonts, footerText }) {
   pdfmake.setFonts(fonts);
   pdfmake.setLocalAccessPolicy((path) => fontPaths.includes(path));
   pdfmake.setUrlAccessPolicy(() => false);
-  return pdfmake
-    .createPdf({
-      ...definition,
-      // A function cannot be sent to a worker thread.
-      footer: (pageNumber, pageCount) => ({
-        style: 'footer',
-        columns: [
-          structuredClone(footerText),
-          { text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right' },
-        ],
-      }),
-    })
-    .getBuffer();
+
+  /**
+   * Built here, because a function cannot be sent to a worker thread.
+   * @type {import('pdfmake/interfaces').DynamicContent}
+   */
+  const footer = (pageNumber, pageCount) => ({
+    style: 'footer',
+    columns: [
+      structuredClone(footerText),
+      { text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right' },
+    ],
+  });
+  // The layout cache keeps several kilobytes for each distinct word.
+  return pdfmake.createPdf({ ...definition, footer }, { fontLayoutCache: false }).getBuffer();
 }

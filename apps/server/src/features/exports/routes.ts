@@ -8,8 +8,9 @@ import { generateCsv } from './csvExport';
 import { createFileResponseSchema, sendInspectionPdf, setAttachmentName } from './downloads';
 import { createPdfRenderer } from './pdfRenderer';
 
-export function registerExportRoutes(app: App, { db }: AppContext): void {
-  app.decorate('pdfRenderer', createPdfRenderer(db));
+export function registerExportRoutes(app: App, context: AppContext): void {
+  const { db } = context;
+  app.decorate('pdfRenderer', createPdfRenderer(context));
   app.addHook('onClose', () => app.pdfRenderer.close());
 
   app.get(

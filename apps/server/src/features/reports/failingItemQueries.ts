@@ -1,90 +1,44 @@
-import { getNaturalSortKey, type FailingItem, type ReportQuery } from '@tallywalk/core';
-import { and, count, eq, sql } from 'drizzle-orm';
-import sortBy from 'lodash/sortBy.js';
+import type { FailingItem, ReportQuery } from '@tallywalk/core';
+import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { inspections, templates, templateVersions } from '../../db/schema';
 import { matchInspections, type ReportScope } from './inspectionFilters';
 
-function loadFailedCounts(db: Queryable, scope: ReportScope, query: ReportQuery) {
-  const failures = db
-    .select({
-      templateId: inspections.templateId,
-      itemId: sql<string>`unnest(${inspections.failingItemIds})`.as('item_id'),
-    })
-    .from(inspections)
-    .where(matchInspections(scope, query))
-    .as('failures');
-  return db
-    .select({ templateId: failures.templateId, itemId: failures.itemId, failedCount: count() })
-    .from(failures)
-    .groupBy(failures.templateId, failures.itemId);
-}
-
-/** Returns the template versions that the matching inspections used, oldest first. */
-function loadUsedVersions(db: Queryable, scope: ReportScope, query: ReportQuery) {
-  const usage = db
-    .select({
-      templateId: inspections.templateId,
-      version: inspections.templateVersion,
-      inspectionCount: count().as('inspection_count'),
-    })
-    .from(inspections)
-    .where(matchInspections(scope, query))
-    .groupBy(inspections.templateId, inspections.templateVersion)
-    .as('usage');
-  return db
-    .select({
-      templateId: usage.templateId,
-      templateName: templates.name,
-      items: templateVersions.items,
-      inspectionCount: usage.inspectionCount,
-    })
-    .from(usage)
-    .innerJoin(templates, and(eq(templates.orgId, scope.orgId), eq(templates.id, usage.templateId)))
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.orgId, scope.orgId),
-        eq(templateVersions.templateId, usage.templateId),
-        eq(templateVersions.version, usage.version),
-      ),
-    )
-    .orderBy(usage.version);
-}
-
+/** An item has the label of the latest template version that the matching inspections used. */
 export async function loadFailingItems(
   db: Queryable,
   scope: ReportScope,
   query: ReportQuery,
   limit: number,
 ): Promise<FailingItem[]> {
-  // Inspections are never deleted, so in this order `failedCount` cannot exceed `inspectionCount`.
-  const failedCounts = await loadFailedCounts(db, scope, query);
-  const versions = await loadUsedVersions(db, scope, query);
-
-  // A copied template can share its item ids with the original.
-  const usageByKey = new Map<
-    string,
-    Pick<FailingItem, 'templateName' | 'label' | 'inspectionCount'>
-  >();
-  for (const { templateId, templateName, items, inspectionCount } of versions) {
-    for (const { id, label } of items) {
-      const earlierCount = usageByKey.get(templateId + id)?.inspectionCount ?? 0;
-      usageByKey.set(templateId + id, {
-        templateName,
-        label,
-        inspectionCount: earlierCount + inspectionCount,
-      });
-    }
-  }
-  const failingItems = failedCounts.flatMap((row) => {
-    const usage = usageByKey.get(row.templateId + row.itemId);
-    return usage ? [{ ...row, ...usage }] : [];
-  });
-  return sortBy(
-    failingItems,
-    (item) => -item.failedCount,
-    (item) => item.inspectionCount,
-    (item) => getNaturalSortKey(item.label),
-  ).slice(0, limit);
+  // The appended null counts each version's inspections in the same scan as its failures.
+  // Items are grouped by template too, because a copied template can keep the original's item ids.
+  const { rows } = await db.execute<FailingItem>(sql`
+    with counts as (
+      select template_id, template_version as version, item_id, count(*)
+      from (
+        select template_id, template_version, unnest(array_append(failing_item_ids, null)) as item_id
+        from inspections where ${matchInspections(scope, query)}
+      ) as failures
+      group by 1, 2, 3
+    ), version_items as (
+      select template_id, version, item.id as item_id, item.label, count as inspection_count
+      from counts
+      join template_versions using (template_id, version)
+      cross join jsonb_to_recordset(items) as item (id uuid, label text)
+      where org_id = ${scope.orgId} and counts.item_id is null
+    )
+    select
+      template_id as "templateId",
+      (select name from templates where org_id = ${scope.orgId} and id = template_id) as "templateName",
+      item_id as "itemId",
+      (array_agg(label order by version desc))[1] as label,
+      sum(count)::int as "failedCount",
+      sum(inspection_count)::int as "inspectionCount"
+    from version_items
+    left join counts using (template_id, version, item_id)
+    group by template_id, item_id
+    having sum(count) > 0
+    order by "failedCount" desc, "inspectionCount", label, "itemId"
+    limit ${limit}`);
+  return rows;
 }

@@ -10,7 +10,7 @@ import partition from 'lodash/partition.js';
 import type { InspectionView } from './inspectionView';
 
 /** Names a `PALETTE` colour that has a tint. */
-export type Tone = 'primary' | 'success' | 'warning' | 'error';
+type Tone = 'primary' | 'success' | 'warning' | 'error';
 
 export interface DocumentChip {
   text: string;

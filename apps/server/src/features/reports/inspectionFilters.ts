@@ -1,5 +1,5 @@
 import { addDays, getDayStartMs, type InspectionFilter } from '@tallywalk/core';
-import { and, arrayContains, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, gte, lt, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { inspections, organisations } from '../../db/schema';
 
@@ -10,8 +10,6 @@ export interface ReportScope {
 }
 
 const ID_FILTER_NAMES = ['siteId', 'areaId', 'templateId', 'inspectorId'] as const;
-
-export const NEWEST_FIRST = [desc(inspections.submittedAt), desc(inspections.id)];
 
 export async function loadReportScope(db: Queryable, orgId: string): Promise<ReportScope> {
   const [scope] = await db

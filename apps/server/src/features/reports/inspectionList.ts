@@ -1,10 +1,10 @@
 import type { InspectionFilter, InspectionListReply } from '@tallywalk/core';
-import { and, sql } from 'drizzle-orm';
+import { and, desc, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
 import { summaryColumns, toInspectionSummary } from '../inspections/inspectionQueries';
-import { matchInspections, NEWEST_FIRST, type ReportScope } from './inspectionFilters';
+import { matchInspections, type ReportScope } from './inspectionFilters';
 
 export async function listInspections(
   db: Queryable,
@@ -24,7 +24,7 @@ export async function listInspections(
         matchAfterCursor(inspections.submittedAt, inspections.id, cursor),
       ),
     )
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(desc(inspections.submittedAt), desc(inspections.id))
     .limit(limit + 1);
   const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.submittedAt);
   return {

@@ -1,6 +1,6 @@
 import { getItemOutcomes, type ItemOutcome } from '@tallywalk/core';
-import { and, eq } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database';
 import {
   areas,
   inspections,
@@ -22,7 +22,6 @@ export interface InspectionView {
   areaCode: string | null;
   templateName: string;
   inspectorName: string;
-  startedAt: string;
   submittedAt: string;
   scorePercent: number;
   passed: boolean;
@@ -32,12 +31,12 @@ export interface InspectionView {
   outcomes: ItemOutcome[];
 }
 
-export async function loadInspectionView(
-  db: Queryable,
-  orgId: string,
-  inspectionId: string,
-): Promise<InspectionView | null> {
-  const [row] = await db
+// Prepared once for each pool, because planning the joins takes longer than running them.
+const statementByDatabase = new WeakMap<Database, ReturnType<typeof prepareStatement>>();
+
+function prepareStatement(db: Database) {
+  const orgId = sql.placeholder('orgId');
+  return db
     .select({
       organisationName: organisations.name,
       timeZone: organisations.timeZone,
@@ -46,7 +45,6 @@ export async function loadInspectionView(
       areaCode: areas.code,
       templateName: templates.name,
       inspectorName: users.name,
-      startedAt: inspections.startedAt,
       submittedAt: inspections.submittedAt,
       scoreTenths: inspections.scoreTenths,
       passed: inspections.passed,
@@ -69,7 +67,18 @@ export async function loadInspectionView(
         eq(templateVersions.version, inspections.templateVersion),
       ),
     )
-    .where(and(eq(inspections.orgId, orgId), eq(inspections.id, inspectionId)));
+    .where(and(eq(inspections.orgId, orgId), eq(inspections.id, sql.placeholder('inspectionId'))))
+    .prepare('select_inspection_view');
+}
+
+export async function loadInspectionView(
+  db: Database,
+  orgId: string,
+  inspectionId: string,
+): Promise<InspectionView | null> {
+  const statement = statementByDatabase.get(db) ?? prepareStatement(db);
+  statementByDatabase.set(db, statement);
+  const [row] = await statement.execute({ orgId, inspectionId });
   if (!row) return null;
 
   const { scoreTenths, results, items, ...fields } = row;

@@ -5,61 +5,52 @@ import {
   getPreviousDateRange,
   getZonedRange,
   sumTotals,
+  type AreaTotals,
+  type DayTotals,
+  type InspectionTotals,
   type ReportQuery,
   type ReportReply,
 } from '@tallywalk/core';
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../../db/database';
-import { areas, inspections, sites } from '../../db/schema';
+import { inspections, sites } from '../../db/schema';
 import { matchInspections, type ReportScope } from './inspectionFilters';
 
-const totalsColumns = {
-  inspectionCount: count(),
-  scoreTenthsSum: sql`sum(${inspections.scoreTenths})`.mapWith(Number),
-  passedCount: sql`count(*) filter (where ${inspections.passed})`.mapWith(Number),
-};
+const TOTALS = sql`
+  count(*)::int as "inspectionCount",
+  sum(score_tenths)::float8 as "scoreTenthsSum",
+  (count(*) filter (where passed))::int as "passedCount"`;
 
-function loadAreaTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
-  const areaName = db
-    .select({ name: areas.name })
-    .from(areas)
-    .where(and(eq(areas.orgId, scope.orgId), eq(areas.id, inspections.areaId)));
-  return db
-    .select({
-      siteId: inspections.siteId,
-      areaId: inspections.areaId,
-      name: sql<string>`${areaName}`,
-      lastInspectedAt: sql`max(${inspections.submittedAt})`.mapWith(inspections.submittedAt),
-      ...totalsColumns,
-    })
-    .from(inspections)
-    .where(matchInspections(scope, query))
-    .groupBy(inspections.siteId, inspections.areaId);
+async function loadAreaTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
+  // Plain SQL, because the query builder takes longer to map 10,000 rows than this query takes to run.
+  const { rows } = await db.execute<AreaTotals>(sql`
+    select totals.*, areas.site_id as "siteId", areas.name
+    from (
+      select area_id as "areaId", ${TOTALS},
+        to_char(max(submitted_at), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastInspectedAt"
+      from inspections where ${matchInspections(scope, query)} group by 1
+    ) as totals
+    join areas on areas.org_id = ${scope.orgId} and areas.id = "areaId"`);
+  return rows;
 }
 
-function loadDayTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
+async function loadDayTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
   const { transitionTimesMs, utcOffsetsMs } = getZonedRange(query, scope.timeZone);
   const transitions = sql.param(transitionTimesMs.map((timeMs) => new Date(timeMs).toISOString()));
   const offsets = sql.param(utcOffsetsMs.map((offsetMs) => `${offsetMs} milliseconds`));
   // The SQL form of getEpochDay. The session's zone is UTC, so PostgreSQL's zone data is not used.
-  const offsetIndex = sql`width_bucket(${inspections.submittedAt}, ${transitions}::timestamptz[])`;
-  const localTime = sql`${inspections.submittedAt} + (${offsets}::interval[])[1 + ${offsetIndex}]`;
-  return db
-    .select({
-      epochDay: sql<number>`(${localTime})::date - date 'epoch'`.as('day'),
-      ...totalsColumns,
-    })
-    .from(inspections)
-    .where(matchInspections(scope, query))
-    .groupBy(({ epochDay }) => epochDay);
+  const offset = sql`(${offsets}::interval[])[1 + width_bucket(submitted_at, ${transitions}::timestamptz[])]`;
+  const { rows } = await db.execute<DayTotals>(sql`
+    select (submitted_at + ${offset})::date - date 'epoch' as "epochDay", ${TOTALS}
+    from inspections where ${matchInspections(scope, query)} group by 1`);
+  return rows;
 }
 
-function loadSiteTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
-  return db
-    .select({ siteId: inspections.siteId, ...totalsColumns })
-    .from(inspections)
-    .where(matchInspections(scope, query))
-    .groupBy(inspections.siteId);
+async function loadSiteTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
+  const { rows } = await db.execute<InspectionTotals & { siteId: string }>(sql`
+    select site_id as "siteId", ${TOTALS}
+    from inspections where ${matchInspections(scope, query)} group by 1`);
+  return rows;
 }
 
 function loadReportSites(db: Queryable, scope: ReportScope, query: ReportQuery) {
@@ -91,19 +82,13 @@ export async function loadReport(
   query: ReportQuery,
 ): Promise<ReportReply> {
   const previousRange = getPreviousDateRange(query);
-  const [report, previousTotals] = await Promise.all([
-    // One snapshot, so that sites and days add up to the same totals while uploads arrive.
-    db.transaction(
-      async (transaction) =>
-        assembleReport(
-          await loadReportSites(transaction, scope, query),
-          await loadAreaTotals(transaction, scope, query),
-          await loadDayTotals(transaction, scope, query),
-        ),
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
-    ),
+  const [areaTotals, dayTotals, previousTotals, reportSites] = await Promise.all([
+    loadAreaTotals(db, scope, query),
+    loadDayTotals(db, scope, query),
     loadSiteTotals(db, scope, { ...query, ...previousRange }),
+    loadReportSites(db, scope, query),
   ]);
+  const report = assembleReport(reportSites, areaTotals, dayTotals);
   const previousScoreBySiteId = new Map(
     previousTotals.map((totals) => [totals.siteId, calculateFigures(totals).averageScore]),
   );
