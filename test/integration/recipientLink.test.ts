@@ -156,7 +156,7 @@ describe('the recipient link', () => {
   });
 
   it.each(['unknown', '', 'a%00b', 'unknown/', 'x'.repeat(150)])(
-    'answers the token "%s" with the 404 page',
+    'answers unknown or malformed token %# with the 404 page',
     async (token) => {
       const { status, bytes } = await server.request('GET', `/r/${token}`);
       expect(status).toBe(404);

@@ -1,0 +1,34 @@
+import { createInspectionWithText, HOSTILE_TEXT, readPdf } from '../../support/reportFixtures';
+import { expect, expectAccessible, test } from '../support';
+import { downloadFile, expectNoHorizontalOverflow } from './consoleFixtures';
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+test('a recipient opens the report from a score e-mail on a small phone', async ({
+  page,
+  server,
+  waitForEmail,
+}) => {
+  await createInspectionWithText(server, HOSTILE_TEXT);
+  const email = await waitForEmail('client@example.org');
+
+  await page.goto(/http\S+/.exec(email.text)[0]);
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(`${HOSTILE_TEXT} area`);
+  await expect(page.getByRole('img', { name: 'Score 20.0 out of 100' })).toBeVisible();
+  await expect(page.getByRole('img', { name: /photo 1 of 1/ })).toHaveJSProperty(
+    'naturalWidth',
+    64,
+  );
+  await expectNoHorizontalOverflow(page);
+  await expectAccessible(page);
+  const bytes = await downloadFile(page.getByRole('link', { name: 'Download PDF' }));
+  expect((await readPdf(bytes)).text).toContain(`${HOSTILE_TEXT} label`);
+});
+
+test('an unknown link says what to do next', async ({ page, server }) => {
+  await page.goto(`${server.url}/r/unknown`);
+
+  await expect(page.getByRole('main')).toContainText('ask the people who sent the e-mail');
+  await expectAccessible(page);
+});
