@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { importAreas } from '../../apps/server/src/features/setup/importAreas';
 import { createTestOrganisation } from '../support/factories';
 import { expectError, registerSetupScenario } from '../support/setupScenario';
 
@@ -97,6 +98,24 @@ it('stores names that look like code as text', async () => {
   const rows = ["__proto__,'); drop table areas; --,=1+1", 'constructor,NULL,{a\\b}'];
   await importRows(rows);
   expect(await listStoredRows()).toEqual(rows);
+});
+
+it('does not scan the sites for each area on a connection that has seen few sites', async () => {
+  await scenario.server.db.transaction(async (transaction) => {
+    function importSites(prefix, length) {
+      const rows = Array.from({ length }, (_, index) => `${prefix} ${index},Yard`);
+      const text = ['Site,Area', ...rows].join('\n');
+      return importAreas(transaction, scenario.org.id, { text, dryRun: false });
+    }
+    await importSites('First', 10);
+    await transaction.execute('analyze sites');
+    await importSites('Second', 10);
+    await importSites('Third', 2000);
+    const { rows } = await transaction.execute(
+      `select seq_tup_read from pg_stat_xact_user_tables where relname = 'sites'`,
+    );
+    expect(Number(rows[0].seq_tup_read)).toBeLessThan(20_000);
+  });
 });
 
 it('imports 5,000 rows, and refuses 50,001 with the limit', async () => {

@@ -17,6 +17,7 @@ interface SourceRow {
 
 const DELIMITERS = ['\t', ',', ';'];
 const MAX_TITLE_ROW_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 50_000;
 const ZERO_WIDTH_CHARACTERS = /[\u200B\uFEFF]/g;
 
 /** In order of precedence, where a header has several. */
@@ -100,10 +101,12 @@ export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: Ro
   const text = cleanText(pastedText)
     .replace(ZERO_WIDTH_CHARACTERS, '')
     .replaceAll('\u00A0', ' ')
+    // A copy of whole columns ends in about a million empty rows.
+    .trimEnd()
     .replace(/\r\n?/g, '\n');
   const rejectRow = (row: number, message: string) => ({ rows: [], issues: [{ row, message }] });
 
-  const header = findHeader(text);
+  const header = findHeader(text.slice(0, HEADER_SEARCH_LENGTH));
   if (!header) {
     return rejectRow(1, 'No header found. Add a row that names the columns Site and Area');
   }
