@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Pager } from './Pager';
 import classes from './PhotoGallery.module.css';
 
-export interface GalleryPhoto {
+interface GalleryPhoto {
   id: string;
   caption: string;
 }

@@ -6,7 +6,7 @@
 
 .select {
   flex: 1 1 9.5rem;
-  max-width: 14rem;
+  max-width: 17rem;
 
   input {
     padding-inline: 12px 34px;
@@ -16,6 +16,10 @@
       color: var(--colour-text);
     }
   }
+}
+
+.select:has(.activeInput) {
+  flex-basis: 16rem;
 }
 
 .activeInput {
