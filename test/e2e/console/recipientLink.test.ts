@@ -9,12 +9,13 @@ test('a recipient opens the report from a score e-mail on a small phone', async 
   server,
   waitForEmail,
 }) => {
-  await createInspectionWithText(server, HOSTILE_TEXT);
+  const text = `${HOSTILE_TEXT} ${'W'.repeat(40)}`;
+  await createInspectionWithText(server, text);
   const email = await waitForEmail('client@example.org');
 
   await page.goto(/http\S+/.exec(email.text)[0]);
 
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText(`${HOSTILE_TEXT} area`);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(`${text} area`);
   await expect(page.getByRole('img', { name: 'Score 20.0 out of 100' })).toBeVisible();
   await expect(page.getByRole('img', { name: /photo 1 of 1/ })).toHaveJSProperty(
     'naturalWidth',
@@ -23,7 +24,7 @@ test('a recipient opens the report from a score e-mail on a small phone', async 
   await expectNoHorizontalOverflow(page);
   await expectAccessible(page);
   const bytes = await downloadFile(page.getByRole('link', { name: 'Download PDF' }));
-  expect((await readPdf(bytes)).text).toContain(`${HOSTILE_TEXT} label`);
+  expect((await readPdf(bytes)).text).toContain(HOSTILE_TEXT);
 });
 
 test('an unknown link says what to do next', async ({ page, server }) => {

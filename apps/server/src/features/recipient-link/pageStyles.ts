@@ -42,7 +42,7 @@ section.card, li {
   background: ${PALETTE.surface}; border: 1px solid ${PALETTE.border}; border-radius: ${RADII.control}px;
   break-inside: avoid;
 }
-section.card { display: grid; gap: 16px; padding: clamp(16px, 4vw, 24px); }
+section.card { display: grid; grid-template-columns: 100%; gap: 16px; padding: clamp(16px, 4vw, 24px); }
 li { display: grid; grid-template-columns: 1fr auto; align-items: start; gap: 8px 12px; padding: 12px 16px; }
 .overview { display: flex; flex-wrap: wrap; align-items: center; gap: 16px; }
 .overview > :last-child { flex: 1 1 8rem; max-width: 100%; overflow-wrap: break-word; }
