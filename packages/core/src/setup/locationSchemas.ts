@@ -20,7 +20,6 @@ export const siteBodySchema = z.object({
   escalationRuleId: createOptionalSchema(idSchema, null),
   archived: createOptionalSchema(z.boolean(), false),
 });
-export type SiteBody = z.infer<typeof siteBodySchema>;
 
 export const siteSchema = z.object({
   id: z.string(),
@@ -40,7 +39,6 @@ export const areaBodySchema = z.object({
     .transform((code) => code || null),
   archived: createOptionalSchema(z.boolean(), false),
 });
-export type AreaBody = z.infer<typeof areaBodySchema>;
 
 export const areaSchema = z.object({
   id: z.string(),

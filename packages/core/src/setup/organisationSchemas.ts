@@ -14,7 +14,6 @@ export const timeZoneSchema = z
   .refine((name) => listTimeZones().includes(name), 'Choose a time zone like Europe/London');
 
 export const organisationBodySchema = z.object({ name: nameSchema, timeZone: timeZoneSchema });
-export type OrganisationBody = z.infer<typeof organisationBodySchema>;
 
 export const organisationSchema = z.object({
   id: z.string(),

@@ -33,7 +33,6 @@ export const templateBodySchema = z.object({
     ),
   archived: createOptionalSchema(z.boolean(), false),
 });
-export type TemplateBody = z.infer<typeof templateBodySchema>;
 
 export const templateItemSchema = z.object({
   id: z.string(),
