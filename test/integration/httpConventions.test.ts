@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { createLogger } from '../../apps/server/src/logger';
 import { runStatement } from '../../dev/postgres';
 import { addInsertTrigger } from '../support/databaseFaults';
@@ -76,6 +77,14 @@ describe('error replies', () => {
   ])('answers %s %s with %i %s', async (method, path, expectedStatus, expectedCode) => {
     const { status, body } = await server.request(method, path, { user });
     expect([status, body.error.code]).toEqual([expectedStatus, expectedCode]);
+  });
+
+  it('keeps the connection open for a client that is still sending an oversized body', async () => {
+    const { status, headers } = await putInspection({
+      text: 'x'.repeat(4 * LIMITS.jsonBodyByteCount),
+    });
+    expect(status).toBe(413);
+    expect(headers.get('connection')).not.toBe('close');
   });
 
   it('lists each invalid field in details', async () => {
@@ -160,18 +169,37 @@ describe('log', () => {
       const reply = await server.request('PUT', `/admin/users/${randomUUID()}`, { user, body });
       expect([reply.status, reply.body.error.code]).toEqual([500, 'internal_error']);
 
-      expect(JSON.parse(logLines[0]).err.message).toContain('insert into "users"');
+      expect(
+        JSON.parse(logLines.find((line) => line.includes('request failed'))).err.message,
+      ).toContain('insert into "users"');
       expect(logLines.join() + reply.bytes).not.toMatch(new RegExp(`argon2|${body.email}`));
     },
   );
 });
 
 describe('database outage', () => {
+  const cutNextConnection = () =>
+    server.db.$client.once('acquire', (client) => client.connection.stream.destroy());
+
   it('releases the connection of a transaction that fails to begin', async () => {
     const pool = server.db.$client;
-    pool.once('acquire', (client) => client.connection.stream.destroy());
+    cutNextConnection();
     await expect(server.db.transaction(async () => {})).rejects.toThrow('begin');
     expect(pool.totalCount).toBe(pool.idleCount);
+  });
+
+  it('retries an e-mail within seconds when its rendering loses the connection', async () => {
+    await sendDeliveryBatch(server.context);
+    await putInspection(organisation.createInspectionBody());
+    const sentCount = server.mailer.messages.length;
+    // The batch acquires the first connection, and its renderer the second.
+    server.db.$client.once('acquire', cutNextConnection);
+    await sendDeliveryBatch(server.context);
+    expect(server.mailer.messages).toHaveLength(sentCount);
+
+    server.clock.advanceTime(2000);
+    await sendDeliveryBatch(server.context);
+    expect(server.mailer.messages).toHaveLength(sentCount + 1);
   });
 
   it('answers 503, not 401, until the database accepts connections again', async () => {

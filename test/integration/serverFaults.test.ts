@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import difference from 'lodash/difference.js';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { createSystemClock } from '../../apps/server/src/clock';
 import { waitForBlockedQueries } from '../support/databaseFaults';
 import { createEmail, createTestOrganisation } from '../support/factories';
@@ -16,10 +18,10 @@ let build;
 let server;
 let organisation;
 
-function startServer() {
+async function startServer(environment = {}) {
   const url = new URL(database.url);
   url.searchParams.set('application_name', APPLICATION_NAME);
-  return build.startServer({ DATABASE_URL: url.href });
+  server = await build.startServer({ DATABASE_URL: url.href, ...environment });
 }
 
 beforeAll(async () => {
@@ -34,7 +36,6 @@ beforeEach(async () => {
   const context = { db: database.db, clock: createSystemClock() };
   const recipientEmails = [createEmail(), createEmail()];
   organisation = await createTestOrganisation(context, { recipientEmails });
-  server = await startServer();
 });
 afterEach(() => server.stop('SIGKILL'));
 
@@ -96,20 +97,26 @@ const selectServerConnections = (columns) =>
   );
 
 it('loses no acknowledged inspection to SIGKILL, and sends its e-mails after a restart', async () => {
-  const load = startLoad();
-  await load.waitForUploads(30);
-  await waitUntil(
-    async () => (await selectIds('email_deliveries', `status = 'pending'`)).length > 40,
+  // A mail server that never greets keeps every e-mail unsent, and some claimed, until the kill.
+  const silentListener = createServer((socket) => socket.on('error', () => {})).listen(
+    0,
+    '127.0.0.1',
   );
+  onTestFinished(() => void silentListener.close());
+  await once(silentListener, 'listening');
+  await startServer({ SMTP_URL: `smtp://127.0.0.1:${silentListener.address().port}` });
+  const load = startLoad();
+  await load.waitForUploads(40);
   await server.stop('SIGKILL');
   await load.stop();
   await waitUntil(async () => (await selectServerConnections('pid')).rowCount === 0);
 
-  server = await startServer();
+  await startServer();
   await expectStoredAndMailed(load.acknowledgedIds);
 });
 
 it('outlives its database connections being cut under load', async () => {
+  await startServer();
   const load = startLoad();
   for (let cutIndex = 0; cutIndex < 4; cutIndex++) {
     await load.waitForUploads(5);
@@ -127,6 +134,7 @@ it('outlives its database connections being cut under load', async () => {
 });
 
 it('finishes the request in progress after SIGTERM, and exits with code 0', async () => {
+  await startServer();
   const lockHolder = await database.db.$client.connect();
   await lockHolder.query('begin; lock table inspections in share mode');
   const upload = putInspection(randomUUID());

@@ -1,6 +1,7 @@
 import { cleanText, truncateText, type EmailKind } from '@tallywalk/core';
 import { getTimestamp, MINUTE_MS } from '../../clock';
 import type { AppContext } from '../../context';
+import { isDatabaseOutage } from '../../db/errors';
 import type { EmailDeliveryRow } from '../../db/schema';
 import { serialiseError } from '../../logger';
 import { renderInvitationEmail, renderPasswordResetEmail } from '../accounts/accountEmails';
@@ -12,6 +13,7 @@ import { renderTestEmail } from './testEmail';
 
 /** Counted from the first attempt. */
 const RETRY_DELAYS_MS = [5 * MINUTE_MS, 10 * MINUTE_MS, 15 * MINUTE_MS];
+const OUTAGE_RETRY_DELAY_MS = 2000;
 const MAX_ERROR_LENGTH = 500;
 const RENDER_ERROR_MESSAGE = 'The message could not be prepared. The server log has the cause.';
 
@@ -62,6 +64,10 @@ export async function attemptDelivery(
   } catch (error) {
     const { id: deliveryId, attemptCount } = attempt;
     logger.warn({ err: error, deliveryId, attemptCount }, 'e-mail attempt failed');
+    // A cut database connection says nothing about the recipient, so it costs no attempt.
+    if (!isRendered && isDatabaseOutage(error)) {
+      return { ...delivery, nextAttemptAt: getTimestamp(clock, OUTAGE_RETRY_DELAY_MS) };
+    }
     return recordFailure(
       attempt,
       isRendered ? serialiseError(error).message : RENDER_ERROR_MESSAGE,
