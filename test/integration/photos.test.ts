@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -33,6 +34,20 @@ const getMetadata = async (query = '') =>
   sharp((await getPhoto(undefined, query)).bytes).metadata();
 const createNoise = () =>
   sharp(randomBytes(200 * 200 * 3), { raw: { width: 200, height: 200, channels: 3 } });
+
+/** Sends the start of a form with no Content-Length, and leaves the request open. */
+function startChunkedUpload(byteCount) {
+  const upload = createRequest(`${server.url}/photos/${id}`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${organisation.inspector.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
+  }).on('error', () => {});
+  upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n');
+  upload.write(Buffer.alloc(byteCount));
+  return upload;
+}
 
 async function expectRefusal(reply, expectedStatus, expectedMessage) {
   expect([reply.status, reply.body.error.message]).toEqual([
@@ -99,6 +114,13 @@ describe('upload', () => {
     expect((await postPhoto(createFile(0))).status).toBe(200);
   });
 
+  it('returns 413 for a chunked upload as soon as it passes the limit', async () => {
+    const upload = startChunkedUpload(LIMITS.photoByteCount + 100_000);
+    const [response] = await once(upload, 'response');
+    upload.destroy();
+    expect(response.statusCode).toBe(413);
+  });
+
   it('returns 413 for a header that declares over 60 megapixels', async () => {
     const bytes = await createImage().jpeg().toBuffer();
     const frameHeaderOffset = bytes.indexOf('ffc0', 0, 'hex');
@@ -133,15 +155,7 @@ describe('upload', () => {
     const waitForFileCount = (count) =>
       waitUntil(async () => (await readdir(directory)).length === count);
 
-    const upload = createRequest(`${server.url}/photos/${id}`, {
-      method: 'POST',
-      headers: {
-        authorization: `Bearer ${organisation.inspector.accessToken}`,
-        'content-type': 'multipart/form-data; boundary=b',
-      },
-    }).on('error', () => {});
-    upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n');
-    upload.write(randomBytes(10_000));
+    const upload = startChunkedUpload(10_000);
     await waitForFileCount(1);
     upload.destroy();
     await waitForFileCount(0);

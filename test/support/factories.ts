@@ -198,4 +198,3 @@ export async function createTestOrganisation(
 }
 
 export type TestOrganisation = Awaited<ReturnType<typeof createTestOrganisation>>;
-export type TestUser = TestOrganisation['inspector'];

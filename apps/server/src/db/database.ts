@@ -27,6 +27,7 @@ export function createDatabase(
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it; its types omit that
     onConnect: async (client) => {
       // An `error` event with no listener ends the process, and the pool listens to idle clients only.
       client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));

@@ -5,7 +5,7 @@ import { createAuthenticator, type AuthenticatedUser } from '../features/auth/au
 import { assertSameOrigin, readSessionCookie } from './sessionCookie';
 
 /** `member` is any signed-in user of an organisation. */
-export type RouteAccess = 'public' | 'member' | Permission;
+type RouteAccess = 'public' | 'member' | Permission;
 
 declare module 'fastify' {
   interface FastifyContextConfig {

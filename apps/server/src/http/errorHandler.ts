@@ -21,7 +21,7 @@ export function createPayloadTooLargeError(subject: string, maxByteCount: number
   );
 }
 
-export function createErrorReply({ code, message, details }: ApiError): ErrorReply {
+function createErrorReply({ code, message, details }: ApiError): ErrorReply {
   return { error: { code, message, details } };
 }
 
@@ -63,6 +63,9 @@ export function handleError(
   const apiError = convertToApiError(error);
   if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
   if (apiError.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
+  // Discard the rest of the body. Closing on a client that is still sending would lose the reply.
+  reply.removeHeader('connection');
+  request.raw.resume();
   // A route that failed may already have set the headers of a download.
   reply
     .code(apiError.statusCode)

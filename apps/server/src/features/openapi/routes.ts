@@ -2,7 +2,7 @@ import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { errorReplySchema, hasPermission, ROLES } from '@tallywalk/core';
 import type { FastifyContextConfig, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { getSessionCookieName } from '../../http/sessionCookie';
 

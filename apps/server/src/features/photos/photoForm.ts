@@ -19,10 +19,13 @@ function createFileTooLargeError(): ApiError {
 }
 
 async function readParts(request: FastifyRequest, filePath: string) {
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   const parts: { hasFile: boolean; takenAt: unknown } = { hasFile: false, takenAt: null };
   try {
     for await (const part of request.parts({ limits: FORM_LIMITS })) {
       if (part.type === 'file') {
+        // The parser would report the limit only at the end of the body, however long that is.
+        part.file.once('limit', () => part.file.destroy(new RequestFileTooLargeError()));
         await writeFile(filePath, part.file, { flag: 'wx', mode: 0o600 });
         parts.hasFile = part.fieldname === 'file';
       } else if (part.fieldname === 'takenAt') {
@@ -31,7 +34,7 @@ async function readParts(request: FastifyRequest, filePath: string) {
     }
     return parts;
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+    if (error instanceof RequestFileTooLargeError) {
       throw createFileTooLargeError();
     }
     // A file system error, such as a full disk, is not the sender's fault.
