@@ -18,13 +18,13 @@ export async function signIn<Session>(
   clientAddress: string,
   startSession: (context: SessionContext, user: AuthenticatedUser) => Promise<Session>,
 ): Promise<Session> {
-  const attemptKey = getAttemptKey(email, clientAddress);
-  await assertBelowFailureLimit(db, clock, attemptKey);
-
   const [{ passwordHash } = { passwordHash: null }] = await db
     .select({ passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.email, email));
+  const attemptKey = getAttemptKey(email, clientAddress, passwordHash);
+  await assertBelowFailureLimit(db, clock, attemptKey);
+
   const isPasswordCorrect = await verifyPassword(passwordHash, password);
   await recordSignInAttempt(db, clock, attemptKey, isPasswordCorrect);
   if (passwordHash === null || !isPasswordCorrect) rejectCredentials();

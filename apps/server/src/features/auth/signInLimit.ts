@@ -8,8 +8,13 @@ import { hashToken } from './tokens';
 const MAX_FAILURE_COUNT = 10;
 const WINDOW_MINUTES = 15;
 
-export function getAttemptKey(email: string, clientAddress: string): string {
-  return hashToken(`${email} ${clientAddress}`);
+/** Includes `passwordHash`, so that setting a new password ends the block. */
+export function getAttemptKey(
+  email: string,
+  clientAddress: string,
+  passwordHash: string | null,
+): string {
+  return hashToken(`${email} ${clientAddress} ${passwordHash}`);
 }
 
 /** Throws `rate_limited` while `attemptKey` has its maximum of failures within the window. */
