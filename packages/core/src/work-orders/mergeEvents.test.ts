@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   applyWrite,
   assignee,
+  buildCreation,
   buildEdit,
   buildNote,
   buildTransition,
@@ -66,6 +67,49 @@ describe('transitions', () => {
     const started = applyWrite(copy, assignee, buildTransition(copy, 'start', 5));
     const order = applyWrite(started, supervisor, createBody(copy, { priority: 'high' }));
     expect(order).toMatchObject({ status: 'in_progress', priority: 'high' });
+  });
+
+  it.each([
+    { title: 'Rear fire door' },
+    { description: 'First floor' },
+    { areaId: randomUUID() },
+    { priority: 'urgent' },
+    { dueAt: getTime(500) },
+  ])(
+    "accepts an assignee's completion without changedFields that missed the edit %j",
+    (changes) => {
+      const copy = createOrder('start');
+      const edit = buildEdit(copy, changes, 5);
+      const completion = { ...buildTransition(copy, 'complete', 10), changedFields: null };
+      const order = applyWrite(applyWrite(copy, supervisor, edit), assignee, completion);
+      expect(order).toMatchObject({ ...changes, status: 'completed' });
+      expect(order).toEqual(applyWrite(applyWrite(copy, assignee, completion), supervisor, edit));
+    },
+  );
+
+  it("keeps the optional fields that an assignee's start omits, and refuses new values", () => {
+    const fields = { description: 'First floor', areaId: randomUUID() };
+    const order = applyWrite(null, creator, buildCreation(fields));
+    const applyStart = (changes) =>
+      applyWrite(
+        order,
+        assignee,
+        createBody(order, { status: 'in_progress', events: [createEvent({})], ...changes }),
+      );
+    expect(applyStart({ description: undefined, areaId: undefined })).toMatchObject(fields);
+    for (const changes of [{ title: 'New' }, { assigneeId: otherAssignee.id }]) {
+      expect(() => applyStart(changes)).toThrow(matchCode('forbidden'));
+    }
+  });
+
+  it('orders future transitions by their times as sent', () => {
+    const copy = createOrder();
+    const events = [
+      createEvent({ at: getTime(30), fromStatus: 'in_progress', toStatus: 'completed' }),
+      createEvent({ at: getTime(20), fromStatus: 'open', toStatus: 'in_progress' }),
+    ];
+    const body = createBody(copy, { status: 'completed', completionNote: 'Done', events });
+    expect(applyWrite(copy, assignee, body, 10).status).toBe('completed');
   });
 
   it('infers an omitted fromStatus and toStatus', () => {
@@ -143,6 +187,14 @@ describe('a former assignee', () => {
     const order = applyAfterReassignment(10, [start, completion]);
     expect(order).toMatchObject({ status: 'open', completionNote: null, photoIds });
     expect(order.events.at(-1)).toMatchObject({ type: 'note', text: 'Hinge replaced', photoIds });
+  });
+
+  it('has whole records without changedFields accepted, and does not take the order back', () => {
+    const note = buildNote({ ...copy, status: 'completed' }, { text: 'Key is at reception' }, 35);
+    const bodies = [start, completion, note].map((body) => ({ ...body, changedFields: null }));
+    const order = applyAfterReassignment(10, bodies);
+    expect(order).toMatchObject({ status: 'open', assigneeId: otherAssignee.id });
+    expect(order.events.filter((event) => event.type === 'note')).toHaveLength(3);
   });
 
   it('can add a note, but cannot cancel', () => {

@@ -45,7 +45,7 @@ export function getEventText({ text, completionNote = '' }: WorkOrderEvent): str
 }
 
 /** Refuses a write that sets `status` and has no `status` event for it. */
-function assertStatusUnchanged(order: WorkOrder, body: WorkOrderBody): void {
+function assertStatusUnchanged(order: WorkOrder, sender: WorkOrderUser, body: WorkOrderBody): void {
   if (body.status === order.status || body.changedFields?.includes('status') === false) return;
   if (body.changedFields === null) {
     // An outdated copy has the status of the events that it carries, or that of its own time.
@@ -55,6 +55,9 @@ function assertStatusUnchanged(order: WorkOrder, body: WorkOrderBody): void {
       order.events.filter((event) => event.at <= body.updatedAt),
     ];
     if (outdatedHistories.some((events) => resolveStatus(events).status === body.status)) return;
+    // A former assignee's copy has the status of a transition that was kept as a note.
+    const senderEvents = order.events.filter((event) => event.byUserId === sender.id);
+    if (senderEvents.some((event) => event.attemptedStatus === body.status)) return;
   }
   throw new ApiError(
     'invalid_transition',
@@ -100,7 +103,9 @@ export function acceptEvents(
   body: WorkOrderBody,
   newEvents: readonly WorkOrderEvent[],
 ): WorkOrderEvent[] {
-  if (!newEvents.some((event) => event.type === 'status')) assertStatusUnchanged(order, body);
+  if (!newEvents.some((event) => event.type === 'status')) {
+    assertStatusUnchanged(order, sender, body);
+  }
 
   const pastStatuses = new Set<WorkOrderStatus | null | undefined>(['open']);
   for (const event of order.events) {

@@ -6,24 +6,46 @@ import {
   EDITABLE_WORK_ORDER_FIELDS,
   type EditableWorkOrderField,
   type WorkOrder,
+  type WorkOrderBody,
 } from './workOrderSchemas';
 import { sortWrites, type WorkOrderWrite } from './writeLog';
 
 const LOCATION_FIELDS: EditableWorkOrderField[] = ['siteId', 'areaId'];
 const LOGGED_VALUE_FIELDS = ['assigneeId', 'priority', 'dueAt'] as const;
 
+/**
+ * Whether a differing value, in a body without `changedFields`, is explained by an outdated copy or
+ * an omitted optional field. Where the log has no values, it takes a write that also adds content.
+ */
+function isOutdatedValue(
+  { writes }: WorkOrder,
+  body: WorkOrderBody,
+  field: EditableWorkOrderField,
+  hasAdditions: boolean,
+): boolean {
+  const loggedField = LOGGED_VALUE_FIELDS.find((name) => name === field);
+  if (loggedField) return writes.some((write) => write[loggedField] === body[loggedField]);
+  const isEdited = writes.some((write) => !write.isCreation && write.fields.includes(field));
+  return hasAdditions && (isEdited || !body[field]);
+}
+
 /** Returns the fields that the write sets, including those that a later write overrides. */
 function getWrittenFields(
   order: WorkOrder,
   { sender, body }: WorkOrderWrite,
   overriddenFields: ReadonlySet<EditableWorkOrderField>,
+  hasAdditions: boolean,
 ): EditableWorkOrderField[] {
   const isDifferent = (field: EditableWorkOrderField) => body[field] !== order[field];
   const isChanged = (field: EditableWorkOrderField) =>
     body.changedFields?.includes(field) ?? (isDifferent(field) && !overriddenFields.has(field));
 
   if (!hasWorkOrderRight(sender, order, 'edit')) {
-    if (!EDITABLE_WORK_ORDER_FIELDS.filter(isChanged).some(isDifferent)) return [];
+    const isEdit = (field: EditableWorkOrderField) =>
+      isChanged(field) &&
+      isDifferent(field) &&
+      (body.changedFields !== null || !isOutdatedValue(order, body, field, hasAdditions));
+    if (!EDITABLE_WORK_ORDER_FIELDS.some(isEdit)) return [];
     throw new ApiError('forbidden', 'Only its creator or a supervisor can edit this work order');
   }
   // The site and the area merge as one value, so that the area always belongs to the site.
@@ -32,11 +54,15 @@ function getWrittenFields(
   );
 }
 
-/** Applies the write's fields and photos, and adds the write to the log. */
+/**
+ * Applies the write's fields and photos, and adds the write to the log.
+ * `hasAdditions` is whether the write carries new events or photos.
+ */
 export function mergeFields(
   order: WorkOrder,
   write: WorkOrderWrite,
   version: Omit<AppliedWrite, 'fields'>,
+  hasAdditions: boolean,
 ): WorkOrder {
   const entry: AppliedWrite = { ...version, fields: [] };
   const writes = sortWrites([...order.writes, entry]);
@@ -47,7 +73,7 @@ export function mergeFields(
   entry.fields =
     isFirstWrite && entry.isCreation
       ? [...EDITABLE_WORK_ORDER_FIELDS]
-      : getWrittenFields(order, write, overriddenFields);
+      : getWrittenFields(order, write, overriddenFields, hasAdditions);
   const loggedFields = LOGGED_VALUE_FIELDS.filter(
     (field) => isFirstWrite || entry.isCreation || entry.fields.includes(field),
   );

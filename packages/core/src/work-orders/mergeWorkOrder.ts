@@ -102,7 +102,8 @@ function getAdditions(order: WorkOrder, { sender, body }: WorkOrderWrite, now: s
   assertAddedCount('photoIds', 'photos', addedPhotoIds.length, LIMITS.workOrderAddedPhotoCount);
 
   const storedEventIds = new Set(order.events.map((event) => event.id));
-  const newEvents = uniqBy(body.events, 'id')
+  // Sorted before clamping, which gives all future events the same time.
+  const newEvents = sortBy(uniqBy(body.events, 'id'), 'at')
     .filter((event) => event.type !== 'escalated' && !storedEventIds.has(event.id))
     .map((event) => ({
       ...event,
@@ -138,22 +139,24 @@ export function mergeWorkOrder(
   assertMayWrite(order, sender);
 
   const { addedPhotoIds, newEvents } = getAdditions(order, write, now);
+  const hasAdditions = newEvents.length + addedPhotoIds.length > 0;
   const isStoredCopy =
     stored !== null &&
-    newEvents.length + addedPhotoIds.length === 0 &&
+    !hasAdditions &&
     ([...EDITABLE_WORK_ORDER_FIELDS, 'status', 'updatedAt'] as const).every(
       (field) => body[field] === stored[field],
     );
   if (isStoredCopy) return unchangedResult;
 
-  const edited = mergeFields(order, write, {
+  const version = {
     userId: sender.id,
     sentAt: body.updatedAt,
     at: clampTime(body.updatedAt, now),
     isCreation,
     photoIds: addedPhotoIds,
-  });
-  const addedEvents = acceptEvents(edited, sender, body, sortBy(newEvents, 'at'));
+  };
+  const edited = mergeFields(order, write, version, hasAdditions);
+  const addedEvents = acceptEvents(edited, sender, body, newEvents);
   const lastEvent = addedEvents.at(-1);
   if (lastEvent && addedPhotoIds.length > 0) lastEvent.photoIds = addedPhotoIds;
 
