@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { PALETTE, RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
 import { createLogoSvg, createScoreRingSvg } from '../reports/artwork';
 import type { DocumentChip, DocumentItem, InspectionDocument } from '../reports/inspectionDocument';
-import { html, type Html } from './html';
+import { html, type Html } from '../../html';
 import { createPageStyles } from './pageStyles';
 
 export interface Page {
