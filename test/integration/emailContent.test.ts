@@ -106,6 +106,18 @@ it('quotes the completion note', async () => {
   ]);
 });
 
+it('says that a former assignee marked the order completed', async () => {
+  const { assignee, creator, manager } = scenario;
+  const order = await scenario.applyTransitions(assignee, await scenario.createOrder(), 'start');
+  await scenario.editOrder(creator, order, { assigneeId: manager.id });
+  server.clock.advanceTime(1000);
+  await scenario.applyTransitions(assignee, order, 'complete');
+  expectInBothParts(await receiveMessage(manager.email, 'New note'), [
+    'Abel marked it completed after it was reassigned.',
+    'Hinge replaced',
+  ]);
+});
+
 it('keeps hostile names and notes as text in headers and bodies', async () => {
   const hostileScenario = await createWorkOrderScenario(server, { name: HOSTILE_TEXT });
   const { assignee, creator, supervisor } = hostileScenario;

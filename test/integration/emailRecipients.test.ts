@@ -104,3 +104,22 @@ it('announces no completion that arrives after a cancellation', async () => {
     await collectSubjects(() => scenario.applyTransitions(assignee, order, 'complete')),
   ).toEqual({});
 });
+
+it.each([
+  [
+    'Assigned to you (since cancelled)',
+    (order) => scenario.applyTransitions(scenario.admin, order, 'cancel'),
+  ],
+  [
+    'Assigned to you (since reassigned to Omar)',
+    (order) => scenario.editOrder(scenario.admin, order, { assigneeId: scenario.otherAssignee.id }),
+  ],
+  [
+    'Completed (since reopened)',
+    (order) => scenario.applyTransitions(scenario.admin, order, 'start', 'complete', 'reopen'),
+  ],
+])('gives a delayed message the subject %s', async (expectedTitle, changeOrder) => {
+  await changeOrder(await createOrder());
+  const subjects = (await sendDueEmails(server)).map((message) => message.subject);
+  expect(subjects).toContain(`${expectedTitle}: Leak`);
+});

@@ -5,7 +5,7 @@ import type { EmailStatus } from '../inspections';
 import { PRIORITY_LABELS, WORK_ORDER_STATUS_LABELS } from './labels';
 import { getEventText } from './mergeEvents';
 import { findTransition, isFinalStatus, type WorkOrderTransition } from './permissions';
-import type { AppliedWrite, WorkOrder, WorkOrderEvent } from './workOrderSchemas';
+import type { AppliedWrite, WorkOrder, WorkOrderEvent, WorkOrderStatus } from './workOrderSchemas';
 
 export interface HistoryFormatters {
   getUserName: (userId: string) => string;
@@ -37,6 +37,12 @@ const RECIPIENT_PREFIXES: [EmailStatus, string][] = [
   ['failed', 'Could not e-mail'],
 ];
 
+/** Describes a former assignee's transition that was kept as a note. */
+export function describeAttemptedStatus(userName: string, status: WorkOrderStatus): string {
+  const statusLabel = WORK_ORDER_STATUS_LABELS[status].toLowerCase();
+  return `${userName} marked it ${statusLabel} after it was reassigned`;
+}
+
 function getEventTitle(event: WorkOrderEvent, { getUserName }: HistoryFormatters): string {
   if (event.byUserId === null) return event.text;
   const userName = getUserName(event.byUserId);
@@ -44,10 +50,7 @@ function getEventTitle(event: WorkOrderEvent, { getUserName }: HistoryFormatters
   if (transition) return `${PAST_TENSE_BY_TRANSITION[transition]} by ${userName}`;
   if (event.type === 'created') return `Created by ${userName}`;
   if (event.assigneeId) return `Reassigned to ${getUserName(event.assigneeId)} by ${userName}`;
-  if (event.attemptedStatus) {
-    const statusLabel = WORK_ORDER_STATUS_LABELS[event.attemptedStatus].toLowerCase();
-    return `${userName} marked it ${statusLabel} after it was reassigned`;
-  }
+  if (event.attemptedStatus) return describeAttemptedStatus(userName, event.attemptedStatus);
   return !event.text && event.photoIds
     ? `${formatCount(event.photoIds.length, 'photo')} from ${userName}`
     : `Note from ${userName}`;

@@ -1,4 +1,12 @@
-import { formatFullTime, PRIORITY_LABELS, type NotificationReason } from '@tallywalk/core';
+import {
+  describeAttemptedStatus,
+  formatFullTime,
+  isActiveStatus,
+  PRIORITY_LABELS,
+  type NotificationReason,
+  type WorkOrderEvent,
+} from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import {
@@ -13,8 +21,9 @@ type Banner = Omit<Extract<EmailBlock, { type: 'banner' }>, 'type'>;
 
 function describeReason(
   reason: NotificationReason,
-  { order, organisation, getUserName }: WorkOrderView,
+  { order, organisation, recipient, getUserName }: WorkOrderView,
   authorName: string,
+  addedEvents: WorkOrderEvent[],
 ): Banner {
   const priorityLabel = PRIORITY_LABELS[order.priority];
   const tone = order.priority === 'urgent' ? 'error' : 'primary';
@@ -29,7 +38,7 @@ function describeReason(
       return {
         tone: 'primary',
         title: 'Reassigned',
-        text: `${authorName} has reassigned this work order from you to ${getUserName(order.assigneeId)}.`,
+        text: `${authorName} has reassigned this work order from you to ${recipient.id === order.assigneeId ? 'someone else' : getUserName(order.assigneeId)}.`,
       };
     case 'completed':
       return { tone: 'success', title: 'Completed', text: `${authorName} has completed the work.` };
@@ -57,9 +66,27 @@ function describeReason(
         title: 'New due time',
         text: `${authorName} has moved the due time to ${formatFullTime(order.dueAt, organisation.timeZone)}.`,
       };
-    case 'note':
-      return { tone: 'primary', title: 'New note', text: `${authorName} has added a note.` };
+    case 'note': {
+      const attemptedStatus = addedEvents.at(-1)?.attemptedStatus;
+      const text = attemptedStatus
+        ? `${describeAttemptedStatus(authorName, attemptedStatus)}. That has not changed its status.`
+        : `${authorName} has added a note.`;
+      return { tone: 'primary', title: 'New note', text };
+    }
   }
+}
+
+/** A retried message can be sent after a later change has reversed what it announces. */
+function describeLaterChange(
+  reason: NotificationReason,
+  { order, recipient, getUserName }: WorkOrderView,
+): string | null {
+  const isAssignee = recipient.id === order.assigneeId;
+  if (reason === 'cancelled' || reason === 'note') return null;
+  if (reason === 'completed') return isActiveStatus(order.status) ? 'reopened' : null;
+  if (reason === 'unassigned') return isAssignee ? 'assigned to you again' : null;
+  if (!isActiveStatus(order.status)) return order.status;
+  return isAssignee ? null : `reassigned to ${getUserName(order.assigneeId)}`;
 }
 
 function describeRelation(
@@ -78,20 +105,26 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
   if (!view || !delivery.notification) return null;
   const { order } = view;
   const { authorId, reasons, eventIds } = delivery.notification;
-  const banners = reasons.map((reason) => describeReason(reason, view, view.getUserName(authorId)));
+  const addedEvents = order.events.filter((event) => eventIds.includes(event.id));
+  const banners = reasons.map((reason) =>
+    describeReason(reason, view, view.getUserName(authorId), addedEvents),
+  );
   const [mainBanner] = banners;
   if (!mainBanner) return null;
 
-  const addedEventIds = new Set(eventIds);
+  const [laterChange] = reasons.map((reason) => describeLaterChange(reason, view));
+  const lines = [
+    ...banners.map(({ text }) => text),
+    laterChange && `It has since been ${laterChange}.`,
+  ];
+  const title = mainBanner.title + (laterChange ? ` (since ${laterChange})` : '');
   return renderEmail({
-    subject: `${mainBanner.title}: ${order.title}`,
+    subject: `${title}: ${order.title}`,
     organisationName: view.organisation.name,
     heading: order.title,
     blocks: [
-      { type: 'banner', ...mainBanner, text: banners.map(({ text }) => text).join('\n') },
-      ...order.events
-        .filter((event) => addedEventIds.has(event.id))
-        .map((event) => buildNoteBlock(event, view)),
+      { type: 'banner', ...mainBanner, text: compact(lines).join('\n') },
+      ...addedEvents.map((event) => buildNoteBlock(event, view)),
       buildActionBlock(view),
       ...buildDetailBlocks(view),
     ],
