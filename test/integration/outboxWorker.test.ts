@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { MINUTE_MS } from '../../apps/server/src/clock';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { startOutboxWorker } from '../../apps/server/src/features/email/outboxWorker';
+import { MAX_SMTP_CONNECTION_COUNT } from '../../apps/server/src/features/email/smtpMailer';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createEmail } from '../support/factories';
 import { createTestServer } from '../support/testServer';
@@ -70,6 +71,33 @@ it('accepts writes and sends other messages while one message is stalled', async
   await stopPromise;
   expect(countMessages(recipientEmails[0])).toBe(1);
   expect(await sendDueEmails(server)).toEqual([]);
+});
+
+it('sends an escalation while every batch of score e-mails is stalled', async () => {
+  const { createOverdueOrder, supervisor, recipientEmails } = await queueScoreEmails(40);
+  let releaseMessages;
+  const release = new Promise((resolve) => (releaseMessages = resolve));
+  let stalledCount = 0;
+  async function sendMessage(message) {
+    if (recipientEmails.includes(message.to)) {
+      stalledCount++;
+      await release;
+    }
+    await server.mailer.sendMessage(message);
+  }
+  const worker = startOutboxWorker({ ...server.context, mailer: { sendMessage } });
+  onTestFinished(async () => {
+    releaseMessages();
+    await worker.stop();
+    await sendDueEmails(server);
+  });
+  await waitUntil(() => stalledCount >= 10);
+  await createOverdueOrder(11);
+  await runEscalations(server.context);
+
+  await waitUntil(() => countMessages(supervisor.email));
+  expect(recipientEmails.filter(countMessages)).toEqual([]);
+  expect(stalledCount).toBeLessThan(MAX_SMTP_CONNECTION_COUNT);
 });
 
 it('pauses instead of repeating messages when their outcome cannot be stored', async () => {

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import type { EmailMessage } from '../../apps/server/src/features/email/mailer';
 
 const WAIT_TIMEOUT_MS = 30_000;
@@ -11,7 +11,7 @@ export interface ReceivedMessage extends EmailMessage {
 }
 
 /** Starts a real SMTP server on an ephemeral loopback port. */
-export async function startSmtpListener() {
+export async function startSmtpListener(options: SMTPServerOptions = {}) {
   const messages: ReceivedMessage[] = [];
   const refusedAddresses = new Set<string>();
   const emitter = new EventEmitter().setMaxListeners(0);
@@ -41,6 +41,7 @@ export async function startSmtpListener() {
           emitter.emit('message');
         }, callback);
       },
+      ...options,
     });
     // A client process that is killed resets its connections, which is not a listener failure.
     server.on('error', () => {});

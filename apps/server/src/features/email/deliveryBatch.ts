@@ -11,7 +11,16 @@ import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
 import { attemptDelivery } from './deliveryAttempt';
 import { getStatusChanges } from './outbox';
 
-const BATCH_SIZE = 10;
+const BATCH_SIZE = 5;
+/** The highest `queueRank` of account e-mails and escalations. */
+const MAX_URGENT_QUEUE_RANK = 1;
+
+interface BatchOptions {
+  /** Claims account e-mails and escalations only. */
+  isUrgentOnly?: boolean;
+  /** Called before sending, and told whether more rows may be due. */
+  onClaim?: (isFullBatch: boolean) => void;
+}
 
 async function storeAttempts(transaction: Transaction, attempts: EmailDeliveryRow[]) {
   const attemptIds = attempts.map((attempt) => attempt.id);
@@ -36,11 +45,10 @@ async function storeAttempts(transaction: Transaction, attempts: EmailDeliveryRo
 /**
  * Claims due deliveries, attempts them and stores the outcomes. Returns their count.
  * The claim is the row lock itself, so the rows of a killed process are free again at once.
- * `onClaim` is called before sending, and is told whether more rows may be due.
  */
 export function sendDeliveryBatch(
   context: AppContext,
-  onClaim?: (isFullBatch: boolean) => void,
+  { isUrgentOnly, onClaim }: BatchOptions = {},
 ): Promise<number> {
   return context.db.transaction(async (transaction) => {
     const deliveries = await transaction
@@ -50,6 +58,7 @@ export function sendDeliveryBatch(
         and(
           sql`status = 'pending'`,
           lte(emailDeliveries.nextAttemptAt, getTimestamp(context.clock)),
+          isUrgentOnly ? lte(emailDeliveries.queueRank, MAX_URGENT_QUEUE_RANK) : undefined,
         ),
       )
       .orderBy(emailDeliveries.queueRank, emailDeliveries.nextAttemptAt)

@@ -4,11 +4,13 @@ import { sendDeliveryBatch } from './deliveryBatch';
 
 /** Finds due retries, and rows that another process has queued. */
 const POLL_INTERVAL_MS = 1000;
-const MAX_CONCURRENT_BATCH_COUNT = 3;
+/** Not counting the batch that is reserved for urgent e-mails. */
+const MAX_CONCURRENT_BATCH_COUNT = 2;
 const MAX_PAUSED_POLL_COUNT = 900;
 
 /**
  * Sends the outbox until stopped. Batches overlap, so one slow recipient does not stop the queue.
+ * While all are busy, each poll may start one more for urgent e-mails only.
  * `stop` resolves once the batches in progress are stored.
  */
 export function startOutboxWorker(context: AppContext): { stop(): Promise<void> } {
@@ -20,17 +22,21 @@ export function startOutboxWorker(context: AppContext): { stop(): Promise<void> 
     MAX_CONCURRENT_BATCH_COUNT,
   );
   const runningBatches = new Set<Promise<void>>();
+  let urgentBatch: Promise<void> | undefined;
   let isBatchRequested = false;
   let isStopped = false;
   let unstoredBatchCount = 0;
   let pausedPollCount = 0;
 
-  async function runBatch(): Promise<void> {
+  async function runBatch(isUrgentOnly: boolean): Promise<void> {
     let hasClaimed = false;
     try {
-      await sendDeliveryBatch(context, (isFullBatch) => {
-        hasClaimed = true;
-        if (isFullBatch) requestBatch();
+      await sendDeliveryBatch(context, {
+        isUrgentOnly,
+        onClaim(isFullBatch) {
+          hasClaimed = true;
+          if (isFullBatch) requestBatch();
+        },
       });
       if (hasClaimed) unstoredBatchCount = 0;
     } catch (error) {
@@ -40,11 +46,13 @@ export function startOutboxWorker(context: AppContext): { stop(): Promise<void> 
     }
   }
 
+  const canStartBatch = () => !isStopped && pausedPollCount === 0;
+
   function requestBatch(): void {
     isBatchRequested = true;
-    if (isStopped || pausedPollCount > 0 || runningBatches.size >= maxBatchCount) return;
+    if (!canStartBatch() || runningBatches.size >= maxBatchCount) return;
     isBatchRequested = false;
-    const batch = runBatch().then(() => {
+    const batch = runBatch(false).then(() => {
       runningBatches.delete(batch);
       if (isBatchRequested) requestBatch();
     });
@@ -54,6 +62,10 @@ export function startOutboxWorker(context: AppContext): { stop(): Promise<void> 
   const pollTimer = setInterval(() => {
     if (pausedPollCount > 0) pausedPollCount--;
     requestBatch();
+    if (!isBatchRequested || !canStartBatch()) return;
+    urgentBatch ??= runBatch(true).then(() => {
+      urgentBatch = undefined;
+    });
   }, POLL_INTERVAL_MS);
   events.on('emailQueued', requestBatch);
   requestBatch();
@@ -64,6 +76,7 @@ export function startOutboxWorker(context: AppContext): { stop(): Promise<void> 
       clearInterval(pollTimer);
       events.off('emailQueued', requestBatch);
       await Promise.all(runningBatches);
+      await urgentBatch;
     },
   };
 }

@@ -1,4 +1,5 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { startSmtpListener } from '../../../../../test/support/smtpListener';
 import { createSmtpMailer, isTlsRequired } from './smtpMailer';
 
@@ -11,17 +12,39 @@ it.each([
   expect(isTlsRequired(smtpUrl)).toBe(expectedResult);
 });
 
-it('sends nothing to a server without STARTTLS when the URL requires TLS', async () => {
-  const listener = await startSmtpListener();
-  const mailer = createSmtpMailer({
-    smtpUrl: `${listener.url}?requireTLS=true`,
-    mailFrom: 'a@example.org',
-  });
-  onTestFinished(async () => {
-    mailer.close();
-    await listener.stop();
-  });
+async function startListener(options = {}) {
+  const listener = await startSmtpListener(options);
+  onTestFinished(listener.stop);
+  return listener;
+}
+
+function sendMessage(smtpUrl) {
+  const mailer = createSmtpMailer({ smtpUrl, mailFrom: 'a@example.org' });
   const message = { to: 'b@example.org', subject: 'A', text: 'A', html: 'A', messageId: '<a@b>' };
-  await expect(mailer.sendMessage(message)).rejects.toThrow(/STARTTLS/);
-  expect(listener.messages).toEqual([]);
+  return mailer.sendMessage(message).finally(mailer.close);
+}
+
+it('sends nothing to a server without STARTTLS when the URL requires TLS', async () => {
+  const { url, messages } = await startListener();
+  await expect(sendMessage(`${url}?requireTLS=true`)).rejects.toThrow(/STARTTLS/);
+  expect(messages).toEqual([]);
+});
+
+it('accepts an untrusted certificate only from a local relay that gets no password', async () => {
+  const { url, messages } = await startListener({ disabledCommands: ['AUTH'] });
+  for (const smtpUrl of [`${url}?requireTLS=true`, url.replace('//', `//user:${randomUUID()}@`)]) {
+    await expect(sendMessage(smtpUrl)).rejects.toThrow(/certificate/);
+  }
+  await sendMessage(url);
+  expect(messages).toHaveLength(1);
+});
+
+it('authenticates after STARTTLS, with the percent-decoded credentials', async () => {
+  const credentials = { username: 'me@example.org', password: `${randomUUID()}@:/%#?` };
+  const onAuth = vi.fn((_auth, session, callback) => callback(null, { user: session.secure }));
+  const { url, messages } = await startListener({ disabledCommands: [], onAuth });
+  const userInfo = Object.values(credentials).map(encodeURIComponent).join(':');
+  await sendMessage(`${url.replace('//', `//${userInfo}@`)}?tls.rejectUnauthorized=false`);
+  expect(onAuth.mock.calls[0][0]).toMatchObject(credentials);
+  expect(messages).toHaveLength(1);
 });

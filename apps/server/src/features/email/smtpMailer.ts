@@ -4,7 +4,8 @@ import type { Settings } from '../../settings';
 import type { Mailer } from './mailer';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
-const MAX_CONNECTION_COUNT = 10;
+/** One for each message that the outbox worker has in progress, so that none waits for another. */
+export const MAX_SMTP_CONNECTION_COUNT = 15;
 const ENCODED_WORD_LENGTH = 52;
 /** Bounds a whole message, its wait for a pooled connection included. */
 const MESSAGE_TIMEOUT_MS = 120_000;
@@ -17,6 +18,20 @@ export function isTlsRequired(smtpUrl: string): boolean {
     password !== '' &&
     !LOOPBACK_HOSTS.includes(hostname) &&
     searchParams.get('requireTLS') !== 'false'
+  );
+}
+
+/**
+ * A relay on the same host usually offers STARTTLS with a self-signed certificate. It is not
+ * verified, unless the URL has a password or asks for TLS.
+ */
+function isLocalRelay(smtpUrl: string): boolean {
+  const { protocol, password, hostname, searchParams } = new URL(smtpUrl);
+  return (
+    protocol === 'smtp:' &&
+    password === '' &&
+    LOOPBACK_HOSTS.includes(hostname) &&
+    searchParams.get('requireTLS') !== 'true'
   );
 }
 
@@ -33,8 +48,9 @@ export function createSmtpMailer(
   const transport = createTransport({
     url: smtpUrl,
     requireTLS: isTlsRequired(smtpUrl),
+    ...(isLocalRelay(smtpUrl) && { tls: { rejectUnauthorized: false } }),
     pool: true,
-    maxConnections: MAX_CONNECTION_COUNT,
+    maxConnections: MAX_SMTP_CONNECTION_COUNT,
     // One requeue covers a pooled connection that the server has closed; the outbox does the rest.
     maxRequeues: 1,
     dnsTimeout: timeoutMs,
