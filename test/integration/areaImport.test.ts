@@ -42,9 +42,16 @@ it('adds nothing for the same rows in another form', async () => {
   expect(await listStoredRows()).toEqual(ROWS);
 });
 
+it('matches names that differ in the style of their apostrophes', async () => {
+  await importRows(["St Mary's,Nurses’ station,"]);
+  const reply = await importRows(["St Mary’s,Nurses' station,"]);
+  expect(reply.body).toMatchObject(createCounts(0, 0, 0, 1));
+});
+
 it('creates a row once when it is repeated within a request or by concurrent requests', async () => {
   const replies = await Promise.all([1, 2, 3].map(() => importRows([...ROWS, 'DEPOT,yard,'])));
   expect(replies.map((reply) => reply.body.unchangedCount).sort()).toEqual([1, 5, 5]);
+  expect(replies.map((reply) => reply.body.repeatedCount)).toEqual([1, 1, 1]);
   expect(await listStoredRows()).toEqual(ROWS);
 });
 

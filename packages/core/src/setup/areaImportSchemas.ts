@@ -14,7 +14,7 @@ const areaImportRowSchema = z.object({
   /** The stored name where the row matches an area. */
   areaName: z.string(),
   code: z.string().nullable(),
-  outcome: z.enum(['created', 'updated', 'unchanged']),
+  outcome: z.enum(['created', 'updated', 'unchanged', 'repeated']),
   /** Whether the area or its site is archived. An import restores neither. */
   archived: z.boolean(),
 });
@@ -26,7 +26,9 @@ export const areaImportReplySchema = z.object({
   /** Areas that had no code and take the code of their row. */
   updatedAreaCount: z.number(),
   unchangedCount: z.number(),
-  /** A bounded sample, in which rows that change something come first. */
+  /** The part of `unchangedCount` that names the same area as an earlier row. */
+  repeatedCount: z.number(),
+  /** A bounded sample, in which repeated rows come first and unchanged rows last. */
   previewRows: z.array(areaImportRowSchema),
 });
 export type AreaImportReply = z.infer<typeof areaImportReplySchema>;

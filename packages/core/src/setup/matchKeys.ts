@@ -1,6 +1,6 @@
-/** Folds letter case and white space. Accents and leading zeros stay significant. */
+/** Folds letter case, white space and apostrophes. Accents and leading zeros stay significant. */
 export function getMatchKey(text: string): string {
-  return text.replace(/\s+/g, ' ').trim().normalize().toUpperCase();
+  return text.replace(/\s+/g, ' ').replace(/[‘’]/g, "'").trim().normalize().toUpperCase();
 }
 
 /** Identifies an area within its site: by its code, or by its name where it has no code. */

@@ -116,9 +116,10 @@ test('imports 5,000 pasted rows after a preview, then pages and searches them', 
   await expectFieldError(field, /Nothing was added/);
   await expect(getBodyRows(page, 'Rows to correct')).toHaveText(['3Site is empty']);
   await expect(field).toHaveValue('Site;Area\nDepot;Yard\n;Gate');
-  await field.fill('Site;Area\ntest site;TEST AREA');
+  await field.fill('Site;Area\ntest site;TEST AREA\nTest site;Test area');
   await clickButton(page, 'Preview');
   await expect(page.getByRole('heading', { name: 'Nothing to add' })).toBeVisible();
+  await expect(getBodyRows(page, 'Preview')).toHaveText([/^3.*Repeat$/, /^2.*Exists$/]);
   await expectUsablePage(page);
 
   const lines = Array.from(

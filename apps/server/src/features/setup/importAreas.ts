@@ -15,6 +15,7 @@ import { planAreaImport, type AreaImportPlan } from './planAreaImport';
 import { listAreas, listSites, runSetupTransaction } from './setupQueries';
 
 const PREVIEW_ROW_COUNT = 100;
+const PREVIEW_ORDER = ['repeated', 'created', 'updated', 'unchanged'];
 const SUMMARISED_ISSUE_COUNT = 5;
 
 function assertNoIssues(unsortedIssues: RowIssue[]): void {
@@ -59,14 +60,15 @@ export async function importAreas(
     const plan = planAreaImport(rows, sites, await listAreas(transaction, orgId));
     assertNoIssues([...issues, ...plan.issues]);
 
-    const { created = 0, updated = 0, unchanged = 0 } = countBy(plan.rows, 'outcome');
-    const previewRows = sortBy(plan.rows, [(row) => row.outcome === 'unchanged', 'row']);
+    const { created = 0, updated = 0, unchanged = 0, repeated = 0 } = countBy(plan.rows, 'outcome');
+    const previewRows = sortBy(plan.rows, [(row) => PREVIEW_ORDER.indexOf(row.outcome), 'row']);
     if (!dryRun) await applyPlan(transaction, orgId, plan);
     return {
       createdSiteCount: plan.createdSites.length,
       createdAreaCount: created,
       updatedAreaCount: updated,
-      unchangedCount: unchanged,
+      unchangedCount: unchanged + repeated,
+      repeatedCount: repeated,
       previewRows: previewRows.slice(0, PREVIEW_ROW_COUNT),
     };
   });

@@ -1,4 +1,6 @@
 import { ApiError, cleanText, LIMITS, type RowIssue } from '@tallywalk/core';
+import isEqual from 'lodash/isEqual.js';
+import minBy from 'lodash/minBy.js';
 import Papa from 'papaparse';
 
 export interface AreaRow {
@@ -12,12 +14,14 @@ export interface AreaRow {
 interface SourceRow {
   row: number;
   cells: string[];
-  hasQuoteError: boolean;
+  quoteError: string | undefined;
 }
 
 const DELIMITERS = ['\t', ',', ';'];
 const MAX_TITLE_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 50_000;
+const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/;
+const EMPTY_CELL_MARK = /^[-–—]$/;
 const ZERO_WIDTH_CHARACTERS = /[\u200B\uFEFF]/g;
 
 /** In order of precedence, where a header has several. */
@@ -28,9 +32,18 @@ const HEADINGS_BY_COLUMN = {
 };
 type ColumnName = keyof typeof HEADINGS_BY_COLUMN;
 const COLUMN_NAMES: ColumnName[] = ['Site', 'Area', 'Code'];
+const HEADINGS = Object.values(HEADINGS_BY_COLUMN).flat();
 
 function normaliseCell(cell: string): string {
   return cell.replace(/\s+/g, ' ').trim().normalize();
+}
+
+function findQuoteError({ data, errors, meta }: Papa.ParseStepResult<string[]>) {
+  if (errors.length > 0) return 'A quotation mark is not closed';
+  // A spreadsheet copies ditto and inch marks unescaped, so two of them enclose the rows between.
+  return meta.delimiter === '\t' && data.some((cell) => cell.includes('\t') && cell.includes('\n'))
+    ? 'A cell has both tabs and line breaks. Look for a stray quotation mark, which joins rows'
+    : undefined;
 }
 
 /** Reads at most `maxRowCount` non-empty rows. */
@@ -48,10 +61,10 @@ function readRows(text: string, delimiter: string, maxRowCount: number): SourceR
     {
       delimiter,
       newline: '\n',
-      step: ({ data, errors }, parser) => {
+      step: (result, parser) => {
         row++;
-        const cells = data.map(normaliseCell);
-        if (cells.some(Boolean)) rows.push({ row, cells, hasQuoteError: errors.length > 0 });
+        const cells = result.data.map(normaliseCell);
+        if (cells.some(Boolean)) rows.push({ row, cells, quoteError: findQuoteError(result) });
         if (rows.length === maxRowCount) parser.abort();
       },
     },
@@ -59,36 +72,55 @@ function readRows(text: string, delimiter: string, maxRowCount: number): SourceR
   return rows;
 }
 
+function normaliseHeading(cell: string): string {
+  return cell
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
 function findColumnIndexes({ cells }: SourceRow, columnName: ColumnName): number[] {
-  const headings = cells.map((cell) =>
-    cell
-      .toLowerCase()
-      .replace(/[^\p{L}\p{N}]+/gu, ' ')
-      .trim(),
-  );
+  const headings = cells.map(normaliseHeading);
   const match = HEADINGS_BY_COLUMN[columnName].find((heading) => headings.includes(heading));
   return headings.flatMap((heading, index) => (heading === match ? [index] : []));
+}
+
+function listColumnIndexes(header: SourceRow): number[][] {
+  return COLUMN_NAMES.map((columnName) => findColumnIndexes(header, columnName));
+}
+
+function hasRequiredHeadings(row: SourceRow): boolean {
+  return findColumnIndexes(row, 'Site').length > 0 && findColumnIndexes(row, 'Area').length > 0;
+}
+
+function hasTabSeparatedRows(text: string, header: SourceRow): boolean {
+  const cellCounts = readRows(text.replace(/"[^"]*"/g, '_'), '\t', 2 * MAX_TITLE_ROW_COUNT)
+    .filter(({ row }) => row > header.row)
+    // A tab beside a comma or semicolon is stray white space.
+    .map(({ cells }) => cells.filter((cell) => !/^$|^[,;]|[,;]$/.test(cell)).length);
+  return Math.min(...cellCounts) > 1 && Math.max(...cellCounts) >= header.cells.length;
 }
 
 /** The header decides the delimiter, because a title row misleads a guess from field counts. */
 function findHeader(text: string) {
   const candidates = DELIMITERS.flatMap((delimiter) => {
-    const header = readRows(text, delimiter, MAX_TITLE_ROW_COUNT + 1).find(
-      (row) => findColumnIndexes(row, 'Site').length && findColumnIndexes(row, 'Area').length,
-    );
+    const header = readRows(text, delimiter, MAX_TITLE_ROW_COUNT + 1).find(hasRequiredHeadings);
     return header ? [{ ...header, delimiter }] : [];
   });
-  return candidates.sort((left, right) => left.row - right.row)[0];
+  const header = minBy(candidates, 'row');
+  // A header that is typed above copied rows has commas, because Tab leaves a text field.
+  return header && hasTabSeparatedRows(text, header) ? { ...header, delimiter: '\t' } : header;
 }
 
 function findRowError(sourceRow: SourceRow, values: string[], columnCount: number) {
-  if (sourceRow.hasQuoteError) return 'A quotation mark is not closed';
+  if (sourceRow.quoteError) return sourceRow.quoteError;
   if (sourceRow.cells.slice(columnCount).some(Boolean)) {
     return 'More cells than the header has. Put a name with a comma or semicolon in quotation marks';
   }
   for (const [index, columnName] of COLUMN_NAMES.entries()) {
     const value = values[index] ?? '';
     if (value === '' && columnName !== 'Code') return `${columnName} is empty`;
+    if (FORMULA_ERROR.test(value)) return `${columnName} shows the spreadsheet error ${value}`;
     if (value.length > LIMITS.nameLength && [...value].length > LIMITS.nameLength) {
       return `${columnName} is longer than ${LIMITS.nameLength} characters`;
     }
@@ -110,7 +142,7 @@ export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: Ro
   if (!header) {
     return rejectRow(1, 'No header found. Add a row that names the columns Site and Area');
   }
-  const columnIndexes = COLUMN_NAMES.map((columnName) => findColumnIndexes(header, columnName));
+  const columnIndexes = listColumnIndexes(header);
   const repeatedName = COLUMN_NAMES[columnIndexes.findIndex((indexes) => indexes.length > 1)];
   if (repeatedName) return rejectRow(header.row, `More than one column is named ${repeatedName}`);
 
@@ -123,20 +155,25 @@ export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: Ro
     throw new ApiError('payload_too_large', `Paste at most ${limit} rows at a time`);
   }
 
-  const getValues = ({ cells }: SourceRow) =>
-    columnIndexes.map(([index = -1]) => cells[index] ?? '');
-  const headerKey = getValues(header).join('\t').toUpperCase();
   // A name cannot contain a tab, so surplus cells are a fault with the other delimiters only.
   const columnCount = header.delimiter === '\t' ? Infinity : header.cells.length;
   const rows: AreaRow[] = [];
   const issues: RowIssue[] = [];
   for (const sourceRow of sourceRows) {
-    const values = getValues(sourceRow);
-    const isRepeatedHeader = values.join('\t').toUpperCase() === headerKey;
-    if (!sourceRow.hasQuoteError && (isRepeatedHeader || !values.some(Boolean))) continue;
+    const values = columnIndexes.map(
+      ([index = -1]) => sourceRow.cells[index]?.replace(EMPTY_CELL_MARK, '') ?? '',
+    );
+    const isHeader =
+      values.some((value) => HEADINGS.includes(normaliseHeading(value))) &&
+      hasRequiredHeadings(sourceRow);
+    const isRepeatedHeader = isHeader && isEqual(listColumnIndexes(sourceRow), columnIndexes);
+    if (!sourceRow.quoteError && (isRepeatedHeader || !values.some(Boolean))) continue;
 
     const [siteName = '', areaName = '', code] = values;
-    const message = findRowError(sourceRow, values, columnCount);
+    const message =
+      isHeader && !isRepeatedHeader
+        ? `These headings differ from those in row ${header.row}. Paste one table, starting at its headings`
+        : findRowError(sourceRow, values, columnCount);
     if (message) issues.push({ row: sourceRow.row, message });
     else rows.push({ row: sourceRow.row, siteName, areaName, code: code || null });
   }

@@ -54,7 +54,7 @@ function planSiteRows(plan: AreaImportPlan, site: SiteReference, rows: AreaRow[]
     plan.rows.push({ ...match, row: firstRow.row, outcome });
     for (const { row, areaName } of repeatedRows) {
       if (getMatchKey(areaName) === getMatchKey(name)) {
-        plan.rows.push({ ...match, row, outcome: 'unchanged' });
+        plan.rows.push({ ...match, row, outcome: 'repeated' });
       } else {
         const message = `Code ${code} is also used for ${name}, in row ${firstRow.row}`;
         plan.issues.push({ row, message });

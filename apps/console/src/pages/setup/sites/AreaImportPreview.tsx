@@ -1,5 +1,5 @@
-import { Button, Text } from '@mantine/core';
-import type { AreaImportReply, AreaImportRow } from '@tallywalk/core';
+import { Alert, Button, Text } from '@mantine/core';
+import { type AreaImportReply, type AreaImportRow, formatCount } from '@tallywalk/core';
 import type { ReactNode } from 'react';
 import { type Column, DataTable } from '../../../components/DataTable';
 import { formatNumber } from '../../../components/formatNumber';
@@ -11,6 +11,7 @@ const CHIP_BY_OUTCOME: Record<AreaImportRow['outcome'], ReactNode> = {
   created: <StatusChip tone="success">New</StatusChip>,
   updated: <StatusChip tone="info">New code</StatusChip>,
   unchanged: <StatusChip>Exists</StatusChip>,
+  repeated: <StatusChip tone="warning">Repeat</StatusChip>,
 };
 
 const COLUMNS: Column<AreaImportRow>[] = [
@@ -58,6 +59,12 @@ export function AreaImportPreview({ reply, isSaving, onImport }: AreaImportPrevi
         )
       }
     >
+      {reply.repeatedCount > 0 && (
+        <Alert color="orange" p="sm" mb="xs">
+          {formatCount(reply.repeatedCount, 'row')} will add nothing, because an earlier row names
+          the same area. If they are different areas, give each its own name or code.
+        </Alert>
+      )}
       <DataTable
         label="Preview"
         columns={COLUMNS}
