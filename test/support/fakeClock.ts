@@ -52,5 +52,3 @@ export function createFakeClock(startMs = Date.UTC(2026, 2, 10, 9)) {
     advanceTime,
   };
 }
-
-export type FakeClock = ReturnType<typeof createFakeClock>;

@@ -24,8 +24,6 @@ export interface DraftRecord extends DraftHeader {
   results: readonly ItemResult[];
 }
 
-export type DraftRepository = ReturnType<typeof createDraftRepository>;
-
 export function isEmptyResult(result: ItemResult): boolean {
   return !result.answered && result.note.trim() === '' && result.photoIds.length === 0;
 }

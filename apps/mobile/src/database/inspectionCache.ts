@@ -31,7 +31,7 @@ const EMPTY_INDEX: InspectionIndex = {
   ownNewestByTarget: [],
 };
 
-export const getUtcDay = (time: string) => time.slice(0, DAY_LENGTH);
+const getUtcDay = (time: string) => time.slice(0, DAY_LENGTH);
 export const getTargetKey = (summary: InspectionSummary) => summary.areaId + summary.templateId;
 
 function compareNewestFirst(left: { submittedAt: string }, right: { submittedAt: string }): number {

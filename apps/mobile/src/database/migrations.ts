@@ -4,7 +4,7 @@ const VERSION_KEY = 'state/schemaVersion';
 const FIRST_VERSION = 1;
 
 /** Must be idempotent: after a crash it runs again on partly migrated records. */
-export type Migration = (store: KeyValueStore) => void;
+type Migration = (store: KeyValueStore) => void;
 
 /** The entry at index `n` upgrades the user's own work from version `n + 1` to `n + 2`. */
 export const WORK_MIGRATIONS: readonly Migration[] = [];

@@ -33,7 +33,7 @@ export type AuthErrorCode =
   | 'server_error'
   | 'storage_failed';
 
-export interface SignInInput {
+interface SignInInput {
   email: string;
   password: string;
   /** As typed. Ignored unless `isServerUrlEditable`; omitted, the last address is used. */
