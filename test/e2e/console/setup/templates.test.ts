@@ -23,12 +23,14 @@ test('builds a template from a pasted list, with order and weights', async ({
   await clickButton(page, 'Paste a list');
   await submitDialog(page, { Items: '1. Floors\n\n2. Bins\n3. Taps' }, 'Add 3 items');
   await clickButton(page, 'Add item');
-  await page.keyboard.type('Mirrors');
+  await page.keyboard.type('Mirrors\n');
+  await expect(getField(page, 'Label of item 5')).toBeFocused();
   await fillFields(page, { 'Weight of item 2': '1,000', 'Pass mark (0 to 100)': '120' });
   await clickButton(page, 'Save template');
   await expectFieldError(getField(page, 'Name'), /Enter a name/);
   await expectFieldError(getField(page, 'Pass mark (0 to 100)'), /from 0 to 100/);
   await clickButton(page, 'Move item 2 up');
+  await expect(getField(page, 'Move item 1 up')).toBeFocused();
   await expectFieldError(getField(page, 'Weight of item 1'), /Enter a weight/);
   await expect(getField(page, 'Weight of item 1')).toHaveValue('1,000');
   await expectUsablePage(page);
@@ -36,6 +38,7 @@ test('builds a template from a pasted list, with order and weights', async ({
   await clickLink(page, 'Users');
   await submitDialog(page, {}, 'Keep editing');
   await clickButton(page, 'Remove item 3');
+  await expect(getField(page, 'Remove item 3')).toBeFocused();
   await getField(page, 'Ratings of item 3').selectOption('0 to 1');
   await fillFields(page, {
     Name: 'Washroom',
@@ -55,6 +58,29 @@ test('builds a template from a pasted list, with order and weights', async ({
       ],
     },
   ]);
+});
+
+test('pages a long list, and turns to the page of a new, moved or invalid item', async ({
+  organisation,
+  openConsole,
+}) => {
+  const page = await openConsole(organisation.admin, '/templates/new');
+  await clickButton(page, 'Paste a list');
+  await submitDialog(page, { Items: 'Floors\n'.repeat(50) }, 'Add 50 items');
+  await clickButton(page, 'Add item');
+  await page.keyboard.type('Bins');
+  await expect(getField(page, 'Label of item 1')).toBeHidden();
+  await clickButton(page, 'Move item 51 up');
+  await expect(getField(page, 'Move item 50 up')).toBeFocused();
+  await expect(getField(page, 'Label of item 50')).toHaveValue('Bins');
+
+  await fillFields(page, { Name: 'Audit', 'Weight of item 50': '0' });
+  await clickButton(page, 'Next page');
+  await clickButton(page, 'Save template');
+  await expect(getField(page, 'Weight of item 50')).toBeFocused();
+  await fillFields(page, { 'Weight of item 50': '2' });
+  await clickButton(page, 'Save template');
+  await expect(page.getByRole('row', { name: /Audit/ })).toContainText('51');
 });
 
 test('versions an edit of the items only, and copies and archives a template', async ({

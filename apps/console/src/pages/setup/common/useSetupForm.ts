@@ -18,6 +18,7 @@ interface SetupFormOptions<Values, Saved> {
   saveRecord: (id: string, body: unknown) => Promise<Saved>;
   getSuccessMessage?: (saved: Saved, values: Values) => string;
   onSaved?: (saved: Saved) => unknown;
+  onInvalid?: (firstErrorPath: string) => void;
 }
 
 /** A form that is validated with the schema of its API call, and keeps its values on a failure. */
@@ -51,7 +52,10 @@ export function useSetupForm<
           options.onSaved?.(saved);
         },
       }),
-    (errors) => focusFirstError(form, errors),
+    (errors) => {
+      options.onInvalid?.(Object.keys(errors)[0] ?? '');
+      focusFirstError(form, errors);
+    },
   );
   return { form, handleSubmit, isSaving: save.isPending };
 }

@@ -57,7 +57,7 @@ html:has(.list) {
   justify-content: flex-end;
   margin-top: var(--label-height);
 
-  :disabled {
+  [data-disabled] {
     background: none;
   }
 }

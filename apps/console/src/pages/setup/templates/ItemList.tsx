@@ -3,30 +3,42 @@ import type { UseFormReturnType } from '@mantine/form';
 import { useCallbackRef } from '@mantine/hooks';
 import { mdiArrowDown, mdiArrowUp, mdiTrashCanOutline } from '@mdi/js';
 import { LIMITS } from '@tallywalk/core';
-import { type ChangeEvent, memo, type ReactNode } from 'react';
+import { type ChangeEvent, type KeyboardEvent, memo, type ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
+import { Pager } from '../../../components/Pager';
 import classes from './ItemList.module.css';
 import type { ItemValues, TemplateValues } from './templateValues';
+import type { ItemEditor } from './useItemEditor';
 
 const RATING_OPTIONS = Array.from({ length: LIMITS.maxRating }, (_, index) => ({
   value: String(index + 1),
   label: `0 to ${index + 1}`,
 }));
 
-interface ItemRowProps extends Omit<ItemValues, 'id'> {
+type RowHandlers = ItemEditor['rowHandlers'];
+
+interface ItemRowProps extends Omit<ItemValues, 'id'>, RowHandlers {
   index: number;
   isLast: boolean;
   labelError: ReactNode;
   weightError: ReactNode;
-  onChange: (path: string, value: string) => void;
-  onMove: (from: number, to: number) => void;
-  onRemove: (index: number) => void;
 }
 
-// Memoised on primitive props, so that a keystroke renders one row of up to 500.
+// Memoised on primitive props, so that a keystroke renders one row.
 const ItemRow = memo(function ItemRow(props: ItemRowProps) {
-  const { index, isLast, labelError, weightError, onChange, onMove, onRemove } = props;
+  const { index, isLast, labelError, weightError, onChange, onNext, onMove, onRemove } = props;
   const itemName = `item ${index + 1}`;
+  const moveButtons = [
+    { direction: 'up', icon: mdiArrowUp, offset: -1, isDisabled: index === 0 },
+    { direction: 'down', icon: mdiArrowDown, offset: 1, isDisabled: isLast },
+  ];
+
+  // Enter would otherwise submit the form, and send an unfinished list to the phones.
+  function handleKeyDown(event: KeyboardEvent) {
+    if (event.key !== 'Enter' || event.nativeEvent.isComposing) return;
+    event.preventDefault();
+    onNext(index);
+  }
 
   function getFieldProps(field: 'label' | 'maxRating' | 'weight', label: string) {
     const path = `items.${index}.${field}`;
@@ -36,6 +48,7 @@ const ItemRow = memo(function ItemRow(props: ItemRowProps) {
       'data-path': path,
       className: classes[field],
       value: props[field],
+      onKeyDown: field === 'maxRating' ? undefined : handleKeyDown,
       onChange: (event: ChangeEvent<HTMLInputElement | HTMLSelectElement>) =>
         onChange(path, event.currentTarget.value),
     };
@@ -54,21 +67,24 @@ const ItemRow = memo(function ItemRow(props: ItemRowProps) {
       />
       <TextInput {...getFieldProps('weight', 'Weight')} inputMode="decimal" error={weightError} />
       <div className={classes.actions}>
+        {moveButtons.map(({ direction, icon, offset, isDisabled }) => (
+          <ActionIcon
+            key={direction}
+            aria-label={`Move ${itemName} ${direction}`}
+            data-path={`items.${index}.${direction}`}
+            aria-disabled={isDisabled}
+            data-disabled={isDisabled}
+            onClick={() => onMove(index, index + offset)}
+          >
+            <Icon path={icon} />
+          </ActionIcon>
+        ))}
         <ActionIcon
-          aria-label={`Move ${itemName} up`}
-          disabled={index === 0}
-          onClick={() => onMove(index, index - 1)}
+          aria-label={`Remove ${itemName}`}
+          data-path={`items.${index}.remove`}
+          color="red"
+          onClick={() => onRemove(index)}
         >
-          <Icon path={mdiArrowUp} />
-        </ActionIcon>
-        <ActionIcon
-          aria-label={`Move ${itemName} down`}
-          disabled={isLast}
-          onClick={() => onMove(index, index + 1)}
-        >
-          <Icon path={mdiArrowDown} />
-        </ActionIcon>
-        <ActionIcon aria-label={`Remove ${itemName}`} color="red" onClick={() => onRemove(index)}>
           <Icon path={mdiTrashCanOutline} />
         </ActionIcon>
       </div>
@@ -76,35 +92,34 @@ const ItemRow = memo(function ItemRow(props: ItemRowProps) {
   );
 });
 
-export function ItemList({ form }: { form: UseFormReturnType<TemplateValues> }) {
-  const { items } = form.values;
-  const handlers = {
-    onChange: useCallbackRef((path: string, value: string) => form.setFieldValue(path, value)),
-    onMove: useCallbackRef((from: number, to: number) =>
-      form.reorderListItem('items', { from, to }),
-    ),
-    onRemove: useCallbackRef((index: number) => form.removeListItem('items', index)),
-  };
+export function ItemList({
+  form,
+  editor,
+}: {
+  form: UseFormReturnType<TemplateValues>;
+  editor: ItemEditor;
+}) {
   return (
-    <>
+    <div>
       <ol className={classes.list}>
-        {items.map(({ id, ...values }, index) => (
+        {editor.page.rows.map(([index, { id, ...values }]) => (
           <ItemRow
             key={id}
             {...values}
-            {...handlers}
+            {...editor.rowHandlers}
             index={index}
-            isLast={index === items.length - 1}
+            isLast={index === form.values.items.length - 1}
             labelError={form.errors[`items.${index}.label`]}
             weightError={form.errors[`items.${index}.weight`]}
           />
         ))}
       </ol>
+      <Pager {...editor.page.pagerProps} />
       {form.errors.items && (
         <Input.Error role="alert" size="md">
           {form.errors.items}
         </Input.Error>
       )}
-    </>
+    </div>
   );
 }

@@ -2,7 +2,6 @@ import { Button, Group, Stack, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiContentPaste, mdiFormatListChecks } from '@mdi/js';
 import { LIMITS, type Template, templateBodySchema } from '@tallywalk/core';
-import { flushSync } from 'react-dom';
 import { useNavigate, useParams, useSearchParams } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
@@ -21,6 +20,7 @@ import {
   createTemplateCopy,
   createTemplateValues,
 } from './templateValues';
+import { useItemEditor } from './useItemEditor';
 
 const LIST_LINK = { to: '/templates', label: 'All templates' };
 
@@ -34,14 +34,14 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
     buildBody: (values) => buildTemplateBody(values, template),
     saveRecord: useSaveRecord('templates'),
     onSaved: () => navigate(LIST_LINK.to),
+    onInvalid: (firstErrorPath): void => {
+      const [, index, field] = firstErrorPath.split('.');
+      if (field) editor.focusItem(Number(index), field);
+    },
   });
+  const editor = useItemEditor(form);
   const { items } = form.values;
   const labelledItems = items.filter((item) => item.label.trim() !== '');
-
-  function addItem() {
-    flushSync(() => form.setFieldValue('items', [...items, createItemValues('', items.at(-1))]));
-    form.getInputNode(`items.${items.length}.label`)?.focus();
-  }
 
   function addLabels(labels: string[]) {
     const pastedItems = labels.map((label) => createItemValues(label, items.at(-1)));
@@ -77,9 +77,9 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
             title={`Items (${items.length})`}
             description="Inspectors see them in this order. A weight of 2 counts twice in the score."
           >
-            <ItemList form={form} />
+            <ItemList form={form} editor={editor} />
             <Group gap="xs" mt="sm">
-              <AddButton variant="outline" onClick={addItem}>
+              <AddButton variant="outline" onClick={editor.addItem}>
                 Add item
               </AddButton>
               <Button

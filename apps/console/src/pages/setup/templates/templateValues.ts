@@ -1,4 +1,5 @@
 import { LIMITS, type Template, type TemplateItem } from '@tallywalk/core';
+import dropRightWhile from 'lodash/dropRightWhile.js';
 import { v4 as createRecordId } from 'uuid';
 import { parseDecimal } from '../common/parseDecimal';
 
@@ -33,12 +34,18 @@ export function createTemplateCopy(template: Template): Template {
 }
 
 export function buildTemplateBody(values: TemplateValues, stored: Template | undefined) {
+  // Enter in the last label leaves an empty new item behind it.
+  const items = dropRightWhile(
+    values.items,
+    ({ id, label }, index) =>
+      index > 0 && label === '' && !stored?.items.some((item) => item.id === id),
+  );
   // Renumbering items that have not moved would create a version with no visible change.
-  const isSameOrder = values.items.every((item, index) => item.id === stored?.items[index]?.id);
+  const isSameOrder = items.every((item, index) => item.id === stored?.items[index]?.id);
   return {
     name: values.name,
     passThreshold: parseDecimal(values.passThreshold.replace(/%\s*$/, '')),
-    items: values.items.map((item, index) => ({
+    items: items.map((item, index) => ({
       ...item,
       maxRating: Number(item.maxRating),
       weight: parseDecimal(item.weight),
