@@ -22,6 +22,9 @@ describe('parseRecipientList', () => {
     ['ana@example.org ben.example.org', 'ben.example.org'],
     ['ana@example.org, Ben <ben.example.org>', 'ben.example.org'],
     ['ana@example.org\nben@', 'ben@'],
+    ['ana@example.org, ben. smith@example.org', 'ben. smith@example.org'],
+    ['ana@example.org\nben smith@example.org', 'ben smith@example.org'],
+    ['ana@example.org; ben@mail.example. org', 'ben@mail.example. org'],
   ])('keeps the malformed entry of %j for validation', (text, expectedEntry) => {
     expect(parseRecipientList(text)).toEqual(['ana@example.org', expectedEntry]);
   });

@@ -1,6 +1,7 @@
 // Commas are absent, because they also occur inside display names: `Reyes, Ana <ana@example.org>`.
 const RECIPIENT_SEPARATORS = /[;\r\n]+|(?<=>)/;
 const ADDRESS_SEPARATORS = /[\s,<>()[\]"“”]+/;
+const ADDRESS_DELIMITERS = /[<([\t]/;
 const ADDRESS_DECORATION = /^(?:['‘]|mailto:|to:|b?cc:)+|['’]?\.?$/gi;
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
 
@@ -29,7 +30,11 @@ export function parseRecipientList(text: string): string[] {
             ? /\w\.[a-z]{2,}$/.test(word)
             : word === bracketedAddress),
       );
-      return addresses.length > 0 || words.length === 0 ? addresses : [words.join(' ')];
+      // Beside a bare address, a word can be a part of it: `ana. reyes@example.org`.
+      const isUnambiguous =
+        (addresses.length > 0 && ADDRESS_DELIMITERS.test(recipient)) ||
+        words.every((word) => addresses.includes(word) || /^(?:and|&)$/i.test(word));
+      return isUnambiguous ? addresses : [recipient.trim()];
     });
   });
 }
