@@ -1,6 +1,5 @@
 import { ActionIcon, Input, NativeSelect, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
-import { useCallbackRef } from '@mantine/hooks';
 import { mdiArrowDown, mdiArrowUp, mdiTrashCanOutline } from '@mdi/js';
 import { LIMITS } from '@tallywalk/core';
 import { type ChangeEvent, type KeyboardEvent, memo, type ReactNode } from 'react';
