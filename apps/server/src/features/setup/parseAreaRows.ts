@@ -94,11 +94,15 @@ function hasRequiredHeadings(row: SourceRow): boolean {
 }
 
 function hasTabSeparatedRows(text: string, header: SourceRow): boolean {
-  const cellCounts = readRows(text.replace(/"[^"]*"/g, '_'), '\t', 2 * MAX_TITLE_ROW_COUNT)
-    .filter(({ row }) => row > header.row)
-    // A tab beside a comma or semicolon is stray white space.
-    .map(({ cells }) => cells.filter((cell) => !/^$|^[,;]|[,;]$/.test(cell)).length);
-  return Math.min(...cellCounts) > 1 && Math.max(...cellCounts) >= header.cells.length;
+  const rows = readRows(text.replace(/"[^"]*"/g, '_'), '\t', 2 * MAX_TITLE_ROW_COUNT).filter(
+    ({ row }) => row > header.row,
+  );
+  // A tab beside a comma or semicolon is stray white space.
+  const isValue = (cell: string) => !/^$|^[,;]|[,;]$/.test(cell);
+  return (
+    rows.every(({ cells }) => cells.filter(isValue).length > 1) &&
+    rows.some(({ cells }) => cells.length >= header.cells.length)
+  );
 }
 
 /** The header decides the delimiter, because a title row misleads a guess from field counts. */
