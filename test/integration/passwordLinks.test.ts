@@ -120,6 +120,18 @@ describe('invitations', () => {
 });
 
 describe('password resets', () => {
+  it('lifts the failed sign-in limit once the new password is set', async () => {
+    const { email } = scenario.org.inspector;
+    const password = randomUUID();
+    const logIn = () => postPublic('/auth/login', { email, password });
+    await Promise.all(Array.from({ length: 10 }, logIn));
+    await requestReset({ email });
+    expectError(await logIn(), 429, 'rate_limited');
+
+    await setPassword((await receiveTokens({ email }))[0], password);
+    expect((await logIn()).status).toBe(200);
+  });
+
   it('changes nothing until a link is used, and then revokes all sessions and links', async () => {
     const { inspector } = scenario.org;
     await Promise.all([

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { expect, expectAccessible, restartPhone, signIn, submitSignIn, test } from '../support';
+import {
+  expect,
+  expectAccessible,
+  restartPhone,
+  setSwitches,
+  signIn,
+  submitSignIn,
+  test,
+} from '../support';
 import {
   getButton,
   getVisibleText,
@@ -39,6 +47,11 @@ test('asks for the server address where the build has none, and remembers it', a
   await expect(phone.getByRole('alert')).toContainText('Enter an address like');
 
   await phone.getByRole('textbox', { name: 'Server address' }).fill(` ${server.url}/ `);
+  await setSwitches(phone, { airplaneMode: true });
+  await submitSignIn(phone, organisation.inspector);
+  await expect(phone.getByRole('alert')).toContainText("Can't reach Tallywalk at this address");
+
+  await setSwitches(phone, { airplaneMode: false });
   await signIn(phone, organisation.inspector);
   await restartPhone(phone);
   await expect(getVisibleText(phone, organisation.name)).toBeVisible();

@@ -2,8 +2,7 @@ import { useRef } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { TextField } from '../../components';
 import { AUTH_STRINGS } from '../../constants/strings/auth';
-import { useSession } from '../../hooks';
-import type { AuthErrors } from './useAuthRequest';
+import { useShowsServerUrl, type AuthErrors } from './useAuthRequest';
 
 interface Account {
   serverUrl: string;
@@ -18,7 +17,7 @@ interface AccountFieldsProps extends Pick<TextInputProps, 'returnKeyType' | 'onS
 
 /** The e-mail field, after the server address where the build has none. */
 export function AccountFields({ account, errors, onChange, ...emailProps }: AccountFieldsProps) {
-  const showsServerUrl = useSession((state) => state.isServerUrlEditable && !state.userStores);
+  const showsServerUrl = useShowsServerUrl();
   const emailRef = useRef<TextInput>(null);
   return (
     <>

@@ -1,14 +1,22 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { AUTH_ERROR_STRINGS } from '../../constants/strings/auth';
+import { AUTH_ERROR_STRINGS, AUTH_STRINGS } from '../../constants/strings/auth';
+import { useSession } from '../../hooks';
 import type { AuthResult } from '../../store/state';
 
 export type AuthErrors = Partial<Record<'serverUrl' | 'email' | 'password' | 'form', string>>;
 
-function getErrors(result: AuthResult): AuthErrors {
+export function useShowsServerUrl(): boolean {
+  return useSession((state) => state.isServerUrlEditable && !state.userStores);
+}
+
+function getErrors(result: AuthResult, showsServerUrl: boolean): AuthErrors {
   if (result.ok) return {};
   const { errorCode, fieldErrors = {} } = result;
   if (errorCode === 'invalid_input') return fieldErrors;
+  if (showsServerUrl && (errorCode === 'unreachable' || errorCode === 'server_error')) {
+    return { serverUrl: AUTH_STRINGS.serverUrlFailed };
+  }
   const isAboutServerUrl =
     errorCode === 'invalid_server_url' || errorCode === 'insecure_server_url';
   return { [isAboutServerUrl ? 'serverUrl' : 'form']: AUTH_ERROR_STRINGS[errorCode] };
@@ -16,6 +24,7 @@ function getErrors(result: AuthResult): AuthErrors {
 
 /** Runs one sign-in or reset request at a time, and keeps its errors by field. */
 export function useAuthRequest(onSuccess: () => void) {
+  const showsServerUrl = useShowsServerUrl();
   const [isPending, setIsPending] = useState(false);
   const [errors, setErrors] = useState<AuthErrors>({});
 
@@ -26,7 +35,7 @@ export function useAuthRequest(onSuccess: () => void) {
     setErrors({});
     const result = await request();
     setIsPending(false);
-    setErrors(getErrors(result));
+    setErrors(getErrors(result, showsServerUrl));
     if (result.ok) onSuccess();
   }
 
