@@ -117,6 +117,7 @@ test('a supervisor creates, edits and cancels an order, and is asked before losi
   server,
 }) => {
   const scenario = await createWorkOrderScenario(server, { timeZone: 'Asia/Tokyo' });
+  await scenario.org.createUser({ role: 'assignee', name: 'Omar' });
   const phone = await openPhone(scenario.supervisor);
   await getButton(phone, 'Work orders').tap();
   await expect(phone.getByRole('tab', { name: 'All' })).toBeVisible();
@@ -127,6 +128,7 @@ test('a supervisor creates, edits and cancels an order, and is asked before losi
   }
 
   await getField(phone, 'Title').fill('Replace the light');
+  expect(await getButton(phone, 'Dismiss').count()).toBe(0);
   await selectOption(phone, 'Site', 'Harbour Office');
   await getButton(phone, 'Assignee, Choose').tap();
   await getField(phone, 'Search').fill('ABE');
@@ -140,7 +142,7 @@ test('a supervisor creates, edits and cancels an order, and is asked before losi
 
   await getRow(phone, 'Replace the light').tap();
   await getButton(phone, 'Edit work order').tap();
-  await selectOption(phone, 'Assignee', 'Omar');
+  await selectOption(phone, 'Assignee', `Omar · ${scenario.otherAssignee.email}`);
   await getButton(phone, 'Save').tap();
   await getButton(phone, 'Cancel work order').tap();
   await getDialogButton(phone, 'Cancel work order').tap();
@@ -182,4 +184,44 @@ test('reopening an order that is past its due time offers a new one', async ({
 
   await expect.poll(async () => (await scenario.getOrder(workOrder)).status).toBe('in_progress');
   expect(Date.parse((await scenario.getOrder(workOrder)).dueAt)).toBeGreaterThan(Date.now());
+});
+
+test('a completion is saved as a note when the order is cancelled or reassigned meanwhile', async ({
+  openPhone,
+  server,
+}) => {
+  const scenario = await createWorkOrderScenario(server);
+  const { creator, otherAssignee } = scenario;
+  const conflicts = [
+    {
+      order: await scenario.createOrder({ title: 'Leak' }),
+      changeOrder: (order) => scenario.applyTransitions(creator, order, 'cancel'),
+      expectedText: 'This work order is now cancelled.',
+    },
+    {
+      order: await scenario.createOrder({ title: 'Door' }),
+      changeOrder: (order) => scenario.editOrder(creator, order, { assigneeId: otherAssignee.id }),
+      expectedText: 'This work order has been given to someone else.',
+    },
+  ];
+  const phone = await openPhone(scenario.assignee);
+
+  for (const { order, changeOrder, expectedText } of conflicts) {
+    await getRow(phone, order.title).tap();
+    await setSwitches(phone, { airplaneMode: true });
+    await getButton(phone, 'Start').tap();
+    await getButton(phone, 'Complete').tap();
+    await getField(phone, 'What was done').fill('Part replaced');
+    await takePhoto(getDialogButton(phone, 'Add photo'));
+    await getButton(phone, /Photo 1 of 1/).waitFor();
+    await changeOrder(order);
+    await setSwitches(phone, { airplaneMode: false });
+
+    await expect(getVisibleText(phone, expectedText)).toBeVisible();
+    await getDialogButton(phone, 'Save').tap();
+    await expect
+      .poll(async () => (await scenario.getOrder(order)).events.at(-1))
+      .toMatchObject({ type: 'note', text: 'Part replaced', photoIds: [expect.any(String)] });
+    await getButton(phone, 'Back').tap();
+  }
 });

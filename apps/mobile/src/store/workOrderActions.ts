@@ -112,8 +112,8 @@ export function createWorkOrderActions(
       return enqueueWrite(id, body);
     },
 
-    addNote: (id, note, photoIds) => {
-      const order = findOrder(id);
+    addNote: (id, note, photoIds, lastCopy) => {
+      const order = findOrder(id) ?? lastCopy;
       if (!order) return { ok: false, errorCode: 'unavailable' };
       const { data, error } = noteFormSchema.safeParse({ note, photoIds });
       if (error) return getInputFailure(error);

@@ -30,6 +30,9 @@ export const WORK_ORDER_STRINGS = {
     'Nobody has been told of your changes yet. Open the app when you have a signal to send them.',
   unavailable:
     "This work order isn't on your phone any more. It may have been given to someone else.",
+  reassigned: 'This work order has been given to someone else.',
+  saveAsNote: 'You can still save what you entered as a note.',
+  noteSaved: 'Your note is saved.',
   assignedToYou: 'Assigned to you',
   unknownUser: 'someone',
   discardTitle: 'Discard what you entered?',
@@ -39,6 +42,7 @@ export const WORK_ORDER_STRINGS = {
     not_allowed: "You can't do that to this work order any more.",
     unavailable: "This work order isn't on your phone any more.",
   },
+  formatNewStatus: (status: string) => `This work order is now ${status.toLowerCase()}.`,
   formatAssignee: (name: string) => `Assigned to ${name}`,
   formatInactiveUser: (name: string) => `${name} (deactivated)`,
   formatDue: (time: string) => `Due ${time}`,

@@ -1,25 +1,45 @@
-import { getDefaultDueAt, WORK_ORDER_TRANSITIONS, type WorkOrder } from '@tallywalk/core';
+import {
+  getDefaultDueAt,
+  getWorkOrderTransitions,
+  WORK_ORDER_STATUS_LABELS,
+  WORK_ORDER_TRANSITIONS,
+} from '@tallywalk/core';
 import { useRef, useState } from 'react';
-import { ConfirmDialog, PhotoStrip, TextField } from '../../components';
+import { ConfirmDialog, Notice, PhotoStrip, TextField, useSnackbar } from '../../components';
 import { DateTimeField } from '../../components/fields/DateField';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { ACTION_DIALOG_STRINGS, WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useAdapters, useCurrentTime, useUserStores } from '../../hooks';
+import { useAdapters, useCurrentTime, useSetup, useUserStores, useWorkOrders } from '../../hooks';
+import type { LocalWorkOrder } from '../../store/state';
 import { DiscardDialog } from './DiscardDialog';
 import { describeSaveFailure } from './saveErrorText';
 
-export type DialogAction = keyof typeof ACTION_DIALOG_STRINGS;
+export interface DialogRequest {
+  /** The order as it was when the dialog opened. */
+  workOrder: LocalWorkOrder;
+  action: keyof typeof ACTION_DIALOG_STRINGS;
+}
 
-interface ActionDialogProps {
-  workOrder: WorkOrder;
-  action: DialogAction;
-  onClose: () => void;
+/** Returns the reason when a synced change has made the requested transition unavailable. */
+function useConflictText({ workOrder, action }: DialogRequest): string | null {
+  const user = useSetup((state) => state.currentUser);
+  const currentOrder = useWorkOrders((state) => state.workOrderById.get(workOrder.id));
+  if (!currentOrder) return WORK_ORDER_STRINGS.reassigned;
+  if (action === 'note' || getWorkOrderTransitions(user, currentOrder).includes(action))
+    return null;
+  return currentOrder.status === workOrder.status
+    ? WORK_ORDER_STRINGS.errors.not_allowed
+    : WORK_ORDER_STRINGS.formatNewStatus(WORK_ORDER_STATUS_LABELS[currentOrder.status]);
 }
 
 /** Collects the note, photos and due time that go with a note or a status change, and saves them. */
-export function ActionDialog({ workOrder, action, onClose }: ActionDialogProps) {
+export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose: () => void }) {
+  const { workOrder } = request;
+  const conflictText = useConflictText(request);
+  const action = conflictText ? 'note' : request.action;
   const { workOrders } = useUserStores();
   const { haptics } = useAdapters();
+  const showSnackbar = useSnackbar();
   const { nowMs } = useCurrentTime();
   const [note, setNote] = useState('');
   const [photoIds, setPhotoIds] = useState<string[]>([]);
@@ -34,10 +54,10 @@ export function ActionDialog({ workOrder, action, onClose }: ActionDialogProps) 
 
   function saveAction() {
     if (isSavedRef.current) return;
-    const { addNote, changeStatus } = workOrders.getState();
+    const { addNote, changeStatus, workOrderById } = workOrders.getState();
     const result =
       action === 'note'
-        ? addNote(workOrder.id, note, photoIds)
+        ? addNote(workOrder.id, note, photoIds, workOrder)
         : changeStatus(workOrder.id, WORK_ORDER_TRANSITIONS[action].toStatus, {
             note,
             photoIds,
@@ -46,6 +66,7 @@ export function ActionDialog({ workOrder, action, onClose }: ActionDialogProps) 
     if (!result.ok) return setError(describeSaveFailure(result));
     isSavedRef.current = true;
     haptics.playSuccess();
+    if (!workOrderById.has(workOrder.id)) showSnackbar({ message: WORK_ORDER_STRINGS.noteSaved });
     onClose();
   }
 
@@ -59,6 +80,9 @@ export function ActionDialog({ workOrder, action, onClose }: ActionDialogProps) 
         onConfirm={saveAction}
         onCancel={note.trim() || photoIds.length > 0 ? () => setIsDiscardOpen(true) : onClose}
       >
+        {conflictText && (
+          <Notice tone="warning" title={conflictText} message={WORK_ORDER_STRINGS.saveAsNote} />
+        )}
         <TextField
           multiline
           label={noteLabel}
@@ -68,7 +92,7 @@ export function ActionDialog({ workOrder, action, onClose }: ActionDialogProps) 
             setError(undefined);
           }}
         />
-        {dueAt !== undefined && (
+        {action === 'reopen' && dueAt !== undefined && (
           <DateTimeField label={WORK_ORDER_STRINGS.newDue} value={dueAt} onChange={setDueAt} />
         )}
         {(action === 'note' || action === 'complete') && (

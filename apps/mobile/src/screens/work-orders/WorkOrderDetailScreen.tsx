@@ -23,7 +23,7 @@ import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useAdapters, useSession, useSetup, useSync, useWorkOrders } from '../../hooks';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalWorkOrder } from '../../store/state';
-import { ActionDialog, type DialogAction } from './ActionDialog';
+import { ActionDialog, type DialogRequest } from './ActionDialog';
 import { describeSaveFailure } from './saveErrorText';
 import { WorkOrderChips } from './WorkOrderChips';
 import { WorkOrderFacts } from './WorkOrderFacts';
@@ -38,15 +38,32 @@ const FORWARD_TRANSITION_ICONS: Partial<Record<WorkOrderTransition, IconName>> =
 
 export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>) {
   const workOrder = useWorkOrders((state) => state.workOrderById.get(route.params.workOrderId));
-  if (workOrder) return <WorkOrderDetail key={workOrder.id} workOrder={workOrder} />;
+  // Held here, so that the dialog keeps its input when a sync removes the order.
+  const [dialog, setDialog] = useState<DialogRequest | null>(null);
   return (
-    <Screen title={WORK_ORDER_STRINGS.detailTitle}>
-      <EmptyState illustration="toolbox" message={WORK_ORDER_STRINGS.unavailable} />
-    </Screen>
+    <>
+      {workOrder ? (
+        <WorkOrderDetail
+          key={workOrder.id}
+          workOrder={workOrder}
+          onOpenDialog={(action) => setDialog({ action, workOrder })}
+        />
+      ) : (
+        <Screen title={WORK_ORDER_STRINGS.detailTitle}>
+          <EmptyState illustration="toolbox" message={WORK_ORDER_STRINGS.unavailable} />
+        </Screen>
+      )}
+      {dialog && <ActionDialog {...dialog} onClose={() => setDialog(null)} />}
+    </>
   );
 }
 
-function WorkOrderDetail({ workOrder }: { workOrder: LocalWorkOrder }) {
+interface WorkOrderDetailProps {
+  workOrder: LocalWorkOrder;
+  onOpenDialog: (action: DialogRequest['action']) => void;
+}
+
+function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { haptics } = useAdapters();
@@ -54,7 +71,6 @@ function WorkOrderDetail({ workOrder }: { workOrder: LocalWorkOrder }) {
   const canWrite = useSession((state) => !state.isDeactivated);
   const isSending = useSync((state) => state.isSyncing && !state.isOffline);
   const changeStatus = useWorkOrders((state) => state.changeStatus);
-  const [dialogAction, setDialogAction] = useState<DialogAction | null>(null);
   const transitions = canWrite ? getWorkOrderTransitions(user, workOrder) : [];
   const forwardTransition = transitions.find(
     (transition) => transition in FORWARD_TRANSITION_ICONS,
@@ -64,7 +80,7 @@ function WorkOrderDetail({ workOrder }: { workOrder: LocalWorkOrder }) {
   );
 
   function beginTransition(transition: WorkOrderTransition) {
-    if (transition !== 'start') return setDialogAction(transition);
+    if (transition !== 'start') return onOpenDialog(transition);
     const result = changeStatus(workOrder.id, 'in_progress');
     if (result.ok) haptics.playSuccess();
     else showSnackbar({ tone: 'error', message: describeSaveFailure(result) });
@@ -82,7 +98,7 @@ function WorkOrderDetail({ workOrder }: { workOrder: LocalWorkOrder }) {
       <Button
         variant="outlined"
         label={WORK_ORDER_STRINGS.addNote}
-        onPress={() => setDialogAction('note')}
+        onPress={() => onOpenDialog('note')}
       />
       {forwardTransition && (
         <Button
@@ -131,13 +147,6 @@ function WorkOrderDetail({ workOrder }: { workOrder: LocalWorkOrder }) {
             onPress={() => beginTransition(transition)}
           />
         ))}
-      {dialogAction && (
-        <ActionDialog
-          workOrder={workOrder}
-          action={dialogAction}
-          onClose={() => setDialogAction(null)}
-        />
-      )}
     </Screen>
   );
 }

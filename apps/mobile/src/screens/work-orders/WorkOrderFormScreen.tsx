@@ -30,6 +30,7 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
   const [errors, setErrors] = useState<SaveFailure['fieldErrors']>();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isSavedRef = useRef(false);
+  const hideErrorRef = useRef<() => void>(null);
   const changedFields = FORM_FIELDS.filter(
     (field) => !isEqual(values[field], initialValues[field]),
   );
@@ -40,6 +41,7 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
   });
 
   function changeValues(changes: Partial<WorkOrderFields>) {
+    hideErrorRef.current?.();
     setValues((currentValues) => ({ ...currentValues, ...changes }));
     setErrors((currentErrors) => omit(currentErrors, Object.keys(changes)));
   }
@@ -52,7 +54,7 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
       : createWorkOrder(values);
     if (!result.ok) {
       setErrors(result.fieldErrors);
-      showSnackbar({ tone: 'error', message: describeSaveFailure(result) });
+      hideErrorRef.current = showSnackbar({ tone: 'error', message: describeSaveFailure(result) });
       return;
     }
     isSavedRef.current = true;

@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy.js';
 import { useMemo } from 'react';
 import { joinDetails } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
@@ -24,15 +25,19 @@ export function useFormOptions({ siteId, areaId, assigneeId }: WorkOrderFields) 
       areaId,
     );
     const users = includeSelected(setup.activeUsers, setup.userById, assigneeId);
+    const userCountByName = countBy(users, 'name');
     return {
       siteOptions: sites.map(({ id, name }) => ({ value: id, label: name })),
       areaOptions: [
         { value: '', label: WORK_ORDER_STRINGS.wholeSite },
         ...areas.map(({ id, name, code }) => ({ value: id, label: joinDetails(name, code) })),
       ],
-      assigneeOptions: users.map(({ id, name, active }) => ({
+      assigneeOptions: users.map(({ id, name, email, active }) => ({
         value: id,
-        label: active ? name : WORK_ORDER_STRINGS.formatInactiveUser(name),
+        label: joinDetails(
+          active ? name : WORK_ORDER_STRINGS.formatInactiveUser(name),
+          userCountByName[name] === 1 ? null : email,
+        ),
       })),
     };
   }, [setup, siteId, areaId, assigneeId]);

@@ -59,6 +59,11 @@ export interface WorkOrdersState {
     toStatus: WorkOrderStatus,
     details?: { note?: string; photoIds?: readonly string[]; dueAt?: string },
   ) => WorkOrderResult;
-  /** Needs a note or a photo. */
-  addNote: (workOrderId: string, note: string, photoIds?: readonly string[]) => WorkOrderResult;
+  /** Needs a note or a photo. `lastCopy` is used when a reassignment has removed the order. */
+  addNote: (
+    workOrderId: string,
+    note: string,
+    photoIds?: readonly string[],
+    lastCopy?: LocalWorkOrder,
+  ) => WorkOrderResult;
 }
