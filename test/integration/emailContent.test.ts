@@ -65,6 +65,7 @@ it('gives the score, the failing items with their notes, and the recipient link 
     '1 March 2027, 09:30 (Toronto time)',
   ]);
   expect(message.text).not.toContain('Floor');
+  expect(message.text).toContain('The pass mark is 80.\n2 of 3 rated');
 
   const [firstLink] = /https?:[^\s"]+/.exec(message.text);
   expect(firstLink).toContain(`${server.url}/r/`);

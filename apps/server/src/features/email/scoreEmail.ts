@@ -36,7 +36,7 @@ export const renderScoreEmail: EmailRenderer = async ({ db, settings }, delivery
   const scoreText = `${formatBand(view.passed)} ${formatScore(view.scorePercent)}`;
   const locationName = `${view.areaName}, ${view.siteName}`;
   const progressText =
-    answeredCount < outcomes.length ? ` ${formatProgress(answeredCount, outcomes.length)}.` : '';
+    answeredCount < outcomes.length ? `\n${formatProgress(answeredCount, outcomes.length)}.` : '';
   return renderEmail({
     subject: `${scoreText}: ${locationName}`,
     organisationName: view.organisationName,

@@ -1,0 +1,37 @@
+import { MINUTE_MS } from '../../../apps/server/src/clock';
+import { emailDeliveries } from '../../../apps/server/src/db/schema';
+import { createTestOrganisation } from '../../support/factories';
+import { expect, setSwitches, test } from '../support';
+import {
+  getVisibleText,
+  rateItems,
+  startInspection,
+  submitInspection,
+} from '../support/inspectionActions';
+
+test('shows a score e-mail as failed after 4 attempts while SMTP is down', async ({
+  openPhone,
+  server,
+  smtp,
+}) => {
+  const organisation = await createTestOrganisation(server, {
+    recipientEmails: ['manager@example.org'],
+  });
+  await smtp.stop();
+  const phone = await openPhone(organisation.inspector);
+  await startInspection(phone, organisation);
+  await rateItems(phone, [5, 3]);
+  await submitInspection(phone);
+  const getAttemptCount = async () =>
+    (await server.db.select().from(emailDeliveries))[0]?.attemptCount;
+  await expect.poll(getAttemptCount).toBe(1);
+  await expect(getVisibleText(phone, 'Pending')).toBeVisible();
+
+  await setSwitches(phone, { airplaneMode: true });
+  for (const expectedCount of [2, 3, 4]) {
+    server.clock.advanceTime(5 * MINUTE_MS);
+    await expect.poll(getAttemptCount, { intervals: [100] }).toBe(expectedCount);
+  }
+  await setSwitches(phone, { airplaneMode: false });
+  await expect(getVisibleText(phone, 'Failed')).toBeVisible();
+});
