@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { waitForBlockedQueries } from '../support/databaseFaults';
 import { createTestOrganisation } from '../support/factories';
 import {
   createInspectionWithText,
@@ -109,6 +111,27 @@ describe('GET /inspections/:id/pdf', () => {
     const pdfs = await Promise.all([first, second, first].map(downloadPdf));
 
     expect(pdfs.map((pdf) => /(\w+) note/.exec(pdf.text)[1])).toEqual(['First', 'Second', 'First']);
+  });
+
+  it('renders a small PDF while a large one is unfinished', async () => {
+    const { db } = server.context;
+    const organisation = await createTestOrganisation(server);
+    const smallInspection = await uploadInspection(server, organisation);
+    const template = await organisation.createTemplate({ itemCount: 61 });
+    const photoIds = [await uploadPhoto(server, organisation.inspector)];
+    const results = template.items.map((item) => ({ itemId: item.id, rating: 0, photoIds }));
+    const largeInspection = await uploadInspection(server, organisation, { template, results });
+
+    const { pendingPdf } = await db.transaction(async (transaction) => {
+      await transaction.execute(sql`lock table photos`);
+      const pendingPdf = downloadPdf({ organisation, inspection: largeInspection });
+      await waitForBlockedQueries(db, 1);
+      const { text } = await downloadPdf({ organisation, inspection: smallInspection });
+      expect(text).toContain('2 of 2 rated');
+      return { pendingPdf };
+    });
+
+    expect((await pendingPdf).text).toContain('61 of 61 rated');
   });
 
   it('returns 403 to an inspector, and 404 for an unknown id or another organisation', async () => {

@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { create as createFont } from 'fontkit';
+import compact from 'lodash/compact.js';
+import sumBy from 'lodash/sumBy.js';
 import type { TFontDictionary } from 'pdfmake/interfaces';
 
 export const MAIN_FONT = 'Montserrat';
@@ -23,7 +25,11 @@ const FONT_FILES = {
   },
 };
 
+/** pdfmake's layout cache has no eviction, and takes about 450 bytes for each character. */
+const MAX_CACHED_CHARACTER_COUNT = 100_000;
+
 const WORD_OR_CHARACTER = /[\p{L}\p{M}]+|./gsu;
+const LONG_WORD_SEGMENT = /(\S{32}\p{M}*)/u;
 const NON_PRINTING = /[\n\p{Default_Ignorable_Code_Point}]/u;
 // pdfmake has no bidirectional layout, and would print these scripts' words in reverse order.
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Nko}]/u;
@@ -71,13 +77,18 @@ function findFont(text: string, { families }: PdfFonts): string | undefined {
 }
 
 /**
+ * pdfmake measures the whole remainder of a word for each line that it fills, which takes quadratic
+ * time. It measures runs separately, and prints adjacent ones without a gap.
+ */
+function splitLongWords({ text, font }: TextRun): TextRun[] {
+  return compact(text.split(LONG_WORD_SEGMENT)).map((segment) => ({ text: segment, font }));
+}
+
+/**
  * Gives each word the first font that has all of it, since pdfmake has no font fallback.
  * `isComplete` is false when a character was replaced by `PLACEHOLDER`.
  */
-export function splitTextRuns(
-  text: string,
-  fonts: PdfFonts,
-): { runs: TextRun[]; isComplete: boolean } {
+function splitTextRuns(text: string, fonts: PdfFonts): { runs: TextRun[]; isComplete: boolean } {
   const printableText = text
     .normalize()
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
@@ -107,4 +118,25 @@ export function splitTextRuns(
   };
   printableText.match(WORD_OR_CHARACTER)?.forEach(appendToken);
   return { runs, isComplete };
+}
+
+/** Turns the texts of one document into runs, and records what they need of the document. */
+export function createTextShaper(fonts: PdfFonts) {
+  const incompleteTexts = new Set<string>();
+  const distinctWords = new Set<string>();
+
+  const shapeText = (text: string): TextRun[] => {
+    const { runs, isComplete } = splitTextRuns(text, fonts);
+    if (!isComplete) incompleteTexts.add(text);
+    const shortRuns = runs.flatMap(splitLongWords);
+    for (const word of shortRuns.flatMap((run) => run.text.split(/\s/))) distinctWords.add(word);
+    return shortRuns;
+  };
+
+  return {
+    shapeText,
+    /** The texts so far in which `PLACEHOLDER` replaced a character. */
+    incompleteTexts,
+    fitsLayoutCache: () => sumBy([...distinctWords], 'length') <= MAX_CACHED_CHARACTER_COUNT,
+  };
 }

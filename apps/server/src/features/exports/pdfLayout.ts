@@ -8,7 +8,7 @@ import type {
 } from 'pdfmake/interfaces';
 import { createLogoSvg, createScoreRingSvg } from '../reports/artwork';
 import type { DocumentChip, DocumentItem, InspectionDocument } from '../reports/inspectionDocument';
-import { MAIN_FONT, PLACEHOLDER, splitTextRuns, type PdfFonts, type TextRun } from './pdfFonts';
+import { createTextShaper, MAIN_FONT, PLACEHOLDER, type PdfFonts, type TextRun } from './pdfFonts';
 
 // Lengths are in points. Text columns have fixed widths, because only those break a long word.
 const PAGE_WIDTH = 595.28;
@@ -44,6 +44,8 @@ export interface PdfTask {
   definition: TDocumentDefinitions;
   fonts: TFontDictionary;
   footerText: Column;
+  /** Shapes each distinct word once, which is several times faster. */
+  fontLayoutCache: boolean;
 }
 
 type TextShaper = (text: string) => TextRun[];
@@ -196,12 +198,7 @@ export function createPdfTask(
   images: Record<string, string>,
   fonts: PdfFonts,
 ): PdfTask {
-  const incompleteTexts = new Set<string>();
-  const shapeText: TextShaper = (text) => {
-    const { runs, isComplete } = splitTextRuns(text, fonts);
-    if (!isComplete) incompleteTexts.add(text);
-    return runs;
-  };
+  const { shapeText, incompleteTexts, fitsLayoutCache } = createTextShaper(fonts);
   const header = [
     createHero(shapeText(document.organisationName)),
     createSummary(document, shapeText),
@@ -224,10 +221,11 @@ export function createPdfTask(
     definition.files = { [ATTACHMENT_NAME]: { src: `data:text/plain;base64,${attachment}` } };
   }
 
-  const footerRuns = splitTextRuns(`${document.heading} · ${document.subheading}`, fonts).runs;
+  const footerRuns = shapeText(`${document.heading} · ${document.subheading}`);
   return {
     definition,
     fonts: fonts.files,
     footerText: { text: footerRuns, width: CONTENT_WIDTH - 80 },
+    fontLayoutCache: fitsLayoutCache(),
   };
 }

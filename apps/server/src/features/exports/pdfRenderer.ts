@@ -1,4 +1,5 @@
 import { ApiError } from '@tallywalk/core';
+import sumBy from 'lodash/sumBy.js';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
@@ -22,6 +23,9 @@ const MAX_PHOTO_SIDE_PIXELS = 720;
 /** Past this many photos they share the same pixel total, which bounds the file and the memory. */
 const FULL_SIZE_PHOTO_COUNT = 120;
 const THUMBNAIL_SOURCE_MAX_SIDE_PIXELS = 400;
+/** Past either count, a PDF takes more than about two seconds. */
+const LARGE_PDF_CHARACTER_COUNT = 50_000;
+const LARGE_PDF_PHOTO_COUNT = 60;
 
 export interface PdfRenderer {
   renderInspection(view: InspectionView): Promise<Buffer>;
@@ -46,19 +50,29 @@ async function loadPdfImages(db: Database, view: InspectionView): Promise<Record
   return Object.fromEntries(entries);
 }
 
-/** Renders one PDF at a time, with layout on a worker thread that starts on demand. */
+function isLargeInspection({ outcomes }: InspectionView): boolean {
+  const characterCount = sumBy(outcomes, ({ label, note }) => label.length + (note?.length ?? 0));
+  const photoCount = sumBy(outcomes, ({ photoIds }) => photoIds.length);
+  return characterCount > LARGE_PDF_CHARACTER_COUNT || photoCount > LARGE_PDF_PHOTO_COUNT;
+}
+
+/**
+ * Large PDFs have their own queue, so that they do not delay the others. Each queue renders one PDF
+ * at a time, with layout on a worker thread that starts on demand.
+ */
 export function createPdfRenderer({ db, logger }: Pick<AppContext, 'db' | 'logger'>): PdfRenderer {
   const workerPool = new Piscina<PdfTask, Uint8Array>({
     filename: new URL('./pdfWorker.js', import.meta.url).href,
     minThreads: 0,
-    maxThreads: 1,
+    maxThreads: 2,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
     // The worker needs none of the parent's loaders.
     execArgv: [],
     resourceLimits: WORKER_HEAP_LIMITS,
   });
   workerPool.on('error', (error: Error) => logger.error({ err: error }, 'PDF worker failed'));
-  const runExclusively = pLimit(1);
+  const enqueueSmallPdf = pLimit(1);
+  const enqueueLargePdf = pLimit(1);
   const pendingByKey = new Map<string, Promise<Buffer>>();
   let fonts: PdfFonts | undefined;
 
@@ -82,7 +96,8 @@ export function createPdfRenderer({ db, logger }: Pick<AppContext, 'db' | 'logge
             `${MAX_PENDING_COUNT} PDFs are already queued; retry later`,
           );
         }
-        pending = runExclusively(renderPdf, view).finally(() => pendingByKey.delete(key));
+        const enqueuePdf = isLargeInspection(view) ? enqueueLargePdf : enqueueSmallPdf;
+        pending = enqueuePdf(renderPdf, view).finally(() => pendingByKey.delete(key));
         pendingByKey.set(key, pending);
       }
       return pending;

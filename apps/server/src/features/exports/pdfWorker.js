@@ -5,7 +5,7 @@ import pdfmake from 'pdfmake';
  * @param {import('./pdfLayout').PdfTask} task
  * @returns {Promise<Uint8Array>}
  */
-export default function renderPdf({ definition, fonts, footerText }) {
+export default function renderPdf({ definition, fonts, footerText, fontLayoutCache }) {
   const fontPaths = Object.values(fonts).flatMap((family) => [family.normal, family.bold]);
   pdfmake.setFonts(fonts);
   pdfmake.setLocalAccessPolicy((path) => fontPaths.includes(path));
@@ -22,6 +22,5 @@ export default function renderPdf({ definition, fonts, footerText }) {
       { text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right' },
     ],
   });
-  // The layout cache keeps several kilobytes for each distinct word.
-  return pdfmake.createPdf({ ...definition, footer }, { fontLayoutCache: false }).getBuffer();
+  return pdfmake.createPdf({ ...definition, footer }, { fontLayoutCache }).getBuffer();
 }
