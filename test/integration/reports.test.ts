@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { inspections } from '../../apps/server/src/db/schema';
+import { waitForBlockedQueries } from '../support/databaseFaults';
 import { createTestOrganisation, type TestOrganisation } from '../support/factories';
 import { uploadInspection } from '../support/reportFixtures';
 import { createTestClock } from '../support/testClock';
 import { createTestServer, type TestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 const RANGE = { from: '2026-12-09', to: '2027-01-07' };
 
@@ -97,6 +101,49 @@ describe('GET /reports', () => {
     const { body } = await requestReport('/reports', { from: '1900-01-01', to: '9998-12-31' });
 
     expect(body.days).toMatchObject([{ date: '1969-12-31' }, { date: '2027-01-07' }]);
+  });
+
+  it('keeps its days equal to its total when an inspection commits between its queries', async () => {
+    const { db } = server.context;
+    const { id } = await addInspection();
+    const [row] = await db.select().from(inspections).where(eq(inspections.id, id));
+
+    const { pendingReply } = await db.transaction(async (transaction) => {
+      // Blocks the query by area alone, until the other queries have released their connections.
+      await transaction.execute(sql`lock table areas`);
+      await transaction.insert(inspections).values({ ...row, id: randomUUID() });
+      const pendingReply = requestReport('/reports');
+      await waitForBlockedQueries(db, 1);
+      await waitUntil(() => db.$client.totalCount - db.$client.idleCount === 2);
+      return { pendingReply };
+    });
+
+    expect((await pendingReply).body).toMatchObject({
+      inspectionCount: 2,
+      days: [{ inspectionCount: 2 }],
+    });
+  });
+});
+
+describe('GET /reports/last-inspected', () => {
+  it('gives the latest matching inspection of each area of the site, up to the day `to`', async () => {
+    const { site, area, template } = organisation;
+    const otherSite = await organisation.createSite();
+    const lastInspectedAt = '2025-05-01T12:00:00.000Z';
+    const submittedAt = '2025-06-01T12:00:00Z';
+    await addInspection({ submittedAt: '2024-01-01T12:00:00Z' });
+    await addInspection({ submittedAt: lastInspectedAt });
+    await addInspection({ submittedAt, template: await organisation.createTemplate() });
+    await addInspection({
+      submittedAt,
+      area: await organisation.createArea({ siteId: otherSite.id }),
+    });
+    await addInspection();
+
+    const query = { siteId: site.id, templateId: template.id, to: '2027-01-06' };
+    const { body } = await requestReport('/reports/last-inspected', query);
+
+    expect(body).toEqual({ areas: [{ areaId: area.id, lastInspectedAt }] });
   });
 });
 

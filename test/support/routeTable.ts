@@ -60,6 +60,11 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   'GET /inspections/:id/pdf': { roles: SUPERVISORS, outsiderStatus: 404, record: 'inspection' },
   'GET /reports': { roles: SUPERVISORS, outsiderStatus: 200, getQuery: getDateRange },
   'GET /reports/failing-items': { roles: SUPERVISORS, outsiderStatus: 200, getQuery: getDateRange },
+  'GET /reports/last-inspected': {
+    roles: SUPERVISORS,
+    outsiderStatus: 200,
+    getQuery: ({ site, today }) => ({ siteId: site.id, to: today }),
+  },
   'GET /reports/export': { roles: SUPERVISORS, outsiderStatus: 200, getQuery: getDateRange },
 
   'PUT /admin/organisation': {

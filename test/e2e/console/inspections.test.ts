@@ -7,14 +7,15 @@ test('pages and filters inspections, and returns to the same page', async ({
   uploader,
 }) => {
   const area = await organisation.createArea({ siteId: organisation.site.id, name: 'Kitchen' });
-  await uploader.uploadInspection({ area, ratings: [1, 1], ageDays: 100 });
+  const results = [{ itemId: organisation.template.items[0].id, rating: 1 }];
+  await uploader.uploadInspection({ area, results, ageDays: 100 });
   await Promise.all(Array.from({ length: 50 }, () => uploader.uploadInspection()));
   const page = await openConsole(organisation.supervisor, '/inspections?band=x&cursor=x&areaId=1');
   const rows = getBodyRows(page, 'Inspections');
 
   await expect(rows).toHaveCount(50);
   await page.getByRole('button', { name: 'Next page' }).click();
-  await expect(rows).toHaveText([/Kitchen.*20\.0Fail/]);
+  await expect(rows).toHaveText([/Kitchen.*20\.0Fail1 of 2 rated/]);
   await expectAccessible(page);
 
   await rows.click();

@@ -34,7 +34,8 @@ test('shows which site is slipping, why, and the records behind each figure', as
   const site = await organisation.createSite({ name: 'Harbour' });
   const kitchen = await organisation.createArea({ siteId: site.id, name: 'Kitchen' });
   const lobby = await organisation.createArea({ siteId: site.id, name: 'Lobby' });
-  await organisation.createArea({ siteId: site.id, name: 'Attic' });
+  const attic = await organisation.createArea({ siteId: site.id, name: 'Attic' });
+  await uploader.uploadInspection({ area: attic, submittedAt: '2020-03-10T12:00:00Z' });
   await organisation.createSite({ name: 'Depot' });
   await uploader.uploadInspection({ area: kitchen, ratings: [5, 4], ageDays: 40 });
   await uploader.uploadInspection({ area: kitchen, ratings: [5, 1], ageDays: 3 });
@@ -58,7 +59,7 @@ test('shows which site is slipping, why, and the records behind each figure', as
     /Harbour.*70\.0/,
     /Kitchen.*60\.0/,
     /Lobby.*80\.0/,
-    /Attic.*Not inspected/,
+    /Attic.*Not inspected.*10 Mar 2020/,
     /Test site.*100\.0/,
     /Depot.*Not inspected/,
   ]);
@@ -161,7 +162,14 @@ test('pages and searches many sites, and prints them all', async ({
   expect(pageCount).toBeGreaterThan(1);
   expect(text.match(/Dépôt \d+/g)).toHaveLength(20);
   expect(text).toContain('Test organisation · All sites · All templates');
+  expect(text).toMatch(/Printed \d+ \w+ \d{4}/);
   expect(text).not.toMatch(/Sign out|Export CSV/);
+
+  await page.getByRole('searchbox', { name: 'Find a site' }).fill('test');
+  await rows.getByRole('link', { name: '100.0' }).click();
+  await expect(getBodyRows(page, 'Inspections')).toHaveCount(1);
+  await page.goBack();
+  await expect(rows).toHaveText([/Test site/]);
 
   await getSelect(page, 'Site').fill('test');
   await expect(page.getByRole('option')).toHaveText(['Test site']);

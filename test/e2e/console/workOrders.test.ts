@@ -53,7 +53,7 @@ test('filters work orders', async ({ openConsole, server, organisation, uploader
   }
 });
 
-test('reassigns an order and moves its due time from the escalation e-mail', async ({
+test('reassigns, reschedules and cancels an order from the escalation e-mail', async ({
   openConsole,
   server,
   waitForEmail,
@@ -92,6 +92,13 @@ test('reassigns an order and moves its due time from the escalation e-mail', asy
     dueAt: '2099-01-02T00:30:00.000Z',
     escalationLevel: 0,
   });
+
+  await selectOption(page, 'Priority', 'Low');
+  await clickButton(page, 'Save changes');
+  await expect(getHistory(page).last()).toContainText('Priority set to Low');
+  await clickButton(page, 'Cancel work order');
+  await clickButton(page.getByRole('dialog'), 'Cancel work order');
+  await expect(getHistory(page).last()).toContainText('Cancelled');
 });
 
 test('takes an order through each status, and updates the list', async ({

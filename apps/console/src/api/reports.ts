@@ -1,4 +1,10 @@
-import type { FailingItemsReply, ReportQuery, ReportReply } from '@tallywalk/core';
+import type {
+  FailingItemsReply,
+  LastInspectedQuery,
+  LastInspectedReply,
+  ReportQuery,
+  ReportReply,
+} from '@tallywalk/core';
 import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 import { requestJson } from './client';
 
@@ -20,5 +26,13 @@ export function createFailingItemsQuery(query: ReportQuery) {
     queryFn: ({ signal }) =>
       requestJson<FailingItemsReply>('/reports/failing-items', { query, signal }),
     placeholderData: keepPreviousData,
+  });
+}
+
+export function createLastInspectedQuery(query: LastInspectedQuery) {
+  return queryOptions({
+    queryKey: ['reports', 'lastInspected', query],
+    queryFn: ({ signal }) =>
+      requestJson<LastInspectedReply>('/reports/last-inspected', { query, signal }),
   });
 }

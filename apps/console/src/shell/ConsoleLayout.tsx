@@ -10,6 +10,7 @@ import { Logo } from '../components/Logo';
 import { QueryContent } from '../components/QueryContent';
 import { FailedEmailBanner } from '../pages/setup';
 import classes from './ConsoleLayout.module.css';
+import { PrintTime } from './PrintTime';
 import { Sidebar } from './Sidebar';
 
 export function ConsoleLayout() {
@@ -60,6 +61,7 @@ export function ConsoleLayout() {
           {(setupData) => (
             <SetupDataContext value={setupData}>
               {hasPermission(user.role, 'manageSetup') && <FailedEmailBanner />}
+              <PrintTime />
               <Outlet />
             </SetupDataContext>
           )}

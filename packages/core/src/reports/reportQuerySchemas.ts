@@ -33,6 +33,13 @@ export const failingItemsQuerySchema = reportQuerySchema.safeExtend({
   limit: limitParameterSchema,
 });
 
+export const lastInspectedQuerySchema = z.object({
+  siteId: idSchema,
+  to: dateSchema,
+  templateId: idParameterSchema,
+});
+export type LastInspectedQuery = z.infer<typeof lastInspectedQuerySchema>;
+
 export const inspectionFilterSchema = z
   .object({
     from: createParameterSchema(dateSchema),

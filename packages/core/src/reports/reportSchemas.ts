@@ -43,6 +43,12 @@ export const reportReplySchema = reportSchema.extend({
 });
 export type ReportReply = z.infer<typeof reportReplySchema>;
 
+/** Omits areas with no inspection up to the end of the day `to`. */
+export const lastInspectedReplySchema = z.object({
+  areas: z.array(areaReportSchema.pick({ areaId: true, lastInspectedAt: true })),
+});
+export type LastInspectedReply = z.infer<typeof lastInspectedReplySchema>;
+
 const failingItemSchema = z.object({
   templateId: z.string(),
   templateName: z.string(),
@@ -58,7 +64,11 @@ export type FailingItem = z.infer<typeof failingItemSchema>;
 export const failingItemsReplySchema = z.object({ items: z.array(failingItemSchema) });
 export type FailingItemsReply = z.infer<typeof failingItemsReplySchema>;
 
-const inspectionListEntrySchema = inspectionSummarySchema.extend({ failingItemCount: z.number() });
+const inspectionListEntrySchema = inspectionSummarySchema.extend({
+  itemCount: z.number(),
+  answeredCount: z.number(),
+  failingItemCount: z.number(),
+});
 export type InspectionListEntry = z.infer<typeof inspectionListEntrySchema>;
 
 export const inspectionListReplySchema = z.object({

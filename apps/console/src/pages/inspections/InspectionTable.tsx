@@ -1,5 +1,10 @@
 import { Group, Text } from '@mantine/core';
-import { formatRelativeTime, formatScore, type InspectionListEntry } from '@tallywalk/core';
+import {
+  formatProgress,
+  formatRelativeTime,
+  formatScore,
+  type InspectionListEntry,
+} from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { StatusChip } from '../../components/StatusChip';
@@ -54,13 +59,18 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
       header: 'Score',
       align: 'right',
       width: '15%',
-      renderCell: ({ scorePercent, passed }) => (
-        <Group justify="flex-end" gap="xs" wrap="nowrap">
-          <Text fw={700}>{formatScore(scorePercent)}</Text>
-          <Group w="4rem">
-            <BandChip passed={passed} />
+      renderCell: ({ scorePercent, passed, answeredCount, itemCount }) => (
+        <>
+          <Group justify="flex-end" gap="xs" wrap="nowrap">
+            <Text fw={700}>{formatScore(scorePercent)}</Text>
+            <Group w="4rem">
+              <BandChip passed={passed} />
+            </Group>
           </Group>
-        </Group>
+          {answeredCount < itemCount && (
+            <CellDetail>{formatProgress(answeredCount, itemCount)}</CellDetail>
+          )}
+        </>
       ),
     },
   ];

@@ -40,6 +40,7 @@ export function ReportsPage() {
   const failingItemsQuery = useQuery(createFailingItemsQuery(query));
   const countsQuery = useQuery(createWorkOrderCountsQuery({ siteId }));
   const counts = countsQuery.data;
+  const filterKey = JSON.stringify(filters);
 
   if (sites.length === 0) return <NoSitesPage />;
   return (
@@ -94,7 +95,12 @@ export function ReportsPage() {
                   <TrendCard report={report} range={report.query} filters={filters} />
                 </SplitLayout>
                 <SplitLayout>
-                  <SitesCard sites={report.sites} filters={filters} counts={counts} />
+                  <SitesCard
+                    key={filterKey}
+                    sites={report.sites}
+                    filters={filters}
+                    counts={counts}
+                  />
                   <FailingItemsCard query={failingItemsQuery} filters={filters} />
                 </SplitLayout>
               </>
@@ -108,7 +114,12 @@ export function ReportsPage() {
                   />
                 </SectionCard>
                 {report.sites.length > 0 && (
-                  <SitesCard sites={report.sites} filters={filters} counts={counts} />
+                  <SitesCard
+                    key={filterKey}
+                    sites={report.sites}
+                    filters={filters}
+                    counts={counts}
+                  />
                 )}
               </>
             )}

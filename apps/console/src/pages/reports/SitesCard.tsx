@@ -14,6 +14,7 @@ import type { SiteFigures } from './siteAnalysis';
 import { SitesTable } from './SitesTable';
 
 const PAGE_SIZE = 12;
+const INITIAL_VIEW = { search: '', isUninspectedOnly: false, pageIndex: 0 };
 
 interface SitesCardProps {
   sites: SiteFigures[];
@@ -23,9 +24,16 @@ interface SitesCardProps {
 
 export function SitesCard({ sites, filters, counts }: SitesCardProps) {
   const isPrinting = useIsPrinting();
-  const [search, setSearch] = useState('');
-  const [isUninspectedOnly, setIsUninspectedOnly] = useState(false);
-  const [pageIndex, setPageIndex] = useHistoryState('sitePageIndex', 0);
+  const [savedView, saveView] = useHistoryState('sitesView', INITIAL_VIEW);
+  // History state updates asynchronously, so the inputs are controlled by a local copy.
+  const [view, setView] = useState(savedView);
+  const { search, isUninspectedOnly } = view;
+
+  function updateView(changes: Partial<typeof view>) {
+    const nextView = { ...view, pageIndex: 0, ...changes };
+    setView(nextView);
+    saveView(nextView);
+  }
 
   const hasControls = sites.length > PAGE_SIZE;
   const uninspectedSites = sites.filter((site) => site.inspectionCount === 0);
@@ -33,7 +41,9 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
   const matchingSites = (isUninspectedOnly ? uninspectedSites : sites).filter(
     (site) => !searchText || normaliseSearchText(site.name).includes(searchText),
   );
-  const page = getPage(matchingSites, PAGE_SIZE, pageIndex, setPageIndex);
+  const page = getPage(matchingSites, PAGE_SIZE, view.pageIndex, (pageIndex) =>
+    updateView({ pageIndex }),
+  );
   const isPaged = hasControls && !isPrinting;
   const visibleSites = isPaged ? page.rows : sites;
 
@@ -43,10 +53,7 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
         label={`Not inspected (${uninspectedSites.length})`}
         mr="xs"
         checked={isUninspectedOnly}
-        onChange={(event) => {
-          setIsUninspectedOnly(event.currentTarget.checked);
-          if (pageIndex > 0) setPageIndex(0);
-        }}
+        onChange={(event) => updateView({ isUninspectedOnly: event.currentTarget.checked })}
       />
       <TextInput
         type="search"
@@ -56,10 +63,7 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
         flex="1 1 11rem"
         w="11rem"
         value={search}
-        onChange={(event) => {
-          setSearch(event.currentTarget.value);
-          if (pageIndex > 0) setPageIndex(0);
-        }}
+        onChange={(event) => updateView({ search: event.currentTarget.value })}
       />
     </>
   );

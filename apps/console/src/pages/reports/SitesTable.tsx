@@ -1,6 +1,6 @@
 import { Anchor, UnstyledButton } from '@mantine/core';
 import { mdiChevronDown, mdiChevronRight } from '@mdi/js';
-import { formatCount, formatRelativeDay, type WorkOrderCountsReply } from '@tallywalk/core';
+import { formatCount, type WorkOrderCountsReply } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { CellDetail, DataTable } from '../../components/DataTable';
 import { formatNumber } from '../../components/formatNumber';
@@ -10,6 +10,7 @@ import type { ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useNowMs } from '../../hooks/useNowMs';
+import { LastInspectedDay } from './LastInspectedDay';
 import { listSiteAreas, type SiteFigures } from './siteAnalysis';
 import { createFigureColumns, type LocationRow } from './siteColumns';
 import classes from './SitesTable.module.css';
@@ -24,7 +25,7 @@ interface SitesTableProps {
 }
 
 export function SitesTable({ sites, filters, counts }: SitesTableProps) {
-  const { organisation, areasBySiteId } = useSetupData();
+  const { areasBySiteId } = useSetupData();
   const nowMs = useNowMs();
   const [areaLimits, setAreaLimits] = useHistoryState<Record<string, number>>('areaLimits', {});
   const overdueCountBySiteId = new Map(
@@ -68,9 +69,15 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
             {site.name}
           </UnstyledButton>
         )}
-        {inspectionCount > 0 && (
-          <CellDetail hiddenFrom="sm">{formatCount(inspectionCount, 'inspection')}</CellDetail>
-        )}
+        <CellDetail hiddenFrom="sm">
+          {inspectionCount > 0 ? (
+            formatCount(inspectionCount, 'inspection')
+          ) : (
+            <>
+              Latest: <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />
+            </>
+          )}
+        </CellDetail>
         {overdueCount > 0 && (
           <CellDetail hiddenFrom="md">
             <TextLink to={getWorkOrdersUrl({ siteId: site.siteId, overdue: true })} c="orange">
@@ -91,13 +98,12 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
     );
   }
 
-  const formatDay = (time: string) => formatRelativeDay(time, nowMs, organisation.timeZone);
   return (
     <DataTable
       label="By site and area"
       columns={[
         { header: 'Site', width: '100%', renderCell: renderName },
-        ...createFigureColumns(filters, formatDay),
+        ...createFigureColumns(filters, nowMs),
       ]}
       rows={sites.flatMap(listRows)}
       getRowKey={({ site, area }) => `${site.siteId}/${area?.areaId}`}

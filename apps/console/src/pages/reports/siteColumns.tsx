@@ -7,6 +7,7 @@ import { TextLink } from '../../components/TextLink';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from './figureFormatting';
+import { LastInspectedDay } from './LastInspectedDay';
 import { type AreaFigures, calculateChange, type SiteFigures } from './siteAnalysis';
 import classes from './SitesTable.module.css';
 
@@ -65,10 +66,7 @@ function renderOverdueCount({ site, overdueCount }: LocationRow) {
   );
 }
 
-export function createFigureColumns(
-  filters: ReportFilters,
-  formatDay: (time: string) => string,
-): Column<LocationRow>[] {
+export function createFigureColumns(filters: ReportFilters, nowMs: number): Column<LocationRow>[] {
   return [
     { header: 'Average', align: 'right', renderCell: (row) => renderAverage(row, filters) },
     { header: 'Change', align: 'right', visibleFrom: 'sm', renderCell: renderChange },
@@ -88,10 +86,9 @@ export function createFigureColumns(
       header: 'Latest',
       align: 'right',
       visibleFrom: 'sm',
-      renderCell: ({ site, area }) => {
-        const { lastInspectedAt } = area ?? site;
-        return lastInspectedAt ? formatDay(lastInspectedAt) : NO_VALUE;
-      },
+      renderCell: ({ site, area }) => (
+        <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />
+      ),
     },
     { header: 'Overdue', align: 'right', visibleFrom: 'md', renderCell: renderOverdueCount },
   ];

@@ -6,6 +6,11 @@ import { inspections } from '../../db/schema';
 import { summaryColumns, toInspectionSummary } from '../inspections/inspectionQueries';
 import { matchInspections, type ReportScope } from './inspectionFilters';
 
+const ITEM_COUNT = sql<number>`(
+  select jsonb_array_length(items) from template_versions
+  where (org_id, template_id, version)
+    = (inspections.org_id, inspections.template_id, inspections.template_version))`;
+
 export async function listInspections(
   db: Queryable,
   scope: ReportScope,
@@ -15,6 +20,8 @@ export async function listInspections(
   const rows = await db
     .select({
       ...summaryColumns,
+      itemCount: ITEM_COUNT,
+      answeredCount: inspections.answeredCount,
       failingItemCount: sql<number>`cardinality(${inspections.failingItemIds})`,
     })
     .from(inspections)
@@ -30,6 +37,8 @@ export async function listInspections(
   return {
     inspections: pageRows.map((row) => ({
       ...toInspectionSummary(row),
+      itemCount: row.itemCount,
+      answeredCount: row.answeredCount,
       failingItemCount: row.failingItemCount,
     })),
     nextCursor,

@@ -8,6 +8,8 @@ import {
   type AreaTotals,
   type DayTotals,
   type InspectionTotals,
+  type LastInspectedQuery,
+  type LastInspectedReply,
   type ReportQuery,
   type ReportReply,
 } from '@tallywalk/core';
@@ -20,14 +22,15 @@ const TOTALS = sql`
   count(*)::int as "inspectionCount",
   sum(score_tenths)::float8 as "scoreTenthsSum",
   (count(*) filter (where passed))::int as "passedCount"`;
+const LAST_INSPECTED_AT = sql`
+  to_char(max(submitted_at), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastInspectedAt"`;
 
 async function loadAreaTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
   // Plain SQL, because the query builder takes longer to map 10,000 rows than this query takes to run.
   const { rows } = await db.execute<AreaTotals>(sql`
     select totals.*, areas.site_id as "siteId", areas.name
     from (
-      select area_id as "areaId", ${TOTALS},
-        to_char(max(submitted_at), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastInspectedAt"
+      select area_id as "areaId", ${TOTALS}, ${LAST_INSPECTED_AT}
       from inspections where ${matchInspections(scope, query)} group by 1
     ) as totals
     join areas on areas.org_id = ${scope.orgId} and areas.id = "areaId"`);
@@ -44,6 +47,27 @@ async function loadDayTotals(db: Queryable, scope: ReportScope, query: ReportQue
     select (submitted_at + ${offset})::date - date 'epoch' as "epochDay", ${TOTALS}
     from inspections where ${matchInspections(scope, query)} group by 1`);
   return rows;
+}
+
+/**
+ * Runs both queries in parallel, which is faster than one statement but takes two snapshots.
+ * Inspections are only ever inserted, so equal counts prove that both saw the same rows.
+ */
+async function loadRangeTotals(db: Database, scope: ReportScope, query: ReportQuery) {
+  const [areaTotals, dayTotals] = await Promise.all([
+    loadAreaTotals(db, scope, query),
+    loadDayTotals(db, scope, query),
+  ]);
+  if (sumTotals(areaTotals).inspectionCount === sumTotals(dayTotals).inspectionCount) {
+    return { areaTotals, dayTotals };
+  }
+  return db.transaction(
+    async (transaction) => ({
+      areaTotals: await loadAreaTotals(transaction, scope, query),
+      dayTotals: await loadDayTotals(transaction, scope, query),
+    }),
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
 }
 
 async function loadSiteTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
@@ -82,9 +106,8 @@ export async function loadReport(
   query: ReportQuery,
 ): Promise<ReportReply> {
   const previousRange = getPreviousDateRange(query);
-  const [areaTotals, dayTotals, previousTotals, reportSites] = await Promise.all([
-    loadAreaTotals(db, scope, query),
-    loadDayTotals(db, scope, query),
+  const [{ areaTotals, dayTotals }, previousTotals, reportSites] = await Promise.all([
+    loadRangeTotals(db, scope, query),
     loadSiteTotals(db, scope, { ...query, ...previousRange }),
     loadReportSites(db, scope, query),
   ]);
@@ -100,4 +123,16 @@ export async function loadReport(
     })),
     previous: { ...previousRange, ...calculateFigures(sumTotals(previousTotals)) },
   };
+}
+
+/** Separate from the report, because it scans the site's whole history. */
+export async function loadLastInspectedTimes(
+  db: Queryable,
+  scope: ReportScope,
+  query: LastInspectedQuery,
+): Promise<LastInspectedReply> {
+  const { rows } = await db.execute<LastInspectedReply['areas'][number]>(sql`
+    select area_id as "areaId", ${LAST_INSPECTED_AT}
+    from inspections where ${matchInspections(scope, query)} group by 1`);
+  return { areas: rows };
 }

@@ -3,6 +3,8 @@ import {
   failingItemsReplySchema,
   inspectionListQuerySchema,
   inspectionListReplySchema,
+  lastInspectedQuerySchema,
+  lastInspectedReplySchema,
   reportQuerySchema,
   reportReplySchema,
 } from '@tallywalk/core';
@@ -10,7 +12,7 @@ import type { App, AppContext } from '../../context';
 import { loadFailingItems } from './failingItemQueries';
 import { loadReportScope } from './inspectionFilters';
 import { listInspections } from './inspectionList';
-import { loadReport } from './reportQueries';
+import { loadLastInspectedTimes, loadReport } from './reportQueries';
 
 const DEFAULT_FAILING_ITEM_COUNT = 10;
 const DEFAULT_PAGE_SIZE = 50;
@@ -44,6 +46,21 @@ export function registerReportRoutes(app: App, { db }: AppContext): void {
     async ({ user, query: { limit = DEFAULT_FAILING_ITEM_COUNT, ...query } }) => ({
       items: await loadFailingItems(db, await loadReportScope(db, user.orgId), query, limit),
     }),
+  );
+
+  app.get(
+    '/reports/last-inspected',
+    {
+      config: { access: 'useConsole' },
+      schema: {
+        tags: ['Reports'],
+        summary: 'Get the time at which each area of a site was last inspected',
+        querystring: lastInspectedQuerySchema,
+        response: { 200: lastInspectedReplySchema },
+      },
+    },
+    async ({ user, query }) =>
+      loadLastInspectedTimes(db, await loadReportScope(db, user.orgId), query),
   );
 
   app.get(

@@ -1,0 +1,32 @@
+import { formatRelativeDay } from '@tallywalk/core';
+import { useQuery } from '@tanstack/react-query';
+import { useSetupData } from '../../api/bootstrap';
+import { createLastInspectedQuery } from '../../api/reports';
+import type { ReportFilters } from '../../filters/inspectionFilters';
+import { resolveDateRange } from '../../filters/rangeFilter';
+import { NO_VALUE } from './figureFormatting';
+import type { AreaFigures, SiteFigures } from './siteAnalysis';
+
+interface LastInspectedDayProps {
+  site: SiteFigures;
+  area?: AreaFigures;
+  filters: ReportFilters;
+  nowMs: number;
+}
+
+/** The report omits areas with no inspection in the range; those of one site share a further call. */
+export function LastInspectedDay({ site, area, filters, nowMs }: LastInspectedDayProps) {
+  const { timeZone } = useSetupData().organisation;
+  const { to } = resolveDateRange(filters, nowMs, timeZone);
+  const reportedTime = (area ?? site).lastInspectedAt;
+  const needsQuery = !reportedTime && site.lastInspectedAt !== null;
+  const { data, isError } = useQuery({
+    ...createLastInspectedQuery({ siteId: site.siteId, to, templateId: filters.templateId }),
+    enabled: needsQuery,
+  });
+
+  if (needsQuery && !data) return isError ? 'Didn’t load' : '…';
+  const time =
+    reportedTime ?? data?.areas.find(({ areaId }) => areaId === area?.areaId)?.lastInspectedAt;
+  return time ? formatRelativeDay(time, nowMs, timeZone) : NO_VALUE;
+}
