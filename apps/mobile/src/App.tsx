@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './components/common/DoubleTapGuard';
 import { SnackbarProvider } from './components/common/SnackbarProvider';
 import { OverlayHost } from './components/dialogs/Overlay';
 import { AppContext, useSession } from './hooks/appContext';
@@ -32,9 +33,11 @@ export function App(props: AppProps) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <ErrorBoundary>
-            <RuntimeProviders {...props} />
-          </ErrorBoundary>
+          <DoubleTapGuard>
+            <ErrorBoundary>
+              <RuntimeProviders {...props} />
+            </ErrorBoundary>
+          </DoubleTapGuard>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
