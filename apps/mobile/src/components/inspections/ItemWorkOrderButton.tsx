@@ -1,11 +1,11 @@
 import { WORK_ORDER_STATUS_LABELS } from '@tallywalk/core';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useSession, useWorkOrders } from '../../hooks';
+import { useIsCompactWindow, useSession, useWorkOrders } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { InspectionItemReference } from '../../store/state';
-import { Button } from '../common/Button';
+import { Button, type ButtonProps } from '../common/Button';
 
-interface ItemWorkOrderButtonProps extends InspectionItemReference {
+interface ItemWorkOrderButtonProps extends InspectionItemReference, Pick<ButtonProps, 'style'> {
   itemLabel: string;
   isFailing: boolean;
 }
@@ -16,10 +16,12 @@ export function ItemWorkOrderButton({
   itemId,
   itemLabel,
   isFailing,
+  style,
 }: ItemWorkOrderButtonProps) {
   const navigation = useAppNavigation();
   const workOrder = useWorkOrders((state) => state.getItemWorkOrder(inspectionId, itemId));
   const isDeactivated = useSession((state) => state.isDeactivated);
+  const icon = useIsCompactWindow() ? undefined : 'wrench-outline';
 
   if (workOrder) {
     const label = INSPECTION_STRINGS.formatWorkOrderStatus(
@@ -28,7 +30,7 @@ export function ItemWorkOrderButton({
     return (
       <Button
         variant="inline"
-        icon="wrench-outline"
+        style={style}
         trailingIcon="chevron-right"
         label={label}
         accessibilityLabel={`${label}: ${itemLabel}`}
@@ -41,7 +43,8 @@ export function ItemWorkOrderButton({
     <Button
       variant="inline"
       tone="error"
-      icon="wrench-outline"
+      icon={icon}
+      style={style}
       label={INSPECTION_STRINGS.createWorkOrder}
       accessibilityLabel={INSPECTION_STRINGS.formatCreateWorkOrderLabel(itemLabel)}
       onPress={() => navigation.navigate('WorkOrderForm', { source: { inspectionId, itemId } })}

@@ -14,23 +14,37 @@ interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   isScrollable?: boolean;
   /** Buttons for the bar at the bottom. */
   actions?: ReactNode;
+  /** At the bottom, a banner that appears or disappears does not move the content. */
+  bannerPosition?: 'top' | 'bottom';
 }
 
 /** The layout of every inner screen. */
-export function Screen({ isScrollable = true, actions, children, ...headerProps }: ScreenProps) {
+export function Screen({
+  isScrollable = true,
+  actions,
+  bannerPosition = 'top',
+  children,
+  ...headerProps
+}: ScreenProps) {
   const isSignedIn = useContext(UserStoresContext) !== null;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const banner = isSignedIn && !isKeyboardVisible && (
+    <PinnedBarTheme>
+      <StatusBanner />
+    </PinnedBarTheme>
+  );
   return (
     <ScreenFrame statusBarStyle="auto">
       <PinnedBarTheme>
         <ScreenHeader {...headerProps} />
-        {isSignedIn && !isKeyboardVisible && <StatusBanner />}
       </PinnedBarTheme>
+      {bannerPosition === 'top' && banner}
       {isScrollable ? (
         <FormScrollView contentContainerStyle={styles.scrollContent}>{children}</FormScrollView>
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}
+      {bannerPosition === 'bottom' && banner}
       {actions ? <ActionBar>{actions}</ActionBar> : null}
     </ScreenFrame>
   );

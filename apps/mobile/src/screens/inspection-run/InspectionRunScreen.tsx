@@ -57,6 +57,7 @@ function DraftEditor({ initialDraft }: { initialDraft: Draft }) {
       subtitle={joinDetails(template.name, siteName)}
       headerAction={<DraftHeaderAction draftId={draftId} areaId={areaId} />}
       actions={!isKeyboardVisible && <RunActions draftId={draftId} onShowUnrated={showAllItems} />}
+      bannerPosition="bottom"
       isScrollable={false}
     >
       <PinnedBarTheme>

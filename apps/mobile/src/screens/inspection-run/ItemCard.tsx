@@ -1,10 +1,13 @@
 import { isFailingRating } from '@tallywalk/core';
 import { memo } from 'react';
-import { AppText, Card, Chip, ChipRow, ItemWorkOrderButton } from '../../components';
+import { View } from 'react-native';
+import { AppText, Card, Chip, ChipRow } from '../../components';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useDrafts } from '../../hooks';
-import { ItemAttachments } from './ItemAttachments';
+import { PinnedBarTheme, useTheme } from '../../theme';
+import { ItemActions } from './ItemActions';
 import { useStyles } from './itemCardStyles';
+import { NoteField } from './NoteField';
 import { RatingButtons, type DraftItemProps } from './RatingButtons';
 
 interface ItemCardProps extends DraftItemProps {
@@ -14,7 +17,10 @@ interface ItemCardProps extends DraftItemProps {
   isNarrow: boolean;
 }
 
-/** Subscribes to its own item's result, so a change renders this card and no other. */
+/**
+ * Subscribes to its own item's result, so a change renders this card and no other. A rating never
+ * changes its height, so the next card stays under the finger.
+ */
 export const ItemCard = memo(function ItemCard({
   draftId,
   item,
@@ -24,10 +30,12 @@ export const ItemCard = memo(function ItemCard({
   isNarrow,
 }: ItemCardProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const result = useDrafts((state) => state.draftById.get(draftId)?.resultByItemId[item.id]);
   if (!result) return null;
 
   const isFailing = isFailingRating(result.rating, item.maxRating, passThreshold);
+  const isNoteFullWidth = isLargeText || result.note !== '' || result.photoIds.length > 0;
   return (
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <AppText role="heading" aria-level={2} variant="label" style={styles.label}>
@@ -40,19 +48,17 @@ export const ItemCard = memo(function ItemCard({
       )}
       <RatingButtons draftId={draftId} item={item} result={result} isFailing={isFailing} />
       {/* Without the key, a recycled card would keep the focus and take text for another item. */}
-      <ItemAttachments
-        key={item.id}
-        draftId={draftId}
-        item={item}
-        note={result.note}
-        photoIds={result.photoIds}
-      />
-      <ItemWorkOrderButton
-        inspectionId={draftId}
-        itemId={item.id}
-        itemLabel={item.label}
-        isFailing={isFailing}
-      />
+      <View key={item.id} style={[styles.noteRow, isNoteFullWidth && styles.wrappedNoteRow]}>
+        <NoteField draftId={draftId} item={item} note={result.note} isFullWidth={isNoteFullWidth} />
+        <PinnedBarTheme>
+          <ItemActions
+            draftId={draftId}
+            item={item}
+            photoIds={result.photoIds}
+            isFailing={isFailing}
+          />
+        </PinnedBarTheme>
+      </View>
     </Card>
   );
 });

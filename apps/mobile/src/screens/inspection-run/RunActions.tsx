@@ -27,7 +27,7 @@ export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
   const hasScore = useDrafts((state) => !!state.draftById.get(draftId)?.progress.score);
   const hideErrorRef = useRef<() => void>(null);
 
-  // The first rating, or leaving the screen, makes a submit error obsolete.
+  // The first rating makes a submit error obsolete.
   useEffect(() => () => hideErrorRef.current?.(), [hasScore]);
 
   function showSubmitError(errorCode: keyof typeof RUN_STRINGS.submitErrors) {

@@ -1,0 +1,47 @@
+import { LIMITS } from '@tallywalk/core';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { CameraButton, ItemWorkOrderButton, PhotoThumbnails } from '../../components';
+import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
+import { useUserStores } from '../../hooks';
+import { MIN_TARGET_SIZE } from '../../theme';
+import { useStyles } from './itemCardStyles';
+import type { DraftItemProps } from './RatingButtons';
+
+interface ItemActionsProps extends DraftItemProps {
+  photoIds: readonly string[];
+  isFailing: boolean;
+}
+
+/** An item's work order button, photos and camera button, in a row of constant height. */
+export const ItemActions = memo(function ItemActions({
+  draftId,
+  item,
+  photoIds,
+  isFailing,
+}: ItemActionsProps) {
+  const styles = useStyles();
+  const { addPhoto, removePhoto } = useUserStores().drafts.getState();
+  return (
+    <View style={styles.actions}>
+      <ItemWorkOrderButton
+        inspectionId={draftId}
+        itemId={item.id}
+        itemLabel={item.label}
+        isFailing={isFailing}
+        style={styles.workOrderButton}
+      />
+      <PhotoThumbnails
+        photoIds={photoIds}
+        size={MIN_TARGET_SIZE}
+        onRemove={(photoId) => removePhoto(draftId, item.id, photoId)}
+      />
+      {photoIds.length < LIMITS.itemPhotoCount && (
+        <CameraButton
+          accessibilityLabel={RUN_STRINGS.formatCameraLabel(item.label)}
+          capturePhoto={() => addPhoto(draftId, item.id)}
+        />
+      )}
+    </View>
+  );
+});
