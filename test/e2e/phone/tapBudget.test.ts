@@ -56,6 +56,7 @@ test('submits 20 items offline in 7 taps, then in 4, 6 and 5', async ({ openPhon
   });
   const nextAreaVisit = await countTaps(async () => {
     await getButton(phone, 'Next area here').tap();
+    await expect(getButton(phone, /inspected/i)).toHaveText([/^Lobby/, /^Test area.*today/]);
     await getRow(phone, nextArea.name).tap();
     await submitWithFullMarks(20, '100.0');
   });

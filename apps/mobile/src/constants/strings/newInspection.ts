@@ -3,7 +3,6 @@ import { INSPECTION_STRINGS } from './inspections';
 
 export const PICKER_STRINGS = {
   site: {
-    name: 'Site',
     step: 'Step 1 of 3: choose a site',
     search: 'Search sites',
     others: 'Other sites',
@@ -11,7 +10,6 @@ export const PICKER_STRINGS = {
     noMatch: 'No site matches. Check the spelling, or try fewer letters.',
   },
   area: {
-    name: 'Area',
     step: 'Step 2 of 3: choose an area',
     search: 'Search areas',
     others: 'Other areas',
@@ -19,7 +17,6 @@ export const PICKER_STRINGS = {
     noMatch: 'No area matches. Try part of its name or its code.',
   },
   template: {
-    name: 'Template',
     step: 'Step 3 of 3: choose a template',
     search: 'Search templates',
     others: 'Other templates',
@@ -35,6 +32,7 @@ export const NEW_INSPECTION_STRINGS = {
   nextAreaTitle: 'Next area',
   changeTemplateTitle: 'Change template',
   recent: 'Recent',
+  doneToday: 'Done today',
   clearSearch: 'Clear search',
   notInspected: 'Not inspected yet',
   formatInspected: (daysAgo: string) => `Inspected ${lowerFirst(daysAgo)}`,

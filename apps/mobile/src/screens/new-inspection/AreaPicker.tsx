@@ -1,4 +1,4 @@
-import { formatDaysAgo, type Area } from '@tallywalk/core';
+import { formatDaysAgo, getCalendarDay, getDayStartMs, type Area } from '@tallywalk/core';
 import { memo, useCallback } from 'react';
 import { ListRow, ScoreChip } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
@@ -8,18 +8,35 @@ import { SearchPicker } from './SearchPicker';
 
 type PickArea = (areaId: string) => void;
 
-export function AreaPicker({ siteId, onPick }: { siteId: string; onPick: PickArea }) {
+interface AreaPickerProps {
+  siteId: string;
+  /** Lists the areas that were inspected today last, so that the next one is at the top. */
+  isOnRound: boolean;
+  onPick: PickArea;
+}
+
+export function AreaPicker({ siteId, isOnRound, onPick }: AreaPickerProps) {
+  const { nowMs, timeZone } = useCurrentTime();
+  const getLastInspection = useInspections((state) => state.getLastInspection);
   const searchAreas = useSetup((state) => state.searchAreas);
   const getRecentAreaIds = useInspections((state) => state.getRecentAreaIds);
   const searchSiteAreas = useCallback(
     (query: string) => searchAreas(siteId, query),
     [searchAreas, siteId],
   );
+  const dayStartMs = getDayStartMs(getCalendarDay(nowMs, timeZone), timeZone);
+
+  function isInspectedToday(area: Area) {
+    const lastInspection = getLastInspection(area.id);
+    return lastInspection !== null && Date.parse(lastInspection.submittedAt) >= dayStartMs;
+  }
+
   return (
     <SearchPicker
       kind="area"
       searchEntries={searchSiteAreas}
       recentIds={getRecentAreaIds(siteId)}
+      isDone={isOnRound ? isInspectedToday : undefined}
       onPick={onPick}
       renderEntry={(area) => <AreaRow area={area} onPick={onPick} />}
     />

@@ -42,7 +42,13 @@ export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspe
   function renderPicker() {
     if (!siteId) return <SitePicker onPick={(id) => openNextStep({ siteId: id })} />;
     if (!areaId) {
-      return <AreaPicker siteId={siteId} onPick={(id) => pickLocation({ siteId, areaId: id })} />;
+      return (
+        <AreaPicker
+          siteId={siteId}
+          isOnRound={previousTemplateId !== undefined}
+          onPick={(id) => pickLocation({ siteId, areaId: id })}
+        />
+      );
     }
     return (
       <TemplatePicker

@@ -16,13 +16,15 @@ import {
 } from '../../constants/strings/newInspection';
 import { PinnedBarTheme } from '../../theme';
 import { useStyles } from './newInspectionStyles';
-import { listRecentFirst } from './pickerRows';
+import { createPickerRows } from './pickerRows';
 import { ResultList } from './ResultList';
 
 interface SearchPickerProps<Entry> {
   kind: PickerKind;
   searchEntries: (query: string) => readonly Entry[];
   recentIds: readonly string[];
+  /** Matching entries are listed last while the query is empty. */
+  isDone?: (entry: Entry) => boolean;
   renderEntry: (entry: Entry) => ReactElement;
   /** Called when the keyboard's search key is pressed with exactly one match. */
   onPick: (id: string) => void;
@@ -32,6 +34,7 @@ export function SearchPicker<Entry extends { id: string }>({
   kind,
   searchEntries,
   recentIds,
+  isDone,
   renderEntry,
   onPick,
 }: SearchPickerProps<Entry>) {
@@ -41,8 +44,8 @@ export function SearchPicker<Entry extends { id: string }>({
   const [isFocused, setIsFocused] = useState(false);
   const matches = useMemo(() => searchEntries(query), [searchEntries, query]);
   const rows = useMemo(
-    () => (query ? matches : listRecentFirst(matches, recentIds, kind)),
-    [query, matches, recentIds, kind],
+    () => (query ? matches : createPickerRows(matches, recentIds, kind, isDone)),
+    [query, matches, recentIds, kind, isDone],
   );
 
   return (

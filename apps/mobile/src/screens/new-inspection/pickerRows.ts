@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import {
   NEW_INSPECTION_STRINGS,
   PICKER_STRINGS,
@@ -5,9 +6,9 @@ import {
 } from '../../constants/strings/newInspection';
 
 /** A string is a section heading. */
-export type PickerRow<Entry> = Entry | string;
+type PickerRow<Entry> = Entry | string;
 
-export function listRecentFirst<Entry extends { id: string }>(
+function listRecentFirst<Entry extends { id: string }>(
   entries: readonly Entry[],
   recentIds: readonly string[],
   kind: PickerKind,
@@ -22,4 +23,17 @@ export function listRecentFirst<Entry extends { id: string }>(
     PICKER_STRINGS[kind].others,
     ...otherEntries,
   ];
+}
+
+/** Lists the recent entries first, and those that match `isDone` last. */
+export function createPickerRows<Entry extends { id: string }>(
+  entries: readonly Entry[],
+  recentIds: readonly string[],
+  kind: PickerKind,
+  isDone: (entry: Entry) => boolean = () => false,
+): readonly PickerRow<Entry>[] {
+  const [doneEntries, remainingEntries] = partition(entries, isDone);
+  const rows = listRecentFirst(remainingEntries, recentIds, kind);
+  if (doneEntries.length === 0) return rows;
+  return [...rows, NEW_INSPECTION_STRINGS.doneToday, ...doneEntries];
 }
