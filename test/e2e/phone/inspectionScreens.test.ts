@@ -104,6 +104,7 @@ test('finds an area by name or code, and shows the result of its last visit', as
   }
   await searchField.press('Enter');
   await getRow(phone, organisation.template.name).tap();
+  await expect(phone.getByRole('heading', { name: 'Staff Café · B.02' })).toBeVisible();
   await expect(getVisibleText(phone, 'Failed at the last visit')).toHaveCount(1);
   await expect(getVisibleText(phone, '2. Item 2').locator('..')).toContainText(
     'Failed at the last',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON_STRINGS } from '../../constants/strings/common';
@@ -6,10 +6,14 @@ import { useIsCompactWindow } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { CONTENT_COLUMN, createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { Touchable } from '../common/Touchable';
 
-/** A longer title uses the smaller variant, so that it fits its two lines. */
+/** A longer title uses the smaller variant. */
 const SINGLE_LINE_TITLE_LENGTHS = { compact: 15, regular: 24 };
+/** A title or subtitle over this multiple of that length is collapsed to one line until tapped. */
+const COLLAPSED_LENGTH_FACTOR = 4;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,6 +26,28 @@ export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProp
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
   const maxTitleLength = SINGLE_LINE_TITLE_LENGTHS[useIsCompactWindow() ? 'compact' : 'regular'];
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = (text = '') => text.length > COLLAPSED_LENGTH_FACTOR * maxTitleLength;
+  const getLineLimit = (text: string) => (isCollapsible(text) && !isExpanded ? 1 : undefined);
+
+  const titles = (
+    <View style={styles.titles}>
+      <AppText
+        role="heading"
+        variant={title.length > maxTitleLength ? 'heading' : 'title'}
+        color="primary"
+        numberOfLines={getLineLimit(title)}
+        ellipsizeMode="middle"
+      >
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" numberOfLines={getLineLimit(subtitle)}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.row}>
@@ -30,21 +56,18 @@ export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProp
           label={COMMON_STRINGS.back}
           onPress={() => navigation.goBack()}
         />
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            variant={title.length > maxTitleLength ? 'heading' : 'title'}
-            color="primary"
-            numberOfLines={2}
+        {isCollapsible(title) || isCollapsible(subtitle) ? (
+          <Touchable
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.expander}
           >
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
+            {titles}
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+          </Touchable>
+        ) : (
+          titles
+        )}
         {headerAction}
       </View>
     </View>
@@ -60,5 +83,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     padding: 4,
   },
+  expander: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1, paddingVertical: 4, paddingRight: 4 },
 }));
