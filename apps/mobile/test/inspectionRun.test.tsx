@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createFakeClock } from '../../../test/support/fakeClock';
 import { createFakeServer } from '../../../test/support/fakeServer';
 import { createMemoryDisk, createMemoryStorage } from '../../../test/support/memoryStorage';
@@ -29,12 +30,12 @@ async function signIn({ email, password }) {
 }
 
 /** Renders the whole app on the fake server, and goes to the run screen of a new draft. */
-async function openRunScreen(itemCount = 2) {
+async function openRunScreen({ itemCount = 2, areaName = 'Lobby' } = {}) {
   const clock = createFakeClock();
   const server = createFakeServer({ clock });
   const user = server.putUser();
-  const site = server.putSite();
-  const area = server.putArea({ siteId: site.id });
+  const site = server.putSite({ name: 'North Clinic' });
+  const area = server.putArea({ siteId: site.id, name: areaName });
   const template = server.putTemplate({ itemCount });
   const disk = createMemoryDisk();
   const onWrite = jest.fn();
@@ -56,7 +57,7 @@ async function openRunScreen(itemCount = 2) {
 }
 
 test('a rating on 500 items renders one card and writes one storage key', async () => {
-  const { onWrite, haptics } = await openRunScreen(500);
+  const { onWrite, haptics } = await openRunScreen({ itemCount: 500 });
 
   for (const label of ['Item 1, 5 of 5', 'Item 2, 1 of 5', 'Item 2, 3 of 5']) {
     await act(async () => {});
@@ -84,6 +85,36 @@ test('shows a failed write as "Not saved" until a retry succeeds', async () => {
   await pressText('Try again');
   expect(screen.getByText('Saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Item 1, 4 of 5')).toBeChecked();
+});
+
+test('shows a long area name in full after a tap on the header', async () => {
+  const areaName = 'Accessible washroom beside the lift '.repeat(3).trim();
+  await openRunScreen({ areaName });
+  expect(screen.getByText(areaName)).toHaveProp('numberOfLines', 1);
+  await pressText(areaName);
+  expect(screen.getByText(areaName).props.numberOfLines).toBeUndefined();
+});
+
+test('closes the keyboard when the list is dragged', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await openRunScreen();
+  dismissKeyboard.mockClear();
+  fireEvent(screen.getByText('1. Item 1'), 'scrollBeginDrag');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('hides an error when the screen that showed it closes', async () => {
+  const { disk } = await openRunScreen();
+  fireEvent.press(screen.getByLabelText('Back'));
+  for (const text of ['New inspection', 'North Clinic', 'Lobby']) await pressText(text);
+  disk.isFull = true;
+  await pressText(/^2 items/);
+  expect(screen.getByText(/^That wasn't saved/)).toBeOnTheScreen();
+
+  disk.isFull = false;
+  await pressText(/^2 items/);
+  await screen.findByText('1. Item 1');
+  expect(screen.queryByText(/^That wasn't saved/)).toBeNull();
 });
 
 test('keeps a draft through a render error and a locked keychain', async () => {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { CARD_GAP, SCREEN_MARGIN } from '../../theme';
 
 // Anchoring would keep a row in place when a filter or a new record changes the rows above it.
@@ -15,6 +15,7 @@ export function CardList<Row>(listProps: FlashListProps<Row> & { ref?: Ref<Flash
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       ItemSeparatorComponent={CardSeparator}
       maintainVisibleContentPosition={NO_ANCHORING}
       contentContainerStyle={styles.content}

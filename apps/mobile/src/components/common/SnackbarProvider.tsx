@@ -1,5 +1,12 @@
 import { RADII } from '@tallywalk/core';
-import { createContext, useCallback, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +15,6 @@ import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { CONTENT_COLUMN, PinnedBarTheme, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -16,7 +22,6 @@ const LONG_DURATION_MS = 7000;
 interface SnackbarRequest {
   message: string;
   tone?: 'error';
-  action?: { label: string; onPress: () => void };
 }
 
 /** Replaces the visible snackbar, and returns a function that hides the new one. */
@@ -24,8 +29,20 @@ type ShowSnackbar = (request: SnackbarRequest) => () => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
+/** An error concerns the calling component, so it is hidden when that component unmounts. */
 export function useSnackbar(): ShowSnackbar {
-  return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+  const showSnackbar = useRequiredContext(SnackbarContext, 'SnackbarProvider');
+  const hideErrorRef = useRef<() => void>(null);
+  useEffect(() => () => hideErrorRef.current?.(), []);
+
+  return useCallback(
+    (request) => {
+      const hideSnackbar = showSnackbar(request);
+      if (request.tone === 'error') hideErrorRef.current = hideSnackbar;
+      return hideSnackbar;
+    },
+    [showSnackbar],
+  );
 }
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
@@ -48,18 +65,13 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
   );
 }
 
-function TopSnackbar({
-  message,
-  tone,
-  action,
-  onDismiss,
-}: SnackbarRequest & { onDismiss: () => void }) {
+function TopSnackbar({ message, tone, onDismiss }: SnackbarRequest & { onDismiss: () => void }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <Snackbar
       visible
-      duration={action || tone ? LONG_DURATION_MS : SHORT_DURATION_MS}
+      duration={tone ? LONG_DURATION_MS : SHORT_DURATION_MS}
       onDismiss={onDismiss}
       wrapperStyle={[styles.wrapper, { top }]}
       style={[styles.snackbar, { backgroundColor: colors[tone ?? 'text'] }]}
@@ -69,19 +81,6 @@ function TopSnackbar({
         <AppText variant="label" color="surface" style={styles.message}>
           {message}
         </AppText>
-        {action && (
-          <Touchable
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-            style={styles.action}
-          >
-            <AppText variant="label" color="surface" style={styles.actionLabel}>
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
         <IconButton
           icon="close"
           label={COMMON_STRINGS.dismiss}
@@ -99,6 +98,4 @@ const styles = StyleSheet.create({
   content: { marginVertical: 2, marginLeft: 16, marginRight: 4 },
   row: { flexDirection: 'row', alignItems: 'center' },
   message: { flex: 1, paddingVertical: 8 },
-  action: { justifyContent: 'center', paddingHorizontal: 8 },
-  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -6,7 +6,6 @@ export const COMMON_STRINGS = {
   dismiss: 'Dismiss',
   loading: 'Loading',
   tryAgain: 'Try again',
-  undo: 'Undo',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   offline: "You're offline. Your work is saved on this phone.",
