@@ -61,28 +61,38 @@ function isLargeInspection({ outcomes }: InspectionView): boolean {
  * at a time, with layout on a worker thread that starts on demand.
  */
 export function createPdfRenderer({ db, logger }: Pick<AppContext, 'db' | 'logger'>): PdfRenderer {
-  const workerPool = new Piscina<PdfTask, Uint8Array>({
-    filename: new URL('./pdfWorker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 2,
-    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-    // The worker needs none of the parent's loaders.
-    execArgv: [],
-    resourceLimits: WORKER_HEAP_LIMITS,
-  });
-  workerPool.on('error', (error: Error) => logger.error({ err: error }, 'PDF worker failed'));
-  const enqueueSmallPdf = pLimit(1);
-  const enqueueLargePdf = pLimit(1);
   const pendingByKey = new Map<string, Promise<Buffer>>();
   let fonts: PdfFonts | undefined;
 
-  async function renderPdf(view: InspectionView): Promise<Buffer> {
-    fonts ??= await loadPdfFonts();
-    const images = await loadPdfImages(db, view);
-    const task = createPdfTask(createInspectionDocument(view), images, fonts);
-    const bytes = await workerPool.run(task, { signal: AbortSignal.timeout(LAYOUT_TIMEOUT_MS) });
-    return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  function createQueue(workerIdleTimeoutMs: number): PdfRenderer {
+    const workerPool = new Piscina<PdfTask, Uint8Array>({
+      filename: new URL('./pdfWorker.js', import.meta.url).href,
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: workerIdleTimeoutMs,
+      // The worker needs none of the parent's loaders.
+      execArgv: [],
+      resourceLimits: WORKER_HEAP_LIMITS,
+    });
+    workerPool.on('error', (error: Error) => logger.error({ err: error }, 'PDF worker failed'));
+    const runExclusively = pLimit(1);
+
+    async function renderPdf(view: InspectionView): Promise<Buffer> {
+      fonts ??= await loadPdfFonts();
+      const images = await loadPdfImages(db, view);
+      const task = createPdfTask(createInspectionDocument(view), images, fonts);
+      const bytes = await workerPool.run(task, { signal: AbortSignal.timeout(LAYOUT_TIMEOUT_MS) });
+      return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+    }
+
+    return {
+      renderInspection: (view) => runExclusively(renderPdf, view),
+      close: () => workerPool.destroy(),
+    };
   }
+  const smallQueue = createQueue(WORKER_IDLE_TIMEOUT_MS);
+  // Its worker ends after each PDF, which frees that PDF's memory at once.
+  const largeQueue = createQueue(0);
 
   return {
     // Concurrent requests for one inspection share a render, so one link cannot fill the queue.
@@ -96,12 +106,14 @@ export function createPdfRenderer({ db, logger }: Pick<AppContext, 'db' | 'logge
             `${MAX_PENDING_COUNT} PDFs are already queued; retry later`,
           );
         }
-        const enqueuePdf = isLargeInspection(view) ? enqueueLargePdf : enqueueSmallPdf;
-        pending = enqueuePdf(renderPdf, view).finally(() => pendingByKey.delete(key));
+        const queue = isLargeInspection(view) ? largeQueue : smallQueue;
+        pending = queue.renderInspection(view).finally(() => pendingByKey.delete(key));
         pendingByKey.set(key, pending);
       }
       return pending;
     },
-    close: () => workerPool.destroy(),
+    async close() {
+      await Promise.all([smallQueue.close(), largeQueue.close()]);
+    },
   };
 }
