@@ -1,9 +1,13 @@
+import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { afterAll, beforeAll, describe, expect, it, onTestFailed } from 'vitest';
 import { createEmail } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
 import { createServerBuild } from '../support/serverProcess';
 import { createTestDatabase } from '../support/testDatabase';
+import { waitUntil } from '../support/waitUntil';
 
 let database;
 let build;
@@ -34,6 +38,23 @@ describe('start', () => {
   it('migrates a new database from two processes at once, and leaves it empty', async () => {
     expect((await server.request('GET', '/health')).body).toEqual({ status: 'ok' });
     expect((await database.db.$client.query('select from organisations')).rowCount).toBe(0);
+  });
+
+  // Windows has no SIGTERM.
+  it.skipIf(process.platform === 'win32')('shuts down when npm alone gets SIGTERM', async () => {
+    const manifest = { type: 'module', scripts: { start: 'node dist/main.js' } };
+    await writeFile(join(build.directory, 'package.json'), JSON.stringify(manifest));
+    const npm = spawn('npm', ['start', '--no-update-notifier'], {
+      cwd: build.directory,
+      env: build.getEnvironment(environment),
+    });
+    let log = '';
+    npm.stdout.on('data', (chunk) => (log += chunk));
+    const [, serverPid] = await waitUntil(() => /"pid":(\d+).*listening at/.exec(log));
+    onTestFailed(() => process.kill(Number(serverPid)));
+
+    npm.kill('SIGTERM');
+    await expect.poll(() => log, { timeout: 20_000 }).toContain('"msg":"stopped"');
   });
 
   it.each([

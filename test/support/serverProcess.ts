@@ -72,6 +72,7 @@ export async function createServerBuild() {
   return {
     directory,
     smtpListener,
+    getEnvironment,
 
     startServer(environment: Environment) {
       const logPath = path.join(directory, `server-${serverStarts.length}.log`);
