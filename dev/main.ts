@@ -17,9 +17,11 @@ const SERVER_URL = `http://${HOST}:${PORTS.server}`;
 const PHONE_URL = `http://${HOST}:${PORTS.phone}`;
 const CONSOLE_DIRECTORY = join(ROOT_DIRECTORY, '.cache', 'console');
 
-async function startMailViewer(): Promise<void> {
-  const ports = { smtp: PORTS.smtp, web: PORTS.mailViewer };
-  await new MailDev({ ...ports, ip: HOST, webIp: HOST, silent: true }).start();
+/** Returns the URL of its SMTP listener, which has an ephemeral port. */
+async function startMailViewer(): Promise<string> {
+  const ports = { smtp: 0, web: PORTS.mailViewer };
+  const { smtp } = await new MailDev({ ...ports, ip: HOST, webIp: HOST, silent: true }).start();
+  return `smtp://${HOST}:${smtp.getPort()}`;
 }
 
 function printSummary(hasDemoLogins: boolean): void {
@@ -44,16 +46,16 @@ async function runDevEnvironment(): Promise<void> {
   const db = await openMigratedDatabase(databaseUrl, logger);
 
   console.log('Building the phone app and the console. The first start takes about a minute.');
-  const [hasDemoLogins] = await Promise.all([
+  const [hasDemoLogins, smtpUrl] = await Promise.all([
     loadDemoData(databaseUrl, Intl.DateTimeFormat().resolvedOptions().timeZone),
+    startMailViewer(),
     startPhoneBundler(PHONE_URL, SERVER_URL),
     startConsoleBundler(CONSOLE_DIRECTORY),
-    startMailViewer(),
   ]);
   await startDevServer({
     db,
     logger,
-    mailer: createSmtpMailer({ smtpUrl: `smtp://${HOST}:${PORTS.smtp}`, mailFrom: MAIL_FROM }),
+    mailer: createSmtpMailer({ smtpUrl, mailFrom: MAIL_FROM }),
     port: PORTS.server,
     consoleDirectory: CONSOLE_DIRECTORY,
     phoneOrigins: [PHONE_URL, `http://localhost:${PORTS.phone}`],

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { ConfigurationError } from '../apps/server/src/settings';
 
 export const HOST = '127.0.0.1';
-export const PORTS = { server: 3000, phone: 8081, mailViewer: 1080, smtp: 1025 };
+export const PORTS = { server: 3000, phone: 8081, mailViewer: 1080 };
 
 export async function assertPortsAreFree(): Promise<void> {
   for (const port of Object.values(PORTS)) {
