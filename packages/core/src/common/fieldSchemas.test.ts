@@ -16,6 +16,19 @@ describe('field schemas', () => {
     expect(nameSchema.safeParse(' \0\t').error.issues[0].message).toBe('Enter a name');
   });
 
+  it.each(['\u200b', ' \u200e\u2060\u00ad ', '\u3164\u0007\ud800'])(
+    'treats the invisible text %j as empty',
+    (text) => {
+      expect(nameSchema.safeParse(text).error.issues[0].message).toBe('Enter a name');
+      expect(noteSchema.parse(text)).toBe('');
+    },
+  );
+
+  it('keeps the joiners and variation selectors of visible text', () => {
+    const name = '👩\u200d🔧 ❤\ufe0f';
+    expect(nameSchema.parse(name)).toBe(name);
+  });
+
   it('normalises the letter case of ids and e-mail addresses', () => {
     const id = crypto.randomUUID();
     expect(idSchema.parse(id.toUpperCase())).toBe(id);
@@ -31,9 +44,12 @@ describe('field schemas', () => {
     expect(emailSchema.safeParse(email).error.issues).toHaveLength(1);
   });
 
-  it('converts a time with an offset to UTC', () => {
-    expect(timestampSchema.parse('2026-03-01T01:30:00+02:00')).toBe('2026-02-28T23:30:00.000Z');
-  });
+  it.each(['2026-03-01T01:30:00+02:00', '2026-03-01T01:30+02:00', '2026-02-28T23:30Z'])(
+    'converts %s to UTC',
+    (time) => {
+      expect(timestampSchema.parse(time)).toBe('2026-02-28T23:30:00.000Z');
+    },
+  );
 
   it.each(['2026-03-01T01:30:00', '2026-02-30T00:00:00Z', '0000-01-01T00:00:00Z'])(
     'rejects the time %s',

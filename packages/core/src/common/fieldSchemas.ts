@@ -6,10 +6,19 @@ import { cleanText } from './text';
 
 const MIN_TIMESTAMP_MS = Date.UTC(1900, 0, 1);
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
+const TIMESTAMP_MESSAGE = 'Must be an ISO 8601 time with an offset, like 2026-03-01T09:30:00+02:00';
+const TIME_WITHOUT_SECONDS = /T\d\d:\d\d(?=[Z+-])/;
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
 function isSupportedTime(text: string): boolean {
   const timeMs = Date.parse(text);
   return timeMs >= MIN_TIMESTAMP_MS && timeMs < MAX_TIMESTAMP_MS;
+}
+
+/** Text of invisible characters only, such as a pasted zero-width space, is empty. */
+function cleanFieldText(text: string): string {
+  const cleanedText = cleanText(text);
+  return VISIBLE_CHARACTER.test(cleanedText) ? cleanedText : '';
 }
 
 /** A UUID, normalised to lower case as PostgreSQL returns it. */
@@ -18,8 +27,10 @@ export const idSchema = z.guid('Must be a UUID').toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** An ISO 8601 time with an offset, normalised to UTC with milliseconds, which sorts as text. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true, abort: true, error: 'Must be an ISO 8601 time with an offset' })
+export const timestampSchema = z
+  .string(TIMESTAMP_MESSAGE)
+  .overwrite((text) => text.replace(TIME_WITHOUT_SECONDS, '$&:00'))
+  .check(z.iso.datetime({ offset: true, abort: true, error: TIMESTAMP_MESSAGE }))
   .refine(isSupportedTime, { abort: true, error: 'The year must be from 1900 to 9998' })
   .overwrite((text) => (isSupportedTime(text) ? new Date(text).toISOString() : text));
 
@@ -32,7 +43,7 @@ export const dateSchema = z.iso
 export function createTextSchema(maxLength: number) {
   return z
     .string()
-    .overwrite(cleanText)
+    .overwrite(cleanFieldText)
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
@@ -41,7 +52,7 @@ export function createTextSchema(maxLength: number) {
 export function createLineSchema(maxLength: number, emptyMessage: string) {
   return z
     .string(emptyMessage)
-    .overwrite((text) => cleanText(text).replace(/\s+/g, ' '))
+    .overwrite((text) => cleanFieldText(text).replace(/\s+/g, ' '))
     .trim()
     .min(1, emptyMessage)
     .max(maxLength, `Use at most ${maxLength} characters`);
