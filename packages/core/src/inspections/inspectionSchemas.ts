@@ -29,8 +29,8 @@ const itemResultBodySchema = z
   })
   .transform(({ itemId, rating = null, answered, note, photoIds }): ItemResult => ({
     itemId,
-    rating,
-    answered: rating !== null || (answered ?? true),
+    rating: answered === false ? null : rating,
+    answered: answered ?? true,
     note: note ?? '',
     photoIds: [...new Set(photoIds)],
   }));

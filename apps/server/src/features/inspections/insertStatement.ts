@@ -3,10 +3,14 @@ import { buildChangeLogCtes } from '../../db/changeLog';
 import type { Database } from '../../db/database';
 import { prepareStatement } from '../../db/preparedStatement';
 import { inspections } from '../../db/schema';
+import { TEMPLATE_CHECKSUM } from './templateVersionCache';
 
 const { placeholder } = sql;
 
-type InsertValues = typeof inspections.$inferInsert & { photoIds: string[] };
+type InsertValues = typeof inspections.$inferInsert & {
+  photoIds: string[];
+  templateChecksum: string;
+};
 
 interface InsertOutcome {
   /** False when the id exists, in which case nothing was written. */
@@ -20,8 +24,8 @@ const NEW_LINK_TOKEN = sql`translate(
 
 /**
  * Writes an inspection with its outbox rows, photo attachments and change. It gives no row, and
- * writes nothing, unless the area is in the site. Being one statement makes it atomic, and keeps the
- * change counter's lock from spanning a round trip.
+ * writes nothing, unless the area is in the site and `templateChecksum` is the stored one. Being one
+ * statement makes it atomic, and keeps the change counter's lock from spanning a round trip.
  */
 export function prepareInsertStatement(db: Database) {
   // The final SELECT counts `queued` and `attached`, so that both run before the counter is locked.
@@ -32,6 +36,12 @@ export function prepareInsertStatement(db: Database) {
       where areas.org_id = ${placeholder('orgId')}
         and areas.id = ${placeholder('areaId')}
         and site_id = ${placeholder('siteId')}
+        and ${placeholder('templateChecksum')} = (
+          select ${TEMPLATE_CHECKSUM} from template_versions
+          where org_id = ${placeholder('orgId')}
+            and template_id = ${placeholder('templateId')}
+            and version = ${placeholder('templateVersion')}
+        )
     ),
     inserted as (
       insert into inspections (

@@ -14,7 +14,7 @@ import type { AuthenticatedUser } from '../auth/authenticator';
 import { assertPhotosAttachable } from '../photos/photoAccess';
 import { prepareInsertStatement } from './insertStatement';
 import { getInspection, toInspection } from './inspectionQueries';
-import { createTemplateVersionLoader } from './templateVersionCache';
+import { createTemplateVersionCache, type CachedVersion } from './templateVersionCache';
 
 // An organisation's commits are serial. Further writes would only hold connections while they wait.
 const MAX_CONCURRENT_WRITES_PER_ORGANISATION = 2;
@@ -34,14 +34,18 @@ export function createInspectionWriter({
   clock,
   events,
 }: Pick<AppContext, 'db' | 'clock' | 'events'>) {
-  const loadTemplateVersion = createTemplateVersionLoader(db);
+  const runWithTemplateVersion = createTemplateVersionCache(db);
   const insertInspection = prepareInsertStatement(db);
   const getWriteLimiter = memoize((_orgId: string) =>
     pLimit(MAX_CONCURRENT_WRITES_PER_ORGANISATION),
   );
 
-  return async (user: AuthenticatedUser, id: string, body: InspectionBody): Promise<Inspection> => {
-    const template = await loadTemplateVersion(user.orgId, body.templateId, body.templateVersion);
+  async function storeInspection(
+    user: AuthenticatedUser,
+    id: string,
+    body: InspectionBody,
+    { template, templateChecksum }: CachedVersion,
+  ): Promise<Inspection> {
     const { scoreTenths, passed, failingItemIds } = evaluateSubmission(template, body.results);
     const photoIds = [...new Set(body.results.flatMap((result) => result.photoIds))];
     await assertPhotosAttachable(db, user, photoIds);
@@ -60,6 +64,7 @@ export function createInspectionWriter({
       answeredCount: countAnsweredItems(body.results),
       failingItemIds,
       photoIds,
+      templateChecksum,
     };
     const [outcome] = await getWriteLimiter(user.orgId)(insertInspection, row);
     if (!outcome) {
@@ -76,5 +81,10 @@ export function createInspectionWriter({
       .map((email) => ({ email, status: 'pending' as const }));
     if (recipients.length > 0) events.emit('emailQueued');
     return toInspection({ recipients, ...row, ...template });
+  }
+
+  return (user: AuthenticatedUser, id: string, body: InspectionBody) => {
+    const key = { orgId: user.orgId, templateId: body.templateId, version: body.templateVersion };
+    return runWithTemplateVersion(key, (version) => storeInspection(user, id, body, version));
   };
 }
