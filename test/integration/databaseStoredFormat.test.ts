@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { buildTransitionWrite } from '@tallywalk/core';
+import sharp from 'sharp';
+import { expect, onTestFinished, test } from 'vitest';
+import { MINUTE_MS } from '../../apps/server/src/clock';
+import { migrateDatabase } from '../../apps/server/src/db/migrate';
+import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { runStatement } from '../../dev/postgres';
+import { signIn } from '../support/factories';
+import { createFeedReader } from '../support/feedReader';
+import { createTestClock } from '../support/testClock';
+import { createTestDatabase } from '../support/testDatabase';
+import { createTestServer } from '../support/testServer';
+import { sendDueEmails } from '../support/workOrderScenario';
+
+/** Serves a release's migrated dump. `replies` has that release's reply for each path. */
+async function restoreFixture(version) {
+  const readFixture = (extension) =>
+    readFile(new URL(`../fixtures/database-${version}.${extension}`, import.meta.url), 'utf8');
+  const { dumpedAt, replies } = JSON.parse(await readFixture('json'));
+  const database = await createTestDatabase({ migrate: false });
+  onTestFinished(database.drop);
+  await runStatement(database.url, await readFixture('sql'));
+  await migrateDatabase(database.db);
+  const server = await createTestServer({ database, clock: createTestClock(dumpedAt) });
+  onTestFinished(server.close);
+  return { server, replies };
+}
+
+test.each(['1.0.0'])('reads and continues a database written by release %s', async (version) => {
+  const { server, replies } = await restoreFixture(version);
+  const credentials = await server.db.$client.query(`
+    select from users where password_hash is not null
+    union all select from email_deliveries where link_token is not null
+    union all select from sessions
+    union all select from password_tokens`);
+  expect(credentials.rowCount).toBe(0);
+
+  const admin = replies['/sync/bootstrap'].users.find(({ role }) => role === 'admin');
+  const user = await signIn(server, { ...admin });
+  const getReply = (path) => server.request('GET', path, { user });
+  for (const [path, expectedBody] of Object.entries(replies)) {
+    expect((await getReply(path)).body, path).toMatchObject(expectedBody);
+  }
+
+  const pages = await (await createFeedReader(server, user)).readPages();
+  const [order] = pages.flatMap((page) => page.workOrders);
+  expect(order).toMatchObject({ status: 'in_progress', escalationLevel: 1 });
+  expect(pages.flatMap((page) => page.inspections)).toMatchObject([
+    { scorePercent: 80, passed: true },
+  ]);
+  for (const query of ['', '?size=thumbnail']) {
+    const { bytes } = await getReply(`/photos/${order.photoIds[0]}${query}`);
+    expect(await sharp(bytes).metadata()).toMatchObject({ width: 64, height: 48 });
+  }
+
+  // One message for the note, and three for the escalation.
+  expect(await sendDueEmails(server)).toMatchObject(
+    Array(4).fill({ subject: expect.stringContaining(order.title) }),
+  );
+
+  server.clock.advanceTime(60 * MINUTE_MS);
+  await runEscalations(server.context);
+  const body = buildTransitionWrite(
+    order,
+    { transition: 'complete', note: 'Closer replaced' },
+    { nowMs: server.clock.getTimeMs(), createId: randomUUID },
+  );
+  await signIn(server, user);
+  const completion = await server.request('PUT', `/workorders/${order.id}`, { user, body });
+  expect(completion.body).toMatchObject({ status: 'completed', escalationLevel: 2 });
+});
