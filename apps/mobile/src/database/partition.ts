@@ -1,11 +1,12 @@
 import type { PlatformAdapters } from '../platform/adapters';
-import type { DocumentFiles } from '../platform/storage';
+import type { DocumentFiles, KeyValueStore } from '../platform/storage';
 import { type CacheDatabase, openCacheDatabase } from './cacheDatabase';
 import { UnreadableRecordError } from './recordStore';
 import { openWorkDatabase, type WorkDatabase } from './workDatabase';
 
 const KEY_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 const KEY_LENGTH = 32;
+const PROBE_KEY = 'probe';
 
 type StorageAdapters = Pick<
   PlatformAdapters,
@@ -92,22 +93,34 @@ export function deleteCache(adapters: StorageAdapters, key: PartitionKey): void 
   deleteFiles(adapters.documentFiles, downloadDirectory);
 }
 
+/** Throws when `store` is unreadable as a whole. */
+function deleteDamagedRecords(store: KeyValueStore, files: DocumentFiles, directory: string): void {
+  try {
+    openWorkDatabase(store, files, directory);
+  } catch (error) {
+    if (!(error instanceof UnreadableRecordError)) throw error;
+    store.deleteKey(error.key);
+    deleteDamagedRecords(store, files, directory);
+  }
+}
+
 /** Deletes the damaged records alone where the rest can be read, and else the whole partition. */
 export async function resetPartition(adapters: StorageAdapters, key: PartitionKey): Promise<void> {
   const { keyValueStorage, documentFiles, secretStorage } = adapters;
   const { secretKey, workStoreId, photoDirectory } = getLocations(key);
-  const openWorkStore = async () =>
-    keyValueStorage.openStore(workStoreId, await loadEncryptionKey(adapters, key));
+  // Rejects while the whole secure store fails, which does not show that the key is lost.
+  await secretStorage.setSecret(PROBE_KEY, PROBE_KEY);
+  await secretStorage.deleteSecret(PROBE_KEY);
+  let encryptionKey: string | undefined;
   try {
-    openWorkDatabase(await openWorkStore(), documentFiles, photoDirectory);
-  } catch (error) {
-    if (error instanceof UnreadableRecordError) {
-      (await openWorkStore()).deleteKey(error.key);
-      return resetPartition(adapters, key);
-    }
+    encryptionKey = await loadEncryptionKey(adapters, key);
+    const workStore = keyValueStorage.openStore(workStoreId, encryptionKey);
+    deleteDamagedRecords(workStore, documentFiles, photoDirectory);
+  } catch {
     deleteCache(adapters, key);
     keyValueStorage.deleteStore(workStoreId);
     deleteFiles(documentFiles, photoDirectory);
-    await secretStorage.deleteSecret(secretKey);
+    // A readable key stays: MMKV keeps the emptied file of an open store, which needs it.
+    if (encryptionKey === undefined) await secretStorage.deleteSecret(secretKey);
   }
 }

@@ -141,6 +141,32 @@ describe('unreadable storage', () => {
     expect([phone.getDrafts().draftById.size, phone.disk.files.size]).toEqual([0, 0]);
   });
 
+  test('deletes nothing on a reset while the whole secure store fails', async () => {
+    const { phone, target } = await createPhoneFixture();
+    const draftId = await fillDraft(phone, target, { photoCount: 1 });
+    phone.getStoredValues('work').set('state/epoch', '"damaged');
+    await phone.launchApp();
+    phone.disk.isKeychainLocked = true;
+    expect(await phone.getSession().resetStorage()).toMatchObject({ errorCode: 'storage_failed' });
+
+    phone.disk.isKeychainLocked = false;
+    await phone.getSession().resetStorage();
+    expect([phone.getDrafts().resumableDraftIds, phone.disk.files.size]).toEqual([[draftId], 1]);
+  });
+
+  test('signs in after a reset and a restart, although MMKV keeps an emptied file', async () => {
+    const { phone, user } = await createPhoneFixture();
+    phone.getStoredValues('work').set('state/schemaVersion', 'damaged');
+    await phone.launchApp();
+    const openStores = [...phone.disk.stores];
+    await phone.getSession().resetStorage();
+    for (const [storeId, { encryptionKey }] of openStores) {
+      phone.disk.stores.set(storeId, { encryptionKey, values: new Map() });
+    }
+    await phone.launchApp();
+    expect(await phone.getSession().signIn(user)).toEqual({ ok: true });
+  });
+
   test('resets only the damaged record when the rest is readable', async () => {
     const { phone, clock, server, target } = await createPhoneFixture();
     phone.setAirplaneMode(true);

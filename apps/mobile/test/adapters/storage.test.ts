@@ -28,6 +28,7 @@ describe('keyValueStorage', () => {
     store.setString('first', '1');
     store.setString('second', '2');
     store.deleteKey('first');
+    store.deleteKey('absent');
 
     expect(store.listKeys()).toEqual(['second']);
     expect(keyValueStorage.openStore('work', ENCRYPTION_KEY).getString('second')).toBe('2');
@@ -56,8 +57,10 @@ describe('keyValueStorage', () => {
     expect(keyValueStorage.hasStore('work')).toBe(true);
   });
 
-  test('throws when a write fails', () => {
+  test('throws when a write or a deletion fails', () => {
     mmkvLibrary.createMMKV.mockReturnValueOnce({
+      remove: () => false,
+      contains: () => true,
       set() {
         throw new Error('Failed to set value for key "draft"!');
       },
@@ -65,6 +68,7 @@ describe('keyValueStorage', () => {
     const store = keyValueStorage.openStore('full', ENCRYPTION_KEY);
 
     expect(() => store.setString('draft', '{}')).toThrow('Failed to set value');
+    expect(() => store.deleteKey('draft')).toThrow('failed to delete key draft');
   });
 });
 

@@ -20,6 +20,7 @@ export const mmkvLibrary = {
       getString: (key) => values.get(key),
       set: (key, value) => void values.set(key, value),
       remove: (key) => values.delete(key),
+      contains: (key) => values.has(key),
       getAllKeys: () => [...values.keys()],
       clearAll: () => values.clear(),
       encrypt: jest.fn(),

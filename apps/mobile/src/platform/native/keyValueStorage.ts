@@ -26,7 +26,11 @@ export function createKeyValueStorage(): KeyValueStorage {
       return {
         getString: (key) => store.getString(key),
         setString: (key, value) => store.set(key, value),
-        deleteKey: (key) => void store.remove(key),
+        deleteKey(key) {
+          // A deletion appends to the file, so it can fail on a full disk. `remove` does not throw.
+          if (!store.remove(key) && store.contains(key))
+            throw new Error(`failed to delete key ${key}`);
+        },
         listKeys: () => store.getAllKeys(),
       };
     },
