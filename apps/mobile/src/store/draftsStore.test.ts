@@ -155,3 +155,16 @@ test('does not let an assignee start an inspection', async () => {
   const { phone, target } = await createPhoneFixture({ role: 'assignee' });
   expect(phone.getDrafts().startDraft(target)).toEqual({ ok: false, errorCode: 'not_allowed' });
 });
+
+test.each([
+  ['site', 'putSite'],
+  ['area', 'putArea'],
+  ['template', 'putTemplate'],
+])('keeps a draft that cannot start again because its %s is archived', async (entity, putName) => {
+  const fixture = await createDraftFixture({ ratings: [4] });
+  const { phone, server, drafts, draftId, getRatings } = fixture;
+  server[putName]({ id: fixture[entity].id, archived: true });
+  await phone.getSync().syncNow();
+  expect(drafts.restartDraft(draftId)).toEqual({ ok: false, errorCode: 'unavailable' });
+  expect(getRatings()[0]).toBe(4);
+});

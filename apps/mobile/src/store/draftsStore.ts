@@ -64,7 +64,11 @@ export function createDraftsStore(context: StoreContext) {
       return { ok: false, errorCode: 'not_allowed' };
     }
     const template = cache.templates.getRecord(templateId);
-    if (!template || cache.areas.getRecord(areaId)?.siteId !== siteId) {
+    const area = cache.areas.getRecord(areaId);
+    const isArchived = [template, area, cache.sites.getRecord(siteId)].some(
+      (record) => record?.archived,
+    );
+    if (!template || area?.siteId !== siteId || isArchived) {
       return { ok: false, errorCode: 'unavailable' };
     }
     const id = createId(adapters);
