@@ -14,7 +14,8 @@ export interface JsonRequest extends HttpRequest {
 export interface UploadRequest extends HttpRequest {
   fileUri: string;
   fields: Record<string, string>;
-  onProgress(): void;
+  /** `writtenByteCount` is how much the system has accepted, and may not have transmitted yet. */
+  onProgress(writtenByteCount?: number): void;
 }
 
 export interface DownloadRequest extends HttpRequest {

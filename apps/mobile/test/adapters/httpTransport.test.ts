@@ -29,12 +29,16 @@ describe('uploadFile', () => {
     const request = createRequest();
     const upload = httpTransport.uploadFile(request);
     const task = getNativeTask(blobUtilModule.fetchBlobForm);
-    DeviceEventEmitter.emit('ReactNativeBlobUtilProgress-upload', { taskId: task.taskId });
+    DeviceEventEmitter.emit('ReactNativeBlobUtilProgress-upload', {
+      taskId: task.taskId,
+      written: '4',
+    });
     task.callback(null, 'utf8', '{"id":"1"}', { status: 200 });
 
     expect(await upload).toEqual({ status: 200, body: '{"id":"1"}' });
-    expect(request.onProgress).toHaveBeenCalledTimes(1);
+    expect(request.onProgress.mock.calls).toEqual([[4]]);
     expect(task).toMatchObject({
+      options: { timeout: 600_000 },
       method: 'POST',
       url: PHOTO_URL,
       headers: { Authorization: 'Bearer token', 'Content-Type': 'multipart/form-data' },

@@ -5,6 +5,9 @@ import { sendFetchRequest } from '../fetchRequest';
 import type { HttpTransport } from '../network';
 import { convertUriToPath, deleteFileIfPresent } from './fileUris';
 
+/** The library's default of 60 s would end an upload that is still in the system's send buffer. */
+const NATIVE_UPLOAD_TIMEOUT_MS = 10 * 60_000;
+
 /** The library's own timeout may never fire, so the caller's `signal` cancels the task. */
 async function runTask(
   signal: AbortSignal,
@@ -35,7 +38,9 @@ export const httpTransport: HttpTransport = {
       { name: 'file', filename: 'photo.jpg', type: 'image/jpeg', data: fileData },
     ];
     const response = await runTask(request.signal, () =>
-      BlobUtil.fetch('POST', url, headers, parts).uploadProgress(() => request.onProgress()),
+      BlobUtil.config({ timeout: NATIVE_UPLOAD_TIMEOUT_MS })
+        .fetch('POST', url, headers, parts)
+        .uploadProgress((writtenByteCount) => request.onProgress(writtenByteCount)),
     );
     return { status: response.info().status, body: String(await response.text()) };
   },

@@ -5,6 +5,8 @@ import { parseReply } from './replyParsing';
 import { getErrorMessage, SyncError } from './syncError';
 
 const TIMEOUT_MS = 15_000;
+/** 32 kbit/s: the slowest link on which an upload is sure to finish. */
+const MIN_UPLOAD_BYTES_PER_MS = 4;
 
 interface Call {
   path: string;
@@ -15,7 +17,7 @@ interface RequestOptions {
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;
-  onProgress: () => void;
+  onProgress: (writtenByteCount?: number) => void;
 }
 
 export type HttpClient = ReturnType<typeof createHttpClient>;
@@ -36,16 +38,18 @@ export function createHttpClient(
     if (isClosed) return Promise.reject(new SyncError('network', 'the HTTP client is closed'));
     return new Promise((resolve, reject) => {
       const controller = new AbortController();
-      let cancelTimer = startTimer();
+      let cancelTimer = startTimer(TIMEOUT_MS);
 
-      function startTimer() {
+      function startTimer(timeoutMs: number) {
         const onTimeout = () =>
-          cancelCall(new SyncError('timeout', `no response or progress for ${TIMEOUT_MS} ms`));
-        return clock.startTimer(onTimeout, TIMEOUT_MS);
+          cancelCall(new SyncError('timeout', `no response or progress for ${timeoutMs} ms`));
+        return clock.startTimer(onTimeout, timeoutMs);
       }
-      function onProgress(): void {
+      /** Written bytes can wait in the system's send buffer, which reports no progress. */
+      function onProgress(writtenByteCount = 0): void {
+        const drainTimeMs = Math.ceil(writtenByteCount / MIN_UPLOAD_BYTES_PER_MS);
         cancelTimer();
-        if (cancelCallbacks.has(cancelCall)) cancelTimer = startTimer();
+        if (cancelCallbacks.has(cancelCall)) cancelTimer = startTimer(TIMEOUT_MS + drainTimeMs);
       }
       function releaseCall(): void {
         cancelTimer();
