@@ -7,6 +7,7 @@ import {
   createSignedInPhone,
   createWorkOrder,
   DAY_MS,
+  fillDraft,
   getInspectionPhotoIds,
   getTarget,
   injectFault,
@@ -157,6 +158,64 @@ test("fault 19: sends today's work again, with its photos, after a restore", asy
     ]);
     expect((await reader.getPhotos().loadPhotoUri(laterPhotoIds[0], 'thumbnail')).ok).toBe(true);
   }
+});
+
+test('sends work again after a restore that kept the epoch and the sign-in', async () => {
+  const organisation = await createTestOrganisation(server);
+  const phone = await openPhone(organisation.inspector);
+  const restoreBackup = await createBackup();
+  const inspectionId = await submitInspection(phone, getTarget(organisation), { photoCount: 1 });
+  await clock.waitUntilIdle();
+
+  await restoreBackup();
+  await phone.getSync().syncNow();
+  expect(await getIds('inspections', organisation)).toEqual(new Set([inspectionId]));
+  expect(phone.getSync()).toMatchObject({ pendingCount: 0, lastError: null });
+});
+
+test('flags only what a restore lost when the user may no longer inspect', async () => {
+  const organisation = await createTestOrganisation(server);
+  const target = getTarget(organisation);
+  const phone = await openPhone(organisation.inspector);
+  const earlierId = await submitInspection(phone, target);
+  await clock.waitUntilIdle();
+  const restoreBackup = await createBackup();
+  const laterId = await submitInspection(phone, target, { photoCount: 1 });
+  const draftId = await fillDraft(phone, target);
+  await clock.waitUntilIdle();
+
+  await restoreBackup();
+  await resetSyncEpochs(server.db);
+  await updateUser(organisation, organisation.inspector, { role: 'assignee' });
+  await phone.getSync().syncNow();
+  expect(phone.getSync().getPendingRecords()).toMatchObject([
+    { id: laterId, status: 'flagged', lastError: { code: 'forbidden' } },
+  ]);
+
+  await updateUser(organisation, organisation.inspector, { role: 'inspector' });
+  await phone.getSync().retryRecord(laterId);
+  expect(await getIds('inspections', organisation)).toEqual(new Set([earlierId, laterId]));
+  expect(phone.getDrafts().resumableDraftIds).toEqual([draftId]);
+});
+
+test('keeps an upload with its user when another user signs in during it', async () => {
+  const organisation = await createTestOrganisation(server);
+  const phone = await openPhone(organisation.inspector);
+  const removeFault = injectFault(phone, /^POST .*photos/, (request, forward) =>
+    clock.waitForDelay(1000).then(() => forward(request)),
+  );
+  const inspectionId = await submitInspection(phone, getTarget(organisation), { photoCount: 2 });
+  await clock.waitUntilIdle();
+  removeFault();
+  await signInPhone(phone, organisation.supervisor);
+  await clock.advanceTime(MINUTE_MS);
+  expect(await getIds('inspections', organisation)).toEqual(new Set());
+
+  await signInPhone(phone, organisation.inspector);
+  expect(phone.getInspections().recentInspections).toMatchObject([
+    { id: inspectionId, status: 'synced', inspectorId: organisation.inspector.id },
+  ]);
+  expect((await getIds('photos', organisation)).size).toBe(2);
 });
 
 test('rebuilds the cache when the role changes', async () => {

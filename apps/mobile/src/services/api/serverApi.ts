@@ -10,7 +10,7 @@ import {
 } from '@tallywalk/core';
 import { z } from 'zod';
 import type { HttpClient } from './httpClient';
-import { SyncError } from './syncError';
+import { getFailure, SyncError } from './syncError';
 
 const healthReplySchema = z.object({ status: z.literal('ok') });
 const inspectionReplySchema = z.union([inspectionSchema, acknowledgementSchema]);
@@ -56,13 +56,29 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
     return reply;
   }
 
+  const getInspection = (id: string) => getJson(`/inspections/${id}`, inspectionSchema);
+
+  /** After a change of role the server refuses a repeat too, so its stored copy acknowledges that. */
+  async function putInspection(
+    id: string,
+    body: InspectionBody,
+  ): Promise<z.infer<typeof inspectionReplySchema>> {
+    try {
+      return await putRecord('/inspections', id, body, inspectionReplySchema);
+    } catch (error) {
+      if (getFailure(error).code !== 'forbidden') throw error;
+      return getInspection(id).catch((lookupError: unknown) => {
+        throw getFailure(lookupError).kind === 'refused' ? error : lookupError;
+      });
+    }
+  }
+
   return {
     getBootstrap: () => getJson('/sync/bootstrap', bootstrapReplySchema),
     getChanges: (cursor: string) =>
       getJson(`/sync/changes?since=${encodeURIComponent(cursor)}`, changesReplySchema),
-    getInspection: (id: string) => getJson(`/inspections/${id}`, inspectionSchema),
-    putInspection: (id: string, body: InspectionBody) =>
-      putRecord('/inspections', id, body, inspectionReplySchema),
+    getInspection,
+    putInspection,
     putWorkOrder: (id: string, body: WorkOrderBody) =>
       putRecord('/workorders', id, body, workOrderReplySchema),
 
