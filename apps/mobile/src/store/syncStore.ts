@@ -32,6 +32,7 @@ function getPendingRecords(context: StoreContext): PendingRecord[] {
       id: head.entityId,
       entity: head.entity,
       name: (items[items.length - 1] ?? head).name,
+      createdAt: head.createdAt,
       status: getRecordStatus(context, head),
       photoCount: photoIds.length,
       uploadedPhotoCount: photoIds.filter(work.photos.isUploaded).length,
@@ -39,7 +40,7 @@ function getPendingRecords(context: StoreContext): PendingRecord[] {
       nextAttemptAt: waitEndMs === null ? null : new Date(waitEndMs).toISOString(),
       lastError: head.lastError,
       canDiscard: isRefused(head),
-      hasMissingPhoto: isRefused(head) && head.lastError?.photoIds !== undefined,
+      canOmitPhotos: isRefused(head) && head.lastError?.photoIds !== undefined,
     };
   });
 }
@@ -98,12 +99,11 @@ export function createSyncStore(context: StoreContext) {
         work.releasePhotos(discardedItems.flatMap((item) => item.photoIds));
       }),
 
-    sendWithoutMissingPhotos: (recordId) =>
+    sendWithoutFailedPhotos: (recordId) =>
       resolveRefusal(recordId, ({ id, lastError }) => {
-        queue.replacePayload(
-          id,
-          omitPayloadPhotos(queue.getPayload(id), lastError?.photoIds ?? []),
-        );
+        const photoIds = lastError?.photoIds ?? [];
+        queue.replacePayload(id, omitPayloadPhotos(queue.getPayload(id), photoIds));
+        work.releasePhotos(photoIds);
       }),
   } satisfies Partial<SyncState>;
 

@@ -18,7 +18,9 @@ export const SYNC_STRINGS = {
   sent: 'Sent',
   retry: 'Retry',
   discard: 'Discard',
-  sendWithoutPhoto: 'Send without this photo',
+  send: 'Send',
+  omitPhotoMessage:
+    "The photo that the server refused will be deleted from your phone, and nobody will get it. You can't undo this.",
   showDetails: 'Details',
   hideDetails: 'Hide details',
   keptOnPhone: 'It is safe on your phone.',
@@ -43,6 +45,10 @@ export const SYNC_STRINGS = {
   formatAttemptCount: (count: number) => `Tried ${count} times.`,
   formatPhotoProgress: (photoNumber: number, photoCount: number) =>
     `Sending photo ${photoNumber} of ${photoCount}`,
+  formatMissingPhotos: (count: number) => `${count} photos are no longer on this phone.`,
+  formatSendWithoutPhotos: (count: number) =>
+    count > 1 ? 'Send without these photos' : 'Send without this photo',
+  formatOmitPhotoTitle: (name: string) => `Send “${name}” without this photo?`,
   formatDiscardTitle: (name: string) => `Discard “${name}”?`,
   formatUnsyncedTitle: (count: number) => `Sign out with ${formatCount(count, 'unsynced item')}?`,
   formatMoreCount: (count: number) => `and ${count} more`,

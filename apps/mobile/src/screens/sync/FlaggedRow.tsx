@@ -1,4 +1,4 @@
-import { formatClockTime } from '@tallywalk/core';
+import { formatClockTime, formatRelativeTime } from '@tallywalk/core';
 import { AppText, Button, ButtonRow, ListRow } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
@@ -16,21 +16,23 @@ interface FlaggedRowProps {
 
 export function FlaggedRow({ record, onDiscard, onSendWithoutPhoto }: FlaggedRowProps) {
   const styles = useStyles();
-  const { timeZone } = useCurrentTime();
+  const { nowMs, timeZone } = useCurrentTime();
   const retryRecord = useSync((state) => state.retryRecord);
   const { name, lastError, attempts, nextAttemptAt } = record;
   const nextTry =
     nextAttemptAt && SYNC_STRINGS.formatNextTry(formatClockTime(nextAttemptAt, timeZone));
+  const savedTime = formatRelativeTime(record.createdAt, nowMs, timeZone);
+  const isFileMissing = lastError?.kind === 'photo_file_missing';
   const sentences = [
     lastError && describeFailure(lastError),
     attempts > 1 && SYNC_STRINGS.formatAttemptCount(attempts),
-    !record.hasMissingPhoto && SYNC_STRINGS.keptOnPhone,
+    !isFileMissing && SYNC_STRINGS.keptOnPhone,
   ];
 
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(SYNC_STRINGS.entity[record.entity], nextTry)}
+      subtitle={joinDetails(SYNC_STRINGS.entity[record.entity], savedTime, nextTry)}
       icon="alert-circle-outline"
       iconColor="error"
       style={styles.flaggedRow}
@@ -52,8 +54,12 @@ export function FlaggedRow({ record, onDiscard, onSendWithoutPhoto }: FlaggedRow
           accessibilityLabel={`${SYNC_STRINGS.retry} ${name}`}
           onPress={() => void retryRecord(record.id)}
         />
-        {record.hasMissingPhoto && (
-          <Button label={SYNC_STRINGS.sendWithoutPhoto} onPress={onSendWithoutPhoto} />
+        {record.canOmitPhotos && (
+          <Button
+            variant={isFileMissing ? undefined : 'outlined'}
+            label={SYNC_STRINGS.formatSendWithoutPhotos(lastError?.photoIds?.length ?? 1)}
+            onPress={onSendWithoutPhoto}
+          />
         )}
       </ButtonRow>
       {lastError && <FailureDetails key={record.id} failure={lastError} />}

@@ -30,11 +30,12 @@ const TABS = [
 export function SyncScreen() {
   const styles = useStyles();
   const showSnackbar = useSnackbar();
-  const { getPendingRecords, getHistory, discardRecord, sendWithoutMissingPhotos } = useSync(
+  const { getPendingRecords, getHistory, discardRecord, sendWithoutFailedPhotos } = useSync(
     (state) => state,
   );
   const [tab, setTab] = useState<'pending' | 'history'>('pending');
   const [recordToDiscard, setRecordToDiscard] = useState<PendingRecord | null>(null);
+  const [recordWithRefusedPhoto, setRecordWithRefusedPhoto] = useState<PendingRecord | null>(null);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const pendingRecords = useMemo(() => getPendingRecords(), [getPendingRecords]);
 
@@ -50,7 +51,11 @@ export function SyncScreen() {
       <FlaggedRow
         record={record}
         onDiscard={() => setRecordToDiscard(record)}
-        onSendWithoutPhoto={() => reportSaveFailure(sendWithoutMissingPhotos(record.id))}
+        onSendWithoutPhoto={() =>
+          record.lastError?.kind === 'photo_file_missing'
+            ? reportSaveFailure(sendWithoutFailedPhotos(record.id))
+            : setRecordWithRefusedPhoto(record)
+        }
       />
     );
   }
@@ -101,6 +106,19 @@ export function SyncScreen() {
           onConfirm={() => {
             reportSaveFailure(discardRecord(recordToDiscard.id));
             setRecordToDiscard(null);
+          }}
+        />
+      )}
+      {recordWithRefusedPhoto && (
+        <ConfirmDialog
+          isDestructive
+          title={SYNC_STRINGS.formatOmitPhotoTitle(recordWithRefusedPhoto.name)}
+          message={SYNC_STRINGS.omitPhotoMessage}
+          confirmLabel={SYNC_STRINGS.send}
+          onCancel={() => setRecordWithRefusedPhoto(null)}
+          onConfirm={() => {
+            reportSaveFailure(sendWithoutFailedPhotos(recordWithRefusedPhoto.id));
+            setRecordWithRefusedPhoto(null);
           }}
         />
       )}

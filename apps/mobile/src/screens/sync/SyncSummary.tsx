@@ -2,7 +2,8 @@ import { formatInlineRelativeTime } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Button, Card, Notice } from '../../components';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { useCurrentTime, useSync } from '../../hooks';
+import { useCurrentTime, useSession, useSync } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
 import { FailureDetails } from './FailureDetails';
 import { describeFailure } from './failureText';
 import { useStyles } from './syncStyles';
@@ -10,7 +11,11 @@ import { useStyles } from './syncStyles';
 export function SyncSummary() {
   const styles = useStyles();
   const { nowMs, timeZone } = useCurrentTime();
-  const { pendingCount, isSyncing, lastSyncAt, lastError, syncNow } = useSync((state) => state);
+  const navigation = useAppNavigation();
+  const needsSignIn = useSession((state) => state.needsSignIn);
+  const { pendingCount, isSyncing, isOffline, lastSyncAt, lastError, syncNow } = useSync(
+    (state) => state,
+  );
   const formatTime = (time: string) => formatInlineRelativeTime(time, nowMs, timeZone);
   return (
     <>
@@ -27,7 +32,9 @@ export function SyncSummary() {
           icon="sync"
           label={SYNC_STRINGS.syncNow}
           isLoading={isSyncing}
-          onPress={() => void syncNow()}
+          onPress={() =>
+            needsSignIn && !isOffline ? navigation.navigate('Reauthenticate') : void syncNow()
+          }
         />
       </Card>
       {lastError && (

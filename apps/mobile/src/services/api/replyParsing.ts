@@ -16,6 +16,8 @@ function createReplyError(status: number, json: unknown): SyncError {
   if (status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status)) {
     return new SyncError('server_error', detail, { code });
   }
+  // The size limit can be a proxy's, whose page has no error code.
+  if (status === 413) return new SyncError('refused', detail, { code: 'payload_too_large' });
   // A proxy's own 401, 403 or 404 page must not end the session or refuse an item.
   if (!apiError || status < 400) return new SyncError('invalid_reply', detail);
   const photoDetails = photoDetailsSchema.safeParse(apiError.details).data;

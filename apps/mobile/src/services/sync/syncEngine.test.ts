@@ -9,7 +9,10 @@ import {
   submitInspection,
   submitInspections,
 } from '../../../../../test/support/phoneFixtures';
-import { createErrorResponse } from '../../../../../test/support/phoneTransport';
+import {
+  createErrorResponse,
+  createHtmlResponse,
+} from '../../../../../test/support/phoneTransport';
 
 describe('retries', () => {
   test.each([
@@ -97,6 +100,34 @@ describe('photos', () => {
     expect([phone.getSync().pendingCount, countRequests('POST /photos')]).toEqual([0, 1]);
   });
 
+  test("waits for a slow link to drain the system's send buffer, but not for ever", async () => {
+    const { phone, clock, target } = await createPhoneFixture();
+    const drainTimesMs = [60_000, Infinity];
+    injectFault(phone, /^POST/, async (request, forward) => {
+      request.onProgress(300_000);
+      await clock.waitForDelay(drainTimesMs.shift());
+      return forward(request);
+    });
+    await submitInspection(phone, target, { photoCount: 2 });
+    await clock.advanceTime(150_000);
+    expect(phone.getSync().getPendingRecords()).toMatchObject([
+      { uploadedPhotoCount: 1, lastError: { kind: 'timeout' } },
+    ]);
+  });
+
+  test('flags a record whose photo a proxy refuses as too large, and sends it on Retry', async () => {
+    const { phone, clock, server, target } = await createPhoneFixture();
+    const removeFault = injectFault(phone, /^POST/, () => createHtmlResponse(413));
+    const inspectionId = await submitInspection(phone, target, { photoCount: 1 });
+    await clock.waitUntilIdle();
+    expect(phone.getSync().getPendingRecords()).toMatchObject([
+      { status: 'flagged', canOmitPhotos: true, lastError: { code: 'payload_too_large' } },
+    ]);
+    removeFault();
+    await phone.getSync().retryRecord(inspectionId);
+    expect([phone.getSync().pendingCount, server.records.photos.size]).toEqual([0, 1]);
+  });
+
   test('does not accept an acknowledgement with another hash', async () => {
     const { phone, clock, target, countRequests } = await createPhoneFixture();
     injectFault(phone, /^POST/, (request, forward) =>
@@ -117,10 +148,10 @@ describe('photos', () => {
     phone.setAirplaneMode(false);
     await clock.advanceTime(HOUR_MS);
     expect(phone.getSync().getPendingRecords()).toMatchObject([
-      { status: 'flagged', hasMissingPhoto: true },
+      { status: 'flagged', canOmitPhotos: true },
     ]);
 
-    expect(phone.getSync().sendWithoutMissingPhotos(inspectionId)).toEqual({ ok: true });
+    expect(phone.getSync().sendWithoutFailedPhotos(inspectionId)).toEqual({ ok: true });
     await clock.waitUntilIdle();
     expect(server.records.inspections.get(inspectionId).results[0].photoIds).toEqual([remainingId]);
   });

@@ -9,6 +9,7 @@ export interface PendingRecord {
   entity: 'inspection' | 'workOrder';
   /** The area's name, or the order's title. */
   name: string;
+  createdAt: string;
   /** `waiting` is a backoff. `flagged` is still retried unless `nextAttemptAt` is `null`. */
   status: 'queued' | 'sending' | 'waiting' | 'flagged';
   photoCount: number;
@@ -18,8 +19,8 @@ export interface PendingRecord {
   lastError: SyncFailure | null;
   /** The server refused it, so `discardRecord` is allowed. */
   canDiscard: boolean;
-  /** A photo's file is gone or was refused, so `sendWithoutMissingPhotos` is allowed. */
-  hasMissingPhoto: boolean;
+  /** A photo's file is gone or was refused, so `sendWithoutFailedPhotos` is allowed. */
+  canOmitPhotos: boolean;
 }
 
 export interface SentRecord {
@@ -50,5 +51,5 @@ export interface SyncState {
   retryRecord: (recordId: string) => Promise<void>;
   /** Deletes the refused item. Call it only after a confirmation that names it. */
   discardRecord: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
-  sendWithoutMissingPhotos: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
+  sendWithoutFailedPhotos: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
 }
