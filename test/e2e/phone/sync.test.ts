@@ -1,4 +1,13 @@
-import { expect, expectAccessible, setSwitches, signIn, test } from '../support';
+import {
+  expect,
+  expectAccessible,
+  restartPhone,
+  setSwitches,
+  signIn,
+  takePhoto,
+  test,
+} from '../support';
+import { selectOption } from '../support/fieldActions';
 import {
   getButton,
   getDialogButton,
@@ -76,4 +85,32 @@ test('explains a refused record, and lets the user discard it or retry', async (
   await expect(getVisibleText(phone, '0 pending')).toBeVisible();
   const { body } = await server.request('GET', '/inspections', { user: organisation.admin });
   expect(body.inspections).toHaveLength(1);
+});
+
+test('reopens a form after a kill behind the camera, and asks before dropping its photo', async ({
+  openPhone,
+  organisation,
+}) => {
+  const phone = await openPhone(organisation.inspector);
+  const titleField = phone.getByRole('textbox', { name: 'Title' });
+  await startInspection(phone, organisation);
+  await rateItems(phone, [1]);
+  await getButton(phone, 'Create work order for Item 1').tap();
+  await titleField.fill('Leak');
+  await selectOption(phone, 'Assignee', organisation.assignee.name);
+  await takePhoto(getButton(phone, 'Add photo'));
+  await getButton(phone, /Photo 1 of 1/).waitFor();
+  await Promise.all([phone.waitForEvent('filechooser'), getButton(phone, 'Add photo').click()]);
+  await restartPhone(phone);
+  await expect(titleField).toHaveValue('Leak');
+
+  await phone.route('**/photos/*', (route) =>
+    route.fulfill({ status: 413, headers: { 'access-control-allow-origin': '*' } }),
+  );
+  await getButton(phone, 'Save').tap();
+  await getButton(phone, 'Sync and settings').tap();
+  await getButton(phone, 'Send without this photo').tap();
+  await expect(phone.getByRole('dialog')).toContainText('Send “Leak” without this photo?');
+  await getDialogButton(phone, 'Send').tap();
+  await expect(getVisibleText(phone, '0 pending')).toBeVisible();
 });

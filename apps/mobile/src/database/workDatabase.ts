@@ -19,6 +19,12 @@ export interface PendingCapture {
   itemId: string;
 }
 
+/** An unsaved work order form or note, kept while its camera is open. */
+export interface PendingForm {
+  route: { name: string; params?: object };
+  input: { photoIds: readonly string[] };
+}
+
 export type WorkDatabase = ReturnType<typeof openWorkDatabase>;
 
 /** Opens the user's own work. Throws, and changes no record, when any of it is unreadable. */
@@ -33,10 +39,12 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
   const account = records.openValue<Account | null>('account', null);
   const epoch = records.openValue<string | null>('epoch', null);
   const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
+  const pendingForm = records.openValue<PendingForm | null>('pendingForm', null);
 
   function getReferencedPhotoIds(): Set<string> {
     const draftResults = drafts.getDrafts().flatMap((draft) => draft.results);
-    return new Set([...draftResults, ...queue.getAllItems()].flatMap((owner) => owner.photoIds));
+    const owners = [...draftResults, ...queue.getAllItems(), pendingForm.getValue()?.input];
+    return new Set(owners.flatMap((owner) => owner?.photoIds ?? []));
   }
 
   /** Deletes each of `photoIds` that none of the user's own work refers to. */
@@ -73,6 +81,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     account,
     epoch,
     pendingCapture,
+    pendingForm,
     releasePhotos,
     deleteObsoleteRecords,
     closeStore: records.closeStore,

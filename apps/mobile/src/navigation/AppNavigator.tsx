@@ -1,4 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  CommonActions,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -33,10 +37,23 @@ export function AppNavigator() {
   const userStores = useSession((state) => state.userStores);
   // The key gives each user a new stack, so no screen keeps another user's state.
   const userId = userStores?.setup.getState().currentUser.id;
+  const navigationRef = useNavigationContainerRef();
+
+  async function reopenInterruptedForm() {
+    const form = await userStores?.photos.getState().recoverForm();
+    if (!form) return;
+    const params = { ...form.route.params, recoveredInput: form.input };
+    navigationRef.dispatch(CommonActions.navigate(form.route.name, params));
+  }
 
   return (
     <UserStoresContext key={userId} value={userStores}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        ref={navigationRef}
+        onReady={() => void reopenInterruptedForm()}
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+      >
         <OverlayHost>
           <Stack.Navigator
             screenOptions={{

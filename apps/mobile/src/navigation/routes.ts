@@ -5,6 +5,9 @@ import type {
 } from '@react-navigation/native-stack';
 import type { InspectionItemReference } from '../store/state';
 
+/** Set when the system killed the app behind the camera: the `formInput` and the photos of its `PhotoStrip`. */
+type FormParams = { recoveredInput?: object };
+
 export type RouteParams = {
   SignIn: undefined;
   Reauthenticate: undefined;
@@ -17,8 +20,8 @@ export type RouteParams = {
   InspectionDetail: { inspectionId: string };
   Reports: undefined;
   WorkOrders: undefined;
-  WorkOrderForm: { workOrderId?: string; source?: InspectionItemReference };
-  WorkOrderDetail: { workOrderId: string };
+  WorkOrderForm: FormParams & { workOrderId?: string; source?: InspectionItemReference };
+  WorkOrderDetail: FormParams & { workOrderId: string };
   Sync: undefined;
 };
 

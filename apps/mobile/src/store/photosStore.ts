@@ -1,5 +1,7 @@
+import attempt from 'lodash/attempt.js';
 import { createStore } from 'zustand/vanilla';
-import { capturePhoto } from './photoCapture';
+import type { PendingForm } from '../database/workDatabase';
+import { capturePhoto, type CaptureResult, importImage } from './photoCapture';
 import type { PhotoSize, PhotosState } from './state';
 import { getLoadFailure, type StoreContext } from './storeContext';
 
@@ -12,9 +14,28 @@ export function createPhotosStore(context: StoreContext) {
       : downloads.findUri(photoId, size);
   }
 
+  async function captureFormPhoto(form: PendingForm | null = null): Promise<CaptureResult> {
+    if (attempt(work.pendingForm.setValue, form) instanceof Error) {
+      return { ok: false, errorCode: 'storage_failed' };
+    }
+    const result = await capturePhoto(context);
+    attempt(work.pendingForm.setValue, null);
+    return result;
+  }
+
+  async function recoverForm(): Promise<PendingForm | null> {
+    const form = work.pendingForm.getValue();
+    if (!form) return null;
+    const capture = await importImage(context, () => adapters.camera.getPendingImage());
+    const photoIds = form.input.photoIds.concat(capture.ok ? capture.photoId : []);
+    attempt(work.pendingForm.setValue, null);
+    return { ...form, input: { ...form.input, photoIds } };
+  }
+
   return createStore<PhotosState>(() => ({
     getPhotoUri,
-    capturePhoto: () => capturePhoto(context),
+    recoverForm,
+    capturePhoto: captureFormPhoto,
     openCameraSettings: () => adapters.camera.openSettings(),
     loadPhotoUri: async (photoId, size) => {
       try {

@@ -1,4 +1,6 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { LIMITS, RADII } from '@tallywalk/core';
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { useUserStores } from '../../hooks';
 import { CARD_GAP, createThemedStyles } from '../../theme';
@@ -11,16 +13,21 @@ const THUMBNAIL_SIZE = 64;
 interface PhotoStripProps extends PhotoSetProps {
   /** Shows "Add photo", and receives each photo that is taken. */
   onAdd?: (photoId: string) => void;
+  /** The unsaved input, which the screen gets back if the system kills the app behind the camera. */
+  formInput?: object;
 }
 
-export function PhotoStrip({ onAdd, ...photoSet }: PhotoStripProps) {
+export function PhotoStrip({ onAdd, formInput, ...photoSet }: PhotoStripProps) {
   const styles = useStyles();
   const { photos } = useUserStores();
+  const navigation = useContext(NavigationContainerRefContext);
   const { photoIds, removablePhotoIds = photoIds } = photoSet;
   if (photoIds.length === 0 && !onAdd) return null;
 
   async function capturePhoto() {
-    const result = await photos.getState().capturePhoto();
+    const route = navigation?.getCurrentRoute();
+    const form = route && { route, input: { ...formInput, photoIds } };
+    const result = await photos.getState().capturePhoto(form);
     if (result.ok) onAdd?.(result.photoId);
     return result;
   }

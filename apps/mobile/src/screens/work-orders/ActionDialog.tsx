@@ -18,6 +18,8 @@ export interface DialogRequest {
   /** The order as it was when the dialog opened. */
   workOrder: LocalWorkOrder;
   action: keyof typeof ACTION_DIALOG_STRINGS;
+  note?: string;
+  photoIds?: string[];
 }
 
 /** Returns the reason when a synced change has made the requested transition unavailable. */
@@ -41,8 +43,8 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
   const { haptics } = useAdapters();
   const showSnackbar = useSnackbar();
   const { nowMs } = useCurrentTime();
-  const [note, setNote] = useState('');
-  const [photoIds, setPhotoIds] = useState<string[]>([]);
+  const [note, setNote] = useState(request.note ?? '');
+  const [photoIds, setPhotoIds] = useState(request.photoIds ?? []);
   const offersNewDueAt = action === 'reopen' && Date.parse(workOrder.dueAt) < nowMs;
   const [dueAt, setDueAt] = useState(
     offersNewDueAt ? getDefaultDueAt(workOrder.priority, nowMs) : undefined,
@@ -86,6 +88,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
         <TextField
           multiline
           label={noteLabel}
+          defaultValue={request.note}
           error={error}
           onChangeText={(text) => {
             setNote(text);
@@ -98,6 +101,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
         {(action === 'note' || action === 'complete') && (
           <PhotoStrip
             photoIds={photoIds}
+            formInput={{ ...request, note }}
             onAdd={(photoId) => setPhotoIds([...photoIds, photoId])}
             onRemove={(photoId) => setPhotoIds(photoIds.filter((id) => id !== photoId))}
           />

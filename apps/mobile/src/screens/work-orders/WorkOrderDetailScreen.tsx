@@ -39,7 +39,9 @@ const FORWARD_TRANSITION_ICONS: Partial<Record<WorkOrderTransition, IconName>> =
 export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>) {
   const workOrder = useWorkOrders((state) => state.workOrderById.get(route.params.workOrderId));
   // Held here, so that the dialog keeps its input when a sync removes the order.
-  const [dialog, setDialog] = useState<DialogRequest | null>(null);
+  const [dialog, setDialog] = useState(
+    (route.params.recoveredInput ?? null) as DialogRequest | null,
+  );
   return (
     <>
       {workOrder ? (

@@ -16,16 +16,24 @@ const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LAB
 interface WorkOrderFormFieldsProps {
   isNew: boolean;
   values: WorkOrderFields;
+  /** The entries of `values` that the user changed. */
+  changes: Partial<WorkOrderFields>;
   errors: SaveFailure['fieldErrors'];
   onChange: (changes: Partial<WorkOrderFields>) => void;
 }
 
-export function WorkOrderFormFields({ isNew, values, errors, onChange }: WorkOrderFormFieldsProps) {
+export function WorkOrderFormFields({
+  isNew,
+  values,
+  changes,
+  errors,
+  onChange,
+}: WorkOrderFormFieldsProps) {
   const styles = useStyles();
   const { nowMs } = useCurrentTime();
   const getLastAssigneeId = useWorkOrders((state) => state.getLastAssigneeId);
   const { siteOptions, areaOptions, assigneeOptions } = useFormOptions(values);
-  const [isDueAtDefault, setIsDueAtDefault] = useState(isNew);
+  const [isDueAtDefault, setIsDueAtDefault] = useState(isNew && !changes.dueAt);
 
   function changeSite(siteId: string) {
     if (siteId === values.siteId) return;
@@ -94,6 +102,7 @@ export function WorkOrderFormFields({ isNew, values, errors, onChange }: WorkOrd
       />
       <PhotoStrip
         photoIds={values.photoIds}
+        formInput={changes}
         onAdd={(photoId) => onChange({ photoIds: [...values.photoIds, photoId] })}
         onRemove={(photoId) =>
           onChange({ photoIds: values.photoIds.filter((id) => id !== photoId) })

@@ -16,7 +16,7 @@ import { WorkOrderFormFields } from './WorkOrderFormFields';
 const FORM_FIELDS = [...EDITABLE_WORK_ORDER_FIELDS, 'photoIds'] as const;
 
 export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrderForm'>) {
-  const { workOrderId, source } = route.params;
+  const { workOrderId, source, recoveredInput } = route.params;
   const { workOrders } = useUserStores();
   const { haptics } = useAdapters();
   const showSnackbar = useSnackbar();
@@ -26,7 +26,7 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
     // An edit can only add photos, so the form holds the added ones.
     return workOrder ? { ...workOrder, photoIds: [] } : prepareWorkOrder(source);
   });
-  const [values, setValues] = useState(initialValues);
+  const [values, setValues] = useState<NewWorkOrder>({ ...initialValues, ...recoveredInput });
   const [errors, setErrors] = useState<SaveFailure['fieldErrors']>();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isSavedRef = useRef(false);
@@ -70,6 +70,7 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
       <WorkOrderFormFields
         isNew={!workOrderId}
         values={values}
+        changes={pick(values, changedFields)}
         errors={errors}
         onChange={changeValues}
       />

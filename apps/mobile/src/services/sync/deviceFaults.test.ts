@@ -200,3 +200,24 @@ test('fault 14: attaches a photo to its item after a kill behind the camera', as
   const uris = photoIds.map((photoId) => phone.getPhotos().getPhotoUri(photoId, 'full'));
   expect(uris.map((uri) => readDocument(phone.disk, uri))).toEqual([phone.camera.lastImageBytes]);
 });
+
+test('fault 14: recovers an unsaved form once, with its earlier photo and the new one', async () => {
+  const { phone, clock } = await createPhoneFixture();
+  const route = { name: 'WorkOrderForm', params: {} };
+  const { photoId } = await phone.getPhotos().capturePhoto({ route, input: { photoIds: [] } });
+  expect(await phone.getPhotos().recoverForm()).toBeNull();
+  phone.camera.leavesImagePending = true;
+  void phone.getPhotos().capturePhoto({ route, input: { title: 'Leak', photoIds: [photoId] } });
+  await clock.waitUntilIdle();
+
+  await phone.launchApp();
+  const { recoverForm, getPhotoUri } = phone.getPhotos();
+  const form = await recoverForm();
+  expect(form).toEqual({
+    route,
+    input: { title: 'Leak', photoIds: [photoId, expect.any(String)] },
+  });
+  const files = form.input.photoIds.map((id) => readDocument(phone.disk, getPhotoUri(id, 'full')));
+  expect(files[1]).toEqual(phone.camera.lastImageBytes);
+  expect(await recoverForm()).toBeNull();
+});

@@ -1,3 +1,4 @@
+import type { PendingForm } from '../../database/workDatabase';
 import type { PhotoSize } from '../../services/api/serverApi';
 import type { ActionResult } from './actionResult';
 
@@ -18,6 +19,10 @@ export interface PhotosState {
     size: PhotoSize,
   ) => Promise<ActionResult<LoadErrorCode, { uri: string }>>;
   /** Takes a photo for a work order. One that no saved work refers to is deleted at start-up. */
-  capturePhoto: () => Promise<ActionResult<CaptureErrorCode, { photoId: string }>>;
+  capturePhoto: (
+    form?: PendingForm,
+  ) => Promise<ActionResult<CaptureErrorCode, { photoId: string }>>;
+  /** After the system killed the app behind the camera, resolves to `form` with that photo added. */
+  recoverForm: () => Promise<PendingForm | null>;
   openCameraSettings: () => Promise<void>;
 }
