@@ -1,0 +1,81 @@
+import { readFile } from 'node:fs/promises';
+import { expect, onTestFinished, test } from 'vitest';
+import { createTestOrganisation } from '../support/factories';
+import { createFakeClock } from '../support/fakeClock';
+import { getTarget, signInPhone } from '../support/phoneFixtures';
+import { sendOverHttp } from '../support/phoneTransport';
+import { createTestPhone } from '../support/testPhone';
+import { createTestServer } from '../support/testServer';
+
+/** Writes a fixture to `disk` with the set-up ids of `organisation`, and returns its record ids. */
+async function loadFixture(version, disk, organisation) {
+  let text = await readFile(new URL(`../fixtures/phone-${version}.json`, import.meta.url), 'utf8');
+  const { ids } = JSON.parse(text);
+  const setupIds = {
+    ...getTarget(organisation),
+    orgId: organisation.id,
+    inspectorId: organisation.inspector.id,
+    assigneeId: organisation.assignee.id,
+  };
+  for (const [name, id] of Object.entries(setupIds)) text = text.replaceAll(ids[name], id);
+  for (const [index, { id }] of organisation.template.items.entries()) {
+    text = text.replaceAll(ids.itemIds[index], id);
+  }
+
+  const { secrets, stores, files } = JSON.parse(text);
+  disk.secrets = new Map(Object.entries(secrets));
+  for (const [storeId, { encryptionKey, values }] of Object.entries(stores)) {
+    disk.stores.set(storeId, { encryptionKey, values: new Map(Object.entries(values)) });
+  }
+  for (const [path, base64] of Object.entries(files)) {
+    disk.files.set(path, Buffer.from(base64, 'base64'));
+  }
+  return ids;
+}
+
+// A fixture is never edited. If this test fails after a change of format, add a migration.
+test.each(['1.0.0'])('opens and sends the work that version %s stored', async (version) => {
+  const clock = createFakeClock(Date.UTC(2026, 2, 11));
+  const server = await createTestServer({ clock });
+  onTestFinished(server.close);
+  const organisation = await createTestOrganisation(server, { itemCount: 3 });
+  const handleRequest = (request) =>
+    sendOverHttp({ ...request, url: request.url.replace(new URL(request.url).origin, server.url) });
+  const phone = createTestPhone({ clock, handleRequest });
+  onTestFinished(phone.killApp);
+  const ids = await loadFixture(version, phone.disk, organisation);
+
+  phone.setAirplaneMode(true);
+  await phone.launchApp();
+  expect(phone.getDrafts().resumableDraftIds).toEqual([ids.draftId]);
+  expect(phone.getSync().getPendingRecords()).toMatchObject([
+    { id: ids.unsentId },
+    { id: ids.workOrderId },
+  ]);
+  expect(phone.getSync().getHistory()).toMatchObject([{ id: ids.sentId }]);
+  expect(phone.getDrafts().submitDraft(ids.draftId)).toEqual({ ok: true });
+  expect(phone.getDrafts().startDraft(getTarget(organisation)).ok).toBe(true);
+
+  phone.setAirplaneMode(false);
+  await clock.waitUntilIdle();
+  expect(phone.getSession().needsSignIn).toBe(true);
+  await signInPhone(phone, organisation.inspector);
+  const getRecord = async (path) =>
+    (await server.request('GET', path, { user: organisation.admin })).body;
+  const photoIds = [expect.any(String)];
+  expect(phone.getSync().pendingCount).toBe(0);
+  expect((await getRecord(`/inspections/${ids.unsentId}`)).results).toMatchObject([
+    { rating: 2, note: 'Tap drips', photoIds },
+    { rating: 4 },
+    { rating: null, answered: true },
+  ]);
+  expect((await getRecord(`/inspections/${ids.draftId}`)).results).toMatchObject([
+    { rating: 1, note: 'Bin is full', photoIds },
+    { rating: 3 },
+    { rating: null, answered: false },
+  ]);
+  expect(await getRecord(`/workorders/${ids.workOrderId}`)).toMatchObject({
+    title: 'Fix the door',
+    events: [{ type: 'created' }, { text: 'Part ordered' }],
+  });
+});
