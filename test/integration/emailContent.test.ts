@@ -94,6 +94,23 @@ it('says in an escalation what, where, who has it, how late it is and why the re
   expect(assigneeMessage.html).not.toContain('/console/');
 });
 
+it("gives the area's code, because areas can share a name", async () => {
+  const { org, creator, assignee } = scenario;
+  const recipientEmail = createEmail();
+  const site = await org.createSite({ name: 'Depot', recipientEmails: [recipientEmail] });
+  const area = await org.createArea({ name: 'Washroom', code: '1.02', siteId: site.id });
+  await scenario.createOrder({ siteId: site.id, areaId: area.id });
+  await scenario.sendRequest(
+    creator,
+    'PUT',
+    `/inspections/${randomUUID()}`,
+    org.createInspectionBody({ area }),
+  );
+  for (const address of [recipientEmail, assignee.email]) {
+    expectInBothParts(await receiveMessage(address), ['Washroom (1.02), Depot']);
+  }
+});
+
 it('quotes the completion note', async () => {
   await scenario.applyTransitions(
     scenario.assignee,

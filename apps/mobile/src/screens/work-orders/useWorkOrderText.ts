@@ -2,7 +2,7 @@ import { describeOverdue, formatInlineRelativeTime, type WorkOrder } from '@tall
 import upperFirst from 'lodash/upperFirst.js';
 import { joinDetails } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useCurrentTime, useSetup } from '../../hooks';
+import { useCurrentTime, useLocationNames, useSetup } from '../../hooks';
 
 /** The formatters that core's history and escalation descriptions take. */
 export function useWorkOrderFormatters() {
@@ -18,12 +18,10 @@ export function useWorkOrderFormatters() {
 export function useWorkOrderText(workOrder: WorkOrder) {
   const { nowMs, formatTime, getUserName } = useWorkOrderFormatters();
   const { siteId, areaId, assigneeId, dueAt } = workOrder;
-  const location = useSetup((state) =>
-    joinDetails(state.siteById.get(siteId)?.name, areaId && state.areaById.get(areaId)?.name),
-  );
+  const { siteName, areaName } = useLocationNames({ siteId, areaId: areaId ?? '' });
   const isAssignedToUser = useSetup((state) => state.currentUser.id === assigneeId);
   return {
-    location,
+    location: joinDetails(siteName, areaId && areaName),
     /** `null` when the order is assigned to the signed-in user. */
     otherAssigneeName: isAssignedToUser ? null : getUserName(assigneeId),
     due: WORK_ORDER_STRINGS.formatDue(formatTime(dueAt)),

@@ -40,7 +40,7 @@ export const renderScoreEmail: EmailRenderer = async ({ db, settings }, delivery
   return renderEmail({
     subject: `${scoreText}: ${locationName}`,
     organisationName: view.organisationName,
-    heading: locationName,
+    heading: view.areaCode ? `${view.areaName} (${view.areaCode}), ${view.siteName}` : locationName,
     blocks: [
       {
         type: 'banner',

@@ -23,7 +23,7 @@ import { matchWorkOrders } from './workOrderQueries';
 export interface WorkOrderView {
   order: WorkOrder;
   organisation: Organisation;
-  /** `Staff kitchen, Harbour Office`, or the site's name alone. */
+  /** `Staff kitchen (1.04), Harbour Office`, or the site's name alone. */
   locationName: string;
   siteName: string;
   recipient: User;
@@ -42,6 +42,7 @@ export async function loadWorkOrderView(
       organisation: organisations,
       siteName: sites.name,
       areaName: areas.name,
+      areaCode: areas.code,
     })
     .from(workOrders)
     .innerJoin(organisations, eq(organisations.id, orgId))
@@ -50,7 +51,7 @@ export async function loadWorkOrderView(
     .where(matchWorkOrders(orgId, compact([workOrderId])));
   if (!row) return null;
 
-  const { order, organisation, siteName, areaName } = row;
+  const { order, organisation, siteName, areaName, areaCode } = row;
   const userIds = [userId, notification?.authorId, order.assigneeId, order.createdById];
   const authorIds = new Set(order.events.map((event) => event.byUserId));
   const users = await listUsers(db, orgId, compact([...userIds, ...authorIds]));
@@ -59,7 +60,7 @@ export async function loadWorkOrderView(
   return {
     order,
     organisation,
-    locationName: compact([areaName, siteName]).join(', '),
+    locationName: compact([areaCode ? `${areaName} (${areaCode})` : areaName, siteName]).join(', '),
     siteName,
     recipient,
     getUserName: (id) => users.find((user) => user.id === id)?.name ?? 'Someone',
