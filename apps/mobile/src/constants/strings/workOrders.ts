@@ -10,7 +10,7 @@ export const WORK_ORDER_STRINGS = {
     allWorkOrders: 'There are no work orders yet. Tap + to add one.',
   },
   title: 'Title',
-  description: 'Description (optional)',
+  description: 'Description',
   site: 'Site',
   area: 'Area',
   wholeSite: 'Whole site',
