@@ -63,7 +63,7 @@ export const FAILURE_STRINGS: Record<SyncFailure['kind'], string> = {
   refused: "The server didn't accept this. Show your admin the details.",
   unauthenticated: 'Your sign-in has expired.',
   photo_file_missing: 'A photo is no longer on this phone.',
-  storage: "This phone couldn't save. Free up some space.",
+  storage: "This phone couldn't save. Free up some space, or restart it.",
 };
 
 export const REFUSAL_STRINGS: Partial<Record<string, string>> = {
