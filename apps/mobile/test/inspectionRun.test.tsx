@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createFakeClock } from '../../../test/support/fakeClock';
 import { createFakeServer } from '../../../test/support/fakeServer';
 import { createMemoryDisk, createMemoryStorage } from '../../../test/support/memoryStorage';
@@ -80,6 +80,9 @@ test('shows a failed write as "Not saved" until a retry succeeds', async () => {
   fireEvent.press(screen.getByLabelText('Item 1, 4 of 5'));
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
   expect(screen.queryByText('Saved')).toBeNull();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining("aren't saved"),
+  );
 
   disk.isFull = false;
   await pressText('Try again');

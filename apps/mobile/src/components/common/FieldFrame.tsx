@@ -1,6 +1,7 @@
 import { RADII } from '@tallywalk/core';
 import { createContext, useContext, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, useTheme, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 
@@ -28,6 +29,7 @@ export function FieldFrame({
   const focusColor = isFocused ? 'primary' : undefined;
   const stateColor = error ? 'error' : focusColor;
   const message = error || hint;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -52,7 +54,6 @@ export function FieldFrame({
       {message ? (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={error ? 'error' : 'mutedText'}
           style={styles.message}

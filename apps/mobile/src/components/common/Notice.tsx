@@ -1,6 +1,7 @@
 import { RADII } from '@tallywalk/core';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { TONE_COLORS, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -16,10 +17,12 @@ interface NoticeProps extends PropsWithChildren {
 export function Notice({ tone = 'primary', icon, title, message, children }: NoticeProps) {
   const { colors, isLargeText } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? (message ?? title) : undefined);
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       {icon && !isLargeText && <Icon name={icon} size={20} color={foreground} />}

@@ -61,11 +61,13 @@ export function PhotoViewer({
                 color="onHero"
                 onPress={closeViewer}
               />
-              <PinnedBarTheme>
-                <AppText aria-live="polite" variant="label" color="onHero" style={styles.spacer}>
-                  {label}
-                </AppText>
-              </PinnedBarTheme>
+              <View aria-live="polite" style={styles.spacer}>
+                <PinnedBarTheme>
+                  <AppText variant="label" color="onHero">
+                    {label}
+                  </AppText>
+                </PinnedBarTheme>
+              </View>
               {onRemove && removablePhotoIds.includes(photoId) && (
                 <IconButton
                   icon="trash-can-outline"
