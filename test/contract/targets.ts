@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeServer } from '../support/fakeServer';
 import { createTestClock } from '../support/testClock';

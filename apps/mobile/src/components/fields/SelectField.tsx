@@ -1,6 +1,6 @@
 import { RADII } from '@tallywalk/core';
 import noop from 'lodash/noop.js';
-import { useRef, useState, type RefObject } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,7 +44,7 @@ export function SelectField<Value extends string>({
   return (
     <FieldFrame {...frameProps} isFocused={isOpen}>
       <Dropdown
-        ref={dropdownRef as RefObject<IDropdownRef>}
+        ref={dropdownRef}
         data={options}
         value={value}
         labelField="label"
