@@ -7,6 +7,7 @@ import { createPhoneTransport } from '../../../test/support/phoneTransport';
 import { App } from '../src/App';
 import { Card } from '../src/components/common/Card';
 import { CardList } from '../src/components/common/CardList';
+import { Touchable } from '../src/components/common/Touchable';
 import { createNativeAdapters } from '../src/platform/native/nativeAdapters';
 
 // Each spy calls the real component, so its calls are that component's renders.
@@ -15,6 +16,9 @@ jest.mock('../src/components/common/Card', () => ({
 }));
 jest.mock('../src/components/common/CardList', () => ({
   CardList: jest.fn(jest.requireActual('../src/components/common/CardList').CardList),
+}));
+jest.mock('../src/components/common/Touchable', () => ({
+  Touchable: jest.fn(jest.requireActual('../src/components/common/Touchable').Touchable),
 }));
 
 const SETTINGS = { serverUrl: 'https://server.invalid', allowsCleartext: false };
@@ -72,6 +76,11 @@ test('a rating on 500 items renders one card and writes one storage key', async 
   }
   expect(screen.getByText('80.0')).toBeOnTheScreen();
   expect(screen.getByText('2 of 500 rated')).toBeOnTheScreen();
+
+  Touchable.mockClear();
+  fireEvent.press(screen.getByLabelText('Item 3, 5 of 5'));
+  const renderedLabels = Touchable.mock.calls.map(([props]) => props['aria-label']);
+  expect(renderedLabels).toEqual(['Item 3, 5 of 5', 'Full marks for 497 left']);
 });
 
 test('shows a failed write as "Not saved" until a retry succeeds', async () => {

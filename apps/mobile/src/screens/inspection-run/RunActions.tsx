@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { Button, useSnackbar } from '../../components';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useAdapters, useDrafts, useIsCompactWindow, useUserStores } from '../../hooks';
+import { useAdapters, useDrafts, useUserStores } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Draft } from '../../store/state';
+import { FullMarksButton } from './FullMarksButton';
 import { useStyles } from './inspectionRunStyles';
 import { SubmitDialog } from './SubmitDialog';
 
@@ -14,15 +15,14 @@ interface RunActionsProps {
 
 export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
   const styles = useStyles();
-  const isCompact = useIsCompactWindow();
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { haptics } = useAdapters();
   const { drafts } = useUserStores();
-  const untouchedCount = useDrafts(
-    (state) => state.draftById.get(draftId)?.progress.untouchedCount ?? 0,
-  );
-  const canUndo = useDrafts((state) => !!state.draftById.get(draftId)?.fullMarksItemIds.length);
+  const hasFullMarksButton = useDrafts((state) => {
+    const draft = state.draftById.get(draftId);
+    return !!draft && (draft.progress.untouchedCount > 0 || draft.fullMarksItemIds.length > 0);
+  });
   const [draftToConfirm, setDraftToConfirm] = useState<Draft>();
   const hasScore = useDrafts((state) => !!state.draftById.get(draftId)?.progress.score);
   const hideErrorRef = useRef<() => void>(null);
@@ -35,12 +35,6 @@ export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
       tone: 'error',
       message: RUN_STRINGS.submitErrors[errorCode],
     });
-  }
-
-  function toggleFullMarks() {
-    haptics.playSelection();
-    if (untouchedCount > 0) drafts.getState().applyFullMarks(draftId);
-    else drafts.getState().undoFullMarks(draftId);
   }
 
   function requestConfirmation() {
@@ -58,22 +52,9 @@ export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
     navigation.replace('InspectionDetail', { inspectionId: draftId });
   }
 
-  const fullMarks =
-    untouchedCount > 0
-      ? { icon: 'check-all' as const, label: RUN_STRINGS.formatFullMarks(untouchedCount) }
-      : { icon: 'undo' as const, label: RUN_STRINGS.undoFullMarks };
-  const hasFullMarksButton = untouchedCount > 0 || canUndo;
   return (
     <>
-      {hasFullMarksButton && (
-        <Button
-          variant="outlined"
-          icon={isCompact ? undefined : fullMarks.icon}
-          label={fullMarks.label}
-          onPress={toggleFullMarks}
-          style={styles.fill}
-        />
-      )}
+      {hasFullMarksButton && <FullMarksButton draftId={draftId} />}
       <Button
         label={RUN_STRINGS.submit}
         onPress={requestConfirmation}

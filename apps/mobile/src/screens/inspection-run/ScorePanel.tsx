@@ -1,22 +1,12 @@
-import { formatProgress, formatScore } from '@tallywalk/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import {
-  AppText,
-  BandChip,
-  Button,
-  Chip,
-  IconButton,
-  Notice,
-  ProgressBar,
-  SegmentedControl,
-} from '../../components';
+import { Button, IconButton, Notice, SegmentedControl } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useDrafts, useIsCompactWindow } from '../../hooks';
+import { useDrafts } from '../../hooks';
 import { useStyles } from './inspectionRunStyles';
 import { ITEM_FILTERS, type ItemFilter } from './itemSelection';
+import { RunningScore } from './RunningScore';
 
 const MIN_FILTERABLE_ITEM_COUNT = 8;
 
@@ -26,25 +16,13 @@ interface ScorePanelProps {
   onFilterChange: (filter: ItemFilter) => void;
 }
 
-/** The running score, band, progress and save state. A rating never changes its height. */
+/** Only `RunningScore` and `FilterTabs` subscribe to the progress, so a rating renders no button. */
 export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps) {
   const styles = useStyles();
-  const isCompact = useIsCompactWindow();
-  const draft = useDrafts((state) => state.draftById.get(draftId));
+  const itemCount = useDrafts((state) => state.draftById.get(draftId)?.progress.itemCount ?? 0);
+  const hasSaveFailed = useDrafts((state) => state.draftById.get(draftId)?.isSaved === false);
   const retrySave = useDrafts((state) => state.retrySave);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  if (!draft) return null;
-
-  const { score, itemCount, answeredCount, failingCount } = draft.progress;
-  const itemCounts = { all: itemCount, unrated: itemCount - answeredCount, failing: failingCount };
-  const status = (
-    <>
-      <AppText variant="caption">{formatProgress(answeredCount, itemCount)}</AppText>
-      <AppText variant="captionStrong" color={draft.isSaved ? 'mutedText' : 'error'}>
-        {draft.isSaved ? RUN_STRINGS.saved : RUN_STRINGS.notSaved}
-      </AppText>
-    </>
-  );
 
   function toggleFilter() {
     if (filter !== 'all') onFilterChange('all');
@@ -53,45 +31,23 @@ export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps)
 
   return (
     <View style={styles.topPanel}>
-      <View>
-        <View style={styles.scoreRow}>
-          {score ? (
-            <>
-              <AppText variant="figure">{formatScore(score.scorePercent)}</AppText>
-              <BandChip passed={score.passed} />
-            </>
-          ) : (
-            <Chip label={INSPECTION_STRINGS.formatPassMark(draft.template.passThreshold)} />
-          )}
-          <View style={[styles.fill, styles.status]}>{!isCompact && status}</View>
-          {itemCount >= MIN_FILTERABLE_ITEM_COUNT && (
+      <RunningScore
+        draftId={draftId}
+        trailing={
+          itemCount >= MIN_FILTERABLE_ITEM_COUNT && (
             <IconButton
               icon={isFilterOpen ? 'filter-variant-remove' : 'filter-variant'}
               label={isFilterOpen ? RUN_STRINGS.closeFilter : RUN_STRINGS.filter}
               onPress={toggleFilter}
               style={styles.filterButton}
             />
-          )}
-        </View>
-        <View style={styles.progressRow}>
-          <View style={styles.fill}>
-            <ProgressBar fraction={answeredCount / itemCount} />
-          </View>
-          {isCompact && status}
-        </View>
-      </View>
+          )
+        }
+      />
       {isFilterOpen && (
-        <SegmentedControl
-          label={RUN_STRINGS.filter}
-          options={ITEM_FILTERS.map((value) => ({
-            value,
-            label: `${RUN_STRINGS.filterLabels[value]} ${itemCounts[value]}`,
-          }))}
-          value={filter}
-          onChange={onFilterChange}
-        />
+        <FilterTabs draftId={draftId} filter={filter} onFilterChange={onFilterChange} />
       )}
-      {!draft.isSaved && (
+      {hasSaveFailed && (
         <Notice tone="error" icon="alert-circle-outline" message={RUN_STRINGS.saveFailed}>
           <Button
             variant="inline"
@@ -102,5 +58,24 @@ export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps)
         </Notice>
       )}
     </View>
+  );
+}
+
+function FilterTabs({ draftId, filter, onFilterChange }: ScorePanelProps) {
+  const progress = useDrafts((state) => state.draftById.get(draftId)?.progress);
+  if (!progress) return null;
+
+  const { itemCount, answeredCount, failingCount } = progress;
+  const itemCounts = { all: itemCount, unrated: itemCount - answeredCount, failing: failingCount };
+  return (
+    <SegmentedControl
+      label={RUN_STRINGS.filter}
+      options={ITEM_FILTERS.map((value) => ({
+        value,
+        label: `${RUN_STRINGS.filterLabels[value]} ${itemCounts[value]}`,
+      }))}
+      value={filter}
+      onChange={onFilterChange}
+    />
   );
 }

@@ -1,0 +1,33 @@
+import { Button } from '../../components';
+import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
+import { useAdapters, useDrafts, useIsCompactWindow, useUserStores } from '../../hooks';
+import { useStyles } from './inspectionRunStyles';
+
+/** Applies full marks to the untouched items, and undoes that once there are none. */
+export function FullMarksButton({ draftId }: { draftId: string }) {
+  const styles = useStyles();
+  const isCompact = useIsCompactWindow();
+  const { haptics } = useAdapters();
+  const { applyFullMarks, undoFullMarks } = useUserStores().drafts.getState();
+  const untouchedCount = useDrafts(
+    (state) => state.draftById.get(draftId)?.progress.untouchedCount ?? 0,
+  );
+  const isUndo = untouchedCount === 0;
+  const icon = isUndo ? 'undo' : 'check-all';
+
+  function toggleFullMarks() {
+    haptics.playSelection();
+    if (isUndo) undoFullMarks(draftId);
+    else applyFullMarks(draftId);
+  }
+
+  return (
+    <Button
+      variant="outlined"
+      icon={isCompact ? undefined : icon}
+      label={isUndo ? RUN_STRINGS.undoFullMarks : RUN_STRINGS.formatFullMarks(untouchedCount)}
+      onPress={toggleFullMarks}
+      style={styles.fill}
+    />
+  );
+}
