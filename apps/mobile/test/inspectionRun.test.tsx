@@ -34,7 +34,7 @@ async function signIn({ email, password }) {
 }
 
 /** Renders the whole app on the fake server, and goes to the run screen of a new draft. */
-async function openRunScreen({ itemCount = 2, areaName = 'Lobby' } = {}) {
+async function openRunScreen({ itemCount = 2, areaName = 'Lobby', adapterOverrides = {} } = {}) {
   const clock = createFakeClock();
   const server = createFakeServer({ clock });
   const user = server.putUser();
@@ -49,6 +49,7 @@ async function openRunScreen({ itemCount = 2, areaName = 'Lobby' } = {}) {
     httpTransport: createPhoneTransport(disk, server.handleRequest),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     clock,
+    ...adapterOverrides,
   };
   const launchApp = () =>
     render(<App adapters={adapters} settings={SETTINGS} DatePicker={() => null} />);
@@ -97,6 +98,20 @@ test('shows a failed write as "Not saved" until a retry succeeds', async () => {
   await pressText('Try again');
   expect(screen.getByText('Saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Item 1, 4 of 5')).toBeChecked();
+});
+
+test('blocks Submit and Back until a capture has ended', async () => {
+  let endCapture;
+  const capture = new Promise((resolve) => (endCapture = resolve));
+  const camera = { requestPermission: async () => true, captureImage: () => capture };
+  await openRunScreen({ adapterOverrides: { camera } });
+
+  fireEvent.press(screen.getByLabelText('Take a photo of Item 1'));
+  await screen.findByText('Adding your photo');
+  expect(screen.queryAllByLabelText(/^(Submit|Back)$/)).toHaveLength(0);
+
+  await act(async () => endCapture(null));
+  expect(screen.queryAllByLabelText(/^(Submit|Back)$/)).toHaveLength(2);
 });
 
 test('shows a long area name in full after a tap on the header', async () => {

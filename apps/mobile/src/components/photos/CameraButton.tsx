@@ -1,16 +1,16 @@
 import { LIMITS } from '@tallywalk/core';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { PHOTO_STRINGS } from '../../constants/strings/photos';
 import { useUserStores } from '../../hooks';
 import type { ActionResult, CaptureErrorCode } from '../../store/state';
-import { useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { useSnackbar } from '../common/SnackbarProvider';
 import { Touchable } from '../common/Touchable';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { CaptureOverlay } from './CaptureOverlay';
 
 const ERROR_MESSAGES = {
   camera_failed: PHOTO_STRINGS.cameraFailed,
@@ -27,7 +27,6 @@ interface CameraButtonProps {
 
 /** Runs one capture at a time, and shows its failure or the prompt for a denied permission. */
 export function CameraButton({ capturePhoto, accessibilityLabel, style }: CameraButtonProps) {
-  const { colors } = useTheme();
   const { photos } = useUserStores();
   const showSnackbar = useSnackbar();
   const [phase, setPhase] = useState<'idle' | 'capturing' | 'denied'>('idle');
@@ -54,17 +53,14 @@ export function CameraButton({ capturePhoto, accessibilityLabel, style }: Camera
         onPress={() => void runCapture()}
         style={[styles.button, style]}
       >
-        {phase === 'capturing' ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
-        ) : (
-          <Icon name="camera-outline" size={24} />
-        )}
+        <Icon name="camera-outline" size={24} />
         {!accessibilityLabel && (
           <AppText variant="label" color="primary">
             {PHOTO_STRINGS.addPhoto}
           </AppText>
         )}
       </Touchable>
+      {phase === 'capturing' && <CaptureOverlay />}
       {phase === 'denied' && (
         <ConfirmDialog
           title={PHOTO_STRINGS.permissionTitle}

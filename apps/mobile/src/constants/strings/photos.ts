@@ -2,6 +2,7 @@ import type { LoadErrorCode } from '../../store/state';
 
 export const PHOTO_STRINGS = {
   addPhoto: 'Add photo',
+  addingPhoto: 'Adding your photo',
   permissionTitle: 'Camera',
   permissionDenied: 'Camera access is off; enable it in settings',
   openSettings: 'Open settings',
