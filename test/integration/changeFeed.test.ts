@@ -3,12 +3,13 @@ import { getCalendarDay } from '@tallywalk/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../apps/server/src/clock';
 import { resetSyncEpochs } from '../../apps/server/src/db/changeLog';
+import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import {
   MAX_PAGE_BYTE_COUNT,
   MAX_PAGE_ROW_COUNT,
 } from '../../apps/server/src/features/sync/feedPage';
 import { addInsertTrigger, waitForBlockedQueries } from '../support/databaseFaults';
-import { createTestOrganisation } from '../support/factories';
+import { createEmail, createTestOrganisation } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
 import { createTestServer } from '../support/testServer';
 
@@ -145,6 +146,27 @@ describe('live changes', () => {
     await putInspection({}, organisation.supervisor);
     const [{ inspections }] = await reader.readPages();
     expect(inspections.map((inspection) => 'results' in inspection)).toEqual([true, false, true]);
+  });
+
+  it('serves each user the current form of an inspection that is already cached', async () => {
+    organisation = await createTestOrganisation(server, { recipientEmails: [createEmail()] });
+    await insertHistory(500);
+    const ownReader = await createCaughtUpReader();
+    const otherReader = await createCaughtUpReader(organisation.supervisor);
+    const id = await putInspection({ submittedAt: server.clock.getTimestamp(-30 * DAY_MS) });
+    const readInspection = async (reader) =>
+      (await reader.readPages())[0].inspections.find((inspection) => inspection.id === id);
+
+    for (const emailStatus of ['pending', 'sent']) {
+      expect(await readInspection(ownReader)).toMatchObject({
+        emailStatus,
+        recipients: [{ status: emailStatus }],
+      });
+      const summary = await readInspection(otherReader);
+      expect(summary.emailStatus).toBe(emailStatus);
+      expect(summary).not.toHaveProperty('results');
+      await sendDeliveryBatch(server.context);
+    }
   });
 });
 

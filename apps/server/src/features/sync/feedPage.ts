@@ -1,21 +1,35 @@
-import type { ChangesReply } from '@tallywalk/core';
+import { Readable } from 'node:stream';
+import { changesReplySchema, type ChangesReply } from '@tallywalk/core';
+import mapValues from 'lodash/mapValues.js';
+import { z } from 'zod';
 import type { Cursor } from './cursor';
 
 export const MAX_PAGE_ROW_COUNT = 2000;
 export const MAX_PAGE_BYTE_COUNT = 1024 * 1024;
+const CHUNK_LENGTH = 48 * 1024;
 
-export type FeedRecords = Omit<
-  ChangesReply,
-  'organisation' | 'epoch' | 'cursor' | 'historyCompleteFrom' | 'hasMore'
->;
-type FeedValues = { [Field in keyof FeedRecords]: FeedRecords[Field][number] };
-type FeedArrays = { [Field in keyof FeedValues]: FeedValues[Field][] };
+const HEADER_FIELDS = {
+  organisation: true,
+  epoch: true,
+  cursor: true,
+  historyCompleteFrom: true,
+  hasMore: true,
+} as const;
+const headerSchema = changesReplySchema.pick(HEADER_FIELDS);
+const itemSchemas = mapValues(changesReplySchema.omit(HEADER_FIELDS).shape, ({ element }) =>
+  z.compile<z.ZodType>(element),
+);
 
-/** One element for one of the reply's arrays. */
-export interface FeedItem<Field extends keyof FeedValues = keyof FeedValues> {
-  field: Field;
+type PageHeader = z.input<typeof headerSchema>;
+type FeedField = keyof typeof itemSchemas;
+type SerialisedItems = Record<FeedField, string[]>;
+
+/** One element for one of the reply's arrays. It is serialised, so that many pages can reuse it. */
+export interface FeedItem {
+  field: FeedField;
   id: string;
-  value: FeedValues[Field];
+  json: string;
+  byteCount: number;
 }
 
 /** One step of the feed. It has no item where the user may not read the record. */
@@ -25,32 +39,22 @@ export interface FeedEntry {
   position: Partial<Cursor>;
 }
 
-export function createFeedItem<Field extends Exclude<keyof FeedValues, 'removedWorkOrderIds'>>(
+/** Validates `value`, and drops the properties that the reply's schema does not name. */
+export function createFeedItem<Field extends FeedField>(
   field: Field,
-  record: FeedValues[Field],
+  value: ChangesReply[Field][number],
 ): FeedItem {
-  return { field, id: record.id, value: record };
-}
-
-function appendItem<Field extends keyof FeedValues>(records: FeedArrays, item: FeedItem<Field>) {
-  records[item.field].push(item.value);
+  const id = typeof value === 'string' ? value : value.id;
+  const json = JSON.stringify(itemSchemas[field].parse(value));
+  return { field, id, json, byteCount: Buffer.byteLength(json) };
 }
 
 /** Takes entries until the page is full. A record above the byte limit gets a page to itself. */
 export async function fillPage(
   startCursor: Cursor,
   entries: AsyncIterable<FeedEntry> | FeedEntry[],
-): Promise<{ records: FeedRecords; cursor: Cursor; hasMore: boolean }> {
-  const records: FeedArrays = {
-    sites: [],
-    areas: [],
-    templates: [],
-    users: [],
-    escalationRules: [],
-    inspections: [],
-    workOrders: [],
-    removedWorkOrderIds: [],
-  };
+): Promise<{ items: SerialisedItems; cursor: Cursor; hasMore: boolean }> {
+  const items = mapValues(itemSchemas, (): string[] => []);
   const cursor = { ...startCursor };
   const itemKeys = new Set<string>();
   let rowCount = 0;
@@ -60,15 +64,40 @@ export async function fillPage(
     // A record that changed since bootstrap occurs both as a change and in the backfill.
     const newItem = item && !itemKeys.has(item.field + item.id) ? item : undefined;
     rowCount++;
-    byteCount += newItem ? Buffer.byteLength(JSON.stringify(newItem.value)) : 0;
+    byteCount += newItem?.byteCount ?? 0;
     if (rowCount > MAX_PAGE_ROW_COUNT || (byteCount > MAX_PAGE_BYTE_COUNT && itemKeys.size > 0)) {
-      return { records, cursor, hasMore: true };
+      return { items, cursor, hasMore: true };
     }
     if (newItem) {
       itemKeys.add(newItem.field + newItem.id);
-      appendItem(records, newItem);
+      items[newItem.field].push(newItem.json);
     }
     Object.assign(cursor, position);
   }
-  return { records, cursor, hasMore: false };
+  return { items, cursor, hasMore: false };
+}
+
+function* generateChunks(header: PageHeader, items: SerialisedItems): Generator<string> {
+  let text = '{';
+  for (const [field, elements] of Object.entries(items)) {
+    text += `"${field}":[`;
+    for (const [index, json] of elements.entries()) {
+      text += index === 0 ? json : `,${json}`;
+      if (text.length < CHUNK_LENGTH) continue;
+      yield text;
+      text = '';
+    }
+    text += '],';
+  }
+  yield text + JSON.stringify(headerSchema.parse(header)).slice(1);
+}
+
+/**
+ * Returns the JSON of a `ChangesReply`. Records are streamed, because a page-sized string stays in
+ * the heap until the next full garbage collection.
+ */
+export function serialisePage(header: PageHeader, items: SerialisedItems): string | Readable {
+  const chunks = generateChunks(header, items);
+  const isEmpty = Object.values(items).every((elements) => elements.length === 0);
+  return isEmpty ? [...chunks].join('') : Readable.from(chunks, { objectMode: false });
 }

@@ -1,11 +1,20 @@
+import type { Readable } from 'node:stream';
 import { bootstrapReplySchema, changesQuerySchema, changesReplySchema } from '@tallywalk/core';
+import type { FastifyReply } from 'fastify';
 import type { App, AppContext } from '../../context';
-import { readBootstrap, readChanges } from './changeFeed';
+import { createChangeFeed } from './changeFeed';
 import { decodeCursor } from './cursor';
 
 const tags = ['Sync'];
 
+/** Sends JSON that is already serialised, to which Fastify applies no response schema. */
+function sendJson(reply: FastifyReply, json: string | Readable) {
+  return reply.type('application/json; charset=utf-8').send(json);
+}
+
 export function registerSyncRoutes(app: App, context: AppContext): void {
+  const { readBootstrap, readChanges } = createChangeFeed(context);
+
   app.get(
     '/sync/bootstrap',
     {
@@ -16,7 +25,7 @@ export function registerSyncRoutes(app: App, context: AppContext): void {
         response: { 200: bootstrapReplySchema },
       },
     },
-    ({ user }) => readBootstrap(context, user.orgId),
+    ({ user }) => readBootstrap(user.orgId),
   );
 
   app.get(
@@ -30,6 +39,7 @@ export function registerSyncRoutes(app: App, context: AppContext): void {
         response: { 200: changesReplySchema },
       },
     },
-    ({ user, query }) => readChanges(context, user, decodeCursor(query.since)),
+    async ({ user, query }, reply) =>
+      sendJson(reply, await readChanges(user, decodeCursor(query.since))),
   );
 }

@@ -1,0 +1,95 @@
+import { LIMITS, type InspectionSummary } from '@tallywalk/core';
+import { desc, eq } from 'drizzle-orm';
+import once from 'lodash/once.js';
+import { LRUCache } from 'lru-cache';
+import type { Queryable } from '../../db/database';
+import { inspections } from '../../db/schema';
+import type { AuthenticatedUser } from '../auth/authenticator';
+import { listInspectionDetails, listInspectionSummaries } from '../inspections/inspectionQueries';
+import { createFeedItem, type FeedItem } from './feedPage';
+
+const MAX_CACHE_BYTE_COUNT = 8 * 1024 * 1024;
+// A sequence can be used again after a restore without `reset-sync-epoch`.
+const CACHE_TTL_MS = 90_000;
+
+type InspectionItem = FeedItem & Pick<InspectionSummary, 'inspectorId' | 'submittedAt'>;
+export type InspectionCaches = ReturnType<typeof createInspectionCaches>;
+
+export interface RecordChange {
+  entityId: string;
+  sequence: number;
+}
+
+/** Each change of a record has a new sequence, so an item with the requested one is current. */
+function createItemCache(listRecords: typeof listInspectionSummaries) {
+  const cache = new LRUCache<string, InspectionItem & { sequence?: number }>({
+    maxSize: MAX_CACHE_BYTE_COUNT,
+    sizeCalculation: (item) => item.byteCount,
+    ttl: CACHE_TTL_MS,
+  });
+
+  return async (db: Queryable, orgId: string, epoch: string, changes: RecordChange[]) => {
+    const getKey = (id: string) => orgId + epoch + id;
+    const itemById = new Map<string, InspectionItem>();
+    const missingSequenceById = new Map<string, number>();
+    for (const { entityId, sequence } of changes) {
+      const item = cache.get(getKey(entityId));
+      if (item?.sequence === sequence) itemById.set(entityId, item);
+      else missingSequenceById.set(entityId, sequence);
+    }
+    for (const record of await listRecords(db, orgId, [...missingSequenceById.keys()])) {
+      const { id, inspectorId, submittedAt } = record;
+      const sequence = missingSequenceById.get(id);
+      const item = { ...createFeedItem('inspections', record), inspectorId, submittedAt, sequence };
+      itemById.set(id, item);
+      cache.set(getKey(id), item);
+    }
+    return itemById;
+  };
+}
+
+/** Every phone of an organisation pulls each new inspection, which these load and serialise once. */
+export function createInspectionCaches() {
+  return {
+    loadSummaries: createItemCache(listInspectionSummaries),
+    loadDetails: createItemCache(listInspectionDetails),
+  };
+}
+
+/** Returns a predicate for the inspections whose item results every phone holds. */
+async function loadNewestPredicate(db: Queryable, orgId: string) {
+  const [oldest] = await db
+    .select({ id: inspections.id, submittedAt: inspections.submittedAt })
+    .from(inspections)
+    .where(eq(inspections.orgId, orgId))
+    .orderBy(desc(inspections.submittedAt), desc(inspections.id))
+    .offset(LIMITS.cachedInspectionDetailCount - 1)
+    .limit(1);
+  return ({ id, submittedAt }: InspectionItem) =>
+    !oldest ||
+    (submittedAt === oldest.submittedAt ? id >= oldest.id : submittedAt > oldest.submittedAt);
+}
+
+/**
+ * Returns a function that loads changed inspections from `snapshot`, with item results for the
+ * user's own and the organisation's newest.
+ */
+export function createInspectionLoader(
+  { loadSummaries, loadDetails }: InspectionCaches,
+  snapshot: Queryable,
+  { id: userId, orgId }: AuthenticatedUser,
+  epoch: string,
+) {
+  const getNewestPredicate = once(() => loadNewestPredicate(snapshot, orgId));
+
+  return async (changes: RecordChange[]): Promise<FeedItem[]> => {
+    const isNewest = await getNewestPredicate();
+    const summaries = await loadSummaries(snapshot, orgId, epoch, changes);
+    const detailedChanges = changes.filter(({ entityId }) => {
+      const summary = summaries.get(entityId);
+      return summary && (summary.inspectorId === userId || isNewest(summary));
+    });
+    const details = await loadDetails(snapshot, orgId, epoch, detailedChanges);
+    return Array.from(summaries, ([id, summary]) => details.get(id) ?? summary);
+  };
+}
