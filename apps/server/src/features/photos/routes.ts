@@ -5,18 +5,20 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { createFileResponseSchema } from '../exports/downloads';
+import { createPhotoEncoder } from './imageEncoding';
 import { assertPhotoReadable } from './photoAccess';
 import { receivePhotoForm } from './photoForm';
 import { loadPhotoImage } from './photoQueries';
 import { storePhoto } from './storePhoto';
 
-// Bounds memory, and leaves half of libuv's four threads to password hashing and compression.
-const MAX_CONCURRENT_IMAGE_COUNT = 2;
+/** Further uploads wait in their temporary files. */
+const MAX_BUFFERED_UPLOAD_COUNT = 6;
 
 const tags = ['Photos'];
 
 async function registerUploadRoute(app: App, context: AppContext): Promise<void> {
-  const limitImageWork = pLimit(MAX_CONCURRENT_IMAGE_COUNT);
+  const limitUploads = pLimit(MAX_BUFFERED_UPLOAD_COUNT);
+  const encodePhoto = createPhotoEncoder();
   await app.register(multipart);
 
   app.post(
@@ -38,8 +40,8 @@ async function registerUploadRoute(app: App, context: AppContext): Promise<void>
       const { user, params } = request;
       const { id } = params;
       const sha256 = await receivePhotoForm(request, ({ filePath, takenAt }) =>
-        limitImageWork(async () =>
-          storePhoto(context, user, { id, takenAt, bytes: await readFile(filePath) }),
+        limitUploads(async () =>
+          storePhoto(context, user, { id, takenAt, bytes: await readFile(filePath) }, encodePhoto),
         ),
       );
       return { id, sha256, ...(user.active && { remotePath: `/photos/${id}` }) };

@@ -4,7 +4,7 @@ import { clampTimestamp, getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { photos } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
-import { encodePhoto } from './imageEncoding';
+import { createPhotoEncoder } from './imageEncoding';
 import { findPhotoSha256 } from './photoQueries';
 
 /** Stores a photo once, however often it is sent. Returns the digest of `bytes`. */
@@ -12,6 +12,7 @@ export async function storePhoto(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   { orgId, id: uploaderId }: Pick<AuthenticatedUser, 'orgId' | 'id'>,
   { id, bytes, takenAt }: { id: string; bytes: Buffer; takenAt: string | null },
+  encodePhoto = createPhotoEncoder(),
 ): Promise<string> {
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   let storedSha256 = await findPhotoSha256(db, orgId, id);
