@@ -2,11 +2,7 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import { LIMITS } from '@tallywalk/core';
 import { fastify, type FastifyBaseLogger } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { App, AppContext } from './context';
 import { registerAccountRoutes } from './features/accounts/routes';
@@ -76,7 +72,11 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   app.setValidatorCompiler<z.ZodType>((route) =>
     validatorCompiler({ ...route, schema: z.compile(route.schema) }),
   );
-  app.setSerializerCompiler(serializerCompiler);
+  // The type provider's serialiser encodes, and zod compiles only the parsing direction.
+  app.setSerializerCompiler<z.ZodType>((route) => {
+    const schema = z.compile(route.schema);
+    return (payload) => JSON.stringify(schema.parse(payload));
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.removeContentTypeParser('text/plain');
