@@ -2,3 +2,4 @@ export * from './errors';
 export * from './fieldSchemas';
 export * from './limits';
 export * from './text';
+export * from './timeUnits';
