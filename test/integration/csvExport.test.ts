@@ -109,7 +109,7 @@ describe('an export of several batches', () => {
   let organisation;
   beforeAll(async () => {
     organisation = await createTestOrganisation(server);
-    await loadDataset(server.db, organisation.id, { inspectionCount: INSPECTION_COUNT });
+    await loadDataset(server.db, organisation.id, { inspectionCount: INSPECTION_COUNT, seed: 1 });
   });
 
   it('has each inspection once, newest first', async () => {
