@@ -23,10 +23,10 @@ export const sessionQuery = queryOptions({
   queryKey: [SESSION_KEY],
   queryFn: async ({ client, signal }): Promise<Session | null> => {
     try {
-      const { user } = await requestJson<{ user: User | null }>('/auth/session', { signal });
-      if (user) return { user, isExpired: false };
+      const { user } = await requestJson<{ user: User }>('/auth/session', { signal });
+      return { user, isExpired: false };
     } catch (error) {
-      if (!hasErrorCode(error, ...SESSION_ENDED_CODES, 'forbidden')) throw error;
+      if (!hasErrorCode(error, ...SESSION_ENDED_CODES)) throw error;
     }
     const previousSession = client.getQueryData<Session | null>([SESSION_KEY]);
     return previousSession ? { ...previousSession, isExpired: true } : null;

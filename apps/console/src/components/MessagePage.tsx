@@ -10,7 +10,7 @@ interface MessagePageProps extends ComponentProps<typeof EmptyState> {
   link?: { to: string; label: string };
 }
 
-/** A whole page that holds one message and a way onwards. */
+/** A whole page that holds one message and a link or an action. */
 export function MessagePage({
   pageTitle,
   link = { to: '/reports', label: 'Go to Reports' },

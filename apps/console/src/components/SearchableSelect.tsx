@@ -1,7 +1,7 @@
 import { type OptionsFilter, Select, type SelectProps } from '@mantine/core';
 import { normaliseSearchText } from '@tallywalk/core';
 
-const MAX_VISIBLE_OPTION_COUNT = 100;
+export const MAX_VISIBLE_OPTION_COUNT = 100;
 const OVERFLOW_OPTION = { value: 'overflow', label: 'Type to find more', disabled: true };
 
 const filterOptions: OptionsFilter = ({ options, search }) => {

@@ -7,7 +7,7 @@ interface FormDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isSaving?: boolean;
-  /** While `true`, only the dialog's own buttons close it, so that a slip loses no input. */
+  /** While `true`, only the dialog's own buttons close it, so that a stray click loses no input. */
   isDirty?: boolean;
   onSubmit: NonNullable<ComponentProps<'form'>['onSubmit']>;
   onClose: () => void;

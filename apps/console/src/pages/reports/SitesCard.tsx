@@ -1,11 +1,11 @@
-import { Checkbox, TextInput } from '@mantine/core';
+import { Checkbox } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
 import { normaliseSearchText, type WorkOrderCountsReply } from '@tallywalk/core';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { getPage } from '../../components/getPage';
-import { Icon } from '../../components/Icon';
 import { Pager } from '../../components/Pager';
+import { SearchInput } from '../../components/SearchInput';
 import { SectionCard } from '../../components/SectionCard';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
@@ -55,15 +55,12 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
         checked={isUninspectedOnly}
         onChange={(event) => updateView({ isUninspectedOnly: event.currentTarget.checked })}
       />
-      <TextInput
-        type="search"
-        aria-label="Find a site"
-        placeholder="Find a site"
-        leftSection={<Icon path={mdiMagnify} />}
+      <SearchInput
+        label="Find a site"
         flex="1 1 11rem"
         w="11rem"
         value={search}
-        onChange={(event) => updateView({ search: event.currentTarget.value })}
+        onChange={(text) => updateView({ search: text })}
       />
     </>
   );

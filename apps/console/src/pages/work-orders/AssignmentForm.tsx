@@ -47,7 +47,7 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
         .filter((user) => user.active || user.id === order.assigneeId)
         .map(({ id, name, active }) => ({
           value: id,
-          label: active ? name : `${name} (inactive)`,
+          label: active ? name : `${name} (deactivated)`,
           disabled: !active,
         })),
     [users, order.assigneeId],

@@ -1,12 +1,12 @@
-import { Checkbox, Group, Stack, TextInput } from '@mantine/core';
+import { Checkbox, Group, Stack } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
 import { normaliseSearchText } from '@tallywalk/core';
 import { useMemo, useState } from 'react';
 import type { Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { formatNumber } from '../../../components/formatNumber';
-import { Icon } from '../../../components/Icon';
 import { PagedTable } from '../../../components/PagedTable';
+import { SearchInput } from '../../../components/SearchInput';
 
 interface SearchableTableProps<Row> {
   label: string;
@@ -14,15 +14,15 @@ interface SearchableTableProps<Row> {
   rows: Row[];
   /** Must be stable between renders, because the search index depends on it. */
   getSearchText: (row: Row) => string;
-  /** Rows that are listed only on request, and the adjective for them. */
-  isHidden: (row: Row) => boolean;
+  /** Rows that are listed only on request, and the adjective for them. By default, archived rows. */
+  isHidden?: (row: Row) => boolean;
   hiddenLabel?: string;
 }
 
-export function SearchableTable<Row extends { id: string }>({
+export function SearchableTable<Row extends { id: string; archived?: boolean }>({
   rows,
   getSearchText,
-  isHidden,
+  isHidden = (row) => row.archived === true,
   hiddenLabel = 'archived',
   ...tableProps
 }: SearchableTableProps<Row>) {
@@ -38,19 +38,15 @@ export function SearchableTable<Row extends { id: string }>({
   );
   const hiddenMatchCount = matches.filter(isHidden).length;
   const visibleRows = showsHiddenRows ? matches : matches.filter((row) => !isHidden(row));
-  const searchLabel = `Search ${tableProps.label.toLowerCase()}`;
 
   return (
     <Stack gap="xs">
       <Group justify="space-between" gap="xs">
-        <TextInput
-          type="search"
-          aria-label={searchLabel}
-          placeholder={searchLabel}
-          leftSection={<Icon path={mdiMagnify} />}
+        <SearchInput
+          label={`Search ${tableProps.label.toLowerCase()}`}
           flex="0 1 22rem"
           value={search}
-          onChange={(event) => setSearch(event.currentTarget.value)}
+          onChange={setSearch}
         />
         {rows.some(isHidden) && (
           <Checkbox

@@ -3,10 +3,9 @@ import type { UseFormReturnType } from '@mantine/form';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
+import { MAX_VISIBLE_OPTION_COUNT } from '../../../components/SearchableSelect';
 import { DELAY_UNITS } from './describeRule';
 import type { RuleValues } from './ruleValues';
-
-const MAX_VISIBLE_OPTION_COUNT = 100;
 
 interface LevelFieldsProps {
   form: UseFormReturnType<RuleValues>;

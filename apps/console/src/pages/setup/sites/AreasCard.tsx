@@ -57,7 +57,6 @@ export function AreasCard({ siteId }: { siteId: string }) {
           columns={columns}
           rows={areas}
           getSearchText={getSearchText}
-          isHidden={(area) => area.archived}
         />
       ) : (
         <EmptyState

@@ -85,7 +85,6 @@ export function SitesPage() {
             columns={columns}
             rows={sites}
             getSearchText={getSearchText}
-            isHidden={(site) => site.archived}
           />
         ) : (
           <EmptyState

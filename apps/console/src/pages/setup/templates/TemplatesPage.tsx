@@ -67,7 +67,6 @@ export function TemplatesPage() {
             columns={columns}
             rows={templates}
             getSearchText={getSearchText}
-            isHidden={(template) => template.archived}
           />
         ) : (
           <EmptyState

@@ -1,11 +1,12 @@
 import { Alert, List, Text, Title } from '@mantine/core';
 import { formatCount, type User, type UserResponsibilities } from '@tallywalk/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { buildUrl, requestJson } from '../../../api/client';
+import { requestJson } from '../../../api/client';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { showSuccess } from '../../../components/notifications';
 import { QueryContent } from '../../../components/QueryContent';
 import { TextLink } from '../../../components/TextLink';
+import { getWorkOrdersUrl } from '../../../filters/workOrderFilters';
 import { FormDialog } from '../../../forms/FormDialog';
 import { useSaveUser } from './userQueries';
 
@@ -32,9 +33,7 @@ function Responsibilities({
               <List.Item key={id}>{title}</List.Item>
             ))}
           </List>
-          <TextLink to={buildUrl('/work-orders', { assigneeId: userId, status: 'active' })}>
-            See their work orders
-          </TextLink>
+          <TextLink to={getWorkOrdersUrl({ assigneeId: userId })}>See their work orders</TextLink>
         </div>
       )}
       {escalationLevels.length > 0 && (
