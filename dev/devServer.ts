@@ -5,8 +5,6 @@ import { startJobs } from '../apps/server/src/jobs';
 import { allowPhoneOrigins } from './phoneCors';
 import { HOST } from './ports';
 
-export const MAIL_FROM = 'Tallywalk <tallywalk@example.org>';
-
 interface DevServerOptions extends Pick<AppContext, 'db' | 'logger' | 'mailer'> {
   /** 0 selects an ephemeral port. */
   port: number;
@@ -17,7 +15,7 @@ interface DevServerOptions extends Pick<AppContext, 'db' | 'logger' | 'mailer'> 
 /** Starts the real server and its jobs in this process, on loopback. */
 export async function startDevServer(options: DevServerOptions) {
   const { port, consoleDirectory, phoneOrigins, ...dependencies } = options;
-  const settings = { publicUrl: `http://${HOST}:${port}`, mailFrom: MAIL_FROM, trustedProxies: [] };
+  const settings = { publicUrl: `http://${HOST}:${port}`, trustedProxies: [] };
   const context = createContext({ ...dependencies, settings, clock: createSystemClock() });
   const app = await createApp(context, {
     consoleDirectory,

@@ -8,11 +8,12 @@ import { createLogger } from '../apps/server/src/logger';
 import { startConsoleBundler, startPhoneBundler } from './bundlers';
 import { loadDemoData } from './demo/loadDemoData';
 import { DEMO_PASSWORD, DEMO_USERS } from './demo/users';
-import { MAIL_FROM, startDevServer } from './devServer';
+import { startDevServer } from './devServer';
 import { ROOT_DIRECTORY } from './paths';
 import { assertPortsAreFree, HOST, PORTS } from './ports';
 import { ensureDevDatabase } from './postgres';
 
+const MAIL_FROM = 'Tallywalk <tallywalk@example.org>';
 const SERVER_URL = `http://${HOST}:${PORTS.server}`;
 const PHONE_URL = `http://${HOST}:${PORTS.phone}`;
 const CONSOLE_DIRECTORY = join(ROOT_DIRECTORY, '.cache', 'console');

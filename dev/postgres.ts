@@ -107,6 +107,16 @@ export async function createEmptyDatabase(
   return replaceDatabaseName(maintenanceUrl, databaseName);
 }
 
+/** Avoids `with (force)`, which only a superuser may use while autovacuum runs in the database. */
+export async function dropDatabase(maintenanceUrl: string, databaseName: string): Promise<void> {
+  await runStatement(
+    maintenanceUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${pg.escapeLiteral(databaseName)} and usename = current_user`,
+  );
+  await runStatement(maintenanceUrl, `drop database ${pg.escapeIdentifier(databaseName)}`);
+}
+
 /** Returns the URL of the development database, which it creates if it is missing. */
 export async function ensureDevDatabase(): Promise<string> {
   const { url, exists } = await findDevDatabase();

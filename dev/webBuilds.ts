@@ -2,12 +2,13 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '@tallywalk/core';
 import { glob } from 'tinyglobby';
 import { getExpoCommand, getViteCommand, runCommand } from './commands';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, '.cache', 'web-builds');
-const MAX_UNUSED_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_UNUSED_AGE_MS = DAY_MS;
 const SHARED_SOURCES = ['package-lock.json', 'dev/webBuilds.ts', 'packages/core/src'];
 
 async function hashSources(patterns: string[]): Promise<string> {

@@ -7,7 +7,7 @@ import { DISCARDING_MAILER } from '../demo/discardingMailer';
 import { loadDemoData } from '../demo/loadDemoData';
 import { getDemoLogin } from '../demo/users';
 import { startDevServer } from '../devServer';
-import { createEmptyDatabase, findMaintenanceUrl, runStatement } from '../postgres';
+import { createEmptyDatabase, dropDatabase, findMaintenanceUrl } from '../postgres';
 import { getChromiumLaunchOptions } from './chromium';
 import { CONSOLE_CONTEXT_OPTIONS, getPhoneUrl, PHONE_CONTEXT_OPTIONS, signIn } from './pageActions';
 import { startPhoneHost } from './phoneHost';
@@ -96,6 +96,6 @@ export async function runDemoSession(
     });
   } finally {
     for (const resource of resources.reverse()) await resource.close();
-    await runStatement(maintenanceUrl, `drop database ${databaseName} with (force)`);
+    await dropDatabase(maintenanceUrl, databaseName);
   }
 }

@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
-import { addDays, getCalendarDay, getDayStartMs, type InspectionBody } from '@tallywalk/core';
+import {
+  addDays,
+  getCalendarDay,
+  getDayStartMs,
+  MINUTE_MS,
+  type InspectionBody,
+} from '@tallywalk/core';
 import range from 'lodash/range.js';
-import { MINUTE_MS } from '../../apps/server/src/clock';
 import type { DemoLocation, DemoSetup } from './loadSetup';
 import { DEMO_SITES } from './sites';
 

@@ -9,7 +9,7 @@ import { loadSetup } from './loadSetup';
 import { planTimeline } from './timeline';
 import { DEMO_USERS } from './users';
 
-const UNUSED_MAIL_SETTINGS = { publicUrl: 'http://localhost', mailFrom: '', trustedProxies: [] };
+const PLACEHOLDER_SETTINGS = { publicUrl: 'http://localhost', trustedProxies: [] };
 
 async function replayHistory(db: Database, logger: AppContext['logger'], timeZone: string) {
   const nowMs = Date.now();
@@ -19,7 +19,7 @@ async function replayHistory(db: Database, logger: AppContext['logger'], timeZon
     logger,
     clock: { getTimeMs: () => replayTimeMs },
     mailer: DISCARDING_MAILER,
-    settings: UNUSED_MAIL_SETTINGS,
+    settings: PLACEHOLDER_SETTINGS,
   });
   for (const step of planTimeline(context, await loadSetup(context, timeZone), nowMs)) {
     replayTimeMs = step.timeMs;

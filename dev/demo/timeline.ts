@@ -4,11 +4,12 @@ import {
   buildNoteWrite,
   buildTransitionWrite,
   getDefaultDueAt,
+  HOUR_MS,
+  MINUTE_MS,
   type WorkOrder,
   type WorkOrderBody,
 } from '@tallywalk/core';
 import sortBy from 'lodash/sortBy.js';
-import { MINUTE_MS } from '../../apps/server/src/clock';
 import type { AppContext } from '../../apps/server/src/context';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createInspectionWriter } from '../../apps/server/src/features/inspections/inspectionWriter';
@@ -20,8 +21,6 @@ import { drawPhoto } from './photoDrawings';
 import { DEMO_RULES } from './sites';
 import type { UserKey } from './users';
 import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders';
-
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** A past action, to run while the context's clock reads `timeMs`. */
 interface Step {

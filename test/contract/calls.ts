@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildCreateWrite, changesReplySchema } from '@tallywalk/core';
-import { expect } from 'vitest';
-
-export function expectError(reply, status, code) {
-  expect([reply.status, reply.body?.error?.code]).toEqual([status, code]);
-}
+import { buildCreateWrite, changesReplySchema, HOUR_MS } from '@tallywalk/core';
 
 export function putInspection(
   { request, clock, inspector, site, area, template },
@@ -40,7 +35,7 @@ export async function createWorkOrder(organisation) {
     siteId: site.id,
     priority: 'high',
     assigneeId: assignee.id,
-    dueAt: clock.getTimestamp(3_600_000),
+    dueAt: clock.getTimestamp(HOUR_MS),
   };
   const body = buildCreateWrite(fields, createWriteContext(organisation));
   return (await request('PUT', `/workorders/${randomUUID()}`, { user: inspector, body })).body;

@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { inspectionSchema } from '@tallywalk/core';
+import { DAY_MS, inspectionSchema, MINUTE_MS } from '@tallywalk/core';
 import { expect, it } from 'vitest';
+import { expectError } from '../support/expectError';
 import { createImage } from '../support/testImages';
-import { expectError, putInspection } from './calls';
+import { putInspection } from './calls';
 import { RECIPIENT_EMAILS } from './targets';
 
 const postPhoto = ({ request, inspector }, id, file) =>
@@ -34,7 +35,7 @@ export function defineInspectionTests() {
 
   it('returns the stored record for a re-send with other times', async ({ organisation }) => {
     const { body: stored } = await putInspection(organisation);
-    organisation.clock.advanceTime(60_000);
+    organisation.clock.advanceTime(MINUTE_MS);
     expect((await putInspection(organisation, { id: stored.id })).body).toEqual(stored);
     expect((await putInspection(organisation, stored)).body).toEqual(stored);
   });
@@ -53,7 +54,7 @@ export function defineInspectionTests() {
 
   it('clamps a future submittedAt to the server clock', async ({ organisation }) => {
     const reply = await putInspection(organisation, {
-      submittedAt: organisation.clock.getTimestamp(86_400_000),
+      submittedAt: organisation.clock.getTimestamp(DAY_MS),
     });
     expect(reply.body.submittedAt).toBe(organisation.clock.getTimestamp());
   });

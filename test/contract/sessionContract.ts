@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { loginReplySchema } from '@tallywalk/core';
+import { loginReplySchema, MINUTE_MS } from '@tallywalk/core';
 import { expect, it } from 'vitest';
-import { expectError, putInspection } from './calls';
+import { expectError } from '../support/expectError';
+import { putInspection } from './calls';
 
 const logIn = ({ request }, { email, password }) =>
   request('POST', '/auth/login', { body: { email, password } });
@@ -38,7 +39,7 @@ export function defineSessionTests() {
   });
 
   it('expires an access token after 15 minutes, and refreshes it', async ({ organisation }) => {
-    organisation.clock.advanceTime(15 * 60_000 + 1);
+    organisation.clock.advanceTime(15 * MINUTE_MS + 1);
     expectError(await getBootstrap(organisation, organisation.inspector), 401, 'unauthenticated');
     const { body: tokens } = await refreshSession(organisation, organisation.inspector);
     expect((await getBootstrap(organisation, tokens)).status).toBe(200);

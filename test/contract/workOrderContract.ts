@@ -6,7 +6,8 @@ import {
   workOrderSchema,
 } from '@tallywalk/core';
 import { expect, it } from 'vitest';
-import { createWorkOrder, createWriteContext, expectError, pullChanges } from './calls';
+import { expectError } from '../support/expectError';
+import { createWorkOrder, createWriteContext, pullChanges } from './calls';
 
 function sendWrite(organisation, user, buildWrite, workOrder, input) {
   const body = buildWrite(workOrder, input, createWriteContext(organisation));

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { importAreas } from '../../apps/server/src/features/setup/importAreas';
+import { expectError } from '../support/expectError';
 import { createTestOrganisation } from '../support/factories';
-import { expectError, registerSetupScenario } from '../support/setupScenario';
+import { registerSetupScenario } from '../support/setupScenario';
 
 const { scenario, requestAsAdmin, getBootstrap } = registerSetupScenario();
 

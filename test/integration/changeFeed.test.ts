@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getCalendarDay } from '@tallywalk/core';
+import { DAY_MS, getCalendarDay, MINUTE_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../../apps/server/src/clock';
 import { resetSyncEpochs } from '../../apps/server/src/db/changeLog';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import {

@@ -1,18 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { buildTransitionWrite } from '@tallywalk/core';
+import { buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
-import { MINUTE_MS } from '../../apps/server/src/clock';
 import { migrateDatabase } from '../../apps/server/src/db/migrate';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { runStatement } from '../../dev/postgres';
-import { signIn } from '../support/factories';
+import { createWriteContext, signIn } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
+import { sendDueEmails } from '../support/outbox';
 import { createTestClock } from '../support/testClock';
 import { createTestDatabase } from '../support/testDatabase';
 import { createTestServer } from '../support/testServer';
-import { sendDueEmails } from '../support/workOrderScenario';
 
 /** Serves a release's migrated dump. `replies` has that release's reply for each path. */
 async function restoreFixture(version) {
@@ -60,12 +58,12 @@ test.each(['1.0.0'])('reads and continues a database written by release %s', asy
     Array(4).fill({ subject: expect.stringContaining(order.title) }),
   );
 
-  server.clock.advanceTime(60 * MINUTE_MS);
+  server.clock.advanceTime(HOUR_MS);
   await runEscalations(server.context);
   const body = buildTransitionWrite(
     order,
     { transition: 'complete', note: 'Closer replaced' },
-    { nowMs: server.clock.getTimeMs(), createId: randomUUID },
+    createWriteContext(server),
   );
   await signIn(server, user);
   const completion = await server.request('PUT', `/workorders/${order.id}`, { user, body });

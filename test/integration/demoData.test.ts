@@ -1,6 +1,5 @@
-import { ROLES, WORK_ORDER_STATUSES } from '@tallywalk/core';
+import { MINUTE_MS, ROLES, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { MINUTE_MS } from '../../apps/server/src/clock';
 import { inspections, organisations, users, workOrders } from '../../apps/server/src/db/schema';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';

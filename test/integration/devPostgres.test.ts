@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import pg from 'pg';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
-import { ensureDevDatabase, findMaintenanceUrl, runStatement } from '../../dev/postgres';
+import {
+  dropDatabase,
+  ensureDevDatabase,
+  findMaintenanceUrl,
+  runStatement,
+} from '../../dev/postgres';
+import { createTestDatabase } from '../support/testDatabase';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -15,10 +22,20 @@ async function stubDatabaseUrl(urlParts) {
 it('creates the database that DATABASE_URL names, and keeps it on the next run', async () => {
   const name = `tallywalk_test_${randomUUID().slice(0, 8)}`;
   const maintenanceUrl = await stubDatabaseUrl({ pathname: name });
-  onTestFinished(() => runStatement(maintenanceUrl, `drop database ${name} with (force)`));
+  onTestFinished(() => dropDatabase(maintenanceUrl, name));
 
   await runStatement(await ensureDevDatabase(), 'create table marker ()');
   await expect(runStatement(await ensureDevDatabase(), 'table marker')).resolves.toBeUndefined();
+});
+
+it('drops a database that still has a connection', async () => {
+  const { url, drop } = await createTestDatabase({ migrate: false });
+  const client = new pg.Client(url).on('error', () => {});
+  await client.connect();
+
+  await drop();
+
+  await expect(runStatement(url, 'select')).rejects.toMatchObject({ code: '3D000' });
 });
 
 it('gives the fix when no PostgreSQL server answers', async () => {

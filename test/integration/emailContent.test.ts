@@ -3,10 +3,11 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createSmtpMailer } from '../../apps/server/src/features/email/smtpMailer';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createEmail } from '../support/factories';
+import { sendDueEmails } from '../support/outbox';
 import { startSmtpListener } from '../support/smtpListener';
 import { createTestClock } from '../support/testClock';
 import { createTestServer } from '../support/testServer';
-import { createWorkOrderScenario, sendDueEmails } from '../support/workOrderScenario';
+import { createWorkOrderScenario } from '../support/workOrderScenario';
 
 const HOSTILE_TEXT = `=?utf-8?Q?x?= <img src=x onerror="alert('é')"> & Κουζίνα Кухня`;
 const HEADER_INJECTION = '\r\nBcc: hidden@example.org\r\n.\r\n';

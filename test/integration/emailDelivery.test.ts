@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { HOUR_MS, MINUTE_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { MINUTE_MS } from '../../apps/server/src/clock';
 import { createSmtpMailer } from '../../apps/server/src/features/email/smtpMailer';
 import { createEmail } from '../support/factories';
-import { startSmtpListener } from '../support/smtpListener';
+import { createFeedReader } from '../support/feedReader';
+import { sendDueEmails } from '../support/outbox';
+import { startSmtpListener, startUnresponsiveListener } from '../support/smtpListener';
 import { createTestServer } from '../support/testServer';
-import { createWorkOrderScenario, sendDueEmails } from '../support/workOrderScenario';
+import { createWorkOrderScenario } from '../support/workOrderScenario';
 
 const mailFrom = 'Tallywalk <tallywalk@example.org>';
 
@@ -41,23 +41,15 @@ async function exhaustRetries() {
   for (const minuteCount of [0, 5, 5, 5]) await sendAfter(minuteCount * MINUTE_MS);
 }
 
-it('tries 4 times over 15 minutes while SMTP is down, then tells the phone that it failed', async () => {
+it('tries 4 times over 15 minutes while SMTP is down, then adds the failure to the feed', async () => {
   await listener.stop();
   onTestFinished(listener.start);
-  const { callApi } = await uploadInspection([createEmail()]);
-  let page = { ...(await callApi('GET', '/sync/bootstrap')), hasMore: true };
-  while (page.hasMore) page = await callApi('GET', `/sync/changes?since=${page.cursor}`);
+  const { callApi, admin } = await uploadInspection([createEmail()]);
+  const reader = await createFeedReader(server, admin);
+  await reader.readPages();
 
   const states = [];
-  for (const delayMs of [
-    0,
-    5 * MINUTE_MS - 1,
-    1,
-    5 * MINUTE_MS,
-    5 * MINUTE_MS - 1,
-    1,
-    60 * MINUTE_MS,
-  ]) {
+  for (const delayMs of [0, 5 * MINUTE_MS - 1, 1, 5 * MINUTE_MS, 5 * MINUTE_MS - 1, 1, HOUR_MS]) {
     await sendAfter(delayMs);
     const [{ attemptCount, status }] = (await callApi('GET', '/admin/emails')).deliveries;
     states.push(`${attemptCount} ${status}`);
@@ -65,7 +57,7 @@ it('tries 4 times over 15 minutes while SMTP is down, then tells the phone that 
   expect(states.join(', ')).toBe(
     '1 pending, 1 pending, 2 pending, 3 pending, 3 pending, 4 failed, 4 failed',
   );
-  const { inspections } = await callApi('GET', `/sync/changes?since=${page.cursor}`);
+  const [{ inspections }] = await reader.readPages();
   expect(inspections).toMatchObject([{ emailStatus: 'failed' }]);
 });
 
@@ -85,14 +77,10 @@ it.each([
   ['never greets', ''],
   ['greets and then never replies', '220 localhost\r\n'],
 ])('times out on a server that %s', async (_title, greeting) => {
-  const silentServer = createServer((socket) => socket.resume().write(greeting));
-  await once(silentServer.listen(0, '127.0.0.1'), 'listening');
-  const smtpUrl = `smtp://127.0.0.1:${silentServer.address().port}`;
-  const mailer = createSmtpMailer({ smtpUrl, mailFrom }, 100);
-  onTestFinished(() => {
-    mailer.close();
-    silentServer.close();
-  });
+  const unresponsiveListener = await startUnresponsiveListener(greeting);
+  onTestFinished(unresponsiveListener.stop);
+  const mailer = createSmtpMailer({ smtpUrl: unresponsiveListener.url, mailFrom }, 100);
+  onTestFinished(mailer.close);
   const message = { to: createEmail(), subject: 'A', text: 'A', html: 'A', messageId: '<a@b>' };
   await expect(mailer.sendMessage(message)).rejects.toMatchObject({ code: 'ETIMEDOUT' });
 });

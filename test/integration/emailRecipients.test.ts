@@ -1,12 +1,9 @@
+import { DAY_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { DAY_MS } from '../../apps/server/src/clock';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { getSubjectsByName, sendDueEmails } from '../support/outbox';
 import { createTestServer } from '../support/testServer';
-import {
-  createWorkOrderScenario,
-  getSubjectsByName,
-  sendDueEmails,
-} from '../support/workOrderScenario';
+import { createWorkOrderScenario } from '../support/workOrderScenario';
 
 let server, scenario;
 beforeAll(async () => {
@@ -23,7 +20,7 @@ async function collectSubjects(operation) {
   return getSubjectsByName(await sendDueEmails(server), scenario.users);
 }
 
-it('tells the assignee of a new order once, however often it is sent', async () => {
+it('notifies the assignee of a new order once, however often it is sent', async () => {
   const subjects = await collectSubjects(async () => {
     const order = await createOrder();
     await scenario.sendRequest(scenario.creator, 'PUT', `/workorders/${order.id}`, order);
@@ -31,7 +28,7 @@ it('tells the assignee of a new order once, however often it is sent', async () 
   expect(subjects).toEqual({ Abel: 'Assigned to you: Leak' });
 });
 
-it('tells neither the author nor an inactive user', async () => {
+it('notifies neither the author nor an inactive user', async () => {
   const inactiveUser = await scenario.org.createUser({ active: false });
   for (const { id } of [scenario.creator, inactiveUser]) {
     expect(await collectSubjects(() => createOrder({ assigneeId: id }))).toEqual({});
@@ -64,7 +61,7 @@ it.each([
 it.each([
   ['supervisor', { Ines: 'New note: Leak', Abel: 'New note: Leak' }],
   ['assignee', { Ines: 'New note: Leak' }],
-])('tells the other parties of a note by the %s', async (authorKey, expectedSubjects) => {
+])('notifies the other parties of a note by the %s', async (authorKey, expectedSubjects) => {
   const order = await createOrder();
   expect(
     await collectSubjects(() =>
@@ -96,7 +93,7 @@ it.each([
   },
 );
 
-it('announces no completion that arrives after a cancellation', async () => {
+it('sends nothing for a completion that arrives after a cancellation', async () => {
   const { assignee, creator } = scenario;
   const order = await scenario.applyTransitions(assignee, await createOrder(), 'start');
   await scenario.applyTransitions(creator, order, 'cancel');

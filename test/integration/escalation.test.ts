@@ -1,18 +1,17 @@
+import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../../apps/server/src/clock';
 import {
   createEscalationJob,
   runEscalations,
 } from '../../apps/server/src/features/escalation/escalationJob';
 import { startJobs } from '../../apps/server/src/jobs';
+import { waitForBlockedQueries } from '../support/databaseFaults';
+import { createFeedReader } from '../support/feedReader';
+import { getSubjectsByName, sendDueEmails } from '../support/outbox';
 import { createTestServer } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
-import {
-  createWorkOrderScenario,
-  getSubjectsByName,
-  sendDueEmails,
-} from '../support/workOrderScenario';
+import { createWorkOrderScenario } from '../support/workOrderScenario';
 
 let server, scenario;
 beforeAll(async () => {
@@ -34,18 +33,13 @@ async function runJobAndSend() {
   return Object.keys(getSubjectsByName(await sendDueEmails(server), scenario.users)).sort();
 }
 
-async function waitForBlockedQueries(expectedCount) {
-  const query = sql`select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  await waitUntil(async () => (await server.db.execute(query)).rowCount === expectedCount);
-}
-
 /** Starts each operation once the one before it waits for the orders' locks, then frees the locks. */
 async function runInLockOrder(...operations) {
   const results = [];
   await server.db.transaction(async (transaction) => {
     await transaction.execute(sql`select from work_orders for update`);
-    for (const operation of operations) await waitForBlockedQueries(results.push(operation()));
+    for (const operation of operations)
+      await waitForBlockedQueries(server.db, results.push(operation()));
   });
   return Promise.all(results);
 }
@@ -103,7 +97,7 @@ it('keeps the level when an offline edit from before the escalation arrives', as
   expect((await scenario.sendRequest(scenario.assignee, 'PUT', path, edited)).body).toEqual(edited);
 });
 
-it('skips deactivated users, and tells the admins when the level has nobody active', async () => {
+it('skips deactivated users, and notifies the admins when the level has nobody active', async () => {
   await scenario.createOverdueOrder(11);
   await scenario.updateUser(scenario.supervisor, { active: false });
   await scenario.updateUser(scenario.assignee, { active: false });
@@ -193,6 +187,25 @@ it('shows the delivery status of each recipient in the history', async () => {
     { userId: creator.id, status: 'failed' },
   ]);
   expect(server.mailer.getMessagesTo(creator.email)).toEqual([]);
+});
+
+it('adds the order to the change feed when a retry finds its recipient deactivated', async () => {
+  const { admin, assignee } = scenario;
+  await scenario.createOverdueOrder(11);
+  server.mailer.refusedAddresses.add(assignee.email);
+  await runJobAndSend();
+  await scenario.updateUser(assignee, { active: false });
+  const reader = await createFeedReader(server, admin);
+  await reader.readPages();
+
+  server.clock.advanceTime(5 * MINUTE_MS);
+  await sendDueEmails(server);
+
+  const [{ workOrders }] = await reader.readPages();
+  expect(workOrders.flatMap((order) => order.events.at(-1).escalation.recipients)).toContainEqual({
+    userId: assignee.id,
+    status: 'failed',
+  });
 });
 
 it('runs at start-up, and then from the schedule at the next multiple of 5 minutes', async () => {

@@ -178,12 +178,12 @@ describe('log', () => {
 });
 
 describe('database outage', () => {
-  const cutNextConnection = () =>
+  const destroyNextConnection = () =>
     server.db.$client.once('acquire', (client) => client.connection.stream.destroy());
 
   it('releases the connection of a transaction that fails to begin', async () => {
     const pool = server.db.$client;
-    cutNextConnection();
+    destroyNextConnection();
     await expect(server.db.transaction(async () => {})).rejects.toThrow('begin');
     expect(pool.totalCount).toBe(pool.idleCount);
   });
@@ -193,7 +193,7 @@ describe('database outage', () => {
     await putInspection(organisation.createInspectionBody());
     const sentCount = server.mailer.messages.length;
     // The batch acquires the first connection, and its renderer the second.
-    server.db.$client.once('acquire', cutNextConnection);
+    server.db.$client.once('acquire', destroyNextConnection);
     await sendDeliveryBatch(server.context);
     expect(server.mailer.messages).toHaveLength(sentCount);
 

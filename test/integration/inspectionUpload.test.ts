@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
-import { DAY_MS } from '../../apps/server/src/clock';
 import { createLogger } from '../../apps/server/src/logger';
 import { addInsertTrigger } from '../support/databaseFaults';
+import { expectError } from '../support/expectError';
 import { createTestOrganisation } from '../support/factories';
 import { uploadPhoto } from '../support/testImages';
 import { createTestServer } from '../support/testServer';
@@ -68,7 +69,7 @@ it('replies with the record that GET returns, which is a valid re-send', async (
   expect((await putInspection(stored)).body).toEqual(stored);
 });
 
-it('gives each recipient a link token of their own, and wakes the outbox worker once', async () => {
+it('gives each recipient a link token of their own, and emits emailQueued once', async () => {
   const listener = vi.fn();
   server.context.events.on('emailQueued', listener);
   await putInspection(createBody());
@@ -152,7 +153,7 @@ it.each([
   ['an unknown item', () => ({ results: [createResult({ itemId: randomUUID() })] })],
 ])('returns unknown_reference for %s', async (_name, getOverrides) => {
   const reply = await putInspection(organisation.createInspectionBody(await getOverrides()));
-  expect([reply.status, reply.body.error.code]).toEqual([422, 'unknown_reference']);
+  expectError(reply, 422, 'unknown_reference');
   expect(await countStoredRows()).toEqual(NO_ROWS);
 });
 

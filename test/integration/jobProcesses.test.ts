@@ -1,10 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { ne } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createSystemClock } from '../../apps/server/src/clock';
 import { emailDeliveries, workOrders } from '../../apps/server/src/db/schema';
 import { createServerBuild } from '../support/serverProcess';
+import { startUnresponsiveListener } from '../support/smtpListener';
 import { createTestServer } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
@@ -69,14 +68,11 @@ it('raises each level once and sends each e-mail once with two server processes'
 });
 
 it('sends the message that a killed process had claimed', async () => {
-  const silentServer = createServer((socket) => socket.on('error', () => {}).resume());
-  await once(silentServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => silentServer.close());
+  const unresponsiveListener = await startUnresponsiveListener();
+  onTestFinished(unresponsiveListener.stop);
   const { createOrder, assignee } = await createWorkOrderScenario(server);
-  const stalledProcess = await startServerProcess({
-    SMTP_URL: `smtp://127.0.0.1:${silentServer.address().port}`,
-  });
-  await Promise.all([once(silentServer, 'connection'), createOrder()]);
+  const stalledProcess = await startServerProcess({ SMTP_URL: unresponsiveListener.url });
+  await Promise.all([unresponsiveListener.waitForConnection(), createOrder()]);
 
   await startServerProcess();
   expect(build.smtpListener.getMessagesTo(assignee.email)).toEqual([]);

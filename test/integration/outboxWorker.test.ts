@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
-import { MINUTE_MS } from '../../apps/server/src/clock';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { startOutboxWorker } from '../../apps/server/src/features/email/outboxWorker';
 import { MAX_SMTP_CONNECTION_COUNT } from '../../apps/server/src/features/email/smtpMailer';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createEmail } from '../support/factories';
+import { sendDueEmails } from '../support/outbox';
 import { createTestServer } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
-import { createWorkOrderScenario, sendDueEmails } from '../support/workOrderScenario';
+import { createWorkOrderScenario } from '../support/workOrderScenario';
 
 let server;
 beforeAll(async () => {
@@ -34,7 +35,7 @@ function startWorkerWithoutPolling(context) {
   return worker;
 }
 
-it('is woken by a commit, and drains a backlog without its poll timer', async () => {
+it('starts on emailQueued, and drains a backlog without its poll timer', async () => {
   const worker = startWorkerWithoutPolling(server.context);
   const { recipientEmails } = await queueScoreEmails(75);
   await waitUntil(() => recipientEmails.every(countMessages));
@@ -55,19 +56,19 @@ it('sends an escalation ahead of a backlog of score e-mails', async () => {
 
 it('accepts writes and sends other messages while one message is stalled', async () => {
   const { createOrder, assignee, recipientEmails } = await queueScoreEmails(1);
-  let releaseMessage;
+  let resumeMessage;
   async function sendMessage(message) {
     if (message.to === recipientEmails[0])
-      await new Promise((resolve) => (releaseMessage = resolve));
+      await new Promise((resolve) => (resumeMessage = resolve));
     await server.mailer.sendMessage(message);
   }
   const worker = startOutboxWorker({ ...server.context, mailer: { sendMessage } });
-  await waitUntil(() => releaseMessage);
+  await waitUntil(() => resumeMessage);
   await createOrder();
   await waitUntil(() => countMessages(assignee.email));
 
   const stopPromise = worker.stop();
-  releaseMessage();
+  resumeMessage();
   await stopPromise;
   expect(countMessages(recipientEmails[0])).toBe(1);
   expect(await sendDueEmails(server)).toEqual([]);
@@ -75,19 +76,19 @@ it('accepts writes and sends other messages while one message is stalled', async
 
 it('sends an escalation while every batch of score e-mails is stalled', async () => {
   const { createOverdueOrder, supervisor, recipientEmails } = await queueScoreEmails(40);
-  let releaseMessages;
-  const release = new Promise((resolve) => (releaseMessages = resolve));
+  let resumeMessages;
+  const resumption = new Promise((resolve) => (resumeMessages = resolve));
   let stalledCount = 0;
   async function sendMessage(message) {
     if (recipientEmails.includes(message.to)) {
       stalledCount++;
-      await release;
+      await resumption;
     }
     await server.mailer.sendMessage(message);
   }
   const worker = startOutboxWorker({ ...server.context, mailer: { sendMessage } });
   onTestFinished(async () => {
-    releaseMessages();
+    resumeMessages();
     await worker.stop();
     await sendDueEmails(server);
   });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { ROLES } from '@tallywalk/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, ROLES } from '@tallywalk/core';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../../apps/server/src/clock';
 import { emailDeliveries, passwordTokens } from '../../apps/server/src/db/schema';
+import { expectError } from '../support/expectError';
 import { createEmail } from '../support/factories';
-import { expectError, registerSetupScenario } from '../support/setupScenario';
+import { registerSetupScenario } from '../support/setupScenario';
 
 const {
   scenario,
@@ -151,7 +151,7 @@ describe('password resets', () => {
   it('expires a link after 1 hour', async () => {
     await requestReset(scenario.org.assignee);
     const [token] = await receiveTokens(scenario.org.assignee);
-    advanceTime(60 * MINUTE_MS);
+    advanceTime(HOUR_MS);
     expectError(await setPassword(token), 422, 'invalid_token');
   });
 
@@ -179,7 +179,7 @@ describe('password resets', () => {
       [1, 10],
       [24, 13],
     ]) {
-      advanceTime(hourCount * 60 * MINUTE_MS);
+      advanceTime(hourCount * HOUR_MS);
       const replies = await Promise.all(Array(8).fill(inspector).map(requestReset));
       expect(replies.map((reply) => reply.status)).toEqual(Array(8).fill(202));
       expect(await receiveEmails(inspector)).toHaveLength(expectedEmailCount);

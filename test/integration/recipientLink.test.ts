@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { buildCreateWrite } from '@tallywalk/core';
+import { DAY_MS } from '@tallywalk/core';
 import { eq } from 'drizzle-orm';
 import escape from 'lodash/escape.js';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { DAY_MS } from '../../apps/server/src/clock';
 import { emailDeliveries } from '../../apps/server/src/db/schema';
 import { createLogger } from '../../apps/server/src/logger';
 import { createTestOrganisation } from '../support/factories';
@@ -104,22 +103,13 @@ describe('the recipient link', () => {
 
   it("exposes no e-mail address, no work order and no other record's photo", async () => {
     const { organisation, inspection, path } = await createLinkedInspection();
-    const { inspector: user, assignee, site, area } = organisation;
+    const user = organisation.inspector;
     const orderPhotoId = await uploadPhoto(server, user);
-    const body = buildCreateWrite(
-      {
-        title: 'Replace the washer',
-        description: '',
-        priority: 'high',
-        siteId: site.id,
-        areaId: area.id,
-        inspectionId: inspection.id,
-        assigneeId: assignee.id,
-        dueAt: server.clock.getTimestamp(DAY_MS),
-        photoIds: [orderPhotoId],
-      },
-      { nowMs: server.clock.getTimeMs(), createId: randomUUID },
-    );
+    const body = organisation.createWorkOrderBody({
+      title: 'Replace the washer',
+      inspectionId: inspection.id,
+      photoIds: [orderPhotoId],
+    });
     expect(
       (await server.request('PUT', `/workorders/${randomUUID()}`, { user, body })).status,
     ).toBe(200);

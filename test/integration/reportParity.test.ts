@@ -5,6 +5,7 @@ import {
   getCalendarDay,
   getDayStartMs,
   getPreviousDateRange,
+  HOUR_MS,
 } from '@tallywalk/core';
 import fc from 'fast-check';
 import countBy from 'lodash/countBy.js';
@@ -14,7 +15,6 @@ import * as schema from '../../apps/server/src/db/schema';
 import { createEmptyOrganisation } from '../support/factories';
 import { createTestServer } from '../support/testServer';
 
-const HOUR_MS = 3_600_000;
 // Changes at midnight, by 30 minutes, by 2 hours and by a whole day, and the extreme offsets.
 const UNUSUAL_TIME_ZONES = [
   'America/Havana',

@@ -100,7 +100,7 @@ it('describes every API route in the OpenAPI document', async () => {
 });
 
 it.each(Object.entries(PUBLIC_ROUTES))(
-  '%s gives %i to a stranger',
+  '%s gives %i without credentials',
   async (route, expectedStatus) => {
     const [method, pattern] = route.split(' ');
     const token = randomUUID();
@@ -116,7 +116,7 @@ it.each(Object.entries(PUBLIC_ROUTES))(
 );
 
 describe.each(Object.entries(PROTECTED_ROUTES))('%s', (route, routeCase) => {
-  const { roles, status = 200, outsiderStatus, record, getQuery, getBody } = routeCase;
+  const { roles, status = 200, otherOrgStatus, record, getQuery, getBody } = routeCase;
 
   async function sendRequest(user) {
     const [method, pattern] = route.split(' ');
@@ -137,7 +137,7 @@ describe.each(Object.entries(PROTECTED_ROUTES))('%s', (route, routeCase) => {
   it('shows nothing to another organisation, and changes nothing for it', async () => {
     const dump = await dumpOrganisation();
     const reply = await sendRequest((await createEmptyOrganisation(server)).admin);
-    expect(reply.status).toBe(outsiderStatus);
+    expect(reply.status).toBe(otherOrgStatus);
     const receivedIds = difference(findIds(reply.bytes.toString()), reply.sentIds);
     expect(intersection(receivedIds, findIds(dump))).toEqual([]);
     expect(await dumpOrganisation()).toBe(dump);

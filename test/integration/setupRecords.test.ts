@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { expectError } from '../support/expectError';
 import { createTestOrganisation } from '../support/factories';
-import { expectError, registerSetupScenario } from '../support/setupScenario';
+import { registerSetupScenario } from '../support/setupScenario';
 
 const { scenario, requestAsAdmin, putRecord, getBootstrap, inviteUser } = registerSetupScenario();
 

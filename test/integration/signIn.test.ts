@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import countBy from 'lodash/countBy.js';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../../apps/server/src/clock';
 import { deleteExpiredSignInRecords } from '../../apps/server/src/features/auth/sessions';
 import { createEmail, createTestOrganisation, signIn } from '../support/factories';
 import { waitForBlockedQueries } from '../support/databaseFaults';

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@tallywalk/core';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../apps/server/src/clock';
 import { removeUser, saveUser } from '../../apps/server/src/features/accounts/userWrites';
+import { expectError } from '../support/expectError';
 import { createEmail, createEmptyOrganisation } from '../support/factories';
-import { expectError, registerSetupScenario } from '../support/setupScenario';
+import { registerSetupScenario } from '../support/setupScenario';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
 
 const {

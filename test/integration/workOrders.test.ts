@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { buildNoteWrite } from '@tallywalk/core';
+import { buildNoteWrite, DAY_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../apps/server/src/clock';
+import { expectError } from '../support/expectError';
+import { createWriteContext, signIn } from '../support/factories';
+import { createFeedReader } from '../support/feedReader';
 import { uploadPhoto } from '../support/testImages';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
@@ -17,16 +19,14 @@ afterAll(() => server.close());
 const putOrder = (user, id, body) => scenario.sendRequest(user, 'PUT', `/workorders/${id}`, body);
 const getPath = (user, path) => scenario.sendRequest(user, 'GET', path);
 
-async function pullChanges(user, startCursor?) {
-  const cursor = startCursor ?? (await getPath(user, '/sync/bootstrap')).body.cursor;
-  const result = { cursor, ids: [], removedIds: [] };
-  for (let hasMore = true; hasMore;) {
-    const { body } = await getPath(user, `/sync/changes?since=${result.cursor}`);
-    result.ids.push(...body.workOrders.map((order) => order.id));
-    result.removedIds.push(...body.removedWorkOrderIds);
-    ({ cursor: result.cursor, hasMore } = body);
-  }
-  return result;
+const createReader = async (user) => createFeedReader(server, await signIn(server, user));
+
+async function readOrderIds(reader) {
+  const pages = await reader.readPages();
+  return {
+    ids: pages.flatMap((page) => page.workOrders.map((order) => order.id)),
+    removedIds: pages.flatMap((page) => page.removedWorkOrderIds),
+  };
 }
 
 describe('PUT /workorders/:id', () => {
@@ -71,7 +71,7 @@ describe('PUT /workorders/:id', () => {
   ])('returns 422 and stores nothing for %s', async (_title, getFields) => {
     const id = randomUUID();
     const reply = await putOrder(scenario.creator, id, scenario.buildCreation(getFields()));
-    expect([reply.status, reply.body.error.code]).toEqual([422, 'unknown_reference']);
+    expectError(reply, 422, 'unknown_reference');
     expect((await getPath(scenario.admin, `/workorders/${id}`)).status).toBe(404);
   });
 
@@ -95,7 +95,7 @@ describe('PUT /workorders/:id', () => {
       putOrder(
         assignee,
         order.id,
-        buildNoteWrite(order, { text: '', photoIds: [photoId] }, scenario.createContext()),
+        buildNoteWrite(order, { text: '', photoIds: [photoId] }, createWriteContext(server)),
       );
     const missingId = randomUUID();
     expect((await addPhoto(missingId)).body.error).toMatchObject({
@@ -109,7 +109,7 @@ describe('PUT /workorders/:id', () => {
     expect((await getPath(creator, `/photos/${photoId}`)).status).toBe(200);
   });
 
-  it('keeps the same id in two organisations apart', async () => {
+  it('stores the same id in two organisations as two records', async () => {
     const order = await scenario.createOrder();
     expect((await getPath(otherScenario.admin, `/workorders/${order.id}`)).status).toBe(404);
     await putOrder(otherScenario.admin, order.id, otherScenario.buildCreation({ title: 'Other' }));
@@ -122,14 +122,12 @@ describe('change feed', () => {
   it('moves a reassigned order from the former assignee to the new one', async () => {
     const { assignee, otherAssignee, supervisor, org } = scenario;
     const order = await scenario.createOrder();
-    const readers = [assignee, otherAssignee, org.inspector];
-    const firstPulls = await Promise.all(readers.map((user) => pullChanges(user)));
+    const readers = await Promise.all([assignee, otherAssignee, org.inspector].map(createReader));
+    const firstPulls = await Promise.all(readers.map(readOrderIds));
     expect(firstPulls.map(({ ids }) => ids.includes(order.id))).toEqual([true, false, false]);
 
     await scenario.editOrder(supervisor, order, { assigneeId: otherAssignee.id });
-    expect(
-      await Promise.all(readers.map((user, index) => pullChanges(user, firstPulls[index].cursor))),
-    ).toMatchObject([
+    expect(await Promise.all(readers.map(readOrderIds))).toMatchObject([
       { ids: [], removedIds: [order.id] },
       { ids: [order.id], removedIds: [] },
       { ids: [], removedIds: [] },
@@ -146,9 +144,9 @@ describe('change feed', () => {
       await scenario.createOrder(),
       'cancel',
     );
-    expect((await pullChanges(creator)).ids).toContain(endedOrder.id);
+    expect((await readOrderIds(await createReader(creator))).ids).toContain(endedOrder.id);
     server.clock.advanceTime(91 * DAY_MS);
-    const { ids } = await pullChanges(creator);
+    const { ids } = await readOrderIds(await createReader(creator));
     expect([ids.includes(openOrder.id), ids.includes(endedOrder.id)]).toEqual([true, false]);
   });
 });

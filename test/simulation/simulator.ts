@@ -1,6 +1,6 @@
-import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { createEmail, createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
+import { sendDueEmails } from '../support/outbox';
 import { createSignedInPhone, createSkewedClock, MINUTE_MS } from '../support/phoneFixtures';
 import { createTestServer } from '../support/testServer';
 import { countFault, createFaultyNetwork, injectDeviceFault } from './faults';
@@ -33,10 +33,6 @@ async function resumeActor(simulation, actor) {
   if (needsSignIn) void signIn(actor.user);
 }
 
-async function sendEmails({ server }) {
-  while ((await sendDeliveryBatch(server.context)) > 0);
-}
-
 async function runStep(simulation) {
   const { random, clock, actors } = simulation;
   const actor = random.pickElement(actors);
@@ -49,7 +45,7 @@ async function runStep(simulation) {
     await (isInspection ? runInspection : writeWorkOrder)(simulation, actor);
   }
   await clock.advanceTime(random.getInteger(random.pickElement([1000, 20_000])));
-  if (random.getBoolean(0.1)) await sendEmails(simulation);
+  if (random.getBoolean(0.1)) await sendDueEmails(simulation.server);
 }
 
 /** Nobody taps "Sync now": the queues must drain by themselves. */
@@ -58,7 +54,7 @@ async function waitForRecovery(simulation) {
   for (let minuteIndex = 0; minuteIndex < RECOVERY_MINUTE_COUNT; minuteIndex++) {
     for (const actor of simulation.actors) await resumeActor(simulation, actor);
     await simulation.clock.waitUntilIdle();
-    await sendEmails(simulation);
+    await sendDueEmails(simulation.server);
     await simulation.clock.advanceTime(MINUTE_MS);
   }
 }

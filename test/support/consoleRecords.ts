@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { buildCreateWrite } from '@tallywalk/core';
-import { DAY_MS, getTimestamp, MINUTE_MS } from '../../apps/server/src/clock';
+import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
+import { getTimestamp } from '../../apps/server/src/clock';
+import { createWriteContext } from './factories';
 import { uploadInspection } from './reportFixtures';
 import { uploadPhoto } from './testImages';
 
@@ -13,8 +14,6 @@ export function createUploader(server, organisation) {
     return response.body;
   }
 
-  const createWriteContext = () => ({ nowMs: server.clock.getTimeMs(), createId: randomUUID });
-
   return {
     uploadInspection({ ageDays = 0, ...options } = {}) {
       const submittedAt = getTimestamp(server.clock, -ageDays * DAY_MS);
@@ -24,24 +23,18 @@ export function createUploader(server, organisation) {
     uploadPhoto: () => uploadPhoto(server, organisation.inspector),
 
     uploadWorkOrder({ dueInMinutes = 60, ...fields } = {}) {
-      const form = {
+      const body = organisation.createWorkOrderBody({
         title: 'Fix the tap',
-        description: '',
-        siteId: organisation.site.id,
         areaId: null,
-        priority: 'normal' as const,
-        assigneeId: organisation.assignee.id,
         dueAt: getTimestamp(server.clock, dueInMinutes * MINUTE_MS),
-        photoIds: [],
         ...fields,
-      };
-      const body = buildCreateWrite(form, createWriteContext());
+      });
       return sendRequest('PUT', `/workorders/${randomUUID()}`, body);
     },
 
     /** Sends, as the admin, the write that one of core's builders makes from `input`. */
     uploadWrite(order, buildWrite, input) {
-      const body = buildWrite(order, input, createWriteContext());
+      const body = buildWrite(order, input, createWriteContext(server));
       return sendRequest('PUT', `/workorders/${order.id}`, body, organisation.admin);
     },
 

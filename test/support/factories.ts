@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   buildCreateWrite,
+  DAY_MS,
   type Area,
   type EscalationRule,
   type Role,
@@ -8,7 +9,7 @@ import {
   type Template,
   type TemplateItem,
 } from '@tallywalk/core';
-import { DAY_MS, getTimestamp } from '../../apps/server/src/clock';
+import { getTimestamp } from '../../apps/server/src/clock';
 import type { AppContext } from '../../apps/server/src/context';
 import { recordChanges } from '../../apps/server/src/db/changeLog';
 import * as schema from '../../apps/server/src/db/schema';
@@ -35,6 +36,11 @@ type TemplateOptions = Partial<Omit<Template, 'items'>> & {
 
 export function createEmail(prefix = 'user') {
   return `${prefix}-${randomUUID().slice(0, 8)}@example.org`;
+}
+
+/** The last argument of core's work order write builders. */
+export function createWriteContext({ clock }: Pick<FactoryContext, 'clock'>) {
+  return { nowMs: clock.getTimeMs(), createId: randomUUID };
 }
 
 /** Returns functions that insert set-up records directly, and add them to the change feed. */
@@ -184,7 +190,7 @@ export async function createTestOrganisation(
       photoIds: [],
       ...overrides,
     };
-    return buildCreateWrite(fields, { nowMs: context.clock.getTimeMs(), createId: randomUUID });
+    return buildCreateWrite(fields, createWriteContext(context));
   }
 
   return {

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { ApiError, loginBodySchema, refreshTokenBodySchema } from '@tallywalk/core';
+import { ApiError, loginBodySchema, MINUTE_MS, refreshTokenBodySchema } from '@tallywalk/core';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 export function createFakeSessions({ users, passwords }, clock) {
   let sessions = [];

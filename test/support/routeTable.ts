@@ -13,7 +13,7 @@ interface RouteCase {
   /** The status for those roles, if it is not 200. */
   status?: number;
   /** The status of the same request from another organisation's admin. */
-  outsiderStatus: number;
+  otherOrgStatus: number;
   /** The key of the scenario's record whose id replaces `:id`. Without it, the id is new. */
   record?: string;
   getQuery?: (scenario) => Record<string, string>;
@@ -24,111 +24,111 @@ const getDateRange = ({ today }) => ({ from: today, to: today });
 
 /** Every route that needs a sign-in. */
 export const PROTECTED_ROUTES: Record<string, RouteCase> = {
-  'GET /auth/session': { roles: MEMBERS, outsiderStatus: 200 },
-  'GET /sync/bootstrap': { roles: MEMBERS, outsiderStatus: 200 },
+  'GET /auth/session': { roles: MEMBERS, otherOrgStatus: 200 },
+  'GET /sync/bootstrap': { roles: MEMBERS, otherOrgStatus: 200 },
   'GET /sync/changes': {
     roles: MEMBERS,
-    outsiderStatus: 410,
+    otherOrgStatus: 410,
     getQuery: ({ cursor }) => ({ since: cursor }),
   },
   'POST /photos/:id': {
     roles: MEMBERS,
-    outsiderStatus: 200,
+    otherOrgStatus: 200,
     getBody: ({ jpeg }) => createPhotoForm(jpeg),
   },
-  'GET /photos/:id': { roles: MEMBERS, outsiderStatus: 404, record: 'photo' },
+  'GET /photos/:id': { roles: MEMBERS, otherOrgStatus: 404, record: 'photo' },
   'PUT /inspections/:id': {
     roles: INSPECTORS,
-    outsiderStatus: 422,
+    otherOrgStatus: 422,
     getBody: (scenario) => scenario.createInspectionBody(),
   },
-  'GET /inspections/:id': { roles: MEMBERS, outsiderStatus: 404, record: 'inspection' },
+  'GET /inspections/:id': { roles: MEMBERS, otherOrgStatus: 404, record: 'inspection' },
   'PUT /workorders/:id': {
     roles: MEMBERS,
-    outsiderStatus: 422,
+    otherOrgStatus: 422,
     getBody: (scenario) => scenario.createWorkOrderBody(),
   },
   'GET /workorders/:id': {
     roles: ['assignee', ...SUPERVISORS],
-    outsiderStatus: 404,
+    otherOrgStatus: 404,
     record: 'workOrder',
   },
 
-  'GET /workorders': { roles: SUPERVISORS, outsiderStatus: 200 },
-  'GET /workorders/counts': { roles: SUPERVISORS, outsiderStatus: 200 },
-  'GET /inspections': { roles: SUPERVISORS, outsiderStatus: 200 },
-  'GET /inspections/:id/pdf': { roles: SUPERVISORS, outsiderStatus: 404, record: 'inspection' },
-  'GET /reports': { roles: SUPERVISORS, outsiderStatus: 200, getQuery: getDateRange },
-  'GET /reports/failing-items': { roles: SUPERVISORS, outsiderStatus: 200, getQuery: getDateRange },
+  'GET /workorders': { roles: SUPERVISORS, otherOrgStatus: 200 },
+  'GET /workorders/counts': { roles: SUPERVISORS, otherOrgStatus: 200 },
+  'GET /inspections': { roles: SUPERVISORS, otherOrgStatus: 200 },
+  'GET /inspections/:id/pdf': { roles: SUPERVISORS, otherOrgStatus: 404, record: 'inspection' },
+  'GET /reports': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
+  'GET /reports/failing-items': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
   'GET /reports/last-inspected': {
     roles: SUPERVISORS,
-    outsiderStatus: 200,
+    otherOrgStatus: 200,
     getQuery: ({ site, today }) => ({ siteId: site.id, to: today }),
   },
-  'GET /reports/export': { roles: SUPERVISORS, outsiderStatus: 200, getQuery: getDateRange },
+  'GET /reports/export': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
 
   'PUT /admin/organisation': {
     roles: ADMINS,
-    outsiderStatus: 200,
+    otherOrgStatus: 200,
     getBody: () => ({ name: randomUUID(), timeZone: 'UTC' }),
   },
   'PUT /admin/sites/:id': {
     roles: ADMINS,
-    outsiderStatus: 200,
+    otherOrgStatus: 200,
     record: 'site',
     getBody: ({ site }) => ({ name: randomUUID(), recipientEmails: site.recipientEmails }),
   },
   'PUT /admin/areas/:id': {
     roles: ADMINS,
-    outsiderStatus: 422,
+    otherOrgStatus: 422,
     getBody: ({ secondSite }) => ({ name: randomUUID(), siteId: secondSite.id }),
   },
   'PUT /admin/templates/:id': {
     roles: ADMINS,
-    outsiderStatus: 200,
+    otherOrgStatus: 200,
     record: 'template',
     getBody: ({ template }) => ({ name: randomUUID(), passThreshold: 80, items: template.items }),
   },
   'PUT /admin/escalation-rules/:id': {
     roles: ADMINS,
-    outsiderStatus: 200,
+    otherOrgStatus: 200,
     record: 'escalationRule',
     getBody: () => ({ name: randomUUID(), levels: [] }),
   },
   'POST /admin/imports/areas': {
     roles: ADMINS,
-    outsiderStatus: 200,
+    otherOrgStatus: 200,
     getBody: () => ({ text: 'Site,Area\nTest site,Lobby' }),
   },
   'PUT /admin/users/:id': {
     roles: ADMINS,
-    outsiderStatus: 200,
+    otherOrgStatus: 200,
     record: 'editedUser',
     getBody: () => ({ name: 'Edited', email: createEmail(), role: 'assignee', active: true }),
   },
-  'DELETE /admin/users/:id': { roles: ADMINS, outsiderStatus: 404, record: 'removedUser' },
+  'DELETE /admin/users/:id': { roles: ADMINS, otherOrgStatus: 404, record: 'removedUser' },
   'POST /admin/users/:id/sign-out': {
     roles: ADMINS,
     status: 204,
-    outsiderStatus: 404,
+    otherOrgStatus: 404,
     record: 'invitedUser',
   },
   'POST /admin/users/:id/invitation': {
     roles: ADMINS,
     status: 202,
-    outsiderStatus: 404,
+    otherOrgStatus: 404,
     record: 'invitedUser',
   },
   'GET /admin/users/:id/responsibilities': {
     roles: ADMINS,
-    outsiderStatus: 404,
+    otherOrgStatus: 404,
     record: 'assignee',
   },
-  'GET /admin/invitations': { roles: ADMINS, outsiderStatus: 200 },
-  'GET /admin/emails': { roles: ADMINS, outsiderStatus: 200 },
-  'POST /admin/emails/:id/retry': { roles: ADMINS, outsiderStatus: 404, record: 'delivery' },
-  'POST /admin/emails/retry': { roles: ADMINS, outsiderStatus: 200 },
-  'POST /admin/emails/test': { roles: ADMINS, outsiderStatus: 200 },
+  'GET /admin/invitations': { roles: ADMINS, otherOrgStatus: 200 },
+  'GET /admin/emails': { roles: ADMINS, otherOrgStatus: 200 },
+  'POST /admin/emails/:id/retry': { roles: ADMINS, otherOrgStatus: 404, record: 'delivery' },
+  'POST /admin/emails/retry': { roles: ADMINS, otherOrgStatus: 200 },
+  'POST /admin/emails/test': { roles: ADMINS, otherOrgStatus: 200 },
 };
 
 /** Every other route, with its status for a request whose credentials and tokens are all unknown. */

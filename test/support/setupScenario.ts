@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createEmail, createEmptyOrganisation, signIn } from './factories';
+import { sendDueEmails } from './outbox';
 import { createTestServer, type TestServer } from './testServer';
-import { sendDueEmails } from './workOrderScenario';
-
-export function expectError(reply, status: number, code: string) {
-  expect([reply.status, reply.body?.error?.code]).toEqual([status, code]);
-}
 
 /** Registers hooks that give a file one server, and each of its tests a new, empty organisation. */
 export function registerSetupScenario() {

@@ -1,5 +1,5 @@
 import { EventEmitter, once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { type AddressInfo, createServer } from 'node:net';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import type { EmailMessage } from '../../apps/server/src/features/email/mailer';
@@ -74,5 +74,21 @@ export async function startSmtpListener(options: SMTPServerOptions = {}) {
     waitForMessage,
     start,
     stop,
+  };
+}
+
+/** Starts a listener that accepts connections, writes `greeting` and then never replies. */
+export async function startUnresponsiveListener(greeting = '') {
+  const server = createServer((socket) =>
+    socket
+      .on('error', () => {})
+      .resume()
+      .write(greeting),
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    waitForConnection: () => once(server, 'connection'),
+    stop: () => void server.close(),
   };
 }

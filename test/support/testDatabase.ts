@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { createDatabase } from '../../apps/server/src/db/database';
 import { migrateDatabase } from '../../apps/server/src/db/migrate';
 import { createLogger } from '../../apps/server/src/logger';
-import { createEmptyDatabase, findMaintenanceUrl, runStatement } from '../../dev/postgres';
+import { createEmptyDatabase, dropDatabase, findMaintenanceUrl } from '../../dev/postgres';
 
 /** Creates a database with a random name, and a pool on it. `drop` removes both. */
 export async function createTestDatabase({ poolSize = 6, migrate = true } = {}) {
@@ -13,7 +13,7 @@ export async function createTestDatabase({ poolSize = 6, migrate = true } = {}) 
 
   async function drop() {
     await db.$client.end();
-    await runStatement(maintenanceUrl, `drop database ${name} with (force)`);
+    await dropDatabase(maintenanceUrl, name);
   }
 
   try {

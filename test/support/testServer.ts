@@ -42,12 +42,7 @@ export async function createTestServer<
     clock,
     mailer,
     logger: options.logger ?? createLogger('error'),
-    settings: {
-      publicUrl: url,
-      mailFrom: 'Tallywalk <tallywalk@example.org>',
-      trustedProxies: [],
-      ...options.settings,
-    },
+    settings: { publicUrl: url, trustedProxies: [], ...options.settings },
   });
   let app: Awaited<ReturnType<typeof createApp>>;
   let jobs: ReturnType<typeof startJobs> | undefined;

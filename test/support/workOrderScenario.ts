@@ -1,33 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import {
-  buildCreateWrite,
   buildEditWrite,
   buildNoteWrite,
   buildTransitionWrite,
+  HOUR_MS,
+  MINUTE_MS,
 } from '@tallywalk/core';
-import { getTimestamp, MINUTE_MS } from '../../apps/server/src/clock';
-import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
-import { createTestOrganisation, signIn } from './factories';
-
-/** Sends every due delivery, in place of the worker. Returns the messages that a fake Mailer got. */
-export async function sendDueEmails({ context, mailer }) {
-  const startIndex = mailer.messages?.length;
-  while (await sendDeliveryBatch(context));
-  return mailer.messages?.slice(startIndex);
-}
-
-/** Returns `{ [user name]: subject }`, and fails when a user has several messages. */
-export function getSubjectsByName(messages, users) {
-  const entries = messages.map(({ to, subject }) => [
-    users.find((user) => user.email === to)?.name ?? to,
-    subject,
-  ]);
-  const subjectByName = Object.fromEntries(entries);
-  if (Object.keys(subjectByName).length < entries.length) {
-    throw new Error(`A recipient has more than one message: ${JSON.stringify(entries)}`);
-  }
-  return subjectByName;
-}
+import { getTimestamp } from '../../apps/server/src/clock';
+import { createTestOrganisation, createWriteContext, signIn } from './factories';
 
 /**
  * Creates an organisation whose site escalates to Sara after 10 minutes, to Mark after 60 and to
@@ -53,7 +33,6 @@ export async function createWorkOrderScenario(server, organisationOptions = {}) 
   });
   const site = await org.createSite({ name: 'Harbour Office', escalationRuleId: rule.id });
   const area = await org.createArea({ name: 'Staff kitchen', siteId: site.id });
-  const createContext = () => ({ nowMs: server.clock.getTimeMs(), createId: randomUUID });
 
   /** Signs in for each call, because tests move the clock past the lifetime of a token. */
   async function sendRequest(user, method, path, body?) {
@@ -69,10 +48,14 @@ export async function createWorkOrderScenario(server, organisationOptions = {}) 
   const putOrder = (user, id, body) => putRecord(user, `/workorders/${id}`, body);
 
   function buildCreation(fields = {}) {
-    const defaults = { title: "Fire door won't close", description: '', priority: 'normal' };
-    const references = { siteId: site.id, areaId: area.id, assigneeId: people.assignee.id };
-    const dueAt = getTimestamp(server.clock, 60 * MINUTE_MS);
-    return buildCreateWrite({ ...defaults, ...references, dueAt, ...fields }, createContext());
+    return org.createWorkOrderBody({
+      title: "Fire door won't close",
+      siteId: site.id,
+      areaId: area.id,
+      assigneeId: people.assignee.id,
+      dueAt: getTimestamp(server.clock, HOUR_MS),
+      ...fields,
+    });
   }
 
   const createOrder = (fields = {}, user = people.creator) =>
@@ -86,19 +69,22 @@ export async function createWorkOrderScenario(server, organisationOptions = {}) 
     area,
     sendRequest,
     buildCreation,
-    createContext,
     createOrder,
     createOverdueOrder: (minuteCount, fields = {}) =>
       createOrder({ dueAt: getTimestamp(server.clock, -minuteCount * MINUTE_MS), ...fields }),
     getOrder: async ({ id }) => (await sendRequest(org.admin, 'GET', `/workorders/${id}`)).body,
     editOrder: (user, order, changes) =>
-      putOrder(user, order.id, buildEditWrite(order, changes, createContext())),
+      putOrder(user, order.id, buildEditWrite(order, changes, createWriteContext(server))),
     addNote: (user, order, input) =>
-      putOrder(user, order.id, buildNoteWrite(order, input, createContext())),
+      putOrder(user, order.id, buildNoteWrite(order, input, createWriteContext(server))),
     async applyTransitions(user, order, ...transitions) {
       for (const transition of transitions) {
         const input = { transition, note: transition === 'complete' ? 'Hinge replaced' : '' };
-        order = await putOrder(user, order.id, buildTransitionWrite(order, input, createContext()));
+        order = await putOrder(
+          user,
+          order.id,
+          buildTransitionWrite(order, input, createWriteContext(server)),
+        );
       }
       return order;
     },

@@ -3,9 +3,6 @@ export interface Clock {
   getTimeMs(): number;
 }
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
-
 export function createSystemClock(): Clock {
   return { getTimeMs: () => Date.now() };
 }

@@ -27,7 +27,7 @@ export interface AppContext {
   mailer: Mailer;
   clock: Clock;
   logger: Logger;
-  settings: Pick<Settings, 'publicUrl' | 'mailFrom' | 'trustedProxies'>;
+  settings: Pick<Settings, 'publicUrl' | 'trustedProxies'>;
   /** In-process signals. Emit `emailQueued` after the commit that wrote outbox rows. */
   events: EventEmitter<{ emailQueued: [] }>;
 }

@@ -4,6 +4,7 @@ import { createUploader } from '../../support/consoleRecords';
 import { createTestOrganisation } from '../../support/factories';
 import { expect, expectAccessible } from '../support';
 import { getBodyRows, getSelect, selectOption, test } from './consoleFixtures';
+import { clickButton } from './setup/setupActions';
 
 async function createEscalatedOrder(server, organisation) {
   const rule = await organisation.createEscalationRule({
@@ -20,7 +21,6 @@ async function createEscalatedOrder(server, organisation) {
 }
 
 const getHistory = (page) => page.getByRole('region', { name: 'History' }).getByRole('listitem');
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 test('filters work orders', async ({ openConsole, server, organisation, uploader }) => {
   const cancelledOrder = await uploader.uploadWorkOrder({ title: 'Duplicate job' });

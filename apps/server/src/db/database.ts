@@ -38,7 +38,7 @@ export function createDatabase(
   pool.on('error', () => undefined);
 
   const db = drizzle({ client: pool, casing: COLUMN_CASING });
-  // Drizzle does not release its client when BEGIN fails, so cut connections would drain the pool.
+  // Drizzle does not release its client when BEGIN fails, so lost connections would exhaust the pool.
   db.transaction = async (operation, config) => {
     const client = await pool.connect();
     try {

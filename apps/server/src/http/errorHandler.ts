@@ -44,8 +44,6 @@ function convertToApiError(error: FastifyError): ApiError {
       return createPayloadTooLargeError('The body', LIMITS.jsonBodyByteCount);
     case 415:
       return new ApiError('unsupported_media_type', 'Content-Type is not supported by this call');
-    case 429:
-      return new ApiError('rate_limited', error.message);
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return createValidationError([{ path: '', message: error.message }]);

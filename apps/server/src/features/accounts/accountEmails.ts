@@ -1,7 +1,8 @@
 import { formatDuration, hasPermission, ROLE_LABELS } from '@tallywalk/core';
 import type { AppContext } from '../../context';
+import type { EmailDeliveryRow } from '../../db/schema';
 import { renderEmail } from '../email/layout';
-import type { EmailDeliveryRow, EmailRenderer } from '../email/outbox';
+import type { EmailRenderer } from '../email/outbox';
 import { getOrganisation } from '../setup/setupQueries';
 import { createPasswordLink, LINK_LIFETIMES_MS, type PasswordLinkKind } from './passwordTokens';
 import { getUserRow, type UserRow } from './userQueries';

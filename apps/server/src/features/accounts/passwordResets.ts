@@ -1,13 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
+import { DAY_MS, HOUR_MS } from '@tallywalk/core';
 import { and, eq, gt, isNull } from 'drizzle-orm';
-import { DAY_MS, getTimestamp, MINUTE_MS } from '../../clock';
+import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { emailDeliveries, users } from '../../db/schema';
 import { enqueueAccountEmail } from './invitations';
 
 /** Limits on the reset e-mails of one user, whichever clients request them. */
 const RESET_EMAIL_LIMITS = [
-  { windowMs: 60 * MINUTE_MS, maxCount: 3 },
+  { windowMs: HOUR_MS, maxCount: 3 },
   { windowMs: DAY_MS, maxCount: 10 },
 ];
 const MIN_REQUEST_DURATION_MS = 250;

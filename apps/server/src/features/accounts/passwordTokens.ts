@@ -1,6 +1,6 @@
-import { ApiError } from '@tallywalk/core';
+import { ApiError, DAY_MS, HOUR_MS } from '@tallywalk/core';
 import { and, eq, gt, isNull, lte } from 'drizzle-orm';
-import { DAY_MS, getTimestamp, MINUTE_MS } from '../../clock';
+import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { organisations, passwordTokens, users } from '../../db/schema';
@@ -9,7 +9,7 @@ import { revokeUserSessions } from '../auth/sessions';
 import { createToken, hashToken } from '../auth/tokens';
 import { matchUser, type UserKey } from './userQueries';
 
-export const LINK_LIFETIMES_MS = { invitation: 7 * DAY_MS, password_reset: 60 * MINUTE_MS };
+export const LINK_LIFETIMES_MS = { invitation: 7 * DAY_MS, password_reset: HOUR_MS };
 export type PasswordLinkKind = keyof typeof LINK_LIFETIMES_MS;
 
 type TokenContext = Pick<AppContext, 'clock'> & { db: Queryable };

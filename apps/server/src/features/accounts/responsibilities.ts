@@ -1,8 +1,9 @@
 import { sortByName, type UserResponsibilities } from '@tallywalk/core';
-import { and, asc, eq, inArray } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { workOrders } from '../../db/schema';
 import { listEscalationRules } from '../setup/setupQueries';
+import { ACTIVE_CONDITION } from '../work-orders/workOrderQueries';
 import { listUsers, type UserKey } from './userQueries';
 
 const LISTED_WORK_ORDER_COUNT = 10;
@@ -14,7 +15,7 @@ export async function getUserResponsibilities(
   const openOrderCondition = and(
     eq(workOrders.orgId, orgId),
     eq(workOrders.assigneeId, id),
-    inArray(workOrders.status, ['open', 'in_progress']),
+    ACTIVE_CONDITION,
   );
   const [openWorkOrderCount, openWorkOrders, rules, users] = await Promise.all([
     db.$count(workOrders, openOrderCondition),

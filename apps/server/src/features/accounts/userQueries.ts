@@ -1,8 +1,8 @@
 import { ApiError, type User } from '@tallywalk/core';
 import { and, eq } from 'drizzle-orm';
+import { matchRecords } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/schema';
-import { matchRecords } from '../setup/setupQueries';
 
 export type UserRow = typeof users.$inferSelect;
 export type UserKey = Pick<UserRow, 'orgId' | 'id'>;

@@ -1,6 +1,6 @@
-import { ApiError, type User } from '@tallywalk/core';
+import { ApiError, DAY_MS, type User } from '@tallywalk/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { DAY_MS, getTimestamp, type Clock } from '../../clock';
+import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import { accessTokens, sessions, users } from '../../db/schema';
 import { hashToken } from './tokens';
@@ -22,7 +22,10 @@ export const accountColumns = {
 };
 type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns>;
 
-export const sessionUserJoin = and(eq(users.orgId, sessions.orgId), eq(users.id, sessions.userId));
+export const SESSION_USER_JOIN = and(
+  eq(users.orgId, sessions.orgId),
+  eq(users.id, sessions.userId),
+);
 
 /** Throws `user_inactive` once a deactivated account's grace period has ended. */
 export function getAuthenticatedUser(account: Account, clock: Clock): AuthenticatedUser {
@@ -39,7 +42,7 @@ export function createAuthenticator({ db, clock }: AppContext) {
     .select(accountColumns)
     .from(accessTokens)
     .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
-    .innerJoin(users, sessionUserJoin)
+    .innerJoin(users, SESSION_USER_JOIN)
     .where(
       and(
         eq(accessTokens.tokenHash, sql.placeholder('tokenHash')),

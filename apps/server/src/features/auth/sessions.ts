@@ -1,13 +1,13 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { ApiError, hasPermission, type LoginReply } from '@tallywalk/core';
+import { ApiError, DAY_MS, hasPermission, MINUTE_MS, type LoginReply } from '@tallywalk/core';
 import { and, eq, gt, inArray, lte, or } from 'drizzle-orm';
-import { DAY_MS, getTimestamp, MINUTE_MS, type Clock } from '../../clock';
+import { getTimestamp, type Clock } from '../../clock';
 import type { Queryable, Transaction } from '../../db/database';
 import { accessTokens, sessions, signInFailures, users } from '../../db/schema';
 import {
   accountColumns,
   getAuthenticatedUser,
-  sessionUserJoin,
+  SESSION_USER_JOIN,
   type AuthenticatedUser,
 } from './authenticator';
 import { createToken, hashToken } from './tokens';
@@ -21,7 +21,12 @@ export interface SessionContext {
   clock: Clock;
 }
 
-async function issueAccessToken(transaction: Transaction, sessionId: string, expiresAt: string) {
+async function issueAccessToken(
+  transaction: Transaction,
+  clock: Clock,
+  sessionId: string,
+  expiresAt = getTimestamp(clock, ACCESS_TOKEN_LIFETIME_MS),
+) {
   const accessToken = createToken();
   await transaction
     .insert(accessTokens)
@@ -50,8 +55,7 @@ export function createSession(
       refreshTokenHash: hashToken(refreshToken),
       expiresAt: getTimestamp(clock, REFRESH_TOKEN_LIFETIME_MS),
     });
-    const accessExpiresAt = getTimestamp(clock, ACCESS_TOKEN_LIFETIME_MS);
-    const accessToken = await issueAccessToken(transaction, id, accessExpiresAt);
+    const accessToken = await issueAccessToken(transaction, clock, id);
     return { accessToken, refreshToken, user };
   });
 }
@@ -70,7 +74,7 @@ export async function createConsoleSession(
     await transaction
       .insert(sessions)
       .values({ id, orgId: user.orgId, userId: user.id, expiresAt });
-    return { user, token: await issueAccessToken(transaction, id, expiresAt) };
+    return { user, token: await issueAccessToken(transaction, clock, id, expiresAt) };
   });
 }
 
@@ -87,7 +91,7 @@ export function refreshSession(
     const [row] = await transaction
       .select({ session: sessions, account: accountColumns })
       .from(sessions)
-      .innerJoin(users, sessionUserJoin)
+      .innerJoin(users, SESSION_USER_JOIN)
       .where(and(matchRefreshTokenHash(presentedHash), gt(sessions.expiresAt, getTimestamp(clock))))
       .for('update', { of: sessions });
     if (!row) throw new ApiError('unauthenticated', 'refreshToken is expired or revoked');
@@ -108,8 +112,7 @@ export function refreshSession(
         expiresAt: getTimestamp(clock, REFRESH_TOKEN_LIFETIME_MS),
       })
       .where(eq(sessions.id, session.id));
-    const accessExpiresAt = getTimestamp(clock, ACCESS_TOKEN_LIFETIME_MS);
-    const accessToken = await issueAccessToken(transaction, session.id, accessExpiresAt);
+    const accessToken = await issueAccessToken(transaction, clock, session.id);
     return { accessToken, refreshToken, user };
   });
 }

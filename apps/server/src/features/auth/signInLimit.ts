@@ -1,6 +1,6 @@
-import { ApiError, formatCount } from '@tallywalk/core';
+import { ApiError, formatCount, MINUTE_MS } from '@tallywalk/core';
 import { and, asc, eq, gt, sql } from 'drizzle-orm';
-import { getTimestamp, MINUTE_MS, type Clock } from '../../clock';
+import { getTimestamp, type Clock } from '../../clock';
 import type { Database, Queryable } from '../../db/database';
 import { signInFailures } from '../../db/schema';
 import { hashToken } from './tokens';

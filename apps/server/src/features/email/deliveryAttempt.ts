@@ -1,5 +1,5 @@
-import { cleanText, truncateText, type EmailKind } from '@tallywalk/core';
-import { getTimestamp, MINUTE_MS } from '../../clock';
+import { cleanText, MINUTE_MS, truncateText, type EmailKind } from '@tallywalk/core';
+import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { isDatabaseOutage } from '../../db/errors';
 import type { EmailDeliveryRow } from '../../db/schema';
@@ -64,7 +64,7 @@ export async function attemptDelivery(
   } catch (error) {
     const { id: deliveryId, attemptCount } = attempt;
     logger.warn({ err: error, deliveryId, attemptCount }, 'e-mail attempt failed');
-    // A cut database connection says nothing about the recipient, so it costs no attempt.
+    // A database outage is not a delivery failure, so `attemptCount` stays unchanged.
     if (!isRendered && isDatabaseOutage(error)) {
       return { ...delivery, nextAttemptAt: getTimestamp(clock, OUTAGE_RETRY_DELAY_MS) };
     }

@@ -33,12 +33,13 @@ async function storeAttempts(transaction: Transaction, attempts: EmailDeliveryRo
       id uuid, subject text, status text, "attemptCount" smallint, "firstAttemptAt" timestamptz,
       "nextAttemptAt" timestamptz, "lastError" text, "sentAt" timestamptz)
     where ${matchAnyId(emailDeliveries.id, attemptIds)} and email_deliveries.id = attempt.id`);
+}
 
-  // Counters are taken after all SMTP work, and in one order, so that batches cannot deadlock.
-  const finalAttempts = attempts.filter((attempt) => attempt.status !== 'pending');
-  const attemptsByOrgId = groupBy(sortBy(finalAttempts, 'orgId'), 'orgId');
-  for (const [orgId, orgAttempts] of Object.entries(attemptsByOrgId)) {
-    await recordChanges(transaction, orgId, orgAttempts.flatMap(getStatusChanges));
+/** Locks the counters after all SMTP work, and in one order, so that batches cannot deadlock. */
+async function recordStatusChanges(transaction: Transaction, deliveries: EmailDeliveryRow[]) {
+  const deliveriesByOrgId = groupBy(sortBy(deliveries, 'orgId'), 'orgId');
+  for (const [orgId, orgDeliveries] of Object.entries(deliveriesByOrgId)) {
+    await recordChanges(transaction, orgId, orgDeliveries.flatMap(getStatusChanges));
   }
 }
 
@@ -66,7 +67,7 @@ export function sendDeliveryBatch(
       .for('update', { skipLocked: true });
     if (deliveries.length === 0) return 0;
     onClaim?.(deliveries.length === BATCH_SIZE);
-    // Frees the rows of a host that vanishes without closing its connection.
+    // Releases the row locks of a host that fails without closing its connection.
     await transaction.execute(sql`set local idle_in_transaction_session_timeout = '5min'`);
 
     const attempts = await Promise.all(
@@ -77,6 +78,10 @@ export function sendDeliveryBatch(
       await transaction.delete(emailDeliveries).where(matchAnyId(emailDeliveries.id, obsoleteIds));
     }
     await storeAttempts(transaction, compact(attempts));
+    const finishedDeliveries = deliveries.filter(
+      (_, index) => attempts[index]?.status !== 'pending',
+    );
+    await recordStatusChanges(transaction, finishedDeliveries);
     return deliveries.length;
   });
 }

@@ -8,6 +8,7 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
+import { matchRecords } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
@@ -37,7 +38,7 @@ export async function getDelivery(
   const [row] = await db
     .select()
     .from(emailDeliveries)
-    .where(and(eq(emailDeliveries.orgId, orgId), eq(emailDeliveries.id, id)));
+    .where(matchRecords(emailDeliveries, orgId, [id]));
   if (!row) throw new ApiError('not_found', `No e-mail delivery has the id ${id}`);
   return convertToDelivery(row);
 }

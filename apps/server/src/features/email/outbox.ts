@@ -6,8 +6,6 @@ import type { Queryable } from '../../db/database';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
 import type { EmailContent } from './mailer';
 
-export type { EmailDeliveryRow };
-
 // Keeps a statement below PostgreSQL's limit of 65,535 parameters.
 const INSERT_ROW_COUNT = 1000;
 

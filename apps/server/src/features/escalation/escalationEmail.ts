@@ -27,7 +27,7 @@ function describeReason(reason: EscalationReason, level: number, siteName: strin
 function buildBanner(view: WorkOrderView, level: number, nowMs: number): EmailBlock {
   const { order, recipient } = view;
   const title = `Escalated to level ${level}`;
-  // A retried message can be rendered after the order has been dealt with.
+  // A retried message can be rendered when the order is no longer overdue.
   if (!isOverdue(order, nowMs)) {
     const outcome = isActiveStatus(order.status) ? 'given a new due time' : order.status;
     const text = `This work order was overdue, and has since been ${outcome}.`;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   getEscalationReasons,
   getNextEscalation,
+  MINUTE_MS,
   type NextEscalation,
   type User,
   type WorkOrder,
@@ -10,14 +11,15 @@ import {
 import { and, eq, lt, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
-import { getTimestamp, MINUTE_MS } from '../../clock';
+import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
+import { matchRecords } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { escalationRules, sites, workOrders } from '../../db/schema';
 import { listUsers } from '../accounts/userQueries';
 import { queueEmails, type QueuedEmail } from '../email/outbox';
-import { ACTIVE_CONDITION, matchWorkOrders } from '../work-orders/workOrderQueries';
+import { ACTIVE_CONDITION } from '../work-orders/workOrderQueries';
 
 /** Bounds how long a transaction holds order rows and the organisation's change counter. */
 const BATCH_SIZE = 200;
@@ -60,7 +62,7 @@ function lockCandidates(transaction: Transaction, orgId: string, ids: string[]) 
     .from(workOrders)
     .innerJoin(sites, SITE_JOIN)
     .innerJoin(escalationRules, RULE_JOIN)
-    .where(matchWorkOrders(orgId, ids))
+    .where(matchRecords(workOrders, orgId, ids))
     .orderBy(workOrders.id)
     .for('update', { of: workOrders });
 }
@@ -100,11 +102,11 @@ function escalateBatch(
   { db, clock }: JobContext,
   orgId: string,
   candidates: Candidate[],
-  skipsEscalatedAfter: string | undefined,
+  escalationCutoff: string | undefined,
 ): Promise<number> {
   const foundLevelById = new Map(candidates.map((order) => [order.id, order.escalationLevel]));
   const isRecentEscalation = ({ escalation, at }: WorkOrderEvent) =>
-    escalation && skipsEscalatedAfter !== undefined && at > skipsEscalatedAfter;
+    escalation && escalationCutoff !== undefined && at > escalationCutoff;
 
   return db.transaction(async (transaction) => {
     const users = await listUsers(transaction, orgId);
@@ -124,7 +126,7 @@ function escalateBatch(
       update work_orders
       set escalation_level = escalation_level + 1, events = events || event
       from jsonb_array_elements(${JSON.stringify(events)}::jsonb) as event
-      where ${matchWorkOrders(orgId, [...foundLevelById.keys()])}
+      where ${matchRecords(workOrders, orgId, [...foundLevelById.keys()])}
         and id = (event ->> 'workOrderId')::uuid`);
     await queueEmails(
       transaction,
@@ -142,17 +144,17 @@ function escalateBatch(
 
 /**
  * Raises each order that is past its next level by one level, and returns their count. An order
- * with an `escalated` event later than `skipsEscalatedAfter` is left alone.
+ * with an `escalated` event later than `escalationCutoff` is skipped.
  */
 export async function runEscalations(
   context: JobContext,
-  skipsEscalatedAfter?: string,
+  escalationCutoff?: string,
 ): Promise<number> {
   const candidates = await findCandidates(context.db, getTimestamp(context.clock));
   let escalatedCount = 0;
   for (const [orgId, orgCandidates] of Object.entries(groupBy(candidates, 'orgId'))) {
     for (const batch of chunk(orgCandidates, BATCH_SIZE)) {
-      escalatedCount += await escalateBatch(context, orgId, batch, skipsEscalatedAfter);
+      escalatedCount += await escalateBatch(context, orgId, batch, escalationCutoff);
       context.events?.emit('emailQueued');
     }
   }
@@ -168,11 +170,11 @@ export const ESCALATION_CRON_PATTERN = '*/5 * * * *';
 export function createEscalationJob(): (context: AppContext) => Promise<void> {
   let isStartUpRun = true;
   return async function runEscalationJob(context) {
-    const skipsEscalatedAfter = isStartUpRun
+    const escalationCutoff = isStartUpRun
       ? undefined
       : getTimestamp(context.clock, -SAME_RUN_WINDOW_MS);
     isStartUpRun = false;
-    const escalatedCount = await runEscalations(context, skipsEscalatedAfter);
+    const escalatedCount = await runEscalations(context, escalationCutoff);
     if (escalatedCount > 0) context.logger.info({ escalatedCount }, 'work orders escalated');
   };
 }

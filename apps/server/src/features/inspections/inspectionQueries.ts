@@ -5,11 +5,17 @@ import {
   type InspectionSummary,
 } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { matchAnyId } from '../../db/conditions';
+import { matchRecords } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { inspections, templateVersions } from '../../db/schema';
 
 type Recipients = Inspection['recipients'];
+
+export const TEMPLATE_VERSION_JOIN = and(
+  eq(templateVersions.orgId, inspections.orgId),
+  eq(templateVersions.templateId, inspections.templateId),
+  eq(templateVersions.version, inspections.templateVersion),
+);
 
 export const summaryColumns = {
   id: inspections.id,
@@ -67,16 +73,12 @@ export function toInspection(row: DetailRow): Inspection {
   return { ...toInspectionSummary(row), results, items, passThreshold, recipients };
 }
 
-function matchInspections(orgId: string, ids: string[]) {
-  return and(eq(inspections.orgId, orgId), matchAnyId(inspections.id, ids));
-}
-
 export async function listInspectionSummaries(db: Queryable, orgId: string, ids: string[]) {
   if (ids.length === 0) return [];
   const rows = await db
     .select(summaryColumns)
     .from(inspections)
-    .where(matchInspections(orgId, ids));
+    .where(matchRecords(inspections, orgId, ids));
   return rows.map(toInspectionSummary);
 }
 
@@ -86,15 +88,8 @@ export async function listInspectionDetails(db: Queryable, orgId: string, ids: s
   const rows = await db
     .select({ ...summaryColumns, results: inspections.results, items, passThreshold })
     .from(inspections)
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.orgId, inspections.orgId),
-        eq(templateVersions.templateId, inspections.templateId),
-        eq(templateVersions.version, inspections.templateVersion),
-      ),
-    )
-    .where(matchInspections(orgId, ids));
+    .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
+    .where(matchRecords(inspections, orgId, ids));
   return rows.map(toInspection);
 }
 

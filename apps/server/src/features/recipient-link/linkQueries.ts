@@ -1,6 +1,6 @@
-import { RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
+import { DAY_MS, RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { DAY_MS, getTimestamp } from '../../clock';
+import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { emailDeliveries, inspections, photoAttachments, sites } from '../../db/schema';

@@ -1,7 +1,8 @@
 import { addDays, getDayStartMs, type InspectionFilter } from '@tallywalk/core';
 import { and, arrayContains, eq, gte, lt, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { inspections, organisations } from '../../db/schema';
+import { inspections } from '../../db/schema';
+import { getOrganisation } from '../setup/setupQueries';
 
 /** The organisation that a query covers, and the zone of its calendar days. */
 export interface ReportScope {
@@ -12,12 +13,7 @@ export interface ReportScope {
 const ID_FILTER_NAMES = ['siteId', 'areaId', 'templateId', 'inspectorId'] as const;
 
 export async function loadReportScope(db: Queryable, orgId: string): Promise<ReportScope> {
-  const [scope] = await db
-    .select({ orgId: organisations.id, timeZone: organisations.timeZone })
-    .from(organisations)
-    .where(eq(organisations.id, orgId));
-  if (!scope) throw new Error(`No organisation has orgId ${orgId}`);
-  return scope;
+  return { orgId, timeZone: (await getOrganisation(db, orgId)).timeZone };
 }
 
 /** Every figure, list and export selects its inspections with this condition. */

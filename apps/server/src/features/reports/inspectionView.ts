@@ -10,6 +10,7 @@ import {
   templateVersions,
   users,
 } from '../../db/schema';
+import { TEMPLATE_VERSION_JOIN } from '../inspections/inspectionQueries';
 
 /** An inspection with its names, as the score e-mail, the recipient's page and the PDF show it. */
 export interface InspectionView {
@@ -32,9 +33,9 @@ export interface InspectionView {
 }
 
 // Prepared once for each pool, because planning the joins takes longer than running them.
-const statementByDatabase = new WeakMap<Database, ReturnType<typeof prepareStatement>>();
+const statementByDatabase = new WeakMap<Database, ReturnType<typeof prepareViewStatement>>();
 
-function prepareStatement(db: Database) {
+function prepareViewStatement(db: Database) {
   const orgId = sql.placeholder('orgId');
   return db
     .select({
@@ -59,14 +60,7 @@ function prepareStatement(db: Database) {
     .innerJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, inspections.areaId)))
     .innerJoin(users, and(eq(users.orgId, orgId), eq(users.id, inspections.inspectorId)))
     .innerJoin(templates, and(eq(templates.orgId, orgId), eq(templates.id, inspections.templateId)))
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.orgId, orgId),
-        eq(templateVersions.templateId, inspections.templateId),
-        eq(templateVersions.version, inspections.templateVersion),
-      ),
-    )
+    .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
     .where(and(eq(inspections.orgId, orgId), eq(inspections.id, sql.placeholder('inspectionId'))))
     .prepare('select_inspection_view');
 }
@@ -76,7 +70,7 @@ export async function loadInspectionView(
   orgId: string,
   inspectionId: string,
 ): Promise<InspectionView | null> {
-  const statement = statementByDatabase.get(db) ?? prepareStatement(db);
+  const statement = statementByDatabase.get(db) ?? prepareViewStatement(db);
   statementByDatabase.set(db, statement);
   const [row] = await statement.execute({ orgId, inspectionId });
   if (!row) return null;

@@ -6,8 +6,8 @@ import {
   type Site,
   type Template,
 } from '@tallywalk/core';
-import { and, eq, getTableColumns, type Column } from 'drizzle-orm';
-import { matchAnyId } from '../../db/conditions';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { matchRecords } from '../../db/conditions';
 import type { Database, Queryable, Transaction } from '../../db/database';
 import {
   areas,
@@ -17,11 +17,6 @@ import {
   templates,
   templateVersions,
 } from '../../db/schema';
-
-/** Matches the organisation's rows: those in `ids`, or all where it is omitted. */
-export function matchRecords(table: { orgId: Column; id: Column }, orgId: string, ids?: string[]) {
-  return and(eq(table.orgId, orgId), ids && matchAnyId(table.id, ids));
-}
 
 /**
  * Serialises an organisation's set-up writes, so that what one reads still holds at its commit.

@@ -11,6 +11,7 @@ import {
 import { eq } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
 import { recordChanges } from '../../db/changeLog';
+import { matchRecords } from '../../db/conditions';
 import type { Database, Transaction } from '../../db/database';
 import {
   areas,
@@ -21,7 +22,7 @@ import {
   templateVersions,
   users,
 } from '../../db/schema';
-import { listTemplates, matchRecords, runSetupTransaction } from './setupQueries';
+import { listTemplates, runSetupTransaction } from './setupQueries';
 
 /** `ids` must be distinct. `path` is the field of the body that holds them. */
 async function assertReferencesExist(

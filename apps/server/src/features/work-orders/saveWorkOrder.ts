@@ -9,13 +9,13 @@ import {
 import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
+import { matchRecords } from '../../db/conditions';
 import type { Transaction } from '../../db/database';
 import { areas, sites, users, workOrders } from '../../db/schema';
 import { listUsers } from '../accounts/userQueries';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { queueEmails, type QueuedEmail } from '../email/outbox';
 import { attachPhotos } from '../photos/photoAccess';
-import { matchWorkOrders } from './workOrderQueries';
 
 async function lockWorkOrder(
   transaction: Transaction,
@@ -27,7 +27,7 @@ async function lockWorkOrder(
   const [stored] = await transaction
     .select()
     .from(workOrders)
-    .where(matchWorkOrders(orgId, [id]))
+    .where(matchRecords(workOrders, orgId, [id]))
     .for('update');
   return stored ?? null;
 }
@@ -97,7 +97,7 @@ export async function saveWorkOrder(
       ? transaction
           .update(workOrders)
           .set(workOrder)
-          .where(matchWorkOrders(sender.orgId, [workOrderId]))
+          .where(matchRecords(workOrders, sender.orgId, [workOrderId]))
       : transaction.insert(workOrders).values(workOrder));
     queuedEmails = await buildNotificationEmails(transaction, stored, result, sender.id);
     await queueEmails(transaction, clock, queuedEmails);

@@ -1,5 +1,6 @@
 import {
   canReadWorkOrder,
+  DAY_MS,
   getFormerAssigneeIds,
   hasPermission,
   LIMITS,
@@ -8,7 +9,7 @@ import {
 } from '@tallywalk/core';
 import { and, eq, gt, notInArray, or } from 'drizzle-orm';
 import partition from 'lodash/partition.js';
-import { DAY_MS, getTimestamp, type Clock } from '../../clock';
+import { getTimestamp, type Clock } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { workOrders } from '../../db/schema';
 import { addDeliveryStatuses, loadWorkOrders } from './workOrderQueries';

@@ -1,15 +1,11 @@
 import type { WorkOrder } from '@tallywalk/core';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { matchAnyId } from '../../db/conditions';
+import { and, eq, sql } from 'drizzle-orm';
+import { matchAnyId, matchRecords } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { emailDeliveries, workOrders } from '../../db/schema';
 
 /** Literal SQL, so that the planner can match it with the partial index `work_orders_active`. */
 export const ACTIVE_CONDITION = sql`${workOrders.status} in ('open', 'in_progress')`;
-
-export function matchWorkOrders(orgId: string, ids: readonly string[]): SQL | undefined {
-  return and(eq(workOrders.orgId, orgId), matchAnyId(workOrders.id, ids));
-}
 
 /**
  * Sets the status of each escalation recipient from the outbox. It is derived on reading, so that
@@ -53,6 +49,9 @@ export async function loadWorkOrders(
   ids: readonly string[],
 ): Promise<WorkOrder[]> {
   if (ids.length === 0) return [];
-  const orders = await db.select().from(workOrders).where(matchWorkOrders(orgId, ids));
+  const orders = await db
+    .select()
+    .from(workOrders)
+    .where(matchRecords(workOrders, orgId, ids));
   return addDeliveryStatuses(db, orgId, orders);
 }

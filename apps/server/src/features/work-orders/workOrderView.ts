@@ -14,10 +14,10 @@ import {
 import { and, eq } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
 import type { AppContext } from '../../context';
+import { matchRecords } from '../../db/conditions';
 import { areas, organisations, sites, workOrders, type EmailDeliveryRow } from '../../db/schema';
 import { listUsers } from '../accounts/userQueries';
 import type { EmailBlock } from '../email/layout';
-import { matchWorkOrders } from './workOrderQueries';
 
 /** A work order with its names, as an e-mail shows it to one recipient. */
 export interface WorkOrderView {
@@ -48,7 +48,7 @@ export async function loadWorkOrderView(
     .innerJoin(organisations, eq(organisations.id, orgId))
     .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, workOrders.siteId)))
     .leftJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, workOrders.areaId)))
-    .where(matchWorkOrders(orgId, compact([workOrderId])));
+    .where(matchRecords(workOrders, orgId, compact([workOrderId])));
   if (!row) return null;
 
   const { order, organisation, siteName, areaName, areaCode } = row;
