@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../apps/server/src/clock';
+import { MINUTE_MS } from '@tallywalk/core';
 import { emailDeliveries } from '../../../apps/server/src/db/schema';
 import { createTestOrganisation } from '../../support/factories';
 import { expect, setSwitches, test } from '../support';
