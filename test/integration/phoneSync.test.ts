@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { resetSyncEpochs } from '../../apps/server/src/db/changeLog';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
@@ -6,12 +7,10 @@ import { createFakeClock } from '../support/fakeClock';
 import {
   createSignedInPhone,
   createWorkOrder,
-  DAY_MS,
   fillDraft,
   getInspectionPhotoIds,
   getTarget,
   injectFault,
-  MINUTE_MS,
   signInPhone,
   submitInspection,
   submitInspections,

@@ -1,5 +1,5 @@
+import { DAY_MS, HOUR_MS } from '@tallywalk/core';
 import { revokeUserSessions } from '../../apps/server/src/features/auth/sessions';
-import { DAY_MS, HOUR_MS } from '../support/phoneFixtures';
 import {
   createErrorResponse,
   createHtmlResponse,

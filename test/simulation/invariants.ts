@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { canReadWorkOrder, isFinalStatus, LIMITS } from '@tallywalk/core';
+import { canReadWorkOrder, DAY_MS, isFinalStatus, LIMITS } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import { signIn } from '../support/factories';
-import { DAY_MS } from '../support/phoneFixtures';
 
 const ALL_DAYS = { from: '2000-01-01', to: '2100-01-01', templateId: null };
 

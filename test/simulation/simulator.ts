@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@tallywalk/core';
 import { createEmail, createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import { sendDueEmails } from '../support/outbox';
-import { createSignedInPhone, createSkewedClock, MINUTE_MS } from '../support/phoneFixtures';
+import { createSignedInPhone, createSkewedClock } from '../support/phoneFixtures';
 import { createTestServer } from '../support/testServer';
 import { countFault, createFaultyNetwork, injectDeviceFault } from './faults';
 import { checkDraftAfterRestart, runInspection } from './inspectionActions';

@@ -3,10 +3,6 @@ import { createFakeClock } from './fakeClock';
 import { createFakeServer } from './fakeServer';
 import { createTestPhone, type TestPhone } from './testPhone';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 export function getTarget({ area, template }) {
   return { siteId: area.siteId, areaId: area.id, templateId: template.id };
 }

@@ -5,6 +5,7 @@ import {
   buildNoteWrite,
   buildTransitionWrite,
   mergeWorkOrder,
+  MINUTE_MS,
 } from '@tallywalk/core';
 
 // Work orders in memory, for tests of the pure rules. Times are minutes after 09:00.
@@ -24,7 +25,7 @@ export const supervisor = createUser(4, 'Sara', 'supervisor');
 export const admin = createUser(5, 'Ada', 'admin');
 export const users = [creator, assignee, otherAssignee, supervisor, admin];
 
-export const getTimeMs = (minute) => START_MS + minute * 60_000;
+export const getTimeMs = (minute) => START_MS + minute * MINUTE_MS;
 export const getTime = (minute) => new Date(getTimeMs(minute)).toISOString();
 
 const createContext = (minute) => ({ nowMs: getTimeMs(minute), createId: randomUUID });

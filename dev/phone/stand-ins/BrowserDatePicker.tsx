@@ -7,8 +7,13 @@ const INPUTS = {
   datetime: { type: 'datetime-local', format: moment.HTML5_FMT.DATETIME_LOCAL },
 };
 
-export function BrowserDatePicker(props: DatePickerProps) {
-  const { title, mode, initialValue, minimumDate, maximumDate, onConfirm, onCancel } = props;
+export function BrowserDatePicker({
+  title,
+  mode,
+  initialValue,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
   const { type, format } = INPUTS[mode];
   const formatDate = (date: Date) => moment(date).format(format);
   const [text, setText] = useState(formatDate(initialValue));
@@ -24,8 +29,6 @@ export function BrowserDatePicker(props: DatePickerProps) {
             required
             type={type}
             value={text}
-            min={minimumDate && formatDate(minimumDate)}
-            max={maximumDate && formatDate(maximumDate)}
             onChange={(event) => setText(event.target.value)}
           />
         </label>

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './common';
 export * from './design';
+export * from './email';
 export * from './inspections';
 export * from './reports';
 export * from './setup';

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { HOUR_MS } from '@tallywalk/core';
 import { createTestOrganisation } from '../../support/factories';
 import { expect, restartPhone, setSwitches, test } from '../support';
 import {
@@ -11,8 +12,6 @@ import {
   rateItems,
   startInspection,
 } from '../support/inspectionActions';
-
-const HOUR_MS = 3_600_000;
 
 async function scrollUntilVisible(phone: Page, itemNumber: number, stepPx: number) {
   await phone.mouse.move(6, 400);

@@ -2,6 +2,7 @@ import {
   type Area,
   type BootstrapReply,
   type ChangesReply,
+  DAY_MS,
   type EscalationRule,
   isFinalStatus,
   LIMITS,
@@ -15,7 +16,7 @@ import { createInspectionCache } from './inspectionCache';
 import { CACHE_MIGRATIONS, migrateStore } from './migrations';
 import { createRecordStore, type Table } from './recordStore';
 
-const FINAL_ORDER_RETENTION_MS = LIMITS.cachedFinalWorkOrderDayCount * 24 * 60 * 60_000;
+const FINAL_ORDER_RETENTION_MS = LIMITS.cachedFinalWorkOrderDayCount * DAY_MS;
 
 type PullState = Pick<ChangesReply, 'cursor' | 'historyCompleteFrom'>;
 

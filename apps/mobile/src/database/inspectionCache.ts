@@ -1,4 +1,9 @@
-import { type Inspection, type InspectionSummary, LIMITS } from '@tallywalk/core';
+import {
+  compareNewestFirst,
+  type Inspection,
+  type InspectionSummary,
+  LIMITS,
+} from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import sum from 'lodash/sum.js';
@@ -34,11 +39,6 @@ const EMPTY_INDEX: InspectionIndex = {
 const getUtcDay = (time: string) => time.slice(0, DAY_LENGTH);
 export const getTargetKey = (summary: InspectionSummary) => summary.areaId + summary.templateId;
 
-function compareNewestFirst(left: { submittedAt: string }, right: { submittedAt: string }): number {
-  if (left.submittedAt === right.submittedAt) return 0;
-  return left.submittedAt < right.submittedAt ? 1 : -1;
-}
-
 /** Returns the union by id, newest first. An entry of `changed` replaces that of `stored`. */
 export function mergeNewestFirst<Entry extends { id: string; submittedAt: string }>(
   changed: readonly Entry[],
@@ -67,7 +67,7 @@ export function createInspectionCache(records: RecordStore, userId: string) {
   const detailRanks = records.openValue<{ id: string; submittedAt: string }[]>('detailRanks', []);
   let lastReadSummaries: InspectionSummary[] = [];
 
-  /** Keeps the newest details. `rankAt` ranks them by that time in place of `submittedAt`. */
+  /** Keeps the newest details. `rankAt` ranks them by that time instead of `submittedAt`. */
   function putDetails(inspections: readonly Inspection[], rankAt?: string): void {
     if (inspections.length === 0) return;
     const addedRanks = inspections.map(({ id, submittedAt }) => ({

@@ -1,10 +1,9 @@
-import { getRecentDateRange } from '@tallywalk/core';
+import { DAY_MS, getRecentDateRange } from '@tallywalk/core';
 import { expect, test } from 'vitest';
 import {
   createPhoneFixture,
   createSkewedClock,
   createWorkOrder,
-  DAY_MS,
   submitInspection,
 } from '../../../../test/support/phoneFixtures';
 

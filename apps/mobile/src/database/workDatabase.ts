@@ -1,4 +1,4 @@
-import type { Organisation, User } from '@tallywalk/core';
+import { DAY_MS, type Organisation, type User } from '@tallywalk/core';
 import type { DocumentFiles, KeyValueStore } from '../platform/storage';
 import { createDraftRepository, isEmptyResult } from './draftRepository';
 import { migrateStore, WORK_MIGRATIONS } from './migrations';
@@ -6,7 +6,7 @@ import { createPhotoRepository } from './photoRepository';
 import { createRecordStore } from './recordStore';
 import { createSyncQueue } from './syncQueue';
 
-const SENT_ITEM_RETENTION_MS = 30 * 24 * 60 * 60_000;
+const SENT_ITEM_RETENTION_MS = 30 * DAY_MS;
 
 export interface Account {
   user: User;

@@ -1,9 +1,8 @@
+import { MINUTE_MS } from '@tallywalk/core';
 import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { useAdapters } from './appContext';
 import { useRequiredContext } from './useRequiredContext';
 import { useSetup } from './userStores';
-
-const MINUTE_MS = 60_000;
 
 const CurrentTimeContext = createContext<{ nowMs: number } | null>(null);
 

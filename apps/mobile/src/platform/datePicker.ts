@@ -5,8 +5,6 @@ export interface DatePickerProps {
   mode: 'date' | 'datetime';
   /** Shown and edited in the device's time zone. */
   initialValue: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
   onConfirm: (value: Date) => void;
   onCancel: () => void;
 }

@@ -1,10 +1,9 @@
+import { HOUR_MS, MINUTE_MS } from '@tallywalk/core';
 import { describe, expect, test } from 'vitest';
 import {
   createPhoneFixture,
   fillDraft,
-  HOUR_MS,
   injectFault,
-  MINUTE_MS,
   signInPhone,
 } from '../../../../test/support/phoneFixtures';
 import { createHtmlResponse, throwNetworkError } from '../../../../test/support/phoneTransport';

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { getFailure, isConnectionFailure } from '../services/api/syncError';
 import type { ServerAddressResult } from '../session/serverAddress';
+import { getInputFailure } from './actionFailures';
 import type { AuthErrorCode, AuthResult } from './state';
-import { getInputFailure } from './storeContext';
 
 const SERVER_ERROR_CODES = [
   'invalid_credentials',

@@ -1,6 +1,7 @@
 import {
   calculateScore,
   combineEmailStatuses,
+  HOUR_MS,
   inspectionBodySchema,
   isFailingRating,
   type ItemResult,
@@ -10,7 +11,7 @@ import { type DraftRecord, isEmptyResult } from '../database/draftRepository';
 import type { InspectionHeader, InspectionPayload } from '../database/syncItem';
 import type { Draft, DraftProgress } from './state';
 
-const STALE_DRAFT_AGE_MS = 12 * 60 * 60_000;
+const STALE_DRAFT_AGE_MS = 12 * HOUR_MS;
 
 /** A draft with its results in template order too. */
 export type OpenDraft = Draft & DraftRecord;

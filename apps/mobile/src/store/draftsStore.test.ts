@@ -1,5 +1,6 @@
+import { HOUR_MS } from '@tallywalk/core';
 import { expect, test } from 'vitest';
-import { createPhoneFixture, fillDraft, HOUR_MS } from '../../../../test/support/phoneFixtures';
+import { createPhoneFixture, fillDraft } from '../../../../test/support/phoneFixtures';
 
 async function createDraftFixture({ itemCount = 5, ...draftOptions } = {}) {
   const fixture = await createPhoneFixture({ itemCount });

@@ -4,7 +4,7 @@ import orderBy from 'lodash/orderBy.js';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createId } from '../services/identifiers';
-import { getTimestamp } from '../services/sync/syncContext';
+import { getTimestamp } from '../services/timestamps';
 import { createDraftPhotoActions } from './draftPhotos';
 import {
   applyFullMarks,

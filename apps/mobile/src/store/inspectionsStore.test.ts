@@ -1,4 +1,4 @@
-import { getRecentDateRange } from '@tallywalk/core';
+import { getRecentDateRange, MINUTE_MS } from '@tallywalk/core';
 import { expect, test } from 'vitest';
 import { readDocument } from '../../../../test/support/memoryStorage';
 import {
@@ -6,7 +6,6 @@ import {
   fillDraft,
   getInspectionPhotoIds,
   injectFault,
-  MINUTE_MS,
   submitInspection,
 } from '../../../../test/support/phoneFixtures';
 import { createHtmlResponse } from '../../../../test/support/phoneTransport';

@@ -10,14 +10,10 @@ import {
   RECENT_INSPECTION_COUNT,
 } from '../database/inspectionCache';
 import type { Table } from '../database/recordStore';
+import { getLoadFailure } from './actionFailures';
 import { createOwnInspectionReader, getOwnInspections } from './ownInspections';
 import type { InspectionsState } from './state';
-import {
-  createDerivedStore,
-  getLoadFailure,
-  memoiseByDependencies,
-  type StoreContext,
-} from './storeContext';
+import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
 const RECENT_CHOICE_COUNT = 3;
 

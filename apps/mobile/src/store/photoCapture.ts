@@ -1,6 +1,6 @@
 import type { CapturedImage } from '../platform/camera';
 import { createId } from '../services/identifiers';
-import { getTimestamp } from '../services/sync/syncContext';
+import { getTimestamp } from '../services/timestamps';
 import type { ActionResult, CaptureErrorCode } from './state';
 import type { StoreContext } from './storeContext';
 

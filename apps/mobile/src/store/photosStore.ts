@@ -1,9 +1,10 @@
 import attempt from 'lodash/attempt.js';
 import { createStore } from 'zustand/vanilla';
 import type { PendingForm } from '../database/workDatabase';
+import { getLoadFailure } from './actionFailures';
 import { capturePhoto, type CaptureResult, importImage } from './photoCapture';
 import type { PhotoSize, PhotosState } from './state';
-import { getLoadFailure, type StoreContext } from './storeContext';
+import type { StoreContext } from './storeContext';
 
 export function createPhotosStore(context: StoreContext) {
   const { adapters, work, downloads } = context;

@@ -1,9 +1,6 @@
-import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getFailure } from '../services/api/syncError';
 import type { UserSession } from '../session/userSession';
-import type { ActionResult, LoadErrorCode } from './state';
 
 export interface StoreContext extends UserSession {
   /** Brings every derived store up to date with the stored data. */
@@ -51,18 +48,4 @@ export function runWrite<Result extends { ok: boolean }>(
   } finally {
     context.refreshStores();
   }
-}
-
-export function getLoadFailure(error: unknown): ActionResult<LoadErrorCode, never> {
-  const { kind } = getFailure(error);
-  if (kind === 'unauthenticated') return { ok: false, errorCode: 'needs_sign_in' };
-  const isUnavailable = kind === 'refused' || kind === 'storage';
-  return { ok: false, errorCode: isUnavailable ? 'unavailable' : 'unreachable' };
-}
-
-/** Keeps the first message for each field. */
-export function getInputFailure(error: z.ZodError) {
-  const fieldErrors: Record<string, string> = {};
-  for (const { path, message } of error.issues) fieldErrors[String(path[0])] ??= message;
-  return { ok: false, errorCode: 'invalid_input', fieldErrors } as const;
 }

@@ -17,8 +17,9 @@ import {
 import difference from 'lodash/difference.js';
 import { z } from 'zod';
 import { createId } from '../services/identifiers';
+import { getInputFailure } from './actionFailures';
 import type { LocalWorkOrder, WorkOrderResult, WorkOrdersState } from './state';
-import { getInputFailure, runWrite, type StoreContext } from './storeContext';
+import { runWrite, type StoreContext } from './storeContext';
 
 const DOUBLE_TAP_INTERVAL_MS = 5000;
 const MAX_PHOTO_COUNT = LIMITS.workOrderAddedPhotoCount;

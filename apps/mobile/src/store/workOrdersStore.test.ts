@@ -1,11 +1,10 @@
+import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { expect, test } from 'vitest';
 import {
   createPhoneFixture,
   createSkewedClock,
   createWorkOrder,
-  DAY_MS,
   fillDraft,
-  MINUTE_MS,
 } from '../../../../test/support/phoneFixtures';
 
 test('prefills an order from a draft item, and keeps its photos when the draft is deleted', async () => {

@@ -31,13 +31,6 @@ test('asks for no time in date mode', async () => {
   expect(timeDialogModule.open).not.toHaveBeenCalled();
 });
 
-test('clamps a time that is before minimumDate', async () => {
-  const minimumDate = new Date('2027-01-09T08:00:00Z');
-  const { onConfirm } = renderPicker({ minimumDate });
-
-  await waitFor(() => expect(onConfirm).toHaveBeenCalledWith(minimumDate));
-});
-
 test('cancels when the time dialog is dismissed', async () => {
   timeDialogModule.open.mockResolvedValue({ action: 'dismissedAction' });
   const { onConfirm, onCancel } = renderPicker();

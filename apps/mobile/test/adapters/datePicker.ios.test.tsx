@@ -4,8 +4,8 @@ import { createDatePickerProps } from '../support/datePickerProps';
 
 const LATER_DATE = new Date('2027-01-09T07:30:00Z');
 
-function renderPicker(overrides) {
-  const props = createDatePickerProps(overrides);
+function renderPicker() {
+  const props = createDatePickerProps();
   render(<IosDatePicker {...props} />);
   return props;
 }
@@ -20,14 +20,6 @@ test('confirms the selection only when Done is pressed', () => {
 
   selectDate(LATER_DATE);
   expect(onConfirm).not.toHaveBeenCalled();
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-
-  expect(onConfirm).toHaveBeenCalledWith(LATER_DATE);
-});
-
-test('confirms minimumDate, which the picker shows, for an earlier initialValue', () => {
-  const { onConfirm } = renderPicker({ minimumDate: LATER_DATE });
-
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onConfirm).toHaveBeenCalledWith(LATER_DATE);

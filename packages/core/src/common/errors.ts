@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Every error code of the HTTP API, with its status. */
-export const ERROR_STATUS_BY_CODE = {
+const ERROR_STATUS_BY_CODE = {
   validation_failed: 400,
   unauthenticated: 401,
   invalid_credentials: 401,

@@ -1,5 +1,6 @@
 export * from './errors';
 export * from './fieldSchemas';
 export * from './limits';
+export * from './querySchemas';
 export * from './text';
 export * from './timeUnits';

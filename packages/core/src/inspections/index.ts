@@ -1,4 +1,5 @@
 export * from './inspectionSchemas';
 export * from './itemOutcomes';
+export * from './ordering';
 export * from './scoring';
 export * from './submission';

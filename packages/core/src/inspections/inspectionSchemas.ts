@@ -5,7 +5,7 @@ import { templateItemSchema } from '../setup';
 export const EMAIL_STATUSES = ['pending', 'sent', 'failed'] as const;
 export type EmailStatus = (typeof EMAIL_STATUSES)[number];
 
-export const itemResultSchema = z.object({
+const itemResultSchema = z.object({
   itemId: z.string(),
   /** `null` is N/A when `answered` is true, and "Not rated" when it is false. */
   rating: z.number().nullable(),
@@ -88,4 +88,3 @@ export const photoUploadReplySchema = z.object({
   /** Lower-case hexadecimal digest of the bytes received. */
   sha256: z.string(),
 });
-export type PhotoUploadReply = z.infer<typeof photoUploadReplySchema>;

@@ -4,7 +4,7 @@ import type { ItemResult } from './inspectionSchemas';
 /** The least common multiple of every `maxRating`, so each rating is a whole number of units. */
 const UNITS_PER_ITEM = 60;
 const WEIGHT_SCALE = 1000;
-const TENTHS_PER_FULL_SCORE = 1000;
+export const FULL_SCORE_TENTHS = 1000;
 
 export type ItemRating = Pick<ItemResult, 'itemId' | 'rating'>;
 
@@ -20,7 +20,7 @@ export interface Score {
 }
 
 /** Divides non-negative integers and rounds half up. Exact while `2 * dividend + divisor` is a safe integer. */
-export function divideRoundingHalfUp(dividend: number, divisor: number): number {
+function divideRoundingHalfUp(dividend: number, divisor: number): number {
   const shiftedDividend = 2 * dividend + divisor;
   return (shiftedDividend - (shiftedDividend % (2 * divisor))) / (2 * divisor);
 }
@@ -42,7 +42,7 @@ export function calculateScore(
   }
   if (possibleUnits === 0) return null;
 
-  const scoreTenths = divideRoundingHalfUp(earnedUnits * TENTHS_PER_FULL_SCORE, possibleUnits);
+  const scoreTenths = divideRoundingHalfUp(earnedUnits * FULL_SCORE_TENTHS, possibleUnits);
   const scorePercent = scoreTenths / 10;
   return { scoreTenths, scorePercent, passed: scorePercent >= template.passThreshold };
 }

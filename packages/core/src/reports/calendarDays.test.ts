@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { describe, expect, it } from 'vitest';
+import { HOUR_MS } from '../common';
 import {
   addDays,
   formatEpochDay,
@@ -10,8 +11,6 @@ import {
   getRecentDateRange,
   getZonedRange,
 } from './calendarDays';
-
-const HOUR_MS = 3_600_000;
 
 describe('date ranges', () => {
   it('makes the last 30 days today in the time zone and the 29 days before', () => {

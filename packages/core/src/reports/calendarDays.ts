@@ -1,9 +1,8 @@
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import moment from 'moment-timezone';
+import { DAY_MS, MINUTE_MS } from '../common';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** The lengths of the ready-made report ranges. */
 export const REPORT_DAY_COUNTS = [7, 30, 90] as const;

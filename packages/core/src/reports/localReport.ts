@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
-import type { InspectionSummary } from '../inspections';
+import { compareNewestFirst, type InspectionSummary } from '../inspections';
 import type { Area, Site } from '../setup';
 import { getEpochDay, getZonedRange } from './calendarDays';
 import { assembleReport, type InspectionTotals } from './reportAssembly';
@@ -25,11 +25,6 @@ interface LocalReportSource<Entry extends ReportInspection> {
 export interface LocalReport<Entry extends ReportInspection = InspectionSummary> extends Report {
   /** The inspections behind the figures, newest first. */
   inspections: Entry[];
-}
-
-function compareNewestFirst(left: ReportInspection, right: ReportInspection): number {
-  if (left.submittedAt === right.submittedAt) return 0;
-  return left.submittedAt < right.submittedAt ? 1 : -1;
 }
 
 function calculateTotals(inspections: readonly ReportInspection[]): InspectionTotals {

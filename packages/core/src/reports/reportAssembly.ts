@@ -4,12 +4,10 @@ import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { getNaturalSortKey } from '../common';
-import { calculateAverageScore } from '../inspections';
+import { calculateAverageScore, FULL_SCORE_TENTHS } from '../inspections';
 import type { Site } from '../setup';
 import { formatEpochDay } from './calendarDays';
 import type { Report, ReportFigures } from './reportSchemas';
-
-const FULL_SCORE_TENTHS = 1000;
 
 export type InspectionTotals = {
   inspectionCount: number;

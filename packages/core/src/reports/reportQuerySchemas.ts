@@ -1,12 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema } from '../common';
-
-const MAX_PAGE_SIZE = 200;
-
-/** An optional query parameter, for which an empty value means the same as none. */
-export function createParameterSchema<Schema extends z.ZodType>(schema: Schema) {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
-}
+import { createParameterSchema, dateSchema, idSchema, limitParameterSchema } from '../common';
 
 const rangeOrderCheck = z.refine<{ from?: string; to?: string }>(
   ({ from, to }) => !from || !to || from <= to,
@@ -19,9 +12,6 @@ export const dateRangeSchema = z
   .check(rangeOrderCheck);
 
 const idParameterSchema = createParameterSchema(idSchema);
-export const limitParameterSchema = createParameterSchema(
-  z.coerce.number().int().min(1).max(MAX_PAGE_SIZE),
-);
 
 export const reportQuerySchema = dateRangeSchema.safeExtend({
   siteId: idParameterSchema,
@@ -40,7 +30,7 @@ export const lastInspectedQuerySchema = z.object({
 });
 export type LastInspectedQuery = z.infer<typeof lastInspectedQuerySchema>;
 
-export const inspectionFilterSchema = z
+const inspectionFilterSchema = z
   .object({
     from: createParameterSchema(dateSchema),
     to: createParameterSchema(dateSchema),

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../common';
 import {
   formatDateRange,
   formatDateTime,
@@ -54,7 +55,7 @@ describe('time formatting', () => {
     [1445, '1 day'],
     [4450, '3 days 2 hours'],
   ])('formats a duration of %d minutes', (minuteCount, expected) => {
-    expect(formatDuration(minuteCount * 60_000)).toBe(expected);
+    expect(formatDuration(minuteCount * MINUTE_MS)).toBe(expected);
   });
 
   it('converts a date and time input in the zone, and refuses an invalid one', () => {

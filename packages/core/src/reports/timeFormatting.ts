@@ -1,12 +1,12 @@
+import lowerFirst from 'lodash/lowerFirst.js';
 import moment from 'moment-timezone';
-import { formatCount } from '../common';
+import { formatCount, MINUTE_MS } from '../common';
 import { getCalendarDay, getDayDifference, type DateRange } from './calendarDays';
 
 /** An ISO 8601 time or epoch milliseconds. */
 type Time = string | number;
 
 const DATE_TIME_INPUT_FORMAT = 'YYYY-MM-DDTHH:mm';
-const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MAX_COUNTED_AGE_DAYS = 30;
@@ -24,10 +24,10 @@ function isSameYear(date: string, otherDate: string): boolean {
   return date.slice(0, 4) === otherDate.slice(0, 4);
 }
 
-/** `Toronto time`. A zone that is not named after a place, such as `UTC`, keeps its name. */
+/** `Toronto time`. A zone that is not named after a city, such as `UTC`, keeps its name. */
 export function formatTimeZone(timeZone: string): string {
-  const placeName = /^(?!Etc\/).+\/(.+)$/.exec(timeZone)?.[1];
-  return placeName ? `${placeName.replaceAll('_', ' ')} time` : timeZone;
+  const cityName = /^(?!Etc\/).+\/(.+)$/.exec(timeZone)?.[1];
+  return cityName ? `${cityName.replaceAll('_', ' ')} time` : timeZone;
 }
 
 /** `09:31` */
@@ -76,8 +76,7 @@ export function formatRelativeTime(time: Time, nowMs: number, timeZone: string):
 
 /** `today 09:31`, for the middle of a sentence. */
 export function formatInlineRelativeTime(time: Time, nowMs: number, timeZone: string): string {
-  const text = formatRelativeTime(time, nowMs, timeZone);
-  return text.charAt(0).toLowerCase() + text.slice(1);
+  return lowerFirst(formatRelativeTime(time, nowMs, timeZone));
 }
 
 /** `Today`, `Yesterday`, `3 days ago`, or the date after 30 calendar days. */

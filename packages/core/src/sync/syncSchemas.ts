@@ -41,4 +41,3 @@ export type ChangesReply = z.infer<typeof changesReplySchema>;
 
 /** The whole reply to an upload whose sender may not read the record. */
 export const acknowledgementSchema = z.object({ id: z.string() });
-export type Acknowledgement = z.infer<typeof acknowledgementSchema>;

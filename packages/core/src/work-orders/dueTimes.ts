@@ -1,10 +1,7 @@
+import { DAY_MS, HOUR_MS } from '../common';
 import { formatDuration } from '../reports';
 import { isActiveStatus } from './permissions';
 import type { Priority, WorkOrder } from './workOrderSchemas';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 const DUE_DELAY_MS_BY_PRIORITY: Record<Priority, number> = {
   urgent: 4 * HOUR_MS,

@@ -1,9 +1,8 @@
 import type { User } from '../accounts';
+import { MINUTE_MS } from '../common';
 import type { EscalationRule } from '../setup';
 import { isActiveStatus } from './permissions';
 import type { WorkOrder } from './workOrderSchemas';
-
-const MINUTE_MS = 60_000;
 
 type EscalationState = Pick<WorkOrder, 'status' | 'dueAt' | 'escalationLevel'>;
 type EscalationLevels = Pick<EscalationRule, 'levels'> | null | undefined;

@@ -1,4 +1,3 @@
-import type { EmailKind } from './listSchemas';
 import type { WorkOrderTransition } from './permissions';
 import type { Priority, WorkOrderStatus } from './workOrderSchemas';
 
@@ -23,13 +22,4 @@ export const TRANSITION_LABELS: Record<WorkOrderTransition, string> = {
   close: 'Close',
   reopen: 'Reopen',
   cancel: 'Cancel work order',
-};
-
-export const EMAIL_KIND_LABELS: Record<EmailKind, string> = {
-  score: 'Score',
-  work_order: 'Work order',
-  escalation: 'Escalation',
-  invitation: 'Invitation',
-  password_reset: 'Password reset',
-  test: 'Test',
 };

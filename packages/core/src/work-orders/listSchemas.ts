@@ -1,15 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '../common';
-import { EMAIL_STATUSES } from '../inspections';
-import { createParameterSchema, limitParameterSchema } from '../reports';
+import { createParameterSchema, idSchema, pageQueryShape } from '../common';
 import { PRIORITIES, WORK_ORDER_STATUSES, workOrderSummarySchema } from './workOrderSchemas';
-
-const DEFAULT_PAGE_SIZE = 50;
-
-const pageQueryShape = {
-  cursor: createParameterSchema(z.string().max(200)),
-  limit: limitParameterSchema.transform((limit) => limit ?? DEFAULT_PAGE_SIZE),
-};
 
 export const workOrderListQuerySchema = z.object({
   /** `active` is `open` or `in_progress`. */
@@ -50,48 +41,3 @@ export const workOrderCountsReplySchema = countsSchema.extend({
   sites: z.array(countsSchema.extend({ siteId: z.string() })),
 });
 export type WorkOrderCountsReply = z.infer<typeof workOrderCountsReplySchema>;
-
-export const EMAIL_KINDS = [
-  'score',
-  'work_order',
-  'escalation',
-  'invitation',
-  'password_reset',
-  'test',
-] as const;
-export type EmailKind = (typeof EMAIL_KINDS)[number];
-
-export const emailDeliverySchema = z.object({
-  id: z.string(),
-  kind: z.enum(EMAIL_KINDS),
-  recipientEmail: z.string(),
-  /** `null` until the first attempt. */
-  subject: z.string().nullable(),
-  status: z.enum(EMAIL_STATUSES),
-  attemptCount: z.number(),
-  lastError: z.string().nullable(),
-  inspectionId: z.string().nullable(),
-  workOrderId: z.string().nullable(),
-  createdAt: z.string(),
-  sentAt: z.string().nullable(),
-  /** `null` unless the status is `pending`. */
-  nextAttemptAt: z.string().nullable(),
-});
-export type EmailDelivery = z.infer<typeof emailDeliverySchema>;
-
-export const emailLogQuerySchema = z.object({
-  status: createParameterSchema(z.enum(EMAIL_STATUSES)),
-  ...pageQueryShape,
-});
-export type EmailLogQuery = z.infer<typeof emailLogQuerySchema>;
-
-export const emailLogReplySchema = z.object({
-  /** Newest first. */
-  deliveries: z.array(emailDeliverySchema),
-  nextCursor: z.string().nullable(),
-  /** Over the whole organisation, whatever the filter. */
-  failedCount: z.number(),
-});
-export type EmailLogReply = z.infer<typeof emailLogReplySchema>;
-
-export const emailRetryReplySchema = z.object({ queuedCount: z.number() });

@@ -2,24 +2,17 @@ import clamp from 'lodash/clamp.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { createThemedStyles, useTheme, type ColorName } from '../../theme';
+import { createThemedStyles } from '../../theme';
 
 const ANIMATION_DURATION_MS = 150;
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
-  /** Without it the bar is decorative, and screen readers skip it. */
-  label?: string;
-  color?: ColorName;
 }
 
-export const ProgressBar = memo(function ProgressBar({
-  fraction,
-  label,
-  color = 'primary',
-}: ProgressBarProps) {
-  const { colors } = useTheme();
+/** Decorative: the text beside it gives the figure to screen readers. */
+export const ProgressBar = memo(function ProgressBar({ fraction }: ProgressBarProps) {
   const styles = useStyles();
   const scale = clamp(fraction, 0, 1);
   const animatedStyle = useAnimatedStyle(
@@ -27,21 +20,13 @@ export const ProgressBar = memo(function ProgressBar({
     [scale],
   );
   return (
-    <View
-      role="progressbar"
-      aria-hidden={!label}
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(scale * 100)}
-      style={styles.track}
-    >
-      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, animatedStyle]} />
+    <View aria-hidden style={styles.track}>
+      <Animated.View style={[styles.fill, animatedStyle]} />
     </View>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.border },
-  fill: { flex: 1, transformOrigin: 'left' },
+  fill: { flex: 1, transformOrigin: 'left', backgroundColor: colors.primary },
 }));

@@ -1,5 +1,5 @@
 import { formatRelativeTime, type InspectionSummary } from '@tallywalk/core';
-import { joinDetails } from '../../constants/strings/common';
+import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useCurrentTime, useLocationNames } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
@@ -19,7 +19,7 @@ export function InspectionRow({ inspection, showsSyncedStatus = false }: Inspect
   const status =
     inspection.status === 'synced'
       ? showsSyncedStatus && INSPECTION_STRINGS.synced
-      : INSPECTION_STRINGS.unsent;
+      : COMMON_STRINGS.unsent;
   const time = formatRelativeTime(inspection.submittedAt, nowMs, timeZone);
   return (
     <ListRow

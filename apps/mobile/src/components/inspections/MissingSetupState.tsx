@@ -1,4 +1,4 @@
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
+import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { useSync } from '../../hooks';
 import { EmptyState } from '../common/EmptyState';
 
@@ -12,7 +12,7 @@ export function MissingSetupState({ message }: { message: string }) {
       message={message}
       action={{
         icon: 'sync',
-        label: INSPECTION_STRINGS.syncNow,
+        label: SYNC_STRINGS.syncNow,
         isLoading: isSyncing,
         onPress: () => void syncNow(),
       }}

@@ -21,7 +21,7 @@ export function PhotoStrip({ onAdd, formInput, ...photoSet }: PhotoStripProps) {
   const styles = useStyles();
   const { photos } = useUserStores();
   const navigation = useContext(NavigationContainerRefContext);
-  const { photoIds, removablePhotoIds = photoIds } = photoSet;
+  const { photoIds } = photoSet;
   if (photoIds.length === 0 && !onAdd) return null;
 
   async function capturePhoto() {
@@ -35,7 +35,7 @@ export function PhotoStrip({ onAdd, formInput, ...photoSet }: PhotoStripProps) {
   return (
     <View style={styles.strip}>
       <PhotoThumbnails {...photoSet} size={THUMBNAIL_SIZE} />
-      {onAdd && removablePhotoIds.length < LIMITS.workOrderAddedPhotoCount && (
+      {onAdd && photoIds.length < LIMITS.workOrderAddedPhotoCount && (
         <CameraButton capturePhoto={capturePhoto} style={styles.addButton} />
       )}
     </View>

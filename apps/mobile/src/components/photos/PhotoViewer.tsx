@@ -17,8 +17,6 @@ export interface PhotoSetProps {
   photoIds: readonly string[];
   /** Offers removal, after a confirmation. */
   onRemove?: (photoId: string) => void;
-  /** Defaults to `photoIds`. */
-  removablePhotoIds?: readonly string[];
 }
 
 interface PhotoViewerProps extends PhotoSetProps {
@@ -27,13 +25,7 @@ interface PhotoViewerProps extends PhotoSetProps {
   onSelect: (photoId: string | null) => void;
 }
 
-export function PhotoViewer({
-  photoIds,
-  removablePhotoIds = photoIds,
-  onRemove,
-  photoId,
-  onSelect,
-}: PhotoViewerProps) {
+export function PhotoViewer({ photoIds, onRemove, photoId, onSelect }: PhotoViewerProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { uri, errorCode } = usePhotoUri(photoId, 'full');
@@ -68,7 +60,7 @@ export function PhotoViewer({
                   </AppText>
                 </PinnedBarTheme>
               </View>
-              {onRemove && removablePhotoIds.includes(photoId) && (
+              {onRemove && (
                 <IconButton
                   icon="trash-can-outline"
                   label={PHOTO_STRINGS.removePhoto}

@@ -3,7 +3,9 @@ export const COMMON_STRINGS = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  discard: 'Discard',
   dismiss: 'Dismiss',
+  keepEditing: 'Keep editing',
   loading: 'Loading',
   tryAgain: 'Try again',
   showPassword: 'Show password',
@@ -12,7 +14,10 @@ export const COMMON_STRINGS = {
   offlineShort: "You're offline",
   sessionExpired: 'Sign in again to sync',
   deactivated: 'Your account was deactivated. You will be signed out once your work is sent.',
+  unsent: 'Waiting to sync',
+  notSaved: 'Not saved',
   saveFailed: "That wasn't saved. Free up some space on this phone and try again.",
+  formatShowMore: (hiddenCount: number) => `Show ${hiddenCount} more`,
 };
 
 /** Joins the non-empty `parts` into one secondary line: `North Clinic · Today 09:31`. */

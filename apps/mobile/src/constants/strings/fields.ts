@@ -1,5 +1,6 @@
 export const FIELD_STRINGS = {
   choose: 'Choose',
+  done: 'Done',
   search: 'Search',
   noMatches: 'Nothing matches',
 };

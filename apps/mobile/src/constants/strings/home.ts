@@ -6,24 +6,18 @@ export const HOME_STRINGS = {
     if (hour < NOON_HOUR) return 'Good morning';
     return hour < EVENING_HOUR ? 'Good afternoon' : 'Good evening';
   },
-  settings: 'Sync and settings',
-  formatPendingCount: (pendingCount: number) => `${pendingCount} pending`,
   formatFlaggedCount: (flaggedCount: number) =>
     `${flaggedCount} ${flaggedCount === 1 ? 'needs' : 'need'} attention`,
-  formatLastSync: (time: string) => `Last sync ${time}`,
-  neverSynced: 'Not synced yet',
   newInspection: 'New inspection',
   reports: 'Reports',
   workOrders: 'Work orders',
   drafts: 'In progress',
   formatContinue: (areaName: string) => `Continue: ${areaName}`,
   formatStarted: (time: string) => `Started ${time}`,
-  notSaved: 'Not saved',
   inspectAgain: 'Inspect again',
   openWorkOrders: 'My open work orders',
   noOpenWorkOrders: 'Nothing is assigned to you.',
   recentInspections: 'Recent inspections',
   noInspections: 'No inspections yet. Tap New inspection to start the first.',
   noInspectionsToRead: "No inspections yet. Your team's will appear here.",
-  formatShowMore: (hiddenCount: number) => `Show ${hiddenCount} more`,
 };

@@ -7,7 +7,6 @@ export const RUN_STRINGS = {
   title: 'Inspection',
   draftGone: 'This draft was submitted or deleted.',
   saved: 'Saved',
-  notSaved: 'Not saved',
   saveFailed: "Your latest changes aren't saved. Free up some space on this phone.",
   failedLastVisit: 'Failed at the last visit',
   notApplicable: 'N/A',
@@ -35,7 +34,6 @@ export const RUN_STRINGS = {
   confirmDelete: 'Delete',
 
   submitTitle: 'Submit this inspection?',
-  keepEditing: 'Keep editing',
   formatFailingCount: (failingCount: number) => `${failingCount} failing`,
   formatUnratedCount: (unratedCount: number) => `${unratedCount} not rated`,
   goToUnrated: 'Go to the first unrated item',

@@ -18,7 +18,6 @@ export const REPORT_STRINGS = {
   formatDayCount: (dayCount: number) => formatCount(dayCount, 'day'),
   formatInspectionCount: (count: number) => formatCount(count, 'inspection'),
   formatArchivedName: (name: string) => `${name} (archived)`,
-  formatMoreAreas: (count: number) => `Show ${count} more`,
   formatCompleteFrom: (date: string) =>
     `This phone has every inspection from ${date}. Earlier days may be incomplete.`,
 };

@@ -17,7 +17,6 @@ export const SYNC_STRINGS = {
   sending: 'Sending',
   sent: 'Sent',
   retry: 'Retry',
-  discard: 'Discard',
   send: 'Send',
   omitPhotoMessage:
     "The photo that the server refused will be deleted from your phone, and nobody will get it. You can't undo this.",

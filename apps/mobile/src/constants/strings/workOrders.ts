@@ -19,12 +19,10 @@ export const WORK_ORDER_STRINGS = {
   due: 'Due',
   newDue: 'New due time',
   pastDueHint: 'This time has already passed.',
-  noSites: 'No sites yet. Ask your admin, then sync.',
   save: 'Save',
   addNote: 'Add note',
   history: 'History',
   completionNote: 'Completion note',
-  unsent: 'Waiting to sync',
   unsentOrder: 'Nobody has been told yet. Open the app when you have a signal to send it.',
   unsentChange:
     'Nobody has been told of your changes yet. Open the app when you have a signal to send them.',
@@ -36,8 +34,6 @@ export const WORK_ORDER_STRINGS = {
   assignedToYou: 'Assigned to you',
   unknownUser: 'someone',
   discardTitle: 'Discard what you entered?',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
   errors: {
     not_allowed: "You can't do that to this work order any more.",
     unavailable: "This work order isn't on your phone any more.",
@@ -47,7 +43,8 @@ export const WORK_ORDER_STRINGS = {
   formatInactiveUser: (name: string) => `${name} (deactivated)`,
   formatDue: (time: string) => `Due ${time}`,
   formatEscalation: (level: number) => `Escalated · level ${level}`,
-  formatSource: (item?: string) => (item ? `From inspection: ${item}` : 'From an inspection'),
+  formatSource: (itemText?: string) =>
+    itemText ? `From inspection: ${itemText}` : 'From an inspection',
 };
 
 const OPTIONAL_NOTE = 'Note (optional)';

@@ -1,18 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DatePickerProps } from '../datePicker';
-import { clampDate } from './dateBounds';
 
 /** Android has no `datetime` dialog, so this asks for the date and then for the time. */
-export function AndroidDatePicker(props: DatePickerProps) {
-  const { mode, initialValue, minimumDate, maximumDate, onConfirm, onCancel } = props;
+export function AndroidDatePicker({ mode, initialValue, onConfirm, onCancel }: DatePickerProps) {
   const [pickedDate, setPickedDate] = useState<Date | null>(null);
   const dialogMode = pickedDate ? 'time' : 'date';
 
   const handleValue = useEffectEvent((value: Date) => {
     if (mode === 'datetime' && !pickedDate) return setPickedDate(value);
-    // The time dialog ignores both bounds.
-    onConfirm(clampDate(value, props));
+    onConfirm(value);
   });
   const handleDismiss = useEffectEvent(() => onCancel());
 
@@ -21,8 +18,6 @@ export function AndroidDatePicker(props: DatePickerProps) {
     DateTimePickerAndroid.open({
       mode: dialogMode,
       value: pickedDate ?? initialValue,
-      minimumDate,
-      maximumDate,
       onValueChange: (_event, value) => handleValue(value),
       onDismiss: () => handleDismiss(),
       onError: () => handleDismiss(),

@@ -3,15 +3,13 @@ import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DATE_PICKER_STRINGS } from '../../constants/strings/datePicker';
+import { COMMON_STRINGS } from '../../constants/strings/common';
+import { FIELD_STRINGS } from '../../constants/strings/fields';
 import type { DatePickerProps } from '../datePicker';
-import { clampDate } from './dateBounds';
 
 /** The iOS picker is an inline view, so this puts it on a sheet with its own buttons. */
-export function IosDatePicker(props: DatePickerProps) {
-  const { title, mode, initialValue, minimumDate, maximumDate, onConfirm, onCancel } = props;
-  // The picker shows an out-of-range value as the nearest bound, without reporting a change.
-  const [value, setValue] = useState(clampDate(initialValue, props));
+export function IosDatePicker({ title, mode, initialValue, onConfirm, onCancel }: DatePickerProps) {
+  const [value, setValue] = useState(initialValue);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom + 16 };
@@ -28,17 +26,15 @@ export function IosDatePicker(props: DatePickerProps) {
             mode={mode}
             display="spinner"
             value={value}
-            minimumDate={minimumDate}
-            maximumDate={maximumDate}
             onValueChange={(_event, newValue) => setValue(newValue)}
             style={styles.picker}
           />
           <View style={styles.actions}>
             <Button contentStyle={styles.button} onPress={onCancel}>
-              {DATE_PICKER_STRINGS.cancel}
+              {COMMON_STRINGS.cancel}
             </Button>
             <Button mode="contained" contentStyle={styles.button} onPress={() => onConfirm(value)}>
-              {DATE_PICKER_STRINGS.confirm}
+              {FIELD_STRINGS.done}
             </Button>
           </View>
         </View>

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tallywalk/core';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
@@ -6,7 +7,7 @@ import type { HttpTransport } from '../network';
 import { convertUriToPath, deleteFileIfPresent } from './fileUris';
 
 /** The library's default of 60 s would end an upload that is still in the system's send buffer. */
-const NATIVE_UPLOAD_TIMEOUT_MS = 10 * 60_000;
+const NATIVE_UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** The library's own timeout may never fire, so the caller's `signal` cancels the task. */
 async function runTask(

@@ -1,6 +1,6 @@
 import { formatInlineRelativeTime, formatProgress } from '@tallywalk/core';
 import { Chip, ListRow, ProgressBar } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
+import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { HOME_STRINGS } from '../../constants/strings/home';
 import { useCurrentTime, useLocationNames } from '../../hooks';
 import type { Draft } from '../../store/state';
@@ -19,7 +19,7 @@ export function DraftRow({ draft, onPress }: { draft: Draft; onPress: () => void
       iconColor="warning"
       title={HOME_STRINGS.formatContinue(areaName)}
       subtitle={`${joinDetails(siteName, draft.template.name)}\n${progressLine}`}
-      trailing={!draft.isSaved && <Chip tone="error" label={HOME_STRINGS.notSaved} />}
+      trailing={!draft.isSaved && <Chip tone="error" label={COMMON_STRINGS.notSaved} />}
       onPress={onPress}
     >
       <ProgressBar fraction={answeredCount / itemCount} />

@@ -2,6 +2,7 @@ import { formatClockTime, formatInlineRelativeTime } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Chip, Icon, IconButton, Logo, Touchable } from '../../components';
 import { HOME_STRINGS } from '../../constants/strings/home';
+import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { useCurrentTime, useSetup, useSync } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { PinnedBarTheme } from '../../theme';
@@ -34,7 +35,7 @@ export function HomeHero() {
         </View>
         <IconButton
           icon="cog-outline"
-          label={HOME_STRINGS.settings}
+          label={SYNC_STRINGS.title}
           color="onHero"
           onPress={openSync}
           style={styles.settingsButton}
@@ -47,12 +48,12 @@ export function HomeHero() {
         />
         <View style={styles.syncBadgeText}>
           <AppText variant="label" color="onHero">
-            {HOME_STRINGS.formatPendingCount(pendingCount)}
+            {SYNC_STRINGS.formatPendingCount(pendingCount)}
           </AppText>
           <AppText variant="caption" color="onHero">
             {lastSyncAt
-              ? HOME_STRINGS.formatLastSync(formatInlineRelativeTime(lastSyncAt, nowMs, timeZone))
-              : HOME_STRINGS.neverSynced}
+              ? SYNC_STRINGS.formatLastSync(formatInlineRelativeTime(lastSyncAt, nowMs, timeZone))
+              : SYNC_STRINGS.neverSynced}
           </AppText>
           {flaggedCount > 0 && (
             <Chip

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button, SectionHeading } from '../../components';
-import { HOME_STRINGS } from '../../constants/strings/home';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 
 const PAGE_ROW_COUNT = 20;
 
@@ -25,7 +25,7 @@ export function HomeSection<Entry>({
   if (entries.length === 0 && !emptyState) return null;
 
   const nextRowCount = Math.min(entries.length - rowCount, PAGE_ROW_COUNT);
-  const showMoreLabel = HOME_STRINGS.formatShowMore(nextRowCount);
+  const showMoreLabel = COMMON_STRINGS.formatShowMore(nextRowCount);
   return (
     <>
       <SectionHeading title={title} />

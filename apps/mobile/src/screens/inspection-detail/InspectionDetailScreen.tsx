@@ -10,7 +10,7 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
   const { inspectionId } = route.params;
   const isCompact = useIsCompactWindow();
   const inspection = useInspections((state) => state.getInspection(inspectionId));
-  const summary = useInspections((state) => state.getSummary(inspectionId)) ?? inspection;
+  const summary = useInspections((state) => state.getSummary(inspectionId));
   const site = useSetup((state) => summary && state.siteById.get(summary.siteId));
   const canContinueRound = useCanStartInspection() && site?.archived === false;
 

@@ -7,7 +7,7 @@ import {
 } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, BandChip, Card, Chip, ChipRow, Icon, type IconName } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
+import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useCurrentTime, useLocationNames, useSetup } from '../../hooks';
 import { useStyles } from './inspectionDetailStyles';
@@ -37,7 +37,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
             {inspection.status === 'synced' ? (
               <Chip icon="cloud-check-outline" label={INSPECTION_STRINGS.synced} />
             ) : (
-              <Chip tone="warning" icon="cloud-upload-outline" label={INSPECTION_STRINGS.unsent} />
+              <Chip tone="warning" icon="cloud-upload-outline" label={COMMON_STRINGS.unsent} />
             )}
           </ChipRow>
         </View>

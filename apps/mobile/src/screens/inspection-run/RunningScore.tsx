@@ -2,6 +2,7 @@ import { formatProgress, formatScore } from '@tallywalk/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, BandChip, Chip, ProgressBar } from '../../components';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useDrafts, useIsCompactWindow } from '../../hooks';
@@ -19,7 +20,7 @@ export function RunningScore({ draftId, trailing }: { draftId: string; trailing:
     <>
       <AppText variant="caption">{formatProgress(answeredCount, itemCount)}</AppText>
       <AppText variant="captionStrong" color={draft.isSaved ? 'mutedText' : 'error'}>
-        {draft.isSaved ? RUN_STRINGS.saved : RUN_STRINGS.notSaved}
+        {draft.isSaved ? RUN_STRINGS.saved : COMMON_STRINGS.notSaved}
       </AppText>
     </>
   );

@@ -1,7 +1,7 @@
 import { formatProgress, formatScore, type Score } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, BandChip, Button, Card, Chip, ChipRow, ConfirmDialog } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
+import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useLocationNames, useSetup } from '../../hooks';
 import type { Draft } from '../../store/state';
@@ -27,7 +27,7 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
       {...dialogProps}
       title={RUN_STRINGS.submitTitle}
       confirmLabel={RUN_STRINGS.submit}
-      cancelLabel={RUN_STRINGS.keepEditing}
+      cancelLabel={COMMON_STRINGS.keepEditing}
     >
       <Card>
         <View>

@@ -1,8 +1,6 @@
 import { REPORT_DAY_COUNTS, sortByName, type DateRange } from '@tallywalk/core';
 import { useMemo } from 'react';
-import { SegmentedControl } from '../../components';
-import { DateField } from '../../components/fields/DateField';
-import { SelectField } from '../../components/fields/SelectField';
+import { DateField, SegmentedControl, SelectField } from '../../components';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
 import { useSetup } from '../../hooks';
 import type { LocalReportFilter } from '../../store/state';

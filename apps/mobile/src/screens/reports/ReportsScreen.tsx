@@ -1,4 +1,4 @@
-import { getRecentDateRange, type InspectionSummary } from '@tallywalk/core';
+import { getRecentDateRange, type InspectionSummary, type SiteReport } from '@tallywalk/core';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, InspectionRow, Screen, SectionHeading } from '../../components';
@@ -8,7 +8,7 @@ import type { LocalReport } from '../../store/state';
 import { ReportFilters, type ReportPeriod } from './ReportFilters';
 import { useStyles } from './reportsStyles';
 import { ReportTotals } from './ReportTotals';
-import { INITIAL_AREA_COUNT, SiteCard, type SiteReport } from './SiteCard';
+import { INITIAL_AREA_COUNT, SiteCard } from './SiteCard';
 
 const DEFAULT_DAY_COUNT = 30;
 

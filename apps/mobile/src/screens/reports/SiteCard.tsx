@@ -1,4 +1,4 @@
-import { formatScore, type Report, type ReportFigures } from '@tallywalk/core';
+import { formatScore, type ReportFigures, type SiteReport } from '@tallywalk/core';
 import { View } from 'react-native';
 import {
   AppText,
@@ -10,14 +10,13 @@ import {
   ProgressBar,
   Touchable,
 } from '../../components';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
 import type { TextVariant } from '../../theme';
 import { useStyles } from './reportsStyles';
 
 export const INITIAL_AREA_COUNT = 5;
 const AREA_PAGE_SIZE = 25;
-
-export type SiteReport = Report['sites'][number];
 
 interface SiteCardProps {
   site: SiteReport;
@@ -58,7 +57,7 @@ export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) 
       {isExpanded && hiddenAreaCount > 0 && (
         <Button
           variant="text"
-          label={REPORT_STRINGS.formatMoreAreas(Math.min(hiddenAreaCount, AREA_PAGE_SIZE))}
+          label={COMMON_STRINGS.formatShowMore(Math.min(hiddenAreaCount, AREA_PAGE_SIZE))}
           onPress={() => onAreaLimitChange(areaLimit + AREA_PAGE_SIZE)}
         />
       )}

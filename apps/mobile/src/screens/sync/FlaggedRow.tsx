@@ -1,6 +1,6 @@
 import { formatClockTime, formatRelativeTime } from '@tallywalk/core';
 import { AppText, Button, ButtonRow, ListRow } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
+import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { useCurrentTime, useSync } from '../../hooks';
 import type { PendingRecord } from '../../store/state';
@@ -43,8 +43,8 @@ export function FlaggedRow({ record, onDiscard, onSendWithoutPhoto }: FlaggedRow
           <Button
             variant="outlined"
             tone="error"
-            label={SYNC_STRINGS.discard}
-            accessibilityLabel={`${SYNC_STRINGS.discard} ${name}`}
+            label={COMMON_STRINGS.discard}
+            accessibilityLabel={`${COMMON_STRINGS.discard} ${name}`}
             onPress={onDiscard}
           />
         )}

@@ -101,7 +101,7 @@ export function SyncScreen() {
           isDestructive
           title={SYNC_STRINGS.formatDiscardTitle(recordToDiscard.name)}
           message={SYNC_STRINGS.discardMessage[recordToDiscard.entity]}
-          confirmLabel={SYNC_STRINGS.discard}
+          confirmLabel={COMMON_STRINGS.discard}
           onCancel={() => setRecordToDiscard(null)}
           onConfirm={() => {
             reportSaveFailure(discardRecord(recordToDiscard.id));

@@ -5,8 +5,14 @@ import {
   WORK_ORDER_TRANSITIONS,
 } from '@tallywalk/core';
 import { useRef, useState } from 'react';
-import { ConfirmDialog, Notice, PhotoStrip, TextField, useSnackbar } from '../../components';
-import { DateTimeField } from '../../components/fields/DateField';
+import {
+  ConfirmDialog,
+  DateTimeField,
+  Notice,
+  PhotoStrip,
+  TextField,
+  useSnackbar,
+} from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { ACTION_DIALOG_STRINGS, WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useAdapters, useCurrentTime, useSetup, useUserStores, useWorkOrders } from '../../hooks';

@@ -1,4 +1,5 @@
 import { ConfirmDialog } from '../../components';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 
 export function DiscardDialog(handlers: { onConfirm: () => void; onCancel: () => void }) {
@@ -6,8 +7,8 @@ export function DiscardDialog(handlers: { onConfirm: () => void; onCancel: () =>
     <ConfirmDialog
       isDestructive
       title={WORK_ORDER_STRINGS.discardTitle}
-      confirmLabel={WORK_ORDER_STRINGS.discard}
-      cancelLabel={WORK_ORDER_STRINGS.keepEditing}
+      confirmLabel={COMMON_STRINGS.discard}
+      cancelLabel={COMMON_STRINGS.keepEditing}
       {...handlers}
     />
   );

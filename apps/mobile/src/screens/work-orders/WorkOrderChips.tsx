@@ -5,6 +5,7 @@ import {
   type WorkOrderStatus,
 } from '@tallywalk/core';
 import { Chip, ChipRow } from '../../components';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import type { LocalWorkOrder } from '../../store/state';
 import type { Tone } from '../../theme';
@@ -38,7 +39,7 @@ export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
         />
       )}
       {hasPendingWrites && (
-        <Chip label={WORK_ORDER_STRINGS.unsent} tone="warning" icon="cloud-upload-outline" />
+        <Chip label={COMMON_STRINGS.unsent} tone="warning" icon="cloud-upload-outline" />
       )}
     </ChipRow>
   );

@@ -1,9 +1,8 @@
 import { getDefaultDueAt, PRIORITIES, PRIORITY_LABELS } from '@tallywalk/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { PhotoStrip, TextField } from '../../components';
-import { DateTimeField } from '../../components/fields/DateField';
-import { SelectField } from '../../components/fields/SelectField';
+import { DateTimeField, PhotoStrip, SelectField, TextField } from '../../components';
+import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useCurrentTime, useWorkOrders } from '../../hooks';
 import type { WorkOrderFields } from '../../store/state';
@@ -54,7 +53,7 @@ export function WorkOrderFormFields({
         options={siteOptions}
         value={values.siteId}
         error={errors?.siteId}
-        hint={siteOptions.length === 0 ? WORK_ORDER_STRINGS.noSites : undefined}
+        hint={siteOptions.length === 0 ? INSPECTION_STRINGS.noSites : undefined}
         onChange={changeSite}
       />
       {values.siteId !== null && (

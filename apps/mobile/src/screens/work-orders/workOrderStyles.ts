@@ -12,8 +12,6 @@ export const useStyles = createThemedStyles(({ colors, fontScale }) => ({
     bottom: SCREEN_MARGIN,
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: 1.5 * RADII.control,
     backgroundColor: colors.primary,
     boxShadow: '0 3px 8px rgba(0, 0, 0, 0.3)',

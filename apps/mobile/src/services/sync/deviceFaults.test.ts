@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tallywalk/core';
 import { expect, test } from 'vitest';
 import { readDocument } from '../../../../../test/support/memoryStorage';
 import {
@@ -5,7 +6,6 @@ import {
   createWorkOrder,
   fillDraft,
   getInspectionPhotoIds,
-  MINUTE_MS,
   signInPhone,
   submitInspection,
 } from '../../../../../test/support/phoneFixtures';

@@ -1,16 +1,13 @@
-import { getRecentDateRange } from '@tallywalk/core';
+import { DAY_MS, getRecentDateRange, HOUR_MS, MINUTE_MS } from '@tallywalk/core';
 import { expect, test } from 'vitest';
 import { hashBytes, readDocument } from '../../../../../test/support/memoryStorage';
 import {
   createPhoneFixture,
   createSkewedClock,
   createWorkOrder,
-  DAY_MS,
   fillDraft,
   getInspectionPhotoIds,
-  HOUR_MS,
   injectFault,
-  MINUTE_MS,
   signInPhone,
   submitInspection,
   submitInspections,

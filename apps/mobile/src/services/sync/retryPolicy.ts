@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@tallywalk/core';
 import type { SyncFailure, SyncItem } from '../../database/syncItem';
 import { isConnectionFailure } from '../api/syncError';
 
 const MAX_ATTEMPT_COUNT = 5;
-const FIRST_RETRY_DELAY_MS = 60_000;
-const MAX_RETRY_DELAY_MS = 8 * 60_000;
+const FIRST_RETRY_DELAY_MS = MINUTE_MS;
+const MAX_RETRY_DELAY_MS = 8 * MINUTE_MS;
 
 type AttemptState = Pick<SyncItem, 'attempts' | 'lastError'>;
 

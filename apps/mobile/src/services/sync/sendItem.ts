@@ -1,7 +1,8 @@
 import max from 'lodash/max.js';
 import { type SyncItem, toInspectionHeader } from '../../database/syncItem';
 import { getFailure, SyncError } from '../api/syncError';
-import { getTimestamp, type SyncContext } from './syncContext';
+import { getTimestamp } from '../timestamps';
+import type { SyncContext } from './syncContext';
 
 function assertFilesExist({ work }: SyncContext, photoIds: readonly string[]): void {
   const missingIds = photoIds.filter((photoId) => !work.photos.hasFile(photoId));

@@ -1,7 +1,6 @@
 import type { CacheDatabase } from '../../database/cacheDatabase';
 import type { WorkDatabase } from '../../database/workDatabase';
 import type { PlatformAdapters } from '../../platform/adapters';
-import type { Clock } from '../../platform/system';
 import type { ServerApi } from '../api/serverApi';
 
 export interface SyncContext {
@@ -11,8 +10,4 @@ export interface SyncContext {
   cache: CacheDatabase;
   /** Called after each step of a run that a screen could show. */
   reportProgress: () => void;
-}
-
-export function getTimestamp(clock: Clock): string {
-  return new Date(clock.getTimeMs()).toISOString();
 }

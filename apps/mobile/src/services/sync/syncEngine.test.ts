@@ -1,11 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from '@tallywalk/core';
 import { describe, expect, test } from 'vitest';
 import {
   createPhoneFixture,
   createWorkOrder,
   getInspectionPhotoIds,
-  HOUR_MS,
   injectFault,
-  MINUTE_MS,
   submitInspection,
   submitInspections,
 } from '../../../../../test/support/phoneFixtures';

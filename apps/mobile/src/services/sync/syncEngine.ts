@@ -1,15 +1,16 @@
-import type { User } from '@tallywalk/core';
+import { MINUTE_MS, type User } from '@tallywalk/core';
 import type { SyncFailure } from '../../database/syncItem';
 import type { Unsubscribe } from '../../platform/system';
 import { getFailure, isDeactivation } from '../api/syncError';
+import { getTimestamp } from '../timestamps';
 import { createBackoffSchedule } from './backoffSchedule';
 import { pullPage } from './pull';
 import { type PushContext, pushQueue } from './push';
 import { hasRetryableItem, needsHealthCheck } from './retryPolicy';
 import { createRunScheduler } from './runScheduler';
-import { getTimestamp, type SyncContext } from './syncContext';
+import type { SyncContext } from './syncContext';
 
-const RUN_INTERVAL_MS = 60_000;
+const RUN_INTERVAL_MS = MINUTE_MS;
 const PROBE_INTERVAL_MS = 15_000;
 const EMAIL_POLL_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
 

@@ -1,1 +1,0 @@
-export const DATE_PICKER_STRINGS = { cancel: 'Cancel', confirm: 'Done' };

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { createParameterSchema, pageQueryShape } from '../common';
+import { EMAIL_STATUSES } from '../inspections';
+
+export const EMAIL_KINDS = [
+  'score',
+  'work_order',
+  'escalation',
+  'invitation',
+  'password_reset',
+  'test',
+] as const;
+export type EmailKind = (typeof EMAIL_KINDS)[number];
+
+export const EMAIL_KIND_LABELS: Record<EmailKind, string> = {
+  score: 'Score',
+  work_order: 'Work order',
+  escalation: 'Escalation',
+  invitation: 'Invitation',
+  password_reset: 'Password reset',
+  test: 'Test',
+};
+
+export const emailDeliverySchema = z.object({
+  id: z.string(),
+  kind: z.enum(EMAIL_KINDS),
+  recipientEmail: z.string(),
+  /** `null` until the first attempt. */
+  subject: z.string().nullable(),
+  status: z.enum(EMAIL_STATUSES),
+  attemptCount: z.number(),
+  lastError: z.string().nullable(),
+  inspectionId: z.string().nullable(),
+  workOrderId: z.string().nullable(),
+  createdAt: z.string(),
+  sentAt: z.string().nullable(),
+  /** `null` unless the status is `pending`. */
+  nextAttemptAt: z.string().nullable(),
+});
+export type EmailDelivery = z.infer<typeof emailDeliverySchema>;
+
+export const emailLogQuerySchema = z.object({
+  status: createParameterSchema(z.enum(EMAIL_STATUSES)),
+  ...pageQueryShape,
+});
+export type EmailLogQuery = z.infer<typeof emailLogQuerySchema>;
+
+export const emailLogReplySchema = z.object({
+  /** Newest first. */
+  deliveries: z.array(emailDeliverySchema),
+  nextCursor: z.string().nullable(),
+  /** Over the whole organisation, whatever the filter. */
+  failedCount: z.number(),
+});
+export type EmailLogReply = z.infer<typeof emailLogReplySchema>;
+
+export const emailRetryReplySchema = z.object({ queuedCount: z.number() });
