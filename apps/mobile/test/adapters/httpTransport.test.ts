@@ -88,6 +88,14 @@ describe('downloadFile', () => {
     expect(request.onProgress).toHaveBeenCalledTimes(1);
   });
 
+  test("bypasses the system's HTTP cache", async () => {
+    const { download, task } = startDownload();
+    task.callback(null, 'path', '', { status: 200, headers: {} });
+    await download;
+
+    expect(task.headers).toEqual({ Authorization: 'Bearer token', 'Cache-Control': 'no-store' });
+  });
+
   test('deletes the body of an HTTP error', async () => {
     const { download, task, file } = startDownload();
     task.callback(null, 'path', '', { status: 404, headers: {} });

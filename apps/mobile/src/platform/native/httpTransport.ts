@@ -48,11 +48,13 @@ export const httpTransport: HttpTransport = {
 
   async downloadFile(request) {
     const { uri } = new File(Paths.cache, `download-${randomUUID()}`);
+    // The system's HTTP cache would keep a copy of the photo, which sign-out does not delete.
+    const requestHeaders = { ...request.headers, 'Cache-Control': 'no-store' };
     let temporaryUri: string | null = null;
     try {
       const response = await runTask(request.signal, () =>
         BlobUtil.config({ path: convertUriToPath(uri) })
-          .fetch('GET', request.url, request.headers)
+          .fetch('GET', request.url, requestHeaders)
           .progress(() => request.onProgress()),
       );
       const { status } = response.info();
