@@ -1,7 +1,7 @@
 import { RADII } from '@tallywalk/core';
 import noop from 'lodash/noop.js';
 import { useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON_STRINGS } from '../../constants/strings/common';
@@ -15,7 +15,7 @@ import { IconButton } from '../common/IconButton';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 6;
 
-export interface SelectOption<Value> {
+interface SelectOption<Value> {
   value: Value;
   label: string;
 }
@@ -38,97 +38,117 @@ export function SelectField<Value extends string>({
   const dropdownRef = useRef<IDropdownRef>(null);
   const [isOpen, setIsOpen] = useState(false);
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
-  const valueLabel =
-    options.find((option) => option.value === value)?.label ?? FIELD_STRINGS.choose;
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const valueLabel = options[selectedIndex]?.label ?? FIELD_STRINGS.choose;
+  // The library wraps its list in one accessible view, which hides the options from VoiceOver.
+  // The field is adjustable instead, as a system picker is, and VoiceOver's tap opens no list.
+  const voiceOverProps: ViewProps = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityLabel: frameProps.label,
+    accessibilityValue: { text: valueLabel },
+    onAccessibilityTap: noop,
+    onAccessibilityAction: ({ nativeEvent }) => {
+      const option = options[selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];
+      if (option) onChange(option.value);
+    },
+  };
 
   return (
     <FieldFrame {...frameProps} isFocused={isOpen}>
-      <Dropdown
-        ref={dropdownRef}
-        data={options}
-        value={value}
-        labelField="label"
-        valueField="value"
-        placeholder={FIELD_STRINGS.choose}
-        search
-        // An anchored list has no room below a field near the bottom of the screen.
-        mode="modal"
-        inverted={false}
-        autoScroll={false}
-        onChange={(option: SelectOption<Value>) => onChange(option.value)}
-        // The library keeps the search text across renders only when this handler is set.
-        onChangeText={noop}
-        onFocus={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-        onBlur={() => setIsOpen(false)}
-        style={styles.control}
-        containerStyle={[
-          styles.list,
-          isSearchable && styles.searchableList,
-          { marginTop: insets.top, marginBottom: insets.bottom + SCREEN_MARGIN },
-        ]}
-        selectedTextStyle={styles.value}
-        placeholderStyle={[styles.value, styles.placeholder]}
-        activeColor={colors.primaryTint}
-        backgroundColor={colors.backdrop}
-        selectedTextProps={{
-          role: 'button',
-          'aria-label': `${frameProps.label}, ${valueLabel}`,
-          'aria-expanded': isOpen,
-        }}
-        flatListProps={{
-          role: 'radiogroup',
-          keyboardDismissMode: 'on-drag',
-          accessibilityLabel: frameProps.label,
-          ListEmptyComponent: (
-            <AppText color="mutedText" style={styles.option}>
-              {FIELD_STRINGS.noMatches}
-            </AppText>
-          ),
-        }}
-        renderRightIcon={() => <Icon name="menu-down" color="text" />}
-        renderInputSearch={(onSearch) => (
-          <View style={styles.listHeader}>
-            <View style={[styles.option, styles.listTitle]}>
-              <AppText role="heading" aria-level={2} variant="heading" style={styles.optionLabel}>
-                {frameProps.label}
+      <View {...Platform.select({ ios: voiceOverProps })} style={styles.container}>
+        <Dropdown
+          ref={dropdownRef}
+          data={options}
+          value={value}
+          labelField="label"
+          valueField="value"
+          placeholder={FIELD_STRINGS.choose}
+          search
+          // An anchored list has no room below a field near the bottom of the screen.
+          mode="modal"
+          inverted={false}
+          autoScroll={false}
+          onChange={(option: SelectOption<Value>) => onChange(option.value)}
+          // The library keeps the search text across renders only when this handler is set.
+          onChangeText={noop}
+          onFocus={() => {
+            Keyboard.dismiss();
+            setIsOpen(true);
+          }}
+          onBlur={() => setIsOpen(false)}
+          style={styles.control}
+          containerStyle={[
+            styles.list,
+            isSearchable && styles.searchableList,
+            { marginTop: insets.top, marginBottom: insets.bottom + SCREEN_MARGIN },
+          ]}
+          selectedTextStyle={styles.value}
+          placeholderStyle={[styles.value, styles.placeholder]}
+          activeColor={colors.primaryTint}
+          backgroundColor={colors.backdrop}
+          selectedTextProps={{
+            role: 'button',
+            'aria-label': `${frameProps.label}, ${valueLabel}`,
+            'aria-expanded': isOpen,
+          }}
+          flatListProps={{
+            role: 'radiogroup',
+            keyboardDismissMode: 'on-drag',
+            accessibilityLabel: frameProps.label,
+            ListEmptyComponent: (
+              <AppText color="mutedText" style={styles.option}>
+                {FIELD_STRINGS.noMatches}
               </AppText>
-              <IconButton
-                icon="close"
-                label={COMMON_STRINGS.close}
-                onPress={() => dropdownRef.current?.close()}
-              />
-            </View>
-            {isSearchable && (
-              <View style={[styles.option, styles.search]}>
-                <Icon name="magnify" color="mutedText" />
-                <AppTextInput
-                  aria-label={FIELD_STRINGS.search}
-                  placeholder={FIELD_STRINGS.search}
-                  autoCorrect={false}
-                  onChangeText={onSearch}
-                  style={styles.searchInput}
+            ),
+          }}
+          renderRightIcon={() => <Icon name="menu-down" color="text" />}
+          renderInputSearch={(onSearch) => (
+            <View style={styles.listHeader}>
+              <View style={[styles.option, styles.listTitle]}>
+                <AppText role="heading" aria-level={2} variant="heading" style={styles.optionLabel}>
+                  {frameProps.label}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  label={COMMON_STRINGS.close}
+                  onPress={() => {
+                    // `close` keeps the search text, which would filter the list at its next opening.
+                    onSearch('');
+                    dropdownRef.current?.close();
+                  }}
                 />
               </View>
-            )}
-          </View>
-        )}
-        renderItem={(option: SelectOption<Value>, isSelected) => (
-          <View accessible role="radio" aria-checked={isSelected} style={styles.option}>
-            <AppText variant="input" style={styles.optionLabel}>
-              {option.label}
-            </AppText>
-            {isSelected && <Icon name="check" />}
-          </View>
-        )}
-      />
+              {isSearchable && (
+                <View style={[styles.option, styles.search]}>
+                  <Icon name="magnify" color="mutedText" />
+                  <AppTextInput
+                    aria-label={FIELD_STRINGS.search}
+                    placeholder={FIELD_STRINGS.search}
+                    autoCorrect={false}
+                    onChangeText={onSearch}
+                    style={styles.searchInput}
+                  />
+                </View>
+              )}
+            </View>
+          )}
+          renderItem={(option: SelectOption<Value>, isSelected) => (
+            <View accessible role="radio" aria-checked={isSelected} style={styles.option}>
+              <AppText variant="input" style={styles.optionLabel}>
+                {option.label}
+              </AppText>
+              {isSelected && <Icon name="check" />}
+            </View>
+          )}
+        />
+      </View>
     </FieldFrame>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, typography }) => ({
+  container: { flex: 1, flexDirection: 'row' },
   control: { flex: 1, marginHorizontal: -14, paddingHorizontal: 14 },
   value: { ...typography.input, paddingVertical: 16, color: colors.text },
   placeholder: { color: colors.mutedText },
