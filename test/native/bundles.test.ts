@@ -1,10 +1,13 @@
+import expoManifest from 'expo/package.json';
+import { existsSync } from 'node:fs';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import mobileManifest from '../../apps/mobile/package.json';
 import { getExpoCommand, runCommand } from '../../dev/commands';
 import { DEMO_PASSWORD } from '../../dev/demo/users';
-import { MOBILE_DIRECTORY } from '../../dev/paths';
+import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from '../../dev/paths';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 // On Linux, the Hermes compiler is published for x64 only.
@@ -44,6 +47,23 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
         '/apps/mobile/src/platform/native/nativeAdapters.ts',
       ]),
     );
+  });
+
+  // Metro resolves any hoisted package, but autolinking builds the native code of declared ones only.
+  test('imports no native module that the app or expo does not declare', () => {
+    const declaredNames = Object.keys({
+      ...mobileManifest.dependencies,
+      ...expoManifest.dependencies,
+    });
+    const packageNames = new Set(
+      sourcePaths.flatMap((path) => /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path)?.[1] ?? []),
+    );
+    const nativeNames = [...packageNames].filter((name) =>
+      existsSync(join(ROOT_DIRECTORY, 'node_modules', name, platform)),
+    );
+
+    expect(nativeNames).toContain('react-native-mmkv');
+    expect(nativeNames.filter((name) => !declaredNames.includes(name))).toEqual([]);
   });
 
   test('holds no development tool, stand-in, test or demo login', () => {

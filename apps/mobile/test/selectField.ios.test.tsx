@@ -12,9 +12,9 @@ function PriorityField() {
   return <SelectField label="Priority" options={OPTIONS} value={value} onChange={setValue} />;
 }
 
-test('VoiceOver steps through the options, and stops at the first and the last', () => {
+test('VoiceOver steps through the options, and stops at the first and the last', async () => {
   render(<PriorityField />);
-  const field = screen.getByRole('adjustable', { name: 'Priority' });
+  const field = await screen.findByRole('adjustable', { name: 'Priority' });
   expect(field).toHaveAccessibilityValue({ text: 'Choose' });
 
   for (const [actionName, expectedText] of [

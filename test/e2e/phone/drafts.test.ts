@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@tallywalk/core';
 import { createTestOrganisation } from '../../support/factories';
-import { expect, restartPhone, setSwitches, test } from '../support';
+import { expect, expectAccessible, restartPhone, setSwitches, test } from '../support';
 import {
   getButton,
   getDialogButton,
@@ -104,6 +104,8 @@ test('changes the template until something is entered, then offers deletion', as
   const phone = await openPhone(organisation.inspector);
   await startInspection(phone, organisation);
   await getButton(phone, 'Change template').tap();
+  await getRow(phone, 'Fire safety').waitFor();
+  await expectAccessible(phone);
   await getRow(phone, 'Fire safety').tap();
   await expect(getVisibleText(phone, '0 of 3 rated')).toBeVisible();
 
