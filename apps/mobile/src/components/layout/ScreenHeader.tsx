@@ -34,6 +34,7 @@ export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProp
     <View style={styles.titles}>
       <AppText
         role="heading"
+        aria-level={1}
         variant={title.length > maxTitleLength ? 'heading' : 'title'}
         color="primary"
         numberOfLines={getLineLimit(title)}

@@ -25,7 +25,7 @@ export function HomeHero() {
         <Logo size={36} />
         <View style={styles.greeting}>
           <PinnedBarTheme>
-            <AppText role="heading" variant="title" color="onHero">
+            <AppText role="heading" aria-level={1} variant="title" color="onHero">
               {HOME_STRINGS.formatGreeting(hour)}
             </AppText>
             <AppText variant="caption" color="onHeroMuted">

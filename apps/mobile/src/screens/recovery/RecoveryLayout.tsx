@@ -20,7 +20,7 @@ export function RecoveryLayout({ title, message, children }: RecoveryLayoutProps
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.explanation}>
           <Illustration name="warning" />
-          <AppText role="heading" variant="title" style={styles.text}>
+          <AppText role="heading" aria-level={1} variant="title" style={styles.text}>
             {title}
           </AppText>
           <AppText color="mutedText" style={styles.text}>
