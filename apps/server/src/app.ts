@@ -82,7 +82,7 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   app.removeContentTypeParser('text/plain');
 
   await options.configureApp?.(app);
-  await registerSecurityHeaders(app, publicUrl);
+  registerSecurityHeaders(app, publicUrl);
   await app.register(cookie);
   await app.register(compress, {
     encodings: ['gzip'],

@@ -1,10 +1,11 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { App } from '../context';
 import { isHttps } from './sessionCookie';
 
 /** Sets defaults that allow no content and no caching. A page or an image overrides its own. */
-export async function registerSecurityHeaders(app: App, publicUrl: string): Promise<void> {
-  await app.register(helmet, {
+export function registerSecurityHeaders(app: App, publicUrl: string): void {
+  // @fastify/helmet would build this middleware again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -17,8 +18,8 @@ export async function registerSecurityHeaders(app: App, publicUrl: string): Prom
     strictTransportSecurity: isHttps(publicUrl) && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

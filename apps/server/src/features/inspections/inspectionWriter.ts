@@ -17,7 +17,7 @@ import { getInspection, toInspection } from './inspectionQueries';
 import { createTemplateVersionCache, type CachedVersion } from './templateVersionCache';
 
 // An organisation's commits are serial. Further writes would only hold connections while they wait.
-const MAX_CONCURRENT_WRITES_PER_ORGANISATION = 2;
+const MAX_CONCURRENT_WRITES_PER_ORGANISATION = 3;
 
 function assertIsResend(stored: Inspection, user: AuthenticatedUser, body: InspectionBody): void {
   if (stored.inspectorId !== user.id) {

@@ -4,7 +4,7 @@ import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import type { Cursor } from './cursor';
 
-export const MAX_PAGE_ROW_COUNT = 2000;
+export const MAX_PAGE_ROW_COUNT = 1000;
 export const MAX_PAGE_BYTE_COUNT = 1024 * 1024;
 const CHUNK_LENGTH = 48 * 1024;
 
