@@ -143,3 +143,16 @@ it.runIf(HAS_SIGTERM)('finishes a request after SIGTERM, and exits with code 0',
   expect((await upload).status).toBe(200);
   expect(await exit).toBe(0);
 });
+
+it('logs every request before an uncaught exception, and exits with code 1', async () => {
+  const requestCount = 50;
+  const preloadUrl = new URL('../support/crashOnRequest.js', import.meta.url);
+  await startServer({ NODE_OPTIONS: `--import=${preloadUrl}`, UV_THREADPOOL_SIZE: '1' });
+  await server.request('GET', '/block');
+  for (let index = 1; index < requestCount; index++) await server.request('GET', '/unknown');
+  await Promise.allSettled([server.request('GET', '/crash')]);
+
+  expect(await server.waitForExit()).toBe(1);
+  expect(server.readLog()).toContain('uncaught exception');
+  expect(server.readLog().match(/request completed/g)?.length).toBeGreaterThanOrEqual(requestCount);
+});

@@ -25,10 +25,12 @@ export async function startListeningProcess(args: string[], env: Environment, lo
   const exit = once(child, 'exit');
   const readLog = () => readFileSync(logPath, 'utf8');
 
-  /** Returns the exit code, which is `null` for a process that the signal killed. */
-  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+  /** Returns the exit code, which is `null` for a process that a signal killed. */
+  const waitForExit = async () => (await exit)[0];
+
+  function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
-    return (await exit)[0];
+    return waitForExit();
   }
 
   try {
@@ -36,7 +38,7 @@ export async function startListeningProcess(args: string[], env: Environment, lo
       if (child.exitCode !== null) throw new Error(`Exit code ${child.exitCode}: ${readLog()}`);
       return /listening at (http:[\w/.:]+)/.exec(readLog())?.[1];
     });
-    return { url, pid: child.pid, request: createHttpClient(url), readLog, stop };
+    return { url, pid: child.pid, request: createHttpClient(url), readLog, stop, waitForExit };
   } catch (error) {
     await stop('SIGKILL');
     throw error;

@@ -15,6 +15,7 @@ import { ConfigurationError, parseSettings } from './settings';
 
 /** One write for many lines under load. */
 const LOG_BUFFERING = { sync: false, minLength: 8192, periodicFlush: 100 };
+const LOG_FLUSH_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 const REQUEST_DRAIN_TIMEOUT_MS = 8000;
 const SHUTDOWN_TIMEOUT_MS = 30_000;
@@ -48,7 +49,9 @@ async function runServer(): Promise<void> {
   // Node's own report would print a failed query's parameter values.
   process.on('uncaughtException', (error) => {
     logger.fatal({ err: error }, 'uncaught exception');
-    process.exit(1);
+    // A worker thread's exit cancels a log write that is still in libuv's queue.
+    logDestination.flush(() => process.exit(1));
+    setTimeout(() => process.exit(1), LOG_FLUSH_TIMEOUT_MS);
   });
 
   const app = await createApp(context, { consoleDirectory: CONSOLE_DIRECTORY });
