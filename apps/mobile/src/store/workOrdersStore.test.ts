@@ -5,6 +5,7 @@ import {
   createSkewedClock,
   createWorkOrder,
   fillDraft,
+  injectFault,
 } from '../../../../test/support/phoneFixtures';
 
 test('prefills an order from a draft item, and keeps its photos when the draft is deleted', async () => {
@@ -112,4 +113,29 @@ test("downloads the photos of the user's open orders before they go offline", as
   await clock.advanceTime(3 * MINUTE_MS);
   expect(assigneePhone.getPhotos().getPhotoUri(photoId, 'thumbnail')).not.toBeNull();
   expect(countRequests('GET /photos')).toBe(1);
+});
+
+test('accepts an action on the displayed copy while a pull has not yet refreshed it', async () => {
+  const fixture = await createPhoneFixture({ pageSize: 1 });
+  const { phone, clock, server, assignee, openPhone } = fixture;
+  const orderId = createWorkOrder(phone, fixture);
+  await clock.waitUntilIdle();
+  const assigneePhone = await openPhone(assignee);
+  phone.getWorkOrders().changeStatus(orderId, 'cancelled');
+  await clock.advanceTime(1000);
+  server.putSite();
+  injectFault(assigneePhone, /changes/, async (request, forward) => {
+    await clock.waitForDelay(1000);
+    return forward(request);
+  });
+
+  void assigneePhone.getSync().syncNow();
+  await clock.advanceTime(1001);
+  const { workOrderById, changeStatus } = assigneePhone.getWorkOrders();
+  expect(workOrderById.get(orderId).status).toBe('open');
+  expect(changeStatus(orderId, 'in_progress')).toEqual({ ok: true });
+
+  await clock.advanceTime(MINUTE_MS);
+  const { status, events } = server.records.workOrders.get(orderId);
+  expect([status, events.at(-1).toStatus]).toEqual(['cancelled', 'in_progress']);
 });

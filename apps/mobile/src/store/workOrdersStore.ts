@@ -31,7 +31,8 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
     ],
     () => deriveWorkOrderViews(context),
   );
-  const actions = createWorkOrderActions(context, (id) => getViews().workOrderById.get(id));
+  // During a sync the cache can be ahead of the screen. An action applies to the displayed copy.
+  const actions = createWorkOrderActions(context, (id) => store.getState().workOrderById.get(id));
 
   function prepareWorkOrder(source?: InspectionItemReference): NewWorkOrder {
     const item = source && findSourceItem(sourceStores, source);
@@ -50,9 +51,10 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
     };
   }
 
-  return createDerivedStore<WorkOrdersState>(context, () => ({
+  const store: UserStores['workOrders'] = createDerivedStore<WorkOrdersState>(context, () => ({
     ...getViews(),
     ...actions,
     prepareWorkOrder,
   }));
+  return store;
 }
