@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { createThemedStyles, useTheme, type ColorName, type TextVariant } from '../../theme';
 
@@ -7,7 +8,7 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = variant === 'caption' ? 'mutedText' : 'text',
   style,
@@ -16,7 +17,7 @@ export function AppText({
   const { typography } = useTheme();
   const colorStyles = useColorStyles();
   return <Text {...textProps} style={[typography[variant], colorStyles[color], style]} />;
-}
+});
 
 const useColorStyles = createThemedStyles(({ colors }) =>
   mapValues(colors, (color) => ({ color })),

@@ -2,13 +2,12 @@ import { RADII } from '@tallywalk/core';
 import { createContext, useContext } from 'react';
 import {
   ActivityIndicator,
-  StyleSheet,
   View,
   type ViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { MIN_TARGET_SIZE, useTheme } from '../../theme';
+import { createThemedStyles, MIN_TARGET_SIZE, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -32,6 +31,7 @@ const IsInButtonRowContext = createContext(false);
 
 /** Shares its width between the buttons in it, and wraps those that do not fit. */
 export function ButtonRow({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+  const styles = useStyles();
   return (
     <View style={[styles.row, style]}>
       <IsInButtonRowContext value>{children}</IsInButtonRowContext>
@@ -51,13 +51,14 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const isInRow = useContext(IsInButtonRowContext);
   const contentColor = variant === 'filled' ? 'onPrimary' : tone;
   const variantStyle = {
-    filled: { backgroundColor: colors[tone], borderColor: colors[tone] },
-    outlined: { borderColor: colors[tone] },
-    tonal: { backgroundColor: colors.card, borderColor: colors.border },
+    filled: [styles[`${tone}Outline`], styles[`${tone}Fill`]],
+    outlined: styles[`${tone}Outline`],
+    tonal: styles.tonalButton,
     text: styles.textButton,
     inline: [styles.textButton, styles.inlineButton],
   }[variant];
@@ -84,7 +85,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     minHeight: 50,
     flexDirection: 'row',
@@ -98,6 +99,11 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   rowButton: { flexGrow: 1, maxWidth: '100%' },
+  primaryOutline: { borderColor: colors.primary },
+  primaryFill: { backgroundColor: colors.primary },
+  errorOutline: { borderColor: colors.error },
+  errorFill: { backgroundColor: colors.error },
+  tonalButton: { backgroundColor: colors.card, borderColor: colors.border },
   textButton: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 8, borderWidth: 0 },
   inlineButton: {
     alignSelf: 'flex-start',
@@ -107,4 +113,4 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1, textAlign: 'center' },
   inlineLabel: { flexShrink: 1 },
-});
+}));

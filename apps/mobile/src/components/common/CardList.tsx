@@ -1,14 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CARD_GAP, SCREEN_MARGIN } from '../../theme';
 
 // Anchoring would keep a row in place when a filter or a new record changes the rows above it.
 const NO_ANCHORING = { disabled: true };
 
-function CardSeparator() {
-  return <View style={styles.separator} />;
-}
+// FlashList passes the adjacent rows as props, which would render the separator with each of them.
+const CardSeparator = memo(
+  () => <View style={styles.separator} />,
+  () => true,
+);
 
 /** A FlashList with the screen's margins and the gap between cards. */
 export function CardList<Row>(listProps: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {

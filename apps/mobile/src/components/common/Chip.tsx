@@ -1,7 +1,8 @@
 import { formatBand, formatScore, RADII } from '@tallywalk/core';
-import type { PropsWithChildren } from 'react';
+import mapValues from 'lodash/mapValues.js';
+import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TONE_COLORS, useTheme, type Tone } from '../../theme';
+import { createThemedStyles, TONE_COLORS, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -12,23 +13,33 @@ export interface ChipProps {
   numberOfLines?: number;
 }
 
-export function Chip({ label, tone = 'primary', icon, numberOfLines }: ChipProps) {
-  const { colors, fontScale } = useTheme();
-  const { foreground, background } = TONE_COLORS[tone];
+export const Chip = memo(function Chip({
+  label,
+  tone = 'primary',
+  icon,
+  numberOfLines,
+}: ChipProps) {
+  const { fontScale } = useTheme();
+  const chipStyle = [styles.chip, useBackgroundStyles()[tone]];
+  const { foreground } = TONE_COLORS[tone];
+  const text = (
+    <AppText
+      variant="captionStrong"
+      color={foreground}
+      numberOfLines={numberOfLines}
+      style={icon ? styles.label : chipStyle}
+    >
+      {label}
+    </AppText>
+  );
+  if (!icon) return text;
   return (
-    <View style={[styles.chip, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={15 * fontScale} color={foreground} />}
-      <AppText
-        variant="captionStrong"
-        color={foreground}
-        numberOfLines={numberOfLines}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+    <View style={[chipStyle, styles.iconChip]}>
+      <Icon name={icon} size={15 * fontScale} color={foreground} />
+      {text}
     </View>
   );
-}
+});
 
 export function ScoreChip({ scorePercent, passed }: { scorePercent: number; passed: boolean }) {
   return (
@@ -53,16 +64,19 @@ export function ChipRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
 }
 
+const useBackgroundStyles = createThemedStyles(({ colors }) =>
+  mapValues(TONE_COLORS, ({ background }) => ({ backgroundColor: colors[background] })),
+);
+
 const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
+    flexShrink: 0,
     paddingHorizontal: 8,
     paddingVertical: 3,
     borderRadius: RADII.chip,
   },
+  iconChip: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles, useTheme, type ColorName } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { useTheme, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Card, type CardProps } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -14,6 +14,7 @@ interface ListRowProps extends CardProps {
   trailing?: ReactNode;
 }
 
+/** A search keystroke renders a screenful of rows, so each has as few views as its layout allows. */
 export function ListRow({
   title,
   subtitle,
@@ -21,33 +22,32 @@ export function ListRow({
   iconColor,
   trailing,
   children,
+  style,
   ...cardProps
 }: ListRowProps) {
-  const styles = useStyles();
   const { isLargeText } = useTheme();
-  return (
-    <Card {...cardProps}>
-      <View style={styles.row}>
-        {icon && !isLargeText && <Icon name={icon} color={iconColor} />}
-        <View style={styles.content}>
-          <View style={styles.text}>
-            <AppText variant="label">{title}</AppText>
-            {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-          </View>
-          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-        </View>
-        {!trailing && cardProps.onPress && <Icon name="chevron-right" />}
+  const columns = (
+    <>
+      {icon && !isLargeText && <Icon name={icon} color={iconColor} />}
+      <View style={styles.text}>
+        <AppText variant="label">{title}</AppText>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {trailing && isLargeText ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
+      {!isLargeText && trailing}
+      {!trailing && cardProps.onPress && <Icon name="chevron-right" />}
+    </>
+  );
+  return (
+    <Card {...cardProps} style={[!children && styles.row, style]}>
+      {children ? <View style={styles.row}>{columns}</View> : columns}
       {children}
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  content: isLargeText
-    ? { flex: 1, gap: 6 }
-    : { flex: 1, gap: 10, flexDirection: 'row', alignItems: 'center' },
-  text: isLargeText ? {} : { flex: 1 },
-  trailing: { alignItems: 'flex-start' },
-}));
+  text: { flex: 1 },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: 6 },
+});

@@ -61,14 +61,13 @@ const RatingButton = memo(function RatingButton({
       }}
       style={[styles.ratingTarget, rating === null && styles.notApplicableTarget]}
     >
-      <View style={[styles.ratingFace, selection && styles[selection]]}>
-        <AppText
-          variant={rating === null ? 'captionStrong' : 'heading'}
-          color={selection ? 'onPrimary' : 'text'}
-        >
-          {rating ?? RUN_STRINGS.notApplicable}
-        </AppText>
-      </View>
+      <AppText
+        variant={rating === null ? 'captionStrong' : 'heading'}
+        color={selection ? 'onPrimary' : 'text'}
+        style={[styles.ratingFace, selection && styles[selection]]}
+      >
+        {rating ?? RUN_STRINGS.notApplicable}
+      </AppText>
     </Touchable>
   );
 });

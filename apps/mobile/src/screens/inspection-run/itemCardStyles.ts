@@ -19,10 +19,12 @@ export const useStyles = createThemedStyles(
     ratingTarget: { flexGrow: 1, flexBasis: MIN_TARGET_SIZE, padding: RATING_INSET },
     notApplicableTarget: { flexBasis: Math.max(MIN_TARGET_SIZE, 34 * fontScale) },
     ratingFace: {
-      flexGrow: 1,
-      minHeight: 46,
-      alignItems: 'center',
-      justifyContent: 'center',
+      minHeight: MIN_TARGET_SIZE + 2,
+      textAlign: 'center',
+      // Only Android centres a text vertically. Elsewhere the line and its padding fill the height.
+      verticalAlign: 'middle',
+      lineHeight: typography.heading.lineHeight,
+      paddingVertical: (MIN_TARGET_SIZE - typography.heading.lineHeight * systemFontScale) / 2,
       borderWidth: 1,
       borderRadius: RADII.chip,
       borderColor: colors.controlBorder,
