@@ -9,10 +9,11 @@ import { getTarget } from '../support/phoneFixtures';
 function readDraftContent({ phone }, draft) {
   const hashPhoto = (photoId) =>
     hashBytes(readDocument(phone.disk, phone.getPhotos().getPhotoUri(photoId, 'full')));
-  return draft.template.items.map((item) => {
-    const { rating, note, photoIds } = draft.resultByItemId[item.id];
-    return { rating, note, photoHashes: photoIds.map(hashPhoto) };
-  });
+  return draft.results.map(({ rating, note, photoIds }) => ({
+    rating,
+    note,
+    photoHashes: photoIds.map(hashPhoto),
+  }));
 }
 
 function recordSubmission({ expectedInspections }, actor) {

@@ -102,7 +102,14 @@ test('finds an area by name or code, and shows the result of its last visit', as
     await searchField.fill(query);
     await expect(areaRows).toHaveText([/^Staff Café/]);
   }
-  await searchField.press('Enter');
+  await searchField.fill('room 2');
+  await expect(areaRows).toHaveText([/^Room 2/]);
+  // A barcode scanner sends the code and Enter before the list has rendered the new results.
+  await searchField.evaluate((input: HTMLInputElement) => {
+    input.select();
+    document.execCommand('insertText', false, 'B.02');
+    input.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+  });
   await getRow(phone, organisation.template.name).tap();
   await expect(phone.getByRole('heading', { name: 'Staff Café · B.02' })).toBeVisible();
   await expect(getVisibleText(phone, 'Failed at the last visit')).toHaveCount(1);

@@ -13,9 +13,6 @@ import type { Draft, DraftProgress } from './state';
 
 const STALE_DRAFT_AGE_MS = 12 * HOUR_MS;
 
-/** A draft with its results in template order too. */
-export type OpenDraft = Draft & DraftRecord;
-
 interface SubmissionContext {
   score: Score;
   inspectorId: string;
@@ -50,19 +47,12 @@ function calculateProgress({ template, results }: DraftRecord): DraftProgress {
 export function createOpenDraft(
   record: DraftRecord,
   fullMarksItemIds: readonly string[] = [],
-): OpenDraft {
-  const resultByItemId: Record<string, ItemResult> = {};
-  for (const result of record.results) resultByItemId[result.itemId] = result;
-  const progress = calculateProgress(record);
-  return { ...record, resultByItemId, fullMarksItemIds, progress, isSaved: true };
+): Draft {
+  return { ...record, fullMarksItemIds, progress: calculateProgress(record), isSaved: true };
 }
 
 /** An item that the user changes after "Full marks" is theirs, so undo leaves it alone. */
-export function changeResult(
-  draft: OpenDraft,
-  itemId: string,
-  changes: Partial<ItemResult>,
-): OpenDraft {
+export function changeResult(draft: Draft, itemId: string, changes: Partial<ItemResult>): Draft {
   const results = draft.results.map((result) =>
     result.itemId === itemId ? { ...result, ...changes } : result,
   );
@@ -70,7 +60,7 @@ export function changeResult(
   return createOpenDraft({ ...draft, results }, fullMarksItemIds);
 }
 
-export function applyFullMarks(draft: OpenDraft): OpenDraft {
+export function applyFullMarks(draft: Draft): Draft {
   const itemIds = draft.results.filter(isEmptyResult).map((result) => result.itemId);
   if (itemIds.length === 0) return draft;
   const results = draft.results.map((result, itemIndex) =>
@@ -81,7 +71,7 @@ export function applyFullMarks(draft: OpenDraft): OpenDraft {
   return createOpenDraft({ ...draft, results }, itemIds);
 }
 
-export function undoFullMarks(draft: OpenDraft): OpenDraft {
+export function undoFullMarks(draft: Draft): Draft {
   const itemIds = new Set(draft.fullMarksItemIds);
   const results = draft.results.map((result) =>
     itemIds.has(result.itemId) ? { ...result, rating: null, answered: false } : result,
@@ -95,7 +85,7 @@ export function isStaleDraft(draft: Draft, nowMs: number): boolean {
 
 /** Parses with the server's schema, so the phone cannot queue what the server would refuse. */
 export function buildSubmission(
-  { id, siteId, areaId, template, startedAt, results }: OpenDraft,
+  { id, siteId, areaId, template, startedAt, results }: Draft,
   { score, inspectorId, recipientEmails, submittedAt }: SubmissionContext,
 ): { header: InspectionHeader; payload: InspectionPayload } {
   const { id: templateId, version: templateVersion, orgId, items, passThreshold } = template;

@@ -8,7 +8,7 @@ async function createDraftFixture({ itemCount = 5, ...draftOptions } = {}) {
   const draftId = await fillDraft(phone, target, { ratings: [], ...draftOptions });
   const getDraft = () => phone.getDrafts().draftById.get(draftId);
   const itemIds = template.items.map((item) => item.id);
-  const getRatings = () => itemIds.map((itemId) => getDraft().resultByItemId[itemId].rating);
+  const getRatings = () => getDraft().results.map((result) => result.rating);
   return { ...fixture, drafts: phone.getDrafts(), draftId, itemIds, getDraft, getRatings };
 }
 
@@ -22,9 +22,9 @@ test("one rating of 500 writes one key and replaces one item's result", async ()
   drafts.setRating(draftId, itemIds[250], 1);
   drafts.setRating(draftId, itemIds[250], 1);
 
-  const { resultByItemId, template, progress } = getDraft();
+  const { results, template, progress } = getDraft();
   expect(writtenKeys).toEqual([`draftEntries/${draftId}`]);
-  expect(itemIds.filter((id) => resultByItemId[id] !== previous.resultByItemId[id])).toEqual([
+  expect(itemIds.filter((_, index) => results[index] !== previous.results[index])).toEqual([
     itemIds[250],
   ]);
   expect(template).toBe(previous.template);
@@ -143,7 +143,7 @@ test('fault 7: submits and scores on its own version after the template is edite
 test('limits an item to three photos, and reports a denied camera', async () => {
   const { phone, drafts, draftId, itemIds, getDraft } = await createDraftFixture({ photoCount: 3 });
   expect(await drafts.addPhoto(draftId, itemIds[0])).toMatchObject({ errorCode: 'photo_limit' });
-  drafts.removePhoto(draftId, itemIds[0], getDraft().resultByItemId[itemIds[0]].photoIds[1]);
+  drafts.removePhoto(draftId, itemIds[0], getDraft().results[0].photoIds[1]);
   expect(phone.disk.files.size).toBe(2);
 
   phone.camera.isPermissionGranted = false;

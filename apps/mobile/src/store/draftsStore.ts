@@ -12,16 +12,15 @@ import {
   changeResult,
   createOpenDraft,
   isStaleDraft,
-  type OpenDraft,
   undoFullMarks,
 } from './draftRules';
-import type { DraftsState, InspectionTarget, StartDraftResult } from './state';
+import type { Draft, DraftsState, InspectionTarget, StartDraftResult } from './state';
 import { runWrite, type StoreContext } from './storeContext';
 
 /** Unlike the other stores this one owns its data, so that a failed write loses nothing entered. */
 export function createDraftsStore(context: StoreContext) {
   const { adapters, work, cache, engine, getAccount } = context;
-  const drafts = new Map<string, OpenDraft>();
+  const drafts = new Map<string, Draft>();
   for (const record of work.drafts.getDrafts()) {
     if (!work.queue.getItem(record.id)) drafts.set(record.id, createOpenDraft(record));
   }
@@ -35,7 +34,7 @@ export function createDraftsStore(context: StoreContext) {
     }));
   }
 
-  function updateDraft(draftId: string, applyChange: (draft: OpenDraft) => OpenDraft): boolean {
+  function updateDraft(draftId: string, applyChange: (draft: Draft) => Draft): boolean {
     const draft = drafts.get(draftId);
     if (!draft) return false;
     const changed = { ...applyChange(draft), updatedAt: getTimestamp(adapters.clock) };
@@ -46,7 +45,7 @@ export function createDraftsStore(context: StoreContext) {
   }
 
   const getResult = (draftId: string, itemId: string) =>
-    drafts.get(draftId)?.resultByItemId[itemId];
+    drafts.get(draftId)?.results.find((result) => result.itemId === itemId);
   const updateResult = (draftId: string, itemId: string, changes: Partial<ItemResult>) =>
     updateDraft(draftId, (draft) => changeResult(draft, itemId, changes));
 
@@ -89,7 +88,7 @@ export function createDraftsStore(context: StoreContext) {
   }
 
   /** Removes the draft only once its replacement exists. */
-  function replaceDraft(draftId: string, startReplacement: (draft: OpenDraft) => StartDraftResult) {
+  function replaceDraft(draftId: string, startReplacement: (draft: Draft) => StartDraftResult) {
     return runWrite<StartDraftResult>(context, () => {
       const draft = drafts.get(draftId);
       if (!draft) return { ok: false, errorCode: 'unavailable' };

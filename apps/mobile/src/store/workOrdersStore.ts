@@ -12,7 +12,7 @@ type SourceStores = Pick<UserStores, 'drafts' | 'inspections'>;
 function findSourceItem(stores: SourceStores, { inspectionId, itemId }: InspectionItemReference) {
   const draft = stores.drafts.getState().draftById.get(inspectionId);
   const inspection = draft
-    ? { ...draft.template, ...draft, results: Object.values(draft.resultByItemId) }
+    ? { ...draft.template, ...draft }
     : stores.inspections.getState().getInspection(inspectionId);
   if (!inspection) return undefined;
   const outcomes = getItemOutcomes(inspection, inspection.results);

@@ -1,4 +1,4 @@
-import { Button } from '../../components';
+import { Button, Deferred } from '../../components';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useAdapters, useDrafts, useIsCompactWindow, useUserStores } from '../../hooks';
 import { useStyles } from './inspectionRunStyles';
@@ -22,12 +22,14 @@ export function FullMarksButton({ draftId }: { draftId: string }) {
   }
 
   return (
-    <Button
-      variant="outlined"
-      icon={isCompact ? undefined : icon}
-      label={isUndo ? RUN_STRINGS.undoFullMarks : RUN_STRINGS.formatFullMarks(untouchedCount)}
-      onPress={toggleFullMarks}
-      style={styles.fill}
-    />
+    <Deferred>
+      <Button
+        variant="outlined"
+        icon={isCompact ? undefined : icon}
+        label={isUndo ? RUN_STRINGS.undoFullMarks : RUN_STRINGS.formatFullMarks(untouchedCount)}
+        onPress={toggleFullMarks}
+        style={styles.fill}
+      />
+    </Deferred>
   );
 }

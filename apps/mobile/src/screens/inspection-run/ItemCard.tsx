@@ -1,7 +1,7 @@
 import { isFailingRating } from '@tallywalk/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, Chip, ChipRow } from '../../components';
+import { AppText, Card, Chip, ChipRow, Deferred } from '../../components';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useDrafts } from '../../hooks';
 import { PinnedBarTheme, useTheme } from '../../theme';
@@ -31,7 +31,7 @@ export const ItemCard = memo(function ItemCard({
 }: ItemCardProps) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const result = useDrafts((state) => state.draftById.get(draftId)?.resultByItemId[item.id]);
+  const result = useDrafts((state) => state.draftById.get(draftId)?.results[itemNumber - 1]);
   if (!result) return null;
 
   const isFailing = isFailingRating(result.rating, item.maxRating, passThreshold);
@@ -39,7 +39,7 @@ export const ItemCard = memo(function ItemCard({
   return (
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <AppText role="heading" aria-level={2} variant="label" style={styles.label}>
-        {itemNumber}. {item.label}
+        {`${itemNumber}. ${item.label}`}
       </AppText>
       {hasFailedLastVisit && (
         <ChipRow>
@@ -50,14 +50,16 @@ export const ItemCard = memo(function ItemCard({
       {/* Without the key, a recycled card would keep the focus and take text for another item. */}
       <View key={item.id} style={[styles.noteRow, isNoteFullWidth && styles.wrappedNoteRow]}>
         <NoteField draftId={draftId} item={item} note={result.note} isFullWidth={isNoteFullWidth} />
-        <PinnedBarTheme>
-          <ItemActions
-            draftId={draftId}
-            item={item}
-            photoIds={result.photoIds}
-            isFailing={isFailing}
-          />
-        </PinnedBarTheme>
+        <Deferred>
+          <PinnedBarTheme>
+            <ItemActions
+              draftId={draftId}
+              item={item}
+              photoIds={result.photoIds}
+              isFailing={isFailing}
+            />
+          </PinnedBarTheme>
+        </Deferred>
       </View>
     </Card>
   );

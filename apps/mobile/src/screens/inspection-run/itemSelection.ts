@@ -19,18 +19,18 @@ export interface ItemSelection {
 }
 
 export function selectItems(draft: Draft, filter: ItemFilter): ItemSelection {
-  const { template, resultByItemId, progress } = draft;
-  const predicateByFilter: Record<ItemFilter, (item: TemplateItem) => boolean> = {
+  const { template, results, progress } = draft;
+  const predicateByFilter: Record<ItemFilter, (row: NumberedItem, index: number) => boolean> = {
     all: () => true,
-    unrated: ({ id }) => !resultByItemId[id]?.answered,
-    failing: ({ id, maxRating }) =>
-      isFailingRating(resultByItemId[id]?.rating ?? null, maxRating, template.passThreshold),
+    unrated: (_, index) => !results[index]?.answered,
+    failing: ({ item }, index) =>
+      isFailingRating(results[index]?.rating ?? null, item.maxRating, template.passThreshold),
   };
   return {
     filter,
     rows: template.items
       .map((item, index) => ({ item, itemNumber: index + 1 }))
-      .filter(({ item }) => predicateByFilter[filter](item)),
+      .filter(predicateByFilter[filter]),
     initialIndex: filter === 'all' ? Math.max(progress.firstUnratedIndex, 0) : 0,
   };
 }

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import noop from 'lodash/noop.js';
 import { useLayoutEffect, useRef } from 'react';
 import type { FlatListProps } from 'react-native';
-import { CardList } from '../../components';
+import { CardList, Deferred } from '../../components';
 import { useStyles } from './newInspectionStyles';
 
 /** A keystroke renders every mounted row, so few are mounted beyond the viewport. */
@@ -20,15 +20,17 @@ export function ResultList<Row>({ data, renderItem, ...listProps }: FlatListProp
 
   // Rows hold no state, so the default index keys let each cell stay in place between queries.
   return (
-    <CardList
-      ref={listRef}
-      data={data as readonly Row[]}
-      drawDistance={DRAW_DISTANCE}
-      getItemType={(row) => typeof row}
-      renderItem={({ item, index }) =>
-        renderItem?.({ item, index, separators: NO_SEPARATORS }) ?? null
-      }
-      contentContainerStyle={styles.results}
-    />
+    <Deferred>
+      <CardList
+        ref={listRef}
+        data={data as readonly Row[]}
+        drawDistance={DRAW_DISTANCE}
+        getItemType={(row) => typeof row}
+        renderItem={({ item, index }) =>
+          renderItem?.({ item, index, separators: NO_SEPARATORS }) ?? null
+        }
+        contentContainerStyle={styles.results}
+      />
+    </Deferred>
   );
 }

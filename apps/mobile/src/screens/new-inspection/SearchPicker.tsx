@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { AutocompleteInput } from 'react-native-autocomplete-input';
 import {
@@ -42,11 +42,21 @@ export function SearchPicker<Entry extends { id: string }>({
   const strings = PICKER_STRINGS[kind];
   const [query, setQuery] = useState('');
   const [isFocused, setIsFocused] = useState(false);
-  const matches = useMemo(() => searchEntries(query), [searchEntries, query]);
-  const rows = useMemo(
-    () => (query ? matches : createPickerRows(matches, recentIds, kind, isDone)),
-    [query, matches, recentIds, kind, isDone],
+  // Typing interrupts the render of the previous results, so a slow phone skips to the latest query.
+  const listedQuery = useDeferredValue(query);
+  const allRows = useMemo(
+    () => createPickerRows(searchEntries(''), recentIds, kind, isDone),
+    [searchEntries, recentIds, kind, isDone],
   );
+  const rows = useMemo(
+    () => (listedQuery ? searchEntries(listedQuery) : allRows),
+    [searchEntries, listedQuery, allRows],
+  );
+
+  function pickOnlyMatch() {
+    const [match, otherMatch] = searchEntries(query);
+    if (match && !otherMatch) onPick(match.id);
+  }
 
   return (
     <>
@@ -56,7 +66,7 @@ export function SearchPicker<Entry extends { id: string }>({
         onChangeText={setQuery}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        onSubmitEditing={() => matches.length === 1 && matches[0] && onPick(matches[0].id)}
+        onSubmitEditing={pickOnlyMatch}
         aria-label={strings.search}
         placeholder={strings.search}
         autoCapitalize="none"
@@ -82,14 +92,14 @@ export function SearchPicker<Entry extends { id: string }>({
         )}
         renderResultList={ResultList}
         flatListProps={{
-          extraData: query,
+          extraData: listedQuery,
           renderItem: ({ item }) =>
             typeof item === 'string' ? <SectionHeading title={item} /> : renderEntry(item),
         }}
       />
       {rows.length === 0 && (
         <ScrollView keyboardShouldPersistTaps="handled">
-          {query ? (
+          {listedQuery ? (
             <EmptyState illustration="search" message={strings.noMatch} />
           ) : (
             <MissingSetupState message={strings.empty} />

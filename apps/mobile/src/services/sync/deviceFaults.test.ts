@@ -196,7 +196,7 @@ test('fault 14: attaches a photo to its item after a kill behind the camera', as
 
   await phone.launchApp();
   await clock.waitUntilIdle();
-  const { photoIds } = phone.getDrafts().draftById.get(draftId).resultByItemId[itemId];
+  const { photoIds } = phone.getDrafts().draftById.get(draftId).results[1];
   const uris = photoIds.map((photoId) => phone.getPhotos().getPhotoUri(photoId, 'full'));
   expect(uris.map((uri) => readDocument(phone.disk, uri))).toEqual([phone.camera.lastImageBytes]);
 });

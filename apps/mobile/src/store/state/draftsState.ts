@@ -31,8 +31,8 @@ export interface Draft {
   template: Template;
   startedAt: string;
   updatedAt: string;
-  /** One entry for each template item. A change replaces that item's entry only. */
-  resultByItemId: Readonly<Record<string, ItemResult>>;
+  /** One for each template item, in their order. A change replaces that item's result only. */
+  results: readonly ItemResult[];
   /** The items that `undoFullMarks` clears. */
   fullMarksItemIds: readonly string[];
   progress: DraftProgress;
