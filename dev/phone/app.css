@@ -9,6 +9,7 @@
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* On a device, a multiline input grows with its text. */

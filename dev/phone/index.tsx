@@ -10,6 +10,7 @@ import { createBrowserAdapters } from './stand-ins/browserAdapters';
 import { BrowserDatePicker } from './stand-ins/BrowserDatePicker';
 import { createSwitchStore } from './switchStore';
 import { acquireTabLock } from './tabLock';
+import { pressOnTouchRelease } from './touchInput';
 
 const MIN_FRAME_WINDOW_WIDTH_PX = 800;
 
@@ -28,6 +29,7 @@ async function startPage(): Promise<void> {
   }
   await acquireTabLock();
   followLargeTextSwitch(switchStore);
+  pressOnTouchRelease();
   const adapters = await createBrowserAdapters(switchStore);
   const settings = readBuildSettings();
   registerRootComponent(() => (
