@@ -14,37 +14,35 @@ interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   isScrollable?: boolean;
   /** Buttons for the bar at the bottom. */
   actions?: ReactNode;
-  /** At the bottom, a banner that appears or disappears does not move the content. */
-  bannerPosition?: 'top' | 'bottom';
+  /** Pass `false` when `children` hold a `BannerOverlay`. */
+  hasBanner?: boolean;
 }
 
 /** The layout of every inner screen. */
 export function Screen({
   isScrollable = true,
   actions,
-  bannerPosition = 'top',
+  hasBanner = true,
   children,
   ...headerProps
 }: ScreenProps) {
   const isSignedIn = useContext(UserStoresContext) !== null;
   const isKeyboardVisible = useIsKeyboardVisible();
-  const banner = isSignedIn && !isKeyboardVisible && (
-    <PinnedBarTheme>
-      <StatusBanner />
-    </PinnedBarTheme>
-  );
   return (
     <ScreenFrame statusBarStyle="auto">
       <PinnedBarTheme>
         <ScreenHeader {...headerProps} />
       </PinnedBarTheme>
-      {bannerPosition === 'top' && banner}
+      {hasBanner && isSignedIn && !isKeyboardVisible && (
+        <PinnedBarTheme>
+          <StatusBanner />
+        </PinnedBarTheme>
+      )}
       {isScrollable ? (
         <FormScrollView contentContainerStyle={styles.scrollContent}>{children}</FormScrollView>
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}
-      {bannerPosition === 'bottom' && banner}
       {actions ? <ActionBar>{actions}</ActionBar> : null}
     </ScreenFrame>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { EmptyState, Screen } from '../../components';
+import { BannerOverlay, EmptyState, Screen } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useDrafts, useIsKeyboardVisible, useLocationNames, useUserStores } from '../../hooks';
@@ -57,27 +57,36 @@ function DraftEditor({ initialDraft }: { initialDraft: Draft }) {
       subtitle={joinDetails(template.name, siteName)}
       headerAction={<DraftHeaderAction draftId={draftId} areaId={areaId} />}
       actions={!isKeyboardVisible && <RunActions draftId={draftId} onShowUnrated={showAllItems} />}
-      bannerPosition="bottom"
+      hasBanner={false}
       isScrollable={false}
     >
       <PinnedBarTheme>
         <ScorePanel draftId={draftId} filter={selection.filter} onFilterChange={applyFilter} />
       </PinnedBarTheme>
-      {selection.rows.length > 0 ? (
-        <ItemList key={listKey} draft={initialDraft} selection={selection} />
-      ) : (
-        <ScrollView>
-          <EmptyState
-            illustration="clipboard"
-            message={
-              selection.filter === 'failing'
-                ? RUN_STRINGS.noFailingItems
-                : RUN_STRINGS.noUnratedItems
-            }
-            action={{ label: RUN_STRINGS.showAll, onPress: showAllItems }}
-          />
-        </ScrollView>
-      )}
+      <BannerOverlay>
+        {(bottomInset) =>
+          selection.rows.length > 0 ? (
+            <ItemList
+              key={listKey}
+              draft={initialDraft}
+              selection={selection}
+              bottomInset={bottomInset}
+            />
+          ) : (
+            <ScrollView contentContainerStyle={{ paddingBottom: bottomInset }}>
+              <EmptyState
+                illustration="clipboard"
+                message={
+                  selection.filter === 'failing'
+                    ? RUN_STRINGS.noFailingItems
+                    : RUN_STRINGS.noUnratedItems
+                }
+                action={{ label: RUN_STRINGS.showAll, onPress: showAllItems }}
+              />
+            </ScrollView>
+          )
+        }
+      </BannerOverlay>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CardList } from '../../components';
 import { useUserStores } from '../../hooks';
 import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
@@ -13,9 +13,10 @@ import type { ItemSelection, NumberedItem } from './itemSelection';
 interface ItemListProps {
   draft: Pick<Draft, 'id' | 'areaId' | 'template'>;
   selection: ItemSelection;
+  bottomInset: number;
 }
 
-export function ItemList({ draft, selection }: ItemListProps) {
+export function ItemList({ draft, selection, bottomInset }: ItemListProps) {
   const styles = useStyles();
   const { inspections } = useUserStores();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
@@ -36,6 +37,7 @@ export function ItemList({ draft, selection }: ItemListProps) {
       initialScrollIndex={selection.initialIndex || undefined}
       keyExtractor={(row) => row.item.id}
       contentContainerStyle={isNarrow ? styles.narrowList : styles.list}
+      ListFooterComponent={<View style={{ height: bottomInset }} />}
       renderItem={({ item: row }) => (
         <ItemCard
           {...row}
