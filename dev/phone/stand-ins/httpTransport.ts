@@ -1,4 +1,4 @@
-import { sendFetchRequest } from '@tallywalk/mobile/src/platform/fetchRequest';
+import { sendJsonRequest } from '@tallywalk/mobile/src/platform/jsonRequest';
 import type { HttpTransport } from '@tallywalk/mobile/src/platform/network';
 import type { SwitchStore } from '../switchStore';
 import { readBlob } from './documentFiles';
@@ -28,7 +28,7 @@ export function createHttpTransport(switchStore: SwitchStore): HttpTransport {
   }
 
   return {
-    sendRequest: (request) => runRequest(request.signal, () => sendFetchRequest(request)),
+    sendRequest: (request) => runRequest(request.signal, () => sendJsonRequest(request)),
 
     uploadFile: (request) =>
       runRequest(request.signal, async () => {

@@ -1,8 +1,10 @@
-interface HttpRequest {
+export interface HttpRequest {
   url: string;
   headers: Record<string, string>;
   /** Cancels the request. The caller owns the timeout. */
   signal: AbortSignal;
+  /** `bufferedByteCount` is how much of the request may still wait in the system's send buffer. */
+  onProgress(bufferedByteCount?: number): void;
 }
 
 export interface JsonRequest extends HttpRequest {
@@ -14,12 +16,6 @@ export interface JsonRequest extends HttpRequest {
 export interface UploadRequest extends HttpRequest {
   fileUri: string;
   fields: Record<string, string>;
-  /** `writtenByteCount` is how much the system has accepted, and may not have transmitted yet. */
-  onProgress(writtenByteCount?: number): void;
-}
-
-export interface DownloadRequest extends HttpRequest {
-  onProgress(): void;
 }
 
 export interface HttpResponse {
@@ -38,5 +34,5 @@ export interface DownloadResponse {
 export interface HttpTransport {
   sendRequest(request: JsonRequest): Promise<HttpResponse>;
   uploadFile(request: UploadRequest): Promise<HttpResponse>;
-  downloadFile(request: DownloadRequest): Promise<DownloadResponse>;
+  downloadFile(request: HttpRequest): Promise<DownloadResponse>;
 }

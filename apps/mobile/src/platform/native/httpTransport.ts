@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@tallywalk/core';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
-import { sendFetchRequest } from '../fetchRequest';
+import { sendJsonRequest } from '../jsonRequest';
 import type { HttpTransport } from '../network';
 import { convertUriToPath, deleteFileIfPresent } from './fileUris';
 
@@ -26,7 +26,7 @@ async function runTask(
 }
 
 export const httpTransport: HttpTransport = {
-  sendRequest: sendFetchRequest,
+  sendRequest: sendJsonRequest,
 
   async uploadFile(request) {
     const { url, fileUri } = request;

@@ -1,26 +1,30 @@
 import type { z } from 'zod';
 import type { PlatformAdapters } from '../../platform/adapters';
-import type { JsonRequest } from '../../platform/network';
+import type { HttpRequest, JsonRequest } from '../../platform/network';
 import { parseReply } from './replyParsing';
 import { getErrorMessage, SyncError } from './syncError';
+
+/** Hermes provides this global, which React Native's types omit. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 const TIMEOUT_MS = 15_000;
 /** 32 kbit/s: the slowest link on which an upload is sure to finish. */
 const MIN_UPLOAD_BYTES_PER_MS = 4;
+/** Takes 5 s at that rate, which fits in `TIMEOUT_MS`. */
+const SMALL_BODY_BYTE_COUNT = 20_000;
 
 interface Call {
   path: string;
   accessToken?: string;
 }
 
-interface RequestOptions {
-  url: string;
-  headers: Record<string, string>;
-  signal: AbortSignal;
-  onProgress: (writtenByteCount?: number) => void;
-}
-
 export type HttpClient = ReturnType<typeof createHttpClient>;
+
+/** The system's send buffer reports no progress, so a large body gets the time to drain it. */
+function getTimeoutMs(bufferedByteCount: number): number {
+  if (bufferedByteCount <= SMALL_BODY_BYTE_COUNT) return TIMEOUT_MS;
+  return TIMEOUT_MS + Math.ceil(bufferedByteCount / MIN_UPLOAD_BYTES_PER_MS);
+}
 
 /** Every method rejects with `SyncError`. */
 export function createHttpClient(
@@ -30,10 +34,10 @@ export function createHttpClient(
   const cancelCallbacks = new Set<(error: SyncError) => void>();
   let isClosed = false;
 
-  /** Settles `TIMEOUT_MS` after the start or the last progress, even if the transport never does. */
+  /** Times out from the start or the last progress, even if the transport never settles. */
   function sendWithTimeout<Response>(
     { path, accessToken }: Call,
-    sendRequest: (options: RequestOptions) => Promise<Response>,
+    sendRequest: (request: HttpRequest) => Promise<Response>,
   ): Promise<Response> {
     if (isClosed) return Promise.reject(new SyncError('network', 'the HTTP client is closed'));
     return new Promise((resolve, reject) => {
@@ -45,11 +49,10 @@ export function createHttpClient(
           cancelCall(new SyncError('timeout', `no response or progress for ${timeoutMs} ms`));
         return clock.startTimer(onTimeout, timeoutMs);
       }
-      /** Written bytes can wait in the system's send buffer, which reports no progress. */
-      function onProgress(writtenByteCount = 0): void {
-        const drainTimeMs = Math.ceil(writtenByteCount / MIN_UPLOAD_BYTES_PER_MS);
+      function onProgress(bufferedByteCount = 0): void {
         cancelTimer();
-        if (cancelCallbacks.has(cancelCall)) cancelTimer = startTimer(TIMEOUT_MS + drainTimeMs);
+        if (cancelCallbacks.has(cancelCall))
+          cancelTimer = startTimer(getTimeoutMs(bufferedByteCount));
       }
       function releaseCall(): void {
         cancelTimer();
@@ -74,15 +77,17 @@ export function createHttpClient(
     call: Call & { method: JsonRequest['method']; body?: object },
     schema: z.ZodType<Reply>,
   ): Promise<Reply> {
-    const response = await sendWithTimeout(call, ({ url, headers, signal }) =>
-      httpTransport.sendRequest({
+    const body = call.body && JSON.stringify(call.body);
+    const response = await sendWithTimeout(call, ({ headers, ...request }) => {
+      // React Native on Android can write a whole body to the send buffer without a progress event.
+      if (body) request.onProgress(new TextEncoder().encode(body).length);
+      return httpTransport.sendRequest({
+        ...request,
         method: call.method,
-        url,
-        signal,
-        headers: call.body ? { ...headers, 'Content-Type': 'application/json' } : headers,
-        body: call.body && JSON.stringify(call.body),
-      }),
-    );
+        headers: body ? { ...headers, 'Content-Type': 'application/json' } : headers,
+        body,
+      });
+    });
     return parseReply(response, schema);
   }
 

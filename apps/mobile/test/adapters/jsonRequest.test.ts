@@ -1,0 +1,103 @@
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
+import { httpTransport } from '../../src/platform/native/httpTransport';
+
+const { Networking } = NativeModules;
+let iosRequestCount = 0;
+
+// React Native installs this global at start-up, which its Jest preset skips.
+globalThis.XMLHttpRequest = XMLHttpRequest;
+
+/** Returns the arguments of the last native call, in one shape for both platforms. */
+function acceptNativeRequest() {
+  const args = Networking.sendRequest.mock.lastCall;
+  if (Platform.OS === 'ios') {
+    const [query, setRequestId] = args;
+    setRequestId(++iosRequestCount);
+    return { ...query, id: iosRequestCount };
+  }
+  const [method, url, id, headerPairs, data, , incrementalUpdates, timeout, withCredentials] = args;
+  const headers = Object.fromEntries(headerPairs);
+  return { method, url, id, headers, data, incrementalUpdates, timeout, withCredentials };
+}
+
+function createRequest(signal) {
+  return {
+    method: 'PUT',
+    url: 'https://server.invalid/inspections/1',
+    headers: { Authorization: 'Bearer token', 'Content-Type': 'application/json' },
+    body: '{"results":[]}',
+    signal,
+    onProgress: jest.fn(),
+  };
+}
+
+function startRequest() {
+  const controller = new AbortController();
+  const request = createRequest(controller.signal);
+  const response = httpTransport.sendRequest(request);
+  const nativeRequest = acceptNativeRequest();
+  const emitEvent = (name, ...args) => DeviceEventEmitter.emit(name, [nativeRequest.id, ...args]);
+  return { controller, request, response, nativeRequest, emitEvent };
+}
+
+test('sends the request without cookies, and asks for the reply in chunks', () => {
+  const { request, nativeRequest } = startRequest();
+
+  expect(nativeRequest).toMatchObject({
+    method: 'PUT',
+    url: request.url,
+    headers: { authorization: 'Bearer token', 'content-type': 'application/json' },
+    data: { string: request.body },
+    incrementalUpdates: true,
+    timeout: 3_600_000,
+    withCredentials: false,
+  });
+});
+
+test("reports the body's size on upload progress, and each chunk of the reply", async () => {
+  const { request, response, emitEvent } = startRequest();
+  emitEvent('didSendNetworkData', 28, 14);
+  emitEvent('didReceiveNetworkResponse', 200, {});
+  emitEvent('didReceiveNetworkIncrementalData', '{"id":', -1, -1);
+  emitEvent('didReceiveNetworkIncrementalData', '"1"}', -1, -1);
+  expect(request.onProgress.mock.calls).toEqual([[14], [], []]);
+
+  emitEvent('didCompleteNetworkResponse', null);
+  expect(await response).toEqual({ status: 200, body: '{"id":"1"}' });
+});
+
+test.each([204, 502])('returns status %i with an empty body', async (status) => {
+  const { response, emitEvent } = startRequest();
+  emitEvent('didReceiveNetworkResponse', status, {});
+  emitEvent('didCompleteNetworkResponse', null);
+
+  expect(await response).toEqual({ status, body: '' });
+});
+
+test.each([
+  ['Connection reset', false],
+  ['timed out', true],
+])('rejects when the system ends the reply with "%s"', async (message, isTimeout) => {
+  const { response, emitEvent } = startRequest();
+  emitEvent('didReceiveNetworkResponse', 200, {});
+  emitEvent('didReceiveNetworkIncrementalData', '{"id":', -1, -1);
+  emitEvent('didCompleteNetworkResponse', message, isTimeout);
+
+  await expect(response).rejects.toThrow(message);
+});
+
+test('rejects and cancels the native request when the signal aborts', async () => {
+  const { controller, response, nativeRequest } = startRequest();
+  controller.abort();
+
+  await expect(response).rejects.toThrow('aborted');
+  expect(Networking.abortRequest).toHaveBeenCalledWith(nativeRequest.id);
+});
+
+test('starts no request when the signal is already aborted', async () => {
+  const response = httpTransport.sendRequest(createRequest(AbortSignal.abort()));
+
+  await expect(response).rejects.toThrow('aborted');
+  expect(Networking.sendRequest).not.toHaveBeenCalled();
+});
