@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ConfirmDialog, Deferred, IconButton, useSnackbar } from '../../components';
+import { ConfirmDialog, IconButton, useSnackbar } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useDrafts } from '../../hooks';
@@ -19,23 +19,22 @@ export function DraftHeaderAction({ draftId, areaId }: { draftId: string; areaId
     else showSnackbar({ tone: 'error', message: COMMON_STRINGS.saveFailed });
   }
 
+  if (!hasEntries) {
+    return (
+      <IconButton
+        icon="swap-horizontal"
+        label={RUN_STRINGS.changeTemplate}
+        onPress={() => navigation.navigate('ChangeTemplate', { draftId, areaId })}
+      />
+    );
+  }
   return (
     <>
-      <Deferred>
-        {hasEntries ? (
-          <IconButton
-            icon="trash-can-outline"
-            label={RUN_STRINGS.deleteDraft}
-            onPress={() => setIsConfirming(true)}
-          />
-        ) : (
-          <IconButton
-            icon="swap-horizontal"
-            label={RUN_STRINGS.changeTemplate}
-            onPress={() => navigation.navigate('ChangeTemplate', { draftId, areaId })}
-          />
-        )}
-      </Deferred>
+      <IconButton
+        icon="trash-can-outline"
+        label={RUN_STRINGS.deleteDraft}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           isDestructive

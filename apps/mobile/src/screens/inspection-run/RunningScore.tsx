@@ -1,7 +1,7 @@
 import { formatProgress, formatScore } from '@tallywalk/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, BandChip, Chip, Deferred, ProgressBar } from '../../components';
+import { AppText, BandChip, Chip, ProgressBar } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
@@ -25,27 +25,25 @@ export function RunningScore({ draftId, trailing }: { draftId: string; trailing:
     </>
   );
   return (
-    <Deferred>
-      <View>
-        <View style={styles.scoreRow}>
-          {score ? (
-            <>
-              <AppText variant="figure">{formatScore(score.scorePercent)}</AppText>
-              <BandChip passed={score.passed} />
-            </>
-          ) : (
-            <Chip label={INSPECTION_STRINGS.formatPassMark(draft.template.passThreshold)} />
-          )}
-          <View style={[styles.fill, styles.status]}>{!isCompact && status}</View>
-          {trailing}
-        </View>
-        <View style={styles.progressRow}>
-          <View style={styles.fill}>
-            <ProgressBar fraction={answeredCount / itemCount} />
-          </View>
-          {isCompact && status}
-        </View>
+    <View>
+      <View style={styles.scoreRow}>
+        {score ? (
+          <>
+            <AppText variant="figure">{formatScore(score.scorePercent)}</AppText>
+            <BandChip passed={score.passed} />
+          </>
+        ) : (
+          <Chip label={INSPECTION_STRINGS.formatPassMark(draft.template.passThreshold)} />
+        )}
+        <View style={[styles.fill, styles.status]}>{!isCompact && status}</View>
+        {trailing}
       </View>
-    </Deferred>
+      <View style={styles.progressRow}>
+        <View style={styles.fill}>
+          <ProgressBar fraction={answeredCount / itemCount} />
+        </View>
+        {isCompact && status}
+      </View>
+    </View>
   );
 }

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
+import { useIsCompactWindow } from '../../hooks';
 import type { TextVariant } from '../../theme';
 import { useStyles } from './reportsStyles';
 
@@ -72,11 +73,15 @@ interface ScoreBarProps {
 
 function ScoreBar({ figures, nameVariant }: ScoreBarProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactWindow();
   const averageScore = figures.averageScore ?? 0;
   return (
     <View style={styles.scoreBar}>
       <View style={styles.scoreLine}>
-        <AppText variant={nameVariant} style={styles.scoreName}>
+        <AppText
+          variant={nameVariant}
+          style={isCompact ? styles.stackedScoreName : styles.scoreName}
+        >
           {figures.name}
         </AppText>
         <AppText variant="caption">

@@ -1,7 +1,7 @@
 import { RADII } from '@tallywalk/core';
 import { CARD_GAP, createThemedStyles } from '../../theme';
 
-export const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+export const useStyles = createThemedStyles(({ colors }) => ({
   header: { gap: CARD_GAP, marginBottom: CARD_GAP },
   note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   noteText: { flex: 1 },
@@ -12,9 +12,11 @@ export const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   scoreBar: { flexGrow: 1, flexShrink: 1, gap: 6 },
   scoreLine: {
     flexDirection: 'row',
-    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: 8,
   },
-  scoreName: isLargeText ? { width: '100%' } : { flex: 1 },
+  scoreName: { flex: 1 },
+  stackedScoreName: { width: '100%' },
 }));
