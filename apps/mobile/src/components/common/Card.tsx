@@ -1,7 +1,8 @@
 import { RADII } from '@tallywalk/core';
-import type { PropsWithChildren } from 'react';
+import { useRef, type PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme';
+import { getPressPosition } from './pressPosition';
 import { Touchable } from './Touchable';
 
 export interface CardProps extends PropsWithChildren {
@@ -14,11 +15,17 @@ export interface CardProps extends PropsWithChildren {
 
 export function Card({ onPress, accessibilityLabel, style, children }: CardProps) {
   const styles = useStyles();
+  // A list can recycle a card for another record while the finger is down.
+  const pressInHandlerRef = useRef<() => void>(null);
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPressIn={() => (pressInHandlerRef.current = onPress)}
+      onPress={(event) => {
+        const pressInHandler = getPressPosition(event) && pressInHandlerRef.current;
+        (pressInHandler ?? onPress)();
+      }}
       style={[styles.card, style]}
     >
       {children}

@@ -1,14 +1,10 @@
 import noop from 'lodash/noop.js';
 import { createContext, useCallback, useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { getPressPosition, type Position } from './pressPosition';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 const BLOCKED_AREA_SIZE = 64;
-
-interface Position {
-  left: number;
-  top: number;
-}
 
 /** Discards a second tap at the position of the press `event`. */
 export const BlockDoubleTapContext = createContext<(event: GestureResponderEvent) => void>(noop);
@@ -19,10 +15,9 @@ export const BlockDoubleTapContext = createContext<(event: GestureResponderEvent
  */
 export function DoubleTapGuard({ children }: PropsWithChildren) {
   const [blockedPosition, setBlockedPosition] = useState<Position | null>(null);
-  const blockDoubleTap = useCallback((event?: GestureResponderEvent) => {
-    const { pageX, pageY } = event?.nativeEvent ?? {};
-    // A press by a screen reader or a keyboard has no position.
-    if (pageX && pageY) setBlockedPosition({ left: pageX, top: pageY });
+  const blockDoubleTap = useCallback((event: GestureResponderEvent) => {
+    const position = getPressPosition(event);
+    if (position) setBlockedPosition(position);
   }, []);
 
   useEffect(() => {

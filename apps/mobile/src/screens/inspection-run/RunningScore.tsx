@@ -1,20 +1,34 @@
 import { formatProgress, formatScore } from '@tallywalk/core';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, BandChip, Chip, ProgressBar } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useDrafts, useIsCompactWindow } from '../../hooks';
+import type { Draft } from '../../store/state';
 import { useStyles } from './inspectionRunStyles';
 
+interface RunningScoreProps {
+  draftId: string;
+  trailing: ReactNode;
+}
+
+/** Follows the draft at a low priority, so that a rating is painted first. */
+export function RunningScore({ draftId, trailing }: RunningScoreProps) {
+  const draft = useDeferredValue(useDrafts((state) => state.draftById.get(draftId)));
+  return draft && <DraftSummary draft={draft} trailing={trailing} />;
+}
+
+interface DraftSummaryProps {
+  draft: Draft;
+  trailing: ReactNode;
+}
+
 /** The score, band, progress and save state. A rating never changes its height. */
-export function RunningScore({ draftId, trailing }: { draftId: string; trailing: ReactNode }) {
+const DraftSummary = memo(function DraftSummary({ draft, trailing }: DraftSummaryProps) {
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
-  const draft = useDrafts((state) => state.draftById.get(draftId));
-  if (!draft) return null;
-
   const { score, itemCount, answeredCount } = draft.progress;
   const status = (
     <>
@@ -46,4 +60,4 @@ export function RunningScore({ draftId, trailing }: { draftId: string; trailing:
       </View>
     </View>
   );
-}
+});
