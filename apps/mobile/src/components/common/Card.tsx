@@ -21,7 +21,11 @@ export function Card({ onPress, accessibilityLabel, style, children }: CardProps
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      onPressIn={() => (pressInHandlerRef.current = onPress)}
+      // Unlike `onPressIn`, this is never delayed.
+      onStartShouldSetResponderCapture={() => {
+        pressInHandlerRef.current = onPress;
+        return false;
+      }}
       onPress={(event) => {
         const pressInHandler = getPressPosition(event) && pressInHandlerRef.current;
         (pressInHandler ?? onPress)();
