@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { LIMITS } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -77,6 +79,29 @@ describe('error replies', () => {
   ])('answers %s %s with %i %s', async (method, path, expectedStatus, expectedCode) => {
     const { status, body } = await server.request(method, path, { user });
     expect([status, body.error.code]).toEqual([expectedStatus, expectedCode]);
+  });
+
+  it.each([
+    ['an invalid escape', '/%zz'],
+    ['a parameter over the length limit', `/inspections/${'a'.repeat(5000)}`],
+    ['an unescaped space', '/a b'],
+    ['a length over the header limit', `/${'a'.repeat(20_000)}`],
+  ])('answers a URL with %s with the usual headers and error shape', async (_name, path) => {
+    const { hostname, port } = new URL(server.url);
+    const socket = connect(Number(port), hostname);
+    socket.write(`GET ${path} HTTP/1.1\r\nHost: ${hostname}\r\nConnection: close\r\n\r\n`);
+    const [head, body] = (await text(socket)).split('\r\n\r\n');
+
+    const expectedLines = [...(await server.request('GET', '/unknown')).headers]
+      .filter(([name]) => !['connection', 'content-length', 'date', 'keep-alive'].includes(name))
+      .map(([name, value]) => `${name}: ${value}`.toLowerCase());
+    expect(expectedLines).toContain('x-content-type-options: nosniff');
+    expect(head.toLowerCase().split('\r\n')).toEqual(
+      expect.arrayContaining(['http/1.1 400 bad request', ...expectedLines]),
+    );
+    expect(JSON.parse(body)).toEqual({
+      error: { code: 'validation_failed', message: expect.any(String), details: expect.any(Array) },
+    });
   });
 
   it('keeps the connection open for a client that is still sending an oversized body', async () => {

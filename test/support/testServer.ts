@@ -57,6 +57,7 @@ export async function createTestServer<
     app = await createApp(context, options);
     await app.ready();
     listener.on('request', app.routing);
+    listener.on('clientError', (error, socket) => app.server.emit('clientError', error, socket));
     if (options.runJobs) jobs = startJobs(context);
   } catch (error) {
     await close();

@@ -21,9 +21,9 @@ import { registerSyncRoutes } from './features/sync/routes';
 import { registerWorkOrderRoutes } from './features/work-orders/routes';
 import { registerAccessControl } from './http/access';
 import { registerArrayLimit } from './http/bodyLimits';
-import { handleError, handleUnknownRoute } from './http/errorHandler';
+import { handleClientError, handleError, handleUnknownRoute } from './http/errorHandler';
 import { RequestLogController } from './http/requestLog';
-import { registerSecurityHeaders } from './http/securityHeaders';
+import { createSecurityHeaders } from './http/securityHeaders';
 
 /** Closes the socket of a client that stopped sending or reading, as a phone out of range does. */
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
@@ -57,6 +57,7 @@ export interface AppOptions {
 export async function createApp(context: AppContext, options: AppOptions = {}): Promise<App> {
   const { publicUrl, trustedProxies } = context.settings;
   const loggerInstance: FastifyBaseLogger = context.logger;
+  const securityHeaders = createSecurityHeaders(publicUrl);
   const app = fastify({
     loggerInstance,
     logController: new RequestLogController(),
@@ -65,7 +66,10 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     // Routes validate their own parameters, so that a mangled link gets its route's error page.
     routerOptions: { maxParamLength: 4096 },
-    frameworkErrors: handleError,
+    // No hook runs for a request that cannot be routed or parsed.
+    frameworkErrors: (error, request, reply) =>
+      handleError(error, request, reply.headers(securityHeaders)),
+    clientErrorHandler: (error, socket) => handleClientError(error, socket, securityHeaders),
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -82,7 +86,10 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   app.removeContentTypeParser('text/plain');
 
   await options.configureApp?.(app);
-  registerSecurityHeaders(app, publicUrl);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(securityHeaders);
+    done();
+  });
   await app.register(cookie);
   await app.register(compress, {
     encodings: ['gzip'],

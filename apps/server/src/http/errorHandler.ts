@@ -1,5 +1,7 @@
+import type { OutgoingHttpHeaders } from 'node:http';
+import type { Socket } from 'node:net';
 import { ApiError, LIMITS, type ErrorReply, type FieldIssue } from '@tallywalk/core';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseOutage } from '../db/errors';
 
 const MAX_ISSUE_COUNT = 50;
@@ -71,6 +73,28 @@ export function handleError(
     .header('cache-control', 'no-store')
     .type('application/json')
     .send(createErrorReply(apiError));
+}
+
+/** Answers a request that Node's HTTP parser refused, such as one with a space in its URL. */
+export function handleClientError(
+  error: ConnectionError,
+  socket: Socket,
+  securityHeaders: OutgoingHttpHeaders,
+): void {
+  // A request that was cut off or timed out gets no reply, so that its sender repeats it.
+  const isMalformed = /^HPE_(?!INVALID_EOF_STATE)/.test(error.code);
+  if (isMalformed && socket.writable) {
+    const apiError = createValidationError([{ path: '', message: error.message }]);
+    const body = JSON.stringify(createErrorReply(apiError));
+    const headerLines = Object.entries({
+      ...securityHeaders,
+      'content-type': 'application/json; charset=utf-8',
+      'content-length': Buffer.byteLength(body),
+      connection: 'close',
+    }).map(([name, value]) => `${name}: ${String(value)}`);
+    socket.write(['HTTP/1.1 400 Bad Request', ...headerLines, '', body].join('\r\n'));
+  }
+  socket.destroy();
 }
 
 export function handleUnknownRoute(request: FastifyRequest): never {

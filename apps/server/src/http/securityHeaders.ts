@@ -1,10 +1,11 @@
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
 import helmet from 'helmet';
-import type { App } from '../context';
+import noop from 'lodash/noop.js';
 import { isHttps } from './sessionCookie';
 
-/** Sets defaults that allow no content and no caching. A page or an image overrides its own. */
-export function registerSecurityHeaders(app: App, publicUrl: string): void {
-  // @fastify/helmet would build this middleware again for each request.
+/** Returns defaults that allow no content and no caching. A page or an image overrides its own. */
+export function createSecurityHeaders(publicUrl: string): OutgoingHttpHeaders {
   const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -18,8 +19,8 @@ export function registerSecurityHeaders(app: App, publicUrl: string): void {
     strictTransportSecurity: isHttps(publicUrl) && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    setHeaders(request.raw, reply.raw, () => done());
-  });
+  // Helmet is middleware only, and a request that cannot be parsed or routed reaches no middleware.
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(response.req, response, noop);
+  return { ...response.getHeaders(), 'cache-control': 'no-store' };
 }
