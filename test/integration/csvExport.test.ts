@@ -102,6 +102,38 @@ describe('GET /reports/export', () => {
       expect(Object.values(rows[0])).toEqual(expect.arrayContaining(expectedCells));
     },
   );
+
+  async function exportNotes(notes: string[]) {
+    const organisation = await createTestOrganisation(server, { itemCount: notes.length });
+    const area = await organisation.createArea({ siteId: organisation.site.id, name: 'a;=1+1' });
+    const results = organisation.template.items.map(({ id }, index) => ({
+      itemId: id,
+      rating: 5,
+      note: notes[index],
+    }));
+    await uploadInspection(server, organisation, { areaId: area.id, results });
+    return downloadCsv(organisation, 'granularity=item');
+  }
+
+  it.each([',', ';', '\t'])('has no formula cell when it is split on %j', async (delimiter) => {
+    const separators = [';', '\t', '\n', '\r', '\r\n', '; ', ';"', '";', ';;', '\n\t', '\nb,'];
+    const notes = separators.flatMap((separator) =>
+      [...'=+-@＝'].map((sign) => `a${separator}${sign}1+1${separator}${sign}2+2`),
+    );
+    const { bytes, rows } = await exportNotes(notes);
+
+    // A spreadsheet that has not seen a cell's opening quote ends the row at each line break.
+    const cells = [bytes.toString(), ...bytes.toString().split(/[\r\n]/)].flatMap((text) =>
+      Papa.parse(text, { delimiter }).data.flat(),
+    );
+    expect(cells.filter((cell) => /^[\s"]*[=+\-@＝]/.test(cell))).toEqual([]);
+    expect(rows.map((row) => row.Note.replaceAll("'", ''))).toEqual(notes);
+  });
+
+  it('leaves text unchanged where no split makes a formula', async () => {
+    const notes = ['mop; bucket', 'mop\tbucket\nsoap', 'cold, -5 °C', 'a-b; c=d; e@example.org'];
+    expect((await exportNotes(notes)).rows.map((row) => row.Note)).toEqual(notes);
+  });
 });
 
 describe('an export of several batches', () => {

@@ -11,18 +11,13 @@ import type { Database } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
 import { matchInspections, type ReportScope } from '../reports/inspectionFilters';
+import { formatCells } from './csvCells';
 import { getCells, INSPECTION_COLUMNS, ITEM_COLUMNS, type ExportRow } from './csvColumns';
 import { createExportLookup } from './exportLookups';
 
 const BATCH_SIZES: Record<ExportGranularity, number> = { inspection: 500, item: 50 };
 const WIDEST_RANGE = { from: '1899-12-31', to: '9999-01-01' };
 const LINE_END = '\r\n';
-// Spreadsheets skip leading white space, and some read the full-width signs as operators too.
-const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
-
-function formatCells(cells: unknown[]): string {
-  return Papa.unparse([cells], { escapeFormulae: FORMULA_START });
-}
 
 async function loadBatch(
   db: Database,
