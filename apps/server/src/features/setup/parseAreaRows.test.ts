@@ -52,6 +52,39 @@ describe.each(['\t', ',', ';'])('with the delimiter %j', (delimiter) => {
     expect(parseValues(variant)).toEqual(EXPECTED_VALUES);
   });
 
+  it.each([
+    'Total',
+    'Total|3',
+    'TOTALS:|3|2',
+    'Grand total|1,200|',
+    'Grand Total|see above',
+    'Total: 42 areas',
+    'Total|42 areas',
+    'Total (2 sites)|3 rooms',
+    'Total number of areas|3',
+    'Total|All sites',
+    'Total|#REF!',
+    'Total|n/a',
+    'Total locations|3',
+    '2 sites|3 areas',
+    '|Total|3',
+    'Total|Total|3',
+    'Sum|3',
+    'Subtotal|2',
+    'Sub-total|Harbour Office|2',
+    'Harbour Office|Subtotal|2',
+    'Harbour Office|Total: 2 areas',
+    'Harbour Office|Harbour Office total',
+    'Harbour Office Total|2',
+    'Total for Depot|1',
+    'Depot Count|1',
+    'Grand Count|3',
+  ])('omits the total row %j, between the rows and below them', (row) => {
+    const cells = row.split('|');
+    const table = [...TABLE.toSpliced(3, 0, cells), cells];
+    expect(parseValues(formatTable(table, { delimiter }))).toEqual(EXPECTED_VALUES);
+  });
+
   it('reads any name that a CSV writer has quoted, unless it looks like joined rows', () => {
     const name = fc
       .string({ unit: fc.constantFrom('a', '"', ',', ';', ' ', '\n', '\t'), maxLength: 12 })
@@ -92,7 +125,30 @@ it('does not take the values of other columns for headings', () => {
   ]);
 });
 
+it('omits a total row whose label is in another column', () => {
+  expect(parseValues('No,Site,Area\n1,Depot,Yard\nTotal,1,1')).toEqual([['Depot', 'Yard', null]]);
+});
+
 it.each([
+  ['Total Fitness', 'Gym', null],
+  ['Total Fitness', '101', null],
+  ['Total', 'Forecourt', null],
+  ['Total', 'Room 12', null],
+  ['Fitness Total', 'Gym', null],
+  ['TotalEnergies', '12', null],
+  ['Depot', 'Total body studio', null],
+  ['Depot', 'Count room', '12'],
+  ['Depot', 'Total', 'T-1'],
+])('reads the site %j with the area %j', (...values) => {
+  expect(parseValues(formatTable([...TABLE, values]))).toEqual([...EXPECTED_VALUES, values]);
+});
+
+it.each([
+  ['Site,Area\nTotal Fitness,', 2, 'Area is empty'],
+  ['Site,Area\nDepot,Yard\nNorth region total,1', 3, 'looks like a total'],
+  ['Site,Area\nTotal,Forecourt\nTotal,101', 3, 'looks like a total'],
+  ['Site,Area\nDepot,Yard\nTotal,1200 m²', 3, 'looks like a total'],
+  ['Site,Area\nSubtotal,"1\nDepot,Yard', 2, 'quotation mark is not closed'],
   ['Depot,Yard', 1, 'No header found'],
   ['Title\nSite,Area', 2, 'no rows below the header'],
   ['Site,Area,area\nDepot,Yard,120', 1, 'More than one column is named Area'],

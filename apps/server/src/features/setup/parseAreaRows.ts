@@ -2,6 +2,8 @@ import { ApiError, cleanText, LIMITS, type RowIssue } from '@tallywalk/core';
 import isEqual from 'lodash/isEqual.js';
 import minBy from 'lodash/minBy.js';
 import Papa from 'papaparse';
+import { FORMULA_ERROR, normaliseWords } from './cellText';
+import { createRowClassifier } from './totalRows';
 
 export interface AreaRow {
   /** Counted from 1, including title, header and empty rows. */
@@ -17,12 +19,15 @@ interface SourceRow {
   quoteError: string | undefined;
 }
 
+type BodyRow = SourceRow & AreaRow & { error: string | undefined };
+
 const DELIMITERS = ['\t', ',', ';'];
 const MAX_TITLE_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 50_000;
-const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/;
 const EMPTY_CELL_MARK = /^[-–—]$/;
 const ZERO_WIDTH_CHARACTERS = /[\u200B\uFEFF]/g;
+const AMBIGUOUS_TOTAL_MESSAGE =
+  'This looks like a total, so delete the row. If it is a real area, add it on its site’s page';
 
 /** In order of precedence, where a header has several. */
 const HEADINGS_BY_COLUMN = {
@@ -72,15 +77,8 @@ function readRows(text: string, delimiter: string, maxRowCount: number): SourceR
   return rows;
 }
 
-function normaliseHeading(cell: string): string {
-  return cell
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
-}
-
 function findColumnIndexes({ cells }: SourceRow, columnName: ColumnName): number[] {
-  const headings = cells.map(normaliseHeading);
+  const headings = cells.map(normaliseWords);
   const match = HEADINGS_BY_COLUMN[columnName].find((heading) => headings.includes(heading));
   return headings.flatMap((heading, index) => (heading === match ? [index] : []));
 }
@@ -132,6 +130,23 @@ function findRowError(sourceRow: SourceRow, values: string[], columnCount: numbe
   return undefined;
 }
 
+/** Omits the totals, and splits the other rows into valid ones and issues. */
+function partitionRows(bodyRows: BodyRow[]) {
+  const classifyRow = createRowClassifier(bodyRows);
+  const rows: AreaRow[] = [];
+  const issues: RowIssue[] = [];
+  for (const bodyRow of bodyRows) {
+    // An unclosed quote in a total would hide the rows that it encloses.
+    const kind = bodyRow.quoteError ? 'area' : classifyRow(bodyRow);
+    if (kind === 'total') continue;
+    const { row, siteName, areaName, code, error } = bodyRow;
+    const message = kind === 'ambiguous' ? AMBIGUOUS_TOTAL_MESSAGE : error;
+    if (message) issues.push({ row, message });
+    else rows.push({ row, siteName, areaName, code });
+  }
+  return { rows, issues };
+}
+
 /** Reads the Site, Area and Code columns of text that was pasted from a spreadsheet. */
 export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: RowIssue[] } {
   const text = cleanText(pastedText)
@@ -161,26 +176,25 @@ export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: Ro
 
   // A name cannot contain a tab, so surplus cells are a fault with the other delimiters only.
   const columnCount = header.delimiter === '\t' ? Infinity : header.cells.length;
-  const rows: AreaRow[] = [];
-  const issues: RowIssue[] = [];
+  const bodyRows: BodyRow[] = [];
   for (const sourceRow of sourceRows) {
     const values = columnIndexes.map(
       ([index = -1]) => sourceRow.cells[index]?.replace(EMPTY_CELL_MARK, '') ?? '',
     );
     const isHeader =
-      values.some((value) => HEADINGS.includes(normaliseHeading(value))) &&
+      values.some((value) => HEADINGS.includes(normaliseWords(value))) &&
       hasRequiredHeadings(sourceRow);
     const isRepeatedHeader = isHeader && isEqual(listColumnIndexes(sourceRow), columnIndexes);
     if (!sourceRow.quoteError && (isRepeatedHeader || !values.some(Boolean))) continue;
 
     const [siteName = '', areaName = '', code] = values;
-    const message =
+    const error =
       isHeader && !isRepeatedHeader
         ? `These headings differ from those in row ${header.row}. Paste one table, starting at its headings`
         : findRowError(sourceRow, values, columnCount);
-    if (message) issues.push({ row: sourceRow.row, message });
-    else rows.push({ row: sourceRow.row, siteName, areaName, code: code || null });
+    bodyRows.push({ siteName, areaName, code: code || null, error, ...sourceRow });
   }
+  const { rows, issues } = partitionRows(bodyRows);
   return rows.length + issues.length > 0
     ? { rows, issues }
     : rejectRow(header.row, 'There are no rows below the header');
