@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import camelCase from 'lodash/camelCase.js';
 import { describe, expect, it } from 'vitest';
 import { expectError } from '../support/expectError';
 import { createTestOrganisation } from '../support/factories';
@@ -131,6 +132,44 @@ it.each([
   expectError(reply, 400, 'validation_failed');
   expect(reply.body.error.details).toMatchObject([{ path }]);
 });
+
+describe.each(['organisation', 'sites', 'areas', 'templates', 'users', 'escalation-rules'])(
+  'expected in a write to %s',
+  (collection) => {
+    async function createRecord() {
+      const org = (scenario.org = await createTestOrganisation(scenario.server));
+      const ids = [org, org.site, org.area, org.template, org.inspector].map(({ id }) => id);
+      ids.push((await org.createEscalationRule(createRuleBody([5], [org.admin.id]))).id);
+      const getStored = async () =>
+        [(await getBootstrap())[camelCase(collection)]].flat().find(({ id }) => ids.includes(id));
+      const record = await getStored();
+      const path = `/admin/${collection}${collection === 'organisation' ? '' : `/${record.id}`}`;
+      const putName = (name, expected) =>
+        requestAsAdmin('PUT', path, { ...record, name, expected });
+      return { record, getStored, putName };
+    }
+
+    it('accepts one of concurrent edits, and gives the others the stored record', async () => {
+      const { record, getStored, putName } = await createRecord();
+      const replies = await Promise.all(['A', 'B', 'C'].map((name) => putName(name, record)));
+
+      const [accepted, ...refused] = replies.toSorted((left, right) => left.status - right.status);
+      for (const reply of refused) {
+        expectError(reply, 409, 'stale_record');
+        expect(reply.body.error.details).toEqual({ record: accepted.body });
+      }
+      expect(await getStored()).toEqual(accepted.body);
+    });
+
+    it('accepts a repeat, an edit of the stored record, and a write without it', async () => {
+      const { record, putName } = await createRecord();
+      const stored = (await putName('A', record)).body;
+      for (const [name, expected] of [['A', record], ['B', stored], ['C', null], ['D']]) {
+        expect(await putName(name, expected)).toMatchObject({ status: 200, body: { name } });
+      }
+    });
+  },
+);
 
 describe('template versions', () => {
   it('creates one for a change to the items or the threshold only', async () => {

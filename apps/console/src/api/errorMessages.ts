@@ -12,6 +12,7 @@ const MESSAGE_BY_CODE: MessageByCode = {
   forbidden: 'Your role doesn’t allow this. Ask your admin.',
   not_found: 'This record wasn’t found in your organisation.',
   conflict: 'This clashes with what is already saved. Reload the page and try again.',
+  stale_record: 'Somebody else is changing this too. Try again.',
   unknown_reference: 'Something that you chose no longer exists. Reload the page and try again.',
   validation_failed: 'Some of what you entered isn’t valid. Check it and try again.',
   payload_too_large: 'That is too much to send at once. Split it into smaller parts.',

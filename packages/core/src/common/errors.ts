@@ -9,6 +9,7 @@ const ERROR_STATUS_BY_CODE = {
   user_inactive: 403,
   not_found: 404,
   conflict: 409,
+  stale_record: 409,
   no_organisation: 409,
   cursor_expired: 410,
   payload_too_large: 413,

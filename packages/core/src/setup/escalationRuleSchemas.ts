@@ -37,7 +37,6 @@ export const escalationRuleBodySchema = z.object({
       });
     }),
 });
-export type EscalationRuleBody = z.infer<typeof escalationRuleBodySchema>;
 
 export const escalationRuleSchema = z.object({
   id: z.string(),

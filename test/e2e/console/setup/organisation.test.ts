@@ -8,6 +8,7 @@ import {
   fetchSetupData,
   fillFields,
   getField,
+  putRecord,
 } from './setupActions';
 
 test("changes the organisation's name and time zone", async ({
@@ -24,6 +25,9 @@ test("changes the organisation's name and time zone", async ({
   await expectUsablePage(page);
 
   await fillFields(page, { Name: 'Brightside' });
+  await putRecord(server, organisation, 'organisation', { name: 'Northside', timeZone: 'UTC' });
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Name: Northside')).toBeVisible();
   await clickButton(page, 'Save');
   await expect(page.getByText('Brightside is saved')).toBeVisible();
   await clickLink(page, 'Users');

@@ -55,6 +55,12 @@ export async function choosePassword(page: Page, link: string, password: string)
   await expect(page.getByRole('heading', { name: 'Your password is saved' })).toBeVisible();
 }
 
+/** Saves a record through the API, so that an open console holds a stale copy of it. */
+export async function putRecord(server, { admin }, path: string, body) {
+  const reply = await server.request('PUT', `/admin/${path}`, { user: admin, body });
+  expect(reply.status).toBe(200);
+}
+
 export async function fetchSetupData(server, { admin }) {
   return (await server.request('GET', '/sync/bootstrap', { user: admin })).body;
 }

@@ -10,6 +10,7 @@ import {
   fetchSetupData,
   fillFields,
   getField,
+  putRecord,
   submitDialog,
 } from './setupActions';
 
@@ -81,6 +82,31 @@ test('edits areas, and archives and restores them and their site', async ({
   await page.reload();
   await clickButton(page, 'Restore site');
   await expect(page.getByText('This site is archived')).toBeHidden();
+});
+
+test("keeps another admin's changes when a site is edited or archived", async ({
+  server,
+  organisation,
+  openConsole,
+}) => {
+  const { site } = organisation;
+  const putSite = (changes) =>
+    putRecord(server, organisation, `sites/${site.id}`, { ...site, ...changes });
+  const page = await openConsole(organisation.admin, `/sites/${site.id}`);
+  await clickButton(page, 'Edit site');
+  await fillFields(page, { Name: 'Depot', Recipients: 'ana@example.org' });
+  await putSite({ name: 'Yard', recipientEmails: ['ben@example.org'], archived: true });
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Name: Yard');
+  await expectUsablePage(page);
+  await submitDialog(page);
+  expect((await fetchSetupData(server, organisation)).sites).toMatchObject([
+    { name: 'Depot', recipientEmails: ['ana@example.org', 'ben@example.org'], archived: true },
+  ]);
+
+  await putSite({ name: 'Gate', archived: true });
+  await clickButton(page, 'Restore site');
+  await expect(page.getByText('Gate is restored')).toBeVisible();
 });
 
 test('keeps the form after a lost reply, and a second attempt adds no duplicate', async ({

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createEmptyOrganisation } from '../../../support/factories';
 import { expect } from '../../support';
 import { getBodyRows, test } from '../consoleFixtures';
@@ -10,6 +11,7 @@ import {
   fetchSetupData,
   fillFields,
   getField,
+  putRecord,
   submitDialog,
 } from './setupActions';
 
@@ -83,7 +85,7 @@ test('pages a long list, and turns to the page of a new, moved or invalid item',
   await expect(page.getByRole('row', { name: /Audit/ })).toContainText('51');
 });
 
-test('versions an edit of the items only, and copies and archives a template', async ({
+test('versions an edit of the items only, copies and archives, and merges concurrent edits', async ({
   server,
   organisation,
   openConsole,
@@ -105,4 +107,22 @@ test('versions an edit of the items only, and copies and archives a template', a
   await expect(getBodyRows(page, 'Templates')).toHaveText([/Copy of Daily/]);
   const { templates } = await fetchSetupData(server, organisation);
   expect(templates.map(({ items }) => items[0].label)).toEqual(['Floors', 'Floors']);
+
+  const copy = templates.find(({ archived }) => !archived);
+  await clickLink(page, copy.name);
+  await fillFields(page, { 'Label of item 2': 'Taps' });
+  await page.keyboard.press('Enter');
+  const items = [...copy.items, { ...copy.items[0], id: randomUUID(), label: 'Bins', order: 2 }];
+  await putRecord(server, organisation, `templates/${copy.id}`, { ...copy, items });
+  await clickButton(page, 'Save template');
+  const notice = page.getByRole('alert').filter({ hasText: 'Somebody else' });
+  await expect(notice).toBeFocused();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await expectUsablePage(page);
+  await expect(notice).toBeVisible();
+  await clickButton(page, 'Save template');
+  await clickLink(page, copy.name);
+  await expect(getField(page, 'Label of item 2')).toHaveValue('Taps');
+  await expect(getField(page, 'Label of item 3')).toHaveValue('Bins');
 });

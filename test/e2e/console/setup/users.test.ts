@@ -8,6 +8,7 @@ import {
   expectUsablePage,
   fillFields,
   getField,
+  putRecord,
   submitDialog,
 } from './setupActions';
 
@@ -65,8 +66,12 @@ test('signs a user out, and shows what their deactivation leaves open', async ({
     'Test rule, level 1: nobody else is on it, so the admins will be told',
   ]);
   await expectUsablePage(page);
+  await putRecord(server, organisation, `users/${assignee.id}`, {
+    ...assignee,
+    role: 'supervisor',
+  });
   await submitDialog(page, {}, 'Deactivate');
-  await expect(row).toContainText('Deactivated');
+  await expect(row).toContainText(/Supervisor.*Deactivated/);
 
   await chooseRowAction(page, assignee.name, 'Remove');
   await submitDialog(page, {}, 'Remove');

@@ -11,6 +11,7 @@ import {
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { revokeUserSessions } from '../auth/sessions';
+import { addPrecondition } from '../setup/preconditions';
 import { listInvitations, resendInvitation } from './invitations';
 import { requestPasswordReset } from './passwordResets';
 import { getPasswordTokenOwner, redeemPasswordToken } from './passwordTokens';
@@ -39,7 +40,7 @@ function registerUserRoutes(app: App, context: AppContext): void {
         tags,
         summary: 'Create or replace a user; a new user without a password is invited by e-mail',
         params,
-        body: userBodySchema,
+        body: addPrecondition(userBodySchema, userSchema),
         response: { 200: userSchema },
       },
     },

@@ -8,6 +8,7 @@ import { isUniqueViolation } from '../../db/errors';
 import { users } from '../../db/schema';
 import { hashPassword, verifyPassword } from '../auth/passwords';
 import { revokeUserSessions } from '../auth/sessions';
+import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
 import { runSetupTransaction } from '../setup/setupQueries';
 import { enqueueAccountEmail } from './invitations';
 import { revokePasswordTokens } from './passwordTokens';
@@ -84,16 +85,23 @@ async function resolvePasswordHash(storedHash: string | null, password: string |
 }
 
 /** Invites a user who has no password. Activating a removed user restores their membership. */
-export async function saveUser(context: AppContext, key: UserKey, body: UserBody): Promise<User> {
-  const { active, password, ...profile } = body;
+export async function saveUser(
+  context: AppContext,
+  key: UserKey,
+  body: UserBody & Precondition,
+): Promise<User> {
+  const { active, password, expected, ...profile } = body;
   try {
-    return await writeUser(context, key, async (stored) => ({
-      ...key,
-      ...profile,
-      passwordHash: await resolvePasswordHash(stored?.passwordHash ?? null, password),
-      deactivatedAt: active ? null : (stored?.deactivatedAt ?? getTimestamp(context.clock)),
-      removed: !active && stored?.removed === true,
-    }));
+    return await writeUser(context, key, async (stored) => {
+      assertNoLostUpdate(stored && convertToUser(stored), { ...profile, active }, expected);
+      return {
+        ...key,
+        ...profile,
+        passwordHash: await resolvePasswordHash(stored?.passwordHash ?? null, password),
+        deactivatedAt: active ? null : (stored?.deactivatedAt ?? getTimestamp(context.clock)),
+        removed: !active && stored?.removed === true,
+      };
+    });
   } catch (error) {
     if (!isUniqueViolation(error, 'users_email_unique')) throw error;
     throw createFieldConflict(`email ${body.email} belongs to another account`, {

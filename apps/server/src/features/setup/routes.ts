@@ -16,6 +16,7 @@ import {
 import type { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { importAreas } from './importAreas';
+import { addPrecondition } from './preconditions';
 import {
   saveArea,
   saveEscalationRule,
@@ -27,11 +28,12 @@ import {
 const config = { access: 'manageSetup' } as const;
 const tags = ['Set-up'];
 
-function createPutOptions<Body extends z.ZodType, Reply extends z.ZodType>(
+function createPutOptions<Shape extends z.ZodRawShape, Reply extends z.ZodObject>(
   summary: string,
-  body: Body,
+  bodySchema: z.ZodObject<Shape>,
   reply: Reply,
 ) {
+  const body = addPrecondition(bodySchema, reply);
   const schema = { tags, summary, params: idParamsSchema, body, response: { 200: reply } };
   return { config, schema };
 }
@@ -44,7 +46,7 @@ export function registerSetupRoutes(app: App, { db }: AppContext): void {
       schema: {
         tags,
         summary: "Change the organisation's name and time zone",
-        body: organisationBodySchema,
+        body: addPrecondition(organisationBodySchema, organisationSchema),
         response: { 200: organisationSchema },
       },
     },

@@ -22,7 +22,15 @@ import {
   templateVersions,
   users,
 } from '../../db/schema';
-import { listTemplates, runSetupTransaction } from './setupQueries';
+import { assertNoLostUpdate, type Precondition } from './preconditions';
+import {
+  getOrganisation,
+  listAreas,
+  listEscalationRules,
+  listSites,
+  listTemplates,
+  runSetupTransaction,
+} from './setupQueries';
 
 /** `ids` must be distinct. `path` is the field of the body that holds them. */
 async function assertReferencesExist(
@@ -39,14 +47,23 @@ async function assertReferencesExist(
   );
 }
 
-export async function saveOrganisation(db: Database, organisation: Organisation) {
-  await db.update(organisations).set(organisation).where(eq(organisations.id, organisation.id));
-  return organisation;
+export function saveOrganisation(
+  db: Database,
+  { expected, ...organisation }: Organisation & Precondition,
+): Promise<Organisation> {
+  const { id } = organisation;
+  return runSetupTransaction(db, id, async (transaction) => {
+    assertNoLostUpdate(await getOrganisation(transaction, id), organisation, expected);
+    await transaction.update(organisations).set(organisation).where(eq(organisations.id, id));
+    return organisation;
+  });
 }
 
-export function saveSite(db: Database, site: Site): Promise<Site> {
+export function saveSite(db: Database, { expected, ...site }: Site & Precondition): Promise<Site> {
   const { orgId, id, escalationRuleId } = site;
   return runSetupTransaction(db, orgId, async (transaction) => {
+    const [stored] = await listSites(transaction, orgId, [id]);
+    assertNoLostUpdate(stored, site, expected);
     if (escalationRuleId !== null) {
       const reference = { orgId, ids: [escalationRuleId], path: 'escalationRuleId' };
       await assertReferencesExist(transaction, escalationRules, reference);
@@ -60,9 +77,14 @@ export function saveSite(db: Database, site: Site): Promise<Site> {
   });
 }
 
-export function saveArea(db: Database, area: Area & { orgId: string }): Promise<Area> {
+export function saveArea(
+  db: Database,
+  { expected, ...area }: Area & Precondition & { orgId: string },
+): Promise<Area> {
   const { orgId, id, siteId } = area;
   return runSetupTransaction(db, orgId, async (transaction) => {
+    const [stored] = await listAreas(transaction, orgId, [id]);
+    assertNoLostUpdate(stored, area, expected);
     await assertReferencesExist(transaction, sites, { orgId, ids: [siteId], path: 'siteId' });
     const { rowCount } = await transaction
       .insert(areas)
@@ -82,11 +104,15 @@ export function saveArea(db: Database, area: Area & { orgId: string }): Promise<
 }
 
 /** A change to `items` or `passThreshold` creates a version. Stored versions never change. */
-export function saveTemplate(db: Database, input: Omit<Template, 'version'>): Promise<Template> {
+export function saveTemplate(
+  db: Database,
+  { expected, ...input }: Omit<Template, 'version'> & Precondition,
+): Promise<Template> {
   const { orgId, id, name, archived, passThreshold } = input;
   const items = sortBy(input.items, 'order');
   return runSetupTransaction(db, orgId, async (transaction) => {
     const [stored] = await listTemplates(transaction, orgId, [id]);
+    assertNoLostUpdate(stored, { ...input, items }, expected);
     const isSameContent =
       stored?.passThreshold === passThreshold && isDeepStrictEqual(stored.items, items);
     const version = (stored?.version ?? 0) + (isSameContent ? 0 : 1);
@@ -106,9 +132,14 @@ export function saveTemplate(db: Database, input: Omit<Template, 'version'>): Pr
   });
 }
 
-export function saveEscalationRule(db: Database, rule: EscalationRule): Promise<EscalationRule> {
+export function saveEscalationRule(
+  db: Database,
+  { expected, ...rule }: EscalationRule & Precondition,
+): Promise<EscalationRule> {
   const { orgId, id } = rule;
   return runSetupTransaction(db, orgId, async (transaction) => {
+    const [stored] = await listEscalationRules(transaction, orgId, [id]);
+    assertNoLostUpdate(stored, rule, expected);
     for (const [levelIndex, { notifyUserIds }] of rule.levels.entries()) {
       const path = `levels.${levelIndex}.notifyUserIds`;
       await assertReferencesExist(transaction, users, { orgId, ids: notifyUserIds, path });

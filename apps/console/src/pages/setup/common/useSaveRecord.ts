@@ -4,6 +4,7 @@ import kebabCase from 'lodash/kebabCase.js';
 import { bootstrapQuery } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
 import { showError, showSuccess } from '../../../components/notifications';
+import { saveChanges } from './staleRecords';
 
 type ArchivableListName = 'sites' | 'areas' | 'templates';
 type ListName = ArchivableListName | 'users' | 'escalationRules';
@@ -33,7 +34,7 @@ export function useToggleArchived<Name extends ArchivableListName>(listName: Nam
   const saveRecord = useSaveRecord(listName);
   return useMutation({
     mutationFn: (record: SetupRecord<Name>) =>
-      saveRecord(record.id, { ...record, archived: !record.archived }),
+      saveChanges(saveRecord, record, { archived: !record.archived }),
     onSuccess: ({ name, archived }) =>
       showSuccess(`${name} is ${archived ? 'archived' : 'restored'}`),
     onError: (error) => showError(error),

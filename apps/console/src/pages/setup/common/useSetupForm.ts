@@ -4,51 +4,80 @@ import omitBy from 'lodash/omitBy.js';
 import { useState } from 'react';
 import { v4 as createRecordId } from 'uuid';
 import type { z } from 'zod';
+import { useRefreshSetupData } from '../../../api/bootstrap';
 import { showSuccess } from '../../../components/notifications';
 import { focusFirstError, showFormError } from '../../../forms/formErrors';
+import { type Edits, type FieldMergers, mergeFields } from './mergeEdits';
+import { findStoredRecord, type SaveRecord } from './staleRecords';
 
 interface SetupFormOptions<Values, Saved> {
   /** Omitted for a new record, whose id stays the same over repeated attempts to save it. */
-  id: string | undefined;
-  initialValues: Values;
+  record: Saved | undefined;
+  createValues: (record: Saved | undefined) => Values;
   bodySchema: z.ZodType;
-  buildBody: (values: Values) => Record<string, unknown>;
+  /** `base` is the record that the values were made from, or last merged with. */
+  buildBody: (values: Values, base: Saved | undefined) => Record<string, unknown>;
+  fieldMergers?: FieldMergers<NoInfer<Values>>;
   /** Adds the errors that `bodySchema` cannot give, among them those of a list's plain entries. */
   validateValues?: (values: Values) => FormErrors;
-  saveRecord: (id: string, body: unknown) => Promise<Saved>;
+  saveRecord: SaveRecord<Saved>;
   getSuccessMessage?: (saved: Saved, values: Values) => string;
   onSaved?: (saved: Saved) => unknown;
   onInvalid?: (firstErrorPath: string) => void;
 }
 
-/** A form that is validated with the schema of its API call, and keeps its values on a failure. */
+/**
+ * A form that is validated with the schema of its API call, and keeps its values on a failure.
+ * A save that is refused as stale merges the stored record into the form, and sets `conflicts`.
+ */
 export function useSetupForm<
   Values extends Record<string, unknown>,
-  Saved extends { name: string },
+  Saved extends { id: string; name: string },
 >(options: SetupFormOptions<Values, Saved>) {
-  const { initialValues, bodySchema, buildBody, validateValues, saveRecord } = options;
-  const [id] = useState(() => options.id ?? createRecordId());
+  const { createValues, bodySchema, buildBody, fieldMergers, validateValues, saveRecord } = options;
+  const [id] = useState(() => options.record?.id ?? createRecordId());
+  // A refetch changes `options.record` but not the form, so it must not change the precondition.
+  const [base, setBase] = useState(options.record);
+  const [mergedEdits, setMergedEdits] = useState<Edits<Values> | null>(null);
+  const refreshSetupData = useRefreshSetupData();
   const validateBody = schemaResolver(bodySchema, { sync: true });
   const form = useForm<Values>({
-    initialValues,
+    initialValues: createValues(base),
     validate: (values) => ({
-      ...omitBy(validateBody(buildBody(values)), (_, path) => /\.\d+$/.test(path)),
+      ...omitBy(validateBody(buildBody(values, base)), (_, path) => /\.\d+$/.test(path)),
       ...omitBy(validateValues?.(values), (message) => !message),
     }),
   });
+
+  function mergeStoredRecord(stored: Saved) {
+    const edits = { base: createValues(base), own: form.getValues(), stored: createValues(stored) };
+    form.resetDirty(edits.stored);
+    form.setValues(mergeFields(edits, fieldMergers).value);
+    setBase(stored);
+    setMergedEdits(edits);
+  }
+
   const save = useMutation({
-    mutationFn: (values: Values) => saveRecord(id, buildBody(values)),
+    mutationFn: (values: Values) => saveRecord(id, { ...buildBody(values, base), expected: base }),
     // The variables can hold a password.
     gcTime: 0,
+    onMutate: () => setMergedEdits(null),
     onSuccess: (saved, values) =>
       showSuccess(options.getSuccessMessage?.(saved, values) ?? `${saved.name} is saved`),
-    onError: (error) => showFormError(form, error),
+    onError: async (error) => {
+      const stored = findStoredRecord<Saved>(error);
+      if (!stored) return showFormError(form, error);
+      // The stored record can refer to a user or a rule that is not loaded yet.
+      await refreshSetupData();
+      mergeStoredRecord(stored);
+    },
   });
   const handleSubmit = form.onSubmit(
     (values) =>
       save.mutate(values, {
         onSuccess: (saved) => {
           form.resetDirty(values);
+          setBase(saved);
           options.onSaved?.(saved);
         },
       }),
@@ -57,5 +86,7 @@ export function useSetupForm<
       focusFirstError(form, errors);
     },
   );
-  return { form, handleSubmit, isSaving: save.isPending };
+  // Derived on each render, because a description can name records from the refreshed data.
+  const conflicts = mergedEdits && mergeFields(mergedEdits, fieldMergers).conflicts;
+  return { form, handleSubmit, isSaving: save.isPending, conflicts };
 }

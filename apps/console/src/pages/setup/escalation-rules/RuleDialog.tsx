@@ -3,23 +3,28 @@ import { type EscalationRule, escalationRuleBodySchema, LIMITS } from '@tallywal
 import { useSetupData } from '../../../api/bootstrap';
 import { AddButton } from '../common/AddButton';
 import { FormDialog } from '../../../forms/FormDialog';
+import { mergeValue } from '../common/mergeEdits';
+import { MergeNotice } from '../common/MergeNotice';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { describeRule } from './describeRule';
 import { LevelFields } from './LevelFields';
-import { buildRuleBody, createRuleValues, EMPTY_LEVEL } from './ruleValues';
+import { buildLevels, createRuleValues, EMPTY_LEVEL } from './ruleValues';
 
 export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: () => void }) {
   const { userById } = useSetupData();
-  const { form, handleSubmit, isSaving } = useSetupForm({
-    id: rule?.id,
-    initialValues: createRuleValues(rule),
+  const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
+    record: rule,
+    createValues: createRuleValues,
     bodySchema: escalationRuleBodySchema,
-    buildBody: buildRuleBody,
+    buildBody: ({ name, levels }) => ({ name, levels: buildLevels(levels) }),
+    fieldMergers: {
+      levels: (edits) => mergeValue(edits, describeRule(buildLevels(edits.stored), userById)),
+    },
     saveRecord: useSaveRecord('escalationRules'),
     onSaved: onClose,
   });
-  const { levels } = buildRuleBody(form.values);
+  const levels = buildLevels(form.values.levels);
 
   return (
     <FormDialog
@@ -29,6 +34,7 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
       onSubmit={handleSubmit}
       onClose={onClose}
     >
+      <MergeNotice conflicts={conflicts} />
       <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
       {levels.map((_, levelIndex) => (
         <LevelFields key={levelIndex} form={form} levelIndex={levelIndex} />

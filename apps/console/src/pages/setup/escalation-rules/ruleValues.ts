@@ -1,4 +1,4 @@
-import type { EscalationRule, EscalationRuleBody } from '@tallywalk/core';
+import type { EscalationRule } from '@tallywalk/core';
 import round from 'lodash/round.js';
 import { parseDecimal } from '../common/parseDecimal';
 import { type DelayUnit, MINUTES_BY_UNIT, splitDelay } from './describeRule';
@@ -16,13 +16,10 @@ export function createRuleValues(rule: EscalationRule | undefined): RuleValues {
   return { name: rule?.name ?? '', levels: levels ?? [{ ...EMPTY_LEVEL, delay: '1' }] };
 }
 
-export function buildRuleBody({ name, levels }: RuleValues): EscalationRuleBody {
-  return {
-    name,
-    levels: levels.map(({ delay, unit, notifyUserIds }) => ({
-      // Rounding removes the floating-point error of a product such as 4.1 × 60.
-      afterMinutesOverdue: round(parseDecimal(delay) * MINUTES_BY_UNIT[unit], 6),
-      notifyUserIds,
-    })),
-  };
+export function buildLevels(levels: LevelValues[]): EscalationRule['levels'] {
+  return levels.map(({ delay, unit, notifyUserIds }) => ({
+    // Rounding removes the floating-point error of a product such as 4.1 × 60.
+    afterMinutesOverdue: round(parseDecimal(delay) * MINUTES_BY_UNIT[unit], 6),
+    notifyUserIds,
+  }));
 }

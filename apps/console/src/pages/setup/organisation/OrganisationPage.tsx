@@ -5,6 +5,7 @@ import { requestJson } from '../../../api/client';
 import { PageHeader } from '../../../components/PageHeader';
 import { SearchableSelect } from '../../../components/SearchableSelect';
 import { SectionCard } from '../../../components/SectionCard';
+import { MergeNotice } from '../common/MergeNotice';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
 import { useSetupForm } from '../common/useSetupForm';
@@ -15,11 +16,11 @@ const TIME_ZONE_OPTIONS = listTimeZones().map((name) => ({
 }));
 
 export function OrganisationPage() {
-  const { id, name, timeZone } = useSetupData().organisation;
+  const { organisation } = useSetupData();
   const refreshSetupData = useRefreshSetupData();
-  const { form, handleSubmit, isSaving } = useSetupForm({
-    id,
-    initialValues: { name, timeZone },
+  const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
+    record: organisation,
+    createValues: ({ name, timeZone }: Organisation = organisation) => ({ name, timeZone }),
     bodySchema: organisationBodySchema,
     buildBody: (values) => values,
     saveRecord: (_id, body) =>
@@ -34,6 +35,7 @@ export function OrganisationPage() {
       <SectionCard>
         <form onSubmit={handleSubmit} noValidate>
           <Stack maw="30rem">
+            <MergeNotice conflicts={conflicts} />
             <TextInput
               label="Name"
               description="Shown in the phone app, and on e-mails and PDFs"

@@ -2,6 +2,7 @@ import { TextInput } from '@mantine/core';
 import { type Area, areaBodySchema, getAreaMatchKey } from '@tallywalk/core';
 import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';
+import { MergeNotice } from '../common/MergeNotice';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 
@@ -13,15 +14,17 @@ interface AreaDialogProps {
 
 export function AreaDialog({ siteId, area, onClose }: AreaDialogProps) {
   const siteAreas = useSetupData().areasBySiteId.get(siteId);
-  const { form, handleSubmit, isSaving } = useSetupForm({
-    id: area?.id,
-    initialValues: { name: area?.name ?? '', code: area?.code ?? '' },
+  const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
+    record: area,
+    createValues: (record) => ({ name: record?.name ?? '', code: record?.code ?? '' }),
     bodySchema: areaBodySchema,
-    buildBody: (values) => ({ ...values, siteId, archived: area?.archived }),
+    buildBody: (values, base) => ({ ...values, siteId, archived: base?.archived }),
     validateValues: (values) => {
       const key = getAreaMatchKey(values);
       if (area && getAreaMatchKey(area) === key) return {};
-      const duplicate = siteAreas?.find((other) => getAreaMatchKey(other) === key);
+      const duplicate = siteAreas?.find(
+        (other) => other.id !== area?.id && getAreaMatchKey(other) === key,
+      );
       if (!duplicate) return {};
       const field = values.code.trim() ? 'code' : 'name';
       const subject = duplicate.archived ? 'An archived area' : 'Another area';
@@ -39,6 +42,7 @@ export function AreaDialog({ siteId, area, onClose }: AreaDialogProps) {
       onSubmit={handleSubmit}
       onClose={onClose}
     >
+      <MergeNotice conflicts={conflicts} />
       <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
       <TextInput
         label="Code (optional)"

@@ -6,9 +6,12 @@ import {
   type Site,
   siteBodySchema,
 } from '@tallywalk/core';
+import mapValues from 'lodash/mapValues.js';
 import truncate from 'lodash/truncate.js';
 import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';
+import { type Edits, mergeList, type MergeResult, mergeValue } from '../common/mergeEdits';
+import { MergeNotice } from '../common/MergeNotice';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { describeRule } from '../escalation-rules/describeRule';
@@ -19,9 +22,23 @@ interface SiteDialogProps {
   onClose: () => void;
 }
 
+function createSiteValues(site: Site | undefined) {
+  return {
+    name: site?.name ?? '',
+    recipientEmails: site?.recipientEmails.join('\n') ?? '',
+    escalationRuleId: site?.escalationRuleId ?? '',
+  };
+}
+
 function findRecipientError(text: string): string | undefined {
   const entry = parseRecipientList(text).find((email) => !emailSchema.safeParse(email).success);
   return entry && `“${truncate(entry, { length: 80 })}” isn’t an address like name@example.org`;
+}
+
+/** Recipients are a set, so two edits of them cannot conflict. */
+function mergeRecipients(edits: Edits<string>): MergeResult<string> {
+  const { value } = mergeList(mapValues(edits, parseRecipientList), getMatchKey);
+  return { value: value.join('\n'), conflicts: [] };
 }
 
 export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
@@ -37,20 +54,24 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
     return duplicate && `${duplicate.archived ? 'An archived' : 'Another'} site has this name`;
   }
 
-  const { form, handleSubmit, isSaving } = useSetupForm({
-    id: site?.id,
-    initialValues: {
-      name: site?.name ?? '',
-      recipientEmails: site?.recipientEmails.join('\n') ?? '',
-      escalationRuleId: site?.escalationRuleId ?? '',
-    },
+  const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
+    record: site,
+    createValues: createSiteValues,
     bodySchema: siteBodySchema,
-    buildBody: ({ name, recipientEmails, escalationRuleId }) => ({
+    buildBody: ({ name, recipientEmails, escalationRuleId }, base) => ({
       name,
       recipientEmails: parseRecipientList(recipientEmails),
       escalationRuleId: escalationRuleId || null,
-      archived: site?.archived,
+      archived: base?.archived,
     }),
+    fieldMergers: {
+      recipientEmails: mergeRecipients,
+      escalationRuleId: (edits) =>
+        mergeValue(
+          edits,
+          `Escalation rule: ${escalationRuleById.get(edits.stored)?.name ?? 'No rule'}`,
+        ),
+    },
     validateValues: ({ name, recipientEmails }) => ({
       name: findNameError(name),
       recipientEmails: findRecipientError(recipientEmails),
@@ -68,6 +89,7 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
       onSubmit={handleSubmit}
       onClose={onClose}
     >
+      <MergeNotice conflicts={conflicts} />
       <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
       <Textarea
         label="Recipients"

@@ -10,6 +10,7 @@ import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { AddButton } from '../common/AddButton';
 import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
+import { MergeNotice } from '../common/MergeNotice';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { ItemList } from './ItemList';
@@ -19,6 +20,7 @@ import {
   createItemValues,
   createTemplateCopy,
   createTemplateValues,
+  TEMPLATE_FIELD_MERGERS,
 } from './templateValues';
 import { useItemEditor } from './useItemEditor';
 
@@ -27,11 +29,13 @@ const LIST_LINK = { to: '/templates', label: 'All templates' };
 function TemplateForm({ template, original }: { template?: Template; original?: Template }) {
   const navigate = useNavigate();
   const [isPasteDialogOpen, pasteDialog] = useDisclosure();
-  const { form, handleSubmit, isSaving } = useSetupForm({
-    id: template?.id,
-    initialValues: createTemplateValues(template ?? (original && createTemplateCopy(original))),
+  const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
+    record: template,
+    createValues: (record) =>
+      createTemplateValues(record ?? (original && createTemplateCopy(original))),
     bodySchema: templateBodySchema,
-    buildBody: (values) => buildTemplateBody(values, template),
+    buildBody: buildTemplateBody,
+    fieldMergers: TEMPLATE_FIELD_MERGERS,
     saveRecord: useSaveRecord('templates'),
     onSaved: () => navigate(LIST_LINK.to),
     onInvalid: (firstErrorPath): void => {
@@ -62,6 +66,7 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
       />
       <form onSubmit={handleSubmit} noValidate>
         <Stack>
+          <MergeNotice conflicts={conflicts} />
           <SectionCard>
             <Group align="flex-start">
               <TextInput label="Name" flex="1 1 16rem" {...form.getInputProps('name')} />

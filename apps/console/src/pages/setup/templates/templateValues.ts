@@ -1,6 +1,7 @@
 import { LIMITS, type Template, type TemplateItem } from '@tallywalk/core';
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import { v4 as createRecordId } from 'uuid';
+import { type Edits, type FieldMergers, mergeList, mergeValue } from '../common/mergeEdits';
 import { parseDecimal } from '../common/parseDecimal';
 
 const DEFAULT_PASS_THRESHOLD = 80;
@@ -33,13 +34,31 @@ export function createTemplateCopy(template: Template): Template {
   return { ...template, name: `Copy of ${template.name}`, items };
 }
 
-export function buildTemplateBody(values: TemplateValues, stored: Template | undefined) {
-  // Enter in the last label leaves an empty new item behind it.
-  const items = dropRightWhile(
-    values.items,
+/** Enter in the last label leaves an empty new item behind it. */
+function dropTrailingEmptyItems(items: ItemValues[], storedItems: { id: string }[] = []) {
+  return dropRightWhile(
+    items,
     ({ id, label }, index) =>
-      index > 0 && label === '' && !stored?.items.some((item) => item.id === id),
+      index > 0 && label === '' && !storedItems.some((item) => item.id === id),
   );
+}
+
+function describeStoredItem({ base, stored }: Edits<ItemValues | undefined>): string {
+  return stored
+    ? `${stored.label}: ratings 0 to ${stored.maxRating}, weight ${stored.weight}`
+    : `${base?.label}: removed`;
+}
+
+export const TEMPLATE_FIELD_MERGERS: FieldMergers<TemplateValues> = {
+  passThreshold: (edits) => mergeValue(edits, `Pass mark: ${edits.stored}`),
+  items: (edits) => {
+    const own = dropTrailingEmptyItems(edits.own, edits.base);
+    return mergeList({ ...edits, own }, (item) => item.id, describeStoredItem);
+  },
+};
+
+export function buildTemplateBody(values: TemplateValues, stored: Template | undefined) {
+  const items = dropTrailingEmptyItems(values.items, stored?.items);
   // Renumbering items that have not moved would create a version with no visible change.
   const isSameOrder = items.every((item, index) => item.id === stored?.items[index]?.id);
   return {

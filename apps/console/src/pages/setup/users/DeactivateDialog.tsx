@@ -8,6 +8,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { TextLink } from '../../../components/TextLink';
 import { getWorkOrdersUrl } from '../../../filters/workOrderFilters';
 import { FormDialog } from '../../../forms/FormDialog';
+import { saveChanges } from '../common/staleRecords';
 import { useSaveUser } from './userQueries';
 
 const MESSAGE_BY_CODE = {
@@ -71,7 +72,7 @@ export function DeactivateDialog({ user, isRemoval, onClose }: DeactivateDialogP
     mutationFn: () =>
       isRemoval
         ? saveUser(user.id, undefined, 'DELETE')
-        : saveUser(user.id, { ...user, active: false }),
+        : saveChanges(saveUser, user, { active: false }),
     onSuccess: () => {
       showSuccess(`${user.name} is ${isRemoval ? 'removed' : 'deactivated'}`);
       onClose();

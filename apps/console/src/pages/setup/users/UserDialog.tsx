@@ -1,6 +1,8 @@
 import { Checkbox, NativeSelect, PasswordInput, TextInput } from '@mantine/core';
 import { LIMITS, type Role, ROLE_LABELS, ROLES, type User, userBodySchema } from '@tallywalk/core';
 import { FormDialog } from '../../../forms/FormDialog';
+import { mergeValue } from '../common/mergeEdits';
+import { MergeNotice } from '../common/MergeNotice';
 import { useSetupForm } from '../common/useSetupForm';
 import { useSaveUser } from './userQueries';
 
@@ -12,21 +14,25 @@ const DESCRIPTION_BY_ROLE: Record<Role, string> = {
 };
 
 export function UserDialog({ user, onClose }: { user?: User; onClose: () => void }) {
-  const { form, handleSubmit, isSaving } = useSetupForm({
-    id: user?.id,
-    initialValues: {
-      name: user?.name ?? '',
-      email: user?.email ?? '',
-      role: user?.role ?? 'inspector',
+  const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
+    record: user,
+    createValues: (record) => ({
+      name: record?.name ?? '',
+      email: record?.email ?? '',
+      role: record?.role ?? 'inspector',
       setsPassword: false,
       password: '',
-    },
+    }),
     bodySchema: userBodySchema,
-    buildBody: ({ setsPassword, password, ...profile }) => ({
+    buildBody: ({ setsPassword, password, ...profile }, base) => ({
       ...profile,
-      active: user?.active ?? true,
+      active: base?.active ?? true,
       password: setsPassword ? password : null,
     }),
+    fieldMergers: {
+      email: (edits) => mergeValue(edits, `E-mail: ${edits.stored}`),
+      role: (edits) => mergeValue(edits, `Role: ${ROLE_LABELS[edits.stored]}`),
+    },
     saveRecord: useSaveUser(),
     getSuccessMessage: ({ name, email }, { setsPassword }) =>
       user || setsPassword ? `${name} is saved` : `An invitation is on its way to ${email}`,
@@ -43,6 +49,7 @@ export function UserDialog({ user, onClose }: { user?: User; onClose: () => void
       onSubmit={handleSubmit}
       onClose={onClose}
     >
+      <MergeNotice conflicts={conflicts} />
       <TextInput label="Name" autoComplete="off" data-autofocus {...form.getInputProps('name')} />
       <TextInput label="E-mail" type="email" autoComplete="off" {...form.getInputProps('email')} />
       <NativeSelect

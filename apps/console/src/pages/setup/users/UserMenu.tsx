@@ -4,6 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestJson } from '../../../api/client';
 import { showError, showSuccess } from '../../../components/notifications';
 import { RowMenu } from '../common/RowMenu';
+import { saveChanges } from '../common/staleRecords';
 import { invitationsQuery, useSaveUser } from './userQueries';
 
 /** The actions that open a dialog. */
@@ -19,7 +20,7 @@ export function UserMenu({ user, isInvited, onSelect }: UserMenuProps) {
   const queryClient = useQueryClient();
   const saveUser = useSaveUser();
   const reactivate = useMutation({
-    mutationFn: () => saveUser(user.id, { ...user, active: true }),
+    mutationFn: () => saveChanges(saveUser, user, { active: true }),
     onSuccess: () => showSuccess(`${user.name} is active again`),
     onError: (error) => showError(error),
   });
