@@ -1,8 +1,8 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import noop from 'lodash/noop.js';
-import { useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import type { FlatListProps } from 'react-native';
-import { CardList, Deferred } from '../../components';
+import { CardList } from '../../components';
 import { useStyles } from './newInspectionStyles';
 
 /** A keystroke renders every mounted row, so few are mounted beyond the viewport. */
@@ -13,6 +13,11 @@ const NO_SEPARATORS = { highlight: noop, unhighlight: noop, updateProps: noop };
 export function ResultList<Row>({ data, renderItem, ...listProps }: FlatListProps<Row>) {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Row>>(null);
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Row>) =>
+      renderItem?.({ item, index, separators: NO_SEPARATORS }) ?? null,
+    [renderItem],
+  );
 
   useLayoutEffect(() => {
     if (listRef.current?.getAbsoluteLastScrollOffset()) listRef.current.scrollToTop();
@@ -20,17 +25,13 @@ export function ResultList<Row>({ data, renderItem, ...listProps }: FlatListProp
 
   // Rows hold no state, so the default index keys let each cell stay in place between queries.
   return (
-    <Deferred>
-      <CardList
-        ref={listRef}
-        data={data as readonly Row[]}
-        drawDistance={DRAW_DISTANCE}
-        getItemType={(row) => typeof row}
-        renderItem={({ item, index }) =>
-          renderItem?.({ item, index, separators: NO_SEPARATORS }) ?? null
-        }
-        contentContainerStyle={styles.results}
-      />
-    </Deferred>
+    <CardList
+      ref={listRef}
+      data={data as readonly Row[]}
+      drawDistance={DRAW_DISTANCE}
+      getItemType={(row) => typeof row}
+      renderItem={renderRow}
+      contentContainerStyle={styles.results}
+    />
   );
 }

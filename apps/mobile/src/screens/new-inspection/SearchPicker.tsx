@@ -1,23 +1,13 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { AutocompleteInput } from 'react-native-autocomplete-input';
-import {
-  AppTextInput,
-  EmptyState,
-  Icon,
-  IconButton,
-  MissingSetupState,
-  SectionHeading,
-} from '../../components';
-import {
-  NEW_INSPECTION_STRINGS,
-  PICKER_STRINGS,
-  type PickerKind,
-} from '../../constants/strings/newInspection';
+import { EmptyState, MissingSetupState, SectionHeading } from '../../components';
+import { PICKER_STRINGS, type PickerKind } from '../../constants/strings/newInspection';
 import { PinnedBarTheme } from '../../theme';
 import { useStyles } from './newInspectionStyles';
 import { createPickerRows } from './pickerRows';
 import { ResultList } from './ResultList';
+import { SearchField } from './SearchField';
 
 interface SearchPickerProps<Entry> {
   kind: PickerKind;
@@ -41,65 +31,47 @@ export function SearchPicker<Entry extends { id: string }>({
   const styles = useStyles();
   const strings = PICKER_STRINGS[kind];
   const [query, setQuery] = useState('');
-  const [isFocused, setIsFocused] = useState(false);
-  // Typing interrupts the render of the previous results, so a slow phone skips to the latest query.
-  const listedQuery = useDeferredValue(query);
   const allRows = useMemo(
     () => createPickerRows(searchEntries(''), recentIds, kind, isDone),
     [searchEntries, recentIds, kind, isDone],
   );
   const rows = useMemo(
-    () => (listedQuery ? searchEntries(listedQuery) : allRows),
-    [searchEntries, listedQuery, allRows],
+    () => (query ? searchEntries(query) : allRows),
+    [searchEntries, query, allRows],
   );
 
-  function pickOnlyMatch() {
-    const [match, otherMatch] = searchEntries(query);
-    if (match && !otherMatch) onPick(match.id);
-  }
+  const pickOnlyMatch = useCallback(
+    (submittedQuery: string) => {
+      const [match, otherMatch] = searchEntries(submittedQuery);
+      if (match && !otherMatch) onPick(match.id);
+    },
+    [searchEntries, onPick],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: Entry | string }) =>
+      typeof item === 'string' ? <SectionHeading title={item} /> : renderEntry(item),
+    [renderEntry],
+  );
 
   return (
     <>
       <AutocompleteInput
         data={rows}
-        value={query}
-        onChangeText={setQuery}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        onSubmitEditing={pickOnlyMatch}
-        aria-label={strings.search}
-        placeholder={strings.search}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
         containerStyle={rows.length > 0 ? styles.fill : styles.fitContent}
-        inputContainerStyle={[styles.searchField, isFocused && styles.focusedSearchField]}
+        inputContainerStyle={styles.borderless}
         listContainerStyle={styles.fill}
         hideResults={rows.length === 0}
-        renderTextInput={({ style: _libraryStyle, ...inputProps }) => (
+        renderTextInput={() => (
           <PinnedBarTheme>
-            <Icon name="magnify" color="mutedText" />
-            <AppTextInput {...inputProps} style={styles.searchInput} />
-            {query !== '' && (
-              <IconButton
-                icon="close-circle"
-                label={NEW_INSPECTION_STRINGS.clearSearch}
-                color="mutedText"
-                onPress={() => setQuery('')}
-              />
-            )}
+            <SearchField label={strings.search} onQueryChange={setQuery} onSubmit={pickOnlyMatch} />
           </PinnedBarTheme>
         )}
         renderResultList={ResultList}
-        flatListProps={{
-          extraData: listedQuery,
-          renderItem: ({ item }) =>
-            typeof item === 'string' ? <SectionHeading title={item} /> : renderEntry(item),
-        }}
+        flatListProps={{ extraData: query, renderItem: renderRow }}
       />
       {rows.length === 0 && (
         <ScrollView keyboardShouldPersistTaps="handled">
-          {listedQuery ? (
+          {query ? (
             <EmptyState illustration="search" message={strings.noMatch} />
           ) : (
             <MissingSetupState message={strings.empty} />

@@ -5,6 +5,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   fitContent: { flex: undefined },
   pickedNames: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  borderless: { borderWidth: 0 },
   searchField: {
     minHeight: 50,
     flexDirection: 'row',
@@ -15,6 +16,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     marginBottom: 4,
     paddingLeft: 14,
     paddingRight: 2,
+    borderWidth: 1,
     borderRadius: RADII.control,
     borderColor: colors.controlBorder,
   },
