@@ -1,17 +1,25 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { AppRegistry, Platform } from 'react-native';
+import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { createFakeServer } from '../../../test/support/fakeServer';
 import { systemClock } from '../src/platform/systemClock';
 import { blobUtilModule, imageManipulatorModule, imagePickerModule } from './support/nativeModules';
+import { acceptNativeRequest } from './support/nativeRequests';
 
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 1, 2, 3, 0xff, 0xd9);
 
 function connectNetwork(server) {
-  globalThis.fetch = async (url, options) => {
-    const { status, body } = await server.handleRequest({ url, ...options });
-    return { status, text: async () => body };
-  };
+  NativeModules.Networking.sendRequest.mockImplementation(async () => {
+    const { nativeRequest, emitEvent } = acceptNativeRequest();
+    const { status, body } = await server.handleRequest({
+      ...nativeRequest,
+      headers: { Authorization: nativeRequest.headers.authorization },
+      body: nativeRequest.data.string,
+    });
+    emitEvent('didReceiveNetworkResponse', status, {});
+    emitEvent('didReceiveNetworkIncrementalData', body, -1, -1);
+    emitEvent('didCompleteNetworkResponse', null);
+  });
   blobUtilModule.fetchBlobForm.mockImplementation(
     async (_options, _taskId, method, url, headers, parts, callback) => {
       const file = await new File(parts.at(-1).data.replace('ReactNativeBlobUtil-', '')).bytes();

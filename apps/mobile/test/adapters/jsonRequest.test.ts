@@ -1,25 +1,8 @@
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
-import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
+import { NativeModules } from 'react-native';
 import { httpTransport } from '../../src/platform/native/httpTransport';
+import { acceptNativeRequest } from '../support/nativeRequests';
 
 const { Networking } = NativeModules;
-let iosRequestCount = 0;
-
-// React Native installs this global at start-up, which its Jest preset skips.
-globalThis.XMLHttpRequest = XMLHttpRequest;
-
-/** Returns the arguments of the last native call, in one shape for both platforms. */
-function acceptNativeRequest() {
-  const args = Networking.sendRequest.mock.lastCall;
-  if (Platform.OS === 'ios') {
-    const [query, setRequestId] = args;
-    setRequestId(++iosRequestCount);
-    return { ...query, id: iosRequestCount };
-  }
-  const [method, url, id, headerPairs, data, , incrementalUpdates, timeout, withCredentials] = args;
-  const headers = Object.fromEntries(headerPairs);
-  return { method, url, id, headers, data, incrementalUpdates, timeout, withCredentials };
-}
 
 function createRequest(signal) {
   return {
@@ -36,9 +19,7 @@ function startRequest() {
   const controller = new AbortController();
   const request = createRequest(controller.signal);
   const response = httpTransport.sendRequest(request);
-  const nativeRequest = acceptNativeRequest();
-  const emitEvent = (name, ...args) => DeviceEventEmitter.emit(name, [nativeRequest.id, ...args]);
-  return { controller, request, response, nativeRequest, emitEvent };
+  return { controller, request, response, ...acceptNativeRequest() };
 }
 
 test('sends the request without cookies, and asks for the reply in chunks', () => {
