@@ -5,6 +5,8 @@ import { CARD_GAP, SCREEN_MARGIN } from '../../theme';
 
 // Anchoring would keep a row in place when a filter or a new record changes the rows above it.
 const NO_ANCHORING = { disabled: true };
+/** FlashList's default on a device. Its default in a browser is twice as far. */
+const DRAW_DISTANCE = 250;
 
 // FlashList passes the adjacent rows as props, which would render the separator with each of them.
 const CardSeparator = memo(
@@ -18,6 +20,7 @@ export function CardList<Row>(listProps: FlashListProps<Row> & { ref?: Ref<Flash
     <FlashList
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={CardSeparator}
       maintainVisibleContentPosition={NO_ANCHORING}
       contentContainerStyle={styles.content}

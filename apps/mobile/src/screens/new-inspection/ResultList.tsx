@@ -29,7 +29,7 @@ export function ResultList<Row>({ data, renderItem, ...listProps }: FlatListProp
       ref={listRef}
       data={data as readonly Row[]}
       drawDistance={DRAW_DISTANCE}
-      getItemType={(row) => typeof row}
+      getItemType={(row) => (row === null ? 'empty' : typeof row)}
       renderItem={renderRow}
       contentContainerStyle={styles.results}
     />

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { AutocompleteInput } from 'react-native-autocomplete-input';
 import { EmptyState, MissingSetupState, SectionHeading } from '../../components';
 import { PICKER_STRINGS, type PickerKind } from '../../constants/strings/newInspection';
@@ -8,6 +7,9 @@ import { useStyles } from './newInspectionStyles';
 import { createPickerRows } from './pickerRows';
 import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
+
+/** AutocompleteInput unmounts an empty list, and mounting it again is slow, so `null` is a row. */
+const EMPTY_STATE_ROWS = [null];
 
 interface SearchPickerProps<Entry> {
   kind: PickerKind;
@@ -47,37 +49,30 @@ export function SearchPicker<Entry extends { id: string }>({
     },
     [searchEntries, onPick],
   );
+  const hasEntries = allRows.length > 0;
   const renderRow = useCallback(
-    ({ item }: { item: Entry | string }) =>
-      typeof item === 'string' ? <SectionHeading title={item} /> : renderEntry(item),
-    [renderEntry],
+    ({ item }: { item: Entry | string | null }) => {
+      if (typeof item === 'string') return <SectionHeading title={item} />;
+      if (item) return renderEntry(item);
+      if (hasEntries) return <EmptyState illustration="search" message={strings.noMatch} />;
+      return <MissingSetupState message={strings.empty} />;
+    },
+    [renderEntry, hasEntries, strings],
   );
 
   return (
-    <>
-      <AutocompleteInput
-        data={rows}
-        containerStyle={rows.length > 0 ? styles.fill : styles.fitContent}
-        inputContainerStyle={styles.borderless}
-        listContainerStyle={styles.fill}
-        hideResults={rows.length === 0}
-        renderTextInput={() => (
-          <PinnedBarTheme>
-            <SearchField label={strings.search} onQueryChange={setQuery} onSubmit={pickOnlyMatch} />
-          </PinnedBarTheme>
-        )}
-        renderResultList={ResultList}
-        flatListProps={{ extraData: query, renderItem: renderRow }}
-      />
-      {rows.length === 0 && (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          {query ? (
-            <EmptyState illustration="search" message={strings.noMatch} />
-          ) : (
-            <MissingSetupState message={strings.empty} />
-          )}
-        </ScrollView>
+    <AutocompleteInput
+      data={rows.length > 0 ? rows : EMPTY_STATE_ROWS}
+      containerStyle={styles.fill}
+      inputContainerStyle={styles.borderless}
+      listContainerStyle={styles.fill}
+      renderTextInput={() => (
+        <PinnedBarTheme>
+          <SearchField label={strings.search} onQueryChange={setQuery} onSubmit={pickOnlyMatch} />
+        </PinnedBarTheme>
       )}
-    </>
+      renderResultList={ResultList}
+      flatListProps={{ extraData: query, renderItem: renderRow }}
+    />
   );
 }

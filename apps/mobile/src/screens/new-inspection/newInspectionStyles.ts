@@ -3,7 +3,6 @@ import { createThemedStyles, SCREEN_MARGIN } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  fitContent: { flex: undefined },
   pickedNames: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
   borderless: { borderWidth: 0 },
   searchField: {
