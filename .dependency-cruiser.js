@@ -34,6 +34,11 @@ export default {
       { path: '^apps/', pathNot: '^apps/$1/' },
     ),
     forbidImport(
+      'email-imports-no-other-feature',
+      { path: '^apps/server/src/features/email/', pathNot: TEST_FILES },
+      { path: '^apps/server/src/features/', pathNot: '^apps/server/src/features/email/' },
+    ),
+    forbidImport(
       'device-libraries-only-in-native-adapters',
       { path: '^(apps|packages|dev)/', pathNot: [`${MOBILE}/platform/native/`, TEST_FILES] },
       { path: `node_modules/(${DEVICE_LIBRARIES})/` },

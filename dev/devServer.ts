@@ -1,6 +1,6 @@
 import { createApp } from '../apps/server/src/app';
 import { createSystemClock } from '../apps/server/src/clock';
-import { createContext, type AppContext } from '../apps/server/src/context';
+import { type AppContext } from '../apps/server/src/context';
 import { startJobs } from '../apps/server/src/jobs';
 import { allowPhoneOrigins } from './phoneCors';
 import { HOST } from './ports';
@@ -16,7 +16,7 @@ interface DevServerOptions extends Pick<AppContext, 'db' | 'logger' | 'mailer'> 
 export async function startDevServer(options: DevServerOptions) {
   const { port, consoleDirectory, phoneOrigins, ...dependencies } = options;
   const settings = { publicUrl: `http://${HOST}:${port}`, trustedProxies: [] };
-  const context = createContext({ ...dependencies, settings, clock: createSystemClock() });
+  const context = { ...dependencies, settings, clock: createSystemClock() };
   const app = await createApp(context, {
     consoleDirectory,
     configureApp: (newApp) => allowPhoneOrigins(newApp, phoneOrigins),

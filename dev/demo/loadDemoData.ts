@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { createContext, type AppContext } from '../../apps/server/src/context';
+import { type AppContext } from '../../apps/server/src/context';
 import { createDatabase, type Database, type Transaction } from '../../apps/server/src/db/database';
 import { organisations, users } from '../../apps/server/src/db/schema';
+import { EMAIL_RENDERERS } from '../../apps/server/src/emailRenderers';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { createLogger } from '../../apps/server/src/logger';
 import { DISCARDING_MAILER } from './discardingMailer';
@@ -14,17 +15,17 @@ const PLACEHOLDER_SETTINGS = { publicUrl: 'http://localhost', trustedProxies: []
 async function replayHistory(db: Database, logger: AppContext['logger'], timeZone: string) {
   const nowMs = Date.now();
   let replayTimeMs = nowMs;
-  const context = createContext({
+  const context = {
     db,
     logger,
     clock: { getTimeMs: () => replayTimeMs },
     mailer: DISCARDING_MAILER,
     settings: PLACEHOLDER_SETTINGS,
-  });
+  };
   for (const step of planTimeline(context, await loadSetup(context, timeZone), nowMs)) {
     replayTimeMs = step.timeMs;
     await step.run();
-    await sendDeliveryBatch(context);
+    await sendDeliveryBatch(context, EMAIL_RENDERERS);
   }
 }
 

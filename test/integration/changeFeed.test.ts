@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, getCalendarDay, MINUTE_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { resetSyncEpochs } from '../../apps/server/src/db/changeLog';
-import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import {
   MAX_PAGE_BYTE_COUNT,
   MAX_PAGE_ROW_COUNT,
@@ -10,6 +9,7 @@ import {
 import { addInsertTrigger, waitForBlockedQueries } from '../support/databaseFaults';
 import { createEmail, createTestOrganisation } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
+import { sendDueEmails } from '../support/outbox';
 import { createTestServer } from '../support/testServer';
 
 const timeZone = 'Asia/Kolkata';
@@ -164,7 +164,7 @@ describe('live changes', () => {
       const summary = await readInspection(otherReader);
       expect(summary.emailStatus).toBe(emailStatus);
       expect(summary).not.toHaveProperty('results');
-      await sendDeliveryBatch(server.context);
+      await sendDueEmails(server);
     }
   });
 });

@@ -1,11 +1,11 @@
 import { MINUTE_MS, ROLES, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { inspections, organisations, users, workOrders } from '../../apps/server/src/db/schema';
-import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { getDemoLogin } from '../../dev/demo/users';
 import { createEmptyOrganisation } from '../support/factories';
+import { sendDueEmails } from '../support/outbox';
 import { createTestServer } from '../support/testServer';
 
 let server;
@@ -31,7 +31,7 @@ test('loads once, with a login for each role, no unsent e-mail and an order abou
   server.clock.setTime(startTimeMs);
   expect(await runEscalations(server.context)).toBe(0);
   server.clock.advanceTime(5 * MINUTE_MS);
-  expect(await sendDeliveryBatch(server.context)).toBe(0);
+  expect(await sendDueEmails(server)).toEqual([]);
   expect(await runEscalations(server.context)).toBe(1);
 });
 

@@ -4,11 +4,11 @@ import { text } from 'node:stream/consumers';
 import { LIMITS } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { createLogger } from '../../apps/server/src/logger';
 import { runStatement } from '../../dev/postgres';
 import { addInsertTrigger } from '../support/databaseFaults';
 import { createEmail, createTestOrganisation } from '../support/factories';
+import { sendDueEmails } from '../support/outbox';
 import { createTestServer } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 
@@ -214,16 +214,16 @@ describe('database outage', () => {
   });
 
   it('retries an e-mail within seconds when its rendering loses the connection', async () => {
-    await sendDeliveryBatch(server.context);
+    await sendDueEmails(server);
     await putInspection(organisation.createInspectionBody());
     const sentCount = server.mailer.messages.length;
     // The batch acquires the first connection, and its renderer the second.
     server.db.$client.once('acquire', destroyNextConnection);
-    await sendDeliveryBatch(server.context);
+    await sendDueEmails(server);
     expect(server.mailer.messages).toHaveLength(sentCount);
 
     server.clock.advanceTime(2000);
-    await sendDeliveryBatch(server.context);
+    await sendDueEmails(server);
     expect(server.mailer.messages).toHaveLength(sentCount + 1);
   });
 

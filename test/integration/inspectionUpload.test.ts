@@ -71,7 +71,7 @@ it('replies with the record that GET returns, which is a valid re-send', async (
 
 it('gives each recipient a link token of their own, and emits emailQueued once', async () => {
   const listener = vi.fn();
-  server.context.events.on('emailQueued', listener);
+  server.db.commitEvents.on('emailQueued', listener);
   await putInspection(createBody());
   await putInspection(createBody());
   const { rows } = await server.db.$client.query(

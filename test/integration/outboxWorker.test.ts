@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+import { EMAIL_RENDERERS } from '../../apps/server/src/emailRenderers';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { startOutboxWorker } from '../../apps/server/src/features/email/outboxWorker';
 import { MAX_SMTP_CONNECTION_COUNT } from '../../apps/server/src/features/email/smtpMailer';
@@ -30,7 +31,7 @@ const countMessages = (address) => server.mailer.getMessagesTo(address).length;
 
 function startWorkerWithoutPolling(context) {
   vi.useFakeTimers({ toFake: ['setInterval'] });
-  const worker = startOutboxWorker(context);
+  const worker = startOutboxWorker(context, EMAIL_RENDERERS);
   vi.useRealTimers();
   return worker;
 }
@@ -49,7 +50,7 @@ it('sends an escalation ahead of a backlog of score e-mails', async () => {
   server.clock.advanceTime(MINUTE_MS);
   await createOverdueOrder(11);
   await runEscalations(server.context);
-  await sendDeliveryBatch(server.context);
+  await sendDeliveryBatch(server.context, EMAIL_RENDERERS);
   expect(countMessages(supervisor.email)).toBe(1);
   expect(recipientEmails.filter(countMessages).length).toBeLessThan(10);
 });
@@ -62,7 +63,7 @@ it('accepts writes and sends other messages while one message is stalled', async
       await new Promise((resolve) => (resumeMessage = resolve));
     await server.mailer.sendMessage(message);
   }
-  const worker = startOutboxWorker({ ...server.context, mailer: { sendMessage } });
+  const worker = startOutboxWorker({ ...server.context, mailer: { sendMessage } }, EMAIL_RENDERERS);
   await waitUntil(() => resumeMessage);
   await createOrder();
   await waitUntil(() => countMessages(assignee.email));
@@ -86,7 +87,7 @@ it('sends an escalation while every batch of score e-mails is stalled', async ()
     }
     await server.mailer.sendMessage(message);
   }
-  const worker = startOutboxWorker({ ...server.context, mailer: { sendMessage } });
+  const worker = startOutboxWorker({ ...server.context, mailer: { sendMessage } }, EMAIL_RENDERERS);
   onTestFinished(async () => {
     resumeMessages();
     await worker.stop();
@@ -113,7 +114,7 @@ it('pauses instead of repeating messages when their outcome cannot be stored', a
   const logger = { error: vi.fn() };
   const worker = startWorkerWithoutPolling({ ...server.context, logger });
   await waitUntil(() => logger.error.mock.calls.length);
-  server.context.events.emit('emailQueued');
+  server.db.commitEvents.emit('emailQueued');
   await worker.stop();
   expect(countMessages(recipientEmails[0])).toBe(1);
 });

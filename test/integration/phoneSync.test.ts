@@ -1,9 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { resetSyncEpochs } from '../../apps/server/src/db/changeLog';
-import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 import { createEmail, createTestOrganisation, signIn } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
+import { sendDueEmails } from '../support/outbox';
 import {
   createSignedInPhone,
   createWorkOrder,
@@ -71,12 +71,12 @@ test('fault 1: stores one inspection and mails each recipient once when the repl
   );
   const inspectionId = await submitInspection(phone, getTarget(organisation));
   await clock.advanceTime(MINUTE_MS);
-  await sendDeliveryBatch(server.context);
+  await sendDueEmails(server);
   expect(phone.getSync().getPendingRecords()).toMatchObject([{ attempts: 2 }]);
 
   removeFault();
   await clock.advanceTime(2 * MINUTE_MS);
-  await sendDeliveryBatch(server.context);
+  await sendDueEmails(server);
   expect(await getIds('inspections', organisation)).toEqual(new Set([inspectionId]));
   expect(recipientEmails.map((email) => server.mailer.getMessagesTo(email).length)).toEqual([1, 1]);
   expect(phone.getInspections().recentInspections).toMatchObject([

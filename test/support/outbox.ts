@@ -1,9 +1,10 @@
+import { EMAIL_RENDERERS } from '../../apps/server/src/emailRenderers';
 import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
 
 /** Sends every due delivery, in place of the worker. Returns the messages that a fake Mailer got. */
 export async function sendDueEmails({ context, mailer }) {
   const startIndex = mailer.messages?.length;
-  while (await sendDeliveryBatch(context));
+  while (await sendDeliveryBatch(context, EMAIL_RENDERERS));
   return mailer.messages?.slice(startIndex);
 }
 

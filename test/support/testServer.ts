@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp, type AppOptions } from '../../apps/server/src/app';
 import type { Clock } from '../../apps/server/src/clock';
-import { createContext, type AppContext } from '../../apps/server/src/context';
+import { type AppContext } from '../../apps/server/src/context';
 import type { Mailer } from '../../apps/server/src/features/email/mailer';
 import { startJobs } from '../../apps/server/src/jobs';
 import { createLogger } from '../../apps/server/src/logger';
@@ -37,13 +37,13 @@ export async function createTestServer<
   await once(listener, 'listening');
   const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
 
-  const context = createContext({
+  const context: AppContext = {
     db: database.db,
     clock,
     mailer,
     logger: options.logger ?? createLogger('error'),
     settings: { publicUrl: url, trustedProxies: [], ...options.settings },
-  });
+  };
   let app: Awaited<ReturnType<typeof createApp>>;
   let jobs: ReturnType<typeof startJobs> | undefined;
 

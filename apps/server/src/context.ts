@@ -1,4 +1,3 @@
-import { EventEmitter } from 'node:events';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -28,10 +27,4 @@ export interface AppContext {
   clock: Clock;
   logger: Logger;
   settings: Pick<Settings, 'publicUrl' | 'trustedProxies'>;
-  /** In-process signals. Emit `emailQueued` after the commit that wrote outbox rows. */
-  events: EventEmitter<{ emailQueued: [] }>;
-}
-
-export function createContext(dependencies: Omit<AppContext, 'events'>): AppContext {
-  return { ...dependencies, events: new EventEmitter() };
 }

@@ -1,5 +1,6 @@
 import { Cron } from 'croner';
 import type { AppContext } from './context';
+import { EMAIL_RENDERERS } from './emailRenderers';
 import { deleteExpiredSignInRecords } from './features/auth/sessions';
 import { startOutboxWorker } from './features/email/outboxWorker';
 import { createEscalationJob, ESCALATION_CRON_PATTERN } from './features/escalation/escalationJob';
@@ -37,7 +38,7 @@ function scheduleJob(
 /** Starts the background work. Any number of processes can run it on one database. */
 export function startJobs(context: AppContext): RunningJob {
   const jobs = [
-    startOutboxWorker(context),
+    startOutboxWorker(context, EMAIL_RENDERERS),
     scheduleJob(context, 'escalation', ESCALATION_CRON_PATTERN, createEscalationJob()),
     scheduleJob(context, 'clean-up', CLEAN_UP_CRON_PATTERN, deleteExpiredSignInRecords),
   ];

@@ -3,7 +3,7 @@ import { parentPort } from 'node:worker_threads';
 import { destination } from 'pino';
 import { createApp } from './app';
 import { createSystemClock } from './clock';
-import { createContext, type App } from './context';
+import { type App } from './context';
 import { openMigratedDatabase } from './db/migrate';
 import { runEntryPoint } from './entryPoint';
 import { createSmtpMailer } from './features/email/smtpMailer';
@@ -44,7 +44,7 @@ async function runServer(): Promise<void> {
   const logger = createLogger('info', logDestination);
   const db = await openMigratedDatabase(settings.databaseUrl, logger);
   const mailer = createSmtpMailer(settings);
-  const context = createContext({ db, mailer, logger, settings, clock: createSystemClock() });
+  const context = { db, mailer, logger, settings, clock: createSystemClock() };
   configureImageLibrary();
   // Node's own report would print a failed query's parameter values.
   process.on('uncaughtException', (error) => {

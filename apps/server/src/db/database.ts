@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from '../logger';
+import { addCommitEvents, type CommitEventSource } from './commitEvents';
 
 const DEFAULT_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -10,7 +11,7 @@ const SESSION_SETTINGS = `set time zone 'UTC'; set datestyle = 'ISO'; set jit = 
 
 const COLUMN_CASING = 'snake_case';
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Database = NodePgDatabase & CommitEventSource & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The pool or a transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
@@ -47,5 +48,5 @@ export function createDatabase(
       client.release();
     }
   };
-  return db;
+  return addCommitEvents(db);
 }

@@ -21,6 +21,15 @@ export const EMAIL_KIND_LABELS: Record<EmailKind, string> = {
   test: 'Test',
 };
 
+/** Why a queued message is not to be sent. */
+export const EMAIL_SKIP_REASONS = [
+  'recipient_removed',
+  'user_deactivated',
+  'address_changed',
+  'obsolete',
+] as const;
+export type EmailSkipReason = (typeof EMAIL_SKIP_REASONS)[number];
+
 export const emailDeliverySchema = z.object({
   id: z.string(),
   kind: z.enum(EMAIL_KINDS),

@@ -7,7 +7,7 @@ import { getOrganisation } from '../setup/setupQueries';
 import { createPasswordLink, LINK_LIFETIMES_MS, type PasswordLinkKind } from './passwordTokens';
 import { getUserRow, type UserRow } from './userQueries';
 
-function getWording(kind: PasswordLinkKind, user: UserRow, organisationName: string) {
+function getAccountEmailText(kind: PasswordLinkKind, user: UserRow, organisationName: string) {
   return kind === 'invitation'
     ? {
         subject: `You’re invited to join ${organisationName} on Tallywalk`,
@@ -29,17 +29,23 @@ async function renderAccountEmail(
   context: AppContext,
   { orgId, userId, recipientEmail }: EmailDeliveryRow,
   kind: PasswordLinkKind,
-) {
-  if (userId === null) return null;
+): ReturnType<EmailRenderer> {
+  if (userId === null) return 'obsolete';
   const user = await getUserRow(context.db, { orgId, id: userId });
-  const isAccepted = kind === 'invitation' && user.passwordHash !== null;
-  if (isAccepted || user.email !== recipientEmail || user.deactivatedAt !== null) return null;
+  if (user.deactivatedAt !== null) return 'user_deactivated';
+  if (user.email !== recipientEmail) return 'address_changed';
+  if (kind === 'invitation' && user.passwordHash !== null) return 'obsolete';
 
   const { publicUrl } = context.settings;
   const { name: organisationName } = await getOrganisation(context.db, orgId);
-  const { introduction, buttonLabel, ...wording } = getWording(kind, user, organisationName);
+  const { introduction, buttonLabel, ...emailText } = getAccountEmailText(
+    kind,
+    user,
+    organisationName,
+  );
   return renderEmail({
-    ...wording,
+    ...emailText,
+    to: user.email,
     organisationName,
     blocks: [
       { type: 'paragraph', text: introduction },

@@ -18,16 +18,12 @@ export async function enqueueAccountEmail(
   await queueEmails(db, clock, [{ orgId, kind, userId: id, recipientEmail: email }]);
 }
 
-export async function resendInvitation(
-  { db, clock, events }: AppContext,
-  key: UserKey,
-): Promise<void> {
+export async function resendInvitation({ db, clock }: AppContext, key: UserKey): Promise<void> {
   const user = await getUserRow(db, key);
   if (user.passwordHash !== null || user.deactivatedAt !== null) {
     throw new ApiError('conflict', `User ${key.id} already has a password or is deactivated`);
   }
   await enqueueAccountEmail(db, clock, user, 'invitation');
-  events.emit('emailQueued');
 }
 
 export function listInvitations({ db, clock }: AppContext, orgId: string): Promise<Invitation[]> {

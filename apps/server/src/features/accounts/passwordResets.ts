@@ -13,14 +13,14 @@ const RESET_EMAIL_LIMITS = [
 ];
 const MIN_REQUEST_DURATION_MS = 250;
 
-async function enqueueResetEmail({ db, clock, events }: AppContext, email: string): Promise<void> {
-  const isQueued = await db.transaction(async (transaction) => {
+async function enqueueResetEmail({ db, clock }: AppContext, email: string): Promise<void> {
+  await db.transaction(async (transaction) => {
     const [user] = await transaction
       .select()
       .from(users)
       .where(and(eq(users.email, email), isNull(users.deactivatedAt)))
       .for('no key update');
-    if (!user) return false;
+    if (!user) return;
 
     for (const { windowMs, maxCount } of RESET_EMAIL_LIMITS) {
       const emailCount = await transaction.$count(
@@ -32,12 +32,10 @@ async function enqueueResetEmail({ db, clock, events }: AppContext, email: strin
           gt(emailDeliveries.createdAt, getTimestamp(clock, -windowMs)),
         ),
       );
-      if (emailCount >= maxCount) return false;
+      if (emailCount >= maxCount) return;
     }
     await enqueueAccountEmail(transaction, clock, user, 'password_reset');
-    return true;
   });
-  if (isQueued) events.emit('emailQueued');
 }
 
 /** Has the same result and minimum duration for a known, an unknown and a limited address. */

@@ -43,11 +43,11 @@ async function assertOtherAdminExists(transaction: Transaction, row: UserRow): P
 
 /** Stores the row that `buildRow` returns, with the effects that follow from what changed. */
 async function writeUser(
-  { db, clock, events }: AppContext,
+  { db, clock }: AppContext,
   key: UserKey,
   buildRow: (stored: UserRow | undefined) => Promise<UserRow>,
 ): Promise<User> {
-  const { row, isInvited } = await runSetupTransaction(db, key.orgId, async (transaction) => {
+  const savedRow = await runSetupTransaction(db, key.orgId, async (transaction) => {
     const [stored] = await transaction
       .select()
       .from(users)
@@ -71,10 +71,9 @@ async function writeUser(
     const isInvited = hasNewAddressOrState && row.passwordHash === null && !row.deactivatedAt;
     if (isInvited) await enqueueAccountEmail(transaction, clock, row, 'invitation');
     await recordChanges(transaction, key.orgId, [{ entity: 'user', entityId: key.id }]);
-    return { row, isInvited };
+    return row;
   });
-  if (isInvited) events.emit('emailQueued');
-  return convertToUser(row);
+  return convertToUser(savedRow);
 }
 
 /** Keeps `storedHash` for an unchanged password, so that a repeated request signs nobody out. */

@@ -1,30 +1,16 @@
-import { cleanText, MINUTE_MS, truncateText, type EmailKind } from '@tallywalk/core';
+import { cleanText, MINUTE_MS, truncateText } from '@tallywalk/core';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { isDatabaseOutage } from '../../db/errors';
 import type { EmailDeliveryRow } from '../../db/schema';
 import { serialiseError } from '../../logger';
-import { renderInvitationEmail, renderPasswordResetEmail } from '../accounts/accountEmails';
-import { renderEscalationEmail } from '../escalation/escalationEmail';
-import { renderNotificationEmail } from '../work-orders/notificationEmail';
-import type { EmailRenderer } from './outbox';
-import { renderScoreEmail } from './scoreEmail';
-import { renderTestEmail } from './testEmail';
+import type { EmailRenderers } from './outbox';
 
 /** Counted from the first attempt. */
 const RETRY_DELAYS_MS = [5 * MINUTE_MS, 10 * MINUTE_MS, 15 * MINUTE_MS];
 const OUTAGE_RETRY_DELAY_MS = 2000;
 const MAX_ERROR_LENGTH = 500;
 const RENDER_ERROR_MESSAGE = 'The message could not be prepared. The server log has the cause.';
-
-const RENDERER_BY_KIND: Record<EmailKind, EmailRenderer> = {
-  score: renderScoreEmail,
-  work_order: renderNotificationEmail,
-  escalation: renderEscalationEmail,
-  invitation: renderInvitationEmail,
-  password_reset: renderPasswordResetEmail,
-  test: renderTestEmail,
-};
 
 function recordFailure(
   delivery: EmailDeliveryRow & { firstAttemptAt: string },
@@ -41,6 +27,7 @@ function recordFailure(
 /** Renders and sends one delivery. Returns its new state, or `null` if it is obsolete. Never rejects. */
 export async function attemptDelivery(
   context: AppContext,
+  renderers: EmailRenderers,
   delivery: EmailDeliveryRow,
 ): Promise<EmailDeliveryRow | null> {
   const { mailer, clock, logger, settings } = context;
@@ -51,13 +38,12 @@ export async function attemptDelivery(
   };
   let isRendered = false;
   try {
-    const content = await RENDERER_BY_KIND[delivery.kind](context, delivery);
-    if (!content) return null;
+    const content = await renderers[delivery.kind](context, delivery);
+    if (typeof content === 'string') return null;
     isRendered = true;
     attempt.subject = content.subject;
     await mailer.sendMessage({
       ...content,
-      to: delivery.recipientEmail,
       messageId: `<${delivery.id}@${new URL(settings.publicUrl).hostname}>`,
     });
     return { ...attempt, status: 'sent', sentAt: getTimestamp(clock), lastError: null };

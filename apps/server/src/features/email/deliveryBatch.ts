@@ -9,7 +9,7 @@ import { matchAnyId } from '../../db/conditions';
 import type { Transaction } from '../../db/database';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
 import { attemptDelivery } from './deliveryAttempt';
-import { getStatusChanges } from './outbox';
+import { getStatusChanges, type EmailRenderers } from './outbox';
 
 const BATCH_SIZE = 5;
 /** The highest `queueRank` of account e-mails and escalations. */
@@ -49,6 +49,7 @@ async function recordStatusChanges(transaction: Transaction, deliveries: EmailDe
  */
 export function sendDeliveryBatch(
   context: AppContext,
+  renderers: EmailRenderers,
   { isUrgentOnly, onClaim }: BatchOptions = {},
 ): Promise<number> {
   return context.db.transaction(async (transaction) => {
@@ -71,7 +72,7 @@ export function sendDeliveryBatch(
     await transaction.execute(sql`set local idle_in_transaction_session_timeout = '5min'`);
 
     const attempts = await Promise.all(
-      deliveries.map((delivery) => attemptDelivery(context, delivery)),
+      deliveries.map((delivery) => attemptDelivery(context, renderers, delivery)),
     );
     const obsoleteIds = deliveries.filter((_, index) => !attempts[index]).map(({ id }) => id);
     if (obsoleteIds.length > 0) {

@@ -8,6 +8,7 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
+import { emitAfterCommit } from '../../db/commitEvents';
 import { matchRecords } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
@@ -70,7 +71,7 @@ export async function listDeliveries(
  * A score e-mail to an address that has since been taken off the site is deleted instead.
  */
 export async function retryFailedDeliveries(
-  { db, clock, events }: AppContext,
+  { db, clock }: AppContext,
   orgId: string,
   id?: string,
 ): Promise<number> {
@@ -79,7 +80,7 @@ export async function retryFailedDeliveries(
     matchFailed(orgId),
     id === undefined ? undefined : eq(emailDeliveries.id, id),
   );
-  const queuedCount = await db.transaction(async (transaction) => {
+  return db.transaction(async (transaction) => {
     const deletedRows = await transaction
       .delete(emailDeliveries)
       .where(and(condition, REMOVED_RECIPIENT_CONDITION))
@@ -100,8 +101,7 @@ export async function retryFailedDeliveries(
       .where(condition)
       .returning({ kind, inspectionId, workOrderId });
     await recordChanges(transaction, orgId, [...deletedRows, ...rows].flatMap(getStatusChanges));
+    emitAfterCommit(transaction, 'emailQueued');
     return rows.length;
   });
-  events.emit('emailQueued');
-  return queuedCount;
 }

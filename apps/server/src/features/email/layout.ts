@@ -18,6 +18,8 @@ export type EmailBlock =
   | { type: 'list'; title: string; items: { label: string; value: string; text: string }[] };
 
 export interface EmailDocument {
+  /** The recipient's current address. */
+  to: string;
   subject: string;
   organisationName: string;
   heading: string;
@@ -134,7 +136,7 @@ function renderBlockText(block: EmailBlock): string {
 
 /** Renders the text part and the HTML part from one description. The HTML loads nothing. */
 export function renderEmail(document: EmailDocument): EmailContent {
-  const { organisationName, heading, footer } = document;
+  const { to, organisationName, heading, footer } = document;
   const subject = document.subject.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   const blocks = compact(document.blocks);
   const signature = `Sent by Tallywalk for ${organisationName}`;
@@ -175,5 +177,5 @@ export function renderEmail(document: EmailDocument): EmailContent {
       </body>
     </html> `;
   const text = [heading, ...blocks.map(renderBlockText), `${footer}\n${signature}\n`].join('\n\n');
-  return { subject, text, html: markup };
+  return { to, subject, text, html: markup };
 }

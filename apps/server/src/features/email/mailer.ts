@@ -1,12 +1,12 @@
 export interface EmailContent {
+  /** One address, so that a refusal affects one recipient only. */
+  to: string;
   subject: string;
   text: string;
   html: string;
 }
 
 export interface EmailMessage extends EmailContent {
-  /** One address, so that a refusal affects one recipient only. */
-  to: string;
   /** The `Message-ID` header, which is the same for every attempt of a delivery. */
   messageId: string;
 }

@@ -1,7 +1,9 @@
+import type { EmailKind, EmailSkipReason } from '@tallywalk/core';
 import chunk from 'lodash/chunk.js';
 import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Change } from '../../db/changeLog';
+import { emitAfterCommit } from '../../db/commitEvents';
 import type { Queryable } from '../../db/database';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
 import type { EmailContent } from './mailer';
@@ -12,15 +14,17 @@ const INSERT_ROW_COUNT = 1000;
 export type QueuedEmail = Omit<typeof emailDeliveries.$inferInsert, 'createdAt' | 'nextAttemptAt'>;
 
 /**
- * Builds a delivery's message just before each attempt, outside any transaction. `null` means that
- * the delivery is obsolete: it is deleted, and nothing is sent.
+ * Runs just before each attempt, outside any transaction. It checks that the recipient may still
+ * get the message, and builds it for their current address, or returns why nothing is to be sent.
  */
 export type EmailRenderer = (
   context: AppContext,
   delivery: EmailDeliveryRow,
-) => Promise<EmailContent | null>;
+) => Promise<EmailContent | EmailSkipReason>;
 
-/** Call it in the transaction that causes the e-mails, and emit `emailQueued` after the commit. */
+export type EmailRenderers = Record<EmailKind, EmailRenderer>;
+
+/** Call it in the transaction that causes the e-mails. Its commit wakes the outbox worker. */
 export async function queueEmails(
   db: Queryable,
   clock: Clock,
@@ -31,6 +35,7 @@ export async function queueEmails(
     await db
       .insert(emailDeliveries)
       .values(emailChunk.map((email) => ({ ...email, createdAt: now, nextAttemptAt: now })));
+    emitAfterCommit(db, 'emailQueued');
   }
 }
 

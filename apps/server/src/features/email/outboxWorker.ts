@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import type { AppContext } from '../../context';
 import { sendDeliveryBatch } from './deliveryBatch';
+import type { EmailRenderers } from './outbox';
 
 /** Finds due retries, and rows that another process has queued. */
 const POLL_INTERVAL_MS = 1000;
@@ -13,8 +14,11 @@ const MAX_PAUSED_POLL_COUNT = 900;
  * While all are busy, each poll may start one more for urgent e-mails only.
  * `stop` resolves once the batches in progress are stored.
  */
-export function startOutboxWorker(context: AppContext): { stop(): Promise<void> } {
-  const { db, events, logger } = context;
+export function startOutboxWorker(
+  context: AppContext,
+  renderers: EmailRenderers,
+): { stop(): Promise<void> } {
+  const { db, logger } = context;
   // A batch holds one connection during SMTP, while its renderers and the routes need others.
   const maxBatchCount = clamp(
     Math.floor(db.$client.options.max / 3),
@@ -31,7 +35,7 @@ export function startOutboxWorker(context: AppContext): { stop(): Promise<void> 
   async function runBatch(isUrgentOnly: boolean): Promise<void> {
     let hasClaimed = false;
     try {
-      await sendDeliveryBatch(context, {
+      await sendDeliveryBatch(context, renderers, {
         isUrgentOnly,
         onClaim(isFullBatch) {
           hasClaimed = true;
@@ -67,14 +71,14 @@ export function startOutboxWorker(context: AppContext): { stop(): Promise<void> 
       urgentBatch = undefined;
     });
   }, POLL_INTERVAL_MS);
-  events.on('emailQueued', requestBatch);
+  db.commitEvents.on('emailQueued', requestBatch);
   requestBatch();
 
   return {
     async stop() {
       isStopped = true;
       clearInterval(pollTimer);
-      events.off('emailQueued', requestBatch);
+      db.commitEvents.off('emailQueued', requestBatch);
       await Promise.all(runningBatches);
       await urgentBatch;
     },

@@ -14,7 +14,7 @@ const config = { access: 'manageSetup' } as const;
 const tags = ['E-mail log'];
 
 export function registerEmailRoutes(app: App, context: AppContext): void {
-  const { db, clock, events } = context;
+  const { db, clock } = context;
 
   app.get(
     '/admin/emails',
@@ -74,7 +74,6 @@ export function registerEmailRoutes(app: App, context: AppContext): void {
     async ({ user: { orgId, id: userId, email } }) => {
       const id = randomUUID();
       await queueEmails(db, clock, [{ id, orgId, kind: 'test', userId, recipientEmail: email }]);
-      events.emit('emailQueued');
       return getDelivery(db, orgId, id);
     },
   );

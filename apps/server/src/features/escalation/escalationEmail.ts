@@ -24,13 +24,18 @@ function describeReason(reason: EscalationReason, level: number, siteName: strin
   }[reason];
 }
 
+/** A delayed message can be rendered when the order is no longer overdue. */
+function describeLaterChange(order: WorkOrderView['order'], nowMs: number): string | null {
+  if (isOverdue(order, nowMs)) return null;
+  return isActiveStatus(order.status) ? 'given a new due time' : order.status;
+}
+
 function buildBanner(view: WorkOrderView, level: number, nowMs: number): EmailBlock {
   const { order, recipient } = view;
   const title = `Escalated to level ${level}`;
-  // A retried message can be rendered when the order is no longer overdue.
-  if (!isOverdue(order, nowMs)) {
-    const outcome = isActiveStatus(order.status) ? 'given a new due time' : order.status;
-    const text = `This work order was overdue, and has since been ${outcome}.`;
+  const laterChange = describeLaterChange(order, nowMs);
+  if (laterChange) {
+    const text = `This work order was overdue, and has since been ${laterChange}.`;
     return { type: 'banner', tone: 'primary', title, text };
   }
   const lateness = formatDuration(nowMs - Date.parse(order.dueAt));
@@ -43,16 +48,20 @@ function buildBanner(view: WorkOrderView, level: number, nowMs: number): EmailBl
 
 export const renderEscalationEmail: EmailRenderer = async (context, delivery) => {
   const view = await loadWorkOrderView(context, delivery);
-  if (!view || !delivery.escalation) return null;
+  if (!view) return 'user_deactivated';
+  if (!delivery.escalation) return 'obsolete';
   const { order, recipient } = view;
   const { level, reason } = delivery.escalation;
   const latestNote = order.events.findLast((event) => event.type === 'note' && event.byUserId);
+  const nowMs = context.clock.getTimeMs();
+  const laterChange = describeLaterChange(order, nowMs);
   return renderEmail({
-    subject: `Escalated to level ${level}: ${order.title}`,
+    to: recipient.email,
+    subject: `Escalated to level ${level}${laterChange ? ` (since ${laterChange})` : ''}: ${order.title}`,
     organisationName: view.organisation.name,
     heading: order.title,
     blocks: [
-      buildBanner(view, level, context.clock.getTimeMs()),
+      buildBanner(view, level, nowMs),
       buildActionBlock(view),
       ...buildDetailBlocks(view),
       // A level can name a user whose role may not read the order's history.

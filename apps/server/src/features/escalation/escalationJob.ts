@@ -26,7 +26,7 @@ const BATCH_SIZE = 200;
 /** Covers the spread between the servers' starts of the same scheduled run. */
 const SAME_RUN_WINDOW_MS = MINUTE_MS;
 
-type JobContext = Pick<AppContext, 'db' | 'clock'> & Partial<Pick<AppContext, 'events'>>;
+type JobContext = Pick<AppContext, 'db' | 'clock'>;
 type Candidate = Pick<WorkOrder, 'id' | 'escalationLevel'>;
 type LockedOrder = Pick<WorkOrder, 'id' | 'orgId' | 'assigneeId' | 'createdById' | 'events'>;
 
@@ -155,7 +155,6 @@ export async function runEscalations(
   for (const [orgId, orgCandidates] of Object.entries(groupBy(candidates, 'orgId'))) {
     for (const batch of chunk(orgCandidates, BATCH_SIZE)) {
       escalatedCount += await escalateBatch(context, orgId, batch, escalationCutoff);
-      context.events?.emit('emailQueued');
     }
   }
   return escalatedCount;

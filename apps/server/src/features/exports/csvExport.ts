@@ -10,7 +10,7 @@ import Papa from 'papaparse';
 import type { Database } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
-import { matchInspections, type ReportScope } from '../reports/inspectionFilters';
+import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { formatCells } from './csvCells';
 import { getCells, INSPECTION_COLUMNS, ITEM_COLUMNS, type ExportRow } from './csvColumns';
 import { createExportLookup } from './exportLookups';

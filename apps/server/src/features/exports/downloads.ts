@@ -3,7 +3,7 @@ import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import deburr from 'lodash/deburr.js';
 import { z } from 'zod';
-import type { InspectionView } from '../reports/inspectionView';
+import type { InspectionView } from '../inspections/inspectionView';
 import type { PdfRenderer } from './pdfRenderer';
 
 declare module 'fastify' {

@@ -6,8 +6,12 @@ import type {
   TDocumentDefinitions,
   TFontDictionary,
 } from 'pdfmake/interfaces';
-import { createLogoSvg, createScoreRingSvg } from '../reports/artwork';
-import type { DocumentChip, DocumentItem, InspectionDocument } from '../reports/inspectionDocument';
+import { createLogoSvg, createScoreRingSvg } from '../inspections/documentSvg';
+import type {
+  DocumentChip,
+  DocumentItem,
+  InspectionDocument,
+} from '../inspections/inspectionDocument';
 import { createTextShaper, MAIN_FONT, PLACEHOLDER, type PdfFonts, type TextRun } from './pdfFonts';
 
 // Lengths are in points. Text columns have fixed widths, because only those break a long word.

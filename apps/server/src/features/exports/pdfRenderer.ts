@@ -6,8 +6,8 @@ import sharp from 'sharp';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
 import { loadPhotoImage } from '../photos/photoQueries';
-import { createInspectionDocument } from '../reports/inspectionDocument';
-import type { InspectionView } from '../reports/inspectionView';
+import { createInspectionDocument } from '../inspections/inspectionDocument';
+import type { InspectionView } from '../inspections/inspectionView';
 import { loadPdfFonts, type PdfFonts } from './pdfFonts';
 import { createPdfTask, type PdfTask } from './pdfLayout';
 

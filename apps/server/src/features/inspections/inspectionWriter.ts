@@ -10,6 +10,7 @@ import memoize from 'lodash/memoize.js';
 import pLimit from 'p-limit';
 import { clampTimestamp, getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
+import { emitAfterCommit } from '../../db/commitEvents';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { assertPhotosAttachable } from '../photos/photoAccess';
 import { prepareInsertStatement } from './insertStatement';
@@ -29,11 +30,7 @@ function assertIsResend(stored: Inspection, user: AuthenticatedUser, body: Inspe
 }
 
 /** Returns a function that scores and stores an inspection once, however often it is sent. */
-export function createInspectionWriter({
-  db,
-  clock,
-  events,
-}: Pick<AppContext, 'db' | 'clock' | 'events'>) {
+export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'clock'>) {
   const runWithTemplateVersion = createTemplateVersionCache(db);
   const insertInspection = prepareInsertStatement(db);
   const getWriteLimiter = memoize((_orgId: string) =>
@@ -79,7 +76,7 @@ export function createInspectionWriter({
     const recipients = outcome.recipientEmails
       .sort()
       .map((email) => ({ email, status: 'pending' as const }));
-    if (recipients.length > 0) events.emit('emailQueued');
+    if (recipients.length > 0) emitAfterCommit(db, 'emailQueued');
     return toInspection({ recipients, ...row, ...template });
   }
 

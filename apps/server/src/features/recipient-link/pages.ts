@@ -1,7 +1,11 @@
 import { createHash } from 'node:crypto';
 import { PALETTE, RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
-import { createLogoSvg, createScoreRingSvg } from '../reports/artwork';
-import type { DocumentChip, DocumentItem, InspectionDocument } from '../reports/inspectionDocument';
+import { createLogoSvg, createScoreRingSvg } from '../inspections/documentSvg';
+import type {
+  DocumentChip,
+  DocumentItem,
+  InspectionDocument,
+} from '../inspections/inspectionDocument';
 import { html, type Html } from '../../html';
 import { createPageStyles } from './pageStyles';
 

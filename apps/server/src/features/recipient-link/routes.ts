@@ -6,8 +6,8 @@ import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { createFileResponseSchema, sendInspectionPdf } from '../exports/downloads';
 import { loadPhotoImage } from '../photos/photoQueries';
-import { createInspectionDocument } from '../reports/inspectionDocument';
-import { loadInspectionView } from '../reports/inspectionView';
+import { createInspectionDocument } from '../inspections/inspectionDocument';
+import { loadInspectionView } from '../inspections/inspectionView';
 import { findLinkTarget, hasInspectionPhoto } from './linkQueries';
 import {
   createInspectionPage,

@@ -1,7 +1,7 @@
 import type { FailingItem, ReportQuery } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { matchInspections, type ReportScope } from './inspectionFilters';
+import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 
 /** An item has the label of the latest template version that the matching inspections used. */
 export async function loadFailingItems(

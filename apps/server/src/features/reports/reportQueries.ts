@@ -16,7 +16,7 @@ import {
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../../db/database';
 import { inspections, sites } from '../../db/schema';
-import { matchInspections, type ReportScope } from './inspectionFilters';
+import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 
 const TOTALS = sql`
   count(*)::int as "inspectionCount",

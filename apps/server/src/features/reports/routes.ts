@@ -10,8 +10,8 @@ import {
 } from '@tallywalk/core';
 import type { App, AppContext } from '../../context';
 import { loadFailingItems } from './failingItemQueries';
-import { loadReportScope } from './inspectionFilters';
-import { listInspections } from './inspectionList';
+import { loadReportScope } from '../inspections/inspectionFilters';
+import { listInspections } from '../inspections/inspectionList';
 import { loadLastInspectedTimes, loadReport } from './reportQueries';
 
 const DEFAULT_FAILING_ITEM_COUNT = 10;

@@ -102,7 +102,8 @@ function describeRelation(
 
 export const renderNotificationEmail: EmailRenderer = async (context, delivery) => {
   const view = await loadWorkOrderView(context, delivery);
-  if (!view || !delivery.notification) return null;
+  if (!view) return 'user_deactivated';
+  if (!delivery.notification) return 'obsolete';
   const { order } = view;
   const { authorId, reasons, eventIds } = delivery.notification;
   const addedEvents = order.events.filter((event) => eventIds.includes(event.id));
@@ -110,7 +111,7 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
     describeReason(reason, view, view.getUserName(authorId), addedEvents),
   );
   const [mainBanner] = banners;
-  if (!mainBanner) return null;
+  if (!mainBanner) return 'obsolete';
 
   const [laterChange] = reasons.map((reason) => describeLaterChange(reason, view));
   const lines = [
@@ -119,6 +120,7 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
   ];
   const title = mainBanner.title + (laterChange ? ` (since ${laterChange})` : '');
   return renderEmail({
+    to: view.recipient.email,
     subject: `${title}: ${order.title}`,
     organisationName: view.organisation.name,
     heading: order.title,

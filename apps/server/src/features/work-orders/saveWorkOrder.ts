@@ -79,12 +79,11 @@ async function buildNotificationEmails(
 
 /** Merges one write and queues its e-mails, in one transaction. Returns the stored order. */
 export async function saveWorkOrder(
-  { db, clock, events }: Pick<AppContext, 'db' | 'clock' | 'events'>,
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   write: WorkOrderWrite & { sender: AuthenticatedUser },
 ): Promise<WorkOrder> {
   const { workOrderId, sender } = write;
-  let queuedEmails: QueuedEmail[] = [];
-  const savedOrder = await db.transaction(async (transaction) => {
+  return db.transaction(async (transaction) => {
     const stored = await lockWorkOrder(transaction, sender.orgId, workOrderId);
     const result = mergeWorkOrder(stored, write, clock.getTimeMs());
     const { workOrder } = result;
@@ -99,11 +98,9 @@ export async function saveWorkOrder(
           .set(workOrder)
           .where(matchRecords(workOrders, sender.orgId, [workOrderId]))
       : transaction.insert(workOrders).values(workOrder));
-    queuedEmails = await buildNotificationEmails(transaction, stored, result, sender.id);
+    const queuedEmails = await buildNotificationEmails(transaction, stored, result, sender.id);
     await queueEmails(transaction, clock, queuedEmails);
     await recordChanges(transaction, sender.orgId, [change]);
     return workOrder;
   });
-  if (queuedEmails.length > 0) events.emit('emailQueued');
-  return savedOrder;
 }

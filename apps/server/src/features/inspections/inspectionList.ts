@@ -3,7 +3,7 @@ import { and, desc, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
-import { summaryColumns, toInspectionSummary } from '../inspections/inspectionQueries';
+import { summaryColumns, toInspectionSummary } from './inspectionQueries';
 import { matchInspections, type ReportScope } from './inspectionFilters';
 
 const ITEM_COUNT = sql<number>`(

@@ -1,11 +1,17 @@
 import { formatFullTime } from '@tallywalk/core';
 import { getOrganisation } from '../setup/setupQueries';
-import { renderEmail } from './layout';
-import type { EmailRenderer } from './outbox';
+import { renderEmail } from '../email/layout';
+import type { EmailRenderer } from '../email/outbox';
+import { getUserRow } from './userQueries';
 
 export const renderTestEmail: EmailRenderer = async ({ db, settings }, delivery) => {
+  if (delivery.userId === null) return 'obsolete';
+  const user = await getUserRow(db, { orgId: delivery.orgId, id: delivery.userId });
+  if (user.deactivatedAt !== null) return 'user_deactivated';
+
   const organisation = await getOrganisation(db, delivery.orgId);
   return renderEmail({
+    to: user.email,
     subject: 'Test e-mail from Tallywalk',
     organisationName: organisation.name,
     heading: 'E-mail is working',

@@ -10,7 +10,7 @@ import {
   templateVersions,
   users,
 } from '../../db/schema';
-import { TEMPLATE_VERSION_JOIN } from '../inspections/inspectionQueries';
+import { TEMPLATE_VERSION_JOIN } from './inspectionQueries';
 
 /** An inspection with its names, as the score e-mail, the recipient's page and the PDF show it. */
 export interface InspectionView {

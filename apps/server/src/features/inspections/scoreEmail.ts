@@ -9,9 +9,9 @@ import {
   type ItemOutcome,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
-import { loadInspectionView } from '../reports/inspectionView';
-import { renderEmail, type EmailBlock } from './layout';
-import type { EmailRenderer } from './outbox';
+import { loadInspectionView } from './inspectionView';
+import { renderEmail, type EmailBlock } from '../email/layout';
+import type { EmailRenderer } from '../email/outbox';
 
 function buildFailingItemsBlock(outcomes: readonly ItemOutcome[]): EmailBlock {
   const items = outcomes
@@ -30,7 +30,7 @@ function buildFailingItemsBlock(outcomes: readonly ItemOutcome[]): EmailBlock {
 export const renderScoreEmail: EmailRenderer = async ({ db, settings }, delivery) => {
   const { orgId, inspectionId, linkToken } = delivery;
   const view = inspectionId && (await loadInspectionView(db, orgId, inspectionId));
-  if (!view) return null;
+  if (!view) return 'obsolete';
 
   const { outcomes, answeredCount } = view;
   const scoreText = `${formatBand(view.passed)} ${formatScore(view.scorePercent)}`;
@@ -38,6 +38,7 @@ export const renderScoreEmail: EmailRenderer = async ({ db, settings }, delivery
   const progressText =
     answeredCount < outcomes.length ? `\n${formatProgress(answeredCount, outcomes.length)}.` : '';
   return renderEmail({
+    to: delivery.recipientEmail,
     subject: `${scoreText}: ${locationName}`,
     organisationName: view.organisationName,
     heading: view.areaCode ? `${view.areaName} (${view.areaCode}), ${view.siteName}` : locationName,
