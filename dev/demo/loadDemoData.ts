@@ -37,7 +37,7 @@ export async function loadDemoData(databaseUrl: string, timeZone: string): Promi
   const logger = createLogger('warn');
   // The pool has one connection that never expires, so every query and nested transaction runs
   // between this BEGIN and COMMIT. Closing it earlier rolls everything back.
-  const db = createDatabase(databaseUrl, logger, 1);
+  const db = createDatabase(databaseUrl, logger, { poolSize: 1, statementTimeoutMs: 0 });
   db.$client.options.idleTimeoutMillis = 0;
   db.transaction = (operation) => operation(db as unknown as Transaction);
   try {

@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
-import { migrateDatabase } from '../../apps/server/src/db/migrate';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { runStatement } from '../../dev/postgres';
 import { createWriteContext, signIn } from '../support/factories';
@@ -20,7 +19,7 @@ async function restoreFixture(version) {
   const database = await createTestDatabase({ migrate: false });
   onTestFinished(database.drop);
   await runStatement(database.url, await readFixture('sql'));
-  await migrateDatabase(database.db);
+  await database.applyMigrations();
   const server = await createTestServer({ database, clock: createTestClock(dumpedAt) });
   onTestFinished(server.close);
   return { server, replies };

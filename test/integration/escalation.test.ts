@@ -1,10 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import {
-  createEscalationJob,
-  runEscalations,
-} from '../../apps/server/src/features/escalation/escalationJob';
+import { runWithJobLock } from '../../apps/server/src/db/jobLock';
+import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { startJobs } from '../../apps/server/src/jobs';
 import { waitForBlockedQueries } from '../support/databaseFaults';
 import { createFeedReader } from '../support/feedReader';
@@ -164,12 +162,15 @@ it('raises one level when two runs overlap', async () => {
 });
 
 it('raises one level when two servers start the same scheduled run one after the other', async () => {
-  const jobs = [createEscalationJob(), createEscalationJob()];
-  for (const runJob of jobs) await runJob(server.context);
   const order = await scenario.createOverdueOrder(500);
   for (const expectedLevel of [1, 2]) {
     server.clock.advanceTime(5 * MINUTE_MS);
-    for (const runJob of jobs) await runJob(server.context);
+    const scheduledAt = new Date(server.clock.getTimeMs()).toISOString();
+    for (let serverIndex = 0; serverIndex < 2; serverIndex++) {
+      await runWithJobLock(server.db, { jobName: 'escalation', scheduledAt }, () =>
+        runEscalations(server.context),
+      );
+    }
     expect(await getLevel(order)).toBe(expectedLevel);
   }
 });

@@ -7,9 +7,12 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { bundleServer } from '../../apps/server/bundle';
 import { MIGRATIONS_DIRECTORY } from '../../apps/server/src/paths';
+import manifest from '../../package.json' with { type: 'json' };
 import { createHttpClient } from './httpClient';
 import { startSmtpListener } from './smtpListener';
 import { waitUntil } from './waitUntil';
+
+const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 type Environment = Record<string, string | undefined>;
 
@@ -78,7 +81,7 @@ export async function createServerBuild() {
 
     startServer(environment: Environment) {
       const logPath = path.join(directory, `server-${serverStarts.length}.log`);
-      const args = [path.join(directory, 'dist/main.js')];
+      const args = [...NODE_FLAGS, path.join(directory, 'dist/main.js')];
       const serverStart = startListeningProcess(args, getEnvironment(environment), logPath);
       serverStarts.push(serverStart);
       return serverStart;

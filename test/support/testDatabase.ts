@@ -1,15 +1,20 @@
 import { randomBytes } from 'node:crypto';
-import { createDatabase } from '../../apps/server/src/db/database';
+import { createDatabase, type DatabaseOptions } from '../../apps/server/src/db/database';
 import { migrateDatabase } from '../../apps/server/src/db/migrate';
 import { createLogger } from '../../apps/server/src/logger';
 import { createEmptyDatabase, dropDatabase, findMaintenanceUrl } from '../../dev/postgres';
 
 /** Creates a database with a random name, and a pool on it. `drop` removes both. */
-export async function createTestDatabase({ poolSize = 6, migrate = true } = {}) {
+export async function createTestDatabase({
+  migrate = true,
+  ...options
+}: DatabaseOptions & { migrate?: boolean } = {}) {
   const maintenanceUrl = await findMaintenanceUrl();
   const name = `tallywalk_test_${randomBytes(8).toString('hex')}`;
   const url = await createEmptyDatabase(maintenanceUrl, name);
-  const db = createDatabase(url, createLogger('error'), poolSize);
+  const logger = createLogger('error');
+  const db = createDatabase(url, logger, { poolSize: 6, ...options });
+  const applyMigrations = () => migrateDatabase(url, logger);
 
   async function drop() {
     await db.$client.end();
@@ -17,12 +22,12 @@ export async function createTestDatabase({ poolSize = 6, migrate = true } = {}) 
   }
 
   try {
-    if (migrate) await migrateDatabase(db);
+    if (migrate) await applyMigrations();
   } catch (error) {
     await drop();
     throw error;
   }
-  return { name, url, maintenanceUrl, db, drop };
+  return { name, url, maintenanceUrl, db, applyMigrations, drop };
 }
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;

@@ -1,10 +1,13 @@
+import { MINUTE_MS } from '@tallywalk/core';
 import { Cron } from 'croner';
 import type { AppContext } from './context';
+import { runWithJobLock } from './db/jobLock';
 import { EMAIL_RENDERERS } from './emailRenderers';
 import { deleteExpiredSignInRecords } from './features/auth/sessions';
 import { startOutboxWorker } from './features/email/outboxWorker';
-import { createEscalationJob, ESCALATION_CRON_PATTERN } from './features/escalation/escalationJob';
+import { runEscalationJob } from './features/escalation/escalationJob';
 
+const ESCALATION_CRON_PATTERN = '*/5 * * * *';
 const CLEAN_UP_CRON_PATTERN = '0 * * * *';
 
 export interface RunningJob {
@@ -12,7 +15,7 @@ export interface RunningJob {
   stop(): Promise<void>;
 }
 
-/** Runs `runJob` now and then on `cronPattern`, one run at a time. A failed run is logged. */
+/** Runs `runJob` now and then on `cronPattern`, in one process at a time. A failed run is logged. */
 function scheduleJob(
   context: AppContext,
   jobName: string,
@@ -20,13 +23,17 @@ function scheduleJob(
   runJob: (context: AppContext) => Promise<unknown>,
 ): RunningJob {
   let currentRun: Promise<unknown> | null = null;
-  const startRun = () => {
-    currentRun ??= runJob(context)
+  const startRun = (scheduledAtMs: number) => {
+    const jobRun = { jobName, scheduledAt: new Date(scheduledAtMs).toISOString() };
+    currentRun ??= runWithJobLock(context.db, jobRun, () => runJob(context))
       .catch((error) => context.logger.error({ err: error, jobName }, 'job failed'))
       .finally(() => (currentRun = null));
   };
-  const schedule = new Cron(cronPattern, { timezone: 'UTC' }, startRun);
-  startRun();
+  const schedule = new Cron(cronPattern, { timezone: 'UTC' }, () =>
+    // Rounding gives every process the same time for the same run.
+    startRun(Math.round(context.clock.getTimeMs() / MINUTE_MS) * MINUTE_MS),
+  );
+  startRun(context.clock.getTimeMs());
   return {
     async stop() {
       schedule.stop();
@@ -39,7 +46,7 @@ function scheduleJob(
 export function startJobs(context: AppContext): RunningJob {
   const jobs = [
     startOutboxWorker(context, EMAIL_RENDERERS),
-    scheduleJob(context, 'escalation', ESCALATION_CRON_PATTERN, createEscalationJob()),
+    scheduleJob(context, 'escalation', ESCALATION_CRON_PATTERN, runEscalationJob),
     scheduleJob(context, 'clean-up', CLEAN_UP_CRON_PATTERN, deleteExpiredSignInRecords),
   ];
   return {

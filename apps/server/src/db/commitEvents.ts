@@ -6,7 +6,7 @@ type Queryable = PgDatabase<NodePgQueryResultHKT>;
 type CommitEventName = 'emailQueued';
 
 export interface CommitEventSource {
-  /** In-process signals. Unlike LISTEN, they also work behind a transaction pooler. */
+  /** Signals within this process. */
   commitEvents: EventEmitter<Record<CommitEventName, []>>;
 }
 

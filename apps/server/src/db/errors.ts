@@ -2,10 +2,10 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
-// SQLSTATEs for connection failures, exhausted resources, shutdown and a database that is closed to
-// connections, then Node's socket error codes.
+// SQLSTATEs for connection failures, a read-only database, the timeouts, exhausted resources,
+// shutdown, I/O errors and a database that is closed to connections, then Node's socket error codes.
 const OUTAGE_CODE =
-  /^(08...|53...|57P..|55000|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+  /^(08...|25006|25P03|5[378]...|55000|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // pg gives these errors no code.
 const OUTAGE_MESSAGE = /^Connection terminated|is not queryable$|^timeout exceeded when trying/;
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   getEscalationReasons,
   getNextEscalation,
-  MINUTE_MS,
   type NextEscalation,
   type User,
   type WorkOrder,
@@ -23,8 +22,6 @@ import { ACTIVE_CONDITION } from '../work-orders/workOrderQueries';
 
 /** Bounds how long a transaction holds order rows and the organisation's change counter. */
 const BATCH_SIZE = 200;
-/** Covers the spread between the servers' starts of the same scheduled run. */
-const SAME_RUN_WINDOW_MS = MINUTE_MS;
 
 type JobContext = Pick<AppContext, 'db' | 'clock'>;
 type Candidate = Pick<WorkOrder, 'id' | 'escalationLevel'>;
@@ -102,11 +99,8 @@ function escalateBatch(
   { db, clock }: JobContext,
   orgId: string,
   candidates: Candidate[],
-  escalationCutoff: string | undefined,
 ): Promise<number> {
   const foundLevelById = new Map(candidates.map((order) => [order.id, order.escalationLevel]));
-  const isRecentEscalation = ({ escalation, at }: WorkOrderEvent) =>
-    escalation && escalationCutoff !== undefined && at > escalationCutoff;
 
   return db.transaction(async (transaction) => {
     const users = await listUsers(transaction, orgId);
@@ -115,9 +109,7 @@ function escalateBatch(
     const escalations = rows.flatMap(({ order, levels }) => {
       const next = getNextEscalation(order, { levels });
       if (!next || next.thresholdMs >= Date.parse(now)) return [];
-      const isRaisedByAnotherRun =
-        order.escalationLevel !== foundLevelById.get(order.id) ||
-        order.events.some(isRecentEscalation);
+      const isRaisedByAnotherRun = order.escalationLevel !== foundLevelById.get(order.id);
       return isRaisedByAnotherRun ? [] : buildEscalation(order, next, users, now);
     });
 
@@ -142,38 +134,19 @@ function escalateBatch(
   });
 }
 
-/**
- * Raises each order that is past its next level by one level, and returns their count. An order
- * with an `escalated` event later than `escalationCutoff` is skipped.
- */
-export async function runEscalations(
-  context: JobContext,
-  escalationCutoff?: string,
-): Promise<number> {
+/** Raises each order that is past its next level by one level, and returns their count. */
+export async function runEscalations(context: JobContext): Promise<number> {
   const candidates = await findCandidates(context.db, getTimestamp(context.clock));
   let escalatedCount = 0;
   for (const [orgId, orgCandidates] of Object.entries(groupBy(candidates, 'orgId'))) {
     for (const batch of chunk(orgCandidates, BATCH_SIZE)) {
-      escalatedCount += await escalateBatch(context, orgId, batch, escalationCutoff);
+      escalatedCount += await escalateBatch(context, orgId, batch);
     }
   }
   return escalatedCount;
 }
 
-export const ESCALATION_CRON_PATTERN = '*/5 * * * *';
-
-/**
- * Returns the job for one process: its first call is the run at start-up. Every server starts the
- * later runs at about the same time, and together they raise an order by one level only.
- */
-export function createEscalationJob(): (context: AppContext) => Promise<void> {
-  let isStartUpRun = true;
-  return async function runEscalationJob(context) {
-    const escalationCutoff = isStartUpRun
-      ? undefined
-      : getTimestamp(context.clock, -SAME_RUN_WINDOW_MS);
-    isStartUpRun = false;
-    const escalatedCount = await runEscalations(context, escalationCutoff);
-    if (escalatedCount > 0) context.logger.info({ escalatedCount }, 'work orders escalated');
-  };
+export async function runEscalationJob(context: AppContext): Promise<void> {
+  const escalatedCount = await runEscalations(context);
+  if (escalatedCount > 0) context.logger.info({ escalatedCount }, 'work orders escalated');
 }
