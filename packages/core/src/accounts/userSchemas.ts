@@ -13,6 +13,8 @@ export const userBodySchema = z.object({
   role: z.enum(ROLES),
   active: z.boolean(),
   password: createOptionalSchema(passwordSchema, null),
+  /** With a new `email`, keeps a password that was chosen through a link to the former address. */
+  keepsPassword: z.boolean().nullish(),
 });
 export type UserBody = z.infer<typeof userBodySchema>;
 

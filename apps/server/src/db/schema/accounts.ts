@@ -21,6 +21,10 @@ export const users = pgTable(
     role: text({ enum: ROLES }).notNull(),
     /** `null` until an invited user sets a password. */
     passwordHash: text(),
+    /** Whether the password was chosen through a link, and so by whoever reads the address. */
+    isPasswordFromLink: boolean().notNull().default(false),
+    /** When a change of role last took the `runInspections` permission away. */
+    inspectorRoleEndedAt: isoTimestamp(),
     /** `null` while the user is active. */
     deactivatedAt: isoTimestamp(),
     /** A removed user has no organisation. The row stays so that their records keep a name. */

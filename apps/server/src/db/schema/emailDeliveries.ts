@@ -13,6 +13,8 @@ export interface NotificationPayload {
   reasons: NotificationReason[];
   /** The events that the write added. */
   eventIds: string[];
+  /** Set for an admin who gets the message in place of the order's inactive creator. */
+  isForInactiveCreator?: boolean;
 }
 
 export interface EscalationPayload {
@@ -36,6 +38,8 @@ export const emailDeliveries = pgTable(
     userId: uuid(),
     inspectionId: uuid(),
     workOrderId: uuid(),
+    /** Set when `kind` is `inactive_assignee`: the orders that the message reports. */
+    workOrderIds: uuid().array(),
     /** Set when `kind` is `work_order`. */
     notification: jsonb().$type<NotificationPayload>(),
     /** Set when `kind` is `escalation`. */

@@ -31,6 +31,8 @@ export const inspections = pgTable(
     answeredCount: smallint().notNull(),
     failingItemIds: uuid().array().notNull(),
     results: jsonb().$type<ItemResult[]>().notNull(),
+    /** Its score e-mails were not queued, because it is dated after its inspector's deactivation. */
+    isScoreWithheld: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.orgId, table.id] }),

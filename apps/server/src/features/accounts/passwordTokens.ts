@@ -70,7 +70,10 @@ export async function redeemPasswordToken(
   const owner = await getPasswordTokenOwner({ db, clock }, token);
   const passwordHash = await hashPassword(password);
   await db.transaction(async (transaction) => {
-    await transaction.update(users).set({ passwordHash }).where(matchUser(owner));
+    await transaction
+      .update(users)
+      .set({ passwordHash, isPasswordFromLink: true })
+      .where(matchUser(owner));
     // Checked again under the user's row lock, so that only one of concurrent requests commits.
     await getPasswordTokenOwner({ db: transaction, clock }, token);
     await revokePasswordTokens(transaction, owner);

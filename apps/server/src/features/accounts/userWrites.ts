@@ -1,4 +1,10 @@
-import { ApiError, type FieldIssue, type User, type UserBody } from '@tallywalk/core';
+import {
+  ApiError,
+  hasPermission,
+  type FieldIssue,
+  type User,
+  type UserBody,
+} from '@tallywalk/core';
 import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
@@ -6,12 +12,12 @@ import { recordChanges } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
 import { isUniqueViolation } from '../../db/errors';
 import { users } from '../../db/schema';
-import { hashPassword, verifyPassword } from '../auth/passwords';
 import { revokeUserSessions } from '../auth/sessions';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
 import { runSetupTransaction } from '../setup/setupQueries';
 import { enqueueAccountEmail } from './invitations';
 import { revokePasswordTokens } from './passwordTokens';
+import { resolvePassword } from './userPassword';
 import { convertToUser, matchUser, type UserKey, type UserRow } from './userQueries';
 
 function createFieldConflict(message: string, issue: FieldIssue): ApiError {
@@ -76,28 +82,28 @@ async function writeUser(
   return convertToUser(savedRow);
 }
 
-/** Keeps `storedHash` for an unchanged password, so that a repeated request signs nobody out. */
-async function resolvePasswordHash(storedHash: string | null, password: string | null) {
-  if (password === null) return storedHash;
-  const isUnchanged = storedHash !== null && (await verifyPassword(storedHash, password));
-  return isUnchanged ? storedHash : hashPassword(password);
-}
-
 /** Invites a user who has no password. Activating a removed user restores their membership. */
 export async function saveUser(
   context: AppContext,
   key: UserKey,
   body: UserBody & Precondition,
 ): Promise<User> {
-  const { active, password, expected, ...profile } = body;
+  const { name, email, role, active, expected } = body;
+  const profile = { name, email, role };
   try {
     return await writeUser(context, key, async (stored) => {
       assertNoLostUpdate(stored && convertToUser(stored), { ...profile, active }, expected);
+      const now = getTimestamp(context.clock);
+      const endsInspectorRole =
+        stored &&
+        hasPermission(stored.role, 'runInspections') &&
+        !hasPermission(role, 'runInspections');
       return {
         ...key,
         ...profile,
-        passwordHash: await resolvePasswordHash(stored?.passwordHash ?? null, password),
-        deactivatedAt: active ? null : (stored?.deactivatedAt ?? getTimestamp(context.clock)),
+        ...(await resolvePassword(stored, body)),
+        inspectorRoleEndedAt: endsInspectorRole ? now : (stored?.inspectorRoleEndedAt ?? null),
+        deactivatedAt: active ? null : (stored?.deactivatedAt ?? now),
         removed: !active && stored?.removed === true,
       };
     });
