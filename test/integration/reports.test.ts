@@ -39,21 +39,21 @@ describe('GET /reports', () => {
 
     const { body } = await requestReport('/reports', { templateId: '', siteId: '' });
 
-    const figures = { inspectionCount: 3, averageScore: 80, passRate: 66.7 };
+    const metrics = { inspectionCount: 3, averageScore: 80, passRate: 66.7 };
     const lastInspectedAt = '2027-01-07T20:00:00.000Z';
     expect(body).toEqual({
-      ...figures,
+      ...metrics,
       sites: [
         {
-          ...figures,
+          ...metrics,
           siteId: organisation.site.id,
           name: 'Test site',
           lastInspectedAt,
           previousAverageScore: null,
-          areas: [{ ...figures, areaId: organisation.area.id, name: 'Test area', lastInspectedAt }],
+          areas: [{ ...metrics, areaId: organisation.area.id, name: 'Test area', lastInspectedAt }],
         },
       ],
-      days: [{ ...figures, date: '2027-01-07' }],
+      days: [{ ...metrics, date: '2027-01-07' }],
       previous: {
         from: '2026-11-09',
         to: '2026-12-08',

@@ -15,7 +15,7 @@ test('a recipient opens the report from a score e-mail on a small phone', async 
 
   await page.goto(/http\S+/.exec(email.text)[0]);
 
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText(`${text} area`);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(`${text} area (${text} code)`);
   await expect(page.getByRole('img', { name: 'Score 20.0 out of 100' })).toBeVisible();
   await expect(page.getByRole('img', { name: /photo 1 of 1/ })).toHaveJSProperty(
     'naturalWidth',

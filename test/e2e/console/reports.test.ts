@@ -3,7 +3,7 @@ import { readPdf } from '../../support/reportFixtures';
 import { expect, expectAccessible } from '../support';
 import { downloadFile, getBodyRows, getSelect, selectOption, test } from './consoleFixtures';
 
-function getKeyFigure(page, label) {
+function getKeyMetric(page, label) {
   return page.getByRole('main').getByRole('link', { name: new RegExp(`^${label} `) });
 }
 
@@ -22,11 +22,11 @@ test('acceptance check 9: reports in the console', async ({
 
   await expect(page.getByRole('button', { name: '30 days', pressed: true })).toBeVisible();
   await expect(getLocationRows(page)).toHaveText([/Test site.*80\.0/]);
-  await expect(getKeyFigure(page, 'Average score')).toContainText('80.0');
-  await expect(getKeyFigure(page, 'Pass rate')).toContainText('66.7%');
+  await expect(getKeyMetric(page, 'Average score')).toContainText('80.0');
+  await expect(getKeyMetric(page, 'Pass rate')).toContainText('66.7%');
 });
 
-test('shows which site is slipping, why, and the records behind each figure', async ({
+test('shows which site is declining, why, and the records behind each metric', async ({
   openConsole,
   organisation,
   uploader,
@@ -45,14 +45,14 @@ test('shows which site is slipping, why, and the records behind each figure', as
   await uploader.uploadWorkOrder({ siteId: site.id });
 
   const page = await openConsole(organisation.supervisor);
-  const slippingSites = page.getByRole('region', { name: 'slipping' }).getByRole('listitem');
-  await expect(slippingSites).toHaveText([
+  const decliningSites = page.getByRole('region', { name: 'slipping' }).getByRole('listitem');
+  await expect(decliningSites).toHaveText([
     /Harbour70\.020\.0 down.*Kitchen \(60\.0\).*Item 2.*2 to do, 1 overdue/,
   ]);
-  await expect(getKeyFigure(page, 'Average score')).toHaveText(
+  await expect(getKeyMetric(page, 'Average score')).toHaveText(
     /80\.010\.0 downPeriod before: 90\.0/,
   );
-  await expect(getKeyFigure(page, 'Inspections')).toContainText('2 more');
+  await expect(getKeyMetric(page, 'Inspections')).toContainText('2 more');
 
   await page.getByRole('button', { name: 'Harbour' }).press('Enter');
   await expect(getLocationRows(page)).toHaveText([
@@ -68,11 +68,11 @@ test('shows which site is slipping, why, and the records behind each figure', as
   await expectAccessible(page);
 
   for (const [target, tableName, expectedRows] of [
-    [getKeyFigure(page, 'Inspections'), 'Inspections', [/100\.0/, /80\.0/, /60\.0/]],
-    [getKeyFigure(page, 'Pass rate'), 'Inspections', [/60\.0/]],
+    [getKeyMetric(page, 'Inspections'), 'Inspections', [/100\.0/, /80\.0/, /60\.0/]],
+    [getKeyMetric(page, 'Pass rate'), 'Inspections', [/60\.0/]],
     [getLocationRows(page).filter({ hasText: 'Lobby' }), 'Inspections', [/80\.0/]],
     [getBodyRows(page, 'Items that fail most'), 'Inspections', [/60\.0/]],
-    [getKeyFigure(page, 'Overdue work orders'), 'Work orders', [/Late job/]],
+    [getKeyMetric(page, 'Overdue work orders'), 'Work orders', [/Late job/]],
   ]) {
     await target.click();
     await expect(getBodyRows(page, tableName)).toHaveText(expectedRows);
@@ -104,7 +104,7 @@ test('keeps filters in the URL, exports what they select, and ignores invalid on
 
   const invalidQuery = `days=-1&from=2020-02-30&to=x&siteId=%00&templateId=${randomUUID()}`;
   const page = await openConsole(organisation.supervisor, `/reports?${invalidQuery}`);
-  const averageScore = getKeyFigure(page, 'Average score');
+  const averageScore = getKeyMetric(page, 'Average score');
   await expect(averageScore).toContainText('100.0');
 
   await page.getByRole('button', { name: 'Custom' }).click();

@@ -1,4 +1,4 @@
-import { type BootstrapReply, sortByName } from '@tallywalk/core';
+import { type BootstrapReply, getAreaLabel, getUserLabels, sortByName } from '@tallywalk/core';
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy.js';
 import { createContext, use } from 'react';
@@ -10,20 +10,25 @@ function indexById<Entry extends { id: string }>(entries: Entry[]): Map<string, 
   return new Map(entries.map((entry) => [entry.id, entry]));
 }
 
-/** Sorts each list by name and indexes it, once for each reply. */
+/** Sorts and indexes each list, and gives each area and user the `label` to display. */
 function createSetupData(reply: BootstrapReply) {
-  const areas = sortByName(reply.areas);
+  const areas = sortByName(reply.areas).map((area) => ({ ...area, label: getAreaLabel(area) }));
+  const userLabelById = getUserLabels(reply.users);
+  const users = sortByName(reply.users).map((user) => ({
+    ...user,
+    label: userLabelById.get(user.id) ?? user.name,
+  }));
   return {
     organisation: reply.organisation,
     sites: sortByName(reply.sites),
     areas,
     templates: sortByName(reply.templates),
-    users: sortByName(reply.users),
+    users,
     escalationRules: sortByName(reply.escalationRules),
     siteById: indexById(reply.sites),
     areaById: indexById(areas),
     templateById: indexById(reply.templates),
-    userById: indexById(reply.users),
+    userById: indexById(users),
     escalationRuleById: indexById(reply.escalationRules),
     areasBySiteId: new Map(Object.entries(groupBy(areas, (area) => area.siteId))),
   };

@@ -10,7 +10,7 @@ import { requestJson } from './client';
 
 export function createReportQuery(query: ReportQuery) {
   return queryOptions({
-    queryKey: ['reports', 'figures', query],
+    queryKey: ['reports', 'metrics', query],
     // The data carries its query, because it stays on screen while the next filter's data loads.
     queryFn: async ({ signal }) => ({
       ...(await requestJson<ReportReply>('/reports', { query, signal })),

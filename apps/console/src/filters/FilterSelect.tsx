@@ -2,10 +2,18 @@ import { useMemo } from 'react';
 import { SearchableSelect } from '../components/SearchableSelect';
 import classes from './FilterBar.module.css';
 
+interface FilterOption {
+  id: string;
+  name: string;
+  /** Displayed instead of `name`. */
+  label?: string;
+  archived?: boolean;
+}
+
 export interface FilterSelectProps {
   label: string;
   placeholder: string;
-  options: readonly { id: string; name: string; archived?: boolean }[];
+  options: readonly FilterOption[];
   value: string | undefined;
   onChange: (value: string | undefined) => void;
 }
@@ -15,9 +23,9 @@ const MIN_SEARCHABLE_OPTION_COUNT = 8;
 export function FilterSelect({ label, placeholder, options, value, onChange }: FilterSelectProps) {
   const data = useMemo(
     () =>
-      options.map(({ id, name, archived }) => ({
+      options.map(({ id, name, label: text = name, archived }) => ({
         value: id,
-        label: archived ? `${name} (archived)` : name,
+        label: archived ? `${text} (archived)` : text,
       })),
     [options],
   );

@@ -1,4 +1,4 @@
-import { joinDetails } from '../constants/strings/common';
+import { getAreaLabel } from '@tallywalk/core';
 import { INSPECTION_STRINGS } from '../constants/strings/inspections';
 import { useSetup } from './userStores';
 
@@ -8,6 +8,6 @@ export function useLocationNames({ siteId, areaId }: { siteId: string; areaId: s
   const area = useSetup((state) => state.areaById.get(areaId));
   return {
     siteName: siteName ?? INSPECTION_STRINGS.unknownSite,
-    areaName: area ? joinDetails(area.name, area.code) : INSPECTION_STRINGS.unknownArea,
+    areaName: area ? getAreaLabel(area) : INSPECTION_STRINGS.unknownArea,
   };
 }

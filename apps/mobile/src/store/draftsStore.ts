@@ -1,4 +1,10 @@
-import { hasPermission, type ItemResult, LIMITS, truncateText } from '@tallywalk/core';
+import {
+  getAreaLabel,
+  hasPermission,
+  type ItemResult,
+  LIMITS,
+  truncateText,
+} from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import orderBy from 'lodash/orderBy.js';
 import { createStore } from 'zustand/vanilla';
@@ -111,7 +117,8 @@ export function createDraftsStore(context: StoreContext) {
       recipientEmails: cache.sites.getRecord(draft.siteId)?.recipientEmails ?? [],
       submittedAt: createdAt,
     });
-    const name = cache.areas.getRecord(draft.areaId)?.name ?? draft.template.name;
+    const area = cache.areas.getRecord(draft.areaId);
+    const name = area ? getAreaLabel(area) : draft.template.name;
     const item = { id: draftId, entityId: draftId, name, createdAt, inspection: header };
     work.queue.enqueueItem(item, payload);
     // The inspection is now saved. If this deletion fails, start-up repeats it.

@@ -1,4 +1,4 @@
-import { normaliseSearchText, sortByName } from '@tallywalk/core';
+import { createSearch, sortByName } from '@tallywalk/core';
 import once from 'lodash/once.js';
 
 interface SearchableRecord {
@@ -7,21 +7,13 @@ interface SearchableRecord {
   archived: boolean;
 }
 
-/**
- * Returns a search for unarchived records that contain every word of the query. Sorting and case
- * folding happen once, on first use, so a keystroke costs one scan.
- */
+/** Returns a search of the unarchived records by name and code. It sorts them on first use. */
 export function createNameSearch<Entry extends SearchableRecord>(getRecords: () => Entry[]) {
-  const getIndex = once(() => {
-    const records = sortByName(getRecords().filter((record) => !record.archived));
-    const texts = records.map(({ name, code }) => normaliseSearchText(`${name} ${code ?? ''}`));
-    return { records, texts };
-  });
-
-  return (query: string): readonly Entry[] => {
-    const { records, texts } = getIndex();
-    const words = normaliseSearchText(query).split(/\s+/).filter(Boolean);
-    if (words.length === 0) return records;
-    return records.filter((_, index) => words.every((word) => texts[index]?.includes(word)));
-  };
+  const getSearch = once(() =>
+    createSearch(
+      sortByName(getRecords().filter((record) => !record.archived)),
+      ({ name, code }) => `${name} ${code ?? ''}`,
+    ),
+  );
+  return (query: string) => getSearch()(query);
 }

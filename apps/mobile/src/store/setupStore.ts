@@ -1,4 +1,4 @@
-import { sortByName } from '@tallywalk/core';
+import { getUserLabels, sortByName } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import type { Table } from '../database/recordStore';
 import { createNameSearch } from './nameSearch';
@@ -39,6 +39,7 @@ export function createSetupStore(context: StoreContext) {
   }));
   const getUserState = memoiseByTable(cache.users, (users, userById) => ({
     userById,
+    userLabelById: getUserLabels(users),
     activeUsers: sortByName(users.filter((user) => user.active)),
   }));
   const getRuleById = memoiseByTable(cache.escalationRules, (_, ruleById) => ruleById);

@@ -7,7 +7,7 @@ const { regular, medium, semibold, bold } = FONT_FAMILIES;
 /** Large variants grow less than body text, as the type ramps of iOS and Android do. */
 const TEXT_VARIANTS = {
   display: { fontFamily: bold, fontSize: 32, lineHeight: 40, maxFontScale: 1.4 },
-  figure: { fontFamily: bold, fontSize: 26, lineHeight: 32, maxFontScale: 1.5 },
+  metric: { fontFamily: bold, fontSize: 26, lineHeight: 32, maxFontScale: 1.5 },
   title: { fontFamily: bold, fontSize: 20, lineHeight: 25, maxFontScale: 1.6 },
   heading: { fontFamily: bold, fontSize: 16, lineHeight: 22, maxFontScale: 2 },
   label: { fontFamily: semibold, fontSize: 15, lineHeight: 20, maxFontScale: 2 },

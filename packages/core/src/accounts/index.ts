@@ -1,4 +1,5 @@
 export * from './roles';
 export * from './sessionSchemas';
+export * from './userLabels';
 export * from './userSchemas';
 export * from './userStatusSchemas';

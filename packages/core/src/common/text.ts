@@ -28,8 +28,11 @@ export function getNaturalSortKey(text: string): string {
   );
 }
 
-export function sortByName<Entry extends { name: string }>(entries: readonly Entry[]): Entry[] {
-  return sortBy(entries, (entry) => getNaturalSortKey(entry.name));
+/** Areas of one name are ordered by `code`. */
+export function sortByName<Entry extends { name: string; code?: string | null }>(
+  entries: readonly Entry[],
+): Entry[] {
+  return sortBy(entries, ({ name, code }) => getNaturalSortKey(code ? `${name}\0${code}` : name));
 }
 
 /** Formats `1 item` or `2 items`. */

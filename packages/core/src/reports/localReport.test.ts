@@ -36,9 +36,9 @@ describe('calculateLocalReport', () => {
     [[], null, null],
   ])('gives scores %j the average %s and the pass rate %s', (scores, averageScore, passRate) => {
     const report = calculateReport(scores.map((score) => createInspection(score)));
-    const expectedFigures = { inspectionCount: scores.length, averageScore, passRate };
-    expect(report).toMatchObject(expectedFigures);
-    expect(report.sites[0]).toMatchObject(expectedFigures);
+    const expectedMetrics = { inspectionCount: scores.length, averageScore, passRate };
+    expect(report).toMatchObject(expectedMetrics);
+    expect(report.sites[0]).toMatchObject(expectedMetrics);
   });
 
   it('averages a site over its inspections, and orders areas by average, then by name', () => {

@@ -23,7 +23,7 @@ interface LocalReportSource<Entry extends ReportInspection> {
 }
 
 export interface LocalReport<Entry extends ReportInspection = InspectionSummary> extends Report {
-  /** The inspections behind the figures, newest first. */
+  /** The inspections behind the metrics, newest first. */
   inspections: Entry[];
 }
 
@@ -35,7 +35,7 @@ function calculateTotals(inspections: readonly ReportInspection[]): InspectionTo
   };
 }
 
-/** Calculates on the device the same figures as `GET /reports`. */
+/** Calculates on the device the same metrics as `GET /reports`. */
 export function calculateLocalReport<Entry extends ReportInspection>(
   source: LocalReportSource<Entry>,
   query: ReportQuery,

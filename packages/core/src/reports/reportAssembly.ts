@@ -5,9 +5,9 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { getNaturalSortKey } from '../common';
 import { calculateAverageScore, FULL_SCORE_TENTHS } from '../inspections';
-import type { Site } from '../setup';
+import { getAreaLabel, type Area, type Site } from '../setup';
 import { formatEpochDay } from './calendarDays';
-import type { Report, ReportFigures } from './reportSchemas';
+import type { AreaReport, Report, ReportMetrics } from './reportSchemas';
 
 export type InspectionTotals = {
   inspectionCount: number;
@@ -39,7 +39,7 @@ export function sumTotals(totals: readonly InspectionTotals[]): InspectionTotals
   };
 }
 
-export function calculateFigures(totals: InspectionTotals): ReportFigures {
+export function calculateMetrics(totals: InspectionTotals): ReportMetrics {
   const { inspectionCount, scoreTenthsSum, passedCount } = totals;
   return {
     inspectionCount,
@@ -50,7 +50,7 @@ export function calculateFigures(totals: InspectionTotals): ReportFigures {
 
 /** Orders by lowest average, with no average last, then by name. Sort keys are made for ties only. */
 function createRankComparator() {
-  type Entry = Pick<ReportFigures, 'averageScore'> & { name: string };
+  type Entry = Pick<ReportMetrics, 'averageScore'> & { name: string };
   const getSortKey = memoize(getNaturalSortKey);
   return (left: Entry, right: Entry): number => {
     if (left.averageScore !== right.averageScore) {
@@ -62,7 +62,20 @@ function createRankComparator() {
   };
 }
 
-/** Turns grouped totals, from the phone's store or from SQL, into the ordered figures of a report. */
+/** Replaces each `name` with the area's label, which then orders the areas of equal average. */
+export function labelAreaReports(
+  areaReports: readonly AreaReport[],
+  areaById: ReadonlyMap<string, Area>,
+): AreaReport[] {
+  return areaReports
+    .map((areaReport) => {
+      const code = areaById.get(areaReport.areaId)?.code ?? null;
+      return { ...areaReport, name: getAreaLabel({ name: areaReport.name, code }) };
+    })
+    .sort(createRankComparator());
+}
+
+/** Turns grouped totals, from the phone's store or from SQL, into the ordered metrics of a report. */
 export function assembleReport(
   sites: readonly ReportSite[],
   areaTotals: readonly AreaTotals[],
@@ -78,22 +91,22 @@ export function assembleReport(
         areaId: totals.areaId,
         name: totals.name,
         lastInspectedAt: totals.lastInspectedAt,
-        ...calculateFigures(totals),
+        ...calculateMetrics(totals),
       }));
       return {
         siteId: id,
         name,
         lastInspectedAt: max(areas.map((area) => area.lastInspectedAt)) ?? previouslyInspectedAt,
-        ...calculateFigures(sumTotals(siteAreaTotals)),
+        ...calculateMetrics(sumTotals(siteAreaTotals)),
         areas: areas.sort(compareRank),
       };
     });
   return {
-    ...calculateFigures(sumTotals(areaTotals)),
+    ...calculateMetrics(sumTotals(areaTotals)),
     sites: siteReports.sort(compareRank),
     days: sortBy(dayTotals, 'epochDay').map((totals) => ({
       date: formatEpochDay(totals.epochDay),
-      ...calculateFigures(totals),
+      ...calculateMetrics(totals),
     })),
   };
 }

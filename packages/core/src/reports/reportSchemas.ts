@@ -1,23 +1,23 @@
 import { z } from 'zod';
 import { inspectionSummarySchema } from '../inspections';
 
-const figuresSchema = z.object({
+const metricsSchema = z.object({
   inspectionCount: z.number(),
   /** `null` with no inspections, like `passRate`. */
   averageScore: z.number().nullable(),
   /** A percentage, rounded like a score. */
   passRate: z.number().nullable(),
 });
-export type ReportFigures = z.infer<typeof figuresSchema>;
+export type ReportMetrics = z.infer<typeof metricsSchema>;
 
-const areaReportSchema = figuresSchema.extend({
+const areaReportSchema = metricsSchema.extend({
   areaId: z.string(),
   name: z.string(),
   lastInspectedAt: z.string(),
 });
 export type AreaReport = z.infer<typeof areaReportSchema>;
 
-const siteReportSchema = figuresSchema.extend({
+const siteReportSchema = metricsSchema.extend({
   siteId: z.string(),
   name: z.string(),
   /** The latest inspection up to the end of the range, which may be before its start. */
@@ -27,11 +27,11 @@ const siteReportSchema = figuresSchema.extend({
 });
 export type SiteReport = z.infer<typeof siteReportSchema>;
 
-const reportSchema = figuresSchema.extend({
+const reportSchema = metricsSchema.extend({
   /** Lowest average first, then the unarchived sites with no inspections. */
   sites: z.array(siteReportSchema),
   /** Oldest first. Omits days with no inspections. */
-  days: z.array(figuresSchema.extend({ date: z.string() })),
+  days: z.array(metricsSchema.extend({ date: z.string() })),
 });
 /** What the phone and the server both calculate. */
 export type Report = z.infer<typeof reportSchema>;
@@ -39,7 +39,7 @@ export type Report = z.infer<typeof reportSchema>;
 export const reportReplySchema = reportSchema.extend({
   sites: z.array(siteReportSchema.extend({ previousAverageScore: z.number().nullable() })),
   /** The period of the same length that ends the day before `from`. */
-  previous: figuresSchema.extend({ from: z.string(), to: z.string() }),
+  previous: metricsSchema.extend({ from: z.string(), to: z.string() }),
 });
 export type ReportReply = z.infer<typeof reportReplySchema>;
 

@@ -1,4 +1,5 @@
 export * from './areaImportSchemas';
+export * from './areaLabels';
 export * from './escalationRuleSchemas';
 export * from './locationSchemas';
 export * from './matchKeys';

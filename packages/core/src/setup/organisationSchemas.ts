@@ -6,6 +6,11 @@ export function listTimeZones(): string[] {
   return moment.tz.names();
 }
 
+/** Returns the ISO 3166 codes of the countries that use `timeZone`. */
+export function listTimeZoneCountries(timeZone: string): string[] {
+  return moment.tz.zone(timeZone)?.countries() ?? [];
+}
+
 /** An IANA time zone name, normalised to its canonical letter case. */
 export const timeZoneSchema = z
   .string()

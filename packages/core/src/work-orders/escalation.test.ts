@@ -24,7 +24,12 @@ it.each([
   [{ escalationLevel: 2 }, 200, null],
   [{ status: 'completed' }, 0, null],
 ])('describes the next level of %j at minute %i', (fields, minute, expectedText) => {
-  const context = { users, nowMs: getTimeMs(minute), formatTime: (time) => time.slice(11, 16) };
+  const context = {
+    users,
+    getUserName: (userId) => users.find(({ id }) => id === userId).name,
+    nowMs: getTimeMs(minute),
+    formatTime: (time) => time.slice(11, 16),
+  };
   expect(describeNextEscalation({ ...createOrder(), ...fields }, rule, context)).toBe(expectedText);
 });
 

@@ -47,12 +47,15 @@ export function describeNextEscalation(
   context: {
     users: readonly EscalationUser[];
     nowMs: number;
+    getUserName: (userId: string) => string;
     formatTime: (time: string) => string;
   },
 ): string | null {
   const next = getNextEscalation(order, rule);
   if (!next) return null;
-  const names = getLevelUsers(next.notifyUserIds, context.users).map((user) => user.name);
+  const names = getLevelUsers(next.notifyUserIds, context.users).map(({ id }) =>
+    context.getUserName(id),
+  );
   const timeText =
     next.thresholdMs < context.nowMs
       ? 'in the next few minutes'

@@ -15,7 +15,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { useNames } from '../../hooks/useNames';
 
 export function InspectionSummaryCard({ inspection }: { inspection: Inspection }) {
-  const { organisation, areaById } = useSetupData();
+  const { organisation } = useSetupData();
   const { getTemplateName, getUserName } = useNames();
   const { passed, startedAt, submittedAt, results, items } = inspection;
   const colour = passed ? 'green' : 'red';
@@ -48,7 +48,6 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
           <DetailList
             entries={{
               Template: `${getTemplateName(inspection.templateId)}, version ${inspection.templateVersion}`,
-              'Area code': areaById.get(inspection.areaId)?.code,
               Inspector: getUserName(inspection.inspectorId),
               Submitted: formatFullTime(submittedAt, organisation.timeZone),
               'Time taken': upperFirst(

@@ -4,12 +4,12 @@ import { useSetupData } from '../../api/bootstrap';
 import { createLastInspectedQuery } from '../../api/reports';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { resolveDateRange } from '../../filters/rangeFilter';
-import { NO_VALUE } from './figureFormatting';
-import type { AreaFigures, SiteFigures } from './siteAnalysis';
+import { NO_VALUE } from './metricFormatting';
+import type { AreaMetrics, SiteMetrics } from './siteAnalysis';
 
 interface LastInspectedDayProps {
-  site: SiteFigures;
-  area?: AreaFigures;
+  site: SiteMetrics;
+  area?: AreaMetrics;
   filters: ReportFilters;
   nowMs: number;
 }

@@ -19,10 +19,10 @@ import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
 import { ExportMenu } from '../inspections/ExportMenu';
 import { FailingItemsCard } from './FailingItemsCard';
-import { KeyFigures } from './KeyFigures';
+import { KeyMetrics } from './KeyMetrics';
 import { NoSitesPage } from './NoSitesPage';
 import { SitesCard } from './SitesCard';
-import { SlippingSitesCard } from './SlippingSitesCard';
+import { DecliningSitesCard } from './DecliningSitesCard';
 import { TrendCard } from './TrendCard';
 
 export function ReportsPage() {
@@ -82,11 +82,11 @@ export function ReportsPage() {
       <QueryContent query={reportQuery}>
         {(report) => (
           <>
-            <KeyFigures report={report} filters={filters} countsQuery={countsQuery} />
+            <KeyMetrics report={report} filters={filters} countsQuery={countsQuery} />
             {report.inspectionCount > 0 ? (
               <>
                 <SplitLayout isNarrowFirst>
-                  <SlippingSitesCard
+                  <DecliningSitesCard
                     report={report}
                     query={report.query}
                     filters={filters}

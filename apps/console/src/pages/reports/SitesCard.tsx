@@ -1,6 +1,6 @@
 import { Checkbox } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
-import { normaliseSearchText, type WorkOrderCountsReply } from '@tallywalk/core';
+import { createSearch, type WorkOrderCountsReply } from '@tallywalk/core';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { getPage } from '../../components/getPage';
@@ -10,14 +10,14 @@ import { SectionCard } from '../../components/SectionCard';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useIsPrinting } from '../../hooks/useIsPrinting';
-import type { SiteFigures } from './siteAnalysis';
+import type { SiteMetrics } from './siteAnalysis';
 import { SitesTable } from './SitesTable';
 
 const PAGE_SIZE = 12;
 const INITIAL_VIEW = { search: '', isUninspectedOnly: false, pageIndex: 0 };
 
 interface SitesCardProps {
-  sites: SiteFigures[];
+  sites: SiteMetrics[];
   filters: ReportFilters;
   counts: WorkOrderCountsReply | undefined;
 }
@@ -37,10 +37,11 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
 
   const hasControls = sites.length > PAGE_SIZE;
   const uninspectedSites = sites.filter((site) => site.inspectionCount === 0);
-  const searchText = normaliseSearchText(search.trim());
-  const matchingSites = (isUninspectedOnly ? uninspectedSites : sites).filter(
-    (site) => !searchText || normaliseSearchText(site.name).includes(searchText),
+  const searchSites = createSearch(
+    isUninspectedOnly ? uninspectedSites : sites,
+    (site) => site.name,
   );
+  const matchingSites = searchSites(search);
   const page = getPage(matchingSites, PAGE_SIZE, view.pageIndex, (pageIndex) =>
     updateView({ pageIndex }),
   );

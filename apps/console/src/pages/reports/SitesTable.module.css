@@ -22,7 +22,7 @@
   }
 }
 
-/* The button has a line of its own beneath the last area's figures. */
+/* The button has a line of its own beneath the last area's metrics. */
 tr:has(.moreButton) {
   position: relative;
 

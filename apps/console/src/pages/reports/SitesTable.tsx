@@ -11,15 +11,15 @@ import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useNowMs } from '../../hooks/useNowMs';
 import { LastInspectedDay } from './LastInspectedDay';
-import { listSiteAreas, type SiteFigures } from './siteAnalysis';
-import { createFigureColumns, type LocationRow } from './siteColumns';
+import { listSiteAreas, type SiteMetrics } from './siteAnalysis';
+import { createMetricColumns, type LocationRow } from './siteColumns';
 import classes from './SitesTable.module.css';
 
 const INITIAL_AREA_COUNT = 15;
 const AREA_COUNT_INCREMENT = 100;
 
 interface SitesTableProps {
-  sites: SiteFigures[];
+  sites: SiteMetrics[];
   filters: ReportFilters;
   counts: WorkOrderCountsReply | undefined;
 }
@@ -37,7 +37,7 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
     return areaLimits[siteId] ?? (siteId === filters.siteId ? INITIAL_AREA_COUNT : 0);
   }
 
-  function listRows(site: SiteFigures): LocationRow[] {
+  function listRows(site: SiteMetrics): LocationRow[] {
     const areaLimit = getAreaLimit(site.siteId);
     const siteRow = { site, overdueCount: counts && (overdueCountBySiteId.get(site.siteId) ?? 0) };
     if (areaLimit === 0) return [siteRow];
@@ -103,7 +103,7 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
       label="By site and area"
       columns={[
         { header: 'Site', width: '100%', renderCell: renderName },
-        ...createFigureColumns(filters, nowMs),
+        ...createMetricColumns(filters, nowMs),
       ]}
       rows={sites.flatMap(listRows)}
       getRowKey={({ site, area }) => `${site.siteId}/${area?.areaId}`}

@@ -11,9 +11,9 @@ import { PagedTable } from '../../components/PagedTable';
 import { SectionCard } from '../../components/SectionCard';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
-import { formatAverage, formatPassRate } from './figureFormatting';
+import { formatAverage, formatPassRate } from './metricFormatting';
 
-// The chart library is the largest dependency, so the figures do not wait for it.
+// The chart library is the largest dependency, so the metrics do not wait for it.
 const TrendChart = lazy(() => import('./TrendChart'));
 
 interface TrendCardProps {

@@ -12,7 +12,7 @@ import {
 } from '@tallywalk/core';
 import min from 'lodash/min.js';
 import { Area, AreaChart, CartesianGrid, ReferenceLine, Tooltip, XAxis, YAxis } from 'recharts';
-import { formatAverage, formatPassRate } from './figureFormatting';
+import { formatAverage, formatPassRate } from './metricFormatting';
 import { getDayTicks, getScoreTicks } from './trendAxes';
 import classes from './TrendChart.module.css';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculateChange, findSlippingSites, listSiteAreas } from './siteAnalysis';
+import { calculateChange, findDecliningSites, listSiteAreas } from './siteAnalysis';
 
 test('calculates a change in exact tenths', () => {
   expect(calculateChange(86.4, 84.3)).toBe(2.1);
@@ -17,7 +17,7 @@ test('finds the sites that fell by one point or more, largest fall first', () =>
     { name: 'not inspected', averageScore: null, previousAverageScore: 90 },
   ];
 
-  expect(findSlippingSites(sites).map((site) => site.name)).toEqual(['large fall', 'one point']);
+  expect(findDecliningSites(sites).map((site) => site.name)).toEqual(['large fall', 'one point']);
 });
 
 test('lists an archived area only when it was inspected', () => {

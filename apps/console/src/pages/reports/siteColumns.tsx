@@ -6,15 +6,15 @@ import { StatusChip } from '../../components/StatusChip';
 import { TextLink } from '../../components/TextLink';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
-import { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from './figureFormatting';
+import { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from './metricFormatting';
 import { LastInspectedDay } from './LastInspectedDay';
-import { type AreaFigures, calculateChange, type SiteFigures } from './siteAnalysis';
+import { type AreaMetrics, calculateChange, type SiteMetrics } from './siteAnalysis';
 import classes from './SitesTable.module.css';
 
 export interface LocationRow {
-  site: SiteFigures;
+  site: SiteMetrics;
   /** Absent in a site's own row. */
-  area?: AreaFigures;
+  area?: AreaMetrics;
   /** Set in a site's last visible area row. */
   hiddenAreaCount?: number;
   /** Set in a site's own row, once the work order counts have loaded. */
@@ -66,7 +66,7 @@ function renderOverdueCount({ site, overdueCount }: LocationRow) {
   );
 }
 
-export function createFigureColumns(filters: ReportFilters, nowMs: number): Column<LocationRow>[] {
+export function createMetricColumns(filters: ReportFilters, nowMs: number): Column<LocationRow>[] {
   return [
     { header: 'Average', align: 'right', renderCell: (row) => renderAverage(row, filters) },
     { header: 'Change', align: 'right', visibleFrom: 'sm', renderCell: renderChange },

@@ -45,9 +45,9 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
     () =>
       users
         .filter((user) => user.active || user.id === order.assigneeId)
-        .map(({ id, name, active }) => ({
+        .map(({ id, label, active }) => ({
           value: id,
-          label: active ? name : `${name} (deactivated)`,
+          label: active ? label : `${label} (deactivated)`,
           disabled: !active,
         })),
     [users, order.assigneeId],

@@ -9,11 +9,13 @@ import {
 } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { Icon } from '../../components/Icon';
+import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
 
 /** States how late an active order is, how far it has escalated, and what happens next. */
 export function EscalationNotice({ order }: { order: WorkOrder }) {
   const { organisation, users, siteById, escalationRuleById } = useSetupData();
+  const { getUserName } = useNames();
   const nowMs = useNowMs();
   if (!isActiveStatus(order.status)) return null;
 
@@ -34,7 +36,7 @@ export function EscalationNotice({ order }: { order: WorkOrder }) {
       icon={<Icon path={overdueText ? mdiClockAlertOutline : mdiClockOutline} />}
       title={dueText + levelText}
     >
-      {describeNextEscalation(order, rule, { users, nowMs, formatTime }) ?? finalText}.
+      {describeNextEscalation(order, rule, { users, nowMs, getUserName, formatTime }) ?? finalText}.
     </Alert>
   );
 }

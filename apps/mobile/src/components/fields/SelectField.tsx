@@ -1,6 +1,7 @@
-import { RADII } from '@tallywalk/core';
+import { createSearch, RADII } from '@tallywalk/core';
+import memoize from 'lodash/memoize.js';
 import noop from 'lodash/noop.js';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard, Platform, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +41,10 @@ export function SelectField<Value extends string>({
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
   const selectedIndex = options.findIndex((option) => option.value === value);
   const valueLabel = options[selectedIndex]?.label ?? FIELD_STRINGS.choose;
+  const findMatchingLabels = useMemo(() => {
+    const searchOptions = createSearch(options, ({ label }) => label);
+    return memoize((query: string) => new Set(searchOptions(query).map(({ label }) => label)));
+  }, [options]);
   // The library wraps its list in one accessible view, which hides the options from VoiceOver.
   // The field is adjustable instead, as a system picker is, and VoiceOver's tap opens no list.
   const voiceOverProps: ViewProps = {
@@ -65,6 +70,7 @@ export function SelectField<Value extends string>({
           valueField="value"
           placeholder={FIELD_STRINGS.choose}
           search
+          searchQuery={(query, label) => findMatchingLabels(query).has(label)}
           // An anchored list has no room below a field near the bottom of the screen.
           mode="modal"
           inverted={false}

@@ -18,7 +18,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
   const { nowMs, timeZone } = useCurrentTime();
   const { siteName, areaName } = useLocationNames(inspection);
   const templateName = useSetup((state) => state.templateById.get(inspection.templateId)?.name);
-  const inspectorName = useSetup((state) => state.userById.get(inspection.inspectorId)?.name);
+  const inspectorName = useSetup((state) => state.userLabelById.get(inspection.inspectorId));
   const submittedAt = formatRelativeTime(inspection.submittedAt, nowMs, timeZone);
 
   return (

@@ -43,7 +43,7 @@ const DraftSummary = memo(function DraftSummary({ draft, trailing }: DraftSummar
       <View style={styles.scoreRow}>
         {score ? (
           <>
-            <AppText variant="figure">{formatScore(score.scorePercent)}</AppText>
+            <AppText variant="metric">{formatScore(score.scorePercent)}</AppText>
             <BandChip passed={score.passed} />
           </>
         ) : (

@@ -1,7 +1,12 @@
-import { formatDaysAgo, getCalendarDay, getDayStartMs, type Area } from '@tallywalk/core';
+import {
+  type Area,
+  formatDaysAgo,
+  getAreaLabel,
+  getCalendarDay,
+  getDayStartMs,
+} from '@tallywalk/core';
 import { memo, useCallback } from 'react';
 import { ListRow, ScoreChip } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
 import { NEW_INSPECTION_STRINGS } from '../../constants/strings/newInspection';
 import { useCurrentTime, useInspections, useSetup } from '../../hooks';
 import { SearchPicker } from './SearchPicker';
@@ -53,8 +58,8 @@ const AreaRow = memo(function AreaRow({ area, onPick }: { area: Area; onPick: Pi
     : NEW_INSPECTION_STRINGS.notInspected;
   return (
     <ListRow
-      title={area.name}
-      subtitle={joinDetails(area.code, lastVisit)}
+      title={getAreaLabel(area)}
+      subtitle={lastVisit}
       trailing={lastInspection && <ScoreChip {...lastInspection} />}
       onPress={() => onPick(area.id)}
     />

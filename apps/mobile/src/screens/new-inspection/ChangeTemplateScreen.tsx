@@ -1,3 +1,4 @@
+import { getAreaLabel } from '@tallywalk/core';
 import { Screen, useDraftLauncher } from '../../components';
 import { NEW_INSPECTION_STRINGS } from '../../constants/strings/newInspection';
 import { useSetup } from '../../hooks';
@@ -7,11 +8,11 @@ import { TemplatePicker } from './TemplatePicker';
 export function ChangeTemplateScreen({ route }: ScreenProps<'ChangeTemplate'>) {
   const { draftId, areaId } = route.params;
   const { launchDraft, staleDraftDialog } = useDraftLauncher();
-  const areaName = useSetup((state) => state.areaById.get(areaId)?.name);
+  const area = useSetup((state) => state.areaById.get(areaId));
   return (
     <Screen
       title={NEW_INSPECTION_STRINGS.changeTemplateTitle}
-      subtitle={areaName}
+      subtitle={area && getAreaLabel(area)}
       isScrollable={false}
     >
       <TemplatePicker

@@ -1,3 +1,4 @@
+import { getAreaLabel } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { Keyboard, View } from 'react-native';
 import { Chip, ChipRow, Screen, useDraftLauncher } from '../../components';
@@ -18,8 +19,8 @@ export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspe
   const { launchDraft, staleDraftDialog } = useDraftLauncher();
   const isKeyboardVisible = useIsKeyboardVisible();
   const siteName = useSetup((state) => siteId && state.siteById.get(siteId)?.name);
-  const areaName = useSetup((state) => areaId && state.areaById.get(areaId)?.name);
-  const pickedNames = compact([siteName, areaName]);
+  const area = useSetup((state) => areaId && state.areaById.get(areaId));
+  const pickedNames = compact([siteName, area && getAreaLabel(area)]);
 
   function startDraft(target: InspectionTarget) {
     Keyboard.dismiss();

@@ -27,21 +27,21 @@ export function ReportTotals({
       )}
       {averageScore !== null && (
         <View style={styles.tiles}>
-          <Tile figure={formatScore(averageScore)} label={REPORT_STRINGS.averageScore} />
-          <Tile figure={`${passRate}%`} label={REPORT_STRINGS.passRate} />
-          <Tile figure={String(inspectionCount)} label={REPORT_STRINGS.inspections} />
+          <Tile metric={formatScore(averageScore)} label={REPORT_STRINGS.averageScore} />
+          <Tile metric={`${passRate}%`} label={REPORT_STRINGS.passRate} />
+          <Tile metric={String(inspectionCount)} label={REPORT_STRINGS.inspections} />
         </View>
       )}
     </>
   );
 }
 
-function Tile({ figure, label }: { figure: string; label: string }) {
+function Tile({ metric, label }: { metric: string; label: string }) {
   const styles = useStyles();
   return (
-    <View accessible role="group" aria-label={`${label}, ${figure}`} style={styles.tile}>
-      <AppText variant="figure" color="onHero">
-        {figure}
+    <View accessible role="group" aria-label={`${label}, ${metric}`} style={styles.tile}>
+      <AppText variant="metric" color="onHero">
+        {metric}
       </AppText>
       <AppText variant="caption" color="onHeroMuted">
         {label}

@@ -1,4 +1,9 @@
-import { formatScore, type ReportFigures, type SiteReport } from '@tallywalk/core';
+import {
+  formatScore,
+  labelAreaReports,
+  type ReportMetrics,
+  type SiteReport,
+} from '@tallywalk/core';
 import { View } from 'react-native';
 import {
   AppText,
@@ -12,7 +17,7 @@ import {
 } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
-import { useIsCompactWindow } from '../../hooks';
+import { useIsCompactWindow, useSetup } from '../../hooks';
 import type { TextVariant } from '../../theme';
 import { useStyles } from './reportsStyles';
 
@@ -28,6 +33,7 @@ interface SiteCardProps {
 
 export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) {
   const styles = useStyles();
+  const areaById = useSetup((state) => state.areaById);
   if (site.inspectionCount === 0) {
     return (
       <ListRow
@@ -46,13 +52,15 @@ export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) 
         style={styles.siteButton}
       >
         <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} />
-        <ScoreBar figures={site} nameVariant="label" />
+        <ScoreBar metrics={site} nameVariant="label" />
       </Touchable>
       {isExpanded && (
         <View style={styles.areas}>
-          {site.areas.slice(0, areaLimit).map((area) => (
-            <ScoreBar key={area.areaId} figures={area} nameVariant="body" />
-          ))}
+          {labelAreaReports(site.areas, areaById)
+            .slice(0, areaLimit)
+            .map((area) => (
+              <ScoreBar key={area.areaId} metrics={area} nameVariant="body" />
+            ))}
         </View>
       )}
       {isExpanded && hiddenAreaCount > 0 && (
@@ -67,14 +75,14 @@ export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) 
 }
 
 interface ScoreBarProps {
-  figures: ReportFigures & { name: string };
+  metrics: ReportMetrics & { name: string };
   nameVariant: TextVariant;
 }
 
-function ScoreBar({ figures, nameVariant }: ScoreBarProps) {
+function ScoreBar({ metrics, nameVariant }: ScoreBarProps) {
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
-  const averageScore = figures.averageScore ?? 0;
+  const averageScore = metrics.averageScore ?? 0;
   return (
     <View style={styles.scoreBar}>
       <View style={styles.scoreLine}>
@@ -82,10 +90,10 @@ function ScoreBar({ figures, nameVariant }: ScoreBarProps) {
           variant={nameVariant}
           style={isCompact ? styles.stackedScoreName : styles.scoreName}
         >
-          {figures.name}
+          {metrics.name}
         </AppText>
         <AppText variant="caption">
-          {REPORT_STRINGS.formatInspectionCount(figures.inspectionCount)}
+          {REPORT_STRINGS.formatInspectionCount(metrics.inspectionCount)}
         </AppText>
         <AppText variant="heading">{formatScore(averageScore)}</AppText>
       </View>

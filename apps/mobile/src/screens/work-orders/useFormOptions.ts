@@ -1,6 +1,5 @@
-import countBy from 'lodash/countBy.js';
+import { getAreaLabel } from '@tallywalk/core';
 import { useMemo } from 'react';
-import { joinDetails } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useSetup } from '../../hooks';
 import type { WorkOrderFields } from '../../store/state';
@@ -25,20 +24,16 @@ export function useFormOptions({ siteId, areaId, assigneeId }: WorkOrderFields) 
       areaId,
     );
     const users = includeSelected(setup.activeUsers, setup.userById, assigneeId);
-    const userCountByName = countBy(users, 'name');
     return {
       siteOptions: sites.map(({ id, name }) => ({ value: id, label: name })),
       areaOptions: [
         { value: '', label: WORK_ORDER_STRINGS.wholeSite },
-        ...areas.map(({ id, name, code }) => ({ value: id, label: joinDetails(name, code) })),
+        ...areas.map((area) => ({ value: area.id, label: getAreaLabel(area) })),
       ],
-      assigneeOptions: users.map(({ id, name, email, active }) => ({
-        value: id,
-        label: joinDetails(
-          active ? name : WORK_ORDER_STRINGS.formatInactiveUser(name),
-          userCountByName[name] === 1 ? null : email,
-        ),
-      })),
+      assigneeOptions: users.map(({ id, name, active }) => {
+        const label = setup.userLabelById.get(id) ?? name;
+        return { value: id, label: active ? label : WORK_ORDER_STRINGS.formatInactiveUser(label) };
+      }),
     };
   }, [setup, siteId, areaId, assigneeId]);
 }

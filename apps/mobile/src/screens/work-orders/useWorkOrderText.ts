@@ -7,11 +7,11 @@ import { useCurrentTime, useLocationNames, useSetup } from '../../hooks';
 /** The formatters that core's history and escalation descriptions take. */
 export function useWorkOrderFormatters() {
   const { nowMs, timeZone } = useCurrentTime();
-  const userById = useSetup((state) => state.userById);
+  const userLabelById = useSetup((state) => state.userLabelById);
   return {
     nowMs,
     formatTime: (time: string) => formatInlineRelativeTime(time, nowMs, timeZone),
-    getUserName: (userId: string) => userById.get(userId)?.name ?? WORK_ORDER_STRINGS.unknownUser,
+    getUserName: (userId: string) => userLabelById.get(userId) ?? WORK_ORDER_STRINGS.unknownUser,
   };
 }
 

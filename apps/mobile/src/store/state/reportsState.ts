@@ -6,7 +6,7 @@ export interface LocalReportFilter extends DateRange {
 
 export interface LocalReport {
   report: Report;
-  /** The inspections behind the figures, newest first, unsent ones included. */
+  /** The inspections behind the metrics, newest first, unsent ones included. */
   inspections: readonly InspectionSummary[];
   /** The day from which the phone's data is complete, if the range starts before it; else `null`. */
   completeFrom: string | null;

@@ -8,6 +8,7 @@ export interface SetupState {
   areaById: ReadonlyMap<string, Area>;
   templateById: ReadonlyMap<string, Template>;
   userById: ReadonlyMap<string, User>;
+  userLabelById: ReadonlyMap<string, string>;
   escalationRuleById: ReadonlyMap<string, EscalationRule>;
   /** The possible assignees, in natural order. */
   activeUsers: readonly User[];

@@ -28,7 +28,7 @@ export function setAttachmentName(reply: FastifyReply, fileName: string): Fastif
 
 export async function sendInspectionPdf(reply: FastifyReply, view: InspectionView): Promise<void> {
   const pdf = await reply.server.pdfRenderer.renderInspection(view);
-  const names = [view.siteName, view.areaName].map((name) =>
+  const names = [view.siteName, view.areaLabel].map((name) =>
     truncateText(name, MAX_FILE_NAME_PART_LENGTH),
   );
   const baseName = ['Inspection', ...names, getCalendarDay(view.submittedAt, view.timeZone)]

@@ -1,4 +1,4 @@
-import type { ScoringTemplate } from '@tallywalk/core';
+import { getPublicUserLabels, type ScoringTemplate } from '@tallywalk/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
@@ -16,7 +16,7 @@ export type References = {
 export interface ReferencedRecords {
   site: { name: string };
   area: { name: string; code: string | null };
-  inspector: { name: string };
+  inspector: { label: string };
   template: { name: string };
   version: ScoringTemplate;
 }
@@ -43,8 +43,8 @@ function createRecordCache<Entry extends { key: string }>(
 
 export function createExportLookup(db: Queryable, orgId: string) {
   const createNameCache = (
-    field: 'siteId' | 'inspectorId' | 'templateId',
-    table: typeof sites | typeof users | typeof templates,
+    field: 'siteId' | 'templateId',
+    table: typeof sites | typeof templates,
   ) =>
     createRecordCache(
       (row) => row[field],
@@ -57,7 +57,14 @@ export function createExportLookup(db: Queryable, orgId: string) {
   const versionKey = sql<string>`${templateVersions.templateId} || ' ' || ${templateVersions.version}`;
   const caches = {
     site: createNameCache('siteId', sites),
-    inspector: createNameCache('inspectorId', users),
+    inspector: createRecordCache(
+      (row) => row.inspectorId,
+      async () => {
+        const { id, name, role } = users;
+        const rows = await db.select({ id, name, role }).from(users).where(eq(users.orgId, orgId));
+        return [...getPublicUserLabels(rows)].map(([key, label]) => ({ key, label }));
+      },
+    ),
     template: createNameCache('templateId', templates),
     area: createRecordCache(
       (row) => row.areaId,

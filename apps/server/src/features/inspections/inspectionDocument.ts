@@ -43,10 +43,10 @@ export function createInspectionDocument(view: InspectionView): InspectionDocume
   const progress = formatProgress(view.answeredCount, view.outcomes.length);
   const hasFailures = failingOutcomes.length > 0;
   return {
-    title: `${view.areaName}, ${view.siteName}: inspection report`,
+    title: `${view.areaLabel}, ${view.siteName}: inspection report`,
     organisationName: view.organisationName,
-    heading: view.areaName,
-    subheading: view.areaCode ? `${view.siteName} · ${view.areaCode}` : view.siteName,
+    heading: view.areaLabel,
+    subheading: view.siteName,
     score: {
       percent: view.scorePercent,
       text: formatScore(view.scorePercent),
@@ -54,7 +54,7 @@ export function createInspectionDocument(view: InspectionView): InspectionDocume
     },
     fields: [
       ['Inspection', view.templateName],
-      ['Inspector', view.inspectorName],
+      ['Inspector', view.inspectorLabel],
       ['Submitted', formatFullTime(view.submittedAt, view.timeZone)],
       ['Pass mark', `${view.passThreshold} out of 100`],
       ['Items', hasFailures ? `${progress}, ${failingOutcomes.length} failing` : progress],

@@ -16,7 +16,7 @@ export async function loadReportScope(db: Queryable, orgId: string): Promise<Rep
   return { orgId, timeZone: (await getOrganisation(db, orgId)).timeZone };
 }
 
-/** Every figure, list and export selects its inspections with this condition. */
+/** Every metric, list and export selects its inspections with this condition. */
 export function matchInspections(scope: ReportScope, filter: InspectionFilter): SQL | undefined {
   const { from, to, band, failingItemId } = filter;
   const getDayStart = (date: string) => new Date(getDayStartMs(date, scope.timeZone)).toISOString();

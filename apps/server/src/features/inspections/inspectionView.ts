@@ -1,4 +1,4 @@
-import { getItemOutcomes, type ItemOutcome } from '@tallywalk/core';
+import { getAreaLabel, getItemOutcomes, getUserLabels, type ItemOutcome } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import {
@@ -10,6 +10,7 @@ import {
   templateVersions,
   users,
 } from '../../db/schema';
+import { SAME_NAME_USERS } from '../../db/sameNameUsers';
 import { TEMPLATE_VERSION_JOIN } from './inspectionQueries';
 
 /** An inspection with its names, as the score e-mail, the recipient's page and the PDF show it. */
@@ -19,10 +20,9 @@ export interface InspectionView {
   organisationName: string;
   timeZone: string;
   siteName: string;
-  areaName: string;
-  areaCode: string | null;
+  areaLabel: string;
   templateName: string;
-  inspectorName: string;
+  inspectorLabel: string;
   submittedAt: string;
   scorePercent: number;
   passed: boolean;
@@ -42,10 +42,10 @@ function prepareViewStatement(db: Database) {
       organisationName: organisations.name,
       timeZone: organisations.timeZone,
       siteName: sites.name,
-      areaName: areas.name,
-      areaCode: areas.code,
+      area: { name: areas.name, code: areas.code },
       templateName: templates.name,
-      inspectorName: users.name,
+      inspector: { id: users.id, name: users.name },
+      sameNameUsers: SAME_NAME_USERS,
       submittedAt: inspections.submittedAt,
       scoreTenths: inspections.scoreTenths,
       passed: inspections.passed,
@@ -75,11 +75,13 @@ export async function loadInspectionView(
   const [row] = await statement.execute({ orgId, inspectionId });
   if (!row) return null;
 
-  const { scoreTenths, results, items, ...fields } = row;
+  const { area, inspector, sameNameUsers, scoreTenths, results, items, ...fields } = row;
   return {
     ...fields,
     id: inspectionId,
     orgId,
+    areaLabel: getAreaLabel(area),
+    inspectorLabel: getUserLabels(sameNameUsers).get(inspector.id) ?? inspector.name,
     scorePercent: scoreTenths / 10,
     outcomes: getItemOutcomes({ items, passThreshold: fields.passThreshold }, results),
   };

@@ -34,14 +34,14 @@ export const renderScoreEmail: EmailRenderer = async ({ db, settings }, delivery
 
   const { outcomes, answeredCount } = view;
   const scoreText = `${formatBand(view.passed)} ${formatScore(view.scorePercent)}`;
-  const locationName = `${view.areaName}, ${view.siteName}`;
+  const locationName = `${view.areaLabel}, ${view.siteName}`;
   const progressText =
     answeredCount < outcomes.length ? `\n${formatProgress(answeredCount, outcomes.length)}.` : '';
   return renderEmail({
     to: delivery.recipientEmail,
     subject: `${scoreText}: ${locationName}`,
     organisationName: view.organisationName,
-    heading: view.areaCode ? `${view.areaName} (${view.areaCode}), ${view.siteName}` : locationName,
+    heading: locationName,
     blocks: [
       {
         type: 'banner',
@@ -60,7 +60,7 @@ export const renderScoreEmail: EmailRenderer = async ({ db, settings }, delivery
         type: 'fields',
         fields: [
           ['Template', view.templateName],
-          ['Inspector', view.inspectorName],
+          ['Inspector', view.inspectorLabel],
           ['Submitted', formatFullTime(view.submittedAt, view.timeZone)],
         ],
       },

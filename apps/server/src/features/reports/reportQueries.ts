@@ -1,7 +1,7 @@
 import {
   addDays,
   assembleReport,
-  calculateFigures,
+  calculateMetrics,
   getPreviousDateRange,
   getZonedRange,
   sumTotals,
@@ -113,7 +113,7 @@ export async function loadReport(
   ]);
   const report = assembleReport(reportSites, areaTotals, dayTotals);
   const previousScoreBySiteId = new Map(
-    previousTotals.map((totals) => [totals.siteId, calculateFigures(totals).averageScore]),
+    previousTotals.map((totals) => [totals.siteId, calculateMetrics(totals).averageScore]),
   );
   return {
     ...report,
@@ -121,7 +121,7 @@ export async function loadReport(
       ...site,
       previousAverageScore: previousScoreBySiteId.get(site.siteId) ?? null,
     })),
-    previous: { ...previousRange, ...calculateFigures(sumTotals(previousTotals)) },
+    previous: { ...previousRange, ...calculateMetrics(sumTotals(previousTotals)) },
   };
 }
 

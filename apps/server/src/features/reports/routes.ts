@@ -24,7 +24,7 @@ export function registerReportRoutes(app: App, { db }: AppContext): void {
       config: { access: 'useConsole' },
       schema: {
         tags: ['Reports'],
-        summary: 'Get the figures of a date range, by site, area and day',
+        summary: 'Get the metrics of a date range, by site, area and day',
         querystring: reportQuerySchema,
         response: { 200: reportReplySchema },
       },

@@ -2,12 +2,15 @@ import {
   canReadWorkOrder,
   formatCount,
   formatFullTime,
+  getAreaLabel,
   getEventText,
+  getPublicUserLabels,
+  getUserLabels,
   hasPermission,
-  PRIORITY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
   type Organisation,
+  PRIORITY_LABELS,
   type User,
+  WORK_ORDER_STATUS_LABELS,
   type WorkOrder,
   type WorkOrderEvent,
 } from '@tallywalk/core';
@@ -34,15 +37,14 @@ export interface WorkOrderView {
 /** Returns `null` when the recipient has been deactivated since the delivery was queued. */
 export async function loadWorkOrderView(
   { db, settings }: AppContext,
-  { orgId, workOrderId, userId, notification }: EmailDeliveryRow,
+  { orgId, workOrderId, userId }: EmailDeliveryRow,
 ): Promise<WorkOrderView | null> {
   const [row] = await db
     .select({
       order: workOrders,
       organisation: organisations,
       siteName: sites.name,
-      areaName: areas.name,
-      areaCode: areas.code,
+      area: { name: areas.name, code: areas.code },
     })
     .from(workOrders)
     .innerJoin(organisations, eq(organisations.id, orgId))
@@ -51,19 +53,19 @@ export async function loadWorkOrderView(
     .where(matchRecords(workOrders, orgId, compact([workOrderId])));
   if (!row) return null;
 
-  const { order, organisation, siteName, areaName, areaCode } = row;
-  const userIds = [userId, notification?.authorId, order.assigneeId, order.createdById];
-  const authorIds = new Set(order.events.map((event) => event.byUserId));
-  const users = await listUsers(db, orgId, compact([...userIds, ...authorIds]));
+  const { order, organisation, siteName, area } = row;
+  const users = await listUsers(db, orgId);
   const recipient = users.find((user) => user.id === userId);
   if (!recipient?.active) return null;
+  const canSeeEmails = hasPermission(recipient.role, 'manageAllWorkOrders');
+  const userLabelById = canSeeEmails ? getUserLabels(users) : getPublicUserLabels(users);
   return {
     order,
     organisation,
-    locationName: compact([areaCode ? `${areaName} (${areaCode})` : areaName, siteName]).join(', '),
+    locationName: compact([area && getAreaLabel(area), siteName]).join(', '),
     siteName,
     recipient,
-    getUserName: (id) => users.find((user) => user.id === id)?.name ?? 'Someone',
+    getUserName: (id) => userLabelById.get(id) ?? 'Someone',
     consoleUrl: `${settings.publicUrl}/console/work-orders/${order.id}`,
   };
 }

@@ -1,6 +1,6 @@
 import { Checkbox, Group, Stack } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
-import { normaliseSearchText } from '@tallywalk/core';
+import { createSearch } from '@tallywalk/core';
 import { useMemo, useState } from 'react';
 import type { Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
@@ -28,14 +28,8 @@ export function SearchableTable<Row extends { id: string; archived?: boolean }>(
 }: SearchableTableProps<Row>) {
   const [search, setSearch] = useState('');
   const [showsHiddenRows, setShowsHiddenRows] = useState(false);
-  const searchTexts = useMemo(
-    () => rows.map((row) => normaliseSearchText(getSearchText(row))),
-    [rows, getSearchText],
-  );
-  const words = normaliseSearchText(search).split(/\s+/);
-  const matches = rows.filter((_, index) =>
-    words.every((word) => searchTexts[index]?.includes(word)),
-  );
+  const searchRows = useMemo(() => createSearch(rows, getSearchText), [rows, getSearchText]);
+  const matches = searchRows(search);
   const hiddenMatchCount = matches.filter(isHidden).length;
   const visibleRows = showsHiddenRows ? matches : matches.filter((row) => !isHidden(row));
 

@@ -1,4 +1,4 @@
-import type { BootstrapReply } from '@tallywalk/core';
+import { type BootstrapReply, getAreaLabel } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import kebabCase from 'lodash/kebabCase.js';
 import { bootstrapQuery } from '../../../api/bootstrap';
@@ -35,8 +35,10 @@ export function useToggleArchived<Name extends ArchivableListName>(listName: Nam
   return useMutation({
     mutationFn: (record: SetupRecord<Name>) =>
       saveChanges(saveRecord, record, { archived: !record.archived }),
-    onSuccess: ({ name, archived }) =>
-      showSuccess(`${name} is ${archived ? 'archived' : 'restored'}`),
+    onSuccess: (record: SetupRecord<ArchivableListName>) => {
+      const label = 'code' in record ? getAreaLabel(record) : record.name;
+      showSuccess(`${label} is ${record.archived ? 'archived' : 'restored'}`);
+    },
     onError: (error) => showError(error),
   });
 }

@@ -3,7 +3,7 @@ import type { UseFormReturnType } from '@mantine/form';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
-import { MAX_VISIBLE_OPTION_COUNT } from '../../../components/SearchableSelect';
+import { createOptionsFilter } from '../../../components/optionsFilter';
 import { DELAY_UNITS } from './describeRule';
 import type { RuleValues } from './ruleValues';
 
@@ -19,7 +19,10 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
   const selectedUserIds = form.values.levels[levelIndex]?.notifyUserIds ?? [];
   const userOptions = useSetupData()
     .users.filter(({ id, active }) => active || selectedUserIds.includes(id))
-    .map(({ id, name, active }) => ({ value: id, label: active ? name : `${name} (deactivated)` }));
+    .map(({ id, label, active }) => ({
+      value: id,
+      label: active ? label : `${label} (deactivated)`,
+    }));
 
   return (
     <Fieldset legend={<strong>Level {levelIndex + 1}</strong>} mx={0} miw={0} p="sm" pt={4}>
@@ -59,7 +62,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
         mt="xs"
         searchable
         hidePickedOptions
-        limit={MAX_VISIBLE_OPTION_COUNT}
+        filter={createOptionsFilter()}
         nothingFoundMessage="Nobody else matches"
         comboboxProps={{ keepMounted: false, shadow: 'md' }}
         data={userOptions}

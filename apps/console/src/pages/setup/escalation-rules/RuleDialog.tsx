@@ -5,6 +5,7 @@ import { AddButton } from '../common/AddButton';
 import { FormDialog } from '../../../forms/FormDialog';
 import { mergeValue } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
+import { useNameValidator } from '../common/useNameValidator';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { describeRule } from './describeRule';
@@ -13,6 +14,7 @@ import { buildLevels, createRuleValues, EMPTY_LEVEL } from './ruleValues';
 
 export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: () => void }) {
   const { userById } = useSetupData();
+  const findNameError = useNameValidator('escalationRules', rule);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: rule,
     createValues: createRuleValues,
@@ -21,6 +23,7 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
     fieldMergers: {
       levels: (edits) => mergeValue(edits, describeRule(buildLevels(edits.stored), userById)),
     },
+    validateValues: ({ name }) => ({ name: findNameError(name) }),
     saveRecord: useSaveRecord('escalationRules'),
     onSaved: onClose,
   });

@@ -1,4 +1,5 @@
-import { type EscalationRule, formatCount, type User } from '@tallywalk/core';
+import { type EscalationRule, formatCount } from '@tallywalk/core';
+import type { SetupData } from '../../../api/bootstrap';
 
 export const MINUTES_BY_UNIT = { minute: 1, hour: 60, day: 24 * 60 };
 export type DelayUnit = keyof typeof MINUTES_BY_UNIT;
@@ -15,7 +16,7 @@ export function splitDelay(minuteCount: number): { count: number; unit: DelayUni
 /** Reads `levels` back as one sentence, naming only the users who would get the e-mail now. */
 export function describeRule(
   levels: EscalationRule['levels'],
-  userById: Map<string, User>,
+  userById: SetupData['userById'],
 ): string {
   if (levels.length === 0) return 'Overdue work orders aren’t escalated.';
   const clauses = levels.map(({ afterMinutesOverdue, notifyUserIds }, levelIndex) => {
@@ -23,7 +24,7 @@ export function describeRule(
     const delay = count > 0 ? `${formatCount(count, unit)} overdue` : 'overdue';
     const names = notifyUserIds.flatMap((userId) => {
       const user = userById.get(userId);
-      return user?.active ? [user.name] : [];
+      return user?.active ? [user.label] : [];
     });
     const recipients = new Intl.ListFormat('en-GB').format(names) || 'the admins';
     return `${levelIndex === 0 ? 'When a work order is' : 'at'} ${delay}, e-mail ${recipients}`;

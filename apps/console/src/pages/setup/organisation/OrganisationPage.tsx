@@ -1,19 +1,14 @@
 import { Button, Stack, TextInput } from '@mantine/core';
-import { listTimeZones, type Organisation, organisationBodySchema } from '@tallywalk/core';
+import { type Organisation, organisationBodySchema } from '@tallywalk/core';
 import { useRefreshSetupData, useSetupData } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
 import { PageHeader } from '../../../components/PageHeader';
-import { SearchableSelect } from '../../../components/SearchableSelect';
 import { SectionCard } from '../../../components/SectionCard';
 import { MergeNotice } from '../common/MergeNotice';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
 import { useSetupForm } from '../common/useSetupForm';
-
-const TIME_ZONE_OPTIONS = listTimeZones().map((name) => ({
-  value: name,
-  label: name.replaceAll('_', ' '),
-}));
+import { TimeZoneSelect } from './TimeZoneSelect';
 
 export function OrganisationPage() {
   const { organisation } = useSetupData();
@@ -41,11 +36,10 @@ export function OrganisationPage() {
               description="Shown in the phone app, and on e-mails and PDFs"
               {...form.getInputProps('name')}
             />
-            <SearchableSelect
-              label="Time zone"
-              description="Decides which day an inspection counts for. Type a large city near you"
-              data={TIME_ZONE_OPTIONS}
-              {...form.getInputProps('timeZone')}
+            <TimeZoneSelect
+              value={form.values.timeZone}
+              error={form.errors.timeZone}
+              onChange={(timeZone) => form.setFieldValue('timeZone', timeZone)}
             />
             <Button type="submit" loading={isSaving} mr="auto">
               Save

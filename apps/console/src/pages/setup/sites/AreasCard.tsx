@@ -1,6 +1,6 @@
 import { Menu } from '@mantine/core';
 import { mdiDoorOpen } from '@mdi/js';
-import type { Area } from '@tallywalk/core';
+import { type Area, getAreaLabel } from '@tallywalk/core';
 import { useState } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import type { Column } from '../../../components/DataTable';
@@ -13,8 +13,6 @@ import { RowMenu } from '../common/RowMenu';
 import { SearchableTable } from '../common/SearchableTable';
 import { useToggleArchived } from '../common/useSaveRecord';
 import { AreaDialog } from './AreaDialog';
-
-const getSearchText = (area: Area) => `${area.name} ${area.code ?? ''}`;
 
 export function AreasCard({ siteId }: { siteId: string }) {
   const areas = useSetupData().areasBySiteId.get(siteId);
@@ -32,7 +30,7 @@ export function AreasCard({ siteId }: { siteId: string }) {
       isHeaderHidden: true,
       width: 52,
       renderCell: (area) => (
-        <RowMenu rowName={area.name}>
+        <RowMenu rowName={getAreaLabel(area)}>
           <Menu.Item onClick={() => setDialog({ area })}>Edit</Menu.Item>
           <Menu.Item onClick={() => toggleArchived.mutate(area)}>
             {area.archived ? 'Restore' : 'Archive'}
@@ -56,7 +54,7 @@ export function AreasCard({ siteId }: { siteId: string }) {
           label="Areas"
           columns={columns}
           rows={areas}
-          getSearchText={getSearchText}
+          getSearchText={getAreaLabel}
         />
       ) : (
         <EmptyState

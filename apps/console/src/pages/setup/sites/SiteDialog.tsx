@@ -12,6 +12,7 @@ import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';
 import { type Edits, mergeList, type MergeResult, mergeValue } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
+import { useNameValidator } from '../common/useNameValidator';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { describeRule } from '../escalation-rules/describeRule';
@@ -42,18 +43,8 @@ function mergeRecipients(edits: Edits<string>): MergeResult<string> {
 }
 
 export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
-  const { sites, escalationRules, escalationRuleById, userById } = useSetupData();
-
-  // Inspectors and imports tell sites apart by name alone.
-  function findNameError(name: string): string | undefined {
-    if (name === site?.name) return undefined;
-    const key = getMatchKey(name);
-    const duplicate = sites.find(
-      (other) => other.id !== site?.id && getMatchKey(other.name) === key,
-    );
-    return duplicate && `${duplicate.archived ? 'An archived' : 'Another'} site has this name`;
-  }
-
+  const { escalationRules, escalationRuleById, userById } = useSetupData();
+  const findNameError = useNameValidator('sites', site);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: site,
     createValues: createSiteValues,

@@ -11,6 +11,7 @@ import { SectionCard } from '../../../components/SectionCard';
 import { AddButton } from '../common/AddButton';
 import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
 import { MergeNotice } from '../common/MergeNotice';
+import { useNameValidator } from '../common/useNameValidator';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { ItemList } from './ItemList';
@@ -29,6 +30,7 @@ const LIST_LINK = { to: '/templates', label: 'All templates' };
 function TemplateForm({ template, original }: { template?: Template; original?: Template }) {
   const navigate = useNavigate();
   const [isPasteDialogOpen, pasteDialog] = useDisclosure();
+  const findNameError = useNameValidator('templates', template);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: template,
     createValues: (record) =>
@@ -36,6 +38,7 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
     bodySchema: templateBodySchema,
     buildBody: buildTemplateBody,
     fieldMergers: TEMPLATE_FIELD_MERGERS,
+    validateValues: ({ name }) => ({ name: findNameError(name) }),
     saveRecord: useSaveRecord('templates'),
     onSaved: () => navigate(LIST_LINK.to),
     onInvalid: (firstErrorPath): void => {

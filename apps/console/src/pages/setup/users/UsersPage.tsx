@@ -1,5 +1,5 @@
 import { Text } from '@mantine/core';
-import { type Invitation, ROLE_LABELS, type User } from '@tallywalk/core';
+import { getPublicUserLabels, type Invitation, ROLE_LABELS, type User } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
@@ -36,6 +36,8 @@ export function UsersPage() {
   const invitations = useQuery(invitationsQuery);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = () => setDialog(null);
+  // Each row shows the address too, so an admin can look up a label from a PDF or an export.
+  const publicLabelById = getPublicUserLabels(users);
 
   function renderStatus(user: User) {
     if (!user.active) return <StatusChip>{user.orgId ? 'Deactivated' : 'Removed'}</StatusChip>;
@@ -53,7 +55,10 @@ export function UsersPage() {
         header: 'Name',
         renderCell: (user) => (
           <>
-            <Text fw={600}>{user.id === currentUser.id ? `${user.name} (you)` : user.name}</Text>
+            <Text fw={600}>
+              {publicLabelById.get(user.id)}
+              {user.id === currentUser.id && ' (you)'}
+            </Text>
             <CellDetail>{user.email}</CellDetail>
           </>
         ),

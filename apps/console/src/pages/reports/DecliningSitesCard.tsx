@@ -6,8 +6,14 @@ import {
   mdiMapMarkerOutline,
   mdiWrenchOutline,
 } from '@mdi/js';
-import type { ReportQuery, ReportReply, WorkOrderCountsReply } from '@tallywalk/core';
+import {
+  labelAreaReports,
+  type ReportQuery,
+  type ReportReply,
+  type WorkOrderCountsReply,
+} from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
+import { useSetupData } from '../../api/bootstrap';
 import { buildUrl } from '../../api/client';
 import { createFailingItemsQuery } from '../../api/reports';
 import { DividedList } from '../../components/DividedList';
@@ -21,13 +27,13 @@ import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionF
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { ChangeChip } from './ChangeChip';
-import { formatAverage } from './figureFormatting';
-import { findSlippingSites, type SiteFigures } from './siteAnalysis';
+import { formatAverage } from './metricFormatting';
+import { findDecliningSites, type SiteMetrics } from './siteAnalysis';
 
 // Each site shown makes one call for its failing items.
 const PAGE_SIZE = 3;
 
-function SiteFact({ icon, to, text }: { icon: string; to: string; text: string }) {
+function SiteDetailLink({ icon, to, text }: { icon: string; to: string; text: string }) {
   return (
     <Group gap={6} wrap="nowrap" c="dimmed" fz="sm">
       <Icon path={icon} size={16} />
@@ -55,10 +61,10 @@ interface ReportContext {
   counts: WorkOrderCountsReply | undefined;
 }
 
-function SlippingSite({ site, query, filters, counts }: ReportContext & { site: SiteFigures }) {
+function DecliningSite({ site, query, filters, counts }: ReportContext & { site: SiteMetrics }) {
   const { siteId } = site;
   const failingItem = useQuery(createFailingItemsQuery({ ...query, siteId })).data?.items[0];
-  const [lowestArea] = site.areas;
+  const [lowestArea] = labelAreaReports(site.areas, useSetupData().areaById);
   return (
     <li>
       <Group justify="space-between" wrap="nowrap" gap="xs" mb={2}>
@@ -75,14 +81,14 @@ function SlippingSite({ site, query, filters, counts }: ReportContext & { site: 
       </Group>
       <Stack gap={0} mih="4.5rem">
         {lowestArea && (
-          <SiteFact
+          <SiteDetailLink
             icon={mdiMapMarkerOutline}
             to={getInspectionsUrl({ ...filters, siteId, areaId: lowestArea.areaId })}
             text={`Lowest: ${lowestArea.name} (${formatAverage(lowestArea.averageScore)})`}
           />
         )}
         {failingItem && (
-          <SiteFact
+          <SiteDetailLink
             icon={mdiCloseCircleOutline}
             to={getInspectionsUrl({
               ...filters,
@@ -94,7 +100,7 @@ function SlippingSite({ site, query, filters, counts }: ReportContext & { site: 
           />
         )}
         {counts && (
-          <SiteFact
+          <SiteDetailLink
             icon={mdiWrenchOutline}
             to={getWorkOrdersUrl({ siteId })}
             text={describeWorkOrders(counts, siteId)}
@@ -105,9 +111,12 @@ function SlippingSite({ site, query, filters, counts }: ReportContext & { site: 
   );
 }
 
-export function SlippingSitesCard({ report, ...context }: ReportContext & { report: ReportReply }) {
-  const slippingSites = findSlippingSites(report.sites);
-  const page = getPage(slippingSites, PAGE_SIZE, ...useHistoryState('slippingPageIndex', 0));
+export function DecliningSitesCard({
+  report,
+  ...context
+}: ReportContext & { report: ReportReply }) {
+  const decliningSites = findDecliningSites(report.sites);
+  const page = getPage(decliningSites, PAGE_SIZE, ...useHistoryState('decliningPageIndex', 0));
   const hasComparison = report.sites.some(
     (site) => site.averageScore !== null && site.previousAverageScore !== null,
   );
@@ -120,7 +129,7 @@ export function SlippingSitesCard({ report, ...context }: ReportContext & { repo
           description="No site was inspected in both periods."
         />
       )}
-      {hasComparison && slippingSites.length === 0 && (
+      {hasComparison && decliningSites.length === 0 && (
         <EmptyState
           icon={mdiCheck}
           colour="green"
@@ -130,7 +139,7 @@ export function SlippingSitesCard({ report, ...context }: ReportContext & { repo
       )}
       <DividedList>
         {page.rows.map((site) => (
-          <SlippingSite key={site.siteId} site={site} {...context} />
+          <DecliningSite key={site.siteId} site={site} {...context} />
         ))}
       </DividedList>
       <Pager {...page.pagerProps} unit="sites" />

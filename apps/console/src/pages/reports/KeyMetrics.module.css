@@ -4,7 +4,7 @@
   gap: 10px;
 }
 
-.figure {
+.metric {
   display: flex;
   flex-direction: column;
   gap: 3px;

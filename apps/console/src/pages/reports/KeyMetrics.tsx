@@ -10,10 +10,10 @@ import { StatusChip } from '../../components/StatusChip';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { ChangeChip } from './ChangeChip';
-import { formatAverage, formatPassRate, NO_VALUE } from './figureFormatting';
-import classes from './KeyFigures.module.css';
+import { formatAverage, formatPassRate, NO_VALUE } from './metricFormatting';
+import classes from './KeyMetrics.module.css';
 
-interface KeyFigureProps {
+interface KeyMetricProps {
   label: string;
   value: string;
   chip: ReactNode;
@@ -21,9 +21,9 @@ interface KeyFigureProps {
   to: string;
 }
 
-function KeyFigure({ label, value, chip, caption, to }: KeyFigureProps) {
+function KeyMetric({ label, value, chip, caption, to }: KeyMetricProps) {
   return (
-    <Link to={to} className={classes.figure}>
+    <Link to={to} className={classes.metric}>
       <span className={classes.label}>
         {label}
         <Icon path={mdiChevronRight} size={18} />
@@ -39,13 +39,13 @@ function KeyFigure({ label, value, chip, caption, to }: KeyFigureProps) {
   );
 }
 
-interface KeyFiguresProps {
+interface KeyMetricsProps {
   report: ReportReply;
   filters: ReportFilters;
   countsQuery: UseQueryResult<WorkOrderCountsReply>;
 }
 
-export function KeyFigures({ report, filters, countsQuery }: KeyFiguresProps) {
+export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
   const { previous } = report;
   const counts = countsQuery.data;
 
@@ -60,21 +60,21 @@ export function KeyFigures({ report, filters, countsQuery }: KeyFiguresProps) {
 
   return (
     <div className={classes.grid}>
-      <KeyFigure
+      <KeyMetric
         label="Average score"
         value={formatAverage(report.averageScore)}
         chip={<ChangeChip value={report.averageScore} previousValue={previous.averageScore} />}
         caption={describePrevious(formatAverage(previous.averageScore))}
         to={getInspectionsUrl(filters)}
       />
-      <KeyFigure
+      <KeyMetric
         label="Pass rate"
         value={formatPassRate(report.passRate)}
         chip={<ChangeChip value={report.passRate} previousValue={previous.passRate} />}
         caption={describePrevious(formatPassRate(previous.passRate))}
         to={getInspectionsUrl({ ...filters, band: report.passRate === 100 ? undefined : 'fail' })}
       />
-      <KeyFigure
+      <KeyMetric
         label="Inspections"
         value={formatNumber(report.inspectionCount)}
         chip={
@@ -87,7 +87,7 @@ export function KeyFigures({ report, filters, countsQuery }: KeyFiguresProps) {
         caption={describePrevious(formatNumber(previous.inspectionCount))}
         to={getInspectionsUrl(filters)}
       />
-      <KeyFigure
+      <KeyMetric
         label="Overdue work orders"
         value={counts ? formatNumber(counts.overdueCount) : NO_VALUE}
         chip={

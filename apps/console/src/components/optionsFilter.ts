@@ -1,0 +1,20 @@
+import type { ComboboxItem, OptionsFilter } from '@mantine/core';
+import { createSearch } from '@tallywalk/core';
+
+const MAX_VISIBLE_OPTION_COUNT = 100;
+const OVERFLOW_OPTION = { value: 'overflow', label: 'Type to find more', disabled: true };
+
+/** Returns the `filter` of a searchable select with ungrouped options, for lists of any length. */
+export function createOptionsFilter(
+  getText = (option: ComboboxItem) => option.label,
+): OptionsFilter {
+  return ({ options, search }) => {
+    const matches = createSearch(options, (option) => ('value' in option ? getText(option) : ''))(
+      search,
+    );
+    const visibleMatches = matches.slice(0, MAX_VISIBLE_OPTION_COUNT);
+    return matches.length > visibleMatches.length
+      ? [...visibleMatches, OVERFLOW_OPTION]
+      : visibleMatches;
+  };
+}

@@ -1,0 +1,40 @@
+import countBy from 'lodash/countBy.js';
+import groupBy from 'lodash/groupBy.js';
+import { getMatchKey } from '../setup/matchKeys';
+import { ROLE_LABELS } from './roles';
+import type { User } from './userSchemas';
+
+export type LabelledUser = Pick<User, 'id' | 'name' | 'role'> & Partial<Pick<User, 'email'>>;
+
+const SHORT_ID_LENGTH = 4;
+
+// In order of preference. `email` is empty where the user has none or the reader may not see it.
+const QUALIFIER_GETTERS: ((user: LabelledUser) => string)[] = [
+  (user) => user.email ?? '',
+  (user) => ROLE_LABELS[user.role],
+  (user) => `#${user.id.slice(-SHORT_ID_LENGTH).toUpperCase()}`,
+];
+
+function labelSameNameUsers(users: LabelledUser[]): [id: string, label: string][] {
+  if (users.length === 1) return users.map(({ id, name }) => [id, name]);
+  const listQualifiers = (user: LabelledUser) => QUALIFIER_GETTERS.map((getter) => getter(user));
+  const userCountByQualifier = countBy(users.flatMap(listQualifiers));
+  return users.map((user) => {
+    const qualifier = listQualifiers(user).find((text) => text && userCountByQualifier[text] === 1);
+    return [user.id, `${user.name} (${qualifier ?? user.id})`];
+  });
+}
+
+/**
+ * Maps each user's id to their name. A name that several of `users` share is followed by the first
+ * of the e-mail address, the role and the end of the id that is unique among them.
+ */
+export function getUserLabels(users: readonly LabelledUser[]): Map<string, string> {
+  const groups = Object.values(groupBy(users, (user) => getMatchKey(user.name)));
+  return new Map(groups.flatMap(labelSameNameUsers));
+}
+
+/** Like `getUserLabels`, for a reader who may not see e-mail addresses. */
+export function getPublicUserLabels(users: readonly LabelledUser[]): Map<string, string> {
+  return getUserLabels(users.map(({ id, name, role }) => ({ id, name, role })));
+}

@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { createSearch } from './search';
+
+const NAMES = [
+  "Porter's lodge",
+  'Chef’s office',
+  'WD-2',
+  'WD 3',
+  'WD4',
+  'José Núñez',
+  'Staff room',
+  'Кухня',
+];
+
+it.each([
+  ['porter’s', ["Porter's lodge"]],
+  ['porters', ["Porter's lodge"]],
+  ["chef's", ['Chef’s office']],
+  ['wd2', ['WD-2']],
+  ['wd 2', ['WD-2']],
+  ['WD–3', ['WD 3']],
+  ['wd-4', ['WD4']],
+  [' nunez  JOSE ', ['José Núñez']],
+  ['staff-room', ['Staff room']],
+  ['кух', ['Кухня']],
+  ['wd5', []],
+  ['  ', NAMES],
+])('finds the names that match %j', (query, expectedNames) => {
+  expect(createSearch(NAMES, (name) => name)(query)).toEqual(expectedNames);
+});
