@@ -188,7 +188,7 @@ test('flags only what a restore lost when the user may no longer inspect', async
   await updateUser(organisation, organisation.inspector, { role: 'assignee' });
   await phone.getSync().syncNow();
   expect(phone.getSync().getPendingRecords()).toMatchObject([
-    { id: laterId, status: 'flagged', lastError: { code: 'forbidden' } },
+    { id: laterId, state: 'refused', lastError: { code: 'forbidden' } },
   ]);
 
   await updateUser(organisation, organisation.inspector, { role: 'inspector' });

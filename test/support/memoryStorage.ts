@@ -92,6 +92,7 @@ export function createMemoryStorage(disk: MemoryDisk, onWrite: (key: string) => 
 
   const documentFiles: DocumentFiles = {
     getFileUri: (relativePath) => disk.documentsUri + relativePath,
+    getFreeByteCount: () => (disk.isFull ? 0 : Infinity),
     hasFile: (relativePath) => disk.files.has(relativePath),
     hashFile: async (relativePath) => hashBytes(disk.files.get(relativePath)),
     listFileNames: (directory) =>

@@ -33,7 +33,7 @@ export function createTestPhone({
   function killApp() {
     appProcess.isAlive = false;
     remainingStepCount = Infinity;
-    runtime?.stop();
+    runtime?.stopRuntime();
   }
 
   /** Starts the app, after killing it if it runs. */
@@ -53,12 +53,17 @@ export function createTestPhone({
       return isLinkUp ? phone.interceptRequest(request, forwardRequest) : throwNetworkError();
     });
     const haptics = { playSelection() {}, playSuccess() {} };
-    const system = { isConnected, isForeground, clock, haptics, getRandomBytes };
+    const errorLog = {
+      logError(code, error) {
+        if (ownProcess.isAlive) phone.loggedErrors.push({ code, error });
+      },
+    };
+    const system = { errorLog, isConnected, isForeground, clock, haptics, getRandomBytes };
     runtime = createAppRuntime(
       { ...storage, ...system, httpTransport, camera: phone.camera },
       { serverUrl, allowsCleartext: true },
     );
-    await runtime.start();
+    await runtime.startRuntime();
   }
 
   const phone = {
@@ -66,6 +71,7 @@ export function createTestPhone({
     isConnected,
     isForeground,
     camera: createFakeCamera(disk),
+    loggedErrors: [] as { code: string; error: unknown }[],
     launchApp,
     killApp,
     /** Replace it to inject network faults. */

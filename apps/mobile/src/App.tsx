@@ -14,7 +14,7 @@ import { AppNavigator } from './navigation/AppNavigator';
 import type { BuildSettings, PlatformAdapters } from './platform/adapters';
 import type { DatePickerComponent } from './platform/datePicker';
 import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
-import { UnreadableStorageScreen } from './screens/recovery/UnreadableStorageScreen';
+import { StartFailureScreen } from './screens/recovery/StartFailureScreen';
 import { createAppRuntime } from './store/appRuntime';
 import { ThemeProvider, useTheme } from './theme';
 import { FONT_ASSETS } from './theme/fonts';
@@ -34,7 +34,7 @@ export function App(props: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <DoubleTapGuard>
-            <ErrorBoundary>
+            <ErrorBoundary errorLog={props.adapters.errorLog}>
               <RuntimeProviders {...props} />
             </ErrorBoundary>
           </DoubleTapGuard>
@@ -58,8 +58,8 @@ function RuntimeProviders({ adapters, settings, DatePicker }: AppProps) {
   );
 
   useEffect(() => {
-    void runtime.start();
-    return () => runtime.stop();
+    void runtime.startRuntime();
+    return () => runtime.stopRuntime();
   }, [runtime]);
 
   // PaperProvider would reset `animation.scale` to 1, which undoes reduced motion.
@@ -80,6 +80,7 @@ function RuntimeProviders({ adapters, settings, DatePicker }: AppProps) {
 function StartupGate() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const phase = useSession((state) => state.phase);
+  const startErrorCode = useSession((state) => state.startErrorCode);
   const isReady = (areFontsLoaded || fontError !== null) && phase !== 'starting';
 
   useEffect(() => {
@@ -87,10 +88,10 @@ function StartupGate() {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (phase !== 'storage_unreadable') return <AppNavigator />;
+  if (!startErrorCode) return <AppNavigator />;
   return (
     <OverlayHost>
-      <UnreadableStorageScreen />
+      <StartFailureScreen errorCode={startErrorCode} />
     </OverlayHost>
   );
 }

@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '@tallywalk/mobile/src/platform/adapters';
+import { consoleErrorLog } from '@tallywalk/mobile/src/platform/consoleErrorLog';
 import { systemClock } from '@tallywalk/mobile/src/platform/systemClock';
 import { createSystemFlag } from '@tallywalk/mobile/src/platform/systemFlag';
 import type { SwitchStore } from '../switchStore';
@@ -21,6 +22,7 @@ export async function createBrowserAdapters(switchStore: SwitchStore): Promise<P
     isForeground: createSystemFlag(!document.hidden, (setValue) =>
       document.addEventListener('visibilitychange', () => setValue(!document.hidden)),
     ),
+    errorLog: consoleErrorLog,
     camera: createCamera(switchStore),
     haptics: { playSelection() {}, playSuccess() {} },
     clock: systemClock,

@@ -37,6 +37,7 @@ export function createDocumentFiles(map: PersistentMap): DocumentFiles {
     },
     listFileNames: (relativeDirectory) =>
       map.listKeys(`${getKey(relativeDirectory)}/`).filter((name) => !name.includes('/')),
+    getFreeByteCount: () => Infinity,
     deleteFile: (relativePath) => void map.setValue(getKey(relativePath), undefined),
   };
 }

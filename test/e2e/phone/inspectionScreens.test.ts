@@ -64,7 +64,7 @@ for (const { name, width, height, colorScheme, largeText } of DISPLAY_MODES) {
     await getButton(phone, 'Submit').tap();
     await checkScreen('Submit this inspection?');
     await getDialogButton(phone, 'Submit').tap();
-    await checkScreen('Nobody has been told yet');
+    await checkScreen('Nobody is told until it is sent');
     await getButton(phone, 'Home').tap();
     await checkScreen('1 pending');
   });

@@ -34,14 +34,14 @@ test('acceptance check 2: Offline capture', async ({ openPhone, organisation, se
   await startInspection(phone, organisation);
   await rateItems(phone, [5, 4]);
   await submitInspection(phone);
-  await expect(getVisibleText(phone, 'Nobody has been told yet')).toBeVisible();
+  await expect(getVisibleText(phone, 'Nobody is told until it is sent')).toBeVisible();
   await getButton(phone, 'Home').tap();
   await expect(getVisibleText(phone, '1 pending')).toBeVisible();
 
   await restartPhone(phone);
   await expect(getVisibleText(phone, /^You're offline/)).toBeVisible();
   await expect(getVisibleText(phone, '1 pending')).toBeVisible();
-  await expect(getRow(phone, '90.0 Pass')).toContainText('Waiting to sync');
+  await expect(getRow(phone, '90.0 Pass')).toContainText('Waiting for a signal');
 
   await setSwitches(phone, { airplaneMode: false });
   await expect(getVisibleText(phone, '0 pending')).toBeVisible();

@@ -39,7 +39,7 @@ async function openWithTwoPending(openPhone, organisation) {
 
 test('acceptance check 10: Sign-out warning', async ({ openPhone, organisation }) => {
   const phone = await openWithTwoPending(openPhone, organisation);
-  await expect(getRow(phone, 'Lobby')).toContainText('Sends when there is a signal');
+  await expect(getRow(phone, 'Lobby')).toContainText('Waiting for a signal');
   await expectAccessible(phone);
   await getButton(phone, 'Sign out').tap();
   await expect(phone.getByRole('dialog')).toContainText(/2 unsynced items.*Lobby.*Kitchen/);
@@ -49,9 +49,9 @@ test('acceptance check 10: Sign-out warning', async ({ openPhone, organisation }
   await setSwitches(phone, { airplaneMode: false });
   await signIn(phone, organisation.inspector);
   await getButton(phone, 'Sync and settings').tap();
-  await expect(getVisibleText(phone, 'Everything on this phone has been sent.')).toBeVisible();
+  await expect(getVisibleText(phone, 'Nothing of yours is waiting to be sent.')).toBeVisible();
   await phone.getByRole('tab', { name: 'History' }).tap();
-  await expect(getRow(phone, 'Sent')).toHaveCount(2);
+  await expect(getRow(phone, 'Synced')).toHaveCount(2);
 });
 
 test('explains a refused record, and lets the user discard it or retry', async ({

@@ -51,11 +51,11 @@ test('acceptance check 6: Work order from a failed item', async ({
   await expect(getRow(phone, 'Open')).toHaveCount(2);
   await expectAccessible(phone);
   await getRow(phone, 'Item 1').tap();
-  await expect(getVisibleText(phone, /^Nobody has been told yet/)).toBeVisible();
+  await expect(getVisibleText(phone, /^Nobody is told until it is sent/)).toBeVisible();
 
   await setSwitches(phone, { airplaneMode: false });
   expect((await waitForEmail(assignee.email, /Item 1/)).text).toContain('Left tap drips');
-  await expect(getVisibleText(phone, 'Waiting to sync')).toBeHidden();
+  await expect(getVisibleText(phone, 'Waiting for a signal')).toBeHidden();
 });
 
 test('acceptance check 7: Assignee flow', async ({ openPhone, server }) => {

@@ -31,3 +31,7 @@ export { Screen } from './layout/Screen';
 export { CameraButton } from './photos/CameraButton';
 export { PhotoStrip } from './photos/PhotoStrip';
 export { PhotoThumbnails } from './photos/PhotoThumbnails';
+export { RetainedWorkNotice } from './sync/RetainedWorkNotice';
+export { SyncStateChip } from './sync/SyncStateChip';
+export { UnsentNotice } from './sync/UnsentNotice';
+export { UnsentWorkList } from './sync/UnsentWorkList';

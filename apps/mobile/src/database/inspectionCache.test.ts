@@ -49,6 +49,9 @@ test("reads no day of summaries for the newest inspections or an area's last one
   openCache(store).putInspections([...createSummaries(0, 30), ...createSummaries(1, 1)]);
   const getString = vi.spyOn(store, 'getString');
   const cache = openCache(store);
-  expect([cache.getIndex().newest[0].id, cache.getVisits('area')[0].id]).toEqual(['1-0', '1-0']);
+  expect([cache.getIndex().newest[0].id, cache.getLatestInspections('area')[0].id]).toEqual([
+    '1-0',
+    '1-0',
+  ]);
   expect(getString).not.toHaveBeenCalledWith(expect.stringMatching(/^day/));
 });

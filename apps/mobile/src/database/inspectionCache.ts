@@ -14,7 +14,7 @@ export const RECENT_INSPECTION_COUNT = 20;
 const RECENT_TARGET_COUNT = 50;
 const DAY_LENGTH = 'YYYY-MM-DD'.length;
 
-export type LastInspection = Pick<
+export type LatestInspection = Pick<
   InspectionSummary,
   'id' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed'
 >;
@@ -53,7 +53,7 @@ function toSummary(inspection: Inspection | InspectionSummary): InspectionSummar
   return summary;
 }
 
-function toLastInspection(summary: InspectionSummary): LastInspection {
+function toLatestInspection(summary: InspectionSummary): LatestInspection {
   const { id, templateId, submittedAt, scorePercent, passed } = summary;
   return { id, templateId, submittedAt, scorePercent, passed };
 }
@@ -61,7 +61,7 @@ function toLastInspection(summary: InspectionSummary): LastInspection {
 /** Summaries are stored by UTC day, so a change of the organisation's time zone moves none. */
 export function createInspectionCache(records: RecordStore, userId: string) {
   const days = records.openTable<InspectionSummary[]>('day', { isMemoised: false });
-  const visits = records.openTable<LastInspection[]>('visits');
+  const latestByArea = records.openTable<LatestInspection[]>('visits');
   const details = records.openTable<Inspection>('detail');
   const index = records.openValue('inspectionIndex', EMPTY_INDEX);
   const detailRanks = records.openValue<{ id: string; submittedAt: string }[]>('detailRanks', []);
@@ -84,11 +84,11 @@ export function createInspectionCache(records: RecordStore, userId: string) {
     }
   }
 
-  function putVisits(summaries: readonly InspectionSummary[]): void {
+  function putLatestInspections(summaries: readonly InspectionSummary[]): void {
     for (const [areaId, group] of Object.entries(groupBy(summaries, 'areaId'))) {
-      const stored = visits.getRecord(areaId);
-      const merged = uniqBy(mergeNewestFirst(group.map(toLastInspection), stored), 'templateId');
-      if (!isEqual(merged, stored)) visits.putRecord(areaId, merged);
+      const stored = latestByArea.getRecord(areaId);
+      const merged = uniqBy(mergeNewestFirst(group.map(toLatestInspection), stored), 'templateId');
+      if (!isEqual(merged, stored)) latestByArea.putRecord(areaId, merged);
     }
   }
 
@@ -121,7 +121,7 @@ export function createInspectionCache(records: RecordStore, userId: string) {
     // A summary alone may outdate the recipients of a stored detail, which is then fetched again.
     for (const entry of inspections) if (!('results' in entry)) details.deleteRecord(entry.id);
     putDetails(inspections.filter((inspection) => 'results' in inspection));
-    putVisits(summaries);
+    putLatestInspections(summaries);
     const { newest, ownNewestByTarget } = index.getValue();
     const ownSummaries = summaries.filter((summary) => summary.inspectorId === userId);
     const ownNewest = uniqBy(mergeNewestFirst(ownSummaries, ownNewestByTarget), getTargetKey);
@@ -138,7 +138,8 @@ export function createInspectionCache(records: RecordStore, userId: string) {
     getDetail: details.getRecord,
     getDetailRevision: details.getRevision,
     /** The area's newest inspection for each template, newest first. */
-    getVisits: (areaId: string): readonly LastInspection[] => visits.getRecord(areaId) ?? [],
+    getLatestInspections: (areaId: string): readonly LatestInspection[] =>
+      latestByArea.getRecord(areaId) ?? [],
 
     /** Ranks a detail that the user has opened as the newest, so it is not the next one evicted. */
     putOpenedDetail(inspection: Inspection): void {
@@ -163,7 +164,7 @@ export function createInspectionCache(records: RecordStore, userId: string) {
       index.setValue(EMPTY_INDEX);
       detailRanks.setValue([]);
       lastReadSummaries = [];
-      for (const table of [days, visits, details]) table.getIds().forEach(table.deleteRecord);
+      for (const table of [days, latestByArea, details]) table.getIds().forEach(table.deleteRecord);
     },
   };
 }

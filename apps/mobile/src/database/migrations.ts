@@ -1,9 +1,13 @@
 import type { KeyValueStore } from '../platform/storage';
+import { StorageError } from './storageError';
 
 const VERSION_KEY = 'state/schemaVersion';
 const FIRST_VERSION = 1;
 
-/** Must be idempotent: after a crash it runs again on partly migrated records. */
+/**
+ * Must be idempotent: after a crash it runs again on partly migrated records. Must skip a record
+ * that is not valid JSON, which is reported as unreadable afterwards.
+ */
 type Migration = (store: KeyValueStore) => void;
 
 /** The entry at index `n` upgrades the user's own work from version `n + 1` to `n + 2`. */
@@ -21,11 +25,21 @@ export function migrateStore(store: KeyValueStore, migrations: readonly Migratio
     return;
   }
   let version = Number(versionText);
-  if (!(version >= FIRST_VERSION && version <= latestVersion)) {
-    throw new Error(`schemaVersion must be from 1 to ${latestVersion}, got ${versionText}`);
+  const message = `schemaVersion must be from 1 to ${latestVersion}, got ${versionText}`;
+  if (!Number.isInteger(version) || version < FIRST_VERSION) {
+    throw new StorageError('unreadable', message);
   }
+  if (version > latestVersion) throw new StorageError('newer_version', message);
   for (const applyMigration of migrations.slice(version - FIRST_VERSION)) {
-    applyMigration(store);
+    try {
+      applyMigration(store);
+    } catch (cause) {
+      throw new StorageError(
+        'migration_failed',
+        `the migration from schemaVersion ${version} failed`,
+        { cause },
+      );
+    }
     store.setString(VERSION_KEY, String(++version));
   }
 }

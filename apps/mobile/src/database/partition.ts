@@ -1,16 +1,16 @@
 import type { PlatformAdapters } from '../platform/adapters';
 import type { DocumentFiles, KeyValueStore } from '../platform/storage';
 import { type CacheDatabase, openCacheDatabase } from './cacheDatabase';
+import { loadEncryptionKey } from './encryptionKeys';
 import { UnreadableRecordError } from './recordStore';
+import { StorageError } from './storageError';
 import { openWorkDatabase, type WorkDatabase } from './workDatabase';
 
-const KEY_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
-const KEY_LENGTH = 32;
 const PROBE_KEY = 'probe';
 
 type StorageAdapters = Pick<
   PlatformAdapters,
-  'keyValueStorage' | 'secretStorage' | 'documentFiles' | 'getRandomBytes'
+  'keyValueStorage' | 'secretStorage' | 'documentFiles' | 'getRandomBytes' | 'errorLog'
 >;
 
 /** Identifies one user's data on the phone. */
@@ -53,35 +53,23 @@ export function hasPartition(adapters: StorageAdapters, key: PartitionKey): bool
   return adapters.keyValueStorage.hasStore(getLocations(key).workStoreId);
 }
 
-/** Creates a key only for a new partition: another key would make the stored work unreadable. */
-async function loadEncryptionKey(adapters: StorageAdapters, key: PartitionKey): Promise<string> {
-  const { secretKey } = getLocations(key);
-  const storedKey = await adapters.secretStorage.getSecret(secretKey);
-  if (storedKey !== null) return storedKey;
-  if (hasPartition(adapters, key))
-    throw new Error('the encryption key of the partition is missing');
-  const newKey = Array.from(adapters.getRandomBytes(KEY_LENGTH), (byte) =>
-    KEY_ALPHABET.charAt(byte % KEY_ALPHABET.length),
-  ).join('');
-  await adapters.secretStorage.setSecret(secretKey, newKey);
-  return newKey;
-}
-
 /** Rejects when the user's own work is unreadable. An unreadable cache is replaced. */
 export async function openPartition(
   adapters: StorageAdapters,
   key: PartitionKey,
 ): Promise<Partition> {
   const { keyValueStorage, documentFiles } = adapters;
-  const { workStoreId, cacheStoreId, photoDirectory, downloadDirectory } = getLocations(key);
-  const encryptionKey = await loadEncryptionKey(adapters, key);
+  const { secretKey, workStoreId, cacheStoreId, photoDirectory, downloadDirectory } =
+    getLocations(key);
+  const encryptionKey = await loadEncryptionKey(adapters, secretKey, workStoreId);
   const workStore = keyValueStorage.openStore(workStoreId, encryptionKey);
   const work = openWorkDatabase(workStore, documentFiles, photoDirectory);
   const openCache = () =>
     openCacheDatabase(keyValueStorage.openStore(cacheStoreId, encryptionKey), key.userId);
   try {
     return { work, cache: openCache(), downloadDirectory };
-  } catch {
+  } catch (error) {
+    adapters.errorLog.logError('cache_replaced', error);
     keyValueStorage.deleteStore(cacheStoreId);
     return { work, cache: openCache(), downloadDirectory };
   }
@@ -104,7 +92,10 @@ function deleteDamagedRecords(store: KeyValueStore, files: DocumentFiles, direct
   }
 }
 
-/** Deletes the damaged records alone where the rest can be read, and else the whole partition. */
+/**
+ * Deletes the damaged records alone where the rest can be read, and else the whole partition.
+ * Rejects, and keeps the partition, on any error that does not show it to be unreadable.
+ */
 export async function resetPartition(adapters: StorageAdapters, key: PartitionKey): Promise<void> {
   const { keyValueStorage, documentFiles, secretStorage } = adapters;
   const { secretKey, workStoreId, photoDirectory } = getLocations(key);
@@ -113,10 +104,11 @@ export async function resetPartition(adapters: StorageAdapters, key: PartitionKe
   await secretStorage.deleteSecret(PROBE_KEY);
   let encryptionKey: string | undefined;
   try {
-    encryptionKey = await loadEncryptionKey(adapters, key);
+    encryptionKey = await loadEncryptionKey(adapters, secretKey, workStoreId);
     const workStore = keyValueStorage.openStore(workStoreId, encryptionKey);
     deleteDamagedRecords(workStore, documentFiles, photoDirectory);
-  } catch {
+  } catch (error) {
+    if (!(error instanceof StorageError && error.code === 'unreadable')) throw error;
     deleteCache(adapters, key);
     keyValueStorage.deleteStore(workStoreId);
     deleteFiles(documentFiles, photoDirectory);

@@ -1,12 +1,13 @@
 import once from 'lodash/once.js';
 import type { KeyValueStore } from '../platform/storage';
+import { StorageError } from './storageError';
 
-export class UnreadableRecordError extends Error {
+export class UnreadableRecordError extends StorageError {
   override readonly name = 'UnreadableRecordError';
   readonly key: string;
 
   constructor(key: string) {
-    super(`the record at key ${key} is missing or is not valid JSON`);
+    super('unreadable', `the record at key ${key} is missing or is not valid JSON`);
     this.key = key;
   }
 }

@@ -12,7 +12,9 @@ export interface SyncFailure {
     | 'refused'
     | 'unauthenticated'
     | 'photo_file_missing'
-    | 'storage';
+    /** The phone's disk is full. */
+    | 'storage'
+    | 'unexpected';
   code: string | null;
   /** Technical text, for "Details" only. */
   detail: string;

@@ -1,6 +1,7 @@
 export { useAdapters, useAppDependencies, useSession } from './appContext';
 export { useCurrentTime } from './currentTime';
 export { useCanStartInspection, usePermission } from './permissions';
+export { useRecordSyncState, useUnsentWork } from './syncState';
 export { useIsCompactWindow } from './useIsCompactWindow';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useLocationNames } from './useLocationNames';

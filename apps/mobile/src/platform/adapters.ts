@@ -1,7 +1,7 @@
 import type { Camera } from './camera';
 import type { HttpTransport } from './network';
 import type { DocumentFiles, KeyValueStorage, SecretStorage } from './storage';
-import type { Clock, Haptics, SystemFlag } from './system';
+import type { Clock, ErrorLog, Haptics, SystemFlag } from './system';
 
 /** Everything that the app needs from the device. The entry point creates it. */
 export interface PlatformAdapters {
@@ -15,6 +15,7 @@ export interface PlatformAdapters {
   camera: Camera;
   haptics: Haptics;
   clock: Clock;
+  errorLog: ErrorLog;
   getRandomBytes(byteCount: number): Uint8Array;
 }
 

@@ -36,4 +36,6 @@ export interface DocumentFiles {
   listFileNames(relativeDirectory: string): string[];
   /** Does nothing for an absent file. */
   deleteFile(relativePath: string): void;
+  /** The free space on the volume that holds the files and the key-value stores. */
+  getFreeByteCount(): number;
 }

@@ -13,6 +13,11 @@ export interface Clock {
   startTimer(callback: () => void, delayMs: number): Unsubscribe;
 }
 
+export interface ErrorLog {
+  /** `code` says how the app classified `error`, for example `unexpected`. */
+  logError(code: string, error: unknown): void;
+}
+
 export interface Haptics {
   playSelection(): void;
   playSuccess(): void;

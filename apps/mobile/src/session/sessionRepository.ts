@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { StorageError } from '../database/storageError';
 import type { SecretStorage } from '../platform/storage';
 
 const SESSION_KEY = 'session';
@@ -14,6 +15,10 @@ const storedSessionSchema = z.object({
 export type StoredSession = z.infer<typeof storedSessionSchema>;
 
 export type SessionRepository = ReturnType<typeof createSessionRepository>;
+
+function throwUnreadable(cause: unknown): never {
+  throw new StorageError('unreadable', 'the stored session cannot be read', { cause });
+}
 
 /** Keeps the session in one secret, so its tokens and its user always change together. */
 export function createSessionRepository(secrets: SecretStorage) {
@@ -34,10 +39,10 @@ export function createSessionRepository(secrets: SecretStorage) {
     secrets.setSecret(SESSION_KEY, JSON.stringify(session));
 
   return {
-    loadSession: () => runInSequence(readSession),
+    loadSession: () => runInSequence(readSession).catch(throwUnreadable),
     saveSession: (session: StoredSession) => runInSequence(() => writeSession(session)),
     deleteSession: () => runInSequence(() => secrets.deleteSecret(SESSION_KEY)),
-    loadServerUrl: () => secrets.getSecret(SERVER_URL_KEY),
+    loadServerUrl: () => secrets.getSecret(SERVER_URL_KEY).catch(throwUnreadable),
     saveServerUrl: (serverUrl: string) => secrets.setSecret(SERVER_URL_KEY, serverUrl),
 
     /** Writes only if `previous` is still stored, so a late refresh cannot undo a sign-out. */

@@ -34,7 +34,7 @@ describe('sign-in', () => {
       expect(await signIn(input)).toEqual({ ok: false, errorCode });
     }
     phone.disk.isFull = true;
-    expect(await signIn(user)).toEqual({ ok: false, errorCode: 'storage_failed' });
+    expect(await signIn(user)).toEqual({ ok: false, errorCode: 'storage_full' });
     injectFault(phone, /bootstrap/, throwNetworkError);
     expect(await signIn(user)).toEqual({ ok: false, errorCode: 'unreachable' });
     expect(phone.getSession().phase).toBe('signed_out');
@@ -132,7 +132,7 @@ describe('unreadable storage', () => {
     await phone.launchApp();
     await phone.getSession().signIn(user);
     await clock.advanceTime(HOUR_MS);
-    expect(phone.getSession().phase).toBe('storage_unreadable');
+    expect(phone.getSession().startErrorCode).toBe('unreadable');
     expect([phone.getStoredValues('work'), phone.disk.secrets.size]).toEqual([expectedValues, 0]);
 
     await phone.getSession().resetStorage();
@@ -146,7 +146,7 @@ describe('unreadable storage', () => {
     phone.getStoredValues('work').set('state/epoch', '"damaged');
     await phone.launchApp();
     phone.disk.isKeychainLocked = true;
-    expect(await phone.getSession().resetStorage()).toMatchObject({ errorCode: 'storage_failed' });
+    expect(await phone.getSession().resetStorage()).toMatchObject({ errorCode: 'unexpected' });
 
     phone.disk.isKeychainLocked = false;
     await phone.getSession().resetStorage();
@@ -175,7 +175,7 @@ describe('unreadable storage', () => {
     phone.getDrafts().submitDraft(intactId);
     phone.getStoredValues('work').set(`payload/${damagedId}`, '{"entity');
     await phone.launchApp();
-    expect(phone.getSession().phase).toBe('storage_unreadable');
+    expect(phone.getSession().startErrorCode).toBe('unreadable');
 
     phone.setAirplaneMode(false);
     await phone.getSession().resetStorage();

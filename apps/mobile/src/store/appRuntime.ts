@@ -10,7 +10,13 @@ import {
   type PartitionKey,
   resetPartition,
 } from '../database/partition';
+import { createRetainedWorkIndex, type RetainedWork } from '../database/retainedWorkIndex';
 import type { BuildSettings, PlatformAdapters } from '../platform/adapters';
+import {
+  classifyDeviceError,
+  classifyStartError,
+  type DeviceErrorCode,
+} from '../services/deviceErrors';
 import { applyBootstrap } from '../services/sync/pull';
 import { parseServerAddress } from '../session/serverAddress';
 import { createSessionRepository, type StoredSession } from '../session/sessionRepository';
@@ -23,11 +29,15 @@ import {
 import { createUserSession, type UserSession } from '../session/userSession';
 import { submitAuthForm } from './authForm';
 import type { ActionResult, AuthResult, SessionState } from './state';
+import { getUnsentWork } from './unsentWork';
 import { createUserStores } from './userStores';
 
 const NO_USER_STATE = {
   userStores: null,
+  startErrorCode: null,
   signOutReason: null,
+  unsentWorkAtSignOut: null,
+  retainedWork: [],
   needsSignIn: false,
   isDeactivated: false,
 };
@@ -35,31 +45,45 @@ const NO_USER_STATE = {
 export interface AppRuntime {
   sessionStore: StoreApi<SessionState>;
   /** Opens the stored session, if there is one, and starts syncing. */
-  start: () => Promise<void>;
-  /** Ends all timers and calls. `start` may follow. */
-  stop: () => void;
+  startRuntime: () => Promise<void>;
+  /** Ends all timers and calls. `startRuntime` may follow. */
+  stopRuntime: () => void;
 }
 
-function toStorageResult(operation: Promise<void>): Promise<ActionResult<'storage_failed'>> {
-  return operation.then(
-    () => ({ ok: true }),
-    () => ({ ok: false, errorCode: 'storage_failed' }),
-  );
-}
-
-/** Creates the phone's logic. Nothing is read or sent before `start`. */
+/** Creates the phone's logic. Nothing is read or sent before `startRuntime`. */
 export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSettings): AppRuntime {
   const repository = createSessionRepository(adapters.secretStorage);
+  const retainedWorkIndex = createRetainedWorkIndex(adapters);
   let activeSession: UserSession | null = null;
   let activeSignIn: Promise<AuthResult> | null = null;
-  let unreadablePartition: PartitionKey | null = null;
-  /** Increases on every `stop`, so that a `start` still awaiting storage can tell it is obsolete. */
+  let failedPartition: PartitionKey | null = null;
+  /** `stopRuntime` increments it, which cancels a `startRuntime` that is awaiting storage. */
   let generation = 0;
 
-  function stop(): void {
+  function stopRuntime(): void {
     generation++;
     activeSession?.closeSession();
     activeSession = null;
+  }
+
+  function toActionResult(operation: Promise<void>): Promise<ActionResult<DeviceErrorCode>> {
+    return operation.then(
+      () => ({ ok: true }),
+      (error) => ({ ok: false, errorCode: classifyDeviceError(adapters, error) }),
+    );
+  }
+
+  /** Never rejects: the index only informs, so its failure must not block a sign-in or sign-out. */
+  async function updateRetainedWork(newEntry?: RetainedWork): Promise<void> {
+    try {
+      if (newEntry) await retainedWorkIndex.saveEntry(newEntry);
+      const entries = await retainedWorkIndex.loadEntries();
+      const activeId = activeSession && getPartitionId(activeSession.tokens.getSession());
+      const retainedWork = entries.filter((entry) => entry.partitionId !== activeId);
+      sessionStore.setState({ retainedWork });
+    } catch (error) {
+      adapters.errorLog.logError('retained_work_index_failed', error);
+    }
   }
 
   function enterPhase(phase: SessionState['phase'], fields?: Partial<SessionState>): void {
@@ -68,8 +92,9 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
 
   function activateSession(session: StoredSession, partition: Partition): void {
     const account = partition.work.account.getValue();
-    if (!account) throw new Error('the partition has lost its account record');
-    const onRevoked = () => void toStorageResult(signOut('deactivated'));
+    // The next sign-in writes the account record again.
+    if (!account) return enterPhase('signed_out');
+    const onRevoked = () => void toActionResult(signOut('deactivated'));
     const options = { adapters, repository, session, partition, account, onChange, onRevoked };
     const userSession = createUserSession(options);
     const { userStores, refreshStores } = createUserStores(userSession);
@@ -85,23 +110,33 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     userSession.engine.startEngine();
   }
 
-  function endActiveSession(): void {
+  /** Returns the work that the session leaves on the phone, or `null` if there is no session. */
+  function endActiveSession() {
     const session = activeSession?.tokens.getSession();
-    stop();
-    if (!session) return;
+    const { userStores } = sessionStore.getState();
+    if (!session || !userStores) return null;
+    const unsentWork = getUnsentWork(userStores);
+    const indexEntry = {
+      partitionId: getPartitionId(session),
+      userName: userStores.setup.getState().currentUser.name,
+      draftCount: unsentWork.draftCount,
+      pendingCount: unsentWork.pendingCount,
+    };
+    stopRuntime();
     revokeSession(adapters, session);
     // A cache that cannot be deleted stays encrypted, and the user's next sign-in replaces it.
     attempt(deleteCache, adapters, session);
+    return { unsentWork, indexEntry };
   }
 
-  function reportUnreadableStorage(partitionKey: PartitionKey | null): void {
-    stop();
-    unreadablePartition = partitionKey;
-    enterPhase('storage_unreadable');
+  function reportStartError(error: unknown, partitionKey: PartitionKey | null): void {
+    stopRuntime();
+    failedPartition = partitionKey;
+    enterPhase('start_failed', { startErrorCode: classifyStartError(adapters, error) });
   }
 
-  async function start(): Promise<void> {
-    stop();
+  async function startRuntime(): Promise<void> {
+    stopRuntime();
     const startGeneration = generation;
     let session: StoredSession | null = null;
     try {
@@ -115,8 +150,9 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
       if (generation !== startGeneration) return;
       if (session && partition) activateSession(session, partition);
       else enterPhase('signed_out');
-    } catch {
-      if (generation === startGeneration) reportUnreadableStorage(session);
+      await updateRetainedWork();
+    } catch (error) {
+      if (generation === startGeneration) reportStartError(error, session);
     }
   }
 
@@ -133,27 +169,31 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     const bootstrap = await requestBootstrap(adapters, session);
     const hasStoredWork = hasPartition(adapters, session);
     const partition = await openPartition(adapters, session).catch((error: unknown) => {
-      if (hasStoredWork) reportUnreadableStorage(session);
-      throw error;
+      if (!hasStoredWork) throw error;
+      reportStartError(error, session);
     });
+    if (!partition) return;
     applyBootstrap({ adapters, ...partition, getUser: () => user }, bootstrap);
     await repository.saveServerUrl(serverUrl);
     await repository.saveSession(session);
-    endActiveSession();
+    const ended = endActiveSession();
     sessionStore.setState({ serverUrl });
     activateSession(session, partition);
+    await updateRetainedWork(ended?.indexEntry);
   }
 
   async function signOut(signOutReason: SessionState['signOutReason']): Promise<void> {
     await repository.deleteSession();
-    enterPhase('signed_out', { signOutReason });
-    endActiveSession();
+    const ended = endActiveSession();
+    const unsentWorkAtSignOut = signOutReason && ended && ended.unsentWork;
+    enterPhase('signed_out', { signOutReason, unsentWorkAtSignOut });
+    await updateRetainedWork(ended?.indexEntry);
   }
 
   async function resetStorage(): Promise<void> {
-    if (sessionStore.getState().phase !== 'storage_unreadable') return;
-    if (unreadablePartition) await resetPartition(adapters, unreadablePartition);
-    await start();
+    if (sessionStore.getState().startErrorCode !== 'unreadable') return;
+    if (failedPartition) await resetPartition(adapters, failedPartition);
+    await startRuntime();
     if (!activeSession) await signOut(null);
   }
 
@@ -169,20 +209,22 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     isServerUrlEditable: settings.serverUrl === null,
     signIn: (input) =>
       (activeSignIn ??= submitAuthForm(
+        adapters,
         loginBodySchema.safeParse(input),
         parseAddress(input.serverUrl),
         signIn,
       ).finally(() => (activeSignIn = null))),
     requestPasswordReset: (input) =>
       submitAuthForm(
+        adapters,
         passwordResetBodySchema.safeParse(input),
         parseAddress(input.serverUrl),
         (serverUrl, { email }) => requestPasswordReset(adapters, serverUrl, email),
       ),
-    signOut: () => toStorageResult(signOut(null)),
-    retryStorage: start,
-    resetStorage: () => toStorageResult(resetStorage()),
+    signOut: () => toActionResult(signOut(null)),
+    retryStorage: startRuntime,
+    resetStorage: () => toActionResult(resetStorage()),
   }));
 
-  return { sessionStore, start, stop };
+  return { sessionStore, startRuntime, stopRuntime };
 }

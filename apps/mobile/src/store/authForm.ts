@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { getFailure, isConnectionFailure } from '../services/api/syncError';
+import { isConnectionFailure, SyncError } from '../services/api/syncError';
+import { classifyDeviceError, type DeviceErrorAdapters } from '../services/deviceErrors';
 import type { ServerAddressResult } from '../session/serverAddress';
 import { getInputFailure } from './actionFailures';
 import type { AuthErrorCode, AuthResult } from './state';
@@ -11,15 +12,16 @@ const SERVER_ERROR_CODES = [
   'rate_limited',
 ] as const;
 
-function getAuthErrorCode(error: unknown): AuthErrorCode {
-  const failure = getFailure(error);
-  if (failure.kind === 'storage') return 'storage_failed';
+function getAuthErrorCode(adapters: DeviceErrorAdapters, error: unknown): AuthErrorCode {
+  if (!(error instanceof SyncError)) return classifyDeviceError(adapters, error);
+  const { failure } = error;
   if (isConnectionFailure(failure)) return 'unreachable';
   return SERVER_ERROR_CODES.find((code) => code === failure.code) ?? 'server_error';
 }
 
 /** Calls `submitValues` if the fields and the address are valid, and classifies its failure. */
 export async function submitAuthForm<Values>(
+  adapters: DeviceErrorAdapters,
   fields: z.ZodSafeParseResult<Values>,
   address: ServerAddressResult,
   submitValues: (serverUrl: string, values: Values) => Promise<void>,
@@ -30,6 +32,6 @@ export async function submitAuthForm<Values>(
     await submitValues(address.serverUrl, fields.data);
     return { ok: true };
   } catch (error) {
-    return { ok: false, errorCode: getAuthErrorCode(error) };
+    return { ok: false, errorCode: getAuthErrorCode(adapters, error) };
   }
 }

@@ -104,13 +104,13 @@ test('reports synced and unsent inspections once each, and no draft', async () =
   const { getReport } = phone.getReports();
   expect(getReport({ ...range, templateId: null })).toMatchObject({
     report: { inspectionCount: 3, sites: [{ averageScore: 80 }] },
-    completeFrom: null,
+    coverage: { type: 'complete' },
   });
   expect(
     getReport({ ...range, from: '2026-01-01', templateId: crypto.randomUUID() }),
   ).toMatchObject({
     inspections: [],
-    completeFrom: range.from,
+    coverage: { type: 'downloading', completeFrom: range.from },
   });
 });
 

@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {
   getTargetKey,
-  type LastInspection,
+  type LatestInspection,
   mergeNewestFirst,
   RECENT_INSPECTION_COUNT,
 } from '../database/inspectionCache';
@@ -61,14 +61,14 @@ export function createInspectionsStore(context: StoreContext) {
       .filter(isRepeatable)
       .map(({ siteId, areaId, templateId }) => ({ siteId, areaId, templateId }));
     const getOwnByAreaId = once(() => groupBy(own, 'areaId'));
-    const getVisits = (areaId: string) =>
-      mergeNewestFirst<LastInspection>(
+    const getLatestInspections = (areaId: string) =>
+      mergeNewestFirst<LatestInspection>(
         getOwnByAreaId()[areaId] ?? [],
-        inspections.getVisits(areaId),
+        inspections.getLatestInspections(areaId),
       );
     const getTemplateChoices = (areaId: string, otherIds: readonly string[]) =>
       getRecentChoices(templates, [
-        ...getVisits(areaId).map((visit) => visit.templateId),
+        ...getLatestInspections(areaId).map((latest) => latest.templateId),
         ...otherIds,
       ]);
     const siteIds = recentTargets.map((target) => target.siteId);
@@ -77,7 +77,10 @@ export function createInspectionsStore(context: StoreContext) {
     return {
       loadInspection,
       recentTargets,
-      recentInspections: uniqBy(recent, 'id').slice(0, RECENT_INSPECTION_COUNT),
+      recentInspections: uniqBy(recent, 'id').slice(
+        0,
+        Math.max(RECENT_INSPECTION_COUNT, unsent.length),
+      ),
       recentSiteIds: getRecentChoices(sites, siteIds),
       getRecentAreaIds: (siteId) =>
         getRecentChoices(
@@ -87,10 +90,12 @@ export function createInspectionsStore(context: StoreContext) {
       getRecentTemplateIds: (areaId) => getTemplateChoices(areaId, templateIds),
       getNextTemplateId: (areaId, fallbackId) =>
         getTemplateChoices(areaId, [fallbackId])[0] ?? null,
-      getLastInspection: (areaId) => getVisits(areaId)[0] ?? null,
+      getLastInspection: (areaId) => getLatestInspections(areaId)[0] ?? null,
       getPreviousFailingItemIds: (areaId, templateId) => {
-        const visit = getVisits(areaId).find((entry) => entry.templateId === templateId);
-        const inspection = visit && findInspection(visit.id);
+        const latest = getLatestInspections(areaId).find(
+          (entry) => entry.templateId === templateId,
+        );
+        const inspection = latest && findInspection(latest.id);
         const outcomes = inspection ? getItemOutcomes(inspection, inspection.results) : [];
         return new Set(outcomes.filter((item) => item.isFailing).map((item) => item.itemId));
       },

@@ -1,7 +1,7 @@
 import { addDays, calculateLocalReport, getCalendarDay } from '@tallywalk/core';
 import max from 'lodash/max.js';
 import { getOwnInspections } from './ownInspections';
-import type { LocalReport, LocalReportFilter, ReportsState } from './state';
+import type { HistoryCoverage, LocalReport, LocalReportFilter, ReportsState } from './state';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
 /** Returns `null` when the phone holds the organisation's whole history. */
@@ -10,6 +10,20 @@ function getFirstCompleteDay({ cache }: StoreContext, timeZone: string): string 
   const firstRetainedDay =
     lastEvictedDay && addDays(getCalendarDay(`${lastEvictedDay}T23:59:59.999Z`, timeZone), 1);
   return max([cache.getPullState()?.historyCompleteFrom, firstRetainedDay]) ?? null;
+}
+
+function getHistoryCoverage(context: StoreContext): HistoryCoverage {
+  const { cache, getAccount } = context;
+  const { timeZone } = getAccount().organisation;
+  const completeFrom = getFirstCompleteDay(context, timeZone);
+  if (cache.lastSyncAt.getValue() !== null) {
+    return completeFrom === null ? { type: 'complete' } : { type: 'truncated', completeFrom };
+  }
+  // The feed reports the day after its position, so the newest day must have arrived in full.
+  const [newest] = cache.inspections.getIndex().newest;
+  const hasCompleteDay =
+    newest && completeFrom && completeFrom <= getCalendarDay(newest.submittedAt, timeZone);
+  return { type: 'downloading', completeFrom: hasCompleteDay ? completeFrom : null };
 }
 
 function calculateReport(context: StoreContext, filter: LocalReportFilter): LocalReport {
@@ -29,8 +43,10 @@ function calculateReport(context: StoreContext, filter: LocalReportFilter): Loca
     },
     { from, to, templateId: templateId ?? undefined },
   );
-  const firstDay = getFirstCompleteDay(context, timeZone);
-  return { report, inspections, completeFrom: firstDay && from < firstDay ? firstDay : null };
+  const coverage = getHistoryCoverage(context);
+  const isRangeComplete =
+    coverage.type !== 'complete' && coverage.completeFrom !== null && from >= coverage.completeFrom;
+  return { report, inspections, coverage: isRangeComplete ? { type: 'complete' } : coverage };
 }
 
 export function createReportsStore(context: StoreContext) {
@@ -39,11 +55,13 @@ export function createReportsStore(context: StoreContext) {
     work.queue.getRevision('inspection'),
     cache.inspections.getIndex(),
     cache.getPullState()?.historyCompleteFrom,
+    cache.lastSyncAt.getValue() === null,
     cache.sites.getRevision(),
     cache.areas.getRevision(),
     context.getAccount().organisation.timeZone,
   ];
   const deriveState = (): ReportsState => ({
+    historyCoverage: getHistoryCoverage(context),
     getReport: (filter) => calculateReport(context, filter),
   });
   return createDerivedStore(context, memoiseByDependencies(getDependencies, deriveState));

@@ -1,24 +1,13 @@
 import groupBy from 'lodash/groupBy.js';
 import once from 'lodash/once.js';
 import orderBy from 'lodash/orderBy.js';
-import { omitPayloadPhotos, type SyncItem } from '../database/syncItem';
-import { getHeadItems, isFlagged, isRefused } from '../services/sync/retryPolicy';
-import type { ActionResult, PendingRecord, SentRecord, SyncState } from './state';
-import {
-  createDerivedStore,
-  memoiseByDependencies,
-  runWrite,
-  type StoreContext,
-} from './storeContext';
+import { getHeadItems, isFlagged } from '../services/sync/retryPolicy';
+import { getConnection, getUnsentState } from './recordSyncState';
+import { canOmitFailedPhotos, createRefusedItemActions } from './refusedItems';
+import type { PendingRecord, SentRecord, SyncState } from './state';
+import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
 const HISTORY_LENGTH = 50;
-
-function getRecordStatus({ engine }: StoreContext, head: SyncItem): PendingRecord['status'] {
-  const { isReachable, sendingItemId } = engine.getStatus();
-  if (isReachable && head.id === sendingItemId) return 'sending';
-  if (isFlagged(head)) return 'flagged';
-  return engine.getWaitEndMs(head.id) === null ? 'queued' : 'waiting';
-}
 
 function getPendingRecords(context: StoreContext): PendingRecord[] {
   const { work, engine } = context;
@@ -27,20 +16,21 @@ function getPendingRecords(context: StoreContext): PendingRecord[] {
   return getHeadItems(pendingItems).map((head) => {
     const items = itemsByEntityId[head.entityId] ?? [];
     const photoIds = items.flatMap((item) => item.photoIds);
-    const waitEndMs = engine.getWaitEndMs(head.id);
+    const backoffEndMs = engine.getBackoffEndMs(head.id);
     return {
       id: head.entityId,
       entity: head.entity,
       name: (items[items.length - 1] ?? head).name,
       createdAt: head.createdAt,
-      status: getRecordStatus(context, head),
+      headItemId: head.id,
+      state: getUnsentState(context, head),
+      isFlagged: isFlagged(head),
       photoCount: photoIds.length,
       uploadedPhotoCount: photoIds.filter(work.photos.isUploaded).length,
       attempts: head.attempts,
-      nextAttemptAt: waitEndMs === null ? null : new Date(waitEndMs).toISOString(),
+      nextAttemptAt: backoffEndMs === null ? null : new Date(backoffEndMs).toISOString(),
       lastError: head.lastError,
-      canDiscard: isRefused(head),
-      canOmitPhotos: isRefused(head) && head.lastError?.photoIds !== undefined,
+      canOmitPhotos: canOmitFailedPhotos(work.queue, head),
     };
   });
 }
@@ -57,61 +47,14 @@ function getHistory({ work }: StoreContext): SentRecord[] {
 export function createSyncStore(context: StoreContext) {
   const { work, cache, engine } = context;
   const { queue } = work;
-  const getRecordItems = (recordId: string) =>
-    queue.getPendingItems().filter((item) => item.entityId === recordId);
-
-  function resolveRefusal(
-    recordId: string,
-    applyResolution: (head: SyncItem, items: SyncItem[]) => void,
-  ): ActionResult<'not_allowed' | 'storage_failed'> {
-    const items = getRecordItems(recordId);
-    const [head] = items;
-    if (!head || !isRefused(head)) return { ok: false, errorCode: 'not_allowed' };
-    return runWrite(context, () => {
-      applyResolution(head, items);
-      void engine.requestRun();
-      return { ok: true };
-    });
-  }
-
-  const actions = {
-    syncNow: engine.syncNow,
-
-    retryRecord: (recordId) => {
-      runWrite(context, () => {
-        for (const item of getRecordItems(recordId)) {
-          engine.cancelWait(item.id);
-          if (isRefused(item)) queue.requeueItem(item.id);
-        }
-        return { ok: true };
-      });
-      return engine.requestRun();
-    },
-
-    discardRecord: (recordId) =>
-      resolveRefusal(recordId, (head, items) => {
-        const { body } = queue.getPayload(head.id);
-        const isCreation = 'events' in body && body.events.some(({ type }) => type === 'created');
-        // A creation takes the order's later writes with it. It goes last, so that a crash cannot
-        // unblock them.
-        const discardedItems = isCreation ? items.reverse() : [head];
-        for (const item of discardedItems) queue.deleteItem(item);
-        work.releasePhotos(discardedItems.flatMap((item) => item.photoIds));
-      }),
-
-    sendWithoutFailedPhotos: (recordId) =>
-      resolveRefusal(recordId, ({ id, lastError }) => {
-        const photoIds = lastError?.photoIds ?? [];
-        queue.replacePayload(id, omitPayloadPhotos(queue.getPayload(id), photoIds));
-        work.releasePhotos(photoIds);
-      }),
-  } satisfies Partial<SyncState>;
+  const actions = { ...createRefusedItemActions(context), syncNow: engine.syncNow };
 
   const getQueueState = memoiseByDependencies(
     () => [queue.getRevision('inspection'), queue.getRevision('workOrder')],
     () => {
       const headItems = getHeadItems(queue.getPendingItems());
       return {
+        headByRecordId: new Map(headItems.map((head) => [head.entityId, head])),
         pendingCount: headItems.length,
         flaggedCount: headItems.filter(isFlagged).length,
         getHistory: once(() => getHistory(context)),
@@ -120,14 +63,21 @@ export function createSyncStore(context: StoreContext) {
   );
 
   return createDerivedStore<SyncState>(context, () => {
-    const { isSyncing, isReachable, lastError } = engine.getStatus();
+    const { isSyncing, lastError } = engine.getStatus();
+    const { headByRecordId, ...queueState } = getQueueState();
+    const lastSyncAt = cache.lastSyncAt.getValue();
     return {
       ...actions,
-      ...getQueueState(),
+      ...queueState,
       isSyncing,
-      isOffline: !isReachable,
+      connection: getConnection(context),
       lastError,
-      lastSyncAt: cache.lastSyncAt.getValue(),
+      lastSyncAt,
+      isDownloadComplete: lastSyncAt !== null,
+      getRecordState: (recordId) => {
+        const head = headByRecordId.get(recordId);
+        return head ? getUnsentState(context, head) : 'sent';
+      },
       getPendingRecords: once(() => getPendingRecords(context)),
     };
   });

@@ -1,7 +1,7 @@
 import { formatRelativeTime, type InspectionSummary } from '@tallywalk/core';
-import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useCurrentTime, useLocationNames } from '../../hooks';
+import { joinDetails } from '../../constants/strings/common';
+import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
+import { useCurrentTime, useLocationNames, useRecordSyncState } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { ScoreChip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
@@ -16,10 +16,8 @@ export function InspectionRow({ inspection, showsSyncedStatus = false }: Inspect
   const navigation = useAppNavigation();
   const { nowMs, timeZone } = useCurrentTime();
   const { siteName, areaName } = useLocationNames(inspection);
-  const status =
-    inspection.status === 'synced'
-      ? showsSyncedStatus && INSPECTION_STRINGS.synced
-      : COMMON_STRINGS.unsent;
+  const syncState = useRecordSyncState(inspection.id);
+  const status = (syncState !== 'sent' || showsSyncedStatus) && SYNC_STATE_LABELS[syncState];
   const time = formatRelativeTime(inspection.submittedAt, nowMs, timeZone);
   return (
     <ListRow

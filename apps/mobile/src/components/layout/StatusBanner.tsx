@@ -1,7 +1,9 @@
 import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { COMMON_STRINGS } from '../../constants/strings/common';
-import { useDrafts, useIsCompactWindow, useSession, useSync } from '../../hooks';
+import { CONNECTION_STRINGS } from '../../constants/strings/syncStates';
+import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
+import { useDrafts, useIsCompactWindow, useSession, useSync, useUnsentWork } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { CONTENT_COLUMN, createThemedStyles, SCREEN_MARGIN } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -14,25 +16,26 @@ interface BannerProps {
   onPress?: () => void;
 }
 
-/** Says why work is not syncing. Signing in needs a connection, so being offline comes first. */
+/** Says why work is not syncing. Signing in needs a connection, so that comes first. */
 export function StatusBanner() {
   const navigation = useAppNavigation();
   const routeName = useRoute().name;
-  const isOffline = useSync((state) => state.isOffline);
+  const connection = useSync((state) => state.connection);
   const needsSignIn = useSession((state) => state.needsSignIn);
   const isDeactivated = useSession((state) => state.isDeactivated);
   const hasUnsavedDraft = useDrafts((state) =>
     [...state.draftById.values()].some((draft) => !draft.isSaved),
   );
-  const offlineMessage =
-    useIsCompactWindow() || hasUnsavedDraft ? COMMON_STRINGS.offlineShort : COMMON_STRINGS.offline;
+  const length = useIsCompactWindow() || hasUnsavedDraft ? 'short' : 'full';
   const isSigningIn = routeName === 'Reauthenticate' || routeName === 'ForgotPassword';
 
   return (
     <View aria-live="polite">
-      {isDeactivated && <Banner icon="account-off-outline" message={COMMON_STRINGS.deactivated} />}
-      {isOffline && <Banner icon="cloud-off-outline" message={offlineMessage} />}
-      {needsSignIn && !isOffline && !isSigningIn && (
+      {isDeactivated && <DeactivationBanner />}
+      {connection !== 'online' && (
+        <Banner icon="cloud-off-outline" message={CONNECTION_STRINGS[connection][length]} />
+      )}
+      {needsSignIn && connection === 'online' && !isSigningIn && (
         <Banner
           icon="lock-outline"
           message={COMMON_STRINGS.sessionExpired}
@@ -41,6 +44,12 @@ export function StatusBanner() {
       )}
     </View>
   );
+}
+
+function DeactivationBanner() {
+  const sentences = [COMMON_STRINGS.deactivated];
+  if (useUnsentWork().draftCount > 0) sentences.push(UNSENT_WORK_STRINGS.deactivatedDrafts);
+  return <Banner icon="account-off-outline" message={sentences.join(' ')} />;
 }
 
 function Banner({ icon, message, onPress }: BannerProps) {

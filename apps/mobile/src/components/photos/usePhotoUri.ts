@@ -11,7 +11,7 @@ interface PhotoSource {
 export function usePhotoUri(photoId: string, size: PhotoSize): PhotoSource {
   const getPhotoUri = usePhotos((state) => state.getPhotoUri);
   const loadPhotoUri = usePhotos((state) => state.loadPhotoUri);
-  const isOffline = useSync((state) => state.isOffline);
+  const connection = useSync((state) => state.connection);
   const needsSignIn = useSession((state) => state.needsSignIn);
   const [loaded, setLoaded] = useState<(PhotoSource & { photoId: string }) | null>(null);
   const source =
@@ -32,7 +32,7 @@ export function usePhotoUri(photoId: string, size: PhotoSize): PhotoSource {
     return () => {
       isCurrent = false;
     };
-  }, [loadPhotoUri, photoId, size, hasUri, isOffline, needsSignIn]);
+  }, [loadPhotoUri, photoId, size, hasUri, connection, needsSignIn]);
 
   return source;
 }

@@ -30,5 +30,6 @@ export const AUTH_ERROR_STRINGS: Record<AuthErrorCode, string> = {
   rate_limited: 'Too many tries. Wait 15 minutes, or choose Forgot password.',
   unreachable: "Can't reach the server. Check your connection and try again.",
   server_error: "The server didn't answer properly. Try again in a moment.",
-  storage_failed: "This phone couldn't save your sign-in. Free up some space and try again.",
+  unexpected: 'Something went wrong in the app. Restart it and try again.',
+  storage_full: "This phone couldn't save your sign-in. Free up some space and try again.",
 };

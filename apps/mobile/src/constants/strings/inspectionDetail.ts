@@ -2,10 +2,6 @@ import type { LoadErrorCode } from '../../store/state';
 
 export const DETAIL_STRINGS = {
   title: 'Inspection',
-  unsentTitle: 'Nobody has been told yet',
-  unsentMessage: 'It is saved on this phone. Open the app when you have a signal to send it.',
-  flaggedMessage: "It is saved on this phone, but couldn't be sent.",
-  seeWhy: 'See why',
   failingItems: 'Needs attention',
   otherItems: 'Other items',
   allItems: 'Items',

@@ -15,6 +15,7 @@ export const REPORT_STRINGS = {
   bySite: 'By site and area',
   notInspected: 'Not inspected',
   empty: 'No inspections on these days. Try a longer range or another template.',
+  downloading: "Past inspections haven't all downloaded yet, so these figures may be incomplete.",
   formatDayCount: (dayCount: number) => formatCount(dayCount, 'day'),
   formatInspectionCount: (count: number) => formatCount(count, 'inspection'),
   formatArchivedName: (name: string) => `${name} (archived)`,

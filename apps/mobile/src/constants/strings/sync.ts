@@ -1,4 +1,4 @@
-import { formatCount, type ErrorCode } from '@tallywalk/core';
+import type { ErrorCode } from '@tallywalk/core';
 import type { SyncFailure } from '../../store/state';
 
 export const SYNC_STRINGS = {
@@ -8,34 +8,21 @@ export const SYNC_STRINGS = {
   tabs: 'Sync lists',
   pendingTab: 'Pending',
   historyTab: 'History',
-  nothingPending: 'Everything on this phone has been sent.',
+  nothingPending: 'Nothing of yours is waiting to be sent.',
   noHistory: 'What you send will be listed here.',
   entity: { inspection: 'Inspection', workOrder: 'Work order' },
-  waiting: 'Waiting',
-  waitingForSignal: 'Sends when there is a signal',
-  waitingForSignIn: 'Sends once you sign in again',
-  sending: 'Sending',
-  sent: 'Sent',
   retry: 'Retry',
   send: 'Send',
-  omitPhotoMessage:
-    "The photo that the server refused will be deleted from your phone, and nobody will get it. You can't undo this.",
+  omitPhotoMessage: "The photo that the server refused will be left out. You can't undo this.",
+  onlyPhotos: 'This change has nothing else to send.',
   showDetails: 'Details',
   hideDetails: 'Hide details',
   keptOnPhone: 'It is safe on your phone.',
-  discardMessage: {
-    inspection:
-      "This inspection will be deleted from your phone, and nobody will get it. You can't undo this.",
-    workOrder:
-      "What you haven't sent of this work order will be deleted from your phone. You can't undo this.",
-  },
   account: 'Account',
   signOut: 'Sign out',
   staySignedIn: 'Stay signed in',
   signOutTitle: 'Sign out?',
   signOutMessage: "You'll need a connection to sign in again.",
-  signOutUnsyncedMessage:
-    'Unsynced work stays on this phone. Nobody gets it until you sign in here again.',
   signOutFailed: "This phone couldn't sign you out. Try again.",
   formatPendingCount: (count: number) => `${count} pending`,
   formatLastSync: (time: string) => `Last sync ${time}`,
@@ -48,9 +35,6 @@ export const SYNC_STRINGS = {
   formatSendWithoutPhotos: (count: number) =>
     count > 1 ? 'Send without these photos' : 'Send without this photo',
   formatOmitPhotoTitle: (name: string) => `Send “${name}” without this photo?`,
-  formatDiscardTitle: (name: string) => `Discard “${name}”?`,
-  formatUnsyncedTitle: (count: number) => `Sign out with ${formatCount(count, 'unsynced item')}?`,
-  formatMoreCount: (count: number) => `and ${count} more`,
 };
 
 export const FAILURE_STRINGS: Record<SyncFailure['kind'], string> = {
@@ -62,7 +46,9 @@ export const FAILURE_STRINGS: Record<SyncFailure['kind'], string> = {
   refused: "The server didn't accept this. Show your admin the details.",
   unauthenticated: 'Your sign-in has expired.',
   photo_file_missing: 'A photo is no longer on this phone.',
-  storage: "This phone couldn't save. Free up some space, or restart it.",
+  storage: 'This phone is full. Free up some space.',
+  unexpected:
+    'Something went wrong in the app. If it keeps happening, show your admin the details.',
 };
 
 export const REFUSAL_STRINGS: Partial<Record<string, string>> = {

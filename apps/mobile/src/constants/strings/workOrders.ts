@@ -23,9 +23,7 @@ export const WORK_ORDER_STRINGS = {
   addNote: 'Add note',
   history: 'History',
   completionNote: 'Completion note',
-  unsentOrder: 'Nobody has been told yet. Open the app when you have a signal to send it.',
-  unsentChange:
-    'Nobody has been told of your changes yet. Open the app when you have a signal to send them.',
+  notDownloaded: "This work order isn't here so far. This phone has more to download.",
   unavailable:
     "This work order isn't on your phone any more. It may have been given to someone else.",
   reassigned: 'This work order has been given to someone else.',

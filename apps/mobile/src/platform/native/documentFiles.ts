@@ -24,4 +24,5 @@ export const documentFiles: DocumentFiles = {
     return entries.filter((entry) => entry instanceof File).map((file) => file.name);
   },
   deleteFile: (relativePath) => deleteFileIfPresent(getFile(relativePath).uri),
+  getFreeByteCount: () => Paths.availableDiskSpace,
 };

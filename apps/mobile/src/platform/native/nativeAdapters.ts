@@ -1,5 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 import type { PlatformAdapters } from '../adapters';
+import { consoleErrorLog } from '../consoleErrorLog';
 import { systemClock } from '../systemClock';
 import { camera } from './camera';
 import { documentFiles } from './documentFiles';
@@ -20,6 +21,7 @@ export function createNativeAdapters(): PlatformAdapters {
     camera,
     haptics,
     clock: systemClock,
+    errorLog: consoleErrorLog,
     // expo-crypto's own getRandomBytes falls back to Math.random in a development build.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   };

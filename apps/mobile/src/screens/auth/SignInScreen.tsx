@@ -1,12 +1,24 @@
 import { useRef, useState } from 'react';
-import { View, type TextInput } from 'react-native';
-import { AppText, Button, HeroScreen, Logo, Notice, Screen, TextField } from '../../components';
+import { Keyboard, View, type TextInput } from 'react-native';
+import {
+  AppText,
+  Button,
+  HeroScreen,
+  Logo,
+  Notice,
+  RetainedWorkNotice,
+  Screen,
+  TextField,
+} from '../../components';
 import { AUTH_STRINGS } from '../../constants/strings/auth';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { useIsKeyboardVisible, useSession } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
+import { getUnsentWork } from '../../store/unsentWork';
 import { AccountFields } from './AccountFields';
 import { styles } from './authStyles';
+import { DeactivationNotice } from './DeactivationNotice';
+import { SwitchUserDialog } from './SwitchUserDialog';
 import { useAuthRequest } from './useAuthRequest';
 
 /** The first screen, and also "Sign in again" above the signed-in user's screens. */
@@ -20,12 +32,27 @@ export function SignInScreen() {
     email: signedInUser?.email ?? '',
   });
   const [password, setPassword] = useState('');
+  const [isConfirmingSwitch, setIsConfirmingSwitch] = useState(false);
   const passwordRef = useRef<TextInput>(null);
   const { isPending, errors, sendRequest } = useAuthRequest(() => {
     if (signedInUser && navigation.isFocused()) navigation.goBack();
   });
 
-  const submitForm = () => void sendRequest(() => signIn({ ...account, password }));
+  function sendSignIn() {
+    setIsConfirmingSwitch(false);
+    void sendRequest(() => signIn({ ...account, password }));
+  }
+
+  function submitForm() {
+    const isOtherUser = account.email.trim().toLowerCase() !== signedInUser?.email;
+    if (userStores && isOtherUser && getUnsentWork(userStores).entries.length > 0) {
+      Keyboard.dismiss();
+      setIsConfirmingSwitch(true);
+    } else {
+      sendSignIn();
+    }
+  }
+
   const submitButton = (
     <Button label={AUTH_STRINGS.signIn} isLoading={isPending} onPress={submitForm} />
   );
@@ -73,6 +100,9 @@ export function SignInScreen() {
       <Screen title={AUTH_STRINGS.signInAgain} actions={actions}>
         <AppText>{AUTH_STRINGS.signInAgainMessage}</AppText>
         {form}
+        {isConfirmingSwitch && (
+          <SwitchUserDialog onConfirm={sendSignIn} onCancel={() => setIsConfirmingSwitch(false)} />
+        )}
       </Screen>
     );
   }
@@ -81,14 +111,9 @@ export function SignInScreen() {
       <AppText role="heading" aria-level={2} variant="title" style={styles.heading}>
         {AUTH_STRINGS.signIn}
       </AppText>
-      {signOutReason === 'deactivated' && (
-        <Notice
-          tone="warning"
-          icon="account-off-outline"
-          message={AUTH_STRINGS.signedOutAsDeactivated}
-        />
-      )}
+      {signOutReason === 'deactivated' && <DeactivationNotice />}
       {form}
+      {signOutReason === null && <RetainedWorkNotice />}
       <AppText variant="caption" style={styles.footer}>
         {AUTH_STRINGS.noAccount}
       </AppText>

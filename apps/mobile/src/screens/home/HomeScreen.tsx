@@ -7,9 +7,16 @@ import {
   InspectionRow,
   MissingSetupState,
 } from '../../components';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 import { HOME_STRINGS } from '../../constants/strings/home';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useCanStartInspection, useInspections, useSetup, useWorkOrders } from '../../hooks';
+import {
+  useCanStartInspection,
+  useInspections,
+  useSetup,
+  useSync,
+  useWorkOrders,
+} from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { WorkOrderRow } from '../work-orders/WorkOrderRow';
 import { HomeHero } from './HomeHero';
@@ -21,6 +28,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const hasSites = useSetup((state) => state.searchSites('').length > 0);
   const openWorkOrders = useWorkOrders((state) => state.myOpenWorkOrders);
   const recentInspections = useInspections((state) => state.recentInspections);
+  const isDownloadComplete = useSync((state) => state.isDownloadComplete);
+  const getEmptyText = (text: string) => (isDownloadComplete ? text : COMMON_STRINGS.notDownloaded);
 
   return (
     <HeroScreen
@@ -56,7 +65,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         initialRowCount={canStartInspection ? 3 : 10}
         renderRow={(workOrder) => <WorkOrderRow key={workOrder.id} workOrder={workOrder} />}
         emptyState={
-          hasSites && <AppText color="mutedText">{HOME_STRINGS.noOpenWorkOrders}</AppText>
+          hasSites && (
+            <AppText color="mutedText">{getEmptyText(HOME_STRINGS.noOpenWorkOrders)}</AppText>
+          )
         }
       />
       <HomeSection
@@ -70,9 +81,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           hasSites && (
             <EmptyState
               illustration="clipboard"
-              message={
-                canStartInspection ? HOME_STRINGS.noInspections : HOME_STRINGS.noInspectionsToRead
-              }
+              message={getEmptyText(
+                canStartInspection ? HOME_STRINGS.noInspections : HOME_STRINGS.noInspectionsToRead,
+              )}
             />
           )
         }

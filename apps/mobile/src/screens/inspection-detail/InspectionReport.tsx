@@ -2,13 +2,12 @@ import { getItemOutcomes, type Inspection, type ItemOutcome } from '@tallywalk/c
 import partition from 'lodash/partition.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { CardList, SectionHeading } from '../../components';
+import { CardList, SectionHeading, UnsentNotice } from '../../components';
 import { DETAIL_STRINGS } from '../../constants/strings/inspectionDetail';
 import { useStyles } from './inspectionDetailStyles';
 import { OutcomeCard } from './OutcomeCard';
 import { RecipientsCard } from './RecipientsCard';
 import { SummaryCard } from './SummaryCard';
-import { UnsentNotice } from './UnsentNotice';
 
 type ReportRow =
   | { type: 'heading'; title: string }
@@ -50,7 +49,7 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
       ListHeaderComponent={
         <View style={styles.listHeader}>
           <SummaryCard inspection={inspection} />
-          {inspection.status !== 'synced' && <UnsentNotice inspectionId={inspection.id} />}
+          <UnsentNotice recordId={inspection.id} />
         </View>
       }
       renderItem={({ item: row }) => {

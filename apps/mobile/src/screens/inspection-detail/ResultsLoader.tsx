@@ -8,7 +8,7 @@ import type { LoadErrorCode } from '../../store/state';
 /** Fetches item results that the phone does not hold, and again after a reconnect or a sign-in. */
 export function ResultsLoader({ inspectionId }: { inspectionId: string }) {
   const loadInspection = useInspections((state) => state.loadInspection);
-  const isOffline = useSync((state) => state.isOffline);
+  const connection = useSync((state) => state.connection);
   const needsSignIn = useSession((state) => state.needsSignIn);
   const [errorCode, setErrorCode] = useState<LoadErrorCode | null>(null);
   const [retryCount, setRetryCount] = useState(0);
@@ -17,7 +17,7 @@ export function ResultsLoader({ inspectionId }: { inspectionId: string }) {
     void loadInspection(inspectionId).then((result) => {
       if (!result.ok) setErrorCode(result.errorCode);
     });
-  }, [loadInspection, inspectionId, isOffline, needsSignIn, retryCount]);
+  }, [loadInspection, inspectionId, connection, needsSignIn, retryCount]);
 
   function retryLoad() {
     setErrorCode(null);

@@ -5,10 +5,7 @@ import { REPORT_STRINGS } from '../../constants/strings/reports';
 import type { LocalReport } from '../../store/state';
 import { useStyles } from './reportsStyles';
 
-export function ReportTotals({
-  report,
-  completeFrom,
-}: Pick<LocalReport, 'report' | 'completeFrom'>) {
+export function ReportTotals({ report, coverage }: Pick<LocalReport, 'report' | 'coverage'>) {
   const styles = useStyles();
   const { averageScore, passRate, inspectionCount } = report;
   return (
@@ -19,10 +16,13 @@ export function ReportTotals({
           {REPORT_STRINGS.localData}
         </AppText>
       </View>
-      {completeFrom !== null && (
+      {coverage.type === 'downloading' && (
+        <Notice tone="warning" message={REPORT_STRINGS.downloading} />
+      )}
+      {coverage.type === 'truncated' && (
         <Notice
           tone="warning"
-          message={REPORT_STRINGS.formatCompleteFrom(formatDate(completeFrom))}
+          message={REPORT_STRINGS.formatCompleteFrom(formatDate(coverage.completeFrom))}
         />
       )}
       {averageScore !== null && (

@@ -2,6 +2,7 @@ import { getRecentDateRange, type InspectionSummary, type SiteReport } from '@ta
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, InspectionRow, Screen, SectionHeading } from '../../components';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
 import { useCurrentTime, useReports } from '../../hooks';
 import type { LocalReport } from '../../store/state';
@@ -80,7 +81,16 @@ export function ReportsScreen() {
             <ReportTotals {...localReport} />
           </View>
         }
-        ListEmptyComponent={<EmptyState illustration="chart" message={REPORT_STRINGS.empty} />}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="chart"
+            message={
+              localReport.coverage.type === 'downloading'
+                ? COMMON_STRINGS.notDownloaded
+                : REPORT_STRINGS.empty
+            }
+          />
+        }
       />
     </Screen>
   );

@@ -1,11 +1,12 @@
-import { formatClockTime, formatRelativeTime } from '@tallywalk/core';
+import { formatRelativeTime } from '@tallywalk/core';
 import { AppText, Button, ButtonRow, ListRow } from '../../components';
 import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
+import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
 import { useCurrentTime, useSync } from '../../hooks';
 import type { PendingRecord } from '../../store/state';
 import { FailureDetails } from './FailureDetails';
-import { describeFailure } from './failureText';
+import { describeFailure, describeNextTry } from './failureText';
 import { useStyles } from './syncStyles';
 
 interface FlaggedRowProps {
@@ -17,14 +18,14 @@ interface FlaggedRowProps {
 export function FlaggedRow({ record, onDiscard, onSendWithoutPhoto }: FlaggedRowProps) {
   const styles = useStyles();
   const { nowMs, timeZone } = useCurrentTime();
-  const retryRecord = useSync((state) => state.retryRecord);
-  const { name, lastError, attempts, nextAttemptAt } = record;
-  const nextTry =
-    nextAttemptAt && SYNC_STRINGS.formatNextTry(formatClockTime(nextAttemptAt, timeZone));
+  const retryRecord = useSync((sync) => sync.retryRecord);
+  const { name, lastError, attempts, state } = record;
+  const isRefused = state === 'refused';
   const savedTime = formatRelativeTime(record.createdAt, nowMs, timeZone);
   const isFileMissing = lastError?.kind === 'photo_file_missing';
   const sentences = [
     lastError && describeFailure(lastError),
+    isRefused && lastError?.photoIds && !record.canOmitPhotos && SYNC_STRINGS.onlyPhotos,
     attempts > 1 && SYNC_STRINGS.formatAttemptCount(attempts),
     !isFileMissing && SYNC_STRINGS.keptOnPhone,
   ];
@@ -32,14 +33,18 @@ export function FlaggedRow({ record, onDiscard, onSendWithoutPhoto }: FlaggedRow
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(SYNC_STRINGS.entity[record.entity], savedTime, nextTry)}
+      subtitle={joinDetails(
+        SYNC_STRINGS.entity[record.entity],
+        savedTime,
+        describeNextTry(record, timeZone) ?? SYNC_STATE_LABELS[state],
+      )}
       icon="alert-circle-outline"
       iconColor="error"
       style={styles.flaggedRow}
     >
       <AppText>{sentences.filter(Boolean).join(' ')}</AppText>
       <ButtonRow>
-        {record.canDiscard && (
+        {isRefused && (
           <Button
             variant="outlined"
             tone="error"

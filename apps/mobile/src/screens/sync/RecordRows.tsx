@@ -1,10 +1,12 @@
-import { formatClockTime, formatRelativeTime } from '@tallywalk/core';
-import { Chip, ListRow, ProgressBar } from '../../components';
+import { formatRelativeTime } from '@tallywalk/core';
+import { ChipRow, ListRow, ProgressBar, SyncStateChip } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { useCurrentTime, useSession, useSync } from '../../hooks';
+import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
+import { useCurrentTime } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { PendingRecord, SentRecord } from '../../store/state';
+import { describeNextTry } from './failureText';
 
 /** Returns the `ListRow` props that name a record and open it. */
 function useRecordRowProps({ id, entity, name }: PendingRecord | SentRecord) {
@@ -25,31 +27,28 @@ function useRecordRowProps({ id, entity, name }: PendingRecord | SentRecord) {
 export function PendingRow({ record }: { record: PendingRecord }) {
   const rowProps = useRecordRowProps(record);
   const { timeZone } = useCurrentTime();
-  const isOffline = useSync((state) => state.isOffline);
-  const needsSignIn = useSession((state) => state.needsSignIn);
-  const { photoCount, uploadedPhotoCount, nextAttemptAt } = record;
+  const { photoCount, uploadedPhotoCount } = record;
 
-  if (record.status === 'sending') {
+  if (record.state === 'sending') {
     const subtitle =
       uploadedPhotoCount < photoCount
         ? SYNC_STRINGS.formatPhotoProgress(uploadedPhotoCount + 1, photoCount)
-        : SYNC_STRINGS.sending;
+        : SYNC_STATE_LABELS.sending;
     return (
       <ListRow {...rowProps} subtitle={subtitle}>
         <ProgressBar fraction={uploadedPhotoCount / (photoCount + 1)} />
       </ListRow>
     );
   }
-  const nextStep =
-    (isOffline && SYNC_STRINGS.waitingForSignal) ||
-    (needsSignIn && SYNC_STRINGS.waitingForSignIn) ||
-    (nextAttemptAt && SYNC_STRINGS.formatNextTry(formatClockTime(nextAttemptAt, timeZone)));
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails(SYNC_STRINGS.entity[record.entity], nextStep)}
-      trailing={<Chip tone="warning" label={SYNC_STRINGS.waiting} />}
-    />
+      subtitle={joinDetails(SYNC_STRINGS.entity[record.entity], describeNextTry(record, timeZone))}
+    >
+      <ChipRow>
+        <SyncStateChip state={record.state} />
+      </ChipRow>
+    </ListRow>
   );
 }
 
@@ -63,7 +62,7 @@ export function SentRow({ record }: { record: SentRecord }) {
         SYNC_STRINGS.entity[record.entity],
         formatRelativeTime(record.sentAt, nowMs, timeZone),
       )}
-      trailing={<Chip tone="success" icon="check" label={SYNC_STRINGS.sent} />}
+      trailing={<SyncStateChip state="sent" />}
     />
   );
 }

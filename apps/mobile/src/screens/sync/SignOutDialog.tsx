@@ -1,20 +1,13 @@
-import { AppText, ConfirmDialog, ListRow, useSnackbar } from '../../components';
+import { ConfirmDialog, UnsentWorkList, useSnackbar } from '../../components';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { useSession } from '../../hooks';
-import type { PendingRecord } from '../../store/state';
+import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
+import { useSession, useUnsentWork } from '../../hooks';
 
-const MAX_NAMED_RECORD_COUNT = 20;
-
-interface SignOutDialogProps {
-  pendingRecords: readonly PendingRecord[];
-  onClose: () => void;
-}
-
-export function SignOutDialog({ pendingRecords, onClose }: SignOutDialogProps) {
+export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const showSnackbar = useSnackbar();
   const signOut = useSession((state) => state.signOut);
-  const hasPendingRecords = pendingRecords.length > 0;
-  const unnamedCount = pendingRecords.length - MAX_NAMED_RECORD_COUNT;
+  const unsentWork = useUnsentWork();
+  const hasUnsentWork = unsentWork.entries.length > 0;
 
   async function confirmSignOut() {
     onClose();
@@ -25,27 +18,18 @@ export function SignOutDialog({ pendingRecords, onClose }: SignOutDialogProps) {
   return (
     <ConfirmDialog
       title={
-        hasPendingRecords
-          ? SYNC_STRINGS.formatUnsyncedTitle(pendingRecords.length)
+        hasUnsentWork
+          ? UNSENT_WORK_STRINGS.formatSignOutTitle(unsentWork)
           : SYNC_STRINGS.signOutTitle
       }
-      message={
-        hasPendingRecords ? SYNC_STRINGS.signOutUnsyncedMessage : SYNC_STRINGS.signOutMessage
-      }
+      message={hasUnsentWork ? UNSENT_WORK_STRINGS.signOutMessage : SYNC_STRINGS.signOutMessage}
       confirmLabel={SYNC_STRINGS.signOut}
       cancelLabel={SYNC_STRINGS.staySignedIn}
-      isDestructive={hasPendingRecords}
+      isDestructive={hasUnsentWork}
       onConfirm={() => void confirmSignOut()}
       onCancel={onClose}
     >
-      {pendingRecords.slice(0, MAX_NAMED_RECORD_COUNT).map((record) => (
-        <ListRow
-          key={record.id}
-          title={record.name}
-          subtitle={SYNC_STRINGS.entity[record.entity]}
-        />
-      ))}
-      {unnamedCount > 0 && <AppText>{SYNC_STRINGS.formatMoreCount(unnamedCount)}</AppText>}
+      <UnsentWorkList entries={unsentWork.entries} />
     </ConfirmDialog>
   );
 }

@@ -16,6 +16,7 @@ import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { useSetup, useSync } from '../../hooks';
 import type { PendingRecord, SentRecord, SyncState } from '../../store/state';
+import { DiscardRefusedDialog } from './DiscardRefusedDialog';
 import { FlaggedRow } from './FlaggedRow';
 import { PendingRow, SentRow } from './RecordRows';
 import { SignOutDialog } from './SignOutDialog';
@@ -34,10 +35,14 @@ export function SyncScreen() {
     (state) => state,
   );
   const [tab, setTab] = useState<'pending' | 'history'>('pending');
-  const [recordToDiscard, setRecordToDiscard] = useState<PendingRecord | null>(null);
+  const [itemIdToDiscard, setItemIdToDiscard] = useState<string | null>(null);
   const [recordWithRefusedPhoto, setRecordWithRefusedPhoto] = useState<PendingRecord | null>(null);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const pendingRecords = useMemo(() => getPendingRecords(), [getPendingRecords]);
+  // The dialog closes if a sync sends its item, so it can never discard the record's next one.
+  const recordToDiscard = pendingRecords.find(
+    ({ headItemId, state }) => headItemId === itemIdToDiscard && state === 'refused',
+  );
 
   function reportSaveFailure(result: ReturnType<SyncState['discardRecord']>) {
     if (result.ok || result.errorCode !== 'storage_failed') return;
@@ -46,11 +51,11 @@ export function SyncScreen() {
 
   function renderRecord({ item: record }: { item: PendingRecord | SentRecord }) {
     if ('sentAt' in record) return <SentRow record={record} />;
-    if (record.status !== 'flagged') return <PendingRow record={record} />;
+    if (!record.isFlagged) return <PendingRow record={record} />;
     return (
       <FlaggedRow
         record={record}
-        onDiscard={() => setRecordToDiscard(record)}
+        onDiscard={() => setItemIdToDiscard(record.headItemId)}
         onSendWithoutPhoto={() =>
           record.lastError?.kind === 'photo_file_missing'
             ? reportSaveFailure(sendWithoutFailedPhotos(record.id))
@@ -97,15 +102,12 @@ export function SyncScreen() {
         ListFooterComponent={AccountSection}
       />
       {recordToDiscard && (
-        <ConfirmDialog
-          isDestructive
-          title={SYNC_STRINGS.formatDiscardTitle(recordToDiscard.name)}
-          message={SYNC_STRINGS.discardMessage[recordToDiscard.entity]}
-          confirmLabel={COMMON_STRINGS.discard}
-          onCancel={() => setRecordToDiscard(null)}
+        <DiscardRefusedDialog
+          record={recordToDiscard}
+          onCancel={() => setItemIdToDiscard(null)}
           onConfirm={() => {
             reportSaveFailure(discardRecord(recordToDiscard.id));
-            setRecordToDiscard(null);
+            setItemIdToDiscard(null);
           }}
         />
       )}
@@ -122,9 +124,7 @@ export function SyncScreen() {
           }}
         />
       )}
-      {isSignOutOpen && (
-        <SignOutDialog pendingRecords={pendingRecords} onClose={() => setIsSignOutOpen(false)} />
-      )}
+      {isSignOutOpen && <SignOutDialog onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
   );
 }

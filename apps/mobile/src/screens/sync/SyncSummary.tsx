@@ -1,8 +1,9 @@
 import { formatInlineRelativeTime } from '@tallywalk/core';
 import { View } from 'react-native';
-import { AppText, Button, Card, Notice } from '../../components';
+import { AppText, Button, Card, Notice, RetainedWorkNotice } from '../../components';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { useCurrentTime, useSession, useSync } from '../../hooks';
+import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
+import { useCurrentTime, useSession, useSync, useUnsentWork } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { FailureDetails } from './FailureDetails';
 import { describeFailure } from './failureText';
@@ -13,9 +14,10 @@ export function SyncSummary() {
   const { nowMs, timeZone } = useCurrentTime();
   const navigation = useAppNavigation();
   const needsSignIn = useSession((state) => state.needsSignIn);
-  const { pendingCount, isSyncing, isOffline, lastSyncAt, lastError, syncNow } = useSync(
+  const { pendingCount, isSyncing, connection, lastSyncAt, lastError, syncNow } = useSync(
     (state) => state,
   );
+  const { draftCount } = useUnsentWork();
   const formatTime = (time: string) => formatInlineRelativeTime(time, nowMs, timeZone);
   return (
     <>
@@ -33,7 +35,9 @@ export function SyncSummary() {
           label={SYNC_STRINGS.syncNow}
           isLoading={isSyncing}
           onPress={() =>
-            needsSignIn && !isOffline ? navigation.navigate('Reauthenticate') : void syncNow()
+            needsSignIn && connection === 'online'
+              ? navigation.navigate('Reauthenticate')
+              : void syncNow()
           }
         />
       </Card>
@@ -47,6 +51,10 @@ export function SyncSummary() {
           <FailureDetails failure={lastError} />
         </Notice>
       )}
+      {draftCount > 0 && (
+        <Notice icon="pencil-outline" message={UNSENT_WORK_STRINGS.formatOwnDrafts(draftCount)} />
+      )}
+      <RetainedWorkNotice />
     </>
   );
 }

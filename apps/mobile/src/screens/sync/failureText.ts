@@ -1,5 +1,14 @@
+import { formatClockTime } from '@tallywalk/core';
 import { FAILURE_STRINGS, REFUSAL_STRINGS, SYNC_STRINGS } from '../../constants/strings/sync';
-import type { SyncFailure } from '../../store/state';
+import type { PendingRecord, SyncFailure } from '../../store/state';
+
+/** Returns `null` unless the end of the backoff is all that the record waits for. */
+export function describeNextTry({ state, nextAttemptAt }: PendingRecord, timeZone: string) {
+  const isScheduled = state === 'waiting_for_server' || state === 'waiting_for_retry';
+  return isScheduled && nextAttemptAt
+    ? SYNC_STRINGS.formatNextTry(formatClockTime(nextAttemptAt, timeZone))
+    : null;
+}
 
 export function describeFailure({ kind, code, photoIds = [] }: SyncFailure): string {
   if (kind === 'photo_file_missing' && photoIds.length > 1) {

@@ -4,9 +4,9 @@ import {
   type Priority,
   type WorkOrderStatus,
 } from '@tallywalk/core';
-import { Chip, ChipRow } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { Chip, ChipRow, SyncStateChip } from '../../components';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import { useRecordSyncState } from '../../hooks';
 import type { LocalWorkOrder } from '../../store/state';
 import type { Tone } from '../../theme';
 
@@ -26,7 +26,8 @@ const PRIORITY_TONES: Record<Priority, Tone> = {
 };
 
 export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
-  const { status, priority, escalationLevel, hasPendingWrites } = workOrder;
+  const { status, priority, escalationLevel } = workOrder;
+  const syncState = useRecordSyncState(workOrder.id);
   return (
     <ChipRow>
       <Chip label={WORK_ORDER_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
@@ -38,9 +39,7 @@ export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
           icon="arrow-up-bold"
         />
       )}
-      {hasPendingWrites && (
-        <Chip label={COMMON_STRINGS.unsent} tone="warning" icon="cloud-upload-outline" />
-      )}
+      {syncState !== 'sent' && <SyncStateChip state={syncState} />}
     </ChipRow>
   );
 }

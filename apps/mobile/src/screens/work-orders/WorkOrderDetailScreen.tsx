@@ -16,6 +16,7 @@ import {
   PhotoStrip,
   Screen,
   SectionHeading,
+  UnsentNotice,
   useSnackbar,
   type IconName,
 } from '../../components';
@@ -38,6 +39,7 @@ const FORWARD_TRANSITION_ICONS: Partial<Record<WorkOrderTransition, IconName>> =
 
 export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>) {
   const workOrder = useWorkOrders((state) => state.workOrderById.get(route.params.workOrderId));
+  const isDownloadComplete = useSync((state) => state.isDownloadComplete);
   // Held here, so that the dialog keeps its input when a sync removes the order.
   const [dialog, setDialog] = useState(
     (route.params.recoveredInput ?? null) as DialogRequest | null,
@@ -52,7 +54,12 @@ export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>)
         />
       ) : (
         <Screen title={WORK_ORDER_STRINGS.detailTitle}>
-          <EmptyState illustration="toolbox" message={WORK_ORDER_STRINGS.unavailable} />
+          <EmptyState
+            illustration="toolbox"
+            message={
+              isDownloadComplete ? WORK_ORDER_STRINGS.unavailable : WORK_ORDER_STRINGS.notDownloaded
+            }
+          />
         </Screen>
       )}
       {dialog && <ActionDialog {...dialog} onClose={() => setDialog(null)} />}
@@ -71,7 +78,6 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
   const { haptics } = useAdapters();
   const user = useSetup((state) => state.currentUser);
   const canWrite = useSession((state) => !state.isDeactivated);
-  const isSending = useSync((state) => state.isSyncing && !state.isOffline);
   const changeStatus = useWorkOrders((state) => state.changeStatus);
   const transitions = canWrite ? getWorkOrderTransitions(user, workOrder) : [];
   const forwardTransition = transitions.find(
@@ -118,14 +124,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
         {workOrder.title}
       </AppText>
       <WorkOrderChips workOrder={workOrder} />
-      {workOrder.hasPendingWrites && !isSending && (
-        <Notice
-          icon="cloud-upload-outline"
-          message={
-            workOrder.isUnsent ? WORK_ORDER_STRINGS.unsentOrder : WORK_ORDER_STRINGS.unsentChange
-          }
-        />
-      )}
+      <UnsentNotice recordId={workOrder.id} isOnServer={!workOrder.isUnsent} />
       {workOrder.completionNote && !isActiveStatus(workOrder.status) ? (
         <Notice
           tone="success"

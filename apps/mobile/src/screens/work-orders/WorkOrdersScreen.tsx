@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
+import { COMMON_STRINGS } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { usePermission, useSession, useWorkOrders } from '../../hooks';
+import { usePermission, useSession, useSync, useWorkOrders } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { WorkOrderRow } from './WorkOrderRow';
 import { useStyles } from './workOrderStyles';
@@ -13,6 +14,7 @@ type Tab = (typeof TABS)[number];
 export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
   const styles = useStyles();
   const canReadAll = usePermission('manageAllWorkOrders');
+  const isDownloadComplete = useSync((state) => state.isDownloadComplete);
   const isDeactivated = useSession((state) => state.isDeactivated);
   const lists = useWorkOrders((state) => state);
   const tabs = TABS.filter((tab) => tab !== 'allWorkOrders' || canReadAll);
@@ -44,7 +46,12 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
           </View>
         }
         ListEmptyComponent={
-          <EmptyState illustration="toolbox" message={WORK_ORDER_STRINGS.emptyTabs[tab]} />
+          <EmptyState
+            illustration="toolbox"
+            message={
+              isDownloadComplete ? WORK_ORDER_STRINGS.emptyTabs[tab] : COMMON_STRINGS.notDownloaded
+            }
+          />
         }
         ListFooterComponent={<View style={styles.listFooter} />}
       />

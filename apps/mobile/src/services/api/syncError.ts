@@ -1,4 +1,5 @@
 import type { SyncFailure } from '../../database/syncItem';
+import { classifyDeviceError, type DeviceErrorAdapters } from '../deviceErrors';
 
 /** A failed call, or a failed step of one, with its cause classified. */
 export class SyncError extends Error {
@@ -19,10 +20,18 @@ export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
-/** Every network call throws `SyncError`, so any other error comes from the phone's storage. */
+/** Every network call throws `SyncError`, so any other error originates on the phone. */
 export function getFailure(error: unknown): SyncFailure {
   if (error instanceof SyncError) return error.failure;
-  return { kind: 'storage', code: null, detail: getErrorMessage(error) };
+  return { kind: 'unexpected', code: null, detail: getErrorMessage(error) };
+}
+
+/** Like `getFailure`, for an error that is not rethrown: logs it, and recognises a full disk. */
+export function classifyFailure(adapters: DeviceErrorAdapters, error: unknown): SyncFailure {
+  const failure = getFailure(error);
+  const isDiskFull =
+    failure.kind === 'unexpected' && classifyDeviceError(adapters, error) === 'storage_full';
+  return isDiskFull ? { ...failure, kind: 'storage' } : failure;
 }
 
 /** The reply did not come from the API, so the failure says nothing about the request. */

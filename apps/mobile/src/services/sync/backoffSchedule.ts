@@ -3,32 +3,32 @@ import type { Clock, Unsubscribe } from '../../platform/system';
 export type BackoffSchedule = ReturnType<typeof createBackoffSchedule>;
 
 /**
- * The items that wait for their next attempt. A wait is a timer and not a stored time, so a jump of
+ * Delays each failed item's next attempt. A backoff is a timer and not a stored time, so a jump of
  * the wall clock cannot extend it, and a restart ends it.
  */
 export function createBackoffSchedule(clock: Clock, onElapsed: () => void) {
-  const waitByItemId = new Map<string, { endMs: number; cancelTimer: Unsubscribe }>();
+  const backoffByItemId = new Map<string, { endMs: number; cancelTimer: Unsubscribe }>();
 
-  function cancelWait(itemId: string): void {
-    waitByItemId.get(itemId)?.cancelTimer();
-    waitByItemId.delete(itemId);
+  function cancelBackoff(itemId: string): void {
+    backoffByItemId.get(itemId)?.cancelTimer();
+    backoffByItemId.delete(itemId);
   }
 
-  function startWait(itemId: string, delayMs: number): void {
-    cancelWait(itemId);
+  function startBackoff(itemId: string, delayMs: number): void {
+    cancelBackoff(itemId);
     const cancelTimer = clock.startTimer(() => {
-      waitByItemId.delete(itemId);
+      backoffByItemId.delete(itemId);
       onElapsed();
     }, delayMs);
-    waitByItemId.set(itemId, { endMs: clock.getTimeMs() + delayMs, cancelTimer });
+    backoffByItemId.set(itemId, { endMs: clock.getTimeMs() + delayMs, cancelTimer });
   }
 
   return {
-    startWait,
-    cancelWait,
-    cancelAllWaits: () => [...waitByItemId.keys()].forEach(cancelWait),
-    hasWaits: () => waitByItemId.size > 0,
+    startBackoff,
+    cancelBackoff,
+    cancelAllBackoffs: () => [...backoffByItemId.keys()].forEach(cancelBackoff),
+    hasBackoffs: () => backoffByItemId.size > 0,
     /** Returns `null` when the item is not waiting. */
-    getWaitEndMs: (itemId: string) => waitByItemId.get(itemId)?.endMs ?? null,
+    getBackoffEndMs: (itemId: string) => backoffByItemId.get(itemId)?.endMs ?? null,
   };
 }

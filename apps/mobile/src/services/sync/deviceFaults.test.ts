@@ -130,7 +130,7 @@ test('fault 12: overwrites nothing while the secure store throws', async () => {
   phone.disk.isKeychainLocked = true;
   const expectedDisk = structuredClone(phone.disk);
   await phone.launchApp();
-  expect(phone.getSession().phase).toBe('storage_unreadable');
+  expect(phone.getSession().startErrorCode).toBe('unreadable');
   expect(phone.disk).toEqual(expectedDisk);
 
   phone.disk.isKeychainLocked = false;

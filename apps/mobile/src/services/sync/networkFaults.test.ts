@@ -39,7 +39,7 @@ test.each([
 
   removeFault();
   await clock.advanceTime(15_000);
-  expect(phone.getSync()).toMatchObject({ pendingCount: 0, lastError: null, isOffline: false });
+  expect(phone.getSync()).toMatchObject({ pendingCount: 0, lastError: null, connection: 'online' });
   expect(server.records.inspections.size).toBe(1);
 });
 
@@ -53,7 +53,7 @@ test.each([
     const removeFault = injectFault(phone, /./, handleRequest);
     await submitInspections(phone, target, 5);
     await clock.advanceTime(2 * HOUR_MS);
-    expect(phone.getSync()).toMatchObject({ pendingCount: 5, isOffline: true });
+    expect(phone.getSync()).toMatchObject({ pendingCount: 5, connection: 'unreachable' });
 
     removeFault();
     await clock.advanceTime(MINUTE_MS);
@@ -129,7 +129,7 @@ test('fault 8: retries when the clock jumps back during a backoff', async () => 
   const removeFault = injectFault(phone, /^PUT/, () => createErrorResponse(500, 'internal_error'));
   await submitInspection(phone, target);
   await clock.waitUntilIdle();
-  expect(phone.getSync().getPendingRecords()[0].status).toBe('waiting');
+  expect(phone.getSync().getPendingRecords()[0].state).toBe('waiting_for_server');
 
   removeFault();
   skewedClock.offsetMs = -365 * DAY_MS;
@@ -144,7 +144,7 @@ test('fault 10: syncs while the system reports offline', async () => {
   await submitInspection(phone, target);
   await clock.waitUntilIdle();
   expect(server.records.inspections.size).toBe(1);
-  expect(phone.getSync()).toMatchObject({ pendingCount: 0, isOffline: false });
+  expect(phone.getSync()).toMatchObject({ pendingCount: 0, connection: 'online' });
 });
 
 test('fault 11: times out a request that never completes, and sends the next item', async () => {
@@ -156,8 +156,8 @@ test('fault 11: times out a request that never completes, and sends the next ite
   const nextId = await submitInspection(phone, target);
   await clock.advanceTime(14_999);
   expect(phone.getSync().getPendingRecords()).toMatchObject([
-    { status: 'sending' },
-    { status: 'queued' },
+    { state: 'sending' },
+    { state: 'queued' },
   ]);
 
   await clock.advanceTime(1);
@@ -200,7 +200,7 @@ test('fault 17: flags an item that gets a 422, and sends the rest', async () => 
   expect(phone.getSync().getPendingRecords()).toMatchObject([
     {
       id: refusedId,
-      status: 'flagged',
+      state: 'refused',
       nextAttemptAt: null,
       lastError: { code: 'unknown_reference' },
     },

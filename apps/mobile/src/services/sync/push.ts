@@ -1,5 +1,5 @@
 import type { SyncFailure } from '../../database/syncItem';
-import { getFailure, isDeactivation } from '../api/syncError';
+import { classifyFailure, isDeactivation } from '../api/syncError';
 import type { BackoffSchedule } from './backoffSchedule';
 import { getRetryDelayMs, isCountedAttempt, isRefused } from './retryPolicy';
 import { sendItem } from './sendItem';
@@ -20,14 +20,14 @@ async function handleItemFailure(context: PushContext, itemId: string, failure: 
   if (isCountedAttempt(failure, isServerHealthy)) {
     const state = { attempts: (queue.getItem(itemId)?.attempts ?? 0) + 1, lastError: failure };
     queue.updateItem(itemId, state);
-    if (!isRefused(state)) context.backoff.startWait(itemId, getRetryDelayMs(state.attempts));
+    if (!isRefused(state)) context.backoff.startBackoff(itemId, getRetryDelayMs(state.attempts));
   }
   return isServerHealthy;
 }
 
 /**
  * Makes one pass over the queue, oldest first, and resolves to `false` if the server became
- * unreachable. Rejects on a failure of the session, which is no item's fault.
+ * unreachable. Rejects on an authentication failure, without counting an attempt.
  */
 export async function pushQueue(context: PushContext): Promise<boolean> {
   const { queue } = context.work;
@@ -37,7 +37,7 @@ export async function pushQueue(context: PushContext): Promise<boolean> {
     // The user can retry, change or discard an item while an earlier one is in flight.
     const item = queue.getItem(id);
     if (!item || blockedEntityIds.has(entityId)) continue;
-    if (isRefused(item) || context.backoff.getWaitEndMs(id) !== null) {
+    if (isRefused(item) || context.backoff.getBackoffEndMs(id) !== null) {
       blockedEntityIds.add(entityId);
       continue;
     }
@@ -46,7 +46,7 @@ export async function pushQueue(context: PushContext): Promise<boolean> {
       await sendItem(context, item);
       context.onItemSent(id);
     } catch (error) {
-      const failure = getFailure(error);
+      const failure = classifyFailure(context.adapters, error);
       if (failure.kind === 'unauthenticated' || isDeactivation(failure)) throw error;
       if (!(await handleItemFailure(context, id, failure))) return false;
       blockedEntityIds.add(entityId);

@@ -13,7 +13,7 @@ export function getRetryDelayMs(attempts: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attempts - 1), MAX_RETRY_DELAY_MS);
 }
 
-/** Sending the item again unchanged would fail again, so it waits for the user. */
+/** A permanent failure: the item is not retried until the user resolves it. */
 export function isRefused({ lastError }: AttemptState): boolean {
   return lastError?.kind === 'refused' || lastError?.kind === 'photo_file_missing';
 }
@@ -22,7 +22,7 @@ export function isFlagged(item: AttemptState): boolean {
   return isRefused(item) || item.attempts >= MAX_ATTEMPT_COUNT;
 }
 
-/** Whether the failure could be the whole server's, and not this request's alone. */
+/** Whether the failure can indicate an outage rather than a problem with this request. */
 export function needsHealthCheck(failure: SyncFailure): boolean {
   return isConnectionFailure(failure) || failure.kind === 'server_error';
 }

@@ -4,7 +4,10 @@ import type { PlatformAdapters } from '../../platform/adapters';
 import type { ServerApi } from '../api/serverApi';
 
 export interface SyncContext {
-  adapters: Pick<PlatformAdapters, 'clock' | 'documentFiles' | 'isConnected' | 'isForeground'>;
+  adapters: Pick<
+    PlatformAdapters,
+    'clock' | 'documentFiles' | 'isConnected' | 'isForeground' | 'errorLog'
+  >;
   api: ServerApi;
   work: WorkDatabase;
   cache: CacheDatabase;

@@ -30,12 +30,12 @@ describe('retries', () => {
     await clock.advanceTime(14 * MINUTE_MS);
     const nextAttemptAt = new Date(startMs + 15 * MINUTE_MS).toISOString();
     expect(phone.getSync().getPendingRecords()).toMatchObject([
-      { status: 'waiting', nextAttemptAt },
+      { state: 'waiting_for_server', isFlagged: false, nextAttemptAt },
     ]);
 
     await clock.advanceTime(MINUTE_MS);
     expect(phone.getSync().getPendingRecords()).toMatchObject([
-      { status: 'flagged', canDiscard: false },
+      { state: 'waiting_for_server', isFlagged: true },
     ]);
     await clock.advanceTime(16 * MINUTE_MS);
     expect(attemptMinutes).toEqual([0, 1, 3, 7, 15, 23, 31]);
@@ -64,8 +64,11 @@ describe('retries', () => {
     const inspectionIds = await submitInspections(phone, target, 3, { photoCount: 1 });
     await phone.launchApp();
     await clock.advanceTime(10 * MINUTE_MS);
-    expect(phone.getSync()).toMatchObject({ pendingCount: 3, isOffline: true });
-    expect(phone.getSync().getPendingRecords()[0]).toMatchObject({ status: 'queued', attempts: 0 });
+    expect(phone.getSync()).toMatchObject({ pendingCount: 3, connection: 'offline' });
+    expect(phone.getSync().getPendingRecords()[0]).toMatchObject({
+      state: 'waiting_for_signal',
+      attempts: 0,
+    });
 
     phone.setAirplaneMode(false);
     await clock.waitUntilIdle();
@@ -120,7 +123,7 @@ describe('photos', () => {
     const inspectionId = await submitInspection(phone, target, { photoCount: 1 });
     await clock.waitUntilIdle();
     expect(phone.getSync().getPendingRecords()).toMatchObject([
-      { status: 'flagged', canOmitPhotos: true, lastError: { code: 'payload_too_large' } },
+      { state: 'refused', canOmitPhotos: true, lastError: { code: 'payload_too_large' } },
     ]);
     removeFault();
     await phone.getSync().retryRecord(inspectionId);
@@ -147,7 +150,7 @@ describe('photos', () => {
     phone.setAirplaneMode(false);
     await clock.advanceTime(HOUR_MS);
     expect(phone.getSync().getPendingRecords()).toMatchObject([
-      { status: 'flagged', canOmitPhotos: true },
+      { state: 'refused', canOmitPhotos: true },
     ]);
 
     expect(phone.getSync().sendWithoutFailedPhotos(inspectionId)).toEqual({ ok: true });

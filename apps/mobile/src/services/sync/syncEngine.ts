@@ -1,7 +1,7 @@
 import { MINUTE_MS, type User } from '@tallywalk/core';
 import type { SyncFailure } from '../../database/syncItem';
 import type { Unsubscribe } from '../../platform/system';
-import { getFailure, isDeactivation } from '../api/syncError';
+import { classifyFailure, isDeactivation } from '../api/syncError';
 import { getTimestamp } from '../timestamps';
 import { createBackoffSchedule } from './backoffSchedule';
 import { pullPage } from './pull';
@@ -37,22 +37,22 @@ export function createSyncEngine(options: SyncEngineOptions) {
   });
   const backoff = createBackoffSchedule(clock, () => void scheduler.requestRun());
   let isReachable = isConnected.getValue();
-  let skipsWaits = false;
+  let skipsBackoffs = false;
   let sendingItemId: string | null = null;
   let lastError: (SyncFailure & { at: string }) | null = null;
   let emailPoll = { itemIds: [] as string[], delayIndex: 0 };
   let subscriptions: Unsubscribe[] = [];
 
-  /** The waits end when the next run starts, so that one begun by the current run ends too. */
+  /** Backoffs are cancelled when the next run starts, including those that the current run starts. */
   function syncNow(): Promise<void> {
-    skipsWaits = true;
+    skipsBackoffs = true;
     return scheduler.requestRun();
   }
 
   function setReachable(value: boolean): void {
     if (value === isReachable) return;
     isReachable = value;
-    if (isReachable && backoff.hasWaits()) void syncNow();
+    if (isReachable && backoff.hasBackoffs()) void syncNow();
     reportStatus();
   }
 
@@ -95,15 +95,15 @@ export function createSyncEngine(options: SyncEngineOptions) {
 
   async function executeRun(): Promise<void> {
     if (!options.hasTokens()) return setReachable(await api.checkHealth());
-    if (skipsWaits) backoff.cancelAllWaits();
-    skipsWaits = false;
+    if (skipsBackoffs) backoff.cancelAllBackoffs();
+    skipsBackoffs = false;
     let isPushComplete = false;
     try {
       isPushComplete = await pushQueue(pushContext).finally(() => (sendingItemId = null));
       reportStatus();
       if (isPushComplete) await pullChanges();
     } catch (error) {
-      const failure = getFailure(error);
+      const failure = classifyFailure(options.adapters, error);
       await recordFailure(failure);
       if (!isDeactivation(failure)) return;
       // During the push this failure means that the server no longer accepts the user's uploads.
@@ -138,7 +138,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
 
   /** The flag is a hint: a loss shows at once, and a probe corrects it if it is wrong. */
   function handleConnectivity(value: boolean): void {
-    if (!value) setReachable(false);
+    if (!value) isReachable = false;
+    reportStatus();
     void (value ? syncNow() : probeServer());
   }
 
@@ -150,8 +151,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
   return {
     syncNow,
     requestRun: scheduler.requestRun,
-    getWaitEndMs: backoff.getWaitEndMs,
-    cancelWait: backoff.cancelWait,
+    getBackoffEndMs: backoff.getBackoffEndMs,
+    cancelBackoff: backoff.cancelBackoff,
     getStatus: () => ({ isSyncing: scheduler.isBusy(), isReachable, sendingItemId, lastError }),
 
     startEngine(): void {
@@ -165,7 +166,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     stopEngine(): void {
       for (const unsubscribe of subscriptions) unsubscribe();
       scheduler.stopScheduler();
-      backoff.cancelAllWaits();
+      backoff.cancelAllBackoffs();
     },
   };
 }

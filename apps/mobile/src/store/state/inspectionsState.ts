@@ -1,13 +1,13 @@
 import type { Inspection, InspectionSummary } from '@tallywalk/core';
-import type { LastInspection } from '../../database/inspectionCache';
+import type { LatestInspection } from '../../database/inspectionCache';
 import type { ActionResult } from './actionResult';
 import type { InspectionTarget } from './draftsState';
 import type { LoadErrorCode } from './photosState';
 
-export type { LastInspection };
+export type { LatestInspection };
 
 export interface InspectionsState {
-  /** At most 20: the user's unsent ones (`status: 'submitted'`), then the organisation's newest. */
+  /** All of the user's unsent ones, then the organisation's newest up to a total of 20. */
   recentInspections: readonly InspectionSummary[];
   /** "Inspect again": the user's own distinct, unarchived targets, newest first. */
   recentTargets: readonly InspectionTarget[];
@@ -16,10 +16,10 @@ export interface InspectionsState {
   getRecentAreaIds: (siteId: string) => readonly string[];
   /** The template last used in the area comes first. */
   getRecentTemplateIds: (areaId: string) => readonly string[];
-  getLastInspection: (areaId: string) => LastInspection | null;
+  getLastInspection: (areaId: string) => LatestInspection | null;
   /** The unarchived template last used in the area, else `fallbackTemplateId` if it is unarchived. */
   getNextTemplateId: (areaId: string, fallbackTemplateId: string) => string | null;
-  /** Empty unless the phone holds the item results of that last visit. */
+  /** Empty unless the phone holds the item results of that latest inspection. */
   getPreviousFailingItemIds: (areaId: string, templateId: string) => ReadonlySet<string>;
   /** Returns `null` unless the phone holds the item results; see `loadInspection`. */
   getInspection: (inspectionId: string) => Inspection | null;

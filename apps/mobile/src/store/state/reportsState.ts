@@ -4,14 +4,23 @@ export interface LocalReportFilter extends DateRange {
   templateId: string | null;
 }
 
+/** Which of the organisation's inspections the phone holds. */
+export type HistoryCoverage =
+  | { type: 'complete' }
+  /** `completeFrom` is `null` until one whole day has arrived. */
+  | { type: 'downloading'; completeFrom: string | null }
+  /** Earlier days exceed the limit of the cache. */
+  | { type: 'truncated'; completeFrom: string };
+
 export interface LocalReport {
   report: Report;
   /** The inspections behind the metrics, newest first, unsent ones included. */
   inspections: readonly InspectionSummary[];
-  /** The day from which the phone's data is complete, if the range starts before it; else `null`. */
-  completeFrom: string | null;
+  /** `complete` if the phone holds every day of the range. */
+  coverage: HistoryCoverage;
 }
 
 export interface ReportsState {
+  historyCoverage: HistoryCoverage;
   getReport: (filter: LocalReportFilter) => LocalReport;
 }

@@ -1,11 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { RetainedWork } from '../../database/retainedWorkIndex';
+import type { StorageErrorCode } from '../../database/storageError';
+import type { DeviceErrorCode } from '../../services/deviceErrors';
 import type { ActionResult, FormResult } from './actionResult';
 import type { DraftsState } from './draftsState';
 import type { InspectionsState } from './inspectionsState';
 import type { PhotosState } from './photosState';
 import type { ReportsState } from './reportsState';
 import type { SetupState } from './setupState';
-import type { SyncState } from './syncState';
+import type { SyncState, UnsentWork } from './syncState';
 import type { WorkOrdersState } from './workOrdersState';
 
 /**
@@ -31,7 +34,9 @@ export type AuthErrorCode =
   | 'rate_limited'
   | 'unreachable'
   | 'server_error'
-  | 'storage_failed';
+  | DeviceErrorCode;
+
+export type StartErrorCode = StorageErrorCode | DeviceErrorCode;
 
 interface SignInInput {
   email: string;
@@ -43,11 +48,17 @@ interface SignInInput {
 export type AuthResult = FormResult<AuthErrorCode, 'email' | 'password'>;
 
 export interface SessionState {
-  phase: 'starting' | 'storage_unreadable' | 'signed_out' | 'signed_in';
+  phase: 'starting' | 'start_failed' | 'signed_out' | 'signed_in';
+  /** Not `null` exactly when `phase` is `start_failed`. */
+  startErrorCode: StartErrorCode | null;
   /** Not `null` exactly when `phase` is `signed_in`. */
   userStores: UserStores | null;
   /** Set when the app, not the user, ended the last session. */
   signOutReason: 'deactivated' | null;
+  /** What that session left on the phone. Set with `signOutReason`. */
+  unsentWorkAtSignOut: UnsentWork | null;
+  /** The users with unsent work on this phone, except the signed-in one. */
+  retainedWork: readonly RetainedWork[];
   /** The tokens have expired. Offline work goes on, and sync resumes after `signIn`. */
   needsSignIn: boolean;
   /** No new work can start. The app signs out when the queue has drained. */
@@ -59,9 +70,9 @@ export interface SessionState {
   signIn: (input: SignInInput) => Promise<AuthResult>;
   requestPasswordReset: (input: Omit<SignInInput, 'password'>) => Promise<AuthResult>;
   /** Clears the tokens and the caches, and keeps the user's own work. */
-  signOut: () => Promise<ActionResult<'storage_failed'>>;
-  /** For `storage_unreadable`: opens the storage again. */
+  signOut: () => Promise<ActionResult<DeviceErrorCode>>;
+  /** For `start_failed`: opens the storage again. */
   retryStorage: () => Promise<void>;
-  /** For `storage_unreadable`: deletes the unreadable work. Call it only after a confirmation. */
-  resetStorage: () => Promise<ActionResult<'storage_failed'>>;
+  /** Deletes the unreadable work, after a confirmation. Does nothing for another `startErrorCode`. */
+  resetStorage: () => Promise<ActionResult<DeviceErrorCode>>;
 }

@@ -1,7 +1,41 @@
+import type { EditableWorkOrderField, WorkOrderStatus } from '@tallywalk/core';
 import type { SyncFailure } from '../../database/syncItem';
 import type { ActionResult } from './actionResult';
 
 export type { SyncFailure };
+
+/** `offline`: the phone has no network. `unreachable`: it has one, and the server does not answer. */
+export type Connection = 'online' | 'offline' | 'unreachable';
+
+/** What must happen next for a record to reach the server. */
+export type UnsentState =
+  | 'waiting_for_signal'
+  | 'waiting_for_server'
+  | 'waiting_for_sign_in'
+  /** In a backoff after an error on the phone itself, such as a full disk. */
+  | 'waiting_for_retry'
+  | 'queued'
+  | 'sending'
+  /** Not retried until the user acts. */
+  | 'refused';
+
+export type RecordSyncState = UnsentState | 'sent';
+
+/** One queued write of a work order. */
+export interface PendingChange {
+  itemId: string;
+  isCreation: boolean;
+  toStatus: WorkOrderStatus | null;
+  editedFields: EditableWorkOrderField[];
+  note: string;
+  photoCount: number;
+}
+
+export interface UnsentWork {
+  entries: { id: string; type: PendingRecord['entity'] | 'draft' | 'unsavedDraft'; name: string }[];
+  pendingCount: number;
+  draftCount: number;
+}
 
 export interface PendingRecord {
   /** The inspection's or the work order's id. */
@@ -10,16 +44,17 @@ export interface PendingRecord {
   /** The area's name, or the order's title. */
   name: string;
   createdAt: string;
-  /** `waiting` is a backoff. `flagged` is still retried unless `nextAttemptAt` is `null`. */
-  status: 'queued' | 'sending' | 'waiting' | 'flagged';
+  /** The id of the record's oldest queued item, which its other fields describe. */
+  headItemId: string;
+  state: UnsentState;
+  /** Refused, or failed 5 times. Only a refused record is no longer retried. */
+  isFlagged: boolean;
   photoCount: number;
   uploadedPhotoCount: number;
   attempts: number;
   nextAttemptAt: string | null;
   lastError: SyncFailure | null;
-  /** The server refused it, so `discardRecord` is allowed. */
-  canDiscard: boolean;
-  /** A photo's file is gone or was refused, so `sendWithoutFailedPhotos` is allowed. */
+  /** A photo is missing or was refused, and the write has other content to send. */
   canOmitPhotos: boolean;
 }
 
@@ -37,11 +72,16 @@ export interface SyncState {
   pendingCount: number;
   flaggedCount: number;
   isSyncing: boolean;
-  /** The server is unreachable: show the banner. */
-  isOffline: boolean;
+  connection: Connection;
+  /** `false` from a sign-in or a rebuild of the cache until the first complete pull. */
+  isDownloadComplete: boolean;
   lastSyncAt: string | null;
   /** Cleared by a run that leaves nothing failed. */
   lastError: (SyncFailure & { at: string }) | null;
+  /** The one source of what screens say about an inspection or a work order. Usable in a selector. */
+  getRecordState: (recordId: string) => RecordSyncState;
+  /** A work order's queued writes, oldest first. Empty for an inspection. */
+  getPendingChanges: (recordId: string) => PendingChange[];
   /** Oldest first. */
   getPendingRecords: () => readonly PendingRecord[];
   /** The last 50 sent, newest first. */
@@ -49,7 +89,7 @@ export interface SyncState {
   /** Always tries, and skips every backoff. Resolves when the run has ended. */
   syncNow: () => Promise<void>;
   retryRecord: (recordId: string) => Promise<void>;
-  /** Deletes the refused item. Call it only after a confirmation that names it. */
+  /** Deletes the refused item, and with a work order's creation its later writes. Confirm first. */
   discardRecord: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
   sendWithoutFailedPhotos: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
 }

@@ -1,0 +1,14 @@
+import type { RecordSyncState, UnsentWork } from '../store/state';
+import { getUnsentWork } from '../store/unsentWork';
+import { useDrafts, useSync, useUserStores } from './userStores';
+
+export function useRecordSyncState(recordId: string): RecordSyncState {
+  return useSync((state) => state.getRecordState(recordId));
+}
+
+export function useUnsentWork(): UnsentWork {
+  // Subscribes to the stores that `getUnsentWork` reads.
+  useSync((state) => state.getPendingRecords);
+  useDrafts((state) => state.resumableDraftIds);
+  return getUnsentWork(useUserStores());
+}

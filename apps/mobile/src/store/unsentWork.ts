@@ -1,0 +1,23 @@
+import type { UnsentWork, UserStores } from './state';
+
+/** Lists what the end of the session would leave on the phone: pending records, then drafts. */
+export function getUnsentWork({ sync, drafts, setup }: UserStores): UnsentWork {
+  const { draftById, resumableDraftIds } = drafts.getState();
+  const { areaById } = setup.getState();
+  const pendingEntries = sync
+    .getState()
+    .getPendingRecords()
+    .map(({ id, entity, name }) => ({ id, type: entity, name }));
+  const draftEntries = resumableDraftIds
+    .flatMap((draftId) => draftById.get(draftId) ?? [])
+    .map(({ id, areaId, template, isSaved }) => ({
+      id,
+      type: isSaved ? ('draft' as const) : ('unsavedDraft' as const),
+      name: areaById.get(areaId)?.name ?? template.name,
+    }));
+  return {
+    entries: [...pendingEntries, ...draftEntries],
+    pendingCount: pendingEntries.length,
+    draftCount: draftEntries.length,
+  };
+}
