@@ -67,9 +67,10 @@ export const photos = pgTable(
     /** Digest of the bytes received, which `image` need not equal. */
     sha256: text().notNull(),
     takenAt: isoTimestamp().notNull(),
-    /** An upright JPEG without metadata. */
+    /** An upright JPEG without metadata. A migration turns off the column's compression. */
     image: bytea().notNull(),
-    thumbnail: bytea().notNull(),
+    /** `null` until it is first read. */
+    thumbnail: bytea(),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.id] })],
 );
