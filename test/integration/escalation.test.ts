@@ -99,6 +99,7 @@ it('skips deactivated users, and notifies the admins when the level has nobody a
   await scenario.createOverdueOrder(11);
   await scenario.updateUser(scenario.supervisor, { active: false });
   await scenario.updateUser(scenario.assignee, { active: false });
+  await sendDueEmails(server);
   expect(await runJobAndSend()).toEqual(['Ines', scenario.admin.name]);
 });
 

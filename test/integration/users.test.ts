@@ -153,13 +153,14 @@ it.each([
   },
 );
 
-it("lists a user's open work orders and escalation levels", async () => {
+it("lists a user's open work orders, recipient lists and escalation levels", async () => {
   const { org, assignee, supervisor, createOrder, applyTransitions } =
     await createWorkOrderScenario(scenario.server);
   scenario.org = org;
   const { id, title } = await applyTransitions(assignee, await createOrder(), 'start');
   await applyTransitions(assignee, await createOrder(), 'start', 'complete');
   await createOrder({ assigneeId: supervisor.id });
+  const site = await org.createSite({ name: 'North Clinic', recipientEmails: [assignee.email] });
   const inactiveUser = await org.createUser({ active: false });
   const rule = await org.createEscalationRule({
     levels: [
@@ -173,6 +174,7 @@ it("lists a user's open work orders and escalation levels", async () => {
   ).toEqual({
     openWorkOrderCount: 1,
     openWorkOrders: [{ id, title }],
+    recipientSites: [{ id: site.id, name: 'North Clinic' }],
     escalationLevels: [
       { ruleId: rule.id, ruleName: rule.name, level: 1, hasOtherActiveUser: true },
       { ruleId: rule.id, ruleName: rule.name, level: 2, hasOtherActiveUser: false },

@@ -52,7 +52,12 @@ it('pages newest first through orders that share a creation time', async () => {
 });
 
 it('counts what the filters list, by site', async () => {
-  const siteCounts = { activeCount: 2, overdueCount: 1, escalatedCount: 1 };
+  const siteCounts = {
+    activeCount: 2,
+    overdueCount: 1,
+    escalatedCount: 1,
+    inactiveAssigneeCount: 0,
+  };
   const siteId = scenario.site.id;
   expect((await getPath('/workorders/counts')).body).toMatchObject({
     activeCount: 3,

@@ -2,7 +2,9 @@ import { renderInvitationEmail, renderPasswordResetEmail } from './features/acco
 import { renderTestEmail } from './features/accounts/testEmail';
 import type { EmailRenderers } from './features/email/outbox';
 import { renderEscalationEmail } from './features/escalation/escalationEmail';
+import { renderFormerInspectorEmail } from './features/inspections/formerInspectorEmail';
 import { renderScoreEmail } from './features/inspections/scoreEmail';
+import { renderInactiveAssigneeEmail } from './features/work-orders/inactiveAssigneeEmail';
 import { renderNotificationEmail } from './features/work-orders/notificationEmail';
 
 /** Handed to the outbox worker, so that `features/email/` imports no other feature. */
@@ -10,6 +12,8 @@ export const EMAIL_RENDERERS: EmailRenderers = {
   score: renderScoreEmail,
   work_order: renderNotificationEmail,
   escalation: renderEscalationEmail,
+  inactive_assignee: renderInactiveAssigneeEmail,
+  former_inspector: renderFormerInspectorEmail,
   invitation: renderInvitationEmail,
   password_reset: renderPasswordResetEmail,
   test: renderTestEmail,

@@ -11,7 +11,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Registering a route without it throws. */
     access?: RouteAccess;
-    /** Set on the upload calls, which a recently deactivated user may still make. */
+    /** Set on the upload calls, which stay open after a deactivation or a change of role. */
     allowsInactiveUser?: boolean;
   }
 
@@ -53,6 +53,7 @@ export function registerAccessControl(app: App, context: AppContext): void {
     if (!user.active && !allowsInactiveUser) {
       throw new ApiError('user_inactive', 'The account is deactivated');
     }
+    if (allowsInactiveUser && access === 'runInspections' && user.inspectionRightEndedAt) return;
     if (access !== 'member' && !hasPermission(user.role, access)) {
       throw new ApiError('forbidden', `Role ${user.role} lacks the ${access} permission`);
     }

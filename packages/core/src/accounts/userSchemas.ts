@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { createOptionalSchema, emailSchema, LIMITS, nameSchema } from '../common';
+import {
+  createOptionalSchema,
+  createParameterSchema,
+  emailSchema,
+  idSchema,
+  LIMITS,
+  nameSchema,
+} from '../common';
 import { ROLES } from './roles';
 
 export const passwordSchema = z
@@ -13,10 +20,21 @@ export const userBodySchema = z.object({
   role: z.enum(ROLES),
   active: z.boolean(),
   password: createOptionalSchema(passwordSchema, null),
-  /** With a new `email`, keeps a password that was chosen through a link to the former address. */
+  /** Whether the password outlasts a new `email`. By default, only one that an admin set does. */
   keepsPassword: z.boolean().nullish(),
 });
 export type UserBody = z.infer<typeof userBodySchema>;
+
+/** The parameters of a call that leaves a user inactive. */
+export const deactivationQuerySchema = z.object({
+  /** The user who takes over their active work orders. */
+  reassignToId: createParameterSchema(idSchema),
+  /** Leaves their address on the sites' recipient lists. */
+  keepsScoreEmails: createParameterSchema(z.stringbool()),
+  /** Revokes their tokens, so that their phone cannot upload its queue. */
+  signsOut: createParameterSchema(z.stringbool()),
+});
+export type DeactivationQuery = z.infer<typeof deactivationQuerySchema>;
 
 export const userSchema = z.object({
   id: z.string(),

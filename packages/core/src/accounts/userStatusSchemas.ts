@@ -16,6 +16,8 @@ export const userResponsibilitiesSchema = z.object({
   openWorkOrderCount: z.number(),
   /** A bounded sample of the open orders assigned to the user, earliest due time first. */
   openWorkOrders: z.array(z.object({ id: z.string(), title: z.string() })),
+  /** The sites whose scores go to the user's address. */
+  recipientSites: z.array(z.object({ id: z.string(), name: z.string() })),
   escalationLevels: z.array(
     z.object({
       ruleId: z.string(),

@@ -67,6 +67,8 @@ export const inspectionSummarySchema = z.object({
   scorePercent: z.number(),
   passed: z.boolean(),
   emailStatus: z.enum(EMAIL_STATUSES),
+  /** Set while the score waits for an admin to send it. `emailStatus` is then `pending`. */
+  isScoreWithheld: z.boolean().optional(),
   updatedAt: z.string(),
 });
 export type InspectionSummary = z.infer<typeof inspectionSummarySchema>;

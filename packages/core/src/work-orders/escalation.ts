@@ -29,15 +29,15 @@ export function getNextEscalation(
   };
 }
 
+const isActiveAdmin = (user: EscalationUser) => user.active && user.role === 'admin';
+
 /** Returns the level's active users, or the active admins when it has none. */
 function getLevelUsers<Candidate extends EscalationUser>(
   notifyUserIds: readonly string[],
   users: readonly Candidate[],
 ): Candidate[] {
   const levelUsers = users.filter((user) => user.active && notifyUserIds.includes(user.id));
-  return levelUsers.length > 0
-    ? levelUsers
-    : users.filter((user) => user.active && user.role === 'admin');
+  return levelUsers.length > 0 ? levelUsers : users.filter(isActiveAdmin);
 }
 
 /** Returns `Goes to level 2 (Ana Reis, Tom Hale) after 10:00`, or `null` when no level follows. */
@@ -63,8 +63,8 @@ export function describeNextEscalation(
   return `Goes to level ${next.level} (${names.join(', ')}) ${timeText}`;
 }
 
-/** `admin` stands in for a level with no active user. */
-export type EscalationReason = 'level' | 'admin' | 'assignee' | 'creator';
+/** The admins stand in for a level with no active user (`admin`), and for an inactive creator. */
+export type EscalationReason = 'level' | 'admin' | 'assignee' | 'creator' | 'inactive_creator';
 
 /** Returns the active users to e-mail about one level, each once, with the reason. */
 export function getEscalationReasons(
@@ -80,8 +80,9 @@ export function getEscalationReasons(
   );
   const isActive = (userId: string) => users.some((user) => user.active && user.id === userId);
   if (isActive(order.assigneeId)) reasonByUserId.set(order.assigneeId, 'assignee');
-  if (isActive(order.createdById) && !reasonByUserId.has(order.createdById)) {
-    reasonByUserId.set(order.createdById, 'creator');
-  }
+  const addReason = (userId: string, reason: EscalationReason) =>
+    reasonByUserId.set(userId, reasonByUserId.get(userId) ?? reason);
+  if (isActive(order.createdById)) addReason(order.createdById, 'creator');
+  else for (const { id } of users.filter(isActiveAdmin)) addReason(id, 'inactive_creator');
   return reasonByUserId;
 }

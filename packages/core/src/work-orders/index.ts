@@ -1,6 +1,7 @@
 export * from './dueTimes';
 export * from './escalation';
 export * from './history';
+export * from './inactiveAssignees';
 export * from './labels';
 export * from './listSchemas';
 export { getEventText } from './mergeEvents';

@@ -13,6 +13,8 @@ export const workOrderListQuerySchema = z.object({
   overdue: createParameterSchema(z.stringbool()),
   /** `true` keeps active orders at level 1 or above; `false` is no filter. */
   escalated: createParameterSchema(z.stringbool()),
+  /** `true` keeps active orders whose assignee is deactivated or removed; `false` is no filter. */
+  inactiveAssignee: createParameterSchema(z.stringbool()),
   ...pageQueryShape,
 });
 export type WorkOrderListQuery = z.infer<typeof workOrderListQuerySchema>;
@@ -34,6 +36,7 @@ const countsSchema = z.object({
   activeCount: z.number(),
   overdueCount: z.number(),
   escalatedCount: z.number(),
+  inactiveAssigneeCount: z.number(),
 });
 
 export const workOrderCountsReplySchema = countsSchema.extend({

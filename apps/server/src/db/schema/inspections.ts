@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { bytea, isoTimestamp } from './columnTypes';
 
-/** Rows are immutable. `emailStatus` is derived from `email_deliveries`. */
+/** Rows are immutable but for `isScoreWithheld`. `emailStatus` is derived from `email_deliveries`. */
 export const inspections = pgTable(
   'inspections',
   {
@@ -31,7 +31,7 @@ export const inspections = pgTable(
     answeredCount: smallint().notNull(),
     failingItemIds: uuid().array().notNull(),
     results: jsonb().$type<ItemResult[]>().notNull(),
-    /** Its score e-mails were not queued, because it is dated after its inspector's deactivation. */
+    /** It is dated after its inspector lost the right to inspect, and no admin has sent its score. */
     isScoreWithheld: boolean().notNull().default(false),
   },
   (table) => [

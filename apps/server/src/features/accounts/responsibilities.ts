@@ -1,23 +1,20 @@
 import { sortByName, type UserResponsibilities } from '@tallywalk/core';
-import { and, asc, eq } from 'drizzle-orm';
+import { asc } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { workOrders } from '../../db/schema';
 import { listEscalationRules } from '../setup/setupQueries';
-import { ACTIVE_CONDITION } from '../work-orders/workOrderQueries';
-import { listUsers, type UserKey } from './userQueries';
+import { listRecipientSites } from '../setup/siteRecipients';
+import { matchActiveAssignments } from '../work-orders/workOrderQueries';
+import { listUsers, type UserRow } from './userQueries';
 
 const LISTED_WORK_ORDER_COUNT = 10;
 
 export async function getUserResponsibilities(
   db: Database,
-  { orgId, id }: UserKey,
+  { orgId, id, email }: UserRow,
 ): Promise<UserResponsibilities> {
-  const openOrderCondition = and(
-    eq(workOrders.orgId, orgId),
-    eq(workOrders.assigneeId, id),
-    ACTIVE_CONDITION,
-  );
-  const [openWorkOrderCount, openWorkOrders, rules, users] = await Promise.all([
+  const openOrderCondition = matchActiveAssignments({ orgId, id });
+  const [openWorkOrderCount, openWorkOrders, recipientSites, rules, users] = await Promise.all([
     db.$count(workOrders, openOrderCondition),
     db
       .select({ id: workOrders.id, title: workOrders.title })
@@ -25,6 +22,7 @@ export async function getUserResponsibilities(
       .where(openOrderCondition)
       .orderBy(asc(workOrders.dueAt))
       .limit(LISTED_WORK_ORDER_COUNT),
+    listRecipientSites(db, { orgId, email }),
     listEscalationRules(db, orgId),
     listUsers(db, orgId),
   ]);
@@ -39,5 +37,5 @@ export async function getUserResponsibilities(
       return { ruleId: rule.id, ruleName: rule.name, level: levelIndex + 1, hasOtherActiveUser };
     }),
   );
-  return { openWorkOrderCount, openWorkOrders, escalationLevels };
+  return { openWorkOrderCount, openWorkOrders, recipientSites, escalationLevels };
 }

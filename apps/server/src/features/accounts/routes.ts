@@ -1,4 +1,5 @@
 import {
+  deactivationQuerySchema,
   idParamsSchema,
   invitationListReplySchema,
   passwordResetBodySchema,
@@ -40,11 +41,16 @@ function registerUserRoutes(app: App, context: AppContext): void {
         tags,
         summary: 'Create or replace a user; a new user without a password is invited by e-mail',
         params,
+        querystring: deactivationQuerySchema,
         body: addPrecondition(userBodySchema, userSchema),
         response: { 200: userSchema },
       },
     },
-    (request) => saveUser(context, getUserKey(request), request.body),
+    (request) =>
+      saveUser(context, getUserKey(request), request.body, {
+        ...request.query,
+        sender: request.user,
+      }),
   );
 
   app.delete(
@@ -55,10 +61,12 @@ function registerUserRoutes(app: App, context: AppContext): void {
         tags,
         summary: 'Remove a user from the organisation',
         params,
+        querystring: deactivationQuerySchema,
         response: { 200: userSchema },
       },
     },
-    (request) => removeUser(context, getUserKey(request)),
+    (request) =>
+      removeUser(context, getUserKey(request), { ...request.query, sender: request.user }),
   );
 
   app.post(
@@ -80,7 +88,7 @@ function registerUserRoutes(app: App, context: AppContext): void {
       config,
       schema: {
         tags,
-        summary: "Get a user's open work orders and escalation levels",
+        summary: "Get a user's open work orders, recipient lists and escalation levels",
         params,
         response: { 200: userResponsibilitiesSchema },
       },

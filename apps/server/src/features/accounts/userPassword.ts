@@ -13,9 +13,9 @@ export async function resolvePassword(
 ): Promise<PasswordColumns> {
   const { passwordHash, isPasswordFromLink } = stored ?? NO_PASSWORD;
   if (password === null) {
-    // Whoever reads the former address chose the password, and that address may have been wrong.
-    const isUntrusted = isPasswordFromLink && email !== stored?.email && !keepsPassword;
-    return isUntrusted ? NO_PASSWORD : { passwordHash, isPasswordFromLink };
+    // A link lets whoever reads the former address choose the password, and it may have been wrong.
+    const isKept = email === stored?.email || (keepsPassword ?? !isPasswordFromLink);
+    return isKept ? { passwordHash, isPasswordFromLink } : NO_PASSWORD;
   }
   // An unchanged password keeps its hash, so that a repeated request signs nobody out.
   const isUnchanged = passwordHash !== null && (await verifyPassword(passwordHash, password));

@@ -1,11 +1,13 @@
 import { ApiError, type User } from '@tallywalk/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { matchRecords } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/schema';
 
 export type UserRow = typeof users.$inferSelect;
 export type UserKey = Pick<UserRow, 'orgId' | 'id'>;
+
+export const ACTIVE_ADMIN_CONDITION = and(eq(users.role, 'admin'), isNull(users.deactivatedAt));
 
 export function convertToUser(row: UserRow): User {
   const { id, orgId, name, email, role, removed, deactivatedAt } = row;
@@ -21,6 +23,14 @@ export async function listUsers(db: Queryable, orgId: string, ids?: string[]): P
     .select()
     .from(users)
     .where(matchRecords(users, orgId, ids));
+  return rows.map(convertToUser);
+}
+
+export async function listActiveAdmins(db: Queryable, orgId: string): Promise<User[]> {
+  const rows = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.orgId, orgId), ACTIVE_ADMIN_CONDITION));
   return rows.map(convertToUser);
 }
 

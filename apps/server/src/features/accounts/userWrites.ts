@@ -5,7 +5,7 @@ import {
   type User,
   type UserBody,
 } from '@tallywalk/core';
-import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
@@ -15,10 +15,17 @@ import { users } from '../../db/schema';
 import { revokeUserSessions } from '../auth/sessions';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
 import { runSetupTransaction } from '../setup/setupQueries';
+import { applyDeactivation, type DeactivationOptions } from './deactivation';
 import { enqueueAccountEmail } from './invitations';
 import { revokePasswordTokens } from './passwordTokens';
 import { resolvePassword } from './userPassword';
-import { convertToUser, matchUser, type UserKey, type UserRow } from './userQueries';
+import {
+  ACTIVE_ADMIN_CONDITION,
+  convertToUser,
+  matchUser,
+  type UserKey,
+  type UserRow,
+} from './userQueries';
 
 function createFieldConflict(message: string, issue: FieldIssue): ApiError {
   return new ApiError('conflict', message, [issue]);
@@ -34,8 +41,7 @@ async function assertOtherAdminExists(transaction: Transaction, row: UserRow): P
     and(
       eq(users.orgId, row.orgId),
       ne(users.id, row.id),
-      eq(users.role, 'admin'),
-      isNull(users.deactivatedAt),
+      ACTIVE_ADMIN_CONDITION,
       // An invitation can have gone to a mistyped address, which would leave nobody to sign in.
       isNotNull(users.passwordHash),
     ),
@@ -52,6 +58,7 @@ async function writeUser(
   { db, clock }: AppContext,
   key: UserKey,
   buildRow: (stored: UserRow | undefined) => Promise<UserRow>,
+  options?: DeactivationOptions,
 ): Promise<User> {
   const savedRow = await runSetupTransaction(db, key.orgId, async (transaction) => {
     const [stored] = await transaction
@@ -76,7 +83,11 @@ async function writeUser(
     }
     const isInvited = hasNewAddressOrState && row.passwordHash === null && !row.deactivatedAt;
     if (isInvited) await enqueueAccountEmail(transaction, clock, row, 'invitation');
-    await recordChanges(transaction, key.orgId, [{ entity: 'user', entityId: key.id }]);
+    const changes =
+      stored && row.deactivatedAt
+        ? await applyDeactivation(transaction, clock, { stored, row }, options)
+        : [];
+    await recordChanges(transaction, key.orgId, [{ entity: 'user', entityId: key.id }, ...changes]);
     return row;
   });
   return convertToUser(savedRow);
@@ -87,26 +98,32 @@ export async function saveUser(
   context: AppContext,
   key: UserKey,
   body: UserBody & Precondition,
+  options?: DeactivationOptions,
 ): Promise<User> {
   const { name, email, role, active, expected } = body;
   const profile = { name, email, role };
+  // An admin who mistypes their own address must still be able to sign in.
+  const keepsPassword = options?.sender.id === key.id || body.keepsPassword;
+
+  async function buildRow(stored: UserRow | undefined): Promise<UserRow> {
+    assertNoLostUpdate(stored && convertToUser(stored), { ...profile, active }, expected);
+    const now = getTimestamp(context.clock);
+    const endsInspectorRole =
+      stored &&
+      hasPermission(stored.role, 'runInspections') &&
+      !hasPermission(role, 'runInspections');
+    return {
+      ...key,
+      ...profile,
+      ...(await resolvePassword(stored, { ...body, keepsPassword })),
+      inspectorRoleEndedAt: endsInspectorRole ? now : (stored?.inspectorRoleEndedAt ?? null),
+      deactivatedAt: active ? null : (stored?.deactivatedAt ?? now),
+      removed: !active && stored?.removed === true,
+    };
+  }
+
   try {
-    return await writeUser(context, key, async (stored) => {
-      assertNoLostUpdate(stored && convertToUser(stored), { ...profile, active }, expected);
-      const now = getTimestamp(context.clock);
-      const endsInspectorRole =
-        stored &&
-        hasPermission(stored.role, 'runInspections') &&
-        !hasPermission(role, 'runInspections');
-      return {
-        ...key,
-        ...profile,
-        ...(await resolvePassword(stored, body)),
-        inspectorRoleEndedAt: endsInspectorRole ? now : (stored?.inspectorRoleEndedAt ?? null),
-        deactivatedAt: active ? null : (stored?.deactivatedAt ?? now),
-        removed: !active && stored?.removed === true,
-      };
-    });
+    return await writeUser(context, key, buildRow, options);
   } catch (error) {
     if (!isUniqueViolation(error, 'users_email_unique')) throw error;
     throw createFieldConflict(`email ${body.email} belongs to another account`, {
@@ -116,11 +133,16 @@ export async function saveUser(
   }
 }
 
-/** Keeps the sessions, so that the user's phone can upload its queue as after a deactivation. */
-export function removeUser(context: AppContext, key: UserKey): Promise<User> {
-  return writeUser(context, key, async (stored) => {
+/** Keeps the sessions by default, so that the user's phone can upload its queue. */
+export function removeUser(
+  context: AppContext,
+  key: UserKey,
+  options?: DeactivationOptions,
+): Promise<User> {
+  async function buildRow(stored: UserRow | undefined): Promise<UserRow> {
     if (!stored) throw new ApiError('not_found', `No user has the id ${key.id}`);
     const deactivatedAt = stored.deactivatedAt ?? getTimestamp(context.clock);
     return { ...stored, deactivatedAt, removed: true };
-  });
+  }
+  return writeUser(context, key, buildRow, options);
 }

@@ -1,15 +1,17 @@
-import { ApiError, DAY_MS, type User } from '@tallywalk/core';
+import { ApiError, DAY_MS, hasPermission, type User } from '@tallywalk/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { getTimestamp, type Clock } from '../../clock';
+import { clampTimestamp, getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import { accessTokens, sessions, users } from '../../db/schema';
 import { hashToken } from './tokens';
 
-/** How long a deactivated user's phone can still upload its queue. */
+/** How long a phone can still upload its queue after a deactivation or a change of role. */
 const UPLOAD_GRACE_PERIOD_MS = 30 * DAY_MS;
 
 export interface AuthenticatedUser extends User {
   orgId: string;
+  /** Set for a former inspector whose grace period is running: when they lost the right to inspect. */
+  inspectionRightEndedAt?: string;
 }
 
 export const accountColumns = {
@@ -19,6 +21,7 @@ export const accountColumns = {
   email: users.email,
   role: users.role,
   deactivatedAt: users.deactivatedAt,
+  inspectorRoleEndedAt: users.inspectorRoleEndedAt,
 };
 type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns>;
 
@@ -27,13 +30,22 @@ export const SESSION_USER_JOIN = and(
   eq(users.id, sessions.userId),
 );
 
+function getInspectionRightEnd(account: Account, graceCutoff: string): string | undefined {
+  const { role, deactivatedAt, inspectorRoleEndedAt: roleEndedAt } = account;
+  if (hasPermission(role, 'runInspections')) return deactivatedAt ?? undefined;
+  if (roleEndedAt === null || roleEndedAt <= graceCutoff) return undefined;
+  return clampTimestamp(roleEndedAt, deactivatedAt ?? roleEndedAt);
+}
+
 /** Throws `user_inactive` once a deactivated account's grace period has ended. */
 export function getAuthenticatedUser(account: Account, clock: Clock): AuthenticatedUser {
-  const { deactivatedAt, ...user } = account;
-  if (deactivatedAt !== null && deactivatedAt <= getTimestamp(clock, -UPLOAD_GRACE_PERIOD_MS)) {
+  const { deactivatedAt, inspectorRoleEndedAt, ...user } = account;
+  const graceCutoff = getTimestamp(clock, -UPLOAD_GRACE_PERIOD_MS);
+  if (deactivatedAt !== null && deactivatedAt <= graceCutoff) {
     throw new ApiError('user_inactive', 'The account is deactivated');
   }
-  return { ...user, active: deactivatedAt === null };
+  const inspectionRightEndedAt = getInspectionRightEnd(account, graceCutoff);
+  return { ...user, active: deactivatedAt === null, inspectionRightEndedAt };
 }
 
 /** Returns a function that reads an access token's user, with their current role and state. */

@@ -15,7 +15,7 @@ export type EmailBlock =
   | { type: 'button'; label: string; url: string }
   | { type: 'fields'; fields: [label: string, value: string][] }
   | { type: 'quote'; title: string; text: string }
-  | { type: 'list'; title: string; items: { label: string; value: string; text: string }[] };
+  | { type: 'list'; title: string; items: { label: string; value?: string; text: string }[] };
 
 export interface EmailDocument {
   /** The recipient's current address. */
@@ -89,7 +89,7 @@ function renderBlockHtml(block: EmailBlock): Html {
         </p>`;
     case 'list': {
       const rows = block.items.map(
-        ({ label, value, text }) =>
+        ({ label, value = '', text }) =>
           html`<td style="${ROW_STYLE}">
               <div style="font-weight:600">${label}</div>
               <div style="color:${PALETTE.mutedText}">${renderLinesHtml(text)}</div>
@@ -127,7 +127,7 @@ function renderBlockText(block: EmailBlock): string {
       return compact([
         block.title,
         ...block.items.flatMap(({ label, value, text }) => [
-          `- ${label}: ${value}`,
+          value ? `- ${label}: ${value}` : `- ${label}`,
           indentText(text),
         ]),
       ]).join('\n');

@@ -10,7 +10,9 @@ import type { EmailRenderer } from '../email/outbox';
 import {
   buildActionBlock,
   buildDetailBlocks,
+  buildInactiveAssigneeBlock,
   buildNoteBlock,
+  INACTIVE_CREATOR_RELATION,
   loadWorkOrderView,
   type WorkOrderView,
 } from '../work-orders/workOrderView';
@@ -21,6 +23,7 @@ function describeReason(reason: EscalationReason, level: number, siteName: strin
     admin: `you are an admin, and level ${level} of the escalation rule for ${siteName} has no active user`,
     assignee: 'this work order is assigned to you',
     creator: 'you created this work order',
+    inactive_creator: INACTIVE_CREATOR_RELATION,
   }[reason];
 }
 
@@ -62,6 +65,7 @@ export const renderEscalationEmail: EmailRenderer = async (context, delivery) =>
     heading: order.title,
     blocks: [
       buildBanner(view, level, nowMs),
+      buildInactiveAssigneeBlock(view),
       buildActionBlock(view),
       ...buildDetailBlocks(view),
       // A level can name a user whose role may not read the order's history.

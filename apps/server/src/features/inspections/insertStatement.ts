@@ -9,6 +9,7 @@ const { placeholder } = sql;
 
 type InsertValues = typeof inspections.$inferInsert & {
   photoIds: string[];
+  notifiesAdmins: boolean;
   templateChecksum: string;
 };
 
@@ -28,7 +29,7 @@ const NEW_LINK_TOKEN = sql`translate(
  * statement makes it atomic, and keeps the change counter's lock from spanning a round trip.
  */
 export function prepareInsertStatement(db: Database) {
-  // The final SELECT counts `queued` and `attached`, so that both run before the counter is locked.
+  // The final SELECT counts each insert's rows, so that all of them run before the counter is locked.
   const statement = sql`
     with location as (
       select areas.org_id, site_id, areas.id as area_id, recipient_emails
@@ -48,7 +49,7 @@ export function prepareInsertStatement(db: Database) {
         org_id, site_id, area_id, id, inspector_id,
         template_id, template_version,
         started_at, submitted_at, received_at,
-        score_tenths, passed, answered_count,
+        score_tenths, passed, answered_count, is_score_withheld,
         failing_item_ids, results
       )
       select
@@ -56,16 +57,26 @@ export function prepareInsertStatement(db: Database) {
         ${placeholder('templateId')}, ${placeholder('templateVersion')},
         ${placeholder('startedAt')}, ${placeholder('submittedAt')}, ${placeholder('receivedAt')},
         ${placeholder('scoreTenths')}, ${placeholder('passed')}, ${placeholder('answeredCount')},
+        ${placeholder('isScoreWithheld')},
         ${placeholder('failingItemIds')}, ${sql.param(placeholder('results'), inspections.results)}
       from location
       on conflict do nothing
-      returning org_id, id, received_at
+      returning org_id, id, received_at, is_score_withheld
     ),
     queued as (
       insert into email_deliveries
         (org_id, kind, recipient_email, inspection_id, link_token, created_at, next_attempt_at)
       select inserted.org_id, 'score', email, id, ${NEW_LINK_TOKEN}, received_at, received_at
       from inserted, location, unnest(recipient_emails) as email
+      where not is_score_withheld
+      returning id
+    ),
+    reported as (
+      insert into email_deliveries
+        (org_id, kind, recipient_email, user_id, inspection_id, created_at, next_attempt_at)
+      select org_id, 'former_inspector', email, users.id, inserted.id, received_at, received_at
+      from inserted join users using (org_id)
+      where ${placeholder('notifiesAdmins')} and role = 'admin' and deactivated_at is null
       returning id
     ),
     attached as (
@@ -77,7 +88,7 @@ export function prepareInsertStatement(db: Database) {
     changed (entity, entity_id) as (select 'inspection', id from inserted),
     ${buildChangeLogCtes(placeholder('orgId'))}
     select exists (select from inserted) as "isInserted", recipient_emails as "recipientEmails",
-      (select count(*) from queued), (select count(*) from attached)
+      (select count(*) from queued), (select count(*) from reported), (select count(*) from attached)
     from location`;
   return prepareStatement<InsertValues, InsertOutcome>(db, 'insert_inspection', statement);
 }

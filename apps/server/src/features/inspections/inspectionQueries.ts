@@ -30,6 +30,7 @@ export const summaryColumns = {
   receivedAt: inspections.receivedAt,
   scoreTenths: inspections.scoreTenths,
   passed: inspections.passed,
+  isScoreWithheld: inspections.isScoreWithheld,
   // Drizzle omits table names in a single-table select, so the subquery spells them out.
   recipients: sql<Recipients>`(
     select coalesce(json_agg(
@@ -65,6 +66,7 @@ export function toInspectionSummary(row: SummaryRow): InspectionSummary {
     passed: row.passed,
     emailStatus: combineEmailStatuses(row.recipients.map((recipient) => recipient.status)),
     updatedAt: row.receivedAt,
+    ...(row.isScoreWithheld && { emailStatus: 'pending', isScoreWithheld: true }),
   };
 }
 

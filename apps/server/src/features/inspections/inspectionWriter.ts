@@ -48,19 +48,24 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
     await assertPhotosAttachable(db, user, photoIds);
 
     const receivedAt = getTimestamp(clock);
+    const submittedAt = clampTimestamp(body.submittedAt, receivedAt);
+    const isScoreWithheld = submittedAt > (user.inspectionRightEndedAt ?? submittedAt);
+    const notifiesAdmins = isScoreWithheld || !user.active;
     const row = {
       id,
       ...body,
       orgId: user.orgId,
       inspectorId: user.id,
       startedAt: clampTimestamp(body.startedAt, receivedAt),
-      submittedAt: clampTimestamp(body.submittedAt, receivedAt),
+      submittedAt,
       receivedAt,
       scoreTenths,
       passed,
       answeredCount: countAnsweredItems(body.results),
       failingItemIds,
       photoIds,
+      isScoreWithheld,
+      notifiesAdmins,
       templateChecksum,
     };
     const [outcome] = await getWriteLimiter(user.orgId)(insertInspection, row);
@@ -73,10 +78,10 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
       return stored;
     }
 
-    const recipients = outcome.recipientEmails
+    const recipients = (isScoreWithheld ? [] : outcome.recipientEmails)
       .sort()
       .map((email) => ({ email, status: 'pending' as const }));
-    if (recipients.length > 0) emitAfterCommit(db, 'emailQueued');
+    if (recipients.length > 0 || notifiesAdmins) emitAfterCommit(db, 'emailQueued');
     return toInspection({ recipients, ...row, ...template });
   }
 

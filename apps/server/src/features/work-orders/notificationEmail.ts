@@ -13,6 +13,7 @@ import {
   buildActionBlock,
   buildDetailBlocks,
   buildNoteBlock,
+  INACTIVE_CREATOR_RELATION,
   loadWorkOrderView,
   type WorkOrderView,
 } from './workOrderView';
@@ -105,7 +106,7 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
   if (!view) return 'user_deactivated';
   if (!delivery.notification) return 'obsolete';
   const { order } = view;
-  const { authorId, reasons, eventIds } = delivery.notification;
+  const { authorId, reasons, eventIds, isForInactiveCreator } = delivery.notification;
   const addedEvents = order.events.filter((event) => eventIds.includes(event.id));
   const banners = reasons.map((reason) =>
     describeReason(reason, view, view.getUserName(authorId), addedEvents),
@@ -130,6 +131,6 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
       buildActionBlock(view),
       ...buildDetailBlocks(view),
     ],
-    footer: `You get this e-mail because ${describeRelation(view, reasons)}.`,
+    footer: `You get this e-mail because ${isForInactiveCreator ? INACTIVE_CREATOR_RELATION : describeRelation(view, reasons)}.`,
   });
 };

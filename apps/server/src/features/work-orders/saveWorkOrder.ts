@@ -1,29 +1,29 @@
 import {
   ApiError,
-  getNotificationReasons,
+  isNewAssignment,
   mergeWorkOrder,
   type WorkOrder,
-  type WorkOrderMergeResult,
   type WorkOrderWrite,
 } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
+import type { Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { matchRecords } from '../../db/conditions';
 import type { Transaction } from '../../db/database';
 import { areas, sites, users, workOrders } from '../../db/schema';
-import { listUsers } from '../accounts/userQueries';
 import type { AuthenticatedUser } from '../auth/authenticator';
-import { queueEmails, type QueuedEmail } from '../email/outbox';
 import { attachPhotos } from '../photos/photoAccess';
+import { reportIfAssigneeInactive } from './inactiveAssigneeEmail';
+import { queueNotifications } from './queueNotifications';
 
-async function lockWorkOrder(
+type AuthenticatedWrite = WorkOrderWrite & { sender: AuthenticatedUser };
+
+export async function lockStoredWorkOrder(
   transaction: Transaction,
   orgId: string,
   id: string,
 ): Promise<WorkOrder | null> {
-  // A new order has no row to lock, so an advisory lock serialises concurrent creations.
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${orgId + id}, 0))`);
   const [stored] = await transaction
     .select()
     .from(workOrders)
@@ -55,52 +55,55 @@ async function assertReferencesExist(
   }
 }
 
-async function buildNotificationEmails(
+/**
+ * Merges one write into `stored`, which must be locked, and queues its e-mails. Returns `stored`
+ * itself for a repeated write. The caller records the change.
+ */
+export async function applyWorkOrderWrite(
   transaction: Transaction,
+  clock: Clock,
   stored: WorkOrder | null,
-  { workOrder, addedEvents }: WorkOrderMergeResult,
-  authorId: string,
-): Promise<QueuedEmail[]> {
-  const reasonsByUserId = getNotificationReasons(stored, workOrder, addedEvents, authorId);
-  if (reasonsByUserId.size === 0) return [];
-  const eventIds = addedEvents.map((event) => event.id);
-  const recipients = await listUsers(transaction, workOrder.orgId, [...reasonsByUserId.keys()]);
-  return recipients
-    .filter((user) => user.active)
-    .map((user) => ({
-      orgId: workOrder.orgId,
-      kind: 'work_order',
-      recipientEmail: user.email,
-      userId: user.id,
-      workOrderId: workOrder.id,
-      notification: { authorId, reasons: reasonsByUserId.get(user.id) ?? [], eventIds },
-    }));
+  write: AuthenticatedWrite,
+): Promise<WorkOrder> {
+  const { workOrderId, sender } = write;
+  const result = mergeWorkOrder(stored, write, clock.getTimeMs());
+  const { workOrder } = result;
+  if (workOrder === stored) return stored;
+
+  const record = { entity: 'work_order', entityId: workOrderId } as const;
+  await assertReferencesExist(transaction, write);
+  await attachPhotos(transaction, sender, record, result.addedPhotoIds);
+  await (stored
+    ? transaction
+        .update(workOrders)
+        .set(workOrder)
+        .where(matchRecords(workOrders, sender.orgId, [workOrderId]))
+    : transaction.insert(workOrders).values(workOrder));
+  await queueNotifications(transaction, clock, stored, result, sender.id);
+  if (isNewAssignment(stored, workOrder))
+    await reportIfAssigneeInactive(transaction, clock, workOrder);
+  return workOrder;
 }
 
 /** Merges one write and queues its e-mails, in one transaction. Returns the stored order. */
 export async function saveWorkOrder(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
-  write: WorkOrderWrite & { sender: AuthenticatedUser },
+  write: AuthenticatedWrite,
 ): Promise<WorkOrder> {
-  const { workOrderId, sender } = write;
+  const {
+    workOrderId,
+    sender: { orgId },
+  } = write;
   return db.transaction(async (transaction) => {
-    const stored = await lockWorkOrder(transaction, sender.orgId, workOrderId);
-    const result = mergeWorkOrder(stored, write, clock.getTimeMs());
-    const { workOrder } = result;
-    if (workOrder === stored) return stored;
-
-    const change = { entity: 'work_order', entityId: workOrderId } as const;
-    await assertReferencesExist(transaction, write);
-    await attachPhotos(transaction, sender, change, result.addedPhotoIds);
-    await (stored
-      ? transaction
-          .update(workOrders)
-          .set(workOrder)
-          .where(matchRecords(workOrders, sender.orgId, [workOrderId]))
-      : transaction.insert(workOrders).values(workOrder));
-    const queuedEmails = await buildNotificationEmails(transaction, stored, result, sender.id);
-    await queueEmails(transaction, clock, queuedEmails);
-    await recordChanges(transaction, sender.orgId, [change]);
+    // A new order has no row to lock, so an advisory lock serialises concurrent creations.
+    await transaction.execute(
+      sql`select pg_advisory_xact_lock(hashtextextended(${orgId + workOrderId}, 0))`,
+    );
+    const stored = await lockStoredWorkOrder(transaction, orgId, workOrderId);
+    const workOrder = await applyWorkOrderWrite(transaction, clock, stored, write);
+    if (workOrder !== stored) {
+      await recordChanges(transaction, orgId, [{ entity: 'work_order', entityId: workOrderId }]);
+    }
     return workOrder;
   });
 }

@@ -16,6 +16,11 @@ type WorkOrderFilter = Omit<WorkOrderListQuery, 'cursor' | 'limit'>;
 
 const EQUALITY_FILTERS = ['siteId', 'assigneeId', 'inspectionId', 'priority'] as const;
 
+const INACTIVE_ASSIGNEE_CONDITION = sql`exists (
+  select from users
+  where (users.org_id, users.id) = (work_orders.org_id, work_orders.assignee_id)
+    and deactivated_at is not null)`;
+
 function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL | undefined {
   return and(
     ...EQUALITY_FILTERS.map((name) =>
@@ -25,6 +30,7 @@ function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL |
     status === 'active' || filter.overdue || filter.escalated ? ACTIVE_CONDITION : undefined,
     filter.overdue ? lt(workOrders.dueAt, now) : undefined,
     filter.escalated ? gt(workOrders.escalationLevel, 0) : undefined,
+    filter.inactiveAssignee ? and(ACTIVE_CONDITION, INACTIVE_ASSIGNEE_CONDITION) : undefined,
   );
 }
 
@@ -64,6 +70,7 @@ export async function countWorkOrders(
       activeCount: count(),
       overdueCount: countMatches({ overdue: true }),
       escalatedCount: countMatches({ escalated: true }),
+      inactiveAssigneeCount: countMatches({ inactiveAssignee: true }),
     })
     .from(workOrders)
     .where(and(eq(workOrders.orgId, orgId), matchFilter({ ...filter, status: 'active' }, now)))
@@ -73,6 +80,7 @@ export async function countWorkOrders(
     activeCount: sumBy(sites, 'activeCount'),
     overdueCount: sumBy(sites, 'overdueCount'),
     escalatedCount: sumBy(sites, 'escalatedCount'),
+    inactiveAssigneeCount: sumBy(sites, 'inactiveAssigneeCount'),
     sites,
   };
 }

@@ -7,6 +7,11 @@ import { emailDeliveries, workOrders } from '../../db/schema';
 /** Literal SQL, so that the planner can match it with the partial index `work_orders_active`. */
 export const ACTIVE_CONDITION = sql`${workOrders.status} in ('open', 'in_progress')`;
 
+export function matchActiveAssignments(assignee: { orgId: string; id: string }) {
+  const { orgId, assigneeId } = workOrders;
+  return and(eq(orgId, assignee.orgId), eq(assigneeId, assignee.id), ACTIVE_CONDITION);
+}
+
 /**
  * Sets the status of each escalation recipient from the outbox. It is derived on reading, so that
  * the outbox worker never locks a work order.

@@ -7,6 +7,7 @@ import {
   getPublicUserLabels,
   getUserLabels,
   hasPermission,
+  needsReassignment,
   type Organisation,
   PRIORITY_LABELS,
   type User,
@@ -32,6 +33,7 @@ export interface WorkOrderView {
   recipient: User;
   getUserName: (userId: string) => string;
   consoleUrl: string;
+  needsReassignment: boolean;
 }
 
 /** Returns `null` when the recipient has been deactivated since the delivery was queued. */
@@ -67,7 +69,17 @@ export async function loadWorkOrderView(
     recipient,
     getUserName: (id) => userLabelById.get(id) ?? 'Someone',
     consoleUrl: `${settings.publicUrl}/console/work-orders/${order.id}`,
+    needsReassignment: needsReassignment(order, new Map(users.map((user) => [user.id, user]))),
   };
+}
+
+export const INACTIVE_CREATOR_RELATION =
+  'you are an admin, and the creator of this work order is deactivated';
+
+export function buildInactiveAssigneeBlock(view: WorkOrderView): EmailBlock | null {
+  if (!view.needsReassignment) return null;
+  const assigneeName = view.getUserName(view.order.assigneeId);
+  return { type: 'paragraph', text: `${assigneeName} is deactivated, so it needs a new assignee.` };
 }
 
 /** Tells the recipient where to act, which depends on what their role may open. */

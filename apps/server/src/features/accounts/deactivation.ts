@@ -1,0 +1,48 @@
+import { ApiError, type DeactivationQuery } from '@tallywalk/core';
+import type { Clock } from '../../clock';
+import type { Change } from '../../db/changeLog';
+import type { Transaction } from '../../db/database';
+import type { AuthenticatedUser } from '../auth/authenticator';
+import { revokeUserSessions } from '../auth/sessions';
+import { removeSiteRecipient } from '../setup/siteRecipients';
+import { reassignWorkOrders, reportRemainingWorkOrders } from '../work-orders/handOverWorkOrders';
+import { listUsers, type UserRow } from './userQueries';
+
+export interface DeactivationOptions extends DeactivationQuery {
+  /** The admin who makes the call. */
+  sender: AuthenticatedUser;
+}
+
+async function assertActiveAssignee(transaction: Transaction, orgId: string, id: string) {
+  const [assignee] = await listUsers(transaction, orgId, [id]);
+  if (assignee?.active) return;
+  throw new ApiError('unknown_reference', `reassignToId must name an active user, got ${id}`);
+}
+
+/**
+ * Hands on what a user is responsible for, once their inactive `row` has replaced `stored`.
+ * Returns the changes for the caller to record.
+ */
+export async function applyDeactivation(
+  transaction: Transaction,
+  clock: Clock,
+  { stored, row }: { stored: UserRow; row: UserRow },
+  options?: DeactivationOptions,
+): Promise<Change[]> {
+  // An edit of a user who is already inactive leaves the recipient lists as they are.
+  const isNewState = stored.deactivatedAt === null || row.removed !== stored.removed;
+  if (options?.signsOut) await revokeUserSessions(transaction, row.orgId, row.id);
+  const siteChanges =
+    isNewState && !options?.keepsScoreEmails ? await removeSiteRecipient(transaction, stored) : [];
+
+  if (!options?.reassignToId) {
+    if (stored.deactivatedAt === null) await reportRemainingWorkOrders(transaction, clock, row);
+    return siteChanges;
+  }
+  const { reassignToId: assigneeId, sender } = options;
+  await assertActiveAssignee(transaction, row.orgId, assigneeId);
+  return [
+    ...siteChanges,
+    ...(await reassignWorkOrders(transaction, clock, row, { assigneeId, sender })),
+  ];
+}

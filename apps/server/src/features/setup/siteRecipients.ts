@@ -1,0 +1,34 @@
+import { sortByName } from '@tallywalk/core';
+import { and, arrayContains, eq, sql } from 'drizzle-orm';
+import type { Change } from '../../db/changeLog';
+import type { Queryable, Transaction } from '../../db/database';
+import { sites } from '../../db/schema';
+
+interface Recipient {
+  orgId: string;
+  email: string;
+}
+
+function matchRecipientSites({ orgId, email }: Recipient) {
+  return and(eq(sites.orgId, orgId), arrayContains(sites.recipientEmails, [email]));
+}
+
+export async function listRecipientSites(db: Queryable, recipient: Recipient) {
+  const { id, name } = sites;
+  return sortByName(
+    await db.select({ id, name }).from(sites).where(matchRecipientSites(recipient)),
+  );
+}
+
+/** Takes an address off every site. Call it within `runSetupTransaction`, and record its changes. */
+export async function removeSiteRecipient(
+  transaction: Transaction,
+  recipient: Recipient,
+): Promise<Change[]> {
+  const rows = await transaction
+    .update(sites)
+    .set({ recipientEmails: sql`array_remove(${sites.recipientEmails}, ${recipient.email})` })
+    .where(matchRecipientSites(recipient))
+    .returning({ id: sites.id });
+  return rows.map(({ id }) => ({ entity: 'site', entityId: id }));
+}

@@ -1,0 +1,34 @@
+import { getNotificationReasons, type WorkOrder, type WorkOrderMergeResult } from '@tallywalk/core';
+import unionBy from 'lodash/unionBy.js';
+import type { Clock } from '../../clock';
+import type { Transaction } from '../../db/database';
+import { listActiveAdmins, listUsers } from '../accounts/userQueries';
+import { queueEmails, type QueuedEmail } from '../email/outbox';
+
+/** Queues one write's e-mails to active users. The admins get those of an inactive creator. */
+export async function queueNotifications(
+  transaction: Transaction,
+  clock: Clock,
+  stored: WorkOrder | null,
+  { workOrder, addedEvents }: WorkOrderMergeResult,
+  authorId: string,
+): Promise<void> {
+  const { orgId, id: workOrderId, createdById } = workOrder;
+  const getReasons = (creatorId: string) =>
+    getNotificationReasons(stored, { ...workOrder, createdById: creatorId }, addedEvents, authorId);
+  const reasonsByUserId = getReasons(createdById);
+  const users = await listUsers(transaction, orgId, [createdById, ...reasonsByUserId.keys()]);
+  const isCreatorInactive = users.some((user) => user.id === createdById && !user.active);
+  const admins = isCreatorInactive ? await listActiveAdmins(transaction, orgId) : [];
+  const eventIds = addedEvents.map((event) => event.id);
+
+  const emails = unionBy(admins, users, 'id').flatMap((user): QueuedEmail[] => {
+    const reasons = (admins.includes(user) ? getReasons(user.id) : reasonsByUserId).get(user.id);
+    if (!user.active || !reasons) return [];
+    const isForInactiveCreator = !reasonsByUserId.has(user.id);
+    const notification = { authorId, reasons, eventIds, isForInactiveCreator };
+    const recipient = { orgId, userId: user.id, recipientEmail: user.email };
+    return [{ ...recipient, kind: 'work_order', workOrderId, notification }];
+  });
+  await queueEmails(transaction, clock, emails);
+}
