@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './common';
 export * from './design';
 export * from './email';
+export * from './i18n';
 export * from './inspections';
 export * from './reports';
 export * from './setup';

@@ -1,0 +1,4 @@
+export const format = {
+  groupSeparator: ',',
+  list: '{{others}} and {{last}}',
+} as const;

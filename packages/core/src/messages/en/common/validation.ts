@@ -1,0 +1,3 @@
+export const validation = {
+  invalid: 'This isn’t valid',
+} as const;

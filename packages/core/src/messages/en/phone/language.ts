@@ -1,0 +1,4 @@
+export const language = {
+  label: 'Language',
+  automatic: 'Same as this phone',
+} as const;

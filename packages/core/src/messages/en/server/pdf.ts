@@ -1,0 +1,3 @@
+export const pdf = {
+  pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
+} as const;

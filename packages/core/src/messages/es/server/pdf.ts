@@ -1,0 +1,6 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/server/pdf';
+
+export const pdf: Translation<typeof english.pdf> = {
+  pageNumber: 'Página {{pageNumber}} de {{pageCount}}',
+};
