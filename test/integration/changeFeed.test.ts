@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, getCalendarDay, MINUTE_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { resetSyncEpochs } from '../../apps/server/src/db/changeLog';
+import { resetSyncEpochs } from '../../apps/server/src/features/sync/resetSyncEpochs';
 import {
   MAX_PAGE_BYTE_COUNT,
   MAX_PAGE_ROW_COUNT,
@@ -223,7 +223,7 @@ describe('cursor', () => {
     server.request('GET', `/sync/changes?since=${since}`, { user: organisation.admin });
 
   it.each([
-    ['the epoch is reset', () => resetSyncEpochs(server.db)],
+    ['the epoch is reset', () => resetSyncEpochs(server)],
     [
       'it is ahead of the counter',
       () => server.db.$client.query('update change_counters set value = 1'),

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { resetSyncEpochs } from '../../apps/server/src/db/changeLog';
+import { resetSyncEpochs } from '../../apps/server/src/features/sync/resetSyncEpochs';
+import { createBackup } from '../support/databaseBackup';
 import { createEmail, createTestOrganisation, signIn } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import { sendDueEmails } from '../support/outbox';
@@ -42,24 +43,6 @@ async function updateUser({ admin }, { id, name, email, role }, changes) {
   const body = { name, email, role, active: true, ...changes };
   const user = await signIn(server, admin);
   expect((await server.request('PUT', `/admin/users/${id}`, { user, body })).status).toBe(200);
-}
-
-/** Copies every table, and returns the function that puts the copies back. */
-async function createBackup() {
-  const tables = await runQuery(`select tablename from pg_tables where schemaname = 'public'`);
-  const names = tables.map((table) => table.tablename);
-  const copies = names.map((name) => `create table backup.${name} as table ${name}`);
-  await runQuery(`drop schema if exists backup cascade; create schema backup; ${copies.join(';')}`);
-  const columnLists = await runQuery(`
-    select table_name as name, string_agg(quote_ident(column_name), ',') as columns
-    from information_schema.columns
-    where table_schema = 'public' and is_generated = 'NEVER' group by table_name`);
-  // One statement inserts into every table, so foreign keys are checked only at its end.
-  const inserts = columnLists.map(
-    ({ name, columns }) =>
-      `restored_${name} as (insert into ${name} (${columns}) select ${columns} from backup.${name})`,
-  );
-  return () => runQuery(`truncate ${names.join()}; with ${inserts.join()} select`);
 }
 
 test('fault 1: stores one inspection and mails each recipient once when the reply is lost', async () => {
@@ -117,7 +100,7 @@ test("fault 19: sends today's work again, with its photos, after a restore", asy
   const earlierId = await submitInspection(phone, target, { photoCount: 1 });
   phone.isForeground.setValue(false);
   await clock.waitUntilIdle();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   await clock.advanceTime(DAY_MS);
 
   const laterId = await submitInspection(phone, target, { photoCount: 2 });
@@ -130,7 +113,7 @@ test("fault 19: sends today's work again, with its photos, after a restore", asy
   await clock.waitUntilIdle();
 
   await restoreBackup();
-  await resetSyncEpochs(server.db);
+  await resetSyncEpochs(server);
   expect(await getIds('inspections', organisation)).toEqual(new Set([earlierId]));
   await assigneePhone.getSync().syncNow();
   expect(assigneePhone.getSession().needsSignIn).toBe(true);
@@ -162,7 +145,7 @@ test("fault 19: sends today's work again, with its photos, after a restore", asy
 test('sends work again after a restore that kept the epoch and the sign-in', async () => {
   const organisation = await createTestOrganisation(server);
   const phone = await openPhone(organisation.inspector);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   const inspectionId = await submitInspection(phone, getTarget(organisation), { photoCount: 1 });
   await clock.waitUntilIdle();
 
@@ -178,13 +161,13 @@ test('flags only what a restore lost when the user may no longer inspect', async
   const phone = await openPhone(organisation.inspector);
   const earlierId = await submitInspection(phone, target);
   await clock.waitUntilIdle();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   const laterId = await submitInspection(phone, target, { photoCount: 1 });
   const draftId = await fillDraft(phone, target);
   await clock.waitUntilIdle();
 
   await restoreBackup();
-  await resetSyncEpochs(server.db);
+  await resetSyncEpochs(server);
   await updateUser(organisation, organisation.inspector, { role: 'assignee' });
   await phone.getSync().syncNow();
   expect(phone.getSync().getPendingRecords()).toMatchObject([

@@ -53,10 +53,16 @@ export async function createTestServer<
     if (!options.database) await database.drop();
   }
 
-  try {
+  /** Replaces the app, and so its in-memory state, as a restart does. The address stays. */
+  async function restartApp() {
+    await app?.close();
     app = await createApp(context, options);
     await app.ready();
-    listener.on('request', app.routing);
+  }
+
+  try {
+    await restartApp();
+    listener.on('request', (request, response) => app.routing(request, response));
     listener.on('clientError', (error, socket) => app.server.emit('clientError', error, socket));
     if (options.runJobs) jobs = startJobs(context);
   } catch (error) {
@@ -64,7 +70,7 @@ export async function createTestServer<
     throw error;
   }
   const request = createHttpClient(url);
-  return { url, app, context, database, db: database.db, clock, mailer, request, close };
+  return { url, app, context, database, db: database.db, clock, mailer, request, restartApp, close };
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer<TestClock>>>;

@@ -2,10 +2,10 @@ import { formatCount } from '@tallywalk/core';
 import { createSystemClock } from './clock';
 import { parseOptions, type Command } from './commands/command';
 import { prepareCreateOrganisation } from './commands/createOrganisationCommand';
-import { resetSyncEpochs } from './db/changeLog';
 import { openMigratedDatabase } from './db/migrate';
 import { runEntryPoint } from './entryPoint';
 import { runEscalations } from './features/escalation/escalationJob';
+import { resetSyncEpochs } from './features/sync/resetSyncEpochs';
 import { createLogger } from './logger';
 import { ConfigurationError, parseSetting } from './settings';
 
@@ -18,7 +18,8 @@ const USAGE = `Usage: npm run admin -- <command>
   run-escalations
       Run the escalation job once. A running server sends the e-mails.
   reset-sync-epoch
-      Make every phone send its recent work again. Run it after a restore, before the server starts.`;
+      Make every phone send its recent work again, and move template versions past any that were
+      lost. Run it after a restore, before the server starts.`;
 
 const prepareRunEscalations: Command = async (args) => {
   parseOptions(args, {});
@@ -28,8 +29,8 @@ const prepareRunEscalations: Command = async (args) => {
 
 const prepareResetSyncEpoch: Command = async (args) => {
   parseOptions(args, {});
-  return async ({ db }) =>
-    `Reset the sync epoch of ${formatCount(await resetSyncEpochs(db), 'organisation')}.`;
+  return async (context) =>
+    `Reset the sync epoch of ${formatCount(await resetSyncEpochs(context), 'organisation')}.`;
 };
 
 const COMMANDS = new Map([

@@ -1,6 +1,6 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
-import type { Queryable, Transaction } from './database';
-import { changeCounters, type ChangeEntity } from './schema';
+import type { Transaction } from './database';
+import type { ChangeEntity } from './schema';
 
 export interface Change {
   entity: ChangeEntity;
@@ -46,10 +46,4 @@ export async function recordChanges(
     ),
     ${buildChangeLogCtes(orgId)}
     select`);
-}
-
-/** Gives every organisation a new epoch, which expires its cursors. Returns their count. */
-export async function resetSyncEpochs(db: Queryable): Promise<number> {
-  const { rowCount } = await db.update(changeCounters).set({ epoch: sql`gen_random_uuid()` });
-  return rowCount ?? 0;
 }

@@ -3,14 +3,12 @@ import { buildChangeLogCtes } from '../../db/changeLog';
 import type { Database } from '../../db/database';
 import { prepareStatement } from '../../db/preparedStatement';
 import { inspections } from '../../db/schema';
-import { TEMPLATE_CHECKSUM } from './templateVersionCache';
 
 const { placeholder } = sql;
 
 type InsertValues = typeof inspections.$inferInsert & {
   photoIds: string[];
   notifiesAdmins: boolean;
-  templateChecksum: string;
 };
 
 interface InsertOutcome {
@@ -25,8 +23,8 @@ const NEW_LINK_TOKEN = sql`translate(
 
 /**
  * Writes an inspection with its outbox rows, photo attachments and change. It gives no row, and
- * writes nothing, unless the area is in the site and `templateChecksum` is the stored one. Being one
- * statement makes it atomic, and keeps the change counter's lock from spanning a round trip.
+ * writes nothing, unless the area is in the site. Being one statement makes it atomic, and keeps
+ * the change counter's lock from spanning a round trip.
  */
 export function prepareInsertStatement(db: Database) {
   // The final SELECT counts each insert's rows, so that all of them run before the counter is locked.
@@ -37,12 +35,6 @@ export function prepareInsertStatement(db: Database) {
       where areas.org_id = ${placeholder('orgId')}
         and areas.id = ${placeholder('areaId')}
         and site_id = ${placeholder('siteId')}
-        and ${placeholder('templateChecksum')} = (
-          select ${TEMPLATE_CHECKSUM} from template_versions
-          where org_id = ${placeholder('orgId')}
-            and template_id = ${placeholder('templateId')}
-            and version = ${placeholder('templateVersion')}
-        )
     ),
     inserted as (
       insert into inspections (

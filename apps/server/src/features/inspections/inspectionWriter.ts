@@ -15,7 +15,7 @@ import type { AuthenticatedUser } from '../auth/authenticator';
 import { assertPhotosAttachable } from '../photos/photoAccess';
 import { prepareInsertStatement } from './insertStatement';
 import { getInspection, toInspection } from './inspectionQueries';
-import { createTemplateVersionCache, type CachedVersion } from './templateVersionCache';
+import { createTemplateVersionCache } from './templateVersionCache';
 
 // An organisation's commits are serial. Further writes would only hold connections while they wait.
 const MAX_CONCURRENT_WRITES_PER_ORGANISATION = 3;
@@ -31,18 +31,19 @@ function assertIsResend(stored: Inspection, user: AuthenticatedUser, body: Inspe
 
 /** Returns a function that scores and stores an inspection once, however often it is sent. */
 export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'clock'>) {
-  const runWithTemplateVersion = createTemplateVersionCache(db);
+  const getTemplateVersion = createTemplateVersionCache(db);
   const insertInspection = prepareInsertStatement(db);
   const getWriteLimiter = memoize((_orgId: string) =>
     pLimit(MAX_CONCURRENT_WRITES_PER_ORGANISATION),
   );
 
-  async function storeInspection(
+  return async function storeInspection(
     user: AuthenticatedUser,
     id: string,
     body: InspectionBody,
-    { template, templateChecksum }: CachedVersion,
   ): Promise<Inspection> {
+    const { templateId, templateVersion: version } = body;
+    const template = await getTemplateVersion({ orgId: user.orgId, templateId, version });
     const { scoreTenths, passed, failingItemIds } = evaluateSubmission(template, body.results);
     const photoIds = [...new Set(body.results.flatMap((result) => result.photoIds))];
     await assertPhotosAttachable(db, user, photoIds);
@@ -66,7 +67,6 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
       photoIds,
       isScoreWithheld,
       notifiesAdmins,
-      templateChecksum,
     };
     const [outcome] = await getWriteLimiter(user.orgId)(insertInspection, row);
     if (!outcome) {
@@ -83,10 +83,5 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
       .map((email) => ({ email, status: 'pending' as const }));
     if (recipients.length > 0 || notifiesAdmins) emitAfterCommit(db, 'emailQueued');
     return toInspection({ recipients, ...row, ...template });
-  }
-
-  return (user: AuthenticatedUser, id: string, body: InspectionBody) => {
-    const key = { orgId: user.orgId, templateId: body.templateId, version: body.templateVersion };
-    return runWithTemplateVersion(key, (version) => storeInspection(user, id, body, version));
   };
 }
