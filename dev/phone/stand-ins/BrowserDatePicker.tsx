@@ -1,28 +1,28 @@
+import { formatDateTimeInput, getCalendarDay, getDayStartMs, parseDateTimeInput } from '@tallywalk/core';
 import type { DatePickerProps } from '@tallywalk/mobile/src/platform/datePicker';
-import moment from 'moment';
 import { useEffect, useRef, useState } from 'react';
 
 const INPUTS = {
-  date: { type: 'date', format: moment.HTML5_FMT.DATE },
-  datetime: { type: 'datetime-local', format: moment.HTML5_FMT.DATETIME_LOCAL },
+  date: { type: 'date', formatValue: getCalendarDay, parseValue: getDayStartMs },
+  datetime: { type: 'datetime-local', formatValue: formatDateTimeInput, parseValue: parseDateTimeInput },
 };
 
 export function BrowserDatePicker({
   title,
   mode,
+  timeZone,
   initialValue,
   onConfirm,
   onCancel,
 }: DatePickerProps) {
-  const { type, format } = INPUTS[mode];
-  const formatDate = (date: Date) => moment(date).format(format);
-  const [text, setText] = useState(formatDate(initialValue));
+  const { type, formatValue, parseValue } = INPUTS[mode];
+  const [text, setText] = useState(formatValue(initialValue.getTime(), timeZone));
   const dialogRef = useRef<HTMLDialogElement>(null);
   useEffect(() => dialogRef.current?.showModal(), []);
 
   return (
     <dialog ref={dialogRef} className="date-picker" aria-label="Date picker" onClose={onCancel}>
-      <form action={() => onConfirm(moment(text, format).toDate())}>
+      <form action={() => onConfirm(new Date(parseValue(text, timeZone) ?? initialValue))}>
         <label>
           {title}
           <input

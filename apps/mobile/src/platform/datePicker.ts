@@ -3,7 +3,8 @@ import type { ComponentType } from 'react';
 export interface DatePickerProps {
   title: string;
   mode: 'date' | 'datetime';
-  /** Shown and edited in the device's time zone. */
+  /** The IANA zone in which the value is shown and edited, whatever the device's zone is. */
+  timeZone: string;
   initialValue: Date;
   onConfirm: (value: Date) => void;
   onCancel: () => void;

@@ -24,6 +24,15 @@ test('asks for the date and then for the time on that date', async () => {
   expect(timeDialogModule.open.mock.lastCall[0].value).toBe(DATE_RESULT.timestamp);
 });
 
+test('opens both dialogs in the given time zone', async () => {
+  const { onConfirm } = renderPicker();
+
+  await waitFor(() => expect(onConfirm).toHaveBeenCalled());
+  for (const dialogModule of [dateDialogModule, timeDialogModule]) {
+    expect(dialogModule.open.mock.lastCall[0].timeZoneName).toBe('America/Phoenix');
+  }
+});
+
 test('asks for no time in date mode', async () => {
   const { onConfirm } = renderPicker({ mode: 'date' });
 

@@ -34,3 +34,9 @@ test('discards the selection when Cancel is pressed', () => {
   expect(onCancel).toHaveBeenCalledTimes(1);
   expect(onConfirm).not.toHaveBeenCalled();
 });
+
+test('shows the picker in the given time zone', () => {
+  renderPicker();
+
+  expect(screen.UNSAFE_getByType('RNDateTimePicker').props.timeZoneName).toBe('America/Phoenix');
+});

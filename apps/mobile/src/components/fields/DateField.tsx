@@ -1,10 +1,4 @@
-import {
-  formatDate,
-  formatDateTimeInput,
-  formatRelativeTime,
-  parseDateTimeInput,
-} from '@tallywalk/core';
-import moment from 'moment';
+import { formatDate, formatRelativeTime, getCalendarDay, getDayStartMs, HOUR_MS, MINUTE_MS } from '@tallywalk/core';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useAppDependencies, useCurrentTime } from '../../hooks';
@@ -19,36 +13,46 @@ interface DateFieldProps extends FieldFrameProps {
   onChange: (value: string) => void;
 }
 
-/** `value` is a calendar day as `YYYY-MM-DD`. */
-export function DateField(props: DateFieldProps) {
-  return <PickerField {...props} mode="date" text={formatDate(props.value)} />;
+interface PickerFieldProps extends FieldFrameProps, Pick<DatePickerProps, 'mode' | 'timeZone'> {
+  text: string;
+  timeMs: number;
+  onChange: (timeMs: number) => void;
 }
 
-/** `value` is an ISO time. It is shown and picked in the organisation's time zone. */
+/** `value` is a calendar day as `YYYY-MM-DD`. */
+export function DateField({ value, onChange, ...frameProps }: DateFieldProps) {
+  const { timeZone } = useCurrentTime();
+  return (
+    <PickerField
+      {...frameProps}
+      mode="date"
+      timeZone={timeZone}
+      text={formatDate(value)}
+      // The picker keeps the time of day, and no clock change moves noon to another day.
+      timeMs={getDayStartMs(value, timeZone) + 12 * HOUR_MS}
+      onChange={(timeMs) => onChange(getCalendarDay(timeMs, timeZone))}
+    />
+  );
+}
+
+/** `value` is an ISO time. It is shown and picked in the organisation's time zone, to the minute. */
 export function DateTimeField({ value, onChange, ...frameProps }: DateFieldProps) {
   const { nowMs, timeZone } = useCurrentTime();
   return (
     <PickerField
       {...frameProps}
       mode="datetime"
+      timeZone={timeZone}
       text={formatRelativeTime(value, nowMs, timeZone)}
-      value={formatDateTimeInput(value, timeZone)}
-      onChange={(localTime) => onChange(parseDateTimeInput(localTime, timeZone) ?? value)}
+      timeMs={Date.parse(value)}
+      onChange={(timeMs) => onChange(new Date(timeMs - (timeMs % MINUTE_MS)).toISOString())}
     />
   );
 }
 
-/** `value` has no offset, so the picker shows the same figures in any device time zone. */
-function PickerField({
-  mode,
-  text,
-  value,
-  onChange,
-  ...frameProps
-}: DateFieldProps & Pick<DatePickerProps, 'mode'> & { text: string }) {
+function PickerField({ mode, timeZone, text, timeMs, onChange, ...frameProps }: PickerFieldProps) {
   const { DatePicker } = useAppDependencies();
   const [isOpen, setIsOpen] = useState(false);
-  const format = mode === 'date' ? moment.HTML5_FMT.DATE : moment.HTML5_FMT.DATETIME_LOCAL;
 
   return (
     <>
@@ -71,11 +75,12 @@ function PickerField({
         <DatePicker
           title={frameProps.label}
           mode={mode}
-          initialValue={moment(value, format).toDate()}
+          timeZone={timeZone}
+          initialValue={new Date(timeMs)}
           onCancel={() => setIsOpen(false)}
           onConfirm={(date) => {
             setIsOpen(false);
-            onChange(moment(date).format(format));
+            onChange(date.getTime());
           }}
         />
       )}

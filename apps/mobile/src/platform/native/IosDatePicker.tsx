@@ -8,7 +8,7 @@ import { FIELD_STRINGS } from '../../constants/strings/fields';
 import type { DatePickerProps } from '../datePicker';
 
 /** The iOS picker is an inline view, so this puts it on a sheet with its own buttons. */
-export function IosDatePicker({ title, mode, initialValue, onConfirm, onCancel }: DatePickerProps) {
+export function IosDatePicker({ title, mode, timeZone, initialValue, onConfirm, onCancel }: DatePickerProps) {
   const [value, setValue] = useState(initialValue);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -24,6 +24,7 @@ export function IosDatePicker({ title, mode, initialValue, onConfirm, onCancel }
           </Text>
           <DateTimePicker
             mode={mode}
+            timeZoneName={timeZone}
             display="spinner"
             value={value}
             onValueChange={(_event, newValue) => setValue(newValue)}
