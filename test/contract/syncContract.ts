@@ -1,8 +1,14 @@
-import { bootstrapReplySchema } from '@tallywalk/core';
+import { bootstrapReplySchema, timeReplySchema } from '@tallywalk/core';
 import { expect, it } from 'vitest';
 import { createWorkOrder, pullChanges, putInspection } from './calls';
 
 export function defineSyncTests() {
+  it("returns the server's time without a token", async ({ organisation }) => {
+    const { body: inspection } = await putInspection(organisation);
+    const { body } = await organisation.request('GET', '/sync/time');
+    expect(timeReplySchema.parse(body)).toEqual({ time: inspection.updatedAt });
+  });
+
   it("returns the organisation's set-up from bootstrap", async ({ organisation }) => {
     const { id, request, inspector, site, area, template } = organisation;
     const bootstrap = bootstrapReplySchema.parse(

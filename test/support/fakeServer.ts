@@ -37,6 +37,7 @@ export function createFakeServer({ clock, pageSize = 100 }) {
   };
   const publicRoutes = {
     'GET /health': () => createJsonResponse(200, { status: 'ok' }),
+    'GET /sync/time': () => createJsonResponse(200, { time: new Date(clock.getTimeMs()) }),
     'POST /auth/login': (body) => createJsonResponse(200, sessions.logIn(body)),
     'POST /auth/refresh': (body) => createJsonResponse(200, sessions.refreshSession(body)),
     'POST /auth/logout': (body) => createJsonResponse(204, sessions.logOut(body)),

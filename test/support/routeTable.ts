@@ -134,6 +134,7 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
 /** Every other route, with its status for a request whose credentials and tokens are all unknown. */
 export const PUBLIC_ROUTES = {
   'GET /health': 200,
+  'GET /sync/time': 200,
   'GET /openapi.json': 200,
   'POST /auth/login': 401,
   'POST /auth/refresh': 401,

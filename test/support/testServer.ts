@@ -70,7 +70,18 @@ export async function createTestServer<
     throw error;
   }
   const request = createHttpClient(url);
-  return { url, app, context, database, db: database.db, clock, mailer, request, restartApp, close };
+  return {
+    url,
+    app,
+    context,
+    database,
+    db: database.db,
+    clock,
+    mailer,
+    request,
+    restartApp,
+    close,
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer<TestClock>>>;

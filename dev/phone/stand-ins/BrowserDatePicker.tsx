@@ -1,10 +1,19 @@
-import { formatDateTimeInput, getCalendarDay, getDayStartMs, parseDateTimeInput } from '@tallywalk/core';
+import {
+  formatDateTimeInput,
+  getCalendarDay,
+  getDayStartMs,
+  parseDateTimeInput,
+} from '@tallywalk/core';
 import type { DatePickerProps } from '@tallywalk/mobile/src/platform/datePicker';
 import { useEffect, useRef, useState } from 'react';
 
 const INPUTS = {
   date: { type: 'date', formatValue: getCalendarDay, parseValue: getDayStartMs },
-  datetime: { type: 'datetime-local', formatValue: formatDateTimeInput, parseValue: parseDateTimeInput },
+  datetime: {
+    type: 'datetime-local',
+    formatValue: formatDateTimeInput,
+    parseValue: parseDateTimeInput,
+  },
 };
 
 export function BrowserDatePicker({

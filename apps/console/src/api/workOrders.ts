@@ -11,6 +11,7 @@ import { keepPreviousData, queryOptions, useMutation, useQueryClient } from '@ta
 import { useRef } from 'react';
 import { v4 as createId } from 'uuid';
 import { requestJson, requestRecord } from './client';
+import { useClockOffsetMs } from './clockOffset';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
@@ -50,6 +51,7 @@ type WriteBuilder<Input> = (
 /** Sends the write that `buildWrite`, one of core's builders, makes from the mutation's input. */
 export function useWorkOrderWrite<Input>(order: WorkOrder, buildWrite: WriteBuilder<Input>) {
   const queryClient = useQueryClient();
+  const clockOffsetMs = useClockOffsetMs();
   // A retry of the same input sends the same write, which the server ignores if only the reply was lost.
   const unconfirmedWrite = useRef<{ inputJson: string; body: WorkOrderBody | null }>(null);
 
@@ -57,7 +59,7 @@ export function useWorkOrderWrite<Input>(order: WorkOrder, buildWrite: WriteBuil
     mutationFn: async (input: Input) => {
       const inputJson = JSON.stringify(input);
       if (unconfirmedWrite.current?.inputJson !== inputJson) {
-        const body = buildWrite(order, input, { nowMs: Date.now(), createId });
+        const body = buildWrite(order, input, { nowMs: Date.now() + clockOffsetMs, createId });
         unconfirmedWrite.current = { inputJson, body };
       }
       const { body } = unconfirmedWrite.current;

@@ -64,11 +64,20 @@ export function createDraftRepository(records: RecordStore) {
     entries.putRecord(id, { updatedAt, results: results.map(encodeResult) });
   }
 
+  function redateDrafts(correctTime: (timestamp: string) => string): void {
+    for (const header of headers.getRecords()) {
+      const { id, startedAt } = header;
+      headers.putRecord(id, { ...header, startedAt: correctTime(startedAt) });
+      const stored = entries.getRecord(id);
+      if (stored) entries.putRecord(id, { ...stored, updatedAt: correctTime(stored.updatedAt) });
+    }
+  }
+
   /** A crash between the two writes leaves an empty draft, which start-up discards. */
   function deleteDraft(draftId: string): void {
     entries.deleteRecord(draftId);
     headers.deleteRecord(draftId);
   }
 
-  return { getDrafts, createDraft, saveResults, deleteDraft };
+  return { getDrafts, createDraft, saveResults, redateDrafts, deleteDraft };
 }

@@ -40,6 +40,14 @@ export function createPhotoRepository(
       if (photo) photos.putRecord(photoId, { ...photo, uploaded });
     },
 
+    redateUnsentPhotos(correctTime: (timestamp: string) => string): void {
+      for (const photoId of photos.getIds()) {
+        const photo = photos.getRecord(photoId);
+        if (!photo || photo.uploaded) continue;
+        photos.putRecord(photoId, { ...photo, takenAt: correctTime(photo.takenAt) });
+      }
+    },
+
     deletePhoto(photoId: string): void {
       photos.deleteRecord(photoId);
       files.deleteFile(getFilePath(photoId));

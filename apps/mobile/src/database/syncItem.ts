@@ -49,6 +49,8 @@ export interface SyncItem {
   name: string;
   photoIds: string[];
   createdAt: string;
+  /** Set until a clock check has confirmed or corrected the item's times, or the item is sent. */
+  isTimeUnchecked?: true;
   attempts: number;
   lastError: SyncFailure | null;
   /** `null` until the server has acknowledged the item. */

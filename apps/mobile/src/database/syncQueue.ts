@@ -3,9 +3,7 @@ import { type RecordStore, UnreadableRecordError } from './recordStore';
 import { getPayloadPhotoIds, type SyncItem, type SyncPayload } from './syncItem';
 
 type NewSyncItem = Pick<SyncItem, 'id' | 'entityId' | 'name' | 'createdAt' | 'inspection'>;
-type SyncItemChanges = Partial<
-  Pick<SyncItem, 'attempts' | 'lastError' | 'sentAt' | 'inspection' | 'photoIds'>
->;
+type SyncItemChanges = Partial<Omit<SyncItem, 'id' | 'sequence' | 'entity' | 'entityId'>>;
 
 export type SyncQueue = ReturnType<typeof createSyncQueue>;
 
@@ -59,6 +57,7 @@ export function createSyncQueue(records: RecordStore) {
     getItem: items.getRecord,
     getAllItems: items.getRecords,
     getPayload,
+    putPayload: payloads.putRecord,
     updateItem,
     requeueItem,
     /** Oldest first. */
@@ -69,7 +68,14 @@ export function createSyncQueue(records: RecordStore) {
       payloads.putRecord(item.id, payload);
       const photoIds = getPayloadPhotoIds(payload);
       const sequence = lastSequence + 1;
-      putItem({ ...item, ...QUEUED_STATE, entity: payload.entity, sequence, photoIds });
+      putItem({
+        ...item,
+        ...QUEUED_STATE,
+        entity: payload.entity,
+        sequence,
+        photoIds,
+        isTimeUnchecked: true,
+      });
     },
 
     replacePayload(itemId: string, payload: SyncPayload): void {

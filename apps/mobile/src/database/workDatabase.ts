@@ -13,6 +13,14 @@ export interface Account {
   organisation: Organisation;
 }
 
+/** The last comparison of the device's clock with the server's. */
+interface ClockCheck {
+  /** The server's time minus the device's. */
+  offsetMs: number;
+  /** The server's time at the check. */
+  timeMs: number;
+}
+
 /** The item that the open camera is taking a photo for. */
 export interface PendingCapture {
   draftId: string;
@@ -38,6 +46,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
   const photos = createPhotoRepository(records, files, directory);
   const account = records.openValue<Account | null>('account', null);
   const epoch = records.openValue<string | null>('epoch', null);
+  const clockCheck = records.openValue<ClockCheck | null>('clockCheck', null);
   const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
   const pendingForm = records.openValue<PendingForm | null>('pendingForm', null);
 
@@ -72,7 +81,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
 
   // These reads throw for a damaged record, so it is reported before any screen relies on it.
   for (const photoId of getReferencedPhotoIds()) photos.getPhoto(photoId);
-  for (const value of [account, epoch, pendingCapture]) value.getValue();
+  for (const value of [account, epoch, clockCheck, pendingCapture]) value.getValue();
 
   return {
     drafts,
@@ -80,6 +89,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     photos,
     account,
     epoch,
+    clockCheck,
     pendingCapture,
     pendingForm,
     releasePhotos,

@@ -1,31 +1,36 @@
 import { MINUTE_MS } from '@tallywalk/core';
 import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
-import { useAdapters } from './appContext';
+import { useAppDependencies, useSession } from './appContext';
 import { useRequiredContext } from './useRequiredContext';
 import { useSetup } from './userStores';
 
 const CurrentTimeContext = createContext<{ nowMs: number } | null>(null);
 
-/** Reads the clock at each whole minute and on each return to the foreground. */
+/** Reads the device's clock each minute, on a return to the foreground, and when its offset changes. */
 export function CurrentTimeProvider({ children }: PropsWithChildren) {
-  const { clock, isForeground } = useAdapters();
+  const { adapters, sessionStore } = useAppDependencies();
+  const { clock, isForeground } = adapters;
   const [time, setTime] = useState(() => ({ nowMs: clock.getTimeMs() }));
 
   useEffect(() => {
     const readClock = () => setTime({ nowMs: clock.getTimeMs() });
-    const cancelTimer = clock.startTimer(readClock, MINUTE_MS - (time.nowMs % MINUTE_MS));
-    const unsubscribe = isForeground.subscribe(readClock);
-    return () => {
-      cancelTimer();
-      unsubscribe();
-    };
-  }, [clock, isForeground, time]);
+    const subscriptions = [
+      clock.startTimer(readClock, MINUTE_MS - (time.nowMs % MINUTE_MS)),
+      isForeground.subscribe(readClock),
+      sessionStore.subscribe((state, previous) => {
+        if (state.clockOffsetMs !== previous.clockOffsetMs) readClock();
+      }),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [clock, isForeground, sessionStore, time]);
 
   return <CurrentTimeContext value={time}>{children}</CurrentTimeContext>;
 }
 
-/** The time for display, at most a minute old, and the organisation's time zone. */
+/** The server's time for display, at most a minute old, and the organisation's time zone. */
 export function useCurrentTime(): { nowMs: number; timeZone: string } {
   const { nowMs } = useRequiredContext(CurrentTimeContext, 'CurrentTimeProvider');
-  return { nowMs, timeZone: useSetup((state) => state.organisation.timeZone) };
+  const clockOffsetMs = useSession((state) => state.clockOffsetMs);
+  const timeZone = useSetup((state) => state.organisation.timeZone);
+  return { nowMs: nowMs + clockOffsetMs, timeZone };
 }

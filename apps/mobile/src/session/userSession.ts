@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../platform/system';
 import { createAuthApi } from '../services/api/authApi';
 import { createHttpClient } from '../services/api/httpClient';
 import { createServerApi } from '../services/api/serverApi';
+import { createServerClock } from '../services/clock/serverClock';
 import { createPhotoDownloads } from '../services/photoDownloads';
 import { createSyncEngine } from '../services/sync/syncEngine';
 import type { SessionRepository, StoredSession } from './sessionRepository';
@@ -30,7 +31,7 @@ export type UserSession = ReturnType<typeof createUserSession>;
 
 /** Connects one signed-in user's storage, tokens and sync engine. */
 export function createUserSession(options: UserSessionOptions) {
-  const { adapters, repository, session, partition } = options;
+  const { repository, session, partition } = options;
   const { work, cache } = partition;
   let cancelProgressTimer: Unsubscribe | undefined;
   let isClosed = false;
@@ -54,15 +55,25 @@ export function createUserSession(options: UserSessionOptions) {
     if (isQueueFinished && !isClosed) options.onRevoked();
   }
 
-  const client = createHttpClient(adapters, session.serverUrl);
+  const client = createHttpClient(options.adapters, session.serverUrl);
   const authApi = createAuthApi(client);
   const tokens = createTokenProvider({ session, repository, authApi, onExpired: reportStatus });
   const api = createServerApi(client, tokens.authoriseCall);
+  const deviceClock = options.adapters.clock;
+  const serverClock = createServerClock({
+    deviceClock,
+    api,
+    partition,
+    onOffsetChange: reportStatus,
+  });
+  // Everything in a session takes its time from the server's clock.
+  const adapters: PlatformAdapters = { ...options.adapters, clock: serverClock };
   const downloads = createPhotoDownloads(api, adapters.documentFiles, partition);
   const isUploading = (): boolean => engine.getStatus().sendingItemId !== null;
   const engine = createSyncEngine({
     adapters,
     api,
+    serverClock,
     work,
     cache,
     reportProgress,
@@ -88,5 +99,16 @@ export function createUserSession(options: UserSessionOptions) {
     cache.closeStore();
   }
 
-  return { adapters, work, cache, api, engine, tokens, downloads, getAccount, closeSession };
+  return {
+    adapters,
+    work,
+    cache,
+    api,
+    serverClock,
+    engine,
+    tokens,
+    downloads,
+    getAccount,
+    closeSession,
+  };
 }

@@ -40,6 +40,7 @@ const NO_USER_STATE = {
   retainedWork: [],
   needsSignIn: false,
   isDeactivated: false,
+  clockOffsetMs: 0,
 };
 
 export interface AppRuntime {
@@ -99,14 +100,19 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     const userSession = createUserSession(options);
     const { userStores, refreshStores } = createUserStores(userSession);
 
+    const getUserState = () => ({
+      needsSignIn: !userSession.tokens.hasTokens(),
+      isDeactivated: !userSession.getAccount().user.active,
+      clockOffsetMs: userSession.serverClock.getOffsetMs(),
+    });
+
     function onChange(): void {
-      const needsSignIn = !userSession.tokens.hasTokens();
-      sessionStore.setState({ needsSignIn, isDeactivated: !userSession.getAccount().user.active });
+      sessionStore.setState(getUserState());
       refreshStores();
     }
 
     activeSession = userSession;
-    enterPhase('signed_in', { userStores, isDeactivated: !account.user.active });
+    enterPhase('signed_in', { userStores, ...getUserState() });
     userSession.engine.startEngine();
   }
 

@@ -21,7 +21,7 @@ import {
   undoFullMarks,
 } from './draftRules';
 import type { Draft, DraftsState, InspectionTarget, StartDraftResult } from './state';
-import { runWrite, type StoreContext } from './storeContext';
+import { memoiseByDependencies, runWrite, type StoreContext } from './storeContext';
 
 /** Unlike the other stores this one owns its data, so that a failed write loses nothing entered. */
 export function createDraftsStore(context: StoreContext) {
@@ -169,6 +169,20 @@ export function createDraftsStore(context: StoreContext) {
       if (drafts.get(draftId)?.progress.hasEntries === false) deleteDraft(draftId);
     },
   }));
+
+  // A change of the clock's offset corrects the stored drafts' times.
+  context.onRefresh(
+    memoiseByDependencies(
+      () => [context.serverClock.getOffsetMs()],
+      () => {
+        for (const { id, startedAt, updatedAt } of work.drafts.getDrafts()) {
+          const draft = drafts.get(id);
+          if (draft) drafts.set(id, { ...draft, startedAt, updatedAt });
+        }
+        publishDrafts();
+      },
+    ),
+  );
 
   publishDrafts();
   void recoverCapture();

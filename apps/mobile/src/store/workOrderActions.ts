@@ -17,6 +17,7 @@ import {
 import difference from 'lodash/difference.js';
 import { z } from 'zod';
 import { createId } from '../services/identifiers';
+import { getTimestamp } from '../services/timestamps';
 import { getInputFailure } from './actionFailures';
 import type { LocalWorkOrder, WorkOrderResult, WorkOrdersState } from './state';
 import { runWrite, type StoreContext } from './storeContext';
@@ -64,8 +65,14 @@ export function createWorkOrderActions(
   function enqueueWrite(entityId: string, body: WorkOrderBody): WorkOrderResult {
     if (!getAccount().user.active) return { ok: false, errorCode: 'not_allowed' };
     return runWrite(context, () => {
-      const { title: name, updatedAt: createdAt } = body;
-      const item = { id: createId(adapters), entityId, name, createdAt, inspection: null };
+      const createdAt = getTimestamp(adapters.clock);
+      const item = {
+        id: createId(adapters),
+        entityId,
+        name: body.title,
+        createdAt,
+        inspection: null,
+      };
       work.queue.enqueueItem(item, { entity: 'workOrder', body });
       void engine.requestRun();
       return { ok: true };

@@ -1,1 +1,2 @@
+export * from './clockOffset';
 export * from './syncSchemas';

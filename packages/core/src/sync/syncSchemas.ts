@@ -41,3 +41,6 @@ export type ChangesReply = z.infer<typeof changesReplySchema>;
 
 /** The whole reply to an upload whose sender may not read the record. */
 export const acknowledgementSchema = z.object({ id: z.string() });
+
+export const timeReplySchema = z.object({ time: z.iso.datetime() });
+export type TimeReply = z.infer<typeof timeReplySchema>;

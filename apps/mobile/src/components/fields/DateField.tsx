@@ -1,4 +1,11 @@
-import { formatDate, formatRelativeTime, getCalendarDay, getDayStartMs, HOUR_MS, MINUTE_MS } from '@tallywalk/core';
+import {
+  formatDate,
+  formatRelativeTime,
+  getCalendarDay,
+  getDayStartMs,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@tallywalk/core';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useAppDependencies, useCurrentTime } from '../../hooks';

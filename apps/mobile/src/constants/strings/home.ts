@@ -8,6 +8,10 @@ export const HOME_STRINGS = {
   },
   formatFlaggedCount: (flaggedCount: number) =>
     `${flaggedCount} ${flaggedCount === 1 ? 'needs' : 'need'} attention`,
+  formatClockBehind: (duration: string) => `This phone's clock is ${duration} behind`,
+  formatClockAhead: (duration: string) => `This phone's clock is ${duration} ahead`,
+  clockAdvice:
+    "Your work still gets the right time. Turn on automatic date and time in the phone's settings.",
   newInspection: 'New inspection',
   reports: 'Reports',
   workOrders: 'Work orders',

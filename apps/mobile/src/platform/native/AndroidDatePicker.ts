@@ -3,7 +3,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { DatePickerProps } from '../datePicker';
 
 /** Android has no `datetime` dialog, so this asks for the date and then for the time. */
-export function AndroidDatePicker({ mode, timeZone, initialValue, onConfirm, onCancel }: DatePickerProps) {
+export function AndroidDatePicker({
+  mode,
+  timeZone,
+  initialValue,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
   const [pickedDate, setPickedDate] = useState<Date | null>(null);
   const dialogMode = pickedDate ? 'time' : 'date';
 

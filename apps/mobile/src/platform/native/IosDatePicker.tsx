@@ -8,7 +8,14 @@ import { FIELD_STRINGS } from '../../constants/strings/fields';
 import type { DatePickerProps } from '../datePicker';
 
 /** The iOS picker is an inline view, so this puts it on a sheet with its own buttons. */
-export function IosDatePicker({ title, mode, timeZone, initialValue, onConfirm, onCancel }: DatePickerProps) {
+export function IosDatePicker({
+  title,
+  mode,
+  timeZone,
+  initialValue,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
   const [value, setValue] = useState(initialValue);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

@@ -19,6 +19,7 @@ import {
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { WorkOrderRow } from '../work-orders/WorkOrderRow';
+import { ClockNotice } from './ClockNotice';
 import { HomeHero } from './HomeHero';
 import { HomeSection } from './HomeSection';
 import { InspectionShortcuts } from './InspectionShortcuts';
@@ -44,6 +45,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         )
       }
     >
+      <ClockNotice />
       <ButtonRow>
         <Button
           variant="tonal"

@@ -5,6 +5,7 @@ import {
   type InspectionBody,
   inspectionSchema,
   photoUploadReplySchema,
+  timeReplySchema,
   type WorkOrderBody,
   workOrderSchema,
 } from '@tallywalk/core';
@@ -74,6 +75,7 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
   }
 
   return {
+    getServerTime: () => client.sendJson({ method: 'GET', path: '/sync/time' }, timeReplySchema),
     getBootstrap: () => getJson('/sync/bootstrap', bootstrapReplySchema),
     getChanges: (cursor: string) =>
       getJson(`/sync/changes?since=${encodeURIComponent(cursor)}`, changesReplySchema),

@@ -55,11 +55,19 @@ async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: S
     inspection?.updatedAt,
     newestSummary?.updatedAt,
   ]);
-  work.queue.updateItem(item.id, { sentAt, inspection, attempts: 0, lastError: null });
+  work.queue.updateItem(item.id, {
+    sentAt,
+    inspection,
+    attempts: 0,
+    lastError: null,
+    isTimeUnchecked: undefined,
+  });
 }
 
-/** Sends the item's unconfirmed photos, then its record. */
-export async function sendItem(context: SyncContext, item: SyncItem): Promise<void> {
+/** Checks the item's times, then sends its unconfirmed photos, then its record. */
+export async function sendItem(context: SyncContext, queuedItem: SyncItem): Promise<void> {
+  await context.serverClock.ensureChecked(queuedItem);
+  const item = context.work.queue.getItem(queuedItem.id) ?? queuedItem;
   await uploadPhotos(context, item);
   try {
     await uploadRecord(context, item);

@@ -27,7 +27,7 @@ interface SyncEngineOptions extends SyncContext {
 
 /** Decides when to push and pull, and tracks whether the server is reachable. */
 export function createSyncEngine(options: SyncEngineOptions) {
-  const { api, work, cache, reportProgress, reportStatus } = options;
+  const { api, serverClock, work, cache, reportProgress, reportStatus } = options;
   const { clock, isConnected, isForeground } = options.adapters;
   const scheduler = createRunScheduler({
     clock,
@@ -80,6 +80,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
 
   /** Ends early when another run is requested, so history never delays an upload. */
   async function pullChanges(): Promise<void> {
+    await serverClock.ensureChecked();
     let outcome;
     do {
       outcome = await pullPage(options);
@@ -95,7 +96,10 @@ export function createSyncEngine(options: SyncEngineOptions) {
 
   async function executeRun(): Promise<void> {
     if (!options.hasTokens()) return setReachable(await api.checkHealth());
-    if (skipsBackoffs) backoff.cancelAllBackoffs();
+    if (skipsBackoffs) {
+      backoff.cancelAllBackoffs();
+      serverClock.expireCheck();
+    }
     skipsBackoffs = false;
     let isPushComplete = false;
     try {

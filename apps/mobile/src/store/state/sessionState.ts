@@ -63,6 +63,8 @@ export interface SessionState {
   needsSignIn: boolean;
   /** No new work can start. The app signs out when the queue has drained. */
   isDeactivated: boolean;
+  /** The server's time minus the device's, as last measured. */
+  clockOffsetMs: number;
   /** The build's address, else the one last signed in to, else `null`. */
   serverUrl: string | null;
   isServerUrlEditable: boolean;

@@ -1,6 +1,12 @@
 import type { Readable } from 'node:stream';
-import { bootstrapReplySchema, changesQuerySchema, changesReplySchema } from '@tallywalk/core';
+import {
+  bootstrapReplySchema,
+  changesQuerySchema,
+  changesReplySchema,
+  timeReplySchema,
+} from '@tallywalk/core';
 import type { FastifyReply } from 'fastify';
+import { getTimestamp } from '../../clock';
 import type { App, AppContext } from '../../context';
 import { createChangeFeed } from './changeFeed';
 import { decodeCursor } from './cursor';
@@ -14,6 +20,16 @@ function sendJson(reply: FastifyReply, json: string | Readable) {
 
 export function registerSyncRoutes(app: App, context: AppContext): void {
   const { readBootstrap, readChanges } = createChangeFeed(context);
+
+  // Public, because a deactivated user's phone needs it for its last uploads.
+  app.get(
+    '/sync/time',
+    {
+      config: { access: 'public' },
+      schema: { tags, summary: "Get the server's time", response: { 200: timeReplySchema } },
+    },
+    () => ({ time: getTimestamp(context.clock) }),
+  );
 
   app.get(
     '/sync/bootstrap',

@@ -1,0 +1,92 @@
+import { getDefaultDueAt, HOUR_MS, type WorkOrderBody } from '@tallywalk/core';
+import type { Partition } from '../../database/partition';
+import type { InspectionPayload, SyncItem } from '../../database/syncItem';
+import {
+  type CheckInterval,
+  correctTimestamp,
+  estimateActionTimesMs,
+  isWithinInterval,
+} from './timeEstimates';
+
+/** A default due time is calculated when its form opens, at most this long before the save. */
+const MAX_FORM_DURATION_MS = HOUR_MS;
+
+type Databases = Pick<Partition, 'work' | 'cache'>;
+
+function hasDefaultDueAt(body: WorkOrderBody, recordedMs: number): boolean {
+  const defaultMs = Date.parse(getDefaultDueAt(body.priority, recordedMs));
+  return isWithinInterval(Date.parse(body.dueAt), defaultMs - MAX_FORM_DURATION_MS, defaultMs);
+}
+
+/** A default due time moves with the write. One that the user picked stays. */
+function redateWrite(body: WorkOrderBody, recordedMs: number, timeMs: number): WorkOrderBody {
+  const at = new Date(timeMs).toISOString();
+  const isCreation = body.events.some((event) => event.type === 'created');
+  const setsDueAt = isCreation || body.changedFields?.includes('dueAt');
+  const movesDueAt = setsDueAt && hasDefaultDueAt(body, recordedMs);
+  return {
+    ...body,
+    createdAt: isCreation ? at : body.createdAt,
+    updatedAt: at,
+    dueAt: movesDueAt ? getDefaultDueAt(body.priority, timeMs) : body.dueAt,
+    events: body.events.map((event) => ({ ...event, at })),
+  };
+}
+
+function redateInspection(item: SyncItem, payload: InspectionPayload, interval: CheckInterval) {
+  const submittedAt = new Date(interval.endMs).toISOString();
+  const startedAt = correctTimestamp(payload.body.startedAt, interval);
+  const times = { submittedAt, startedAt: startedAt < submittedAt ? startedAt : submittedAt };
+  return {
+    payload: { ...payload, body: { ...payload.body, ...times } },
+    inspection: item.inspection && { ...item.inspection, ...times, updatedAt: submittedAt },
+  };
+}
+
+/** An item is written after its payload, so a crash between the two repeats the correction. */
+function redateQueue({ work: { queue }, cache }: Databases, interval: CheckInterval): void {
+  const pendingItems = queue.getPendingItems();
+  const uncheckedItems = pendingItems.filter((item) => item.isTimeUnchecked);
+  const recordedTimesMs = uncheckedItems.map((item) => Date.parse(item.createdAt));
+  const estimatesMs = estimateActionTimesMs(recordedTimesMs, interval);
+  const estimateMsByItem = new Map(uncheckedItems.map((item, index) => [item, estimatesMs[index]]));
+  const lastWriteMsByOrderId = new Map<string, number>();
+
+  for (const item of pendingItems) {
+    const payload = queue.getPayload(item.id);
+    const recordedMs = Date.parse(item.createdAt);
+    const timeMs = estimateMsByItem.get(item) ?? recordedMs;
+    let { inspection } = item;
+
+    if (payload.entity === 'workOrder') {
+      // A write is dated after the order's previous one, so it can inherit that one's error.
+      const earliestMs = (lastWriteMsByOrderId.get(item.entityId) ?? -Infinity) + 1;
+      let writeMs = Date.parse(payload.body.updatedAt);
+      const isPossible = writeMs >= earliestMs && isWithinInterval(writeMs, timeMs, interval.endMs);
+      if (item.isTimeUnchecked && (timeMs !== recordedMs || !isPossible)) {
+        const stored = cache.workOrders.getRecord(item.entityId);
+        writeMs = Math.max(timeMs, earliestMs, stored ? Date.parse(stored.updatedAt) + 1 : 0);
+        const body = redateWrite(payload.body, recordedMs, writeMs);
+        queue.putPayload(item.id, { ...payload, body });
+      }
+      lastWriteMsByOrderId.set(item.entityId, writeMs);
+    } else if (timeMs !== recordedMs) {
+      const runInterval = { ...interval, endMs: timeMs, shiftMs: timeMs - recordedMs };
+      const redated = redateInspection(item, payload, runInterval);
+      queue.putPayload(item.id, redated.payload);
+      inspection = redated.inspection;
+    }
+    if (!item.isTimeUnchecked) continue;
+    const createdAt = new Date(timeMs).toISOString();
+    queue.updateItem(item.id, { createdAt, inspection, isTimeUnchecked: undefined });
+  }
+}
+
+/** Corrects the times that a wrong clock gave to unsent work during `interval`. */
+export function redateUnsentWork({ work, cache }: Databases, interval: CheckInterval): void {
+  redateQueue({ work, cache }, interval);
+  if (interval.shiftMs === 0) return;
+  const correctTime = (timestamp: string) => correctTimestamp(timestamp, interval);
+  work.drafts.redateDrafts(correctTime);
+  work.photos.redateUnsentPhotos(correctTime);
+}
