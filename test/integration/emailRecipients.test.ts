@@ -94,13 +94,13 @@ it.each([
   },
 );
 
-it('sends nothing for a completion that arrives after a cancellation', async () => {
+it('notifies the creator of a completion that arrives after a cancellation', async () => {
   const { assignee, creator } = scenario;
   const order = await scenario.applyTransitions(assignee, await createOrder(), 'start');
   await scenario.applyTransitions(creator, order, 'cancel');
   expect(
     await collectSubjects(() => scenario.applyTransitions(assignee, order, 'complete')),
-  ).toEqual({});
+  ).toEqual({ Ines: 'Work done on a cancelled order: Leak' });
 });
 
 it.each([

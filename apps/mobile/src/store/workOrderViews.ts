@@ -10,7 +10,7 @@ import type { StoreContext } from './storeContext';
 
 function getPendingWrites({ work, getAccount }: StoreContext): WorkOrderWrite[] {
   const { user, organisation } = getAccount();
-  const sender = { id: user.id, role: user.role, orgId: organisation.id };
+  const sender = { id: user.id, role: user.role, active: user.active, orgId: organisation.id };
   return work.queue.getPendingItems().flatMap(({ id, entityId }) => {
     const payload = attempt(() => work.queue.getPayload(id));
     return payload instanceof Error || payload.entity !== 'workOrder'

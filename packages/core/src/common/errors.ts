@@ -20,6 +20,7 @@ const ERROR_STATUS_BY_CODE = {
   photo_missing: 422,
   invalid_transition: 422,
   completion_note_required: 422,
+  history_full: 422,
   invalid_token: 422,
   invalid_rows: 422,
   rate_limited: 429,

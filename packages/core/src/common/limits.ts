@@ -10,6 +10,8 @@ export const LIMITS = {
   siteRecipientCount: 100,
   itemPhotoCount: 3,
   workOrderAddedPhotoCount: 20,
+  /** Characters of JSON in an order's `events` and `writes`. */
+  workOrderHistoryLength: 1_000_000,
   photoByteCount: 15 * 1024 * 1024,
   photoPixelCount: 60_000_000,
   jsonBodyByteCount: 5 * 1024 * 1024,

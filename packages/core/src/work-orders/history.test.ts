@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import omit from 'lodash/omit.js';
 import { expect, it } from 'vitest';
 import {
   admin,
@@ -16,12 +17,17 @@ import {
   users,
 } from '../../../../test/support/workOrderFixtures';
 import { getWorkOrderHistory } from './history';
+import { WORK_ORDER_TRANSITIONS } from './permissions';
+
+const FORMATTERS = {
+  getUserName: (userId) => users.find((user) => user.id === userId).name,
+  formatTime: (time) => time.slice(11, 16),
+};
 
 function listHistory(order) {
-  return getWorkOrderHistory(order, {
-    getUserName: (userId) => users.find((user) => user.id === userId).name,
-    formatTime: (time) => time.slice(11, 16),
-  }).map(({ title, detail }) => [title, detail]);
+  return getWorkOrderHistory(order, FORMATTERS).map(({ title, notice, detail }) =>
+    notice ? [title, notice, detail] : [title, detail],
+  );
 }
 
 it('describes events and edits, oldest first', () => {
@@ -40,9 +46,64 @@ it('describes events and edits, oldest first', () => {
     ['Edited by Sara', 'Priority set to Urgent; now due 10:30'],
     ['1 photo from Abel', ''],
     ['Reassigned to Omar by Sara', ''],
-    ['Abel marked it completed after it was reassigned', 'Hinge replaced'],
+    [
+      'Abel marked it completed after it was reassigned',
+      'No effect: it had been given to someone else.',
+      'Hinge replaced',
+    ],
     ['Cancelled by Ines', 'Duplicate'],
-    ['Completed by Omar after it was cancelled', 'Hinge replaced'],
+    ['Omar tried to complete it', 'No effect: it was already cancelled.', 'Hinge replaced'],
+  ]);
+});
+
+it('lists the photos that an edit added', () => {
+  const copy = createOrder();
+  const photoIds = [randomUUID(), randomUUID()];
+  const order = applyWrite(copy, creator, buildEdit(copy, { photoIds }, 5));
+  expect(getWorkOrderHistory(order, FORMATTERS).at(-1)).toMatchObject({
+    title: 'Edited by Ines',
+    detail: '2 photos added',
+    photoIds,
+  });
+});
+
+it.each([
+  ['start', ['start'], 'it was already in progress'],
+  ['cancel', ['start', 'complete'], 'it was already completed'],
+  ['close', ['start', 'complete', 'reopen'], 'it had been reopened'],
+  ['reopen', ['start', 'complete', 'close'], 'it was already closed'],
+])('says why a %s after %j had no effect', (transition, history, expectedCause) => {
+  const order = createOrder(...history);
+  const [status] = WORK_ORDER_TRANSITIONS[transition].fromStatuses;
+  const body = buildTransition({ ...order, status }, transition, 10);
+  expect(listHistory(applyWrite(order, admin, body)).at(-1)).toEqual([
+    `Ada tried to ${transition} it`,
+    `No effect: ${expectedCause}.`,
+    '',
+  ]);
+});
+
+it("shows a deactivated user's edit once, with its text", () => {
+  const copy = createOrder();
+  const body = buildEdit(copy, { description: 'Rear door', assigneeId: otherAssignee.id }, 5);
+  expect(listHistory(applyWrite(copy, { ...supervisor, active: false }, body)).slice(1)).toEqual([
+    [
+      'Sara tried to edit it',
+      'No effect: the account had been deactivated.',
+      'Description changed; assigned to Omar\nRear door',
+    ],
+  ]);
+});
+
+it('marks a transition that release 1.0 stored after the final one', () => {
+  const copy = createOrder('start');
+  const cancelled = applyWrite(copy, creator, buildTransition(copy, 'cancel', 5));
+  const order = applyWrite(cancelled, assignee, buildTransition(copy, 'complete', 6));
+  const events = order.events.map((event) => omit(event, 'hasEffect', 'statusBefore'));
+  expect(listHistory({ ...order, events }).slice(1)).toEqual([
+    ['Started by Sara', ''],
+    ['Cancelled by Ines', ''],
+    ['Abel tried to complete it', 'No effect: it was already cancelled.', 'Hinge replaced'],
   ]);
 });
 

@@ -1,6 +1,8 @@
 export * from './dueTimes';
 export * from './escalation';
 export * from './history';
+export { HISTORY_FULL_MESSAGE } from './historyLimit';
+export * from './ignoredActions';
 export * from './inactiveAssignees';
 export * from './labels';
 export * from './listSchemas';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pick from 'lodash/pick.js';
 import { describe, expect, it } from 'vitest';
 import {
   applyWrite,
@@ -130,21 +131,6 @@ describe('transitions', () => {
     expect(() => applyWrite(order, assignee, body)).toThrow(expectedError);
     expect(() => buildTransition(order, 'complete', 5, { note: ' ' })).toThrow(expectedError);
   });
-
-  it('keeps a completion that follows a cancellation in the history only', () => {
-    const copy = createOrder('start');
-    const cancelled = applyWrite(copy, creator, buildTransition(copy, 'cancel', 5));
-    const order = applyWrite(cancelled, assignee, buildTransition(copy, 'complete', 10));
-    expect(order.status).toBe('cancelled');
-    expect(order.events.at(-1).toStatus).toBe('completed');
-  });
-
-  it('takes completionNote from the latest completion', () => {
-    const copy = createOrder('start');
-    const order = applyWrite(copy, supervisor, buildTransition(copy, 'complete', 9, { note: 'B' }));
-    const earlierWrite = buildTransition(copy, 'complete', 8, { note: 'A' });
-    expect(applyWrite(order, assignee, earlierWrite).completionNote).toBe('B');
-  });
 });
 
 it('drops an escalated event from a client, and keeps other false claims as notes', () => {
@@ -203,5 +189,67 @@ describe('a former assignee', () => {
     expect(() => applyAfterReassignment(10, [buildTransition(copy, 'cancel', 5)])).toThrow(
       matchCode('forbidden'),
     );
+  });
+});
+
+describe('a deactivated sender', () => {
+  const inactiveSupervisor = { ...supervisor, active: false };
+
+  it.each([
+    ['start', []],
+    ['cancel', []],
+    ['complete', ['start']],
+    ['close', ['start', 'complete']],
+    ['reopen', ['start', 'complete']],
+  ])("has a %s of another user's job kept as history only", (transition, history) => {
+    const order = createOrder(...history);
+    const input = { note: 'Text', photoIds: [randomUUID()], dueAt: getTime(5000) };
+    const body = buildTransition(order, transition, 10, input);
+    const mergedOrder = applyWrite(order, inactiveSupervisor, body);
+    expect(mergedOrder).toMatchObject(pick(order, 'status', 'completionNote', 'dueAt'));
+    expect(mergedOrder.events.at(-1)).toMatchObject({
+      text: 'Text',
+      photoIds: input.photoIds,
+      hasEffect: false,
+    });
+  });
+
+  it('has an ignored completion left out of later replays', () => {
+    const order = createOrder('start');
+    const stored = applyWrite(order, inactiveSupervisor, buildTransition(order, 'complete', 10));
+    const start = buildTransition({ ...order, status: 'open' }, 'start', 5);
+    expect(applyWrite(stored, assignee, start).status).toBe('in_progress');
+  });
+
+  it('cannot take a job by an edit in order to start it', () => {
+    const order = createOrder();
+    const changes = { title: 'Taken', assigneeId: supervisor.id };
+    const body = createBody(order, {
+      ...changes,
+      status: 'in_progress',
+      events: [createEvent({})],
+    });
+    const mergedOrder = applyWrite(order, inactiveSupervisor, body);
+    expect(mergedOrder).toMatchObject(pick(order, 'status', 'title', 'assigneeId'));
+    expect(mergedOrder.writes.at(-1).ignoredValues).toEqual(changes);
+  });
+
+  it("does not override an active user's earlier edit that arrives later", () => {
+    const copy = createOrder();
+    const stored = applyWrite(copy, inactiveSupervisor, buildEdit(copy, { title: 'Later' }, 10));
+    expect(applyWrite(stored, creator, buildEdit(copy, { title: 'New' }, 5)).title).toBe('New');
+  });
+
+  it('creates an order, and starts and completes their own job, but does not close it', () => {
+    const created = applyWrite(
+      null,
+      inactiveSupervisor,
+      buildCreation({ assigneeId: supervisor.id }),
+    );
+    const order = ['start', 'complete', 'close'].reduce(
+      (stored, name) => applyWrite(stored, inactiveSupervisor, buildTransition(stored, name, 10)),
+      created,
+    );
+    expect(order).toMatchObject({ title: 'Fire door', status: 'completed' });
   });
 });

@@ -1,12 +1,7 @@
 import findLast from 'lodash/findLast.js';
-import sortBy from 'lodash/sortBy.js';
 import { ApiError, LIMITS, truncateText } from '../common';
-import {
-  findTransition,
-  hasWorkOrderRight,
-  isFinalStatus,
-  type WorkOrderUser,
-} from './permissions';
+import { findTransition, hasWorkOrderRight, type WorkOrderUser } from './permissions';
+import { getReplayedStatus } from './statusReplay';
 import {
   COMPLETION_NOTE_MESSAGE,
   type WorkOrder,
@@ -14,30 +9,13 @@ import {
   type WorkOrderEvent,
   type WorkOrderStatus,
 } from './workOrderSchemas';
-import { getUnassignedAt } from './writeLog';
+import { getUnassignedAt, type WorkOrderWrite } from './writeLog';
 
 const NEXT_STATUS: Partial<Record<WorkOrderStatus, WorkOrderStatus>> = {
   open: 'in_progress',
   in_progress: 'completed',
   completed: 'in_progress',
 };
-
-/** Derives the two fields that change only through `status` events. */
-export function resolveStatus(
-  events: readonly WorkOrderEvent[],
-): Pick<WorkOrder, 'status' | 'completionNote'> {
-  const transitions = sortBy(
-    events.filter((event) => event.type === 'status'),
-    ['at', 'byUserId'],
-  );
-  const decidingEvent =
-    transitions.find((event) => isFinalStatus(event.toStatus)) ?? transitions.at(-1);
-  const latestCompletion = findLast(transitions, (event) => event.toStatus === 'completed');
-  return {
-    status: decidingEvent?.toStatus ?? 'open',
-    completionNote: latestCompletion?.completionNote ?? null,
-  };
-}
 
 /** Joins the text that the user entered for an event, without repeating it. */
 export function getEventText({ text, completionNote = '' }: WorkOrderEvent): string {
@@ -54,10 +32,11 @@ function assertStatusUnchanged(order: WorkOrder, sender: WorkOrderUser, body: Wo
       order.events.filter((event) => sentEventIds.has(event.id)),
       order.events.filter((event) => event.at <= body.updatedAt),
     ];
-    if (outdatedHistories.some((events) => resolveStatus(events).status === body.status)) return;
-    // A former assignee's copy has the status of a transition that was kept as a note.
-    const senderEvents = order.events.filter((event) => event.byUserId === sender.id);
-    if (senderEvents.some((event) => event.attemptedStatus === body.status)) return;
+    if (outdatedHistories.some((events) => getReplayedStatus(events) === body.status)) return;
+    // The sender's copy can also have the status of their own transition that had no effect.
+    const isIgnoredAttempt = ({ byUserId, hasEffect, toStatus, attemptedStatus }: WorkOrderEvent) =>
+      byUserId === sender.id && (hasEffect === false ? toStatus : attemptedStatus) === body.status;
+    if (order.events.some(isIgnoredAttempt)) return;
   }
   throw new ApiError(
     'invalid_transition',
@@ -99,8 +78,7 @@ function convertToNote(event: WorkOrderEvent): WorkOrderEvent {
  */
 export function acceptEvents(
   order: WorkOrder,
-  sender: WorkOrderUser,
-  body: WorkOrderBody,
+  { sender, body }: WorkOrderWrite,
   newEvents: readonly WorkOrderEvent[],
 ): WorkOrderEvent[] {
   if (!newEvents.some((event) => event.type === 'status')) {
@@ -113,7 +91,7 @@ export function acceptEvents(
     // On its sender's phone, a transition that the server kept as a note did change the status.
     if (event.byUserId === sender.id) pastStatuses.add(event.attemptedStatus);
   }
-  const unassignedAt = getUnassignedAt(order.writes, sender.id);
+  const unassignedAt = getUnassignedAt(order, sender.id);
 
   function acceptTransition(event: WorkOrderEvent): WorkOrderEvent {
     const { fromStatus, toStatus } = event;
@@ -142,14 +120,21 @@ export function acceptEvents(
       acceptedEvent.completionNote = body.completionNote;
     }
     pastStatuses.add(toStatus);
-    const isAfterReassignment = !hasRight && hadRight && event.at > unassignedAt;
-    return isAfterReassignment ? convertToNote(acceptedEvent) : acceptedEvent;
+    const isOwnJob =
+      order.assigneeId === sender.id || (unassignedAt !== undefined && event.at <= unassignedAt);
+    if (!hasRight && !isOwnJob) return convertToNote(acceptedEvent);
+    const isOwnWork = isOwnJob && (transition === 'start' || transition === 'complete');
+    return sender.active || isOwnWork
+      ? acceptedEvent
+      : { ...acceptedEvent, isSenderInactive: true };
   }
 
   return inferTransitions(order, body, newEvents).map((event) => {
     if (event.type === 'status') return acceptTransition(event);
     if (event.type === 'reassigned' && hasWorkOrderRight(sender, order, 'edit')) {
-      return { ...event, assigneeId: body.assigneeId };
+      return sender.active
+        ? { ...event, assigneeId: body.assigneeId }
+        : { ...event, type: 'note', isSenderInactive: true };
     }
     if (event.type === 'created' && sender.id === order.createdById) return event;
     // An event that claims what its sender cannot have done is kept as that sender's note.

@@ -55,7 +55,7 @@ function getWrittenFields(
 }
 
 /**
- * Applies the write's fields and photos, and adds the write to the log.
+ * Applies the write's fields and photos, and adds the write to the log as `entry`.
  * `hasAdditions` is whether the write carries new events or photos.
  */
 export function mergeFields(
@@ -63,7 +63,7 @@ export function mergeFields(
   write: WorkOrderWrite,
   version: Omit<AppliedWrite, 'fields'>,
   hasAdditions: boolean,
-): WorkOrder {
+): { edited: WorkOrder; entry: AppliedWrite } {
   const entry: AppliedWrite = { ...version, fields: [] };
   const writes = sortWrites([...order.writes, entry]);
   const overriddenFields = new Set(
@@ -74,17 +74,22 @@ export function mergeFields(
     isFirstWrite && entry.isCreation
       ? [...EDITABLE_WORK_ORDER_FIELDS]
       : getWrittenFields(order, write, overriddenFields, hasAdditions);
+  if (!write.sender.active && !isFirstWrite && entry.fields.length > 0) {
+    entry.ignoredValues = pick(write.body, entry.fields);
+    entry.fields = [];
+  }
   const loggedFields = LOGGED_VALUE_FIELDS.filter(
     (field) => isFirstWrite || entry.isCreation || entry.fields.includes(field),
   );
   Object.assign(entry, pick(write.body, loggedFields));
 
   const winningFields = entry.fields.filter((field) => !overriddenFields.has(field));
-  return {
+  const edited = {
     ...order,
     ...pick(write.body, winningFields),
     photoIds: writes.flatMap((loggedWrite) => loggedWrite.photoIds),
     updatedAt: entry.at > order.updatedAt ? entry.at : order.updatedAt,
     writes,
   };
+  return { edited, entry };
 }

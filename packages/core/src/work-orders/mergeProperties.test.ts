@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import differenceBy from 'lodash/differenceBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { expect, it } from 'vitest';
 import {
@@ -15,7 +16,12 @@ import {
   otherAssignee,
   supervisor,
 } from '../../../../test/support/workOrderFixtures';
-import { canEditWorkOrder, getWorkOrderTransitions, isFinalStatus } from './permissions';
+import {
+  canEditWorkOrder,
+  getWorkOrderTransitions,
+  isFinalStatus,
+  WORK_ORDER_TRANSITIONS,
+} from './permissions';
 import { PRIORITIES, workOrderBodySchema } from './workOrderSchemas';
 
 const PARAMETERS = { seed: 20270301, numRuns: 300 };
@@ -35,10 +41,12 @@ const scenarioArbitrary = fc.record({
   schedule: scheduleArbitrary,
 });
 
-function buildWrite(copy, sender, { kind, minute, choice, hasPhoto }, canReassign) {
+function buildWrite(copy, sender, { kind, minute, choice, hasPhoto }, { canReassign, canEnd }) {
   const text = `${sender.name} ${minute} ${choice}`;
   const photoIds = hasPhoto ? [randomUUID()] : [];
-  const transitions = getWorkOrderTransitions(sender, copy);
+  const transitions = getWorkOrderTransitions(sender, copy).filter(
+    (name) => canEnd || !isFinalStatus(WORK_ORDER_TRANSITIONS[name].toStatus),
+  );
   if (kind === 'transition' && transitions.length > 0) {
     const transition = transitions[choice % transitions.length];
     return buildTransition(copy, transition, minute, { note: text, photoIds });
@@ -58,12 +66,12 @@ function buildWrite(copy, sender, { kind, minute, choice, hasPhoto }, canReassig
 }
 
 /** Each sender works offline on their own copy. Returns the stored order and each one's queue. */
-function buildQueues({ history, actionLists }, canReassign = true) {
+function buildQueues({ history, actionLists }, options = { canReassign: true, canEnd: true }) {
   const stored = createOrder(...history);
   const queues = SENDERS.map((sender, senderIndex) => {
     let copy = stored;
     return actionLists[senderIndex].map((action) => {
-      const body = buildWrite(copy, sender, action, canReassign);
+      const body = buildWrite(copy, sender, action, options);
       copy = applyWrite(copy, sender, body);
       return { sender, body };
     });
@@ -84,7 +92,7 @@ function uploadQueues({ stored, queues }, schedule) {
   return states;
 }
 
-it('merges to the same record however the uploads interleave', () => {
+it('merges to the same record however the uploads interleave, if none ends the order', () => {
   // Events with the same time keep their order of arrival, so they are compared by id.
   const normaliseOrder = (order) => ({ ...order, events: sortBy(order.events, ['at', 'id']) });
   fc.assert(
@@ -93,9 +101,14 @@ it('merges to the same record however the uploads interleave', () => {
       scheduleArbitrary,
       fc.boolean(),
       (scenario, otherSchedule, canReassign) => {
-        const uploads = buildQueues(scenario, canReassign);
+        const uploads = buildQueues(scenario, { canReassign, canEnd: false });
         // The property holds among senders who keep their rights, which a former assignee does not.
         if (canReassign) uploads.queues[SENDERS.indexOf(assignee)] = [];
+        // Tied transitions are replayed in their order of arrival.
+        const transitionTimes = uploads.queues
+          .flat()
+          .flatMap(({ body }) => (body.changedFields.includes('status') ? body.updatedAt : []));
+        fc.pre(new Set(transitionTimes).size === transitionTimes.length);
         expect(normaliseOrder(uploadQueues(uploads, otherSchedule).at(-1))).toEqual(
           normaliseOrder(uploadQueues(uploads, scenario.schedule).at(-1)),
         );
@@ -137,13 +150,28 @@ it('loses no event, text or photo', () => {
   );
 });
 
-it('never revives a closed or cancelled order', () => {
+it('never changes a final status', () => {
   fc.assert(
     fc.property(scenarioArbitrary, (scenario) => {
       const states = uploadQueues(buildQueues(scenario), scenario.schedule);
       const finalIndex = states.findIndex((order) => isFinalStatus(order.status));
       fc.pre(finalIndex !== -1);
-      expect(states.slice(finalIndex).filter((order) => !isFinalStatus(order.status))).toEqual([]);
+      expect(new Set(states.slice(finalIndex).map((order) => order.status)).size).toBe(1);
+    }),
+    PARAMETERS,
+  );
+});
+
+it('changes the status of a completed order only by a reopening or a close', () => {
+  fc.assert(
+    fc.property(scenarioArbitrary, (scenario) => {
+      const states = uploadQueues(buildQueues(scenario), scenario.schedule);
+      for (const [index, order] of states.slice(1).entries()) {
+        if (states[index].status !== 'completed' || order.status === 'completed') continue;
+        expect(differenceBy(order.events, states[index].events, 'id')).toMatchObject([
+          { fromStatus: 'completed', toStatus: order.status },
+        ]);
+      }
     }),
     PARAMETERS,
   );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import omit from 'lodash/omit.js';
 import { describe, expect, it } from 'vitest';
 import {
   admin,
@@ -109,6 +110,45 @@ describe('clocks', () => {
     order = applyWrite(order, supervisor, buildTransition(order, 'reopen', 900), 10);
     expect(order.status).toBe('in_progress');
   });
+});
+
+describe('repeats', () => {
+  const copy = createOrder();
+  const firstNote = buildNote(copy, { text: 'From the phone' }, -60);
+  const secondNote = buildNote(copy, { text: 'From the tablet' }, -30);
+  const stored = applyWrite(copy, creator, firstNote);
+
+  it('keeps two writes of one user that have the same updatedAt', () => {
+    expect(secondNote.updatedAt).toBe(firstNote.updatedAt);
+    const { events } = applyWrite(stored, creator, secondNote);
+    expect(events.map((event) => event.text)).toEqual(['', 'From the phone', 'From the tablet']);
+  });
+
+  it("ignores a writeId of the same user, but not another user's", () => {
+    const body = { ...secondNote, writeId: firstNote.writeId, updatedAt: getTime(5) };
+    expect(applyWrite(stored, creator, body)).toBe(stored);
+    expect(applyWrite(stored, assignee, body).events).toHaveLength(3);
+  });
+
+  it('tells a repeat from a new write where release 1.0 logged no writeId', () => {
+    const order = { ...stored, writes: stored.writes.map((write) => omit(write, 'writeId')) };
+    expect(applyWrite(order, creator, firstNote)).toBe(order);
+    expect(applyWrite(order, creator, secondNote).events).toHaveLength(3);
+    expect(applyWrite(order, creator, buildEdit(copy, { title: 'New' }, -30)).title).toBe('New');
+  });
+});
+
+it('accepts the writes of a former assignee whose outdated copy rebuilt the order', () => {
+  const creation = buildCreation();
+  const copy = applyWrite(null, creator, creation);
+  const order = [
+    [assignee, buildNote(copy, { text: 'On my way' }, 10)],
+    [creator, creation],
+    [creator, buildEdit(copy, { assigneeId: otherAssignee.id }, 5)],
+    [assignee, buildNote(copy, { text: 'Part ordered' }, 20)],
+  ].reduce((stored, [sender, body]) => applyWrite(stored, sender, body), null);
+  expect(order.assigneeId).toBe(otherAssignee.id);
+  expect(order.events.at(-1).text).toBe('Part ordered');
 });
 
 describe('escalation level', () => {

@@ -2,23 +2,29 @@ import difference from 'lodash/difference.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import without from 'lodash/without.js';
 import { ApiError, LIMITS } from '../common';
-import { acceptEvents, resolveStatus } from './mergeEvents';
+import { assertHistoryLength } from './historyLimit';
+import { acceptEvents } from './mergeEvents';
 import { mergeFields } from './mergeFields';
-import { canReadWorkOrder, type WorkOrderUser } from './permissions';
+import { canReadWorkOrder, findTransition, type WorkOrderUser } from './permissions';
+import { applyEvents } from './statusReplay';
 import {
   EDITABLE_WORK_ORDER_FIELDS,
+  type EditableWorkOrderField,
   type WorkOrder,
   type WorkOrderBody,
   type WorkOrderEvent,
 } from './workOrderSchemas';
-import { getUnassignedAt, type WorkOrderWrite } from './writeLog';
+import { getUnassignedAt, isRepeatedWrite, type WorkOrderWrite } from './writeLog';
 
 export interface WorkOrderMergeResult {
   /** The stored object itself when the write is a repeat. */
   workOrder: WorkOrder;
   addedEvents: WorkOrderEvent[];
   addedPhotoIds: string[];
+  /** The fields that the write set, including those that a later write overrides. */
+  writtenFields: EditableWorkOrderField[];
 }
 
 const MAX_ADDED_EVENT_COUNT = 1000;
@@ -78,14 +84,20 @@ function createEscalationResetEvent(order: WorkOrder, now: string): WorkOrderEve
   };
 }
 
-function isRepeat(stored: WorkOrder, { sender, body }: WorkOrderWrite): boolean {
-  return stored.writes.some(
-    (write) => write.userId === sender.id && write.sentAt === body.updatedAt,
-  );
+function isIgnoredReopening({ hasEffect, fromStatus, toStatus }: WorkOrderEvent): boolean {
+  return !hasEffect && findTransition(fromStatus, toStatus) === 'reopen';
+}
+
+function omitDueTime(body: WorkOrderBody, { dueAt }: WorkOrder): WorkOrderBody {
+  return {
+    ...body,
+    dueAt,
+    changedFields: body.changedFields && without(body.changedFields, 'dueAt'),
+  };
 }
 
 function assertMayWrite(order: WorkOrder, sender: WorkOrderUser): void {
-  if (!canReadWorkOrder(sender, order) && !getUnassignedAt(order.writes, sender.id)) {
+  if (!canReadWorkOrder(sender, order) && !getUnassignedAt(order, sender.id)) {
     throw new ApiError('forbidden', 'You do not have access to this work order');
   }
 }
@@ -132,40 +144,51 @@ export function mergeWorkOrder(
   ).toISOString();
   const isCreation = isCreationWrite(stored, body);
   const baseOrder = stored ?? createEmptyOrder(write, now);
-  const unchangedResult = { workOrder: baseOrder, addedEvents: [], addedPhotoIds: [] };
-  if (isRepeat(baseOrder, write)) return unchangedResult;
+  const unchangedResult = {
+    workOrder: baseOrder,
+    addedEvents: [],
+    addedPhotoIds: [],
+    writtenFields: [],
+  };
+  const { addedPhotoIds, newEvents } = getAdditions(baseOrder, write, now);
+  const hasAdditions = newEvents.length + addedPhotoIds.length > 0;
+  if (isRepeatedWrite(baseOrder.writes, write, hasAdditions)) return unchangedResult;
 
   const order = isCreation ? { ...baseOrder, createdById: sender.id } : baseOrder;
   assertMayWrite(order, sender);
 
-  const { addedPhotoIds, newEvents } = getAdditions(order, write, now);
-  const hasAdditions = newEvents.length + addedPhotoIds.length > 0;
-  const isStoredCopy =
-    stored !== null &&
-    !hasAdditions &&
-    ([...EDITABLE_WORK_ORDER_FIELDS, 'status', 'updatedAt'] as const).every(
-      (field) => body[field] === stored[field],
-    );
-  if (isStoredCopy) return unchangedResult;
-
   const version = {
+    ...(body.writeId && { writeId: body.writeId }),
     userId: sender.id,
     sentAt: body.updatedAt,
     at: clampTime(body.updatedAt, now),
     isCreation,
     photoIds: addedPhotoIds,
   };
-  const edited = mergeFields(order, write, version, hasAdditions);
-  const addedEvents = acceptEvents(edited, sender, body, newEvents);
+  const mergeBody = (mergedBody: WorkOrderBody) =>
+    mergeFields(order, { ...write, body: mergedBody }, version, hasAdditions);
+  const fieldMerge = mergeBody(body);
+  const addedEvents = acceptEvents(fieldMerge.edited, write, newEvents);
   const lastEvent = addedEvents.at(-1);
   if (lastEvent && addedPhotoIds.length > 0) lastEvent.photoIds = addedPhotoIds;
+  const statusState = applyEvents(order, addedEvents);
+  // The new due time of a reopening applies only if the reopening does.
+  const { edited, entry } = addedEvents.some(isIgnoredReopening)
+    ? mergeBody(omitDueTime(body, order))
+    : fieldMerge;
 
+  const isEmptyWrite = !hasAdditions && entry.fields.length === 0 && !entry.ignoredValues;
+  const isStoredCopy = isEmptyWrite && order.writes.some(({ at }) => at === body.updatedAt);
+  if (isStoredCopy) return unchangedResult;
+
+  let workOrder = { ...edited, ...statusState };
   if (order.escalationLevel > 0 && edited.dueAt !== order.dueAt && edited.dueAt > now) {
-    edited.escalationLevel = 0;
-    addedEvents.push(createEscalationResetEvent(order, now));
+    const resetEvent = createEscalationResetEvent(order, now);
+    addedEvents.push(resetEvent);
+    workOrder = { ...workOrder, ...applyEvents(workOrder, [resetEvent]), escalationLevel: 0 };
   }
-  const events = sortBy([...order.events, ...addedEvents], 'at');
-  return { workOrder: { ...edited, ...resolveStatus(events), events }, addedEvents, addedPhotoIds };
+  assertHistoryLength(order, workOrder, sender);
+  return { workOrder, addedEvents, addedPhotoIds, writtenFields: entry.fields };
 }
 
 /** Returns the server's copy with unsent writes applied. A write that it would refuse is skipped. */

@@ -4,6 +4,7 @@ import type { WorkOrder, WorkOrderEvent } from './workOrderSchemas';
 export type NotificationReason =
   | 'cancelled'
   | 'completed'
+  | 'completedAfterCancellation'
   | 'assigned'
   | 'unassigned'
   | 'reopened'
@@ -35,6 +36,9 @@ export function getNotificationReasons(
       .map((recipient) => recipient.userId);
     addReason(status, [createdById, assigneeId, ...escalatedUserIds]);
   }
+  const isLateCompletion = ({ toStatus, statusBefore, isSenderInactive }: WorkOrderEvent) =>
+    toStatus === 'completed' && statusBefore === 'cancelled' && !isSenderInactive;
+  if (addedEvents.some(isLateCompletion)) addReason('completedAfterCancellation', [createdById]);
   // An offline edit can arrive after the order has ended, and then asks nobody to act.
   if (!isFinalStatus(status)) {
     if (assigneeId !== previous?.assigneeId) addReason('assigned', [assigneeId]);
@@ -47,9 +51,9 @@ export function getNotificationReasons(
       if (order.dueAt !== previous.dueAt) addReason('dueAt', [assigneeId]);
     }
   }
-  if (addedEvents.some((event) => event.type === 'note' && event.byUserId === authorId)) {
-    addReason('note', [createdById, assigneeId]);
-  }
+  const isNote = ({ type, byUserId, isSenderInactive }: WorkOrderEvent) =>
+    type === 'note' && byUserId === authorId && !isSenderInactive;
+  if (addedEvents.some(isNote)) addReason('note', [createdById, assigneeId]);
 
   reasonsByUserId.delete(authorId);
   return reasonsByUserId;

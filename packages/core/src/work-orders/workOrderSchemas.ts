@@ -66,6 +66,8 @@ export type WorkOrderEventBody = z.infer<typeof eventBodySchema>;
 
 /** One write. `photoIds` and `events` need hold only what the write adds. */
 export const workOrderBodySchema = workOrderFormSchema.extend({
+  /** Identifies the write, so that a repeat changes nothing. */
+  writeId: createOptionalSchema(idSchema, null),
   inspectionId: createOptionalSchema(idSchema, null),
   itemId: createOptionalSchema(idSchema, null),
   status: z.enum(WORK_ORDER_STATUSES),
@@ -94,6 +96,14 @@ const workOrderEventSchema = z.object({
   assigneeId: z.string().optional(),
   /** Set on a `note` that a former assignee sent as a transition: its `toStatus`. */
   attemptedStatus: z.enum(WORK_ORDER_STATUSES).optional(),
+  /** Set on a `status` event, unless release 1.0 stored it: whether it changed the status. */
+  hasEffect: z.boolean().optional(),
+  /** Set with `hasEffect`: the status against which the transition was judged. */
+  statusBefore: z.enum(WORK_ORDER_STATUSES).optional(),
+  /** Set on an action that was ignored because its sender had been deactivated. */
+  isSenderInactive: z.boolean().optional(),
+  /** A status stored by release 1.0 that a replay contradicts. Replays start here, after this event. */
+  baselineStatus: z.enum(WORK_ORDER_STATUSES).optional(),
   /** Set on `escalated` events only. */
   escalation: z
     .object({
@@ -104,9 +114,23 @@ const workOrderEventSchema = z.object({
 });
 export type WorkOrderEvent = z.infer<typeof workOrderEventSchema>;
 
+const editedValuesSchema = z
+  .object({
+    title: z.string(),
+    description: z.string(),
+    siteId: z.string(),
+    areaId: z.string().nullable(),
+    priority: z.enum(PRIORITIES),
+    assigneeId: z.string(),
+    dueAt: z.string(),
+  })
+  .partial();
+
 const appliedWriteSchema = z.object({
+  /** Absent from a write that release 1.0 stored. */
+  writeId: z.string().optional(),
   userId: z.string(),
-  /** `updatedAt` as sent, which identifies the write. */
+  /** `updatedAt` as sent. */
   sentAt: z.string(),
   /** `updatedAt` clamped to the server's clock, which orders the write. */
   at: z.string(),
@@ -114,9 +138,9 @@ const appliedWriteSchema = z.object({
   fields: z.array(z.enum(EDITABLE_WORK_ORDER_FIELDS)),
   photoIds: z.array(z.string()),
   // The values that the write set, for the history and for the rights of former assignees.
-  assigneeId: z.string().optional(),
-  priority: z.enum(PRIORITIES).optional(),
-  dueAt: z.string().optional(),
+  ...editedValuesSchema.pick({ assigneeId: true, priority: true, dueAt: true }).shape,
+  /** The edit of a deactivated sender, which is kept for the history only. */
+  ignoredValues: editedValuesSchema.optional(),
 });
 export type AppliedWrite = z.infer<typeof appliedWriteSchema>;
 

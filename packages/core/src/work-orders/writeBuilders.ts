@@ -36,6 +36,7 @@ export function buildCreateWrite(input: NewWorkOrder, context: WriteContext): Wo
   const at = new Date(context.nowMs).toISOString();
   return workOrderBodySchema.parse({
     ...input,
+    writeId: context.createId(),
     status: 'open',
     createdAt: at,
     updatedAt: at,
@@ -55,6 +56,7 @@ function buildUpdateWrite(
   const body = workOrderBodySchema.parse({
     ...order,
     ...values,
+    writeId: context.createId(),
     photoIds: difference(values.photoIds, order.photoIds),
     updatedAt: at,
     events: events.map((event) => ({ ...event, id: context.createId(), at })),

@@ -10,6 +10,7 @@ import {
 import { and, eq, lt, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
+import pick from 'lodash/pick.js';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
@@ -25,7 +26,7 @@ const BATCH_SIZE = 200;
 
 type JobContext = Pick<AppContext, 'db' | 'clock'>;
 type Candidate = Pick<WorkOrder, 'id' | 'escalationLevel'>;
-type LockedOrder = Pick<WorkOrder, 'id' | 'orgId' | 'assigneeId' | 'createdById' | 'events'>;
+type LockedOrder = Awaited<ReturnType<typeof lockCandidates>>[number]['order'];
 
 const SITE_JOIN = and(eq(sites.orgId, workOrders.orgId), eq(sites.id, workOrders.siteId));
 const RULE_JOIN = and(
@@ -53,9 +54,22 @@ function findCandidates(db: Queryable, now: string) {
 }
 
 function lockCandidates(transaction: Transaction, orgId: string, ids: string[]) {
+  const order = {
+    ...pick(
+      workOrders,
+      'id',
+      'orgId',
+      'assigneeId',
+      'createdById',
+      'status',
+      'dueAt',
+      'escalationLevel',
+    ),
+    latestEventAt: sql<string | null>`${workOrders.events} -> -1 ->> 'at'`,
+  };
   // Locking in id order keeps concurrent runs from deadlocking.
   return transaction
-    .select({ order: workOrders, levels: escalationRules.levels })
+    .select({ order, levels: escalationRules.levels })
     .from(workOrders)
     .innerJoin(sites, SITE_JOIN)
     .innerJoin(escalationRules, RULE_JOIN)
@@ -68,7 +82,7 @@ function buildEscalation(order: LockedOrder, next: NextEscalation, users: User[]
   const { level } = next;
   const eventId = randomUUID();
   const reasonByUserId = getEscalationReasons(order, next.notifyUserIds, users);
-  const latestEventAt = order.events.at(-1)?.at ?? now;
+  const latestEventAt = order.latestEventAt ?? now;
   const event: WorkOrderEvent = {
     id: eventId,
     workOrderId: order.id,

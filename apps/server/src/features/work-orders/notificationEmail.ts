@@ -43,6 +43,12 @@ function describeReason(
       };
     case 'completed':
       return { tone: 'success', title: 'Completed', text: `${authorName} has completed the work.` };
+    case 'completedAfterCancellation':
+      return {
+        tone: 'warning',
+        title: 'Work done on a cancelled order',
+        text: `${authorName} completed the work before learning that it was cancelled. The work order stays cancelled.`,
+      };
     case 'cancelled':
       return {
         tone: 'warning',
@@ -83,7 +89,7 @@ function describeLaterChange(
   { order, recipient, getUserName }: WorkOrderView,
 ): string | null {
   const isAssignee = recipient.id === order.assigneeId;
-  if (reason === 'cancelled' || reason === 'note') return null;
+  if (['cancelled', 'completedAfterCancellation', 'note'].includes(reason)) return null;
   if (reason === 'completed') return isActiveStatus(order.status) ? 'reopened' : null;
   if (reason === 'unassigned') return isAssignee ? 'assigned to you again' : null;
   if (!isActiveStatus(order.status)) return order.status;

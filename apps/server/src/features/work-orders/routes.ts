@@ -1,8 +1,10 @@
+import { hash } from 'node:crypto';
 import {
   acknowledgementSchema,
   ApiError,
   canReadWorkOrder,
   idParamsSchema,
+  type WorkOrderBody,
   workOrderBodySchema,
   workOrderCountsQuerySchema,
   workOrderCountsReplySchema,
@@ -10,6 +12,7 @@ import {
   workOrderListReplySchema,
   workOrderSchema,
 } from '@tallywalk/core';
+import omitBy from 'lodash/omitBy.js';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { saveWorkOrder } from './saveWorkOrder';
@@ -17,6 +20,14 @@ import { countWorkOrders, listWorkOrders } from './workOrderList';
 import { addDeliveryStatuses, loadWorkOrders } from './workOrderQueries';
 
 const tags = ['Work orders'];
+
+/** Identifies a write that has no `writeId` by its content. */
+function addWriteId(body: WorkOrderBody): WorkOrderBody {
+  if (body.writeId) return body;
+  // Leaving out `null` keeps the digest stable when a release adds an optional field.
+  const content = JSON.stringify(omitBy(body, (value) => value === null));
+  return { ...body, writeId: hash('sha256', content, 'base64url') };
+}
 
 export function registerWorkOrderRoutes(app: App, context: AppContext): void {
   app.put(
@@ -33,7 +44,8 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
       },
     },
     async ({ user, params: { id }, body }) => {
-      const order = await saveWorkOrder(context, { workOrderId: id, sender: user, body });
+      const write = { workOrderId: id, sender: user, body: addWriteId(body) };
+      const order = await saveWorkOrder(context, write);
       if (!user.active || !canReadWorkOrder(user, order)) return { id };
       await addDeliveryStatuses(context.db, user.orgId, [order]);
       return order;
