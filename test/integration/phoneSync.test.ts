@@ -45,7 +45,7 @@ async function updateUser({ admin }, { id, name, email, role }, changes) {
   expect((await server.request('PUT', `/admin/users/${id}`, { user, body })).status).toBe(200);
 }
 
-test('fault 1: stores one inspection and mails each recipient once when the reply is lost', async () => {
+test('stores one inspection and mails each recipient once when the reply is lost', async () => {
   const recipientEmails = [createEmail(), createEmail()];
   const organisation = await createTestOrganisation(server, { recipientEmails });
   const phone = await openPhone(organisation.inspector);
@@ -67,7 +67,7 @@ test('fault 1: stores one inspection and mails each recipient once when the repl
   ]);
 });
 
-test("fault 16: sends a deactivated user's 50 items, then signs out", async () => {
+test("sends a deactivated user's 50 items, then signs out", async () => {
   const organisation = await createTestOrganisation(server);
   const target = getTarget(organisation);
   const phone = await openPhone(organisation.inspector);
@@ -93,7 +93,7 @@ test("fault 16: sends a deactivated user's 50 items, then signs out", async () =
   expect(phone.getSession()).toMatchObject({ phase: 'signed_out', signOutReason: 'deactivated' });
 });
 
-test("fault 19: sends today's work again, with its photos, after a restore", async () => {
+test("sends today's work again, with its photos, after a restore", async () => {
   const organisation = await createTestOrganisation(server);
   const target = getTarget(organisation);
   const phone = await openPhone(organisation.inspector);

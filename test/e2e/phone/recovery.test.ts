@@ -22,13 +22,22 @@ async function injectRenderError(phone: Page) {
   return () => original.evaluate((toFixed) => void (Number.prototype.toFixed = toFixed));
 }
 
-function corruptStoredSession(phone: Page) {
-  return phone.evaluate(async ({ name, storeName }) => {
-    const openRequest = indexedDB.open(name);
-    await new Promise((resolve) => openRequest.addEventListener('success', resolve));
-    const store = openRequest.result.transaction(storeName, 'readwrite').objectStore(storeName);
-    store.put({ key: 'secrets/session', value: '{' });
-  }, DEVICE_DATABASE);
+/** Overwrites each stored value whose key ends with `keySuffix`. */
+function overwriteStoredValues(phone: Page, keySuffix: string, value: string) {
+  return phone.evaluate(
+    async ({ name, storeName, keySuffix, value }) => {
+      const getResult = (request) =>
+        new Promise((resolve) =>
+          request.addEventListener('success', () => resolve(request.result)),
+        );
+      const database = await getResult(indexedDB.open(name));
+      const store = database.transaction(storeName, 'readwrite').objectStore(storeName);
+      for (const key of await getResult(store.getAllKeys())) {
+        if (key.endsWith(keySuffix)) await getResult(store.put({ key, value }));
+      }
+    },
+    { ...DEVICE_DATABASE, keySuffix, value },
+  );
 }
 
 test('the recovery screens are accessible, and keep a readable draft', async ({
@@ -36,7 +45,7 @@ test('the recovery screens are accessible, and keep a readable draft', async ({
   openPhone,
   organisation,
 }) => {
-  browserErrors.allowError(/injected render error/);
+  browserErrors.allowError(/injected render error|^unreadable/);
   const phone = await openPhone(organisation.inspector);
   await startInspection(phone, organisation);
   const removeError = await injectRenderError(phone);
@@ -45,7 +54,7 @@ test('the recovery screens are accessible, and keep a readable draft', async ({
   await removeError();
   await expectAccessible(phone);
 
-  await corruptStoredSession(phone);
+  await overwriteStoredValues(phone, 'secrets/session', '{');
   await restartPhone(phone);
   await expect(getVisibleText(phone, "Your saved work can't be opened")).toBeVisible();
   await expectAccessible(phone);
@@ -53,4 +62,18 @@ test('the recovery screens are accessible, and keep a readable draft', async ({
   await getDialogButton(phone, 'Delete and reset').tap();
   await signIn(phone, organisation.inspector);
   await expect(getButton(phone, /^Continue/)).toContainText('1 of 2 rated');
+});
+
+test('asks for an update, and offers no reset, for work from a later release', async ({
+  browserErrors,
+  openPhone,
+  organisation,
+}) => {
+  browserErrors.allowError(/^newer_version/);
+  const phone = await openPhone(organisation.inspector);
+  await overwriteStoredValues(phone, 'state/schemaVersion', '999');
+  await restartPhone(phone);
+  await expect(getVisibleText(phone, 'Update Tallywalk')).toBeVisible();
+  await expect(phone.getByRole('main').getByRole('button')).toHaveText(['Try again', 'Sign out']);
+  await expectAccessible(phone);
 });

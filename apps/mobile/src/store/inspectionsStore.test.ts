@@ -110,7 +110,7 @@ test('reports synced and unsent inspections once each, and no draft', async () =
     getReport({ ...range, from: '2026-01-01', templateId: crypto.randomUUID() }),
   ).toMatchObject({
     inspections: [],
-    coverage: { type: 'downloading', completeFrom: range.from },
+    coverage: { type: 'truncated', completeFrom: range.from },
   });
 });
 

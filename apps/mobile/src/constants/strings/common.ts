@@ -12,7 +12,6 @@ export const COMMON_STRINGS = {
   hidePassword: 'Hide password',
   sessionExpired: 'Sign in again to sync',
   deactivated: 'Your account was deactivated. You will be signed out once your work is sent.',
-  unsent: 'Waiting to sync',
   notDownloaded: 'Nothing here so far. This phone has more to download.',
   notSaved: 'Not saved',
   saveFailed: "That wasn't saved. Free up some space on this phone and try again.",

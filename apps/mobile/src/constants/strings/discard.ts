@@ -19,7 +19,7 @@ export const DISCARD_STRINGS = {
   formatRecordTitle: (name: string) => `Discard “${name}”?`,
   formatChangeTitle: (name: string) => `Discard one change to “${name}”?`,
   formatLaterChanges: (count: number) =>
-    `Your ${formatCount(count, 'later change')} will then be sent, with the usual e-mails.`,
+    `Your ${count === 1 ? 'later change' : `${count} later changes`} will then be sent, with the usual e-mails.`,
   formatStatus: (statusLabel: string) => `Marked ${statusLabel.toLowerCase()}`,
   formatEdit: (fieldLabels: string[]) => `Changed ${fieldLabels.join(', ')}`,
   formatPhotoCount: (count: number) => formatCount(count, 'photo'),

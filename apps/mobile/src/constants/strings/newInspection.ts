@@ -35,5 +35,7 @@ export const NEW_INSPECTION_STRINGS = {
   doneToday: 'Done today',
   clearSearch: 'Clear search',
   notInspected: 'Not inspected yet',
+  notDownloaded: 'Past inspections not downloaded yet',
+  formatNotInspectedSince: (date: string) => `Not inspected since ${date}`,
   formatInspected: (daysAgo: string) => `Inspected ${lowerFirst(daysAgo)}`,
 };

@@ -14,6 +14,8 @@ export const REPORT_STRINGS = {
   inspections: 'Inspections',
   bySite: 'By site and area',
   notInspected: 'Not inspected',
+  noneOnPhone: 'None on this phone',
+  emptyOnPhone: 'This phone has no inspections from these days.',
   empty: 'No inspections on these days. Try a longer range or another template.',
   downloading: "Past inspections haven't all downloaded yet, so these figures may be incomplete.",
   formatDayCount: (dayCount: number) => formatCount(dayCount, 'day'),

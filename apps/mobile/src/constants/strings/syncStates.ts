@@ -3,7 +3,7 @@ import type { Connection, RecordSyncState, UnsentState } from '../../store/state
 export const SYNC_STATE_LABELS: Record<RecordSyncState, string> = {
   waiting_for_signal: 'Waiting for a signal',
   waiting_for_server: 'Waiting for the server',
-  waiting_for_sign_in: 'Waiting for sign-in',
+  waiting_for_sign_in: 'Sign-in needed',
   waiting_for_retry: 'Waiting to try again',
   queued: 'Sending soon',
   sending: 'Sending',
@@ -35,6 +35,6 @@ export const CONNECTION_STRINGS: Record<
   offline: { short: "You're offline", full: "You're offline. Your work is saved on this phone." },
   unreachable: {
     short: "Can't reach the server",
-    full: "Can't reach the server. Your work is saved on this phone.",
+    full: "Can't reach the server. Your work is saved.",
   },
 };

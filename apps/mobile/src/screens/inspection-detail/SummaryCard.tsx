@@ -6,10 +6,18 @@ import {
   type InspectionSummary,
 } from '@tallywalk/core';
 import { View } from 'react-native';
-import { AppText, BandChip, Card, Chip, ChipRow, Icon, type IconName } from '../../components';
-import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
+import {
+  AppText,
+  BandChip,
+  Card,
+  ChipRow,
+  Icon,
+  SyncStateChip,
+  type IconName,
+} from '../../components';
+import { joinDetails } from '../../constants/strings/common';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useCurrentTime, useLocationNames, useSetup } from '../../hooks';
+import { useCurrentTime, useLocationNames, useRecordSyncState, useSetup } from '../../hooks';
 import { useStyles } from './inspectionDetailStyles';
 import { ScoreRing } from './ScoreRing';
 
@@ -19,6 +27,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
   const { siteName, areaName } = useLocationNames(inspection);
   const templateName = useSetup((state) => state.templateById.get(inspection.templateId)?.name);
   const inspectorName = useSetup((state) => state.userLabelById.get(inspection.inspectorId));
+  const syncState = useRecordSyncState(inspection.id);
   const submittedAt = formatRelativeTime(inspection.submittedAt, nowMs, timeZone);
 
   return (
@@ -34,11 +43,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
           </View>
           <ChipRow>
             <BandChip passed={inspection.passed} />
-            {inspection.status === 'synced' ? (
-              <Chip icon="cloud-check-outline" label={INSPECTION_STRINGS.synced} />
-            ) : (
-              <Chip tone="warning" icon="cloud-upload-outline" label={COMMON_STRINGS.unsent} />
-            )}
+            <SyncStateChip state={syncState} />
           </ChipRow>
         </View>
       </View>

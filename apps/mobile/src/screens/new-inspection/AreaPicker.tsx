@@ -1,5 +1,6 @@
 import {
   type Area,
+  formatDate,
   formatDaysAgo,
   getAreaLabel,
   getCalendarDay,
@@ -8,7 +9,8 @@ import {
 import { memo, useCallback } from 'react';
 import { ListRow, ScoreChip } from '../../components';
 import { NEW_INSPECTION_STRINGS } from '../../constants/strings/newInspection';
-import { useCurrentTime, useInspections, useSetup } from '../../hooks';
+import { useCurrentTime, useInspections, useReports, useSetup } from '../../hooks';
+import type { HistoryCoverage } from '../../store/state';
 import { SearchPicker } from './SearchPicker';
 
 type PickArea = (areaId: string) => void;
@@ -48,18 +50,31 @@ export function AreaPicker({ siteId, isOnRound, onPick }: AreaPickerProps) {
   );
 }
 
+/** The absence of an inspection on the phone says only as much as the phone's history covers. */
+function describeNoInspection(coverage: HistoryCoverage): string {
+  switch (coverage.type) {
+    case 'complete':
+      return NEW_INSPECTION_STRINGS.notInspected;
+    case 'downloading':
+      return NEW_INSPECTION_STRINGS.notDownloaded;
+    case 'truncated':
+      return NEW_INSPECTION_STRINGS.formatNotInspectedSince(formatDate(coverage.completeFrom));
+  }
+}
+
 const AreaRow = memo(function AreaRow({ area, onPick }: { area: Area; onPick: PickArea }) {
   const { nowMs, timeZone } = useCurrentTime();
   const lastInspection = useInspections((state) => state.getLastInspection(area.id));
-  const lastVisit = lastInspection
+  const coverage = useReports((state) => state.historyCoverage);
+  const subtitle = lastInspection
     ? NEW_INSPECTION_STRINGS.formatInspected(
         formatDaysAgo(lastInspection.submittedAt, nowMs, timeZone),
       )
-    : NEW_INSPECTION_STRINGS.notInspected;
+    : describeNoInspection(coverage);
   return (
     <ListRow
       title={getAreaLabel(area)}
-      subtitle={lastVisit}
+      subtitle={subtitle}
       trailing={lastInspection && <ScoreChip {...lastInspection} />}
       onPress={() => onPick(area.id)}
     />

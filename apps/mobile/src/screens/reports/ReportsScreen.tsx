@@ -2,7 +2,6 @@ import { getRecentDateRange, type InspectionSummary, type SiteReport } from '@ta
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, InspectionRow, Screen, SectionHeading } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
 import { useCurrentTime, useReports } from '../../hooks';
 import type { LocalReport } from '../../store/state';
@@ -47,6 +46,7 @@ export function ReportsScreen() {
     [getReport, from, to, templateId],
   );
   const rows = useMemo(() => createRows(localReport), [localReport]);
+  const isComplete = localReport.coverage.type === 'complete';
 
   function renderRow({ item: row }: { item: ReportRow }) {
     if (row.type === 'heading') return <SectionHeading title={row.key} />;
@@ -55,6 +55,7 @@ export function ReportsScreen() {
     return (
       <SiteCard
         site={row.site}
+        isComplete={isComplete}
         areaLimit={areaLimitBySiteId[row.key] ?? (isWorstSite ? INITIAL_AREA_COUNT : 0)}
         onAreaLimitChange={(areaLimit) =>
           setAreaLimitBySiteId({ ...areaLimitBySiteId, [row.key]: areaLimit })
@@ -84,11 +85,7 @@ export function ReportsScreen() {
         ListEmptyComponent={
           <EmptyState
             illustration="chart"
-            message={
-              localReport.coverage.type === 'downloading'
-                ? COMMON_STRINGS.notDownloaded
-                : REPORT_STRINGS.empty
-            }
+            message={isComplete ? REPORT_STRINGS.empty : REPORT_STRINGS.emptyOnPhone}
           />
         }
       />

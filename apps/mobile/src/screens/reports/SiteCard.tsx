@@ -26,19 +26,27 @@ const AREA_PAGE_SIZE = 25;
 
 interface SiteCardProps {
   site: SiteReport;
+  /** The phone holds every inspection of the report's days. */
+  isComplete: boolean;
   /** How many of the worst areas to show; 0 is collapsed. */
   areaLimit: number;
   onAreaLimitChange: (areaLimit: number) => void;
 }
 
-export function SiteCard({ site, areaLimit, onAreaLimitChange }: SiteCardProps) {
+export function SiteCard({ site, isComplete, areaLimit, onAreaLimitChange }: SiteCardProps) {
   const styles = useStyles();
   const areaById = useSetup((state) => state.areaById);
   if (site.inspectionCount === 0) {
     return (
       <ListRow
         title={site.name}
-        trailing={<Chip tone="warning" label={REPORT_STRINGS.notInspected} />}
+        trailing={
+          isComplete ? (
+            <Chip tone="warning" label={REPORT_STRINGS.notInspected} />
+          ) : (
+            <Chip tone="neutral" label={REPORT_STRINGS.noneOnPhone} />
+          )
+        }
       />
     );
   }

@@ -29,7 +29,7 @@ test.each([
   ['502', () => createHtmlResponse(502), 'server_error'],
   ['half a body', truncateReply, 'invalid_reply'],
   ['JSON with another id', () => ({ status: 200, body: '{"id":"other"}' }), 'invalid_reply'],
-])('fault 4: stays pending when a proxy answers %s', async (_, handleRequest, expectedKind) => {
+])('stays pending when a proxy answers %s', async (_, handleRequest, expectedKind) => {
   const { phone, clock, server, target } = await createPhoneFixture();
   const removeFault = injectFault(phone, /./, handleRequest);
   await submitInspection(phone, target);
@@ -46,23 +46,20 @@ test.each([
 test.each([
   ['refuses connections', throwNetworkError],
   ['is behind a proxy that answers 502', () => createHtmlResponse(502)],
-])(
-  'fault 5: drains with no tap after two hours in which the server %s',
-  async (_, handleRequest) => {
-    const { phone, clock, server, target } = await createPhoneFixture();
-    const removeFault = injectFault(phone, /./, handleRequest);
-    await submitInspections(phone, target, 5);
-    await clock.advanceTime(2 * HOUR_MS);
-    expect(phone.getSync()).toMatchObject({ pendingCount: 5, connection: 'unreachable' });
+])('drains with no tap after two hours in which the server %s', async (_, handleRequest) => {
+  const { phone, clock, server, target } = await createPhoneFixture();
+  const removeFault = injectFault(phone, /./, handleRequest);
+  await submitInspections(phone, target, 5);
+  await clock.advanceTime(2 * HOUR_MS);
+  expect(phone.getSync()).toMatchObject({ pendingCount: 5, connection: 'unreachable' });
 
-    removeFault();
-    await clock.advanceTime(MINUTE_MS);
-    expect(phone.getSync().pendingCount).toBe(0);
-    expect(server.records.inspections.size).toBe(5);
-  },
-);
+  removeFault();
+  await clock.advanceTime(MINUTE_MS);
+  expect(phone.getSync().pendingCount).toBe(0);
+  expect(server.records.inspections.size).toBe(5);
+});
 
-test('fault 6: sends 60 photos over a link that drops, and no confirmed photo twice', async () => {
+test('sends 60 photos over a link that drops, and no confirmed photo twice', async () => {
   const { phone, clock, server, target } = await createPhoneFixture({ itemCount: 20 });
   const confirmedUrls = [];
   const isLinkDown = () => clock.getTimeMs() % 7000 >= 5000;
@@ -91,7 +88,7 @@ test('fault 6: sends 60 photos over a link that drops, and no confirmed photo tw
   }
 });
 
-test('fault 8: reports include an inspection from a clock that is a year ahead', async () => {
+test('reports include an inspection from a clock that is a year ahead', async () => {
   const { phone, clock, server, target, openPhone } = await createPhoneFixture();
   const skewedClock = createSkewedClock(clock, 365 * DAY_MS);
   const skewedPhone = await openPhone(server.putUser(), { clock: skewedClock });
@@ -105,7 +102,7 @@ test('fault 8: reports include an inspection from a clock that is a year ahead',
   }
 });
 
-test("fault 8: others' edits apply to a work order from a clock that is a year ahead", async () => {
+test("others' edits apply to a work order from a clock that is a year ahead", async () => {
   const fixture = await createPhoneFixture({ role: 'supervisor' });
   const { phone, clock, server, openPhone } = fixture;
   const skewedClock = createSkewedClock(clock, 365 * DAY_MS);
@@ -122,7 +119,7 @@ test("fault 8: others' edits apply to a work order from a clock that is a year a
   expect(phone.getWorkOrders().workOrderById.get(orderId).title).toBe('Replace the frame');
 });
 
-test('fault 8: retries when the clock jumps back during a backoff', async () => {
+test('retries when the clock jumps back during a backoff', async () => {
   const { clock, server, target, openPhone } = await createPhoneFixture();
   const skewedClock = createSkewedClock(clock);
   const phone = await openPhone(server.putUser(), { clock: skewedClock });
@@ -137,7 +134,7 @@ test('fault 8: retries when the clock jumps back during a backoff', async () => 
   expect(server.records.inspections.size).toBe(1);
 });
 
-test('fault 10: syncs while the system reports offline', async () => {
+test('syncs while the system reports offline', async () => {
   const { phone, clock, server, target } = await createPhoneFixture();
   phone.isConnected.setValue(false);
   await phone.launchApp();
@@ -147,7 +144,7 @@ test('fault 10: syncs while the system reports offline', async () => {
   expect(phone.getSync()).toMatchObject({ pendingCount: 0, connection: 'online' });
 });
 
-test('fault 11: times out a request that never completes, and sends the next item', async () => {
+test('times out a request that never completes, and sends the next item', async () => {
   const { phone, clock, server, target } = await createPhoneFixture();
   const blockedId = await fillDraft(phone, target);
   let signal;
@@ -168,7 +165,7 @@ test('fault 11: times out a request that never completes, and sends the next ite
   ]);
 });
 
-test('fault 15: keeps working after the tokens expire, and sends 50 items after sign-in', async () => {
+test('keeps working after the tokens expire, and sends 50 items after sign-in', async () => {
   const { phone, clock, server, target, user } = await createPhoneFixture();
   server.revokeSessions();
   await submitInspections(phone, target, 25);
@@ -184,7 +181,7 @@ test('fault 15: keeps working after the tokens expire, and sends 50 items after 
   expect(phone.getSession().userStores).toBe(userStores);
 });
 
-test('fault 17: flags an item that gets a 422, and sends the rest', async () => {
+test('flags an item that gets a 422, and sends the rest', async () => {
   const { phone, clock, server, target } = await createPhoneFixture();
   phone.setAirplaneMode(true);
   const [, refusedId] = await submitInspections(phone, target, 3);
@@ -210,7 +207,7 @@ test('fault 17: flags an item that gets a 422, and sends the rest', async () => 
   expect(server.records.inspections.size).toBe(3);
 });
 
-test('fault 18: sends an edit made while the upload of its work order is in flight', async () => {
+test('sends an edit made while the upload of its work order is in flight', async () => {
   const fixture = await createPhoneFixture();
   const { phone, clock, server } = fixture;
   injectFault(phone, /^PUT/, async (request, forward) => {

@@ -140,9 +140,9 @@ export function createSyncEngine(options: SyncEngineOptions) {
     return { delayMs: takeEmailPollDelayMs() ?? RUN_INTERVAL_MS, runTask: scheduler.requestRun };
   }
 
-  /** The flag is a hint: a loss shows at once, and a probe corrects it if it is wrong. */
+  /** The flag is a hint: a change shows at once, and the next call corrects it if it is wrong. */
   function handleConnectivity(value: boolean): void {
-    if (!value) isReachable = false;
+    isReachable = value;
     reportStatus();
     void (value ? syncNow() : probeServer());
   }
