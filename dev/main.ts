@@ -56,7 +56,7 @@ async function runDevEnvironment(): Promise<void> {
   await startDevServer({
     db,
     logger,
-    mailer: createSmtpMailer({ smtpUrl, mailFrom: MAIL_FROM }),
+    mailer: createSmtpMailer({ smtpUrl, mailFrom: MAIL_FROM, publicUrl: SERVER_URL }),
     port: PORTS.server,
     consoleDirectory: CONSOLE_DIRECTORY,
     phoneOrigins: [PHONE_URL, `http://localhost:${PORTS.phone}`],

@@ -3,7 +3,7 @@ import { type AppContext } from '../../apps/server/src/context';
 import { createDatabase, type Database, type Transaction } from '../../apps/server/src/db/database';
 import { organisations, users } from '../../apps/server/src/db/schema';
 import { EMAIL_RENDERERS } from '../../apps/server/src/emailRenderers';
-import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
+import { sendDueDeliveries } from '../../apps/server/src/features/email/outboxWorker';
 import { createLogger } from '../../apps/server/src/logger';
 import { DISCARDING_MAILER } from './discardingMailer';
 import { loadSetup } from './loadSetup';
@@ -25,7 +25,7 @@ async function replayHistory(db: Database, logger: AppContext['logger'], timeZon
   for (const step of planTimeline(context, await loadSetup(context, timeZone), nowMs)) {
     replayTimeMs = step.timeMs;
     await step.run();
-    await sendDeliveryBatch(context, EMAIL_RENDERERS);
+    await sendDueDeliveries(context, EMAIL_RENDERERS);
   }
 }
 

@@ -74,7 +74,7 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
   const locations: DemoLocation[] = [];
   const createRecord = () => ({ id: randomUUID(), orgId, archived: false });
   for (const site of DEMO_SITES) {
-    const { id: siteId } = await saveSite(db, {
+    const { id: siteId } = await saveSite(context, {
       ...createRecord(),
       name: site.name,
       recipientEmails: site.recipientEmails,

@@ -29,7 +29,7 @@ test.each(['1.0.0'])('reads and continues a database written by release %s', asy
   const { server, replies } = await restoreFixture(version);
   const credentials = await server.db.$client.query(`
     select from users where password_hash is not null
-    union all select from email_deliveries where link_token is not null
+    union all select from email_link_tokens
     union all select from sessions
     union all select from password_tokens`);
   expect(credentials.rowCount).toBe(0);

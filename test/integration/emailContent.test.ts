@@ -4,7 +4,7 @@ import { createSmtpMailer } from '../../apps/server/src/features/email/smtpMaile
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createEmail } from '../support/factories';
 import { sendDueEmails } from '../support/outbox';
-import { startSmtpListener } from '../support/smtpListener';
+import { SENDER_SETTINGS, startSmtpListener } from '../support/smtpListener';
 import { createTestClock } from '../support/testClock';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
@@ -16,7 +16,7 @@ let listener, server, scenario;
 beforeAll(async () => {
   listener = await startSmtpListener();
   server = await createTestServer({
-    mailer: createSmtpMailer({ smtpUrl: listener.url, mailFrom: 'tallywalk@example.org' }),
+    mailer: createSmtpMailer({ smtpUrl: listener.url, ...SENDER_SETTINGS }),
     clock: createTestClock('2027-03-01T14:30:00Z'),
   });
   scenario = await createWorkOrderScenario(server, { timeZone: 'America/Toronto' });

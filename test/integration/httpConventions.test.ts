@@ -8,7 +8,7 @@ import { createLogger } from '../../apps/server/src/logger';
 import { runStatement } from '../../dev/postgres';
 import { addInsertTrigger } from '../support/databaseFaults';
 import { createEmail, createTestOrganisation } from '../support/factories';
-import { sendDueEmails } from '../support/outbox';
+import { getRecipientLinkPath, sendDueEmails } from '../support/outbox';
 import { createTestServer } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 
@@ -157,8 +157,8 @@ describe('log', () => {
       headers: { 'content-type': 'application/json' },
     });
     await putInspection(organisation.createInspectionBody());
-    const { rows } = await server.db.execute(sql`select link_token from email_deliveries`);
-    const linkToken = rows[0].link_token;
+    const scoreMessage = (await sendDueEmails(server)).at(-1);
+    const linkToken = getRecipientLinkPath(scoreMessage).slice('/r/'.length);
     for (const path of [`/r/${linkToken}`, `/r/${linkToken}%`, `/x/${linkToken}?q=${linkToken}`]) {
       await server.request('GET', path);
     }

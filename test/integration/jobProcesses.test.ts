@@ -67,7 +67,7 @@ it('raises each level once and sends each e-mail once with two server processes'
   }
 });
 
-it('sends the message that a killed process had claimed', async () => {
+it('sends the message that a killed process had claimed, once its lease has expired', async () => {
   const unresponsiveListener = await startUnresponsiveListener();
   onTestFinished(unresponsiveListener.stop);
   const { createOrder, assignee } = await createWorkOrderScenario(server);
@@ -77,6 +77,9 @@ it('sends the message that a killed process had claimed', async () => {
   await startServerProcess();
   expect(build.smtpListener.getMessagesTo(assignee.email)).toEqual([]);
   await stalledProcess.stop('SIGKILL');
+  await server.db.execute(
+    `update email_deliveries set lease_expires_at = lease_expires_at - interval '1 minute'`,
+  );
   await waitForEmptyOutbox();
   expect(build.smtpListener.getMessagesTo(assignee.email)).toHaveLength(1);
 });

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tallywalk/core';
-import { eq } from 'drizzle-orm';
 import escape from 'lodash/escape.js';
+import sortBy from 'lodash/sortBy.js';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { emailDeliveries } from '../../apps/server/src/db/schema';
 import { createLogger } from '../../apps/server/src/logger';
 import { createTestOrganisation } from '../support/factories';
+import { getRecipientLinkPath, sendDueEmails } from '../support/outbox';
 import {
   createInspectionWithText,
   HOSTILE_TEXT,
@@ -26,14 +26,10 @@ beforeAll(async () => {
   return server.close;
 });
 
-/** Returns the link of each recipient, in the order of their addresses. */
-async function getLinkPaths(inspection) {
-  const deliveries = await server.db
-    .select()
-    .from(emailDeliveries)
-    .where(eq(emailDeliveries.inspectionId, inspection.id))
-    .orderBy(emailDeliveries.recipientEmail);
-  return deliveries.map((delivery) => `/r/${delivery.linkToken}`);
+/** Sends the queued scores, and returns the link of each in the order of their addresses. */
+async function receiveLinkPaths() {
+  const messages = (await sendDueEmails(server)).filter(({ text }) => text.includes('/r/'));
+  return sortBy(messages, 'to').map(getRecipientLinkPath);
 }
 
 async function createLinkedInspection(existingOrganisation?) {
@@ -48,7 +44,7 @@ async function createLinkedInspection(existingOrganisation?) {
     photoIds: [photoId],
   };
   const inspection = await uploadInspection(server, organisation, { results: [result] });
-  const [path, otherPath] = await getLinkPaths(inspection);
+  const [path, otherPath] = await receiveLinkPaths();
   const requestResources = (linkPath = path) =>
     Promise.all(
       ['', `/photos/${photoId}`, '/pdf'].map((suffix) => server.request('GET', linkPath + suffix)),
@@ -170,8 +166,8 @@ describe('the recipient link', () => {
   });
 
   it('keeps markup in names and notes as text', async () => {
-    const { inspection, texts } = await createInspectionWithText(server, HOSTILE_TEXT);
-    const [path] = await getLinkPaths(inspection);
+    const { texts } = await createInspectionWithText(server, HOSTILE_TEXT);
+    const [path] = await receiveLinkPaths();
 
     const markup = (await server.request('GET', path)).bytes.toString();
 

@@ -79,6 +79,10 @@ function startLoad() {
 }
 
 async function expectStoredAndMailed(acknowledgedIds) {
+  // Replaces the wait for the leases that a fault has orphaned.
+  await database.db.execute(
+    'update email_deliveries set lease_expires_at = null where lease_id is not null',
+  );
   await waitUntil(
     async () => (await selectIds('email_deliveries', `status <> 'sent'`)).length === 0,
   );

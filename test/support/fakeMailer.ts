@@ -7,6 +7,7 @@ export function createFakeMailer() {
     messages: [] as EmailMessage[],
     /** Every message handed in, whether accepted or refused. */
     attempts: [] as EmailMessage[],
+    maxConnectionCount: 3,
     isOffline: false,
     refusedAddresses: new Set<string>(),
 

@@ -1,12 +1,15 @@
 import { EMAIL_RENDERERS } from '../../apps/server/src/emailRenderers';
-import { sendDeliveryBatch } from '../../apps/server/src/features/email/deliveryBatch';
+import { sendDueDeliveries } from '../../apps/server/src/features/email/outboxWorker';
 
 /** Sends every due delivery, in place of the worker. Returns the messages that a fake Mailer got. */
 export async function sendDueEmails({ context, mailer }) {
   const startIndex = mailer.messages?.length;
-  while (await sendDeliveryBatch(context, EMAIL_RENDERERS));
+  await sendDueDeliveries(context, EMAIL_RENDERERS);
   return mailer.messages?.slice(startIndex);
 }
+
+/** Returns the path of the recipient link in a score e-mail. */
+export const getRecipientLinkPath = ({ text }) => /\/r\/[\w-]+/.exec(text)[0];
 
 /** Returns `{ [user name]: subject }`, and fails when a user has several messages. */
 export function getSubjectsByName(messages, users) {

@@ -58,6 +58,11 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   'GET /workorders/counts': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /inspections': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /inspections/:id/pdf': { roles: SUPERVISORS, otherOrgStatus: 404, record: 'inspection' },
+  'POST /inspections/:id/send-score': {
+    roles: SUPERVISORS,
+    otherOrgStatus: 404,
+    record: 'inspection',
+  },
   'GET /reports': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
   'GET /reports/failing-items': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
   'GET /reports/last-inspected': {

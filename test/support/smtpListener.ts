@@ -6,6 +6,12 @@ import type { EmailMessage } from '../../apps/server/src/features/email/mailer';
 
 const WAIT_TIMEOUT_MS = 30_000;
 
+/** The settings of `createSmtpMailer`, other than `smtpUrl`. */
+export const SENDER_SETTINGS = {
+  mailFrom: 'Tallywalk <tallywalk@example.org>',
+  publicUrl: 'https://tallywalk.example.org',
+};
+
 export interface ReceivedMessage extends EmailMessage {
   parsed: ParsedMail;
 }

@@ -27,6 +27,11 @@ function isOrigin(value: string): boolean {
   return href === `${origin}/`;
 }
 
+function hasValidConnectionCount(smtpUrl: string): boolean {
+  const count = URL.canParse(smtpUrl) ? new URL(smtpUrl).searchParams.get('maxConnections') : null;
+  return count === null || /^[1-9]\d*$/.test(count);
+}
+
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const environmentSchema = z.object({
@@ -38,7 +43,7 @@ const environmentSchema = z.object({
   SMTP_URL: createRequiredSchema(
     (value) => isUrlWithHost(value, ['smtp:', 'smtps:']),
     'a URL like smtp://127.0.0.1:2525',
-  ),
+  ).refine(hasValidConnectionCount, 'must have a maxConnections that is a positive integer'),
   MAIL_FROM: createRequiredSchema(
     (value) => z.regexes.html5Email.test(/^[^<>\r\n]*<(.*)>$/.exec(value)?.[1] ?? value),
     'an e-mail address like Tallywalk <tallywalk@example.org>',

@@ -25,7 +25,7 @@ test('shows a score e-mail as failed after 4 attempts while SMTP is down', async
   const getAttemptCount = async () =>
     (await server.db.select().from(emailDeliveries))[0]?.attemptCount;
   await expect.poll(getAttemptCount).toBe(1);
-  await expect(getVisibleText(phone, 'Pending')).toBeVisible();
+  await expect(getVisibleText(phone, 'Will retry')).toBeVisible();
 
   await setSwitches(phone, { airplaneMode: true });
   for (const expectedCount of [2, 3, 4]) {

@@ -18,7 +18,11 @@ import {
 import { startPhoneHost } from '../../../dev/browser/phoneHost';
 import { allowPhoneOrigins } from '../../../dev/phoneCors';
 import { createTestOrganisation } from '../../support/factories';
-import { startSmtpListener, type ReceivedMessage } from '../../support/smtpListener';
+import {
+  SENDER_SETTINGS,
+  startSmtpListener,
+  type ReceivedMessage,
+} from '../../support/smtpListener';
 import { createTestServer } from '../../support/testServer';
 import { createBrowserErrorLog } from './browserErrors';
 
@@ -34,7 +38,7 @@ function createRunningClock() {
 function startServer(smtpUrl: string, phoneHostUrl: string | null) {
   return createTestServer({
     clock: createRunningClock(),
-    mailer: createSmtpMailer({ smtpUrl, mailFrom: 'Tallywalk <tallywalk@example.org>' }),
+    mailer: createSmtpMailer({ smtpUrl, ...SENDER_SETTINGS }),
     runJobs: true,
     consoleDirectory: process.env.CONSOLE_BUILD_DIRECTORY,
     configureApp: (app) => phoneHostUrl && allowPhoneOrigins(app, [phoneHostUrl]),

@@ -12,6 +12,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 const ROLES_BY_PERMISSION = {
   runInspections: ['inspector', 'supervisor', 'admin'],
   manageAllWorkOrders: ['supervisor', 'admin'],
+  sendScores: ['supervisor', 'admin'],
   useConsole: ['supervisor', 'admin'],
   manageSetup: ['admin'],
 } satisfies Record<string, Role[]>;

@@ -5,6 +5,7 @@ const invitationSchema = z.object({
   userId: z.string(),
   /** `failed` refers to the latest attempt, which may still be retried. */
   status: z.enum(['pending', 'sent', 'failed', 'expired']),
+  willRetry: z.boolean(),
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 

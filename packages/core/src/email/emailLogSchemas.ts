@@ -34,14 +34,32 @@ export const EMAIL_SKIP_REASONS = [
 ] as const;
 export type EmailSkipReason = (typeof EMAIL_SKIP_REASONS)[number];
 
+export const EMAIL_SKIP_REASON_LABELS: Record<EmailSkipReason, string> = {
+  recipient_removed: 'This address was taken off the site’s list.',
+  user_deactivated: 'This user was deactivated.',
+  address_changed: 'This user’s address has changed.',
+  obsolete: 'It was no longer needed.',
+};
+
+/** Why the latest attempt did not succeed. */
+export const EMAIL_ERROR_CODES = ['send_failed', 'throttled', 'render_failed'] as const;
+export type EmailErrorCode = (typeof EMAIL_ERROR_CODES)[number];
+
+/** A `skipped` delivery shows in the log only. It counts towards no status and no failure count. */
+export const DELIVERY_STATUSES = [...EMAIL_STATUSES, 'skipped'] as const;
+export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
+
 export const emailDeliverySchema = z.object({
   id: z.string(),
   kind: z.enum(EMAIL_KINDS),
   recipientEmail: z.string(),
   /** `null` until the first attempt. */
   subject: z.string().nullable(),
-  status: z.enum(EMAIL_STATUSES),
+  status: z.enum(DELIVERY_STATUSES),
+  skipReason: z.enum(EMAIL_SKIP_REASONS).nullable(),
   attemptCount: z.number(),
+  errorCode: z.enum(EMAIL_ERROR_CODES).nullable(),
+  /** The mail server's reply, or the connection's error. */
   lastError: z.string().nullable(),
   inspectionId: z.string().nullable(),
   workOrderId: z.string().nullable(),
@@ -53,7 +71,7 @@ export const emailDeliverySchema = z.object({
 export type EmailDelivery = z.infer<typeof emailDeliverySchema>;
 
 export const emailLogQuerySchema = z.object({
-  status: createParameterSchema(z.enum(EMAIL_STATUSES)),
+  status: createParameterSchema(z.enum(DELIVERY_STATUSES)),
   ...pageQueryShape,
 });
 export type EmailLogQuery = z.infer<typeof emailLogQuerySchema>;
@@ -67,4 +85,5 @@ export const emailLogReplySchema = z.object({
 });
 export type EmailLogReply = z.infer<typeof emailLogReplySchema>;
 
-export const emailRetryReplySchema = z.object({ queuedCount: z.number() });
+export const queuedEmailsReplySchema = z.object({ queuedCount: z.number() });
+export type QueuedEmailsReply = z.infer<typeof queuedEmailsReplySchema>;

@@ -5,6 +5,12 @@ import { templateItemSchema } from '../setup';
 export const EMAIL_STATUSES = ['pending', 'sent', 'failed'] as const;
 export type EmailStatus = (typeof EMAIL_STATUSES)[number];
 
+export const recipientStatusSchema = z.object({
+  status: z.enum(EMAIL_STATUSES),
+  /** Set on a pending e-mail that the mail server has already failed to accept. */
+  willRetry: z.boolean().optional(),
+});
+
 const itemResultSchema = z.object({
   itemId: z.string(),
   /** `null` is N/A when `answered` is true, and "Not rated" when it is false. */
@@ -77,7 +83,7 @@ export const inspectionSchema = inspectionSummarySchema.extend({
   results: z.array(itemResultSchema),
   items: z.array(templateItemSchema),
   passThreshold: z.number(),
-  recipients: z.array(z.object({ email: z.string(), status: z.enum(EMAIL_STATUSES) })),
+  recipients: z.array(recipientStatusSchema.extend({ email: z.string() })),
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
 

@@ -46,9 +46,10 @@ const PAST_TENSE_BY_TRANSITION: Record<WorkOrderTransition, string> = {
   cancel: 'Cancelled',
 };
 
-const RECIPIENT_PREFIXES: [EmailStatus, string][] = [
+const RECIPIENT_PREFIXES: [EmailStatus | 'retrying', string][] = [
   ['sent', 'Notified'],
   ['pending', 'Sending e-mail to'],
+  ['retrying', 'Will retry the e-mail to'],
   ['failed', 'Could not e-mail'],
 ];
 
@@ -74,9 +75,9 @@ function getEventTitle(event: WorkOrderEvent, { getUserName }: HistoryFormatters
 
 function getEventDetail(event: WorkOrderEvent, { getUserName }: HistoryFormatters): string {
   if (event.byUserId !== null) return getEventText(event);
-  return RECIPIENT_PREFIXES.flatMap(([status, prefix]) => {
+  return RECIPIENT_PREFIXES.flatMap(([state, prefix]) => {
     const names = (event.escalation?.recipients ?? [])
-      .filter((recipient) => recipient.status === status)
+      .filter(({ status, willRetry }) => (willRetry ? 'retrying' : status) === state)
       .map((recipient) => getUserName(recipient.userId));
     return names.length > 0 ? `${prefix} ${names.join(', ')}` : [];
   }).join('\n');

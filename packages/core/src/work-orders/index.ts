@@ -1,3 +1,4 @@
+export * from './assignmentEmail';
 export * from './dueTimes';
 export * from './escalation';
 export * from './history';

@@ -7,7 +7,7 @@ import {
   noteSchema,
   timestampSchema,
 } from '../common';
-import { EMAIL_STATUSES } from '../inspections';
+import { recipientStatusSchema } from '../inspections';
 
 export const PRIORITIES = ['low', 'normal', 'high', 'urgent'] as const;
 export type Priority = (typeof PRIORITIES)[number];
@@ -108,7 +108,7 @@ const workOrderEventSchema = z.object({
   escalation: z
     .object({
       level: z.number(),
-      recipients: z.array(z.object({ userId: z.string(), status: z.enum(EMAIL_STATUSES) })),
+      recipients: z.array(recipientStatusSchema.extend({ userId: z.string() })),
     })
     .optional(),
 });
@@ -171,5 +171,7 @@ export const workOrderSchema = workOrderSummarySchema.extend({
   events: z.array(workOrderEventSchema),
   /** Oldest first, so the last write that names a field is the version of that field. */
   writes: z.array(appliedWriteSchema),
+  /** Set while the latest attempt to send the assignee "Assigned to you" has failed. */
+  failedAssignmentEmail: z.object({ userId: z.string(), willRetry: z.boolean() }).optional(),
 });
 export type WorkOrder = z.infer<typeof workOrderSchema>;

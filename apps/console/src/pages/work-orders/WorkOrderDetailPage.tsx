@@ -9,6 +9,7 @@ import { RecordContent } from '../../components/RecordContent';
 import { SplitLayout } from '../../components/SplitLayout';
 import { UnsavedChangesGuard } from '../../forms/UnsavedChangesGuard';
 import { useNames } from '../../hooks/useNames';
+import { AssignmentEmailNotice } from './AssignmentEmailNotice';
 import { AssignmentForm, type AssignmentValues } from './AssignmentForm';
 import { AssignmentCard, DescriptionCard } from './DetailCards';
 import { EscalationNotice } from './EscalationNotice';
@@ -38,6 +39,7 @@ function WorkOrderDetail({ order }: { order: WorkOrder }) {
         actions={<TransitionActions order={order} />}
       />
       <EscalationNotice order={order} />
+      <AssignmentEmailNotice order={order} />
       <SplitLayout isNarrowFirst>
         <Stack>
           <DescriptionCard order={order} />

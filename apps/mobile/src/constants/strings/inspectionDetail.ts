@@ -6,8 +6,9 @@ export const DETAIL_STRINGS = {
   otherItems: 'Other items',
   allItems: 'Items',
   recipients: 'Score e-mails',
-  emailStatuses: { pending: 'Pending', sent: 'Sent', failed: 'Failed' },
-  emailFailedHint: 'An admin can send a failed e-mail again.',
+  emailStatuses: { pending: 'Pending', retrying: 'Will retry', sent: 'Sent', failed: 'Failed' },
+  emailFailedHint: 'A supervisor can send the score again from the console.',
+  notEmailed: "This score hasn't been e-mailed to anyone",
   home: 'Home',
   nextArea: 'Next area here',
   loadErrors: {

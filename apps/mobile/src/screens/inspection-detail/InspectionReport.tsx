@@ -59,7 +59,7 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
           case 'outcome':
             return <OutcomeCard inspectionId={inspection.id} outcome={row.outcome} />;
           case 'recipients':
-            return <RecipientsCard recipients={inspection.recipients} />;
+            return <RecipientsCard inspection={inspection} />;
         }
       }}
     />

@@ -33,7 +33,9 @@ function mergeHeader(
 ): InspectionHeader {
   if ('results' in changed) return toInspectionHeader(changed);
   const recipients = stored.recipients.map((recipient) =>
-    recipient.status === 'sent' ? recipient : { ...recipient, status: changed.emailStatus },
+    recipient.status === 'sent'
+      ? recipient
+      : { email: recipient.email, status: changed.emailStatus },
   );
   return { ...changed, recipients };
 }

@@ -1,6 +1,8 @@
 import {
+  DELIVERY_STATUSES,
+  EMAIL_ERROR_CODES,
   EMAIL_KINDS,
-  EMAIL_STATUSES,
+  EMAIL_SKIP_REASONS,
   type EscalationReason,
   type NotificationReason,
 } from '@tallywalk/core';
@@ -23,6 +25,9 @@ export interface EscalationPayload {
   reason: EscalationReason;
 }
 
+/** Matches "Assigned to you". Literal SQL, so that the planner can match it with its partial index. */
+export const ASSIGNMENT_CONDITION = sql`notification -> 'reasons' @> '["assigned"]'`;
+
 /** The transactional outbox: one row for each recipient of each message. */
 export const emailDeliveries = pgTable(
   'email_deliveries',
@@ -34,6 +39,7 @@ export const emailDeliveries = pgTable(
     queueRank: smallint().generatedAlwaysAs(
       sql`case kind when 'score' then 3 when 'work_order' then 2 when 'escalation' then 1 else 0 end`,
     ),
+    /** The address of the latest attempt. */
     recipientEmail: text().notNull(),
     userId: uuid(),
     inspectionId: uuid(),
@@ -44,21 +50,28 @@ export const emailDeliveries = pgTable(
     notification: jsonb().$type<NotificationPayload>(),
     /** Set when `kind` is `escalation`. */
     escalation: jsonb().$type<EscalationPayload>(),
-    /** Ends the recipient's link in a score e-mail. */
-    linkToken: text(),
     /** Set at the first attempt. */
     subject: text(),
-    status: text({ enum: EMAIL_STATUSES }).notNull().default('pending'),
+    status: text({ enum: DELIVERY_STATUSES }).notNull().default('pending'),
+    skipReason: text({ enum: EMAIL_SKIP_REASONS }),
     attemptCount: smallint().notNull().default(0),
+    /** Throttled sends since the delivery was last delayed. They are not attempts. */
+    throttleCount: smallint().notNull().default(0),
     firstAttemptAt: isoTimestamp(),
     nextAttemptAt: isoTimestamp().notNull(),
+    /** Set while a process is sending the delivery. */
+    leaseId: uuid(),
+    leaseExpiresAt: isoTimestamp(),
+    errorCode: text({ enum: EMAIL_ERROR_CODES }),
     lastError: text(),
     sentAt: isoTimestamp(),
     createdAt: isoTimestamp().notNull(),
   },
   (table) => [
     index('email_deliveries_inspection').on(table.orgId, table.inspectionId),
-    index('email_deliveries_link_token').on(table.linkToken),
+    index('email_deliveries_assignment')
+      .on(table.orgId, table.workOrderId)
+      .where(ASSIGNMENT_CONDITION),
     index('email_deliveries_escalation')
       .on(table.orgId, table.workOrderId)
       .where(sql`kind = 'escalation'`),
@@ -69,6 +82,9 @@ export const emailDeliveries = pgTable(
       .on(table.orgId, table.userId, table.kind, table.createdAt)
       .where(sql`user_id is not null`),
     index('email_deliveries_log').on(table.orgId, table.createdAt, table.id),
+    index('email_deliveries_sent')
+      .on(table.sentAt)
+      .where(sql`sent_at is not null`),
     index('email_deliveries_failed')
       .on(table.orgId, table.createdAt, table.id)
       .where(sql`status = 'failed'`),
@@ -76,3 +92,11 @@ export const emailDeliveries = pgTable(
 );
 
 export type EmailDeliveryRow = typeof emailDeliveries.$inferSelect;
+
+/** One for each attempt, because an attempt that seemed to fail may still have been delivered. */
+export const emailLinkTokens = pgTable('email_link_tokens', {
+  tokenHash: text().primaryKey(),
+  orgId: uuid().notNull(),
+  deliveryId: uuid().notNull(),
+  createdAt: isoTimestamp().notNull(),
+});

@@ -38,12 +38,14 @@ export function listInvitations({ db, clock }: AppContext, orgId: string): Promi
       ),
     );
   const status = sql<Invitation['status']>`case
-    when ${emailDeliveries.lastError} is not null then 'failed'
+    when ${emailDeliveries.errorCode} is not null and ${emailDeliveries.status} <> 'skipped' then 'failed'
     when ${emailDeliveries.status} = 'pending' then 'pending'
     when ${exists(validTokens)} then 'sent'
     else 'expired' end`;
+  const willRetry = sql<boolean>`
+    ${emailDeliveries.errorCode} is not null and ${emailDeliveries.status} = 'pending'`;
   return db
-    .selectDistinctOn([users.id], { userId: users.id, status })
+    .selectDistinctOn([users.id], { userId: users.id, status, willRetry })
     .from(users)
     .leftJoin(
       emailDeliveries,

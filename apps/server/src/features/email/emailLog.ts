@@ -4,25 +4,17 @@ import {
   type EmailLogQuery,
   type EmailLogReply,
 } from '@tallywalk/core';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { getTimestamp } from '../../clock';
+import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
-import { emitAfterCommit } from '../../db/commitEvents';
 import { matchRecords } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
-import { getStatusChanges } from './outbox';
+import { getStatusChanges, restartDeliveries } from './outbox';
+import { redirectScores } from './scoreDeliveries';
 
-const REMOVED_RECIPIENT_CONDITION = sql`exists (
-  select from inspections
-  join sites on sites.org_id = inspections.org_id and sites.id = inspections.site_id
-  where inspections.org_id = ${emailDeliveries.orgId}
-    and inspections.id = ${emailDeliveries.inspectionId}
-    and ${emailDeliveries.recipientEmail} <> all (sites.recipient_emails))`;
-
-/** The reply schema removes the columns that are not for the log, such as `linkToken`. */
+/** The reply schema removes the columns that are not for the log, such as `leaseId`. */
 function convertToDelivery(row: EmailDeliveryRow): EmailDelivery {
   return { ...row, nextAttemptAt: row.status === 'pending' ? row.nextAttemptAt : null };
 }
@@ -67,41 +59,23 @@ export async function listDeliveries(
 }
 
 /**
- * Restarts the retry schedule of the failed delivery `id`, or of all, and returns their count.
- * A score e-mail to an address that has since been taken off the site is deleted instead.
+ * Sends the unsent delivery `id` again, or all failed ones, and returns the queued count. A score
+ * whose address has left the site goes to the site's recipients who do not have it.
  */
 export async function retryFailedDeliveries(
   { db, clock }: AppContext,
   orgId: string,
   id?: string,
 ): Promise<number> {
-  const { kind, inspectionId, workOrderId } = emailDeliveries;
-  const condition = and(
-    matchFailed(orgId),
-    id === undefined ? undefined : eq(emailDeliveries.id, id),
-  );
+  const condition =
+    id === undefined
+      ? matchFailed(orgId)
+      : and(matchRecords(emailDeliveries, orgId, [id]), ne(emailDeliveries.status, 'sent'));
   return db.transaction(async (transaction) => {
-    const deletedRows = await transaction
-      .delete(emailDeliveries)
-      .where(and(condition, REMOVED_RECIPIENT_CONDITION))
-      .returning({ kind, inspectionId, workOrderId });
-    const rows = await transaction
-      .update(emailDeliveries)
-      .set({
-        status: 'pending',
-        attemptCount: 0,
-        firstAttemptAt: null,
-        nextAttemptAt: getTimestamp(clock),
-        // The admin may have corrected the user's address since the failure.
-        recipientEmail: sql`coalesce(
-          (select email from users
-           where users.org_id = ${orgId} and users.id = user_id and work_order_id is not null),
-          recipient_email)`,
-      })
-      .where(condition)
-      .returning({ kind, inspectionId, workOrderId });
-    await recordChanges(transaction, orgId, [...deletedRows, ...rows].flatMap(getStatusChanges));
-    emitAfterCommit(transaction, 'emailQueued');
-    return rows.length;
+    const { skipped, queued } = await redirectScores(transaction, clock, orgId, condition);
+    const restarted = await restartDeliveries(transaction, clock, condition);
+    const changes = [...skipped, ...queued, ...restarted].flatMap(getStatusChanges);
+    await recordChanges(transaction, orgId, changes);
+    return queued.length + restarted.length;
   });
 }

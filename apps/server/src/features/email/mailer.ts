@@ -11,7 +11,14 @@ export interface EmailMessage extends EmailContent {
   messageId: string;
 }
 
+/** The mail server asks this sender to slow down. The message itself was not refused. */
+export class MailThrottleError extends Error {
+  override readonly name = 'MailThrottleError';
+}
+
 export interface Mailer {
+  /** How many messages may be in progress at once. */
+  maxConnectionCount: number;
   /** Resolves once the mail server has accepted the message, and rejects otherwise. */
   sendMessage(message: EmailMessage): Promise<void>;
   close(): void;

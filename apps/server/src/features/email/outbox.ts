@@ -1,4 +1,5 @@
 import type { EmailKind, EmailSkipReason } from '@tallywalk/core';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
@@ -39,14 +40,59 @@ export async function queueEmails(
   }
 }
 
+/** What identifies the record that shows a delivery's status. */
+export type DeliveryKey = Pick<QueuedEmail, keyof typeof KEY_COLUMNS>;
+
+const KEY_COLUMNS = {
+  kind: emailDeliveries.kind,
+  inspectionId: emailDeliveries.inspectionId,
+  workOrderId: emailDeliveries.workOrderId,
+  notification: emailDeliveries.notification,
+};
+
+/** Restarts the retry schedule of the failed deliveries that match `condition`. */
+export async function restartDeliveries(
+  db: Queryable,
+  clock: Clock,
+  condition: SQL | undefined,
+): Promise<DeliveryKey[]> {
+  const rows = await db
+    .update(emailDeliveries)
+    .set({
+      status: 'pending',
+      attemptCount: 0,
+      firstAttemptAt: null,
+      nextAttemptAt: getTimestamp(clock),
+      errorCode: null,
+      lastError: null,
+    })
+    .where(and(sql`status = 'failed'`, condition))
+    .returning(KEY_COLUMNS);
+  emitAfterCommit(db, 'emailQueued');
+  return rows;
+}
+
+/** Ends the pending and failed deliveries that match `condition`. They stay in the log. */
+export function skipDeliveries(
+  db: Queryable,
+  condition: SQL | undefined,
+  skipReason: EmailSkipReason,
+): Promise<DeliveryKey[]> {
+  return db
+    .update(emailDeliveries)
+    .set({ status: 'skipped', skipReason, leaseId: null, leaseExpiresAt: null })
+    .where(and(inArray(emailDeliveries.status, ['pending', 'failed']), condition))
+    .returning(KEY_COLUMNS);
+}
+
 /** Returns the record that shows the status of a delivery, for the change feed. */
 export function getStatusChanges({
   kind,
   inspectionId,
   workOrderId,
-}: Pick<EmailDeliveryRow, 'kind' | 'inspectionId' | 'workOrderId'>): Change[] {
+  notification,
+}: DeliveryKey): Change[] {
   if (inspectionId) return [{ entity: 'inspection', entityId: inspectionId }];
-  return kind === 'escalation' && workOrderId
-    ? [{ entity: 'work_order', entityId: workOrderId }]
-    : [];
+  const isShownOnOrder = kind === 'escalation' || notification?.reasons.includes('assigned');
+  return isShownOnOrder && workOrderId ? [{ entity: 'work_order', entityId: workOrderId }] : [];
 }

@@ -1,86 +1,129 @@
-import clamp from 'lodash/clamp.js';
+import { setTimeout } from 'node:timers/promises';
+import { MINUTE_MS } from '@tallywalk/core';
 import type { AppContext } from '../../context';
-import { sendDeliveryBatch } from './deliveryBatch';
+import type { EmailDeliveryRow } from '../../db/schema';
+import { attemptDelivery, type DeliveryUpdate } from './deliveryAttempt';
+import { claimDelivery, isUrgentDelivery, releaseDelivery, renewLease } from './deliveryLeases';
 import type { EmailRenderers } from './outbox';
+import { createSendThrottle } from './sendThrottle';
 
 /** Finds due retries, and rows that another process has queued. */
 const POLL_INTERVAL_MS = 1000;
-/** Not counting the batch that is reserved for urgent e-mails. */
-const MAX_CONCURRENT_BATCH_COUNT = 2;
-const MAX_PAUSED_POLL_COUNT = 900;
+/** How long the deliveries of a killed process wait for another. */
+const LEASE_DURATION_MS = MINUTE_MS;
+const RENEWAL_COUNT_PER_LEASE = 6;
+
+/** Attempts each due delivery once, in series and with no pacing, for a caller that runs no worker. */
+export async function sendDueDeliveries(context: AppContext, renderers: EmailRenderers) {
+  for (;;) {
+    const delivery = await claimDelivery(context, { leaseDurationMs: LEASE_DURATION_MS });
+    if (!delivery) return;
+    const { update, isThrottled } = await attemptDelivery(context, renderers, delivery);
+    await releaseDelivery(context.db, delivery, update);
+    if (isThrottled) return;
+  }
+}
 
 /**
- * Sends the outbox until stopped. Batches overlap, so one slow recipient does not stop the queue.
- * While all are busy, each poll may start one more for urgent e-mails only.
- * `stop` resolves once the batches in progress are stored.
+ * Sends the outbox until stopped, with one delivery in progress for each of the mailer's
+ * connections. A third of them is reserved for urgent e-mails, which so pass a slow message.
+ * `stop` resolves once the deliveries in progress are stored.
  */
 export function startOutboxWorker(
   context: AppContext,
   renderers: EmailRenderers,
+  { pollIntervalMs = POLL_INTERVAL_MS, leaseDurationMs = LEASE_DURATION_MS } = {},
 ): { stop(): Promise<void> } {
-  const { db, logger } = context;
-  // A batch holds one connection during SMTP, while its renderers and the routes need others.
-  const maxBatchCount = clamp(
-    Math.floor(db.$client.options.max / 3),
-    1,
-    MAX_CONCURRENT_BATCH_COUNT,
-  );
-  const runningBatches = new Set<Promise<void>>();
-  let urgentBatch: Promise<void> | undefined;
-  let isBatchRequested = false;
+  const { db, clock, logger } = context;
+  const { maxConnectionCount } = context.mailer;
+  const maxNonUrgentCount = maxConnectionCount - Math.floor(maxConnectionCount / 3);
+  const throttle = createSendThrottle(clock, maxConnectionCount);
+  const taskByDelivery = new Map<EmailDeliveryRow, Promise<void>>();
+  let claimLoop: Promise<void> | undefined;
+  let isClaimRequested = false;
+  // Set by the poll only, so that a flood of uploads costs no query for urgent e-mails.
+  let isUrgentClaimDue = true;
   let isStopped = false;
-  let unstoredBatchCount = 0;
-  let pausedPollCount = 0;
+  let lastDatabaseErrorMs = -Infinity;
 
-  async function runBatch(isUrgentOnly: boolean): Promise<void> {
-    let hasClaimed = false;
-    try {
-      await sendDeliveryBatch(context, renderers, {
-        isUrgentOnly,
-        onClaim(isFullBatch) {
-          hasClaimed = true;
-          if (isFullBatch) requestBatch();
-        },
-      });
-      if (hasClaimed) unstoredBatchCount = 0;
-    } catch (error) {
-      logger.error({ err: error }, 'e-mail batch failed');
-      // A batch that was sent but not stored is sent again, so a lasting fault needs a backoff.
-      if (hasClaimed) pausedPollCount = Math.min(2 ** unstoredBatchCount++, MAX_PAUSED_POLL_COUNT);
+  function handleDatabaseError(error: unknown): void {
+    lastDatabaseErrorMs = clock.getTimeMs();
+    logger.error({ err: error }, 'outbox query failed');
+  }
+
+  /** Retries until it succeeds, because an accepted message with no stored outcome would repeat. */
+  async function storeUpdate(delivery: EmailDeliveryRow, update: DeliveryUpdate): Promise<void> {
+    for (;;) {
+      try {
+        return await releaseDelivery(db, delivery, update);
+      } catch (error) {
+        handleDatabaseError(error);
+        if (isStopped) return;
+        await setTimeout(pollIntervalMs);
+      }
     }
   }
 
-  const canStartBatch = () => !isStopped && pausedPollCount === 0;
+  async function processDelivery(delivery: EmailDeliveryRow): Promise<void> {
+    const renewalTimer = setInterval(
+      () => void renewLease(db, delivery, leaseDurationMs).catch(handleDatabaseError),
+      leaseDurationMs / RENEWAL_COUNT_PER_LEASE,
+    );
+    const { update, isThrottled } = await attemptDelivery(context, renderers, delivery);
+    if (isThrottled) throttle.recordThrottling();
+    if (update.status === 'sent') throttle.recordAcceptance();
+    await storeUpdate(delivery, update);
+    clearInterval(renewalTimer);
+    taskByDelivery.delete(delivery);
+    requestClaim();
+  }
 
-  function requestBatch(): void {
-    isBatchRequested = true;
-    if (!canStartBatch() || runningBatches.size >= maxBatchCount) return;
-    isBatchRequested = false;
-    const batch = runBatch(false).then(() => {
-      runningBatches.delete(batch);
-      if (isBatchRequested) requestBatch();
-    });
-    runningBatches.add(batch);
+  async function claimNextDelivery(): Promise<EmailDeliveryRow | undefined> {
+    if (isStopped || taskByDelivery.size >= throttle.getConcurrencyLimit()) return undefined;
+    const urgentCount = [...taskByDelivery.keys()].filter(isUrgentDelivery).length;
+    const isUrgentOnly = taskByDelivery.size - urgentCount >= maxNonUrgentCount;
+    if (isUrgentOnly && !isUrgentClaimDue) return undefined;
+    // During a database outage no process could renew its leases, so each gets the time to do so.
+    const skipsExpiredLeases = clock.getTimeMs() - lastDatabaseErrorMs < leaseDurationMs;
+    const options = { leaseDurationMs, isUrgentOnly, skipsExpiredLeases };
+    const delivery = await claimDelivery(context, options);
+    if (isUrgentOnly && !delivery) isUrgentClaimDue = false;
+    return delivery;
+  }
+
+  async function runClaimLoop(): Promise<void> {
+    for (;;) {
+      isClaimRequested = false;
+      const delivery = await claimNextDelivery();
+      if (!delivery) return;
+      taskByDelivery.set(delivery, processDelivery(delivery));
+    }
+  }
+
+  function requestClaim(): void {
+    isClaimRequested = true;
+    claimLoop ??= runClaimLoop()
+      .catch(handleDatabaseError)
+      .then(() => {
+        claimLoop = undefined;
+        if (isClaimRequested) requestClaim();
+      });
   }
 
   const pollTimer = setInterval(() => {
-    if (pausedPollCount > 0) pausedPollCount--;
-    requestBatch();
-    if (!isBatchRequested || !canStartBatch()) return;
-    urgentBatch ??= runBatch(true).then(() => {
-      urgentBatch = undefined;
-    });
-  }, POLL_INTERVAL_MS);
-  db.commitEvents.on('emailQueued', requestBatch);
-  requestBatch();
+    isUrgentClaimDue = true;
+    requestClaim();
+  }, pollIntervalMs);
+  db.commitEvents.on('emailQueued', requestClaim);
+  requestClaim();
 
   return {
     async stop() {
       isStopped = true;
       clearInterval(pollTimer);
-      db.commitEvents.off('emailQueued', requestBatch);
-      await Promise.all(runningBatches);
-      await urgentBatch;
+      db.commitEvents.off('emailQueued', requestClaim);
+      await claimLoop;
+      await Promise.all(taskByDelivery.values());
     },
   };
 }

@@ -3,8 +3,8 @@ import {
   emailDeliverySchema,
   emailLogQuerySchema,
   emailLogReplySchema,
-  emailRetryReplySchema,
   idParamsSchema,
+  queuedEmailsReplySchema,
 } from '@tallywalk/core';
 import type { App, AppContext } from '../../context';
 import { getDelivery, listDeliveries, retryFailedDeliveries } from './emailLog';
@@ -37,7 +37,7 @@ export function registerEmailRoutes(app: App, context: AppContext): void {
       schema: {
         tags,
         summary: 'Send every failed e-mail again',
-        response: { 200: emailRetryReplySchema },
+        response: { 200: queuedEmailsReplySchema },
       },
     },
     async ({ user }) => ({ queuedCount: await retryFailedDeliveries(context, user.orgId) }),
@@ -50,9 +50,9 @@ export function registerEmailRoutes(app: App, context: AppContext): void {
       schema: {
         tags,
         summary: 'Send one failed e-mail again',
-        description: '`queuedCount` is 0 when the delivery is pending or sent.',
+        description: '`queuedCount` is 0 when nothing is left to send.',
         params: idParamsSchema,
-        response: { 200: emailRetryReplySchema },
+        response: { 200: queuedEmailsReplySchema },
       },
     },
     async ({ user, params }) => {

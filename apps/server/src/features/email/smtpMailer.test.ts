@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { startSmtpListener } from '../../../../../test/support/smtpListener';
+import { SENDER_SETTINGS, startSmtpListener } from '../../../../../test/support/smtpListener';
 import { createSmtpMailer, isTlsRequired } from './smtpMailer';
 
 it.each([
@@ -18,8 +18,8 @@ async function startListener(options = {}) {
   return listener;
 }
 
-function sendMessage(smtpUrl) {
-  const mailer = createSmtpMailer({ smtpUrl, mailFrom: 'a@example.org' });
+function sendMessage(smtpUrl, settings = {}) {
+  const mailer = createSmtpMailer({ smtpUrl, ...SENDER_SETTINGS, ...settings });
   const message = { to: 'b@example.org', subject: 'A', text: 'A', html: 'A', messageId: '<a@b>' };
   return mailer.sendMessage(message).finally(mailer.close);
 }
@@ -47,4 +47,28 @@ it('authenticates after STARTTLS, with the percent-decoded credentials', async (
   await sendMessage(`${url.replace('//', `//${userInfo}@`)}?tls.rejectUnauthorized=false`);
   expect(onAuth.mock.calls[0][0]).toMatchObject(credentials);
   expect(messages).toHaveLength(1);
+});
+
+it.each([
+  ['https://tallywalk.example.org:8443', '', 'tallywalk.example.org'],
+  ['https://tallywalk.example.org', '?name=out.example.org', 'out.example.org'],
+  ['http://192.0.2.7:3000', '', '[192.0.2.7]'],
+  ['http://[2001:db8::7]', '', '[ipv6:2001:db8::7]'],
+])(
+  'greets for the public URL %s and the query "%s" with %s',
+  async (publicUrl, query, expectedName) => {
+    const onMailFrom = vi.fn((_address, _session, callback) => callback());
+    const { url } = await startListener({ onMailFrom });
+    await sendMessage(url + query, { publicUrl });
+    expect(onMailFrom.mock.calls[0][1].hostNameAppearsAs).toBe(expectedName);
+  },
+);
+
+it('suppresses automatic replies, also those of Exchange', async () => {
+  const { url, messages } = await startListener();
+  await sendMessage(url);
+  expect(Object.fromEntries(messages[0].parsed.headers)).toMatchObject({
+    'auto-submitted': 'auto-generated',
+    'x-auto-response-suppress': 'OOF, AutoReply',
+  });
 });

@@ -17,10 +17,6 @@ interface InsertOutcome {
   recipientEmails: string[];
 }
 
-/** 244 bits from PostgreSQL's cryptographic generator, as base64url. */
-const NEW_LINK_TOKEN = sql`translate(
-  encode(uuid_send(gen_random_uuid()) || uuid_send(gen_random_uuid()), 'base64'), '+/=', '-_')`;
-
 /**
  * Writes an inspection with its outbox rows, photo attachments and change. It gives no row, and
  * writes nothing, unless the area is in the site. Being one statement makes it atomic, and keeps
@@ -57,8 +53,8 @@ export function prepareInsertStatement(db: Database) {
     ),
     queued as (
       insert into email_deliveries
-        (org_id, kind, recipient_email, inspection_id, link_token, created_at, next_attempt_at)
-      select inserted.org_id, 'score', email, id, ${NEW_LINK_TOKEN}, received_at, received_at
+        (org_id, kind, recipient_email, inspection_id, created_at, next_attempt_at)
+      select inserted.org_id, 'score', email, id, received_at, received_at
       from inserted, location, unnest(recipient_emails) as email
       where not is_score_withheld
       returning id

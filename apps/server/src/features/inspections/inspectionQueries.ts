@@ -32,15 +32,19 @@ export const summaryColumns = {
   passed: inspections.passed,
   isScoreWithheld: inspections.isScoreWithheld,
   // Drizzle omits table names in a single-table select, so the subquery spells them out.
+  // An address has at most one pending or failed delivery of a score, and that is its latest.
   recipients: sql<Recipients>`(
-    select coalesce(json_agg(
-      json_build_object('email', recipient_email, 'status', delivery.status)
-      order by recipient_email collate "C"
-    ), '[]')
-    from email_deliveries delivery
-    where delivery.org_id = inspections.org_id
-      and delivery.inspection_id = inspections.id
-      and delivery.kind = 'score'
+    select coalesce(json_strip_nulls(json_agg(recipient order by email collate "C")), '[]')
+    from (
+      select distinct on (recipient_email) recipient_email as email, delivery.status,
+        nullif(delivery.status = 'pending' and error_code is not null, false) as "willRetry"
+      from email_deliveries delivery
+      where delivery.org_id = inspections.org_id
+        and delivery.inspection_id = inspections.id
+        and delivery.kind = 'score'
+        and delivery.status <> 'skipped'
+      order by recipient_email, delivery.status = 'sent'
+    ) recipient
   )`,
 };
 

@@ -3,11 +3,13 @@ import {
   idParamsSchema,
   inspectionBodySchema,
   inspectionSchema,
+  queuedEmailsReplySchema,
 } from '@tallywalk/core';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { getInspection } from './inspectionQueries';
 import { createInspectionWriter } from './inspectionWriter';
+import { sendScore } from './sendScore';
 
 const tags = ['Inspections'];
 
@@ -44,5 +46,20 @@ export function registerInspectionRoutes(app: App, context: AppContext): void {
       },
     },
     ({ user, params }) => getInspection(context.db, user.orgId, params.id),
+  );
+
+  app.post(
+    '/inspections/:id/send-score',
+    {
+      config: { access: 'sendScores' },
+      schema: {
+        tags,
+        summary: "E-mail an inspection's score to its site's current recipients",
+        description: '`queuedCount` leaves out the recipients whose e-mail is already pending.',
+        params: idParamsSchema,
+        response: { 200: queuedEmailsReplySchema },
+      },
+    },
+    async ({ user, params }) => ({ queuedCount: await sendScore(context, user.orgId, params.id) }),
   );
 }

@@ -9,9 +9,14 @@ import {
   type ItemOutcome,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
-import { loadInspectionView } from './inspectionView';
+import { getTimestamp } from '../../clock';
+import type { AppContext } from '../../context';
+import { emailLinkTokens, type EmailDeliveryRow } from '../../db/schema';
+import { createToken, hashToken } from '../auth/tokens';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
+import { isRecipientRemoved } from '../email/scoreDeliveries';
+import { loadInspectionView } from './inspectionView';
 
 function buildFailingItemsBlock(outcomes: readonly ItemOutcome[]): EmailBlock {
   const items = outcomes
@@ -27,8 +32,22 @@ function buildFailingItemsBlock(outcomes: readonly ItemOutcome[]): EmailBlock {
     : { type: 'paragraph', text: 'No rated item needs attention.' };
 }
 
-export const renderScoreEmail: EmailRenderer = async ({ db, settings }, delivery) => {
-  const { orgId, inspectionId, linkToken } = delivery;
+/** Only the token's hash is stored, so that a database dump holds no working link. */
+async function createRecipientLink(
+  { db, clock, settings }: AppContext,
+  { orgId, id: deliveryId }: EmailDeliveryRow,
+): Promise<string> {
+  const token = createToken();
+  await db
+    .insert(emailLinkTokens)
+    .values({ tokenHash: hashToken(token), orgId, deliveryId, createdAt: getTimestamp(clock) });
+  return `${settings.publicUrl}/r/${token}`;
+}
+
+export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
+  const { db } = context;
+  const { orgId, inspectionId } = delivery;
+  if (await isRecipientRemoved(db, delivery.id)) return 'recipient_removed';
   const view = inspectionId && (await loadInspectionView(db, orgId, inspectionId));
   if (!view) return 'obsolete';
 
@@ -53,7 +72,7 @@ export const renderScoreEmail: EmailRenderer = async ({ db, settings }, delivery
       {
         type: 'button',
         label: 'Open the full report',
-        url: `${settings.publicUrl}/r/${linkToken}`,
+        url: await createRecipientLink(context, delivery),
       },
       buildFailingItemsBlock(outcomes),
       {

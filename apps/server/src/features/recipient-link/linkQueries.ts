@@ -3,7 +3,14 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
-import { emailDeliveries, inspections, photoAttachments, sites } from '../../db/schema';
+import {
+  emailDeliveries,
+  emailLinkTokens,
+  inspections,
+  photoAttachments,
+  sites,
+} from '../../db/schema';
+import { hashToken } from '../auth/tokens';
 
 interface LinkTarget {
   orgId: string;
@@ -17,7 +24,8 @@ export async function findLinkTarget(
 ): Promise<LinkTarget | undefined> {
   const [target] = await db
     .select({ orgId: inspections.orgId, inspectionId: inspections.id })
-    .from(emailDeliveries)
+    .from(emailLinkTokens)
+    .innerJoin(emailDeliveries, eq(emailDeliveries.id, emailLinkTokens.deliveryId))
     .innerJoin(
       inspections,
       and(
@@ -28,9 +36,9 @@ export async function findLinkTarget(
     .innerJoin(sites, and(eq(sites.orgId, inspections.orgId), eq(sites.id, inspections.siteId)))
     .where(
       and(
-        eq(emailDeliveries.linkToken, token),
+        eq(emailLinkTokens.tokenHash, hashToken(token)),
         eq(emailDeliveries.kind, 'score'),
-        gt(emailDeliveries.createdAt, getTimestamp(clock, -RECIPIENT_LINK_DAY_COUNT * DAY_MS)),
+        gt(emailLinkTokens.createdAt, getTimestamp(clock, -RECIPIENT_LINK_DAY_COUNT * DAY_MS)),
         sql`${emailDeliveries.recipientEmail} = any(${sites.recipientEmails})`,
       ),
     );

@@ -38,7 +38,9 @@ function createPutOptions<Shape extends z.ZodRawShape, Reply extends z.ZodObject
   return { config, schema };
 }
 
-export function registerSetupRoutes(app: App, { db }: AppContext): void {
+export function registerSetupRoutes(app: App, context: AppContext): void {
+  const { db } = context;
+
   app.put(
     '/admin/organisation',
     {
@@ -56,7 +58,7 @@ export function registerSetupRoutes(app: App, { db }: AppContext): void {
   app.put(
     '/admin/sites/:id',
     createPutOptions('Create or replace a site', siteBodySchema, siteSchema),
-    ({ user, params, body }) => saveSite(db, { ...body, ...params, orgId: user.orgId }),
+    ({ user, params, body }) => saveSite(context, { ...body, ...params, orgId: user.orgId }),
   );
 
   app.put(

@@ -10,6 +10,7 @@ import {
 } from '@tallywalk/core';
 import { eq } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
+import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { matchRecords } from '../../db/conditions';
 import type { Database, Transaction } from '../../db/database';
@@ -22,6 +23,7 @@ import {
   templateVersions,
   users,
 } from '../../db/schema';
+import { applyRecipientChange } from '../email/scoreDeliveries';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
 import {
   getOrganisation,
@@ -59,7 +61,10 @@ export function saveOrganisation(
   });
 }
 
-export function saveSite(db: Database, { expected, ...site }: Site & Precondition): Promise<Site> {
+export function saveSite(
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { expected, ...site }: Site & Precondition,
+): Promise<Site> {
   const { orgId, id, escalationRuleId } = site;
   return runSetupTransaction(db, orgId, async (transaction) => {
     const [stored] = await listSites(transaction, orgId, [id]);
@@ -72,7 +77,9 @@ export function saveSite(db: Database, { expected, ...site }: Site & Preconditio
       .insert(sites)
       .values(site)
       .onConflictDoUpdate({ target: [sites.orgId, sites.id], set: site });
-    await recordChanges(transaction, orgId, [{ entity: 'site', entityId: id }]);
+    const previousEmails = stored?.recipientEmails ?? [];
+    const emailChanges = await applyRecipientChange(transaction, clock, site, previousEmails);
+    await recordChanges(transaction, orgId, [{ entity: 'site', entityId: id }, ...emailChanges]);
     return site;
   });
 }

@@ -15,9 +15,10 @@ import {
 import omitBy from 'lodash/omitBy.js';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
+import { addDeliveryStatuses } from './deliveryStatuses';
 import { saveWorkOrder } from './saveWorkOrder';
 import { countWorkOrders, listWorkOrders } from './workOrderList';
-import { addDeliveryStatuses, loadWorkOrders } from './workOrderQueries';
+import { loadWorkOrders } from './workOrderQueries';
 
 const tags = ['Work orders'];
 

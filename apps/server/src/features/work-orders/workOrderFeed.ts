@@ -12,7 +12,8 @@ import partition from 'lodash/partition.js';
 import { getTimestamp, type Clock } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { workOrders } from '../../db/schema';
-import { addDeliveryStatuses, loadWorkOrders } from './workOrderQueries';
+import { addDeliveryStatuses } from './deliveryStatuses';
+import { loadWorkOrders } from './workOrderQueries';
 
 type FeedUser = WorkOrderWrite['sender'];
 

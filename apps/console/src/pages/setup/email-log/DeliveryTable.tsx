@@ -1,7 +1,10 @@
 import { Button, Group, Text } from '@mantine/core';
 import {
+  type DeliveryStatus,
   EMAIL_KIND_LABELS,
+  EMAIL_SKIP_REASON_LABELS,
   type EmailDelivery,
+  type EmailErrorCode,
   formatClockTime,
   formatCount,
   formatDateTime,
@@ -9,17 +12,37 @@ import {
 import { useSetupData } from '../../../api/bootstrap';
 import { type Column, DataTable } from '../../../components/DataTable';
 import { EmailStatusChip } from '../../../components/EmailStatusChip';
-import { StatusChip } from '../../../components/StatusChip';
 import { TextLink } from '../../../components/TextLink';
 
-function DeliveryStatus({ status, lastError }: EmailDelivery) {
-  if (status === 'pending' && lastError) return <StatusChip tone="warning">Will retry</StatusChip>;
-  return <EmailStatusChip status={status} />;
+const ERROR_EXPLANATIONS: Record<EmailErrorCode, string | null> = {
+  send_failed: null,
+  throttled: 'The mail server is limiting how fast e-mails go out.',
+  render_failed: 'The message could not be prepared. The server log has the cause.',
+};
+
+const ERROR_COLOURS: Partial<Record<DeliveryStatus, string>> = { pending: 'orange', failed: 'red' };
+
+function DeliveryError({
+  status,
+  errorCode,
+  lastError,
+  attemptCount,
+  nextAttemptAt,
+}: EmailDelivery) {
+  const { timeZone } = useSetupData().organisation;
+  if (!errorCode) return null;
+  const nextText = nextAttemptAt ? `, next at ${formatClockTime(nextAttemptAt, timeZone)}` : '';
+  return (
+    <Text size="sm" c={ERROR_COLOURS[status] ?? 'dimmed'}>
+      {ERROR_EXPLANATIONS[errorCode]} {lastError}
+      {attemptCount > 0 && ` (${formatCount(attemptCount, 'attempt')}${nextText})`}
+    </Text>
+  );
 }
 
 function DeliverySummary(delivery: EmailDelivery) {
   const { timeZone } = useSetupData().organisation;
-  const { workOrderId, inspectionId, lastError, nextAttemptAt } = delivery;
+  const { workOrderId, inspectionId, skipReason } = delivery;
   const subject = delivery.subject ?? EMAIL_KIND_LABELS[delivery.kind];
   const recordPath = workOrderId
     ? `/work-orders/${workOrderId}`
@@ -30,12 +53,8 @@ function DeliverySummary(delivery: EmailDelivery) {
       <Text size="sm" c="dimmed">
         To {delivery.recipientEmail} · {formatDateTime(delivery.createdAt, timeZone)}
       </Text>
-      {lastError && delivery.status !== 'sent' && (
-        <Text size="sm" c={nextAttemptAt ? 'orange' : 'red'}>
-          {lastError} ({formatCount(delivery.attemptCount, 'attempt')}
-          {nextAttemptAt && `, next at ${formatClockTime(nextAttemptAt, timeZone)}`})
-        </Text>
-      )}
+      {skipReason && <Text size="sm">{EMAIL_SKIP_REASON_LABELS[skipReason]}</Text>}
+      <DeliveryError {...delivery} />
     </>
   );
 }
@@ -54,7 +73,10 @@ export function DeliveryTable({ deliveries, isRetrying, onRetry }: DeliveryTable
       width: '22%',
       renderCell: (delivery) => (
         <Group gap={4} justify="space-between">
-          <DeliveryStatus {...delivery} />
+          <EmailStatusChip
+            status={delivery.status}
+            willRetry={delivery.status === 'pending' && delivery.errorCode !== null}
+          />
           {delivery.status === 'failed' && (
             <Button
               variant="light"

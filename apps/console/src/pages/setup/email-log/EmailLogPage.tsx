@@ -1,6 +1,11 @@
 import { Box, Button, Group, Stack } from '@mantine/core';
 import { mdiEmailCheckOutline, mdiEmailOutline } from '@mdi/js';
-import { type EmailDelivery, formatCount, formatTimeZone } from '@tallywalk/core';
+import {
+  type EmailDelivery,
+  formatCount,
+  formatTimeZone,
+  type QueuedEmailsReply,
+} from '@tallywalk/core';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSearchParams } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
@@ -52,9 +57,13 @@ export function EmailLogPage() {
   });
   const retry = useMutation({
     ...mutationCallbacks,
-    mutationFn: (path: string) => requestJson<{ queuedCount: number }>(path, { method: 'POST' }),
+    mutationFn: (path: string) => requestJson<QueuedEmailsReply>(path, { method: 'POST' }),
     onSuccess: ({ queuedCount }) =>
-      showSuccess(`Sending ${formatCount(queuedCount, 'e-mail')} again`),
+      showSuccess(
+        queuedCount > 0
+          ? `Sending ${formatCount(queuedCount, 'e-mail')} again`
+          : 'Nothing is left to send to the current recipients',
+      ),
   });
   const showAll = () => setSearchParams({});
 

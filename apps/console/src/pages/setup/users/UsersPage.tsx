@@ -41,12 +41,10 @@ export function UsersPage() {
 
   function renderStatus(user: User) {
     if (!user.active) return <StatusChip>{user.orgId ? 'Deactivated' : 'Removed'}</StatusChip>;
-    const status = invitations.data?.get(user.id);
-    return status ? (
-      CHIP_BY_INVITATION_STATUS[status]
-    ) : (
-      <StatusChip tone="success">Active</StatusChip>
-    );
+    const invitation = invitations.data?.get(user.id);
+    if (!invitation) return <StatusChip tone="success">Active</StatusChip>;
+    if (invitation.willRetry) return <StatusChip tone="warning">Will retry invite</StatusChip>;
+    return CHIP_BY_INVITATION_STATUS[invitation.status];
   }
 
   const columns: Column<User>[] = [

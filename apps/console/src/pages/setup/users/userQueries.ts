@@ -10,10 +10,11 @@ export const invitationsQuery = queryOptions({
   queryKey: ['invitations'],
   queryFn: ({ signal }) =>
     requestJson<{ invitations: Invitation[] }>('/admin/invitations', { signal }),
-  select: ({ invitations }) => new Map(invitations.map(({ userId, status }) => [userId, status])),
+  select: ({ invitations }) => new Map(invitations.map((entry) => [entry.userId, entry])),
   staleTime: 0,
   refetchInterval: ({ state }) =>
-    state.data?.invitations.some(({ status }) => status === 'pending') && PENDING_POLL_INTERVAL_MS,
+    state.data?.invitations.some(({ status, willRetry }) => status === 'pending' || willRetry) &&
+    PENDING_POLL_INTERVAL_MS,
 });
 
 /** Also refreshes what a change to a user can affect: invitations, or the admin's own session. */

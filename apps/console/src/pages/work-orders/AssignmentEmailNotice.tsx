@@ -1,0 +1,28 @@
+import { Alert } from '@mantine/core';
+import { mdiEmailAlertOutline } from '@mdi/js';
+import { describeAssignmentEmailFailure, hasPermission, type WorkOrder } from '@tallywalk/core';
+import { useCurrentUser } from '../../api/session';
+import { Icon } from '../../components/Icon';
+import { TextLink } from '../../components/TextLink';
+import { useNames } from '../../hooks/useNames';
+
+export function AssignmentEmailNotice({ order }: { order: WorkOrder }) {
+  const isAdmin = hasPermission(useCurrentUser().role, 'manageSetup');
+  const failure = describeAssignmentEmailFailure(order, useNames().getUserName);
+  if (!failure) return null;
+  const colour = failure.willRetry ? 'orange' : 'red';
+  return (
+    <Alert color={colour} icon={<Icon path={mdiEmailAlertOutline} />} title={failure.title}>
+      {failure.message}{' '}
+      {isAdmin && (
+        <TextLink
+          to={failure.willRetry ? '/emails' : '/emails?status=failed'}
+          c={colour}
+          underline="always"
+        >
+          Open the e-mail log
+        </TextLink>
+      )}
+    </Alert>
+  );
+}
