@@ -61,12 +61,12 @@ it('gives the score, the failing items with their notes, and the recipient link 
     'Sink',
     '1 / 5',
     note,
-    '2 of 3 rated',
+    '2 of 3 answered',
     'Ines',
     '1 March 2027, 09:30 (Toronto time)',
   ]);
   expect(message.text).not.toContain('Floor');
-  expect(message.text).toContain('The pass mark is 80.\n2 of 3 rated');
+  expect(message.text).toContain('The pass mark is 80.\n2 of 3 answered');
 
   const [firstLink] = /https?:[^\s"]+/.exec(message.text);
   expect(firstLink).toContain(`${server.url}/r/`);

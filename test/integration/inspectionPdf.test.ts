@@ -54,7 +54,7 @@ describe('GET /inspections/:id/pdf', () => {
       'attachment; filename="Inspection Test site Test area 2027-01-08.pdf"',
     );
     expect(pdf.text).toContain('8 January 2027, 05:00 (Tokyo time)');
-    expect(pdf.text).toContain('3 of 4 rated, 1 failing 60.0 Fail');
+    expect(pdf.text).toContain('3 of 4 answered, 1 failing 60.0 Fail');
     expect(pdf.text).toContain(
       'Needs attention Item 2 Left tap drips 1 / 5 Other items Item 1 5 / 5 Item 3 N/A Item 4 Not rated',
     );
@@ -127,11 +127,11 @@ describe('GET /inspections/:id/pdf', () => {
       const pendingPdf = downloadPdf({ organisation, inspection: largeInspection });
       await waitForBlockedQueries(db, 1);
       const { text } = await downloadPdf({ organisation, inspection: smallInspection });
-      expect(text).toContain('2 of 2 rated');
+      expect(text).toContain('2 of 2 answered');
       return { pendingPdf };
     });
 
-    expect((await pendingPdf).text).toContain('61 of 61 rated');
+    expect((await pendingPdf).text).toContain('61 of 61 answered');
   });
 
   it('returns 403 to an inspector, and 404 for an unknown id or another organisation', async () => {

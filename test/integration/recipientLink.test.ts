@@ -65,7 +65,7 @@ describe('the recipient link', () => {
       'Test area',
       '20.0',
       'Fail',
-      '1 of 2 rated',
+      '1 of 2 answered',
       'Left tap drips',
       'Not rated',
     ]) {

@@ -23,6 +23,7 @@ export function createFakeCamera(disk: MemoryDisk) {
 
     requestPermission: async () => camera.isPermissionGranted,
     openSettings: async () => {},
+    resetLauncher: async () => {},
     resizeImage: async (image) => image.uri,
 
     async captureImage() {

@@ -91,6 +91,7 @@ export function createTestPhone({
     getSession: () => runtime.sessionStore.getState(),
     getSetup: () => getStores().setup.getState(),
     getDrafts: () => getStores().drafts.getState(),
+    getFormDrafts: () => getStores().formDrafts.getState(),
     getInspections: () => getStores().inspections.getState(),
     getWorkOrders: () => getStores().workOrders.getState(),
     getPhotos: () => getStores().photos.getState(),

@@ -76,12 +76,16 @@ test('a rating on 500 items renders one card and writes one storage key', async 
     expect(haptics.playSelection).toHaveBeenCalledTimes(1);
   }
   expect(screen.getByText('80.0')).toBeOnTheScreen();
-  expect(screen.getByText('2 of 500 rated')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 500 answered')).toBeOnTheScreen();
 
   Touchable.mockClear();
   fireEvent.press(screen.getByLabelText('Item 3, 5 of 5'));
   const renderedLabels = Touchable.mock.calls.map(([props]) => props['aria-label']);
-  expect(renderedLabels).toEqual(['Item 3, 5 of 5', 'Full marks for 497 left']);
+  expect(renderedLabels).toEqual([
+    'Item 3, 5 of 5',
+    'Clear the answer for Item 3',
+    'Full marks for 497 left',
+  ]);
 });
 
 test('shows a failed write as "Not saved" until a retry succeeds', async () => {
@@ -112,6 +116,23 @@ test('blocks Submit and Back until a capture has ended', async () => {
 
   await act(async () => endCapture(null));
   expect(screen.queryAllByLabelText(/^(Submit|Back)$/)).toHaveLength(2);
+});
+
+test('returns to the item after a restart behind the camera, and says that it has no photo', async () => {
+  const camera = {
+    requestPermission: async () => true,
+    captureImage: () => new Promise(() => {}),
+    getPendingImage: async () => null,
+    resetLauncher: async () => {},
+  };
+  const { launchApp } = await openRunScreen({ itemCount: 1, adapterOverrides: { camera } });
+  fireEvent.press(screen.getByLabelText('Take a photo of Item 1'));
+  await screen.findByText('Adding your photo');
+
+  screen.unmount();
+  launchApp();
+  expect(await screen.findByText('1. Item 1')).toBeOnTheScreen();
+  expect(screen.getByText(/^The camera was interrupted/)).toBeOnTheScreen();
 });
 
 test('shows a long area name in full after a tap on the header', async () => {
@@ -155,7 +176,7 @@ test('keeps a draft through a render error and a locked keychain', async () => {
   );
   consoleError.mockRestore();
   await pressText('Restart');
-  expect(await screen.findByText(/1 of 2 rated/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 of 2 answered/)).toBeOnTheScreen();
 
   screen.unmount();
   disk.isKeychainLocked = true;
@@ -163,5 +184,5 @@ test('keeps a draft through a render error and a locked keychain', async () => {
   await screen.findByText("Your saved work can't be opened");
   disk.isKeychainLocked = false;
   await pressText('Try again');
-  expect(await screen.findByText(/1 of 2 rated/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 of 2 answered/)).toBeOnTheScreen();
 });

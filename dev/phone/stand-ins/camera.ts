@@ -27,6 +27,7 @@ export function createCamera(switchStore: SwitchStore): Camera {
       return { uri: URL.createObjectURL(file), width, height };
     },
     getPendingImage: async () => null,
+    resetLauncher: async () => {},
     async resizeImage({ uri, width, height }, maxSidePx) {
       const scale = Math.min(1, maxSidePx / Math.max(width, height));
       const canvas = new OffscreenCanvas(Math.round(width * scale), Math.round(height * scale));

@@ -15,7 +15,7 @@ test('pages and filters inspections, and returns to the same page', async ({
 
   await expect(rows).toHaveCount(50);
   await page.getByRole('button', { name: 'Next page' }).click();
-  await expect(rows).toHaveText([/Kitchen.*20\.0Fail1 of 2 rated/]);
+  await expect(rows).toHaveText([/Kitchen.*20\.0Fail1 of 2 answered/]);
   await expectAccessible(page);
 
   await rows.click();
@@ -53,7 +53,7 @@ test('shows an inspection with its photos, work orders, recipients and PDF', asy
 
   const page = await openConsole(organisation.supervisor, `/inspections/${inspection.id}`);
   const getEntries = (name) => page.getByRole('region', { name }).getByRole('listitem');
-  await expect(page.getByRole('main')).toContainText('60.0FailPass mark 80 · 3 of 4 rated');
+  await expect(page.getByRole('main')).toContainText('60.0FailPass mark 80 · 3 of 4 answered');
   await expect(getEntries('Items')).toHaveText([
     /5 \/ 5/,
     /Failing1 \/ 5Tap drips/,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@tallywalk/core';
 import { createTestOrganisation } from '../../support/factories';
-import { expect, expectAccessible, restartPhone, setSwitches, test } from '../support';
+import { expect, expectAccessible, restartPhone, setSwitches, takePhoto, test } from '../support';
 import {
   getButton,
   getDialogButton,
@@ -52,7 +52,7 @@ test('reopens a draft at its first unrated item after a restart', async ({ openP
   await getNote(phone, 9).fill('Check with the caretaker');
 
   await restartPhone(phone);
-  await expect(getButton(phone, /^Continue/)).toContainText('8 of 30 rated');
+  await expect(getButton(phone, /^Continue/)).toContainText('8 of 30 answered');
   await getButton(phone, /^Continue/).tap();
   await expect(getVisibleText(phone, '9. Item 9')).toBeInViewport({ ratio: 1 });
   await expect(getRating(phone, 8, 5)).not.toBeInViewport();
@@ -75,7 +75,7 @@ test('applies and undoes full marks, filters items and jumps to the first unrate
   await getButton(phone, 'Full marks for 18 left').tap();
   await expect(getRating(phone, 3, 5)).toBeChecked();
   await getButton(phone, 'Undo full marks').tap();
-  await expect(getVisibleText(phone, '1 of 20 rated')).toBeVisible();
+  await expect(getVisibleText(phone, '1 of 20 answered')).toBeVisible();
   await expect(getRating(phone, 1, 1)).toBeChecked();
   await getButton(phone, 'Full marks for 18 left').tap();
 
@@ -88,7 +88,13 @@ test('applies and undoes full marks, filters items and jumps to the first unrate
   await expect(itemHeadings).toHaveText(['1. Item 1']);
 
   await getButton(phone, 'Submit').tap();
-  for (const text of ['98.9', '19 of 20 rated', '0 failing', '1 not rated', ...recipientEmails]) {
+  for (const text of [
+    '98.9',
+    '19 of 20 answered',
+    '0 failing',
+    '1 not rated',
+    ...recipientEmails,
+  ]) {
     await expect(phone.getByRole('dialog')).toContainText(text);
   }
   await getDialogButton(phone, 'Go to the first unrated item').tap();
@@ -107,7 +113,7 @@ test('changes the template until something is entered, then offers deletion', as
   await getRow(phone, 'Fire safety').waitFor();
   await expectAccessible(phone);
   await getRow(phone, 'Fire safety').tap();
-  await expect(getVisibleText(phone, '0 of 3 rated')).toBeVisible();
+  await expect(getVisibleText(phone, '0 of 3 answered')).toBeVisible();
 
   await rateItems(phone, [5]);
   await expect(getButton(phone, 'Change template')).toBeHidden();
@@ -126,15 +132,68 @@ test('asks before it continues a draft that is over 12 hours old', async ({
   const phone = await openPhone(organisation.inspector);
   await setSwitches(phone, { airplaneMode: true });
   await startInspection(phone, organisation);
-  await rateItems(phone, [4]);
+  await getNote(phone, 1).fill('Left tap drips');
+  await takePhoto(getButton(phone, 'Take a photo of Item 1'));
+  await getButton(phone, 'Photo 1 of 1').waitFor();
   await getButton(phone, 'Back').tap();
   await phone.clock.setSystemTime(Date.now() + 13 * HOUR_MS);
+  const expectedContents = '0 of 2 answered · 1 note · 1 photo';
 
   await startInspection(phone, organisation);
+  await expect(phone.getByRole('dialog')).toContainText(expectedContents);
+  await getDialogButton(phone, 'Start again').tap();
+  await getDialogButton(phone, 'Cancel').tap();
   await getDialogButton(phone, 'Continue').tap();
-  await expect(getRating(phone, 1, 4)).toBeChecked();
+  await expect(getNote(phone, 1)).toHaveValue('Left tap drips');
   await getButton(phone, 'Back').tap();
   await getButton(phone, /^Continue/).tap();
   await getDialogButton(phone, 'Start again').tap();
-  await expect(getVisibleText(phone, '0 of 2 rated')).toBeVisible();
+  await expect(phone.getByRole('dialog', { name: /^Delete this draft/ })).toContainText(
+    expectedContents,
+  );
+  await getDialogButton(phone, 'Delete draft').tap();
+  await expect(getNote(phone, 1)).toHaveValue('');
+});
+
+test('undoes full marks after a restart, and clears a rating without moving the list', async ({
+  openPhone,
+  organisation,
+}) => {
+  const phone = await openPhone(organisation.inspector);
+  await startInspection(phone, organisation);
+  await rateItems(phone, [1]);
+  await getButton(phone, 'Full marks for 1 left').tap();
+  await restartPhone(phone);
+  await getButton(phone, /^Continue/).tap();
+  await getButton(phone, 'Undo full marks').tap();
+  await expect(getVisibleText(phone, '1 of 2 answered')).toBeVisible();
+  await expectAccessible(phone);
+
+  const expectedBox = await getRating(phone, 2, 5).boundingBox();
+  await getButton(phone, 'Clear the answer for Item 1').tap();
+  await expect(getVisibleText(phone, '0 of 2 answered')).toBeVisible();
+  await expect(getButton(phone, /^Clear the answer/)).toHaveCount(0);
+  expect(await getRating(phone, 2, 5).boundingBox()).toEqual(expectedBox);
+});
+
+test('keeps a pasted note that is too long, and Submit goes to it', async ({
+  openPhone,
+  server,
+}) => {
+  const organisation = await createTestOrganisation(server, { itemCount: 30 });
+  const phone = await openPhone(organisation.inspector);
+  const longNote = 'Tap drips.'.repeat(203);
+  await startInspection(phone, organisation);
+  await rateItems(phone, [5, 5]);
+  await getNote(phone, 2).fill(longNote);
+  await scrollUntilVisible(phone, 30, 5000);
+
+  await getButton(phone, 'Submit').tap();
+  await expect(
+    getVisibleText(phone, '30 characters too long. The limit is 2000.'),
+  ).toBeInViewport();
+  await expect(getNote(phone, 2)).toHaveValue(longNote);
+  await getNote(phone, 2).fill(longNote.slice(30));
+  await getButton(phone, 'Submit').tap();
+  await expect(getDialogButton(phone, 'Submit')).toBeVisible();
 });

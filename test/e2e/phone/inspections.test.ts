@@ -73,7 +73,7 @@ test('acceptance check 4: All N/A', async ({ openPhone, organisation }) => {
 
   await expect(getVisibleText(phone, 'Rate at least one item')).toBeVisible();
   await expect(phone.getByRole('dialog')).toBeHidden();
-  await expect(getVisibleText(phone, '2 of 2 rated')).toBeVisible();
+  await expect(getVisibleText(phone, '2 of 2 marked N/A')).toBeVisible();
 });
 
 test('acceptance check 11: Fresh account', async ({ openPhone, server }) => {
@@ -102,7 +102,7 @@ test('lets an assignee read an inspection but not start one', async ({
   await expect(getButton(phone, 'New inspection')).toBeHidden();
 
   await getRow(phone, '80.0 Pass').tap();
-  await expect(getVisibleText(phone, /^1 of 2 rated/)).toBeVisible();
+  await expect(getVisibleText(phone, /^1 of 2 answered/)).toBeVisible();
   await expect(getVisibleText(phone, 'Not rated')).toBeVisible();
   await expect(getButton(phone, 'Next area here')).toBeHidden();
 });

@@ -61,7 +61,7 @@ test('the recovery screens are accessible, and keep a readable draft', async ({
   await getButton(phone, 'Reset the app').tap();
   await getDialogButton(phone, 'Delete and reset').tap();
   await signIn(phone, organisation.inspector);
-  await expect(getButton(phone, /^Continue/)).toContainText('1 of 2 rated');
+  await expect(getButton(phone, /^Continue/)).toContainText('1 of 2 answered');
 });
 
 test('asks for an update, and offers no reset, for work from a later release', async ({

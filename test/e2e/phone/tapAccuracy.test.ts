@@ -45,7 +45,7 @@ test('a double tap acts once, and no rating or banner moves the list', async ({
     await tapTwice(getRow(phone, name));
   }
   await tapTwice(getButton(phone, 'Full marks for 20 left'));
-  await expect(getVisibleText(phone, '20 of 20 rated')).toBeVisible();
+  await expect(getVisibleText(phone, '20 of 20 answered')).toBeVisible();
 
   const expectedBox = await firstCard.boundingBox();
   await getRating(phone, 1, 1).tap();
@@ -88,7 +88,7 @@ test('a tap shows its rating before the score, and a scroll rates nothing', asyn
     }),
   }));
   await getRating(phone, 1, 4).tap();
-  expect(await firstCommit.evaluate(({ text }) => text)).toContain('0 of 500 rated');
+  expect(await firstCommit.evaluate(({ text }) => text)).toContain('0 of 500 answered');
   await expect(getVisibleText(phone, '80.0')).toBeVisible();
 
   // The second press comes before any deferred render, so its handler must not be a stale one.
@@ -121,7 +121,7 @@ test('a tap shows its rating before the score, and a scroll rates nothing', asyn
   });
 
   await getButton(phone, 'Submit').tap();
-  await expect(phone.getByRole('dialog')).toContainText('1 of 500 rated');
+  await expect(phone.getByRole('dialog')).toContainText('1 of 500 answered');
 });
 
 test('a press opens the area that it began on, when the results change meanwhile', async ({

@@ -35,7 +35,7 @@ test('submits 20 items offline in 7 taps, then in 4, 6 and 5', async ({ openPhon
     await getButton(phone, `Full marks for ${remainingCount} left`).tap();
     await submitInspection(phone);
     await expect(getVisibleText(phone, expectedScore)).toBeVisible();
-    await expect(getVisibleText(phone, /^20 of 20 rated/)).toBeVisible();
+    await expect(getVisibleText(phone, /^20 of 20 answered/)).toBeVisible();
   }
 
   const firstVisit = await countTaps(async () => {

@@ -1,4 +1,5 @@
 import { createEmptyResult, type ItemResult, type Template } from '@tallywalk/core';
+import isEqual from 'lodash/isEqual.js';
 import type { RecordStore } from './recordStore';
 
 interface DraftHeader {
@@ -16,27 +17,46 @@ interface DraftEntries {
   updatedAt: string;
   /** In the order of the template's items. */
   results: StoredResult[];
+  /** Indexes into `results`. Absent in a draft that version 1.0.0 stored. */
+  fullMarksIndexes?: readonly number[];
 }
 
 export interface DraftRecord extends DraftHeader {
   updatedAt: string;
   /** One for each template item, in their order. */
   results: readonly ItemResult[];
+  /** The indexes of the results that "Full marks" set and the user has not changed since. */
+  fullMarksIndexes: readonly number[];
 }
 
 export function isEmptyResult(result: ItemResult): boolean {
   return !result.answered && result.note.trim() === '' && result.photoIds.length === 0;
 }
 
-function encodeResult({ rating, answered, note, photoIds }: ItemResult): StoredResult {
-  const isNotApplicable = answered && rating === null;
-  const isCompact = !isNotApplicable && note === '' && photoIds.length === 0;
-  return isCompact ? rating : { rating, answered, note, photoIds };
-}
-
 function decodeResult(itemId: string, stored: StoredResult | undefined): ItemResult {
   const fields = typeof stored === 'number' ? { rating: stored, answered: true } : stored;
   return { ...createEmptyResult(itemId), ...fields };
+}
+
+/** A change replaces one result object, so a tap encodes only that one. */
+const storedResults = new WeakMap<ItemResult, StoredResult>();
+
+/** Names no field, and uses the short form only where it decodes to an equal result. */
+function encodeResult(result: ItemResult): StoredResult {
+  let stored = storedResults.get(result);
+  if (stored === undefined) {
+    const { itemId, ...fields } = result;
+    stored = isEqual(decodeResult(itemId, result.rating), result) ? result.rating : fields;
+    storedResults.set(result, stored);
+  }
+  return stored;
+}
+
+function decodeDraft(header: DraftHeader, stored?: DraftEntries): DraftRecord {
+  const results = header.template.items.map((item, itemIndex) =>
+    decodeResult(item.id, stored?.results[itemIndex]),
+  );
+  return { ...header, updatedAt: header.startedAt, fullMarksIndexes: [], ...stored, results };
 }
 
 /** The header holds the template and is written once, so a tap writes only the entries. */
@@ -45,23 +65,16 @@ export function createDraftRepository(records: RecordStore) {
   const entries = records.openTable<DraftEntries>('draftEntries');
 
   function getDrafts(): DraftRecord[] {
-    return headers.getRecords().map((header) => {
-      const stored = entries.getRecord(header.id);
-      const results = header.template.items.map((item, itemIndex) =>
-        decodeResult(item.id, stored?.results[itemIndex]),
-      );
-      return { ...header, updatedAt: stored?.updatedAt ?? header.startedAt, results };
-    });
+    return headers.getRecords().map((header) => decodeDraft(header, entries.getRecord(header.id)));
   }
 
   function createDraft(header: DraftHeader): DraftRecord {
     headers.putRecord(header.id, header);
-    const results = header.template.items.map((item) => createEmptyResult(item.id));
-    return { ...header, updatedAt: header.startedAt, results };
+    return decodeDraft(header);
   }
 
-  function saveResults({ id, updatedAt, results }: DraftRecord): void {
-    entries.putRecord(id, { updatedAt, results: results.map(encodeResult) });
+  function saveResults({ id, updatedAt, results, fullMarksIndexes }: DraftRecord): void {
+    entries.putRecord(id, { updatedAt, results: results.map(encodeResult), fullMarksIndexes });
   }
 
   function redateDrafts(correctTime: (timestamp: string) => string): void {

@@ -1,6 +1,7 @@
 import { DAY_MS, type Organisation, type User } from '@tallywalk/core';
 import type { DocumentFiles, KeyValueStore } from '../platform/storage';
 import { createDraftRepository, isEmptyResult } from './draftRepository';
+import { type FormDraft, getFormDraftId } from './formDraft';
 import { migrateStore, WORK_MIGRATIONS } from './migrations';
 import { createPhotoRepository } from './photoRepository';
 import { createRecordStore } from './recordStore';
@@ -21,17 +22,11 @@ interface ClockCheck {
   timeMs: number;
 }
 
-/** The item that the open camera is taking a photo for. */
-export interface PendingCapture {
-  draftId: string;
-  itemId: string;
-}
+/** The inspection item or the form that a photo is taken for. */
+export type CaptureTarget = { draftId: string; itemId: string } | { formDraftId: string };
 
-/** An unsaved work order form or note, kept while its camera is open. */
-export interface PendingForm {
-  route: { name: string; params?: object };
-  input: { photoIds: readonly string[] };
-}
+/** Stored while the camera is open. `hasPhoto` is set once a recovery has attached the photo. */
+type PendingCapture = CaptureTarget & { hasPhoto?: boolean };
 
 export type WorkDatabase = ReturnType<typeof openWorkDatabase>;
 
@@ -42,18 +37,19 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     throw error;
   });
   const drafts = createDraftRepository(records);
+  const formDrafts = records.openTable<FormDraft>('formDraft');
   const queue = createSyncQueue(records);
   const photos = createPhotoRepository(records, files, directory);
   const account = records.openValue<Account | null>('account', null);
   const epoch = records.openValue<string | null>('epoch', null);
   const clockCheck = records.openValue<ClockCheck | null>('clockCheck', null);
   const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
-  const pendingForm = records.openValue<PendingForm | null>('pendingForm', null);
 
   function getReferencedPhotoIds(): Set<string> {
     const draftResults = drafts.getDrafts().flatMap((draft) => draft.results);
-    const owners = [...draftResults, ...queue.getAllItems(), pendingForm.getValue()?.input];
-    return new Set(owners.flatMap((owner) => owner?.photoIds ?? []));
+    const formValues = formDrafts.getRecords().map((draft) => draft.values);
+    const owners = [...draftResults, ...formValues, ...queue.getAllItems()];
+    return new Set(owners.flatMap((owner) => owner.photoIds ?? []));
   }
 
   /** Deletes each of `photoIds` that none of the user's own work refers to. */
@@ -67,9 +63,16 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
 
   /** Completes what a crash interrupted, and deletes expired sent items. For start-up only. */
   function deleteObsoleteRecords(nowMs: number): void {
+    const capture = pendingCapture.getValue();
+    const captureDraftId = capture && 'draftId' in capture ? capture.draftId : null;
     for (const { id, results } of drafts.getDrafts()) {
-      const isAbandoned = results.every(isEmptyResult) && id !== pendingCapture.getValue()?.draftId;
+      const isAbandoned = results.every(isEmptyResult) && id !== captureDraftId;
       if (isAbandoned || queue.getItem(id)) drafts.deleteDraft(id);
+    }
+    const queuedIds = new Set(queue.getAllItems().map((item) => item.entityId));
+    for (const draft of formDrafts.getRecords()) {
+      const isSaved = draft.kind === 'create' && queuedIds.has(draft.workOrderId);
+      if (isSaved) formDrafts.deleteRecord(getFormDraftId(draft));
     }
     for (const item of queue.getAllItems()) {
       const ageMs = item.sentAt === null ? 0 : nowMs - Date.parse(item.sentAt);
@@ -85,13 +88,13 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
 
   return {
     drafts,
+    formDrafts,
     queue,
     photos,
     account,
     epoch,
     clockCheck,
     pendingCapture,
-    pendingForm,
     releasePhotos,
     deleteObsoleteRecords,
     closeStore: records.closeStore,

@@ -7,6 +7,7 @@ export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useLocationNames } from './useLocationNames';
 export {
   useDrafts,
+  useFormDrafts,
   useInspections,
   usePhotos,
   useReports,

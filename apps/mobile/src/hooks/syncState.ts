@@ -1,6 +1,6 @@
 import type { RecordSyncState, UnsentWork } from '../store/state';
 import { getUnsentWork } from '../store/unsentWork';
-import { useDrafts, useSync, useUserStores } from './userStores';
+import { useDrafts, useFormDrafts, useSync, useUserStores } from './userStores';
 
 export function useRecordSyncState(recordId: string): RecordSyncState {
   return useSync((state) => state.getRecordState(recordId));
@@ -10,5 +10,6 @@ export function useUnsentWork(): UnsentWork {
   // Subscribes to the stores that `getUnsentWork` reads.
   useSync((state) => state.getPendingRecords);
   useDrafts((state) => state.resumableDraftIds);
+  useFormDrafts((state) => state.formDraftById);
   return getUnsentWork(useUserStores());
 }

@@ -19,6 +19,7 @@ function createStoreHook<State>(selectStore: (stores: UserStores) => StoreApi<St
 
 export const useSetup = createStoreHook((stores) => stores.setup);
 export const useDrafts = createStoreHook((stores) => stores.drafts);
+export const useFormDrafts = createStoreHook((stores) => stores.formDrafts);
 export const useInspections = createStoreHook((stores) => stores.inspections);
 export const useWorkOrders = createStoreHook((stores) => stores.workOrders);
 export const usePhotos = createStoreHook((stores) => stores.photos);

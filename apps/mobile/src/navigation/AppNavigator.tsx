@@ -1,12 +1,10 @@
-import {
-  CommonActions,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSnackbar } from '../components/common/SnackbarProvider';
 import { OverlayHost } from '../components/dialogs/Overlay';
+import { PHOTO_STRINGS } from '../constants/strings/photos';
 import { useSession } from '../hooks';
 import { UserStoresContext } from '../hooks/userStores';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
@@ -23,7 +21,7 @@ import { WorkOrderFormScreen } from '../screens/work-orders/WorkOrderFormScreen'
 import { WorkOrdersScreen } from '../screens/work-orders/WorkOrdersScreen';
 import { useTheme } from '../theme';
 import { createNavigationTheme } from '../theme/libraryThemes';
-import type { RouteParams } from './routes';
+import { createOpenDraftAction, type RouteParams } from './routes';
 
 // iOS ignores taps during a transition, and its default one lasts 500 ms.
 const TRANSITION_DURATION_MS = 180;
@@ -37,20 +35,23 @@ export function AppNavigator() {
   const userStores = useSession((state) => state.userStores);
   // The key gives each user a new stack, so no screen keeps another user's state.
   const userId = userStores?.setup.getState().currentUser.id;
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  const showSnackbar = useSnackbar();
 
-  async function reopenInterruptedForm() {
-    const form = await userStores?.photos.getState().recoverForm();
-    if (!form) return;
-    const params = { ...form.route.params, recoveredInput: form.input };
-    navigationRef.dispatch(CommonActions.navigate(form.route.name, params));
+  async function resumeInterruptedCapture() {
+    const capture = await userStores?.photos.getState().recoverCapture();
+    if (!capture) return;
+    const { location, hasPhoto } = capture;
+    if ('formDraft' in location) navigationRef.dispatch(createOpenDraftAction(location.formDraft));
+    else navigationRef.navigate('InspectionRun', location);
+    if (!hasPhoto) showSnackbar({ tone: 'error', message: PHOTO_STRINGS.captureInterrupted });
   }
 
   return (
     <UserStoresContext key={userId} value={userStores}>
       <NavigationContainer
         ref={navigationRef}
-        onReady={() => void reopenInterruptedForm()}
+        onReady={() => void resumeInterruptedCapture()}
         theme={navigationTheme}
         documentTitle={{ enabled: false }}
       >

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { InspectionItemReference } from '../store/state';
-
-/** Set when the system killed the app behind the camera: the `formInput` and the photos of its `PhotoStrip`. */
-type FormParams = { recoveredInput?: object };
+import type { ActionDraft, FormDraft, InspectionItemReference } from '../store/state';
 
 export type RouteParams = {
   SignIn: undefined;
@@ -16,12 +13,15 @@ export type RouteParams = {
   /** One route for each step. `previousTemplateId` ("Next area here") skips the template step. */
   NewInspection: { siteId: string; areaId?: string; previousTemplateId?: string } | undefined;
   ChangeTemplate: { draftId: string; areaId: string };
-  InspectionRun: { draftId: string };
+  /** Opens at `itemIndex`, by default that of the first unrated item. */
+  InspectionRun: { draftId: string; itemIndex?: number };
   InspectionDetail: { inspectionId: string };
   Reports: undefined;
   WorkOrders: undefined;
-  WorkOrderForm: FormParams & { workOrderId?: string; source?: InspectionItemReference };
-  WorkOrderDetail: FormParams & { workOrderId: string };
+  /** Edits `workOrderId`, continues the draft of the new order `draftOrderId`, or starts a new one. */
+  WorkOrderForm: { workOrderId?: string; draftOrderId?: string; source?: InspectionItemReference };
+  /** Also opens the dialog of `actionDraft`. */
+  WorkOrderDetail: { workOrderId: string; actionDraft?: ActionDraft };
   Sync: undefined;
 };
 
@@ -32,4 +32,16 @@ export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreen
 
 export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<RouteParams>>();
+}
+
+/** Returns the navigation action that opens the form or the dialog of `draft`. */
+export function createOpenDraftAction(draft: FormDraft) {
+  const { workOrderId } = draft;
+  if (draft.kind === 'action') {
+    const params: RouteParams['WorkOrderDetail'] = { workOrderId, actionDraft: draft };
+    return CommonActions.navigate('WorkOrderDetail', params);
+  }
+  const params: RouteParams['WorkOrderForm'] =
+    draft.kind === 'edit' ? { workOrderId } : { draftOrderId: workOrderId };
+  return CommonActions.navigate('WorkOrderForm', params);
 }

@@ -10,8 +10,10 @@ export interface Camera {
   requestPermission(): Promise<boolean>;
   /** Opens the full-screen camera. Resolves to `null` when the user cancels. */
   captureImage(): Promise<CapturedImage | null>;
-  /** Resolves to the image taken while Android had killed the app behind the camera. */
+  /** Resolves to the image taken while Android had killed the app or its activity behind the camera. */
   getPendingImage(): Promise<CapturedImage | null>;
+  /** Reloads the app if an interrupted capture has left the camera unable to open. Never rejects. */
+  resetLauncher(): Promise<void>;
   /**
    * Writes a temporary JPEG without EXIF whose longer side is at most `maxSidePx`, and resolves to
    * its URI.

@@ -1,10 +1,7 @@
-import uuidModule from 'react-native-uuid';
 import type { PlatformAdapters } from '../platform/adapters';
+import { uuid } from '../platform/uuid';
 
 const UUID_BYTE_COUNT = 16;
-
-// Metro unwraps the `exports.default` of this CommonJS package, and Node's ES module loader does not.
-const uuid = (uuidModule as { default?: typeof uuidModule }).default ?? uuidModule;
 
 /** The library's own source of randomness is `Math.random`, so it gets the system's bytes. */
 export function createId(adapters: Pick<PlatformAdapters, 'getRandomBytes'>): string {

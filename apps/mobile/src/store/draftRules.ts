@@ -1,17 +1,21 @@
 import {
   calculateScore,
   combineEmailStatuses,
+  countExcessCharacters,
   HOUR_MS,
   inspectionBodySchema,
   isFailingRating,
   type ItemResult,
+  LIMITS,
   type Score,
 } from '@tallywalk/core';
 import { type DraftRecord, isEmptyResult } from '../database/draftRepository';
 import type { InspectionHeader, InspectionPayload } from '../database/syncItem';
-import type { Draft, DraftProgress } from './state';
+import type { Draft, DraftProgress, SubmitProblem } from './state';
 
 const STALE_DRAFT_AGE_MS = 12 * HOUR_MS;
+
+export const NO_ANSWER = { rating: null, answered: false } satisfies Partial<ItemResult>;
 
 interface SubmissionContext {
   score: Score;
@@ -21,34 +25,37 @@ interface SubmissionContext {
 }
 
 function calculateProgress({ template, results }: DraftRecord): DraftProgress {
-  let answeredCount = 0;
-  let failingCount = 0;
-  let untouchedCount = 0;
+  const counts = {
+    answeredCount: 0,
+    notApplicableCount: 0,
+    failingCount: 0,
+    noteCount: 0,
+    photoCount: 0,
+    untouchedCount: 0,
+  };
   results.forEach((result, itemIndex) => {
     const maxRating = template.items[itemIndex]?.maxRating ?? 0;
-    if (result.answered) answeredCount++;
-    else if (isEmptyResult(result)) untouchedCount++;
-    if (isFailingRating(result.rating, maxRating, template.passThreshold)) failingCount++;
+    if (result.answered) counts.answeredCount++;
+    else if (isEmptyResult(result)) counts.untouchedCount++;
+    if (result.answered && result.rating === null) counts.notApplicableCount++;
+    if (isFailingRating(result.rating, maxRating, template.passThreshold)) counts.failingCount++;
+    if (result.note.trim() !== '') counts.noteCount++;
+    counts.photoCount += result.photoIds.length;
   });
   return {
+    ...counts,
     score: calculateScore(
       template,
       results.filter((result) => result.answered),
     ),
     itemCount: results.length,
-    answeredCount,
-    failingCount,
-    untouchedCount,
     firstUnratedIndex: results.findIndex((result) => !result.answered),
-    hasEntries: untouchedCount < results.length,
+    hasEntries: counts.untouchedCount < results.length,
   };
 }
 
-export function createOpenDraft(
-  record: DraftRecord,
-  fullMarksItemIds: readonly string[] = [],
-): Draft {
-  return { ...record, fullMarksItemIds, progress: calculateProgress(record), isSaved: true };
+export function createOpenDraft(record: DraftRecord): Draft {
+  return { ...record, progress: calculateProgress(record), isSaved: true };
 }
 
 /** An item that the user changes after "Full marks" is theirs, so undo leaves it alone. */
@@ -56,31 +63,45 @@ export function changeResult(draft: Draft, itemId: string, changes: Partial<Item
   const results = draft.results.map((result) =>
     result.itemId === itemId ? { ...result, ...changes } : result,
   );
-  const fullMarksItemIds = draft.fullMarksItemIds.filter((id) => id !== itemId);
-  return createOpenDraft({ ...draft, results }, fullMarksItemIds);
+  const fullMarksIndexes = draft.fullMarksIndexes.filter(
+    (itemIndex) => results[itemIndex]?.itemId !== itemId,
+  );
+  return createOpenDraft({ ...draft, results, fullMarksIndexes });
 }
 
+/** Adds to `fullMarksIndexes`, so undo also clears the ratings of an earlier call. */
 export function applyFullMarks(draft: Draft): Draft {
-  const itemIds = draft.results.filter(isEmptyResult).map((result) => result.itemId);
-  if (itemIds.length === 0) return draft;
-  const results = draft.results.map((result, itemIndex) =>
-    isEmptyResult(result)
-      ? { ...result, rating: draft.template.items[itemIndex]?.maxRating ?? null, answered: true }
-      : result,
-  );
-  return createOpenDraft({ ...draft, results }, itemIds);
+  const fullMarksIndexes = [...draft.fullMarksIndexes];
+  const results = draft.results.map((result, itemIndex) => {
+    if (!isEmptyResult(result)) return result;
+    fullMarksIndexes.push(itemIndex);
+    return {
+      ...result,
+      rating: draft.template.items[itemIndex]?.maxRating ?? null,
+      answered: true,
+    };
+  });
+  return createOpenDraft({ ...draft, results, fullMarksIndexes });
 }
 
 export function undoFullMarks(draft: Draft): Draft {
-  const itemIds = new Set(draft.fullMarksItemIds);
-  const results = draft.results.map((result) =>
-    itemIds.has(result.itemId) ? { ...result, rating: null, answered: false } : result,
+  const itemIndexes = new Set(draft.fullMarksIndexes);
+  const results = draft.results.map((result, itemIndex) =>
+    itemIndexes.has(itemIndex) ? { ...result, ...NO_ANSWER } : result,
   );
-  return createOpenDraft({ ...draft, results });
+  return createOpenDraft({ ...draft, results, fullMarksIndexes: [] });
 }
 
-export function isStaleDraft(draft: Draft, nowMs: number): boolean {
-  return nowMs - Date.parse(draft.startedAt) > STALE_DRAFT_AGE_MS;
+export function isStaleDraft({ progress, updatedAt }: Draft, nowMs: number): boolean {
+  return progress.hasEntries && nowMs - Date.parse(updatedAt) > STALE_DRAFT_AGE_MS;
+}
+
+export function findSubmitProblem({ progress, results }: Draft): SubmitProblem | null {
+  if (!progress.score) return { errorCode: 'no_rated_items' };
+  const itemIndex = results.findIndex(
+    ({ note }) => countExcessCharacters(note, LIMITS.noteLength) > 0,
+  );
+  return itemIndex < 0 ? null : { errorCode: 'note_too_long', itemIndex };
 }
 
 /** Parses with the server's schema, so the phone cannot queue what the server would refuse. */

@@ -76,14 +76,70 @@ test('refuses to submit when every item is N/A', async () => {
   expect(phone.getSync().pendingCount).toBe(0);
 });
 
-test('submits a pasted note that is too long or has characters that cannot be stored', async () => {
-  const { clock, server, drafts, draftId, itemIds } = await createDraftFixture({ ratings: [5] });
-  drafts.setNote(draftId, itemIds[0], '😀'.repeat(3000));
-  drafts.setNote(draftId, itemIds[1], ' a\0b\ud800 ');
-  expect(drafts.submitDraft(draftId)).toEqual({ ok: true });
+test('undoes full marks after a restart, including those of a second tap', async () => {
+  const { phone, drafts, draftId, itemIds, getRatings } = await createDraftFixture({
+    ratings: [2, 5],
+  });
+  const writtenKeys = [];
+  phone.onWrite = (key) => writtenKeys.push(key);
+  drafts.applyFullMarks(draftId);
+  expect(writtenKeys).toEqual([`draftEntries/${draftId}`]);
+  drafts.clearAnswer(draftId, itemIds[0]);
+  drafts.applyFullMarks(draftId);
+  expect(getRatings()).toEqual([5, 5, 5, 5, 5]);
+
+  await phone.launchApp();
+  phone.getDrafts().undoFullMarks(draftId);
+  expect(getRatings()).toEqual([null, 5, null, null, null]);
+});
+
+test('clears a rating or N/A, and keeps the note and the photos', async () => {
+  const { phone, drafts, draftId, itemIds, getDraft } = await createDraftFixture({
+    ratings: [0, null, 4],
+    photoCount: 1,
+  });
+  drafts.setNote(draftId, itemIds[0], 'Locked');
+  drafts.clearAnswer(draftId, itemIds[0]);
+  drafts.clearAnswer(draftId, itemIds[1]);
+
+  await phone.launchApp();
+  expect(getDraft().results.slice(0, 2)).toMatchObject([
+    { rating: null, answered: false, note: 'Locked', photoIds: [expect.any(String)] },
+    { rating: null, answered: false },
+  ]);
+  expect(getDraft().progress).toMatchObject({ answeredCount: 1, score: { scorePercent: 80 } });
+});
+
+test('keeps a note that is too long, and submits only once it is shortened', async () => {
+  const { phone, clock, server, drafts, draftId, itemIds, getDraft } = await createDraftFixture({
+    ratings: [5],
+  });
+  drafts.setNote(draftId, itemIds[0], ' a\0b\ud800 ');
+  drafts.setNote(draftId, itemIds[1], '😀'.repeat(2001));
+  await phone.launchApp();
+  const { findSubmitProblem, setNote, submitDraft } = phone.getDrafts();
+  expect(getDraft().results[1].note).toBe('😀'.repeat(2001));
+  expect(findSubmitProblem(draftId)).toEqual({ errorCode: 'note_too_long', itemIndex: 1 });
+  expect(submitDraft(draftId)).toEqual({ ok: false, errorCode: 'note_too_long' });
+
+  setNote(draftId, itemIds[1], `${'😀'.repeat(2000)}\n`);
+  expect(submitDraft(draftId)).toEqual({ ok: true });
   await clock.waitUntilIdle();
   const [first, second] = server.records.inspections.get(draftId).results;
-  expect([first.note, second.note]).toEqual(['😀'.repeat(2000), 'ab']);
+  expect([first.note, second.note]).toEqual(['ab', '😀'.repeat(2000)]);
+});
+
+test("counts a draft's age from its last edit", async () => {
+  const { phone, clock, target, drafts, draftId, itemIds } = await createDraftFixture({
+    ratings: [4],
+  });
+  phone.isForeground.setValue(false);
+  await clock.advanceTime(11 * HOUR_MS);
+  drafts.setNote(draftId, itemIds[1], 'Locked');
+  await clock.advanceTime(11 * HOUR_MS);
+
+  await phone.launchApp();
+  expect(phone.getDrafts().startDraft(target)).toEqual({ ok: true, draftId, isStale: false });
 });
 
 test('continues a draft, marks it as stale after 12 hours, and can start again', async () => {

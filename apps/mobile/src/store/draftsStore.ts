@@ -1,10 +1,4 @@
-import {
-  getAreaLabel,
-  hasPermission,
-  type ItemResult,
-  LIMITS,
-  truncateText,
-} from '@tallywalk/core';
+import { getAreaLabel, hasPermission, type ItemResult } from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import orderBy from 'lodash/orderBy.js';
 import { createStore } from 'zustand/vanilla';
@@ -17,7 +11,9 @@ import {
   buildSubmission,
   changeResult,
   createOpenDraft,
+  findSubmitProblem,
   isStaleDraft,
+  NO_ANSWER,
   undoFullMarks,
 } from './draftRules';
 import type { Draft, DraftsState, InspectionTarget, StartDraftResult } from './state';
@@ -108,11 +104,13 @@ export function createDraftsStore(context: StoreContext) {
     if (work.queue.getItem(draftId)) return { ok: true };
     const draft = drafts.get(draftId);
     if (!draft) return { ok: false, errorCode: 'unavailable' };
-    if (!draft.progress.score) return { ok: false, errorCode: 'no_rated_items' };
+    const { score } = draft.progress;
+    const problem = findSubmitProblem(draft);
+    if (problem || !score) return { ok: false, errorCode: problem?.errorCode ?? 'no_rated_items' };
 
     const createdAt = getTimestamp(adapters.clock);
     const { header, payload } = buildSubmission(draft, {
-      score: draft.progress.score,
+      score,
       inspectorId: getAccount().user.id,
       recipientEmails: cache.sites.getRecord(draft.siteId)?.recipientEmails ?? [],
       submittedAt: createdAt,
@@ -135,7 +133,7 @@ export function createDraftsStore(context: StoreContext) {
       return { ok: true };
     });
 
-  const { recoverCapture, ...photoActions } = createDraftPhotoActions(context, {
+  const photoActions = createDraftPhotoActions(context, {
     getResult,
     updateResult,
   });
@@ -146,6 +144,10 @@ export function createDraftsStore(context: StoreContext) {
     ...photoActions,
     startDraft,
     deleteDraft,
+    findSubmitProblem: (draftId) => {
+      const draft = drafts.get(draftId);
+      return draft ? findSubmitProblem(draft) : null;
+    },
     submitDraft: (draftId) => runWrite(context, () => submitDraft(draftId)),
     restartDraft: (draftId) =>
       replaceDraft(draftId, (draft) => createDraft({ ...draft, templateId: draft.template.id })),
@@ -160,8 +162,8 @@ export function createDraftsStore(context: StoreContext) {
       if (result?.answered && result.rating === rating && drafts.get(draftId)?.isSaved) return;
       updateResult(draftId, itemId, { rating, answered: true });
     },
-    setNote: (draftId, itemId, note) =>
-      void updateResult(draftId, itemId, { note: truncateText(note, LIMITS.noteLength) }),
+    clearAnswer: (draftId, itemId) => void updateResult(draftId, itemId, NO_ANSWER),
+    setNote: (draftId, itemId, note) => void updateResult(draftId, itemId, { note }),
     applyFullMarks: (draftId) => void updateDraft(draftId, applyFullMarks),
     undoFullMarks: (draftId) => void updateDraft(draftId, undoFullMarks),
     retrySave: (draftId) => void updateDraft(draftId, (draft) => draft),
@@ -185,6 +187,5 @@ export function createDraftsStore(context: StoreContext) {
   );
 
   publishDrafts();
-  void recoverCapture();
   return store;
 }

@@ -1,3 +1,5 @@
+import attempt from 'lodash/attempt.js';
+import type { CaptureTarget } from '../database/workDatabase';
 import type { CapturedImage } from '../platform/camera';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
@@ -27,9 +29,20 @@ export async function importImage(
   }
 }
 
-export async function capturePhoto(context: StoreContext): Promise<CaptureResult> {
+/** Stores `target` while the camera is open, for `recoverCapture`. */
+export async function capturePhoto(
+  context: StoreContext,
+  target: CaptureTarget | null,
+): Promise<CaptureResult> {
   const { camera } = context.adapters;
+  const { pendingCapture } = context.work;
+  if (attempt(pendingCapture.setValue, target) instanceof Error) {
+    return { ok: false, errorCode: 'storage_failed' };
+  }
   const isGranted = await camera.requestPermission().catch(() => false);
-  if (!isGranted) return { ok: false, errorCode: 'permission_denied' };
-  return importImage(context, () => camera.captureImage());
+  const result: CaptureResult = isGranted
+    ? await importImage(context, () => camera.captureImage())
+    : { ok: false, errorCode: 'permission_denied' };
+  attempt(pendingCapture.setValue, null);
+  return result;
 }

@@ -1,12 +1,12 @@
-import attempt from 'lodash/attempt.js';
 import { createStore } from 'zustand/vanilla';
-import type { PendingForm } from '../database/workDatabase';
+import { getFormDraftId } from '../database/formDraft';
 import { getLoadFailure } from './actionFailures';
-import { capturePhoto, type CaptureResult, importImage } from './photoCapture';
-import type { PhotoSize, PhotosState } from './state';
+import { type DraftStores, recoverCapture } from './captureRecovery';
+import { capturePhoto, type CaptureResult } from './photoCapture';
+import type { FormDraft, PhotoSize, PhotosState } from './state';
 import type { StoreContext } from './storeContext';
 
-export function createPhotosStore(context: StoreContext) {
+export function createPhotosStore(context: StoreContext, draftStores: DraftStores) {
   const { adapters, work, downloads } = context;
 
   function getPhotoUri(photoId: string, size: PhotoSize): string | null {
@@ -15,28 +15,17 @@ export function createPhotosStore(context: StoreContext) {
       : downloads.findUri(photoId, size);
   }
 
-  async function captureFormPhoto(form: PendingForm | null = null): Promise<CaptureResult> {
-    if (attempt(work.pendingForm.setValue, form) instanceof Error) {
-      return { ok: false, errorCode: 'storage_failed' };
-    }
-    const result = await capturePhoto(context);
-    attempt(work.pendingForm.setValue, null);
-    return result;
-  }
-
-  async function recoverForm(): Promise<PendingForm | null> {
-    const form = work.pendingForm.getValue();
-    if (!form) return null;
-    const capture = await importImage(context, () => adapters.camera.getPendingImage());
-    const photoIds = form.input.photoIds.concat(capture.ok ? capture.photoId : []);
-    attempt(work.pendingForm.setValue, null);
-    return { ...form, input: { ...form.input, photoIds } };
+  async function captureFormPhoto(draft?: FormDraft): Promise<CaptureResult> {
+    if (!draft) return capturePhoto(context, null);
+    const saveResult = draftStores.formDrafts.getState().saveFormDraft(draft);
+    if (!saveResult.ok) return saveResult;
+    return capturePhoto(context, { formDraftId: getFormDraftId(draft) });
   }
 
   return createStore<PhotosState>(() => ({
     getPhotoUri,
-    recoverForm,
     capturePhoto: captureFormPhoto,
+    recoverCapture: () => recoverCapture(context, draftStores),
     openCameraSettings: () => adapters.camera.openSettings(),
     loadPhotoUri: async (photoId, size) => {
       try {

@@ -1,7 +1,9 @@
+import { getFormDraftTitle } from './formDraftsStore';
 import type { UnsentWork, UserStores } from './state';
 
 /** Lists what the end of the session would leave on the phone: pending records, then drafts. */
-export function getUnsentWork({ sync, drafts, setup }: UserStores): UnsentWork {
+export function getUnsentWork(stores: UserStores): UnsentWork {
+  const { sync, drafts, formDrafts, setup, workOrders } = stores;
   const { draftById, resumableDraftIds } = drafts.getState();
   const { areaById } = setup.getState();
   const pendingEntries = sync
@@ -15,9 +17,14 @@ export function getUnsentWork({ sync, drafts, setup }: UserStores): UnsentWork {
       type: isSaved ? ('draft' as const) : ('unsavedDraft' as const),
       name: areaById.get(areaId)?.name ?? template.name,
     }));
+  const formEntries = [...formDrafts.getState().formDraftById].map(([id, draft]) => ({
+    id,
+    type: 'formDraft' as const,
+    name: getFormDraftTitle(draft, workOrders.getState()),
+  }));
   return {
-    entries: [...pendingEntries, ...draftEntries],
+    entries: [...pendingEntries, ...draftEntries, ...formEntries],
     pendingCount: pendingEntries.length,
-    draftCount: draftEntries.length,
+    draftCount: draftEntries.length + formEntries.length,
   };
 }

@@ -1,5 +1,6 @@
 import type { UserSession } from '../session/userSession';
 import { createDraftsStore } from './draftsStore';
+import { createFormDraftsStore } from './formDraftsStore';
 import { createInspectionsStore } from './inspectionsStore';
 import { createPhotosStore } from './photosStore';
 import { createReportsStore } from './reportsStore';
@@ -19,13 +20,15 @@ export function createUserStores(userSession: UserSession) {
 
   const setup = createSetupStore(context);
   const drafts = createDraftsStore(context);
+  const formDrafts = createFormDraftsStore(context);
   const inspections = createInspectionsStore(context);
   const userStores: UserStores = {
     setup,
     drafts,
+    formDrafts,
     inspections,
     workOrders: createWorkOrdersStore(context, { drafts, inspections }),
-    photos: createPhotosStore(context),
+    photos: createPhotosStore(context, { drafts, formDrafts }),
     reports: createReportsStore(context),
     sync: createSyncStore(context),
   };

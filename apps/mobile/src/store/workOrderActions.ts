@@ -10,6 +10,7 @@ import {
   LIMITS,
   noteSchema,
   timestampSchema,
+  type WorkOrder,
   type WorkOrderBody,
   workOrderFormSchema,
   type WriteContext,
@@ -54,7 +55,7 @@ export function createWorkOrderActions(
   let lastNote = { key: '', timeMs: 0 };
 
   /** The server ignores a write that repeats an `updatedAt`, which a clock set back could cause. */
-  function getWriteContext(order?: LocalWorkOrder): WriteContext {
+  function getWriteContext(order?: WorkOrder): WriteContext {
     const usedTimes = new Set(order?.writes.map((write) => Date.parse(write.sentAt)));
     const earliestMs = order ? Date.parse(order.updatedAt) + 1 : 0;
     let nowMs = Math.max(adapters.clock.getTimeMs(), earliestMs);

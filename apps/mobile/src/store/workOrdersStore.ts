@@ -1,4 +1,10 @@
-import { getDefaultDueAt, getItemOutcomes, LIMITS, truncateText } from '@tallywalk/core';
+import {
+  countExcessCharacters,
+  getDefaultDueAt,
+  getItemOutcomes,
+  LIMITS,
+  truncateText,
+} from '@tallywalk/core';
 import { createId } from '../services/identifiers';
 import type { InspectionItemReference, NewWorkOrder, UserStores, WorkOrdersState } from './state';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
@@ -19,6 +25,15 @@ function findSourceItem(stores: SourceStores, { inspectionId, itemId }: Inspecti
   const outcome = outcomes.find((entry) => entry.itemId === itemId);
   const { siteId, areaId } = inspection;
   return outcome && { ...outcome, inspectionId, siteId, areaId };
+}
+
+/** An item's label can be longer than a title, and then also opens the description in full. */
+function getPrefilledText(label: string, note: string) {
+  if (countExcessCharacters(label, LIMITS.nameLength) === 0) {
+    return { title: label, description: note };
+  }
+  const title = `${truncateText(label, LIMITS.nameLength - 1).trimEnd()}…`;
+  return { title, description: `${label}\n\n${note}`.trimEnd() };
 }
 
 export function createWorkOrdersStore(context: StoreContext, sourceStores: SourceStores) {
@@ -42,8 +57,7 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
       itemId: item?.itemId ?? null,
       siteId: item?.siteId ?? null,
       areaId: item?.areaId ?? null,
-      title: truncateText(item?.label ?? '', LIMITS.nameLength),
-      description: item?.note ?? '',
+      ...getPrefilledText(item?.label ?? '', item?.note ?? ''),
       photoIds: item?.photoIds ?? [],
       assigneeId: item ? getViews().getLastAssigneeId(item.siteId) : null,
       priority: DEFAULT_PRIORITY,

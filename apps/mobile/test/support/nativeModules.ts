@@ -61,7 +61,6 @@ export const blobUtilModule = {
 export const imagePickerModule = {
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
-  getPendingResultAsync: jest.fn(async () => null),
 };
 
 export const imageManipulatorModule = { manipulate: jest.fn() };

@@ -48,6 +48,12 @@ export function createTextSchema(maxLength: number) {
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
 
+/** Returns the number of code points by which `createTextSchema(maxLength)` finds `text` too long. */
+export function countExcessCharacters(text: string, maxLength: number): number {
+  if (text.length <= maxLength) return 0;
+  return Math.max([...cleanFieldText(text).trim()].length - maxLength, 0);
+}
+
 /** Required text on one line: each run of white space becomes one space. */
 export function createLineSchema(maxLength: number, emptyMessage: string) {
   return z

@@ -30,8 +30,9 @@ export function countAnsweredItems(results: readonly Pick<ItemResult, 'answered'
   return results.reduce((count, result) => count + Number(result.answered), 0);
 }
 
+/** N/A is an answer but not a rating, so the count is not called "rated". */
 export function formatProgress(answeredCount: number, itemCount: number): string {
-  return `${answeredCount} of ${itemCount} rated`;
+  return `${answeredCount} of ${itemCount} answered`;
 }
 
 export function formatRating({

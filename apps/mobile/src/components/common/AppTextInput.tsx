@@ -2,7 +2,8 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../../theme';
 
-export interface AppTextInputProps extends TextInputProps {
+/** `maxLength` would cut pasted text without a message. Use `describeExcessText`. */
+export interface AppTextInputProps extends Omit<TextInputProps, 'maxLength'> {
   ref?: Ref<TextInput>;
 }
 

@@ -1,14 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
-import { formatInlineRelativeTime, formatProgress } from '@tallywalk/core';
 import { useState } from 'react';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useCurrentTime, useUserStores } from '../../hooks';
+import { useUserStores } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Draft, DraftsState, StartDraftResult } from '../../store/state';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { useSnackbar } from '../common/SnackbarProvider';
-import { AppDialog } from '../dialogs/AppDialog';
+import { StaleDraftDialog } from './StaleDraftDialog';
 
 /** Opens the draft that a store action yields. The caller renders `staleDraftDialog`. */
 export function useDraftLauncher() {
@@ -60,34 +57,4 @@ export function useDraftLauncher() {
     />
   );
   return { launchDraft, staleDraftDialog };
-}
-
-interface StaleDraftDialogProps {
-  draft: Draft;
-  onContinue: () => void;
-  onRestart: () => void;
-  onDismiss: () => void;
-}
-
-function StaleDraftDialog({ draft, onContinue, onRestart, onDismiss }: StaleDraftDialogProps) {
-  const { nowMs, timeZone } = useCurrentTime();
-  return (
-    <AppDialog
-      title={INSPECTION_STRINGS.staleDraftTitle}
-      onDismiss={onDismiss}
-      actions={
-        <>
-          <Button variant="outlined" label={INSPECTION_STRINGS.startAgain} onPress={onRestart} />
-          <Button label={INSPECTION_STRINGS.continueDraft} onPress={onContinue} />
-        </>
-      }
-    >
-      <AppText>
-        {INSPECTION_STRINGS.formatStaleDraft(
-          formatInlineRelativeTime(draft.startedAt, nowMs, timeZone),
-          formatProgress(draft.progress.answeredCount, draft.progress.itemCount),
-        )}
-      </AppText>
-    </AppDialog>
-  );
 }

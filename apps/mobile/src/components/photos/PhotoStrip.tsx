@@ -1,8 +1,6 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
 import { LIMITS, RADII } from '@tallywalk/core';
-import { useContext } from 'react';
 import { View } from 'react-native';
-import { useUserStores } from '../../hooks';
+import type { AddPhotoResult } from '../../store/state';
 import { CARD_GAP, createThemedStyles } from '../../theme';
 import { CameraButton } from './CameraButton';
 import { PhotoThumbnails } from './PhotoThumbnails';
@@ -11,31 +9,19 @@ import type { PhotoSetProps } from './PhotoViewer';
 const THUMBNAIL_SIZE = 64;
 
 interface PhotoStripProps extends PhotoSetProps {
-  /** Shows "Add photo", and receives each photo that is taken. */
-  onAdd?: (photoId: string) => void;
-  /** The unsaved input, which the screen gets back if the system kills the app behind the camera. */
-  formInput?: object;
+  /** Shows "Add photo", which calls it. */
+  capturePhoto?: () => Promise<AddPhotoResult>;
 }
 
-export function PhotoStrip({ onAdd, formInput, ...photoSet }: PhotoStripProps) {
+export function PhotoStrip({ capturePhoto, ...photoSet }: PhotoStripProps) {
   const styles = useStyles();
-  const { photos } = useUserStores();
-  const navigation = useContext(NavigationContainerRefContext);
   const { photoIds } = photoSet;
-  if (photoIds.length === 0 && !onAdd) return null;
-
-  async function capturePhoto() {
-    const route = navigation?.getCurrentRoute();
-    const form = route && { route, input: { ...formInput, photoIds } };
-    const result = await photos.getState().capturePhoto(form);
-    if (result.ok) onAdd?.(result.photoId);
-    return result;
-  }
+  if (photoIds.length === 0 && !capturePhoto) return null;
 
   return (
     <View style={styles.strip}>
       <PhotoThumbnails {...photoSet} size={THUMBNAIL_SIZE} />
-      {onAdd && photoIds.length < LIMITS.workOrderAddedPhotoCount && (
+      {capturePhoto && photoIds.length < LIMITS.workOrderAddedPhotoCount && (
         <CameraButton capturePhoto={capturePhoto} style={styles.addButton} />
       )}
     </View>

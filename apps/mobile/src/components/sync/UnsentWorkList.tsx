@@ -1,4 +1,5 @@
 import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
+import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDrafts';
 import type { UnsentWork } from '../../store/state';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
@@ -10,7 +11,7 @@ export function UnsentWorkList({ entries }: Pick<UnsentWork, 'entries'>) {
   return (
     <>
       {entries.slice(0, MAX_ROW_COUNT).map(({ id, name, type }) => (
-        <ListRow key={`${type}/${id}`} title={name} subtitle={UNSENT_WORK_STRINGS.types[type]} />
+        <ListRow key={`${type}/${id}`} title={name || WORK_ORDER_DRAFT_STRINGS.untitled} subtitle={UNSENT_WORK_STRINGS.types[type]} />
       ))}
       {hiddenCount > 0 && <AppText>{UNSENT_WORK_STRINGS.formatMoreCount(hiddenCount)}</AppText>}
     </>

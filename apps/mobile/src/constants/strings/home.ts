@@ -17,7 +17,7 @@ export const HOME_STRINGS = {
   workOrders: 'Work orders',
   drafts: 'In progress',
   formatContinue: (areaName: string) => `Continue: ${areaName}`,
-  formatStarted: (time: string) => `Started ${time}`,
+  formatChanged: (time: string) => `Changed ${time}`,
   inspectAgain: 'Inspect again',
   openWorkOrders: 'My open work orders',
   noOpenWorkOrders: 'Nothing is assigned to you.',

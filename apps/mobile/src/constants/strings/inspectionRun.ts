@@ -13,6 +13,7 @@ export const RUN_STRINGS = {
   notePlaceholder: 'Add a note',
   formatRatingLabel: (itemLabel: string, rating: number | null, maxRating: number) =>
     `${itemLabel}, ${rating === null ? 'N/A' : `${rating} of ${maxRating}`}`,
+  formatClearLabel: (itemLabel: string) => `Clear the answer for ${itemLabel}`,
   formatNoteLabel: (itemLabel: string) => `Note for ${itemLabel}`,
   formatCameraLabel: (itemLabel: string) => `Take a photo of ${itemLabel}`,
   formatFullMarks: (untouchedCount: number) => `Full marks for ${untouchedCount} left`,
@@ -22,7 +23,7 @@ export const RUN_STRINGS = {
   filter: 'Filter items',
   closeFilter: 'Close the filter',
   filterLabels: { all: 'All', unrated: 'Unrated', failing: 'Failing' },
-  noUnratedItems: 'Every item is rated.',
+  noUnratedItems: 'Every item has a rating or N/A.',
   noFailingItems: 'No item is failing.',
   showAll: 'Show all items',
 
@@ -47,6 +48,7 @@ export const RUN_STRINGS = {
   readOnlyWarning: "You can't change it afterwards.",
   submitErrors: {
     no_rated_items: 'Rate at least one item',
+    note_too_long: 'Shorten the note marked in red, then submit again.',
     unavailable: "This draft can't be submitted any more.",
     storage_failed: COMMON_STRINGS.saveFailed,
   },

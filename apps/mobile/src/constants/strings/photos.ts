@@ -8,6 +8,7 @@ export const PHOTO_STRINGS = {
   openSettings: 'Open settings',
   notNow: 'Not now',
   cameraFailed: "The camera didn't open. Try again.",
+  captureInterrupted: 'The camera was interrupted, and no photo was added. Try again.',
   remove: 'Remove',
   removePhoto: 'Remove photo',
   removeTitle: 'Remove this photo?',

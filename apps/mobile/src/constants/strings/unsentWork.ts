@@ -17,6 +17,7 @@ export const UNSENT_WORK_STRINGS = {
   types: {
     ...SYNC_STRINGS.entity,
     draft: 'Draft inspection',
+    formDraft: 'Work order draft',
     unsavedDraft: "Draft inspection. Its latest changes aren't saved, and won't be kept.",
   } satisfies Record<UnsentWork['entries'][number]['type'], string>,
   signOutMessage: 'This work stays on this phone. Nobody gets it until you sign in here again.',

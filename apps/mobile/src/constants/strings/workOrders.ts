@@ -31,7 +31,6 @@ export const WORK_ORDER_STRINGS = {
   noteSaved: 'Your note is saved.',
   assignedToYou: 'Assigned to you',
   unknownUser: 'someone',
-  discardTitle: 'Discard what you entered?',
   errors: {
     not_allowed: "You can't do that to this work order any more.",
     unavailable: "This work order isn't on your phone any more.",

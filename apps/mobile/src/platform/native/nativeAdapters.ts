@@ -2,7 +2,7 @@ import { getRandomValues } from 'expo-crypto';
 import type { PlatformAdapters } from '../adapters';
 import { consoleErrorLog } from '../consoleErrorLog';
 import { systemClock } from '../systemClock';
-import { camera } from './camera';
+import { createCamera } from './camera';
 import { documentFiles } from './documentFiles';
 import { haptics } from './haptics';
 import { httpTransport } from './httpTransport';
@@ -18,7 +18,7 @@ export function createNativeAdapters(): PlatformAdapters {
     httpTransport,
     isConnected: createConnectedFlag(),
     isForeground: createForegroundFlag(),
-    camera,
+    camera: createCamera(),
     haptics,
     clock: systemClock,
     errorLog: consoleErrorLog,

@@ -1,7 +1,8 @@
-import { formatInlineRelativeTime, formatProgress } from '@tallywalk/core';
+import { formatInlineRelativeTime } from '@tallywalk/core';
 import { Chip, ListRow, ProgressBar } from '../../components';
 import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { HOME_STRINGS } from '../../constants/strings/home';
+import { formatDraftContents } from '../../constants/strings/inspections';
 import { useCurrentTime, useLocationNames } from '../../hooks';
 import type { Draft } from '../../store/state';
 
@@ -10,8 +11,8 @@ export function DraftRow({ draft, onPress }: { draft: Draft; onPress: () => void
   const { siteName, areaName } = useLocationNames(draft);
   const { answeredCount, itemCount } = draft.progress;
   const progressLine = joinDetails(
-    formatProgress(answeredCount, itemCount),
-    HOME_STRINGS.formatStarted(formatInlineRelativeTime(draft.startedAt, nowMs, timeZone)),
+    formatDraftContents(draft.progress),
+    HOME_STRINGS.formatChanged(formatInlineRelativeTime(draft.updatedAt, nowMs, timeZone)),
   );
   return (
     <ListRow

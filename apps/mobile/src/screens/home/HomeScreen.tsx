@@ -20,6 +20,7 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import { WorkOrderRow } from '../work-orders/WorkOrderRow';
 import { ClockNotice } from './ClockNotice';
+import { FormDraftSection } from './FormDraftSection';
 import { HomeHero } from './HomeHero';
 import { HomeSection } from './HomeSection';
 import { InspectionShortcuts } from './InspectionShortcuts';
@@ -60,6 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onPress={() => navigation.navigate('WorkOrders')}
         />
       </ButtonRow>
+      <FormDraftSection />
       {canStartInspection && <InspectionShortcuts />}
       <HomeSection
         title={HOME_STRINGS.openWorkOrders}

@@ -14,7 +14,7 @@ import { RunActions } from './RunActions';
 import { ScorePanel } from './ScorePanel';
 
 export function InspectionRunScreen({ navigation, route }: ScreenProps<'InspectionRun'>) {
-  const { draftId } = route.params;
+  const { draftId, itemIndex } = route.params;
   const { drafts } = useUserStores();
   // Only the template is subscribed to, so an entry renders neither the screen nor the list.
   const templateId = useDrafts((state) => state.draftById.get(draftId)?.template.id);
@@ -26,7 +26,14 @@ export function InspectionRunScreen({ navigation, route }: ScreenProps<'Inspecti
     [navigation, drafts, draftId],
   );
 
-  if (draft) return <DraftEditor key={`${draftId}/${templateId}`} initialDraft={draft} />;
+  if (draft)
+    return (
+      <DraftEditor
+        key={`${draftId}/${templateId}`}
+        initialDraft={draft}
+        initialItemIndex={itemIndex}
+      />
+    );
   return (
     <Screen title={RUN_STRINGS.title}>
       <EmptyState illustration="clipboard" message={RUN_STRINGS.draftGone} />
@@ -34,7 +41,12 @@ export function InspectionRunScreen({ navigation, route }: ScreenProps<'Inspecti
   );
 }
 
-function DraftEditor({ initialDraft }: { initialDraft: Draft }) {
+interface DraftEditorProps {
+  initialDraft: Draft;
+  initialItemIndex: number | undefined;
+}
+
+function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
   const { id: draftId, areaId, template } = initialDraft;
   const { drafts } = useUserStores();
   const { siteName, areaName } = useLocationNames(initialDraft);
@@ -42,21 +54,22 @@ function DraftEditor({ initialDraft }: { initialDraft: Draft }) {
   // A new `listKey` mounts the list again, at the selection's `initialIndex`.
   const [{ listKey, selection }, setListState] = useState(() => ({
     listKey: 0,
-    selection: selectItems(initialDraft, 'all'),
+    selection: selectItems(initialDraft, 'all', initialItemIndex),
   }));
 
-  function applyFilter(filter: ItemFilter) {
+  function applyFilter(filter: ItemFilter, itemIndex?: number) {
     const draft = drafts.getState().draftById.get(draftId);
-    if (draft) setListState({ listKey: listKey + 1, selection: selectItems(draft, filter) });
+    if (!draft) return;
+    setListState({ listKey: listKey + 1, selection: selectItems(draft, filter, itemIndex) });
   }
-  const showAllItems = () => applyFilter('all');
+  const showItem = (itemIndex: number) => applyFilter('all', itemIndex);
 
   return (
     <Screen
       title={areaName}
       subtitle={joinDetails(template.name, siteName)}
       headerAction={<DraftHeaderAction draftId={draftId} areaId={areaId} />}
-      actions={!isKeyboardVisible && <RunActions draftId={draftId} onShowUnrated={showAllItems} />}
+      actions={!isKeyboardVisible && <RunActions draftId={draftId} onShowItem={showItem} />}
       hasBanner={false}
       isScrollable={false}
     >
@@ -81,7 +94,7 @@ function DraftEditor({ initialDraft }: { initialDraft: Draft }) {
                     ? RUN_STRINGS.noFailingItems
                     : RUN_STRINGS.noUnratedItems
                 }
-                action={{ label: RUN_STRINGS.showAll, onPress: showAllItems }}
+                action={{ label: RUN_STRINGS.showAll, onPress: () => applyFilter('all') }}
               />
             </ScrollView>
           )

@@ -1,10 +1,12 @@
-import { isFailingRating } from '@tallywalk/core';
+import { isFailingRating, LIMITS } from '@tallywalk/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, Chip, ChipRow, Deferred } from '../../components';
+import { AppText, Card, Chip, ChipRow, Deferred, Notice } from '../../components';
+import { describeExcessText } from '../../constants/strings/fields';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useDrafts } from '../../hooks';
 import { PinnedBarTheme, useTheme } from '../../theme';
+import { ClearAnswerButton } from './ClearAnswerButton';
 import { ItemActions } from './ItemActions';
 import { useStyles } from './itemCardStyles';
 import { NoteField } from './NoteField';
@@ -35,12 +37,14 @@ export const ItemCard = memo(function ItemCard({
   if (!result) return null;
 
   const isFailing = isFailingRating(result.rating, item.maxRating, passThreshold);
+  const noteError = describeExcessText(result.note, LIMITS.noteLength);
   const isNoteFullWidth = isLargeText || result.note !== '' || result.photoIds.length > 0;
   return (
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <AppText role="heading" aria-level={2} variant="label" style={styles.label}>
         {`${itemNumber}. ${item.label}`}
       </AppText>
+      <Deferred>{result.answered && <ClearAnswerButton draftId={draftId} item={item} />}</Deferred>
       {hasFailedLastVisit && (
         <ChipRow>
           <Chip tone="warning" icon="history" label={RUN_STRINGS.failedLastVisit} />
@@ -49,7 +53,13 @@ export const ItemCard = memo(function ItemCard({
       <RatingButtons draftId={draftId} item={item} result={result} isFailing={isFailing} />
       {/* Without the key, a recycled card would keep the focus and take text for another item. */}
       <View key={item.id} style={[styles.noteRow, isNoteFullWidth && styles.wrappedNoteRow]}>
-        <NoteField draftId={draftId} item={item} note={result.note} isFullWidth={isNoteFullWidth} />
+        <NoteField
+          draftId={draftId}
+          item={item}
+          note={result.note}
+          error={noteError}
+          isFullWidth={isNoteFullWidth}
+        />
         <Deferred>
           <PinnedBarTheme>
             <ItemActions
@@ -61,6 +71,7 @@ export const ItemCard = memo(function ItemCard({
           </PinnedBarTheme>
         </Deferred>
       </View>
+      {noteError && <Notice tone="error" message={noteError} />}
     </Card>
   );
 });

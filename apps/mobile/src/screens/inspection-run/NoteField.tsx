@@ -1,4 +1,3 @@
-import { LIMITS } from '@tallywalk/core';
 import { memo, useState } from 'react';
 import { AppTextInput } from '../../components';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
@@ -8,6 +7,7 @@ import type { DraftItemProps } from './RatingButtons';
 
 interface NoteFieldProps extends DraftItemProps {
   note: string;
+  error: string | undefined;
   isFullWidth: boolean;
 }
 
@@ -15,6 +15,7 @@ export const NoteField = memo(function NoteField({
   draftId,
   item,
   note,
+  error,
   isFullWidth,
 }: NoteFieldProps) {
   const styles = useStyles();
@@ -25,14 +26,19 @@ export const NoteField = memo(function NoteField({
       multiline
       aria-label={RUN_STRINGS.formatNoteLabel(item.label)}
       placeholder={RUN_STRINGS.notePlaceholder}
-      maxLength={LIMITS.noteLength}
+      accessibilityHint={error}
       enterKeyHint="done"
       submitBehavior="blurAndSubmit"
       value={note}
       onChangeText={(text) => drafts.getState().setNote(draftId, item.id, text)}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
-      style={[styles.note, isFullWidth && styles.fullWidthNote, isFocused && styles.focusedNote]}
+      style={[
+        styles.note,
+        isFullWidth && styles.fullWidthNote,
+        isFocused && styles.focusedNote,
+        !!error && styles.invalidNote,
+      ]}
     />
   );
 });

@@ -10,10 +10,10 @@ import { SubmitDialog } from './SubmitDialog';
 
 interface RunActionsProps {
   draftId: string;
-  onShowUnrated: () => void;
+  onShowItem: (itemIndex: number) => void;
 }
 
-export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
+export function RunActions({ draftId, onShowItem }: RunActionsProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
@@ -21,7 +21,7 @@ export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
   const { drafts } = useUserStores();
   const hasFullMarksButton = useDrafts((state) => {
     const draft = state.draftById.get(draftId);
-    return !!draft && (draft.progress.untouchedCount > 0 || draft.fullMarksItemIds.length > 0);
+    return !!draft && (draft.progress.untouchedCount > 0 || draft.fullMarksIndexes.length > 0);
   });
   const [draftToConfirm, setDraftToConfirm] = useState<Draft>();
   const hasScore = useDrafts((state) => !!state.draftById.get(draftId)?.progress.score);
@@ -38,9 +38,12 @@ export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
   }
 
   function requestConfirmation() {
-    const draft = drafts.getState().draftById.get(draftId);
-    if (draft?.progress.score) setDraftToConfirm(draft);
-    else showSubmitError('no_rated_items');
+    const { draftById, findSubmitProblem } = drafts.getState();
+    const problem = findSubmitProblem(draftId);
+    hideErrorRef.current?.();
+    if (!problem) return setDraftToConfirm(draftById.get(draftId));
+    showSubmitError(problem.errorCode);
+    if (problem.itemIndex !== undefined) onShowItem(problem.itemIndex);
   }
 
   function submitDraft() {
@@ -68,7 +71,7 @@ export function RunActions({ draftId, onShowUnrated }: RunActionsProps) {
           onCancel={() => setDraftToConfirm(undefined)}
           onShowUnrated={() => {
             setDraftToConfirm(undefined);
-            onShowUnrated();
+            onShowItem(draftToConfirm.progress.firstUnratedIndex);
           }}
         />
       )}

@@ -1,10 +1,10 @@
-import { formatProgress, formatScore } from '@tallywalk/core';
+import { formatScore } from '@tallywalk/core';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, BandChip, Chip, ProgressBar } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
+import { formatDraftProgress, INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useDrafts, useIsCompactWindow } from '../../hooks';
 import type { Draft } from '../../store/state';
 import { useStyles } from './inspectionRunStyles';
@@ -32,7 +32,7 @@ const DraftSummary = memo(function DraftSummary({ draft, trailing }: DraftSummar
   const { score, itemCount, answeredCount } = draft.progress;
   const status = (
     <>
-      <AppText variant="caption">{formatProgress(answeredCount, itemCount)}</AppText>
+      <AppText variant="caption">{formatDraftProgress(draft.progress)}</AppText>
       <AppText variant="captionStrong" color={draft.isSaved ? 'mutedText' : 'error'}>
         {draft.isSaved ? RUN_STRINGS.saved : COMMON_STRINGS.notSaved}
       </AppText>

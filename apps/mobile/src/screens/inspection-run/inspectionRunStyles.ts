@@ -15,6 +15,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   progressRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   filterButton: { marginLeft: -4, marginRight: -12 },
   list: { padding: 12 },
+  hiddenList: { opacity: 0, pointerEvents: 'none' },
   narrowList: { paddingVertical: 8 },
   submitButton: { flexGrow: 0, minWidth: '28%' },
   summaryScoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },

@@ -14,7 +14,15 @@ export const useStyles = createThemedStyles(
   ({ colors, fontScale, systemFontScale, typography }) => ({
     card: { padding: 10 },
     narrowCard: { paddingHorizontal: 7, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
-    label: { paddingHorizontal: 2, paddingTop: 2 },
+    // The right padding is reserved for `clearButton`, so an answer never wraps the label again.
+    label: { paddingLeft: 2, paddingRight: 28, paddingTop: 2, paddingBottom: 4 },
+    clearButton: {
+      position: 'absolute',
+      top: -1,
+      right: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
     ratings: { flexDirection: 'row', flexWrap: 'wrap', margin: -RATING_INSET },
     ratingTarget: { flexGrow: 1, flexBasis: MIN_TARGET_SIZE, padding: RATING_INSET },
     notApplicableTarget: { flexBasis: Math.max(MIN_TARGET_SIZE, 34 * fontScale) },
@@ -56,6 +64,7 @@ export const useStyles = createThemedStyles(
     },
     fullWidthNote: { minWidth: '100%' },
     focusedNote: { borderColor: colors.primary },
+    invalidNote: { borderColor: colors.error },
     actions: {
       // The label of the work order button takes up to two lines.
       minHeight: 2 * typography.label.lineHeight * systemFontScale,

@@ -18,8 +18,13 @@ export interface ItemSelection {
   initialIndex: number;
 }
 
-export function selectItems(draft: Draft, filter: ItemFilter): ItemSelection {
-  const { template, results, progress } = draft;
+/** The unfiltered list opens at `itemIndex`. */
+export function selectItems(
+  draft: Draft,
+  filter: ItemFilter,
+  itemIndex = draft.progress.firstUnratedIndex,
+): ItemSelection {
+  const { template, results } = draft;
   const predicateByFilter: Record<ItemFilter, (row: NumberedItem, index: number) => boolean> = {
     all: () => true,
     unrated: (_, index) => !results[index]?.answered,
@@ -31,6 +36,6 @@ export function selectItems(draft: Draft, filter: ItemFilter): ItemSelection {
     rows: template.items
       .map((item, index) => ({ item, itemNumber: index + 1 }))
       .filter(predicateByFilter[filter]),
-    initialIndex: filter === 'all' ? Math.max(progress.firstUnratedIndex, 0) : 0,
+    initialIndex: filter === 'all' ? Math.max(itemIndex, 0) : 0,
   };
 }

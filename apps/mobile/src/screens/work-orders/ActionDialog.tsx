@@ -1,6 +1,7 @@
 import {
   getDefaultDueAt,
   getWorkOrderTransitions,
+  LIMITS,
   WORK_ORDER_STATUS_LABELS,
   WORK_ORDER_TRANSITIONS,
 } from '@tallywalk/core';
@@ -14,18 +15,19 @@ import {
   useSnackbar,
 } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
+import { describeExcessText } from '../../constants/strings/fields';
 import { ACTION_DIALOG_STRINGS, WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useAdapters, useCurrentTime, useSetup, useUserStores, useWorkOrders } from '../../hooks';
-import type { LocalWorkOrder } from '../../store/state';
-import { DiscardDialog } from './DiscardDialog';
+import type { ActionDraft } from '../../store/state';
+import { LeaveFormDialog } from './LeaveFormDialog';
 import { describeSaveFailure } from './saveErrorText';
+import { useFormDraft } from './useFormDraft';
 
-export interface DialogRequest {
-  /** The order as it was when the dialog opened. */
-  workOrder: LocalWorkOrder;
-  action: keyof typeof ACTION_DIALOG_STRINGS;
-  note?: string;
-  photoIds?: string[];
+export type DialogRequest = Pick<ActionDraft, 'workOrder' | 'action'>;
+
+function createEmptyDraft({ workOrder, action }: DialogRequest): ActionDraft {
+  const values = { note: '', photoIds: [] };
+  return { kind: 'action', workOrderId: workOrder.id, workOrder, action, values };
 }
 
 /** Returns the reason when a synced change has made the requested transition unavailable. */
@@ -45,18 +47,27 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
   const { workOrder } = request;
   const conflictText = useConflictText(request);
   const action = conflictText ? 'note' : request.action;
-  const { workOrders } = useUserStores();
+  const { workOrders, formDrafts } = useUserStores();
   const { haptics } = useAdapters();
   const showSnackbar = useSnackbar();
   const { nowMs } = useCurrentTime();
-  const [note, setNote] = useState(request.note ?? '');
-  const [photoIds, setPhotoIds] = useState(request.photoIds ?? []);
+  const [initialDraft] = useState(() => {
+    const emptyDraft = createEmptyDraft(request);
+    return formDrafts.getState().findFormDraft(emptyDraft) ?? emptyDraft;
+  });
+  const [note, setNote] = useState(initialDraft.values.note);
+  const [photoIds, setPhotoIds] = useState(initialDraft.values.photoIds);
+  const hasInput = note.trim() !== '' || photoIds.length > 0;
+  const { keepDraft, deleteDraft, capturePhoto } = useFormDraft(
+    { ...initialDraft, values: { note, photoIds } },
+    hasInput,
+  );
   const offersNewDueAt = action === 'reopen' && Date.parse(workOrder.dueAt) < nowMs;
   const [dueAt, setDueAt] = useState(
     offersNewDueAt ? getDefaultDueAt(workOrder.priority, nowMs) : undefined,
   );
   const [error, setError] = useState<string>();
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
   const isSavedRef = useRef(false);
   const { title, noteLabel, confirmLabel } = ACTION_DIALOG_STRINGS[action];
 
@@ -73,6 +84,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
           });
     if (!result.ok) return setError(describeSaveFailure(result));
     isSavedRef.current = true;
+    deleteDraft();
     haptics.playSuccess();
     if (!workOrderById.has(workOrder.id)) showSnackbar({ message: WORK_ORDER_STRINGS.noteSaved });
     onClose();
@@ -86,7 +98,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
         cancelLabel={COMMON_STRINGS.back}
         isDestructive={action === 'cancel'}
         onConfirm={saveAction}
-        onCancel={note.trim() || photoIds.length > 0 ? () => setIsDiscardOpen(true) : onClose}
+        onCancel={hasInput ? () => setIsLeaving(true) : onClose}
       >
         {conflictText && (
           <Notice tone="warning" title={conflictText} message={WORK_ORDER_STRINGS.saveAsNote} />
@@ -94,8 +106,8 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
         <TextField
           multiline
           label={noteLabel}
-          defaultValue={request.note}
-          error={error}
+          defaultValue={initialDraft.values.note}
+          error={describeExcessText(note, LIMITS.noteLength) ?? error}
           onChangeText={(text) => {
             setNote(text);
             setError(undefined);
@@ -107,14 +119,20 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
         {(action === 'note' || action === 'complete') && (
           <PhotoStrip
             photoIds={photoIds}
-            formInput={{ ...request, note }}
-            onAdd={(photoId) => setPhotoIds([...photoIds, photoId])}
+            capturePhoto={() => capturePhoto((photoId) => setPhotoIds([...photoIds, photoId]))}
             onRemove={(photoId) => setPhotoIds(photoIds.filter((id) => id !== photoId))}
           />
         )}
       </ConfirmDialog>
-      {isDiscardOpen && (
-        <DiscardDialog onConfirm={onClose} onCancel={() => setIsDiscardOpen(false)} />
+      {isLeaving && (
+        <LeaveFormDialog
+          onKeepDraft={() => (keepDraft() ? onClose() : setIsLeaving(false))}
+          onDiscard={() => {
+            deleteDraft();
+            onClose();
+          }}
+          onCancel={() => setIsLeaving(false)}
+        />
       )}
     </>
   );

@@ -41,9 +41,7 @@ export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>)
   const workOrder = useWorkOrders((state) => state.workOrderById.get(route.params.workOrderId));
   const isDownloadComplete = useSync((state) => state.isDownloadComplete);
   // Held here, so that the dialog keeps its input when a sync removes the order.
-  const [dialog, setDialog] = useState(
-    (route.params.recoveredInput ?? null) as DialogRequest | null,
-  );
+  const [dialog, setDialog] = useState<DialogRequest | null>(route.params.actionDraft ?? null);
   return (
     <>
       {workOrder ? (

@@ -1,11 +1,11 @@
-import { getDefaultDueAt, PRIORITIES, PRIORITY_LABELS } from '@tallywalk/core';
-import { useState } from 'react';
+import { LIMITS, PRIORITIES, PRIORITY_LABELS } from '@tallywalk/core';
 import { View } from 'react-native';
 import { DateTimeField, PhotoStrip, SelectField, TextField } from '../../components';
+import { describeExcessText } from '../../constants/strings/fields';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useCurrentTime, useWorkOrders } from '../../hooks';
-import type { WorkOrderFields } from '../../store/state';
+import type { AddPhotoResult, WorkOrderFields } from '../../store/state';
 import type { SaveFailure } from './saveErrorText';
 import { useFormOptions } from './useFormOptions';
 import { useStyles } from './workOrderStyles';
@@ -13,26 +13,22 @@ import { useStyles } from './workOrderStyles';
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
 
 interface WorkOrderFormFieldsProps {
-  isNew: boolean;
   values: WorkOrderFields;
-  /** The entries of `values` that the user changed. */
-  changes: Partial<WorkOrderFields>;
   errors: SaveFailure['fieldErrors'];
   onChange: (changes: Partial<WorkOrderFields>) => void;
+  capturePhoto: () => Promise<AddPhotoResult>;
 }
 
 export function WorkOrderFormFields({
-  isNew,
   values,
-  changes,
   errors,
   onChange,
+  capturePhoto,
 }: WorkOrderFormFieldsProps) {
   const styles = useStyles();
   const { nowMs } = useCurrentTime();
   const getLastAssigneeId = useWorkOrders((state) => state.getLastAssigneeId);
   const { siteOptions, areaOptions, assigneeOptions } = useFormOptions(values);
-  const [isDueAtDefault, setIsDueAtDefault] = useState(isNew && !changes.dueAt);
 
   function changeSite(siteId: string) {
     if (siteId === values.siteId) return;
@@ -44,7 +40,7 @@ export function WorkOrderFormFields({
       <TextField
         label={WORK_ORDER_STRINGS.title}
         value={values.title}
-        error={errors?.title}
+        error={describeExcessText(values.title, LIMITS.nameLength) ?? errors?.title}
         onChangeText={(title) => onChange({ title })}
         returnKeyType="done"
       />
@@ -75,34 +71,25 @@ export function WorkOrderFormFields({
         label={WORK_ORDER_STRINGS.priority}
         options={PRIORITY_OPTIONS}
         value={values.priority}
-        onChange={(priority) =>
-          onChange({
-            priority,
-            dueAt: isDueAtDefault ? getDefaultDueAt(priority, nowMs) : values.dueAt,
-          })
-        }
+        onChange={(priority) => onChange({ priority })}
       />
       <DateTimeField
         label={WORK_ORDER_STRINGS.due}
         value={values.dueAt}
         error={errors?.dueAt}
         hint={Date.parse(values.dueAt) < nowMs ? WORK_ORDER_STRINGS.pastDueHint : undefined}
-        onChange={(dueAt) => {
-          setIsDueAtDefault(false);
-          onChange({ dueAt });
-        }}
+        onChange={(dueAt) => onChange({ dueAt })}
       />
       <TextField
         multiline
         label={WORK_ORDER_STRINGS.description}
         value={values.description}
-        error={errors?.description}
+        error={describeExcessText(values.description, LIMITS.noteLength) ?? errors?.description}
         onChangeText={(description) => onChange({ description })}
       />
       <PhotoStrip
         photoIds={values.photoIds}
-        formInput={changes}
-        onAdd={(photoId) => onChange({ photoIds: [...values.photoIds, photoId] })}
+        capturePhoto={capturePhoto}
         onRemove={(photoId) =>
           onChange({ photoIds: values.photoIds.filter((id) => id !== photoId) })
         }

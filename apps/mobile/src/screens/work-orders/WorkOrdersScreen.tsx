@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { CardList, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { usePermission, useSession, useSync, useWorkOrders } from '../../hooks';
+import { useFormDrafts, usePermission, useSession, useSync, useWorkOrders } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { FormDraftRow } from './FormDraftRow';
 import { WorkOrderRow } from './WorkOrderRow';
 import { useStyles } from './workOrderStyles';
 
@@ -43,6 +44,7 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
               value={tab}
               onChange={setTab}
             />
+            <NewOrderDrafts />
           </View>
         }
         ListEmptyComponent={
@@ -65,5 +67,12 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
         />
       )}
     </Screen>
+  );
+}
+
+function NewOrderDrafts() {
+  const formDraftById = useFormDrafts((state) => state.formDraftById);
+  return [...formDraftById].map(
+    ([draftId, draft]) => draft.kind === 'create' && <FormDraftRow key={draftId} draft={draft} />,
   );
 }

@@ -4,7 +4,7 @@ import { CARD_GAP, createThemedStyles, SCREEN_MARGIN } from '../../theme';
 const ADD_BUTTON_SIZE = 60;
 
 export const useStyles = createThemedStyles(({ colors, fontScale }) => ({
-  listHeader: { marginBottom: CARD_GAP },
+  listHeader: { gap: CARD_GAP, marginBottom: CARD_GAP },
   listFooter: { height: ADD_BUTTON_SIZE + CARD_GAP },
   addButton: {
     position: 'absolute',

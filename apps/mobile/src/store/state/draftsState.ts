@@ -1,4 +1,5 @@
-import type { ItemResult, Score, Template } from '@tallywalk/core';
+import type { Score } from '@tallywalk/core';
+import type { DraftRecord } from '../../database/draftRepository';
 import type { ActionResult } from './actionResult';
 import type { CaptureErrorCode } from './photosState';
 
@@ -14,7 +15,10 @@ export interface DraftProgress {
   itemCount: number;
   /** Items with a rating or N/A. */
   answeredCount: number;
+  notApplicableCount: number;
   failingCount: number;
+  noteCount: number;
+  photoCount: number;
   /** Items with no answer, note or photo: those that `applyFullMarks` rates. */
   untouchedCount: number;
   /** An index into `template.items`, or -1 when every item is answered. */
@@ -22,19 +26,11 @@ export interface DraftProgress {
   hasEntries: boolean;
 }
 
-export interface Draft {
-  /** Also the id of the inspection that the draft becomes. */
-  id: string;
-  siteId: string;
-  areaId: string;
-  /** The version that the draft started on. */
-  template: Template;
-  startedAt: string;
-  updatedAt: string;
-  /** One for each template item, in their order. A change replaces that item's result only. */
-  results: readonly ItemResult[];
-  /** The items that `undoFullMarks` clears. */
-  fullMarksItemIds: readonly string[];
+/**
+ * `id` is also the id of the inspection that the draft becomes, and `template` is the version that
+ * it started on. A change replaces that item's entry of `results` only.
+ */
+export interface Draft extends DraftRecord {
   progress: DraftProgress;
   /** `false` after a failed write: the latest changes are in memory only. */
   isSaved: boolean;
@@ -42,9 +38,18 @@ export interface Draft {
 
 export type StartDraftResult = ActionResult<
   'not_allowed' | 'unavailable' | 'storage_failed',
-  /** `isStale`: an existing draft over 12 hours old, so ask "Continue" or "Start again". */
+  /** `isStale`: a draft last changed over 12 hours ago, so ask "Continue" or "Start again". */
   { draftId: string; isStale: boolean }
 >;
+
+export type AddPhotoResult = ActionResult<CaptureErrorCode | 'photo_limit'>;
+
+/** Why a draft cannot be submitted yet. */
+export interface SubmitProblem {
+  errorCode: 'no_rated_items' | 'note_too_long';
+  /** The item to correct, as an index into `template.items`. */
+  itemIndex?: number;
+}
 
 export interface DraftsState {
   draftById: ReadonlyMap<string, Draft>;
@@ -58,19 +63,22 @@ export interface DraftsState {
   changeTemplate: (draftId: string, templateId: string) => StartDraftResult;
   /** `null` is N/A. */
   setRating: (draftId: string, itemId: string, rating: number | null) => void;
+  /** Makes the item unanswered again, and keeps its note and photos. */
+  clearAnswer: (draftId: string, itemId: string) => void;
+  /** Keeps a note that is too long, which `findSubmitProblem` then reports. */
   setNote: (draftId: string, itemId: string, note: string) => void;
-  addPhoto: (
-    draftId: string,
-    itemId: string,
-  ) => Promise<ActionResult<CaptureErrorCode | 'photo_limit'>>;
+  addPhoto: (draftId: string, itemId: string) => Promise<AddPhotoResult>;
+  /** Adds a photo that the phone already holds. */
+  attachPhoto: (draftId: string, itemId: string, photoId: string) => AddPhotoResult;
   removePhoto: (draftId: string, itemId: string, photoId: string) => void;
   applyFullMarks: (draftId: string) => void;
   undoFullMarks: (draftId: string) => void;
   retrySave: (draftId: string) => void;
+  findSubmitProblem: (draftId: string) => SubmitProblem | null;
   /** Idempotent. The inspection's id is `draftId`. */
   submitDraft: (
     draftId: string,
-  ) => ActionResult<'no_rated_items' | 'unavailable' | 'storage_failed'>;
+  ) => ActionResult<SubmitProblem['errorCode'] | 'unavailable' | 'storage_failed'>;
   deleteDraft: (draftId: string) => ActionResult<'storage_failed'>;
   /** For leaving the run screen. Does nothing to a draft with something entered. */
   discardDraftIfEmpty: (draftId: string) => void;

@@ -1,5 +1,6 @@
 export type * from './actionResult';
 export type * from './draftsState';
+export type * from './formDraftsState';
 export type * from './inspectionsState';
 export type * from './photosState';
 export type * from './reportsState';

@@ -1,4 +1,4 @@
-import type { PendingForm } from '../../database/workDatabase';
+import type { FormDraft } from '../../database/formDraft';
 import type { PhotoSize } from '../../services/api/serverApi';
 import type { ActionResult } from './actionResult';
 
@@ -10,6 +10,13 @@ export type CaptureErrorCode =
 /** Why a record or a photo that the phone does not hold could not be fetched. */
 export type LoadErrorCode = 'unreachable' | 'needs_sign_in' | 'unavailable';
 
+export interface RecoveredCapture {
+  /** Where the user opened the camera. */
+  location: { draftId: string; itemIndex: number } | { formDraft: FormDraft };
+  /** Whether a photo was added there. */
+  hasPhoto: boolean;
+}
+
 export interface PhotosState {
   /** Returns `null` unless the phone holds the file. */
   getPhotoUri: (photoId: string, size: PhotoSize) => string | null;
@@ -18,11 +25,15 @@ export interface PhotosState {
     photoId: string,
     size: PhotoSize,
   ) => Promise<ActionResult<LoadErrorCode, { uri: string }>>;
-  /** Takes a photo for a work order. One that no saved work refers to is deleted at start-up. */
-  capturePhoto: (
-    form?: PendingForm,
-  ) => Promise<ActionResult<CaptureErrorCode, { photoId: string }>>;
-  /** After the system killed the app behind the camera, resolves to `form` with that photo added. */
-  recoverForm: () => Promise<PendingForm | null>;
+  /**
+   * Takes a photo for a work order, after saving `draft` as the target of `recoverCapture`.
+   * A photo that no draft or saved work refers to is deleted at start-up.
+   */
+  capturePhoto: (draft?: FormDraft) => Promise<ActionResult<CaptureErrorCode, { photoId: string }>>;
+  /**
+   * Completes a capture during which the system killed the app or its activity. Call it only once a
+   * screen is shown: until then the camera can still be open.
+   */
+  recoverCapture: () => Promise<RecoveredCapture | null>;
   openCameraSettings: () => Promise<void>;
 }

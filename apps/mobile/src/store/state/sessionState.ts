@@ -4,6 +4,7 @@ import type { StorageErrorCode } from '../../database/storageError';
 import type { DeviceErrorCode } from '../../services/deviceErrors';
 import type { ActionResult, FormResult } from './actionResult';
 import type { DraftsState } from './draftsState';
+import type { FormDraftsState } from './formDraftsState';
 import type { InspectionsState } from './inspectionsState';
 import type { PhotosState } from './photosState';
 import type { ReportsState } from './reportsState';
@@ -18,6 +19,7 @@ import type { WorkOrdersState } from './workOrdersState';
 export interface UserStores {
   setup: StoreApi<SetupState>;
   drafts: StoreApi<DraftsState>;
+  formDrafts: StoreApi<FormDraftsState>;
   inspections: StoreApi<InspectionsState>;
   workOrders: StoreApi<WorkOrdersState>;
   photos: StoreApi<PhotosState>;

@@ -32,7 +32,7 @@ export interface PendingChange {
 }
 
 export interface UnsentWork {
-  entries: { id: string; type: PendingRecord['entity'] | 'draft' | 'unsavedDraft'; name: string }[];
+  entries: { id: string; type: PendingRecord['entity'] | 'draft' | 'unsavedDraft' | 'formDraft'; name: string }[];
   pendingCount: number;
   draftCount: number;
 }

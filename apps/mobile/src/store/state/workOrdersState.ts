@@ -1,4 +1,5 @@
-import type { Priority, WorkOrder, WorkOrderStatus } from '@tallywalk/core';
+import type { WorkOrder, WorkOrderStatus } from '@tallywalk/core';
+import type { WorkOrderFields, WorkOrderSource } from '../../database/formDraft';
 import type { FormResult } from './actionResult';
 
 /** The server's copy with the pending writes applied. */
@@ -8,22 +9,9 @@ export interface LocalWorkOrder extends WorkOrder {
   isUnsent: boolean;
 }
 
-export interface WorkOrderFields {
-  title: string;
-  description: string;
-  siteId: string | null;
-  areaId: string | null;
-  priority: Priority;
-  assigneeId: string | null;
-  dueAt: string;
-  photoIds: readonly string[];
-}
-
-export interface NewWorkOrder extends WorkOrderFields {
+export interface NewWorkOrder extends WorkOrderFields, WorkOrderSource {
   /** Assigned when the form opens, so a second Save creates nothing. */
   id: string;
-  inspectionId: string | null;
-  itemId: string | null;
 }
 
 export interface InspectionItemReference {
@@ -64,6 +52,6 @@ export interface WorkOrdersState {
     workOrderId: string,
     note: string,
     photoIds?: readonly string[],
-    lastCopy?: LocalWorkOrder,
+    lastCopy?: WorkOrder,
   ) => WorkOrderResult;
 }

@@ -1,0 +1,46 @@
+import { useEffect, useRef } from 'react';
+import { useSnackbar } from '../../components';
+import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDrafts';
+import { useUserStores } from '../../hooks';
+import type { FormDraft } from '../../store/state';
+import { describeSaveFailure } from './saveErrorText';
+
+/** Stores `draft` after every change while `hasInput`, so that it survives a kill of the app. */
+export function useFormDraft(draft: FormDraft, hasInput: boolean) {
+  const { formDrafts, photos } = useUserStores();
+  const { saveFormDraft, deleteFormDraft } = formDrafts.getState();
+  const showSnackbar = useSnackbar();
+  // The form can render again while it closes, which must not store a deleted draft again.
+  const isDeletedRef = useRef(false);
+  // While the camera is open the draft is the capture's target, also without any input.
+  const isCapturingRef = useRef(false);
+
+  function storeDraft() {
+    if (isDeletedRef.current || isCapturingRef.current) return;
+    if (hasInput) saveFormDraft(draft);
+    else deleteFormDraft(draft);
+  }
+  useEffect(storeDraft);
+
+  return {
+    /** Returns whether the draft is stored, and tells the user either way. */
+    keepDraft: () => {
+      const result = saveFormDraft(draft);
+      if (result.ok) showSnackbar({ message: WORK_ORDER_DRAFT_STRINGS.kept });
+      else showSnackbar({ tone: 'error', message: describeSaveFailure(result) });
+      return result.ok;
+    },
+    deleteDraft: () => {
+      isDeletedRef.current = true;
+      deleteFormDraft(draft);
+    },
+    capturePhoto: async (onCapture: (photoId: string) => void) => {
+      isCapturingRef.current = true;
+      const result = await photos.getState().capturePhoto(draft);
+      isCapturingRef.current = false;
+      if (result.ok) onCapture(result.photoId);
+      else storeDraft();
+      return result;
+    },
+  };
+}
