@@ -17,11 +17,6 @@ textarea {
   field-sizing: content;
 }
 
-[data-enlarged='true'] {
-  font-size: var(--large-font-size) !important;
-  line-height: var(--large-line-height) !important;
-}
-
 .date-picker {
   border: none;
   border-radius: 12px;

@@ -11,7 +11,8 @@ import { getExpoCommand, runCommand } from '../../dev/commands';
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from '../../dev/paths';
 
 const PREBUILD_TIMEOUT_MS = 300_000;
-const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
+  AndroidConfig.Manifest;
 
 let projectDirectory: string;
 const readText = (relativePath: string) => readFile(join(projectDirectory, relativePath), 'utf8');
@@ -19,7 +20,7 @@ const readText = (relativePath: string) => readFile(join(projectDirectory, relat
 // `expo config --type introspect` reports other transport settings than the generated project has.
 beforeAll(async () => {
   projectDirectory = await mkdtemp(join(tmpdir(), 'tallywalk-prebuild-'));
-  for (const path of ['app.config.js', 'app.json', 'package.json', 'src/assets']) {
+  for (const path of ['app.config.js', 'app.json', 'package.json', 'plugins', 'src/assets']) {
     await cp(join(MOBILE_DIRECTORY, path), join(projectDirectory, path), { recursive: true });
   }
   const modulesLink = join(projectDirectory, 'node_modules');
@@ -63,6 +64,39 @@ describe('the Android release', () => {
     expect(await readText('android/gradle.properties')).toContain('android.minSdkVersion=29');
   });
 
+  test('keeps its activity over a change of font size, display size or language', async () => {
+    const configChanges = getMainActivityOrThrow(await readManifest()).$['android:configChanges'];
+
+    expect(configChanges.split('|')).toEqual(
+      expect.arrayContaining([
+        'fontScale',
+        'fontWeightAdjustment',
+        'density',
+        'screenSize',
+        'smallestScreenSize',
+        'screenLayout',
+        'locale',
+        'layoutDirection',
+        'uiMode',
+      ]),
+    );
+  });
+
+  test('uses the directory and the error message that the camera adapter relies on', async () => {
+    const readSource = (library, path) =>
+      readText(`node_modules/${library}/android/src/main/java/expo/modules/${path}.kt`);
+
+    expect(await readSource('expo-image-picker', 'imagepicker/ImagePickerConstants')).toContain(
+      'CACHE_DIR_NAME = "ImagePicker"',
+    );
+    expect(
+      await readSource(
+        'expo-modules-core',
+        'kotlin/activityresult/AppContextActivityResultRegistry',
+      ),
+    ).toContain('unregistered ActivityResultLauncher');
+  });
+
   test('allows no cleartext traffic, and no backup or transfer of its files', async () => {
     expect(getMainApplicationOrThrow(await readManifest()).$).toMatchObject({
       'android:usesCleartextTraffic': 'false',
@@ -94,12 +128,28 @@ describe('the iOS release', () => {
   const readInfoPlist = async () => parsePlist(await readText('ios/Tallywalk/Info.plist'));
   const readXcodeProject = () => readText('ios/Tallywalk.xcodeproj/project.pbxproj');
 
-  test('has a usage text for the camera only', async () => {
+  test('starts React Native from a scene delegate, as the iOS 27 SDK requires', async () => {
+    const appDelegate = await readText('ios/Tallywalk/AppDelegate.swift');
+
+    expect((await readInfoPlist()).UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
+      },
+    });
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  test('has usage texts only for the camera and the photo library that its picker links', async () => {
     const entries = Object.entries(await readInfoPlist());
 
     expect(Object.fromEntries(entries.filter(([key]) => key.endsWith('UsageDescription')))).toEqual(
       {
         NSCameraUsageDescription: expect.stringContaining('photos to your inspections'),
+        NSPhotoLibraryUsageDescription: expect.stringContaining('photos that you take'),
         NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
       },
     );

@@ -26,7 +26,11 @@ test('keeps a draft and its photo over a restart, and deletes both on request', 
   await phone.launchApp();
   expect(listDrafts(phone)).toEqual([draft]);
   expect(phone.disk.files.size).toBe(1);
-  expect(getUnsentWork(phone.getSession().userStores)).toMatchObject({ entries: [{ type: 'formDraft', name: 'Leak' }], draftCount: 1, pendingCount: 0 });
+  expect(getUnsentWork(phone.getSession().userStores)).toMatchObject({
+    entries: [{ type: 'formDraft', name: 'Leak' }],
+    draftCount: 1,
+    pendingCount: 0,
+  });
 
   phone.getFormDrafts().deleteFormDraft(draft);
   expect(listDrafts(phone)).toEqual([]);

@@ -19,11 +19,15 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** The system multiplies each size by `systemFontScale`, so a size is divided by its excess. */
+/**
+ * Returns the sizes as drawn, so text that uses them must set `allowFontScaling` to `false`. The
+ * system's scaling cannot be predicted: from Android 14 it is non-linear, and shrinks a line's
+ * height relative to its font size. Android also ignores `maxFontSizeMultiplier` for line heights.
+ */
 export function createTypography(systemFontScale: number, fontScaleLimit: number) {
   return StyleSheet.create(
     mapValues(TEXT_VARIANTS, ({ fontFamily, fontSize, lineHeight, maxFontScale }) => {
-      const scale = Math.min(systemFontScale, fontScaleLimit, maxFontScale) / systemFontScale;
+      const scale = Math.min(systemFontScale, fontScaleLimit, maxFontScale);
       // `minWidth` lets a long word break inside a row.
       return {
         minWidth: 0,

@@ -16,7 +16,13 @@ export const AppText = memo(function AppText({
 }: AppTextProps) {
   const { typography } = useTheme();
   const colorStyles = useColorStyles();
-  return <Text {...textProps} style={[typography[variant], colorStyles[color], style]} />;
+  return (
+    <Text
+      allowFontScaling={false}
+      {...textProps}
+      style={[typography[variant], colorStyles[color], style]}
+    />
+  );
 });
 
 const useColorStyles = createThemedStyles(({ colors }) =>

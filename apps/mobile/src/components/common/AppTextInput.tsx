@@ -13,6 +13,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
   const styles = useStyles();
   return (
     <TextInput
+      allowFontScaling={false}
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.primary}
       {...inputProps}

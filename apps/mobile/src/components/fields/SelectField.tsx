@@ -94,6 +94,7 @@ export function SelectField<Value extends string>({
           activeColor={colors.primaryTint}
           backgroundColor={colors.backdrop}
           selectedTextProps={{
+            allowFontScaling: false,
             role: 'button',
             'aria-label': `${frameProps.label}, ${valueLabel}`,
             'aria-expanded': isOpen,

@@ -11,7 +11,11 @@ export function UnsentWorkList({ entries }: Pick<UnsentWork, 'entries'>) {
   return (
     <>
       {entries.slice(0, MAX_ROW_COUNT).map(({ id, name, type }) => (
-        <ListRow key={`${type}/${id}`} title={name || WORK_ORDER_DRAFT_STRINGS.untitled} subtitle={UNSENT_WORK_STRINGS.types[type]} />
+        <ListRow
+          key={`${type}/${id}`}
+          title={name || WORK_ORDER_DRAFT_STRINGS.untitled}
+          subtitle={UNSENT_WORK_STRINGS.types[type]}
+        />
       ))}
       {hiddenCount > 0 && <AppText>{UNSENT_WORK_STRINGS.formatMoreCount(hiddenCount)}</AppText>}
     </>

@@ -32,7 +32,11 @@ export interface PendingChange {
 }
 
 export interface UnsentWork {
-  entries: { id: string; type: PendingRecord['entity'] | 'draft' | 'unsavedDraft' | 'formDraft'; name: string }[];
+  entries: {
+    id: string;
+    type: PendingRecord['entity'] | 'draft' | 'unsavedDraft' | 'formDraft';
+    name: string;
+  }[];
   pendingCount: number;
   draftCount: number;
 }
