@@ -16,12 +16,15 @@ import { bootstrapQuery } from './api/bootstrap';
 import { createQueryClient } from './api/queryClient';
 import { sessionQuery } from './api/session';
 import { routes } from './routes';
+import { suppressRepeatedActivations } from './shell/repeatedActivations';
 import { resolveCssVariables, theme } from './theme/theme';
 
 // The content security policy forbids eval, and allows a style element only with this nonce.
 z.config({ jitless: true });
 const styleNonce = document.querySelector<HTMLElement>('meta[property=csp-nonce]')?.nonce ?? '';
 setNonce(styleNonce);
+
+suppressRepeatedActivations();
 
 // Both calls run while the router is still loading the page's scripts.
 const queryClient = createQueryClient();

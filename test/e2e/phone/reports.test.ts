@@ -67,3 +67,41 @@ test('counts an unsent inspection offline, by template and for a custom range', 
   await expect(getVisibleText(phone, /^No inspections on these days/)).toBeVisible();
   await expectAccessible(phone);
 });
+
+test('distinguishes areas and inspectors of one name, and searches a dropdown without punctuation', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
+  const { uploadInspection } = createUploader(server, organisation);
+  const user = await organisation.createUser({
+    name: organisation.inspector.name,
+    role: 'supervisor',
+  });
+  for (const [code, rating] of [
+    ['X101', 5],
+    ['X201', 3],
+  ]) {
+    const area = await organisation.createArea({
+      siteId: organisation.site.id,
+      name: 'Bath',
+      code,
+    });
+    await uploadInspection({ area, user, ratings: [rating, rating] });
+  }
+  for (let number = 1; number <= 9; number++)
+    await organisation.createTemplate({ name: `WD-${number}` });
+  const phone = await openPhone(organisation.admin);
+  await getButton(phone, 'Reports').tap();
+
+  await getRow(phone, organisation.site.name).tap();
+  // Each label is in the site's card and in the list of inspections.
+  await expect(getVisibleText(phone, 'Bath (X101)')).toHaveCount(2);
+  await getRow(phone, 'Bath (X201)').tap();
+  await expect(phone.getByText(`Test inspector (${user.email})`)).toBeVisible();
+
+  await getButton(phone, 'Back').tap();
+  await getButton(phone, /^Template, /).tap();
+  await phone.getByRole('textbox').fill('wd2');
+  await expect(phone.getByRole('radio')).toHaveText([/WD-2/]);
+});

@@ -38,29 +38,40 @@ export function buildUrl(path: string, query: QueryParameters = {}): string {
   return search ? `${path}?${search}` : path;
 }
 
-/** Calls the API with the session cookie. A reply with no body gives `undefined`. */
-export async function requestJson<Reply = undefined>(
+/** Sends a request with the session cookie. Every failure is thrown as a `RequestError`. */
+export async function sendRequest<Reply>(
+  url: string,
+  init: RequestInit,
+  readReply: (response: Response) => Promise<Reply>,
+): Promise<Reply> {
+  try {
+    const response = await fetch(url, init);
+    if (response.ok) return await readReply(response);
+    const { code, message, details } = errorReplySchema.parse(await response.json()).error;
+    throw new RequestError(code, message, details);
+  } catch (error) {
+    if (error instanceof RequestError) throw error;
+    throw new RequestError('network_error', `Request to ${url} failed: ${String(error)}`);
+  }
+}
+
+/** A reply with no body gives `undefined`. */
+export function requestJson<Reply = undefined>(
   path: string,
   { method = 'GET', query, body, signal }: RequestOptions = {},
 ): Promise<Reply> {
   const timeoutSignal = AbortSignal.timeout(TIMEOUT_MS);
-  try {
-    const response = await fetch(buildUrl(path, query), {
-      method,
-      headers: body === undefined ? {} : { 'Content-Type': 'application/json' },
-      body: JSON.stringify(body),
-      signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
-    });
+  const init: RequestInit = {
+    method,
+    headers: body === undefined ? {} : { 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+    signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
+  };
+  return sendRequest(buildUrl(path, query), init, async (response) => {
     const text = await response.text();
-    const reply: unknown = text ? JSON.parse(text) : undefined;
     // The server that serves this bundle validates its replies against core's schemas.
-    if (response.ok) return reply as Reply;
-    const { code, message, details } = errorReplySchema.parse(reply).error;
-    throw new RequestError(code, message, details);
-  } catch (error) {
-    if (error instanceof RequestError) throw error;
-    throw new RequestError('network_error', `${method} ${path} failed: ${String(error)}`);
-  }
+    return (text ? JSON.parse(text) : undefined) as Reply;
+  });
 }
 
 /** Loads the record whose `id` comes from a URL. A malformed `id` must not select another route. */

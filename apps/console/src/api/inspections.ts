@@ -4,10 +4,16 @@ import { requestJson, requestRecord } from './client';
 
 const PENDING_EMAIL_REFETCH_INTERVAL_MS = 5000;
 
-export function createInspectionListQuery(query: InspectionFilter & { cursor?: string }) {
+type InspectionListQuery = InspectionFilter & { cursor?: string; limit?: number };
+
+export function fetchInspections(query: InspectionListQuery, signal?: AbortSignal) {
+  return requestJson<InspectionListReply>('/inspections', { query, signal });
+}
+
+export function createInspectionListQuery(query: InspectionListQuery) {
   return queryOptions({
     queryKey: ['inspections', 'list', query],
-    queryFn: ({ signal }) => requestJson<InspectionListReply>('/inspections', { query, signal }),
+    queryFn: ({ signal }) => fetchInspections(query, signal),
     placeholderData: keepPreviousData,
   });
 }

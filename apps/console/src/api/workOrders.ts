@@ -15,10 +15,14 @@ import { useClockOffsetMs } from './clockOffset';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
+export function fetchWorkOrders(query: Partial<WorkOrderListQuery>, signal?: AbortSignal) {
+  return requestJson<WorkOrderListReply>('/workorders', { query, signal });
+}
+
 export function createWorkOrderListQuery(query: Partial<WorkOrderListQuery>) {
   return queryOptions({
     queryKey: ['workOrders', 'list', query],
-    queryFn: ({ signal }) => requestJson<WorkOrderListReply>('/workorders', { query, signal }),
+    queryFn: ({ signal }) => fetchWorkOrders(query, signal),
     placeholderData: keepPreviousData,
     refetchInterval: REFETCH_INTERVAL_MS,
   });

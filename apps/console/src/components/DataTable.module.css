@@ -96,8 +96,12 @@
   }
 }
 
-/* A scroll container clips the rows that a page break moves down. */
 @media print {
+  .table td {
+    height: auto;
+  }
+
+  /* A scroll container clips the rows that a page break moves down. */
   .container {
     overflow: visible;
   }

@@ -30,6 +30,7 @@ export function Pager({ summary, unit = 'page', onPrevious, onNext }: PagerProps
     <Group ref={rootRef} justify="flex-end" gap="xs" mt="sm">
       <Text size="sm" c="dimmed" role="status">
         {summary}
+        <span data-print="only">. The list’s other pages aren’t in this printout.</span>
       </Text>
       {buttons.map(({ label, icon, changePage }) => (
         <ActionIcon
@@ -37,6 +38,7 @@ export function Pager({ summary, unit = 'page', onPrevious, onNext }: PagerProps
           variant="light"
           aria-label={label}
           data-print="hidden"
+          data-repeatable
           // A disabled button would drop the keyboard focus on reaching the last page.
           aria-disabled={!changePage}
           data-disabled={!changePage}

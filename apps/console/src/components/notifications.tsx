@@ -28,3 +28,16 @@ export function showWarning(message: string): void {
 export function showError(error: unknown, overrides?: MessageByCode): void {
   showWarning(getErrorMessage(error, overrides));
 }
+
+/** Shows `message` until the returned function is called. Its close button calls `onCancel`. */
+export function showProgress(message: string, onCancel: () => void): () => void {
+  const id = notifications.show({
+    message,
+    loading: true,
+    autoClose: false,
+    role: 'status',
+    withBorder: true,
+    closeButtonProps: { 'aria-label': 'Cancel', onClick: onCancel },
+  });
+  return () => void notifications.hide(id);
+}

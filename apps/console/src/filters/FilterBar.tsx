@@ -1,6 +1,8 @@
-import { Button } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
+import compact from 'lodash/compact.js';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { useSetupData } from '../api/bootstrap';
 import type { QueryParameters } from '../api/client';
 import classes from './FilterBar.module.css';
 import { FilterSelect, type FilterSelectProps } from './FilterSelect';
@@ -16,12 +18,21 @@ interface SelectDefinition<Filters> extends Pick<FilterSelectProps, 'label' | 'p
 
 interface FilterBarProps<Filters> extends UrlFilters<Filters> {
   selects: SelectDefinition<Filters>[];
+  /** States in a printout what `children` selects, unless the page's heading does. */
+  viewLabel?: string;
   /** The control that precedes the selects. */
   children: ReactNode;
 }
 
 export function FilterBar<Filters extends QueryParameters>(props: FilterBarProps<Filters>) {
-  const { filters, hasFilters, updateFilters, selects, children } = props;
+  const { filters, hasFilters, updateFilters, selects, viewLabel, children } = props;
+  const { organisation } = useSetupData();
+
+  function describeSelect({ name, label, placeholder, options }: SelectDefinition<Filters>) {
+    const option = options?.find(({ id }) => id === filters[name]);
+    if (option) return `${label}: ${option.label ?? option.name}`;
+    return options && placeholder !== label ? placeholder : null;
+  }
 
   function renderSelect({ name, dependentName, options, ...texts }: SelectDefinition<Filters>) {
     if (!options) return null;
@@ -38,14 +49,19 @@ export function FilterBar<Filters extends QueryParameters>(props: FilterBarProps
   }
 
   return (
-    <div className={classes.bar} role="group" aria-label="Filters" data-print="hidden">
-      {children}
-      {selects.map(renderSelect)}
-      {hasFilters && (
-        <Button component={Link} to={{ search: '' }} variant="subtle" px="xs">
-          Clear filters
-        </Button>
-      )}
-    </div>
+    <>
+      <Text size="sm" c="dimmed" mt={-12} data-print="only">
+        {compact([organisation.name, viewLabel, ...selects.map(describeSelect)]).join(' · ')}
+      </Text>
+      <div className={classes.bar} role="group" aria-label="Filters" data-print="hidden">
+        {children}
+        {selects.map(renderSelect)}
+        {hasFilters && (
+          <Button component={Link} to={{ search: '' }} variant="subtle" px="xs">
+            Clear filters
+          </Button>
+        )}
+      </div>
+    </>
   );
 }

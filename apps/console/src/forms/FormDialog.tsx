@@ -1,5 +1,6 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
 import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+import { useUnsavedChanges } from './useUnsavedChanges';
 
 interface FormDialogProps {
   title: string;
@@ -7,7 +8,7 @@ interface FormDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isSaving?: boolean;
-  /** While `true`, only the dialog's own buttons close it, so that a stray click loses no input. */
+  /** While `true`, only the dialog's own buttons close it, and leaving the page asks first. */
   isDirty?: boolean;
   onSubmit: NonNullable<ComponentProps<'form'>['onSubmit']>;
   onClose: () => void;
@@ -26,6 +27,8 @@ export function FormDialog({
   onClose,
   children,
 }: FormDialogProps) {
+  useUnsavedChanges(() => isDirty === true);
+
   // Mantine returns the focus when `opened` becomes false, but not when the dialog unmounts.
   const [opener] = useState(() => {
     const menuButtonId = document.activeElement

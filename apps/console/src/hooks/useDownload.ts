@@ -1,20 +1,41 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { sessionQuery } from '../api/session';
-import { showError, showSuccess } from '../components/notifications';
+import { MINUTE_MS } from '@tallywalk/core';
+import { useMutation } from '@tanstack/react-query';
+import { parse as parseContentDisposition } from 'content-disposition';
+import { sendRequest } from '../api/client';
+import { getErrorMessage } from '../api/errorMessages';
+import { showProgress, showWarning } from '../components/notifications';
 
-/**
- * Lets the browser stream a URL to disk. The page cannot observe that request, so the session and
- * the connection are checked first.
- */
+async function readFile(response: Response): Promise<File> {
+  const { parameters } = parseContentDisposition(response.headers.get('Content-Disposition') ?? '');
+  // A proxy's sign-in page also has status 200.
+  if (!parameters.filename) throw new Error('Content-Disposition has no filename');
+  const blob = await response.blob();
+  return new File([blob], parameters.filename, { type: blob.type });
+}
+
+function saveFile(file: File): void {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  // No event reports when the browser has opened the URL.
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
+}
+
+async function downloadFile(url: string): Promise<void> {
+  const controller = new AbortController();
+  const hideProgress = showProgress('Preparing your download', () => controller.abort());
+  try {
+    saveFile(await sendRequest(url, { signal: controller.signal }, readFile));
+  } catch (error) {
+    if (!controller.signal.aborted) throw error;
+  } finally {
+    hideProgress();
+  }
+}
+
+/** Saves the file at a URL once all of it has arrived. There is no timeout; the user can cancel. */
 export function useDownload() {
-  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (url: string) => {
-      const session = await queryClient.fetchQuery({ ...sessionQuery, staleTime: 0, retry: false });
-      if (session?.isExpired) return;
-      Object.assign(document.createElement('a'), { href: url, download: '' }).click();
-      showSuccess('Preparing your download');
-    },
-    onError: (error) => showError(error),
+    mutationFn: downloadFile,
+    onError: (error) => showWarning(`The download failed. ${getErrorMessage(error)}`),
   });
 }

@@ -1,6 +1,6 @@
 import { useSetupData } from '../api/bootstrap';
 
-/** Looks up names by id. The fallbacks cover a record newer than the cached set-up data. */
+/** Looks up names by id. The fallbacks show while `useReferencedRecords` loads a new record. */
 export function useNames() {
   const { siteById, areaById, templateById, userById } = useSetupData();
   const getSiteName = (siteId: string) => siteById.get(siteId)?.name ?? 'New site';

@@ -3,15 +3,17 @@ import { useDidUpdate, useDisclosure } from '@mantine/hooks';
 import { hasPermission } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { Outlet, ScrollRestoration, useLocation } from 'react-router';
+import { ScrollRestoration, useLocation } from 'react-router';
 import { bootstrapQuery, SetupDataContext } from '../api/bootstrap';
 import { useCurrentUser } from '../api/session';
 import { Logo } from '../components/Logo';
 import { QueryContent } from '../components/QueryContent';
+import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
 import { FailedEmailBanner } from '../pages/setup';
 import classes from './ConsoleLayout.module.css';
 import { PrintTime } from './PrintTime';
 import { Sidebar } from './Sidebar';
+import { UrlRecordsGate } from './UrlRecordsGate';
 
 export function ConsoleLayout() {
   const user = useCurrentUser();
@@ -62,7 +64,9 @@ export function ConsoleLayout() {
             <SetupDataContext value={setupData}>
               {hasPermission(user.role, 'manageSetup') && <FailedEmailBanner />}
               <PrintTime />
-              <Outlet />
+              <UnsavedChangesGuard>
+                <UrlRecordsGate />
+              </UnsavedChangesGuard>
             </SetupDataContext>
           )}
         </QueryContent>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const DEFAULT_PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 /** An optional query parameter, for which an empty value means the same as none. */
 export function createParameterSchema<Schema extends z.ZodType>(schema: Schema) {

@@ -28,3 +28,9 @@ it.each([
 ])('finds the names that match %j', (query, expectedNames) => {
   expect(createSearch(NAMES, (name) => name)(query)).toEqual(expectedNames);
 });
+
+it('distinguishes numbers by the position of a typed separator', () => {
+  const searchCodes = createSearch(['1.10', '11.0', '110'], (code) => code);
+  expect(searchCodes('1-10')).toEqual(['1.10']);
+  expect(searchCodes('110')).toEqual(['1.10', '11.0', '110']);
+});

@@ -3,14 +3,28 @@ import { normaliseSearchText } from './text';
 
 // ASCII punctuation, then the typographic forms of apostrophes, quotes, dashes and dots.
 const PUNCTUATION = /[!-/:-@[-`{-~¡«´·»¿\u02BC\u2010-\u2027\u2032\u2212]/g;
+const DIGIT_SEPARATOR = new RegExp(`(\\d)${PUNCTUATION.source}(?=\\d)`, 'g');
 const SPACE_BEFORE_NUMBER = /([^\d ]) (?=\d)/g;
 
-function foldSeparators(text: string, punctuationReplacement: string): string {
+function foldSeparators(text: string, punctuationReplacement = ''): string {
   return text
     .replace(PUNCTUATION, punctuationReplacement)
     .replace(/\s+/g, ' ')
     .replace(SPACE_BEFORE_NUMBER, '$1')
     .trim();
+}
+
+/** Replaces punctuation between two digits with NUL, which `foldSeparators` keeps. */
+function markDigitSeparators(text: string): string {
+  return text.replace(DIGIT_SEPARATOR, '$1\0');
+}
+
+/** Holds both forms of a number, so `110` finds `1.10`, but `1.10` finds neither `110` nor `11.0`. */
+function createIndexText(text: string): string {
+  const foldedText = foldSeparators(markDigitSeparators(normaliseSearchText(text)));
+  return foldedText.includes('\0')
+    ? `${foldedText}\n${foldedText.replaceAll('\0', '')}`
+    : foldedText;
 }
 
 /**
@@ -19,15 +33,16 @@ function foldSeparators(text: string, punctuationReplacement: string): string {
  * texts are folded once, at the first non-empty query, so a keystroke costs one scan.
  */
 export function createSearch<Entry>(entries: readonly Entry[], getText: (entry: Entry) => string) {
-  const getTexts = once(() =>
-    entries.map((entry) => foldSeparators(normaliseSearchText(getText(entry)), '')),
-  );
+  const getTexts = once(() => entries.map((entry) => createIndexText(getText(entry))));
 
   return (query: string): readonly Entry[] => {
     // Punctuation in a query can also stand for a space: `staff-room` finds `Staff room`.
     const words = normaliseSearchText(query)
       .split(/\s+/)
-      .map((word) => ({ joined: foldSeparators(word, ''), spaced: foldSeparators(word, ' ') }))
+      .map((word) => ({
+        joined: foldSeparators(markDigitSeparators(word)),
+        spaced: foldSeparators(word, ' '),
+      }))
       .filter(({ joined }) => joined);
     if (words.length === 0) return entries;
     const texts = getTexts();

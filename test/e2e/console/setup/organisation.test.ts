@@ -37,3 +37,23 @@ test("changes the organisation's name and time zone", async ({
     timeZone: 'America/New_York',
   });
 });
+
+test.describe('in a browser in London', () => {
+  test.use({ timezoneId: 'Europe/London' });
+
+  test("finds a time zone by country, and defaults to the browser's", async ({
+    organisation,
+    openConsole,
+  }) => {
+    const page = await openConsole(organisation.admin, '/organisation');
+    const field = getSelect(page, 'Time zone');
+    await field.fill('Manchester');
+    await page.getByRole('option', { name: 'Europe/London' }).click();
+    await expect(field).toHaveValue('Europe/London');
+
+    await field.fill('united states');
+    await page.getByRole('option', { name: 'America/New York' }).click();
+    await clickButton(page, 'Use this browser’s time zone, Europe/London');
+    await expect(field).toHaveValue('Europe/London');
+  });
+});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from '../../support';
+import { expect, signIn } from '../../support';
 import { test } from '../consoleFixtures';
 import {
   choosePassword,
@@ -44,4 +44,25 @@ test('resets a forgotten password once, and sends field staff to the phone app',
   await expect(page.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
   await clickLink(page, 'Get a new link');
   await expect(page).toHaveURL(/forgot-password$/);
+});
+
+test("opens sign-in after a password is set in a browser that has an admin's session", async ({
+  server,
+  organisation,
+  openConsole,
+  waitForEmail,
+}) => {
+  const { email, name } = organisation.supervisor;
+  const password = randomUUID();
+  const page = await openConsole(organisation.admin);
+  await server.request('POST', '/auth/password-reset', { body: { email } });
+  await choosePassword(page, findPasswordLink((await waitForEmail(email)).text), password);
+
+  await clickLink(page, 'Go to sign-in');
+  await expect(page.getByRole('note')).toContainText('Test admin is signed in on this browser');
+  await expectUsablePage(page);
+  await signIn(page, { email, password });
+
+  await expect(page.getByRole('banner')).toContainText(name);
+  await expect(page.getByRole('link', { name: 'Users' })).toBeHidden();
 });

@@ -52,7 +52,7 @@ export function ForgotPasswordPage() {
           </Stack>
         </form>
       )}
-      <TextLink to="/" mx="auto">
+      <TextLink to="/sign-in" mx="auto">
         Back to sign-in
       </TextLink>
     </SignedOutLayout>

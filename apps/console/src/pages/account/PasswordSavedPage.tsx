@@ -9,7 +9,7 @@ export function PasswordSavedPage({ email, role }: PasswordTokenOwner) {
     <SignedOutLayout title="Your password is saved">
       {canUseConsole && (
         <>
-          <Button component={Link} to="/">
+          <Button component={Link} to="/sign-in">
             Go to sign-in
           </Button>
           <Divider />

@@ -22,7 +22,7 @@ function InvalidLinkPage() {
       <Button component={Link} to="/forgot-password">
         Get a new link
       </Button>
-      <TextLink to="/" mx="auto">
+      <TextLink to="/sign-in" mx="auto">
         Go to sign-in
       </TextLink>
     </SignedOutLayout>

@@ -4,6 +4,7 @@ import type { Inspection } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { createInspectionQuery } from '../../api/inspections';
+import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { Icon } from '../../components/Icon';
 import { PageHeader } from '../../components/PageHeader';
 import { RecordContent } from '../../components/RecordContent';
@@ -22,6 +23,7 @@ const LIST_LINK = { to: '/inspections', label: 'Inspections' };
 function InspectionDetail({ inspection }: { inspection: Inspection }) {
   const { getSiteName, getAreaName } = useNames();
   const download = useDownload();
+  useReferencedRecords([inspection]);
   const { id, siteId, areaId } = inspection;
   return (
     <>
@@ -42,6 +44,7 @@ function InspectionDetail({ inspection }: { inspection: Inspection }) {
         actions={
           <Button
             leftSection={<Icon path={mdiDownload} />}
+            loading={download.isPending}
             onClick={() => download.mutate(`/inspections/${id}/pdf`)}
           >
             Download PDF

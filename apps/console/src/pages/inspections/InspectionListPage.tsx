@@ -2,10 +2,12 @@ import { mdiClipboardCheckOutline } from '@mdi/js';
 import { formatDateRange, formatTimeZone } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
-import { createInspectionListQuery } from '../../api/inspections';
+import { createInspectionListQuery, fetchInspections } from '../../api/inspections';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { Pager } from '../../components/Pager';
+import { PrintableList } from '../../components/PrintableList';
+import { PrintButton } from '../../components/PrintButton';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
 import { parseInspectionFilters } from '../../filters/inspectionFilters';
@@ -13,6 +15,7 @@ import { resolveDateRange } from '../../filters/rangeFilter';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
 import { useNowMs } from '../../hooks/useNowMs';
+import { usePrintedRows } from '../../hooks/usePrintedRows';
 import { ExportMenu } from './ExportMenu';
 import { InspectionFilterBar } from './InspectionFilterBar';
 import { InspectionTable } from './InspectionTable';
@@ -26,19 +29,32 @@ export function InspectionListPage() {
   const range = resolveDateRange(urlFilters.filters, useNowMs(), timeZone);
   const filter = days ? { ...otherFilters, ...range } : otherFilters;
   const listQuery = useQuery(createInspectionListQuery({ ...filter, cursor }));
+  const { printedRows, printButtonProps } = usePrintedRows(listQuery, async (page) => {
+    const { inspections, nextCursor } = await fetchInspections({ ...filter, ...page });
+    return { rows: inspections, nextCursor };
+  });
 
   return (
     <>
       <PageHeader
         title="Inspections"
         subtitle={`${filter.from ? formatDateRange(range) : 'Newest first'} · ${formatTimeZone(timeZone)}`}
-        actions={<ExportMenu filter={filter} />}
+        actions={
+          <>
+            <ExportMenu filter={filter} />
+            <PrintButton {...printButtonProps} />
+          </>
+        }
       />
       <InspectionFilterBar {...urlFilters} range={range} />
       <SectionCard>
         <QueryContent query={listQuery}>
           {({ inspections, nextCursor }) => (
-            <div>
+            <PrintableList
+              rowName="inspection"
+              printedRows={printedRows}
+              renderRows={(rows) => <InspectionTable inspections={rows} />}
+            >
               {inspections.length > 0 ? (
                 <InspectionTable inspections={inspections} />
               ) : (
@@ -53,7 +69,7 @@ export function InspectionListPage() {
                 />
               )}
               <Pager {...getPagerProps(nextCursor)} />
-            </div>
+            </PrintableList>
           )}
         </QueryContent>
       </SectionCard>

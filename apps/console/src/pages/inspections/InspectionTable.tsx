@@ -6,6 +6,7 @@ import {
   type InspectionListEntry,
 } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
+import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { StatusChip } from '../../components/StatusChip';
 import { useNames } from '../../hooks/useNames';
@@ -16,6 +17,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
   const { timeZone } = useSetupData().organisation;
   const { getSiteName, getAreaName, getTemplateName, getUserName } = useNames();
   const nowMs = useNowMs();
+  useReferencedRecords(inspections);
 
   const columns: Column<InspectionListEntry>[] = [
     {

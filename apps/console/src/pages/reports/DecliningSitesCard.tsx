@@ -18,7 +18,7 @@ import { buildUrl } from '../../api/client';
 import { createFailingItemsQuery } from '../../api/reports';
 import { DividedList } from '../../components/DividedList';
 import { EmptyState } from '../../components/EmptyState';
-import { getPage } from '../../components/getPage';
+import { usePage } from '../../hooks/usePage';
 import { Icon } from '../../components/Icon';
 import { Pager } from '../../components/Pager';
 import { SectionCard } from '../../components/SectionCard';
@@ -116,7 +116,7 @@ export function DecliningSitesCard({
   ...context
 }: ReportContext & { report: ReportReply }) {
   const decliningSites = findDecliningSites(report.sites);
-  const page = getPage(decliningSites, PAGE_SIZE, ...useHistoryState('decliningPageIndex', 0));
+  const page = usePage(decliningSites, PAGE_SIZE, ...useHistoryState('decliningPageIndex', 0));
   const hasComparison = report.sites.some(
     (site) => site.averageScore !== null && site.previousAverageScore !== null,
   );

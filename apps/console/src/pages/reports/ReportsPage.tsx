@@ -3,10 +3,10 @@ import { formatDateRange, formatTimeZone } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createFailingItemsQuery, createReportQuery } from '../../api/reports';
+import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { createWorkOrderCountsQuery } from '../../api/workOrders';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
-import { PrintButton } from '../../components/PrintButton';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
 import { SplitLayout } from '../../components/SplitLayout';
@@ -15,19 +15,18 @@ import { parseReportFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
 import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
 import { useUrlFilters } from '../../filters/useUrlFilters';
-import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
 import { ExportMenu } from '../inspections/ExportMenu';
 import { FailingItemsCard } from './FailingItemsCard';
 import { KeyMetrics } from './KeyMetrics';
 import { NoSitesPage } from './NoSitesPage';
+import { ReportPrintButton } from './ReportPrintButton';
 import { SitesCard } from './SitesCard';
 import { DecliningSitesCard } from './DecliningSitesCard';
 import { TrendCard } from './TrendCard';
 
 export function ReportsPage() {
   const { organisation, sites, templates } = useSetupData();
-  const { getSiteName, getTemplateName } = useNames();
   const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
   const filters = urlFilters.from
     ? urlFilters
@@ -41,25 +40,22 @@ export function ReportsPage() {
   const countsQuery = useQuery(createWorkOrderCountsQuery({ siteId }));
   const counts = countsQuery.data;
   const filterKey = JSON.stringify(filters);
+  const isLoading = [reportQuery, failingItemsQuery, countsQuery].some(
+    (result) => result.isPending || result.isPlaceholderData,
+  );
+  const siteReports = reportQuery.data?.sites;
+  useReferencedRecords(siteReports?.flatMap((site) => [site, ...site.areas]) ?? []);
 
   if (sites.length === 0) return <NoSitesPage />;
   return (
     <>
       <PageHeader
         title="Reports"
-        subtitle={
-          <>
-            <div data-print="only">
-              {organisation.name} · {siteId ? getSiteName(siteId) : 'All sites'} ·{' '}
-              {templateId ? getTemplateName(templateId) : 'All templates'}
-            </div>
-            {formatDateRange(range)} · {formatTimeZone(organisation.timeZone)}
-          </>
-        }
+        subtitle={`${formatDateRange(range)} · ${formatTimeZone(organisation.timeZone)}`}
         actions={
           <>
             <ExportMenu filter={query} />
-            <PrintButton />
+            <ReportPrintButton query={query} sites={isLoading ? undefined : siteReports} />
           </>
         }
       />

@@ -3,7 +3,7 @@ import { mdiMagnify } from '@mdi/js';
 import { createSearch, type WorkOrderCountsReply } from '@tallywalk/core';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { getPage } from '../../components/getPage';
+import { usePage } from '../../hooks/usePage';
 import { Pager } from '../../components/Pager';
 import { SearchInput } from '../../components/SearchInput';
 import { SectionCard } from '../../components/SectionCard';
@@ -42,7 +42,7 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
     (site) => site.name,
   );
   const matchingSites = searchSites(search);
-  const page = getPage(matchingSites, PAGE_SIZE, view.pageIndex, (pageIndex) =>
+  const page = usePage(matchingSites, PAGE_SIZE, view.pageIndex, (pageIndex) =>
     updateView({ pageIndex }),
   );
   const isPaged = hasControls && !isPrinting;

@@ -73,3 +73,21 @@ tr:has(.moreButton) {
     color: var(--colour-error);
   }
 }
+
+@media print {
+  tr:has(.siteButton) {
+    background: var(--colour-primary-tint);
+  }
+
+  tr:has(.siteButton):not(:has(+ tr .siteButton)) {
+    break-after: avoid;
+  }
+
+  .siteButton {
+    margin-left: -18px;
+
+    svg {
+      display: none;
+    }
+  }
+}

@@ -9,6 +9,7 @@ import { TextLink } from '../../components/TextLink';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
+import { useIsPrinting } from '../../hooks/useIsPrinting';
 import { useNowMs } from '../../hooks/useNowMs';
 import { LastInspectedDay } from './LastInspectedDay';
 import { listSiteAreas, type SiteMetrics } from './siteAnalysis';
@@ -27,6 +28,7 @@ interface SitesTableProps {
 export function SitesTable({ sites, filters, counts }: SitesTableProps) {
   const { areasBySiteId } = useSetupData();
   const nowMs = useNowMs();
+  const isPrinting = useIsPrinting();
   const [areaLimits, setAreaLimits] = useHistoryState<Record<string, number>>('areaLimits', {});
   const overdueCountBySiteId = new Map(
     counts?.sites.map((site) => [site.siteId, site.overdueCount]),
@@ -34,6 +36,7 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
 
   /** Returns how many of a site's areas are shown. The site of a one-site report starts open. */
   function getAreaLimit(siteId: string): number {
+    if (isPrinting) return Infinity;
     return areaLimits[siteId] ?? (siteId === filters.siteId ? INITIAL_AREA_COUNT : 0);
   }
 

@@ -14,14 +14,19 @@ const MESSAGE_BY_CODE = {
     'This site is for supervisors and admins. Sign in to the Tallywalk app on your phone with the same details.',
 };
 
-export function SignInForm({ initialEmail = '' }: { initialEmail?: string }) {
+interface SignInFormProps {
+  initialEmail?: string;
+  onSignedIn?: () => void;
+}
+
+export function SignInForm({ initialEmail = '', onSignedIn }: SignInFormProps) {
   const signIn = useSignIn();
   const form = useForm({
     initialValues: { email: initialEmail, password: '' },
     validate: schemaResolver(loginBodySchema, { sync: true }),
   });
   const handleSubmit = form.onSubmit(
-    (values) => signIn.mutate(values),
+    (values) => signIn.mutate(values, { onSuccess: onSignedIn }),
     (errors) => focusFirstError(form, errors),
   );
 

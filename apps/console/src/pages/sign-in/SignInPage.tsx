@@ -1,13 +1,21 @@
 import { Divider, Group, Text } from '@mantine/core';
 import { mdiCellphone } from '@mdi/js';
+import type { ReactNode } from 'react';
 import { Icon } from '../../components/Icon';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { SignInForm } from './SignInForm';
 
-export function SignInPage() {
+interface SignInPageProps {
+  onSignedIn?: () => void;
+  /** Precedes the form. */
+  children?: ReactNode;
+}
+
+export function SignInPage({ onSignedIn, children }: SignInPageProps) {
   return (
     <SignedOutLayout title="Sign in">
-      <SignInForm />
+      {children}
+      <SignInForm onSignedIn={onSignedIn} />
       <Divider />
       <Group wrap="nowrap" gap="xs" c="dimmed">
         <Icon path={mdiCellphone} size={24} />

@@ -3,11 +3,12 @@ import { isFinalStatus, type WorkOrder } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
+import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { createWorkOrderQuery } from '../../api/workOrders';
 import { PageHeader } from '../../components/PageHeader';
 import { RecordContent } from '../../components/RecordContent';
 import { SplitLayout } from '../../components/SplitLayout';
-import { UnsavedChangesGuard } from '../../forms/UnsavedChangesGuard';
+import { useUnsavedChanges } from '../../forms/useUnsavedChanges';
 import { useNames } from '../../hooks/useNames';
 import { AssignmentEmailNotice } from './AssignmentEmailNotice';
 import { AssignmentForm, type AssignmentValues } from './AssignmentForm';
@@ -22,9 +23,11 @@ const LIST_LINK = { to: '/work-orders', label: 'Work orders' };
 
 function WorkOrderDetail({ order }: { order: WorkOrder }) {
   const { getLocationName } = useNames();
+  useReferencedRecords([order]);
   const [edits, setEdits] = useState<Partial<AssignmentValues>>({});
   const [isNoteDirty, setIsNoteDirty] = useState(false);
   const hasEdits = !isFinalStatus(order.status) && Object.keys(edits).length > 0;
+  useUnsavedChanges(() => isNoteDirty || hasEdits);
   return (
     <>
       <PageHeader
@@ -53,7 +56,6 @@ function WorkOrderDetail({ order }: { order: WorkOrder }) {
           form={<NoteForm order={order} onDirtyChange={setIsNoteDirty} />}
         />
       </SplitLayout>
-      <UnsavedChangesGuard isDirty={() => isNoteDirty || hasEdits} />
     </>
   );
 }

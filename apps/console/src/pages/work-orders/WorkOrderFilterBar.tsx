@@ -4,6 +4,7 @@ import {
   WORK_ORDER_STATUS_LABELS,
   WORK_ORDER_STATUSES,
 } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import { useSetupData } from '../../api/bootstrap';
 import { FilterBar } from '../../filters/FilterBar';
 import { FilterSegment, FilterSegments } from '../../filters/FilterSegments';
@@ -15,6 +16,11 @@ const STATUS_OPTIONS = WORK_ORDER_STATUSES.map((id) => ({
   name: WORK_ORDER_STATUS_LABELS[id],
 }));
 const PRIORITY_OPTIONS = PRIORITIES.map((id) => ({ id, name: PRIORITY_LABELS[id] }));
+
+function describeView({ status, overdue, escalated }: WorkOrderFilters): string {
+  const flagLabels = compact([overdue && 'Overdue', escalated && 'Escalated']);
+  return flagLabels.join(' · ') || (status ? '' : 'To do');
+}
 
 export function WorkOrderFilterBar({
   filters,
@@ -34,6 +40,7 @@ export function WorkOrderFilterBar({
       filters={{ ...filters, status: status === 'all' ? undefined : status }}
       hasFilters={hasFilters}
       updateFilters={updateFilters}
+      viewLabel={describeView(filters)}
       selects={[
         { name: 'status', label: 'Status', placeholder: 'Status', options: STATUS_OPTIONS },
         { name: 'siteId', label: 'Site', placeholder: 'All sites', options: sites },

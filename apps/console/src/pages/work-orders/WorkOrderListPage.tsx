@@ -2,17 +2,23 @@ import { mdiWrenchOutline } from '@mdi/js';
 import { formatTimeZone, type WorkOrderCountsReply } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
-import { createWorkOrderCountsQuery, createWorkOrderListQuery } from '../../api/workOrders';
+import {
+  createWorkOrderCountsQuery,
+  createWorkOrderListQuery,
+  fetchWorkOrders,
+} from '../../api/workOrders';
 import { EmptyState } from '../../components/EmptyState';
 import { formatNumber } from '../../components/formatNumber';
 import { PageHeader } from '../../components/PageHeader';
 import { Pager } from '../../components/Pager';
+import { PrintableList } from '../../components/PrintableList';
 import { PrintButton } from '../../components/PrintButton';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { parseWorkOrderFilters } from '../../filters/workOrderFilters';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
+import { usePrintedRows } from '../../hooks/usePrintedRows';
 import { WorkOrderFilterBar } from './WorkOrderFilterBar';
 import { WorkOrderTable } from './WorkOrderTable';
 
@@ -30,19 +36,33 @@ export function WorkOrderListPage() {
   const status = filters.status === 'all' ? undefined : (filters.status ?? 'active');
   const listQuery = useQuery(createWorkOrderListQuery({ ...filters, status, cursor }));
   const counts = useQuery(createWorkOrderCountsQuery({ siteId, assigneeId })).data;
+  const { printedRows, printButtonProps } = usePrintedRows(listQuery, async (page) => {
+    const { workOrders, nextCursor } = await fetchWorkOrders({ ...filters, status, ...page });
+    return { rows: workOrders, nextCursor };
+  });
 
   return (
     <>
       <PageHeader
         title="Work orders"
-        subtitle={`${counts ? `${describeCounts(counts)} · ` : ''}${formatTimeZone(timeZone)}`}
-        actions={<PrintButton />}
+        subtitle={
+          <>
+            {/* The counts ignore some filters, so a printout states its own row count. */}
+            {counts && <span data-print="hidden">{describeCounts(counts)} · </span>}
+            {formatTimeZone(timeZone)}
+          </>
+        }
+        actions={<PrintButton {...printButtonProps} />}
       />
       <WorkOrderFilterBar {...urlFilters} />
       <SectionCard>
         <QueryContent query={listQuery}>
           {({ workOrders, nextCursor }) => (
-            <div>
+            <PrintableList
+              rowName="work order"
+              printedRows={printedRows}
+              renderRows={(rows) => <WorkOrderTable workOrders={rows} />}
+            >
               {workOrders.length > 0 ? (
                 <WorkOrderTable workOrders={workOrders} />
               ) : (
@@ -57,7 +77,7 @@ export function WorkOrderListPage() {
                 />
               )}
               <Pager {...getPagerProps(nextCursor)} />
-            </div>
+            </PrintableList>
           )}
         </QueryContent>
       </SectionCard>

@@ -8,6 +8,7 @@ import {
   type WorkOrderSummary,
 } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
+import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { Icon } from '../../components/Icon';
 import { useNames } from '../../hooks/useNames';
@@ -35,6 +36,7 @@ export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] 
   const { timeZone } = useSetupData().organisation;
   const { getLocationName, getUserName } = useNames();
   const nowMs = useNowMs();
+  useReferencedRecords(workOrders);
 
   function renderDueTime(order: WorkOrderSummary) {
     return (

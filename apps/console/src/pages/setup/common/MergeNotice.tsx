@@ -1,5 +1,4 @@
 import { Alert, List, Text } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
 
 function focusNotice(element: HTMLElement | null) {
   element?.focus({ preventScroll: true });
@@ -8,10 +7,6 @@ function focusNotice(element: HTMLElement | null) {
 
 /** Explains a save that was refused as stale. It takes the focus, since the form can be long. */
 export function MergeNotice({ conflicts }: { conflicts: string[] | null }) {
-  // The second click of a double click on Save would confirm the merge before it is read.
-  useWindowEvent('click', (event) => {
-    if (conflicts && event.detail > 1) event.preventDefault();
-  });
   if (!conflicts) return null;
   return (
     <Alert ref={focusNotice} tabIndex={-1} color="orange" p="sm">

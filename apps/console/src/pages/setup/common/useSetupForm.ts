@@ -2,6 +2,7 @@ import { type FormErrors, schemaResolver, useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import omitBy from 'lodash/omitBy.js';
 import { useState } from 'react';
+import { flushSync } from 'react-dom';
 import { v4 as createRecordId } from 'uuid';
 import type { z } from 'zod';
 import { useRefreshSetupData } from '../../../api/bootstrap';
@@ -76,8 +77,11 @@ export function useSetupForm<
     (values) =>
       save.mutate(values, {
         onSuccess: (saved) => {
-          form.resetDirty(values);
-          setBase(saved);
+          // A dialog must render as saved before `onSaved` navigates, or it blocks the navigation.
+          flushSync(() => {
+            form.resetDirty(values);
+            setBase(saved);
+          });
           options.onSaved?.(saved);
         },
       }),

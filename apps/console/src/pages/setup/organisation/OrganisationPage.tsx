@@ -6,7 +6,7 @@ import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { MergeNotice } from '../common/MergeNotice';
 import { NextStepNotice } from '../common/NextStepNotice';
-import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
+import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
 import { useSetupForm } from '../common/useSetupForm';
 import { TimeZoneSelect } from './TimeZoneSelect';
 
@@ -22,6 +22,7 @@ export function OrganisationPage() {
       requestJson<Organisation>('/admin/organisation', { method: 'PUT', body }),
     onSaved: refreshSetupData,
   });
+  useUnsavedChanges(form.isDirty);
 
   return (
     <>
@@ -47,7 +48,6 @@ export function OrganisationPage() {
           </Stack>
         </form>
       </SectionCard>
-      <UnsavedChangesGuard isDirty={form.isDirty} />
     </>
   );
 }

@@ -18,7 +18,7 @@ import { showSuccess } from '../../../components/notifications';
 import { PagedTable } from '../../../components/PagedTable';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
-import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
+import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
 import { AreaImportPreview, describeImport } from './AreaImportPreview';
 import { PastedRowsInput } from './PastedRowsInput';
 
@@ -56,6 +56,7 @@ export function AreaImportPage() {
       commit.reset();
     },
   });
+  useUnsavedChanges(form.isDirty);
   const handlePreview = form.onSubmit(({ text }) => {
     commit.reset();
     preview.mutate(text);
@@ -118,7 +119,6 @@ export function AreaImportPage() {
           onImport={handleImport}
         />
       )}
-      <UnsavedChangesGuard isDirty={form.isDirty} />
     </>
   );
 }

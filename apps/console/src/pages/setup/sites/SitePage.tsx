@@ -17,7 +17,7 @@ const LIST_LINK = { to: '/sites', label: 'All sites' };
 
 export function SitePage() {
   const { siteById, escalationRuleById, userById } = useSetupData();
-  const site = siteById.get(useParams().id ?? '');
+  const site = siteById.get(useParams().siteId ?? '');
   const [isDialogOpen, dialog] = useDisclosure();
   const toggleArchived = useToggleArchived('sites');
   if (!site) {

@@ -1,4 +1,4 @@
-import { Button, Group, Stack, TextInput } from '@mantine/core';
+import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiContentPaste, mdiFormatListChecks } from '@mdi/js';
 import { LIMITS, type Template, templateBodySchema } from '@tallywalk/core';
@@ -9,7 +9,7 @@ import { MessagePage } from '../../../components/MessagePage';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { AddButton } from '../common/AddButton';
-import { UnsavedChangesGuard } from '../../../forms/UnsavedChangesGuard';
+import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
 import { MergeNotice } from '../common/MergeNotice';
 import { useNameValidator } from '../common/useNameValidator';
 import { useSaveRecord } from '../common/useSaveRecord';
@@ -46,6 +46,7 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
       if (field) editor.focusItem(Number(index), field);
     },
   });
+  useUnsavedChanges(form.isDirty);
   const editor = useItemEditor(form);
   const { items } = form.values;
   const labelledItems = items.filter((item) => item.label.trim() !== '');
@@ -108,6 +109,16 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
             bg="var(--colour-card)"
             style={{ zIndex: 2 }}
           >
+            {editor.removedLabel && (
+              <Group flex="1 1 14rem" miw={0} gap={4} wrap="nowrap">
+                <Text role="status" truncate>
+                  Removed “{editor.removedLabel}”
+                </Text>
+                <Button variant="subtle" flex="none" px="xs" onClick={editor.undoRemoval}>
+                  Undo
+                </Button>
+              </Group>
+            )}
             <Button type="submit" loading={isSaving}>
               Save template
             </Button>
@@ -121,14 +132,13 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
           onClose={pasteDialog.close}
         />
       )}
-      <UnsavedChangesGuard isDirty={form.isDirty} />
     </>
   );
 }
 
 export function TemplatePage() {
   const { templateById } = useSetupData();
-  const { id = '' } = useParams();
+  const { templateId: id = '' } = useParams();
   const [searchParams] = useSearchParams();
   const template = templateById.get(id);
   if (!template && id !== 'new') {

@@ -2,8 +2,8 @@ import type { UseFormReturnType } from '@mantine/form';
 import { useCallbackRef } from '@mantine/hooks';
 import { useState } from 'react';
 import { flushSync } from 'react-dom';
-import { getPage } from '../../../components/getPage';
-import { createItemValues, type TemplateValues } from './templateValues';
+import { usePage } from '../../../hooks/usePage';
+import { createItemValues, type ItemValues, type TemplateValues } from './templateValues';
 
 const PAGE_SIZE = 50;
 
@@ -11,6 +11,8 @@ const PAGE_SIZE = 50;
 export function useItemEditor(form: UseFormReturnType<TemplateValues>) {
   const { items } = form.values;
   const [pageIndex, setPageIndex] = useState(0);
+  const [removals, setRemovals] = useState<{ index: number; item: ItemValues }[]>([]);
+  const lastRemoval = removals.at(-1);
 
   /** `control` is the last part of a `data-path` in the item's row. */
   function focusItem(index: number, control: string) {
@@ -22,6 +24,14 @@ export function useItemEditor(form: UseFormReturnType<TemplateValues>) {
   function addItem() {
     form.setFieldValue('items', [...items, createItemValues('', items.at(-1))]);
     focusItem(items.length, 'label');
+  }
+
+  function undoRemoval() {
+    if (!lastRemoval) return;
+    const index = Math.min(lastRemoval.index, items.length);
+    setRemovals(removals.slice(0, -1));
+    form.insertListItem('items', lastRemoval.item, index);
+    focusItem(index, 'label');
   }
 
   const rowHandlers = {
@@ -36,15 +46,19 @@ export function useItemEditor(form: UseFormReturnType<TemplateValues>) {
       focusItem(to, to < from ? 'up' : 'down');
     }),
     onRemove: useCallbackRef((index: number) => {
+      const item = items[index];
+      if (item?.label.trim()) setRemovals([...removals, { index, item }]);
       form.removeListItem('items', index);
       focusItem(Math.min(index, items.length - 2), 'remove');
     }),
   };
   return {
-    page: getPage([...items.entries()], PAGE_SIZE, pageIndex, setPageIndex),
+    page: usePage([...items.entries()], PAGE_SIZE, pageIndex, setPageIndex),
     rowHandlers,
     addItem,
     focusItem,
+    removedLabel: lastRemoval?.item.label,
+    undoRemoval,
   };
 }
 

@@ -1,12 +1,17 @@
-import { formatNumber } from './formatNumber';
+import { formatNumber } from '../components/formatNumber';
+import { useIsPrinting } from './useIsPrinting';
 
-/** Returns one page of `rows` and the props of its `Pager`. An index past the end is clamped. */
-export function getPage<Row>(
+/**
+ * Returns one page of `rows` and the props of its `Pager`. An index past the end is clamped. In a
+ * printout, the page has every row.
+ */
+export function usePage<Row>(
   rows: readonly Row[],
-  pageSize: number,
+  screenPageSize: number,
   requestedPageIndex: number,
   setPageIndex: (pageIndex: number) => void,
 ) {
+  const pageSize = useIsPrinting() ? Math.max(rows.length, 1) : screenPageSize;
   const lastPageIndex = Math.max(0, Math.ceil(rows.length / pageSize) - 1);
   const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
   const startIndex = pageIndex * pageSize;

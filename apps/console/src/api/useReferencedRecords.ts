@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { bootstrapQuery, type SetupData, useSetupData } from './bootstrap';
+
+const INDEX_NAME_BY_FIELD = {
+  siteId: 'siteById',
+  areaId: 'areaById',
+  templateId: 'templateById',
+  inspectorId: 'userById',
+  assigneeId: 'userById',
+  createdById: 'userById',
+} as const satisfies Record<string, keyof SetupData>;
+
+type ReferenceField = keyof typeof INDEX_NAME_BY_FIELD;
+type References = Partial<Record<ReferenceField, string | null>>;
+
+const REFERENCE_FIELDS = Object.keys(INDEX_NAME_BY_FIELD) as ReferenceField[];
+
+/**
+ * Reloads the set-up data when `rows` refer to a record that it lacks, once for each set of such
+ * ids. Returns the reload's query, or `null` when no record is missing.
+ */
+export function useReferencedRecords(rows: readonly References[]) {
+  const setupData = useSetupData();
+  const missingIds = REFERENCE_FIELDS.flatMap((field) =>
+    rows
+      .map((row) => row[field])
+      .filter((id) => id && !setupData[INDEX_NAME_BY_FIELD[field]].has(id)),
+  );
+  const reloadQuery = useQuery({
+    queryKey: ['setupReload', [...new Set(missingIds)]],
+    queryFn: async ({ client }) => {
+      await client.refetchQueries(
+        { queryKey: bootstrapQuery.queryKey },
+        { throwOnError: true, cancelRefetch: false },
+      );
+      return true;
+    },
+    enabled: missingIds.length > 0,
+    staleTime: Infinity,
+    retry: false,
+  });
+  return missingIds.length > 0 ? reloadQuery : null;
+}
