@@ -1,12 +1,21 @@
 import type { z } from 'zod';
-import { getFailure } from '../services/api/syncError';
+import type { PlatformAdapters } from '../platform/adapters';
+import { SyncError } from '../services/api/syncError';
+import { classifyDeviceError } from '../services/deviceErrors';
 import type { ActionResult, LoadErrorCode } from './state';
 
-export function getLoadFailure(error: unknown): ActionResult<LoadErrorCode, never> {
-  const { kind } = getFailure(error);
-  if (kind === 'unauthenticated') return { ok: false, errorCode: 'needs_sign_in' };
-  const isUnavailable = kind === 'refused' || kind === 'storage';
-  return { ok: false, errorCode: isUnavailable ? 'unavailable' : 'unreachable' };
+function getLoadErrorCode(adapters: PlatformAdapters, error: unknown): LoadErrorCode {
+  if (!(error instanceof SyncError)) return classifyDeviceError(adapters, error);
+  if (error.failure.kind === 'unauthenticated') return 'needs_sign_in';
+  if (error.failure.kind === 'refused') return 'unavailable';
+  return adapters.isConnected.getValue() ? 'unreachable' : 'offline';
+}
+
+export function getLoadFailure(
+  adapters: PlatformAdapters,
+  error: unknown,
+): ActionResult<LoadErrorCode, never> {
+  return { ok: false, errorCode: getLoadErrorCode(adapters, error) };
 }
 
 /** Keeps the first message for each field. */

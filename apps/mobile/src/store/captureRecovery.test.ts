@@ -24,7 +24,7 @@ async function interruptItemCapture() {
   return { ...fixture, location: { draftId, itemIndex: 1 }, readItemPhotos };
 }
 
-test('fault 14: attaches a photo to its item after a kill behind the camera', async () => {
+test('attaches a photo to its item after a kill behind the camera', async () => {
   const { phone, location, readItemPhotos } = await interruptItemCapture();
 
   expect(await phone.getPhotos().recoverCapture()).toEqual({ location, hasPhoto: true });
@@ -32,7 +32,7 @@ test('fault 14: attaches a photo to its item after a kill behind the camera', as
   expect(await phone.getPhotos().recoverCapture()).toBeNull();
 });
 
-test('fault 14: stores the photo before the app reloads, and returns its item afterwards', async () => {
+test('stores the photo before the app reloads, and returns its item afterwards', async () => {
   const { phone, clock, location, readItemPhotos } = await interruptItemCapture();
   vi.spyOn(phone.camera, 'resetLauncher').mockImplementationOnce(() => {
     phone.camera.pendingImage = null;
@@ -48,13 +48,13 @@ test('fault 14: stores the photo before the app reloads, and returns its item af
   expect(readItemPhotos()).toEqual([phone.camera.lastImageBytes]);
 });
 
-test('fault 14: returns the item without a photo when the camera took none', async () => {
+test('returns the item without a photo when the camera took none', async () => {
   const { phone, location } = await interruptItemCapture();
   phone.camera.pendingImage = null;
   expect(await phone.getPhotos().recoverCapture()).toEqual({ location, hasPhoto: false });
 });
 
-test("fault 14: adds the photo to a form's draft, after its earlier photo", async () => {
+test("adds the photo to a form's draft, after its earlier photo", async () => {
   const fixture = await createPhoneFixture();
   const { phone } = fixture;
   const draft = { kind: 'create', workOrderId: 'order', values: { title: 'Leak' } };

@@ -1,13 +1,18 @@
 import { type ItemResult, LIMITS } from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
+import type { DeviceErrorCode } from '../services/deviceErrors';
 import { capturePhoto } from './photoCapture';
 import type { AddPhotoResult } from './state';
 import type { StoreContext } from './storeContext';
 
 interface ResultAccess {
   getResult: (draftId: string, itemId: string) => ItemResult | undefined;
-  /** Returns whether the change was stored. */
-  updateResult: (draftId: string, itemId: string, changes: Partial<ItemResult>) => boolean;
+  /** Returns the cause of a failed write, or `null`. */
+  updateResult: (
+    draftId: string,
+    itemId: string,
+    changes: Partial<ItemResult>,
+  ) => DeviceErrorCode | null;
 }
 
 export function createDraftPhotoActions(
@@ -21,8 +26,8 @@ export function createDraftPhotoActions(
     if (!result) return { ok: false, errorCode: 'cancelled' };
     const photoIds = [...result.photoIds, photoId];
     if (photoIds.length > LIMITS.itemPhotoCount) return { ok: false, errorCode: 'photo_limit' };
-    const isSaved = updateResult(draftId, itemId, { photoIds });
-    return isSaved ? { ok: true } : { ok: false, errorCode: 'storage_failed' };
+    const errorCode = updateResult(draftId, itemId, { photoIds });
+    return errorCode ? { ok: false, errorCode } : { ok: true };
   }
 
   async function addPhoto(draftId: string, itemId: string): Promise<AddPhotoResult> {
@@ -39,7 +44,7 @@ export function createDraftPhotoActions(
 
   function removePhoto(draftId: string, itemId: string, photoId: string): void {
     const photoIds = getResult(draftId, itemId)?.photoIds.filter((id) => id !== photoId);
-    if (photoIds && updateResult(draftId, itemId, { photoIds })) {
+    if (photoIds && updateResult(draftId, itemId, { photoIds }) === null) {
       attempt(context.work.releasePhotos, [photoId]);
     }
   }

@@ -55,7 +55,7 @@ function calculateProgress({ template, results }: DraftRecord): DraftProgress {
 }
 
 export function createOpenDraft(record: DraftRecord): Draft {
-  return { ...record, progress: calculateProgress(record), isSaved: true };
+  return { ...record, progress: calculateProgress(record), saveErrorCode: null };
 }
 
 /** An item that the user changes after "Full marks" is theirs, so undo leaves it alone. */

@@ -172,7 +172,7 @@ test('changes the template and discards a draft only while nothing is entered', 
   expect([...phone.getDrafts().draftById.keys()]).toEqual([changedId]);
 });
 
-test('fault 7: submits and scores on its own version after the template is edited and archived', async () => {
+test('submits and scores on its own version after the template is edited and archived', async () => {
   const { phone, clock, server, template, area, draftId } = await createDraftFixture({
     ratings: [5, 3],
   });

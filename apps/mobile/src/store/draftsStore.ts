@@ -17,7 +17,7 @@ import {
   undoFullMarks,
 } from './draftRules';
 import type { Draft, DraftsState, InspectionTarget, StartDraftResult } from './state';
-import { memoiseByDependencies, runWrite, type StoreContext } from './storeContext';
+import { memoiseByDependencies, runWrite, type StoreContext, tryWrite } from './storeContext';
 
 /** Unlike the other stores this one owns its data, so that a failed write loses nothing entered. */
 export function createDraftsStore(context: StoreContext) {
@@ -36,14 +36,14 @@ export function createDraftsStore(context: StoreContext) {
     }));
   }
 
-  function updateDraft(draftId: string, applyChange: (draft: Draft) => Draft): boolean {
+  function updateDraft(draftId: string, applyChange: (draft: Draft) => Draft) {
     const draft = drafts.get(draftId);
-    if (!draft) return false;
+    if (!draft) return null;
     const changed = { ...applyChange(draft), updatedAt: getTimestamp(adapters.clock) };
-    const isSaved = !(attempt(work.drafts.saveResults, changed) instanceof Error);
-    drafts.set(draftId, { ...changed, isSaved });
+    const saveErrorCode = tryWrite(context, () => work.drafts.saveResults(changed));
+    drafts.set(draftId, { ...changed, saveErrorCode });
     publishDrafts();
-    return isSaved;
+    return saveErrorCode;
   }
 
   const getResult = (draftId: string, itemId: string) =>
@@ -159,7 +159,8 @@ export function createDraftsStore(context: StoreContext) {
       ),
     setRating: (draftId, itemId, rating) => {
       const result = getResult(draftId, itemId);
-      if (result?.answered && result.rating === rating && drafts.get(draftId)?.isSaved) return;
+      if (result?.answered && result.rating === rating && !drafts.get(draftId)?.saveErrorCode)
+        return;
       updateResult(draftId, itemId, { rating, answered: true });
     },
     clearAnswer: (draftId, itemId) => void updateResult(draftId, itemId, NO_ANSWER),

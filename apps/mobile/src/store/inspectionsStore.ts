@@ -48,7 +48,7 @@ export function createInspectionsStore(context: StoreContext) {
       context.refreshStores();
       return { ok: true };
     } catch (error) {
-      return getLoadFailure(error);
+      return getLoadFailure(context.adapters, error);
     }
   };
 

@@ -1,10 +1,11 @@
 import attempt from 'lodash/attempt.js';
 import type { CaptureTarget } from '../database/workDatabase';
 import type { CapturedImage } from '../platform/camera';
+import { classifyDeviceError } from '../services/deviceErrors';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
 import type { ActionResult, CaptureErrorCode } from './state';
-import type { StoreContext } from './storeContext';
+import { type StoreContext, tryWrite } from './storeContext';
 
 const MAX_PHOTO_SIDE_PX = 1600;
 
@@ -15,17 +16,21 @@ export async function importImage(
   { adapters, work }: StoreContext,
   getImage: () => Promise<CapturedImage | null>,
 ): Promise<CaptureResult> {
-  let errorCode: CaptureErrorCode = 'camera_failed';
+  let image: CapturedImage | null;
   try {
-    const image = await getImage();
-    if (!image) return { ok: false, errorCode: 'cancelled' };
-    errorCode = 'storage_failed';
+    image = await getImage();
+  } catch (error) {
+    adapters.errorLog.logError('camera_failed', error);
+    return { ok: false, errorCode: 'camera_failed' };
+  }
+  if (!image) return { ok: false, errorCode: 'cancelled' };
+  try {
     const resizedUri = await adapters.camera.resizeImage(image, MAX_PHOTO_SIDE_PX);
     const photoId = createId(adapters);
     await work.photos.importPhoto(photoId, resizedUri, getTimestamp(adapters.clock));
     return { ok: true, photoId };
-  } catch {
-    return { ok: false, errorCode };
+  } catch (error) {
+    return { ok: false, errorCode: classifyDeviceError(adapters, error) };
   }
 }
 
@@ -36,9 +41,8 @@ export async function capturePhoto(
 ): Promise<CaptureResult> {
   const { camera } = context.adapters;
   const { pendingCapture } = context.work;
-  if (attempt(pendingCapture.setValue, target) instanceof Error) {
-    return { ok: false, errorCode: 'storage_failed' };
-  }
+  const errorCode = tryWrite(context, () => pendingCapture.setValue(target));
+  if (errorCode) return { ok: false, errorCode };
   const isGranted = await camera.requestPermission().catch(() => false);
   const result: CaptureResult = isGranted
     ? await importImage(context, () => camera.captureImage())

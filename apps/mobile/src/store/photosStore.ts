@@ -32,7 +32,7 @@ export function createPhotosStore(context: StoreContext, draftStores: DraftStore
         const uri = getPhotoUri(photoId, size) ?? (await downloads.downloadPhoto(photoId, size));
         return { ok: true, uri };
       } catch (error) {
-        return getLoadFailure(error);
+        return getLoadFailure(adapters, error);
       }
     },
   }));

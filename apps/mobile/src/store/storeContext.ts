@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { classifyDeviceError, type DeviceErrorCode } from '../services/deviceErrors';
 import type { UserSession } from '../session/userSession';
 
 export interface StoreContext extends UserSession {
@@ -36,15 +37,28 @@ export function createDerivedStore<State extends object>(
   return store;
 }
 
+/** Runs a write that no derived store shows. Returns the cause of its failure, or `null`. */
+export function tryWrite(
+  { adapters }: StoreContext,
+  writeData: () => void,
+): DeviceErrorCode | null {
+  try {
+    writeData();
+    return null;
+  } catch (error) {
+    return classifyDeviceError(adapters, error);
+  }
+}
+
 /** Runs an action that writes to the storage, and refreshes the stores whatever it wrote. */
 export function runWrite<Result extends { ok: boolean }>(
   context: StoreContext,
   writeData: () => Result,
-): Result | { ok: false; errorCode: 'storage_failed' } {
+): Result | { ok: false; errorCode: DeviceErrorCode } {
   try {
     return writeData();
-  } catch {
-    return { ok: false, errorCode: 'storage_failed' };
+  } catch (error) {
+    return { ok: false, errorCode: classifyDeviceError(context.adapters, error) };
   } finally {
     context.refreshStores();
   }

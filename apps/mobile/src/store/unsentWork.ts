@@ -1,3 +1,4 @@
+import { getAreaLabel } from '@tallywalk/core';
 import { getFormDraftTitle } from './formDraftsStore';
 import type { UnsentWork, UserStores } from './state';
 
@@ -12,11 +13,11 @@ export function getUnsentWork(stores: UserStores): UnsentWork {
     .map(({ id, entity, name }) => ({ id, type: entity, name }));
   const draftEntries = resumableDraftIds
     .flatMap((draftId) => draftById.get(draftId) ?? [])
-    .map(({ id, areaId, template, isSaved }) => ({
-      id,
-      type: isSaved ? ('draft' as const) : ('unsavedDraft' as const),
-      name: areaById.get(areaId)?.name ?? template.name,
-    }));
+    .map(({ id, areaId, template, saveErrorCode }) => {
+      const area = areaById.get(areaId);
+      const name = area ? getAreaLabel(area) : template.name;
+      return { id, name, type: saveErrorCode ? 'unsavedDraft' : 'draft' } as const;
+    });
   const formEntries = [...formDrafts.getState().formDraftById].map(([id, draft]) => ({
     id,
     type: 'formDraft' as const,

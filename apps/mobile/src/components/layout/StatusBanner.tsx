@@ -24,7 +24,7 @@ export function StatusBanner() {
   const needsSignIn = useSession((state) => state.needsSignIn);
   const isDeactivated = useSession((state) => state.isDeactivated);
   const hasUnsavedDraft = useDrafts((state) =>
-    [...state.draftById.values()].some((draft) => !draft.isSaved),
+    [...state.draftById.values()].some((draft) => draft.saveErrorCode !== null),
   );
   const length = useIsCompactWindow() || hasUnsavedDraft ? 'short' : 'full';
   const isSigningIn = routeName === 'Reauthenticate' || routeName === 'ForgotPassword';

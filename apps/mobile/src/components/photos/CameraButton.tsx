@@ -1,7 +1,7 @@
 import { LIMITS } from '@tallywalk/core';
 import { useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { SAVE_ERROR_STRINGS } from '../../constants/strings/common';
 import { PHOTO_STRINGS } from '../../constants/strings/photos';
 import { useUserStores } from '../../hooks';
 import type { ActionResult, CaptureErrorCode } from '../../store/state';
@@ -14,7 +14,7 @@ import { CaptureOverlay } from './CaptureOverlay';
 
 const ERROR_MESSAGES = {
   camera_failed: PHOTO_STRINGS.cameraFailed,
-  storage_failed: COMMON_STRINGS.saveFailed,
+  ...SAVE_ERROR_STRINGS,
   photo_limit: PHOTO_STRINGS.formatLimit(LIMITS.itemPhotoCount),
 };
 

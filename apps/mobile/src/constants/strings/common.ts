@@ -14,8 +14,12 @@ export const COMMON_STRINGS = {
   deactivated: 'Your account was deactivated. You will be signed out once your work is sent.',
   notDownloaded: 'Nothing here so far. This phone has more to download.',
   notSaved: 'Not saved',
-  saveFailed: "That wasn't saved. Free up some space on this phone and try again.",
   formatShowMore: (hiddenCount: number) => `Show ${hiddenCount} more`,
+};
+
+export const SAVE_ERROR_STRINGS = {
+  storage_full: "That wasn't saved. Free up some space on this phone and try again.",
+  unexpected: "That wasn't saved, because something went wrong in the app. Try again.",
 };
 
 /** Joins the non-empty `parts` into one secondary line: `North Clinic · Today 09:31`. */

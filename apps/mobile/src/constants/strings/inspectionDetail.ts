@@ -12,7 +12,10 @@ export const DETAIL_STRINGS = {
   home: 'Home',
   nextArea: 'Next area here',
   loadErrors: {
-    unreachable: "These ratings aren't on your phone yet. Open them when you have a signal.",
+    offline: "These ratings aren't on your phone yet. Open them when you have a signal.",
+    unreachable: "These ratings aren't on your phone yet, and the server isn't answering.",
+    storage_full: 'This phone is full. Free up some space to see these ratings.',
+    unexpected: 'Something went wrong while opening these ratings.',
     needs_sign_in: 'Sign in again to see these ratings.',
     unavailable: "This inspection isn't available. It may not have been submitted yet.",
   } satisfies Record<LoadErrorCode, string>,

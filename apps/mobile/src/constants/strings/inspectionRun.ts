@@ -1,5 +1,5 @@
 import { formatCount } from '@tallywalk/core';
-import { COMMON_STRINGS } from './common';
+import { SAVE_ERROR_STRINGS } from './common';
 
 const LISTED_RECIPIENT_COUNT = 3;
 
@@ -7,7 +7,10 @@ export const RUN_STRINGS = {
   title: 'Inspection',
   draftGone: 'This draft was submitted or deleted.',
   saved: 'Saved',
-  saveFailed: "Your latest changes aren't saved. Free up some space on this phone.",
+  saveErrors: {
+    storage_full: "Your latest changes aren't saved. Free up some space on this phone.",
+    unexpected: "Your latest changes aren't saved, because something went wrong in the app.",
+  },
   failedLastVisit: 'Failed at the last visit',
   notApplicable: 'N/A',
   notePlaceholder: 'Add a note',
@@ -50,6 +53,6 @@ export const RUN_STRINGS = {
     no_rated_items: 'Rate at least one item',
     note_too_long: 'Shorten the note marked in red, then submit again.',
     unavailable: "This draft can't be submitted any more.",
-    storage_failed: COMMON_STRINGS.saveFailed,
+    ...SAVE_ERROR_STRINGS,
   },
 };

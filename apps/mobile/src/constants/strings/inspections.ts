@@ -1,11 +1,10 @@
 import { formatCount, formatProgress } from '@tallywalk/core';
 import type { DraftProgress } from '../../store/state';
-import { COMMON_STRINGS, joinDetails } from './common';
+import { SAVE_ERROR_STRINGS, joinDetails } from './common';
 
 export const INSPECTION_STRINGS = {
   unknownSite: 'Unknown site',
   unknownArea: 'Unknown area',
-  synced: 'Synced',
   noSites: 'No sites yet. Ask your admin, then sync.',
   noRecipients: 'No recipients are set for this site',
   createWorkOrder: 'Create work order',
@@ -23,7 +22,7 @@ export const INSPECTION_STRINGS = {
   startErrors: {
     not_allowed: "Your account can't start inspections. Ask your admin.",
     unavailable: 'That site, area or template is no longer in use. Choose another.',
-    storage_failed: COMMON_STRINGS.saveFailed,
+    ...SAVE_ERROR_STRINGS,
   },
 };
 

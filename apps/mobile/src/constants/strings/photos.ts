@@ -17,7 +17,10 @@ export const PHOTO_STRINGS = {
   formatLimit: (photoCount: number) => `You can add up to ${photoCount} photos here.`,
   formatPosition: (index: number, photoCount: number) => `Photo ${index + 1} of ${photoCount}`,
   loadErrors: {
-    unreachable: "This photo isn't on your phone yet. Open it when you have a signal.",
+    offline: "This photo isn't on your phone yet. Open it when you have a signal.",
+    unreachable: "This photo isn't on your phone yet, and the server isn't answering.",
+    storage_full: 'This phone is full. Free up some space to see this photo.',
+    unexpected: 'Something went wrong while opening this photo.',
     needs_sign_in: 'Sign in again to see this photo.',
     unavailable: 'This photo is no longer available.',
   } satisfies Record<LoadErrorCode, string>,

@@ -20,7 +20,9 @@ export function DraftRow({ draft, onPress }: { draft: Draft; onPress: () => void
       iconColor="warning"
       title={HOME_STRINGS.formatContinue(areaName)}
       subtitle={`${joinDetails(siteName, draft.template.name)}\n${progressLine}`}
-      trailing={!draft.isSaved && <Chip tone="error" label={COMMON_STRINGS.notSaved} />}
+      trailing={
+        draft.saveErrorCode !== null && <Chip tone="error" label={COMMON_STRINGS.notSaved} />
+      }
       onPress={onPress}
     >
       <ProgressBar fraction={answeredCount / itemCount} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ConfirmDialog, IconButton, useSnackbar } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { SAVE_ERROR_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useDrafts } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
@@ -15,8 +15,9 @@ export function DraftHeaderAction({ draftId, areaId }: { draftId: string; areaId
 
   function confirmDeletion() {
     setIsConfirming(false);
-    if (deleteDraft(draftId).ok) navigation.popTo('Home');
-    else showSnackbar({ tone: 'error', message: COMMON_STRINGS.saveFailed });
+    const result = deleteDraft(draftId);
+    if (result.ok) navigation.popTo('Home');
+    else showSnackbar({ tone: 'error', message: SAVE_ERROR_STRINGS[result.errorCode] });
   }
 
   if (!hasEntries) {

@@ -33,8 +33,8 @@ const DraftSummary = memo(function DraftSummary({ draft, trailing }: DraftSummar
   const status = (
     <>
       <AppText variant="caption">{formatDraftProgress(draft.progress)}</AppText>
-      <AppText variant="captionStrong" color={draft.isSaved ? 'mutedText' : 'error'}>
-        {draft.isSaved ? RUN_STRINGS.saved : COMMON_STRINGS.notSaved}
+      <AppText variant="captionStrong" color={draft.saveErrorCode ? 'error' : 'mutedText'}>
+        {draft.saveErrorCode ? COMMON_STRINGS.notSaved : RUN_STRINGS.saved}
       </AppText>
     </>
   );

@@ -20,7 +20,7 @@ interface ScorePanelProps {
 export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps) {
   const styles = useStyles();
   const itemCount = useDrafts((state) => state.draftById.get(draftId)?.progress.itemCount ?? 0);
-  const hasSaveFailed = useDrafts((state) => state.draftById.get(draftId)?.isSaved === false);
+  const saveErrorCode = useDrafts((state) => state.draftById.get(draftId)?.saveErrorCode);
   const retrySave = useDrafts((state) => state.retrySave);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 
@@ -47,8 +47,12 @@ export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps)
       {isFilterOpen && (
         <FilterTabs draftId={draftId} filter={filter} onFilterChange={onFilterChange} />
       )}
-      {hasSaveFailed && (
-        <Notice tone="error" icon="alert-circle-outline" message={RUN_STRINGS.saveFailed}>
+      {saveErrorCode && (
+        <Notice
+          tone="error"
+          icon="alert-circle-outline"
+          message={RUN_STRINGS.saveErrors[saveErrorCode]}
+        >
           <Button
             variant="inline"
             tone="error"

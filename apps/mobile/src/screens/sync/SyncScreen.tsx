@@ -12,7 +12,7 @@ import {
   SegmentedControl,
   useSnackbar,
 } from '../../components';
-import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
+import { SAVE_ERROR_STRINGS, joinDetails } from '../../constants/strings/common';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { useSetup, useSync } from '../../hooks';
 import type { PendingRecord, SentRecord, SyncState } from '../../store/state';
@@ -45,8 +45,8 @@ export function SyncScreen() {
   );
 
   function reportSaveFailure(result: ReturnType<SyncState['discardRecord']>) {
-    if (result.ok || result.errorCode !== 'storage_failed') return;
-    showSnackbar({ tone: 'error', message: COMMON_STRINGS.saveFailed });
+    if (result.ok || result.errorCode === 'not_allowed') return;
+    showSnackbar({ tone: 'error', message: SAVE_ERROR_STRINGS[result.errorCode] });
   }
 
   function renderRecord({ item: record }: { item: PendingRecord | SentRecord }) {

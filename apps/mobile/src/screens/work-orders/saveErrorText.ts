@@ -1,5 +1,5 @@
 import { COMPLETION_NOTE_MESSAGE } from '@tallywalk/core';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { SAVE_ERROR_STRINGS } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import type { WorkOrderResult } from '../../store/state';
 
@@ -10,6 +10,6 @@ export function describeSaveFailure({ errorCode, fieldErrors = {} }: SaveFailure
     ...WORK_ORDER_STRINGS.errors,
     invalid_input: Object.values(fieldErrors).join('. '),
     completion_note_required: COMPLETION_NOTE_MESSAGE,
-    storage_failed: COMMON_STRINGS.saveFailed,
+    ...SAVE_ERROR_STRINGS,
   }[errorCode];
 }

@@ -10,7 +10,7 @@ import {
   submitInspection,
 } from '../../../../../test/support/phoneFixtures';
 
-test('fault 2: makes one inspection when Submit is tapped twice', async () => {
+test('makes one inspection when Submit is tapped twice', async () => {
   const { phone, clock, target, countRequests } = await createPhoneFixture();
   const draftId = await fillDraft(phone, target);
   const { submitDraft } = phone.getDrafts();
@@ -21,7 +21,7 @@ test('fault 2: makes one inspection when Submit is tapped twice', async () => {
   expect(countRequests('PUT')).toBe(1);
 });
 
-test('fault 2: makes one write when any work order action is tapped twice', async () => {
+test('makes one write when any work order action is tapped twice', async () => {
   const fixture = await createPhoneFixture({ role: 'supervisor' });
   const { phone, clock, server, countRequests } = fixture;
   const workOrders = phone.getWorkOrders();
@@ -64,7 +64,7 @@ async function enterWorkUntilKilled(fixture) {
   return saved;
 }
 
-test('fault 3: keeps and syncs saved work after a kill between any two writes or calls', async () => {
+test('keeps and syncs saved work after a kill between any two writes or calls', async () => {
   let stepCount = 0;
   for (let wasKilled = true; wasKilled; stepCount++) {
     const fixture = await createPhoneFixture();
@@ -97,7 +97,7 @@ test('fault 3: keeps and syncs saved work after a kill between any two writes or
   expect(stepCount).toBeGreaterThan(30);
 });
 
-test("fault 9: keeps one user's work from another user on the same phone", async () => {
+test("keeps one user's work from another user on the same phone", async () => {
   const fixture = await createPhoneFixture();
   const { phone, server, target, user, countRequests } = fixture;
   phone.setAirplaneMode(true);
@@ -124,7 +124,7 @@ test("fault 9: keeps one user's work from another user on the same phone", async
   expect([server.records.photos.size, server.records.workOrders.size]).toEqual([1, 1]);
 });
 
-test('fault 12: overwrites nothing while the secure store throws', async () => {
+test('overwrites nothing while the secure store throws', async () => {
   const { phone, target } = await createPhoneFixture();
   const draftId = await fillDraft(phone, target);
   phone.disk.isKeychainLocked = true;
@@ -138,7 +138,7 @@ test('fault 12: overwrites nothing while the secure store throws', async () => {
   expect(phone.getDrafts().resumableDraftIds).toEqual([draftId]);
 });
 
-test('fault 12: reports each failed write while the disk is full, and loses nothing', async () => {
+test('reports each failed write while the disk is full, and loses nothing', async () => {
   const { phone, clock, server, target, template, site, assignee } = await createPhoneFixture();
   const draftId = await fillDraft(phone, target, { ratings: [5] });
   const itemId = template.items[1].id;
@@ -152,10 +152,10 @@ test('fault 12: reports each failed write while the disk is full, and loses noth
     siteId: site.id,
     assigneeId: assignee.id,
   };
-  const expectedFailure = { ok: false, errorCode: 'storage_failed' };
+  const expectedFailure = { ok: false, errorCode: 'storage_full' };
 
   drafts.setRating(draftId, itemId, 1);
-  expect(phone.getDrafts().draftById.get(draftId).isSaved).toBe(false);
+  expect(phone.getDrafts().draftById.get(draftId).saveErrorCode).toBe('storage_full');
   expect(await drafts.addPhoto(draftId, itemId)).toEqual(expectedFailure);
   expect(drafts.submitDraft(draftId)).toEqual(expectedFailure);
   expect(workOrders.createWorkOrder(order)).toEqual(expectedFailure);
@@ -164,14 +164,14 @@ test('fault 12: reports each failed write while the disk is full, and loses noth
 
   phone.disk.isFull = false;
   drafts.retrySave(draftId);
-  expect(phone.getDrafts().draftById.get(draftId).isSaved).toBe(true);
+  expect(phone.getDrafts().draftById.get(draftId).saveErrorCode).toBeNull();
   await phone.launchApp();
   phone.getDrafts().submitDraft(draftId);
   await clock.waitUntilIdle();
   expect(server.records.inspections.get(draftId).scorePercent).toBe(60);
 });
 
-test('fault 13: opens and uploads photos after the documents directory moves', async () => {
+test('opens and uploads photos after the documents directory moves', async () => {
   const { phone, clock, server, target } = await createPhoneFixture();
   phone.setAirplaneMode(true);
   const inspectionId = await submitInspection(phone, target, { photoCount: 1 });
@@ -184,4 +184,22 @@ test('fault 13: opens and uploads photos after the documents directory moves', a
   phone.setAirplaneMode(false);
   await clock.waitUntilIdle();
   expect(server.records.photos.get(photoId).bytes).toEqual(phone.camera.lastImageBytes);
+});
+
+test('reports and logs a failed write as unexpected while the disk has space', async () => {
+  const { phone, target, template } = await createPhoneFixture();
+  const draftId = await fillDraft(phone, target, { ratings: [5] });
+  const itemId = template.items[1].id;
+  const error = new TypeError('injected by the test');
+  phone.onWrite = () => {
+    throw error;
+  };
+  const drafts = phone.getDrafts();
+  const expectedFailure = { ok: false, errorCode: 'unexpected' };
+
+  drafts.setRating(draftId, itemId, 1);
+  expect(phone.getDrafts().draftById.get(draftId).saveErrorCode).toBe('unexpected');
+  expect(await drafts.addPhoto(draftId, itemId)).toEqual(expectedFailure);
+  expect(drafts.submitDraft(draftId)).toEqual(expectedFailure);
+  expect(phone.loggedErrors).toEqual(Array(3).fill({ code: 'unexpected', error }));
 });

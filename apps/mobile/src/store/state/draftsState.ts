@@ -1,5 +1,6 @@
 import type { Score } from '@tallywalk/core';
 import type { DraftRecord } from '../../database/draftRepository';
+import type { DeviceErrorCode } from '../../services/deviceErrors';
 import type { ActionResult } from './actionResult';
 import type { CaptureErrorCode } from './photosState';
 
@@ -32,12 +33,12 @@ export interface DraftProgress {
  */
 export interface Draft extends DraftRecord {
   progress: DraftProgress;
-  /** `false` after a failed write: the latest changes are in memory only. */
-  isSaved: boolean;
+  /** Set after a failed write: the latest changes are in memory only. */
+  saveErrorCode: DeviceErrorCode | null;
 }
 
 export type StartDraftResult = ActionResult<
-  'not_allowed' | 'unavailable' | 'storage_failed',
+  'not_allowed' | 'unavailable' | DeviceErrorCode,
   /** `isStale`: a draft last changed over 12 hours ago, so ask "Continue" or "Start again". */
   { draftId: string; isStale: boolean }
 >;
@@ -78,8 +79,8 @@ export interface DraftsState {
   /** Idempotent. The inspection's id is `draftId`. */
   submitDraft: (
     draftId: string,
-  ) => ActionResult<SubmitProblem['errorCode'] | 'unavailable' | 'storage_failed'>;
-  deleteDraft: (draftId: string) => ActionResult<'storage_failed'>;
+  ) => ActionResult<SubmitProblem['errorCode'] | 'unavailable' | DeviceErrorCode>;
+  deleteDraft: (draftId: string) => ActionResult<DeviceErrorCode>;
   /** For leaving the run screen. Does nothing to a draft with something entered. */
   discardDraftIfEmpty: (draftId: string) => void;
 }

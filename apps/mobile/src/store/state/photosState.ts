@@ -1,14 +1,16 @@
 import type { FormDraft } from '../../database/formDraft';
 import type { PhotoSize } from '../../services/api/serverApi';
+import type { DeviceErrorCode } from '../../services/deviceErrors';
 import type { ActionResult } from './actionResult';
 
 export type { PhotoSize };
 
 export type CaptureErrorCode =
-  'cancelled' | 'permission_denied' | 'camera_failed' | 'storage_failed';
+  'cancelled' | 'permission_denied' | 'camera_failed' | DeviceErrorCode;
 
 /** Why a record or a photo that the phone does not hold could not be fetched. */
-export type LoadErrorCode = 'unreachable' | 'needs_sign_in' | 'unavailable';
+export type LoadErrorCode =
+  'offline' | 'unreachable' | 'needs_sign_in' | 'unavailable' | DeviceErrorCode;
 
 export interface RecoveredCapture {
   /** Where the user opened the camera. */

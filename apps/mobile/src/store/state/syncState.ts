@@ -1,5 +1,6 @@
 import type { EditableWorkOrderField, WorkOrderStatus } from '@tallywalk/core';
 import type { SyncFailure } from '../../database/syncItem';
+import type { DeviceErrorCode } from '../../services/deviceErrors';
 import type { ActionResult } from './actionResult';
 
 export type { SyncFailure };
@@ -94,6 +95,6 @@ export interface SyncState {
   syncNow: () => Promise<void>;
   retryRecord: (recordId: string) => Promise<void>;
   /** Deletes the refused item, and with a work order's creation its later writes. Confirm first. */
-  discardRecord: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
-  sendWithoutFailedPhotos: (recordId: string) => ActionResult<'not_allowed' | 'storage_failed'>;
+  discardRecord: (recordId: string) => ActionResult<'not_allowed' | DeviceErrorCode>;
+  sendWithoutFailedPhotos: (recordId: string) => ActionResult<'not_allowed' | DeviceErrorCode>;
 }

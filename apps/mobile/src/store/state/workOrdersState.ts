@@ -1,5 +1,6 @@
 import type { WorkOrder, WorkOrderStatus } from '@tallywalk/core';
 import type { WorkOrderFields, WorkOrderSource } from '../../database/formDraft';
+import type { DeviceErrorCode } from '../../services/deviceErrors';
 import type { FormResult } from './actionResult';
 
 /** The server's copy with the pending writes applied. */
@@ -21,7 +22,7 @@ export interface InspectionItemReference {
 }
 
 export type WorkOrderResult = FormResult<
-  'not_allowed' | 'unavailable' | 'completion_note_required' | 'storage_failed',
+  'not_allowed' | 'unavailable' | 'completion_note_required' | DeviceErrorCode,
   keyof WorkOrderFields | 'note'
 >;
 
