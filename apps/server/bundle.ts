@@ -6,7 +6,7 @@ import manifest from './package.json' with { type: 'json' };
 export async function bundleServer(outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL('.', import.meta.url)),
-    entryPoints: ['src/main.ts', 'src/cli.ts', 'src/features/exports/pdfWorker.js'],
+    entryPoints: ['src/main.ts', 'src/cli.ts', 'src/pdf/typstWorker.js'],
     entryNames: '[name]',
     outdir: outputDirectory,
     bundle: true,

@@ -55,13 +55,15 @@ export async function createInspectionWithText(server: TestServer, text: string)
 export async function readPdf(bytes: Buffer) {
   const document = await getDocumentProxy(new Uint8Array(bytes));
   const { text, totalPages } = await extractText(document);
-  const attachments = Object.values<{ content: Uint8Array }>(
-    (await document.getAttachments()) ?? {},
-  );
+  const lastPage = await document.getPage(totalPages);
+  const { items } = await lastPage.getTextContent();
+  const textEndPoints = Math.max(...items.map((item) => item.transform[4] + item.width));
+  const source = bytes.toString('latin1');
   return {
     text: text.join(' ').replace(/\s+/g, ' '),
     pageCount: totalPages,
-    imageCount: bytes.toString('latin1').match(/\/Subtype \/Image/g)?.length ?? 0,
-    attachmentTexts: attachments.map(({ content }) => Buffer.from(content).toString()),
+    imageCount: source.match(/\/Subtype \/Image/g)?.length ?? 0,
+    fontNames: [...new Set(source.match(/(?<=\/BaseFont \/\w+\+)\w+/g))].sort(),
+    rightMarginPoints: lastPage.view[2] - textEndPoints,
   };
 }

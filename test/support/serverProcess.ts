@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { bundleServer } from '../../apps/server/bundle';
-import { MIGRATIONS_DIRECTORY } from '../../apps/server/src/paths';
+import { MIGRATIONS_DIRECTORY, PDF_TEMPLATES_DIRECTORY } from '../../apps/server/src/paths';
 import manifest from '../../package.json' with { type: 'json' };
 import { createHttpClient } from './httpClient';
 import { startSmtpListener } from './smtpListener';
@@ -58,6 +58,7 @@ export async function createServerBuild() {
   await mkdir(cacheDirectory, { recursive: true });
   const directory = await mkdtemp(path.join(cacheDirectory, 'build-'));
   await cp(MIGRATIONS_DIRECTORY, path.join(directory, 'migrations'), { recursive: true });
+  await cp(PDF_TEMPLATES_DIRECTORY, path.join(directory, 'pdf-templates'), { recursive: true });
   await bundleServer(path.join(directory, 'dist'));
 
   const smtpListener = await startSmtpListener();

@@ -24,6 +24,7 @@ import { registerArrayLimit } from './http/bodyLimits';
 import { handleClientError, handleError, handleUnknownRoute } from './http/errorHandler';
 import { RequestLogController } from './http/requestLog';
 import { createSecurityHeaders } from './http/securityHeaders';
+import { createPdfRenderer } from './pdf/pdfRenderer';
 
 /** Closes the socket of a client that stopped sending or reading, as a phone out of range does. */
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
@@ -98,6 +99,8 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   });
   registerAccessControl(app, context);
   registerArrayLimit(app);
+  app.decorate('pdfRenderer', createPdfRenderer());
+  app.addHook('onClose', async () => app.pdfRenderer.closeRenderer());
 
   for (const registerRoutes of ROUTE_REGISTRARS) await registerRoutes(app, context);
   if (options.consoleDirectory) await registerConsoleRoutes(app, options.consoleDirectory);

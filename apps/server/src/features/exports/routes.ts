@@ -5,13 +5,11 @@ import type { App, AppContext } from '../../context';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { loadInspectionView } from '../inspections/inspectionView';
 import { generateCsv } from './csvExport';
-import { createFileResponseSchema, sendInspectionPdf, setAttachmentName } from './downloads';
-import { createPdfRenderer } from './pdfRenderer';
+import { createFileResponseSchema, setAttachmentName } from './downloads';
+import { sendInspectionPdf } from './inspectionPdf';
 
 export function registerExportRoutes(app: App, context: AppContext): void {
   const { db } = context;
-  app.decorate('pdfRenderer', createPdfRenderer(context));
-  app.addHook('onClose', () => app.pdfRenderer.close());
 
   app.get(
     '/reports/export',
@@ -53,7 +51,7 @@ export function registerExportRoutes(app: App, context: AppContext): void {
     async ({ user, params: { id } }, reply) => {
       const view = await loadInspectionView(db, user.orgId, id);
       if (!view) throw new ApiError('not_found', `No inspection has the id ${id}`);
-      await sendInspectionPdf(reply, view);
+      await sendInspectionPdf(db, reply, view);
     },
   );
 }

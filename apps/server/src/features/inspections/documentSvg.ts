@@ -17,7 +17,7 @@ export function createLogoSvg(colour: string): string {
 export function createScoreRingSvg({ percent, band }: InspectionDocument['score']): string {
   const arc = `<circle r="${RING_RADIUS}" stroke="${PALETTE[band.tone]}" stroke-linecap="round"
     stroke-dasharray="${(RING_LENGTH * percent) / 100} ${RING_LENGTH}"/>`;
-  return `<svg viewBox="0 0 100 100" aria-hidden="true">
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" aria-hidden="true">
     <g fill="none" stroke-width="9" transform="translate(50 50) rotate(-90)">
       <circle r="${RING_RADIUS}" stroke="${PALETTE.border}"/>${percent > 0 ? arc : ''}
     </g>

@@ -4,7 +4,8 @@ import { ApiError, idSchema } from '@tallywalk/core';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
-import { createFileResponseSchema, sendInspectionPdf } from '../exports/downloads';
+import { createFileResponseSchema } from '../exports/downloads';
+import { sendInspectionPdf } from '../exports/inspectionPdf';
 import { loadPhotoImage } from '../photos/photoQueries';
 import { createInspectionDocument } from '../inspections/inspectionDocument';
 import { loadInspectionView } from '../inspections/inspectionView';
@@ -84,7 +85,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
         response: createFileResponseSchema('application/pdf'),
       },
     },
-    async ({ params }, reply) => sendInspectionPdf(reply, await loadLinkedView(params.token)),
+    async ({ params }, reply) => sendInspectionPdf(db, reply, await loadLinkedView(params.token)),
   );
 
   app.get(

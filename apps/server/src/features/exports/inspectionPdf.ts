@@ -1,0 +1,49 @@
+import { createI18n, getCalendarDay, PALETTE, truncateText } from '@tallywalk/core';
+import { SERVER_CATALOGUES } from '@tallywalk/core/messages/server';
+import type { FastifyReply } from 'fastify';
+import sumBy from 'lodash/sumBy.js';
+import type { Database } from '../../db/database';
+import { createLogoSvg, createScoreRingSvg } from '../inspections/documentSvg';
+import { createInspectionDocument } from '../inspections/inspectionDocument';
+import type { InspectionView } from '../inspections/inspectionView';
+import { setAttachmentName } from './downloads';
+import { loadPdfPhotos } from './pdfPhotos';
+
+const MAX_FILE_NAME_PART_LENGTH = 28;
+/** Past either count, a PDF takes more than about a second. */
+const LARGE_PDF_CHARACTER_COUNT = 50_000;
+const LARGE_PDF_PHOTO_COUNT = 60;
+
+export async function sendInspectionPdf(
+  db: Database,
+  reply: FastifyReply,
+  view: InspectionView,
+): Promise<void> {
+  const i18n = createI18n(SERVER_CATALOGUES.en);
+  const document = createInspectionDocument(view);
+  const items = document.sections.flatMap((section) => section.items);
+  const photoIds = items.flatMap((item) => item.photoIds);
+  const characterCount = sumBy(items, ({ label, note }) => label.length + (note?.length ?? 0));
+  const pdf = await reply.server.pdfRenderer.renderPdf({
+    key: `inspection ${view.orgId} ${view.id} ${i18n.language}`,
+    isLarge: characterCount > LARGE_PDF_CHARACTER_COUNT || photoIds.length > LARGE_PDF_PHOTO_COUNT,
+    loadDocument: async () => ({
+      templateName: 'inspection',
+      i18n,
+      data: { ...document, reportName: i18n.t('server.pdf.inspectionReport') },
+      files: {
+        'logo.svg': Buffer.from(createLogoSvg(PALETTE.onPrimary)),
+        'score-ring.svg': Buffer.from(createScoreRingSvg(document.score)),
+        ...(await loadPdfPhotos(db, view.orgId, new Set(photoIds))),
+      },
+    }),
+  });
+  const names = [view.siteName, view.areaLabel].map((name) =>
+    truncateText(name, MAX_FILE_NAME_PART_LENGTH),
+  );
+  const fileName = i18n.t('server.pdf.inspectionFileName', {
+    names: names.join(' '),
+    date: getCalendarDay(view.submittedAt, view.timeZone),
+  });
+  await setAttachmentName(reply, fileName).type('application/pdf').send(pdf);
+}
