@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import {
   buildCreateWrite,
   buildNoteWrite,
@@ -13,7 +13,7 @@ import sortBy from 'lodash/sortBy.js';
 import type { AppContext } from '../../apps/server/src/context';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createInspectionWriter } from '../../apps/server/src/features/inspections/inspectionWriter';
-import { storePhoto } from '../../apps/server/src/features/photos/storePhoto';
+import { createPhotoWriter } from '../../apps/server/src/features/photos/photoWriter';
 import { saveWorkOrder } from '../../apps/server/src/features/work-orders/saveWorkOrder';
 import { buildInspection, planVisits } from './inspectionHistory';
 import type { DemoLocation, DemoSetup } from './loadSetup';
@@ -40,7 +40,12 @@ async function submitFinding(
   const [inspectionId, photoId] = [randomUUID(), randomUUID()];
   const photoIds = [photoId];
   const bytes = await drawPhoto(drawing);
-  await storePhoto(context, users[creator], { id: photoId, bytes, takenAt: null });
+  await createPhotoWriter(context)(users[creator], {
+    id: photoId,
+    takenAt: null,
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+    readBytes: () => Promise.resolve(bytes),
+  });
 
   const timeMs = context.clock.getTimeMs();
   const body = buildInspection({ location, timeMs, faultProbability: 0.1, seed: title });

@@ -38,7 +38,7 @@ describe('error replies', () => {
       'deep nesting',
       400,
       'validation_failed',
-      'siteId',
+      '32 levels',
       () => `${'{"a":'.repeat(50_000)}0${'}'.repeat(50_000)}`,
     ],
     [
@@ -47,6 +47,13 @@ describe('error replies', () => {
       'validation_failed',
       '20000',
       () => `{"results":[${'0,'.repeat(1e6)}0]}`,
+    ],
+    [
+      '200,000 fields',
+      400,
+      'validation_failed',
+      '100000 fields',
+      () => `{${'"a":0,'.repeat(2e5)}"a":0}`,
     ],
     [
       'over 5 MB',

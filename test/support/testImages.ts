@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { request as createRequest } from 'node:http';
 import sharp from 'sharp';
 import type { createHttpClient } from './httpClient';
 
@@ -25,4 +26,22 @@ export async function uploadPhoto(
   const { status } = await server.request('POST', `/photos/${id}`, { user, body });
   if (status !== 200) throw new Error(`POST /photos/${id} returned ${status}`);
   return id;
+}
+
+/** Sends the start of a form with no Content-Length, and leaves the request open. */
+export function startChunkedUpload(
+  server: { url: string },
+  user: { accessToken: string },
+  byteCount: number,
+) {
+  const upload = createRequest(`${server.url}/photos/${randomUUID()}`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${user.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
+  }).on('error', () => {});
+  upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n');
+  upload.write(Buffer.alloc(byteCount));
+  return upload;
 }

@@ -1,11 +1,11 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import { LIMITS } from '@tallywalk/core';
 import { fastify, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { App, AppContext } from './context';
 import { registerAccountRoutes } from './features/accounts/routes';
+import { registerPasswordQueue } from './features/auth/passwordQueue';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerConsoleRoutes } from './features/console/routes';
 import { registerEmailRoutes } from './features/email/routes';
@@ -20,8 +20,9 @@ import { registerSetupRoutes } from './features/setup/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerWorkOrderRoutes } from './features/work-orders/routes';
 import { registerAccessControl } from './http/access';
-import { registerArrayLimit } from './http/bodyLimits';
+import { PUBLIC_BODY_BYTE_COUNT, registerBodyLimits } from './http/bodyLimits';
 import { handleClientError, handleError, handleUnknownRoute } from './http/errorHandler';
+import { registerRequestLimit } from './http/requestLimit';
 import { RequestLogController } from './http/requestLog';
 import { createSecurityHeaders } from './http/securityHeaders';
 import { createPdfRenderer } from './pdf/pdfRenderer';
@@ -62,7 +63,7 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   const app = fastify({
     loggerInstance,
     logController: new RequestLogController(),
-    bodyLimit: LIMITS.jsonBodyByteCount,
+    bodyLimit: PUBLIC_BODY_BYTE_COUNT,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     // Routes validate their own parameters, so that a mangled link gets its route's error page.
@@ -98,9 +99,11 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
     threshold: MIN_COMPRESSED_BYTE_COUNT,
   });
   registerAccessControl(app, context);
-  registerArrayLimit(app);
   app.decorate('pdfRenderer', createPdfRenderer());
   app.addHook('onClose', async () => app.pdfRenderer.closeRenderer());
+  registerRequestLimit(app, ({ user }) => user && user.orgId + user.id);
+  registerBodyLimits(app);
+  registerPasswordQueue(app);
 
   for (const registerRoutes of ROUTE_REGISTRARS) await registerRoutes(app, context);
   if (options.consoleDirectory) await registerConsoleRoutes(app, options.consoleDirectory);

@@ -1,30 +1,26 @@
+import { LIMITS } from '@tallywalk/core';
 import type { App } from '../context';
 import { createValidationError } from './errorHandler';
+import { findExceededJsonLimit } from './jsonStructure';
 
-const MAX_ARRAY_ELEMENT_COUNT = 20_000;
+/** The server's default, so that it also covers a request that matches no route. */
+export const PUBLIC_BODY_BYTE_COUNT = 16 * 1024;
 
-function countArrayElements(body: unknown): number {
-  let elementCount = 0;
-  // A stack in place of recursion, because JSON can be nested deeper than the call stack.
-  const pendingValues = [body];
-  while (pendingValues.length > 0 && elementCount <= MAX_ARRAY_ELEMENT_COUNT) {
-    const value = pendingValues.pop();
-    if (typeof value !== 'object' || value === null) continue;
-    if (Array.isArray(value)) elementCount += value.length;
-    for (const child of Object.values(value)) pendingValues.push(child);
-  }
-  return elementCount;
-}
-
-/**
- * zod reports every invalid element of an array before it checks the length. Millions of them fit
- * in the body limit, and would block the process for seconds.
- */
-export function registerArrayLimit(app: App): void {
-  app.addHook('preValidation', async ({ body }) => {
-    if (countArrayElements(body) <= MAX_ARRAY_ELEMENT_COUNT) return;
-    throw createValidationError([
-      { path: '', message: `The body can have ${MAX_ARRAY_ELEMENT_COUNT} array elements at most` },
-    ]);
+/** Allows large bodies on routes that need a sign-in, and limits the structure of all JSON. */
+export function registerBodyLimits(app: App): void {
+  app.addHook('onRoute', (route) => {
+    const { access = 'public' } = route.config ?? {};
+    if (access !== 'public') route.bodyLimit ??= LIMITS.jsonBodyByteCount;
   });
+
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, json, done) => {
+      const limit = findExceededJsonLimit(json);
+      if (limit === undefined) return parseJson(request, json, done);
+      done(createValidationError([{ path: '', message: `The body can have ${limit} at most` }]));
+    },
+  );
 }

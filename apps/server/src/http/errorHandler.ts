@@ -1,11 +1,15 @@
-import type { OutgoingHttpHeaders } from 'node:http';
+import type { IncomingMessage, OutgoingHttpHeaders } from 'node:http';
 import type { Socket } from 'node:net';
-import { ApiError, LIMITS, type ErrorReply, type FieldIssue } from '@tallywalk/core';
+import { Writable } from 'node:stream';
+import { ApiError, type ErrorReply, type FieldIssue } from '@tallywalk/core';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseOutage } from '../db/errors';
 
 const MAX_ISSUE_COUNT = 50;
+const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+/** For each chunk of up to 64 KB, so that refused bodies cannot saturate the event loop. */
+const DISCARD_DELAY_MS = 10;
 
 export function createValidationError(issues: FieldIssue[]): ApiError {
   const [{ path, message } = { path: '', message: 'Invalid input' }] = issues;
@@ -17,17 +21,22 @@ export function createValidationError(issues: FieldIssue[]): ApiError {
 }
 
 export function createPayloadTooLargeError(subject: string, maxByteCount: number): ApiError {
-  return new ApiError(
-    'payload_too_large',
-    `${subject} must be at most ${maxByteCount / BYTES_PER_MEGABYTE} MB`,
-  );
+  const size =
+    maxByteCount < BYTES_PER_MEGABYTE
+      ? `${maxByteCount / BYTES_PER_KILOBYTE} KB`
+      : `${maxByteCount / BYTES_PER_MEGABYTE} MB`;
+  return new ApiError('payload_too_large', `${subject} must be at most ${size}`);
+}
+
+function createUnknownRouteError({ method }: FastifyRequest): ApiError {
+  return new ApiError('not_found', `No route matches this ${method} request`);
 }
 
 function createErrorReply({ code, message, details }: ApiError): ErrorReply {
   return { error: { code, message, details } };
 }
 
-function convertToApiError(error: FastifyError): ApiError {
+function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) {
     return createValidationError(
@@ -43,7 +52,9 @@ function convertToApiError(error: FastifyError): ApiError {
     case 404:
       return new ApiError('not_found', error.message);
     case 413:
-      return createPayloadTooLargeError('The body', LIMITS.jsonBodyByteCount);
+      return request.is404
+        ? createUnknownRouteError(request)
+        : createPayloadTooLargeError('The body', request.routeOptions.bodyLimit);
     case 415:
       return new ApiError('unsupported_media_type', 'Content-Type is not supported by this call');
   }
@@ -55,17 +66,23 @@ function convertToApiError(error: FastifyError): ApiError {
     : new ApiError('internal_error', 'The server failed to handle the request');
 }
 
+function discardBody(body: IncomingMessage): void {
+  body
+    .unpipe()
+    .pipe(new Writable({ write: (_chunk, _encoding, done) => setTimeout(done, DISCARD_DELAY_MS) }));
+}
+
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const apiError = convertToApiError(error);
+  const apiError = convertToApiError(error, request);
   if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
   if (apiError.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
-  // Discard the rest of the body. Closing on a client that is still sending would lose the reply.
+  // Closing on a client that is still sending would lose the reply.
   reply.removeHeader('connection');
-  request.raw.resume();
+  discardBody(request.raw);
   // A route that failed may already have set the headers of a download.
   reply
     .code(apiError.statusCode)
@@ -98,5 +115,5 @@ export function handleClientError(
 }
 
 export function handleUnknownRoute(request: FastifyRequest): never {
-  throw new ApiError('not_found', `No route matches this ${request.method} request`);
+  throw createUnknownRouteError(request);
 }

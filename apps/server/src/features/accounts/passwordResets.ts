@@ -4,6 +4,8 @@ import { and, eq, gt, isNull } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { emailDeliveries, users } from '../../db/schema';
+import { createFairQueue } from '../../fairQueue';
+import { PASSWORD_QUEUE_CAPACITY } from '../auth/passwordQueue';
 import { enqueueAccountEmail } from './invitations';
 
 /** Limits on the reset e-mails of one user, whichever clients request them. */
@@ -12,6 +14,8 @@ const RESET_EMAIL_LIMITS = [
   { windowMs: DAY_MS, maxCount: 10 },
 ];
 const MIN_REQUEST_DURATION_MS = 250;
+/** Requests for one address wait for its row lock, and each holds a connection meanwhile. */
+const MAX_CONCURRENT_REQUEST_COUNT = 2;
 
 async function enqueueResetEmail({ db, clock }: AppContext, email: string): Promise<void> {
   await db.transaction(async (transaction) => {
@@ -38,7 +42,16 @@ async function enqueueResetEmail({ db, clock }: AppContext, email: string): Prom
   });
 }
 
-/** Has the same result and minimum duration for a known, an unknown and a limited address. */
-export async function requestPasswordReset(context: AppContext, email: string): Promise<void> {
-  await Promise.all([setTimeout(MIN_REQUEST_DURATION_MS), enqueueResetEmail(context, email)]);
+/** The function has the same result and minimum duration for known, unknown and limited addresses. */
+export function createPasswordResetRequester(context: AppContext) {
+  const runRequest = createFairQueue({
+    concurrency: MAX_CONCURRENT_REQUEST_COUNT,
+    capacity: { subject: 'password resets', ...PASSWORD_QUEUE_CAPACITY },
+  });
+  return async (email: string, clientNetwork: string): Promise<void> => {
+    await Promise.all([
+      setTimeout(MIN_REQUEST_DURATION_MS),
+      runRequest(clientNetwork, () => enqueueResetEmail(context, email)),
+    ]);
+  };
 }

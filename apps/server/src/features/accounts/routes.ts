@@ -11,10 +11,11 @@ import {
 } from '@tallywalk/core';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
+import { getClientNetwork } from '../../http/clientNetwork';
 import { revokeUserSessions } from '../auth/sessions';
 import { addPrecondition } from '../setup/preconditions';
 import { listInvitations, resendInvitation } from './invitations';
-import { requestPasswordReset } from './passwordResets';
+import { createPasswordResetRequester } from './passwordResets';
 import { getPasswordTokenOwner, redeemPasswordToken } from './passwordTokens';
 import { getUserResponsibilities } from './responsibilities';
 import { getUserRow, type UserKey } from './userQueries';
@@ -46,11 +47,11 @@ function registerUserRoutes(app: App, context: AppContext): void {
         response: { 200: userSchema },
       },
     },
-    (request) =>
-      saveUser(context, getUserKey(request), request.body, {
-        ...request.query,
-        sender: request.user,
-      }),
+    (request) => {
+      const { body, query, user: sender } = request;
+      const runSave = () => saveUser(context, getUserKey(request), body, { ...query, sender });
+      return body.password ? app.runPasswordTask(request, runSave) : runSave();
+    },
   );
 
   app.delete(
@@ -125,6 +126,7 @@ function registerUserRoutes(app: App, context: AppContext): void {
 function registerPasswordRoutes(app: App, context: AppContext): void {
   const config = { access: 'public' } as const;
   const tags = ['Sign-in'];
+  const requestPasswordReset = createPasswordResetRequester(context);
 
   app.post(
     '/auth/password-reset',
@@ -137,8 +139,8 @@ function registerPasswordRoutes(app: App, context: AppContext): void {
         response: acceptedResponse,
       },
     },
-    async ({ body }, reply) => {
-      await requestPasswordReset(context, body.email);
+    async (request, reply) => {
+      await requestPasswordReset(request.body.email, getClientNetwork(request));
       return reply.code(202).send({});
     },
   );
@@ -168,8 +170,8 @@ function registerPasswordRoutes(app: App, context: AppContext): void {
         response: emptyResponse,
       },
     },
-    async ({ body }, reply) => {
-      await redeemPasswordToken(context, body);
+    async (request, reply) => {
+      await app.runPasswordTask(request, () => redeemPasswordToken(context, request.body));
       return reply.code(204).send();
     },
   );

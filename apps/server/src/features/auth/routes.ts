@@ -12,7 +12,7 @@ import {
   readSessionCookie,
   setSessionCookie,
 } from '../../http/sessionCookie';
-import { signIn } from './signIn';
+import { queueSignIn } from './signIn';
 import {
   CONSOLE_SESSION_LIFETIME_MS,
   createConsoleSession,
@@ -36,7 +36,7 @@ function registerTokenRoutes(app: App, context: AppContext): void {
         response: { 200: loginReplySchema },
       },
     },
-    ({ body, ip }) => signIn(context, body, ip, createSession),
+    (request) => queueSignIn(context, request, createSession),
   );
 
   app.post(
@@ -87,7 +87,7 @@ function registerCookieRoutes(app: App, context: AppContext): void {
     },
     async (request, reply) => {
       assertSameOrigin(request, publicUrl);
-      const { user, token } = await signIn(context, request.body, request.ip, createConsoleSession);
+      const { user, token } = await queueSignIn(context, request, createConsoleSession);
       setSessionCookie(reply, publicUrl, token, CONSOLE_SESSION_LIFETIME_MS);
       return { user };
     },

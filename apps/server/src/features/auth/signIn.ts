@@ -1,28 +1,35 @@
 import { ApiError, type LoginBody } from '@tallywalk/core';
 import { and, eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import type { AppContext } from '../../context';
 import { users } from '../../db/schema';
+import { getClientNetwork } from '../../http/clientNetwork';
 import { accountColumns, getAuthenticatedUser, type AuthenticatedUser } from './authenticator';
 import { verifyPassword } from './passwords';
 import type { SessionContext } from './sessions';
 import { assertBelowFailureLimit, getAttemptKey, recordSignInAttempt } from './signInLimit';
+
+type SessionStarter<Session> = (
+  context: SessionContext,
+  user: AuthenticatedUser,
+) => Promise<Session>;
 
 function rejectCredentials(): never {
   throw new ApiError('invalid_credentials', 'email or password is incorrect');
 }
 
 /** Calls `startSession` for an active user. Only a correct password reveals an account's state. */
-export async function signIn<Session>(
+async function signIn<Session>(
   { db, clock }: AppContext,
   { email, password }: LoginBody,
-  clientAddress: string,
-  startSession: (context: SessionContext, user: AuthenticatedUser) => Promise<Session>,
+  clientNetwork: string,
+  startSession: SessionStarter<Session>,
 ): Promise<Session> {
   const [{ passwordHash } = { passwordHash: null }] = await db
     .select({ passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.email, email));
-  const attemptKey = getAttemptKey(email, clientAddress, passwordHash);
+  const attemptKey = getAttemptKey(email, clientNetwork, passwordHash);
   await assertBelowFailureLimit(db, clock, attemptKey);
 
   const isPasswordCorrect = await verifyPassword(passwordHash, password);
@@ -44,4 +51,16 @@ export async function signIn<Session>(
     if (!user.active) throw new ApiError('user_inactive', 'The account is deactivated');
     return startSession({ db: transaction, clock }, user);
   });
+}
+
+/** The whole attempt waits in the password queue, so that waiting attempts run no queries. */
+export function queueSignIn<Session>(
+  context: AppContext,
+  request: FastifyRequest<{ Body: LoginBody }>,
+  startSession: SessionStarter<Session>,
+): Promise<Session> {
+  const clientNetwork = getClientNetwork(request);
+  return request.server.runPasswordTask(request, () =>
+    signIn(context, request.body, clientNetwork, startSession),
+  );
 }

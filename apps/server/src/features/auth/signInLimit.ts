@@ -8,13 +8,16 @@ import { hashToken } from './tokens';
 const MAX_FAILURE_COUNT = 10;
 const WINDOW_MINUTES = 15;
 
-/** Includes `passwordHash`, so that setting a new password ends the block. */
+/**
+ * Includes `clientNetwork`, so that guesses from elsewhere never block the account's owner, and
+ * `passwordHash`, so that setting a new password ends the block.
+ */
 export function getAttemptKey(
   email: string,
-  clientAddress: string,
+  clientNetwork: string,
   passwordHash: string | null,
 ): string {
-  return hashToken(`${email} ${clientAddress} ${passwordHash}`);
+  return hashToken(`${email} ${clientNetwork} ${passwordHash}`);
 }
 
 /** Throws `rate_limited` while `attemptKey` has its maximum of failures within the window. */

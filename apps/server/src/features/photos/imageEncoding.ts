@@ -1,16 +1,18 @@
 import { ApiError, LIMITS } from '@tallywalk/core';
-import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata } from 'sharp';
+import { removeJpegMetadata } from './jpegSegments';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_IMAGE_EDGE_PX = 4096;
 const MAX_THUMBNAIL_EDGE_PX = 400;
 const IMAGE_QUALITY = 82;
 const THUMBNAIL_QUALITY = 72;
-/** Leaves one of libuv's four threads to password hashing and compression. */
-const MAX_CONCURRENT_ENCODING_COUNT = 3;
-/** Larger images are decoded one at a time, because a progressive one is held in memory whole. */
-const LARGE_IMAGE_PIXEL_COUNT = 8_000_000;
+/** Above any photo of the phone app. A larger file is worth encoding again, to save storage. */
+const MAX_UNENCODED_BYTE_COUNT = 2 * 1024 * 1024;
+/** The start of the ICC tag for sRGB's red primary, whose X is 0.436. Profile names vary. */
+const SRGB_RED_PRIMARY_TAG = Buffer.from('XYZ \0\0\0\0\0\0\x6f', 'latin1');
+/** Some cameras write valid files that raise decoder warnings. `error` still rejects truncation. */
+const DECODER_OPTIONS = { failOn: 'error', limitInputPixels: false } as const;
 
 /** Changes process-wide settings of libvips, so only an entry point calls it. */
 export function configureImageLibrary(): void {
@@ -28,20 +30,19 @@ function rejectImage(): never {
 }
 
 /** sharp writes no metadata by default. `optimiseCoding` would hold the whole image in memory. */
-function encodeJpeg(image: Sharp, maxEdgePx: number, quality: number): Promise<Buffer> {
-  return image
+function encodeJpeg(bytes: Buffer, maxEdgePx: number, quality: number): Promise<Buffer> {
+  return sharp(bytes, { ...DECODER_OPTIONS, autoOrient: true })
     .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality, optimiseCoding: false })
     .toBuffer();
 }
 
-/** Reads and checks the header only. */
-async function openImage(bytes: Buffer) {
+/** Checks an upload's format and pixel count, without decoding it. */
+export async function readImageHeader(bytes: Buffer): Promise<Metadata> {
   if (bytes.length === 0) rejectImage();
-  // Some cameras write valid files that raise decoder warnings. `error` still rejects truncation.
-  const source = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { format, width, height } = await source.metadata().catch(rejectImage);
+  const header = await sharp(bytes, DECODER_OPTIONS).metadata().catch(rejectImage);
+  const { format, width, height } = header;
   if (!ACCEPTED_FORMATS.includes(format)) rejectImage();
   if (width * height > LIMITS.photoPixelCount) {
     throw new ApiError(
@@ -49,23 +50,39 @@ async function openImage(bytes: Buffer) {
       `file must be at most ${LIMITS.photoPixelCount / 1e6} megapixels, got ${width} x ${height}`,
     );
   }
-  return { source, pixelCount: width * height };
+  return header;
 }
 
-async function encodeImages(source: Sharp) {
-  const image = await encodeJpeg(source, MAX_IMAGE_EDGE_PX, IMAGE_QUALITY).catch(rejectImage);
-  const thumbnail = await encodeJpeg(sharp(image), MAX_THUMBNAIL_EDGE_PX, THUMBNAIL_QUALITY);
-  return { image, thumbnail };
+/**
+ * Returns the image to store for a JPEG that is already small, upright and sRGB, as a phone's is.
+ * Returns `null` for an upload that needs `encodePhoto`.
+ */
+export async function extractStorableJpeg(bytes: Buffer, header: Metadata): Promise<Buffer | null> {
+  const { format, space, icc, orientation = 1, width, height } = header;
+  const isStorable =
+    format === 'jpeg' &&
+    bytes.length <= MAX_UNENCODED_BYTE_COUNT &&
+    Math.max(width, height) <= MAX_IMAGE_EDGE_PX &&
+    orientation === 1 &&
+    space === 'srgb' &&
+    (icc?.includes(SRGB_RED_PRIMARY_TAG) ?? true);
+  const image = isStorable ? removeJpegMetadata(bytes) : null;
+  if (!image) return null;
+
+  // The decoder rejects invalid tables before its first pixel. It only warns of faults in the scan.
+  await sharp(image, DECODER_OPTIONS)
+    .extract({ left: 0, top: 0, width: 1, height: 1 })
+    .raw()
+    .toBuffer()
+    .catch(rejectImage);
+  return image;
 }
 
-/** Returns a function that decodes an upload in full, and returns upright JPEGs without metadata. */
-export function createPhotoEncoder() {
-  const limitEncodings = pLimit(MAX_CONCURRENT_ENCODING_COUNT);
-  const limitLargeEncodings = pLimit(1);
+/** Decodes an upload that passed `readImageHeader`, and returns an upright JPEG without metadata. */
+export function encodePhoto(bytes: Buffer): Promise<Buffer> {
+  return encodeJpeg(bytes, MAX_IMAGE_EDGE_PX, IMAGE_QUALITY).catch(rejectImage);
+}
 
-  return async (bytes: Buffer) => {
-    const { source, pixelCount } = await openImage(bytes);
-    const runEncoding = () => limitEncodings(encodeImages, source);
-    return pixelCount > LARGE_IMAGE_PIXEL_COUNT ? limitLargeEncodings(runEncoding) : runEncoding();
-  };
+export function encodeThumbnail(image: Buffer): Promise<Buffer> {
+  return encodeJpeg(image, MAX_THUMBNAIL_EDGE_PX, THUMBNAIL_QUALITY);
 }

@@ -1,33 +1,28 @@
-import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { ApiError, LIMITS, photoFieldsSchema } from '@tallywalk/core';
 import type { FastifyRequest } from 'fastify';
 import { createPayloadTooLargeError, createValidationError } from '../../http/errorHandler';
+import type { PhotoUpload } from './photoWriter';
+import { createUploadFile, type UploadFile } from './uploadFile';
 
 const FORM_LIMITS = { fileSize: LIMITS.photoByteCount, files: 1, fields: 20, fieldSize: 1024 };
 const MAX_FORM_OVERHEAD_BYTE_COUNT = 64 * 1024;
 
-interface PhotoForm {
-  filePath: string;
-  takenAt: string | null;
-}
+type PhotoForm = Omit<PhotoUpload, 'id'>;
 
 function createFileTooLargeError(): ApiError {
   return createPayloadTooLargeError('file', LIMITS.photoByteCount);
 }
 
-async function readParts(request: FastifyRequest, filePath: string) {
+async function readParts(request: FastifyRequest, file: UploadFile) {
   const { RequestFileTooLargeError } = request.server.multipartErrors;
-  const parts: { hasFile: boolean; takenAt: unknown } = { hasFile: false, takenAt: null };
+  const parts: { sha256?: string; takenAt: unknown } = { takenAt: null };
   try {
     for await (const part of request.parts({ limits: FORM_LIMITS })) {
       if (part.type === 'file') {
         // The parser would report the limit only at the end of the body, however long that is.
         part.file.once('limit', () => part.file.destroy(new RequestFileTooLargeError()));
-        await writeFile(filePath, part.file, { flag: 'wx', mode: 0o600 });
-        parts.hasFile = part.fieldname === 'file';
+        const sha256 = await file.writeStream(part.file);
+        if (part.fieldname === 'file') parts.sha256 = sha256;
       } else if (part.fieldname === 'takenAt') {
         parts.takenAt = part.value || null;
       }
@@ -61,18 +56,18 @@ export async function receivePhotoForm<Result>(
     throw createFileTooLargeError();
   }
 
-  const filePath = path.join(tmpdir(), `tallywalk-upload-${randomUUID()}`);
+  const file = await createUploadFile();
   try {
-    const { hasFile, takenAt } = await readParts(request, filePath);
-    if (!hasFile) throw createValidationError([{ path: 'file', message: 'The part is required' }]);
+    const { sha256, takenAt } = await readParts(request, file);
+    if (!sha256) throw createValidationError([{ path: 'file', message: 'The part is required' }]);
     const { data: fields, error } = photoFieldsSchema.safeParse({ takenAt });
     if (error) {
       throw createValidationError(
         error.issues.map(({ message }) => ({ path: 'takenAt', message })),
       );
     }
-    return await handleForm({ filePath, takenAt: fields.takenAt });
+    return await handleForm({ sha256, readBytes: file.readBytes, takenAt: fields.takenAt });
   } finally {
-    await rm(filePath, { force: true });
+    await file.close();
   }
 }

@@ -1,24 +1,19 @@
-import { readFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { idParamsSchema, photoFieldsSchema, photoUploadReplySchema } from '@tallywalk/core';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { createFileResponseSchema } from '../exports/downloads';
-import { createPhotoEncoder } from './imageEncoding';
 import { assertPhotoReadable } from './photoAccess';
 import { receivePhotoForm } from './photoForm';
-import { loadPhotoImage } from './photoQueries';
-import { storePhoto } from './storePhoto';
-
-/** Further uploads wait in their temporary files. */
-const MAX_BUFFERED_UPLOAD_COUNT = 6;
+import { createPhotoLoader } from './photoQueries';
+import { createPhotoWriter } from './photoWriter';
+import { removeOrphanedUploadFiles } from './uploadFile';
 
 const tags = ['Photos'];
 
 async function registerUploadRoute(app: App, context: AppContext): Promise<void> {
-  const limitUploads = pLimit(MAX_BUFFERED_UPLOAD_COUNT);
-  const encodePhoto = createPhotoEncoder();
+  const storePhoto = createPhotoWriter(context);
+  await removeOrphanedUploadFiles();
   await app.register(multipart);
 
   app.post(
@@ -39,17 +34,17 @@ async function registerUploadRoute(app: App, context: AppContext): Promise<void>
     async (request) => {
       const { user, params } = request;
       const { id } = params;
-      const sha256 = await receivePhotoForm(request, ({ filePath, takenAt }) =>
-        limitUploads(async () =>
-          storePhoto(context, user, { id, takenAt, bytes: await readFile(filePath) }, encodePhoto),
-        ),
-      );
+      const sha256 = await receivePhotoForm(request, async (form) => {
+        await storePhoto(user, { id, ...form });
+        return form.sha256;
+      });
       return { id, sha256, ...(user.active && { remotePath: `/photos/${id}` }) };
     },
   );
 }
 
 export async function registerPhotoRoutes(app: App, context: AppContext): Promise<void> {
+  const loadPhoto = createPhotoLoader(context.db);
   // A scope of its own, so that no other route accepts a multipart body.
   await app.register((scope) => registerUploadRoute(scope, context));
 
@@ -67,7 +62,7 @@ export async function registerPhotoRoutes(app: App, context: AppContext): Promis
     },
     async ({ user, params: { id }, query }, reply) => {
       await assertPhotoReadable(context.db, user, id);
-      const image = await loadPhotoImage(context.db, user.orgId, id, query.size || null);
+      const image = await loadPhoto(user.orgId, id, query.size || null);
       return reply
         .type('image/jpeg')
         .header('cache-control', 'private, max-age=86400, immutable')

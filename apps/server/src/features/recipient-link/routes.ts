@@ -6,7 +6,9 @@ import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { createFileResponseSchema } from '../exports/downloads';
 import { sendInspectionPdf } from '../exports/inspectionPdf';
-import { loadPhotoImage } from '../photos/photoQueries';
+import { getClientNetwork } from '../../http/clientNetwork';
+import { registerRequestLimit } from '../../http/requestLimit';
+import { createPhotoLoader } from '../photos/photoQueries';
 import { createInspectionDocument } from '../inspections/inspectionDocument';
 import { loadInspectionView } from '../inspections/inspectionView';
 import { findLinkTarget, hasInspectionPhoto } from './linkQueries';
@@ -31,6 +33,7 @@ function throwNotFound(): never {
 
 function registerLinkRoutes(app: App, context: AppContext): void {
   const { db } = context;
+  const loadPhoto = createPhotoLoader(db);
   const layout = createPageLayout(PREFIX);
 
   function sendPage(reply: FastifyReply, page: Page): FastifyReply {
@@ -49,6 +52,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('x-robots-tag', 'noindex, nofollow, noarchive');
   });
+  registerRequestLimit(app, getClientNetwork);
   app.setNotFoundHandler((_request, reply) => sendPage(reply.code(404), NOT_FOUND_PAGE));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     if (error.validation || error.statusCode === 404)
@@ -103,7 +107,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
     async ({ params: { token, id }, query }, reply) => {
       const target = (await findLinkTarget(context, token)) ?? throwNotFound();
       if (!(await hasInspectionPhoto(db, target, id))) throwNotFound();
-      const image = (await loadPhotoImage(db, target.orgId, id, query.size)) ?? throwNotFound();
+      const image = (await loadPhoto(target.orgId, id, query.size)) ?? throwNotFound();
       return reply.type('image/jpeg').send(image);
     },
   );

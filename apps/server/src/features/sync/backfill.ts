@@ -1,5 +1,6 @@
 import { addDays, getCalendarDay, LIMITS, type InspectionSummary } from '@tallywalk/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
+import sortBy from 'lodash/sortBy.js';
 import type { Clock } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
@@ -9,10 +10,15 @@ import {
   summaryColumns,
   toInspectionSummary,
 } from '../inspections/inspectionQueries';
-import { loadWorkOrderBackfill } from '../work-orders/workOrderFeed';
+import { listWorkOrderBackfill } from '../work-orders/workOrderFeed';
+import { loadWorkOrders } from '../work-orders/workOrderQueries';
 import type { Cursor } from './cursor';
 import { createFeedItem, MAX_PAGE_ROW_COUNT, type FeedEntry } from './feedPage';
-import { RECORD_BATCH_SIZE } from './liveChanges';
+import { INSPECTION_STORED_BYTE_COUNT } from './inspectionItems';
+import { splitIntoBatches } from './recordBatches';
+
+/** The records whose sizes are read in one query, before any of them is loaded in full. */
+const SIZE_QUERY_ROW_COUNT = 200;
 
 type HistoryPosition = NonNullable<Cursor['history']>;
 
@@ -24,27 +30,31 @@ export async function* readExistingWorkOrders(
   start: Cursor['workOrders'],
 ): AsyncGenerator<FeedEntry> {
   if (start === null) return;
-  const limit = RECORD_BATCH_SIZE;
+  const limit = SIZE_QUERY_ROW_COUNT;
   for (let { afterId } = start; ;) {
-    const batch = await loadWorkOrderBackfill(db, clock, user, { afterId, limit });
-    for (const order of batch) {
-      afterId = order.id;
-      yield { item: createFeedItem('workOrders', order), position: { workOrders: { afterId } } };
+    const rows = await listWorkOrderBackfill(db, clock, user, { afterId, limit });
+    for (const batch of splitIntoBatches(rows)) {
+      const ids = batch.map((row) => row.id);
+      for (const order of sortBy(await loadWorkOrders(db, user.orgId, ids), 'id')) {
+        afterId = order.id;
+        yield { item: createFeedItem('workOrders', order), position: { workOrders: { afterId } } };
+      }
     }
-    if (batch.length < limit) break;
+    if (rows.length < limit) break;
   }
   yield { position: { workOrders: null } };
 }
 
-async function loadHistoryBatch(
+/** Yields some of the inspections that follow the position, and none after the oldest. */
+async function* readNextInspections(
   db: Queryable,
   orgId: string,
   { before, deliveredCount }: HistoryPosition,
-): Promise<InspectionSummary[]> {
+): AsyncGenerator<InspectionSummary> {
   const { submittedAt, id } = inspections;
   const detailCount = LIMITS.cachedInspectionDetailCount - deliveredCount;
   const rows = await db
-    .select(summaryColumns)
+    .select({ ...summaryColumns, storedByteCount: INSPECTION_STORED_BYTE_COUNT })
     .from(inspections)
     .where(
       and(
@@ -53,12 +63,16 @@ async function loadHistoryBatch(
       ),
     )
     .orderBy(desc(submittedAt), desc(id))
-    .limit(detailCount > 0 ? Math.min(detailCount, RECORD_BATCH_SIZE) : MAX_PAGE_ROW_COUNT + 1);
+    .limit(detailCount > 0 ? Math.min(detailCount, SIZE_QUERY_ROW_COUNT) : MAX_PAGE_ROW_COUNT + 1);
 
-  const detailIds = detailCount > 0 ? rows.map((row) => row.id) : [];
-  const details = await listInspectionDetails(db, orgId, detailIds);
-  const detailById = new Map(details.map((detail) => [detail.id, detail]));
-  return rows.map((row) => detailById.get(row.id) ?? toInspectionSummary(row));
+  if (detailCount <= 0) {
+    yield* rows.map(toInspectionSummary);
+    return;
+  }
+  for (const batch of splitIntoBatches(rows)) {
+    const ids = batch.map((row) => row.id);
+    yield* sortBy(await listInspectionDetails(db, orgId, ids), (detail) => ids.indexOf(detail.id));
+  }
 }
 
 /** Yields past inspections, newest first, to the end of the day that fills a phone's cache. */
@@ -69,9 +83,8 @@ export async function* readHistory(
 ): AsyncGenerator<FeedEntry> {
   if (start === null || start.isTruncated) return;
   for (let history = start; ;) {
-    const batch = await loadHistoryBatch(db, orgId, history);
-    if (batch.length === 0) break;
-    for (const inspection of batch) {
+    const previousHistory = history;
+    for await (const inspection of readNextInspections(db, orgId, history)) {
       const { submittedAt, id } = inspection;
       const { before, deliveredCount } = history;
       const isTruncated =
@@ -85,6 +98,7 @@ export async function* readHistory(
       }
       yield { item: createFeedItem('inspections', inspection), position: { history } };
     }
+    if (history === previousHistory) break;
   }
   yield { position: { history: null } };
 }

@@ -1,16 +1,13 @@
 import type { Readable } from 'node:stream';
-import { ApiError, type BootstrapReply } from '@tallywalk/core';
-import { eq } from 'drizzle-orm';
-import pLimit from 'p-limit';
+import { ApiError } from '@tallywalk/core';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
-import { changeCounters, organisations } from '../../db/schema';
-import { listUsers } from '../accounts/userQueries';
+import { createFairQueue } from '../../fairQueue';
 import type { AuthenticatedUser } from '../auth/authenticator';
-import { listAreas, listEscalationRules, listSites, listTemplates } from '../setup/setupQueries';
 import { getHistoryCompleteFrom, readExistingWorkOrders, readHistory } from './backfill';
-import { createInitialCursor, encodeCursor, isBackfillComplete, type Cursor } from './cursor';
+import { encodeCursor, isBackfillComplete, type Cursor } from './cursor';
 import { fillPage, serialisePage, type FeedEntry } from './feedPage';
+import { getFeedState, type FeedState } from './feedState';
 import { createInspectionCaches } from './inspectionItems';
 import { readLiveChanges } from './liveChanges';
 
@@ -19,45 +16,13 @@ const SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } 
 /** Bounds memory when all phones pull at once, and leaves the other connections to uploads. */
 const MAX_CONCURRENT_SNAPSHOT_COUNT = 4;
 
-type FeedState = Awaited<ReturnType<typeof getFeedState>>;
-
-async function getFeedState(db: Queryable, orgId: string) {
-  const [state] = await db
-    .select({
-      organisation: organisations,
-      epoch: changeCounters.epoch,
-      sequence: changeCounters.value,
-    })
-    .from(changeCounters)
-    .innerJoin(organisations, eq(organisations.id, changeCounters.orgId))
-    .where(eq(changeCounters.orgId, orgId))
-    .prepare('select_feed_state')
-    .execute();
-  if (!state) throw new Error(`Organisation ${orgId} has no change counter`);
-  return state;
-}
-
 export function createChangeFeed({ db, clock }: Pick<AppContext, 'db' | 'clock'>) {
   const inspectionCaches = createInspectionCaches();
-  const limitSnapshots = pLimit(MAX_CONCURRENT_SNAPSHOT_COUNT);
-  const readSnapshot = <Result>(operation: (snapshot: Queryable) => Promise<Result>) =>
-    limitSnapshots(() => db.transaction(operation, SNAPSHOT));
-
-  function readBootstrap(orgId: string): Promise<BootstrapReply> {
-    return readSnapshot(async (snapshot) => {
-      const { organisation, epoch, sequence } = await getFeedState(snapshot, orgId);
-      return {
-        organisation,
-        sites: await listSites(snapshot, orgId),
-        areas: await listAreas(snapshot, orgId),
-        templates: await listTemplates(snapshot, orgId),
-        users: await listUsers(snapshot, orgId),
-        escalationRules: await listEscalationRules(snapshot, orgId),
-        epoch,
-        cursor: encodeCursor(createInitialCursor(epoch, sequence)),
-      };
-    });
-  }
+  const runSnapshotRead = createFairQueue({ concurrency: MAX_CONCURRENT_SNAPSHOT_COUNT });
+  const readSnapshot = <Result>(
+    orgId: string,
+    operation: (snapshot: Queryable) => Promise<Result>,
+  ) => runSnapshotRead(orgId, () => db.transaction(operation, SNAPSHOT));
 
   /** Returns the next page as JSON: live changes, then existing work orders, then past inspections. */
   async function readChanges(user: AuthenticatedUser, since: Cursor): Promise<string | Readable> {
@@ -89,7 +54,7 @@ export function createChangeFeed({ db, clock }: Pick<AppContext, 'db' | 'clock'>
         return buildReply(state, []);
     }
 
-    return readSnapshot(async (snapshot) => {
+    return readSnapshot(user.orgId, async (snapshot) => {
       const state = await getFeedState(snapshot, user.orgId);
       // A cursor is ahead of the counter after a restore without `reset-sync-epoch`.
       if (state.epoch !== since.epoch || state.sequence < since.sequence) {
@@ -99,5 +64,5 @@ export function createChangeFeed({ db, clock }: Pick<AppContext, 'db' | 'clock'>
     });
   }
 
-  return { readBootstrap, readChanges };
+  return { readChanges };
 }

@@ -1,5 +1,5 @@
 import { LIMITS, type InspectionSummary } from '@tallywalk/core';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import once from 'lodash/once.js';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../db/database';
@@ -11,6 +11,8 @@ import { createFeedItem, type FeedItem } from './feedPage';
 const MAX_CACHE_BYTE_COUNT = 8 * 1024 * 1024;
 // A sequence can be used again after a restore without `reset-sync-epoch`.
 const CACHE_TTL_MS = 90_000;
+
+export const INSPECTION_STORED_BYTE_COUNT = sql<number>`pg_column_size(${inspections.results})`;
 
 type InspectionItem = FeedItem & Pick<InspectionSummary, 'inspectorId' | 'submittedAt'>;
 export type InspectionCaches = ReturnType<typeof createInspectionCaches>;

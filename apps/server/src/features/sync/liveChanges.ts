@@ -1,29 +1,28 @@
-import { and, eq, gt } from 'drizzle-orm';
-import chunk from 'lodash/chunk.js';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { changes, type ChangeEntity } from '../../db/schema';
-import { listUsers } from '../accounts/userQueries';
+import { changes, inspections, workOrders, type ChangeEntity } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
-import { listAreas, listEscalationRules, listSites, listTemplates } from '../setup/setupQueries';
-import { loadWorkOrderChanges } from '../work-orders/workOrderFeed';
+import { loadWorkOrderChanges, WORK_ORDER_STORED_BYTE_COUNT } from '../work-orders/workOrderFeed';
 import type { Cursor } from './cursor';
 import { createFeedItem, MAX_PAGE_ROW_COUNT, type FeedEntry, type FeedItem } from './feedPage';
 import {
   createInspectionLoader,
+  INSPECTION_STORED_BYTE_COUNT,
   type InspectionCaches,
   type RecordChange,
 } from './inspectionItems';
+import { MAX_BATCH_STORED_BYTE_COUNT, splitIntoBatches } from './recordBatches';
+import { SETUP_SOURCES } from './setupSources';
 
-/** Records are loaded in batches this small because one of them can take megabytes. */
-export const RECORD_BATCH_SIZE = 50;
+function selectFromChangedRecord(table: typeof inspections | typeof workOrders, value: SQL) {
+  return sql`(select ${value} from ${table} where ${table.orgId} = ${changes.orgId} and ${table.id} = ${changes.entityId})`;
+}
 
-const SETUP_SOURCES = {
-  site: { field: 'sites', listRecords: listSites },
-  area: { field: 'areas', listRecords: listAreas },
-  template: { field: 'templates', listRecords: listTemplates },
-  user: { field: 'users', listRecords: listUsers },
-  escalation_rule: { field: 'escalationRules', listRecords: listEscalationRules },
-} as const;
+const CHANGE_STORED_BYTE_COUNT = sql<number>`coalesce(case ${changes.entity}
+  when 'inspection' then ${selectFromChangedRecord(inspections, INSPECTION_STORED_BYTE_COUNT)}
+  when 'work_order' then ${selectFromChangedRecord(workOrders, WORK_ORDER_STORED_BYTE_COUNT)}
+  when 'template' then ${MAX_BATCH_STORED_BYTE_COUNT / SETUP_SOURCES.template.batchSize}
+end, 0)`;
 
 /** Yields the records that changed after `since`, in commit order, to one more than a page takes. */
 export async function* readLiveChanges(
@@ -38,10 +37,10 @@ export async function* readLiveChanges(
     if (entity === 'inspection') return loadInspections(batch);
     const ids = batch.map((change) => change.entityId);
     if (entity === 'work_order') {
-      const { workOrders, removedWorkOrderIds } = await loadWorkOrderChanges(db, user, ids);
+      const { orders, removedIds } = await loadWorkOrderChanges(db, user, ids);
       return [
-        ...workOrders.map((record) => createFeedItem('workOrders', record)),
-        ...removedWorkOrderIds.map((id) => createFeedItem('removedWorkOrderIds', id)),
+        ...orders.map((record) => createFeedItem('workOrders', record)),
+        ...removedIds.map((id) => createFeedItem('removedWorkOrderIds', id)),
       ];
     }
     const { field, listRecords } = SETUP_SOURCES[entity];
@@ -50,13 +49,18 @@ export async function* readLiveChanges(
   }
 
   const pageChanges = await db
-    .select({ entity: changes.entity, entityId: changes.entityId, sequence: changes.sequence })
+    .select({
+      entity: changes.entity,
+      entityId: changes.entityId,
+      sequence: changes.sequence,
+      storedByteCount: CHANGE_STORED_BYTE_COUNT,
+    })
     .from(changes)
     .where(and(eq(changes.orgId, user.orgId), gt(changes.sequence, since.sequence)))
     .orderBy(changes.sequence)
     .limit(MAX_PAGE_ROW_COUNT + 1);
 
-  for (const batch of chunk(pageChanges, RECORD_BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(pageChanges)) {
     const itemByKey = new Map<string, FeedItem>();
     for (const entity of new Set(batch.map((change) => change.entity))) {
       const entityChanges = batch.filter((change) => change.entity === entity);

@@ -8,6 +8,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import { getTimestamp } from '../../clock';
 import type { App, AppContext } from '../../context';
+import { createBootstrapReader } from './bootstrap';
 import { createChangeFeed } from './changeFeed';
 import { decodeCursor } from './cursor';
 
@@ -19,7 +20,8 @@ function sendJson(reply: FastifyReply, json: string | Readable) {
 }
 
 export function registerSyncRoutes(app: App, context: AppContext): void {
-  const { readBootstrap, readChanges } = createChangeFeed(context);
+  const readBootstrap = createBootstrapReader(context.db);
+  const { readChanges } = createChangeFeed(context);
 
   // Public, because a deactivated user's phone needs it for its last uploads.
   app.get(
@@ -41,7 +43,7 @@ export function registerSyncRoutes(app: App, context: AppContext): void {
         response: { 200: bootstrapReplySchema },
       },
     },
-    ({ user }) => readBootstrap(user.orgId),
+    async ({ user }, reply) => sendJson(reply, await readBootstrap(user)),
   );
 
   app.get(
