@@ -56,9 +56,13 @@ describe("a user who is also a site's recipient", () => {
     ]);
   });
 
-  it('stays one with keepsScoreEmails, also over a later edit', async () => {
+  it('stays one with keepsScoreEmails, until a call sets it to false', async () => {
     await removeUser(org.supervisor, 'keepsScoreEmails=true');
     await updateUser(org.supervisor, { active: false, name: 'Now a client' });
+    await uploadInspection(org.inspector);
+    expect(await receiveEmails(org.supervisor)).toHaveLength(1);
+
+    await removeUser(org.supervisor, 'keepsScoreEmails=false');
     await uploadInspection(org.inspector);
     expect(await receiveEmails(org.supervisor)).toHaveLength(1);
   });
@@ -101,6 +105,15 @@ describe("a removed user's inspection", () => {
       emailStatus: 'pending',
       recipients: [],
     });
+
+    const path = `/inspections/${id}/send-score`;
+    const user = await org.createUser({ role: 'supervisor' });
+    expectError(await scenario.server.request('POST', path, { user }), 403, 'forbidden');
+    expect((await requestAsAdmin('POST', path)).body).toEqual({ queuedCount: 1 });
+    expect(await receiveSubjects(client)).toEqual(['Pass 100.0: Test area, Test site']);
+    const { emailStatus, isScoreWithheld } = (await requestAsAdmin('GET', `/inspections/${id}`))
+      .body;
+    expect([emailStatus, isScoreWithheld]).toEqual(['sent', undefined]);
   });
 });
 

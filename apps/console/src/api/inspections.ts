@@ -23,6 +23,9 @@ export function createInspectionQuery(inspectionId: string) {
     queryKey: ['inspections', 'detail', inspectionId],
     queryFn: ({ signal }) => requestRecord<Inspection>('/inspections', inspectionId, signal),
     refetchInterval: ({ state }) =>
-      state.data?.emailStatus === 'pending' && !state.error && PENDING_EMAIL_REFETCH_INTERVAL_MS,
+      state.data?.emailStatus === 'pending' &&
+      !state.data.isScoreWithheld &&
+      !state.error &&
+      PENDING_EMAIL_REFETCH_INTERVAL_MS,
   });
 }

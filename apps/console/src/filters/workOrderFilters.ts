@@ -12,6 +12,7 @@ export function parseWorkOrderFilters(parameters: Record<string, string>, setupD
     status: createLenientSchema(z.enum(['all', ...WORK_ORDER_STATUSES])),
     overdue: flagSchema,
     escalated: flagSchema,
+    inactiveAssignee: flagSchema,
     siteId: createKnownIdSchema(setupData.siteById),
     assigneeId: createKnownIdSchema(setupData.userById),
     priority: createLenientSchema(z.enum(PRIORITIES)),

@@ -1,5 +1,6 @@
 export * from './inspectionSchemas';
 export * from './itemOutcomes';
 export * from './ordering';
+export * from './permissions';
 export * from './scoring';
 export * from './submission';

@@ -43,10 +43,11 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
       header: 'Submitted',
       visibleFrom: 'sm',
       width: '25%',
-      renderCell: ({ submittedAt, inspectorId, emailStatus }) => (
+      renderCell: ({ submittedAt, inspectorId, emailStatus, isScoreWithheld }) => (
         <>
           {formatRelativeTime(submittedAt, nowMs, timeZone)}{' '}
           {emailStatus === 'failed' && <StatusChip tone="warning">E-mail failed</StatusChip>}
+          {isScoreWithheld && <StatusChip tone="warning">Score not sent</StatusChip>}
           <CellDetail>{getUserName(inspectorId)}</CellDetail>
         </>
       ),

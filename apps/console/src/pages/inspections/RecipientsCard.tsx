@@ -1,5 +1,5 @@
-import { Button, Group, Text } from '@mantine/core';
-import { hasPermission, type Inspection } from '@tallywalk/core';
+import { Alert, Button, Group, Text } from '@mantine/core';
+import { canSendScore, hasPermission, type Inspection } from '@tallywalk/core';
 import { useState } from 'react';
 import { useSetupData } from '../../api/bootstrap';
 import { useCurrentUser } from '../../api/session';
@@ -10,12 +10,20 @@ import { TextLink } from '../../components/TextLink';
 import { SendScoreDialog } from './SendScoreDialog';
 
 export function RecipientsCard({ inspection }: { inspection: Inspection }) {
-  const isAdmin = hasPermission(useCurrentUser().role, 'manageSetup');
+  const { role } = useCurrentUser();
+  const isAdmin = hasPermission(role, 'manageSetup');
   const siteEmails = useSetupData().siteById.get(inspection.siteId)?.recipientEmails ?? [];
+  const isWaitingForAdmin = inspection.isScoreWithheld && siteEmails.length > 0;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <SectionCard title="Score e-mails">
-      {inspection.recipients.length === 0 && (
+      {isWaitingForAdmin && (
+        <Alert role="note" color="orange" p="sm" title="This score is waiting for an admin">
+          The inspection is dated after its inspector was deactivated or given another role, so it
+          hasn’t been e-mailed. It counts in reports.
+        </Alert>
+      )}
+      {!isWaitingForAdmin && inspection.recipients.length === 0 && (
         <Text c="dimmed">
           {siteEmails.length > 0
             ? 'This score hasn’t been e-mailed to anyone'
@@ -35,7 +43,7 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
           <TextLink to="/emails?status=failed">The e-mail log has the reason</TextLink>
         </Text>
       )}
-      {siteEmails.length > 0 && (
+      {siteEmails.length > 0 && canSendScore(role, inspection) && (
         <Button
           variant="outline"
           fullWidth

@@ -2,6 +2,7 @@ import { Button, Group, Select, Stack, Text } from '@mantine/core';
 import {
   buildEditWrite,
   formatDateTimeInput,
+  needsReassignment,
   PRIORITIES,
   PRIORITY_LABELS,
   type WorkOrder,
@@ -27,7 +28,7 @@ interface AssignmentFormProps {
 }
 
 export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) {
-  const { organisation, users } = useSetupData();
+  const { organisation, users, userById } = useSetupData();
   const nowMs = useNowMs();
   const write = useWorkOrderWrite(order, buildEditWrite);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -84,6 +85,10 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
       <Stack gap="sm">
         <SearchableSelect
           label="Assignee"
+          error={
+            needsReassignment({ ...order, ...values }, userById) &&
+            'They are deactivated, so nobody is doing this work. Choose somebody else.'
+          }
           data={assigneeOptions}
           readOnly={write.isPending}
           value={values.assigneeId}

@@ -1,11 +1,13 @@
 import { Group } from '@mantine/core';
-import { mdiArrowUpBoldOutline } from '@mdi/js';
+import { mdiAccountOffOutline, mdiArrowUpBoldOutline } from '@mdi/js';
 import {
   isActiveStatus,
+  needsReassignment,
   WORK_ORDER_STATUS_LABELS,
   type WorkOrderStatus,
   type WorkOrderSummary,
 } from '@tallywalk/core';
+import { useSetupData } from '../../api/bootstrap';
 import { StatusChip, type Tone } from '../../components/StatusChip';
 
 const TONE_BY_STATUS: Record<WorkOrderStatus, Tone> = {
@@ -17,6 +19,7 @@ const TONE_BY_STATUS: Record<WorkOrderStatus, Tone> = {
 };
 
 export function WorkOrderChips({ order }: { order: WorkOrderSummary }) {
+  const { userById } = useSetupData();
   const { status, escalationLevel } = order;
   return (
     <Group gap={6}>
@@ -24,6 +27,11 @@ export function WorkOrderChips({ order }: { order: WorkOrderSummary }) {
       {isActiveStatus(status) && escalationLevel > 0 && (
         <StatusChip tone="warning" icon={mdiArrowUpBoldOutline}>
           Level {escalationLevel}
+        </StatusChip>
+      )}
+      {needsReassignment(order, userById) && (
+        <StatusChip tone="error" icon={mdiAccountOffOutline}>
+          Needs reassigning
         </StatusChip>
       )}
     </Group>

@@ -17,8 +17,12 @@ const STATUS_OPTIONS = WORK_ORDER_STATUSES.map((id) => ({
 }));
 const PRIORITY_OPTIONS = PRIORITIES.map((id) => ({ id, name: PRIORITY_LABELS[id] }));
 
-function describeView({ status, overdue, escalated }: WorkOrderFilters): string {
-  const flagLabels = compact([overdue && 'Overdue', escalated && 'Escalated']);
+function describeView({ status, overdue, escalated, inactiveAssignee }: WorkOrderFilters): string {
+  const flagLabels = compact([
+    overdue && 'Overdue',
+    escalated && 'Escalated',
+    inactiveAssignee && 'Needs reassigning',
+  ]);
   return flagLabels.join(' · ') || (status ? '' : 'To do');
 }
 

@@ -19,6 +19,7 @@ import { useUrlFilters } from '../../filters/useUrlFilters';
 import { parseWorkOrderFilters } from '../../filters/workOrderFilters';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
 import { usePrintedRows } from '../../hooks/usePrintedRows';
+import { ReassignmentNotice } from './ReassignmentNotice';
 import { WorkOrderFilterBar } from './WorkOrderFilterBar';
 import { WorkOrderTable } from './WorkOrderTable';
 
@@ -31,7 +32,7 @@ export function WorkOrderListPage() {
   const urlFilters = useUrlFilters(parseWorkOrderFilters);
   const { cursor, getPagerProps } = useCursorPaging();
 
-  const { filters, hasFilters } = urlFilters;
+  const { filters, hasFilters, updateFilters } = urlFilters;
   const { siteId, assigneeId } = filters;
   const status = filters.status === 'all' ? undefined : (filters.status ?? 'active');
   const listQuery = useQuery(createWorkOrderListQuery({ ...filters, status, cursor }));
@@ -55,6 +56,15 @@ export function WorkOrderListPage() {
         actions={<PrintButton {...printButtonProps} />}
       />
       <WorkOrderFilterBar {...urlFilters} />
+      {counts && (
+        <ReassignmentNotice
+          orderCount={counts.inactiveAssigneeCount}
+          isFiltered={filters.inactiveAssignee === true}
+          onFilterChange={(isFiltered) =>
+            updateFilters({ inactiveAssignee: isFiltered || undefined })
+          }
+        />
+      )}
       <SectionCard>
         <QueryContent query={listQuery}>
           {({ workOrders, nextCursor }) => (

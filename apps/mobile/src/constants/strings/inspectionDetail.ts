@@ -8,6 +8,8 @@ export const DETAIL_STRINGS = {
   recipients: 'Score e-mails',
   emailStatuses: { pending: 'Pending', retrying: 'Will retry', sent: 'Sent', failed: 'Failed' },
   emailFailedHint: 'A supervisor can send the score again from the console.',
+  withheld:
+    "This score is waiting for an admin to send it, because the inspector's access had ended.",
   notEmailed: "This score hasn't been e-mailed to anyone",
   home: 'Home',
   nextArea: 'Next area here',

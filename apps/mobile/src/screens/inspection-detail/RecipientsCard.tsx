@@ -15,13 +15,14 @@ const CHIP_BY_STATE: Record<EmailStatus | 'retrying', Omit<ChipProps, 'label'>> 
 
 export function RecipientsCard({ inspection }: { inspection: Inspection }) {
   const styles = useStyles();
-  const { recipients, siteId } = inspection;
+  const { recipients, siteId, isScoreWithheld } = inspection;
+  const unsentText = isScoreWithheld ? DETAIL_STRINGS.withheld : DETAIL_STRINGS.notEmailed;
   const siteEmails = useSetup((state) => state.siteById.get(siteId)?.recipientEmails);
   return (
     <Card>
       {recipients.length === 0 && (
         <AppText color="mutedText">
-          {siteEmails?.length ? DETAIL_STRINGS.notEmailed : INSPECTION_STRINGS.noRecipients}
+          {siteEmails?.length ? unsentText : INSPECTION_STRINGS.noRecipients}
         </AppText>
       )}
       {recipients.map(({ email, status, willRetry }) => {

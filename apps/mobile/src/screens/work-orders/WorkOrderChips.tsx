@@ -1,12 +1,14 @@
 import {
+  needsReassignment,
   PRIORITY_LABELS,
   WORK_ORDER_STATUS_LABELS,
   type Priority,
   type WorkOrderStatus,
 } from '@tallywalk/core';
 import { Chip, ChipRow, SyncStateChip } from '../../components';
+import { REASSIGNMENT_STRINGS } from '../../constants/strings/reassignment';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useRecordSyncState } from '../../hooks';
+import { useRecordSyncState, useSetup } from '../../hooks';
 import type { LocalWorkOrder } from '../../store/state';
 import type { Tone } from '../../theme';
 
@@ -28,6 +30,7 @@ const PRIORITY_TONES: Record<Priority, Tone> = {
 export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
   const { status, priority, escalationLevel } = workOrder;
   const syncState = useRecordSyncState(workOrder.id);
+  const isAssigneeInactive = useSetup((state) => needsReassignment(workOrder, state.userById));
   return (
     <ChipRow>
       <Chip label={WORK_ORDER_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
@@ -37,6 +40,13 @@ export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
           label={WORK_ORDER_STRINGS.formatEscalation(escalationLevel)}
           tone="warning"
           icon="arrow-up-bold"
+        />
+      )}
+      {isAssigneeInactive && (
+        <Chip
+          label={REASSIGNMENT_STRINGS.needsReassigning}
+          tone="error"
+          icon="account-off-outline"
         />
       )}
       {syncState !== 'sent' && <SyncStateChip state={syncState} />}

@@ -2,10 +2,12 @@ import {
   describeNextEscalation,
   formatRating,
   getItemOutcomes,
+  needsReassignment,
   type WorkOrder,
 } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Card, Icon, Notice, Touchable, type IconName } from '../../components';
+import { REASSIGNMENT_STRINGS } from '../../constants/strings/reassignment';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useDrafts, useInspections, useSetup } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
@@ -19,6 +21,7 @@ export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }) {
   const formatters = useWorkOrderFormatters();
   const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
   const users = useSetup((state) => state.activeUsers);
+  const isAssigneeInactive = useSetup((state) => needsReassignment(workOrder, state.userById));
   const rule = useSetup((state) =>
     state.escalationRuleById.get(state.siteById.get(workOrder.siteId)?.escalationRuleId ?? ''),
   );
@@ -29,6 +32,13 @@ export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }) {
 
   return (
     <>
+      {isAssigneeInactive && otherAssigneeName !== null && (
+        <Notice
+          tone="warning"
+          icon="account-off-outline"
+          message={REASSIGNMENT_STRINGS.formatAdvice(otherAssigneeName)}
+        />
+      )}
       {overdue ? <Notice tone="warning" title={overdue} message={nextEscalation} /> : null}
       <Card>
         <Fact icon="map-marker-outline" text={location} />

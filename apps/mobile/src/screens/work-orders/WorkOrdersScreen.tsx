@@ -1,11 +1,20 @@
+import { needsReassignment } from '@tallywalk/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useFormDrafts, usePermission, useSession, useSync, useWorkOrders } from '../../hooks';
+import {
+  useFormDrafts,
+  usePermission,
+  useSession,
+  useSetup,
+  useSync,
+  useWorkOrders,
+} from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormDraftRow } from './FormDraftRow';
+import { ReassignmentFilter } from './ReassignmentFilter';
 import { WorkOrderRow } from './WorkOrderRow';
 import { useStyles } from './workOrderStyles';
 
@@ -23,17 +32,23 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
     () => tabs.find((name) => lists[name].length > 0) ?? 'assignedToMe',
   );
 
+  const userById = useSetup((state) => state.userById);
+  const ordersToReassign = lists[tab].filter((order) => needsReassignment(order, userById));
+  const [isFiltered, setIsFiltered] = useState(false);
+  if (isFiltered && ordersToReassign.length === 0) setIsFiltered(false);
+
   // An order that the user has just saved must be in the list that they return to.
   const [createdCount, setCreatedCount] = useState(lists.createdByMe.length);
   if (createdCount !== lists.createdByMe.length) {
     setCreatedCount(lists.createdByMe.length);
+    setIsFiltered(false);
     if (createdCount < lists.createdByMe.length && tab === 'assignedToMe') setTab('createdByMe');
   }
 
   return (
     <Screen title={WORK_ORDER_STRINGS.listTitle} isScrollable={false}>
       <CardList
-        data={lists[tab]}
+        data={isFiltered ? ordersToReassign : lists[tab]}
         keyExtractor={(workOrder) => workOrder.id}
         renderItem={({ item }) => <WorkOrderRow workOrder={item} />}
         ListHeaderComponent={
@@ -43,6 +58,11 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
               options={tabs.map((value) => ({ value, label: WORK_ORDER_STRINGS.tabs[value] }))}
               value={tab}
               onChange={setTab}
+            />
+            <ReassignmentFilter
+              orderCount={ordersToReassign.length}
+              isFiltered={isFiltered}
+              onChange={setIsFiltered}
             />
             <NewOrderDrafts />
           </View>

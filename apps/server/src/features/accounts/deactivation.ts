@@ -29,11 +29,11 @@ export async function applyDeactivation(
   { stored, row }: { stored: UserRow; row: UserRow },
   options?: DeactivationOptions,
 ): Promise<Change[]> {
-  // An edit of a user who is already inactive leaves the recipient lists as they are.
+  // By default, an edit of a user who is already inactive leaves the recipient lists as they are.
   const isNewState = stored.deactivatedAt === null || row.removed !== stored.removed;
+  const keepsScoreEmails = options?.keepsScoreEmails ?? !isNewState;
   if (options?.signsOut) await revokeUserSessions(transaction, row.orgId, row.id);
-  const siteChanges =
-    isNewState && !options?.keepsScoreEmails ? await removeSiteRecipient(transaction, stored) : [];
+  const siteChanges = keepsScoreEmails ? [] : await removeSiteRecipient(transaction, clock, stored);
 
   if (!options?.reassignToId) {
     if (stored.deactivatedAt === null) await reportRemainingWorkOrders(transaction, clock, row);

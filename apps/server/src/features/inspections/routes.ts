@@ -60,6 +60,6 @@ export function registerInspectionRoutes(app: App, context: AppContext): void {
         response: { 200: queuedEmailsReplySchema },
       },
     },
-    async ({ user, params }) => ({ queuedCount: await sendScore(context, user.orgId, params.id) }),
+    async ({ user, params }) => ({ queuedCount: await sendScore(context, user, params.id) }),
   );
 }

@@ -1,22 +1,30 @@
-import { ApiError } from '@tallywalk/core';
+import { ApiError, canSendScore } from '@tallywalk/core';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { matchRecords } from '../../db/conditions';
 import { inspections } from '../../db/schema';
+import type { AuthenticatedUser } from '../auth/authenticator';
 import { queueScoreForRecipients } from '../email/scoreDeliveries';
 
 /** E-mails a stored inspection's score to its site's current recipients. Returns the queued count. */
 export function sendScore(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
-  orgId: string,
+  { orgId, role }: AuthenticatedUser,
   id: string,
 ): Promise<number> {
   return db.transaction(async (transaction) => {
-    const { rowCount } = await transaction
-      .update(inspections)
-      .set({ isScoreWithheld: false })
-      .where(matchRecords(inspections, orgId, [id]));
-    if (rowCount === 0) throw new ApiError('not_found', `No inspection has the id ${id}`);
+    const condition = matchRecords(inspections, orgId, [id]);
+    const [inspection] = await transaction
+      .select({ isScoreWithheld: inspections.isScoreWithheld })
+      .from(inspections)
+      .where(condition);
+    if (!inspection) throw new ApiError('not_found', `No inspection has the id ${id}`);
+    if (!canSendScore(role, inspection)) {
+      throw new ApiError('forbidden', `Role ${role} cannot send a score with isScoreWithheld`);
+    }
+    if (inspection.isScoreWithheld) {
+      await transaction.update(inspections).set({ isScoreWithheld: false }).where(condition);
+    }
     const queuedCount = await queueScoreForRecipients(transaction, clock, orgId, id);
     await recordChanges(transaction, orgId, [{ entity: 'inspection', entityId: id }]);
     return queuedCount;

@@ -1,8 +1,10 @@
 import { sortByName } from '@tallywalk/core';
 import { and, arrayContains, eq, sql } from 'drizzle-orm';
+import type { Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
 import type { Queryable, Transaction } from '../../db/database';
 import { sites } from '../../db/schema';
+import { applyRecipientChange } from '../email/scoreDeliveries';
 
 interface Recipient {
   orgId: string;
@@ -23,12 +25,19 @@ export async function listRecipientSites(db: Queryable, recipient: Recipient) {
 /** Takes an address off every site. Call it within `runSetupTransaction`, and record its changes. */
 export async function removeSiteRecipient(
   transaction: Transaction,
+  clock: Clock,
   recipient: Recipient,
 ): Promise<Change[]> {
-  const rows = await transaction
+  const changedSites = await transaction
     .update(sites)
     .set({ recipientEmails: sql`array_remove(${sites.recipientEmails}, ${recipient.email})` })
     .where(matchRecipientSites(recipient))
-    .returning({ id: sites.id });
-  return rows.map(({ id }) => ({ entity: 'site', entityId: id }));
+    .returning();
+  const changes: Change[][] = [];
+  for (const site of changedSites) {
+    const previousEmails = [...site.recipientEmails, recipient.email];
+    const deliveryChanges = await applyRecipientChange(transaction, clock, site, previousEmails);
+    changes.push([{ entity: 'site', entityId: site.id }, ...deliveryChanges]);
+  }
+  return changes.flat();
 }

@@ -2,7 +2,7 @@ import { type BootstrapReply, getAreaLabel } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import kebabCase from 'lodash/kebabCase.js';
 import { bootstrapQuery } from '../../../api/bootstrap';
-import { requestJson } from '../../../api/client';
+import { type QueryParameters, requestJson } from '../../../api/client';
 import { showError, showSuccess } from '../../../components/notifications';
 import { saveChanges } from './staleRecords';
 
@@ -10,12 +10,17 @@ type ArchivableListName = 'sites' | 'areas' | 'templates';
 type ListName = ArchivableListName | 'users' | 'escalationRules';
 type SetupRecord<Name extends ListName> = BootstrapReply[Name][number];
 
+interface SaveOptions {
+  method?: 'DELETE';
+  query?: QueryParameters;
+}
+
 /** Returns a function that writes one record, and puts the reply into the cached set-up data. */
 export function useSaveRecord<Name extends ListName>(listName: Name) {
   const queryClient = useQueryClient();
-  return async (id: string, body: unknown, method: 'PUT' | 'DELETE' = 'PUT') => {
+  return async (id: string, body: unknown, options?: SaveOptions) => {
     const path = `/admin/${kebabCase(listName)}/${id}`;
-    const record = await requestJson<SetupRecord<Name>>(path, { method, body });
+    const record = await requestJson<SetupRecord<Name>>(path, { method: 'PUT', ...options, body });
     await queryClient.cancelQueries(bootstrapQuery);
     queryClient.setQueryData(bootstrapQuery.queryKey, (reply) => {
       if (!reply) return reply;

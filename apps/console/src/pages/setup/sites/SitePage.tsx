@@ -8,8 +8,8 @@ import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
 import { NextStepNotice } from '../common/NextStepNotice';
-import { useToggleArchived } from '../common/useSaveRecord';
 import { describeRule } from '../escalation-rules/describeRule';
+import { ArchiveSiteButton } from './ArchiveSiteButton';
 import { AreasCard } from './AreasCard';
 import { SiteDialog } from './SiteDialog';
 
@@ -19,7 +19,6 @@ export function SitePage() {
   const { siteById, escalationRuleById, userById } = useSetupData();
   const site = siteById.get(useParams().siteId ?? '');
   const [isDialogOpen, dialog] = useDisclosure();
-  const toggleArchived = useToggleArchived('sites');
   if (!site) {
     return (
       <MessagePage
@@ -39,13 +38,7 @@ export function SitePage() {
         backLink={LIST_LINK}
         actions={
           <>
-            <Button
-              variant="outline"
-              loading={toggleArchived.isPending}
-              onClick={() => toggleArchived.mutate(site)}
-            >
-              {site.archived ? 'Restore site' : 'Archive site'}
-            </Button>
+            <ArchiveSiteButton site={site} />
             <Button onClick={dialog.open}>Edit site</Button>
           </>
         }

@@ -1,67 +1,63 @@
-import { Alert, List, Text, Title } from '@mantine/core';
-import { formatCount, type User, type UserResponsibilities } from '@tallywalk/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { Alert, Checkbox, Divider, Text } from '@mantine/core';
+import { useSetState } from '@mantine/hooks';
+import type { DeactivationQuery, User, UserResponsibilities } from '@tallywalk/core';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRefreshSetupData } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { showSuccess } from '../../../components/notifications';
 import { QueryContent } from '../../../components/QueryContent';
-import { TextLink } from '../../../components/TextLink';
-import { getWorkOrdersUrl } from '../../../filters/workOrderFilters';
 import { FormDialog } from '../../../forms/FormDialog';
+import { useNames } from '../../../hooks/useNames';
 import { saveChanges } from '../common/staleRecords';
+import { ResponsibilityFields } from './ResponsibilityFields';
+import { INACTIVE_SIGN_OUT_TEXT } from './SignOutDialog';
 import { useSaveUser } from './userQueries';
 
 const MESSAGE_BY_CODE = {
   conflict: 'This is the only admin who can sign in. Make another active user an admin first.',
+  unknown_reference: 'The new assignee has been deactivated. Choose somebody else.',
 };
 
-function Responsibilities({
-  userId,
-  openWorkOrderCount,
-  openWorkOrders,
-  escalationLevels,
-}: UserResponsibilities & { userId: string }) {
-  if (openWorkOrderCount + escalationLevels.length === 0) {
-    return <Text c="dimmed">They have no open work orders, and are in no escalation rule.</Text>;
-  }
-  return (
-    <>
-      {openWorkOrderCount > 0 && (
-        <div>
-          <Title order={3}>{formatCount(openWorkOrderCount, 'open work order')} to reassign</Title>
-          <List spacing={4} my={4}>
-            {openWorkOrders.map(({ id, title }) => (
-              <List.Item key={id}>{title}</List.Item>
-            ))}
-          </List>
-          <TextLink to={getWorkOrdersUrl({ assigneeId: userId })}>See their work orders</TextLink>
-        </div>
-      )}
-      {escalationLevels.length > 0 && (
-        <div>
-          <Title order={3}>Escalations that will no longer reach them</Title>
-          <List spacing={4} mt={4}>
-            {escalationLevels.map(({ ruleId, ruleName, level, hasOtherActiveUser }) => (
-              <List.Item key={`${ruleId}/${level}`}>
-                {ruleName}, level {level}
-                {!hasOtherActiveUser && ': nobody else is on it, so the admins will be told'}
-              </List.Item>
-            ))}
-          </List>
-        </div>
-      )}
-    </>
-  );
-}
+const TEXT_BY_ACTION = {
+  deactivate: {
+    formatTitle: (name: string) => `Deactivate ${name}?`,
+    introduction:
+      'They can’t sign in until you reactivate them. Their name stays on their records.',
+    submitLabel: 'Deactivate',
+    formatSuccess: (name: string) => `${name} is deactivated`,
+  },
+  remove: {
+    formatTitle: (name: string) => `Remove ${name}?`,
+    introduction: 'They leave your organisation. Their name stays on their records.',
+    submitLabel: 'Remove',
+    formatSuccess: (name: string) => `${name} is removed`,
+  },
+  // For a user who is already inactive.
+  handOver: {
+    formatTitle: (name: string) => `Hand over from ${name}`,
+    introduction: 'They can no longer sign in.',
+    submitLabel: 'Hand over',
+    formatSuccess: (name: string) => `The handover from ${name} is saved`,
+  },
+};
 
 interface DeactivateDialogProps {
   user: User;
-  isRemoval: boolean;
+  action: keyof typeof TEXT_BY_ACTION;
   onClose: () => void;
 }
 
-export function DeactivateDialog({ user, isRemoval, onClose }: DeactivateDialogProps) {
+export function DeactivateDialog({ user, action, onClose }: DeactivateDialogProps) {
+  const queryClient = useQueryClient();
   const saveUser = useSaveUser();
+  const refreshSetupData = useRefreshSetupData();
+  const userName = useNames().getUserName(user.id);
+  const text = TEXT_BY_ACTION[action];
+  const [query, updateQuery] = useSetState<DeactivationQuery>({
+    keepsScoreEmails: false,
+    signsOut: false,
+  });
   const responsibilitiesQuery = useQuery({
     queryKey: ['responsibilities', user.id],
     queryFn: ({ signal }) =>
@@ -70,34 +66,45 @@ export function DeactivateDialog({ user, isRemoval, onClose }: DeactivateDialogP
   });
   const deactivate = useMutation({
     mutationFn: () =>
-      isRemoval
-        ? saveUser(user.id, undefined, 'DELETE')
-        : saveChanges(saveUser, user, { active: false }),
+      action === 'remove'
+        ? saveUser(user.id, undefined, { method: 'DELETE', query })
+        : saveChanges((id, body) => saveUser(id, body, { query }), user, { active: false }),
     onSuccess: () => {
-      showSuccess(`${user.name} is ${isRemoval ? 'removed' : 'deactivated'}`);
+      showSuccess(text.formatSuccess(userName));
+      void queryClient.invalidateQueries({ queryKey: ['workOrders'] });
       onClose();
     },
+    onSettled: () => void refreshSetupData(),
   });
-  const actionLabel = isRemoval ? 'Remove' : 'Deactivate';
 
   return (
     <FormDialog
-      title={`${actionLabel} ${user.name}?`}
-      submitLabel={actionLabel}
-      isDestructive
+      title={text.formatTitle(userName)}
+      submitLabel={text.submitLabel}
+      isDestructive={action !== 'handOver'}
       isSaving={deactivate.isPending}
+      isDirty={Boolean(query.reassignToId)}
       onSubmit={() => deactivate.mutate()}
       onClose={onClose}
     >
-      <Text>
-        {isRemoval
-          ? 'They leave your organisation.'
-          : 'They can’t sign in until you reactivate them.'}{' '}
-        Their phone sends its remaining work, then signs out. Their name stays on their records.
-      </Text>
+      <Text>{text.introduction}</Text>
       <QueryContent query={responsibilitiesQuery}>
-        {(responsibilities) => <Responsibilities userId={user.id} {...responsibilities} />}
+        {(responsibilities) => (
+          <ResponsibilityFields
+            userId={user.id}
+            responsibilities={responsibilities}
+            values={query}
+            onChange={updateQuery}
+          />
+        )}
       </QueryContent>
+      <Divider />
+      <Checkbox
+        label="Sign out everywhere"
+        description={INACTIVE_SIGN_OUT_TEXT}
+        checked={query.signsOut}
+        onChange={(event) => updateQuery({ signsOut: event.currentTarget.checked })}
+      />
       {deactivate.isError && (
         <Alert color="red">{getErrorMessage(deactivate.error, MESSAGE_BY_CODE)}</Alert>
       )}

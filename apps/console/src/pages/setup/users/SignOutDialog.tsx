@@ -6,6 +6,11 @@ import { markSessionExpired, useCurrentUser } from '../../../api/session';
 import { showError, showSuccess } from '../../../components/notifications';
 import { FormDialog } from '../../../forms/FormDialog';
 
+const ACTIVE_SIGN_OUT_TEXT =
+  'Use this for a lost phone. Every phone and browser stops syncing until they sign in again. Work that a phone hasn’t sent stays on it until then.';
+export const INACTIVE_SIGN_OUT_TEXT =
+  'A phone can still send the work that it holds for 30 days after a deactivation. Signing them out stops that at once: inspections and notes that it hasn’t sent won’t arrive.';
+
 export function SignOutDialog({ user, onClose }: { user: User; onClose: () => void }) {
   const queryClient = useQueryClient();
   const currentUser = useCurrentUser();
@@ -28,10 +33,7 @@ export function SignOutDialog({ user, onClose }: { user: User; onClose: () => vo
       onSubmit={() => signOut.mutate()}
       onClose={onClose}
     >
-      <Text>
-        Use this for a lost phone. Every phone and browser stops syncing until they sign in again.
-        Work that a phone hasn’t sent stays on it until then.
-      </Text>
+      <Text>{user.active ? ACTIVE_SIGN_OUT_TEXT : INACTIVE_SIGN_OUT_TEXT} </Text>
     </FormDialog>
   );
 }

@@ -1,5 +1,6 @@
 import { Checkbox, NativeSelect, PasswordInput, TextInput } from '@mantine/core';
 import { LIMITS, type Role, ROLE_LABELS, ROLES, type User, userBodySchema } from '@tallywalk/core';
+import { useCurrentUser } from '../../../api/session';
 import { FormDialog } from '../../../forms/FormDialog';
 import { mergeValue } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
@@ -13,7 +14,17 @@ const DESCRIPTION_BY_ROLE: Record<Role, string> = {
   admin: 'Does all that a supervisor does, and changes the set-up.',
 };
 
-export function UserDialog({ user, onClose }: { user?: User; onClose: () => void }) {
+interface UserDialogProps {
+  user?: User;
+  /** The user has no password yet, so a new address always gets an invitation. */
+  isInvited?: boolean;
+  onClose: () => void;
+}
+
+export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
+  const isOwnAccount = useCurrentUser().id === user?.id;
+  const isNewAddress = (email: string) =>
+    !isOwnAccount && email.trim().toLowerCase() !== user?.email;
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: user,
     createValues: (record) => ({
@@ -22,23 +33,27 @@ export function UserDialog({ user, onClose }: { user?: User; onClose: () => void
       role: record?.role ?? 'inspector',
       setsPassword: false,
       password: '',
+      sendsInvitation: true,
     }),
     bodySchema: userBodySchema,
-    buildBody: ({ setsPassword, password, ...profile }, base) => ({
+    buildBody: ({ setsPassword, password, sendsInvitation, ...profile }, base) => ({
       ...profile,
       active: base?.active ?? true,
       password: setsPassword ? password : null,
+      keepsPassword: !sendsInvitation,
     }),
     fieldMergers: {
       email: (edits) => mergeValue(edits, `E-mail: ${edits.stored}`),
       role: (edits) => mergeValue(edits, `Role: ${ROLE_LABELS[edits.stored]}`),
     },
     saveRecord: useSaveUser(),
-    getSuccessMessage: ({ name, email }, { setsPassword }) =>
-      user || setsPassword ? `${name} is saved` : `An invitation is on its way to ${email}`,
+    getSuccessMessage: ({ name, email, active }, { setsPassword, sendsInvitation }) =>
+      active && isNewAddress(email) && sendsInvitation && !setsPassword
+        ? `An invitation is on its way to ${email}`
+        : `${name} is saved`,
     onSaved: onClose,
   });
-  const { role, setsPassword } = form.values;
+  const { email, role, setsPassword } = form.values;
 
   return (
     <FormDialog
@@ -52,6 +67,17 @@ export function UserDialog({ user, onClose }: { user?: User; onClose: () => void
       <MergeNotice conflicts={conflicts} />
       <TextInput label="Name" autoComplete="off" data-autofocus {...form.getInputProps('name')} />
       <TextInput label="E-mail" type="email" autoComplete="off" {...form.getInputProps('email')} />
+      {user && isNewAddress(email) && !isInvited && !setsPassword && (
+        <Checkbox
+          label={
+            user.active
+              ? 'Sign them out, and invite the new address'
+              : 'Sign them out, and clear their password'
+          }
+          description="The old password stops working. Untick this only if both addresses are the same person’s."
+          {...form.getInputProps('sendsInvitation', { type: 'checkbox' })}
+        />
+      )}
       <NativeSelect
         label="Role"
         description={DESCRIPTION_BY_ROLE[role]}

@@ -8,7 +8,7 @@ import { saveChanges } from '../common/staleRecords';
 import { invitationsQuery, useSaveUser } from './userQueries';
 
 /** The actions that open a dialog. */
-export type UserAction = 'edit' | 'signOut' | 'deactivate' | 'remove';
+export type UserAction = 'edit' | 'signOut' | 'deactivate' | 'remove' | 'handOver';
 
 interface UserMenuProps {
   user: User;
@@ -43,7 +43,10 @@ export function UserMenu({ user, isInvited, onSelect }: UserMenuProps) {
       {user.active ? (
         <Menu.Item onClick={() => onSelect('deactivate')}>Deactivate</Menu.Item>
       ) : (
-        <Menu.Item onClick={() => reactivate.mutate()}>Reactivate</Menu.Item>
+        <>
+          <Menu.Item onClick={() => onSelect('handOver')}>Hand over</Menu.Item>
+          <Menu.Item onClick={() => reactivate.mutate()}>Reactivate</Menu.Item>
+        </>
       )}
       {user.orgId !== null && (
         <Menu.Item color="red" onClick={() => onSelect('remove')}>

@@ -106,14 +106,18 @@ export function UsersPage() {
         )}
       </SectionCard>
       {dialog?.action === 'add' && <UserDialog onClose={closeDialog} />}
-      {dialog?.action === 'edit' && <UserDialog user={dialog.user} onClose={closeDialog} />}
-      {dialog?.action === 'signOut' && <SignOutDialog user={dialog.user} onClose={closeDialog} />}
-      {(dialog?.action === 'deactivate' || dialog?.action === 'remove') && (
-        <DeactivateDialog
+      {dialog?.action === 'edit' && (
+        <UserDialog
           user={dialog.user}
-          isRemoval={dialog.action === 'remove'}
+          isInvited={invitations.data?.has(dialog.user.id)}
           onClose={closeDialog}
         />
+      )}
+      {dialog?.action === 'signOut' && <SignOutDialog user={dialog.user} onClose={closeDialog} />}
+      {(dialog?.action === 'deactivate' ||
+        dialog?.action === 'remove' ||
+        dialog?.action === 'handOver') && (
+        <DeactivateDialog user={dialog.user} action={dialog.action} onClose={closeDialog} />
       )}
     </>
   );
