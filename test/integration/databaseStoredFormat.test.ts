@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
 import sharp from 'sharp';
@@ -12,13 +13,13 @@ import { createTestDatabase } from '../support/testDatabase';
 import { createTestServer } from '../support/testServer';
 
 /** Serves a release's migrated dump. `replies` has that release's reply for each path. */
-async function restoreFixture(version) {
+async function restoreFixture(version, statementBeforeMigration = '') {
   const readFixture = (extension) =>
     readFile(new URL(`../fixtures/database-${version}.${extension}`, import.meta.url), 'utf8');
   const { dumpedAt, replies } = JSON.parse(await readFixture('json'));
   const database = await createTestDatabase({ migrate: false });
   onTestFinished(database.drop);
-  await runStatement(database.url, await readFixture('sql'));
+  await runStatement(database.url, (await readFixture('sql')) + statementBeforeMigration);
   await database.applyMigrations();
   const server = await createTestServer({ database, clock: createTestClock(dumpedAt) });
   onTestFinished(server.close);
@@ -67,4 +68,19 @@ test.each(['1.0.0'])('reads and continues a database written by release %s', asy
   await signIn(server, user);
   const completion = await server.request('PUT', `/workorders/${order.id}`, { user, body });
   expect(completion.body).toMatchObject({ status: 'completed', escalationLevel: 2 });
+});
+
+test('keeps a link that release 1.0.0 sent working, and stores only its hash', async () => {
+  const token = randomBytes(32).toString('base64url');
+  const { server } = await restoreFixture(
+    '1.0.0',
+    `update public.email_deliveries set link_token = '${token}'
+     where recipient_email = 'client@example.org'`,
+  );
+
+  expect((await server.request('GET', `/r/${token}`)).status).toBe(200);
+  const { rows } = await server.db.execute(
+    'select t::text from email_deliveries t union all select t::text from email_link_tokens t',
+  );
+  expect(JSON.stringify(rows)).not.toContain(token);
 });

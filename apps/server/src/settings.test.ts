@@ -37,6 +37,7 @@ it('names every missing variable', () => {
 it.each([
   ['DATABASE_URL', 'mysql://db.example.org/tallywalk'],
   ['SMTP_URL', 'mail.example.org:25'],
+  ['SMTP_URL', 'smtp://mail.example.org?maxConnections=0'],
   ['MAIL_FROM', 'Harbour Services'],
   ['PUBLIC_URL', 'localhost:3000'],
   ['PUBLIC_URL', 'https://example.org/tallywalk'],

@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
+import { convertToAsciiAddress } from './emailAddresses';
 
 const MAX_PORT = 65_535;
 const PORT_MESSAGE = `must be an integer from 0 to ${MAX_PORT}`;
@@ -43,9 +44,9 @@ const environmentSchema = z.object({
   SMTP_URL: createRequiredSchema(
     (value) => isUrlWithHost(value, ['smtp:', 'smtps:']),
     'a URL like smtp://127.0.0.1:2525',
-  ).refine(hasValidConnectionCount, 'must have a maxConnections that is a positive integer'),
+  ).refine(hasValidConnectionCount, 'must be a URL whose maxConnections is a positive integer'),
   MAIL_FROM: createRequiredSchema(
-    (value) => z.regexes.html5Email.test(/^[^<>\r\n]*<(.*)>$/.exec(value)?.[1] ?? value),
+    (value) => z.regexes.html5Email.test(convertToAsciiAddress(/^[^<>\r\n]*<(.*)>$/.exec(value)?.[1] ?? value)),
     'an e-mail address like Tallywalk <tallywalk@example.org>',
   ),
   PUBLIC_URL: createRequiredSchema(

@@ -38,6 +38,8 @@ describe('field schemas', () => {
   it.each([
     'pat',
     'pat@example',
+    'jörg@example.org',
+    'info@gebäude .example',
     'a@example.org, b@example.org',
     'a@example.org\nBcc: b@example.org',
   ])('rejects the e-mail address %j', (email) => {

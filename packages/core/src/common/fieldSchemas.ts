@@ -76,11 +76,18 @@ export const nameSchema = createLineSchema(LIMITS.nameLength, 'Enter a name');
 
 export const noteSchema = createTextSchema(LIMITS.noteLength);
 
+/** The HTML standard's syntax, with letters of any script in the domain. */
+function hasAddressSyntax(email: string): boolean {
+  const asciiEmail = email.replace(/@.*/, (domain) => domain.replace(/[\p{L}\p{M}\p{Nd}]/gu, 'x'));
+  return z.regexes.html5Email.test(asciiEmail);
+}
+
 export const emailSchema = z
   .string('Enter an e-mail address')
   .trim()
+  .normalize('NFKC')
   .toLowerCase()
   .min(1, { abort: true, error: 'Enter an e-mail address' })
   .max(LIMITS.emailLength, { abort: true, error: `Use at most ${LIMITS.emailLength} characters` })
-  .regex(z.regexes.html5Email, { abort: true, error: 'Enter an address like name@example.org' })
+  .refine(hasAddressSyntax, { abort: true, error: 'Enter an address like name@example.org' })
   .regex(/@.+\./, 'Enter an address like name@example.org');

@@ -25,6 +25,7 @@ import { useAdapters, useSession, useSetup, useSync, useWorkOrders } from '../..
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalWorkOrder } from '../../store/state';
 import { ActionDialog, type DialogRequest } from './ActionDialog';
+import { AssignmentEmailNotice } from './AssignmentEmailNotice';
 import { describeSaveFailure } from './saveErrorText';
 import { WorkOrderChips } from './WorkOrderChips';
 import { WorkOrderFacts } from './WorkOrderFacts';
@@ -130,6 +131,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
           message={workOrder.completionNote}
         />
       ) : null}
+      <AssignmentEmailNotice workOrder={workOrder} />
       <WorkOrderFacts workOrder={workOrder} />
       {workOrder.description ? <AppText selectable>{workOrder.description}</AppText> : null}
       <PhotoStrip photoIds={difference(workOrder.photoIds, historyPhotoIds)} />

@@ -4,6 +4,7 @@ import { and, eq, gt, isNull } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { emailDeliveries, users } from '../../db/schema';
+import { matchEmailAddress } from '../../emailAddresses';
 import { createFairQueue } from '../../fairQueue';
 import { PASSWORD_QUEUE_CAPACITY } from '../auth/passwordQueue';
 import { enqueueAccountEmail } from './invitations';
@@ -22,7 +23,7 @@ async function enqueueResetEmail({ db, clock }: AppContext, email: string): Prom
     const [user] = await transaction
       .select()
       .from(users)
-      .where(and(eq(users.email, email), isNull(users.deactivatedAt)))
+      .where(and(matchEmailAddress(users.email, email), isNull(users.deactivatedAt)))
       .for('no key update');
     if (!user) return;
 

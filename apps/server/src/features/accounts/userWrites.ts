@@ -12,7 +12,9 @@ import { recordChanges } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
 import { isUniqueViolation } from '../../db/errors';
 import { users } from '../../db/schema';
+import { matchEmailAddress } from '../../emailAddresses';
 import { revokeUserSessions } from '../auth/sessions';
+import { skipObsoleteFailures } from '../email/userDeliveries';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
 import { runSetupTransaction } from '../setup/setupQueries';
 import { applyDeactivation, type DeactivationOptions } from './deactivation';
@@ -29,6 +31,19 @@ import {
 
 function createFieldConflict(message: string, issue: FieldIssue): ApiError {
   return new ApiError('conflict', message, [issue]);
+}
+
+function createAddressConflict(email: string): ApiError {
+  return createFieldConflict(`email ${email} belongs to another account`, {
+    path: 'email',
+    message: 'Another account has this address. Look among deactivated and removed users too',
+  });
+}
+
+/** The unique index does not equate the Unicode and Punycode encodings of a domain. */
+async function assertAddressIsUnique(transaction: Transaction, { email }: UserRow): Promise<void> {
+  const userCount = await transaction.$count(users, matchEmailAddress(users.email, email));
+  if (userCount > 1) throw createAddressConflict(email);
 }
 
 function isActiveAdmin(row: UserRow | undefined): boolean {
@@ -73,6 +88,7 @@ async function writeUser(
       .insert(users)
       .values(row)
       .onConflictDoUpdate({ target: [users.orgId, users.id], set: row });
+    await assertAddressIsUnique(transaction, row);
 
     const hasNewPassword = row.passwordHash !== stored?.passwordHash;
     const hasNewAddressOrState =
@@ -87,7 +103,8 @@ async function writeUser(
       stored && row.deactivatedAt
         ? await applyDeactivation(transaction, clock, { stored, row }, options)
         : [];
-    await recordChanges(transaction, key.orgId, [{ entity: 'user', entityId: key.id }, ...changes]);
+    const emailChanges = await skipObsoleteFailures(transaction, row);
+    await recordChanges(transaction, key.orgId, [{ entity: 'user', entityId: key.id }, ...changes, ...emailChanges]);
     return row;
   });
   return convertToUser(savedRow);
@@ -126,10 +143,7 @@ export async function saveUser(
     return await writeUser(context, key, buildRow, options);
   } catch (error) {
     if (!isUniqueViolation(error, 'users_email_unique')) throw error;
-    throw createFieldConflict(`email ${body.email} belongs to another account`, {
-      path: 'email',
-      message: 'Another account has this address. Look among deactivated and removed users too',
-    });
+    throw createAddressConflict(email);
   }
 }
 

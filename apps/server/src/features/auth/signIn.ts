@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { AppContext } from '../../context';
 import { users } from '../../db/schema';
+import { convertToAsciiAddress, matchEmailAddress } from '../../emailAddresses';
 import { getClientNetwork } from '../../http/clientNetwork';
 import { accountColumns, getAuthenticatedUser, type AuthenticatedUser } from './authenticator';
 import { verifyPassword } from './passwords';
@@ -28,8 +29,8 @@ async function signIn<Session>(
   const [{ passwordHash } = { passwordHash: null }] = await db
     .select({ passwordHash: users.passwordHash })
     .from(users)
-    .where(eq(users.email, email));
-  const attemptKey = getAttemptKey(email, clientNetwork, passwordHash);
+    .where(matchEmailAddress(users.email, email));
+  const attemptKey = getAttemptKey(convertToAsciiAddress(email), clientNetwork, passwordHash);
   await assertBelowFailureLimit(db, clock, attemptKey);
 
   const isPasswordCorrect = await verifyPassword(passwordHash, password);
@@ -41,7 +42,7 @@ async function signIn<Session>(
     const [row] = await transaction
       .select({ account: accountColumns, removed: users.removed })
       .from(users)
-      .where(and(eq(users.email, email), eq(users.passwordHash, passwordHash)))
+      .where(and(matchEmailAddress(users.email, email), eq(users.passwordHash, passwordHash)))
       .for('share');
     if (!row) rejectCredentials();
     if (row.removed)

@@ -34,6 +34,21 @@ async function lockScoreDeliveries(transaction: Transaction, orgId: string): Pro
   );
 }
 
+/** Skips the unsent scores that match `condition` and whose address was removed. Returns the changes. */
+async function skipRemovedRecipients(
+  transaction: Transaction,
+  orgId: string,
+  condition: SQL | undefined,
+): Promise<Change[]> {
+  await lockScoreDeliveries(transaction, orgId);
+  const skipped = await skipDeliveries(
+    transaction,
+    and(eq(emailDeliveries.orgId, orgId), condition, REMOVED_RECIPIENT_CONDITION),
+    'recipient_removed',
+  );
+  return skipped.flatMap(getStatusChanges);
+}
+
 /** Queues each score for its site's recipients, except those with a delivery in `exceptStatuses`. */
 async function queueScores(
   transaction: Transaction,
@@ -69,12 +84,7 @@ export async function queueScoreForRecipients(
     eq(emailDeliveries.inspectionId, inspectionId),
     eq(emailDeliveries.kind, 'score'),
   );
-  await lockScoreDeliveries(transaction, orgId);
-  await skipDeliveries(
-    transaction,
-    and(condition, REMOVED_RECIPIENT_CONDITION),
-    'recipient_removed',
-  );
+  await skipRemovedRecipients(transaction, orgId, condition);
   const restarted = await restartDeliveries(transaction, clock, condition);
   const added = await queueScores(transaction, clock, orgId, [inspectionId], ['pending']);
   return restarted.length + added.length;
@@ -136,8 +146,5 @@ export async function applyRecipientChange(
     const { skipped } = await redirectScores(transaction, clock, orgId, pendingCondition);
     return skipped.flatMap(getStatusChanges);
   }
-  await lockScoreDeliveries(transaction, orgId);
-  return (await skipDeliveries(transaction, condition, 'recipient_removed')).flatMap(
-    getStatusChanges,
-  );
+  return skipRemovedRecipients(transaction, orgId, condition);
 }
