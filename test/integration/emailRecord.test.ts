@@ -36,7 +36,8 @@ async function exhaustRetries() {
 async function uploadInspection(recipientEmails = []) {
   const scenario = await createWorkOrderScenario(server, { recipientEmails });
   const { org, admin, supervisor, sendRequest } = scenario;
-  const callApi = async (method, path, body?) => (await sendRequest(admin, method, path, body)).body;
+  const callApi = async (method, path, body?) =>
+    (await sendRequest(admin, method, path, body)).body;
   const path = `/inspections/${randomUUID()}`;
   await callApi('PUT', path, org.createInspectionBody());
   return {
@@ -60,7 +61,9 @@ describe('a score', () => {
     ]);
 
     listener.refusedAddresses.delete(address);
-    await server.db.$client.query(`update sites set recipient_emails = '{}' where id = $1`, [org.site.id]);
+    await server.db.$client.query(`update sites set recipient_emails = '{}' where id = $1`, [
+      org.site.id,
+    ]);
     await exhaustRetries();
 
     expect(countMessages(address)).toBe(0);
@@ -71,11 +74,17 @@ describe('a score', () => {
 
   it('keeps a failure to a removed address in the log, outside the status and the count', async () => {
     const [address, otherAddress] = [createRefusedAddress(), createEmail()];
-    const { setRecipients, getInspection, callApi } = await uploadInspection([address, otherAddress]);
+    const { setRecipients, getInspection, callApi } = await uploadInspection([
+      address,
+      otherAddress,
+    ]);
     await exhaustRetries();
     await setRecipients([otherAddress]);
 
-    expect(await getInspection()).toMatchObject({ emailStatus: 'sent', recipients: [{ email: otherAddress }] });
+    expect(await getInspection()).toMatchObject({
+      emailStatus: 'sent',
+      recipients: [{ email: otherAddress }],
+    });
     expect(await callApi('POST', '/admin/emails/retry')).toEqual({ queuedCount: 0 });
     expect(await callApi('GET', '/admin/emails?status=skipped')).toMatchObject({
       failedCount: 0,
@@ -88,7 +97,10 @@ describe('a score', () => {
     ['all e-mails', () => '/admin/emails/retry'],
   ])('reaches only the corrected address after Send again for %s', async (_title, getPath) => {
     const [mistyped, corrected, other] = [createRefusedAddress(), createEmail(), createEmail()];
-    const { setRecipients, getInspection, getLog, callApi } = await uploadInspection([mistyped, other]);
+    const { setRecipients, getInspection, getLog, callApi } = await uploadInspection([
+      mistyped,
+      other,
+    ]);
     await exhaustRetries();
     await setRecipients([corrected, other]);
     const [{ id }] = (await callApi('GET', '/admin/emails?status=failed')).deliveries;
@@ -119,7 +131,10 @@ describe('a score', () => {
 
   it("is sent by a supervisor to the site's current recipients, once for concurrent requests", async () => {
     const [failed, sent, added] = [createRefusedAddress(), createEmail(), createEmail()];
-    const { setRecipients, sendScore, getInspection, getLog } = await uploadInspection([failed, sent]);
+    const { setRecipients, sendScore, getInspection, getLog } = await uploadInspection([
+      failed,
+      sent,
+    ]);
     await exhaustRetries();
     await setRecipients([failed, sent, added]);
     listener.refusedAddresses.delete(failed);
@@ -241,7 +256,10 @@ describe('an international domain', () => {
 
     expect(recipientEmails).toEqual(['info@gebäude.example']);
     const [{ parsed }] = listener.getMessagesTo('info@gebäude.example');
-    expect(parsed.headerLines).toContainEqual({ key: 'to', line: 'To: info@xn--gebude-dua.example' });
+    expect(parsed.headerLines).toContainEqual({
+      key: 'to',
+      line: 'To: info@xn--gebude-dua.example',
+    });
   });
 
   it('names one account, in Unicode and in Punycode', async () => {
@@ -249,7 +267,13 @@ describe('an international domain', () => {
     const password = randomUUID();
     const addresses = ['ute@gebäude.example', 'ute@xn--gebude-dua.example'];
     const createUser = (email) =>
-      callApi('PUT', `/admin/users/${randomUUID()}`, { name: 'Ute', role: 'assignee', active: true, email, password });
+      callApi('PUT', `/admin/users/${randomUUID()}`, {
+        name: 'Ute',
+        role: 'assignee',
+        active: true,
+        email,
+        password,
+      });
 
     expect((await createUser(addresses[0])).email).toBe(addresses[0]);
     expect((await createUser(addresses[1])).error.code).toBe('conflict');

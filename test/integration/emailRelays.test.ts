@@ -44,7 +44,13 @@ function createReply(responseCode, text) {
 }
 
 /** Each `check` option can delay the reply of its stage, and returns a refusal or nothing. */
-async function startRelay({ checkConnection, checkSender, checkRecipient, checkMessage, ...options }) {
+async function startRelay({
+  checkConnection,
+  checkSender,
+  checkRecipient,
+  checkMessage,
+  ...options
+}) {
   const relay = { url: '', acceptedAddresses: [], refusalCount: 0, maxConnectionCount: 0 };
   const sessionIds = new Set();
   function countRefusal(refusal) {
@@ -60,7 +66,8 @@ async function startRelay({ checkConnection, checkSender, checkRecipient, checkM
     },
     onClose: ({ id }) => sessionIds.delete(id),
     onMailFrom: (_sender, session, callback) => callback(countRefusal(checkSender?.(session))),
-    onRcptTo: ({ address }, _session, callback) => callback(countRefusal(checkRecipient?.(address))),
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(countRefusal(checkRecipient?.(address))),
     onData(stream, { envelope }, callback) {
       const [{ address }] = envelope.rcptTo;
       stream.resume().on('end', async () => {
@@ -220,7 +227,8 @@ it('sends escalations first when a throttling relay accepts messages again', asy
 
 it('sends scores although the relay always throttles one escalation', async () => {
   const relay = await startRelay({
-    checkMessage: (address) => address === scenario.supervisor.email && createReply(454, 'Throttled'),
+    checkMessage: (address) =>
+      address === scenario.supervisor.email && createReply(454, 'Throttled'),
   });
   const [address] = await queueScores(1);
   await scenario.createOverdueOrder(11);

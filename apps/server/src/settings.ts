@@ -46,7 +46,10 @@ const environmentSchema = z.object({
     'a URL like smtp://127.0.0.1:2525',
   ).refine(hasValidConnectionCount, 'must be a URL whose maxConnections is a positive integer'),
   MAIL_FROM: createRequiredSchema(
-    (value) => z.regexes.html5Email.test(convertToAsciiAddress(/^[^<>\r\n]*<(.*)>$/.exec(value)?.[1] ?? value)),
+    (value) =>
+      z.regexes.html5Email.test(
+        convertToAsciiAddress(/^[^<>\r\n]*<(.*)>$/.exec(value)?.[1] ?? value),
+      ),
     'an e-mail address like Tallywalk <tallywalk@example.org>',
   ),
   PUBLIC_URL: createRequiredSchema(

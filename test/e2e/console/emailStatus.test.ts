@@ -15,7 +15,10 @@ test("lets a supervisor send a score to the site's current recipients", async ({
   const recipientEmails = ['info@gebäude.example', createEmail('mistyped')];
   smtp.refusedAddresses.add(recipientEmails[1]);
   const { id } = await uploader.uploadInspection();
-  await server.request('PUT', `/admin/sites/${site.id}`, { user: admin, body: { ...site, recipientEmails } });
+  await server.request('PUT', `/admin/sites/${site.id}`, {
+    user: admin,
+    body: { ...site, recipientEmails },
+  });
   const page = await openConsole(supervisor, `/inspections/${id}`);
 
   await page.getByRole('button', { name: 'Send the score' }).click();
@@ -28,7 +31,11 @@ test("lets a supervisor send a score to the site's current recipients", async ({
   expect(smtp.getMessagesTo(recipientEmails[0])).toHaveLength(1);
 });
 
-test('shows a failed "Assigned to you" on its work order', async ({ openConsole, server, smtp }) => {
+test('shows a failed "Assigned to you" on its work order', async ({
+  openConsole,
+  server,
+  smtp,
+}) => {
   const { admin, assignee, createOrder, getOrder } = await createWorkOrderScenario(server);
   smtp.refusedAddresses.add(assignee.email);
   const order = await createOrder();

@@ -104,7 +104,11 @@ async function writeUser(
         ? await applyDeactivation(transaction, clock, { stored, row }, options)
         : [];
     const emailChanges = await skipObsoleteFailures(transaction, row);
-    await recordChanges(transaction, key.orgId, [{ entity: 'user', entityId: key.id }, ...changes, ...emailChanges]);
+    await recordChanges(transaction, key.orgId, [
+      { entity: 'user', entityId: key.id },
+      ...changes,
+      ...emailChanges,
+    ]);
     return row;
   });
   return convertToUser(savedRow);

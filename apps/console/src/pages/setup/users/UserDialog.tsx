@@ -66,7 +66,12 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
     >
       <MergeNotice conflicts={conflicts} />
       <TextInput label="Name" autoComplete="off" data-autofocus {...form.getInputProps('name')} />
-      <TextInput label="E-mail" inputMode="email" autoComplete="off" {...form.getInputProps('email')} />
+      <TextInput
+        label="E-mail"
+        inputMode="email"
+        autoComplete="off"
+        {...form.getInputProps('email')}
+      />
       {user && isNewAddress(email) && !isInvited && !setsPassword && (
         <Checkbox
           label={
