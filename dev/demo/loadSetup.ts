@@ -51,7 +51,9 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
   const { orgId } = admin;
 
   const users = mapValues(DEMO_USERS, (user): AuthenticatedUser =>
-    user.role === 'admin' ? admin : { ...user, id: randomUUID(), orgId, active: true },
+    user.role === 'admin'
+      ? admin
+      : { ...user, id: randomUUID(), orgId, active: true, locale: null },
   );
   for (const { id, name, email, role, active } of Object.values(users)) {
     await saveUser(context, { orgId, id }, { name, email, role, active, password: DEMO_PASSWORD });

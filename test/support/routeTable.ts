@@ -25,6 +25,7 @@ const getDateRange = ({ today }) => ({ from: today, to: today });
 /** Every route that needs a sign-in. */
 export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   'GET /auth/session': { roles: MEMBERS, otherOrgStatus: 200 },
+  'PUT /account/preferences': { roles: MEMBERS, otherOrgStatus: 200, getBody: () => ({}) },
   'GET /sync/bootstrap': { roles: MEMBERS, otherOrgStatus: 200 },
   'GET /sync/changes': {
     roles: MEMBERS,

@@ -16,6 +16,7 @@ import { bootstrapQuery } from './api/bootstrap';
 import { createQueryClient } from './api/queryClient';
 import { sessionQuery } from './api/session';
 import { routes } from './routes';
+import { I18nProvider } from './shell/I18nProvider';
 import { suppressRepeatedActivations } from './shell/repeatedActivations';
 import { resolveCssVariables, theme } from './theme/theme';
 
@@ -46,7 +47,9 @@ createRoot(rootElement).render(
     >
       <Notifications position="top-center" limit={3} />
       <QueryClientProvider client={queryClient}>
-        <RouterProvider router={createBrowserRouter(routes, { basename: '/console' })} />
+        <I18nProvider>
+          <RouterProvider router={createBrowserRouter(routes, { basename: '/console' })} />
+        </I18nProvider>
       </QueryClientProvider>
     </MantineProvider>
   </StrictMode>,

@@ -10,6 +10,7 @@ import { SnackbarProvider } from './components/common/SnackbarProvider';
 import { OverlayHost } from './components/dialogs/Overlay';
 import { AppContext, useSession } from './hooks/appContext';
 import { CurrentTimeProvider } from './hooks/currentTime';
+import { I18nProvider } from './hooks/i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { BuildSettings, PlatformAdapters } from './platform/adapters';
 import type { DatePickerComponent } from './platform/datePicker';
@@ -66,11 +67,13 @@ function RuntimeProviders({ adapters, settings, DatePicker }: AppProps) {
   return (
     <AppContext value={dependencies}>
       <PaperThemeProvider theme={paperTheme}>
-        <CurrentTimeProvider>
-          <SnackbarProvider>
-            <StartupGate />
-          </SnackbarProvider>
-        </CurrentTimeProvider>
+        <I18nProvider>
+          <CurrentTimeProvider>
+            <SnackbarProvider>
+              <StartupGate />
+            </SnackbarProvider>
+          </CurrentTimeProvider>
+        </I18nProvider>
       </PaperThemeProvider>
     </AppContext>
   );

@@ -4,6 +4,7 @@ import { fastify, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { App, AppContext } from './context';
+import { registerOwnAccountRoutes } from './features/accounts/ownAccountRoutes';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { registerPasswordQueue } from './features/auth/passwordQueue';
 import { registerAuthRoutes } from './features/auth/routes';
@@ -44,6 +45,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerExportRoutes,
   registerRecipientLinkRoutes,
   registerAccountRoutes,
+  registerOwnAccountRoutes,
   registerSetupRoutes,
   registerEmailRoutes,
 ];

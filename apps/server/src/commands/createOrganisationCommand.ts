@@ -1,5 +1,11 @@
 import { createInterface } from 'node:readline';
-import { emailSchema, nameSchema, passwordSchema, timeZoneSchema } from '@tallywalk/core';
+import {
+  emailSchema,
+  localeSchema,
+  nameSchema,
+  passwordSchema,
+  timeZoneSchema,
+} from '@tallywalk/core';
 import { z } from 'zod';
 import { createPasswordLink } from '../features/accounts/passwordTokens';
 import { createOrganisation } from '../features/auth/createOrganisation';
@@ -9,6 +15,7 @@ import { parseOptions, type Command } from './command';
 const inputSchema = z.object({
   name: nameSchema,
   'time-zone': z.string('Enter a time zone like Europe/London').pipe(timeZoneSchema),
+  locale: localeSchema.optional(),
   'admin-name': nameSchema,
   'admin-email': emailSchema,
   'password-stdin': passwordSchema.nullable(),
@@ -27,6 +34,7 @@ export const prepareCreateOrganisation: Command = async (args) => {
   const options = parseOptions(args, {
     name: { type: 'string' },
     'time-zone': { type: 'string' },
+    locale: { type: 'string' },
     'admin-name': { type: 'string' },
     'admin-email': { type: 'string' },
     'password-stdin': { type: 'boolean' },
@@ -45,6 +53,7 @@ export const prepareCreateOrganisation: Command = async (args) => {
       const { organisation, admin } = await createOrganisation(transaction, {
         name: input.name,
         timeZone: input['time-zone'],
+        locale: input.locale,
         adminName: input['admin-name'],
         adminEmail: input['admin-email'],
         adminPassword: password,

@@ -5,6 +5,7 @@ import {
   emailSchema,
   idSchema,
   LIMITS,
+  localeSchema,
   nameSchema,
 } from '../common';
 import { ROLES } from './roles';
@@ -19,11 +20,17 @@ export const userBodySchema = z.object({
   email: emailSchema,
   role: z.enum(ROLES),
   active: z.boolean(),
+  /** Left out, it keeps the stored value. */
+  locale: localeSchema.nullish(),
   password: createOptionalSchema(passwordSchema, null),
   /** Whether the password outlasts a new `email`. By default, only one that an admin set does. */
   keepsPassword: z.boolean().nullish(),
 });
 export type UserBody = z.infer<typeof userBodySchema>;
+
+/** What users can change for themselves. A field that is left out keeps its value. */
+export const preferencesBodySchema = userBodySchema.pick({ locale: true });
+export type PreferencesBody = z.infer<typeof preferencesBodySchema>;
 
 /** The parameters of a call that leaves a user inactive. */
 export const deactivationQuerySchema = z.object({
@@ -44,5 +51,7 @@ export const userSchema = z.object({
   email: z.string(),
   role: z.enum(ROLES),
   active: z.boolean(),
+  /** Gives the language only. `null` follows the device, then the organisation. */
+  locale: localeSchema.nullable().catch(null),
 });
 export type User = z.infer<typeof userSchema>;

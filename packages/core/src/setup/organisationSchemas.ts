@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
-import { nameSchema } from '../common';
+import { DEFAULT_LOCALE, localeSchema, nameSchema } from '../common';
 
 export function listTimeZones(): string[] {
   return moment.tz.names();
@@ -18,11 +18,18 @@ export const timeZoneSchema = z
   .overwrite((name) => moment.tz.zone(name)?.name ?? name)
   .refine((name) => listTimeZones().includes(name), 'Choose a time zone like Europe/London');
 
-export const organisationBodySchema = z.object({ name: nameSchema, timeZone: timeZoneSchema });
+export const organisationBodySchema = z.object({
+  name: nameSchema,
+  timeZone: timeZoneSchema,
+  /** Left out, it keeps the stored value. */
+  locale: localeSchema.nullish(),
+});
+export type OrganisationBody = z.infer<typeof organisationBodySchema>;
 
 export const organisationSchema = z.object({
   id: z.string(),
   name: z.string(),
   timeZone: z.string(),
+  locale: localeSchema.catch(DEFAULT_LOCALE),
 });
 export type Organisation = z.infer<typeof organisationSchema>;

@@ -1,4 +1,4 @@
-import { ROLES } from '@tallywalk/core';
+import { DEFAULT_LOCALE, ROLES, type Locale } from '@tallywalk/core';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columnTypes';
 
@@ -6,6 +6,7 @@ export const organisations = pgTable('organisations', {
   id: uuid().primaryKey(),
   name: text().notNull(),
   timeZone: text().notNull(),
+  locale: text().$type<Locale>().notNull().default(DEFAULT_LOCALE),
 });
 
 export const users = pgTable(
@@ -19,6 +20,7 @@ export const users = pgTable(
     /** Lower case. */
     email: text().notNull().unique(),
     role: text({ enum: ROLES }).notNull(),
+    locale: text().$type<Locale>(),
     /** `null` until an invited user sets a password. */
     passwordHash: text(),
     /** Whether the password was chosen through a link, and so by whoever reads the address. */

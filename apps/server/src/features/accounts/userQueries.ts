@@ -10,8 +10,16 @@ export type UserKey = Pick<UserRow, 'orgId' | 'id'>;
 export const ACTIVE_ADMIN_CONDITION = and(eq(users.role, 'admin'), isNull(users.deactivatedAt));
 
 export function convertToUser(row: UserRow): User {
-  const { id, orgId, name, email, role, removed, deactivatedAt } = row;
-  return { id, orgId: removed ? null : orgId, name, email, role, active: deactivatedAt === null };
+  const { id, orgId, name, email, role, locale, removed, deactivatedAt } = row;
+  return {
+    id,
+    orgId: removed ? null : orgId,
+    name,
+    email,
+    role,
+    active: deactivatedAt === null,
+    locale,
+  };
 }
 
 export function matchUser({ orgId, id }: UserKey) {

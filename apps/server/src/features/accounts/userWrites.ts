@@ -122,11 +122,12 @@ export async function saveUser(
   options?: DeactivationOptions,
 ): Promise<User> {
   const { name, email, role, active, expected } = body;
-  const profile = { name, email, role };
   // An admin who mistypes their own address must still be able to sign in.
   const keepsPassword = options?.sender.id === key.id || body.keepsPassword;
 
   async function buildRow(stored: UserRow | undefined): Promise<UserRow> {
+    const { locale = stored?.locale ?? null } = body;
+    const profile = { name, email, role, locale };
     assertNoLostUpdate(stored && convertToUser(stored), { ...profile, active }, expected);
     const now = getTimestamp(context.clock);
     const endsInspectorRole =

@@ -20,6 +20,7 @@ export const accountColumns = {
   name: users.name,
   email: users.email,
   role: users.role,
+  locale: users.locale,
   deactivatedAt: users.deactivatedAt,
   inspectorRoleEndedAt: users.inspectorRoleEndedAt,
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, type Organisation } from '@tallywalk/core';
+import { ApiError, DEFAULT_LOCALE, type Locale, type Organisation } from '@tallywalk/core';
 import type { Queryable } from '../../db/database';
 import { changeCounters, organisations, users } from '../../db/schema';
 import type { AuthenticatedUser } from './authenticator';
@@ -8,6 +8,7 @@ import { hashPassword } from './passwords';
 export interface NewOrganisation {
   name: string;
   timeZone: string;
+  locale?: Locale;
   adminName: string;
   /** Lower case. */
   adminEmail: string;
@@ -18,9 +19,16 @@ export interface NewOrganisation {
 /** Creates an organisation with its first admin, from validated input. */
 export async function createOrganisation(
   db: Queryable,
-  { name, timeZone, adminName, adminEmail, adminPassword }: NewOrganisation,
+  {
+    name,
+    timeZone,
+    locale = DEFAULT_LOCALE,
+    adminName,
+    adminEmail,
+    adminPassword,
+  }: NewOrganisation,
 ): Promise<{ organisation: Organisation; admin: AuthenticatedUser }> {
-  const organisation = { id: randomUUID(), name, timeZone };
+  const organisation = { id: randomUUID(), name, timeZone, locale };
   const admin = {
     id: randomUUID(),
     orgId: organisation.id,
@@ -39,5 +47,5 @@ export async function createOrganisation(
       .onConflictDoNothing();
     if (rowCount === 0) throw new ApiError('conflict', `${adminEmail} already has an account`);
   });
-  return { organisation, admin: { ...admin, active: true } };
+  return { organisation, admin: { ...admin, active: true, locale: null } };
 }

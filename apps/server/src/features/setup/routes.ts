@@ -47,7 +47,7 @@ export function registerSetupRoutes(app: App, context: AppContext): void {
       config,
       schema: {
         tags,
-        summary: "Change the organisation's name and time zone",
+        summary: "Change the organisation's name, time zone and locale",
         body: addPrecondition(organisationBodySchema, organisationSchema),
         response: { 200: organisationSchema },
       },

@@ -1,10 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
+  DEFAULT_LOCALE,
   type Area,
   type EscalationRule,
   type FieldIssue,
   type Organisation,
+  type OrganisationBody,
   type Site,
   type Template,
 } from '@tallywalk/core';
@@ -51,11 +53,14 @@ async function assertReferencesExist(
 
 export function saveOrganisation(
   db: Database,
-  { expected, ...organisation }: Organisation & Precondition,
+  { expected, ...input }: OrganisationBody & { id: string } & Precondition,
 ): Promise<Organisation> {
-  const { id } = organisation;
+  const { id } = input;
   return runSetupTransaction(db, id, async (transaction) => {
-    assertNoLostUpdate(await getOrganisation(transaction, id), organisation, expected);
+    const stored = await getOrganisation(transaction, id);
+    const { locale = stored.locale } = input;
+    const organisation = { ...input, locale: locale ?? DEFAULT_LOCALE };
+    assertNoLostUpdate(stored, organisation, expected);
     await transaction.update(organisations).set(organisation).where(eq(organisations.id, id));
     return organisation;
   });
