@@ -132,6 +132,7 @@ test('takes an order through each status, and updates the list', async ({
   ]) {
     await clickButton(page.getByRole('main'), name);
     await confirmTransition(name, note);
+    await expect(page.getByText('Work done')).toBeVisible({ visible: name !== 'Reopen' });
   }
   await expect(getHistory(page)).toContainText([
     /Created/,

@@ -1,3 +1,4 @@
+import { HISTORY_FULL_MESSAGE } from '@tallywalk/core';
 import { RequestError } from './client';
 
 export type MessageByCode = Partial<Record<string, string>>;
@@ -14,6 +15,7 @@ const MESSAGE_BY_CODE: MessageByCode = {
   conflict: 'This clashes with what is already saved. Reload the page and try again.',
   stale_record: 'Somebody else is changing this too. Try again.',
   unknown_reference: 'Something that you chose no longer exists. Reload the page and try again.',
+  history_full: HISTORY_FULL_MESSAGE,
   validation_failed: 'Some of what you entered isn’t valid. Check it and try again.',
   payload_too_large: 'That is too much to send at once. Split it into smaller parts.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',

@@ -55,6 +55,11 @@ export interface SyncItem {
   lastError: SyncFailure | null;
   /** `null` until the server has acknowledged the item. */
   sentAt: string | null;
+  /**
+   * Set on a sent status change until the user has seen the outcome: the server ignored it, or no
+   * longer lets the user read the order.
+   */
+  conflict?: 'ignored' | 'unreadable';
   /** For an inspection: the phone's own figures, then the server's latest. */
   inspection: InspectionHeader | null;
 }

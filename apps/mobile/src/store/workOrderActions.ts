@@ -1,4 +1,5 @@
 import {
+  ApiError,
   buildCreateWrite,
   buildEditWrite,
   buildNoteWrite,
@@ -8,20 +9,23 @@ import {
   findTransition,
   hasWorkOrderRight,
   LIMITS,
+  mergeWorkOrder,
   noteSchema,
   timestampSchema,
-  type WorkOrder,
   type WorkOrderBody,
   workOrderFormSchema,
   type WriteContext,
 } from '@tallywalk/core';
+import attempt from 'lodash/attempt.js';
 import difference from 'lodash/difference.js';
 import { z } from 'zod';
+import type { WorkOrderFields } from '../database/formDraft';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
 import { getInputFailure } from './actionFailures';
 import type { LocalWorkOrder, WorkOrderResult, WorkOrdersState } from './state';
 import { runWrite, type StoreContext } from './storeContext';
+import { getWriteSender } from './workOrderViews';
 
 const DOUBLE_TAP_INTERVAL_MS = 5000;
 const MAX_PHOTO_COUNT = LIMITS.workOrderAddedPhotoCount;
@@ -54,17 +58,27 @@ export function createWorkOrderActions(
   const { adapters, work, engine, getAccount } = context;
   let lastNote = { key: '', timeMs: 0 };
 
-  /** The server ignores a write that repeats an `updatedAt`, which a clock set back could cause. */
-  function getWriteContext(order?: WorkOrder): WriteContext {
-    const usedTimes = new Set(order?.writes.map((write) => Date.parse(write.sentAt)));
-    const earliestMs = order ? Date.parse(order.updatedAt) + 1 : 0;
-    let nowMs = Math.max(adapters.clock.getTimeMs(), earliestMs);
-    while (usedTimes.has(nowMs)) nowMs++;
-    return { nowMs, createId: () => createId(adapters) };
+  function getWriteContext(): WriteContext {
+    return { nowMs: adapters.clock.getTimeMs(), createId: () => createId(adapters) };
+  }
+
+  function exceedsHistoryLimit(workOrderId: string, body: WorkOrderBody): boolean {
+    const write = { workOrderId, sender: getWriteSender(context), body };
+    const order = findOrder(workOrderId) ?? null;
+    const result = attempt(() => mergeWorkOrder(order, write, adapters.clock.getTimeMs()));
+    return result instanceof ApiError && result.code === 'history_full';
+  }
+
+  /** A pull can move the order while its form is open, so a chosen area or site sets both fields. */
+  function getLocationChanges(order: LocalWorkOrder, { siteId, areaId }: Partial<WorkOrderFields>) {
+    const area = areaId ? context.cache.areas.getRecord(areaId) : undefined;
+    if (area) return { siteId: area.siteId };
+    return siteId !== undefined && siteId !== order.siteId ? { areaId: null } : {};
   }
 
   function enqueueWrite(entityId: string, body: WorkOrderBody): WorkOrderResult {
     if (!getAccount().user.active) return { ok: false, errorCode: 'not_allowed' };
+    if (exceedsHistoryLimit(entityId, body)) return { ok: false, errorCode: 'history_full' };
     return runWrite(context, () => {
       const createdAt = getTimestamp(adapters.clock);
       const item = {
@@ -93,9 +107,10 @@ export function createWorkOrderActions(
       const order = findOrder(id);
       if (!order) return { ok: false, errorCode: 'unavailable' };
       const photoIds = difference(changes.photoIds, order.photoIds);
-      const { data, error } = formSchema.safeParse({ ...order, ...changes, photoIds });
+      const values = { ...order, ...changes, ...getLocationChanges(order, changes), photoIds };
+      const { data, error } = formSchema.safeParse(values);
       if (error) return getInputFailure(error);
-      const body = buildEditWrite(order, data, getWriteContext(order));
+      const body = buildEditWrite(order, data, getWriteContext());
       if (!body) return { ok: true };
       const isAllowed = canEditWorkOrder(getAccount().user, order);
       return isAllowed ? enqueueWrite(id, body) : { ok: false, errorCode: 'not_allowed' };
@@ -117,7 +132,7 @@ export function createWorkOrderActions(
         const fieldErrors = { note: COMPLETION_NOTE_MESSAGE };
         return { ok: false, errorCode: 'completion_note_required', fieldErrors };
       }
-      const body = buildTransitionWrite(order, { transition, ...data }, getWriteContext(order));
+      const body = buildTransitionWrite(order, { transition, ...data }, getWriteContext());
       return enqueueWrite(id, body);
     },
 
@@ -131,7 +146,7 @@ export function createWorkOrderActions(
       if (thisNote.key === lastNote.key && intervalMs < DOUBLE_TAP_INTERVAL_MS) return { ok: true };
 
       const input = { text: data.note, photoIds: data.photoIds };
-      const result = enqueueWrite(id, buildNoteWrite(order, input, getWriteContext(order)));
+      const result = enqueueWrite(id, buildNoteWrite(order, input, getWriteContext()));
       if (result.ok) lastNote = thisNote;
       return result;
     },

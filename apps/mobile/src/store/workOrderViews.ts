@@ -7,10 +7,16 @@ import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 import type { LocalWorkOrder } from './state';
 import type { StoreContext } from './storeContext';
+import { getWriteConflicts } from './writeConflicts';
 
-function getPendingWrites({ work, getAccount }: StoreContext): WorkOrderWrite[] {
+export function getWriteSender({ getAccount }: StoreContext): WorkOrderWrite['sender'] {
   const { user, organisation } = getAccount();
-  const sender = { id: user.id, role: user.role, active: user.active, orgId: organisation.id };
+  return { id: user.id, role: user.role, active: user.active, orgId: organisation.id };
+}
+
+function getPendingWrites(context: StoreContext): WorkOrderWrite[] {
+  const { work } = context;
+  const sender = getWriteSender(context);
   return work.queue.getPendingItems().flatMap(({ id, entityId }) => {
     const payload = attempt(() => work.queue.getPayload(id));
     return payload instanceof Error || payload.entity !== 'workOrder'
@@ -68,6 +74,7 @@ export function deriveWorkOrderViews(context: StoreContext) {
     assignedToMe,
     createdByMe,
     myOpenWorkOrders: assignedToMe.filter((order) => isActiveStatus(order.status)),
+    writeConflicts: getWriteConflicts(context, workOrderById),
     getItemWorkOrder,
     getLastAssigneeId,
   };

@@ -86,7 +86,7 @@ test("removes a reassigned order from its former assignee's phone, after their n
   expect(server.records.workOrders.get(orderId).events.at(-1).text).toBe('Part ordered');
 });
 
-test('gives two writes different times when the clock is set back between them', async () => {
+test('keeps both of two writes when the clock is set back between them', async () => {
   const fixture = await createPhoneFixture();
   const { clock, server, user, openPhone } = fixture;
   const skewedClock = createSkewedClock(clock, DAY_MS);

@@ -10,6 +10,7 @@ import type { InspectionItemReference, NewWorkOrder, UserStores, WorkOrdersState
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 import { createWorkOrderActions } from './workOrderActions';
 import { deriveWorkOrderViews } from './workOrderViews';
+import { dismissWriteConflict } from './writeConflicts';
 
 const DEFAULT_PRIORITY = 'normal';
 
@@ -47,7 +48,10 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
     () => deriveWorkOrderViews(context),
   );
   // During a sync the cache can be ahead of the screen. An action applies to the displayed copy.
-  const actions = createWorkOrderActions(context, (id) => store.getState().workOrderById.get(id));
+  const actions = {
+    ...createWorkOrderActions(context, (id) => store.getState().workOrderById.get(id)),
+    dismissWriteConflict: (workOrderId: string) => dismissWriteConflict(context, workOrderId),
+  };
 
   function prepareWorkOrder(source?: InspectionItemReference): NewWorkOrder {
     const item = source && findSourceItem(sourceStores, source);

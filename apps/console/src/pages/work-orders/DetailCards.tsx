@@ -3,6 +3,7 @@ import {
   canEditWorkOrder,
   formatDateTime,
   formatFullTime,
+  isActiveStatus,
   PRIORITY_LABELS,
   type WorkOrder,
 } from '@tallywalk/core';
@@ -34,7 +35,9 @@ export function DescriptionCard({ order }: { order: WorkOrder }) {
             'Found in': inspectionId && (
               <TextLink to={`/inspections/${inspectionId}`}>An inspection</TextLink>
             ),
-            'Work done': completionNote && <UserText>{completionNote}</UserText>,
+            'Work done': !isActiveStatus(order.status) && completionNote && (
+              <UserText>{completionNote}</UserText>
+            ),
           }}
         />
       </Stack>

@@ -40,11 +40,11 @@ export function HistoryCard({ order, form }: { order: WorkOrder; form: ReactNode
   return (
     <SectionCard title="History" description={`Oldest first · ${formatTimeZone(timeZone)}`}>
       <ol className={classes.timeline}>
-        {entries.map(({ id, type, at, title, detail, photoIds }) => (
+        {entries.map(({ id, type, at, title, notice, detail, photoIds }) => (
           <li key={id}>
             <ThemeIcon
               variant="light"
-              color={type === 'escalated' ? 'orange' : 'blue'}
+              color={type === 'escalated' || notice ? 'orange' : 'blue'}
               size={32}
               radius="50%"
             >
@@ -57,6 +57,11 @@ export function HistoryCard({ order, form }: { order: WorkOrder; form: ReactNode
                   {formatTime(at)}
                 </Text>
               </Group>
+              {notice && (
+                <Text size="sm" fw={600} c="dimmed">
+                  {notice}
+                </Text>
+              )}
               {detail && <UserText>{detail}</UserText>}
               {type !== 'created' && photoIds.length > 0 && (
                 <PhotoGallery

@@ -1,6 +1,7 @@
 import { Button } from '@mantine/core';
 import {
   buildTransitionWrite,
+  findIgnoredTransition,
   getWorkOrderTransitions,
   TRANSITION_LABELS,
   type TransitionInput,
@@ -18,17 +19,21 @@ import { TransitionDialog } from './TransitionDialog';
 const CONFLICT_MESSAGE = 'Somebody else changed the status first.';
 
 export function TransitionActions({ order }: { order: WorkOrder }) {
-  const transitions = getWorkOrderTransitions(useCurrentUser(), order);
+  const user = useCurrentUser();
+  const transitions = getWorkOrderTransitions(user, order);
   const write = useWorkOrderWrite(order, buildTransitionWrite);
   const [dialogTransition, setDialogTransition] = useState<WorkOrderTransition | null>(null);
 
   function saveTransition(input: TransitionInput) {
     write.mutate(input, {
-      onSuccess: ({ status }) => {
+      onSuccess: (savedOrder) => {
+        const { status } = savedOrder;
         setDialogTransition(null);
         const statusText = `The work order is ${WORK_ORDER_STATUS_LABELS[status].toLowerCase()}`;
-        // The server accepts a transition on an order that is already final, but keeps its status.
-        if (status === WORK_ORDER_TRANSITIONS[input.transition].toStatus) showSuccess(statusText);
+        const hasEffect =
+          status === WORK_ORDER_TRANSITIONS[input.transition].toStatus &&
+          !findIgnoredTransition(savedOrder, user.id);
+        if (hasEffect) showSuccess(statusText);
         else showWarning(`${CONFLICT_MESSAGE} ${statusText}.`);
       },
       onError: (error) => showError(error, { invalid_transition: CONFLICT_MESSAGE }),

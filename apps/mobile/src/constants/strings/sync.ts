@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@tallywalk/core';
+import { type ErrorCode, HISTORY_FULL_MESSAGE } from '@tallywalk/core';
 import type { SyncFailure } from '../../store/state';
 
 export const SYNC_STRINGS = {
@@ -57,7 +57,9 @@ export const REFUSAL_STRINGS: Partial<Record<string, string>> = {
   conflict: 'The server already has a different version of this.',
   unknown_reference:
     "The server doesn't know its site, area, template or assignee. Ask your admin.",
-  invalid_transition: "That status change isn't possible any more.",
+  invalid_transition:
+    'The server is missing an earlier status change. This one is sent again when that arrives.',
+  history_full: HISTORY_FULL_MESSAGE,
   payload_too_large: "It's too large for the server. Ask your admin, then retry.",
   unsupported_media_type: "The server couldn't read one of its photos.",
 } satisfies Partial<Record<ErrorCode, string>>;

@@ -24,6 +24,7 @@ import { FormDraftSection } from './FormDraftSection';
 import { HomeHero } from './HomeHero';
 import { HomeSection } from './HomeSection';
 import { InspectionShortcuts } from './InspectionShortcuts';
+import { WriteConflictNotices } from './WriteConflictNotices';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const canStartInspection = useCanStartInspection();
@@ -63,6 +64,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       </ButtonRow>
       <FormDraftSection />
       {canStartInspection && <InspectionShortcuts />}
+      <WriteConflictNotices />
       <HomeSection
         title={HOME_STRINGS.openWorkOrders}
         entries={openWorkOrders}

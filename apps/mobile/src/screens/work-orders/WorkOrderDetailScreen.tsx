@@ -26,6 +26,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalWorkOrder } from '../../store/state';
 import { ActionDialog, type DialogRequest } from './ActionDialog';
 import { AssignmentEmailNotice } from './AssignmentEmailNotice';
+import { IgnoredTransitionNotice } from './IgnoredTransitionNotice';
 import { describeSaveFailure } from './saveErrorText';
 import { WorkOrderChips } from './WorkOrderChips';
 import { WorkOrderFacts } from './WorkOrderFacts';
@@ -124,6 +125,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
       </AppText>
       <WorkOrderChips workOrder={workOrder} />
       <UnsentNotice recordId={workOrder.id} isOnServer={!workOrder.isUnsent} />
+      <IgnoredTransitionNotice workOrder={workOrder} />
       {workOrder.completionNote && !isActiveStatus(workOrder.status) ? (
         <Notice
           tone="success"

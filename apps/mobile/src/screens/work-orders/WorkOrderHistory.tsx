@@ -22,6 +22,11 @@ export function WorkOrderHistory({ workOrder }: { workOrder: WorkOrder }) {
           <View style={styles.historyContent}>
             <AppText variant="label">{entry.title}</AppText>
             <AppText variant="caption">{upperFirst(formatters.formatTime(entry.at))}</AppText>
+            {entry.notice ? (
+              <AppText variant="captionStrong" color="warning">
+                {entry.notice}
+              </AppText>
+            ) : null}
             {entry.detail ? <AppText>{entry.detail}</AppText> : null}
             {entry.type !== 'created' && <PhotoStrip photoIds={entry.photoIds} />}
           </View>

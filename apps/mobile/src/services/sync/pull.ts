@@ -9,6 +9,7 @@ import isEqual from 'lodash/isEqual.js';
 import { type InspectionHeader, toInspectionHeader } from '../../database/syncItem';
 import type { WorkDatabase } from '../../database/workDatabase';
 import { getFailure } from '../api/syncError';
+import { requeueDependentWrites } from './dependentWrites';
 import type { SyncContext } from './syncContext';
 
 type PullContext = Pick<SyncContext, 'adapters' | 'work' | 'cache'> & { getUser: () => User };
@@ -53,23 +54,21 @@ export function applyBootstrap(context: PullContext, reply: BootstrapReply): voi
   const today = getCalendarDay(context.adapters.clock.getTimeMs(), reply.organisation.timeZone);
   context.cache.invalidateCursor();
   adoptEpoch(context.work, reply.epoch);
+  requeueDependentWrites(context.work.queue);
   saveAccount(context, reply);
   // No day is complete until the first page of history arrives.
   context.cache.rebuildCache(reply, addDays(today, 1));
 }
 
-/**
- * Pulls one page. `rebuilt` means that the cache has started again, and that sent items may have
- * been queued again.
- */
+/** Pulls one page. `requeued` means that items may have been queued again, so a push should follow. */
 export async function pullPage(
   context: PullContext & Pick<SyncContext, 'api'>,
-): Promise<'complete' | 'incomplete' | 'rebuilt'> {
+): Promise<'complete' | 'incomplete' | 'requeued'> {
   const { api, work, cache, getUser } = context;
   const pullState = cache.getPullState();
   if (!pullState) {
     applyBootstrap(context, await api.getBootstrap());
-    return 'rebuilt';
+    return 'requeued';
   }
 
   const page = await api.getChanges(pullState.cursor).catch((error: unknown) => {
@@ -85,6 +84,9 @@ export async function pullPage(
   }
   saveAccount(context, page);
   updateSentInspections(work, page);
+  const changedOrderIds = [...page.workOrders.map(({ id }) => id), ...page.removedWorkOrderIds];
+  const hasRequeuedWrites = requeueDependentWrites(work.queue, changedOrderIds);
   cache.applyChanges(page);
+  if (hasRequeuedWrites) return 'requeued';
   return page.hasMore ? 'incomplete' : 'complete';
 }

@@ -1,3 +1,4 @@
+import { hasIgnoredTransition, type WorkOrder, type WorkOrderBody } from '@tallywalk/core';
 import max from 'lodash/max.js';
 import { type SyncItem, toInspectionHeader } from '../../database/syncItem';
 import { getFailure, SyncError } from '../api/syncError';
@@ -36,10 +37,16 @@ async function uploadPhotos(context: SyncContext, item: SyncItem): Promise<void>
   }
 }
 
+function getConflict(body: WorkOrderBody, reply: WorkOrder | { id: string }): SyncItem['conflict'] {
+  if ('events' in reply) return hasIgnoredTransition(reply, body) ? 'ignored' : undefined;
+  return body.events.some((event) => event.type === 'status') ? 'unreadable' : undefined;
+}
+
 /** Marks the item as sent only after the acknowledgement. */
 async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: SyncItem) {
   const payload = work.queue.getPayload(item.id);
   let { inspection } = item;
+  let conflict: SyncItem['conflict'];
   if (payload.entity === 'inspection') {
     const reply = await api.putInspection(item.entityId, payload.body);
     if ('results' in reply) inspection = toInspectionHeader(reply);
@@ -47,6 +54,7 @@ async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: S
   } else {
     const reply = await api.putWorkOrder(item.entityId, payload.body);
     if ('events' in reply) cache.workOrders.putRecord(reply.id, reply);
+    conflict = getConflict(payload.body, reply);
   }
   // Retention counts from sentAt, so a clock that is behind must not date it before a server time.
   const [newestSummary] = cache.inspections.getIndex().newest;
@@ -58,6 +66,7 @@ async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: S
   work.queue.updateItem(item.id, {
     sentAt,
     inspection,
+    conflict,
     attempts: 0,
     lastError: null,
     isTimeUnchecked: undefined,

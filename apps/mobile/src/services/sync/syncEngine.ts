@@ -86,7 +86,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
       outcome = await pullPage(options);
       setReachable(true);
       reportProgress();
-      if (outcome === 'rebuilt') void syncNow();
+      if (outcome === 'requeued') void syncNow();
     } while (outcome !== 'complete' && !scheduler.isRunRequested());
     if (outcome !== 'complete') return;
     cache.lastSyncAt.setValue(getTimestamp(clock));

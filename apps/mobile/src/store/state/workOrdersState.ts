@@ -1,4 +1,4 @@
-import type { WorkOrder, WorkOrderStatus } from '@tallywalk/core';
+import type { WorkOrder, WorkOrderEvent, WorkOrderStatus } from '@tallywalk/core';
 import type { WorkOrderFields, WorkOrderSource } from '../../database/formDraft';
 import type { DeviceErrorCode } from '../../services/deviceErrors';
 import type { FormResult } from './actionResult';
@@ -21,8 +21,16 @@ export interface InspectionItemReference {
   itemId: string;
 }
 
+/** A sent status change whose outcome the user has to be told. */
+export interface WriteConflict {
+  workOrderId: string;
+  title: string;
+  /** `null` when the order was reassigned, so that the user can no longer read the outcome. */
+  ignoredEvent: WorkOrderEvent | null;
+}
+
 export type WorkOrderResult = FormResult<
-  'not_allowed' | 'unavailable' | 'completion_note_required' | DeviceErrorCode,
+  'not_allowed' | 'unavailable' | 'completion_note_required' | 'history_full' | DeviceErrorCode,
   keyof WorkOrderFields | 'note'
 >;
 
@@ -34,6 +42,9 @@ export interface WorkOrdersState {
   createdByMe: readonly LocalWorkOrder[];
   /** Assigned to the user, and `open` or `in_progress`. */
   myOpenWorkOrders: readonly LocalWorkOrder[];
+  /** At most one for each order, until it is dismissed. */
+  writeConflicts: readonly WriteConflict[];
+  dismissWriteConflict: (workOrderId: string) => void;
   /** The newest order raised from that item that is not cancelled. Usable inside a selector. */
   getItemWorkOrder: (inspectionId: string, itemId: string) => LocalWorkOrder | null;
   /** The active assignee of the user's newest order at the site, else of anyone's. */

@@ -55,7 +55,7 @@ export const renderEscalationEmail: EmailRenderer = async (context, delivery) =>
   if (!delivery.escalation) return 'obsolete';
   const { order, recipient } = view;
   const { level, reason } = delivery.escalation;
-  const latestNote = order.events.findLast((event) => event.type === 'note' && event.byUserId);
+  const [latestNote] = view.quotedEvents;
   const nowMs = context.clock.getTimeMs();
   const laterChange = describeLaterChange(order, nowMs);
   return renderEmail({

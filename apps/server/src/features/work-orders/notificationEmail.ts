@@ -4,7 +4,6 @@ import {
   isActiveStatus,
   PRIORITY_LABELS,
   type NotificationReason,
-  type WorkOrderEvent,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { renderEmail, type EmailBlock } from '../email/layout';
@@ -22,9 +21,8 @@ type Banner = Omit<Extract<EmailBlock, { type: 'banner' }>, 'type'>;
 
 function describeReason(
   reason: NotificationReason,
-  { order, organisation, recipient, getUserName }: WorkOrderView,
+  { order, quotedEvents, organisation, recipient, getUserName }: WorkOrderView,
   authorName: string,
-  addedEvents: WorkOrderEvent[],
 ): Banner {
   const priorityLabel = PRIORITY_LABELS[order.priority];
   const tone = order.priority === 'urgent' ? 'error' : 'primary';
@@ -74,7 +72,7 @@ function describeReason(
         text: `${authorName} has moved the due time to ${formatFullTime(order.dueAt, organisation.timeZone)}.`,
       };
     case 'note': {
-      const attemptedStatus = addedEvents.at(-1)?.attemptedStatus;
+      const attemptedStatus = quotedEvents.at(-1)?.attemptedStatus;
       const text = attemptedStatus
         ? `${describeAttemptedStatus(authorName, attemptedStatus)}. That has not changed its status.`
         : `${authorName} has added a note.`;
@@ -111,12 +109,9 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
   const view = await loadWorkOrderView(context, delivery);
   if (!view) return 'user_deactivated';
   if (!delivery.notification) return 'obsolete';
-  const { order } = view;
-  const { authorId, reasons, eventIds, isForInactiveCreator } = delivery.notification;
-  const addedEvents = order.events.filter((event) => eventIds.includes(event.id));
-  const banners = reasons.map((reason) =>
-    describeReason(reason, view, view.getUserName(authorId), addedEvents),
-  );
+  const { order, quotedEvents } = view;
+  const { authorId, reasons, isForInactiveCreator } = delivery.notification;
+  const banners = reasons.map((reason) => describeReason(reason, view, view.getUserName(authorId)));
   const [mainBanner] = banners;
   if (!mainBanner) return 'obsolete';
 
@@ -133,7 +128,7 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
     heading: order.title,
     blocks: [
       { type: 'banner', ...mainBanner, text: compact(lines).join('\n') },
-      ...addedEvents.map((event) => buildNoteBlock(event, view)),
+      ...quotedEvents.map((event) => buildNoteBlock(event, view)),
       buildActionBlock(view),
       ...buildDetailBlocks(view),
     ],

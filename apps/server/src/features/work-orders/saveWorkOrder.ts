@@ -6,6 +6,7 @@ import {
   type WorkOrderWrite,
 } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
+import intersection from 'lodash/intersection.js';
 import type { Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
@@ -18,6 +19,8 @@ import { reportIfAssigneeInactive } from './inactiveAssigneeEmail';
 import { queueNotifications } from './queueNotifications';
 
 type AuthenticatedWrite = WorkOrderWrite & { sender: AuthenticatedUser };
+
+const REFERENCE_FIELDS = ['siteId', 'areaId', 'assigneeId'] as const;
 
 export async function lockStoredWorkOrder(
   transaction: Transaction,
@@ -71,7 +74,9 @@ export async function applyWorkOrderWrite(
   if (workOrder === stored) return stored;
 
   const record = { entity: 'work_order', entityId: workOrderId } as const;
-  await assertReferencesExist(transaction, write);
+  if (!stored || intersection(result.writtenFields, REFERENCE_FIELDS).length > 0) {
+    await assertReferencesExist(transaction, write);
+  }
   await attachPhotos(transaction, sender, record, result.addedPhotoIds);
   await (stored
     ? transaction

@@ -4,12 +4,13 @@ import type {
   WorkOrderListQuery,
   WorkOrderListReply,
 } from '@tallywalk/core';
-import { and, count, desc, eq, getTableColumns, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import sumBy from 'lodash/sumBy.js';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { workOrders } from '../../db/schema';
+import { summaryColumns } from './summaryColumns';
 import { ACTIVE_CONDITION } from './workOrderQueries';
 
 type WorkOrderFilter = Omit<WorkOrderListQuery, 'cursor' | 'limit'>;
@@ -39,7 +40,6 @@ export async function listWorkOrders(
   orgId: string,
   { cursor, limit, ...filter }: WorkOrderListQuery,
 ): Promise<WorkOrderListReply> {
-  const { events, writes, ...summaryColumns } = getTableColumns(workOrders);
   const rows = await db
     .select(summaryColumns)
     .from(workOrders)

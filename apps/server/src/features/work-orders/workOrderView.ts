@@ -12,20 +12,23 @@ import {
   PRIORITY_LABELS,
   type User,
   WORK_ORDER_STATUS_LABELS,
-  type WorkOrder,
   type WorkOrderEvent,
+  type WorkOrderSummary,
 } from '@tallywalk/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
 import type { AppContext } from '../../context';
 import { matchRecords } from '../../db/conditions';
 import { areas, organisations, sites, workOrders, type EmailDeliveryRow } from '../../db/schema';
 import { listUsers } from '../accounts/userQueries';
 import type { EmailBlock } from '../email/layout';
+import { summaryColumns } from './summaryColumns';
 
 /** A work order with its names, as an e-mail shows it to one recipient. */
 export interface WorkOrderView {
-  order: WorkOrder;
+  order: WorkOrderSummary;
+  /** The events that a notification announces; for an escalation, the latest note of a user. */
+  quotedEvents: WorkOrderEvent[];
   organisation: Organisation;
   /** `Staff kitchen (1.04), Harbour Office`, or the site's name alone. */
   locationName: string;
@@ -36,14 +39,27 @@ export interface WorkOrderView {
   needsReassignment: boolean;
 }
 
+function selectQuotedEvents(notification: EmailDeliveryRow['notification']) {
+  const { events } = workOrders;
+  if (notification) {
+    const variables = JSON.stringify({ ids: notification.eventIds });
+    return sql<WorkOrderEvent[]>`
+      jsonb_path_query_array(${events}, '$[*] ? (@.id == $ids[*])', ${variables}::jsonb)`;
+  }
+  const notes = sql`jsonb_path_query_array(${events},
+    '$[*] ? (@.type == "note" && @.byUserId != null && !exists(@.isSenderInactive))')`;
+  return sql<WorkOrderEvent[]>`jsonb_path_query_array(${notes}, '$[last]')`;
+}
+
 /** Returns `null` when the recipient has been deactivated since the delivery was queued. */
 export async function loadWorkOrderView(
   { db, settings }: AppContext,
-  { orgId, workOrderId, userId }: EmailDeliveryRow,
+  { orgId, workOrderId, userId, notification }: EmailDeliveryRow,
 ): Promise<WorkOrderView | null> {
   const [row] = await db
     .select({
-      order: workOrders,
+      order: summaryColumns,
+      quotedEvents: selectQuotedEvents(notification),
       organisation: organisations,
       siteName: sites.name,
       area: { name: areas.name, code: areas.code },
@@ -55,7 +71,7 @@ export async function loadWorkOrderView(
     .where(matchRecords(workOrders, orgId, compact([workOrderId])));
   if (!row) return null;
 
-  const { order, organisation, siteName, area } = row;
+  const { order, quotedEvents, organisation, siteName, area } = row;
   const users = await listUsers(db, orgId);
   const recipient = users.find((user) => user.id === userId);
   if (!recipient?.active) return null;
@@ -63,6 +79,7 @@ export async function loadWorkOrderView(
   const userLabelById = canSeeEmails ? getUserLabels(users) : getPublicUserLabels(users);
   return {
     order,
+    quotedEvents,
     organisation,
     locationName: compact([area && getAreaLabel(area), siteName]).join(', '),
     siteName,

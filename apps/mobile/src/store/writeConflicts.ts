@@ -1,0 +1,36 @@
+import { findIgnoredTransition, type WorkOrder } from '@tallywalk/core';
+import uniqBy from 'lodash/uniqBy.js';
+import type { WriteConflict } from './state';
+import { runWrite, type StoreContext } from './storeContext';
+
+function getConflictItems({ work }: StoreContext) {
+  return work.queue.getAllItems().filter((item) => item.conflict);
+}
+
+export function getWriteConflicts(
+  context: StoreContext,
+  workOrderById: ReadonlyMap<string, WorkOrder>,
+): WriteConflict[] {
+  const userId = context.getAccount().user.id;
+  return uniqBy(getConflictItems(context), 'entityId').flatMap(
+    ({ entityId: workOrderId, name, conflict }): WriteConflict[] => {
+      const order = workOrderById.get(workOrderId);
+      if (!order) {
+        return conflict === 'unreadable' ? [{ workOrderId, title: name, ignoredEvent: null }] : [];
+      }
+      const ignoredEvent = findIgnoredTransition(order, userId);
+      // An order that has the requested status anyway needs no attention.
+      if (!ignoredEvent || ignoredEvent.toStatus === order.status) return [];
+      return [{ workOrderId, title: order.title, ignoredEvent }];
+    },
+  );
+}
+
+export function dismissWriteConflict(context: StoreContext, workOrderId: string): void {
+  runWrite(context, () => {
+    for (const { id, entityId } of getConflictItems(context)) {
+      if (entityId === workOrderId) context.work.queue.updateItem(id, { conflict: undefined });
+    }
+    return { ok: true };
+  });
+}
