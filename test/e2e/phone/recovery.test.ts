@@ -46,6 +46,8 @@ test('the recovery screens are accessible, and keep a readable draft', async ({
   organisation,
 }) => {
   browserErrors.allowError(/injected render error|^unreadable/);
+  // React wraps the injected error in this one when it first occurs in a deferred render.
+  browserErrors.allowError(/Minified React error #520/);
   const phone = await openPhone(organisation.inspector);
   await startInspection(phone, organisation);
   const removeError = await injectRenderError(phone);
