@@ -9,64 +9,62 @@ import {
 const REQUEST_FAULT_PROBABILITY = 0.2;
 const MAX_LATENCY_MS = 800;
 const MAX_DELAY_MS = 90_000;
+const CLOCK_ERRORS_MS = [0, HOUR_MS, DAY_MS, 365 * DAY_MS];
 
 const REQUEST_FAULTS = {
-  droppedRequest: throwNetworkError,
-  captivePortal: () => createHtmlResponse(200),
-  serverError: () => createErrorResponse(503, 'service_unavailable'),
+  dropRequest: throwNetworkError,
+  returnCaptivePortal: () => createHtmlResponse(200),
+  returnServerError: () => createErrorResponse(503, 'service_unavailable'),
 
-  async droppedReply({ sendRequest }) {
+  async dropReply({ sendRequest }) {
     await sendRequest();
     throwNetworkError();
   },
-  async proxyErrorAfterCommit({ sendRequest }) {
+  async returnProxyErrorAfterCommit({ sendRequest }) {
     await sendRequest();
     return createHtmlResponse(502);
   },
-  async truncatedReply({ sendRequest }) {
+  async truncateReply({ sendRequest }) {
     const response = await sendRequest();
     return { ...response, body: response.body.slice(0, response.body.length / 2) };
   },
-  async concurrentDuplicate({ sendRequest }) {
+  async sendConcurrentDuplicate({ sendRequest }) {
     const [response] = await Promise.all([sendRequest(), sendRequest()]);
     return response;
   },
-  lateDuplicate({ sendRequest, waitForDelay }) {
+  sendLateDuplicate({ sendRequest, waitForDelay }) {
     void waitForDelay().then(sendRequest);
     return sendRequest();
   },
-  async delayedRequest({ sendRequest, waitForDelay }) {
+  async delayRequest({ sendRequest, waitForDelay }) {
     await waitForDelay();
     return sendRequest();
   },
-  async delayedReply({ sendRequest, waitForDelay }) {
+  async delayReply({ sendRequest, waitForDelay }) {
     const response = await sendRequest();
     await waitForDelay();
     return response;
   },
 };
 
+export function pickClockErrorMs(random) {
+  return random.pickElement(CLOCK_ERRORS_MS) * random.pickElement([1, -1]);
+}
+
 const DEVICE_FAULTS = {
-  airplaneMode({ clock, random }, { phone }) {
+  enableAirplaneMode({ clock, random }, { phone }) {
     phone.setAirplaneMode(true);
     clock.startTimer(() => phone.setAirplaneMode(false), random.getInteger(HOUR_MS / 12));
   },
-  clockSkew({ random }, actor) {
-    actor.clock.offsetMs = random.pickElement([
-      0,
-      0,
-      HOUR_MS,
-      -HOUR_MS,
-      365 * DAY_MS,
-      -365 * DAY_MS,
-    ]);
+  skewClock({ random }, actor) {
+    actor.clock.offsetMs = pickClockErrorMs(random);
   },
-  expiredAccessToken: ({ server }, { user }) =>
+  expireAccessToken: ({ server }, { user }) =>
     server.db.$client.query(
       'delete from access_tokens where session_id in (select id from sessions where user_id = $1)',
       [user.id],
     ),
-  revokedSession: ({ server }, { user }) => revokeUserSessions(server.db, user.orgId, user.id),
+  revokeSessions: ({ server }, { user }) => revokeUserSessions(server.db, user.orgId, user.id),
 };
 
 export function countFault({ countByFault }, faultName: string) {

@@ -17,15 +17,15 @@ function readDraftContent({ phone }, draft) {
 }
 
 function recordSubmission({ expectedInspections }, actor) {
-  const { id, content } = actor.draft;
-  expectedInspections.set(id, { inspectorId: actor.user.id, content });
+  const { id, content, submission } = actor.draft;
+  expectedInspections.set(id, { inspectorId: actor.user.id, content, ...submission });
   actor.draft = null;
 }
 
 /** After a kill, the draft holds all that was shown as saved, and at most the interrupted change. */
 export function checkDraftAfterRestart(simulation, actor) {
   if (!actor.draft) return;
-  const { id, content, interruptedContent, isSubmitting } = actor.draft;
+  const { id, content, interruptedContent, submission } = actor.draft;
   const draft = actor.phone.getDrafts().draftById.get(id);
   if (draft) {
     const storedContent = readDraftContent(actor, draft);
@@ -33,7 +33,7 @@ export function checkDraftAfterRestart(simulation, actor) {
       assert.deepEqual(storedContent, content, `draft ${id} changed over a restart`);
     }
     actor.draft = { id, content: storedContent };
-  } else if (isSubmitting) {
+  } else if (submission) {
     recordSubmission(simulation, actor);
   } else {
     assert(
@@ -88,7 +88,14 @@ export async function runInspection(simulation, actor) {
   }
   if (random.getBoolean(0.1)) return;
 
-  actor.draft.isSubmitting = true;
+  const { template, progress } = phone.getDrafts().draftById.get(actor.draft.id);
+  // The score is the one on the screen, and the time is the true one.
+  actor.draft.submission = {
+    templateVersion: template.version,
+    scorePercent: progress.score.scorePercent,
+    passed: progress.score.passed,
+    submittedAtMs: simulation.clock.getTimeMs(),
+  };
   const result = phone.getDrafts().submitDraft(actor.draft.id);
   if (!phone.isAlive()) return;
   assert(result.ok);

@@ -39,6 +39,7 @@ const countByFault = Object.fromEntries(
 console.log({
   inspectionCount: sumBy(results, 'inspectionCount'),
   workOrderWriteCount: sumBy(results, 'workOrderWriteCount'),
+  outdatedActionCount: sumBy(results, 'outdatedActionCount'),
   photoCount: sumBy(results, 'photoCount'),
   faultCount: sum(Object.values(countByFault)),
   countByFault,

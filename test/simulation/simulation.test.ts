@@ -7,7 +7,7 @@ beforeAll(async () => {
 });
 afterAll(() => simulator.close());
 
-test.each([1, 2, 3])('loses and duplicates nothing under the faults of seed %i', async (seed) => {
+test.each([1, 2, 3])('keeps what users did and saw under the faults of seed %i', async (seed) => {
   const result = await simulator.runSeed(seed, 40);
   expect(result.photoCount).toBeGreaterThan(0);
   expect(result.workOrderWriteCount).toBeGreaterThan(0);
