@@ -5,6 +5,8 @@ import type { Database } from '../../db/database';
 import { templateVersions } from '../../db/schema';
 
 const MAX_CACHED_ITEM_COUNT = 20_000;
+/** Shorter than a failover, which can lose a version that this process has read. */
+const CACHE_TTL_MS = 10_000;
 
 type VersionRow = typeof templateVersions.$inferSelect;
 type VersionKey = Pick<VersionRow, 'orgId' | 'templateId' | 'version'>;
@@ -30,16 +32,19 @@ async function loadVersion(
   return row;
 }
 
-/** Returns a getter of template versions. A version's content never changes, so no entry expires. */
+/** Returns a getter of template versions, from memory where possible. */
 export function createTemplateVersionCache(db: Database) {
   const cache = new LRUCache<string, VersionContent>({
+    ttl: CACHE_TTL_MS,
     maxSize: MAX_CACHED_ITEM_COUNT,
     sizeCalculation: ({ items }) => items.length + 1,
   });
 
   return async (key: VersionKey): Promise<VersionContent> => {
     const cacheKey = `${key.orgId} ${key.templateId} ${key.version}`;
-    const content = cache.get(cacheKey) ?? (await loadVersion(db, key));
+    const cachedContent = cache.get(cacheKey);
+    if (cachedContent) return cachedContent;
+    const content = await loadVersion(db, key);
     cache.set(cacheKey, content);
     return content;
   };
