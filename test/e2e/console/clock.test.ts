@@ -6,7 +6,11 @@ import { clickButton } from './setup/setupActions';
 
 test.use({ timezoneId: 'America/Denver' });
 
-test("uses neither the browser's clock nor its time zone", async ({ openConsole, page, server }) => {
+test("uses neither the browser's clock nor its time zone", async ({
+  openConsole,
+  page,
+  server,
+}) => {
   const scenario = await createWorkOrderScenario(server, { timeZone: 'America/Phoenix' });
   const order = await scenario.createOverdueOrder(200);
   await page.clock.setSystemTime(Date.now() - DAY_MS);
