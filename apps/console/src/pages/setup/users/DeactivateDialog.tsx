@@ -83,7 +83,7 @@ export function DeactivateDialog({ user, action, onClose }: DeactivateDialogProp
       submitLabel={text.submitLabel}
       isDestructive={action !== 'handOver'}
       isSaving={deactivate.isPending}
-      isDirty={Boolean(query.reassignToId)}
+      isDirty={Object.values(query).some(Boolean)}
       onSubmit={() => deactivate.mutate()}
       onClose={onClose}
     >
