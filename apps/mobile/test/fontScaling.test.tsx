@@ -24,7 +24,7 @@ function renderLargeText(children) {
 
 test.each([
   ['body text at 200%', <AppText>Text</AppText>, [30, 42]],
-  ['the score at its limit of 150%', <AppText variant="figure">Text</AppText>, [39, 48]],
+  ['the score at its limit of 150%', <AppText variant="metric">Text</AppText>, [39, 48]],
   [
     'text in a bar at its limit of 125%',
     <PinnedBarTheme>

@@ -5,11 +5,11 @@ import { CardList } from '../../components';
 import { useUserStores } from '../../hooks';
 import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
 import type { Draft } from '../../store/state';
-import { CARD_GAP } from '../../theme';
 import { useStyles } from './inspectionRunStyles';
 import { ItemCard } from './ItemCard';
 import { NARROW_WINDOW_WIDTH } from './itemCardStyles';
 import type { ItemSelection, NumberedItem } from './itemSelection';
+import { useInitialScroll } from './useInitialScroll';
 
 interface ItemListProps {
   draft: Pick<Draft, 'id' | 'areaId' | 'template'>;
@@ -29,31 +29,20 @@ export function ItemList({ draft, selection, bottomInset }: ItemListProps) {
   const [previousFailingItemIds] = useState(() =>
     inspections.getState().getPreviousFailingItemIds(draft.areaId, draft.template.id),
   );
-  // The list is hidden until it has scrolled, so that no tap reaches its first cards.
-  const [isAtInitialIndex, setIsAtInitialIndex] = useState(selection.initialIndex === 0);
-
-  /**
-   * FlashList's `initialScrollIndex` recomputes positions only up to that index, so later cards
-   * overlap or leave a gap when heights differ. `scrollToIndex` measures the cards on its way.
-   */
-  async function scrollToInitialIndex() {
-    if (selection.initialIndex === 0) return;
-    await listRef.current?.scrollToIndex({ index: selection.initialIndex, viewOffset: -CARD_GAP });
-    // A list that fits the screen emits no scroll event.
-    setIsAtInitialIndex(true);
-  }
+  const initialScroll = useInitialScroll(listRef, selection.initialIndex);
 
   return (
     <CardList
       ref={listRef}
       {...focusProps}
       data={selection.rows}
-      onLoad={() => void scrollToInitialIndex()}
+      onLoad={initialScroll.onLoad}
+      onCommitLayoutEffect={initialScroll.onCommitLayoutEffect}
       onScroll={(event) => {
         focusProps.onScroll(event);
-        setIsAtInitialIndex(true);
+        initialScroll.onScroll();
       }}
-      style={isAtInitialIndex ? undefined : styles.hiddenList}
+      style={initialScroll.isAtIndex ? undefined : styles.hiddenList}
       keyExtractor={(row) => row.item.id}
       contentContainerStyle={isNarrow ? styles.narrowList : styles.list}
       ListFooterComponent={<View style={{ height: bottomInset }} />}
