@@ -185,7 +185,7 @@ it('shows the delivery status of each recipient in the history', async () => {
   await sendDueEmails(server);
   expect((await scenario.getOrder(order)).events.at(-1).escalation.recipients).toEqual([
     { userId: supervisor.id, status: 'sent' },
-    { userId: assignee.id, status: 'pending' },
+    { userId: assignee.id, status: 'pending', willRetry: true },
     { userId: creator.id, status: 'failed' },
   ]);
   expect(server.mailer.getMessagesTo(creator.email)).toEqual([]);
