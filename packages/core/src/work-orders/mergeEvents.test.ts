@@ -234,6 +234,20 @@ describe('a deactivated sender', () => {
     expect(mergedOrder.writes.at(-1).ignoredValues).toEqual(changes);
   });
 
+  it('has the start of a job that they tried to take kept as a note, not refused', () => {
+    const inactiveCreator = { ...creator, active: false };
+    const copy = createOrder();
+    const changes = { assigneeId: creator.id };
+    const stored = applyWrite(copy, inactiveCreator, buildEdit(copy, changes, 5));
+    const start = buildTransition({ ...copy, ...changes }, 'start', 10);
+    const mergedOrder = applyWrite(stored, inactiveCreator, start);
+    expect(mergedOrder).toMatchObject(pick(copy, 'status', 'assigneeId'));
+    expect(mergedOrder.events.at(-1)).toMatchObject({
+      type: 'note',
+      attemptedStatus: 'in_progress',
+    });
+  });
+
   it("does not override an active user's earlier edit that arrives later", () => {
     const copy = createOrder();
     const stored = applyWrite(copy, inactiveSupervisor, buildEdit(copy, { title: 'Later' }, 10));

@@ -92,6 +92,10 @@ export function acceptEvents(
     if (event.byUserId === sender.id) pastStatuses.add(event.attemptedStatus);
   }
   const unassignedAt = getUnassignedAt(order, sender.id);
+  // Likewise, an ignored reassignment to its sender made them the assignee there.
+  const hasIgnoredAssignment = order.writes.some(
+    ({ userId, ignoredValues }) => userId === sender.id && ignoredValues?.assigneeId === userId,
+  );
 
   function acceptTransition(event: WorkOrderEvent): WorkOrderEvent {
     const { fromStatus, toStatus } = event;
@@ -107,7 +111,7 @@ export function acceptEvents(
     }
     const hasRight = hasWorkOrderRight(sender, order, transition);
     const hadRight =
-      unassignedAt !== undefined &&
+      (unassignedAt !== undefined || hasIgnoredAssignment) &&
       hasWorkOrderRight(sender, { ...order, assigneeId: sender.id }, transition);
     if (!hasRight && !hadRight) {
       throw new ApiError('forbidden', `You are not allowed to ${transition} this work order`);
