@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { ROLES } from '@tallywalk/core';
+import { STAFF_ROLES } from '@tallywalk/core';
 import { MailDev } from 'maildev';
 import { openMigratedDatabase } from '../apps/server/src/db/migrate';
 import { runEntryPoint } from '../apps/server/src/entryPoint';
@@ -35,7 +35,7 @@ function printSummary(hasDemoLogins: boolean): void {
     return;
   }
   console.log(`Demo logins, all with the password ${DEMO_PASSWORD}\n`);
-  for (const role of ROLES) console.log(`  ${role.padEnd(13)}${DEMO_USERS[role].email}`);
+  for (const role of STAFF_ROLES) console.log(`  ${role.padEnd(13)}${DEMO_USERS[role].email}`);
 }
 
 async function runDevEnvironment(): Promise<void> {

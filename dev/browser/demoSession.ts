@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
-import { formatClockTime, type Role } from '@tallywalk/core';
+import { formatClockTime, type StaffRole } from '@tallywalk/core';
 import { openMigratedDatabase } from '../../apps/server/src/db/migrate';
 import { createLogger } from '../../apps/server/src/logger';
 import { DISCARDING_MAILER } from '../demo/discardingMailer';
@@ -30,7 +30,7 @@ const TIME_ZONE =
   }) ?? 'UTC';
 
 /** With `role: null`, the page stays on Sign-in. */
-type OpenPage = (role: Role | null, options?: BrowserContextOptions) => Promise<Page>;
+type OpenPage = (role: StaffRole | null, options?: BrowserContextOptions) => Promise<Page>;
 
 export interface DemoSession {
   serverUrl: string;
@@ -41,7 +41,7 @@ export interface DemoSession {
 async function openPage(
   browser: Browser,
   url: string,
-  role: Role | null,
+  role: StaffRole | null,
   options: BrowserContextOptions,
 ) {
   const page = await browser.newPage({ locale: 'en-GB', timezoneId: TIME_ZONE, ...options });

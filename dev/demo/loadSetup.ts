@@ -53,10 +53,22 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
   const users = mapValues(DEMO_USERS, (user): AuthenticatedUser =>
     user.role === 'admin'
       ? admin
-      : { ...user, id: randomUUID(), orgId, active: true, locale: null },
+      : {
+          ...user,
+          id: randomUUID(),
+          orgId,
+          active: true,
+          locale: null,
+          hasAllSites: true,
+          siteIds: [],
+        },
   );
-  for (const { id, name, email, role, active } of Object.values(users)) {
-    await saveUser(context, { orgId, id }, { name, email, role, active, password: DEMO_PASSWORD });
+  for (const { id, name, email, role, active, hasAllSites } of Object.values(users)) {
+    await saveUser(
+      context,
+      { orgId, id },
+      { name, email, role, active, hasAllSites, password: DEMO_PASSWORD },
+    );
   }
 
   const rules = mapValues(DEMO_RULES, ({ name, levels }) => ({

@@ -1,4 +1,4 @@
-import type { Role } from '@tallywalk/core';
+import type { StaffRole } from '@tallywalk/core';
 
 export const DEMO_PASSWORD = 'tallywalk-demo';
 
@@ -13,6 +13,6 @@ export const DEMO_USERS = {
 
 export type UserKey = keyof typeof DEMO_USERS;
 
-export function getDemoLogin(role: Role) {
+export function getDemoLogin(role: StaffRole) {
   return { email: DEMO_USERS[role].email, password: DEMO_PASSWORD };
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, ROLES, WORK_ORDER_STATUSES } from '@tallywalk/core';
+import { MINUTE_MS, STAFF_ROLES, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { inspections, organisations, users, workOrders } from '../../apps/server/src/db/schema';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
@@ -21,7 +21,7 @@ test('loads once, with a login for each role, no unsent e-mail and an order abou
   expect([await loadDemo(), await loadDemo()]).toEqual([true, true]);
 
   expect(await server.db.$count(organisations)).toBe(1);
-  for (const role of ROLES) {
+  for (const role of STAFF_ROLES) {
     const reply = await server.request('POST', '/auth/login', { body: getDemoLogin(role) });
     expect(reply.body.user.role).toBe(role);
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import { ROLES } from '@tallywalk/core';
+import { STAFF_ROLES } from '@tallywalk/core';
 import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -144,7 +144,7 @@ describe.each(Object.entries(PROTECTED_ROUTES))('%s', (route, routeCase) => {
   });
 
   it(`admits ${roles.join(', ')} and no other role`, async () => {
-    for (const role of ROLES) {
+    for (const role of STAFF_ROLES) {
       const expectedOutcome = roles.includes(role) ? [status, undefined] : [403, 'forbidden'];
       expect((await sendRequest(scenario[role])).outcome, role).toEqual(expectedOutcome);
     }

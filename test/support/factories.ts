@@ -28,6 +28,8 @@ type UserOptions = {
   email?: string;
   active?: boolean;
   removed?: boolean;
+  /** Without it, staff of every role have all sites. */
+  siteIds?: string[];
 };
 type TemplateOptions = Partial<Omit<Template, 'items'>> & {
   itemCount?: number;
@@ -61,7 +63,8 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
     /** Returns the user with their `password`, `accessToken` and `refreshToken`. */
     async createUser({ role = 'inspector', removed = false, ...overrides }: UserOptions = {}) {
       const defaults = { name: `Test ${role}`, email: createEmail(role), active: !removed };
-      const user = { id: randomUUID(), orgId, role, ...defaults, ...overrides };
+      const access = { role, hasAllSites: role !== 'client' && !overrides.siteIds, siteIds: [] };
+      const user = { id: randomUUID(), orgId, ...access, ...defaults, ...overrides };
       await insertRecord('user', schema.users, user, {
         passwordHash: await (passwordHash ??= hashPassword(password)),
         deactivatedAt: user.active ? null : getTimestamp(context.clock),
@@ -71,7 +74,12 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
     },
 
     createSite(overrides: Partial<Site> = {}): Promise<Site> {
-      const defaults = { name: 'Test site', recipientEmails: [], escalationRuleId: null };
+      const defaults = {
+        name: 'Test site',
+        clientName: null,
+        recipientEmails: [],
+        escalationRuleId: null,
+      };
       const site = { id: randomUUID(), orgId, archived: false, ...defaults, ...overrides };
       return insertRecord('site', schema.sites, site);
     },

@@ -36,6 +36,8 @@ export function createFakeRecords() {
         name: 'Test User',
         email: `${randomUUID()}@example.org`,
         role: 'inspector',
+        hasAllSites: true,
+        siteIds: [],
         active: true,
       };
       const user = mergeRecord('users', defaults, fields);

@@ -15,7 +15,15 @@ const orgId = randomUUID();
 export const workOrderId = randomUUID();
 
 function createUser(digit, name, role) {
-  return { id: `00000000-0000-4000-8000-00000000000${digit}`, orgId, name, role, active: true };
+  return {
+    id: `00000000-0000-4000-8000-00000000000${digit}`,
+    orgId,
+    name,
+    role,
+    active: true,
+    hasAllSites: true,
+    siteIds: [],
+  };
 }
 
 export const creator = createUser(1, 'Ines', 'inspector');

@@ -11,7 +11,7 @@ import { getWriteConflicts } from './writeConflicts';
 
 export function getWriteSender({ getAccount }: StoreContext): WorkOrderWrite['sender'] {
   const { user, organisation } = getAccount();
-  return { id: user.id, role: user.role, active: user.active, orgId: organisation.id };
+  return { ...user, orgId: organisation.id };
 }
 
 function getPendingWrites(context: StoreContext): WorkOrderWrite[] {

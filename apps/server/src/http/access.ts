@@ -4,7 +4,7 @@ import type { App, AppContext } from '../context';
 import { createAuthenticator, type AuthenticatedUser } from '../features/auth/authenticator';
 import { assertSameOrigin, readSessionCookie } from './sessionCookie';
 
-/** `member` is any signed-in user of an organisation. */
+/** `member` is any signed-in user of an organisation, including a client. */
 type RouteAccess = 'public' | 'member' | Permission;
 
 declare module 'fastify' {
@@ -16,7 +16,7 @@ declare module 'fastify' {
   }
 
   interface FastifyRequest {
-    /** Unset on public routes. */
+    /** The caller, who is also the `AccessScope` of the request's queries. Unset on public routes. */
     user: AuthenticatedUser;
   }
 }
@@ -54,6 +54,7 @@ export function registerAccessControl(app: App, context: AppContext): void {
       throw new ApiError('user_inactive', 'The account is deactivated');
     }
     if (allowsInactiveUser && access === 'runInspections' && user.inspectionRightEndedAt) return;
+    if (allowsInactiveUser && access === 'usePhone' && user.isFormerStaff) return;
     if (access !== 'member' && !hasPermission(user.role, access)) {
       throw new ApiError('forbidden', `Role ${user.role} lacks the ${access} permission`);
     }

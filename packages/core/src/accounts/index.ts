@@ -1,5 +1,6 @@
 export * from './roles';
 export * from './sessionSchemas';
+export * from './siteAccess';
 export * from './userLabels';
 export * from './userSchemas';
 export * from './userStatusSchemas';

@@ -1,4 +1,7 @@
-export const ROLES = ['inspector', 'assignee', 'supervisor', 'admin'] as const;
+export const STAFF_ROLES = ['inspector', 'assignee', 'supervisor', 'admin'] as const;
+export type StaffRole = (typeof STAFF_ROLES)[number];
+
+export const ROLES = [...STAFF_ROLES, 'client'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const ROLE_LABELS: Record<Role, string> = {
@@ -6,14 +9,18 @@ export const ROLE_LABELS: Record<Role, string> = {
   assignee: 'Assignee',
   supervisor: 'Supervisor',
   admin: 'Admin',
+  client: 'Client',
 };
 
-// Every role may read inspections and create work orders, so neither is a permission.
+// Every role may read inspections. A permission applies at the user's sites only.
 const ROLES_BY_PERMISSION = {
+  usePhone: [...STAFF_ROLES],
   runInspections: ['inspector', 'supervisor', 'admin'],
   manageAllWorkOrders: ['supervisor', 'admin'],
   sendScores: ['supervisor', 'admin'],
-  useConsole: ['supervisor', 'admin'],
+  readUserAddresses: ['supervisor', 'admin'],
+  readRecipients: ['inspector', 'supervisor', 'admin'],
+  useConsole: ['supervisor', 'admin', 'client'],
   manageSetup: ['admin'],
 } satisfies Record<string, Role[]>;
 
@@ -22,4 +29,8 @@ export type Permission = keyof typeof ROLES_BY_PERMISSION;
 export function hasPermission(role: Role, permission: Permission): boolean {
   const permittedRoles: Role[] = ROLES_BY_PERMISSION[permission];
   return permittedRoles.includes(role);
+}
+
+export function isStaff(role: Role): role is StaffRole {
+  return role !== 'client';
 }

@@ -22,6 +22,12 @@ export const userBodySchema = z.object({
   active: z.boolean(),
   /** Left out, it keeps the stored value. */
   locale: localeSchema.nullish(),
+  /** `resolveSiteAccess` has the rules for this field and `siteIds`. */
+  hasAllSites: z.boolean().nullish(),
+  siteIds: z
+    .array(idSchema)
+    .overwrite((siteIds) => [...new Set(siteIds)])
+    .nullish(),
   password: createOptionalSchema(passwordSchema, null),
   /** Whether the password outlasts a new `email`. By default, only one that an admin set does. */
   keepsPassword: z.boolean().nullish(),
@@ -53,5 +59,9 @@ export const userSchema = z.object({
   active: z.boolean(),
   /** Gives the language only. `null` follows the device, then the organisation. */
   locale: localeSchema.nullable().catch(null),
+  /** The fallback is for a record of release 1.0, in which every user had all sites. */
+  hasAllSites: z.boolean().catch(true),
+  /** Empty with `hasAllSites`. It holds only the sites that the reader has too. */
+  siteIds: z.array(z.string()).catch([]),
 });
 export type User = z.infer<typeof userSchema>;

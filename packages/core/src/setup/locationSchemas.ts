@@ -10,6 +10,10 @@ import {
 
 export const siteBodySchema = z.object({
   name: nameSchema,
+  /** Left out, it keeps the stored value. Empty text clears it, as `null` does. */
+  clientName: createTextSchema(LIMITS.nameLength)
+    .transform((name) => name.replace(/\s+/g, ' ') || null)
+    .nullish(),
   recipientEmails: z
     .array(emailSchema)
     .overwrite((emails) => [...new Set(emails)])
@@ -20,11 +24,13 @@ export const siteBodySchema = z.object({
   escalationRuleId: createOptionalSchema(idSchema, null),
   archived: createOptionalSchema(z.boolean(), false),
 });
+export type SiteBody = z.infer<typeof siteBodySchema>;
 
 export const siteSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   name: z.string(),
+  clientName: z.string().nullable().catch(null),
   recipientEmails: z.array(z.string()),
   escalationRuleId: z.string().nullable(),
   archived: z.boolean(),

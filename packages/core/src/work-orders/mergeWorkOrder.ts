@@ -7,7 +7,7 @@ import { ApiError, LIMITS } from '../common';
 import { assertHistoryLength } from './historyLimit';
 import { acceptEvents } from './mergeEvents';
 import { mergeFields } from './mergeFields';
-import { canReadWorkOrder, findTransition, type WorkOrderUser } from './permissions';
+import { findTransition, hasWorkOrderRight, type WorkOrderUser } from './permissions';
 import { applyEvents } from './statusReplay';
 import {
   EDITABLE_WORK_ORDER_FIELDS,
@@ -97,7 +97,7 @@ function omitDueTime(body: WorkOrderBody, { dueAt }: WorkOrder): WorkOrderBody {
 }
 
 function assertMayWrite(order: WorkOrder, sender: WorkOrderUser): void {
-  if (!canReadWorkOrder(sender, order) && !getUnassignedAt(order, sender.id)) {
+  if (!hasWorkOrderRight(sender, order, 'note') && !getUnassignedAt(order, sender.id)) {
     throw new ApiError('forbidden', 'You do not have access to this work order');
   }
 }

@@ -1,8 +1,9 @@
-import { hasPermission, type User } from '../accounts';
+import { hasPermission, hasSite, isStaff, type UserAccess } from '../accounts';
 import type { WorkOrder, WorkOrderStatus } from './workOrderSchemas';
 
-export type WorkOrderUser = Pick<User, 'id' | 'role'>;
-type WorkOrderParties = Pick<WorkOrder, 'assigneeId' | 'createdById'>;
+export type WorkOrderUser = UserAccess;
+type PartyField = 'assigneeId' | 'createdById';
+type WorkOrderParties = Pick<WorkOrder, PartyField | 'siteId' | 'escalatedToIds'>;
 
 export type WorkOrderTransition = 'start' | 'complete' | 'close' | 'reopen' | 'cancel';
 export type WorkOrderAction = WorkOrderTransition | 'edit' | 'note';
@@ -20,8 +21,8 @@ export const WORK_ORDER_TRANSITIONS: Record<
 
 const TRANSITION_NAMES = Object.keys(WORK_ORDER_TRANSITIONS) as WorkOrderTransition[];
 
-/** Who may take each action, besides supervisors and admins. */
-const PARTIES_BY_ACTION: Record<WorkOrderAction, (keyof WorkOrderParties)[]> = {
+/** Who may take each action, besides the site's supervisors and the admins. */
+const PARTIES_BY_ACTION: Record<WorkOrderAction, PartyField[]> = {
   start: ['assigneeId'],
   complete: ['assigneeId'],
   close: ['createdById'],
@@ -63,13 +64,14 @@ export function hasWorkOrderRight(
   action: WorkOrderAction,
 ): boolean {
   return (
-    hasPermission(user.role, 'manageAllWorkOrders') ||
-    PARTIES_BY_ACTION[action].some((party) => order[party] === user.id)
+    (hasPermission(user.role, 'manageAllWorkOrders') && hasSite(user, order.siteId)) ||
+    PARTIES_BY_ACTION[action].some((party) => order[party] === user.id) ||
+    (action === 'note' && order.escalatedToIds?.includes(user.id) === true)
   );
 }
 
 export function canReadWorkOrder(user: WorkOrderUser, order: WorkOrderParties): boolean {
-  return hasWorkOrderRight(user, order, 'note');
+  return isStaff(user.role) && hasWorkOrderRight(user, order, 'note');
 }
 
 /** Returns the transitions that role and status allow, the main one first. */

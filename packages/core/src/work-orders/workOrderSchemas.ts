@@ -159,6 +159,8 @@ export const workOrderSummarySchema = z.object({
   status: z.enum(WORK_ORDER_STATUSES),
   dueAt: z.string(),
   escalationLevel: z.number(),
+  /** The users named on the levels that it has reached, who may read it at any site. */
+  escalatedToIds: z.array(z.string()).optional(),
   completionNote: z.string().nullable(),
   photoIds: z.array(z.string()),
   createdAt: z.string(),

@@ -18,8 +18,13 @@ export const users = pgTable(
     id: uuid().notNull(),
     name: text().notNull(),
     /** Lower case. */
-    email: text().notNull().unique(),
+    email: text().unique(),
+    /** Lower case. */
+    username: text().unique(),
     role: text({ enum: ROLES }).notNull(),
+    hasAllSites: boolean().notNull().default(false),
+    /** In the user's row, so that authentication needs no further join. Sites are never deleted. */
+    siteIds: uuid().array().notNull().default([]),
     locale: text().$type<Locale>(),
     /** `null` until an invited user sets a password. */
     passwordHash: text(),
@@ -27,12 +32,26 @@ export const users = pgTable(
     isPasswordFromLink: boolean().notNull().default(false),
     /** When a change of role last took the `runInspections` permission away. */
     inspectorRoleEndedAt: isoTimestamp(),
+    /** When the user last changed from a staff role to `client`. */
+    staffRoleEndedAt: isoTimestamp(),
     /** `null` while the user is active. */
     deactivatedAt: isoTimestamp(),
     /** A removed user has no organisation. The row stays so that their records keep a name. */
     removed: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.id] })],
+);
+
+/** When each site was last taken from a user, whose phone may still hold work for it. */
+export const siteRevocations = pgTable(
+  'site_revocations',
+  {
+    orgId: uuid().notNull(),
+    userId: uuid().notNull(),
+    siteId: uuid().notNull(),
+    revokedAt: isoTimestamp().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.userId, table.siteId] })],
 );
 
 /** The token of an invitation or a password reset. */

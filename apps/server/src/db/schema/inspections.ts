@@ -46,7 +46,9 @@ export const inspections = pgTable(
       table.templateId,
       table.scoreTenths,
       table.passed,
+      table.isScoreWithheld,
     ),
+    // The same for one site, or for a user who has few.
     index('inspections_site').on(
       table.orgId,
       table.siteId,
@@ -54,6 +56,9 @@ export const inspections = pgTable(
       table.id,
       table.areaId,
       table.templateId,
+      table.scoreTenths,
+      table.passed,
+      table.isScoreWithheld,
     ),
   ],
 );

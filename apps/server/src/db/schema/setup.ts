@@ -31,6 +31,7 @@ export const sites = pgTable(
   'sites',
   {
     ...namedRecordColumns,
+    clientName: text(),
     recipientEmails: text().array().notNull(),
     escalationRuleId: uuid(),
     archived: boolean().notNull().default(false),

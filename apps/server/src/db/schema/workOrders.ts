@@ -14,6 +14,8 @@ export const workOrders = pgTable(
     orgId: uuid().notNull(),
     id: uuid().notNull(),
     siteId: uuid().notNull(),
+    /** The sites that it was moved from, whose people's phones may still hold it. */
+    formerSiteIds: uuid().array().notNull().default([]),
     areaId: uuid(),
     /** Not a foreign key: an order can arrive before its inspection, or without it. */
     inspectionId: uuid(),
@@ -26,6 +28,7 @@ export const workOrders = pgTable(
     status: text({ enum: WORK_ORDER_STATUSES }).notNull(),
     dueAt: isoTimestamp().notNull(),
     escalationLevel: smallint().notNull().default(0),
+    escalatedToIds: uuid().array().notNull().default([]),
     completionNote: text(),
     photoIds: uuid().array().notNull(),
     createdAt: isoTimestamp().notNull(),
@@ -39,6 +42,8 @@ export const workOrders = pgTable(
     index('work_orders_inspection').on(table.orgId, table.inspectionId),
     index('work_orders_assignee').on(table.orgId, table.assigneeId),
     index('work_orders_creator').on(table.orgId, table.createdById),
+    index('work_orders_site').on(table.orgId, table.siteId),
+    index('work_orders_escalated_to').using('gin', table.escalatedToIds),
     index('work_orders_active')
       .on(table.dueAt)
       .where(sql`status in ('open', 'in_progress')`),

@@ -49,7 +49,11 @@ async function renderAccountEmail(
     organisationName,
     blocks: [
       { type: 'paragraph', text: introduction },
-      { type: 'button', label: buttonLabel, url: await createPasswordLink(context, user, kind) },
+      {
+        type: 'button',
+        label: buttonLabel,
+        url: await createPasswordLink(context, { ...user, email: recipientEmail }, kind),
+      },
       {
         type: 'paragraph',
         text: `The link works once, for ${formatDuration(LINK_LIFETIMES_MS[kind])}. With your password set, open the Tallywalk app on your phone and sign in. Enter the server address if the app asks for it. If you don’t have the app, ask your admin.`,

@@ -1,15 +1,15 @@
-import type { EmailSkipReason } from '@tallywalk/core';
+import type { EmailSkipReason, User } from '@tallywalk/core';
 import type { Queryable } from '../../db/database';
 import type { EmailDeliveryRow } from '../../db/schema';
-import { getUserRow, type UserRow } from './userQueries';
+import { convertToUser, getUserRow } from './userQueries';
 
 /** Returns the recipient of a message for admins, or why they are no longer to get it. */
 export async function findAdminRecipient(
   db: Queryable,
   { orgId, userId }: EmailDeliveryRow,
-): Promise<UserRow | EmailSkipReason> {
+): Promise<User | EmailSkipReason> {
   if (userId === null) return 'obsolete';
   const user = await getUserRow(db, { orgId, id: userId });
   if (user.deactivatedAt !== null) return 'user_deactivated';
-  return user.role === 'admin' ? user : 'obsolete';
+  return user.role === 'admin' ? convertToUser(user) : 'obsolete';
 }

@@ -12,9 +12,10 @@ import { getUserRow, type UserKey } from './userQueries';
 export async function enqueueAccountEmail(
   db: Queryable,
   clock: Clock,
-  { orgId, id, email }: UserKey & { email: string },
+  { orgId, id, email }: UserKey & { email: string | null },
   kind: PasswordLinkKind,
 ): Promise<void> {
+  if (email === null) return;
   await queueEmails(db, clock, [{ orgId, kind, userId: id, recipientEmail: email }]);
 }
 

@@ -46,7 +46,7 @@ export async function revokePasswordTokens(db: Queryable, key: UserKey): Promise
 export async function getPasswordTokenOwner({ db, clock }: TokenContext, token: string) {
   const { orgId, id, email, role } = users;
   const [owner] = await db
-    .select({ orgId, id, email, role, organisationName: organisations.name })
+    .select({ orgId, id, email: passwordTokens.email, role, organisationName: organisations.name })
     .from(passwordTokens)
     .innerJoin(users, and(eq(orgId, passwordTokens.orgId), eq(id, passwordTokens.userId)))
     .innerJoin(organisations, eq(organisations.id, orgId))

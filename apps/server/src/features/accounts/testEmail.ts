@@ -11,7 +11,7 @@ export const renderTestEmail: EmailRenderer = async ({ db, settings }, delivery)
 
   const organisation = await getOrganisation(db, delivery.orgId);
   return renderEmail({
-    to: user.email,
+    to: user.email ?? delivery.recipientEmail,
     subject: 'Test e-mail from Tallywalk',
     organisationName: organisation.name,
     heading: 'E-mail is working',

@@ -10,13 +10,16 @@ export type UserKey = Pick<UserRow, 'orgId' | 'id'>;
 export const ACTIVE_ADMIN_CONDITION = and(eq(users.role, 'admin'), isNull(users.deactivatedAt));
 
 export function convertToUser(row: UserRow): User {
-  const { id, orgId, name, email, role, locale, removed, deactivatedAt } = row;
+  const { id, orgId, name, email, role, hasAllSites, siteIds, locale, removed, deactivatedAt } =
+    row;
   return {
     id,
     orgId: removed ? null : orgId,
     name,
-    email,
+    email: email ?? '',
     role,
+    hasAllSites,
+    siteIds,
     active: deactivatedAt === null,
     locale,
   };

@@ -1,22 +1,26 @@
 import {
   ApiError,
   hasPermission,
+  isStaff,
+  resolveSiteAccess,
   type FieldIssue,
   type User,
   type UserBody,
 } from '@tallywalk/core';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { recordSiteRevocations } from '../../access/siteRevocations';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
 import { isUniqueViolation } from '../../db/errors';
-import { users } from '../../db/schema';
+import { sites, users } from '../../db/schema';
 import { matchEmailAddress } from '../../emailAddresses';
 import { revokeUserSessions } from '../auth/sessions';
 import { skipObsoleteFailures } from '../email/userDeliveries';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
 import { runSetupTransaction } from '../setup/setupQueries';
+import { assertReferencesExist } from '../setup/setupWrites';
 import { applyDeactivation, type DeactivationOptions } from './deactivation';
 import { enqueueAccountEmail } from './invitations';
 import { revokePasswordTokens } from './passwordTokens';
@@ -42,6 +46,7 @@ function createAddressConflict(email: string): ApiError {
 
 /** The unique index does not equate the Unicode and Punycode encodings of a domain. */
 async function assertAddressIsUnique(transaction: Transaction, { email }: UserRow): Promise<void> {
+  if (email === null) return;
   const userCount = await transaction.$count(users, matchEmailAddress(users.email, email));
   if (userCount > 1) throw createAddressConflict(email);
 }
@@ -89,6 +94,9 @@ async function writeUser(
       .values(row)
       .onConflictDoUpdate({ target: [users.orgId, users.id], set: row });
     await assertAddressIsUnique(transaction, row);
+    await assertReferencesExist(transaction, sites, { ...key, ids: row.siteIds, path: 'siteIds' });
+    if (stored && isStaff(stored.role))
+      await recordSiteRevocations(transaction, clock, stored, row);
 
     const hasNewPassword = row.passwordHash !== stored?.passwordHash;
     const hasNewAddressOrState =
@@ -127,18 +135,21 @@ export async function saveUser(
 
   async function buildRow(stored: UserRow | undefined): Promise<UserRow> {
     const { locale = stored?.locale ?? null } = body;
-    const profile = { name, email, role, locale };
+    const profile = { name, email, role, locale, ...resolveSiteAccess(stored, body) };
     assertNoLostUpdate(stored && convertToUser(stored), { ...profile, active }, expected);
     const now = getTimestamp(context.clock);
     const endsInspectorRole =
       stored &&
       hasPermission(stored.role, 'runInspections') &&
       !hasPermission(role, 'runInspections');
+    const endsStaffRole = stored && isStaff(stored.role) && !isStaff(role);
     return {
       ...key,
+      username: stored?.username ?? null,
       ...profile,
       ...(await resolvePassword(stored, { ...body, keepsPassword })),
       inspectorRoleEndedAt: endsInspectorRole ? now : (stored?.inspectorRoleEndedAt ?? null),
+      staffRoleEndedAt: endsStaffRole ? now : (stored?.staffRoleEndedAt ?? null),
       deactivatedAt: active ? null : (stored?.deactivatedAt ?? now),
       removed: !active && stored?.removed === true,
     };

@@ -1,15 +1,15 @@
-import { ApiError, DAY_MS, hasPermission, type User } from '@tallywalk/core';
+import { ApiError, hasPermission, isStaff, type User } from '@tallywalk/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import type { AccessScope } from '../../access/accessScope';
+import { getGraceCutoff } from '../../access/siteRevocations';
 import { clampTimestamp, getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import { accessTokens, sessions, users } from '../../db/schema';
 import { hashToken } from './tokens';
 
-/** How long a phone can still upload its queue after a deactivation or a change of role. */
-const UPLOAD_GRACE_PERIOD_MS = 30 * DAY_MS;
-
-export interface AuthenticatedUser extends User {
-  orgId: string;
+export interface AuthenticatedUser extends Omit<User, 'orgId'>, AccessScope {
+  /** Set for a client who was staff, and whose grace period is running. */
+  isFormerStaff?: boolean;
   /** Set for a former inspector whose grace period is running: when they lost the right to inspect. */
   inspectionRightEndedAt?: string;
 }
@@ -20,9 +20,12 @@ export const accountColumns = {
   name: users.name,
   email: users.email,
   role: users.role,
+  hasAllSites: users.hasAllSites,
+  siteIds: users.siteIds,
   locale: users.locale,
   deactivatedAt: users.deactivatedAt,
   inspectorRoleEndedAt: users.inspectorRoleEndedAt,
+  staffRoleEndedAt: users.staffRoleEndedAt,
 };
 type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns>;
 
@@ -40,16 +43,22 @@ function getInspectionRightEnd(account: Account, graceCutoff: string): string | 
 
 /** Throws `user_inactive` once a deactivated account's grace period has ended. */
 export function getAuthenticatedUser(account: Account, clock: Clock): AuthenticatedUser {
-  const { deactivatedAt, inspectorRoleEndedAt, ...user } = account;
-  const graceCutoff = getTimestamp(clock, -UPLOAD_GRACE_PERIOD_MS);
+  const { email, deactivatedAt, inspectorRoleEndedAt, staffRoleEndedAt, ...user } = account;
+  const graceCutoff = getGraceCutoff(clock);
   if (deactivatedAt !== null && deactivatedAt <= graceCutoff) {
     throw new ApiError('user_inactive', 'The account is deactivated');
   }
-  const inspectionRightEndedAt = getInspectionRightEnd(account, graceCutoff);
-  return { ...user, active: deactivatedAt === null, inspectionRightEndedAt };
+  return {
+    ...user,
+    email: email ?? '',
+    active: deactivatedAt === null,
+    inspectionRightEndedAt: getInspectionRightEnd(account, graceCutoff),
+    isFormerStaff:
+      !isStaff(user.role) && staffRoleEndedAt !== null && staffRoleEndedAt > graceCutoff,
+  };
 }
 
-/** Returns a function that reads an access token's user, with their current role and state. */
+/** Returns a function that reads an access token's user, with their current role, sites and state. */
 export function createAuthenticator({ db, clock }: AppContext) {
   const accountQuery = db
     .select(accountColumns)

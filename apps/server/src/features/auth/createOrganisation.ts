@@ -35,6 +35,8 @@ export async function createOrganisation(
     name: adminName,
     email: adminEmail,
     role: 'admin' as const,
+    hasAllSites: true,
+    siteIds: [],
   };
   const passwordHash = adminPassword === null ? null : await hashPassword(adminPassword);
 

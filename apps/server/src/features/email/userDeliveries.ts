@@ -14,7 +14,7 @@ export async function skipObsoleteFailures(
   const formerAddressCondition = and(
     condition,
     inArray(kind, ['invitation', 'password_reset']),
-    ne(recipientEmail, user.email),
+    ne(recipientEmail, user.email ?? ''),
   );
   const skipped = await (user.deactivatedAt
     ? skipDeliveries(transaction, condition, 'user_deactivated')

@@ -6,7 +6,7 @@ import type { Queryable, Transaction } from '../../db/database';
 import { photoAttachments, photos, workOrders } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
 
-type PhotoUser = Pick<AuthenticatedUser, 'id' | 'orgId' | 'role'>;
+type PhotoUser = Pick<AuthenticatedUser, 'id' | 'orgId' | 'role' | 'hasAllSites' | 'siteIds'>;
 
 /** A photo can be read by its uploader, and by whoever may read a record that holds it. */
 async function findUnusablePhotoIds(db: Queryable, user: PhotoUser, photoIds: string[]) {
@@ -15,7 +15,11 @@ async function findUnusablePhotoIds(db: Queryable, user: PhotoUser, photoIds: st
       id: photos.id,
       uploaderId: photos.uploaderId,
       entity: photoAttachments.entity,
-      workOrder: { createdById: workOrders.createdById, assigneeId: workOrders.assigneeId },
+      workOrder: {
+        createdById: workOrders.createdById,
+        assigneeId: workOrders.assigneeId,
+        siteId: workOrders.siteId,
+      },
     })
     .from(photos)
     .leftJoin(

@@ -20,7 +20,7 @@ async function registerUploadRoute(app: App, context: AppContext): Promise<void>
     '/photos/:id',
     {
       config: {
-        access: 'member',
+        access: 'usePhone',
         allowsInactiveUser: true,
         formSchema: photoFieldsSchema.extend({ file: z.file() }),
       },

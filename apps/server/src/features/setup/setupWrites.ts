@@ -8,6 +8,7 @@ import {
   type Organisation,
   type OrganisationBody,
   type Site,
+  type SiteBody,
   type Template,
 } from '@tallywalk/core';
 import { eq } from 'drizzle-orm';
@@ -37,7 +38,7 @@ import {
 } from './setupQueries';
 
 /** `ids` must be distinct. `path` is the field of the body that holds them. */
-async function assertReferencesExist(
+export async function assertReferencesExist(
   transaction: Transaction,
   table: typeof escalationRules | typeof sites | typeof users,
   { orgId, ids, path }: { orgId: string; ids: string[]; path: string },
@@ -68,11 +69,13 @@ export function saveOrganisation(
 
 export function saveSite(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
-  { expected, ...site }: Site & Precondition,
+  { expected, ...input }: SiteBody & Pick<Site, 'orgId' | 'id'> & Precondition,
 ): Promise<Site> {
-  const { orgId, id, escalationRuleId } = site;
+  const { orgId, id, escalationRuleId } = input;
   return runSetupTransaction(db, orgId, async (transaction) => {
     const [stored] = await listSites(transaction, orgId, [id]);
+    const { clientName = stored?.clientName ?? null } = input;
+    const site = { ...input, clientName };
     assertNoLostUpdate(stored, site, expected);
     if (escalationRuleId !== null) {
       const reference = { orgId, ids: [escalationRuleId], path: 'escalationRuleId' };

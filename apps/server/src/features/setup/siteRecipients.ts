@@ -1,5 +1,5 @@
 import { sortByName } from '@tallywalk/core';
-import { and, arrayContains, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
 import type { Queryable, Transaction } from '../../db/database';
@@ -8,11 +8,11 @@ import { applyRecipientChange } from '../email/scoreDeliveries';
 
 interface Recipient {
   orgId: string;
-  email: string;
+  email: string | null;
 }
 
 function matchRecipientSites({ orgId, email }: Recipient) {
-  return and(eq(sites.orgId, orgId), arrayContains(sites.recipientEmails, [email]));
+  return and(eq(sites.orgId, orgId), sql`${email} = any(${sites.recipientEmails})`);
 }
 
 export async function listRecipientSites(db: Queryable, recipient: Recipient) {
@@ -28,6 +28,7 @@ export async function removeSiteRecipient(
   clock: Clock,
   recipient: Recipient,
 ): Promise<Change[]> {
+  if (recipient.email === null) return [];
   const changedSites = await transaction
     .update(sites)
     .set({ recipientEmails: sql`array_remove(${sites.recipientEmails}, ${recipient.email})` })

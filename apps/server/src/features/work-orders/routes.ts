@@ -34,7 +34,7 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
   app.put(
     '/workorders/:id',
     {
-      config: { access: 'member', allowsInactiveUser: true },
+      config: { access: 'usePhone', allowsInactiveUser: true },
       schema: {
         tags,
         summary: 'Create a work order, or merge one write into it',

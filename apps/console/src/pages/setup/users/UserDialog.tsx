@@ -12,6 +12,7 @@ const DESCRIPTION_BY_ROLE: Record<Role, string> = {
   assignee: 'Receives work orders and completes them, in the phone app.',
   supervisor: 'Inspects, manages every work order, and reads the reports here.',
   admin: 'Does all that a supervisor does, and changes the set-up.',
+  client: 'Reads the reports and inspections of their own sites here.',
 };
 
 interface UserDialogProps {

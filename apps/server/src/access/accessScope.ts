@@ -1,0 +1,24 @@
+import { hash } from 'node:crypto';
+import type { UserAccess } from '@tallywalk/core';
+
+/** The reader of a query. A request's scope is `request.user`, which the authenticator makes. */
+export interface AccessScope extends UserAccess {
+  orgId: string;
+}
+
+const NIL_USER_ID = '00000000-0000-0000-0000-000000000000';
+
+/** Reads every record in full. For jobs and integrity checks: never send its results to a user. */
+export function createOrganisationScope(orgId: string): AccessScope {
+  return { orgId, id: NIL_USER_ID, role: 'admin', hasAllSites: true, siteIds: [] };
+}
+
+/** Reads as a client does. The caller selects the records, by a delivery or a link's token. */
+export function createRecipientScope(orgId: string): AccessScope {
+  return { ...createOrganisationScope(orgId), role: 'client' };
+}
+
+/** Returns a short digest that changes whenever the role or the sites of `scope` do. */
+export function getAccessKey({ role, hasAllSites, siteIds }: AccessScope): string {
+  return hash('sha256', [role, hasAllSites, ...[...siteIds].sort()].join()).slice(0, 16);
+}

@@ -1,0 +1,102 @@
+import { hasPermission, isStaff } from '@tallywalk/core';
+import { eq, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { matchAnyId } from '../db/conditions';
+import {
+  areas,
+  escalationRules,
+  inspections,
+  sites,
+  templates,
+  users,
+  workOrders,
+} from '../db/schema';
+import type { AccessScope } from './accessScope';
+
+type ScopedTable =
+  | typeof areas
+  | typeof escalationRules
+  | typeof inspections
+  | typeof sites
+  | typeof templates
+  | typeof users
+  | typeof workOrders;
+
+const ALL_ROWS = sql`true`;
+const NO_ROWS = sql`false`;
+
+/** The inspections that may reach a client or a recipient. Its columns are in the report indexes. */
+const RELEASED_CONDITION = sql`not ${inspections.isScoreWithheld}`;
+
+/** `hasSite` in SQL. */
+export function matchSites(scope: AccessScope, siteIdColumn: SQLWrapper): SQL {
+  if (scope.hasAllSites) return ALL_ROWS;
+  return scope.siteIds.length > 0 ? matchAnyId(siteIdColumn, scope.siteIds) : NO_ROWS;
+}
+
+/** Matches the orders that the user created, is assigned, or was sent by an escalation level. */
+export function matchOwnWorkOrders({ id, role }: AccessScope): SQL {
+  if (!isStaff(role)) return NO_ROWS;
+  const { assigneeId, createdById, escalatedToIds } = workOrders;
+  return sql`(${assigneeId} = ${id} or ${createdById} = ${id} or ${escalatedToIds} @> array[${id}::uuid])`;
+}
+
+/** Matches the rows at the user's sites, and those that `orderColumn` of an own order names. */
+function matchLocations(
+  scope: AccessScope,
+  { id, siteId }: { id: SQLWrapper; siteId: SQLWrapper },
+  orderColumn: SQLWrapper,
+): SQL {
+  if (scope.hasAllSites) return ALL_ROWS;
+  return sql`${matchSites(scope, siteId)} or ${id} in (
+    select ${orderColumn} from ${workOrders}
+    where ${workOrders.orgId} = ${scope.orgId} and ${matchOwnWorkOrders(scope)})`;
+}
+
+const CONDITION_BUILDERS: Record<ScopedTable['_']['name'], (scope: AccessScope) => SQL> = {
+  sites: (scope) => matchLocations(scope, { id: sites.id, siteId: sites.id }, workOrders.siteId),
+
+  areas: (scope) => matchLocations(scope, areas, workOrders.areaId),
+
+  inspections(scope) {
+    const audienceCondition = isStaff(scope.role) ? ALL_ROWS : RELEASED_CONDITION;
+    return sql`${matchSites(scope, inspections.siteId)} and ${audienceCondition}`;
+  },
+
+  // `canReadWorkOrder` in SQL.
+  work_orders: (scope) =>
+    hasPermission(scope.role, 'manageAllWorkOrders')
+      ? sql`${matchSites(scope, workOrders.siteId)} or ${matchOwnWorkOrders(scope)}`
+      : matchOwnWorkOrders(scope),
+
+  // A template's name and items can identify the client that it was written for.
+  templates(scope) {
+    if (!isStaff(scope.role)) {
+      return sql`${templates.id} in (
+        select ${inspections.templateId} from ${inspections}
+        where ${matchRecords(inspections, scope)})`;
+    }
+    const hasAnySite = scope.hasAllSites || scope.siteIds.length > 0;
+    return hasAnySite || hasPermission(scope.role, 'runInspections') ? ALL_ROWS : NO_ROWS;
+  },
+
+  escalation_rules(scope) {
+    if (!isStaff(scope.role)) return NO_ROWS;
+    if (scope.hasAllSites) return ALL_ROWS;
+    return sql`${escalationRules.id} in (
+      select ${sites.escalationRuleId} from ${sites} where ${matchRecords(sites, scope)})`;
+  },
+
+  // A client who once was staff stays listed, because past records refer to them.
+  users({ id, role }) {
+    if (!isStaff(role)) return eq(users.id, id);
+    if (hasPermission(role, 'manageSetup')) return ALL_ROWS;
+    return sql`${users.role} <> 'client' or ${users.staffRoleEndedAt} is not null`;
+  },
+};
+
+/** Matches the rows that `scope` may read: those in `ids`, or all where it is omitted. */
+export function matchRecords(table: ScopedTable, scope: AccessScope, ids?: readonly string[]): SQL {
+  const scopeCondition = CONDITION_BUILDERS[getTableName(table)](scope);
+  const idCondition = ids ? matchAnyId(table.id, ids) : ALL_ROWS;
+  return sql`(${table.orgId} = ${scope.orgId} and ${idCondition} and (${scopeCondition}))`;
+}
