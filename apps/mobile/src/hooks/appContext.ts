@@ -2,7 +2,7 @@ import { createContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import type { PlatformAdapters } from '../platform/adapters';
 import type { DatePickerComponent } from '../platform/datePicker';
-import type { SessionState } from '../store/state';
+import type { SessionState } from '../store/sessionState';
 import { useRequiredContext } from './useRequiredContext';
 
 interface AppDependencies {

@@ -1,4 +1,4 @@
-import type { RecordSyncState, UnsentWork } from '../store/state';
+import type { RecordSyncState, UnsentWork } from '../store/syncState';
 import { getUnsentWork } from '../store/unsentWork';
 import { useDrafts, useFormDrafts, useSync, useUserStores } from './userStores';
 

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import type { UserStores } from '../store/state';
+import type { UserStores } from '../store/sessionState';
 import { useRequiredContext } from './useRequiredContext';
 
 /** `null` while nobody is signed in. */

@@ -3,7 +3,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ActionDraft, FormDraft, InspectionItemReference } from '../store/state';
+import type { ActionDraft, FormDraft } from '../store/formDraftsState';
+import type { InspectionItemReference } from '../store/workOrdersState';
 
 export type RouteParams = {
   SignIn: undefined;

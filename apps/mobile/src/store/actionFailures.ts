@@ -2,7 +2,8 @@ import type { z } from 'zod';
 import type { PlatformAdapters } from '../platform/adapters';
 import { SyncError } from '../services/api/syncError';
 import { classifyDeviceError } from '../services/deviceErrors';
-import type { ActionResult, LoadErrorCode } from './state';
+import type { ActionResult } from './actionResult';
+import type { LoadErrorCode } from './photosState';
 
 function getLoadErrorCode(adapters: PlatformAdapters, error: unknown): LoadErrorCode {
   if (!(error instanceof SyncError)) return classifyDeviceError(adapters, error);

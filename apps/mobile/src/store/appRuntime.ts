@@ -27,8 +27,9 @@ import {
   revokeSession,
 } from '../session/signIn';
 import { createUserSession, type UserSession } from '../session/userSession';
+import type { ActionResult } from './actionResult';
 import { submitAuthForm } from './authForm';
-import type { ActionResult, AuthResult, SessionState } from './state';
+import type { AuthResult, SessionState } from './sessionState';
 import { getUnsentWork } from './unsentWork';
 import { createUserStores } from './userStores';
 

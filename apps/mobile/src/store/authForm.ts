@@ -3,7 +3,7 @@ import { isConnectionFailure, SyncError } from '../services/api/syncError';
 import { classifyDeviceError, type DeviceErrorAdapters } from '../services/deviceErrors';
 import type { ServerAddressResult } from '../session/serverAddress';
 import { getInputFailure } from './actionFailures';
-import type { AuthErrorCode, AuthResult } from './state';
+import type { AuthErrorCode, AuthResult } from './sessionState';
 
 const SERVER_ERROR_CODES = [
   'invalid_credentials',

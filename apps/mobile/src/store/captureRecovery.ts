@@ -1,7 +1,9 @@
 import attempt from 'lodash/attempt.js';
 import type { CaptureTarget } from '../database/workDatabase';
+import type { FormDraft } from './formDraftsState';
 import { importImage } from './photoCapture';
-import type { FormDraft, RecoveredCapture, UserStores } from './state';
+import type { RecoveredCapture } from './photosState';
+import type { UserStores } from './sessionState';
 import type { StoreContext } from './storeContext';
 
 export type DraftStores = Pick<UserStores, 'drafts' | 'formDrafts'>;

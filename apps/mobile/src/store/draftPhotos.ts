@@ -1,8 +1,8 @@
 import { type ItemResult, LIMITS } from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import type { DeviceErrorCode } from '../services/deviceErrors';
+import type { AddPhotoResult } from './draftsState';
 import { capturePhoto } from './photoCapture';
-import type { AddPhotoResult } from './state';
 import type { StoreContext } from './storeContext';
 
 interface ResultAccess {

@@ -11,7 +11,7 @@ import {
 } from '@tallywalk/core';
 import { type DraftRecord, isEmptyResult } from '../database/draftRepository';
 import type { InspectionHeader, InspectionPayload } from '../database/syncItem';
-import type { Draft, DraftProgress, SubmitProblem } from './state';
+import type { Draft, DraftProgress, SubmitProblem } from './draftsState';
 
 const STALE_DRAFT_AGE_MS = 12 * HOUR_MS;
 

@@ -16,7 +16,7 @@ import {
   NO_ANSWER,
   undoFullMarks,
 } from './draftRules';
-import type { Draft, DraftsState, InspectionTarget, StartDraftResult } from './state';
+import type { Draft, DraftsState, InspectionTarget, StartDraftResult } from './draftsState';
 import { memoiseByDependencies, runWrite, type StoreContext, tryWrite } from './storeContext';
 
 /** Unlike the other stores this one owns its data, so that a failed write loses nothing entered. */

@@ -1,12 +1,13 @@
 import isEqual from 'lodash/isEqual.js';
 import { getFormDraftId } from '../database/formDraft';
-import type { FormDraft, FormDraftsState, WorkOrdersState } from './state';
+import type { FormDraft, FormDraftsState } from './formDraftsState';
 import {
   createDerivedStore,
   memoiseByDependencies,
   runWrite,
   type StoreContext,
 } from './storeContext';
+import type { WorkOrdersState } from './workOrdersState';
 
 /** Returns an empty string for a new order that has no title yet. */
 export function getFormDraftTitle(draft: FormDraft, { workOrderById }: WorkOrdersState): string {

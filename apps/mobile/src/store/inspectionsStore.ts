@@ -11,8 +11,8 @@ import {
 } from '../database/inspectionCache';
 import type { Table } from '../database/recordStore';
 import { getLoadFailure } from './actionFailures';
+import type { InspectionsState } from './inspectionsState';
 import { createOwnInspectionReader, getOwnInspections } from './ownInspections';
-import type { InspectionsState } from './state';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
 const RECENT_CHOICE_COUNT = 3;

@@ -4,7 +4,8 @@ import type { CapturedImage } from '../platform/camera';
 import { classifyDeviceError } from '../services/deviceErrors';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
-import type { ActionResult, CaptureErrorCode } from './state';
+import type { ActionResult } from './actionResult';
+import type { CaptureErrorCode } from './photosState';
 import { type StoreContext, tryWrite } from './storeContext';
 
 const MAX_PHOTO_SIDE_PX = 1600;

@@ -2,8 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import { getFormDraftId } from '../database/formDraft';
 import { getLoadFailure } from './actionFailures';
 import { type DraftStores, recoverCapture } from './captureRecovery';
+import type { FormDraft } from './formDraftsState';
 import { capturePhoto, type CaptureResult } from './photoCapture';
-import type { FormDraft, PhotoSize, PhotosState } from './state';
+import type { PhotoSize, PhotosState } from './photosState';
 import type { StoreContext } from './storeContext';
 
 export function createPhotosStore(context: StoreContext, draftStores: DraftStores) {

@@ -1,7 +1,7 @@
 import type { SyncItem } from '../database/syncItem';
 import { isRefused } from '../services/sync/retryPolicy';
-import type { Connection, UnsentState } from './state';
 import type { StoreContext } from './storeContext';
+import type { Connection, UnsentState } from './syncState';
 
 export function getConnection({ engine, adapters }: StoreContext): Connection {
   if (engine.getStatus().isReachable) return 'online';

@@ -2,8 +2,8 @@ import { EDITABLE_WORK_ORDER_FIELDS, type WorkOrderBody } from '@tallywalk/core'
 import { omitPayloadPhotos, type SyncItem } from '../database/syncItem';
 import type { SyncQueue } from '../database/syncQueue';
 import { isRefused } from '../services/sync/retryPolicy';
-import type { PendingChange, SyncState } from './state';
 import { runWrite, type StoreContext } from './storeContext';
+import type { PendingChange, SyncState } from './syncState';
 
 type RefusedItemActions = Pick<
   SyncState,

@@ -1,7 +1,7 @@
 import { addDays, calculateLocalReport, getCalendarDay } from '@tallywalk/core';
 import max from 'lodash/max.js';
 import { getOwnInspections } from './ownInspections';
-import type { HistoryCoverage, LocalReport, LocalReportFilter, ReportsState } from './state';
+import type { HistoryCoverage, LocalReport, LocalReportFilter, ReportsState } from './reportsState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
 /** Returns `null` when the phone holds the organisation's whole history. */

@@ -2,7 +2,7 @@ import { getUserLabels, sortByName } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import type { Table } from '../database/recordStore';
 import { createNameSearch } from './nameSearch';
-import type { SetupState } from './state';
+import type { SetupState } from './setupState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
 function memoiseByTable<Entry extends { id: string }, Value>(

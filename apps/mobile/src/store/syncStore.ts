@@ -4,8 +4,8 @@ import orderBy from 'lodash/orderBy.js';
 import { getHeadItems, isFlagged } from '../services/sync/retryPolicy';
 import { getConnection, getUnsentState } from './recordSyncState';
 import { canOmitFailedPhotos, createRefusedItemActions } from './refusedItems';
-import type { PendingRecord, SentRecord, SyncState } from './state';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
+import type { PendingRecord, SentRecord, SyncState } from './syncState';
 
 const HISTORY_LENGTH = 50;
 

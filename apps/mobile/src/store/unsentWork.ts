@@ -1,6 +1,7 @@
 import { getAreaLabel } from '@tallywalk/core';
 import { getFormDraftTitle } from './formDraftsStore';
-import type { UnsentWork, UserStores } from './state';
+import type { UserStores } from './sessionState';
+import type { UnsentWork } from './syncState';
 
 /** Lists what the end of the session would leave on the phone: pending records, then drafts. */
 export function getUnsentWork(stores: UserStores): UnsentWork {

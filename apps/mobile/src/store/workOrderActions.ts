@@ -23,8 +23,8 @@ import type { WorkOrderFields } from '../database/formDraft';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
 import { getInputFailure } from './actionFailures';
-import type { LocalWorkOrder, WorkOrderResult, WorkOrdersState } from './state';
 import { runWrite, type StoreContext } from './storeContext';
+import type { LocalWorkOrder, WorkOrderResult, WorkOrdersState } from './workOrdersState';
 import { getWriteSender } from './workOrderViews';
 
 const DOUBLE_TAP_INTERVAL_MS = 5000;

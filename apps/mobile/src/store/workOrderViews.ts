@@ -5,8 +5,8 @@ import maxBy from 'lodash/maxBy.js';
 import once from 'lodash/once.js';
 import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
-import type { LocalWorkOrder } from './state';
 import type { StoreContext } from './storeContext';
+import type { LocalWorkOrder } from './workOrdersState';
 import { getWriteConflicts } from './writeConflicts';
 
 export function getWriteSender({ getAccount }: StoreContext): WorkOrderWrite['sender'] {
@@ -29,14 +29,14 @@ function getWorkOrderById(context: StoreContext): Map<string, LocalWorkOrder> {
   const { cache, adapters } = context;
   const workOrderById = new Map<string, LocalWorkOrder>();
   for (const order of cache.workOrders.getRecords()) {
-    workOrderById.set(order.id, { ...order, hasPendingWrites: false, isUnsent: false });
+    workOrderById.set(order.id, { ...order, isUnsent: false });
   }
   for (const [id, writes] of Object.entries(groupBy(getPendingWrites(context), 'workOrderId'))) {
     const stored = cache.workOrders.getRecord(id) ?? null;
     const order = applyPendingWrites(stored, writes, adapters.clock.getTimeMs());
     // Without a stored copy or a pending creation, the user may no longer read the order.
     if (order && (stored || order.writes.some((write) => write.isCreation))) {
-      workOrderById.set(id, { ...order, hasPendingWrites: true, isUnsent: !stored });
+      workOrderById.set(id, { ...order, isUnsent: !stored });
     }
   }
   return workOrderById;

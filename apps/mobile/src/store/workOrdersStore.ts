@@ -6,9 +6,10 @@ import {
   truncateText,
 } from '@tallywalk/core';
 import { createId } from '../services/identifiers';
-import type { InspectionItemReference, NewWorkOrder, UserStores, WorkOrdersState } from './state';
+import type { UserStores } from './sessionState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 import { createWorkOrderActions } from './workOrderActions';
+import type { InspectionItemReference, NewWorkOrder, WorkOrdersState } from './workOrdersState';
 import { deriveWorkOrderViews } from './workOrderViews';
 import { dismissWriteConflict } from './writeConflicts';
 

@@ -1,7 +1,7 @@
 import { findIgnoredTransition, type WorkOrder } from '@tallywalk/core';
 import uniqBy from 'lodash/uniqBy.js';
-import type { WriteConflict } from './state';
 import { runWrite, type StoreContext } from './storeContext';
+import type { WriteConflict } from './workOrdersState';
 
 function getConflictItems({ work }: StoreContext) {
   return work.queue.getAllItems().filter((item) => item.conflict);

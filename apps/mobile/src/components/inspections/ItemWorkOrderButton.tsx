@@ -2,7 +2,7 @@ import { WORK_ORDER_STATUS_LABELS } from '@tallywalk/core';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useIsCompactWindow, useSession, useWorkOrders } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
-import type { InspectionItemReference } from '../../store/state';
+import type { InspectionItemReference } from '../../store/workOrdersState';
 import { Button, type ButtonProps } from '../common/Button';
 
 interface ItemWorkOrderButtonProps extends InspectionItemReference, Pick<ButtonProps, 'style'> {

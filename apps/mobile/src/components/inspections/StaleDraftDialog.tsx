@@ -2,7 +2,7 @@ import { formatInlineRelativeTime } from '@tallywalk/core';
 import { useState } from 'react';
 import { formatDraftContents, INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useCurrentTime } from '../../hooks';
-import type { Draft } from '../../store/state';
+import type { Draft } from '../../store/draftsState';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { AppDialog } from '../dialogs/AppDialog';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useUserStores } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
-import type { Draft, DraftsState, StartDraftResult } from '../../store/state';
+import type { Draft, DraftsState, StartDraftResult } from '../../store/draftsState';
 import { useSnackbar } from '../common/SnackbarProvider';
 import { StaleDraftDialog } from './StaleDraftDialog';
 

@@ -1,6 +1,6 @@
 import { LIMITS, RADII } from '@tallywalk/core';
 import { View } from 'react-native';
-import type { AddPhotoResult } from '../../store/state';
+import type { AddPhotoResult } from '../../store/draftsState';
 import { CARD_GAP, createThemedStyles } from '../../theme';
 import { CameraButton } from './CameraButton';
 import { PhotoThumbnails } from './PhotoThumbnails';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { usePhotos, useSession, useSync } from '../../hooks';
-import type { LoadErrorCode, PhotoSize } from '../../store/state';
+import type { LoadErrorCode, PhotoSize } from '../../store/photosState';
 
 interface PhotoSource {
   uri: string | null;

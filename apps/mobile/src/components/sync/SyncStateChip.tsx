@@ -1,5 +1,5 @@
 import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
-import type { RecordSyncState } from '../../store/state';
+import type { RecordSyncState } from '../../store/syncState';
 import { Chip, type ChipProps } from '../common/Chip';
 
 const CHIP_BY_STATE: Record<RecordSyncState, Omit<ChipProps, 'label'>> = {

@@ -1,6 +1,6 @@
 import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
 import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDrafts';
-import type { UnsentWork } from '../../store/state';
+import type { UnsentWork } from '../../store/syncState';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 

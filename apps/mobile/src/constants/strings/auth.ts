@@ -1,4 +1,4 @@
-import type { AuthErrorCode } from '../../store/state';
+import type { AuthErrorCode } from '../../store/sessionState';
 
 export const AUTH_STRINGS = {
   tagline: 'Inspections that work without a signal',

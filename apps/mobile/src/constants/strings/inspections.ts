@@ -1,5 +1,5 @@
 import { formatCount, formatProgress } from '@tallywalk/core';
-import type { DraftProgress } from '../../store/state';
+import type { DraftProgress } from '../../store/draftsState';
 import { SAVE_ERROR_STRINGS, joinDetails } from './common';
 
 export const INSPECTION_STRINGS = {

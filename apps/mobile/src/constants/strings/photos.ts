@@ -1,4 +1,4 @@
-import type { LoadErrorCode } from '../../store/state';
+import type { LoadErrorCode } from '../../store/photosState';
 
 export const PHOTO_STRINGS = {
   addPhoto: 'Add photo',

@@ -1,4 +1,4 @@
-import type { StartErrorCode } from '../../store/state';
+import type { StartErrorCode } from '../../store/sessionState';
 
 export const START_ERROR_STRINGS: Record<StartErrorCode, { title: string; message: string }> = {
   unreadable: {

@@ -1,5 +1,5 @@
 import { type ErrorCode, HISTORY_FULL_MESSAGE } from '@tallywalk/core';
-import type { SyncFailure } from '../../store/state';
+import type { SyncFailure } from '../../store/syncState';
 
 export const SYNC_STRINGS = {
   title: 'Sync and settings',

@@ -1,4 +1,4 @@
-import type { Connection, RecordSyncState, UnsentState } from '../../store/state';
+import type { Connection, RecordSyncState, UnsentState } from '../../store/syncState';
 
 export const SYNC_STATE_LABELS: Record<RecordSyncState, string> = {
   waiting_for_signal: 'Waiting for a signal',

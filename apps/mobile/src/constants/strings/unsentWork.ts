@@ -1,5 +1,5 @@
 import { formatCount } from '@tallywalk/core';
-import type { UnsentWork } from '../../store/state';
+import type { UnsentWork } from '../../store/syncState';
 import { SYNC_STRINGS } from './sync';
 
 type WorkCounts = Pick<UnsentWork, 'pendingCount' | 'draftCount'>;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { AUTH_ERROR_STRINGS, AUTH_STRINGS } from '../../constants/strings/auth';
 import { useSession } from '../../hooks';
-import type { AuthResult } from '../../store/state';
+import type { AuthResult } from '../../store/sessionState';
 
 export type AuthErrors = Partial<Record<'serverUrl' | 'email' | 'password' | 'form', string>>;
 

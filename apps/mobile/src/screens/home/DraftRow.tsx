@@ -4,7 +4,7 @@ import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { HOME_STRINGS } from '../../constants/strings/home';
 import { formatDraftContents } from '../../constants/strings/inspections';
 import { useCurrentTime, useLocationNames } from '../../hooks';
-import type { Draft } from '../../store/state';
+import type { Draft } from '../../store/draftsState';
 
 export function DraftRow({ draft, onPress }: { draft: Draft; onPress: () => void }) {
   const { nowMs, timeZone } = useCurrentTime();

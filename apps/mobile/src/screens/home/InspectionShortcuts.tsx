@@ -4,7 +4,7 @@ import { ListRow, useDraftLauncher } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
 import { HOME_STRINGS } from '../../constants/strings/home';
 import { useInspections, useLocationNames, useSetup, useUserStores } from '../../hooks';
-import type { Draft, InspectionTarget } from '../../store/state';
+import type { Draft, InspectionTarget } from '../../store/draftsState';
 import { DraftRow } from './DraftRow';
 import { HomeSection } from './HomeSection';
 

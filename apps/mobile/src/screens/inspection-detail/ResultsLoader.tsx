@@ -3,7 +3,7 @@ import { EmptyState, LoadingState } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { DETAIL_STRINGS } from '../../constants/strings/inspectionDetail';
 import { useInspections, useSession, useSync } from '../../hooks';
-import type { LoadErrorCode } from '../../store/state';
+import type { LoadErrorCode } from '../../store/photosState';
 
 /** Fetches item results that the phone does not hold, and again after a reconnect or a sign-in. */
 export function ResultsLoader({ inspectionId }: { inspectionId: string }) {

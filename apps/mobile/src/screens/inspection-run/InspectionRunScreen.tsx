@@ -5,7 +5,7 @@ import { joinDetails } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useDrafts, useIsKeyboardVisible, useLocationNames, useUserStores } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import type { Draft } from '../../store/state';
+import type { Draft } from '../../store/draftsState';
 import { PinnedBarTheme } from '../../theme';
 import { DraftHeaderAction } from './DraftHeaderAction';
 import { ItemList } from './ItemList';

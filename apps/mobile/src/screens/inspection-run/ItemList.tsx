@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { CardList } from '../../components';
 import { useUserStores } from '../../hooks';
 import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
-import type { Draft } from '../../store/state';
+import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
 import { ItemCard } from './ItemCard';
 import { NARROW_WINDOW_WIDTH } from './itemCardStyles';

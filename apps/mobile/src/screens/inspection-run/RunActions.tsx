@@ -3,7 +3,7 @@ import { Button, useSnackbar } from '../../components';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useAdapters, useDrafts, useUserStores } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
-import type { Draft } from '../../store/state';
+import type { Draft } from '../../store/draftsState';
 import { FullMarksButton } from './FullMarksButton';
 import { useStyles } from './inspectionRunStyles';
 import { SubmitDialog } from './SubmitDialog';

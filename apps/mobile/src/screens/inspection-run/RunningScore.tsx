@@ -6,7 +6,7 @@ import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { formatDraftProgress, INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useDrafts, useIsCompactWindow } from '../../hooks';
-import type { Draft } from '../../store/state';
+import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
 
 interface RunningScoreProps {

@@ -4,7 +4,7 @@ import { AppText, BandChip, Button, Card, Chip, ChipRow, ConfirmDialog } from '.
 import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
 import { useLocationNames, useSetup } from '../../hooks';
-import type { Draft } from '../../store/state';
+import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
 
 interface SubmitDialogProps {

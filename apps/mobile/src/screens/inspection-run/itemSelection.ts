@@ -1,5 +1,5 @@
 import { isFailingRating, type TemplateItem } from '@tallywalk/core';
-import type { Draft } from '../../store/state';
+import type { Draft } from '../../store/draftsState';
 
 export const ITEM_FILTERS = ['all', 'unrated', 'failing'] as const;
 export type ItemFilter = (typeof ITEM_FILTERS)[number];

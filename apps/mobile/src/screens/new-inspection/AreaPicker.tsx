@@ -10,7 +10,7 @@ import { memo, useCallback } from 'react';
 import { ListRow, ScoreChip } from '../../components';
 import { NEW_INSPECTION_STRINGS } from '../../constants/strings/newInspection';
 import { useCurrentTime, useInspections, useReports, useSetup } from '../../hooks';
-import type { HistoryCoverage } from '../../store/state';
+import type { HistoryCoverage } from '../../store/reportsState';
 import { SearchPicker } from './SearchPicker';
 
 type PickArea = (areaId: string) => void;

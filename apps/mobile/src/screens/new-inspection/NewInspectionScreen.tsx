@@ -5,7 +5,7 @@ import { Chip, ChipRow, Screen, useDraftLauncher } from '../../components';
 import { NEW_INSPECTION_STRINGS, PICKER_STRINGS } from '../../constants/strings/newInspection';
 import { useIsKeyboardVisible, useSetup, useUserStores } from '../../hooks';
 import type { RouteParams, ScreenProps } from '../../navigation/routes';
-import type { InspectionTarget } from '../../store/state';
+import type { InspectionTarget } from '../../store/draftsState';
 import { PinnedBarTheme } from '../../theme';
 import { AreaPicker } from './AreaPicker';
 import { useStyles } from './newInspectionStyles';

@@ -4,7 +4,7 @@ import { COMMON_STRINGS } from '../../constants/strings/common';
 import { RECOVERY_STRINGS, START_ERROR_STRINGS } from '../../constants/strings/recovery';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { useAppDependencies } from '../../hooks';
-import type { StartErrorCode } from '../../store/state';
+import type { StartErrorCode } from '../../store/sessionState';
 import { RecoveryLayout } from './RecoveryLayout';
 
 /** Offers a reset only for unreadable storage. After any other failure the work is intact. */

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { DateField, SegmentedControl, SelectField } from '../../components';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
 import { useSetup } from '../../hooks';
-import type { LocalReportFilter } from '../../store/state';
+import type { LocalReportFilter } from '../../store/reportsState';
 
 /** A number of days that end today, or a custom range. */
 export type ReportPeriod = number | DateRange;

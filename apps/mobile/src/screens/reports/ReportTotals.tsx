@@ -2,7 +2,7 @@ import { formatDate, formatScore } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Icon, Notice } from '../../components';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
-import type { LocalReport } from '../../store/state';
+import type { LocalReport } from '../../store/reportsState';
 import { useStyles } from './reportsStyles';
 
 export function ReportTotals({ report, coverage }: Pick<LocalReport, 'report' | 'coverage'>) {

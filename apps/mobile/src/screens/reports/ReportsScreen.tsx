@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CardList, EmptyState, InspectionRow, Screen, SectionHeading } from '../../components';
 import { REPORT_STRINGS } from '../../constants/strings/reports';
 import { useCurrentTime, useReports } from '../../hooks';
-import type { LocalReport } from '../../store/state';
+import type { LocalReport } from '../../store/reportsState';
 import { ReportFilters, type ReportPeriod } from './ReportFilters';
 import { useStyles } from './reportsStyles';
 import { ReportTotals } from './ReportTotals';

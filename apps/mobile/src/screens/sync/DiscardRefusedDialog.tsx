@@ -4,7 +4,7 @@ import { AppText, ConfirmDialog, ListRow } from '../../components';
 import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { DISCARD_STRINGS } from '../../constants/strings/discard';
 import { useSync } from '../../hooks';
-import type { PendingChange, PendingRecord } from '../../store/state';
+import type { PendingChange, PendingRecord } from '../../store/syncState';
 
 const NOTE_PREVIEW_LENGTH = 120;
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText, Button } from '../../components';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
-import type { SyncFailure } from '../../store/state';
+import type { SyncFailure } from '../../store/syncState';
 import { useStyles } from './syncStyles';
 
 /** The technical text of a failure, hidden until it is asked for. */

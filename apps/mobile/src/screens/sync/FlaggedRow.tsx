@@ -4,7 +4,7 @@ import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
 import { useCurrentTime, useSync } from '../../hooks';
-import type { PendingRecord } from '../../store/state';
+import type { PendingRecord } from '../../store/syncState';
 import { FailureDetails } from './FailureDetails';
 import { describeFailure, describeNextTry } from './failureText';
 import { useStyles } from './syncStyles';

@@ -5,7 +5,7 @@ import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
 import { useCurrentTime } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
-import type { PendingRecord, SentRecord } from '../../store/state';
+import type { PendingRecord, SentRecord } from '../../store/syncState';
 import { describeNextTry } from './failureText';
 
 /** Returns the `ListRow` props that name a record and open it. */

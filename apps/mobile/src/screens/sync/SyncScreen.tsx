@@ -15,7 +15,7 @@ import {
 import { SAVE_ERROR_STRINGS, joinDetails } from '../../constants/strings/common';
 import { SYNC_STRINGS } from '../../constants/strings/sync';
 import { useSetup, useSync } from '../../hooks';
-import type { PendingRecord, SentRecord, SyncState } from '../../store/state';
+import type { PendingRecord, SentRecord, SyncState } from '../../store/syncState';
 import { DiscardRefusedDialog } from './DiscardRefusedDialog';
 import { FlaggedRow } from './FlaggedRow';
 import { PendingRow, SentRow } from './RecordRows';

@@ -1,6 +1,6 @@
 import { formatClockTime } from '@tallywalk/core';
 import { FAILURE_STRINGS, REFUSAL_STRINGS, SYNC_STRINGS } from '../../constants/strings/sync';
-import type { PendingRecord, SyncFailure } from '../../store/state';
+import type { PendingRecord, SyncFailure } from '../../store/syncState';
 
 /** Returns `null` unless the end of the backoff is all that the record waits for. */
 export function describeNextTry({ state, nextAttemptAt }: PendingRecord, timeZone: string) {

@@ -18,7 +18,7 @@ import { COMMON_STRINGS } from '../../constants/strings/common';
 import { describeExcessText } from '../../constants/strings/fields';
 import { ACTION_DIALOG_STRINGS, WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useAdapters, useCurrentTime, useSetup, useUserStores, useWorkOrders } from '../../hooks';
-import type { ActionDraft } from '../../store/state';
+import type { ActionDraft } from '../../store/formDraftsState';
 import { LeaveFormDialog } from './LeaveFormDialog';
 import { describeSaveFailure } from './saveErrorText';
 import { useFormDraft } from './useFormDraft';

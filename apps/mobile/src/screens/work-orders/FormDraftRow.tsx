@@ -5,7 +5,7 @@ import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDraft
 import { useWorkOrders } from '../../hooks';
 import { createOpenDraftAction, useAppNavigation } from '../../navigation/routes';
 import { getFormDraftTitle } from '../../store/formDraftsStore';
-import type { FormDraft } from '../../store/state';
+import type { FormDraft } from '../../store/formDraftsState';
 
 export function FormDraftRow({ draft }: { draft: FormDraft }) {
   const navigation = useAppNavigation();

@@ -9,7 +9,7 @@ import { Chip, ChipRow, SyncStateChip } from '../../components';
 import { REASSIGNMENT_STRINGS } from '../../constants/strings/reassignment';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useRecordSyncState, useSetup } from '../../hooks';
-import type { LocalWorkOrder } from '../../store/state';
+import type { LocalWorkOrder } from '../../store/workOrdersState';
 import type { Tone } from '../../theme';
 
 const STATUS_TONES: Record<WorkOrderStatus, Tone> = {

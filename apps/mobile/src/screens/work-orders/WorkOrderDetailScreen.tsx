@@ -23,7 +23,7 @@ import {
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useAdapters, useSession, useSetup, useSync, useWorkOrders } from '../../hooks';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import type { LocalWorkOrder } from '../../store/state';
+import type { LocalWorkOrder } from '../../store/workOrdersState';
 import { ActionDialog, type DialogRequest } from './ActionDialog';
 import { AssignmentEmailNotice } from './AssignmentEmailNotice';
 import { IgnoredTransitionNotice } from './IgnoredTransitionNotice';

@@ -5,7 +5,7 @@ import { Button, Screen, useSnackbar } from '../../components';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useAdapters, useUserStores } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import type { WorkOrderFields } from '../../store/state';
+import type { WorkOrderFields } from '../../store/formDraftsState';
 import { LeaveFormDialog } from './LeaveFormDialog';
 import { describeSaveFailure, type SaveFailure } from './saveErrorText';
 import { useFormDraft } from './useFormDraft';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText, Card } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
 import { useAppNavigation } from '../../navigation/routes';
-import type { LocalWorkOrder } from '../../store/state';
+import type { LocalWorkOrder } from '../../store/workOrdersState';
 import { useWorkOrderText } from './useWorkOrderText';
 import { WorkOrderChips } from './WorkOrderChips';
 

@@ -1,7 +1,7 @@
 import { COMPLETION_NOTE_MESSAGE, HISTORY_FULL_MESSAGE } from '@tallywalk/core';
 import { SAVE_ERROR_STRINGS } from '../../constants/strings/common';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import type { WorkOrderResult } from '../../store/state';
+import type { WorkOrderResult } from '../../store/workOrdersState';
 
 export type SaveFailure = Extract<WorkOrderResult, { ok: false }>;
 

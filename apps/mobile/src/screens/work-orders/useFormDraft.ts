@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useSnackbar } from '../../components';
 import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDrafts';
 import { useUserStores } from '../../hooks';
-import type { FormDraft } from '../../store/state';
+import type { FormDraft } from '../../store/formDraftsState';
 import { describeSaveFailure } from './saveErrorText';
 
 /** Stores `draft` after every change while `hasInput`, so that it survives a kill of the app. */

@@ -2,7 +2,7 @@ import { getAreaLabel } from '@tallywalk/core';
 import { useMemo } from 'react';
 import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import { useSetup } from '../../hooks';
-import type { WorkOrderFields } from '../../store/state';
+import type { WorkOrderFields } from '../../store/formDraftsState';
 
 /** Keeps the selected record in the list after it is archived or deactivated. */
 function includeSelected<Entry>(

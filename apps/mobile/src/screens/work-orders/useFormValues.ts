@@ -6,7 +6,9 @@ import omitBy from 'lodash/omitBy.js';
 import { useState } from 'react';
 import { useCurrentTime, useUserStores } from '../../hooks';
 import type { RouteParams } from '../../navigation/routes';
-import type { NewWorkOrder, UserStores, WorkOrderDraft, WorkOrderFields } from '../../store/state';
+import type { WorkOrderDraft, WorkOrderFields } from '../../store/formDraftsState';
+import type { UserStores } from '../../store/sessionState';
+import type { NewWorkOrder } from '../../store/workOrdersState';
 
 type FormParams = RouteParams['WorkOrderForm'];
 

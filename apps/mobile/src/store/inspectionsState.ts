@@ -1,10 +1,8 @@
 import type { Inspection, InspectionSummary } from '@tallywalk/core';
-import type { LatestInspection } from '../../database/inspectionCache';
+import type { LatestInspection } from '../database/inspectionCache';
 import type { ActionResult } from './actionResult';
 import type { InspectionTarget } from './draftsState';
 import type { LoadErrorCode } from './photosState';
-
-export type { LatestInspection };
 
 export interface InspectionsState {
   /** All of the user's unsent ones, then the organisation's newest up to a total of 20. */

@@ -1,6 +1,6 @@
 import type { EditableWorkOrderField, WorkOrderStatus } from '@tallywalk/core';
-import type { SyncFailure } from '../../database/syncItem';
-import type { DeviceErrorCode } from '../../services/deviceErrors';
+import type { SyncFailure } from '../database/syncItem';
+import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { ActionResult } from './actionResult';
 
 export type { SyncFailure };

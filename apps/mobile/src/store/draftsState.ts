@@ -1,6 +1,6 @@
 import type { Score } from '@tallywalk/core';
-import type { DraftRecord } from '../../database/draftRepository';
-import type { DeviceErrorCode } from '../../services/deviceErrors';
+import type { DraftRecord } from '../database/draftRepository';
+import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { ActionResult } from './actionResult';
 import type { CaptureErrorCode } from './photosState';
 

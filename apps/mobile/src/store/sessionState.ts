@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { RetainedWork } from '../../database/retainedWorkIndex';
-import type { StorageErrorCode } from '../../database/storageError';
-import type { DeviceErrorCode } from '../../services/deviceErrors';
+import type { RetainedWork } from '../database/retainedWorkIndex';
+import type { StorageErrorCode } from '../database/storageError';
+import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { ActionResult, FormResult } from './actionResult';
 import type { DraftsState } from './draftsState';
 import type { FormDraftsState } from './formDraftsState';

@@ -1,11 +1,10 @@
 import type { WorkOrder, WorkOrderEvent, WorkOrderStatus } from '@tallywalk/core';
-import type { WorkOrderFields, WorkOrderSource } from '../../database/formDraft';
-import type { DeviceErrorCode } from '../../services/deviceErrors';
+import type { WorkOrderFields, WorkOrderSource } from '../database/formDraft';
+import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { FormResult } from './actionResult';
 
 /** The server's copy with the pending writes applied. */
 export interface LocalWorkOrder extends WorkOrder {
-  hasPendingWrites: boolean;
   /** The server does not have the order yet, so nobody has been told. */
   isUnsent: boolean;
 }

@@ -1,6 +1,6 @@
-import type { FormDraft } from '../../database/formDraft';
-import type { PhotoSize } from '../../services/api/serverApi';
-import type { DeviceErrorCode } from '../../services/deviceErrors';
+import type { FormDraft } from '../database/formDraft';
+import type { PhotoSize } from '../services/api/serverApi';
+import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { ActionResult } from './actionResult';
 
 export type { PhotoSize };

@@ -1,5 +1,5 @@
-import type { FormDraft } from '../../database/formDraft';
-import type { DeviceErrorCode } from '../../services/deviceErrors';
+import type { FormDraft } from '../database/formDraft';
+import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { ActionResult } from './actionResult';
 
 export type {
@@ -7,7 +7,7 @@ export type {
   FormDraft,
   WorkOrderDraft,
   WorkOrderFields,
-} from '../../database/formDraft';
+} from '../database/formDraft';
 
 export interface FormDraftsState {
   formDraftById: ReadonlyMap<string, FormDraft>;
