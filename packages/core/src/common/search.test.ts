@@ -34,3 +34,9 @@ it('distinguishes numbers by the position of a typed separator', () => {
   expect(searchCodes('1-10')).toEqual(['1.10']);
   expect(searchCodes('110')).toEqual(['1.10', '11.0', '110']);
 });
+
+it('matches a number after another word at the start of a number only', () => {
+  const searchRooms = createSearch(['Room 2', 'Room 12', 'Room 20', 'Room 002'], (name) => name);
+  expect(searchRooms('room 2')).toEqual(['Room 2', 'Room 20', 'Room 002']);
+  expect(searchRooms(' 2')).toHaveLength(4);
+});

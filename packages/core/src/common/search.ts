@@ -27,6 +27,17 @@ function createIndexText(text: string): string {
     : foldedText;
 }
 
+function createWordMatcher(word: string, wordIndex: number): (indexText: string) => boolean {
+  // Punctuation in a query can also stand for a space: `staff-room` finds `Staff room`.
+  const joined = foldSeparators(markDigitSeparators(word));
+  const spaced = foldSeparators(word, ' ');
+  const containsWord = (text: string) => text.includes(joined) || text.includes(spaced);
+  if (wordIndex === 0 || !/^\d+$/.test(word)) return containsWord;
+  // A number after another word matches the start of a number: `room 2` does not find `Room 12`.
+  const numberStart = new RegExp(`(?:^|\\D)0*${word}`);
+  return (text) => containsWord(text) && numberStart.test(text);
+}
+
 /**
  * Returns a search for the entries whose text contains every word of the query. It ignores letter
  * case, accents, punctuation and a space before a number, so `wd2` finds `WD-2` and `WD 2`. The
@@ -36,19 +47,10 @@ export function createSearch<Entry>(entries: readonly Entry[], getText: (entry: 
   const getTexts = once(() => entries.map((entry) => createIndexText(getText(entry))));
 
   return (query: string): readonly Entry[] => {
-    // Punctuation in a query can also stand for a space: `staff-room` finds `Staff room`.
-    const words = normaliseSearchText(query)
-      .split(/\s+/)
-      .map((word) => ({
-        joined: foldSeparators(markDigitSeparators(word)),
-        spaced: foldSeparators(word, ' '),
-      }))
-      .filter(({ joined }) => joined);
-    if (words.length === 0) return entries;
+    const words = normaliseSearchText(query).match(/\S+/g);
+    if (!words) return entries;
+    const matchers = words.map(createWordMatcher);
     const texts = getTexts();
-    return entries.filter((_, index) => {
-      const text = texts[index] ?? '';
-      return words.every(({ joined, spaced }) => text.includes(joined) || text.includes(spaced));
-    });
+    return entries.filter((_, index) => matchers.every((isMatch) => isMatch(texts[index] ?? '')));
   };
 }

@@ -70,11 +70,11 @@ test('edits areas, and archives and restores them and their site', async ({
   await submitDialog(page, { 'Code (optional)': '002' });
   await expect(rows).toHaveText([/Room 2\s*002/, /Room 10\s*a1/]);
 
-  await chooseRowAction(page, 'Room 2', 'Archive');
+  await chooseRowAction(page, 'Room 2 (002)', 'Archive');
   await expect(rows).toHaveText([/Room 10/]);
   await page.getByLabel('Show archived').check();
   await expectUsablePage(page);
-  await chooseRowAction(page, 'Room 2', 'Restore');
+  await chooseRowAction(page, 'Room 2 (002)', 'Restore');
   await expect(rows.first()).not.toContainText('Archived');
 
   await clickButton(page, 'Archive site');
