@@ -29,7 +29,7 @@ import { AssignmentEmailNotice } from './AssignmentEmailNotice';
 import { IgnoredTransitionNotice } from './IgnoredTransitionNotice';
 import { describeSaveFailure } from './saveErrorText';
 import { WorkOrderChips } from './WorkOrderChips';
-import { WorkOrderFacts } from './WorkOrderFacts';
+import { WorkOrderDetailsCard } from './WorkOrderDetailsCard';
 import { WorkOrderHistory } from './WorkOrderHistory';
 
 /** The transitions that move an order forward. They go in the bottom bar, and the rest below the history. */
@@ -134,7 +134,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
         />
       ) : null}
       <AssignmentEmailNotice workOrder={workOrder} />
-      <WorkOrderFacts workOrder={workOrder} />
+      <WorkOrderDetailsCard workOrder={workOrder} />
       {workOrder.description ? <AppText selectable>{workOrder.description}</AppText> : null}
       <PhotoStrip photoIds={difference(workOrder.photoIds, historyPhotoIds)} />
       <SectionHeading title={WORK_ORDER_STRINGS.history} />

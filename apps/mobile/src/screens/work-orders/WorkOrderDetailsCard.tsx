@@ -17,7 +17,7 @@ import { useStyles } from './workOrderStyles';
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Where the work is, who has it, when it is due and what happens if it is late. */
-export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }) {
+export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
   const formatters = useWorkOrderFormatters();
   const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
   const users = useSetup((state) => state.activeUsers);
@@ -41,21 +41,21 @@ export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }) {
       )}
       {overdue ? <Notice tone="warning" title={overdue} message={nextEscalation} /> : null}
       <Card>
-        <Fact icon="map-marker-outline" text={location} />
-        <Fact icon="account-outline" text={assignee} />
-        <Fact icon="clock-outline" text={due} />
+        <DetailRow icon="map-marker-outline" text={location} />
+        <DetailRow icon="account-outline" text={assignee} />
+        <DetailRow icon="clock-outline" text={due} />
         {!overdue && nextEscalation ? (
-          <Fact icon="arrow-up-bold-outline" text={nextEscalation} />
+          <DetailRow icon="arrow-up-bold-outline" text={nextEscalation} />
         ) : null}
         {workOrder.inspectionId !== null && (
-          <SourceFact inspectionId={workOrder.inspectionId} itemId={workOrder.itemId} />
+          <SourceRow inspectionId={workOrder.inspectionId} itemId={workOrder.itemId} />
         )}
       </Card>
     </>
   );
 }
 
-function SourceFact({ inspectionId, itemId }: { inspectionId: string; itemId: string | null }) {
+function SourceRow({ inspectionId, itemId }: { inspectionId: string; itemId: string | null }) {
   const navigation = useAppNavigation();
   const inspection = useInspections((state) => state.getInspection(inspectionId));
   const isDraft = useDrafts((state) => state.draftById.has(inspectionId));
@@ -65,7 +65,7 @@ function SourceFact({ inspectionId, itemId }: { inspectionId: string; itemId: st
       (candidate) => candidate.itemId === itemId,
     );
   return (
-    <Fact
+    <DetailRow
       icon="clipboard-check-outline"
       text={WORK_ORDER_STRINGS.formatSource(
         outcome
@@ -77,17 +77,25 @@ function SourceFact({ inspectionId, itemId }: { inspectionId: string; itemId: st
   );
 }
 
-function Fact({ icon, text, onPress }: { icon: IconName; text: string; onPress?: () => void }) {
+function DetailRow({
+  icon,
+  text,
+  onPress,
+}: {
+  icon: IconName;
+  text: string;
+  onPress?: () => void;
+}) {
   const styles = useStyles();
   const content = (
     <>
       <Icon name={icon} />
-      <AppText style={styles.factText}>{text}</AppText>
+      <AppText style={styles.detailText}>{text}</AppText>
     </>
   );
-  if (!onPress) return <View style={styles.fact}>{content}</View>;
+  if (!onPress) return <View style={styles.detailRow}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.fact}>
+    <Touchable onPress={onPress} style={styles.detailRow}>
       {content}
       <Icon name="chevron-right" />
     </Touchable>
