@@ -76,7 +76,8 @@ function planWorkOrder(
   let stored: WorkOrder;
 
   async function saveWrite(userKey: UserKey, body: WorkOrderBody) {
-    stored = await saveWorkOrder(context, { workOrderId, sender: setup.users[userKey], body });
+    const write = { workOrderId, sender: setup.users[userKey], body };
+    stored = (await saveWorkOrder(context, write)).workOrder;
   }
 
   const creationStep = {

@@ -1,3 +1,4 @@
+export * from './access';
 export * from './accounts';
 export * from './common';
 export * from './design';

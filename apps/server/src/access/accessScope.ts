@@ -13,6 +13,11 @@ export function createOrganisationScope(orgId: string): AccessScope {
   return { orgId, id: NIL_USER_ID, role: 'admin', hasAllSites: true, siteIds: [] };
 }
 
+/** Like `createOrganisationScope`, for choosing among users: it has no active client. */
+export function createStaffScope(orgId: string): AccessScope {
+  return { ...createOrganisationScope(orgId), role: 'supervisor' };
+}
+
 /** Reads as a client does. The caller selects the records, by a delivery or a link's token. */
 export function createRecipientScope(orgId: string): AccessScope {
   return { ...createOrganisationScope(orgId), role: 'client' };

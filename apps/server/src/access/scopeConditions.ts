@@ -3,6 +3,7 @@ import { eq, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { matchAnyId } from '../db/conditions';
 import {
   areas,
+  emailDeliveries,
   escalationRules,
   inspections,
   sites,
@@ -14,6 +15,7 @@ import type { AccessScope } from './accessScope';
 
 type ScopedTable =
   | typeof areas
+  | typeof emailDeliveries
   | typeof escalationRules
   | typeof inspections
   | typeof sites
@@ -25,7 +27,7 @@ const ALL_ROWS = sql`true`;
 const NO_ROWS = sql`false`;
 
 /** The inspections that may reach a client or a recipient. Its columns are in the report indexes. */
-const RELEASED_CONDITION = sql`not ${inspections.isScoreWithheld}`;
+export const RELEASED_CONDITION = sql<boolean>`not ${inspections.isScoreWithheld}`;
 
 /** `hasSite` in SQL. */
 export function matchSites(scope: AccessScope, siteIdColumn: SQLWrapper): SQL {
@@ -38,6 +40,11 @@ export function matchOwnWorkOrders({ id, role }: AccessScope): SQL {
   if (!isStaff(role)) return NO_ROWS;
   const { assigneeId, createdById, escalatedToIds } = workOrders;
   return sql`(${assigneeId} = ${id} or ${createdById} = ${id} or ${escalatedToIds} @> array[${id}::uuid])`;
+}
+
+/** Matches the orders that are or were assigned to `userId`. */
+export function matchEverAssigned(userId: string | null): SQL<boolean> {
+  return sql`${workOrders.writes} @> ${JSON.stringify([{ assigneeId: userId }])}::jsonb`;
 }
 
 /** Matches the rows at the user's sites, and those that `orderColumn` of an own order names. */
@@ -85,6 +92,8 @@ const CONDITION_BUILDERS: Record<ScopedTable['_']['name'], (scope: AccessScope) 
     return sql`${escalationRules.id} in (
       select ${sites.escalationRuleId} from ${sites} where ${matchRecords(sites, scope)})`;
   },
+
+  email_deliveries: ({ role }) => (hasPermission(role, 'manageSetup') ? ALL_ROWS : NO_ROWS),
 
   // A client who once was staff stays listed, because past records refer to them.
   users({ id, role }) {

@@ -66,13 +66,16 @@ export const inspectionSummarySchema = z.object({
   templateId: z.string(),
   templateVersion: z.number(),
   inspectorId: z.string(),
+  /** Set for a client, who gets no list of users. */
+  inspectorName: z.string().optional(),
   /** The server always replies `synced`; `draft` and `submitted` exist on the phone only. */
   status: z.enum(['draft', 'submitted', 'synced']),
   startedAt: z.string(),
   submittedAt: z.string(),
   scorePercent: z.number(),
   passed: z.boolean(),
-  emailStatus: z.enum(EMAIL_STATUSES),
+  /** Empty for a client. */
+  emailStatus: z.enum([...EMAIL_STATUSES, '']),
   /** Set while the score waits for an admin to send it. `emailStatus` is then `pending`. */
   isScoreWithheld: z.boolean().optional(),
   updatedAt: z.string(),

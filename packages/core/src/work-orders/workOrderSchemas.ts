@@ -7,7 +7,7 @@ import {
   noteSchema,
   timestampSchema,
 } from '../common';
-import { recipientStatusSchema } from '../inspections';
+import { inspectionSchema, recipientStatusSchema } from '../inspections';
 
 export const PRIORITIES = ['low', 'normal', 'high', 'urgent'] as const;
 export type Priority = (typeof PRIORITIES)[number];
@@ -175,5 +175,7 @@ export const workOrderSchema = workOrderSummarySchema.extend({
   writes: z.array(appliedWriteSchema),
   /** Set while the latest attempt to send the assignee "Assigned to you" has failed. */
   failedAssignmentEmail: z.object({ userId: z.string(), willRetry: z.boolean() }).optional(),
+  /** For a reader who lacks the site: the inspection, reduced to the item that the order came from. */
+  sourceItem: inspectionSchema.pick({ items: true, results: true, passThreshold: true }).optional(),
 });
 export type WorkOrder = z.infer<typeof workOrderSchema>;

@@ -36,7 +36,7 @@ function mergeHeader(
   const recipients = stored.recipients.map((recipient) =>
     recipient.status === 'sent'
       ? recipient
-      : { email: recipient.email, status: changed.emailStatus },
+      : { email: recipient.email, status: changed.emailStatus || recipient.status },
   );
   return { ...changed, recipients };
 }

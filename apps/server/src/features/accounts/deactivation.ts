@@ -1,4 +1,5 @@
 import { ApiError, type DeactivationQuery } from '@tallywalk/core';
+import { createStaffScope } from '../../access/accessScope';
 import type { Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
@@ -14,7 +15,7 @@ export interface DeactivationOptions extends DeactivationQuery {
 }
 
 async function assertActiveAssignee(transaction: Transaction, orgId: string, id: string) {
-  const [assignee] = await listUsers(transaction, orgId, [id]);
+  const [assignee] = await listUsers(transaction, createStaffScope(orgId), [id]);
   if (assignee?.active) return;
   throw new ApiError('unknown_reference', `reassignToId must name an active user, got ${id}`);
 }

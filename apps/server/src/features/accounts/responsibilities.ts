@@ -1,5 +1,6 @@
 import { sortByName, type UserResponsibilities } from '@tallywalk/core';
 import { asc } from 'drizzle-orm';
+import { createStaffScope } from '../../access/accessScope';
 import type { Database } from '../../db/database';
 import { workOrders } from '../../db/schema';
 import { listEscalationRules } from '../setup/setupQueries';
@@ -13,6 +14,7 @@ export async function getUserResponsibilities(
   db: Database,
   { orgId, id, email }: UserRow,
 ): Promise<UserResponsibilities> {
+  const scope = createStaffScope(orgId);
   const openOrderCondition = matchActiveAssignments({ orgId, id });
   const [openWorkOrderCount, openWorkOrders, recipientSites, rules, users] = await Promise.all([
     db.$count(workOrders, openOrderCondition),
@@ -23,8 +25,8 @@ export async function getUserResponsibilities(
       .orderBy(asc(workOrders.dueAt))
       .limit(LISTED_WORK_ORDER_COUNT),
     listRecipientSites(db, { orgId, email }),
-    listEscalationRules(db, orgId),
-    listUsers(db, orgId),
+    listEscalationRules(db, scope),
+    listUsers(db, scope),
   ]);
 
   const otherActiveUserIds = new Set(

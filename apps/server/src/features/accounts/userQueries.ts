@@ -1,6 +1,7 @@
-import { ApiError, type User } from '@tallywalk/core';
-import { and, eq, isNull } from 'drizzle-orm';
-import { matchRecords } from '../../db/conditions';
+import { ApiError, projectUser, type User } from '@tallywalk/core';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/schema';
 
@@ -8,6 +9,8 @@ export type UserRow = typeof users.$inferSelect;
 export type UserKey = Pick<UserRow, 'orgId' | 'id'>;
 
 export const ACTIVE_ADMIN_CONDITION = and(eq(users.role, 'admin'), isNull(users.deactivatedAt));
+/** Matches the users who can no longer do a work order. */
+export const INACTIVE_STAFF_CONDITION = sql<boolean>`(${users.deactivatedAt} is not null or ${users.role} = 'client')`;
 
 export function convertToUser(row: UserRow): User {
   const { id, orgId, name, email, role, hasAllSites, siteIds, locale, removed, deactivatedAt } =
@@ -29,12 +32,16 @@ export function matchUser({ orgId, id }: UserKey) {
   return and(eq(users.orgId, orgId), eq(users.id, id));
 }
 
-export async function listUsers(db: Queryable, orgId: string, ids?: string[]): Promise<User[]> {
+export async function listUsers(
+  db: Queryable,
+  scope: AccessScope,
+  ids?: string[],
+): Promise<User[]> {
   const rows = await db
     .select()
     .from(users)
-    .where(matchRecords(users, orgId, ids));
-  return rows.map(convertToUser);
+    .where(matchRecords(users, scope, ids));
+  return rows.map((row) => projectUser(scope, convertToUser(row)));
 }
 
 export async function listActiveAdmins(db: Queryable, orgId: string): Promise<User[]> {

@@ -21,6 +21,7 @@ import { skipObsoleteFailures } from '../email/userDeliveries';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
 import { runSetupTransaction } from '../setup/setupQueries';
 import { assertReferencesExist } from '../setup/setupWrites';
+import { reportRemainingWorkOrders } from '../work-orders/handOverWorkOrders';
 import { applyDeactivation, type DeactivationOptions } from './deactivation';
 import { enqueueAccountEmail } from './invitations';
 import { revokePasswordTokens } from './passwordTokens';
@@ -107,6 +108,9 @@ async function writeUser(
     }
     const isInvited = hasNewAddressOrState && row.passwordHash === null && !row.deactivatedAt;
     if (isInvited) await enqueueAccountEmail(transaction, clock, row, 'invitation');
+    if (stored && row.staffRoleEndedAt !== stored.staffRoleEndedAt && !row.deactivatedAt) {
+      await reportRemainingWorkOrders(transaction, clock, row);
+    }
     const changes =
       stored && row.deactivatedAt
         ? await applyDeactivation(transaction, clock, { stored, row }, options)

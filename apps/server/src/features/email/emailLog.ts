@@ -5,9 +5,10 @@ import {
   type EmailLogReply,
 } from '@tallywalk/core';
 import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
+import type { AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
-import { matchRecords } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
@@ -19,26 +20,26 @@ function convertToDelivery(row: EmailDeliveryRow): EmailDelivery {
   return { ...row, nextAttemptAt: row.status === 'pending' ? row.nextAttemptAt : null };
 }
 
-function matchFailed(orgId: string): SQL | undefined {
-  return and(eq(emailDeliveries.orgId, orgId), eq(emailDeliveries.status, 'failed'));
+function matchFailed(scope: AccessScope): SQL | undefined {
+  return and(matchRecords(emailDeliveries, scope), eq(emailDeliveries.status, 'failed'));
 }
 
 export async function getDelivery(
   db: Queryable,
-  orgId: string,
+  scope: AccessScope,
   id: string,
 ): Promise<EmailDelivery> {
   const [row] = await db
     .select()
     .from(emailDeliveries)
-    .where(matchRecords(emailDeliveries, orgId, [id]));
+    .where(matchRecords(emailDeliveries, scope, [id]));
   if (!row) throw new ApiError('not_found', `No e-mail delivery has the id ${id}`);
   return convertToDelivery(row);
 }
 
 export async function listDeliveries(
   db: Queryable,
-  orgId: string,
+  scope: AccessScope,
   { status, cursor, limit }: EmailLogQuery,
 ): Promise<EmailLogReply> {
   const rows = await db
@@ -46,7 +47,7 @@ export async function listDeliveries(
     .from(emailDeliveries)
     .where(
       and(
-        eq(emailDeliveries.orgId, orgId),
+        matchRecords(emailDeliveries, scope),
         status && eq(emailDeliveries.status, status),
         matchAfterCursor(emailDeliveries.createdAt, emailDeliveries.id, cursor),
       ),
@@ -54,7 +55,7 @@ export async function listDeliveries(
     .orderBy(desc(emailDeliveries.createdAt), desc(emailDeliveries.id))
     .limit(limit + 1);
   const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.createdAt);
-  const failedCount = await db.$count(emailDeliveries, matchFailed(orgId));
+  const failedCount = await db.$count(emailDeliveries, matchFailed(scope));
   return { deliveries: pageRows.map(convertToDelivery), nextCursor, failedCount };
 }
 
@@ -64,18 +65,18 @@ export async function listDeliveries(
  */
 export async function retryFailedDeliveries(
   { db, clock }: AppContext,
-  orgId: string,
+  scope: AccessScope,
   id?: string,
 ): Promise<number> {
   const condition =
     id === undefined
-      ? matchFailed(orgId)
-      : and(matchRecords(emailDeliveries, orgId, [id]), ne(emailDeliveries.status, 'sent'));
+      ? matchFailed(scope)
+      : and(matchRecords(emailDeliveries, scope, [id]), ne(emailDeliveries.status, 'sent'));
   return db.transaction(async (transaction) => {
-    const { skipped, queued } = await redirectScores(transaction, clock, orgId, condition);
+    const { skipped, queued } = await redirectScores(transaction, clock, scope.orgId, condition);
     const restarted = await restartDeliveries(transaction, clock, condition);
     const changes = [...skipped, ...queued, ...restarted].flatMap(getStatusChanges);
-    await recordChanges(transaction, orgId, changes);
+    await recordChanges(transaction, scope.orgId, changes);
     return queued.length + restarted.length;
   });
 }

@@ -27,7 +27,7 @@ export function registerEmailRoutes(app: App, context: AppContext): void {
         response: { 200: emailLogReplySchema },
       },
     },
-    ({ user, query }) => listDeliveries(db, user.orgId, query),
+    ({ user, query }) => listDeliveries(db, user, query),
   );
 
   app.post(
@@ -40,7 +40,7 @@ export function registerEmailRoutes(app: App, context: AppContext): void {
         response: { 200: queuedEmailsReplySchema },
       },
     },
-    async ({ user }) => ({ queuedCount: await retryFailedDeliveries(context, user.orgId) }),
+    async ({ user }) => ({ queuedCount: await retryFailedDeliveries(context, user) }),
   );
 
   app.post(
@@ -56,8 +56,8 @@ export function registerEmailRoutes(app: App, context: AppContext): void {
       },
     },
     async ({ user, params }) => {
-      const { id } = await getDelivery(db, user.orgId, params.id);
-      return { queuedCount: await retryFailedDeliveries(context, user.orgId, id) };
+      const { id } = await getDelivery(db, user, params.id);
+      return { queuedCount: await retryFailedDeliveries(context, user, id) };
     },
   );
 
@@ -71,10 +71,11 @@ export function registerEmailRoutes(app: App, context: AppContext): void {
         response: { 200: emailDeliverySchema },
       },
     },
-    async ({ user: { orgId, id: userId, email } }) => {
+    async ({ user }) => {
+      const { orgId, id: userId, email } = user;
       const id = randomUUID();
       await queueEmails(db, clock, [{ id, orgId, kind: 'test', userId, recipientEmail: email }]);
-      return getDelivery(db, orgId, id);
+      return getDelivery(db, user, id);
     },
   );
 }

@@ -1,9 +1,10 @@
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
 import difference from 'lodash/difference.js';
+import { createRecipientScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import type { Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
-import { matchRecords } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { emailDeliveries, inspections } from '../../db/schema';
 import {
@@ -63,7 +64,7 @@ async function queueScores(
     from inspections
     join sites on sites.org_id = inspections.org_id and sites.id = inspections.site_id,
     unnest(sites.recipient_emails) as email
-    where ${matchRecords(inspections, orgId, inspectionIds)} and not exists (
+    where ${matchRecords(inspections, createRecipientScope(orgId), inspectionIds)} and not exists (
       select from email_deliveries
       where org_id = ${orgId} and inspection_id = inspections.id and kind = 'score'
         and recipient_email = email and ${inArray(emailDeliveries.status, exceptStatuses)})`);

@@ -1,10 +1,4 @@
-import {
-  canReadWorkOrder,
-  formatDuration,
-  isActiveStatus,
-  isOverdue,
-  type EscalationReason,
-} from '@tallywalk/core';
+import { formatDuration, isActiveStatus, isOverdue, type EscalationReason } from '@tallywalk/core';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import {
@@ -51,7 +45,7 @@ function buildBanner(view: WorkOrderView, level: number, nowMs: number): EmailBl
 
 export const renderEscalationEmail: EmailRenderer = async (context, delivery) => {
   const view = await loadWorkOrderView(context, delivery);
-  if (!view) return 'user_deactivated';
+  if (typeof view === 'string') return view;
   if (!delivery.escalation) return 'obsolete';
   const { order, recipient } = view;
   const { level, reason } = delivery.escalation;
@@ -68,10 +62,7 @@ export const renderEscalationEmail: EmailRenderer = async (context, delivery) =>
       buildInactiveAssigneeBlock(view),
       buildActionBlock(view),
       ...buildDetailBlocks(view),
-      // A level can name a user whose role may not read the order's history.
-      latestNote &&
-        canReadWorkOrder(recipient, order) &&
-        buildNoteBlock(latestNote, view, 'Latest note'),
+      latestNote && buildNoteBlock(latestNote, view, 'Latest note'),
     ],
     footer: `You get this e-mail because ${describeReason(reason, level, view.siteName)}.`,
   });

@@ -11,10 +11,12 @@ import { and, eq, lt, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
+import union from 'lodash/union.js';
+import { createStaffScope, type AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
-import { matchRecords } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { escalationRules, sites, workOrders } from '../../db/schema';
 import { listUsers } from '../accounts/userQueries';
@@ -53,7 +55,7 @@ function findCandidates(db: Queryable, now: string) {
     .orderBy(dueAt, id);
 }
 
-function lockCandidates(transaction: Transaction, orgId: string, ids: string[]) {
+function lockCandidates(transaction: Transaction, scope: AccessScope, ids: string[]) {
   const order = {
     ...pick(
       workOrders,
@@ -64,6 +66,7 @@ function lockCandidates(transaction: Transaction, orgId: string, ids: string[]) 
       'status',
       'dueAt',
       'escalationLevel',
+      'escalatedToIds',
     ),
     latestEventAt: sql<string | null>`${workOrders.events} -> -1 ->> 'at'`,
   };
@@ -73,7 +76,7 @@ function lockCandidates(transaction: Transaction, orgId: string, ids: string[]) 
     .from(workOrders)
     .innerJoin(sites, SITE_JOIN)
     .innerJoin(escalationRules, RULE_JOIN)
-    .where(matchRecords(workOrders, orgId, ids))
+    .where(matchRecords(workOrders, scope, ids))
     .orderBy(workOrders.id)
     .for('update', { of: workOrders });
 }
@@ -105,7 +108,8 @@ function buildEscalation(order: LockedOrder, next: NextEscalation, users: User[]
     const escalation = { eventId, level, reason };
     return [{ ...recipient, kind: 'escalation', workOrderId: order.id, escalation }];
   });
-  return { event, emails };
+  const namedUserIds = next.notifyUserIds.filter((userId) => reasonByUserId.has(userId));
+  return { event, emails, readerIds: union(order.escalatedToIds, namedUserIds) };
 }
 
 /** Writes the levels, their events and their e-mails in one transaction. Returns the count. */
@@ -114,11 +118,12 @@ function escalateBatch(
   orgId: string,
   candidates: Candidate[],
 ): Promise<number> {
+  const scope = createStaffScope(orgId);
   const foundLevelById = new Map(candidates.map((order) => [order.id, order.escalationLevel]));
 
   return db.transaction(async (transaction) => {
-    const users = await listUsers(transaction, orgId);
-    const rows = await lockCandidates(transaction, orgId, [...foundLevelById.keys()]);
+    const users = await listUsers(transaction, scope);
+    const rows = await lockCandidates(transaction, scope, [...foundLevelById.keys()]);
     const now = getTimestamp(clock);
     const escalations = rows.flatMap(({ order, levels }) => {
       const next = getNextEscalation(order, { levels });
@@ -128,11 +133,13 @@ function escalateBatch(
     });
 
     const events = escalations.map(({ event }) => event);
+    const updates = escalations.map(({ event, readerIds }) => ({ event, readerIds }));
     await transaction.execute(sql`
       update work_orders
-      set escalation_level = escalation_level + 1, events = events || event
-      from jsonb_array_elements(${JSON.stringify(events)}::jsonb) as event
-      where ${matchRecords(workOrders, orgId, [...foundLevelById.keys()])}
+      set escalation_level = escalation_level + 1, events = events || event,
+        escalated_to_ids = "readerIds"
+      from jsonb_to_recordset(${JSON.stringify(updates)}::jsonb) as input (event jsonb, "readerIds" uuid[])
+      where ${matchRecords(workOrders, scope, [...foundLevelById.keys()])}
         and id = (event ->> 'workOrderId')::uuid`);
     await queueEmails(
       transaction,

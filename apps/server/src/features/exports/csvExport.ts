@@ -51,8 +51,8 @@ export async function* generateCsv(
   filter: InspectionFilter,
   granularity: ExportGranularity,
 ): AsyncGenerator<string> {
-  const { orgId, timeZone } = scope;
-  const lookup = createExportLookup(db, orgId);
+  const { timeZone } = scope;
+  const lookup = createExportLookup(db, scope);
   const zonedRange = getZonedRange(WIDEST_RANGE, timeZone);
   const formatTime = (timeMs: number) =>
     new Date(getLocalTimeMs(timeMs, zonedRange)).toISOString().slice(0, 19).replace('T', ' ');

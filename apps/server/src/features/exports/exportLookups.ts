@@ -1,8 +1,10 @@
-import { getPublicUserLabels, type ScoringTemplate } from '@tallywalk/core';
+import type { ScoringTemplate } from '@tallywalk/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { AccessScope } from '../../access/accessScope';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
-import { areas, sites, templates, templateVersions, users } from '../../db/schema';
+import { areas, sites, templates, templateVersions } from '../../db/schema';
+import { loadInspectorLabels } from '../inspections/inspectorNames';
 
 /** The references of an inspection row. */
 export type References = {
@@ -41,7 +43,9 @@ function createRecordCache<Entry extends { key: string }>(
   };
 }
 
-export function createExportLookup(db: Queryable, orgId: string) {
+/** Resolves the references of rows that were selected with `scope`. */
+export function createExportLookup(db: Queryable, scope: AccessScope) {
+  const { orgId } = scope;
   const createNameCache = (
     field: 'siteId' | 'templateId',
     table: typeof sites | typeof templates,
@@ -60,9 +64,8 @@ export function createExportLookup(db: Queryable, orgId: string) {
     inspector: createRecordCache(
       (row) => row.inspectorId,
       async () => {
-        const { id, name, role } = users;
-        const rows = await db.select({ id, name, role }).from(users).where(eq(users.orgId, orgId));
-        return [...getPublicUserLabels(rows)].map(([key, label]) => ({ key, label }));
+        const labelById = await loadInspectorLabels(db, scope);
+        return [...labelById].map(([key, label]) => ({ key, label }));
       },
     ),
     template: createNameCache('templateId', templates),

@@ -25,7 +25,7 @@ export function registerExportRoutes(app: App, context: AppContext): void {
       },
     },
     async ({ user, query: { granularity = 'inspection', ...filter } }, reply) => {
-      const scope = await loadReportScope(db, user.orgId);
+      const scope = await loadReportScope(db, user);
       const baseName = compact([
         granularity === 'item' ? 'Inspection items' : 'Inspections',
         filter.from && `from ${filter.from}`,
@@ -49,7 +49,7 @@ export function registerExportRoutes(app: App, context: AppContext): void {
       },
     },
     async ({ user, params: { id } }, reply) => {
-      const view = await loadInspectionView(db, user.orgId, id);
+      const view = await loadInspectionView(db, user, id);
       if (!view) throw new ApiError('not_found', `No inspection has the id ${id}`);
       await sendInspectionPdf(db, reply, view);
     },

@@ -20,10 +20,11 @@ export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }
   const { orgId, inspectionId } = delivery;
   const recipient = await findAdminRecipient(db, delivery);
   if (typeof recipient === 'string') return recipient;
-  const view = inspectionId && (await loadInspectionView(db, orgId, inspectionId));
+  const scope = { ...recipient, orgId };
+  const view = inspectionId && (await loadInspectionView(db, scope, inspectionId));
   if (!view) return 'obsolete';
 
-  const [summary] = await listInspectionSummaries(db, orgId, [view.id]);
+  const [summary] = await listInspectionSummaries(db, scope, [view.id]);
   const { title, advice } = summary?.isScoreWithheld ? WITHHELD_TEXT : RELEASED_TEXT;
   const locationName = `${view.areaLabel}, ${view.siteName}`;
   return renderEmail({

@@ -73,7 +73,13 @@ export function prepareInsertStatement(db: Database) {
       from inserted, unnest(${placeholder('photoIds')}::uuid[]) as photo_id
       returning photo_id
     ),
-    changed (entity, entity_id) as (select 'inspection', id from inserted),
+    changed (entity, entity_id) as (
+      select 'inspection', id from inserted
+      union all
+      -- An order that arrived first now has its sourceItem.
+      select 'work_order', work_orders.id from inserted
+      join work_orders on (work_orders.org_id, inspection_id) = (inserted.org_id, inserted.id)
+    ),
     ${buildChangeLogCtes(placeholder('orgId'))}
     select exists (select from inserted) as "isInserted", recipient_emails as "recipientEmails",
       (select count(*) from queued), (select count(*) from reported), (select count(*) from attached)

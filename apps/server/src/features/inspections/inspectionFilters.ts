@@ -1,19 +1,20 @@
 import { addDays, getDayStartMs, type InspectionFilter } from '@tallywalk/core';
 import { and, arrayContains, eq, gte, lt, type SQL } from 'drizzle-orm';
+import type { AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
 import { getOrganisation } from '../setup/setupQueries';
 
-/** The organisation that a query covers, and the zone of its calendar days. */
-export interface ReportScope {
-  orgId: string;
+/** A query's reader, and the zone of its calendar days. */
+export interface ReportScope extends AccessScope {
   timeZone: string;
 }
 
 const ID_FILTER_NAMES = ['siteId', 'areaId', 'templateId', 'inspectorId'] as const;
 
-export async function loadReportScope(db: Queryable, orgId: string): Promise<ReportScope> {
-  return { orgId, timeZone: (await getOrganisation(db, orgId)).timeZone };
+export async function loadReportScope(db: Queryable, scope: AccessScope): Promise<ReportScope> {
+  return { ...scope, timeZone: (await getOrganisation(db, scope.orgId)).timeZone };
 }
 
 /** Every metric, list and export selects its inspections with this condition. */
@@ -21,7 +22,7 @@ export function matchInspections(scope: ReportScope, filter: InspectionFilter): 
   const { from, to, band, failingItemId } = filter;
   const getDayStart = (date: string) => new Date(getDayStartMs(date, scope.timeZone)).toISOString();
   return and(
-    eq(inspections.orgId, scope.orgId),
+    matchRecords(inspections, scope),
     from ? gte(inspections.submittedAt, getDayStart(from)) : undefined,
     to ? lt(inspections.submittedAt, getDayStart(addDays(to, 1))) : undefined,
     ...ID_FILTER_NAMES.map((name) =>

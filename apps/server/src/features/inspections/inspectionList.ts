@@ -1,10 +1,15 @@
-import type { InspectionFilter, InspectionListReply } from '@tallywalk/core';
+import {
+  projectInspectionSummary,
+  type InspectionFilter,
+  type InspectionListReply,
+} from '@tallywalk/core';
 import { and, desc, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
 import { summaryColumns, toInspectionSummary } from './inspectionQueries';
 import { matchInspections, type ReportScope } from './inspectionFilters';
+import { addInspectorNames } from './inspectorNames';
 
 const ITEM_COUNT = sql<number>`(
   select jsonb_array_length(items) from template_versions
@@ -34,13 +39,11 @@ export async function listInspections(
     .orderBy(desc(inspections.submittedAt), desc(inspections.id))
     .limit(limit + 1);
   const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.submittedAt);
-  return {
-    inspections: pageRows.map((row) => ({
-      ...toInspectionSummary(row),
-      itemCount: row.itemCount,
-      answeredCount: row.answeredCount,
-      failingItemCount: row.failingItemCount,
-    })),
-    nextCursor,
-  };
+  const entries = pageRows.map((row) => ({
+    ...projectInspectionSummary(scope, toInspectionSummary(row)),
+    itemCount: row.itemCount,
+    answeredCount: row.answeredCount,
+    failingItemCount: row.failingItemCount,
+  }));
+  return { inspections: await addInspectorNames(db, scope, entries), nextCursor };
 }

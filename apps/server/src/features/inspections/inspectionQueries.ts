@@ -1,13 +1,17 @@
 import {
   ApiError,
   combineEmailStatuses,
+  projectInspection,
+  projectInspectionSummary,
   type Inspection,
   type InspectionSummary,
 } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { matchRecords } from '../../db/conditions';
+import type { AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { inspections, templateVersions } from '../../db/schema';
+import { addInspectorNames } from './inspectorNames';
 
 type Recipients = Inspection['recipients'];
 
@@ -79,28 +83,34 @@ export function toInspection(row: DetailRow): Inspection {
   return { ...toInspectionSummary(row), results, items, passThreshold, recipients };
 }
 
-export async function listInspectionSummaries(db: Queryable, orgId: string, ids: string[]) {
+export async function listInspectionSummaries(db: Queryable, scope: AccessScope, ids: string[]) {
   if (ids.length === 0) return [];
   const rows = await db
     .select(summaryColumns)
     .from(inspections)
-    .where(matchRecords(inspections, orgId, ids));
-  return rows.map(toInspectionSummary);
+    .where(matchRecords(inspections, scope, ids));
+  const summaries = rows.map((row) => projectInspectionSummary(scope, toInspectionSummary(row)));
+  return addInspectorNames(db, scope, summaries);
 }
 
-export async function listInspectionDetails(db: Queryable, orgId: string, ids: string[]) {
+export async function listInspectionDetails(db: Queryable, scope: AccessScope, ids: string[]) {
   if (ids.length === 0) return [];
   const { items, passThreshold } = templateVersions;
   const rows = await db
     .select({ ...summaryColumns, results: inspections.results, items, passThreshold })
     .from(inspections)
     .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
-    .where(matchRecords(inspections, orgId, ids));
-  return rows.map(toInspection);
+    .where(matchRecords(inspections, scope, ids));
+  const details = rows.map((row) => projectInspection(scope, toInspection(row)));
+  return addInspectorNames(db, scope, details);
 }
 
-export async function getInspection(db: Queryable, orgId: string, id: string): Promise<Inspection> {
-  const [inspection] = await listInspectionDetails(db, orgId, [id]);
+export async function getInspection(
+  db: Queryable,
+  scope: AccessScope,
+  id: string,
+): Promise<Inspection> {
+  const [inspection] = await listInspectionDetails(db, scope, [id]);
   if (!inspection) throw new ApiError('not_found', `No inspection has the id ${id}`);
   return inspection;
 }

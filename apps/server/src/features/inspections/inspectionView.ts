@@ -1,5 +1,16 @@
-import { getAreaLabel, getItemOutcomes, getUserLabels, type ItemOutcome } from '@tallywalk/core';
+import {
+  getAreaLabel,
+  getItemOutcomes,
+  getUserLabels,
+  hasSite,
+  isStaff,
+  projectInspection,
+  type ItemOutcome,
+} from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
+import { createRecipientScope, type AccessScope } from '../../access/accessScope';
+import { RELEASED_CONDITION } from '../../access/scopeConditions';
 import type { Database } from '../../db/database';
 import {
   areas,
@@ -11,7 +22,7 @@ import {
   users,
 } from '../../db/schema';
 import { SAME_NAME_USERS } from '../../db/sameNameUsers';
-import { TEMPLATE_VERSION_JOIN } from './inspectionQueries';
+import { TEMPLATE_VERSION_JOIN, toInspection } from './inspectionQueries';
 
 /** An inspection with its names, as the score e-mail, the recipient's page and the PDF show it. */
 export interface InspectionView {
@@ -46,13 +57,9 @@ function prepareViewStatement(db: Database) {
       templateName: templates.name,
       inspector: { id: users.id, name: users.name },
       sameNameUsers: SAME_NAME_USERS,
-      submittedAt: inspections.submittedAt,
-      scoreTenths: inspections.scoreTenths,
-      passed: inspections.passed,
-      answeredCount: inspections.answeredCount,
-      results: inspections.results,
-      passThreshold: templateVersions.passThreshold,
-      items: templateVersions.items,
+      stored: inspections,
+      version: pick(templateVersions, 'items', 'passThreshold'),
+      isReleased: RELEASED_CONDITION,
     })
     .from(inspections)
     .innerJoin(organisations, eq(organisations.id, orgId))
@@ -65,24 +72,31 @@ function prepareViewStatement(db: Database) {
     .prepare('select_inspection_view');
 }
 
+/** Returns `null` unless `scope` may read the inspection. Every reader gets a recipient's view of it. */
 export async function loadInspectionView(
   db: Database,
-  orgId: string,
+  scope: AccessScope,
   inspectionId: string,
 ): Promise<InspectionView | null> {
+  const { orgId } = scope;
   const statement = statementByDatabase.get(db) ?? prepareViewStatement(db);
   statementByDatabase.set(db, statement);
   const [row] = await statement.execute({ orgId, inspectionId });
   if (!row) return null;
 
-  const { area, inspector, sameNameUsers, scoreTenths, results, items, ...fields } = row;
+  const { stored, version, isReleased, area, inspector, sameNameUsers, ...fields } = row;
+  // A prepared statement cannot hold `matchRecords`, whose SQL depends on the scope.
+  if (!hasSite(scope, stored.siteId) || !(isReleased || isStaff(scope.role))) return null;
+  const inspection = projectInspection(
+    createRecipientScope(orgId),
+    toInspection({ ...stored, ...version, recipients: [] }),
+  );
   return {
     ...fields,
-    id: inspectionId,
-    orgId,
+    ...pick(inspection, 'id', 'orgId', 'submittedAt', 'scorePercent', 'passed', 'passThreshold'),
     areaLabel: getAreaLabel(area),
     inspectorLabel: getUserLabels(sameNameUsers).get(inspector.id) ?? inspector.name,
-    scorePercent: scoreTenths / 10,
-    outcomes: getItemOutcomes({ items, passThreshold: fields.passThreshold }, results),
+    answeredCount: stored.answeredCount,
+    outcomes: getItemOutcomes(inspection, inspection.results),
   };
 }

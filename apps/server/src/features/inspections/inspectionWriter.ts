@@ -2,12 +2,15 @@ import {
   ApiError,
   countAnsweredItems,
   evaluateSubmission,
+  hasSite,
   serialiseSubmissionContent,
   type Inspection,
   type InspectionBody,
 } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import pLimit from 'p-limit';
+import { createOrganisationScope } from '../../access/accessScope';
+import { loadUploadScope } from '../../access/siteRevocations';
 import { clampTimestamp, getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { emitAfterCommit } from '../../db/commitEvents';
@@ -29,6 +32,10 @@ function assertIsResend(stored: Inspection, user: AuthenticatedUser, body: Inspe
   }
 }
 
+function rejectLocation({ siteId, areaId }: InspectionBody): never {
+  throw new ApiError('unknown_reference', `siteId ${siteId} has no areaId ${areaId}`);
+}
+
 /** Returns a function that scores and stores an inspection once, however often it is sent. */
 export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'clock'>) {
   const getTemplateVersion = createTemplateVersionCache(db);
@@ -42,11 +49,14 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
     id: string,
     body: InspectionBody,
   ): Promise<Inspection> {
+    const uploadScope = await loadUploadScope(db, clock, user, [body.siteId]);
+    if (!hasSite(uploadScope, body.siteId)) rejectLocation(body);
+
     const { templateId, templateVersion: version } = body;
     const template = await getTemplateVersion({ orgId: user.orgId, templateId, version });
     const { scoreTenths, passed, failingItemIds } = evaluateSubmission(template, body.results);
     const photoIds = [...new Set(body.results.flatMap((result) => result.photoIds))];
-    await assertPhotosAttachable(db, user, photoIds);
+    await assertPhotosAttachable(db, uploadScope, photoIds);
 
     const receivedAt = getTimestamp(clock);
     const submittedAt = clampTimestamp(body.submittedAt, receivedAt);
@@ -69,11 +79,9 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
       notifiesAdmins,
     };
     const [outcome] = await getWriteLimiter(user.orgId)(insertInspection, row);
-    if (!outcome) {
-      throw new ApiError('unknown_reference', `siteId ${body.siteId} has no areaId ${body.areaId}`);
-    }
+    if (!outcome) rejectLocation(body);
     if (!outcome.isInserted) {
-      const stored = await getInspection(db, user.orgId, id);
+      const stored = await getInspection(db, createOrganisationScope(user.orgId), id);
       assertIsResend(stored, user, body);
       return stored;
     }

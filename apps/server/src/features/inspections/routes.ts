@@ -1,8 +1,11 @@
 import {
   acknowledgementSchema,
+  hasSite,
   idParamsSchema,
   inspectionBodySchema,
   inspectionSchema,
+  isStaff,
+  projectInspection,
   queuedEmailsReplySchema,
 } from '@tallywalk/core';
 import { z } from 'zod';
@@ -30,7 +33,8 @@ export function registerInspectionRoutes(app: App, context: AppContext): void {
     },
     async ({ user, params: { id }, body }) => {
       const inspection = await storeInspection(user, id, body);
-      return user.active ? inspection : { id };
+      const isReadable = user.active && isStaff(user.role) && hasSite(user, inspection.siteId);
+      return isReadable ? projectInspection(user, inspection) : { id };
     },
   );
 
@@ -45,7 +49,7 @@ export function registerInspectionRoutes(app: App, context: AppContext): void {
         response: { 200: inspectionSchema },
       },
     },
-    ({ user, params }) => getInspection(context.db, user.orgId, params.id),
+    ({ user, params }) => getInspection(context.db, user, params.id),
   );
 
   app.post(

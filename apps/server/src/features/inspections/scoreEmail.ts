@@ -9,6 +9,7 @@ import {
   type ItemOutcome,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
+import { createRecipientScope } from '../../access/accessScope';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { emailLinkTokens, type EmailDeliveryRow } from '../../db/schema';
@@ -48,7 +49,8 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
   const { db } = context;
   const { orgId, inspectionId } = delivery;
   if (await isRecipientRemoved(db, delivery.id)) return 'recipient_removed';
-  const view = inspectionId && (await loadInspectionView(db, orgId, inspectionId));
+  const view =
+    inspectionId && (await loadInspectionView(db, createRecipientScope(orgId), inspectionId));
   if (!view) return 'obsolete';
 
   const { outcomes, answeredCount } = view;

@@ -1,7 +1,7 @@
 import { ApiError, canSendScore } from '@tallywalk/core';
+import { matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
-import { matchRecords } from '../../db/conditions';
 import { inspections } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { queueScoreForRecipients } from '../email/scoreDeliveries';
@@ -9,11 +9,12 @@ import { queueScoreForRecipients } from '../email/scoreDeliveries';
 /** E-mails a stored inspection's score to its site's current recipients. Returns the queued count. */
 export function sendScore(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
-  { orgId, role }: AuthenticatedUser,
+  user: AuthenticatedUser,
   id: string,
 ): Promise<number> {
+  const { orgId, role } = user;
   return db.transaction(async (transaction) => {
-    const condition = matchRecords(inspections, orgId, [id]);
+    const condition = matchRecords(inspections, user, [id]);
     const [inspection] = await transaction
       .select({ isScoreWithheld: inspections.isScoreWithheld })
       .from(inspections)

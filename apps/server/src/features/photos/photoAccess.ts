@@ -1,49 +1,67 @@
-import { ApiError, canReadWorkOrder } from '@tallywalk/core';
-import { and, eq } from 'drizzle-orm';
+import { ApiError, hasSite, isStaff } from '@tallywalk/core';
+import { and, eq, sql } from 'drizzle-orm';
 import difference from 'lodash/difference.js';
+import map from 'lodash/map.js';
+import type { AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
-import { photoAttachments, photos, workOrders } from '../../db/schema';
-import type { AuthenticatedUser } from '../auth/authenticator';
+import { inspections, photoAttachments, photos, workOrders } from '../../db/schema';
+import { matchSourceItemPhoto } from '../work-orders/sourceItems';
 
-type PhotoUser = Pick<AuthenticatedUser, 'id' | 'orgId' | 'role' | 'hasAllSites' | 'siteIds'>;
+type AttachmentKey = Pick<typeof photoAttachments.$inferInsert, 'entity' | 'entityId'>;
 
-/** A photo can be read by its uploader, and by whoever may read a record that holds it. */
-async function findUnusablePhotoIds(db: Queryable, user: PhotoUser, photoIds: string[]) {
+function matchPhotos({ orgId }: AccessScope, photoIds: string[]) {
+  return and(eq(photos.orgId, orgId), matchAnyId(photos.id, photoIds));
+}
+
+function matchAttachedRecord(
+  table: typeof inspections | typeof workOrders,
+  entity: AttachmentKey['entity'],
+) {
+  return and(
+    eq(photoAttachments.entity, entity),
+    eq(table.orgId, photoAttachments.orgId),
+    eq(table.id, photoAttachments.entityId),
+  );
+}
+
+/**
+ * A photo can be read by whoever may read a record or a source item that holds it. One that is in
+ * no record, or in another's order at the user's site, is forbidden to all but its uploader. Any
+ * other counts as missing.
+ */
+async function findUnusablePhotoIds(db: Queryable, scope: AccessScope, photoIds: string[]) {
   const rows = await db
     .select({
       id: photos.id,
       uploaderId: photos.uploaderId,
       entity: photoAttachments.entity,
-      workOrder: {
-        createdById: workOrders.createdById,
-        assigneeId: workOrders.assigneeId,
-        siteId: workOrders.siteId,
-      },
+      orderSiteId: workOrders.siteId,
+      isInReadableRecord: sql<boolean | null>`${matchRecords(inspections, scope)}
+        or ${matchRecords(workOrders, scope)} or ${matchSourceItemPhoto(scope, photos.id)}`,
     })
     .from(photos)
     .leftJoin(
       photoAttachments,
       and(eq(photoAttachments.orgId, photos.orgId), eq(photoAttachments.photoId, photos.id)),
     )
-    .leftJoin(
-      workOrders,
-      and(eq(workOrders.orgId, photos.orgId), eq(workOrders.id, photoAttachments.entityId)),
-    )
-    .where(and(eq(photos.orgId, user.orgId), matchAnyId(photos.id, photoIds)));
+    .leftJoin(inspections, matchAttachedRecord(inspections, 'inspection'))
+    .leftJoin(workOrders, matchAttachedRecord(workOrders, 'work_order'))
+    .where(matchPhotos(scope, photoIds));
 
-  const storedIds = rows.map((row) => row.id);
-  const readableIds = rows
-    .filter(
-      ({ uploaderId, entity, workOrder }) =>
-        uploaderId === user.id ||
-        entity === 'inspection' ||
-        (workOrder !== null && canReadWorkOrder(user, workOrder)),
-    )
-    .map((row) => row.id);
+  const knownRows = rows.filter(
+    ({ isInReadableRecord, entity, orderSiteId }) =>
+      isInReadableRecord ||
+      (isStaff(scope.role) && (entity === null || (orderSiteId && hasSite(scope, orderSiteId)))),
+  );
+  const readableRows = knownRows.filter(
+    (row) => row.isInReadableRecord || row.uploaderId === scope.id,
+  );
+  const knownIds = map(knownRows, 'id');
   return {
-    missingIds: difference(photoIds, storedIds),
-    forbiddenId: difference(storedIds, readableIds)[0],
+    missingIds: difference(photoIds, knownIds),
+    forbiddenId: difference(knownIds, map(readableRows, 'id'))[0],
   };
 }
 
@@ -53,22 +71,29 @@ function createForbiddenError(photoId: string): ApiError {
 
 export async function assertPhotoReadable(
   db: Queryable,
-  user: PhotoUser,
+  scope: AccessScope,
   photoId: string,
 ): Promise<void> {
-  const { missingIds, forbiddenId } = await findUnusablePhotoIds(db, user, [photoId]);
+  const { missingIds, forbiddenId } = await findUnusablePhotoIds(db, scope, [photoId]);
   if (missingIds.length > 0) throw new ApiError('not_found', `No photo has the id ${photoId}`);
   if (forbiddenId) throw createForbiddenError(forbiddenId);
 }
 
-/** A write may attach only photos that are uploaded and that its sender may read. */
+/** A write may attach only photos that its sender uploaded or may read. */
 export async function assertPhotosAttachable(
   db: Queryable,
-  user: PhotoUser,
+  scope: AccessScope,
   photoIds: string[],
 ): Promise<void> {
   if (photoIds.length === 0) return;
-  const { missingIds, forbiddenId } = await findUnusablePhotoIds(db, user, photoIds);
+  const ownPhotos = await db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(matchPhotos(scope, photoIds), eq(photos.uploaderId, scope.id)));
+  const otherIds = difference(photoIds, map(ownPhotos, 'id'));
+  if (otherIds.length === 0) return;
+
+  const { missingIds, forbiddenId } = await findUnusablePhotoIds(db, scope, otherIds);
   if (forbiddenId) throw createForbiddenError(forbiddenId);
   if (missingIds.length > 0) {
     throw new ApiError('photo_missing', 'Upload the photos in details.photoIds first', {
@@ -79,14 +104,14 @@ export async function assertPhotosAttachable(
 
 export async function attachPhotos(
   transaction: Transaction,
-  user: PhotoUser,
-  record: Pick<typeof photoAttachments.$inferInsert, 'entity' | 'entityId'>,
+  scope: AccessScope,
+  record: AttachmentKey,
   photoIds: string[],
 ): Promise<void> {
   if (photoIds.length === 0) return;
-  await assertPhotosAttachable(transaction, user, photoIds);
+  await assertPhotosAttachable(transaction, scope, photoIds);
   await transaction
     .insert(photoAttachments)
-    .values(photoIds.map((photoId) => ({ ...record, orgId: user.orgId, photoId })))
+    .values(photoIds.map((photoId) => ({ ...record, orgId: scope.orgId, photoId })))
     .onConflictDoNothing();
 }

@@ -1,5 +1,6 @@
 import { DAY_MS, RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { RELEASED_CONDITION } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
@@ -38,6 +39,7 @@ export async function findLinkTarget(
       and(
         eq(emailLinkTokens.tokenHash, hashToken(token)),
         eq(emailDeliveries.kind, 'score'),
+        RELEASED_CONDITION,
         gt(emailLinkTokens.createdAt, getTimestamp(clock, -RECIPIENT_LINK_DAY_COUNT * DAY_MS)),
         sql`${emailDeliveries.recipientEmail} = any(${sites.recipientEmails})`,
       ),

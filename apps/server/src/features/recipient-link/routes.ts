@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { ApiError, idSchema } from '@tallywalk/core';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { createRecipientScope } from '../../access/accessScope';
 import type { App, AppContext } from '../../context';
 import { createFileResponseSchema } from '../exports/downloads';
 import { sendInspectionPdf } from '../exports/inspectionPdf';
@@ -45,7 +46,9 @@ function registerLinkRoutes(app: App, context: AppContext): void {
 
   async function loadLinkedView(token: string) {
     const { orgId, inspectionId } = (await findLinkTarget(context, token)) ?? throwNotFound();
-    return (await loadInspectionView(db, orgId, inspectionId)) ?? throwNotFound();
+    return (
+      (await loadInspectionView(db, createRecipientScope(orgId), inspectionId)) ?? throwNotFound()
+    );
   }
 
   // The app's default headers already forbid caching and referrers.

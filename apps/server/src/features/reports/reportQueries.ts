@@ -14,6 +14,7 @@ import {
   type ReportReply,
 } from '@tallywalk/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
+import { matchSites } from '../../access/scopeConditions';
 import type { Database, Queryable } from '../../db/database';
 import { inspections, sites } from '../../db/schema';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
@@ -79,10 +80,12 @@ async function loadSiteTotals(db: Queryable, scope: ReportScope, query: ReportQu
 
 function loadReportSites(db: Queryable, scope: ReportScope, query: ReportQuery) {
   const earlierFilter = { templateId: query.templateId, to: addDays(query.from, -1) };
+  // The outer query selects the sites. Their list here would keep the index from giving the order.
+  const earlierCondition = matchInspections({ ...scope, hasAllSites: true }, earlierFilter);
   const latestTime = db
     .select({ submittedAt: inspections.submittedAt })
     .from(inspections)
-    .where(and(matchInspections(scope, earlierFilter), eq(inspections.siteId, sites.id)))
+    .where(and(earlierCondition, eq(inspections.siteId, sites.id)))
     .orderBy(desc(inspections.submittedAt))
     .limit(1)
     .as('latest');
@@ -96,7 +99,11 @@ function loadReportSites(db: Queryable, scope: ReportScope, query: ReportQuery) 
     .from(sites)
     .leftJoinLateral(latestTime, sql`true`)
     .where(
-      and(eq(sites.orgId, scope.orgId), query.siteId ? eq(sites.id, query.siteId) : undefined),
+      and(
+        eq(sites.orgId, scope.orgId),
+        matchSites(scope, sites.id),
+        query.siteId ? eq(sites.id, query.siteId) : undefined,
+      ),
     );
 }
 

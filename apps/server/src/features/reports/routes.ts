@@ -29,7 +29,7 @@ export function registerReportRoutes(app: App, { db }: AppContext): void {
         response: { 200: reportReplySchema },
       },
     },
-    async ({ user, query }) => loadReport(db, await loadReportScope(db, user.orgId), query),
+    async ({ user, query }) => loadReport(db, await loadReportScope(db, user), query),
   );
 
   app.get(
@@ -44,7 +44,7 @@ export function registerReportRoutes(app: App, { db }: AppContext): void {
       },
     },
     async ({ user, query: { limit = DEFAULT_FAILING_ITEM_COUNT, ...query } }) => ({
-      items: await loadFailingItems(db, await loadReportScope(db, user.orgId), query, limit),
+      items: await loadFailingItems(db, await loadReportScope(db, user), query, limit),
     }),
   );
 
@@ -59,8 +59,7 @@ export function registerReportRoutes(app: App, { db }: AppContext): void {
         response: { 200: lastInspectedReplySchema },
       },
     },
-    async ({ user, query }) =>
-      loadLastInspectedTimes(db, await loadReportScope(db, user.orgId), query),
+    async ({ user, query }) => loadLastInspectedTimes(db, await loadReportScope(db, user), query),
   );
 
   app.get(
@@ -75,6 +74,6 @@ export function registerReportRoutes(app: App, { db }: AppContext): void {
       },
     },
     async ({ user, query: { cursor, limit = DEFAULT_PAGE_SIZE, ...filter } }) =>
-      listInspections(db, await loadReportScope(db, user.orgId), filter, { cursor, limit }),
+      listInspections(db, await loadReportScope(db, user), filter, { cursor, limit }),
   );
 }

@@ -8,6 +8,7 @@ import {
 import { sql } from 'drizzle-orm';
 import countBy from 'lodash/countBy.js';
 import sortBy from 'lodash/sortBy.js';
+import type { AccessScope } from '../../access/accessScope';
 import { recordChanges, type Change } from '../../db/changeLog';
 import type { Database, Transaction } from '../../db/database';
 import { parseAreaRows } from './parseAreaRows';
@@ -51,13 +52,14 @@ async function applyPlan(transaction: Transaction, orgId: string, plan: AreaImpo
 /** Stores all rows of `text` or none. With `dryRun` it returns the same reply and stores none. */
 export async function importAreas(
   db: Database,
-  orgId: string,
+  scope: AccessScope,
   { text, dryRun }: AreaImportBody,
 ): Promise<AreaImportReply> {
+  const { orgId } = scope;
   const { rows, issues } = parseAreaRows(text);
   return runSetupTransaction(db, orgId, async (transaction) => {
-    const sites = await listSites(transaction, orgId);
-    const plan = planAreaImport(rows, sites, await listAreas(transaction, orgId));
+    const sites = await listSites(transaction, scope);
+    const plan = planAreaImport(rows, sites, await listAreas(transaction, scope));
     assertNoIssues([...issues, ...plan.issues]);
 
     const { created = 0, updated = 0, unchanged = 0, repeated = 0 } = countBy(plan.rows, 'outcome');

@@ -94,6 +94,6 @@ export function registerSetupRoutes(app: App, context: AppContext): void {
         response: { 200: areaImportReplySchema },
       },
     },
-    ({ user, body }) => importAreas(db, user.orgId, body),
+    ({ user, body }) => importAreas(db, user, body),
   );
 }

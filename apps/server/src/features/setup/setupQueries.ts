@@ -1,13 +1,15 @@
 import {
   ApiError,
+  projectSite,
   type Area,
   type EscalationRule,
   type Organisation,
   type Site,
   type Template,
 } from '@tallywalk/core';
-import { and, eq, getTableColumns } from 'drizzle-orm';
-import { matchRecords } from '../../db/conditions';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import type { AccessScope } from '../../access/accessScope';
+import { matchRecords, matchSites } from '../../access/scopeConditions';
 import type { Database, Queryable, Transaction } from '../../db/database';
 import {
   areas,
@@ -43,23 +45,32 @@ export async function getOrganisation(db: Queryable, orgId: string): Promise<Org
   return organisation;
 }
 
-export function listSites(db: Queryable, orgId: string, ids?: string[]): Promise<Site[]> {
-  return db
+export async function listSites(
+  db: Queryable,
+  scope: AccessScope,
+  ids?: string[],
+): Promise<Site[]> {
+  const rows = await db
     .select()
     .from(sites)
-    .where(matchRecords(sites, orgId, ids));
+    .where(matchRecords(sites, scope, ids));
+  return rows.map((site) => projectSite(scope, site));
 }
 
-export function listAreas(db: Queryable, orgId: string, ids?: string[]): Promise<Area[]> {
+export function listAreas(db: Queryable, scope: AccessScope, ids?: string[]): Promise<Area[]> {
   const { id, siteId, name, code, archived } = areas;
   return db
     .select({ id, siteId, name, code, archived })
     .from(areas)
-    .where(matchRecords(areas, orgId, ids));
+    .where(matchRecords(areas, scope, ids));
 }
 
 /** Returns each template at its latest version. */
-export function listTemplates(db: Queryable, orgId: string, ids?: string[]): Promise<Template[]> {
+export function listTemplates(
+  db: Queryable,
+  scope: AccessScope,
+  ids?: string[],
+): Promise<Template[]> {
   const { passThreshold, items } = templateVersions;
   return db
     .select({ ...getTableColumns(templates), passThreshold, items })
@@ -72,16 +83,24 @@ export function listTemplates(db: Queryable, orgId: string, ids?: string[]): Pro
         eq(templateVersions.version, templates.version),
       ),
     )
-    .where(matchRecords(templates, orgId, ids));
+    .where(matchRecords(templates, scope, ids));
 }
 
+/** A rule that the reader knows only through a work order has an empty `name`. */
 export function listEscalationRules(
   db: Queryable,
-  orgId: string,
+  scope: AccessScope,
   ids?: string[],
 ): Promise<EscalationRule[]> {
+  const ownSiteRuleIds = db
+    .select({ id: sites.escalationRuleId })
+    .from(sites)
+    .where(and(eq(sites.orgId, scope.orgId), matchSites(scope, sites.id)));
+  const name = scope.hasAllSites
+    ? escalationRules.name
+    : sql<string>`case when ${inArray(escalationRules.id, ownSiteRuleIds)} then ${escalationRules.name} else '' end`;
   return db
-    .select()
+    .select({ ...getTableColumns(escalationRules), name })
     .from(escalationRules)
-    .where(matchRecords(escalationRules, orgId, ids));
+    .where(matchRecords(escalationRules, scope, ids));
 }

@@ -13,9 +13,10 @@ import {
 } from '@tallywalk/core';
 import { eq } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
+import { createOrganisationScope, createStaffScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
-import { matchRecords } from '../../db/conditions';
 import type { Database, Transaction } from '../../db/database';
 import {
   areas,
@@ -37,13 +38,14 @@ import {
   runSetupTransaction,
 } from './setupQueries';
 
-/** `ids` must be distinct. `path` is the field of the body that holds them. */
+/** `ids` must be distinct. `path` is the field of the body that holds them. A client is unknown. */
 export async function assertReferencesExist(
   transaction: Transaction,
   table: typeof escalationRules | typeof sites | typeof users,
   { orgId, ids, path }: { orgId: string; ids: string[]; path: string },
 ): Promise<void> {
-  if ((await transaction.$count(table, matchRecords(table, orgId, ids))) === ids.length) return;
+  const condition = matchRecords(table, createStaffScope(orgId), ids);
+  if ((await transaction.$count(table, condition)) === ids.length) return;
   const issues: FieldIssue[] = [{ path, message: 'This no longer exists. Choose another' }];
   throw new ApiError(
     'unknown_reference',
@@ -73,7 +75,7 @@ export function saveSite(
 ): Promise<Site> {
   const { orgId, id, escalationRuleId } = input;
   return runSetupTransaction(db, orgId, async (transaction) => {
-    const [stored] = await listSites(transaction, orgId, [id]);
+    const [stored] = await listSites(transaction, createOrganisationScope(orgId), [id]);
     const { clientName = stored?.clientName ?? null } = input;
     const site = { ...input, clientName };
     assertNoLostUpdate(stored, site, expected);
@@ -98,7 +100,7 @@ export function saveArea(
 ): Promise<Area> {
   const { orgId, id, siteId } = area;
   return runSetupTransaction(db, orgId, async (transaction) => {
-    const [stored] = await listAreas(transaction, orgId, [id]);
+    const [stored] = await listAreas(transaction, createOrganisationScope(orgId), [id]);
     assertNoLostUpdate(stored, area, expected);
     await assertReferencesExist(transaction, sites, { orgId, ids: [siteId], path: 'siteId' });
     const { rowCount } = await transaction
@@ -126,7 +128,7 @@ export function saveTemplate(
   const { orgId, id, name, archived, passThreshold } = input;
   const items = sortBy(input.items, 'order');
   return runSetupTransaction(db, orgId, async (transaction) => {
-    const [stored] = await listTemplates(transaction, orgId, [id]);
+    const [stored] = await listTemplates(transaction, createOrganisationScope(orgId), [id]);
     assertNoLostUpdate(stored, { ...input, items }, expected);
     const isSameContent =
       stored?.passThreshold === passThreshold && isDeepStrictEqual(stored.items, items);
@@ -153,7 +155,7 @@ export function saveEscalationRule(
 ): Promise<EscalationRule> {
   const { orgId, id } = rule;
   return runSetupTransaction(db, orgId, async (transaction) => {
-    const [stored] = await listEscalationRules(transaction, orgId, [id]);
+    const [stored] = await listEscalationRules(transaction, createOrganisationScope(orgId), [id]);
     assertNoLostUpdate(stored, rule, expected);
     for (const [levelIndex, { notifyUserIds }] of rule.levels.entries()) {
       const path = `levels.${levelIndex}.notifyUserIds`;

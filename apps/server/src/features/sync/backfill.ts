@@ -1,6 +1,13 @@
-import { addDays, getCalendarDay, LIMITS, type InspectionSummary } from '@tallywalk/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import {
+  addDays,
+  getCalendarDay,
+  LIMITS,
+  projectInspectionSummary,
+  type InspectionSummary,
+} from '@tallywalk/core';
+import { and, desc, sql } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
+import { matchRecords } from '../../access/scopeConditions';
 import type { Clock } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
@@ -35,7 +42,7 @@ export async function* readExistingWorkOrders(
     const rows = await listWorkOrderBackfill(db, clock, user, { afterId, limit });
     for (const batch of splitIntoBatches(rows)) {
       const ids = batch.map((row) => row.id);
-      for (const order of sortBy(await loadWorkOrders(db, user.orgId, ids), 'id')) {
+      for (const order of sortBy(await loadWorkOrders(db, user, ids), 'id')) {
         afterId = order.id;
         yield { item: createFeedItem('workOrders', order), position: { workOrders: { afterId } } };
       }
@@ -48,7 +55,7 @@ export async function* readExistingWorkOrders(
 /** Yields some of the inspections that follow the position, and none after the oldest. */
 async function* readNextInspections(
   db: Queryable,
-  orgId: string,
+  user: AuthenticatedUser,
   { before, deliveredCount }: HistoryPosition,
 ): AsyncGenerator<InspectionSummary> {
   const { submittedAt, id } = inspections;
@@ -58,7 +65,7 @@ async function* readNextInspections(
     .from(inspections)
     .where(
       and(
-        eq(inspections.orgId, orgId),
+        matchRecords(inspections, user),
         before ? sql`(${submittedAt}, ${id}) < (${before.submittedAt}, ${before.id})` : undefined,
       ),
     )
@@ -66,25 +73,26 @@ async function* readNextInspections(
     .limit(detailCount > 0 ? Math.min(detailCount, SIZE_QUERY_ROW_COUNT) : MAX_PAGE_ROW_COUNT + 1);
 
   if (detailCount <= 0) {
-    yield* rows.map(toInspectionSummary);
+    yield* rows.map((row) => projectInspectionSummary(user, toInspectionSummary(row)));
     return;
   }
   for (const batch of splitIntoBatches(rows)) {
     const ids = batch.map((row) => row.id);
-    yield* sortBy(await listInspectionDetails(db, orgId, ids), (detail) => ids.indexOf(detail.id));
+    yield* sortBy(await listInspectionDetails(db, user, ids), (detail) => ids.indexOf(detail.id));
   }
 }
 
 /** Yields past inspections, newest first, to the end of the day that fills a phone's cache. */
 export async function* readHistory(
   db: Queryable,
-  { id: orgId, timeZone }: { id: string; timeZone: string },
+  user: AuthenticatedUser,
+  timeZone: string,
   start: Cursor['history'],
 ): AsyncGenerator<FeedEntry> {
   if (start === null || start.isTruncated) return;
   for (let history = start; ;) {
     const previousHistory = history;
-    for await (const inspection of readNextInspections(db, orgId, history)) {
+    for await (const inspection of readNextInspections(db, user, history)) {
       const { submittedAt, id } = inspection;
       const { before, deliveredCount } = history;
       const isTruncated =

@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
 import { bootstrapReplySchema } from '@tallywalk/core';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, gt } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
+import { matchRecords } from '../../access/scopeConditions';
 import type { Database } from '../../db/database';
 import { createFairQueue } from '../../fairQueue';
 import type { AuthenticatedUser } from '../auth/authenticator';
@@ -25,28 +26,39 @@ const headerSchema = bootstrapReplySchema.pick({ organisation: true, epoch: true
 export function createBootstrapReader(db: Database) {
   const runQuery = createFairQueue({ concurrency: MAX_CONCURRENT_QUERY_COUNT });
 
-  async function listIds(orgId: string, { table }: SetupSource, afterId: string | undefined) {
+  async function listIds(
+    user: AuthenticatedUser,
+    { table }: SetupSource,
+    afterId: string | undefined,
+  ) {
     const rows = await db
       .select({ id: table.id })
       .from(table)
-      .where(and(eq(table.orgId, orgId), afterId ? gt(table.id, afterId) : undefined))
+      .where(and(matchRecords(table, user), afterId ? gt(table.id, afterId) : undefined))
       .orderBy(table.id)
       .limit(ID_PAGE_SIZE);
     return rows.map((row) => row.id);
   }
 
-  async function serialiseBatch(orgId: string, { field, listRecords }: SetupSource, ids: string[]) {
-    const records = await listRecords(db, orgId, ids);
+  async function serialiseBatch(
+    user: AuthenticatedUser,
+    { field, listRecords }: SetupSource,
+    ids: string[],
+  ) {
+    const records = await listRecords(db, user, ids);
     return records.map((record) => createFeedItem(field, record).json).join(',');
   }
 
-  async function* generateElements(orgId: string, source: SetupSource): AsyncGenerator<string> {
+  async function* generateElements(
+    user: AuthenticatedUser,
+    source: SetupSource,
+  ): AsyncGenerator<string> {
     let separator = '';
     let ids: string[] = [];
     do {
-      ids = await runQuery(orgId, () => listIds(orgId, source, ids.at(-1)));
+      ids = await runQuery(user.orgId, () => listIds(user, source, ids.at(-1)));
       for (const batchIds of chunk(ids, source.batchSize)) {
-        const json = await runQuery(orgId, () => serialiseBatch(orgId, source, batchIds));
+        const json = await runQuery(user.orgId, () => serialiseBatch(user, source, batchIds));
         if (json === '') continue;
         yield separator + json;
         separator = ',';
@@ -54,20 +66,20 @@ export function createBootstrapReader(db: Database) {
     } while (ids.length === ID_PAGE_SIZE);
   }
 
-  async function* generateChunks(orgId: string, header: object): AsyncGenerator<string> {
+  async function* generateChunks(user: AuthenticatedUser, header: object): AsyncGenerator<string> {
     yield JSON.stringify(header).slice(0, -1);
     for (const source of Object.values(SETUP_SOURCES)) {
       yield `,"${source.field}":[`;
-      yield* generateElements(orgId, source);
+      yield* generateElements(user, source);
       yield ']';
     }
     yield '}';
   }
 
-  return async ({ orgId }: AuthenticatedUser): Promise<Readable> => {
-    const { organisation, epoch, sequence } = await getFeedState(db, orgId);
+  return async (user: AuthenticatedUser): Promise<Readable> => {
+    const { organisation, epoch, sequence } = await getFeedState(db, user.orgId);
     const cursor = encodeCursor(createInitialCursor(epoch, sequence));
     const header = headerSchema.parse({ organisation, epoch, cursor });
-    return Readable.from(generateChunks(orgId, header), { objectMode: false });
+    return Readable.from(generateChunks(user, header), { objectMode: false });
   };
 }

@@ -29,7 +29,7 @@ export function createChangeFeed({ db, clock }: Pick<AppContext, 'db' | 'clock'>
     async function* readEntries(snapshot: Queryable, { organisation }: FeedState) {
       yield* readLiveChanges(snapshot, inspectionCaches, user, since);
       yield* readExistingWorkOrders(snapshot, clock, user, since.workOrders);
-      yield* readHistory(snapshot, organisation, since.history);
+      yield* readHistory(snapshot, user, organisation.timeZone, since.history);
     }
 
     async function buildReply(

@@ -1,7 +1,9 @@
 import { LIMITS, type InspectionSummary } from '@tallywalk/core';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 import once from 'lodash/once.js';
 import { LRUCache } from 'lru-cache';
+import { getAccessKey } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
@@ -30,8 +32,9 @@ function createItemCache(listRecords: typeof listInspectionSummaries) {
     ttl: CACHE_TTL_MS,
   });
 
-  return async (db: Queryable, orgId: string, epoch: string, changes: RecordChange[]) => {
-    const getKey = (id: string) => orgId + epoch + id;
+  return async (db: Queryable, user: AuthenticatedUser, epoch: string, changes: RecordChange[]) => {
+    const keyPrefix = user.orgId + epoch + getAccessKey(user);
+    const getKey = (id: string) => keyPrefix + id;
     const itemById = new Map<string, InspectionItem>();
     const missingSequenceById = new Map<string, number>();
     for (const { entityId, sequence } of changes) {
@@ -39,7 +42,7 @@ function createItemCache(listRecords: typeof listInspectionSummaries) {
       if (item?.sequence === sequence) itemById.set(entityId, item);
       else missingSequenceById.set(entityId, sequence);
     }
-    for (const record of await listRecords(db, orgId, [...missingSequenceById.keys()])) {
+    for (const record of await listRecords(db, user, [...missingSequenceById.keys()])) {
       const { id, inspectorId, submittedAt } = record;
       const sequence = missingSequenceById.get(id);
       const item = { ...createFeedItem('inspections', record), inspectorId, submittedAt, sequence };
@@ -59,11 +62,11 @@ export function createInspectionCaches() {
 }
 
 /** Returns a predicate for the inspections whose item results every phone holds. */
-async function loadNewestPredicate(db: Queryable, orgId: string) {
+async function loadNewestPredicate(db: Queryable, user: AuthenticatedUser) {
   const [oldest] = await db
     .select({ id: inspections.id, submittedAt: inspections.submittedAt })
     .from(inspections)
-    .where(eq(inspections.orgId, orgId))
+    .where(matchRecords(inspections, user))
     .orderBy(desc(inspections.submittedAt), desc(inspections.id))
     .offset(LIMITS.cachedInspectionDetailCount - 1)
     .limit(1);
@@ -79,19 +82,19 @@ async function loadNewestPredicate(db: Queryable, orgId: string) {
 export function createInspectionLoader(
   { loadSummaries, loadDetails }: InspectionCaches,
   snapshot: Queryable,
-  { id: userId, orgId }: AuthenticatedUser,
+  user: AuthenticatedUser,
   epoch: string,
 ) {
-  const getNewestPredicate = once(() => loadNewestPredicate(snapshot, orgId));
+  const getNewestPredicate = once(() => loadNewestPredicate(snapshot, user));
 
   return async (changes: RecordChange[]): Promise<FeedItem[]> => {
     const isNewest = await getNewestPredicate();
-    const summaries = await loadSummaries(snapshot, orgId, epoch, changes);
+    const summaries = await loadSummaries(snapshot, user, epoch, changes);
     const detailedChanges = changes.filter(({ entityId }) => {
       const summary = summaries.get(entityId);
-      return summary && (summary.inspectorId === userId || isNewest(summary));
+      return summary && (summary.inspectorId === user.id || isNewest(summary));
     });
-    const details = await loadDetails(snapshot, orgId, epoch, detailedChanges);
+    const details = await loadDetails(snapshot, user, epoch, detailedChanges);
     return Array.from(summaries, ([id, summary]) => details.get(id) ?? summary);
   };
 }

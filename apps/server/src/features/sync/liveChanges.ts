@@ -44,7 +44,7 @@ export async function* readLiveChanges(
       ];
     }
     const { field, listRecords } = SETUP_SOURCES[entity];
-    const records = await listRecords(db, user.orgId, ids);
+    const records = await listRecords(db, user, ids);
     return records.map((record) => createFeedItem(field, record));
   }
 

@@ -1,10 +1,11 @@
 import { formatCount, formatFullTime, type WorkOrder } from '@tallywalk/core';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { createOrganisationScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import type { Clock } from '../../clock';
-import { matchRecords } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { sites, users, workOrders } from '../../db/schema';
-import { listActiveAdmins, matchUser } from '../accounts/userQueries';
+import { INACTIVE_STAFF_CONDITION, listActiveAdmins, matchUser } from '../accounts/userQueries';
 import { findAdminRecipient } from '../accounts/adminRecipients';
 import { renderEmail } from '../email/layout';
 import { queueEmails, type EmailRenderer } from '../email/outbox';
@@ -33,11 +34,11 @@ export async function reportIfAssigneeInactive(
 ): Promise<void> {
   // With this lock, a concurrent deactivation either commits first or finds the order.
   const [assignee] = await transaction
-    .select({ deactivatedAt: users.deactivatedAt })
+    .select({ isInactive: INACTIVE_STAFF_CONDITION })
     .from(users)
     .where(matchUser({ orgId, id: assigneeId }))
     .for('share');
-  if (assignee?.deactivatedAt) await reportInactiveAssignee(transaction, clock, orgId, [id]);
+  if (assignee?.isInactive) await reportInactiveAssignee(transaction, clock, orgId, [id]);
 }
 
 function listOrdersToReassign(db: Queryable, orgId: string, ids: string[]) {
@@ -49,7 +50,11 @@ function listOrdersToReassign(db: Queryable, orgId: string, ids: string[]) {
     .innerJoin(users, and(eq(users.orgId, orgId), eq(users.id, assigneeId)))
     .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, siteId)))
     .where(
-      and(matchRecords(workOrders, orgId, ids), ACTIVE_CONDITION, isNotNull(users.deactivatedAt)),
+      and(
+        matchRecords(workOrders, createOrganisationScope(orgId), ids),
+        ACTIVE_CONDITION,
+        INACTIVE_STAFF_CONDITION,
+      ),
     )
     .orderBy(dueAt, id)
     .limit(LISTED_ORDER_COUNT);

@@ -107,7 +107,7 @@ function describeRelation(
 
 export const renderNotificationEmail: EmailRenderer = async (context, delivery) => {
   const view = await loadWorkOrderView(context, delivery);
-  if (!view) return 'user_deactivated';
+  if (typeof view === 'string') return view;
   if (!delivery.notification) return 'obsolete';
   const { order, quotedEvents } = view;
   const { authorId, reasons, isForInactiveCreator } = delivery.notification;

@@ -1,5 +1,11 @@
-import { getNotificationReasons, type WorkOrder, type WorkOrderMergeResult } from '@tallywalk/core';
+import {
+  canReadWorkOrder,
+  getNotificationReasons,
+  type WorkOrder,
+  type WorkOrderMergeResult,
+} from '@tallywalk/core';
 import unionBy from 'lodash/unionBy.js';
+import { createStaffScope } from '../../access/accessScope';
 import type { Clock } from '../../clock';
 import type { Transaction } from '../../db/database';
 import { listActiveAdmins, listUsers } from '../accounts/userQueries';
@@ -17,7 +23,10 @@ export async function queueNotifications(
   const getReasons = (creatorId: string) =>
     getNotificationReasons(stored, { ...workOrder, createdById: creatorId }, addedEvents, authorId);
   const reasonsByUserId = getReasons(createdById);
-  const users = await listUsers(transaction, orgId, [createdById, ...reasonsByUserId.keys()]);
+  const users = await listUsers(transaction, createStaffScope(orgId), [
+    createdById,
+    ...reasonsByUserId.keys(),
+  ]);
   const isCreatorInactive = users.some((user) => user.id === createdById && !user.active);
   const admins = isCreatorInactive ? await listActiveAdmins(transaction, orgId) : [];
   const eventIds = addedEvents.map((event) => event.id);
@@ -25,6 +34,7 @@ export async function queueNotifications(
   const emails = unionBy(admins, users, 'id').flatMap((user): QueuedEmail[] => {
     const reasons = (admins.includes(user) ? getReasons(user.id) : reasonsByUserId).get(user.id);
     if (!user.active || !reasons) return [];
+    if (!canReadWorkOrder(user, workOrder) && user.id !== stored?.assigneeId) return [];
     const isForInactiveCreator = !reasonsByUserId.has(user.id);
     const notification = { authorId, reasons, eventIds, isForInactiveCreator };
     const recipient = { orgId, userId: user.id, recipientEmail: user.email };

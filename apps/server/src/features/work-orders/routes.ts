@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 import {
   acknowledgementSchema,
-  ApiError,
   canReadWorkOrder,
   idParamsSchema,
   type WorkOrderBody,
@@ -15,10 +14,9 @@ import {
 import omitBy from 'lodash/omitBy.js';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
-import { addDeliveryStatuses } from './deliveryStatuses';
 import { saveWorkOrder } from './saveWorkOrder';
 import { countWorkOrders, listWorkOrders } from './workOrderList';
-import { loadWorkOrders } from './workOrderQueries';
+import { addDerivedFields, getWorkOrder } from './workOrderQueries';
 
 const tags = ['Work orders'];
 
@@ -38,7 +36,8 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
       schema: {
         tags,
         summary: 'Create a work order, or merge one write into it',
-        description: 'A deactivated user or a former assignee gets the id alone in reply.',
+        description:
+          'The reply is the id alone for a sender who may no longer read the order, and for a new order at a site that was taken from them.',
         params: idParamsSchema,
         body: workOrderBodySchema,
         response: { 200: z.union([workOrderSchema, acknowledgementSchema.strict()]) },
@@ -46,10 +45,10 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
     },
     async ({ user, params: { id }, body }) => {
       const write = { workOrderId: id, sender: user, body: addWriteId(body) };
-      const order = await saveWorkOrder(context, write);
-      if (!user.active || !canReadWorkOrder(user, order)) return { id };
-      await addDeliveryStatuses(context.db, user.orgId, [order]);
-      return order;
+      const { workOrder, isNewAtRevokedSite } = await saveWorkOrder(context, write);
+      if (!user.active || isNewAtRevokedSite || !canReadWorkOrder(user, workOrder)) return { id };
+      await addDerivedFields(context.db, user, [workOrder]);
+      return workOrder;
     },
   );
 
@@ -64,14 +63,7 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
         response: { 200: workOrderSchema },
       },
     },
-    async ({ user, params: { id } }) => {
-      const [order] = await loadWorkOrders(context.db, user.orgId, [id]);
-      if (!order) throw new ApiError('not_found', `No work order has the id ${id}`);
-      if (!canReadWorkOrder(user, order)) {
-        throw new ApiError('forbidden', `User ${user.id} is neither the creator nor the assignee`);
-      }
-      return order;
-    },
+    ({ user, params }) => getWorkOrder(context.db, user, params.id),
   );
 
   app.get(
@@ -85,7 +77,7 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
         response: { 200: workOrderListReplySchema },
       },
     },
-    ({ user, query }) => listWorkOrders(context, user.orgId, query),
+    ({ user, query }) => listWorkOrders(context, user, query),
   );
 
   app.get(
@@ -99,6 +91,6 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
         response: { 200: workOrderCountsReplySchema },
       },
     },
-    ({ user, query }) => countWorkOrders(context, user.orgId, query),
+    ({ user, query }) => countWorkOrders(context, user, query),
   );
 }

@@ -1,26 +1,26 @@
 import {
-  ApiError,
+  hasSite,
   isNewAssignment,
   mergeWorkOrder,
   type WorkOrder,
   type WorkOrderWrite,
 } from '@tallywalk/core';
-import { and, eq, sql } from 'drizzle-orm';
-import intersection from 'lodash/intersection.js';
+import { sql } from 'drizzle-orm';
+import { createOrganisationScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
+import { loadUploadScope } from '../../access/siteRevocations';
 import type { Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
-import { matchRecords } from '../../db/conditions';
 import type { Transaction } from '../../db/database';
-import { areas, sites, users, workOrders } from '../../db/schema';
+import { workOrders } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { attachPhotos } from '../photos/photoAccess';
 import { reportIfAssigneeInactive } from './inactiveAssigneeEmail';
 import { queueNotifications } from './queueNotifications';
+import { assertOrderIsKnown, assertReferencesAreKnown } from './workOrderReferences';
 
 type AuthenticatedWrite = WorkOrderWrite & { sender: AuthenticatedUser };
-
-const REFERENCE_FIELDS = ['siteId', 'areaId', 'assigneeId'] as const;
 
 export async function lockStoredWorkOrder(
   transaction: Transaction,
@@ -30,32 +30,18 @@ export async function lockStoredWorkOrder(
   const [stored] = await transaction
     .select()
     .from(workOrders)
-    .where(matchRecords(workOrders, orgId, [id]))
+    .where(matchRecords(workOrders, createOrganisationScope(orgId), [id]))
     .for('update');
   return stored ?? null;
 }
 
-/** Archived records and inactive users are valid: the write may have been queued before. */
-async function assertReferencesExist(
-  transaction: Transaction,
-  { sender: { orgId }, body: { siteId, areaId, assigneeId } }: WorkOrderWrite,
-): Promise<void> {
-  const [found] = await transaction
-    .select({ areaId: areas.id, assigneeId: users.id })
-    .from(sites)
-    .leftJoin(
-      areas,
-      and(eq(areas.orgId, orgId), eq(areas.siteId, siteId), sql`${areas.id} = ${areaId}`),
-    )
-    .leftJoin(users, and(eq(users.orgId, orgId), eq(users.id, assigneeId)))
-    .where(and(eq(sites.orgId, orgId), eq(sites.id, siteId)));
-  if (!found) throw new ApiError('unknown_reference', `siteId ${siteId} names no site`);
-  if (found.areaId !== areaId) {
-    throw new ApiError('unknown_reference', `areaId ${areaId} names no area of site ${siteId}`);
-  }
-  if (!found.assigneeId) {
-    throw new ApiError('unknown_reference', `assigneeId ${assigneeId} names no user`);
-  }
+async function updateWorkOrder(transaction: Transaction, stored: WorkOrder, merged: WorkOrder) {
+  const { orgId, id, siteId } = stored;
+  const formerSiteIds = sql`array_remove(${workOrders.formerSiteIds}, ${siteId}) || ${siteId}::uuid`;
+  await transaction
+    .update(workOrders)
+    .set(merged.siteId === siteId ? merged : { ...merged, formerSiteIds })
+    .where(matchRecords(workOrders, createOrganisationScope(orgId), [id]));
 }
 
 /**
@@ -74,15 +60,10 @@ export async function applyWorkOrderWrite(
   if (workOrder === stored) return stored;
 
   const record = { entity: 'work_order', entityId: workOrderId } as const;
-  if (!stored || intersection(result.writtenFields, REFERENCE_FIELDS).length > 0) {
-    await assertReferencesExist(transaction, write);
-  }
+  await assertReferencesAreKnown(transaction, clock, write, { ...result, stored });
   await attachPhotos(transaction, sender, record, result.addedPhotoIds);
   await (stored
-    ? transaction
-        .update(workOrders)
-        .set(workOrder)
-        .where(matchRecords(workOrders, sender.orgId, [workOrderId]))
+    ? updateWorkOrder(transaction, stored, workOrder)
     : transaction.insert(workOrders).values(workOrder));
   await queueNotifications(transaction, clock, stored, result, sender.id);
   if (isNewAssignment(stored, workOrder))
@@ -90,25 +71,32 @@ export async function applyWorkOrderWrite(
   return workOrder;
 }
 
-/** Merges one write and queues its e-mails, in one transaction. Returns the stored order. */
+/**
+ * Merges one write and queues its e-mails, in one transaction. Returns the stored order, which its
+ * sender need not be able to read.
+ */
 export async function saveWorkOrder(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
-  write: AuthenticatedWrite,
-): Promise<WorkOrder> {
-  const {
-    workOrderId,
-    sender: { orgId },
-  } = write;
+  { workOrderId, sender: user, body }: AuthenticatedWrite,
+): Promise<{ workOrder: WorkOrder; isNewAtRevokedSite: boolean }> {
+  const { orgId } = user;
   return db.transaction(async (transaction) => {
     // A new order has no row to lock, so an advisory lock serialises concurrent creations.
     await transaction.execute(
       sql`select pg_advisory_xact_lock(hashtextextended(${orgId + workOrderId}, 0))`,
     );
     const stored = await lockStoredWorkOrder(transaction, orgId, workOrderId);
+    const staffUser = user.isFormerStaff ? { ...user, role: 'assignee' as const } : user;
+    const siteIds = [body.siteId, (stored ?? body).siteId];
+    const sender = await loadUploadScope(transaction, clock, staffUser, siteIds);
+    const write = { workOrderId, sender, body };
+    if (stored) await assertOrderIsKnown(transaction, clock, stored, write);
+
     const workOrder = await applyWorkOrderWrite(transaction, clock, stored, write);
     if (workOrder !== stored) {
       await recordChanges(transaction, orgId, [{ entity: 'work_order', entityId: workOrderId }]);
     }
-    return workOrder;
+    const isRevokedSite = hasSite(sender, body.siteId) && !hasSite(user, body.siteId);
+    return { workOrder, isNewAtRevokedSite: !stored && isRevokedSite };
   });
 }

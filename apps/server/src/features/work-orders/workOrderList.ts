@@ -6,10 +6,13 @@ import type {
 } from '@tallywalk/core';
 import { and, count, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import sumBy from 'lodash/sumBy.js';
+import type { AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { workOrders } from '../../db/schema';
+import { INACTIVE_STAFF_CONDITION } from '../accounts/userQueries';
 import { summaryColumns } from './summaryColumns';
 import { ACTIVE_CONDITION } from './workOrderQueries';
 
@@ -20,7 +23,7 @@ const EQUALITY_FILTERS = ['siteId', 'assigneeId', 'inspectionId', 'priority'] as
 const INACTIVE_ASSIGNEE_CONDITION = sql`exists (
   select from users
   where (users.org_id, users.id) = (work_orders.org_id, work_orders.assignee_id)
-    and deactivated_at is not null)`;
+    and ${INACTIVE_STAFF_CONDITION})`;
 
 function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL | undefined {
   return and(
@@ -37,7 +40,7 @@ function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL |
 
 export async function listWorkOrders(
   { db, clock }: AppContext,
-  orgId: string,
+  scope: AccessScope,
   { cursor, limit, ...filter }: WorkOrderListQuery,
 ): Promise<WorkOrderListReply> {
   const rows = await db
@@ -45,7 +48,7 @@ export async function listWorkOrders(
     .from(workOrders)
     .where(
       and(
-        eq(workOrders.orgId, orgId),
+        matchRecords(workOrders, scope),
         matchFilter(filter, getTimestamp(clock)),
         matchAfterCursor(workOrders.createdAt, workOrders.id, cursor),
       ),
@@ -58,7 +61,7 @@ export async function listWorkOrders(
 
 export async function countWorkOrders(
   { db, clock }: AppContext,
-  orgId: string,
+  scope: AccessScope,
   filter: WorkOrderCountsQuery,
 ): Promise<WorkOrderCountsReply> {
   const now = getTimestamp(clock);
@@ -73,7 +76,7 @@ export async function countWorkOrders(
       inactiveAssigneeCount: countMatches({ inactiveAssignee: true }),
     })
     .from(workOrders)
-    .where(and(eq(workOrders.orgId, orgId), matchFilter({ ...filter, status: 'active' }, now)))
+    .where(and(matchRecords(workOrders, scope), matchFilter({ ...filter, status: 'active' }, now)))
     .groupBy(workOrders.siteId)
     .orderBy(workOrders.siteId);
   return {

@@ -1,9 +1,11 @@
-import type { WorkOrder } from '@tallywalk/core';
+import { ApiError, isStaff, type WorkOrder } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { matchRecords } from '../../db/conditions';
+import type { AccessScope } from '../../access/accessScope';
+import { matchRecords, matchSites } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { workOrders } from '../../db/schema';
 import { addDeliveryStatuses } from './deliveryStatuses';
+import { addSourceItems } from './sourceItems';
 
 /** Literal SQL, so that the planner can match it with the partial index `work_orders_active`. */
 export const ACTIVE_CONDITION = sql`${workOrders.status} in ('open', 'in_progress')`;
@@ -13,15 +15,43 @@ export function matchActiveAssignments(assignee: { orgId: string; id: string }) 
   return and(eq(orgId, assignee.orgId), eq(assigneeId, assignee.id), ACTIVE_CONDITION);
 }
 
+/** Sets the fields of `orders` that are not stored with them. */
+export async function addDerivedFields(
+  db: Queryable,
+  scope: AccessScope,
+  orders: WorkOrder[],
+): Promise<void> {
+  await addDeliveryStatuses(db, scope.orgId, orders);
+  await addSourceItems(db, scope, orders);
+}
+
 export async function loadWorkOrders(
   db: Queryable,
-  orgId: string,
+  scope: AccessScope,
   ids: readonly string[],
 ): Promise<WorkOrder[]> {
   if (ids.length === 0) return [];
   const orders = await db
     .select()
     .from(workOrders)
-    .where(matchRecords(workOrders, orgId, ids));
-  return addDeliveryStatuses(db, orgId, orders);
+    .where(matchRecords(workOrders, scope, ids));
+  await addDerivedFields(db, scope, orders);
+  return orders;
+}
+
+export async function getWorkOrder(
+  db: Queryable,
+  scope: AccessScope,
+  id: string,
+): Promise<WorkOrder> {
+  const [order] = await loadWorkOrders(db, scope, [id]);
+  if (order) return order;
+  const ownSiteCondition = and(
+    eq(workOrders.orgId, scope.orgId),
+    eq(workOrders.id, id),
+    matchSites(scope, workOrders.siteId),
+  );
+  throw isStaff(scope.role) && (await db.$count(workOrders, ownSiteCondition)) > 0
+    ? new ApiError('forbidden', `User ${scope.id} is neither the creator nor the assignee`)
+    : new ApiError('not_found', `No work order has the id ${id}`);
 }

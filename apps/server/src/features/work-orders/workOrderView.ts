@@ -1,5 +1,6 @@
 import {
   canReadWorkOrder,
+  type EmailSkipReason,
   formatCount,
   formatFullTime,
   getAreaLabel,
@@ -17,8 +18,9 @@ import {
 } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
+import { createStaffScope } from '../../access/accessScope';
+import { matchEverAssigned, matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
-import { matchRecords } from '../../db/conditions';
 import { areas, organisations, sites, workOrders, type EmailDeliveryRow } from '../../db/schema';
 import { listUsers } from '../accounts/userQueries';
 import type { EmailBlock } from '../email/layout';
@@ -34,6 +36,9 @@ export interface WorkOrderView {
   locationName: string;
   siteName: string;
   recipient: User;
+  /** False for a former assignee, who is told only which order is no longer theirs. */
+  isReadable: boolean;
+  isMoved: boolean;
   getUserName: (userId: string) => string;
   consoleUrl: string;
   needsReassignment: boolean;
@@ -51,15 +56,17 @@ function selectQuotedEvents(notification: EmailDeliveryRow['notification']) {
   return sql<WorkOrderEvent[]>`jsonb_path_query_array(${notes}, '$[last]')`;
 }
 
-/** Returns `null` when the recipient has been deactivated since the delivery was queued. */
+/** Returns a skip reason when the recipient has lost their access since the delivery was queued. */
 export async function loadWorkOrderView(
   { db, settings }: AppContext,
   { orgId, workOrderId, userId, notification }: EmailDeliveryRow,
-): Promise<WorkOrderView | null> {
+): Promise<WorkOrderView | EmailSkipReason> {
+  const staffScope = createStaffScope(orgId);
   const [row] = await db
     .select({
       order: summaryColumns,
       quotedEvents: selectQuotedEvents(notification),
+      wasAssigned: matchEverAssigned(userId),
       organisation: organisations,
       siteName: sites.name,
       area: { name: areas.name, code: areas.code },
@@ -68,22 +75,26 @@ export async function loadWorkOrderView(
     .innerJoin(organisations, eq(organisations.id, orgId))
     .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, workOrders.siteId)))
     .leftJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, workOrders.areaId)))
-    .where(matchRecords(workOrders, orgId, compact([workOrderId])));
-  if (!row) return null;
+    .where(matchRecords(workOrders, staffScope, compact([workOrderId])));
+  if (!row) return 'obsolete';
 
   const { order, quotedEvents, organisation, siteName, area } = row;
-  const users = await listUsers(db, orgId);
+  const users = await listUsers(db, staffScope);
   const recipient = users.find((user) => user.id === userId);
-  if (!recipient?.active) return null;
-  const canSeeEmails = hasPermission(recipient.role, 'manageAllWorkOrders');
+  if (!recipient?.active) return 'user_deactivated';
+  const isReadable = canReadWorkOrder(recipient, order);
+  if (!isReadable && !row.wasAssigned) return 'obsolete';
+  const canSeeEmails = hasPermission(recipient.role, 'readUserAddresses');
   const userLabelById = canSeeEmails ? getUserLabels(users) : getPublicUserLabels(users);
   return {
     order,
-    quotedEvents,
+    quotedEvents: isReadable ? quotedEvents : [],
     organisation,
     locationName: compact([area && getAreaLabel(area), siteName]).join(', '),
     siteName,
     recipient,
+    isReadable,
+    isMoved: order.formerSiteIds.length > 0,
     getUserName: (id) => userLabelById.get(id) ?? 'Someone',
     consoleUrl: `${settings.publicUrl}/console/work-orders/${order.id}`,
     needsReassignment: needsReassignment(order, new Map(users.map((user) => [user.id, user]))),
@@ -102,10 +113,10 @@ export function buildInactiveAssigneeBlock(view: WorkOrderView): EmailBlock | nu
 /** Tells the recipient where to act, which depends on what their role may open. */
 export function buildActionBlock(view: WorkOrderView): EmailBlock | null {
   const { order, recipient } = view;
+  if (!view.isReadable) return null;
   if (hasPermission(recipient.role, 'useConsole')) {
     return { type: 'button', label: 'Open the work order', url: view.consoleUrl };
   }
-  if (!canReadWorkOrder(recipient, order)) return null;
   const tabName = recipient.id === order.assigneeId ? 'Assigned to me' : 'Created by me';
   return {
     type: 'paragraph',
@@ -115,8 +126,10 @@ export function buildActionBlock(view: WorkOrderView): EmailBlock | null {
 
 export function buildDetailBlocks(view: WorkOrderView): EmailBlock[] {
   const { order, getUserName } = view;
+  const locationField: [string, string] = ['Where', view.locationName];
+  if (!view.isReadable) return view.isMoved ? [] : [{ type: 'fields', fields: [locationField] }];
   const fields: [string, string][] = [
-    ['Where', view.locationName],
+    locationField,
     ['Due', formatFullTime(order.dueAt, view.organisation.timeZone)],
     ['Priority', PRIORITY_LABELS[order.priority]],
     ['Status', WORK_ORDER_STATUS_LABELS[order.status]],

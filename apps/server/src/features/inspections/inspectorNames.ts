@@ -1,0 +1,26 @@
+import { getPublicUserLabels, isStaff, type InspectionSummary } from '@tallywalk/core';
+import { createStaffScope, type AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
+import type { Queryable } from '../../db/database';
+import { users } from '../../db/schema';
+
+/** Maps all staff to their labels. Show a label only with an inspection that the reader may read. */
+export async function loadInspectorLabels(db: Queryable, { orgId }: AccessScope) {
+  const { id, name, role } = users;
+  const condition = matchRecords(users, createStaffScope(orgId));
+  return getPublicUserLabels(await db.select({ id, name, role }).from(users).where(condition));
+}
+
+/** Adds `inspectorName` for a client, who cannot resolve `inspectorId`. */
+export async function addInspectorNames<Summary extends InspectionSummary>(
+  db: Queryable,
+  scope: AccessScope,
+  summaries: Summary[],
+): Promise<Summary[]> {
+  if (isStaff(scope.role) || summaries.length === 0) return summaries;
+  const labelById = await loadInspectorLabels(db, scope);
+  return summaries.map((summary) => ({
+    ...summary,
+    inspectorName: labelById.get(summary.inspectorId),
+  }));
+}

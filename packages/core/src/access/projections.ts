@@ -1,0 +1,64 @@
+import pick from 'lodash/pick.js';
+import { hasPermission, hasSite, isStaff, type User, type UserAccess } from '../accounts';
+import type { Inspection, InspectionSummary, ItemResult } from '../inspections';
+import type { Site } from '../setup';
+
+// Each function takes a record that `reader` may read, and empties the fields that they may not.
+
+type Reader = Pick<UserAccess, 'role'>;
+
+export function projectUser(reader: UserAccess, user: User): User {
+  if (user.id === reader.id || hasPermission(reader.role, 'manageSetup')) return user;
+  // Only admins know of clients. To other staff, a colleague who became one has left.
+  if (!isStaff(user.role)) {
+    return { ...user, email: '', role: 'assignee', active: false, siteIds: [] };
+  }
+  return {
+    ...user,
+    email: hasPermission(reader.role, 'readUserAddresses') ? user.email : '',
+    siteIds: user.siteIds.filter((siteId) => hasSite(reader, siteId)),
+  };
+}
+
+/** A client, or a reader who only has a work order at the site, gets little more than its name. */
+export function projectSite(reader: UserAccess, site: Site): Site {
+  const isOwnSite = hasSite(reader, site.id);
+  if (isOwnSite && hasPermission(reader.role, 'readRecipients')) return site;
+  return {
+    ...pick(site, 'id', 'orgId', 'name', 'archived'),
+    clientName: isOwnSite ? site.clientName : null,
+    recipientEmails: [],
+    escalationRuleId: isStaff(reader.role) ? site.escalationRuleId : null,
+  };
+}
+
+// The fields for clients and recipients are listed, so that a new field is private by default.
+
+export function projectInspectionSummary(
+  reader: Reader,
+  summary: InspectionSummary,
+): InspectionSummary {
+  if (isStaff(reader.role)) return summary;
+  return {
+    ...pick(summary, 'id', 'orgId', 'siteId', 'areaId', 'templateId', 'templateVersion'),
+    ...pick(summary, 'inspectorId', 'status', 'startedAt', 'submittedAt', 'updatedAt'),
+    ...pick(summary, 'scorePercent', 'passed'),
+    emailStatus: '',
+  };
+}
+
+function projectResultForClient(result: ItemResult): ItemResult {
+  return pick(result, 'itemId', 'rating', 'answered', 'note', 'photoIds');
+}
+
+/** A client's projection is also what the recipient's link, the PDF and the score e-mail show. */
+export function projectInspection(reader: Reader, inspection: Inspection): Inspection {
+  if (hasPermission(reader.role, 'readRecipients')) return inspection;
+  if (isStaff(reader.role)) return { ...inspection, recipients: [] };
+  return {
+    ...projectInspectionSummary(reader, inspection),
+    ...pick(inspection, 'items', 'passThreshold'),
+    results: inspection.results.map(projectResultForClient),
+    recipients: [],
+  };
+}
