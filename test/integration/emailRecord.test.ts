@@ -3,6 +3,7 @@ import { describeAssignmentEmailFailure, MINUTE_MS } from '@tallywalk/core';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createSmtpMailer } from '../../apps/server/src/features/email/smtpMailer';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { API_I18N } from '../../apps/server/src/i18n';
 import { createEmail } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
 import { getRecipientLinkPath, sendDueEmails } from '../support/outbox';
@@ -179,7 +180,8 @@ describe('a work order e-mail', () => {
 
   it('shows on its order while "Assigned to you" has failed', async () => {
     const { admin, assignee, createOrder, getOrder, callApi } = await uploadInspection();
-    const getTitle = (order) => describeAssignmentEmailFailure(order, () => 'Abel')?.title;
+    const formatters = { ...API_I18N, getUserName: () => 'Abel' };
+    const getTitle = (order) => describeAssignmentEmailFailure(order, formatters)?.title;
     listener.refusedAddresses.add(assignee.email);
     const order = await createOrder();
     const reader = await createFeedReader(server, admin);

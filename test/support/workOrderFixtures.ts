@@ -4,9 +4,11 @@ import {
   buildEditWrite,
   buildNoteWrite,
   buildTransitionWrite,
+  createI18n,
   mergeWorkOrder,
   MINUTE_MS,
 } from '@tallywalk/core';
+import { SERVER_CATALOGUES } from '@tallywalk/core/messages/server';
 
 // Work orders in memory, for tests of the pure rules. Times are minutes after 09:00.
 
@@ -35,6 +37,14 @@ export const users = [creator, assignee, otherAssignee, supervisor, admin];
 
 export const getTimeMs = (minute) => START_MS + minute * MINUTE_MS;
 export const getTime = (minute) => new Date(getTimeMs(minute)).toISOString();
+
+export function createFormatters(language) {
+  return {
+    ...createI18n(SERVER_CATALOGUES[language]),
+    getUserName: (userId) => users.find((user) => user.id === userId).name,
+    formatTime: (time) => time.slice(11, 16),
+  };
+}
 
 const createContext = (minute) => ({ nowMs: getTimeMs(minute), createId: randomUUID });
 

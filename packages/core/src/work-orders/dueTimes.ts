@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../common';
-import { formatDuration } from '../reports';
+import type { I18n } from '../i18n';
 import { isActiveStatus } from './permissions';
 import type { Priority, WorkOrder } from './workOrderSchemas';
 
@@ -21,8 +21,12 @@ export function isOverdue(order: DueState, nowMs: number): boolean {
 }
 
 /** Returns `5 hours overdue`, or `null` when the order is not overdue. */
-export function describeOverdue(order: DueState, nowMs: number): string | null {
-  return isOverdue(order, nowMs)
-    ? `${formatDuration(nowMs - Date.parse(order.dueAt))} overdue`
-    : null;
+export function describeOverdue(
+  order: DueState,
+  nowMs: number,
+  { t, formatDuration }: I18n,
+): string | null {
+  if (!isOverdue(order, nowMs)) return null;
+  const duration = formatDuration(nowMs - Date.parse(order.dueAt));
+  return t('common.workOrders.overdue', { duration });
 }

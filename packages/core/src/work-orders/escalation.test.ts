@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import {
+  createFormatters,
   createOrder,
   getTime,
   getTimeMs,
@@ -10,6 +11,7 @@ import {
 import { describeOverdue, getDefaultDueAt } from './dueTimes';
 import { describeNextEscalation } from './escalation';
 
+const formatters = createFormatters('en');
 const rule = {
   levels: [
     { afterMinutesOverdue: 10, notifyUserIds: [supervisor.id, otherAssignee.id] },
@@ -24,19 +26,14 @@ it.each([
   [{ escalationLevel: 2 }, 200, null],
   [{ status: 'completed' }, 0, null],
 ])('describes the next level of %j at minute %i', (fields, minute, expectedText) => {
-  const context = {
-    users,
-    getUserName: (userId) => users.find(({ id }) => id === userId).name,
-    nowMs: getTimeMs(minute),
-    formatTime: (time) => time.slice(11, 16),
-  };
+  const context = { ...formatters, users, nowMs: getTimeMs(minute) };
   expect(describeNextEscalation({ ...createOrder(), ...fields }, rule, context)).toBe(expectedText);
 });
 
 it('calls an order overdue only after its due time, and while it is active', () => {
-  expect(describeOverdue(createOrder(), getTimeMs(60))).toBeNull();
-  expect(describeOverdue(createOrder(), getTimeMs(71))).toBe('11 minutes overdue');
-  expect(describeOverdue(createOrder('cancel'), getTimeMs(71))).toBeNull();
+  expect(describeOverdue(createOrder(), getTimeMs(60), formatters)).toBeNull();
+  expect(describeOverdue(createOrder(), getTimeMs(71), formatters)).toBe('11 minutes overdue');
+  expect(describeOverdue(createOrder('cancel'), getTimeMs(71), formatters)).toBeNull();
 });
 
 it.each([

@@ -1,12 +1,16 @@
 import type { User } from '../accounts';
 import { MINUTE_MS } from '../common';
 import type { EscalationRule } from '../setup';
+import type { WorkOrderFormatters } from './labels';
 import { isActiveStatus } from './permissions';
 import type { WorkOrder } from './workOrderSchemas';
 
 type EscalationState = Pick<WorkOrder, 'status' | 'dueAt' | 'escalationLevel'>;
 type EscalationLevels = Pick<EscalationRule, 'levels'> | null | undefined;
 type EscalationUser = Pick<User, 'id' | 'name' | 'role' | 'active'>;
+
+/** The stored `text` of the note that records a reset, by which the history recognises it. */
+export const ESCALATION_RESET_TEXT = 'Escalation was reset because the due time moved';
 
 export interface NextEscalation {
   level: number;
@@ -44,23 +48,18 @@ function getLevelUsers<Candidate extends EscalationUser>(
 export function describeNextEscalation(
   order: EscalationState,
   rule: EscalationLevels,
-  context: {
-    users: readonly EscalationUser[];
-    nowMs: number;
-    getUserName: (userId: string) => string;
-    formatTime: (time: string) => string;
-  },
+  context: WorkOrderFormatters & { users: readonly EscalationUser[]; nowMs: number },
 ): string | null {
   const next = getNextEscalation(order, rule);
   if (!next) return null;
-  const names = getLevelUsers(next.notifyUserIds, context.users).map(({ id }) =>
-    context.getUserName(id),
-  );
-  const timeText =
-    next.thresholdMs < context.nowMs
-      ? 'in the next few minutes'
-      : `after ${context.formatTime(new Date(next.thresholdMs).toISOString())}`;
-  return `Goes to level ${next.level} (${names.join(', ')}) ${timeText}`;
+  const { t, getUserName, formatTime, users, nowMs } = context;
+  const { level, thresholdMs, notifyUserIds } = next;
+  const names = getLevelUsers(notifyUserIds, users)
+    .map(({ id }) => getUserName(id))
+    .join(', ');
+  if (thresholdMs < nowMs) return t('common.workOrders.nextEscalation.imminent', { level, names });
+  const time = formatTime(new Date(thresholdMs).toISOString());
+  return t('common.workOrders.nextEscalation.scheduled', { level, names, time });
 }
 
 /** The admins stand in for a level with no active user (`admin`), and for an inactive creator. */

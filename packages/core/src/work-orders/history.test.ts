@@ -9,23 +9,20 @@ import {
   buildEdit,
   buildNote,
   buildTransition,
+  createFormatters,
   createOrder,
   creator,
   getTime,
   otherAssignee,
   supervisor,
-  users,
 } from '../../../../test/support/workOrderFixtures';
 import { getWorkOrderHistory } from './history';
 import { WORK_ORDER_TRANSITIONS } from './permissions';
 
-const FORMATTERS = {
-  getUserName: (userId) => users.find((user) => user.id === userId).name,
-  formatTime: (time) => time.slice(11, 16),
-};
+const FORMATTERS = createFormatters('en');
 
-function listHistory(order) {
-  return getWorkOrderHistory(order, FORMATTERS).map(({ title, notice, detail }) =>
+function listHistory(order, formatters = FORMATTERS) {
+  return getWorkOrderHistory(order, formatters).map(({ title, notice, detail }) =>
     notice ? [title, notice, detail] : [title, detail],
   );
 }
@@ -134,5 +131,24 @@ it('says "Notified" only of recipients whose e-mail was sent', () => {
   expect(listHistory(order).at(-1)).toEqual([
     'Escalated to level 1',
     'Notified Sara, Ada\nSending e-mail to Abel\nCould not e-mail Ines',
+  ]);
+});
+
+it("words the server's events in the reader's language, although their text is English", () => {
+  const copy = { ...createOrder(), escalationLevel: 2 };
+  copy.events.push({
+    ...copy.events[0],
+    type: 'escalated',
+    byUserId: null,
+    text: 'Escalated to level 2',
+    escalation: { level: 2, recipients: [{ userId: admin.id, status: 'sent' }] },
+  });
+  const order = applyWrite(copy, supervisor, buildEdit(copy, { dueAt: getTime(1500) }, 5));
+  expect(order.events.at(-1).text).toBe('Escalation was reset because the due time moved');
+  expect(listHistory(order, createFormatters('es'))).toEqual([
+    ['Creada por Ines', ''],
+    ['Escalada al nivel 2', 'Se avisó a Ada'],
+    ['Editada por Sara', 'Ahora vence: 10:00'],
+    ['El escalamiento se reinició porque cambió el vencimiento', ''],
   ]);
 });

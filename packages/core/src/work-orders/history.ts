@@ -1,29 +1,18 @@
 import compact from 'lodash/compact.js';
 import sortBy from 'lodash/sortBy.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { formatCount } from '../common';
-import type { EmailStatus } from '../inspections';
-import {
-  describeIgnoredTransition,
-  INACTIVE_SENDER_NOTICE,
-  isIgnoredTransition,
-} from './ignoredActions';
-import { PRIORITY_LABELS, WORK_ORDER_STATUS_LABELS } from './labels';
+import { ESCALATION_RESET_TEXT } from './escalation';
+import { describeIgnoredTransition, isIgnoredTransition } from './ignoredActions';
+import { formatInlineStatus, type WorkOrderFormatters } from './labels';
 import { getEventText } from './mergeEvents';
-import { findTransition, type WorkOrderTransition } from './permissions';
+import { findTransition } from './permissions';
 import { upgradeEvents } from './statusReplay';
 import {
   type AppliedWrite,
   EDITABLE_WORK_ORDER_FIELDS,
   type WorkOrder,
   type WorkOrderEvent,
-  type WorkOrderStatus,
 } from './workOrderSchemas';
-
-export interface HistoryFormatters {
-  getUserName: (userId: string) => string;
-  formatTime: (time: string) => string;
-}
 
 export interface WorkOrderHistoryEntry {
   id: string;
@@ -38,48 +27,46 @@ export interface WorkOrderHistoryEntry {
   photoIds: string[];
 }
 
-const PAST_TENSE_BY_TRANSITION: Record<WorkOrderTransition, string> = {
-  start: 'Started',
-  complete: 'Completed',
-  close: 'Closed',
-  reopen: 'Reopened',
-  cancel: 'Cancelled',
-};
+const EMAIL_STATES = ['sent', 'pending', 'retrying', 'failed'] as const;
 
-const RECIPIENT_PREFIXES: [EmailStatus | 'retrying', string][] = [
-  ['sent', 'Notified'],
-  ['pending', 'Sending e-mail to'],
-  ['retrying', 'Will retry the e-mail to'],
-  ['failed', 'Could not e-mail'],
-];
-
-/** Describes a former assignee's transition that was kept as a note. */
-export function describeAttemptedStatus(userName: string, status: WorkOrderStatus): string {
-  const statusLabel = WORK_ORDER_STATUS_LABELS[status].toLowerCase();
-  return `${userName} marked it ${statusLabel} after it was reassigned`;
+/** The `text` of a server's event is English, so it is shown only for an unknown kind of event. */
+function getServerEventTitle({ escalation, text }: WorkOrderEvent, { t }: WorkOrderFormatters) {
+  if (escalation) return t('common.workOrders.escalated', { level: escalation.level });
+  return text === ESCALATION_RESET_TEXT ? t('common.workOrderHistory.escalationReset') : text;
 }
 
-function getEventTitle(event: WorkOrderEvent, { getUserName }: HistoryFormatters): string {
-  if (event.byUserId === null) return event.text;
-  const userName = getUserName(event.byUserId);
+function getEventTitle(event: WorkOrderEvent, formatters: WorkOrderFormatters): string {
+  if (event.byUserId === null) return getServerEventTitle(event, formatters);
+  const { t, getUserName } = formatters;
+  const name = getUserName(event.byUserId);
   const transition = findTransition(event.fromStatus, event.toStatus);
-  if (transition && !event.hasEffect) return `${userName} tried to ${transition} it`;
-  if (transition) return `${PAST_TENSE_BY_TRANSITION[transition]} by ${userName}`;
-  if (event.type === 'created') return `Created by ${userName}`;
-  if (event.assigneeId) return `Reassigned to ${getUserName(event.assigneeId)} by ${userName}`;
-  if (event.attemptedStatus) return describeAttemptedStatus(userName, event.attemptedStatus);
+  if (transition) {
+    return event.hasEffect
+      ? t(`common.workOrderHistory.transitions.${transition}`, { name })
+      : t(`common.workOrderHistory.attempts.${transition}`, { name });
+  }
+  if (event.type === 'created') return t('common.workOrderHistory.created', { name });
+  if (event.assigneeId) {
+    const assigneeName = getUserName(event.assigneeId);
+    return t('common.workOrderHistory.reassigned', { name, assigneeName });
+  }
+  if (event.attemptedStatus) {
+    const status = formatInlineStatus(event.attemptedStatus, t);
+    return t('common.workOrderHistory.attemptedStatus', { name, status });
+  }
   return !event.text && event.photoIds
-    ? `${formatCount(event.photoIds.length, 'photo')} from ${userName}`
-    : `Note from ${userName}`;
+    ? t('common.workOrderHistory.photos', { name, count: event.photoIds.length })
+    : t('common.workOrderHistory.note', { name });
 }
 
-function getEventDetail(event: WorkOrderEvent, { getUserName }: HistoryFormatters): string {
+function getEventDetail(event: WorkOrderEvent, { t, getUserName }: WorkOrderFormatters): string {
   if (event.byUserId !== null) return getEventText(event);
-  return RECIPIENT_PREFIXES.flatMap(([state, prefix]) => {
+  return EMAIL_STATES.flatMap((state) => {
     const names = (event.escalation?.recipients ?? [])
       .filter(({ status, willRetry }) => (willRetry ? 'retrying' : status) === state)
-      .map((recipient) => getUserName(recipient.userId));
-    return names.length > 0 ? `${prefix} ${names.join(', ')}` : [];
+      .map((recipient) => getUserName(recipient.userId))
+      .join(', ');
+    return names ? t(`common.workOrders.emailStates.${state}`, { names }) : [];
   }).join('\n');
 }
 
@@ -87,32 +74,42 @@ function getEventDetail(event: WorkOrderEvent, { getUserName }: HistoryFormatter
 function describeEdit(
   write: AppliedWrite,
   { hasReassignedEvent, photoCount }: { hasReassignedEvent: boolean; photoCount: number },
-  formatters: HistoryFormatters,
+  formatters: WorkOrderFormatters,
 ): string {
+  const { t, getUserName, formatTime } = formatters;
   const { ignoredValues } = write;
   const { assigneeId, priority, dueAt } = ignoredValues ?? write;
   const phraseByField = {
-    title: 'title changed',
-    description: 'description changed',
-    siteId: 'location changed',
+    title: t('common.workOrderHistory.edits.title'),
+    description: t('common.workOrderHistory.edits.description'),
+    siteId: t('common.workOrderHistory.edits.location'),
     areaId: undefined,
-    priority: priority && `priority set to ${PRIORITY_LABELS[priority]}`,
+    priority:
+      priority &&
+      t('common.workOrderHistory.edits.priority', {
+        priority: t(`common.workOrders.priorities.${priority}`),
+      }),
     assigneeId:
-      assigneeId && !hasReassignedEvent && `assigned to ${formatters.getUserName(assigneeId)}`,
-    dueAt: dueAt && `now due ${formatters.formatTime(dueAt)}`,
+      assigneeId &&
+      !hasReassignedEvent &&
+      t('common.workOrderHistory.edits.assignee', { name: getUserName(assigneeId) }),
+    dueAt: dueAt && t('common.workOrderHistory.edits.due', { time: formatTime(dueAt) }),
   };
   const fields = ignoredValues
     ? EDITABLE_WORK_ORDER_FIELDS.filter((field) => field in ignoredValues)
     : write.fields;
   const phrases = compact([
     ...fields.map((field) => phraseByField[field]),
-    photoCount > 0 && `${formatCount(photoCount, 'photo')} added`,
+    photoCount > 0 && t('common.workOrderHistory.edits.photos', { count: photoCount }),
   ]);
   const summary = upperFirst(phrases.join('; '));
   return compact([summary, ignoredValues?.title, ignoredValues?.description]).join('\n');
 }
 
-function getEventEntries(order: WorkOrder, formatters: HistoryFormatters): WorkOrderHistoryEntry[] {
+function getEventEntries(
+  order: WorkOrder,
+  formatters: WorkOrderFormatters,
+): WorkOrderHistoryEntry[] {
   // A deactivated sender's reassignment is stored as an empty note, and its write describes it.
   const isIgnoredReassignment = (event: WorkOrderEvent) =>
     event.type === 'note' && event.isSenderInactive && !event.text && !event.photoIds;
@@ -123,13 +120,17 @@ function getEventEntries(order: WorkOrder, formatters: HistoryFormatters): WorkO
       type: event.type,
       at: event.at,
       title: getEventTitle(event, formatters),
-      notice: isIgnoredTransition(event) ? describeIgnoredTransition(event) : '',
+      notice: isIgnoredTransition(event) ? describeIgnoredTransition(event, formatters.t) : '',
       detail: getEventDetail(event, formatters),
       photoIds: event.photoIds ?? [],
     }));
 }
 
-function getWriteEntries(order: WorkOrder, formatters: HistoryFormatters): WorkOrderHistoryEntry[] {
+function getWriteEntries(
+  order: WorkOrder,
+  formatters: WorkOrderFormatters,
+): WorkOrderHistoryEntry[] {
+  const { t, getUserName } = formatters;
   const hasCreatedEvent = order.events.some((event) => event.type === 'created');
   const eventPhotoIds = new Set(order.events.flatMap((event) => event.photoIds ?? []));
   const reassignmentKeys = new Set(
@@ -141,9 +142,9 @@ function getWriteEntries(order: WorkOrder, formatters: HistoryFormatters): WorkO
     const { userId, writeId, sentAt, at, ignoredValues } = write;
     const photoIds = write.photoIds.filter((photoId) => !eventPhotoIds.has(photoId));
     const entry = { id: `${userId}/${writeId ?? sentAt}`, at, notice: '', photoIds };
-    const userName = formatters.getUserName(userId);
+    const name = getUserName(userId);
     if (write.isCreation) {
-      const title = `Created by ${userName}`;
+      const title = t('common.workOrderHistory.created', { name });
       return hasCreatedEvent
         ? []
         : [{ ...entry, at: order.createdAt, type: 'created', title, detail: '' }];
@@ -155,8 +156,11 @@ function getWriteEntries(order: WorkOrder, formatters: HistoryFormatters): WorkO
       formatters,
     );
     const heading = ignoredValues
-      ? { title: `${userName} tried to edit it`, notice: INACTIVE_SENDER_NOTICE }
-      : { title: `Edited by ${userName}` };
+      ? {
+          title: t('common.workOrderHistory.attempts.edit', { name }),
+          notice: t('common.workOrderHistory.noEffect.inactiveSender'),
+        }
+      : { title: t('common.workOrderHistory.edited', { name }) };
     return detail ? [{ ...entry, ...heading, type: 'edited', detail }] : [];
   });
 }
@@ -164,7 +168,7 @@ function getWriteEntries(order: WorkOrder, formatters: HistoryFormatters): WorkO
 /** Returns the order's timeline, oldest first: its events and its edits. */
 export function getWorkOrderHistory(
   order: WorkOrder,
-  formatters: HistoryFormatters,
+  formatters: WorkOrderFormatters,
 ): WorkOrderHistoryEntry[] {
   return sortBy(
     [...getWriteEntries(order, formatters), ...getEventEntries(order, formatters)],

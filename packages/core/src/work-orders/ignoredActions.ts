@@ -1,17 +1,8 @@
 import findLast from 'lodash/findLast.js';
-import type { WorkOrder, WorkOrderBody, WorkOrderEvent, WorkOrderStatus } from './workOrderSchemas';
+import type { Translate } from '../i18n';
+import type { WorkOrder, WorkOrderBody, WorkOrderEvent } from './workOrderSchemas';
 
 // An ignored action was accepted and is in the history, but did not change the order.
-
-const CAUSE_BY_STATUS: Record<WorkOrderStatus, string> = {
-  open: 'it had not been started',
-  in_progress: 'it had been reopened',
-  completed: 'it was already completed',
-  closed: 'it was already closed',
-  cancelled: 'it was already cancelled',
-};
-
-export const INACTIVE_SENDER_NOTICE = 'No effect: the account had been deactivated.';
 
 export function isIgnoredTransition(event: WorkOrderEvent): boolean {
   return event.hasEffect === false || event.attemptedStatus !== undefined;
@@ -35,11 +26,13 @@ export function findIgnoredTransition(
   return latestEvent && isIgnoredTransition(latestEvent) ? latestEvent : undefined;
 }
 
+function getIgnoredCause({ isSenderInactive, fromStatus, statusBefore }: WorkOrderEvent) {
+  if (isSenderInactive) return 'inactiveSender';
+  if (fromStatus === 'completed' && statusBefore === 'in_progress') return 'reopened';
+  return statusBefore ?? 'reassigned';
+}
+
 /** Returns why an ignored transition had no effect, as a sentence. */
-export function describeIgnoredTransition(event: WorkOrderEvent): string {
-  const { isSenderInactive, fromStatus, statusBefore } = event;
-  if (isSenderInactive) return INACTIVE_SENDER_NOTICE;
-  if (!statusBefore) return 'No effect: it had been given to someone else.';
-  const isSecondStart = fromStatus === 'open' && statusBefore === 'in_progress';
-  return `No effect: ${isSecondStart ? 'it was already in progress' : CAUSE_BY_STATUS[statusBefore]}.`;
+export function describeIgnoredTransition(event: WorkOrderEvent, t: Translate): string {
+  return t(`common.workOrderHistory.noEffect.${getIgnoredCause(event)}`);
 }

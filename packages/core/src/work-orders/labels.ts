@@ -1,25 +1,14 @@
-import type { WorkOrderTransition } from './permissions';
-import type { Priority, WorkOrderStatus } from './workOrderSchemas';
+import type { Translate } from '../i18n';
+import type { WorkOrderStatus } from './workOrderSchemas';
 
-export const PRIORITY_LABELS: Record<Priority, string> = {
-  low: 'Low',
-  normal: 'Normal',
-  high: 'High',
-  urgent: 'Urgent',
-};
+/** What a description of a work order needs from its reader's app. */
+export interface WorkOrderFormatters {
+  t: Translate;
+  getUserName: (userId: string) => string;
+  formatTime: (time: string) => string;
+}
 
-export const WORK_ORDER_STATUS_LABELS: Record<WorkOrderStatus, string> = {
-  open: 'Open',
-  in_progress: 'In progress',
-  completed: 'Completed',
-  closed: 'Closed',
-  cancelled: 'Cancelled',
-};
-
-export const TRANSITION_LABELS: Record<WorkOrderTransition, string> = {
-  start: 'Start',
-  complete: 'Complete',
-  close: 'Close',
-  reopen: 'Reopen',
-  cancel: 'Cancel work order',
-};
+/** `in progress`, for the middle of a sentence. */
+export function formatInlineStatus(status: WorkOrderStatus, t: Translate): string {
+  return t(`common.workOrders.statuses.${status}`).toLowerCase();
+}

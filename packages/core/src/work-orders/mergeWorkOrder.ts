@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import without from 'lodash/without.js';
 import { ApiError, LIMITS } from '../common';
+import { ESCALATION_RESET_TEXT } from './escalation';
 import { assertHistoryLength } from './historyLimit';
 import { acceptEvents } from './mergeEvents';
 import { mergeFields } from './mergeFields';
@@ -77,7 +78,7 @@ function createEscalationResetEvent(order: WorkOrder, now: string): WorkOrderEve
     workOrderId: order.id,
     type: 'note',
     byUserId: null,
-    text: 'Escalation was reset because the due time moved',
+    text: ESCALATION_RESET_TEXT,
     at: now,
     fromStatus: null,
     toStatus: null,

@@ -32,11 +32,9 @@ const PARTIES_BY_ACTION: Record<WorkOrderAction, PartyField[]> = {
   note: ['assigneeId', 'createdById'],
 };
 
-const ACTIVE_WORK_ORDER_STATUSES: WorkOrderStatus[] = ['open', 'in_progress'];
-
 /** An active order still needs work, so it can be overdue and can escalate. */
-export function isActiveStatus(status: WorkOrderStatus): boolean {
-  return ACTIVE_WORK_ORDER_STATUSES.includes(status);
+export function isActiveStatus(status: WorkOrderStatus): status is 'open' | 'in_progress' {
+  return status === 'open' || status === 'in_progress';
 }
 
 export function isFinalStatus(status: WorkOrderStatus | null): boolean {

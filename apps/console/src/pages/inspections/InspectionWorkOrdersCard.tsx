@@ -8,11 +8,13 @@ import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
 import { TextLink } from '../../components/TextLink';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
+import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
 import { WorkOrderChips } from '../work-orders/WorkOrderChips';
 
 export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: string }) {
+  const i18n = useI18n();
   const { getUserName } = useNames();
   const nowMs = useNowMs();
   const { cursor, getPagerProps } = useCursorPaging();
@@ -28,7 +30,7 @@ export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: strin
                 <Stack component="li" key={order.id} gap={4}>
                   <TextLink to={`/work-orders/${order.id}`}>{order.title}</TextLink>
                   <Text size="sm" c="dimmed">
-                    {[getUserName(order.assigneeId), describeOverdue(order, nowMs)]
+                    {[getUserName(order.assigneeId), describeOverdue(order, nowMs, i18n)]
                       .filter(Boolean)
                       .join(' · ')}
                   </Text>

@@ -4,11 +4,14 @@ import { describeAssignmentEmailFailure, hasPermission, type WorkOrder } from '@
 import { useCurrentUser } from '../../api/session';
 import { Icon } from '../../components/Icon';
 import { TextLink } from '../../components/TextLink';
+import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 
 export function AssignmentEmailNotice({ order }: { order: WorkOrder }) {
+  const { t } = useI18n();
   const isAdmin = hasPermission(useCurrentUser().role, 'manageSetup');
-  const failure = describeAssignmentEmailFailure(order, useNames().getUserName);
+  const { getUserName } = useNames();
+  const failure = describeAssignmentEmailFailure(order, { t, getUserName });
   if (!failure) return null;
   const colour = failure.willRetry ? 'orange' : 'red';
   return (
@@ -20,7 +23,7 @@ export function AssignmentEmailNotice({ order }: { order: WorkOrder }) {
           c={colour}
           underline="always"
         >
-          Open the e-mail log
+          {t('console.workOrders.openEmailLog')}
         </TextLink>
       )}
     </Alert>

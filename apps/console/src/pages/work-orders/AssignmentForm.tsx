@@ -4,7 +4,6 @@ import {
   formatDateTimeInput,
   needsReassignment,
   PRIORITIES,
-  PRIORITY_LABELS,
   type WorkOrder,
 } from '@tallywalk/core';
 import pickBy from 'lodash/pickBy.js';
@@ -13,12 +12,11 @@ import { useSetupData } from '../../api/bootstrap';
 import { useWorkOrderWrite } from '../../api/workOrders';
 import { showError, showSuccess } from '../../components/notifications';
 import { SearchableSelect } from '../../components/SearchableSelect';
+import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
-import { DUE_TIME_MESSAGE, DueTimeInput, parseDueTime } from './DueTimeInput';
+import { DueTimeInput, parseDueTime } from './DueTimeInput';
 
 export type AssignmentValues = Pick<WorkOrder, 'assigneeId' | 'priority' | 'dueAt'>;
-
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
 
 interface AssignmentFormProps {
   order: WorkOrder;
@@ -28,6 +26,7 @@ interface AssignmentFormProps {
 }
 
 export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) {
+  const { t } = useI18n();
   const { organisation, users, userById } = useSetupData();
   const nowMs = useNowMs();
   const write = useWorkOrderWrite(order, buildEditWrite);
@@ -48,10 +47,10 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
         .filter((user) => user.active || user.id === order.assigneeId)
         .map(({ id, label, active }) => ({
           value: id,
-          label: active ? label : `${label} (deactivated)`,
+          label: active ? label : t('common.workOrders.inactiveUser', { name: label }),
           disabled: !active,
         })),
-    [users, order.assigneeId],
+    [t, users, order.assigneeId],
   );
 
   function setField<Field extends keyof AssignmentValues>(
@@ -74,7 +73,7 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
     write.mutate(edits.dueAt ? { ...edits, dueAt } : edits, {
       onSuccess: () => {
         resetForm();
-        showSuccess('Work order saved');
+        showSuccess(t('console.workOrders.assignment.saved'));
       },
       onError: (error) => showError(error),
     });
@@ -84,10 +83,10 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
     <form onSubmit={handleSubmit} noValidate data-print="hidden">
       <Stack gap="sm">
         <SearchableSelect
-          label="Assignee"
+          label={t('common.workOrders.fields.assignee')}
           error={
             needsReassignment({ ...order, ...values }, userById) &&
-            'They are deactivated, so nobody is doing this work. Choose somebody else.'
+            t('console.workOrders.reassignment.advice')
           }
           data={assigneeOptions}
           readOnly={write.isPending}
@@ -95,32 +94,35 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
           onChange={(assigneeId) => assigneeId && setField('assigneeId', assigneeId)}
         />
         <Select
-          label="Priority"
-          data={PRIORITY_OPTIONS}
+          label={t('common.workOrders.fields.priority')}
+          data={PRIORITIES.map((value) => ({
+            value,
+            label: t(`common.workOrders.priorities.${value}`),
+          }))}
           allowDeselect={false}
           readOnly={write.isPending}
           value={values.priority}
           onChange={(priority) => priority && setField('priority', priority)}
         />
         <DueTimeInput
-          label="Due"
+          label={t('common.workOrders.fields.due')}
           readOnly={write.isPending}
           value={values.dueAt}
-          error={isSubmitted && !dueAt && DUE_TIME_MESSAGE}
+          error={isSubmitted && !dueAt && t('console.workOrders.incompleteDueTime')}
           onChange={(event) => setField('dueAt', event.currentTarget.value)}
         />
         {resetsEscalation && (
           <Text size="sm" c="dimmed">
-            Escalation starts again from the new due time.
+            {t('console.workOrders.assignment.resetsEscalation')}
           </Text>
         )}
         {Object.keys(edits).length > 0 && (
           <Group gap="xs">
             <Button type="submit" loading={write.isPending}>
-              Save changes
+              {t('console.workOrders.assignment.save')}
             </Button>
             <Button variant="subtle" onClick={resetForm}>
-              Discard
+              {t('console.workOrders.assignment.discard')}
             </Button>
           </Group>
         )}

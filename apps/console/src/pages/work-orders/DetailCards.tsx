@@ -1,28 +1,21 @@
 import { Stack } from '@mantine/core';
-import {
-  canEditWorkOrder,
-  formatDateTime,
-  formatFullTime,
-  isActiveStatus,
-  PRIORITY_LABELS,
-  type WorkOrder,
-} from '@tallywalk/core';
+import { canEditWorkOrder, isActiveStatus, type WorkOrder } from '@tallywalk/core';
 import type { ReactNode } from 'react';
-import { useSetupData } from '../../api/bootstrap';
 import { useCurrentUser } from '../../api/session';
 import { DetailList } from '../../components/DetailList';
 import { PhotoGallery } from '../../components/PhotoGallery';
 import { SectionCard } from '../../components/SectionCard';
 import { TextLink } from '../../components/TextLink';
 import { UserText } from '../../components/UserText';
+import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 
 export function DescriptionCard({ order }: { order: WorkOrder }) {
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatDateTime } = useI18n();
   const { getUserName } = useNames();
   const { description, completionNote, inspectionId, photoIds } = order;
   return (
-    <SectionCard title="The job">
+    <SectionCard title={t('console.workOrders.job.title')}>
       <Stack gap="sm">
         {description && <UserText>{description}</UserText>}
         {photoIds.length > 0 && (
@@ -30,14 +23,15 @@ export function DescriptionCard({ order }: { order: WorkOrder }) {
         )}
         <DetailList
           entries={{
-            'Created by': getUserName(order.createdById),
-            Created: formatDateTime(order.createdAt, timeZone),
-            'Found in': inspectionId && (
-              <TextLink to={`/inspections/${inspectionId}`}>An inspection</TextLink>
+            [t('common.workOrders.fields.creator')]: getUserName(order.createdById),
+            [t('console.workOrders.job.created')]: formatDateTime(order.createdAt),
+            [t('console.workOrders.job.source')]: inspectionId && (
+              <TextLink to={`/inspections/${inspectionId}`}>
+                {t('console.workOrders.job.inspection')}
+              </TextLink>
             ),
-            'Work done': !isActiveStatus(order.status) && completionNote && (
-              <UserText>{completionNote}</UserText>
-            ),
+            [t('console.workOrders.job.workDone')]: !isActiveStatus(order.status) &&
+              completionNote && <UserText>{completionNote}</UserText>,
           }}
         />
       </Stack>
@@ -46,18 +40,20 @@ export function DescriptionCard({ order }: { order: WorkOrder }) {
 }
 
 export function AssignmentCard({ order, form }: { order: WorkOrder; form: ReactNode }) {
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatFullTime } = useI18n();
   const { getUserName } = useNames();
   const canEdit = canEditWorkOrder(useCurrentUser(), order);
   return (
-    <SectionCard title="Who and when">
+    <SectionCard title={t('console.workOrders.assignment.title')}>
       {canEdit && form}
       <div data-print={canEdit ? 'only' : undefined}>
         <DetailList
           entries={{
-            Assignee: getUserName(order.assigneeId),
-            Priority: PRIORITY_LABELS[order.priority],
-            Due: formatFullTime(order.dueAt, timeZone),
+            [t('common.workOrders.fields.assignee')]: getUserName(order.assigneeId),
+            [t('common.workOrders.fields.priority')]: t(
+              `common.workOrders.priorities.${order.priority}`,
+            ),
+            [t('common.workOrders.fields.due')]: formatFullTime(order.dueAt),
           }}
         />
       </div>

@@ -1,8 +1,6 @@
 import { TextInput, type TextInputProps } from '@mantine/core';
-import { formatTimeZone, parseDateTimeInput, timestampSchema } from '@tallywalk/core';
-import { useSetupData } from '../../api/bootstrap';
-
-export const DUE_TIME_MESSAGE = 'Enter the full date and time';
+import { parseDateTimeInput, timestampSchema } from '@tallywalk/core';
+import { useI18n } from '../../hooks/useI18n';
 
 /** Returns `undefined` for an incomplete time, and for one that the server would refuse. */
 export function parseDueTime(text: string, timeZone: string): string | undefined {
@@ -11,8 +9,6 @@ export function parseDueTime(text: string, timeZone: string): string | undefined
 
 /** Its value is a local time in the organisation's zone, whatever the browser's zone is. */
 export function DueTimeInput({ label, ...props }: TextInputProps & { label: string }) {
-  const { timeZone } = useSetupData().organisation;
-  return (
-    <TextInput type="datetime-local" label={`${label} (${formatTimeZone(timeZone)})`} {...props} />
-  );
+  const { formatTimeZone } = useI18n();
+  return <TextInput type="datetime-local" label={`${label} (${formatTimeZone()})`} {...props} />;
 }

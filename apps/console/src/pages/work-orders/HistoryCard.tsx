@@ -7,19 +7,13 @@ import {
   mdiPencilOutline,
   mdiPlus,
 } from '@mdi/js';
-import {
-  formatDateTime,
-  formatTimeZone,
-  getWorkOrderHistory,
-  type WorkOrder,
-  type WorkOrderHistoryEntry,
-} from '@tallywalk/core';
+import { getWorkOrderHistory, type WorkOrder, type WorkOrderHistoryEntry } from '@tallywalk/core';
 import type { ReactNode } from 'react';
-import { useSetupData } from '../../api/bootstrap';
 import { Icon } from '../../components/Icon';
 import { PhotoGallery } from '../../components/PhotoGallery';
 import { SectionCard } from '../../components/SectionCard';
 import { UserText } from '../../components/UserText';
+import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import classes from './HistoryCard.module.css';
 
@@ -33,12 +27,14 @@ const ICON_BY_TYPE: Record<WorkOrderHistoryEntry['type'], string> = {
 };
 
 export function HistoryCard({ order, form }: { order: WorkOrder; form: ReactNode }) {
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatDateTime, formatTimeZone } = useI18n();
   const { getUserName } = useNames();
-  const formatTime = (time: string) => formatDateTime(time, timeZone);
-  const entries = getWorkOrderHistory(order, { getUserName, formatTime });
+  const entries = getWorkOrderHistory(order, { t, getUserName, formatTime: formatDateTime });
   return (
-    <SectionCard title="History" description={`Oldest first · ${formatTimeZone(timeZone)}`}>
+    <SectionCard
+      title={t('common.workOrderHistory.title')}
+      description={t('console.workOrders.historyOrder', { timeZone: formatTimeZone() })}
+    >
       <ol className={classes.timeline}>
         {entries.map(({ id, type, at, title, notice, detail, photoIds }) => (
           <li key={id}>
@@ -54,7 +50,7 @@ export function HistoryCard({ order, form }: { order: WorkOrder; form: ReactNode
               <Group justify="space-between" gap="0 12px">
                 <Text fw={600}>{title}</Text>
                 <Text component="time" dateTime={at} size="sm" c="dimmed">
-                  {formatTime(at)}
+                  {formatDateTime(at)}
                 </Text>
               </Group>
               {notice && (

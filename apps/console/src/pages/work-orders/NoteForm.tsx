@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useWorkOrderWrite } from '../../api/workOrders';
 import { showError, showSuccess } from '../../components/notifications';
 import { focusFirstError } from '../../forms/formErrors';
+import { useI18n } from '../../hooks/useI18n';
 
 const noteFormSchema = z.object({ text: noteSchema.min(1, 'Write a note first') });
 
@@ -14,6 +15,7 @@ interface NoteFormProps {
 }
 
 export function NoteForm({ order, onDirtyChange }: NoteFormProps) {
+  const { t } = useI18n();
   const write = useWorkOrderWrite(order, buildNoteWrite);
   const form = useForm({
     initialValues: { text: '' },
@@ -25,7 +27,7 @@ export function NoteForm({ order, onDirtyChange }: NoteFormProps) {
       write.mutate(values, {
         onSuccess: () => {
           form.setValues({ text: '' });
-          showSuccess('Note added');
+          showSuccess(t('console.workOrders.note.added'));
         },
         onError: (error) => showError(error),
       }),
@@ -35,8 +37,8 @@ export function NoteForm({ order, onDirtyChange }: NoteFormProps) {
   return (
     <form onSubmit={handleSubmit} data-print="hidden">
       <Textarea
-        label="New note"
-        description="It is e-mailed to the assignee and to whoever created the work order."
+        label={t('console.workOrders.note.label')}
+        description={t('console.workOrders.note.description')}
         rows={3}
         resize="vertical"
         mt="lg"
@@ -44,7 +46,7 @@ export function NoteForm({ order, onDirtyChange }: NoteFormProps) {
         {...form.getInputProps('text')}
       />
       <Button type="submit" variant="outline" mt="sm" loading={write.isPending}>
-        Add note
+        {t('common.workOrders.addNote')}
       </Button>
     </form>
   );

@@ -1,5 +1,5 @@
 import { Alert, Checkbox, Group, Text } from '@mantine/core';
-import { formatCount } from '@tallywalk/core';
+import { useI18n } from '../../hooks/useI18n';
 
 interface ReassignmentNoticeProps {
   /** The active orders whose assignee is inactive. */
@@ -13,15 +13,16 @@ export function ReassignmentNotice({
   isFiltered,
   onFilterChange,
 }: ReassignmentNoticeProps) {
+  const { t } = useI18n();
   if (orderCount === 0 && !isFiltered) return null;
   return (
     <Alert role="status" color={orderCount > 0 ? 'orange' : 'blue'} p="sm" data-print="hidden">
       <Group justify="space-between" gap="xs">
         <Text size="sm" fw={600}>
-          {formatCount(orderCount, 'work order is', 'work orders are')} with a deactivated user
+          {t('console.workOrders.reassignment.summary', { count: orderCount })}
         </Text>
         <Checkbox
-          label="Show only work that needs reassigning"
+          label={t('console.workOrders.reassignment.filter')}
           checked={isFiltered}
           onChange={(event) => onFilterChange(event.currentTarget.checked)}
         />

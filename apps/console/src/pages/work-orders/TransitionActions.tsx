@@ -2,10 +2,9 @@ import { Button } from '@mantine/core';
 import {
   buildTransitionWrite,
   findIgnoredTransition,
+  formatInlineStatus,
   getWorkOrderTransitions,
-  TRANSITION_LABELS,
   type TransitionInput,
-  WORK_ORDER_STATUS_LABELS,
   WORK_ORDER_TRANSITIONS,
   type WorkOrder,
   type WorkOrderTransition,
@@ -14,29 +13,32 @@ import { useState } from 'react';
 import { useCurrentUser } from '../../api/session';
 import { useWorkOrderWrite } from '../../api/workOrders';
 import { showError, showSuccess, showWarning } from '../../components/notifications';
-import { TransitionDialog } from './TransitionDialog';
-
-const CONFLICT_MESSAGE = 'Somebody else changed the status first.';
+import { useI18n } from '../../hooks/useI18n';
+import { type DialogTransition, TransitionDialog } from './TransitionDialog';
 
 export function TransitionActions({ order }: { order: WorkOrder }) {
+  const { t } = useI18n();
   const user = useCurrentUser();
   const transitions = getWorkOrderTransitions(user, order);
   const write = useWorkOrderWrite(order, buildTransitionWrite);
-  const [dialogTransition, setDialogTransition] = useState<WorkOrderTransition | null>(null);
+  const [dialogTransition, setDialogTransition] = useState<DialogTransition | null>(null);
+  const conflictText = t('console.workOrders.statusConflict');
 
   function saveTransition(input: TransitionInput) {
     write.mutate(input, {
       onSuccess: (savedOrder) => {
         const { status } = savedOrder;
         setDialogTransition(null);
-        const statusText = `The work order is ${WORK_ORDER_STATUS_LABELS[status].toLowerCase()}`;
+        const statusText = t('console.workOrders.newStatus', {
+          status: formatInlineStatus(status, t),
+        });
         const hasEffect =
           status === WORK_ORDER_TRANSITIONS[input.transition].toStatus &&
           !findIgnoredTransition(savedOrder, user.id);
         if (hasEffect) showSuccess(statusText);
-        else showWarning(`${CONFLICT_MESSAGE} ${statusText}.`);
+        else showWarning(`${conflictText} ${statusText}.`);
       },
-      onError: (error) => showError(error, { invalid_transition: CONFLICT_MESSAGE }),
+      onError: (error) => showError(error, { invalid_transition: conflictText }),
     });
   }
 
@@ -58,7 +60,7 @@ export function TransitionActions({ order }: { order: WorkOrder }) {
           loading={write.isPending && transition === 'start' && !dialogTransition}
           onClick={() => selectTransition(transition)}
         >
-          {TRANSITION_LABELS[transition]}
+          {t(`common.workOrders.transitions.${transition}`)}
         </Button>
       ))}
       {dialogTransition && (

@@ -11,22 +11,25 @@ import {
   type WorkOrder,
   type WorkOrderTransition,
 } from '@tallywalk/core';
-import upperFirst from 'lodash/upperFirst.js';
 import { useSetupData } from '../../api/bootstrap';
 import { FormDialog } from '../../forms/FormDialog';
 import { focusFirstError } from '../../forms/formErrors';
+import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
-import { DUE_TIME_MESSAGE, DueTimeInput, parseDueTime } from './DueTimeInput';
+import { DueTimeInput, parseDueTime } from './DueTimeInput';
+
+export type DialogTransition = Exclude<WorkOrderTransition, 'start'>;
 
 interface TransitionDialogProps {
   order: WorkOrder;
-  transition: WorkOrderTransition;
+  transition: DialogTransition;
   isSaving: boolean;
   onSubmit: (input: TransitionInput) => void;
   onClose: () => void;
 }
 
 export function TransitionDialog(props: TransitionDialogProps) {
+  const { t } = useI18n();
   const { order, transition, isSaving, onSubmit, onClose } = props;
   const { timeZone } = useSetupData().organisation;
   const nowMs = useNowMs();
@@ -42,7 +45,8 @@ export function TransitionDialog(props: TransitionDialogProps) {
       note: (note) =>
         (isCompletion ? completionNoteSchema : noteSchema).safeParse(note).error?.issues[0]
           ?.message,
-      dueAt: (text) => (parseDueTime(text, timeZone) ? null : DUE_TIME_MESSAGE),
+      dueAt: (text) =>
+        parseDueTime(text, timeZone) ? null : t('console.workOrders.incompleteDueTime'),
     },
   });
   const handleSubmit = form.onSubmit(
@@ -57,9 +61,9 @@ export function TransitionDialog(props: TransitionDialogProps) {
 
   return (
     <FormDialog
-      title={`${upperFirst(transition)} this work order?`}
-      submitLabel={`${upperFirst(transition)} work order`}
-      cancelLabel="Go back"
+      title={t(`console.workOrders.transitions.${transition}.title`)}
+      submitLabel={t(`console.workOrders.transitions.${transition}.submit`)}
+      cancelLabel={t('console.workOrders.transitionDialog.back')}
       isDestructive={transition === 'cancel'}
       isSaving={isSaving}
       isDirty={form.isDirty()}
@@ -67,16 +71,25 @@ export function TransitionDialog(props: TransitionDialogProps) {
       onClose={onClose}
     >
       {isFinalStatus(WORK_ORDER_TRANSITIONS[transition].toStatus) && (
-        <Text>This is final: the work order can’t be reopened afterwards.</Text>
+        <Text>{t('console.workOrders.transitionDialog.finalWarning')}</Text>
       )}
       <Textarea
-        label={isCompletion ? 'What was done' : 'Note (optional)'}
+        label={
+          isCompletion
+            ? t('console.workOrders.transitionDialog.completionNote')
+            : t('console.workOrders.transitionDialog.optionalNote')
+        }
         rows={3}
         resize="vertical"
         data-autofocus
         {...form.getInputProps('note')}
       />
-      {offersDueTime && <DueTimeInput label="New due time" {...form.getInputProps('dueAt')} />}
+      {offersDueTime && (
+        <DueTimeInput
+          label={t('common.workOrders.fields.newDue')}
+          {...form.getInputProps('dueAt')}
+        />
+      )}
     </FormDialog>
   );
 }

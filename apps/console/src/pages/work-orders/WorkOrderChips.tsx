@@ -3,12 +3,12 @@ import { mdiAccountOffOutline, mdiArrowUpBoldOutline } from '@mdi/js';
 import {
   isActiveStatus,
   needsReassignment,
-  WORK_ORDER_STATUS_LABELS,
   type WorkOrderStatus,
   type WorkOrderSummary,
 } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { StatusChip, type Tone } from '../../components/StatusChip';
+import { useI18n } from '../../hooks/useI18n';
 
 const TONE_BY_STATUS: Record<WorkOrderStatus, Tone> = {
   open: 'info',
@@ -19,19 +19,22 @@ const TONE_BY_STATUS: Record<WorkOrderStatus, Tone> = {
 };
 
 export function WorkOrderChips({ order }: { order: WorkOrderSummary }) {
+  const { t } = useI18n();
   const { userById } = useSetupData();
   const { status, escalationLevel } = order;
   return (
     <Group gap={6}>
-      <StatusChip tone={TONE_BY_STATUS[status]}>{WORK_ORDER_STATUS_LABELS[status]}</StatusChip>
+      <StatusChip tone={TONE_BY_STATUS[status]}>
+        {t(`common.workOrders.statuses.${status}`)}
+      </StatusChip>
       {isActiveStatus(status) && escalationLevel > 0 && (
         <StatusChip tone="warning" icon={mdiArrowUpBoldOutline}>
-          Level {escalationLevel}
+          {t('console.workOrders.level', { level: escalationLevel })}
         </StatusChip>
       )}
       {needsReassignment(order, userById) && (
         <StatusChip tone="error" icon={mdiAccountOffOutline}>
-          Needs reassigning
+          {t('common.workOrders.needsReassigning')}
         </StatusChip>
       )}
     </Group>

@@ -1,5 +1,5 @@
 import { Group, Stack } from '@mantine/core';
-import { isFinalStatus, type WorkOrder } from '@tallywalk/core';
+import { isFinalStatus, type Translate, type WorkOrder } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
@@ -9,6 +9,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { RecordContent } from '../../components/RecordContent';
 import { SplitLayout } from '../../components/SplitLayout';
 import { useUnsavedChanges } from '../../forms/useUnsavedChanges';
+import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { AssignmentEmailNotice } from './AssignmentEmailNotice';
 import { AssignmentForm, type AssignmentValues } from './AssignmentForm';
@@ -19,9 +20,13 @@ import { NoteForm } from './NoteForm';
 import { TransitionActions } from './TransitionActions';
 import { WorkOrderChips } from './WorkOrderChips';
 
-const LIST_LINK = { to: '/work-orders', label: 'Work orders' };
+const createListLink = (t: Translate) => ({
+  to: '/work-orders',
+  label: t('common.workOrders.listTitle'),
+});
 
 function WorkOrderDetail({ order }: { order: WorkOrder }) {
+  const { t } = useI18n();
   const { getLocationName } = useNames();
   useReferencedRecords([order]);
   const [edits, setEdits] = useState<Partial<AssignmentValues>>({});
@@ -38,7 +43,7 @@ function WorkOrderDetail({ order }: { order: WorkOrder }) {
             {getLocationName(order)}
           </Group>
         }
-        backLink={LIST_LINK}
+        backLink={createListLink(t)}
         actions={<TransitionActions order={order} />}
       />
       <EscalationNotice order={order} />
@@ -61,10 +66,15 @@ function WorkOrderDetail({ order }: { order: WorkOrder }) {
 }
 
 export function WorkOrderDetailPage() {
+  const { t } = useI18n();
   const { id = '' } = useParams();
   const query = useQuery(createWorkOrderQuery(id));
   return (
-    <RecordContent query={query} recordName="Work order" listLink={LIST_LINK}>
+    <RecordContent
+      query={query}
+      recordName={t('common.workOrders.detailTitle')}
+      listLink={createListLink(t)}
+    >
       {(order) => <WorkOrderDetail key={order.id} order={order} />}
     </RecordContent>
   );

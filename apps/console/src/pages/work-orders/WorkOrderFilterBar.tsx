@@ -1,29 +1,22 @@
-import {
-  PRIORITIES,
-  PRIORITY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
-  WORK_ORDER_STATUSES,
-} from '@tallywalk/core';
+import { PRIORITIES, type Translate, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { useSetupData } from '../../api/bootstrap';
 import { FilterBar } from '../../filters/FilterBar';
 import { FilterSegment, FilterSegments } from '../../filters/FilterSegments';
 import type { UrlFilters } from '../../filters/useUrlFilters';
 import type { WorkOrderFilters } from '../../filters/workOrderFilters';
+import { useI18n } from '../../hooks/useI18n';
 
-const STATUS_OPTIONS = WORK_ORDER_STATUSES.map((id) => ({
-  id,
-  name: WORK_ORDER_STATUS_LABELS[id],
-}));
-const PRIORITY_OPTIONS = PRIORITIES.map((id) => ({ id, name: PRIORITY_LABELS[id] }));
-
-function describeView({ status, overdue, escalated, inactiveAssignee }: WorkOrderFilters): string {
+function describeView(
+  { status, overdue, escalated, inactiveAssignee }: WorkOrderFilters,
+  t: Translate<'console'>,
+): string {
   const flagLabels = compact([
-    overdue && 'Overdue',
-    escalated && 'Escalated',
-    inactiveAssignee && 'Needs reassigning',
+    overdue && t('console.workOrders.views.overdue'),
+    escalated && t('console.workOrders.views.escalated'),
+    inactiveAssignee && t('common.workOrders.needsReassigning'),
   ]);
-  return flagLabels.join(' · ') || (status ? '' : 'To do');
+  return flagLabels.join(' · ') || (status ? '' : t('console.workOrders.views.active'));
 }
 
 export function WorkOrderFilterBar({
@@ -31,9 +24,18 @@ export function WorkOrderFilterBar({
   hasFilters,
   updateFilters,
 }: UrlFilters<WorkOrderFilters>) {
+  const { t } = useI18n();
   const { sites, users } = useSetupData();
   const { status, overdue = false, escalated = false } = filters;
   const hasFlag = overdue || escalated;
+  const statusOptions = WORK_ORDER_STATUSES.map((id) => ({
+    id,
+    name: t(`common.workOrders.statuses.${id}`),
+  }));
+  const priorityOptions = PRIORITIES.map((id) => ({
+    id,
+    name: t(`common.workOrders.priorities.${id}`),
+  }));
 
   function selectView(view: WorkOrderFilters) {
     updateFilters({ status: view.status, overdue: view.overdue, escalated: view.escalated });
@@ -44,34 +46,49 @@ export function WorkOrderFilterBar({
       filters={{ ...filters, status: status === 'all' ? undefined : status }}
       hasFilters={hasFilters}
       updateFilters={updateFilters}
-      viewLabel={describeView(filters)}
+      viewLabel={describeView(filters, t)}
       selects={[
-        { name: 'status', label: 'Status', placeholder: 'Status', options: STATUS_OPTIONS },
-        { name: 'siteId', label: 'Site', placeholder: 'All sites', options: sites },
-        { name: 'assigneeId', label: 'Assignee', placeholder: 'All assignees', options: users },
+        {
+          name: 'status',
+          label: t('common.workOrders.fields.status'),
+          placeholder: t('common.workOrders.fields.status'),
+          options: statusOptions,
+        },
+        {
+          name: 'siteId',
+          label: t('common.workOrders.fields.site'),
+          placeholder: t('console.workOrders.filters.allSites'),
+          options: sites,
+        },
+        {
+          name: 'assigneeId',
+          label: t('common.workOrders.fields.assignee'),
+          placeholder: t('console.workOrders.filters.allAssignees'),
+          options: users,
+        },
         {
           name: 'priority',
-          label: 'Priority',
-          placeholder: 'Any priority',
-          options: PRIORITY_OPTIONS,
+          label: t('common.workOrders.fields.priority'),
+          placeholder: t('console.workOrders.filters.anyPriority'),
+          options: priorityOptions,
         },
       ]}
     >
-      <FilterSegments label="View">
+      <FilterSegments label={t('console.workOrders.views.label')}>
         <FilterSegment isSelected={!hasFlag && !status} onClick={() => selectView({})}>
-          To do
+          {t('console.workOrders.views.active')}
         </FilterSegment>
         <FilterSegment isSelected={overdue} onClick={() => selectView({ overdue: true })}>
-          Overdue
+          {t('console.workOrders.views.overdue')}
         </FilterSegment>
         <FilterSegment isSelected={escalated} onClick={() => selectView({ escalated: true })}>
-          Escalated
+          {t('console.workOrders.views.escalated')}
         </FilterSegment>
         <FilterSegment
           isSelected={!hasFlag && Boolean(status)}
           onClick={() => selectView({ status: 'all' })}
         >
-          All
+          {t('console.workOrders.views.all')}
         </FilterSegment>
       </FilterSegments>
     </FilterBar>

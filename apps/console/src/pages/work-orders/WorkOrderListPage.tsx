@@ -1,14 +1,11 @@
 import { mdiWrenchOutline } from '@mdi/js';
-import { formatTimeZone, type WorkOrderCountsReply } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
-import { useSetupData } from '../../api/bootstrap';
 import {
   createWorkOrderCountsQuery,
   createWorkOrderListQuery,
   fetchWorkOrders,
 } from '../../api/workOrders';
 import { EmptyState } from '../../components/EmptyState';
-import { formatNumber } from '../../components/formatNumber';
 import { PageHeader } from '../../components/PageHeader';
 import { Pager } from '../../components/Pager';
 import { PrintableList } from '../../components/PrintableList';
@@ -18,17 +15,14 @@ import { SectionCard } from '../../components/SectionCard';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { parseWorkOrderFilters } from '../../filters/workOrderFilters';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
+import { useI18n } from '../../hooks/useI18n';
 import { usePrintedRows } from '../../hooks/usePrintedRows';
 import { ReassignmentNotice } from './ReassignmentNotice';
 import { WorkOrderFilterBar } from './WorkOrderFilterBar';
 import { WorkOrderTable } from './WorkOrderTable';
 
-function describeCounts({ activeCount, overdueCount, escalatedCount }: WorkOrderCountsReply) {
-  return `${formatNumber(activeCount)} to do, ${formatNumber(overdueCount)} overdue, ${formatNumber(escalatedCount)} escalated`;
-}
-
 export function WorkOrderListPage() {
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatTimeZone } = useI18n();
   const urlFilters = useUrlFilters(parseWorkOrderFilters);
   const { cursor, getPagerProps } = useCursorPaging();
 
@@ -45,12 +39,12 @@ export function WorkOrderListPage() {
   return (
     <>
       <PageHeader
-        title="Work orders"
+        title={t('common.workOrders.listTitle')}
         subtitle={
           <>
             {/* The counts ignore some filters, so a printout states its own row count. */}
-            {counts && <span data-print="hidden">{describeCounts(counts)} · </span>}
-            {formatTimeZone(timeZone)}
+            {counts && <span data-print="hidden">{t('console.workOrders.counts', counts)} · </span>}
+            {formatTimeZone()}
           </>
         }
         actions={<PrintButton {...printButtonProps} />}
@@ -78,11 +72,15 @@ export function WorkOrderListPage() {
               ) : (
                 <EmptyState
                   icon={mdiWrenchOutline}
-                  title={hasFilters ? 'No work orders match' : 'Nothing to do'}
+                  title={
+                    hasFilters
+                      ? t('console.workOrders.noMatches.title')
+                      : t('console.workOrders.empty.title')
+                  }
                   description={
                     hasFilters
-                      ? 'Choose another view, or clear the filters.'
-                      : 'Work orders are created in the phone app. Choose All to see finished ones.'
+                      ? t('console.workOrders.noMatches.description')
+                      : t('console.workOrders.empty.description')
                   }
                 />
               )}

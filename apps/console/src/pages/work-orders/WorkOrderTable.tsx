@@ -1,16 +1,10 @@
 import { Group, Text } from '@mantine/core';
 import { mdiAlertCircle, mdiChevronDown, mdiChevronUp, mdiMinus } from '@mdi/js';
-import {
-  describeOverdue,
-  formatRelativeTime,
-  type Priority,
-  PRIORITY_LABELS,
-  type WorkOrderSummary,
-} from '@tallywalk/core';
-import { useSetupData } from '../../api/bootstrap';
+import { describeOverdue, type Priority, type WorkOrderSummary } from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { Icon } from '../../components/Icon';
+import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
 import { WorkOrderChips } from './WorkOrderChips';
@@ -22,18 +16,20 @@ const STYLE_BY_PRIORITY: Record<Priority, { icon: string; colour: string; fontWe
   low: { icon: mdiChevronDown, colour: 'dimmed', fontWeight: 400 },
 };
 
-function renderPriority({ priority }: WorkOrderSummary) {
+function PriorityLabel({ priority }: { priority: Priority }) {
+  const { t } = useI18n();
   const { icon, colour, fontWeight } = STYLE_BY_PRIORITY[priority];
   return (
     <Group gap={4} wrap="nowrap" c={colour} fw={fontWeight} w="max-content">
       <Icon path={icon} size={16} />
-      {PRIORITY_LABELS[priority]}
+      {t(`common.workOrders.priorities.${priority}`)}
     </Group>
   );
 }
 
 export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] }) {
-  const { timeZone } = useSetupData().organisation;
+  const i18n = useI18n();
+  const { t, formatRelativeTime } = i18n;
   const { getLocationName, getUserName } = useNames();
   const nowMs = useNowMs();
   useReferencedRecords(workOrders);
@@ -41,9 +37,9 @@ export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] 
   function renderDueTime(order: WorkOrderSummary) {
     return (
       <>
-        {formatRelativeTime(order.dueAt, nowMs, timeZone)}
+        {formatRelativeTime(order.dueAt, nowMs)}
         <Text size="sm" c="red" fw={600}>
-          {describeOverdue(order, nowMs)}
+          {describeOverdue(order, nowMs, i18n)}
         </Text>
       </>
     );
@@ -51,7 +47,7 @@ export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] 
 
   const columns: Column<WorkOrderSummary>[] = [
     {
-      header: 'Work order',
+      header: t('common.workOrders.detailTitle'),
       renderCell: (order) => (
         <>
           <RowLink to={`/work-orders/${order.id}`}>{order.title}</RowLink>
@@ -60,28 +56,43 @@ export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] 
             {getUserName(order.assigneeId)} · {renderDueTime(order)}
             <Group gap="xs" my={4}>
               <WorkOrderChips order={order} />
-              {renderPriority(order)}
+              <PriorityLabel priority={order.priority} />
             </Group>
           </CellDetail>
         </>
       ),
     },
     {
-      header: 'Assignee',
+      header: t('common.workOrders.fields.assignee'),
       visibleFrom: 'md',
       width: '16%',
       renderCell: (order) => getUserName(order.assigneeId),
     },
-    { header: 'Priority', visibleFrom: 'md', width: '11%', renderCell: renderPriority },
-    { header: 'Due', visibleFrom: 'md', width: '18%', renderCell: renderDueTime },
     {
-      header: 'Status',
+      header: t('common.workOrders.fields.priority'),
+      visibleFrom: 'md',
+      width: '11%',
+      renderCell: (order) => <PriorityLabel priority={order.priority} />,
+    },
+    {
+      header: t('common.workOrders.fields.due'),
+      visibleFrom: 'md',
+      width: '18%',
+      renderCell: renderDueTime,
+    },
+    {
+      header: t('common.workOrders.fields.status'),
       visibleFrom: 'md',
       width: '18%',
       renderCell: (order) => <WorkOrderChips order={order} />,
     },
   ];
   return (
-    <DataTable label="Work orders" columns={columns} rows={workOrders} getRowKey={({ id }) => id} />
+    <DataTable
+      label={t('common.workOrders.listTitle')}
+      columns={columns}
+      rows={workOrders}
+      getRowKey={({ id }) => id}
+    />
   );
 }

@@ -1,6 +1,5 @@
-import { WORK_ORDER_STATUS_LABELS } from '@tallywalk/core';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useIsCompactWindow, useSession, useWorkOrders } from '../../hooks';
+import { useI18n, useIsCompactWindow, useSession, useWorkOrders } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { InspectionItemReference } from '../../store/workOrdersState';
 import { Button, type ButtonProps } from '../common/Button';
@@ -18,6 +17,7 @@ export function ItemWorkOrderButton({
   isFailing,
   style,
 }: ItemWorkOrderButtonProps) {
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const workOrder = useWorkOrders((state) => state.getItemWorkOrder(inspectionId, itemId));
   const isDeactivated = useSession((state) => state.isDeactivated);
@@ -25,7 +25,7 @@ export function ItemWorkOrderButton({
 
   if (workOrder) {
     const label = INSPECTION_STRINGS.formatWorkOrderStatus(
-      WORK_ORDER_STATUS_LABELS[workOrder.status],
+      t(`common.workOrders.statuses.${workOrder.status}`),
     );
     return (
       <Button

@@ -1,5 +1,5 @@
 import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
-import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDrafts';
+import { useI18n } from '../../hooks';
 import type { UnsentWork } from '../../store/syncState';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
@@ -7,13 +7,14 @@ import { ListRow } from '../common/ListRow';
 const MAX_ROW_COUNT = 20;
 
 export function UnsentWorkList({ entries }: Pick<UnsentWork, 'entries'>) {
+  const { t } = useI18n();
   const hiddenCount = entries.length - MAX_ROW_COUNT;
   return (
     <>
       {entries.slice(0, MAX_ROW_COUNT).map(({ id, name, type }) => (
         <ListRow
           key={`${type}/${id}`}
-          title={name || WORK_ORDER_DRAFT_STRINGS.untitled}
+          title={name || t('phone.workOrderDrafts.untitled')}
           subtitle={UNSENT_WORK_STRINGS.types[type]}
         />
       ))}

@@ -1,26 +1,30 @@
 import { describeIgnoredTransition } from '@tallywalk/core';
 import { Button, Notice } from '../../components';
-import { CONFLICT_STRINGS } from '../../constants/strings/writeConflicts';
-import { useWorkOrders } from '../../hooks';
+import { useI18n, useWorkOrders } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 
 const MAX_NOTICE_COUNT = 3;
 
 export function WriteConflictNotices() {
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const conflicts = useWorkOrders((state) => state.writeConflicts);
   const dismissConflict = useWorkOrders((state) => state.dismissWriteConflict);
 
   return conflicts.slice(0, MAX_NOTICE_COUNT).map(({ workOrderId, title, ignoredEvent }) => {
-    const label = ignoredEvent ? CONFLICT_STRINGS.open : CONFLICT_STRINGS.dismiss;
+    const label = ignoredEvent
+      ? t('phone.workOrders.conflict.open')
+      : t('phone.workOrders.conflict.dismiss');
     return (
       <Notice
         key={workOrderId}
         tone="warning"
         icon="alert-circle-outline"
-        title={CONFLICT_STRINGS.formatTitle(title)}
+        title={t('phone.workOrders.conflict.title', { title })}
         message={
-          ignoredEvent ? describeIgnoredTransition(ignoredEvent) : CONFLICT_STRINGS.reassigned
+          ignoredEvent
+            ? describeIgnoredTransition(ignoredEvent, t)
+            : t('phone.workOrders.conflict.reassigned')
         }
       >
         <Button

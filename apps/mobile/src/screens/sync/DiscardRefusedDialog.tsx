@@ -1,9 +1,8 @@
-import { WORK_ORDER_STATUS_LABELS } from '@tallywalk/core';
 import truncate from 'lodash/truncate.js';
 import { AppText, ConfirmDialog, ListRow } from '../../components';
 import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
 import { DISCARD_STRINGS } from '../../constants/strings/discard';
-import { useSync } from '../../hooks';
+import { useI18n, useSync } from '../../hooks';
 import type { PendingChange, PendingRecord } from '../../store/syncState';
 
 const NOTE_PREVIEW_LENGTH = 120;
@@ -50,11 +49,12 @@ export function DiscardRefusedDialog({ record, ...handlers }: DiscardRefusedDial
 }
 
 function ChangeRow({ change }: { change: PendingChange }) {
+  const { t } = useI18n();
   const { toStatus, editedFields, note, photoCount } = change;
   const fieldLabels = editedFields.map((field) => DISCARD_STRINGS.fields[field]);
   const title = joinDetails(
     toStatus
-      ? DISCARD_STRINGS.formatStatus(WORK_ORDER_STATUS_LABELS[toStatus])
+      ? DISCARD_STRINGS.formatStatus(t(`common.workOrders.statuses.${toStatus}`))
       : note && DISCARD_STRINGS.note,
     fieldLabels.length > 0 && DISCARD_STRINGS.formatEdit(fieldLabels),
     photoCount > 0 && DISCARD_STRINGS.formatPhotoCount(photoCount),

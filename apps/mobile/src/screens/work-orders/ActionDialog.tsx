@@ -1,8 +1,8 @@
 import {
+  formatInlineStatus,
   getDefaultDueAt,
   getWorkOrderTransitions,
   LIMITS,
-  WORK_ORDER_STATUS_LABELS,
   WORK_ORDER_TRANSITIONS,
 } from '@tallywalk/core';
 import { useRef, useState } from 'react';
@@ -16,8 +16,14 @@ import {
 } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
 import { describeExcessText } from '../../constants/strings/fields';
-import { ACTION_DIALOG_STRINGS, WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useAdapters, useCurrentTime, useSetup, useUserStores, useWorkOrders } from '../../hooks';
+import {
+  useAdapters,
+  useCurrentTime,
+  useI18n,
+  useSetup,
+  useUserStores,
+  useWorkOrders,
+} from '../../hooks';
 import type { ActionDraft } from '../../store/formDraftsState';
 import { LeaveFormDialog } from './LeaveFormDialog';
 import { describeSaveFailure } from './saveErrorText';
@@ -32,18 +38,21 @@ function createEmptyDraft({ workOrder, action }: DialogRequest): ActionDraft {
 
 /** Returns the reason when a synced change has made the requested transition unavailable. */
 function useConflictText({ workOrder, action }: DialogRequest): string | null {
+  const { t } = useI18n();
   const user = useSetup((state) => state.currentUser);
   const currentOrder = useWorkOrders((state) => state.workOrderById.get(workOrder.id));
-  if (!currentOrder) return WORK_ORDER_STRINGS.reassigned;
+  if (!currentOrder) return t('phone.workOrders.reassigned');
   if (action === 'note' || getWorkOrderTransitions(user, currentOrder).includes(action))
     return null;
   return currentOrder.status === workOrder.status
-    ? WORK_ORDER_STRINGS.errors.not_allowed
-    : WORK_ORDER_STRINGS.formatNewStatus(WORK_ORDER_STATUS_LABELS[currentOrder.status]);
+    ? t('phone.workOrders.errors.not_allowed')
+    : t('phone.workOrders.newStatus', { status: formatInlineStatus(currentOrder.status, t) });
 }
 
 /** Collects the note, photos and due time that go with a note or a status change, and saves them. */
 export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose: () => void }) {
+  const i18n = useI18n();
+  const { t } = i18n;
   const { workOrder } = request;
   const conflictText = useConflictText(request);
   const action = conflictText ? 'note' : request.action;
@@ -69,7 +78,6 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
   const [error, setError] = useState<string>();
   const [isLeaving, setIsLeaving] = useState(false);
   const isSavedRef = useRef(false);
-  const { title, noteLabel, confirmLabel } = ACTION_DIALOG_STRINGS[action];
 
   function saveAction() {
     if (isSavedRef.current) return;
@@ -82,30 +90,31 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
             photoIds,
             dueAt,
           });
-    if (!result.ok) return setError(describeSaveFailure(result));
+    if (!result.ok) return setError(describeSaveFailure(result, i18n));
     isSavedRef.current = true;
     deleteDraft();
     haptics.playSuccess();
-    if (!workOrderById.has(workOrder.id)) showSnackbar({ message: WORK_ORDER_STRINGS.noteSaved });
+    if (!workOrderById.has(workOrder.id))
+      showSnackbar({ message: t('phone.workOrders.noteSaved') });
     onClose();
   }
 
   return (
     <>
       <ConfirmDialog
-        title={title}
-        confirmLabel={confirmLabel}
+        title={t(`phone.workOrders.actions.${action}.title`)}
+        confirmLabel={t(`phone.workOrders.actions.${action}.confirm`)}
         cancelLabel={COMMON_STRINGS.back}
         isDestructive={action === 'cancel'}
         onConfirm={saveAction}
         onCancel={hasInput ? () => setIsLeaving(true) : onClose}
       >
         {conflictText && (
-          <Notice tone="warning" title={conflictText} message={WORK_ORDER_STRINGS.saveAsNote} />
+          <Notice tone="warning" title={conflictText} message={t('phone.workOrders.saveAsNote')} />
         )}
         <TextField
           multiline
-          label={noteLabel}
+          label={t(`phone.workOrders.actions.${action}.noteLabel`)}
           defaultValue={initialDraft.values.note}
           error={describeExcessText(note, LIMITS.noteLength) ?? error}
           onChangeText={(text) => {
@@ -114,7 +123,11 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
           }}
         />
         {action === 'reopen' && dueAt !== undefined && (
-          <DateTimeField label={WORK_ORDER_STRINGS.newDue} value={dueAt} onChange={setDueAt} />
+          <DateTimeField
+            label={t('common.workOrders.fields.newDue')}
+            value={dueAt}
+            onChange={setDueAt}
+          />
         )}
         {(action === 'note' || action === 'complete') && (
           <PhotoStrip

@@ -6,7 +6,7 @@ import { useWorkOrderFormatters } from './useWorkOrderText';
 /** Hidden from the assignee, who has evidently found the order. */
 export function AssignmentEmailNotice({ workOrder }: { workOrder: WorkOrder }) {
   const isAssignee = useSetup((state) => state.currentUser.id === workOrder.assigneeId);
-  const failure = describeAssignmentEmailFailure(workOrder, useWorkOrderFormatters().getUserName);
+  const failure = describeAssignmentEmailFailure(workOrder, useWorkOrderFormatters());
   if (!failure || isAssignee) return null;
   return (
     <Notice

@@ -1,26 +1,26 @@
-import { formatCount } from '@tallywalk/core';
 import { ListRow } from '../../components';
 import { joinDetails } from '../../constants/strings/common';
-import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDrafts';
-import { useWorkOrders } from '../../hooks';
+import { useI18n, useWorkOrders } from '../../hooks';
 import { createOpenDraftAction, useAppNavigation } from '../../navigation/routes';
 import { getFormDraftTitle } from '../../store/formDraftsStore';
 import type { FormDraft } from '../../store/formDraftsState';
 
 export function FormDraftRow({ draft }: { draft: FormDraft }) {
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const title = useWorkOrders((state) => getFormDraftTitle(draft, state));
   const photoCount = draft.values.photoIds?.length ?? 0;
+  const kind = draft.kind === 'action' ? draft.action : draft.kind;
   const contents = joinDetails(
-    WORK_ORDER_DRAFT_STRINGS.kinds[draft.kind === 'action' ? draft.action : draft.kind],
-    photoCount > 0 && formatCount(photoCount, 'photo'),
+    t(`phone.workOrderDrafts.kinds.${kind}`),
+    photoCount > 0 && t('phone.workOrderDrafts.photos', { count: photoCount }),
   );
   return (
     <ListRow
       icon="pencil-outline"
       iconColor="warning"
-      title={title || WORK_ORDER_DRAFT_STRINGS.untitled}
-      subtitle={`${contents}\n${WORK_ORDER_DRAFT_STRINGS.notSent}`}
+      title={title || t('phone.workOrderDrafts.untitled')}
+      subtitle={`${contents}\n${t('phone.workOrderDrafts.notSent')}`}
       onPress={() => navigation.dispatch(createOpenDraftAction(draft))}
     />
   );

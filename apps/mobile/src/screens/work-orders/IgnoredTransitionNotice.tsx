@@ -1,9 +1,9 @@
 import { describeIgnoredTransition, findIgnoredTransition, type WorkOrder } from '@tallywalk/core';
 import { Notice } from '../../components';
-import { CONFLICT_STRINGS } from '../../constants/strings/writeConflicts';
-import { useSetup } from '../../hooks';
+import { useI18n, useSetup } from '../../hooks';
 
 export function IgnoredTransitionNotice({ workOrder }: { workOrder: WorkOrder }) {
+  const { t } = useI18n();
   const userId = useSetup((state) => state.currentUser.id);
   const event = findIgnoredTransition(workOrder, userId);
   if (!event) return null;
@@ -11,8 +11,8 @@ export function IgnoredTransitionNotice({ workOrder }: { workOrder: WorkOrder })
     <Notice
       tone="warning"
       icon="alert-circle-outline"
-      title={CONFLICT_STRINGS.lastChange}
-      message={describeIgnoredTransition(event)}
+      title={t('phone.workOrders.conflict.lastChange')}
+      message={describeIgnoredTransition(event, t)}
     />
   );
 }

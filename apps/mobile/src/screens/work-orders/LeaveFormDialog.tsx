@@ -1,6 +1,6 @@
 import { AppDialog, AppText, Button } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
-import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDrafts';
+import { useI18n } from '../../hooks';
 
 interface LeaveFormDialogProps {
   onKeepDraft: () => void;
@@ -9,9 +9,10 @@ interface LeaveFormDialogProps {
 }
 
 export function LeaveFormDialog({ onKeepDraft, onDiscard, onCancel }: LeaveFormDialogProps) {
+  const { t } = useI18n();
   return (
     <AppDialog
-      title={WORK_ORDER_DRAFT_STRINGS.leaveTitle}
+      title={t('phone.workOrderDrafts.leaveTitle')}
       onDismiss={onCancel}
       actions={
         <>
@@ -22,11 +23,11 @@ export function LeaveFormDialog({ onKeepDraft, onDiscard, onCancel }: LeaveFormD
             onPress={onDiscard}
           />
           <Button variant="outlined" label={COMMON_STRINGS.keepEditing} onPress={onCancel} />
-          <Button label={WORK_ORDER_DRAFT_STRINGS.keep} onPress={onKeepDraft} />
+          <Button label={t('phone.workOrderDrafts.keep')} onPress={onKeepDraft} />
         </>
       }
     >
-      <AppText>{WORK_ORDER_DRAFT_STRINGS.leaveMessage}</AppText>
+      <AppText>{t('phone.workOrderDrafts.leaveMessage')}</AppText>
     </AppDialog>
   );
 }

@@ -1,5 +1,5 @@
 import { Button, Notice } from '../../components';
-import { REASSIGNMENT_STRINGS } from '../../constants/strings/reassignment';
+import { useI18n } from '../../hooks';
 
 interface ReassignmentFilterProps {
   /** The list's active orders whose assignee is inactive. */
@@ -9,16 +9,21 @@ interface ReassignmentFilterProps {
 }
 
 export function ReassignmentFilter({ orderCount, isFiltered, onChange }: ReassignmentFilterProps) {
+  const { t } = useI18n();
   if (orderCount === 0) return null;
   return (
     <Notice
       tone="warning"
       icon="account-off-outline"
-      message={REASSIGNMENT_STRINGS.formatSummary(orderCount)}
+      message={t('phone.workOrders.reassignment.summary', { count: orderCount })}
     >
       <Button
         variant="inline"
-        label={isFiltered ? REASSIGNMENT_STRINGS.showAll : REASSIGNMENT_STRINGS.showFiltered}
+        label={
+          isFiltered
+            ? t('phone.workOrders.reassignment.showAll')
+            : t('phone.workOrders.reassignment.showFiltered')
+        }
         onPress={() => onChange(!isFiltered)}
       />
     </Notice>

@@ -1,14 +1,6 @@
-import {
-  needsReassignment,
-  PRIORITY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
-  type Priority,
-  type WorkOrderStatus,
-} from '@tallywalk/core';
+import { needsReassignment, type Priority, type WorkOrderStatus } from '@tallywalk/core';
 import { Chip, ChipRow, SyncStateChip } from '../../components';
-import { REASSIGNMENT_STRINGS } from '../../constants/strings/reassignment';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useRecordSyncState, useSetup } from '../../hooks';
+import { useI18n, useRecordSyncState, useSetup } from '../../hooks';
 import type { LocalWorkOrder } from '../../store/workOrdersState';
 import type { Tone } from '../../theme';
 
@@ -28,23 +20,24 @@ const PRIORITY_TONES: Record<Priority, Tone> = {
 };
 
 export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
+  const { t } = useI18n();
   const { status, priority, escalationLevel } = workOrder;
   const syncState = useRecordSyncState(workOrder.id);
   const isAssigneeInactive = useSetup((state) => needsReassignment(workOrder, state.userById));
   return (
     <ChipRow>
-      <Chip label={WORK_ORDER_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
-      <Chip label={PRIORITY_LABELS[priority]} tone={PRIORITY_TONES[priority]} />
+      <Chip label={t(`common.workOrders.statuses.${status}`)} tone={STATUS_TONES[status]} />
+      <Chip label={t(`common.workOrders.priorities.${priority}`)} tone={PRIORITY_TONES[priority]} />
       {escalationLevel > 0 && (
         <Chip
-          label={WORK_ORDER_STRINGS.formatEscalation(escalationLevel)}
+          label={t('phone.workOrders.escalationLevel', { level: escalationLevel })}
           tone="warning"
           icon="arrow-up-bold"
         />
       )}
       {isAssigneeInactive && (
         <Chip
-          label={REASSIGNMENT_STRINGS.needsReassigning}
+          label={t('common.workOrders.needsReassigning')}
           tone="error"
           icon="account-off-outline"
         />

@@ -2,7 +2,6 @@ import {
   canEditWorkOrder,
   getWorkOrderTransitions,
   isActiveStatus,
-  TRANSITION_LABELS,
   type WorkOrderTransition,
 } from '@tallywalk/core';
 import difference from 'lodash/difference.js';
@@ -20,8 +19,7 @@ import {
   useSnackbar,
   type IconName,
 } from '../../components';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useAdapters, useSession, useSetup, useSync, useWorkOrders } from '../../hooks';
+import { useAdapters, useI18n, useSession, useSetup, useSync, useWorkOrders } from '../../hooks';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalWorkOrder } from '../../store/workOrdersState';
 import { ActionDialog, type DialogRequest } from './ActionDialog';
@@ -40,6 +38,7 @@ const FORWARD_TRANSITION_ICONS: Partial<Record<WorkOrderTransition, IconName>> =
 };
 
 export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>) {
+  const { t } = useI18n();
   const workOrder = useWorkOrders((state) => state.workOrderById.get(route.params.workOrderId));
   const isDownloadComplete = useSync((state) => state.isDownloadComplete);
   // Held here, so that the dialog keeps its input when a sync removes the order.
@@ -53,11 +52,13 @@ export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>)
           onOpenDialog={(action) => setDialog({ action, workOrder })}
         />
       ) : (
-        <Screen title={WORK_ORDER_STRINGS.detailTitle}>
+        <Screen title={t('common.workOrders.detailTitle')}>
           <EmptyState
             illustration="toolbox"
             message={
-              isDownloadComplete ? WORK_ORDER_STRINGS.unavailable : WORK_ORDER_STRINGS.notDownloaded
+              isDownloadComplete
+                ? t('phone.workOrders.unavailable')
+                : t('phone.workOrders.notDownloaded')
             }
           />
         </Screen>
@@ -73,6 +74,8 @@ interface WorkOrderDetailProps {
 }
 
 function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
+  const i18n = useI18n();
+  const { t } = i18n;
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { haptics } = useAdapters();
@@ -91,13 +94,13 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
     if (transition !== 'start') return onOpenDialog(transition);
     const result = changeStatus(workOrder.id, 'in_progress');
     if (result.ok) haptics.playSuccess();
-    else showSnackbar({ tone: 'error', message: describeSaveFailure(result) });
+    else showSnackbar({ tone: 'error', message: describeSaveFailure(result, i18n) });
   }
 
   const editButton = canWrite && canEditWorkOrder(user, workOrder) && (
     <IconButton
       icon="pencil-outline"
-      label={WORK_ORDER_STRINGS.editTitle}
+      label={t('phone.workOrders.editTitle')}
       onPress={() => navigation.push('WorkOrderForm', { workOrderId: workOrder.id })}
     />
   );
@@ -105,13 +108,13 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
     <>
       <Button
         variant="outlined"
-        label={WORK_ORDER_STRINGS.addNote}
+        label={t('common.workOrders.addNote')}
         onPress={() => onOpenDialog('note')}
       />
       {forwardTransition && (
         <Button
           icon={FORWARD_TRANSITION_ICONS[forwardTransition]}
-          label={TRANSITION_LABELS[forwardTransition]}
+          label={t(`common.workOrders.transitions.${forwardTransition}`)}
           onPress={() => beginTransition(forwardTransition)}
         />
       )}
@@ -119,7 +122,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
   );
 
   return (
-    <Screen title={WORK_ORDER_STRINGS.detailTitle} headerAction={editButton} actions={actions}>
+    <Screen title={t('common.workOrders.detailTitle')} headerAction={editButton} actions={actions}>
       <AppText role="heading" aria-level={2} variant="title">
         {workOrder.title}
       </AppText>
@@ -129,7 +132,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
       {workOrder.completionNote && !isActiveStatus(workOrder.status) ? (
         <Notice
           tone="success"
-          title={WORK_ORDER_STRINGS.completionNote}
+          title={t('phone.workOrders.completionNote')}
           message={workOrder.completionNote}
         />
       ) : null}
@@ -137,7 +140,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
       <WorkOrderDetailsCard workOrder={workOrder} />
       {workOrder.description ? <AppText selectable>{workOrder.description}</AppText> : null}
       <PhotoStrip photoIds={difference(workOrder.photoIds, historyPhotoIds)} />
-      <SectionHeading title={WORK_ORDER_STRINGS.history} />
+      <SectionHeading title={t('common.workOrderHistory.title')} />
       <WorkOrderHistory workOrder={workOrder} />
       {transitions
         .filter((transition) => transition !== forwardTransition)
@@ -146,7 +149,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
             key={transition}
             variant="outlined"
             tone={transition === 'cancel' ? 'error' : 'primary'}
-            label={TRANSITION_LABELS[transition]}
+            label={t(`common.workOrders.transitions.${transition}`)}
             onPress={() => beginTransition(transition)}
           />
         ))}

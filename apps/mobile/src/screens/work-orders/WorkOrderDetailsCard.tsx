@@ -7,9 +7,7 @@ import {
 } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Card, Icon, Notice, Touchable, type IconName } from '../../components';
-import { REASSIGNMENT_STRINGS } from '../../constants/strings/reassignment';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useDrafts, useInspections, useSetup } from '../../hooks';
+import { useDrafts, useI18n, useInspections, useSetup } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWorkOrderFormatters, useWorkOrderText } from './useWorkOrderText';
 import { useStyles } from './workOrderStyles';
@@ -18,6 +16,7 @@ const NO_BREAK_SPACE = '\u00A0';
 
 /** Where the work is, who has it, when it is due and what happens if it is late. */
 export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
+  const { t } = useI18n();
   const formatters = useWorkOrderFormatters();
   const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
   const users = useSetup((state) => state.activeUsers);
@@ -27,8 +26,8 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
   );
   const nextEscalation = describeNextEscalation(workOrder, rule, { ...formatters, users }) ?? '';
   const assignee = otherAssigneeName
-    ? WORK_ORDER_STRINGS.formatAssignee(otherAssigneeName)
-    : WORK_ORDER_STRINGS.assignedToYou;
+    ? t('phone.workOrders.assignedTo', { name: otherAssigneeName })
+    : t('phone.workOrders.assignedToYou');
 
   return (
     <>
@@ -36,7 +35,7 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
         <Notice
           tone="warning"
           icon="account-off-outline"
-          message={REASSIGNMENT_STRINGS.formatAdvice(otherAssigneeName)}
+          message={t('phone.workOrders.reassignment.advice', { name: otherAssigneeName })}
         />
       )}
       {overdue ? <Notice tone="warning" title={overdue} message={nextEscalation} /> : null}
@@ -56,6 +55,7 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
 }
 
 function SourceRow({ inspectionId, itemId }: { inspectionId: string; itemId: string | null }) {
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const inspection = useInspections((state) => state.getInspection(inspectionId));
   const isDraft = useDrafts((state) => state.draftById.has(inspectionId));
@@ -67,11 +67,14 @@ function SourceRow({ inspectionId, itemId }: { inspectionId: string; itemId: str
   return (
     <DetailRow
       icon="clipboard-check-outline"
-      text={WORK_ORDER_STRINGS.formatSource(
+      text={
         outcome
-          ? `${outcome.label}, ${formatRating(outcome).replaceAll(' ', NO_BREAK_SPACE)}`
-          : undefined,
-      )}
+          ? t('phone.workOrders.sourceItem', {
+              label: outcome.label,
+              rating: formatRating(outcome).replaceAll(' ', NO_BREAK_SPACE),
+            })
+          : t('phone.workOrders.sourceInspection')
+      }
       onPress={isDraft ? undefined : () => navigation.push('InspectionDetail', { inspectionId })}
     />
   );

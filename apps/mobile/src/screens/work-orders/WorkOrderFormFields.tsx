@@ -1,17 +1,14 @@
-import { LIMITS, PRIORITIES, PRIORITY_LABELS } from '@tallywalk/core';
+import { LIMITS } from '@tallywalk/core';
 import { View } from 'react-native';
 import { DateTimeField, PhotoStrip, SelectField, TextField } from '../../components';
 import { describeExcessText } from '../../constants/strings/fields';
 import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useCurrentTime, useWorkOrders } from '../../hooks';
+import { useCurrentTime, useI18n, useWorkOrders } from '../../hooks';
 import type { AddPhotoResult } from '../../store/draftsState';
 import type { WorkOrderFields } from '../../store/formDraftsState';
 import type { SaveFailure } from './saveErrorText';
 import { useFormOptions } from './useFormOptions';
 import { useStyles } from './workOrderStyles';
-
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
 
 interface WorkOrderFormFieldsProps {
   values: WorkOrderFields;
@@ -26,10 +23,11 @@ export function WorkOrderFormFields({
   onChange,
   capturePhoto,
 }: WorkOrderFormFieldsProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const { nowMs } = useCurrentTime();
   const getLastAssigneeId = useWorkOrders((state) => state.getLastAssigneeId);
-  const { siteOptions, areaOptions, assigneeOptions } = useFormOptions(values);
+  const { siteOptions, areaOptions, assigneeOptions, priorityOptions } = useFormOptions(values);
 
   function changeSite(siteId: string) {
     if (siteId === values.siteId) return;
@@ -39,14 +37,14 @@ export function WorkOrderFormFields({
   return (
     <View style={styles.form}>
       <TextField
-        label={WORK_ORDER_STRINGS.title}
+        label={t('common.workOrders.fields.title')}
         value={values.title}
         error={describeExcessText(values.title, LIMITS.nameLength) ?? errors?.title}
         onChangeText={(title) => onChange({ title })}
         returnKeyType="done"
       />
       <SelectField
-        label={WORK_ORDER_STRINGS.site}
+        label={t('common.workOrders.fields.site')}
         options={siteOptions}
         value={values.siteId}
         error={errors?.siteId}
@@ -55,35 +53,35 @@ export function WorkOrderFormFields({
       />
       {values.siteId !== null && (
         <SelectField
-          label={WORK_ORDER_STRINGS.area}
+          label={t('common.workOrders.fields.area')}
           options={areaOptions}
           value={values.areaId ?? ''}
           onChange={(areaId) => onChange({ areaId: areaId || null })}
         />
       )}
       <SelectField
-        label={WORK_ORDER_STRINGS.assignee}
+        label={t('common.workOrders.fields.assignee')}
         options={assigneeOptions}
         value={values.assigneeId}
         error={errors?.assigneeId}
         onChange={(assigneeId) => onChange({ assigneeId })}
       />
       <SelectField
-        label={WORK_ORDER_STRINGS.priority}
-        options={PRIORITY_OPTIONS}
+        label={t('common.workOrders.fields.priority')}
+        options={priorityOptions}
         value={values.priority}
         onChange={(priority) => onChange({ priority })}
       />
       <DateTimeField
-        label={WORK_ORDER_STRINGS.due}
+        label={t('common.workOrders.fields.due')}
         value={values.dueAt}
         error={errors?.dueAt}
-        hint={Date.parse(values.dueAt) < nowMs ? WORK_ORDER_STRINGS.pastDueHint : undefined}
+        hint={Date.parse(values.dueAt) < nowMs ? t('phone.workOrders.pastDueHint') : undefined}
         onChange={(dueAt) => onChange({ dueAt })}
       />
       <TextField
         multiline
-        label={WORK_ORDER_STRINGS.description}
+        label={t('common.workOrders.fields.description')}
         value={values.description}
         error={describeExcessText(values.description, LIMITS.noteLength) ?? errors?.description}
         onChangeText={(description) => onChange({ description })}

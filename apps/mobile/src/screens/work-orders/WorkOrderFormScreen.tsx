@@ -2,8 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import omit from 'lodash/omit.js';
 import { useRef, useState } from 'react';
 import { Button, Screen, useSnackbar } from '../../components';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useAdapters, useUserStores } from '../../hooks';
+import { useAdapters, useI18n, useUserStores } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import type { WorkOrderFields } from '../../store/formDraftsState';
 import { LeaveFormDialog } from './LeaveFormDialog';
@@ -13,6 +12,8 @@ import { useFormValues } from './useFormValues';
 import { WorkOrderFormFields } from './WorkOrderFormFields';
 
 export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrderForm'>) {
+  const i18n = useI18n();
+  const { t } = i18n;
   const { workOrderId } = route.params;
   const { workOrders } = useUserStores();
   const { haptics } = useAdapters();
@@ -41,7 +42,10 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
     const result = workOrderId ? editWorkOrder(workOrderId, changes) : createWorkOrder(values);
     if (!result.ok) {
       setErrors(result.fieldErrors);
-      hideErrorRef.current = showSnackbar({ tone: 'error', message: describeSaveFailure(result) });
+      hideErrorRef.current = showSnackbar({
+        tone: 'error',
+        message: describeSaveFailure(result, i18n),
+      });
       return;
     }
     isSavedRef.current = true;
@@ -52,8 +56,8 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
 
   return (
     <Screen
-      title={workOrderId ? WORK_ORDER_STRINGS.editTitle : WORK_ORDER_STRINGS.newTitle}
-      actions={<Button label={WORK_ORDER_STRINGS.save} onPress={saveWorkOrder} />}
+      title={workOrderId ? t('phone.workOrders.editTitle') : t('phone.workOrders.newTitle')}
+      actions={<Button label={t('phone.workOrders.save')} onPress={saveWorkOrder} />}
     >
       <WorkOrderFormFields
         values={values}

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
 import { COMMON_STRINGS } from '../../constants/strings/common';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
 import {
   useFormDrafts,
+  useI18n,
   usePermission,
   useSession,
   useSetup,
@@ -22,6 +22,7 @@ const TABS = ['assignedToMe', 'createdByMe', 'allWorkOrders'] as const;
 type Tab = (typeof TABS)[number];
 
 export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
+  const { t } = useI18n();
   const styles = useStyles();
   const canReadAll = usePermission('manageAllWorkOrders');
   const isDownloadComplete = useSync((state) => state.isDownloadComplete);
@@ -46,7 +47,7 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
   }
 
   return (
-    <Screen title={WORK_ORDER_STRINGS.listTitle} isScrollable={false}>
+    <Screen title={t('common.workOrders.listTitle')} isScrollable={false}>
       <CardList
         data={isFiltered ? ordersToReassign : lists[tab]}
         keyExtractor={(workOrder) => workOrder.id}
@@ -54,8 +55,11 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <SegmentedControl
-              label={WORK_ORDER_STRINGS.listTitle}
-              options={tabs.map((value) => ({ value, label: WORK_ORDER_STRINGS.tabs[value] }))}
+              label={t('common.workOrders.listTitle')}
+              options={tabs.map((value) => ({
+                value,
+                label: t(`common.workOrders.tabs.${value}`),
+              }))}
               value={tab}
               onChange={setTab}
             />
@@ -71,7 +75,9 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
           <EmptyState
             illustration="toolbox"
             message={
-              isDownloadComplete ? WORK_ORDER_STRINGS.emptyTabs[tab] : COMMON_STRINGS.notDownloaded
+              isDownloadComplete
+                ? t(`phone.workOrders.emptyTabs.${tab}`)
+                : COMMON_STRINGS.notDownloaded
             }
           />
         }
@@ -81,7 +87,7 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
         <IconButton
           icon="plus"
           color="onPrimary"
-          label={WORK_ORDER_STRINGS.newTitle}
+          label={t('phone.workOrders.newTitle')}
           onPress={() => navigation.navigate('WorkOrderForm', {})}
           style={styles.addButton}
         />

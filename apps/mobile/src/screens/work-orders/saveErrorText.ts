@@ -1,16 +1,20 @@
-import { COMPLETION_NOTE_MESSAGE, HISTORY_FULL_MESSAGE } from '@tallywalk/core';
+import { COMPLETION_NOTE_MESSAGE } from '@tallywalk/core';
 import { SAVE_ERROR_STRINGS } from '../../constants/strings/common';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
+import type { PhoneI18n } from '../../hooks';
 import type { WorkOrderResult } from '../../store/workOrdersState';
 
 export type SaveFailure = Extract<WorkOrderResult, { ok: false }>;
 
-export function describeSaveFailure({ errorCode, fieldErrors = {} }: SaveFailure): string {
+export function describeSaveFailure(
+  { errorCode, fieldErrors = {} }: SaveFailure,
+  { t }: PhoneI18n,
+): string {
   return {
-    ...WORK_ORDER_STRINGS.errors,
+    not_allowed: t('phone.workOrders.errors.not_allowed'),
+    unavailable: t('phone.workOrders.errors.unavailable'),
     invalid_input: Object.values(fieldErrors).join('. '),
     completion_note_required: COMPLETION_NOTE_MESSAGE,
-    history_full: HISTORY_FULL_MESSAGE,
+    history_full: t('common.workOrders.historyFull'),
     ...SAVE_ERROR_STRINGS,
   }[errorCode];
 }

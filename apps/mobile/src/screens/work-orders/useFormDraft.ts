@@ -1,12 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { useSnackbar } from '../../components';
-import { WORK_ORDER_DRAFT_STRINGS } from '../../constants/strings/workOrderDrafts';
-import { useUserStores } from '../../hooks';
+import { useI18n, useUserStores } from '../../hooks';
 import type { FormDraft } from '../../store/formDraftsState';
 import { describeSaveFailure } from './saveErrorText';
 
 /** Stores `draft` after every change while `hasInput`, so that it survives a kill of the app. */
 export function useFormDraft(draft: FormDraft, hasInput: boolean) {
+  const i18n = useI18n();
+  const { t } = i18n;
   const { formDrafts, photos } = useUserStores();
   const { saveFormDraft, deleteFormDraft } = formDrafts.getState();
   const showSnackbar = useSnackbar();
@@ -26,8 +27,8 @@ export function useFormDraft(draft: FormDraft, hasInput: boolean) {
     /** Returns whether the draft is stored, and tells the user either way. */
     keepDraft: () => {
       const result = saveFormDraft(draft);
-      if (result.ok) showSnackbar({ message: WORK_ORDER_DRAFT_STRINGS.kept });
-      else showSnackbar({ tone: 'error', message: describeSaveFailure(result) });
+      if (result.ok) showSnackbar({ message: t('phone.workOrderDrafts.kept') });
+      else showSnackbar({ tone: 'error', message: describeSaveFailure(result, i18n) });
       return result.ok;
     },
     deleteDraft: () => {

@@ -1,7 +1,6 @@
-import { getAreaLabel } from '@tallywalk/core';
+import { getAreaLabel, PRIORITIES } from '@tallywalk/core';
 import { useMemo } from 'react';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useSetup } from '../../hooks';
+import { useI18n, useSetup } from '../../hooks';
 import type { WorkOrderFields } from '../../store/formDraftsState';
 
 /** Keeps the selected record in the list after it is archived or deactivated. */
@@ -15,6 +14,7 @@ function includeSelected<Entry>(
 }
 
 export function useFormOptions({ siteId, areaId, assigneeId }: WorkOrderFields) {
+  const { t } = useI18n();
   const setup = useSetup((state) => state);
   return useMemo(() => {
     const sites = includeSelected(setup.searchSites(''), setup.siteById, siteId);
@@ -27,13 +27,20 @@ export function useFormOptions({ siteId, areaId, assigneeId }: WorkOrderFields) 
     return {
       siteOptions: sites.map(({ id, name }) => ({ value: id, label: name })),
       areaOptions: [
-        { value: '', label: WORK_ORDER_STRINGS.wholeSite },
+        { value: '', label: t('phone.workOrders.wholeSite') },
         ...areas.map((area) => ({ value: area.id, label: getAreaLabel(area) })),
       ],
       assigneeOptions: users.map(({ id, name, active }) => {
         const label = setup.userLabelById.get(id) ?? name;
-        return { value: id, label: active ? label : WORK_ORDER_STRINGS.formatInactiveUser(label) };
+        return {
+          value: id,
+          label: active ? label : t('common.workOrders.inactiveUser', { name: label }),
+        };
       }),
+      priorityOptions: PRIORITIES.map((value) => ({
+        value,
+        label: t(`common.workOrders.priorities.${value}`),
+      })),
     };
-  }, [setup, siteId, areaId, assigneeId]);
+  }, [t, setup, siteId, areaId, assigneeId]);
 }

@@ -1,22 +1,24 @@
-import { describeOverdue, formatInlineRelativeTime, type WorkOrder } from '@tallywalk/core';
+import { describeOverdue, type WorkOrder } from '@tallywalk/core';
 import upperFirst from 'lodash/upperFirst.js';
 import { joinDetails } from '../../constants/strings/common';
-import { WORK_ORDER_STRINGS } from '../../constants/strings/workOrders';
-import { useCurrentTime, useLocationNames, useSetup } from '../../hooks';
+import { useCurrentTime, useI18n, useLocationNames, useSetup } from '../../hooks';
 
 /** The formatters that core's history and escalation descriptions take. */
 export function useWorkOrderFormatters() {
-  const { nowMs, timeZone } = useCurrentTime();
+  const { t, formatInlineRelativeTime } = useI18n();
+  const { nowMs } = useCurrentTime();
   const userLabelById = useSetup((state) => state.userLabelById);
   return {
+    t,
     nowMs,
-    formatTime: (time: string) => formatInlineRelativeTime(time, nowMs, timeZone),
-    getUserName: (userId: string) => userLabelById.get(userId) ?? WORK_ORDER_STRINGS.unknownUser,
+    formatTime: (time: string) => formatInlineRelativeTime(time, nowMs),
+    getUserName: (userId: string) => userLabelById.get(userId) ?? t('phone.workOrders.unknownUser'),
   };
 }
 
 export function useWorkOrderText(workOrder: WorkOrder) {
-  const { nowMs, formatTime, getUserName } = useWorkOrderFormatters();
+  const i18n = useI18n();
+  const { t, nowMs, formatTime, getUserName } = useWorkOrderFormatters();
   const { siteId, areaId, assigneeId, dueAt } = workOrder;
   const { siteName, areaName } = useLocationNames({ siteId, areaId: areaId ?? '' });
   const isAssignedToUser = useSetup((state) => state.currentUser.id === assigneeId);
@@ -24,8 +26,8 @@ export function useWorkOrderText(workOrder: WorkOrder) {
     location: joinDetails(siteName, areaId && areaName),
     /** `null` when the order is assigned to the signed-in user. */
     otherAssigneeName: isAssignedToUser ? null : getUserName(assigneeId),
-    due: WORK_ORDER_STRINGS.formatDue(formatTime(dueAt)),
+    due: t('common.workOrders.dueTime', { time: formatTime(dueAt) }),
     /** Empty unless the order is overdue. */
-    overdue: upperFirst(describeOverdue(workOrder, nowMs) ?? ''),
+    overdue: upperFirst(describeOverdue(workOrder, nowMs, i18n) ?? ''),
   };
 }

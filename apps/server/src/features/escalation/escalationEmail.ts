@@ -1,69 +1,65 @@
-import { formatDuration, isActiveStatus, isOverdue, type EscalationReason } from '@tallywalk/core';
+import { isActiveStatus, isOverdue } from '@tallywalk/core';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import {
   buildActionBlock,
   buildDetailBlocks,
-  buildInactiveAssigneeBlock,
   buildNoteBlock,
-  INACTIVE_CREATOR_RELATION,
+  buildSubject,
   loadWorkOrderView,
   type WorkOrderView,
 } from '../work-orders/workOrderView';
 
-function describeReason(reason: EscalationReason, level: number, siteName: string): string {
-  return {
-    level: `you are on level ${level} of the escalation rule for ${siteName}`,
-    admin: `you are an admin, and level ${level} of the escalation rule for ${siteName} has no active user`,
-    assignee: 'this work order is assigned to you',
-    creator: 'you created this work order',
-    inactive_creator: INACTIVE_CREATOR_RELATION,
-  }[reason];
-}
-
 /** A delayed message can be rendered when the order is no longer overdue. */
-function describeLaterChange(order: WorkOrderView['order'], nowMs: number): string | null {
+function findLaterChange(order: WorkOrderView['order'], nowMs: number) {
   if (isOverdue(order, nowMs)) return null;
-  return isActiveStatus(order.status) ? 'given a new due time' : order.status;
+  return isActiveStatus(order.status) ? 'rescheduled' : order.status;
 }
 
-function buildBanner(view: WorkOrderView, level: number, nowMs: number): EmailBlock {
-  const { order, recipient } = view;
-  const title = `Escalated to level ${level}`;
-  const laterChange = describeLaterChange(order, nowMs);
-  if (laterChange) {
-    const text = `This work order was overdue, and has since been ${laterChange}.`;
-    return { type: 'banner', tone: 'primary', title, text };
-  }
-  const lateness = formatDuration(nowMs - Date.parse(order.dueAt));
-  const subject =
-    recipient.id === order.assigneeId ? 'You have' : `${view.getUserName(order.assigneeId)} has`;
-  const progress = order.status === 'open' ? 'not started it' : 'started it, but not completed it';
-  const text = `This work order is ${lateness} overdue. ${subject} ${progress}.`;
-  return { type: 'banner', tone: 'error', title, text };
+function describeLateness(
+  { order, recipient, i18n, getUserName }: WorkOrderView,
+  nowMs: number,
+): string {
+  const { t, formatDuration } = i18n;
+  const duration = formatDuration(nowMs - Date.parse(order.dueAt));
+  const name = getUserName(order.assigneeId);
+  const progress = order.status === 'open' ? 'notStarted' : 'started';
+  return recipient.id === order.assigneeId
+    ? t(`server.escalationEmail.toAssignee.${progress}`, { duration })
+    : t(`server.escalationEmail.toOthers.${progress}`, { duration, name });
+}
+
+function buildInactiveAssigneeBlock({ order, i18n, getUserName }: WorkOrderView): EmailBlock {
+  const name = getUserName(order.assigneeId);
+  return { type: 'paragraph', text: i18n.t('server.escalationEmail.inactiveAssignee', { name }) };
 }
 
 export const renderEscalationEmail: EmailRenderer = async (context, delivery) => {
   const view = await loadWorkOrderView(context, delivery);
   if (typeof view === 'string') return view;
   if (!delivery.escalation) return 'obsolete';
-  const { order, recipient } = view;
+  const { order, recipient, siteName } = view;
+  const { t } = view.i18n;
   const { level, reason } = delivery.escalation;
   const [latestNote] = view.quotedEvents;
   const nowMs = context.clock.getTimeMs();
-  const laterChange = describeLaterChange(order, nowMs);
+  const laterChange = findLaterChange(order, nowMs);
+  const title = t('common.workOrders.escalated', { level });
+  const text = laterChange
+    ? t(`server.escalationEmail.outdated.${laterChange}`)
+    : describeLateness(view, nowMs);
   return renderEmail({
     to: recipient.email,
-    subject: `Escalated to level ${level}${laterChange ? ` (since ${laterChange})` : ''}: ${order.title}`,
+    subject: buildSubject(view, title, laterChange),
     organisationName: view.organisation.name,
     heading: order.title,
     blocks: [
-      buildBanner(view, level, nowMs),
-      buildInactiveAssigneeBlock(view),
+      { type: 'banner', tone: laterChange ? 'primary' : 'error', title, text },
+      view.needsReassignment && buildInactiveAssigneeBlock(view),
       buildActionBlock(view),
       ...buildDetailBlocks(view),
-      latestNote && buildNoteBlock(latestNote, view, 'Latest note'),
+      latestNote && buildNoteBlock(latestNote, view, 'server.escalationEmail.latestNote'),
     ],
-    footer: `You get this e-mail because ${describeReason(reason, level, view.siteName)}.`,
+    footer: t(`server.workOrderEmail.footers.${reason}`, { level, siteName }),
   });
 };

@@ -1,10 +1,11 @@
-import { formatCount, formatFullTime, type WorkOrder } from '@tallywalk/core';
+import type { WorkOrder } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { createOrganisationScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { Clock } from '../../clock';
 import type { Queryable, Transaction } from '../../db/database';
 import { sites, users, workOrders } from '../../db/schema';
+import { createReaderI18n } from '../../i18n';
 import { INACTIVE_STAFF_CONDITION, listActiveAdmins, matchUser } from '../accounts/userQueries';
 import { findAdminRecipient } from '../accounts/adminRecipients';
 import { renderEmail } from '../email/layout';
@@ -66,38 +67,47 @@ export const renderInactiveAssigneeEmail: EmailRenderer = async ({ db, settings 
   const orders = await listOrdersToReassign(db, delivery.orgId, delivery.workOrderIds ?? []);
   if (!orders[0]) return 'obsolete';
 
-  const { id, title, assigneeName, totalCount } = orders[0];
-  const { name: organisationName, timeZone } = await getOrganisation(db, delivery.orgId);
+  const { id, title, assigneeName: name, totalCount } = orders[0];
+  const organisation = await getOrganisation(db, delivery.orgId);
+  const i18n = createReaderI18n(organisation, { readerLocale: recipient.locale });
+  const { t, formatFullTime } = i18n;
+  const bannerTitle = t('common.workOrders.needsReassigning');
   const isSingle = totalCount === 1;
-  const heading = isSingle ? title : `${totalCount} work orders of ${assigneeName}`;
+  const heading = isSingle
+    ? title
+    : t('server.inactiveAssigneeEmail.heading', { count: totalCount, name });
   const listUrl = `${settings.publicUrl}/console/work-orders`;
   return renderEmail({
     to: recipient.email,
-    subject: `Needs reassigning: ${heading}`,
-    organisationName,
+    subject: t('server.workOrderEmail.subject', { title: bannerTitle, heading }),
+    organisationName: organisation.name,
     heading,
     blocks: [
       {
         type: 'banner',
         tone: 'warning',
-        title: 'Needs reassigning',
-        text: `${assigneeName} is deactivated, so nobody is doing this work. Choose a new assignee.`,
+        title: bannerTitle,
+        text: t('server.inactiveAssigneeEmail.text', { name }),
       },
       isSingle
-        ? { type: 'button', label: 'Open the work order', url: `${listUrl}/${id}` }
-        : { type: 'button', label: 'Open the list', url: `${listUrl}?inactiveAssignee=true` },
+        ? { type: 'button', label: t('server.workOrderEmail.open'), url: `${listUrl}/${id}` }
+        : {
+            type: 'button',
+            label: t('server.inactiveAssigneeEmail.openList'),
+            url: `${listUrl}?inactiveAssignee=true`,
+          },
       {
         type: 'list',
         title:
           totalCount > orders.length
-            ? `The first ${orders.length} due`
-            : formatCount(totalCount, 'work order'),
+            ? t('server.inactiveAssigneeEmail.partialList', { listedCount: orders.length })
+            : t('server.inactiveAssigneeEmail.wholeList', { count: totalCount }),
         items: orders.map((order) => ({
           label: order.title,
-          text: `${order.siteName}\nDue ${formatFullTime(order.dueAt, timeZone)}`,
+          text: `${order.siteName}\n${t('common.workOrders.dueTime', { time: formatFullTime(order.dueAt) })}`,
         })),
       },
     ],
-    footer: 'You get this e-mail because you are an admin.',
+    footer: t('server.inactiveAssigneeEmail.footer'),
   });
 };

@@ -1,10 +1,4 @@
-import {
-  describeAttemptedStatus,
-  formatFullTime,
-  isActiveStatus,
-  PRIORITY_LABELS,
-  type NotificationReason,
-} from '@tallywalk/core';
+import { formatInlineStatus, isActiveStatus, type NotificationReason } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
@@ -12,97 +6,67 @@ import {
   buildActionBlock,
   buildDetailBlocks,
   buildNoteBlock,
-  INACTIVE_CREATOR_RELATION,
+  buildSubject,
   loadWorkOrderView,
   type WorkOrderView,
 } from './workOrderView';
 
 type Banner = Omit<Extract<EmailBlock, { type: 'banner' }>, 'type'>;
 
+const TONE_BY_REASON: Partial<Record<NotificationReason, Banner['tone']>> = {
+  completed: 'success',
+  completedAfterCancellation: 'warning',
+  cancelled: 'warning',
+  reopened: 'warning',
+};
+
 function describeReason(
   reason: NotificationReason,
-  { order, quotedEvents, organisation, recipient, getUserName }: WorkOrderView,
+  { order, quotedEvents, recipient, i18n, getUserName }: WorkOrderView,
   authorName: string,
 ): Banner {
-  const priorityLabel = PRIORITY_LABELS[order.priority];
-  const tone = order.priority === 'urgent' ? 'error' : 'primary';
-  switch (reason) {
-    case 'assigned':
-      return {
-        tone,
-        title: order.priority === 'urgent' ? 'Urgent, assigned to you' : 'Assigned to you',
-        text: `${authorName} has assigned this work order to you.`,
-      };
-    case 'unassigned':
-      return {
-        tone: 'primary',
-        title: 'Reassigned',
-        text: `${authorName} has reassigned this work order from you to ${recipient.id === order.assigneeId ? 'someone else' : getUserName(order.assigneeId)}.`,
-      };
-    case 'completed':
-      return { tone: 'success', title: 'Completed', text: `${authorName} has completed the work.` };
-    case 'completedAfterCancellation':
-      return {
-        tone: 'warning',
-        title: 'Work done on a cancelled order',
-        text: `${authorName} completed the work before learning that it was cancelled. The work order stays cancelled.`,
-      };
-    case 'cancelled':
-      return {
-        tone: 'warning',
-        title: 'Cancelled',
-        text: `${authorName} has cancelled this work order. No more work is needed.`,
-      };
-    case 'reopened':
-      return {
-        tone: 'warning',
-        title: 'Reopened',
-        text: `${authorName} has reopened this work order. It needs more work.`,
-      };
-    case 'priority':
-      return {
-        tone,
-        title: `Priority now ${priorityLabel}`,
-        text: `${authorName} has changed the priority to ${priorityLabel}.`,
-      };
-    case 'dueAt':
-      return {
-        tone: 'primary',
-        title: 'New due time',
-        text: `${authorName} has moved the due time to ${formatFullTime(order.dueAt, organisation.timeZone)}.`,
-      };
-    case 'note': {
-      const attemptedStatus = quotedEvents.at(-1)?.attemptedStatus;
-      const text = attemptedStatus
-        ? `${describeAttemptedStatus(authorName, attemptedStatus)}. That has not changed its status.`
-        : `${authorName} has added a note.`;
-      return { tone: 'primary', title: 'New note', text };
-    }
+  const { t, formatFullTime } = i18n;
+  const params = {
+    authorName,
+    assigneeName:
+      recipient.id === order.assigneeId
+        ? t('server.workOrderEmail.otherUser')
+        : getUserName(order.assigneeId),
+    priority: t(`common.workOrders.priorities.${order.priority}`),
+    dueTime: formatFullTime(order.dueAt),
+  };
+  const banner = {
+    tone: TONE_BY_REASON[reason] ?? 'primary',
+    title: t(`server.workOrderEmail.reasons.${reason}.title`, params),
+    text: t(`server.workOrderEmail.reasons.${reason}.text`, params),
+  };
+  const isUrgent = order.priority === 'urgent';
+  if (isUrgent && reason === 'priority') return { ...banner, tone: 'error' };
+  if (isUrgent && reason === 'assigned') {
+    return { ...banner, tone: 'error', title: t('server.workOrderEmail.urgentAssignment') };
   }
+  const attemptedStatus = reason === 'note' && quotedEvents.at(-1)?.attemptedStatus;
+  if (!attemptedStatus) return banner;
+  const status = formatInlineStatus(attemptedStatus, t);
+  return { ...banner, text: t('server.workOrderEmail.attemptedStatus', { authorName, status }) };
 }
 
 /** A retried message can be sent after a later change has reversed what it announces. */
-function describeLaterChange(
-  reason: NotificationReason,
-  { order, recipient, getUserName }: WorkOrderView,
-): string | null {
+function findLaterChange(reason: NotificationReason, { order, recipient }: WorkOrderView) {
   const isAssignee = recipient.id === order.assigneeId;
   if (['cancelled', 'completedAfterCancellation', 'note'].includes(reason)) return null;
   if (reason === 'completed') return isActiveStatus(order.status) ? 'reopened' : null;
-  if (reason === 'unassigned') return isAssignee ? 'assigned to you again' : null;
+  if (reason === 'unassigned') return isAssignee ? 'assignedAgain' : null;
   if (!isActiveStatus(order.status)) return order.status;
-  return isAssignee ? null : `reassigned to ${getUserName(order.assigneeId)}`;
+  return isAssignee ? null : 'reassigned';
 }
 
-function describeRelation(
-  { order, recipient }: WorkOrderView,
-  reasons: NotificationReason[],
-): string {
-  if (recipient.id === order.assigneeId) return 'this work order is assigned to you';
-  if (recipient.id === order.createdById) return 'you created this work order';
+function getRelation({ order, recipient }: WorkOrderView, reasons: NotificationReason[]) {
+  if (recipient.id === order.assigneeId) return 'assignee';
+  if (recipient.id === order.createdById) return 'creator';
   return reasons.includes('completed') || reasons.includes('cancelled')
-    ? 'this work order was escalated to you'
-    : 'this work order was assigned to you';
+    ? 'escalated'
+    : 'formerAssignee';
 }
 
 export const renderNotificationEmail: EmailRenderer = async (context, delivery) => {
@@ -115,23 +79,25 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
   const [mainBanner] = banners;
   if (!mainBanner) return 'obsolete';
 
-  const [laterChange] = reasons.map((reason) => describeLaterChange(reason, view));
+  const { t } = view.i18n;
+  const [laterChange = null] = reasons.map((reason) => findLaterChange(reason, view));
+  const assigneeName = view.getUserName(order.assigneeId);
   const lines = [
     ...banners.map(({ text }) => text),
-    laterChange && `It has since been ${laterChange}.`,
+    laterChange && t(`server.workOrderEmail.outdated.${laterChange}`, { assigneeName }),
   ];
-  const title = mainBanner.title + (laterChange ? ` (since ${laterChange})` : '');
+  const relation = isForInactiveCreator ? 'inactive_creator' : getRelation(view, reasons);
   return renderEmail({
     to: view.recipient.email,
-    subject: `${title}: ${order.title}`,
+    subject: buildSubject(view, mainBanner.title, laterChange),
     organisationName: view.organisation.name,
     heading: order.title,
     blocks: [
       { type: 'banner', ...mainBanner, text: compact(lines).join('\n') },
-      ...quotedEvents.map((event) => buildNoteBlock(event, view)),
+      ...quotedEvents.map((event) => buildNoteBlock(event, view, 'common.workOrderHistory.note')),
       buildActionBlock(view),
       ...buildDetailBlocks(view),
     ],
-    footer: `You get this e-mail because ${isForInactiveCreator ? INACTIVE_CREATOR_RELATION : describeRelation(view, reasons)}.`,
+    footer: t(`server.workOrderEmail.footers.${relation}`),
   });
 };

@@ -1,8 +1,6 @@
 import {
   canReadWorkOrder,
   type EmailSkipReason,
-  formatCount,
-  formatFullTime,
   getAreaLabel,
   getEventText,
   getPublicUserLabels,
@@ -10,9 +8,7 @@ import {
   hasPermission,
   needsReassignment,
   type Organisation,
-  PRIORITY_LABELS,
   type User,
-  WORK_ORDER_STATUS_LABELS,
   type WorkOrderEvent,
   type WorkOrderSummary,
 } from '@tallywalk/core';
@@ -22,6 +18,7 @@ import { createStaffScope } from '../../access/accessScope';
 import { matchEverAssigned, matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
 import { areas, organisations, sites, workOrders, type EmailDeliveryRow } from '../../db/schema';
+import { createReaderI18n, type ServerI18n } from '../../i18n';
 import { listUsers } from '../accounts/userQueries';
 import type { EmailBlock } from '../email/layout';
 import { summaryColumns } from './summaryColumns';
@@ -39,6 +36,7 @@ export interface WorkOrderView {
   /** False for a former assignee, who is told only which order is no longer theirs. */
   isReadable: boolean;
   isMoved: boolean;
+  i18n: ServerI18n;
   getUserName: (userId: string) => string;
   consoleUrl: string;
   needsReassignment: boolean;
@@ -86,6 +84,7 @@ export async function loadWorkOrderView(
   if (!isReadable && !row.wasAssigned) return 'obsolete';
   const canSeeEmails = hasPermission(recipient.role, 'readUserAddresses');
   const userLabelById = canSeeEmails ? getUserLabels(users) : getPublicUserLabels(users);
+  const i18n = createReaderI18n(organisation, { readerLocale: recipient.locale });
   return {
     order,
     quotedEvents: isReadable ? quotedEvents : [],
@@ -95,53 +94,72 @@ export async function loadWorkOrderView(
     recipient,
     isReadable,
     isMoved: order.formerSiteIds.length > 0,
-    getUserName: (id) => userLabelById.get(id) ?? 'Someone',
+    i18n,
+    getUserName: (id) => userLabelById.get(id) ?? i18n.t('server.workOrderEmail.unknownUser'),
     consoleUrl: `${settings.publicUrl}/console/work-orders/${order.id}`,
     needsReassignment: needsReassignment(order, new Map(users.map((user) => [user.id, user]))),
   };
 }
 
-export const INACTIVE_CREATOR_RELATION =
-  'you are an admin, and the creator of this work order is deactivated';
+/** What has happened to an order since a delayed message about it was queued. */
+export type LaterChange =
+  | 'completed'
+  | 'closed'
+  | 'cancelled'
+  | 'reopened'
+  | 'reassigned'
+  | 'assignedAgain'
+  | 'rescheduled';
 
-export function buildInactiveAssigneeBlock(view: WorkOrderView): EmailBlock | null {
-  if (!view.needsReassignment) return null;
-  const assigneeName = view.getUserName(view.order.assigneeId);
-  return { type: 'paragraph', text: `${assigneeName} is deactivated, so it needs a new assignee.` };
+export function buildSubject(
+  { order, i18n: { t }, getUserName }: WorkOrderView,
+  title: string,
+  change: LaterChange | null,
+): string {
+  const heading = order.title;
+  if (!change) return t('server.workOrderEmail.subject', { title, heading });
+  const assigneeName = getUserName(order.assigneeId);
+  const laterChange = t(`server.workOrderEmail.laterChanges.${change}`, { assigneeName });
+  return t('server.workOrderEmail.outdatedSubject', { title, heading, laterChange });
 }
 
 /** Tells the recipient where to act, which depends on what their role may open. */
 export function buildActionBlock(view: WorkOrderView): EmailBlock | null {
   const { order, recipient } = view;
+  const { t } = view.i18n;
   if (!view.isReadable) return null;
   if (hasPermission(recipient.role, 'useConsole')) {
-    return { type: 'button', label: 'Open the work order', url: view.consoleUrl };
+    return { type: 'button', label: t('server.workOrderEmail.open'), url: view.consoleUrl };
   }
-  const tabName = recipient.id === order.assigneeId ? 'Assigned to me' : 'Created by me';
-  return {
-    type: 'paragraph',
-    text: `Find it in the Tallywalk app, under Work orders, ${tabName}.`,
-  };
+  const tab = recipient.id === order.assigneeId ? 'assignedToMe' : 'createdByMe';
+  const tabName = t(`common.workOrders.tabs.${tab}`);
+  return { type: 'paragraph', text: t('server.workOrderEmail.findInApp', { tabName }) };
 }
 
 export function buildDetailBlocks(view: WorkOrderView): EmailBlock[] {
   const { order, getUserName } = view;
-  const locationField: [string, string] = ['Where', view.locationName];
+  const { t, formatFullTime } = view.i18n;
+  const locationField: [string, string] = [
+    t('server.workOrderEmail.fields.location'),
+    view.locationName,
+  ];
   if (!view.isReadable) return view.isMoved ? [] : [{ type: 'fields', fields: [locationField] }];
   const fields: [string, string][] = [
     locationField,
-    ['Due', formatFullTime(order.dueAt, view.organisation.timeZone)],
-    ['Priority', PRIORITY_LABELS[order.priority]],
-    ['Status', WORK_ORDER_STATUS_LABELS[order.status]],
-    ['Assigned to', getUserName(order.assigneeId)],
-    ['Created by', getUserName(order.createdById)],
+    [t('common.workOrders.fields.due'), formatFullTime(order.dueAt)],
+    [t('common.workOrders.fields.priority'), t(`common.workOrders.priorities.${order.priority}`)],
+    [t('common.workOrders.fields.status'), t(`common.workOrders.statuses.${order.status}`)],
+    [t('server.workOrderEmail.fields.assignee'), getUserName(order.assigneeId)],
+    [t('common.workOrders.fields.creator'), getUserName(order.createdById)],
   ];
   if (order.photoIds.length > 0) {
-    fields.push(['Photos', `${formatCount(order.photoIds.length, 'photo')} in Tallywalk`]);
+    const photoText = t('server.workOrderEmail.photos', { count: order.photoIds.length });
+    fields.push([t('server.workOrderEmail.fields.photos'), photoText]);
   }
   const blocks: EmailBlock[] = [{ type: 'fields', fields }];
   if (order.description) {
-    blocks.push({ type: 'quote', title: 'Description', text: order.description });
+    const title = t('common.workOrders.fields.description');
+    blocks.push({ type: 'quote', title, text: order.description });
   }
   return blocks;
 }
@@ -149,12 +167,14 @@ export function buildDetailBlocks(view: WorkOrderView): EmailBlock[] {
 /** Returns `null` for an event that has neither text nor photos from a user. */
 export function buildNoteBlock(
   event: WorkOrderEvent,
-  { getUserName }: WorkOrderView,
-  titlePrefix = 'Note',
+  { i18n: { t }, getUserName }: WorkOrderView,
+  titleKey: 'common.workOrderHistory.note' | 'server.escalationEmail.latestNote',
 ): EmailBlock | null {
   if (event.byUserId === null || (event.type !== 'note' && event.type !== 'status')) return null;
-  const photoText = event.photoIds && `(${formatCount(event.photoIds.length, 'photo')} added)`;
+  const photoText =
+    event.photoIds &&
+    `(${t('common.workOrderHistory.edits.photos', { count: event.photoIds.length })})`;
   const text = compact([getEventText(event), photoText]).join('\n');
-  const title = `${titlePrefix} from ${getUserName(event.byUserId)}`;
+  const title = t(titleKey, { name: getUserName(event.byUserId) });
   return text ? { type: 'quote', title, text } : null;
 }

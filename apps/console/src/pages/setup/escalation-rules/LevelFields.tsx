@@ -4,6 +4,7 @@ import { mdiTrashCanOutline } from '@mdi/js';
 import { useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
 import { createOptionsFilter } from '../../../components/optionsFilter';
+import { useI18n } from '../../../hooks/useI18n';
 import { DELAY_UNITS } from './describeRule';
 import type { RuleValues } from './ruleValues';
 
@@ -13,6 +14,8 @@ interface LevelFieldsProps {
 }
 
 export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
+  const { t } = useI18n();
+  const level = levelIndex + 1;
   const path = `levels.${levelIndex}`;
   // The body has one field for the two inputs of the delay.
   const delayErrorPath = `${path}.afterMinutesOverdue`;
@@ -21,11 +24,17 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
     .users.filter(({ id, active }) => active || selectedUserIds.includes(id))
     .map(({ id, label, active }) => ({
       value: id,
-      label: active ? label : `${label} (deactivated)`,
+      label: active ? label : t('common.workOrders.inactiveUser', { name: label }),
     }));
 
   return (
-    <Fieldset legend={<strong>Level {levelIndex + 1}</strong>} mx={0} miw={0} p="sm" pt={4}>
+    <Fieldset
+      legend={<strong>{t('console.workOrders.level', { level })}</strong>}
+      mx={0}
+      miw={0}
+      p="sm"
+      pt={4}
+    >
       <Group
         gap="xs"
         align="flex-start"
@@ -33,7 +42,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
         onChange={() => form.clearFieldError(delayErrorPath)}
       >
         <TextInput
-          label="Overdue by"
+          label={t('console.escalationRules.level.delay')}
           inputMode="decimal"
           flex="1 1 7rem"
           {...form.getInputProps(`${path}.delay`)}
@@ -41,14 +50,17 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
           error={form.errors[delayErrorPath]}
         />
         <NativeSelect
-          label="Unit"
+          label={t('console.escalationRules.level.unit')}
           flex="1 0 7rem"
           rightSectionWidth={28}
-          data={DELAY_UNITS.map((unit) => ({ value: unit, label: `${unit}s` }))}
+          data={DELAY_UNITS.map((unit) => ({
+            value: unit,
+            label: t(`console.escalationRules.units.${unit}`),
+          }))}
           {...form.getInputProps(`${path}.unit`)}
         />
         <ActionIcon
-          aria-label={`Remove level ${levelIndex + 1}`}
+          aria-label={t('console.escalationRules.level.remove', { level })}
           color="red"
           mt={26}
           onClick={() => form.removeListItem('levels', levelIndex)}
@@ -57,13 +69,17 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
         </ActionIcon>
       </Group>
       <MultiSelect
-        label="People to e-mail"
-        placeholder={selectedUserIds.length > 0 ? undefined : 'The admins'}
+        label={t('console.escalationRules.level.recipients')}
+        placeholder={
+          selectedUserIds.length > 0
+            ? undefined
+            : t('console.escalationRules.level.defaultRecipients')
+        }
         mt="xs"
         searchable
         hidePickedOptions
         filter={createOptionsFilter()}
-        nothingFoundMessage="Nobody else matches"
+        nothingFoundMessage={t('console.escalationRules.level.noMatches')}
         comboboxProps={{ keepMounted: false, shadow: 'md' }}
         data={userOptions}
         {...form.getInputProps(`${path}.notifyUserIds`)}

@@ -1,6 +1,7 @@
 import { Alert, TextInput } from '@mantine/core';
 import { type EscalationRule, escalationRuleBodySchema, LIMITS } from '@tallywalk/core';
 import { useSetupData } from '../../../api/bootstrap';
+import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { FormDialog } from '../../../forms/FormDialog';
 import { mergeValue } from '../common/mergeEdits';
@@ -13,6 +14,8 @@ import { LevelFields } from './LevelFields';
 import { buildLevels, createRuleValues, EMPTY_LEVEL } from './ruleValues';
 
 export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: () => void }) {
+  const i18n = useI18n();
+  const { t } = i18n;
   const { userById } = useSetupData();
   const findNameError = useNameValidator('escalationRules', rule);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
@@ -21,7 +24,7 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
     bodySchema: escalationRuleBodySchema,
     buildBody: ({ name, levels }) => ({ name, levels: buildLevels(levels) }),
     fieldMergers: {
-      levels: (edits) => mergeValue(edits, describeRule(buildLevels(edits.stored), userById)),
+      levels: (edits) => mergeValue(edits, describeRule(buildLevels(edits.stored), userById, i18n)),
     },
     validateValues: ({ name }) => ({ name: findNameError(name) }),
     saveRecord: useSaveRecord('escalationRules'),
@@ -31,14 +34,18 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
 
   return (
     <FormDialog
-      title={rule ? 'Edit rule' : 'Add rule'}
+      title={rule ? t('console.escalationRules.editTitle') : t('console.escalationRules.add')}
       isSaving={isSaving}
       isDirty={form.isDirty()}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
       <MergeNotice conflicts={conflicts} />
-      <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
+      <TextInput
+        label={t('console.escalationRules.name')}
+        data-autofocus
+        {...form.getInputProps('name')}
+      />
       {levels.map((_, levelIndex) => (
         <LevelFields key={levelIndex} form={form} levelIndex={levelIndex} />
       ))}
@@ -48,13 +55,13 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
             variant="outline"
             onClick={() => form.insertListItem('levels', { ...EMPTY_LEVEL })}
           >
-            Add level
+            {t('console.escalationRules.level.add')}
           </AddButton>
         </div>
       )}
       {escalationRuleBodySchema.shape.levels.safeParse(levels).success && (
         <Alert role="note" p="sm">
-          {describeRule(levels, userById)}
+          {describeRule(levels, userById, i18n)}
         </Alert>
       )}
     </FormDialog>

@@ -1,5 +1,6 @@
-import { type EscalationRule, formatCount } from '@tallywalk/core';
+import type { EscalationRule } from '@tallywalk/core';
 import type { SetupData } from '../../../api/bootstrap';
+import type { ConsoleI18n } from '../../../hooks/useI18n';
 
 export const MINUTES_BY_UNIT = { minute: 1, hour: 60, day: 24 * 60 };
 export type DelayUnit = keyof typeof MINUTES_BY_UNIT;
@@ -17,17 +18,21 @@ export function splitDelay(minuteCount: number): { count: number; unit: DelayUni
 export function describeRule(
   levels: EscalationRule['levels'],
   userById: SetupData['userById'],
+  { t, formatList }: ConsoleI18n,
 ): string {
-  if (levels.length === 0) return 'Overdue work orders aren’t escalated.';
+  if (levels.length === 0) return t('console.escalationRules.summary.noLevels');
   const clauses = levels.map(({ afterMinutesOverdue, notifyUserIds }, levelIndex) => {
     const { count, unit } = splitDelay(afterMinutesOverdue);
-    const delay = count > 0 ? `${formatCount(count, unit)} overdue` : 'overdue';
-    const names = notifyUserIds.flatMap((userId) => {
+    const userLabels = notifyUserIds.flatMap((userId) => {
       const user = userById.get(userId);
       return user?.active ? [user.label] : [];
     });
-    const recipients = new Intl.ListFormat('en-GB').format(names) || 'the admins';
-    return `${levelIndex === 0 ? 'When a work order is' : 'at'} ${delay}, e-mail ${recipients}`;
+    const names = formatList(userLabels) || t('console.escalationRules.summary.admins');
+    if (count === 0) return t('console.escalationRules.summary.immediateLevel', { names });
+    const delay = t(`common.time.${unit}s`, { count });
+    return levelIndex === 0
+      ? t('console.escalationRules.summary.firstLevel', { delay, names })
+      : t('console.escalationRules.summary.laterLevel', { delay, names });
   });
   return `${clauses.join('; ')}.`;
 }

@@ -10,6 +10,7 @@ import mapValues from 'lodash/mapValues.js';
 import truncate from 'lodash/truncate.js';
 import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';
+import { useI18n } from '../../../hooks/useI18n';
 import { type Edits, mergeList, type MergeResult, mergeValue } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { useNameValidator } from '../common/useNameValidator';
@@ -43,6 +44,7 @@ function mergeRecipients(edits: Edits<string>): MergeResult<string> {
 }
 
 export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
+  const i18n = useI18n();
   const { escalationRules, escalationRuleById, userById } = useSetupData();
   const findNameError = useNameValidator('sites', site);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
@@ -95,7 +97,7 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
         label="Escalation rule"
         description={
           escalationRules.length > 0
-            ? describeRule(rule?.levels ?? [], userById)
+            ? describeRule(rule?.levels ?? [], userById, i18n)
             : 'Add one under Escalation rules, then choose it here.'
         }
         inputWrapperOrder={['label', 'input', 'description', 'error']}

@@ -7,6 +7,7 @@ import { MessagePage } from '../../../components/MessagePage';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
+import { useI18n } from '../../../hooks/useI18n';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { describeRule } from '../escalation-rules/describeRule';
 import { ArchiveSiteButton } from './ArchiveSiteButton';
@@ -16,6 +17,7 @@ import { SiteDialog } from './SiteDialog';
 const LIST_LINK = { to: '/sites', label: 'All sites' };
 
 export function SitePage() {
+  const i18n = useI18n();
   const { siteById, escalationRuleById, userById } = useSetupData();
   const site = siteById.get(useParams().siteId ?? '');
   const [isDialogOpen, dialog] = useDisclosure();
@@ -69,7 +71,7 @@ export function SitePage() {
             ) : (
               <StatusChip tone="warning">No rule</StatusChip>
             )}
-            <Text c="dimmed">{describeRule(rule?.levels ?? [], userById)}</Text>
+            <Text c="dimmed">{describeRule(rule?.levels ?? [], userById, i18n)}</Text>
           </Group>
         </SectionCard>
       </SimpleGrid>

@@ -1,3 +1,5 @@
 export * from './format';
 export * from './time';
 export * from './validation';
+export * from './workOrderHistory';
+export * from './workOrders';

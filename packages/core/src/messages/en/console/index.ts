@@ -1,1 +1,3 @@
+export * from './escalationRules';
 export * from './language';
+export * from './workOrders';

@@ -1,1 +1,3 @@
 export * from './language';
+export * from './workOrderDrafts';
+export * from './workOrders';

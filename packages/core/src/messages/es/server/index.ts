@@ -1,1 +1,4 @@
+export * from './escalationEmail';
+export * from './inactiveAssigneeEmail';
 export * from './pdf';
+export * from './workOrderEmail';

@@ -1,4 +1,4 @@
-export const WORK_ORDER_DRAFT_STRINGS = {
+export const workOrderDrafts = {
   heading: 'Work order drafts',
   untitled: 'No title yet',
   notSent: 'Draft, not sent',
@@ -11,8 +11,10 @@ export const WORK_ORDER_DRAFT_STRINGS = {
     reopen: 'Reopening note',
     cancel: 'Reason to cancel',
   },
+  photos_one: '{{count}} photo',
+  photos_other: '{{count}} photos',
   leaveTitle: 'Keep what you entered?',
   leaveMessage: 'A draft stays on this phone. Nobody is told until you finish it.',
   keep: 'Keep as draft',
   kept: 'Your draft is on the Home screen.',
-};
+} as const;

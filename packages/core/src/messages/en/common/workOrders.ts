@@ -1,0 +1,63 @@
+export const workOrders = {
+  listTitle: 'Work orders',
+  detailTitle: 'Work order',
+  priorities: {
+    low: 'Low',
+    normal: 'Normal',
+    high: 'High',
+    urgent: 'Urgent',
+  },
+  statuses: {
+    open: 'Open',
+    in_progress: 'In progress',
+    completed: 'Completed',
+    closed: 'Closed',
+    cancelled: 'Cancelled',
+  },
+  transitions: {
+    start: 'Start',
+    complete: 'Complete',
+    close: 'Close',
+    reopen: 'Reopen',
+    cancel: 'Cancel work order',
+  },
+  fields: {
+    title: 'Title',
+    description: 'Description',
+    site: 'Site',
+    area: 'Area',
+    priority: 'Priority',
+    assignee: 'Assignee',
+    due: 'Due',
+    newDue: 'New due time',
+    status: 'Status',
+    creator: 'Created by',
+  },
+  tabs: {
+    assignedToMe: 'Assigned to me',
+    createdByMe: 'Created by me',
+    allWorkOrders: 'All',
+  },
+  addNote: 'Add note',
+  needsReassigning: 'Needs reassigning',
+  inactiveUser: '{{name}} (deactivated)',
+  dueTime: 'Due {{time}}',
+  overdue: '{{duration}} overdue',
+  escalated: 'Escalated to level {{level}}',
+  nextEscalation: {
+    imminent: 'Goes to level {{level}} ({{names}}) in the next few minutes',
+    scheduled: 'Goes to level {{level}} ({{names}}) after {{time}}',
+  },
+  emailStates: {
+    sent: 'Notified {{names}}',
+    pending: 'Sending e-mail to {{names}}',
+    retrying: 'Will retry the e-mail to {{names}}',
+    failed: 'Could not e-mail {{names}}',
+  },
+  assignmentEmail: {
+    retrying: 'They may not know about this work order yet.',
+    failed: 'They may not know about this work order. Tell them another way.',
+  },
+  historyFull:
+    'The history of this work order is full. It can still be completed, closed or cancelled.',
+} as const;
