@@ -4,8 +4,7 @@ import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSnackbar } from '../components/common/SnackbarProvider';
 import { OverlayHost } from '../components/dialogs/Overlay';
-import { PHOTO_STRINGS } from '../constants/strings/photos';
-import { useSession } from '../hooks';
+import { useI18n, useSession } from '../hooks';
 import { UserStoresContext } from '../hooks/userStores';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -29,6 +28,7 @@ const TRANSITION_DURATION_MS = 180;
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function AppNavigator() {
+  const { t } = useI18n();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const animation = useReducedMotion() ? 'none' : 'simple_push';
@@ -44,7 +44,7 @@ export function AppNavigator() {
     const { location, hasPhoto } = capture;
     if ('formDraft' in location) navigationRef.dispatch(createOpenDraftAction(location.formDraft));
     else navigationRef.navigate('InspectionRun', location);
-    if (!hasPhoto) showSnackbar({ tone: 'error', message: PHOTO_STRINGS.captureInterrupted });
+    if (!hasPhoto) showSnackbar({ tone: 'error', message: t('phone.photos.captureInterrupted') });
   }
 
   return (

@@ -52,6 +52,8 @@ export interface SubmitProblem {
   itemIndex?: number;
 }
 
+export type SubmitErrorCode = SubmitProblem['errorCode'] | 'unavailable' | DeviceErrorCode;
+
 export interface DraftsState {
   draftById: ReadonlyMap<string, Draft>;
   /** The drafts with something entered, last started first. */
@@ -77,9 +79,7 @@ export interface DraftsState {
   retrySave: (draftId: string) => void;
   findSubmitProblem: (draftId: string) => SubmitProblem | null;
   /** Idempotent. The inspection's id is `draftId`. */
-  submitDraft: (
-    draftId: string,
-  ) => ActionResult<SubmitProblem['errorCode'] | 'unavailable' | DeviceErrorCode>;
+  submitDraft: (draftId: string) => ActionResult<SubmitErrorCode>;
   deleteDraft: (draftId: string) => ActionResult<DeviceErrorCode>;
   /** For leaving the run screen. Does nothing to a draft with something entered. */
   discardDraftIfEmpty: (draftId: string) => void;

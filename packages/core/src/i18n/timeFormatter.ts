@@ -111,12 +111,14 @@ export function createTimeFormatter(t: Translate, { locale, timeZone }: Regional
   }
 
   /** `Today`, `Yesterday`, `3 days ago`, or the date after 30 calendar days. */
-  function formatDaysAgo(time: Time, nowMs: number): string {
+  function formatDaysAgo(time: Time, nowMs: number, isInline = false): string {
     const today = getCalendarDay(nowMs, timeZone);
     const ageDays = getDayDifference(today, getCalendarDay(time, timeZone));
-    return ageDays > 1 && ageDays <= MAX_COUNTED_AGE_DAYS
-      ? t('common.time.daysAgo', { count: ageDays })
-      : formatRelativeDay(time, nowMs);
+    if (ageDays <= 1 || ageDays > MAX_COUNTED_AGE_DAYS) {
+      return formatRelativeDay(time, nowMs, isInline);
+    }
+    const text = t('common.time.daysAgo', { count: ageDays });
+    return isInline ? lowerFirst(text) : text;
   }
 
   /** `40 minutes`, `1 hour 30 minutes` or `3 days 2 hours`: the largest unit and the next, rounded down. */

@@ -33,6 +33,11 @@ export function getCalendarDay(time: string | number, timeZone: string): string 
   return moment.tz(new Date(time), timeZone).format(DATE_FORMAT);
 }
 
+/** Returns 0 to 23. */
+export function getHourOfDay(timeMs: number, timeZone: string): number {
+  return moment.tz(timeMs, timeZone).hour();
+}
+
 /** Returns the first instant of `date` in `timeZone`, also when a clock change skips midnight. */
 export function getDayStartMs(date: string, timeZone: string): number {
   return moment.tz(date, timeZone).valueOf();

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { useI18n } from '../../hooks/i18n';
 import { useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -24,10 +24,15 @@ export function EmptyState({ illustration, message, action }: EmptyStateProps) {
 }
 
 export function LoadingState() {
+  const { t } = useI18n();
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={COMMON_STRINGS.loading} size="large" color={colors.primary} />
+      <ActivityIndicator
+        aria-label={t('phone.status.loading')}
+        size="large"
+        color={colors.primary}
+      />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import {
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { useI18n } from '../../hooks/i18n';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { CONTENT_COLUMN, PinnedBarTheme, useTheme } from '../../theme';
 import { AppText } from './AppText';
@@ -66,6 +66,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 }
 
 function TopSnackbar({ message, tone, onDismiss }: SnackbarRequest & { onDismiss: () => void }) {
+  const { t } = useI18n();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
@@ -83,7 +84,7 @@ function TopSnackbar({ message, tone, onDismiss }: SnackbarRequest & { onDismiss
         </AppText>
         <IconButton
           icon="close"
-          label={COMMON_STRINGS.dismiss}
+          label={t('phone.actions.dismiss')}
           color="surface"
           onPress={onDismiss}
         />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { useI18n } from '../../hooks/i18n';
 import { createThemedStyles } from '../../theme';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -20,6 +20,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -45,7 +46,7 @@ export function TextField({
       {secureTextEntry && (
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-          label={isRevealed ? COMMON_STRINGS.hidePassword : COMMON_STRINGS.showPassword}
+          label={isRevealed ? t('phone.fields.hidePassword') : t('phone.fields.showPassword')}
           color="mutedText"
           onPress={() => setIsRevealed(!isRevealed)}
           style={styles.revealButton}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { useI18n } from '../../hooks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { AppDialog } from './AppDialog';
@@ -18,19 +18,24 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = COMMON_STRINGS.cancel,
+  cancelLabel,
   isDestructive = false,
   onConfirm,
   onCancel,
   children,
 }: ConfirmDialogProps) {
+  const { t } = useI18n();
   return (
     <AppDialog
       title={title}
       onDismiss={onCancel}
       actions={
         <>
-          <Button variant="outlined" label={cancelLabel} onPress={onCancel} />
+          <Button
+            variant="outlined"
+            label={cancelLabel ?? t('phone.actions.cancel')}
+            onPress={onCancel}
+          />
           <Button
             tone={isDestructive ? 'error' : 'primary'}
             label={confirmLabel}

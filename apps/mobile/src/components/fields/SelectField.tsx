@@ -5,8 +5,7 @@ import { useMemo, useRef, useState } from 'react';
 import { Keyboard, Platform, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { FIELD_STRINGS } from '../../constants/strings/fields';
+import { useI18n } from '../../hooks';
 import { createThemedStyles, MIN_TARGET_SIZE, SCREEN_MARGIN, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { AppTextInput } from '../common/AppTextInput';
@@ -33,6 +32,7 @@ export function SelectField<Value extends string>({
   onChange,
   ...frameProps
 }: SelectFieldProps<Value>) {
+  const { t } = useI18n();
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -40,7 +40,7 @@ export function SelectField<Value extends string>({
   const [isOpen, setIsOpen] = useState(false);
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
   const selectedIndex = options.findIndex((option) => option.value === value);
-  const valueLabel = options[selectedIndex]?.label ?? FIELD_STRINGS.choose;
+  const valueLabel = options[selectedIndex]?.label ?? t('phone.fields.choose');
   const findMatchingLabels = useMemo(() => {
     const searchOptions = createSearch(options, ({ label }) => label);
     return memoize((query: string) => new Set(searchOptions(query).map(({ label }) => label)));
@@ -68,7 +68,7 @@ export function SelectField<Value extends string>({
           value={value}
           labelField="label"
           valueField="value"
-          placeholder={FIELD_STRINGS.choose}
+          placeholder={t('phone.fields.choose')}
           search
           searchQuery={(query, label) => findMatchingLabels(query).has(label)}
           // An anchored list has no room below a field near the bottom of the screen.
@@ -105,7 +105,7 @@ export function SelectField<Value extends string>({
             accessibilityLabel: frameProps.label,
             ListEmptyComponent: (
               <AppText color="mutedText" style={styles.option}>
-                {FIELD_STRINGS.noMatches}
+                {t('phone.fields.noMatches')}
               </AppText>
             ),
           }}
@@ -118,7 +118,7 @@ export function SelectField<Value extends string>({
                 </AppText>
                 <IconButton
                   icon="close"
-                  label={COMMON_STRINGS.close}
+                  label={t('phone.actions.close')}
                   onPress={() => {
                     // `close` keeps the search text, which would filter the list at its next opening.
                     onSearch('');
@@ -130,8 +130,8 @@ export function SelectField<Value extends string>({
                 <View style={[styles.option, styles.search]}>
                   <Icon name="magnify" color="mutedText" />
                   <AppTextInput
-                    aria-label={FIELD_STRINGS.search}
-                    placeholder={FIELD_STRINGS.search}
+                    aria-label={t('phone.fields.search')}
+                    placeholder={t('phone.fields.search')}
                     autoCorrect={false}
                     onChangeText={onSearch}
                     style={styles.searchInput}

@@ -1,9 +1,8 @@
-import { formatRelativeTime, type InspectionSummary } from '@tallywalk/core';
-import { joinDetails } from '../../constants/strings/common';
-import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
-import { useCurrentTime, useLocationNames, useRecordSyncState } from '../../hooks';
+import type { InspectionSummary } from '@tallywalk/core';
+import { useCurrentTime, useI18n, useLocationNames, useRecordSyncState } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { ScoreChip } from '../common/Chip';
+import { joinDetails } from '../common/joinDetails';
 import { ListRow } from '../common/ListRow';
 
 interface InspectionRowProps {
@@ -13,12 +12,14 @@ interface InspectionRowProps {
 }
 
 export function InspectionRow({ inspection, showsSyncedStatus = false }: InspectionRowProps) {
+  const { t, formatRelativeTime } = useI18n();
   const navigation = useAppNavigation();
-  const { nowMs, timeZone } = useCurrentTime();
+  const { nowMs } = useCurrentTime();
   const { siteName, areaName } = useLocationNames(inspection);
   const syncState = useRecordSyncState(inspection.id);
-  const status = (syncState !== 'sent' || showsSyncedStatus) && SYNC_STATE_LABELS[syncState];
-  const time = formatRelativeTime(inspection.submittedAt, nowMs, timeZone);
+  const status =
+    (syncState !== 'sent' || showsSyncedStatus) && t(`phone.syncStates.labels.${syncState}`);
+  const time = formatRelativeTime(inspection.submittedAt, nowMs);
   return (
     <ListRow
       title={areaName}

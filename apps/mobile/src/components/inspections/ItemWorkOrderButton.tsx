@@ -1,4 +1,3 @@
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import { useI18n, useIsCompactWindow, useSession, useWorkOrders } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { InspectionItemReference } from '../../store/workOrdersState';
@@ -24,9 +23,7 @@ export function ItemWorkOrderButton({
   const icon = useIsCompactWindow() ? undefined : 'wrench-outline';
 
   if (workOrder) {
-    const label = INSPECTION_STRINGS.formatWorkOrderStatus(
-      t(`common.workOrders.statuses.${workOrder.status}`),
-    );
+    const label = t(`phone.inspections.workOrderStatuses.${workOrder.status}`);
     return (
       <Button
         variant="inline"
@@ -45,8 +42,8 @@ export function ItemWorkOrderButton({
       tone="error"
       icon={icon}
       style={style}
-      label={INSPECTION_STRINGS.createWorkOrder}
-      accessibilityLabel={INSPECTION_STRINGS.formatCreateWorkOrderLabel(itemLabel)}
+      label={t('phone.inspections.createWorkOrder')}
+      accessibilityLabel={t('phone.inspections.createWorkOrderLabel', { itemLabel })}
       onPress={() => navigation.navigate('WorkOrderForm', { source: { inspectionId, itemId } })}
     />
   );

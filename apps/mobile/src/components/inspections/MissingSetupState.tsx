@@ -1,9 +1,9 @@
-import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { useSync } from '../../hooks';
+import { useI18n, useSync } from '../../hooks';
 import { EmptyState } from '../common/EmptyState';
 
 /** The empty state for sites, areas or templates that an admin has yet to add. */
 export function MissingSetupState({ message }: { message: string }) {
+  const { t } = useI18n();
   const syncNow = useSync((state) => state.syncNow);
   const isSyncing = useSync((state) => state.isSyncing);
   return (
@@ -12,7 +12,7 @@ export function MissingSetupState({ message }: { message: string }) {
       message={message}
       action={{
         icon: 'sync',
-        label: SYNC_STRINGS.syncNow,
+        label: t('phone.sync.syncNow'),
         isLoading: isSyncing,
         onPress: () => void syncNow(),
       }}

@@ -1,12 +1,11 @@
-import { formatInlineRelativeTime } from '@tallywalk/core';
 import { useState } from 'react';
-import { formatDraftContents, INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useCurrentTime } from '../../hooks';
+import { useCurrentTime, useI18n } from '../../hooks';
 import type { Draft } from '../../store/draftsState';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { AppDialog } from '../dialogs/AppDialog';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { formatDraftContents } from './draftText';
 
 interface StaleDraftDialogProps {
   draft: Draft;
@@ -22,17 +21,18 @@ export function StaleDraftDialog({
   onRestart,
   onDismiss,
 }: StaleDraftDialogProps) {
-  const { nowMs, timeZone } = useCurrentTime();
+  const { t, formatInlineRelativeTime } = useI18n();
+  const { nowMs } = useCurrentTime();
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
-  const contents = <AppText variant="label">{formatDraftContents(draft.progress)}</AppText>;
+  const contents = <AppText variant="label">{formatDraftContents(t, draft.progress)}</AppText>;
 
   if (isConfirmingRestart) {
     return (
       <ConfirmDialog
         isDestructive
-        title={INSPECTION_STRINGS.restartTitle}
-        message={INSPECTION_STRINGS.restartMessage}
-        confirmLabel={INSPECTION_STRINGS.confirmRestart}
+        title={t('phone.inspections.restartTitle')}
+        message={t('phone.inspections.restartMessage')}
+        confirmLabel={t('phone.inspections.confirmRestart')}
         onConfirm={onRestart}
         onCancel={() => setIsConfirmingRestart(false)}
       >
@@ -42,23 +42,23 @@ export function StaleDraftDialog({
   }
   return (
     <AppDialog
-      title={INSPECTION_STRINGS.staleDraftTitle}
+      title={t('phone.inspections.staleDraftTitle')}
       onDismiss={onDismiss}
       actions={
         <>
           <Button
             variant="outlined"
-            label={INSPECTION_STRINGS.startAgain}
+            label={t('phone.inspections.startAgain')}
             onPress={() => setIsConfirmingRestart(true)}
           />
-          <Button label={INSPECTION_STRINGS.continueDraft} onPress={onContinue} />
+          <Button label={t('phone.inspections.continueDraft')} onPress={onContinue} />
         </>
       }
     >
       <AppText>
-        {INSPECTION_STRINGS.formatStaleDraft(
-          formatInlineRelativeTime(draft.updatedAt, nowMs, timeZone),
-        )}
+        {t('phone.inspections.staleDraftMessage', {
+          time: formatInlineRelativeTime(draft.updatedAt, nowMs),
+        })}
       </AppText>
       {contents}
     </AppDialog>

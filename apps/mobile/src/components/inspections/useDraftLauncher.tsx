@@ -1,7 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useUserStores } from '../../hooks';
+import { useI18n, useUserStores } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Draft, DraftsState, StartDraftResult } from '../../store/draftsState';
 import { useSnackbar } from '../common/SnackbarProvider';
@@ -9,6 +8,7 @@ import { StaleDraftDialog } from './StaleDraftDialog';
 
 /** Opens the draft that a store action yields. The caller renders `staleDraftDialog`. */
 export function useDraftLauncher() {
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const { drafts } = useUserStores();
   const showSnackbar = useSnackbar();
@@ -39,7 +39,10 @@ export function useDraftLauncher() {
     setStaleDraft(undefined);
     const result = startDraft(drafts.getState());
     if (!result.ok) {
-      showSnackbar({ tone: 'error', message: INSPECTION_STRINGS.startErrors[result.errorCode] });
+      showSnackbar({
+        tone: 'error',
+        message: t(`phone.inspections.startErrors.${result.errorCode}`),
+      });
     } else if (result.isStale) {
       setStaleDraft(drafts.getState().draftById.get(result.draftId));
     } else {

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { useIsCompactWindow } from '../../hooks';
+import { useI18n, useIsCompactWindow } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { CONTENT_COLUMN, createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -22,6 +21,7 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
@@ -54,7 +54,7 @@ export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProp
       <View style={styles.row}>
         <IconButton
           icon="arrow-left"
-          label={COMMON_STRINGS.back}
+          label={t('phone.actions.back')}
           onPress={() => navigation.goBack()}
         />
         {isCollapsible(title) || isCollapsible(subtitle) ? (

@@ -1,9 +1,13 @@
 import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { CONNECTION_STRINGS } from '../../constants/strings/syncStates';
-import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
-import { useDrafts, useIsCompactWindow, useSession, useSync, useUnsentWork } from '../../hooks';
+import {
+  useDrafts,
+  useI18n,
+  useIsCompactWindow,
+  useSession,
+  useSync,
+  useUnsentWork,
+} from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { CONTENT_COLUMN, createThemedStyles, SCREEN_MARGIN } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -18,6 +22,7 @@ interface BannerProps {
 
 /** Says why work is not syncing. Signing in needs a connection, so that comes first. */
 export function StatusBanner() {
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const routeName = useRoute().name;
   const connection = useSync((state) => state.connection);
@@ -33,12 +38,15 @@ export function StatusBanner() {
     <View aria-live="polite">
       {isDeactivated && <DeactivationBanner />}
       {connection !== 'online' && (
-        <Banner icon="cloud-off-outline" message={CONNECTION_STRINGS[connection][length]} />
+        <Banner
+          icon="cloud-off-outline"
+          message={t(`phone.syncStates.connection.${connection}.${length}`)}
+        />
       )}
       {needsSignIn && connection === 'online' && !isSigningIn && (
         <Banner
           icon="lock-outline"
-          message={COMMON_STRINGS.sessionExpired}
+          message={t('phone.status.sessionExpired')}
           onPress={() => navigation.navigate('Reauthenticate')}
         />
       )}
@@ -47,8 +55,9 @@ export function StatusBanner() {
 }
 
 function DeactivationBanner() {
-  const sentences = [COMMON_STRINGS.deactivated];
-  if (useUnsentWork().draftCount > 0) sentences.push(UNSENT_WORK_STRINGS.deactivatedDrafts);
+  const { t } = useI18n();
+  const sentences = [t('phone.status.deactivated')];
+  if (useUnsentWork().draftCount > 0) sentences.push(t('phone.unsentWork.deactivatedDrafts'));
   return <Banner icon="account-off-outline" message={sentences.join(' ')} />;
 }
 

@@ -1,9 +1,7 @@
 import { LIMITS } from '@tallywalk/core';
 import { useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { SAVE_ERROR_STRINGS } from '../../constants/strings/common';
-import { PHOTO_STRINGS } from '../../constants/strings/photos';
-import { useUserStores } from '../../hooks';
+import { useI18n, useUserStores } from '../../hooks';
 import type { ActionResult } from '../../store/actionResult';
 import type { CaptureErrorCode } from '../../store/photosState';
 import { AppText } from '../common/AppText';
@@ -12,12 +10,6 @@ import { useSnackbar } from '../common/SnackbarProvider';
 import { Touchable } from '../common/Touchable';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { CaptureOverlay } from './CaptureOverlay';
-
-const ERROR_MESSAGES = {
-  camera_failed: PHOTO_STRINGS.cameraFailed,
-  ...SAVE_ERROR_STRINGS,
-  photo_limit: PHOTO_STRINGS.formatLimit(LIMITS.itemPhotoCount),
-};
 
 interface CameraButtonProps {
   capturePhoto: () => Promise<ActionResult<CaptureErrorCode | 'photo_limit'>>;
@@ -28,6 +20,7 @@ interface CameraButtonProps {
 
 /** Runs one capture at a time, and shows its failure or the prompt for a denied permission. */
 export function CameraButton({ capturePhoto, accessibilityLabel, style }: CameraButtonProps) {
+  const { t } = useI18n();
   const { photos } = useUserStores();
   const showSnackbar = useSnackbar();
   const [phase, setPhase] = useState<'idle' | 'capturing' | 'denied'>('idle');
@@ -37,8 +30,11 @@ export function CameraButton({ capturePhoto, accessibilityLabel, style }: Camera
     const result = await capturePhoto();
     setPhase('idle');
     if (result.ok || result.errorCode === 'cancelled') return;
-    if (result.errorCode === 'permission_denied') setPhase('denied');
-    else showSnackbar({ tone: 'error', message: ERROR_MESSAGES[result.errorCode] });
+    if (result.errorCode === 'permission_denied') return setPhase('denied');
+    const message = t(`phone.photos.captureErrors.${result.errorCode}`, {
+      maxCount: LIMITS.itemPhotoCount,
+    });
+    showSnackbar({ tone: 'error', message });
   }
 
   function openSettings() {
@@ -49,7 +45,7 @@ export function CameraButton({ capturePhoto, accessibilityLabel, style }: Camera
   return (
     <>
       <Touchable
-        aria-label={accessibilityLabel ?? PHOTO_STRINGS.addPhoto}
+        aria-label={accessibilityLabel ?? t('phone.photos.addPhoto')}
         disabled={phase === 'capturing'}
         onPress={() => void runCapture()}
         style={[styles.button, style]}
@@ -57,17 +53,17 @@ export function CameraButton({ capturePhoto, accessibilityLabel, style }: Camera
         <Icon name="camera-outline" size={24} />
         {!accessibilityLabel && (
           <AppText variant="label" color="primary">
-            {PHOTO_STRINGS.addPhoto}
+            {t('phone.photos.addPhoto')}
           </AppText>
         )}
       </Touchable>
       {phase === 'capturing' && <CaptureOverlay />}
       {phase === 'denied' && (
         <ConfirmDialog
-          title={PHOTO_STRINGS.permissionTitle}
-          message={PHOTO_STRINGS.permissionDenied}
-          confirmLabel={PHOTO_STRINGS.openSettings}
-          cancelLabel={PHOTO_STRINGS.notNow}
+          title={t('phone.photos.permissionTitle')}
+          message={t('phone.photos.permissionDenied')}
+          confirmLabel={t('phone.photos.openSettings')}
+          cancelLabel={t('phone.photos.notNow')}
           onConfirm={openSettings}
           onCancel={() => setPhase('idle')}
         />

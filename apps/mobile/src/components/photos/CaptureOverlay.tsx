@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Modal } from 'react-native-paper';
-import { PHOTO_STRINGS } from '../../constants/strings/photos';
+import { useI18n } from '../../hooks';
 import { useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Overlay } from '../dialogs/Overlay';
@@ -10,13 +10,14 @@ import { Overlay } from '../dialogs/Overlay';
  * record cannot be submitted or closed without it.
  */
 export function CaptureOverlay() {
+  const { t } = useI18n();
   const { colors } = useTheme();
   return (
-    <Overlay label={PHOTO_STRINGS.addingPhoto}>
+    <Overlay label={t('phone.photos.addingPhoto')}>
       <Modal visible dismissable={false} contentContainerStyle={styles.content}>
         <ActivityIndicator aria-hidden size="large" color={colors.onHero} />
         <AppText variant="label" color="onHero">
-          {PHOTO_STRINGS.addingPhoto}
+          {t('phone.photos.addingPhoto')}
         </AppText>
       </Modal>
     </Overlay>

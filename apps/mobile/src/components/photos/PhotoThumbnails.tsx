@@ -2,7 +2,7 @@ import { RADII } from '@tallywalk/core';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { PHOTO_STRINGS } from '../../constants/strings/photos';
+import { useI18n } from '../../hooks';
 import { createThemedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -11,6 +11,7 @@ import { usePhotoUri } from './usePhotoUri';
 
 /** Thumbnails that open the viewer. The parent lays them out. */
 export function PhotoThumbnails({ size, ...photoSet }: PhotoSetProps & { size: number }) {
+  const { t } = useI18n();
   const { photoIds } = photoSet;
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   return (
@@ -20,7 +21,10 @@ export function PhotoThumbnails({ size, ...photoSet }: PhotoSetProps & { size: n
           key={photoId}
           photoId={photoId}
           size={size}
-          label={PHOTO_STRINGS.formatPosition(index, photoIds.length)}
+          label={t('phone.photos.position', {
+            photoNumber: index + 1,
+            photoCount: photoIds.length,
+          })}
           onPress={() => setOpenPhotoId(photoId)}
         />
       ))}

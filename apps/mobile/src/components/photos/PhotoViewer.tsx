@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { PHOTO_STRINGS } from '../../constants/strings/photos';
+import { useI18n } from '../../hooks';
 import { createThemedStyles, MIN_TARGET_SIZE, PinnedBarTheme, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -26,12 +25,13 @@ interface PhotoViewerProps extends PhotoSetProps {
 }
 
 export function PhotoViewer({ photoIds, onRemove, photoId, onSelect }: PhotoViewerProps) {
+  const { t } = useI18n();
   const { colors } = useTheme();
   const styles = useStyles();
   const { uri, errorCode } = usePhotoUri(photoId, 'full');
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const index = photoIds.indexOf(photoId);
-  const label = PHOTO_STRINGS.formatPosition(index, photoIds.length);
+  const label = t('phone.photos.position', { photoNumber: index + 1, photoCount: photoIds.length });
   const closeViewer = () => onSelect(null);
   const selectAdjacent = (step: number) => onSelect(photoIds[index + step] ?? photoId);
 
@@ -49,7 +49,7 @@ export function PhotoViewer({ photoIds, onRemove, photoId, onSelect }: PhotoView
             <View style={styles.bar}>
               <IconButton
                 icon="close"
-                label={COMMON_STRINGS.close}
+                label={t('phone.actions.close')}
                 color="onHero"
                 onPress={closeViewer}
               />
@@ -63,7 +63,7 @@ export function PhotoViewer({ photoIds, onRemove, photoId, onSelect }: PhotoView
               {onRemove && (
                 <IconButton
                   icon="trash-can-outline"
-                  label={PHOTO_STRINGS.removePhoto}
+                  label={t('phone.photos.removePhoto')}
                   color="onHero"
                   onPress={() => setIsConfirmingRemoval(true)}
                 />
@@ -75,10 +75,10 @@ export function PhotoViewer({ photoIds, onRemove, photoId, onSelect }: PhotoView
               <View style={styles.placeholder}>
                 {errorCode ? (
                   <AppText color="onHero" style={styles.message}>
-                    {PHOTO_STRINGS.loadErrors[errorCode]}
+                    {t(`phone.photos.loadErrors.${errorCode}`)}
                   </AppText>
                 ) : (
-                  <ActivityIndicator aria-label={COMMON_STRINGS.loading} color={colors.onHero} />
+                  <ActivityIndicator aria-label={t('phone.status.loading')} color={colors.onHero} />
                 )}
               </View>
             )}
@@ -86,7 +86,7 @@ export function PhotoViewer({ photoIds, onRemove, photoId, onSelect }: PhotoView
               {index > 0 && (
                 <IconButton
                   icon="chevron-left"
-                  label={PHOTO_STRINGS.previous}
+                  label={t('phone.photos.previous')}
                   color="onHero"
                   onPress={() => selectAdjacent(-1)}
                 />
@@ -95,7 +95,7 @@ export function PhotoViewer({ photoIds, onRemove, photoId, onSelect }: PhotoView
               {index < photoIds.length - 1 && (
                 <IconButton
                   icon="chevron-right"
-                  label={PHOTO_STRINGS.next}
+                  label={t('phone.photos.next')}
                   color="onHero"
                   onPress={() => selectAdjacent(1)}
                 />
@@ -107,8 +107,8 @@ export function PhotoViewer({ photoIds, onRemove, photoId, onSelect }: PhotoView
       {isConfirmingRemoval && (
         <ConfirmDialog
           isDestructive
-          title={PHOTO_STRINGS.removeTitle}
-          confirmLabel={PHOTO_STRINGS.remove}
+          title={t('phone.photos.removeTitle')}
+          confirmLabel={t('phone.photos.remove')}
           onConfirm={() => {
             closeViewer();
             onRemove?.(photoId);

@@ -1,4 +1,4 @@
-import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
+import { useI18n } from '../../hooks';
 import type { RecordSyncState } from '../../store/syncState';
 import { Chip, type ChipProps } from '../common/Chip';
 
@@ -14,5 +14,6 @@ const CHIP_BY_STATE: Record<RecordSyncState, Omit<ChipProps, 'label'>> = {
 };
 
 export function SyncStateChip({ state }: { state: RecordSyncState }) {
-  return <Chip {...CHIP_BY_STATE[state]} label={SYNC_STATE_LABELS[state]} />;
+  const { t } = useI18n();
+  return <Chip {...CHIP_BY_STATE[state]} label={t(`phone.syncStates.labels.${state}`)} />;
 }

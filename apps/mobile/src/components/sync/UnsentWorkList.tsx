@@ -1,4 +1,3 @@
-import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
 import { useI18n } from '../../hooks';
 import type { UnsentWork } from '../../store/syncState';
 import { AppText } from '../common/AppText';
@@ -15,10 +14,12 @@ export function UnsentWorkList({ entries }: Pick<UnsentWork, 'entries'>) {
         <ListRow
           key={`${type}/${id}`}
           title={name || t('phone.workOrderDrafts.untitled')}
-          subtitle={UNSENT_WORK_STRINGS.types[type]}
+          subtitle={t(`phone.unsentWork.types.${type}`)}
         />
       ))}
-      {hiddenCount > 0 && <AppText>{UNSENT_WORK_STRINGS.formatMoreCount(hiddenCount)}</AppText>}
+      {hiddenCount > 0 && (
+        <AppText>{t('phone.unsentWork.hiddenCount', { count: hiddenCount })}</AppText>
+      )}
     </>
   );
 }

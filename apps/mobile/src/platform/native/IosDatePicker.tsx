@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { FIELD_STRINGS } from '../../constants/strings/fields';
+import { useI18n } from '../../hooks/i18n';
 import type { DatePickerProps } from '../datePicker';
 
 /** The iOS picker is an inline view, so this puts it on a sheet with its own buttons. */
@@ -16,6 +15,7 @@ export function IosDatePicker({
   onConfirm,
   onCancel,
 }: DatePickerProps) {
+  const { t } = useI18n();
   const [value, setValue] = useState(initialValue);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -39,10 +39,10 @@ export function IosDatePicker({
           />
           <View style={styles.actions}>
             <Button contentStyle={styles.button} onPress={onCancel}>
-              {COMMON_STRINGS.cancel}
+              {t('phone.actions.cancel')}
             </Button>
             <Button mode="contained" contentStyle={styles.button} onPress={() => onConfirm(value)}>
-              {FIELD_STRINGS.done}
+              {t('phone.fields.done')}
             </Button>
           </View>
         </View>

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { TextField } from '../../components';
-import { AUTH_STRINGS } from '../../constants/strings/auth';
+import { useI18n } from '../../hooks';
 import { useShowsServerUrl, type AuthErrors } from './useAuthRequest';
 
 interface Account {
@@ -17,14 +17,15 @@ interface AccountFieldsProps extends Pick<TextInputProps, 'returnKeyType' | 'onS
 
 /** The e-mail field, after the server address where the build has none. */
 export function AccountFields({ account, errors, onChange, ...emailProps }: AccountFieldsProps) {
+  const { t } = useI18n();
   const showsServerUrl = useShowsServerUrl();
   const emailRef = useRef<TextInput>(null);
   return (
     <>
       {showsServerUrl && (
         <TextField
-          label={AUTH_STRINGS.serverUrl}
-          hint={AUTH_STRINGS.serverUrlHint}
+          label={t('phone.auth.serverUrl')}
+          hint={t('phone.auth.serverUrlHint')}
           icon="web"
           value={account.serverUrl}
           error={errors.serverUrl}
@@ -39,7 +40,7 @@ export function AccountFields({ account, errors, onChange, ...emailProps }: Acco
       )}
       <TextField
         ref={emailRef}
-        label={AUTH_STRINGS.email}
+        label={t('phone.auth.email')}
         icon="email-outline"
         value={account.email}
         error={errors.email}

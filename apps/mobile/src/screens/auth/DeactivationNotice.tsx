@@ -1,18 +1,17 @@
 import { AppText, Notice, UnsentWorkList } from '../../components';
-import { AUTH_STRINGS } from '../../constants/strings/auth';
-import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
-import { useSession } from '../../hooks';
+import { useI18n, useSession } from '../../hooks';
 
 export function DeactivationNotice() {
+  const { t } = useI18n();
   const entries = useSession((state) => state.unsentWorkAtSignOut)?.entries ?? [];
   return (
     <>
       <Notice
         tone="warning"
         icon="account-off-outline"
-        message={AUTH_STRINGS.signedOutAsDeactivated}
+        message={t('phone.auth.signedOutAsDeactivated')}
       />
-      {entries.length > 0 && <AppText>{UNSENT_WORK_STRINGS.deactivatedMessage}</AppText>}
+      {entries.length > 0 && <AppText>{t('phone.unsentWork.deactivatedMessage')}</AppText>}
       <UnsentWorkList entries={entries} />
     </>
   );

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, EmptyState, Notice, Screen } from '../../components';
-import { AUTH_STRINGS } from '../../constants/strings/auth';
-import { useSession } from '../../hooks';
+import { useI18n, useSession } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountFields } from './AccountFields';
 import { styles } from './authStyles';
 import { useAuthRequest } from './useAuthRequest';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
+  const { t } = useI18n();
   const requestPasswordReset = useSession((state) => state.requestPasswordReset);
   const [account, setAccount] = useState({ serverUrl: '', email: '', ...route.params });
   const [isSent, setIsSent] = useState(false);
@@ -18,23 +18,27 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
   if (isSent) {
     return (
       <Screen
-        title={AUTH_STRINGS.resetTitle}
-        actions={<Button label={AUTH_STRINGS.backToSignIn} onPress={() => navigation.goBack()} />}
+        title={t('phone.auth.resetTitle')}
+        actions={
+          <Button label={t('phone.auth.backToSignIn')} onPress={() => navigation.goBack()} />
+        }
       >
         <EmptyState
           illustration="cloud"
-          message={AUTH_STRINGS.formatLinkSent(account.email.trim())}
+          message={t('phone.auth.linkSent', { email: account.email.trim() })}
         />
       </Screen>
     );
   }
   return (
     <Screen
-      title={AUTH_STRINGS.resetTitle}
-      actions={<Button label={AUTH_STRINGS.sendLink} isLoading={isPending} onPress={submitForm} />}
+      title={t('phone.auth.resetTitle')}
+      actions={
+        <Button label={t('phone.auth.sendLink')} isLoading={isPending} onPress={submitForm} />
+      }
     >
       <View style={styles.form}>
-        <AppText>{AUTH_STRINGS.resetMessage}</AppText>
+        <AppText>{t('phone.auth.resetMessage')}</AppText>
         <AccountFields
           account={account}
           errors={errors}

@@ -10,9 +10,7 @@ import {
   Screen,
   TextField,
 } from '../../components';
-import { AUTH_STRINGS } from '../../constants/strings/auth';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { useIsKeyboardVisible, useSession } from '../../hooks';
+import { useI18n, useIsKeyboardVisible, useSession } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { getUnsentWork } from '../../store/unsentWork';
 import { AccountFields } from './AccountFields';
@@ -23,6 +21,7 @@ import { useAuthRequest } from './useAuthRequest';
 
 /** The first screen, and also "Sign in again" above the signed-in user's screens. */
 export function SignInScreen() {
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { signIn, serverUrl, signOutReason, userStores } = useSession((state) => state);
@@ -54,7 +53,7 @@ export function SignInScreen() {
   }
 
   const submitButton = (
-    <Button label={AUTH_STRINGS.signIn} isLoading={isPending} onPress={submitForm} />
+    <Button label={t('phone.auth.signIn')} isLoading={isPending} onPress={submitForm} />
   );
   // The button moves to the bar above the keyboard, so that the keyboard cannot cover it.
   const actions = isKeyboardVisible && submitButton;
@@ -69,7 +68,7 @@ export function SignInScreen() {
       />
       <TextField
         ref={passwordRef}
-        label={AUTH_STRINGS.password}
+        label={t('phone.auth.password')}
         icon="lock-outline"
         value={password}
         error={errors.password}
@@ -88,7 +87,7 @@ export function SignInScreen() {
         {!isKeyboardVisible && submitButton}
         <Button
           variant="text"
-          label={AUTH_STRINGS.forgotPassword}
+          label={t('phone.auth.forgotPassword')}
           onPress={() => navigation.navigate('ForgotPassword', account)}
         />
       </View>
@@ -97,8 +96,8 @@ export function SignInScreen() {
 
   if (signedInUser) {
     return (
-      <Screen title={AUTH_STRINGS.signInAgain} actions={actions}>
-        <AppText>{AUTH_STRINGS.signInAgainMessage}</AppText>
+      <Screen title={t('phone.auth.signInAgain')} actions={actions}>
+        <AppText>{t('phone.auth.signInAgainMessage')}</AppText>
         {form}
         {isConfirmingSwitch && (
           <SwitchUserDialog onConfirm={sendSignIn} onCancel={() => setIsConfirmingSwitch(false)} />
@@ -109,19 +108,20 @@ export function SignInScreen() {
   return (
     <HeroScreen hero={<Brand />} actions={actions}>
       <AppText role="heading" aria-level={2} variant="title" style={styles.heading}>
-        {AUTH_STRINGS.signIn}
+        {t('phone.auth.signIn')}
       </AppText>
       {signOutReason === 'deactivated' && <DeactivationNotice />}
       {form}
       {signOutReason === null && <RetainedWorkNotice />}
       <AppText variant="caption" style={styles.footer}>
-        {AUTH_STRINGS.noAccount}
+        {t('phone.auth.noAccount')}
       </AppText>
     </HeroScreen>
   );
 }
 
 function Brand() {
+  const { t } = useI18n();
   return (
     <View style={styles.brand}>
       <Logo size={64} />
@@ -132,9 +132,9 @@ function Brand() {
         color="onHero"
         style={styles.heading}
       >
-        {COMMON_STRINGS.appName}
+        {t('phone.auth.appName')}
       </AppText>
-      <AppText color="onHeroMuted">{AUTH_STRINGS.tagline}</AppText>
+      <AppText color="onHeroMuted">{t('phone.auth.tagline')}</AppText>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { AUTH_ERROR_STRINGS, AUTH_STRINGS } from '../../constants/strings/auth';
-import { useSession } from '../../hooks';
+import { useI18n, useSession, type PhoneI18n } from '../../hooks';
 import type { AuthResult } from '../../store/sessionState';
 
 export type AuthErrors = Partial<Record<'serverUrl' | 'email' | 'password' | 'form', string>>;
@@ -10,20 +9,21 @@ export function useShowsServerUrl(): boolean {
   return useSession((state) => state.isServerUrlEditable && !state.userStores);
 }
 
-function getErrors(result: AuthResult, showsServerUrl: boolean): AuthErrors {
+function getErrors({ t }: PhoneI18n, result: AuthResult, showsServerUrl: boolean): AuthErrors {
   if (result.ok) return {};
   const { errorCode, fieldErrors = {} } = result;
   if (errorCode === 'invalid_input') return fieldErrors;
   if (showsServerUrl && (errorCode === 'unreachable' || errorCode === 'server_error')) {
-    return { serverUrl: AUTH_STRINGS.serverUrlFailed };
+    return { serverUrl: t('phone.auth.serverUrlFailed') };
   }
   const isAboutServerUrl =
     errorCode === 'invalid_server_url' || errorCode === 'insecure_server_url';
-  return { [isAboutServerUrl ? 'serverUrl' : 'form']: AUTH_ERROR_STRINGS[errorCode] };
+  return { [isAboutServerUrl ? 'serverUrl' : 'form']: t(`phone.auth.errors.${errorCode}`) };
 }
 
 /** Runs one sign-in or reset request at a time, and keeps its errors by field. */
 export function useAuthRequest(onSuccess: () => void) {
+  const i18n = useI18n();
   const showsServerUrl = useShowsServerUrl();
   const [isPending, setIsPending] = useState(false);
   const [errors, setErrors] = useState<AuthErrors>({});
@@ -35,7 +35,7 @@ export function useAuthRequest(onSuccess: () => void) {
     setErrors({});
     const result = await request();
     setIsPending(false);
-    setErrors(getErrors(result, showsServerUrl));
+    setErrors(getErrors(i18n, result, showsServerUrl));
     if (result.ok) onSuccess();
   }
 

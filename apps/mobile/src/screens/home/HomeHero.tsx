@@ -1,14 +1,21 @@
-import { formatClockTime, formatInlineRelativeTime } from '@tallywalk/core';
+import { getHourOfDay } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Chip, Icon, IconButton, Logo, Touchable } from '../../components';
-import { HOME_STRINGS } from '../../constants/strings/home';
-import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { useCurrentTime, useSetup, useSync } from '../../hooks';
+import { useCurrentTime, useI18n, useSetup, useSync } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { PinnedBarTheme } from '../../theme';
 import { useStyles } from './homeStyles';
 
+const NOON_HOUR = 12;
+const EVENING_HOUR = 18;
+
+function getDayPeriod(hour: number) {
+  if (hour < NOON_HOUR) return 'morning';
+  return hour < EVENING_HOUR ? 'afternoon' : 'evening';
+}
+
 export function HomeHero() {
+  const { t, formatInlineRelativeTime } = useI18n();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { nowMs, timeZone } = useCurrentTime();
@@ -16,7 +23,7 @@ export function HomeHero() {
   const pendingCount = useSync((state) => state.pendingCount);
   const flaggedCount = useSync((state) => state.flaggedCount);
   const lastSyncAt = useSync((state) => state.lastSyncAt);
-  const hour = Number.parseInt(formatClockTime(nowMs, timeZone), 10);
+  const dayPeriod = getDayPeriod(getHourOfDay(nowMs, timeZone));
   const openSync = () => navigation.navigate('Sync');
 
   return (
@@ -26,7 +33,7 @@ export function HomeHero() {
         <View style={styles.greeting}>
           <PinnedBarTheme>
             <AppText role="heading" aria-level={1} variant="title" color="onHero">
-              {HOME_STRINGS.formatGreeting(hour)}
+              {t(`phone.home.greetings.${dayPeriod}`)}
             </AppText>
             <AppText variant="caption" color="onHeroMuted">
               {organisationName}
@@ -35,7 +42,7 @@ export function HomeHero() {
         </View>
         <IconButton
           icon="cog-outline"
-          label={SYNC_STRINGS.title}
+          label={t('phone.sync.title')}
           color="onHero"
           onPress={openSync}
           style={styles.settingsButton}
@@ -48,18 +55,18 @@ export function HomeHero() {
         />
         <View style={styles.syncBadgeText}>
           <AppText variant="label" color="onHero">
-            {SYNC_STRINGS.formatPendingCount(pendingCount)}
+            {t('phone.sync.pendingCount', { count: pendingCount })}
           </AppText>
           <AppText variant="caption" color="onHero">
             {lastSyncAt
-              ? SYNC_STRINGS.formatLastSync(formatInlineRelativeTime(lastSyncAt, nowMs, timeZone))
-              : SYNC_STRINGS.neverSynced}
+              ? t('phone.sync.lastSync', { time: formatInlineRelativeTime(lastSyncAt, nowMs) })
+              : t('phone.sync.neverSynced')}
           </AppText>
           {flaggedCount > 0 && (
             <Chip
               tone="warning"
               icon="alert-circle-outline"
-              label={HOME_STRINGS.formatFlaggedCount(flaggedCount)}
+              label={t('phone.home.flaggedCount', { count: flaggedCount })}
             />
           )}
         </View>

@@ -7,11 +7,9 @@ import {
   InspectionRow,
   MissingSetupState,
 } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { HOME_STRINGS } from '../../constants/strings/home';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
 import {
   useCanStartInspection,
+  useI18n,
   useInspections,
   useSetup,
   useSync,
@@ -27,12 +25,14 @@ import { InspectionShortcuts } from './InspectionShortcuts';
 import { WriteConflictNotices } from './WriteConflictNotices';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const { t } = useI18n();
   const canStartInspection = useCanStartInspection();
   const hasSites = useSetup((state) => state.searchSites('').length > 0);
   const openWorkOrders = useWorkOrders((state) => state.myOpenWorkOrders);
   const recentInspections = useInspections((state) => state.recentInspections);
   const isDownloadComplete = useSync((state) => state.isDownloadComplete);
-  const getEmptyText = (text: string) => (isDownloadComplete ? text : COMMON_STRINGS.notDownloaded);
+  const getEmptyText = (text: string) =>
+    isDownloadComplete ? text : t('phone.status.notDownloaded');
 
   return (
     <HeroScreen
@@ -41,7 +41,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         canStartInspection && (
           <Button
             icon="plus"
-            label={HOME_STRINGS.newInspection}
+            label={t('phone.home.newInspection')}
             onPress={() => navigation.navigate('NewInspection')}
           />
         )
@@ -52,13 +52,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <Button
           variant="tonal"
           icon="chart-bar"
-          label={HOME_STRINGS.reports}
+          label={t('phone.home.reports')}
           onPress={() => navigation.navigate('Reports')}
         />
         <Button
           variant="tonal"
           icon="wrench-outline"
-          label={HOME_STRINGS.workOrders}
+          label={t('phone.home.workOrders')}
           onPress={() => navigation.navigate('WorkOrders')}
         />
       </ButtonRow>
@@ -66,18 +66,18 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       {canStartInspection && <InspectionShortcuts />}
       <WriteConflictNotices />
       <HomeSection
-        title={HOME_STRINGS.openWorkOrders}
+        title={t('phone.home.openWorkOrders')}
         entries={openWorkOrders}
         initialRowCount={canStartInspection ? 3 : 10}
         renderRow={(workOrder) => <WorkOrderRow key={workOrder.id} workOrder={workOrder} />}
         emptyState={
           hasSites && (
-            <AppText color="mutedText">{getEmptyText(HOME_STRINGS.noOpenWorkOrders)}</AppText>
+            <AppText color="mutedText">{getEmptyText(t('phone.home.noOpenWorkOrders'))}</AppText>
           )
         }
       />
       <HomeSection
-        title={HOME_STRINGS.recentInspections}
+        title={t('phone.home.recentInspections')}
         entries={recentInspections}
         initialRowCount={5}
         renderRow={(inspection) => (
@@ -88,13 +88,15 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             <EmptyState
               illustration="clipboard"
               message={getEmptyText(
-                canStartInspection ? HOME_STRINGS.noInspections : HOME_STRINGS.noInspectionsToRead,
+                canStartInspection
+                  ? t('phone.home.noInspections')
+                  : t('phone.home.noInspectionsToRead'),
               )}
             />
           )
         }
       />
-      {!hasSites && <MissingSetupState message={INSPECTION_STRINGS.noSites} />}
+      {!hasSites && <MissingSetupState message={t('phone.inspections.noSites')} />}
     </HeroScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button, SectionHeading } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
+import { useI18n } from '../../hooks';
 
 const PAGE_ROW_COUNT = 20;
 
@@ -21,11 +21,12 @@ export function HomeSection<Entry>({
   initialRowCount = 3,
   emptyState,
 }: HomeSectionProps<Entry>) {
+  const { t } = useI18n();
   const [rowCount, setRowCount] = useState(initialRowCount);
   if (entries.length === 0 && !emptyState) return null;
 
   const nextRowCount = Math.min(entries.length - rowCount, PAGE_ROW_COUNT);
-  const showMoreLabel = COMMON_STRINGS.formatShowMore(nextRowCount);
+  const showMoreLabel = t('phone.actions.showMore', { count: nextRowCount });
   return (
     <>
       <SectionHeading title={title} />

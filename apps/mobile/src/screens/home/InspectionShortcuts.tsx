@@ -1,9 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ListRow, useDraftLauncher } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
-import { HOME_STRINGS } from '../../constants/strings/home';
-import { useInspections, useLocationNames, useSetup, useUserStores } from '../../hooks';
+import { joinDetails, ListRow, useDraftLauncher } from '../../components';
+import { useI18n, useInspections, useLocationNames, useSetup, useUserStores } from '../../hooks';
 import type { Draft, InspectionTarget } from '../../store/draftsState';
 import { DraftRow } from './DraftRow';
 import { HomeSection } from './HomeSection';
@@ -23,6 +21,7 @@ function useResumableDrafts(): Draft[] {
 
 /** The rows that open the run screen in one tap: "Continue" and "Inspect again". */
 export function InspectionShortcuts() {
+  const { t } = useI18n();
   const { launchDraft, staleDraftDialog } = useDraftLauncher();
   const resumableDrafts = useResumableDrafts();
   const targets = useInspections((state) => state.recentTargets).filter(
@@ -35,7 +34,7 @@ export function InspectionShortcuts() {
   return (
     <>
       <HomeSection
-        title={HOME_STRINGS.drafts}
+        title={t('phone.home.drafts')}
         entries={resumableDrafts}
         renderRow={(draft) => (
           <DraftRow
@@ -46,7 +45,7 @@ export function InspectionShortcuts() {
         )}
       />
       <HomeSection
-        title={HOME_STRINGS.inspectAgain}
+        title={t('phone.home.inspectAgain')}
         entries={targets}
         renderRow={(target) => (
           <TargetRow
@@ -62,6 +61,7 @@ export function InspectionShortcuts() {
 }
 
 function TargetRow({ target, onPress }: { target: InspectionTarget; onPress: () => void }) {
+  const { t } = useI18n();
   const { siteName, areaName } = useLocationNames(target);
   const templateName = useSetup((state) => state.templateById.get(target.templateId)?.name);
   const subtitle = joinDetails(siteName, templateName);
@@ -70,7 +70,7 @@ function TargetRow({ target, onPress }: { target: InspectionTarget; onPress: () 
       icon="replay"
       title={areaName}
       subtitle={subtitle}
-      accessibilityLabel={`${HOME_STRINGS.inspectAgain}: ${areaName}, ${subtitle}`}
+      accessibilityLabel={`${t('phone.home.inspectAgain')}: ${areaName}, ${subtitle}`}
       onPress={onPress}
     />
   );

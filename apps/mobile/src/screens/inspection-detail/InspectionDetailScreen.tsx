@@ -1,12 +1,18 @@
 import { Button, Screen } from '../../components';
-import { DETAIL_STRINGS } from '../../constants/strings/inspectionDetail';
-import { useCanStartInspection, useInspections, useIsCompactWindow, useSetup } from '../../hooks';
+import {
+  useCanStartInspection,
+  useI18n,
+  useInspections,
+  useIsCompactWindow,
+  useSetup,
+} from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { InspectionReport } from './InspectionReport';
 import { ResultsLoader } from './ResultsLoader';
 import { SummaryCard } from './SummaryCard';
 
 export function InspectionDetailScreen({ navigation, route }: ScreenProps<'InspectionDetail'>) {
+  const { t } = useI18n();
   const { inspectionId } = route.params;
   const isCompact = useIsCompactWindow();
   const inspection = useInspections((state) => state.getInspection(inspectionId));
@@ -16,19 +22,19 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
 
   return (
     <Screen
-      title={DETAIL_STRINGS.title}
+      title={t('phone.inspectionDetail.title')}
       isScrollable={!inspection}
       actions={
         <>
           <Button
             variant="outlined"
-            label={DETAIL_STRINGS.home}
+            label={t('phone.inspectionDetail.home')}
             onPress={() => navigation.popTo('Home')}
           />
           {summary && canContinueRound && (
             <Button
               trailingIcon={isCompact ? undefined : 'arrow-right'}
-              label={DETAIL_STRINGS.nextArea}
+              label={t('phone.inspectionDetail.nextArea')}
               onPress={() =>
                 navigation.navigate('NewInspection', {
                   siteId: summary.siteId,

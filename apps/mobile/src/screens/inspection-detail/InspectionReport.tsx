@@ -1,9 +1,14 @@
-import { getItemOutcomes, type Inspection, type ItemOutcome } from '@tallywalk/core';
+import {
+  getItemOutcomes,
+  type Inspection,
+  type ItemOutcome,
+  type Translate,
+} from '@tallywalk/core';
 import partition from 'lodash/partition.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { CardList, SectionHeading, UnsentNotice } from '../../components';
-import { DETAIL_STRINGS } from '../../constants/strings/inspectionDetail';
+import { useI18n } from '../../hooks';
 import { useStyles } from './inspectionDetailStyles';
 import { OutcomeCard } from './OutcomeCard';
 import { RecipientsCard } from './RecipientsCard';
@@ -22,25 +27,28 @@ function createItemSection(title: string, outcomes: ItemOutcome[]): ReportRow[] 
   ];
 }
 
-function createReportRows(inspection: Inspection): ReportRow[] {
+function createReportRows(t: Translate<'phone'>, inspection: Inspection): ReportRow[] {
   const [failingOutcomes, otherOutcomes] = partition(
     getItemOutcomes(inspection, inspection.results),
     (outcome) => outcome.isFailing,
   );
   return [
-    ...createItemSection(DETAIL_STRINGS.failingItems, failingOutcomes),
-    { type: 'heading', title: DETAIL_STRINGS.recipients },
+    ...createItemSection(t('phone.inspectionDetail.failingItems'), failingOutcomes),
+    { type: 'heading', title: t('phone.inspectionDetail.recipients') },
     { type: 'recipients' },
     ...createItemSection(
-      failingOutcomes.length > 0 ? DETAIL_STRINGS.otherItems : DETAIL_STRINGS.allItems,
+      failingOutcomes.length > 0
+        ? t('phone.inspectionDetail.otherItems')
+        : t('phone.inspectionDetail.allItems'),
       otherOutcomes,
     ),
   ];
 }
 
 export function InspectionReport({ inspection }: { inspection: Inspection }) {
+  const { t } = useI18n();
   const styles = useStyles();
-  const rows = useMemo(() => createReportRows(inspection), [inspection]);
+  const rows = useMemo(() => createReportRows(t, inspection), [t, inspection]);
   return (
     <CardList
       tabIndex={0}

@@ -1,9 +1,7 @@
 import type { EmailStatus, Inspection } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Card, Chip, type ChipProps } from '../../components';
-import { DETAIL_STRINGS } from '../../constants/strings/inspectionDetail';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useSetup } from '../../hooks';
+import { useI18n, useSetup } from '../../hooks';
 import { useStyles } from './inspectionDetailStyles';
 
 const CHIP_BY_STATE: Record<EmailStatus | 'retrying', Omit<ChipProps, 'label'>> = {
@@ -14,15 +12,18 @@ const CHIP_BY_STATE: Record<EmailStatus | 'retrying', Omit<ChipProps, 'label'>> 
 };
 
 export function RecipientsCard({ inspection }: { inspection: Inspection }) {
+  const { t } = useI18n();
   const styles = useStyles();
   const { recipients, siteId, isScoreWithheld } = inspection;
-  const unsentText = isScoreWithheld ? DETAIL_STRINGS.withheld : DETAIL_STRINGS.notEmailed;
+  const unsentText = isScoreWithheld
+    ? t('phone.inspectionDetail.withheld')
+    : t('phone.inspectionDetail.notEmailed');
   const siteEmails = useSetup((state) => state.siteById.get(siteId)?.recipientEmails);
   return (
     <Card>
       {recipients.length === 0 && (
         <AppText color="mutedText">
-          {siteEmails?.length ? unsentText : INSPECTION_STRINGS.noRecipients}
+          {siteEmails?.length ? unsentText : t('phone.inspections.noRecipients')}
         </AppText>
       )}
       {recipients.map(({ email, status, willRetry }) => {
@@ -30,12 +31,15 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
         return (
           <View key={email} accessible style={styles.labelledChip}>
             <AppText style={styles.label}>{email}</AppText>
-            <Chip {...CHIP_BY_STATE[state]} label={DETAIL_STRINGS.emailStatuses[state]} />
+            <Chip
+              {...CHIP_BY_STATE[state]}
+              label={t(`phone.inspectionDetail.emailStatuses.${state}`)}
+            />
           </View>
         );
       })}
       {recipients.some(({ status }) => status === 'failed') && (
-        <AppText variant="caption">{DETAIL_STRINGS.emailFailedHint}</AppText>
+        <AppText variant="caption">{t('phone.inspectionDetail.emailFailedHint')}</AppText>
       )}
     </Card>
   );

@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import { EmptyState, LoadingState } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { DETAIL_STRINGS } from '../../constants/strings/inspectionDetail';
-import { useInspections, useSession, useSync } from '../../hooks';
+import { useI18n, useInspections, useSession, useSync } from '../../hooks';
 import type { LoadErrorCode } from '../../store/photosState';
 
 /** Fetches item results that the phone does not hold, and again after a reconnect or a sign-in. */
 export function ResultsLoader({ inspectionId }: { inspectionId: string }) {
+  const { t } = useI18n();
   const loadInspection = useInspections((state) => state.loadInspection);
   const connection = useSync((state) => state.connection);
   const needsSignIn = useSession((state) => state.needsSignIn);
@@ -28,8 +27,8 @@ export function ResultsLoader({ inspectionId }: { inspectionId: string }) {
   return (
     <EmptyState
       illustration="warning"
-      message={DETAIL_STRINGS.loadErrors[errorCode]}
-      action={{ label: COMMON_STRINGS.tryAgain, onPress: retryLoad }}
+      message={t(`phone.inspectionDetail.loadErrors.${errorCode}`)}
+      action={{ label: t('phone.actions.tryAgain'), onPress: retryLoad }}
     />
   );
 }

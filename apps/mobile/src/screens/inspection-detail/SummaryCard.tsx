@@ -1,7 +1,6 @@
 import {
   countAnsweredItems,
   formatProgress,
-  formatRelativeTime,
   type Inspection,
   type InspectionSummary,
 } from '@tallywalk/core';
@@ -12,23 +11,29 @@ import {
   Card,
   ChipRow,
   Icon,
+  joinDetails,
   SyncStateChip,
   type IconName,
 } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useCurrentTime, useLocationNames, useRecordSyncState, useSetup } from '../../hooks';
+import {
+  useCurrentTime,
+  useI18n,
+  useLocationNames,
+  useRecordSyncState,
+  useSetup,
+} from '../../hooks';
 import { useStyles } from './inspectionDetailStyles';
 import { ScoreRing } from './ScoreRing';
 
 export function SummaryCard({ inspection }: { inspection: InspectionSummary | Inspection }) {
+  const { t, formatRelativeTime } = useI18n();
   const styles = useStyles();
-  const { nowMs, timeZone } = useCurrentTime();
+  const { nowMs } = useCurrentTime();
   const { siteName, areaName } = useLocationNames(inspection);
   const templateName = useSetup((state) => state.templateById.get(inspection.templateId)?.name);
   const inspectorName = useSetup((state) => state.userLabelById.get(inspection.inspectorId));
   const syncState = useRecordSyncState(inspection.id);
-  const submittedAt = formatRelativeTime(inspection.submittedAt, nowMs, timeZone);
+  const submittedAt = formatRelativeTime(inspection.submittedAt, nowMs);
 
   return (
     <Card>
@@ -55,7 +60,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
             icon="format-list-checks"
             text={joinDetails(
               formatProgress(countAnsweredItems(inspection.results), inspection.items.length),
-              INSPECTION_STRINGS.formatPassMark(inspection.passThreshold),
+              t('phone.inspections.passMark', { passThreshold: inspection.passThreshold }),
             )}
           />
         )}

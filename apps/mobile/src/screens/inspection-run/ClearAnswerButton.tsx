@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { Icon, Touchable } from '../../components';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useAdapters, useUserStores } from '../../hooks';
+import { useAdapters, useI18n, useUserStores } from '../../hooks';
 import { useStyles } from './itemCardStyles';
 import type { DraftItemProps } from './RatingButtons';
 
@@ -10,12 +9,13 @@ export const ClearAnswerButton = memo(function ClearAnswerButton({
   draftId,
   item,
 }: DraftItemProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const { haptics } = useAdapters();
   const { drafts } = useUserStores();
   return (
     <Touchable
-      aria-label={RUN_STRINGS.formatClearLabel(item.label)}
+      aria-label={t('phone.inspectionRun.clearLabel', { itemLabel: item.label })}
       onPress={() => {
         haptics.playSelection();
         drafts.getState().clearAnswer(draftId, item.id);

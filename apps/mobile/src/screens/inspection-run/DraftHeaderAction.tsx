@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { ConfirmDialog, IconButton, useSnackbar } from '../../components';
-import { SAVE_ERROR_STRINGS } from '../../constants/strings/common';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useDrafts } from '../../hooks';
+import { useDrafts, useI18n } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 
 /** "Change template" until something is entered, and "Delete draft" from then on. */
 export function DraftHeaderAction({ draftId, areaId }: { draftId: string; areaId: string }) {
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const hasEntries = useDrafts((state) => state.draftById.get(draftId)?.progress.hasEntries);
@@ -17,14 +16,14 @@ export function DraftHeaderAction({ draftId, areaId }: { draftId: string; areaId
     setIsConfirming(false);
     const result = deleteDraft(draftId);
     if (result.ok) navigation.popTo('Home');
-    else showSnackbar({ tone: 'error', message: SAVE_ERROR_STRINGS[result.errorCode] });
+    else showSnackbar({ tone: 'error', message: t(`phone.saveErrors.${result.errorCode}`) });
   }
 
   if (!hasEntries) {
     return (
       <IconButton
         icon="swap-horizontal"
-        label={RUN_STRINGS.changeTemplate}
+        label={t('phone.inspectionRun.changeTemplate')}
         onPress={() => navigation.navigate('ChangeTemplate', { draftId, areaId })}
       />
     );
@@ -33,15 +32,15 @@ export function DraftHeaderAction({ draftId, areaId }: { draftId: string; areaId
     <>
       <IconButton
         icon="trash-can-outline"
-        label={RUN_STRINGS.deleteDraft}
+        label={t('phone.inspectionRun.deleteDraft')}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmDialog
           isDestructive
-          title={RUN_STRINGS.deleteTitle}
-          message={RUN_STRINGS.deleteMessage}
-          confirmLabel={RUN_STRINGS.confirmDelete}
+          title={t('phone.inspectionRun.deleteTitle')}
+          message={t('phone.inspectionRun.deleteMessage')}
+          confirmLabel={t('phone.inspectionRun.confirmDelete')}
           onConfirm={confirmDeletion}
           onCancel={() => setIsConfirming(false)}
         />

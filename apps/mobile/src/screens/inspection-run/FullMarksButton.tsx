@@ -1,10 +1,10 @@
 import { Button, Deferred } from '../../components';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useAdapters, useDrafts, useIsCompactWindow, useUserStores } from '../../hooks';
+import { useAdapters, useDrafts, useI18n, useIsCompactWindow, useUserStores } from '../../hooks';
 import { useStyles } from './inspectionRunStyles';
 
 /** Applies full marks to the untouched items, and undoes that once there are none. */
 export function FullMarksButton({ draftId }: { draftId: string }) {
+  const { t } = useI18n();
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
   const { haptics } = useAdapters();
@@ -26,7 +26,11 @@ export function FullMarksButton({ draftId }: { draftId: string }) {
       <Button
         variant="outlined"
         icon={isCompact ? undefined : icon}
-        label={isUndo ? RUN_STRINGS.undoFullMarks : RUN_STRINGS.formatFullMarks(untouchedCount)}
+        label={
+          isUndo
+            ? t('phone.inspectionRun.undoFullMarks')
+            : t('phone.inspectionRun.fullMarks', { count: untouchedCount })
+        }
         onPress={toggleFullMarks}
         style={styles.fill}
       />

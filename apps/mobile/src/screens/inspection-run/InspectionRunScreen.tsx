@@ -1,9 +1,13 @@
 import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { BannerOverlay, EmptyState, Screen } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useDrafts, useIsKeyboardVisible, useLocationNames, useUserStores } from '../../hooks';
+import { BannerOverlay, EmptyState, joinDetails, Screen } from '../../components';
+import {
+  useDrafts,
+  useI18n,
+  useIsKeyboardVisible,
+  useLocationNames,
+  useUserStores,
+} from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Draft } from '../../store/draftsState';
 import { PinnedBarTheme } from '../../theme';
@@ -14,6 +18,7 @@ import { RunActions } from './RunActions';
 import { ScorePanel } from './ScorePanel';
 
 export function InspectionRunScreen({ navigation, route }: ScreenProps<'InspectionRun'>) {
+  const { t } = useI18n();
   const { draftId, itemIndex } = route.params;
   const { drafts } = useUserStores();
   // Only the template is subscribed to, so an entry renders neither the screen nor the list.
@@ -35,8 +40,8 @@ export function InspectionRunScreen({ navigation, route }: ScreenProps<'Inspecti
       />
     );
   return (
-    <Screen title={RUN_STRINGS.title}>
-      <EmptyState illustration="clipboard" message={RUN_STRINGS.draftGone} />
+    <Screen title={t('phone.inspectionRun.title')}>
+      <EmptyState illustration="clipboard" message={t('phone.inspectionRun.draftGone')} />
     </Screen>
   );
 }
@@ -47,6 +52,7 @@ interface DraftEditorProps {
 }
 
 function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
+  const { t } = useI18n();
   const { id: draftId, areaId, template } = initialDraft;
   const { drafts } = useUserStores();
   const { siteName, areaName } = useLocationNames(initialDraft);
@@ -91,10 +97,13 @@ function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
                 illustration="clipboard"
                 message={
                   selection.filter === 'failing'
-                    ? RUN_STRINGS.noFailingItems
-                    : RUN_STRINGS.noUnratedItems
+                    ? t('phone.inspectionRun.noFailingItems')
+                    : t('phone.inspectionRun.noUnratedItems')
                 }
-                action={{ label: RUN_STRINGS.showAll, onPress: () => applyFilter('all') }}
+                action={{
+                  label: t('phone.inspectionRun.showAll'),
+                  onPress: () => applyFilter('all'),
+                }}
               />
             </ScrollView>
           )

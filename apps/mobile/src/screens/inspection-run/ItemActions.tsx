@@ -2,8 +2,7 @@ import { LIMITS } from '@tallywalk/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { CameraButton, ItemWorkOrderButton, PhotoThumbnails } from '../../components';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useUserStores } from '../../hooks';
+import { useI18n, useUserStores } from '../../hooks';
 import { MIN_TARGET_SIZE } from '../../theme';
 import { useStyles } from './itemCardStyles';
 import type { DraftItemProps } from './RatingButtons';
@@ -20,6 +19,7 @@ export const ItemActions = memo(function ItemActions({
   photoIds,
   isFailing,
 }: ItemActionsProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const { addPhoto, removePhoto } = useUserStores().drafts.getState();
   return (
@@ -38,7 +38,7 @@ export const ItemActions = memo(function ItemActions({
       />
       {photoIds.length < LIMITS.itemPhotoCount && (
         <CameraButton
-          accessibilityLabel={RUN_STRINGS.formatCameraLabel(item.label)}
+          accessibilityLabel={t('phone.inspectionRun.cameraLabel', { itemLabel: item.label })}
           capturePhoto={() => addPhoto(draftId, item.id)}
         />
       )}

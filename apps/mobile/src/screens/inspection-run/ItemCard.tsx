@@ -1,10 +1,16 @@
 import { isFailingRating, LIMITS } from '@tallywalk/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, Chip, ChipRow, Deferred, Notice } from '../../components';
-import { describeExcessText } from '../../constants/strings/fields';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useDrafts } from '../../hooks';
+import {
+  AppText,
+  Card,
+  Chip,
+  ChipRow,
+  Deferred,
+  describeExcessText,
+  Notice,
+} from '../../components';
+import { useDrafts, useI18n } from '../../hooks';
 import { PinnedBarTheme, useTheme } from '../../theme';
 import { ClearAnswerButton } from './ClearAnswerButton';
 import { ItemActions } from './ItemActions';
@@ -15,7 +21,7 @@ import { RatingButtons, type DraftItemProps } from './RatingButtons';
 interface ItemCardProps extends DraftItemProps {
   itemNumber: number;
   passThreshold: number;
-  hasFailedLastVisit: boolean;
+  hasFailedPreviously: boolean;
   isNarrow: boolean;
 }
 
@@ -28,16 +34,17 @@ export const ItemCard = memo(function ItemCard({
   item,
   itemNumber,
   passThreshold,
-  hasFailedLastVisit,
+  hasFailedPreviously,
   isNarrow,
 }: ItemCardProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const result = useDrafts((state) => state.draftById.get(draftId)?.results[itemNumber - 1]);
   if (!result) return null;
 
   const isFailing = isFailingRating(result.rating, item.maxRating, passThreshold);
-  const noteError = describeExcessText(result.note, LIMITS.noteLength);
+  const noteError = describeExcessText(t, result.note, LIMITS.noteLength);
   const isNoteFullWidth = isLargeText || result.note !== '' || result.photoIds.length > 0;
   return (
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>
@@ -45,9 +52,9 @@ export const ItemCard = memo(function ItemCard({
         {`${itemNumber}. ${item.label}`}
       </AppText>
       <Deferred>{result.answered && <ClearAnswerButton draftId={draftId} item={item} />}</Deferred>
-      {hasFailedLastVisit && (
+      {hasFailedPreviously && (
         <ChipRow>
-          <Chip tone="warning" icon="history" label={RUN_STRINGS.failedLastVisit} />
+          <Chip tone="warning" icon="history" label={t('phone.inspectionRun.failedPreviously')} />
         </ChipRow>
       )}
       <RatingButtons draftId={draftId} item={item} result={result} isFailing={isFailing} />

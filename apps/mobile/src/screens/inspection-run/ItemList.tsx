@@ -51,7 +51,7 @@ export function ItemList({ draft, selection, bottomInset }: ItemListProps) {
           {...row}
           draftId={draft.id}
           passThreshold={draft.template.passThreshold}
-          hasFailedLastVisit={previousFailingItemIds.has(row.item.id)}
+          hasFailedPreviously={previousFailingItemIds.has(row.item.id)}
           isNarrow={isNarrow}
         />
       )}

@@ -1,7 +1,6 @@
 import { memo, useState } from 'react';
 import { AppTextInput } from '../../components';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useUserStores } from '../../hooks';
+import { useI18n, useUserStores } from '../../hooks';
 import { useStyles } from './itemCardStyles';
 import type { DraftItemProps } from './RatingButtons';
 
@@ -18,14 +17,15 @@ export const NoteField = memo(function NoteField({
   error,
   isFullWidth,
 }: NoteFieldProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const { drafts } = useUserStores();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <AppTextInput
       multiline
-      aria-label={RUN_STRINGS.formatNoteLabel(item.label)}
-      placeholder={RUN_STRINGS.notePlaceholder}
+      aria-label={t('phone.inspectionRun.noteLabel', { itemLabel: item.label })}
+      placeholder={t('phone.inspectionRun.notePlaceholder')}
       accessibilityHint={error}
       enterKeyHint="done"
       submitBehavior="blurAndSubmit"

@@ -3,8 +3,7 @@ import range from 'lodash/range.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText, Touchable } from '../../components';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useAdapters, useUserStores } from '../../hooks';
+import { useAdapters, useI18n, useUserStores } from '../../hooks';
 import { useStyles } from './itemCardStyles';
 
 export interface DraftItemProps {
@@ -47,14 +46,20 @@ const RatingButton = memo(function RatingButton({
   rating,
   selection,
 }: RatingButtonProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const { haptics } = useAdapters();
   const { drafts } = useUserStores();
+  const { label: itemLabel, maxRating } = item;
   return (
     <Touchable
       role="radio"
       aria-checked={selection !== null}
-      aria-label={RUN_STRINGS.formatRatingLabel(item.label, rating, item.maxRating)}
+      aria-label={
+        rating === null
+          ? t('phone.inspectionRun.notApplicableLabel', { itemLabel })
+          : t('phone.inspectionRun.ratingLabel', { itemLabel, rating, maxRating })
+      }
       onPress={() => {
         haptics.playSelection();
         drafts.getState().setRating(draftId, item.id, rating);
@@ -66,7 +71,7 @@ const RatingButton = memo(function RatingButton({
         color={selection ? 'onPrimary' : 'text'}
         style={[styles.ratingFace, selection && styles[selection]]}
       >
-        {rating ?? RUN_STRINGS.notApplicable}
+        {rating ?? t('phone.inspectionRun.notApplicable')}
       </AppText>
     </Touchable>
   );

@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Button, useSnackbar } from '../../components';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useAdapters, useDrafts, useUserStores } from '../../hooks';
+import { useAdapters, useDrafts, useI18n, useUserStores } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
-import type { Draft } from '../../store/draftsState';
+import type { Draft, SubmitErrorCode } from '../../store/draftsState';
 import { FullMarksButton } from './FullMarksButton';
 import { useStyles } from './inspectionRunStyles';
 import { SubmitDialog } from './SubmitDialog';
@@ -14,6 +13,7 @@ interface RunActionsProps {
 }
 
 export function RunActions({ draftId, onShowItem }: RunActionsProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
@@ -30,10 +30,10 @@ export function RunActions({ draftId, onShowItem }: RunActionsProps) {
   // The first rating makes a submit error obsolete.
   useEffect(() => () => hideErrorRef.current?.(), [hasScore]);
 
-  function showSubmitError(errorCode: keyof typeof RUN_STRINGS.submitErrors) {
+  function showSubmitError(errorCode: SubmitErrorCode) {
     hideErrorRef.current = showSnackbar({
       tone: 'error',
-      message: RUN_STRINGS.submitErrors[errorCode],
+      message: t(`phone.inspectionRun.submitErrors.${errorCode}`),
     });
   }
 
@@ -59,7 +59,7 @@ export function RunActions({ draftId, onShowItem }: RunActionsProps) {
     <>
       {hasFullMarksButton && <FullMarksButton draftId={draftId} />}
       <Button
-        label={RUN_STRINGS.submit}
+        label={t('phone.inspectionRun.submit')}
         onPress={requestConfirmation}
         style={hasFullMarksButton && styles.submitButton}
       />

@@ -1,11 +1,8 @@
 import { formatScore } from '@tallywalk/core';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, BandChip, Chip, ProgressBar } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { formatDraftProgress, INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useDrafts, useIsCompactWindow } from '../../hooks';
+import { AppText, BandChip, Chip, formatDraftProgress, ProgressBar } from '../../components';
+import { useDrafts, useI18n, useIsCompactWindow } from '../../hooks';
 import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
 
@@ -27,14 +24,15 @@ interface DraftSummaryProps {
 
 /** The score, band, progress and save state. A rating never changes its height. */
 const DraftSummary = memo(function DraftSummary({ draft, trailing }: DraftSummaryProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
   const { score, itemCount, answeredCount } = draft.progress;
   const status = (
     <>
-      <AppText variant="caption">{formatDraftProgress(draft.progress)}</AppText>
+      <AppText variant="caption">{formatDraftProgress(t, draft.progress)}</AppText>
       <AppText variant="captionStrong" color={draft.saveErrorCode ? 'error' : 'mutedText'}>
-        {draft.saveErrorCode ? COMMON_STRINGS.notSaved : RUN_STRINGS.saved}
+        {draft.saveErrorCode ? t('phone.status.notSaved') : t('phone.inspectionRun.saved')}
       </AppText>
     </>
   );
@@ -47,7 +45,9 @@ const DraftSummary = memo(function DraftSummary({ draft, trailing }: DraftSummar
             <BandChip passed={score.passed} />
           </>
         ) : (
-          <Chip label={INSPECTION_STRINGS.formatPassMark(draft.template.passThreshold)} />
+          <Chip
+            label={t('phone.inspections.passMark', { passThreshold: draft.template.passThreshold })}
+          />
         )}
         <View style={[styles.fill, styles.status]}>{!isCompact && status}</View>
         {trailing}

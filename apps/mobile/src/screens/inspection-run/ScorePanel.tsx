@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, Notice, SegmentedControl } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useDrafts } from '../../hooks';
+import { useDrafts, useI18n } from '../../hooks';
 import { useStyles } from './inspectionRunStyles';
 import { ITEM_FILTERS, type ItemFilter } from './itemSelection';
 import { RunningScore } from './RunningScore';
@@ -18,6 +16,7 @@ interface ScorePanelProps {
 
 /** Only `RunningScore` and `FilterTabs` subscribe to the progress, so a rating renders no button. */
 export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const itemCount = useDrafts((state) => state.draftById.get(draftId)?.progress.itemCount ?? 0);
   const saveErrorCode = useDrafts((state) => state.draftById.get(draftId)?.saveErrorCode);
@@ -37,7 +36,11 @@ export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps)
           itemCount >= MIN_FILTERABLE_ITEM_COUNT && (
             <IconButton
               icon={isFilterOpen ? 'filter-variant-remove' : 'filter-variant'}
-              label={isFilterOpen ? RUN_STRINGS.closeFilter : RUN_STRINGS.filter}
+              label={
+                isFilterOpen
+                  ? t('phone.inspectionRun.closeFilter')
+                  : t('phone.inspectionRun.filter')
+              }
               onPress={toggleFilter}
               style={styles.filterButton}
             />
@@ -51,12 +54,12 @@ export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps)
         <Notice
           tone="error"
           icon="alert-circle-outline"
-          message={RUN_STRINGS.saveErrors[saveErrorCode]}
+          message={t(`phone.inspectionRun.saveErrors.${saveErrorCode}`)}
         >
           <Button
             variant="inline"
             tone="error"
-            label={COMMON_STRINGS.tryAgain}
+            label={t('phone.actions.tryAgain')}
             onPress={() => retrySave(draftId)}
           />
         </Notice>
@@ -66,6 +69,7 @@ export function ScorePanel({ draftId, filter, onFilterChange }: ScorePanelProps)
 }
 
 function FilterTabs({ draftId, filter, onFilterChange }: ScorePanelProps) {
+  const { t } = useI18n();
   const progress = useDrafts((state) => state.draftById.get(draftId)?.progress);
   if (!progress) return null;
 
@@ -73,10 +77,10 @@ function FilterTabs({ draftId, filter, onFilterChange }: ScorePanelProps) {
   const itemCounts = { all: itemCount, unrated: itemCount - answeredCount, failing: failingCount };
   return (
     <SegmentedControl
-      label={RUN_STRINGS.filter}
+      label={t('phone.inspectionRun.filter')}
       options={ITEM_FILTERS.map((value) => ({
         value,
-        label: `${RUN_STRINGS.filterLabels[value]} ${itemCounts[value]}`,
+        label: t(`phone.inspectionRun.filters.${value}`, { itemCount: itemCounts[value] }),
       }))}
       value={filter}
       onChange={onFilterChange}

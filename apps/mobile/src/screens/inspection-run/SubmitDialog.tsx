@@ -1,11 +1,29 @@
-import { formatProgress, formatScore, type Score } from '@tallywalk/core';
+import { formatProgress, formatScore, type Score, type Translate } from '@tallywalk/core';
 import { View } from 'react-native';
-import { AppText, BandChip, Button, Card, Chip, ChipRow, ConfirmDialog } from '../../components';
-import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
-import { RUN_STRINGS } from '../../constants/strings/inspectionRun';
-import { useLocationNames, useSetup } from '../../hooks';
+import {
+  AppText,
+  BandChip,
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  ConfirmDialog,
+  joinDetails,
+} from '../../components';
+import { useI18n, useLocationNames, useSetup } from '../../hooks';
 import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
+
+const LISTED_RECIPIENT_COUNT = 3;
+
+function describeRecipients(t: Translate<'phone'>, allEmails: readonly string[] = []): string {
+  if (allEmails.length === 0) return t('phone.inspectionRun.noRecipients');
+  const emails = allEmails.slice(0, LISTED_RECIPIENT_COUNT).join(', ');
+  const unlistedCount = allEmails.length - LISTED_RECIPIENT_COUNT;
+  return unlistedCount > 0
+    ? t('phone.inspectionRun.recipientsAndOthers', { emails, count: unlistedCount })
+    : t('phone.inspectionRun.recipients', { emails });
+}
 
 interface SubmitDialogProps {
   draft: Draft;
@@ -16,6 +34,7 @@ interface SubmitDialogProps {
 }
 
 export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: SubmitDialogProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const { siteName, areaName } = useLocationNames(draft);
   const recipientEmails = useSetup((state) => state.siteById.get(draft.siteId)?.recipientEmails);
@@ -25,9 +44,9 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
   return (
     <ConfirmDialog
       {...dialogProps}
-      title={RUN_STRINGS.submitTitle}
-      confirmLabel={RUN_STRINGS.submit}
-      cancelLabel={COMMON_STRINGS.keepEditing}
+      title={t('phone.inspectionRun.submitTitle')}
+      confirmLabel={t('phone.inspectionRun.submit')}
+      cancelLabel={t('phone.actions.keepEditing')}
     >
       <Card>
         <View>
@@ -42,10 +61,13 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
           <Chip label={formatProgress(answeredCount, itemCount)} />
           <Chip
             tone={failingCount > 0 ? 'error' : 'primary'}
-            label={RUN_STRINGS.formatFailingCount(failingCount)}
+            label={t('phone.inspectionRun.failingCount', { count: failingCount })}
           />
           {unratedCount > 0 && (
-            <Chip tone="warning" label={RUN_STRINGS.formatUnratedCount(unratedCount)} />
+            <Chip
+              tone="warning"
+              label={t('phone.inspectionRun.unratedCount', { count: unratedCount })}
+            />
           )}
         </ChipRow>
       </Card>
@@ -53,15 +75,12 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
         <Button
           variant="inline"
           trailingIcon="arrow-right"
-          label={RUN_STRINGS.goToUnrated}
+          label={t('phone.inspectionRun.goToUnrated')}
           onPress={onShowUnrated}
         />
       )}
       <AppText variant="caption" color="text">
-        {recipientEmails?.length
-          ? RUN_STRINGS.formatRecipients(recipientEmails)
-          : RUN_STRINGS.noRecipients}{' '}
-        {RUN_STRINGS.readOnlyWarning}
+        {describeRecipients(t, recipientEmails)} {t('phone.inspectionRun.readOnlyWarning')}
       </AppText>
     </ConfirmDialog>
   );

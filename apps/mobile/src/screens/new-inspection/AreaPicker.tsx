@@ -1,15 +1,14 @@
-import {
-  type Area,
-  formatDate,
-  formatDaysAgo,
-  getAreaLabel,
-  getCalendarDay,
-  getDayStartMs,
-} from '@tallywalk/core';
+import { type Area, getAreaLabel, getCalendarDay, getDayStartMs } from '@tallywalk/core';
 import { memo, useCallback } from 'react';
 import { ListRow, ScoreChip } from '../../components';
-import { NEW_INSPECTION_STRINGS } from '../../constants/strings/newInspection';
-import { useCurrentTime, useInspections, useReports, useSetup } from '../../hooks';
+import {
+  useCurrentTime,
+  useI18n,
+  useInspections,
+  useReports,
+  useSetup,
+  type PhoneI18n,
+} from '../../hooks';
 import type { HistoryCoverage } from '../../store/reportsState';
 import { SearchPicker } from './SearchPicker';
 
@@ -51,26 +50,29 @@ export function AreaPicker({ siteId, isOnRound, onPick }: AreaPickerProps) {
 }
 
 /** The absence of an inspection on the phone says only as much as the phone's history covers. */
-function describeNoInspection(coverage: HistoryCoverage): string {
+function describeNoInspection({ t, formatDate }: PhoneI18n, coverage: HistoryCoverage): string {
   switch (coverage.type) {
     case 'complete':
-      return NEW_INSPECTION_STRINGS.notInspected;
+      return t('phone.newInspection.notInspected');
     case 'downloading':
-      return NEW_INSPECTION_STRINGS.notDownloaded;
+      return t('phone.newInspection.notDownloaded');
     case 'truncated':
-      return NEW_INSPECTION_STRINGS.formatNotInspectedSince(formatDate(coverage.completeFrom));
+      return t('phone.newInspection.notInspectedSince', {
+        date: formatDate(coverage.completeFrom),
+      });
   }
 }
 
 const AreaRow = memo(function AreaRow({ area, onPick }: { area: Area; onPick: PickArea }) {
-  const { nowMs, timeZone } = useCurrentTime();
+  const i18n = useI18n();
+  const { nowMs } = useCurrentTime();
   const lastInspection = useInspections((state) => state.getLastInspection(area.id));
   const coverage = useReports((state) => state.historyCoverage);
   const subtitle = lastInspection
-    ? NEW_INSPECTION_STRINGS.formatInspected(
-        formatDaysAgo(lastInspection.submittedAt, nowMs, timeZone),
-      )
-    : describeNoInspection(coverage);
+    ? i18n.t('phone.newInspection.inspected', {
+        daysAgo: i18n.formatDaysAgo(lastInspection.submittedAt, nowMs, true),
+      })
+    : describeNoInspection(i18n, coverage);
   return (
     <ListRow
       title={getAreaLabel(area)}

@@ -1,17 +1,17 @@
 import { getAreaLabel } from '@tallywalk/core';
 import { Screen, useDraftLauncher } from '../../components';
-import { NEW_INSPECTION_STRINGS } from '../../constants/strings/newInspection';
-import { useSetup } from '../../hooks';
+import { useI18n, useSetup } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { TemplatePicker } from './TemplatePicker';
 
 export function ChangeTemplateScreen({ route }: ScreenProps<'ChangeTemplate'>) {
+  const { t } = useI18n();
   const { draftId, areaId } = route.params;
   const { launchDraft, staleDraftDialog } = useDraftLauncher();
   const area = useSetup((state) => state.areaById.get(areaId));
   return (
     <Screen
-      title={NEW_INSPECTION_STRINGS.changeTemplateTitle}
+      title={t('phone.newInspection.changeTemplateTitle')}
       subtitle={area && getAreaLabel(area)}
       isScrollable={false}
     >

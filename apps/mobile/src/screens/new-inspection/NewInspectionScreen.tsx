@@ -2,17 +2,18 @@ import { getAreaLabel } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { Keyboard, View } from 'react-native';
 import { Chip, ChipRow, Screen, useDraftLauncher } from '../../components';
-import { NEW_INSPECTION_STRINGS, PICKER_STRINGS } from '../../constants/strings/newInspection';
-import { useIsKeyboardVisible, useSetup, useUserStores } from '../../hooks';
+import { useI18n, useIsKeyboardVisible, useSetup, useUserStores } from '../../hooks';
 import type { RouteParams, ScreenProps } from '../../navigation/routes';
 import type { InspectionTarget } from '../../store/draftsState';
 import { PinnedBarTheme } from '../../theme';
 import { AreaPicker } from './AreaPicker';
 import { useStyles } from './newInspectionStyles';
+import { PICKER_KINDS } from './pickerRows';
 import { SitePicker } from './SitePicker';
 import { TemplatePicker } from './TemplatePicker';
 
 export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspection'>) {
+  const { t } = useI18n();
   const { siteId, areaId, previousTemplateId } = route.params ?? {};
   const styles = useStyles();
   const { inspections } = useUserStores();
@@ -59,11 +60,12 @@ export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspe
     );
   }
 
+  const pickerKind = PICKER_KINDS[pickedNames.length] ?? 'template';
   const header = previousTemplateId
-    ? { title: NEW_INSPECTION_STRINGS.nextAreaTitle, subtitle: siteName }
+    ? { title: t('phone.newInspection.nextAreaTitle'), subtitle: siteName }
     : {
-        title: NEW_INSPECTION_STRINGS.title,
-        subtitle: Object.values(PICKER_STRINGS)[pickedNames.length]?.step,
+        title: t('phone.newInspection.title'),
+        subtitle: t(`phone.newInspection.pickers.${pickerKind}.step`),
       };
   return (
     <Screen {...header} isScrollable={false}>

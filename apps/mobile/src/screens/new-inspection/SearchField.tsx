@@ -1,7 +1,7 @@
 import { memo, startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { AppTextInput, Icon, IconButton } from '../../components';
-import { NEW_INSPECTION_STRINGS } from '../../constants/strings/newInspection';
+import { useI18n } from '../../hooks';
 import { useStyles } from './newInspectionStyles';
 
 interface SearchFieldProps {
@@ -16,6 +16,7 @@ export const SearchField = memo(function SearchField({
   onQueryChange,
   onSubmit,
 }: SearchFieldProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
@@ -44,7 +45,7 @@ export const SearchField = memo(function SearchField({
       {text !== '' && (
         <IconButton
           icon="close-circle"
-          label={NEW_INSPECTION_STRINGS.clearSearch}
+          label={t('phone.newInspection.clearSearch')}
           color="mutedText"
           onPress={() => changeText('')}
         />

@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { AutocompleteInput } from 'react-native-autocomplete-input';
 import { EmptyState, MissingSetupState, SectionHeading } from '../../components';
-import { PICKER_STRINGS, type PickerKind } from '../../constants/strings/newInspection';
+import { useI18n } from '../../hooks';
 import { PinnedBarTheme } from '../../theme';
 import { useStyles } from './newInspectionStyles';
-import { createPickerRows } from './pickerRows';
+import { createPickerRows, type PickerKind } from './pickerRows';
 import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
 
@@ -30,12 +30,12 @@ export function SearchPicker<Entry extends { id: string }>({
   renderEntry,
   onPick,
 }: SearchPickerProps<Entry>) {
+  const { t } = useI18n();
   const styles = useStyles();
-  const strings = PICKER_STRINGS[kind];
   const [query, setQuery] = useState('');
   const allRows = useMemo(
-    () => createPickerRows(searchEntries(''), recentIds, kind, isDone),
-    [searchEntries, recentIds, kind, isDone],
+    () => createPickerRows(t, searchEntries(''), recentIds, kind, isDone),
+    [t, searchEntries, recentIds, kind, isDone],
   );
   const rows = useMemo(
     () => (query ? searchEntries(query) : allRows),
@@ -54,10 +54,16 @@ export function SearchPicker<Entry extends { id: string }>({
     ({ item }: { item: Entry | string | null }) => {
       if (typeof item === 'string') return <SectionHeading title={item} />;
       if (item) return renderEntry(item);
-      if (hasEntries) return <EmptyState illustration="search" message={strings.noMatch} />;
-      return <MissingSetupState message={strings.empty} />;
+      if (hasEntries)
+        return (
+          <EmptyState
+            illustration="search"
+            message={t(`phone.newInspection.pickers.${kind}.noMatch`)}
+          />
+        );
+      return <MissingSetupState message={t(`phone.newInspection.pickers.${kind}.empty`)} />;
     },
-    [renderEntry, hasEntries, strings],
+    [renderEntry, hasEntries, t, kind],
   );
 
   return (
@@ -68,7 +74,11 @@ export function SearchPicker<Entry extends { id: string }>({
       listContainerStyle={styles.fill}
       renderTextInput={() => (
         <PinnedBarTheme>
-          <SearchField label={strings.search} onQueryChange={setQuery} onSubmit={pickOnlyMatch} />
+          <SearchField
+            label={t(`phone.newInspection.pickers.${kind}.search`)}
+            onQueryChange={setQuery}
+            onSubmit={pickOnlyMatch}
+          />
         </PinnedBarTheme>
       )}
       renderResultList={ResultList}

@@ -1,8 +1,5 @@
-import { formatCount } from '@tallywalk/core';
-import { ListRow } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
-import { useInspections, useSetup } from '../../hooks';
+import { joinDetails, ListRow } from '../../components';
+import { useI18n, useInspections, useSetup } from '../../hooks';
 import { SearchPicker } from './SearchPicker';
 
 interface TemplatePickerProps {
@@ -11,6 +8,7 @@ interface TemplatePickerProps {
 }
 
 export function TemplatePicker({ areaId, onPick }: TemplatePickerProps) {
+  const { t } = useI18n();
   const searchTemplates = useSetup((state) => state.searchTemplates);
   const getRecentTemplateIds = useInspections((state) => state.getRecentTemplateIds);
   return (
@@ -24,8 +22,8 @@ export function TemplatePicker({ areaId, onPick }: TemplatePickerProps) {
           icon="clipboard-text-outline"
           title={template.name}
           subtitle={joinDetails(
-            formatCount(template.items.length, 'item'),
-            INSPECTION_STRINGS.formatPassMark(template.passThreshold),
+            t('phone.newInspection.itemCount', { count: template.items.length }),
+            t('phone.inspections.passMark', { passThreshold: template.passThreshold }),
           )}
           onPress={() => onPick(template.id)}
         />

@@ -1,14 +1,14 @@
+import type { Translate } from '@tallywalk/core';
 import partition from 'lodash/partition.js';
-import {
-  NEW_INSPECTION_STRINGS,
-  PICKER_STRINGS,
-  type PickerKind,
-} from '../../constants/strings/newInspection';
+
+export const PICKER_KINDS = ['site', 'area', 'template'] as const;
+export type PickerKind = (typeof PICKER_KINDS)[number];
 
 /** A string is a section heading. */
 type PickerRow<Entry> = Entry | string;
 
 function listRecentFirst<Entry extends { id: string }>(
+  t: Translate<'phone'>,
   entries: readonly Entry[],
   recentIds: readonly string[],
   kind: PickerKind,
@@ -18,22 +18,23 @@ function listRecentFirst<Entry extends { id: string }>(
   const otherEntries = entries.filter((entry) => !recentIds.includes(entry.id));
   if (otherEntries.length === 0) return recentEntries;
   return [
-    NEW_INSPECTION_STRINGS.recent,
+    t('phone.newInspection.recent'),
     ...recentEntries,
-    PICKER_STRINGS[kind].others,
+    t(`phone.newInspection.pickers.${kind}.others`),
     ...otherEntries,
   ];
 }
 
 /** Lists the recent entries first, and those that match `isDone` last. */
 export function createPickerRows<Entry extends { id: string }>(
+  t: Translate<'phone'>,
   entries: readonly Entry[],
   recentIds: readonly string[],
   kind: PickerKind,
   isDone: (entry: Entry) => boolean = () => false,
 ): readonly PickerRow<Entry>[] {
   const [doneEntries, remainingEntries] = partition(entries, isDone);
-  const rows = listRecentFirst(remainingEntries, recentIds, kind);
+  const rows = listRecentFirst(t, remainingEntries, recentIds, kind);
   if (doneEntries.length === 0) return rows;
-  return [...rows, NEW_INSPECTION_STRINGS.doneToday, ...doneEntries];
+  return [...rows, t('phone.newInspection.doneToday'), ...doneEntries];
 }

@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
 import { Button } from '../../components';
-import { RECOVERY_STRINGS } from '../../constants/strings/recovery';
+import { useI18n } from '../../hooks';
 import type { ErrorLog } from '../../platform/system';
 import { RecoveryLayout } from './RecoveryLayout';
 
@@ -22,14 +22,18 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   override render() {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <RecoveryLayout title={RECOVERY_STRINGS.crashTitle} message={RECOVERY_STRINGS.crashMessage}>
-        <Button
-          icon="restart"
-          label={RECOVERY_STRINGS.restart}
-          onPress={() => this.setState({ hasError: false })}
-        />
-      </RecoveryLayout>
-    );
+    return <CrashScreen onRestart={() => this.setState({ hasError: false })} />;
   }
+}
+
+function CrashScreen({ onRestart }: { onRestart: () => void }) {
+  const { t } = useI18n();
+  return (
+    <RecoveryLayout
+      title={t('phone.recovery.crashTitle')}
+      message={t('phone.recovery.crashMessage')}
+    >
+      <Button icon="restart" label={t('phone.recovery.restart')} onPress={onRestart} />
+    </RecoveryLayout>
+  );
 }

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { Button, ConfirmDialog, useSnackbar } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { RECOVERY_STRINGS, START_ERROR_STRINGS } from '../../constants/strings/recovery';
-import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { useAppDependencies } from '../../hooks';
+import { useAppDependencies, useI18n } from '../../hooks';
 import type { StartErrorCode } from '../../store/sessionState';
 import { RecoveryLayout } from './RecoveryLayout';
 
 /** Offers a reset only for unreadable storage. After any other failure the work is intact. */
 export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode }) {
+  const { t } = useI18n();
   const { sessionStore } = useAppDependencies();
   const showSnackbar = useSnackbar();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
@@ -16,40 +14,43 @@ export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode })
   async function retryStorage() {
     await sessionStore.getState().retryStorage();
     if (sessionStore.getState().phase === 'start_failed') {
-      showSnackbar({ tone: 'error', message: RECOVERY_STRINGS.retryFailed });
+      showSnackbar({ tone: 'error', message: t('phone.recovery.retryFailed') });
     }
   }
 
   async function resetStorage() {
     setIsConfirmingReset(false);
     const result = await sessionStore.getState().resetStorage();
-    if (!result.ok) showSnackbar({ tone: 'error', message: RECOVERY_STRINGS.resetFailed });
+    if (!result.ok) showSnackbar({ tone: 'error', message: t('phone.recovery.resetFailed') });
   }
 
   async function signOut() {
     const result = await sessionStore.getState().signOut();
-    if (!result.ok) showSnackbar({ tone: 'error', message: SYNC_STRINGS.signOutFailed });
+    if (!result.ok) showSnackbar({ tone: 'error', message: t('phone.sync.signOutFailed') });
   }
 
   return (
-    <RecoveryLayout {...START_ERROR_STRINGS[errorCode]}>
-      <Button label={COMMON_STRINGS.tryAgain} onPress={() => void retryStorage()} />
+    <RecoveryLayout
+      title={t(`phone.recovery.startErrors.${errorCode}.title`)}
+      message={t(`phone.recovery.startErrors.${errorCode}.message`)}
+    >
+      <Button label={t('phone.actions.tryAgain')} onPress={() => void retryStorage()} />
       {errorCode === 'unreadable' ? (
         <Button
           variant="text"
           tone="error"
-          label={RECOVERY_STRINGS.reset}
+          label={t('phone.recovery.reset')}
           onPress={() => setIsConfirmingReset(true)}
         />
       ) : (
-        <Button variant="text" label={SYNC_STRINGS.signOut} onPress={() => void signOut()} />
+        <Button variant="text" label={t('phone.sync.signOut')} onPress={() => void signOut()} />
       )}
       {isConfirmingReset && (
         <ConfirmDialog
           isDestructive
-          title={RECOVERY_STRINGS.resetTitle}
-          message={RECOVERY_STRINGS.resetMessage}
-          confirmLabel={RECOVERY_STRINGS.confirmReset}
+          title={t('phone.recovery.resetTitle')}
+          message={t('phone.recovery.resetMessage')}
+          confirmLabel={t('phone.recovery.confirmReset')}
           onConfirm={() => void resetStorage()}
           onCancel={() => setIsConfirmingReset(false)}
         />

@@ -1,17 +1,11 @@
 import { REPORT_DAY_COUNTS, sortByName, type DateRange } from '@tallywalk/core';
 import { useMemo } from 'react';
 import { DateField, SegmentedControl, SelectField } from '../../components';
-import { REPORT_STRINGS } from '../../constants/strings/reports';
-import { useSetup } from '../../hooks';
+import { useI18n, useSetup } from '../../hooks';
 import type { LocalReportFilter } from '../../store/reportsState';
 
 /** A number of days that end today, or a custom range. */
 export type ReportPeriod = number | DateRange;
-
-const PERIOD_OPTIONS: { value: number | 'custom'; label: string }[] = [
-  ...REPORT_DAY_COUNTS.map((value) => ({ value, label: REPORT_STRINGS.formatDayCount(value) })),
-  { value: 'custom', label: REPORT_STRINGS.customRange },
-];
 
 interface ReportFiltersProps {
   period: ReportPeriod;
@@ -26,18 +20,26 @@ export function ReportFilters({
   onPeriodChange,
   onTemplateChange,
 }: ReportFiltersProps) {
+  const { t } = useI18n();
   const { from, to, templateId } = filter;
   const templateById = useSetup((state) => state.templateById);
   const templateOptions = useMemo(
     () => [
-      { value: '', label: REPORT_STRINGS.allTemplates },
+      { value: '', label: t('phone.reports.allTemplates') },
       ...sortByName([...templateById.values()]).map(({ id, name, archived }) => ({
         value: id,
-        label: archived ? REPORT_STRINGS.formatArchivedName(name) : name,
+        label: archived ? t('phone.reports.archivedTemplate', { name }) : name,
       })),
     ],
     [templateById],
   );
+  const periodOptions: { value: number | 'custom'; label: string }[] = [
+    ...REPORT_DAY_COUNTS.map((count) => ({
+      value: count,
+      label: t('common.time.days', { count }),
+    })),
+    { value: 'custom', label: t('phone.reports.customRange') },
+  ];
   const isCustom = typeof period !== 'number';
 
   // A day picked beyond the other end moves that end too, so the range is never reversed.
@@ -47,19 +49,19 @@ export function ReportFilters({
   return (
     <>
       <SegmentedControl
-        label={REPORT_STRINGS.range}
-        options={PERIOD_OPTIONS}
+        label={t('phone.reports.range')}
+        options={periodOptions}
         value={isCustom ? 'custom' : period}
         onChange={(value) => onPeriodChange(value === 'custom' ? { from, to } : value)}
       />
       {isCustom && (
         <>
-          <DateField label={REPORT_STRINGS.from} value={from} onChange={changeFrom} />
-          <DateField label={REPORT_STRINGS.to} value={to} onChange={changeTo} />
+          <DateField label={t('phone.reports.from')} value={from} onChange={changeFrom} />
+          <DateField label={t('phone.reports.to')} value={to} onChange={changeTo} />
         </>
       )}
       <SelectField
-        label={REPORT_STRINGS.template}
+        label={t('phone.reports.template')}
         options={templateOptions}
         value={templateId ?? ''}
         onChange={(value) => onTemplateChange(value || null)}

@@ -1,11 +1,12 @@
-import { formatDate, formatScore } from '@tallywalk/core';
+import { formatScore } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Icon, Notice } from '../../components';
-import { REPORT_STRINGS } from '../../constants/strings/reports';
+import { useI18n } from '../../hooks';
 import type { LocalReport } from '../../store/reportsState';
 import { useStyles } from './reportsStyles';
 
 export function ReportTotals({ report, coverage }: Pick<LocalReport, 'report' | 'coverage'>) {
+  const { t, formatDate, formatNumber } = useI18n();
   const styles = useStyles();
   const { averageScore, passRate, inspectionCount } = report;
   return (
@@ -13,23 +14,23 @@ export function ReportTotals({ report, coverage }: Pick<LocalReport, 'report' | 
       <View style={styles.note}>
         <Icon name="cellphone" size={16} color="mutedText" />
         <AppText variant="caption" style={styles.noteText}>
-          {REPORT_STRINGS.localData}
+          {t('phone.reports.localData')}
         </AppText>
       </View>
       {coverage.type === 'downloading' && (
-        <Notice tone="warning" message={REPORT_STRINGS.downloading} />
+        <Notice tone="warning" message={t('phone.reports.downloading')} />
       )}
       {coverage.type === 'truncated' && (
         <Notice
           tone="warning"
-          message={REPORT_STRINGS.formatCompleteFrom(formatDate(coverage.completeFrom))}
+          message={t('phone.reports.completeFrom', { date: formatDate(coverage.completeFrom) })}
         />
       )}
       {averageScore !== null && (
         <View style={styles.tiles}>
-          <Tile metric={formatScore(averageScore)} label={REPORT_STRINGS.averageScore} />
-          <Tile metric={`${passRate}%`} label={REPORT_STRINGS.passRate} />
-          <Tile metric={String(inspectionCount)} label={REPORT_STRINGS.inspections} />
+          <Tile metric={formatScore(averageScore)} label={t('phone.reports.averageScore')} />
+          <Tile metric={`${passRate}%`} label={t('phone.reports.passRate')} />
+          <Tile metric={formatNumber(inspectionCount)} label={t('phone.reports.inspections')} />
         </View>
       )}
     </>

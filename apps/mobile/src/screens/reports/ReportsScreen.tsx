@@ -1,9 +1,13 @@
-import { getRecentDateRange, type InspectionSummary, type SiteReport } from '@tallywalk/core';
+import {
+  getRecentDateRange,
+  type InspectionSummary,
+  type SiteReport,
+  type Translate,
+} from '@tallywalk/core';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, InspectionRow, Screen, SectionHeading } from '../../components';
-import { REPORT_STRINGS } from '../../constants/strings/reports';
-import { useCurrentTime, useReports } from '../../hooks';
+import { useCurrentTime, useI18n, useReports } from '../../hooks';
 import type { LocalReport } from '../../store/reportsState';
 import { ReportFilters, type ReportPeriod } from './ReportFilters';
 import { useStyles } from './reportsStyles';
@@ -18,12 +22,12 @@ type ReportRow = { key: string } & (
   | { type: 'inspection'; inspection: InspectionSummary }
 );
 
-function createRows({ report, inspections }: LocalReport): ReportRow[] {
+function createRows(t: Translate<'phone'>, { report, inspections }: LocalReport): ReportRow[] {
   if (inspections.length === 0) return [];
   return [
-    { type: 'heading', key: REPORT_STRINGS.bySite },
+    { type: 'heading', key: t('phone.reports.bySite') },
     ...report.sites.map((site): ReportRow => ({ type: 'site', key: site.siteId, site })),
-    { type: 'heading', key: REPORT_STRINGS.inspections },
+    { type: 'heading', key: t('phone.reports.inspections') },
     ...inspections.map((inspection): ReportRow => ({
       type: 'inspection',
       key: inspection.id,
@@ -33,6 +37,7 @@ function createRows({ report, inspections }: LocalReport): ReportRow[] {
 }
 
 export function ReportsScreen() {
+  const { t } = useI18n();
   const styles = useStyles();
   const { nowMs, timeZone } = useCurrentTime();
   const getReport = useReports((state) => state.getReport);
@@ -45,7 +50,7 @@ export function ReportsScreen() {
     () => getReport({ from, to, templateId }),
     [getReport, from, to, templateId],
   );
-  const rows = useMemo(() => createRows(localReport), [localReport]);
+  const rows = useMemo(() => createRows(t, localReport), [t, localReport]);
   const isComplete = localReport.coverage.type === 'complete';
 
   function renderRow({ item: row }: { item: ReportRow }) {
@@ -65,7 +70,7 @@ export function ReportsScreen() {
   }
 
   return (
-    <Screen title={REPORT_STRINGS.title} isScrollable={false}>
+    <Screen title={t('phone.reports.title')} isScrollable={false}>
       <CardList
         data={rows}
         keyExtractor={(row) => row.key}
@@ -85,7 +90,7 @@ export function ReportsScreen() {
         ListEmptyComponent={
           <EmptyState
             illustration="chart"
-            message={isComplete ? REPORT_STRINGS.empty : REPORT_STRINGS.emptyOnPhone}
+            message={isComplete ? t('phone.reports.empty') : t('phone.reports.emptyOnPhone')}
           />
         }
       />

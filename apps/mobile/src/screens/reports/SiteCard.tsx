@@ -15,9 +15,7 @@ import {
   ProgressBar,
   Touchable,
 } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { REPORT_STRINGS } from '../../constants/strings/reports';
-import { useIsCompactWindow, useSetup } from '../../hooks';
+import { useI18n, useIsCompactWindow, useSetup } from '../../hooks';
 import type { TextVariant } from '../../theme';
 import { useStyles } from './reportsStyles';
 
@@ -34,6 +32,7 @@ interface SiteCardProps {
 }
 
 export function SiteCard({ site, isComplete, areaLimit, onAreaLimitChange }: SiteCardProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const areaById = useSetup((state) => state.areaById);
   if (site.inspectionCount === 0) {
@@ -42,9 +41,9 @@ export function SiteCard({ site, isComplete, areaLimit, onAreaLimitChange }: Sit
         title={site.name}
         trailing={
           isComplete ? (
-            <Chip tone="warning" label={REPORT_STRINGS.notInspected} />
+            <Chip tone="warning" label={t('phone.reports.notInspected')} />
           ) : (
-            <Chip tone="neutral" label={REPORT_STRINGS.noneOnPhone} />
+            <Chip tone="neutral" label={t('phone.reports.noneOnPhone')} />
           )
         }
       />
@@ -74,7 +73,7 @@ export function SiteCard({ site, isComplete, areaLimit, onAreaLimitChange }: Sit
       {isExpanded && hiddenAreaCount > 0 && (
         <Button
           variant="text"
-          label={COMMON_STRINGS.formatShowMore(Math.min(hiddenAreaCount, AREA_PAGE_SIZE))}
+          label={t('phone.actions.showMore', { count: Math.min(hiddenAreaCount, AREA_PAGE_SIZE) })}
           onPress={() => onAreaLimitChange(areaLimit + AREA_PAGE_SIZE)}
         />
       )}
@@ -88,6 +87,7 @@ interface ScoreBarProps {
 }
 
 function ScoreBar({ metrics, nameVariant }: ScoreBarProps) {
+  const { t } = useI18n();
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
   const averageScore = metrics.averageScore ?? 0;
@@ -101,7 +101,7 @@ function ScoreBar({ metrics, nameVariant }: ScoreBarProps) {
           {metrics.name}
         </AppText>
         <AppText variant="caption">
-          {REPORT_STRINGS.formatInspectionCount(metrics.inspectionCount)}
+          {t('phone.reports.inspectionCount', { count: metrics.inspectionCount })}
         </AppText>
         <AppText variant="heading">{formatScore(averageScore)}</AppText>
       </View>

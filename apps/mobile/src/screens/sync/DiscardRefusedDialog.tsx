@@ -1,7 +1,5 @@
 import truncate from 'lodash/truncate.js';
-import { AppText, ConfirmDialog, ListRow } from '../../components';
-import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
-import { DISCARD_STRINGS } from '../../constants/strings/discard';
+import { AppText, ConfirmDialog, joinDetails, ListRow } from '../../components';
 import { useI18n, useSync } from '../../hooks';
 import type { PendingChange, PendingRecord } from '../../store/syncState';
 
@@ -15,18 +13,23 @@ interface DiscardRefusedDialogProps {
 
 /** Lists what `discardRecord` deletes, and what is sent as a result. */
 export function DiscardRefusedDialog({ record, ...handlers }: DiscardRefusedDialogProps) {
+  const { t } = useI18n();
   const getPendingChanges = useSync((state) => state.getPendingChanges);
   const [refusedChange, ...laterChanges] = getPendingChanges(record.id);
-  const dialogProps = { ...handlers, isDestructive: true, confirmLabel: COMMON_STRINGS.discard };
+  const dialogProps = {
+    ...handlers,
+    isDestructive: true,
+    confirmLabel: t('phone.actions.discard'),
+  };
   const laterRows = laterChanges.map((change) => <ChangeRow key={change.itemId} change={change} />);
 
   if (!refusedChange || refusedChange.isCreation) {
     return (
       <ConfirmDialog
         {...dialogProps}
-        title={DISCARD_STRINGS.formatRecordTitle(record.name)}
+        title={t('phone.discard.recordTitle', { name: record.name })}
         message={
-          refusedChange ? DISCARD_STRINGS.workOrderMessage : DISCARD_STRINGS.inspectionMessage
+          refusedChange ? t('phone.discard.workOrderMessage') : t('phone.discard.inspectionMessage')
         }
       >
         {laterRows}
@@ -36,12 +39,12 @@ export function DiscardRefusedDialog({ record, ...handlers }: DiscardRefusedDial
   return (
     <ConfirmDialog
       {...dialogProps}
-      title={DISCARD_STRINGS.formatChangeTitle(record.name)}
-      message={DISCARD_STRINGS.changeMessage}
+      title={t('phone.discard.changeTitle', { name: record.name })}
+      message={t('phone.discard.changeMessage')}
     >
       <ChangeRow change={refusedChange} />
       {laterRows.length > 0 && (
-        <AppText>{DISCARD_STRINGS.formatLaterChanges(laterRows.length)}</AppText>
+        <AppText>{t('phone.discard.laterChanges', { count: laterRows.length })}</AppText>
       )}
       {laterRows}
     </ConfirmDialog>
@@ -51,13 +54,11 @@ export function DiscardRefusedDialog({ record, ...handlers }: DiscardRefusedDial
 function ChangeRow({ change }: { change: PendingChange }) {
   const { t } = useI18n();
   const { toStatus, editedFields, note, photoCount } = change;
-  const fieldLabels = editedFields.map((field) => DISCARD_STRINGS.fields[field]);
+  const fieldLabels = editedFields.map((field) => t(`phone.discard.fields.${field}`));
   const title = joinDetails(
-    toStatus
-      ? DISCARD_STRINGS.formatStatus(t(`common.workOrders.statuses.${toStatus}`))
-      : note && DISCARD_STRINGS.note,
-    fieldLabels.length > 0 && DISCARD_STRINGS.formatEdit(fieldLabels),
-    photoCount > 0 && DISCARD_STRINGS.formatPhotoCount(photoCount),
+    toStatus ? t(`phone.discard.statuses.${toStatus}`) : note && t('phone.discard.note'),
+    fieldLabels.length > 0 && t('phone.discard.edit', { fields: fieldLabels.join(', ') }),
+    photoCount > 0 && t('phone.photos.photoCount', { count: photoCount }),
   );
   return (
     <ListRow

@@ -1,12 +1,8 @@
-import { formatRelativeTime } from '@tallywalk/core';
-import { AppText, Button, ButtonRow, ListRow } from '../../components';
-import { COMMON_STRINGS, joinDetails } from '../../constants/strings/common';
-import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
-import { useCurrentTime, useSync } from '../../hooks';
+import { AppText, Button, ButtonRow, joinDetails, ListRow } from '../../components';
+import { useCurrentTime, useI18n, useSync } from '../../hooks';
 import type { PendingRecord } from '../../store/syncState';
 import { FailureDetails } from './FailureDetails';
-import { describeFailure, describeNextTry } from './failureText';
+import { describeFailure, describeNextAttempt } from './failureText';
 import { useStyles } from './syncStyles';
 
 interface FlaggedRowProps {
@@ -16,27 +12,29 @@ interface FlaggedRowProps {
 }
 
 export function FlaggedRow({ record, onDiscard, onSendWithoutPhoto }: FlaggedRowProps) {
+  const i18n = useI18n();
+  const { t, formatRelativeTime } = i18n;
   const styles = useStyles();
-  const { nowMs, timeZone } = useCurrentTime();
+  const { nowMs } = useCurrentTime();
   const retryRecord = useSync((sync) => sync.retryRecord);
   const { name, lastError, attempts, state } = record;
   const isRefused = state === 'refused';
-  const savedTime = formatRelativeTime(record.createdAt, nowMs, timeZone);
+  const savedTime = formatRelativeTime(record.createdAt, nowMs);
   const isFileMissing = lastError?.kind === 'photo_file_missing';
   const sentences = [
-    lastError && describeFailure(lastError),
-    isRefused && lastError?.photoIds && !record.canOmitPhotos && SYNC_STRINGS.onlyPhotos,
-    attempts > 1 && SYNC_STRINGS.formatAttemptCount(attempts),
-    !isFileMissing && SYNC_STRINGS.keptOnPhone,
+    lastError && describeFailure(t, lastError),
+    isRefused && lastError?.photoIds && !record.canOmitPhotos && t('phone.sync.onlyPhotos'),
+    attempts > 1 && t('phone.sync.attemptCount', { count: attempts }),
+    !isFileMissing && t('phone.sync.keptOnPhone'),
   ];
 
   return (
     <ListRow
       title={name}
       subtitle={joinDetails(
-        SYNC_STRINGS.entity[record.entity],
+        t(`phone.sync.entity.${record.entity}`),
         savedTime,
-        describeNextTry(record, timeZone) ?? SYNC_STATE_LABELS[state],
+        describeNextAttempt(i18n, record) ?? t(`phone.syncStates.labels.${state}`),
       )}
       icon="alert-circle-outline"
       iconColor="error"
@@ -48,21 +46,21 @@ export function FlaggedRow({ record, onDiscard, onSendWithoutPhoto }: FlaggedRow
           <Button
             variant="outlined"
             tone="error"
-            label={COMMON_STRINGS.discard}
-            accessibilityLabel={`${COMMON_STRINGS.discard} ${name}`}
+            label={t('phone.actions.discard')}
+            accessibilityLabel={t('phone.sync.discardLabel', { name })}
             onPress={onDiscard}
           />
         )}
         <Button
           variant="outlined"
-          label={SYNC_STRINGS.retry}
-          accessibilityLabel={`${SYNC_STRINGS.retry} ${name}`}
+          label={t('phone.sync.retry')}
+          accessibilityLabel={t('phone.sync.retryLabel', { name })}
           onPress={() => void retryRecord(record.id)}
         />
         {record.canOmitPhotos && (
           <Button
             variant={isFileMissing ? undefined : 'outlined'}
-            label={SYNC_STRINGS.formatSendWithoutPhotos(lastError?.photoIds?.length ?? 1)}
+            label={t('phone.sync.omitPhotos', { count: lastError?.photoIds?.length ?? 1 })}
             onPress={onSendWithoutPhoto}
           />
         )}

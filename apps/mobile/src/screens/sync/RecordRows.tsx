@@ -1,12 +1,8 @@
-import { formatRelativeTime } from '@tallywalk/core';
-import { ChipRow, ListRow, ProgressBar, SyncStateChip } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
-import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { SYNC_STATE_LABELS } from '../../constants/strings/syncStates';
-import { useCurrentTime } from '../../hooks';
+import { ChipRow, joinDetails, ListRow, ProgressBar, SyncStateChip } from '../../components';
+import { useCurrentTime, useI18n } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { PendingRecord, SentRecord } from '../../store/syncState';
-import { describeNextTry } from './failureText';
+import { describeNextAttempt } from './failureText';
 
 /** Returns the `ListRow` props that name a record and open it. */
 function useRecordRowProps({ id, entity, name }: PendingRecord | SentRecord) {
@@ -25,15 +21,16 @@ function useRecordRowProps({ id, entity, name }: PendingRecord | SentRecord) {
 }
 
 export function PendingRow({ record }: { record: PendingRecord }) {
+  const i18n = useI18n();
+  const { t } = i18n;
   const rowProps = useRecordRowProps(record);
-  const { timeZone } = useCurrentTime();
   const { photoCount, uploadedPhotoCount } = record;
 
   if (record.state === 'sending') {
     const subtitle =
       uploadedPhotoCount < photoCount
-        ? SYNC_STRINGS.formatPhotoProgress(uploadedPhotoCount + 1, photoCount)
-        : SYNC_STATE_LABELS.sending;
+        ? t('phone.sync.photoProgress', { photoNumber: uploadedPhotoCount + 1, photoCount })
+        : t('phone.syncStates.labels.sending');
     return (
       <ListRow {...rowProps} subtitle={subtitle}>
         <ProgressBar fraction={uploadedPhotoCount / (photoCount + 1)} />
@@ -43,7 +40,10 @@ export function PendingRow({ record }: { record: PendingRecord }) {
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails(SYNC_STRINGS.entity[record.entity], describeNextTry(record, timeZone))}
+      subtitle={joinDetails(
+        t(`phone.sync.entity.${record.entity}`),
+        describeNextAttempt(i18n, record),
+      )}
     >
       <ChipRow>
         <SyncStateChip state={record.state} />
@@ -53,14 +53,15 @@ export function PendingRow({ record }: { record: PendingRecord }) {
 }
 
 export function SentRow({ record }: { record: SentRecord }) {
+  const { t, formatRelativeTime } = useI18n();
   const rowProps = useRecordRowProps(record);
-  const { nowMs, timeZone } = useCurrentTime();
+  const { nowMs } = useCurrentTime();
   return (
     <ListRow
       {...rowProps}
       subtitle={joinDetails(
-        SYNC_STRINGS.entity[record.entity],
-        formatRelativeTime(record.sentAt, nowMs, timeZone),
+        t(`phone.sync.entity.${record.entity}`),
+        formatRelativeTime(record.sentAt, nowMs),
       )}
       trailing={<SyncStateChip state="sent" />}
     />

@@ -1,9 +1,9 @@
-import { ConfirmDialog, UnsentWorkList, useSnackbar } from '../../components';
-import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
-import { useSession, useUnsentWork } from '../../hooks';
+import { ConfirmDialog, formatUnsentCounts, UnsentWorkList, useSnackbar } from '../../components';
+import { useI18n, useSession, useUnsentWork } from '../../hooks';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }) {
+  const i18n = useI18n();
+  const { t } = i18n;
   const showSnackbar = useSnackbar();
   const signOut = useSession((state) => state.signOut);
   const unsentWork = useUnsentWork();
@@ -12,19 +12,21 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
   async function confirmSignOut() {
     onClose();
     const result = await signOut();
-    if (!result.ok) showSnackbar({ tone: 'error', message: SYNC_STRINGS.signOutFailed });
+    if (!result.ok) showSnackbar({ tone: 'error', message: t('phone.sync.signOutFailed') });
   }
 
   return (
     <ConfirmDialog
       title={
         hasUnsentWork
-          ? UNSENT_WORK_STRINGS.formatSignOutTitle(unsentWork)
-          : SYNC_STRINGS.signOutTitle
+          ? t('phone.unsentWork.signOutTitle', { counts: formatUnsentCounts(i18n, unsentWork) })
+          : t('phone.sync.signOutTitle')
       }
-      message={hasUnsentWork ? UNSENT_WORK_STRINGS.signOutMessage : SYNC_STRINGS.signOutMessage}
-      confirmLabel={SYNC_STRINGS.signOut}
-      cancelLabel={SYNC_STRINGS.staySignedIn}
+      message={
+        hasUnsentWork ? t('phone.unsentWork.signOutMessage') : t('phone.sync.signOutMessage')
+      }
+      confirmLabel={t('phone.sync.signOut')}
+      cancelLabel={t('phone.sync.staySignedIn')}
       isDestructive={hasUnsentWork}
       onConfirm={() => void confirmSignOut()}
       onCancel={onClose}

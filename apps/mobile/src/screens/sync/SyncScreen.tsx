@@ -6,15 +6,14 @@ import {
   CardList,
   ConfirmDialog,
   EmptyState,
+  joinDetails,
   ListRow,
   Screen,
   SectionHeading,
   SegmentedControl,
   useSnackbar,
 } from '../../components';
-import { SAVE_ERROR_STRINGS, joinDetails } from '../../constants/strings/common';
-import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { useSetup, useSync } from '../../hooks';
+import { useI18n, useSetup, useSync } from '../../hooks';
 import type { PendingRecord, SentRecord, SyncState } from '../../store/syncState';
 import { DiscardRefusedDialog } from './DiscardRefusedDialog';
 import { FlaggedRow } from './FlaggedRow';
@@ -23,12 +22,10 @@ import { SignOutDialog } from './SignOutDialog';
 import { useStyles } from './syncStyles';
 import { SyncSummary } from './SyncSummary';
 
-const TABS = [
-  { value: 'pending', label: SYNC_STRINGS.pendingTab },
-  { value: 'history', label: SYNC_STRINGS.historyTab },
-] as const;
+const TABS = ['pending', 'history'] as const;
 
 export function SyncScreen() {
+  const { t } = useI18n();
   const styles = useStyles();
   const showSnackbar = useSnackbar();
   const { getPendingRecords, getHistory, discardRecord, sendWithoutFailedPhotos } = useSync(
@@ -46,7 +43,7 @@ export function SyncScreen() {
 
   function reportSaveFailure(result: ReturnType<SyncState['discardRecord']>) {
     if (result.ok || result.errorCode === 'not_allowed') return;
-    showSnackbar({ tone: 'error', message: SAVE_ERROR_STRINGS[result.errorCode] });
+    showSnackbar({ tone: 'error', message: t(`phone.saveErrors.${result.errorCode}`) });
   }
 
   function renderRecord({ item: record }: { item: PendingRecord | SentRecord }) {
@@ -67,13 +64,13 @@ export function SyncScreen() {
 
   return (
     <Screen
-      title={SYNC_STRINGS.title}
+      title={t('phone.sync.title')}
       isScrollable={false}
       actions={
         <Button
           variant="outlined"
           icon="logout"
-          label={SYNC_STRINGS.signOut}
+          label={t('phone.sync.signOut')}
           onPress={() => setIsSignOutOpen(true)}
         />
       }
@@ -86,8 +83,8 @@ export function SyncScreen() {
           <View style={styles.header}>
             <SyncSummary />
             <SegmentedControl
-              label={SYNC_STRINGS.tabs}
-              options={TABS}
+              label={t('phone.sync.tabs')}
+              options={TABS.map((value) => ({ value, label: t(`phone.sync.tabLabels.${value}`) }))}
               value={tab}
               onChange={setTab}
             />
@@ -96,7 +93,7 @@ export function SyncScreen() {
         ListEmptyComponent={
           <EmptyState
             illustration="cloud"
-            message={tab === 'pending' ? SYNC_STRINGS.nothingPending : SYNC_STRINGS.noHistory}
+            message={tab === 'pending' ? t('phone.sync.nothingPending') : t('phone.sync.noHistory')}
           />
         }
         ListFooterComponent={AccountSection}
@@ -114,9 +111,9 @@ export function SyncScreen() {
       {recordWithRefusedPhoto && (
         <ConfirmDialog
           isDestructive
-          title={SYNC_STRINGS.formatOmitPhotoTitle(recordWithRefusedPhoto.name)}
-          message={SYNC_STRINGS.omitPhotoMessage}
-          confirmLabel={SYNC_STRINGS.send}
+          title={t('phone.sync.omitPhotoTitle', { name: recordWithRefusedPhoto.name })}
+          message={t('phone.sync.omitPhotoMessage')}
+          confirmLabel={t('phone.sync.send')}
           onCancel={() => setRecordWithRefusedPhoto(null)}
           onConfirm={() => {
             reportSaveFailure(sendWithoutFailedPhotos(recordWithRefusedPhoto.id));
@@ -130,12 +127,13 @@ export function SyncScreen() {
 }
 
 function AccountSection() {
+  const { t } = useI18n();
   const styles = useStyles();
   const user = useSetup((state) => state.currentUser);
   const organisationName = useSetup((state) => state.organisation.name);
   return (
     <View style={styles.footer}>
-      <SectionHeading title={SYNC_STRINGS.account} />
+      <SectionHeading title={t('phone.sync.account')} />
       <ListRow
         icon="account-circle-outline"
         title={user.name}

@@ -1,38 +1,36 @@
-import { formatInlineRelativeTime } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Button, Card, Notice, RetainedWorkNotice } from '../../components';
-import { SYNC_STRINGS } from '../../constants/strings/sync';
-import { UNSENT_WORK_STRINGS } from '../../constants/strings/unsentWork';
-import { useCurrentTime, useSession, useSync, useUnsentWork } from '../../hooks';
+import { useCurrentTime, useI18n, useSession, useSync, useUnsentWork } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { FailureDetails } from './FailureDetails';
 import { describeFailure } from './failureText';
 import { useStyles } from './syncStyles';
 
 export function SyncSummary() {
+  const { t, formatInlineRelativeTime } = useI18n();
   const styles = useStyles();
-  const { nowMs, timeZone } = useCurrentTime();
+  const { nowMs } = useCurrentTime();
   const navigation = useAppNavigation();
   const needsSignIn = useSession((state) => state.needsSignIn);
   const { pendingCount, isSyncing, connection, lastSyncAt, lastError, syncNow } = useSync(
     (state) => state,
   );
   const { draftCount } = useUnsentWork();
-  const formatTime = (time: string) => formatInlineRelativeTime(time, nowMs, timeZone);
+  const formatTime = (time: string) => formatInlineRelativeTime(time, nowMs);
   return (
     <>
       <Card style={styles.summary}>
         <View aria-live="polite" style={styles.summaryText}>
-          <AppText variant="title">{SYNC_STRINGS.formatPendingCount(pendingCount)}</AppText>
+          <AppText variant="title">{t('phone.sync.pendingCount', { count: pendingCount })}</AppText>
           <AppText variant="caption">
             {lastSyncAt
-              ? SYNC_STRINGS.formatLastSync(formatTime(lastSyncAt))
-              : SYNC_STRINGS.neverSynced}
+              ? t('phone.sync.lastSync', { time: formatTime(lastSyncAt) })
+              : t('phone.sync.neverSynced')}
           </AppText>
         </View>
         <Button
           icon="sync"
-          label={SYNC_STRINGS.syncNow}
+          label={t('phone.sync.syncNow')}
           isLoading={isSyncing}
           onPress={() =>
             needsSignIn && connection === 'online'
@@ -45,14 +43,17 @@ export function SyncSummary() {
         <Notice
           tone="warning"
           icon="alert-outline"
-          title={SYNC_STRINGS.formatLastError(formatTime(lastError.at))}
-          message={describeFailure(lastError)}
+          title={t('phone.sync.lastError', { time: formatTime(lastError.at) })}
+          message={describeFailure(t, lastError)}
         >
           <FailureDetails failure={lastError} />
         </Notice>
       )}
       {draftCount > 0 && (
-        <Notice icon="pencil-outline" message={UNSENT_WORK_STRINGS.formatOwnDrafts(draftCount)} />
+        <Notice
+          icon="pencil-outline"
+          message={t('phone.unsentWork.ownDrafts', { count: draftCount })}
+        />
       )}
       <RetainedWorkNotice />
     </>

@@ -1,18 +1,37 @@
-import { formatClockTime } from '@tallywalk/core';
-import { FAILURE_STRINGS, REFUSAL_STRINGS, SYNC_STRINGS } from '../../constants/strings/sync';
+import type { ErrorCode, Translate } from '@tallywalk/core';
+import type { PhoneI18n } from '../../hooks';
 import type { PendingRecord, SyncFailure } from '../../store/syncState';
 
+/** The refusals that have a message of their own. */
+const REFUSAL_CODES = [
+  'forbidden',
+  'user_inactive',
+  'conflict',
+  'unknown_reference',
+  'invalid_transition',
+  'payload_too_large',
+  'unsupported_media_type',
+] as const satisfies ErrorCode[];
+
 /** Returns `null` unless the end of the backoff is all that the record waits for. */
-export function describeNextTry({ state, nextAttemptAt }: PendingRecord, timeZone: string) {
+export function describeNextAttempt(
+  { t, formatClockTime }: PhoneI18n,
+  { state, nextAttemptAt }: PendingRecord,
+) {
   const isScheduled = state === 'waiting_for_server' || state === 'waiting_for_retry';
   return isScheduled && nextAttemptAt
-    ? SYNC_STRINGS.formatNextTry(formatClockTime(nextAttemptAt, timeZone))
+    ? t('phone.sync.nextAttempt', { time: formatClockTime(nextAttemptAt) })
     : null;
 }
 
-export function describeFailure({ kind, code, photoIds = [] }: SyncFailure): string {
-  if (kind === 'photo_file_missing' && photoIds.length > 1) {
-    return SYNC_STRINGS.formatMissingPhotos(photoIds.length);
+export function describeFailure(
+  t: Translate<'phone'>,
+  { kind, code, photoIds }: SyncFailure,
+): string {
+  if (kind === 'photo_file_missing') {
+    return t('phone.sync.missingPhotos', { count: photoIds?.length ?? 1 });
   }
-  return (kind === 'refused' && code && REFUSAL_STRINGS[code]) || FAILURE_STRINGS[kind];
+  if (code === 'history_full') return t('common.workOrders.historyFull');
+  const refusalCode = kind === 'refused' && REFUSAL_CODES.find((candidate) => candidate === code);
+  return refusalCode ? t(`phone.sync.refusals.${refusalCode}`) : t(`phone.sync.failures.${kind}`);
 }

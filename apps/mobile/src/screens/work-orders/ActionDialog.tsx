@@ -9,13 +9,12 @@ import { useRef, useState } from 'react';
 import {
   ConfirmDialog,
   DateTimeField,
+  describeExcessText,
   Notice,
   PhotoStrip,
   TextField,
   useSnackbar,
 } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
-import { describeExcessText } from '../../constants/strings/fields';
 import {
   useAdapters,
   useCurrentTime,
@@ -104,7 +103,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
       <ConfirmDialog
         title={t(`phone.workOrders.actions.${action}.title`)}
         confirmLabel={t(`phone.workOrders.actions.${action}.confirm`)}
-        cancelLabel={COMMON_STRINGS.back}
+        cancelLabel={t('phone.actions.back')}
         isDestructive={action === 'cancel'}
         onConfirm={saveAction}
         onCancel={hasInput ? () => setIsLeaving(true) : onClose}
@@ -116,7 +115,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
           multiline
           label={t(`phone.workOrders.actions.${action}.noteLabel`)}
           defaultValue={initialDraft.values.note}
-          error={describeExcessText(note, LIMITS.noteLength) ?? error}
+          error={describeExcessText(t, note, LIMITS.noteLength) ?? error}
           onChangeText={(text) => {
             setNote(text);
             setError(undefined);

@@ -1,5 +1,4 @@
-import { ListRow } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
+import { joinDetails, ListRow } from '../../components';
 import { useI18n, useWorkOrders } from '../../hooks';
 import { createOpenDraftAction, useAppNavigation } from '../../navigation/routes';
 import { getFormDraftTitle } from '../../store/formDraftsStore';

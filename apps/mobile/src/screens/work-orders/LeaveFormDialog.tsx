@@ -1,5 +1,4 @@
 import { AppDialog, AppText, Button } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
 import { useI18n } from '../../hooks';
 
 interface LeaveFormDialogProps {
@@ -19,10 +18,10 @@ export function LeaveFormDialog({ onKeepDraft, onDiscard, onCancel }: LeaveFormD
           <Button
             variant="outlined"
             tone="error"
-            label={COMMON_STRINGS.discard}
+            label={t('phone.actions.discard')}
             onPress={onDiscard}
           />
-          <Button variant="outlined" label={COMMON_STRINGS.keepEditing} onPress={onCancel} />
+          <Button variant="outlined" label={t('phone.actions.keepEditing')} onPress={onCancel} />
           <Button label={t('phone.workOrderDrafts.keep')} onPress={onKeepDraft} />
         </>
       }

@@ -1,8 +1,12 @@
 import { LIMITS } from '@tallywalk/core';
 import { View } from 'react-native';
-import { DateTimeField, PhotoStrip, SelectField, TextField } from '../../components';
-import { describeExcessText } from '../../constants/strings/fields';
-import { INSPECTION_STRINGS } from '../../constants/strings/inspections';
+import {
+  DateTimeField,
+  describeExcessText,
+  PhotoStrip,
+  SelectField,
+  TextField,
+} from '../../components';
 import { useCurrentTime, useI18n, useWorkOrders } from '../../hooks';
 import type { AddPhotoResult } from '../../store/draftsState';
 import type { WorkOrderFields } from '../../store/formDraftsState';
@@ -39,7 +43,7 @@ export function WorkOrderFormFields({
       <TextField
         label={t('common.workOrders.fields.title')}
         value={values.title}
-        error={describeExcessText(values.title, LIMITS.nameLength) ?? errors?.title}
+        error={describeExcessText(t, values.title, LIMITS.nameLength) ?? errors?.title}
         onChangeText={(title) => onChange({ title })}
         returnKeyType="done"
       />
@@ -48,7 +52,7 @@ export function WorkOrderFormFields({
         options={siteOptions}
         value={values.siteId}
         error={errors?.siteId}
-        hint={siteOptions.length === 0 ? INSPECTION_STRINGS.noSites : undefined}
+        hint={siteOptions.length === 0 ? t('phone.inspections.noSites') : undefined}
         onChange={changeSite}
       />
       {values.siteId !== null && (
@@ -83,7 +87,7 @@ export function WorkOrderFormFields({
         multiline
         label={t('common.workOrders.fields.description')}
         value={values.description}
-        error={describeExcessText(values.description, LIMITS.noteLength) ?? errors?.description}
+        error={describeExcessText(t, values.description, LIMITS.noteLength) ?? errors?.description}
         onChangeText={(description) => onChange({ description })}
       />
       <PhotoStrip

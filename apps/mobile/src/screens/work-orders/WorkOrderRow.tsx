@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { AppText, Card } from '../../components';
-import { joinDetails } from '../../constants/strings/common';
+import { AppText, Card, joinDetails } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
 import type { LocalWorkOrder } from '../../store/workOrdersState';
 import { useWorkOrderText } from './useWorkOrderText';

@@ -2,7 +2,6 @@ import { needsReassignment } from '@tallywalk/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
-import { COMMON_STRINGS } from '../../constants/strings/common';
 import {
   useFormDrafts,
   useI18n,
@@ -77,7 +76,7 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
             message={
               isDownloadComplete
                 ? t(`phone.workOrders.emptyTabs.${tab}`)
-                : COMMON_STRINGS.notDownloaded
+                : t('phone.status.notDownloaded')
             }
           />
         }

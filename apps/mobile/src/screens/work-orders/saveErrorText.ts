@@ -1,5 +1,4 @@
 import { COMPLETION_NOTE_MESSAGE } from '@tallywalk/core';
-import { SAVE_ERROR_STRINGS } from '../../constants/strings/common';
 import type { PhoneI18n } from '../../hooks';
 import type { WorkOrderResult } from '../../store/workOrdersState';
 
@@ -15,6 +14,7 @@ export function describeSaveFailure(
     invalid_input: Object.values(fieldErrors).join('. '),
     completion_note_required: COMPLETION_NOTE_MESSAGE,
     history_full: t('common.workOrders.historyFull'),
-    ...SAVE_ERROR_STRINGS,
+    storage_full: t('phone.saveErrors.storage_full'),
+    unexpected: t('phone.saveErrors.unexpected'),
   }[errorCode];
 }

@@ -1,6 +1,6 @@
 import { describeOverdue, type WorkOrder } from '@tallywalk/core';
 import upperFirst from 'lodash/upperFirst.js';
-import { joinDetails } from '../../constants/strings/common';
+import { joinDetails } from '../../components';
 import { useCurrentTime, useI18n, useLocationNames, useSetup } from '../../hooks';
 
 /** The formatters that core's history and escalation descriptions take. */

@@ -1,6 +1,4 @@
-import { formatCount } from '@tallywalk/core';
-
-export const REPORT_STRINGS = {
+export const reports = {
   title: 'Reports',
   range: 'Date range',
   customRange: 'Custom',
@@ -8,19 +6,18 @@ export const REPORT_STRINGS = {
   to: 'To',
   template: 'Template',
   allTemplates: 'All templates',
+  archivedTemplate: '{{name}} (archived)',
   localData: 'Showing data on this device',
   averageScore: 'Average score',
   passRate: 'Pass rate',
   inspections: 'Inspections',
+  inspectionCount_one: '{{count, number}} inspection',
+  inspectionCount_other: '{{count, number}} inspections',
   bySite: 'By site and area',
   notInspected: 'Not inspected',
   noneOnPhone: 'None on this phone',
   emptyOnPhone: 'This phone has no inspections from these days.',
   empty: 'No inspections on these days. Try a longer range or another template.',
   downloading: "Past inspections haven't all downloaded yet, so these figures may be incomplete.",
-  formatDayCount: (dayCount: number) => formatCount(dayCount, 'day'),
-  formatInspectionCount: (count: number) => formatCount(count, 'inspection'),
-  formatArchivedName: (name: string) => `${name} (archived)`,
-  formatCompleteFrom: (date: string) =>
-    `This phone has every inspection from ${date}. Earlier days may be incomplete.`,
-};
+  completeFrom: 'This phone has every inspection from {{date}}. Earlier days may be incomplete.',
+} as const;

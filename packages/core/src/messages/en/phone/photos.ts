@@ -1,21 +1,26 @@
-import type { LoadErrorCode } from '../../store/photosState';
+import { saveErrors } from './saveErrors';
 
-export const PHOTO_STRINGS = {
+export const photos = {
   addPhoto: 'Add photo',
   addingPhoto: 'Adding your photo',
   permissionTitle: 'Camera',
   permissionDenied: 'Camera access is off; enable it in settings',
   openSettings: 'Open settings',
   notNow: 'Not now',
-  cameraFailed: "The camera didn't open. Try again.",
   captureInterrupted: 'The camera was interrupted, and no photo was added. Try again.',
   remove: 'Remove',
   removePhoto: 'Remove photo',
   removeTitle: 'Remove this photo?',
   previous: 'Previous photo',
   next: 'Next photo',
-  formatLimit: (photoCount: number) => `You can add up to ${photoCount} photos here.`,
-  formatPosition: (index: number, photoCount: number) => `Photo ${index + 1} of ${photoCount}`,
+  position: 'Photo {{photoNumber}} of {{photoCount}}',
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+  captureErrors: {
+    camera_failed: "The camera didn't open. Try again.",
+    photo_limit: 'You can add up to {{maxCount}} photos here.',
+    ...saveErrors,
+  },
   loadErrors: {
     offline: "This photo isn't on your phone yet. Open it when you have a signal.",
     unreachable: "This photo isn't on your phone yet, and the server isn't answering.",
@@ -23,5 +28,5 @@ export const PHOTO_STRINGS = {
     unexpected: 'Something went wrong while opening this photo.',
     needs_sign_in: 'Sign in again to see this photo.',
     unavailable: 'This photo is no longer available.',
-  } satisfies Record<LoadErrorCode, string>,
-};
+  },
+} as const;

@@ -1,12 +1,15 @@
-import type { LoadErrorCode } from '../../store/photosState';
-
-export const DETAIL_STRINGS = {
+export const inspectionDetail = {
   title: 'Inspection',
   failingItems: 'Needs attention',
   otherItems: 'Other items',
   allItems: 'Items',
   recipients: 'Score e-mails',
-  emailStatuses: { pending: 'Pending', retrying: 'Will retry', sent: 'Sent', failed: 'Failed' },
+  emailStatuses: {
+    pending: 'Pending',
+    retrying: 'Will retry',
+    sent: 'Sent',
+    failed: 'Failed',
+  },
   emailFailedHint: 'A supervisor can send the score again from the console.',
   withheld:
     "This score is waiting for an admin to send it, because the inspector's access had ended.",
@@ -20,5 +23,5 @@ export const DETAIL_STRINGS = {
     unexpected: 'Something went wrong while opening these ratings.',
     needs_sign_in: 'Sign in again to see these ratings.',
     unavailable: "This inspection isn't available. It may not have been submitted yet.",
-  } satisfies Record<LoadErrorCode, string>,
-};
+  },
+} as const;

@@ -1,0 +1,37 @@
+export const newInspection = {
+  title: 'New inspection',
+  nextAreaTitle: 'Next area',
+  changeTemplateTitle: 'Change template',
+  pickers: {
+    site: {
+      step: 'Step 1 of 3: choose a site',
+      search: 'Search sites',
+      others: 'Other sites',
+      empty: 'No sites yet. Ask your admin, then sync.',
+      noMatch: 'No site matches. Check the spelling, or try fewer letters.',
+    },
+    area: {
+      step: 'Step 2 of 3: choose an area',
+      search: 'Search areas',
+      others: 'Other areas',
+      empty: 'This site has no areas yet. Ask your admin, then sync.',
+      noMatch: 'No area matches. Try part of its name or its code.',
+    },
+    template: {
+      step: 'Step 3 of 3: choose a template',
+      search: 'Search templates',
+      others: 'Other templates',
+      empty: 'No templates yet. Ask your admin, then sync.',
+      noMatch: 'No template matches. Check the spelling, or try fewer letters.',
+    },
+  },
+  recent: 'Recent',
+  doneToday: 'Done today',
+  clearSearch: 'Clear search',
+  notInspected: 'Not inspected yet',
+  notDownloaded: 'Past inspections not downloaded yet',
+  notInspectedSince: 'Not inspected since {{date}}',
+  inspected: 'Inspected {{daysAgo}}',
+  itemCount_one: '{{count}} item',
+  itemCount_other: '{{count}} items',
+} as const;

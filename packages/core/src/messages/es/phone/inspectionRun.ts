@@ -1,0 +1,61 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/phone/inspectionRun';
+import { saveErrors } from './saveErrors';
+
+export const inspectionRun: Translation<typeof english.inspectionRun> = {
+  title: 'Inspección',
+  draftGone: 'Este borrador se envió o se eliminó.',
+  saved: 'Guardado',
+  saveErrors: {
+    storage_full: 'Sus últimos cambios no se guardaron. Libere espacio en este teléfono.',
+    unexpected: 'Sus últimos cambios no se guardaron porque algo falló en la aplicación.',
+  },
+  failedPreviously: 'No aprobado en la última visita',
+  notApplicable: 'N/A',
+  notePlaceholder: 'Agregar nota',
+  ratingLabel: '{{itemLabel}}, {{rating}} de {{maxRating}}',
+  notApplicableLabel: '{{itemLabel}}, N/A',
+  clearLabel: 'Borrar la respuesta de {{itemLabel}}',
+  noteLabel: 'Nota para {{itemLabel}}',
+  cameraLabel: 'Tomar una foto de {{itemLabel}}',
+  fullMarks_one: 'Máximo a {{count}} restante',
+  fullMarks_other: 'Máximo a {{count}} restantes',
+  undoFullMarks: 'Deshacer máximo',
+  submit: 'Enviar',
+  filter: 'Filtrar puntos',
+  closeFilter: 'Cerrar el filtro',
+  filters: {
+    all: 'Todos {{itemCount}}',
+    unrated: 'Sin calificar {{itemCount}}',
+    failing: 'Con fallas {{itemCount}}',
+  },
+  noUnratedItems: 'Todos los puntos tienen calificación o N/A.',
+  noFailingItems: 'Ningún punto tiene fallas.',
+  showAll: 'Mostrar todos los puntos',
+  changeTemplate: 'Cambiar plantilla',
+  deleteDraft: 'Eliminar borrador',
+  deleteTitle: '¿Eliminar este borrador?',
+  deleteMessage:
+    'Se eliminarán sus calificaciones, notas y fotos. Las órdenes de trabajo creadas desde él se conservan.',
+  confirmDelete: 'Eliminar',
+  submitTitle: '¿Enviar esta inspección?',
+  failingCount_one: '{{count}} con fallas',
+  failingCount_other: '{{count}} con fallas',
+  unratedCount_one: '{{count}} sin calificar',
+  unratedCount_other: '{{count}} sin calificar',
+  goToUnrated: 'Ir al primer punto sin calificar',
+  recipients: 'La puntuación, las notas y las fotos se envían a {{emails}}.',
+  recipientsAndOthers_one:
+    'La puntuación, las notas y las fotos se envían a {{emails}} y a {{count}} destinatario más.',
+  recipientsAndOthers_other:
+    'La puntuación, las notas y las fotos se envían a {{emails}} y a {{count}} destinatarios más.',
+  noRecipients:
+    'Este sitio no tiene destinatarios. Su equipo puede ver la puntuación, las notas y las fotos.',
+  readOnlyWarning: 'Después no podrá cambiar la inspección.',
+  submitErrors: {
+    no_rated_items: 'Califique al menos un punto',
+    note_too_long: 'Acorte la nota marcada en rojo y vuelva a enviar.',
+    unavailable: 'Este borrador ya no se puede enviar.',
+    ...saveErrors,
+  },
+};
