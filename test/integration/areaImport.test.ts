@@ -95,9 +95,19 @@ it('names every invalid row with its cause, and stores no row', async () => {
   const reply = await importRows(['Depot,Yard,7', 'Depot,Gate,7', '', ',Lobby', 'Clinic,Ward']);
   expectError(reply, 422, 'invalid_rows');
   expect(reply.body.error.details).toEqual([
-    { row: 3, message: 'Code 7 is also used for Yard, in row 2' },
-    { row: 5, message: 'Site is empty' },
-    { row: 6, message: 'More than one site is named Clinic. Rename one of them first' },
+    {
+      row: 3,
+      message: 'Code 7 is also used for Yard, in row 2',
+      code: 'common.areaImport.repeatedCode',
+      params: { code: '7', name: 'Yard', row: 2 },
+    },
+    { row: 5, message: 'Site is empty', code: 'common.areaImport.site.empty' },
+    {
+      row: 6,
+      message: 'More than one site is named Clinic. Rename one of them first',
+      code: 'common.areaImport.ambiguousSite',
+      params: { name: 'Clinic' },
+    },
   ]);
   expect(await listStoredRows()).toEqual([]);
 });

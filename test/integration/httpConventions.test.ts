@@ -119,6 +119,21 @@ describe('error replies', () => {
     expect(headers.get('connection')).not.toBe('close');
   });
 
+  it('gives a field issue its code and parameters beside the English message', async () => {
+    const inspection = organisation.createInspectionBody();
+    inspection.results[0].note = 'x'.repeat(2001);
+    const { body } = await putInspection(inspection);
+    expect(body.error.message).toBe('results.0.note: Use at most 2000 characters');
+    expect(body.error.details).toEqual([
+      {
+        path: 'results.0.note',
+        message: 'Use at most 2000 characters',
+        code: 'common.validation.tooLong',
+        params: { maxLength: 2000 },
+      },
+    ]);
+  });
+
   it('lists each invalid field in details', async () => {
     const { body } = await putInspection(
       organisation.createInspectionBody({ siteId: 'depot', results: [{ itemId: 'sink' }] }),

@@ -1,11 +1,10 @@
 import { Button, Popover, Stack, TextInput } from '@mantine/core';
-import { schemaResolver, useForm } from '@mantine/form';
+import { useForm } from '@mantine/form';
 import { useDisclosure } from '@mantine/hooks';
 import { type DateRange, dateRangeSchema, REPORT_DAY_COUNTS } from '@tallywalk/core';
+import { useSchemaValidator } from '../forms/useSchemaValidator';
 import { FilterSegment, FilterSegments } from './FilterSegments';
 import type { RangeFilter } from './rangeFilter';
-
-const validateDateRange = schemaResolver(dateRangeSchema, { sync: true });
 
 interface CustomRangeFormProps {
   initialRange: DateRange;
@@ -13,6 +12,7 @@ interface CustomRangeFormProps {
 }
 
 function CustomRangeForm({ initialRange, onSubmit }: CustomRangeFormProps) {
+  const validateDateRange = useSchemaValidator(dateRangeSchema);
   const form = useForm({
     initialValues: initialRange,
     // An incomplete date input has an empty value, whatever format the browser shows it in.

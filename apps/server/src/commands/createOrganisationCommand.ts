@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import { createPasswordLink } from '../features/accounts/passwordTokens';
 import { createOrganisation } from '../features/auth/createOrganisation';
+import { parseFieldIssue } from '../fieldIssues';
 import { ConfigurationError, parseSetting } from '../settings';
 import { parseOptions, type Command } from './command';
 
@@ -42,8 +43,11 @@ export const prepareCreateOrganisation: Command = async (args) => {
   const password = options['password-stdin'] ? await readStdinLine() : null;
   const { data: input, error } = inputSchema.safeParse({ ...options, 'password-stdin': password });
   if (error) {
+    const issues = error.issues.map(({ path, message }) =>
+      parseFieldIssue(path.join('.'), message),
+    );
     throw new ConfigurationError(
-      error.issues.map((issue) => `--${String(issue.path[0])}: ${issue.message}`).join('\n'),
+      issues.map(({ path, message }) => `--${path}: ${message}`).join('\n'),
     );
   }
   const publicUrl = password === null ? parseSetting(process.env, 'PUBLIC_URL') : null;

@@ -1,9 +1,10 @@
 import type { IncomingMessage, OutgoingHttpHeaders } from 'node:http';
 import type { Socket } from 'node:net';
 import { Writable } from 'node:stream';
-import { ApiError, type ErrorReply, type FieldIssue } from '@tallywalk/core';
+import { ApiError, type ErrorReply } from '@tallywalk/core';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseOutage } from '../db/errors';
+import { parseFieldIssue } from '../fieldIssues';
 
 const MAX_ISSUE_COUNT = 50;
 const BYTES_PER_KILOBYTE = 1024;
@@ -11,13 +12,12 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** For each chunk of up to 64 KB, so that refused bodies cannot saturate the event loop. */
 const DISCARD_DELAY_MS = 10;
 
-export function createValidationError(issues: FieldIssue[]): ApiError {
-  const [{ path, message } = { path: '', message: 'Invalid input' }] = issues;
-  return new ApiError(
-    'validation_failed',
-    path ? `${path}: ${message}` : message,
-    issues.slice(0, MAX_ISSUE_COUNT),
-  );
+export function createValidationError(issues: { path: string; message: string }[]): ApiError {
+  const details = issues
+    .slice(0, MAX_ISSUE_COUNT)
+    .map(({ path, message }) => parseFieldIssue(path, message));
+  const [{ path, message } = { path: '', message: 'Invalid input' }] = details;
+  return new ApiError('validation_failed', path ? `${path}: ${message}` : message, details);
 }
 
 export function createPayloadTooLargeError(subject: string, maxByteCount: number): ApiError {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, LIMITS } from '../common';
+import { createIssueText, emailSchema, LIMITS } from '../common';
 import { passwordSchema, userSchema } from './userSchemas';
 
 const tokenSchema = z.string().min(1).max(512);
@@ -7,9 +7,12 @@ const tokenSchema = z.string().min(1).max(512);
 export const loginBodySchema = z.object({
   email: emailSchema,
   password: z
-    .string('Enter your password')
-    .min(1, 'Enter your password')
-    .max(LIMITS.maxPasswordLength, `Use at most ${LIMITS.maxPasswordLength} characters`),
+    .string(createIssueText('common.validation.ownPasswordRequired'))
+    .min(1, createIssueText('common.validation.ownPasswordRequired'))
+    .max(
+      LIMITS.maxPasswordLength,
+      createIssueText('common.validation.tooLong', { maxLength: LIMITS.maxPasswordLength }),
+    ),
 });
 export type LoginBody = z.infer<typeof loginBodySchema>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createIssueText,
   createOptionalSchema,
   createParameterSchema,
   emailSchema,
@@ -11,9 +12,15 @@ import {
 import { ROLES } from './roles';
 
 export const passwordSchema = z
-  .string('Enter a password')
-  .min(LIMITS.minPasswordLength, `Use at least ${LIMITS.minPasswordLength} characters`)
-  .max(LIMITS.maxPasswordLength, `Use at most ${LIMITS.maxPasswordLength} characters`);
+  .string(createIssueText('common.validation.passwordRequired'))
+  .min(
+    LIMITS.minPasswordLength,
+    createIssueText('common.validation.tooShort', { minLength: LIMITS.minPasswordLength }),
+  )
+  .max(
+    LIMITS.maxPasswordLength,
+    createIssueText('common.validation.tooLong', { maxLength: LIMITS.maxPasswordLength }),
+  );
 
 export const userBodySchema = z.object({
   name: nameSchema,

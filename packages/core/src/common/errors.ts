@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Message } from './messages';
 
 /** Every error code of the HTTP API, with its status. */
 const ERROR_STATUS_BY_CODE = {
@@ -51,8 +52,11 @@ export const errorReplySchema = z.object({
 });
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 
-/** One entry of the `details` array of `validation_failed`, and of a `conflict` about a field. */
-export interface FieldIssue {
+/**
+ * One entry of the `details` array of `validation_failed`, and of a `conflict` about a field. An
+ * issue that no form can cause, such as a wrong JSON type, has no `code`.
+ */
+export interface FieldIssue extends Partial<Message> {
   /** Dot-separated, for example `items.3.weight`. */
   path: string;
   message: string;

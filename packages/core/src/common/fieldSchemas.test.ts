@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { emailSchema, idSchema, nameSchema, noteSchema, timestampSchema } from './fieldSchemas';
+import { createIssueText } from './messages';
 
 describe('field schemas', () => {
   it('removes NUL characters and lone surrogates, and keeps surrogate pairs', () => {
@@ -13,13 +14,17 @@ describe('field schemas', () => {
 
   it('puts a name on one line, and rejects one of white space only', () => {
     expect(nameSchema.parse(' North\r\n  Clinic ')).toBe('North Clinic');
-    expect(nameSchema.safeParse(' \0\t').error.issues[0].message).toBe('Enter a name');
+    expect(nameSchema.safeParse(' \0\t').error.issues[0].message).toBe(
+      createIssueText('common.validation.nameRequired'),
+    );
   });
 
   it.each(['\u200b', ' \u200e\u2060\u00ad ', '\u3164\u0007\ud800'])(
     'treats the invisible text %j as empty',
     (text) => {
-      expect(nameSchema.safeParse(text).error.issues[0].message).toBe('Enter a name');
+      expect(nameSchema.safeParse(text).error.issues[0].message).toBe(
+        createIssueText('common.validation.nameRequired'),
+      );
       expect(noteSchema.parse(text)).toBe('');
     },
   );

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { createIssueText } from './messages';
 import { cleanText } from './text';
-
-// Forms show these messages beside the field, so they are written for users.
 
 const MIN_TIMESTAMP_MS = Date.UTC(1900, 0, 1);
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
@@ -31,13 +30,13 @@ export const timestampSchema = z
   .string(TIMESTAMP_MESSAGE)
   .overwrite((text) => text.replace(TIME_WITHOUT_SECONDS, '$&:00'))
   .check(z.iso.datetime({ offset: true, abort: true, error: TIMESTAMP_MESSAGE }))
-  .refine(isSupportedTime, { abort: true, error: 'The year must be from 1900 to 9998' })
+  .refine(isSupportedTime, { abort: true, error: createIssueText('common.validation.yearRange') })
   .overwrite((text) => (isSupportedTime(text) ? new Date(text).toISOString() : text));
 
 /** A calendar day as `YYYY-MM-DD`. */
 export const dateSchema = z.iso
-  .date({ abort: true, error: 'Must be a date written as YYYY-MM-DD' })
-  .refine(isSupportedTime, 'The year must be from 1900 to 9998');
+  .date({ abort: true, error: createIssueText('common.validation.dateFormat') })
+  .refine(isSupportedTime, createIssueText('common.validation.yearRange'));
 
 /** Cleaned and trimmed text of at most `maxLength` code points. */
 export function createTextSchema(maxLength: number) {
@@ -45,7 +44,7 @@ export function createTextSchema(maxLength: number) {
     .string()
     .overwrite(cleanFieldText)
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters`);
+    .max(maxLength, createIssueText('common.validation.tooLong', { maxLength }));
 }
 
 /** Returns the number of code points by which `createTextSchema(maxLength)` finds `text` too long. */
@@ -55,13 +54,13 @@ export function countExcessCharacters(text: string, maxLength: number): number {
 }
 
 /** Required text on one line: each run of white space becomes one space. */
-export function createLineSchema(maxLength: number, emptyMessage: string) {
+export function createLineSchema(maxLength: number, emptyIssueText: string) {
   return z
-    .string(emptyMessage)
+    .string(emptyIssueText)
     .overwrite((text) => cleanFieldText(text).replace(/\s+/g, ' '))
     .trim()
-    .min(1, emptyMessage)
-    .max(maxLength, `Use at most ${maxLength} characters`);
+    .min(1, emptyIssueText)
+    .max(maxLength, createIssueText('common.validation.tooLong', { maxLength }));
 }
 
 /** Accepts an omitted or `null` value, and outputs `fallback` for both. */
@@ -72,7 +71,10 @@ export function createOptionalSchema<Schema extends z.ZodType, const Fallback>(
   return schema.nullish().transform((value) => value ?? fallback);
 }
 
-export const nameSchema = createLineSchema(LIMITS.nameLength, 'Enter a name');
+export const nameSchema = createLineSchema(
+  LIMITS.nameLength,
+  createIssueText('common.validation.nameRequired'),
+);
 
 export const noteSchema = createTextSchema(LIMITS.noteLength);
 
@@ -83,11 +85,17 @@ function hasAddressSyntax(email: string): boolean {
 }
 
 export const emailSchema = z
-  .string('Enter an e-mail address')
+  .string(createIssueText('common.validation.emailRequired'))
   .trim()
   .normalize('NFKC')
   .toLowerCase()
-  .min(1, { abort: true, error: 'Enter an e-mail address' })
-  .max(LIMITS.emailLength, { abort: true, error: `Use at most ${LIMITS.emailLength} characters` })
-  .refine(hasAddressSyntax, { abort: true, error: 'Enter an address like name@example.org' })
-  .regex(/@.+\./, 'Enter an address like name@example.org');
+  .min(1, { abort: true, error: createIssueText('common.validation.emailRequired') })
+  .max(LIMITS.emailLength, {
+    abort: true,
+    error: createIssueText('common.validation.tooLong', { maxLength: LIMITS.emailLength }),
+  })
+  .refine(hasAddressSyntax, {
+    abort: true,
+    error: createIssueText('common.validation.emailFormat'),
+  })
+  .regex(/@.+\./, createIssueText('common.validation.emailFormat'));

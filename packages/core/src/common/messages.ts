@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type * as englishCatalogue from '../messages/en';
 import type { Entries, ParameterNamesByKey } from '../messages/catalogueTypes';
 
@@ -19,11 +20,12 @@ export type MessageArguments<Key extends keyof ParameterNames> = [ParameterNames
   ? []
   : [params: { [Name in ParameterNames[Key]]: Name extends 'count' ? number : string | number }];
 
+export const messageSchema = z.object({
+  code: z.string(),
+  params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+});
 /** A message that is not worded yet, because its reader is not known. It can be stored or sent. */
-export interface Message {
-  code: string;
-  params?: Record<string, string | number>;
-}
+export type Message = z.infer<typeof messageSchema>;
 
 export function createMessage<Key extends keyof ParameterNames>(
   code: Key,

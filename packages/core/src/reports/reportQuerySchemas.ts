@@ -1,9 +1,15 @@
 import { z } from 'zod';
-import { createParameterSchema, dateSchema, idSchema, limitParameterSchema } from '../common';
+import {
+  createIssueText,
+  createParameterSchema,
+  dateSchema,
+  idSchema,
+  limitParameterSchema,
+} from '../common';
 
 const rangeOrderCheck = z.refine<{ from?: string; to?: string }>(
   ({ from, to }) => !from || !to || from <= to,
-  { path: ['to'], error: 'The last day must not be before the first day' },
+  { path: ['to'], error: createIssueText('common.validation.rangeOrder') },
 );
 
 /** A custom range, as the phone's and the console's forms take it. */

@@ -1,8 +1,10 @@
 import { z } from 'zod';
-import { createOptionalSchema } from '../common';
+import { createIssueText, createOptionalSchema, messageSchema } from '../common';
 
 export const areaImportBodySchema = z.object({
-  text: z.string('Paste the rows first').regex(/\S/, 'Paste the rows first'),
+  text: z
+    .string(createIssueText('common.validation.rowsRequired'))
+    .regex(/\S/, createIssueText('common.validation.rowsRequired')),
   dryRun: createOptionalSchema(z.boolean(), false),
 });
 export type AreaImportBody = z.infer<typeof areaImportBodySchema>;
@@ -34,5 +36,7 @@ export const areaImportReplySchema = z.object({
 export type AreaImportReply = z.infer<typeof areaImportReplySchema>;
 
 /** The `details` of `invalid_rows`. */
-export const rowIssuesSchema = z.array(z.object({ row: z.number(), message: z.string() }));
+export const rowIssuesSchema = z.array(
+  messageSchema.extend({ row: z.number(), message: z.string() }),
+);
 export type RowIssue = z.infer<typeof rowIssuesSchema>[number];

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { idSchema, LIMITS, nameSchema } from '../common';
+import { createIssueText, idSchema, LIMITS, nameSchema } from '../common';
 
 const MAX_MINUTES_OVERDUE = 365 * 24 * 60;
 const MAX_LEVEL_USER_COUNT = 100;
-const MINUTES_MESSAGE = 'Enter a time of up to 365 days, in whole minutes';
+const MINUTES_MESSAGE = createIssueText('common.validation.levelDelay');
 
 const escalationLevelBodySchema = z.object({
   afterMinutesOverdue: z
@@ -13,7 +13,10 @@ const escalationLevelBodySchema = z.object({
   notifyUserIds: z
     .array(idSchema)
     .overwrite((userIds) => [...new Set(userIds)])
-    .max(MAX_LEVEL_USER_COUNT, `A level can have ${MAX_LEVEL_USER_COUNT} people at most`),
+    .max(
+      MAX_LEVEL_USER_COUNT,
+      createIssueText('common.validation.tooManyLevelUsers', { maxCount: MAX_LEVEL_USER_COUNT }),
+    ),
 });
 
 export const escalationRuleBodySchema = z.object({
@@ -22,7 +25,7 @@ export const escalationRuleBodySchema = z.object({
     .array(escalationLevelBodySchema)
     .max(
       LIMITS.escalationLevelCount,
-      `A rule can have ${LIMITS.escalationLevelCount} levels at most`,
+      createIssueText('common.validation.tooManyLevels', { maxCount: LIMITS.escalationLevelCount }),
     )
     .superRefine((levels, context) => {
       levels.forEach((level, levelIndex) => {
@@ -31,7 +34,7 @@ export const escalationRuleBodySchema = z.object({
           context.addIssue({
             code: 'custom',
             path: [levelIndex, 'afterMinutesOverdue'],
-            message: `Must be later than level ${levelIndex}`,
+            message: createIssueText('common.validation.levelOrder', { level: levelIndex }),
           });
         }
       });

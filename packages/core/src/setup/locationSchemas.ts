@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createIssueText,
   createOptionalSchema,
   createTextSchema,
   emailSchema,
@@ -19,7 +20,9 @@ export const siteBodySchema = z.object({
     .overwrite((emails) => [...new Set(emails)])
     .max(
       LIMITS.siteRecipientCount,
-      `A site can have ${LIMITS.siteRecipientCount} recipients at most`,
+      createIssueText('common.validation.tooManyRecipients', {
+        maxCount: LIMITS.siteRecipientCount,
+      }),
     ),
   escalationRuleId: createOptionalSchema(idSchema, null),
   archived: createOptionalSchema(z.boolean(), false),

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
-import { DEFAULT_LOCALE, localeSchema, nameSchema } from '../common';
+import { createIssueText, DEFAULT_LOCALE, localeSchema, nameSchema } from '../common';
 
 export function listTimeZones(): string[] {
   return moment.tz.names();
@@ -16,7 +16,7 @@ export const timeZoneSchema = z
   .string()
   .trim()
   .overwrite((name) => moment.tz.zone(name)?.name ?? name)
-  .refine((name) => listTimeZones().includes(name), 'Choose a time zone like Europe/London');
+  .refine((name) => listTimeZones().includes(name), createIssueText('common.validation.timeZone'));
 
 export const organisationBodySchema = z.object({
   name: nameSchema,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createIssueText,
   createLineSchema,
   createOptionalSchema,
   idSchema,
@@ -37,12 +38,12 @@ export type EditableWorkOrderField = (typeof EDITABLE_WORK_ORDER_FIELDS)[number]
 
 /** The rules of the work order form, which are also those of the request body. */
 export const workOrderFormSchema = z.object({
-  title: createLineSchema(LIMITS.nameLength, 'Enter a title'),
+  title: createLineSchema(LIMITS.nameLength, createIssueText('common.validation.titleRequired')),
   description: createOptionalSchema(noteSchema, ''),
-  siteId: z.guid('Choose a site').toLowerCase(),
+  siteId: z.guid(createIssueText('common.validation.siteRequired')).toLowerCase(),
   areaId: createOptionalSchema(idSchema, null),
   priority: z.enum(PRIORITIES),
-  assigneeId: z.guid('Choose an assignee').toLowerCase(),
+  assigneeId: z.guid(createIssueText('common.validation.assigneeRequired')).toLowerCase(),
   dueAt: timestampSchema,
   photoIds: z
     .array(idSchema)
@@ -52,7 +53,10 @@ export const workOrderFormSchema = z.object({
 export type WorkOrderForm = z.infer<typeof workOrderFormSchema>;
 
 export const COMPLETION_NOTE_MESSAGE = 'Add a note saying what was done';
-export const completionNoteSchema = noteSchema.min(1, COMPLETION_NOTE_MESSAGE);
+export const completionNoteSchema = noteSchema.min(
+  1,
+  createIssueText('common.validation.completionNoteRequired'),
+);
 
 const eventBodySchema = z.object({
   id: idSchema,

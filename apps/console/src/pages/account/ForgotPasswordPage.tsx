@@ -1,16 +1,17 @@
 import { Button, Stack, Text, TextInput } from '@mantine/core';
-import { schemaResolver, useForm } from '@mantine/form';
+import { useForm } from '@mantine/form';
 import { passwordResetBodySchema } from '@tallywalk/core';
 import { useMutation } from '@tanstack/react-query';
 import { requestJson } from '../../api/client';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { TextLink } from '../../components/TextLink';
 import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { useSchemaValidator } from '../../forms/useSchemaValidator';
 
 export function ForgotPasswordPage() {
   const form = useForm({
     initialValues: { email: '' },
-    validate: schemaResolver(passwordResetBodySchema, { sync: true }),
+    validate: useSchemaValidator(passwordResetBodySchema),
   });
   const requestReset = useMutation({
     mutationFn: (body: { email: string }) =>

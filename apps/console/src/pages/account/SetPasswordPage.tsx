@@ -1,5 +1,5 @@
 import { Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
-import { schemaResolver, useForm } from '@mantine/form';
+import { useForm } from '@mantine/form';
 import { LIMITS, type PasswordTokenOwner, setPasswordBodySchema } from '@tallywalk/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Link, useLocation } from 'react-router';
@@ -8,6 +8,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { TextLink } from '../../components/TextLink';
 import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { PasswordSavedPage } from './PasswordSavedPage';
 
 const formSchema = setPasswordBodySchema.pick({ password: true });
@@ -39,7 +40,7 @@ function SetPasswordForm({ token }: { token: string }) {
   });
   const form = useForm({
     initialValues: { password: '' },
-    validate: schemaResolver(formSchema, { sync: true }),
+    validate: useSchemaValidator(formSchema),
   });
   const setPassword = useMutation({
     mutationFn: (password: string) =>

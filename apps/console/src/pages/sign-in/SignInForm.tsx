@@ -1,11 +1,12 @@
 import { Alert, Anchor, Button, PasswordInput, Stack, TextInput } from '@mantine/core';
-import { schemaResolver, useForm } from '@mantine/form';
+import { useForm } from '@mantine/form';
 import { loginBodySchema } from '@tallywalk/core';
 import { Link } from 'react-router';
 import { hasErrorCode } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useSignIn } from '../../api/session';
 import { focusFirstError } from '../../forms/formErrors';
+import { useSchemaValidator } from '../../forms/useSchemaValidator';
 
 const MESSAGE_BY_CODE = {
   invalid_credentials: 'The e-mail address or password is wrong.',
@@ -23,7 +24,7 @@ export function SignInForm({ initialEmail = '', onSignedIn }: SignInFormProps) {
   const signIn = useSignIn();
   const form = useForm({
     initialValues: { email: initialEmail, password: '' },
-    validate: schemaResolver(loginBodySchema, { sync: true }),
+    validate: useSchemaValidator(loginBodySchema),
   });
   const handleSubmit = form.onSubmit(
     (values) => signIn.mutate(values, { onSuccess: onSignedIn }),

@@ -1,9 +1,9 @@
 import {
   ApiError,
+  createMessage,
   hasPermission,
   isStaff,
   resolveSiteAccess,
-  type FieldIssue,
   type User,
   type UserBody,
 } from '@tallywalk/core';
@@ -16,6 +16,7 @@ import type { Transaction } from '../../db/database';
 import { isUniqueViolation } from '../../db/errors';
 import { sites, users } from '../../db/schema';
 import { matchEmailAddress } from '../../emailAddresses';
+import { createFieldIssue } from '../../fieldIssues';
 import { revokeUserSessions } from '../auth/sessions';
 import { skipObsoleteFailures } from '../email/userDeliveries';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
@@ -34,15 +35,10 @@ import {
   type UserRow,
 } from './userQueries';
 
-function createFieldConflict(message: string, issue: FieldIssue): ApiError {
-  return new ApiError('conflict', message, [issue]);
-}
-
 function createAddressConflict(email: string): ApiError {
-  return createFieldConflict(`email ${email} belongs to another account`, {
-    path: 'email',
-    message: 'Another account has this address. Look among deactivated and removed users too',
-  });
+  return new ApiError('conflict', `email ${email} belongs to another account`, [
+    createFieldIssue('email', createMessage('common.validation.emailInUse')),
+  ]);
 }
 
 /** The unique index does not equate the Unicode and Punycode encodings of a domain. */
@@ -68,10 +64,12 @@ async function assertOtherAdminExists(transaction: Transaction, row: UserRow): P
     ),
   );
   if (otherAdminCount > 0) return;
-  throw createFieldConflict(`User ${row.id} is the last active admin of the organisation`, {
-    path: row.role === 'admin' ? 'active' : 'role',
-    message: 'This is the only admin who can sign in. Make another active user an admin first',
-  });
+  throw new ApiError('conflict', `User ${row.id} is the last active admin of the organisation`, [
+    createFieldIssue(
+      row.role === 'admin' ? 'active' : 'role',
+      createMessage('common.validation.onlyAdmin'),
+    ),
+  ]);
 }
 
 /** Stores the row that `buildRow` returns, with the effects that follow from what changed. */

@@ -1,12 +1,12 @@
-import { LIMITS } from '@tallywalk/core';
+import { LIMITS, normaliseSearchText } from '@tallywalk/core';
 
-export const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/;
+/** A spreadsheet's error values, in English and Spanish. */
+export const FORMULA_ERROR =
+  /^#[¡¿]?(?:N\/[AD]|(?:NAME|NOMBRE)\?|(?:REF|VALUE|VALOR|DIV\/0|NUM|NULL|NULO|SPILL|ERROR)!)$/;
 
-/** Returns the words of `cell` in lower case, reading no further than the length of a name. */
+/** Returns the words of `cell` in lower case and without accents, up to the length of a name. */
 export function normaliseWords(cell: string): string {
-  return cell
-    .slice(0, LIMITS.nameLength)
-    .toLowerCase()
+  return normaliseSearchText(cell.slice(0, LIMITS.nameLength))
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }

@@ -1,17 +1,18 @@
 import {
   ApiError,
-  formatCount,
   type AreaImportBody,
   type AreaImportReply,
   type RowIssue,
 } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import countBy from 'lodash/countBy.js';
+import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import type { AccessScope } from '../../access/accessScope';
 import { recordChanges, type Change } from '../../db/changeLog';
 import type { Database, Transaction } from '../../db/database';
-import { parseAreaRows } from './parseAreaRows';
+import { API_I18N } from '../../i18n';
+import { parseAreaRows, type RowError } from './parseAreaRows';
 import { planAreaImport, type AreaImportPlan } from './planAreaImport';
 import { listAreas, listSites, runSetupTransaction } from './setupQueries';
 
@@ -19,13 +20,22 @@ const PREVIEW_ROW_COUNT = 100;
 const PREVIEW_ORDER = ['repeated', 'created', 'updated', 'unchanged'];
 const SUMMARISED_ISSUE_COUNT = 5;
 
-function assertNoIssues(unsortedIssues: RowIssue[]): void {
-  if (unsortedIssues.length === 0) return;
-  const issues = sortBy(unsortedIssues, 'row');
+function assertNoIssues(errors: RowError[]): void {
+  if (errors.length === 0) return;
+  // Tens of thousands of rows can have the same error.
+  const formatMessage = memoize(API_I18N.formatMessage, (message) => JSON.stringify(message));
+  const issues = sortBy(errors, 'row').map(({ row, ...message }): RowIssue => ({
+    row,
+    message: formatMessage(message),
+    ...message,
+  }));
   const summary = issues
     .slice(0, SUMMARISED_ISSUE_COUNT)
     .map(({ row, message }) => `Row ${row}: ${message}.`);
-  const message = `text has ${formatCount(issues.length, 'invalid row')}. ${summary.join(' ')}`;
+  const message = [
+    API_I18N.t('common.areaImport.summary', { count: issues.length }),
+    ...summary,
+  ].join(' ');
   throw new ApiError('invalid_rows', message, issues);
 }
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import partition from 'lodash/partition.js';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { API_I18N } from '../../i18n';
 import { parseAreaRows } from './parseAreaRows';
 
 const TABLE = [
@@ -30,6 +31,7 @@ describe.each(['\t', ',', ';'])('with the delimiter %j', (delimiter) => {
     ['a byte order mark and CRLF', `\uFEFF${text.replaceAll('\n', '\r\n')}\r\n`],
     ['an upper-case header', text.replace(/.*/, (header) => header.toUpperCase())],
     ['longer headings', text.replace('Site', 'Site name').replace('Code', 'Area code')],
+    ['Spanish headings', text.replace(/.*/, ['Sitio', 'ÁREA', 'Código'].join(delimiter))],
     ['empty rows', text.replaceAll('\n', `\n\n${delimiter}${delimiter}\n \n`)],
     ['a title with other delimiters', `Sites, areas; codes\tMarch, 2027\n\n${text}`],
     ['a title that starts with a quote', `"Final" list\n${text}`],
@@ -79,6 +81,10 @@ describe.each(['\t', ',', ';'])('with the delimiter %j', (delimiter) => {
     'Total for Depot|1',
     'Depot Count|1',
     'Grand Count|3',
+    'Total general|3',
+    'Suma total|3',
+    'Total de áreas|3',
+    'Totales|2 sitios',
   ])('omits the total row %j, between the rows and below them', (row) => {
     const cells = row.split('|');
     const table = [...TABLE.toSpliced(3, 0, cells), cells];
@@ -162,10 +168,13 @@ it.each([
   ['Site,Area\nDepot,Yard\n\nArea,Site\nHall,School', 4, 'headings differ from those in row 1'],
   ['Site\tArea\nDepot\tYard\nSite\tArea\tCode\nSchool\tHall\t1', 3, 'headings differ'],
   ['Site:\tDepot\tArea:\tNorth\nSite\tArea\tCode\nDepot\tYard\t1', 2, 'headings differ'],
+  ['Sitio,Área\nDepot,#¡REF!', 2, 'Area shows the spreadsheet error #¡REF!'],
   ['Site,Area\n#N/A,Yard', 2, 'Site shows the spreadsheet error #N/A'],
   ['Site,Area,Code\nDepot,Yard,#REF!', 2, 'Code shows the spreadsheet error #REF!'],
 ])('names the row and the cause for %j', (text, row, cause) => {
-  expect(parseAreaRows(text).issues).toEqual([{ row, message: expect.stringContaining(cause) }]);
+  const { issues } = parseAreaRows(text);
+  expect(issues).toMatchObject([{ row }]);
+  expect(API_I18N.formatMessage(issues[0])).toContain(cause);
 });
 
 it('accepts 50,000 rows and refuses one more', () => {

@@ -1,4 +1,4 @@
-import { ApiError, cleanText, LIMITS, type RowIssue } from '@tallywalk/core';
+import { ApiError, cleanText, createMessage, LIMITS, type Message } from '@tallywalk/core';
 import isEqual from 'lodash/isEqual.js';
 import minBy from 'lodash/minBy.js';
 import Papa from 'papaparse';
@@ -13,30 +13,42 @@ export interface AreaRow {
   code: string | null;
 }
 
+export interface RowError extends Message {
+  row: number;
+}
+
 interface SourceRow {
   row: number;
   cells: string[];
-  quoteError: string | undefined;
+  quoteError: Message | undefined;
 }
 
-type BodyRow = SourceRow & AreaRow & { error: string | undefined };
+type BodyRow = SourceRow & AreaRow & { error: Message | undefined };
 
 const DELIMITERS = ['\t', ',', ';'];
 const MAX_TITLE_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 50_000;
 const EMPTY_CELL_MARK = /^[-–—]$/;
 const ZERO_WIDTH_CHARACTERS = /[\u200B\uFEFF]/g;
-const AMBIGUOUS_TOTAL_MESSAGE =
-  'This looks like a total, so delete the row. If it is a real area, add it on its site’s page';
 
-/** In order of precedence, where a header has several. */
+/** In order of precedence, where a header has several. A sheet can be in any supported language. */
 const HEADINGS_BY_COLUMN = {
-  Site: ['site', 'site name', 'sites'],
-  Area: ['area', 'area name', 'areas'],
-  Code: ['code', 'area code', 'code optional', 'codes'],
+  site: ['site', 'site name', 'sites', 'sitio', 'nombre del sitio', 'sitios'],
+  area: ['area', 'area name', 'areas', 'nombre del area'],
+  code: [
+    'code',
+    'area code',
+    'code optional',
+    'codes',
+    'codigo',
+    'codigo del area',
+    'codigo de area',
+    'codigo opcional',
+    'codigos',
+  ],
 };
 type ColumnName = keyof typeof HEADINGS_BY_COLUMN;
-const COLUMN_NAMES: ColumnName[] = ['Site', 'Area', 'Code'];
+const COLUMN_NAMES: ColumnName[] = ['site', 'area', 'code'];
 const HEADINGS = Object.values(HEADINGS_BY_COLUMN).flat();
 
 function normaliseCell(cell: string): string {
@@ -44,10 +56,10 @@ function normaliseCell(cell: string): string {
 }
 
 function findQuoteError({ data, errors, meta }: Papa.ParseStepResult<string[]>) {
-  if (errors.length > 0) return 'A quotation mark is not closed';
+  if (errors.length > 0) return createMessage('common.areaImport.unclosedQuote');
   // A spreadsheet copies ditto and inch marks unescaped, so two of them enclose the rows between.
   return meta.delimiter === '\t' && data.some((cell) => cell.includes('\t') && cell.includes('\n'))
-    ? 'A cell has both tabs and line breaks. Look for a stray quotation mark, which joins rows'
+    ? createMessage('common.areaImport.strayQuote')
     : undefined;
 }
 
@@ -88,7 +100,7 @@ function listColumnIndexes(header: SourceRow): number[][] {
 }
 
 function hasRequiredHeadings(row: SourceRow): boolean {
-  return findColumnIndexes(row, 'Site').length > 0 && findColumnIndexes(row, 'Area').length > 0;
+  return findColumnIndexes(row, 'site').length > 0 && findColumnIndexes(row, 'area').length > 0;
 }
 
 function hasTabSeparatedRows(text: string, header: SourceRow): boolean {
@@ -117,14 +129,18 @@ function findHeader(text: string) {
 function findRowError(sourceRow: SourceRow, values: string[], columnCount: number) {
   if (sourceRow.quoteError) return sourceRow.quoteError;
   if (sourceRow.cells.slice(columnCount).some(Boolean)) {
-    return 'More cells than the header has. Put a name with a comma or semicolon in quotation marks';
+    return createMessage('common.areaImport.tooManyCells');
   }
   for (const [index, columnName] of COLUMN_NAMES.entries()) {
     const value = values[index] ?? '';
-    if (value === '' && columnName !== 'Code') return `${columnName} is empty`;
-    if (FORMULA_ERROR.test(value)) return `${columnName} shows the spreadsheet error ${value}`;
+    if (value === '' && columnName !== 'code')
+      return createMessage(`common.areaImport.${columnName}.empty`);
+    if (FORMULA_ERROR.test(value))
+      return createMessage(`common.areaImport.${columnName}.formulaError`, { value });
     if (value.length > LIMITS.nameLength && [...value].length > LIMITS.nameLength) {
-      return `${columnName} is longer than ${LIMITS.nameLength} characters`;
+      return createMessage(`common.areaImport.${columnName}.tooLong`, {
+        maxLength: LIMITS.nameLength,
+      });
     }
   }
   return undefined;
@@ -134,36 +150,41 @@ function findRowError(sourceRow: SourceRow, values: string[], columnCount: numbe
 function partitionRows(bodyRows: BodyRow[]) {
   const classifyRow = createRowClassifier(bodyRows);
   const rows: AreaRow[] = [];
-  const issues: RowIssue[] = [];
+  const issues: RowError[] = [];
   for (const bodyRow of bodyRows) {
     // An unclosed quote in a total would hide the rows that it encloses.
     const kind = bodyRow.quoteError ? 'area' : classifyRow(bodyRow);
     if (kind === 'total') continue;
     const { row, siteName, areaName, code, error } = bodyRow;
-    const message = kind === 'ambiguous' ? AMBIGUOUS_TOTAL_MESSAGE : error;
-    if (message) issues.push({ row, message });
+    const message =
+      kind === 'ambiguous' ? createMessage('common.areaImport.ambiguousTotal') : error;
+    if (message) issues.push({ row, ...message });
     else rows.push({ row, siteName, areaName, code });
   }
   return { rows, issues };
 }
 
 /** Reads the Site, Area and Code columns of text that was pasted from a spreadsheet. */
-export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: RowIssue[] } {
+export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: RowError[] } {
   const text = cleanText(pastedText)
     .replace(ZERO_WIDTH_CHARACTERS, '')
     .replaceAll('\u00A0', ' ')
     // A copy of whole columns ends in about a million empty rows.
     .trimEnd()
     .replace(/\r\n?/g, '\n');
-  const rejectRow = (row: number, message: string) => ({ rows: [], issues: [{ row, message }] });
+  const rejectRow = (row: number, message: Message) => ({
+    rows: [],
+    issues: [{ row, ...message }],
+  });
 
   const header = findHeader(text.slice(0, HEADER_SEARCH_LENGTH));
   if (!header) {
-    return rejectRow(1, 'No header found. Add a row that names the columns Site and Area');
+    return rejectRow(1, createMessage('common.areaImport.noHeader'));
   }
   const columnIndexes = listColumnIndexes(header);
   const repeatedName = COLUMN_NAMES[columnIndexes.findIndex((indexes) => indexes.length > 1)];
-  if (repeatedName) return rejectRow(header.row, `More than one column is named ${repeatedName}`);
+  if (repeatedName)
+    return rejectRow(header.row, createMessage(`common.areaImport.${repeatedName}.repeatedColumn`));
 
   const maxRowCount = MAX_TITLE_ROW_COUNT + LIMITS.importRowCount + 2;
   const sourceRows = readRows(text, header.delimiter, maxRowCount).filter(
@@ -190,12 +211,12 @@ export function parseAreaRows(pastedText: string): { rows: AreaRow[]; issues: Ro
     const [siteName = '', areaName = '', code] = values;
     const error =
       isHeader && !isRepeatedHeader
-        ? `These headings differ from those in row ${header.row}. Paste one table, starting at its headings`
+        ? createMessage('common.areaImport.differentHeadings', { row: header.row })
         : findRowError(sourceRow, values, columnCount);
     bodyRows.push({ siteName, areaName, code: code || null, error, ...sourceRow });
   }
   const { rows, issues } = partitionRows(bodyRows);
   return rows.length + issues.length > 0
     ? { rows, issues }
-    : rejectRow(header.row, 'There are no rows below the header');
+    : rejectRow(header.row, createMessage('common.areaImport.noRows'));
 }

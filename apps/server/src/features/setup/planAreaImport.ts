@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
-  getAreaMatchKey,
-  getMatchKey,
   type Area,
   type AreaImportRow,
-  type RowIssue,
+  createMessage,
+  getAreaMatchKey,
+  getMatchKey,
   type Site,
 } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
-import type { AreaRow } from './parseAreaRows';
+import type { AreaRow, RowError } from './parseAreaRows';
 
 type SiteReference = Pick<Site, 'id' | 'name' | 'archived'>;
 
@@ -18,7 +18,7 @@ export interface AreaImportPlan {
   /** New areas, and stored areas that gain a code. */
   writtenAreas: Area[];
   rows: AreaImportRow[];
-  issues: RowIssue[];
+  issues: RowError[];
 }
 
 // The prefix keeps numeric names in insertion order as object keys.
@@ -56,8 +56,12 @@ function planSiteRows(plan: AreaImportPlan, site: SiteReference, rows: AreaRow[]
       if (getMatchKey(areaName) === getMatchKey(name)) {
         plan.rows.push({ ...match, row, outcome: 'repeated' });
       } else {
-        const message = `Code ${code} is also used for ${name}, in row ${firstRow.row}`;
-        plan.issues.push({ row, message });
+        const message = createMessage('common.areaImport.repeatedCode', {
+          code: code ?? '',
+          name,
+          row: firstRow.row,
+        });
+        plan.issues.push({ row, ...message });
       }
     }
   }
@@ -76,8 +80,10 @@ export function planAreaImport(
   for (const [key, siteRows] of Object.entries(groupBy(rows, (row) => getNameKey(row.siteName)))) {
     const [storedSite, duplicateSite] = sitesByKey[key] ?? [];
     if (duplicateSite && duplicateSite.archived === storedSite?.archived) {
-      const message = `More than one site is named ${duplicateSite.name}. Rename one of them first`;
-      for (const { row } of siteRows) plan.issues.push({ row, message });
+      const message = createMessage('common.areaImport.ambiguousSite', {
+        name: duplicateSite.name,
+      });
+      for (const { row } of siteRows) plan.issues.push({ row, ...message });
       continue;
     }
     const site = storedSite ?? {

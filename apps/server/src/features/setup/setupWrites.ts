@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
-  DEFAULT_LOCALE,
   type Area,
+  createMessage,
+  DEFAULT_LOCALE,
   type EscalationRule,
-  type FieldIssue,
   type Organisation,
   type OrganisationBody,
   type Site,
@@ -27,6 +27,7 @@ import {
   templateVersions,
   users,
 } from '../../db/schema';
+import { createFieldIssue } from '../../fieldIssues';
 import { applyRecipientChange } from '../email/scoreDeliveries';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
 import {
@@ -46,11 +47,10 @@ export async function assertReferencesExist(
 ): Promise<void> {
   const condition = matchRecords(table, createStaffScope(orgId), ids);
   if ((await transaction.$count(table, condition)) === ids.length) return;
-  const issues: FieldIssue[] = [{ path, message: 'This no longer exists. Choose another' }];
   throw new ApiError(
     'unknown_reference',
     `${path} must refer to records of the organisation, got ${ids.join(', ')}`,
-    issues,
+    [createFieldIssue(path, createMessage('common.validation.unknownReference'))],
   );
 }
 

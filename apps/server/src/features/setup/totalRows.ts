@@ -12,16 +12,16 @@ interface RowCells {
 type RowKind = 'area' | 'total' | 'ambiguous';
 
 // These patterns match the output of `normaliseWords`.
-const TOTAL = '(?:(?:grand |overall |sub ?)?totals?)';
+const TOTAL = '(?:(?:grand? |overall |suma |sub ?)?total(?:e?s| general)?)';
 const AGGREGATE = `(?:${TOTAL}|(?:grand )?(?:sum|count))`;
-const UNIT = '(?:(?:site|area|room|row|location|building|floor|item)s?|sq (?:ft|m))';
-const FIGURE_WORD = `(?:\\d+|${UNIT}|all|and|count|for|in|n a|no|number|of|result)`;
+const UNIT = '(?:(?:site|sitio|area|room|row|location|building|floor|item)s?|sq (?:ft|m))';
+const FIGURE_WORD = `(?:\\d+|${UNIT}|all|and|count|de|for|in|n a|no|number|of|result)`;
 const NUMBERED_NAME = new RegExp(`^${UNIT}(?<!s) \\d`);
 const FIGURE = new RegExp(`^(?:(?:${FIGURE_WORD}|${TOTAL})(?: |$))*$`);
 const TOTAL_LABEL = new RegExp(`^(?:${FIGURE_WORD} )*${TOTAL}(?: ${FIGURE_WORD})*$`);
 const COUNT_LABEL = new RegExp(`^(?:${AGGREGATE}(?: \\d+)?|\\d+ (?:site|area)s?)$`);
 const UNAMBIGUOUS_LABEL = /^(?:grand total|sub ?total)s?$/;
-const LABEL_AFFIX = new RegExp(`^${AGGREGATE}(?: for| of)? | ${AGGREGATE}$`);
+const LABEL_AFFIX = new RegExp(`^${AGGREGATE}(?: for| of| de)? | ${AGGREGATE}$`);
 const GROUP_LABEL = new RegExp(`^(?:${TOTAL} (?:for|of)|grand totals?|sub ?totals?) | ${TOTAL}$`);
 const KEYWORD = /total|sum|count|\d (?:site|area)/i;
 

@@ -1,4 +1,4 @@
-import { type FormErrors, schemaResolver, useForm } from '@mantine/form';
+import { type FormErrors, useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import omitBy from 'lodash/omitBy.js';
 import { useState } from 'react';
@@ -8,6 +8,7 @@ import type { z } from 'zod';
 import { useRefreshSetupData } from '../../../api/bootstrap';
 import { showSuccess } from '../../../components/notifications';
 import { focusFirstError, showFormError } from '../../../forms/formErrors';
+import { useSchemaValidator } from '../../../forms/useSchemaValidator';
 import { type Edits, type FieldMergers, mergeFields } from './mergeEdits';
 import { findStoredRecord, type SaveRecord } from './staleRecords';
 
@@ -41,7 +42,7 @@ export function useSetupForm<
   const [base, setBase] = useState(options.record);
   const [mergedEdits, setMergedEdits] = useState<Edits<Values> | null>(null);
   const refreshSetupData = useRefreshSetupData();
-  const validateBody = schemaResolver(bodySchema, { sync: true });
+  const validateBody = useSchemaValidator(bodySchema);
   const form = useForm<Values>({
     initialValues: createValues(base),
     validate: (values) => ({

@@ -1,5 +1,5 @@
 import { Button, Stack } from '@mantine/core';
-import { schemaResolver, useForm } from '@mantine/form';
+import { useForm } from '@mantine/form';
 import {
   areaImportBodySchema,
   type AreaImportReply,
@@ -13,11 +13,11 @@ import { useRefreshSetupData } from '../../../api/bootstrap';
 import { RequestError, requestJson } from '../../../api/client';
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { Column } from '../../../components/DataTable';
-import { formatNumber } from '../../../components/formatNumber';
 import { showSuccess } from '../../../components/notifications';
 import { PagedTable } from '../../../components/PagedTable';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
+import { useSchemaValidator } from '../../../forms/useSchemaValidator';
 import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
 import { AreaImportPreview, describeImport } from './AreaImportPreview';
 import { PastedRowsInput } from './PastedRowsInput';
@@ -50,7 +50,7 @@ export function AreaImportPage() {
   });
   const form = useForm({
     initialValues: { text: '' },
-    validate: schemaResolver(areaImportBodySchema, { sync: true }),
+    validate: useSchemaValidator(areaImportBodySchema),
     onValuesChange: () => {
       preview.reset();
       commit.reset();

@@ -1,11 +1,17 @@
 import type { FormErrors } from '@mantine/form';
+import { type Message, messageSchema } from '@tallywalk/core';
 import has from 'lodash/has.js';
 import { z } from 'zod';
 import { RequestError } from '../api/client';
 import type { MessageByCode } from '../api/errorMessages';
 import { showError } from '../components/notifications';
+import { useI18n } from '../hooks/useI18n';
 
-const fieldIssuesSchema = z.array(z.object({ path: z.string(), message: z.string() })).catch([]);
+const fieldIssuesSchema = z.array(messageSchema.partial().extend({ path: z.string() })).catch([]);
+
+function IssueText({ code = 'common.validation.invalid', params }: Partial<Message>) {
+  return useI18n().formatMessage({ code, params });
+}
 
 interface ErrorTarget {
   getValues: () => unknown;
@@ -29,7 +35,7 @@ export function showFormError(form: ErrorTarget, error: unknown, overrides?: Mes
   }
   // An entry of a list of plain values has no input, so its error goes to the list's input.
   const errors = Object.fromEntries(
-    issues.map(({ path, message }) => [path.replace(/\.\d+$/, ''), message]),
+    issues.map(({ path, ...message }) => [path.replace(/\.\d+$/, ''), <IssueText {...message} />]),
   );
   form.setErrors(errors);
   focusFirstError(form, errors);

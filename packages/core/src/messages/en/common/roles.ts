@@ -1,0 +1,7 @@
+export const roles = {
+  inspector: 'Inspector',
+  assignee: 'Assignee',
+  supervisor: 'Supervisor',
+  admin: 'Admin',
+  client: 'Client',
+} as const;
