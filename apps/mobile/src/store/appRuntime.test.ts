@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@tallywalk/core';
+import { createIssueText, HOUR_MS, MINUTE_MS } from '@tallywalk/core';
 import { describe, expect, test } from 'vitest';
 import {
   createPhoneFixture,
@@ -22,8 +22,8 @@ describe('sign-in', () => {
     const { signIn } = phone.getSession();
     expect(await signIn({ email: 'name', password: '' })).toMatchObject({
       fieldErrors: {
-        email: 'Enter an address like name@example.org',
-        password: 'Enter your password',
+        email: createIssueText('common.validation.emailFormat'),
+        password: createIssueText('common.validation.ownPasswordRequired'),
       },
     });
     for (const [input, errorCode] of [

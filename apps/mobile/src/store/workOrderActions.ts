@@ -5,7 +5,7 @@ import {
   buildNoteWrite,
   buildTransitionWrite,
   canEditWorkOrder,
-  COMPLETION_NOTE_MESSAGE,
+  createIssueText,
   findTransition,
   hasWorkOrderRight,
   LIMITS,
@@ -32,7 +32,10 @@ const MAX_PHOTO_COUNT = LIMITS.workOrderAddedPhotoCount;
 
 const photoIdsSchema = z
   .array(z.string())
-  .max(MAX_PHOTO_COUNT, `Add at most ${MAX_PHOTO_COUNT} photos at once`)
+  .max(
+    MAX_PHOTO_COUNT,
+    createIssueText('common.validation.tooManyAddedPhotos', { maxCount: MAX_PHOTO_COUNT }),
+  )
   .default([]);
 const formSchema = workOrderFormSchema.extend({ photoIds: photoIdsSchema });
 const detailsSchema = z.object({
@@ -42,7 +45,7 @@ const detailsSchema = z.object({
 });
 const noteFormSchema = detailsSchema.refine(({ note, photoIds }) => note || photoIds.length > 0, {
   path: ['note'],
-  error: 'Write a note or add a photo',
+  error: createIssueText('common.validation.noteOrPhotoRequired'),
 });
 
 type WorkOrderActions = Pick<
@@ -129,7 +132,7 @@ export function createWorkOrderActions(
       const { data, error } = detailsSchema.safeParse(details);
       if (error) return getInputFailure(error);
       if (transition === 'complete' && data.note === '') {
-        const fieldErrors = { note: COMPLETION_NOTE_MESSAGE };
+        const fieldErrors = { note: createIssueText('common.validation.completionNoteRequired') };
         return { ok: false, errorCode: 'completion_note_required', fieldErrors };
       }
       const body = buildTransitionWrite(order, { transition, ...data }, getWriteContext());

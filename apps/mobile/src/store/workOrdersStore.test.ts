@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
+import { createIssueText, DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { expect, test } from 'vitest';
 import {
   createPhoneFixture,
@@ -36,10 +36,10 @@ test('gives each field its error and queues nothing', async () => {
   const { prepareWorkOrder, createWorkOrder: saveOrder } = phone.getWorkOrders();
   const photoIds = Array.from({ length: 21 }, () => crypto.randomUUID());
   expect(saveOrder({ ...prepareWorkOrder(), title: '  ', photoIds }).fieldErrors).toEqual({
-    title: 'Enter a title',
-    siteId: 'Choose a site',
-    assigneeId: 'Choose an assignee',
-    photoIds: 'Add at most 20 photos at once',
+    title: createIssueText('common.validation.titleRequired'),
+    siteId: createIssueText('common.validation.siteRequired'),
+    assigneeId: createIssueText('common.validation.assigneeRequired'),
+    photoIds: createIssueText('common.validation.tooManyAddedPhotos', { maxCount: 20 }),
   });
   expect(phone.getSync().pendingCount).toBe(0);
 });

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useI18n, useSession, type PhoneI18n } from '../../hooks';
@@ -9,10 +10,10 @@ export function useShowsServerUrl(): boolean {
   return useSession((state) => state.isServerUrlEditable && !state.userStores);
 }
 
-function getErrors({ t }: PhoneI18n, result: AuthResult, showsServerUrl: boolean): AuthErrors {
+function getErrors({ t, formatIssue }: PhoneI18n, result: AuthResult, showsServerUrl: boolean): AuthErrors {
   if (result.ok) return {};
   const { errorCode, fieldErrors = {} } = result;
-  if (errorCode === 'invalid_input') return fieldErrors;
+  if (errorCode === 'invalid_input') return mapValues(fieldErrors, formatIssue);
   if (showsServerUrl && (errorCode === 'unreachable' || errorCode === 'server_error')) {
     return { serverUrl: t('phone.auth.serverUrlFailed') };
   }

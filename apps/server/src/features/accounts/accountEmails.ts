@@ -1,27 +1,36 @@
-import { formatDuration, hasPermission, ROLE_LABELS } from '@tallywalk/core';
+import { hasPermission } from '@tallywalk/core';
 import type { AppContext } from '../../context';
 import type { EmailDeliveryRow } from '../../db/schema';
+import { createReaderI18n, type ServerI18n } from '../../i18n';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { getOrganisation } from '../setup/setupQueries';
 import { createPasswordLink, LINK_LIFETIMES_MS, type PasswordLinkKind } from './passwordTokens';
 import { getUserRow, type UserRow } from './userQueries';
 
-function getAccountEmailText(kind: PasswordLinkKind, user: UserRow, organisationName: string) {
+function getAccountEmailText(
+  { t }: ServerI18n,
+  kind: PasswordLinkKind,
+  user: UserRow,
+  organisationName: string,
+) {
   return kind === 'invitation'
     ? {
-        subject: `You’re invited to join ${organisationName} on Tallywalk`,
-        heading: `Welcome, ${user.name}`,
-        introduction: `${organisationName} uses Tallywalk for inspections and work orders. Your role is ${ROLE_LABELS[user.role].toLowerCase()}. To start, choose a password.`,
-        buttonLabel: 'Choose a password',
-        footer: `You got this because an admin of ${organisationName} added you. If that is a mistake, ignore it.`,
+        subject: t('server.accountEmail.invitation.subject', { organisationName }),
+        heading: t('server.accountEmail.invitation.heading', { name: user.name }),
+        introduction: t('server.accountEmail.invitation.introduction', {
+          organisationName,
+          role: t(`common.roles.${user.role}`).toLowerCase(),
+        }),
+        buttonLabel: t('server.accountEmail.invitation.button'),
+        footer: t('server.accountEmail.invitation.footer', { organisationName }),
       }
     : {
-        subject: 'Reset your Tallywalk password',
-        heading: 'Reset your password',
-        introduction: `Hello ${user.name}. A new password signs you out on every device. Work saved on your phone stays there, and is sent when you sign in again.`,
-        buttonLabel: 'Choose a new password',
-        footer: 'If you didn’t ask for this, ignore it. Your password stays as it is.',
+        subject: t('server.accountEmail.reset.subject'),
+        heading: t('server.accountEmail.reset.heading'),
+        introduction: t('server.accountEmail.reset.introduction', { name: user.name }),
+        buttonLabel: t('server.accountEmail.reset.button'),
+        footer: t('server.accountEmail.reset.footer'),
       };
 }
 
@@ -37,13 +46,17 @@ async function renderAccountEmail(
   if (kind === 'invitation' && user.passwordHash !== null) return 'obsolete';
 
   const { publicUrl } = context.settings;
-  const { name: organisationName } = await getOrganisation(context.db, orgId);
+  const organisation = await getOrganisation(context.db, orgId);
+  const organisationName = organisation.name;
+  const i18n = createReaderI18n(organisation, { readerLocale: user.locale });
+  const { t, formatDuration } = i18n;
   const { introduction, buttonLabel, ...emailText } = getAccountEmailText(
+    i18n,
     kind,
     user,
     organisationName,
   );
-  return renderEmail({
+  return renderEmail(i18n, {
     ...emailText,
     to: user.email,
     organisationName,
@@ -56,18 +69,20 @@ async function renderAccountEmail(
       },
       {
         type: 'paragraph',
-        text: `The link works once, for ${formatDuration(LINK_LIFETIMES_MS[kind])}. With your password set, open the Tallywalk app on your phone and sign in. Enter the server address if the app asks for it. If you don’t have the app, ask your admin.`,
+        text: t('server.accountEmail.instructions', {
+          duration: formatDuration(LINK_LIFETIMES_MS[kind]),
+        }),
       },
       {
         type: 'fields',
         fields: [
-          ['Server address', publicUrl],
-          ['E-mail', user.email],
+          [t('server.accountEmail.serverAddress'), publicUrl],
+          [t('server.accountEmail.email'), user.email],
         ],
       },
       hasPermission(user.role, 'useConsole') && {
         type: 'paragraph',
-        text: `For reports, you can also sign in on a computer at ${publicUrl}/console/`,
+        text: t('server.accountEmail.consoleHint', { url: `${publicUrl}/console/` }),
       },
     ],
   });

@@ -1,4 +1,4 @@
-import { formatFullTime } from '@tallywalk/core';
+import { createReaderI18n } from '../../i18n';
 import { getOrganisation } from '../setup/setupQueries';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
@@ -10,18 +10,24 @@ export const renderTestEmail: EmailRenderer = async ({ db, settings }, delivery)
   if (user.deactivatedAt !== null) return 'user_deactivated';
 
   const organisation = await getOrganisation(db, delivery.orgId);
-  return renderEmail({
+  const i18n = createReaderI18n(organisation, { readerLocale: user.locale });
+  const { t } = i18n;
+  return renderEmail(i18n, {
     to: user.email ?? delivery.recipientEmail,
-    subject: 'Test e-mail from Tallywalk',
+    subject: t('server.testEmail.subject'),
     organisationName: organisation.name,
-    heading: 'E-mail is working',
+    heading: t('server.testEmail.heading'),
     blocks: [
       {
         type: 'paragraph',
-        text: 'Scores, work orders and escalations are sent the same way as this message. Use the button to check that links work too.',
+        text: t('server.testEmail.text'),
       },
-      { type: 'button', label: 'Open the console', url: `${settings.publicUrl}/console/` },
+      {
+        type: 'button',
+        label: t('server.testEmail.button'),
+        url: `${settings.publicUrl}/console/`,
+      },
     ],
-    footer: `You asked for this test on ${formatFullTime(delivery.createdAt, organisation.timeZone)}.`,
+    footer: t('server.testEmail.footer', { time: i18n.formatFullTime(delivery.createdAt) }),
   });
 };

@@ -1,6 +1,7 @@
 import { PALETTE, RADII } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { html, type Html } from '../../html';
+import type { ServerI18n } from '../../i18n';
 import type { EmailContent } from './mailer';
 
 /** Every string is plain text, which the layout escapes. */
@@ -135,13 +136,13 @@ function renderBlockText(block: EmailBlock): string {
 }
 
 /** Renders the text part and the HTML part from one description. The HTML loads nothing. */
-export function renderEmail(document: EmailDocument): EmailContent {
+export function renderEmail({ t, language }: ServerI18n, document: EmailDocument): EmailContent {
   const { to, organisationName, heading, footer } = document;
   const subject = document.subject.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   const blocks = compact(document.blocks);
-  const signature = `Sent by Tallywalk for ${organisationName}`;
+  const signature = t('server.emailLayout.signature', { organisationName });
   const { markup } = html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width,initial-scale=1" />

@@ -48,7 +48,7 @@ export const renderEscalationEmail: EmailRenderer = async (context, delivery) =>
   const text = laterChange
     ? t(`server.escalationEmail.outdated.${laterChange}`)
     : describeLateness(view, nowMs);
-  return renderEmail({
+  return renderEmail(view.i18n, {
     to: recipient.email,
     subject: buildSubject(view, title, laterChange),
     organisationName: view.organisation.name,

@@ -1,19 +1,11 @@
-import { formatBand, formatFullTime, formatScore } from '@tallywalk/core';
+import { formatBand, formatScore } from '@tallywalk/core';
+import { createReaderI18n } from '../../i18n';
 import { findAdminRecipient } from '../accounts/adminRecipients';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
+import { getOrganisation } from '../setup/setupQueries';
 import { listInspectionSummaries } from './inspectionQueries';
 import { loadInspectionView } from './inspectionView';
-
-const WITHHELD_TEXT = {
-  title: 'Score waiting for you',
-  advice:
-    'It is dated after they lost that right, so its score has gone to nobody. Check it, and send the score if it is genuine.',
-};
-const RELEASED_TEXT = {
-  title: 'From a former inspector',
-  advice: 'Its score goes to the site’s recipients as usual.',
-};
 
 /** Tells an admin of an inspection from a user who is deactivated, or whose role has changed. */
 export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }, delivery) => {
@@ -25,9 +17,14 @@ export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }
   if (!view) return 'obsolete';
 
   const [summary] = await listInspectionSummaries(db, scope, [view.id]);
-  const { title, advice } = summary?.isScoreWithheld ? WITHHELD_TEXT : RELEASED_TEXT;
+  const scoreState = summary?.isScoreWithheld ? 'withheld' : 'released';
+  const i18n = createReaderI18n(await getOrganisation(db, delivery.orgId), {
+    readerLocale: recipient.locale,
+  });
+  const { t } = i18n;
+  const title = t(`server.formerInspectorEmail.${scoreState}.title`);
   const locationName = `${view.areaLabel}, ${view.siteName}`;
-  return renderEmail({
+  return renderEmail(i18n, {
     to: recipient.email,
     subject: `${title}: ${locationName}`,
     organisationName: view.organisationName,
@@ -37,26 +34,29 @@ export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }
         type: 'banner',
         tone: 'warning',
         title,
-        text: `This inspection has arrived from ${view.inspectorLabel}, who may no longer inspect. ${advice}`,
+        text: t(`server.formerInspectorEmail.${scoreState}.text`, { name: view.inspectorLabel }),
       },
       {
         type: 'button',
-        label: 'Open the inspection',
+        label: t('server.formerInspectorEmail.button'),
         url: `${settings.publicUrl}/console/inspections/${view.id}`,
       },
       {
         type: 'fields',
         fields: [
-          ['Score', `${formatBand(view.passed)} ${formatScore(view.scorePercent)}`],
-          ['Template', view.templateName],
-          ['Submitted', formatFullTime(view.submittedAt, view.timeZone)],
+          [
+            t('server.formerInspectorEmail.score'),
+            `${formatBand(view.passed)} ${formatScore(view.scorePercent)}`,
+          ],
+          [t('server.formerInspectorEmail.template'), view.templateName],
+          [t('server.formerInspectorEmail.submitted'), i18n.formatFullTime(view.submittedAt)],
         ],
       },
       {
         type: 'paragraph',
-        text: 'To stop a deactivated user’s phone from sending more, choose Sign out everywhere under Users.',
+        text: t('server.formerInspectorEmail.signOutHint'),
       },
     ],
-    footer: 'You get this e-mail because you are an admin.',
+    footer: t('server.formerInspectorEmail.footer'),
   });
 };

@@ -13,6 +13,7 @@ import { createRecipientScope } from '../../access/accessScope';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { emailLinkTokens, type EmailDeliveryRow } from '../../db/schema';
+import { API_I18N } from '../../i18n';
 import { createToken, hashToken } from '../auth/tokens';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
@@ -58,7 +59,7 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
   const locationName = `${view.areaLabel}, ${view.siteName}`;
   const progressText =
     answeredCount < outcomes.length ? `\n${formatProgress(answeredCount, outcomes.length)}.` : '';
-  return renderEmail({
+  return renderEmail(API_I18N, {
     to: delivery.recipientEmail,
     subject: `${scoreText}: ${locationName}`,
     organisationName: view.organisationName,

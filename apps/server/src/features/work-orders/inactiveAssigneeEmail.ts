@@ -77,7 +77,7 @@ export const renderInactiveAssigneeEmail: EmailRenderer = async ({ db, settings 
     ? title
     : t('server.inactiveAssigneeEmail.heading', { count: totalCount, name });
   const listUrl = `${settings.publicUrl}/console/work-orders`;
-  return renderEmail({
+  return renderEmail(i18n, {
     to: recipient.email,
     subject: t('server.workOrderEmail.subject', { title: bannerTitle, heading }),
     organisationName: organisation.name,

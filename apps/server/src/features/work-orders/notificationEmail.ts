@@ -87,7 +87,7 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
     laterChange && t(`server.workOrderEmail.outdated.${laterChange}`, { assigneeName }),
   ];
   const relation = isForInactiveCreator ? 'inactive_creator' : getRelation(view, reasons);
-  return renderEmail({
+  return renderEmail(view.i18n, {
     to: view.recipient.email,
     subject: buildSubject(view, mainBanner.title, laterChange),
     organisationName: view.organisation.name,

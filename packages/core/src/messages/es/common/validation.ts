@@ -20,15 +20,7 @@ export const validation: Translation<typeof english.validation> = {
   levelOrder: 'Debe ser posterior al nivel {{level}}',
   tooManyRecipients: 'Un sitio puede tener {{maxCount}} destinatarios como máximo',
   timeZone: 'Elija una zona horaria como America/Bogota',
-  maxRating: 'Escriba un número entero de 1 a {{max}}',
-  weight: 'Escriba un peso de {{min}} a {{max}}',
-  weightDecimals: 'Use 3 decimales como máximo',
-  passThreshold: 'Escriba un mínimo de 0 a 100',
-  labelRequired: 'Escriba un texto',
-  itemsRequired: 'Agregue al menos un punto',
-  tooManyItems: 'Una plantilla puede tener {{maxCount}} puntos como máximo',
   rangeOrder: 'El último día no puede ser anterior al primero',
-  tooManyItemPhotos: 'Un punto puede tener {{maxCount}} fotos como máximo',
   titleRequired: 'Escriba un título',
   siteRequired: 'Elija un sitio',
   assigneeRequired: 'Elija un responsable',
@@ -37,4 +29,6 @@ export const validation: Translation<typeof english.validation> = {
     'Otra cuenta tiene esta dirección. Busque también entre los usuarios desactivados y retirados',
   onlyAdmin:
     'Es el único administrador que puede iniciar sesión. Primero haga administrador a otro usuario activo',
+  tooManyAddedPhotos: 'Agregue como máximo {{maxCount}} fotos a la vez',
+  noteOrPhotoRequired: 'Escriba una nota o agregue una foto',
 };

@@ -1,0 +1,3 @@
+export const emailLayout = {
+  signature: 'Sent by Tallywalk for {{organisationName}}',
+} as const;
