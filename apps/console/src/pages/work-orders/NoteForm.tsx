@@ -1,13 +1,16 @@
 import { Button, Textarea } from '@mantine/core';
-import { schemaResolver, useForm } from '@mantine/form';
-import { buildNoteWrite, noteSchema, type WorkOrder } from '@tallywalk/core';
+import { useForm } from '@mantine/form';
+import { buildNoteWrite, createIssueText, noteSchema, type WorkOrder } from '@tallywalk/core';
 import { z } from 'zod';
 import { useWorkOrderWrite } from '../../api/workOrders';
 import { showError, showSuccess } from '../../components/notifications';
 import { focusFirstError } from '../../forms/formErrors';
+import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
 
-const noteFormSchema = z.object({ text: noteSchema.min(1, 'Write a note first') });
+const noteFormSchema = z.object({
+  text: noteSchema.min(1, createIssueText('console.workOrders.note.required')),
+});
 
 interface NoteFormProps {
   order: WorkOrder;
@@ -19,7 +22,7 @@ export function NoteForm({ order, onDirtyChange }: NoteFormProps) {
   const write = useWorkOrderWrite(order, buildNoteWrite);
   const form = useForm({
     initialValues: { text: '' },
-    validate: schemaResolver(noteFormSchema, { sync: true }),
+    validate: useSchemaValidator(noteFormSchema),
     onValuesChange: ({ text }) => onDirtyChange(text.trim() !== ''),
   });
   const handleSubmit = form.onSubmit(

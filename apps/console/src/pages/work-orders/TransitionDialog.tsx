@@ -29,7 +29,7 @@ interface TransitionDialogProps {
 }
 
 export function TransitionDialog(props: TransitionDialogProps) {
-  const { t } = useI18n();
+  const { t, formatIssue } = useI18n();
   const { order, transition, isSaving, onSubmit, onClose } = props;
   const { timeZone } = useSetupData().organisation;
   const nowMs = useNowMs();
@@ -42,9 +42,11 @@ export function TransitionDialog(props: TransitionDialogProps) {
       dueAt: formatDateTimeInput(getDefaultDueAt(order.priority, nowMs), timeZone),
     },
     validate: {
-      note: (note) =>
-        (isCompletion ? completionNoteSchema : noteSchema).safeParse(note).error?.issues[0]
-          ?.message,
+      note: (note) => {
+        const schema = isCompletion ? completionNoteSchema : noteSchema;
+        const issue = schema.safeParse(note).error?.issues[0];
+        return issue && formatIssue(issue.message);
+      },
       dueAt: (text) =>
         parseDueTime(text, timeZone) ? null : t('console.workOrders.incompleteDueTime'),
     },

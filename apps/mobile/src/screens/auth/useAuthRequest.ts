@@ -10,7 +10,11 @@ export function useShowsServerUrl(): boolean {
   return useSession((state) => state.isServerUrlEditable && !state.userStores);
 }
 
-function getErrors({ t, formatIssue }: PhoneI18n, result: AuthResult, showsServerUrl: boolean): AuthErrors {
+function getErrors(
+  { t, formatIssue }: PhoneI18n,
+  result: AuthResult,
+  showsServerUrl: boolean,
+): AuthErrors {
   if (result.ok) return {};
   const { errorCode, fieldErrors = {} } = result;
   if (errorCode === 'invalid_input') return mapValues(fieldErrors, formatIssue);

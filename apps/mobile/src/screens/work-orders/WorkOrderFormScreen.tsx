@@ -1,4 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import { useRef, useState } from 'react';
 import { Button, Screen, useSnackbar } from '../../components';
@@ -41,7 +42,7 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
     const { createWorkOrder, editWorkOrder } = workOrders.getState();
     const result = workOrderId ? editWorkOrder(workOrderId, changes) : createWorkOrder(values);
     if (!result.ok) {
-      setErrors(result.fieldErrors);
+      setErrors(mapValues(result.fieldErrors, i18n.formatIssue));
       hideErrorRef.current = showSnackbar({
         tone: 'error',
         message: describeSaveFailure(result, i18n),

@@ -1,4 +1,3 @@
-import { COMPLETION_NOTE_MESSAGE } from '@tallywalk/core';
 import type { PhoneI18n } from '../../hooks';
 import type { WorkOrderResult } from '../../store/workOrdersState';
 
@@ -6,13 +5,13 @@ export type SaveFailure = Extract<WorkOrderResult, { ok: false }>;
 
 export function describeSaveFailure(
   { errorCode, fieldErrors = {} }: SaveFailure,
-  { t }: PhoneI18n,
+  { t, formatIssue }: PhoneI18n,
 ): string {
   return {
     not_allowed: t('phone.workOrders.errors.not_allowed'),
     unavailable: t('phone.workOrders.errors.unavailable'),
-    invalid_input: Object.values(fieldErrors).join('. '),
-    completion_note_required: COMPLETION_NOTE_MESSAGE,
+    invalid_input: Object.values(fieldErrors).map(formatIssue).join('. '),
+    completion_note_required: t('common.validation.completionNoteRequired'),
     history_full: t('common.workOrders.historyFull'),
     storage_full: t('phone.saveErrors.storage_full'),
     unexpected: t('phone.saveErrors.unexpected'),

@@ -13,6 +13,7 @@ import { useRefreshSetupData } from '../../../api/bootstrap';
 import { RequestError, requestJson } from '../../../api/client';
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { Column } from '../../../components/DataTable';
+import { formatNumber } from '../../../components/formatNumber';
 import { showSuccess } from '../../../components/notifications';
 import { PagedTable } from '../../../components/PagedTable';
 import { PageHeader } from '../../../components/PageHeader';
