@@ -5,6 +5,7 @@ import {
   createHtmlResponse,
   throwNetworkError,
 } from '../support/phoneTransport';
+import { STORE_DAMAGES } from '../support/storeDamage';
 
 const REQUEST_FAULT_PROBABILITY = 0.2;
 const MAX_LATENCY_MS = 800;
@@ -79,6 +80,15 @@ function pickFault(simulation, faultByName) {
 
 export async function injectDeviceFault(simulation, actor) {
   await pickFault(simulation, DEVICE_FAULTS)(simulation, actor);
+}
+
+/** Kills the app within its next writes and calls. Most kills during a write damage that file. */
+export function scheduleKill(simulation, { phone }) {
+  const { random } = simulation;
+  phone.scheduleKill(random.getInteger(50), (store) => {
+    if (random.getBoolean(0.25)) return;
+    pickFault(simulation, STORE_DAMAGES)(store, random.getInteger(101) / 100);
+  });
 }
 
 /** Gives every request a virtual latency, so the phones' calls interleave, and some a fault. */

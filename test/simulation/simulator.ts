@@ -5,7 +5,13 @@ import { sendDueEmails } from '../support/outbox';
 import { createSignedInPhone, createSkewedClock } from '../support/phoneFixtures';
 import { createTestServer } from '../support/testServer';
 import { actOnOutdatedPage, reactivateUser, runScheduledActions } from './adminActions';
-import { countFault, createFaultyNetwork, injectDeviceFault, pickClockErrorMs } from './faults';
+import {
+  countFault,
+  createFaultyNetwork,
+  injectDeviceFault,
+  pickClockErrorMs,
+  scheduleKill,
+} from './faults';
 import { checkDraftAfterRestart, runInspection } from './inspectionActions';
 import { partitionInspectionIds } from './inspectionChecks';
 import { checkInvariants } from './invariants';
@@ -54,7 +60,7 @@ async function runUserAction(simulation, actor) {
   if (random.getBoolean(0.15)) await injectDeviceFault(simulation, actor);
   await clock.waitUntilIdle();
   if (!actor.phone.isAlive()) return;
-  if (random.getBoolean(0.15)) actor.phone.scheduleKill(random.getInteger(30));
+  if (random.getBoolean(0.15)) scheduleKill(simulation, actor);
   const isInspection = random.getBoolean(INSPECTION_PROBABILITY_BY_ROLE[actor.user.role]);
   await (isInspection ? runInspection : writeWorkOrder)(simulation, actor);
 }

@@ -5,10 +5,24 @@ import type {
   SecretStorage,
 } from '../../apps/mobile/src/platform/storage';
 
+const UNDO_LOG_LENGTH = 200;
+
+export interface MemoryStore {
+  encryptionKey: string;
+  values: Map<string, string>;
+  /** The key and the previous value of each recent write, oldest first. */
+  undoLog?: [string, string | undefined][];
+}
+
+function recordUndo(store: MemoryStore, key: string) {
+  store.undoLog ??= [];
+  if (store.undoLog.push([key, store.values.get(key)]) > UNDO_LOG_LENGTH) store.undoLog.shift();
+}
+
 /** What a phone keeps when its process dies. */
 export function createMemoryDisk() {
   return {
-    stores: new Map<string, { encryptionKey: string; values: Map<string, string> }>(),
+    stores: new Map<string, MemoryStore>(),
     secrets: new Map<string, string>(),
     /** By path relative to the documents directory. */
     files: new Map<string, Uint8Array>(),
@@ -38,9 +52,12 @@ export function readDocument(disk: MemoryDisk, uri: string) {
 }
 
 /** `onWrite` is called with the key or path before each write, and may throw to prevent it. */
-export function createMemoryStorage(disk: MemoryDisk, onWrite: (key: string) => void = () => {}) {
-  function allocateSpace(key: string) {
-    onWrite(key);
+export function createMemoryStorage(
+  disk: MemoryDisk,
+  onWrite: (key: string, store?: MemoryStore) => void = () => {},
+) {
+  function allocateSpace(key: string, store?: MemoryStore) {
+    onWrite(key, store);
     if (disk.isFull) throw new Error('ENOSPC: no space left on device');
   }
 
@@ -60,17 +77,20 @@ export function createMemoryStorage(disk: MemoryDisk, onWrite: (key: string) => 
         allocateSpace(storeId);
         disk.stores.set(storeId, { encryptionKey, values: new Map() });
       }
-      const { values, encryptionKey: expectedKey } = disk.stores.get(storeId);
+      const store = disk.stores.get(storeId);
+      const { values, encryptionKey: expectedKey } = store;
       if (encryptionKey !== expectedKey) throw new Error(`wrong encryptionKey for ${storeId}`);
       return {
         getString: (key) => values.get(key),
         listKeys: () => [...values.keys()],
         setString(key, value) {
-          allocateSpace(key);
+          allocateSpace(key, store);
+          recordUndo(store, key);
           values.set(key, value);
         },
         deleteKey(key) {
-          onWrite(key);
+          onWrite(key, store);
+          recordUndo(store, key);
           values.delete(key);
         },
       };
@@ -94,6 +114,7 @@ export function createMemoryStorage(disk: MemoryDisk, onWrite: (key: string) => 
     getFileUri: (relativePath) => disk.documentsUri + relativePath,
     getFreeByteCount: () => (disk.isFull ? 0 : Infinity),
     hasFile: (relativePath) => disk.files.has(relativePath),
+    getFileByteCount: (relativePath) => disk.files.get(relativePath)?.length ?? 0,
     hashFile: async (relativePath) => hashBytes(disk.files.get(relativePath)),
     listFileNames: (directory) =>
       [...disk.files.keys()]

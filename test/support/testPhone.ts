@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { createSystemFlag } from '../../apps/mobile/src/platform/systemFlag';
 import { type AppRuntime, createAppRuntime } from '../../apps/mobile/src/store/appRuntime';
 import { createFakeCamera } from './fakeCamera';
-import { createMemoryDisk, createMemoryStorage } from './memoryStorage';
+import { createMemoryDisk, createMemoryStorage, type MemoryStore } from './memoryStorage';
 import { createPhoneTransport, sendOverHttp, throwNetworkError } from './phoneTransport';
 
 function createSettableFlag() {
@@ -24,9 +24,12 @@ export function createTestPhone({
   let runtime: AppRuntime;
   let appProcess = { isAlive: false };
   let remainingStepCount = Infinity;
+  let damageOnKill: ((store: MemoryStore) => void) | undefined;
   let isLinkUp = true;
 
   const getStores = () => runtime.sessionStore.getState().userStores;
+  const getWorkReplicas = () =>
+    [...disk.stores].filter(([id]) => /^(work|mirror)\./.test(id)).map(([, store]) => store);
   const forwardRequest = (request) =>
     clock.trackOperation?.(handleRequest(request)) ?? handleRequest(request);
 
@@ -40,12 +43,15 @@ export function createTestPhone({
   async function launchApp() {
     killApp();
     const ownProcess = (appProcess = { isAlive: true });
-    function beginStep() {
-      if (ownProcess.isAlive && remainingStepCount-- === 0) killApp();
+    function beginStep(store?: MemoryStore) {
+      if (ownProcess.isAlive && remainingStepCount-- === 0) {
+        if (getWorkReplicas().includes(store)) damageOnKill?.(store);
+        killApp();
+      }
       if (!ownProcess.isAlive) throw new Error('the process was killed');
     }
-    const storage = createMemoryStorage(disk, (key) => {
-      beginStep();
+    const storage = createMemoryStorage(disk, (key, store) => {
+      beginStep(store);
       phone.onWrite(key);
     });
     const httpTransport = createPhoneTransport(disk, async (request) => {
@@ -78,8 +84,19 @@ export function createTestPhone({
     interceptRequest: (request, forward) => forward(request),
     onWrite: (_key: string) => {},
     isAlive: () => appProcess.isAlive,
-    /** Lets `stepCount` more storage writes and requests happen, and kills the app at the next. */
-    scheduleKill: (stepCount: number) => void (remainingStepCount = stepCount),
+    /**
+     * Lets `stepCount` more storage writes and requests happen, and kills the app at the next. If
+     * that one writes a replica of the user's work, `damageStore` is applied to it.
+     */
+    scheduleKill(stepCount: number, damageStore?: typeof damageOnKill) {
+      remainingStepCount = stepCount;
+      damageOnKill = damageStore;
+    },
+    getWorkReplicas,
+    /** Writes both replicas, since start-up repairs a change to one. */
+    setWorkValue(key: string, value: string) {
+      for (const { values } of getWorkReplicas()) values.set(key, value);
+    },
     setAirplaneMode(isEnabled: boolean) {
       isLinkUp = !isEnabled;
       isConnected.setValue(!isEnabled);

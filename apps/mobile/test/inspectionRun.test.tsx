@@ -61,7 +61,7 @@ async function openRunScreen({ itemCount = 2, areaName = 'Lobby', adapterOverrid
   return { disk, onWrite, launchApp, haptics: adapters.haptics };
 }
 
-test('a rating on 500 items renders one card and writes one storage key', async () => {
+test('a rating on 500 items renders one card and writes one key in each replica', async () => {
   const { onWrite, haptics } = await openRunScreen({ itemCount: 500 });
 
   for (const label of ['Item 1, 5 of 5', 'Item 2, 1 of 5', 'Item 2, 3 of 5']) {
@@ -72,7 +72,7 @@ test('a rating on 500 items renders one card and writes one storage key', async 
     expect(screen.getByLabelText(label)).toBeChecked();
     expect(Card).toHaveBeenCalledTimes(1);
     expect(CardList).not.toHaveBeenCalled();
-    expect(onWrite).toHaveBeenCalledTimes(1);
+    expect(onWrite).toHaveBeenCalledTimes(2);
     expect(haptics.playSelection).toHaveBeenCalledTimes(1);
   }
   expect(screen.getByText('80.0')).toBeOnTheScreen();

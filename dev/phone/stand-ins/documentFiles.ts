@@ -29,6 +29,7 @@ export function createDocumentFiles(map: PersistentMap): DocumentFiles {
       return objectUrl;
     },
     hasFile: (relativePath) => getBlob(relativePath) !== undefined,
+    getFileByteCount: (relativePath) => getBlob(relativePath)?.size ?? 0,
     async hashFile(relativePath) {
       const blob = getBlob(relativePath);
       if (!blob) throw new Error(`no file at relativePath ${relativePath}`);

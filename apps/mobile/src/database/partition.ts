@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '../platform/adapters';
 import type { DocumentFiles, KeyValueStore } from '../platform/storage';
 import { type CacheDatabase, openCacheDatabase } from './cacheDatabase';
 import { loadEncryptionKey } from './encryptionKeys';
+import { openMirroredStore } from './mirroredStore';
 import { UnreadableRecordError } from './recordStore';
 import { StorageError } from './storageError';
 import { openWorkDatabase, type WorkDatabase } from './workDatabase';
@@ -39,6 +40,7 @@ function getLocations(key: PartitionKey) {
   return {
     secretKey: `key.${partitionId}`,
     workStoreId: `work.${partitionId}`,
+    mirrorStoreId: `mirror.${partitionId}`,
     cacheStoreId: `cache.${partitionId}`,
     photoDirectory: `users/${partitionId}/photos`,
     downloadDirectory: `users/${partitionId}/downloads`,
@@ -50,7 +52,14 @@ function deleteFiles(files: DocumentFiles, directory: string): void {
 }
 
 export function hasPartition(adapters: StorageAdapters, key: PartitionKey): boolean {
-  return adapters.keyValueStorage.hasStore(getLocations(key).workStoreId);
+  const { workStoreId, mirrorStoreId } = getLocations(key);
+  return [workStoreId, mirrorStoreId].some((id) => adapters.keyValueStorage.hasStore(id));
+}
+
+function openWorkStore(adapters: StorageAdapters, key: PartitionKey, encryptionKey: string) {
+  const { workStoreId, mirrorStoreId } = getLocations(key);
+  const openReplica = (id: string) => adapters.keyValueStorage.openStore(id, encryptionKey);
+  return openMirroredStore(openReplica(workStoreId), openReplica(mirrorStoreId), adapters.errorLog);
 }
 
 /** Rejects when the user's own work is unreadable. An unreadable cache is replaced. */
@@ -62,7 +71,7 @@ export async function openPartition(
   const { secretKey, workStoreId, cacheStoreId, photoDirectory, downloadDirectory } =
     getLocations(key);
   const encryptionKey = await loadEncryptionKey(adapters, secretKey, workStoreId);
-  const workStore = keyValueStorage.openStore(workStoreId, encryptionKey);
+  const workStore = openWorkStore(adapters, key, encryptionKey);
   const work = openWorkDatabase(workStore, documentFiles, photoDirectory);
   const openCache = () =>
     openCacheDatabase(keyValueStorage.openStore(cacheStoreId, encryptionKey), key.userId);
@@ -98,18 +107,19 @@ function deleteDamagedRecords(store: KeyValueStore, files: DocumentFiles, direct
  */
 export async function resetPartition(adapters: StorageAdapters, key: PartitionKey): Promise<void> {
   const { keyValueStorage, documentFiles, secretStorage } = adapters;
-  const { secretKey, workStoreId, photoDirectory } = getLocations(key);
+  const { secretKey, workStoreId, mirrorStoreId, photoDirectory } = getLocations(key);
   // Rejects while the whole secure store fails, which does not show that the key is lost.
   await secretStorage.setSecret(PROBE_KEY, PROBE_KEY);
   await secretStorage.deleteSecret(PROBE_KEY);
   let encryptionKey: string | undefined;
   try {
     encryptionKey = await loadEncryptionKey(adapters, secretKey, workStoreId);
-    const workStore = keyValueStorage.openStore(workStoreId, encryptionKey);
+    const workStore = openWorkStore(adapters, key, encryptionKey);
     deleteDamagedRecords(workStore, documentFiles, photoDirectory);
   } catch (error) {
     if (!(error instanceof StorageError && error.code === 'unreadable')) throw error;
     deleteCache(adapters, key);
+    keyValueStorage.deleteStore(mirrorStoreId);
     keyValueStorage.deleteStore(workStoreId);
     deleteFiles(documentFiles, photoDirectory);
     // A readable key stays: MMKV keeps the emptied file of an open store, which needs it.

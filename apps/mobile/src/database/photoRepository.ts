@@ -6,7 +6,11 @@ const FILE_EXTENSION = '.jpg';
 interface Photo {
   takenAt: string;
   uploaded: boolean;
+  /** When start-up first found that no work refers to the photo. */
+  orphanedAtMs?: number;
 }
+
+export type PhotoRepository = ReturnType<typeof createPhotoRepository>;
 
 /** The user's own photos. Paths are relative, because the documents directory can move. */
 export function createPhotoRepository(
@@ -16,9 +20,17 @@ export function createPhotoRepository(
 ) {
   const photos = records.openTable<Photo>('photo');
   const getFilePath = (photoId: string) => `${directory}/${photoId}${FILE_EXTENSION}`;
+  const byteCountById = new Map<string, number>();
+
+  function getByteCount(photoId: string): number {
+    const byteCount = byteCountById.get(photoId) ?? files.getFileByteCount(getFilePath(photoId));
+    byteCountById.set(photoId, byteCount);
+    return byteCount;
+  }
 
   return {
     getFilePath,
+    getByteCount,
     getPhoto: photos.getRecord,
     isUploaded: (photoId: string) => photos.getRecord(photoId)?.uploaded ?? true,
     hasFile: (photoId: string) => files.hasFile(getFilePath(photoId)),
@@ -40,6 +52,11 @@ export function createPhotoRepository(
       if (photo) photos.putRecord(photoId, { ...photo, uploaded });
     },
 
+    markOrphaned(photoId: string, orphanedAtMs: number): void {
+      const takenAt = photos.getRecord(photoId)?.takenAt ?? new Date(orphanedAtMs).toISOString();
+      photos.putRecord(photoId, { takenAt, uploaded: false, orphanedAtMs });
+    },
+
     redateUnsentPhotos(correctTime: (timestamp: string) => string): void {
       for (const photoId of photos.getIds()) {
         const photo = photos.getRecord(photoId);
@@ -49,8 +66,9 @@ export function createPhotoRepository(
     },
 
     deletePhoto(photoId: string): void {
-      photos.deleteRecord(photoId);
       files.deleteFile(getFilePath(photoId));
+      byteCountById.delete(photoId);
+      photos.deleteRecord(photoId);
     },
   };
 }

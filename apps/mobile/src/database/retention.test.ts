@@ -4,7 +4,11 @@ import {
   createPhoneFixture,
   createSkewedClock,
   createWorkOrder,
+  fillDraft,
+  getInspectionPhotoIds,
+  signInPhone,
   submitInspection,
+  submitInspections,
 } from '../../../../test/support/phoneFixtures';
 
 test('deletes sent work after 30 days and cancelled orders after 90, but never unsent work', async () => {
@@ -74,4 +78,44 @@ test('rebuilds the cache whichever of its records is damaged', async () => {
     await phone.getSync().syncNow();
     expect(readScreens(), key).toEqual(expectedScreens);
   }
+});
+
+test('keeps the newest 500 MB of sent photos, and every photo of unsent work', async () => {
+  const fixture = await createPhoneFixture();
+  const { phone, server, target } = fixture;
+  const getPhotoId = (inspectionId) => getInspectionPhotoIds(phone, inspectionId)[0];
+  const hasFile = (photoId) => [...phone.disk.files.keys()].some((path) => path.includes(photoId));
+  server.switches.refusalCode = 'forbidden';
+  const unsentId = getPhotoId(await submitInspection(phone, target, { photoCount: 1 }));
+  await phone.getSync().syncNow();
+  server.switches.refusalCode = null;
+  const sentIds = (await submitInspections(phone, target, 5, { photoCount: 1 })).map(getPhotoId);
+  await phone.getSync().syncNow();
+  const values = { photoIds: [sentIds[0]] };
+  phone.getFormDrafts().saveFormDraft({ kind: 'create', workOrderId: crypto.randomUUID(), values });
+  for (const path of phone.disk.files.keys()) phone.disk.files.set(path, { length: 250_000_000 });
+
+  await phone.launchApp();
+  await phone.getSync().syncNow();
+  expect(hasFile(unsentId)).toBe(true);
+  expect(sentIds.map(hasFile)).toEqual([true, false, false, true, true]);
+  expect(await phone.getPhotos().loadPhotoUri(sentIds[1], 'full')).toMatchObject({ ok: true });
+});
+
+test('keeps an unsent photo for 30 days after both replicas lose its draft', async () => {
+  const { phone, clock, target, user } = await createPhoneFixture();
+  phone.isForeground.setValue(false);
+  await fillDraft(phone, target, { photoCount: 1 });
+  for (const { values } of phone.getWorkReplicas()) values.clear();
+  await phone.launchApp();
+  await signInPhone(phone, user);
+  async function countFilesAfter(dayCount) {
+    await clock.advanceTime(dayCount * DAY_MS);
+    await submitInspection(phone, target);
+    await phone.getSync().syncNow();
+    await phone.launchApp();
+    return phone.disk.files.size;
+  }
+
+  expect([await countFilesAfter(29), await countFilesAfter(2)]).toEqual([1, 0]);
 });

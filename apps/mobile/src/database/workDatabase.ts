@@ -4,6 +4,7 @@ import { createDraftRepository, isEmptyResult } from './draftRepository';
 import { type FormDraft, getFormDraftId } from './formDraft';
 import { migrateStore, WORK_MIGRATIONS } from './migrations';
 import { createPhotoRepository } from './photoRepository';
+import { createPhotoRetention } from './photoRetention';
 import { createRecordStore } from './recordStore';
 import { createSyncQueue } from './syncQueue';
 
@@ -45,24 +46,13 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
   const clockCheck = records.openValue<ClockCheck | null>('clockCheck', null);
   const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
 
-  function getReferencedPhotoIds(): Set<string> {
-    const draftResults = drafts.getDrafts().flatMap((draft) => draft.results);
-    const formValues = formDrafts.getRecords().map((draft) => draft.values);
-    const owners = [...draftResults, ...formValues, ...queue.getAllItems()];
-    return new Set(owners.flatMap((owner) => owner.photoIds ?? []));
-  }
-
-  /** Deletes each of `photoIds` that none of the user's own work refers to. */
-  function releasePhotos(photoIds: readonly string[]): void {
-    if (photoIds.length === 0) return;
-    const referencedIds = getReferencedPhotoIds();
-    for (const photoId of photoIds) {
-      if (!referencedIds.has(photoId)) photos.deletePhoto(photoId);
-    }
-  }
+  const photoRetention = createPhotoRetention(photos, queue, () => [
+    ...drafts.getDrafts().flatMap((draft) => draft.results),
+    ...formDrafts.getRecords().map((draft) => draft.values),
+  ]);
 
   /** Completes what a crash interrupted, and deletes expired sent items. For start-up only. */
-  function deleteObsoleteRecords(nowMs: number): void {
+  function deleteObsoleteRecords(nowMs: number, expiryTimeMs: number): void {
     const capture = pendingCapture.getValue();
     const captureDraftId = capture && 'draftId' in capture ? capture.draftId : null;
     for (const { id, results } of drafts.getDrafts()) {
@@ -75,15 +65,15 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
       if (isSaved) formDrafts.deleteRecord(getFormDraftId(draft));
     }
     for (const item of queue.getAllItems()) {
-      const ageMs = item.sentAt === null ? 0 : nowMs - Date.parse(item.sentAt);
+      const ageMs = item.sentAt === null ? 0 : expiryTimeMs - Date.parse(item.sentAt);
       if (ageMs > SENT_ITEM_RETENTION_MS) queue.deleteItem(item);
     }
     queue.deleteOrphanPayloads();
-    releasePhotos(photos.getPhotoIds());
+    photoRetention.expireOrphanPhotos(nowMs, expiryTimeMs);
   }
 
   // These reads throw for a damaged record, so it is reported before any screen relies on it.
-  for (const photoId of getReferencedPhotoIds()) photos.getPhoto(photoId);
+  for (const photoId of photoRetention.getReferencedIds()) photos.getPhoto(photoId);
   for (const value of [account, epoch, clockCheck, pendingCapture]) value.getValue();
 
   return {
@@ -95,7 +85,8 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     epoch,
     clockCheck,
     pendingCapture,
-    releasePhotos,
+    releasePhotos: photoRetention.releasePhotos,
+    evictSentPhotos: photoRetention.evictSentPhotos,
     deleteObsoleteRecords,
     closeStore: records.closeStore,
   };

@@ -30,6 +30,8 @@ export interface DocumentFiles {
   /** The URI is valid for this process only, because the documents directory can move. */
   getFileUri(relativePath: string): string;
   hasFile(relativePath: string): boolean;
+  /** Returns 0 for an absent file. */
+  getFileByteCount(relativePath: string): number;
   /** Resolves to the lower-case hexadecimal SHA-256 digest. */
   hashFile(relativePath: string): Promise<string>;
   /** Returns an empty array for an absent directory. */

@@ -80,15 +80,19 @@ export function createUserSession(options: UserSessionOptions) {
     reportStatus,
     getUser: () => getAccount().user,
     hasTokens: tokens.hasTokens,
-    onPullComplete: () => void downloads.prefetchPhotos(session.userId, isUploading),
+    onPullComplete() {
+      attempt(work.evictSentPhotos);
+      void downloads.prefetchPhotos(session.userId, isUploading);
+    },
     onDeactivated: handleDeactivation,
   });
 
   // Expiry follows the server's clock too, so a phone whose clock is ahead deletes nothing early.
-  const nowMs = Math.min(adapters.clock.getTimeMs(), cache.getLatestServerTimeMs());
+  const nowMs = adapters.clock.getTimeMs();
+  const expiryTimeMs = Math.min(nowMs, cache.getLatestServerTimeMs());
   // Clean-up is repeated at the next start, so a full disk must not keep the app from opening.
-  attempt(work.deleteObsoleteRecords, nowMs);
-  attempt(() => cache.deleteExpiredWorkOrders(nowMs));
+  attempt(work.deleteObsoleteRecords, nowMs, expiryTimeMs);
+  attempt(() => cache.deleteExpiredWorkOrders(expiryTimeMs));
 
   function closeSession(): void {
     isClosed = true;

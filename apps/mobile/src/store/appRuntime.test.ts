@@ -143,7 +143,7 @@ describe('unreadable storage', () => {
   test('deletes nothing on a reset while the whole secure store fails', async () => {
     const { phone, target } = await createPhoneFixture();
     const draftId = await fillDraft(phone, target, { photoCount: 1 });
-    phone.getStoredValues('work').set('state/epoch', '"damaged');
+    phone.setWorkValue('state/epoch', '"damaged');
     await phone.launchApp();
     phone.disk.isKeychainLocked = true;
     expect(await phone.getSession().resetStorage()).toMatchObject({ errorCode: 'unexpected' });
@@ -155,7 +155,7 @@ describe('unreadable storage', () => {
 
   test('signs in after a reset and a restart, although MMKV keeps an emptied file', async () => {
     const { phone, user } = await createPhoneFixture();
-    phone.getStoredValues('work').set('state/schemaVersion', 'damaged');
+    phone.setWorkValue('state/schemaVersion', 'damaged');
     await phone.launchApp();
     const openStores = [...phone.disk.stores];
     await phone.getSession().resetStorage();
@@ -173,7 +173,7 @@ describe('unreadable storage', () => {
     phone.getDrafts().submitDraft(damagedId);
     const intactId = await fillDraft(phone, target);
     phone.getDrafts().submitDraft(intactId);
-    phone.getStoredValues('work').set(`payload/${damagedId}`, '{"entity');
+    phone.setWorkValue(`payload/${damagedId}`, '{"entity');
     await phone.launchApp();
     expect(phone.getSession().startErrorCode).toBe('unreadable');
 

@@ -102,10 +102,8 @@ test.each([
     const { phone } = fixture;
     const { photoId } = await phone.getPhotos().capturePhoto();
     const form = { route: { key: 'Form-x1Y2', params }, input: { ...input, photoIds: [photoId] } };
-    phone
-      .getStoredValues('work')
-      .set('state/schemaVersion', '1')
-      .set('state/pendingForm', JSON.stringify(form));
+    phone.setWorkValue('state/schemaVersion', '1');
+    phone.setWorkValue('state/pendingForm', JSON.stringify(form));
     await killBehindCamera(fixture, phone.camera.captureImage);
 
     const { formDraft } = (await phone.getPhotos().recoverCapture()).location;

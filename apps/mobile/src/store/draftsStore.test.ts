@@ -12,7 +12,7 @@ async function createDraftFixture({ itemCount = 5, ...draftOptions } = {}) {
   return { ...fixture, drafts: phone.getDrafts(), draftId, itemIds, getDraft, getRatings };
 }
 
-test("one rating of 500 writes one key and replaces one item's result", async () => {
+test("one rating of 500 writes one key in each replica and replaces one item's result", async () => {
   const { phone, drafts, draftId, itemIds, getDraft } = await createDraftFixture({
     itemCount: 500,
   });
@@ -23,7 +23,7 @@ test("one rating of 500 writes one key and replaces one item's result", async ()
   drafts.setRating(draftId, itemIds[250], 1);
 
   const { results, template, progress } = getDraft();
-  expect(writtenKeys).toEqual([`draftEntries/${draftId}`]);
+  expect(writtenKeys).toEqual(Array(2).fill(`draftEntries/${draftId}`));
   expect(itemIds.filter((_, index) => results[index] !== previous.results[index])).toEqual([
     itemIds[250],
   ]);
@@ -83,7 +83,7 @@ test('undoes full marks after a restart, including those of a second tap', async
   const writtenKeys = [];
   phone.onWrite = (key) => writtenKeys.push(key);
   drafts.applyFullMarks(draftId);
-  expect(writtenKeys).toEqual([`draftEntries/${draftId}`]);
+  expect(writtenKeys).toEqual(Array(2).fill(`draftEntries/${draftId}`));
   drafts.clearAnswer(draftId, itemIds[0]);
   drafts.applyFullMarks(draftId);
   expect(getRatings()).toEqual([5, 5, 5, 5, 5]);

@@ -22,7 +22,7 @@ function throwTypeError() {
 /** Each function causes the error, and returns the function that removes the cause. */
 const FAULT_BY_ERROR_CODE = {
   newer_version(phone) {
-    phone.getStoredValues('work').set('state/schemaVersion', String(WORK_MIGRATIONS.length + 2));
+    phone.setWorkValue('state/schemaVersion', String(WORK_MIGRATIONS.length + 2));
     return () => appendMigration(() => {});
   },
   migration_failed: () => appendMigration(throwTypeError),
@@ -45,7 +45,7 @@ test.each(Object.entries(FAULT_BY_ERROR_CODE))(
     const removeFault = injectFault(phone);
     await phone.launchApp();
     expect(phone.getSession().startErrorCode).toBe(errorCode);
-    expect(phone.loggedErrors).toEqual([{ code: errorCode, error: expect.any(Error) }]);
+    expect(phone.loggedErrors.at(-1)).toEqual({ code: errorCode, error: expect.any(Error) });
 
     await phone.getSession().resetStorage();
     removeFault();
@@ -56,7 +56,7 @@ test.each(Object.entries(FAULT_BY_ERROR_CODE))(
 
 test('keeps the partition when an unexpected error interrupts the reset of one record', async () => {
   const { phone, draftId } = await createDraftFixture();
-  phone.getStoredValues('work').set('state/epoch', '"damaged');
+  phone.setWorkValue('state/epoch', '"damaged');
   await phone.launchApp();
   phone.onWrite = (key) => key === 'state/epoch' && throwTypeError();
   expect(await phone.getSession().resetStorage()).toEqual({ ok: false, errorCode: 'unexpected' });

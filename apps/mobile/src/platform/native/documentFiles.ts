@@ -14,6 +14,10 @@ export const documentFiles: DocumentFiles = {
   },
   getFileUri: (relativePath) => getFile(relativePath).uri,
   hasFile: (relativePath) => getFile(relativePath).exists,
+  getFileByteCount(relativePath) {
+    const file = getFile(relativePath);
+    return file.exists ? file.size : 0;
+  },
   async hashFile(relativePath) {
     const bytes = await getFile(relativePath).bytes();
     return encodeHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));

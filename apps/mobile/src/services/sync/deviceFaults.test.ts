@@ -9,6 +9,7 @@ import {
   signInPhone,
   submitInspection,
 } from '../../../../../test/support/phoneFixtures';
+import { STORE_DAMAGES } from '../../../../../test/support/storeDamage';
 
 test('makes one inspection when Submit is tapped twice', async () => {
   const { phone, clock, target, countRequests } = await createPhoneFixture();
@@ -64,38 +65,42 @@ async function enterWorkUntilKilled(fixture) {
   return saved;
 }
 
-test('keeps and syncs saved work after a kill between any two writes or calls', async () => {
-  let stepCount = 0;
-  for (let wasKilled = true; wasKilled; stepCount++) {
-    const fixture = await createPhoneFixture();
-    const { phone, clock, server } = fixture;
-    server.expireAccessTokens();
-    phone.scheduleKill(stepCount);
-    const saved = await enterWorkUntilKilled(fixture);
-    wasKilled = !phone.isAlive();
+test.each(['no damage', ...Object.keys(STORE_DAMAGES)])(
+  'keeps and syncs saved work after a kill at any write or call, with %s',
+  async (damageName) => {
+    let stepCount = 0;
+    for (let wasKilled = true; wasKilled; stepCount++) {
+      const fixture = await createPhoneFixture();
+      const { phone, clock, server } = fixture;
+      server.expireAccessTokens();
+      phone.scheduleKill(stepCount, (store) => STORE_DAMAGES[damageName]?.(store, 0.5));
+      const saved = await enterWorkUntilKilled(fixture);
+      wasKilled = !phone.isAlive();
 
-    phone.setAirplaneMode(true);
-    await phone.launchApp();
-    if (saved.draftId) {
-      const isDraft = phone.getDrafts().draftById.has(saved.draftId);
-      expect(phone.getInspections().recentInspections).toHaveLength(isDraft ? 0 : 1);
-      expect(isDraft && saved.isSubmitted).toBe(false);
-      phone.getDrafts().submitDraft(saved.draftId);
-    }
-    if (saved.orderId) expect(phone.getWorkOrders().createdByMe).toHaveLength(1);
+      phone.setAirplaneMode(true);
+      await phone.launchApp();
+      if (saved.draftId) {
+        const isDraft = phone.getDrafts().draftById.has(saved.draftId);
+        expect(phone.getInspections().recentInspections).toHaveLength(isDraft ? 0 : 1);
+        expect(isDraft && saved.isSubmitted).toBe(false);
+        phone.getDrafts().submitDraft(saved.draftId);
+      }
+      if (saved.orderId) expect(phone.getWorkOrders().createdByMe).toHaveLength(1);
 
-    phone.setAirplaneMode(false);
-    await clock.waitUntilIdle();
-    expect(phone.getSync()).toMatchObject({ pendingCount: 0, lastError: null });
-    if (saved.draftId) {
-      expect([...server.records.inspections.values()]).toMatchObject([{ scorePercent: 80 }]);
-      expect([server.records.photos.size, phone.disk.files.size]).toEqual([2, 2]);
+      phone.setAirplaneMode(false);
+      await clock.waitUntilIdle();
+      expect(phone.getSync()).toMatchObject({ pendingCount: 0, lastError: null });
+      if (saved.draftId) {
+        expect([...server.records.inspections.values()]).toMatchObject([{ scorePercent: 80 }]);
+        expect([server.records.photos.size, phone.disk.files.size]).toEqual([2, 2]);
+      }
+      if (saved.orderId) expect([...server.records.workOrders.keys()]).toEqual([saved.orderId]);
+      if (saved.hasNote)
+        expect(server.records.workOrders.get(saved.orderId).events).toHaveLength(2);
     }
-    if (saved.orderId) expect([...server.records.workOrders.keys()]).toEqual([saved.orderId]);
-    if (saved.hasNote) expect(server.records.workOrders.get(saved.orderId).events).toHaveLength(2);
-  }
-  expect(stepCount).toBeGreaterThan(30);
-});
+    expect(stepCount).toBeGreaterThan(30);
+  },
+);
 
 test("keeps one user's work from another user on the same phone", async () => {
   const fixture = await createPhoneFixture();
