@@ -1,3 +1,5 @@
+// First, because later imports create a translator.
+import './src/platform/native/pluralRules';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';

@@ -1,6 +1,7 @@
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { LANGUAGES } from '@tallywalk/core';
 import { AndroidConfig } from 'expo/config-plugins.js';
 import { parse as parsePlist } from 'plist';
 import { glob } from 'tinyglobby';
@@ -155,6 +156,15 @@ describe('the iOS release', () => {
     );
     // This build phase removes the second entry.
     expect(await readXcodeProject()).toContain('Strip Local Network Keys for Release');
+  });
+
+  test('declares each language, and has its usage texts in Spanish', async () => {
+    const spanishTexts = await readText('ios/Tallywalk/Supporting/es.lproj/InfoPlist.strings');
+
+    expect((await readInfoPlist()).CFBundleLocalizations).toEqual(LANGUAGES);
+    expect(spanishTexts).toMatch(
+      /NSCameraUsageDescription.*cámara[^]*NSPhotoLibraryUsageDescription/,
+    );
   });
 
   test('allows no cleartext traffic', async () => {

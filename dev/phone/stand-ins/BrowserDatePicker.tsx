@@ -19,7 +19,7 @@ const INPUTS = {
 export function BrowserDatePicker({
   title,
   mode,
-  timeZone,
+  i18n: { t, timeZone },
   initialValue,
   onConfirm,
   onCancel,
@@ -43,7 +43,7 @@ export function BrowserDatePicker({
         </label>
         <div>
           <button type="button" onClick={onCancel}>
-            Cancel
+            {t('phone.actions.cancel')}
           </button>
           <button>OK</button>
         </div>

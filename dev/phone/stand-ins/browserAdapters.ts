@@ -26,6 +26,7 @@ export async function createBrowserAdapters(switchStore: SwitchStore): Promise<P
     camera: createCamera(switchStore),
     haptics: { playSelection() {}, playSuccess() {} },
     clock: systemClock,
+    getLanguageTags: () => navigator.languages,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
   };
 }

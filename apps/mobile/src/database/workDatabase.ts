@@ -1,4 +1,4 @@
-import { DAY_MS, type Organisation, type User } from '@tallywalk/core';
+import { DAY_MS, type Organisation, type PreferencesBody, type User } from '@tallywalk/core';
 import type { DocumentFiles, KeyValueStore } from '../platform/storage';
 import { createDraftRepository, isEmptyResult } from './draftRepository';
 import { type FormDraft, getFormDraftId } from './formDraft';
@@ -45,6 +45,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
   const epoch = records.openValue<string | null>('epoch', null);
   const clockCheck = records.openValue<ClockCheck | null>('clockCheck', null);
   const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
+  const pendingPreferences = records.openValue<PreferencesBody | null>('pendingPreferences', null);
 
   const photoRetention = createPhotoRetention(photos, queue, () => [
     ...drafts.getDrafts().flatMap((draft) => draft.results),
@@ -74,7 +75,9 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
 
   // These reads throw for a damaged record, so it is reported before any screen relies on it.
   for (const photoId of photoRetention.getReferencedIds()) photos.getPhoto(photoId);
-  for (const value of [account, epoch, clockCheck, pendingCapture]) value.getValue();
+  for (const value of [account, epoch, clockCheck, pendingCapture, pendingPreferences]) {
+    value.getValue();
+  }
 
   return {
     drafts,
@@ -85,6 +88,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     epoch,
     clockCheck,
     pendingCapture,
+    pendingPreferences,
     releasePhotos: photoRetention.releasePhotos,
     evictSentPhotos: photoRetention.evictSentPhotos,
     deleteObsoleteRecords,

@@ -1,25 +1,32 @@
-import { createI18n, resolveLanguage, type I18n } from '@tallywalk/core';
-import { PHONE_CATALOGUES } from '@tallywalk/core/messages/phone';
-import { createContext, use, useMemo, useSyncExternalStore, type PropsWithChildren } from 'react';
-import { useSession } from './appContext';
+import {
+  createContext,
+  use,
+  useCallback,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
+import { getPhoneI18n, getSessionI18n, type PhoneI18n } from '../store/sessionI18n';
+import { useAppDependencies, useSession } from './appContext';
 
-export type PhoneI18n = I18n<'phone'>;
+export type { PhoneI18n };
 
-const I18nContext = createContext(createI18n(PHONE_CATALOGUES.en));
-
-const subscribeToNothing = () => () => undefined;
+const I18nContext = createContext(getPhoneI18n('en'));
 
 export function I18nProvider({ children }: PropsWithChildren) {
-  const setupStore = useSession((state) => state.userStores?.setup);
-  const subscribe = setupStore?.subscribe ?? subscribeToNothing;
-  const organisation = useSyncExternalStore(subscribe, () => setupStore?.getState().organisation);
-  const user = useSyncExternalStore(subscribe, () => setupStore?.getState().currentUser);
-  const { locale, timeZone } = organisation ?? {};
-  const language = resolveLanguage({ readerLocale: user?.locale, organisationLocale: locale });
-  const i18n = useMemo(
-    () =>
-      createI18n(PHONE_CATALOGUES[language], locale && timeZone ? { locale, timeZone } : undefined),
-    [language, locale, timeZone],
+  const { adapters } = useAppDependencies();
+  const locale = useSession((state) => state.locale);
+  const userStores = useSession((state) => state.userStores);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      // The device's language can change only while the app is in the background.
+      const sources = [userStores?.setup, adapters.isForeground];
+      const subscriptions = sources.map((source) => source?.subscribe(listener));
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [adapters, userStores],
+  );
+  const i18n = useSyncExternalStore(subscribe, () =>
+    getSessionI18n(adapters, { locale, userStores }),
   );
   return <I18nContext value={i18n}>{children}</I18nContext>;
 }

@@ -16,6 +16,8 @@ export interface PlatformAdapters {
   haptics: Haptics;
   clock: Clock;
   errorLog: ErrorLog;
+  /** The BCP 47 tags of the device's languages, most preferred first. */
+  getLanguageTags(): readonly string[];
   getRandomBytes(byteCount: number): Uint8Array;
 }
 

@@ -1,10 +1,11 @@
+import type { I18n } from '@tallywalk/core';
 import type { ComponentType } from 'react';
 
 export interface DatePickerProps {
   title: string;
   mode: 'date' | 'datetime';
-  /** The IANA zone in which the value is shown and edited, whatever the device's zone is. */
-  timeZone: string;
+  /** Its language, clock and time zone apply, whatever the device's are. */
+  i18n: I18n<'phone'>;
   initialValue: Date;
   onConfirm: (value: Date) => void;
   onCancel: () => void;

@@ -1,9 +1,11 @@
+import { type Locale, localeSchema } from '@tallywalk/core';
 import { z } from 'zod';
 import { StorageError } from '../database/storageError';
 import type { SecretStorage } from '../platform/storage';
 
 const SESSION_KEY = 'session';
 const SERVER_URL_KEY = 'serverUrl';
+const LOCALE_KEY = 'locale';
 
 const storedSessionSchema = z.object({
   serverUrl: z.string(),
@@ -44,6 +46,14 @@ export function createSessionRepository(secrets: SecretStorage) {
     deleteSession: () => runInSequence(() => secrets.deleteSecret(SESSION_KEY)),
     loadServerUrl: () => secrets.getSecret(SERVER_URL_KEY).catch(throwUnreadable),
     saveServerUrl: (serverUrl: string) => secrets.setSecret(SERVER_URL_KEY, serverUrl),
+    loadLocale: () =>
+      runInSequence(() => secrets.getSecret(LOCALE_KEY))
+        .then((text) => localeSchema.parse(text))
+        .catch(() => null),
+    saveLocale: (locale: Locale | null) =>
+      runInSequence(() =>
+        locale ? secrets.setSecret(LOCALE_KEY, locale) : secrets.deleteSecret(LOCALE_KEY),
+      ),
 
     /** Writes only if `previous` is still stored, so a late refresh cannot undo a sign-out. */
     replaceSession: (previous: StoredSession, next: StoredSession) =>

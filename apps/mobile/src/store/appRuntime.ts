@@ -29,6 +29,7 @@ import {
 import { createUserSession, type UserSession } from '../session/userSession';
 import type { ActionResult } from './actionResult';
 import { submitAuthForm } from './authForm';
+import { getChosenLocale } from './preferences';
 import type { AuthResult, SessionState } from './sessionState';
 import { getUnsentWork } from './unsentWork';
 import { createUserStores } from './userStores';
@@ -104,6 +105,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     const getUserState = () => ({
       needsSignIn: !userSession.tokens.hasTokens(),
       isDeactivated: !userSession.getAccount().user.active,
+      locale: getChosenLocale(userSession),
       clockOffsetMs: userSession.serverClock.getOffsetMs(),
     });
 
@@ -147,6 +149,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     const startGeneration = generation;
     let session: StoredSession | null = null;
     try {
+      sessionStore.setState({ locale: await repository.loadLocale() });
       sessionStore.setState({
         serverUrl: settings.serverUrl ?? (await repository.loadServerUrl()),
       });
@@ -193,7 +196,8 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     await repository.deleteSession();
     const ended = endActiveSession();
     const unsentWorkAtSignOut = signOutReason && ended && ended.unsentWork;
-    enterPhase('signed_out', { signOutReason, unsentWorkAtSignOut });
+    const locale = signOutReason && sessionStore.getState().locale;
+    enterPhase('signed_out', { signOutReason, unsentWorkAtSignOut, locale });
     await updateRetainedWork(ended?.indexEntry);
   }
 
@@ -212,6 +216,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
   const sessionStore: StoreApi<SessionState> = createStore<SessionState>(() => ({
     ...NO_USER_STATE,
     phase: 'starting',
+    locale: null,
     serverUrl: settings.serverUrl,
     isServerUrlEditable: settings.serverUrl === null,
     signIn: (input) =>
@@ -232,6 +237,14 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     retryStorage: startRuntime,
     resetStorage: () => toActionResult(resetStorage()),
   }));
+
+  // The copy outside the user's partition serves the screens that show when that cannot be opened.
+  sessionStore.subscribe(({ locale }, previous) => {
+    if (locale === previous.locale) return;
+    repository
+      .saveLocale(locale)
+      .catch((error) => adapters.errorLog.logError('locale_not_saved', error));
+  });
 
   return { sessionStore, startRuntime, stopRuntime };
 }

@@ -1,3 +1,4 @@
+import type { Locale } from '@tallywalk/core';
 import type { StoreApi } from 'zustand/vanilla';
 import type { RetainedWork } from '../database/retainedWorkIndex';
 import type { StorageErrorCode } from '../database/storageError';
@@ -61,6 +62,8 @@ export interface SessionState {
   unsentWorkAtSignOut: UnsentWork | null;
   /** The users with unsent work on this phone, except the signed-in one. */
   retainedWork: readonly RetainedWork[];
+  /** The user's choice of language. It outlasts a session that the user did not end themselves. */
+  locale: Locale | null;
   /** The tokens have expired. Offline work goes on, and sync resumes after `signIn`. */
   needsSignIn: boolean;
   /** No new work can start. The app signs out when the queue has drained. */

@@ -1,8 +1,10 @@
 import type { Area, EscalationRule, Organisation, Site, Template, User } from '@tallywalk/core';
+import type { SavePreferences } from './preferences';
 
 export interface SetupState {
   organisation: Organisation;
   currentUser: User;
+  savePreferences: SavePreferences;
   /** The maps include archived records and inactive users, because past records refer to them. */
   siteById: ReadonlyMap<string, Site>;
   areaById: ReadonlyMap<string, Area>;

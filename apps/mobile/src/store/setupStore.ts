@@ -2,6 +2,7 @@ import { getUserLabels, sortByName } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import type { Table } from '../database/recordStore';
 import { createNameSearch } from './nameSearch';
+import { createSavePreferences } from './preferences';
 import type { SetupState } from './setupState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
@@ -20,6 +21,7 @@ function memoiseByTable<Entry extends { id: string }, Value>(
 
 export function createSetupStore(context: StoreContext) {
   const { cache, getAccount } = context;
+  const savePreferences = createSavePreferences(context);
   const getSiteState = memoiseByTable(cache.sites, (sites, siteById) => ({
     siteById,
     searchSites: createNameSearch(() => sites),
@@ -47,6 +49,7 @@ export function createSetupStore(context: StoreContext) {
   return createDerivedStore<SetupState>(context, () => ({
     organisation: getAccount().organisation,
     currentUser: getAccount().user,
+    savePreferences,
     escalationRuleById: getRuleById(),
     ...getSiteState(),
     ...getAreaState(),

@@ -1,5 +1,6 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { AndroidDatePicker } from '../../src/platform/native/AndroidDatePicker';
+import { getPhoneI18n } from '../../src/store/sessionI18n';
 import { createDatePickerProps } from '../support/datePickerProps';
 import { dateDialogModule, timeDialogModule } from '../support/nativeModules';
 
@@ -31,6 +32,18 @@ test('opens both dialogs in the given time zone', async () => {
   for (const dialogModule of [dateDialogModule, timeDialogModule]) {
     expect(dialogModule.open.mock.lastCall[0].timeZoneName).toBe('America/Phoenix');
   }
+});
+
+test("uses the reader's language for its buttons, and the organisation's clock", async () => {
+  const { onConfirm } = renderPicker({
+    i18n: getPhoneI18n('es', { locale: 'en-US', timeZone: 'UTC' }),
+  });
+
+  await waitFor(() => expect(onConfirm).toHaveBeenCalled());
+  expect(timeDialogModule.open.mock.lastCall[0]).toMatchObject({
+    is24Hour: false,
+    dialogButtons: { positive: { label: 'Listo' }, negative: { label: 'Cancelar' } },
+  });
 });
 
 test('asks for no time in date mode', async () => {

@@ -1,11 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { IosDatePicker } from '../../src/platform/native/IosDatePicker';
+import { getPhoneI18n } from '../../src/store/sessionI18n';
 import { createDatePickerProps } from '../support/datePickerProps';
 
 const LATER_DATE = new Date('2027-01-09T07:30:00Z');
 
-function renderPicker() {
-  const props = createDatePickerProps();
+function renderPicker(overrides) {
+  const props = createDatePickerProps(overrides);
   render(<IosDatePicker {...props} />);
   return props;
 }
@@ -39,4 +40,14 @@ test('shows the picker in the given time zone', () => {
   renderPicker();
 
   expect(screen.UNSAFE_getByType('RNDateTimePicker').props.timeZoneName).toBe('America/Phoenix');
+});
+
+test.each([
+  ['en', 'en-US', 'en-US-u-hc-h12'],
+  ['es', 'en-US', 'es-u-hc-h12'],
+  ['en', 'es', 'en-GB-u-hc-h23'],
+])('gives language %s in an organisation with %s the locale %s', (language, locale, expected) => {
+  renderPicker({ i18n: getPhoneI18n(language, { locale, timeZone: 'UTC' }) });
+
+  expect(screen.UNSAFE_getByType('RNDateTimePicker').props.locale).toBe(expected);
 });

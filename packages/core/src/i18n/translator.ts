@@ -66,8 +66,9 @@ export function createTranslator<Section extends CatalogueSection>({
 
   // The decimal mark is a point in every language, as it is in scores and exports.
   const groupSeparator = t('common.format.groupSeparator');
+  const numberFormat = new Intl.NumberFormat('en');
   const formatNumber = (value: number) =>
-    value.toLocaleString('en').replaceAll(',', groupSeparator);
+    numberFormat.format(value).replaceAll(',', groupSeparator);
   instance.services.formatter?.add('number', formatNumber);
 
   return {

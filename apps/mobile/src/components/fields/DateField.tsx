@@ -1,14 +1,7 @@
-import {
-  formatDate,
-  formatRelativeTime,
-  getCalendarDay,
-  getDayStartMs,
-  HOUR_MS,
-  MINUTE_MS,
-} from '@tallywalk/core';
+import { getCalendarDay, getDayStartMs, HOUR_MS, MINUTE_MS } from '@tallywalk/core';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useAppDependencies, useCurrentTime } from '../../hooks';
+import { useAppDependencies, useCurrentTime, useI18n } from '../../hooks';
 import type { DatePickerProps } from '../../platform/datePicker';
 import { AppText } from '../common/AppText';
 import { FieldFrame, type FieldFrameProps } from '../common/FieldFrame';
@@ -20,7 +13,7 @@ interface DateFieldProps extends FieldFrameProps {
   onChange: (value: string) => void;
 }
 
-interface PickerFieldProps extends FieldFrameProps, Pick<DatePickerProps, 'mode' | 'timeZone'> {
+interface PickerFieldProps extends FieldFrameProps, Pick<DatePickerProps, 'mode'> {
   text: string;
   timeMs: number;
   onChange: (timeMs: number) => void;
@@ -28,12 +21,11 @@ interface PickerFieldProps extends FieldFrameProps, Pick<DatePickerProps, 'mode'
 
 /** `value` is a calendar day as `YYYY-MM-DD`. */
 export function DateField({ value, onChange, ...frameProps }: DateFieldProps) {
-  const { timeZone } = useCurrentTime();
+  const { formatDate, timeZone } = useI18n();
   return (
     <PickerField
       {...frameProps}
       mode="date"
-      timeZone={timeZone}
       text={formatDate(value)}
       // The picker keeps the time of day, and no clock change moves noon to another day.
       timeMs={getDayStartMs(value, timeZone) + 12 * HOUR_MS}
@@ -44,20 +36,21 @@ export function DateField({ value, onChange, ...frameProps }: DateFieldProps) {
 
 /** `value` is an ISO time. It is shown and picked in the organisation's time zone, to the minute. */
 export function DateTimeField({ value, onChange, ...frameProps }: DateFieldProps) {
-  const { nowMs, timeZone } = useCurrentTime();
+  const { formatRelativeTime } = useI18n();
+  const { nowMs } = useCurrentTime();
   return (
     <PickerField
       {...frameProps}
       mode="datetime"
-      timeZone={timeZone}
-      text={formatRelativeTime(value, nowMs, timeZone)}
+      text={formatRelativeTime(value, nowMs)}
       timeMs={Date.parse(value)}
       onChange={(timeMs) => onChange(new Date(timeMs - (timeMs % MINUTE_MS)).toISOString())}
     />
   );
 }
 
-function PickerField({ mode, timeZone, text, timeMs, onChange, ...frameProps }: PickerFieldProps) {
+function PickerField({ mode, text, timeMs, onChange, ...frameProps }: PickerFieldProps) {
+  const i18n = useI18n();
   const { DatePicker } = useAppDependencies();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -82,7 +75,7 @@ function PickerField({ mode, timeZone, text, timeMs, onChange, ...frameProps }: 
         <DatePicker
           title={frameProps.label}
           mode={mode}
-          timeZone={timeZone}
+          i18n={i18n}
           initialValue={new Date(timeMs)}
           onCancel={() => setIsOpen(false)}
           onConfirm={(date) => {

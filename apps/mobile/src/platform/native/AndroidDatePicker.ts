@@ -1,11 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { LOCALE_SETTINGS } from '@tallywalk/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DatePickerProps } from '../datePicker';
 
 /** Android has no `datetime` dialog, so this asks for the date and then for the time. */
 export function AndroidDatePicker({
   mode,
-  timeZone,
+  i18n: { t, locale, timeZone },
   initialValue,
   onConfirm,
   onCancel,
@@ -24,6 +25,9 @@ export function AndroidDatePicker({
     DateTimePickerAndroid.open({
       mode: dialogMode,
       timeZoneName: timeZone,
+      is24Hour: LOCALE_SETTINGS[locale].hourCycle === 24,
+      positiveButton: { label: t('phone.fields.done') },
+      negativeButton: { label: t('phone.actions.cancel') },
       value: pickedDate ?? initialValue,
       onValueChange: (_event, value) => handleValue(value),
       onDismiss: () => handleDismiss(),

@@ -1,21 +1,28 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { getLanguageLocale, LOCALE_SETTINGS } from '@tallywalk/core';
 import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useI18n } from '../../hooks/i18n';
 import type { DatePickerProps } from '../datePicker';
+
+/** A BCP 47 tag with the reader's language and the organisation's hour cycle. */
+function getPickerLocale({ language, locale }: DatePickerProps['i18n']): string {
+  const settings = LOCALE_SETTINGS[locale];
+  const baseLocale = settings.language === language ? locale : getLanguageLocale(language);
+  return `${baseLocale}-u-hc-${settings.hourCycle === 12 ? 'h12' : 'h23'}`;
+}
 
 /** The iOS picker is an inline view, so this puts it on a sheet with its own buttons. */
 export function IosDatePicker({
   title,
   mode,
-  timeZone,
+  i18n,
   initialValue,
   onConfirm,
   onCancel,
 }: DatePickerProps) {
-  const { t } = useI18n();
+  const { t, timeZone } = i18n;
   const [value, setValue] = useState(initialValue);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -32,6 +39,7 @@ export function IosDatePicker({
           <DateTimePicker
             mode={mode}
             timeZoneName={timeZone}
+            locale={getPickerLocale(i18n)}
             display="spinner"
             value={value}
             onValueChange={(_event, newValue) => setValue(newValue)}

@@ -1,4 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import type { PlatformAdapters } from '../adapters';
 import { consoleErrorLog } from '../consoleErrorLog';
 import { systemClock } from '../systemClock';
@@ -22,6 +23,7 @@ export function createNativeAdapters(): PlatformAdapters {
     haptics,
     clock: systemClock,
     errorLog: consoleErrorLog,
+    getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     // expo-crypto's own getRandomBytes falls back to Math.random in a development build.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   };

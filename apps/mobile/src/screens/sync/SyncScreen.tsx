@@ -17,6 +17,7 @@ import { useI18n, useSetup, useSync } from '../../hooks';
 import type { PendingRecord, SentRecord, SyncState } from '../../store/syncState';
 import { DiscardRefusedDialog } from './DiscardRefusedDialog';
 import { FlaggedRow } from './FlaggedRow';
+import { LanguageField } from './LanguageField';
 import { PendingRow, SentRow } from './RecordRows';
 import { SignOutDialog } from './SignOutDialog';
 import { useStyles } from './syncStyles';
@@ -139,6 +140,7 @@ function AccountSection() {
         title={user.name}
         subtitle={`${user.email}\n${joinDetails(ROLE_LABELS[user.role], organisationName)}`}
       />
+      <LanguageField />
     </View>
   );
 }

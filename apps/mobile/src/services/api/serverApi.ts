@@ -5,7 +5,9 @@ import {
   type InspectionBody,
   inspectionSchema,
   photoUploadReplySchema,
+  type PreferencesBody,
   timeReplySchema,
+  userSchema,
   type WorkOrderBody,
   workOrderSchema,
 } from '@tallywalk/core';
@@ -83,6 +85,14 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
     putInspection,
     putWorkOrder: (id: string, body: WorkOrderBody) =>
       putRecord('/workorders', id, body, workOrderReplySchema),
+
+    putPreferences: (body: PreferencesBody) =>
+      authoriseCall((accessToken) =>
+        client.sendJson(
+          { method: 'PUT', path: '/account/preferences', accessToken, body },
+          userSchema,
+        ),
+      ),
 
     /** Resolves to whether the server and its database answer. */
     checkHealth: () =>

@@ -1,4 +1,5 @@
 import { MINUTE_MS, type User } from '@tallywalk/core';
+import noop from 'lodash/noop.js';
 import type { SyncFailure } from '../../database/syncItem';
 import type { Unsubscribe } from '../../platform/system';
 import { classifyFailure, isDeactivation } from '../api/syncError';
@@ -6,6 +7,7 @@ import { getTimestamp } from '../timestamps';
 import { createBackoffSchedule } from './backoffSchedule';
 import { pullPage } from './pull';
 import { type PushContext, pushQueue } from './push';
+import { pushPreferences } from './pushPreferences';
 import { hasRetryableItem, needsHealthCheck } from './retryPolicy';
 import { createRunScheduler } from './runScheduler';
 import type { SyncContext } from './syncContext';
@@ -105,7 +107,10 @@ export function createSyncEngine(options: SyncEngineOptions) {
     try {
       isPushComplete = await pushQueue(pushContext).finally(() => (sendingItemId = null));
       reportStatus();
-      if (isPushComplete) await pullChanges();
+      if (!isPushComplete) return;
+      // The next run tries again, so a failure must not block the pull.
+      await pushPreferences(options).catch(noop);
+      await pullChanges();
     } catch (error) {
       const failure = classifyFailure(options.adapters, error);
       await recordFailure(failure);
