@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import {
   addDays,
+  createEmptyResult,
   getCalendarDay,
   getDayStartMs,
   MINUTE_MS,
@@ -29,7 +30,9 @@ function getSeededFraction(seed: string): number {
 
 export function buildInspection(visit: Visit): InspectionBody {
   const { siteId, areaId, template, demoItems } = visit.location;
-  const results = template.items.map(({ id, maxRating }, itemIndex) => {
+  const results = template.items.map((item, itemIndex) => {
+    if (item.type !== 'rating') return createEmptyResult(item.id);
+    const { id, maxRating } = item;
     const { faultNote = '', faultFactor = 1 } = demoItems[itemIndex] ?? {};
     const faultProbability = visit.faultProbability * faultFactor;
     const fraction = getSeededFraction(`${visit.seed} ${itemIndex}`);
@@ -37,7 +40,7 @@ export function buildInspection(visit: Visit): InspectionBody {
     const rating = isFault
       ? Math.ceil((fraction / faultProbability) * (maxRating - 2))
       : maxRating - Number(fraction > 1 - MINOR_FAULT_PROBABILITY);
-    return { itemId: id, rating, answered: true, note: isFault ? faultNote : '', photoIds: [] };
+    return { ...createEmptyResult(id), rating, answered: true, note: isFault ? faultNote : '' };
   });
   return {
     siteId,

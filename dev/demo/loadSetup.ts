@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Template } from '@tallywalk/core';
+import { applyItemDefaults, type Template } from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
 import type { AppContext } from '../../apps/server/src/context';
 import { saveUser } from '../../apps/server/src/features/accounts/userWrites';
@@ -9,8 +9,8 @@ import {
   saveArea,
   saveEscalationRule,
   saveSite,
-  saveTemplate,
 } from '../../apps/server/src/features/setup/setupWrites';
+import { saveTemplate } from '../../apps/server/src/features/setup/templateWrites';
 import { DEMO_RULES, DEMO_SITES, type DemoSite } from './sites';
 import { DEMO_TEMPLATES, type DemoItem, type DemoTemplate } from './templates';
 import { DEMO_PASSWORD, DEMO_USERS, type UserKey } from './users';
@@ -34,9 +34,18 @@ export interface DemoSetup {
 function buildTemplate(orgId: string, demoTemplate: DemoTemplate): Template {
   const { name, passThreshold, maxRating } = demoTemplate;
   const items = demoTemplate.items.map(({ label, weight = 1 }, order) => {
-    return { id: randomUUID(), label, maxRating, weight, order };
+    return applyItemDefaults({ id: randomUUID(), label, maxRating, weight, order });
   });
-  return { id: randomUUID(), orgId, name, passThreshold, items, version: 1, archived: false };
+  return {
+    id: randomUUID(),
+    orgId,
+    name,
+    passThreshold,
+    items,
+    areaTypes: [],
+    version: 1,
+    archived: false,
+  };
 }
 
 export async function loadSetup(context: AppContext, timeZone: string): Promise<DemoSetup> {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  applyItemDefaults,
   buildCreateWrite,
   DAY_MS,
   type Area,
@@ -85,7 +86,14 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
     },
 
     createArea(overrides: Partial<Area> & Pick<Area, 'siteId'>): Promise<Area> {
-      const area = { id: randomUUID(), name: 'Test area', code: null, archived: false };
+      const area = {
+        id: randomUUID(),
+        name: 'Test area',
+        code: null,
+        groupName: null,
+        typeName: null,
+        archived: false,
+      };
       return insertRecord('area', schema.areas, { ...area, ...overrides });
     },
 
@@ -94,20 +102,28 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
       items,
       ...overrides
     }: TemplateOptions = {}): Promise<Template> {
-      const defaults = { name: 'Test template', passThreshold: 80, version: 1, archived: false };
+      const defaults = {
+        name: 'Test template',
+        passThreshold: 80,
+        version: 1,
+        areaTypes: [],
+        archived: false,
+      };
       return insertRecord('template', schema.templates, {
         id: randomUUID(),
         orgId,
         ...defaults,
         ...overrides,
-        items: (items ?? Array<object>(itemCount).fill({})).map((item, index) => ({
-          id: randomUUID(),
-          label: `Item ${index + 1}`,
-          maxRating: 5,
-          weight: 1,
-          order: index,
-          ...item,
-        })),
+        items: (items ?? Array<object>(itemCount).fill({})).map((item, index) =>
+          applyItemDefaults({
+            id: randomUUID(),
+            label: `Item ${index + 1}`,
+            maxRating: 5,
+            weight: 1,
+            order: index,
+            ...item,
+          }),
+        ),
       });
     },
 

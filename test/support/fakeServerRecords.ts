@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@tallywalk/core';
+import { ApiError, applyItemDefaults } from '@tallywalk/core';
 
 const SETUP_COLLECTIONS = ['sites', 'areas', 'templates', 'users', 'escalationRules'];
 const FEED_COLLECTIONS = [...SETUP_COLLECTIONS, 'inspections', 'workOrders'];
@@ -72,6 +72,7 @@ export function createFakeRecords() {
         { orgId, name: 'Test Template', passThreshold: 80, items, archived: false },
         { ...fields, version: storedVersion + Number(isNewVersion) },
       );
+      template.items = template.items.map(applyItemDefaults);
       collections.templateVersions.set(`${template.id}:${template.version}`, template);
       return template;
     },

@@ -66,6 +66,11 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   },
   'GET /reports': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
   'GET /reports/failing-items': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
+  'GET /reports/readings': {
+    roles: SUPERVISORS,
+    otherOrgStatus: 200,
+    getQuery: (fixture) => ({ ...getDateRange(fixture), areaId: fixture.area.id }),
+  },
   'GET /reports/last-inspected': {
     roles: SUPERVISORS,
     otherOrgStatus: 200,

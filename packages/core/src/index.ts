@@ -5,6 +5,7 @@ export * from './design';
 export * from './email';
 export * from './i18n';
 export * from './inspections';
+export * from './items';
 export * from './reports';
 export * from './setup';
 export * from './sync';

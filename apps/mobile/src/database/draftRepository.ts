@@ -29,10 +29,6 @@ export interface DraftRecord extends DraftHeader {
   fullMarksIndexes: readonly number[];
 }
 
-export function isEmptyResult(result: ItemResult): boolean {
-  return !result.answered && result.note.trim() === '' && result.photoIds.length === 0;
-}
-
 function decodeResult(itemId: string, stored: StoredResult | undefined): ItemResult {
   const fields = typeof stored === 'number' ? { rating: stored, answered: true } : stored;
   return { ...createEmptyResult(itemId), ...fields };

@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '../platform/storage';
+import { migrateItemTypes } from './itemTypesMigration';
 import { migratePendingForm } from './pendingFormMigration';
 import { StorageError } from './storageError';
 
@@ -12,7 +13,7 @@ const FIRST_VERSION = 1;
 type Migration = (store: KeyValueStore) => void;
 
 /** The entry at index `n` upgrades the user's own work from version `n + 1` to `n + 2`. */
-export const WORK_MIGRATIONS: readonly Migration[] = [migratePendingForm];
+export const WORK_MIGRATIONS: readonly Migration[] = [migratePendingForm, migrateItemTypes];
 
 /** The cache is replaceable, so an entry here may simply delete the keys that it outdates. */
 export const CACHE_MIGRATIONS: readonly Migration[] = [];

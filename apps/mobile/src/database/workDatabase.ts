@@ -1,6 +1,12 @@
-import { DAY_MS, type Organisation, type PreferencesBody, type User } from '@tallywalk/core';
+import {
+  DAY_MS,
+  isEmptyResult,
+  type Organisation,
+  type PreferencesBody,
+  type User,
+} from '@tallywalk/core';
 import type { DocumentFiles, KeyValueStore } from '../platform/storage';
-import { createDraftRepository, isEmptyResult } from './draftRepository';
+import { createDraftRepository } from './draftRepository';
 import { type FormDraft, getFormDraftId } from './formDraft';
 import { migrateStore, WORK_MIGRATIONS } from './migrations';
 import { createPhotoRepository } from './photoRepository';

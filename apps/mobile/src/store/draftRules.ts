@@ -1,15 +1,17 @@
 import {
-  calculateScore,
   combineEmailStatuses,
   countExcessCharacters,
+  evaluateInspection,
+  getBulkAnswer,
   HOUR_MS,
   inspectionBodySchema,
-  isFailingRating,
+  isEmptyResult,
   type ItemResult,
   LIMITS,
   type Score,
+  toAnswerFields,
 } from '@tallywalk/core';
-import { type DraftRecord, isEmptyResult } from '../database/draftRepository';
+import type { DraftRecord } from '../database/draftRepository';
 import type { InspectionHeader, InspectionPayload } from '../database/syncItem';
 import type { Draft, DraftProgress, SubmitProblem } from './draftsState';
 
@@ -25,29 +27,18 @@ interface SubmissionContext {
 }
 
 function calculateProgress({ template, results }: DraftRecord): DraftProgress {
+  const { outcomes, score, answeredCount, failingItemIds } = evaluateInspection(template, results);
   const counts = {
-    answeredCount: 0,
-    notApplicableCount: 0,
-    failingCount: 0,
-    noteCount: 0,
-    photoCount: 0,
-    untouchedCount: 0,
+    answeredCount,
+    notApplicableCount: outcomes.filter(({ answer }) => answer.type === 'not_applicable').length,
+    failingCount: failingItemIds.length,
+    noteCount: results.filter(({ note }) => note.trim() !== '').length,
+    photoCount: results.flatMap(({ photoIds }) => photoIds).length,
+    untouchedCount: results.filter(isEmptyResult).length,
   };
-  results.forEach((result, itemIndex) => {
-    const maxRating = template.items[itemIndex]?.maxRating ?? 0;
-    if (result.answered) counts.answeredCount++;
-    else if (isEmptyResult(result)) counts.untouchedCount++;
-    if (result.answered && result.rating === null) counts.notApplicableCount++;
-    if (isFailingRating(result.rating, maxRating, template.passThreshold)) counts.failingCount++;
-    if (result.note.trim() !== '') counts.noteCount++;
-    counts.photoCount += result.photoIds.length;
-  });
   return {
     ...counts,
-    score: calculateScore(
-      template,
-      results.filter((result) => result.answered),
-    ),
+    score,
     itemCount: results.length,
     firstUnratedIndex: results.findIndex((result) => !result.answered),
     hasEntries: counts.untouchedCount < results.length,
@@ -73,13 +64,11 @@ export function changeResult(draft: Draft, itemId: string, changes: Partial<Item
 export function applyFullMarks(draft: Draft): Draft {
   const fullMarksIndexes = [...draft.fullMarksIndexes];
   const results = draft.results.map((result, itemIndex) => {
-    if (!isEmptyResult(result)) return result;
+    const item = draft.template.items[itemIndex];
+    const answer = item && getBulkAnswer('full_marks', item, result);
+    if (!answer) return result;
     fullMarksIndexes.push(itemIndex);
-    return {
-      ...result,
-      rating: draft.template.items[itemIndex]?.maxRating ?? null,
-      answered: true,
-    };
+    return { ...result, ...toAnswerFields(answer) };
   });
   return createOpenDraft({ ...draft, results, fullMarksIndexes });
 }

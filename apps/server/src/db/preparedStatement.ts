@@ -1,16 +1,25 @@
-import { fillPlaceholders, type SQL } from 'drizzle-orm';
-import { PgDialect } from 'drizzle-orm/pg-core';
+import { fillPlaceholders, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { PgDialect, type PgTable } from 'drizzle-orm/pg-core';
 import type { QueryResultRow } from 'pg';
 import type { Database } from './database';
 
 type PreparedStatement<Values, Row> = (placeholderValues: Values) => Promise<Row[]>;
+
+/** Builds `insert into … select …` for every column, each from the placeholder of its field's name. */
+export function buildPlaceholderInsert(table: PgTable): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const names = columns.map(([field]) => sql.identifier(toSnakeCase(field)));
+  const values = columns.map(([field, column]) => sql.param(sql.placeholder(field), column));
+  return sql`insert into ${table} ${names} select ${sql.join(values, sql`, `)}`;
+}
 
 /** Compiles raw SQL with placeholders once, as Drizzle's `prepare` does for its query builders. */
 export function prepareStatement<
   Values extends Record<string, unknown>,
   Row extends QueryResultRow,
 >(db: Database, name: string, statement: SQL): PreparedStatement<Values, Row> {
-  const { sql: text, params } = new PgDialect().sqlToQuery(statement);
+  const { sql: text, params } = new PgDialect({ casing: 'snake_case' }).sqlToQuery(statement);
   return async (placeholderValues) => {
     const values = fillPlaceholders(params, placeholderValues);
     return (await db.$client.query<Row>({ name, text, values })).rows;

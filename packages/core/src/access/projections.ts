@@ -1,6 +1,7 @@
 import pick from 'lodash/pick.js';
 import { hasPermission, hasSite, isStaff, type User, type UserAccess } from '../accounts';
-import type { Inspection, InspectionSummary, ItemResult } from '../inspections';
+import type { Inspection, InspectionSummary } from '../inspections';
+import { applyResultDefaults, type ItemResult } from '../items';
 import type { Site } from '../setup';
 
 // Each function takes a record that `reader` may read, and empties the fields that they may not.
@@ -42,13 +43,17 @@ export function projectInspectionSummary(
   return {
     ...pick(summary, 'id', 'orgId', 'siteId', 'areaId', 'templateId', 'templateVersion'),
     ...pick(summary, 'inspectorId', 'status', 'startedAt', 'submittedAt', 'updatedAt'),
-    ...pick(summary, 'scorePercent', 'passed'),
+    ...pick(summary, 'scorePercent', 'passed', 'failedCriticalItemIds', 'isPartial'),
     emailStatus: '',
   };
 }
 
-function projectResultForClient(result: ItemResult): ItemResult {
-  return pick(result, 'itemId', 'rating', 'answered', 'note', 'photoIds');
+/** Also what a work order shows of the item that it came from. */
+export function projectResultForClient(result: ItemResult): ItemResult {
+  return applyResultDefaults({
+    ...pick(result, 'itemId', 'answered', 'rating', 'value', 'signaturePath'),
+    ...pick(result, 'reasons', 'note', 'photoIds'),
+  });
 }
 
 /** A client's projection is also what the recipient's link, the PDF and the score e-mail show. */

@@ -17,6 +17,7 @@ const ERROR_STATUS_BY_CODE = {
   unsupported_media_type: 415,
   no_rated_items: 422,
   invalid_rating: 422,
+  invalid_value: 422,
   unknown_reference: 422,
   photo_missing: 422,
   invalid_transition: 422,

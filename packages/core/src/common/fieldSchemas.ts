@@ -63,6 +63,13 @@ export function createLineSchema(maxLength: number, emptyIssueText: string) {
     .max(maxLength, createIssueText('common.validation.tooLong', { maxLength }));
 }
 
+/** Text on one line that a write may leave out. Empty text becomes `null`. */
+export function createOptionalLineSchema(maxLength: number) {
+  return createTextSchema(maxLength)
+    .transform((text) => text.replace(/\s+/g, ' ') || null)
+    .nullish();
+}
+
 /** Accepts an omitted or `null` value, and outputs `fallback` for both. */
 export function createOptionalSchema<Schema extends z.ZodType, const Fallback>(
   schema: Schema,

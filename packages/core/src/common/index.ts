@@ -3,6 +3,7 @@ export * from './fieldSchemas';
 export * from './limits';
 export * from './locales';
 export * from './messages';
+export * from './parseDecimal';
 export * from './querySchemas';
 export * from './search';
 export * from './text';

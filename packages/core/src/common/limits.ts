@@ -5,6 +5,13 @@ export const LIMITS = {
   maxWeight: 1000,
   nameLength: 120,
   itemLabelLength: 300,
+  /** A rating's label or a failure reason. */
+  chipLength: 80,
+  unitLength: 20,
+  optionCount: 50,
+  failureReasonCount: 20,
+  templateAreaTypeCount: 200,
+  signaturePathLength: 20_000,
   noteLength: 2000,
   emailLength: 254,
   siteRecipientCount: 100,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createOptionalSchema, idSchema, LIMITS, noteSchema, timestampSchema } from '../common';
-import { templateItemSchema } from '../setup';
+import { createOptionalSchema, idSchema, LIMITS, timestampSchema } from '../common';
+import { itemResultBodySchema, itemResultSchema, templateItemSchema } from '../items';
 
 export const EMAIL_STATUSES = ['pending', 'sent', 'failed'] as const;
 export type EmailStatus = (typeof EMAIL_STATUSES)[number];
@@ -10,36 +10,6 @@ export const recipientStatusSchema = z.object({
   /** Set on a pending e-mail that the mail server has already failed to accept. */
   willRetry: z.boolean().optional(),
 });
-
-const itemResultSchema = z.object({
-  itemId: z.string(),
-  /** `null` is N/A when `answered` is true, and "Not rated" when it is false. */
-  rating: z.number().nullable(),
-  answered: z.boolean(),
-  note: z.string(),
-  photoIds: z.array(z.string()),
-});
-export type ItemResult = z.infer<typeof itemResultSchema>;
-
-const itemResultBodySchema = z
-  .object({
-    itemId: idSchema,
-    // The valid range depends on the template version; see evaluateSubmission.
-    rating: z.number().nullish(),
-    answered: z.boolean().nullish(),
-    note: noteSchema.nullish(),
-    photoIds: z
-      .array(idSchema)
-      .max(LIMITS.itemPhotoCount, `An item can have ${LIMITS.itemPhotoCount} photos at most`)
-      .nullish(),
-  })
-  .transform(({ itemId, rating = null, answered, note, photoIds }): ItemResult => ({
-    itemId,
-    rating: answered === false ? null : rating,
-    answered: answered ?? true,
-    note: note ?? '',
-    photoIds: [...new Set(photoIds)],
-  }));
 
 export const inspectionBodySchema = z.object({
   siteId: idSchema,
@@ -74,6 +44,9 @@ export const inspectionSummarySchema = z.object({
   submittedAt: z.string(),
   scorePercent: z.number(),
   passed: z.boolean(),
+  /** This field and the next are absent only from a record that release 1.0 sent or cached. */
+  failedCriticalItemIds: z.array(z.string()).optional(),
+  isPartial: z.boolean().optional(),
   /** Empty for a client. */
   emailStatus: z.enum([...EMAIL_STATUSES, '']),
   /** Set while the score waits for an admin to send it. `emailStatus` is then `pending`. */

@@ -1,45 +1,81 @@
-import type { TemplateItem } from '../setup';
-import type { ItemResult } from './inspectionSchemas';
-import { isFailingRating, type ScoringTemplate } from './scoring';
+import {
+  createEmptyResult,
+  isAnswerRequired,
+  readAnswer,
+  scoreAnswer,
+  type Answer,
+  type ItemResult,
+  type ItemScore,
+  type TemplateItem,
+} from '../items';
+import type { ScoringTemplate } from './scoring';
 
 /** A template item joined with its result, as every view of an inspection shows it. */
-export interface ItemOutcome
-  extends ItemResult, Pick<TemplateItem, 'label' | 'maxRating' | 'weight'> {
+export interface ItemOutcome extends Pick<
+  ItemResult,
+  'itemId' | 'note' | 'staffNote' | 'photoIds'
+> {
+  item: TemplateItem;
+  label: string;
+  answer: Answer;
+  /** `null` for N/A, for no answer, and for an item that is not scored. */
+  score: ItemScore | null;
   isFailing: boolean;
+  /** A critical item that is failing or unanswered. */
+  isCriticalFailure: boolean;
+  /** In the template's order. Empty unless the answer is failing. */
+  reasons: string[];
+  /** What the template demands of this item and the result lacks. */
+  missing: 'answer' | 'photo' | null;
 }
 
-export function createEmptyResult(itemId: string): ItemResult {
-  return { itemId, rating: null, answered: false, note: '', photoIds: [] };
+function findMissingPart(
+  item: TemplateItem,
+  answer: Answer,
+  isFailing: boolean,
+  photoCount: number,
+): ItemOutcome['missing'] {
+  if (answer.type === 'unanswered') return isAnswerRequired(item) ? 'answer' : null;
+  if (answer.type === 'not_applicable' || photoCount > 0) return null;
+  const { photoRequirement } = item;
+  return photoRequirement === 'always' || (photoRequirement === 'on_failure' && isFailing)
+    ? 'photo'
+    : null;
+}
+
+export function getItemOutcome(
+  item: TemplateItem,
+  result: ItemResult,
+  passThreshold: number,
+): ItemOutcome {
+  const answer = readAnswer(item, result);
+  const score = scoreAnswer(item, answer, passThreshold);
+  const isFailing = score?.isFailing ?? false;
+  return {
+    itemId: item.id,
+    item,
+    label: item.label,
+    answer,
+    score,
+    isFailing,
+    isCriticalFailure: item.isCritical && (isFailing || answer.type === 'unanswered'),
+    reasons: isFailing
+      ? item.failureReasons.filter((reason) => result.reasons.includes(reason))
+      : [],
+    missing: findMissingPart(item, answer, isFailing, result.photoIds.length),
+    note: result.note,
+    staffNote: result.staffNote,
+    photoIds: result.photoIds,
+  };
 }
 
 /** Returns one outcome for each template item, in template order. */
 export function getItemOutcomes(
-  template: ScoringTemplate,
+  { items, passThreshold }: ScoringTemplate,
   results: readonly ItemResult[],
 ): ItemOutcome[] {
   const resultByItemId = new Map(results.map((result) => [result.itemId, result]));
-  return template.items.map(({ id, label, maxRating, weight }) => {
-    const { rating, answered, note, photoIds } = resultByItemId.get(id) ?? createEmptyResult(id);
-    const isFailing = isFailingRating(rating, maxRating, template.passThreshold);
-    return { itemId: id, rating, answered, note, photoIds, label, maxRating, weight, isFailing };
-  });
-}
-
-/** Counts the items that have a rating or N/A. */
-export function countAnsweredItems(results: readonly Pick<ItemResult, 'answered'>[]): number {
-  return results.reduce((count, result) => count + Number(result.answered), 0);
-}
-
-/** N/A is an answer but not a rating, so the count is not called "rated". */
-export function formatProgress(answeredCount: number, itemCount: number): string {
-  return `${answeredCount} of ${itemCount} answered`;
-}
-
-export function formatRating({
-  rating,
-  answered,
-  maxRating,
-}: Pick<ItemOutcome, 'rating' | 'answered' | 'maxRating'>): string {
-  if (rating !== null) return `${rating} / ${maxRating}`;
-  return answered ? 'N/A' : 'Not rated';
+  return items.map((item) =>
+    getItemOutcome(item, resultByItemId.get(item.id) ?? createEmptyResult(item.id), passThreshold),
+  );
 }

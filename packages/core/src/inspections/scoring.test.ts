@@ -1,19 +1,28 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { calculateAverageScore, calculateScore, formatScore, isFailingRating } from './scoring';
+import { applyItemDefaults, applyResultDefaults, getMinPassingRating } from '../items';
+import { evaluateInspection } from './evaluation';
+import { formatScore } from './resultText';
+import { calculateAverageScore } from './scoring';
 
-/** Each row is `[rating, maxRating, weight]`. */
-function scoreRows(rows, passThreshold = 80) {
-  const items = rows.map(([, maxRating, weight], index) => ({
-    id: `item-${index}`,
-    label: `Item ${index}`,
-    maxRating,
-    weight,
-    order: index,
-  }));
-  const results = rows.map(([rating], index) => ({ itemId: `item-${index}`, rating }));
-  return calculateScore({ items, passThreshold }, results);
+/** Each row is `[rating, maxRating, weight]`, of an item with only the fields of release 1.0. */
+function evaluateRows(rows, passThreshold = 80) {
+  const items = rows.map(([, maxRating, weight], index) =>
+    applyItemDefaults({
+      id: `item-${index}`,
+      label: `Item ${index}`,
+      maxRating,
+      weight,
+      order: index,
+    }),
+  );
+  const results = rows.map(([rating], index) =>
+    applyResultDefaults({ itemId: `item-${index}`, rating, answered: true }),
+  );
+  return evaluateInspection({ items, passThreshold }, results);
 }
+
+const scoreRows = (rows, passThreshold?) => evaluateRows(rows, passThreshold).score;
 
 /** Sums the formula as one BigInt fraction, without the common denominator that the source uses. */
 function calculateExactScoreTenths(rows) {
@@ -104,16 +113,51 @@ describe('calculateAverageScore', () => {
   });
 });
 
-describe('isFailingRating', () => {
+describe('a template of release 1.0', () => {
   it.each([
-    [null, 5, 80, false],
     [0, 1, 0, true],
     [1, 1, 100, false],
     [1, 2, 10, true],
     [3, 5, 80, true],
     [4, 5, 80, false],
     [4, 5, 80.1, true],
-  ])('for rating %s of %i at threshold %d is %s', (rating, maxRating, passThreshold, expected) => {
-    expect(isFailingRating(rating, maxRating, passThreshold)).toBe(expected);
+  ])('fails rating %s of %i at threshold %d: %s', (rating, maxRating, passThreshold, expected) => {
+    const item = { maxRating, minPassingRating: null };
+    expect(rating < getMinPassingRating(item, passThreshold)).toBe(expected);
+  });
+
+  it("has that release's score, band and failing items", () => {
+    const row = fc
+      .integer({ min: 1, max: 5 })
+      .chain((maxRating) =>
+        fc.tuple(
+          fc.option(fc.nat(maxRating)),
+          fc.constant(maxRating),
+          fc.integer({ min: 1, max: 9 }),
+        ),
+      );
+    const threshold = fc.nat(1000).map((tenths) => tenths / 10);
+    fc.assert(
+      fc.property(fc.array(row), threshold, (rows, passThreshold) => {
+        const { score, outcomes, failedCriticalItemIds } = evaluateRows(rows, passThreshold);
+        const scoreTenths = calculateExactScoreTenths(rows);
+        const scorePercent = scoreTenths / 10;
+        expect(score).toEqual(
+          scoreTenths === undefined
+            ? null
+            : { scoreTenths, scorePercent, passed: scorePercent >= passThreshold },
+        );
+        expect(outcomes.map(({ isFailing }) => isFailing)).toEqual(
+          rows.map(
+            ([rating, maxRating]) =>
+              rating !== null &&
+              rating < maxRating &&
+              (rating <= 1 || rating * 100 < passThreshold * maxRating),
+          ),
+        );
+        expect(failedCriticalItemIds).toEqual([]);
+      }),
+      { seed: 1, numRuns: 1000 },
+    );
   });
 });

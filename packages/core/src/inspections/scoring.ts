@@ -1,12 +1,6 @@
-import type { TemplateItem } from '../setup';
-import type { ItemResult } from './inspectionSchemas';
+import type { ItemScore, TemplateItem } from '../items';
 
-/** The least common multiple of every `maxRating`, so each rating is a whole number of units. */
-const UNITS_PER_ITEM = 60;
-const WEIGHT_SCALE = 1000;
 export const FULL_SCORE_TENTHS = 1000;
-
-export type ItemRating = Pick<ItemResult, 'itemId' | 'rating'>;
 
 export interface ScoringTemplate {
   items: readonly TemplateItem[];
@@ -16,6 +10,7 @@ export interface ScoringTemplate {
 export interface Score {
   scoreTenths: number;
   scorePercent: number;
+  /** False after a critical failure, whatever the score. */
   passed: boolean;
 }
 
@@ -25,26 +20,27 @@ function divideRoundingHalfUp(dividend: number, divisor: number): number {
   return (shiftedDividend - (shiftedDividend % (2 * divisor))) / (2 * divisor);
 }
 
-/** Returns `null` when no item has a rating. */
+/** Returns `null` when no outcome has a scored answer. */
 export function calculateScore(
-  template: ScoringTemplate,
-  results: readonly ItemRating[],
+  outcomes: readonly { score: ItemScore | null; isCriticalFailure: boolean }[],
+  passThreshold: number,
 ): Score | null {
-  const ratingByItemId = new Map(results.map((result) => [result.itemId, result.rating]));
-  let earnedUnits = 0;
-  let possibleUnits = 0;
-  for (const item of template.items) {
-    const rating = ratingByItemId.get(item.id) ?? null;
-    if (rating === null) continue;
-    const scaledWeight = Math.round(item.weight * WEIGHT_SCALE);
-    earnedUnits += rating * (UNITS_PER_ITEM / item.maxRating) * scaledWeight;
-    possibleUnits += UNITS_PER_ITEM * scaledWeight;
+  let earnedPoints = 0;
+  let possiblePoints = 0;
+  for (const { score } of outcomes) {
+    earnedPoints += score?.earnedPoints ?? 0;
+    possiblePoints += score?.possiblePoints ?? 0;
   }
-  if (possibleUnits === 0) return null;
+  if (possiblePoints === 0) return null;
 
-  const scoreTenths = divideRoundingHalfUp(earnedUnits * FULL_SCORE_TENTHS, possibleUnits);
+  const scoreTenths = divideRoundingHalfUp(earnedPoints * FULL_SCORE_TENTHS, possiblePoints);
   const scorePercent = scoreTenths / 10;
-  return { scoreTenths, scorePercent, passed: scorePercent >= template.passThreshold };
+  const hasCriticalFailure = outcomes.some((outcome) => outcome.isCriticalFailure);
+  return {
+    scoreTenths,
+    scorePercent,
+    passed: scorePercent >= passThreshold && !hasCriticalFailure,
+  };
 }
 
 /** Returns the mean of rounded scores as a percentage, or `null` when `inspectionCount` is 0. */
@@ -53,21 +49,4 @@ export function calculateAverageScore(
   inspectionCount: number,
 ): number | null {
   return inspectionCount === 0 ? null : divideRoundingHalfUp(scoreTenthsSum, inspectionCount) / 10;
-}
-
-export function isFailingRating(
-  rating: number | null,
-  maxRating: number,
-  passThreshold: number,
-): boolean {
-  if (rating === null || rating >= maxRating) return false;
-  return rating <= 1 || rating * 100 < passThreshold * maxRating;
-}
-
-export function formatScore(scorePercent: number): string {
-  return scorePercent.toFixed(1);
-}
-
-export function formatBand(passed: boolean): string {
-  return passed ? 'Pass' : 'Fail';
 }

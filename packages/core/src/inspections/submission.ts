@@ -1,42 +1,39 @@
 import { ApiError } from '../common';
+import { applyResultDefaults, assertResultFits, isEmptyResult, type ItemResult } from '../items';
+import { evaluateInspection, type InspectionEvaluation } from './evaluation';
 import type { EmailStatus, InspectionBody } from './inspectionSchemas';
-import {
-  calculateScore,
-  isFailingRating,
-  type ItemRating,
-  type Score,
-  type ScoringTemplate,
-} from './scoring';
+import type { Score, ScoringTemplate } from './scoring';
 
-export interface SubmissionEvaluation extends Score {
-  failingItemIds: string[];
-}
+export type SubmissionEvaluation = InspectionEvaluation & Score;
 
-/** Checks `results` against their template version and scores them. Throws a 422 `ApiError`. */
+/**
+ * Checks `results` against their template version and evaluates them. Throws a 422 `ApiError`, but
+ * never for a required answer or photo, since a refusal would strand the work on the phone.
+ */
 export function evaluateSubmission(
   template: ScoringTemplate,
-  results: readonly ItemRating[],
+  results: readonly ItemResult[],
 ): SubmissionEvaluation {
-  const maxRatingByItemId = new Map(template.items.map((item) => [item.id, item.maxRating]));
-  const failingItemIds: string[] = [];
-  for (const { itemId, rating } of results) {
-    const maxRating = maxRatingByItemId.get(itemId);
-    if (maxRating === undefined) {
-      throw new ApiError('unknown_reference', `itemId ${itemId} is not in this template version`);
-    }
-    if (rating !== null && !(Number.isInteger(rating) && rating >= 0 && rating <= maxRating)) {
+  const itemById = new Map(template.items.map((item) => [item.id, item]));
+  for (const result of results) {
+    const item = itemById.get(result.itemId);
+    if (!item) {
       throw new ApiError(
-        'invalid_rating',
-        `rating must be an integer from 0 to maxRating (${maxRating}), got ${rating}`,
-        { itemId },
+        'unknown_reference',
+        `itemId ${result.itemId} is not in this template version`,
       );
     }
-    if (isFailingRating(rating, maxRating, template.passThreshold)) failingItemIds.push(itemId);
+    assertResultFits(item, result);
   }
 
-  const score = calculateScore(template, results);
-  if (!score) throw new ApiError('no_rated_items', 'results must contain at least one rating');
-  return { ...score, failingItemIds };
+  const evaluation = evaluateInspection(template, results);
+  if (!evaluation.score) {
+    throw new ApiError(
+      'no_rated_items',
+      'results must contain at least one rating or scored number',
+    );
+  }
+  return { ...evaluation, ...evaluation.score };
 }
 
 /**
@@ -47,10 +44,9 @@ export function serialiseSubmissionContent(
   body: Omit<InspectionBody, 'startedAt' | 'submittedAt'>,
 ): string {
   const serialisedResults = body.results
-    .filter((result) => result.answered || result.note !== '' || result.photoIds.length > 0)
-    .map(({ itemId, rating, answered, note, photoIds }) =>
-      JSON.stringify([itemId, rating, answered, note, photoIds]),
-    )
+    .map(applyResultDefaults)
+    .filter((result) => !isEmptyResult(result))
+    .map((result) => JSON.stringify(result))
     .sort();
   return [
     body.siteId,

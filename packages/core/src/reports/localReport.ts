@@ -18,7 +18,7 @@ interface LocalReportSource<Entry extends ReportInspection> {
   inspections: readonly Entry[];
   /** Archived records included. */
   sites: readonly Pick<Site, 'id' | 'name' | 'archived'>[];
-  areas: readonly Pick<Area, 'id' | 'name'>[];
+  areas: readonly Pick<Area, 'id' | 'name' | 'code' | 'groupName'>[];
   timeZone: string;
 }
 
@@ -58,12 +58,20 @@ export function calculateLocalReport<Entry extends ReportInspection>(
   }
   inspections.sort(compareNewestFirst);
 
-  const areaNameById = new Map<string, string>();
-  for (const area of source.areas) areaNameById.set(area.id, area.name);
+  const areaById = new Map<string, (typeof source.areas)[number]>();
+  for (const area of source.areas) areaById.set(area.id, area);
   const areaTotals = Object.values(groupBy(inspections, 'areaId')).map((group) => {
     const [{ siteId, areaId, submittedAt }] = group as [Entry, ...Entry[]];
-    const name = areaNameById.get(areaId) ?? '';
-    return { siteId, areaId, name, lastInspectedAt: submittedAt, ...calculateTotals(group) };
+    const { name = '', code = null, groupName = null } = areaById.get(areaId) ?? {};
+    return {
+      siteId,
+      areaId,
+      name,
+      code,
+      groupName,
+      lastInspectedAt: submittedAt,
+      ...calculateTotals(group),
+    };
   });
   const dayTotals = Object.entries(
     groupBy(inspections, (inspection) => getEpochDay(Date.parse(inspection.submittedAt), range)),

@@ -5,9 +5,9 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { getNaturalSortKey } from '../common';
 import { calculateAverageScore, FULL_SCORE_TENTHS } from '../inspections';
-import { getAreaLabel, type Area, type Site } from '../setup';
+import { getAreaLabel, groupAreas, type Area, type Site } from '../setup';
 import { formatEpochDay } from './calendarDays';
-import type { AreaReport, Report, ReportMetrics } from './reportSchemas';
+import type { AreaReport, GroupReport, Report, ReportMetrics } from './reportSchemas';
 
 export type InspectionTotals = {
   inspectionCount: number;
@@ -15,12 +15,12 @@ export type InspectionTotals = {
   passedCount: number;
 };
 
-export type AreaTotals = InspectionTotals & {
-  siteId: string;
-  areaId: string;
-  name: string;
-  lastInspectedAt: string;
-};
+export type AreaTotals = InspectionTotals &
+  Pick<Area, 'name' | 'code' | 'groupName'> & {
+    siteId: string;
+    areaId: string;
+    lastInspectedAt: string;
+  };
 
 export type DayTotals = InspectionTotals & {
   epochDay: number;
@@ -75,6 +75,15 @@ export function labelAreaReports(
     .sort(createRankComparator());
 }
 
+function createGroupReports(areaTotals: readonly AreaTotals[]): GroupReport[] {
+  if (!areaTotals.some(({ groupName }) => groupName)) return [];
+  return groupAreas(areaTotals).map(({ groupName, areas }) => ({
+    groupName,
+    areaIds: areas.map(({ areaId }) => areaId),
+    ...calculateMetrics(sumTotals(areas)),
+  }));
+}
+
 /** Turns grouped totals, from the phone's store or from SQL, into the ordered metrics of a report. */
 export function assembleReport(
   sites: readonly ReportSite[],
@@ -99,6 +108,7 @@ export function assembleReport(
         lastInspectedAt: max(areas.map((area) => area.lastInspectedAt)) ?? previouslyInspectedAt,
         ...calculateMetrics(sumTotals(siteAreaTotals)),
         areas: areas.sort(compareRank),
+        groups: createGroupReports(siteAreaTotals),
       };
     });
   return {

@@ -29,6 +29,9 @@ export const failingItemsQuerySchema = reportQuerySchema.safeExtend({
   limit: limitParameterSchema,
 });
 
+export const readingsQuerySchema = reportQuerySchema.safeExtend({ areaId: idSchema });
+export type ReadingsQuery = z.infer<typeof readingsQuerySchema>;
+
 export const lastInspectedQuerySchema = z.object({
   siteId: idSchema,
   to: dateSchema,

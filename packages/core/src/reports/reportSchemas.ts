@@ -17,6 +17,14 @@ const areaReportSchema = metricsSchema.extend({
 });
 export type AreaReport = z.infer<typeof areaReportSchema>;
 
+const groupReportSchema = metricsSchema.extend({
+  /** `null` for the areas with no group. */
+  groupName: z.string().nullable(),
+  /** In walking order. */
+  areaIds: z.array(z.string()),
+});
+export type GroupReport = z.infer<typeof groupReportSchema>;
+
 const siteReportSchema = metricsSchema.extend({
   siteId: z.string(),
   name: z.string(),
@@ -24,6 +32,8 @@ const siteReportSchema = metricsSchema.extend({
   lastInspectedAt: z.string().nullable(),
   /** Lowest average first. Omits areas with no inspections. */
   areas: z.array(areaReportSchema),
+  /** Subtotals of `areas`, in walking order. Empty when none of them has a group. */
+  groups: z.array(groupReportSchema),
 });
 export type SiteReport = z.infer<typeof siteReportSchema>;
 
@@ -57,12 +67,42 @@ const failingItemSchema = z.object({
   failedCount: z.number(),
   /** The inspections whose version of the template has this item. */
   inspectionCount: z.number(),
+  /** Highest `count` first. One failure can have several reasons, or none. */
+  reasons: z.array(z.object({ reason: z.string(), count: z.number() })),
 });
 export type FailingItem = z.infer<typeof failingItemSchema>;
 
 /** Highest `failedCount` first. */
 export const failingItemsReplySchema = z.object({ items: z.array(failingItemSchema) });
 export type FailingItemsReply = z.infer<typeof failingItemsReplySchema>;
+
+const readingSeriesSchema = z.object({
+  templateId: z.string(),
+  itemId: z.string(),
+  /** The label and the limits are those of the latest reading. */
+  label: z.string(),
+  unit: z.string().nullable(),
+  minValue: z.number().nullable(),
+  maxValue: z.number().nullable(),
+  /** Oldest first. Each is judged by the limits of its own template version. */
+  readings: z.array(
+    z.object({
+      inspectionId: z.string(),
+      submittedAt: z.string(),
+      value: z.number(),
+      isFailing: z.boolean(),
+    }),
+  ),
+});
+export type ReadingSeries = z.infer<typeof readingSeriesSchema>;
+
+export const readingsReplySchema = z.object({
+  /** One for each number item and unit. */
+  series: z.array(readingSeriesSchema),
+  /** The range has more inspections than one reply covers, and the oldest are left out. */
+  isTruncated: z.boolean(),
+});
+export type ReadingsReply = z.infer<typeof readingsReplySchema>;
 
 const inspectionListEntrySchema = inspectionSummarySchema.extend({
   itemCount: z.number(),

@@ -5,4 +5,6 @@ export * from './locationSchemas';
 export * from './matchKeys';
 export * from './organisationSchemas';
 export * from './pastedLists';
+export * from './templateChoice';
 export * from './templateSchemas';
+export * from './walkingOrder';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   createIssueText,
+  createOptionalLineSchema,
   createOptionalSchema,
   createTextSchema,
   emailSchema,
@@ -12,9 +13,7 @@ import {
 export const siteBodySchema = z.object({
   name: nameSchema,
   /** Left out, it keeps the stored value. Empty text clears it, as `null` does. */
-  clientName: createTextSchema(LIMITS.nameLength)
-    .transform((name) => name.replace(/\s+/g, ' ') || null)
-    .nullish(),
+  clientName: createOptionalLineSchema(LIMITS.nameLength),
   recipientEmails: z
     .array(emailSchema)
     .overwrite((emails) => [...new Set(emails)])
@@ -46,14 +45,22 @@ export const areaBodySchema = z.object({
   code: createTextSchema(LIMITS.nameLength)
     .nullish()
     .transform((code) => code || null),
+  /** Left out, each of these two keeps its stored value. */
+  groupName: createOptionalLineSchema(LIMITS.nameLength),
+  typeName: createOptionalLineSchema(LIMITS.nameLength),
   archived: createOptionalSchema(z.boolean(), false),
 });
+export type AreaBody = z.infer<typeof areaBodySchema>;
 
 export const areaSchema = z.object({
   id: z.string(),
   siteId: z.string(),
   name: z.string(),
   code: z.string().nullable(),
+  /** A floor, wing or ward. */
+  groupName: z.string().nullable().default(null),
+  /** The kind of room, which a template's `areaTypes` refer to. */
+  typeName: z.string().nullable().default(null),
   archived: z.boolean(),
 });
 export type Area = z.infer<typeof areaSchema>;

@@ -1,47 +1,48 @@
+import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
-import { createLineSchema, createOptionalSchema, idSchema, LIMITS, nameSchema } from '../common';
+import { createIssueText, createOptionalSchema, LIMITS, nameSchema } from '../common';
+import { isScoredItem, itemBodySchema, itemWriteSchema, templateItemSchema } from '../items';
+import { getMatchKey } from './matchKeys';
 
-const MAX_RATING_MESSAGE = `Enter a whole number from 1 to ${LIMITS.maxRating}`;
-const WEIGHT_MESSAGE = `Enter a weight from ${LIMITS.minWeight} to ${LIMITS.maxWeight}`;
-const THRESHOLD_MESSAGE = 'Enter a pass mark from 0 to 100';
+const THRESHOLD_ISSUE = createIssueText('common.items.issues.passThreshold');
 
-const templateItemBodySchema = z.object({
-  id: idSchema,
-  label: createLineSchema(LIMITS.itemLabelLength, 'Enter a label'),
-  maxRating: z
-    .int(MAX_RATING_MESSAGE)
-    .min(1, MAX_RATING_MESSAGE)
-    .max(LIMITS.maxRating, MAX_RATING_MESSAGE),
-  weight: z
-    .number(WEIGHT_MESSAGE)
-    .min(LIMITS.minWeight, WEIGHT_MESSAGE)
-    .max(LIMITS.maxWeight, WEIGHT_MESSAGE)
-    .refine((weight) => Number(weight.toFixed(3)) === weight, 'Use at most 3 decimals'),
-  order: z.int32(),
-});
-
-export const templateBodySchema = z.object({
-  name: nameSchema,
-  passThreshold: z.number(THRESHOLD_MESSAGE).min(0, THRESHOLD_MESSAGE).max(100, THRESHOLD_MESSAGE),
-  items: z
-    .array(templateItemBodySchema)
-    .min(1, 'Add at least one item')
-    .max(LIMITS.templateItemCount, `A template can have ${LIMITS.templateItemCount} items at most`)
+function createItemsSchema<Item extends z.ZodType<{ id: string }>>(itemSchema: Item) {
+  const max = LIMITS.templateItemCount;
+  return z
+    .array(itemSchema)
+    .min(1, { abort: true, error: createIssueText('common.items.issues.noItems') })
+    .max(max, createIssueText('common.items.issues.itemCount', { max }))
     .refine(
       (items) => new Set(items.map((item) => item.id)).size === items.length,
       'Item ids must be unique',
-    ),
+    );
+}
+
+/** The body of a `PUT`, which may leave out fields. `mergeTemplateWrite` completes it. */
+export const templateWriteSchema = z.object({
+  name: nameSchema,
+  passThreshold: z.number(THRESHOLD_ISSUE).min(0, THRESHOLD_ISSUE).max(100, THRESHOLD_ISSUE),
+  items: createItemsSchema(itemWriteSchema),
+  areaTypes: z
+    .array(nameSchema)
+    .overwrite((typeNames) => uniqBy(typeNames, getMatchKey))
+    .max(
+      LIMITS.templateAreaTypeCount,
+      createIssueText('common.items.issues.tooManyEntries', { max: LIMITS.templateAreaTypeCount }),
+    )
+    .nullish(),
   archived: createOptionalSchema(z.boolean(), false),
 });
+export type TemplateWrite = z.infer<typeof templateWriteSchema>;
 
-export const templateItemSchema = z.object({
-  id: z.string(),
-  label: z.string(),
-  maxRating: z.number(),
-  weight: z.number(),
-  order: z.number(),
+/** Checks a whole template, as the editor holds it and as the server stores it. */
+export const templateBodySchema = templateWriteSchema.extend({
+  items: createItemsSchema(itemBodySchema).refine(
+    (items) => items.some(isScoredItem),
+    createIssueText('common.items.issues.noScoredItem'),
+  ),
+  areaTypes: templateWriteSchema.shape.areaTypes.transform((typeNames) => typeNames ?? []),
 });
-export type TemplateItem = z.infer<typeof templateItemSchema>;
 
 export const templateSchema = z.object({
   id: z.string(),
@@ -51,6 +52,15 @@ export const templateSchema = z.object({
   version: z.number(),
   /** Sorted by `order`. */
   items: z.array(templateItemSchema),
+  /** The `typeName`s of the areas that it applies to. Empty means every area. */
+  areaTypes: z.array(z.string()).default([]),
   archived: z.boolean(),
 });
 export type Template = z.infer<typeof templateSchema>;
+
+/** Returns the input of `templateBodySchema`, with stored values for what `write` leaves out. */
+export function mergeTemplateWrite(stored: Template | undefined, write: TemplateWrite) {
+  const storedItemById = new Map(stored?.items.map((item) => [item.id, item]));
+  const items = write.items.map((item) => ({ ...storedItemById.get(item.id), ...item }));
+  return { ...stored, ...write, items };
+}

@@ -5,6 +5,7 @@ export * from './history';
 export { HISTORY_FULL_MESSAGE } from './historyLimit';
 export * from './ignoredActions';
 export * from './inactiveAssignees';
+export * from './itemDefaults';
 export * from './labels';
 export * from './listSchemas';
 export { getEventText } from './mergeEvents';

@@ -5,13 +5,14 @@ import { FilterBar } from '../../filters/FilterBar';
 import type { InspectionFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
 import type { UrlFilters } from '../../filters/useUrlFilters';
-
-const BAND_OPTIONS = [
-  { id: 'pass', name: formatBand(true) },
-  { id: 'fail', name: formatBand(false) },
-];
+import { useI18n } from '../../hooks/useI18n';
 
 export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { range: DateRange }) {
+  const i18n = useI18n();
+  const bands = [
+    { id: 'pass', name: formatBand(i18n, true) },
+    { id: 'fail', name: formatBand(i18n, false) },
+  ];
   const { filters, updateFilters, range } = props;
   const { siteId, templateId, failingItemId } = filters;
   const { sites, templates, users, areasBySiteId, templateById } = useSetupData();
@@ -56,7 +57,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
           options: itemOptions,
         },
         { name: 'inspectorId', label: 'Inspector', placeholder: 'All inspectors', options: users },
-        { name: 'band', label: 'Result', placeholder: 'Pass or fail', options: BAND_OPTIONS },
+        { name: 'band', label: 'Result', placeholder: 'Pass or fail', options: bands },
       ]}
     >
       <RangeControl

@@ -1,6 +1,6 @@
 import { Box, Group, Stack, Text } from '@mantine/core';
 import {
-  countAnsweredItems,
+  evaluateInspection,
   formatBand,
   formatDuration,
   formatFullTime,
@@ -13,8 +13,10 @@ import { useSetupData } from '../../api/bootstrap';
 import { DetailList } from '../../components/DetailList';
 import { SectionCard } from '../../components/SectionCard';
 import { useNames } from '../../hooks/useNames';
+import { useI18n } from '../../hooks/useI18n';
 
 export function InspectionSummaryCard({ inspection }: { inspection: Inspection }) {
+  const i18n = useI18n();
   const { organisation } = useSetupData();
   const { getTemplateName, getUserName } = useNames();
   const { passed, startedAt, submittedAt, results, items } = inspection;
@@ -36,12 +38,16 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
               {formatScore(inspection.scorePercent)}
             </Text>
             <Text size="xl" fw={700}>
-              {formatBand(passed)}
+              {formatBand(i18n, passed)}
             </Text>
           </Group>
           <Text size="sm" fw={500}>
             Pass mark {inspection.passThreshold} ·{' '}
-            {formatProgress(countAnsweredItems(results), items.length)}
+            {formatProgress(
+              i18n,
+              evaluateInspection(inspection, results).answeredCount,
+              items.length,
+            )}
           </Text>
         </Stack>
         <Box flex="20 1 20rem" miw={0}>

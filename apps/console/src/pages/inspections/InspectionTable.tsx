@@ -11,9 +11,11 @@ import { CellDetail, type Column, DataTable, RowLink } from '../../components/Da
 import { StatusChip } from '../../components/StatusChip';
 import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useI18n } from '../../hooks/useI18n';
 import { BandChip } from './BandChip';
 
 export function InspectionTable({ inspections }: { inspections: InspectionListEntry[] }) {
+  const i18n = useI18n();
   const { timeZone } = useSetupData().organisation;
   const { getSiteName, getAreaName, getTemplateName, getUserName } = useNames();
   const nowMs = useNowMs();
@@ -71,7 +73,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
             </Group>
           </Group>
           {answeredCount < itemCount && (
-            <CellDetail>{formatProgress(answeredCount, itemCount)}</CellDetail>
+            <CellDetail>{formatProgress(i18n, answeredCount, itemCount)}</CellDetail>
           )}
         </>
       ),

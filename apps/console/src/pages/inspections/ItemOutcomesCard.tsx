@@ -1,7 +1,7 @@
 import { Box, Checkbox, Group, Stack, Text } from '@mantine/core';
 import {
   formatCount,
-  formatRating,
+  formatAnswer,
   getItemOutcomes,
   type Inspection,
   type ItemOutcome,
@@ -13,17 +13,22 @@ import { ScoreBar } from '../../components/ScoreBar';
 import { SectionCard } from '../../components/SectionCard';
 import { StatusChip } from '../../components/StatusChip';
 import { UserText } from '../../components/UserText';
+import { useI18n } from '../../hooks/useI18n';
 
 function ItemRating({ outcome }: { outcome: ItemOutcome }) {
-  const { rating, maxRating, isFailing } = outcome;
-  if (rating === null) return <StatusChip>{formatRating(outcome)}</StatusChip>;
+  const i18n = useI18n();
+  const { score, isFailing } = outcome;
+  if (!score) return <StatusChip>{formatAnswer(i18n, outcome)}</StatusChip>;
   return (
     <Group gap="xs" wrap="nowrap" flex="none">
       <Box w="5rem" visibleFrom="xs">
-        <ScoreBar percent={(100 * rating) / maxRating} colour={isFailing ? 'red' : 'blue'} />
+        <ScoreBar
+          percent={(100 * score.earnedPoints) / score.possiblePoints}
+          colour={isFailing ? 'red' : 'blue'}
+        />
       </Box>
-      <Text fw={700} w="2.5rem" ta="right" c={isFailing ? 'red' : undefined}>
-        {formatRating(outcome)}
+      <Text fw={700} miw="2.5rem" ta="right" c={isFailing ? 'red' : undefined}>
+        {formatAnswer(i18n, outcome)}
       </Text>
     </Group>
   );

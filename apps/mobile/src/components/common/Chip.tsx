@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, TONE_COLORS, useTheme, type Tone } from '../../theme';
+import { useI18n } from '../../hooks/i18n';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -42,18 +43,20 @@ export const Chip = memo(function Chip({
 });
 
 export function ScoreChip({ scorePercent, passed }: { scorePercent: number; passed: boolean }) {
+  const i18n = useI18n();
   return (
     <Chip
-      label={`${formatScore(scorePercent)} ${formatBand(passed)}`}
+      label={`${formatScore(scorePercent)} ${formatBand(i18n, passed)}`}
       tone={passed ? 'success' : 'error'}
     />
   );
 }
 
 export function BandChip({ passed }: { passed: boolean }) {
+  const i18n = useI18n();
   return (
     <Chip
-      label={formatBand(passed)}
+      label={formatBand(i18n, passed)}
       tone={passed ? 'success' : 'error'}
       icon={passed ? 'check' : 'alert-circle-outline'}
     />

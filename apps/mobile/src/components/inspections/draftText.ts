@@ -6,7 +6,7 @@ export function formatDraftProgress(t: Translate<'phone'>, progress: DraftProgre
   const { answeredCount, notApplicableCount, itemCount } = progress;
   return answeredCount > 0 && notApplicableCount === answeredCount
     ? t('phone.inspections.notApplicableCount', { count: notApplicableCount, itemCount })
-    : formatProgress(answeredCount, itemCount);
+    : formatProgress({ t }, answeredCount, itemCount);
 }
 
 /** Lists all that a draft holds: `0 of 5 answered · 2 notes · 1 photo`. */

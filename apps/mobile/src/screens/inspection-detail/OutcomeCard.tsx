@@ -1,6 +1,7 @@
-import { formatRating, type ItemOutcome } from '@tallywalk/core';
+import { formatAnswer, type ItemOutcome } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Card, Chip, ItemWorkOrderButton, PhotoStrip } from '../../components';
+import { useI18n } from '../../hooks/i18n';
 import { useStyles } from './inspectionDetailStyles';
 
 interface OutcomeCardProps {
@@ -9,8 +10,9 @@ interface OutcomeCardProps {
 }
 
 export function OutcomeCard({ inspectionId, outcome }: OutcomeCardProps) {
+  const i18n = useI18n();
   const styles = useStyles();
-  const { itemId, label, rating, isFailing, note, photoIds } = outcome;
+  const { itemId, label, score, isFailing, note, photoIds } = outcome;
   const ratedTone = isFailing ? 'error' : 'primary';
   return (
     <Card>
@@ -18,7 +20,7 @@ export function OutcomeCard({ inspectionId, outcome }: OutcomeCardProps) {
         <AppText variant={isFailing ? 'label' : 'body'} style={styles.label}>
           {label}
         </AppText>
-        <Chip tone={rating === null ? 'neutral' : ratedTone} label={formatRating(outcome)} />
+        <Chip tone={score ? ratedTone : 'neutral'} label={formatAnswer(i18n, outcome)} />
       </View>
       {note !== '' && (
         <AppText selectable color="mutedText">

@@ -1,5 +1,5 @@
 import {
-  countAnsweredItems,
+  evaluateInspection,
   formatProgress,
   type Inspection,
   type InspectionSummary,
@@ -59,7 +59,11 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
           <DetailLine
             icon="format-list-checks"
             text={joinDetails(
-              formatProgress(countAnsweredItems(inspection.results), inspection.items.length),
+              formatProgress(
+                { t },
+                evaluateInspection(inspection, inspection.results).answeredCount,
+                inspection.items.length,
+              ),
               t('phone.inspections.passMark', { passThreshold: inspection.passThreshold }),
             )}
           />

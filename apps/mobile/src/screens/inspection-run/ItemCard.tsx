@@ -1,4 +1,4 @@
-import { isFailingRating, LIMITS } from '@tallywalk/core';
+import { getItemOutcome, LIMITS } from '@tallywalk/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import {
@@ -43,7 +43,7 @@ export const ItemCard = memo(function ItemCard({
   const result = useDrafts((state) => state.draftById.get(draftId)?.results[itemNumber - 1]);
   if (!result) return null;
 
-  const isFailing = isFailingRating(result.rating, item.maxRating, passThreshold);
+  const { isFailing } = getItemOutcome(item, result, passThreshold);
   const noteError = describeExcessText(t, result.note, LIMITS.noteLength);
   const isNoteFullWidth = isLargeText || result.note !== '' || result.photoIds.length > 0;
   return (
@@ -57,7 +57,9 @@ export const ItemCard = memo(function ItemCard({
           <Chip tone="warning" icon="history" label={t('phone.inspectionRun.failedPreviously')} />
         </ChipRow>
       )}
-      <RatingButtons draftId={draftId} item={item} result={result} isFailing={isFailing} />
+      {item.type === 'rating' && (
+        <RatingButtons draftId={draftId} item={item} result={result} isFailing={isFailing} />
+      )}
       {/* Without the key, a recycled card would keep the focus and take text for another item. */}
       <View key={item.id} style={[styles.noteRow, isNoteFullWidth && styles.wrappedNoteRow]}>
         <NoteField

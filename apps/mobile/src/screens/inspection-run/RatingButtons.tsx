@@ -1,4 +1,4 @@
-import type { ItemResult, TemplateItem } from '@tallywalk/core';
+import type { ItemResult, RatingItem, TemplateItem } from '@tallywalk/core';
 import range from 'lodash/range.js';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ export interface DraftItemProps {
 }
 
 interface RatingButtonsProps extends DraftItemProps {
+  item: RatingItem;
   result: ItemResult;
   isFailing: boolean;
 }
@@ -35,6 +36,7 @@ export function RatingButtons({ draftId, item, result, isFailing }: RatingButton
 }
 
 interface RatingButtonProps extends DraftItemProps {
+  item: RatingItem;
   /** `null` is N/A. */
   rating: number | null;
   selection: 'selected' | 'failing' | null;

@@ -58,7 +58,7 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
           <BandChip passed={score.passed} />
         </View>
         <ChipRow>
-          <Chip label={formatProgress(answeredCount, itemCount)} />
+          <Chip label={formatProgress({ t }, answeredCount, itemCount)} />
           <Chip
             tone={failingCount > 0 ? 'error' : 'primary'}
             label={t('phone.inspectionRun.failingCount', { count: failingCount })}

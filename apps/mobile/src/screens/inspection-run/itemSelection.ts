@@ -1,4 +1,4 @@
-import { isFailingRating, type TemplateItem } from '@tallywalk/core';
+import { getItemOutcomes, type TemplateItem } from '@tallywalk/core';
 import type { Draft } from '../../store/draftsState';
 
 export const ITEM_FILTERS = ['all', 'unrated', 'failing'] as const;
@@ -25,11 +25,11 @@ export function selectItems(
   itemIndex = draft.progress.firstUnratedIndex,
 ): ItemSelection {
   const { template, results } = draft;
+  const outcomes = getItemOutcomes(template, results);
   const predicateByFilter: Record<ItemFilter, (row: NumberedItem, index: number) => boolean> = {
     all: () => true,
     unrated: (_, index) => !results[index]?.answered,
-    failing: ({ item }, index) =>
-      isFailingRating(results[index]?.rating ?? null, item.maxRating, template.passThreshold),
+    failing: (_, index) => outcomes[index]?.isFailing === true,
   };
   return {
     filter,

@@ -1,6 +1,6 @@
 import {
   describeNextEscalation,
-  formatRating,
+  formatAnswer,
   getItemOutcomes,
   needsReassignment,
   type WorkOrder,
@@ -55,7 +55,8 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
 }
 
 function SourceRow({ inspectionId, itemId }: { inspectionId: string; itemId: string | null }) {
-  const { t } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const navigation = useAppNavigation();
   const inspection = useInspections((state) => state.getInspection(inspectionId));
   const isDraft = useDrafts((state) => state.draftById.has(inspectionId));
@@ -71,7 +72,7 @@ function SourceRow({ inspectionId, itemId }: { inspectionId: string; itemId: str
         outcome
           ? t('phone.workOrders.sourceItem', {
               label: outcome.label,
-              rating: formatRating(outcome).replaceAll(' ', NO_BREAK_SPACE),
+              rating: formatAnswer(i18n, outcome).replaceAll(' ', NO_BREAK_SPACE),
             })
           : t('phone.workOrders.sourceInspection')
       }

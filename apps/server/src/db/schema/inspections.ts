@@ -1,4 +1,3 @@
-import type { ItemResult } from '@tallywalk/core';
 import {
   boolean,
   index,
@@ -10,7 +9,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { bytea, isoTimestamp } from './columnTypes';
+import { bytea, isoTimestamp, itemResults } from './columnTypes';
 
 /** Rows are immutable but for `isScoreWithheld`. `emailStatus` is derived from `email_deliveries`. */
 export const inspections = pgTable(
@@ -30,7 +29,11 @@ export const inspections = pgTable(
     passed: boolean().notNull(),
     answeredCount: smallint().notNull(),
     failingItemIds: uuid().array().notNull(),
-    results: jsonb().$type<ItemResult[]>().notNull(),
+    failedCriticalItemIds: uuid().array().notNull().default([]),
+    isPartial: boolean().notNull().default(false),
+    /** The reasons of the failing answers, so that reports count them without reading `results`. */
+    failureReasons: jsonb().$type<{ itemId: string; reason: string }[]>().notNull().default([]),
+    results: itemResults().notNull(),
     /** It is dated after its inspector lost the right to inspect, and no admin has sent its score. */
     isScoreWithheld: boolean().notNull().default(false),
   },

@@ -1,4 +1,4 @@
-import type { EscalationRule, TemplateItem } from '@tallywalk/core';
+import type { EscalationRule } from '@tallywalk/core';
 import {
   boolean,
   doublePrecision,
@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { organisations } from './accounts';
+import { templateItems } from './columnTypes';
 
 const namedRecordColumns = {
   orgId: uuid()
@@ -52,6 +53,8 @@ export const areas = pgTable(
     ...namedRecordColumns,
     siteId: uuid().notNull(),
     code: text(),
+    groupName: text(),
+    typeName: text(),
     archived: boolean().notNull().default(false),
   },
   (table) => [
@@ -71,6 +74,7 @@ export const templates = pgTable(
     ...namedRecordColumns,
     /** The latest row of `template_versions`. */
     version: integer().notNull(),
+    areaTypes: text().array().notNull().default([]),
     archived: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.id] })],
@@ -84,7 +88,7 @@ export const templateVersions = pgTable(
     templateId: uuid().notNull(),
     version: integer().notNull(),
     passThreshold: doublePrecision().notNull(),
-    items: jsonb().$type<TemplateItem[]>().notNull(),
+    items: templateItems().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.orgId, table.templateId, table.version] }),

@@ -1,5 +1,5 @@
 import type { EmailKind, EmailSkipReason } from '@tallywalk/core';
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
@@ -38,6 +38,18 @@ export async function queueEmails(
       .values(emailChunk.map((email) => ({ ...email, createdAt: now, nextAttemptAt: now })));
     emitAfterCommit(db, 'emailQueued');
   }
+}
+
+/**
+ * `queueEmails` for deliveries that a query selects, as the columns `(org_id, kind, recipient_email,
+ * user_id, inspection_id)`. The caller emits `emailQueued` if the statement returns a row.
+ */
+export function buildDeliveryInsert(deliveries: SQL, now: string | Placeholder): SQL {
+  return sql`
+    insert into email_deliveries
+      (org_id, kind, recipient_email, user_id, inspection_id, created_at, next_attempt_at)
+    select *, ${now}, ${now} from (${deliveries}) as delivery
+    returning kind, recipient_email as "recipientEmail", inspection_id as "inspectionId"`;
 }
 
 /** What identifies the record that shows a delivery's status. */

@@ -1,15 +1,16 @@
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
 import difference from 'lodash/difference.js';
-import { createRecipientScope } from '../../access/accessScope';
-import { matchRecords } from '../../access/scopeConditions';
-import type { Clock } from '../../clock';
+import { createOrganisationScope } from '../../access/accessScope';
+import { matchRecords, RELEASED_CONDITION } from '../../access/scopeConditions';
+import { getTimestamp, type Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
+import { emitAfterCommit } from '../../db/commitEvents';
 import type { Queryable, Transaction } from '../../db/database';
 import { emailDeliveries, inspections } from '../../db/schema';
 import {
+  buildDeliveryInsert,
   getStatusChanges,
-  queueEmails,
   restartDeliveries,
   skipDeliveries,
   type DeliveryKey,
@@ -50,6 +51,17 @@ async function skipRemovedRecipients(
   return skipped.flatMap(getStatusChanges);
 }
 
+/** Selects, for `buildDeliveryInsert`, who gets the score of each row of `inspections` in `source`. */
+export function selectScoreDeliveries(source: SQL): SQL {
+  return sql`
+    select inspections.org_id, 'score' as kind, recipient_email, null::uuid as user_id,
+      inspections.id as inspection_id
+    from ${source} as inspections
+    join sites on sites.org_id = inspections.org_id and sites.id = inspections.site_id,
+    unnest(sites.recipient_emails) as recipient_email
+    where ${RELEASED_CONDITION}`;
+}
+
 /** Queues each score for its site's recipients, except those with a delivery in `exceptStatuses`. */
 async function queueScores(
   transaction: Transaction,
@@ -59,18 +71,21 @@ async function queueScores(
   exceptStatuses: (typeof emailDeliveries.$inferSelect.status)[],
 ): Promise<DeliveryKey[]> {
   if (inspectionIds.length === 0) return [];
-  const { rows } = await transaction.execute<{ inspectionId: string; recipientEmail: string }>(sql`
-    select inspections.id as "inspectionId", email as "recipientEmail"
-    from inspections
-    join sites on sites.org_id = inspections.org_id and sites.id = inspections.site_id,
-    unnest(sites.recipient_emails) as email
-    where ${matchRecords(inspections, createRecipientScope(orgId), inspectionIds)} and not exists (
+  const source = sql`(
+    select * from inspections
+    where ${matchRecords(inspections, createOrganisationScope(orgId), inspectionIds)})`;
+  const deliveries = sql`
+    select * from (${selectScoreDeliveries(source)}) as score
+    where not exists (
       select from email_deliveries
-      where org_id = ${orgId} and inspection_id = inspections.id and kind = 'score'
-        and recipient_email = email and ${inArray(emailDeliveries.status, exceptStatuses)})`);
-  const emails = rows.map((row) => ({ ...row, orgId, kind: 'score' as const }));
-  await queueEmails(transaction, clock, emails);
-  return emails;
+      where (org_id, inspection_id, kind, recipient_email)
+          = (score.org_id, score.inspection_id, score.kind, score.recipient_email)
+        and ${inArray(emailDeliveries.status, exceptStatuses)})`;
+  const { rows } = await transaction.execute<DeliveryKey>(
+    buildDeliveryInsert(deliveries, getTimestamp(clock)),
+  );
+  if (rows.length > 0) emitAfterCommit(transaction, 'emailQueued');
+  return rows;
 }
 
 /** Queues a score for every current recipient to whom it is not already pending. Returns their count. */

@@ -1,10 +1,12 @@
 import {
   formatBand,
-  formatRating,
+  formatAnswer,
   formatScore,
+  getItemWeight,
   type ItemOutcome,
-  type ItemResult,
+  type StoredItemResult,
 } from '@tallywalk/core';
+import { API_I18N } from '../../i18n';
 import type { ReferencedRecords, References } from './exportLookups';
 
 type Cell = string | number | null;
@@ -19,7 +21,7 @@ export type ExportRow = References & {
   answeredCount: number;
   failingItemCount: number;
   /** `null` unless the export is by item. */
-  results: ItemResult[] | null;
+  results: StoredItemResult[] | null;
 };
 
 interface ExportedInspection extends ReferencedRecords {
@@ -36,7 +38,7 @@ export const INSPECTION_COLUMNS: Columns<ExportedInspection> = {
   Template: ({ template }) => template.name,
   Inspector: ({ inspector }) => inspector.label,
   Score: ({ row }) => formatScore(row.scoreTenths / 10),
-  Result: ({ row }) => formatBand(row.passed),
+  Result: ({ row }) => formatBand(API_I18N, row.passed),
   'Pass mark': ({ version }) => version.passThreshold,
   Items: ({ version }) => version.items.length,
   'Items rated': ({ row }) => row.answeredCount,
@@ -50,11 +52,11 @@ export const INSPECTION_COLUMNS: Columns<ExportedInspection> = {
 /** Follows `INSPECTION_COLUMNS` in an export by item. */
 export const ITEM_COLUMNS: Columns<ItemOutcome> = {
   Item: ({ label }) => label,
-  Rating: ({ rating }) => rating,
-  'Out of': ({ maxRating }) => maxRating,
-  Weight: ({ weight }) => weight,
+  Rating: ({ answer }) => (answer.type === 'rating' ? answer.rating : null),
+  'Out of': ({ item }) => (item.type === 'rating' ? item.maxRating : null),
+  Weight: ({ item }) => getItemWeight(item),
   'Item result': (outcome) => {
-    if (outcome.rating === null) return formatRating(outcome);
+    if (!outcome.score) return formatAnswer(API_I18N, outcome);
     return outcome.isFailing ? 'Failing' : 'OK';
   },
   Note: ({ note }) => note,

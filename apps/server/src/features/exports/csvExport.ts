@@ -1,4 +1,5 @@
 import {
+  applyResultDefaults,
   getItemOutcomes,
   getLocalTimeMs,
   getZonedRange,
@@ -63,7 +64,7 @@ export async function* generateCsv(
       getCells(INSPECTION_COLUMNS, { row, timeZone, formatTime, ...records }),
     );
     if (!row.results) return text + LINE_END;
-    return getItemOutcomes(records.version, row.results)
+    return getItemOutcomes(records.version, row.results.map(applyResultDefaults))
       .map((outcome) => `${text},${formatCells(getCells(ITEM_COLUMNS, outcome))}${LINE_END}`)
       .join('');
   }

@@ -1,4 +1,5 @@
 import { formatBand, formatScore } from '@tallywalk/core';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { createReaderI18n } from '../../i18n';
 import { findAdminRecipient } from '../accounts/adminRecipients';
 import { renderEmail } from '../email/layout';
@@ -6,6 +7,14 @@ import type { EmailRenderer } from '../email/outbox';
 import { getOrganisation } from '../setup/setupQueries';
 import { listInspectionSummaries } from './inspectionQueries';
 import { loadInspectionView } from './inspectionView';
+
+/** Selects, for `buildDeliveryInsert`, each admin for each inspection in `source`, if `condition` holds. */
+export function selectFormerInspectorDeliveries(source: SQL, condition: SQLWrapper): SQL {
+  return sql`
+    select org_id, 'former_inspector', email, users.id, inspections.id
+    from ${source} as inspections join users using (org_id)
+    where ${condition} and role = 'admin' and deactivated_at is null and email is not null`;
+}
 
 /** Tells an admin of an inspection from a user who is deactivated, or whose role has changed. */
 export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }, delivery) => {
@@ -46,7 +55,7 @@ export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }
         fields: [
           [
             t('server.formerInspectorEmail.score'),
-            `${formatBand(view.passed)} ${formatScore(view.scorePercent)}`,
+            `${formatBand(i18n, view.passed)} ${formatScore(view.scorePercent)}`,
           ],
           [t('server.formerInspectorEmail.template'), view.templateName],
           [t('server.formerInspectorEmail.submitted'), i18n.formatFullTime(view.submittedAt)],

@@ -2,10 +2,11 @@ import {
   formatBand,
   formatFullTime,
   formatProgress,
-  formatRating,
+  formatAnswer,
   formatScore,
   type ItemOutcome,
 } from '@tallywalk/core';
+import { API_I18N } from '../../i18n';
 import partition from 'lodash/partition.js';
 import type { InspectionView } from './inspectionView';
 
@@ -33,14 +34,14 @@ export interface InspectionDocument {
 }
 
 function createItem(outcome: ItemOutcome): DocumentItem {
-  const { label, note, photoIds, answered, isFailing } = outcome;
-  const tone = isFailing ? 'error' : answered ? 'primary' : 'warning';
-  return { label, note, photoIds, rating: { text: formatRating(outcome), tone } };
+  const { label, note, photoIds, answer, isFailing } = outcome;
+  const tone = isFailing ? 'error' : answer.type === 'unanswered' ? 'warning' : 'primary';
+  return { label, note, photoIds, rating: { text: formatAnswer(API_I18N, outcome), tone } };
 }
 
 export function createInspectionDocument(view: InspectionView): InspectionDocument {
   const [failingOutcomes, otherOutcomes] = partition(view.outcomes, 'isFailing');
-  const progress = formatProgress(view.answeredCount, view.outcomes.length);
+  const progress = formatProgress(API_I18N, view.answeredCount, view.outcomes.length);
   const hasFailures = failingOutcomes.length > 0;
   return {
     title: `${view.areaLabel}, ${view.siteName}: inspection report`,
@@ -50,7 +51,7 @@ export function createInspectionDocument(view: InspectionView): InspectionDocume
     score: {
       percent: view.scorePercent,
       text: formatScore(view.scorePercent),
-      band: { text: formatBand(view.passed), tone: view.passed ? 'success' : 'error' },
+      band: { text: formatBand(API_I18N, view.passed), tone: view.passed ? 'success' : 'error' },
     },
     fields: [
       ['Inspection', view.templateName],

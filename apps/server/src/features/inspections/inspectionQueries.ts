@@ -34,6 +34,8 @@ export const summaryColumns = {
   receivedAt: inspections.receivedAt,
   scoreTenths: inspections.scoreTenths,
   passed: inspections.passed,
+  failedCriticalItemIds: inspections.failedCriticalItemIds,
+  isPartial: inspections.isPartial,
   isScoreWithheld: inspections.isScoreWithheld,
   // Drizzle omits table names in a single-table select, so the subquery spells them out.
   // An address has at most one pending or failed delivery of a score, and that is its latest.
@@ -72,6 +74,8 @@ export function toInspectionSummary(row: SummaryRow): InspectionSummary {
     submittedAt: row.submittedAt,
     scorePercent: row.scoreTenths / 10,
     passed: row.passed,
+    failedCriticalItemIds: row.failedCriticalItemIds,
+    isPartial: row.isPartial,
     emailStatus: combineEmailStatuses(row.recipients.map((recipient) => recipient.status)),
     updatedAt: row.receivedAt,
     ...(row.isScoreWithheld && { emailStatus: 'pending', isScoreWithheld: true }),

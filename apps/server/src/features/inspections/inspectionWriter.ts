@@ -1,6 +1,5 @@
 import {
   ApiError,
-  countAnsweredItems,
   evaluateSubmission,
   hasSite,
   serialiseSubmissionContent,
@@ -8,6 +7,7 @@ import {
   type InspectionBody,
 } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
+import pick from 'lodash/pick.js';
 import pLimit from 'p-limit';
 import { createOrganisationScope } from '../../access/accessScope';
 import { loadUploadScope } from '../../access/siteRevocations';
@@ -54,7 +54,7 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
 
     const { templateId, templateVersion: version } = body;
     const template = await getTemplateVersion({ orgId: user.orgId, templateId, version });
-    const { scoreTenths, passed, failingItemIds } = evaluateSubmission(template, body.results);
+    const evaluation = evaluateSubmission(template, body.results);
     const photoIds = [...new Set(body.results.flatMap((result) => result.photoIds))];
     await assertPhotosAttachable(db, uploadScope, photoIds);
 
@@ -70,10 +70,11 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
       startedAt: clampTimestamp(body.startedAt, receivedAt),
       submittedAt,
       receivedAt,
-      scoreTenths,
-      passed,
-      answeredCount: countAnsweredItems(body.results),
-      failingItemIds,
+      ...pick(evaluation, 'scoreTenths', 'passed', 'answeredCount', 'isPartial'),
+      ...pick(evaluation, 'failingItemIds', 'failedCriticalItemIds'),
+      failureReasons: evaluation.outcomes.flatMap(({ itemId, reasons }) =>
+        reasons.map((reason) => ({ itemId, reason })),
+      ),
       photoIds,
       isScoreWithheld,
       notifiesAdmins,
@@ -86,10 +87,10 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
       return stored;
     }
 
-    const recipients = (isScoreWithheld ? [] : outcome.recipientEmails)
+    const recipients = outcome.recipientEmails
       .sort()
       .map((email) => ({ email, status: 'pending' as const }));
-    if (recipients.length > 0 || notifiesAdmins) emitAfterCommit(db, 'emailQueued');
+    if (outcome.queuedCount > 0) emitAfterCommit(db, 'emailQueued');
     return toInspection({ recipients, ...row, ...template });
   };
 }

@@ -3,7 +3,7 @@ import {
   formatCount,
   formatFullTime,
   formatProgress,
-  formatRating,
+  formatAnswer,
   formatScore,
   RECIPIENT_LINK_DAY_COUNT,
   type ItemOutcome,
@@ -27,7 +27,7 @@ function buildFailingItemsBlock(outcomes: readonly ItemOutcome[]): EmailBlock {
       const photoCount = outcome.photoIds.length;
       const photoText = photoCount > 0 && `(${formatCount(photoCount, 'photo')} in the report)`;
       const text = compact([outcome.note, photoText]).join('\n');
-      return { label: outcome.label, value: formatRating(outcome), text };
+      return { label: outcome.label, value: formatAnswer(API_I18N, outcome), text };
     });
   return items.length > 0
     ? { type: 'list', title: formatCount(items.length, 'failing item'), items }
@@ -55,10 +55,12 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
   if (!view) return 'obsolete';
 
   const { outcomes, answeredCount } = view;
-  const scoreText = `${formatBand(view.passed)} ${formatScore(view.scorePercent)}`;
+  const scoreText = `${formatBand(API_I18N, view.passed)} ${formatScore(view.scorePercent)}`;
   const locationName = `${view.areaLabel}, ${view.siteName}`;
   const progressText =
-    answeredCount < outcomes.length ? `\n${formatProgress(answeredCount, outcomes.length)}.` : '';
+    answeredCount < outcomes.length
+      ? `\n${formatProgress(API_I18N, answeredCount, outcomes.length)}.`
+      : '';
   return renderEmail(API_I18N, {
     to: delivery.recipientEmail,
     subject: `${scoreText}: ${locationName}`,

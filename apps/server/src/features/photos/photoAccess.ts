@@ -8,6 +8,7 @@ import { matchAnyId } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { inspections, photoAttachments, photos, workOrders } from '../../db/schema';
 import { matchSourceItemPhoto } from '../work-orders/sourceItems';
+import { buildAttachmentInsert } from './photoAttachments';
 
 type AttachmentKey = Pick<typeof photoAttachments.$inferInsert, 'entity' | 'entityId'>;
 
@@ -110,8 +111,6 @@ export async function attachPhotos(
 ): Promise<void> {
   if (photoIds.length === 0) return;
   await assertPhotosAttachable(transaction, scope, photoIds);
-  await transaction
-    .insert(photoAttachments)
-    .values(photoIds.map((photoId) => ({ ...record, orgId: scope.orgId, photoId })))
-    .onConflictDoNothing();
+  const records = sql`(select ${scope.orgId}::uuid as org_id, ${record.entityId}::uuid as id)`;
+  await transaction.execute(buildAttachmentInsert(record.entity, records, sql.param(photoIds)));
 }

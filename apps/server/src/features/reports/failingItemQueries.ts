@@ -26,6 +26,11 @@ export async function loadFailingItems(
       join template_versions using (template_id, version)
       cross join jsonb_to_recordset(items) as item (id uuid, label text)
       where org_id = ${scope.orgId} and counts.item_id is null
+    ), reason_counts as materialized (
+      select template_id, "itemId" as item_id, reason, count(*)
+      from inspections, jsonb_to_recordset(failure_reasons) as failure ("itemId" uuid, reason text)
+      where ${matchInspections(scope, query)} and failure_reasons <> '[]'
+      group by 1, 2, 3
     )
     select
       template_id as "templateId",
@@ -33,7 +38,12 @@ export async function loadFailingItems(
       item_id as "itemId",
       (array_agg(label order by version desc))[1] as label,
       sum(count)::int as "failedCount",
-      sum(inspection_count)::int as "inspectionCount"
+      sum(inspection_count)::int as "inspectionCount",
+      (
+        select coalesce(json_agg(json_build_object('reason', reason, 'count', count) order by count desc, reason), '[]')
+        from reason_counts
+        where (template_id, item_id) = (version_items.template_id, version_items.item_id)
+      ) as reasons
     from version_items
     left join counts using (template_id, version, item_id)
     group by template_id, item_id

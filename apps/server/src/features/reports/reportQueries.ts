@@ -29,7 +29,7 @@ const LAST_INSPECTED_AT = sql`
 async function loadAreaTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
   // Plain SQL, because the query builder takes longer to map 10,000 rows than this query takes to run.
   const { rows } = await db.execute<AreaTotals>(sql`
-    select totals.*, areas.site_id as "siteId", areas.name
+    select totals.*, areas.site_id as "siteId", areas.name, areas.code, areas.group_name as "groupName"
     from (
       select area_id as "areaId", ${TOTALS}, ${LAST_INSPECTED_AT}
       from inspections where ${matchInspections(scope, query)} group by 1

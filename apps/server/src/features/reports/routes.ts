@@ -5,6 +5,8 @@ import {
   inspectionListReplySchema,
   lastInspectedQuerySchema,
   lastInspectedReplySchema,
+  readingsQuerySchema,
+  readingsReplySchema,
   reportQuerySchema,
   reportReplySchema,
 } from '@tallywalk/core';
@@ -12,6 +14,7 @@ import type { App, AppContext } from '../../context';
 import { loadFailingItems } from './failingItemQueries';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { listInspections } from '../inspections/inspectionList';
+import { loadReadings } from './readingQueries';
 import { loadLastInspectedTimes, loadReport } from './reportQueries';
 
 const DEFAULT_FAILING_ITEM_COUNT = 10;
@@ -46,6 +49,20 @@ export function registerReportRoutes(app: App, { db }: AppContext): void {
     async ({ user, query: { limit = DEFAULT_FAILING_ITEM_COUNT, ...query } }) => ({
       items: await loadFailingItems(db, await loadReportScope(db, user), query, limit),
     }),
+  );
+
+  app.get(
+    '/reports/readings',
+    {
+      config: { access: 'useConsole' },
+      schema: {
+        tags: ['Reports'],
+        summary: "Get an area's readings in a date range, with a series for each number item",
+        querystring: readingsQuerySchema,
+        response: { 200: readingsReplySchema },
+      },
+    },
+    async ({ user, query }) => loadReadings(db, await loadReportScope(db, user), query),
   );
 
   app.get(

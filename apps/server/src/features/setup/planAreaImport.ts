@@ -21,6 +21,8 @@ export interface AreaImportPlan {
   issues: RowError[];
 }
 
+const NEW_AREA_FIELDS = { groupName: null, typeName: null, archived: false };
+
 // The prefix keeps numeric names in insertion order as object keys.
 const getNameKey = (name: string) => `name:${getMatchKey(name)}`;
 
@@ -41,7 +43,7 @@ function planSiteRows(plan: AreaImportPlan, site: SiteReference, rows: AreaRow[]
     let outcome: AreaImportRow['outcome'] = 'unchanged';
     if (!area || (area.code === null && code !== null)) {
       outcome = area ? 'updated' : 'created';
-      area = { ...(area ?? { id: randomUUID(), siteId: site.id, name, archived: false }), code };
+      area = { ...NEW_AREA_FIELDS, id: randomUUID(), siteId: site.id, name, ...area, code };
       plan.writtenAreas.push(area);
     }
 

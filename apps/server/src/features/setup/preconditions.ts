@@ -1,6 +1,7 @@
 import { ApiError } from '@tallywalk/core';
 import isEqual from 'lodash/isEqual.js';
-import type { z } from 'zod';
+import mapValues from 'lodash/mapValues.js';
+import { z } from 'zod';
 
 type Fields = Record<string, unknown>;
 
@@ -14,7 +15,11 @@ export function addPrecondition<Shape extends z.ZodRawShape>(
   bodySchema: z.ZodObject<Shape>,
   recordSchema: z.ZodObject,
 ) {
-  return bodySchema.extend({ expected: recordSchema.partial().nullish() });
+  // A default would make a field that the caller left out an expectation.
+  const shape = mapValues(recordSchema.shape as z.ZodRawShape, (field) =>
+    field instanceof z.ZodDefault || field instanceof z.ZodCatch ? field.unwrap() : field,
+  );
+  return bodySchema.extend({ expected: z.object(shape).partial().nullish() });
 }
 
 /**

@@ -10,20 +10,15 @@ import {
   organisationSchema,
   siteBodySchema,
   siteSchema,
-  templateBodySchema,
   templateSchema,
+  templateWriteSchema,
 } from '@tallywalk/core';
 import type { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { importAreas } from './importAreas';
 import { addPrecondition } from './preconditions';
-import {
-  saveArea,
-  saveEscalationRule,
-  saveOrganisation,
-  saveSite,
-  saveTemplate,
-} from './setupWrites';
+import { saveArea, saveEscalationRule, saveOrganisation, saveSite } from './setupWrites';
+import { saveTemplate } from './templateWrites';
 
 const config = { access: 'manageSetup' } as const;
 const tags = ['Set-up'];
@@ -69,7 +64,7 @@ export function registerSetupRoutes(app: App, context: AppContext): void {
 
   app.put(
     '/admin/templates/:id',
-    createPutOptions('Create a template or its next version', templateBodySchema, templateSchema),
+    createPutOptions('Create a template or its next version', templateWriteSchema, templateSchema),
     ({ user, params, body }) => saveTemplate(db, { ...body, ...params, orgId: user.orgId }),
   );
 

@@ -58,9 +58,9 @@ export async function listSites(
 }
 
 export function listAreas(db: Queryable, scope: AccessScope, ids?: string[]): Promise<Area[]> {
-  const { id, siteId, name, code, archived } = areas;
+  const { orgId, ...columns } = getTableColumns(areas);
   return db
-    .select({ id, siteId, name, code, archived })
+    .select(columns)
     .from(areas)
     .where(matchRecords(areas, scope, ids));
 }

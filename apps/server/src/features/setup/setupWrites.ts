@@ -1,7 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
   type Area,
+  type AreaBody,
   createMessage,
   DEFAULT_LOCALE,
   type EscalationRule,
@@ -9,24 +9,14 @@ import {
   type OrganisationBody,
   type Site,
   type SiteBody,
-  type Template,
 } from '@tallywalk/core';
 import { eq } from 'drizzle-orm';
-import sortBy from 'lodash/sortBy.js';
 import { createOrganisationScope, createStaffScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Database, Transaction } from '../../db/database';
-import {
-  areas,
-  escalationRules,
-  organisations,
-  sites,
-  templates,
-  templateVersions,
-  users,
-} from '../../db/schema';
+import { areas, escalationRules, organisations, sites, users } from '../../db/schema';
 import { createFieldIssue } from '../../fieldIssues';
 import { applyRecipientChange } from '../email/scoreDeliveries';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
@@ -35,7 +25,6 @@ import {
   listAreas,
   listEscalationRules,
   listSites,
-  listTemplates,
   runSetupTransaction,
 } from './setupQueries';
 
@@ -96,11 +85,12 @@ export function saveSite(
 
 export function saveArea(
   db: Database,
-  { expected, ...area }: Area & Precondition & { orgId: string },
+  { expected, ...input }: AreaBody & Precondition & { orgId: string; id: string },
 ): Promise<Area> {
-  const { orgId, id, siteId } = area;
+  const { orgId, id, siteId } = input;
   return runSetupTransaction(db, orgId, async (transaction) => {
     const [stored] = await listAreas(transaction, createOrganisationScope(orgId), [id]);
+    const area = { groupName: null, typeName: null, ...stored, ...input };
     assertNoLostUpdate(stored, area, expected);
     await assertReferencesExist(transaction, sites, { orgId, ids: [siteId], path: 'siteId' });
     const { rowCount } = await transaction
@@ -117,35 +107,6 @@ export function saveArea(
     }
     await recordChanges(transaction, orgId, [{ entity: 'area', entityId: id }]);
     return area;
-  });
-}
-
-/** A change to `items` or `passThreshold` creates a version. Stored versions never change. */
-export function saveTemplate(
-  db: Database,
-  { expected, ...input }: Omit<Template, 'version'> & Precondition,
-): Promise<Template> {
-  const { orgId, id, name, archived, passThreshold } = input;
-  const items = sortBy(input.items, 'order');
-  return runSetupTransaction(db, orgId, async (transaction) => {
-    const [stored] = await listTemplates(transaction, createOrganisationScope(orgId), [id]);
-    assertNoLostUpdate(stored, { ...input, items }, expected);
-    const isSameContent =
-      stored?.passThreshold === passThreshold && isDeepStrictEqual(stored.items, items);
-    const version = (stored?.version ?? 0) + (isSameContent ? 0 : 1);
-
-    const row = { orgId, id, name, archived, version };
-    await transaction
-      .insert(templates)
-      .values(row)
-      .onConflictDoUpdate({ target: [templates.orgId, templates.id], set: row });
-    if (!isSameContent) {
-      await transaction
-        .insert(templateVersions)
-        .values({ orgId, templateId: id, version, passThreshold, items });
-    }
-    await recordChanges(transaction, orgId, [{ entity: 'template', entityId: id }]);
-    return { ...row, passThreshold, items };
   });
 }
 

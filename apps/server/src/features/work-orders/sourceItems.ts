@@ -1,4 +1,4 @@
-import { hasSite, type Inspection, type WorkOrder } from '@tallywalk/core';
+import { hasSite, projectResultForClient, type WorkOrder } from '@tallywalk/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
@@ -24,8 +24,8 @@ export function matchSourceItemPhoto(scope: AccessScope, photoId: SQLWrapper): S
         jsonb_build_object('itemId', ${workOrders.itemId}, 'photoIds', jsonb_build_array(${photoId}))))`;
 }
 
-function selectItemElements<Elements>(arrayColumn: SQLWrapper, idField: 'id' | 'itemId') {
-  return sql<Elements>`jsonb_path_query_array(
+function selectItemElements(arrayColumn: SQLWrapper, idField: 'id' | 'itemId') {
+  return sql`jsonb_path_query_array(
     ${arrayColumn}, ${`$[*] ? (@.${idField} == $id)`}, jsonb_build_object('id', ${workOrders.itemId}))`;
 }
 
@@ -41,14 +41,19 @@ export async function addSourceItems(
   const rows = await db
     .select({
       id: workOrders.id,
-      items: selectItemElements<Inspection['items']>(templateVersions.items, 'id'),
-      results: selectItemElements<Inspection['results']>(inspections.results, 'itemId'),
+      items: selectItemElements(templateVersions.items, 'id').mapWith(templateVersions.items),
+      results: selectItemElements(inspections.results, 'itemId').mapWith(inspections.results),
       passThreshold: templateVersions.passThreshold,
     })
     .from(workOrders)
     .innerJoin(inspections, SOURCE_JOIN)
     .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
     .where(matchRecords(workOrders, scope, orderIds));
-  const sourceItemById = new Map(rows.map(({ id, ...sourceItem }) => [id, sourceItem]));
+  const sourceItemById = new Map(
+    rows.map(({ id, results, ...version }) => [
+      id,
+      { ...version, results: results.map(projectResultForClient) },
+    ]),
+  );
   for (const order of outsideOrders) order.sourceItem = sourceItemById.get(order.id);
 }

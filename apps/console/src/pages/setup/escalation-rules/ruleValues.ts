@@ -1,6 +1,5 @@
-import type { EscalationRule } from '@tallywalk/core';
+import { parseDecimal, type EscalationRule } from '@tallywalk/core';
 import round from 'lodash/round.js';
-import { parseDecimal } from '../common/parseDecimal';
 import { type DelayUnit, MINUTES_BY_UNIT, splitDelay } from './describeRule';
 
 type LevelValues = { delay: string; unit: DelayUnit; notifyUserIds: string[] };

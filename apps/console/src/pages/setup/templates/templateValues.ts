@@ -1,13 +1,12 @@
-import { LIMITS, type Template, type TemplateItem } from '@tallywalk/core';
+import { LIMITS, parseDecimal, type Template } from '@tallywalk/core';
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import { v4 as createRecordId } from 'uuid';
 import { type Edits, type FieldMergers, mergeList, mergeValue } from '../common/mergeEdits';
-import { parseDecimal } from '../common/parseDecimal';
 
 const DEFAULT_PASS_THRESHOLD = 80;
 
 /** Numbers are held as typed. */
-export type ItemValues = Record<Exclude<keyof TemplateItem, 'order'>, string>;
+export type ItemValues = Record<'id' | 'label' | 'maxRating' | 'weight', string>;
 export type TemplateValues = { name: string; passThreshold: string; items: ItemValues[] };
 
 /** A new item takes the rating scale of `previousItem`. */
@@ -20,11 +19,11 @@ export function createTemplateValues(template: Template | undefined): TemplateVa
   return {
     name: template?.name ?? '',
     passThreshold: String(template?.passThreshold ?? DEFAULT_PASS_THRESHOLD),
-    items: template?.items.map(({ id, label, maxRating, weight }) => ({
-      id,
-      label,
-      maxRating: String(maxRating),
-      weight: String(weight),
+    items: template?.items.map((item) => ({
+      id: item.id,
+      label: item.label,
+      maxRating: String('maxRating' in item ? item.maxRating : LIMITS.maxRating),
+      weight: String('weight' in item ? item.weight : 1),
     })) ?? [createItemValues('')],
   };
 }

@@ -1,5 +1,7 @@
 export * from './areaImport';
 export * from './format';
+export * from './items';
+export * from './results';
 export * from './roles';
 export * from './time';
 export * from './validation';

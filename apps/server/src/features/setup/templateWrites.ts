@@ -1,0 +1,55 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  mergeTemplateWrite,
+  templateBodySchema,
+  type Template,
+  type TemplateWrite,
+} from '@tallywalk/core';
+import sortBy from 'lodash/sortBy.js';
+import { createOrganisationScope } from '../../access/accessScope';
+import { recordChanges } from '../../db/changeLog';
+import type { Database } from '../../db/database';
+import { templates, templateVersions } from '../../db/schema';
+import { createValidationError } from '../../http/errorHandler';
+import { assertNoLostUpdate, type Precondition } from './preconditions';
+import { listTemplates, runSetupTransaction } from './setupQueries';
+
+/** Fields that depend on each other can only be checked once the stored values are filled in. */
+function resolveTemplateWrite(stored: Template | undefined, write: TemplateWrite) {
+  const { data, error } = templateBodySchema.safeParse(mergeTemplateWrite(stored, write));
+  if (error) {
+    throw createValidationError(
+      error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
+    );
+  }
+  return { ...data, items: sortBy(data.items, 'order') };
+}
+
+/** A change to `items` or `passThreshold` creates a version. Stored versions never change. */
+export function saveTemplate(
+  db: Database,
+  { expected, orgId, id, ...write }: TemplateWrite & Pick<Template, 'orgId' | 'id'> & Precondition,
+): Promise<Template> {
+  return runSetupTransaction(db, orgId, async (transaction) => {
+    const [stored] = await listTemplates(transaction, createOrganisationScope(orgId), [id]);
+    const input = resolveTemplateWrite(stored, write);
+    assertNoLostUpdate(stored, input, expected);
+    const { passThreshold, items, ...unversionedFields } = input;
+    const isSameContent =
+      stored?.passThreshold === passThreshold && isDeepStrictEqual(stored.items, items);
+    const version = (stored?.version ?? 0) + (isSameContent ? 0 : 1);
+
+    const row = { ...unversionedFields, orgId, id, version };
+    await transaction
+      .insert(templates)
+      .values(row)
+      .onConflictDoUpdate({ target: [templates.orgId, templates.id], set: row });
+    if (!isSameContent) {
+      await transaction
+        .insert(templateVersions)
+        .values({ orgId, templateId: id, version, passThreshold, items });
+    }
+    await recordChanges(transaction, orgId, [{ entity: 'template', entityId: id }]);
+    return { ...row, passThreshold, items };
+  });
+}

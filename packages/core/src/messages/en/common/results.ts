@@ -1,0 +1,21 @@
+export const results = {
+  pass: 'Pass',
+  fail: 'Fail',
+  critical: '{{band}} (critical)',
+  partial: '{{band}} (partial)',
+  criticalPartial: '{{band}} (critical, partial)',
+  progress: '{{answeredCount}} of {{itemCount}} answered',
+  labelsAndMore: '{{labels}}; and {{otherCount}} more',
+  notices: {
+    criticalFailed_one: 'A critical item failed: {{labels}}',
+    criticalFailed_other: '{{count}} critical items failed: {{labels}}',
+    criticalUnanswered_one: 'A critical item was not answered: {{labels}}',
+    criticalUnanswered_other: '{{count}} critical items were not answered: {{labels}}',
+    criticalNotApplicable_one: 'A critical item was marked N/A: {{labels}}',
+    criticalNotApplicable_other: '{{count}} critical items were marked N/A: {{labels}}',
+    answerMissing_one: 'A required answer is missing: {{labels}}',
+    answerMissing_other: '{{count}} required answers are missing: {{labels}}',
+    photoMissing_one: 'A required photo is missing: {{labels}}',
+    photoMissing_other: '{{count}} required photos are missing: {{labels}}',
+  },
+} as const;

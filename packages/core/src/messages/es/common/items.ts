@@ -1,0 +1,56 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/common/items';
+
+export const items: Translation<typeof english.items> = {
+  notApplicable: 'N/A',
+  notRated: 'Sin calificar',
+  notAnswered: 'Sin responder',
+  critical: 'Crítico',
+  limits: {
+    range: 'De {{min}} a {{max}}',
+    atLeast: 'Mínimo {{min}}',
+    atMost: 'Máximo {{max}}',
+  },
+  missing: {
+    answer: 'Falta la respuesta',
+    photo: 'Falta la foto',
+  },
+  presetNames: {
+    passFail: 'Cumple / No cumple',
+    yesNo: 'Sí / No',
+    threeLevels: 'Bien / Regular / Mal',
+    appa: 'Los cinco niveles de APPA',
+  },
+  presetLabels: {
+    fail: 'No cumple',
+    pass: 'Cumple',
+    no: 'No',
+    yes: 'Sí',
+    poor: 'Mal',
+    fair: 'Regular',
+    good: 'Bien',
+    appa1: '1 Impecable',
+    appa2: '2 Ordenado',
+    appa3: '3 Descuidado',
+    appa4: '4 Sucio',
+    appa5: '5 Abandonado',
+  },
+  issues: {
+    label: 'Escriba un texto',
+    maxRating: 'Escriba un número entero de 1 a {{max}}',
+    weight: 'Escriba un peso de {{min}} a {{max}}',
+    weightDecimals: 'Use 3 decimales como máximo',
+    ratingLabelCount: 'Dé un texto a cada calificación, de 0 a la más alta',
+    minPassingRating: 'Elija una de las calificaciones de este punto',
+    number: 'Escriba un número, como 4.5 o -18',
+    limitOrder: 'El valor máximo no puede ser menor que el mínimo',
+    options: 'Agregue al menos una opción',
+    tooManyEntries: 'Use {{max}} entradas como máximo',
+    repeatedEntry: 'Quite la entrada repetida',
+    photoCount: 'Un punto puede tener {{max}} fotos como máximo',
+    passThreshold: 'Escriba una puntuación mínima de 0 a 100',
+    noItems: 'Agregue al menos un punto',
+    itemCount: 'Una plantilla puede tener {{max}} puntos como máximo',
+    noScoredItem: 'Agregue al menos un punto que puntúe: una calificación o un número con límite',
+  },
+};
