@@ -48,7 +48,7 @@ export function createWriteContext({ clock }: Pick<FactoryContext, 'clock'>) {
 
 /** Returns functions that insert set-up records directly, and add them to the change feed. */
 function createRecordFactories(context: FactoryContext, orgId: string) {
-  async function insertRecord(entity: schema.ChangeEntity, table, record, extraColumns = {}) {
+  async function insertRecord(entity, table, record, extraColumns = {}) {
     await context.db.transaction(async (transaction) => {
       const row = { ...record, orgId, ...extraColumns };
       await transaction.insert(table).values(row);

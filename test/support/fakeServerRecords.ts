@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, applyItemDefaults } from '@tallywalk/core';
-
-const SETUP_COLLECTIONS = ['sites', 'areas', 'templates', 'users', 'escalationRules'];
-const FEED_COLLECTIONS = [...SETUP_COLLECTIONS, 'inspections', 'workOrders'];
+import { ApiError, applyItemDefaults, FEED_KIND_NAMES, SETUP_KIND_NAMES } from '@tallywalk/core';
 
 /** The fake server's one organisation: its records and their change feed. */
 export function createFakeRecords() {
   const organisation = { id: randomUUID(), name: 'Test Facilities', timeZone: 'UTC' };
   const orgId = organisation.id;
   const collections = Object.fromEntries(
-    [...FEED_COLLECTIONS, 'photos', 'templateVersions', 'passwords'].map((name) => [
+    [...FEED_KIND_NAMES, 'photos', 'templateVersions', 'passwords'].map((name) => [
       name,
       new Map(),
     ]),
@@ -85,7 +82,7 @@ export function createFakeRecords() {
   }
 
   function getBootstrap() {
-    const setup = SETUP_COLLECTIONS.map((name) => [name, [...collections[name].values()]]);
+    const setup = SETUP_KIND_NAMES.map((name) => [name, [...collections[name].values()]]);
     return {
       organisation,
       ...Object.fromEntries(setup),
@@ -98,12 +95,12 @@ export function createFakeRecords() {
   function getChanges(cursor, pageSize) {
     const [cursorEpoch, startIndex, bootstrapLength] = cursor.split('.');
     if (cursorEpoch !== epoch) throw new ApiError('cursor_expired', 'since is from another epoch');
-    const page = Object.fromEntries(FEED_COLLECTIONS.map((name) => [name, []]));
+    const page = Object.fromEntries(FEED_KIND_NAMES.map((name) => [name, []]));
     let logIndex = Number(startIndex);
     for (let recordCount = 0; logIndex < changeLog.length && recordCount < pageSize; logIndex++) {
       const { collectionName, record } = changeLog[logIndex];
       const isInBootstrap =
-        logIndex < Number(bootstrapLength) && SETUP_COLLECTIONS.includes(collectionName);
+        logIndex < Number(bootstrapLength) && SETUP_KIND_NAMES.includes(collectionName);
       if (isInBootstrap || collections[collectionName].get(record.id) !== record) continue;
       page[collectionName].push(record);
       recordCount++;

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { APP_VERSION } from '../../apps/mobile/src/platform/appVersion';
 import { createSystemFlag } from '../../apps/mobile/src/platform/systemFlag';
 import { type AppRuntime, createAppRuntime } from '../../apps/mobile/src/store/appRuntime';
 import { createFakeCamera } from './fakeCamera';
@@ -66,13 +67,15 @@ export function createTestPhone({
     };
     const system = { errorLog, isConnected, isForeground, clock, haptics, getRandomBytes };
     runtime = createAppRuntime(
-      { ...storage, ...system, httpTransport, camera: phone.camera },
+      { ...storage, ...system, httpTransport, camera: phone.camera, appVersion: phone.appVersion },
       { serverUrl, allowsCleartext: true },
     );
     await runtime.startRuntime();
   }
 
   const phone = {
+    /** The release that the next `launchApp` starts. */
+    appVersion: APP_VERSION,
     disk,
     isConnected,
     isForeground,

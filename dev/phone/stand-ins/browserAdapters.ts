@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '@tallywalk/mobile/src/platform/adapters';
+import { APP_VERSION } from '@tallywalk/mobile/src/platform/appVersion';
 import { consoleErrorLog } from '@tallywalk/mobile/src/platform/consoleErrorLog';
 import { systemClock } from '@tallywalk/mobile/src/platform/systemClock';
 import { createSystemFlag } from '@tallywalk/mobile/src/platform/systemFlag';
@@ -12,6 +13,7 @@ import { createKeyValueStorage, createSecretStorage } from './storage';
 export async function createBrowserAdapters(switchStore: SwitchStore): Promise<PlatformAdapters> {
   const map = await openPersistentMap();
   return {
+    appVersion: APP_VERSION,
     keyValueStorage: createKeyValueStorage(map),
     secretStorage: createSecretStorage(map),
     documentFiles: createDocumentFiles(map),

@@ -1,4 +1,11 @@
-import { type BootstrapReply, getAreaLabel, getUserLabels, sortByName } from '@tallywalk/core';
+import {
+  type BootstrapReply,
+  createSetupIndexes,
+  getAreaLabel,
+  getUserLabels,
+  indexById,
+  sortByName,
+} from '@tallywalk/core';
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy.js';
 import { createContext, use } from 'react';
@@ -6,12 +13,8 @@ import { requestJson } from './client';
 
 const STALE_TIME_MS = 60_000;
 
-function indexById<Entry extends { id: string }>(entries: Entry[]): Map<string, Entry> {
-  return new Map(entries.map((entry) => [entry.id, entry]));
-}
-
-/** Sorts and indexes each list, and gives each area and user the `label` to display. */
-function createSetupData(reply: BootstrapReply) {
+/** Indexes each list, sorts those that pages show, and gives each area and user a `label`. */
+function createSetupData({ epoch, cursor, ...reply }: BootstrapReply) {
   const areas = sortByName(reply.areas).map((area) => ({ ...area, label: getAreaLabel(area) }));
   const userLabelById = getUserLabels(reply.users);
   const users = sortByName(reply.users).map((user) => ({
@@ -19,17 +22,15 @@ function createSetupData(reply: BootstrapReply) {
     label: userLabelById.get(user.id) ?? user.name,
   }));
   return {
-    organisation: reply.organisation,
+    ...reply,
+    ...createSetupIndexes((kind) => indexById<{ id: string }>(reply[kind])),
     sites: sortByName(reply.sites),
     areas,
     templates: sortByName(reply.templates),
     users,
     escalationRules: sortByName(reply.escalationRules),
-    siteById: indexById(reply.sites),
     areaById: indexById(areas),
-    templateById: indexById(reply.templates),
     userById: indexById(users),
-    escalationRuleById: indexById(reply.escalationRules),
     areasBySiteId: new Map(Object.entries(groupBy(areas, (area) => area.siteId))),
   };
 }

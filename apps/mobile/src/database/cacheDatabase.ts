@@ -1,96 +1,127 @@
 import {
-  type Area,
   type BootstrapReply,
+  canReadWorkOrder,
   type ChangesReply,
   DAY_MS,
-  type EscalationRule,
+  FEED_KIND_NAMES,
+  FEED_KINDS,
+  type FeedRecord,
+  getRemovedField,
   isFinalStatus,
   LIMITS,
-  type Site,
-  type Template,
-  type User,
-  type WorkOrder,
+  SETUP_KIND_NAMES,
+  type UserAccess,
 } from '@tallywalk/core';
+import camelCase from 'lodash/camelCase.js';
+import difference from 'lodash/difference.js';
+import map from 'lodash/map.js';
 import type { KeyValueStore } from '../platform/storage';
+import { createDownloadIndex, getOrderPhotoIds } from './downloadIndex';
 import { createInspectionCache } from './inspectionCache';
 import { CACHE_MIGRATIONS, migrateStore } from './migrations';
-import { createRecordStore, type Table } from './recordStore';
+import { createRecordStore, type RecordStore, type Table } from './recordStore';
 
 const FINAL_ORDER_RETENTION_MS = LIMITS.cachedFinalWorkOrderDayCount * DAY_MS;
 
+/** The kinds that are stored with one key for each record. */
+const TABLE_KINDS = FEED_KIND_NAMES.filter((kind) => kind !== 'inspections');
+
+type Tables = { [Kind in (typeof TABLE_KINDS)[number]]: Table<FeedRecord<Kind>> };
+type Entry = { id: string };
 type PullState = Pick<ChangesReply, 'cursor' | 'historyCompleteFrom'>;
 
 export type CacheDatabase = ReturnType<typeof openCacheDatabase>;
 
-function putRecords<Value extends { id: string }>(table: Table<Value>, values: Value[]): void {
+function openTables(records: RecordStore) {
+  const entries = TABLE_KINDS.map((kind) => {
+    const { entity, schema } = FEED_KINDS[kind];
+    return [kind, records.openTable(camelCase(entity), { schema })];
+  });
+  return Object.fromEntries(entries) as Record<keyof Tables, Table<Entry>>;
+}
+
+function putRecords(table: Table<Entry>, values: Entry[]): void {
   for (const value of values) table.putRecord(value.id, value);
 }
 
 /** Writes before it deletes, so a crash never leaves the phone without its set-up data. */
-function replaceRecords<Value extends { id: string }>(table: Table<Value>, values: Value[]): void {
+function replaceRecords(table: Table<Entry>, values: Entry[]): void {
   putRecords(table, values);
-  const retainedIds = new Set(values.map((value) => value.id));
-  for (const id of table.getIds()) if (!retainedIds.has(id)) table.deleteRecord(id);
+  difference(table.getIds(), map(values, 'id')).forEach(table.deleteRecord);
 }
 
 /** The replaceable copy of the server's data. */
-export function openCacheDatabase(store: KeyValueStore, userId: string) {
+export function openCacheDatabase(store: KeyValueStore, userId: string, appVersion: string) {
   migrateStore(store, CACHE_MIGRATIONS);
   let isDamaged = false;
-  const records = createRecordStore(store, () => {
-    isDamaged = true;
-  });
-  const sites = records.openTable<Site>('site');
-  const areas = records.openTable<Area>('area');
-  const templates = records.openTable<Template>('template');
-  const users = records.openTable<User>('user');
-  const escalationRules = records.openTable<EscalationRule>('escalationRule');
-  const workOrders = records.openTable<WorkOrder>('workOrder');
+  const isOutdated = (): boolean => builderVersion.getValue() !== appVersion;
+  const records = createRecordStore(store, () => void (isDamaged = true), isOutdated);
+  const tables = openTables(records);
+  const typedTables = tables as unknown as Tables;
+  const { workOrders } = typedTables;
   const inspections = createInspectionCache(records, userId);
+  const downloads = createDownloadIndex(records);
+  const builderVersion = records.openValue<string | null>('appVersion', null);
   const pullState = records.openValue<PullState | null>('pull', null);
   const lastSyncAt = records.openValue<string | null>('lastSyncAt', null);
-  const downloadFileNames = records.openValue<string[]>('downloadFileNames', []);
+  const hasSkippedRecords = records.openValue('hasSkippedRecords', false);
+  /** The orders that a rebuild kept, and that the feed has not delivered since. */
+  const unconfirmedOrderIds = records.openValue<string[]>('unconfirmedOrderIds', []);
 
-  function writeSetup(reply: BootstrapReply, writeRecords: typeof putRecords): void {
-    writeRecords(sites, reply.sites);
-    writeRecords(areas, reply.areas);
-    writeRecords(templates, reply.templates);
-    writeRecords(users, reply.users);
-    writeRecords(escalationRules, reply.escalationRules);
+  function deleteWorkOrders(ids: readonly string[]): void {
+    const orders = ids.flatMap((id) => workOrders.getRecord(id) ?? []);
+    const photoIds = new Set(orders.flatMap(getOrderPhotoIds));
+    if (photoIds.size > 0) downloads.retainPhotos((photoId) => !photoIds.has(photoId));
+    ids.forEach(workOrders.deleteRecord);
+  }
+
+  function confirmWorkOrders(page: ChangesReply): void {
+    const previousIds = unconfirmedOrderIds.getValue();
+    if (previousIds.length === 0) return;
+    const remainingIds = difference(previousIds, map(page.workOrders, 'id'));
+    if (!page.hasMore) deleteWorkOrders(remainingIds);
+    unconfirmedOrderIds.setValue(page.hasMore ? remainingIds : []);
   }
 
   return {
-    sites,
-    areas,
-    templates,
-    users,
-    escalationRules,
-    workOrders,
+    ...typedTables,
     inspections,
+    downloads,
     lastSyncAt,
-    /** Newest first. */
-    downloadFileNames,
+    /** Whether a pull since the last rebuild had a record that this release cannot parse. */
+    hasSkippedRecords,
     closeStore: records.closeStore,
-    /** Returns `null` when the cache must be rebuilt. */
-    getPullState: () => (isDamaged ? null : pullState.getValue()),
+    /** Returns `undefined` when the cache must be rebuilt. */
+    getCursor: () => (isOutdated() || isDamaged ? undefined : pullState.getValue()?.cursor),
+    getHistoryCompleteFrom: () => pullState.getValue()?.historyCompleteFrom ?? null,
     invalidateCursor: () => pullState.setValue(null),
 
-    rebuildCache(reply: BootstrapReply, historyCompleteFrom: string): void {
+    /** Keeps the orders that `user` may still read, so that a lost signal leaves them their jobs. */
+    rebuildCache(reply: BootstrapReply, user: UserAccess, historyCompleteFrom: string): void {
       pullState.setValue(null);
-      writeSetup(reply, replaceRecords);
-      replaceRecords(workOrders, []);
+      for (const kind of SETUP_KIND_NAMES) replaceRecords(tables[kind], reply[kind]);
+      const orders = workOrders.getRecords().filter((order) => canReadWorkOrder(user, order));
+      const photoIds = new Set(orders.flatMap(getOrderPhotoIds));
+      replaceRecords(tables.workOrders, orders);
+      unconfirmedOrderIds.setValue(map(orders, 'id'));
+      downloads.retainPhotos((photoId) => photoIds.has(photoId));
       inspections.clearInspections();
       lastSyncAt.setValue(null);
-      downloadFileNames.setValue([]);
+      builderVersion.setValue(appVersion);
       pullState.setValue({ cursor: reply.cursor, historyCompleteFrom });
       isDamaged = false;
     },
 
     /** Stores the cursor last, so a page that a crash interrupted is pulled again. */
     applyChanges(page: ChangesReply): void {
-      writeSetup(page, putRecords);
-      putRecords(workOrders, page.workOrders);
-      page.removedWorkOrderIds.forEach(workOrders.deleteRecord);
+      for (const kind of TABLE_KINDS) {
+        putRecords(tables[kind], page[kind]);
+        const removedField = getRemovedField(kind);
+        const removedIds = removedField ? page[removedField] : [];
+        if (kind === 'workOrders') deleteWorkOrders(removedIds);
+        else removedIds.forEach(tables[kind].deleteRecord);
+      }
+      confirmWorkOrders(page);
       inspections.putInspections(page.inspections);
       pullState.setValue({ cursor: page.cursor, historyCompleteFrom: page.historyCompleteFrom });
     },
@@ -107,7 +138,7 @@ export function openCacheDatabase(store: KeyValueStore, userId: string) {
     deleteExpiredWorkOrders(nowMs: number): void {
       for (const { id, status, updatedAt } of workOrders.getRecords()) {
         const ageMs = isFinalStatus(status) ? nowMs - Date.parse(updatedAt) : 0;
-        if (ageMs > FINAL_ORDER_RETENTION_MS) workOrders.deleteRecord(id);
+        if (ageMs > FINAL_ORDER_RETENTION_MS) deleteWorkOrders([id]);
       }
     },
   };

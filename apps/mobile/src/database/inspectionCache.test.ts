@@ -5,7 +5,10 @@ import { openCacheDatabase } from './cacheDatabase';
 
 const openStore = () =>
   createMemoryStorage(createMemoryDisk()).keyValueStorage.openStore('test', 'key');
-const openCache = (store = openStore()) => openCacheDatabase(store, 'user').inspections;
+function openCache(store = openStore()) {
+  store.setString('state/appVersion', '"2.0.0"');
+  return openCacheDatabase(store, 'user', '2.0.0').inspections;
+}
 
 function createSummaries(dayIndex, count, fields = {}) {
   const submittedAt = `${addDays('2026-01-01', dayIndex)}T12:00:00.000Z`;

@@ -1,13 +1,16 @@
 import {
   compareNewestFirst,
   type Inspection,
+  inspectionSchema,
   type InspectionSummary,
+  inspectionSummarySchema,
   LIMITS,
 } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import sum from 'lodash/sum.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { z } from 'zod';
 import type { RecordStore } from './recordStore';
 
 export const RECENT_INSPECTION_COUNT = 20;
@@ -36,6 +39,9 @@ const EMPTY_INDEX: InspectionIndex = {
   ownNewestByTarget: [],
 };
 
+const summariesSchema = z.array(inspectionSummarySchema);
+const indexSchema = z.looseObject({ newest: summariesSchema, ownNewestByTarget: summariesSchema });
+
 const getUtcDay = (time: string) => time.slice(0, DAY_LENGTH);
 export const getTargetKey = (summary: InspectionSummary) => summary.areaId + summary.templateId;
 
@@ -60,10 +66,13 @@ function toLatestInspection(summary: InspectionSummary): LatestInspection {
 
 /** Summaries are stored by UTC day, so a change of the organisation's time zone moves none. */
 export function createInspectionCache(records: RecordStore, userId: string) {
-  const days = records.openTable<InspectionSummary[]>('day', { isMemoised: false });
+  const days = records.openTable<InspectionSummary[]>('day', {
+    isMemoised: false,
+    schema: summariesSchema,
+  });
   const latestByArea = records.openTable<LatestInspection[]>('visits');
-  const details = records.openTable<Inspection>('detail');
-  const index = records.openValue('inspectionIndex', EMPTY_INDEX);
+  const details = records.openTable<Inspection>('detail', { schema: inspectionSchema });
+  const index = records.openValue('inspectionIndex', EMPTY_INDEX, indexSchema);
   const detailRanks = records.openValue<{ id: string; submittedAt: string }[]>('detailRanks', []);
   let lastReadSummaries: InspectionSummary[] = [];
 

@@ -15,7 +15,7 @@ type Migration = (store: KeyValueStore) => void;
 /** The entry at index `n` upgrades the user's own work from version `n + 1` to `n + 2`. */
 export const WORK_MIGRATIONS: readonly Migration[] = [migratePendingForm, migrateItemTypes];
 
-/** The cache is replaceable, so an entry here may simply delete the keys that it outdates. */
+/** For a change of keys, which an entry may simply delete. A new field needs only its default. */
 export const CACHE_MIGRATIONS: readonly Migration[] = [];
 
 /** Throws, and changes nothing, when a later release of the app wrote `store`. */

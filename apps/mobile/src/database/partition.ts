@@ -11,7 +11,12 @@ const PROBE_KEY = 'probe';
 
 type StorageAdapters = Pick<
   PlatformAdapters,
-  'keyValueStorage' | 'secretStorage' | 'documentFiles' | 'getRandomBytes' | 'errorLog'
+  | 'keyValueStorage'
+  | 'secretStorage'
+  | 'documentFiles'
+  | 'getRandomBytes'
+  | 'errorLog'
+  | 'appVersion'
 >;
 
 /** Identifies one user's data on the phone. */
@@ -74,7 +79,11 @@ export async function openPartition(
   const workStore = openWorkStore(adapters, key, encryptionKey);
   const work = openWorkDatabase(workStore, documentFiles, photoDirectory);
   const openCache = () =>
-    openCacheDatabase(keyValueStorage.openStore(cacheStoreId, encryptionKey), key.userId);
+    openCacheDatabase(
+      keyValueStorage.openStore(cacheStoreId, encryptionKey),
+      key.userId,
+      adapters.appVersion,
+    );
   try {
     return { work, cache: openCache(), downloadDirectory };
   } catch (error) {

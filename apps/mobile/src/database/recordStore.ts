@@ -1,4 +1,5 @@
 import once from 'lodash/once.js';
+import { z } from 'zod';
 import type { KeyValueStore } from '../platform/storage';
 import { StorageError } from './storageError';
 
@@ -7,7 +8,7 @@ export class UnreadableRecordError extends StorageError {
   readonly key: string;
 
   constructor(key: string) {
-    super('unreadable', `the record at key ${key} is missing or is not valid JSON`);
+    super('unreadable', `the record at key ${key} is missing or invalid`);
     this.key = key;
   }
 }
@@ -21,6 +22,13 @@ export interface Table<Value> {
   getRecords: () => Value[];
   /** Changes with every write. */
   getRevision: () => number;
+}
+
+interface TableOptions {
+  /** With `false`, a record is parsed on every read, and none is kept in memory. */
+  isMemoised?: boolean;
+  /** Gives a record that an earlier release wrote the defaults of the fields added since. */
+  schema?: z.ZodType;
 }
 
 /** One JSON record at the key `state/<name>`. */
@@ -43,17 +51,27 @@ function groupIdsByTable(keys: readonly string[]): Map<string, string[]> {
   return idsByTable;
 }
 
-/** `onUnreadable` either throws, or returns and so makes the record count as absent. */
-export function createRecordStore(store: KeyValueStore, onUnreadable: (error: unknown) => void) {
+/**
+ * `onUnreadable` either throws, or returns and so makes the record count as absent. `isOutdated`
+ * returns whether another release may have written the records.
+ */
+export function createRecordStore(
+  store: KeyValueStore,
+  onUnreadable: (error: unknown) => void,
+  isOutdated = () => true,
+) {
   const getInitialIds = once(() => groupIdsByTable(store.listKeys()));
   let isClosed = false;
 
-  function readJson(key: string): unknown {
+  function readJson(key: string, schema?: z.ZodType): unknown {
     try {
       const text = isClosed ? undefined : store.getString(key);
-      return text === undefined ? undefined : JSON.parse(text);
+      if (text === undefined) return undefined;
+      const value: unknown = JSON.parse(text);
+      return schema && isOutdated() ? schema.parse(value) : value;
     } catch (error) {
-      onUnreadable(error instanceof SyntaxError ? new UnreadableRecordError(key) : error);
+      const isInvalid = error instanceof SyntaxError || error instanceof z.ZodError;
+      onUnreadable(isInvalid ? new UnreadableRecordError(key) : error);
       return undefined;
     }
   }
@@ -62,15 +80,17 @@ export function createRecordStore(store: KeyValueStore, onUnreadable: (error: un
     if (isClosed) throw new Error('the record store is closed');
   }
 
-  /** A table with `isMemoised` false parses a record on every read and keeps none in memory. */
-  function openTable<Value>(name: string, { isMemoised = true } = {}): Table<Value> {
+  function openTable<Value>(
+    name: string,
+    { isMemoised = true, schema }: TableOptions = {},
+  ): Table<Value> {
     const initialIds = getInitialIds().get(name);
     const getIdSet = once(() => new Set(initialIds));
     const valueById = new Map<string, Value>();
     let revision = 0;
 
     function getRecord(id: string): Value | undefined {
-      const value = valueById.get(id) ?? (readJson(`${name}/${id}`) as Value | undefined);
+      const value = valueById.get(id) ?? (readJson(`${name}/${id}`, schema) as Value | undefined);
       if (isMemoised && value !== undefined) valueById.set(id, value);
       return value;
     }
@@ -98,11 +118,14 @@ export function createRecordStore(store: KeyValueStore, onUnreadable: (error: un
     };
   }
 
-  const stateTable = openTable<unknown>('state');
-
-  function openValue<Value>(name: string, defaultValue: Value): StoredValue<Value> {
+  function openValue<Value>(
+    name: string,
+    defaultValue: Value,
+    schema?: z.ZodType,
+  ): StoredValue<Value> {
+    const stateTable = openTable<Value>('state', { schema });
     return {
-      getValue: () => (stateTable.getRecord(name) as Value | undefined) ?? defaultValue,
+      getValue: () => stateTable.getRecord(name) ?? defaultValue,
       setValue: (value) => stateTable.putRecord(name, value),
     };
   }

@@ -20,6 +20,8 @@ export interface SyncFailure {
   detail: string;
   /** The photos that the failure is about. */
   photoIds?: string[];
+  /** The API's `details.reason`. */
+  reason?: string;
 }
 
 /** The part of an inspection that changes after it is submitted. */

@@ -1,10 +1,13 @@
 import {
+  areaSchema,
   DAY_MS,
   isEmptyResult,
-  type Organisation,
+  organisationSchema,
   type PreferencesBody,
-  type User,
+  siteSchema,
+  userSchema,
 } from '@tallywalk/core';
+import { z } from 'zod';
 import type { DocumentFiles, KeyValueStore } from '../platform/storage';
 import { createDraftRepository } from './draftRepository';
 import { type FormDraft, getFormDraftId } from './formDraft';
@@ -16,10 +19,11 @@ import { createSyncQueue } from './syncQueue';
 
 const SENT_ITEM_RETENTION_MS = 30 * DAY_MS;
 
-export interface Account {
-  user: User;
-  organisation: Organisation;
-}
+const accountSchema = z.object({ user: userSchema, organisation: organisationSchema });
+export type Account = z.infer<typeof accountSchema>;
+
+const locationsSchema = z.object({ sites: z.array(siteSchema), areas: z.array(areaSchema) });
+const NO_LOCATIONS: z.infer<typeof locationsSchema> = { sites: [], areas: [] };
 
 /** The last comparison of the device's clock with the server's. */
 interface ClockCheck {
@@ -47,7 +51,8 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
   const formDrafts = records.openTable<FormDraft>('formDraft');
   const queue = createSyncQueue(records);
   const photos = createPhotoRepository(records, files, directory);
-  const account = records.openValue<Account | null>('account', null);
+  const account = records.openValue<Account | null>('account', null, accountSchema);
+  const locations = records.openValue('locations', NO_LOCATIONS, locationsSchema);
   const epoch = records.openValue<string | null>('epoch', null);
   const clockCheck = records.openValue<ClockCheck | null>('clockCheck', null);
   const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
@@ -81,7 +86,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
 
   // These reads throw for a damaged record, so it is reported before any screen relies on it.
   for (const photoId of photoRetention.getReferencedIds()) photos.getPhoto(photoId);
-  for (const value of [account, epoch, clockCheck, pendingCapture, pendingPreferences]) {
+  for (const value of [account, locations, epoch, clockCheck, pendingCapture, pendingPreferences]) {
     value.getValue();
   }
 
@@ -91,6 +96,8 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     queue,
     photos,
     account,
+    /** The names of the sites and areas of unsent work, as of the last `saveWorkLocations`. */
+    locations,
     epoch,
     clockCheck,
     pendingCapture,

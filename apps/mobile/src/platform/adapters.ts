@@ -5,6 +5,8 @@ import type { Clock, ErrorLog, Haptics, SystemFlag } from './system';
 
 /** Everything that the app needs from the device. The entry point creates it. */
 export interface PlatformAdapters {
+  /** The installed release, such as `2.0.0`. */
+  appVersion: string;
   keyValueStorage: KeyValueStorage;
   secretStorage: SecretStorage;
   documentFiles: DocumentFiles;

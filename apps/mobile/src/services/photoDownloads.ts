@@ -1,11 +1,12 @@
 import { isActiveStatus } from '@tallywalk/core';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+import { getOrderPhotoIds } from '../database/downloadIndex';
 import type { Partition } from '../database/partition';
 import type { DocumentFiles } from '../platform/storage';
 import type { PhotoSize, ServerApi } from './api/serverApi';
 import { getFailure } from './api/syncError';
 
-export const MAX_DOWNLOAD_COUNT = 300;
 const MAX_PREFETCH_COUNT = 100;
 
 const getFileName = (photoId: string, size: PhotoSize) => `${photoId}.${size}.jpg`;
@@ -26,26 +27,34 @@ export function createPhotoDownloads(
     return size === 'thumbnail' ? findUri(photoId, 'full') : null;
   }
 
-  async function storeFile(fileName: string, temporaryUri: string): Promise<string> {
-    const fileNames = new Set([fileName, ...cache.downloadFileNames.getValue()]);
-    const retainedNames = new Set([...fileNames].slice(0, MAX_DOWNLOAD_COUNT));
-    // This write throws after sign-out, so a late download leaves no file behind.
-    cache.downloadFileNames.setValue([...retainedNames]);
+  function deleteUnlistedFiles(): void {
+    const listedNames = new Set(cache.downloads.getFileNames());
     for (const storedName of files.listFileNames(downloadDirectory)) {
-      if (!retainedNames.has(storedName)) files.deleteFile(getFilePath(storedName));
+      if (!listedNames.has(storedName)) files.deleteFile(getFilePath(storedName));
     }
+  }
+
+  async function storePhoto(photoId: string, size: PhotoSize): Promise<string> {
+    const fileName = getFileName(photoId, size);
+    const purgeCount = cache.downloads.getPurgeCount();
+    const temporaryUri = await api.downloadPhoto(photoId, size);
+    // This write throws after sign-out, so a late download leaves no file behind.
+    cache.downloads.addFileName(fileName);
+    deleteUnlistedFiles();
     await files.importFile(temporaryUri, getFilePath(fileName));
-    return files.getFileUri(getFilePath(fileName));
+    if (cache.downloads.getPurgeCount() === purgeCount)
+      return files.getFileUri(getFilePath(fileName));
+    // Access changed during the download, so the server decides again.
+    cache.downloads.deleteFileName(fileName);
+    deleteUnlistedFiles();
+    return storePhoto(photoId, size);
   }
 
   function downloadPhoto(photoId: string, size: PhotoSize): Promise<string> {
     const fileName = getFileName(photoId, size);
     const download =
       activeDownloadByFileName.get(fileName) ??
-      api
-        .downloadPhoto(photoId, size)
-        .then((temporaryUri) => storeFile(fileName, temporaryUri))
-        .finally(() => activeDownloadByFileName.delete(fileName));
+      storePhoto(photoId, size).finally(() => activeDownloadByFileName.delete(fileName));
     activeDownloadByFileName.set(fileName, download);
     return download;
   }
@@ -56,7 +65,7 @@ export function createPhotoDownloads(
     const orders = cache.workOrders
       .getRecords()
       .filter((order) => order.assigneeId === assigneeId && isActiveStatus(order.status));
-    const photoIds = sortBy(orders, 'dueAt').flatMap((order) => order.photoIds);
+    const photoIds = uniq(sortBy(orders, 'dueAt').flatMap(getOrderPhotoIds));
     isPrefetching = true;
     for (const photoId of photoIds.slice(0, MAX_PREFETCH_COUNT)) {
       if (isUploading()) break;
@@ -71,5 +80,5 @@ export function createPhotoDownloads(
     isPrefetching = false;
   }
 
-  return { findUri, downloadPhoto, prefetchPhotos };
+  return { findUri, downloadPhoto, prefetchPhotos, deleteUnlistedFiles };
 }

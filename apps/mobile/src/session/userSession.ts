@@ -82,6 +82,7 @@ export function createUserSession(options: UserSessionOptions) {
     hasTokens: tokens.hasTokens,
     onPullComplete() {
       attempt(work.evictSentPhotos);
+      downloads.deleteUnlistedFiles();
       void downloads.prefetchPhotos(session.userId, isUploading);
     },
     onDeactivated: handleDeactivation,

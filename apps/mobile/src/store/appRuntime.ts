@@ -1,4 +1,10 @@
-import { type LoginBody, loginBodySchema, passwordResetBodySchema } from '@tallywalk/core';
+import {
+  hasPermission,
+  isStaff,
+  type LoginBody,
+  loginBodySchema,
+  passwordResetBodySchema,
+} from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
@@ -12,12 +18,14 @@ import {
 } from '../database/partition';
 import { createRetainedWorkIndex, type RetainedWork } from '../database/retainedWorkIndex';
 import type { BuildSettings, PlatformAdapters } from '../platform/adapters';
+import { createConsoleOnlyError } from '../services/api/syncError';
 import {
   classifyDeviceError,
   classifyStartError,
   type DeviceErrorCode,
 } from '../services/deviceErrors';
 import { applyBootstrap } from '../services/sync/pull';
+import { saveWorkLocations } from '../services/sync/workLocations';
 import { parseServerAddress } from '../session/serverAddress';
 import { createSessionRepository, type StoredSession } from '../session/sessionRepository';
 import {
@@ -97,7 +105,6 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     const account = partition.work.account.getValue();
     // The next sign-in writes the account record again.
     if (!account) return enterPhase('signed_out');
-    const onRevoked = () => void toActionResult(signOut('deactivated'));
     const options = { adapters, repository, session, partition, account, onChange, onRevoked };
     const userSession = createUserSession(options);
     const { userStores, refreshStores } = createUserStores(userSession);
@@ -114,6 +121,11 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
       refreshStores();
     }
 
+    function onRevoked(): void {
+      const { role } = userSession.getAccount().user;
+      void toActionResult(signOut(isStaff(role) ? 'deactivated' : 'console_only'));
+    }
+
     activeSession = userSession;
     enterPhase('signed_in', { userStores, ...getUserState() });
     userSession.engine.startEngine();
@@ -121,9 +133,9 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
 
   /** Returns the work that the session leaves on the phone, or `null` if there is no session. */
   function endActiveSession() {
-    const session = activeSession?.tokens.getSession();
     const { userStores } = sessionStore.getState();
-    if (!session || !userStores) return null;
+    if (!activeSession || !userStores) return null;
+    const session = activeSession.tokens.getSession();
     const unsentWork = getUnsentWork(userStores);
     const indexEntry = {
       partitionId: getPartitionId(session),
@@ -131,6 +143,8 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
       draftCount: unsentWork.draftCount,
       pendingCount: unsentWork.pendingCount,
     };
+    // A failure costs only the names of sites that the user loses before their next sign-in.
+    attempt(saveWorkLocations, activeSession);
     stopRuntime();
     revokeSession(adapters, session);
     // A cache that cannot be deleted stays encrypted, and the user's next sign-in replaces it.
@@ -174,6 +188,19 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
       previous.tokens.setSession(session);
       sessionStore.setState({ needsSignIn: false });
       return void previous.engine.syncNow();
+    }
+
+    // A client who was staff is let in until their queue has drained.
+    const { retainedWork } = sessionStore.getState();
+    const ownWork = retainedWork.find((entry) => entry.partitionId === getPartitionId(session));
+    if (!hasPermission(user.role, 'usePhone') && !ownWork?.pendingCount) {
+      revokeSession(adapters, session);
+      sessionStore.setState({
+        serverUrl,
+        signOutReason: 'console_only',
+        unsentWorkAtSignOut: null,
+      });
+      throw createConsoleOnlyError();
     }
 
     const bootstrap = await requestBootstrap(adapters, session);

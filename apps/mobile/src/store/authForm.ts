@@ -10,6 +10,8 @@ const SERVER_ERROR_CODES = [
   'user_inactive',
   'no_organisation',
   'rate_limited',
+  'upgrade_required',
+  'console_only',
 ] as const;
 
 function getAuthErrorCode(adapters: DeviceErrorAdapters, error: unknown): AuthErrorCode {

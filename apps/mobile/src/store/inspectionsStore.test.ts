@@ -9,7 +9,7 @@ import {
   submitInspection,
 } from '../../../../test/support/phoneFixtures';
 import { createHtmlResponse } from '../../../../test/support/phoneTransport';
-import { MAX_DOWNLOAD_COUNT } from '../services/photoDownloads';
+import { MAX_DOWNLOAD_COUNT } from '../database/downloadIndex';
 
 function rewriteChanges(phone, getFields) {
   injectFault(phone, /changes/, async (request, forward) => {

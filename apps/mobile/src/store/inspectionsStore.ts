@@ -1,4 +1,4 @@
-import { getItemOutcomes, type InspectionSummary } from '@tallywalk/core';
+import { getItemOutcomes, hasSite, type InspectionSummary } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import once from 'lodash/once.js';
 import uniq from 'lodash/uniq.js';
@@ -34,6 +34,7 @@ export function createInspectionsStore(context: StoreContext) {
   const findInspection = (id: string) => readOwnInspection(id) ?? inspections.getDetail(id) ?? null;
 
   const isRepeatable = ({ siteId, areaId, templateId }: InspectionSummary) =>
+    hasSite(context.getAccount().user, siteId) &&
     isAvailable(sites, siteId) &&
     isAvailable(templates, templateId) &&
     isAvailable(areas, areaId) &&

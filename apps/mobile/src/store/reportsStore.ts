@@ -1,15 +1,15 @@
-import { addDays, calculateLocalReport, getCalendarDay } from '@tallywalk/core';
+import { addDays, calculateLocalReport, getCalendarDay, hasSite } from '@tallywalk/core';
 import max from 'lodash/max.js';
 import { getOwnInspections } from './ownInspections';
 import type { HistoryCoverage, LocalReport, LocalReportFilter, ReportsState } from './reportsState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
-/** Returns `null` when the phone holds the organisation's whole history. */
+/** Returns `null` when the phone holds the whole history of the user's sites. */
 function getFirstCompleteDay({ cache }: StoreContext, timeZone: string): string | null {
   const { lastEvictedDay } = cache.inspections.getIndex();
   const firstRetainedDay =
     lastEvictedDay && addDays(getCalendarDay(`${lastEvictedDay}T23:59:59.999Z`, timeZone), 1);
-  return max([cache.getPullState()?.historyCompleteFrom, firstRetainedDay]) ?? null;
+  return max([cache.getHistoryCompleteFrom(), firstRetainedDay]) ?? null;
 }
 
 function getHistoryCoverage(context: StoreContext): HistoryCoverage {
@@ -28,18 +28,18 @@ function getHistoryCoverage(context: StoreContext): HistoryCoverage {
 
 function calculateReport(context: StoreContext, filter: LocalReportFilter): LocalReport {
   const { work, cache } = context;
-  const { timeZone } = context.getAccount().organisation;
+  const { user, organisation } = context.getAccount();
   const { from, to, templateId } = filter;
   // The cache is divided by UTC day, which is never more than one day from the organisation's.
   const cached = cache.inspections.readSummaries(addDays(from, -1), addDays(to, 1));
-  const own = getOwnInspections(work.queue);
+  const own = getOwnInspections(work.queue).filter(({ siteId }) => hasSite(user, siteId));
   const ownIds = new Set(own.map((inspection) => inspection.id));
   const { inspections, ...report } = calculateLocalReport(
     {
       inspections: [...own, ...cached.filter((summary) => !ownIds.has(summary.id))],
-      sites: cache.sites.getRecords(),
-      areas: cache.areas.getRecords(),
-      timeZone,
+      sites: cache.sites.getRecords().filter(({ id }) => hasSite(user, id)),
+      areas: cache.areas.getRecords().filter(({ siteId }) => hasSite(user, siteId)),
+      timeZone: organisation.timeZone,
     },
     { from, to, templateId: templateId ?? undefined },
   );
@@ -54,7 +54,7 @@ export function createReportsStore(context: StoreContext) {
   const getDependencies = () => [
     work.queue.getRevision('inspection'),
     cache.inspections.getIndex(),
-    cache.getPullState()?.historyCompleteFrom,
+    cache.getHistoryCompleteFrom(),
     cache.lastSyncAt.getValue() === null,
     cache.sites.getRevision(),
     cache.areas.getRevision(),

@@ -35,6 +35,8 @@ export type AuthErrorCode =
   | 'user_inactive'
   | 'no_organisation'
   | 'rate_limited'
+  | 'upgrade_required'
+  | 'console_only'
   | 'unreachable'
   | 'server_error'
   | DeviceErrorCode;
@@ -56,8 +58,8 @@ export interface SessionState {
   startErrorCode: StartErrorCode | null;
   /** Not `null` exactly when `phase` is `signed_in`. */
   userStores: UserStores | null;
-  /** Set when the app, not the user, ended the last session. */
-  signOutReason: 'deactivated' | null;
+  /** Set when the app, not the user, ended the last session or refused a client's. */
+  signOutReason: 'deactivated' | 'console_only' | null;
   /** What that session left on the phone. Set with `signOutReason`. */
   unsentWorkAtSignOut: UnsentWork | null;
   /** The users with unsent work on this phone, except the signed-in one. */

@@ -1,21 +1,18 @@
-import type { Area, EscalationRule, Organisation, Site, Template, User } from '@tallywalk/core';
+import type { Area, Organisation, SetupIndexes, Site, Template, User } from '@tallywalk/core';
 import type { SavePreferences } from './preferences';
 
-export interface SetupState {
+/** The indexes include archived records and inactive users, because past records refer to them. */
+export interface SetupState extends SetupIndexes {
   organisation: Organisation;
   currentUser: User;
   savePreferences: SavePreferences;
-  /** The maps include archived records and inactive users, because past records refer to them. */
-  siteById: ReadonlyMap<string, Site>;
-  areaById: ReadonlyMap<string, Area>;
-  templateById: ReadonlyMap<string, Template>;
-  userById: ReadonlyMap<string, User>;
   userLabelById: ReadonlyMap<string, string>;
-  escalationRuleById: ReadonlyMap<string, EscalationRule>;
   /** The possible assignees, in natural order. */
   activeUsers: readonly User[];
   /** Each search returns unarchived records in natural order; an empty `query` matches all. */
   searchSites: (query: string) => readonly Site[];
+  /** The user's own sites, as in `searchSites`, and those at which they only have an order. */
+  searchWorkOrderSites: (query: string) => readonly Site[];
   /** Matches the name and the code. */
   searchAreas: (siteId: string, query: string) => readonly Area[];
   searchTemplates: (query: string) => readonly Template[];

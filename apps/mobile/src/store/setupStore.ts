@@ -1,4 +1,12 @@
-import { getUserLabels, sortByName } from '@tallywalk/core';
+import {
+  createSetupIndexes,
+  getUserLabels,
+  hasSite,
+  indexById,
+  isStaff,
+  type SetupKind,
+  sortByName,
+} from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import type { Table } from '../database/recordStore';
 import { createNameSearch } from './nameSearch';
@@ -6,54 +14,49 @@ import { createSavePreferences } from './preferences';
 import type { SetupState } from './setupState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
-function memoiseByTable<Entry extends { id: string }, Value>(
-  table: Table<Entry>,
-  computeValue: (records: Entry[], recordById: Map<string, Entry>) => Value,
+function memoiseByTable<Entry, Value>(
+  table: Pick<Table<Entry>, 'getRevision' | 'getRecords'>,
+  computeValue: (records: Entry[]) => Value,
 ) {
   return memoiseByDependencies(
     () => [table.getRevision()],
-    () => {
-      const records = table.getRecords();
-      return computeValue(records, new Map(records.map((record) => [record.id, record])));
-    },
+    () => computeValue(table.getRecords()),
   );
 }
 
 export function createSetupStore(context: StoreContext) {
   const { cache, getAccount } = context;
   const savePreferences = createSavePreferences(context);
-  const getSiteState = memoiseByTable(cache.sites, (sites, siteById) => ({
-    siteById,
-    searchSites: createNameSearch(() => sites),
+  const getIndexReader = memoize((kind: SetupKind) =>
+    memoiseByTable<{ id: string }, Map<string, { id: string }>>(cache[kind], indexById),
+  );
+  // A change of the user's sites rebuilds the cache, and so changes this table's revision too.
+  const getSiteState = memoiseByTable(cache.sites, (sites) => ({
+    searchSites: createNameSearch(() => sites.filter(({ id }) => hasSite(getAccount().user, id))),
+    searchWorkOrderSites: createNameSearch(() => sites),
   }));
-  const getAreaState = memoiseByTable(cache.areas, (areas, areaById) => {
+  const getAreaSearch = memoiseByTable(cache.areas, (areas) => {
     const getSiteSearch = memoize((siteId: string) =>
       createNameSearch(() => areas.filter((area) => area.siteId === siteId)),
     );
-    return {
-      areaById,
-      searchAreas: (siteId: string, query: string) => getSiteSearch(siteId)(query),
-    };
+    return (siteId: string, query: string) => getSiteSearch(siteId)(query);
   });
-  const getTemplateState = memoiseByTable(cache.templates, (templates, templateById) => ({
-    templateById,
-    searchTemplates: createNameSearch(() => templates),
-  }));
-  const getUserState = memoiseByTable(cache.users, (users, userById) => ({
-    userById,
+  const getTemplateSearch = memoiseByTable(cache.templates, (templates) =>
+    createNameSearch(() => templates),
+  );
+  const getUserState = memoiseByTable(cache.users, (users) => ({
     userLabelById: getUserLabels(users),
-    activeUsers: sortByName(users.filter((user) => user.active)),
+    activeUsers: sortByName(users.filter((user) => user.active && isStaff(user.role))),
   }));
-  const getRuleById = memoiseByTable(cache.escalationRules, (_, ruleById) => ruleById);
 
   return createDerivedStore<SetupState>(context, () => ({
     organisation: getAccount().organisation,
     currentUser: getAccount().user,
     savePreferences,
-    escalationRuleById: getRuleById(),
+    ...createSetupIndexes((kind) => getIndexReader(kind)()),
     ...getSiteState(),
-    ...getAreaState(),
-    ...getTemplateState(),
     ...getUserState(),
+    searchAreas: getAreaSearch(),
+    searchTemplates: getTemplateSearch(),
   }));
 }

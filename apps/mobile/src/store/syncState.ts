@@ -77,6 +77,10 @@ export interface SyncState {
   pendingCount: number;
   flaggedCount: number;
   isSyncing: boolean;
+  /** The server sends this release nothing. Capture and uploads go on. */
+  needsUpdate: boolean;
+  /** The phone lacks records that only a later release can read. */
+  hasSkippedRecords: boolean;
   connection: Connection;
   /** `false` from a sign-in or a rebuild of the cache until the first complete pull. */
   isDownloadComplete: boolean;

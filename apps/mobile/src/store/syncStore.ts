@@ -63,7 +63,7 @@ export function createSyncStore(context: StoreContext) {
   );
 
   return createDerivedStore<SyncState>(context, () => {
-    const { isSyncing, lastError } = engine.getStatus();
+    const { isSyncing, needsUpdate, lastError } = engine.getStatus();
     const { headByRecordId, ...queueState } = getQueueState();
     const lastSyncAt = cache.lastSyncAt.getValue();
     return {
@@ -71,6 +71,8 @@ export function createSyncStore(context: StoreContext) {
       ...queueState,
       isSyncing,
       connection: getConnection(context),
+      needsUpdate,
+      hasSkippedRecords: cache.hasSkippedRecords.getValue(),
       lastError,
       lastSyncAt,
       isDownloadComplete: lastSyncAt !== null,

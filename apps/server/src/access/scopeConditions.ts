@@ -13,7 +13,7 @@ import {
 } from '../db/schema';
 import type { AccessScope } from './accessScope';
 
-type ScopedTable =
+export type ScopedTable =
   | typeof areas
   | typeof emailDeliveries
   | typeof escalationRules

@@ -1,6 +1,6 @@
+import type { ChangeEntity } from '@tallywalk/core';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Transaction } from './database';
-import type { ChangeEntity } from './schema';
 
 export interface Change {
   entity: ChangeEntity;
@@ -12,7 +12,10 @@ export interface Change {
  * of its rows its own counter value. The counter's row lock is held to commit, so an organisation's
  * values become visible in ascending order and a cursor never passes an uncommitted one.
  */
-export function buildChangeLogCtes(orgId: string | Placeholder): SQL {
+export function buildChangeLogCtes(
+  orgId: string | Placeholder,
+  inspectionSiteId: Placeholder | null = null,
+): SQL {
   return sql`
     counter as (
       update change_counters set value = value + (select count(*) from changed)
@@ -20,8 +23,9 @@ export function buildChangeLogCtes(orgId: string | Placeholder): SQL {
       returning org_id, value
     ),
     logged as (
-      insert into changes (org_id, entity, entity_id, sequence)
-      select org_id, entity, entity_id, value - count(*) over () + row_number() over ()
+      insert into changes (org_id, entity, entity_id, sequence, site_id)
+      select org_id, entity, entity_id, value - count(*) over () + row_number() over (),
+        case entity when 'inspection' then ${inspectionSiteId}::uuid end
       from counter, changed
       on conflict (org_id, entity, entity_id) do update set sequence = excluded.sequence
     )`;

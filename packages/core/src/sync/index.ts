@@ -1,2 +1,4 @@
+export * from './appVersion';
 export * from './clockOffset';
+export * from './recordKinds';
 export * from './syncSchemas';

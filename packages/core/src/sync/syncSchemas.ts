@@ -1,23 +1,28 @@
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
-import { userSchema } from '../accounts';
-import { inspectionSchema, inspectionSummarySchema } from '../inspections';
+import { organisationSchema } from '../setup';
 import {
-  areaSchema,
-  escalationRuleSchema,
-  organisationSchema,
-  siteSchema,
-  templateSchema,
-} from '../setup';
-import { workOrderSchema } from '../work-orders';
+  FEED_KINDS,
+  type KindDefinition,
+  REMOVED_FIELDS,
+  type RemovedField,
+  SETUP_KINDS,
+} from './recordKinds';
+
+function createListShape<Kinds extends Record<string, KindDefinition>>(kinds: Kinds) {
+  return mapValues(kinds, ({ schema }) => z.array(schema)) as unknown as {
+    -readonly [Kind in keyof Kinds]: z.ZodArray<Kinds[Kind]['schema']>;
+  };
+}
+
+const removedIdsShape = Object.fromEntries(
+  REMOVED_FIELDS.map((field) => [field, z.array(z.string())]),
+) as Record<RemovedField, z.ZodArray<z.ZodString>>;
 
 /** Includes archived records and inactive users, because past records refer to them. */
 export const bootstrapReplySchema = z.object({
   organisation: organisationSchema,
-  sites: z.array(siteSchema),
-  areas: z.array(areaSchema),
-  templates: z.array(templateSchema),
-  users: z.array(userSchema),
-  escalationRules: z.array(escalationRuleSchema),
+  ...createListShape(SETUP_KINDS),
   epoch: z.string(),
   cursor: z.string(),
 });
@@ -27,9 +32,8 @@ export const changesQuerySchema = z.object({ since: z.string().min(1).max(1024) 
 
 /** The arrays hold changed records only. `organisation` and `epoch` are always present. */
 export const changesReplySchema = bootstrapReplySchema.extend({
-  inspections: z.array(z.union([inspectionSchema, inspectionSummarySchema])),
-  workOrders: z.array(workOrderSchema),
-  removedWorkOrderIds: z.array(z.string()),
+  ...createListShape(FEED_KINDS),
+  ...removedIdsShape,
   /**
    * The first calendar day from which the feed has delivered every inspection, or `null` once it
    * has delivered the whole history.
@@ -38,6 +42,11 @@ export const changesReplySchema = bootstrapReplySchema.extend({
   hasMore: z.boolean(),
 });
 export type ChangesReply = z.infer<typeof changesReplySchema>;
+
+/** The `details` of `cursor_expired`. Only after `restored` can the server lack acknowledged work. */
+export interface CursorExpiry {
+  reason: 'restored' | 'access_changed';
+}
 
 /** The whole reply to an upload whose sender may not read the record. */
 export const acknowledgementSchema = z.object({ id: z.string() });

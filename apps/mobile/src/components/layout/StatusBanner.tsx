@@ -4,6 +4,7 @@ import {
   useDrafts,
   useI18n,
   useIsCompactWindow,
+  usePermission,
   useSession,
   useSync,
   useUnsentWork,
@@ -26,6 +27,8 @@ export function StatusBanner() {
   const navigation = useAppNavigation();
   const routeName = useRoute().name;
   const connection = useSync((state) => state.connection);
+  const needsUpdate = useSync((state) => state.needsUpdate);
+  const hasSkippedRecords = useSync((state) => state.hasSkippedRecords);
   const needsSignIn = useSession((state) => state.needsSignIn);
   const isDeactivated = useSession((state) => state.isDeactivated);
   const hasUnsavedDraft = useDrafts((state) =>
@@ -43,6 +46,15 @@ export function StatusBanner() {
           message={t(`phone.syncStates.connection.${connection}.${length}`)}
         />
       )}
+      {needsUpdate && connection === 'online' && (
+        <Banner
+          icon="cellphone-arrow-down"
+          message={t(length === 'full' ? 'phone.update.required' : 'phone.update.requiredShort')}
+        />
+      )}
+      {hasSkippedRecords && !needsUpdate && routeName === 'Home' && (
+        <Banner icon="cellphone-arrow-down" message={t('phone.update.skippedRecords')} />
+      )}
       {needsSignIn && connection === 'online' && !isSigningIn && (
         <Banner
           icon="lock-outline"
@@ -56,7 +68,9 @@ export function StatusBanner() {
 
 function DeactivationBanner() {
   const { t } = useI18n();
-  const sentences = [t('phone.status.deactivated')];
+  const sentences = [
+    t(usePermission('usePhone') ? 'phone.status.deactivated' : 'phone.access.clientBanner'),
+  ];
   if (useUnsentWork().draftCount > 0) sentences.push(t('phone.unsentWork.deactivatedDrafts'));
   return <Banner icon="account-off-outline" message={sentences.join(' ')} />;
 }

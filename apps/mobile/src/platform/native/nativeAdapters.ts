@@ -1,6 +1,7 @@
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { PlatformAdapters } from '../adapters';
+import { APP_VERSION } from '../appVersion';
 import { consoleErrorLog } from '../consoleErrorLog';
 import { systemClock } from '../systemClock';
 import { createCamera } from './camera';
@@ -13,6 +14,7 @@ import { createConnectedFlag, createForegroundFlag } from './systemFlags';
 
 export function createNativeAdapters(): PlatformAdapters {
   return {
+    appVersion: APP_VERSION,
     keyValueStorage: createKeyValueStorage(),
     secretStorage,
     documentFiles,

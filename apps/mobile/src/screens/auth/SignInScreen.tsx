@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { getUnsentWork } from '../../store/unsentWork';
 import { AccountFields } from './AccountFields';
 import { styles } from './authStyles';
+import { ClientNotice } from './ClientNotice';
 import { DeactivationNotice } from './DeactivationNotice';
 import { SwitchUserDialog } from './SwitchUserDialog';
 import { useAuthRequest } from './useAuthRequest';
@@ -111,6 +112,7 @@ export function SignInScreen() {
         {t('phone.auth.signIn')}
       </AppText>
       {signOutReason === 'deactivated' && <DeactivationNotice />}
+      {signOutReason === 'console_only' && <ClientNotice />}
       {form}
       {signOutReason === null && <RetainedWorkNotice />}
       <AppText variant="caption" style={styles.footer}>

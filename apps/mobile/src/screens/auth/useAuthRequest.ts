@@ -17,6 +17,8 @@ function getErrors(
 ): AuthErrors {
   if (result.ok) return {};
   const { errorCode, fieldErrors = {} } = result;
+  // Sign-in shows this as a notice, from `signOutReason`.
+  if (errorCode === 'console_only') return {};
   if (errorCode === 'invalid_input') return mapValues(fieldErrors, formatIssue);
   if (showsServerUrl && (errorCode === 'unreachable' || errorCode === 'server_error')) {
     return { serverUrl: t('phone.auth.serverUrlFailed') };

@@ -32,6 +32,8 @@ export function describeFailure(
     return t('phone.sync.missingPhotos', { count: photoIds?.length ?? 1 });
   }
   if (code === 'history_full') return t('common.workOrders.historyFull');
+  if (code === 'upgrade_required') return t('phone.update.required');
+  if (code === 'console_only') return t('phone.access.clientBanner');
   const refusalCode = kind === 'refused' && REFUSAL_CODES.find((candidate) => candidate === code);
   return refusalCode ? t(`phone.sync.refusals.${refusalCode}`) : t(`phone.sync.failures.${kind}`);
 }

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { HttpClient } from './httpClient';
 
 const ignoredReplySchema = z.unknown();
+// Uploads depend on a refresh, so it must work even if this release cannot parse the user.
+const tokensSchema = loginReplySchema.omit({ user: true });
 
 export type AuthApi = ReturnType<typeof createAuthApi>;
 
@@ -14,7 +16,7 @@ export function createAuthApi(client: HttpClient) {
   return {
     logIn: (body: LoginBody) => postJson('/auth/login', body, loginReplySchema),
     refreshTokens: (refreshToken: string) =>
-      postJson('/auth/refresh', { refreshToken }, loginReplySchema),
+      postJson('/auth/refresh', { refreshToken }, tokensSchema),
     logOut: (refreshToken: string) =>
       postJson('/auth/logout', { refreshToken }, ignoredReplySchema),
     requestPasswordReset: (email: string) =>

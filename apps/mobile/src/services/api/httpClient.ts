@@ -1,3 +1,4 @@
+import { APP_VERSION_HEADER } from '@tallywalk/core';
 import type { z } from 'zod';
 import type { PlatformAdapters } from '../../platform/adapters';
 import type { HttpRequest, JsonRequest } from '../../platform/network';
@@ -12,6 +13,8 @@ const TIMEOUT_MS = 15_000;
 const MIN_UPLOAD_BYTES_PER_MS = 4;
 /** Takes 5 s at that rate, which fits in `TIMEOUT_MS`. */
 const SMALL_BODY_BYTE_COUNT = 20_000;
+
+type ClientAdapters = Pick<PlatformAdapters, 'httpTransport' | 'clock' | 'appVersion'>;
 
 interface Call {
   path: string;
@@ -28,7 +31,7 @@ function getTimeoutMs(bufferedByteCount: number): number {
 
 /** Every method rejects with `SyncError`. */
 export function createHttpClient(
-  { httpTransport, clock }: Pick<PlatformAdapters, 'httpTransport' | 'clock'>,
+  { httpTransport, clock, appVersion }: ClientAdapters,
   serverUrl: string,
 ) {
   const cancelCallbacks = new Set<(error: SyncError) => void>();
@@ -65,8 +68,9 @@ export function createHttpClient(
       }
 
       cancelCallbacks.add(cancelCall);
-      const headers: Record<string, string> = {};
-      if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
+      const headers: Record<string, string> = accessToken
+        ? { Authorization: `Bearer ${accessToken}`, [APP_VERSION_HEADER]: appVersion }
+        : {};
       sendRequest({ url: serverUrl + path, headers, signal: controller.signal, onProgress })
         .finally(releaseCall)
         .then(resolve, (error) => reject(new SyncError('network', getErrorMessage(error))));

@@ -5,7 +5,7 @@ import type { HttpResponse } from '../../platform/network';
 import { SyncError } from './syncError';
 
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
-const photoDetailsSchema = z.object({ photoIds: z.array(z.string()) });
+const detailsSchema = z.object({ photoIds: z.array(z.string()), reason: z.string() }).partial();
 
 function createReplyError(status: number, json: unknown): SyncError {
   const apiError = errorReplySchema.safeParse(json).data?.error;
@@ -20,9 +20,9 @@ function createReplyError(status: number, json: unknown): SyncError {
   if (status === 413) return new SyncError('refused', detail, { code: 'payload_too_large' });
   // A proxy's own 401, 403 or 404 page must not end the session or refuse an item.
   if (!apiError || status < 400) return new SyncError('invalid_reply', detail);
-  const photoDetails = photoDetailsSchema.safeParse(apiError.details).data;
+  const details = detailsSchema.safeParse(apiError.details).data;
   const kind = status === 401 ? 'unauthenticated' : 'refused';
-  return new SyncError(kind, detail, { code, ...photoDetails });
+  return new SyncError(kind, detail, { code, ...details });
 }
 
 /** Returns the body of a 2xx response that matches `schema`. Throws `SyncError` for any other. */

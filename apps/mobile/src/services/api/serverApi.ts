@@ -1,7 +1,5 @@
 import {
   acknowledgementSchema,
-  bootstrapReplySchema,
-  changesReplySchema,
   type InspectionBody,
   inspectionSchema,
   photoUploadReplySchema,
@@ -12,6 +10,7 @@ import {
   workOrderSchema,
 } from '@tallywalk/core';
 import { z } from 'zod';
+import { partialBootstrapSchema, partialChangesSchema } from './feedSchemas';
 import type { HttpClient } from './httpClient';
 import { getFailure, SyncError } from './syncError';
 
@@ -78,9 +77,9 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
 
   return {
     getServerTime: () => client.sendJson({ method: 'GET', path: '/sync/time' }, timeReplySchema),
-    getBootstrap: () => getJson('/sync/bootstrap', bootstrapReplySchema),
+    getBootstrap: () => getJson('/sync/bootstrap', partialBootstrapSchema),
     getChanges: (cursor: string) =>
-      getJson(`/sync/changes?since=${encodeURIComponent(cursor)}`, changesReplySchema),
+      getJson(`/sync/changes?since=${encodeURIComponent(cursor)}`, partialChangesSchema),
     getInspection,
     putInspection,
     putWorkOrder: (id: string, body: WorkOrderBody) =>

@@ -9,7 +9,7 @@ export class SyncError extends Error {
   constructor(
     kind: SyncFailure['kind'],
     detail: string,
-    fields?: Partial<Pick<SyncFailure, 'code' | 'photoIds'>>,
+    fields?: Partial<Pick<SyncFailure, 'code' | 'photoIds' | 'reason'>>,
   ) {
     super(detail);
     this.failure = { kind, detail, code: null, ...fields };
@@ -39,7 +39,13 @@ export function isConnectionFailure({ kind }: SyncFailure): boolean {
   return kind === 'network' || kind === 'timeout' || kind === 'invalid_reply';
 }
 
-/** The user is deactivated, or removed from the organisation. */
+export function createConsoleOnlyError(): SyncError {
+  return new SyncError('refused', 'the role lacks the usePhone permission', {
+    code: 'console_only',
+  });
+}
+
+/** The user is deactivated, removed from the organisation, or has become a client. */
 export function isDeactivation({ code }: SyncFailure): boolean {
-  return code === 'user_inactive' || code === 'no_organisation';
+  return code === 'user_inactive' || code === 'no_organisation' || code === 'console_only';
 }

@@ -1,8 +1,12 @@
 import type { ErrorCode } from '@tallywalk/core';
 import type { SyncQueue } from '../../database/syncQueue';
 
-/** The refusals of a write that arrives before the transition or reassignment that it follows. */
-const DEPENDENCY_ERROR_CODES: ErrorCode[] = ['invalid_transition', 'forbidden'];
+/** The refusals of a write that arrives before a creation, transition or reassignment that it needs. */
+const DEPENDENCY_ERROR_CODES: ErrorCode[] = [
+  'invalid_transition',
+  'forbidden',
+  'unknown_reference',
+];
 
 /**
  * Requeues the refused writes that another user's write can have made valid, as when phones sync in

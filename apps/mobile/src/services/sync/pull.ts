@@ -2,23 +2,44 @@ import {
   addDays,
   type BootstrapReply,
   type ChangesReply,
+  type CursorExpiry,
   getCalendarDay,
+  hasPermission,
   type User,
 } from '@tallywalk/core';
 import isEqual from 'lodash/isEqual.js';
 import { type InspectionHeader, toInspectionHeader } from '../../database/syncItem';
 import type { WorkDatabase } from '../../database/workDatabase';
-import { getFailure } from '../api/syncError';
+import type { PartialReply } from '../api/feedSchemas';
+import { createConsoleOnlyError, getFailure } from '../api/syncError';
 import { requeueDependentWrites } from './dependentWrites';
+import { deleteInaccessibleRecords } from './inaccessibleRecords';
 import type { SyncContext } from './syncContext';
+import { restoreWorkLocations, saveWorkLocations } from './workLocations';
 
 type PullContext = Pick<SyncContext, 'adapters' | 'work' | 'cache'> & { getUser: () => User };
+type SyncReply = PartialReply<BootstrapReply>;
 
-function saveAccount({ work, getUser }: PullContext, { organisation, users }: BootstrapReply) {
-  // The server answers a pull only for an active user.
-  const user = { ...(users.find(({ id }) => id === getUser().id) ?? getUser()), active: true };
+const ACCESS_CHANGED: CursorExpiry['reason'] = 'access_changed';
+
+const canUsePhone = ({ role }: User) => hasPermission(role, 'usePhone');
+const getAccess = ({ role, hasAllSites, siteIds }: User) => [role, hasAllSites, new Set(siteIds)];
+
+function findUser({ getUser }: PullContext, { users }: SyncReply): User {
+  const user = users.find(({ id }) => id === getUser().id) ?? getUser();
+  // The server answers a pull only for an active user. On a phone, a client counts as inactive.
+  return { ...user, active: canUsePhone(user) };
+}
+
+function saveAccount({ work }: PullContext, user: User, { organisation }: SyncReply): void {
   const account = { user, organisation };
   if (!isEqual(account, work.account.getValue())) work.account.setValue(account);
+}
+
+function reportSkippedRecords({ adapters, cache }: PullContext, { recordErrors }: SyncReply): void {
+  if (recordErrors.length === 0) return;
+  adapters.errorLog.logError('record_skipped', recordErrors[0]);
+  cache.hasSkippedRecords.setValue(true);
 }
 
 /** After a restore the server may lack sent items. The epoch is stored once all are queued again. */
@@ -50,14 +71,20 @@ function updateSentInspections({ queue }: WorkDatabase, page: ChangesReply): voi
   }
 }
 
-export function applyBootstrap(context: PullContext, reply: BootstrapReply): void {
-  const today = getCalendarDay(context.adapters.clock.getTimeMs(), reply.organisation.timeZone);
-  context.cache.invalidateCursor();
-  adoptEpoch(context.work, reply.epoch);
-  requeueDependentWrites(context.work.queue);
-  saveAccount(context, reply);
+export function applyBootstrap(context: PullContext, reply: SyncReply): void {
+  const { adapters, work, cache } = context;
+  const today = getCalendarDay(adapters.clock.getTimeMs(), reply.organisation.timeZone);
+  const user = findUser(context, reply);
+  cache.invalidateCursor();
+  adoptEpoch(work, reply.epoch);
+  requeueDependentWrites(work.queue);
+  saveWorkLocations(context);
+  saveAccount(context, user, reply);
+  cache.hasSkippedRecords.setValue(false);
+  reportSkippedRecords(context, reply);
   // No day is complete until the first page of history arrives.
-  context.cache.rebuildCache(reply, addDays(today, 1));
+  cache.rebuildCache(reply, user, addDays(today, 1));
+  restoreWorkLocations(context, user);
 }
 
 /** Pulls one page. `requeued` means that items may have been queued again, so a push should follow. */
@@ -65,28 +92,35 @@ export async function pullPage(
   context: PullContext & Pick<SyncContext, 'api'>,
 ): Promise<'complete' | 'incomplete' | 'requeued'> {
   const { api, work, cache, getUser } = context;
-  const pullState = cache.getPullState();
-  if (!pullState) {
+  const cursor = cache.getCursor();
+  if (!cursor || !canUsePhone(getUser())) {
     applyBootstrap(context, await api.getBootstrap());
-    return 'requeued';
+    if (canUsePhone(getUser())) return 'requeued';
+    deleteInaccessibleRecords(context, getUser());
+    throw createConsoleOnlyError();
   }
 
-  const page = await api.getChanges(pullState.cursor).catch((error: unknown) => {
-    if (getFailure(error).code !== 'cursor_expired') throw error;
+  const page = await api.getChanges(cursor).catch((error: unknown) => {
+    const { code, reason } = getFailure(error);
+    if (code !== 'cursor_expired') throw error;
     // Forgetting the epoch also covers a restore after which nobody reset it.
-    work.epoch.setValue(null);
+    if (reason !== ACCESS_CHANGED) work.epoch.setValue(null);
     return null;
   });
-  const { id: userId, role } = getUser();
-  if (!page || page.users.some((user) => user.id === userId && user.role !== role)) {
+  const user = page ? findUser(context, page) : getUser();
+  // Access can change between the server's check of the cursor and its reading of the page.
+  if (!page || !isEqual(getAccess(user), getAccess(getUser()))) {
     cache.invalidateCursor();
     return 'incomplete';
   }
-  saveAccount(context, page);
+  saveAccount(context, user, page);
+  reportSkippedRecords(context, page);
   updateSentInspections(work, page);
   const changedOrderIds = [...page.workOrders.map(({ id }) => id), ...page.removedWorkOrderIds];
   const hasRequeuedWrites = requeueDependentWrites(work.queue, changedOrderIds);
   cache.applyChanges(page);
   if (hasRequeuedWrites) return 'requeued';
-  return page.hasMore ? 'incomplete' : 'complete';
+  if (page.hasMore) return 'incomplete';
+  deleteInaccessibleRecords(context, user);
+  return 'complete';
 }

@@ -39,6 +39,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
   });
   const backoff = createBackoffSchedule(clock, () => void scheduler.requestRun());
   let isReachable = isConnected.getValue();
+  /** The server refuses this release's pulls. */
+  let needsUpdate = false;
   let skipsBackoffs = false;
   let sendingItemId: string | null = null;
   let lastError: (SyncFailure & { at: string }) | null = null;
@@ -60,6 +62,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
 
   async function recordFailure(failure: SyncFailure): Promise<boolean> {
     lastError = { ...failure, at: getTimestamp(clock) };
+    needsUpdate ||= failure.code === 'upgrade_required';
     if (needsHealthCheck(failure)) setReachable(await api.checkHealth());
     else if (failure.code !== null) setReachable(true);
     return isReachable;
@@ -86,6 +89,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     let outcome;
     do {
       outcome = await pullPage(options);
+      needsUpdate = false;
       setReachable(true);
       reportProgress();
       if (outcome === 'requeued') void syncNow();
@@ -162,7 +166,13 @@ export function createSyncEngine(options: SyncEngineOptions) {
     requestRun: scheduler.requestRun,
     getBackoffEndMs: backoff.getBackoffEndMs,
     cancelBackoff: backoff.cancelBackoff,
-    getStatus: () => ({ isSyncing: scheduler.isBusy(), isReachable, sendingItemId, lastError }),
+    getStatus: () => ({
+      isSyncing: scheduler.isBusy(),
+      isReachable,
+      needsUpdate,
+      sendingItemId,
+      lastError,
+    }),
 
     startEngine(): void {
       subscriptions = [

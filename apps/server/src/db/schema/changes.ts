@@ -1,16 +1,6 @@
+import type { ChangeEntity } from '@tallywalk/core';
 import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { organisations } from './accounts';
-
-const CHANGE_ENTITIES = [
-  'site',
-  'area',
-  'template',
-  'user',
-  'escalation_rule',
-  'inspection',
-  'work_order',
-] as const;
-export type ChangeEntity = (typeof CHANGE_ENTITIES)[number];
 
 export const changeCounters = pgTable('change_counters', {
   orgId: uuid()
@@ -25,12 +15,15 @@ export const changes = pgTable(
   'changes',
   {
     orgId: uuid().notNull(),
-    entity: text({ enum: CHANGE_ENTITIES }).notNull(),
+    entity: text().$type<ChangeEntity>().notNull(),
     entityId: uuid().notNull(),
     sequence: bigint({ mode: 'number' }).notNull(),
+    /** Set by an inspection's upload, so that other sites' readers skip it. `null` hides nothing. */
+    siteId: uuid(),
   },
   (table) => [
     primaryKey({ columns: [table.orgId, table.entity, table.entityId] }),
     index('changes_sequence').on(table.orgId, table.sequence),
+    index('changes_site').on(table.orgId, table.siteId, table.sequence),
   ],
 );

@@ -53,7 +53,7 @@ export function prepareInsertStatement(db: Database) {
       select 'work_order', work_orders.id from inserted
       join work_orders on (work_orders.org_id, inspection_id) = (inserted.org_id, inserted.id)
     ),
-    ${buildChangeLogCtes(placeholder('orgId'))}
+    ${buildChangeLogCtes(placeholder('orgId'), placeholder('siteId'))}
     select exists (select from inserted) as "isInserted",
       (select count(*) from queued)::int as "queuedCount",
       array(select "recipientEmail" from queued where kind = 'score') as "recipientEmails",

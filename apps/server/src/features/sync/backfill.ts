@@ -1,33 +1,57 @@
 import {
   addDays,
+  DAY_MS,
   getCalendarDay,
   LIMITS,
   projectInspectionSummary,
   type InspectionSummary,
 } from '@tallywalk/core';
-import { and, desc, sql } from 'drizzle-orm';
+import { and, desc, gt, notInArray, or, sql } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
 import { matchRecords } from '../../access/scopeConditions';
-import type { Clock } from '../../clock';
+import { getTimestamp, type Clock } from '../../clock';
 import type { Queryable } from '../../db/database';
-import { inspections } from '../../db/schema';
+import { inspections, workOrders } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import {
   listInspectionDetails,
   summaryColumns,
   toInspectionSummary,
 } from '../inspections/inspectionQueries';
-import { listWorkOrderBackfill } from '../work-orders/workOrderFeed';
 import { loadWorkOrders } from '../work-orders/workOrderQueries';
 import type { Cursor } from './cursor';
 import { createFeedItem, MAX_PAGE_ROW_COUNT, type FeedEntry } from './feedPage';
-import { INSPECTION_STORED_BYTE_COUNT } from './inspectionItems';
+import { FEED_SOURCES } from './feedSources';
 import { splitIntoBatches } from './recordBatches';
 
 /** The records whose sizes are read in one query, before any of them is loaded in full. */
 const SIZE_QUERY_ROW_COUNT = 200;
 
 type HistoryPosition = NonNullable<Cursor['history']>;
+
+function listNextWorkOrders(
+  db: Queryable,
+  clock: Clock,
+  user: AuthenticatedUser,
+  afterId: string | null,
+) {
+  const retentionStart = getTimestamp(clock, -LIMITS.cachedFinalWorkOrderDayCount * DAY_MS);
+  return db
+    .select({ id: workOrders.id, storedByteCount: FEED_SOURCES.workOrders.storedByteCount })
+    .from(workOrders)
+    .where(
+      and(
+        matchRecords(workOrders, user),
+        afterId === null ? undefined : gt(workOrders.id, afterId),
+        or(
+          notInArray(workOrders.status, ['closed', 'cancelled']),
+          gt(workOrders.updatedAt, retentionStart),
+        ),
+      ),
+    )
+    .orderBy(workOrders.id)
+    .limit(SIZE_QUERY_ROW_COUNT);
+}
 
 /** Yields the existing work orders that the user's phone holds. */
 export async function* readExistingWorkOrders(
@@ -37,17 +61,19 @@ export async function* readExistingWorkOrders(
   start: Cursor['workOrders'],
 ): AsyncGenerator<FeedEntry> {
   if (start === null) return;
-  const limit = SIZE_QUERY_ROW_COUNT;
   for (let { afterId } = start; ;) {
-    const rows = await listWorkOrderBackfill(db, clock, user, { afterId, limit });
+    const rows = await listNextWorkOrders(db, clock, user, afterId);
     for (const batch of splitIntoBatches(rows)) {
       const ids = batch.map((row) => row.id);
       for (const order of sortBy(await loadWorkOrders(db, user, ids), 'id')) {
         afterId = order.id;
-        yield { item: createFeedItem('workOrders', order), position: { workOrders: { afterId } } };
+        yield {
+          items: [createFeedItem('workOrders', order)],
+          position: { workOrders: { afterId } },
+        };
       }
     }
-    if (rows.length < limit) break;
+    if (rows.length < SIZE_QUERY_ROW_COUNT) break;
   }
   yield { position: { workOrders: null } };
 }
@@ -61,7 +87,7 @@ async function* readNextInspections(
   const { submittedAt, id } = inspections;
   const detailCount = LIMITS.cachedInspectionDetailCount - deliveredCount;
   const rows = await db
-    .select({ ...summaryColumns, storedByteCount: INSPECTION_STORED_BYTE_COUNT })
+    .select({ ...summaryColumns, storedByteCount: FEED_SOURCES.inspections.storedByteCount })
     .from(inspections)
     .where(
       and(
@@ -104,7 +130,7 @@ export async function* readHistory(
         yield { position: { history } };
         return;
       }
-      yield { item: createFeedItem('inspections', inspection), position: { history } };
+      yield { items: [createFeedItem('inspections', inspection)], position: { history } };
     }
     if (history === previousHistory) break;
   }

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { bootstrapReplySchema } from '@tallywalk/core';
+import { bootstrapReplySchema, SETUP_KIND_NAMES, type SetupKind } from '@tallywalk/core';
 import { and, gt } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import { matchRecords } from '../../access/scopeConditions';
@@ -8,8 +8,8 @@ import { createFairQueue } from '../../fairQueue';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { createInitialCursor, encodeCursor } from './cursor';
 import { createFeedItem } from './feedPage';
+import { FEED_SOURCES } from './feedSources';
 import { getFeedState } from './feedState';
-import { SETUP_SOURCES, type SetupSource } from './setupSources';
 
 const ID_PAGE_SIZE = 1000;
 /** Leaves connections and event loop time to uploads when all phones bootstrap at once. */
@@ -26,11 +26,8 @@ const headerSchema = bootstrapReplySchema.pick({ organisation: true, epoch: true
 export function createBootstrapReader(db: Database) {
   const runQuery = createFairQueue({ concurrency: MAX_CONCURRENT_QUERY_COUNT });
 
-  async function listIds(
-    user: AuthenticatedUser,
-    { table }: SetupSource,
-    afterId: string | undefined,
-  ) {
+  async function listIds(user: AuthenticatedUser, kind: SetupKind, afterId: string | undefined) {
+    const { table } = FEED_SOURCES[kind];
     const rows = await db
       .select({ id: table.id })
       .from(table)
@@ -40,25 +37,21 @@ export function createBootstrapReader(db: Database) {
     return rows.map((row) => row.id);
   }
 
-  async function serialiseBatch(
-    user: AuthenticatedUser,
-    { field, listRecords }: SetupSource,
-    ids: string[],
-  ) {
-    const records = await listRecords(db, user, ids);
-    return records.map((record) => createFeedItem(field, record).json).join(',');
+  async function serialiseBatch(user: AuthenticatedUser, kind: SetupKind, ids: string[]) {
+    const records = await FEED_SOURCES[kind].listRecords(db, user, ids);
+    return records.map((record) => createFeedItem(kind, record).json).join(',');
   }
 
   async function* generateElements(
     user: AuthenticatedUser,
-    source: SetupSource,
+    kind: SetupKind,
   ): AsyncGenerator<string> {
     let separator = '';
     let ids: string[] = [];
     do {
-      ids = await runQuery(user.orgId, () => listIds(user, source, ids.at(-1)));
-      for (const batchIds of chunk(ids, source.batchSize)) {
-        const json = await runQuery(user.orgId, () => serialiseBatch(user, source, batchIds));
+      ids = await runQuery(user.orgId, () => listIds(user, kind, ids.at(-1)));
+      for (const batchIds of chunk(ids, FEED_SOURCES[kind].batchSize)) {
+        const json = await runQuery(user.orgId, () => serialiseBatch(user, kind, batchIds));
         if (json === '') continue;
         yield separator + json;
         separator = ',';
@@ -68,9 +61,9 @@ export function createBootstrapReader(db: Database) {
 
   async function* generateChunks(user: AuthenticatedUser, header: object): AsyncGenerator<string> {
     yield JSON.stringify(header).slice(0, -1);
-    for (const source of Object.values(SETUP_SOURCES)) {
-      yield `,"${source.field}":[`;
-      yield* generateElements(user, source);
+    for (const kind of SETUP_KIND_NAMES) {
+      yield `,"${kind}":[`;
+      yield* generateElements(user, kind);
       yield ']';
     }
     yield '}';
@@ -78,7 +71,7 @@ export function createBootstrapReader(db: Database) {
 
   return async (user: AuthenticatedUser): Promise<Readable> => {
     const { organisation, epoch, sequence } = await getFeedState(db, user.orgId);
-    const cursor = encodeCursor(createInitialCursor(epoch, sequence));
+    const cursor = encodeCursor(createInitialCursor(user, { epoch, sequence }));
     const header = headerSchema.parse({ organisation, epoch, cursor });
     return Readable.from(generateChunks(user, header), { objectMode: false });
   };

@@ -1,11 +1,10 @@
 import type { Readable } from 'node:stream';
-import { ApiError } from '@tallywalk/core';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { createFairQueue } from '../../fairQueue';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { getHistoryCompleteFrom, readExistingWorkOrders, readHistory } from './backfill';
-import { encodeCursor, isBackfillComplete, type Cursor } from './cursor';
+import { encodeCursor, isBackfillComplete, validateCursor, type Cursor } from './cursor';
 import { fillPage, serialisePage, type FeedEntry } from './feedPage';
 import { getFeedState, type FeedState } from './feedState';
 import { createInspectionCaches } from './inspectionItems';
@@ -26,17 +25,16 @@ export function createChangeFeed({ db, clock }: Pick<AppContext, 'db' | 'clock'>
 
   /** Returns the next page as JSON: live changes, then existing work orders, then past inspections. */
   async function readChanges(user: AuthenticatedUser, since: Cursor): Promise<string | Readable> {
-    async function* readEntries(snapshot: Queryable, { organisation }: FeedState) {
-      yield* readLiveChanges(snapshot, inspectionCaches, user, since);
+    async function* readEntries(snapshot: Queryable, { organisation, sequence }: FeedState) {
+      yield* readLiveChanges(snapshot, inspectionCaches, user, { since, latestSequence: sequence });
       yield* readExistingWorkOrders(snapshot, clock, user, since.workOrders);
       yield* readHistory(snapshot, user, organisation.timeZone, since.history);
     }
 
-    async function buildReply(
-      { organisation, epoch }: FeedState,
-      entries: AsyncIterable<FeedEntry> | [],
-    ) {
-      const { items, cursor, hasMore } = await fillPage(since, entries);
+    async function buildReply(state: FeedState, entries: AsyncIterable<FeedEntry> | []) {
+      const { organisation, epoch } = state;
+      const startCursor = validateCursor(since, user, state);
+      const { items, cursor, hasMore } = await fillPage(startCursor, entries);
       const header = {
         organisation,
         epoch,
@@ -50,16 +48,11 @@ export function createChangeFeed({ db, clock }: Pick<AppContext, 'db' | 'clock'>
     // Most pulls find nothing new, which one query shows without a transaction.
     if (isBackfillComplete(since)) {
       const state = await getFeedState(db, user.orgId);
-      if (state.epoch === since.epoch && state.sequence === since.sequence)
-        return buildReply(state, []);
+      if (state.sequence === since.sequence) return buildReply(state, []);
     }
 
     return readSnapshot(user.orgId, async (snapshot) => {
       const state = await getFeedState(snapshot, user.orgId);
-      // A cursor is ahead of the counter after a restore without `reset-sync-epoch`.
-      if (state.epoch !== since.epoch || state.sequence < since.sequence) {
-        throw new ApiError('cursor_expired', 'since has expired; call /sync/bootstrap again');
-      }
       return buildReply(state, readEntries(snapshot, state));
     });
   }

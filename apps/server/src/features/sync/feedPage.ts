@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { changesReplySchema, type ChangesReply } from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
+import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import type { Cursor } from './cursor';
 
@@ -32,9 +33,10 @@ export interface FeedItem {
   byteCount: number;
 }
 
-/** One step of the feed. It has no item where the user may not read the record. */
+/** One step of the feed. It has no items where the user may not read the record. */
 export interface FeedEntry {
-  item?: FeedItem;
+  /** They go on one page. */
+  items?: FeedItem[];
   /** The fields of the cursor that change once this step is delivered. */
   position: Partial<Cursor>;
 }
@@ -60,17 +62,17 @@ export async function fillPage(
   let rowCount = 0;
   let byteCount = 0;
 
-  for await (const { item, position } of entries) {
-    // A record that changed since bootstrap occurs both as a change and in the backfill.
-    const newItem = item && !itemKeys.has(item.field + item.id) ? item : undefined;
-    rowCount++;
-    byteCount += newItem?.byteCount ?? 0;
+  for await (const { items: entryItems = [], position } of entries) {
+    // A record can occur as a change, as a reference of other records, and in the backfill.
+    const newItems = entryItems.filter((item) => !itemKeys.has(item.field + item.id));
+    rowCount += Math.max(newItems.length, 1);
+    byteCount += sumBy(newItems, 'byteCount');
     if (rowCount > MAX_PAGE_ROW_COUNT || (byteCount > MAX_PAGE_BYTE_COUNT && itemKeys.size > 0)) {
       return { items, cursor, hasMore: true };
     }
-    if (newItem) {
-      itemKeys.add(newItem.field + newItem.id);
-      items[newItem.field].push(newItem.json);
+    for (const { field, id, json } of newItems) {
+      itemKeys.add(field + id);
+      items[field].push(json);
     }
     Object.assign(cursor, position);
   }

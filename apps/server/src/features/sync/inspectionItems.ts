@@ -1,12 +1,11 @@
-import { LIMITS, type InspectionSummary } from '@tallywalk/core';
-import { desc, sql } from 'drizzle-orm';
+import { hasSite, LIMITS, type InspectionSummary } from '@tallywalk/core';
+import { desc } from 'drizzle-orm';
 import once from 'lodash/once.js';
 import { LRUCache } from 'lru-cache';
-import { getAccessKey } from '../../access/accessScope';
+import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
-import type { AuthenticatedUser } from '../auth/authenticator';
 import { listInspectionDetails, listInspectionSummaries } from '../inspections/inspectionQueries';
 import { createFeedItem, type FeedItem } from './feedPage';
 
@@ -14,9 +13,7 @@ const MAX_CACHE_BYTE_COUNT = 8 * 1024 * 1024;
 // A sequence can be used again after a restore without `reset-sync-epoch`.
 const CACHE_TTL_MS = 90_000;
 
-export const INSPECTION_STORED_BYTE_COUNT = sql<number>`pg_column_size(${inspections.results})`;
-
-type InspectionItem = FeedItem & Pick<InspectionSummary, 'inspectorId' | 'submittedAt'>;
+type InspectionItem = FeedItem & Pick<InspectionSummary, 'siteId' | 'inspectorId' | 'submittedAt'>;
 export type InspectionCaches = ReturnType<typeof createInspectionCaches>;
 
 export interface RecordChange {
@@ -24,7 +21,10 @@ export interface RecordChange {
   sequence: number;
 }
 
-/** Each change of a record has a new sequence, so an item with the requested one is current. */
+/**
+ * Each change of a record has a new sequence, so an item with the requested one is current. The role
+ * decides an item's fields, so readers of one role share it if they have its site.
+ */
 function createItemCache(listRecords: typeof listInspectionSummaries) {
   const cache = new LRUCache<string, InspectionItem & { sequence?: number }>({
     maxSize: MAX_CACHE_BYTE_COUNT,
@@ -32,20 +32,26 @@ function createItemCache(listRecords: typeof listInspectionSummaries) {
     ttl: CACHE_TTL_MS,
   });
 
-  return async (db: Queryable, user: AuthenticatedUser, epoch: string, changes: RecordChange[]) => {
-    const keyPrefix = user.orgId + epoch + getAccessKey(user);
+  return async (db: Queryable, user: AccessScope, epoch: string, changes: RecordChange[]) => {
+    const keyPrefix = user.orgId + epoch + user.role;
     const getKey = (id: string) => keyPrefix + id;
     const itemById = new Map<string, InspectionItem>();
     const missingSequenceById = new Map<string, number>();
     for (const { entityId, sequence } of changes) {
       const item = cache.get(getKey(entityId));
-      if (item?.sequence === sequence) itemById.set(entityId, item);
-      else missingSequenceById.set(entityId, sequence);
+      if (item?.sequence !== sequence) missingSequenceById.set(entityId, sequence);
+      else if (hasSite(user, item.siteId)) itemById.set(entityId, item);
     }
     for (const record of await listRecords(db, user, [...missingSequenceById.keys()])) {
-      const { id, inspectorId, submittedAt } = record;
+      const { id, siteId, inspectorId, submittedAt } = record;
       const sequence = missingSequenceById.get(id);
-      const item = { ...createFeedItem('inspections', record), inspectorId, submittedAt, sequence };
+      const item = {
+        ...createFeedItem('inspections', record),
+        siteId,
+        inspectorId,
+        submittedAt,
+        sequence,
+      };
       itemById.set(id, item);
       cache.set(getKey(id), item);
     }
@@ -53,7 +59,7 @@ function createItemCache(listRecords: typeof listInspectionSummaries) {
   };
 }
 
-/** Every phone of an organisation pulls each new inspection, which these load and serialise once. */
+/** Every phone of a site pulls each new inspection, which these load and serialise once. */
 export function createInspectionCaches() {
   return {
     loadSummaries: createItemCache(listInspectionSummaries),
@@ -61,8 +67,8 @@ export function createInspectionCaches() {
   };
 }
 
-/** Returns a predicate for the inspections whose item results every phone holds. */
-async function loadNewestPredicate(db: Queryable, user: AuthenticatedUser) {
+/** Returns a predicate for the inspections whose item results the user's phone holds. */
+async function loadNewestPredicate(db: Queryable, user: AccessScope) {
   const [oldest] = await db
     .select({ id: inspections.id, submittedAt: inspections.submittedAt })
     .from(inspections)
@@ -77,12 +83,12 @@ async function loadNewestPredicate(db: Queryable, user: AuthenticatedUser) {
 
 /**
  * Returns a function that loads changed inspections from `snapshot`, with item results for the
- * user's own and the organisation's newest.
+ * user's own and the newest at their sites.
  */
 export function createInspectionLoader(
   { loadSummaries, loadDetails }: InspectionCaches,
   snapshot: Queryable,
-  user: AuthenticatedUser,
+  user: AccessScope,
   epoch: string,
 ) {
   const getNewestPredicate = once(() => loadNewestPredicate(snapshot, user));

@@ -1,74 +1,88 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import {
+  FEED_KIND_NAMES,
+  FEED_KINDS,
+  getRemovedField,
+  SETUP_KIND_NAMES,
+  type FeedKind,
+} from '@tallywalk/core';
+import compact from 'lodash/compact.js';
+import type { AccessScope } from '../../access/accessScope';
 import type { Queryable } from '../../db/database';
-import { changes, inspections, workOrders, type ChangeEntity } from '../../db/schema';
-import type { AuthenticatedUser } from '../auth/authenticator';
-import { loadWorkOrderChanges, WORK_ORDER_STORED_BYTE_COUNT } from '../work-orders/workOrderFeed';
+import { listChanges } from './changeQueries';
 import type { Cursor } from './cursor';
 import { createFeedItem, MAX_PAGE_ROW_COUNT, type FeedEntry, type FeedItem } from './feedPage';
+import { getFeedSource } from './feedSources';
 import {
   createInspectionLoader,
-  INSPECTION_STORED_BYTE_COUNT,
   type InspectionCaches,
   type RecordChange,
 } from './inspectionItems';
-import { MAX_BATCH_STORED_BYTE_COUNT, splitIntoBatches } from './recordBatches';
-import { SETUP_SOURCES } from './setupSources';
+import { splitIntoBatches } from './recordBatches';
 
-function selectFromChangedRecord(table: typeof inspections | typeof workOrders, value: SQL) {
-  return sql`(select ${value} from ${table} where ${table.orgId} = ${changes.orgId} and ${table.id} = ${changes.entityId})`;
+type ItemsById = Map<string, FeedItem[]>;
+
+/** Returns the item of each readable record, followed by the items of its references. */
+async function loadItems(
+  db: Queryable,
+  scope: AccessScope,
+  kind: FeedKind,
+  ids: string[],
+): Promise<ItemsById> {
+  if (ids.length === 0) return new Map();
+  const source = getFeedSource(kind);
+  const entries = (await source.listRecords(db, scope, ids)).map((record) => ({
+    id: record.id,
+    items: [createFeedItem(kind, record)],
+    references: scope.hasAllSites ? undefined : source.getReferences?.(record, scope),
+  }));
+  for (const referenceKind of SETUP_KIND_NAMES) {
+    const referenceIds = compact(entries.map(({ references }) => references?.[referenceKind]));
+    const referenceItemsById = await loadItems(db, scope, referenceKind, referenceIds);
+    for (const { items, references } of entries) {
+      items.push(...(referenceItemsById.get(references?.[referenceKind] ?? '') ?? []));
+    }
+  }
+  return new Map(entries.map(({ id, items }) => [id, items]));
 }
 
-const CHANGE_STORED_BYTE_COUNT = sql<number>`coalesce(case ${changes.entity}
-  when 'inspection' then ${selectFromChangedRecord(inspections, INSPECTION_STORED_BYTE_COUNT)}
-  when 'work_order' then ${selectFromChangedRecord(workOrders, WORK_ORDER_STORED_BYTE_COUNT)}
-  when 'template' then ${MAX_BATCH_STORED_BYTE_COUNT / SETUP_SOURCES.template.batchSize}
-end, 0)`;
-
-/** Yields the records that changed after `since`, in commit order, to one more than a page takes. */
+/**
+ * Yields the records that changed after `since`, in commit order, to one more than a page takes.
+ * `latestSequence` is the counter's value in the snapshot `db`.
+ */
 export async function* readLiveChanges(
   db: Queryable,
   inspectionCaches: InspectionCaches,
-  user: AuthenticatedUser,
-  since: Cursor,
+  scope: AccessScope,
+  { since, latestSequence }: { since: Cursor; latestSequence: number },
 ): AsyncGenerator<FeedEntry> {
-  const loadInspections = createInspectionLoader(inspectionCaches, db, user, since.epoch);
+  const loadInspections = createInspectionLoader(inspectionCaches, db, scope, since.epoch);
 
-  async function loadItems(entity: ChangeEntity, batch: RecordChange[]): Promise<FeedItem[]> {
-    if (entity === 'inspection') return loadInspections(batch);
-    const ids = batch.map((change) => change.entityId);
-    if (entity === 'work_order') {
-      const { orders, removedIds } = await loadWorkOrderChanges(db, user, ids);
-      return [
-        ...orders.map((record) => createFeedItem('workOrders', record)),
-        ...removedIds.map((id) => createFeedItem('removedWorkOrderIds', id)),
-      ];
+  async function loadChangedItems(kind: FeedKind, changes: RecordChange[]): Promise<ItemsById> {
+    if (kind === 'inspections') {
+      return new Map((await loadInspections(changes)).map((item) => [item.id, [item]]));
     }
-    const { field, listRecords } = SETUP_SOURCES[entity];
-    const records = await listRecords(db, user, ids);
-    return records.map((record) => createFeedItem(field, record));
+    const ids = changes.map((change) => change.entityId);
+    const itemsById = await loadItems(db, scope, kind, ids);
+    const removedField = getRemovedField(kind);
+    for (const id of ids) {
+      if (removedField && !itemsById.has(id)) itemsById.set(id, [createFeedItem(removedField, id)]);
+    }
+    return itemsById;
   }
 
-  const pageChanges = await db
-    .select({
-      entity: changes.entity,
-      entityId: changes.entityId,
-      sequence: changes.sequence,
-      storedByteCount: CHANGE_STORED_BYTE_COUNT,
-    })
-    .from(changes)
-    .where(and(eq(changes.orgId, user.orgId), gt(changes.sequence, since.sequence)))
-    .orderBy(changes.sequence)
-    .limit(MAX_PAGE_ROW_COUNT + 1);
-
+  const limit = MAX_PAGE_ROW_COUNT + 1;
+  const pageChanges = await listChanges(db, scope, { afterSequence: since.sequence, limit });
   for (const batch of splitIntoBatches(pageChanges)) {
-    const itemByKey = new Map<string, FeedItem>();
-    for (const entity of new Set(batch.map((change) => change.entity))) {
-      const entityChanges = batch.filter((change) => change.entity === entity);
-      for (const item of await loadItems(entity, entityChanges))
-        itemByKey.set(entity + item.id, item);
+    const itemsByEntity = new Map<string, ItemsById>();
+    for (const kind of FEED_KIND_NAMES) {
+      const { entity } = FEED_KINDS[kind];
+      const changes = batch.filter((change) => change.entity === entity);
+      if (changes.length > 0) itemsByEntity.set(entity, await loadChangedItems(kind, changes));
     }
     for (const { entity, entityId, sequence } of batch) {
-      yield { item: itemByKey.get(entity + entityId), position: { sequence } };
+      yield { items: itemsByEntity.get(entity)?.get(entityId), position: { sequence } };
     }
   }
+  // Passes the changes outside the scope, so that the next pull does not read them again.
+  if (pageChanges.length < limit) yield { position: { sequence: latestSequence } };
 }

@@ -1,11 +1,15 @@
 import type { Readable } from 'node:stream';
 import {
+  ApiError,
+  APP_VERSION_HEADER,
   bootstrapReplySchema,
   changesQuerySchema,
   changesReplySchema,
+  isSupportedAppVersion,
+  MIN_APP_VERSION,
   timeReplySchema,
 } from '@tallywalk/core';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { getTimestamp } from '../../clock';
 import type { App, AppContext } from '../../context';
 import { createBootstrapReader } from './bootstrap';
@@ -17,6 +21,13 @@ const tags = ['Sync'];
 /** Sends JSON that is already serialised, to which Fastify applies no response schema. */
 function sendJson(reply: FastifyReply, json: string | Readable) {
   return reply.type('application/json; charset=utf-8').send(json);
+}
+
+function assertAppIsSupported(headers: FastifyRequest['headers']): void {
+  const version = headers[APP_VERSION_HEADER];
+  if (typeof version !== 'string' || isSupportedAppVersion(version)) return;
+  const message = `${APP_VERSION_HEADER} must be ${MIN_APP_VERSION} or later`;
+  throw new ApiError('upgrade_required', message, { minVersion: MIN_APP_VERSION });
 }
 
 export function registerSyncRoutes(app: App, context: AppContext): void {
@@ -39,11 +50,14 @@ export function registerSyncRoutes(app: App, context: AppContext): void {
       config: { access: 'member' },
       schema: {
         tags,
-        summary: "Get the organisation's set-up, and the first cursor",
+        summary: 'Get the set-up that the caller may see, and the first cursor',
         response: { 200: bootstrapReplySchema },
       },
     },
-    async ({ user }, reply) => sendJson(reply, await readBootstrap(user)),
+    async ({ user, headers }, reply) => {
+      assertAppIsSupported(headers);
+      return sendJson(reply, await readBootstrap(user));
+    },
   );
 
   app.get(
@@ -57,7 +71,9 @@ export function registerSyncRoutes(app: App, context: AppContext): void {
         response: { 200: changesReplySchema },
       },
     },
-    async ({ user, query }, reply) =>
-      sendJson(reply, await readChanges(user, decodeCursor(query.since))),
+    async ({ user, headers, query }, reply) => {
+      assertAppIsSupported(headers);
+      return sendJson(reply, await readChanges(user, decodeCursor(query.since)));
+    },
   );
 }

@@ -1,4 +1,4 @@
-import { type BootstrapReply, getAreaLabel } from '@tallywalk/core';
+import { type FeedRecord, getAreaLabel, type SetupKind } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import kebabCase from 'lodash/kebabCase.js';
 import { bootstrapQuery } from '../../../api/bootstrap';
@@ -7,8 +7,6 @@ import { showError, showSuccess } from '../../../components/notifications';
 import { saveChanges } from './staleRecords';
 
 type ArchivableListName = 'sites' | 'areas' | 'templates';
-type ListName = ArchivableListName | 'users' | 'escalationRules';
-type SetupRecord<Name extends ListName> = BootstrapReply[Name][number];
 
 interface SaveOptions {
   method?: 'DELETE';
@@ -16,11 +14,11 @@ interface SaveOptions {
 }
 
 /** Returns a function that writes one record, and puts the reply into the cached set-up data. */
-export function useSaveRecord<Name extends ListName>(listName: Name) {
+export function useSaveRecord<Name extends SetupKind>(listName: Name) {
   const queryClient = useQueryClient();
   return async (id: string, body: unknown, options?: SaveOptions) => {
     const path = `/admin/${kebabCase(listName)}/${id}`;
-    const record = await requestJson<SetupRecord<Name>>(path, { method: 'PUT', ...options, body });
+    const record = await requestJson<FeedRecord<Name>>(path, { method: 'PUT', ...options, body });
     await queryClient.cancelQueries(bootstrapQuery);
     queryClient.setQueryData(bootstrapQuery.queryKey, (reply) => {
       if (!reply) return reply;
@@ -38,9 +36,9 @@ export function useSaveRecord<Name extends ListName>(listName: Name) {
 export function useToggleArchived<Name extends ArchivableListName>(listName: Name) {
   const saveRecord = useSaveRecord(listName);
   return useMutation({
-    mutationFn: (record: SetupRecord<Name>) =>
+    mutationFn: (record: FeedRecord<Name>) =>
       saveChanges(saveRecord, record, { archived: !record.archived }),
-    onSuccess: (record: SetupRecord<ArchivableListName>) => {
+    onSuccess: (record: FeedRecord<ArchivableListName>) => {
       const label = 'code' in record ? getAreaLabel(record) : record.name;
       showSuccess(`${label} is ${record.archived ? 'archived' : 'restored'}`);
     },

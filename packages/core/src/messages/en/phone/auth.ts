@@ -24,6 +24,7 @@ export const auth = {
     invalid_credentials: "That e-mail and password don't match. Check them and try again.",
     user_inactive: "This account is deactivated. Ask your organisation's admin.",
     no_organisation: 'No organisation linked to this account',
+    upgrade_required: 'Update Tallywalk, then sign in.',
     rate_limited: 'Too many tries. Wait 15 minutes, or choose Forgot password.',
     unreachable: "Can't reach the server. Check your connection and try again.",
     server_error: "The server didn't answer properly. Try again in a moment.",

@@ -1,3 +1,4 @@
+export * from './access';
 export * from './actions';
 export * from './auth';
 export * from './discard';
@@ -16,5 +17,6 @@ export * from './status';
 export * from './sync';
 export * from './syncStates';
 export * from './unsentWork';
+export * from './update';
 export * from './workOrderDrafts';
 export * from './workOrders';

@@ -29,6 +29,7 @@ export const auth: Translation<typeof english.auth> = {
     invalid_credentials: 'El correo y la contraseña no coinciden. Revíselos e intente de nuevo.',
     user_inactive: 'Esta cuenta está desactivada. Consulte al administrador de su organización.',
     no_organisation: 'No hay ninguna organización vinculada a esta cuenta',
+    upgrade_required: 'Actualice Tallywalk y luego inicie sesión.',
     rate_limited: 'Demasiados intentos. Espere 15 minutos o toque “¿Olvidó su contraseña?”.',
     unreachable: 'No hay conexión con el servidor. Revise su conexión e intente de nuevo.',
     server_error: 'El servidor no respondió bien. Intente de nuevo en un momento.',
