@@ -23,6 +23,7 @@ function createUser(digit, name, role) {
     name,
     role,
     active: true,
+    hasEmail: true,
     hasAllSites: true,
     siteIds: [],
   };

@@ -8,15 +8,17 @@ import type { Site } from '../setup';
 
 type Reader = Pick<UserAccess, 'role'>;
 
+const NO_SIGN_IN_NAMES = { email: '', username: null };
+
 export function projectUser(reader: UserAccess, user: User): User {
   if (user.id === reader.id || hasPermission(reader.role, 'manageSetup')) return user;
   // Only admins know of clients. To other staff, a colleague who became one has left.
   if (!isStaff(user.role)) {
-    return { ...user, email: '', role: 'assignee', active: false, siteIds: [] };
+    return { ...user, ...NO_SIGN_IN_NAMES, role: 'assignee', active: false, siteIds: [] };
   }
   return {
     ...user,
-    email: hasPermission(reader.role, 'readUserAddresses') ? user.email : '',
+    ...(!hasPermission(reader.role, 'readUserAddresses') && NO_SIGN_IN_NAMES),
     siteIds: user.siteIds.filter((siteId) => hasSite(reader, siteId)),
   };
 }

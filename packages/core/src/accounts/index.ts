@@ -1,5 +1,6 @@
 export * from './roles';
 export * from './sessionSchemas';
+export * from './signInNames';
 export * from './siteAccess';
 export * from './userLabels';
 export * from './userSchemas';

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { createIssueText, emailSchema, LIMITS } from '../common';
+import { createIssueText, LIMITS } from '../common';
+import { signInNameSchema } from './signInNames';
 import { passwordSchema, userSchema } from './userSchemas';
 
 const tokenSchema = z.string().min(1).max(512);
 
 export const loginBodySchema = z.object({
-  email: emailSchema,
+  email: signInNameSchema,
   password: z
     .string(createIssueText('common.validation.ownPasswordRequired'))
     .min(1, createIssueText('common.validation.ownPasswordRequired'))
@@ -27,6 +28,12 @@ export const sessionReplySchema = z.object({ user: userSchema });
 
 export const refreshTokenBodySchema = z.object({ refreshToken: tokenSchema });
 
-export const passwordResetBodySchema = z.object({ email: emailSchema });
+export const passwordResetBodySchema = z.object({ email: signInNameSchema });
 
 export const setPasswordBodySchema = z.object({ token: tokenSchema, password: passwordSchema });
+
+export const passwordChangeBodySchema = z.object({
+  currentPassword: loginBodySchema.shape.password,
+  newPassword: passwordSchema,
+});
+export type PasswordChangeBody = z.infer<typeof passwordChangeBodySchema>;

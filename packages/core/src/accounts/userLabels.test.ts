@@ -17,6 +17,15 @@ it('qualifies a shared name by the address, else the role, else the end of the i
   ]);
 });
 
+it('qualifies people without e-mail by their usernames, except in a public label', () => {
+  const cleaners = [
+    { id: 'id-00e5', name: 'Rosa Díaz', role: 'assignee', email: '', username: 'rosa' },
+    { id: 'id-00f6', name: 'Rosa Díaz', role: 'assignee', email: '', username: 'rosa.nights' },
+  ] as const;
+  expect([...getUserLabels(cleaners).values()]).toEqual(['Rosa Díaz (rosa)', 'Rosa Díaz (rosa.nights)']);
+  expect(getPublicUserLabels(cleaners).get('id-00e5')).toBe('Rosa Díaz (#00E5)');
+});
+
 it('puts no address in a public label', () => {
   expect(getPublicUserLabels(USERS).get('id-00a1')).toBe('Ana Reis (#00A1)');
 });

@@ -4,13 +4,14 @@ import { getMatchKey } from '../setup/matchKeys';
 import { ROLE_LABELS } from './roles';
 import type { User } from './userSchemas';
 
-export type LabelledUser = Pick<User, 'id' | 'name' | 'role'> & Partial<Pick<User, 'email'>>;
+export type LabelledUser = Pick<User, 'id' | 'name' | 'role'> & Partial<Pick<User, 'email' | 'username'>>;
 
 const SHORT_ID_LENGTH = 4;
 
-// In order of preference. `email` is empty where the user has none or the reader may not see it.
+// In order of preference. A qualifier is empty where the user has none or the reader may not see it.
 const QUALIFIER_GETTERS: ((user: LabelledUser) => string)[] = [
   (user) => user.email ?? '',
+  (user) => user.username ?? '',
   (user) => ROLE_LABELS[user.role],
   (user) => `#${user.id.slice(-SHORT_ID_LENGTH).toUpperCase()}`,
 ];
@@ -27,14 +28,14 @@ function labelSameNameUsers(users: LabelledUser[]): [id: string, label: string][
 
 /**
  * Maps each user's id to their name. A name that several of `users` share is followed by the first
- * of the e-mail address, the role and the end of the id that is unique among them.
+ * of the e-mail address, the username, the role and the end of the id that is unique among them.
  */
 export function getUserLabels(users: readonly LabelledUser[]): Map<string, string> {
   const groups = Object.values(groupBy(users, (user) => getMatchKey(user.name)));
   return new Map(groups.flatMap(labelSameNameUsers));
 }
 
-/** Like `getUserLabels`, for a reader who may not see e-mail addresses. */
+/** Like `getUserLabels`, for a reader who may not see e-mail addresses or usernames. */
 export function getPublicUserLabels(users: readonly LabelledUser[]): Map<string, string> {
   return getUserLabels(users.map(({ id, name, role }) => ({ id, name, role })));
 }

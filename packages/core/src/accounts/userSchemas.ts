@@ -10,6 +10,7 @@ import {
   nameSchema,
 } from '../common';
 import { ROLES } from './roles';
+import { usernameSchema } from './signInNames';
 
 export const passwordSchema = z
   .string(createIssueText('common.validation.passwordRequired'))
@@ -22,9 +23,16 @@ export const passwordSchema = z
     createIssueText('common.validation.tooLong', { maxLength: LIMITS.maxPasswordLength }),
   );
 
+/** An omitted field keeps the stored value. `null` or blank text clears it. */
+function createClearableSchema(schema: z.ZodType<string, string>) {
+  return z.string().transform((text) => text.trim() || null).pipe(schema.nullable()).nullish();
+}
+
 export const userBodySchema = z.object({
   name: nameSchema,
-  email: emailSchema,
+  /** `findSignInIssue` has the rules for this field and `username`. */
+  email: createClearableSchema(emailSchema),
+  username: createClearableSchema(usernameSchema),
   role: z.enum(ROLES),
   active: z.boolean(),
   /** Left out, it keeps the stored value. */
@@ -61,7 +69,10 @@ export const userSchema = z.object({
   /** `null` once the user is removed from the organisation. */
   orgId: z.string().nullable(),
   name: z.string(),
+  /** Empty, and `username` is `null`, where the user has none or the reader may not see it. */
   email: z.string(),
+  username: z.string().nullable().catch(null),
+  hasEmail: z.boolean().catch(true),
   role: z.enum(ROLES),
   active: z.boolean(),
   /** Gives the language only. `null` follows the device, then the organisation. */

@@ -24,7 +24,7 @@ export const userResponsibilitiesSchema = z.object({
       ruleId: z.string(),
       ruleName: z.string(),
       level: z.number(),
-      /** Without another active user, the level's e-mails go to the admins. */
+      /** Without another active user who has e-mail, the level's e-mails go to the admins. */
       hasOtherActiveUser: z.boolean(),
     }),
   ),

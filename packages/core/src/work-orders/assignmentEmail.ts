@@ -1,20 +1,34 @@
+import type { User } from '../accounts';
 import type { WorkOrderFormatters } from './labels';
 import { isActiveStatus } from './permissions';
 import type { WorkOrder } from './workOrderSchemas';
 
-/** Returns `null` unless the order still needs work and its current assignee's e-mail has failed. */
-export function describeAssignmentEmailFailure(
-  order: Pick<WorkOrder, 'status' | 'assigneeId' | 'failedAssignmentEmail'>,
-  { t, getUserName }: Omit<WorkOrderFormatters, 'formatTime'>,
-): { title: string; message: string; willRetry: boolean } | null {
+type Assignment = Pick<WorkOrder, 'status' | 'assigneeId' | 'failedAssignmentEmail'>;
+type Assignee = Pick<User, 'hasEmail' | 'active'>;
+type FailureState = 'retrying' | 'failed' | 'noAddress';
+
+function getFailureState(order: Assignment, assignee?: Assignee): FailureState | null {
+  if (assignee?.hasEmail === false) {
+    return assignee.active && order.status === 'open' ? 'noAddress' : null;
+  }
   const failure = order.failedAssignmentEmail;
   // A phone can hold a reassignment that the server has not seen yet.
   if (failure?.userId !== order.assigneeId || !isActiveStatus(order.status)) return null;
-  const { userId, willRetry } = failure;
-  const state = willRetry ? 'retrying' : 'failed';
-  return {
-    title: t(`common.workOrders.emailStates.${state}`, { names: getUserName(userId) }),
-    message: t(`common.workOrders.assignmentEmail.${state}`),
-    willRetry,
-  };
+  return failure.willRetry ? 'retrying' : 'failed';
+}
+
+/** Returns `null` unless the order still needs work and no e-mail has told its current assignee. */
+export function describeAssignmentEmailFailure(
+  order: Assignment,
+  { t, getUserName }: Omit<WorkOrderFormatters, 'formatTime'>,
+  assignee?: Assignee,
+): { title: string; message: string; state: FailureState } | null {
+  const state = getFailureState(order, assignee);
+  return (
+    state && {
+      title: t(`common.workOrders.emailStates.${state}`, { names: getUserName(order.assigneeId) }),
+      message: t(`common.workOrders.assignmentEmail.${state}`),
+      state,
+    }
+  );
 }

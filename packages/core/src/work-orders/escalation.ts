@@ -7,7 +7,7 @@ import type { WorkOrder } from './workOrderSchemas';
 
 type EscalationState = Pick<WorkOrder, 'status' | 'dueAt' | 'escalationLevel'>;
 type EscalationLevels = Pick<EscalationRule, 'levels'> | null | undefined;
-type EscalationUser = Pick<User, 'id' | 'name' | 'role' | 'active'>;
+type EscalationUser = Pick<User, 'id' | 'name' | 'role' | 'active' | 'hasEmail'>;
 
 /** The stored `text` of the note that records a reset, by which the history recognises it. */
 export const ESCALATION_RESET_TEXT = 'Escalation was reset because the due time moved';
@@ -35,13 +35,14 @@ export function getNextEscalation(
 
 const isActiveAdmin = (user: EscalationUser) => user.active && user.role === 'admin';
 
-/** Returns the level's active users, or the active admins when it has none. */
+/** Returns the level's active users, and the active admins too when none of them has e-mail. */
 function getLevelUsers<Candidate extends EscalationUser>(
   notifyUserIds: readonly string[],
   users: readonly Candidate[],
 ): Candidate[] {
   const levelUsers = users.filter((user) => user.active && notifyUserIds.includes(user.id));
-  return levelUsers.length > 0 ? levelUsers : users.filter(isActiveAdmin);
+  if (levelUsers.some((user) => user.hasEmail)) return levelUsers;
+  return [...levelUsers, ...users.filter(isActiveAdmin)];
 }
 
 /** Returns `Goes to level 2 (Ana Reis, Tom Hale) after 10:00`, or `null` when no level follows. */
@@ -62,10 +63,10 @@ export function describeNextEscalation(
   return t('common.workOrders.nextEscalation.scheduled', { level, names, time });
 }
 
-/** The admins stand in for a level with no active user (`admin`), and for an inactive creator. */
+/** The admins stand in for a level that can e-mail nobody (`admin`), and for an inactive creator. */
 export type EscalationReason = 'level' | 'admin' | 'assignee' | 'creator' | 'inactive_creator';
 
-/** Returns the active users to e-mail about one level, each once, with the reason. */
+/** Returns the active users to tell about one level, each once, with the reason. */
 export function getEscalationReasons(
   order: Pick<WorkOrder, 'assigneeId' | 'createdById'>,
   notifyUserIds: readonly string[],

@@ -27,7 +27,14 @@ export interface WorkOrderHistoryEntry {
   photoIds: string[];
 }
 
-const EMAIL_STATES = ['sent', 'pending', 'retrying', 'failed'] as const;
+const EMAIL_STATES = ['sent', 'pending', 'retrying', 'failed', 'noAddress'] as const;
+
+type EscalationRecipient = NonNullable<WorkOrderEvent['escalation']>['recipients'][number];
+
+function getEmailState({ status, willRetry, hasEmail }: EscalationRecipient) {
+  if (hasEmail === false) return 'noAddress';
+  return willRetry ? 'retrying' : status;
+}
 
 /** The `text` of a server's event is English, so it is shown only for an unknown kind of event. */
 function getServerEventTitle({ escalation, text }: WorkOrderEvent, { t }: WorkOrderFormatters) {
@@ -63,7 +70,7 @@ function getEventDetail(event: WorkOrderEvent, { t, getUserName }: WorkOrderForm
   if (event.byUserId !== null) return getEventText(event);
   return EMAIL_STATES.flatMap((state) => {
     const names = (event.escalation?.recipients ?? [])
-      .filter(({ status, willRetry }) => (willRetry ? 'retrying' : status) === state)
+      .filter((recipient) => getEmailState(recipient) === state)
       .map((recipient) => getUserName(recipient.userId))
       .join(', ');
     return names ? t(`common.workOrders.emailStates.${state}`, { names }) : [];

@@ -112,7 +112,10 @@ const workOrderEventSchema = z.object({
   escalation: z
     .object({
       level: z.number(),
-      recipients: z.array(recipientStatusSchema.extend({ userId: z.string() })),
+      recipients: z.array(recipientStatusSchema.extend({
+ userId: z.string(),
+ /** `false`, with the status `failed`, for a user who had no address at the time. */
+ hasEmail: z.boolean().optional() })),
     })
     .optional(),
 });

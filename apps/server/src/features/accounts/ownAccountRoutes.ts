@@ -1,10 +1,34 @@
-import { preferencesBodySchema, userSchema } from '@tallywalk/core';
+import { passwordChangeBodySchema, preferencesBodySchema, userSchema } from '@tallywalk/core';
+import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { users } from '../../db/schema';
+import { getClientNetwork } from '../../http/clientNetwork';
+import { changeOwnPassword } from './passwordChange';
 import { convertToUser, getUserRow, matchUser } from './userQueries';
 
-export function registerOwnAccountRoutes(app: App, { db }: AppContext): void {
+export function registerOwnAccountRoutes(app: App, context: AppContext): void {
+  const { db } = context;
+
+  app.post(
+    '/account/password',
+    {
+      config: { access: 'member' },
+      schema: {
+        tags: ['Users'],
+        summary: "Change the caller's own password, and sign them out everywhere else",
+        body: passwordChangeBodySchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await app.runPasswordTask(request, () =>
+        changeOwnPassword(context, request.user, request.body, getClientNetwork(request)),
+      );
+      return reply.code(204).send();
+    },
+  );
+
   app.put(
     '/account/preferences',
     {

@@ -4,10 +4,10 @@ import { and, eq, gt, isNull } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { emailDeliveries, users } from '../../db/schema';
-import { matchEmailAddress } from '../../emailAddresses';
 import { createFairQueue } from '../../fairQueue';
 import { PASSWORD_QUEUE_CAPACITY } from '../auth/passwordQueue';
 import { enqueueAccountEmail } from './invitations';
+import { matchSignInName } from './userQueries';
 
 /** Limits on the reset e-mails of one user, whichever clients request them. */
 const RESET_EMAIL_LIMITS = [
@@ -18,12 +18,12 @@ const MIN_REQUEST_DURATION_MS = 250;
 /** Requests for one address wait for its row lock, and each holds a connection meanwhile. */
 const MAX_CONCURRENT_REQUEST_COUNT = 2;
 
-async function enqueueResetEmail({ db, clock }: AppContext, email: string): Promise<void> {
+async function enqueueResetEmail({ db, clock }: AppContext, signInName: string): Promise<void> {
   await db.transaction(async (transaction) => {
     const [user] = await transaction
       .select()
       .from(users)
-      .where(and(matchEmailAddress(users.email, email), isNull(users.deactivatedAt)))
+      .where(and(matchSignInName(signInName), isNull(users.deactivatedAt)))
       .for('no key update');
     if (!user) return;
 
@@ -43,16 +43,16 @@ async function enqueueResetEmail({ db, clock }: AppContext, email: string): Prom
   });
 }
 
-/** The function has the same result and minimum duration for known, unknown and limited addresses. */
+/** The function has the same result and minimum duration for known, unknown and limited accounts. */
 export function createPasswordResetRequester(context: AppContext) {
   const runRequest = createFairQueue({
     concurrency: MAX_CONCURRENT_REQUEST_COUNT,
     capacity: { subject: 'password resets', ...PASSWORD_QUEUE_CAPACITY },
   });
-  return async (email: string, clientNetwork: string): Promise<void> => {
+  return async (signInName: string, clientNetwork: string): Promise<void> => {
     await Promise.all([
       setTimeout(MIN_REQUEST_DURATION_MS),
-      runRequest(clientNetwork, () => enqueueResetEmail(context, email)),
+      runRequest(clientNetwork, () => enqueueResetEmail(context, signInName)),
     ]);
   };
 }

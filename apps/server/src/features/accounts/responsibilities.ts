@@ -30,7 +30,7 @@ export async function getUserResponsibilities(
   ]);
 
   const otherActiveUserIds = new Set(
-    users.filter((user) => user.active && user.id !== id).map((user) => user.id),
+    users.filter((user) => user.active && user.hasEmail && user.id !== id).map((user) => user.id),
   );
   const escalationLevels = sortByName(rules).flatMap((rule) =>
     rule.levels.flatMap(({ notifyUserIds }, levelIndex) => {

@@ -134,7 +134,7 @@ function registerPasswordRoutes(app: App, context: AppContext): void {
       config,
       schema: {
         tags,
-        summary: 'E-mail a set-password link, if the address has an active account',
+        summary: 'E-mail a set-password link, if the address or username has an active account',
         body: passwordResetBodySchema,
         response: acceptedResponse,
       },

@@ -1,9 +1,10 @@
-import { ApiError, projectUser, type User } from '@tallywalk/core';
+import { ApiError, isUsername, projectUser, type User } from '@tallywalk/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/schema';
+import { matchEmailAddress } from '../../emailAddresses';
 
 export type UserRow = typeof users.$inferSelect;
 export type UserKey = Pick<UserRow, 'orgId' | 'id'>;
@@ -20,6 +21,8 @@ export function convertToUser(row: UserRow): User {
     orgId: removed ? null : orgId,
     name,
     email: email ?? '',
+    hasEmail: email !== null,
+    username: row.username,
     role,
     hasAllSites,
     siteIds,
@@ -30,6 +33,13 @@ export function convertToUser(row: UserRow): User {
 
 export function matchUser({ orgId, id }: UserKey) {
   return and(eq(users.orgId, orgId), eq(users.id, id));
+}
+
+/** `signInName` is a normalised e-mail address or username. */
+export function matchSignInName(signInName: string) {
+  return isUsername(signInName)
+    ? eq(users.username, signInName)
+    : matchEmailAddress(users.email, signInName);
 }
 
 export async function listUsers(

@@ -1,6 +1,7 @@
 import {
   ApiError,
   createMessage,
+  findSignInIssue,
   hasPermission,
   isStaff,
   resolveSiteAccess,
@@ -17,6 +18,7 @@ import { isUniqueViolation } from '../../db/errors';
 import { sites, users } from '../../db/schema';
 import { matchEmailAddress } from '../../emailAddresses';
 import { createFieldIssue } from '../../fieldIssues';
+import { createValidationError } from '../../http/errorHandler';
 import { revokeUserSessions } from '../auth/sessions';
 import { skipObsoleteFailures } from '../email/userDeliveries';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
@@ -35,9 +37,14 @@ import {
   type UserRow,
 } from './userQueries';
 
-function createAddressConflict(email: string): ApiError {
-  return new ApiError('conflict', `email ${email} belongs to another account`, [
-    createFieldIssue('email', createMessage('common.validation.emailInUse')),
+const CONFLICT_MESSAGES = {
+  email: createMessage('common.validation.emailInUse'),
+  username: createMessage('common.accounts.usernameInUse'),
+};
+
+function createSignInNameConflict(field: 'email' | 'username', value: string): ApiError {
+  return new ApiError('conflict', `${field} ${value} belongs to another account`, [
+    createFieldIssue(field, CONFLICT_MESSAGES[field]),
   ]);
 }
 
@@ -45,7 +52,7 @@ function createAddressConflict(email: string): ApiError {
 async function assertAddressIsUnique(transaction: Transaction, { email }: UserRow): Promise<void> {
   if (email === null) return;
   const userCount = await transaction.$count(users, matchEmailAddress(users.email, email));
-  if (userCount > 1) throw createAddressConflict(email);
+  if (userCount > 1) throw createSignInNameConflict('email', email);
 }
 
 function isActiveAdmin(row: UserRow | undefined): boolean {
@@ -131,14 +138,19 @@ export async function saveUser(
   body: UserBody & Precondition,
   options?: DeactivationOptions,
 ): Promise<User> {
-  const { name, email, role, active, expected } = body;
+  const { name, role, active, expected } = body;
   // An admin who mistypes their own address must still be able to sign in.
   const keepsPassword = options?.sender.id === key.id || body.keepsPassword;
 
   async function buildRow(stored: UserRow | undefined): Promise<UserRow> {
     const { locale = stored?.locale ?? null } = body;
-    const profile = { name, email, role, locale, ...resolveSiteAccess(stored, body) };
-    assertNoLostUpdate(stored && convertToUser(stored), { ...profile, active }, expected);
+    const { email = stored?.email ?? null, username = stored?.username ?? null } = body;
+    const profile = { name, email, username, role, locale, ...resolveSiteAccess(stored, body) };
+    const input = { ...profile, email: email ?? '', active };
+    assertNoLostUpdate(stored && convertToUser(stored), input, expected);
+    const password = await resolvePassword(stored, { ...body, email, keepsPassword });
+    const issue = findSignInIssue({ ...profile, hasPassword: password.passwordHash !== null });
+    if (issue) throw createValidationError([issue]);
     const now = getTimestamp(context.clock);
     const endsInspectorRole =
       stored &&
@@ -147,9 +159,8 @@ export async function saveUser(
     const endsStaffRole = stored && isStaff(stored.role) && !isStaff(role);
     return {
       ...key,
-      username: stored?.username ?? null,
       ...profile,
-      ...(await resolvePassword(stored, { ...body, keepsPassword })),
+      ...password,
       inspectorRoleEndedAt: endsInspectorRole ? now : (stored?.inspectorRoleEndedAt ?? null),
       staffRoleEndedAt: endsStaffRole ? now : (stored?.staffRoleEndedAt ?? null),
       deactivatedAt: active ? null : (stored?.deactivatedAt ?? now),
@@ -160,8 +171,11 @@ export async function saveUser(
   try {
     return await writeUser(context, key, buildRow, options);
   } catch (error) {
-    if (!isUniqueViolation(error, 'users_email_unique')) throw error;
-    throw createAddressConflict(email);
+    for (const field of ['email', 'username'] as const) {
+      const isConflict = isUniqueViolation(error, `users_${field}_unique`);
+      if (isConflict) throw createSignInNameConflict(field, body[field] ?? '');
+    }
+    throw error;
   }
 }
 

@@ -8,6 +8,8 @@ import { accessTokens, sessions, users } from '../../db/schema';
 import { hashToken } from './tokens';
 
 export interface AuthenticatedUser extends Omit<User, 'orgId'>, AccessScope {
+  /** Set for the caller of a request. */
+  sessionId?: string;
   /** Set for a client who was staff, and whose grace period is running. */
   isFormerStaff?: boolean;
   /** Set for a former inspector whose grace period is running: when they lost the right to inspect. */
@@ -19,6 +21,7 @@ export const accountColumns = {
   orgId: users.orgId,
   name: users.name,
   email: users.email,
+  username: users.username,
   role: users.role,
   hasAllSites: users.hasAllSites,
   siteIds: users.siteIds,
@@ -51,6 +54,7 @@ export function getAuthenticatedUser(account: Account, clock: Clock): Authentica
   return {
     ...user,
     email: email ?? '',
+    hasEmail: email !== null,
     active: deactivatedAt === null,
     inspectionRightEndedAt: getInspectionRightEnd(account, graceCutoff),
     isFormerStaff:
@@ -61,7 +65,7 @@ export function getAuthenticatedUser(account: Account, clock: Clock): Authentica
 /** Returns a function that reads an access token's user, with their current role, sites and state. */
 export function createAuthenticator({ db, clock }: AppContext) {
   const accountQuery = db
-    .select(accountColumns)
+    .select({ ...accountColumns, sessionId: sessions.id })
     .from(accessTokens)
     .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
     .innerJoin(users, SESSION_USER_JOIN)

@@ -31,7 +31,7 @@ function registerTokenRoutes(app: App, context: AppContext): void {
       config: { access: 'public' },
       schema: {
         tags,
-        summary: 'Sign in with an e-mail address and a password',
+        summary: 'Sign in with an e-mail address or a username, and a password',
         body: loginBodySchema,
         response: { 200: loginReplySchema },
       },

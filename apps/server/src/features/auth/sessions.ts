@@ -1,6 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { ApiError, DAY_MS, hasPermission, MINUTE_MS, type LoginReply } from '@tallywalk/core';
-import { and, eq, gt, inArray, lte, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, ne, or } from 'drizzle-orm';
 import { getTimestamp, type Clock } from '../../clock';
 import type { Queryable, Transaction } from '../../db/database';
 import { accessTokens, sessions, signInFailures, users } from '../../db/schema';
@@ -129,13 +129,15 @@ export async function revokeSessionByAccessToken(db: Queryable, token: string): 
   await db.delete(sessions).where(inArray(sessions.id, sessionIds));
 }
 
-/** Revokes every token of a user, on phones and in the console. */
+/** Revokes every token of a user, on phones and in the console, except those of `keptSessionId`. */
 export async function revokeUserSessions(
   db: Queryable,
   orgId: string,
   userId: string,
+  keptSessionId?: string,
 ): Promise<void> {
-  await db.delete(sessions).where(and(eq(sessions.orgId, orgId), eq(sessions.userId, userId)));
+  const otherCondition = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+  await db.delete(sessions).where(and(eq(sessions.orgId, orgId), eq(sessions.userId, userId), otherCondition));
 }
 
 export async function deleteExpiredSignInRecords({ db, clock }: SessionContext): Promise<void> {

@@ -1,14 +1,14 @@
-import { ApiError, type LoginBody } from '@tallywalk/core';
+import { ApiError, isUsername, type LoginBody } from '@tallywalk/core';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { AppContext } from '../../context';
 import { users } from '../../db/schema';
-import { convertToAsciiAddress, matchEmailAddress } from '../../emailAddresses';
+import { convertToAsciiAddress } from '../../emailAddresses';
 import { getClientNetwork } from '../../http/clientNetwork';
+import { matchSignInName } from '../accounts/userQueries';
 import { accountColumns, getAuthenticatedUser, type AuthenticatedUser } from './authenticator';
-import { verifyPassword } from './passwords';
 import type { SessionContext } from './sessions';
-import { assertBelowFailureLimit, getAttemptKey, recordSignInAttempt } from './signInLimit';
+import { getAccountKey, verifyPasswordAttempt } from './signInLimit';
 
 type SessionStarter<Session> = (
   context: SessionContext,
@@ -22,19 +22,19 @@ function rejectCredentials(): never {
 /** Calls `startSession` for an active user. Only a correct password reveals an account's state. */
 async function signIn<Session>(
   { db, clock }: AppContext,
-  { email, password }: LoginBody,
+  { email: signInName, password }: LoginBody,
   clientNetwork: string,
   startSession: SessionStarter<Session>,
 ): Promise<Session> {
-  const [{ passwordHash } = { passwordHash: null }] = await db
-    .select({ passwordHash: users.passwordHash })
+  const [account] = await db
+    .select({ orgId: users.orgId, id: users.id, passwordHash: users.passwordHash })
     .from(users)
-    .where(matchEmailAddress(users.email, email));
-  const attemptKey = getAttemptKey(convertToAsciiAddress(email), clientNetwork, passwordHash);
-  await assertBelowFailureLimit(db, clock, attemptKey);
-
-  const isPasswordCorrect = await verifyPassword(passwordHash, password);
-  await recordSignInAttempt(db, clock, attemptKey, isPasswordCorrect);
+    .where(matchSignInName(signInName));
+  const passwordHash = account?.passwordHash ?? null;
+  const canonicalName = isUsername(signInName) ? signInName : convertToAsciiAddress(signInName);
+  const accountKey = account ? getAccountKey(account) : canonicalName;
+  const attempt = { accountKey, password, passwordHash, clientNetwork };
+  const isPasswordCorrect = await verifyPasswordAttempt(db, clock, attempt);
   if (passwordHash === null || !isPasswordCorrect) rejectCredentials();
 
   return db.transaction(async (transaction) => {
@@ -42,7 +42,7 @@ async function signIn<Session>(
     const [row] = await transaction
       .select({ account: accountColumns, removed: users.removed })
       .from(users)
-      .where(and(matchEmailAddress(users.email, email), eq(users.passwordHash, passwordHash)))
+      .where(and(matchSignInName(signInName), eq(users.passwordHash, passwordHash)))
       .for('share');
     if (!row) rejectCredentials();
     if (row.removed)

@@ -3,25 +3,35 @@ import { and, asc, eq, gt, sql } from 'drizzle-orm';
 import { getTimestamp, type Clock } from '../../clock';
 import type { Database, Queryable } from '../../db/database';
 import { signInFailures } from '../../db/schema';
+import { verifyPassword } from './passwords';
 import { hashToken } from './tokens';
 
 const MAX_FAILURE_COUNT = 10;
 const WINDOW_MINUTES = 15;
 
+interface PasswordAttempt {
+  /** From `getAccountKey`, or the sign-in name if it has no account. */
+  accountKey: string;
+  password: string;
+  passwordHash: string | null;
+  clientNetwork: string;
+}
+
+/** An account's address and username share one limit. */
+export function getAccountKey({ orgId, id }: { orgId: string; id: string }): string {
+  return `@${orgId}/${id}`;
+}
+
 /**
  * Includes `clientNetwork`, so that guesses from elsewhere never block the account's owner, and
  * `passwordHash`, so that setting a new password ends the block.
  */
-export function getAttemptKey(
-  email: string,
-  clientNetwork: string,
-  passwordHash: string | null,
-): string {
-  return hashToken(`${email} ${clientNetwork} ${passwordHash}`);
+function getAttemptKey({ accountKey, clientNetwork, passwordHash }: PasswordAttempt): string {
+  return hashToken(`${accountKey} ${clientNetwork} ${passwordHash}`);
 }
 
 /** Throws `rate_limited` while `attemptKey` has its maximum of failures within the window. */
-export async function assertBelowFailureLimit(
+async function assertBelowFailureLimit(
   db: Queryable,
   clock: Clock,
   attemptKey: string,
@@ -52,7 +62,7 @@ export async function assertBelowFailureLimit(
  * Checks the limit again, and counts a failure, under a lock shared by all server processes.
  * Parallel attempts therefore learn the result of no more guesses than sequential ones.
  */
-export function recordSignInAttempt(
+function recordSignInAttempt(
   db: Database,
   clock: Clock,
   attemptKey: string,
@@ -68,4 +78,17 @@ export function recordSignInAttempt(
       .insert(signInFailures)
       .values({ attemptKey, expiresAt: getTimestamp(clock, WINDOW_MINUTES * MINUTE_MS) });
   });
+}
+
+/** Verifies a password within the limit on guesses. Call it within `app.runPasswordTask`. */
+export async function verifyPasswordAttempt(
+  db: Database,
+  clock: Clock,
+  attempt: PasswordAttempt,
+): Promise<boolean> {
+  const attemptKey = getAttemptKey(attempt);
+  await assertBelowFailureLimit(db, clock, attemptKey);
+  const isPasswordCorrect = await verifyPassword(attempt.passwordHash, attempt.password);
+  await recordSignInAttempt(db, clock, attemptKey, isPasswordCorrect);
+  return isPasswordCorrect;
 }

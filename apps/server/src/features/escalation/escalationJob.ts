@@ -85,6 +85,7 @@ function buildEscalation(order: LockedOrder, next: NextEscalation, users: User[]
   const { level } = next;
   const eventId = randomUUID();
   const reasonByUserId = getEscalationReasons(order, next.notifyUserIds, users);
+  const noAddressIds = new Set(users.filter((user) => !user.hasEmail).map((user) => user.id));
   const latestEventAt = order.latestEventAt ?? now;
   const event: WorkOrderEvent = {
     id: eventId,
@@ -98,12 +99,14 @@ function buildEscalation(order: LockedOrder, next: NextEscalation, users: User[]
     toStatus: null,
     escalation: {
       level,
-      recipients: [...reasonByUserId.keys()].map((userId) => ({ userId, status: 'pending' })),
+      recipients: [...reasonByUserId.keys()].map((userId) =>
+        noAddressIds.has(userId) ? { userId, status: 'failed', hasEmail: false } : { userId, status: 'pending' },
+      ),
     },
   };
   const emails = users.flatMap((user): QueuedEmail[] => {
     const reason = reasonByUserId.get(user.id);
-    if (!reason) return [];
+    if (!reason || !user.hasEmail) return [];
     const recipient = { orgId: order.orgId, userId: user.id, recipientEmail: user.email };
     const escalation = { eventId, level, reason };
     return [{ ...recipient, kind: 'escalation', workOrderId: order.id, escalation }];

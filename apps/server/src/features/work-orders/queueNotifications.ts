@@ -33,7 +33,7 @@ export async function queueNotifications(
 
   const emails = unionBy(admins, users, 'id').flatMap((user): QueuedEmail[] => {
     const reasons = (admins.includes(user) ? getReasons(user.id) : reasonsByUserId).get(user.id);
-    if (!user.active || !reasons) return [];
+    if (!user.active || !user.hasEmail || !reasons) return [];
     if (!canReadWorkOrder(user, workOrder) && user.id !== stored?.assigneeId) return [];
     const isForInactiveCreator = !reasonsByUserId.has(user.id);
     const notification = { authorId, reasons, eventIds, isForInactiveCreator };

@@ -80,6 +80,7 @@ export async function loadWorkOrderView(
   const users = await listUsers(db, staffScope);
   const recipient = users.find((user) => user.id === userId);
   if (!recipient?.active) return 'user_deactivated';
+  if (!recipient.hasEmail) return 'address_changed';
   const isReadable = canReadWorkOrder(recipient, order);
   if (!isReadable && !row.wasAssigned) return 'obsolete';
   const canSeeEmails = hasPermission(recipient.role, 'readUserAddresses');

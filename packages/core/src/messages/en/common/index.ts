@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './areaImport';
 export * from './format';
 export * from './items';

@@ -53,10 +53,12 @@ export const workOrders = {
     pending: 'Sending e-mail to {{names}}',
     retrying: 'Will retry the e-mail to {{names}}',
     failed: 'Could not e-mail {{names}}',
+    noAddress: 'No e-mail address for {{names}}',
   },
   assignmentEmail: {
     retrying: 'They may not know about this work order yet.',
     failed: 'They may not know about this work order. Tell them another way.',
+    noAddress: 'They will see this work order in the app. If it can’t wait, tell them another way.',
   },
   historyFull:
     'The history of this work order is full. It can still be completed, closed or cancelled.',

@@ -80,6 +80,6 @@ export const workOrderEmail = {
     level:
       'You get this e-mail because you are on level {{level}} of the escalation rule for {{siteName}}.',
     admin:
-      'You get this e-mail because you are an admin, and level {{level}} of the escalation rule for {{siteName}} has no active user.',
+      'You get this e-mail because you are an admin, and level {{level}} of the escalation rule for {{siteName}} has no active user with e-mail.',
   },
 } as const;

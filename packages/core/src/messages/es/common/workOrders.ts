@@ -56,10 +56,12 @@ export const workOrders: Translation<typeof english.workOrders> = {
     pending: 'Enviando correo a {{names}}',
     retrying: 'Se reintentará el correo a {{names}}',
     failed: 'No se pudo enviar el correo a {{names}}',
+    noAddress: 'No hay dirección de correo para {{names}}',
   },
   assignmentEmail: {
     retrying: 'Es posible que aún no sepa de esta orden de trabajo.',
     failed: 'Es posible que no sepa de esta orden de trabajo. Avísele por otro medio.',
+    noAddress: 'Verá esta orden de trabajo en la app. Si no puede esperar, avísele por otro medio.',
   },
   historyFull:
     'El historial de esta orden de trabajo está lleno. Aún se puede completar, cerrar o cancelar.',

@@ -83,6 +83,6 @@ export const workOrderEmail: Translation<typeof english.workOrderEmail> = {
     level:
       'Recibe este correo porque usted está en el nivel {{level}} de la regla de escalamiento de {{siteName}}.',
     admin:
-      'Recibe este correo porque usted es administrador y el nivel {{level}} de la regla de escalamiento de {{siteName}} no tiene usuarios activos.',
+      'Recibe este correo porque usted es administrador y el nivel {{level}} de la regla de escalamiento de {{siteName}} no tiene usuarios activos con correo.',
   },
 };
