@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import { STAFF_ROLES } from '@tallywalk/core';
 import { MailDev } from 'maildev';
 import { openMigratedDatabase } from '../apps/server/src/db/migrate';
 import { runEntryPoint } from '../apps/server/src/entryPoint';
@@ -7,7 +6,7 @@ import { createSmtpMailer } from '../apps/server/src/features/email/smtpMailer';
 import { createLogger } from '../apps/server/src/logger';
 import { startConsoleBundler, startPhoneBundler } from './bundlers';
 import { loadDemoData } from './demo/loadDemoData';
-import { DEMO_PASSWORD, DEMO_USERS } from './demo/users';
+import { DEMO_PASSWORD, getDemoLogin, LISTED_LOGINS } from './demo/users';
 import { startDevServer } from './devServer';
 import { ROOT_DIRECTORY } from './paths';
 import { assertPortsAreFree, HOST, PORTS } from './ports';
@@ -28,14 +27,16 @@ async function startMailViewer(): Promise<string> {
 function printSummary(hasDemoLogins: boolean): void {
   console.log('\nTallywalk is running. Ctrl-C stops it.\n');
   console.log(`  Phone app    ${PHONE_URL}`);
-  console.log(`  Console      ${SERVER_URL}/console/  (supervisor or admin)`);
+  console.log(`  Console      ${SERVER_URL}/console/  (supervisor, admin or client)`);
   console.log(`  Mail viewer  http://${HOST}:${PORTS.mailViewer}\n`);
   if (!hasDemoLogins) {
     console.log('The database has its own organisation, so no demo data was loaded.');
     return;
   }
   console.log(`Demo logins, all with the password ${DEMO_PASSWORD}\n`);
-  for (const role of STAFF_ROLES) console.log(`  ${role.padEnd(13)}${DEMO_USERS[role].email}`);
+  for (const [description, userKey] of LISTED_LOGINS) {
+    console.log(`  ${description.padEnd(25)}${getDemoLogin(userKey).email}`);
+  }
 }
 
 async function runDevEnvironment(): Promise<void> {

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { applyItemDefaults, type Template } from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
 import type { AppContext } from '../../apps/server/src/context';
-import { saveUser } from '../../apps/server/src/features/accounts/userWrites';
 import type { AuthenticatedUser } from '../../apps/server/src/features/auth/authenticator';
 import { createOrganisation } from '../../apps/server/src/features/auth/createOrganisation';
 import {
@@ -11,9 +10,10 @@ import {
   saveSite,
 } from '../../apps/server/src/features/setup/setupWrites';
 import { saveTemplate } from '../../apps/server/src/features/setup/templateWrites';
+import { assignSites, loadUsers } from './loadUsers';
 import { DEMO_RULES, DEMO_SITES, type DemoSite } from './sites';
 import { DEMO_TEMPLATES, type DemoItem, type DemoTemplate } from './templates';
-import { DEMO_PASSWORD, DEMO_USERS, type UserKey } from './users';
+import { DEMO_USERS, type UserKey } from './users';
 
 /** A stored area, with the template that it is inspected against. */
 export interface DemoLocation {
@@ -59,26 +59,7 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
   });
   const { orgId } = admin;
 
-  const users = mapValues(DEMO_USERS, (user): AuthenticatedUser =>
-    user.role === 'admin'
-      ? admin
-      : {
-          ...user,
-          id: randomUUID(),
-          orgId,
-          active: true,
-          locale: null,
-          hasAllSites: true,
-          siteIds: [],
-        },
-  );
-  for (const { id, name, email, role, active, hasAllSites } of Object.values(users)) {
-    await saveUser(
-      context,
-      { orgId, id },
-      { name, email, role, active, hasAllSites, password: DEMO_PASSWORD },
-    );
-  }
+  const users = await loadUsers(context, admin);
 
   const rules = mapValues(DEMO_RULES, ({ name, levels }) => ({
     id: randomUUID(),
@@ -100,6 +81,7 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
     const { id: siteId } = await saveSite(context, {
       ...createRecord(),
       name: site.name,
+      clientName: site.clientName,
       recipientEmails: site.recipientEmails,
       escalationRuleId: site.rule && rules[site.rule].id,
     });
@@ -110,5 +92,6 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
       locations.push({ site, siteId, areaId, areaCode: code, template, demoItems });
     }
   }
+  await assignSites(context, users, locations);
   return { timeZone, users, locations };
 }

@@ -26,6 +26,7 @@ export const DEMO_RULES = {
 
 export interface DemoSite {
   name: string;
+  clientName: string | null;
   recipientEmails: string[];
   rule: keyof typeof DEMO_RULES | null;
   inspector: UserKey;
@@ -37,6 +38,7 @@ export interface DemoSite {
 export const DEMO_SITES: DemoSite[] = [
   {
     name: 'Harbour Office',
+    clientName: 'Harbour Insurance',
     recipientEmails: ['facilities@harbour.example', 'reception@harbour.example'],
     rule: 'standard',
     inspector: 'inspector',
@@ -53,6 +55,7 @@ export const DEMO_SITES: DemoSite[] = [
   },
   {
     name: 'Elm Street Clinic',
+    clientName: 'Elm Street Practice',
     recipientEmails: ['practice.manager@elmstreet.example'],
     rule: 'clinical',
     inspector: 'inspector',
@@ -67,6 +70,7 @@ export const DEMO_SITES: DemoSite[] = [
   },
   {
     name: 'Northgate School',
+    clientName: 'Northgate Council',
     recipientEmails: ['bursar@northgate.example'],
     rule: 'standard',
     inspector: 'secondInspector',
@@ -83,6 +87,7 @@ export const DEMO_SITES: DemoSite[] = [
   },
   {
     name: 'Riverside Library',
+    clientName: 'Northgate Council',
     recipientEmails: ['buildings@riverside.example'],
     rule: 'standard',
     inspector: 'supervisor',
@@ -96,6 +101,7 @@ export const DEMO_SITES: DemoSite[] = [
   },
   {
     name: 'Westfield Road Depot',
+    clientName: null,
     recipientEmails: ['operations@depot.example'],
     rule: null,
     inspector: 'secondInspector',

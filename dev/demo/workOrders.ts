@@ -53,7 +53,7 @@ export const DEMO_WORK_ORDERS: DemoWorkOrder[] = [
     areaCode: 'HO-104',
     priority: 'high',
     creator: 'inspector',
-    assignee: 'cleaningLead',
+    assignee: 'cleaner',
     createdHoursAgo: 0.6,
     finding: { itemIndex: 1, drawing: 'bin' },
   },

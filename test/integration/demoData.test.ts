@@ -1,9 +1,9 @@
-import { MINUTE_MS, STAFF_ROLES, WORK_ORDER_STATUSES } from '@tallywalk/core';
+import { MINUTE_MS, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { inspections, organisations, users, workOrders } from '../../apps/server/src/db/schema';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { loadDemoData } from '../../dev/demo/loadDemoData';
-import { getDemoLogin } from '../../dev/demo/users';
+import { DEMO_USERS, getDemoLogin, LISTED_LOGINS } from '../../dev/demo/users';
 import { createEmptyOrganisation } from '../support/factories';
 import { sendDueEmails } from '../support/outbox';
 import { createTestServer } from '../support/testServer';
@@ -21,9 +21,11 @@ test('loads once, with a login for each role, no unsent e-mail and an order abou
   expect([await loadDemo(), await loadDemo()]).toEqual([true, true]);
 
   expect(await server.db.$count(organisations)).toBe(1);
-  for (const role of STAFF_ROLES) {
-    const reply = await server.request('POST', '/auth/login', { body: getDemoLogin(role) });
-    expect(reply.body.user.role).toBe(role);
+  for (const [, userKey] of LISTED_LOGINS) {
+    const { role, siteNames } = DEMO_USERS[userKey];
+    const reply = await server.request('POST', '/auth/login', { body: getDemoLogin(userKey) });
+    expect(reply.body.user).toMatchObject({ role, hasAllSites: !siteNames });
+    expect(reply.body.user.siteIds).toHaveLength(siteNames?.length ?? 0);
   }
   const orders = await server.db.select().from(workOrders);
   expect(new Set(orders.map(({ status }) => status))).toEqual(new Set(WORK_ORDER_STATUSES));

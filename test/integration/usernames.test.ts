@@ -47,7 +47,9 @@ describe('accounts', () => {
     const { body } = await logIn(` ${username.toUpperCase()} `, password);
     expect(body.user).toMatchObject({ id: cleaner.id, username, email: '', hasEmail: false });
 
-    const resetReply = await server.request('POST', '/auth/password-reset', { body: { email: username } });
+    const resetReply = await server.request('POST', '/auth/password-reset', {
+      body: { email: username },
+    });
     expect(resetReply.status).toBe(202);
     expect(await countDeliveries(cleaner)).toBe(0);
   });

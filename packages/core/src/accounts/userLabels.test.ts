@@ -22,7 +22,10 @@ it('qualifies people without e-mail by their usernames, except in a public label
     { id: 'id-00e5', name: 'Rosa Díaz', role: 'assignee', email: '', username: 'rosa' },
     { id: 'id-00f6', name: 'Rosa Díaz', role: 'assignee', email: '', username: 'rosa.nights' },
   ] as const;
-  expect([...getUserLabels(cleaners).values()]).toEqual(['Rosa Díaz (rosa)', 'Rosa Díaz (rosa.nights)']);
+  expect([...getUserLabels(cleaners).values()]).toEqual([
+    'Rosa Díaz (rosa)',
+    'Rosa Díaz (rosa.nights)',
+  ]);
   expect(getPublicUserLabels(cleaners).get('id-00e5')).toBe('Rosa Díaz (#00E5)');
 });
 

@@ -4,7 +4,8 @@ import { getMatchKey } from '../setup/matchKeys';
 import { ROLE_LABELS } from './roles';
 import type { User } from './userSchemas';
 
-export type LabelledUser = Pick<User, 'id' | 'name' | 'role'> & Partial<Pick<User, 'email' | 'username'>>;
+export type LabelledUser = Pick<User, 'id' | 'name' | 'role'> &
+  Partial<Pick<User, 'email' | 'username'>>;
 
 const SHORT_ID_LENGTH = 4;
 

@@ -25,7 +25,11 @@ export const passwordSchema = z
 
 /** An omitted field keeps the stored value. `null` or blank text clears it. */
 function createClearableSchema(schema: z.ZodType<string, string>) {
-  return z.string().transform((text) => text.trim() || null).pipe(schema.nullable()).nullish();
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema.nullable())
+    .nullish();
 }
 
 export const userBodySchema = z.object({

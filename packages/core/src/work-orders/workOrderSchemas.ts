@@ -112,10 +112,13 @@ const workOrderEventSchema = z.object({
   escalation: z
     .object({
       level: z.number(),
-      recipients: z.array(recipientStatusSchema.extend({
- userId: z.string(),
- /** `false`, with the status `failed`, for a user who had no address at the time. */
- hasEmail: z.boolean().optional() })),
+      recipients: z.array(
+        recipientStatusSchema.extend({
+          userId: z.string(),
+          /** `false`, with the status `failed`, for a user who had no address at the time. */
+          hasEmail: z.boolean().optional(),
+        }),
+      ),
     })
     .optional(),
 });

@@ -9,7 +9,11 @@ const NO_PASSWORD = { passwordHash: null, isPasswordFromLink: false };
 /** Returns the password that a user has after an admin's write. */
 export async function resolvePassword(
   stored: UserRow | undefined,
-  { email, password, keepsPassword }: Pick<UserRow, 'email'> & Pick<UserBody, 'password' | 'keepsPassword'>,
+  {
+    email,
+    password,
+    keepsPassword,
+  }: Pick<UserRow, 'email'> & Pick<UserBody, 'password' | 'keepsPassword'>,
 ): Promise<PasswordColumns> {
   const { passwordHash, isPasswordFromLink } = stored ?? NO_PASSWORD;
   if (password === null) {

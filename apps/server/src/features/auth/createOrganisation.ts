@@ -49,5 +49,8 @@ export async function createOrganisation(
       .onConflictDoNothing();
     if (rowCount === 0) throw new ApiError('conflict', `${adminEmail} already has an account`);
   });
-  return { organisation, admin: { ...admin, hasEmail: true, username: null, active: true, locale: null } };
+  return {
+    organisation,
+    admin: { ...admin, hasEmail: true, username: null, active: true, locale: null },
+  };
 }

@@ -137,7 +137,9 @@ export async function revokeUserSessions(
   keptSessionId?: string,
 ): Promise<void> {
   const otherCondition = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
-  await db.delete(sessions).where(and(eq(sessions.orgId, orgId), eq(sessions.userId, userId), otherCondition));
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.orgId, orgId), eq(sessions.userId, userId), otherCondition));
 }
 
 export async function deleteExpiredSignInRecords({ db, clock }: SessionContext): Promise<void> {

@@ -100,7 +100,9 @@ function buildEscalation(order: LockedOrder, next: NextEscalation, users: User[]
     escalation: {
       level,
       recipients: [...reasonByUserId.keys()].map((userId) =>
-        noAddressIds.has(userId) ? { userId, status: 'failed', hasEmail: false } : { userId, status: 'pending' },
+        noAddressIds.has(userId)
+          ? { userId, status: 'failed', hasEmail: false }
+          : { userId, status: 'pending' },
       ),
     },
   };

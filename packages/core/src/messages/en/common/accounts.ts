@@ -1,5 +1,5 @@
 export const accounts = {
-signInNameRequired: 'Enter an e-mail address or a username',
+  signInNameRequired: 'Enter an e-mail address or a username',
   usernameFormat: 'A username can’t contain @',
   usernameInUse: 'This username is taken. Choose another',
   adminEmailRequired: 'An admin must have an e-mail address',

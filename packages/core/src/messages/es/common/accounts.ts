@@ -2,7 +2,7 @@ import type { Translation } from '../../catalogueTypes';
 import type * as english from '../../en/common/accounts';
 
 export const accounts: Translation<typeof english.accounts> = {
-signInNameRequired: 'Escriba un correo o un nombre de usuario',
+  signInNameRequired: 'Escriba un correo o un nombre de usuario',
   usernameFormat: 'Un nombre de usuario no puede llevar @',
   usernameInUse: 'Este nombre de usuario ya está en uso. Elija otro',
   adminEmailRequired: 'Un administrador debe tener correo',
