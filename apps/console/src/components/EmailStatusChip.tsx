@@ -1,12 +1,13 @@
 import type { DeliveryStatus } from '@tallywalk/core';
+import { useI18n } from '../hooks/useI18n';
 import { StatusChip, type Tone } from './StatusChip';
 
-const CHIP_BY_STATE: Record<DeliveryStatus | 'retrying', { label: string; tone: Tone }> = {
-  pending: { label: 'Sending', tone: 'info' },
-  retrying: { label: 'Will retry', tone: 'warning' },
-  sent: { label: 'Sent', tone: 'success' },
-  failed: { label: 'Failed', tone: 'error' },
-  skipped: { label: 'Not sent', tone: 'neutral' },
+const TONE_BY_STATE: Record<DeliveryStatus | 'retrying', Tone> = {
+  pending: 'info',
+  retrying: 'warning',
+  sent: 'success',
+  failed: 'error',
+  skipped: 'neutral',
 };
 
 interface EmailStatusChipProps {
@@ -15,6 +16,9 @@ interface EmailStatusChipProps {
 }
 
 export function EmailStatusChip({ status, willRetry }: EmailStatusChipProps) {
-  const { label, tone } = CHIP_BY_STATE[willRetry ? 'retrying' : status];
-  return <StatusChip tone={tone}>{label}</StatusChip>;
+  const { t } = useI18n();
+  const state = willRetry ? 'retrying' : status;
+  return (
+    <StatusChip tone={TONE_BY_STATE[state]}>{t(`console.emailLog.statuses.${state}`)}</StatusChip>
+  );
 }

@@ -1,11 +1,12 @@
 import { ActionIcon, Group, Text } from '@mantine/core';
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import { useRef } from 'react';
+import { useI18n } from '../hooks/useI18n';
 import { Icon } from './Icon';
 
 interface PagerProps {
   summary: string;
-  unit?: string;
+  unit?: 'page' | 'photo' | 'sites';
   /** Omitted on the first page. */
   onPrevious?: () => void;
   /** Omitted on the last page. */
@@ -14,6 +15,7 @@ interface PagerProps {
 
 /** Follows its list inside one parent element, whose top it reveals when the page changes. */
 export function Pager({ summary, unit = 'page', onPrevious, onNext }: PagerProps) {
+  const { t } = useI18n();
   const rootRef = useRef<HTMLDivElement>(null);
   if (!onPrevious && !onNext) return null;
 
@@ -23,14 +25,14 @@ export function Pager({ summary, unit = 'page', onPrevious, onNext }: PagerProps
   }
 
   const buttons = [
-    { label: `Previous ${unit}`, icon: mdiChevronLeft, changePage: onPrevious },
-    { label: `Next ${unit}`, icon: mdiChevronRight, changePage: onNext },
+    { label: t(`console.pager.previous.${unit}`), icon: mdiChevronLeft, changePage: onPrevious },
+    { label: t(`console.pager.next.${unit}`), icon: mdiChevronRight, changePage: onNext },
   ];
   return (
     <Group ref={rootRef} justify="flex-end" gap="xs" mt="sm">
       <Text size="sm" c="dimmed" role="status">
         {summary}
-        <span data-print="only">. The list’s other pages aren’t in this printout.</span>
+        <span data-print="only">. {t('console.pager.printNote')}</span>
       </Text>
       {buttons.map(({ label, icon, changePage }) => (
         <ActionIcon

@@ -3,6 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { mdiImageOffOutline } from '@mdi/js';
 import { type KeyboardEvent, useState } from 'react';
 import { buildUrl } from '../api/client';
+import { useI18n } from '../hooks/useI18n';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { Pager } from './Pager';
@@ -14,6 +15,7 @@ interface GalleryPhoto {
 }
 
 function Photo({ photo, size }: { photo: GalleryPhoto; size?: 'thumbnail' }) {
+  const { t } = useI18n();
   const [hasFailed, setHasFailed] = useState(false);
   if (!hasFailed) {
     return (
@@ -30,8 +32,8 @@ function Photo({ photo, size }: { photo: GalleryPhoto; size?: 'thumbnail' }) {
   ) : (
     <EmptyState
       icon={mdiImageOffOutline}
-      title="This photo didn’t load"
-      description="Check your connection, then open it again."
+      title={t('console.photos.loadFailed')}
+      description={t('console.photos.loadFailedHint')}
     />
   );
 }
@@ -43,6 +45,7 @@ interface PhotoGalleryProps {
 }
 
 export function PhotoGallery({ photos, viewerPhotos = photos }: PhotoGalleryProps) {
+  const { t } = useI18n();
   const [isViewerOpen, viewer] = useDisclosure();
   const [viewedIndex, setViewedIndex] = useState(0);
   const viewedPhoto = viewerPhotos[viewedIndex];
@@ -63,7 +66,10 @@ export function PhotoGallery({ photos, viewerPhotos = photos }: PhotoGalleryProp
         <UnstyledButton
           key={photo.id}
           className={classes.thumbnail}
-          aria-label={`Open photo ${photoIndex + 1} of ${photo.caption}`}
+          aria-label={t('console.photos.open', {
+            position: photoIndex + 1,
+            caption: photo.caption,
+          })}
           onClick={() => {
             setViewedIndex(viewerPhotos.indexOf(photo));
             viewer.open();
@@ -85,7 +91,7 @@ export function PhotoGallery({ photos, viewerPhotos = photos }: PhotoGalleryProp
         {photoCount > 1 && (
           <Pager
             unit="photo"
-            summary={`Photo ${viewedIndex + 1} of ${photoCount}`}
+            summary={t('console.photos.position', { position: viewedIndex + 1, total: photoCount })}
             onPrevious={() => moveViewer(-1)}
             onNext={() => moveViewer(1)}
           />

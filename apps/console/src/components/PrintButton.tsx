@@ -5,14 +5,10 @@ import { useMutation } from '@tanstack/react-query';
 import { flushSync } from 'react-dom';
 import { useLocation } from 'react-router';
 import { getErrorMessage } from '../api/errorMessages';
+import { useI18n } from '../hooks/useI18n';
 import { MAX_PRINTED_ROW_COUNT } from '../hooks/usePrintedRows';
-import { formatNumber } from './formatNumber';
 import { Icon } from './Icon';
 import { showWarning } from './notifications';
-
-const MESSAGE_BY_CODE = {
-  too_many_rows: `The list has over ${formatNumber(MAX_PRINTED_ROW_COUNT)} rows. Narrow the filters, and print it in parts.`,
-};
 
 interface PrintButtonProps<Data> {
   /** Loads what the printout has and the screen doesn't. */
@@ -23,6 +19,7 @@ interface PrintButtonProps<Data> {
 }
 
 export function PrintButton<Data>({ loadData, onLoaded, isDisabled }: PrintButtonProps<Data>) {
+  const { t } = useI18n();
   const load = useMutation({ mutationFn: loadData, gcTime: 0 });
   // A change of filter abandons the print, whose data would not match its heading.
   useDidUpdate(load.reset, [useLocation().search]);
@@ -34,8 +31,12 @@ export function PrintButton<Data>({ loadData, onLoaded, isDisabled }: PrintButto
         flushSync(() => onLoaded?.(data));
         window.print();
       },
-      onError: (error) =>
-        showWarning(`Nothing was printed. ${getErrorMessage(error, MESSAGE_BY_CODE)}`),
+      onError: (error) => {
+        const reason = getErrorMessage(t, error, {
+          too_many_rows: t('console.printing.tooManyRows', { maxCount: MAX_PRINTED_ROW_COUNT }),
+        });
+        showWarning(t('console.printing.failed', { reason }));
+      },
     });
   }
   // The browser's own print command cannot wait for data.
@@ -49,7 +50,7 @@ export function PrintButton<Data>({ loadData, onLoaded, isDisabled }: PrintButto
       disabled={isDisabled}
       onClick={printPage}
     >
-      Print
+      {t('console.printing.print')}
     </Button>
   );
 }

@@ -1,9 +1,9 @@
 import { Text } from '@mantine/core';
-import { formatCount } from '@tallywalk/core';
 import type { ReactNode } from 'react';
+import { useI18n } from '../hooks/useI18n';
 
 interface PrintableListProps<Row> {
-  rowName: string;
+  rowKind: 'inspection' | 'workOrder';
   printedRows: Row[] | null;
   renderRows: (rows: Row[]) => ReactNode;
   /** The page of the list that the screen shows. */
@@ -12,18 +12,19 @@ interface PrintableListProps<Row> {
 
 /** Prints `printedRows`, once they are loaded, instead of `children`. */
 export function PrintableList<Row>({
-  rowName,
+  rowKind,
   printedRows,
   renderRows,
   children,
 }: PrintableListProps<Row>) {
+  const { t } = useI18n();
   return (
     <>
       <div data-print={printedRows ? 'hidden' : undefined}>{children}</div>
       {printedRows && (
         <div data-print="only">
           <Text fw={700} px={8}>
-            {formatCount(printedRows.length, rowName)}
+            {t(`console.printing.rowCount.${rowKind}`, { count: printedRows.length })}
           </Text>
           {renderRows(printedRows)}
         </div>

@@ -1,31 +1,35 @@
 import { mdiFileQuestionOutline } from '@mdi/js';
 import type { ComponentProps } from 'react';
 import { hasErrorCode } from '../api/client';
+import { useI18n } from '../hooks/useI18n';
 import { MessagePage } from './MessagePage';
 import { PageHeader } from './PageHeader';
 import { QueryContent } from './QueryContent';
 
 type RecordContentProps<Data> = ComponentProps<typeof QueryContent<Data>> & {
-  recordName: string;
+  recordKind: 'inspection' | 'workOrder';
   listLink: { to: string; label: string };
 };
 
 /** The page of the record whose id is in the URL. */
-export function RecordContent<Data>({ recordName, listLink, ...props }: RecordContentProps<Data>) {
+export function RecordContent<Data>({ recordKind, listLink, ...props }: RecordContentProps<Data>) {
+  const { t } = useI18n();
   if (hasErrorCode(props.query.error, 'not_found')) {
     return (
       <MessagePage
-        pageTitle={`${recordName} not found`}
+        pageTitle={t(`console.content.records.${recordKind}.notFound`)}
         icon={mdiFileQuestionOutline}
-        title={`This ${recordName.toLowerCase()} isn’t here`}
-        description="It may still be on a phone that hasn’t synced, or the link may be incomplete."
-        link={{ to: listLink.to, label: `Go to ${listLink.label}` }}
+        title={t(`console.content.records.${recordKind}.missing`)}
+        description={t('console.content.missingRecordHint')}
+        link={{ to: listLink.to, label: t('console.content.goTo', { pageName: listLink.label }) }}
       />
     );
   }
   return (
     <>
-      {props.query.data === undefined && <PageHeader title={recordName} backLink={listLink} />}
+      {props.query.data === undefined && (
+        <PageHeader title={t(`console.content.records.${recordKind}.title`)} backLink={listLink} />
+      )}
       <QueryContent {...props} />
     </>
   );

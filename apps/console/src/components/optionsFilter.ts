@@ -1,11 +1,12 @@
 import type { ComboboxItem, OptionsFilter } from '@mantine/core';
 import { createSearch } from '@tallywalk/core';
+import type { ConsoleTranslate } from '../hooks/useI18n';
 
 const MAX_VISIBLE_OPTION_COUNT = 100;
-const OVERFLOW_OPTION = { value: 'overflow', label: 'Type to find more', disabled: true };
 
 /** Returns the `filter` of a searchable select with ungrouped options, for lists of any length. */
 export function createOptionsFilter(
+  t: ConsoleTranslate,
   getText = (option: ComboboxItem) => option.label,
 ): OptionsFilter {
   return ({ options, search }) => {
@@ -14,7 +15,10 @@ export function createOptionsFilter(
     );
     const visibleMatches = matches.slice(0, MAX_VISIBLE_OPTION_COUNT);
     return matches.length > visibleMatches.length
-      ? [...visibleMatches, OVERFLOW_OPTION]
+      ? [
+          ...visibleMatches,
+          { value: 'overflow', label: t('console.search.moreMatches'), disabled: true },
+        ]
       : visibleMatches;
   };
 }

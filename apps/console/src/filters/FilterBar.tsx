@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useSetupData } from '../api/bootstrap';
 import type { QueryParameters } from '../api/client';
+import { useI18n } from '../hooks/useI18n';
 import classes from './FilterBar.module.css';
 import { FilterSelect, type FilterSelectProps } from './FilterSelect';
 import type { UrlFilters } from './useUrlFilters';
@@ -25,6 +26,7 @@ interface FilterBarProps<Filters> extends UrlFilters<Filters> {
 }
 
 export function FilterBar<Filters extends QueryParameters>(props: FilterBarProps<Filters>) {
+  const { t } = useI18n();
   const { filters, hasFilters, updateFilters, selects, viewLabel, children } = props;
   const { organisation } = useSetupData();
 
@@ -53,12 +55,17 @@ export function FilterBar<Filters extends QueryParameters>(props: FilterBarProps
       <Text size="sm" c="dimmed" mt={-12} data-print="only">
         {compact([organisation.name, viewLabel, ...selects.map(describeSelect)]).join(' · ')}
       </Text>
-      <div className={classes.bar} role="group" aria-label="Filters" data-print="hidden">
+      <div
+        className={classes.bar}
+        role="group"
+        aria-label={t('console.filters.label')}
+        data-print="hidden"
+      >
         {children}
         {selects.map(renderSelect)}
         {hasFilters && (
           <Button component={Link} to={{ search: '' }} variant="subtle" px="xs">
-            Clear filters
+            {t('console.filters.clearAll')}
           </Button>
         )}
       </div>

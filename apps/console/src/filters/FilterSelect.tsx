@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { SearchableSelect } from '../components/SearchableSelect';
+import { useI18n } from '../hooks/useI18n';
 import classes from './FilterBar.module.css';
 
 interface FilterOption {
@@ -21,13 +22,14 @@ export interface FilterSelectProps {
 const MIN_SEARCHABLE_OPTION_COUNT = 8;
 
 export function FilterSelect({ label, placeholder, options, value, onChange }: FilterSelectProps) {
+  const { t } = useI18n();
   const data = useMemo(
     () =>
       options.map(({ id, name, label: text = name, archived }) => ({
         value: id,
-        label: archived ? `${text} (archived)` : text,
+        label: archived ? t('console.filters.archivedOption', { name: text }) : text,
       })),
-    [options],
+    [options, t],
   );
   return (
     <SearchableSelect
@@ -41,7 +43,7 @@ export function FilterSelect({ label, placeholder, options, value, onChange }: F
       clearable
       clearSectionMode="clear"
       clearButtonProps={{
-        'aria-label': `Clear ${label.toLowerCase()}`,
+        'aria-label': t('console.filters.clear', { filterName: label.toLowerCase() }),
         'aria-hidden': false,
         tabIndex: 0,
       }}

@@ -3,6 +3,7 @@ import { useForm } from '@mantine/form';
 import { useDisclosure } from '@mantine/hooks';
 import { type DateRange, dateRangeSchema, REPORT_DAY_COUNTS } from '@tallywalk/core';
 import { useSchemaValidator } from '../forms/useSchemaValidator';
+import { useI18n } from '../hooks/useI18n';
 import { FilterSegment, FilterSegments } from './FilterSegments';
 import type { RangeFilter } from './rangeFilter';
 
@@ -12,22 +13,31 @@ interface CustomRangeFormProps {
 }
 
 function CustomRangeForm({ initialRange, onSubmit }: CustomRangeFormProps) {
+  const { t } = useI18n();
   const validateDateRange = useSchemaValidator(dateRangeSchema);
   const form = useForm({
     initialValues: initialRange,
     // An incomplete date input has an empty value, whatever format the browser shows it in.
     validate: (range) => ({
       ...validateDateRange(range),
-      ...(!range.from && { from: 'Choose the first day' }),
-      ...(!range.to && { to: 'Choose the last day' }),
+      ...(!range.from && { from: t('console.filters.range.fromRequired') }),
+      ...(!range.to && { to: t('console.filters.range.toRequired') }),
     }),
   });
   return (
     <form onSubmit={form.onSubmit(onSubmit)} noValidate>
       <Stack gap="sm">
-        <TextInput type="date" label="First day" {...form.getInputProps('from')} />
-        <TextInput type="date" label="Last day" {...form.getInputProps('to')} />
-        <Button type="submit">Apply</Button>
+        <TextInput
+          type="date"
+          label={t('console.filters.range.from')}
+          {...form.getInputProps('from')}
+        />
+        <TextInput
+          type="date"
+          label={t('console.filters.range.to')}
+          {...form.getInputProps('to')}
+        />
+        <Button type="submit">{t('console.filters.range.apply')}</Button>
       </Stack>
     </form>
   );
@@ -41,6 +51,7 @@ interface RangeControlProps {
 }
 
 export function RangeControl(props: RangeControlProps) {
+  const { t } = useI18n();
   const { value, initialCustomRange, allowsAllDates, onChange } = props;
   const [isFormOpen, customForm] = useDisclosure();
 
@@ -50,10 +61,10 @@ export function RangeControl(props: RangeControlProps) {
   }
 
   return (
-    <FilterSegments label="Dates">
+    <FilterSegments label={t('console.filters.range.label')}>
       {allowsAllDates && (
         <FilterSegment isSelected={!value.days && !value.from} onClick={() => selectRange({})}>
-          All
+          {t('console.filters.range.all')}
         </FilterSegment>
       )}
       {REPORT_DAY_COUNTS.map((days) => (
@@ -62,7 +73,7 @@ export function RangeControl(props: RangeControlProps) {
           isSelected={value.days === days}
           onClick={() => selectRange({ days })}
         >
-          {days} days
+          {t('common.time.days', { count: days })}
         </FilterSegment>
       ))}
       <Popover
@@ -76,7 +87,7 @@ export function RangeControl(props: RangeControlProps) {
       >
         <Popover.Target>
           <FilterSegment isSelected={Boolean(value.from)} onClick={customForm.toggle}>
-            Custom
+            {t('console.filters.range.custom')}
           </FilterSegment>
         </Popover.Target>
         <Popover.Dropdown>

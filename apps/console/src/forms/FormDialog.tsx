@@ -1,5 +1,6 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
 import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+import { useI18n } from '../hooks/useI18n';
 import { useUnsavedChanges } from './useUnsavedChanges';
 
 interface FormDialogProps {
@@ -18,8 +19,8 @@ interface FormDialogProps {
 /** Open for as long as it is mounted, so that each opening starts with fresh state. */
 export function FormDialog({
   title,
-  submitLabel = 'Save',
-  cancelLabel = 'Cancel',
+  submitLabel,
+  cancelLabel,
   isDestructive,
   isSaving,
   isDirty,
@@ -27,6 +28,7 @@ export function FormDialog({
   onClose,
   children,
 }: FormDialogProps) {
+  const { t } = useI18n();
   useUnsavedChanges(() => isDirty === true);
 
   // Mantine returns the focus when `opened` becomes false, but not when the dialog unmounts.
@@ -71,10 +73,10 @@ export function FormDialog({
             style={{ zIndex: 2 }}
           >
             <Button variant="outline" onClick={onClose}>
-              {cancelLabel}
+              {cancelLabel ?? t('console.actions.cancel')}
             </Button>
             <Button type="submit" color={isDestructive ? 'red' : undefined} loading={isSaving}>
-              {submitLabel}
+              {submitLabel ?? t('console.actions.save')}
             </Button>
           </Group>
         </Stack>

@@ -2,11 +2,13 @@ import { Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 import { useBlocker } from 'react-router';
+import { useI18n } from '../hooks/useI18n';
 import { FormDialog } from './FormDialog';
 import { type DirtyCheck, DirtyChecksContext } from './useUnsavedChanges';
 
 /** The router supports one blocker, so every `useUnsavedChanges` below this shares it. */
 export function UnsavedChangesGuard({ children }: { children: ReactNode }) {
+  const { t } = useI18n();
   const [dirtyChecks] = useState(() => new Set<DirtyCheck>());
   const hasUnsavedChanges = () => [...dirtyChecks].some((isDirty) => isDirty());
   const blocker = useBlocker(
@@ -21,14 +23,14 @@ export function UnsavedChangesGuard({ children }: { children: ReactNode }) {
       {children}
       {blocker.state === 'blocked' && (
         <FormDialog
-          title="Leave without saving?"
-          submitLabel="Leave"
-          cancelLabel="Keep editing"
+          title={t('console.unsavedChanges.title')}
+          submitLabel={t('console.unsavedChanges.leave')}
+          cancelLabel={t('console.unsavedChanges.keepEditing')}
           isDestructive
           onSubmit={() => blocker.proceed()}
           onClose={() => blocker.reset()}
         >
-          <Text>What you entered on this page will be lost.</Text>
+          <Text>{t('console.unsavedChanges.text')}</Text>
         </FormDialog>
       )}
     </DirtyChecksContext>

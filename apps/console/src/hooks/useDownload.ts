@@ -4,6 +4,7 @@ import { parse as parseContentDisposition } from 'content-disposition';
 import { sendRequest } from '../api/client';
 import { getErrorMessage } from '../api/errorMessages';
 import { showProgress, showWarning } from '../components/notifications';
+import { type ConsoleTranslate, useI18n } from './useI18n';
 
 async function readFile(response: Response): Promise<File> {
   const { parameters } = parseContentDisposition(response.headers.get('Content-Disposition') ?? '');
@@ -20,9 +21,13 @@ function saveFile(file: File): void {
   setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
 }
 
-async function downloadFile(url: string): Promise<void> {
+async function downloadFile(t: ConsoleTranslate, url: string): Promise<void> {
   const controller = new AbortController();
-  const hideProgress = showProgress('Preparing your download', () => controller.abort());
+  const hideProgress = showProgress(
+    t('console.downloads.preparing'),
+    t('console.actions.cancel'),
+    () => controller.abort(),
+  );
   try {
     saveFile(await sendRequest(url, { signal: controller.signal }, readFile));
   } catch (error) {
@@ -34,8 +39,10 @@ async function downloadFile(url: string): Promise<void> {
 
 /** Saves the file at a URL once all of it has arrived. There is no timeout; the user can cancel. */
 export function useDownload() {
+  const { t } = useI18n();
   return useMutation({
-    mutationFn: downloadFile,
-    onError: (error) => showWarning(`The download failed. ${getErrorMessage(error)}`),
+    mutationFn: (url: string) => downloadFile(t, url),
+    onError: (error) =>
+      showWarning(t('console.downloads.failed', { reason: getErrorMessage(t, error) })),
   });
 }

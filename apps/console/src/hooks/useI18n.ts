@@ -2,6 +2,7 @@ import type { I18n } from '@tallywalk/core';
 import { createContext, use } from 'react';
 
 export type ConsoleI18n = I18n<'console'>;
+export type ConsoleTranslate = ConsoleI18n['t'];
 
 export const I18nContext = createContext<ConsoleI18n | null>(null);
 

@@ -1,15 +1,20 @@
 import { useSetupData } from '../api/bootstrap';
+import { useI18n } from './useI18n';
 
 /** Looks up names by id. The fallbacks show while `useReferencedRecords` loads a new record. */
 export function useNames() {
+  const { t } = useI18n();
   const { siteById, areaById, templateById, userById } = useSetupData();
-  const getSiteName = (siteId: string) => siteById.get(siteId)?.name ?? 'New site';
-  const getAreaName = (areaId: string) => areaById.get(areaId)?.label ?? 'New area';
+  const getSiteName = (siteId: string) =>
+    siteById.get(siteId)?.name ?? t('console.content.newSite');
+  const getAreaName = (areaId: string) =>
+    areaById.get(areaId)?.label ?? t('console.content.newArea');
   return {
     getSiteName,
     getAreaName,
-    getTemplateName: (templateId: string) => templateById.get(templateId)?.name ?? 'New template',
-    getUserName: (userId: string) => userById.get(userId)?.label ?? 'New user',
+    getTemplateName: (templateId: string) =>
+      templateById.get(templateId)?.name ?? t('console.content.newTemplate'),
+    getUserName: (userId: string) => userById.get(userId)?.label ?? t('console.content.newUser'),
     getLocationName: ({ siteId, areaId }: { siteId: string; areaId: string | null }) =>
       areaId ? `${getSiteName(siteId)} · ${getAreaName(areaId)}` : getSiteName(siteId),
   };

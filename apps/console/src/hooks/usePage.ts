@@ -1,4 +1,4 @@
-import { formatNumber } from '../components/formatNumber';
+import { useI18n } from './useI18n';
 import { useIsPrinting } from './useIsPrinting';
 
 /**
@@ -11,6 +11,7 @@ export function usePage<Row>(
   requestedPageIndex: number,
   setPageIndex: (pageIndex: number) => void,
 ) {
+  const { t } = useI18n();
   const pageSize = useIsPrinting() ? Math.max(rows.length, 1) : screenPageSize;
   const lastPageIndex = Math.max(0, Math.ceil(rows.length / pageSize) - 1);
   const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
@@ -19,7 +20,11 @@ export function usePage<Row>(
   return {
     rows: rows.slice(startIndex, endIndex),
     pagerProps: {
-      summary: `${formatNumber(startIndex + 1)}–${formatNumber(endIndex)} of ${formatNumber(rows.length)}`,
+      summary: t('console.pager.range', {
+        first: startIndex + 1,
+        last: endIndex,
+        total: rows.length,
+      }),
       onPrevious: pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined,
       onNext: pageIndex < lastPageIndex ? () => setPageIndex(pageIndex + 1) : undefined,
     },

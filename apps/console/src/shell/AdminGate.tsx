@@ -3,16 +3,18 @@ import { hasPermission } from '@tallywalk/core';
 import { Outlet } from 'react-router';
 import { useCurrentUser } from '../api/session';
 import { MessagePage } from '../components/MessagePage';
+import { useI18n } from '../hooks/useI18n';
 
 export function AdminGate() {
+  const { t } = useI18n();
   const user = useCurrentUser();
   if (hasPermission(user.role, 'manageSetup')) return <Outlet />;
   return (
     <MessagePage
-      pageTitle="Set-up"
+      pageTitle={t('console.shell.setup')}
       icon={mdiLockOutline}
-      title="This page is for admins"
-      description="Ask an admin to make the change, or to give you the admin role."
+      title={t('console.shell.adminsOnly.title')}
+      description={t('console.shell.adminsOnly.description')}
     />
   );
 }

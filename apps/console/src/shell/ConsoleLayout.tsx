@@ -9,6 +9,7 @@ import { useCurrentUser } from '../api/session';
 import { Logo } from '../components/Logo';
 import { QueryContent } from '../components/QueryContent';
 import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
+import { useI18n } from '../hooks/useI18n';
 import { FailedEmailBanner } from '../pages/setup';
 import classes from './ConsoleLayout.module.css';
 import { PrintTime } from './PrintTime';
@@ -16,6 +17,7 @@ import { Sidebar } from './Sidebar';
 import { UrlRecordsGate } from './UrlRecordsGate';
 
 export function ConsoleLayout() {
+  const { t } = useI18n();
   const user = useCurrentUser();
   const setupDataQuery = useQuery(bootstrapQuery);
   const [isMenuOpen, menu] = useDisclosure();
@@ -39,7 +41,7 @@ export function ConsoleLayout() {
             mainRef.current?.focus();
           }}
         >
-          Skip to content
+          {t('console.shell.skipLink')}
         </a>
         <div className={classes.brand}>
           <Logo />
@@ -49,7 +51,7 @@ export function ConsoleLayout() {
             onClick={menu.toggle}
             color="white"
             size="sm"
-            aria-label="Menu"
+            aria-label={t('console.shell.menu')}
             aria-expanded={isMenuOpen}
             aria-controls="menu"
           />

@@ -1,13 +1,15 @@
 import { mdiMapMarkerQuestionOutline } from '@mdi/js';
 import { MessagePage } from '../components/MessagePage';
+import { useI18n } from '../hooks/useI18n';
 
 export function NotFoundPage() {
+  const { t } = useI18n();
   return (
     <MessagePage
-      pageTitle="Page not found"
+      pageTitle={t('console.shell.notFound.pageTitle')}
       icon={mdiMapMarkerQuestionOutline}
-      title="There is no page at this address"
-      description="If you followed a link, check that all of it was copied."
+      title={t('console.shell.notFound.title')}
+      description={t('console.shell.notFound.description')}
     />
   );
 }

@@ -1,15 +1,14 @@
 import { Text } from '@mantine/core';
-import { formatFullTime } from '@tallywalk/core';
-import { useSetupData } from '../api/bootstrap';
+import { useI18n } from '../hooks/useI18n';
 import { useNowMs } from '../hooks/useNowMs';
 
 /** Dates a printout, whose relative times ("Today", "3 hours overdue") are otherwise ambiguous. */
 export function PrintTime() {
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatFullTime } = useI18n();
   const nowMs = useNowMs();
   return (
     <Text size="sm" c="dimmed" data-print="only">
-      Printed {formatFullTime(nowMs, timeZone)}
+      {t('console.printing.time', { time: formatFullTime(nowMs) })}
     </Text>
   );
 }

@@ -1,17 +1,21 @@
 import { Button, Stack } from '@mantine/core';
 import { mdiAlertCircleOutline } from '@mdi/js';
 import { MessagePage } from '../components/MessagePage';
+import { useI18n } from '../hooks/useI18n';
 
 /** Shown for a render error, and for a chunk that failed to load or that a deployment replaced. */
 export function RouteErrorPage() {
+  const { t } = useI18n();
   return (
     <MessagePage
-      pageTitle="Something went wrong"
+      pageTitle={t('console.pageError.pageTitle')}
       icon={mdiAlertCircleOutline}
       colour="red"
-      title="This page couldn’t be shown"
-      description="Your connection may have dropped, or Tallywalk was just updated. What you saved is safe."
-      action={<Button onClick={() => window.location.reload()}>Reload the page</Button>}
+      title={t('console.pageError.title')}
+      description={t('console.pageError.description')}
+      action={
+        <Button onClick={() => window.location.reload()}>{t('console.pageError.reload')}</Button>
+      }
     />
   );
 }

@@ -5,6 +5,7 @@ import { CurrentUserContext, sessionQuery } from '../api/session';
 import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
 import { SignedOutLayout } from '../components/SignedOutLayout';
+import { useI18n } from '../hooks/useI18n';
 import { SessionExpiredDialog } from '../pages/sign-in/SessionExpiredDialog';
 import { SignInPage } from '../pages/sign-in/SignInPage';
 import { ConsoleLayout } from './ConsoleLayout';
@@ -32,12 +33,13 @@ function SignedInConsole({ user, isExpired }: { user: User; isExpired: boolean }
 
 /** Shows sign-in at the requested URL, so a link survives it without a redirect parameter. */
 export function SessionGate() {
+  const { t } = useI18n();
   const { data: session, error, refetch } = useQuery(sessionQuery);
   if (session) return <SignedInConsole {...session} />;
   if (session === null) return <SignInPage />;
   if (!error) return <LoadingState height="100dvh" />;
   return (
-    <SignedOutLayout title="Sign in">
+    <SignedOutLayout title={t('console.signIn.title')}>
       <ErrorState error={error} onRetry={refetch} />
     </SignedOutLayout>
   );

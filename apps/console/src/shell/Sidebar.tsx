@@ -1,34 +1,36 @@
 import { Text } from '@mantine/core';
 import { mdiAccountCircleOutline, mdiLogout } from '@mdi/js';
-import { hasPermission, ROLE_LABELS } from '@tallywalk/core';
+import { hasPermission } from '@tallywalk/core';
 import { NavLink } from 'react-router';
 import { useCurrentUser, useSignOut } from '../api/session';
 import { Icon } from '../components/Icon';
 import { showError } from '../components/notifications';
+import { useI18n } from '../hooks/useI18n';
 import { SETUP_NAVIGATION } from '../pages/setup';
 import { MAIN_NAVIGATION, type NavigationEntry } from './navigation';
 import classes from './Sidebar.module.css';
 
 export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
+  const { t } = useI18n();
   const user = useCurrentUser();
   const signOut = useSignOut();
 
-  function renderLink({ to, label, icon }: NavigationEntry) {
+  function renderLink({ to, labelKey, icon }: NavigationEntry) {
     return (
       <NavLink key={to} to={to} className={classes.entry} onClick={onNavigate}>
         <Icon path={icon} size={22} />
-        {label}
+        {t(labelKey)}
       </NavLink>
     );
   }
 
   return (
     <>
-      <nav aria-label="Main">
+      <nav aria-label={t('console.shell.mainNavigation')}>
         {MAIN_NAVIGATION.map(renderLink)}
         {hasPermission(user.role, 'manageSetup') && (
-          <div role="group" aria-label="Set-up">
-            <div className={classes.groupLabel}>Set-up</div>
+          <div role="group" aria-label={t('console.shell.setup')}>
+            <div className={classes.groupLabel}>{t('console.shell.setup')}</div>
             {SETUP_NAVIGATION.map(renderLink)}
           </div>
         )}
@@ -40,7 +42,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
             <Text fw={600} lineClamp={2} lh={1.3}>
               {user.name}
             </Text>
-            <Text size="xs">{ROLE_LABELS[user.role]}</Text>
+            <Text size="xs">{t(`common.roles.${user.role}`)}</Text>
           </div>
         </div>
         <button
@@ -50,7 +52,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
           onClick={() => signOut.mutate(undefined, { onError: (error) => showError(error) })}
         >
           <Icon path={mdiLogout} size={22} />
-          Sign out
+          {t('console.shell.signOut')}
         </button>
       </div>
     </>

@@ -1,13 +1,18 @@
 import { mdiChartBar, mdiClipboardCheckOutline, mdiWrenchOutline } from '@mdi/js';
+import type { MessageKey } from '@tallywalk/core';
 
 export interface NavigationEntry {
   to: string;
-  label: string;
+  labelKey: Extract<MessageKey<'console'>, `${string}.navigation.${string}`>;
   icon: string;
 }
 
 export const MAIN_NAVIGATION: NavigationEntry[] = [
-  { to: '/reports', label: 'Reports', icon: mdiChartBar },
-  { to: '/inspections', label: 'Inspections', icon: mdiClipboardCheckOutline },
-  { to: '/work-orders', label: 'Work orders', icon: mdiWrenchOutline },
+  { to: '/reports', labelKey: 'console.navigation.reports', icon: mdiChartBar },
+  {
+    to: '/inspections',
+    labelKey: 'console.navigation.inspections',
+    icon: mdiClipboardCheckOutline,
+  },
+  { to: '/work-orders', labelKey: 'console.navigation.workOrders', icon: mdiWrenchOutline },
 ];

@@ -14,17 +14,6 @@ export const EMAIL_KINDS = [
 ] as const;
 export type EmailKind = (typeof EMAIL_KINDS)[number];
 
-export const EMAIL_KIND_LABELS: Record<EmailKind, string> = {
-  score: 'Score',
-  work_order: 'Work order',
-  escalation: 'Escalation',
-  inactive_assignee: 'Work to reassign',
-  former_inspector: 'Former inspector',
-  invitation: 'Invitation',
-  password_reset: 'Password reset',
-  test: 'Test',
-};
-
 /** Why a queued message is not to be sent. */
 export const EMAIL_SKIP_REASONS = [
   'recipient_removed',
@@ -33,13 +22,6 @@ export const EMAIL_SKIP_REASONS = [
   'obsolete',
 ] as const;
 export type EmailSkipReason = (typeof EMAIL_SKIP_REASONS)[number];
-
-export const EMAIL_SKIP_REASON_LABELS: Record<EmailSkipReason, string> = {
-  recipient_removed: 'This address was taken off the site’s list.',
-  user_deactivated: 'This user was deactivated.',
-  address_changed: 'This user’s address has changed.',
-  obsolete: 'It was no longer needed.',
-};
 
 /** Why the latest attempt did not succeed. */
 export const EMAIL_ERROR_CODES = ['send_failed', 'throttled', 'render_failed'] as const;

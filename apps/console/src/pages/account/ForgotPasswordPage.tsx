@@ -3,12 +3,15 @@ import { useForm } from '@mantine/form';
 import { passwordResetBodySchema } from '@tallywalk/core';
 import { useMutation } from '@tanstack/react-query';
 import { requestJson } from '../../api/client';
+import { ELEMENT_PLACEHOLDER, embedElement } from '../../components/embedElement';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { TextLink } from '../../components/TextLink';
 import { focusFirstError, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
+import { useI18n } from '../../hooks/useI18n';
 
 export function ForgotPasswordPage() {
+  const { t } = useI18n();
   const form = useForm({
     initialValues: { email: '' },
     validate: useSchemaValidator(passwordResetBodySchema),
@@ -24,37 +27,44 @@ export function ForgotPasswordPage() {
   );
 
   return (
-    <SignedOutLayout title={requestReset.isSuccess ? 'Check your e-mail' : 'Forgot your password?'}>
+    <SignedOutLayout
+      title={
+        requestReset.isSuccess
+          ? t('console.password.reset.sentTitle')
+          : t('console.signIn.forgotPassword')
+      }
+    >
       {requestReset.isSuccess ? (
         <>
           <Text role="status">
-            If <strong>{requestReset.variables.email}</strong> has an account, a link to choose a
-            new password is on its way. If nothing arrives, look in your spam folder or ask your
-            admin.
+            {embedElement(
+              t('console.password.reset.sent', { email: ELEMENT_PLACEHOLDER }),
+              <strong>{requestReset.variables.email}</strong>,
+            )}
           </Text>
           <Button variant="outline" onClick={requestReset.reset}>
-            Use another address
+            {t('console.password.reset.otherAddress')}
           </Button>
         </>
       ) : (
         <form onSubmit={handleSubmit} noValidate>
           <Stack>
-            <Text>Enter your e-mail address to get a link for choosing a new one.</Text>
+            <Text>{t('console.password.reset.introduction')}</Text>
             <TextInput
-              label="E-mail"
+              label={t('console.fields.email')}
               type="email"
               autoComplete="username"
               autoFocus
               {...form.getInputProps('email')}
             />
             <Button type="submit" loading={requestReset.isPending}>
-              Send the link
+              {t('console.password.reset.submit')}
             </Button>
           </Stack>
         </form>
       )}
       <TextLink to="/sign-in" mx="auto">
-        Back to sign-in
+        {t('console.password.reset.back')}
       </TextLink>
     </SignedOutLayout>
   );

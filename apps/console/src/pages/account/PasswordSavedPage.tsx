@@ -1,30 +1,41 @@
 import { Button, Divider, List, Text } from '@mantine/core';
 import { hasPermission, type PasswordTokenOwner } from '@tallywalk/core';
 import { Link } from 'react-router';
+import { ELEMENT_PLACEHOLDER, embedElement } from '../../components/embedElement';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
+import { useI18n } from '../../hooks/useI18n';
 
 export function PasswordSavedPage({ email, role }: PasswordTokenOwner) {
+  const { t } = useI18n();
   const canUseConsole = hasPermission(role, 'useConsole');
   return (
-    <SignedOutLayout title="Your password is saved">
+    <SignedOutLayout title={t('console.password.saved.title')}>
       {canUseConsole && (
         <>
           <Button component={Link} to="/sign-in">
-            Go to sign-in
+            {t('console.password.goToSignIn')}
           </Button>
           <Divider />
         </>
       )}
       <Text fw={600} role="status">
-        {canUseConsole ? 'To use Tallywalk on your phone too' : 'Now sign in on your phone'}
+        {canUseConsole
+          ? t('console.password.saved.phoneToo')
+          : t('console.password.saved.phoneOnly')}
       </Text>
       <List type="ordered" spacing="xs" style={{ overflowWrap: 'anywhere' }}>
-        <List.Item>Open the Tallywalk app.</List.Item>
+        <List.Item>{t('console.password.saved.openApp')}</List.Item>
         <List.Item>
-          If it asks for a server address, enter <strong>{window.location.origin}</strong>
+          {embedElement(
+            t('console.password.saved.enterAddress', { address: ELEMENT_PLACEHOLDER }),
+            <strong>{window.location.origin}</strong>,
+          )}
         </List.Item>
         <List.Item>
-          Sign in as <strong>{email}</strong> with your new password.
+          {embedElement(
+            t('console.password.saved.signIn', { email: ELEMENT_PLACEHOLDER }),
+            <strong>{email}</strong>,
+          )}
         </List.Item>
       </List>
     </SignedOutLayout>

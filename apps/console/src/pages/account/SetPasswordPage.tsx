@@ -9,28 +9,28 @@ import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { TextLink } from '../../components/TextLink';
 import { focusFirstError, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
+import { useI18n } from '../../hooks/useI18n';
 import { PasswordSavedPage } from './PasswordSavedPage';
 
 const formSchema = setPasswordBodySchema.pick({ password: true });
 
 function InvalidLinkPage() {
+  const { t } = useI18n();
   return (
-    <SignedOutLayout title="This link no longer works">
-      <Text>
-        It has expired, has been used already, or wasn’t copied whole. If you have chosen a
-        password, sign in with it.
-      </Text>
+    <SignedOutLayout title={t('console.password.invalidLink.title')}>
+      <Text>{t('console.password.invalidLink.text')}</Text>
       <Button component={Link} to="/forgot-password">
-        Get a new link
+        {t('console.password.invalidLink.newLink')}
       </Button>
       <TextLink to="/sign-in" mx="auto">
-        Go to sign-in
+        {t('console.password.goToSignIn')}
       </TextLink>
     </SignedOutLayout>
   );
 }
 
 function SetPasswordForm({ token }: { token: string }) {
+  const { t } = useI18n();
   const ownerQuery = useQuery({
     queryKey: ['password-token', token],
     queryFn: () =>
@@ -63,28 +63,30 @@ function SetPasswordForm({ token }: { token: string }) {
     return <InvalidLinkPage />;
   }
   return (
-    <SignedOutLayout title="Choose a password">
+    <SignedOutLayout title={t('console.password.choose.title')}>
       <QueryContent query={ownerQuery}>
         {({ email, organisationName }) => (
           <form onSubmit={handleSubmit} noValidate>
             <Stack>
-              <Text>For your account with {organisationName}.</Text>
+              <Text>{t('console.password.choose.introduction', { organisationName })}</Text>
               <TextInput
-                label="E-mail"
+                label={t('console.fields.email')}
                 variant="filled"
                 autoComplete="username"
                 value={email}
                 readOnly
               />
               <PasswordInput
-                label="New password"
-                description={`At least ${LIMITS.minPasswordLength} characters`}
+                label={t('console.password.choose.label')}
+                description={t('console.password.choose.hint', {
+                  minLength: LIMITS.minPasswordLength,
+                })}
                 autoComplete="new-password"
                 autoFocus
                 {...form.getInputProps('password')}
               />
               <Button type="submit" loading={setPassword.isPending}>
-                Save password
+                {t('console.password.choose.submit')}
               </Button>
             </Stack>
           </form>

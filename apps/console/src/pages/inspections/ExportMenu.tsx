@@ -4,34 +4,29 @@ import type { ExportGranularity, InspectionFilter } from '@tallywalk/core';
 import { buildUrl } from '../../api/client';
 import { Icon } from '../../components/Icon';
 import { useDownload } from '../../hooks/useDownload';
+import { useI18n } from '../../hooks/useI18n';
 
-const EXPORT_OPTIONS: { granularity: ExportGranularity; label: string; description: string }[] = [
-  {
-    granularity: 'inspection',
-    label: 'One row per inspection',
-    description: 'Place, inspector, score and result',
-  },
-  { granularity: 'item', label: 'One row per item', description: 'Every rating and note' },
-];
+const GRANULARITIES: ExportGranularity[] = ['inspection', 'item'];
 
 export function ExportMenu({ filter }: { filter: InspectionFilter }) {
+  const { t } = useI18n();
   const download = useDownload();
   return (
     <Menu>
       <Menu.Target>
         <Button variant="outline" leftSection={<Icon path={mdiDownload} />}>
-          Export CSV
+          {t('console.downloads.exportCsv')}
         </Button>
       </Menu.Target>
       <Menu.Dropdown>
-        {EXPORT_OPTIONS.map(({ granularity, label, description }) => (
+        {GRANULARITIES.map((granularity) => (
           <Menu.Item
             key={granularity}
             onClick={() => download.mutate(buildUrl('/reports/export', { ...filter, granularity }))}
           >
-            <Text fw={600}>{label}</Text>
+            <Text fw={600}>{t(`console.downloads.${granularity}.label`)}</Text>
             <Text size="xs" c="dimmed">
-              {description}
+              {t(`console.downloads.${granularity}.description`)}
             </Text>
           </Menu.Item>
         ))}

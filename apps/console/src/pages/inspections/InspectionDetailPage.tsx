@@ -12,15 +12,19 @@ import { SplitLayout } from '../../components/SplitLayout';
 import { TextLink } from '../../components/TextLink';
 import { getInspectionsUrl } from '../../filters/inspectionFilters';
 import { useDownload } from '../../hooks/useDownload';
+import { type ConsoleTranslate, useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { InspectionSummaryCard } from './InspectionSummaryCard';
 import { InspectionWorkOrdersCard } from './InspectionWorkOrdersCard';
 import { ItemOutcomesCard } from './ItemOutcomesCard';
 import { RecipientsCard } from './RecipientsCard';
 
-const LIST_LINK = { to: '/inspections', label: 'Inspections' };
+function createListLink(t: ConsoleTranslate) {
+  return { to: '/inspections', label: t('console.navigation.inspections') };
+}
 
 function InspectionDetail({ inspection }: { inspection: Inspection }) {
+  const { t } = useI18n();
   const { getSiteName, getAreaName } = useNames();
   const download = useDownload();
   useReferencedRecords([inspection]);
@@ -35,19 +39,19 @@ function InspectionDetail({ inspection }: { inspection: Inspection }) {
             <span data-print="hidden">
               {' · '}
               <TextLink to={getInspectionsUrl({ siteId, areaId })} underline="always" fw={400}>
-                All inspections of this area
+                {t('console.inspections.areaLink')}
               </TextLink>
             </span>
           </>
         }
-        backLink={LIST_LINK}
+        backLink={createListLink(t)}
         actions={
           <Button
             leftSection={<Icon path={mdiDownload} />}
             loading={download.isPending}
             onClick={() => download.mutate(`/inspections/${id}/pdf`)}
           >
-            Download PDF
+            {t('console.downloads.pdf')}
           </Button>
         }
       />
@@ -64,10 +68,11 @@ function InspectionDetail({ inspection }: { inspection: Inspection }) {
 }
 
 export function InspectionDetailPage() {
+  const { t } = useI18n();
   const { id = '' } = useParams();
   const query = useQuery(createInspectionQuery(id));
   return (
-    <RecordContent query={query} recordName="Inspection" listLink={LIST_LINK}>
+    <RecordContent query={query} recordKind="inspection" listLink={createListLink(t)}>
       {(inspection) => <InspectionDetail key={inspection.id} inspection={inspection} />}
     </RecordContent>
   );

@@ -9,6 +9,7 @@ import { useI18n } from '../../hooks/useI18n';
 
 export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { range: DateRange }) {
   const i18n = useI18n();
+  const { t } = i18n;
   const bands = [
     { id: 'pass', name: formatBand(i18n, true) },
     { id: 'fail', name: formatBand(i18n, false) },
@@ -20,11 +21,17 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
   const itemOptions = useMemo(() => {
     const items = templateById.get(templateId ?? '')?.items;
     if (!items) return undefined;
-    const options = items.map(({ id, label }) => ({ id, name: `Failed: ${label}` }));
+    const options = items.map(({ id, label }) => ({
+      id,
+      name: t('console.inspections.filters.failedItem', { label }),
+    }));
     return failingItemId && !items.some(({ id }) => id === failingItemId)
-      ? [...options, { id: failingItemId, name: 'Failed: an item since removed' }]
+      ? [
+          ...options,
+          { id: failingItemId, name: t('console.inspections.filters.failedRemovedItem') },
+        ]
       : options;
-  }, [templateById, templateId, failingItemId]);
+  }, [templateById, templateId, failingItemId, t]);
 
   return (
     <FilterBar
@@ -32,32 +39,42 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
       selects={[
         {
           name: 'siteId',
-          label: 'Site',
-          placeholder: 'All sites',
+          label: t('console.fields.site'),
+          placeholder: t('console.filters.allSites'),
           options: sites,
           dependentName: 'areaId',
         },
         {
           name: 'areaId',
-          label: 'Area',
-          placeholder: 'All areas',
+          label: t('console.fields.area'),
+          placeholder: t('console.inspections.filters.allAreas'),
           options: areasBySiteId.get(siteId ?? ''),
         },
         {
           name: 'templateId',
-          label: 'Template',
-          placeholder: 'All templates',
+          label: t('console.fields.template'),
+          placeholder: t('console.filters.allTemplates'),
           options: templates,
           dependentName: 'failingItemId',
         },
         {
           name: 'failingItemId',
-          label: 'Failing item',
-          placeholder: 'All items',
+          label: t('console.inspections.filters.failingItem'),
+          placeholder: t('console.inspections.filters.allItems'),
           options: itemOptions,
         },
-        { name: 'inspectorId', label: 'Inspector', placeholder: 'All inspectors', options: users },
-        { name: 'band', label: 'Result', placeholder: 'Pass or fail', options: bands },
+        {
+          name: 'inspectorId',
+          label: t('console.inspections.inspector'),
+          placeholder: t('console.inspections.filters.allInspectors'),
+          options: users,
+        },
+        {
+          name: 'band',
+          label: t('console.fields.result'),
+          placeholder: t('console.inspections.filters.anyResult'),
+          options: bands,
+        },
       ]}
     >
       <RangeControl

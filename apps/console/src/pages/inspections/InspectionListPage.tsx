@@ -1,5 +1,4 @@
 import { mdiClipboardCheckOutline } from '@mdi/js';
-import { formatDateRange, formatTimeZone } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createInspectionListQuery, fetchInspections } from '../../api/inspections';
@@ -14,6 +13,7 @@ import { parseInspectionFilters } from '../../filters/inspectionFilters';
 import { resolveDateRange } from '../../filters/rangeFilter';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
+import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
 import { usePrintedRows } from '../../hooks/usePrintedRows';
 import { ExportMenu } from './ExportMenu';
@@ -21,6 +21,7 @@ import { InspectionFilterBar } from './InspectionFilterBar';
 import { InspectionTable } from './InspectionTable';
 
 export function InspectionListPage() {
+  const { t, formatDateRange, formatTimeZone } = useI18n();
   const { timeZone } = useSetupData().organisation;
   const urlFilters = useUrlFilters(parseInspectionFilters);
   const { cursor, getPagerProps } = useCursorPaging();
@@ -37,8 +38,8 @@ export function InspectionListPage() {
   return (
     <>
       <PageHeader
-        title="Inspections"
-        subtitle={`${filter.from ? formatDateRange(range) : 'Newest first'} · ${formatTimeZone(timeZone)}`}
+        title={t('console.navigation.inspections')}
+        subtitle={`${filter.from ? formatDateRange(range) : t('console.content.newestFirst')} · ${formatTimeZone()}`}
         actions={
           <>
             <ExportMenu filter={filter} />
@@ -51,7 +52,7 @@ export function InspectionListPage() {
         <QueryContent query={listQuery}>
           {({ inspections, nextCursor }) => (
             <PrintableList
-              rowName="inspection"
+              rowKind="inspection"
               printedRows={printedRows}
               renderRows={(rows) => <InspectionTable inspections={rows} />}
             >
@@ -60,11 +61,15 @@ export function InspectionListPage() {
               ) : (
                 <EmptyState
                   icon={mdiClipboardCheckOutline}
-                  title={urlFilters.hasFilters ? 'No inspections match' : 'No inspections yet'}
+                  title={
+                    urlFilters.hasFilters
+                      ? t('console.inspections.noMatches.title')
+                      : t('console.inspections.empty.title')
+                  }
                   description={
                     urlFilters.hasFilters
-                      ? 'Choose a longer period, or clear the filters.'
-                      : 'Run one in the phone app. It appears here as soon as the phone syncs.'
+                      ? t('console.inspections.noMatches.description')
+                      : t('console.inspections.empty.description')
                   }
                 />
               )}

@@ -2,14 +2,11 @@ import { Box, Group, Stack, Text } from '@mantine/core';
 import {
   evaluateInspection,
   formatBand,
-  formatDuration,
-  formatFullTime,
   formatProgress,
   formatScore,
   type Inspection,
 } from '@tallywalk/core';
 import upperFirst from 'lodash/upperFirst.js';
-import { useSetupData } from '../../api/bootstrap';
 import { DetailList } from '../../components/DetailList';
 import { SectionCard } from '../../components/SectionCard';
 import { useNames } from '../../hooks/useNames';
@@ -17,7 +14,8 @@ import { useI18n } from '../../hooks/useI18n';
 
 export function InspectionSummaryCard({ inspection }: { inspection: Inspection }) {
   const i18n = useI18n();
-  const { organisation } = useSetupData();
+  const { t, formatFullTime, formatDuration } = i18n;
+
   const { getTemplateName, getUserName } = useNames();
   const { passed, startedAt, submittedAt, results, items } = inspection;
   const colour = passed ? 'green' : 'red';
@@ -42,7 +40,7 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
             </Text>
           </Group>
           <Text size="sm" fw={500}>
-            Pass mark {inspection.passThreshold} ·{' '}
+            {t('console.inspections.passMark', { passThreshold: inspection.passThreshold })} ·{' '}
             {formatProgress(
               i18n,
               evaluateInspection(inspection, results).answeredCount,
@@ -53,10 +51,13 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
         <Box flex="20 1 20rem" miw={0}>
           <DetailList
             entries={{
-              Template: `${getTemplateName(inspection.templateId)}, version ${inspection.templateVersion}`,
-              Inspector: getUserName(inspection.inspectorId),
-              Submitted: formatFullTime(submittedAt, organisation.timeZone),
-              'Time taken': upperFirst(
+              [t('console.fields.template')]: t('console.inspections.templateVersion', {
+                name: getTemplateName(inspection.templateId),
+                version: inspection.templateVersion,
+              }),
+              [t('console.inspections.inspector')]: getUserName(inspection.inspectorId),
+              [t('console.inspections.submitted')]: formatFullTime(submittedAt),
+              [t('console.inspections.duration')]: upperFirst(
                 formatDuration(Date.parse(submittedAt) - Date.parse(startedAt)),
               ),
             }}

@@ -1,11 +1,5 @@
 import { Group, Text } from '@mantine/core';
-import {
-  formatProgress,
-  formatRelativeTime,
-  formatScore,
-  type InspectionListEntry,
-} from '@tallywalk/core';
-import { useSetupData } from '../../api/bootstrap';
+import { formatProgress, formatScore, type InspectionListEntry } from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { StatusChip } from '../../components/StatusChip';
@@ -16,52 +10,54 @@ import { BandChip } from './BandChip';
 
 export function InspectionTable({ inspections }: { inspections: InspectionListEntry[] }) {
   const i18n = useI18n();
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatRelativeTime } = i18n;
   const { getSiteName, getAreaName, getTemplateName, getUserName } = useNames();
   const nowMs = useNowMs();
   useReferencedRecords(inspections);
 
   const columns: Column<InspectionListEntry>[] = [
     {
-      header: 'Area and site',
+      header: t('console.inspections.location'),
       width: '30%',
       renderCell: ({ id, siteId, areaId, submittedAt }) => (
         <>
           <RowLink to={`/inspections/${id}`}>{getAreaName(areaId)}</RowLink>
           <CellDetail>{getSiteName(siteId)}</CellDetail>
-          <CellDetail hiddenFrom="sm">
-            {formatRelativeTime(submittedAt, nowMs, timeZone)}
-          </CellDetail>
+          <CellDetail hiddenFrom="sm">{formatRelativeTime(submittedAt, nowMs)}</CellDetail>
         </>
       ),
     },
     {
-      header: 'Template',
+      header: t('console.fields.template'),
       visibleFrom: 'md',
       width: '20%',
       renderCell: ({ templateId }) => getTemplateName(templateId),
     },
     {
-      header: 'Submitted',
+      header: t('console.inspections.submitted'),
       visibleFrom: 'sm',
       width: '25%',
       renderCell: ({ submittedAt, inspectorId, emailStatus, isScoreWithheld }) => (
         <>
-          {formatRelativeTime(submittedAt, nowMs, timeZone)}{' '}
-          {emailStatus === 'failed' && <StatusChip tone="warning">E-mail failed</StatusChip>}
-          {isScoreWithheld && <StatusChip tone="warning">Score not sent</StatusChip>}
+          {formatRelativeTime(submittedAt, nowMs)}{' '}
+          {emailStatus === 'failed' && (
+            <StatusChip tone="warning">{t('console.inspections.emailFailed')}</StatusChip>
+          )}
+          {isScoreWithheld && (
+            <StatusChip tone="warning">{t('console.inspections.scoreWithheld')}</StatusChip>
+          )}
           <CellDetail>{getUserName(inspectorId)}</CellDetail>
         </>
       ),
     },
     {
-      header: 'Failing items',
+      header: t('console.inspections.failingItems'),
       align: 'right',
       visibleFrom: 'md',
       renderCell: ({ failingItemCount }) => failingItemCount || '–',
     },
     {
-      header: 'Score',
+      header: t('console.inspections.score'),
       align: 'right',
       width: '15%',
       renderCell: ({ scorePercent, passed, answeredCount, itemCount }) => (
@@ -81,7 +77,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
   ];
   return (
     <DataTable
-      label="Inspections"
+      label={t('console.navigation.inspections')}
       columns={columns}
       rows={inspections}
       getRowKey={({ id }) => id}

@@ -15,16 +15,19 @@ import { WorkOrderChips } from '../work-orders/WorkOrderChips';
 
 export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: string }) {
   const i18n = useI18n();
+  const { t } = i18n;
   const { getUserName } = useNames();
   const nowMs = useNowMs();
   const { cursor, getPagerProps } = useCursorPaging();
   const listQuery = useQuery(createWorkOrderListQuery({ inspectionId, cursor }));
   return (
-    <SectionCard title="Work orders">
+    <SectionCard title={t('console.navigation.workOrders')}>
       <QueryContent query={listQuery}>
         {({ workOrders, nextCursor }) => (
           <div>
-            {workOrders.length === 0 && <Text c="dimmed">None came from this inspection</Text>}
+            {workOrders.length === 0 && (
+              <Text c="dimmed">{t('console.inspections.noWorkOrders')}</Text>
+            )}
             <DividedList>
               {workOrders.map((order) => (
                 <Stack component="li" key={order.id} gap={4}>

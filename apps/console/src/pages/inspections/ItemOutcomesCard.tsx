@@ -1,11 +1,5 @@
 import { Box, Checkbox, Group, Stack, Text } from '@mantine/core';
-import {
-  formatCount,
-  formatAnswer,
-  getItemOutcomes,
-  type Inspection,
-  type ItemOutcome,
-} from '@tallywalk/core';
+import { formatAnswer, getItemOutcomes, type Inspection, type ItemOutcome } from '@tallywalk/core';
 import { useState } from 'react';
 import { DividedList } from '../../components/DividedList';
 import { PhotoGallery } from '../../components/PhotoGallery';
@@ -35,6 +29,7 @@ function ItemRating({ outcome }: { outcome: ItemOutcome }) {
 }
 
 export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
+  const { t } = useI18n();
   const [isFailingOnly, setIsFailingOnly] = useState(false);
   const outcomes = getItemOutcomes(inspection, inspection.results);
   const failingOutcomes = outcomes.filter((outcome) => outcome.isFailing);
@@ -46,12 +41,19 @@ export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
 
   return (
     <SectionCard
-      title="Items"
-      description={`${formatCount(outcomes.length, 'item')}, ${failingOutcomes.length || 'none'} failing`}
+      title={t('console.inspections.items.title')}
+      description={
+        failingOutcomes.length > 0
+          ? t('console.inspections.items.someFailing', {
+              count: outcomes.length,
+              failingCount: failingOutcomes.length,
+            })
+          : t('console.inspections.items.noneFailing', { count: outcomes.length })
+      }
       actions={
         failingOutcomes.length > 0 && (
           <Checkbox
-            label="Failing only"
+            label={t('console.inspections.items.failingOnly')}
             checked={isFailingOnly}
             onChange={(event) => setIsFailingOnly(event.currentTarget.checked)}
           />
@@ -63,7 +65,10 @@ export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
           <Stack component="li" key={outcome.itemId} gap={6}>
             <Group justify="space-between" wrap="nowrap">
               <Text fw={600}>
-                {outcome.label} {outcome.isFailing && <StatusChip tone="error">Failing</StatusChip>}
+                {outcome.label}{' '}
+                {outcome.isFailing && (
+                  <StatusChip tone="error">{t('console.inspections.items.failing')}</StatusChip>
+                )}
               </Text>
               <ItemRating outcome={outcome} />
             </Group>

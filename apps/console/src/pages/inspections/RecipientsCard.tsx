@@ -7,27 +7,28 @@ import { DividedList } from '../../components/DividedList';
 import { EmailStatusChip } from '../../components/EmailStatusChip';
 import { SectionCard } from '../../components/SectionCard';
 import { TextLink } from '../../components/TextLink';
+import { useI18n } from '../../hooks/useI18n';
 import { SendScoreDialog } from './SendScoreDialog';
 
 export function RecipientsCard({ inspection }: { inspection: Inspection }) {
+  const { t } = useI18n();
   const { role } = useCurrentUser();
   const isAdmin = hasPermission(role, 'manageSetup');
   const siteEmails = useSetupData().siteById.get(inspection.siteId)?.recipientEmails ?? [];
   const isWaitingForAdmin = inspection.isScoreWithheld && siteEmails.length > 0;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
-    <SectionCard title="Score e-mails">
+    <SectionCard title={t('console.scoreEmails.title')}>
       {isWaitingForAdmin && (
-        <Alert role="note" color="orange" p="sm" title="This score is waiting for an admin">
-          The inspection is dated after its inspector was deactivated or given another role, so it
-          hasn’t been e-mailed. It counts in reports.
+        <Alert role="note" color="orange" p="sm" title={t('console.scoreEmails.withheld.title')}>
+          {t('console.scoreEmails.withheld.text')}
         </Alert>
       )}
       {!isWaitingForAdmin && inspection.recipients.length === 0 && (
         <Text c="dimmed">
           {siteEmails.length > 0
-            ? 'This score hasn’t been e-mailed to anyone'
-            : 'No recipients are set for this site'}
+            ? t('console.scoreEmails.notSent')
+            : t('console.scoreEmails.noRecipients')}
         </Text>
       )}
       <DividedList>
@@ -40,7 +41,7 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
       </DividedList>
       {isAdmin && inspection.emailStatus === 'failed' && (
         <Text size="sm" mt="sm" data-print="hidden">
-          <TextLink to="/emails?status=failed">The e-mail log has the reason</TextLink>
+          <TextLink to="/emails?status=failed">{t('console.scoreEmails.logLink')}</TextLink>
         </Text>
       )}
       {siteEmails.length > 0 && canSendScore(role, inspection) && (
@@ -51,7 +52,7 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
           data-print="hidden"
           onClick={() => setIsDialogOpen(true)}
         >
-          Send the score
+          {t('console.scoreEmails.send')}
         </Button>
       )}
       {isDialogOpen && (

@@ -1,10 +1,11 @@
 import { Text } from '@mantine/core';
-import { formatCount, type QueuedEmailsReply } from '@tallywalk/core';
+import type { QueuedEmailsReply } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestJson } from '../../api/client';
 import { DividedList } from '../../components/DividedList';
 import { showError, showSuccess } from '../../components/notifications';
 import { FormDialog } from '../../forms/FormDialog';
+import { useI18n } from '../../hooks/useI18n';
 import { EMAIL_LOG_KEY } from '../setup/email-log/emailLogQuery';
 
 interface SendScoreDialogProps {
@@ -14,6 +15,7 @@ interface SendScoreDialogProps {
 }
 
 export function SendScoreDialog({ inspectionId, recipientEmails, onClose }: SendScoreDialogProps) {
+  const { t } = useI18n();
   const queryClient = useQueryClient();
   const sendScore = useMutation({
     mutationFn: () =>
@@ -21,8 +23,8 @@ export function SendScoreDialog({ inspectionId, recipientEmails, onClose }: Send
     onSuccess: ({ queuedCount }) => {
       showSuccess(
         queuedCount > 0
-          ? `Sending the score to ${formatCount(queuedCount, 'recipient')}`
-          : 'The score is already waiting to be sent',
+          ? t('console.scoreEmails.queued', { count: queuedCount })
+          : t('console.scoreEmails.alreadyQueued'),
       );
       onClose();
       void queryClient.invalidateQueries({ queryKey: ['inspections'] });
@@ -33,13 +35,13 @@ export function SendScoreDialog({ inspectionId, recipientEmails, onClose }: Send
 
   return (
     <FormDialog
-      title="Send the score?"
-      submitLabel="Send"
+      title={t('console.scoreEmails.dialog.title')}
+      submitLabel={t('console.scoreEmails.dialog.submit')}
       isSaving={sendScore.isPending}
       onSubmit={() => sendScore.mutate()}
       onClose={onClose}
     >
-      <Text>It goes to everyone who is on this site’s list now, even if they already have it.</Text>
+      <Text>{t('console.scoreEmails.dialog.text')}</Text>
       <DividedList>
         {recipientEmails.map((email) => (
           <Text component="li" key={email} size="sm">

@@ -1,39 +1,31 @@
 import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
 import { formatScore } from '@tallywalk/core';
-import { formatNumber } from '../../components/formatNumber';
 import { StatusChip } from '../../components/StatusChip';
+import { useI18n } from '../../hooks/useI18n';
 import { calculateChange } from './siteAnalysis';
-
-// More inspections are neither good nor bad, so a count has one tone.
-const STYLE_BY_UNIT = {
-  points: {
-    format: formatScore,
-    increase: { word: 'up', tone: 'success' },
-    decrease: { word: 'down', tone: 'error' },
-  },
-  count: {
-    format: formatNumber,
-    increase: { word: 'more', tone: 'info' },
-    decrease: { word: 'fewer', tone: 'info' },
-  },
-} as const;
 
 interface ChangeChipProps {
   value: number | null;
   previousValue: number | null;
-  unit?: keyof typeof STYLE_BY_UNIT;
+  unit?: 'points' | 'count';
 }
 
 export function ChangeChip({ value, previousValue, unit = 'points' }: ChangeChipProps) {
+  const { t } = useI18n();
   const change = calculateChange(value, previousValue);
   if (change === null) return null;
-  if (change === 0) return <StatusChip>No change</StatusChip>;
+  if (change === 0) return <StatusChip>{t('console.reports.change.none')}</StatusChip>;
 
-  const { format, increase, decrease } = STYLE_BY_UNIT[unit];
-  const { word, tone } = change > 0 ? increase : decrease;
-  return (
-    <StatusChip tone={tone} icon={change > 0 ? mdiArrowUp : mdiArrowDown}>
-      {format(Math.abs(change))} {word}
+  const direction = change > 0 ? 'increase' : 'decrease';
+  const icon = change > 0 ? mdiArrowUp : mdiArrowDown;
+  // More inspections are neither good nor bad, so a count has one tone.
+  return unit === 'count' ? (
+    <StatusChip tone="info" icon={icon}>
+      {t(`console.reports.change.count.${direction}`, { count: Math.abs(change) })}
+    </StatusChip>
+  ) : (
+    <StatusChip tone={change > 0 ? 'success' : 'error'} icon={icon}>
+      {t(`console.reports.change.points.${direction}`, { points: formatScore(Math.abs(change)) })}
     </StatusChip>
   );
 }

@@ -18,6 +18,7 @@ import { buildUrl } from '../../api/client';
 import { createFailingItemsQuery } from '../../api/reports';
 import { DividedList } from '../../components/DividedList';
 import { EmptyState } from '../../components/EmptyState';
+import { type ConsoleTranslate, useI18n } from '../../hooks/useI18n';
 import { usePage } from '../../hooks/usePage';
 import { Icon } from '../../components/Icon';
 import { Pager } from '../../components/Pager';
@@ -44,14 +45,22 @@ function SiteDetailLink({ icon, to, text }: { icon: string; to: string; text: st
   );
 }
 
-function describeWorkOrders(counts: WorkOrderCountsReply, siteId: string): string {
+function describeWorkOrders(
+  t: ConsoleTranslate,
+  counts: WorkOrderCountsReply,
+  siteId: string,
+): string {
   const siteCounts = counts.sites.find((entry) => entry.siteId === siteId);
-  if (!siteCounts) return 'No work order is open';
+  if (!siteCounts) return t('console.reports.workOrders.none');
   const { activeCount, overdueCount, escalatedCount } = siteCounts;
   return [
-    `${activeCount} to do`,
-    overdueCount > 0 ? `${overdueCount} overdue` : 'none overdue',
-    ...(escalatedCount > 0 ? [`${escalatedCount} escalated`] : []),
+    t('console.reports.workOrders.active', { count: activeCount }),
+    overdueCount > 0
+      ? t('console.reports.workOrders.overdue', { count: overdueCount })
+      : t('console.reports.workOrders.noneOverdue'),
+    ...(escalatedCount > 0
+      ? [t('console.reports.workOrders.escalated', { count: escalatedCount })]
+      : []),
   ].join(', ');
 }
 
@@ -62,6 +71,7 @@ interface ReportContext {
 }
 
 function DecliningSite({ site, query, filters, counts }: ReportContext & { site: SiteMetrics }) {
+  const { t } = useI18n();
   const { siteId } = site;
   const failingItem = useQuery(createFailingItemsQuery({ ...query, siteId })).data?.items[0];
   const [lowestArea] = labelAreaReports(site.areas, useSetupData().areaById);
@@ -84,7 +94,10 @@ function DecliningSite({ site, query, filters, counts }: ReportContext & { site:
           <SiteDetailLink
             icon={mdiMapMarkerOutline}
             to={getInspectionsUrl({ ...filters, siteId, areaId: lowestArea.areaId })}
-            text={`Lowest: ${lowestArea.name} (${formatAverage(lowestArea.averageScore)})`}
+            text={t('console.reports.declining.lowestArea', {
+              name: lowestArea.name,
+              score: formatAverage(lowestArea.averageScore),
+            })}
           />
         )}
         {failingItem && (
@@ -96,14 +109,14 @@ function DecliningSite({ site, query, filters, counts }: ReportContext & { site:
               templateId: failingItem.templateId,
               failingItemId: failingItem.itemId,
             })}
-            text={`Fails most: ${failingItem.label}`}
+            text={t('console.reports.declining.failingItem', { label: failingItem.label })}
           />
         )}
         {counts && (
           <SiteDetailLink
             icon={mdiWrenchOutline}
             to={getWorkOrdersUrl({ siteId })}
-            text={describeWorkOrders(counts, siteId)}
+            text={describeWorkOrders(t, counts, siteId)}
           />
         )}
       </Stack>
@@ -115,26 +128,30 @@ export function DecliningSitesCard({
   report,
   ...context
 }: ReportContext & { report: ReportReply }) {
+  const { t } = useI18n();
   const decliningSites = findDecliningSites(report.sites);
   const page = usePage(decliningSites, PAGE_SIZE, ...useHistoryState('decliningPageIndex', 0));
   const hasComparison = report.sites.some(
     (site) => site.averageScore !== null && site.previousAverageScore !== null,
   );
   return (
-    <SectionCard title="Sites that are slipping" description="Largest fall on the period before">
+    <SectionCard
+      title={t('console.reports.declining.title')}
+      description={t('console.reports.declining.description')}
+    >
       {!hasComparison && (
         <EmptyState
           icon={mdiCalendarBlankOutline}
-          title="Nothing to compare yet"
-          description="No site was inspected in both periods."
+          title={t('console.reports.declining.noComparison.title')}
+          description={t('console.reports.declining.noComparison.description')}
         />
       )}
       {hasComparison && decliningSites.length === 0 && (
         <EmptyState
           icon={mdiCheck}
           colour="green"
-          title="Nothing is slipping"
-          description="No site’s average fell by a point or more."
+          title={t('console.reports.declining.empty.title')}
+          description={t('console.reports.declining.empty.description')}
         />
       )}
       <DividedList>

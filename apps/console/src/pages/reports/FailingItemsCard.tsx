@@ -3,16 +3,16 @@ import { mdiCheck } from '@mdi/js';
 import type { FailingItem, FailingItemsReply } from '@tallywalk/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
+import { ELEMENT_PLACEHOLDER, embedElement } from '../../components/embedElement';
 import { EmptyState } from '../../components/EmptyState';
-import { formatNumber } from '../../components/formatNumber';
 import { QueryContent } from '../../components/QueryContent';
 import { ScoreBar } from '../../components/ScoreBar';
 import { SectionCard } from '../../components/SectionCard';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
+import { useI18n } from '../../hooks/useI18n';
 import { useIsPrinting } from '../../hooks/useIsPrinting';
 
-const TITLE = 'Items that fail most';
 const COLLAPSED_ITEM_COUNT = 5;
 
 interface FailingItemsCardProps {
@@ -21,11 +21,12 @@ interface FailingItemsCardProps {
 }
 
 export function FailingItemsCard({ query, filters }: FailingItemsCardProps) {
+  const { t, formatNumber } = useI18n();
   const [isExpanded, setIsExpanded] = useHistoryState('isItemListExpanded', false);
   const isPrinting = useIsPrinting();
   const columns: Column<FailingItem>[] = [
     {
-      header: 'Item',
+      header: t('console.reports.failingItems.item'),
       renderCell: ({ templateId, templateName, itemId, label }) => (
         <>
           <RowLink to={getInspectionsUrl({ ...filters, templateId, failingItemId: itemId })}>
@@ -36,13 +37,19 @@ export function FailingItemsCard({ query, filters }: FailingItemsCardProps) {
       ),
     },
     {
-      header: 'Failed',
+      header: t('console.reports.failingItems.failed'),
       align: 'right',
       width: 88,
       renderCell: ({ failedCount, inspectionCount }) => (
         <>
           <Box mb={2}>
-            <b>{formatNumber(failedCount)}</b> of {formatNumber(inspectionCount)}
+            {embedElement(
+              t('console.reports.failingItems.ratio', {
+                failedCount: ELEMENT_PLACEHOLDER,
+                inspectionCount,
+              }),
+              <b>{formatNumber(failedCount)}</b>,
+            )}
           </Box>
           <ScoreBar percent={(100 * failedCount) / inspectionCount} colour="red" />
         </>
@@ -50,13 +57,16 @@ export function FailingItemsCard({ query, filters }: FailingItemsCardProps) {
     },
   ];
   return (
-    <SectionCard title={TITLE} description="Out of the inspections that have the item">
+    <SectionCard
+      title={t('console.reports.failingItems.title')}
+      description={t('console.reports.failingItems.description')}
+    >
       <QueryContent query={query}>
         {({ items }) =>
           items.length > 0 ? (
             <div>
               <DataTable
-                label={TITLE}
+                label={t('console.reports.failingItems.title')}
                 columns={columns}
                 rows={isExpanded || isPrinting ? items : items.slice(0, COLLAPSED_ITEM_COUNT)}
                 getRowKey={(item) => `${item.templateId}/${item.itemId}`}
@@ -68,12 +78,18 @@ export function FailingItemsCard({ query, filters }: FailingItemsCardProps) {
                   data-print="hidden"
                   onClick={() => setIsExpanded(!isExpanded)}
                 >
-                  {isExpanded ? 'Fewer items' : 'More items'}
+                  {isExpanded
+                    ? t('console.reports.failingItems.fewer')
+                    : t('console.reports.failingItems.more')}
                 </Button>
               )}
             </div>
           ) : (
-            <EmptyState icon={mdiCheck} colour="green" title="No item failed" />
+            <EmptyState
+              icon={mdiCheck}
+              colour="green"
+              title={t('console.reports.failingItems.empty')}
+            />
           )
         }
       </QueryContent>

@@ -4,11 +4,11 @@ import type { ReportReply, WorkOrderCountsReply } from '@tallywalk/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { formatNumber } from '../../components/formatNumber';
 import { Icon } from '../../components/Icon';
 import { StatusChip } from '../../components/StatusChip';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
+import { useI18n } from '../../hooks/useI18n';
 import { ChangeChip } from './ChangeChip';
 import { formatAverage, formatPassRate, NO_VALUE } from './metricFormatting';
 import classes from './KeyMetrics.module.css';
@@ -46,36 +46,43 @@ interface KeyMetricsProps {
 }
 
 export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
+  const { t, formatNumber } = useI18n();
   const { previous } = report;
   const counts = countsQuery.data;
 
   function describePrevious(valueText: string): string {
-    return `Period before: ${previous.inspectionCount > 0 ? valueText : 'none'}`;
+    return previous.inspectionCount > 0
+      ? t('console.reports.metrics.previous', { value: valueText })
+      : t('console.reports.metrics.noPrevious');
   }
 
   function describeCounts(): string {
-    if (!counts) return countsQuery.isError ? 'This didn’t load' : 'Loading';
-    return `${formatNumber(counts.activeCount)} to do now${filters.templateId ? ', any template' : ''}`;
+    if (!counts)
+      return countsQuery.isError ? t('console.content.loadFailed') : t('console.content.loading');
+    const count = counts.activeCount;
+    return filters.templateId
+      ? t('console.reports.metrics.activeInAnyTemplate', { count })
+      : t('console.reports.metrics.active', { count });
   }
 
   return (
     <div className={classes.grid}>
       <KeyMetric
-        label="Average score"
+        label={t('console.reports.metrics.averageScore')}
         value={formatAverage(report.averageScore)}
         chip={<ChangeChip value={report.averageScore} previousValue={previous.averageScore} />}
         caption={describePrevious(formatAverage(previous.averageScore))}
         to={getInspectionsUrl(filters)}
       />
       <KeyMetric
-        label="Pass rate"
+        label={t('console.reports.passRate')}
         value={formatPassRate(report.passRate)}
         chip={<ChangeChip value={report.passRate} previousValue={previous.passRate} />}
         caption={describePrevious(formatPassRate(previous.passRate))}
         to={getInspectionsUrl({ ...filters, band: report.passRate === 100 ? undefined : 'fail' })}
       />
       <KeyMetric
-        label="Inspections"
+        label={t('console.navigation.inspections')}
         value={formatNumber(report.inspectionCount)}
         chip={
           <ChangeChip
@@ -88,12 +95,14 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
         to={getInspectionsUrl(filters)}
       />
       <KeyMetric
-        label="Overdue work orders"
+        label={t('console.reports.metrics.overdue')}
         value={counts ? formatNumber(counts.overdueCount) : NO_VALUE}
         chip={
           counts &&
           counts.escalatedCount > 0 && (
-            <StatusChip tone="warning">{formatNumber(counts.escalatedCount)} escalated</StatusChip>
+            <StatusChip tone="warning">
+              {t('console.reports.workOrders.escalated', { count: counts.escalatedCount })}
+            </StatusChip>
           )
         }
         caption={describeCounts()}

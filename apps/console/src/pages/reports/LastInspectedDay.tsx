@@ -1,9 +1,9 @@
-import { formatRelativeDay } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createLastInspectedQuery } from '../../api/reports';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { resolveDateRange } from '../../filters/rangeFilter';
+import { useI18n } from '../../hooks/useI18n';
 import { NO_VALUE } from './metricFormatting';
 import type { AreaMetrics, SiteMetrics } from './siteAnalysis';
 
@@ -16,6 +16,7 @@ interface LastInspectedDayProps {
 
 /** The report omits areas with no inspection in the range; those of one site share a further call. */
 export function LastInspectedDay({ site, area, filters, nowMs }: LastInspectedDayProps) {
+  const { t, formatRelativeDay } = useI18n();
   const { timeZone } = useSetupData().organisation;
   const { to } = resolveDateRange(filters, nowMs, timeZone);
   const reportedTime = (area ?? site).lastInspectedAt;
@@ -25,8 +26,8 @@ export function LastInspectedDay({ site, area, filters, nowMs }: LastInspectedDa
     enabled: needsQuery,
   });
 
-  if (needsQuery && !data) return isError ? 'Didn’t load' : '…';
+  if (needsQuery && !data) return isError ? t('console.reports.sites.loadFailed') : '…';
   const time =
     reportedTime ?? data?.areas.find(({ areaId }) => areaId === area?.areaId)?.lastInspectedAt;
-  return time ? formatRelativeDay(time, nowMs, timeZone) : NO_VALUE;
+  return time ? formatRelativeDay(time, nowMs) : NO_VALUE;
 }

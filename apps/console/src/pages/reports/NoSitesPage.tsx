@@ -2,26 +2,25 @@ import { mdiOfficeBuildingOutline } from '@mdi/js';
 import { hasPermission } from '@tallywalk/core';
 import { useCurrentUser } from '../../api/session';
 import { MessagePage } from '../../components/MessagePage';
-
-const ADMIN_MESSAGE = {
-  description:
-    'Add your sites and a template, then invite your inspectors. Their scores appear here as soon as their phones sync.',
-  link: { to: '/sites', label: 'Add your sites' },
-};
-
-const SUPERVISOR_MESSAGE = {
-  description: 'Ask your admin to add them. Scores appear here as soon as a phone syncs.',
-  action: null,
-};
+import { useI18n } from '../../hooks/useI18n';
 
 export function NoSitesPage() {
+  const { t } = useI18n();
   const isAdmin = hasPermission(useCurrentUser().role, 'manageSetup');
+  const adminMessage = {
+    description: t('console.reports.noSites.admin'),
+    link: { to: '/sites', label: t('console.reports.noSites.link') },
+  };
+  const supervisorMessage = {
+    description: t('console.reports.noSites.supervisor'),
+    action: null,
+  };
   return (
     <MessagePage
-      pageTitle="Reports"
+      pageTitle={t('console.navigation.reports')}
       icon={mdiOfficeBuildingOutline}
-      title="No sites yet"
-      {...(isAdmin ? ADMIN_MESSAGE : SUPERVISOR_MESSAGE)}
+      title={t('console.reports.noSites.title')}
+      {...(isAdmin ? adminMessage : supervisorMessage)}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { mdiCalendarSearchOutline } from '@mdi/js';
-import { formatDateRange, formatTimeZone } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createFailingItemsQuery, createReportQuery } from '../../api/reports';
@@ -15,6 +14,7 @@ import { parseReportFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
 import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
 import { useUrlFilters } from '../../filters/useUrlFilters';
+import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
 import { ExportMenu } from '../inspections/ExportMenu';
 import { FailingItemsCard } from './FailingItemsCard';
@@ -26,6 +26,7 @@ import { DecliningSitesCard } from './DecliningSitesCard';
 import { TrendCard } from './TrendCard';
 
 export function ReportsPage() {
+  const { t, formatDateRange, formatTimeZone } = useI18n();
   const { organisation, sites, templates } = useSetupData();
   const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
   const filters = urlFilters.from
@@ -50,8 +51,8 @@ export function ReportsPage() {
   return (
     <>
       <PageHeader
-        title="Reports"
-        subtitle={`${formatDateRange(range)} · ${formatTimeZone(organisation.timeZone)}`}
+        title={t('console.navigation.reports')}
+        subtitle={`${formatDateRange(range)} · ${formatTimeZone()}`}
         actions={
           <>
             <ExportMenu filter={query} />
@@ -64,11 +65,16 @@ export function ReportsPage() {
         hasFilters={hasFilters}
         updateFilters={updateFilters}
         selects={[
-          { name: 'siteId', label: 'Site', placeholder: 'All sites', options: sites },
+          {
+            name: 'siteId',
+            label: t('console.fields.site'),
+            placeholder: t('console.filters.allSites'),
+            options: sites,
+          },
           {
             name: 'templateId',
-            label: 'Template',
-            placeholder: 'All templates',
+            label: t('console.fields.template'),
+            placeholder: t('console.filters.allTemplates'),
             options: templates,
           },
         ]}
@@ -105,8 +111,8 @@ export function ReportsPage() {
                 <SectionCard>
                   <EmptyState
                     icon={mdiCalendarSearchOutline}
-                    title="No inspections in this period"
-                    description="Choose a longer period or fewer filters. Work done offline appears once the phone syncs."
+                    title={t('console.reports.empty.title')}
+                    description={t('console.reports.empty.description')}
                   />
                 </SectionCard>
                 {report.sites.length > 0 && (

@@ -3,6 +3,7 @@ import { mdiMagnify } from '@mdi/js';
 import { createSearch, type WorkOrderCountsReply } from '@tallywalk/core';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
+import { useI18n } from '../../hooks/useI18n';
 import { usePage } from '../../hooks/usePage';
 import { Pager } from '../../components/Pager';
 import { SearchInput } from '../../components/SearchInput';
@@ -23,6 +24,7 @@ interface SitesCardProps {
 }
 
 export function SitesCard({ sites, filters, counts }: SitesCardProps) {
+  const { t } = useI18n();
   const isPrinting = useIsPrinting();
   const [savedView, saveView] = useHistoryState('sitesView', INITIAL_VIEW);
   // History state updates asynchronously, so the inputs are controlled by a local copy.
@@ -51,13 +53,13 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
   const controls = (
     <>
       <Checkbox
-        label={`Not inspected (${uninspectedSites.length})`}
+        label={t('console.reports.sites.uninspectedOnly', { count: uninspectedSites.length })}
         mr="xs"
         checked={isUninspectedOnly}
         onChange={(event) => updateView({ isUninspectedOnly: event.currentTarget.checked })}
       />
       <SearchInput
-        label="Find a site"
+        label={t('console.reports.sites.search')}
         flex="1 1 11rem"
         w="11rem"
         value={search}
@@ -68,14 +70,14 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
 
   return (
     <SectionCard
-      title="By site and area"
-      description="Lowest average first"
+      title={t('console.reports.sites.title')}
+      description={t('console.reports.sites.description')}
       actions={hasControls && controls}
     >
       {visibleSites.length > 0 ? (
         <SitesTable sites={visibleSites} filters={filters} counts={counts} />
       ) : (
-        <EmptyState icon={mdiMagnify} title="No site matches" />
+        <EmptyState icon={mdiMagnify} title={t('console.reports.sites.noMatches')} />
       )}
       {isPaged && <Pager {...page.pagerProps} />}
     </SectionCard>

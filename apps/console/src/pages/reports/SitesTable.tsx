@@ -1,19 +1,20 @@
 import { Anchor, UnstyledButton } from '@mantine/core';
 import { mdiChevronDown, mdiChevronRight } from '@mdi/js';
-import { formatCount, type WorkOrderCountsReply } from '@tallywalk/core';
+import type { WorkOrderCountsReply } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { CellDetail, DataTable } from '../../components/DataTable';
-import { formatNumber } from '../../components/formatNumber';
+import { ELEMENT_PLACEHOLDER, embedElement } from '../../components/embedElement';
 import { Icon } from '../../components/Icon';
 import { TextLink } from '../../components/TextLink';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
+import { useI18n } from '../../hooks/useI18n';
 import { useIsPrinting } from '../../hooks/useIsPrinting';
 import { useNowMs } from '../../hooks/useNowMs';
 import { LastInspectedDay } from './LastInspectedDay';
 import { listSiteAreas, type SiteMetrics } from './siteAnalysis';
-import { createMetricColumns, type LocationRow } from './siteColumns';
+import { type LocationRow, useMetricColumns } from './siteColumns';
 import classes from './SitesTable.module.css';
 
 const INITIAL_AREA_COUNT = 15;
@@ -26,8 +27,10 @@ interface SitesTableProps {
 }
 
 export function SitesTable({ sites, filters, counts }: SitesTableProps) {
+  const { t } = useI18n();
   const { areasBySiteId } = useSetupData();
   const nowMs = useNowMs();
+  const metricColumns = useMetricColumns(filters, nowMs);
   const isPrinting = useIsPrinting();
   const [areaLimits, setAreaLimits] = useHistoryState<Record<string, number>>('areaLimits', {});
   const overdueCountBySiteId = new Map(
@@ -73,18 +76,17 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
           </UnstyledButton>
         )}
         <CellDetail hiddenFrom="sm">
-          {inspectionCount > 0 ? (
-            formatCount(inspectionCount, 'inspection')
-          ) : (
-            <>
-              Latest: <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />
-            </>
-          )}
+          {inspectionCount > 0
+            ? t('console.reports.sites.inspectionCount', { count: inspectionCount })
+            : embedElement(
+                t('console.reports.sites.latestDay', { day: ELEMENT_PLACEHOLDER }),
+                <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />,
+              )}
         </CellDetail>
         {overdueCount > 0 && (
           <CellDetail hiddenFrom="md">
             <TextLink to={getWorkOrdersUrl({ siteId: site.siteId, overdue: true })} c="orange">
-              {formatNumber(overdueCount)} overdue
+              {t('console.reports.workOrders.overdue', { count: overdueCount })}
             </TextLink>
           </CellDetail>
         )}
@@ -94,7 +96,7 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
             className={classes.moreButton}
             onClick={() => setAreaLimit(areaLimit + AREA_COUNT_INCREMENT)}
           >
-            More areas ({formatNumber(hiddenAreaCount)})
+            {t('console.reports.sites.moreAreas', { count: hiddenAreaCount })}
           </Anchor>
         )}
       </div>
@@ -103,10 +105,10 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
 
   return (
     <DataTable
-      label="By site and area"
+      label={t('console.reports.sites.title')}
       columns={[
-        { header: 'Site', width: '100%', renderCell: renderName },
-        ...createMetricColumns(filters, nowMs),
+        { header: t('console.fields.site'), width: '100%', renderCell: renderName },
+        ...metricColumns,
       ]}
       rows={sites.flatMap(listRows)}
       getRowKey={({ site, area }) => `${site.siteId}/${area?.areaId}`}

@@ -1,16 +1,16 @@
 import { Box, Button } from '@mantine/core';
 import { mdiChartLine, mdiTable } from '@mdi/js';
-import { type DateRange, formatScore, formatShortDate, type ReportReply } from '@tallywalk/core';
+import { type DateRange, formatScore, type ReportReply } from '@tallywalk/core';
 import { lazy, Suspense } from 'react';
 import { useNavigate } from 'react-router';
 import { type Column, RowLink } from '../../components/DataTable';
-import { formatNumber } from '../../components/formatNumber';
 import { Icon } from '../../components/Icon';
 import { LoadingState } from '../../components/LoadingState';
 import { PagedTable } from '../../components/PagedTable';
 import { SectionCard } from '../../components/SectionCard';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
+import { useI18n } from '../../hooks/useI18n';
 import { formatAverage, formatPassRate } from './metricFormatting';
 
 // The chart library is the largest dependency, so the metrics do not wait for it.
@@ -23,6 +23,7 @@ interface TrendCardProps {
 }
 
 export function TrendCard({ report, range, filters }: TrendCardProps) {
+  const { t, formatNumber, formatShortDate } = useI18n();
   const navigate = useNavigate();
   const [isTable, setIsTable] = useHistoryState('isTrendTable', false);
   const previousAverage = report.previous.averageScore;
@@ -33,19 +34,23 @@ export function TrendCard({ report, range, filters }: TrendCardProps) {
 
   const columns: Column<ReportReply['days'][number]>[] = [
     {
-      header: 'Day',
+      header: t('console.reports.trend.day'),
       renderCell: ({ date }) => (
         <RowLink to={getDayUrl(date)}>{formatShortDate(date, range.to)}</RowLink>
       ),
     },
     {
-      header: 'Inspections',
+      header: t('console.navigation.inspections'),
       align: 'right',
       renderCell: (day) => formatNumber(day.inspectionCount),
     },
-    { header: 'Average', align: 'right', renderCell: (day) => formatAverage(day.averageScore) },
     {
-      header: 'Pass rate',
+      header: t('console.reports.average'),
+      align: 'right',
+      renderCell: (day) => formatAverage(day.averageScore),
+    },
+    {
+      header: t('console.reports.passRate'),
       align: 'right',
       visibleFrom: 'sm',
       renderCell: (day) => formatPassRate(day.passRate),
@@ -54,27 +59,29 @@ export function TrendCard({ report, range, filters }: TrendCardProps) {
 
   return (
     <SectionCard
-      title="Average score by day"
+      title={t('console.reports.trend.title')}
       description={
         !isTable &&
         previousAverage !== null &&
-        `The dashed line is the period before, at ${formatScore(previousAverage)}`
+        t('console.reports.trend.previous', { score: formatScore(previousAverage) })
       }
       actions={
         <Button
           variant="subtle"
           px="xs"
           leftSection={<Icon path={isTable ? mdiChartLine : mdiTable} />}
-          aria-label={isTable ? 'Show as chart' : 'Show as table'}
+          aria-label={
+            isTable ? t('console.reports.trend.showChart') : t('console.reports.trend.showTable')
+          }
           onClick={() => setIsTable(!isTable)}
         >
-          {isTable ? 'Chart' : 'Table'}
+          {isTable ? t('console.reports.trend.chart') : t('console.reports.trend.table')}
         </Button>
       }
     >
       {isTable ? (
         <PagedTable
-          label="Average score by day"
+          label={t('console.reports.trend.title')}
           columns={columns}
           rows={report.days.toReversed()}
           getRowKey={(day) => day.date}

@@ -3,15 +3,13 @@ import { useMediaQuery } from '@mantine/hooks';
 import {
   addDays,
   type DateRange,
-  formatCount,
-  formatDate,
-  formatShortDate,
   getDayDifference,
   PALETTE,
   type ReportReply,
 } from '@tallywalk/core';
 import min from 'lodash/min.js';
 import { Area, AreaChart, CartesianGrid, ReferenceLine, Tooltip, XAxis, YAxis } from 'recharts';
+import { useI18n } from '../../hooks/useI18n';
 import { formatAverage, formatPassRate } from './metricFormatting';
 import { getDayTicks, getScoreTicks } from './trendAxes';
 import classes from './TrendChart.module.css';
@@ -25,6 +23,7 @@ const AXIS_PROPS = {
 } as const;
 
 function DayTooltip({ day }: { day: ReportReply['days'][number] | undefined }) {
+  const { t, formatDate } = useI18n();
   return (
     <div role="status">
       {day && (
@@ -36,7 +35,10 @@ function DayTooltip({ day }: { day: ReportReply['days'][number] | undefined }) {
             {formatAverage(day.averageScore)}
           </Text>
           <Text size="xs">
-            {formatCount(day.inspectionCount, 'inspection')}, {formatPassRate(day.passRate)} passed
+            {t('console.reports.trend.daySummary', {
+              count: day.inspectionCount,
+              passRate: formatPassRate(day.passRate),
+            })}
           </Text>
         </Paper>
       )}
@@ -51,6 +53,7 @@ interface TrendChartProps {
 }
 
 export default function TrendChart({ report, range, onSelectDay }: TrendChartProps) {
+  const { t, formatShortDate } = useI18n();
   // Without hover, a tap is the only way to read a day's values, so it must not navigate.
   const canHover = useMediaQuery('(hover: hover)');
   const points = report.days.map((day) => ({
@@ -68,7 +71,7 @@ export default function TrendChart({ report, range, onSelectDay }: TrendChartPro
       responsive
       className={classes.chart}
       style={{ position: 'absolute', width: '100%', height: '100%', cursor: 'pointer' }}
-      aria-label="Average score by day. The arrow keys move between days."
+      aria-label={t('console.reports.trend.chartLabel')}
       data={points}
       margin={{ top: 12, right: 8, bottom: 0, left: 0 }}
       onClick={({ activeLabel }) => {

@@ -1,11 +1,10 @@
-import { formatCount } from '@tallywalk/core';
 import { CellDetail, type Column, RowLink } from '../../components/DataTable';
-import { formatNumber } from '../../components/formatNumber';
 import { ScoreBar } from '../../components/ScoreBar';
 import { StatusChip } from '../../components/StatusChip';
 import { TextLink } from '../../components/TextLink';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
+import { useI18n } from '../../hooks/useI18n';
 import { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from './metricFormatting';
 import { LastInspectedDay } from './LastInspectedDay';
 import { type AreaMetrics, calculateChange, type SiteMetrics } from './siteAnalysis';
@@ -31,10 +30,12 @@ function renderChange({ site, area }: LocationRow) {
   );
 }
 
-function renderAverage(row: LocationRow, filters: ReportFilters) {
+function AverageCell({ row, filters }: { row: LocationRow; filters: ReportFilters }) {
+  const { t } = useI18n();
   const { site, area } = row;
   const { name, averageScore, inspectionCount } = area ?? site;
-  if (averageScore === null) return <StatusChip tone="warning">Not inspected</StatusChip>;
+  if (averageScore === null)
+    return <StatusChip tone="warning">{t('console.reports.sites.uninspected')}</StatusChip>;
   return (
     <div className={classes.average}>
       <CellDetail hiddenFrom="sm">{renderChange(row)}</CellDetail>
@@ -43,7 +44,7 @@ function renderAverage(row: LocationRow, filters: ReportFilters) {
       </div>
       <RowLink
         to={getInspectionsUrl({ ...filters, siteId: site.siteId, areaId: area?.areaId })}
-        title={`Open ${formatCount(inspectionCount, 'inspection')} of ${name}`}
+        title={t('console.reports.sites.openInspections', { count: inspectionCount, name })}
       >
         {formatAverage(averageScore)}
       </RowLink>
@@ -51,13 +52,14 @@ function renderAverage(row: LocationRow, filters: ReportFilters) {
   );
 }
 
-function renderOverdueCount({ site, overdueCount }: LocationRow) {
+function OverdueCell({ site, overdueCount }: LocationRow) {
+  const { t, formatNumber } = useI18n();
   if (overdueCount === undefined) return null;
   if (overdueCount === 0) return NO_VALUE;
   return (
     <TextLink
       to={getWorkOrdersUrl({ siteId: site.siteId, overdue: true })}
-      aria-label={`${formatCount(overdueCount, 'overdue work order')} at ${site.name}`}
+      aria-label={t('console.reports.sites.overdueLink', { count: overdueCount, name: site.name })}
       display="block"
       py={4}
     >
@@ -66,30 +68,45 @@ function renderOverdueCount({ site, overdueCount }: LocationRow) {
   );
 }
 
-export function createMetricColumns(filters: ReportFilters, nowMs: number): Column<LocationRow>[] {
+export function useMetricColumns(filters: ReportFilters, nowMs: number): Column<LocationRow>[] {
+  const { t, formatNumber } = useI18n();
   return [
-    { header: 'Average', align: 'right', renderCell: (row) => renderAverage(row, filters) },
-    { header: 'Change', align: 'right', visibleFrom: 'sm', renderCell: renderChange },
     {
-      header: 'Pass rate',
+      header: t('console.reports.average'),
+      align: 'right',
+      renderCell: (row) => <AverageCell row={row} filters={filters} />,
+    },
+    {
+      header: t('console.reports.sites.change'),
+      align: 'right',
+      visibleFrom: 'sm',
+      renderCell: renderChange,
+    },
+    {
+      header: t('console.reports.passRate'),
       align: 'right',
       visibleFrom: 'sm',
       renderCell: ({ site, area }) => formatPassRate((area ?? site).passRate),
     },
     {
-      header: 'Inspections',
+      header: t('console.navigation.inspections'),
       align: 'right',
       visibleFrom: 'sm',
       renderCell: ({ site, area }) => formatNumber((area ?? site).inspectionCount),
     },
     {
-      header: 'Latest',
+      header: t('console.reports.sites.latest'),
       align: 'right',
       visibleFrom: 'sm',
       renderCell: ({ site, area }) => (
         <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />
       ),
     },
-    { header: 'Overdue', align: 'right', visibleFrom: 'md', renderCell: renderOverdueCount },
+    {
+      header: t('console.reports.sites.overdue'),
+      align: 'right',
+      visibleFrom: 'md',
+      renderCell: (row) => <OverdueCell {...row} />,
+    },
   ];
 }

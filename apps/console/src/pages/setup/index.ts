@@ -12,12 +12,16 @@ import type { NavigationEntry } from '../../shell/navigation';
 export { FailedEmailBanner } from './email-log/FailedEmailBanner';
 
 export const SETUP_NAVIGATION: NavigationEntry[] = [
-  { to: '/sites', label: 'Sites and areas', icon: mdiOfficeBuildingOutline },
-  { to: '/templates', label: 'Templates', icon: mdiFormatListChecks },
-  { to: '/users', label: 'Users', icon: mdiAccountMultipleOutline },
-  { to: '/escalation-rules', label: 'Escalation rules', icon: mdiArrowUpBoldOutline },
-  { to: '/emails', label: 'E-mail log', icon: mdiEmailOutline },
-  { to: '/organisation', label: 'Organisation', icon: mdiCogOutline },
+  { to: '/sites', labelKey: 'console.navigation.sites', icon: mdiOfficeBuildingOutline },
+  { to: '/templates', labelKey: 'console.navigation.templates', icon: mdiFormatListChecks },
+  { to: '/users', labelKey: 'console.navigation.users', icon: mdiAccountMultipleOutline },
+  {
+    to: '/escalation-rules',
+    labelKey: 'console.navigation.escalationRules',
+    icon: mdiArrowUpBoldOutline,
+  },
+  { to: '/emails', labelKey: 'console.navigation.emailLog', icon: mdiEmailOutline },
+  { to: '/organisation', labelKey: 'console.navigation.organisation', icon: mdiCogOutline },
 ];
 
 export const setupRoutes = createLazyRoutes({

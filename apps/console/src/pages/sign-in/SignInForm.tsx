@@ -7,13 +7,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { useSignIn } from '../../api/session';
 import { focusFirstError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
-
-const MESSAGE_BY_CODE = {
-  invalid_credentials: 'The e-mail address or password is wrong.',
-  no_organisation: 'No organisation linked to this account',
-  forbidden:
-    'This site is for supervisors and admins. Sign in to the Tallywalk app on your phone with the same details.',
-};
+import { useI18n } from '../../hooks/useI18n';
 
 interface SignInFormProps {
   initialEmail?: string;
@@ -21,6 +15,7 @@ interface SignInFormProps {
 }
 
 export function SignInForm({ initialEmail = '', onSignedIn }: SignInFormProps) {
+  const { t } = useI18n();
   const signIn = useSignIn();
   const form = useForm({
     initialValues: { email: initialEmail, password: '' },
@@ -36,24 +31,28 @@ export function SignInForm({ initialEmail = '', onSignedIn }: SignInFormProps) {
       <Stack>
         {signIn.isError && (
           <Alert color={hasErrorCode(signIn.error, 'forbidden') ? 'blue' : 'red'}>
-            {getErrorMessage(signIn.error, MESSAGE_BY_CODE)}
+            {getErrorMessage(t, signIn.error, {
+              invalid_credentials: t('console.signIn.invalidCredentials'),
+              no_organisation: t('console.signIn.noOrganisation'),
+              forbidden: t('console.signIn.phoneOnly'),
+            })}
           </Alert>
         )}
         <TextInput
-          label="E-mail"
+          label={t('console.fields.email')}
           type="email"
           autoComplete="username"
           autoFocus={!initialEmail}
           {...form.getInputProps('email')}
         />
         <PasswordInput
-          label="Password"
+          label={t('console.fields.password')}
           autoComplete="current-password"
           data-autofocus
           {...form.getInputProps('password')}
         />
         <Button type="submit" loading={signIn.isPending} mt={4}>
-          Sign in
+          {t('console.signIn.submit')}
         </Button>
         <Anchor
           component={Link}
@@ -63,7 +62,7 @@ export function SignInForm({ initialEmail = '', onSignedIn }: SignInFormProps) {
           fw={600}
           mx="auto"
         >
-          Forgot your password?
+          {t('console.signIn.forgotPassword')}
         </Anchor>
       </Stack>
     </form>

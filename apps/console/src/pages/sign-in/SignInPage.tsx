@@ -3,6 +3,7 @@ import { mdiCellphone } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Icon } from '../../components/Icon';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
+import { useI18n } from '../../hooks/useI18n';
 import { SignInForm } from './SignInForm';
 
 interface SignInPageProps {
@@ -12,16 +13,15 @@ interface SignInPageProps {
 }
 
 export function SignInPage({ onSignedIn, children }: SignInPageProps) {
+  const { t } = useI18n();
   return (
-    <SignedOutLayout title="Sign in">
+    <SignedOutLayout title={t('console.signIn.title')}>
       {children}
       <SignInForm onSignedIn={onSignedIn} />
       <Divider />
       <Group wrap="nowrap" gap="xs" c="dimmed">
         <Icon path={mdiCellphone} size={24} />
-        <Text size="sm">
-          To run an inspection or do a job, use the Tallywalk app on your phone.
-        </Text>
+        <Text size="sm">{t('console.signIn.phoneHint')}</Text>
       </Group>
     </SignedOutLayout>
   );

@@ -70,11 +70,7 @@ export function WorkOrderDetailPage() {
   const { id = '' } = useParams();
   const query = useQuery(createWorkOrderQuery(id));
   return (
-    <RecordContent
-      query={query}
-      recordName={t('common.workOrders.detailTitle')}
-      listLink={createListLink(t)}
-    >
+    <RecordContent query={query} recordKind="workOrder" listLink={createListLink(t)}>
       {(order) => <WorkOrderDetail key={order.id} order={order} />}
     </RecordContent>
   );

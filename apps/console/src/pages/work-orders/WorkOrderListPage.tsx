@@ -63,7 +63,7 @@ export function WorkOrderListPage() {
         <QueryContent query={listQuery}>
           {({ workOrders, nextCursor }) => (
             <PrintableList
-              rowName="work order"
+              rowKind="workOrder"
               printedRows={printedRows}
               renderRows={(rows) => <WorkOrderTable workOrders={rows} />}
             >

@@ -2,13 +2,20 @@ import { ActionIcon, Menu } from '@mantine/core';
 import { mdiDotsVertical } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
+import { useI18n } from '../../../hooks/useI18n';
 
 /** The actions of one row. `children` are `Menu.Item` elements. */
 export function RowMenu({ rowName, children }: { rowName: string; children: ReactNode }) {
+  const { t } = useI18n();
   return (
     <Menu withInitialFocusPlaceholder={false} styles={{ item: { minHeight: 44 } }}>
       <Menu.Target>
-        <ActionIcon aria-label={`Actions for ${rowName}`} display="flex" my={-6} ml="auto">
+        <ActionIcon
+          aria-label={t('console.setup.rowActions', { name: rowName })}
+          display="flex"
+          my={-6}
+          ml="auto"
+        >
           <Icon path={mdiDotsVertical} />
         </ActionIcon>
       </Menu.Target>

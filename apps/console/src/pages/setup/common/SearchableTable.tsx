@@ -4,28 +4,31 @@ import { createSearch } from '@tallywalk/core';
 import { useMemo, useState } from 'react';
 import type { Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
-import { formatNumber } from '../../../components/formatNumber';
 import { PagedTable } from '../../../components/PagedTable';
 import { SearchInput } from '../../../components/SearchInput';
+import { useI18n } from '../../../hooks/useI18n';
 
 interface SearchableTableProps<Row> {
   label: string;
+  searchLabel: string;
   columns: Column<Row>[];
   rows: Row[];
   /** Must be stable between renders, because the search index depends on it. */
   getSearchText: (row: Row) => string;
-  /** Rows that are listed only on request, and the adjective for them. By default, archived rows. */
+  /** Rows that are listed only on request, and what they are. By default, archived rows. */
   isHidden?: (row: Row) => boolean;
-  hiddenLabel?: string;
+  hiddenKind?: 'archived' | 'removed';
 }
 
 export function SearchableTable<Row extends { id: string; archived?: boolean }>({
   rows,
   getSearchText,
   isHidden = (row) => row.archived === true,
-  hiddenLabel = 'archived',
+  hiddenKind = 'archived',
+  searchLabel,
   ...tableProps
 }: SearchableTableProps<Row>) {
+  const { t } = useI18n();
   const [search, setSearch] = useState('');
   const [showsHiddenRows, setShowsHiddenRows] = useState(false);
   const searchRows = useMemo(() => createSearch(rows, getSearchText), [rows, getSearchText]);
@@ -36,15 +39,10 @@ export function SearchableTable<Row extends { id: string; archived?: boolean }>(
   return (
     <Stack gap="xs">
       <Group justify="space-between" gap="xs">
-        <SearchInput
-          label={`Search ${tableProps.label.toLowerCase()}`}
-          flex="0 1 22rem"
-          value={search}
-          onChange={setSearch}
-        />
+        <SearchInput label={searchLabel} flex="0 1 22rem" value={search} onChange={setSearch} />
         {rows.some(isHidden) && (
           <Checkbox
-            label={`Show ${hiddenLabel} (${formatNumber(hiddenMatchCount)})`}
+            label={t(`console.search.${hiddenKind}.show`, { count: hiddenMatchCount })}
             py="sm"
             checked={showsHiddenRows}
             onChange={(event) => setShowsHiddenRows(event.currentTarget.checked)}
@@ -56,11 +54,13 @@ export function SearchableTable<Row extends { id: string; archived?: boolean }>(
       ) : (
         <EmptyState
           icon={mdiMagnify}
-          title={search.trim() ? 'Nothing matches' : `All are ${hiddenLabel}`}
+          title={
+            search.trim() ? t('console.search.noMatches') : t(`console.search.${hiddenKind}.all`)
+          }
           description={
             hiddenMatchCount > 0
-              ? `Tick “Show ${hiddenLabel}” to see more.`
-              : 'Check the spelling, or try fewer words.'
+              ? t(`console.search.${hiddenKind}.hint`)
+              : t('console.search.spellingHint')
           }
         />
       )}

@@ -1,11 +1,21 @@
+import { createI18n } from '@tallywalk/core';
+import { loadConsoleCatalogue } from '@tallywalk/core/messages/console';
 import { expect, it } from 'vitest';
-import { mergeFields, mergeList } from './mergeEdits';
+import { createValueMerger, mergeFields, mergeList } from './mergeEdits';
+
+const { t } = createI18n(await loadConsoleCatalogue('en'));
 
 it('keeps the changes of both edits, and names a stored value that it replaces', () => {
   const base = { name: 'a', code: 'a', role: 'a', timeZone: 'a' };
   const own = { name: 'b', code: 'a', role: 'b', timeZone: 'b' };
   const stored = { name: 'a', code: 'c', role: 'b', timeZone: 'c' };
-  expect(mergeFields({ base, own, stored })).toEqual({
+  const mergers = {
+    name: createValueMerger(t, 'Name'),
+    code: createValueMerger(t, 'Code'),
+    role: createValueMerger(t, 'Role'),
+    timeZone: createValueMerger(t, 'Time zone'),
+  };
+  expect(mergeFields({ base, own, stored }, mergers)).toEqual({
     value: { name: 'b', code: 'c', role: 'b', timeZone: 'b' },
     conflicts: ['Time zone: c'],
   });
@@ -24,6 +34,7 @@ it.each([
   ['different moves', 'c a b', 'b a c', 'c a b', ['A different order']],
 ])('merges %s in the list a b c', (_name, own, stored, expectedList, expectedConflicts) => {
   const result = mergeList(
+    t,
     { base: ['a', 'b', 'c'], own: own.split(' '), stored: stored.split(' ') },
     (entry) => entry[0],
     (entry) => entry.stored ?? `no ${entry.base}`,

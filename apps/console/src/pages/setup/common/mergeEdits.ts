@@ -1,8 +1,7 @@
-import capitalize from 'lodash/capitalize.js';
 import intersection from 'lodash/intersection.js';
 import isEqual from 'lodash/isEqual.js';
-import lowerCase from 'lodash/lowerCase.js';
 import mapValues from 'lodash/mapValues.js';
+import type { ConsoleTranslate } from '../../../hooks/useI18n';
 
 /** Two edits that started from `base`: the form's own, and the one that the server has stored. */
 export type Edits<Value> = Record<'base' | 'own' | 'stored', Value>;
@@ -13,9 +12,10 @@ export interface MergeResult<Value> {
   conflicts: string[];
 }
 
-export type FieldMergers<Values> = {
-  [Field in keyof Values]?: (edits: Edits<Values[Field]>) => MergeResult<Values[Field]>;
-};
+type Merger<Value> = (edits: Edits<Value>) => MergeResult<Value>;
+
+/** `null` is for a field that the record does not store, and keeps the form's value. */
+export type FieldMergers<Values> = { [Field in keyof Values]: Merger<Values[Field]> | null };
 
 /** Takes the edit that changed the value, or `own` where both did. */
 export function mergeValue<Value>(
@@ -27,10 +27,23 @@ export function mergeValue<Value>(
   return { value: own, conflicts: hasConflict ? [storedDescription] : [] };
 }
 
+/** Merges a field as one value, and describes a conflict as `label: stored value`. */
+export function createValueMerger<Value>(
+  t: ConsoleTranslate,
+  label: string,
+  formatValue: (value: Value) => string = String,
+): Merger<Value> {
+  return (edits) =>
+    mergeValue(
+      edits,
+      `${label}: ${formatValue(edits.stored) || t('console.setup.merge.emptyValue')}`,
+    );
+}
+
 /** Returns the keys of both edits. A key that only one of them has follows its predecessor there. */
-function mergeOrder(keys: Edits<string[]>): MergeResult<string[]> {
+function mergeOrder(t: ConsoleTranslate, keys: Edits<string[]>): MergeResult<string[]> {
   const orders = mapValues(keys, (list) => intersection(list, ...Object.values(keys)));
-  const { value: order, conflicts } = mergeValue(orders, 'A different order');
+  const { value: order, conflicts } = mergeValue(orders, t('console.setup.merge.differentOrder'));
   const [primary, secondary] =
     order === orders.own ? [keys.own, keys.stored] : [keys.stored, keys.own];
   const value = [...primary];
@@ -44,6 +57,7 @@ function mergeOrder(keys: Edits<string[]>): MergeResult<string[]> {
 
 /** Applies the additions, removals, changes and moves of both edits, entry by entry. */
 export function mergeList<Entry>(
+  t: ConsoleTranslate,
   edits: Edits<Entry[]>,
   getKey: (entry: Entry) => string,
   describeStored: (entry: Edits<Entry | undefined>) => string = ({ stored }) => String(stored),
@@ -52,7 +66,10 @@ export function mergeList<Entry>(
     edits,
     (list) => new Map(list.map((entry) => [getKey(entry), entry])),
   );
-  const order = mergeOrder(mapValues(entryMaps, (entryByKey) => [...entryByKey.keys()]));
+  const order = mergeOrder(
+    t,
+    mapValues(entryMaps, (entryByKey) => [...entryByKey.keys()]),
+  );
   const results = order.value.map((key) => {
     const entry = mapValues(entryMaps, (entryByKey) => entryByKey.get(key));
     return mergeValue(entry, describeStored(entry));
@@ -63,17 +80,15 @@ export function mergeList<Entry>(
   };
 }
 
-/** Merges a form's values. A field with no entry in `mergers` is text, labelled by its name. */
 export function mergeFields<Values extends Record<string, unknown>>(
   edits: Edits<Values>,
-  mergers: FieldMergers<Values> = {},
+  mergers: FieldMergers<Values>,
 ): MergeResult<Values> {
   const merged: MergeResult<Values> = { value: { ...edits.own }, conflicts: [] };
   for (const field in merged.value) {
-    const fieldEdits = mapValues(edits, (values) => values[field]);
-    const description = `${capitalize(lowerCase(field))}: ${String(fieldEdits.stored) || 'none'}`;
-    const { value, conflicts } =
-      mergers[field]?.(fieldEdits) ?? mergeValue(fieldEdits, description);
+    const mergeField = mergers[field];
+    if (!mergeField) continue;
+    const { value, conflicts } = mergeField(mapValues(edits, (values) => values[field]));
     merged.value[field] = value;
     merged.conflicts.push(...conflicts);
   }

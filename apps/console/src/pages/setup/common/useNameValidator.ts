@@ -2,6 +2,7 @@ import { getMatchKey } from '@tallywalk/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { bootstrapQuery, useSetupData } from '../../../api/bootstrap';
+import { useI18n } from '../../../hooks/useI18n';
 
 interface NamedRecord {
   id: string;
@@ -9,13 +10,12 @@ interface NamedRecord {
   archived?: boolean;
 }
 
-const NOUN_BY_LIST_NAME = { sites: 'site', templates: 'template', escalationRules: 'rule' };
-
 /** Returns a function that gives the error for a new name that another record of the list has. */
 export function useNameValidator(
-  listName: keyof typeof NOUN_BY_LIST_NAME,
+  listName: 'sites' | 'templates' | 'escalationRules',
   record: NamedRecord | undefined,
 ) {
+  const { t } = useI18n();
   const records: NamedRecord[] = useSetupData()[listName];
   const queryClient = useQueryClient();
   // Another admin may have added a record since the list was loaded.
@@ -28,6 +28,9 @@ export function useNameValidator(
       (other) => other.id !== record?.id && getMatchKey(other.name) === key,
     );
     if (!duplicate) return undefined;
-    return `${duplicate.archived ? 'An archived' : 'Another'} ${NOUN_BY_LIST_NAME[listName]} has this name`;
+    const state = duplicate.archived ? 'archived' : 'active';
+    return listName === 'escalationRules'
+      ? t('console.setup.duplicateName.escalationRules')
+      : t(`console.setup.duplicateName.${listName}.${state}`);
   };
 }

@@ -4,6 +4,7 @@ import kebabCase from 'lodash/kebabCase.js';
 import { bootstrapQuery } from '../../../api/bootstrap';
 import { type QueryParameters, requestJson } from '../../../api/client';
 import { showError, showSuccess } from '../../../components/notifications';
+import { useI18n } from '../../../hooks/useI18n';
 import { saveChanges } from './staleRecords';
 
 type ArchivableListName = 'sites' | 'areas' | 'templates';
@@ -34,13 +35,16 @@ export function useSaveRecord<Name extends SetupKind>(listName: Name) {
 }
 
 export function useToggleArchived<Name extends ArchivableListName>(listName: Name) {
+  const { t } = useI18n();
   const saveRecord = useSaveRecord(listName);
   return useMutation({
     mutationFn: (record: FeedRecord<Name>) =>
       saveChanges(saveRecord, record, { archived: !record.archived }),
     onSuccess: (record: FeedRecord<ArchivableListName>) => {
-      const label = 'code' in record ? getAreaLabel(record) : record.name;
-      showSuccess(`${label} is ${record.archived ? 'archived' : 'restored'}`);
+      const name = 'code' in record ? getAreaLabel(record) : record.name;
+      showSuccess(
+        t(record.archived ? 'console.setup.archived' : 'console.setup.restored', { name }),
+      );
     },
     onError: (error) => showError(error),
   });

@@ -9,6 +9,7 @@ import { useRefreshSetupData } from '../../../api/bootstrap';
 import { showSuccess } from '../../../components/notifications';
 import { focusFirstError, showFormError } from '../../../forms/formErrors';
 import { useSchemaValidator } from '../../../forms/useSchemaValidator';
+import { useI18n } from '../../../hooks/useI18n';
 import { type Edits, type FieldMergers, mergeFields } from './mergeEdits';
 import { findStoredRecord, type SaveRecord } from './staleRecords';
 
@@ -19,7 +20,7 @@ interface SetupFormOptions<Values, Saved> {
   bodySchema: z.ZodType;
   /** `base` is the record that the values were made from, or last merged with. */
   buildBody: (values: Values, base: Saved | undefined) => Record<string, unknown>;
-  fieldMergers?: FieldMergers<NoInfer<Values>>;
+  fieldMergers: FieldMergers<NoInfer<Values>>;
   /** Adds the errors that `bodySchema` cannot give, among them those of a list's plain entries. */
   validateValues?: (values: Values) => FormErrors;
   saveRecord: SaveRecord<Saved>;
@@ -36,6 +37,7 @@ export function useSetupForm<
   Values extends Record<string, unknown>,
   Saved extends { id: string; name: string },
 >(options: SetupFormOptions<Values, Saved>) {
+  const { t } = useI18n();
   const { createValues, bodySchema, buildBody, fieldMergers, validateValues, saveRecord } = options;
   const [id] = useState(() => options.record?.id ?? createRecordId());
   // A refetch changes `options.record` but not the form, so it must not change the precondition.
@@ -65,7 +67,10 @@ export function useSetupForm<
     gcTime: 0,
     onMutate: () => setMergedEdits(null),
     onSuccess: (saved, values) =>
-      showSuccess(options.getSuccessMessage?.(saved, values) ?? `${saved.name} is saved`),
+      showSuccess(
+        options.getSuccessMessage?.(saved, values) ??
+          t('console.setup.saved', { name: saved.name }),
+      ),
     onError: async (error) => {
       const stored = findStoredRecord<Saved>(error);
       if (!stored) return showFormError(form, error);

@@ -1,24 +1,9 @@
 import { Button, Group, Text } from '@mantine/core';
-import {
-  type DeliveryStatus,
-  EMAIL_KIND_LABELS,
-  EMAIL_SKIP_REASON_LABELS,
-  type EmailDelivery,
-  type EmailErrorCode,
-  formatClockTime,
-  formatCount,
-  formatDateTime,
-} from '@tallywalk/core';
-import { useSetupData } from '../../../api/bootstrap';
+import type { DeliveryStatus, EmailDelivery } from '@tallywalk/core';
 import { type Column, DataTable } from '../../../components/DataTable';
 import { EmailStatusChip } from '../../../components/EmailStatusChip';
 import { TextLink } from '../../../components/TextLink';
-
-const ERROR_EXPLANATIONS: Record<EmailErrorCode, string | null> = {
-  send_failed: null,
-  throttled: 'The mail server is limiting how fast e-mails go out.',
-  render_failed: 'The message could not be prepared. The server log has the cause.',
-};
+import { useI18n } from '../../../hooks/useI18n';
 
 const ERROR_COLOURS: Partial<Record<DeliveryStatus, string>> = { pending: 'orange', failed: 'red' };
 
@@ -29,21 +14,26 @@ function DeliveryError({
   attemptCount,
   nextAttemptAt,
 }: EmailDelivery) {
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatClockTime } = useI18n();
   if (!errorCode) return null;
-  const nextText = nextAttemptAt ? `, next at ${formatClockTime(nextAttemptAt, timeZone)}` : '';
+  const attemptsText = nextAttemptAt
+    ? t('console.emailLog.attemptsAndNext', {
+        count: attemptCount,
+        time: formatClockTime(nextAttemptAt),
+      })
+    : t('console.emailLog.attempts', { count: attemptCount });
   return (
     <Text size="sm" c={ERROR_COLOURS[status] ?? 'dimmed'}>
-      {ERROR_EXPLANATIONS[errorCode]} {lastError}
-      {attemptCount > 0 && ` (${formatCount(attemptCount, 'attempt')}${nextText})`}
+      {errorCode !== 'send_failed' && t(`console.emailLog.errors.${errorCode}`)} {lastError}
+      {attemptCount > 0 && ` (${attemptsText})`}
     </Text>
   );
 }
 
 function DeliverySummary(delivery: EmailDelivery) {
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatDateTime } = useI18n();
   const { workOrderId, inspectionId, skipReason } = delivery;
-  const subject = delivery.subject ?? EMAIL_KIND_LABELS[delivery.kind];
+  const subject = delivery.subject ?? t(`console.emailLog.kinds.${delivery.kind}`);
   const recordPath = workOrderId
     ? `/work-orders/${workOrderId}`
     : inspectionId && `/inspections/${inspectionId}`;
@@ -51,9 +41,10 @@ function DeliverySummary(delivery: EmailDelivery) {
     <>
       <Text fw={600}>{recordPath ? <TextLink to={recordPath}>{subject}</TextLink> : subject}</Text>
       <Text size="sm" c="dimmed">
-        To {delivery.recipientEmail} · {formatDateTime(delivery.createdAt, timeZone)}
+        {t('console.emailLog.recipient', { email: delivery.recipientEmail })} ·{' '}
+        {formatDateTime(delivery.createdAt)}
       </Text>
-      {skipReason && <Text size="sm">{EMAIL_SKIP_REASON_LABELS[skipReason]}</Text>}
+      {skipReason && <Text size="sm">{t(`console.emailLog.skipReasons.${skipReason}`)}</Text>}
       <DeliveryError {...delivery} />
     </>
   );
@@ -66,10 +57,14 @@ interface DeliveryTableProps {
 }
 
 export function DeliveryTable({ deliveries, isRetrying, onRetry }: DeliveryTableProps) {
+  const { t } = useI18n();
   const columns: Column<EmailDelivery>[] = [
-    { header: 'E-mail', renderCell: (delivery) => <DeliverySummary {...delivery} /> },
     {
-      header: 'Status',
+      header: t('console.fields.email'),
+      renderCell: (delivery) => <DeliverySummary {...delivery} />,
+    },
+    {
+      header: t('console.fields.status'),
       width: '22%',
       renderCell: (delivery) => (
         <Group gap={4} justify="space-between">
@@ -81,11 +76,11 @@ export function DeliveryTable({ deliveries, isRetrying, onRetry }: DeliveryTable
             <Button
               variant="light"
               px="xs"
-              aria-label={`Send again to ${delivery.recipientEmail}`}
+              aria-label={t('console.emailLog.retryTo', { email: delivery.recipientEmail })}
               disabled={isRetrying}
               onClick={() => onRetry(delivery.id)}
             >
-              Send again
+              {t('console.emailLog.retry')}
             </Button>
           )}
         </Group>
@@ -93,6 +88,11 @@ export function DeliveryTable({ deliveries, isRetrying, onRetry }: DeliveryTable
     },
   ];
   return (
-    <DataTable label="E-mails" columns={columns} rows={deliveries} getRowKey={({ id }) => id} />
+    <DataTable
+      label={t('console.emailLog.listLabel')}
+      columns={columns}
+      rows={deliveries}
+      getRowKey={({ id }) => id}
+    />
   );
 }

@@ -1,17 +1,10 @@
 import { Box, Button, Group, Stack } from '@mantine/core';
 import { mdiEmailCheckOutline, mdiEmailOutline } from '@mdi/js';
-import {
-  type EmailDelivery,
-  formatCount,
-  formatTimeZone,
-  type QueuedEmailsReply,
-} from '@tallywalk/core';
+import type { EmailDelivery, QueuedEmailsReply } from '@tallywalk/core';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSearchParams } from 'react-router';
-import { useSetupData } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
 import { EmptyState } from '../../../components/EmptyState';
-import { formatNumber } from '../../../components/formatNumber';
 import { showError, showSuccess } from '../../../components/notifications';
 import { PageHeader } from '../../../components/PageHeader';
 import { Pager } from '../../../components/Pager';
@@ -19,23 +12,29 @@ import { QueryContent } from '../../../components/QueryContent';
 import { SectionCard } from '../../../components/SectionCard';
 import { FilterSegment, FilterSegments } from '../../../filters/FilterSegments';
 import { useCursorPaging } from '../../../hooks/useCursorPaging';
+import { useI18n } from '../../../hooks/useI18n';
 import { DeliveryTable } from './DeliveryTable';
 import { createEmailLogQuery, EMAIL_LOG_KEY } from './emailLogQuery';
 
 function EmptyLog({ showsFailedOnly }: { showsFailedOnly: boolean }) {
+  const { t } = useI18n();
   return showsFailedOnly ? (
-    <EmptyState icon={mdiEmailCheckOutline} colour="green" title="No failed e-mails" />
+    <EmptyState
+      icon={mdiEmailCheckOutline}
+      colour="green"
+      title={t('console.emailLog.noFailures')}
+    />
   ) : (
     <EmptyState
       icon={mdiEmailOutline}
-      title="No e-mails yet"
-      description="Scores, work orders and invitations will be listed here. Send yourself a test e-mail to check that they can go out."
+      title={t('console.emailLog.empty.title')}
+      description={t('console.emailLog.empty.description')}
     />
   );
 }
 
 export function EmailLogPage() {
-  const { timeZone } = useSetupData().organisation;
+  const { t, formatTimeZone } = useI18n();
   const queryClient = useQueryClient();
   const [searchParams, setSearchParams] = useSearchParams();
   const showsFailedOnly = searchParams.get('status') === 'failed';
@@ -53,7 +52,8 @@ export function EmailLogPage() {
   const sendTest = useMutation({
     ...mutationCallbacks,
     mutationFn: () => requestJson<EmailDelivery>('/admin/emails/test', { method: 'POST' }),
-    onSuccess: ({ recipientEmail }) => showSuccess(`Sending a test e-mail to ${recipientEmail}`),
+    onSuccess: ({ recipientEmail }) =>
+      showSuccess(t('console.emailLog.testQueued', { email: recipientEmail })),
   });
   const retry = useMutation({
     ...mutationCallbacks,
@@ -61,8 +61,8 @@ export function EmailLogPage() {
     onSuccess: ({ queuedCount }) =>
       showSuccess(
         queuedCount > 0
-          ? `Sending ${formatCount(queuedCount, 'e-mail')} again`
-          : 'Nothing is left to send to the current recipients',
+          ? t('console.emailLog.retryQueued', { count: queuedCount })
+          : t('console.emailLog.nothingToRetry'),
       ),
   });
   const showAll = () => setSearchParams({});
@@ -70,15 +70,15 @@ export function EmailLogPage() {
   return (
     <>
       <PageHeader
-        title="E-mail log"
-        subtitle={`Newest first · ${formatTimeZone(timeZone)}`}
+        title={t('console.navigation.emailLog')}
+        subtitle={`${t('console.content.newestFirst')} · ${formatTimeZone()}`}
         actions={
           <Button
             variant="outline"
             loading={sendTest.isPending}
             onClick={() => sendTest.mutate(undefined, { onSuccess: showAll })}
           >
-            Send a test e-mail
+            {t('console.emailLog.sendTest')}
           </Button>
         }
       />
@@ -86,15 +86,15 @@ export function EmailLogPage() {
         <Stack gap="xs">
           <Group justify="space-between" gap="xs">
             <Box w={{ base: '100%', xs: 'auto' }}>
-              <FilterSegments label="Status">
+              <FilterSegments label={t('console.fields.status')}>
                 <FilterSegment isSelected={!showsFailedOnly} onClick={showAll}>
-                  All
+                  {t('console.emailLog.all')}
                 </FilterSegment>
                 <FilterSegment
                   isSelected={showsFailedOnly}
                   onClick={() => setSearchParams({ status: 'failed' })}
                 >
-                  Failed ({formatNumber(failedCount)})
+                  {t('console.emailLog.failedOnly', { count: failedCount })}
                 </FilterSegment>
               </FilterSegments>
             </Box>
@@ -103,7 +103,7 @@ export function EmailLogPage() {
                 disabled={retry.isPending}
                 onClick={() => retry.mutate('/admin/emails/retry', { onSuccess: showAll })}
               >
-                Send all failed again
+                {t('console.emailLog.retryAll')}
               </Button>
             )}
           </Group>

@@ -78,7 +78,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
         mt="xs"
         searchable
         hidePickedOptions
-        filter={createOptionsFilter()}
+        filter={createOptionsFilter(t)}
         nothingFoundMessage={t('console.escalationRules.level.noMatches')}
         comboboxProps={{ keepMounted: false, shadow: 'md' }}
         data={userOptions}

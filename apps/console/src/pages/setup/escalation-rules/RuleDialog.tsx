@@ -4,7 +4,7 @@ import { useSetupData } from '../../../api/bootstrap';
 import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { FormDialog } from '../../../forms/FormDialog';
-import { mergeValue } from '../common/mergeEdits';
+import { createValueMerger, mergeValue } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { useNameValidator } from '../common/useNameValidator';
 import { useSaveRecord } from '../common/useSaveRecord';
@@ -24,6 +24,7 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
     bodySchema: escalationRuleBodySchema,
     buildBody: ({ name, levels }) => ({ name, levels: buildLevels(levels) }),
     fieldMergers: {
+      name: createValueMerger(t, t('console.fields.name')),
       levels: (edits) => mergeValue(edits, describeRule(buildLevels(edits.stored), userById, i18n)),
     },
     validateValues: ({ name }) => ({ name: findNameError(name) }),

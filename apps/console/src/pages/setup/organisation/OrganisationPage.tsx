@@ -4,6 +4,8 @@ import { useRefreshSetupData, useSetupData } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
+import { useI18n } from '../../../hooks/useI18n';
+import { createValueMerger } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
@@ -11,6 +13,7 @@ import { useSetupForm } from '../common/useSetupForm';
 import { TimeZoneSelect } from './TimeZoneSelect';
 
 export function OrganisationPage() {
+  const { t } = useI18n();
   const { organisation } = useSetupData();
   const refreshSetupData = useRefreshSetupData();
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
@@ -18,6 +21,10 @@ export function OrganisationPage() {
     createValues: ({ name, timeZone }: Organisation = organisation) => ({ name, timeZone }),
     bodySchema: organisationBodySchema,
     buildBody: (values) => values,
+    fieldMergers: {
+      name: createValueMerger(t, t('console.fields.name')),
+      timeZone: createValueMerger(t, t('console.organisation.timeZone.label')),
+    },
     saveRecord: (_id, body) =>
       requestJson<Organisation>('/admin/organisation', { method: 'PUT', body }),
     onSaved: refreshSetupData,
@@ -26,15 +33,15 @@ export function OrganisationPage() {
 
   return (
     <>
-      <PageHeader title="Organisation" />
+      <PageHeader title={t('console.navigation.organisation')} />
       <NextStepNotice />
       <SectionCard>
         <form onSubmit={handleSubmit} noValidate>
           <Stack maw="30rem">
             <MergeNotice conflicts={conflicts} />
             <TextInput
-              label="Name"
-              description="Shown in the phone app, and on e-mails and PDFs"
+              label={t('console.fields.name')}
+              description={t('console.organisation.nameHint')}
               {...form.getInputProps('name')}
             />
             <TimeZoneSelect
@@ -43,7 +50,7 @@ export function OrganisationPage() {
               onChange={(timeZone) => form.setFieldValue('timeZone', timeZone)}
             />
             <Button type="submit" loading={isSaving} mr="auto">
-              Save
+              {t('console.actions.save')}
             </Button>
           </Stack>
         </form>

@@ -1,29 +1,26 @@
 import { Anchor, type OptionsFilter } from '@mantine/core';
-import { listTimeZoneCountries, listTimeZones } from '@tallywalk/core';
+import { LANGUAGES, listTimeZoneCountries, listTimeZones } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import type { ReactNode } from 'react';
 import { createOptionsFilter } from '../../../components/optionsFilter';
 import { SearchableSelect } from '../../../components/SearchableSelect';
+import { useI18n } from '../../../hooks/useI18n';
 
 const OPTIONS = listTimeZones().map((name) => ({ value: name, label: name.replaceAll('_', ' ') }));
 const BROWSER_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 const BROWSER_OPTION = OPTIONS.find(({ value }) => value === BROWSER_TIME_ZONE);
-const COUNTRY_NAMES = new Intl.DisplayNames('en-GB', { type: 'region' });
+const COUNTRY_NAMES = LANGUAGES.map(
+  (language) => new Intl.DisplayNames(language, { type: 'region' }),
+);
 
 const getSearchText = memoize((timeZone: string) =>
   [
     timeZone.replace(/[/_]/g, ' '),
-    ...listTimeZoneCountries(timeZone).map((code) => COUNTRY_NAMES.of(code)),
+    ...listTimeZoneCountries(timeZone).flatMap((code) =>
+      COUNTRY_NAMES.map((names) => names.of(code)),
+    ),
   ].join(' '),
 );
-const findMatches = createOptionsFilter(({ value }) => getSearchText(value));
-
-// Few cities have a zone named after them, so a search with no match defaults to the browser's zone.
-const filterOptions: OptionsFilter = (input) => {
-  const matches = findMatches(input);
-  if (matches.length > 0 || !BROWSER_OPTION) return matches;
-  return [{ group: 'No zone has that name. This browser uses', items: [BROWSER_OPTION] }];
-};
 
 interface TimeZoneSelectProps {
   value: string;
@@ -32,11 +29,21 @@ interface TimeZoneSelectProps {
 }
 
 export function TimeZoneSelect({ value, error, onChange }: TimeZoneSelectProps) {
+  const { t } = useI18n();
+  const findMatches = createOptionsFilter(t, ({ value }) => getSearchText(value));
+
+  // Few cities have a zone named after them, so a search with no match defaults to the browser's zone.
+  const filterOptions: OptionsFilter = (input) => {
+    const matches = findMatches(input);
+    if (matches.length > 0 || !BROWSER_OPTION) return matches;
+    return [{ group: t('console.organisation.timeZone.noMatches'), items: [BROWSER_OPTION] }];
+  };
+
   return (
     <div>
       <SearchableSelect
-        label="Time zone"
-        description="Decides which day an inspection counts for. Type your country, then choose a city that has the same time as you"
+        label={t('console.organisation.timeZone.label')}
+        description={t('console.organisation.timeZone.hint')}
         data={OPTIONS}
         filter={filterOptions}
         value={value}
@@ -52,7 +59,7 @@ export function TimeZoneSelect({ value, error, onChange }: TimeZoneSelectProps) 
           ta="left"
           onClick={() => onChange(BROWSER_TIME_ZONE)}
         >
-          Use this browser’s time zone, {BROWSER_OPTION.label}
+          {t('console.organisation.timeZone.useBrowserZone', { timeZone: BROWSER_OPTION.label })}
         </Anchor>
       )}
     </div>

@@ -1,15 +1,17 @@
 import { Button, Text } from '@mantine/core';
-import { formatCount, type Site } from '@tallywalk/core';
+import type { Site } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { createWorkOrderCountsQuery } from '../../../api/workOrders';
 import { showError } from '../../../components/notifications';
 import { TextLink } from '../../../components/TextLink';
 import { getWorkOrdersUrl } from '../../../filters/workOrderFilters';
 import { FormDialog } from '../../../forms/FormDialog';
+import { useI18n } from '../../../hooks/useI18n';
 import { useToggleArchived } from '../common/useSaveRecord';
 
 /** Archives or restores `site`. Archiving asks first if the site has active work orders. */
 export function ArchiveSiteButton({ site }: { site: Site }) {
+  const { t } = useI18n();
   const queryClient = useQueryClient();
   const toggleArchived = useToggleArchived('sites');
   const checkWorkOrders = useMutation({
@@ -29,23 +31,21 @@ export function ArchiveSiteButton({ site }: { site: Site }) {
         loading={checkWorkOrders.isPending || toggleArchived.isPending}
         onClick={() => (site.archived ? toggleArchived.mutate(site) : checkWorkOrders.mutate())}
       >
-        {site.archived ? 'Restore site' : 'Archive site'}
+        {site.archived ? t('console.sites.restore') : t('console.sites.archive.button')}
       </Button>
       {activeCount > 0 && !site.archived && (
         <FormDialog
-          title={`Archive ${site.name}?`}
-          submitLabel="Archive"
+          title={t('console.sites.archive.title', { name: site.name })}
+          submitLabel={t('console.actions.archive')}
           isDestructive
           isSaving={toggleArchived.isPending}
           onSubmit={() => toggleArchived.mutate(site, { onSuccess: checkWorkOrders.reset })}
           onClose={checkWorkOrders.reset}
         >
-          <Text>
-            It has {formatCount(activeCount, 'open work order')}. Archiving cancels nothing: open
-            work stays with its assignee and can still escalate. Phones stop offering the site for
-            new work.
-          </Text>
-          <TextLink to={getWorkOrdersUrl({ siteId: site.id })}>See its work orders</TextLink>
+          <Text>{t('console.sites.archive.text', { count: activeCount })}</Text>
+          <TextLink to={getWorkOrdersUrl({ siteId: site.id })}>
+            {t('console.sites.archive.link')}
+          </TextLink>
         </FormDialog>
       )}
     </>

@@ -13,25 +13,15 @@ import { useRefreshSetupData } from '../../../api/bootstrap';
 import { RequestError, requestJson } from '../../../api/client';
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { Column } from '../../../components/DataTable';
-import { formatNumber } from '../../../components/formatNumber';
 import { showSuccess } from '../../../components/notifications';
 import { PagedTable } from '../../../components/PagedTable';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { useSchemaValidator } from '../../../forms/useSchemaValidator';
 import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
+import { useI18n } from '../../../hooks/useI18n';
 import { AreaImportPreview, describeImport } from './AreaImportPreview';
 import { PastedRowsInput } from './PastedRowsInput';
-
-const MESSAGE_BY_CODE = {
-  invalid_rows: 'Nothing was added. Correct the rows listed below, then preview again.',
-  payload_too_large: `Paste at most ${formatNumber(LIMITS.importRowCount)} rows or ${LIMITS.jsonBodyByteCount / 1024 ** 2} MB at a time.`,
-};
-
-const ISSUE_COLUMNS: Column<RowIssue>[] = [
-  { header: 'Row', width: 72, renderCell: (issue) => issue.row },
-  { header: 'Problem', renderCell: (issue) => issue.message },
-];
 
 function requestImport(text: string, dryRun: boolean) {
   const body = { text, dryRun };
@@ -39,6 +29,7 @@ function requestImport(text: string, dryRun: boolean) {
 }
 
 export function AreaImportPage() {
+  const { t, formatMessage } = useI18n();
   const navigate = useNavigate();
   const refreshSetupData = useRefreshSetupData();
   const preview = useMutation({ mutationFn: (text: string) => requestImport(text, true) });
@@ -46,7 +37,7 @@ export function AreaImportPage() {
     mutationFn: (text: string) => requestImport(text, false),
     onSuccess: async (reply) => {
       await refreshSetupData();
-      showSuccess(`Imported: ${describeImport(reply)}`);
+      showSuccess(t('console.areaImport.imported', { summary: describeImport(t, reply) }));
     },
   });
   const form = useForm({
@@ -74,19 +65,30 @@ export function AreaImportPage() {
 
   const error = commit.error ?? preview.error;
   const issues = error instanceof RequestError && rowIssuesSchema.safeParse(error.details).data;
+  const messageByCode = {
+    invalid_rows: t('console.areaImport.invalidRows'),
+    payload_too_large: t('console.areaImport.tooLarge', {
+      rowCount: LIMITS.importRowCount,
+      megabyteCount: LIMITS.jsonBodyByteCount / 1024 ** 2,
+    }),
+  };
+  const issueColumns: Column<RowIssue>[] = [
+    { header: t('console.areaImport.row'), width: 72, renderCell: (issue) => issue.row },
+    { header: t('console.areaImport.issues.problem'), renderCell: (issue) => formatMessage(issue) },
+  ];
 
   return (
     <>
       <PageHeader
-        title="Paste from a spreadsheet"
-        backLink={{ to: '/sites', label: 'All sites' }}
+        title={t('console.areaImport.title')}
+        backLink={{ to: '/sites', label: t('console.sites.back') }}
       />
       <SectionCard>
         <form onSubmit={handlePreview} noValidate>
           <Stack>
             <PastedRowsInput
               value={form.values.text}
-              error={error ? getErrorMessage(error, MESSAGE_BY_CODE) : form.errors.text}
+              error={error ? getErrorMessage(t, error, messageByCode) : form.errors.text}
               onChange={(text) => form.setFieldValue('text', text)}
             />
             <Button
@@ -95,19 +97,19 @@ export function AreaImportPage() {
               loading={preview.isPending}
               mr="auto"
             >
-              Preview
+              {t('console.areaImport.preview')}
             </Button>
           </Stack>
         </form>
       </SectionCard>
       {issues && (
         <SectionCard
-          title="Rows to correct"
-          description="Counted from the first row that you pasted"
+          title={t('console.areaImport.issues.title')}
+          description={t('console.areaImport.issues.description')}
         >
           <PagedTable
-            label="Rows to correct"
-            columns={ISSUE_COLUMNS}
+            label={t('console.areaImport.issues.title')}
+            columns={issueColumns}
             rows={issues}
             getRowKey={(issue) => String(issue.row)}
           />

@@ -1,40 +1,28 @@
 import { Alert, Button, Text } from '@mantine/core';
-import { type AreaImportReply, type AreaImportRow, formatCount } from '@tallywalk/core';
-import type { ReactNode } from 'react';
+import type { AreaImportReply, AreaImportRow } from '@tallywalk/core';
 import { type Column, DataTable } from '../../../components/DataTable';
-import { formatNumber } from '../../../components/formatNumber';
 import { SectionCard } from '../../../components/SectionCard';
-import { StatusChip } from '../../../components/StatusChip';
+import { StatusChip, type Tone } from '../../../components/StatusChip';
+import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { ArchivableName } from '../common/ArchivableName';
 
-const CHIP_BY_OUTCOME: Record<AreaImportRow['outcome'], ReactNode> = {
-  created: <StatusChip tone="success">New</StatusChip>,
-  updated: <StatusChip tone="info">New code</StatusChip>,
-  unchanged: <StatusChip>Exists</StatusChip>,
-  repeated: <StatusChip tone="warning">Repeat</StatusChip>,
+const TONE_BY_OUTCOME: Record<AreaImportRow['outcome'], Tone> = {
+  created: 'success',
+  updated: 'info',
+  unchanged: 'neutral',
+  repeated: 'warning',
 };
 
-const COLUMNS: Column<AreaImportRow>[] = [
-  { header: 'Row', width: 72, visibleFrom: 'sm', renderCell: ({ row }) => row },
-  { header: 'Site', renderCell: ({ siteName }) => siteName },
-  {
-    header: 'Area',
-    renderCell: (row) => <ArchivableName archived={row.archived}>{row.areaName}</ArchivableName>,
-  },
-  { header: 'Code', renderCell: ({ code }) => code ?? '–' },
-  { header: 'Result', renderCell: ({ outcome }) => CHIP_BY_OUTCOME[outcome] },
-];
+const COUNT_NAMES = [
+  'createdSiteCount',
+  'createdAreaCount',
+  'updatedAreaCount',
+  'unchangedCount',
+] as const;
 
-export function describeImport(reply: AreaImportReply): string {
-  const parts = [
-    [reply.createdSiteCount, 'new site', 'new sites'],
-    [reply.createdAreaCount, 'new area', 'new areas'],
-    [reply.updatedAreaCount, 'new code', 'new codes'],
-    [reply.unchangedCount, 'row unchanged', 'rows unchanged'],
-  ] as const;
-  return parts
-    .filter(([count]) => count > 0)
-    .map(([count, singular, plural]) => `${formatNumber(count)} ${count === 1 ? singular : plural}`)
+export function describeImport(t: ConsoleTranslate, reply: AreaImportReply): string {
+  return COUNT_NAMES.filter((name) => reply[name] > 0)
+    .map((name) => t(`console.areaImport.summary.${name}`, { count: reply[name] }))
     .join(', ');
 }
 
@@ -45,35 +33,58 @@ interface AreaImportPreviewProps {
 }
 
 export function AreaImportPreview({ reply, isSaving, onImport }: AreaImportPreviewProps) {
+  const { t } = useI18n();
   const changeCount = reply.createdAreaCount + reply.updatedAreaCount;
   const omittedRowCount = changeCount + reply.unchangedCount - reply.previewRows.length;
+  const columns: Column<AreaImportRow>[] = [
+    {
+      header: t('console.areaImport.row'),
+      width: 72,
+      visibleFrom: 'sm',
+      renderCell: ({ row }) => row,
+    },
+    { header: t('console.fields.site'), renderCell: ({ siteName }) => siteName },
+    {
+      header: t('console.fields.area'),
+      renderCell: (row) => <ArchivableName archived={row.archived}>{row.areaName}</ArchivableName>,
+    },
+    { header: t('console.fields.code'), renderCell: ({ code }) => code ?? '–' },
+    {
+      header: t('console.fields.result'),
+      renderCell: ({ outcome }) => (
+        <StatusChip tone={TONE_BY_OUTCOME[outcome]}>
+          {t(`console.areaImport.outcomes.${outcome}`)}
+        </StatusChip>
+      ),
+    },
+  ];
+
   return (
     <SectionCard
-      title={changeCount > 0 ? 'Ready to import' : 'Nothing to add'}
-      description={<span role="status">{describeImport(reply)}</span>}
+      title={changeCount > 0 ? t('console.areaImport.ready') : t('console.areaImport.nothingToAdd')}
+      description={<span role="status">{describeImport(t, reply)}</span>}
       actions={
         changeCount > 0 && (
           <Button loading={isSaving} onClick={onImport}>
-            Import
+            {t('console.areaImport.submit')}
           </Button>
         )
       }
     >
       {reply.repeatedCount > 0 && (
         <Alert color="orange" p="sm" mb="xs">
-          {formatCount(reply.repeatedCount, 'row')} will add nothing, because an earlier row names
-          the same area. If they are different areas, give each its own name or code.
+          {t('console.areaImport.repeatedRows', { count: reply.repeatedCount })}
         </Alert>
       )}
       <DataTable
-        label="Preview"
-        columns={COLUMNS}
+        label={t('console.areaImport.preview')}
+        columns={columns}
         rows={reply.previewRows}
         getRowKey={({ row }) => String(row)}
       />
       {omittedRowCount > 0 && (
         <Text size="sm" c="dimmed" mt="xs" px="xs">
-          and {formatNumber(omittedRowCount)} more
+          {t('console.areaImport.omittedRows', { count: omittedRowCount })}
         </Text>
       )}
     </SectionCard>

@@ -7,6 +7,7 @@ import type { Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionCard } from '../../../components/SectionCard';
 import { TextLink } from '../../../components/TextLink';
+import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
 import { RowMenu } from '../common/RowMenu';
@@ -15,25 +16,26 @@ import { useToggleArchived } from '../common/useSaveRecord';
 import { AreaDialog } from './AreaDialog';
 
 export function AreasCard({ siteId }: { siteId: string }) {
+  const { t } = useI18n();
   const areas = useSetupData().areasBySiteId.get(siteId);
   const [dialog, setDialog] = useState<{ area?: Area } | null>(null);
   const toggleArchived = useToggleArchived('areas');
 
   const columns: Column<Area>[] = [
     {
-      header: 'Area',
+      header: t('console.fields.area'),
       renderCell: (area) => <ArchivableName archived={area.archived}>{area.name}</ArchivableName>,
     },
-    { header: 'Code', width: '30%', renderCell: (area) => area.code ?? '–' },
+    { header: t('console.fields.code'), width: '30%', renderCell: (area) => area.code ?? '–' },
     {
-      header: 'Actions',
+      header: t('console.fields.actions'),
       isHeaderHidden: true,
       width: 52,
       renderCell: (area) => (
         <RowMenu rowName={getAreaLabel(area)}>
-          <Menu.Item onClick={() => setDialog({ area })}>Edit</Menu.Item>
+          <Menu.Item onClick={() => setDialog({ area })}>{t('console.actions.edit')}</Menu.Item>
           <Menu.Item onClick={() => toggleArchived.mutate(area)}>
-            {area.archived ? 'Restore' : 'Archive'}
+            {area.archived ? t('console.actions.restore') : t('console.actions.archive')}
           </Menu.Item>
         </RowMenu>
       ),
@@ -42,16 +44,17 @@ export function AreasCard({ siteId }: { siteId: string }) {
 
   return (
     <SectionCard
-      title="Areas"
+      title={t('console.areas.title')}
       actions={
         <AddButton variant="outline" onClick={() => setDialog({})}>
-          Add area
+          {t('console.areas.add')}
         </AddButton>
       }
     >
       {areas ? (
         <SearchableTable
-          label="Areas"
+          label={t('console.areas.title')}
+          searchLabel={t('console.areas.search')}
           columns={columns}
           rows={areas}
           getSearchText={getAreaLabel}
@@ -59,9 +62,9 @@ export function AreasCard({ siteId }: { siteId: string }) {
       ) : (
         <EmptyState
           icon={mdiDoorOpen}
-          title="No areas yet"
-          description="This site can be inspected once it has an area, such as a room or a floor."
-          action={<TextLink to="/sites/import">Paste from a spreadsheet</TextLink>}
+          title={t('console.areas.empty.title')}
+          description={t('console.areas.empty.description')}
+          action={<TextLink to="/sites/import">{t('console.areaImport.title')}</TextLink>}
         />
       )}
       {dialog && <AreaDialog siteId={siteId} {...dialog} onClose={() => setDialog(null)} />}

@@ -1,11 +1,11 @@
 import { Anchor, Text, Textarea } from '@mantine/core';
 import type { ClipboardEvent, ReactNode } from 'react';
-import { formatNumber } from '../../../components/formatNumber';
+import { ELEMENT_PLACEHOLDER, embedElement } from '../../../components/embedElement';
+import { useI18n } from '../../../hooks/useI18n';
 
 // Browsers lay out every line of a text area, which blocks the page for seconds at 50,000 lines.
 const MAX_EDITABLE_LINE_COUNT = 2000;
 const EXCERPT_LINE_COUNT = 100;
-const EXAMPLE = 'Site, Area, Code\nHead office, Reception, 001\nHead office, Kitchen, 1.10';
 
 interface PastedRowsInputProps {
   value: string;
@@ -15,6 +15,7 @@ interface PastedRowsInputProps {
 
 /** A text area that shows a long text as a read-only excerpt. */
 export function PastedRowsInput({ value, error, onChange }: PastedRowsInputProps) {
+  const { t } = useI18n();
   const lines = value.trimEnd().split('\n');
   const isExcerpt = lines.length > MAX_EDITABLE_LINE_COUNT;
 
@@ -30,9 +31,9 @@ export function PastedRowsInput({ value, error, onChange }: PastedRowsInputProps
   return (
     <div>
       <Textarea
-        label="Rows"
-        description="Copy the columns Site, Area and, if you have one, Code, with their headings. Other columns are ignored, and areas that you already have aren’t added again."
-        placeholder={EXAMPLE}
+        label={t('console.areaImport.rows')}
+        description={t('console.areaImport.rowsHint')}
+        placeholder={t('console.areaImport.example')}
         rows={9}
         wrap="off"
         resize="vertical"
@@ -46,18 +47,22 @@ export function PastedRowsInput({ value, error, onChange }: PastedRowsInputProps
       />
       {isExcerpt && (
         <Text size="sm" c="dimmed" mt="xs">
-          Showing the first {EXCERPT_LINE_COUNT} of {formatNumber(lines.length)} lines. Paste again
-          to replace them, or{' '}
-          <Anchor
-            component="button"
-            type="button"
-            inherit
-            underline="always"
-            onClick={() => onChange('')}
-          >
-            clear them
-          </Anchor>
-          .
+          {embedElement(
+            t('console.areaImport.excerpt', {
+              shownCount: EXCERPT_LINE_COUNT,
+              lineCount: lines.length,
+              link: ELEMENT_PLACEHOLDER,
+            }),
+            <Anchor
+              component="button"
+              type="button"
+              inherit
+              underline="always"
+              onClick={() => onChange('')}
+            >
+              {t('console.areaImport.clearLink')}
+            </Anchor>,
+          )}
         </Text>
       )}
     </div>

@@ -10,8 +10,8 @@ import mapValues from 'lodash/mapValues.js';
 import truncate from 'lodash/truncate.js';
 import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';
-import { useI18n } from '../../../hooks/useI18n';
-import { type Edits, mergeList, type MergeResult, mergeValue } from '../common/mergeEdits';
+import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
+import { createValueMerger, type Edits, mergeList, type MergeResult } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { useNameValidator } from '../common/useNameValidator';
 import { useSaveRecord } from '../common/useSaveRecord';
@@ -32,19 +32,22 @@ function createSiteValues(site: Site | undefined) {
   };
 }
 
-function findRecipientError(text: string): string | undefined {
+function findRecipientError(t: ConsoleTranslate, text: string): string | undefined {
   const entry = parseRecipientList(text).find((email) => !emailSchema.safeParse(email).success);
-  return entry && `“${truncate(entry, { length: 80 })}” isn’t an address like name@example.org`;
+  return (
+    entry && t('console.sites.dialog.invalidRecipient', { entry: truncate(entry, { length: 80 }) })
+  );
 }
 
 /** Recipients are a set, so two edits of them cannot conflict. */
-function mergeRecipients(edits: Edits<string>): MergeResult<string> {
-  const { value } = mergeList(mapValues(edits, parseRecipientList), getMatchKey);
+function mergeRecipients(t: ConsoleTranslate, edits: Edits<string>): MergeResult<string> {
+  const { value } = mergeList(t, mapValues(edits, parseRecipientList), getMatchKey);
   return { value: value.join('\n'), conflicts: [] };
 }
 
 export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
   const i18n = useI18n();
+  const { t } = i18n;
   const { escalationRules, escalationRuleById, userById } = useSetupData();
   const findNameError = useNameValidator('sites', site);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
@@ -58,16 +61,17 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
       archived: base?.archived,
     }),
     fieldMergers: {
-      recipientEmails: mergeRecipients,
-      escalationRuleId: (edits) =>
-        mergeValue(
-          edits,
-          `Escalation rule: ${escalationRuleById.get(edits.stored)?.name ?? 'No rule'}`,
-        ),
+      name: createValueMerger(t, t('console.fields.name')),
+      recipientEmails: (edits) => mergeRecipients(t, edits),
+      escalationRuleId: createValueMerger(
+        t,
+        t('console.sites.dialog.rule'),
+        (id) => escalationRuleById.get(id)?.name ?? t('console.sites.noRule'),
+      ),
     },
     validateValues: ({ name, recipientEmails }) => ({
       name: findNameError(name),
-      recipientEmails: findRecipientError(recipientEmails),
+      recipientEmails: findRecipientError(t, recipientEmails),
     }),
     saveRecord: useSaveRecord('sites'),
     onSaved,
@@ -76,17 +80,17 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
 
   return (
     <FormDialog
-      title={site ? 'Edit site' : 'Add site'}
+      title={site ? t('console.sites.edit') : t('console.sites.add')}
       isSaving={isSaving}
       isDirty={form.isDirty()}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
       <MergeNotice conflicts={conflicts} />
-      <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
+      <TextInput label={t('console.fields.name')} data-autofocus {...form.getInputProps('name')} />
       <Textarea
-        label="Recipients"
-        description="They get each inspection’s score, notes and photos, and need no account. Type e-mail addresses, or paste them from an e-mail or a spreadsheet."
+        label={t('console.sites.dialog.recipients')}
+        description={t('console.sites.dialog.recipientsHint')}
         rows={4}
         resize="vertical"
         autoCapitalize="none"
@@ -94,15 +98,15 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
         {...form.getInputProps('recipientEmails')}
       />
       <NativeSelect
-        label="Escalation rule"
+        label={t('console.sites.dialog.rule')}
         description={
           escalationRules.length > 0
             ? describeRule(rule?.levels ?? [], userById, i18n)
-            : 'Add one under Escalation rules, then choose it here.'
+            : t('console.sites.dialog.noRulesHint')
         }
         inputWrapperOrder={['label', 'input', 'description', 'error']}
         data={[
-          { value: '', label: 'No rule' },
+          { value: '', label: t('console.sites.noRule') },
           ...escalationRules.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         {...form.getInputProps('escalationRuleId')}

@@ -14,20 +14,20 @@ import { ArchiveSiteButton } from './ArchiveSiteButton';
 import { AreasCard } from './AreasCard';
 import { SiteDialog } from './SiteDialog';
 
-const LIST_LINK = { to: '/sites', label: 'All sites' };
-
 export function SitePage() {
   const i18n = useI18n();
+  const { t } = i18n;
   const { siteById, escalationRuleById, userById } = useSetupData();
   const site = siteById.get(useParams().siteId ?? '');
   const [isDialogOpen, dialog] = useDisclosure();
+  const listLink = { to: '/sites', label: t('console.sites.back') };
   if (!site) {
     return (
       <MessagePage
-        pageTitle="Site"
+        pageTitle={t('console.fields.site')}
         icon={mdiOfficeBuildingOutline}
-        title="This site wasn’t found"
-        link={LIST_LINK}
+        title={t('console.sites.notFound')}
+        link={listLink}
       />
     );
   }
@@ -37,39 +37,38 @@ export function SitePage() {
     <>
       <PageHeader
         title={site.name}
-        backLink={LIST_LINK}
+        backLink={listLink}
         actions={
           <>
             <ArchiveSiteButton site={site} />
-            <Button onClick={dialog.open}>Edit site</Button>
+            <Button onClick={dialog.open}>{t('console.sites.edit')}</Button>
           </>
         }
       />
       {site.archived ? (
         <Alert role="note" color="orange" p="sm">
-          This site is archived. Phones no longer offer it, and its past inspections stay in
-          reports.
+          {t('console.sites.archivedNotice')}
         </Alert>
       ) : (
         <NextStepNotice />
       )}
       <SimpleGrid cols={{ base: 1, md: 2 }}>
-        <SectionCard title="Scores go to">
+        <SectionCard title={t('console.sites.scoresGoTo')}>
           {site.recipientEmails.length > 0 ? (
             <Text>{site.recipientEmails.join(', ')}</Text>
           ) : (
             <Group gap="xs">
-              <StatusChip tone="warning">No recipients</StatusChip>
-              <Text c="dimmed">Nobody gets this site’s scores by e-mail.</Text>
+              <StatusChip tone="warning">{t('console.sites.recipient.none')}</StatusChip>
+              <Text c="dimmed">{t('console.sites.noRecipientsNotice')}</Text>
             </Group>
           )}
         </SectionCard>
-        <SectionCard title="Escalation">
+        <SectionCard title={t('console.sites.escalation')}>
           <Group gap="xs" style={{ rowGap: 2 }}>
             {rule ? (
               <Text fw={600}>{rule.name}</Text>
             ) : (
-              <StatusChip tone="warning">No rule</StatusChip>
+              <StatusChip tone="warning">{t('console.sites.noRule')}</StatusChip>
             )}
             <Text c="dimmed">{describeRule(rule?.levels ?? [], userById, i18n)}</Text>
           </Group>

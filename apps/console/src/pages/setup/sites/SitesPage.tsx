@@ -1,7 +1,7 @@
 import { Button, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiContentPaste, mdiOfficeBuildingOutline } from '@mdi/js';
-import { formatCount, type Site } from '@tallywalk/core';
+import type { Site } from '@tallywalk/core';
 import { Link, useNavigate } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
 import { RowLink } from '../../../components/DataTable';
@@ -10,6 +10,7 @@ import { Icon } from '../../../components/Icon';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
+import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
 import { createStackingColumns } from '../common/createStackingColumns';
@@ -19,18 +20,20 @@ import { SiteDialog } from './SiteDialog';
 
 const getSearchText = (site: Site) => [site.name, ...site.recipientEmails].join(' ');
 
-function renderCount(count: number, noun: string) {
-  return count > 0 ? formatCount(count, noun) : <StatusChip tone="warning">No {noun}s</StatusChip>;
+function renderCount(t: ConsoleTranslate, count: number, kind: 'area' | 'recipient') {
+  if (count > 0) return t(`console.sites.${kind}.count`, { count });
+  return <StatusChip tone="warning">{t(`console.sites.${kind}.none`)}</StatusChip>;
 }
 
 export function SitesPage() {
+  const { t } = useI18n();
   const { sites, areasBySiteId, escalationRuleById } = useSetupData();
   const [isDialogOpen, dialog] = useDisclosure();
   const navigate = useNavigate();
 
   const columns = createStackingColumns<Site>([
     {
-      header: 'Site',
+      header: t('console.fields.site'),
       renderCell: ({ id, name, archived }) => (
         <ArchivableName archived={archived}>
           <RowLink to={`/sites/${id}`}>{name}</RowLink>
@@ -38,21 +41,21 @@ export function SitesPage() {
       ),
     },
     {
-      header: 'Areas',
+      header: t('console.areas.title'),
       renderCell: ({ id }) => {
         const areaCount = areasBySiteId.get(id)?.filter((area) => !area.archived).length;
-        return renderCount(areaCount ?? 0, 'area');
+        return renderCount(t, areaCount ?? 0, 'area');
       },
     },
     {
-      header: 'Scores go to',
-      renderCell: ({ recipientEmails }) => renderCount(recipientEmails.length, 'recipient'),
+      header: t('console.sites.scoresGoTo'),
+      renderCell: ({ recipientEmails }) => renderCount(t, recipientEmails.length, 'recipient'),
     },
     {
-      header: 'Escalation',
+      header: t('console.sites.escalation'),
       renderCell: ({ escalationRuleId }) =>
         escalationRuleById.get(escalationRuleId ?? '')?.name ?? (
-          <StatusChip tone="warning">No rule</StatusChip>
+          <StatusChip tone="warning">{t('console.sites.noRule')}</StatusChip>
         ),
     },
   ]);
@@ -64,24 +67,25 @@ export function SitesPage() {
         variant="outline"
         leftSection={<Icon path={mdiContentPaste} />}
       >
-        Paste from a spreadsheet
+        {t('console.areaImport.title')}
       </Button>
-      <AddButton onClick={dialog.open}>Add site</AddButton>
+      <AddButton onClick={dialog.open}>{t('console.sites.add')}</AddButton>
     </Group>
   );
 
   return (
     <>
       <PageHeader
-        title="Sites and areas"
-        subtitle="Where you inspect, and who gets the scores"
+        title={t('console.navigation.sites')}
+        subtitle={t('console.sites.subtitle')}
         actions={sites.length > 0 && actions}
       />
       <NextStepNotice />
       <SectionCard>
         {sites.length > 0 ? (
           <SearchableTable
-            label="Sites"
+            label={t('console.sites.listLabel')}
+            searchLabel={t('console.sites.search')}
             columns={columns}
             rows={sites}
             getSearchText={getSearchText}
@@ -89,8 +93,8 @@ export function SitesPage() {
         ) : (
           <EmptyState
             icon={mdiOfficeBuildingOutline}
-            title="No sites yet"
-            description="A site is a building, and its areas are the rooms that get inspected. Add one, or paste them all at once."
+            title={t('console.sites.empty.title')}
+            description={t('console.sites.empty.description')}
             action={actions}
           />
         )}

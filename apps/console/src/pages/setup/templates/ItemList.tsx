@@ -2,17 +2,14 @@ import { ActionIcon, Input, NativeSelect, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { mdiArrowDown, mdiArrowUp, mdiTrashCanOutline } from '@mdi/js';
 import { LIMITS } from '@tallywalk/core';
+import range from 'lodash/range.js';
 import { type ChangeEvent, type KeyboardEvent, memo, type ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { Pager } from '../../../components/Pager';
+import { useI18n } from '../../../hooks/useI18n';
 import classes from './ItemList.module.css';
 import type { ItemValues, TemplateValues } from './templateValues';
 import type { ItemEditor } from './useItemEditor';
-
-const RATING_OPTIONS = Array.from({ length: LIMITS.maxRating }, (_, index) => ({
-  value: String(index + 1),
-  label: `0 to ${index + 1}`,
-}));
 
 type RowHandlers = ItemEditor['rowHandlers'];
 
@@ -25,12 +22,17 @@ interface ItemRowProps extends Omit<ItemValues, 'id'>, RowHandlers {
 
 // Memoised on primitive props, so that a keystroke renders one row.
 const ItemRow = memo(function ItemRow(props: ItemRowProps) {
+  const { t } = useI18n();
   const { index, isLast, labelError, weightError, onChange, onNext, onMove, onRemove } = props;
-  const itemName = `item ${index + 1}`;
+  const position = index + 1;
+  const ratingOptions = range(1, LIMITS.maxRating + 1).map((maxRating) => ({
+    value: String(maxRating),
+    label: t('console.templateEditor.item.scale', { maxRating }),
+  }));
   const moveButtons = [
     { direction: 'up', icon: mdiArrowUp, offset: -1, isDisabled: index === 0 },
     { direction: 'down', icon: mdiArrowDown, offset: 1, isDisabled: isLast },
-  ];
+  ] as const;
 
   // Enter would otherwise submit the form, and send an unfinished list to the phones.
   function handleKeyDown(event: KeyboardEvent) {
@@ -39,11 +41,11 @@ const ItemRow = memo(function ItemRow(props: ItemRowProps) {
     onNext(index);
   }
 
-  function getFieldProps(field: 'label' | 'maxRating' | 'weight', label: string) {
+  function getFieldProps(field: 'label' | 'maxRating' | 'weight') {
     const path = `items.${index}.${field}`;
     return {
-      label,
-      'aria-label': `${label} of ${itemName}`,
+      label: t(`console.templateEditor.item.${field}.heading`),
+      'aria-label': t(`console.templateEditor.item.${field}.name`, { position }),
       'data-path': path,
       className: classes[field],
       value: props[field],
@@ -58,18 +60,14 @@ const ItemRow = memo(function ItemRow(props: ItemRowProps) {
       <span className={classes.position} aria-hidden>
         {index + 1}
       </span>
-      <TextInput {...getFieldProps('label', 'Label')} error={labelError} />
-      <NativeSelect
-        {...getFieldProps('maxRating', 'Ratings')}
-        data={RATING_OPTIONS}
-        rightSectionWidth={28}
-      />
-      <TextInput {...getFieldProps('weight', 'Weight')} inputMode="decimal" error={weightError} />
+      <TextInput {...getFieldProps('label')} error={labelError} />
+      <NativeSelect {...getFieldProps('maxRating')} data={ratingOptions} rightSectionWidth={28} />
+      <TextInput {...getFieldProps('weight')} inputMode="decimal" error={weightError} />
       <div className={classes.actions}>
         {moveButtons.map(({ direction, icon, offset, isDisabled }) => (
           <ActionIcon
             key={direction}
-            aria-label={`Move ${itemName} ${direction}`}
+            aria-label={t(`console.templateEditor.item.move.${direction}`, { position })}
             data-path={`items.${index}.${direction}`}
             aria-disabled={isDisabled}
             data-disabled={isDisabled}
@@ -79,7 +77,7 @@ const ItemRow = memo(function ItemRow(props: ItemRowProps) {
           </ActionIcon>
         ))}
         <ActionIcon
-          aria-label={`Remove ${itemName}`}
+          aria-label={t('console.templateEditor.item.remove', { position })}
           data-path={`items.${index}.remove`}
           color="red"
           onClick={() => onRemove(index)}

@@ -1,7 +1,8 @@
 import { Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { formatCount, LIMITS, parseLabelList } from '@tallywalk/core';
+import { LIMITS, parseLabelList } from '@tallywalk/core';
 import { FormDialog } from '../../../forms/FormDialog';
+import { useI18n } from '../../../hooks/useI18n';
 
 interface PasteLabelsDialogProps {
   maxLabelCount: number;
@@ -10,14 +11,18 @@ interface PasteLabelsDialogProps {
 }
 
 export function PasteLabelsDialog({ maxLabelCount, onAdd, onClose }: PasteLabelsDialogProps) {
+  const { t } = useI18n();
   const form = useForm({
     initialValues: { text: '' },
     validate: {
       text: (text) => {
         const labelCount = parseLabelList(text).length;
-        if (labelCount === 0) return 'Paste at least one item';
+        if (labelCount === 0) return t('console.templateEditor.paste.required');
         return labelCount > maxLabelCount
-          ? `A template can have ${LIMITS.templateItemCount} items at most. Remove ${formatCount(labelCount - maxLabelCount, 'line')}`
+          ? t('console.templateEditor.paste.tooMany', {
+              maxCount: LIMITS.templateItemCount,
+              count: labelCount - maxLabelCount,
+            })
           : null;
       },
     },
@@ -27,14 +32,18 @@ export function PasteLabelsDialog({ maxLabelCount, onAdd, onClose }: PasteLabels
   return (
     <FormDialog
       title="Paste a list"
-      submitLabel={labels.length > 0 ? `Add ${formatCount(labels.length, 'item')}` : 'Add items'}
+      submitLabel={
+        labels.length > 0
+          ? t('console.templateEditor.paste.submit', { count: labels.length })
+          : t('console.templateEditor.paste.submitEmpty')
+      }
       isDirty={form.isDirty()}
       onSubmit={form.onSubmit(() => onAdd(labels))}
       onClose={onClose}
     >
       <Textarea
-        label="Items"
-        description="One on each line. Bullets, numbering and empty lines are dropped."
+        label={t('console.templates.items')}
+        description={t('console.templateEditor.paste.description')}
         rows={10}
         resize="vertical"
         data-autofocus

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { MessagePage } from '../../../components/MessagePage';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
+import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
 import { MergeNotice } from '../common/MergeNotice';
@@ -20,27 +21,30 @@ import {
   buildTemplateBody,
   createItemValues,
   createTemplateCopy,
+  createTemplateMergers,
   createTemplateValues,
-  TEMPLATE_FIELD_MERGERS,
 } from './templateValues';
 import { useItemEditor } from './useItemEditor';
 
-const LIST_LINK = { to: '/templates', label: 'All templates' };
+function createListLink(t: ConsoleTranslate) {
+  return { to: '/templates', label: t('console.templateEditor.back') };
+}
 
 function TemplateForm({ template, original }: { template?: Template; original?: Template }) {
+  const { t } = useI18n();
   const navigate = useNavigate();
   const [isPasteDialogOpen, pasteDialog] = useDisclosure();
   const findNameError = useNameValidator('templates', template);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: template,
     createValues: (record) =>
-      createTemplateValues(record ?? (original && createTemplateCopy(original))),
+      createTemplateValues(record ?? (original && createTemplateCopy(t, original))),
     bodySchema: templateBodySchema,
     buildBody: buildTemplateBody,
-    fieldMergers: TEMPLATE_FIELD_MERGERS,
+    fieldMergers: createTemplateMergers(t),
     validateValues: ({ name }) => ({ name: findNameError(name) }),
     saveRecord: useSaveRecord('templates'),
-    onSaved: () => navigate(LIST_LINK.to),
+    onSaved: () => navigate('/templates'),
     onInvalid: (firstErrorPath): void => {
       const [, index, field] = firstErrorPath.split('.');
       if (field) editor.focusItem(Number(index), field);
@@ -61,21 +65,22 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
   return (
     <>
       <PageHeader
-        title={template?.name ?? 'New template'}
-        subtitle={
-          template &&
-          `Version ${template.version}. Changes apply to new inspections, never to past scores.`
-        }
-        backLink={LIST_LINK}
+        title={template?.name ?? t('console.templateEditor.newTitle')}
+        subtitle={template && t('console.templateEditor.subtitle', { version: template.version })}
+        backLink={createListLink(t)}
       />
       <form onSubmit={handleSubmit} noValidate>
         <Stack>
           <MergeNotice conflicts={conflicts} />
           <SectionCard>
             <Group align="flex-start">
-              <TextInput label="Name" flex="1 1 16rem" {...form.getInputProps('name')} />
               <TextInput
-                label="Pass mark (0 to 100)"
+                label={t('console.fields.name')}
+                flex="1 1 16rem"
+                {...form.getInputProps('name')}
+              />
+              <TextInput
+                label={t('console.templateEditor.passMark')}
                 inputMode="decimal"
                 w="11rem"
                 {...form.getInputProps('passThreshold')}
@@ -83,20 +88,20 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
             </Group>
           </SectionCard>
           <SectionCard
-            title={`Items (${items.length})`}
-            description="Inspectors see them in this order. A weight of 2 counts twice in the score."
+            title={t('console.templateEditor.itemsTitle', { count: items.length })}
+            description={t('console.templateEditor.itemsDescription')}
           >
             <ItemList form={form} editor={editor} />
             <Group gap="xs" mt="sm">
               <AddButton variant="outline" onClick={editor.addItem}>
-                Add item
+                {t('console.templateEditor.addItem')}
               </AddButton>
               <Button
                 variant="outline"
                 leftSection={<Icon path={mdiContentPaste} />}
                 onClick={pasteDialog.open}
               >
-                Paste a list
+                {t('console.templateEditor.paste.title')}
               </Button>
             </Group>
           </SectionCard>
@@ -112,15 +117,15 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
             {editor.removedLabel && (
               <Group flex="1 1 14rem" miw={0} gap={4} wrap="nowrap">
                 <Text role="status" truncate>
-                  Removed “{editor.removedLabel}”
+                  {t('console.templateEditor.removed', { label: editor.removedLabel })}
                 </Text>
                 <Button variant="subtle" flex="none" px="xs" onClick={editor.undoRemoval}>
-                  Undo
+                  {t('console.templateEditor.undo')}
                 </Button>
               </Group>
             )}
             <Button type="submit" loading={isSaving}>
-              Save template
+              {t('console.templateEditor.save')}
             </Button>
           </Group>
         </Stack>
@@ -137,6 +142,7 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
 }
 
 export function TemplatePage() {
+  const { t } = useI18n();
   const { templateById } = useSetupData();
   const { templateId: id = '' } = useParams();
   const [searchParams] = useSearchParams();
@@ -144,10 +150,10 @@ export function TemplatePage() {
   if (!template && id !== 'new') {
     return (
       <MessagePage
-        pageTitle="Template"
+        pageTitle={t('console.fields.template')}
         icon={mdiFormatListChecks}
-        title="This template wasn’t found"
-        link={LIST_LINK}
+        title={t('console.templateEditor.notFound')}
+        link={createListLink(t)}
       />
     );
   }

@@ -7,6 +7,7 @@ import { type Column, RowLink } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
+import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
 import { NextStepNotice } from '../common/NextStepNotice';
@@ -17,53 +18,70 @@ import { useToggleArchived } from '../common/useSaveRecord';
 const getSearchText = (template: Template) => template.name;
 
 export function TemplatesPage() {
+  const { t } = useI18n();
   const { templates } = useSetupData();
   const navigate = useNavigate();
   const toggleArchived = useToggleArchived('templates');
 
   const columns: Column<Template>[] = [
     {
-      header: 'Template',
+      header: t('console.fields.template'),
       renderCell: ({ id, name, archived }) => (
         <ArchivableName archived={archived}>
           <RowLink to={`/templates/${id}`}>{name}</RowLink>
         </ArchivableName>
       ),
     },
-    { header: 'Items', align: 'right', renderCell: ({ items }) => items.length },
-    { header: 'Pass mark', align: 'right', renderCell: ({ passThreshold }) => passThreshold },
-    { header: 'Version', align: 'right', visibleFrom: 'sm', renderCell: ({ version }) => version },
     {
-      header: 'Actions',
+      header: t('console.templates.items'),
+      align: 'right',
+      renderCell: ({ items }) => items.length,
+    },
+    {
+      header: t('console.templates.passMark'),
+      align: 'right',
+      renderCell: ({ passThreshold }) => passThreshold,
+    },
+    {
+      header: t('console.templates.version'),
+      align: 'right',
+      visibleFrom: 'sm',
+      renderCell: ({ version }) => version,
+    },
+    {
+      header: t('console.fields.actions'),
       isHeaderHidden: true,
       renderCell: (template) => (
         <RowMenu rowName={template.name}>
           <Menu.Item component={Link} to={`/templates/new?copyOf=${template.id}`}>
-            Make a copy
+            {t('console.templates.copy')}
           </Menu.Item>
           <Menu.Item onClick={() => toggleArchived.mutate(template)}>
-            {template.archived ? 'Restore' : 'Archive'}
+            {template.archived ? t('console.actions.restore') : t('console.actions.archive')}
           </Menu.Item>
         </RowMenu>
       ),
     },
   ];
   const addButton = (
-    <AddButton onClick={() => void navigate('/templates/new')}>Add template</AddButton>
+    <AddButton onClick={() => void navigate('/templates/new')}>
+      {t('console.templates.add')}
+    </AddButton>
   );
 
   return (
     <>
       <PageHeader
-        title="Templates"
-        subtitle="What inspectors rate, and the score that passes"
+        title={t('console.navigation.templates')}
+        subtitle={t('console.templates.subtitle')}
         actions={templates.length > 0 && addButton}
       />
       <NextStepNotice />
       <SectionCard>
         {templates.length > 0 ? (
           <SearchableTable
-            label="Templates"
+            label={t('console.navigation.templates')}
+            searchLabel={t('console.templates.search')}
             columns={columns}
             rows={templates}
             getSearchText={getSearchText}
@@ -71,8 +89,8 @@ export function TemplatesPage() {
         ) : (
           <EmptyState
             icon={mdiFormatListChecks}
-            title="No templates yet"
-            description="A template is the checklist for one kind of inspection. Type its items, or paste a list that you already have."
+            title={t('console.templates.empty.title')}
+            description={t('console.templates.empty.description')}
             action={addButton}
           />
         )}

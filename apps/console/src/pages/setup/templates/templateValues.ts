@@ -1,7 +1,8 @@
 import { LIMITS, parseDecimal, type Template } from '@tallywalk/core';
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import { v4 as createRecordId } from 'uuid';
-import { type Edits, type FieldMergers, mergeList, mergeValue } from '../common/mergeEdits';
+import type { ConsoleTranslate } from '../../../hooks/useI18n';
+import { createValueMerger, type Edits, type FieldMergers, mergeList } from '../common/mergeEdits';
 
 const DEFAULT_PASS_THRESHOLD = 80;
 
@@ -28,9 +29,13 @@ export function createTemplateValues(template: Template | undefined): TemplateVa
   };
 }
 
-export function createTemplateCopy(template: Template): Template {
+export function createTemplateCopy(t: ConsoleTranslate, template: Template): Template {
   const items = template.items.map((item) => ({ ...item, id: createRecordId() }));
-  return { ...template, name: `Copy of ${template.name}`, items };
+  return {
+    ...template,
+    name: t('console.templateEditor.copyName', { name: template.name }),
+    items,
+  };
 }
 
 /** Enter in the last label leaves an empty new item behind it. */
@@ -42,19 +47,30 @@ function dropTrailingEmptyItems(items: ItemValues[], storedItems: { id: string }
   );
 }
 
-function describeStoredItem({ base, stored }: Edits<ItemValues | undefined>): string {
+function describeStoredItem(
+  t: ConsoleTranslate,
+  { base, stored }: Edits<ItemValues | undefined>,
+): string {
   return stored
-    ? `${stored.label}: ratings 0 to ${stored.maxRating}, weight ${stored.weight}`
-    : `${base?.label}: removed`;
+    ? t('console.templateEditor.storedItem', stored)
+    : t('console.templateEditor.storedRemoval', { label: base?.label ?? '' });
 }
 
-export const TEMPLATE_FIELD_MERGERS: FieldMergers<TemplateValues> = {
-  passThreshold: (edits) => mergeValue(edits, `Pass mark: ${edits.stored}`),
-  items: (edits) => {
-    const own = dropTrailingEmptyItems(edits.own, edits.base);
-    return mergeList({ ...edits, own }, (item) => item.id, describeStoredItem);
-  },
-};
+export function createTemplateMergers(t: ConsoleTranslate): FieldMergers<TemplateValues> {
+  return {
+    name: createValueMerger(t, t('console.fields.name')),
+    passThreshold: createValueMerger(t, t('console.templates.passMark')),
+    items: (edits) => {
+      const own = dropTrailingEmptyItems(edits.own, edits.base);
+      return mergeList(
+        t,
+        { ...edits, own },
+        (item) => item.id,
+        (item) => describeStoredItem(t, item),
+      );
+    },
+  };
+}
 
 export function buildTemplateBody(values: TemplateValues, stored: Template | undefined) {
   const items = dropTrailingEmptyItems(values.items, stored?.items);

@@ -8,52 +8,25 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { showSuccess } from '../../../components/notifications';
 import { QueryContent } from '../../../components/QueryContent';
 import { FormDialog } from '../../../forms/FormDialog';
+import { useI18n } from '../../../hooks/useI18n';
 import { useNames } from '../../../hooks/useNames';
 import { saveChanges } from '../common/staleRecords';
 import { ResponsibilityFields } from './ResponsibilityFields';
-import { INACTIVE_SIGN_OUT_TEXT } from './SignOutDialog';
 import { useSaveUser } from './userQueries';
-
-const MESSAGE_BY_CODE = {
-  conflict: 'This is the only admin who can sign in. Make another active user an admin first.',
-  unknown_reference: 'The new assignee has been deactivated. Choose somebody else.',
-};
-
-const TEXT_BY_ACTION = {
-  deactivate: {
-    formatTitle: (name: string) => `Deactivate ${name}?`,
-    introduction:
-      'They can’t sign in until you reactivate them. Their name stays on their records.',
-    submitLabel: 'Deactivate',
-    formatSuccess: (name: string) => `${name} is deactivated`,
-  },
-  remove: {
-    formatTitle: (name: string) => `Remove ${name}?`,
-    introduction: 'They leave your organisation. Their name stays on their records.',
-    submitLabel: 'Remove',
-    formatSuccess: (name: string) => `${name} is removed`,
-  },
-  // For a user who is already inactive.
-  handOver: {
-    formatTitle: (name: string) => `Hand over from ${name}`,
-    introduction: 'They can no longer sign in.',
-    submitLabel: 'Hand over',
-    formatSuccess: (name: string) => `The handover from ${name} is saved`,
-  },
-};
 
 interface DeactivateDialogProps {
   user: User;
-  action: keyof typeof TEXT_BY_ACTION;
+  /** `handOver` is for a user who is already inactive. */
+  action: 'deactivate' | 'remove' | 'handOver';
   onClose: () => void;
 }
 
 export function DeactivateDialog({ user, action, onClose }: DeactivateDialogProps) {
+  const { t } = useI18n();
   const queryClient = useQueryClient();
   const saveUser = useSaveUser();
   const refreshSetupData = useRefreshSetupData();
-  const userName = useNames().getUserName(user.id);
-  const text = TEXT_BY_ACTION[action];
+  const name = useNames().getUserName(user.id);
   const [query, updateQuery] = useSetState<DeactivationQuery>({
     keepsScoreEmails: false,
     signsOut: false,
@@ -70,7 +43,7 @@ export function DeactivateDialog({ user, action, onClose }: DeactivateDialogProp
         ? saveUser(user.id, undefined, { method: 'DELETE', query })
         : saveChanges((id, body) => saveUser(id, body, { query }), user, { active: false }),
     onSuccess: () => {
-      showSuccess(text.formatSuccess(userName));
+      showSuccess(t(`console.deactivation.${action}.success`, { name }));
       void queryClient.invalidateQueries({ queryKey: ['workOrders'] });
       onClose();
     },
@@ -79,15 +52,15 @@ export function DeactivateDialog({ user, action, onClose }: DeactivateDialogProp
 
   return (
     <FormDialog
-      title={text.formatTitle(userName)}
-      submitLabel={text.submitLabel}
+      title={t(`console.deactivation.${action}.title`, { name })}
+      submitLabel={t(`console.deactivation.${action}.label`)}
       isDestructive={action !== 'handOver'}
       isSaving={deactivate.isPending}
       isDirty={Object.values(query).some(Boolean)}
       onSubmit={() => deactivate.mutate()}
       onClose={onClose}
     >
-      <Text>{text.introduction}</Text>
+      <Text>{t(`console.deactivation.${action}.introduction`)}</Text>
       <QueryContent query={responsibilitiesQuery}>
         {(responsibilities) => (
           <ResponsibilityFields
@@ -100,13 +73,18 @@ export function DeactivateDialog({ user, action, onClose }: DeactivateDialogProp
       </QueryContent>
       <Divider />
       <Checkbox
-        label="Sign out everywhere"
-        description={INACTIVE_SIGN_OUT_TEXT}
+        label={t('console.users.signOut.label')}
+        description={t('console.users.signOut.inactiveText')}
         checked={query.signsOut}
         onChange={(event) => updateQuery({ signsOut: event.currentTarget.checked })}
       />
       {deactivate.isError && (
-        <Alert color="red">{getErrorMessage(deactivate.error, MESSAGE_BY_CODE)}</Alert>
+        <Alert color="red">
+          {getErrorMessage(t, deactivate.error, {
+            conflict: t('console.deactivation.onlyAdmin'),
+            unknown_reference: t('console.deactivation.inactiveAssignee'),
+          })}
+        </Alert>
       )}
     </FormDialog>
   );

@@ -1,10 +1,11 @@
 import { Checkbox, List, Stack, Text, Title } from '@mantine/core';
-import { type DeactivationQuery, formatCount, type UserResponsibilities } from '@tallywalk/core';
+import type { DeactivationQuery, UserResponsibilities } from '@tallywalk/core';
 import type { ReactNode } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import { SearchableSelect } from '../../../components/SearchableSelect';
 import { TextLink } from '../../../components/TextLink';
 import { getWorkOrdersUrl } from '../../../filters/workOrderFilters';
+import { useI18n } from '../../../hooks/useI18n';
 
 const LISTED_WORK_ORDER_COUNT = 3;
 
@@ -31,14 +32,11 @@ export function ResponsibilityFields({
   values,
   onChange,
 }: ResponsibilityFieldsProps) {
+  const { t } = useI18n();
   const { users } = useSetupData();
   const { openWorkOrderCount, openWorkOrders, recipientSites, escalationLevels } = responsibilities;
   if (openWorkOrderCount + recipientSites.length + escalationLevels.length === 0) {
-    return (
-      <Text c="dimmed">
-        They have no open work orders, get no scores and are in no escalation rule.
-      </Text>
-    );
+    return <Text c="dimmed">{t('console.deactivation.noResponsibilities')}</Text>;
   }
   const assigneeOptions = users
     .filter(({ id, active }) => active && id !== userId)
@@ -47,7 +45,7 @@ export function ResponsibilityFields({
   return (
     <Stack>
       {openWorkOrderCount > 0 && (
-        <Section title={formatCount(openWorkOrderCount, 'open work order')}>
+        <Section title={t('console.deactivation.workOrders.count', { count: openWorkOrderCount })}>
           <List spacing={4}>
             {openWorkOrders.slice(0, LISTED_WORK_ORDER_COUNT).map(({ id, title }) => (
               <List.Item key={id}>{title}</List.Item>
@@ -55,16 +53,16 @@ export function ResponsibilityFields({
           </List>
           {openWorkOrderCount > LISTED_WORK_ORDER_COUNT && (
             <TextLink to={getWorkOrdersUrl({ assigneeId: userId })}>
-              See all {openWorkOrderCount}
+              {t('console.deactivation.workOrders.link', { count: openWorkOrderCount })}
             </TextLink>
           )}
           <SearchableSelect
-            label="Reassign to"
-            placeholder="Nobody yet"
-            description="Work that stays with them is marked “Needs reassigning”."
+            label={t('console.deactivation.workOrders.reassignTo')}
+            placeholder={t('console.deactivation.workOrders.nobody')}
+            description={t('console.deactivation.workOrders.hint')}
             inputWrapperOrder={['label', 'input', 'description']}
             clearable
-            clearButtonProps={{ 'aria-label': 'Reassign to nobody' }}
+            clearButtonProps={{ 'aria-label': t('console.deactivation.workOrders.clear') }}
             data={assigneeOptions}
             value={values.reassignToId ?? null}
             onChange={(id) => onChange({ reassignToId: id ?? undefined })}
@@ -72,23 +70,29 @@ export function ResponsibilityFields({
         </Section>
       )}
       {recipientSites.length > 0 && (
-        <Section title={`Gets the scores of ${formatCount(recipientSites.length, 'site')}`}>
+        <Section
+          title={t('console.deactivation.scores.siteCount', { count: recipientSites.length })}
+        >
           <Text>{recipientSites.map(({ name }) => name).join(', ')}</Text>
           <Checkbox
-            label="Stop sending them scores"
-            description="Their report links stop working too. Reactivating them doesn’t undo this."
+            label={t('console.deactivation.scores.stop')}
+            description={t('console.deactivation.scores.hint')}
             checked={!values.keepsScoreEmails}
             onChange={(event) => onChange({ keepsScoreEmails: !event.currentTarget.checked })}
           />
         </Section>
       )}
       {escalationLevels.length > 0 && (
-        <Section title="Escalations that will no longer reach them">
+        <Section title={t('console.deactivation.escalations.heading')}>
           <List spacing={4}>
             {escalationLevels.map(({ ruleId, ruleName, level, hasOtherActiveUser }) => (
               <List.Item key={`${ruleId}/${level}`}>
-                {ruleName}, level {level}
-                {!hasOtherActiveUser && ': nobody else is on it, so the admins will be told'}
+                {t(
+                  hasOtherActiveUser
+                    ? 'console.deactivation.escalations.level'
+                    : 'console.deactivation.escalations.emptyLevel',
+                  { ruleName, level },
+                )}
               </List.Item>
             ))}
           </List>

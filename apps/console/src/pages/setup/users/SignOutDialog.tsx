@@ -5,19 +5,18 @@ import { requestJson } from '../../../api/client';
 import { markSessionExpired, useCurrentUser } from '../../../api/session';
 import { showError, showSuccess } from '../../../components/notifications';
 import { FormDialog } from '../../../forms/FormDialog';
-
-const ACTIVE_SIGN_OUT_TEXT =
-  'Use this for a lost phone. Every phone and browser stops syncing until they sign in again. Work that a phone hasn’t sent stays on it until then.';
-export const INACTIVE_SIGN_OUT_TEXT =
-  'A phone can still send the work that it holds for 30 days after a deactivation. Signing them out stops that at once: inspections and notes that it hasn’t sent won’t arrive.';
+import { useI18n } from '../../../hooks/useI18n';
+import { useNames } from '../../../hooks/useNames';
 
 export function SignOutDialog({ user, onClose }: { user: User; onClose: () => void }) {
+  const { t } = useI18n();
   const queryClient = useQueryClient();
   const currentUser = useCurrentUser();
+  const name = useNames().getUserName(user.id);
   const signOut = useMutation({
     mutationFn: () => requestJson(`/admin/users/${user.id}/sign-out`, { method: 'POST' }),
     onSuccess: () => {
-      showSuccess(`${user.name} is signed out everywhere`);
+      showSuccess(t('console.users.signOut.success', { name }));
       onClose();
       if (user.id === currentUser.id) markSessionExpired(queryClient);
     },
@@ -26,14 +25,16 @@ export function SignOutDialog({ user, onClose }: { user: User; onClose: () => vo
 
   return (
     <FormDialog
-      title={`Sign ${user.name} out everywhere?`}
-      submitLabel="Sign out everywhere"
+      title={t('console.users.signOut.title', { name })}
+      submitLabel={t('console.users.signOut.label')}
       isDestructive
       isSaving={signOut.isPending}
       onSubmit={() => signOut.mutate()}
       onClose={onClose}
     >
-      <Text>{user.active ? ACTIVE_SIGN_OUT_TEXT : INACTIVE_SIGN_OUT_TEXT} </Text>
+      <Text>
+        {t(user.active ? 'console.users.signOut.activeText' : 'console.users.signOut.inactiveText')}
+      </Text>
     </FormDialog>
   );
 }

@@ -1,19 +1,12 @@
 import { Checkbox, NativeSelect, PasswordInput, TextInput } from '@mantine/core';
-import { LIMITS, type Role, ROLE_LABELS, ROLES, type User, userBodySchema } from '@tallywalk/core';
+import { LIMITS, ROLES, type User, userBodySchema } from '@tallywalk/core';
 import { useCurrentUser } from '../../../api/session';
 import { FormDialog } from '../../../forms/FormDialog';
-import { mergeValue } from '../common/mergeEdits';
+import { useI18n } from '../../../hooks/useI18n';
+import { createValueMerger } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { useSetupForm } from '../common/useSetupForm';
 import { useSaveUser } from './userQueries';
-
-const DESCRIPTION_BY_ROLE: Record<Role, string> = {
-  inspector: 'Runs inspections and raises work orders, in the phone app.',
-  assignee: 'Receives work orders and completes them, in the phone app.',
-  supervisor: 'Inspects, manages every work order, and reads the reports here.',
-  admin: 'Does all that a supervisor does, and changes the set-up.',
-  client: 'Reads the reports and inspections of their own sites here.',
-};
 
 interface UserDialogProps {
   user?: User;
@@ -23,6 +16,7 @@ interface UserDialogProps {
 }
 
 export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
+  const { t } = useI18n();
   const isOwnAccount = useCurrentUser().id === user?.id;
   const isNewAddress = (email: string) =>
     !isOwnAccount && email.trim().toLowerCase() !== user?.email;
@@ -44,31 +38,42 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
       keepsPassword: !sendsInvitation,
     }),
     fieldMergers: {
-      email: (edits) => mergeValue(edits, `E-mail: ${edits.stored}`),
-      role: (edits) => mergeValue(edits, `Role: ${ROLE_LABELS[edits.stored]}`),
+      name: createValueMerger(t, t('console.fields.name')),
+      email: createValueMerger(t, t('console.fields.email')),
+      role: createValueMerger(t, t('console.users.role'), (role) => t(`common.roles.${role}`)),
+      setsPassword: null,
+      password: null,
+      sendsInvitation: null,
     },
     saveRecord: useSaveUser(),
     getSuccessMessage: ({ name, email, active }, { setsPassword, sendsInvitation }) =>
       active && isNewAddress(email) && sendsInvitation && !setsPassword
-        ? `An invitation is on its way to ${email}`
-        : `${name} is saved`,
+        ? t('console.users.invitationSent', { email })
+        : t('console.users.saved', { name }),
     onSaved: onClose,
   });
   const { email, role, setsPassword } = form.values;
 
   return (
     <FormDialog
-      title={user ? 'Edit user' : 'Add user'}
-      submitLabel={user || setsPassword ? 'Save' : 'Send invitation'}
+      title={user ? t('console.users.dialog.editTitle') : t('console.users.add')}
+      submitLabel={
+        user || setsPassword ? t('console.actions.save') : t('console.users.dialog.invite')
+      }
       isSaving={isSaving}
       isDirty={form.isDirty()}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
       <MergeNotice conflicts={conflicts} />
-      <TextInput label="Name" autoComplete="off" data-autofocus {...form.getInputProps('name')} />
       <TextInput
-        label="E-mail"
+        label={t('console.fields.name')}
+        autoComplete="off"
+        data-autofocus
+        {...form.getInputProps('name')}
+      />
+      <TextInput
+        label={t('console.fields.email')}
         inputMode="email"
         autoComplete="off"
         {...form.getInputProps('email')}
@@ -77,29 +82,38 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
         <Checkbox
           label={
             user.active
-              ? 'Sign them out, and invite the new address'
-              : 'Sign them out, and clear their password'
+              ? t('console.users.dialog.invitesNewAddress')
+              : t('console.users.dialog.clearsPassword')
           }
-          description="The old password stops working. Untick this only if both addresses are the same person’s."
+          description={t('console.users.dialog.newAddressHint')}
           {...form.getInputProps('sendsInvitation', { type: 'checkbox' })}
         />
       )}
       <NativeSelect
-        label="Role"
-        description={DESCRIPTION_BY_ROLE[role]}
+        label={t('console.users.role')}
+        description={t(`console.users.roleDescriptions.${role}`)}
         inputWrapperOrder={['label', 'input', 'error', 'description']}
-        data={ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }))}
+        data={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
         {...form.getInputProps('role')}
       />
       <Checkbox
-        label={user ? 'Set a new password' : 'Set a first password instead of inviting by e-mail'}
+        label={
+          user
+            ? t('console.users.dialog.setsNewPassword')
+            : t('console.users.dialog.setsFirstPassword')
+        }
         py={4}
         {...form.getInputProps('setsPassword', { type: 'checkbox' })}
       />
       {setsPassword && (
         <PasswordInput
-          label="Password"
-          description={`At least ${LIMITS.minPasswordLength} characters. Tell them yourself: it isn’t e-mailed.${user ? ' They will be signed out everywhere.' : ''}`}
+          label={t('console.fields.password')}
+          description={t(
+            user
+              ? 'console.users.dialog.newPasswordHint'
+              : 'console.users.dialog.firstPasswordHint',
+            { minLength: LIMITS.minPasswordLength },
+          )}
           autoComplete="new-password"
           {...form.getInputProps('password')}
         />

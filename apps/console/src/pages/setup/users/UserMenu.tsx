@@ -3,6 +3,8 @@ import type { User } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestJson } from '../../../api/client';
 import { showError, showSuccess } from '../../../components/notifications';
+import { useI18n } from '../../../hooks/useI18n';
+import { useNames } from '../../../hooks/useNames';
 import { RowMenu } from '../common/RowMenu';
 import { saveChanges } from '../common/staleRecords';
 import { invitationsQuery, useSaveUser } from './userQueries';
@@ -17,40 +19,50 @@ interface UserMenuProps {
 }
 
 export function UserMenu({ user, isInvited, onSelect }: UserMenuProps) {
+  const { t } = useI18n();
   const queryClient = useQueryClient();
   const saveUser = useSaveUser();
+  const name = useNames().getUserName(user.id);
   const reactivate = useMutation({
     mutationFn: () => saveChanges(saveUser, user, { active: true }),
-    onSuccess: () => showSuccess(`${user.name} is active again`),
+    onSuccess: () => showSuccess(t('console.users.reactivated', { name })),
     onError: (error) => showError(error),
   });
   const resendInvitation = useMutation({
     mutationFn: () => requestJson(`/admin/users/${user.id}/invitation`, { method: 'POST' }),
-    onSuccess: () => showSuccess(`An invitation is on its way to ${user.email}`),
+    onSuccess: () => showSuccess(t('console.users.invitationSent', { email: user.email })),
     onError: (error) =>
-      showError(error, { conflict: `${user.name} no longer needs an invitation.` }),
+      showError(error, { conflict: t('console.users.invitationNotNeeded', { name }) }),
     onSettled: () => queryClient.invalidateQueries(invitationsQuery),
   });
 
   return (
-    <RowMenu rowName={user.name}>
-      <Menu.Item onClick={() => onSelect('edit')}>Edit</Menu.Item>
+    <RowMenu rowName={name}>
+      <Menu.Item onClick={() => onSelect('edit')}>{t('console.actions.edit')}</Menu.Item>
       {isInvited ? (
-        <Menu.Item onClick={() => resendInvitation.mutate()}>Send the invitation again</Menu.Item>
+        <Menu.Item onClick={() => resendInvitation.mutate()}>
+          {t('console.users.resendInvitation')}
+        </Menu.Item>
       ) : (
-        <Menu.Item onClick={() => onSelect('signOut')}>Sign out everywhere</Menu.Item>
+        <Menu.Item onClick={() => onSelect('signOut')}>
+          {t('console.users.signOut.label')}
+        </Menu.Item>
       )}
       {user.active ? (
-        <Menu.Item onClick={() => onSelect('deactivate')}>Deactivate</Menu.Item>
+        <Menu.Item onClick={() => onSelect('deactivate')}>
+          {t('console.deactivation.deactivate.label')}
+        </Menu.Item>
       ) : (
         <>
-          <Menu.Item onClick={() => onSelect('handOver')}>Hand over</Menu.Item>
-          <Menu.Item onClick={() => reactivate.mutate()}>Reactivate</Menu.Item>
+          <Menu.Item onClick={() => onSelect('handOver')}>
+            {t('console.deactivation.handOver.label')}
+          </Menu.Item>
+          <Menu.Item onClick={() => reactivate.mutate()}>{t('console.users.reactivate')}</Menu.Item>
         </>
       )}
       {user.orgId !== null && (
         <Menu.Item color="red" onClick={() => onSelect('remove')}>
-          Remove
+          {t('console.deactivation.remove.label')}
         </Menu.Item>
       )}
     </RowMenu>

@@ -1,14 +1,15 @@
 import { Text } from '@mantine/core';
-import { getPublicUserLabels, type Invitation, ROLE_LABELS, type User } from '@tallywalk/core';
+import { getPublicUserLabels, type Invitation, type User } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import { useCurrentUser } from '../../../api/session';
 import { CellDetail, type Column } from '../../../components/DataTable';
 import { PageHeader } from '../../../components/PageHeader';
 import { QueryContent } from '../../../components/QueryContent';
 import { SectionCard } from '../../../components/SectionCard';
-import { StatusChip } from '../../../components/StatusChip';
+import { StatusChip, type Tone } from '../../../components/StatusChip';
+import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { createStackingColumns } from '../common/createStackingColumns';
 import { NextStepNotice } from '../common/NextStepNotice';
@@ -19,18 +20,17 @@ import { UserDialog } from './UserDialog';
 import { type UserAction, UserMenu } from './UserMenu';
 import { invitationsQuery } from './userQueries';
 
-const CHIP_BY_INVITATION_STATUS: Record<Invitation['status'], ReactNode> = {
-  pending: <StatusChip tone="info">Sending invite</StatusChip>,
-  sent: <StatusChip tone="info">Invited</StatusChip>,
-  failed: <StatusChip tone="error">Invite failed</StatusChip>,
-  expired: <StatusChip tone="warning">Invite expired</StatusChip>,
+const TONE_BY_INVITATION_STATUS: Record<Invitation['status'], Tone> = {
+  pending: 'info',
+  sent: 'info',
+  failed: 'error',
+  expired: 'warning',
 };
-
-const getSearchText = (user: User) => `${user.name} ${user.email} ${ROLE_LABELS[user.role]}`;
 
 type OpenDialog = { action: 'add' } | { action: UserAction; user: User };
 
 export function UsersPage() {
+  const { t } = useI18n();
   const { users } = useSetupData();
   const currentUser = useCurrentUser();
   const invitations = useQuery(invitationsQuery);
@@ -38,34 +38,51 @@ export function UsersPage() {
   const closeDialog = () => setDialog(null);
   // Each row shows the address too, so an admin can look up a label from a PDF or an export.
   const publicLabelById = getPublicUserLabels(users);
+  const getSearchText = useCallback(
+    (user: User) => `${user.name} ${user.email} ${t(`common.roles.${user.role}`)}`,
+    [t],
+  );
 
   function renderStatus(user: User) {
-    if (!user.active) return <StatusChip>{user.orgId ? 'Deactivated' : 'Removed'}</StatusChip>;
+    if (!user.active)
+      return (
+        <StatusChip>
+          {user.orgId
+            ? t('console.users.statuses.deactivated')
+            : t('console.users.statuses.removed')}
+        </StatusChip>
+      );
     const invitation = invitations.data?.get(user.id);
-    if (!invitation) return <StatusChip tone="success">Active</StatusChip>;
-    if (invitation.willRetry) return <StatusChip tone="warning">Will retry invite</StatusChip>;
-    return CHIP_BY_INVITATION_STATUS[invitation.status];
+    if (!invitation)
+      return <StatusChip tone="success">{t('console.users.statuses.active')}</StatusChip>;
+    if (invitation.willRetry)
+      return <StatusChip tone="warning">{t('console.users.invitation.retrying')}</StatusChip>;
+    return (
+      <StatusChip tone={TONE_BY_INVITATION_STATUS[invitation.status]}>
+        {t(`console.users.invitation.${invitation.status}`)}
+      </StatusChip>
+    );
   }
 
   const columns: Column<User>[] = [
     ...createStackingColumns<User>([
       {
-        header: 'Name',
+        header: t('console.fields.name'),
         renderCell: (user) => (
           <>
             <Text fw={600}>
               {publicLabelById.get(user.id)}
-              {user.id === currentUser.id && ' (you)'}
+              {user.id === currentUser.id && ` ${t('console.users.ownAccount')}`}
             </Text>
             <CellDetail>{user.email}</CellDetail>
           </>
         ),
       },
-      { header: 'Role', renderCell: (user) => ROLE_LABELS[user.role] },
-      { header: 'Status', renderCell: renderStatus },
+      { header: t('console.users.role'), renderCell: (user) => t(`common.roles.${user.role}`) },
+      { header: t('console.fields.status'), renderCell: renderStatus },
     ]),
     {
-      header: 'Actions',
+      header: t('console.fields.actions'),
       isHeaderHidden: true,
       width: 52,
       renderCell: (user) => (
@@ -81,27 +98,32 @@ export function UsersPage() {
   return (
     <>
       <PageHeader
-        title="Users"
-        subtitle="Who can sign in, and what they may do"
-        actions={<AddButton onClick={() => setDialog({ action: 'add' })}>Add user</AddButton>}
+        title={t('console.navigation.users')}
+        subtitle={t('console.users.subtitle')}
+        actions={
+          <AddButton onClick={() => setDialog({ action: 'add' })}>
+            {t('console.users.add')}
+          </AddButton>
+        }
       />
       <NextStepNotice />
       <SectionCard>
         <QueryContent query={invitations}>
           {() => (
             <SearchableTable
-              label="Users"
+              label={t('console.navigation.users')}
+              searchLabel={t('console.users.search')}
               columns={columns}
               rows={users}
               getSearchText={getSearchText}
               isHidden={(user) => user.orgId === null}
-              hiddenLabel="removed"
+              hiddenKind="removed"
             />
           )}
         </QueryContent>
         {users.length === 1 && (
           <Text c="dimmed" ta="center" py="lg">
-            It’s only you so far. Add your inspectors, and the people who fix what they find.
+            {t('console.users.onlyUser')}
           </Text>
         )}
       </SectionCard>

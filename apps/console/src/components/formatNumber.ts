@@ -1,3 +1,0 @@
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-GB');
-}

@@ -1,0 +1,9 @@
+export const actions = {
+  save: 'Save',
+  cancel: 'Cancel',
+  close: 'Close',
+  edit: 'Edit',
+  archive: 'Archive',
+  restore: 'Restore',
+  retry: 'Try again',
+} as const;

@@ -1,0 +1,22 @@
+export const areas = {
+  title: 'Areas',
+  search: 'Search areas',
+  add: 'Add area',
+  empty: {
+    title: 'No areas yet',
+    description: 'This site can be inspected once it has an area, such as a room or a floor.',
+  },
+  edit: 'Edit area',
+  code: 'Code (optional)',
+  codeHint: 'A room number or door label that inspectors can search for',
+  duplicate: {
+    name: {
+      active: 'Another area of this site has this name',
+      archived: 'An archived area of this site has this name',
+    },
+    code: {
+      active: 'Another area of this site has this code',
+      archived: 'An archived area of this site has this code',
+    },
+  },
+} as const;

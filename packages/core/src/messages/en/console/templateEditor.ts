@@ -1,0 +1,46 @@
+export const templateEditor = {
+  back: 'All templates',
+  newTitle: 'New template',
+  notFound: 'This template wasn’t found',
+  subtitle: 'Version {{version}}. Changes apply to new inspections, never to past scores.',
+  passMark: 'Pass mark (0 to 100)',
+  itemsTitle: 'Items ({{count}})',
+  itemsDescription: 'Inspectors see them in this order. A weight of 2 counts twice in the score.',
+  addItem: 'Add item',
+  removed: 'Removed “{{label}}”',
+  undo: 'Undo',
+  save: 'Save template',
+  paste: {
+    title: 'Paste a list',
+    description: 'One on each line. Bullets, numbering and empty lines are dropped.',
+    required: 'Paste at least one item',
+    tooMany_one: 'A template can have {{maxCount}} items at most. Remove {{count, number}} line',
+    tooMany_other: 'A template can have {{maxCount}} items at most. Remove {{count, number}} lines',
+    submit_one: 'Add {{count, number}} item',
+    submit_other: 'Add {{count, number}} items',
+    submitEmpty: 'Add items',
+  },
+  copyName: 'Copy of {{name}}',
+  storedItem: '{{label}}: ratings 0 to {{maxRating}}, weight {{weight}}',
+  storedRemoval: '{{label}}: removed',
+  item: {
+    label: {
+      heading: 'Label',
+      name: 'Label of item {{position}}',
+    },
+    maxRating: {
+      heading: 'Ratings',
+      name: 'Ratings of item {{position}}',
+    },
+    weight: {
+      heading: 'Weight',
+      name: 'Weight of item {{position}}',
+    },
+    scale: '0 to {{maxRating}}',
+    move: {
+      up: 'Move item {{position}} up',
+      down: 'Move item {{position}} down',
+    },
+    remove: 'Remove item {{position}}',
+  },
+} as const;

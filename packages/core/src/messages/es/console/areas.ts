@@ -1,0 +1,25 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/console/areas';
+
+export const areas: Translation<typeof english.areas> = {
+  title: 'Áreas',
+  search: 'Buscar áreas',
+  add: 'Agregar área',
+  empty: {
+    title: 'Aún no hay áreas',
+    description: 'Este sitio se podrá inspeccionar cuando tenga un área, como una sala o un piso.',
+  },
+  edit: 'Editar área',
+  code: 'Código (opcional)',
+  codeHint: 'Un número de sala o rótulo de puerta que los inspectores pueden buscar',
+  duplicate: {
+    name: {
+      active: 'Otra área de este sitio tiene este nombre',
+      archived: 'Un área archivada de este sitio tiene este nombre',
+    },
+    code: {
+      active: 'Otra área de este sitio tiene este código',
+      archived: 'Un área archivada de este sitio tiene este código',
+    },
+  },
+};
