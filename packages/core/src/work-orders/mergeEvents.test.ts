@@ -14,6 +14,7 @@ import {
   otherAssignee,
   supervisor,
 } from '../../../../test/support/workOrderFixtures';
+import { getEventText } from './mergeEvents';
 import { getWorkOrderTransitions } from './permissions';
 import { workOrderBodySchema } from './workOrderSchemas';
 
@@ -173,6 +174,14 @@ describe('a former assignee', () => {
     const order = applyAfterReassignment(10, [start, completion]);
     expect(order).toMatchObject({ status: 'open', completionNote: null, photoIds });
     expect(order.events.at(-1)).toMatchObject({ type: 'note', text: 'Hinge replaced', photoIds });
+  });
+
+  it('loses none of a text and a completion note that together exceed the limit of one', () => {
+    const [text, completionNote] = ['a'.repeat(1500), 'b'.repeat(2000)];
+    const body = { ...completion, completionNote, events: [{ ...completion.events[0], text }] };
+    const order = applyAfterReassignment(10, [start, body]);
+    expect(getEventText(order.events.at(-1))).toBe(`${text}\n${completionNote}`);
+    expect(workOrderBodySchema.safeParse(order).success).toBe(true);
   });
 
   it('has whole records without changedFields accepted, and does not take the order back', () => {

@@ -1,5 +1,5 @@
 import findLast from 'lodash/findLast.js';
-import { ApiError, LIMITS, truncateText } from '../common';
+import { ApiError } from '../common';
 import { findTransition, hasWorkOrderRight, type WorkOrderUser } from './permissions';
 import { getReplayedStatus } from './statusReplay';
 import {
@@ -65,7 +65,8 @@ function convertToNote(event: WorkOrderEvent): WorkOrderEvent {
   return {
     ...event,
     type: 'note',
-    text: truncateText(getEventText(event), LIMITS.noteLength),
+    // `completionNote` stays on the event, so `getEventText` gives both texts in full.
+    text: event.text || getEventText(event),
     fromStatus: null,
     toStatus: null,
     attemptedStatus: event.toStatus ?? undefined,

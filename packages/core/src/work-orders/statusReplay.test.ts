@@ -46,6 +46,9 @@ it.each([
   ['cancel@9 start@1 complete@2', 'cancelled', ['start@1', 'complete@2']],
   ['start@1 complete@3 reopen@4 complete@2', 'in_progress', ['complete@3']],
   ['start@1 complete@2 complete@4 reopen@3', 'completed', []],
+  ['start@5 complete@2', 'completed', []],
+  ['start@5 start@6 complete@2', 'completed', ['start@6']],
+  ['start@5 complete@2 reopen@7', 'in_progress', []],
 ])('resolves the arrival order %s to %s', (steps, expectedStatus, expectedIgnoredSteps) => {
   const order = applySteps(createOrder(), steps);
   expect(order.status).toBe(expectedStatus);

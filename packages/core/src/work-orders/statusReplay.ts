@@ -1,13 +1,25 @@
 import findLast from 'lodash/findLast.js';
 import findLastIndex from 'lodash/findLastIndex.js';
+import sortBy from 'lodash/sortBy.js';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 import { findTransition, isFinalStatus } from './permissions';
 import type { WorkOrder, WorkOrderEvent, WorkOrderStatus } from './workOrderSchemas';
 
 type StatusState = Pick<WorkOrder, 'status' | 'completionNote' | 'events'>;
+type TransitionEvent = WorkOrderEvent & { toStatus: WorkOrderStatus };
 
 function cloneEvents(events: readonly WorkOrderEvent[]): WorkOrderEvent[] {
   return events.map((event) => ({ ...event }));
+}
+
+/** The first start precedes every completion and reopening, even one that a slow clock dated earlier. */
+function getReplaySequence(events: readonly WorkOrderEvent[]): TransitionEvent[] {
+  const transitions = events.filter(
+    (event): event is TransitionEvent =>
+      !!event.toStatus && !isFinalStatus(event.toStatus) && !event.isSenderInactive,
+  );
+  const firstStart = transitions.find((event) => event.fromStatus === 'open');
+  return sortBy(transitions, (event) => event !== firstStart);
 }
 
 /**
@@ -17,8 +29,7 @@ function cloneEvents(events: readonly WorkOrderEvent[]): WorkOrderEvent[] {
 function replayEvents(events: readonly WorkOrderEvent[]): WorkOrderStatus {
   const baselineIndex = findLastIndex(events, (event) => event.baselineStatus !== undefined);
   let status = events[baselineIndex]?.baselineStatus ?? 'open';
-  for (const event of events.slice(baselineIndex + 1)) {
-    if (!event.toStatus || isFinalStatus(event.toStatus) || event.isSenderInactive) continue;
+  for (const event of getReplaySequence(events.slice(baselineIndex + 1))) {
     event.statusBefore = status;
     event.hasEffect = event.fromStatus === status;
     if (event.hasEffect) status = event.toStatus;
