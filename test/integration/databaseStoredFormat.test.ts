@@ -1,6 +1,6 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
+import { buildNoteWrite, buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
@@ -83,4 +83,42 @@ test('keeps a link that release 1.0.0 sent working, and stores only its hash', a
     'select t::text from email_deliveries t union all select t::text from email_link_tokens t',
   );
   expect(JSON.stringify(rows)).not.toContain(token);
+});
+
+test('keeps a status that release 1.0.0 stored and a replay contradicts', async () => {
+  // That release let a second start, made from an outdated copy, undo the completion.
+  const transitions = [
+    { fromStatus: 'in_progress', toStatus: 'completed', completionNote: 'Oiled' },
+    { fromStatus: 'open', toStatus: 'in_progress' },
+  ].map((fields) => JSON.stringify({ ...fields, id: randomUUID(), at: '2026-06-01T09:21:00.000Z' }));
+  const { server, replies } = await restoreFixture(
+    '1.0.0',
+    `update public.work_orders set completion_note = 'Oiled', events = events
+       || ((events -> 1) || '${transitions[0]}') || ((events -> 1) || '${transitions[1]}')`,
+  );
+  const admin = replies['/sync/bootstrap'].users.find(({ role }) => role === 'admin');
+  const user = await signIn(server, { ...admin });
+  const [order] = (await server.request('GET', '/workorders', { user })).body.workOrders;
+  async function sendWrite(buildWrite, input) {
+    const body = buildWrite(order, input, createWriteContext(server));
+    return (await server.request('PUT', `/workorders/${order.id}`, { user, body })).body;
+  }
+
+  expect(order.status).toBe('in_progress');
+  expect((await sendWrite(buildNoteWrite, { text: 'Still loose' })).status).toBe('in_progress');
+  expect(await sendWrite(buildTransitionWrite, { transition: 'complete', note: 'Replaced' })).toMatchObject({ status: 'completed', completionNote: 'Replaced' });
+});
+
+test('derives accepted invitations and ended inspector roles from the data of release 1.0.0', async () => {
+  const { server } = await restoreFixture(
+    '1.0.0',
+    `update public.users set password_hash = md5(random()::text) where role <> 'inspector';
+     update public.email_deliveries set kind = 'invitation', status = 'sent'
+       where kind = 'escalation' and recipient_email not like 'assignee%';
+     update public.users set role = 'assignee' where role = 'inspector'`,
+  );
+  const listNames = async (condition) =>
+    (await server.db.execute(`select name from users where ${condition}`)).rows;
+  expect(await listNames('is_password_from_link')).toEqual([{ name: 'Test supervisor' }]);
+  expect(await listNames('inspector_role_ended_at is not null')).toEqual([{ name: 'Test inspector' }]);
 });

@@ -135,10 +135,32 @@ test('retries refused writes when phones sync in the reverse order after a resto
   }
 });
 
-test('refuses a note that a full history has no room for, and queues a cancellation', async () => {
+function sendLongNotes(noteCount) {
   const body = buildNoteWrite(order, { text: 'x'.repeat(2000) }, createWriteContext(server));
-  body.events = Array.from({ length: 440 }, () => ({ ...body.events[0], id: randomUUID() }));
-  await scenario.sendRequest(scenario.creator, 'PUT', `/workorders/${order.id}`, body);
+  body.events = Array.from({ length: noteCount }, () => ({ ...body.events[0], id: randomUUID() }));
+  return scenario.sendRequest(scenario.creator, 'PUT', `/workorders/${order.id}`, body);
+}
+
+test('sends a completion that is queued behind a note that a full history refuses', async () => {
+  const phone = await openPhone(scenario.assignee);
+  phone.setAirplaneMode(true);
+  const note = 'y'.repeat(2000);
+  phone.getWorkOrders().addNote(order.id, note);
+  await changeStatuses(phone, 'in_progress');
+  let reply = await sendLongNotes(440);
+  while (reply.status === 200) reply = await sendLongNotes(1);
+
+  phone.setAirplaneMode(false);
+  await clock.waitUntilIdle();
+  expect((await scenario.getOrder(order)).status).toBe('in_progress');
+  await changeStatuses(phone, 'completed');
+  expect((await scenario.getOrder(order)).status).toBe('completed');
+  expect(phone.getSync().getRecordState(order.id)).toBe('refused');
+  expect(phone.getSync().getPendingChanges(order.id)).toMatchObject([{ note }]);
+});
+
+test('refuses a note that a full history has no room for, and queues a cancellation', async () => {
+  await sendLongNotes(440);
   const phone = await openPhone(scenario.creator);
   phone.setAirplaneMode(true);
 

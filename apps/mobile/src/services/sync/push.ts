@@ -1,7 +1,7 @@
 import type { SyncFailure } from '../../database/syncItem';
 import { classifyFailure, isDeactivation } from '../api/syncError';
 import type { BackoffSchedule } from './backoffSchedule';
-import { getRetryDelayMs, isCountedAttempt, isRefused } from './retryPolicy';
+import { blocksLaterItems, getRetryDelayMs, isCountedAttempt, isRefused } from './retryPolicy';
 import { sendItem } from './sendItem';
 import type { SyncContext } from './syncContext';
 
@@ -38,7 +38,7 @@ export async function pushQueue(context: PushContext): Promise<boolean> {
     const item = queue.getItem(id);
     if (!item || blockedEntityIds.has(entityId)) continue;
     if (isRefused(item) || context.backoff.getBackoffEndMs(id) !== null) {
-      blockedEntityIds.add(entityId);
+      if (blocksLaterItems(item)) blockedEntityIds.add(entityId);
       continue;
     }
     context.onItemStarted(id);
@@ -49,7 +49,7 @@ export async function pushQueue(context: PushContext): Promise<boolean> {
       const failure = classifyFailure(context.adapters, error);
       if (failure.kind === 'unauthenticated' || isDeactivation(failure)) throw error;
       if (!(await handleItemFailure(context, id, failure))) return false;
-      blockedEntityIds.add(entityId);
+      if (blocksLaterItems({ lastError: failure })) blockedEntityIds.add(entityId);
     }
   }
   return true;

@@ -41,6 +41,11 @@ export function getHeadItems(pendingItems: readonly SyncItem[]): SyncItem[] {
   return [...headByEntityId.values()];
 }
 
+/** A write that a full history refused must not delay the completion of its order. */
+export function blocksLaterItems({ lastError }: Pick<SyncItem, 'lastError'>): boolean {
+  return lastError?.code !== 'history_full';
+}
+
 export function hasRetryableItem(pendingItems: readonly SyncItem[]): boolean {
-  return getHeadItems(pendingItems).some((item) => !isRefused(item));
+  return getHeadItems(pendingItems.filter(blocksLaterItems)).some((item) => !isRefused(item));
 }
