@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { organisations } from '../../apps/server/src/db/schema';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { getSubjectsByName, sendDueEmails } from '../support/outbox';
 import { createTestClock } from '../support/testClock';
@@ -10,7 +11,8 @@ beforeAll(async () => {
   server = await createTestServer({ clock: createTestClock('2027-03-01T21:30:00Z') });
 });
 beforeEach(async () => {
-  scenario = await createWorkOrderScenario(server, { timeZone: 'America/Chicago', locale: 'en-US' });
+  scenario = await createWorkOrderScenario(server, { timeZone: 'America/Chicago' });
+  await server.db.update(organisations).set({ locale: 'en-US' });
   await scenario.updateUser(scenario.assignee, { locale: 'es' });
 });
 afterAll(() => server.close());

@@ -1,13 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@tallywalk/core';
 import { emailDeliveries } from '../../../apps/server/src/db/schema';
 import { createTestOrganisation } from '../../support/factories';
 import { expect, setSwitches, test } from '../support';
-import {
-  getVisibleText,
-  rateItems,
-  startInspection,
-  submitInspection,
-} from '../support/inspectionActions';
+import { getRow, getVisibleText, rateItems, startInspection, submitInspection } from '../support/inspectionActions';
 
 test('shows a score e-mail as failed after 4 attempts while SMTP is down', async ({
   openPhone,
@@ -34,4 +30,24 @@ test('shows a score e-mail as failed after 4 attempts while SMTP is down', async
   }
   await setSwitches(phone, { airplaneMode: false });
   await expect(getVisibleText(phone, 'Failed')).toBeVisible();
+});
+
+test('says that a withheld score waits for an admin', async ({ openPhone, server }) => {
+  const organisation = await createTestOrganisation(server, {
+    recipientEmails: ['manager@example.org'],
+  });
+  const { admin, inspector, area } = organisation;
+  const setRole = (role) =>
+    server.request('PUT', `/admin/users/${inspector.id}`, {
+      user: admin,
+      body: { name: inspector.name, email: inspector.email, active: true, role },
+    });
+  await setRole('assignee');
+  const body = organisation.createInspectionBody();
+  await server.request('PUT', `/inspections/${randomUUID()}`, { user: inspector, body });
+  await setRole('inspector');
+
+  const phone = await openPhone(inspector);
+  await getRow(phone, area.name).tap();
+  await expect(getVisibleText(phone, /^This score is waiting for an admin to send it/)).toBeVisible();
 });

@@ -44,6 +44,7 @@ function createEmptyOrder({ workOrderId, sender, body }: WorkOrderWrite, now: st
     createdById: sender.id,
     status: 'open',
     escalationLevel: 0,
+    escalatedToIds: [],
     completionNote: null,
     photoIds: [],
     createdAt: clampTime(body.createdAt, now),
