@@ -90,7 +90,9 @@ test('keeps a status that release 1.0.0 stored and a replay contradicts', async 
   const transitions = [
     { fromStatus: 'in_progress', toStatus: 'completed', completionNote: 'Oiled' },
     { fromStatus: 'open', toStatus: 'in_progress' },
-  ].map((fields) => JSON.stringify({ ...fields, id: randomUUID(), at: '2026-06-01T09:21:00.000Z' }));
+  ].map((fields) =>
+    JSON.stringify({ ...fields, id: randomUUID(), at: '2026-06-01T09:21:00.000Z' }),
+  );
   const { server, replies } = await restoreFixture(
     '1.0.0',
     `update public.work_orders set completion_note = 'Oiled', events = events
@@ -106,7 +108,9 @@ test('keeps a status that release 1.0.0 stored and a replay contradicts', async 
 
   expect(order.status).toBe('in_progress');
   expect((await sendWrite(buildNoteWrite, { text: 'Still loose' })).status).toBe('in_progress');
-  expect(await sendWrite(buildTransitionWrite, { transition: 'complete', note: 'Replaced' })).toMatchObject({ status: 'completed', completionNote: 'Replaced' });
+  expect(
+    await sendWrite(buildTransitionWrite, { transition: 'complete', note: 'Replaced' }),
+  ).toMatchObject({ status: 'completed', completionNote: 'Replaced' });
 });
 
 test('derives accepted invitations and ended inspector roles from the data of release 1.0.0', async () => {
@@ -120,5 +124,7 @@ test('derives accepted invitations and ended inspector roles from the data of re
   const listNames = async (condition) =>
     (await server.db.execute(`select name from users where ${condition}`)).rows;
   expect(await listNames('is_password_from_link')).toEqual([{ name: 'Test supervisor' }]);
-  expect(await listNames('inspector_role_ended_at is not null')).toEqual([{ name: 'Test inspector' }]);
+  expect(await listNames('inspector_role_ended_at is not null')).toEqual([
+    { name: 'Test inspector' },
+  ]);
 });

@@ -39,8 +39,12 @@ it("words an escalation for each reader, with the organisation's clock and zone"
     Sara: 'Escalated to level 1: Leak',
   });
   expect(getText(scenario.creator)).toContain('Due: March 1, 2027, 3:05 PM (Chicago time)');
-  expect(getText(scenario.assignee)).toContain('Vence: 1 de marzo de 2027, 3:05 p. m. (hora de Chicago)');
-  expect(getText(scenario.assignee)).toContain('lleva 25 minutos de retraso. Usted no la ha iniciado.');
+  expect(getText(scenario.assignee)).toContain(
+    'Vence: 1 de marzo de 2027, 3:05 p. m. (hora de Chicago)',
+  );
+  expect(getText(scenario.assignee)).toContain(
+    'lleva 25 minutos de retraso. Usted no la ha iniciado.',
+  );
 });
 
 it("reports an inactive assignee's orders in the admin's language", async () => {

@@ -3,7 +3,13 @@ import { MINUTE_MS } from '@tallywalk/core';
 import { emailDeliveries } from '../../../apps/server/src/db/schema';
 import { createTestOrganisation } from '../../support/factories';
 import { expect, setSwitches, test } from '../support';
-import { getRow, getVisibleText, rateItems, startInspection, submitInspection } from '../support/inspectionActions';
+import {
+  getRow,
+  getVisibleText,
+  rateItems,
+  startInspection,
+  submitInspection,
+} from '../support/inspectionActions';
 
 test('shows a score e-mail as failed after 4 attempts while SMTP is down', async ({
   openPhone,
@@ -40,7 +46,7 @@ test('says that a withheld score waits for an admin', async ({ openPhone, server
   const setRole = (role) =>
     server.request('PUT', `/admin/users/${inspector.id}`, {
       user: admin,
-      body: { name: inspector.name, email: inspector.email, active: true, role },
+      body: { name: inspector.name, email: inspector.email, active: true, hasAllSites: true, role },
     });
   await setRole('assignee');
   const body = organisation.createInspectionBody();
@@ -49,5 +55,7 @@ test('says that a withheld score waits for an admin', async ({ openPhone, server
 
   const phone = await openPhone(inspector);
   await getRow(phone, area.name).tap();
-  await expect(getVisibleText(phone, /^This score is waiting for an admin to send it/)).toBeVisible();
+  await expect(
+    getVisibleText(phone, /^This score is waiting for an admin to send it/),
+  ).toBeVisible();
 });

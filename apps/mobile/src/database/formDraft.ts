@@ -1,4 +1,12 @@
-import type { Priority, WorkOrder, WorkOrderTransition } from '@tallywalk/core';
+import {
+  noteSchema,
+  type Priority,
+  type WorkOrder,
+  type WorkOrderBody,
+  type WorkOrderTransition,
+} from '@tallywalk/core';
+import differenceBy from 'lodash/differenceBy.js';
+import isEqual from 'lodash/isEqual.js';
 
 export interface WorkOrderFields {
   title: string;
@@ -43,4 +51,17 @@ export type FormDraft = WorkOrderDraft | ActionDraft;
 /** Each form and dialog of a work order has at most one draft. */
 export function getFormDraftId(draft: FormDraft): string {
   return `${draft.workOrderId}.${draft.kind === 'action' ? draft.action : draft.kind}`;
+}
+
+/** Whether `body`, a queued write to the draft's order, has the content of `draft`. */
+export function isSavedByWrite(draft: FormDraft, body: WorkOrderBody): boolean {
+  // Saving an edit twice is harmless, because it then differs from the order in nothing.
+  if (draft.kind !== 'action') return draft.kind === 'create';
+  const [newEvent] = differenceBy(body.events, draft.workOrder.events, 'id');
+  const { note, photoIds } = draft.values;
+  return (
+    !!newEvent &&
+    newEvent.text === noteSchema.safeParse(note).data &&
+    isEqual(body.photoIds, photoIds)
+  );
 }

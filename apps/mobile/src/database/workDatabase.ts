@@ -7,10 +7,11 @@ import {
   siteSchema,
   userSchema,
 } from '@tallywalk/core';
+import attempt from 'lodash/attempt.js';
 import { z } from 'zod';
 import type { DocumentFiles, KeyValueStore } from '../platform/storage';
 import { createDraftRepository } from './draftRepository';
-import { type FormDraft, getFormDraftId } from './formDraft';
+import { type FormDraft, getFormDraftId, isSavedByWrite } from './formDraft';
 import { migrateStore, WORK_MIGRATIONS } from './migrations';
 import { createPhotoRepository } from './photoRepository';
 import { createPhotoRetention } from './photoRetention';
@@ -63,6 +64,18 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     ...formDrafts.getRecords().map((draft) => draft.values),
   ]);
 
+  function isFormDraftSaved(draft: FormDraft): boolean {
+    const items = queue.getAllItems().filter((item) => item.entityId === draft.workOrderId);
+    return items.some(({ id }) => {
+      const payload = attempt(() => queue.getPayload(id));
+      return (
+        !(payload instanceof Error) &&
+        payload.entity === 'workOrder' &&
+        isSavedByWrite(draft, payload.body)
+      );
+    });
+  }
+
   /** Completes what a crash interrupted, and deletes expired sent items. For start-up only. */
   function deleteObsoleteRecords(nowMs: number, expiryTimeMs: number): void {
     const capture = pendingCapture.getValue();
@@ -71,10 +84,8 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
       const isAbandoned = results.every(isEmptyResult) && id !== captureDraftId;
       if (isAbandoned || queue.getItem(id)) drafts.deleteDraft(id);
     }
-    const queuedIds = new Set(queue.getAllItems().map((item) => item.entityId));
-    for (const draft of formDrafts.getRecords()) {
-      const isSaved = draft.kind === 'create' && queuedIds.has(draft.workOrderId);
-      if (isSaved) formDrafts.deleteRecord(getFormDraftId(draft));
+    for (const draft of formDrafts.getRecords().filter(isFormDraftSaved)) {
+      formDrafts.deleteRecord(getFormDraftId(draft));
     }
     for (const item of queue.getAllItems()) {
       const ageMs = item.sentAt === null ? 0 : expiryTimeMs - Date.parse(item.sentAt);

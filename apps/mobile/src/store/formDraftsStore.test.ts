@@ -60,6 +60,27 @@ test('deletes the draft of an order that was saved just before a kill', async ()
   expect(listDrafts(phone)).toEqual([]);
 });
 
+test('deletes the draft of a note that was saved just before a kill, but not one that repeats it', async () => {
+  const fixture = await createPhoneFixture();
+  const { phone } = fixture;
+  createWorkOrder(phone, fixture);
+  const values = { note: 'Waiting for parts ', photoIds: [] };
+  function saveNoteDraft() {
+    const [workOrder] = phone.getWorkOrders().allWorkOrders;
+    const draft = { kind: 'action', action: 'note', workOrderId: workOrder.id, workOrder, values };
+    phone.getFormDrafts().saveFormDraft(draft);
+    return draft;
+  }
+
+  phone.getWorkOrders().addNote(saveNoteDraft().workOrderId, values.note);
+  await phone.launchApp();
+  expect(listDrafts(phone)).toEqual([]);
+
+  saveNoteDraft();
+  await phone.launchApp();
+  expect(listDrafts(phone)).toMatchObject([{ values }]);
+});
+
 test('prefills a label that is longer than a title in full, in the description', async () => {
   const { phone, server, template, target } = await createPhoneFixture({ itemCount: 1 });
   const item = { ...template.items[0], label: 'x'.repeat(200) };

@@ -27,7 +27,11 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
   const isDownloadComplete = useSync((state) => state.isDownloadComplete);
   const isDeactivated = useSession((state) => state.isDeactivated);
   const lists = useWorkOrders((state) => state);
-  const tabs = TABS.filter((tab) => tab !== 'allWorkOrders' || canReadAll);
+  const userId = useSetup((state) => state.currentUser.id);
+  // An order that was escalated to the user need not be in either of the other tabs.
+  const hasAllTab =
+    canReadAll || lists.allWorkOrders.some((order) => order.escalatedToIds?.includes(userId));
+  const tabs = TABS.filter((tab) => tab !== 'allWorkOrders' || hasAllTab);
   const [tab, setTab] = useState<Tab>(
     () => tabs.find((name) => lists[name].length > 0) ?? 'assignedToMe',
   );

@@ -60,7 +60,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
   reassignment: {
     summary_one: '{{count, number}} orden de trabajo es de un usuario desactivado.',
     summary_other: '{{count, number}} órdenes de trabajo son de un usuario desactivado.',
-    showFiltered: 'Ver solo las que hay que reasignar',
+    showFiltered: 'Ver solo por reasignar',
     showAll: 'Ver todas las órdenes',
     advice:
       'La cuenta de {{name}} está desactivada, así que nadie hace este trabajo. Edite la orden y elija otro responsable.',
