@@ -1,7 +1,7 @@
 export { useAdapters, useAppDependencies, useSession } from './appContext';
 export { useCurrentTime } from './currentTime';
 export { useI18n, type PhoneI18n } from './i18n';
-export { useCanStartInspection, usePermission } from './permissions';
+export { useCanStartInspection, useHasAnySite, useHasSite, usePermission } from './permissions';
 export { useRecordSyncState, useUnsentWork } from './syncState';
 export { useIsCompactWindow } from './useIsCompactWindow';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';

@@ -1,5 +1,6 @@
 import { findIgnoredTransition, type WorkOrder } from '@tallywalk/core';
 import uniqBy from 'lodash/uniqBy.js';
+import { isLostAssignment } from '../services/sync/lostAssignments';
 import { runWrite, type StoreContext } from './storeContext';
 import type { WriteConflict } from './workOrdersState';
 
@@ -12,18 +13,19 @@ export function getWriteConflicts(
   workOrderById: ReadonlyMap<string, WorkOrder>,
 ): WriteConflict[] {
   const userId = context.getAccount().user.id;
-  return uniqBy(getConflictItems(context), 'entityId').flatMap(
-    ({ entityId: workOrderId, name, conflict }): WriteConflict[] => {
-      const order = workOrderById.get(workOrderId);
-      if (!order) {
-        return conflict === 'unreadable' ? [{ workOrderId, title: name, ignoredEvent: null }] : [];
-      }
-      const ignoredEvent = findIgnoredTransition(order, userId);
-      // An order that has the requested status anyway needs no attention.
-      if (!ignoredEvent || ignoredEvent.toStatus === order.status) return [];
-      return [{ workOrderId, title: order.title, ignoredEvent }];
-    },
-  );
+  return uniqBy(getConflictItems(context), 'entityId').flatMap((item): WriteConflict[] => {
+    const { entityId: workOrderId, name } = item;
+    const order = workOrderById.get(workOrderId);
+    if (!order) {
+      return isLostAssignment(context.work.queue, item, userId)
+        ? [{ workOrderId, title: name, ignoredEvent: null }]
+        : [];
+    }
+    const ignoredEvent = findIgnoredTransition(order, userId);
+    // An order that has the requested status anyway needs no attention.
+    if (!ignoredEvent || ignoredEvent.toStatus === order.status) return [];
+    return [{ workOrderId, title: order.title, ignoredEvent }];
+  });
 }
 
 export function dismissWriteConflict(context: StoreContext, workOrderId: string): void {

@@ -18,6 +18,8 @@ const MAX_OPTION_COUNT_WITHOUT_SEARCH = 6;
 interface SelectOption<Value> {
   value: Value;
   label: string;
+  /** A second line, in the list only. */
+  detail?: string;
 }
 
 interface SelectFieldProps<Value> extends FieldFrameProps {
@@ -142,9 +144,10 @@ export function SelectField<Value extends string>({
           )}
           renderItem={(option: SelectOption<Value>, isSelected) => (
             <View accessible role="radio" aria-checked={isSelected} style={styles.option}>
-              <AppText variant="input" style={styles.optionLabel}>
-                {option.label}
-              </AppText>
+              <View style={styles.optionLabel}>
+                <AppText variant="input">{option.label}</AppText>
+                {option.detail ? <AppText variant="caption">{option.detail}</AppText> : null}
+              </View>
               {isSelected && <Icon name="check" />}
             </View>
           )}

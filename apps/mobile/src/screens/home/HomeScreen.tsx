@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import {
   useCanStartInspection,
+  useHasAnySite,
   useI18n,
   useInspections,
   useSetup,
@@ -28,6 +29,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useI18n();
   const canStartInspection = useCanStartInspection();
   const hasSites = useSetup((state) => state.searchSites('').length > 0);
+  const hasReports = useHasAnySite();
+  // Someone who only receives work orders needs no site.
+  const needsSites = !hasSites && (hasReports || canStartInspection);
   const openWorkOrders = useWorkOrders((state) => state.myOpenWorkOrders);
   const recentInspections = useInspections((state) => state.recentInspections);
   const isDownloadComplete = useSync((state) => state.isDownloadComplete);
@@ -49,12 +53,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     >
       <ClockNotice />
       <ButtonRow>
-        <Button
-          variant="tonal"
-          icon="chart-bar"
-          label={t('phone.home.reports')}
-          onPress={() => navigation.navigate('Reports')}
-        />
+        {hasReports && (
+          <Button
+            variant="tonal"
+            icon="chart-bar"
+            label={t('phone.home.reports')}
+            onPress={() => navigation.navigate('Reports')}
+          />
+        )}
         <Button
           variant="tonal"
           icon="wrench-outline"
@@ -71,7 +77,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         initialRowCount={canStartInspection ? 3 : 10}
         renderRow={(workOrder) => <WorkOrderRow key={workOrder.id} workOrder={workOrder} />}
         emptyState={
-          hasSites && (
+          !needsSites && (
             <AppText color="mutedText">{getEmptyText(t('phone.home.noOpenWorkOrders'))}</AppText>
           )
         }
@@ -96,7 +102,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           )
         }
       />
-      {!hasSites && <MissingSetupState message={t('phone.inspections.noSites')} />}
+      {needsSites && <MissingSetupState message={t('phone.inspections.noSites')} />}
     </HeroScreen>
   );
 }

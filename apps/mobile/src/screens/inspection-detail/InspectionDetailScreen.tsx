@@ -1,6 +1,8 @@
-import { Button, Screen } from '../../components';
+import { useState } from 'react';
+import { Button, EmptyState, Screen } from '../../components';
 import {
   useCanStartInspection,
+  useHasSite,
   useI18n,
   useInspections,
   useIsCompactWindow,
@@ -18,7 +20,11 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
   const inspection = useInspections((state) => state.getInspection(inspectionId));
   const summary = useInspections((state) => state.getSummary(inspectionId));
   const site = useSetup((state) => summary && state.siteById.get(summary.siteId));
-  const canContinueRound = useCanStartInspection() && site?.archived === false;
+  // A sync can delete the inspection while it is open.
+  const [lastSiteId, setLastSiteId] = useState(summary?.siteId);
+  if (summary && summary.siteId !== lastSiteId) setLastSiteId(summary.siteId);
+  const isFormerSite = !useHasSite(lastSiteId) && lastSiteId !== undefined;
+  const canContinueRound = useCanStartInspection() && !isFormerSite && site?.archived === false;
 
   return (
     <Screen
@@ -51,7 +57,11 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
       ) : (
         <>
           {summary && <SummaryCard inspection={summary} />}
-          <ResultsLoader inspectionId={inspectionId} />
+          {isFormerSite ? (
+            <EmptyState illustration="clipboard" message={t('phone.access.formerSiteInspection')} />
+          ) : (
+            <ResultsLoader inspectionId={inspectionId} />
+          )}
         </>
       )}
     </Screen>

@@ -8,7 +8,7 @@ import partition from 'lodash/partition.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { CardList, SectionHeading, UnsentNotice } from '../../components';
-import { useI18n } from '../../hooks';
+import { useI18n, usePermission } from '../../hooks';
 import { useStyles } from './inspectionDetailStyles';
 import { OutcomeCard } from './OutcomeCard';
 import { RecipientsCard } from './RecipientsCard';
@@ -27,15 +27,22 @@ function createItemSection(title: string, outcomes: ItemOutcome[]): ReportRow[] 
   ];
 }
 
-function createReportRows(t: Translate<'phone'>, inspection: Inspection): ReportRow[] {
+function createReportRows(
+  t: Translate<'phone'>,
+  inspection: Inspection,
+  showsRecipients: boolean,
+): ReportRow[] {
   const [failingOutcomes, otherOutcomes] = partition(
     getItemOutcomes(inspection, inspection.results),
     (outcome) => outcome.isFailing,
   );
-  return [
-    ...createItemSection(t('phone.inspectionDetail.failingItems'), failingOutcomes),
+  const recipientRows: ReportRow[] = [
     { type: 'heading', title: t('phone.inspectionDetail.recipients') },
     { type: 'recipients' },
+  ];
+  return [
+    ...createItemSection(t('phone.inspectionDetail.failingItems'), failingOutcomes),
+    ...(showsRecipients ? recipientRows : []),
     ...createItemSection(
       failingOutcomes.length > 0
         ? t('phone.inspectionDetail.otherItems')
@@ -48,7 +55,11 @@ function createReportRows(t: Translate<'phone'>, inspection: Inspection): Report
 export function InspectionReport({ inspection }: { inspection: Inspection }) {
   const { t } = useI18n();
   const styles = useStyles();
-  const rows = useMemo(() => createReportRows(t, inspection), [t, inspection]);
+  const showsRecipients = usePermission('readRecipients');
+  const rows = useMemo(
+    () => createReportRows(t, inspection, showsRecipients),
+    [t, inspection, showsRecipients],
+  );
   return (
     <CardList
       tabIndex={0}

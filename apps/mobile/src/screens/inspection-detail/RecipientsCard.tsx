@@ -1,7 +1,7 @@
 import type { EmailStatus, Inspection } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Card, Chip, type ChipProps } from '../../components';
-import { useI18n, useSetup } from '../../hooks';
+import { useHasSite, useI18n, useSetup } from '../../hooks';
 import { useStyles } from './inspectionDetailStyles';
 
 const CHIP_BY_STATE: Record<EmailStatus | 'retrying', Omit<ChipProps, 'label'>> = {
@@ -19,6 +19,13 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
     ? t('phone.inspectionDetail.withheld')
     : t('phone.inspectionDetail.notEmailed');
   const siteEmails = useSetup((state) => state.siteById.get(siteId)?.recipientEmails);
+  if (!useHasSite(siteId)) {
+    return (
+      <Card>
+        <AppText color="mutedText">{t('phone.access.formerSiteDraft')}</AppText>
+      </Card>
+    );
+  }
   return (
     <Card>
       {recipients.length === 0 && (

@@ -10,7 +10,7 @@ import {
   ConfirmDialog,
   joinDetails,
 } from '../../components';
-import { useI18n, useLocationNames, useSetup } from '../../hooks';
+import { useHasSite, useI18n, useLocationNames, useSetup } from '../../hooks';
 import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
 
@@ -38,6 +38,9 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
   const styles = useStyles();
   const { siteName, areaName } = useLocationNames(draft);
   const recipientEmails = useSetup((state) => state.siteById.get(draft.siteId)?.recipientEmails);
+  const recipientsText = useHasSite(draft.siteId)
+    ? describeRecipients(t, recipientEmails)
+    : t('phone.access.formerSiteDraft');
   const { itemCount, answeredCount, failingCount } = draft.progress;
   const unratedCount = itemCount - answeredCount;
 
@@ -80,7 +83,7 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
         />
       )}
       <AppText variant="caption" color="text">
-        {describeRecipients(t, recipientEmails)} {t('phone.inspectionRun.readOnlyWarning')}
+        {recipientsText} {t('phone.inspectionRun.readOnlyWarning')}
       </AppText>
     </ConfirmDialog>
   );

@@ -7,7 +7,7 @@ import {
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { CardList, EmptyState, InspectionRow, Screen, SectionHeading } from '../../components';
-import { useCurrentTime, useI18n, useReports } from '../../hooks';
+import { useCurrentTime, useHasAnySite, useI18n, useReports } from '../../hooks';
 import type { LocalReport } from '../../store/reportsState';
 import { ReportFilters, type ReportPeriod } from './ReportFilters';
 import { useStyles } from './reportsStyles';
@@ -40,6 +40,7 @@ export function ReportsScreen() {
   const { t } = useI18n();
   const styles = useStyles();
   const { nowMs, timeZone } = useCurrentTime();
+  const hasAnySite = useHasAnySite();
   const getReport = useReports((state) => state.getReport);
   const [period, setPeriod] = useState<ReportPeriod>(DEFAULT_DAY_COUNT);
   const [templateId, setTemplateId] = useState<string | null>(null);
@@ -66,6 +67,14 @@ export function ReportsScreen() {
           setAreaLimitBySiteId({ ...areaLimitBySiteId, [row.key]: areaLimit })
         }
       />
+    );
+  }
+
+  if (!hasAnySite) {
+    return (
+      <Screen title={t('phone.reports.title')}>
+        <EmptyState illustration="chart" message={t('phone.access.noSitesToReport')} />
+      </Screen>
     );
   }
 

@@ -2,12 +2,22 @@ import {
   describeNextEscalation,
   formatAnswer,
   getItemOutcomes,
+  type ItemOutcome,
   needsReassignment,
   type WorkOrder,
 } from '@tallywalk/core';
+import difference from 'lodash/difference.js';
 import { View } from 'react-native';
-import { AppText, Card, Icon, Notice, Touchable, type IconName } from '../../components';
-import { useDrafts, useI18n, useInspections, useSetup } from '../../hooks';
+import {
+  AppText,
+  Card,
+  Icon,
+  Notice,
+  PhotoStrip,
+  Touchable,
+  type IconName,
+} from '../../components';
+import { useDrafts, useHasSite, useI18n, useInspections, useSetup } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWorkOrderFormatters, useWorkOrderText } from './useWorkOrderText';
 import { useStyles } from './workOrderStyles';
@@ -47,37 +57,59 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
           <DetailRow icon="arrow-up-bold-outline" text={nextEscalation} />
         ) : null}
         {workOrder.inspectionId !== null && (
-          <SourceRow inspectionId={workOrder.inspectionId} itemId={workOrder.itemId} />
+          <SourceRow inspectionId={workOrder.inspectionId} workOrder={workOrder} />
         )}
       </Card>
     </>
   );
 }
 
-function SourceRow({ inspectionId, itemId }: { inspectionId: string; itemId: string | null }) {
+/** Opens the inspection. A user without its site sees the one item here instead. */
+function SourceRow({ inspectionId, workOrder }: { inspectionId: string; workOrder: WorkOrder }) {
   const i18n = useI18n();
   const { t } = i18n;
   const navigation = useAppNavigation();
   const inspection = useInspections((state) => state.getInspection(inspectionId));
   const isDraft = useDrafts((state) => state.draftById.has(inspectionId));
+  const { siteId, itemId, sourceItem } = workOrder;
+  const canOpen = useHasSite(siteId) && !sourceItem && !isDraft;
+  const source = sourceItem ?? inspection;
   const outcome =
-    inspection &&
-    getItemOutcomes(inspection, inspection.results).find(
-      (candidate) => candidate.itemId === itemId,
-    );
+    source &&
+    getItemOutcomes(source, source.results).find((candidate) => candidate.itemId === itemId);
   return (
-    <DetailRow
-      icon="clipboard-check-outline"
-      text={
-        outcome
-          ? t('phone.workOrders.sourceItem', {
-              label: outcome.label,
-              rating: formatAnswer(i18n, outcome).replaceAll(' ', NO_BREAK_SPACE),
-            })
-          : t('phone.workOrders.sourceInspection')
-      }
-      onPress={isDraft ? undefined : () => navigation.push('InspectionDetail', { inspectionId })}
-    />
+    <>
+      <DetailRow
+        icon="clipboard-check-outline"
+        text={
+          outcome
+            ? t('phone.workOrders.sourceItem', {
+                label: outcome.label,
+                rating: formatAnswer(i18n, outcome).replaceAll(' ', NO_BREAK_SPACE),
+              })
+            : t('phone.workOrders.sourceInspection')
+        }
+        onPress={canOpen ? () => navigation.push('InspectionDetail', { inspectionId }) : undefined}
+      />
+      {sourceItem && outcome && <SourceFindings outcome={outcome} workOrder={workOrder} />}
+    </>
+  );
+}
+
+/** The item's reasons, notes and photos, except those that the order repeats. */
+function SourceFindings({ outcome, workOrder }: { outcome: ItemOutcome; workOrder: WorkOrder }) {
+  const texts = [...outcome.reasons, outcome.note, outcome.staffNote].filter(
+    (text) => !workOrder.description.includes(text),
+  );
+  return (
+    <>
+      {texts.length > 0 && (
+        <AppText selectable color="mutedText">
+          {texts.join('\n')}
+        </AppText>
+      )}
+      <PhotoStrip photoIds={difference(outcome.photoIds, workOrder.photoIds)} />
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import {
   SelectField,
   TextField,
 } from '../../components';
-import { useCurrentTime, useI18n, useWorkOrders } from '../../hooks';
+import { useCurrentTime, useHasAnySite, useI18n, useWorkOrders } from '../../hooks';
 import type { AddPhotoResult } from '../../store/draftsState';
 import type { WorkOrderFields } from '../../store/formDraftsState';
 import type { SaveFailure } from './saveErrorText';
@@ -32,6 +32,7 @@ export function WorkOrderFormFields({
   const { nowMs } = useCurrentTime();
   const getLastAssigneeId = useWorkOrders((state) => state.getLastAssigneeId);
   const { siteOptions, areaOptions, assigneeOptions, priorityOptions } = useFormOptions(values);
+  const noSitesKey = useHasAnySite() ? 'phone.inspections.noSites' : 'phone.access.noSitesForOrder';
 
   function changeSite(siteId: string) {
     if (siteId === values.siteId) return;
@@ -52,7 +53,7 @@ export function WorkOrderFormFields({
         options={siteOptions}
         value={values.siteId}
         error={errors?.siteId}
-        hint={siteOptions.length === 0 ? t('phone.inspections.noSites') : undefined}
+        hint={siteOptions.length === 0 ? t(noSitesKey) : undefined}
         onChange={changeSite}
       />
       {values.siteId !== null && (

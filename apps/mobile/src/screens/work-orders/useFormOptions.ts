@@ -1,4 +1,5 @@
-import { getAreaLabel, PRIORITIES } from '@tallywalk/core';
+import { getAreaLabel, hasSite, PRIORITIES, type User } from '@tallywalk/core';
+import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
 import { useI18n, useSetup } from '../../hooks';
 import type { WorkOrderFields } from '../../store/formDraftsState';
@@ -17,24 +18,33 @@ export function useFormOptions({ siteId, areaId, assigneeId }: WorkOrderFields) 
   const { t } = useI18n();
   const setup = useSetup((state) => state);
   return useMemo(() => {
-    const sites = includeSelected(setup.searchSites(''), setup.siteById, siteId);
+    const sites = includeSelected(setup.searchWorkOrderSites(''), setup.siteById, siteId);
     const areas = includeSelected(
       siteId ? setup.searchAreas(siteId, '') : [],
       setup.areaById,
       areaId,
     );
-    const users = includeSelected(setup.activeUsers, setup.userById, assigneeId);
+    const isOtherStaff = (user: User) => siteId !== null && !hasSite(user, siteId);
+    // Colleagues' `siteIds` name only the sites that the user has too.
+    const knowsSitePeople = siteId !== null && hasSite(setup.currentUser, siteId);
+    const users = includeSelected(
+      sortBy(setup.activeUsers, isOtherStaff),
+      setup.userById,
+      assigneeId,
+    );
     return {
       siteOptions: sites.map(({ id, name }) => ({ value: id, label: name })),
       areaOptions: [
         { value: '', label: t('phone.workOrders.wholeSite') },
         ...areas.map((area) => ({ value: area.id, label: getAreaLabel(area) })),
       ],
-      assigneeOptions: users.map(({ id, name, active }) => {
+      assigneeOptions: users.map((user) => {
+        const { id, name, active } = user;
         const label = setup.userLabelById.get(id) ?? name;
         return {
           value: id,
           label: active ? label : t('common.workOrders.inactiveUser', { name: label }),
+          detail: knowsSitePeople && isOtherStaff(user) ? t('phone.access.otherStaff') : undefined,
         };
       }),
       priorityOptions: PRIORITIES.map((value) => ({

@@ -3,6 +3,7 @@ import attempt from 'lodash/attempt.js';
 import isEqual from 'lodash/isEqual.js';
 import type { Table } from '../../database/recordStore';
 import type { SyncItem } from '../../database/syncItem';
+import { isLostAssignment } from './lostAssignments';
 import type { SyncContext } from './syncContext';
 import { restoreWorkLocations, saveWorkLocations } from './workLocations';
 
@@ -22,7 +23,7 @@ function deleteSentItems({ work, cache }: Databases, user: UserAccess): void {
 
   const items = queue
     .getAllItems()
-    .filter((item) => !pendingIds.has(item.entityId) && item.conflict !== 'unreadable')
+    .filter((item) => !pendingIds.has(item.entityId) && !isLostAssignment(queue, item, user.id))
     .filter((item) => !isAccessible(item));
   for (const item of items) queue.deleteItem(item);
   work.releasePhotos(items.flatMap((item) => item.photoIds));
