@@ -29,7 +29,7 @@ export function defineInspectionTests() {
       recipients: RECIPIENT_EMAILS.map((email) => ({ email, status: 'pending' })),
     });
     expect(
-      (await request('GET', `/inspections/${reply.body.id}`, { user: assignee })).body,
+      (await request('GET', `/inspections/${reply.body.id}`, { user: inspector })).body,
     ).toEqual(reply.body);
   });
 

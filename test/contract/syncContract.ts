@@ -30,7 +30,7 @@ export function defineSyncTests() {
     const replies = await Promise.all([1, 2, 3].map(() => putInspection(organisation)));
     const workOrder = await createWorkOrder(organisation);
 
-    const changes = await pullChanges(organisation, organisation.assignee);
+    const changes = await pullChanges(organisation, organisation.inspector);
     expect(new Set(changes.getRecords('inspections'))).toEqual(
       new Set(replies.map((reply) => reply.body)),
     );

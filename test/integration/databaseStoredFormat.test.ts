@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { buildNoteWrite, buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
+import { buildCreateWrite, buildNoteWrite, buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
+import sortBy from 'lodash/sortBy.js';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
@@ -26,6 +27,9 @@ async function restoreFixture(version, statementBeforeMigration = '') {
   return { server, replies };
 }
 
+/** Bootstrap promises no order, and a migration that updates rows changes it. */
+const sortUsers = (body) => ({ ...body, users: sortBy(body.users, 'id') });
+
 test.each(['1.0.0'])('reads and continues a database written by release %s', async (version) => {
   const { server, replies } = await restoreFixture(version);
   const credentials = await server.db.$client.query(`
@@ -39,7 +43,7 @@ test.each(['1.0.0'])('reads and continues a database written by release %s', asy
   const user = await signIn(server, { ...admin });
   const getReply = (path) => server.request('GET', path, { user });
   for (const [path, expectedBody] of Object.entries(replies)) {
-    expect((await getReply(path)).body, path).toMatchObject(expectedBody);
+    expect(sortUsers((await getReply(path)).body), path).toMatchObject(sortUsers(expectedBody));
   }
 
   const pages = await (await createFeedReader(server, user)).readPages();
@@ -127,4 +131,30 @@ test('derives accepted invitations and ended inspector roles from the data of re
   expect(await listNames('inspector_role_ended_at is not null')).toEqual([
     { name: 'Test inspector' },
   ]);
+});
+
+test('takes every site from the assignees of release 1.0.0, and accepts their queued work', async () => {
+  const siteId = randomUUID();
+  const { server, replies } = await restoreFixture(
+    '1.0.0',
+    `insert into public.sites (org_id, id, name, recipient_emails)
+     select id, '${siteId}', 'Depot', '{}' from public.organisations`,
+  );
+  const { users, sites } = replies['/sync/bootstrap'];
+  const user = await signIn(server, { ...users.find(({ role }) => role === 'assignee') });
+  const { bootstrap, readInspectionIds } = await createFeedReader(server, user);
+
+  for (const { role, hasAllSites } of bootstrap.users)
+    expect(hasAllSites, role).toBe(role !== 'assignee');
+  // The site of their one work order.
+  expect(bootstrap.sites).toMatchObject([{ id: sites[0].id, recipientEmails: [] }]);
+  expect(await readInspectionIds()).toEqual([]);
+
+  const id = randomUUID();
+  const fields = { title: 'Leak', priority: 'low', siteId, assigneeId: user.id };
+  const body = buildCreateWrite(
+    { ...fields, dueAt: server.clock.getTimestamp() },
+    createWriteContext(server),
+  );
+  expect((await server.request('PUT', `/workorders/${id}`, { user, body })).body).toEqual({ id });
 });

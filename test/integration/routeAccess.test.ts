@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import { STAFF_ROLES } from '@tallywalk/core';
+import { ROLES } from '@tallywalk/core';
 import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -15,10 +15,26 @@ const registeredRoutes = new Map();
 let server;
 let scenario;
 
+async function addCursor(user) {
+  const { cursor } = (await server.request('GET', '/sync/bootstrap', { user })).body;
+  return { ...user, cursor };
+}
+
+/** Returns, by role, a user who has `site` alone. An admin always has all sites. */
+async function createSiteUsers(organisation, site) {
+  const userByRole = {};
+  for (const role of difference(ROLES, ['admin'])) {
+    userByRole[role] = await addCursor(await organisation.createUser({ role, siteIds: [site.id] }));
+  }
+  return userByRole;
+}
+
 /** Creates an organisation with one record of each kind, and failed e-mail deliveries. */
 async function createScenario() {
   const organisation = await createTestOrganisation(server, { recipientEmails: [createEmail()] });
   const user = organisation.admin;
+  const secondSite = await organisation.createSite({ name: 'Second site' });
+  const siteUsers = await createSiteUsers(organisation, organisation.site);
   const putRecord = async (path, body) =>
     (await server.request('PUT', `${path}/${randomUUID()}`, { user, body })).body;
   const photoId = await uploadPhoto(server, user);
@@ -27,12 +43,16 @@ async function createScenario() {
   const records = {
     photo: { id: photoId },
     inspection: await putRecord('/inspections', organisation.createInspectionBody({ results })),
-    workOrder: await putRecord('/workorders', organisation.createWorkOrderBody()),
+    workOrder: await putRecord(
+      '/workorders',
+      organisation.createWorkOrderBody({ assigneeId: siteUsers.assignee.id }),
+    ),
     invitedUser: await putRecord('/admin/users', invitation),
     editedUser: await organisation.createUser(),
     removedUser: await organisation.createUser(),
     inactiveAdmin: await organisation.createUser({ role: 'admin', active: false }),
-    secondSite: await organisation.createSite({ name: 'Second site' }),
+    secondSite,
+    otherSiteUsers: await createSiteUsers(organisation, secondSite),
     escalationRule: await organisation.createEscalationRule(),
   };
   const { rows: deliveries } = await server.db.$client.query(
@@ -41,8 +61,9 @@ async function createScenario() {
   return {
     ...organisation,
     ...records,
+    ...siteUsers,
     delivery: deliveries[0],
-    cursor: (await server.request('GET', '/sync/bootstrap', { user })).body.cursor,
+    admin: await addCursor(user),
     jpeg: await createImage().jpeg().toBuffer(),
     today: server.clock.getTimestamp().slice(0, 10),
   };
@@ -143,8 +164,22 @@ describe.each(Object.entries(PROTECTED_ROUTES))('%s', (route, routeCase) => {
     expect(await dumpOrganisation()).toBe(dump);
   });
 
+  it('shows nothing of the site to any role that lacks it', async () => {
+    const { otherSiteStatus = otherOrgStatus } = routeCase;
+    const { site, area, inspection, workOrder, photo } = scenario;
+    const siteRecordIds = [site, area, inspection, workOrder, photo].map(({ id }) => id);
+    for (const [role, user] of Object.entries(scenario.otherSiteUsers)) {
+      const reply = await sendRequest(user);
+      const isAdmitted =
+        roles.includes(role) || registeredRoutes.get(route).config.access === 'member';
+      expect(reply.status, role).toBe(isAdmitted ? otherSiteStatus : 403);
+      const receivedIds = difference(findIds(reply.bytes.toString()), reply.sentIds);
+      expect(intersection(receivedIds, siteRecordIds), role).toEqual([]);
+    }
+  });
+
   it(`admits ${roles.join(', ')} and no other role`, async () => {
-    for (const role of STAFF_ROLES) {
+    for (const role of ROLES) {
       const expectedOutcome = roles.includes(role) ? [status, undefined] : [403, 'forbidden'];
       expect((await sendRequest(scenario[role])).outcome, role).toEqual(expectedOutcome);
     }

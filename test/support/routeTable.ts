@@ -3,9 +3,11 @@ import { createEmail } from './factories';
 import { createPhotoForm } from './testImages';
 
 // The roles are spelled out, so that the table does not depend on the permissions that it checks.
-const MEMBERS = ['inspector', 'assignee', 'supervisor', 'admin'];
+const STAFF = ['inspector', 'assignee', 'supervisor', 'admin'];
+const MEMBERS = [...STAFF, 'client'];
 const INSPECTORS = ['inspector', 'supervisor', 'admin'];
 const SUPERVISORS = ['supervisor', 'admin'];
+const CONSOLE_USERS = [...SUPERVISORS, 'client'];
 const ADMINS = ['admin'];
 
 interface RouteCase {
@@ -14,9 +16,11 @@ interface RouteCase {
   status?: number;
   /** The status of the same request from another organisation's admin. */
   otherOrgStatus: number;
+  /** The status for those roles without the scenario's site, if it is not `otherOrgStatus`. */
+  otherSiteStatus?: number;
   /** The key of the scenario's record whose id replaces `:id`. Without it, the id is new. */
   record?: string;
-  getQuery?: (scenario) => Record<string, string>;
+  getQuery?: (scenario, user) => Record<string, string>;
   getBody?: (scenario) => unknown;
 }
 
@@ -26,14 +30,21 @@ const getDateRange = ({ today }) => ({ from: today, to: today });
 export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   'GET /auth/session': { roles: MEMBERS, otherOrgStatus: 200 },
   'PUT /account/preferences': { roles: MEMBERS, otherOrgStatus: 200, getBody: () => ({}) },
+  'POST /account/password': {
+    roles: MEMBERS,
+    status: 204,
+    otherOrgStatus: 204,
+    getBody: ({ admin }) => ({ currentPassword: admin.password, newPassword: admin.password }),
+  },
   'GET /sync/bootstrap': { roles: MEMBERS, otherOrgStatus: 200 },
   'GET /sync/changes': {
     roles: MEMBERS,
     otherOrgStatus: 410,
-    getQuery: ({ cursor }) => ({ since: cursor }),
+    otherSiteStatus: 200,
+    getQuery: ({ admin }, user) => ({ since: user?.cursor ?? admin.cursor }),
   },
   'POST /photos/:id': {
-    roles: MEMBERS,
+    roles: STAFF,
     otherOrgStatus: 200,
     getBody: ({ jpeg }) => createPhotoForm(jpeg),
   },
@@ -45,7 +56,7 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   },
   'GET /inspections/:id': { roles: MEMBERS, otherOrgStatus: 404, record: 'inspection' },
   'PUT /workorders/:id': {
-    roles: MEMBERS,
+    roles: STAFF,
     otherOrgStatus: 422,
     getBody: (scenario) => scenario.createWorkOrderBody(),
   },
@@ -57,26 +68,30 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
 
   'GET /workorders': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /workorders/counts': { roles: SUPERVISORS, otherOrgStatus: 200 },
-  'GET /inspections': { roles: SUPERVISORS, otherOrgStatus: 200 },
-  'GET /inspections/:id/pdf': { roles: SUPERVISORS, otherOrgStatus: 404, record: 'inspection' },
+  'GET /inspections': { roles: CONSOLE_USERS, otherOrgStatus: 200 },
+  'GET /inspections/:id/pdf': { roles: CONSOLE_USERS, otherOrgStatus: 404, record: 'inspection' },
   'POST /inspections/:id/send-score': {
     roles: SUPERVISORS,
     otherOrgStatus: 404,
     record: 'inspection',
   },
-  'GET /reports': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
-  'GET /reports/failing-items': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
+  'GET /reports': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
+  'GET /reports/failing-items': {
+    roles: CONSOLE_USERS,
+    otherOrgStatus: 200,
+    getQuery: getDateRange,
+  },
   'GET /reports/readings': {
-    roles: SUPERVISORS,
+    roles: CONSOLE_USERS,
     otherOrgStatus: 200,
     getQuery: (fixture) => ({ ...getDateRange(fixture), areaId: fixture.area.id }),
   },
   'GET /reports/last-inspected': {
-    roles: SUPERVISORS,
+    roles: CONSOLE_USERS,
     otherOrgStatus: 200,
     getQuery: ({ site, today }) => ({ siteId: site.id, to: today }),
   },
-  'GET /reports/export': { roles: SUPERVISORS, otherOrgStatus: 200, getQuery: getDateRange },
+  'GET /reports/export': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
 
   'PUT /admin/organisation': {
     roles: ADMINS,

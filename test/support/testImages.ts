@@ -20,8 +20,8 @@ export function createPhotoForm(bytes: Uint8Array, fields: Record<string, string
 export async function uploadPhoto(
   server: { request: ReturnType<typeof createHttpClient> },
   user: { accessToken: string },
+  id = randomUUID(),
 ) {
-  const id = randomUUID();
   const body = createPhotoForm(await createImage().jpeg().toBuffer());
   const { status } = await server.request('POST', `/photos/${id}`, { user, body });
   if (status !== 200) throw new Error(`POST /photos/${id} returned ${status}`);

@@ -1,15 +1,17 @@
-import type { User } from '../accounts';
+import { isStaff, type User } from '../accounts';
 import { isActiveStatus } from './permissions';
 import type { WorkOrder } from './workOrderSchemas';
 
 type Assignment = Pick<WorkOrder, 'status' | 'assigneeId'>;
 
-/** Whether `order` is active and its assignee is not. A user missing from `userById` is new. */
+/** Whether `order` is active and its assignee is not active staff. A user missing from `userById` is new. */
 export function needsReassignment(
   order: Assignment,
-  userById: ReadonlyMap<string, Pick<User, 'active'>>,
+  userById: ReadonlyMap<string, Pick<User, 'active' | 'role'>>,
 ): boolean {
-  return isActiveStatus(order.status) && userById.get(order.assigneeId)?.active === false;
+  const assignee = userById.get(order.assigneeId);
+  if (!assignee || !isActiveStatus(order.status)) return false;
+  return !assignee.active || !isStaff(assignee.role);
 }
 
 /** Whether a write gave the assignee work: it created, reassigned or reopened the order. */

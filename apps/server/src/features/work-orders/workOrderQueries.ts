@@ -1,4 +1,4 @@
-import { ApiError, isStaff, type WorkOrder } from '@tallywalk/core';
+import { ApiError, type WorkOrder } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords, matchSites } from '../../access/scopeConditions';
@@ -51,7 +51,7 @@ export async function getWorkOrder(
     eq(workOrders.id, id),
     matchSites(scope, workOrders.siteId),
   );
-  throw isStaff(scope.role) && (await db.$count(workOrders, ownSiteCondition)) > 0
+  throw (await db.$count(workOrders, ownSiteCondition)) > 0
     ? new ApiError('forbidden', `User ${scope.id} is neither the creator nor the assignee`)
     : new ApiError('not_found', `No work order has the id ${id}`);
 }
