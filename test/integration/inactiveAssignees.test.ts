@@ -61,6 +61,22 @@ describe.each([
     expect(await listTitlesToReassign()).toEqual([]);
   });
 
+  it('reports an order whose history has no room for the reassignment, and moves the rest', async () => {
+    const { admin, assignee, otherAssignee } = scenario;
+    await createOrder();
+    const { id, events } = await scenario.createOrder({ title: 'Long' });
+    // Release 1.0 had no limit.
+    const note = { ...events[0], type: 'note', text: 'x'.repeat(2000) };
+    await server.db.$client.query('update work_orders set events = events || $1 where id = $2', [
+      JSON.stringify(Array(700).fill(note)),
+      id,
+    ]);
+    expect(await collectSubjects(() => endAccess(assignee, `reassignToId=${otherAssignee.id}`))).toEqual({
+      Omar: 'Assigned to you: Leak',
+      [admin.name]: 'Needs reassigning: Long',
+    });
+  });
+
   it('changes nothing unless reassignToId is another active user of the organisation', async () => {
     const { assignee, org } = scenario;
     const outsider = (await createEmptyOrganisation(server)).assignee;

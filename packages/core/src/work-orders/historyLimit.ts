@@ -7,7 +7,7 @@ import { EDITABLE_WORK_ORDER_FIELDS, type WorkOrder } from './workOrderSchemas';
 const RESERVED_LENGTH = LIMITS.workOrderHistoryLength / 4;
 const MAX_EXEMPT_EVENT_COUNT = 10;
 
-export const HISTORY_FULL_MESSAGE =
+const HISTORY_FULL_MESSAGE =
   'The history of this work order is full. It can still be completed, closed or cancelled.';
 
 /**

@@ -2,7 +2,6 @@ export * from './assignmentEmail';
 export * from './dueTimes';
 export * from './escalation';
 export * from './history';
-export { HISTORY_FULL_MESSAGE } from './historyLimit';
 export * from './ignoredActions';
 export * from './inactiveAssignees';
 export * from './itemDefaults';

@@ -34,16 +34,13 @@ export async function applyDeactivation(
   const isNewState = stored.deactivatedAt === null || row.removed !== stored.removed;
   const keepsScoreEmails = options?.keepsScoreEmails ?? !isNewState;
   if (options?.signsOut) await revokeUserSessions(transaction, row.orgId, row.id);
-  const siteChanges = keepsScoreEmails ? [] : await removeSiteRecipient(transaction, clock, stored);
+  const changes = keepsScoreEmails ? [] : await removeSiteRecipient(transaction, clock, stored);
 
-  if (!options?.reassignToId) {
-    if (stored.deactivatedAt === null) await reportRemainingWorkOrders(transaction, clock, row);
-    return siteChanges;
+  if (options?.reassignToId) {
+    const { reassignToId: assigneeId, sender } = options;
+    await assertActiveAssignee(transaction, row.orgId, assigneeId);
+    changes.push(...(await reassignWorkOrders(transaction, clock, row, { assigneeId, sender })));
   }
-  const { reassignToId: assigneeId, sender } = options;
-  await assertActiveAssignee(transaction, row.orgId, assigneeId);
-  return [
-    ...siteChanges,
-    ...(await reassignWorkOrders(transaction, clock, row, { assigneeId, sender })),
-  ];
+  if (stored.deactivatedAt === null) await reportRemainingWorkOrders(transaction, clock, row);
+  return changes;
 }

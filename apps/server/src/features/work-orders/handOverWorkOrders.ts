@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildEditWrite } from '@tallywalk/core';
+import { ApiError, buildEditWrite } from '@tallywalk/core';
 import type { Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
@@ -31,8 +31,13 @@ export async function reassignWorkOrders(
     const stored = await lockStoredWorkOrder(transaction, formerAssignee.orgId, id);
     const writeContext = { nowMs: clock.getTimeMs(), createId: randomUUID };
     const body = stored && buildEditWrite(stored, { assigneeId }, writeContext);
-    if (body)
+    if (!body) continue;
+    try {
       await applyWorkOrderWrite(transaction, clock, stored, { workOrderId: id, sender, body });
+    } catch (error) {
+      // One order that can take no more edits must not prevent the deactivation.
+      if (!(error instanceof ApiError && error.code === 'history_full')) throw error;
+    }
   }
   return rows.map(({ id }) => ({ entity: 'work_order', entityId: id }));
 }
