@@ -71,7 +71,9 @@ describe.each([
       JSON.stringify(Array(700).fill(note)),
       id,
     ]);
-    expect(await collectSubjects(() => endAccess(assignee, `reassignToId=${otherAssignee.id}`))).toEqual({
+    expect(
+      await collectSubjects(() => endAccess(assignee, `reassignToId=${otherAssignee.id}`)),
+    ).toEqual({
       Omar: 'Assigned to you: Leak',
       [admin.name]: 'Needs reassigning: Long',
     });

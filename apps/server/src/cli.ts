@@ -1,4 +1,3 @@
-import { formatCount } from '@tallywalk/core';
 import { createSystemClock } from './clock';
 import { parseOptions, type Command } from './commands/command';
 import { prepareCreateOrganisation } from './commands/createOrganisationCommand';
@@ -6,6 +5,7 @@ import { openMigratedDatabase } from './db/migrate';
 import { runEntryPoint } from './entryPoint';
 import { runEscalations } from './features/escalation/escalationJob';
 import { resetSyncEpochs } from './features/sync/resetSyncEpochs';
+import { API_I18N } from './i18n';
 import { createLogger } from './logger';
 import { ConfigurationError, parseSetting } from './settings';
 
@@ -24,13 +24,13 @@ const USAGE = `Usage: npm run admin -- <command>
 const prepareRunEscalations: Command = async (args) => {
   parseOptions(args, {});
   return async (context) =>
-    `Escalated ${formatCount(await runEscalations(context), 'work order')}.`;
+    API_I18N.t('server.commands.escalated', { count: await runEscalations(context) });
 };
 
 const prepareResetSyncEpoch: Command = async (args) => {
   parseOptions(args, {});
   return async (context) =>
-    `Reset the sync epoch of ${formatCount(await resetSyncEpochs(context), 'organisation')}.`;
+    API_I18N.t('server.commands.epochReset', { count: await resetSyncEpochs(context) });
 };
 
 const COMMANDS = new Map([

@@ -1,8 +1,9 @@
-import { ApiError, formatCount, MINUTE_MS } from '@tallywalk/core';
+import { ApiError, MINUTE_MS } from '@tallywalk/core';
 import { and, asc, eq, gt, sql } from 'drizzle-orm';
 import { getTimestamp, type Clock } from '../../clock';
 import type { Database, Queryable } from '../../db/database';
 import { signInFailures } from '../../db/schema';
+import { API_I18N } from '../../i18n';
 import { verifyPassword } from './passwords';
 import { hashToken } from './tokens';
 
@@ -53,7 +54,7 @@ async function assertBelowFailureLimit(
   throw new ApiError(
     'rate_limited',
     `The limit is ${MAX_FAILURE_COUNT} failed sign-ins in ${WINDOW_MINUTES} minutes; ` +
-      `retry in ${formatCount(Math.ceil(retryAfterMs / MINUTE_MS), 'minute')}`,
+      `retry in ${API_I18N.t('common.time.minutes', { count: Math.ceil(retryAfterMs / MINUTE_MS) })}`,
     { retryAfterSeconds: Math.ceil(retryAfterMs / 1000) },
   );
 }

@@ -1,4 +1,5 @@
 export * from './accountEmail';
+export * from './commands';
 export * from './emailLayout';
 export * from './escalationEmail';
 export * from './formerInspectorEmail';
