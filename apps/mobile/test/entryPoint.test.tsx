@@ -62,7 +62,7 @@ test('the registered app signs in and syncs an inspection with a photo through t
   render(<RootComponent />);
 
   fireEvent.changeText(await screen.findByLabelText('Server address'), 'https://server.invalid');
-  fireEvent.changeText(screen.getByLabelText('E-mail'), user.email);
+  fireEvent.changeText(screen.getByLabelText('E-mail or username'), user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), user.password);
   for (const name of ['Sign in', 'New inspection', site.name, area.name, template.name]) {
     await pressControl('button', new RegExp(name));

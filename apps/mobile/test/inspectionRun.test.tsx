@@ -28,7 +28,7 @@ async function pressText(text) {
 }
 
 async function signIn({ email, password }) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
+  fireEvent.changeText(await screen.findByLabelText('E-mail or username'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
   await pressText('Sign in');
 }

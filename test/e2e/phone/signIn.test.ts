@@ -24,12 +24,12 @@ test('stays on Sign-in for empty fields, a wrong password and an account with no
   const phone = await openPhone();
   await getButton(phone, 'Sign in').tap();
   await expect(phone.getByRole('alert')).toHaveText([
-    'Enter an e-mail address',
+    'Enter an e-mail address or a username',
     'Enter your password',
   ]);
 
   await submitSignIn(phone, { ...user, password: randomUUID() });
-  await expect(phone.getByRole('alert')).toContainText("That e-mail and password don't match");
+  await expect(phone.getByRole('alert')).toContainText("Those details don't match");
 
   await submitSignIn(phone, user);
   await expect(getVisibleText(phone, 'No organisation linked to this account')).toBeVisible();

@@ -6,6 +6,7 @@ import { useSnackbar } from '../components/common/SnackbarProvider';
 import { OverlayHost } from '../components/dialogs/Overlay';
 import { useI18n, useSession } from '../hooks';
 import { UserStoresContext } from '../hooks/userStores';
+import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -75,6 +76,7 @@ export function AppNavigator() {
                 <Stack.Screen name="WorkOrderForm" component={WorkOrderFormScreen} />
                 <Stack.Screen name="WorkOrderDetail" component={WorkOrderDetailScreen} />
                 <Stack.Screen name="Sync" component={SyncScreen} />
+                <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
                 <Stack.Screen name="Reauthenticate" component={SignInScreen} />
               </>
             ) : (

@@ -10,6 +10,7 @@ export type RouteParams = {
   SignIn: undefined;
   Reauthenticate: undefined;
   ForgotPassword: { email?: string; serverUrl?: string };
+  ChangePassword: undefined;
   Home: undefined;
   /** One route for each step. `previousTemplateId` ("Next area here") skips the template step. */
   NewInspection: { siteId: string; areaId?: string; previousTemplateId?: string } | undefined;

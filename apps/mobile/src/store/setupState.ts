@@ -1,4 +1,5 @@
 import type { Area, Organisation, SetupIndexes, Site, Template, User } from '@tallywalk/core';
+import type { ChangePassword } from './passwordChange';
 import type { SavePreferences } from './preferences';
 
 /** The indexes include archived records and inactive users, because past records refer to them. */
@@ -6,6 +7,7 @@ export interface SetupState extends SetupIndexes {
   organisation: Organisation;
   currentUser: User;
   savePreferences: SavePreferences;
+  changePassword: ChangePassword;
   userLabelById: ReadonlyMap<string, string>;
   /** The possible assignees, in natural order. */
   activeUsers: readonly User[];

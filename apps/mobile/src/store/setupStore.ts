@@ -10,6 +10,7 @@ import {
 import memoize from 'lodash/memoize.js';
 import type { Table } from '../database/recordStore';
 import { createNameSearch } from './nameSearch';
+import { createChangePassword } from './passwordChange';
 import { createSavePreferences } from './preferences';
 import type { SetupState } from './setupState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
@@ -27,6 +28,7 @@ function memoiseByTable<Entry, Value>(
 export function createSetupStore(context: StoreContext) {
   const { cache, getAccount } = context;
   const savePreferences = createSavePreferences(context);
+  const changePassword = createChangePassword(context);
   const getIndexReader = memoize((kind: SetupKind) =>
     memoiseByTable<{ id: string }, Map<string, { id: string }>>(cache[kind], indexById),
   );
@@ -53,6 +55,7 @@ export function createSetupStore(context: StoreContext) {
     organisation: getAccount().organisation,
     currentUser: getAccount().user,
     savePreferences,
+    changePassword,
     ...createSetupIndexes((kind) => getIndexReader(kind)()),
     ...getSiteState(),
     ...getUserState(),

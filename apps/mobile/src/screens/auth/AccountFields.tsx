@@ -15,7 +15,7 @@ interface AccountFieldsProps extends Pick<TextInputProps, 'returnKeyType' | 'onS
   onChange: (account: Account) => void;
 }
 
-/** The e-mail field, after the server address where the build has none. */
+/** The field for the e-mail address or username, after the server address where the build has none. */
 export function AccountFields({ account, errors, onChange, ...emailProps }: AccountFieldsProps) {
   const { t } = useI18n();
   const showsServerUrl = useShowsServerUrl();
@@ -40,8 +40,8 @@ export function AccountFields({ account, errors, onChange, ...emailProps }: Acco
       )}
       <TextField
         ref={emailRef}
-        label={t('phone.auth.email')}
-        icon="email-outline"
+        label={t('common.accounts.signInName')}
+        icon="account-circle-outline"
         value={account.email}
         error={errors.email}
         onChangeText={(email) => onChange({ ...account, email })}

@@ -1,3 +1,4 @@
+import { isUsername } from '@tallywalk/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, EmptyState, Notice, Screen } from '../../components';
@@ -16,6 +17,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
   const submitForm = () => void sendRequest(() => requestPasswordReset(account));
 
   if (isSent) {
+    const signInName = account.email.trim();
     return (
       <Screen
         title={t('phone.auth.resetTitle')}
@@ -25,7 +27,11 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
       >
         <EmptyState
           illustration="cloud"
-          message={t('phone.auth.linkSent', { email: account.email.trim() })}
+          message={
+            isUsername(signInName)
+              ? t('phone.auth.linkSentToUsername', { username: signInName })
+              : t('phone.auth.linkSent', { email: signInName })
+          }
         />
       </Screen>
     );

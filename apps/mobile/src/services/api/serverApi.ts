@@ -3,6 +3,7 @@ import {
   type InspectionBody,
   inspectionSchema,
   photoUploadReplySchema,
+  type PasswordChangeBody,
   type PreferencesBody,
   timeReplySchema,
   userSchema,
@@ -85,6 +86,13 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
     putWorkOrder: (id: string, body: WorkOrderBody) =>
       putRecord('/workorders', id, body, workOrderReplySchema),
 
+    changePassword: (body: PasswordChangeBody) =>
+      authoriseCall((accessToken) =>
+        client.sendJson(
+          { method: 'POST', path: '/account/password', accessToken, body },
+          z.undefined(),
+        ),
+      ),
     putPreferences: (body: PreferencesBody) =>
       authoriseCall((accessToken) =>
         client.sendJson(

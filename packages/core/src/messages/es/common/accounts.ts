@@ -8,4 +8,14 @@ export const accounts: Translation<typeof english.accounts> = {
   adminEmailRequired: 'Un administrador debe tener correo',
   firstPasswordRequired: 'Una persona sin correo necesita que usted le dé una contraseña',
   wrongCurrentPassword: 'Esta no es su contraseña actual',
+  signInName: 'Correo o usuario',
+  passwordChange: {
+    title: 'Cambiar contraseña',
+    introduction: 'Su sesión sigue abierta aquí y se cierra en sus otros dispositivos.',
+    currentPassword: 'Contraseña actual',
+    newPassword: 'Nueva contraseña',
+    hint: 'Al menos {{minLength}} caracteres',
+    save: 'Guardar contraseña',
+    success: 'Se cambió su contraseña',
+  },
 };

@@ -61,7 +61,8 @@ export const workOrders: Translation<typeof english.workOrders> = {
   assignmentEmail: {
     retrying: 'Es posible que aún no sepa de esta orden de trabajo.',
     failed: 'Es posible que no sepa de esta orden de trabajo. Avísele por otro medio.',
-    noAddress: 'Verá esta orden de trabajo en la app. Si no puede esperar, avísele por otro medio.',
+    noAddress:
+      'Verá esta orden de trabajo en la aplicación. Si no puede esperar, avísele por otro medio.',
   },
   historyFull:
     'El historial de esta orden de trabajo está lleno. Aún se puede completar, cerrar o cancelar.',
