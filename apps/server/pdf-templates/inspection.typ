@@ -8,6 +8,7 @@
 )
 
 #let ring-size = 104pt
+#let max-answer-width = 150pt
 // Such a note always fits one page with its label and its photos.
 #let is-short(note) = note.len() < 600 and note.split("\n").len() < 12
 
@@ -27,18 +28,46 @@
   render-chip(data.score.band)
 })
 
+#let render-notice(notice) = block(
+  width: 100%,
+  above: 4pt,
+  fill: palette.at(notice.tone + "Tint"),
+  radius: 6pt,
+  inset: (x: 10pt, y: 6pt),
+  text(weight: "semibold", fill: palette.at(notice.tone), render-user-text(notice.text)),
+)
+
+#let render-detail(value, ..style) = if value != "" {
+  block(above: 2pt, text(..style, render-user-text(value)))
+}
+
+// A long label wraps inside its chip, so that the item keeps most of the row.
+#let render-answer(chip) = if chip != none {
+  context {
+    let width = calc.min(measure(render-chip(chip)).width, max-answer-width)
+    box(width: width, render-chip(chip))
+  }
+}
+
 #let render-item(item) = {
-  let note = "" + item.note
-  block(breakable: not is-short(note), width: 100%, {
+  block(breakable: not is-short(item.answerText + item.reasons + item.note), width: 100%, {
     v(6pt)
     grid(
-      columns: (1fr, auto),
-      gutter: gap,
+      columns: (1fr, auto, auto),
+      column-gutter: (gap, 4pt),
       pad(top: 2pt, {
         text(weight: "semibold", render-user-text(item.label))
-        if note != "" { block(above: 2pt, render-user-text(note)) }
+        render-detail(item.caption, size: 9pt, fill: palette.mutedText)
+        if item.signatureSvg != none {
+          let drawing = image(bytes(item.signatureSvg), format: "svg", width: 170pt)
+          block(above: 2pt, stroke: (bottom: 0.75pt + palette.mutedText), drawing)
+        }
+        render-detail(item.answerText, fill: palette.primary)
+        render-detail(item.reasons, fill: palette.error)
+        render-detail(item.note)
       }),
-      render-chip(item.rating),
+      item.tags.map(render-chip).join(h(4pt)),
+      render-answer(item.answerChip),
     )
     if item.photoIds != () { block(above: 6pt, inset: (bottom: 3pt), render-photos(item.photoIds)) }
     v(6pt)
@@ -48,7 +77,12 @@
 
 #render-banner(image("logo.svg", width: 38pt), data.reportName, data.organisationName)
 #grid(columns: (1fr, ring-size), gutter: 3 * gap, summary, score)
+#if data.notices != () {
+  v(gap)
+  data.notices.map(render-notice).join()
+}
 #for section in data.sections {
-  heading(section.heading)
+  let score-text = if section.scoreText != none [ #h(1fr) #section.scoreText]
+  heading([#section.heading#score-text])
   section.items.map(render-item).join()
 }

@@ -16,7 +16,9 @@ export type EmailBlock =
   | { type: 'button'; label: string; url: string }
   | { type: 'fields'; fields: [label: string, value: string][] }
   | { type: 'quote'; title: string; text: string }
-  | { type: 'list'; title: string; items: { label: string; value?: string; text: string }[] };
+  | { type: 'list'; title: string; items: { label: string; value?: string; text: string }[];
+ /** `error` unless given. */
+ valueColour?: 'error' | 'text' };
 
 export interface EmailDocument {
   /** The recipient's current address. */
@@ -32,6 +34,7 @@ export interface EmailDocument {
 
 // Mail clients drop style sheets and web fonts, so styles are inline and the fonts are the device's.
 const FONT_FAMILY = "Montserrat,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
+const SHORT_VALUE_LENGTH = 5;
 const BLOCK_MARGIN = 'margin:0 0 20px';
 const ROW_STYLE = `padding:9px 0;border-top:1px solid ${PALETTE.border};vertical-align:top`;
 const BOX_STYLE = `${BLOCK_MARGIN};padding:14px 16px;border-radius:${RADII.control}px`;
@@ -89,6 +92,8 @@ function renderBlockHtml(block: EmailBlock): Html {
           ${renderLinesHtml(block.text)}
         </p>`;
     case 'list': {
+      const valueColour = PALETTE[block.valueColour ?? 'error'];
+      const hasLongValue = block.items.some(({ value = '' }) => value.length > SHORT_VALUE_LENGTH);
       const rows = block.items.map(
         ({ label, value = '', text }) =>
           html`<td style="${ROW_STYLE}">
@@ -96,9 +101,9 @@ function renderBlockHtml(block: EmailBlock): Html {
               <div style="color:${PALETTE.mutedText}">${renderLinesHtml(text)}</div>
             </td>
             <td
-              width="56"
+              width="${hasLongValue ? '35%' : 56}"
               align="right"
-              style="${ROW_STYLE};font-weight:700;color:${PALETTE.error}"
+              style="${ROW_STYLE};font-weight:700;color:${valueColour}"
             >
               ${value}
             </td>`,

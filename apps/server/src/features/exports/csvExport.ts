@@ -3,6 +3,7 @@ import {
   getItemOutcomes,
   getLocalTimeMs,
   getZonedRange,
+  isStaff,
   type ExportGranularity,
   type InspectionFilter,
 } from '@tallywalk/core';
@@ -13,7 +14,7 @@ import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { formatCells } from './csvCells';
-import { getCells, INSPECTION_COLUMNS, ITEM_COLUMNS, type ExportRow } from './csvColumns';
+import { getCells, INSPECTION_COLUMNS, ITEM_COLUMNS, STAFF_ITEM_COLUMNS, TRAILING_INSPECTION_COLUMNS, type ExportRow } from './csvColumns';
 import { createExportLookup } from './exportLookups';
 
 const BATCH_SIZES: Record<ExportGranularity, number> = { inspection: 500, item: 50 };
@@ -34,6 +35,7 @@ async function loadBatch(
       round(date_part('epoch', submitted_at) * 1000) as "submittedAtMs",
       score_tenths as "scoreTenths", passed, answered_count as "answeredCount",
       cardinality(failing_item_ids) as "failingItemCount",
+      cardinality(failed_critical_item_ids) as "failedCriticalItemCount", is_partial as "isPartial",
       ${granularity === 'item' ? inspections.results : sql`null`} as results
     from inspections
     where ${and(condition, matchAfterCursor(inspections.submittedAt, inspections.id, cursor))}
@@ -54,22 +56,25 @@ export async function* generateCsv(
 ): AsyncGenerator<string> {
   const { timeZone } = scope;
   const lookup = createExportLookup(db, scope);
+  const itemColumns = isStaff(scope.role) ? STAFF_ITEM_COLUMNS : ITEM_COLUMNS;
   const zonedRange = getZonedRange(WIDEST_RANGE, timeZone);
   const formatTime = (timeMs: number) =>
     new Date(getLocalTimeMs(timeMs, zonedRange)).toISOString().slice(0, 19).replace('T', ' ');
 
   function formatLines(row: ExportRow): string {
     const records = lookup.getRecords(row);
-    const text = formatCells(
-      getCells(INSPECTION_COLUMNS, { row, timeZone, formatTime, ...records }),
-    );
-    if (!row.results) return text + LINE_END;
+    const inspection = { row, timeZone, formatTime, ...records };
+    const leadingCells = getCells(INSPECTION_COLUMNS, inspection);
+    const trailingCells = getCells(TRAILING_INSPECTION_COLUMNS, inspection);
+    if (!row.results) return formatCells([...leadingCells, ...trailingCells]) + LINE_END;
+    const lineStart = formatCells(leadingCells);
+    const lineEnd = formatCells(trailingCells) + LINE_END;
     return getItemOutcomes(records.version, row.results.map(applyResultDefaults))
-      .map((outcome) => `${text},${formatCells(getCells(ITEM_COLUMNS, outcome))}${LINE_END}`)
+      .map((outcome) => `${lineStart},${formatCells(getCells(itemColumns, outcome))},${lineEnd}`)
       .join('');
   }
 
-  const columns = { ...INSPECTION_COLUMNS, ...(granularity === 'item' && ITEM_COLUMNS) };
+  const columns = { ...INSPECTION_COLUMNS, ...(granularity === 'item' && itemColumns), ...TRAILING_INSPECTION_COLUMNS };
   yield Papa.BYTE_ORDER_MARK + formatCells(Object.keys(columns)) + LINE_END;
 
   const condition = matchInspections(scope, filter);

@@ -1,5 +1,6 @@
-import type { ScoringTemplate } from '@tallywalk/core';
+import type { Area, ScoringTemplate } from '@tallywalk/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
 import type { AccessScope } from '../../access/accessScope';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
@@ -17,7 +18,7 @@ export type References = {
 
 export interface ReferencedRecords {
   site: { name: string };
-  area: { name: string; code: string | null };
+  area: Pick<Area, 'name' | 'code' | 'groupName' | 'typeName'>;
   inspector: { label: string };
   template: { name: string };
   version: ScoringTemplate;
@@ -73,7 +74,7 @@ export function createExportLookup(db: Queryable, scope: AccessScope) {
       (row) => row.areaId,
       (ids) =>
         db
-          .select({ key: areas.id, name: areas.name, code: areas.code })
+          .select({ key: areas.id, ...pick(areas, 'name', 'code', 'groupName', 'typeName') })
           .from(areas)
           .where(and(eq(areas.orgId, orgId), matchAnyId(areas.id, ids))),
     ),

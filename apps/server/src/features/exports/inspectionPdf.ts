@@ -1,10 +1,9 @@
-import { createI18n, getCalendarDay, PALETTE, truncateText } from '@tallywalk/core';
-import { SERVER_CATALOGUES } from '@tallywalk/core/messages/server';
+import { getCalendarDay, PALETTE, truncateText } from '@tallywalk/core';
 import type { FastifyReply } from 'fastify';
 import sumBy from 'lodash/sumBy.js';
 import type { Database } from '../../db/database';
-import { createLogoSvg, createScoreRingSvg } from '../inspections/documentSvg';
-import { createInspectionDocument } from '../inspections/inspectionDocument';
+import { createLogoSvg, createScoreRingSvg, createSignatureSvg } from '../inspections/documentSvg';
+import { createInspectionDocument, type DocumentSection } from '../inspections/inspectionDocument';
 import type { InspectionView } from '../inspections/inspectionView';
 import { setAttachmentName } from './downloads';
 import { loadPdfPhotos } from './pdfPhotos';
@@ -14,23 +13,31 @@ const MAX_FILE_NAME_PART_LENGTH = 28;
 const LARGE_PDF_CHARACTER_COUNT = 50_000;
 const LARGE_PDF_PHOTO_COUNT = 60;
 
+function addSignatureImages(section: DocumentSection) {
+  const items = section.items.map(({ signaturePath, ...item }) => ({
+    ...item,
+    signatureSvg: signaturePath && createSignatureSvg(signaturePath),
+  }));
+  return { ...section, items };
+}
+
 export async function sendInspectionPdf(
   db: Database,
   reply: FastifyReply,
   view: InspectionView,
 ): Promise<void> {
-  const i18n = createI18n(SERVER_CATALOGUES.en);
+  const { i18n } = view;
   const document = createInspectionDocument(view);
   const items = document.sections.flatMap((section) => section.items);
   const photoIds = items.flatMap((item) => item.photoIds);
-  const characterCount = sumBy(items, ({ label, note }) => label.length + (note?.length ?? 0));
+  const characterCount = sumBy(items, ({ label, answerText, reasons, note }) => (label + answerText + reasons + note).length);
   const pdf = await reply.server.pdfRenderer.renderPdf({
     key: `inspection ${view.orgId} ${view.id} ${i18n.language}`,
     isLarge: characterCount > LARGE_PDF_CHARACTER_COUNT || photoIds.length > LARGE_PDF_PHOTO_COUNT,
     loadDocument: async () => ({
       templateName: 'inspection',
       i18n,
-      data: { ...document, reportName: i18n.t('server.pdf.inspectionReport') },
+      data: { ...document, sections: document.sections.map(addSignatureImages), reportName: i18n.t('server.pdf.inspectionReport') },
       files: {
         'logo.svg': Buffer.from(createLogoSvg(PALETTE.onPrimary)),
         'score-ring.svg': Buffer.from(createScoreRingSvg(document.score)),
@@ -43,7 +50,7 @@ export async function sendInspectionPdf(
   );
   const fileName = i18n.t('server.pdf.inspectionFileName', {
     names: names.join(' '),
-    date: getCalendarDay(view.submittedAt, view.timeZone),
+    date: getCalendarDay(view.submittedAt, i18n.timeZone),
   });
   await setAttachmentName(reply, fileName).type('application/pdf').send(pdf);
 }

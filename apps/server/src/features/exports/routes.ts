@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { ApiError, exportQuerySchema, idParamsSchema } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import type { App, AppContext } from '../../context';
+import { getLanguagePreferences } from '../../http/languagePreferences';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { loadInspectionView } from '../inspections/inspectionView';
 import { generateCsv } from './csvExport';
@@ -48,9 +49,11 @@ export function registerExportRoutes(app: App, context: AppContext): void {
         response: createFileResponseSchema('application/pdf'),
       },
     },
-    async ({ user, params: { id } }, reply) => {
-      const view = await loadInspectionView(db, user, id);
-      if (!view) throw new ApiError('not_found', `No inspection has the id ${id}`);
+    async (request, reply) => {
+      const { user, params } = request;
+      const reader = getLanguagePreferences(request, user.locale);
+      const view = await loadInspectionView(db, user, params.id, reader);
+      if (!view) throw new ApiError('not_found', `No inspection has the id ${params.id}`);
       await sendInspectionPdf(db, reply, view);
     },
   );

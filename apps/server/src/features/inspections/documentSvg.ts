@@ -1,4 +1,5 @@
-import { LOGO, PALETTE } from '@tallywalk/core';
+import { LOGO, PALETTE, SIGNATURE_SIZE } from '@tallywalk/core';
+import { html } from '../../html';
 import type { InspectionDocument } from './inspectionDocument';
 
 const RING_RADIUS = 45;
@@ -11,6 +12,13 @@ export function createLogoSvg(colour: string): string {
       <path d="${LOGO.checkPath}" stroke-width="${LOGO.checkStrokeWidth}"/>
     </g>
   </svg>`;
+}
+
+export function createSignatureSvg(signaturePath: string): string {
+  const { width, height, strokeWidth } = SIGNATURE_SIZE;
+  return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" aria-hidden="true">
+    <path d="${signaturePath}" fill="none" stroke="${PALETTE.text}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round" />
+  </svg>`.markup;
 }
 
 /** A ring filled clockwise from the top, in the colour of the score's band. */

@@ -1,10 +1,8 @@
-import { formatBand, formatScore } from '@tallywalk/core';
+import { formatResult, formatScore } from '@tallywalk/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { createReaderI18n } from '../../i18n';
 import { findAdminRecipient } from '../accounts/adminRecipients';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
-import { getOrganisation } from '../setup/setupQueries';
 import { listInspectionSummaries } from './inspectionQueries';
 import { loadInspectionView } from './inspectionView';
 
@@ -22,14 +20,13 @@ export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }
   const recipient = await findAdminRecipient(db, delivery);
   if (typeof recipient === 'string') return recipient;
   const scope = { ...recipient, orgId };
-  const view = inspectionId && (await loadInspectionView(db, scope, inspectionId));
+  const reader = { readerLocale: recipient.locale };
+  const view = inspectionId && (await loadInspectionView(db, scope, inspectionId, reader));
   if (!view) return 'obsolete';
 
   const [summary] = await listInspectionSummaries(db, scope, [view.id]);
   const scoreState = summary?.isScoreWithheld ? 'withheld' : 'released';
-  const i18n = createReaderI18n(await getOrganisation(db, delivery.orgId), {
-    readerLocale: recipient.locale,
-  });
+  const { i18n, evaluation, passed } = view;
   const { t } = i18n;
   const title = t(`server.formerInspectorEmail.${scoreState}.title`);
   const locationName = `${view.areaLabel}, ${view.siteName}`;
@@ -55,7 +52,7 @@ export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }
         fields: [
           [
             t('server.formerInspectorEmail.score'),
-            `${formatBand(i18n, view.passed)} ${formatScore(view.scorePercent)}`,
+            `${formatResult(i18n, { ...evaluation, passed })} ${formatScore(view.scorePercent)}`,
           ],
           [t('server.formerInspectorEmail.template'), view.templateName],
           [t('server.formerInspectorEmail.submitted'), i18n.formatFullTime(view.submittedAt)],

@@ -1,25 +1,19 @@
-import {
-  formatBand,
-  formatFullTime,
-  formatProgress,
-  formatAnswer,
-  formatScore,
-  type ItemOutcome,
-} from '@tallywalk/core';
-import { API_I18N } from '../../i18n';
+import { formatProgress, formatResult, formatScore, getResultNotices } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import partition from 'lodash/partition.js';
+import {
+  createAttentionItems,
+  createDocumentItem,
+  needsAttention,
+  type DocumentChip,
+  type DocumentItem,
+} from './documentItems';
 import type { InspectionView } from './inspectionView';
 
-/** Names a `PALETTE` colour that has a tint. */
-type Tone = 'primary' | 'success' | 'warning' | 'error';
-
-export interface DocumentChip {
-  text: string;
-  tone: Tone;
-}
-
-export interface DocumentItem extends Pick<ItemOutcome, 'label' | 'note' | 'photoIds'> {
-  rating: DocumentChip;
+export interface DocumentSection {
+  heading: string;
+  scoreText: string | null;
+  items: DocumentItem[];
 }
 
 /** The text and order of an inspection report, which the PDF and the recipient's page lay out. */
@@ -30,39 +24,69 @@ export interface InspectionDocument {
   subheading: string;
   score: { percent: number; text: string; band: DocumentChip };
   fields: [label: string, value: string][];
-  sections: { heading: string; items: DocumentItem[] }[];
+  notices: DocumentChip[];
+  sections: DocumentSection[];
 }
 
-function createItem(outcome: ItemOutcome): DocumentItem {
-  const { label, note, photoIds, answer, isFailing } = outcome;
-  const tone = isFailing ? 'error' : answer.type === 'unanswered' ? 'warning' : 'primary';
-  return { label, note, photoIds, rating: { text: formatAnswer(API_I18N, outcome), tone } };
+/**
+ * What needs attention comes first. A template's own sections repeat those items without their
+ * evidence, so that each section's score can be followed.
+ */
+function createSections({ i18n, evaluation }: InspectionView): DocumentSection[] {
+  const { t } = i18n;
+  const [attentionOutcomes, otherOutcomes] = partition(evaluation.outcomes, needsAttention);
+  const attentionSections = compact([
+    attentionOutcomes.length > 0 && {
+      heading: t('server.inspectionReport.needsAttention'),
+      scoreText: null,
+      items: createAttentionItems(i18n, attentionOutcomes),
+    },
+  ]);
+  if (evaluation.sections.every(({ heading }) => heading === null)) {
+    const headingName = attentionOutcomes.length > 0 ? 'otherItems' : 'allItems';
+    const items = otherOutcomes.map((outcome) => createDocumentItem(i18n, outcome));
+    const heading = t(`server.inspectionReport.${headingName}`);
+    return compact([...attentionSections, items.length > 0 && { heading, scoreText: null, items }]);
+  }
+  const templateSections = evaluation.sections.map(({ heading, score, outcomes }) => ({
+    heading: heading ?? t('server.inspectionReport.otherItems'),
+    scoreText: score && formatScore(score.scorePercent),
+    items: outcomes.map((outcome) => ({
+      ...createDocumentItem(i18n, outcome),
+      ...(needsAttention(outcome) && { reasons: '', note: '', photoIds: [] }),
+    })),
+  }));
+  return [...attentionSections, ...templateSections];
 }
 
 export function createInspectionDocument(view: InspectionView): InspectionDocument {
-  const [failingOutcomes, otherOutcomes] = partition(view.outcomes, 'isFailing');
-  const progress = formatProgress(API_I18N, view.answeredCount, view.outcomes.length);
-  const hasFailures = failingOutcomes.length > 0;
+  const { i18n, evaluation, passed, passThreshold } = view;
+  const { t } = i18n;
+  const { answeredCount } = evaluation;
+  const itemCount = evaluation.outcomes.length;
+  const count = evaluation.failingItemIds.length;
+  const progress =
+    count > 0
+      ? t('server.inspectionReport.progressWithFailures', { answeredCount, itemCount, count })
+      : formatProgress(i18n, answeredCount, itemCount);
   return {
-    title: `${view.areaLabel}, ${view.siteName}: inspection report`,
+    title: t('server.inspectionReport.title', { location: `${view.areaLabel}, ${view.siteName}` }),
     organisationName: view.organisationName,
     heading: view.areaLabel,
-    subheading: view.siteName,
+    subheading: compact([view.siteName, view.groupName]).join(' · '),
     score: {
       percent: view.scorePercent,
       text: formatScore(view.scorePercent),
-      band: { text: formatBand(API_I18N, view.passed), tone: view.passed ? 'success' : 'error' },
+      band: { text: formatResult(i18n, { ...evaluation, passed }), tone: passed ? 'success' : 'error' },
     },
     fields: [
-      ['Inspection', view.templateName],
-      ['Inspector', view.inspectorLabel],
-      ['Submitted', formatFullTime(view.submittedAt, view.timeZone)],
-      ['Pass mark', `${view.passThreshold} out of 100`],
-      ['Items', hasFailures ? `${progress}, ${failingOutcomes.length} failing` : progress],
+      [t('server.inspectionReport.fields.inspection'), view.templateName],
+      [t('server.inspectionReport.fields.inspector'), view.inspectorLabel],
+      [t('server.inspectionReport.fields.submitted'), i18n.formatFullTime(view.submittedAt)],
+      [t('server.inspectionReport.fields.passMark'), t('server.inspectionReport.passMark', { passThreshold })],
+      [t('server.inspectionReport.fields.items'), progress],
     ],
-    sections: [
-      { heading: 'Needs attention', items: failingOutcomes.map(createItem) },
-      { heading: hasFailures ? 'Other items' : 'All items', items: otherOutcomes.map(createItem) },
-    ].filter((section) => section.items.length > 0),
+    notices: getResultNotices(i18n, evaluation),
+    sections: createSections(view),
   };
 }

@@ -1,11 +1,11 @@
 import {
+  evaluateInspection,
   getAreaLabel,
-  getItemOutcomes,
   getUserLabels,
   hasSite,
   isStaff,
   projectInspection,
-  type ItemOutcome,
+  type InspectionEvaluation,
 } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
@@ -22,6 +22,7 @@ import {
   users,
 } from '../../db/schema';
 import { SAME_NAME_USERS } from '../../db/sameNameUsers';
+import { createReaderI18n, type ReaderPreferences, type ServerI18n } from '../../i18n';
 import { TEMPLATE_VERSION_JOIN, toInspection } from './inspectionQueries';
 
 /** An inspection with its names, as the score e-mail, the recipient's page and the PDF show it. */
@@ -29,18 +30,17 @@ export interface InspectionView {
   id: string;
   orgId: string;
   organisationName: string;
-  timeZone: string;
+  i18n: ServerI18n;
   siteName: string;
   areaLabel: string;
+  groupName: string | null;
   templateName: string;
   inspectorLabel: string;
   submittedAt: string;
   scorePercent: number;
   passed: boolean;
   passThreshold: number;
-  answeredCount: number;
-  /** One for each item of the template version, in template order. */
-  outcomes: ItemOutcome[];
+  evaluation: InspectionEvaluation;
 }
 
 // Prepared once for each pool, because planning the joins takes longer than running them.
@@ -51,9 +51,9 @@ function prepareViewStatement(db: Database) {
   return db
     .select({
       organisationName: organisations.name,
-      timeZone: organisations.timeZone,
+      regionalSettings: pick(organisations, 'locale', 'timeZone'),
       siteName: sites.name,
-      area: { name: areas.name, code: areas.code },
+      area: pick(areas, 'name', 'code', 'groupName'),
       templateName: templates.name,
       inspector: { id: users.id, name: users.name },
       sameNameUsers: SAME_NAME_USERS,
@@ -77,6 +77,7 @@ export async function loadInspectionView(
   db: Database,
   scope: AccessScope,
   inspectionId: string,
+  reader: ReaderPreferences,
 ): Promise<InspectionView | null> {
   const { orgId } = scope;
   const statement = statementByDatabase.get(db) ?? prepareViewStatement(db);
@@ -84,19 +85,21 @@ export async function loadInspectionView(
   const [row] = await statement.execute({ orgId, inspectionId });
   if (!row) return null;
 
-  const { stored, version, isReleased, area, inspector, sameNameUsers, ...fields } = row;
+  const { stored, version, isReleased, area, inspector, sameNameUsers, regionalSettings, ...fields } = row;
   // A prepared statement cannot hold `matchRecords`, whose SQL depends on the scope.
   if (!hasSite(scope, stored.siteId) || !(isReleased || isStaff(scope.role))) return null;
   const inspection = projectInspection(
     createRecipientScope(orgId),
     toInspection({ ...stored, ...version, recipients: [] }),
   );
+  const i18n = createReaderI18n(regionalSettings, reader);
   return {
     ...fields,
+    i18n,
     ...pick(inspection, 'id', 'orgId', 'submittedAt', 'scorePercent', 'passed', 'passThreshold'),
     areaLabel: getAreaLabel(area),
+    groupName: area.groupName,
     inspectorLabel: getUserLabels(sameNameUsers).get(inspector.id) ?? inspector.name,
-    answeredCount: stored.answeredCount,
-    outcomes: getItemOutcomes(inspection, inspection.results),
+    evaluation: evaluateInspection(inspection, inspection.results),
   };
 }

@@ -1,38 +1,16 @@
-import {
-  formatBand,
-  formatCount,
-  formatFullTime,
-  formatProgress,
-  formatAnswer,
-  formatScore,
-  RECIPIENT_LINK_DAY_COUNT,
-  type ItemOutcome,
-} from '@tallywalk/core';
+import { formatBand, formatProgress, formatScore, getResultNotices, hasCriticalFailure, RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { createRecipientScope } from '../../access/accessScope';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { emailLinkTokens, type EmailDeliveryRow } from '../../db/schema';
-import { API_I18N } from '../../i18n';
 import { createToken, hashToken } from '../auth/tokens';
-import { renderEmail, type EmailBlock } from '../email/layout';
+import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
+import { findRecipientLocale } from '../email/recipientLocale';
 import { isRecipientRemoved } from '../email/scoreDeliveries';
 import { loadInspectionView } from './inspectionView';
-
-function buildFailingItemsBlock(outcomes: readonly ItemOutcome[]): EmailBlock {
-  const items = outcomes
-    .filter((outcome) => outcome.isFailing)
-    .map((outcome) => {
-      const photoCount = outcome.photoIds.length;
-      const photoText = photoCount > 0 && `(${formatCount(photoCount, 'photo')} in the report)`;
-      const text = compact([outcome.note, photoText]).join('\n');
-      return { label: outcome.label, value: formatAnswer(API_I18N, outcome), text };
-    });
-  return items.length > 0
-    ? { type: 'list', title: formatCount(items.length, 'failing item'), items }
-    : { type: 'paragraph', text: 'No rated item needs attention.' };
-}
+import { buildFailingItemsBlock, buildOtherAnswersBlock, buildSectionScoresBlock } from './scoreEmailBlocks';
 
 /** Only the token's hash is stored, so that a database dump holds no working link. */
 async function createRecipientLink(
@@ -50,45 +28,54 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
   const { db } = context;
   const { orgId, inspectionId } = delivery;
   if (await isRecipientRemoved(db, delivery.id)) return 'recipient_removed';
-  const view =
-    inspectionId && (await loadInspectionView(db, createRecipientScope(orgId), inspectionId));
+  const reader = { readerLocale: await findRecipientLocale(db, delivery) };
+  const scope = createRecipientScope(orgId);
+  const view = inspectionId && (await loadInspectionView(db, scope, inspectionId, reader));
   if (!view) return 'obsolete';
 
-  const { outcomes, answeredCount } = view;
-  const scoreText = `${formatBand(API_I18N, view.passed)} ${formatScore(view.scorePercent)}`;
-  const locationName = `${view.areaLabel}, ${view.siteName}`;
-  const progressText =
-    answeredCount < outcomes.length
-      ? `\n${formatProgress(API_I18N, answeredCount, outcomes.length)}.`
-      : '';
-  return renderEmail(API_I18N, {
+  const { i18n, evaluation, passThreshold, siteName } = view;
+  const { t } = i18n;
+  const score = `${formatBand(i18n, view.passed)} ${formatScore(view.scorePercent)}`;
+  const location = `${view.areaLabel}, ${siteName}`;
+  const progress = formatProgress(i18n, evaluation.answeredCount, evaluation.outcomes.length);
+  const isCritical = hasCriticalFailure(evaluation);
+  const subjectName = isCritical ? 'criticalSubject' : 'subject';
+  const completeness = evaluation.isPartial ? 'partial' : 'complete';
+  const bannerLines = [
+    isCritical ? t('server.scoreEmail.criticalRule') : t('server.scoreEmail.passMark', { passThreshold }),
+    ...getResultNotices(i18n, evaluation).map(({ text }) => text),
+    evaluation.isPartial && t('server.scoreEmail.partial', { progress }),
+  ];
+  return renderEmail(i18n, {
     to: delivery.recipientEmail,
-    subject: `${scoreText}: ${locationName}`,
+    subject: t(`server.scoreEmail.${subjectName}.${completeness}`, { score, progress, location }),
     organisationName: view.organisationName,
-    heading: locationName,
+    heading: location,
     blocks: [
       {
         type: 'banner',
         tone: view.passed ? 'success' : 'error',
-        title: scoreText,
-        text: `The pass mark is ${view.passThreshold}.${progressText}`,
+        title: isCritical ? t('common.results.critical', { band: score }) : score,
+        text: compact(bannerLines).join('\n\n'),
       },
       // Ahead of the notes, so that an address typed in one is never the first link.
       {
         type: 'button',
-        label: 'Open the full report',
+        label: t('server.scoreEmail.button'),
         url: await createRecipientLink(context, delivery),
       },
-      buildFailingItemsBlock(outcomes),
+      buildFailingItemsBlock(view),
+      buildSectionScoresBlock(view),
+      buildOtherAnswersBlock(view),
       {
         type: 'fields',
         fields: [
-          ['Template', view.templateName],
-          ['Inspector', view.inspectorLabel],
-          ['Submitted', formatFullTime(view.submittedAt, view.timeZone)],
+          [t('server.inspectionReport.fields.template'), view.templateName],
+          [t('server.inspectionReport.fields.inspector'), view.inspectorLabel],
+          [t('server.inspectionReport.fields.submitted'), i18n.formatFullTime(view.submittedAt)],
         ],
       },
     ],
-    footer: `You get this e-mail because you are on the recipient list for ${view.siteName}. The link needs no account, and works for ${RECIPIENT_LINK_DAY_COUNT} days.`,
+    footer: t('server.scoreEmail.footer', { siteName, dayCount: RECIPIENT_LINK_DAY_COUNT }),
   });
 };

@@ -16,6 +16,7 @@ import { hashToken } from '../auth/tokens';
 interface LinkTarget {
   orgId: string;
   inspectionId: string;
+  recipientEmail: string;
 }
 
 /** Finds nothing for a token that is unknown, expired, or whose recipient has left the site. */
@@ -24,7 +25,7 @@ export async function findLinkTarget(
   token: string,
 ): Promise<LinkTarget | undefined> {
   const [target] = await db
-    .select({ orgId: inspections.orgId, inspectionId: inspections.id })
+    .select({ orgId: inspections.orgId, inspectionId: inspections.id, recipientEmail: emailDeliveries.recipientEmail })
     .from(emailLinkTokens)
     .innerJoin(emailDeliveries, eq(emailDeliveries.id, emailLinkTokens.deliveryId))
     .innerJoin(

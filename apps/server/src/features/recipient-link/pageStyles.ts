@@ -35,15 +35,18 @@ header strong { display: block; font-size: 1.125rem; line-height: 1.3; }
 main { margin-top: -40px; }
 footer { padding-block: 24px 40px; font-size: 0.8125rem; color: ${PALETTE.mutedText}; text-align: center; }
 h1 { font-size: 1.375rem; line-height: 1.25; }
-h2 { margin: 24px 0 8px; font-size: 1rem; }
-h3 { font-size: inherit; font-weight: 600; padding-top: 2px; }
+h2 { display: flex; justify-content: space-between; gap: 12px; margin: 24px 0 8px; font-size: 1rem; }
+h2 data { flex: none; }
+h3 { flex: 1 1 8rem; font-size: inherit; font-weight: 600; padding-top: 2px; }
 ul { display: grid; gap: 8px; list-style: none; }
 section.card, li {
   background: ${PALETTE.surface}; border: 1px solid ${PALETTE.border}; border-radius: ${RADII.control}px;
   break-inside: avoid;
 }
 section.card { display: grid; grid-template-columns: 100%; gap: 16px; padding: clamp(16px, 4vw, 24px); }
-li { display: grid; grid-template-columns: 1fr auto; align-items: start; gap: 8px 12px; padding: 12px 16px; }
+li { display: grid; grid-template-columns: 100%; gap: 8px; padding: 12px 16px; }
+li > svg { width: min(100%, 16rem); border-bottom: 1px solid ${PALETTE.mutedText}; }
+.row, .tags { display: flex; flex-wrap: wrap; align-items: start; gap: 8px; }
 .overview { display: flex; flex-wrap: wrap; align-items: center; gap: 16px; }
 .overview > :last-child { flex: 1 1 8rem; max-width: 100%; overflow-wrap: break-word; }
 .overview h1 { margin: 4px 0; }
@@ -56,11 +59,16 @@ dt { width: 5.75rem; }
 dd { flex: 1 1 9rem; font-weight: 500; }
 .chip {
   display: inline-block; padding: 4px 10px; border-radius: ${RADII.chip}px;
-  font-size: 0.8125rem; font-weight: 600; white-space: nowrap;
+  font-size: 0.8125rem; font-weight: 600;
 }
 ${CHIP_RULES.join('\n')}
-.note { grid-column: 1 / -1; white-space: pre-wrap; }
-.photos { grid-column: 1 / -1; display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; padding-bottom: 4px; }
+.notices { display: grid; gap: 8px; font-size: 0.875rem; font-weight: 600; }
+.notices p { padding: 8px 12px; border-radius: ${RADII.chip}px; }
+.caption { font-size: 0.8125rem; color: ${PALETTE.mutedText}; }
+.answer { font-weight: 500; color: ${PALETTE.primary}; }
+.reasons { font-weight: 500; color: ${PALETTE.error}; }
+.answer, .note { white-space: pre-wrap; }
+.photos { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; padding-bottom: 4px; }
 .photos img {
   display: block; width: 100%; aspect-ratio: 4 / 3; object-fit: cover;
   border-radius: ${RADII.chip}px; background: ${PALETTE.primaryTint};

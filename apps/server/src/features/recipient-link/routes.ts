@@ -1,23 +1,25 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { ApiError, idSchema } from '@tallywalk/core';
-import type { FastifyError, FastifyReply } from 'fastify';
+import { ApiError, createI18n, idSchema, resolveLanguage } from '@tallywalk/core';
+import { SERVER_CATALOGUES } from '@tallywalk/core/messages/server';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { createRecipientScope } from '../../access/accessScope';
 import type { App, AppContext } from '../../context';
+import { findRecipientLocale } from '../email/recipientLocale';
 import { createFileResponseSchema } from '../exports/downloads';
 import { sendInspectionPdf } from '../exports/inspectionPdf';
 import { getClientNetwork } from '../../http/clientNetwork';
+import { getLanguagePreferences } from '../../http/languagePreferences';
 import { registerRequestLimit } from '../../http/requestLimit';
 import { createPhotoLoader } from '../photos/photoQueries';
-import { createInspectionDocument } from '../inspections/inspectionDocument';
 import { loadInspectionView } from '../inspections/inspectionView';
+import { createInspectionPage } from './inspectionPage';
 import { findLinkTarget, hasInspectionPhoto } from './linkQueries';
 import {
-  createInspectionPage,
+  createNotFoundPage,
   createPageLayout,
-  NOT_FOUND_PAGE,
-  UNAVAILABLE_PAGE,
+  createUnavailablePage,
   type Page,
 } from './pages';
 import { FONT_SUBSETS } from './pageStyles';
@@ -44,11 +46,18 @@ function registerLinkRoutes(app: App, context: AppContext): void {
       .send(layout.renderPage(page));
   }
 
-  async function loadLinkedView(token: string) {
-    const { orgId, inspectionId } = (await findLinkTarget(context, token)) ?? throwNotFound();
-    return (
-      (await loadInspectionView(db, createRecipientScope(orgId), inspectionId)) ?? throwNotFound()
-    );
+  /** Its language is the browser's, since the organisation's would tell something about the token. */
+  function sendErrorPage(reply: FastifyReply, statusCode: 404 | 503): FastifyReply {
+    const language = resolveLanguage(getLanguagePreferences(reply.request));
+    const createPage = statusCode === 404 ? createNotFoundPage : createUnavailablePage;
+    return sendPage(reply.code(statusCode), createPage(createI18n(SERVER_CATALOGUES[language])));
+  }
+
+  async function loadLinkedView(request: FastifyRequest, token: string) {
+    const target = (await findLinkTarget(context, token)) ?? throwNotFound();
+    const scope = createRecipientScope(target.orgId);
+    const reader = getLanguagePreferences(request, await findRecipientLocale(db, target));
+    return (await loadInspectionView(db, scope, target.inspectionId, reader)) ?? throwNotFound();
   }
 
   // The app's default headers already forbid caching and referrers.
@@ -56,12 +65,12 @@ function registerLinkRoutes(app: App, context: AppContext): void {
     reply.header('x-robots-tag', 'noindex, nofollow, noarchive');
   });
   registerRequestLimit(app, getClientNetwork);
-  app.setNotFoundHandler((_request, reply) => sendPage(reply.code(404), NOT_FOUND_PAGE));
+  app.setNotFoundHandler((_request, reply) => sendErrorPage(reply, 404));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     if (error.validation || error.statusCode === 404)
-      return sendPage(reply.code(404), NOT_FOUND_PAGE);
+      return sendErrorPage(reply, 404);
     request.log.error({ err: error }, 'request failed');
-    return sendPage(reply.code(503), UNAVAILABLE_PAGE);
+    return sendErrorPage(reply, 503);
   });
 
   app.get(
@@ -75,9 +84,10 @@ function registerLinkRoutes(app: App, context: AppContext): void {
         response: createFileResponseSchema('text/html'),
       },
     },
-    async ({ params: { token } }, reply) => {
-      const document = createInspectionDocument(await loadLinkedView(token));
-      return sendPage(reply, createInspectionPage(document, `${PREFIX}/${token}`));
+    async (request, reply) => {
+      const { token } = request.params;
+      const view = await loadLinkedView(request, token);
+      return sendPage(reply, createInspectionPage(view, `${PREFIX}/${token}`));
     },
   );
 
@@ -92,7 +102,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
         response: createFileResponseSchema('application/pdf'),
       },
     },
-    async ({ params }, reply) => sendInspectionPdf(db, reply, await loadLinkedView(params.token)),
+    async (request, reply) => sendInspectionPdf(db, reply, await loadLinkedView(request, request.params.token)),
   );
 
   app.get(

@@ -1,0 +1,20 @@
+export const inspectionReport = {
+  title: '{{location}}: inspection report',
+  fields: {
+    inspection: 'Inspection',
+    template: 'Template',
+    inspector: 'Inspector',
+    submitted: 'Submitted',
+    passMark: 'Pass mark',
+    items: 'Items',
+  },
+  passMark: '{{passThreshold}} out of 100',
+  progressWithFailures_one: '{{answeredCount}} of {{itemCount}} answered, 1 failing',
+  progressWithFailures_other: '{{answeredCount}} of {{itemCount}} answered, {{count}} failing',
+  needsAttention: 'Needs attention',
+  otherItems: 'Other items',
+  allItems: 'All items',
+  limits: 'Limits: {{limits}}',
+  signedBy: 'Signed by {{name}}',
+  nameWithoutSignature: '{{name}} (no signature drawn)',
+} as const;
