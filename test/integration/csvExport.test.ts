@@ -66,6 +66,10 @@ describe('GET /reports/export', () => {
         'Time zone': 'America/Toronto',
         'Template version': '1',
         'Inspection ID': id,
+        'Critical failures': '0',
+        Partial: 'Yes',
+        'Area group': '',
+        'Area type': '',
       },
     ]);
   });
@@ -86,7 +90,7 @@ describe('GET /reports/export', () => {
 
   it('writes a byte order mark and the header row when nothing matches', async () => {
     const { bytes } = await downloadCsv(await createTestOrganisation(server));
-    expect(bytes.toString()).toMatch(/^\uFEFFSubmitted,[^\n]+,Inspection ID\r\n$/);
+    expect(bytes.toString()).toMatch(/^\uFEFFSubmitted,[^\n]+,Area type\r\n$/);
   });
 
   it.each([HOSTILE_TEXT, '+1', '-1', '@A1', '＝1'])(

@@ -74,6 +74,30 @@ test.each(['1.0.0'])('reads and continues a database written by release %s', asy
   expect(completion.body).toMatchObject({ status: 'completed', escalationLevel: 2 });
 });
 
+test('accepts the re-sends of release 1.0.0 with no conflict and no new template version', async () => {
+  const { server, replies } = await restoreFixture('1.0.0');
+  const { users, templates } = replies['/sync/bootstrap'];
+  const inspection = Object.values(replies).find((reply) => reply.results);
+  const putAs = async (userId, path, body) => {
+    const user = await signIn(server, { ...users.find(({ id }) => id === userId) });
+    return (await server.request('PUT', `${path}/${body.id}`, { user, body })).body;
+  };
+
+  expect(await putAs(inspection.inspectorId, '/inspections', inspection)).toMatchObject({
+    results: inspection.results.map((result) => ({
+      ...result,
+      value: null,
+      reasons: [],
+      staffNote: '',
+    })),
+    items: inspection.items.map((item) => ({ ...item, type: 'rating', isCritical: false })),
+    failedCriticalItemIds: [],
+    isPartial: true,
+  });
+  const admin = users.find(({ role }) => role === 'admin');
+  expect(await putAs(admin.id, '/admin/templates', templates[0])).toMatchObject(templates[0]);
+});
+
 test('keeps a link that release 1.0.0 sent working, and stores only its hash', async () => {
   const token = randomBytes(32).toString('base64url');
   const { server } = await restoreFixture(

@@ -53,8 +53,10 @@ it('gives the same report on the phone and in SQL, for any inspections, time zon
       archived: siteIndex === 0,
     });
     sites.push(site);
-    for (const name of ['Room 2', 'Room 10'])
-      areas.push(await organisation.createArea({ siteId: site.id, name }));
+    for (const [index, name] of ['Room 2', 'Room 10'].entries()) {
+      const groupName = index < siteIndex ? 'Floor 1' : null;
+      areas.push(await organisation.createArea({ siteId: site.id, name, groupName }));
+    }
   }
 
   const sampleArbitrary = fc.record({

@@ -16,9 +16,13 @@ export type EmailBlock =
   | { type: 'button'; label: string; url: string }
   | { type: 'fields'; fields: [label: string, value: string][] }
   | { type: 'quote'; title: string; text: string }
-  | { type: 'list'; title: string; items: { label: string; value?: string; text: string }[];
- /** `error` unless given. */
- valueColour?: 'error' | 'text' };
+  | {
+      type: 'list';
+      title: string;
+      items: { label: string; value?: string; text: string }[];
+      /** `error` unless given. */
+      valueColour?: 'error' | 'text';
+    };
 
 export interface EmailDocument {
   /** The recipient's current address. */

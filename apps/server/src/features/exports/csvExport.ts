@@ -14,7 +14,14 @@ import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { formatCells } from './csvCells';
-import { getCells, INSPECTION_COLUMNS, ITEM_COLUMNS, STAFF_ITEM_COLUMNS, TRAILING_INSPECTION_COLUMNS, type ExportRow } from './csvColumns';
+import {
+  getCells,
+  INSPECTION_COLUMNS,
+  ITEM_COLUMNS,
+  STAFF_ITEM_COLUMNS,
+  TRAILING_INSPECTION_COLUMNS,
+  type ExportRow,
+} from './csvColumns';
 import { createExportLookup } from './exportLookups';
 
 const BATCH_SIZES: Record<ExportGranularity, number> = { inspection: 500, item: 50 };
@@ -74,7 +81,11 @@ export async function* generateCsv(
       .join('');
   }
 
-  const columns = { ...INSPECTION_COLUMNS, ...(granularity === 'item' && itemColumns), ...TRAILING_INSPECTION_COLUMNS };
+  const columns = {
+    ...INSPECTION_COLUMNS,
+    ...(granularity === 'item' && itemColumns),
+    ...TRAILING_INSPECTION_COLUMNS,
+  };
   yield Papa.BYTE_ORDER_MARK + formatCells(Object.keys(columns)) + LINE_END;
 
   const condition = matchInspections(scope, filter);

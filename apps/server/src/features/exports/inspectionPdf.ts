@@ -30,14 +30,21 @@ export async function sendInspectionPdf(
   const document = createInspectionDocument(view);
   const items = document.sections.flatMap((section) => section.items);
   const photoIds = items.flatMap((item) => item.photoIds);
-  const characterCount = sumBy(items, ({ label, answerText, reasons, note }) => (label + answerText + reasons + note).length);
+  const characterCount = sumBy(
+    items,
+    ({ label, answerText, reasons, note }) => (label + answerText + reasons + note).length,
+  );
   const pdf = await reply.server.pdfRenderer.renderPdf({
     key: `inspection ${view.orgId} ${view.id} ${i18n.language}`,
     isLarge: characterCount > LARGE_PDF_CHARACTER_COUNT || photoIds.length > LARGE_PDF_PHOTO_COUNT,
     loadDocument: async () => ({
       templateName: 'inspection',
       i18n,
-      data: { ...document, sections: document.sections.map(addSignatureImages), reportName: i18n.t('server.pdf.inspectionReport') },
+      data: {
+        ...document,
+        sections: document.sections.map(addSignatureImages),
+        reportName: i18n.t('server.pdf.inspectionReport'),
+      },
       files: {
         'logo.svg': Buffer.from(createLogoSvg(PALETTE.onPrimary)),
         'score-ring.svg': Buffer.from(createScoreRingSvg(document.score)),

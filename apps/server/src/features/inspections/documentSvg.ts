@@ -16,8 +16,19 @@ export function createLogoSvg(colour: string): string {
 
 export function createSignatureSvg(signaturePath: string): string {
   const { width, height, strokeWidth } = SIGNATURE_SIZE;
-  return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" aria-hidden="true">
-    <path d="${signaturePath}" fill="none" stroke="${PALETTE.text}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round" />
+  return html`<svg
+    xmlns="http://www.w3.org/2000/svg"
+    viewBox="0 0 ${width} ${height}"
+    aria-hidden="true"
+  >
+    <path
+      d="${signaturePath}"
+      fill="none"
+      stroke="${PALETTE.text}"
+      stroke-width="${strokeWidth}"
+      stroke-linecap="round"
+      stroke-linejoin="round"
+    />
   </svg>`.markup;
 }
 

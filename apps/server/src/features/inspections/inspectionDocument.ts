@@ -77,13 +77,19 @@ export function createInspectionDocument(view: InspectionView): InspectionDocume
     score: {
       percent: view.scorePercent,
       text: formatScore(view.scorePercent),
-      band: { text: formatResult(i18n, { ...evaluation, passed }), tone: passed ? 'success' : 'error' },
+      band: {
+        text: formatResult(i18n, { ...evaluation, passed }),
+        tone: passed ? 'success' : 'error',
+      },
     },
     fields: [
       [t('server.inspectionReport.fields.inspection'), view.templateName],
       [t('server.inspectionReport.fields.inspector'), view.inspectorLabel],
       [t('server.inspectionReport.fields.submitted'), i18n.formatFullTime(view.submittedAt)],
-      [t('server.inspectionReport.fields.passMark'), t('server.inspectionReport.passMark', { passThreshold })],
+      [
+        t('server.inspectionReport.fields.passMark'),
+        t('server.inspectionReport.passMark', { passThreshold }),
+      ],
       [t('server.inspectionReport.fields.items'), progress],
     ],
     notices: getResultNotices(i18n, evaluation),

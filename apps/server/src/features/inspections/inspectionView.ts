@@ -85,7 +85,16 @@ export async function loadInspectionView(
   const [row] = await statement.execute({ orgId, inspectionId });
   if (!row) return null;
 
-  const { stored, version, isReleased, area, inspector, sameNameUsers, regionalSettings, ...fields } = row;
+  const {
+    stored,
+    version,
+    isReleased,
+    area,
+    inspector,
+    sameNameUsers,
+    regionalSettings,
+    ...fields
+  } = row;
   // A prepared statement cannot hold `matchRecords`, whose SQL depends on the scope.
   if (!hasSite(scope, stored.siteId) || !(isReleased || isStaff(scope.role))) return null;
   const inspection = projectInspection(

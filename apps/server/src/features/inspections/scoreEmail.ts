@@ -1,4 +1,11 @@
-import { formatBand, formatProgress, formatScore, getResultNotices, hasCriticalFailure, RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
+import {
+  formatBand,
+  formatProgress,
+  formatScore,
+  getResultNotices,
+  hasCriticalFailure,
+  RECIPIENT_LINK_DAY_COUNT,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { createRecipientScope } from '../../access/accessScope';
 import { getTimestamp } from '../../clock';
@@ -10,7 +17,11 @@ import type { EmailRenderer } from '../email/outbox';
 import { findRecipientLocale } from '../email/recipientLocale';
 import { isRecipientRemoved } from '../email/scoreDeliveries';
 import { loadInspectionView } from './inspectionView';
-import { buildFailingItemsBlock, buildOtherAnswersBlock, buildSectionScoresBlock } from './scoreEmailBlocks';
+import {
+  buildFailingItemsBlock,
+  buildOtherAnswersBlock,
+  buildSectionScoresBlock,
+} from './scoreEmailBlocks';
 
 /** Only the token's hash is stored, so that a database dump holds no working link. */
 async function createRecipientLink(
@@ -42,7 +53,9 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
   const subjectName = isCritical ? 'criticalSubject' : 'subject';
   const completeness = evaluation.isPartial ? 'partial' : 'complete';
   const bannerLines = [
-    isCritical ? t('server.scoreEmail.criticalRule') : t('server.scoreEmail.passMark', { passThreshold }),
+    isCritical
+      ? t('server.scoreEmail.criticalRule')
+      : t('server.scoreEmail.passMark', { passThreshold }),
     ...getResultNotices(i18n, evaluation).map(({ text }) => text),
     evaluation.isPartial && t('server.scoreEmail.partial', { progress }),
   ];

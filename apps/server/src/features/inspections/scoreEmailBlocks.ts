@@ -42,7 +42,10 @@ export function buildSectionScoresBlock({ i18n, evaluation }: InspectionView): E
 /** Lists the readings, choices, texts and signatures that are not failing. */
 export function buildOtherAnswersBlock({ i18n, evaluation }: InspectionView): EmailBlock | false {
   const items = evaluation.outcomes
-    .filter(({ item, answer, isFailing }) => answer.type === item.type && item.type !== 'rating' && !isFailing)
+    .filter(
+      ({ item, answer, isFailing }) =>
+        answer.type === item.type && item.type !== 'rating' && !isFailing,
+    )
     .map((outcome) => createListItem(i18n, createDocumentItem(i18n, outcome)));
   const title = i18n.t('server.scoreEmail.otherAnswers');
   return items.length > 0 && { type: 'list', title, items, valueColour: 'text' };

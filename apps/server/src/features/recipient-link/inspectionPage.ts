@@ -60,7 +60,8 @@ export function createInspectionPage(view: InspectionView, linkPath: string): Pa
   const sections = document.sections.map(
     ({ heading, scoreText, items }) =>
       html`<h2>
-          <span dir="auto">${heading}</span> ${scoreText !== null && html`<data value="${scoreText}">${scoreText}</data>`}
+          <span dir="auto">${heading}</span>
+          ${scoreText !== null && html`<data value="${scoreText}">${scoreText}</data>`}
         </h2>
         <ul>
           ${items.map((item) => renderItem(i18n, item, linkPath))}

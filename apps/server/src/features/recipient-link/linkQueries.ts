@@ -25,7 +25,11 @@ export async function findLinkTarget(
   token: string,
 ): Promise<LinkTarget | undefined> {
   const [target] = await db
-    .select({ orgId: inspections.orgId, inspectionId: inspections.id, recipientEmail: emailDeliveries.recipientEmail })
+    .select({
+      orgId: inspections.orgId,
+      inspectionId: inspections.id,
+      recipientEmail: emailDeliveries.recipientEmail,
+    })
     .from(emailLinkTokens)
     .innerJoin(emailDeliveries, eq(emailDeliveries.id, emailLinkTokens.deliveryId))
     .innerJoin(

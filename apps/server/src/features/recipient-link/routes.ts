@@ -16,12 +16,7 @@ import { createPhotoLoader } from '../photos/photoQueries';
 import { loadInspectionView } from '../inspections/inspectionView';
 import { createInspectionPage } from './inspectionPage';
 import { findLinkTarget, hasInspectionPhoto } from './linkQueries';
-import {
-  createNotFoundPage,
-  createPageLayout,
-  createUnavailablePage,
-  type Page,
-} from './pages';
+import { createNotFoundPage, createPageLayout, createUnavailablePage, type Page } from './pages';
 import { FONT_SUBSETS } from './pageStyles';
 
 const PREFIX = '/r';
@@ -67,8 +62,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
   registerRequestLimit(app, getClientNetwork);
   app.setNotFoundHandler((_request, reply) => sendErrorPage(reply, 404));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
-    if (error.validation || error.statusCode === 404)
-      return sendErrorPage(reply, 404);
+    if (error.validation || error.statusCode === 404) return sendErrorPage(reply, 404);
     request.log.error({ err: error }, 'request failed');
     return sendErrorPage(reply, 503);
   });
@@ -102,7 +96,8 @@ function registerLinkRoutes(app: App, context: AppContext): void {
         response: createFileResponseSchema('application/pdf'),
       },
     },
-    async (request, reply) => sendInspectionPdf(db, reply, await loadLinkedView(request, request.params.token)),
+    async (request, reply) =>
+      sendInspectionPdf(db, reply, await loadLinkedView(request, request.params.token)),
   );
 
   app.get(

@@ -13,7 +13,8 @@ export const inspectionReport: Translation<typeof english.inspectionReport> = {
   },
   passMark: '{{passThreshold}} de 100',
   progressWithFailures_one: '{{answeredCount}} de {{itemCount}} respondidos, 1 con fallas',
-  progressWithFailures_other: '{{answeredCount}} de {{itemCount}} respondidos, {{count}} con fallas',
+  progressWithFailures_other:
+    '{{answeredCount}} de {{itemCount}} respondidos, {{count}} con fallas',
   needsAttention: 'Requiere atención',
   otherItems: 'Otros puntos',
   allItems: 'Todos los puntos',

@@ -11,7 +11,8 @@ export const scoreEmail: Translation<typeof english.scoreEmail> = {
     partial: '{{score}} (punto crítico; parcial, {{progress}}): {{location}}',
   },
   passMark: 'Se aprueba con {{passThreshold}}.',
-  criticalRule: 'Si falla un punto crítico, la inspección no se aprueba, sea cual sea su puntuación.',
+  criticalRule:
+    'Si falla un punto crítico, la inspección no se aprueba, sea cual sea su puntuación.',
   partial: 'Esta inspección es parcial: {{progress}}.',
   button: 'Abrir el informe completo',
   failingItems_one: '1 punto con fallas',
