@@ -6,6 +6,7 @@ import { expectError } from '../support/expectError';
 import { createEmail } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
 import { sendDueEmails } from '../support/outbox';
+import { uploadInspection } from '../support/reportFixtures';
 import { createSiteScenario } from '../support/siteScenario';
 import { createTestServer } from '../support/testServer';
 
@@ -128,6 +129,48 @@ describe('a client', () => {
     const { email, password } = await createSiteUser('client');
     const { body } = await server.request('POST', path, { body: { email, password } });
     expect(body.user).toMatchObject({ role: 'client', siteIds: [org.site.id] });
+  });
+
+  it('is invited to the console, and not to the phone app', async () => {
+    const client = {
+      id: randomUUID(),
+      name: 'Cleo',
+      email: createEmail(),
+      role: 'client',
+      active: true,
+    };
+    await scenario.updateUser(client);
+    await sendDueEmails(server);
+    const [{ text }] = server.mailer.getMessagesTo(client.email);
+    expect(text).toContain(`your sites at ${server.url}/console/`);
+    expect(text).not.toContain('phone');
+  });
+
+  it('pages through the filtered inspections of their sites, newest first', async () => {
+    const createArea = async () => org.createArea({ siteId: (await org.createSite()).id });
+    const [secondArea, otherArea] = [await createArea(), await createArea()];
+    const client = await org.createUser({
+      role: 'client',
+      siteIds: [org.site.id, secondArea.siteId],
+    });
+    const expectedIds = [];
+    for (const area of [org.area, secondArea, otherArea, secondArea, secondArea, org.area]) {
+      server.clock.advanceTime(MINUTE_MS);
+      await uploadInspection(server, org, { area });
+      const { id } = await uploadInspection(server, org, { area, ratings: [1, 1] });
+      if (area !== otherArea) expectedIds.unshift(id);
+    }
+
+    const ids = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await scenario.getBody(
+        client,
+        `/inspections?band=fail&limit=2&cursor=${cursor}`,
+      );
+      ids.push(...map(page.inspections, 'id'));
+      cursor = page.nextCursor;
+    }
+    expect(ids).toEqual(expectedIds);
   });
 
   it('gets no staff list, no rule, and only the templates used at their sites', async () => {

@@ -2,11 +2,14 @@ import { Button, Group, Select, Stack, Text } from '@mantine/core';
 import {
   buildEditWrite,
   formatDateTimeInput,
+  hasSite,
+  isStaff,
   needsReassignment,
   PRIORITIES,
   type WorkOrder,
 } from '@tallywalk/core';
 import pickBy from 'lodash/pickBy.js';
+import sortBy from 'lodash/sortBy.js';
 import { type SyntheticEvent, useMemo, useState } from 'react';
 import { useSetupData } from '../../api/bootstrap';
 import { useWorkOrderWrite } from '../../api/workOrders';
@@ -43,14 +46,14 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
 
   const assigneeOptions = useMemo(
     () =>
-      users
-        .filter((user) => user.active || user.id === order.assigneeId)
+      sortBy(users, (user) => !hasSite(user, order.siteId))
+        .filter((user) => (user.active && isStaff(user.role)) || user.id === order.assigneeId)
         .map(({ id, label, active }) => ({
           value: id,
           label: active ? label : t('common.workOrders.inactiveUser', { name: label }),
           disabled: !active,
         })),
-    [t, users, order.assigneeId],
+    [t, users, order.assigneeId, order.siteId],
   );
 
   function setField<Field extends keyof AssignmentValues>(

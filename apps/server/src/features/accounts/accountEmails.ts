@@ -1,8 +1,8 @@
-import { hasPermission } from '@tallywalk/core';
+import { hasPermission, isStaff, type User } from '@tallywalk/core';
 import type { AppContext } from '../../context';
 import type { EmailDeliveryRow } from '../../db/schema';
 import { createReaderI18n, type ServerI18n } from '../../i18n';
-import { renderEmail } from '../email/layout';
+import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { getOrganisation } from '../setup/setupQueries';
 import { createPasswordLink, LINK_LIFETIMES_MS, type PasswordLinkKind } from './passwordTokens';
@@ -34,6 +34,31 @@ function getAccountEmailText(
       };
 }
 
+function buildSignInBlocks(
+  { t, formatDuration }: ServerI18n,
+  { role, email }: Pick<User, 'role' | 'email'>,
+  kind: PasswordLinkKind,
+  publicUrl: string,
+): (EmailBlock | false)[] {
+  const duration = formatDuration(LINK_LIFETIMES_MS[kind]);
+  const url = `${publicUrl}/console/`;
+  const emailField: [string, string] = [t('server.accountEmail.email'), email];
+  if (!isStaff(role)) {
+    return [
+      { type: 'paragraph', text: t('server.accountEmail.clientInstructions', { duration, url }) },
+      { type: 'fields', fields: [emailField] },
+    ];
+  }
+  return [
+    { type: 'paragraph', text: t('server.accountEmail.instructions', { duration }) },
+    { type: 'fields', fields: [[t('server.accountEmail.serverAddress'), publicUrl], emailField] },
+    hasPermission(role, 'useConsole') && {
+      type: 'paragraph',
+      text: t('server.accountEmail.consoleHint', { url }),
+    },
+  ];
+}
+
 async function renderAccountEmail(
   context: AppContext,
   { orgId, userId, recipientEmail }: EmailDeliveryRow,
@@ -49,7 +74,6 @@ async function renderAccountEmail(
   const organisation = await getOrganisation(context.db, orgId);
   const organisationName = organisation.name;
   const i18n = createReaderI18n(organisation, { readerLocale: user.locale });
-  const { t, formatDuration } = i18n;
   const { introduction, buttonLabel, ...emailText } = getAccountEmailText(
     i18n,
     kind,
@@ -67,23 +91,7 @@ async function renderAccountEmail(
         label: buttonLabel,
         url: await createPasswordLink(context, { ...user, email: recipientEmail }, kind),
       },
-      {
-        type: 'paragraph',
-        text: t('server.accountEmail.instructions', {
-          duration: formatDuration(LINK_LIFETIMES_MS[kind]),
-        }),
-      },
-      {
-        type: 'fields',
-        fields: [
-          [t('server.accountEmail.serverAddress'), publicUrl],
-          [t('server.accountEmail.email'), user.email],
-        ],
-      },
-      hasPermission(user.role, 'useConsole') && {
-        type: 'paragraph',
-        text: t('server.accountEmail.consoleHint', { url: `${publicUrl}/console/` }),
-      },
+      ...buildSignInBlocks(i18n, { ...user, email: recipientEmail }, kind, publicUrl),
     ],
   });
 }

@@ -17,12 +17,10 @@ export async function loadReportScope(db: Queryable, scope: AccessScope): Promis
   return { ...scope, timeZone: (await getOrganisation(db, scope.orgId)).timeZone };
 }
 
-/** Every metric, list and export selects its inspections with this condition. */
-export function matchInspections(scope: ReportScope, filter: InspectionFilter): SQL | undefined {
+export function matchFilter(filter: InspectionFilter, timeZone: string): SQL | undefined {
   const { from, to, band, failingItemId } = filter;
-  const getDayStart = (date: string) => new Date(getDayStartMs(date, scope.timeZone)).toISOString();
+  const getDayStart = (date: string) => new Date(getDayStartMs(date, timeZone)).toISOString();
   return and(
-    matchRecords(inspections, scope),
     from ? gte(inspections.submittedAt, getDayStart(from)) : undefined,
     to ? lt(inspections.submittedAt, getDayStart(addDays(to, 1))) : undefined,
     ...ID_FILTER_NAMES.map((name) =>
@@ -31,4 +29,9 @@ export function matchInspections(scope: ReportScope, filter: InspectionFilter): 
     band ? eq(inspections.passed, band === 'pass') : undefined,
     failingItemId ? arrayContains(inspections.failingItemIds, [failingItemId]) : undefined,
   );
+}
+
+/** Every metric and export selects its inspections with this condition. */
+export function matchInspections(scope: ReportScope, filter: InspectionFilter): SQL | undefined {
+  return and(matchRecords(inspections, scope), matchFilter(filter, scope.timeZone));
 }

@@ -8,8 +8,9 @@ import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
 import { summaryColumns, toInspectionSummary } from './inspectionQueries';
-import { matchInspections, type ReportScope } from './inspectionFilters';
+import { matchFilter, type ReportScope } from './inspectionFilters';
 import { addInspectorNames } from './inspectorNames';
+import { matchNewestInspections } from './newestInspections';
 
 const ITEM_COUNT = sql<number>`(
   select jsonb_array_length(items) from template_versions
@@ -22,6 +23,10 @@ export async function listInspections(
   filter: InspectionFilter,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<InspectionListReply> {
+  const pageCondition = and(
+    matchFilter(filter, scope.timeZone),
+    matchAfterCursor(inspections.submittedAt, inspections.id, cursor),
+  );
   const rows = await db
     .select({
       ...summaryColumns,
@@ -30,12 +35,7 @@ export async function listInspections(
       failingItemCount: sql<number>`cardinality(${inspections.failingItemIds})`,
     })
     .from(inspections)
-    .where(
-      and(
-        matchInspections(scope, filter),
-        matchAfterCursor(inspections.submittedAt, inspections.id, cursor),
-      ),
-    )
+    .where(matchNewestInspections(scope, limit + 1, pageCondition))
     .orderBy(desc(inspections.submittedAt), desc(inspections.id))
     .limit(limit + 1);
   const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.submittedAt);

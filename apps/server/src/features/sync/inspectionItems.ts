@@ -3,10 +3,10 @@ import { desc } from 'drizzle-orm';
 import once from 'lodash/once.js';
 import { LRUCache } from 'lru-cache';
 import type { AccessScope } from '../../access/accessScope';
-import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
 import { listInspectionDetails, listInspectionSummaries } from '../inspections/inspectionQueries';
+import { matchNewestInspections } from '../inspections/newestInspections';
 import { createFeedItem, type FeedItem } from './feedPage';
 
 const MAX_CACHE_BYTE_COUNT = 8 * 1024 * 1024;
@@ -72,7 +72,7 @@ async function loadNewestPredicate(db: Queryable, user: AccessScope) {
   const [oldest] = await db
     .select({ id: inspections.id, submittedAt: inspections.submittedAt })
     .from(inspections)
-    .where(matchRecords(inspections, user))
+    .where(matchNewestInspections(user, LIMITS.cachedInspectionDetailCount))
     .orderBy(desc(inspections.submittedAt), desc(inspections.id))
     .offset(LIMITS.cachedInspectionDetailCount - 1)
     .limit(1);

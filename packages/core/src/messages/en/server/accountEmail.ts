@@ -18,6 +18,8 @@ export const accountEmail = {
   },
   instructions:
     'The link works once, for {{duration}}. With your password set, open the Tallywalk app on your phone and sign in. Enter the server address if the app asks for it. If you don’t have the app, ask your admin.',
+  clientInstructions:
+    'The link works once, for {{duration}}. With your password set, sign in to read the reports of your sites at {{url}}',
   serverAddress: 'Server address',
   email: 'E-mail',
   consoleHint: 'For reports, you can also sign in on a computer at {{url}}',

@@ -21,6 +21,8 @@ export const accountEmail: Translation<typeof english.accountEmail> = {
   },
   instructions:
     'El enlace funciona una sola vez, durante {{duration}}. Cuando tenga su contraseña, abra la app Tallywalk en su teléfono e inicie sesión. Escriba la dirección del servidor si la app la pide. Si no tiene la app, pídala a su administrador.',
+  clientInstructions:
+    'El enlace funciona una sola vez, durante {{duration}}. Cuando tenga su contraseña, inicie sesión para ver los informes de sus sitios en {{url}}',
   serverAddress: 'Dirección del servidor',
   email: 'Correo',
   consoleHint: 'Para ver informes, también puede iniciar sesión desde una computadora en {{url}}',
