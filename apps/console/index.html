@@ -9,7 +9,10 @@
   </head>
   <body>
     <div id="root"></div>
-    <noscript>Turn on JavaScript to use Tallywalk.</noscript>
+    <noscript>
+      <p>Turn on JavaScript to use Tallywalk.</p>
+      <p lang="es">Active JavaScript para usar Tallywalk.</p>
+    </noscript>
     <script type="module" src="/src/main.tsx"></script>
   </body>
 </html>

@@ -25,9 +25,15 @@ afterAll(async () => {
   await database.drop();
 });
 
-function createOrganisation({ email = createEmail(), timeZone = 'europe/london', input = '' }) {
+function createOrganisation({
+  email = createEmail(),
+  timeZone = 'europe/london',
+  locale = '',
+  input = '',
+}) {
   const args = ['create-organisation', '--name', 'Harbour Services', '--time-zone', timeZone];
   args.push('--admin-name', 'Ada', '--admin-email', email, ...(input ? ['--password-stdin'] : []));
+  if (locale) args.push('--locale', locale);
   return build.runAdminCommand(args, environment, input);
 }
 
@@ -80,6 +86,7 @@ describe('admin commands', () => {
     const password = ` ${randomUUID()} é `;
     const creation = await createOrganisation({
       email: email.toUpperCase(),
+      locale: 'es',
       input: `${password}\r\nx`,
     });
     expect(creation).toMatchObject({ exitCode: 0, stderr: '' });
@@ -88,7 +95,7 @@ describe('admin commands', () => {
       (await logIn(email, password.normalize('NFD'))).body,
     );
     expect(reader.bootstrap).toMatchObject({
-      organisation: { name: 'Harbour Services', timeZone: 'Europe/London' },
+      organisation: { name: 'Harbour Services', timeZone: 'Europe/London', locale: 'es' },
       users: [{ email, role: 'admin' }],
       sites: [],
     });
@@ -113,9 +120,13 @@ describe('admin commands', () => {
   });
 
   it('names each invalid option', async () => {
-    expect(await createOrganisation({ timeZone: 'Mars', input: 'short' })).toMatchObject({
+    expect(
+      await createOrganisation({ timeZone: 'Mars', locale: 'fr', input: 'short' }),
+    ).toMatchObject({
       exitCode: 1,
-      stderr: expect.stringMatching(/^--time-zone: .*\n--password-stdin: .*10 characters\n$/),
+      stderr: expect.stringMatching(
+        /^--time-zone: Choose.*\n--locale: .*en-US.*\n--password-stdin: .*10 characters\n$/,
+      ),
     });
   });
 

@@ -45,9 +45,9 @@ createRoot(rootElement).render(
       getStyleNonce={() => styleNonce}
       forceColorScheme="light"
     >
-      <Notifications position="top-center" limit={3} />
       <QueryClientProvider client={queryClient}>
         <I18nProvider>
+          <Notifications position="top-center" limit={3} />
           <RouterProvider router={createBrowserRouter(routes, { basename: '/console' })} />
         </I18nProvider>
       </QueryClientProvider>

@@ -1,3 +1,4 @@
+import { LOCALES } from '@tallywalk/core';
 import { createSystemClock } from './clock';
 import { parseOptions, type Command } from './commands/command';
 import { prepareCreateOrganisation } from './commands/createOrganisationCommand';
@@ -12,7 +13,7 @@ import { ConfigurationError, parseSetting } from './settings';
 const USAGE = `Usage: npm run admin -- <command>
 
   create-organisation --name NAME --time-zone ZONE --admin-name NAME --admin-email ADDRESS
-                      [--password-stdin]
+                      [--locale ${LOCALES.join('|')}] [--password-stdin]
       Create an organisation and its first admin. Read the password as one line from standard
       input, or print a link that sets it.
   run-escalations

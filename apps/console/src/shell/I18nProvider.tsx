@@ -1,34 +1,94 @@
-import { createI18n, resolveLanguage } from '@tallywalk/core';
-import { loadConsoleCatalogue } from '@tallywalk/core/messages/console';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { type PropsWithChildren, useEffect, useMemo } from 'react';
+import {
+  Alert,
+  Anchor,
+  getDefaultZIndex,
+  Loader,
+  MantineThemeProvider,
+  Overlay,
+} from '@mantine/core';
+import { createI18n, PALETTE, resolveLanguage } from '@tallywalk/core';
+import {
+  FALLBACK_CONSOLE_CATALOGUES,
+  loadConsoleCatalogue,
+} from '@tallywalk/core/messages/console';
+import { useQuery } from '@tanstack/react-query';
+import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 import { bootstrapQuery } from '../api/bootstrap';
 import { sessionQuery } from '../api/session';
-import { I18nContext } from '../hooks/useI18n';
+import { I18nContext, useI18n } from '../hooks/useI18n';
+import { createLabelTheme } from '../theme/theme';
+import { RootErrorPage } from './RouteErrorPage';
 
-/** Reads the user and the organisation once other components have loaded them. */
-export function I18nProvider({ children }: PropsWithChildren) {
-  const user = useQuery({ ...sessionQuery, enabled: false }).data?.user;
-  const organisation = useQuery({ ...bootstrapQuery, enabled: false }).data?.organisation;
+/** Reads the session and the set-up data, which other components load. */
+function useLanguageSettings() {
+  const session = useQuery({ ...sessionQuery, enabled: false });
+  const { data: organisation, isPending } = useQuery({
+    ...bootstrapQuery,
+    select: (reply) => reply.organisation,
+    enabled: false,
+  });
   const language = resolveLanguage({
-    readerLocale: user?.locale,
+    readerLocale: session.data?.user.locale,
     deviceLanguageTags: navigator.languages,
     organisationLocale: organisation?.locale,
   });
-  const { data: catalogue } = useQuery({
+  return { language, organisation, isPending: session.data ? isPending : session.isPending };
+}
+
+// A browser caches a failed import, so only a reload tries it again.
+function DownloadFailureNotice() {
+  const { t } = useI18n();
+  return (
+    <Alert color="orange" radius={0} p="sm" data-print="hidden">
+      {t('console.language.downloadFailed')}{' '}
+      <Anchor
+        component="button"
+        inherit
+        underline="always"
+        onClick={() => window.location.reload()}
+      >
+        {t('console.pageError.reload')}
+      </Anchor>
+    </Alert>
+  );
+}
+
+/** Covers `children` until the language and formats are known. A later change never unmounts them. */
+export function I18nProvider({ children }: PropsWithChildren) {
+  const { language, organisation, isPending } = useLanguageSettings();
+  const download = useQuery({
     queryKey: ['catalogue', language],
     queryFn: () => loadConsoleCatalogue(language),
     staleTime: 'static',
-    placeholderData: keepPreviousData,
   });
-  const i18n = useMemo(
-    () => catalogue && createI18n(catalogue, organisation),
-    [catalogue, organisation],
-  );
+  const [lastCatalogue, setLastCatalogue] = useState(download.data);
+  if (download.data && download.data !== lastCatalogue) setLastCatalogue(download.data);
 
+  const catalogue = lastCatalogue ?? FALLBACK_CONSOLE_CATALOGUES[language];
+  const i18n = useMemo(() => createI18n(catalogue, organisation), [catalogue, organisation]);
+  const labelTheme = useMemo(() => createLabelTheme(i18n), [i18n]);
   useEffect(() => {
-    document.documentElement.lang = language;
-  }, [language]);
+    document.documentElement.lang = catalogue.language;
+  }, [catalogue]);
 
-  return i18n && <I18nContext value={i18n}>{children}</I18nContext>;
+  return (
+    <I18nContext value={i18n}>
+      <MantineThemeProvider theme={labelTheme}>
+        {download.isError && (lastCatalogue ? <DownloadFailureNotice /> : <RootErrorPage />)}
+        {lastCatalogue && children}
+        {(isPending || download.isPending) && (
+          <Overlay
+            fixed
+            center
+            color={PALETTE.card}
+            backgroundOpacity={1}
+            zIndex={getDefaultZIndex('max')}
+            aria-busy
+          >
+            <Loader />
+          </Overlay>
+        )}
+      </MantineThemeProvider>
+    </I18nContext>
+  );
 }

@@ -7,6 +7,7 @@ import { Icon } from '../components/Icon';
 import { showError } from '../components/notifications';
 import { useI18n } from '../hooks/useI18n';
 import { SETUP_NAVIGATION } from '../pages/setup';
+import { LanguageMenu } from './LanguageMenu';
 import { MAIN_NAVIGATION, type NavigationEntry } from './navigation';
 import classes from './Sidebar.module.css';
 
@@ -45,6 +46,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
             <Text size="xs">{t(`common.roles.${user.role}`)}</Text>
           </div>
         </div>
+        <LanguageMenu />
         <button
           type="button"
           className={classes.entry}

@@ -2,6 +2,7 @@ import { createTheme, type CSSVariablesResolver, type MantineColorsTuple } from 
 import { PALETTE, RADII } from '@tallywalk/core';
 import kebabCase from 'lodash/kebabCase.js';
 import mapKeys from 'lodash/mapKeys.js';
+import type { ConsoleI18n } from '../hooks/useI18n';
 
 /** Mantine takes backgrounds from the low shades, and text and fills from the high ones. */
 function createShades(tint: string, colour: string, hoverColour = colour): MantineColorsTuple {
@@ -37,7 +38,6 @@ export const theme = createTheme({
     ActionIcon: { defaultProps: { size: 44, variant: 'subtle' } },
     Button: { defaultProps: { size: 'md' } },
     Checkbox: { defaultProps: { radius: 4 } },
-    CloseButton: { defaultProps: { 'aria-label': 'Close' } },
     Input: { defaultProps: { size: 'md' } },
     InputWrapper: { defaultProps: { size: 'md' } },
     Menu: { defaultProps: { shadow: 'md', position: 'bottom-end' } },
@@ -46,6 +46,13 @@ export const theme = createTheme({
     ModalHeader: { defaultProps: { component: 'div' } },
   },
 });
+
+/** Words the controls that Mantine adds by itself. */
+export function createLabelTheme({ t }: ConsoleI18n) {
+  return createTheme({
+    components: { CloseButton: { defaultProps: { 'aria-label': t('console.actions.close') } } },
+  });
+}
 
 /** Exposes each palette token as `--colour-<token>`, and maps Mantine's greys onto the palette. */
 export const resolveCssVariables: CSSVariablesResolver = () => ({

@@ -1,5 +1,7 @@
 import type { Language } from '../common';
 import type { Catalogue } from '../i18n';
+import * as englishPageError from './en/console/pageError';
+import * as spanishPageError from './es/console/pageError';
 
 const IMPORT_SECTIONS_BY_LANGUAGE: Record<Language, () => Promise<[object, object]>> = {
   en: () => Promise.all([import('./en/common'), import('./en/console')]),
@@ -11,3 +13,9 @@ export async function loadConsoleCatalogue(language: Language): Promise<Catalogu
   const [common, console] = await IMPORT_SECTIONS_BY_LANGUAGE[language]();
   return { language, sections: { common, console } };
 }
+
+/** Only the error page, for when `loadConsoleCatalogue` fails. */
+export const FALLBACK_CONSOLE_CATALOGUES: Record<Language, Catalogue<'console'>> = {
+  en: { language: 'en', sections: { common: {}, console: englishPageError } },
+  es: { language: 'es', sections: { common: {}, console: spanishPageError } },
+};

@@ -1,5 +1,5 @@
-import { Button, Stack, TextInput } from '@mantine/core';
-import { type Organisation, organisationBodySchema } from '@tallywalk/core';
+import { Button, NativeSelect, Stack, TextInput } from '@mantine/core';
+import { type Locale, LOCALES, type Organisation, organisationBodySchema } from '@tallywalk/core';
 import { useRefreshSetupData, useSetupData } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
 import { PageHeader } from '../../../components/PageHeader';
@@ -16,14 +16,20 @@ export function OrganisationPage() {
   const { t } = useI18n();
   const { organisation } = useSetupData();
   const refreshSetupData = useRefreshSetupData();
+  const getRegionName = (locale: Locale) => t(`console.organisation.regions.${locale}.name`);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: organisation,
-    createValues: ({ name, timeZone }: Organisation = organisation) => ({ name, timeZone }),
+    createValues: ({ name, timeZone, locale }: Organisation = organisation) => ({
+      name,
+      timeZone,
+      locale,
+    }),
     bodySchema: organisationBodySchema,
     buildBody: (values) => values,
     fieldMergers: {
       name: createValueMerger(t, t('console.fields.name')),
       timeZone: createValueMerger(t, t('console.organisation.timeZone.label')),
+      locale: createValueMerger(t, t('console.organisation.region'), getRegionName),
     },
     saveRecord: (_id, body) =>
       requestJson<Organisation>('/admin/organisation', { method: 'PUT', body }),
@@ -48,6 +54,13 @@ export function OrganisationPage() {
               value={form.values.timeZone}
               error={form.errors.timeZone}
               onChange={(timeZone) => form.setFieldValue('timeZone', timeZone)}
+            />
+            <NativeSelect
+              label={t('console.organisation.region')}
+              description={t(`console.organisation.regions.${form.values.locale}.description`)}
+              inputWrapperOrder={['label', 'input', 'error', 'description']}
+              data={LOCALES.map((value) => ({ value, label: getRegionName(value) }))}
+              {...form.getInputProps('locale')}
             />
             <Button type="submit" loading={isSaving} mr="auto">
               {t('console.actions.save')}

@@ -2,6 +2,11 @@ import { Checkbox, NativeSelect, PasswordInput, TextInput } from '@mantine/core'
 import { LIMITS, ROLES, type User, userBodySchema } from '@tallywalk/core';
 import { useCurrentUser } from '../../../api/session';
 import { FormDialog } from '../../../forms/FormDialog';
+import {
+  getLanguageOptionValue,
+  getOptionLocale,
+  listLanguageOptions,
+} from '../../../forms/languageOptions';
 import { useI18n } from '../../../hooks/useI18n';
 import { createValueMerger } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
@@ -20,12 +25,14 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
   const isOwnAccount = useCurrentUser().id === user?.id;
   const isNewAddress = (email: string) =>
     !isOwnAccount && email.trim().toLowerCase() !== user?.email;
+  const languageOptions = listLanguageOptions(t('console.users.dialog.automaticLanguage'));
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: user,
     createValues: (record) => ({
       name: record?.name ?? '',
       email: record?.email ?? '',
       role: record?.role ?? 'inspector',
+      locale: getLanguageOptionValue(record),
       setsPassword: false,
       password: '',
       sendsInvitation: true,
@@ -33,6 +40,7 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
     bodySchema: userBodySchema,
     buildBody: ({ setsPassword, password, sendsInvitation, ...profile }, base) => ({
       ...profile,
+      locale: getOptionLocale(profile.locale),
       active: base?.active ?? true,
       password: setsPassword ? password : null,
       keepsPassword: !sendsInvitation,
@@ -41,6 +49,11 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
       name: createValueMerger(t, t('console.fields.name')),
       email: createValueMerger(t, t('console.fields.email')),
       role: createValueMerger(t, t('console.users.role'), (role) => t(`common.roles.${role}`)),
+      locale: createValueMerger(
+        t,
+        t('console.language.label'),
+        (locale) => languageOptions.find(({ value }) => value === locale)?.label ?? locale,
+      ),
       setsPassword: null,
       password: null,
       sendsInvitation: null,
@@ -95,6 +108,13 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
         inputWrapperOrder={['label', 'input', 'error', 'description']}
         data={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
         {...form.getInputProps('role')}
+      />
+      <NativeSelect
+        label={t('console.language.label')}
+        description={t('console.users.dialog.languageHint')}
+        inputWrapperOrder={['label', 'input', 'error', 'description']}
+        data={languageOptions}
+        {...form.getInputProps('locale')}
       />
       <Checkbox
         label={

@@ -51,5 +51,8 @@ export const users = {
     firstPasswordHint: 'At least {{minLength}} characters. Tell them yourself: it isn’t e-mailed.',
     newPasswordHint:
       'At least {{minLength}} characters. Tell them yourself: it isn’t e-mailed. They will be signed out everywhere.',
+    automaticLanguage: 'Automatic',
+    languageHint:
+      'Automatic follows their phone or browser, and e-mails them in the organisation’s language. They can change it too.',
   },
 } as const;

@@ -56,5 +56,8 @@ export const users: Translation<typeof english.users> = {
       'Al menos {{minLength}} caracteres. Comuníquesela usted: no se envía por correo.',
     newPasswordHint:
       'Al menos {{minLength}} caracteres. Comuníquesela usted: no se envía por correo. Se cerrarán todas las sesiones de esta persona.',
+    automaticLanguage: 'Automático',
+    languageHint:
+      'Automático sigue a su teléfono o navegador, y usa el idioma de la organización en los correos. La persona también puede cambiarlo.',
   },
 };
