@@ -47,6 +47,10 @@ test.each(['1.0.0'])('opens and sends the work that version %s stored', async (v
 
   phone.setAirplaneMode(true);
   await phone.launchApp();
+  const { currentUser, siteById, templateById } = phone.getSetup();
+  expect(currentUser).toMatchObject({ hasAllSites: true, siteIds: [], locale: null });
+  expect(siteById.get(organisation.site.id).clientName).toBeNull();
+  expect(templateById.get(organisation.template.id).items[0].type).toBe('rating');
   expect(phone.getDrafts().resumableDraftIds).toEqual([ids.draftId]);
   expect(phone.getSync().getPendingRecords()).toMatchObject([
     { id: ids.unsentId },

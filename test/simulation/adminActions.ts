@@ -1,22 +1,13 @@
-import assert from 'node:assert/strict';
 import { buildTransitionWrite, getWorkOrderTransitions } from '@tallywalk/core';
 import { resetSyncEpochs } from '../../apps/server/src/features/sync/resetSyncEpochs';
 import { createBackup } from '../support/databaseBackup';
-import { createWriteContext, signIn } from '../support/factories';
+import { createWriteContext } from '../support/factories';
 import { sendDueEmails } from '../support/outbox';
+import { putRecord, sendAdminRequest } from './adminRequests';
 import { countFault } from './faults';
 import { runQuery, selectRows } from './queries';
+import { changeSites, grantAllSites } from './siteAccess';
 import { checkInactiveAssignees } from './workOrderChecks';
-
-async function sendAdminRequest({ server, organisation }, method, path, body?) {
-  return server.request(method, path, { user: await signIn(server, organisation.admin), body });
-}
-
-async function putRecord(simulation, path, body) {
-  const reply = await sendAdminRequest(simulation, 'PUT', path, body);
-  assert.equal(reply.status, 200, `PUT ${path}: ${JSON.stringify(reply.body)}`);
-  return reply.body;
-}
 
 async function editTemplate(simulation) {
   const { random, organisation, backup, lostTemplateVersions } = simulation;
@@ -62,6 +53,7 @@ const countInspections = async (simulation) =>
   (await selectRows(simulation, 'id', 'inspections')).length;
 
 async function backUpDatabase(simulation) {
+  await grantAllSites(simulation);
   await sendDueEmails(simulation.server);
   const inspectionCount = await countInspections(simulation);
   simulation.backup = { restoreBackup: await createBackup(simulation.server), inspectionCount };
@@ -88,6 +80,7 @@ const SCHEDULE = [
   [0.55, editTemplate],
   [0.6, restoreDatabase],
   [0.6, editTemplate],
+  [0.7, changeSites],
   [0.8, deactivateUser],
 ] as const;
 

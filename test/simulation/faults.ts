@@ -72,14 +72,17 @@ export function countFault({ countByFault }, faultName: string) {
   countByFault[faultName] = (countByFault[faultName] ?? 0) + 1;
 }
 
-function pickFault(simulation, faultByName) {
-  const faultName = simulation.random.pickElement(Object.keys(faultByName));
+function pickFault(
+  simulation,
+  faultByName,
+  faultName = simulation.random.pickElement(Object.keys(faultByName)),
+) {
   countFault(simulation, faultName);
   return faultByName[faultName];
 }
 
-export async function injectDeviceFault(simulation, actor) {
-  await pickFault(simulation, DEVICE_FAULTS)(simulation, actor);
+export async function injectDeviceFault(simulation, actor, faultName?) {
+  await pickFault(simulation, DEVICE_FAULTS, faultName)(simulation, actor);
 }
 
 /** Kills the app within its next writes and calls. Most kills during a write damage that file. */

@@ -67,11 +67,21 @@ async function editDraft({ random, organisation }, actor, editKind) {
   );
 }
 
+/** Returns the area of the open draft, even at a lost site, or else one that the phone offers. */
+function pickArea({ random, areas }, { phone, draft }) {
+  const siteId = draft
+    ? phone.getDrafts().draftById.get(draft.id).siteId
+    : random.pickElement(phone.getSetup().searchSites(''))?.id;
+  return areas.find((area) => area.siteId === siteId);
+}
+
 /** Starts or continues a draft, and usually submits it. */
 export async function runInspection(simulation, actor) {
   const { random, organisation } = simulation;
   const { phone } = actor;
-  const started = phone.getDrafts().startDraft(getTarget(organisation));
+  const area = pickArea(simulation, actor);
+  if (!area) return;
+  const started = phone.getDrafts().startDraft(getTarget({ ...organisation, area }));
   if (!phone.isAlive()) return;
   actor.draft ??= {
     id: started.draftId,

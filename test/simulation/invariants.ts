@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { checkInspections, partitionInspectionIds } from './inspectionChecks';
 import { selectRows } from './queries';
+import { checkPhoneSites } from './siteAccess';
 import { checkWorkOrders } from './workOrderChecks';
 
 /** Only an inspection whose template version was lost stays on its phone. */
@@ -25,5 +26,6 @@ export async function checkInvariants(simulation) {
   checkQueues(simulation);
   await checkInspections(simulation, hashByPhotoId);
   const outdatedActionCount = await checkWorkOrders(simulation, hashByPhotoId);
+  await checkPhoneSites(simulation);
   return { photoCount: photoRows.length, outdatedActionCount };
 }

@@ -16,6 +16,7 @@ import { checkDraftAfterRestart, runInspection } from './inspectionActions';
 import { partitionInspectionIds } from './inspectionChecks';
 import { checkInvariants } from './invariants';
 import { createSeededRandom } from './seededRandom';
+import { changeSites } from './siteAccess';
 import { writeWorkOrder } from './workOrderActions';
 import { checkInactiveAssignees, createStatusLog } from './workOrderChecks';
 
@@ -80,6 +81,7 @@ async function runStep(simulation) {
   if (await resumeActor(simulation, actor)) await runUserAction(simulation, actor);
   await clock.advanceTime(random.getInteger(random.pickElement([1000, 20_000])));
   if (random.getBoolean(0.05)) await writeConcurrently(simulation);
+  if (random.getBoolean(0.08)) await changeSites(simulation);
   if (random.getBoolean(0.08)) await actOnOutdatedPage(simulation);
   if (random.getBoolean(0.1)) {
     await sendDueEmails(simulation.server);
@@ -116,10 +118,17 @@ export async function createSimulator() {
   async function runSeed(seed: number, inspectionCount: number) {
     const recipientEmails = [createEmail('manager'), createEmail('client')];
     const organisation = await createTestOrganisation(server, { recipientEmails, itemCount: 5 });
+    const areas = [organisation.area];
+    for (const name of ['Second site', 'Third site']) {
+      const site = await organisation.createSite({ name, recipientEmails });
+      areas.push(await organisation.createArea({ siteId: site.id }));
+    }
     const simulation = {
       server,
       clock,
       organisation,
+      /** One at each site. */
+      areas,
       random: createSeededRandom(seed),
       actors: [],
       hasFaults: false,

@@ -15,7 +15,7 @@ function pickWrite({ random, actors, expectedWrites }, { phone, user }, photoIds
     .slice(-CONTENDED_ORDER_COUNT);
 
   if (orderIds.length === 0 || random.getBoolean(0.15)) {
-    const [siteId] = phone.getSetup().siteById.keys();
+    const siteId = random.pickElement(phone.getSetup().searchWorkOrderSites('')).id;
     const input = {
       ...workOrders.prepareWorkOrder(),
       title: eventText,
@@ -57,6 +57,7 @@ function pickWrite({ random, actors, expectedWrites }, { phone, user }, photoIds
 
 export async function writeWorkOrder(simulation, actor) {
   const { phone } = actor;
+  if (phone.getSetup().searchWorkOrderSites('').length === 0) return;
   const capture = simulation.random.getBoolean(0.2) && (await phone.getPhotos().capturePhoto());
   if (!phone.isAlive()) return;
   const photo = capture && { id: capture.photoId, sha256: hashBytes(phone.camera.lastImageBytes) };

@@ -133,3 +133,9 @@ export function createMemoryStorage(
 
   return { keyValueStorage, secretStorage, documentFiles };
 }
+
+/** Returns every stored key and value, and every file's path. */
+export function readDiskText({ stores, files }: MemoryDisk) {
+  const entries = [...stores.values()].flatMap(({ values }) => [...values]);
+  return [...entries.flat(), ...files.keys()].join('\n');
+}
