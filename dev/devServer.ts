@@ -23,5 +23,5 @@ export async function startDevServer(options: DevServerOptions) {
   });
   settings.publicUrl = await app.listen({ host: HOST, port });
   const jobs = startJobs(context);
-  return { url: settings.publicUrl, close: () => Promise.all([app.close(), jobs.stop()]) };
+  return { url: settings.publicUrl, stopServer: () => Promise.all([app.close(), jobs.stop()]) };
 }

@@ -38,7 +38,7 @@ async function deleteUnusedBuilds(): Promise<void> {
 async function getCachedBuild(
   name: string,
   sourcePatterns: string[],
-  build: (outputDirectory: string) => Promise<unknown>,
+  writeBuild: (outputDirectory: string) => Promise<unknown>,
 ): Promise<string> {
   const directory = join(CACHE_DIRECTORY, `${name}-${await hashSources(sourcePatterns)}`);
   if (existsSync(directory)) {
@@ -49,7 +49,7 @@ async function getCachedBuild(
   await deleteUnusedBuilds();
   const partialDirectory = await mkdtemp(join(CACHE_DIRECTORY, 'partial-'));
   try {
-    await build(partialDirectory);
+    await writeBuild(partialDirectory);
     if (!existsSync(directory)) await rename(partialDirectory, directory);
   } finally {
     await rm(partialDirectory, { recursive: true, force: true });

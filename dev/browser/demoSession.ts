@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
-import { formatClockTime, type StaffRole } from '@tallywalk/core';
+import { getHourOfDay, type StaffRole } from '@tallywalk/core';
 import { openMigratedDatabase } from '../../apps/server/src/db/migrate';
 import { createLogger } from '../../apps/server/src/logger';
 import { DISCARDING_MAILER } from '../demo/discardingMailer';
@@ -25,8 +25,8 @@ const CANDIDATE_TIME_ZONES = [
 /** The demo's latest work is dated from the present, so it looks right in a zone's afternoon. */
 const TIME_ZONE =
   CANDIDATE_TIME_ZONES.find((timeZone) => {
-    const clockTime = formatClockTime(Date.now(), timeZone);
-    return clockTime >= '12:00' && clockTime < '17:00';
+    const hour = getHourOfDay(Date.now(), timeZone);
+return hour >= 12 && hour < 17;
   }) ?? 'UTC';
 
 /** With `role: null`, the page stays on Sign-in. */
@@ -61,14 +61,14 @@ export async function runDemoSession(
   const databaseName = `tallywalk_demo_${randomBytes(8).toString('hex')}`;
   const databaseUrl = await createEmptyDatabase(maintenanceUrl, databaseName);
   const logger = createLogger('warn');
-  const resources: { close(): Promise<unknown> }[] = [];
+  const cleanupCallbacks: (() => Promise<unknown>)[] = [];
 
   try {
     const db = await openMigratedDatabase(databaseUrl, logger);
-    resources.push({ close: () => db.$client.end() });
+    cleanupCallbacks.push(() => db.$client.end());
     await loadDemoData(databaseUrl, TIME_ZONE);
     const phoneHost = phoneDirectory ? await startPhoneHost(phoneDirectory) : null;
-    if (phoneHost) resources.push(phoneHost);
+    if (phoneHost) cleanupCallbacks.push(() => phoneHost.stopHost());
     const server = await startDevServer({
       db,
       logger,
@@ -77,9 +77,9 @@ export async function runDemoSession(
       consoleDirectory,
       phoneOrigins: phoneHost ? [phoneHost.url] : [],
     });
-    resources.push(server);
+    cleanupCallbacks.push(server.stopServer);
     const browser = await chromium.launch(launchOptions);
-    resources.push(browser);
+    cleanupCallbacks.push(() => browser.close());
 
     await operation({
       serverUrl: server.url,
@@ -95,7 +95,7 @@ export async function runDemoSession(
         }),
     });
   } finally {
-    for (const resource of resources.reverse()) await resource.close();
+    for (const runCleanup of cleanupCallbacks.reverse()) await runCleanup();
     await dropDatabase(maintenanceUrl, databaseName);
   }
 }

@@ -24,7 +24,7 @@ async function replayHistory(db: Database, logger: AppContext['logger'], timeZon
   };
   for (const step of planTimeline(context, await loadSetup(context, timeZone), nowMs)) {
     replayTimeMs = step.timeMs;
-    await step.run();
+    await step.executeStep();
     await sendDueDeliveries(context, EMAIL_RENDERERS);
   }
 }

@@ -25,7 +25,7 @@ import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders';
 /** A past action, to run while the context's clock reads `timeMs`. */
 interface Step {
   timeMs: number;
-  run(): Promise<unknown>;
+  executeStep(): Promise<unknown>;
 }
 
 /** Submits the inspection that found the fault, and returns the order's references to it. */
@@ -82,7 +82,7 @@ function planWorkOrder(
 
   const creationStep = {
     timeMs: createdAtMs,
-    async run() {
+    async executeStep() {
       const references = await submitFinding(context, setup, location, order);
       await saveWrite(
         order.creator,
@@ -92,7 +92,7 @@ function planWorkOrder(
   };
   const updateSteps = updates.map(({ hoursLater, user, transition, note = '' }) => ({
     timeMs: createdAtMs + hoursLater * HOUR_MS,
-    run: () =>
+    executeStep: () =>
       saveWrite(
         user,
         transition
@@ -102,7 +102,7 @@ function planWorkOrder(
   }));
   const escalationSteps = (site.rule ? DEMO_RULES[site.rule].levels : []).map((level) => ({
     timeMs: Date.parse(dueAt) + (level.afterMinutesOverdue + 1) * MINUTE_MS,
-    run: () => runEscalations(context),
+    executeStep: () => runEscalations(context),
   }));
   return [creationStep, ...updateSteps, ...escalationSteps];
 }
@@ -113,8 +113,8 @@ export function planTimeline(context: AppContext, setup: DemoSetup, nowMs: numbe
   const steps = [
     ...planVisits(setup, nowMs).map((visit) => {
       const inspector = setup.users[visit.location.site.inspector];
-      const run = () => saveInspection(inspector, randomUUID(), buildInspection(visit));
-      return { timeMs: visit.timeMs, run };
+      const executeStep = () => saveInspection(inspector, randomUUID(), buildInspection(visit));
+      return { timeMs: visit.timeMs, executeStep };
     }),
     ...DEMO_WORK_ORDERS.flatMap((order) => planWorkOrder(context, setup, order, nowMs)),
   ];

@@ -13,6 +13,7 @@ import {
   injectFault,
   submitInspection,
 } from '../support/phoneFixtures';
+import { throwNetworkError } from '../support/phoneTransport';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
 
@@ -161,6 +162,23 @@ test('corrects a time once, wherever a kill interrupts the correction', async ()
     await clock.waitUntilIdle();
     expect(await scenario.getOrder({ id })).toMatchObject(getExpectedOrderTimes());
   }
+});
+
+test('stores one inspection when its time is corrected between a lost reply and the retry', async () => {
+  const { deviceClock, phone, target, getJson } = await createFixture();
+  const sentBodies = [];
+  injectFault(phone, /^PUT/, async (request, forward) => {
+    const response = await forward(request);
+    return sentBodies.push(request.body) === 1 ? throwNetworkError() : response;
+  });
+  // This error is within the last check's lifetime, so only the retry measures it.
+  deviceClock.offsetMs = 3 * MINUTE_MS;
+  const id = await submitInspection(phone, target);
+  await clock.waitUntilIdle();
+  await phone.getSync().syncNow();
+  expect(phone.getSync().getRecordState(id)).toBe('sent');
+  expect(new Set(sentBodies).size).toBe(2);
+expect((await getJson('/inspections')).inspections).toMatchObject([{ id }]);
 });
 
 test('sends an inspection with no request before it while the clock has not changed', async () => {

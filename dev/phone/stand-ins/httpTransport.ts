@@ -20,9 +20,9 @@ export function createHttpTransport(switchStore: SwitchStore): HttpTransport {
   }
 
   /** Airplane mode during a request loses the reply, although the server has handled it. */
-  async function runRequest<Reply>(signal: AbortSignal, send: () => Promise<Reply>) {
+  async function runRequest<Reply>(signal: AbortSignal, sendRequest: () => Promise<Reply>) {
     await simulateLink(SLOW_LINK.latencyMs / 2, signal);
-    const reply = await send();
+    const reply = await sendRequest();
     await simulateLink(SLOW_LINK.latencyMs / 2, signal);
     return reply;
   }

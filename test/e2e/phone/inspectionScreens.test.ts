@@ -70,7 +70,7 @@ for (const { name, width, height, colorScheme, largeText } of DISPLAY_MODES) {
   });
 }
 
-test('finds an area by name or code, and shows the result of its last visit', async ({
+test('finds an area by name or code, and shows the result of its latest inspection', async ({
   openPhone,
   organisation,
   server,

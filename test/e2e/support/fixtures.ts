@@ -70,7 +70,7 @@ export const test = baseTest.extend<TestFixtures, { phoneHostUrl: string | null 
       const buildDirectory = process.env.PHONE_BUILD_DIRECTORY;
       const host = buildDirectory ? await startPhoneHost(buildDirectory) : null;
       await use(host?.url ?? null);
-      await host?.close();
+      await host?.stopHost();
     },
     { scope: 'worker' },
   ],

@@ -62,7 +62,7 @@ export interface SyncItem {
    * longer lets the user read the order.
    */
   conflict?: 'ignored' | 'unreadable';
-  /** For an inspection: the phone's own figures, then the server's latest. */
+  /** For an inspection: the phone's own score and status, then the server's latest. */
   inspection: InspectionHeader | null;
 }
 

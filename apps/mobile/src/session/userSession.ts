@@ -114,6 +114,7 @@ export function createUserSession(options: UserSessionOptions) {
     tokens,
     downloads,
     getAccount,
-    closeSession,
+reportStatus,
+closeSession,
   };
 }

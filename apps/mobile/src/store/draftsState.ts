@@ -56,7 +56,7 @@ export type SubmitErrorCode = SubmitProblem['errorCode'] | 'unavailable' | Devic
 
 export interface DraftsState {
   draftById: ReadonlyMap<string, Draft>;
-  /** The drafts with something entered, last started first. */
+  /** The drafts with something entered, last changed first. */
   resumableDraftIds: readonly string[];
   /** Continues the user's draft of that area and template, or starts one. */
   startDraft: (target: InspectionTarget) => StartDraftResult;

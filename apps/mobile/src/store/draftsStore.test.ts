@@ -129,6 +129,18 @@ test('keeps a note that is too long, and submits only once it is shortened', asy
   expect([first.note, second.note]).toEqual(['ab', '😀'.repeat(2000)]);
 });
 
+test('lists the draft that was changed last first', async () => {
+  const { phone, clock, server, target } = await createPhoneFixture();
+  const otherArea = server.putArea({ siteId: target.siteId, name: 'Kitchen' });
+  await phone.getSync().syncNow();
+  const olderId = await fillDraft(phone, target);
+  await clock.advanceTime(1000);
+  const newerId = await fillDraft(phone, { ...target, areaId: otherArea.id });
+  await clock.advanceTime(1000);
+  await fillDraft(phone, target, { ratings: [1] });
+  expect(phone.getDrafts().resumableDraftIds).toEqual([olderId, newerId]);
+});
+
 test("counts a draft's age from its last edit", async () => {
   const { phone, clock, target, drafts, draftId, itemIds } = await createDraftFixture({
     ratings: [4],

@@ -29,7 +29,7 @@ export function createDraftsStore(context: StoreContext) {
 
   function publishDrafts(): void {
     const resumableDrafts = [...drafts.values()].filter((draft) => draft.progress.hasEntries);
-    const draftIds = orderBy(resumableDrafts, 'startedAt', 'desc').map((draft) => draft.id);
+    const draftIds = orderBy(resumableDrafts, 'updatedAt', 'desc').map((draft) => draft.id);
     store.setState(({ resumableDraftIds }) => ({
       draftById: new Map(drafts),
       resumableDraftIds: shallow(resumableDraftIds, draftIds) ? resumableDraftIds : draftIds,

@@ -17,7 +17,8 @@ export function createSavePreferences(context: StoreContext): SavePreferences {
   return (changes) =>
     runWrite(context, () => {
       pendingPreferences.setValue({ ...pendingPreferences.getValue(), ...changes });
-      void context.engine.requestRun();
+      context.reportStatus();
+void context.engine.requestRun();
       return { ok: true };
     });
 }

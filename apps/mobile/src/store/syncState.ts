@@ -17,7 +17,7 @@ export type UnsentState =
   | 'waiting_for_retry'
   | 'queued'
   | 'sending'
-  /** Not retried until the user acts. */
+  /** Not retried until the user acts, or a write that it depends on arrives. */
   | 'refused';
 
 export type RecordSyncState = UnsentState | 'sent';

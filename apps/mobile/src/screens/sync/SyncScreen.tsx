@@ -1,4 +1,3 @@
-import { ROLE_LABELS } from '@tallywalk/core';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import {
@@ -25,6 +24,11 @@ import { SyncSummary } from './SyncSummary';
 
 const TABS = ['pending', 'history'] as const;
 
+interface Confirmation {
+ action: 'discard' | 'omitPhotos';
+ itemId: string;
+}
+
 export function SyncScreen() {
   const { t } = useI18n();
   const styles = useStyles();
@@ -33,13 +37,12 @@ export function SyncScreen() {
     (state) => state,
   );
   const [tab, setTab] = useState<'pending' | 'history'>('pending');
-  const [itemIdToDiscard, setItemIdToDiscard] = useState<string | null>(null);
-  const [recordWithRefusedPhoto, setRecordWithRefusedPhoto] = useState<PendingRecord | null>(null);
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const pendingRecords = useMemo(() => getPendingRecords(), [getPendingRecords]);
-  // The dialog closes if a sync sends its item, so it can never discard the record's next one.
-  const recordToDiscard = pendingRecords.find(
-    ({ headItemId, state }) => headItemId === itemIdToDiscard && state === 'refused',
+  // The dialog closes if a sync sends its item, so it can never act on the record's next one.
+const recordToConfirm = pendingRecords.find(
+    ({ headItemId, state }) => headItemId === confirmation?.itemId && state === 'refused',
   );
 
   function reportSaveFailure(result: ReturnType<SyncState['discardRecord']>) {
@@ -53,11 +56,11 @@ export function SyncScreen() {
     return (
       <FlaggedRow
         record={record}
-        onDiscard={() => setItemIdToDiscard(record.headItemId)}
+        onDiscard={() => setConfirmation({ action: 'discard', itemId: record.headItemId })}
         onSendWithoutPhoto={() =>
           record.lastError?.kind === 'photo_file_missing'
             ? reportSaveFailure(sendWithoutFailedPhotos(record.id))
-            : setRecordWithRefusedPhoto(record)
+            : setConfirmation({ action: 'omitPhotos', itemId: record.headItemId })
         }
       />
     );
@@ -99,26 +102,26 @@ export function SyncScreen() {
         }
         ListFooterComponent={AccountSection}
       />
-      {recordToDiscard && (
+      {recordToConfirm && confirmation?.action === 'discard' && (
         <DiscardRefusedDialog
-          record={recordToDiscard}
-          onCancel={() => setItemIdToDiscard(null)}
+          record={recordToConfirm}
+          onCancel={() => setConfirmation(null)}
           onConfirm={() => {
-            reportSaveFailure(discardRecord(recordToDiscard.id));
-            setItemIdToDiscard(null);
+            reportSaveFailure(discardRecord(recordToConfirm.id));
+            setConfirmation(null);
           }}
         />
       )}
-      {recordWithRefusedPhoto && (
+      {recordToConfirm && confirmation?.action === 'omitPhotos' && (
         <ConfirmDialog
           isDestructive
-          title={t('phone.sync.omitPhotoTitle', { name: recordWithRefusedPhoto.name })}
+          title={t('phone.sync.omitPhotoTitle', { name: recordToConfirm.name })}
           message={t('phone.sync.omitPhotoMessage')}
           confirmLabel={t('phone.sync.send')}
-          onCancel={() => setRecordWithRefusedPhoto(null)}
+          onCancel={() => setConfirmation(null)}
           onConfirm={() => {
-            reportSaveFailure(sendWithoutFailedPhotos(recordWithRefusedPhoto.id));
-            setRecordWithRefusedPhoto(null);
+            reportSaveFailure(sendWithoutFailedPhotos(recordToConfirm.id));
+            setConfirmation(null);
           }}
         />
       )}
@@ -138,7 +141,7 @@ function AccountSection() {
       <ListRow
         icon="account-circle-outline"
         title={user.name}
-        subtitle={`${user.email}\n${joinDetails(ROLE_LABELS[user.role], organisationName)}`}
+        subtitle={`${user.email}\n${joinDetails(t(`common.roles.${user.role}`), organisationName)}`}
       />
       <LanguageField />
     </View>

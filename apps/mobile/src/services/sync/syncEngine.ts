@@ -107,14 +107,13 @@ export function createSyncEngine(options: SyncEngineOptions) {
       serverClock.expireCheck();
     }
     skipsBackoffs = false;
-    let isPushComplete = false;
+    // First, so that the queue's e-mails use the chosen language. A failure must not block the run.
+await pushPreferences(options).catch(noop);
+let isPushComplete = false;
     try {
       isPushComplete = await pushQueue(pushContext).finally(() => (sendingItemId = null));
       reportStatus();
-      if (!isPushComplete) return;
-      // The next run tries again, so a failure must not block the pull.
-      await pushPreferences(options).catch(noop);
-      await pullChanges();
+      if (isPushComplete) await pullChanges();
     } catch (error) {
       const failure = classifyFailure(options.adapters, error);
       await recordFailure(failure);

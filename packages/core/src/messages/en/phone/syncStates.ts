@@ -14,7 +14,7 @@ export const syncStates = {
     waiting_for_server: 'Saved on this phone. The app keeps trying the server while it is open.',
     waiting_for_sign_in: 'Saved on this phone. Your sign-in has expired.',
     waiting_for_retry: 'Saved on this phone, which had a problem sending. The app will try again.',
-    refused: "Saved on this phone. The app won't try again until you choose what to do.",
+    refused: "Saved on this phone. It can't be sent until a problem is solved.",
   },
   recordTitle: 'Nobody is told until it is sent',
   changesTitle: 'Nobody is told until your changes are sent',

@@ -34,7 +34,7 @@ export const newInspection: Translation<typeof english.newInspection> = {
   notInspected: 'Aún sin inspeccionar',
   notDownloaded: 'Falta descargar las inspecciones anteriores',
   notInspectedSince: 'Sin inspeccionar desde el {{date}}',
-  inspected: 'Última inspección: {{daysAgo}}',
+  inspected: 'Inspeccionada: {{daysAgo}}',
   itemCount_one: '{{count}} punto',
   itemCount_other: '{{count}} puntos',
 };
