@@ -36,8 +36,8 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
       {recipients.map(({ email, status, willRetry }) => {
         const state = willRetry ? 'retrying' : status;
         return (
-          <View key={email} accessible style={styles.labelledChip}>
-            <AppText style={styles.label}>{email}</AppText>
+          <View key={email} accessible style={styles.recipient}>
+            <AppText style={styles.recipientEmail}>{email}</AppText>
             <Chip
               {...CHIP_BY_STATE[state]}
               label={t(`phone.inspectionDetail.emailStatuses.${state}`)}

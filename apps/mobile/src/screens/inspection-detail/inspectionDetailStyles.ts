@@ -17,7 +17,9 @@ export const useStyles = createThemedStyles(({ colors, fontScale, isLargeText })
   details: { gap: 6, marginTop: 4, paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
   detailLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   detailText: { flex: 1 },
-  labelledChip: isLargeText
+  recipient: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+recipientEmail: { flexGrow: 1, maxWidth: '100%' },
+labelledChip: isLargeText
     ? { alignItems: 'flex-start', gap: 6 }
     : { flexDirection: 'row', alignItems: 'center', gap: 10 },
   label: isLargeText ? { alignSelf: 'stretch' } : { flex: 1 },

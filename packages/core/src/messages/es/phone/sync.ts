@@ -6,7 +6,7 @@ export const sync: Translation<typeof english.sync> = {
   syncNow: 'Sincronizar',
   pendingCount_one: '{{count}} pendiente',
   pendingCount_other: '{{count}} pendientes',
-  lastSync: 'Última sincronización: {{time}}',
+  lastSync: 'Sincronizado: {{time}}',
   neverSynced: 'Aún sin sincronizar',
   lastError: 'Último error, {{time}}',
   tabs: 'Listas de sincronización',
