@@ -26,7 +26,7 @@ const CANDIDATE_TIME_ZONES = [
 const TIME_ZONE =
   CANDIDATE_TIME_ZONES.find((timeZone) => {
     const hour = getHourOfDay(Date.now(), timeZone);
-return hour >= 12 && hour < 17;
+    return hour >= 12 && hour < 17;
   }) ?? 'UTC';
 
 /** With `role: null`, the page stays on Sign-in. */

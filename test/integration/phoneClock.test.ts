@@ -178,7 +178,7 @@ test('stores one inspection when its time is corrected between a lost reply and 
   await phone.getSync().syncNow();
   expect(phone.getSync().getRecordState(id)).toBe('sent');
   expect(new Set(sentBodies).size).toBe(2);
-expect((await getJson('/inspections')).inspections).toMatchObject([{ id }]);
+  expect((await getJson('/inspections')).inspections).toMatchObject([{ id }]);
 });
 
 test('sends an inspection with no request before it while the clock has not changed', async () => {

@@ -54,7 +54,7 @@ test('says that a withheld score waits for an admin', async ({ openPhone, server
   await setRole('inspector');
 
   const phone = await openPhone(inspector);
-  await getRow(phone, area.name).tap();
+  await getRow(phone, area.name).filter({ hasText: 'Synced' }).tap();
   await expect(
     getVisibleText(phone, /^This score is waiting for an admin to send it/),
   ).toBeVisible();

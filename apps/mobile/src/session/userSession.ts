@@ -114,7 +114,7 @@ export function createUserSession(options: UserSessionOptions) {
     tokens,
     downloads,
     getAccount,
-reportStatus,
-closeSession,
+    reportStatus,
+    closeSession,
   };
 }

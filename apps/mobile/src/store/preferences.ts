@@ -18,7 +18,7 @@ export function createSavePreferences(context: StoreContext): SavePreferences {
     runWrite(context, () => {
       pendingPreferences.setValue({ ...pendingPreferences.getValue(), ...changes });
       context.reportStatus();
-void context.engine.requestRun();
+      void context.engine.requestRun();
       return { ok: true };
     });
 }

@@ -18,8 +18,8 @@ export const useStyles = createThemedStyles(({ colors, fontScale, isLargeText })
   detailLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   detailText: { flex: 1 },
   recipient: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-recipientEmail: { flexGrow: 1, maxWidth: '100%' },
-labelledChip: isLargeText
+  recipientEmail: { flexGrow: 1, maxWidth: '100%' },
+  labelledChip: isLargeText
     ? { alignItems: 'flex-start', gap: 6 }
     : { flexDirection: 'row', alignItems: 'center', gap: 10 },
   label: isLargeText ? { alignSelf: 'stretch' } : { flex: 1 },

@@ -25,8 +25,8 @@ import { SyncSummary } from './SyncSummary';
 const TABS = ['pending', 'history'] as const;
 
 interface Confirmation {
- action: 'discard' | 'omitPhotos';
- itemId: string;
+  action: 'discard' | 'omitPhotos';
+  itemId: string;
 }
 
 export function SyncScreen() {
@@ -41,7 +41,7 @@ export function SyncScreen() {
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const pendingRecords = useMemo(() => getPendingRecords(), [getPendingRecords]);
   // The dialog closes if a sync sends its item, so it can never act on the record's next one.
-const recordToConfirm = pendingRecords.find(
+  const recordToConfirm = pendingRecords.find(
     ({ headItemId, state }) => headItemId === confirmation?.itemId && state === 'refused',
   );
 

@@ -32,7 +32,7 @@ export function SyncSummary() {
           icon="sync"
           label={t('phone.sync.syncNow')}
           isLoading={isSyncing}
-style={styles.syncButton}
+          style={styles.syncButton}
           onPress={() =>
             needsSignIn && connection === 'online'
               ? navigation.navigate('Reauthenticate')

@@ -5,8 +5,8 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   footer: { gap: CARD_GAP, marginTop: 2 * CARD_GAP },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   // The text takes a shared line's spare width, so the button grows only on a line of its own.
-summaryText: { flexGrow: 1000, maxWidth: '100%' },
+  summaryText: { flexGrow: 1000, maxWidth: '100%' },
   syncButton: { flexGrow: 1 },
-flaggedRow: { borderColor: colors.error, backgroundColor: colors.surface },
+  flaggedRow: { borderColor: colors.error, backgroundColor: colors.surface },
   detailsButton: { alignSelf: 'flex-start', marginLeft: -8, marginBottom: -8 },
 }));

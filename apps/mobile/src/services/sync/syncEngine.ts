@@ -108,8 +108,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
     }
     skipsBackoffs = false;
     // First, so that the queue's e-mails use the chosen language. A failure must not block the run.
-await pushPreferences(options).catch(noop);
-let isPushComplete = false;
+    await pushPreferences(options).catch(noop);
+    let isPushComplete = false;
     try {
       isPushComplete = await pushQueue(pushContext).finally(() => (sendingItemId = null));
       reportStatus();

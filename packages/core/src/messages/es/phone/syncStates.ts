@@ -19,8 +19,7 @@ export const syncStates: Translation<typeof english.syncStates> = {
     waiting_for_sign_in: 'Se guardó en este teléfono. Su sesión venció.',
     waiting_for_retry:
       'Se guardó en este teléfono, que tuvo un problema al enviar. La aplicación lo intentará de nuevo.',
-    refused:
-      'Se guardó en este teléfono. No se puede enviar hasta que se resuelva un problema.',
+    refused: 'Se guardó en este teléfono. No se puede enviar hasta que se resuelva un problema.',
   },
   recordTitle: 'No se avisa a nadie hasta que se envíe',
   changesTitle: 'No se avisa a nadie hasta que se envíen sus cambios',
