@@ -46,7 +46,7 @@ test('keeps every completed write and deletion through faults in writes, repairs
   const property = fc.property(initialArbitrary, stepsArbitrary, (initialValues, steps) => {
     const device = createFaultyDevice(initialValues);
     let expectedValues = { ...initialValues };
-    // A write that did not return may take effect at any start before the next completed write.
+    // Until the next completed write, one that did not return may or may not have taken effect.
     let interruptedValues = [];
     let store = null;
     function reopenStore() {
@@ -60,7 +60,7 @@ test('keeps every completed write and deletion through faults in writes, repairs
       try {
         if (!store) reopenStore();
         const nextValues = { ...expectedValues, [key]: isDeletion ? undefined : `${stepIndex}` };
-        interruptedValues.push(nextValues);
+        interruptedValues.push({ ...expectedValues }, nextValues);
         if (isDeletion) store.deleteKey(key);
         else store.setString(key, nextValues[key]);
         [expectedValues, interruptedValues] = [nextValues, []];
