@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { App, AppContext } from './context';
 import { registerOwnAccountRoutes } from './features/accounts/ownAccountRoutes';
 import { registerAccountRoutes } from './features/accounts/routes';
+import { registerAppLinkRoutes } from './features/app-links/routes';
 import { registerPasswordQueue } from './features/auth/passwordQueue';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerConsoleRoutes } from './features/console/routes';
@@ -44,6 +45,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerReportRoutes,
   registerExportRoutes,
   registerRecipientLinkRoutes,
+  registerAppLinkRoutes,
   registerAccountRoutes,
   registerOwnAccountRoutes,
   registerSetupRoutes,

@@ -26,5 +26,5 @@ export interface AppContext {
   mailer: Mailer;
   clock: Clock;
   logger: Logger;
-  settings: Pick<Settings, 'publicUrl' | 'trustedProxies'>;
+  settings: Pick<Settings, 'publicUrl' | 'trustedProxies' | 'iosAppId' | 'androidApp'>;
 }

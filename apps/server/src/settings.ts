@@ -4,6 +4,7 @@ import { convertToAsciiAddress } from './emailAddresses';
 
 const MAX_PORT = 65_535;
 const PORT_MESSAGE = `must be an integer from 0 to ${MAX_PORT}`;
+const SHA256_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
 
 /** A problem that the operator can fix. Entry points print its message without a stack trace. */
 export class ConfigurationError extends Error {
@@ -69,6 +70,25 @@ const environmentSchema = z.object({
       'must be IP addresses or CIDR ranges, separated by commas',
     )
     .default([]),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z0-9]{10}\.[\w.-]+$/,
+      'must be a team id and a bundle identifier, like ABCDE12345.org.example.tallywalk',
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a package name, like org.example.tallywalk')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((value) => value.toUpperCase().split(/[\s,]+/))
+    .refine(
+      (fingerprints) => fingerprints.every((fingerprint) => SHA256_PATTERN.test(fingerprint)),
+      'must be SHA-256 fingerprints like 14:6D:…:E5, separated by commas',
+    )
+    .optional(),
 });
 
 export interface Settings {
@@ -80,6 +100,8 @@ export interface Settings {
   host: string;
   port: number;
   trustedProxies: string[];
+  iosAppId?: string;
+  androidApp?: { id: string; fingerprints: string[] };
 }
 
 type Environment = Record<string, string | undefined>;
@@ -104,6 +126,10 @@ export function parseSetting(
 
 export function parseSettings(environment: Environment): Settings {
   const variables = parseVariables(environmentSchema, environment);
+  const { ANDROID_APP_ID: id, ANDROID_CERT_FINGERPRINTS: fingerprints } = variables;
+  if (!id !== !fingerprints) {
+    throw new ConfigurationError('ANDROID_APP_ID and ANDROID_CERT_FINGERPRINTS must be set together');
+  }
   return {
     databaseUrl: variables.DATABASE_URL,
     smtpUrl: variables.SMTP_URL,
@@ -112,5 +138,7 @@ export function parseSettings(environment: Environment): Settings {
     host: variables.HOST,
     port: variables.PORT,
     trustedProxies: variables.TRUST_PROXY,
+    iosAppId: variables.IOS_APP_ID,
+    androidApp: id && fingerprints ? { id, fingerprints } : undefined,
   };
 }

@@ -6,6 +6,7 @@ export * from './email';
 export * from './i18n';
 export * from './inspections';
 export * from './items';
+export * from './links';
 export * from './reports';
 export * from './setup';
 export * from './sync';

@@ -5,7 +5,7 @@ import {
   getEventText,
   getPublicUserLabels,
   getUserLabels,
-  hasPermission,
+  getAppLinkPath, hasPermission,
   needsReassignment,
   type Organisation,
   type User,
@@ -38,6 +38,7 @@ export interface WorkOrderView {
   isMoved: boolean;
   i18n: ServerI18n;
   getUserName: (userId: string) => string;
+  appUrl: string;
   consoleUrl: string;
   needsReassignment: boolean;
 }
@@ -97,6 +98,7 @@ export async function loadWorkOrderView(
     isMoved: order.formerSiteIds.length > 0,
     i18n,
     getUserName: (id) => userLabelById.get(id) ?? i18n.t('server.workOrderEmail.unknownUser'),
+    appUrl: settings.publicUrl + getAppLinkPath({ route: 'workOrder', id: order.id }),
     consoleUrl: `${settings.publicUrl}/console/work-orders/${order.id}`,
     needsReassignment: needsReassignment(order, new Map(users.map((user) => [user.id, user]))),
   };
@@ -126,15 +128,13 @@ export function buildSubject(
 
 /** Tells the recipient where to act, which depends on what their role may open. */
 export function buildActionBlock(view: WorkOrderView): EmailBlock | null {
-  const { order, recipient } = view;
+  const { recipient } = view;
   const { t } = view.i18n;
   if (!view.isReadable) return null;
   if (hasPermission(recipient.role, 'useConsole')) {
     return { type: 'button', label: t('server.workOrderEmail.open'), url: view.consoleUrl };
   }
-  const tab = recipient.id === order.assigneeId ? 'assignedToMe' : 'createdByMe';
-  const tabName = t(`common.workOrders.tabs.${tab}`);
-  return { type: 'paragraph', text: t('server.workOrderEmail.findInApp', { tabName }) };
+  return { type: 'button', label: t('common.appLinks.open'), url: view.appUrl };
 }
 
 export function buildDetailBlocks(view: WorkOrderView): EmailBlock[] {

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './appLinks';
 export * from './areaImport';
 export * from './format';
 export * from './items';

@@ -62,7 +62,6 @@ export const workOrderEmail = {
   unknownUser: 'Someone',
   otherUser: 'someone else',
   open: 'Open the work order',
-  findInApp: 'Find it in the Tallywalk app, under Work orders, {{tabName}}.',
   fields: {
     location: 'Where',
     assignee: 'Assigned to',

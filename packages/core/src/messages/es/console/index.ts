@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './appLinks';
 export * from './areaImport';
 export * from './areas';
 export * from './content';

@@ -65,7 +65,6 @@ export const workOrderEmail: Translation<typeof english.workOrderEmail> = {
   unknownUser: 'Alguien',
   otherUser: 'otra persona',
   open: 'Abrir la orden de trabajo',
-  findInApp: 'Búsquela en la app de Tallywalk, en Órdenes de trabajo, {{tabName}}.',
   fields: {
     location: 'Dónde',
     assignee: 'Asignada a',

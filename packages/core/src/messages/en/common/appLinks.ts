@@ -1,0 +1,3 @@
+export const appLinks = {
+open: 'Open in Tallywalk',
+} as const;
