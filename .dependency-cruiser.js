@@ -3,6 +3,7 @@ const MOBILE = '^apps/mobile/src';
 const DEVICE_LIBRARIES = [
   '@react-native-community/(datetimepicker|netinfo)',
   'expo-(crypto|file-system|haptics|image-manipulator|image-picker|secure-store)',
+  'expo-(background-task|notifications|task-manager)',
   'react-native-(blob-util|mmkv)',
 ].join('|');
 

@@ -1,4 +1,4 @@
-// Redraws the phone app's icon and splash image from the design tokens.
+// Redraws the phone app's icons and splash image from the design tokens.
 import { join } from 'node:path';
 import { LOGO, PALETTE } from '@tallywalk/core';
 import sharp from 'sharp';
@@ -31,3 +31,5 @@ function drawLogo(logoSidePx: number, background = '') {
 await drawLogo(700, ICON_BACKGROUND).removeAlpha().toFile(join(ASSETS_DIRECTORY, 'icon.png'));
 // Android masks an adaptive icon to a circle of 61% of its side.
 await drawLogo(500).toFile(join(ASSETS_DIRECTORY, 'logo.png'));
+// Android draws a notification's icon from its alpha channel alone.
+await sharp(await drawLogo(SIDE_PX).toBuffer()).resize(96).toFile(join(ASSETS_DIRECTORY, 'notification.png'));

@@ -4,6 +4,7 @@ import {
   DEVICE_DATABASE,
   SERVER_URL_PARAMETER,
   SWITCHES_STORAGE_KEY,
+  SYSTEM_STORAGE_KEY,
   type Switches,
 } from '../phone/contract';
 
@@ -40,16 +41,25 @@ export async function signIn(page: Page | FrameLocator, credentials: Credentials
   await page.getByLabel(/^Password/).waitFor({ state: 'hidden' });
 }
 
-/** Takes effect at once, and persists over a reload. */
-export async function setSwitches(phone: Page, switches: Partial<Switches>): Promise<void> {
+async function updateSharedStore(phone: Page, storageKey: string, state: object): Promise<void> {
   await phone.evaluate(
     ([key, changes]) => {
       const stored = JSON.parse(localStorage.getItem(key) ?? '{}') as object;
       localStorage.setItem(key, JSON.stringify({ ...stored, ...changes }));
       window.dispatchEvent(new StorageEvent('storage', { key }));
     },
-    [SWITCHES_STORAGE_KEY, switches] as const,
+    [storageKey, state] as const,
   );
+}
+
+/** Takes effect at once, and persists over a reload. */
+export function setSwitches(phone: Page, switches: Partial<Switches>): Promise<void> {
+  return updateSharedStore(phone, SWITCHES_STORAGE_KEY, switches);
+}
+
+/** Opens `url` in the app, as the phone's mail or camera app would. */
+export function openLink(phone: Page, url: string): Promise<void> {
+  return updateSharedStore(phone, SYSTEM_STORAGE_KEY, { openedUrl: url });
 }
 
 /** Reloads the page once IndexedDB has the writes that MMKV would have stored synchronously. */

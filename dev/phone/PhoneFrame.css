@@ -21,8 +21,14 @@
   box-shadow: 0 16px 48px rgb(0 0 0 / 25%);
 }
 
+.phone-frame iframe[inert] {
+  filter: brightness(35%);
+}
+
 .phone-frame section {
   width: 300px;
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
 }
 
 .phone-frame h1 {
@@ -36,7 +42,7 @@
   justify-content: space-between;
   gap: 16px;
   margin-top: 8px;
-  padding: 12px 16px;
+  padding: 8px 16px;
   border-radius: 12px;
   background: light-dark(#ffffff, #18222d);
   cursor: pointer;
@@ -47,7 +53,7 @@
   color: light-dark(#5a6673, #a7b4c2);
 }
 
-.phone-frame input {
+.phone-frame label input {
   flex: none;
   width: 44px;
   height: 26px;
@@ -60,7 +66,43 @@
   cursor: inherit;
 }
 
-.phone-frame input:checked {
+.phone-frame label input:checked {
   background-color: #115ba1;
   background-position: right;
+}
+
+.phone-frame h2 {
+  margin: 16px 0 0;
+  font-size: 17px;
+}
+
+.phone-frame form {
+  display: flex;
+  gap: 8px;
+  margin-top: 16px;
+}
+
+.phone-frame form > * {
+  min-height: 36px;
+  font: inherit;
+}
+
+.phone-frame form input {
+  flex: 1;
+  min-width: 0;
+}
+
+.phone-frame .notification {
+  display: grid;
+  width: 100%;
+  margin-top: 8px;
+  padding: 8px 16px;
+  border: 0;
+  border-radius: 12px;
+  background: light-dark(#ffffff, #18222d);
+  color: inherit;
+  font: inherit;
+  text-align: start;
+  overflow-wrap: anywhere;
+  cursor: pointer;
 }

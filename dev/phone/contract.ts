@@ -3,13 +3,16 @@
 export const DEFAULT_SWITCHES = {
   airplaneMode: false,
   slowLink: false,
+  isInBackground: false,
   cameraPermission: true,
+  notificationPermission: true,
   largeText: false,
 };
 
 export type Switches = typeof DEFAULT_SWITCHES;
 
 export const SWITCHES_STORAGE_KEY = 'tallywalk-switches';
+export const SYSTEM_STORAGE_KEY = 'tallywalk-system';
 
 export const DEVICE_DATABASE = { name: 'tallywalk-device', storeName: 'entries' };
 

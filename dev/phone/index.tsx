@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { App } from '@tallywalk/mobile/src/App';
 import type { BuildSettings } from '@tallywalk/mobile/src/platform/adapters';
+import { createAppRuntime } from '@tallywalk/mobile/src/store/appRuntime';
 import { registerRootComponent } from 'expo';
 import './app.css';
 import { SERVER_URL_PARAMETER } from './contract';
@@ -9,6 +10,7 @@ import { PhoneFrame } from './PhoneFrame';
 import { createBrowserAdapters } from './stand-ins/browserAdapters';
 import { BrowserDatePicker } from './stand-ins/BrowserDatePicker';
 import { createSwitchStore } from './switchStore';
+import { createSystemStore } from './systemStore';
 import { acquireTabLock } from './tabLock';
 import { pressOnTouchRelease } from './touchInput';
 
@@ -23,18 +25,19 @@ function readBuildSettings(): BuildSettings {
 
 async function startPage(): Promise<void> {
   const switchStore = createSwitchStore();
+  const systemStore = createSystemStore();
   if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH_PX) {
-    registerRootComponent(() => <PhoneFrame switchStore={switchStore} />);
+    registerRootComponent(() => <PhoneFrame switchStore={switchStore} systemStore={systemStore} />);
     return;
   }
   await acquireTabLock();
   followLargeTextSwitch(switchStore);
   pressOnTouchRelease();
-  const adapters = await createBrowserAdapters(switchStore);
-  const settings = readBuildSettings();
+  const adapters = await createBrowserAdapters(switchStore, systemStore);
+  const runtime = createAppRuntime(adapters, readBuildSettings());
   registerRootComponent(() => (
     <main className="phone-screen">
-      <App adapters={adapters} settings={settings} DatePicker={BrowserDatePicker} />
+      <App adapters={adapters} runtime={runtime} DatePicker={BrowserDatePicker} />
     </main>
   ));
 }

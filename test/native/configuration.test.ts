@@ -2,6 +2,7 @@ import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { LANGUAGES } from '@tallywalk/core';
+import { APP_LINK_PATH_PREFIXES, APP_LINK_SCHEME } from '@tallywalk/core';
 import { AndroidConfig } from 'expo/config-plugins.js';
 import { parse as parsePlist } from 'plist';
 import { glob } from 'tinyglobby';
@@ -11,6 +12,7 @@ import appJson from '../../apps/mobile/app.json';
 import { getExpoCommand, runCommand } from '../../dev/commands';
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from '../../dev/paths';
 
+const SERVER_HOST = 'tallywalk.example.org';
 const PREBUILD_TIMEOUT_MS = 300_000;
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
@@ -27,7 +29,7 @@ beforeAll(async () => {
   const modulesLink = join(projectDirectory, 'node_modules');
   await symlink(join(ROOT_DIRECTORY, 'node_modules'), modulesLink, 'junction');
   await runCommand(
-    getExpoCommand(projectDirectory, ['prebuild', '--no-install'], { APP_VARIANT: '' }),
+    getExpoCommand(projectDirectory, ['prebuild', '--no-install'], { APP_VARIANT: '', EXPO_PUBLIC_API_URL: `https://${SERVER_HOST}/` }),
   );
 }, PREBUILD_TIMEOUT_MS);
 
@@ -37,7 +39,7 @@ describe('the Android release', () => {
   const readManifest = () =>
     readAndroidManifestAsync(join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'));
 
-  test('has no permission that needs consent but the camera, libraries included', async () => {
+  test('needs consent only for the camera and notifications, libraries included', async () => {
     const libraryPaths = await glob('node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml', {
       cwd: ROOT_DIRECTORY,
       absolute: true,
@@ -57,8 +59,22 @@ describe('the Android release', () => {
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.CAMERA',
       'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.VIBRATE',
+      'android.permission.WAKE_LOCK',
     ]);
+  });
+
+  test("claims its server's app links and its own scheme, and has a notification icon", async () => {
+    const manifest = await readManifest();
+    const filters = getMainActivityOrThrow(manifest)['intent-filter'].filter(({ data }) => data);
+
+    expect(filters.map(({ $, data }) => [$?.['android:autoVerify'], data.map((entry) => entry.$)])).toEqual([
+      [undefined, [{ 'android:scheme': APP_LINK_SCHEME }]],
+      ['true', APP_LINK_PATH_PREFIXES.map((prefix) => ({ 'android:scheme': 'https', 'android:host': SERVER_HOST, 'android:pathPrefix': prefix }))],
+    ]);
+    expect(JSON.stringify(getMainApplicationOrThrow(manifest)['meta-data'])).toContain('@drawable/notification_icon');
   });
 
   test('needs Android 10, from which the camera works without a storage permission', async () => {
@@ -167,6 +183,20 @@ describe('the iOS release', () => {
     );
   });
 
+  test("is entitled to its server's links, and not to push notifications", async () => {
+    expect(parsePlist(await readText('ios/Tallywalk/Tallywalk.entitlements'))).toEqual({
+      'com.apple.developer.associated-domains': [`applinks:${SERVER_HOST}`],
+    });
+    expect((await readInfoPlist()).CFBundleURLTypes[0].CFBundleURLSchemes).toContain(APP_LINK_SCHEME);
+  });
+
+  test('may run its background task', async () => {
+    const { UIBackgroundModes, BGTaskSchedulerPermittedIdentifiers } = await readInfoPlist();
+
+    expect(UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
+    expect(BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
+  });
+
   test('allows no cleartext traffic', async () => {
     expect((await readInfoPlist()).NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
@@ -201,4 +231,11 @@ test('the development variant installs beside the release and reaches the local 
       infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
     },
   });
+});
+
+test.each(['', 'http://127.0.0.1:3000'])('claims no app links with the server address %j', (url) => {
+  vi.stubEnv('EXPO_PUBLIC_API_URL', url);
+  const { ios, android } = resolveConfig({ config: structuredClone(appJson.expo) });
+
+  expect([ios.associatedDomains, android.intentFilters]).toEqual([undefined, undefined]);
 });

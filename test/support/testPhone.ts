@@ -3,6 +3,7 @@ import { APP_VERSION } from '../../apps/mobile/src/platform/appVersion';
 import { createSystemFlag } from '../../apps/mobile/src/platform/systemFlag';
 import { type AppRuntime, createAppRuntime } from '../../apps/mobile/src/store/appRuntime';
 import { createFakeCamera } from './fakeCamera';
+import { createFakeNotifications } from './fakeNotifications';
 import { createMemoryDisk, createMemoryStorage, type MemoryStore } from './memoryStorage';
 import { createPhoneTransport, sendOverHttp, throwNetworkError } from './phoneTransport';
 
@@ -26,6 +27,7 @@ export function createTestPhone({
   let appProcess = { isAlive: false };
   let remainingStepCount = Infinity;
   let damageOnKill: ((store: MemoryStore) => void) | undefined;
+  let runBackgroundTask: () => Promise<void>;
   let isLinkUp = true;
 
   const getStores = () => runtime.sessionStore.getState().userStores;
@@ -40,8 +42,8 @@ export function createTestPhone({
     runtime?.stopRuntime();
   }
 
-  /** Starts the app, after killing it if it runs. */
-  async function launchApp() {
+  /** Loads the app in a new process, as the entry point does. */
+  function startProcess() {
     killApp();
     const ownProcess = (appProcess = { isAlive: true });
     function beginStep(store?: MemoryStore) {
@@ -65,12 +67,29 @@ export function createTestPhone({
         if (ownProcess.isAlive) phone.loggedErrors.push({ code, error });
       },
     };
-    const system = { errorLog, isConnected, isForeground, clock, haptics, getRandomBytes };
+    const backgroundTask = {
+      defineTask: (runTask) => void (runBackgroundTask = runTask),
+      setEnabled: async (isEnabled) => void (phone.isBackgroundTaskEnabled = isEnabled),
+    };
+    const { notifications } = phone;
+    const system = { errorLog, isConnected, isForeground, clock, haptics, getRandomBytes, backgroundTask, notifications, getLanguageTags: () => [] };
     runtime = createAppRuntime(
       { ...storage, ...system, httpTransport, camera: phone.camera, appVersion: phone.appVersion },
       { serverUrl, allowsCleartext: true },
     );
-    await runtime.startRuntime();
+  }
+
+  /** Starts the app, after killing it if it runs. */
+  async function launchApp() {
+    startProcess();
+    await runtime.ensureStarted();
+  }
+
+  /** Runs the background task, in a new process if the app is not alive. */
+  async function wakeApp() {
+    isForeground.setValue(false);
+    if (!appProcess.isAlive) startProcess();
+    await runBackgroundTask();
   }
 
   const phone = {
@@ -81,7 +100,10 @@ export function createTestPhone({
     isForeground,
     camera: createFakeCamera(disk),
     loggedErrors: [] as { code: string; error: unknown }[],
+    notifications: createFakeNotifications(clock),
+    isBackgroundTaskEnabled: false,
     launchApp,
+    wakeApp,
     killApp,
     /** Replace it to inject network faults. */
     interceptRequest: (request, forward) => forward(request),
@@ -116,6 +138,7 @@ export function createTestPhone({
     getWorkOrders: () => getStores().workOrders.getState(),
     getPhotos: () => getStores().photos.getState(),
     getSync: () => getStores().sync.getState(),
+    getNotifications: () => getStores().notifications.getState(),
     getReports: () => getStores().reports.getState(),
   };
   return phone;

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,30 +12,34 @@ import { AppContext, useSession } from './hooks/appContext';
 import { CurrentTimeProvider } from './hooks/currentTime';
 import { I18nProvider } from './hooks/i18n';
 import { AppNavigator } from './navigation/AppNavigator';
-import type { BuildSettings, PlatformAdapters } from './platform/adapters';
+import type { PlatformAdapters } from './platform/adapters';
 import type { DatePickerComponent } from './platform/datePicker';
 import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
 import { StartFailureScreen } from './screens/recovery/StartFailureScreen';
-import { createAppRuntime } from './store/appRuntime';
+import type { AppRuntime } from './store/appRuntime';
 import { ThemeProvider, useTheme } from './theme';
 import { FONT_ASSETS } from './theme/fonts';
 import { createPaperTheme } from './theme/libraryThemes';
 
 interface AppProps {
   adapters: PlatformAdapters;
-  settings: BuildSettings;
+  runtime: AppRuntime;
   DatePicker: DatePickerComponent;
 }
 
 void SplashScreen.preventAutoHideAsync();
 
 export function App(props: AppProps) {
+  const { adapters, runtime } = props;
+  useEffect(() => void runtime.ensureStarted(), [runtime]);
+  useEffect(() => adapters.links.subscribe(runtime.linkStore.getState().receiveLink), [adapters, runtime]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <DoubleTapGuard>
-            <ErrorBoundary errorLog={props.adapters.errorLog}>
+            <ErrorBoundary errorLog={adapters.errorLog} onRestart={() => void runtime.startRuntime()}>
               <RuntimeProviders {...props} />
             </ErrorBoundary>
           </DoubleTapGuard>
@@ -45,10 +49,9 @@ export function App(props: AppProps) {
   );
 }
 
-function RuntimeProviders({ adapters, settings, DatePicker }: AppProps) {
-  const [runtime] = useState(() => createAppRuntime(adapters, settings));
+function RuntimeProviders({ adapters, runtime, DatePicker }: AppProps) {
   const dependencies = useMemo(
-    () => ({ adapters, DatePicker, sessionStore: runtime.sessionStore }),
+    () => ({ adapters, DatePicker, sessionStore: runtime.sessionStore, linkStore: runtime.linkStore }),
     [adapters, DatePicker, runtime],
   );
   const theme = useTheme();
@@ -57,11 +60,6 @@ function RuntimeProviders({ adapters, settings, DatePicker }: AppProps) {
     () => createPaperTheme(theme, isMotionReduced),
     [theme, isMotionReduced],
   );
-
-  useEffect(() => {
-    void runtime.startRuntime();
-    return () => runtime.stopRuntime();
-  }, [runtime]);
 
   // PaperProvider would reset `animation.scale` to 1, which undoes reduced motion.
   return (

@@ -1,33 +1,13 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { AppRegistry, NativeModules, Platform } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import { createFakeServer } from '../../../test/support/fakeServer';
 import { systemClock } from '../src/platform/systemClock';
+import { setAppState } from './support/appState';
 import { blobUtilModule, imageManipulatorModule, imagePickerModule } from './support/nativeModules';
-import { acceptNativeRequest } from './support/nativeRequests';
+import { connectNetwork } from './support/nativeRequests';
 
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 1, 2, 3, 0xff, 0xd9);
-
-function connectNetwork(server) {
-  NativeModules.Networking.sendRequest.mockImplementation(async () => {
-    const { nativeRequest, emitEvent } = acceptNativeRequest();
-    const { status, body } = await server.handleRequest({
-      ...nativeRequest,
-      headers: { Authorization: nativeRequest.headers.authorization },
-      body: nativeRequest.data.string,
-    });
-    emitEvent('didReceiveNetworkResponse', status, {});
-    emitEvent('didReceiveNetworkIncrementalData', body, -1, -1);
-    emitEvent('didCompleteNetworkResponse', null);
-  });
-  blobUtilModule.fetchBlobForm.mockImplementation(
-    async (_options, _taskId, method, url, headers, parts, callback) => {
-      const file = await new File(parts.at(-1).data.replace('ReactNativeBlobUtil-', '')).bytes();
-      const { status, body } = await server.handleRequest({ method, url, headers, file });
-      callback(null, 'utf8', body, { status });
-    },
-  );
-}
 
 function prepareCameraImage() {
   const { uri } = new File(Paths.cache, 'original.jpg');
@@ -81,5 +61,6 @@ test('the registered app signs in and syncs an inspection with a photo through t
   expect(blobUtilModule.excludeFromBackupKey.mock.calls).toEqual(
     Platform.OS === 'ios' ? [[Paths.document.uri]] : [],
   );
+  await act(async () => setAppState('background'));
   expect(consoleError).not.toHaveBeenCalled();
 });

@@ -9,6 +9,7 @@ import { Card } from '../src/components/common/Card';
 import { CardList } from '../src/components/common/CardList';
 import { Touchable } from '../src/components/common/Touchable';
 import { createNativeAdapters } from '../src/platform/native/nativeAdapters';
+import { createAppRuntime } from '../src/store/appRuntime';
 
 // Each spy calls the real component, so its calls are that component's renders.
 jest.mock('../src/components/common/Card', () => ({
@@ -51,8 +52,12 @@ async function openRunScreen({ itemCount = 2, areaName = 'Lobby', adapterOverrid
     clock,
     ...adapterOverrides,
   };
-  const launchApp = () =>
-    render(<App adapters={adapters} settings={SETTINGS} DatePicker={() => null} />);
+  let runtime;
+  function launchApp() {
+    runtime?.stopRuntime();
+    runtime = createAppRuntime(adapters, SETTINGS);
+    render(<App adapters={adapters} runtime={runtime} DatePicker={() => null} />);
+  }
 
   launchApp();
   await signIn(user);

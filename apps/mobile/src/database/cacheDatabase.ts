@@ -19,6 +19,7 @@ import type { KeyValueStore } from '../platform/storage';
 import { createDownloadIndex, getOrderPhotoIds } from './downloadIndex';
 import { createInspectionCache } from './inspectionCache';
 import { CACHE_MIGRATIONS, migrateStore } from './migrations';
+import type { NotificationRecord, NotificationSettings } from './notificationRecord';
 import { createRecordStore, type RecordStore, type Table } from './recordStore';
 
 const FINAL_ORDER_RETENTION_MS = LIMITS.cachedFinalWorkOrderDayCount * DAY_MS;
@@ -88,6 +89,8 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
     inspections,
     downloads,
     lastSyncAt,
+    notifications: records.openTable<NotificationRecord>('notification'),
+    notificationSettings: records.openValue<NotificationSettings | null>('notifications', null),
     /** Whether a pull since the last rebuild had a record that this release cannot parse. */
     hasSkippedRecords,
     closeStore: records.closeStore,

@@ -2,6 +2,7 @@ import { createContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import type { PlatformAdapters } from '../platform/adapters';
 import type { DatePickerComponent } from '../platform/datePicker';
+import type { LinkState } from '../store/linkStore';
 import type { SessionState } from '../store/sessionState';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -9,6 +10,7 @@ interface AppDependencies {
   adapters: PlatformAdapters;
   DatePicker: DatePickerComponent;
   sessionStore: StoreApi<SessionState>;
+  linkStore: StoreApi<LinkState>;
 }
 
 export const AppContext = createContext<AppDependencies | null>(null);
@@ -23,4 +25,8 @@ export function useAdapters(): PlatformAdapters {
 
 export function useSession<Selection>(selector: (state: SessionState) => Selection): Selection {
   return useStore(useAppDependencies().sessionStore, selector);
+}
+
+export function useLinks(): LinkState {
+  return useStore(useAppDependencies().linkStore);
 }

@@ -1,4 +1,4 @@
-export { useAdapters, useAppDependencies, useSession } from './appContext';
+export { useAdapters, useAppDependencies, useLinks, useSession } from './appContext';
 export { useCurrentTime } from './currentTime';
 export { useI18n, type PhoneI18n } from './i18n';
 export { useCanStartInspection, useHasAnySite, useHasSite, usePermission } from './permissions';
@@ -10,6 +10,7 @@ export {
   useDrafts,
   useFormDrafts,
   useInspections,
+  useNotifications,
   usePhotos,
   useReports,
   useSetup,

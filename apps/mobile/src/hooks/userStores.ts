@@ -25,3 +25,4 @@ export const useWorkOrders = createStoreHook((stores) => stores.workOrders);
 export const usePhotos = createStoreHook((stores) => stores.photos);
 export const useSync = createStoreHook((stores) => stores.sync);
 export const useReports = createStoreHook((stores) => stores.reports);
+export const useNotifications = createStoreHook((stores) => stores.notifications);

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSnackbar } from '../components/common/SnackbarProvider';
 import { OverlayHost } from '../components/dialogs/Overlay';
@@ -21,6 +21,7 @@ import { WorkOrderFormScreen } from '../screens/work-orders/WorkOrderFormScreen'
 import { WorkOrdersScreen } from '../screens/work-orders/WorkOrdersScreen';
 import { useTheme } from '../theme';
 import { createNavigationTheme } from '../theme/libraryThemes';
+import { LinkOpener } from './LinkOpener';
 import { createOpenDraftAction, type RouteParams } from './routes';
 
 // iOS ignores taps during a transition, and its default one lasts 500 ms.
@@ -39,6 +40,8 @@ export function AppNavigator() {
   const navigationRef = useNavigationContainerRef<RouteParams>();
   const showSnackbar = useSnackbar();
 
+  const [readyStack, setReadyStack] = useState<{ userId?: string }>();
+
   async function resumeInterruptedCapture() {
     const capture = await userStores?.photos.getState().recoverCapture();
     if (!capture) return;
@@ -52,7 +55,10 @@ export function AppNavigator() {
     <UserStoresContext key={userId} value={userStores}>
       <NavigationContainer
         ref={navigationRef}
-        onReady={() => void resumeInterruptedCapture()}
+        onReady={() => {
+ setReadyStack({ userId });
+ void resumeInterruptedCapture();
+}}
         theme={navigationTheme}
         documentTitle={{ enabled: false }}
       >
@@ -84,6 +90,7 @@ export function AppNavigator() {
             )}
             <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
           </Stack.Navigator>
+          {readyStack && readyStack.userId === userId && <LinkOpener navigation={navigationRef} />}
         </OverlayHost>
       </NavigationContainer>
     </UserStoresContext>

@@ -1,12 +1,15 @@
 import type { Camera } from './camera';
 import type { HttpTransport } from './network';
+import type { Notifications } from './notifications';
 import type { DocumentFiles, KeyValueStorage, SecretStorage } from './storage';
-import type { Clock, ErrorLog, Haptics, SystemFlag } from './system';
+import type { BackgroundTask, Clock, ErrorLog, Haptics, Links, SystemFlag } from './system';
 
 /** Everything that the app needs from the device. The entry point creates it. */
 export interface PlatformAdapters {
   /** The installed release, such as `2.0.0`. */
   appVersion: string;
+  /** The operating system and its version, for diagnostics. */
+  systemName: string;
   keyValueStorage: KeyValueStorage;
   secretStorage: SecretStorage;
   documentFiles: DocumentFiles;
@@ -18,6 +21,11 @@ export interface PlatformAdapters {
   haptics: Haptics;
   clock: Clock;
   errorLog: ErrorLog;
+  backgroundTask: BackgroundTask;
+  notifications: Notifications;
+  links: Links;
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
   /** The BCP 47 tags of the device's languages, most preferred first. */
   getLanguageTags(): readonly string[];
   getRandomBytes(byteCount: number): Uint8Array;

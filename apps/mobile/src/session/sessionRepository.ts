@@ -1,6 +1,7 @@
 import { type Locale, localeSchema } from '@tallywalk/core';
 import { z } from 'zod';
 import { StorageError } from '../database/storageError';
+import { createOperationQueue } from '../platform/operationQueue';
 import type { SecretStorage } from '../platform/storage';
 
 const SESSION_KEY = 'session';
@@ -24,13 +25,7 @@ function throwUnreadable(cause: unknown): never {
 
 /** Keeps the session in one secret, so its tokens and its user always change together. */
 export function createSessionRepository(secrets: SecretStorage) {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runInSequence<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const runInSequence = createOperationQueue();
 
   async function readSession(): Promise<StoredSession | null> {
     const text = await secrets.getSecret(SESSION_KEY);

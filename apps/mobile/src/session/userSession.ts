@@ -116,5 +116,6 @@ export function createUserSession(options: UserSessionOptions) {
     getAccount,
     reportStatus,
     closeSession,
+    isClosed: () => isClosed,
   };
 }

@@ -37,6 +37,8 @@ import {
 import { createUserSession, type UserSession } from '../session/userSession';
 import type { ActionResult } from './actionResult';
 import { submitAuthForm } from './authForm';
+import { connectBackgroundWork } from './backgroundWork';
+import { createLinkStore, type LinkState } from './linkStore';
 import { getChosenLocale } from './preferences';
 import type { AuthResult, SessionState } from './sessionState';
 import { getUnsentWork } from './unsentWork';
@@ -55,6 +57,9 @@ const NO_USER_STATE = {
 
 export interface AppRuntime {
   sessionStore: StoreApi<SessionState>;
+  linkStore: StoreApi<LinkState>;
+  /** Calls `startRuntime` unless it has succeeded or is under way. */
+  ensureStarted: () => Promise<void>;
   /** Opens the stored session, if there is one, and starts syncing. */
   startRuntime: () => Promise<void>;
   /** Ends all timers and calls. `startRuntime` may follow. */
@@ -67,6 +72,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
   const retainedWorkIndex = createRetainedWorkIndex(adapters);
   let activeSession: UserSession | null = null;
   let activeSignIn: Promise<AuthResult> | null = null;
+  let activeStart: Promise<void> | null = null;
   let failedPartition: PartitionKey | null = null;
   /** `stopRuntime` increments it, which cancels a `startRuntime` that is awaiting storage. */
   let generation = 0;
@@ -158,7 +164,8 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     enterPhase('start_failed', { startErrorCode: classifyStartError(adapters, error) });
   }
 
-  async function startRuntime(): Promise<void> {
+  async function openStoredSession(): Promise<void> {
+    if (activeSession) enterPhase('starting');
     stopRuntime();
     const startGeneration = generation;
     let session: StoredSession | null = null;
@@ -178,6 +185,15 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     } catch (error) {
       if (generation === startGeneration) reportStartError(error, session);
     }
+  }
+
+  const startRuntime = () => (activeStart = openStoredSession());
+
+  /** A start in the background can fail for a passing cause, such as a locked keychain. */
+  function ensureStarted(): Promise<void> {
+    if (sessionStore.getState().phase !== 'start_failed') return activeStart ?? startRuntime();
+    enterPhase('starting');
+    return startRuntime();
   }
 
   async function signIn(serverUrl: string, credentials: LoginBody): Promise<void> {
@@ -273,5 +289,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
       .catch((error) => adapters.errorLog.logError('locale_not_saved', error));
   });
 
-  return { sessionStore, startRuntime, stopRuntime };
+  connectBackgroundWork(adapters, sessionStore, ensureStarted);
+
+  return { sessionStore, linkStore: createLinkStore(settings), ensureStarted, startRuntime, stopRuntime };
 }

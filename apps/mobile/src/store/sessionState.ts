@@ -7,6 +7,7 @@ import type { ActionResult, FormResult } from './actionResult';
 import type { DraftsState } from './draftsState';
 import type { FormDraftsState } from './formDraftsState';
 import type { InspectionsState } from './inspectionsState';
+import type { NotificationsState } from './notificationsState';
 import type { PhotosState } from './photosState';
 import type { ReportsState } from './reportsState';
 import type { SetupState } from './setupState';
@@ -25,6 +26,7 @@ export interface UserStores {
   workOrders: StoreApi<WorkOrdersState>;
   photos: StoreApi<PhotosState>;
   sync: StoreApi<SyncState>;
+  notifications: StoreApi<NotificationsState>;
   reports: StoreApi<ReportsState>;
 }
 

@@ -2,8 +2,10 @@ import type { UserSession } from '../session/userSession';
 import { createDraftsStore } from './draftsStore';
 import { createFormDraftsStore } from './formDraftsStore';
 import { createInspectionsStore } from './inspectionsStore';
+import { createNotificationsStore } from './notificationsStore';
 import { createPhotosStore } from './photosStore';
 import { createReportsStore } from './reportsStore';
+import { getSessionI18n } from './sessionI18n';
 import type { UserStores } from './sessionState';
 import { createSetupStore } from './setupStore';
 import type { StoreContext } from './storeContext';
@@ -22,15 +24,18 @@ export function createUserStores(userSession: UserSession) {
   const drafts = createDraftsStore(context);
   const formDrafts = createFormDraftsStore(context);
   const inspections = createInspectionsStore(context);
+  const workOrders = createWorkOrdersStore(context, { drafts, inspections });
+  const sync = createSyncStore(context);
   const userStores: UserStores = {
     setup,
     drafts,
     formDrafts,
     inspections,
-    workOrders: createWorkOrdersStore(context, { drafts, inspections }),
+    workOrders,
     photos: createPhotosStore(context, { drafts, formDrafts }),
     reports: createReportsStore(context),
-    sync: createSyncStore(context),
+    sync,
+    notifications: createNotificationsStore(context, { workOrders, sync }, (locale) => getSessionI18n(context.adapters, { locale, userStores })),
   };
   return { userStores, refreshStores: context.refreshStores };
 }

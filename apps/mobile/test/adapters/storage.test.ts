@@ -137,3 +137,9 @@ describe('documentFiles', () => {
     expect(documentFiles.hasFile('deleted/a.jpg')).toBe(false);
   });
 });
+
+test('does not report a full disk when iOS cannot read the free space', () => {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(null);
+
+  expect(documentFiles.getFreeByteCount()).toBe(Infinity);
+});

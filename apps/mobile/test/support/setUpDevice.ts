@@ -1,6 +1,7 @@
 // Replaces the native half of each device library. Their JavaScript runs, and jest-expo supplies
 // expo-file-system's own in-memory files. MMKV is native throughout, so it is replaced whole.
 import { NativeModules } from 'react-native';
+import { BACKGROUND_MODULES } from './backgroundModules';
 import * as mockModules from './nativeModules';
 
 const REACT_NATIVE_MODULES = {
@@ -16,6 +17,7 @@ for (const [name, value] of Object.entries(REACT_NATIVE_MODULES)) {
 }
 
 Object.assign(globalThis.expo.modules, {
+  ...BACKGROUND_MODULES,
   ExpoHaptics: mockModules.hapticsModule,
   ExpoImageManipulator: mockModules.imageManipulatorModule,
   ExponentImagePicker: mockModules.imagePickerModule,
@@ -23,6 +25,8 @@ Object.assign(globalThis.expo.modules, {
 });
 
 jest.mock('expo-crypto/build/ExpoCrypto', () => mockModules.cryptoModule);
+// jest-expo poses as Expo Go, where background tasks are unavailable.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('react-native-mmkv', () => mockModules.mmkvLibrary);
 
 beforeEach(mockModules.eraseStorage);

@@ -1,4 +1,4 @@
-import { createContext, useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useLayoutEffect, useState, type PropsWithChildren } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
@@ -6,6 +6,11 @@ import { useRequiredContext } from '../../hooks/useRequiredContext';
 type UpdateOverlayCount = (update: (overlayCount: number) => number) => void;
 
 const OverlayCountContext = createContext<UpdateOverlayCount | null>(null);
+const IsOverlayOpenContext = createContext(false);
+
+export function useIsOverlayOpen(): boolean {
+  return use(IsOverlayOpenContext);
+}
 
 /** Draws overlays above `children`, and hides those from screen readers while one is open. */
 export function OverlayHost({ children }: PropsWithChildren) {
@@ -19,7 +24,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
           importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
           style={styles.fill}
         >
-          {children}
+          <IsOverlayOpenContext value={overlayCount > 0}>{children}</IsOverlayOpenContext>
         </View>
       </Portal.Host>
     </OverlayCountContext>

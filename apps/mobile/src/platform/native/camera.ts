@@ -32,13 +32,14 @@ async function decodeImage<Result>(
 ): Promise<Result> {
   const context = ImageManipulator.manipulate(uri);
   if (size) context.resize(size);
-  const image = await context.renderAsync();
+  let image: ImageRef | undefined;
   try {
+    image = await context.renderAsync();
     return await readImage(image);
   } finally {
     // Each holds a decoded bitmap until it is released or garbage-collected.
     context.release();
-    image.release();
+    image?.release();
   }
 }
 

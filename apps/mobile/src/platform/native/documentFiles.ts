@@ -28,5 +28,6 @@ export const documentFiles: DocumentFiles = {
     return entries.filter((entry) => entry instanceof File).map((file) => file.name);
   },
   deleteFile: (relativePath) => deleteFileIfPresent(getFile(relativePath).uri),
-  getFreeByteCount: () => Paths.availableDiskSpace,
+  // iOS returns null when it cannot read the value, which must not count as a full disk.
+  getFreeByteCount: () => (Paths.availableDiskSpace as number | null) ?? Infinity,
 };

@@ -17,6 +17,7 @@ import { AccountFields } from './AccountFields';
 import { styles } from './authStyles';
 import { ClientNotice } from './ClientNotice';
 import { DeactivationNotice } from './DeactivationNotice';
+import { LinkedServerDialog } from './LinkedServerDialog';
 import { SwitchUserDialog } from './SwitchUserDialog';
 import { useAuthRequest } from './useAuthRequest';
 
@@ -41,6 +42,12 @@ export function SignInScreen() {
   function sendSignIn() {
     setIsConfirmingSwitch(false);
     void sendRequest(() => signIn({ ...account, password }));
+  }
+
+  function changeServer(linkedUrl: string) {
+    setAccount({ ...account, serverUrl: linkedUrl });
+    // It was typed for another server.
+    setPassword('');
   }
 
   function submitForm() {
@@ -118,6 +125,7 @@ export function SignInScreen() {
       <AppText variant="caption" style={styles.footer}>
         {t('phone.auth.noAccount')}
       </AppText>
+      <LinkedServerDialog serverUrl={account.serverUrl} onConfirm={changeServer} />
     </HeroScreen>
   );
 }

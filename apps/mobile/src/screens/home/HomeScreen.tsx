@@ -23,6 +23,7 @@ import { FormDraftSection } from './FormDraftSection';
 import { HomeHero } from './HomeHero';
 import { HomeSection } from './HomeSection';
 import { InspectionShortcuts } from './InspectionShortcuts';
+import { NotificationPrompt } from './NotificationPrompt';
 import { WriteConflictNotices } from './WriteConflictNotices';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -71,6 +72,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       <FormDraftSection />
       {canStartInspection && <InspectionShortcuts />}
       <WriteConflictNotices />
+      <NotificationPrompt />
       <HomeSection
         title={t('phone.home.openWorkOrders')}
         entries={openWorkOrders}

@@ -5,9 +5,9 @@ import { useI18n } from '../../hooks';
 import type { ErrorLog } from '../../platform/system';
 import { RecoveryLayout } from './RecoveryLayout';
 
-type ErrorBoundaryProps = PropsWithChildren<{ errorLog: ErrorLog }>;
+type ErrorBoundaryProps = PropsWithChildren<{ errorLog: ErrorLog; onRestart: () => void }>;
 
-/** "Restart" mounts `children` again, which reopens the stores. Stored work is left untouched. */
+/** "Restart" calls `onRestart`, and mounts `children` again. Stored work is left untouched. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
@@ -20,9 +20,14 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     SplashScreen.hide();
   }
 
+  restartApp() {
+    this.props.onRestart();
+    this.setState({ hasError: false });
+  }
+
   override render() {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onRestart={() => this.setState({ hasError: false })} />;
+    return <CrashScreen onRestart={() => this.restartApp()} />;
   }
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, ConfirmDialog, useSnackbar } from '../../components';
+import { Button, ConfirmDialog, ShareDiagnosticsButton, useSnackbar } from '../../components';
 import { useAppDependencies, useI18n } from '../../hooks';
 import type { StartErrorCode } from '../../store/sessionState';
 import { RecoveryLayout } from './RecoveryLayout';
@@ -45,6 +45,7 @@ export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode })
       ) : (
         <Button variant="text" label={t('phone.sync.signOut')} onPress={() => void signOut()} />
       )}
+      <ShareDiagnosticsButton variant="text" />
       {isConfirmingReset && (
         <ConfirmDialog
           isDestructive

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useI18n, useSetup, useSync } from '../../hooks';
 import type { PendingRecord, SentRecord, SyncState } from '../../store/syncState';
+import { DeviceSection } from './DeviceSection';
 import { DiscardRefusedDialog } from './DiscardRefusedDialog';
 import { FlaggedRow } from './FlaggedRow';
 import { LanguageField } from './LanguageField';
@@ -144,6 +145,7 @@ function AccountSection() {
         subtitle={`${user.email}\n${joinDetails(t(`common.roles.${user.role}`), organisationName)}`}
       />
       <LanguageField />
+      <DeviceSection />
     </View>
   );
 }

@@ -155,9 +155,11 @@ export function createSyncEngine(options: SyncEngineOptions) {
     void (value ? syncNow() : probeServer());
   }
 
+  /** Leaving the screen starts a run too, for the time that the system still gives the app. */
   function handleForeground(value: boolean): void {
-    if (value) void syncNow();
+    if (value || hasRetryableItem(work.queue.getPendingItems())) void syncNow();
     else scheduler.restartIdleTimer();
+    reportStatus();
   }
 
   return {

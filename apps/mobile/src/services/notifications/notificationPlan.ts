@@ -1,0 +1,74 @@
+import { type AppLinkTarget, HOUR_MS, type I18n, type WorkOrder } from '@tallywalk/core';
+import partition from 'lodash/partition.js';
+import type { SyncItem } from '../../database/syncItem';
+import { getHeadItems, isRefused } from '../sync/retryPolicy';
+
+const UNSENT_DELAY_MS = HOUR_MS;
+const DUE_LEAD_TIME_MS = HOUR_MS;
+/** iOS keeps 64 scheduled notifications. */
+const MAX_DUE_REMINDER_COUNT = 60;
+
+export interface PlannedNotification {
+  /** Identifies the event, of which the user is told once. */
+  id: string;
+  /** On the server's clock. */
+  timeMs: number;
+  title: string;
+  /** Never has a note or a description, because a locked phone shows it. */
+  body: string;
+  target: AppLinkTarget;
+  /** The id of a notification that makes this one needless if both would show at once. */
+  supersededById?: string;
+}
+
+/** Plans one reminder for the oldest waiting record, and one for the oldest refused record. */
+export function planUnsentReminders(
+  { t }: I18n<'phone'>,
+  pendingItems: readonly SyncItem[],
+): PlannedNotification[] {
+  return partition(getHeadItems(pendingItems), isRefused).flatMap(([oldest, ...others]) => {
+    if (!oldest) return [];
+    const { id, name, entity, entityId, createdAt } = oldest;
+    const kind = isRefused(oldest) ? 'refused' : 'unsent';
+    const count = others.length;
+    return {
+      id: `${kind}.${id}`,
+      timeMs: kind === 'refused' ? 0 : Date.parse(createdAt) + UNSENT_DELAY_MS,
+      title: t(`phone.notifications.${kind}.title`),
+      body:
+        count > 0
+          ? t(`phone.notifications.${kind}.severalRecords`, { name, count })
+          : t(`phone.notifications.${kind}.oneRecord`, { name }),
+      // Only Sync and settings lists several records, and resolves a refusal.
+      target: kind === 'unsent' && count === 0 ? { route: entity, id: entityId } : { route: 'sync' },
+    };
+  });
+}
+
+/** `openOrders` are the user's own, soonest due first. */
+export function planWorkOrderNotifications(
+  { t, formatDateTime }: I18n<'phone'>,
+  openOrders: readonly Pick<WorkOrder, 'id' | 'title' | 'dueAt'>[],
+  nowMs: number,
+): PlannedNotification[] {
+  const overdueCount = openOrders.filter((order) => Date.parse(order.dueAt) <= nowMs).length;
+  return openOrders.flatMap(({ id, title, dueAt }, orderIndex) => {
+    const assignment: PlannedNotification = {
+      id: `assigned.${id}`,
+      timeMs: 0,
+      title: t('phone.notifications.assigned', { title }),
+      body: t('phone.notifications.dueTime', { time: formatDateTime(dueAt) }),
+      target: { route: 'workOrder', id },
+    };
+    if (orderIndex >= overdueCount + MAX_DUE_REMINDER_COUNT) return [assignment];
+    const dueAtMs = Date.parse(dueAt);
+    const reminder = {
+      ...assignment,
+      id: `due.${id}.${dueAtMs}`,
+      timeMs: dueAtMs - DUE_LEAD_TIME_MS,
+      title: t(`phone.notifications.${dueAtMs > nowMs ? 'dueSoon' : 'overdue'}`, { title }),
+      supersededById: assignment.id,
+    };
+    return [assignment, reminder];
+  });
+}
