@@ -32,6 +32,7 @@ function createFaultyDevice(initialValues) {
   });
   const openReplica = (storeId) => keyValueStorage.openStore(storeId, '');
   return {
+    disk,
     setFault: (nextFault) => ([fault, writeCount] = [nextFault, 0]),
     isKilled: () =>
       writeCount > fault?.writeIndex && !['failWrite', 'fillDisk'].includes(fault.kind),
@@ -76,4 +77,14 @@ test('keeps every completed write and deletion through faults in writes, repairs
     reopenStore();
   });
   fc.assert(property, { numRuns: 1000 });
+});
+
+test('does not take a half-repaired replica for an intact one', () => {
+  const device = createFaultyDevice({ 'item/a': '"from 1.0.0"' });
+  const store = device.openStore();
+  store.setString('item/b', '1');
+  const { values } = device.disk.stores.get('mirror');
+  values.set('item/c', values.get('item/a')).delete('item/a');
+
+  expect(readValues(device.openStore())).toEqual({ 'item/a': '"from 1.0.0"', 'item/b': '1' });
 });

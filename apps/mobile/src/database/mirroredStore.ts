@@ -7,6 +7,7 @@ import {
   decodeValue,
   encodeValue,
   getChecksumTerm,
+  getRevision,
   isValidKey,
   readReplicaState,
   type ReplicaState,
@@ -20,12 +21,14 @@ function writeTrailer(replica: KeyValueStore, trailer: Trailer): void {
   replica.setString(TRAILER_KEY, encodeValue('null', trailer));
 }
 
-/** Returns the trailer of a write that replaces the values of `replacedKeys` with one value. */
-function getNextTrailer(state: ReplicaState, replacedKeys: readonly string[]): Trailer {
+/** The key that a change writes, and the one that it deletes. */
+type ChangedKeys = [writtenKey: string, ...deletedKeys: string[]];
+
+function getNextTrailer(state: ReplicaState, changedKeys: ChangedKeys): Trailer {
   const revision = state.revision + 1;
-  const checksum = replacedKeys.reduce(
-    (sum, key) => sum - getChecksumTerm(state.replica.getString(key)),
-    state.checksum + revision + 1,
+  const checksum = changedKeys.reduce(
+    (sum, key) => sum - getChecksumTerm(key, getRevision(state.replica.getString(key))),
+    state.checksum + getChecksumTerm(changedKeys[0], revision),
   );
   return { revision, checksum };
 }
@@ -36,7 +39,7 @@ function mergeIntoMirror(primary: KeyValueStore, mirror: KeyValueStore): Replica
   for (const key of primary.listKeys()) {
     const [text, mirrorText] = [primary.getString(key), mirror.getString(key)];
     if (text === undefined || text === mirrorText || !isValidKey(key)) continue;
-    if (getChecksumTerm(text) >= getChecksumTerm(mirrorText)) mirror.setString(key, text);
+    if (getRevision(text) >= getRevision(mirrorText)) mirror.setString(key, text);
   }
   writeTrailer(mirror, getNextTrailer(readReplicaState(mirror), [TRAILER_KEY]));
   return readReplicaState(mirror);
@@ -76,18 +79,19 @@ export function openMirroredStore(
   }
 
   function writeReplicas(
-    replacedKeys: readonly string[],
+    changedKeys: ChangedKeys,
     writeReplica: (replica: KeyValueStore, trailer: Trailer) => void,
   ): void {
     repairReplica();
-    const trailer = getNextTrailer(source, replacedKeys);
+    const trailer = getNextTrailer(source, changedKeys);
     try {
       writeReplica(primary, trailer);
       writeReplica(mirror, trailer);
     } catch (error) {
       // The caller reports the write as failed, so it is undone wherever the mirror allows that.
       const mirrorState = readReplicaState(mirror);
-      source = mirrorState.isConsistent ? mirrorState : readReplicaState(primary);
+      const isUnchanged = mirrorState.isConsistent && mirrorState.revision === source.revision;
+      source = isUnchanged ? mirrorState : readReplicaState(primary);
       needsRepair = true;
       attempt(repairReplica);
       throw error;
@@ -108,7 +112,7 @@ export function openMirroredStore(
         replica.setString(key, encodeValue(value, trailer)),
       ),
     deleteKey: (key) =>
-      writeReplicas([key, TRAILER_KEY], (replica, trailer) => {
+      writeReplicas([TRAILER_KEY, key], (replica, trailer) => {
         replica.deleteKey(key);
         writeTrailer(replica, trailer);
       }),

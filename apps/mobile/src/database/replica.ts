@@ -30,9 +30,20 @@ export function decodeValue(text: string): Trailer & { value: string } {
   return { value, revision: Number(match[1]), checksum: Number(match[2]) };
 }
 
-/** Is 0 for an absent value, and higher for a later write. */
-export function getChecksumTerm(text: string | undefined): number {
-  return text === undefined ? 0 : decodeValue(text).revision + 1;
+/** Returns -1 for an absent value. */
+export function getRevision(text: string | undefined): number {
+  return text === undefined ? -1 : decodeValue(text).revision;
+}
+
+/** An FNV-1a hash. In a plain sum of revisions, a later value could make up for a lost one. */
+export function getChecksumTerm(key: string, revision: number): number {
+  if (revision < 0) return 0;
+  const text = `${revision} ${key}`;
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
 }
 
 /** MMKV decodes random keys from a damaged file. */
@@ -46,7 +57,7 @@ export function readReplicaState(replica: KeyValueStore): ReplicaState {
   const keys = replica.listKeys();
   for (const key of keys) {
     const trailer = decodeValue(replica.getString(key) ?? '');
-    checksum += trailer.revision + 1;
+    checksum += getChecksumTerm(key, trailer.revision);
     if (trailer.revision > latest.revision) latest = trailer;
   }
   const { revision } = latest;
