@@ -32,4 +32,6 @@ await drawLogo(700, ICON_BACKGROUND).removeAlpha().toFile(join(ASSETS_DIRECTORY,
 // Android masks an adaptive icon to a circle of 61% of its side.
 await drawLogo(500).toFile(join(ASSETS_DIRECTORY, 'logo.png'));
 // Android draws a notification's icon from its alpha channel alone.
-await sharp(await drawLogo(SIDE_PX).toBuffer()).resize(96).toFile(join(ASSETS_DIRECTORY, 'notification.png'));
+await sharp(await drawLogo(SIDE_PX).toBuffer())
+  .resize(96)
+  .toFile(join(ASSETS_DIRECTORY, 'notification.png'));

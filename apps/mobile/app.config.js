@@ -30,5 +30,9 @@ function getAppLinkConfig(serverUrl) {
 export default function resolveConfig({ config }) {
   const isDevelopment = process.env.APP_VARIANT === 'development';
   const plugins = [...config.plugins, ['expo-dev-client', { addGeneratedScheme: isDevelopment }]];
-  return merge({ ...config, plugins }, getAppLinkConfig(process.env.EXPO_PUBLIC_API_URL), isDevelopment ? DEVELOPMENT_VARIANT : {});
+  return merge(
+    { ...config, plugins },
+    getAppLinkConfig(process.env.EXPO_PUBLIC_API_URL),
+    isDevelopment ? DEVELOPMENT_VARIANT : {},
+  );
 }

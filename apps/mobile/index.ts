@@ -20,5 +20,7 @@ const settings: BuildSettings = {
 const runtime = createAppRuntime(adapters, settings);
 const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
 
-excludeDocumentsFromBackup().catch((error) => adapters.errorLog.logError('backup_exclusion_failed', error));
+excludeDocumentsFromBackup().catch((error) =>
+  adapters.errorLog.logError('backup_exclusion_failed', error),
+);
 registerRootComponent(() => createElement(App, { adapters, runtime, DatePicker }));

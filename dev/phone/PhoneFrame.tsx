@@ -10,7 +10,11 @@ const SWITCH_ROWS: { name: keyof Switches; label: string; hint: string }[] = [
   { name: 'slowLink', label: 'Slow link', hint: '2 s delay, photos at 50 kB/s' },
   { name: 'isInBackground', label: 'App in the background', hint: 'Woken every 5 s to sync' },
   { name: 'cameraPermission', label: 'Camera permission', hint: 'The camera is a file chooser' },
-  { name: 'notificationPermission', label: 'Notification permission', hint: 'Off: the app has yet to ask' },
+  {
+    name: 'notificationPermission',
+    label: 'Notification permission',
+    hint: 'Off: the app has yet to ask',
+  },
   { name: 'largeText', label: 'Large text', hint: 'System text size at 200%' },
 ];
 

@@ -27,7 +27,9 @@ export function SystemPanel({ systemStore }: { systemStore: SystemStore }) {
         .sort((left, right) => left.timeMs - right.timeMs)
         .map(({ id, title, body, url, delayMs, timeMs }) => (
           <button key={id} className="notification" onClick={() => openLink(url)}>
-            {delayMs > 0 && timeMs > nowMs && <small>Scheduled for {TIME_FORMAT.format(timeMs)}</small>}
+            {delayMs > 0 && timeMs > nowMs && (
+              <small>Scheduled for {TIME_FORMAT.format(timeMs)}</small>
+            )}
             <strong>{title}</strong>
             {body}
           </button>

@@ -53,7 +53,9 @@ test('reminds of work unsent for an hour, until a background run in a new proces
 
   phone.setAirplaneMode(false);
   await phone.wakeApp();
-  expect((await scenario.sendRequest(scenario.admin, 'GET', `/inspections/${id}`)).status).toBe(200);
+  expect((await scenario.sendRequest(scenario.admin, 'GET', `/inspections/${id}`)).status).toBe(
+    200,
+  );
   expect([phone.notifications.getCount(), phone.loggedErrors]).toEqual([0, []]);
 });
 

@@ -29,7 +29,10 @@ beforeAll(async () => {
   const modulesLink = join(projectDirectory, 'node_modules');
   await symlink(join(ROOT_DIRECTORY, 'node_modules'), modulesLink, 'junction');
   await runCommand(
-    getExpoCommand(projectDirectory, ['prebuild', '--no-install'], { APP_VARIANT: '', EXPO_PUBLIC_API_URL: `https://${SERVER_HOST}/` }),
+    getExpoCommand(projectDirectory, ['prebuild', '--no-install'], {
+      APP_VARIANT: '',
+      EXPO_PUBLIC_API_URL: `https://${SERVER_HOST}/`,
+    }),
   );
 }, PREBUILD_TIMEOUT_MS);
 
@@ -70,11 +73,22 @@ describe('the Android release', () => {
     const manifest = await readManifest();
     const filters = getMainActivityOrThrow(manifest)['intent-filter'].filter(({ data }) => data);
 
-    expect(filters.map(({ $, data }) => [$?.['android:autoVerify'], data.map((entry) => entry.$)])).toEqual([
+    expect(
+      filters.map(({ $, data }) => [$?.['android:autoVerify'], data.map((entry) => entry.$)]),
+    ).toEqual([
       [undefined, [{ 'android:scheme': APP_LINK_SCHEME }]],
-      ['true', APP_LINK_PATH_PREFIXES.map((prefix) => ({ 'android:scheme': 'https', 'android:host': SERVER_HOST, 'android:pathPrefix': prefix }))],
+      [
+        'true',
+        APP_LINK_PATH_PREFIXES.map((prefix) => ({
+          'android:scheme': 'https',
+          'android:host': SERVER_HOST,
+          'android:pathPrefix': prefix,
+        })),
+      ],
     ]);
-    expect(JSON.stringify(getMainApplicationOrThrow(manifest)['meta-data'])).toContain('@drawable/notification_icon');
+    expect(JSON.stringify(getMainApplicationOrThrow(manifest)['meta-data'])).toContain(
+      '@drawable/notification_icon',
+    );
   });
 
   test('needs Android 10, from which the camera works without a storage permission', async () => {
@@ -187,14 +201,18 @@ describe('the iOS release', () => {
     expect(parsePlist(await readText('ios/Tallywalk/Tallywalk.entitlements'))).toEqual({
       'com.apple.developer.associated-domains': [`applinks:${SERVER_HOST}`],
     });
-    expect((await readInfoPlist()).CFBundleURLTypes[0].CFBundleURLSchemes).toContain(APP_LINK_SCHEME);
+    expect((await readInfoPlist()).CFBundleURLTypes[0].CFBundleURLSchemes).toContain(
+      APP_LINK_SCHEME,
+    );
   });
 
   test('may run its background task', async () => {
     const { UIBackgroundModes, BGTaskSchedulerPermittedIdentifiers } = await readInfoPlist();
 
     expect(UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
-    expect(BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
+    expect(BGTaskSchedulerPermittedIdentifiers).toEqual([
+      'com.expo.modules.backgroundtask.processing',
+    ]);
   });
 
   test('allows no cleartext traffic', async () => {
@@ -233,9 +251,12 @@ test('the development variant installs beside the release and reaches the local 
   });
 });
 
-test.each(['', 'http://127.0.0.1:3000'])('claims no app links with the server address %j', (url) => {
-  vi.stubEnv('EXPO_PUBLIC_API_URL', url);
-  const { ios, android } = resolveConfig({ config: structuredClone(appJson.expo) });
+test.each(['', 'http://127.0.0.1:3000'])(
+  'claims no app links with the server address %j',
+  (url) => {
+    vi.stubEnv('EXPO_PUBLIC_API_URL', url);
+    const { ios, android } = resolveConfig({ config: structuredClone(appJson.expo) });
 
-  expect([ios.associatedDomains, android.intentFilters]).toEqual([undefined, undefined]);
-});
+    expect([ios.associatedDomains, android.intentFilters]).toEqual([undefined, undefined]);
+  },
+);

@@ -151,6 +151,7 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     record: 'assignee',
   },
   'GET /admin/invitations': { roles: ADMINS, otherOrgStatus: 200 },
+  'GET /admin/phones': { roles: ADMINS, otherOrgStatus: 200 },
   'GET /admin/emails': { roles: ADMINS, otherOrgStatus: 200 },
   'POST /admin/emails/:id/retry': { roles: ADMINS, otherOrgStatus: 404, record: 'delivery' },
   'POST /admin/emails/retry': { roles: ADMINS, otherOrgStatus: 200 },

@@ -72,7 +72,17 @@ export function createTestPhone({
       setEnabled: async (isEnabled) => void (phone.isBackgroundTaskEnabled = isEnabled),
     };
     const { notifications } = phone;
-    const system = { errorLog, isConnected, isForeground, clock, haptics, getRandomBytes, backgroundTask, notifications, getLanguageTags: () => [] };
+    const system = {
+      errorLog,
+      isConnected,
+      isForeground,
+      clock,
+      haptics,
+      getRandomBytes,
+      backgroundTask,
+      notifications,
+      getLanguageTags: () => [],
+    };
     runtime = createAppRuntime(
       { ...storage, ...system, httpTransport, camera: phone.camera, appVersion: phone.appVersion },
       { serverUrl, allowsCleartext: true },

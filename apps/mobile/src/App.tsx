@@ -32,14 +32,20 @@ void SplashScreen.preventAutoHideAsync();
 export function App(props: AppProps) {
   const { adapters, runtime } = props;
   useEffect(() => void runtime.ensureStarted(), [runtime]);
-  useEffect(() => adapters.links.subscribe(runtime.linkStore.getState().receiveLink), [adapters, runtime]);
+  useEffect(
+    () => adapters.links.subscribe(runtime.linkStore.getState().receiveLink),
+    [adapters, runtime],
+  );
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <DoubleTapGuard>
-            <ErrorBoundary errorLog={adapters.errorLog} onRestart={() => void runtime.startRuntime()}>
+            <ErrorBoundary
+              errorLog={adapters.errorLog}
+              onRestart={() => void runtime.startRuntime()}
+            >
               <RuntimeProviders {...props} />
             </ErrorBoundary>
           </DoubleTapGuard>
@@ -51,7 +57,12 @@ export function App(props: AppProps) {
 
 function RuntimeProviders({ adapters, runtime, DatePicker }: AppProps) {
   const dependencies = useMemo(
-    () => ({ adapters, DatePicker, sessionStore: runtime.sessionStore, linkStore: runtime.linkStore }),
+    () => ({
+      adapters,
+      DatePicker,
+      sessionStore: runtime.sessionStore,
+      linkStore: runtime.linkStore,
+    }),
     [adapters, DatePicker, runtime],
   );
   const theme = useTheme();

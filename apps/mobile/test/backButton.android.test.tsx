@@ -11,7 +11,8 @@ const LEAVE_QUESTION = 'Keep what you entered?';
 const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
 async function pressButtons(...names) {
-  for (const name of names) fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  for (const name of names)
+    fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 async function openHome() {
@@ -28,7 +29,12 @@ async function openHome() {
   await runtime.sessionStore.getState().signIn(user);
   const { workOrders, formDrafts, drafts } = runtime.sessionStore.getState().userStores;
   const { createWorkOrder, prepareWorkOrder } = workOrders.getState();
-  createWorkOrder({ ...prepareWorkOrder(), title: 'Fix the door', siteId: site.id, assigneeId: user.id });
+  createWorkOrder({
+    ...prepareWorkOrder(),
+    title: 'Fix the door',
+    siteId: site.id,
+    assigneeId: user.id,
+  });
   await clock.waitUntilIdle();
   render(<App adapters={adapters} runtime={runtime} DatePicker={() => null} />);
   return {
@@ -42,22 +48,25 @@ test.each([
   ['an edit', [/Fix the door/, /^Edit/], 'Title', 'title'],
   ['a note', [/Fix the door/, /^Add (a )?note/], 'Note', 'note'],
   ['a completion', [/Fix the door/, /^Start/, /^Complete/], /^What/, 'note'],
-])('Back asks before it leaves %s, and a second Back returns to it', async (_title, buttonNames, fieldLabel, fieldName) => {
-  const { getFormDrafts } = await openHome();
-  await pressButtons(...buttonNames);
-  fireEvent.changeText(await screen.findByLabelText(fieldLabel), 'Hinge');
+])(
+  'Back asks before it leaves %s, and a second Back returns to it',
+  async (_title, buttonNames, fieldLabel, fieldName) => {
+    const { getFormDrafts } = await openHome();
+    await pressButtons(...buttonNames);
+    fireEvent.changeText(await screen.findByLabelText(fieldLabel), 'Hinge');
 
-  await pressBack();
-  expect(screen.getByText(LEAVE_QUESTION)).toBeOnTheScreen();
-  await pressBack();
-  expect(screen.queryByText(LEAVE_QUESTION)).toBeNull();
-  expect(screen.getByLabelText(fieldLabel)).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.getByText(LEAVE_QUESTION)).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.queryByText(LEAVE_QUESTION)).toBeNull();
+    expect(screen.getByLabelText(fieldLabel)).toBeOnTheScreen();
 
-  await pressBack();
-  await pressButtons('Keep as draft');
-  expect(screen.queryByLabelText(fieldLabel)).toBeNull();
-  expect(getFormDrafts()).toMatchObject([{ values: { [fieldName]: 'Hinge' } }]);
-});
+    await pressBack();
+    await pressButtons('Keep as draft');
+    expect(screen.queryByLabelText(fieldLabel)).toBeNull();
+    expect(getFormDrafts()).toMatchObject([{ values: { [fieldName]: 'Hinge' } }]);
+  },
+);
 
 test("Back closes a run's confirmation first, and keeps its rating and the note being typed", async () => {
   const { getDrafts } = await openHome();

@@ -1,5 +1,9 @@
 import { BackgroundTaskResult } from 'expo-background-task';
-import { notificationById, optionsByTaskName, runRegisteredTask } from './support/backgroundModules';
+import {
+  notificationById,
+  optionsByTaskName,
+  runRegisteredTask,
+} from './support/backgroundModules';
 import {
   loadEntryPointInBackground,
   QUEUED_INSPECTION_COUNT,

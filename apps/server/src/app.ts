@@ -15,6 +15,7 @@ import { registerExportRoutes } from './features/exports/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerInspectionRoutes } from './features/inspections/routes';
 import { registerOpenApiRoutes } from './features/openapi/routes';
+import { registerPhoneRoutes } from './features/phones/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
 import { registerRecipientLinkRoutes } from './features/recipient-link/routes';
 import { registerReportRoutes } from './features/reports/routes';
@@ -39,6 +40,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerHealthRoutes,
   registerAuthRoutes,
   registerSyncRoutes,
+  registerPhoneRoutes,
   registerPhotoRoutes,
   registerInspectionRoutes,
   registerWorkOrderRoutes,

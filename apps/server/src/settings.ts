@@ -128,7 +128,9 @@ export function parseSettings(environment: Environment): Settings {
   const variables = parseVariables(environmentSchema, environment);
   const { ANDROID_APP_ID: id, ANDROID_CERT_FINGERPRINTS: fingerprints } = variables;
   if (!id !== !fingerprints) {
-    throw new ConfigurationError('ANDROID_APP_ID and ANDROID_CERT_FINGERPRINTS must be set together');
+    throw new ConfigurationError(
+      'ANDROID_APP_ID and ANDROID_CERT_FINGERPRINTS must be set together',
+    );
   }
   return {
     databaseUrl: variables.DATABASE_URL,

@@ -15,7 +15,10 @@ import { openPersistentMap } from './persistentMap';
 import { shareText } from './shareText';
 import { createKeyValueStorage, createSecretStorage } from './storage';
 
-export async function createBrowserAdapters(switchStore: SwitchStore, systemStore: SystemStore): Promise<PlatformAdapters> {
+export async function createBrowserAdapters(
+  switchStore: SwitchStore,
+  systemStore: SystemStore,
+): Promise<PlatformAdapters> {
   const map = await openPersistentMap();
   const keyValueStorage = createKeyValueStorage(map);
   const isForeground = () => !document.hidden && !switchStore.getState().isInBackground;

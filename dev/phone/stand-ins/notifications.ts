@@ -15,7 +15,8 @@ export function createNotifications(
   return {
     getPermission: () =>
       Promise.resolve(switchStore.getState().notificationPermission ? 'granted' : 'requestable'),
-    requestPermission: () => Promise.resolve(switchStore.setState({ notificationPermission: true })),
+    requestPermission: () =>
+      Promise.resolve(switchStore.setState({ notificationPermission: true })),
     scheduleNotification(notification) {
       const timeMs = Date.now() + notification.delayMs;
       return saveList([...listOthers(notification.id), { ...notification, timeMs }]);

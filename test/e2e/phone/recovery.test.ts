@@ -76,6 +76,10 @@ test('asks for an update, and offers no reset, for work from a later release', a
   await overwriteStoredValues(phone, 'state/schemaVersion', '999');
   await restartPhone(phone);
   await expect(getVisibleText(phone, 'Update Tallywalk')).toBeVisible();
-  await expect(phone.getByRole('main').getByRole('button')).toHaveText(['Try again', 'Sign out', 'Share diagnostics']);
+  await expect(phone.getByRole('main').getByRole('button')).toHaveText([
+    'Try again',
+    'Sign out',
+    'Share diagnostics',
+  ]);
   await expectAccessible(phone);
 });

@@ -56,9 +56,9 @@ export function AppNavigator() {
       <NavigationContainer
         ref={navigationRef}
         onReady={() => {
- setReadyStack({ userId });
- void resumeInterruptedCapture();
-}}
+          setReadyStack({ userId });
+          void resumeInterruptedCapture();
+        }}
         theme={navigationTheme}
         documentTitle={{ enabled: false }}
       >

@@ -8,7 +8,9 @@ import { useI18n, useLinks, useSession } from '../hooks';
 import type { PendingLink } from '../store/linkStore';
 import type { RouteParams } from './routes';
 
-type Route = { [Name in keyof RouteParams]: { name: Name; params?: RouteParams[Name] } }[keyof RouteParams];
+type Route = {
+  [Name in keyof RouteParams]: { name: Name; params?: RouteParams[Name] };
+}[keyof RouteParams];
 
 function getLinkRoute(target: AppLinkTarget): Route | null {
   switch (target.route) {

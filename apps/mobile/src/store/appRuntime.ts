@@ -291,5 +291,11 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
 
   connectBackgroundWork(adapters, sessionStore, ensureStarted);
 
-  return { sessionStore, linkStore: createLinkStore(settings), ensureStarted, startRuntime, stopRuntime };
+  return {
+    sessionStore,
+    linkStore: createLinkStore(settings),
+    ensureStarted,
+    startRuntime,
+    stopRuntime,
+  };
 }

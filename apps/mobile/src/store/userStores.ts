@@ -35,7 +35,9 @@ export function createUserStores(userSession: UserSession) {
     photos: createPhotosStore(context, { drafts, formDrafts }),
     reports: createReportsStore(context),
     sync,
-    notifications: createNotificationsStore(context, { workOrders, sync }, (locale) => getSessionI18n(context.adapters, { locale, userStores })),
+    notifications: createNotificationsStore(context, { workOrders, sync }, (locale) =>
+      getSessionI18n(context.adapters, { locale, userStores }),
+    ),
   };
   return { userStores, refreshStores: context.refreshStores };
 }

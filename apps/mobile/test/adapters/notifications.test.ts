@@ -3,7 +3,13 @@ import { links } from '../../src/platform/native/links';
 import { createNotifications } from '../../src/platform/native/notifications';
 import { notificationById, permissionsModule, tapNotification } from '../support/backgroundModules';
 
-const NOTIFICATION = { id: 'a', title: 'Leak', body: '', url: 'tallywalk://a', channelName: 'Work' };
+const NOTIFICATION = {
+  id: 'a',
+  title: 'Leak',
+  body: '',
+  url: 'tallywalk://a',
+  channelName: 'Work',
+};
 
 test('asks although Android reports "denied" at first, and opens the settings once blocked', async () => {
   const notifications = createNotifications();
@@ -42,5 +48,10 @@ test('reports the tap or the link that opened the app, and later ones, once each
   Linking.addEventListener.mock.lastCall[1]({ url: 'second link' });
   tapNotification({ content: { data: { url: 'second tap' } } });
 
-  expect(listener.mock.calls.flat()).toEqual(['first tap', 'first link', 'second link', 'second tap']);
+  expect(listener.mock.calls.flat()).toEqual([
+    'first tap',
+    'first link',
+    'second link',
+    'second tap',
+  ]);
 });

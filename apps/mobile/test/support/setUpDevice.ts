@@ -27,6 +27,8 @@ Object.assign(globalThis.expo.modules, {
 jest.mock('expo-crypto/build/ExpoCrypto', () => mockModules.cryptoModule);
 // jest-expo poses as Expo Go, where background tasks are unavailable.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+// Node has Intl.PluralRules, and Jest cannot load the polyfill's ES modules.
+jest.mock('../../src/platform/native/pluralRules', () => ({}));
 jest.mock('react-native-mmkv', () => mockModules.mmkvLibrary);
 
 beforeEach(mockModules.eraseStorage);

@@ -1,3 +1,4 @@
+export * from './phoneStatus';
 export * from './roles';
 export * from './sessionSchemas';
 export * from './signInNames';

@@ -12,7 +12,8 @@ test.each([{ route: 'signIn' }, { route: 'workOrder', id: crypto.randomUUID() }]
       `${SERVER_URL}${path}/?utm_source=mail&server=https://other.example.org#top`,
       getAppSchemeUrl(SERVER_URL, path),
     ];
-    for (const url of urls) expect(parseAppLink(url)).toEqual({ serverAddress: SERVER_URL, target });
+    for (const url of urls)
+      expect(parseAppLink(url)).toEqual({ serverAddress: SERVER_URL, target });
   },
 );
 

@@ -28,7 +28,11 @@ export const bootstrapReplySchema = z.object({
 });
 export type BootstrapReply = z.infer<typeof bootstrapReplySchema>;
 
-export const changesQuerySchema = z.object({ since: z.string().min(1).max(1024) });
+export const changesQuerySchema = z.object({
+  since: z.string().min(1).max(1024),
+  /** The number of records that the phone has yet to send. */
+  pendingCount: z.coerce.number().int().min(0).max(1_000_000).optional(),
+});
 
 /** The arrays hold changed records only. `organisation` and `epoch` are always present. */
 export const changesReplySchema = bootstrapReplySchema.extend({

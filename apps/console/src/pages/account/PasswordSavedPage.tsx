@@ -4,6 +4,7 @@ import { Link } from 'react-router';
 import { ELEMENT_PLACEHOLDER, embedElement } from '../../components/embedElement';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { useI18n } from '../../hooks/useI18n';
+import { OpenAppButton } from './OpenAppButton';
 
 export function PasswordSavedPage({ email, role }: PasswordTokenOwner) {
   const { t } = useI18n();
@@ -38,6 +39,7 @@ export function PasswordSavedPage({ email, role }: PasswordTokenOwner) {
           )}
         </List.Item>
       </List>
+      <OpenAppButton target={{ route: 'signIn' }} variant={canUseConsole ? 'default' : 'filled'} />
     </SignedOutLayout>
   );
 }

@@ -18,6 +18,10 @@ export function ShareDiagnosticsButton({ variant }: Pick<ButtonProps, 'variant'>
   }
 
   return (
-    <Button variant={variant} label={t('phone.diagnostics.share')} onPress={() => void shareReport()} />
+    <Button
+      variant={variant}
+      label={t('phone.diagnostics.share')}
+      onPress={() => void shareReport()}
+    />
   );
 }

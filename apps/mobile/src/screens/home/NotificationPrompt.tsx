@@ -9,7 +9,9 @@ export function NotificationPrompt() {
   );
   const isAssignee = useSetup((state) => state.currentUser.role === 'assignee');
   const hasOpenOrders = useWorkOrders((state) => state.myOpenWorkOrders.length > 0);
-  const hasWaitingWork = useSync((state) => state.pendingCount > 0 && state.connection !== 'online');
+  const hasWaitingWork = useSync(
+    (state) => state.pendingCount > 0 && state.connection !== 'online',
+  );
   const hasReason = isAssignee || hasOpenOrders || hasWaitingWork;
   if (permission !== 'requestable' || isPromptDismissed || !hasReason) return null;
 

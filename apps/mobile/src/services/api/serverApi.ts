@@ -79,8 +79,11 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
   return {
     getServerTime: () => client.sendJson({ method: 'GET', path: '/sync/time' }, timeReplySchema),
     getBootstrap: () => getJson('/sync/bootstrap', partialBootstrapSchema),
-    getChanges: (cursor: string) =>
-      getJson(`/sync/changes?since=${encodeURIComponent(cursor)}`, partialChangesSchema),
+    getChanges: (cursor: string, pendingCount: number) =>
+      getJson(
+        `/sync/changes?since=${encodeURIComponent(cursor)}&pendingCount=${pendingCount}`,
+        partialChangesSchema,
+      ),
     getInspection,
     putInspection,
     putWorkOrder: (id: string, body: WorkOrderBody) =>

@@ -40,7 +40,8 @@ export function planUnsentReminders(
           ? t(`phone.notifications.${kind}.severalRecords`, { name, count })
           : t(`phone.notifications.${kind}.oneRecord`, { name }),
       // Only Sync and settings lists several records, and resolves a refusal.
-      target: kind === 'unsent' && count === 0 ? { route: entity, id: entityId } : { route: 'sync' },
+      target:
+        kind === 'unsent' && count === 0 ? { route: entity, id: entityId } : { route: 'sync' },
     };
   });
 }

@@ -14,6 +14,7 @@ import type { PartialReply } from '../api/feedSchemas';
 import { createConsoleOnlyError, getFailure } from '../api/syncError';
 import { requeueDependentWrites } from './dependentWrites';
 import { deleteInaccessibleRecords } from './inaccessibleRecords';
+import { getHeadItems } from './retryPolicy';
 import type { SyncContext } from './syncContext';
 import { restoreWorkLocations, saveWorkLocations } from './workLocations';
 
@@ -100,7 +101,8 @@ export async function pullPage(
     throw createConsoleOnlyError();
   }
 
-  const page = await api.getChanges(cursor).catch((error: unknown) => {
+  const pendingCount = getHeadItems(work.queue.getPendingItems()).length;
+  const page = await api.getChanges(cursor, pendingCount).catch((error: unknown) => {
     const { code, reason } = getFailure(error);
     if (code !== 'cursor_expired') throw error;
     // Forgetting the epoch also covers a restore after which nobody reset it.

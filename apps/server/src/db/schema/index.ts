@@ -3,6 +3,7 @@ export * from './changes';
 export * from './emailDeliveries';
 export * from './inspections';
 export * from './jobRuns';
+export * from './phoneStatuses';
 export * from './sessions';
 export * from './setup';
 export * from './workOrders';

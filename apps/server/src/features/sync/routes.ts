@@ -12,6 +12,7 @@ import {
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { getTimestamp } from '../../clock';
 import type { App, AppContext } from '../../context';
+import { recordPhoneStatus } from '../phones/phoneStatuses';
 import { createBootstrapReader } from './bootstrap';
 import { createChangeFeed } from './changeFeed';
 import { decodeCursor } from './cursor';
@@ -72,6 +73,8 @@ export function registerSyncRoutes(app: App, context: AppContext): void {
       },
     },
     async ({ user, headers, query }, reply) => {
+      const appVersion = headers[APP_VERSION_HEADER]?.toString();
+      await recordPhoneStatus(context, user, { appVersion, pendingCount: query.pendingCount });
       assertAppIsSupported(headers);
       return sendJson(reply, await readChanges(user, decodeCursor(query.since)));
     },

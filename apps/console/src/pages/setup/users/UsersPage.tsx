@@ -16,6 +16,7 @@ import { NextStepNotice } from '../common/NextStepNotice';
 import { SearchableTable } from '../common/SearchableTable';
 import { DeactivateDialog } from './DeactivateDialog';
 import { SignOutDialog } from './SignOutDialog';
+import { usePhoneColumn } from './usePhoneColumn';
 import { UserDialog } from './UserDialog';
 import { type UserAction, UserMenu } from './UserMenu';
 import { invitationsQuery } from './userQueries';
@@ -34,6 +35,7 @@ export function UsersPage() {
   const { users } = useSetupData();
   const currentUser = useCurrentUser();
   const invitations = useQuery(invitationsQuery);
+  const phoneColumn = usePhoneColumn();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = () => setDialog(null);
   // Each row shows the address too, so an admin can look up a label from a PDF or an export.
@@ -80,6 +82,7 @@ export function UsersPage() {
       },
       { header: t('console.users.role'), renderCell: (user) => t(`common.roles.${user.role}`) },
       { header: t('console.fields.status'), renderCell: renderStatus },
+      ...phoneColumn,
     ]),
     {
       header: t('console.fields.actions'),

@@ -1,3 +1,3 @@
 export const appLinks = {
-open: 'Open in Tallywalk',
+  open: 'Open in Tallywalk',
 } as const;

@@ -2,5 +2,5 @@ import type { Translation } from '../../catalogueTypes';
 import type * as english from '../../en/common/appLinks';
 
 export const appLinks: Translation<typeof english.appLinks> = {
-open: 'Abrir en Tallywalk',
+  open: 'Abrir en Tallywalk',
 };

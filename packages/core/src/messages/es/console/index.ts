@@ -17,6 +17,7 @@ export * from './organisation';
 export * from './pageError';
 export * from './pager';
 export * from './password';
+export * from './phones';
 export * from './photos';
 export * from './printing';
 export * from './reports';
