@@ -29,8 +29,16 @@ interface AppProps {
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App(props: AppProps) {
-  const { adapters, runtime } = props;
+export function App({ adapters, runtime, DatePicker }: AppProps) {
+  const dependencies = useMemo(
+    () => ({
+      adapters,
+      DatePicker,
+      sessionStore: runtime.sessionStore,
+      linkStore: runtime.linkStore,
+    }),
+    [adapters, DatePicker, runtime],
+  );
   useEffect(() => void runtime.ensureStarted(), [runtime]);
   useEffect(
     () => adapters.links.subscribe(runtime.linkStore.getState().receiveLink),
@@ -42,12 +50,16 @@ export function App(props: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <DoubleTapGuard>
-            <ErrorBoundary
-              errorLog={adapters.errorLog}
-              onRestart={() => void runtime.startRuntime()}
-            >
-              <RuntimeProviders {...props} />
-            </ErrorBoundary>
+            <AppContext value={dependencies}>
+              <I18nProvider>
+                <ErrorBoundary
+                  errorLog={adapters.errorLog}
+                  onRestart={() => void runtime.startRuntime()}
+                >
+                  <ScreenProviders />
+                </ErrorBoundary>
+              </I18nProvider>
+            </AppContext>
           </DoubleTapGuard>
         </ThemeProvider>
       </SafeAreaProvider>
@@ -55,16 +67,7 @@ export function App(props: AppProps) {
   );
 }
 
-function RuntimeProviders({ adapters, runtime, DatePicker }: AppProps) {
-  const dependencies = useMemo(
-    () => ({
-      adapters,
-      DatePicker,
-      sessionStore: runtime.sessionStore,
-      linkStore: runtime.linkStore,
-    }),
-    [adapters, DatePicker, runtime],
-  );
+function ScreenProviders() {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
   const paperTheme = useMemo(
@@ -74,17 +77,13 @@ function RuntimeProviders({ adapters, runtime, DatePicker }: AppProps) {
 
   // PaperProvider would reset `animation.scale` to 1, which undoes reduced motion.
   return (
-    <AppContext value={dependencies}>
-      <PaperThemeProvider theme={paperTheme}>
-        <I18nProvider>
-          <CurrentTimeProvider>
-            <SnackbarProvider>
-              <StartupGate />
-            </SnackbarProvider>
-          </CurrentTimeProvider>
-        </I18nProvider>
-      </PaperThemeProvider>
-    </AppContext>
+    <PaperThemeProvider theme={paperTheme}>
+      <CurrentTimeProvider>
+        <SnackbarProvider>
+          <StartupGate />
+        </SnackbarProvider>
+      </CurrentTimeProvider>
+    </PaperThemeProvider>
   );
 }
 
