@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { noLiteralTextRule } from './dev/noLiteralTextRule.js';
 
 const UNTYPED_FILES = [
   '**/*.{js,cjs}',
@@ -38,6 +39,16 @@ export default defineConfig(
     files: ['apps/{mobile,console}/src/**/*.{ts,tsx}', 'dev/phone/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
     rules: { 'no-console': 'error' },
+  },
+  {
+    files: [
+      'apps/console/src/**/*.{ts,tsx}',
+      'apps/mobile/src/**/*.tsx',
+      'apps/mobile/src/{components,hooks,navigation,screens}/**/*.ts',
+    ],
+    ignores: UNTYPED_FILES,
+    plugins: { tallywalk: { rules: { 'no-literal-text': noLiteralTextRule } } },
+    rules: { 'tallywalk/no-literal-text': 'error' },
   },
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
 );

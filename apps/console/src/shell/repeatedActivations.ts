@@ -16,7 +16,7 @@ export function suppressRepeatedActivations(): void {
   let isControlPressed = false;
 
   function handleMouseDown(event: MouseEvent) {
-    if (event.detail <= 1) isControlPressed = isWithin(event, 'a, button');
+    if (event.detail <= 1) isControlPressed = isWithin(event, 'a[href], button');
     // The second press would take the focus from the field that the first click focused.
     else if (isControlPressed) cancelEvent(event);
   }

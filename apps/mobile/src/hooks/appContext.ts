@@ -16,6 +16,7 @@ interface AppDependencies {
 export const AppContext = createContext<AppDependencies | null>(null);
 
 export function useAppDependencies(): AppDependencies {
+  // eslint-disable-next-line tallywalk/no-literal-text -- A component's name, for an error.
   return useRequiredContext(AppContext, 'App');
 }
 

@@ -31,7 +31,7 @@ export function PasteLabelsDialog({ maxLabelCount, onAdd, onClose }: PasteLabels
 
   return (
     <FormDialog
-      title="Paste a list"
+      title={t('console.templateEditor.paste.title')}
       submitLabel={
         labels.length > 0
           ? t('console.templateEditor.paste.submit', { count: labels.length })
