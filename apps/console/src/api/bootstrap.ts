@@ -6,17 +6,18 @@ import {
   indexById,
   sortByName,
 } from '@tallywalk/core';
-import { queryOptions, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy.js';
-import { createContext, use } from 'react';
+import { createContext, use, useCallback } from 'react';
+import { type ConsoleTranslate, useI18n } from '../hooks/useI18n';
 import { requestJson } from './client';
 
 const STALE_TIME_MS = 60_000;
 
 /** Indexes each list, sorts those that pages show, and gives each area and user a `label`. */
-function createSetupData({ epoch, cursor, ...reply }: BootstrapReply) {
+function createSetupData(t: ConsoleTranslate, { epoch, cursor, ...reply }: BootstrapReply) {
   const areas = sortByName(reply.areas).map((area) => ({ ...area, label: getAreaLabel(area) }));
-  const userLabelById = getUserLabels(reply.users);
+  const userLabelById = getUserLabels(t, reply.users);
   const users = sortByName(reply.users).map((user) => ({
     ...user,
     label: userLabelById.get(user.id) ?? user.name,
@@ -40,9 +41,14 @@ export type SetupData = ReturnType<typeof createSetupData>;
 export const bootstrapQuery = queryOptions({
   queryKey: ['bootstrap'],
   queryFn: ({ signal }) => requestJson<BootstrapReply>('/sync/bootstrap', { signal }),
-  select: createSetupData,
   staleTime: STALE_TIME_MS,
 });
+
+export function useSetupDataQuery() {
+  const { t } = useI18n();
+  const select = useCallback((reply: BootstrapReply) => createSetupData(t, reply), [t]);
+  return useQuery({ ...bootstrapQuery, select });
+}
 
 export const SetupDataContext = createContext<SetupData | null>(null);
 

@@ -1,10 +1,9 @@
 import { Burger } from '@mantine/core';
 import { useDidUpdate, useDisclosure } from '@mantine/hooks';
 import { hasPermission } from '@tallywalk/core';
-import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { ScrollRestoration, useLocation } from 'react-router';
-import { bootstrapQuery, SetupDataContext } from '../api/bootstrap';
+import { SetupDataContext, useSetupDataQuery } from '../api/bootstrap';
 import { useCurrentUser } from '../api/session';
 import { Logo } from '../components/Logo';
 import { QueryContent } from '../components/QueryContent';
@@ -19,7 +18,7 @@ import { UrlRecordsGate } from './UrlRecordsGate';
 export function ConsoleLayout() {
   const { t } = useI18n();
   const user = useCurrentUser();
-  const setupDataQuery = useQuery(bootstrapQuery);
+  const setupDataQuery = useSetupDataQuery();
   const [isMenuOpen, menu] = useDisclosure();
   const mainRef = useRef<HTMLElement>(null);
   const { pathname } = useLocation();

@@ -1,4 +1,12 @@
-import type { Area, Organisation, SetupIndexes, Site, Template, User } from '@tallywalk/core';
+import type {
+  Area,
+  Organisation,
+  SetupIndexes,
+  Site,
+  Template,
+  Translate,
+  User,
+} from '@tallywalk/core';
 import type { ChangePassword } from './passwordChange';
 import type { SavePreferences } from './preferences';
 
@@ -8,7 +16,7 @@ export interface SetupState extends SetupIndexes {
   currentUser: User;
   savePreferences: SavePreferences;
   changePassword: ChangePassword;
-  userLabelById: ReadonlyMap<string, string>;
+  getUserLabels: (t: Translate) => ReadonlyMap<string, string>;
   /** The possible assignees, in natural order. */
   activeUsers: readonly User[];
   /** Each search returns unarchived records in natural order; an empty `query` matches all. */

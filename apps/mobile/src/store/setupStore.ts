@@ -6,6 +6,7 @@ import {
   isStaff,
   type SetupKind,
   sortByName,
+  type Translate,
 } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import type { Table } from '../database/recordStore';
@@ -47,7 +48,7 @@ export function createSetupStore(context: StoreContext) {
     createNameSearch(() => templates),
   );
   const getUserState = memoiseByTable(cache.users, (users) => ({
-    userLabelById: getUserLabels(users),
+    getUserLabels: memoize((t: Translate) => getUserLabels(t, users)),
     activeUsers: sortByName(users.filter((user) => user.active && isStaff(user.role))),
   }));
 

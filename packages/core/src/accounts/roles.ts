@@ -4,14 +4,6 @@ export type StaffRole = (typeof STAFF_ROLES)[number];
 export const ROLES = [...STAFF_ROLES, 'client'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const ROLE_LABELS: Record<Role, string> = {
-  inspector: 'Inspector',
-  assignee: 'Assignee',
-  supervisor: 'Supervisor',
-  admin: 'Admin',
-  client: 'Client',
-};
-
 // Every role may read inspections. A permission applies at the user's sites only.
 const ROLES_BY_PERMISSION = {
   usePhone: [...STAFF_ROLES],

@@ -1,5 +1,9 @@
 import { expect, it } from 'vitest';
+import { createI18n } from '../i18n';
+import { SERVER_CATALOGUES } from '../messages/server';
 import { getPublicUserLabels, getUserLabels } from './userLabels';
+
+const { t } = createI18n(SERVER_CATALOGUES.en);
 
 const USERS = [
   { id: 'id-00a1', name: 'Ana Reis', role: 'inspector', email: 'ana@example.org' },
@@ -9,7 +13,7 @@ const USERS = [
 ] as const;
 
 it('qualifies a shared name by the address, else the role, else the end of the id', () => {
-  expect([...getUserLabels(USERS).values()]).toEqual([
+  expect([...getUserLabels(t, USERS).values()]).toEqual([
     'Ana Reis (ana@example.org)',
     'ana  reis (#00B2)',
     'Ana Reis (Assignee)',
@@ -22,13 +26,18 @@ it('qualifies people without e-mail by their usernames, except in a public label
     { id: 'id-00e5', name: 'Rosa Díaz', role: 'assignee', email: '', username: 'rosa' },
     { id: 'id-00f6', name: 'Rosa Díaz', role: 'assignee', email: '', username: 'rosa.nights' },
   ] as const;
-  expect([...getUserLabels(cleaners).values()]).toEqual([
+  expect([...getUserLabels(t, cleaners).values()]).toEqual([
     'Rosa Díaz (rosa)',
     'Rosa Díaz (rosa.nights)',
   ]);
-  expect(getPublicUserLabels(cleaners).get('id-00e5')).toBe('Rosa Díaz (#00E5)');
+  expect(getPublicUserLabels(t, cleaners).get('id-00e5')).toBe('Rosa Díaz (#00E5)');
 });
 
 it('puts no address in a public label', () => {
-  expect(getPublicUserLabels(USERS).get('id-00a1')).toBe('Ana Reis (#00A1)');
+  expect(getPublicUserLabels(t, USERS).get('id-00a1')).toBe('Ana Reis (#00A1)');
+});
+
+it("words a role in the reader's language", () => {
+  const labelById = getUserLabels(createI18n(SERVER_CATALOGUES.es).t, USERS);
+  expect(labelById.get('id-00c3')).toBe('Ana Reis (Responsable)');
 });

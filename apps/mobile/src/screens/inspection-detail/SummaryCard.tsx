@@ -31,7 +31,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
   const { nowMs } = useCurrentTime();
   const { siteName, areaName } = useLocationNames(inspection);
   const templateName = useSetup((state) => state.templateById.get(inspection.templateId)?.name);
-  const inspectorName = useSetup((state) => state.userLabelById.get(inspection.inspectorId));
+  const inspectorName = useSetup((state) => state.getUserLabels(t).get(inspection.inspectorId));
   const syncState = useRecordSyncState(inspection.id);
   const submittedAt = formatRelativeTime(inspection.submittedAt, nowMs);
 

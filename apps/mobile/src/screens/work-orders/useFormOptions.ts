@@ -40,7 +40,7 @@ export function useFormOptions({ siteId, areaId, assigneeId }: WorkOrderFields) 
       ],
       assigneeOptions: users.map((user) => {
         const { id, name, active } = user;
-        const label = setup.userLabelById.get(id) ?? name;
+        const label = setup.getUserLabels(t).get(id) ?? name;
         return {
           value: id,
           label: active ? label : t('common.workOrders.inactiveUser', { name: label }),

@@ -7,7 +7,7 @@ import { useCurrentTime, useI18n, useLocationNames, useSetup } from '../../hooks
 export function useWorkOrderFormatters() {
   const { t, formatInlineRelativeTime } = useI18n();
   const { nowMs } = useCurrentTime();
-  const userLabelById = useSetup((state) => state.userLabelById);
+  const userLabelById = useSetup((state) => state.getUserLabels(t));
   return {
     t,
     nowMs,

@@ -108,7 +108,7 @@ export async function loadInspectionView(
     ...pick(inspection, 'id', 'orgId', 'submittedAt', 'scorePercent', 'passed', 'passThreshold'),
     areaLabel: getAreaLabel(area),
     groupName: area.groupName,
-    inspectorLabel: getUserLabels(sameNameUsers).get(inspector.id) ?? inspector.name,
+    inspectorLabel: getUserLabels(i18n.t, sameNameUsers).get(inspector.id) ?? inspector.name,
     evaluation: evaluateInspection(inspection, inspection.results),
   };
 }

@@ -3,12 +3,16 @@ import { createStaffScope, type AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/schema';
+import { API_I18N } from '../../i18n';
 
 /** Maps all staff to their labels. Show a label only with an inspection that the reader may read. */
 export async function loadInspectorLabels(db: Queryable, { orgId }: AccessScope) {
   const { id, name, role } = users;
   const condition = matchRecords(users, createStaffScope(orgId));
-  return getPublicUserLabels(await db.select({ id, name, role }).from(users).where(condition));
+  return getPublicUserLabels(
+    API_I18N.t,
+    await db.select({ id, name, role }).from(users).where(condition),
+  );
 }
 
 /** Adds `inspectorName` for a client, who cannot resolve `inspectorId`. */

@@ -86,8 +86,8 @@ export async function loadWorkOrderView(
   const isReadable = canReadWorkOrder(recipient, order);
   if (!isReadable && !row.wasAssigned) return 'obsolete';
   const canSeeEmails = hasPermission(recipient.role, 'readUserAddresses');
-  const userLabelById = canSeeEmails ? getUserLabels(users) : getPublicUserLabels(users);
   const i18n = createReaderI18n(organisation, { readerLocale: recipient.locale });
+  const userLabelById = (canSeeEmails ? getUserLabels : getPublicUserLabels)(i18n.t, users);
   return {
     order,
     quotedEvents: isReadable ? quotedEvents : [],

@@ -39,7 +39,7 @@ export function UsersPage() {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = () => setDialog(null);
   // Each row shows the address too, so an admin can look up a label from a PDF or an export.
-  const publicLabelById = getPublicUserLabels(users);
+  const publicLabelById = getPublicUserLabels(t, users);
   const getSearchText = useCallback(
     (user: User) => `${user.name} ${user.email} ${t(`common.roles.${user.role}`)}`,
     [t],
