@@ -15,11 +15,15 @@ test("lets a supervisor send a score to the site's current recipients", async ({
   const recipientEmails = ['info@gebäude.example', createEmail('mistyped')];
   smtp.refusedAddresses.add(recipientEmails[1]);
   const { id } = await uploader.uploadInspection();
-  await server.request('PUT', `/admin/sites/${site.id}`, {
-    user: admin,
-    body: { ...site, recipientEmails },
-  });
+  const setRecipients = (emails) =>
+    server.request('PUT', `/admin/sites/${site.id}`, {
+      user: admin,
+      body: { ...site, recipientEmails: emails },
+    });
+  await setRecipients([createEmail('former')]);
   const page = await openConsole(supervisor, `/inspections/${id}`);
+  await expect(page.getByText('This score hasn’t been e-mailed to anyone')).toBeVisible();
+  await setRecipients(recipientEmails);
 
   await page.getByRole('button', { name: 'Send the score' }).click();
   await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText(recipientEmails);

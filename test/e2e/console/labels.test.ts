@@ -1,6 +1,7 @@
 import { expect } from '../support';
 import { getBodyRows, getSelect, selectOption, test } from './consoleFixtures';
 import {
+  chooseRowAction,
   clickButton,
   clickLink,
   expectFieldError,
@@ -44,6 +45,17 @@ test('distinguishes areas and people of one name in reports, filters and lists',
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Fix the tap');
   await expect(page.getByText('Test site · Bath (X101)')).toBeVisible();
   await expect(getSelect(page, 'Assignee')).toHaveValue('Ana Reis (ana@example.org)');
+});
+
+test("distinguishes people of one name in a user's menu and dialog", async ({
+  openConsole,
+  organisation,
+}) => {
+  await organisation.createUser({ name: 'Ana Reis' });
+  await organisation.createUser({ name: 'Ana Reis', email: 'reis@example.org' });
+  const page = await openConsole(organisation.admin, '/users');
+  await chooseRowAction(page, 'Ana Reis (reis@example.org)', 'Sign out everywhere');
+  await expect(page.getByRole('dialog')).toContainText('Sign Ana Reis (reis@example.org) out');
 });
 
 test('ignores punctuation and accents in the search of a table and of a picker', async ({

@@ -50,7 +50,16 @@ export const theme = createTheme({
 /** Words the controls that Mantine adds by itself. */
 export function createLabelTheme({ t }: ConsoleI18n) {
   return createTheme({
-    components: { CloseButton: { defaultProps: { 'aria-label': t('console.actions.close') } } },
+    components: {
+      CloseButton: { defaultProps: { 'aria-label': t('console.actions.close') } },
+      PasswordInput: {
+        defaultProps: {
+          visibilityToggleButtonProps: {
+            'aria-label': t('console.actions.togglePasswordVisibility'),
+          },
+        },
+      },
+    },
   });
 }
 

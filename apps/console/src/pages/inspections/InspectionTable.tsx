@@ -1,4 +1,4 @@
-import { Group, Text } from '@mantine/core';
+import { Flex, Text } from '@mantine/core';
 import { formatProgress, formatScore, type InspectionListEntry } from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
@@ -62,12 +62,17 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
       width: '15%',
       renderCell: ({ scorePercent, passed, answeredCount, itemCount }) => (
         <>
-          <Group justify="flex-end" gap="xs" wrap="nowrap">
-            <Text fw={700}>{formatScore(scorePercent)}</Text>
-            <Group w="4rem">
-              <BandChip passed={passed} />
-            </Group>
-          </Group>
+          <Flex
+            direction={{ base: 'column', xs: 'row-reverse' }}
+            align={{ base: 'flex-end', xs: 'center' }}
+            gap="2px 6px"
+          >
+            <Text fw={700} miw="2.5rem">
+              {formatScore(scorePercent)}
+            </Text>
+
+            <BandChip passed={passed} />
+          </Flex>
           {answeredCount < itemCount && (
             <CellDetail>{formatProgress(i18n, answeredCount, itemCount)}</CellDetail>
           )}

@@ -1,7 +1,7 @@
 import { Alert, Button, Group, Text } from '@mantine/core';
 import { canSendScore, hasPermission, type Inspection } from '@tallywalk/core';
 import { useState } from 'react';
-import { useSetupData } from '../../api/bootstrap';
+import { useRefreshSetupData, useSetupData } from '../../api/bootstrap';
 import { useCurrentUser } from '../../api/session';
 import { DividedList } from '../../components/DividedList';
 import { EmailStatusChip } from '../../components/EmailStatusChip';
@@ -17,6 +17,14 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
   const siteEmails = useSetupData().siteById.get(inspection.siteId)?.recipientEmails ?? [];
   const isWaitingForAdmin = inspection.isScoreWithheld && siteEmails.length > 0;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const refreshSetupData = useRefreshSetupData();
+
+  function openDialog() {
+    // The server sends to the stored list, which an admin may have changed since it was loaded.
+    void refreshSetupData();
+    setIsDialogOpen(true);
+  }
+
   return (
     <SectionCard title={t('console.scoreEmails.title')}>
       {isWaitingForAdmin && (
@@ -45,13 +53,7 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
         </Text>
       )}
       {siteEmails.length > 0 && canSendScore(role, inspection) && (
-        <Button
-          variant="outline"
-          fullWidth
-          mt="sm"
-          data-print="hidden"
-          onClick={() => setIsDialogOpen(true)}
-        >
+        <Button variant="outline" fullWidth mt="sm" data-print="hidden" onClick={openDialog}>
           {t('console.scoreEmails.send')}
         </Button>
       )}

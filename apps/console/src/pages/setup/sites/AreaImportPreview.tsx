@@ -1,6 +1,7 @@
 import { Alert, Button, Text } from '@mantine/core';
 import type { AreaImportReply, AreaImportRow } from '@tallywalk/core';
-import { type Column, DataTable } from '../../../components/DataTable';
+import compact from 'lodash/compact.js';
+import { CellDetail, type Column, DataTable } from '../../../components/DataTable';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip, type Tone } from '../../../components/StatusChip';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
@@ -43,12 +44,17 @@ export function AreaImportPreview({ reply, isSaving, onImport }: AreaImportPrevi
       visibleFrom: 'sm',
       renderCell: ({ row }) => row,
     },
-    { header: t('console.fields.site'), renderCell: ({ siteName }) => siteName },
+    { header: t('console.fields.site'), visibleFrom: 'sm', renderCell: ({ siteName }) => siteName },
     {
       header: t('console.fields.area'),
-      renderCell: (row) => <ArchivableName archived={row.archived}>{row.areaName}</ArchivableName>,
+      renderCell: (row) => (
+        <>
+          <ArchivableName archived={row.archived}>{row.areaName}</ArchivableName>
+          <CellDetail hiddenFrom="sm">{compact([row.siteName, row.code]).join(' · ')}</CellDetail>
+        </>
+      ),
     },
-    { header: t('console.fields.code'), renderCell: ({ code }) => code ?? '–' },
+    { header: t('console.fields.code'), visibleFrom: 'sm', renderCell: ({ code }) => code ?? '–' },
     {
       header: t('console.fields.result'),
       renderCell: ({ outcome }) => (

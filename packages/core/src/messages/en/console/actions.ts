@@ -6,4 +6,5 @@ export const actions = {
   archive: 'Archive',
   restore: 'Restore',
   retry: 'Try again',
+  togglePasswordVisibility: 'Toggle password visibility',
 } as const;

@@ -9,4 +9,5 @@ export const actions: Translation<typeof english.actions> = {
   archive: 'Archivar',
   restore: 'Restaurar',
   retry: 'Reintentar',
+  togglePasswordVisibility: 'Mostrar u ocultar la contraseña',
 };

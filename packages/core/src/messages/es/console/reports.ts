@@ -36,7 +36,7 @@ export const reports: Translation<typeof english.reports> = {
     noneOverdue: 'ninguna vencida',
   },
   metrics: {
-    averageScore: 'Puntuación promedio',
+    averageScore: 'Promedio',
     overdue: 'Órdenes vencidas',
     previous: 'Periodo anterior: {{value}}',
     noPrevious: 'Periodo anterior: sin datos',
