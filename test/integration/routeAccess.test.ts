@@ -142,7 +142,7 @@ describe.each(Object.entries(PROTECTED_ROUTES))('%s', (route, routeCase) => {
   async function sendRequest(user) {
     const [method, pattern] = route.split(' ');
     const id = record ? scenario[record].id : randomUUID();
-    const path = `${pattern.replace(':id', id)}?${new URLSearchParams(getQuery?.(scenario))}`;
+    const path = `${pattern.replace(':id', id)}?${new URLSearchParams(getQuery?.(scenario, user))}`;
     const body = getBody?.(scenario);
     const reply = await server.request(method, path, { user, body });
     const outcome = [reply.status, reply.body?.error?.code];

@@ -3,7 +3,7 @@ import { eq, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { matchAnyId } from '../db/conditions';
 import {
   areas,
-  emailDeliveries,
+  type emailDeliveries,
   escalationRules,
   inspections,
   sites,
