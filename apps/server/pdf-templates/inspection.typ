@@ -43,10 +43,9 @@
 
 // A long label wraps inside its chip, so that the item keeps most of the row.
 #let render-answer(chip) = if chip != none {
-  context {
-    let width = calc.min(measure(render-chip(chip)).width, max-answer-width)
-    box(width: width, render-chip(chip))
-  }
+  if chip.text.clusters().len() > 22 {
+    box(width: max-answer-width, align(right, render-chip(chip)))
+  } else { render-chip(chip) }
 }
 
 #let render-item(item) = {
@@ -62,9 +61,9 @@
           let drawing = image(bytes(item.signatureSvg), format: "svg", width: 170pt)
           block(above: 2pt, stroke: (bottom: 0.75pt + palette.mutedText), drawing)
         }
-        render-detail(item.answerText, fill: palette.primary)
+        render-detail(item.answerText)
         render-detail(item.reasons, fill: palette.error)
-        render-detail(item.note)
+        render-detail(item.note, fill: if item.answerText == "" { palette.text } else { palette.mutedText })
       }),
       item.tags.map(render-chip).join(h(4pt)),
       render-answer(item.answerChip),

@@ -4,15 +4,13 @@ import { html, type Html } from '../../html';
 import type { ServerI18n } from '../../i18n';
 import type { EmailContent } from './mailer';
 
+type Tone = 'primary' | 'success' | 'warning' | 'error';
+
 /** Every string is plain text, which the layout escapes. */
 export type EmailBlock =
   | { type: 'paragraph'; text: string }
-  | {
-      type: 'banner';
-      tone: 'primary' | 'success' | 'warning' | 'error';
-      title: string;
-      text: string;
-    }
+  | { type: 'banner'; tone: Tone; title: string; text: string }
+  | { type: 'notice'; tone: Tone; text: string }
   | { type: 'button'; label: string; url: string }
   | { type: 'fields'; fields: [label: string, value: string][] }
   | { type: 'quote'; title: string; text: string }
@@ -44,6 +42,10 @@ const ROW_STYLE = `padding:9px 0;border-top:1px solid ${PALETTE.border};vertical
 const BOX_STYLE = `${BLOCK_MARGIN};padding:14px 16px;border-radius:${RADII.control}px`;
 const TABLE_ATTRIBUTES = html`role="presentation" width="100%" cellpadding="0" cellspacing="0"`;
 
+function getToneStyle(tone: Tone): string {
+  return `${BOX_STYLE};background:${PALETTE[`${tone}Tint`]};color:${PALETTE[tone]}`;
+}
+
 function renderLinesHtml(text: string): Html[] {
   return text.split(/\r\n?|\n/).map((line, index) => html`${index > 0 && html`<br />`}${line}`);
 }
@@ -67,13 +69,13 @@ function renderBlockHtml(block: EmailBlock): Html {
   switch (block.type) {
     case 'paragraph':
       return html`<p style="${BLOCK_MARGIN}">${renderLinesHtml(block.text)}</p>`;
-    case 'banner': {
-      const colors = `background:${PALETTE[`${block.tone}Tint`]};color:${PALETTE[block.tone]}`;
-      return html`<div style="${BOX_STYLE};${colors}">
+    case 'banner':
+      return html`<div style="${getToneStyle(block.tone)}">
         <div style="font-size:22px;line-height:1.3;font-weight:700">${block.title}</div>
         <div>${renderLinesHtml(block.text)}</div>
       </div>`;
-    }
+    case 'notice':
+      return html`<p style="${getToneStyle(block.tone)};font-weight:600">${renderLinesHtml(block.text)}</p>`;
     case 'button':
       return html`<p style="${BLOCK_MARGIN}">
         <a
@@ -107,7 +109,7 @@ function renderBlockHtml(block: EmailBlock): Html {
             <td
               width="${hasLongValue ? '35%' : 56}"
               align="right"
-              style="${ROW_STYLE};font-weight:700;color:${valueColour}"
+              style="${ROW_STYLE};padding-left:8px;font-weight:700;color:${valueColour}"
             >
               ${value}
             </td>`,
@@ -124,6 +126,7 @@ function indentText(text: string): string {
 function renderBlockText(block: EmailBlock): string {
   switch (block.type) {
     case 'paragraph':
+    case 'notice':
       return block.text;
     case 'banner':
       return `${block.title}\n${block.text}`;

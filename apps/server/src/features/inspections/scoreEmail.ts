@@ -2,7 +2,6 @@ import {
   formatBand,
   formatProgress,
   formatScore,
-  getResultNotices,
   hasCriticalFailure,
   RECIPIENT_LINK_DAY_COUNT,
 } from '@tallywalk/core';
@@ -19,6 +18,7 @@ import { isRecipientRemoved } from '../email/scoreDeliveries';
 import { loadInspectionView } from './inspectionView';
 import {
   buildFailingItemsBlock,
+  buildNoticeBlocks,
   buildOtherAnswersBlock,
   buildSectionScoresBlock,
 } from './scoreEmailBlocks';
@@ -56,7 +56,6 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
     isCritical
       ? t('server.scoreEmail.criticalRule')
       : t('server.scoreEmail.passMark', { passThreshold }),
-    ...getResultNotices(i18n, evaluation).map(({ text }) => text),
     evaluation.isPartial && t('server.scoreEmail.partial', { progress }),
   ];
   return renderEmail(i18n, {
@@ -69,7 +68,7 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
         type: 'banner',
         tone: view.passed ? 'success' : 'error',
         title: isCritical ? t('common.results.critical', { band: score }) : score,
-        text: compact(bannerLines).join('\n\n'),
+        text: compact(bannerLines).join('\n'),
       },
       // Ahead of the notes, so that an address typed in one is never the first link.
       {
@@ -77,6 +76,7 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
         label: t('server.scoreEmail.button'),
         url: await createRecipientLink(context, delivery),
       },
+      ...buildNoticeBlocks(view),
       buildFailingItemsBlock(view),
       buildSectionScoresBlock(view),
       buildOtherAnswersBlock(view),

@@ -1,5 +1,6 @@
-import { formatScore } from '@tallywalk/core';
+import { formatScore, getResultNotices } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
+import uniq from 'lodash/uniq.js';
 import type { ServerI18n } from '../../i18n';
 import type { EmailBlock } from '../email/layout';
 import { createAttentionItems, createDocumentItem, type DocumentItem } from './documentItems';
@@ -15,6 +16,15 @@ function createListItem({ t }: ServerI18n, item: DocumentItem) {
     photoIds.length > 0 && t('server.scoreEmail.photos', { count: photoIds.length }),
   ];
   return { label, value: answerChip?.text, text: compact(lines).join('\n') };
+}
+
+/** Returns one box for each tone that has notices. */
+export function buildNoticeBlocks({ i18n, evaluation }: InspectionView): EmailBlock[] {
+  const notices = getResultNotices(i18n, evaluation);
+  return uniq(notices.map(({ tone }) => tone)).map((tone) => {
+    const lines = notices.filter((notice) => notice.tone === tone).map(({ text }) => text);
+    return { type: 'notice', tone, text: lines.join('\n') };
+  });
 }
 
 export function buildFailingItemsBlock({ i18n, evaluation }: InspectionView): EmailBlock | false {

@@ -65,7 +65,8 @@ ${CHIP_RULES.join('\n')}
 .notices { display: grid; gap: 8px; font-size: 0.875rem; font-weight: 600; }
 .notices p { padding: 8px 12px; border-radius: ${RADII.chip}px; }
 .caption { font-size: 0.8125rem; color: ${PALETTE.mutedText}; }
-.answer { font-weight: 500; color: ${PALETTE.primary}; }
+.answer { font-weight: 500; }
+.answer + .note { color: ${PALETTE.mutedText}; }
 .reasons { font-weight: 500; color: ${PALETTE.error}; }
 .answer, .note { white-space: pre-wrap; }
 .photos { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; padding-bottom: 4px; }
