@@ -56,7 +56,9 @@ it('gives the score, the failing items with their notes, and the recipient link 
   const note = 'Leaking, see https://example.org/tap';
   const names = { siteName: 'Harbour Office', areaName: 'Staff kitchen', label: 'Sink' };
   const message = await receiveScoreEmail(scenario, { ...names, note });
-  expect(message.subject).toBe('Fail 60.0 (partial, 2 of 3 answered): Staff kitchen, Harbour Office');
+  expect(message.subject).toBe(
+    'Fail 60.0 (partial, 2 of 3 answered): Staff kitchen, Harbour Office',
+  );
   expectInBothParts(message, [
     'Sink',
     '1 / 5',
@@ -66,7 +68,9 @@ it('gives the score, the failing items with their notes, and the recipient link 
     '1 March 2027, 09:30 (Toronto time)',
   ]);
   expect(message.text).not.toContain('Floor');
-  expect(message.text).toContain('The pass mark is 80.\nThis inspection is partial: 2 of 3 answered');
+  expect(message.text).toContain(
+    'The pass mark is 80.\nThis inspection is partial: 2 of 3 answered',
+  );
 
   const [firstLink] = /https?:[^\s"]+/.exec(message.text);
   expect(firstLink).toContain(`${server.url}/r/`);

@@ -86,9 +86,13 @@ export function applyResultDefaults(
 
 /** The inverse of `applyResultDefaults`, for storage. */
 export function omitResultDefaults(result: ItemResult): StoredItemResult {
-  const { itemId, rating, answered, note, photoIds, ...optionalFields } = result;
-  const entries = Object.entries(optionalFields).filter(([, value]) => !isEmptyValue(value));
-  return { itemId, rating, answered, note, photoIds, ...Object.fromEntries(entries) };
+  const { itemId, rating, answered, note, photoIds } = result;
+  const stored = { itemId, rating, answered, note, photoIds };
+  for (const field of Object.keys(result) as (keyof ItemResult)[]) {
+    if (field in stored || isEmptyValue(result[field])) continue;
+    Object.assign(stored, { [field]: result[field] });
+  }
+  return stored;
 }
 
 /** Whether nothing has been entered for the item. */

@@ -75,7 +75,9 @@ function renderBlockHtml(block: EmailBlock): Html {
         <div>${renderLinesHtml(block.text)}</div>
       </div>`;
     case 'notice':
-      return html`<p style="${getToneStyle(block.tone)};font-weight:600">${renderLinesHtml(block.text)}</p>`;
+      return html`<p style="${getToneStyle(block.tone)};font-weight:600">
+        ${renderLinesHtml(block.text)}
+      </p>`;
     case 'button':
       return html`<p style="${BLOCK_MARGIN}">
         <a

@@ -15,6 +15,8 @@ import { createInspectionWriter } from './inspectionWriter';
 import { sendScore } from './sendScore';
 
 const tags = ['Inspections'];
+/** About 70 items. For a smaller reply, compression costs the server more than the rest of the upload. */
+const MIN_COMPRESSED_REPLY_BYTE_COUNT = 32 * 1024;
 
 export function registerInspectionRoutes(app: App, context: AppContext): void {
   const storeInspection = createInspectionWriter(context);
@@ -23,6 +25,7 @@ export function registerInspectionRoutes(app: App, context: AppContext): void {
     '/inspections/:id',
     {
       config: { access: 'runInspections', allowsInactiveUser: true },
+      compress: { threshold: MIN_COMPRESSED_REPLY_BYTE_COUNT },
       schema: {
         tags,
         summary: "Submit an inspection, which e-mails its score to the site's recipients",
