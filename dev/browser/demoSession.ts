@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
-import { getHourOfDay, type StaffRole } from '@tallywalk/core';
+import { getHourOfDay } from '@tallywalk/core';
 import { openMigratedDatabase } from '../../apps/server/src/db/migrate';
 import { createLogger } from '../../apps/server/src/logger';
 import { DISCARDING_MAILER } from '../demo/discardingMailer';
 import { loadDemoData } from '../demo/loadDemoData';
-import { getDemoLogin } from '../demo/users';
+import { getDemoLogin, type UserKey } from '../demo/users';
 import { startDevServer } from '../devServer';
 import { createEmptyDatabase, dropDatabase, findMaintenanceUrl } from '../postgres';
 import { getChromiumLaunchOptions } from './chromium';
@@ -29,8 +29,8 @@ const TIME_ZONE =
     return hour >= 12 && hour < 17;
   }) ?? 'UTC';
 
-/** With `role: null`, the page stays on Sign-in. */
-type OpenPage = (role: StaffRole | null, options?: BrowserContextOptions) => Promise<Page>;
+/** With `userKey: null`, the page stays on Sign-in. */
+type OpenPage = (userKey: UserKey | null, options?: BrowserContextOptions) => Promise<Page>;
 
 export interface DemoSession {
   serverUrl: string;
@@ -41,13 +41,13 @@ export interface DemoSession {
 async function openPage(
   browser: Browser,
   url: string,
-  role: StaffRole | null,
+  userKey: UserKey | null,
   options: BrowserContextOptions,
 ) {
   const page = await browser.newPage({ locale: 'en-GB', timezoneId: TIME_ZONE, ...options });
   page.on('pageerror', console.error);
   await page.goto(url);
-  if (role) await signIn(page, getDemoLogin(role));
+  if (userKey) await signIn(page, getDemoLogin(userKey));
   return page;
 }
 
@@ -83,13 +83,13 @@ export async function runDemoSession(
 
     await operation({
       serverUrl: server.url,
-      async openPhone(role, options) {
+      async openPhone(userKey, options) {
         if (!phoneHost) throw new Error('openPhone needs phoneDirectory');
         const url = getPhoneUrl(phoneHost.url, server.url);
-        return openPage(browser, url, role, { ...PHONE_CONTEXT_OPTIONS, ...options });
+        return openPage(browser, url, userKey, { ...PHONE_CONTEXT_OPTIONS, ...options });
       },
-      openConsole: (role, options) =>
-        openPage(browser, `${server.url}/console/`, role, {
+      openConsole: (userKey, options) =>
+        openPage(browser, `${server.url}/console/`, userKey, {
           ...CONSOLE_CONTEXT_OPTIONS,
           ...options,
         }),

@@ -7,6 +7,17 @@ import { createLazyRoutes } from './shell/lazyRoutes';
 import { NotFoundPage } from './shell/NotFoundPage';
 import { RootErrorPage, RouteErrorPage } from './shell/RouteErrorPage';
 import { SessionGate } from './shell/SessionGate';
+import { StaffGate } from './shell/StaffGate';
+
+const staffRoutes: RouteObject[] = [
+  ...createLazyRoutes({
+    'work-orders': async () =>
+      (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
+    'work-orders/:id': async () =>
+      (await import('./pages/work-orders/WorkOrderDetailPage')).WorkOrderDetailPage,
+  }),
+  { Component: AdminGate, children: setupRoutes },
+];
 
 const signedInRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/reports" replace /> },
@@ -16,12 +27,9 @@ const signedInRoutes: RouteObject[] = [
       (await import('./pages/inspections/InspectionListPage')).InspectionListPage,
     'inspections/:id': async () =>
       (await import('./pages/inspections/InspectionDetailPage')).InspectionDetailPage,
-    'work-orders': async () =>
-      (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
-    'work-orders/:id': async () =>
-      (await import('./pages/work-orders/WorkOrderDetailPage')).WorkOrderDetailPage,
+    account: async () => (await import('./pages/account/OwnAccountPage')).OwnAccountPage,
   }),
-  { Component: AdminGate, children: setupRoutes },
+  { Component: StaffGate, children: staffRoutes },
   { path: '*', Component: NotFoundPage },
 ];
 

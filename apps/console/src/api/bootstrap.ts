@@ -4,6 +4,7 @@ import {
   getAreaLabel,
   getUserLabels,
   indexById,
+  isStaff,
   sortByName,
 } from '@tallywalk/core';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
@@ -29,6 +30,7 @@ function createSetupData(t: ConsoleTranslate, { epoch, cursor, ...reply }: Boots
     areas,
     templates: sortByName(reply.templates),
     users,
+    staff: users.filter((user) => isStaff(user.role)),
     escalationRules: sortByName(reply.escalationRules),
     areaById: indexById(areas),
     userById: indexById(users),

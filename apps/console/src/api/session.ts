@@ -1,4 +1,4 @@
-import type { LoginBody, User } from '@tallywalk/core';
+import { hasPermission, type LoginBody, type Permission, type User } from '@tallywalk/core';
 import {
   type Query,
   type QueryClient,
@@ -46,6 +46,10 @@ export function useCurrentUser(): User {
   const user = use(CurrentUserContext);
   if (!user) throw new Error('useCurrentUser must be called below SessionGate');
   return user;
+}
+
+export function usePermission(permission: Permission): boolean {
+  return hasPermission(useCurrentUser().role, permission);
 }
 
 function isDataQuery(query: Query): boolean {

@@ -1,5 +1,7 @@
+import { isStaff } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { bootstrapQuery, type SetupData, useSetupData } from './bootstrap';
+import { useCurrentUser } from './session';
 
 const INDEX_NAME_BY_FIELD = {
   siteId: 'siteById',
@@ -21,7 +23,12 @@ const REFERENCE_FIELDS = Object.keys(INDEX_NAME_BY_FIELD) as ReferenceField[];
  */
 export function useReferencedRecords(rows: readonly References[]) {
   const setupData = useSetupData();
-  const missingIds = REFERENCE_FIELDS.flatMap((field) =>
+  // A client's set-up data never has other users.
+  const hasStaffList = isStaff(useCurrentUser().role);
+  const fields = REFERENCE_FIELDS.filter(
+    (field) => hasStaffList || INDEX_NAME_BY_FIELD[field] !== 'userById',
+  );
+  const missingIds = fields.flatMap((field) =>
     rows
       .map((row) => row[field])
       .filter((id) => id && !setupData[INDEX_NAME_BY_FIELD[field]].has(id)),

@@ -1,4 +1,4 @@
-import { hasPermission, type User } from '@tallywalk/core';
+import { getSignInName, hasPermission, type User } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { CurrentUserContext, sessionQuery } from '../api/session';
@@ -26,7 +26,7 @@ function SignedInConsole({ user, isExpired }: { user: User; isExpired: boolean }
       <div inert={needsSignIn}>
         <ConsoleLayout />
       </div>
-      {needsSignIn && <SessionExpiredDialog email={user.email} />}
+      {needsSignIn && <SessionExpiredDialog email={getSignInName(user)} />}
     </CurrentUserContext>
   );
 }

@@ -1,5 +1,4 @@
-.entry,
-.account {
+.entry {
   display: flex;
   align-items: center;
   gap: 10px;
@@ -7,9 +6,6 @@
   min-height: 2.75rem;
   padding: 0 12px;
   overflow-wrap: anywhere;
-}
-
-.entry {
   border: 0;
   border-radius: var(--mantine-radius-sm);
   background: none;
@@ -36,6 +32,6 @@
 }
 
 .account {
-  padding-block: 14px 6px;
+  padding-top: 8px;
   border-top: 1px solid rgb(255 255 255 / 25%);
 }

@@ -1,5 +1,5 @@
-import { Text } from '@mantine/core';
-import { mdiAccountCircleOutline, mdiLogout } from '@mdi/js';
+import { Box, Text } from '@mantine/core';
+import { mdiAccountCircleOutline, mdiChevronRight, mdiLogout } from '@mdi/js';
 import { hasPermission } from '@tallywalk/core';
 import { NavLink } from 'react-router';
 import { useCurrentUser, useSignOut } from '../api/session';
@@ -16,7 +16,8 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
   const user = useCurrentUser();
   const signOut = useSignOut();
 
-  function renderLink({ to, labelKey, icon }: NavigationEntry) {
+  function renderLink({ to, labelKey, icon, permission }: NavigationEntry) {
+    if (permission && !hasPermission(user.role, permission)) return null;
     return (
       <NavLink key={to} to={to} className={classes.entry} onClick={onNavigate}>
         <Icon path={icon} size={22} />
@@ -36,16 +37,22 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
           </div>
         )}
       </nav>
-      <div>
-        <div className={classes.account}>
+      <div className={classes.account}>
+        <NavLink
+          to="/account"
+          title={t('console.accounts.ownAccount')}
+          className={classes.entry}
+          onClick={onNavigate}
+        >
           <Icon path={mdiAccountCircleOutline} size={22} />
-          <div>
+          <Box flex={1} py={6}>
             <Text fw={600} lineClamp={2} lh={1.3}>
               {user.name}
             </Text>
             <Text size="xs">{t(`common.roles.${user.role}`)}</Text>
-          </div>
-        </div>
+          </Box>
+          <Icon path={mdiChevronRight} size={18} />
+        </NavLink>
         <LanguageMenu />
         <button
           type="button"

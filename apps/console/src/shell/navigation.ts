@@ -1,10 +1,12 @@
 import { mdiChartBar, mdiClipboardCheckOutline, mdiWrenchOutline } from '@mdi/js';
-import type { MessageKey } from '@tallywalk/core';
+import type { MessageKey, Permission } from '@tallywalk/core';
 
 export interface NavigationEntry {
   to: string;
   labelKey: Extract<MessageKey<'console'>, `${string}.navigation.${string}`>;
   icon: string;
+  /** Without it, clients see the entry too. */
+  permission?: Permission;
 }
 
 export const MAIN_NAVIGATION: NavigationEntry[] = [
@@ -14,5 +16,10 @@ export const MAIN_NAVIGATION: NavigationEntry[] = [
     labelKey: 'console.navigation.inspections',
     icon: mdiClipboardCheckOutline,
   },
-  { to: '/work-orders', labelKey: 'console.navigation.workOrders', icon: mdiWrenchOutline },
+  {
+    to: '/work-orders',
+    labelKey: 'console.navigation.workOrders',
+    icon: mdiWrenchOutline,
+    permission: 'manageAllWorkOrders',
+  },
 ];

@@ -22,9 +22,9 @@ test('resets a forgotten password once, and sends field staff to the phone app',
   const page = await openConsole(null);
   await page.getByRole('link', { name: /^Forgot/ }).click();
   await clickButton(page, 'Send the link');
-  await expectFieldError(getField(page, 'E-mail'), /Enter an e-mail address/);
+  await expectFieldError(getField(page, 'E-mail or username'), /Enter an e-mail address/);
   await expectUsablePage(page);
-  await fillFields(page, { 'E-mail': body.email });
+  await fillFields(page, { 'E-mail or username': body.email });
   await clickButton(page, 'Send the link');
   await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
 

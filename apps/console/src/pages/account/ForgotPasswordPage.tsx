@@ -1,6 +1,6 @@
 import { Button, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { passwordResetBodySchema } from '@tallywalk/core';
+import { isUsername, passwordResetBodySchema } from '@tallywalk/core';
 import { useMutation } from '@tanstack/react-query';
 import { requestJson } from '../../api/client';
 import { ELEMENT_PLACEHOLDER, embedElement } from '../../components/embedElement';
@@ -25,22 +25,24 @@ export function ForgotPasswordPage() {
     (values) => requestReset.mutate(values),
     (errors) => focusFirstError(form, errors),
   );
+  const outcome = isUsername(form.values.email)
+    ? {
+        title: t('console.accounts.usernameReset.title'),
+        text: t('console.accounts.usernameReset.text', { username: ELEMENT_PLACEHOLDER }),
+      }
+    : {
+        title: t('console.password.reset.sentTitle'),
+        text: t('console.password.reset.sent', { email: ELEMENT_PLACEHOLDER }),
+      };
 
   return (
     <SignedOutLayout
-      title={
-        requestReset.isSuccess
-          ? t('console.password.reset.sentTitle')
-          : t('console.signIn.forgotPassword')
-      }
+      title={requestReset.isSuccess ? outcome.title : t('console.signIn.forgotPassword')}
     >
       {requestReset.isSuccess ? (
         <>
           <Text role="status">
-            {embedElement(
-              t('console.password.reset.sent', { email: ELEMENT_PLACEHOLDER }),
-              <strong>{requestReset.variables.email}</strong>,
-            )}
+            {embedElement(outcome.text, <strong>{requestReset.variables.email}</strong>)}
           </Text>
           <Button variant="outline" onClick={requestReset.reset}>
             {t('console.password.reset.otherAddress')}
@@ -51,8 +53,10 @@ export function ForgotPasswordPage() {
           <Stack>
             <Text>{t('console.password.reset.introduction')}</Text>
             <TextInput
-              label={t('console.fields.email')}
-              type="email"
+              label={t('common.accounts.signInName')}
+              inputMode="email"
+              autoCapitalize="none"
+              spellCheck={false}
               autoComplete="username"
               autoFocus
               {...form.getInputProps('email')}

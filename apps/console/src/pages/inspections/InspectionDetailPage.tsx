@@ -1,9 +1,10 @@
 import { Button, Stack } from '@mantine/core';
 import { mdiDownload } from '@mdi/js';
-import type { Inspection } from '@tallywalk/core';
+import { type Inspection, isStaff } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { createInspectionQuery } from '../../api/inspections';
+import { useCurrentUser } from '../../api/session';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { Icon } from '../../components/Icon';
 import { PageHeader } from '../../components/PageHeader';
@@ -26,6 +27,7 @@ function createListLink(t: ConsoleTranslate) {
 function InspectionDetail({ inspection }: { inspection: Inspection }) {
   const { t } = useI18n();
   const { getSiteName, getAreaName } = useNames();
+  const { role } = useCurrentUser();
   const download = useDownload();
   useReferencedRecords([inspection]);
   const { id, siteId, areaId } = inspection;
@@ -56,13 +58,17 @@ function InspectionDetail({ inspection }: { inspection: Inspection }) {
         }
       />
       <InspectionSummaryCard inspection={inspection} />
-      <SplitLayout>
+      {isStaff(role) ? (
+        <SplitLayout>
+          <ItemOutcomesCard inspection={inspection} />
+          <Stack>
+            <InspectionWorkOrdersCard inspectionId={id} />
+            <RecipientsCard inspection={inspection} />
+          </Stack>
+        </SplitLayout>
+      ) : (
         <ItemOutcomesCard inspection={inspection} />
-        <Stack>
-          <InspectionWorkOrdersCard inspectionId={id} />
-          <RecipientsCard inspection={inspection} />
-        </Stack>
-      </SplitLayout>
+      )}
     </>
   );
 }

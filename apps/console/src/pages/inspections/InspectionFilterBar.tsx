@@ -1,11 +1,13 @@
-import { type DateRange, formatBand } from '@tallywalk/core';
+import { type DateRange, formatBand, isStaff } from '@tallywalk/core';
 import { useMemo } from 'react';
 import { useSetupData } from '../../api/bootstrap';
+import { useCurrentUser } from '../../api/session';
 import { FilterBar } from '../../filters/FilterBar';
 import type { InspectionFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
 import type { UrlFilters } from '../../filters/useUrlFilters';
 import { useI18n } from '../../hooks/useI18n';
+import { useOwnSites } from '../../hooks/useOwnSites';
 
 export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { range: DateRange }) {
   const i18n = useI18n();
@@ -16,7 +18,9 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
   ];
   const { filters, updateFilters, range } = props;
   const { siteId, templateId, failingItemId } = filters;
-  const { sites, templates, users, areasBySiteId, templateById } = useSetupData();
+  const { templates, staff, areasBySiteId, templateById } = useSetupData();
+  const sites = useOwnSites();
+  const { role } = useCurrentUser();
 
   const itemOptions = useMemo(() => {
     const items = templateById.get(templateId ?? '')?.items;
@@ -67,7 +71,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
           name: 'inspectorId',
           label: t('console.inspections.inspector'),
           placeholder: t('console.inspections.filters.allInspectors'),
-          options: users,
+          options: isStaff(role) ? staff : undefined,
         },
         {
           name: 'band',

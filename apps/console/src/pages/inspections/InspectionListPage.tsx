@@ -1,7 +1,9 @@
 import { mdiClipboardCheckOutline } from '@mdi/js';
+import { isStaff } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createInspectionListQuery, fetchInspections } from '../../api/inspections';
+import { useCurrentUser } from '../../api/session';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { Pager } from '../../components/Pager';
@@ -15,7 +17,9 @@ import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useOwnSites } from '../../hooks/useOwnSites';
 import { usePrintedRows } from '../../hooks/usePrintedRows';
+import { NoSitesPage } from '../reports/NoSitesPage';
 import { ExportMenu } from './ExportMenu';
 import { InspectionFilterBar } from './InspectionFilterBar';
 import { InspectionTable } from './InspectionTable';
@@ -23,6 +27,8 @@ import { InspectionTable } from './InspectionTable';
 export function InspectionListPage() {
   const { t, formatDateRange, formatTimeZone } = useI18n();
   const { timeZone } = useSetupData().organisation;
+  const { role, hasAllSites } = useCurrentUser();
+  const sites = useOwnSites();
   const urlFilters = useUrlFilters(parseInspectionFilters);
   const { cursor, getPagerProps } = useCursorPaging();
 
@@ -34,7 +40,13 @@ export function InspectionListPage() {
     const { inspections, nextCursor } = await fetchInspections({ ...filter, ...page });
     return { rows: inspections, nextCursor };
   });
+  const emptyDescription = isStaff(role)
+    ? t('console.inspections.empty.description')
+    : t('console.siteAccess.noClientInspections');
 
+  if (!hasAllSites && sites.length === 0) {
+    return <NoSitesPage pageTitle={t('console.navigation.inspections')} />;
+  }
   return (
     <>
       <PageHeader
@@ -69,7 +81,7 @@ export function InspectionListPage() {
                   description={
                     urlFilters.hasFilters
                       ? t('console.inspections.noMatches.description')
-                      : t('console.inspections.empty.description')
+                      : emptyDescription
                   }
                 />
               )}

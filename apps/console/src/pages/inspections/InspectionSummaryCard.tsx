@@ -55,7 +55,8 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
                 name: getTemplateName(inspection.templateId),
                 version: inspection.templateVersion,
               }),
-              [t('console.inspections.inspector')]: getUserName(inspection.inspectorId),
+              [t('console.inspections.inspector')]:
+                inspection.inspectorName ?? getUserName(inspection.inspectorId),
               [t('console.inspections.submitted')]: formatFullTime(submittedAt),
               [t('console.inspections.duration')]: upperFirst(
                 formatDuration(Date.parse(submittedAt) - Date.parse(startedAt)),

@@ -37,7 +37,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
       header: t('console.inspections.submitted'),
       visibleFrom: 'sm',
       width: '25%',
-      renderCell: ({ submittedAt, inspectorId, emailStatus, isScoreWithheld }) => (
+      renderCell: ({ submittedAt, inspectorId, inspectorName, emailStatus, isScoreWithheld }) => (
         <>
           {formatRelativeTime(submittedAt, nowMs)}{' '}
           {emailStatus === 'failed' && (
@@ -46,7 +46,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
           {isScoreWithheld && (
             <StatusChip tone="warning">{t('console.inspections.scoreWithheld')}</StatusChip>
           )}
-          <CellDetail>{getUserName(inspectorId)}</CellDetail>
+          <CellDetail>{inspectorName ?? getUserName(inspectorId)}</CellDetail>
         </>
       ),
     },

@@ -16,6 +16,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { buildUrl } from '../../api/client';
 import { createFailingItemsQuery } from '../../api/reports';
+import { usePermission } from '../../api/session';
 import { DividedList } from '../../components/DividedList';
 import { EmptyState } from '../../components/EmptyState';
 import { type ConsoleTranslate, useI18n } from '../../hooks/useI18n';
@@ -72,6 +73,7 @@ interface ReportContext {
 
 function DecliningSite({ site, query, filters, counts }: ReportContext & { site: SiteMetrics }) {
   const { t } = useI18n();
+  const showsWorkOrders = usePermission('manageAllWorkOrders');
   const { siteId } = site;
   const failingItem = useQuery(createFailingItemsQuery({ ...query, siteId })).data?.items[0];
   const [lowestArea] = labelAreaReports(site.areas, useSetupData().areaById);
@@ -89,7 +91,7 @@ function DecliningSite({ site, query, filters, counts }: ReportContext & { site:
         <Text fw={700}>{formatAverage(site.averageScore)}</Text>
         <ChangeChip value={site.averageScore} previousValue={site.previousAverageScore} />
       </Group>
-      <Stack gap={0} mih="4.5rem">
+      <Stack gap={0} mih={showsWorkOrders ? '4.5rem' : '3rem'}>
         {lowestArea && (
           <SiteDetailLink
             icon={mdiMapMarkerOutline}

@@ -40,9 +40,17 @@
   line-height: 1.25;
 }
 
+@media screen and (width < 48em) {
+  .metric:last-child:nth-child(odd) {
+    grid-column: 1 / -1;
+  }
+}
+
 @media print, (width >= 48em) {
   .grid {
-    grid-template-columns: repeat(4, minmax(0, 1fr));
+    grid-template-columns: none;
+    grid-auto-columns: minmax(0, 1fr);
+    grid-auto-flow: column;
     gap: var(--mantine-spacing-md);
   }
 }

@@ -94,20 +94,22 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
         caption={describePrevious(formatNumber(previous.inspectionCount))}
         to={getInspectionsUrl(filters)}
       />
-      <KeyMetric
-        label={t('console.reports.metrics.overdue')}
-        value={counts ? formatNumber(counts.overdueCount) : NO_VALUE}
-        chip={
-          counts &&
-          counts.escalatedCount > 0 && (
-            <StatusChip tone="warning">
-              {t('console.reports.workOrders.escalated', { count: counts.escalatedCount })}
-            </StatusChip>
-          )
-        }
-        caption={describeCounts()}
-        to={getWorkOrdersUrl({ overdue: true, siteId: filters.siteId })}
-      />
+      {countsQuery.isEnabled && (
+        <KeyMetric
+          label={t('console.reports.metrics.overdue')}
+          value={counts ? formatNumber(counts.overdueCount) : NO_VALUE}
+          chip={
+            counts &&
+            counts.escalatedCount > 0 && (
+              <StatusChip tone="warning">
+                {t('console.reports.workOrders.escalated', { count: counts.escalatedCount })}
+              </StatusChip>
+            )
+          }
+          caption={describeCounts()}
+          to={getWorkOrdersUrl({ overdue: true, siteId: filters.siteId })}
+        />
+      )}
     </div>
   );
 }

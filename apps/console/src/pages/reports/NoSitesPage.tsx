@@ -1,26 +1,43 @@
 import { mdiOfficeBuildingOutline } from '@mdi/js';
-import { hasPermission } from '@tallywalk/core';
+import { hasPermission, isStaff } from '@tallywalk/core';
+import { useSetupData } from '../../api/bootstrap';
 import { useCurrentUser } from '../../api/session';
 import { MessagePage } from '../../components/MessagePage';
 import { useI18n } from '../../hooks/useI18n';
 
-export function NoSitesPage() {
+/** For an organisation without sites, and for a user who has none of them. */
+export function NoSitesPage({ pageTitle }: { pageTitle: string }) {
   const { t } = useI18n();
-  const isAdmin = hasPermission(useCurrentUser().role, 'manageSetup');
-  const adminMessage = {
-    description: t('console.reports.noSites.admin'),
-    link: { to: '/sites', label: t('console.reports.noSites.link') },
-  };
-  const supervisorMessage = {
-    description: t('console.reports.noSites.supervisor'),
-    action: null,
-  };
+  const { role, hasAllSites } = useCurrentUser();
+  const organisationName = useSetupData().organisation.name;
+
+  function getNextStep() {
+    if (hasPermission(role, 'manageSetup')) {
+      const link = { to: '/sites', label: t('console.reports.noSites.link') };
+      return { description: t('console.reports.noSites.admin'), link };
+    }
+    if (hasAllSites) return { description: t('console.reports.noSites.supervisor'), action: null };
+    if (!isStaff(role)) {
+      return {
+        description: t('console.siteAccess.noAccess.client', { organisationName }),
+        action: null,
+      };
+    }
+    const label = t('console.content.goTo', { pageName: t('console.navigation.workOrders') });
+    return {
+      description: t('console.siteAccess.noAccess.staff'),
+      link: { to: '/work-orders', label },
+    };
+  }
+
   return (
     <MessagePage
-      pageTitle={t('console.navigation.reports')}
+      pageTitle={pageTitle}
       icon={mdiOfficeBuildingOutline}
-      title={t('console.reports.noSites.title')}
-      {...(isAdmin ? adminMessage : supervisorMessage)}
+      title={
+        hasAllSites ? t('console.reports.noSites.title') : t('console.siteAccess.noAccess.title')
+      }
+      {...getNextStep()}
     />
   );
 }

@@ -2,6 +2,7 @@ import { mdiCalendarSearchOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createFailingItemsQuery, createReportQuery } from '../../api/reports';
+import { usePermission } from '../../api/session';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { createWorkOrderCountsQuery } from '../../api/workOrders';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,6 +17,7 @@ import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useOwnSites } from '../../hooks/useOwnSites';
 import { ExportMenu } from '../inspections/ExportMenu';
 import { FailingItemsCard } from './FailingItemsCard';
 import { KeyMetrics } from './KeyMetrics';
@@ -27,7 +29,9 @@ import { TrendCard } from './TrendCard';
 
 export function ReportsPage() {
   const { t, formatDateRange, formatTimeZone } = useI18n();
-  const { organisation, sites, templates } = useSetupData();
+  const { organisation, templates } = useSetupData();
+  const sites = useOwnSites();
+  const showsWorkOrders = usePermission('manageAllWorkOrders');
   const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
   const filters = urlFilters.from
     ? urlFilters
@@ -38,16 +42,19 @@ export function ReportsPage() {
 
   const reportQuery = useQuery(createReportQuery(query));
   const failingItemsQuery = useQuery(createFailingItemsQuery(query));
-  const countsQuery = useQuery(createWorkOrderCountsQuery({ siteId }));
+  const countsQuery = useQuery({
+    ...createWorkOrderCountsQuery({ siteId }),
+    enabled: showsWorkOrders,
+  });
   const counts = countsQuery.data;
   const filterKey = JSON.stringify(filters);
   const isLoading = [reportQuery, failingItemsQuery, countsQuery].some(
-    (result) => result.isPending || result.isPlaceholderData,
+    (result) => result.isEnabled && (result.isPending || result.isPlaceholderData),
   );
   const siteReports = reportQuery.data?.sites;
   useReferencedRecords(siteReports?.flatMap((site) => [site, ...site.areas]) ?? []);
 
-  if (sites.length === 0) return <NoSitesPage />;
+  if (sites.length === 0) return <NoSitesPage pageTitle={t('console.navigation.reports')} />;
   return (
     <>
       <PageHeader

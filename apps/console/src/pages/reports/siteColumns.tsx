@@ -1,3 +1,4 @@
+import { usePermission } from '../../api/session';
 import { CellDetail, type Column, RowLink } from '../../components/DataTable';
 import { ScoreBar } from '../../components/ScoreBar';
 import { StatusChip } from '../../components/StatusChip';
@@ -70,7 +71,8 @@ function OverdueCell({ site, overdueCount }: LocationRow) {
 
 export function useMetricColumns(filters: ReportFilters, nowMs: number): Column<LocationRow>[] {
   const { t, formatNumber } = useI18n();
-  return [
+  const showsWorkOrders = usePermission('manageAllWorkOrders');
+  const columns: Column<LocationRow>[] = [
     {
       header: t('console.reports.average'),
       align: 'right',
@@ -102,6 +104,10 @@ export function useMetricColumns(filters: ReportFilters, nowMs: number): Column<
         <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />
       ),
     },
+  ];
+  if (!showsWorkOrders) return columns;
+  return [
+    ...columns,
     {
       header: t('console.reports.sites.overdue'),
       align: 'right',

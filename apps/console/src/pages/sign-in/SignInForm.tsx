@@ -39,8 +39,10 @@ export function SignInForm({ initialEmail = '', onSignedIn }: SignInFormProps) {
           </Alert>
         )}
         <TextInput
-          label={t('console.fields.email')}
-          type="email"
+          label={t('common.accounts.signInName')}
+          inputMode="email"
+          autoCapitalize="none"
+          spellCheck={false}
           autoComplete="username"
           autoFocus={!initialEmail}
           {...form.getInputProps('email')}

@@ -5,10 +5,10 @@ import { useCurrentUser } from '../../api/session';
 import { DetailList } from '../../components/DetailList';
 import { PhotoGallery } from '../../components/PhotoGallery';
 import { SectionCard } from '../../components/SectionCard';
-import { TextLink } from '../../components/TextLink';
 import { UserText } from '../../components/UserText';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
+import { SourceInspection } from './SourceInspection';
 
 export function DescriptionCard({ order }: { order: WorkOrder }) {
   const { t, formatDateTime } = useI18n();
@@ -26,9 +26,7 @@ export function DescriptionCard({ order }: { order: WorkOrder }) {
             [t('common.workOrders.fields.creator')]: getUserName(order.createdById),
             [t('console.workOrders.job.created')]: formatDateTime(order.createdAt),
             [t('console.workOrders.job.source')]: inspectionId && (
-              <TextLink to={`/inspections/${inspectionId}`}>
-                {t('console.workOrders.job.inspection')}
-              </TextLink>
+              <SourceInspection order={order} />
             ),
             [t('console.workOrders.job.workDone')]: !isActiveStatus(order.status) &&
               completionNote && <UserText>{completionNote}</UserText>,

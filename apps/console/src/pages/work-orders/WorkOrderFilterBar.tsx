@@ -25,7 +25,7 @@ export function WorkOrderFilterBar({
   updateFilters,
 }: UrlFilters<WorkOrderFilters>) {
   const { t } = useI18n();
-  const { sites, users } = useSetupData();
+  const { sites, staff } = useSetupData();
   const { status, overdue = false, escalated = false } = filters;
   const hasFlag = overdue || escalated;
   const statusOptions = WORK_ORDER_STATUSES.map((id) => ({
@@ -64,7 +64,7 @@ export function WorkOrderFilterBar({
           name: 'assigneeId',
           label: t('common.workOrders.fields.assignee'),
           placeholder: t('console.workOrders.filters.allAssignees'),
-          options: users,
+          options: staff,
         },
         {
           name: 'priority',

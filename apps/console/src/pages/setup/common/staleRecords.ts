@@ -12,10 +12,14 @@ export function findStoredRecord<Saved>(error: unknown): Saved | undefined {
 export async function saveChanges<Saved extends { id: string }>(
   saveRecord: SaveRecord<Saved>,
   record: Saved,
-  changes: { archived: boolean } | { active: boolean },
+  changes: { archived: boolean } | { active: boolean } | ((record: Saved) => Partial<Saved>),
 ): Promise<Saved> {
   const applyChanges = (expected: Saved) =>
-    saveRecord(record.id, { ...expected, ...changes, expected });
+    saveRecord(record.id, {
+      ...expected,
+      ...(typeof changes === 'function' ? changes(expected) : changes),
+      expected,
+    });
   try {
     return await applyChanges(record);
   } catch (error) {

@@ -1,16 +1,25 @@
 import { ActionIcon, Fieldset, Group, MultiSelect, NativeSelect, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { mdiTrashCanOutline } from '@mdi/js';
-import { useSetupData } from '../../../api/bootstrap';
+import { isStaff } from '@tallywalk/core';
+import { type SetupData, useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
 import { createOptionsFilter } from '../../../components/optionsFilter';
-import { useI18n } from '../../../hooks/useI18n';
+import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { DELAY_UNITS } from './describeRule';
 import type { RuleValues } from './ruleValues';
 
 interface LevelFieldsProps {
   form: UseFormReturnType<RuleValues>;
   levelIndex: number;
+}
+
+function formatOptionLabel(
+  t: ConsoleTranslate,
+  { label: name, active, hasEmail }: SetupData['users'][number],
+): string {
+  if (!active) return t('common.workOrders.inactiveUser', { name });
+  return hasEmail ? name : t('console.accounts.userWithoutEmail', { name });
 }
 
 export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
@@ -21,11 +30,10 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
   const delayErrorPath = `${path}.afterMinutesOverdue`;
   const selectedUserIds = form.values.levels[levelIndex]?.notifyUserIds ?? [];
   const userOptions = useSetupData()
-    .users.filter(({ id, active }) => active || selectedUserIds.includes(id))
-    .map(({ id, label, active }) => ({
-      value: id,
-      label: active ? label : t('common.workOrders.inactiveUser', { name: label }),
-    }));
+    .users.filter(
+      ({ id, role, active }) => (active && isStaff(role)) || selectedUserIds.includes(id),
+    )
+    .map((user) => ({ value: user.id, label: formatOptionLabel(t, user) }));
 
   return (
     <Fieldset

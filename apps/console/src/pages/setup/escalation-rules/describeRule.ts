@@ -1,4 +1,4 @@
-import type { EscalationRule } from '@tallywalk/core';
+import { type EscalationRule, isStaff } from '@tallywalk/core';
 import type { SetupData } from '../../../api/bootstrap';
 import type { ConsoleI18n } from '../../../hooks/useI18n';
 
@@ -25,7 +25,7 @@ export function describeRule(
     const { count, unit } = splitDelay(afterMinutesOverdue);
     const userLabels = notifyUserIds.flatMap((userId) => {
       const user = userById.get(userId);
-      return user?.active ? [user.label] : [];
+      return user?.active && user.hasEmail && isStaff(user.role) ? [user.label] : [];
     });
     const names = formatList(userLabels) || t('console.escalationRules.summary.admins');
     if (count === 0) return t('console.escalationRules.summary.immediateLevel', { names });

@@ -1,4 +1,4 @@
-import { NativeSelect, Textarea, TextInput } from '@mantine/core';
+import { Autocomplete, NativeSelect, Textarea, TextInput } from '@mantine/core';
 import {
   emailSchema,
   getMatchKey,
@@ -6,6 +6,7 @@ import {
   type Site,
   siteBodySchema,
 } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import mapValues from 'lodash/mapValues.js';
 import truncate from 'lodash/truncate.js';
 import { useSetupData } from '../../../api/bootstrap';
@@ -18,6 +19,8 @@ import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { describeRule } from '../escalation-rules/describeRule';
 
+const CLIENT_SUGGESTION_COUNT = 5;
+
 interface SiteDialogProps {
   site?: Site;
   onSaved: (site: Site) => unknown;
@@ -27,6 +30,7 @@ interface SiteDialogProps {
 function createSiteValues(site: Site | undefined) {
   return {
     name: site?.name ?? '',
+    clientName: site?.clientName ?? '',
     recipientEmails: site?.recipientEmails.join('\n') ?? '',
     escalationRuleId: site?.escalationRuleId ?? '',
   };
@@ -48,20 +52,29 @@ function mergeRecipients(t: ConsoleTranslate, edits: Edits<string>): MergeResult
 export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
   const i18n = useI18n();
   const { t } = i18n;
-  const { escalationRules, escalationRuleById, userById } = useSetupData();
+  const { sites, escalationRules, escalationRuleById, userById } = useSetupData();
+  const otherSites = sites.filter(({ id }) => id !== site?.id);
+  const clientNameByKey = new Map(
+    compact(otherSites.map(({ clientName }) => clientName))
+      .sort()
+      .map((name) => [getMatchKey(name), name]),
+  );
   const findNameError = useNameValidator('sites', site);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: site,
     createValues: createSiteValues,
     bodySchema: siteBodySchema,
-    buildBody: ({ name, recipientEmails, escalationRuleId }, base) => ({
+    buildBody: ({ name, clientName, recipientEmails, escalationRuleId }, base) => ({
       name,
+      // Another spelling of a known client would split its sites into two groups.
+      clientName: clientNameByKey.get(getMatchKey(clientName)) ?? clientName,
       recipientEmails: parseRecipientList(recipientEmails),
       escalationRuleId: escalationRuleId || null,
       archived: base?.archived,
     }),
     fieldMergers: {
       name: createValueMerger(t, t('console.fields.name')),
+      clientName: createValueMerger(t, t('console.siteAccess.clientName')),
       recipientEmails: (edits) => mergeRecipients(t, edits),
       escalationRuleId: createValueMerger(
         t,
@@ -88,6 +101,14 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
     >
       <MergeNotice conflicts={conflicts} />
       <TextInput label={t('console.fields.name')} data-autofocus {...form.getInputProps('name')} />
+      <Autocomplete
+        label={t('console.siteAccess.clientName')}
+        description={t('console.siteAccess.clientNameHint')}
+        data={[...clientNameByKey.values()]}
+        limit={CLIENT_SUGGESTION_COUNT}
+        comboboxProps={{ keepMounted: false, shadow: 'md' }}
+        {...form.getInputProps('clientName')}
+      />
       <Textarea
         label={t('console.sites.dialog.recipients')}
         description={t('console.sites.dialog.recipientsHint')}

@@ -12,6 +12,7 @@ import { NextStepNotice } from '../common/NextStepNotice';
 import { describeRule } from '../escalation-rules/describeRule';
 import { ArchiveSiteButton } from './ArchiveSiteButton';
 import { AreasCard } from './AreasCard';
+import { PeopleCard } from './PeopleCard';
 import { SiteDialog } from './SiteDialog';
 
 export function SitePage() {
@@ -37,6 +38,9 @@ export function SitePage() {
     <>
       <PageHeader
         title={site.name}
+        subtitle={
+          site.clientName && t('console.siteAccess.clientSubtitle', { clientName: site.clientName })
+        }
         backLink={listLink}
         actions={
           <>
@@ -74,6 +78,7 @@ export function SitePage() {
           </Group>
         </SectionCard>
       </SimpleGrid>
+      <PeopleCard site={site} />
       <AreasCard key={site.id} siteId={site.id} />
       {isDialogOpen && <SiteDialog site={site} onSaved={dialog.close} onClose={dialog.close} />}
     </>

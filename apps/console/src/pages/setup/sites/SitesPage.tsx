@@ -4,7 +4,7 @@ import { mdiContentPaste, mdiOfficeBuildingOutline } from '@mdi/js';
 import type { Site } from '@tallywalk/core';
 import { Link, useNavigate } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
-import { RowLink } from '../../../components/DataTable';
+import { CellDetail, RowLink } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { PageHeader } from '../../../components/PageHeader';
@@ -18,7 +18,8 @@ import { NextStepNotice } from '../common/NextStepNotice';
 import { SearchableTable } from '../common/SearchableTable';
 import { SiteDialog } from './SiteDialog';
 
-const getSearchText = (site: Site) => [site.name, ...site.recipientEmails].join(' ');
+const getSearchText = (site: Site) =>
+  [site.name, site.clientName, ...site.recipientEmails].join(' ');
 
 function renderCount(t: ConsoleTranslate, count: number, kind: 'area' | 'recipient') {
   if (count > 0) return t(`console.sites.${kind}.count`, { count });
@@ -34,10 +35,14 @@ export function SitesPage() {
   const columns = createStackingColumns<Site>([
     {
       header: t('console.fields.site'),
-      renderCell: ({ id, name, archived }) => (
-        <ArchivableName archived={archived}>
-          <RowLink to={`/sites/${id}`}>{name}</RowLink>
-        </ArchivableName>
+      renderCell: ({ id, name, clientName, archived }) => (
+        <>
+          {' '}
+          <ArchivableName archived={archived}>
+            <RowLink to={`/sites/${id}`}>{name}</RowLink>
+          </ArchivableName>
+          {clientName && <CellDetail>{clientName}</CellDetail>}
+        </>
       ),
     },
     {

@@ -33,12 +33,12 @@ export function ResponsibilityFields({
   onChange,
 }: ResponsibilityFieldsProps) {
   const { t } = useI18n();
-  const { users } = useSetupData();
+  const { staff } = useSetupData();
   const { openWorkOrderCount, openWorkOrders, recipientSites, escalationLevels } = responsibilities;
   if (openWorkOrderCount + recipientSites.length + escalationLevels.length === 0) {
     return <Text c="dimmed">{t('console.deactivation.noResponsibilities')}</Text>;
   }
-  const assigneeOptions = users
+  const assigneeOptions = staff
     .filter(({ id, active }) => active && id !== userId)
     .map(({ id, label }) => ({ value: id, label }));
 

@@ -1,17 +1,23 @@
-import { Checkbox, NativeSelect, PasswordInput, TextInput } from '@mantine/core';
-import { LIMITS, ROLES, type User, userBodySchema } from '@tallywalk/core';
+import { NativeSelect, TextInput } from '@mantine/core';
+import {
+  findSignInIssue,
+  resolveSiteAccess,
+  type Role,
+  ROLES,
+  type User,
+  userBodySchema,
+} from '@tallywalk/core';
 import { useCurrentUser } from '../../../api/session';
 import { FormDialog } from '../../../forms/FormDialog';
-import {
-  getLanguageOptionValue,
-  getOptionLocale,
-  listLanguageOptions,
-} from '../../../forms/languageOptions';
+import { listLanguageOptions } from '../../../forms/languageOptions';
 import { useI18n } from '../../../hooks/useI18n';
-import { createValueMerger } from '../common/mergeEdits';
+import { createValueMerger, mergeList } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { useSetupForm } from '../common/useSetupForm';
+import { SignInFields } from './SignInFields';
+import { SiteAccessFields } from './SiteAccessFields';
 import { useSaveUser } from './userQueries';
+import { buildUserBody, createUserValues, getSignInChanges } from './userValues';
 
 interface UserDialogProps {
   user?: User;
@@ -21,34 +27,25 @@ interface UserDialogProps {
 }
 
 export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
-  const { t } = useI18n();
+  const { t, formatIssue } = useI18n();
   const isOwnAccount = useCurrentUser().id === user?.id;
-  const isNewAddress = (email: string) =>
-    !isOwnAccount && email.trim().toLowerCase() !== user?.email;
   const languageOptions = listLanguageOptions(t('console.users.dialog.automaticLanguage'));
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: user,
-    createValues: (record) => ({
-      name: record?.name ?? '',
-      email: record?.email ?? '',
-      role: record?.role ?? 'inspector',
-      locale: getLanguageOptionValue(record),
-      setsPassword: false,
-      password: '',
-      sendsInvitation: true,
-    }),
+    createValues: createUserValues,
     bodySchema: userBodySchema,
-    buildBody: ({ setsPassword, password, sendsInvitation, ...profile }, base) => ({
-      ...profile,
-      locale: getOptionLocale(profile.locale),
-      active: base?.active ?? true,
-      password: setsPassword ? password : null,
-      keepsPassword: !sendsInvitation,
-    }),
+    buildBody: buildUserBody,
+    validateValues: (values) => {
+      const issue = findSignInIssue({ ...values, hasPassword: true });
+      return issue ? { [issue.path]: formatIssue(issue.message) } : {};
+    },
     fieldMergers: {
       name: createValueMerger(t, t('console.fields.name')),
       email: createValueMerger(t, t('console.fields.email')),
+      username: createValueMerger(t, t('console.accounts.username'), (username) => username ?? ''),
       role: createValueMerger(t, t('console.users.role'), (role) => t(`common.roles.${role}`)),
+      hasAllSites: createValueMerger(t, t('console.siteAccess.allSites')),
+      siteIds: (edits) => ({ ...mergeList(t, edits, String), conflicts: [] }),
       locale: createValueMerger(
         t,
         t('console.language.label'),
@@ -59,19 +56,32 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
       sendsInvitation: null,
     },
     saveRecord: useSaveUser(),
-    getSuccessMessage: ({ name, email, active }, { setsPassword, sendsInvitation }) =>
-      active && isNewAddress(email) && sendsInvitation && !setsPassword
+    getSuccessMessage: ({ name, email, active }, values) => {
+      const { setsPassword, replacesAddress } = getSignInChanges(values, user);
+      const isInvitable = !user || (replacesAddress && !isOwnAccount && values.sendsInvitation);
+      return active && isInvitable && !setsPassword
         ? t('console.users.invitationSent', { email })
-        : t('console.users.saved', { name }),
+        : t('console.users.saved', { name });
+    },
     onSaved: onClose,
   });
-  const { email, role, setsPassword } = form.values;
+
+  /** Applies the new role's default, unless sites have been chosen. */
+  function changeRole(role: Role) {
+    const { hasAllSites, siteIds } = form.values;
+    const keepsSiteIds = siteIds.length > 0 && (!hasAllSites || form.values.role === 'admin');
+    const access = resolveSiteAccess(user, { role, siteIds: keepsSiteIds ? siteIds : undefined });
+    form.setFieldValue('role', role);
+    form.setFieldValue('hasAllSites', access.hasAllSites);
+  }
 
   return (
     <FormDialog
       title={user ? t('console.users.dialog.editTitle') : t('console.users.add')}
       submitLabel={
-        user || setsPassword ? t('console.actions.save') : t('console.users.dialog.invite')
+        user || getSignInChanges(form.values, user).setsPassword
+          ? t('console.actions.save')
+          : t('console.users.dialog.invite')
       }
       isSaving={isSaving}
       isDirty={form.isDirty()}
@@ -85,30 +95,16 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
         data-autofocus
         {...form.getInputProps('name')}
       />
-      <TextInput
-        label={t('console.fields.email')}
-        inputMode="email"
-        autoComplete="off"
-        {...form.getInputProps('email')}
-      />
-      {user && isNewAddress(email) && !isInvited && !setsPassword && (
-        <Checkbox
-          label={
-            user.active
-              ? t('console.users.dialog.invitesNewAddress')
-              : t('console.users.dialog.clearsPassword')
-          }
-          description={t('console.users.dialog.newAddressHint')}
-          {...form.getInputProps('sendsInvitation', { type: 'checkbox' })}
-        />
-      )}
+      <SignInFields form={form} user={user} isInvited={isInvited} />
       <NativeSelect
         label={t('console.users.role')}
-        description={t(`console.users.roleDescriptions.${role}`)}
+        description={t(`console.users.roleDescriptions.${form.values.role}`)}
         inputWrapperOrder={['label', 'input', 'error', 'description']}
         data={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
         {...form.getInputProps('role')}
+        onChange={(event) => changeRole(event.currentTarget.value as Role)}
       />
+      <SiteAccessFields values={form.values} onChange={form.setValues} />
       <NativeSelect
         label={t('console.language.label')}
         description={t('console.users.dialog.languageHint')}
@@ -116,28 +112,6 @@ export function UserDialog({ user, isInvited, onClose }: UserDialogProps) {
         data={languageOptions}
         {...form.getInputProps('locale')}
       />
-      <Checkbox
-        label={
-          user
-            ? t('console.users.dialog.setsNewPassword')
-            : t('console.users.dialog.setsFirstPassword')
-        }
-        py={4}
-        {...form.getInputProps('setsPassword', { type: 'checkbox' })}
-      />
-      {setsPassword && (
-        <PasswordInput
-          label={t('console.fields.password')}
-          description={t(
-            user
-              ? 'console.users.dialog.newPasswordHint'
-              : 'console.users.dialog.firstPasswordHint',
-            { minLength: LIMITS.minPasswordLength },
-          )}
-          autoComplete="new-password"
-          {...form.getInputProps('password')}
-        />
-      )}
     </FormDialog>
   );
 }

@@ -1,6 +1,7 @@
 import { Text } from '@mantine/core';
 import { getPublicUserLabels, type Invitation, type User } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
+import compact from 'lodash/compact.js';
 import { useCallback, useState } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import { useCurrentUser } from '../../../api/session';
@@ -20,6 +21,7 @@ import { usePhoneColumn } from './usePhoneColumn';
 import { UserDialog } from './UserDialog';
 import { type UserAction, UserMenu } from './UserMenu';
 import { invitationsQuery } from './userQueries';
+import { UserSites } from './UserSites';
 
 const TONE_BY_INVITATION_STATUS: Record<Invitation['status'], Tone> = {
   pending: 'info',
@@ -32,7 +34,7 @@ type OpenDialog = { action: 'add' } | { action: UserAction; user: User };
 
 export function UsersPage() {
   const { t } = useI18n();
-  const { users } = useSetupData();
+  const { users, siteById } = useSetupData();
   const currentUser = useCurrentUser();
   const invitations = useQuery(invitationsQuery);
   const phoneColumn = usePhoneColumn();
@@ -41,8 +43,11 @@ export function UsersPage() {
   // Each row shows the address too, so an admin can look up a label from a PDF or an export.
   const publicLabelById = getPublicUserLabels(t, users);
   const getSearchText = useCallback(
-    (user: User) => `${user.name} ${user.email} ${t(`common.roles.${user.role}`)}`,
-    [t],
+    ({ name, email, username, role, siteIds }: User) => {
+      const siteNames = siteIds.map((siteId) => siteById.get(siteId)?.name);
+      return [name, email, username, t(`common.roles.${role}`), ...siteNames].join(' ');
+    },
+    [t, siteById],
   );
 
   function renderStatus(user: User) {
@@ -76,11 +81,12 @@ export function UsersPage() {
               {publicLabelById.get(user.id)}
               {user.id === currentUser.id && ` ${t('console.users.ownAccount')}`}
             </Text>
-            <CellDetail>{user.email}</CellDetail>
+            <CellDetail>{compact([user.email, user.username]).join(' · ')}</CellDetail>
           </>
         ),
       },
       { header: t('console.users.role'), renderCell: (user) => t(`common.roles.${user.role}`) },
+      { header: t('console.siteAccess.sites'), renderCell: (user) => <UserSites user={user} /> },
       { header: t('console.fields.status'), renderCell: renderStatus },
       ...phoneColumn,
     ]),

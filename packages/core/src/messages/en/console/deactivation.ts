@@ -39,6 +39,7 @@ export const deactivation = {
   escalations: {
     heading: 'Escalations that will no longer reach them',
     level: '{{ruleName}}, level {{level}}',
-    emptyLevel: '{{ruleName}}, level {{level}}: nobody else is on it, so the admins will be told',
+    emptyLevel:
+      '{{ruleName}}, level {{level}}: nobody else on it gets e-mail, so the admins will be told',
   },
 } as const;

@@ -1,6 +1,7 @@
 export const password = {
   reset: {
-    introduction: 'Enter your e-mail address to get a link for choosing a new one.',
+    introduction:
+      'Enter your e-mail address to get a link for choosing a new one. If you have no e-mail, ask your admin.',
     submit: 'Send the link',
     back: 'Back to sign-in',
     sentTitle: 'Check your e-mail',

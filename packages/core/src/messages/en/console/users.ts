@@ -1,5 +1,5 @@
 export const users = {
-  subtitle: 'Who can sign in, and what they may do',
+  subtitle: 'Who can sign in, what they may do, and where',
   search: 'Search users',
   add: 'Add user',
   role: 'Role',
@@ -35,8 +35,8 @@ export const users = {
   roleDescriptions: {
     inspector: 'Runs inspections and raises work orders, in the phone app.',
     assignee: 'Receives work orders and completes them, in the phone app.',
-    supervisor: 'Inspects, manages every work order, and reads the reports here.',
-    admin: 'Does all that a supervisor does, and changes the set-up.',
+    supervisor: 'Inspects, manages their sites’ work orders, and reads the reports here.',
+    admin: 'Does all that a supervisor does, at every site, and changes the set-up.',
     client: 'Reads the reports and inspections of their own sites here.',
   },
   dialog: {

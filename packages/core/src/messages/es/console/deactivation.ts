@@ -45,6 +45,6 @@ export const deactivation: Translation<typeof english.deactivation> = {
     heading: 'Escalamientos que ya no recibirá',
     level: '{{ruleName}}, nivel {{level}}',
     emptyLevel:
-      '{{ruleName}}, nivel {{level}}: no hay nadie más, así que se avisará a los administradores',
+      '{{ruleName}}, nivel {{level}}: no hay nadie más con correo, así que se avisará a los administradores',
   },
 };

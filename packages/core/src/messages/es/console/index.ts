@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './actions';
 export * from './appLinks';
 export * from './areaImport';
@@ -26,6 +27,7 @@ export * from './search';
 export * from './setup';
 export * from './shell';
 export * from './signIn';
+export * from './siteAccess';
 export * from './sites';
 export * from './templateEditor';
 export * from './templates';

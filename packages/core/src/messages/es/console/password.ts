@@ -3,7 +3,8 @@ import type * as english from '../../en/console/password';
 
 export const password: Translation<typeof english.password> = {
   reset: {
-    introduction: 'Escriba su correo para recibir un enlace y elegir una nueva.',
+    introduction:
+      'Escriba su correo para recibir un enlace y elegir una nueva. Si no tiene correo, consulte a su administrador.',
     submit: 'Enviar el enlace',
     back: 'Volver al inicio de sesión',
     sentTitle: 'Revise su correo',

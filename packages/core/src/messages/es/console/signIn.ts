@@ -6,10 +6,10 @@ export const signIn: Translation<typeof english.signIn> = {
   phoneHint: 'Para hacer una inspección o un trabajo, use la app Tallywalk en su teléfono.',
   submit: 'Iniciar sesión',
   forgotPassword: '¿Olvidó su contraseña?',
-  invalidCredentials: 'El correo o la contraseña son incorrectos.',
+  invalidCredentials: 'El correo, el usuario o la contraseña son incorrectos.',
   noOrganisation: 'Esta cuenta no está vinculada a ninguna organización',
   phoneOnly:
-    'Esta página es para supervisores y administradores. Inicie sesión con los mismos datos en la app Tallywalk de su teléfono.',
+    'Esta página es para supervisores, administradores y clientes. Inicie sesión con los mismos datos en la app Tallywalk de su teléfono.',
   expired: {
     title: 'Vuelva a iniciar sesión',
     text: 'Su sesión terminó. Inicie sesión para continuar.',

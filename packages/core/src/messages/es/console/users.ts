@@ -2,7 +2,7 @@ import type { Translation } from '../../catalogueTypes';
 import type * as english from '../../en/console/users';
 
 export const users: Translation<typeof english.users> = {
-  subtitle: 'Quién puede iniciar sesión y qué puede hacer',
+  subtitle: 'Quién puede iniciar sesión, qué puede hacer y dónde',
   search: 'Buscar usuarios',
   add: 'Agregar usuario',
   role: 'Rol',
@@ -39,8 +39,9 @@ export const users: Translation<typeof english.users> = {
   roleDescriptions: {
     inspector: 'Hace inspecciones y crea órdenes de trabajo en la app del teléfono.',
     assignee: 'Recibe órdenes de trabajo y las completa en la app del teléfono.',
-    supervisor: 'Inspecciona, gestiona todas las órdenes de trabajo y consulta aquí los informes.',
-    admin: 'Hace todo lo que hace un supervisor y cambia la configuración.',
+    supervisor:
+      'Inspecciona, gestiona las órdenes de trabajo de sus sitios y consulta aquí los informes.',
+    admin: 'Hace todo lo que hace un supervisor, en todos los sitios, y cambia la configuración.',
     client: 'Consulta aquí los informes y las inspecciones de sus propios sitios.',
   },
   dialog: {
