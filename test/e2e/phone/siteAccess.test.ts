@@ -22,7 +22,12 @@ test('shows an assignee with no sites their job, and lets them report a fault th
   const user = await org.createUser({ role: 'assignee', name: 'Pat', siteIds: [] });
   const source = { inspectionId: randomUUID(), itemId: org.template.items[0].id };
   const results = [{ itemId: source.itemId, rating: 1, note: 'The closer leaks oil' }];
-  await sendRequest(creator, 'PUT', `/inspections/${source.inspectionId}`, org.createInspectionBody({ area, results }));
+  await sendRequest(
+    creator,
+    'PUT',
+    `/inspections/${source.inspectionId}`,
+    org.createInspectionBody({ area, results }),
+  );
   const phone = await openPhone(user, SMALL_PHONE);
   await expect(getVisibleText(phone, 'Nothing is assigned to you.')).toBeVisible();
   await expect(getButton(phone, 'Reports')).toBeHidden();
@@ -72,7 +77,10 @@ test('sends a client to the console', async ({ openPhone, organisation, server }
   await expectAccessible(phone);
 });
 
-test('asks for an update when the server needs a later app', async ({ openPhone, organisation }) => {
+test('asks for an update when the server needs a later app', async ({
+  openPhone,
+  organisation,
+}) => {
   const phone = await openPhone(organisation.inspector, SMALL_PHONE);
   await phone.route('**/sync/changes*', (route) =>
     route.continue({ headers: { ...route.request().headers(), [APP_VERSION_HEADER]: '1.9.0' } }),

@@ -202,7 +202,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     if (previous && getPartitionId(previous.tokens.getSession()) === getPartitionId(session)) {
       await repository.saveSession(session);
       previous.tokens.setSession(session);
-      sessionStore.setState({ needsSignIn: false });
+      sessionStore.setState({ needsSignIn: false, signOutReason: null });
       return void previous.engine.syncNow();
     }
 

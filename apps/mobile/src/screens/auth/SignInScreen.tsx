@@ -106,6 +106,7 @@ export function SignInScreen() {
     return (
       <Screen title={t('phone.auth.signInAgain')} actions={actions}>
         <AppText>{t('phone.auth.signInAgainMessage')}</AppText>
+        {signOutReason === 'console_only' && <ClientNotice />}
         {form}
         {isConfirmingSwitch && (
           <SwitchUserDialog onConfirm={sendSignIn} onCancel={() => setIsConfirmingSwitch(false)} />
