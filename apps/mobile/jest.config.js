@@ -1,3 +1,10 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
+// The plural polyfill is published as ES modules only, so it joins the preset's transformed packages.
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@formatjs|'),
+);
+
 function defineProject(platform, otherPlatform) {
   return {
     displayName: platform,
@@ -9,6 +16,7 @@ function defineProject(platform, otherPlatform) {
       '<rootDir>/test/support/setUpRendering.ts',
       '<rootDir>/test/support/setUpDevice.ts',
     ],
+    transformIgnorePatterns,
     clearMocks: true,
   };
 }

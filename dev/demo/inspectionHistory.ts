@@ -12,11 +12,11 @@ import type { DemoLocation, DemoSetup } from './loadSetup';
 import { DEMO_SITES } from './sites';
 
 const HISTORY_DAY_COUNT = 90;
-const FIRST_VISIT_MINUTE = 7 * 60;
-const VISIT_WINDOW_MINUTES = 9 * 60;
+const FIRST_INSPECTION_MINUTE = 7 * 60;
+const INSPECTION_WINDOW_MINUTES = 9 * 60;
 const MINOR_FAULT_PROBABILITY = 0.18;
 
-export interface Visit {
+export interface InspectionPlan {
   location: DemoLocation;
   timeMs: number;
   faultProbability: number;
@@ -28,14 +28,14 @@ function getSeededFraction(seed: string): number {
   return createHash('sha256').update(seed).digest().readUInt32BE() / 2 ** 32;
 }
 
-export function buildInspection(visit: Visit): InspectionBody {
-  const { siteId, areaId, template, demoItems } = visit.location;
+export function buildInspection(plan: InspectionPlan): InspectionBody {
+  const { siteId, areaId, template, demoItems } = plan.location;
   const results = template.items.map((item, itemIndex) => {
     if (item.type !== 'rating') return createEmptyResult(item.id);
     const { id, maxRating } = item;
     const { faultNote = '', faultFactor = 1 } = demoItems[itemIndex] ?? {};
-    const faultProbability = visit.faultProbability * faultFactor;
-    const fraction = getSeededFraction(`${visit.seed} ${itemIndex}`);
+    const faultProbability = plan.faultProbability * faultFactor;
+    const fraction = getSeededFraction(`${plan.seed} ${itemIndex}`);
     const isFault = fraction < faultProbability;
     const rating = isFault
       ? Math.ceil((fraction / faultProbability) * (maxRating - 2))
@@ -47,14 +47,17 @@ export function buildInspection(visit: Visit): InspectionBody {
     areaId,
     templateId: template.id,
     templateVersion: template.version,
-    startedAt: new Date(visit.timeMs - 6 * MINUTE_MS).toISOString(),
-    submittedAt: new Date(visit.timeMs).toISOString(),
+    startedAt: new Date(plan.timeMs - 6 * MINUTE_MS).toISOString(),
+    submittedAt: new Date(plan.timeMs).toISOString(),
     results,
   };
 }
 
-/** Each site has one visit a day, to its areas in turn. */
-export function planVisits({ locations, timeZone }: DemoSetup, nowMs: number): Visit[] {
+/** Each site has one inspection a day, of its areas in turn. */
+export function planInspections(
+  { locations, timeZone }: DemoSetup,
+  nowMs: number,
+): InspectionPlan[] {
   const today = getCalendarDay(nowMs, timeZone);
   return DEMO_SITES.flatMap((site) => {
     const siteLocations = locations.filter((location) => location.site === site);
@@ -64,7 +67,7 @@ export function planVisits({ locations, timeZone }: DemoSetup, nowMs: number): V
       if (!location || faultProbability === null) return [];
       const seed = `${location.areaCode} ${daysAgo}`;
       const minute =
-        FIRST_VISIT_MINUTE + Math.floor(getSeededFraction(seed) * VISIT_WINDOW_MINUTES);
+        FIRST_INSPECTION_MINUTE + Math.floor(getSeededFraction(seed) * INSPECTION_WINDOW_MINUTES);
       const timeMs = getDayStartMs(addDays(today, -daysAgo), timeZone) + minute * MINUTE_MS;
       return { location, timeMs, faultProbability, seed };
     });

@@ -30,7 +30,7 @@ export interface DemoSite {
   recipientEmails: string[];
   rule: keyof typeof DEMO_RULES | null;
   inspector: UserKey;
-  /** The probability that an item gets a low rating, or `null` on a day without a visit. */
+  /** The probability that an item gets a low rating, or `null` on a day without an inspection. */
   getFaultProbability(daysAgo: number): number | null;
   areas: [code: string, name: string, template: TemplateKey][];
 }

@@ -15,7 +15,7 @@ import { runEscalations } from '../../apps/server/src/features/escalation/escala
 import { createInspectionWriter } from '../../apps/server/src/features/inspections/inspectionWriter';
 import { createPhotoWriter } from '../../apps/server/src/features/photos/photoWriter';
 import { saveWorkOrder } from '../../apps/server/src/features/work-orders/saveWorkOrder';
-import { buildInspection, planVisits } from './inspectionHistory';
+import { buildInspection, planInspections } from './inspectionHistory';
 import type { DemoLocation, DemoSetup } from './loadSetup';
 import { drawPhoto } from './photoDrawings';
 import { DEMO_RULES } from './sites';
@@ -111,10 +111,10 @@ function planWorkOrder(
 export function planTimeline(context: AppContext, setup: DemoSetup, nowMs: number): Step[] {
   const saveInspection = createInspectionWriter(context);
   const steps = [
-    ...planVisits(setup, nowMs).map((visit) => {
-      const inspector = setup.users[visit.location.site.inspector];
-      const executeStep = () => saveInspection(inspector, randomUUID(), buildInspection(visit));
-      return { timeMs: visit.timeMs, executeStep };
+    ...planInspections(setup, nowMs).map((plan) => {
+      const inspector = setup.users[plan.location.site.inspector];
+      const executeStep = () => saveInspection(inspector, randomUUID(), buildInspection(plan));
+      return { timeMs: plan.timeMs, executeStep };
     }),
     ...DEMO_WORK_ORDERS.flatMap((order) => planWorkOrder(context, setup, order, nowMs)),
   ];

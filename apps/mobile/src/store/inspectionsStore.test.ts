@@ -63,7 +63,7 @@ test("offers the user's recent choices on any of their phones, without archived 
   expect(getNextTemplateId(target.areaId, otherTarget.templateId)).toBe(otherTarget.templateId);
 });
 
-test("shows an area's last visit, and loads its item results on first open", async () => {
+test("shows an area's latest inspection, and loads its item results on first open", async () => {
   const { phone, clock, server, target, template, openPhone } = await createPhoneFixture();
   rewriteChanges(phone, (page) => ({
     inspections: page.inspections.map(({ results, ...summary }) => summary),
