@@ -34,8 +34,3 @@ export function sortByName<Entry extends { name: string; code?: string | null }>
 ): Entry[] {
   return sortBy(entries, ({ name, code }) => getNaturalSortKey(code ? `${name}\0${code}` : name));
 }
-
-/** Formats `1 item` or `2 items`. */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}

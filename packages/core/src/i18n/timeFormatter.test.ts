@@ -1,18 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../common';
-import {
+import { SERVER_CATALOGUES } from '../messages/server';
+import { createI18n } from './i18n';
+
+const createFormatter = (timeZone) =>
+  createI18n(SERVER_CATALOGUES.en, { locale: 'en-GB', timeZone });
+const {
   formatDateRange,
   formatDateTime,
-  formatDateTimeInput,
   formatDaysAgo,
   formatDuration,
-  formatFullTime,
   formatInlineRelativeTime,
   formatRelativeTime,
-  parseDateTimeInput,
-} from './timeFormatting';
-
-const timeZone = 'America/Toronto';
+} = createFormatter('America/Toronto');
 const nowMs = Date.parse('2027-01-07T23:30:00-05:00');
 
 describe('time formatting', () => {
@@ -22,7 +22,7 @@ describe('time formatting', () => {
     ['UTC', '7 January 2027, 14:31 (UTC)'],
     ['Etc/GMT-10', '8 January 2027, 00:31 (Etc/GMT-10)'],
   ])('names the zone %s in a full time', (zoneName, expected) => {
-    expect(formatFullTime('2027-01-07T14:31:00Z', zoneName)).toBe(expected);
+    expect(createFormatter(zoneName).formatFullTime('2027-01-07T14:31:00Z')).toBe(expected);
   });
 
   it.each([
@@ -33,9 +33,7 @@ describe('time formatting', () => {
     ['2026-11-28T09:05', '28 Nov 2026 09:05', '28 Nov 2026 09:05', '28 Nov 2026'],
   ])('relates local time %s to today in the zone', (localTime, ...expected) => {
     const formatters = [formatRelativeTime, formatInlineRelativeTime, formatDaysAgo];
-    expect(formatters.map((format) => format(`${localTime}:00-05:00`, nowMs, timeZone))).toEqual(
-      expected,
-    );
+    expect(formatters.map((format) => format(`${localTime}:00-05:00`, nowMs))).toEqual(expected);
   });
 
   it.each([
@@ -58,11 +56,7 @@ describe('time formatting', () => {
     expect(formatDuration(minuteCount * MINUTE_MS)).toBe(expected);
   });
 
-  it('converts a date and time input in the zone, and refuses an invalid one', () => {
-    expect(formatDateTime(nowMs, timeZone)).toBe('7 Jan 2027, 23:30');
-    expect(formatDateTimeInput(nowMs, timeZone)).toBe('2027-01-07T23:30');
-    expect(parseDateTimeInput('2027-01-07T23:30', timeZone)).toBe('2027-01-08T04:30:00.000Z');
-    expect(parseDateTimeInput('2027-02-30T10:00', timeZone)).toBeNull();
-    expect(parseDateTimeInput('', timeZone)).toBeNull();
+  it('formats a date and time in the zone', () => {
+    expect(formatDateTime(nowMs)).toBe('7 Jan 2027, 23:30');
   });
 });
