@@ -27,8 +27,8 @@ async function restoreFixture(version, statementBeforeMigration = '') {
   return { server, replies };
 }
 
-/** Bootstrap promises no order, and a migration that updates rows changes it. */
-const sortUsers = (body) => ({ ...body, users: sortBy(body.users, 'id') });
+/** Bootstrap's cursor is opaque, and its users are in no fixed order. */
+const normaliseReply = ({ cursor, ...body }) => ({ ...body, users: sortBy(body.users, 'id') });
 
 test.each(['1.0.0'])('reads and continues a database written by release %s', async (version) => {
   const { server, replies } = await restoreFixture(version);
@@ -43,9 +43,14 @@ test.each(['1.0.0'])('reads and continues a database written by release %s', asy
   const user = await signIn(server, { ...admin });
   const getReply = (path) => server.request('GET', path, { user });
   for (const [path, expectedBody] of Object.entries(replies)) {
-    expect(sortUsers((await getReply(path)).body), path).toMatchObject(sortUsers(expectedBody));
+    expect(normaliseReply((await getReply(path)).body), path).toMatchObject(
+      normaliseReply(expectedBody),
+    );
   }
 
+  expect((await getReply(`/sync/changes?since=${replies['/sync/bootstrap'].cursor}`)).status).toBe(
+    200,
+  );
   const pages = await (await createFeedReader(server, user)).readPages();
   const [order] = pages.flatMap((page) => page.workOrders);
   expect(order).toMatchObject({ status: 'in_progress', escalationLevel: 1 });
