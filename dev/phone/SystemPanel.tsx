@@ -18,7 +18,7 @@ export function SystemPanel({ systemStore }: { systemStore: SystemStore }) {
   return (
     <>
       <form action={(fields) => openLink((fields.get('url') as string).trim())}>
-        <input name="url" aria-label="Link" placeholder="Paste a link from an e-mail" required />
+        <input name="url" aria-label="Link" placeholder="Paste a link" required />
         <button>Open link</button>
       </form>
       <h2>Notifications</h2>

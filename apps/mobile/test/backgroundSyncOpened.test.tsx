@@ -36,8 +36,8 @@ test('opening the app from its reminder halfway through the task sends each reco
   releaseReply();
   await act(() => task);
 
-  expect([countRequests('PUT'), countRequests('POST /photos')]).toEqual(
-    Array(2).fill(QUEUED_INSPECTION_COUNT),
-  );
+  expect(countRequests('PUT')).toBe(QUEUED_INSPECTION_COUNT);
+  // One upload meets the expired token.
+  expect(countRequests('POST /photos')).toBe(QUEUED_INSPECTION_COUNT + 1);
   expect([countRequests('POST /auth/refresh'), notificationById.size]).toEqual([1, 0]);
 });

@@ -51,9 +51,11 @@ export function LinkOpener({ navigation }: { navigation: NavigationContainerRef<
     clearLink();
     const route = getLinkRoute(link.target);
     if (!route || isMatch(navigation.getCurrentRoute() ?? {}, route)) return;
-    // The record may be newer than the last pull.
-    void userStores.sync.getState().syncNow();
-    navigation.dispatch(StackActions.push(route.name, route.params));
+    const { syncNow, lastSyncAt } = userStores.sync.getState();
+    void syncNow();
+    navigation.dispatch(
+      StackActions.push(route.name, { ...route.params, syncedBeforeLinkAt: lastSyncAt }),
+    );
   });
 
   useEffect(() => {

@@ -22,8 +22,13 @@ export type RouteParams = {
   WorkOrders: undefined;
   /** Edits `workOrderId`, continues the draft of the new order `draftOrderId`, or starts a new one. */
   WorkOrderForm: { workOrderId?: string; draftOrderId?: string; source?: InspectionItemReference };
-  /** Also opens the dialog of `actionDraft`. */
-  WorkOrderDetail: { workOrderId: string; actionDraft?: ActionDraft };
+  WorkOrderDetail: {
+    workOrderId: string;
+    /** Also opens this draft's dialog. */
+    actionDraft?: ActionDraft;
+    /** `lastSyncAt` when a link was opened. The order may be newer than that pull. */
+    syncedBeforeLinkAt?: string | null;
+  };
   Sync: undefined;
 };
 

@@ -25,3 +25,10 @@ test('accepts http only where cleartext is allowed', () => {
     errorCode: 'insecure_server_url',
   });
 });
+
+test("takes the server's address from a pasted app link", () => {
+  expect(parseServerAddress('https://example.org/app/work-orders/1', false)).toEqual({
+    ok: true,
+    serverUrl: 'https://example.org',
+  });
+});

@@ -1,8 +1,8 @@
 const MAX_ADDRESS_LENGTH = 100;
 const ADDRESS_PATTERN =
   /^(?:(https?):\/\/)?([a-z0-9][a-z0-9.-]*|\[[0-9a-f:]+\])(:\d{1,5})?((?:\/[\w.~-]*)*)$/i;
-/** The query, the fragment, and the path of a console page or a recipient's link. */
-const PAGE_SUFFIX = /[?#].*$|\b\/(?:console(?:[/?#].*)?|r\/.*)$/;
+/** The query, the fragment, and the path of a console page, a recipient's link or an app link. */
+const PAGE_SUFFIX = /[?#].*$|\b\/(?:console(?:[/?#].*)?|r\/.*|app\/.+)$/;
 const DEFAULT_PORT_BY_SCHEME: Record<string, string> = { http: ':80', https: ':443' };
 
 export type ServerAddressResult =

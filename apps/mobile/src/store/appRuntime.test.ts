@@ -52,6 +52,11 @@ describe('sign-in', () => {
     }
   });
 
+  test("normalises the build's server address, which links are compared with", async () => {
+    const { phone } = await createSignedOutFixture({ serverUrl: 'https://Example.org/' });
+    expect(phone.getSession().serverUrl).toBe('https://example.org');
+  });
+
   test('remembers a typed server address', async () => {
     const { phone, user } = await createSignedOutFixture({ serverUrl: null });
     expect(await phone.getSession().signIn(user)).toMatchObject({

@@ -70,6 +70,8 @@ export interface AppRuntime {
 export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSettings): AppRuntime {
   const repository = createSessionRepository(adapters.secretStorage);
   const retainedWorkIndex = createRetainedWorkIndex(adapters);
+  const buildAddress = parseServerAddress(settings.serverUrl ?? '', settings.allowsCleartext);
+  const buildServerUrl = buildAddress.ok ? buildAddress.serverUrl : settings.serverUrl;
   let activeSession: UserSession | null = null;
   let activeSignIn: Promise<AuthResult> | null = null;
   let activeStart: Promise<void> | null = null;
@@ -172,7 +174,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     try {
       sessionStore.setState({ locale: await repository.loadLocale() });
       sessionStore.setState({
-        serverUrl: settings.serverUrl ?? (await repository.loadServerUrl()),
+        serverUrl: buildServerUrl ?? (await repository.loadServerUrl()),
       });
       session = await repository.loadSession();
       // The iOS keychain outlives an uninstall, so tokens without local data are not a session.
@@ -260,7 +262,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     ...NO_USER_STATE,
     phase: 'starting',
     locale: null,
-    serverUrl: settings.serverUrl,
+    serverUrl: buildServerUrl,
     isServerUrlEditable: settings.serverUrl === null,
     signIn: (input) =>
       (activeSignIn ??= submitAuthForm(

@@ -1,9 +1,12 @@
+import { View } from 'react-native';
 import { Button, ButtonRow, Notice } from '../../components';
 import { useI18n, useNotifications, useSetup, useSync, useWorkOrders } from '../../hooks';
+import { useStyles } from './homeStyles';
 
 /** Offers notifications only while the user can see what they would be for. */
 export function NotificationPrompt() {
   const { t } = useI18n();
+  const styles = useStyles();
   const { permission, isPromptDismissed, requestPermission, dismissPrompt } = useNotifications(
     (state) => state,
   );
@@ -20,10 +23,15 @@ export function NotificationPrompt() {
       icon="bell-outline"
       title={t(`phone.notifications.prompt.${hasWaitingWork ? 'unsentWork' : 'workOrders'}`)}
     >
-      <ButtonRow>
-        <Button variant="text" label={t('phone.notifications.notNow')} onPress={dismissPrompt} />
-        <Button label={t('phone.notifications.turnOn')} onPress={() => void requestPermission()} />
-      </ButtonRow>
+      <View style={styles.promptActions}>
+        <ButtonRow>
+          <Button variant="text" label={t('phone.notifications.notNow')} onPress={dismissPrompt} />
+          <Button
+            label={t('phone.notifications.turnOn')}
+            onPress={() => void requestPermission()}
+          />
+        </ButtonRow>
+      </View>
     </Notice>
   );
 }

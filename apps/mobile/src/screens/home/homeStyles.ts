@@ -23,4 +23,5 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: 10,
     rowGap: 2,
   },
+  promptActions: { marginTop: 8 },
 }));

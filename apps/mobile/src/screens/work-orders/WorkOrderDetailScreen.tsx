@@ -40,7 +40,10 @@ const FORWARD_TRANSITION_ICONS: Partial<Record<WorkOrderTransition, IconName>> =
 export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>) {
   const { t } = useI18n();
   const workOrder = useWorkOrders((state) => state.workOrderById.get(route.params.workOrderId));
-  const isDownloadComplete = useSync((state) => state.isDownloadComplete);
+  const { syncedBeforeLinkAt } = route.params;
+  const isDownloadComplete = useSync(
+    (state) => state.isDownloadComplete && state.lastSyncAt !== syncedBeforeLinkAt,
+  );
   // Held here, so that the dialog keeps its input when a sync removes the order.
   const [dialog, setDialog] = useState<DialogRequest | null>(route.params.actionDraft ?? null);
   return (

@@ -21,7 +21,7 @@ export interface PlannedNotification {
   supersededById?: string;
 }
 
-/** Plans one reminder for the oldest waiting record, and one for the oldest refused record. */
+/** Plans one reminder for the oldest waiting record, and one for the oldest refused one. */
 export function planUnsentReminders(
   { t }: I18n<'phone'>,
   pendingItems: readonly SyncItem[],
@@ -31,9 +31,9 @@ export function planUnsentReminders(
     const { id, name, entity, entityId, createdAt } = oldest;
     const kind = isRefused(oldest) ? 'refused' : 'unsent';
     const count = others.length;
-    return {
+    const reminder: PlannedNotification = {
       id: `${kind}.${id}`,
-      timeMs: kind === 'refused' ? 0 : Date.parse(createdAt) + UNSENT_DELAY_MS,
+      timeMs: Date.parse(createdAt) + UNSENT_DELAY_MS,
       title: t(`phone.notifications.${kind}.title`),
       body:
         count > 0
@@ -43,6 +43,9 @@ export function planUnsentReminders(
       target:
         kind === 'unsent' && count === 0 ? { route: entity, id: entityId } : { route: 'sync' },
     };
+    if (kind === 'unsent') return [reminder];
+    const refusal = { ...reminder, id: `refusal.${id}`, timeMs: 0 };
+    return [refusal, { ...reminder, supersededById: refusal.id }];
   });
 }
 
