@@ -15,7 +15,7 @@ import { createInspectionWriter } from './inspectionWriter';
 import { sendScore } from './sendScore';
 
 const tags = ['Inspections'];
-/** About 70 items. For a smaller reply, compression costs the server more than the rest of the upload. */
+/** About 70 items. For a smaller reply, compression nearly doubles the CPU time of an upload. */
 const MIN_COMPRESSED_REPLY_BYTE_COUNT = 32 * 1024;
 
 export function registerInspectionRoutes(app: App, context: AppContext): void {

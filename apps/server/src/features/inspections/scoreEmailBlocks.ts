@@ -30,7 +30,7 @@ export function buildNoticeBlocks({ i18n, evaluation }: InspectionView): EmailBl
 export function buildFailingItemsBlock({ i18n, evaluation }: InspectionView): EmailBlock | false {
   const outcomes = evaluation.outcomes.filter(({ isFailing }) => isFailing);
   if (outcomes.length === 0) {
-    // An unanswered critical item needs attention, and the banner names it.
+    // An unanswered critical item needs attention, and a notice names it.
     const text = i18n.t('server.scoreEmail.noFailingItems');
     return evaluation.failedCriticalItemIds.length === 0 && { type: 'paragraph', text };
   }
