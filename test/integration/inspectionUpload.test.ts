@@ -39,7 +39,7 @@ const createBody = (resultOverrides = {}) =>
   organisation.createInspectionBody({ results: [createResult(resultOverrides)] });
 const putInspection = (body, user = organisation.inspector) =>
   server.request('PUT', `/inspections/${id}`, { user, body });
-const getInspection = (user = organisation.assignee) =>
+const getInspection = (user = organisation.supervisor) =>
   server.request('GET', `/inspections/${id}`, { user });
 
 async function countStoredRows() {

@@ -50,6 +50,7 @@ describe('GET /reports', () => {
           name: 'Test site',
           lastInspectedAt,
           previousAverageScore: null,
+          groups: [],
           areas: [{ ...metrics, areaId: organisation.area.id, name: 'Test area', lastInspectedAt }],
         },
       ],

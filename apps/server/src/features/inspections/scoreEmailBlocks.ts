@@ -23,7 +23,7 @@ export function buildNoticeBlocks({ i18n, evaluation }: InspectionView): EmailBl
   const notices = getResultNotices(i18n, evaluation);
   return uniq(notices.map(({ tone }) => tone)).map((tone) => {
     const lines = notices.filter((notice) => notice.tone === tone).map(({ text }) => text);
-    return { type: 'notice', tone, text: lines.join('\n') };
+    return { type: 'notice', tone, text: lines.join('\n\n') };
   });
 }
 
