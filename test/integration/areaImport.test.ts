@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { createOrganisationScope } from '../../apps/server/src/access/accessScope';
 import { importAreas } from '../../apps/server/src/features/setup/importAreas';
 import { expectError } from '../support/expectError';
 import { createTestOrganisation } from '../support/factories';
@@ -123,7 +124,10 @@ it('does not scan the sites for each area on a connection that has seen few site
     function importSites(prefix, length) {
       const rows = Array.from({ length }, (_, index) => `${prefix} ${index},Yard`);
       const text = ['Site,Area', ...rows].join('\n');
-      return importAreas(transaction, scenario.org.id, { text, dryRun: false });
+      return importAreas(transaction, createOrganisationScope(scenario.org.id), {
+        text,
+        dryRun: false,
+      });
     }
     await importSites('First', 10);
     await transaction.execute('analyze sites');
