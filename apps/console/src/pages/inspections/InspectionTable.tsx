@@ -67,7 +67,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
             align={{ base: 'flex-end', xs: 'center' }}
             gap="2px 6px"
           >
-            <Text fw={700} miw="2.5rem">
+            <Text fw={700} miw="3rem">
               {formatScore(scorePercent)}
             </Text>
 

@@ -57,7 +57,7 @@ export function WorkOrderFilterBar({
         {
           name: 'siteId',
           label: t('common.workOrders.fields.site'),
-          placeholder: t('console.workOrders.filters.allSites'),
+          placeholder: t('console.filters.allSites'),
           options: sites,
         },
         {

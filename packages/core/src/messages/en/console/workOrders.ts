@@ -10,7 +10,6 @@ export const workOrders = {
     all: 'All',
   },
   filters: {
-    allSites: 'All sites',
     allAssignees: 'All assignees',
     anyPriority: 'Any priority',
   },

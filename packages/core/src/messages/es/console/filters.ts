@@ -6,8 +6,8 @@ export const filters: Translation<typeof english.filters> = {
   clearAll: 'Quitar filtros',
   clear: 'Quitar el filtro de {{filterName}}',
   archivedOption: '{{name}} (en archivo)',
-  allSites: 'Sitio: todos',
-  allTemplates: 'Plantilla: todas',
+  allSites: 'Sitio',
+  allTemplates: 'Plantilla',
   range: {
     label: 'Fechas',
     all: 'Todo',

@@ -13,7 +13,6 @@ export const workOrders: Translation<typeof english.workOrders> = {
     all: 'Todas',
   },
   filters: {
-    allSites: 'Todos los sitios',
     allAssignees: 'Responsable',
     anyPriority: 'Prioridad',
   },
