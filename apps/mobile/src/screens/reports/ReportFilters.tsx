@@ -31,7 +31,7 @@ export function ReportFilters({
         label: archived ? t('phone.reports.archivedTemplate', { name }) : name,
       })),
     ],
-    [templateById],
+    [t, templateById],
   );
   const periodOptions: { value: number | 'custom'; label: string }[] = [
     ...REPORT_DAY_COUNTS.map((count) => ({
