@@ -34,7 +34,9 @@ export function LinkOpener({ navigation }: { navigation: NavigationContainerRef<
   const showSnackbar = useSnackbar();
   const isOverlayOpen = useIsOverlayOpen();
   const { pendingLink, clearLink } = useLinks();
-  const { userStores, serverUrl, isServerUrlEditable } = useSession((state) => state);
+  const userStores = useSession((state) => state.userStores);
+  const serverUrl = useSession((state) => state.serverUrl);
+  const isServerUrlEditable = useSession((state) => state.isServerUrlEditable);
 
   function refuseLink(message: string): void {
     clearLink();
