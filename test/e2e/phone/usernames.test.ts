@@ -56,7 +56,7 @@ test("tells an order's creator that its assignee has no e-mail", async ({
   await server.request('PUT', `/workorders/${randomUUID()}`, { user: inspector, body });
   const phone = await openPhone(inspector);
   await tapButton(phone, /^Work orders/);
-  await phone.getByText('Created by me').click();
+  await phone.getByRole('tab', { name: 'Created by me' }).click();
   await tapButton(phone, body.title);
   await expect(phone.getByText('No e-mail address for Rosa')).toBeVisible();
 });

@@ -53,7 +53,7 @@ test('adds a supervisor with a username and some of 2,000 sites', async ({
   );
 
   await openConsole({ email: 'ROSA.nights', password });
-  await expect(getBodyRows(page, 'Sites')).toHaveCount(4);
+  await expect(getBodyRows(page, 'By site and area')).toHaveCount(4);
 });
 
 test("edits a site's client and people, and keeps a site that another admin gave meanwhile", async ({

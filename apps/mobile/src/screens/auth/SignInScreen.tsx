@@ -1,3 +1,4 @@
+import { getSignInName, hasSignInName } from '@tallywalk/core';
 import { useRef, useState } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import {
@@ -30,7 +31,7 @@ export function SignInScreen() {
   const signedInUser = userStores?.setup.getState().currentUser;
   const [account, setAccount] = useState({
     serverUrl: serverUrl ?? '',
-    email: signedInUser?.email ?? '',
+    email: signedInUser ? getSignInName(signedInUser) : '',
   });
   const [password, setPassword] = useState('');
   const [isConfirmingSwitch, setIsConfirmingSwitch] = useState(false);
@@ -51,7 +52,7 @@ export function SignInScreen() {
   }
 
   function submitForm() {
-    const isOtherUser = account.email.trim().toLowerCase() !== signedInUser?.email;
+    const isOtherUser = !signedInUser || !hasSignInName(signedInUser, account.email);
     if (userStores && isOtherUser && getUnsentWork(userStores).entries.length > 0) {
       Keyboard.dismiss();
       setIsConfirmingSwitch(true);

@@ -1,3 +1,4 @@
+import { getSignInName } from '@tallywalk/core';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import {
@@ -13,6 +14,7 @@ import {
   useSnackbar,
 } from '../../components';
 import { useI18n, useSetup, useSync } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
 import type { PendingRecord, SentRecord, SyncState } from '../../store/syncState';
 import { DeviceSection } from './DeviceSection';
 import { DiscardRefusedDialog } from './DiscardRefusedDialog';
@@ -134,6 +136,7 @@ export function SyncScreen() {
 function AccountSection() {
   const { t } = useI18n();
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const user = useSetup((state) => state.currentUser);
   const organisationName = useSetup((state) => state.organisation.name);
   return (
@@ -142,7 +145,12 @@ function AccountSection() {
       <ListRow
         icon="account-circle-outline"
         title={user.name}
-        subtitle={`${user.email}\n${joinDetails(t(`common.roles.${user.role}`), organisationName)}`}
+        subtitle={`${getSignInName(user)}\n${joinDetails(t(`common.roles.${user.role}`), organisationName)}`}
+      />
+      <ListRow
+        icon="lock-outline"
+        title={t('common.accounts.passwordChange.title')}
+        onPress={() => navigation.navigate('ChangePassword')}
       />
       <LanguageField />
       <DeviceSection />

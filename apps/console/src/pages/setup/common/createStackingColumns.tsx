@@ -6,6 +6,7 @@ export function createStackingColumns<Row>(
   columns: [Column<Row>, ...Column<Row>[]],
 ): Column<Row>[] {
   const [mainColumn, ...detailColumns] = columns;
+  const width = detailColumns.length > 3 ? '16%' : '18%';
   const renderCell = (row: Row) => (
     <>
       {mainColumn.renderCell(row)}
@@ -20,6 +21,6 @@ export function createStackingColumns<Row>(
   );
   return [
     { ...mainColumn, renderCell },
-    ...detailColumns.map((column): Column<Row> => ({ ...column, width: '18%', visibleFrom: 'md' })),
+    ...detailColumns.map((column): Column<Row> => ({ ...column, width, visibleFrom: 'md' })),
   ];
 }

@@ -51,7 +51,8 @@ export const workOrders = {
   historyOrder: 'Oldest first · {{timeZone}}',
   note: {
     label: 'New note',
-    description: 'It is e-mailed to the assignee and to whoever created the work order.',
+    description:
+      'It is e-mailed to the assignee and to whoever created the work order, if they have e-mail.',
     required: 'Write a note first',
     added: 'Note added',
   },

@@ -56,7 +56,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
   historyOrder: 'Lo más antiguo primero · {{timeZone}}',
   note: {
     label: 'Nueva nota',
-    description: 'Se envía por correo al responsable y a quien creó la orden de trabajo.',
+    description: 'Se envía al responsable y a quien creó la orden de trabajo, si tienen correo.',
     required: 'Primero escriba una nota',
     added: 'Se agregó la nota',
   },
