@@ -12,7 +12,7 @@ test('explains each refused sign-in', async ({ page, organisation }) => {
   await expect(page.getByText('Enter your password')).toBeVisible();
 
   const refusals = [
-    [{ ...organisation.admin, password: 'not the password' }, 'address or password is wrong'],
+    [{ ...organisation.admin, password: 'not the password' }, 'username or password is wrong'],
     [await organisation.createUser({ role: 'admin', active: false }), 'has been deactivated'],
     [await organisation.createUser({ removed: true }), 'No organisation linked to this account'],
     [organisation.inspector, 'Sign in to the Tallywalk app on your phone'],
