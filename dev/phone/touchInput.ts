@@ -1,4 +1,4 @@
-const PRESSABLE_SELECTOR = '[role="button"], [role="radio"], [role="tab"]';
+const PRESSABLE_SELECTOR = '[role="button"], [role="radio"], [role="checkbox"], [role="tab"]';
 const SCROLL_IDLE_MS = 100;
 
 /**

@@ -27,6 +27,8 @@ export { formatDraftContents, formatDraftProgress } from './inspections/draftTex
 export { InspectionRow } from './inspections/InspectionRow';
 export { ItemWorkOrderButton } from './inspections/ItemWorkOrderButton';
 export { MissingSetupState } from './inspections/MissingSetupState';
+export { ResultNotices } from './inspections/ResultNotices';
+export { SignatureDrawing } from './inspections/SignatureDrawing';
 export { useDraftLauncher } from './inspections/useDraftLauncher';
 export { BannerOverlay } from './layout/BannerOverlay';
 export { HeroScreen } from './layout/HeroScreen';

@@ -17,16 +17,19 @@ interface DraftEntries {
   updatedAt: string;
   /** In the order of the template's items. */
   results: StoredResult[];
-  /** Indexes into `results`. Absent in a draft that version 1.0.0 stored. */
-  fullMarksIndexes?: readonly number[];
+  /** This field and the next are absent in a draft that version 1.0.0 stored. */
+  bulkIndexes?: DraftRecord['bulkIndexes'];
+  readingTextByItemId?: DraftRecord['readingTextByItemId'];
 }
 
 export interface DraftRecord extends DraftHeader {
   updatedAt: string;
   /** One for each template item, in their order. */
   results: readonly ItemResult[];
-  /** The indexes of the results that "Full marks" set and the user has not changed since. */
-  fullMarksIndexes: readonly number[];
+  /** The indexes of the results that a bulk action set and the user has not changed since. */
+  bulkIndexes: readonly number[];
+  /** Each number field's text as typed, which may not be a number yet. */
+  readingTextByItemId: Readonly<Record<string, string>>;
 }
 
 function decodeResult(itemId: string, stored: StoredResult | undefined): ItemResult {
@@ -52,7 +55,8 @@ function decodeDraft(header: DraftHeader, stored?: DraftEntries): DraftRecord {
   const results = header.template.items.map((item, itemIndex) =>
     decodeResult(item.id, stored?.results[itemIndex]),
   );
-  return { ...header, updatedAt: header.startedAt, fullMarksIndexes: [], ...stored, results };
+  const defaults = { updatedAt: header.startedAt, bulkIndexes: [], readingTextByItemId: {} };
+  return { ...header, ...defaults, ...stored, results };
 }
 
 /** The header holds the template and is written once, so a tap writes only the entries. */
@@ -69,8 +73,10 @@ export function createDraftRepository(records: RecordStore) {
     return decodeDraft(header);
   }
 
-  function saveResults({ id, updatedAt, results, fullMarksIndexes }: DraftRecord): void {
-    entries.putRecord(id, { updatedAt, results: results.map(encodeResult), fullMarksIndexes });
+  function saveResults(record: DraftRecord): void {
+    const { id, updatedAt, bulkIndexes, readingTextByItemId } = record;
+    const results = record.results.map(encodeResult);
+    entries.putRecord(id, { updatedAt, results, bulkIndexes, readingTextByItemId });
   }
 
   function redateDrafts(correctTime: (timestamp: string) => string): void {

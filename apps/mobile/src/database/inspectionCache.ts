@@ -8,6 +8,7 @@ import {
 } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import sum from 'lodash/sum.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
@@ -17,10 +18,17 @@ export const RECENT_INSPECTION_COUNT = 20;
 const RECENT_TARGET_COUNT = 50;
 const DAY_LENGTH = 'YYYY-MM-DD'.length;
 
-export type LatestInspection = Pick<
-  InspectionSummary,
-  'id' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed'
->;
+const LATEST_INSPECTION_FIELDS = [
+  'id',
+  'templateId',
+  'submittedAt',
+  'scorePercent',
+  'passed',
+  'failedCriticalItemIds',
+  'isPartial',
+] as const;
+
+export type LatestInspection = Pick<InspectionSummary, (typeof LATEST_INSPECTION_FIELDS)[number]>;
 
 /** What Home needs, so that start-up parses no day of summaries. */
 interface InspectionIndex {
@@ -60,8 +68,7 @@ function toSummary(inspection: Inspection | InspectionSummary): InspectionSummar
 }
 
 function toLatestInspection(summary: InspectionSummary): LatestInspection {
-  const { id, templateId, submittedAt, scorePercent, passed } = summary;
-  return { id, templateId, submittedAt, scorePercent, passed };
+  return pick(summary, LATEST_INSPECTION_FIELDS);
 }
 
 /** Summaries are stored by UTC day, so a change of the organisation's time zone moves none. */

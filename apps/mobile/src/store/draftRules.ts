@@ -1,23 +1,22 @@
 import {
+  type Answer,
+  applyAnswer,
   combineEmailStatuses,
-  countExcessCharacters,
   evaluateInspection,
-  getBulkAnswer,
+  findSubmitBlocker,
   HOUR_MS,
   inspectionBodySchema,
-  isEmptyResult,
   type ItemResult,
-  LIMITS,
   type Score,
-  toAnswerFields,
 } from '@tallywalk/core';
+import isEqual from 'lodash/isEqual.js';
+import pickBy from 'lodash/pickBy.js';
 import type { DraftRecord } from '../database/draftRepository';
 import type { InspectionHeader, InspectionPayload } from '../database/syncItem';
-import type { Draft, DraftProgress, SubmitProblem } from './draftsState';
+import { calculateProgress } from './draftProgress';
+import type { Draft, SubmitProblem } from './draftsState';
 
 const STALE_DRAFT_AGE_MS = 12 * HOUR_MS;
-
-export const NO_ANSWER = { rating: null, answered: false } satisfies Partial<ItemResult>;
 
 interface SubmissionContext {
   score: Score;
@@ -26,76 +25,59 @@ interface SubmissionContext {
   submittedAt: string;
 }
 
-function calculateProgress({ template, results }: DraftRecord): DraftProgress {
-  const { outcomes, score, answeredCount, failingItemIds } = evaluateInspection(template, results);
-  const counts = {
-    answeredCount,
-    notApplicableCount: outcomes.filter(({ answer }) => answer.type === 'not_applicable').length,
-    failingCount: failingItemIds.length,
-    noteCount: results.filter(({ note }) => note.trim() !== '').length,
-    photoCount: results.flatMap(({ photoIds }) => photoIds).length,
-    untouchedCount: results.filter(isEmptyResult).length,
-  };
-  return {
-    ...counts,
-    score,
-    itemCount: results.length,
-    firstUnratedIndex: results.findIndex((result) => !result.answered),
-    hasEntries: counts.untouchedCount < results.length,
-  };
-}
-
 export function createOpenDraft(record: DraftRecord): Draft {
   return { ...record, progress: calculateProgress(record), saveErrorCode: null };
 }
 
-/** An item that the user changes after "Full marks" is theirs, so undo leaves it alone. */
-export function changeResult(draft: Draft, itemId: string, changes: Partial<ItemResult>): Draft {
+/** An item that the user changes after a bulk action is theirs, so undo leaves it alone. */
+export function changeResult(
+  draft: DraftRecord,
+  itemId: string,
+  changes: Partial<ItemResult>,
+): DraftRecord {
   const results = draft.results.map((result) =>
     result.itemId === itemId ? { ...result, ...changes } : result,
   );
-  const fullMarksIndexes = draft.fullMarksIndexes.filter(
+  const bulkIndexes = draft.bulkIndexes.filter(
     (itemIndex) => results[itemIndex]?.itemId !== itemId,
   );
-  return createOpenDraft({ ...draft, results, fullMarksIndexes });
+  return { ...draft, results, bulkIndexes };
 }
 
-/** Adds to `fullMarksIndexes`, so undo also clears the ratings of an earlier call. */
-export function applyFullMarks(draft: Draft): Draft {
-  const fullMarksIndexes = [...draft.fullMarksIndexes];
-  const results = draft.results.map((result, itemIndex) => {
-    const item = draft.template.items[itemIndex];
-    const answer = item && getBulkAnswer('full_marks', item, result);
-    if (!answer) return result;
-    fullMarksIndexes.push(itemIndex);
-    return { ...result, ...toAnswerFields(answer) };
-  });
-  return createOpenDraft({ ...draft, results, fullMarksIndexes });
-}
-
-export function undoFullMarks(draft: Draft): Draft {
-  const itemIndexes = new Set(draft.fullMarksIndexes);
-  const results = draft.results.map((result, itemIndex) =>
-    itemIndexes.has(itemIndex) ? { ...result, ...NO_ANSWER } : result,
-  );
-  return createOpenDraft({ ...draft, results, fullMarksIndexes: [] });
+/** Replaces the item's answer and its typed reading. Returns `draft` itself if both are unchanged. */
+export function changeAnswer(
+  draft: DraftRecord,
+  itemId: string,
+  answer: Answer,
+  readingText = '',
+): DraftRecord {
+  const { items, passThreshold } = draft.template;
+  const itemIndex = items.findIndex(({ id }) => id === itemId);
+  const [item, result] = [items[itemIndex], draft.results[itemIndex]];
+  if (!item || !result) return draft;
+  const newResult = applyAnswer(item, result, answer, passThreshold);
+  const hasSameText = (draft.readingTextByItemId[itemId] ?? '') === readingText;
+  if (hasSameText && isEqual(newResult, result)) return draft;
+  const readingTextByItemId = pickBy({ ...draft.readingTextByItemId, [itemId]: readingText });
+  return changeResult({ ...draft, readingTextByItemId }, itemId, newResult);
 }
 
 export function isStaleDraft({ progress, updatedAt }: Draft, nowMs: number): boolean {
   return progress.hasEntries && nowMs - Date.parse(updatedAt) > STALE_DRAFT_AGE_MS;
 }
 
-export function findSubmitProblem({ progress, results }: Draft): SubmitProblem | null {
-  if (!progress.score) return { errorCode: 'no_rated_items' };
+export function findSubmitProblem(draft: DraftRecord): SubmitProblem | null {
+  const { template, results, readingTextByItemId } = draft;
   const itemIndex = results.findIndex(
-    ({ note }) => countExcessCharacters(note, LIMITS.noteLength) > 0,
+    ({ itemId, answered }) => !answered && itemId in readingTextByItemId,
   );
-  return itemIndex < 0 ? null : { errorCode: 'note_too_long', itemIndex };
+  if (itemIndex >= 0) return { errorCode: 'invalid_number', itemIndex };
+  return findSubmitBlocker(evaluateInspection(template, results));
 }
 
 /** Parses with the server's schema, so the phone cannot queue what the server would refuse. */
 export function buildSubmission(
-  { id, siteId, areaId, template, startedAt, results }: Draft,
+  { id, siteId, areaId, template, startedAt, results, progress }: Draft,
   { score, inspectorId, recipientEmails, submittedAt }: SubmissionContext,
 ): { header: InspectionHeader; payload: InspectionPayload } {
   const { id: templateId, version: templateVersion, orgId, items, passThreshold } = template;
@@ -112,6 +94,8 @@ export function buildSubmission(
       status: 'submitted',
       scorePercent: score.scorePercent,
       passed: score.passed,
+      failedCriticalItemIds: progress.failedCriticalItemIds,
+      isPartial: progress.isPartial,
       emailStatus: combineEmailStatuses(recipients.map((recipient) => recipient.status)),
       recipients,
       updatedAt: submittedAt,

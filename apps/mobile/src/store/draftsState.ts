@@ -1,30 +1,14 @@
-import type { Score } from '@tallywalk/core';
+import type { Answer, BulkAction, SubmitBlocker } from '@tallywalk/core';
 import type { DraftRecord } from '../database/draftRepository';
 import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { ActionResult } from './actionResult';
+import type { DraftProgress } from './draftProgress';
 import type { CaptureErrorCode } from './photosState';
 
 export interface InspectionTarget {
   siteId: string;
   areaId: string;
   templateId: string;
-}
-
-export interface DraftProgress {
-  /** `null` until an item has a rating. */
-  score: Score | null;
-  itemCount: number;
-  /** Items with a rating or N/A. */
-  answeredCount: number;
-  notApplicableCount: number;
-  failingCount: number;
-  noteCount: number;
-  photoCount: number;
-  /** Items with no answer, note or photo: those that `applyFullMarks` rates. */
-  untouchedCount: number;
-  /** An index into `template.items`, or -1 when every item is answered. */
-  firstUnratedIndex: number;
-  hasEntries: boolean;
 }
 
 /**
@@ -47,7 +31,7 @@ export type AddPhotoResult = ActionResult<CaptureErrorCode | 'photo_limit'>;
 
 /** Why a draft cannot be submitted yet. */
 export interface SubmitProblem {
-  errorCode: 'no_rated_items' | 'note_too_long';
+  errorCode: SubmitBlocker['errorCode'] | 'invalid_number';
   /** The item to correct, as an index into `template.items`. */
   itemIndex?: number;
 }
@@ -64,18 +48,24 @@ export interface DraftsState {
   restartDraft: (draftId: string) => StartDraftResult;
   /** Allowed until `progress.hasEntries`. The result's `draftId` is the draft to show next. */
   changeTemplate: (draftId: string, templateId: string) => StartDraftResult;
+  setAnswer: (draftId: string, itemId: string, answer: Answer) => void;
   /** `null` is N/A. */
   setRating: (draftId: string, itemId: string, rating: number | null) => void;
+  /** Keeps `text` that is not a number, which `findSubmitProblem` then reports. */
+  setReading: (draftId: string, itemId: string, text: string) => void;
   /** Makes the item unanswered again, and keeps its note and photos. */
   clearAnswer: (draftId: string, itemId: string) => void;
   /** Keeps a note that is too long, which `findSubmitProblem` then reports. */
   setNote: (draftId: string, itemId: string, note: string) => void;
+  setStaffNote: (draftId: string, itemId: string, staffNote: string) => void;
+  toggleReason: (draftId: string, itemId: string, reason: string) => void;
   addPhoto: (draftId: string, itemId: string) => Promise<AddPhotoResult>;
   /** Adds a photo that the phone already holds. */
   attachPhoto: (draftId: string, itemId: string, photoId: string) => AddPhotoResult;
   removePhoto: (draftId: string, itemId: string, photoId: string) => void;
-  applyFullMarks: (draftId: string) => void;
-  undoFullMarks: (draftId: string) => void;
+  /** Without `sectionIndex`, these two act on the whole draft. */
+  applyBulkAction: (draftId: string, action: BulkAction, sectionIndex?: number) => void;
+  undoBulkAction: (draftId: string, action: BulkAction, sectionIndex?: number) => void;
   retrySave: (draftId: string) => void;
   findSubmitProblem: (draftId: string) => SubmitProblem | null;
   /** Idempotent. The inspection's id is `draftId`. */

@@ -47,7 +47,7 @@ test('restores a rating of 0, N/A, notes and photos after a restart', async () =
   expect(getDraft().progress).toMatchObject({
     answeredCount: 3,
     firstUnratedIndex: 3,
-    untouchedCount: 1,
+    sections: [{ bulkCounts: { full_marks: { applicableCount: 1 } } }],
   });
 });
 
@@ -58,12 +58,12 @@ test('full marks skips touched items, and undo keeps later changes', async () =>
   });
   drafts.setNote(draftId, itemIds[2], 'Locked');
   await drafts.addPhoto(draftId, itemIds[3]);
-  drafts.applyFullMarks(draftId);
-  drafts.applyFullMarks(draftId);
+  drafts.applyBulkAction(draftId, 'full_marks');
+  drafts.applyBulkAction(draftId, 'full_marks');
   expect(getRatings()).toEqual([2, null, null, null, 5, 5]);
 
   drafts.setRating(draftId, itemIds[4], 3);
-  drafts.undoFullMarks(draftId);
+  drafts.undoBulkAction(draftId, 'full_marks');
   expect(getRatings()).toEqual([2, null, null, null, 3, null]);
 });
 
@@ -82,14 +82,14 @@ test('undoes full marks after a restart, including those of a second tap', async
   });
   const writtenKeys = [];
   phone.onWrite = (key) => writtenKeys.push(key);
-  drafts.applyFullMarks(draftId);
+  drafts.applyBulkAction(draftId, 'full_marks');
   expect(writtenKeys).toEqual(Array(2).fill(`draftEntries/${draftId}`));
   drafts.clearAnswer(draftId, itemIds[0]);
-  drafts.applyFullMarks(draftId);
+  drafts.applyBulkAction(draftId, 'full_marks');
   expect(getRatings()).toEqual([5, 5, 5, 5, 5]);
 
   await phone.launchApp();
-  phone.getDrafts().undoFullMarks(draftId);
+  phone.getDrafts().undoBulkAction(draftId, 'full_marks');
   expect(getRatings()).toEqual([null, 5, null, null, null]);
 });
 

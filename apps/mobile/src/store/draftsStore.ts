@@ -1,20 +1,30 @@
-import { getAreaLabel, hasPermission, type ItemResult } from '@tallywalk/core';
+import {
+  type Answer,
+  getAreaLabel,
+  hasPermission,
+  type ItemResult,
+  NOT_APPLICABLE,
+  parseDecimal,
+  UNANSWERED,
+} from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import orderBy from 'lodash/orderBy.js';
+import xor from 'lodash/xor.js';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import type { DraftRecord } from '../database/draftRepository';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
+import { applyBulkAction, undoBulkAction } from './draftBulkActions';
 import { createDraftPhotoActions } from './draftPhotos';
+import { selectSections } from './draftProgress';
 import {
-  applyFullMarks,
   buildSubmission,
+  changeAnswer,
   changeResult,
   createOpenDraft,
   findSubmitProblem,
   isStaleDraft,
-  NO_ANSWER,
-  undoFullMarks,
 } from './draftRules';
 import type { Draft, DraftsState, InspectionTarget, StartDraftResult } from './draftsState';
 import { memoiseByDependencies, runWrite, type StoreContext, tryWrite } from './storeContext';
@@ -36,10 +46,12 @@ export function createDraftsStore(context: StoreContext) {
     }));
   }
 
-  function updateDraft(draftId: string, applyChange: (draft: Draft) => Draft) {
+  function updateDraft(draftId: string, applyChange: (draft: Draft) => DraftRecord) {
     const draft = drafts.get(draftId);
     if (!draft) return null;
-    const changed = { ...applyChange(draft), updatedAt: getTimestamp(adapters.clock) };
+    const record = applyChange(draft);
+    if (record === draft && !draft.saveErrorCode) return null;
+    const changed = { ...createOpenDraft(record), updatedAt: getTimestamp(adapters.clock) };
     const saveErrorCode = tryWrite(context, () => work.drafts.saveResults(changed));
     drafts.set(draftId, { ...changed, saveErrorCode });
     publishDrafts();
@@ -50,6 +62,17 @@ export function createDraftsStore(context: StoreContext) {
     drafts.get(draftId)?.results.find((result) => result.itemId === itemId);
   const updateResult = (draftId: string, itemId: string, changes: Partial<ItemResult>) =>
     updateDraft(draftId, (draft) => changeResult(draft, itemId, changes));
+  const setAnswer = (draftId: string, itemId: string, answer: Answer, readingText?: string) =>
+    void updateDraft(draftId, (draft) => changeAnswer(draft, itemId, answer, readingText));
+
+  function createBulkAction(changeItems: typeof applyBulkAction): DraftsState['applyBulkAction'] {
+    return (draftId, action, sectionIndex) =>
+      void updateDraft(draftId, (draft) => {
+        const sections = selectSections(draft.progress, sectionIndex);
+        const itemIndexes = sections.flatMap((section) => section.itemIndexes);
+        return changeItems(draft, action, itemIndexes);
+      });
+  }
 
   function removeDraft(draftId: string): void {
     const photoIds = drafts.get(draftId)?.results.flatMap((result) => result.photoIds) ?? [];
@@ -157,16 +180,23 @@ export function createDraftsStore(context: StoreContext) {
           ? { ok: false, errorCode: 'not_allowed' }
           : startDraft({ ...draft, templateId }),
       ),
-    setRating: (draftId, itemId, rating) => {
-      const result = getResult(draftId, itemId);
-      if (result?.answered && result.rating === rating && !drafts.get(draftId)?.saveErrorCode)
-        return;
-      updateResult(draftId, itemId, { rating, answered: true });
+    setAnswer,
+    setRating: (draftId, itemId, rating) =>
+      setAnswer(draftId, itemId, rating === null ? NOT_APPLICABLE : { type: 'rating', rating }),
+    setReading: (draftId, itemId, text) => {
+      const value = parseDecimal(text);
+      const answer: Answer = Number.isNaN(value) ? UNANSWERED : { type: 'number', value };
+      setAnswer(draftId, itemId, answer, text.trim());
     },
-    clearAnswer: (draftId, itemId) => void updateResult(draftId, itemId, NO_ANSWER),
+    clearAnswer: (draftId, itemId) => setAnswer(draftId, itemId, UNANSWERED),
     setNote: (draftId, itemId, note) => void updateResult(draftId, itemId, { note }),
-    applyFullMarks: (draftId) => void updateDraft(draftId, applyFullMarks),
-    undoFullMarks: (draftId) => void updateDraft(draftId, undoFullMarks),
+    setStaffNote: (draftId, itemId, staffNote) => void updateResult(draftId, itemId, { staffNote }),
+    toggleReason: (draftId, itemId, reason) => {
+      const reasons = xor(getResult(draftId, itemId)?.reasons, [reason]);
+      updateResult(draftId, itemId, { reasons });
+    },
+    applyBulkAction: createBulkAction(applyBulkAction),
+    undoBulkAction: createBulkAction(undoBulkAction),
     retrySave: (draftId) => void updateDraft(draftId, (draft) => draft),
     discardDraftIfEmpty: (draftId) => {
       if (drafts.get(draftId)?.progress.hasEntries === false) deleteDraft(draftId);

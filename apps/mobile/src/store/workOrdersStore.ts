@@ -1,10 +1,4 @@
-import {
-  countExcessCharacters,
-  getDefaultDueAt,
-  getItemOutcomes,
-  LIMITS,
-  truncateText,
-} from '@tallywalk/core';
+import { getDefaultDueAt, getItemOutcomes, getItemWorkOrderDefaults } from '@tallywalk/core';
 import { createId } from '../services/identifiers';
 import type { UserStores } from './sessionState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
@@ -13,7 +7,12 @@ import type { InspectionItemReference, NewWorkOrder, WorkOrdersState } from './w
 import { deriveWorkOrderViews } from './workOrderViews';
 import { dismissWriteConflict } from './writeConflicts';
 
-const DEFAULT_PRIORITY = 'normal';
+const EMPTY_DEFAULTS: ReturnType<typeof getItemWorkOrderDefaults> = {
+  title: '',
+  description: '',
+  priority: 'normal',
+  photoIds: [],
+};
 
 type SourceStores = Pick<UserStores, 'drafts' | 'inspections'>;
 
@@ -27,15 +26,6 @@ function findSourceItem(stores: SourceStores, { inspectionId, itemId }: Inspecti
   const outcome = outcomes.find((entry) => entry.itemId === itemId);
   const { siteId, areaId } = inspection;
   return outcome && { ...outcome, inspectionId, siteId, areaId };
-}
-
-/** An item's label can be longer than a title, and then also opens the description in full. */
-function getPrefilledText(label: string, note: string) {
-  if (countExcessCharacters(label, LIMITS.nameLength) === 0) {
-    return { title: label, description: note };
-  }
-  const title = `${truncateText(label, LIMITS.nameLength - 1).trimEnd()}…`;
-  return { title, description: `${label}\n\n${note}`.trimEnd() };
 }
 
 export function createWorkOrdersStore(context: StoreContext, sourceStores: SourceStores) {
@@ -56,17 +46,16 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
 
   function prepareWorkOrder(source?: InspectionItemReference): NewWorkOrder {
     const item = source && findSourceItem(sourceStores, source);
+    const defaults = item ? getItemWorkOrderDefaults(item) : EMPTY_DEFAULTS;
     return {
       id: createId(adapters),
       inspectionId: item?.inspectionId ?? null,
       itemId: item?.itemId ?? null,
       siteId: item?.siteId ?? null,
       areaId: item?.areaId ?? null,
-      ...getPrefilledText(item?.label ?? '', item?.note ?? ''),
-      photoIds: item?.photoIds ?? [],
+      ...defaults,
       assigneeId: item ? getViews().getLastAssigneeId(item.siteId) : null,
-      priority: DEFAULT_PRIORITY,
-      dueAt: getDefaultDueAt(DEFAULT_PRIORITY, adapters.clock.getTimeMs()),
+      dueAt: getDefaultDueAt(defaults.priority, adapters.clock.getTimeMs()),
     };
   }
 

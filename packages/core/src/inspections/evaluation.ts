@@ -1,5 +1,5 @@
 import { countExcessCharacters, LIMITS } from '../common';
-import { isAnswerRequired, isScoredItem, type ItemResult } from '../items';
+import { isAnswerExpected, type ItemResult } from '../items';
 import { getItemOutcomes, type ItemOutcome } from './itemOutcomes';
 import { calculateScore, type Score, type ScoringTemplate } from './scoring';
 
@@ -59,7 +59,7 @@ export function evaluateInspection(
     outcomes,
     sections: splitSections(outcomes, template.passThreshold),
     answeredCount: outcomes.length - unanswered.length,
-    isPartial: unanswered.some(({ item }) => isScoredItem(item) || isAnswerRequired(item)),
+    isPartial: unanswered.some(({ item }) => isAnswerExpected(item)),
     failingItemIds: getItemIds(({ isFailing }) => isFailing),
     failedCriticalItemIds: getItemIds(({ isCriticalFailure }) => isCriticalFailure),
     notApplicableCriticalItemIds: getItemIds(

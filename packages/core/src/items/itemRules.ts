@@ -53,6 +53,11 @@ export function isAnswerRequired(item: Pick<TemplateItem, 'isRequired' | 'isCrit
   return item.isRequired || item.isCritical;
 }
 
+/** Whether an inspection is partial without an answer to `item`. */
+export function isAnswerExpected(item: TemplateItem): boolean {
+  return isScoredItem(item) || isAnswerRequired(item);
+}
+
 /** Fields that do not fit `item` read as no answer. */
 export function readAnswer(item: TemplateItem, fields: AnswerFields): Answer {
   if (!fields.answered) return UNANSWERED;

@@ -1,4 +1,11 @@
-import { formatBand, formatScore, RADII } from '@tallywalk/core';
+import {
+  formatBand,
+  formatResult,
+  formatScore,
+  hasCriticalFailure,
+  RADII,
+  type ResultFlags,
+} from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
 import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -42,21 +49,40 @@ export const Chip = memo(function Chip({
   );
 });
 
-export function ScoreChip({ scorePercent, passed }: { scorePercent: number; passed: boolean }) {
-  const i18n = useI18n();
-  return (
+/** For a list row. "Critical" and "Partial" go below the score, so that the row's title keeps its width. */
+export function ScoreChip(result: ResultFlags & { scorePercent: number }) {
+  const { t } = useI18n();
+  const { isLargeText } = useTheme();
+  const { scorePercent, passed, isPartial } = result;
+  const isCritical = hasCriticalFailure(result);
+  const scoreChip = (
     <Chip
-      label={`${formatScore(scorePercent)} ${formatBand(i18n, passed)}`}
+      label={`${formatScore(scorePercent)} ${formatBand({ t }, passed)}`}
       tone={passed ? 'success' : 'error'}
     />
   );
+  if (!isCritical && !isPartial) return scoreChip;
+  return (
+    <View style={isLargeText ? styles.row : styles.column}>
+      {scoreChip}
+      {isCritical && (
+        <Chip
+          tone="error"
+          icon="alert-octagon-outline"
+          label={t('phone.inspections.resultFlags.critical')}
+        />
+      )}
+      {isPartial && <Chip tone="warning" label={t('phone.inspections.resultFlags.partial')} />}
+    </View>
+  );
 }
 
-export function BandChip({ passed }: { passed: boolean }) {
+export function BandChip(result: ResultFlags) {
   const i18n = useI18n();
+  const { passed } = result;
   return (
     <Chip
-      label={formatBand(i18n, passed)}
+      label={formatResult(i18n, result)}
       tone={passed ? 'success' : 'error'}
       icon={passed ? 'check' : 'alert-circle-outline'}
     />
@@ -81,5 +107,6 @@ const styles = StyleSheet.create({
   },
   iconChip: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flexShrink: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  column: { alignItems: 'flex-end', gap: 4 },
+  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
 });

@@ -24,7 +24,7 @@ export function InspectionRow({ inspection, showsSyncedStatus = false }: Inspect
     <ListRow
       title={areaName}
       subtitle={status ? `${siteName}\n${joinDetails(time, status)}` : joinDetails(siteName, time)}
-      trailing={<ScoreChip scorePercent={inspection.scorePercent} passed={inspection.passed} />}
+      trailing={<ScoreChip {...inspection} />}
       onPress={() => navigation.navigate('InspectionDetail', { inspectionId: inspection.id })}
     />
   );

@@ -2,10 +2,12 @@ import { useI18n, useIsCompactWindow, useSession, useWorkOrders } from '../../ho
 import { useAppNavigation } from '../../navigation/routes';
 import type { InspectionItemReference } from '../../store/workOrdersState';
 import { Button, type ButtonProps } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 
 interface ItemWorkOrderButtonProps extends InspectionItemReference, Pick<ButtonProps, 'style'> {
   itemLabel: string;
   isFailing: boolean;
+  isIconOnly?: boolean;
 }
 
 /** Opens the item's work order, or offers to create one for a failing item. */
@@ -14,6 +16,7 @@ export function ItemWorkOrderButton({
   itemId,
   itemLabel,
   isFailing,
+  isIconOnly = false,
   style,
 }: ItemWorkOrderButtonProps) {
   const { t } = useI18n();
@@ -24,18 +27,28 @@ export function ItemWorkOrderButton({
 
   if (workOrder) {
     const label = t(`phone.inspections.workOrderStatuses.${workOrder.status}`);
+    const accessibilityLabel = `${label}: ${itemLabel}`;
+    const openOrder = () => navigation.navigate('WorkOrderDetail', { workOrderId: workOrder.id });
+    if (isIconOnly)
+      return <IconButton icon="wrench-check" label={accessibilityLabel} onPress={openOrder} />;
     return (
       <Button
         variant="inline"
         style={style}
         trailingIcon="chevron-right"
         label={label}
-        accessibilityLabel={`${label}: ${itemLabel}`}
-        onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId: workOrder.id })}
+        accessibilityLabel={accessibilityLabel}
+        onPress={openOrder}
       />
     );
   }
   if (!isFailing || isDeactivated) return null;
+  const createLabel = t('phone.inspections.createWorkOrderLabel', { itemLabel });
+  const openForm = () => navigation.navigate('WorkOrderForm', { source: { inspectionId, itemId } });
+  if (isIconOnly)
+    return (
+      <IconButton icon="wrench-outline" color="error" label={createLabel} onPress={openForm} />
+    );
   return (
     <Button
       variant="inline"
@@ -43,8 +56,8 @@ export function ItemWorkOrderButton({
       icon={icon}
       style={style}
       label={t('phone.inspections.createWorkOrder')}
-      accessibilityLabel={t('phone.inspections.createWorkOrderLabel', { itemLabel })}
-      onPress={() => navigation.navigate('WorkOrderForm', { source: { inspectionId, itemId } })}
+      accessibilityLabel={createLabel}
+      onPress={openForm}
     />
   );
 }

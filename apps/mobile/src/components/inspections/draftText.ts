@@ -1,5 +1,5 @@
 import { formatProgress, type Translate } from '@tallywalk/core';
-import type { DraftProgress } from '../../store/draftsState';
+import type { DraftProgress } from '../../store/draftProgress';
 import { joinDetails } from '../common/joinDetails';
 
 export function formatDraftProgress(t: Translate<'phone'>, progress: DraftProgress): string {

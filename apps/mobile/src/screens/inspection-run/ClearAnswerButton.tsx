@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Icon, Touchable } from '../../components';
 import { useAdapters, useI18n, useUserStores } from '../../hooks';
 import { useStyles } from './itemCardStyles';
-import type { DraftItemProps } from './RatingButtons';
+import type { DraftItemProps } from './itemProps';
 
 /** A separate control, because a repeated tap on a rating must keep it. It takes no layout space. */
 export const ClearAnswerButton = memo(function ClearAnswerButton({
@@ -20,7 +20,7 @@ export const ClearAnswerButton = memo(function ClearAnswerButton({
         haptics.playSelection();
         drafts.getState().clearAnswer(draftId, item.id);
       }}
-      style={styles.clearButton}
+      style={[styles.cornerButton, !!item.guidance && styles.buttonBesideGuidance]}
     >
       <Icon name="eraser" size={20} color="mutedText" />
     </Touchable>

@@ -1,25 +1,15 @@
 import { Button, Deferred } from '../../components';
-import { useAdapters, useDrafts, useI18n, useIsCompactWindow, useUserStores } from '../../hooks';
+import { useI18n, useIsCompactWindow } from '../../hooks';
 import { useStyles } from './inspectionRunStyles';
+import { useBulkAction } from './useBulkAction';
 
 /** Applies full marks to the untouched items, and undoes that once there are none. */
 export function FullMarksButton({ draftId }: { draftId: string }) {
   const { t } = useI18n();
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
-  const { haptics } = useAdapters();
-  const { applyFullMarks, undoFullMarks } = useUserStores().drafts.getState();
-  const untouchedCount = useDrafts(
-    (state) => state.draftById.get(draftId)?.progress.untouchedCount ?? 0,
-  );
-  const isUndo = untouchedCount === 0;
+  const { applicableCount, isUndo, runAction } = useBulkAction(draftId, 'full_marks');
   const icon = isUndo ? 'undo' : 'check-all';
-
-  function toggleFullMarks() {
-    haptics.playSelection();
-    if (isUndo) undoFullMarks(draftId);
-    else applyFullMarks(draftId);
-  }
 
   return (
     <Deferred>
@@ -29,9 +19,9 @@ export function FullMarksButton({ draftId }: { draftId: string }) {
         label={
           isUndo
             ? t('phone.inspectionRun.undoFullMarks')
-            : t('phone.inspectionRun.fullMarks', { count: untouchedCount })
+            : t('phone.inspectionRun.fullMarks', { count: applicableCount })
         }
-        onPress={toggleFullMarks}
+        onPress={runAction}
         style={styles.fill}
       />
     </Deferred>

@@ -11,6 +11,7 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import type { Draft } from '../../store/draftsState';
 import { PinnedBarTheme } from '../../theme';
+import { SignatureDialogHost } from './answers/SignatureDialog';
 import { DraftHeaderAction } from './DraftHeaderAction';
 import { ItemList } from './ItemList';
 import { selectItems, type ItemFilter } from './itemSelection';
@@ -33,11 +34,13 @@ export function InspectionRunScreen({ navigation, route }: ScreenProps<'Inspecti
 
   if (draft)
     return (
-      <DraftEditor
-        key={`${draftId}/${templateId}`}
-        initialDraft={draft}
-        initialItemIndex={itemIndex}
-      />
+      <SignatureDialogHost>
+        <DraftEditor
+          key={`${draftId}/${templateId}`}
+          initialDraft={draft}
+          initialItemIndex={itemIndex}
+        />
+      </SignatureDialogHost>
     );
   return (
     <Screen title={t('phone.inspectionRun.title')}>
@@ -62,13 +65,18 @@ function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
     listKey: 0,
     selection: selectItems(initialDraft, 'all', initialItemIndex),
   }));
+  const [showsMissing, setShowsMissing] = useState(false);
 
   function applyFilter(filter: ItemFilter, itemIndex?: number) {
     const draft = drafts.getState().draftById.get(draftId);
     if (!draft) return;
     setListState({ listKey: listKey + 1, selection: selectItems(draft, filter, itemIndex) });
   }
-  const showItem = (itemIndex: number) => applyFilter('all', itemIndex);
+
+  function showItem(itemIndex: number) {
+    setShowsMissing(true);
+    applyFilter('all', itemIndex);
+  }
 
   return (
     <Screen
@@ -89,6 +97,7 @@ function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
               key={listKey}
               draft={initialDraft}
               selection={selection}
+              showsMissing={showsMissing}
               bottomInset={bottomInset}
             />
           ) : (

@@ -5,11 +5,13 @@ import { CameraButton, ItemWorkOrderButton, PhotoThumbnails } from '../../compon
 import { useI18n, useUserStores } from '../../hooks';
 import { MIN_TARGET_SIZE } from '../../theme';
 import { useStyles } from './itemCardStyles';
-import type { DraftItemProps } from './RatingButtons';
+import type { DraftItemProps } from './itemProps';
 
 interface ItemActionsProps extends DraftItemProps {
   photoIds: readonly string[];
   isFailing: boolean;
+  /** Leaves room for failure reasons on the same line. */
+  isCompact: boolean;
 }
 
 /** An item's work order button, photos and camera button, in a row of constant height. */
@@ -18,17 +20,19 @@ export const ItemActions = memo(function ItemActions({
   item,
   photoIds,
   isFailing,
+  isCompact,
 }: ItemActionsProps) {
   const { t } = useI18n();
   const styles = useStyles();
   const { addPhoto, removePhoto } = useUserStores().drafts.getState();
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, isCompact && styles.compactActions]}>
       <ItemWorkOrderButton
         inspectionId={draftId}
         itemId={item.id}
         itemLabel={item.label}
         isFailing={isFailing}
+        isIconOnly={isCompact}
         style={styles.workOrderButton}
       />
       <PhotoThumbnails

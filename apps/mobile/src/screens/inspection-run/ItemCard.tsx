@@ -1,86 +1,74 @@
-import { getItemOutcome, LIMITS } from '@tallywalk/core';
+import { getItemOutcome } from '@tallywalk/core';
 import { memo } from 'react';
-import { View } from 'react-native';
-import {
-  AppText,
-  Card,
-  Chip,
-  ChipRow,
-  Deferred,
-  describeExcessText,
-  Notice,
-} from '../../components';
+import { AppText, Card, Deferred } from '../../components';
 import { useDrafts, useI18n } from '../../hooks';
-import { PinnedBarTheme, useTheme } from '../../theme';
+import { PinnedBarTheme } from '../../theme';
+import { ItemAnswer } from './answers/ItemAnswer';
 import { ClearAnswerButton } from './ClearAnswerButton';
-import { ItemActions } from './ItemActions';
+import { GuidanceButton } from './GuidanceButton';
 import { useStyles } from './itemCardStyles';
-import { NoteField } from './NoteField';
-import { RatingButtons, type DraftItemProps } from './RatingButtons';
+import { ItemEvidence } from './ItemEvidence';
+import type { ItemRow } from './itemSelection';
+import { ItemTags } from './ItemTags';
 
-interface ItemCardProps extends DraftItemProps {
-  itemNumber: number;
+interface ItemCardProps extends ItemRow {
+  draftId: string;
   passThreshold: number;
   hasFailedPreviously: boolean;
+  /** Marks the card while it lacks a required answer or photo. */
+  showsMissing: boolean;
   isNarrow: boolean;
 }
 
 /**
- * Subscribes to its own item's result, so a change renders this card and no other. A rating never
+ * Subscribes to its own item's result, so a change renders this card and no other. An answer never
  * changes its height, so the next card stays under the finger.
  */
 export const ItemCard = memo(function ItemCard({
   draftId,
   item,
-  itemNumber,
+  itemIndex,
+  requirement,
   passThreshold,
   hasFailedPreviously,
+  showsMissing,
   isNarrow,
 }: ItemCardProps) {
   const { t } = useI18n();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
-  const result = useDrafts((state) => state.draftById.get(draftId)?.results[itemNumber - 1]);
+  const result = useDrafts((state) => state.draftById.get(draftId)?.results[itemIndex]);
   if (!result) return null;
 
-  const { isFailing } = getItemOutcome(item, result, passThreshold);
-  const noteError = describeExcessText(t, result.note, LIMITS.noteLength);
-  const isNoteFullWidth = isLargeText || result.note !== '' || result.photoIds.length > 0;
+  const outcome = getItemOutcome(item, result, passThreshold);
+  const missing = showsMissing ? outcome.missing : null;
   return (
-    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
-      <AppText role="heading" aria-level={2} variant="label" style={styles.label}>
-        {`${itemNumber}. ${item.label}`}
+    <Card style={[styles.card, isNarrow && styles.narrowCard, missing && styles.invalid]}>
+      <AppText
+        role="heading"
+        aria-level={item.section ? 3 : 2}
+        variant="label"
+        style={[styles.label, !!item.guidance && styles.labelBesideGuidance]}
+      >
+        {`${itemIndex + 1}. ${item.label}`}
       </AppText>
+      {missing && (
+        <PinnedBarTheme>
+          <AppText variant="captionStrong" color="onPrimary" style={styles.missingTag}>
+            {t(`common.items.missing.${missing}`)}
+          </AppText>
+        </PinnedBarTheme>
+      )}
+      <ItemTags item={item} requirement={requirement} hasFailedPreviously={hasFailedPreviously} />
       <Deferred>{result.answered && <ClearAnswerButton draftId={draftId} item={item} />}</Deferred>
-      {hasFailedPreviously && (
-        <ChipRow>
-          <Chip tone="warning" icon="history" label={t('phone.inspectionRun.failedPreviously')} />
-        </ChipRow>
-      )}
-      {item.type === 'rating' && (
-        <RatingButtons draftId={draftId} item={item} result={result} isFailing={isFailing} />
-      )}
+      {!!item.guidance && <GuidanceButton item={item} />}
+      <ItemAnswer
+        draftId={draftId}
+        item={item}
+        answer={outcome.answer}
+        isFailing={outcome.isFailing}
+      />
       {/* Without the key, a recycled card would keep the focus and take text for another item. */}
-      <View key={item.id} style={[styles.noteRow, isNoteFullWidth && styles.wrappedNoteRow]}>
-        <NoteField
-          draftId={draftId}
-          item={item}
-          note={result.note}
-          error={noteError}
-          isFullWidth={isNoteFullWidth}
-        />
-        <Deferred>
-          <PinnedBarTheme>
-            <ItemActions
-              draftId={draftId}
-              item={item}
-              photoIds={result.photoIds}
-              isFailing={isFailing}
-            />
-          </PinnedBarTheme>
-        </Deferred>
-      </View>
-      {noteError && <Notice tone="error" message={noteError} />}
+      <ItemEvidence key={item.id} draftId={draftId} outcome={outcome} />
     </Card>
   );
 });

@@ -8,20 +8,22 @@ import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
 import { ItemCard } from './ItemCard';
 import { NARROW_WINDOW_WIDTH } from './itemCardStyles';
-import type { ItemSelection, NumberedItem } from './itemSelection';
+import type { ItemSelection, RunRow } from './itemSelection';
+import { SectionHeader } from './SectionHeader';
 import { useInitialScroll } from './useInitialScroll';
 
 interface ItemListProps {
   draft: Pick<Draft, 'id' | 'areaId' | 'template'>;
   selection: ItemSelection;
+  showsMissing: boolean;
   bottomInset: number;
 }
 
-export function ItemList({ draft, selection, bottomInset }: ItemListProps) {
+export function ItemList({ draft, selection, showsMissing, bottomInset }: ItemListProps) {
   const styles = useStyles();
   const { inspections } = useUserStores();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const listRef = useRef<FlashListRef<NumberedItem>>(null);
+  const listRef = useRef<FlashListRef<RunRow>>(null);
   const focusProps = useFocusedFieldScrolling(
     useCallback(() => listRef.current?.getNativeScrollRef(), []),
   );
@@ -43,18 +45,24 @@ export function ItemList({ draft, selection, bottomInset }: ItemListProps) {
         initialScroll.onScroll();
       }}
       style={initialScroll.isAtIndex ? undefined : styles.hiddenList}
-      keyExtractor={(row) => row.item.id}
+      keyExtractor={(row) => (row.type === 'item' ? row.item.id : String(row.sectionIndex))}
+      getItemType={(row) => (row.type === 'item' ? row.item.type : row.type)}
       contentContainerStyle={isNarrow ? styles.narrowList : styles.list}
       ListFooterComponent={<View style={{ height: bottomInset }} />}
-      renderItem={({ item: row }) => (
-        <ItemCard
-          {...row}
-          draftId={draft.id}
-          passThreshold={draft.template.passThreshold}
-          hasFailedPreviously={previousFailingItemIds.has(row.item.id)}
-          isNarrow={isNarrow}
-        />
-      )}
+      renderItem={({ item: row }) =>
+        row.type === 'section' ? (
+          <SectionHeader {...row} draftId={draft.id} />
+        ) : (
+          <ItemCard
+            {...row}
+            draftId={draft.id}
+            passThreshold={draft.template.passThreshold}
+            hasFailedPreviously={previousFailingItemIds.has(row.item.id)}
+            showsMissing={showsMissing}
+            isNarrow={isNarrow}
+          />
+        )
+      }
     />
   );
 }

@@ -1,44 +1,48 @@
-import { memo, useState } from 'react';
-import { AppTextInput } from '../../components';
-import { useI18n, useUserStores } from '../../hooks';
+import { LIMITS } from '@tallywalk/core';
+import { useState } from 'react';
+import { View, type TextInputProps } from 'react-native';
+import { AppTextInput, describeExcessText, Notice } from '../../components';
+import { useI18n } from '../../hooks';
 import { useStyles } from './itemCardStyles';
-import type { DraftItemProps } from './RatingButtons';
 
-interface NoteFieldProps extends DraftItemProps {
-  note: string;
-  error: string | undefined;
-  isFullWidth: boolean;
+interface NoteFieldProps extends Pick<
+  TextInputProps,
+  'aria-label' | 'placeholder' | 'autoFocus' | 'onChangeText' | 'style'
+> {
+  value: string;
+  onFocus?: () => void;
 }
 
-export const NoteField = memo(function NoteField({
-  draftId,
-  item,
-  note,
-  error,
-  isFullWidth,
-}: NoteFieldProps) {
+/** A text field that fills its row and grows with its text. */
+export function NoteField({ onFocus, style, ...inputProps }: NoteFieldProps) {
   const { t } = useI18n();
   const styles = useStyles();
-  const { drafts } = useUserStores();
   const [isFocused, setIsFocused] = useState(false);
+  const error = describeExcessText(t, inputProps.value, LIMITS.noteLength);
   return (
-    <AppTextInput
-      multiline
-      aria-label={t('phone.inspectionRun.noteLabel', { itemLabel: item.label })}
-      placeholder={t('phone.inspectionRun.notePlaceholder')}
-      accessibilityHint={error}
-      enterKeyHint="done"
-      submitBehavior="blurAndSubmit"
-      value={note}
-      onChangeText={(text) => drafts.getState().setNote(draftId, item.id, text)}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-      style={[
-        styles.note,
-        isFullWidth && styles.fullWidthNote,
-        isFocused && styles.focusedNote,
-        !!error && styles.invalidNote,
-      ]}
-    />
+    <View style={styles.noteField}>
+      <View style={styles.inputRow}>
+        <AppTextInput
+          multiline
+          accessibilityHint={error}
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          {...inputProps}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.note,
+            inputProps.value === '' && styles.emptyNote,
+            style,
+            isFocused && styles.focusedNote,
+            !!error && styles.invalid,
+          ]}
+        />
+      </View>
+      {error && <Notice tone="error" message={error} />}
+    </View>
   );
-});
+}

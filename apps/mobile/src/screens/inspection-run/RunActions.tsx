@@ -20,20 +20,28 @@ export function RunActions({ draftId, onShowItem }: RunActionsProps) {
   const { haptics } = useAdapters();
   const { drafts } = useUserStores();
   const hasFullMarksButton = useDrafts((state) => {
-    const draft = state.draftById.get(draftId);
-    return !!draft && (draft.progress.untouchedCount > 0 || draft.fullMarksIndexes.length > 0);
+    const sections = state.draftById.get(draftId)?.progress.sections ?? [];
+    return sections
+      .map(({ bulkCounts }) => bulkCounts.full_marks)
+      .some(({ applicableCount, undoableCount }) => applicableCount + undoableCount > 0);
   });
   const [draftToConfirm, setDraftToConfirm] = useState<Draft>();
-  const hasScore = useDrafts((state) => !!state.draftById.get(draftId)?.progress.score);
   const hideErrorRef = useRef<() => void>(null);
 
-  // The first rating makes a submit error obsolete.
-  useEffect(() => () => hideErrorRef.current?.(), [hasScore]);
+  // The next entry makes a submit error obsolete.
+  useEffect(
+    () =>
+      drafts.subscribe(() => {
+        hideErrorRef.current?.();
+        hideErrorRef.current = null;
+      }),
+    [drafts],
+  );
 
-  function showSubmitError(errorCode: SubmitErrorCode) {
+  function showSubmitError(errorCode: SubmitErrorCode, itemIndex = 0) {
     hideErrorRef.current = showSnackbar({
       tone: 'error',
-      message: t(`phone.inspectionRun.submitErrors.${errorCode}`),
+      message: t(`phone.inspectionRun.submitErrors.${errorCode}`, { itemNumber: itemIndex + 1 }),
     });
   }
 
@@ -42,7 +50,7 @@ export function RunActions({ draftId, onShowItem }: RunActionsProps) {
     const problem = findSubmitProblem(draftId);
     hideErrorRef.current?.();
     if (!problem) return setDraftToConfirm(draftById.get(draftId));
-    showSubmitError(problem.errorCode);
+    showSubmitError(problem.errorCode, problem.itemIndex);
     if (problem.itemIndex !== undefined) onShowItem(problem.itemIndex);
   }
 

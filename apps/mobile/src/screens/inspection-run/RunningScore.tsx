@@ -1,4 +1,4 @@
-import { formatScore } from '@tallywalk/core';
+import { formatScore, hasCriticalFailure } from '@tallywalk/core';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, BandChip, Chip, formatDraftProgress, ProgressBar } from '../../components';
@@ -30,7 +30,9 @@ const DraftSummary = memo(function DraftSummary({ draft, trailing }: DraftSummar
   const { score, itemCount, answeredCount } = draft.progress;
   const status = (
     <>
-      <AppText variant="caption">{formatDraftProgress(t, draft.progress)}</AppText>
+      <AppText variant="caption" numberOfLines={1}>
+        {formatDraftProgress(t, draft.progress)}
+      </AppText>
       <AppText variant="captionStrong" color={draft.saveErrorCode ? 'error' : 'mutedText'}>
         {draft.saveErrorCode ? t('phone.status.notSaved') : t('phone.inspectionRun.saved')}
       </AppText>
@@ -42,7 +44,11 @@ const DraftSummary = memo(function DraftSummary({ draft, trailing }: DraftSummar
         {score ? (
           <>
             <AppText variant="metric">{formatScore(score.scorePercent)}</AppText>
-            <BandChip passed={score.passed} />
+            {hasCriticalFailure(draft.progress) ? (
+              <Chip tone="error" label={t('phone.inspectionRun.criticalFailure')} />
+            ) : (
+              <BandChip passed={score.passed} />
+            )}
           </>
         ) : (
           <Chip

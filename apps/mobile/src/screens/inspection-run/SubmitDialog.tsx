@@ -1,4 +1,10 @@
-import { formatProgress, formatScore, type Score, type Translate } from '@tallywalk/core';
+import {
+  evaluateInspection,
+  formatProgress,
+  formatScore,
+  type Score,
+  type Translate,
+} from '@tallywalk/core';
 import { View } from 'react-native';
 import {
   AppText,
@@ -9,6 +15,7 @@ import {
   ChipRow,
   ConfirmDialog,
   joinDetails,
+  ResultNotices,
 } from '../../components';
 import { useHasSite, useI18n, useLocationNames, useSetup } from '../../hooks';
 import type { Draft } from '../../store/draftsState';
@@ -41,8 +48,8 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
   const recipientsText = useHasSite(draft.siteId)
     ? describeRecipients(t, recipientEmails)
     : t('phone.access.formerSiteDraft');
-  const { itemCount, answeredCount, failingCount } = draft.progress;
-  const unratedCount = itemCount - answeredCount;
+  const { itemCount, answeredCount, failingCount, unratedCount } = draft.progress;
+  const hasStaffNotes = draft.results.some(({ staffNote }) => staffNote.trim() !== '');
 
   return (
     <ConfirmDialog
@@ -58,7 +65,7 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
         </View>
         <View style={styles.summaryScoreRow}>
           <AppText variant="display">{formatScore(score.scorePercent)}</AppText>
-          <BandChip passed={score.passed} />
+          <BandChip {...draft.progress} passed={score.passed} />
         </View>
         <ChipRow>
           <Chip label={formatProgress({ t }, answeredCount, itemCount)} />
@@ -74,6 +81,7 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
           )}
         </ChipRow>
       </Card>
+      <ResultNotices evaluation={evaluateInspection(draft.template, draft.results)} />
       {unratedCount > 0 && (
         <Button
           variant="inline"
@@ -83,7 +91,8 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
         />
       )}
       <AppText variant="caption" color="text">
-        {recipientsText} {t('phone.inspectionRun.readOnlyWarning')}
+        {recipientsText} {hasStaffNotes && `${t('phone.inspectionRun.staffNotesPrivate')} `}
+        {t('phone.inspectionRun.readOnlyWarning')}
       </AppText>
     </ConfirmDialog>
   );

@@ -1,6 +1,8 @@
+import { RADII } from '@tallywalk/core';
 import { createThemedStyles, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../theme';
+import { LIST_MARGIN } from './itemCardStyles';
 
-export const useStyles = createThemedStyles(({ colors }) => ({
+export const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   fill: { flex: 1 },
   topPanel: {
     gap: 10,
@@ -14,9 +16,19 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   status: { alignItems: 'flex-end' },
   progressRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   filterButton: { marginLeft: -4, marginRight: -12 },
-  list: { padding: 12 },
+  list: { padding: LIST_MARGIN },
   hiddenList: { opacity: 0, pointerEvents: 'none' },
   narrowList: { paddingVertical: 8 },
+  section: { paddingLeft: 4 },
+  compactSection: { paddingLeft: 9, paddingRight: 7, paddingTop: 6 },
+  sectionRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  sectionButton: { width: 12 + 72 * fontScale, height: MIN_TARGET_SIZE, justifyContent: 'center' },
+  sectionButtonFace: {
+    paddingVertical: 8,
+    textAlign: 'center',
+    borderRadius: RADII.chip,
+    backgroundColor: colors.primaryTint,
+  },
   submitButton: { flexGrow: 0, minWidth: '28%' },
   summaryScoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 }));

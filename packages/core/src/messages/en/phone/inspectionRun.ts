@@ -9,7 +9,7 @@ export const inspectionRun = {
     unexpected: "Your latest changes aren't saved, because something went wrong in the app.",
   },
   failedPreviously: 'Failed at the last visit',
-  notApplicable: 'N/A',
+  criticalFailure: 'Critical fail',
   notePlaceholder: 'Add a note',
   ratingLabel: '{{itemLabel}}, {{rating}} of {{maxRating}}',
   notApplicableLabel: '{{itemLabel}}, N/A',
@@ -47,9 +47,13 @@ export const inspectionRun = {
   recipientsAndOthers_other: 'The score, notes and photos go to {{emails}} and {{count}} others.',
   noRecipients:
     'No recipients are set for this site. Your team can see the score, notes and photos.',
+  staffNotesPrivate: 'Staff notes stay with your team.',
   readOnlyWarning: "You can't change it afterwards.",
   submitErrors: {
     no_rated_items: 'Rate at least one item',
+    answer_required: 'Answer item {{itemNumber}}, or mark it N/A.',
+    photo_required: 'Take a photo for item {{itemNumber}}.',
+    invalid_number: 'Enter item {{itemNumber}} as a number, like 4.5, -18 or 1200.',
     note_too_long: 'Shorten the note marked in red, then submit again.',
     unavailable: "This draft can't be submitted any more.",
     ...saveErrors,

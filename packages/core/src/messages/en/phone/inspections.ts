@@ -14,6 +14,7 @@ export const inspections = {
     closed: 'Work order closed',
     cancelled: 'Work order cancelled',
   },
+  resultFlags: { critical: 'Critical', partial: 'Partial' },
   passMark: 'Pass mark {{passThreshold}}',
   notApplicableCount_one: '{{count}} of {{itemCount}} marked N/A',
   notApplicableCount_other: '{{count}} of {{itemCount}} marked N/A',

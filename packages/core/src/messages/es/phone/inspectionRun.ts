@@ -11,7 +11,7 @@ export const inspectionRun: Translation<typeof english.inspectionRun> = {
     unexpected: 'Sus últimos cambios no se guardaron porque algo falló en la aplicación.',
   },
   failedPreviously: 'No aprobado en la última visita',
-  notApplicable: 'N/A',
+  criticalFailure: 'Falla crítica',
   notePlaceholder: 'Agregar nota',
   ratingLabel: '{{itemLabel}}, {{rating}} de {{maxRating}}',
   notApplicableLabel: '{{itemLabel}}, N/A',
@@ -51,9 +51,13 @@ export const inspectionRun: Translation<typeof english.inspectionRun> = {
     'La puntuación, las notas y las fotos se envían a {{emails}} y a {{count}} destinatarios más.',
   noRecipients:
     'Este sitio no tiene destinatarios. Su equipo puede ver la puntuación, las notas y las fotos.',
+  staffNotesPrivate: 'Solo su equipo ve las notas internas.',
   readOnlyWarning: 'Después no podrá cambiar la inspección.',
   submitErrors: {
     no_rated_items: 'Califique al menos un punto',
+    answer_required: 'Responda el punto {{itemNumber}} o márquelo N/A.',
+    photo_required: 'Tome una foto para el punto {{itemNumber}}.',
+    invalid_number: 'Escriba un número en el punto {{itemNumber}}, como 4.5, -18 o 1200.',
     note_too_long: 'Acorte la nota marcada en rojo y vuelva a enviar.',
     unavailable: 'Este borrador ya no se puede enviar.',
     ...saveErrors,

@@ -16,6 +16,7 @@ export const inspections: Translation<typeof english.inspections> = {
     closed: 'Orden cerrada',
     cancelled: 'Orden cancelada',
   },
+  resultFlags: { critical: 'Punto crítico', partial: 'Parcial' },
   passMark: 'Aprueba con\u00A0{{passThreshold}}',
   notApplicableCount_one: '{{count}} de {{itemCount}} con N/A',
   notApplicableCount_other: '{{count}} de {{itemCount}} con N/A',

@@ -1,0 +1,50 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/phone/items';
+
+export const items: Translation<typeof english.items> = {
+  optionLabel: '{{itemLabel}}, {{option}}',
+  requirements: { required: 'Obligatorio', optional: 'Opcional' },
+  photoRequirements: { always: 'Requiere foto', on_failure: 'Requiere foto si falla' },
+  chooseAny: 'Elija una o varias',
+  guidanceTitle: 'Qué revisar',
+  guidanceLabel: 'Indicaciones para {{itemLabel}}',
+  readingPlaceholder: 'Número',
+  readingStatuses: {
+    inRange: 'En rango',
+    tooLow: 'Muy bajo',
+    tooHigh: 'Muy alto',
+    invalid: 'No válido',
+  },
+  signLabel: 'Cambiar el signo de {{itemLabel}}',
+  textPlaceholder: 'Su respuesta',
+  reasonsTitle: '¿Cuál es la falla?',
+  allReasonsLabel: 'Todos los motivos de {{itemLabel}}',
+  addNoteLabel: 'Agregar una nota para {{itemLabel}}',
+  staffNote: 'Nota interna',
+  staffNoteHint: 'Solo para el personal. No llega a clientes, destinatarios ni órdenes de trabajo.',
+  staffNoteLabel: 'Nota interna para {{itemLabel}}',
+  addStaffNoteLabel: 'Agregar una nota interna para {{itemLabel}}',
+  signature: {
+    title: 'Firma',
+    open: 'Firmar',
+    openLabel: 'Firmar: {{itemLabel}}',
+    signedLabel: '{{itemLabel}}, firmado por {{name}}',
+    name: 'Nombre',
+    nameMissing: 'Escriba el nombre de quien firma',
+    pad: 'Recuadro de firma',
+    hint: 'Firme con el dedo',
+    clear: 'Borrar',
+    drawingMissing: 'Firme en el recuadro',
+  },
+  sections: {
+    fullMarks: 'Máximo',
+    allNotApplicable: 'Todo N/A',
+    someNotApplicable: 'N/A a {{itemCount}}',
+    undo: 'Deshacer',
+    actionLabel: '{{label}} en {{heading}}',
+    undoLabels: {
+      full_marks: 'Deshacer máximo en {{heading}}',
+      not_applicable: 'Deshacer N/A en {{heading}}',
+    },
+  },
+};
