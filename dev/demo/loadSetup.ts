@@ -73,7 +73,7 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
   for (const rule of Object.values(rules)) await saveEscalationRule(db, rule);
 
   const templates = mapValues(DEMO_TEMPLATES, (template) => buildTemplate(orgId, template));
-  for (const template of Object.values(templates)) await saveTemplate(db, template);
+  for (const template of Object.values(templates)) await saveTemplate(context, template);
 
   const locations: DemoLocation[] = [];
   const createRecord = () => ({ id: randomUUID(), orgId, archived: false });
@@ -86,7 +86,7 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
       escalationRuleId: site.rule && rules[site.rule].id,
     });
     for (const [code, name, templateKey] of site.areas) {
-      const { id: areaId } = await saveArea(db, { ...createRecord(), siteId, name, code });
+      const { id: areaId } = await saveArea(context, { ...createRecord(), siteId, name, code });
       const template = templates[templateKey];
       const demoItems = DEMO_TEMPLATES[templateKey].items;
       locations.push({ site, siteId, areaId, areaCode: code, template, demoItems });

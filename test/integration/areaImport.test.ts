@@ -124,7 +124,8 @@ it('does not scan the sites for each area on a connection that has seen few site
     function importSites(prefix, length) {
       const rows = Array.from({ length }, (_, index) => `${prefix} ${index},Yard`);
       const text = ['Site,Area', ...rows].join('\n');
-      return importAreas(transaction, createOrganisationScope(scenario.org.id), {
+      const context = { db: transaction, clock: scenario.server.clock };
+      return importAreas(context, createOrganisationScope(scenario.org.id), {
         text,
         dryRun: false,
       });

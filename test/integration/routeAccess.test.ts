@@ -47,6 +47,8 @@ async function createScenario() {
       '/workorders',
       organisation.createWorkOrderBody({ assigneeId: siteUsers.assignee.id }),
     ),
+    schedule: await putRecord('/schedules', organisation.createScheduleBody()),
+    deletedSchedule: await putRecord('/schedules', organisation.createScheduleBody()),
     invitedUser: await putRecord('/admin/users', invitation),
     editedUser: await organisation.createUser(),
     removedUser: await organisation.createUser(),
@@ -142,7 +144,7 @@ describe.each(Object.entries(PROTECTED_ROUTES))('%s', (route, routeCase) => {
   async function sendRequest(user) {
     const [method, pattern] = route.split(' ');
     const id = record ? scenario[record].id : randomUUID();
-    const path = `${pattern.replace(':id', id)}?${new URLSearchParams(getQuery?.(scenario, user))}`;
+    const path = `${pattern.replace(/:\w+/g, id)}?${new URLSearchParams(getQuery?.(scenario, user))}`;
     const body = getBody?.(scenario);
     const reply = await server.request(method, path, { user, body });
     const outcome = [reply.status, reply.body?.error?.code];

@@ -29,9 +29,12 @@ const RECORD_NAMES = [
   'itemPhoto',
   'orderPhoto',
   'rule',
+  'schedule',
   'client',
 ];
 const MARKED_IDS = Object.fromEntries(RECORD_NAMES.map((name) => [`${name}Id`, randomUUID()]));
+/** Covers the outsiders' site, and later the marked one too. */
+const SHARED_SCHEDULE_ID = randomUUID();
 
 /** The signed-in reads that hold no text or id of a site, even for an admin. */
 const ROUTES_WITHOUT_SITE_TEXT = ['/auth/session', '/reports/failing-items'];
@@ -43,6 +46,11 @@ async function expectSuccess(replyPromise) {
   const { status, body } = await replyPromise;
   expect(status, JSON.stringify(body)).toBe(200);
   return body;
+}
+
+function putSchedule(id, fields) {
+  const body = org.createScheduleBody({ templateId: template.id, ...fields });
+  return expectSuccess(scenario.sendRequest(org.admin, 'PUT', `/schedules/${id}`, body));
 }
 
 /** Appends the marker to each free-text column of the site's rows, including columns added later. */
@@ -99,6 +107,16 @@ async function createMarkedSite(inspector) {
   const order = await expectSuccess(scenario.createOrder(org.inspector, fields, workOrderId));
   const note = { text: MARKER, photoIds: [await uploadPhoto(server, org.assignee, orderPhotoId)] };
   await expectSuccess(scenario.addNote(org.assignee, order, note));
+  for (const [id, fields] of [
+    [MARKED_IDS.scheduleId, { name, siteIds: [siteId] }],
+    [SHARED_SCHEDULE_ID, { siteIds: [org.site.id, siteId], areaIds: [org.area.id, areaId] }],
+  ]) {
+    const { startDate } = await putSchedule(id, fields);
+    const excusal = { from: startDate, to: startDate, siteId, reason: MARKER };
+    await expectSuccess(
+      scenario.sendRequest(org.admin, 'POST', `/schedules/${id}/excusals`, excusal),
+    );
+  }
   await markTextColumns();
   await runEscalations(server.context);
   await sendDueEmails(server);
@@ -108,7 +126,7 @@ async function createMarkedSite(inspector) {
 async function createVisibleRecords() {
   const inspection = await expectSuccess(scenario.uploadFindings(org.inspector));
   const [{ itemId, photoIds }] = inspection.results;
-  const ids = [inspection.id, ...photoIds];
+  const ids = [inspection.id, SHARED_SCHEDULE_ID, ...photoIds];
   for (const { id: assigneeId, role, siteIds } of outsiders) {
     if (role === 'client' || siteIds.length === 0) continue;
     const fields = { assigneeId, inspectionId: inspection.id, itemId };
@@ -119,6 +137,7 @@ async function createVisibleRecords() {
   return {
     ...mapValues(MARKED_IDS, (id) => [id]),
     id: [...Object.values(MARKED_IDS), ...ids],
+    scheduleId: [SHARED_SCHEDULE_ID, MARKED_IDS.scheduleId],
     token: [getRecipientLinkPath(scoreEmail).slice('/r/'.length)],
     since: ['OWN_CURSOR'],
     cursor: [],
@@ -187,6 +206,7 @@ beforeAll(async () => {
     user.cursor = (await scenario.getBody(user, '/sync/bootstrap')).cursor;
   }
 
+  await putSchedule(SHARED_SCHEDULE_ID, { areaIds: [org.area.id] });
   secrets = [MARKER, ...Object.values(MARKED_IDS)];
   repliesBefore = await readAsOutsiders();
   await createMarkedSite(outsiders[0]);

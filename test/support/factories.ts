@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addDays,
   applyItemDefaults,
   buildCreateWrite,
   DAY_MS,
+  getCalendarDay,
   type Area,
   type EscalationRule,
   type Role,
@@ -217,12 +219,25 @@ export async function createTestOrganisation(
     return buildCreateWrite(fields, createWriteContext(context));
   }
 
+  /** A daily schedule of the default site and template, which started two days ago. */
+  function createScheduleBody(overrides = {}) {
+    return {
+      name: 'Test schedule',
+      templateId: defaultTemplate.id,
+      siteIds: [site.id],
+      periodUnit: 'day',
+      startDate: addDays(getCalendarDay(context.clock.getTimeMs(), organisation.timeZone), -2),
+      ...overrides,
+    };
+  }
+
   return {
     ...organisation,
     site,
     area: defaultArea,
     template: defaultTemplate,
     createInspectionBody,
+    createScheduleBody,
     createWorkOrderBody,
   };
 }

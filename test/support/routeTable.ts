@@ -93,6 +93,35 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   },
   'GET /reports/export': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
 
+  'GET /reports/coverage': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
+  'PUT /schedules/:id': {
+    roles: SUPERVISORS,
+    otherOrgStatus: 422,
+    getBody: (scenario) => scenario.createScheduleBody(),
+  },
+  'GET /schedules/:id/progress': { roles: STAFF, otherOrgStatus: 404, record: 'schedule' },
+  'DELETE /schedules/:id': {
+    roles: ADMINS,
+    status: 204,
+    otherOrgStatus: 404,
+    record: 'deletedSchedule',
+  },
+  'POST /schedules/:id/excusals': {
+    roles: ADMINS,
+    otherOrgStatus: 404,
+    record: 'schedule',
+    getBody: ({ schedule }) => ({
+      from: schedule.startDate,
+      to: schedule.startDate,
+      reason: 'Closed',
+    }),
+  },
+  'DELETE /schedules/:id/excusals/:excusalId': {
+    roles: ADMINS,
+    otherOrgStatus: 404,
+    record: 'schedule',
+  },
+
   'PUT /admin/organisation': {
     roles: ADMINS,
     otherOrgStatus: 200,

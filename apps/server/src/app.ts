@@ -19,6 +19,7 @@ import { registerPhoneRoutes } from './features/phones/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
 import { registerRecipientLinkRoutes } from './features/recipient-link/routes';
 import { registerReportRoutes } from './features/reports/routes';
+import { registerScheduleRoutes } from './features/schedules/routes';
 import { registerSetupRoutes } from './features/setup/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerWorkOrderRoutes } from './features/work-orders/routes';
@@ -51,6 +52,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerAccountRoutes,
   registerOwnAccountRoutes,
   registerSetupRoutes,
+  registerScheduleRoutes,
   registerEmailRoutes,
 ];
 

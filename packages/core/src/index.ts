@@ -8,6 +8,7 @@ export * from './inspections';
 export * from './items';
 export * from './links';
 export * from './reports';
+export * from './schedules';
 export * from './setup';
 export * from './sync';
 export * from './work-orders';

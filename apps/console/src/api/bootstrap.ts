@@ -32,6 +32,7 @@ function createSetupData(t: ConsoleTranslate, { epoch, cursor, ...reply }: Boots
     users,
     staff: users.filter((user) => isStaff(user.role)),
     escalationRules: sortByName(reply.escalationRules),
+    schedules: sortByName(reply.schedules),
     areaById: indexById(areas),
     userById: indexById(users),
     areasBySiteId: new Map(Object.entries(groupBy(areas, (area) => area.siteId))),

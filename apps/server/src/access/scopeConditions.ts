@@ -6,6 +6,7 @@ import {
   type emailDeliveries,
   escalationRules,
   inspections,
+  schedules,
   sites,
   templates,
   users,
@@ -18,6 +19,7 @@ export type ScopedTable =
   | typeof emailDeliveries
   | typeof escalationRules
   | typeof inspections
+  | typeof schedules
   | typeof sites
   | typeof templates
   | typeof users
@@ -33,6 +35,13 @@ export const RELEASED_CONDITION = sql<boolean>`not ${inspections.isScoreWithheld
 export function matchSites(scope: AccessScope, siteIdColumn: SQLWrapper): SQL {
   if (scope.hasAllSites) return ALL_ROWS;
   return scope.siteIds.length > 0 ? matchAnyId(siteIdColumn, scope.siteIds) : NO_ROWS;
+}
+
+/** Matches the rows whose array of site ids holds one of the user's sites. */
+export function matchAnySite(scope: AccessScope, siteIdsColumn: SQLWrapper): SQL {
+  return scope.hasAllSites
+    ? ALL_ROWS
+    : sql`${siteIdsColumn} && ${sql.param(scope.siteIds)}::uuid[]`;
 }
 
 /** Matches the orders that the user created, is assigned, or was sent by an escalation level. */
@@ -92,6 +101,9 @@ const CONDITION_BUILDERS: Record<ScopedTable['_']['name'], (scope: AccessScope) 
     return sql`${escalationRules.id} in (
       select ${sites.escalationRuleId} from ${sites} where ${matchRecords(sites, scope)})`;
   },
+
+  schedules: (scope) =>
+    sql`not ${schedules.isDeleted} and ${matchAnySite(scope, schedules.reportedSiteIds)}`,
 
   email_deliveries: ({ role }) => (hasPermission(role, 'manageSetup') ? ALL_ROWS : NO_ROWS),
 

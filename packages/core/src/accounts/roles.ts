@@ -9,6 +9,7 @@ const ROLES_BY_PERMISSION = {
   usePhone: [...STAFF_ROLES],
   runInspections: ['inspector', 'supervisor', 'admin'],
   manageAllWorkOrders: ['supervisor', 'admin'],
+  manageSchedules: ['supervisor', 'admin'],
   sendScores: ['supervisor', 'admin'],
   readUserAddresses: ['supervisor', 'admin'],
   readRecipients: ['inspector', 'supervisor', 'admin'],

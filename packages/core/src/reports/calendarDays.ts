@@ -87,6 +87,10 @@ export function getEpochDay(timeMs: number, range: ZonedRange): number {
   return Math.floor(getLocalTimeMs(timeMs, range) / DAY_MS);
 }
 
+export function parseEpochDay(date: string): number {
+  return Date.parse(date) / DAY_MS;
+}
+
 export function formatEpochDay(epochDay: number): string {
   return new Date(epochDay * DAY_MS).toISOString().slice(0, DATE_FORMAT.length);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts';
 import { inspectionSchema, inspectionSummarySchema } from '../inspections';
+import { scheduleSchema } from '../schedules';
 import { areaSchema, escalationRuleSchema, siteSchema, templateSchema } from '../setup';
 import { workOrderSchema } from '../work-orders';
 
@@ -19,6 +20,7 @@ export interface KindDefinition {
  * even if set-up changes while it is read.
  */
 export const SETUP_KINDS = {
+  schedules: { entity: 'schedule', schema: scheduleSchema, removedField: 'removedScheduleIds' },
   templates: { entity: 'template', schema: templateSchema },
   areas: { entity: 'area', schema: areaSchema },
   sites: { entity: 'site', schema: siteSchema },

@@ -26,6 +26,7 @@ export const users = pgTable(
     /** In the user's row, so that authentication needs no further join. Sites are never deleted. */
     siteIds: uuid().array().notNull().default([]),
     locale: text().$type<Locale>(),
+    receivesMorningEmail: boolean().notNull().default(true),
     /** `null` until an invited user sets a password. */
     passwordHash: text(),
     /** Whether the password was chosen through a link, and so by whoever reads the address. */

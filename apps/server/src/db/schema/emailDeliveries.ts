@@ -3,6 +3,7 @@ import {
   EMAIL_ERROR_CODES,
   EMAIL_KINDS,
   EMAIL_SKIP_REASONS,
+  type DateRange,
   type EscalationReason,
   type NotificationReason,
 } from '@tallywalk/core';
@@ -50,6 +51,8 @@ export const emailDeliveries = pgTable(
     notification: jsonb().$type<NotificationPayload>(),
     /** Set when `kind` is `escalation`. */
     escalation: jsonb().$type<EscalationPayload>(),
+    /** Set when `kind` is `morning`: the last days of the periods that it reports, up to its own day. */
+    morningRange: jsonb().$type<DateRange>(),
     /** Set at the first attempt. */
     subject: text(),
     status: text({ enum: DELIVERY_STATUSES }).notNull().default('pending'),

@@ -161,6 +161,7 @@ export async function saveUser(
       ...key,
       ...profile,
       ...password,
+      receivesMorningEmail: stored?.receivesMorningEmail ?? true,
       inspectorRoleEndedAt: endsInspectorRole ? now : (stored?.inspectorRoleEndedAt ?? null),
       staffRoleEndedAt: endsStaffRole ? now : (stored?.staffRoleEndedAt ?? null),
       deactivatedAt: active ? null : (stored?.deactivatedAt ?? now),

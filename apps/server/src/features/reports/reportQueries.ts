@@ -3,7 +3,6 @@ import {
   assembleReport,
   calculateMetrics,
   getPreviousDateRange,
-  getZonedRange,
   sumTotals,
   type AreaTotals,
   type DayTotals,
@@ -17,6 +16,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { matchSites } from '../../access/scopeConditions';
 import type { Database, Queryable } from '../../db/database';
 import { inspections, sites } from '../../db/schema';
+import { selectEpochDay } from '../inspections/epochDay';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 
 const TOTALS = sql`
@@ -39,13 +39,8 @@ async function loadAreaTotals(db: Queryable, scope: ReportScope, query: ReportQu
 }
 
 async function loadDayTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
-  const { transitionTimesMs, utcOffsetsMs } = getZonedRange(query, scope.timeZone);
-  const transitions = sql.param(transitionTimesMs.map((timeMs) => new Date(timeMs).toISOString()));
-  const offsets = sql.param(utcOffsetsMs.map((offsetMs) => `${offsetMs} milliseconds`));
-  // The SQL form of getEpochDay. The session's zone is UTC, so PostgreSQL's zone data is not used.
-  const offset = sql`(${offsets}::interval[])[1 + width_bucket(submitted_at, ${transitions}::timestamptz[])]`;
   const { rows } = await db.execute<DayTotals>(sql`
-    select (submitted_at + ${offset})::date - date 'epoch' as "epochDay", ${TOTALS}
+    select ${selectEpochDay(query, scope.timeZone)} as "epochDay", ${TOTALS}
     from inspections where ${matchInspections(scope, query)} group by 1`);
   return rows;
 }

@@ -9,11 +9,14 @@ import countBy from 'lodash/countBy.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import type { AccessScope } from '../../access/accessScope';
+import type { Clock } from '../../clock';
+import type { AppContext } from '../../context';
 import { recordChanges, type Change } from '../../db/changeLog';
-import type { Database, Transaction } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { API_I18N } from '../../i18n';
 import { parseAreaRows, type RowError } from './parseAreaRows';
 import { planAreaImport, type AreaImportPlan } from './planAreaImport';
+import { updateScheduledAreas } from './scheduleRecords';
 import { listAreas, listSites, runSetupTransaction } from './setupQueries';
 
 const PREVIEW_ROW_COUNT = 100;
@@ -40,7 +43,12 @@ function assertNoIssues(errors: RowError[]): void {
 }
 
 // Each list is one JSON parameter, because a statement takes 65,535 parameters at most.
-async function applyPlan(transaction: Transaction, orgId: string, plan: AreaImportPlan) {
+async function applyPlan(
+  transaction: Transaction,
+  clock: Clock,
+  orgId: string,
+  plan: AreaImportPlan,
+) {
   await transaction.execute(sql`
     insert into sites (org_id, id, name, recipient_emails)
     select ${orgId}, id, name, '{}'
@@ -53,15 +61,18 @@ async function applyPlan(transaction: Transaction, orgId: string, plan: AreaImpo
     from json_to_recordset(${JSON.stringify(plan.writtenAreas)})
       as input (id uuid, "siteId" uuid, name text, code text)
     on conflict (org_id, id) do update set code = excluded.code`);
+  const siteIds = [...new Set(plan.writtenAreas.map(({ siteId }) => siteId))];
+  const scheduleChanges = await updateScheduledAreas(transaction, clock, orgId, { siteIds });
   await recordChanges(transaction, orgId, [
     ...plan.createdSites.map(({ id }): Change => ({ entity: 'site', entityId: id })),
     ...plan.writtenAreas.map(({ id }): Change => ({ entity: 'area', entityId: id })),
+    ...scheduleChanges,
   ]);
 }
 
 /** Stores all rows of `text` or none. With `dryRun` it returns the same reply and stores none. */
 export async function importAreas(
-  db: Database,
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   scope: AccessScope,
   { text, dryRun }: AreaImportBody,
 ): Promise<AreaImportReply> {
@@ -74,7 +85,7 @@ export async function importAreas(
 
     const { created = 0, updated = 0, unchanged = 0, repeated = 0 } = countBy(plan.rows, 'outcome');
     const previewRows = sortBy(plan.rows, [(row) => PREVIEW_ORDER.indexOf(row.outcome), 'row']);
-    if (!dryRun) await applyPlan(transaction, orgId, plan);
+    if (!dryRun) await applyPlan(transaction, clock, orgId, plan);
     return {
       createdSiteCount: plan.createdSites.length,
       createdAreaCount: created,

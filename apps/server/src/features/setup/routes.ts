@@ -59,13 +59,13 @@ export function registerSetupRoutes(app: App, context: AppContext): void {
   app.put(
     '/admin/areas/:id',
     createPutOptions('Create or replace an area', areaBodySchema, areaSchema),
-    ({ user, params, body }) => saveArea(db, { ...body, ...params, orgId: user.orgId }),
+    ({ user, params, body }) => saveArea(context, { ...body, ...params, orgId: user.orgId }),
   );
 
   app.put(
     '/admin/templates/:id',
     createPutOptions('Create a template or its next version', templateWriteSchema, templateSchema),
-    ({ user, params, body }) => saveTemplate(db, { ...body, ...params, orgId: user.orgId }),
+    ({ user, params, body }) => saveTemplate(context, { ...body, ...params, orgId: user.orgId }),
   );
 
   app.put(
@@ -89,6 +89,6 @@ export function registerSetupRoutes(app: App, context: AppContext): void {
         response: { 200: areaImportReplySchema },
       },
     },
-    ({ user, body }) => importAreas(db, user, body),
+    ({ user, body }) => importAreas(context, user, body),
   );
 }

@@ -20,6 +20,7 @@ import { areas, escalationRules, organisations, sites, users } from '../../db/sc
 import { createFieldIssue } from '../../fieldIssues';
 import { applyRecipientChange } from '../email/scoreDeliveries';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
+import { updateScheduledAreas } from './scheduleRecords';
 import {
   getOrganisation,
   listAreas,
@@ -78,13 +79,20 @@ export function saveSite(
       .onConflictDoUpdate({ target: [sites.orgId, sites.id], set: site });
     const previousEmails = stored?.recipientEmails ?? [];
     const emailChanges = await applyRecipientChange(transaction, clock, site, previousEmails);
-    await recordChanges(transaction, orgId, [{ entity: 'site', entityId: id }, ...emailChanges]);
+    const scheduleChanges = await updateScheduledAreas(transaction, clock, orgId, {
+      siteIds: [id],
+    });
+    await recordChanges(transaction, orgId, [
+      { entity: 'site', entityId: id },
+      ...emailChanges,
+      ...scheduleChanges,
+    ]);
     return site;
   });
 }
 
 export function saveArea(
-  db: Database,
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   { expected, ...input }: AreaBody & Precondition & { orgId: string; id: string },
 ): Promise<Area> {
   const { orgId, id, siteId } = input;
@@ -105,7 +113,10 @@ export function saveArea(
     if (rowCount === 0) {
       throw new ApiError('conflict', `siteId of area ${id} cannot change; create another area`);
     }
-    await recordChanges(transaction, orgId, [{ entity: 'area', entityId: id }]);
+    const scheduleChanges = await updateScheduledAreas(transaction, clock, orgId, {
+      siteIds: [siteId],
+    });
+    await recordChanges(transaction, orgId, [{ entity: 'area', entityId: id }, ...scheduleChanges]);
     return area;
   });
 }

@@ -7,11 +7,12 @@ import {
 } from '@tallywalk/core';
 import sortBy from 'lodash/sortBy.js';
 import { createOrganisationScope } from '../../access/accessScope';
+import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
-import type { Database } from '../../db/database';
 import { templates, templateVersions } from '../../db/schema';
 import { createValidationError } from '../../http/errorHandler';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
+import { updateScheduledAreas } from './scheduleRecords';
 import { listTemplates, runSetupTransaction } from './setupQueries';
 
 /** Fields that depend on each other can only be checked once the stored values are filled in. */
@@ -27,7 +28,7 @@ function resolveTemplateWrite(stored: Template | undefined, write: TemplateWrite
 
 /** A change to `items` or `passThreshold` creates a version. Stored versions never change. */
 export function saveTemplate(
-  db: Database,
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   { expected, orgId, id, ...write }: TemplateWrite & Pick<Template, 'orgId' | 'id'> & Precondition,
 ): Promise<Template> {
   return runSetupTransaction(db, orgId, async (transaction) => {
@@ -49,7 +50,13 @@ export function saveTemplate(
         .insert(templateVersions)
         .values({ orgId, templateId: id, version, passThreshold, items });
     }
-    await recordChanges(transaction, orgId, [{ entity: 'template', entityId: id }]);
+    const scheduleChanges = await updateScheduledAreas(transaction, clock, orgId, {
+      templateId: id,
+    });
+    await recordChanges(transaction, orgId, [
+      { entity: 'template', entityId: id },
+      ...scheduleChanges,
+    ]);
     return { ...row, passThreshold, items };
   });
 }

@@ -7,12 +7,18 @@ import {
 } from '@tallywalk/core';
 import { or, sql, type SQL } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
-import { matchEverAssigned, matchRecords, type ScopedTable } from '../../access/scopeConditions';
+import {
+  matchAnySite,
+  matchEverAssigned,
+  matchRecords,
+  type ScopedTable,
+} from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import {
   areas,
   escalationRules,
   inspections,
+  schedules,
   sites,
   templates,
   users,
@@ -20,6 +26,7 @@ import {
 } from '../../db/schema';
 import { listUsers } from '../accounts/userQueries';
 import { listInspectionDetails } from '../inspections/inspectionQueries';
+import { listSchedules } from '../setup/scheduleRecords';
 import { listAreas, listEscalationRules, listSites, listTemplates } from '../setup/setupQueries';
 import { loadWorkOrders } from '../work-orders/workOrderQueries';
 import { MAX_BATCH_STORED_BYTE_COUNT } from './recordBatches';
@@ -58,6 +65,13 @@ function matchChangedOrders(scope: AccessScope) {
 
 /** How the server reads each of core's `FEED_KINDS`. */
 export const FEED_SOURCES = {
+  schedules: {
+    table: schedules,
+    listRecords: listSchedules,
+    batchSize: 10,
+    storedByteCount: sql<number>`pg_column_size(${schedules.memberships})`,
+    matchChanged: (scope) => matchAnySite(scope, schedules.feedSiteIds),
+  },
   templates: {
     table: templates,
     listRecords: listTemplates,

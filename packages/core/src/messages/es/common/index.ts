@@ -5,6 +5,7 @@ export * from './format';
 export * from './items';
 export * from './results';
 export * from './roles';
+export * from './schedules';
 export * from './time';
 export * from './validation';
 export * from './workOrderHistory';

@@ -1,0 +1,56 @@
+import { PERIOD_UNITS, type Schedule } from '@tallywalk/core';
+import {
+  boolean,
+  date,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { organisations } from './accounts';
+
+export const schedules = pgTable(
+  'schedules',
+  {
+    orgId: uuid()
+      .notNull()
+      .references(() => organisations.id),
+    id: uuid().notNull(),
+    name: text().notNull(),
+    templateId: uuid().notNull(),
+    siteIds: uuid().array().notNull(),
+    areaIds: uuid().array().notNull(),
+    periodUnit: text({ enum: PERIOD_UNITS }).notNull(),
+    periodLength: smallint().notNull(),
+    weekdays: smallint().array().notNull(),
+    startDate: date().notNull(),
+    endDate: date(),
+    inspectionsPerArea: smallint().notNull(),
+    sampleSize: integer(),
+    inspectorId: uuid(),
+    pauses: jsonb().$type<Schedule['pauses']>().notNull(),
+    archived: boolean().notNull(),
+    createdOn: date().notNull(),
+    pastTerms: jsonb().$type<Schedule['pastTerms']>().notNull(),
+    memberships: jsonb().$type<Schedule['memberships']>().notNull(),
+    excusals: jsonb().$type<Schedule['excusals']>().notNull(),
+    /** The result of `listReportedSiteIds`. A user with one of them may read the schedule. */
+    reportedSiteIds: uuid().array().notNull(),
+    /** Every site that it has had, and so whose phones the feed must tell of a removal. */
+    feedSiteIds: uuid().array().notNull(),
+    /** The row stays for the feed alone. */
+    isDeleted: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.id] })],
+);
+
+/** The latest day for which each organisation's morning e-mails were decided. */
+export const morningEmailRuns = pgTable('morning_email_runs', {
+  orgId: uuid()
+    .primaryKey()
+    .references(() => organisations.id),
+  date: date().notNull(),
+});

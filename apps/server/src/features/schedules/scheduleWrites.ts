@@ -1,0 +1,116 @@
+import {
+  ApiError,
+  applyScheduleWrite,
+  createMessage,
+  hasSite,
+  listReportedSiteIds,
+  projectSchedule,
+  scheduleBodySchema,
+  type Schedule,
+  type ScheduleBody,
+  type ScheduleSetup,
+  type ScheduleWrite,
+} from '@tallywalk/core';
+import { sql } from 'drizzle-orm';
+import { createOrganisationScope, type AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
+import type { AppContext } from '../../context';
+import { recordChanges } from '../../db/changeLog';
+import type { Database } from '../../db/database';
+import { schedules, users } from '../../db/schema';
+import { createFieldIssue } from '../../fieldIssues';
+import { createValidationError } from '../../http/errorHandler';
+import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
+import { listSchedules, loadScheduleSetup, loadToday } from '../setup/scheduleRecords';
+import { runSetupTransaction } from '../setup/setupQueries';
+import { assertReferencesExist } from '../setup/setupWrites';
+import { getSchedule } from './scheduleQueries';
+
+function resolveScheduleWrite(
+  stored: Schedule | undefined,
+  write: ScheduleWrite,
+  setup: ScheduleSetup,
+): ScheduleBody {
+  // A site that is taken off takes its chosen areas along. An empty list would mean every area.
+  const siteAreaIds = new Set(setup.areas.map(({ id }) => id));
+  const keptAreaIds = stored?.areaIds.filter((id) => siteAreaIds.has(id));
+  const areaIds = keptAreaIds?.length ? keptAreaIds : stored?.areaIds;
+  const { data, error } = scheduleBodySchema.safeParse({ ...stored, areaIds, ...write });
+  if (!error) return data;
+  throw createValidationError(
+    error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
+  );
+}
+
+function assertSetupReferences(scope: AccessScope, body: ScheduleBody, setup: ScheduleSetup): void {
+  const references = [
+    ['templateId', [body.templateId], setup.templates, 'a template of the organisation'],
+    [
+      'siteIds',
+      body.siteIds,
+      setup.sites.filter(({ id }) => hasSite(scope, id)),
+      "the caller's sites",
+    ],
+    ['areaIds', body.areaIds, setup.areas, 'areas of the sites in siteIds'],
+  ] as const;
+  for (const [path, ids, records, description] of references) {
+    const knownIds = new Set(records.map(({ id }) => id));
+    const unknownId = ids.find((id) => !knownIds.has(id));
+    if (!unknownId) continue;
+    throw new ApiError(
+      'unknown_reference',
+      `${path} must refer to ${description}, got ${unknownId}`,
+      [createFieldIssue(path, createMessage('common.validation.unknownReference'))],
+    );
+  }
+}
+
+export function saveSchedule(
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  scope: AccessScope,
+  { expected, id, ...write }: ScheduleWrite & Pick<Schedule, 'id'> & Precondition,
+): Promise<Schedule> {
+  const { orgId } = scope;
+  return runSetupTransaction(db, orgId, async (transaction) => {
+    const [stored] = await listSchedules(transaction, createOrganisationScope(orgId), [id]);
+    if (stored?.siteIds.some((siteId) => !hasSite(scope, siteId))) {
+      // This gives 404 to a caller who has none of its sites.
+      await getSchedule(transaction, scope, id);
+      throw new ApiError('forbidden', `Editing schedule ${id} requires all of its sites`);
+    }
+    const setup = await loadScheduleSetup(transaction, orgId, write.siteIds);
+    const body = resolveScheduleWrite(stored, write, setup);
+    assertNoLostUpdate(stored, body, expected);
+    assertSetupReferences(scope, body, setup);
+    if (body.inspectorId && body.inspectorId !== stored?.inspectorId) {
+      const reference = { orgId, ids: [body.inspectorId], path: 'inspectorId' };
+      await assertReferencesExist(transaction, users, reference);
+    }
+
+    const today = await loadToday(transaction, clock, orgId);
+    const schedule = applyScheduleWrite(stored, { ...body, id, orgId }, setup, today);
+    const row = { ...schedule, reportedSiteIds: listReportedSiteIds(schedule, today) };
+    const feedSiteIds = sql`array(select distinct unnest(${schedules.feedSiteIds} || excluded.site_ids))`;
+    await transaction
+      .insert(schedules)
+      .values({ ...row, feedSiteIds: schedule.siteIds })
+      .onConflictDoUpdate({
+        target: [schedules.orgId, schedules.id],
+        set: { ...row, feedSiteIds, isDeleted: false },
+      });
+    await recordChanges(transaction, orgId, [{ entity: 'schedule', entityId: id }]);
+    return projectSchedule(scope, schedule);
+  });
+}
+
+/** Removes the schedule from every report, past ones too. Its inspections stay. */
+export function deleteSchedule(db: Database, scope: AccessScope, id: string): Promise<void> {
+  return runSetupTransaction(db, scope.orgId, async (transaction) => {
+    await getSchedule(transaction, scope, id);
+    await transaction
+      .update(schedules)
+      .set({ isDeleted: true })
+      .where(matchRecords(schedules, scope, [id]));
+    await recordChanges(transaction, scope.orgId, [{ entity: 'schedule', entityId: id }]);
+  });
+}

@@ -1,0 +1,94 @@
+import {
+  applySetupChange,
+  getCalendarDay,
+  projectSchedule,
+  type Schedule,
+  type ScheduleSetup,
+} from '@tallywalk/core';
+import { and, arrayOverlaps, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import isEqual from 'lodash/isEqual.js';
+import uniq from 'lodash/uniq.js';
+import { createOrganisationScope, type AccessScope } from '../../access/accessScope';
+import { matchRecords } from '../../access/scopeConditions';
+import type { Clock } from '../../clock';
+import type { Change } from '../../db/changeLog';
+import { matchAnyId } from '../../db/conditions';
+import type { Queryable, Transaction } from '../../db/database';
+import { areas, schedules, sites, templates } from '../../db/schema';
+import { getOrganisation } from './setupQueries';
+
+async function selectSchedules(db: Queryable, condition: SQL | undefined): Promise<Schedule[]> {
+  const { reportedSiteIds, feedSiteIds, isDeleted, ...columns } = getTableColumns(schedules);
+  return db.select(columns).from(schedules).where(condition);
+}
+
+export async function listSchedules(
+  db: Queryable,
+  scope: AccessScope,
+  ids?: string[],
+): Promise<Schedule[]> {
+  const rows = await selectSchedules(db, matchRecords(schedules, scope, ids));
+  return rows.map((schedule) => projectSchedule(scope, schedule));
+}
+
+export async function loadToday(db: Queryable, clock: Clock, orgId: string): Promise<string> {
+  return getCalendarDay(clock.getTimeMs(), (await getOrganisation(db, orgId)).timeZone);
+}
+
+export async function loadScheduleSetup(
+  db: Queryable,
+  orgId: string,
+  siteIds: string[],
+): Promise<ScheduleSetup> {
+  const scope = createOrganisationScope(orgId);
+  const { id, siteId, typeName, archived } = areas;
+  return {
+    areas: await db
+      .select({ id, siteId, typeName, archived })
+      .from(areas)
+      .where(and(matchRecords(areas, scope), matchAnyId(siteId, siteIds))),
+    sites: await db
+      .select({ id: sites.id, archived: sites.archived })
+      .from(sites)
+      .where(matchRecords(sites, scope, siteIds)),
+    templates: await db.select().from(templates).where(matchRecords(templates, scope)),
+  };
+}
+
+/**
+ * Records the areas that a write to sites, their areas or a template has moved into or out of
+ * schedules. Call it after that write, within `runSetupTransaction`, and record its changes.
+ */
+export async function updateScheduledAreas(
+  transaction: Transaction,
+  clock: Clock,
+  orgId: string,
+  changed: { siteIds: string[] } | { templateId: string },
+): Promise<Change[]> {
+  if ('siteIds' in changed && changed.siteIds.length === 0) return [];
+  const scope = createOrganisationScope(orgId);
+  const isAffected =
+    'siteIds' in changed
+      ? arrayOverlaps(schedules.siteIds, changed.siteIds)
+      : eq(schedules.templateId, changed.templateId);
+  const affected = await selectSchedules(
+    transaction,
+    and(matchRecords(schedules, scope), isAffected),
+  );
+  if (affected.length === 0) return [];
+
+  const siteIds = uniq(affected.flatMap((schedule) => schedule.siteIds));
+  const setup = await loadScheduleSetup(transaction, orgId, siteIds);
+  const today = await loadToday(transaction, clock, orgId);
+  const changes: Change[] = [];
+  for (const schedule of affected) {
+    const { memberships } = applySetupChange(schedule, setup, today);
+    if (isEqual(memberships, schedule.memberships)) continue;
+    await transaction
+      .update(schedules)
+      .set({ memberships })
+      .where(matchRecords(schedules, scope, [schedule.id]));
+    changes.push({ entity: 'schedule', entityId: schedule.id });
+  }
+  return changes;
+}

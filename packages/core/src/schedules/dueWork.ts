@@ -1,0 +1,127 @@
+import groupBy from 'lodash/groupBy.js';
+import max from 'lodash/max.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
+import { hasPermission, hasSite, type User, type UserAccess } from '../accounts';
+import { addDays, getDayStartMs } from '../reports';
+import { sortInWalkingOrder, type Area } from '../setup';
+import { findRunningPeriod, type Period } from './periods';
+import { isMemberInPeriod } from './scheduleHistory';
+import type { Schedule } from './scheduleSchemas';
+import { getAreaQuota, getRequiredCount } from './tallies';
+
+/**
+ * Returns the `submittedAt` of an area's inspections with a template, sent or not, each once and in
+ * the form of `Date.toISOString`. The newest `inspectionsPerArea` are enough.
+ */
+export type GetInspectionTimes = (areaId: string, templateId: string) => readonly string[];
+
+export interface DueWorkSource {
+  schedules: readonly Schedule[];
+  getInspectionTimes: GetInspectionTimes;
+  timeZone: string;
+  today: string;
+}
+
+/** The running period of one schedule at one site. */
+export interface DueWork {
+  schedule: Schedule;
+  siteId: string;
+  period: Period;
+  requiredCount: number;
+  completedCount: number;
+  dueCount: number;
+  /** The areas in which one more inspection would count, in no order. */
+  dueAreaIds: string[];
+}
+
+/** Returns the schedule's inspector, if they are active and can inspect at the site. */
+export function findResponsibleInspector<Entry extends UserAccess & Pick<User, 'active'>>(
+  { inspectorId }: Pick<Schedule, 'inspectorId'>,
+  siteId: string,
+  userById: ReadonlyMap<string, Entry>,
+): Entry | undefined {
+  const user = userById.get(inspectorId ?? '');
+  const canInspect = user?.active && hasPermission(user.role, 'runInspections');
+  return canInspect && hasSite(user, siteId) ? user : undefined;
+}
+
+/** Returns the running periods, finished ones too, of the pairs that `isIncluded` accepts. */
+export function listRunningWork(
+  { schedules, getInspectionTimes, timeZone, today }: DueWorkSource,
+  isIncluded: (schedule: Schedule, siteId: string) => boolean,
+): DueWork[] {
+  return schedules.flatMap((schedule) => {
+    const period = findRunningPeriod(schedule, today);
+    if (!period) return [];
+    const { terms } = period;
+    const quota = getAreaQuota(terms);
+    const startAt = new Date(getDayStartMs(period.from, timeZone)).toISOString();
+    const endAt = new Date(getDayStartMs(addDays(period.to, 1), timeZone)).toISOString();
+    const isInPeriod = (time: string) => startAt <= time && time < endAt;
+    const memberships = schedule.memberships.filter(
+      (entry) => isMemberInPeriod(entry, period) && isIncluded(schedule, entry.siteId),
+    );
+
+    return Object.entries(groupBy(memberships, 'siteId')).map(([siteId, siteMemberships]) => {
+      const areaIds = siteMemberships.flatMap((membership) => membership.areaIds);
+      const openAreaIds: string[] = [];
+      let countedTotal = 0;
+      for (const areaId of areaIds) {
+        const { length } = getInspectionTimes(areaId, terms.templateId).filter(isInPeriod);
+        countedTotal += Math.min(length, quota);
+        if (length < quota) openAreaIds.push(areaId);
+      }
+      const requiredCount = getRequiredCount(terms, areaIds.length);
+      const completedCount = Math.min(countedTotal, requiredCount);
+      const dueCount = requiredCount - completedCount;
+      const dueAreaIds = dueCount > 0 ? openAreaIds : [];
+      return { schedule, siteId, period, requiredCount, completedCount, dueCount, dueAreaIds };
+    });
+  });
+}
+
+/**
+ * Returns the user's own outstanding work, and that with no responsible inspector. The period that
+ * ends first is first, then the user's own, then the one with most left.
+ */
+export function listDueWork(
+  source: DueWorkSource,
+  user: UserAccess,
+  userById: ReadonlyMap<string, UserAccess & Pick<User, 'active'>>,
+): DueWork[] {
+  if (!hasPermission(user.role, 'runInspections')) return [];
+  const entries = listRunningWork(
+    source,
+    (schedule, siteId) =>
+      hasSite(user, siteId) &&
+      (findResponsibleInspector(schedule, siteId, userById) ?? user).id === user.id,
+  );
+  return sortBy(
+    entries.filter(({ dueCount }) => dueCount > 0),
+    ({ period }) => period.to,
+    ({ schedule }) => schedule.inspectorId !== user.id,
+    ({ dueCount }) => -dueCount,
+    ({ schedule, siteId }) => schedule.id + siteId,
+  );
+}
+
+/**
+ * Splits the due areas into those to visit and a sample's alternatives, both in walking order. A
+ * sample proposes the areas inspected longest ago, starting with those never inspected.
+ */
+export function proposeAreas<Entry extends Area>(
+  { dueAreaIds, dueCount, period: { terms } }: DueWork,
+  areaById: ReadonlyMap<string, Entry>,
+  getInspectionTimes: GetInspectionTimes,
+): { proposedAreas: Entry[]; otherAreas: Entry[] } {
+  const areas = sortInWalkingOrder(dueAreaIds.flatMap((areaId) => areaById.get(areaId) ?? []));
+  if (terms.sampleSize === null) return { proposedAreas: areas, otherAreas: [] };
+  const oldestFirst = sortBy(
+    areas,
+    ({ id }) => max(getInspectionTimes(id, terms.templateId)) ?? '',
+  );
+  const sample = new Set(oldestFirst.slice(0, dueCount));
+  const [proposedAreas, otherAreas] = partition(areas, (area) => sample.has(area));
+  return { proposedAreas, otherAreas };
+}
