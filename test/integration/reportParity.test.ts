@@ -44,7 +44,11 @@ it('gives the same report on the phone and in SQL, for any inspections, time zon
   const server = await createTestServer();
   onTestFinished(server.close);
   const organisation = await createEmptyOrganisation(server);
-  const templateIds = [randomUUID(), randomUUID()];
+  const templates = [
+    await organisation.createTemplate({ areaTypes: ['Ward'] }),
+    await organisation.createTemplate(),
+  ];
+  const templateIds = templates.map(({ id }) => id);
   const sites = [];
   const areas = [];
   for (const siteIndex of [0, 1, 2]) {
@@ -55,7 +59,8 @@ it('gives the same report on the phone and in SQL, for any inspections, time zon
     sites.push(site);
     for (const [index, name] of ['Room 2', 'Room 10'].entries()) {
       const groupName = index < siteIndex ? 'Floor 1' : null;
-      areas.push(await organisation.createArea({ siteId: site.id, name, groupName }));
+      const fields = { typeName: index === 0 ? 'ward' : null, archived: index + siteIndex === 3 };
+      areas.push(await organisation.createArea({ siteId: site.id, name, groupName, ...fields }));
     }
   }
 
@@ -113,7 +118,7 @@ it('gives the same report on the phone and in SQL, for any inspections, time zon
         const { body } = await server.request('GET', `/reports?${new URLSearchParams(query)}`, {
           user: organisation.admin,
         });
-        const source = { inspections, sites, areas, timeZone };
+        const source = { inspections, sites, areas, templates, timeZone };
         const { inspections: _, ...localReport } = calculateLocalReport(source, query);
         const previousReport = calculateLocalReport(source, {
           ...query,

@@ -43,9 +43,14 @@ describe('GET /reports', () => {
     const lastInspectedAt = '2027-01-07T20:00:00.000Z';
     expect(body).toEqual({
       ...metrics,
+      areaCount: 1,
+      inspectedAreaCount: 1,
+      skippedAreas: [],
       sites: [
         {
           ...metrics,
+          areaCount: 1,
+          inspectedAreaCount: 1,
           siteId: organisation.site.id,
           name: 'Test site',
           lastInspectedAt,
@@ -95,6 +100,31 @@ describe('GET /reports', () => {
     ]);
   });
 
+  it('counts the inspected areas, and lists those that only the period before inspected', async () => {
+    const siteId = organisation.site.id;
+    const theatre = await organisation.createArea({ siteId, typeName: 'Theatre' });
+    const closedWard = await organisation.createArea({ siteId, archived: true });
+    await organisation.createArea({ siteId, typeName: 'theatre', name: 'Never inspected' });
+    const submittedAt = '2026-11-20T12:00:00Z';
+    for (const area of [organisation.area, theatre, closedWard]) {
+      await addInspection({ area, ratings: [5, 4], submittedAt });
+    }
+    await addInspection({ area: theatre, ratings: [4, 4], submittedAt });
+    await addInspection();
+
+    const counts = { areaCount: 3, inspectedAreaCount: 1 };
+    expect((await requestReport('/reports')).body).toMatchObject({
+      ...counts,
+      sites: [counts],
+      skippedAreas: [{ siteId, areaId: theatre.id, averageScore: 85, inspectionCount: 2 }],
+    });
+    const november = await requestReport('/reports', { from: '2026-11-01', to: '2026-11-30' });
+    expect(november.body).toMatchObject({ areaCount: 4, inspectedAreaCount: 3 });
+    const { id: templateId } = await organisation.createTemplate({ areaTypes: ['Theatre'] });
+    const theatres = await requestReport('/reports', { templateId });
+    expect(theatres.body).toMatchObject({ areaCount: 2, inspectedAreaCount: 0 });
+  });
+
   it('answers the widest range, with an inspection from a phone whose clock was far off', async () => {
     await addInspection({ submittedAt: '1969-12-31T23:00:00-05:00' });
     await addInspection();
@@ -110,12 +140,12 @@ describe('GET /reports', () => {
     const [row] = await db.select().from(inspections).where(eq(inspections.id, id));
 
     const { pendingReply } = await db.transaction(async (transaction) => {
-      // Blocks the query by area alone, until the other queries have released their connections.
+      // Blocks the two queries that read areas, until the others have released their connections.
       await transaction.execute(sql`lock table areas`);
       await transaction.insert(inspections).values({ ...row, id: randomUUID() });
       const pendingReply = requestReport('/reports');
-      await waitForBlockedQueries(db, 1);
-      await waitUntil(() => db.$client.totalCount - db.$client.idleCount === 2);
+      await waitForBlockedQueries(db, 2);
+      await waitUntil(() => db.$client.totalCount - db.$client.idleCount === 3);
       return { pendingReply };
     });
 

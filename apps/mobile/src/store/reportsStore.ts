@@ -39,6 +39,7 @@ function calculateReport(context: StoreContext, filter: LocalReportFilter): Loca
       inspections: [...own, ...cached.filter((summary) => !ownIds.has(summary.id))],
       sites: cache.sites.getRecords().filter(({ id }) => hasSite(user, id)),
       areas: cache.areas.getRecords().filter(({ siteId }) => hasSite(user, siteId)),
+      templates: cache.templates.getRecords(),
       timeZone: organisation.timeZone,
     },
     { from, to, templateId: templateId ?? undefined },

@@ -1,3 +1,4 @@
+export * from './areaRankings';
 export * from './calendarDays';
 export * from './dateTimeInput';
 export * from './localReport';

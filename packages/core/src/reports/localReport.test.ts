@@ -24,7 +24,7 @@ function createInspection(scorePercent, overrides = {}) {
 
 function calculateReport(inspections, filter = {}) {
   return calculateLocalReport(
-    { inspections, sites, areas, timeZone: 'America/Toronto' },
+    { inspections, sites, areas, templates: [], timeZone: 'America/Toronto' },
     { from: '2027-01-01', to: '2027-01-07', ...filter },
   );
 }

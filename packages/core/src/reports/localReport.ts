@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { compareNewestFirst, type InspectionSummary } from '../inspections';
-import type { Area, Site } from '../setup';
+import type { Area, Site, Template } from '../setup';
+import { listActiveAreas } from './areaRankings';
 import { getEpochDay, getZonedRange } from './calendarDays';
 import { assembleReport, type InspectionTotals } from './reportAssembly';
 import type { ReportQuery } from './reportQuerySchemas';
@@ -18,7 +19,8 @@ interface LocalReportSource<Entry extends ReportInspection> {
   inspections: readonly Entry[];
   /** Archived records included. */
   sites: readonly Pick<Site, 'id' | 'name' | 'archived'>[];
-  areas: readonly Pick<Area, 'id' | 'name' | 'code' | 'groupName'>[];
+  areas: readonly Area[];
+  templates: readonly Pick<Template, 'id' | 'areaTypes'>[];
   timeZone: string;
 }
 
@@ -58,7 +60,7 @@ export function calculateLocalReport<Entry extends ReportInspection>(
   }
   inspections.sort(compareNewestFirst);
 
-  const areaById = new Map<string, (typeof source.areas)[number]>();
+  const areaById = new Map<string, Area>();
   for (const area of source.areas) areaById.set(area.id, area);
   const areaTotals = Object.values(groupBy(inspections, 'areaId')).map((group) => {
     const [{ siteId, areaId, submittedAt }] = group as [Entry, ...Entry[]];
@@ -80,5 +82,7 @@ export function calculateLocalReport<Entry extends ReportInspection>(
     .filter((site) => !query.siteId || site.id === query.siteId)
     .map((site) => ({ ...site, previouslyInspectedAt: previousTimeBySiteId.get(site.id) ?? null }));
 
-  return { ...assembleReport(sites, areaTotals, dayTotals), inspections };
+  const template = source.templates.find(({ id }) => id === query.templateId);
+  const activeAreas = listActiveAreas(source.areas, sites, template);
+  return { ...assembleReport(sites, areaTotals, dayTotals, activeAreas), inspections };
 }

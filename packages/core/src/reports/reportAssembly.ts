@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import memoize from 'lodash/memoize.js';
@@ -6,6 +7,7 @@ import sumBy from 'lodash/sumBy.js';
 import { getNaturalSortKey } from '../common';
 import { calculateAverageScore, FULL_SCORE_TENTHS } from '../inspections';
 import { getAreaLabel, groupAreas, type Area, type Site } from '../setup';
+import type { ActiveArea } from './areaRankings';
 import { formatEpochDay } from './calendarDays';
 import type { AreaReport, GroupReport, Report, ReportMetrics } from './reportSchemas';
 
@@ -89,7 +91,13 @@ export function assembleReport(
   sites: readonly ReportSite[],
   areaTotals: readonly AreaTotals[],
   dayTotals: readonly DayTotals[],
+  activeAreas: readonly ActiveArea[],
 ): Report {
+  const inspectedAreaIds = new Set(areaTotals.map(({ areaId }) => areaId));
+  const uninspectedCountBySiteId = countBy(
+    activeAreas.filter(({ id }) => !inspectedAreaIds.has(id)),
+    'siteId',
+  );
   const compareRank = createRankComparator();
   const areaTotalsBySiteId = groupBy(areaTotals, 'siteId');
   const siteReports = sites
@@ -107,12 +115,16 @@ export function assembleReport(
         name,
         lastInspectedAt: max(areas.map((area) => area.lastInspectedAt)) ?? previouslyInspectedAt,
         ...calculateMetrics(sumTotals(siteAreaTotals)),
+        areaCount: areas.length + (uninspectedCountBySiteId[id] ?? 0),
+        inspectedAreaCount: areas.length,
         areas: areas.sort(compareRank),
         groups: createGroupReports(siteAreaTotals),
       };
     });
   return {
     ...calculateMetrics(sumTotals(areaTotals)),
+    areaCount: sumBy(siteReports, 'areaCount'),
+    inspectedAreaCount: sumBy(siteReports, 'inspectedAreaCount'),
     sites: siteReports.sort(compareRank),
     days: sortBy(dayTotals, 'epochDay').map((totals) => ({
       date: formatEpochDay(totals.epochDay),

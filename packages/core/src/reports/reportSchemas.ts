@@ -25,7 +25,19 @@ const groupReportSchema = metricsSchema.extend({
 });
 export type GroupReport = z.infer<typeof groupReportSchema>;
 
+const areaCountShape = {
+  /** The areas that can be inspected now, and any others that were inspected in the range. */
+  areaCount: z.number(),
+  inspectedAreaCount: z.number(),
+};
+
+const areaAverageSchema = areaReportSchema
+  .pick({ areaId: true, averageScore: true, inspectionCount: true })
+  .extend({ siteId: z.string() });
+export type AreaAverage = z.infer<typeof areaAverageSchema>;
+
 const siteReportSchema = metricsSchema.extend({
+  ...areaCountShape,
   siteId: z.string(),
   name: z.string(),
   /** The latest inspection up to the end of the range, which may be before its start. */
@@ -38,6 +50,7 @@ const siteReportSchema = metricsSchema.extend({
 export type SiteReport = z.infer<typeof siteReportSchema>;
 
 const reportSchema = metricsSchema.extend({
+  ...areaCountShape,
   /** Lowest average first, then the unarchived sites with no inspections. */
   sites: z.array(siteReportSchema),
   /** Oldest first. Omits days with no inspections. */
@@ -50,6 +63,8 @@ export const reportReplySchema = reportSchema.extend({
   sites: z.array(siteReportSchema.extend({ previousAverageScore: z.number().nullable() })),
   /** The period of the same length that ends the day before `from`. */
   previous: metricsSchema.extend({ from: z.string(), to: z.string() }),
+  /** Inspected in `previous` and not in the range, with their figures of `previous`. Lowest first. */
+  skippedAreas: z.array(areaAverageSchema),
 });
 export type ReportReply = z.infer<typeof reportReplySchema>;
 

@@ -3,7 +3,10 @@ import {
   assembleReport,
   calculateMetrics,
   getPreviousDateRange,
+  listActiveAreas,
+  listSkippedAreas,
   sumTotals,
+  type Area,
   type AreaTotals,
   type DayTotals,
   type InspectionTotals,
@@ -13,11 +16,13 @@ import {
   type ReportReply,
 } from '@tallywalk/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
+import groupBy from 'lodash/groupBy.js';
 import { matchSites } from '../../access/scopeConditions';
 import type { Database, Queryable } from '../../db/database';
-import { inspections, sites } from '../../db/schema';
+import { areas, inspections, sites } from '../../db/schema';
 import { selectEpochDay } from '../inspections/epochDay';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
+import { listTemplates } from '../setup/setupQueries';
 
 const TOTALS = sql`
   count(*)::int as "inspectionCount",
@@ -66,10 +71,21 @@ async function loadRangeTotals(db: Database, scope: ReportScope, query: ReportQu
   );
 }
 
-async function loadSiteTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
-  const { rows } = await db.execute<InspectionTotals & { siteId: string }>(sql`
-    select site_id as "siteId", ${TOTALS}
-    from inspections where ${matchInspections(scope, query)} group by 1`);
+async function loadPreviousTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
+  const { rows } = await db.execute<InspectionTotals & { siteId: string; areaId: string }>(sql`
+    select site_id as "siteId", area_id as "areaId", ${TOTALS}
+    from inspections where ${matchInspections(scope, query)} group by 1, 2`);
+  return rows;
+}
+
+async function loadReportAreas(db: Queryable, scope: ReportScope, { siteId }: ReportQuery) {
+  const condition = and(
+    eq(areas.orgId, scope.orgId),
+    matchSites(scope, areas.siteId),
+    siteId ? eq(areas.siteId, siteId) : undefined,
+  );
+  const { rows } = await db.execute<Pick<Area, 'id' | 'siteId' | 'typeName' | 'archived'>>(sql`
+    select id, site_id as "siteId", type_name as "typeName", archived from areas where ${condition}`);
   return rows;
 }
 
@@ -108,22 +124,31 @@ export async function loadReport(
   query: ReportQuery,
 ): Promise<ReportReply> {
   const previousRange = getPreviousDateRange(query);
-  const [{ areaTotals, dayTotals }, previousTotals, reportSites] = await Promise.all([
-    loadRangeTotals(db, scope, query),
-    loadSiteTotals(db, scope, { ...query, ...previousRange }),
-    loadReportSites(db, scope, query),
-  ]);
-  const report = assembleReport(reportSites, areaTotals, dayTotals);
-  const previousScoreBySiteId = new Map(
-    previousTotals.map((totals) => [totals.siteId, calculateMetrics(totals).averageScore]),
-  );
+  const [{ areaTotals, dayTotals }, previousTotals, reportSites, reportAreas, [template]] =
+    await Promise.all([
+      loadRangeTotals(db, scope, query),
+      loadPreviousTotals(db, scope, { ...query, ...previousRange }),
+      loadReportSites(db, scope, query),
+      loadReportAreas(db, scope, query),
+      query.templateId ? listTemplates(db, scope, [query.templateId]) : [],
+    ]);
+  const activeAreas = listActiveAreas(reportAreas, reportSites, template);
+  const report = assembleReport(reportSites, areaTotals, dayTotals, activeAreas);
+  const previousTotalsBySiteId = groupBy(previousTotals, 'siteId');
+  const previousAreas = previousTotals.map((totals) => ({
+    siteId: totals.siteId,
+    areaId: totals.areaId,
+    ...calculateMetrics(totals),
+  }));
   return {
     ...report,
     sites: report.sites.map((site) => ({
       ...site,
-      previousAverageScore: previousScoreBySiteId.get(site.siteId) ?? null,
+      previousAverageScore: calculateMetrics(sumTotals(previousTotalsBySiteId[site.siteId] ?? []))
+        .averageScore,
     })),
     previous: { ...previousRange, ...calculateMetrics(sumTotals(previousTotals)) },
+    skippedAreas: listSkippedAreas(report, previousAreas, activeAreas),
   };
 }
 
