@@ -19,8 +19,8 @@ const USAGE = `Usage: npm run admin -- <command>
   run-escalations
       Run the escalation job once. A running server sends the e-mails.
   reset-sync-epoch
-      Make every phone send its recent work again, and move template versions past any that were
-      lost. Run it after a restore, before the server starts.`;
+      Make every phone send its recent work again, and move template versions and work order
+      numbers past any that were lost. Run it after a restore, before the server starts.`;
 
 const prepareRunEscalations: Command = async (args) => {
   parseOptions(args, {});

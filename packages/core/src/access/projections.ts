@@ -3,6 +3,7 @@ import { hasPermission, hasSite, isStaff, type User, type UserAccess } from '../
 import type { Inspection, InspectionSummary } from '../inspections';
 import { applyResultDefaults, type ItemResult } from '../items';
 import type { Site } from '../setup';
+import type { WorkOrderSummary } from '../work-orders';
 
 // Each function takes a record that `reader` may read, and empties the fields that they may not.
 
@@ -33,6 +34,15 @@ export function projectSite(reader: UserAccess, site: Site): Site {
     recipientEmails: [],
     escalationRuleId: isStaff(reader.role) ? site.escalationRuleId : null,
   };
+}
+
+export function projectRequester(
+  reader: UserAccess,
+  { requester, siteId }: Pick<WorkOrderSummary, 'requester' | 'siteId'>,
+): WorkOrderSummary['requester'] {
+  const canSeeAddress =
+    hasPermission(reader.role, 'manageAllWorkOrders') && hasSite(reader, siteId);
+  return requester && !canSeeAddress ? { name: requester.name, email: '' } : requester;
 }
 
 // The fields for clients and recipients are listed, so that a new field is private by default.

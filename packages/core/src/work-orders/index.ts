@@ -1,6 +1,7 @@
 export * from './assignmentEmail';
 export * from './dueTimes';
 export * from './escalation';
+export * from './findings';
 export * from './history';
 export * from './ignoredActions';
 export * from './inactiveAssignees';
@@ -11,6 +12,8 @@ export { getEventText } from './mergeEvents';
 export * from './mergeWorkOrder';
 export * from './notifications';
 export * from './permissions';
+export * from './proof';
+export * from './seenState';
 export * from './workOrderSchemas';
 export * from './writeBuilders';
 export { getFormerAssigneeIds, type WorkOrderWrite } from './writeLog';

@@ -1,5 +1,5 @@
 import type { Translate } from '../i18n';
-import type { WorkOrderStatus } from './workOrderSchemas';
+import type { WorkOrder, WorkOrderStatus } from './workOrderSchemas';
 
 /** What a description of a work order needs from its reader's app. */
 export interface WorkOrderFormatters {
@@ -11,4 +11,13 @@ export interface WorkOrderFormatters {
 /** `in progress`, for the middle of a sentence. */
 export function formatInlineStatus(status: WorkOrderStatus, t: Translate): string {
   return t(`common.workOrders.statuses.${status}`).toLowerCase();
+}
+
+/** `#208 Leaking tap`, or the title alone for an order that has no number yet. */
+export function getWorkOrderLabel({ number, title }: Pick<WorkOrder, 'number' | 'title'>): string {
+  return number === null ? title : `${formatOrderNumber(number)} ${title}`;
+}
+
+export function formatOrderNumber(number: number): string {
+  return `#${number}`;
 }

@@ -1,5 +1,6 @@
 import findLast from 'lodash/findLast.js';
 import { ApiError } from '../common';
+import { canAddFinding } from './findings';
 import { findTransition, hasWorkOrderRight, type WorkOrderUser } from './permissions';
 import { getReplayedStatus } from './statusReplay';
 import {
@@ -135,6 +136,9 @@ export function acceptEvents(
   }
 
   return inferTransitions(order, body, newEvents).map((event) => {
+    if (event.findingInspectionId && !canAddFinding(sender, order)) {
+      delete event.findingInspectionId;
+    }
     if (event.type === 'status') return acceptTransition(event);
     if (event.type === 'reassigned' && hasWorkOrderRight(sender, order, 'edit')) {
       return sender.active

@@ -5,10 +5,13 @@ import uniqBy from 'lodash/uniqBy.js';
 import without from 'lodash/without.js';
 import { ApiError, LIMITS } from '../common';
 import { ESCALATION_RESET_TEXT } from './escalation';
+import { canAddFinding, getLinkedInspectionIds, isFindingWrite } from './findings';
 import { assertHistoryLength } from './historyLimit';
 import { acceptEvents } from './mergeEvents';
 import { mergeFields } from './mergeFields';
-import { findTransition, hasWorkOrderRight, type WorkOrderUser } from './permissions';
+import { findTransition, hasWorkOrderRight } from './permissions';
+import { getCompletionState } from './proof';
+import { mergeSeenAt } from './seenState';
 import { applyEvents } from './statusReplay';
 import {
   EDITABLE_WORK_ORDER_FIELDS,
@@ -37,16 +40,24 @@ function clampTime(time: string, latestTime: string): string {
 }
 
 function createEmptyOrder({ workOrderId, sender, body }: WorkOrderWrite, now: string): WorkOrder {
+  if (isFindingWrite(body)) {
+    throw new ApiError('unknown_reference', `No work order has the id ${workOrderId}`);
+  }
   return {
-    ...pick(body, ...EDITABLE_WORK_ORDER_FIELDS, 'inspectionId', 'itemId'),
+    ...pick(body, ...EDITABLE_WORK_ORDER_FIELDS, 'inspectionId', 'itemId', 'requester'),
     id: workOrderId,
     orgId: sender.orgId,
+    number: null,
+    linkedInspectionIds: [],
     createdById: sender.id,
     status: 'open',
     escalationLevel: 0,
     escalatedToIds: [],
+    seenAt: null,
+    completedAt: null,
     completionNote: null,
     photoIds: [],
+    proofPhotoIds: [],
     createdAt: clampTime(body.createdAt, now),
     updatedAt: clampTime(body.updatedAt, now),
     events: [],
@@ -98,7 +109,8 @@ function omitDueTime(body: WorkOrderBody, { dueAt }: WorkOrder): WorkOrderBody {
   };
 }
 
-function assertMayWrite(order: WorkOrder, sender: WorkOrderUser): void {
+function assertMayWrite(order: WorkOrder, { sender, body }: WorkOrderWrite): void {
+  if (isFindingWrite(body) && canAddFinding(sender, order)) return;
   if (!hasWorkOrderRight(sender, order, 'note') && !getUnassignedAt(order, sender.id)) {
     throw new ApiError('forbidden', 'You do not have access to this work order');
   }
@@ -129,6 +141,12 @@ function getAdditions(order: WorkOrder, { sender, body }: WorkOrderWrite, now: s
   return { addedPhotoIds, newEvents };
 }
 
+/** Sets the fields of `merged` that follow from its history. */
+function deriveFields(stored: WorkOrder, merged: WorkOrder): WorkOrder {
+  const order = { ...merged, ...getCompletionState(merged), seenAt: mergeSeenAt(stored, merged) };
+  return { ...order, linkedInspectionIds: getLinkedInspectionIds(order) };
+}
+
 /**
  * Merges one write into the stored order, or creates the order when `stored` is `null`.
  * Throws `ApiError` when the write is refused. The caller checks that the site, area, assignee and
@@ -156,8 +174,10 @@ export function mergeWorkOrder(
   const hasAdditions = newEvents.length + addedPhotoIds.length > 0;
   if (isRepeatedWrite(baseOrder.writes, write, hasAdditions)) return unchangedResult;
 
-  const order = isCreation ? { ...baseOrder, createdById: sender.id } : baseOrder;
-  assertMayWrite(order, sender);
+  const order = isCreation
+    ? { ...baseOrder, createdById: sender.id, requester: body.requester }
+    : baseOrder;
+  assertMayWrite(order, write);
 
   const version = {
     ...(body.writeId && { writeId: body.writeId }),
@@ -183,7 +203,7 @@ export function mergeWorkOrder(
   const isStoredCopy = isEmptyWrite && order.writes.some(({ at }) => at === body.updatedAt);
   if (isStoredCopy) return unchangedResult;
 
-  let workOrder = { ...edited, ...statusState };
+  let workOrder = deriveFields(order, { ...edited, ...statusState });
   if (order.escalationLevel > 0 && edited.dueAt !== order.dueAt && edited.dueAt > now) {
     const resetEvent = createEscalationResetEvent(order, now);
     addedEvents.push(resetEvent);

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import {
   createIssueText,
   createLineSchema,
+  createOptionalLineSchema,
   createOptionalSchema,
+  emailSchema,
   idSchema,
   LIMITS,
   noteSchema,
@@ -52,6 +54,21 @@ export const workOrderFormSchema = z.object({
 });
 export type WorkOrderForm = z.infer<typeof workOrderFormSchema>;
 
+/** Who asked for the work. Either part can be empty, and a requester with neither is `null`. */
+export const requesterSchema = z
+  .object({
+    name: createOptionalLineSchema(LIMITS.nameLength),
+    email: z
+      .preprocess(
+        (email) => (typeof email === 'string' && email.trim() === '' ? null : email),
+        emailSchema.nullish(),
+      )
+      .optional(),
+  })
+  .transform(({ name, email }) =>
+    name || email ? { name: name ?? '', email: email ?? '' } : null,
+  );
+
 export const COMPLETION_NOTE_MESSAGE = 'Add a note saying what was done';
 export const completionNoteSchema = noteSchema.min(
   1,
@@ -65,6 +82,10 @@ const eventBodySchema = z.object({
   at: timestampSchema,
   fromStatus: createOptionalSchema(z.enum(WORK_ORDER_STATUSES), null),
   toStatus: createOptionalSchema(z.enum(WORK_ORDER_STATUSES), null),
+  /** On a completion: its author was told that clients and the requester will see its photos. */
+  isProof: z.boolean().optional(),
+  /** On a note: another inspection in which the order's item was found failing. */
+  findingInspectionId: idSchema.optional(),
 });
 export type WorkOrderEventBody = z.infer<typeof eventBodySchema>;
 
@@ -74,6 +95,7 @@ export const workOrderBodySchema = workOrderFormSchema.extend({
   writeId: createOptionalSchema(idSchema, null),
   inspectionId: createOptionalSchema(idSchema, null),
   itemId: createOptionalSchema(idSchema, null),
+  requester: createOptionalSchema(requesterSchema, null),
   status: z.enum(WORK_ORDER_STATUSES),
   completionNote: createOptionalSchema(noteSchema, null),
   createdAt: timestampSchema,
@@ -96,6 +118,8 @@ const workOrderEventSchema = z.object({
   photoIds: z.array(z.string()).optional(),
   /** Set on a completion. */
   completionNote: z.string().optional(),
+  isProof: z.boolean().optional(),
+  findingInspectionId: z.string().optional(),
   /** Set on a `reassigned` event: the new assignee. */
   assigneeId: z.string().optional(),
   /** Set on a `note` that a former assignee sent as a transition: its `toStatus`. */
@@ -157,10 +181,16 @@ export type AppliedWrite = z.infer<typeof appliedWriteSchema>;
 export const workOrderSummarySchema = z.object({
   id: z.string(),
   orgId: z.string(),
+  /** The organisation's serial number. `null` until the server has stored the order. */
+  number: z.number().nullable().default(null),
   siteId: z.string(),
   areaId: z.string().nullable(),
   inspectionId: z.string().nullable(),
   itemId: z.string().nullable(),
+  /** The other inspections whose finding on the same item was added to it. */
+  linkedInspectionIds: z.array(z.string()).default([]),
+  /** `email` is empty for all but the site's supervisors and the admins. */
+  requester: z.object({ name: z.string(), email: z.string() }).nullable().default(null),
   title: z.string(),
   description: z.string(),
   priority: z.enum(PRIORITIES),
@@ -171,8 +201,14 @@ export const workOrderSummarySchema = z.object({
   escalationLevel: z.number(),
   /** The users named on the levels that it has reached, who may read it at any site. */
   escalatedToIds: z.array(z.string()).optional(),
+  /** When its present assignee first opened it or wrote to it. */
+  seenAt: z.string().nullable().default(null),
+  /** The time of the completion that stands. `null` unless it is completed or closed. */
+  completedAt: z.string().nullable().default(null),
   completionNote: z.string().nullable(),
   photoIds: z.array(z.string()),
+  /** The photos of that completion that people outside the staff may see. */
+  proofPhotoIds: z.array(z.string()).default([]),
   createdAt: z.string(),
   updatedAt: z.string(),
 });

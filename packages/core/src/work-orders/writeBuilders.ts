@@ -19,13 +19,16 @@ export interface WriteContext {
   createId: () => string;
 }
 
-export type NewWorkOrder = WorkOrderForm & Partial<Pick<WorkOrderBody, 'inspectionId' | 'itemId'>>;
+export type NewWorkOrder = WorkOrderForm &
+  Partial<Pick<WorkOrderBody, 'inspectionId' | 'itemId' | 'requester'>>;
 
 export interface TransitionInput {
   transition: WorkOrderTransition;
   /** Required for `complete`. */
   note?: string;
   photoIds?: string[];
+  /** For `complete`: the user was told who will see the photos. */
+  isProof?: boolean;
   /** A new due time, offered when an overdue order is reopened. */
   dueAt?: string;
 }
@@ -85,7 +88,7 @@ export function buildEditWrite(
 
 export function buildTransitionWrite(
   order: WorkOrderSummary,
-  { transition, note = '', photoIds, dueAt = order.dueAt }: TransitionInput,
+  { transition, note = '', photoIds, isProof, dueAt = order.dueAt }: TransitionInput,
   context: WriteContext,
 ): WorkOrderBody {
   const { toStatus } = WORK_ORDER_TRANSITIONS[transition];
@@ -93,7 +96,15 @@ export function buildTransitionWrite(
   const body = buildUpdateWrite(
     order,
     { status: toStatus, dueAt, photoIds, ...(isCompletion && { completionNote: note }) },
-    [{ type: 'status', text: note, fromStatus: order.status, toStatus }],
+    [
+      {
+        type: 'status',
+        text: note,
+        fromStatus: order.status,
+        toStatus,
+        ...(isProof && { isProof }),
+      },
+    ],
     context,
   );
   if (isCompletion && !body.completionNote) {

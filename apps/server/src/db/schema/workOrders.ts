@@ -2,10 +2,21 @@ import {
   PRIORITIES,
   WORK_ORDER_STATUSES,
   type AppliedWrite,
+  type WorkOrder,
   type WorkOrderEvent,
 } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columnTypes';
 
 export const workOrders = pgTable(
@@ -13,6 +24,7 @@ export const workOrders = pgTable(
   {
     orgId: uuid().notNull(),
     id: uuid().notNull(),
+    number: integer().notNull(),
     siteId: uuid().notNull(),
     /** The sites that it was moved from, whose people's phones may still hold it. */
     formerSiteIds: uuid().array().notNull().default([]),
@@ -20,6 +32,8 @@ export const workOrders = pgTable(
     /** Not a foreign key: an order can arrive before its inspection, or without it. */
     inspectionId: uuid(),
     itemId: uuid(),
+    linkedInspectionIds: uuid().array().notNull().default([]),
+    requester: jsonb().$type<WorkOrder['requester']>(),
     title: text().notNull(),
     description: text().notNull(),
     priority: text({ enum: PRIORITIES }).notNull(),
@@ -29,8 +43,11 @@ export const workOrders = pgTable(
     dueAt: isoTimestamp().notNull(),
     escalationLevel: smallint().notNull().default(0),
     escalatedToIds: uuid().array().notNull().default([]),
+    seenAt: isoTimestamp(),
+    completedAt: isoTimestamp(),
     completionNote: text(),
     photoIds: uuid().array().notNull(),
+    proofPhotoIds: uuid().array().notNull().default([]),
     createdAt: isoTimestamp().notNull(),
     updatedAt: isoTimestamp().notNull(),
     events: jsonb().$type<WorkOrderEvent[]>().notNull(),
@@ -39,6 +56,9 @@ export const workOrders = pgTable(
   (table) => [
     primaryKey({ columns: [table.orgId, table.id] }),
     index('work_orders_created').on(table.orgId, table.createdAt, table.id),
+    uniqueIndex('work_orders_number').on(table.orgId, table.number),
+    index('work_orders_due').on(table.orgId, table.dueAt, table.id),
+    index('work_orders_linked').using('gin', table.linkedInspectionIds),
     index('work_orders_inspection').on(table.orgId, table.inspectionId),
     index('work_orders_assignee').on(table.orgId, table.assigneeId),
     index('work_orders_creator').on(table.orgId, table.createdById),
@@ -49,3 +69,9 @@ export const workOrders = pgTable(
       .where(sql`status in ('open', 'in_progress')`),
   ],
 );
+
+/** The last work order number that each organisation has used. */
+export const workOrderCounters = pgTable('work_order_counters', {
+  orgId: uuid().primaryKey(),
+  value: integer().notNull(),
+});

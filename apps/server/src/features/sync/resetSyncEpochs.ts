@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
+import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { changeCounters } from '../../db/schema';
+import { skipOrderNumbers } from '../work-orders/orderNumbers';
 
 /** The seconds since this time fit a 32-bit version number until 2094. */
 const VERSION_ORIGIN_MS = Date.UTC(2026, 0, 1);
@@ -31,6 +33,7 @@ async function advanceTemplateVersions(transaction: Transaction, nowMs: number):
 export function resetSyncEpochs({ db, clock }: Pick<AppContext, 'db' | 'clock'>): Promise<number> {
   return db.transaction(async (transaction) => {
     await advanceTemplateVersions(transaction, clock.getTimeMs());
+    await skipOrderNumbers(transaction, getTimestamp(clock));
     const { rowCount } = await transaction
       .update(changeCounters)
       .set({ epoch: sql`gen_random_uuid()` });

@@ -6,6 +6,7 @@ import {
   type WorkOrderWrite,
 } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
+import omit from 'lodash/omit.js';
 import { createOrganisationScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import { loadUploadScope } from '../../access/siteRevocations';
@@ -17,6 +18,7 @@ import { workOrders } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { attachPhotos } from '../photos/photoAccess';
 import { reportIfAssigneeInactive } from './inactiveAssigneeEmail';
+import { takeOrderNumber } from './orderNumbers';
 import { queueNotifications } from './queueNotifications';
 import { assertOrderIsKnown, assertReferencesAreKnown } from './workOrderReferences';
 
@@ -35,12 +37,18 @@ export async function lockStoredWorkOrder(
   return stored ?? null;
 }
 
+/** Stores a new order under the organisation's next number, which it sets on `order`. */
+async function insertWorkOrder(transaction: Transaction, order: WorkOrder) {
+  order.number = await takeOrderNumber(transaction, order.orgId);
+  await transaction.insert(workOrders).values({ ...order, number: order.number });
+}
+
 async function updateWorkOrder(transaction: Transaction, stored: WorkOrder, merged: WorkOrder) {
   const { orgId, id, siteId } = stored;
   const formerSiteIds = sql`array_remove(${workOrders.formerSiteIds}, ${siteId}) || ${siteId}::uuid`;
   await transaction
     .update(workOrders)
-    .set(merged.siteId === siteId ? merged : { ...merged, formerSiteIds })
+    .set({ ...omit(merged, 'number'), ...(merged.siteId !== siteId && { formerSiteIds }) })
     .where(matchRecords(workOrders, createOrganisationScope(orgId), [id]));
 }
 
@@ -64,7 +72,7 @@ export async function applyWorkOrderWrite(
   await attachPhotos(transaction, sender, record, result.addedPhotoIds);
   await (stored
     ? updateWorkOrder(transaction, stored, workOrder)
-    : transaction.insert(workOrders).values(workOrder));
+    : insertWorkOrder(transaction, workOrder));
   await queueNotifications(transaction, clock, stored, result, sender.id);
   if (isNewAssignment(stored, workOrder))
     await reportIfAssigneeInactive(transaction, clock, workOrder);

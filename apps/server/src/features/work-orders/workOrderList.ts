@@ -1,8 +1,9 @@
-import type {
-  WorkOrderCountsQuery,
-  WorkOrderCountsReply,
-  WorkOrderListQuery,
-  WorkOrderListReply,
+import {
+  projectRequester,
+  type WorkOrderCountsQuery,
+  type WorkOrderCountsReply,
+  type WorkOrderListQuery,
+  type WorkOrderListReply,
 } from '@tallywalk/core';
 import { and, count, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import sumBy from 'lodash/sumBy.js';
@@ -56,7 +57,8 @@ export async function listWorkOrders(
     .orderBy(desc(workOrders.createdAt), desc(workOrders.id))
     .limit(limit + 1);
   const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.createdAt);
-  return { workOrders: pageRows, nextCursor };
+  const orders = pageRows.map((row) => ({ ...row, requester: projectRequester(scope, row) }));
+  return { workOrders: orders, nextCursor };
 }
 
 export async function countWorkOrders(

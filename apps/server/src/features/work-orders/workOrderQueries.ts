@@ -1,4 +1,4 @@
-import { ApiError, type WorkOrder } from '@tallywalk/core';
+import { ApiError, projectRequester, type WorkOrder } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords, matchSites } from '../../access/scopeConditions';
@@ -15,12 +15,13 @@ export function matchActiveAssignments(assignee: { orgId: string; id: string }) 
   return and(eq(orgId, assignee.orgId), eq(assigneeId, assignee.id), ACTIVE_CONDITION);
 }
 
-/** Sets the fields of `orders` that are not stored with them. */
+/** Sets the fields of `orders` that are not stored with them, or that depend on the reader. */
 export async function addDerivedFields(
   db: Queryable,
   scope: AccessScope,
   orders: WorkOrder[],
 ): Promise<void> {
+  for (const order of orders) order.requester = projectRequester(scope, order);
   await addDeliveryStatuses(db, scope.orgId, orders);
   await addSourceItems(db, scope, orders);
 }

@@ -1,0 +1,58 @@
+import findLast from 'lodash/findLast.js';
+import max from 'lodash/max.js';
+import partition from 'lodash/partition.js';
+import type { WorkOrder, WorkOrderEvent } from './workOrderSchemas';
+
+type CompletionState = Pick<WorkOrder, 'completedAt' | 'proofPhotoIds'>;
+
+/** All that a client, a recipient or a requester is told of the work on a fault. */
+export interface FixStatus {
+  /** `null` while it is being fixed. */
+  fixedAt: string | null;
+  /** The After photos. */
+  photoIds: string[];
+}
+
+function findCompletion(events: readonly WorkOrderEvent[]): WorkOrderEvent | undefined {
+  // An event that release 1.0 stored has no `hasEffect`.
+  return findLast(events, (event) => event.toStatus === 'completed' && event.hasEffect !== false);
+}
+
+/** Derives the completion that stands from the history. A reopening withdraws it. */
+export function getCompletionState({
+  status,
+  events,
+  updatedAt,
+}: Pick<WorkOrder, 'status' | 'events' | 'updatedAt'>): CompletionState {
+  if (status !== 'completed' && status !== 'closed')
+    return { completedAt: null, proofPhotoIds: [] };
+  const { at = updatedAt, isProof, photoIds = [] } = findCompletion(events) ?? {};
+  return { completedAt: at, proofPhotoIds: isProof ? photoIds : [] };
+}
+
+/** A fault is fixed once all of its `orders` are completed. Cancelled ones do not count. */
+export function getFixStatus(
+  orders: readonly (CompletionState & Pick<WorkOrder, 'status'>)[],
+): FixStatus | null {
+  const countedOrders = orders.filter((order) => order.status !== 'cancelled');
+  if (countedOrders.length === 0) return null;
+  const completionTimes = countedOrders.map((order) => order.completedAt);
+  if (completionTimes.includes(null)) return { fixedAt: null, photoIds: [] };
+  return {
+    fixedAt: max(completionTimes) ?? null,
+    photoIds: [...new Set(countedOrders.flatMap((order) => order.proofPhotoIds))],
+  };
+}
+
+/** Splits the photos that staff see at the completion that stands. */
+export function splitOrderPhotos({ photoIds, completedAt, events, writes }: WorkOrder) {
+  const laterPhotoIds = new Set(
+    completedAt === null
+      ? []
+      : [findCompletion(events), ...writes.filter((write) => write.at > completedAt)].flatMap(
+          (entry) => entry?.photoIds ?? [],
+        ),
+  );
+  const [afterPhotoIds, beforePhotoIds] = partition(photoIds, (id) => laterPhotoIds.has(id));
+  return { beforePhotoIds, afterPhotoIds };
+}

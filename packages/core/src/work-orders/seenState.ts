@@ -1,0 +1,27 @@
+import min from 'lodash/min.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
+import { isActiveStatus } from './permissions';
+import type { WorkOrder } from './workOrderSchemas';
+
+type Assignment = Pick<WorkOrder, 'assigneeId' | 'createdAt' | 'writes'>;
+
+/** Returns since when the order has been with its present assignee. */
+export function getAssignedAt({ assigneeId, createdAt, writes }: Assignment): string {
+  const assignments = writes.filter((write) => write.assigneeId);
+  return (
+    takeRightWhile(assignments, (write) => write.assigneeId === assigneeId)[0]?.at ?? createdAt
+  );
+}
+
+/** A reassignment clears `seenAt`, and a write by the assignee shows that they have seen the order. */
+export function mergeSeenAt(stored: WorkOrder, merged: Assignment): string | null {
+  const { assigneeId, writes } = merged;
+  const times = writes.filter((write) => write.userId === assigneeId).map((write) => write.at);
+  if (stored.seenAt && stored.assigneeId === assigneeId) times.push(stored.seenAt);
+  const assignedAt = getAssignedAt(merged);
+  return min(times.filter((time) => time >= assignedAt)) ?? null;
+}
+
+export function isUnseen({ status, seenAt }: Pick<WorkOrder, 'status' | 'seenAt'>): boolean {
+  return seenAt === null && isActiveStatus(status);
+}
