@@ -1,3 +1,4 @@
+import { applyItemDefaults } from '@tallywalk/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createFakeClock } from '../../../test/support/fakeClock';
@@ -35,13 +36,20 @@ async function signIn({ email, password }) {
 }
 
 /** Renders the whole app on the fake server, and goes to the run screen of a new draft. */
-async function openRunScreen({ itemCount = 2, areaName = 'Lobby', adapterOverrides = {} } = {}) {
+async function openRunScreen({
+  itemCount = 2,
+  itemFields = {},
+  areaName = 'Lobby',
+  adapterOverrides = {},
+} = {}) {
   const clock = createFakeClock();
   const server = createFakeServer({ clock });
   const user = server.putUser();
   const site = server.putSite({ name: 'North Clinic' });
   const area = server.putArea({ siteId: site.id, name: areaName });
   const template = server.putTemplate({ itemCount });
+  const items = template.items.map((item) => applyItemDefaults({ ...item, ...itemFields }));
+  server.putTemplate({ id: template.id, items });
   const disk = createMemoryDisk();
   const onWrite = jest.fn();
   const adapters = {
@@ -92,6 +100,36 @@ test('a rating on 500 items renders one card and writes one key in each replica'
     'Full marks for 497 left',
   ]);
 });
+
+test.each(
+  [
+    [
+      'rating',
+      { maxRating: 1, ratingLabels: ['No', 'Yes'], failureReasons: ['Dust'] },
+      'Item 1, No',
+    ],
+    ['choice', { options: ['Soap', 'Towels'], allowsMultiple: true }, 'Item 1, Soap'],
+    ['number', { maxValue: 5 }, 'Item 1', '7,5'],
+    ['text', {}, 'Item 1', 'Quiet day'],
+    ['signature', {}, 'Item 1, N/A'],
+  ].map(([type, fields, label, text]) => ({ type, fields, label, text })),
+)(
+  'an answer of type $type in a section renders one card and writes one key',
+  async ({ type, fields, label, text }) => {
+    const itemFields = { type, section: 'Basins', ...fields };
+    const { onWrite } = await openRunScreen({ itemCount: 3, itemFields });
+    await act(async () => {});
+    jest.clearAllMocks();
+
+    if (text) fireEvent.changeText(screen.getByLabelText(label), text);
+    else fireEvent.press(screen.getByLabelText(label));
+
+    expect(screen.getAllByText(/^1 of 3 /)).not.toHaveLength(0);
+    expect(Card).toHaveBeenCalledTimes(1);
+    expect(CardList).not.toHaveBeenCalled();
+    expect(onWrite).toHaveBeenCalledTimes(2);
+  },
+);
 
 test('shows a failed write as "Not saved" until a retry succeeds', async () => {
   const { disk } = await openRunScreen();

@@ -99,3 +99,32 @@ test('goes to an unrated item far into 500 items with mixed heights', async ({
     await expectListAt(phone, itemNumber);
   }
 });
+
+test('continues at every stopping point of a template with sections', async ({
+  openPhone,
+  organisation,
+}) => {
+  const getSection = (itemNumber: number) => `Section ${Math.ceil(itemNumber / 3)}`;
+  const items = range(1, 19).map((itemNumber) => ({
+    label: getLabel(itemNumber),
+    section: getSection(itemNumber),
+  }));
+  const template = await organisation.createTemplate({ name: 'Sections', items });
+  const phone = await openPhone(organisation.inspector);
+  await startInspection(phone, { ...organisation, template });
+  const getHeadingTop = async (name: string) =>
+    (await phone.getByRole('heading', { name, exact: true }).boundingBox()).y;
+  await getTopRating(phone, 1).tap({ trial: true });
+  const expectedTop = await getHeadingTop(getSection(1));
+
+  for (const itemNumber of range(2, 15)) {
+    await getTopRating(phone, itemNumber - 1).tap();
+    await getButton(phone, 'Back').tap();
+    await getButton(phone, /^Continue/).press('Enter');
+    const name =
+      itemNumber % 3 === 1 ? getSection(itemNumber) : `${itemNumber}. ${getLabel(itemNumber)}`;
+    await expect
+      .poll(async () => Math.abs((await getHeadingTop(name)) - expectedTop), { message: name })
+      .toBeLessThan(2 * CARD_GAP);
+  }
+});

@@ -66,3 +66,34 @@ test('submits 20 items offline in 7 taps, then in 4, 6 and 5', async ({ openPhon
   await getButton(phone, 'Back').tap();
   await expect(getVisibleText(phone, '4 pending')).toBeVisible();
 });
+
+test('adds a failing item, its reason and its work order in 4 taps', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
+  const template = await organisation.createTemplate({
+    name: 'Washroom',
+    items: [{ failureReasons: ['Streaks', 'Dust'] }],
+  });
+  // The assignee defaults to that of the site's last order.
+  await server.request('PUT', `/workorders/${crypto.randomUUID()}`, {
+    user: organisation.inspector,
+    body: organisation.createWorkOrderBody(),
+  });
+  const phone = await openPhone(organisation.inspector);
+  await startInspection(phone, { ...organisation, template });
+  await setSwitches(phone, { airplaneMode: true });
+  const countTaps = await createTapCounter(phone);
+
+  const tapCount = await countTaps(async () => {
+    await getRating(phone, 1, 1).tap();
+    await phone.getByRole('checkbox', { name: 'Item 1, Streaks' }).tap();
+    await getButton(phone, 'Create work order for Item 1').tap();
+    await getButton(phone, /^Save/).tap();
+  });
+
+  expect(tapCount).toBe(4);
+  await getButton(phone, 'Work order open: Item 1').tap();
+  await expect(getVisibleText(phone, 'Item 1: streaks')).toBeVisible();
+});

@@ -18,3 +18,19 @@ export async function expectAccessible(page: Page, disabledRules: string[] = [])
     .poll(() => listViolations(page, disabledRules), { intervals: [300, 1000, 5000] })
     .toEqual([]);
 }
+
+/** Lists the controls that are under 44 pt or cross a side of the window. */
+export function listUnusableControls(phone: Page) {
+  return phone
+    .getByRole('main')
+    .locator('button, input, textarea, [role=radio], [role=tab]')
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter((control) => {
+          const { width, height, left, right } = control.getBoundingClientRect();
+          return Math.round(Math.min(width, height)) < 44 || left < 0 || right > innerWidth;
+        })
+        .map((control) => control.ariaLabel ?? control.textContent),
+    );
+}

@@ -44,3 +44,19 @@ export async function submitInspection(phone: Page) {
   await getDialogButton(phone, 'Submit').tap();
   await getButton(phone, 'Next area here').waitFor();
 }
+
+/** Opens the signature dialog of the item `itemLabel`, draws in it and signs as `signerName`. */
+export async function signItem(phone: Page, itemLabel: string, signerName: string) {
+  await getButton(phone, `Sign: ${itemLabel}`).tap();
+  await phone.getByRole('textbox', { name: "Signer's name" }).fill(signerName);
+  const pad = phone.getByRole('img', { name: 'Signature pad' });
+  await pad.hover({ position: { x: 20, y: 70 } });
+  const { x, y } = await pad.boundingBox();
+  await phone.mouse.down();
+  for (const [index, offsetY] of [20, 75, 35, 70, 50].entries()) {
+    await phone.mouse.move(x + 50 + 35 * index, y + offsetY, { steps: 2 });
+  }
+  await phone.mouse.up();
+  await getDialogButton(phone, 'Done').tap();
+  await getButton(phone, `${itemLabel}, signed by ${signerName}`).waitFor();
+}

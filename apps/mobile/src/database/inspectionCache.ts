@@ -152,6 +152,7 @@ export function createInspectionCache(records: RecordStore, userId: string) {
     putInspections,
     getIndex: index.getValue,
     getDetail: details.getRecord,
+    getDetailIds: details.getIds,
     getDetailRevision: details.getRevision,
     /** The area's newest inspection for each template, newest first. */
     getLatestInspections: (areaId: string): readonly LatestInspection[] =>

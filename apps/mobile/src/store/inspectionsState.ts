@@ -14,9 +14,10 @@ export interface InspectionsState {
   getRecentAreaIds: (siteId: string) => readonly string[];
   /** The template last used in the area comes first. */
   getRecentTemplateIds: (areaId: string) => readonly string[];
-  getLastInspection: (areaId: string) => LatestInspection | null;
-  /** The unarchived template last used in the area, else `fallbackTemplateId` if it is unarchived. */
-  getNextTemplateId: (areaId: string, fallbackTemplateId: string) => string | null;
+  /** With `roundTemplateId`, only the templates that such a round would use in the area count. */
+  getLastInspection: (areaId: string, roundTemplateId?: string) => LatestInspection | null;
+  /** Returns `null` where the user has to choose. See `chooseNextTemplate`. */
+  getNextTemplateId: (areaId: string, roundTemplateId: string) => string | null;
   /** Empty unless the phone holds the item results of that latest inspection. */
   getPreviousFailingItemIds: (areaId: string, templateId: string) => ReadonlySet<string>;
   /** Returns `null` unless the phone holds the item results; see `loadInspection`. */

@@ -1,5 +1,11 @@
-import { getItemOutcomes, hasSite, type InspectionSummary } from '@tallywalk/core';
+import {
+  chooseNextTemplate,
+  getItemOutcomes,
+  hasSite,
+  type InspectionSummary,
+} from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -67,11 +73,29 @@ export function createInspectionsStore(context: StoreContext) {
         getOwnByAreaId()[areaId] ?? [],
         inspections.getLatestInspections(areaId),
       );
-    const getTemplateChoices = (areaId: string, otherIds: readonly string[]) =>
-      getRecentChoices(templates, [
-        ...getLatestInspections(areaId).map((latest) => latest.templateId),
-        ...otherIds,
-      ]);
+    // A picker asks for every area of a site, and they share a few types.
+    const chooseForType = memoize(
+      (typeName: string | null, roundTemplateId: string) =>
+        chooseNextTemplate(templates.getRecords(), { typeName }, roundTemplateId),
+      (...parameters) => parameters.join(),
+    );
+    const chooseTemplate = (areaId: string, roundTemplateId: string) =>
+      chooseForType(areas.getRecord(areaId)?.typeName ?? null, roundTemplateId);
+
+    function getLastInspection(areaId: string, roundTemplateId?: string) {
+      const latestInspections = getLatestInspections(areaId);
+      if (!roundTemplateId) return latestInspections[0] ?? null;
+      const { template, typedTemplates } = chooseTemplate(areaId, roundTemplateId);
+      const roundIds = (template ? [template] : typedTemplates).map(({ id }) => id);
+      // Where the user is asked, their own choice belongs to the round whatever it was.
+      const ownIds = template ? [] : (getOwnByAreaId()[areaId] ?? []).map(({ id }) => id);
+      return (
+        latestInspections.find(
+          ({ id, templateId }) => roundIds.includes(templateId) || ownIds.includes(id),
+        ) ?? null
+      );
+    }
+
     const siteIds = recentTargets.map((target) => target.siteId);
     const templateIds = recentTargets.map((target) => target.templateId);
 
@@ -88,10 +112,14 @@ export function createInspectionsStore(context: StoreContext) {
           areas,
           recentTargets.filter((target) => target.siteId === siteId).map((target) => target.areaId),
         ),
-      getRecentTemplateIds: (areaId) => getTemplateChoices(areaId, templateIds),
-      getNextTemplateId: (areaId, fallbackId) =>
-        getTemplateChoices(areaId, [fallbackId])[0] ?? null,
-      getLastInspection: (areaId) => getLatestInspections(areaId)[0] ?? null,
+      getRecentTemplateIds: (areaId) =>
+        getRecentChoices(templates, [
+          ...getLatestInspections(areaId).map((latest) => latest.templateId),
+          ...templateIds,
+        ]),
+      getNextTemplateId: (areaId, roundTemplateId) =>
+        chooseTemplate(areaId, roundTemplateId).template?.id ?? null,
+      getLastInspection,
       getPreviousFailingItemIds: (areaId, templateId) => {
         const latest = getLatestInspections(areaId).find(
           (entry) => entry.templateId === templateId,

@@ -8,10 +8,13 @@ interface SearchableRecord {
 }
 
 /** Returns a search of the unarchived records by name and code. It sorts them on first use. */
-export function createNameSearch<Entry extends SearchableRecord>(getRecords: () => Entry[]) {
+export function createNameSearch<Entry extends SearchableRecord>(
+  getRecords: () => Entry[],
+  sortRecords: (records: Entry[]) => Entry[] = sortByName,
+) {
   const getSearch = once(() =>
     createSearch(
-      sortByName(getRecords().filter((record) => !record.archived)),
+      sortRecords(getRecords().filter((record) => !record.archived)),
       ({ name, code }) => `${name} ${code ?? ''}`,
     ),
   );

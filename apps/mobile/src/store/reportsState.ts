@@ -1,4 +1,4 @@
-import type { DateRange, InspectionSummary, Report } from '@tallywalk/core';
+import type { DateRange, FailureReasonCount, InspectionSummary, Report } from '@tallywalk/core';
 
 export interface LocalReportFilter extends DateRange {
   templateId: string | null;
@@ -12,8 +12,15 @@ export type HistoryCoverage =
   /** Earlier days exceed the limit of the cache. */
   | { type: 'truncated'; completeFrom: string };
 
+export interface ReasonReport {
+  counts: readonly FailureReasonCount[];
+  /** Inspections whose template has reasons, and whose item results the phone does not hold. */
+  uncountedInspectionCount: number;
+}
+
 export interface LocalReport {
   report: Report;
+  reasons: ReasonReport;
   /** The inspections behind the metrics, newest first, unsent ones included. */
   inspections: readonly InspectionSummary[];
   /** `complete` if the phone holds every day of the range. */

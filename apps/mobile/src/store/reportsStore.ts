@@ -1,6 +1,13 @@
-import { addDays, calculateLocalReport, getCalendarDay, hasSite } from '@tallywalk/core';
+import {
+  addDays,
+  calculateLocalReport,
+  countFailureReasons,
+  getCalendarDay,
+  hasSite,
+  type InspectionSummary,
+} from '@tallywalk/core';
 import max from 'lodash/max.js';
-import { getOwnInspections } from './ownInspections';
+import { createOwnInspectionReader, getOwnInspections } from './ownInspections';
 import type { HistoryCoverage, LocalReport, LocalReportFilter, ReportsState } from './reportsState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
@@ -26,6 +33,27 @@ function getHistoryCoverage(context: StoreContext): HistoryCoverage {
   return { type: 'downloading', completeFrom: hasCompleteDay ? completeFrom : null };
 }
 
+/** Reads item results only for templates that have failure reasons. */
+function calculateReasons(
+  { work, cache }: StoreContext,
+  inspections: readonly InspectionSummary[],
+) {
+  const templates = cache.templates
+    .getRecords()
+    .filter(({ items }) => items.some((item) => item.failureReasons.length > 0));
+  const templateIds = new Set(templates.map(({ id }) => id));
+  const candidates = inspections.filter(({ templateId }) => templateIds.has(templateId));
+  const detailIds = new Set(cache.inspections.getDetailIds());
+  const readOwnInspection = createOwnInspectionReader(work.queue);
+  const details = candidates.flatMap(
+    ({ id }) => (detailIds.has(id) ? cache.inspections.getDetail(id) : readOwnInspection(id)) ?? [],
+  );
+  return {
+    counts: countFailureReasons(details),
+    uncountedInspectionCount: candidates.length - details.length,
+  };
+}
+
 function calculateReport(context: StoreContext, filter: LocalReportFilter): LocalReport {
   const { work, cache } = context;
   const { user, organisation } = context.getAccount();
@@ -47,7 +75,12 @@ function calculateReport(context: StoreContext, filter: LocalReportFilter): Loca
   const coverage = getHistoryCoverage(context);
   const isRangeComplete =
     coverage.type !== 'complete' && coverage.completeFrom !== null && from >= coverage.completeFrom;
-  return { report, inspections, coverage: isRangeComplete ? { type: 'complete' } : coverage };
+  return {
+    report,
+    inspections,
+    reasons: calculateReasons(context, inspections),
+    coverage: isRangeComplete ? { type: 'complete' } : coverage,
+  };
 }
 
 export function createReportsStore(context: StoreContext) {
@@ -59,6 +92,7 @@ export function createReportsStore(context: StoreContext) {
     cache.lastSyncAt.getValue() === null,
     cache.sites.getRevision(),
     cache.areas.getRevision(),
+    cache.templates.getRevision(),
     context.getAccount().organisation.timeZone,
   ];
   const deriveState = (): ReportsState => ({

@@ -6,6 +6,7 @@ import {
   isStaff,
   type SetupKind,
   sortByName,
+  sortInWalkingOrder,
   type Translate,
 } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
@@ -40,7 +41,7 @@ export function createSetupStore(context: StoreContext) {
   }));
   const getAreaSearch = memoiseByTable(cache.areas, (areas) => {
     const getSiteSearch = memoize((siteId: string) =>
-      createNameSearch(() => areas.filter((area) => area.siteId === siteId)),
+      createNameSearch(() => areas.filter((area) => area.siteId === siteId), sortInWalkingOrder),
     );
     return (siteId: string, query: string) => getSiteSearch(siteId)(query);
   });

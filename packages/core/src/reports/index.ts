@@ -1,6 +1,7 @@
 export * from './areaRankings';
 export * from './calendarDays';
 export * from './dateTimeInput';
+export * from './failureReasons';
 export * from './localReport';
 export * from './recipientLink';
 export * from './reportAssembly';

@@ -11,6 +11,8 @@ export interface TemplateChoice<Entry> {
   template: Entry | null;
   /** The templates to offer, those for the area's type first. */
   candidates: Entry[];
+  /** The templates that name the area's type. */
+  typedTemplates: Entry[];
 }
 
 function namesAreaType(
@@ -41,5 +43,6 @@ export function chooseNextTemplate<Entry extends Candidate>(
   return {
     template: applicable.find(({ id }) => id === roundTemplateId) ?? onlyTyped ?? null,
     candidates: applicable.length > 0 ? applicable : available,
+    typedTemplates: typed,
   };
 }

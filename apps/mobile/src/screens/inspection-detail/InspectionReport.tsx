@@ -1,23 +1,29 @@
 import {
-  getItemOutcomes,
+  evaluateInspection,
   type Inspection,
+  type InspectionEvaluation,
   type ItemOutcome,
+  type SectionEvaluation,
   type Translate,
 } from '@tallywalk/core';
-import partition from 'lodash/partition.js';
+import reject from 'lodash/reject.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { CardList, SectionHeading, UnsentNotice } from '../../components';
+import { CardList, ResultNotices, SectionHeading, UnsentNotice } from '../../components';
 import { useI18n, usePermission } from '../../hooks';
 import { useStyles } from './inspectionDetailStyles';
 import { OutcomeCard } from './OutcomeCard';
 import { RecipientsCard } from './RecipientsCard';
+import { SectionScoresCard } from './SectionScoresCard';
 import { SummaryCard } from './SummaryCard';
 
 type ReportRow =
   | { type: 'heading'; title: string }
   | { type: 'outcome'; outcome: ItemOutcome }
+  | { type: 'sections'; sections: SectionEvaluation[] }
   | { type: 'recipients' };
+
+const needsAttention = ({ isFailing, missing }: ItemOutcome) => isFailing || missing !== null;
 
 function createItemSection(title: string, outcomes: ItemOutcome[]): ReportRow[] {
   if (outcomes.length === 0) return [];
@@ -29,25 +35,29 @@ function createItemSection(title: string, outcomes: ItemOutcome[]): ReportRow[] 
 
 function createReportRows(
   t: Translate<'phone'>,
-  inspection: Inspection,
+  { outcomes, sections }: InspectionEvaluation,
   showsRecipients: boolean,
 ): ReportRow[] {
-  const [failingOutcomes, otherOutcomes] = partition(
-    getItemOutcomes(inspection, inspection.results),
-    (outcome) => outcome.isFailing,
-  );
+  const failingOutcomes = outcomes.filter(needsAttention);
+  const otherTitle =
+    failingOutcomes.length > 0 || sections.length > 1
+      ? t('phone.inspectionDetail.otherItems')
+      : t('phone.inspectionDetail.allItems');
+  const scoredSections = sections.filter(({ heading, score }) => heading !== null && score);
+  const sectionRows: ReportRow[] = [
+    { type: 'heading', title: t('phone.inspectionDetail.sections') },
+    { type: 'sections', sections: scoredSections },
+  ];
   const recipientRows: ReportRow[] = [
     { type: 'heading', title: t('phone.inspectionDetail.recipients') },
     { type: 'recipients' },
   ];
   return [
     ...createItemSection(t('phone.inspectionDetail.failingItems'), failingOutcomes),
+    ...(scoredSections.length > 0 ? sectionRows : []),
     ...(showsRecipients ? recipientRows : []),
-    ...createItemSection(
-      failingOutcomes.length > 0
-        ? t('phone.inspectionDetail.otherItems')
-        : t('phone.inspectionDetail.allItems'),
-      otherOutcomes,
+    ...sections.flatMap((section) =>
+      createItemSection(section.heading ?? otherTitle, reject(section.outcomes, needsAttention)),
     ),
   ];
 }
@@ -56,9 +66,13 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
   const { t } = useI18n();
   const styles = useStyles();
   const showsRecipients = usePermission('readRecipients');
+  const evaluation = useMemo(
+    () => evaluateInspection(inspection, inspection.results),
+    [inspection],
+  );
   const rows = useMemo(
-    () => createReportRows(t, inspection, showsRecipients),
-    [t, inspection, showsRecipients],
+    () => createReportRows(t, evaluation, showsRecipients),
+    [t, evaluation, showsRecipients],
   );
   return (
     <CardList
@@ -68,6 +82,7 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
       ListHeaderComponent={
         <View style={styles.listHeader}>
           <SummaryCard inspection={inspection} />
+          <ResultNotices evaluation={evaluation} />
           <UnsentNotice recordId={inspection.id} />
         </View>
       }
@@ -76,7 +91,15 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
           case 'heading':
             return <SectionHeading title={row.title} />;
           case 'outcome':
-            return <OutcomeCard inspectionId={inspection.id} outcome={row.outcome} />;
+            return (
+              <OutcomeCard
+                inspectionId={inspection.id}
+                outcome={row.outcome}
+                showsSection={needsAttention(row.outcome)}
+              />
+            );
+          case 'sections':
+            return <SectionScoresCard sections={row.sections} />;
           case 'recipients':
             return <RecipientsCard inspection={inspection} />;
         }

@@ -47,7 +47,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
             <AppText variant="caption">{siteName}</AppText>
           </View>
           <ChipRow>
-            <BandChip passed={inspection.passed} />
+            <BandChip {...inspection} />
             <SyncStateChip state={syncState} />
           </ChipRow>
         </View>

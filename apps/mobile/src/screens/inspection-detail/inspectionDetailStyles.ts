@@ -1,3 +1,4 @@
+import { RADII } from '@tallywalk/core';
 import { CARD_GAP, createThemedStyles } from '../../theme';
 
 const RING_SIZE = 96;
@@ -19,6 +20,8 @@ export const useStyles = createThemedStyles(({ colors, fontScale, isLargeText })
   detailText: { flex: 1 },
   recipient: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   recipientEmail: { flexGrow: 1, maxWidth: '100%' },
+  signature: { maxWidth: 240 },
+  staffNote: { gap: 2, padding: 10, borderRadius: RADII.chip, backgroundColor: colors.warningTint },
   labelledChip: isLargeText
     ? { alignItems: 'flex-start', gap: 6 }
     : { flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -1,6 +1,6 @@
 import { type Area, getAreaLabel, getCalendarDay, getDayStartMs } from '@tallywalk/core';
-import { memo, useCallback } from 'react';
-import { ListRow, ScoreChip } from '../../components';
+import { memo, useCallback, useMemo } from 'react';
+import { joinDetails, ListRow, ScoreChip } from '../../components';
 import {
   useCurrentTime,
   useI18n,
@@ -10,18 +10,18 @@ import {
   type PhoneI18n,
 } from '../../hooks';
 import type { HistoryCoverage } from '../../store/reportsState';
+import { createAreaRows } from './areaRows';
 import { SearchPicker } from './SearchPicker';
-
-type PickArea = (areaId: string) => void;
 
 interface AreaPickerProps {
   siteId: string;
-  /** Lists the areas that were inspected today last, so that the next one is at the top. */
-  isOnRound: boolean;
-  onPick: PickArea;
+  /** Set on a round, where the areas that it has done today are listed last. */
+  roundTemplateId: string | undefined;
+  onPick: (areaId: string) => void;
 }
 
-export function AreaPicker({ siteId, isOnRound, onPick }: AreaPickerProps) {
+export function AreaPicker({ siteId, roundTemplateId, onPick }: AreaPickerProps) {
+  const { t } = useI18n();
   const { nowMs, timeZone } = useCurrentTime();
   const getLastInspection = useInspections((state) => state.getLastInspection);
   const searchAreas = useSetup((state) => state.searchAreas);
@@ -32,19 +32,27 @@ export function AreaPicker({ siteId, isOnRound, onPick }: AreaPickerProps) {
   );
   const dayStartMs = getDayStartMs(getCalendarDay(nowMs, timeZone), timeZone);
 
-  function isInspectedToday(area: Area) {
-    const lastInspection = getLastInspection(area.id);
-    return lastInspection !== null && Date.parse(lastInspection.submittedAt) >= dayStartMs;
-  }
+  const allRows = useMemo(() => {
+    function isDoneToday(areaId: string) {
+      const lastInspection = getLastInspection(areaId, roundTemplateId);
+      return lastInspection !== null && Date.parse(lastInspection.submittedAt) >= dayStartMs;
+    }
+    const areas = searchAreas(siteId, '');
+    const doneIds = roundTemplateId
+      ? new Set(areas.map(({ id }) => id).filter(isDoneToday))
+      : undefined;
+    return createAreaRows(t, areas, getRecentAreaIds(siteId), doneIds);
+  }, [t, searchAreas, getLastInspection, getRecentAreaIds, siteId, roundTemplateId, dayStartMs]);
 
   return (
     <SearchPicker
       kind="area"
       searchEntries={searchSiteAreas}
-      recentIds={getRecentAreaIds(siteId)}
-      isDone={isOnRound ? isInspectedToday : undefined}
+      allRows={allRows}
       onPick={onPick}
-      renderEntry={(area) => <AreaRow area={area} onPick={onPick} />}
+      renderEntry={(area) => (
+        <AreaRow area={area} roundTemplateId={roundTemplateId} onPick={onPick} />
+      )}
     />
   );
 }
@@ -63,20 +71,43 @@ function describeNoInspection({ t, formatDate }: PhoneI18n, coverage: HistoryCov
   }
 }
 
-const AreaRow = memo(function AreaRow({ area, onPick }: { area: Area; onPick: PickArea }) {
+interface AreaRowProps extends Omit<AreaPickerProps, 'siteId'> {
+  area: Area;
+}
+
+const AreaRow = memo(function AreaRow({ area, roundTemplateId, onPick }: AreaRowProps) {
   const i18n = useI18n();
   const { nowMs } = useCurrentTime();
-  const lastInspection = useInspections((state) => state.getLastInspection(area.id));
+  const lastInspection = useInspections((state) =>
+    state.getLastInspection(area.id, roundTemplateId),
+  );
+  const hasOtherInspection = useInspections(
+    (state) => !!roundTemplateId && !!state.getLastInspection(area.id),
+  );
+  const templateId = useInspections(
+    (state) => roundTemplateId && state.getNextTemplateId(area.id, roundTemplateId),
+  );
+  const templateName = useSetup((state) => templateId && state.templateById.get(templateId)?.name);
   const coverage = useReports((state) => state.historyCoverage);
-  const subtitle = lastInspection
-    ? i18n.t('phone.newInspection.inspected', {
-        daysAgo: i18n.formatDaysAgo(lastInspection.submittedAt, nowMs, true),
-      })
-    : describeNoInspection(i18n, coverage);
+
+  function describeHistory() {
+    if (lastInspection) {
+      const daysAgo = i18n.formatDaysAgo(lastInspection.submittedAt, nowMs, true);
+      return i18n.t('phone.newInspection.inspected', { daysAgo });
+    }
+    return hasOtherInspection
+      ? i18n.t('phone.newInspection.otherTemplatesOnly')
+      : describeNoInspection(i18n, coverage);
+  }
+
   return (
     <ListRow
       title={getAreaLabel(area)}
-      subtitle={subtitle}
+      subtitle={joinDetails(
+        area.groupName,
+        templateId !== roundTemplateId && templateName,
+        describeHistory(),
+      )}
       trailing={lastInspection && <ScoreChip {...lastInspection} />}
       onPress={() => onPick(area.id)}
     />

@@ -47,7 +47,7 @@ export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspe
       return (
         <AreaPicker
           siteId={siteId}
-          isOnRound={previousTemplateId !== undefined}
+          roundTemplateId={previousTemplateId}
           onPick={(id) => pickLocation({ siteId, areaId: id })}
         />
       );

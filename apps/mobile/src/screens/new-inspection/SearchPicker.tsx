@@ -4,7 +4,7 @@ import { EmptyState, MissingSetupState, SectionHeading } from '../../components'
 import { useI18n } from '../../hooks';
 import { PinnedBarTheme } from '../../theme';
 import { useStyles } from './newInspectionStyles';
-import { createPickerRows, type PickerKind } from './pickerRows';
+import type { PickerKind, PickerRow } from './pickerRows';
 import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
 
@@ -14,9 +14,8 @@ const EMPTY_STATE_ROWS = [null];
 interface SearchPickerProps<Entry> {
   kind: PickerKind;
   searchEntries: (query: string) => readonly Entry[];
-  recentIds: readonly string[];
-  /** Matching entries are listed last while the query is empty. */
-  isDone?: (entry: Entry) => boolean;
+  /** The list while the query is empty. */
+  allRows: readonly PickerRow<Entry>[];
   renderEntry: (entry: Entry) => ReactElement;
   /** Called when the keyboard's search key is pressed with exactly one match. */
   onPick: (id: string) => void;
@@ -25,18 +24,13 @@ interface SearchPickerProps<Entry> {
 export function SearchPicker<Entry extends { id: string }>({
   kind,
   searchEntries,
-  recentIds,
-  isDone,
+  allRows,
   renderEntry,
   onPick,
 }: SearchPickerProps<Entry>) {
   const { t } = useI18n();
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const allRows = useMemo(
-    () => createPickerRows(t, searchEntries(''), recentIds, kind, isDone),
-    [t, searchEntries, recentIds, kind, isDone],
-  );
   const rows = useMemo(
     () => (query ? searchEntries(query) : allRows),
     [searchEntries, query, allRows],

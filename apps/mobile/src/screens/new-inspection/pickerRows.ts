@@ -1,40 +1,34 @@
-import type { Translate } from '@tallywalk/core';
-import partition from 'lodash/partition.js';
-
 export const PICKER_KINDS = ['site', 'area', 'template'] as const;
 export type PickerKind = (typeof PICKER_KINDS)[number];
 
 /** A string is a section heading. */
-type PickerRow<Entry> = Entry | string;
+export type PickerRow<Entry> = Entry | string;
 
-function listRecentFirst<Entry extends { id: string }>(
-  t: Translate<'phone'>,
+/** Returns the entries that `ids` names, in that order, and then the others. */
+export function splitByIds<Entry extends { id: string }>(
   entries: readonly Entry[],
-  recentIds: readonly string[],
-  kind: PickerKind,
-): readonly PickerRow<Entry>[] {
-  const recentEntries = recentIds.flatMap((id) => entries.filter((entry) => entry.id === id));
-  if (recentEntries.length === 0) return entries;
-  const otherEntries = entries.filter((entry) => !recentIds.includes(entry.id));
-  if (otherEntries.length === 0) return recentEntries;
+  ids: readonly string[],
+): [Entry[], Entry[]] {
   return [
-    t('phone.newInspection.recent'),
-    ...recentEntries,
-    t(`phone.newInspection.pickers.${kind}.others`),
-    ...otherEntries,
+    ids.flatMap((id) => entries.filter((entry) => entry.id === id)),
+    entries.filter((entry) => !ids.includes(entry.id)),
   ];
 }
 
-/** Lists the recent entries first, and those that match `isDone` last. */
-export function createPickerRows<Entry extends { id: string }>(
-  t: Translate<'phone'>,
+export function createSection<Entry>(
+  heading: string,
   entries: readonly Entry[],
-  recentIds: readonly string[],
-  kind: PickerKind,
-  isDone: (entry: Entry) => boolean = () => false,
-): readonly PickerRow<Entry>[] {
-  const [doneEntries, remainingEntries] = partition(entries, isDone);
-  const rows = listRecentFirst(t, remainingEntries, recentIds, kind);
-  if (doneEntries.length === 0) return rows;
-  return [...rows, t('phone.newInspection.doneToday'), ...doneEntries];
+): PickerRow<Entry>[] {
+  return entries.length > 0 ? [heading, ...entries] : [];
+}
+
+/** The headings are left out unless both lists have entries. */
+export function joinSections<Entry>(
+  [firstEntries, otherEntries]: readonly [Entry[], Entry[]],
+  firstHeading: string,
+  otherHeading: string,
+): PickerRow<Entry>[] {
+  return firstEntries.length > 0 && otherEntries.length > 0
+    ? [firstHeading, ...firstEntries, otherHeading, ...otherEntries]
+    : [...firstEntries, ...otherEntries];
 }

@@ -9,24 +9,34 @@ import { View } from 'react-native';
 import { CardList, EmptyState, InspectionRow, Screen, SectionHeading } from '../../components';
 import { useCurrentTime, useHasAnySite, useI18n, useReports } from '../../hooks';
 import type { LocalReport } from '../../store/reportsState';
+import { ReasonsCard } from './ReasonsCard';
 import { ReportFilters, type ReportPeriod } from './ReportFilters';
 import { useStyles } from './reportsStyles';
 import { ReportTotals } from './ReportTotals';
-import { INITIAL_AREA_COUNT, SiteCard } from './SiteCard';
+import { SiteCard } from './SiteCard';
 
 const DEFAULT_DAY_COUNT = 30;
 
 type ReportRow = { key: string } & (
   | { type: 'heading' }
+  | { type: 'reasons' }
   | { type: 'site'; site: SiteReport }
   | { type: 'inspection'; inspection: InspectionSummary }
 );
 
-function createRows(t: Translate<'phone'>, { report, inspections }: LocalReport): ReportRow[] {
+function createRows(
+  t: Translate<'phone'>,
+  { report, reasons, inspections }: LocalReport,
+): ReportRow[] {
   if (inspections.length === 0) return [];
+  const reasonRows: ReportRow[] = [
+    { type: 'heading', key: t('phone.reports.reasons') },
+    { type: 'reasons', key: 'reasons' },
+  ];
   return [
     { type: 'heading', key: t('phone.reports.bySite') },
     ...report.sites.map((site): ReportRow => ({ type: 'site', key: site.siteId, site })),
+    ...(reasons.counts.length > 0 ? reasonRows : []),
     { type: 'heading', key: t('phone.reports.inspections') },
     ...inspections.map((inspection): ReportRow => ({
       type: 'inspection',
@@ -44,7 +54,7 @@ export function ReportsScreen() {
   const getReport = useReports((state) => state.getReport);
   const [period, setPeriod] = useState<ReportPeriod>(DEFAULT_DAY_COUNT);
   const [templateId, setTemplateId] = useState<string | null>(null);
-  const [areaLimitBySiteId, setAreaLimitBySiteId] = useState<Record<string, number>>({});
+  const [areaLimitByKey, setAreaLimitByKey] = useState<Record<string, number>>({});
   const { from, to } =
     typeof period === 'number' ? getRecentDateRange(period, nowMs, timeZone) : period;
   const localReport = useMemo(
@@ -57,14 +67,15 @@ export function ReportsScreen() {
   function renderRow({ item: row }: { item: ReportRow }) {
     if (row.type === 'heading') return <SectionHeading title={row.key} />;
     if (row.type === 'inspection') return <InspectionRow inspection={row.inspection} />;
-    const isWorstSite = row.site === localReport.report.sites[0];
+    if (row.type === 'reasons') return <ReasonsCard {...localReport.reasons} />;
     return (
       <SiteCard
         site={row.site}
         isComplete={isComplete}
-        areaLimit={areaLimitBySiteId[row.key] ?? (isWorstSite ? INITIAL_AREA_COUNT : 0)}
-        onAreaLimitChange={(areaLimit) =>
-          setAreaLimitBySiteId({ ...areaLimitBySiteId, [row.key]: areaLimit })
+        isInitiallyExpanded={row.site === localReport.report.sites[0]}
+        areaLimitByKey={areaLimitByKey}
+        onAreaLimitChange={(key, areaLimit) =>
+          setAreaLimitByKey({ ...areaLimitByKey, [key]: areaLimit })
         }
       />
     );

@@ -1,37 +1,39 @@
-import {
-  formatScore,
-  labelAreaReports,
-  type ReportMetrics,
-  type SiteReport,
-} from '@tallywalk/core';
+import { labelAreaReports, type AreaReport, type SiteReport } from '@tallywalk/core';
+import keyBy from 'lodash/keyBy.js';
+import { Fragment } from 'react';
 import { View } from 'react-native';
-import {
-  AppText,
-  Button,
-  Card,
-  Chip,
-  Icon,
-  ListRow,
-  ProgressBar,
-  Touchable,
-} from '../../components';
-import { useI18n, useIsCompactWindow, useSetup } from '../../hooks';
-import type { TextVariant } from '../../theme';
+import { Button, Card, Chip, Icon, ListRow, Touchable } from '../../components';
+import { useI18n, useSetup } from '../../hooks';
 import { useStyles } from './reportsStyles';
+import { ScoreBar, type ScoreBarProps } from './ScoreBar';
 
-export const INITIAL_AREA_COUNT = 5;
+const INITIAL_AREA_COUNT = 5;
 const AREA_PAGE_SIZE = 25;
 
 interface SiteCardProps {
   site: SiteReport;
   /** The phone holds every inspection of the report's days. */
   isComplete: boolean;
-  /** How many of the worst areas to show; 0 is collapsed. */
-  areaLimit: number;
-  onAreaLimitChange: (areaLimit: number) => void;
+  isInitiallyExpanded: boolean;
+  /** Held by the screen, because the list recycles this card. A key names a site or one of its groups. */
+  areaLimitByKey: Readonly<Record<string, number>>;
+  onAreaLimitChange: (key: string, areaLimit: number) => void;
 }
 
-export function SiteCard({ site, isComplete, areaLimit, onAreaLimitChange }: SiteCardProps) {
+interface AreaLimitProps {
+  /** How many areas to show; 0 is collapsed. */
+  areaLimit: number;
+  onChange: (areaLimit: number) => void;
+}
+
+/** Lists a site's groups in walking order, or without groups its areas from the lowest score up. */
+export function SiteCard({
+  site,
+  isComplete,
+  isInitiallyExpanded,
+  areaLimitByKey,
+  onAreaLimitChange,
+}: SiteCardProps) {
   const { t } = useI18n();
   const styles = useStyles();
   const areaById = useSetup((state) => state.areaById);
@@ -49,63 +51,82 @@ export function SiteCard({ site, isComplete, areaLimit, onAreaLimitChange }: Sit
       />
     );
   }
-  const isExpanded = areaLimit > 0;
-  const hiddenAreaCount = site.areas.length - areaLimit;
+
+  const getLimitProps = (key: string, defaultLimit = 0): AreaLimitProps => ({
+    areaLimit: areaLimitByKey[key] ?? defaultLimit,
+    onChange: (areaLimit) => onAreaLimitChange(key, areaLimit),
+  });
+  const siteLimitProps = getLimitProps(site.siteId, isInitiallyExpanded ? INITIAL_AREA_COUNT : 0);
+
+  function renderAreas() {
+    const areas = labelAreaReports(site.areas, areaById);
+    if (site.groups.length === 0) return <AreaList areas={areas} {...siteLimitProps} />;
+    const reportByAreaId = keyBy(areas, 'areaId');
+    return (
+      <View style={styles.areas}>
+        {site.groups.map(({ groupName, areaIds, ...metrics }) => {
+          const key = `${site.siteId}/${groupName ?? ''}`;
+          const name = groupName ?? t('phone.newInspection.pickers.area.others');
+          return (
+            <Fragment key={key}>
+              <ExpandButton metrics={{ ...metrics, name }} {...getLimitProps(key)} />
+              <AreaList
+                areas={areaIds.flatMap((id) => reportByAreaId[id] ?? [])}
+                {...getLimitProps(key)}
+              />
+            </Fragment>
+          );
+        })}
+      </View>
+    );
+  }
+
   return (
     <Card>
-      <Touchable
-        aria-expanded={isExpanded}
-        onPress={() => onAreaLimitChange(isExpanded ? 0 : INITIAL_AREA_COUNT)}
-        style={styles.siteButton}
-      >
-        <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} />
-        <ScoreBar metrics={site} nameVariant="label" />
-      </Touchable>
-      {isExpanded && (
-        <View style={styles.areas}>
-          {labelAreaReports(site.areas, areaById)
-            .slice(0, areaLimit)
-            .map((area) => (
-              <ScoreBar key={area.areaId} metrics={area} nameVariant="body" />
-            ))}
-        </View>
-      )}
-      {isExpanded && hiddenAreaCount > 0 && (
-        <Button
-          variant="text"
-          label={t('phone.actions.showMore', { count: Math.min(hiddenAreaCount, AREA_PAGE_SIZE) })}
-          onPress={() => onAreaLimitChange(areaLimit + AREA_PAGE_SIZE)}
-        />
-      )}
+      <ExpandButton metrics={site} {...siteLimitProps} />
+      {siteLimitProps.areaLimit > 0 && renderAreas()}
     </Card>
   );
 }
 
-interface ScoreBarProps {
-  metrics: ReportMetrics & { name: string };
-  nameVariant: TextVariant;
+function ExpandButton({
+  metrics,
+  areaLimit,
+  onChange,
+}: AreaLimitProps & Pick<ScoreBarProps, 'metrics'>) {
+  const styles = useStyles();
+  const isExpanded = areaLimit > 0;
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => onChange(isExpanded ? 0 : INITIAL_AREA_COUNT)}
+      style={styles.siteButton}
+    >
+      <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} />
+      <ScoreBar metrics={metrics} nameVariant="label" />
+    </Touchable>
+  );
 }
 
-function ScoreBar({ metrics, nameVariant }: ScoreBarProps) {
+function AreaList({ areas, areaLimit, onChange }: AreaLimitProps & { areas: AreaReport[] }) {
   const { t } = useI18n();
   const styles = useStyles();
-  const isCompact = useIsCompactWindow();
-  const averageScore = metrics.averageScore ?? 0;
+  if (areaLimit === 0) return null;
+  const hiddenAreaCount = areas.length - areaLimit;
   return (
-    <View style={styles.scoreBar}>
-      <View style={styles.scoreLine}>
-        <AppText
-          variant={nameVariant}
-          style={isCompact ? styles.stackedScoreName : styles.scoreName}
-        >
-          {metrics.name}
-        </AppText>
-        <AppText variant="caption">
-          {t('phone.reports.inspectionCount', { count: metrics.inspectionCount })}
-        </AppText>
-        <AppText variant="heading">{formatScore(averageScore)}</AppText>
+    <>
+      <View style={styles.areas}>
+        {areas.slice(0, areaLimit).map((area) => (
+          <ScoreBar key={area.areaId} metrics={area} nameVariant="body" />
+        ))}
       </View>
-      <ProgressBar fraction={averageScore / 100} />
-    </View>
+      {hiddenAreaCount > 0 && (
+        <Button
+          variant="text"
+          label={t('phone.actions.showMore', { count: Math.min(hiddenAreaCount, AREA_PAGE_SIZE) })}
+          onPress={() => onChange(areaLimit + AREA_PAGE_SIZE)}
+        />
+      )}
+    </>
   );
 }

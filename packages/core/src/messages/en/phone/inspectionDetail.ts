@@ -3,6 +3,7 @@ export const inspectionDetail = {
   failingItems: 'Needs attention',
   otherItems: 'Other items',
   allItems: 'Items',
+  sections: 'Section scores',
   recipients: 'Score e-mails',
   emailStatuses: {
     pending: 'Pending',

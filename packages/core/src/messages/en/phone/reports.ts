@@ -14,6 +14,11 @@ export const reports = {
   inspectionCount_one: '{{count, number}} inspection',
   inspectionCount_other: '{{count, number}} inspections',
   bySite: 'By site and area',
+  reasons: 'Why items failed',
+  uncountedReasons_one:
+    "Leaves out {{count, number}} inspection whose answers aren't on this phone.",
+  uncountedReasons_other:
+    "Leaves out {{count, number}} inspections whose answers aren't on this phone.",
   notInspected: 'Not inspected',
   noneOnPhone: 'None on this phone',
   emptyOnPhone: 'This phone has no inspections from these days.',

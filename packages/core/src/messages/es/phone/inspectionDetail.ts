@@ -6,6 +6,7 @@ export const inspectionDetail: Translation<typeof english.inspectionDetail> = {
   failingItems: 'Requiere atención',
   otherItems: 'Otros puntos',
   allItems: 'Puntos',
+  sections: 'Puntuación por sección',
   recipients: 'Correos con la puntuación',
   emailStatuses: {
     pending: 'Pendiente',

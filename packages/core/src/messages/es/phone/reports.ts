@@ -17,6 +17,11 @@ export const reports: Translation<typeof english.reports> = {
   inspectionCount_one: '{{count, number}} inspección',
   inspectionCount_other: '{{count, number}} inspecciones',
   bySite: 'Por sitio y área',
+  reasons: 'Motivos de las fallas',
+  uncountedReasons_one:
+    'No incluye {{count, number}} inspección cuyas respuestas no están en este teléfono.',
+  uncountedReasons_other:
+    'No incluye {{count, number}} inspecciones cuyas respuestas no están en este teléfono.',
   notInspected: 'Sin inspeccionar',
   noneOnPhone: 'Ninguna en este teléfono',
   emptyOnPhone: 'Este teléfono no tiene inspecciones de estos días.',
