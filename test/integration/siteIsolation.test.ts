@@ -37,7 +37,11 @@ const MARKED_IDS = Object.fromEntries(RECORD_NAMES.map((name) => [`${name}Id`, r
 const SHARED_SCHEDULE_ID = randomUUID();
 
 /** The signed-in reads that hold no text or id of a site, even for an admin. */
-const ROUTES_WITHOUT_SITE_TEXT = ['/auth/session', '/reports/failing-items'];
+const ROUTES_WITHOUT_SITE_TEXT = [
+  '/auth/session',
+  '/reports/failing-items',
+  '/account/preferences',
+];
 
 let server, scenario, org, template, reads, secrets, repliesBefore, repliesAfter;
 const outsiders = [];

@@ -29,6 +29,7 @@ const getDateRange = ({ today }) => ({ from: today, to: today });
 /** Every route that needs a sign-in. */
 export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   'GET /auth/session': { roles: MEMBERS, otherOrgStatus: 200 },
+  'GET /account/preferences': { roles: MEMBERS, otherOrgStatus: 200 },
   'PUT /account/preferences': { roles: MEMBERS, otherOrgStatus: 200, getBody: () => ({}) },
   'POST /account/password': {
     roles: MEMBERS,
@@ -94,6 +95,16 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   'GET /reports/export': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
 
   'GET /reports/coverage': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
+  'GET /reports/coverage/grid': {
+    roles: CONSOLE_USERS,
+    otherOrgStatus: 200,
+    getQuery: (scenario) => ({ ...getDateRange(scenario), scheduleId: scenario.schedule.id }),
+  },
+  'GET /reports/coverage/export': {
+    roles: CONSOLE_USERS,
+    otherOrgStatus: 200,
+    getQuery: getDateRange,
+  },
   'PUT /schedules/:id': {
     roles: SUPERVISORS,
     otherOrgStatus: 422,

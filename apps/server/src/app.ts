@@ -19,6 +19,7 @@ import { registerPhoneRoutes } from './features/phones/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
 import { registerRecipientLinkRoutes } from './features/recipient-link/routes';
 import { registerReportRoutes } from './features/reports/routes';
+import { registerCoverageRoutes } from './features/schedules/coverageRoutes';
 import { registerScheduleRoutes } from './features/schedules/routes';
 import { registerSetupRoutes } from './features/setup/routes';
 import { registerSyncRoutes } from './features/sync/routes';
@@ -53,6 +54,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerOwnAccountRoutes,
   registerSetupRoutes,
   registerScheduleRoutes,
+  registerCoverageRoutes,
   registerEmailRoutes,
 ];
 

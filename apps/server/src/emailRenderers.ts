@@ -4,6 +4,7 @@ import type { EmailRenderers } from './features/email/outbox';
 import { renderEscalationEmail } from './features/escalation/escalationEmail';
 import { renderFormerInspectorEmail } from './features/inspections/formerInspectorEmail';
 import { renderScoreEmail } from './features/inspections/scoreEmail';
+import { renderMorningEmail } from './features/schedules/morningEmail';
 import { renderInactiveAssigneeEmail } from './features/work-orders/inactiveAssigneeEmail';
 import { renderNotificationEmail } from './features/work-orders/notificationEmail';
 
@@ -14,6 +15,7 @@ export const EMAIL_RENDERERS: EmailRenderers = {
   escalation: renderEscalationEmail,
   inactive_assignee: renderInactiveAssigneeEmail,
   former_inspector: renderFormerInspectorEmail,
+  morning: renderMorningEmail,
   invitation: renderInvitationEmail,
   password_reset: renderPasswordResetEmail,
   test: renderTestEmail,

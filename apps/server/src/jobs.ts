@@ -6,8 +6,11 @@ import { EMAIL_RENDERERS } from './emailRenderers';
 import { deleteExpiredSignInRecords } from './features/auth/sessions';
 import { startOutboxWorker } from './features/email/outboxWorker';
 import { runEscalationJob } from './features/escalation/escalationJob';
+import { runMorningEmailJob } from './features/schedules/morningEmailJob';
 
 const ESCALATION_CRON_PATTERN = '*/5 * * * *';
+/** Every zone's offset is a multiple of 15 minutes. */
+const MORNING_EMAIL_CRON_PATTERN = '*/15 * * * *';
 const CLEAN_UP_CRON_PATTERN = '0 * * * *';
 
 export interface RunningJob {
@@ -47,6 +50,7 @@ export function startJobs(context: AppContext): RunningJob {
   const jobs = [
     startOutboxWorker(context, EMAIL_RENDERERS),
     scheduleJob(context, 'escalation', ESCALATION_CRON_PATTERN, runEscalationJob),
+    scheduleJob(context, 'morning-email', MORNING_EMAIL_CRON_PATTERN, runMorningEmailJob),
     scheduleJob(context, 'clean-up', CLEAN_UP_CRON_PATTERN, deleteExpiredSignInRecords),
   ];
   return {

@@ -54,7 +54,9 @@ export const userBodySchema = z.object({
 export type UserBody = z.infer<typeof userBodySchema>;
 
 /** What users can change for themselves. A field that is left out keeps its value. */
-export const preferencesBodySchema = userBodySchema.pick({ locale: true });
+export const preferencesBodySchema = userBodySchema
+  .pick({ locale: true })
+  .extend({ receivesMorningEmail: z.boolean().optional() });
 export type PreferencesBody = z.infer<typeof preferencesBodySchema>;
 
 /** The parameters of a call that leaves a user inactive. */
@@ -87,3 +89,7 @@ export const userSchema = z.object({
   siteIds: z.array(z.string()).catch([]),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** The caller, with the preferences that nobody else reads. */
+export const preferencesReplySchema = userSchema.extend({ receivesMorningEmail: z.boolean() });
+export type PreferencesReply = z.infer<typeof preferencesReplySchema>;

@@ -8,6 +8,7 @@ export const EMAIL_KINDS = [
   'escalation',
   'inactive_assignee',
   'former_inspector',
+  'morning',
   'invitation',
   'password_reset',
   'test',

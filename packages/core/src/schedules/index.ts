@@ -1,4 +1,5 @@
 export * from './coverage';
+export * from './coverageGrid';
 export * from './coverageSchemas';
 export * from './dueWork';
 export * from './periods';

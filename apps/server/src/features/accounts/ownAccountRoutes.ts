@@ -1,11 +1,20 @@
-import { passwordChangeBodySchema, preferencesBodySchema, userSchema } from '@tallywalk/core';
+import {
+  passwordChangeBodySchema,
+  preferencesBodySchema,
+  preferencesReplySchema,
+  type PreferencesReply,
+} from '@tallywalk/core';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { users } from '../../db/schema';
 import { getClientNetwork } from '../../http/clientNetwork';
 import { changeOwnPassword } from './passwordChange';
-import { convertToUser, getUserRow, matchUser } from './userQueries';
+import { convertToUser, getUserRow, matchUser, type UserRow } from './userQueries';
+
+function convertToPreferences(row: UserRow): PreferencesReply {
+  return { ...convertToUser(row), receivesMorningEmail: row.receivesMorningEmail };
+}
 
 export function registerOwnAccountRoutes(app: App, context: AppContext): void {
   const { db } = context;
@@ -29,6 +38,19 @@ export function registerOwnAccountRoutes(app: App, context: AppContext): void {
     },
   );
 
+  app.get(
+    '/account/preferences',
+    {
+      config: { access: 'member' },
+      schema: {
+        tags: ['Users'],
+        summary: "Get the caller's own preferences",
+        response: { 200: preferencesReplySchema },
+      },
+    },
+    async ({ user }) => convertToPreferences(await getUserRow(db, user)),
+  );
+
   app.put(
     '/account/preferences',
     {
@@ -37,7 +59,7 @@ export function registerOwnAccountRoutes(app: App, context: AppContext): void {
         tags: ['Users'],
         summary: "Change the caller's own preferences",
         body: preferencesBodySchema,
-        response: { 200: userSchema },
+        response: { 200: preferencesReplySchema },
       },
     },
     ({ user, body }) =>
@@ -49,7 +71,7 @@ export function registerOwnAccountRoutes(app: App, context: AppContext): void {
           .where(matchUser(user));
         const row = await getUserRow(transaction, user);
         await recordChanges(transaction, user.orgId, [{ entity: 'user', entityId: user.id }]);
-        return convertToUser(row);
+        return convertToPreferences(row);
       }),
   );
 }

@@ -1,6 +1,4 @@
 import {
-  coverageQuerySchema,
-  coverageReplySchema,
   excusalBodySchema,
   idParamsSchema,
   idSchema,
@@ -12,7 +10,6 @@ import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { addPrecondition } from '../setup/preconditions';
-import { loadCoverage } from './coverageQueries';
 import { addExcusal, removeExcusal } from './excusalWrites';
 import { loadScheduleProgress } from './scheduleQueries';
 import { deleteSchedule, saveSchedule } from './scheduleWrites';
@@ -96,19 +93,5 @@ export function registerScheduleRoutes(app: App, context: AppContext): void {
     },
     async ({ user, params }) =>
       loadScheduleProgress(context, await loadReportScope(db, user), params.id),
-  );
-
-  app.get(
-    '/reports/coverage',
-    {
-      config: { access: 'useConsole' },
-      schema: {
-        tags: ['Reports'],
-        summary: 'Count the scheduled inspections that are done, missed and due in a date range',
-        querystring: coverageQuerySchema,
-        response: { 200: coverageReplySchema },
-      },
-    },
-    async ({ user, query }) => loadCoverage(context, await loadReportScope(db, user), query),
   );
 }

@@ -19,7 +19,7 @@ import { getOrganisation } from './setupQueries';
 
 async function selectSchedules(db: Queryable, condition: SQL | undefined): Promise<Schedule[]> {
   const { reportedSiteIds, feedSiteIds, isDeleted, ...columns } = getTableColumns(schedules);
-  return db.select(columns).from(schedules).where(condition);
+  return db.select(columns).from(schedules).where(condition).orderBy(schedules.name, schedules.id);
 }
 
 export async function listSchedules(

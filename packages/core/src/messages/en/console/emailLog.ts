@@ -36,6 +36,7 @@ export const emailLog = {
     escalation: 'Escalation',
     inactive_assignee: 'Work to reassign',
     former_inspector: 'Former inspector',
+    morning: 'Missed and due',
     invitation: 'Invitation',
     password_reset: 'Password reset',
     test: 'Test',

@@ -5,6 +5,7 @@ export * from './escalationEmail';
 export * from './formerInspectorEmail';
 export * from './inactiveAssigneeEmail';
 export * from './inspectionReport';
+export * from './morningEmail';
 export * from './pdf';
 export * from './recipientPage';
 export * from './scoreEmail';

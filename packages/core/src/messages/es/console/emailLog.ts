@@ -39,6 +39,7 @@ export const emailLog: Translation<typeof english.emailLog> = {
     escalation: 'Escalamiento',
     inactive_assignee: 'Trabajo por reasignar',
     former_inspector: 'Exinspector',
+    morning: 'Omitidas y pendientes',
     invitation: 'Invitación',
     password_reset: 'Cambio de contraseña',
     test: 'Prueba',

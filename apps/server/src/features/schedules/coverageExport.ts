@@ -1,0 +1,87 @@
+import {
+  createSiteCell,
+  getCalendarDay,
+  type Area,
+  type CoverageQuery,
+  type GridCell,
+  type PeriodTally,
+  type Schedule,
+} from '@tallywalk/core';
+import chunk from 'lodash/chunk.js';
+import uniq from 'lodash/uniq.js';
+import Papa from 'papaparse';
+import type { AppContext } from '../../context';
+import { formatCells } from '../exports/csvCells';
+import type { ReportScope } from '../inspections/inspectionFilters';
+import { loadGridCells, loadGridRows, type GridRow } from './coverageGrid';
+import { loadSchedulePeriods } from './coverageQueries';
+
+const BATCH_CELL_COUNT = 5000;
+const LINE_END = '\r\n';
+
+interface ExportRow {
+  schedule: Schedule;
+  site: GridRow['site'];
+  /** Absent for a sample, which is counted by site. */
+  area?: Area;
+  tally: PeriodTally;
+  cell: GridCell;
+}
+
+function countOutstanding({ cell }: ExportRow, state: GridCell['state']): number {
+  return cell.state === state ? cell.requiredCount - cell.completedCount : 0;
+}
+
+const COLUMNS: Record<string, (row: ExportRow) => unknown> = {
+  Schedule: ({ schedule }) => schedule.name,
+  Site: ({ site }) => site.name,
+  Area: ({ area }) => area?.name,
+  'Area code': ({ area }) => area?.code,
+  'First day': ({ tally }) => tally.period.from,
+  'Last day': ({ tally }) => tally.period.to,
+  Required: ({ cell }) => cell.requiredCount,
+  Done: ({ cell }) => cell.completedCount,
+  Missed: (row) => countOutstanding(row, 'missed'),
+  Due: (row) => countOutstanding(row, 'due'),
+  Excused: (row) => countOutstanding(row, 'excused'),
+  Reason: ({ cell, tally }) => (cell.state === 'excused' ? tally.excusal?.reason : null),
+};
+
+function formatLines(
+  location: Pick<ExportRow, 'schedule' | 'site' | 'area'>,
+  cells: (GridCell | null)[],
+): string {
+  const lines = location.site.periods.map((tally, periodIndex) => {
+    const cell = cells[periodIndex];
+    if (!cell?.requiredCount) return '';
+    const row = { ...location, tally, cell };
+    return formatCells(Object.values(COLUMNS).map((getValue) => getValue(row))) + LINE_END;
+  });
+  return lines.join('');
+}
+
+function createSampleCell(tally: PeriodTally): GridCell | null {
+  return tally.period.terms.sampleSize === null ? null : createSiteCell(tally);
+}
+
+/** Yields CSV text with a row for each area and period. Its columns add up to the coverage report. */
+export async function* generateCoverageCsv(
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  scope: ReportScope,
+  query: CoverageQuery,
+): AsyncGenerator<string> {
+  const today = getCalendarDay(clock.getTimeMs(), scope.timeZone);
+  const selection = await loadSchedulePeriods(db, scope, query, today);
+  yield Papa.BYTE_ORDER_MARK + formatCells(Object.keys(COLUMNS)) + LINE_END;
+  for (const { schedule, periods } of selection) {
+    const rows = await loadGridRows(db, scope, { schedule, periods }, today);
+    for (const site of uniq(rows.map((row) => row.site))) {
+      yield formatLines({ schedule, site }, site.periods.map(createSampleCell));
+    }
+    for (const batch of chunk(rows, Math.ceil(BATCH_CELL_COUNT / periods.length))) {
+      yield (await loadGridCells(db, scope, periods, batch))
+        .map(({ site, area, cells }) => formatLines({ schedule, site, area }, cells))
+        .join('');
+    }
+  }
+}
