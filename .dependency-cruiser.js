@@ -6,9 +6,29 @@ const DEVICE_LIBRARIES = [
   'expo-(background-task|notifications|task-manager)',
   'react-native-(blob-util|mmkv)',
 ].join('|');
+const FEATURES = '^apps/server/src/features';
+/** A feature imports only those before it. One that no other feature imports needs no entry. */
+const SERVER_FEATURE_ORDER = [
+  'email',
+  'users',
+  'auth',
+  'phones',
+  'setup',
+  'photos',
+  'inspections',
+  'work-orders',
+  'exports',
+];
 
 function forbidImport(name, from, to) {
   return { name, severity: 'error', from, to };
+}
+
+function createFeatureRule(from, allowedFeatures) {
+  return forbidImport('server-features-import-in-order', from, {
+    path: `${FEATURES}/`,
+    pathNot: `${FEATURES}/(${['$1', ...allowedFeatures].join('|')})/`,
+  });
 }
 
 export default {
@@ -34,11 +54,13 @@ export default {
       { path: '^apps/([^/]+)/' },
       { path: '^apps/', pathNot: '^apps/$1/' },
     ),
-    forbidImport(
-      'email-imports-no-other-feature',
-      { path: '^apps/server/src/features/email/', pathNot: TEST_FILES },
-      { path: '^apps/server/src/features/', pathNot: '^apps/server/src/features/email/' },
+    ...SERVER_FEATURE_ORDER.map((feature, featureIndex) =>
+      createFeatureRule(
+        { path: `${FEATURES}/(${feature})/` },
+        SERVER_FEATURE_ORDER.slice(0, featureIndex),
+      ),
     ),
+    createFeatureRule({ path: `${FEATURES}/([^/]+)/` }, SERVER_FEATURE_ORDER),
     forbidImport(
       'device-libraries-only-in-native-adapters',
       { path: '^(apps|packages|dev)/', pathNot: [`${MOBILE}/platform/native/`, TEST_FILES] },

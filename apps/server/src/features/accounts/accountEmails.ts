@@ -6,7 +6,7 @@ import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { getOrganisation } from '../setup/setupQueries';
 import { createPasswordLink, LINK_LIFETIMES_MS, type PasswordLinkKind } from './passwordTokens';
-import { getUserRow, type UserRow } from './userQueries';
+import { getUserRow, type UserRow } from '../users/userQueries';
 
 function getAccountEmailText(
   { t }: ServerI18n,

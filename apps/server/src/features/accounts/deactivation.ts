@@ -7,7 +7,7 @@ import type { AuthenticatedUser } from '../auth/authenticator';
 import { revokeUserSessions } from '../auth/sessions';
 import { removeSiteRecipient } from '../setup/siteRecipients';
 import { reassignWorkOrders, reportRemainingWorkOrders } from '../work-orders/handOverWorkOrders';
-import { listUsers, type UserRow } from './userQueries';
+import { listUsers, type UserRow } from '../users/userQueries';
 
 export interface DeactivationOptions extends DeactivationQuery {
   /** The admin who makes the call. */

@@ -6,7 +6,7 @@ import type { Queryable } from '../../db/database';
 import { emailDeliveries, passwordTokens, users } from '../../db/schema';
 import { queueEmails } from '../email/outbox';
 import type { PasswordLinkKind } from './passwordTokens';
-import { getUserRow, type UserKey } from './userQueries';
+import { getUserRow, type UserKey } from '../users/userQueries';
 
 /** The link is created when the message is sent, so that the outbox holds no token. */
 export async function enqueueAccountEmail(

@@ -10,7 +10,7 @@ import { recordChanges } from '../../db/changeLog';
 import { users } from '../../db/schema';
 import { getClientNetwork } from '../../http/clientNetwork';
 import { changeOwnPassword } from './passwordChange';
-import { convertToUser, getUserRow, matchUser, type UserRow } from './userQueries';
+import { convertToUser, getUserRow, matchUser, type UserRow } from '../users/userQueries';
 
 function convertToPreferences(row: UserRow): PreferencesReply {
   return { ...convertToUser(row), receivesMorningEmail: row.receivesMorningEmail };

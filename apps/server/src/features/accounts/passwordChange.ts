@@ -8,7 +8,7 @@ import { hashPassword } from '../auth/passwords';
 import { revokeUserSessions } from '../auth/sessions';
 import { getAccountKey, verifyPasswordAttempt } from '../auth/signInLimit';
 import { revokePasswordTokens } from './passwordTokens';
-import { getUserRow, matchUser } from './userQueries';
+import { getUserRow, matchUser } from '../users/userQueries';
 
 /** The status is 400, because an app takes 401 for the end of its session. */
 function rejectCurrentPassword(): never {

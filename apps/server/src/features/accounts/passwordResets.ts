@@ -7,7 +7,7 @@ import { emailDeliveries, users } from '../../db/schema';
 import { createFairQueue } from '../../fairQueue';
 import { PASSWORD_QUEUE_CAPACITY } from '../auth/passwordQueue';
 import { enqueueAccountEmail } from './invitations';
-import { matchSignInName } from './userQueries';
+import { matchSignInName } from '../users/userQueries';
 
 /** Limits on the reset e-mails of one user, whichever clients request them. */
 const RESET_EMAIL_LIMITS = [

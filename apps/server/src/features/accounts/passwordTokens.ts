@@ -7,7 +7,7 @@ import { organisations, passwordTokens, users } from '../../db/schema';
 import { hashPassword } from '../auth/passwords';
 import { revokeUserSessions } from '../auth/sessions';
 import { createToken, hashToken } from '../auth/tokens';
-import { matchUser, type UserKey } from './userQueries';
+import { matchUser, type UserKey } from '../users/userQueries';
 
 export const LINK_LIFETIMES_MS = { invitation: 7 * DAY_MS, password_reset: HOUR_MS };
 export type PasswordLinkKind = keyof typeof LINK_LIFETIMES_MS;

@@ -6,7 +6,7 @@ import { workOrders } from '../../db/schema';
 import { listEscalationRules } from '../setup/setupQueries';
 import { listRecipientSites } from '../setup/siteRecipients';
 import { matchActiveAssignments } from '../work-orders/workOrderQueries';
-import { listUsers, type UserRow } from './userQueries';
+import { listUsers, type UserRow } from '../users/userQueries';
 
 const LISTED_WORK_ORDER_COUNT = 10;
 

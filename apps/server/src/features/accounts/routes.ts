@@ -18,7 +18,7 @@ import { listInvitations, resendInvitation } from './invitations';
 import { createPasswordResetRequester } from './passwordResets';
 import { getPasswordTokenOwner, redeemPasswordToken } from './passwordTokens';
 import { getUserResponsibilities } from './responsibilities';
-import { getUserRow, type UserKey } from './userQueries';
+import { getUserRow, type UserKey } from '../users/userQueries';
 import { removeUser, saveUser } from './userWrites';
 
 const acceptedResponse = { 202: z.object({}) };

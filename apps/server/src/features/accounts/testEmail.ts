@@ -2,7 +2,7 @@ import { createReaderI18n } from '../../i18n';
 import { getOrganisation } from '../setup/setupQueries';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
-import { getUserRow } from './userQueries';
+import { getUserRow } from '../users/userQueries';
 
 export const renderTestEmail: EmailRenderer = async ({ db, settings }, delivery) => {
   if (delivery.userId === null) return 'obsolete';

@@ -1,6 +1,6 @@
 import type { UserBody } from '@tallywalk/core';
 import { hashPassword, verifyPassword } from '../auth/passwords';
-import type { UserRow } from './userQueries';
+import type { UserRow } from '../users/userQueries';
 
 type PasswordColumns = Pick<UserRow, 'passwordHash' | 'isPasswordFromLink'>;
 

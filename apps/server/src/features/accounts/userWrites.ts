@@ -35,7 +35,7 @@ import {
   matchUser,
   type UserKey,
   type UserRow,
-} from './userQueries';
+} from '../users/userQueries';
 
 const CONFLICT_MESSAGES = {
   email: createMessage('common.validation.emailInUse'),

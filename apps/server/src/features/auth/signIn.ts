@@ -5,7 +5,7 @@ import type { AppContext } from '../../context';
 import { users } from '../../db/schema';
 import { convertToAsciiAddress } from '../../emailAddresses';
 import { getClientNetwork } from '../../http/clientNetwork';
-import { matchSignInName } from '../accounts/userQueries';
+import { matchSignInName } from '../users/userQueries';
 import { accountColumns, getAuthenticatedUser, type AuthenticatedUser } from './authenticator';
 import type { SessionContext } from './sessions';
 import { getAccountKey, verifyPasswordAttempt } from './signInLimit';

@@ -19,7 +19,7 @@ import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Queryable, Transaction } from '../../db/database';
 import { escalationRules, sites, workOrders } from '../../db/schema';
-import { listUsers } from '../accounts/userQueries';
+import { listUsers } from '../users/userQueries';
 import { queueEmails, type QueuedEmail } from '../email/outbox';
 import { ACTIVE_CONDITION } from '../work-orders/workOrderQueries';
 

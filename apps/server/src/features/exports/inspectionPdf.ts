@@ -5,7 +5,7 @@ import type { Database } from '../../db/database';
 import { createLogoSvg, createScoreRingSvg, createSignatureSvg } from '../inspections/documentSvg';
 import { createInspectionDocument, type DocumentSection } from '../inspections/inspectionDocument';
 import type { InspectionView } from '../inspections/inspectionView';
-import { setAttachmentName } from './downloads';
+import { setAttachmentName } from '../../http/downloads';
 import { loadPdfPhotos } from './pdfPhotos';
 
 const MAX_FILE_NAME_PART_LENGTH = 28;

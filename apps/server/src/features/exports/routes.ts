@@ -6,7 +6,7 @@ import { getLanguagePreferences } from '../../http/languagePreferences';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { loadInspectionView } from '../inspections/inspectionView';
 import { generateCsv } from './csvExport';
-import { createFileResponseSchema, setAttachmentName } from './downloads';
+import { createFileResponseSchema, setAttachmentName } from '../../http/downloads';
 import { sendInspectionPdf } from './inspectionPdf';
 
 export function registerExportRoutes(app: App, context: AppContext): void {

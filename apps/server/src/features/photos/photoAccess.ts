@@ -7,7 +7,7 @@ import { matchRecords } from '../../access/scopeConditions';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { inspections, photoAttachments, photos, workOrders } from '../../db/schema';
-import { matchSourceItemPhoto } from '../work-orders/sourceItems';
+import { matchSourceItemPhoto } from '../../access/sourceItemConditions';
 import { buildAttachmentInsert } from './photoAttachments';
 
 type AttachmentKey = Pick<typeof photoAttachments.$inferInsert, 'entity' | 'entityId'>;

@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import { idParamsSchema, photoFieldsSchema, photoUploadReplySchema } from '@tallywalk/core';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
-import { createFileResponseSchema } from '../exports/downloads';
+import { createFileResponseSchema } from '../../http/downloads';
 import { assertPhotoReadable } from './photoAccess';
 import { receivePhotoForm } from './photoForm';
 import { createPhotoLoader } from './photoQueries';

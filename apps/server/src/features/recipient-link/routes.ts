@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { createRecipientScope } from '../../access/accessScope';
 import type { App, AppContext } from '../../context';
 import { findRecipientLocale } from '../email/recipientLocale';
-import { createFileResponseSchema } from '../exports/downloads';
+import { createFileResponseSchema } from '../../http/downloads';
 import { sendInspectionPdf } from '../exports/inspectionPdf';
 import { getClientNetwork } from '../../http/clientNetwork';
 import { getLanguagePreferences } from '../../http/languagePreferences';

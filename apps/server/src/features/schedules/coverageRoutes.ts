@@ -6,7 +6,7 @@ import {
   coverageReplySchema,
 } from '@tallywalk/core';
 import type { App, AppContext } from '../../context';
-import { createFileResponseSchema, setAttachmentName } from '../exports/downloads';
+import { createFileResponseSchema, setAttachmentName } from '../../http/downloads';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { generateCoverageCsv } from './coverageExport';
 import { loadCoverageGrid } from './coverageGrid';

@@ -13,7 +13,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { users } from '../../db/schema';
 import { createReaderI18n, type ServerI18n } from '../../i18n';
-import { matchUser } from '../accounts/userQueries';
+import { matchUser } from '../users/userQueries';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { getOrganisation, listAreas, listSites } from '../setup/setupQueries';

@@ -24,7 +24,7 @@ import {
   users,
   workOrders,
 } from '../../db/schema';
-import { listUsers } from '../accounts/userQueries';
+import { listUsers } from '../users/userQueries';
 import { listInspectionDetails } from '../inspections/inspectionQueries';
 import { listSchedules } from '../setup/scheduleRecords';
 import { listAreas, listEscalationRules, listSites, listTemplates } from '../setup/setupQueries';

@@ -4,7 +4,7 @@ import type { Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
 import { workOrders } from '../../db/schema';
-import type { UserKey } from '../accounts/userQueries';
+import type { UserKey } from '../users/userQueries';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { reportInactiveAssignee } from './inactiveAssigneeEmail';
 import { applyWorkOrderWrite, lockStoredWorkOrder } from './saveWorkOrder';

@@ -8,7 +8,7 @@ import unionBy from 'lodash/unionBy.js';
 import { createStaffScope } from '../../access/accessScope';
 import type { Clock } from '../../clock';
 import type { Transaction } from '../../db/database';
-import { listActiveAdmins, listUsers } from '../accounts/userQueries';
+import { listActiveAdmins, listUsers } from '../users/userQueries';
 import { queueEmails, type QueuedEmail } from '../email/outbox';
 
 /** Queues one write's e-mails to active users. The admins get those of an inactive creator. */

@@ -1,28 +1,11 @@
 import { hasSite, projectResultForClient, type WorkOrder } from '@tallywalk/core';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
+import { SOURCE_JOIN } from '../../access/sourceItemConditions';
 import type { Queryable } from '../../db/database';
 import { inspections, templateVersions, workOrders } from '../../db/schema';
 import { TEMPLATE_VERSION_JOIN } from '../inspections/inspectionQueries';
-
-/**
- * Joins an order to the inspection whose item it shows. A write can name any inspection, so this
- * holds only at the site for which `assertSourceIsKnown` checked the order's creator.
- */
-const SOURCE_JOIN = sql`
-  (${inspections.orgId}, ${inspections.id}, ${inspections.siteId})
-    = (${workOrders.orgId}, ${workOrders.inspectionId}, ${workOrders.siteId})
-  and ${workOrders.formerSiteIds} = '{}' and ${workOrders.writes} @> '[{"isCreation": true}]'`;
-
-/** For a query of `inspections`: whether a readable order came from an item that holds the photo. */
-export function matchSourceItemPhoto(scope: AccessScope, photoId: SQLWrapper): SQL {
-  return sql`exists (
-    select from ${workOrders}
-    where ${matchRecords(workOrders, scope)} and ${SOURCE_JOIN}
-      and ${inspections.results} @> jsonb_build_array(
-        jsonb_build_object('itemId', ${workOrders.itemId}, 'photoIds', jsonb_build_array(${photoId}))))`;
-}
 
 function selectItemElements(arrayColumn: SQLWrapper, idField: 'id' | 'itemId') {
   return sql`jsonb_path_query_array(

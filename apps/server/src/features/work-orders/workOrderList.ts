@@ -13,7 +13,7 @@ import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { workOrders } from '../../db/schema';
-import { INACTIVE_STAFF_CONDITION } from '../accounts/userQueries';
+import { INACTIVE_STAFF_CONDITION } from '../users/userQueries';
 import { summaryColumns } from './summaryColumns';
 import { ACTIVE_CONDITION } from './workOrderQueries';
 

@@ -20,7 +20,7 @@ import { matchEverAssigned, matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
 import { areas, organisations, sites, workOrders, type EmailDeliveryRow } from '../../db/schema';
 import { createReaderI18n, type ServerI18n } from '../../i18n';
-import { listUsers } from '../accounts/userQueries';
+import { listUsers } from '../users/userQueries';
 import type { EmailBlock } from '../email/layout';
 import { summaryColumns } from './summaryColumns';
 

@@ -1,0 +1,22 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { inspections, workOrders } from '../db/schema';
+import type { AccessScope } from './accessScope';
+import { matchRecords } from './scopeConditions';
+
+/**
+ * Joins an order to the inspection whose item it shows. A write can name any inspection, so this
+ * holds only at the site for which `assertSourceIsKnown` checked the order's creator.
+ */
+export const SOURCE_JOIN = sql`
+  (${inspections.orgId}, ${inspections.id}, ${inspections.siteId})
+    = (${workOrders.orgId}, ${workOrders.inspectionId}, ${workOrders.siteId})
+  and ${workOrders.formerSiteIds} = '{}' and ${workOrders.writes} @> '[{"isCreation": true}]'`;
+
+/** For a query of `inspections`: whether a readable order came from an item that holds the photo. */
+export function matchSourceItemPhoto(scope: AccessScope, photoId: SQLWrapper): SQL {
+  return sql`exists (
+    select from ${workOrders}
+    where ${matchRecords(workOrders, scope)} and ${SOURCE_JOIN}
+      and ${inspections.results} @> jsonb_build_array(
+        jsonb_build_object('itemId', ${workOrders.itemId}, 'photoIds', jsonb_build_array(${photoId}))))`;
+}
