@@ -82,6 +82,8 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
         clientName: null,
         recipientEmails: [],
         escalationRuleId: null,
+        defaultAssigneeId: null,
+        acceptsRequests: false,
       };
       const site = { id: randomUUID(), orgId, archived: false, ...defaults, ...overrides };
       return insertRecord('site', schema.sites, site);
@@ -94,6 +96,7 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
         code: null,
         groupName: null,
         typeName: null,
+        labelToken: randomUUID(),
         archived: false,
       };
       return insertRecord('area', schema.areas, { ...area, ...overrides });

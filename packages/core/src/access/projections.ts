@@ -2,7 +2,7 @@ import pick from 'lodash/pick.js';
 import { hasPermission, hasSite, isStaff, type User, type UserAccess } from '../accounts';
 import type { Inspection, InspectionSummary } from '../inspections';
 import { applyResultDefaults, type ItemResult } from '../items';
-import type { Site } from '../setup';
+import type { Area, Site } from '../setup';
 import type { WorkOrderSummary } from '../work-orders';
 
 // Each function takes a record that `reader` may read, and empties the fields that they may not.
@@ -33,6 +33,8 @@ export function projectSite(reader: UserAccess, site: Site): Site {
     clientName: isOwnSite ? site.clientName : null,
     recipientEmails: [],
     escalationRuleId: isStaff(reader.role) ? site.escalationRuleId : null,
+    defaultAssigneeId: isOwnSite && isStaff(reader.role) ? site.defaultAssigneeId : null,
+    acceptsRequests: isOwnSite && site.acceptsRequests,
   };
 }
 
@@ -43,6 +45,11 @@ export function projectRequester(
   const canSeeAddress =
     hasPermission(reader.role, 'manageAllWorkOrders') && hasSite(reader, siteId);
   return requester && !canSeeAddress ? { name: requester.name, email: '' } : requester;
+}
+
+export function projectArea(reader: UserAccess, area: Area): Area {
+  const mayInspect = hasPermission(reader.role, 'runInspections') && hasSite(reader, area.siteId);
+  return mayInspect ? area : { ...area, labelToken: '' };
 }
 
 // The fields for clients and recipients are listed, so that a new field is private by default.

@@ -10,6 +10,7 @@ const ROLES_BY_PERMISSION = {
   runInspections: ['inspector', 'supervisor', 'admin'],
   manageAllWorkOrders: ['supervisor', 'admin'],
   manageSchedules: ['supervisor', 'admin'],
+  printLabels: ['supervisor', 'admin'],
   sendScores: ['supervisor', 'admin'],
   readUserAddresses: ['supervisor', 'admin'],
   readRecipients: ['inspector', 'supervisor', 'admin'],

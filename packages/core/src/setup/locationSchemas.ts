@@ -24,6 +24,9 @@ export const siteBodySchema = z.object({
       }),
     ),
   escalationRuleId: createOptionalSchema(idSchema, null),
+  /** Left out, each of these two keeps its stored value. */
+  defaultAssigneeId: idSchema.nullish(),
+  acceptsRequests: z.boolean().nullish(),
   archived: createOptionalSchema(z.boolean(), false),
 });
 export type SiteBody = z.infer<typeof siteBodySchema>;
@@ -35,6 +38,9 @@ export const siteSchema = z.object({
   clientName: z.string().nullable().catch(null),
   recipientEmails: z.array(z.string()),
   escalationRuleId: z.string().nullable(),
+  /** Who is assigned the site's requests. */
+  defaultAssigneeId: z.string().nullable().default(null),
+  acceptsRequests: z.boolean().default(false),
   archived: z.boolean(),
 });
 export type Site = z.infer<typeof siteSchema>;
@@ -61,6 +67,8 @@ export const areaSchema = z.object({
   groupName: z.string().nullable().default(null),
   /** The kind of room, which a template's `areaTypes` refer to. */
   typeName: z.string().nullable().default(null),
+  /** The last segment of its door label's address. Empty for a reader who may not inspect it. */
+  labelToken: z.string().default(''),
   archived: z.boolean(),
 });
 export type Area = z.infer<typeof areaSchema>;

@@ -1,4 +1,5 @@
 import type { EscalationRule } from '@tallywalk/core';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -13,6 +14,9 @@ import {
 } from 'drizzle-orm/pg-core';
 import { organisations } from './accounts';
 import { templateItems } from './columnTypes';
+
+/** 22 base64url characters: a longer token would make the QR code denser. */
+export const RANDOM_LABEL_TOKEN = sql<string>`translate(encode(uuid_send(gen_random_uuid()), 'base64'), '+/=', '-_')`;
 
 const namedRecordColumns = {
   orgId: uuid()
@@ -35,6 +39,8 @@ export const sites = pgTable(
     clientName: text(),
     recipientEmails: text().array().notNull(),
     escalationRuleId: uuid(),
+    defaultAssigneeId: uuid(),
+    acceptsRequests: boolean().notNull().default(false),
     archived: boolean().notNull().default(false),
   },
   (table) => [
@@ -55,6 +61,8 @@ export const areas = pgTable(
     code: text(),
     groupName: text(),
     typeName: text(),
+    /** Printed on the area's door, so it is no secret and is stored unhashed. */
+    labelToken: text().notNull().default(RANDOM_LABEL_TOKEN).unique('areas_label_token_unique'),
     archived: boolean().notNull().default(false),
   },
   (table) => [

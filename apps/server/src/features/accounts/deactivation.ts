@@ -5,6 +5,7 @@ import type { Change } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { revokeUserSessions } from '../auth/sessions';
+import { replaceDefaultAssignee } from '../setup/requestSettings';
 import { removeSiteRecipient } from '../setup/siteRecipients';
 import { reassignWorkOrders, reportRemainingWorkOrders } from '../work-orders/handOverWorkOrders';
 import { listUsers, type UserRow } from '../users/userQueries';
@@ -39,6 +40,7 @@ export async function applyDeactivation(
   if (options?.reassignToId) {
     const { reassignToId: assigneeId, sender } = options;
     await assertActiveAssignee(transaction, row.orgId, assigneeId);
+    changes.push(...(await replaceDefaultAssignee(transaction, row, assigneeId)));
     changes.push(...(await reassignWorkOrders(transaction, clock, row, { assigneeId, sender })));
   }
   if (stored.deactivatedAt === null) await reportRemainingWorkOrders(transaction, clock, row);

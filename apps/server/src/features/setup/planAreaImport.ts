@@ -21,7 +21,7 @@ export interface AreaImportPlan {
   issues: RowError[];
 }
 
-const NEW_AREA_FIELDS = { groupName: null, typeName: null, archived: false };
+const NEW_AREA_FIELDS = { groupName: null, typeName: null, labelToken: '', archived: false };
 
 // The prefix keeps numeric names in insertion order as object keys.
 const getNameKey = (name: string) => `name:${getMatchKey(name)}`;

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  projectArea,
   projectSite,
   type Area,
   type EscalationRule,
@@ -57,12 +58,17 @@ export async function listSites(
   return rows.map((site) => projectSite(scope, site));
 }
 
-export function listAreas(db: Queryable, scope: AccessScope, ids?: string[]): Promise<Area[]> {
+export async function listAreas(
+  db: Queryable,
+  scope: AccessScope,
+  ids?: string[],
+): Promise<Area[]> {
   const { orgId, ...columns } = getTableColumns(areas);
-  return db
+  const rows = await db
     .select(columns)
     .from(areas)
     .where(matchRecords(areas, scope, ids));
+  return rows.map((area) => projectArea(scope, area));
 }
 
 /** Returns each template at its latest version. */

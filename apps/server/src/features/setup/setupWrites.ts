@@ -20,6 +20,7 @@ import { areas, escalationRules, organisations, sites, users } from '../../db/sc
 import { createFieldIssue } from '../../fieldIssues';
 import { applyRecipientChange } from '../email/scoreDeliveries';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
+import { resolveRequestSettings } from './requestSettings';
 import { updateScheduledAreas } from './scheduleRecords';
 import {
   getOrganisation,
@@ -67,7 +68,8 @@ export function saveSite(
   return runSetupTransaction(db, orgId, async (transaction) => {
     const [stored] = await listSites(transaction, createOrganisationScope(orgId), [id]);
     const { clientName = stored?.clientName ?? null } = input;
-    const site = { ...input, clientName };
+    const requestSettings = await resolveRequestSettings(transaction, input, stored);
+    const site = { ...input, ...requestSettings, clientName };
     assertNoLostUpdate(stored, site, expected);
     if (escalationRuleId !== null) {
       const reference = { orgId, ids: [escalationRuleId], path: 'escalationRuleId' };
@@ -101,7 +103,7 @@ export function saveArea(
     const area = { groupName: null, typeName: null, ...stored, ...input };
     assertNoLostUpdate(stored, area, expected);
     await assertReferencesExist(transaction, sites, { orgId, ids: [siteId], path: 'siteId' });
-    const { rowCount } = await transaction
+    const [saved] = await transaction
       .insert(areas)
       .values(area)
       .onConflictDoUpdate({
@@ -109,15 +111,16 @@ export function saveArea(
         set: area,
         // Work queued on phones names both the site and the area, and a move would invalidate it.
         setWhere: eq(areas.siteId, siteId),
-      });
-    if (rowCount === 0) {
+      })
+      .returning({ labelToken: areas.labelToken });
+    if (!saved) {
       throw new ApiError('conflict', `siteId of area ${id} cannot change; create another area`);
     }
     const scheduleChanges = await updateScheduledAreas(transaction, clock, orgId, {
       siteIds: [siteId],
     });
     await recordChanges(transaction, orgId, [{ entity: 'area', entityId: id }, ...scheduleChanges]);
-    return area;
+    return { ...area, ...saved };
   });
 }
 

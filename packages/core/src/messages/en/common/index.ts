@@ -3,6 +3,7 @@ export * from './appLinks';
 export * from './areaImport';
 export * from './format';
 export * from './items';
+export * from './requests';
 export * from './results';
 export * from './roles';
 export * from './schedules';

@@ -1,0 +1,34 @@
+import type { Language } from '@tallywalk/core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from './columnTypes';
+
+/** How the sender of a request follows its work order. */
+export const requests = pgTable(
+  'requests',
+  {
+    orgId: uuid().notNull(),
+    workOrderId: uuid().notNull(),
+    /** Set for a request from a door label. */
+    statusTokenHash: text().unique('requests_status_token_hash_unique'),
+    /** Set for a request from a signed-in client. */
+    clientId: uuid(),
+    /** The language in which the sender read the form. */
+    language: text().$type<Language>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.orgId, table.workOrderId] }),
+    index('requests_client').on(table.orgId, table.clientId),
+  ],
+);
+
+/** One row for each use of a rate limit, until it leaves the limit's window. */
+export const rateLimitHits = pgTable(
+  'rate_limit_hits',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Digest of the limit's name and subject. */
+    limitKey: text().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [index('rate_limit_hits_limit_key').on(table.limitKey, table.expiresAt)],
+);

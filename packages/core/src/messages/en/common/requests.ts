@@ -1,0 +1,3 @@
+export const requests = {
+  assigneeRequired: 'Choose who gets this site’s requests',
+} as const;
