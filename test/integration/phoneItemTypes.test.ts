@@ -136,6 +136,15 @@ test("a section's bulk actions leave other sections, critical items and typed te
   expect(listAnswered()).toEqual(['freezer']);
 });
 
+test('resumes at an optional item only until a later one is answered', async () => {
+  const { drafts, draftId, itemIds, getDraft } = await openDraft();
+  for (const itemId of Object.values(itemIds).slice(0, 4)) drafts.setRating(draftId, itemId, null);
+  expect(getDraft().progress).toMatchObject({ resumeIndex: 4, firstUnratedIndex: 6 });
+
+  drafts.setAnswer(draftId, itemIds.remarks, { type: 'text', value: 'Quiet day' });
+  expect(getDraft().progress.resumeIndex).toBe(6);
+});
+
 test('words a work order from its reasons, without the staff note, and counts the reasons', async () => {
   const { phone, drafts, draftId, itemIds } = await openDraft();
   const prepareOrder = (itemId) =>

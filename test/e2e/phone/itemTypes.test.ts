@@ -155,6 +155,7 @@ test('walks a site by floor, with the template for each type of area', async ({
     areaTypes: ['Washroom'],
     itemCount: 3,
   });
+  await organisation.createTemplate({ name: 'Desk audit', areaTypes: ['Office'] });
   const phone = await openPhone(organisation.inspector);
   await startInspection(phone, { site, area: { name: 'Office (B1)' }, template });
   await getButton(phone, 'Full marks for 2 left').tap();
@@ -171,7 +172,11 @@ test('walks a site by floor, with the template for each type of area', async ({
   await getButton(phone, 'Full marks for 3 left').tap();
   await submitInspection(phone);
 
-  await getButton(phone, 'Home').tap();
+  await getButton(phone, 'Next area here').tap();
+  await getRow(phone, 'Office (C1)').tap();
+  await expect(getVisibleText(phone, 'Office check · Clinic')).toBeVisible();
+
+  await getButton(phone, 'Back').tap();
   await getButton(phone, 'Reports').tap();
   await expect(getRow(phone, 'Floor 2')).toContainText('2 inspections');
   await getRow(phone, 'Floor 2').tap();

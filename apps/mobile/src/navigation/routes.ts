@@ -16,8 +16,9 @@ export type RouteParams = {
   NewInspection: { siteId: string; areaId?: string; previousTemplateId?: string } | undefined;
   ChangeTemplate: { draftId: string; areaId: string };
   /** Opens at `itemIndex`, by default that of the first unrated item. */
-  InspectionRun: { draftId: string; itemIndex?: number };
-  InspectionDetail: { inspectionId: string };
+  InspectionRun: { draftId: string; itemIndex?: number; roundTemplateId?: string };
+  /** `roundTemplateId` outlasts an area whose type needed another template. */
+  InspectionDetail: { inspectionId: string; roundTemplateId?: string };
   Reports: undefined;
   WorkOrders: undefined;
   /** Edits `workOrderId`, continues the draft of the new order `draftOrderId`, or starts a new one. */

@@ -46,14 +46,15 @@ export interface DraftProgress {
   photoCount: number;
   /** An index into `template.items`, or -1 when no item is left. */
   firstUnratedIndex: number;
+  /** Like `firstUnratedIndex`, but also stops at an optional item after the last answer. */
+  resumeIndex: number;
   hasEntries: boolean;
 }
 
 const isAnswered = ({ answer }: ItemOutcome) => answer.type !== 'unanswered';
 const isUnrated = (outcome: ItemOutcome) => !isAnswered(outcome) && isAnswerExpected(outcome.item);
 
-/** Skips an optional, unscored item once a later item is answered. */
-function findFirstUnratedIndex(outcomes: readonly ItemOutcome[]): number {
+function findResumeIndex(outcomes: readonly ItemOutcome[]): number {
   const lastAnsweredIndex = findLastIndex(outcomes, isAnswered);
   return outcomes.findIndex((outcome, index) => index > lastAnsweredIndex || isUnrated(outcome));
 }
@@ -101,7 +102,8 @@ export function calculateProgress(record: DraftRecord): DraftProgress {
       ({ note, staffNote }) => Number(!!note.trim()) + Number(!!staffNote.trim()),
     ),
     photoCount: sumBy(results, ({ photoIds }) => photoIds.length),
-    firstUnratedIndex: findFirstUnratedIndex(outcomes),
+    firstUnratedIndex: outcomes.findIndex(isUnrated),
+    resumeIndex: findResumeIndex(outcomes),
     hasEntries: !results.every(isEmptyResult) || !isEmpty(readingTextByItemId),
   };
 }

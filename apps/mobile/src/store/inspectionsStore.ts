@@ -87,13 +87,7 @@ export function createInspectionsStore(context: StoreContext) {
       if (!roundTemplateId) return latestInspections[0] ?? null;
       const { template, typedTemplates } = chooseTemplate(areaId, roundTemplateId);
       const roundIds = (template ? [template] : typedTemplates).map(({ id }) => id);
-      // Where the user is asked, their own choice belongs to the round whatever it was.
-      const ownIds = template ? [] : (getOwnByAreaId()[areaId] ?? []).map(({ id }) => id);
-      return (
-        latestInspections.find(
-          ({ id, templateId }) => roundIds.includes(templateId) || ownIds.includes(id),
-        ) ?? null
-      );
+      return latestInspections.find(({ templateId }) => roundIds.includes(templateId)) ?? null;
     }
 
     const siteIds = recentTargets.map((target) => target.siteId);

@@ -7,7 +7,7 @@ import { useSnackbar } from '../common/SnackbarProvider';
 import { StaleDraftDialog } from './StaleDraftDialog';
 
 /** Opens the draft that a store action yields. The caller renders `staleDraftDialog`. */
-export function useDraftLauncher() {
+export function useDraftLauncher(roundTemplateId?: string) {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const { drafts } = useUserStores();
@@ -27,7 +27,7 @@ export function useDraftLauncher() {
         index: 1,
         routes: [
           ...routes.slice(0, 1).map(({ key, name }) => ({ key, name })),
-          { key: findRunRoute()?.key, name: 'InspectionRun', params: { draftId } },
+          { key: findRunRoute()?.key, name: 'InspectionRun', params: { draftId, roundTemplateId } },
         ],
       }),
     );

@@ -44,7 +44,7 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
               onPress={() =>
                 navigation.navigate('NewInspection', {
                   siteId: summary.siteId,
-                  previousTemplateId: summary.templateId,
+                  previousTemplateId: route.params.roundTemplateId ?? summary.templateId,
                 })
               }
             />

@@ -27,18 +27,13 @@ export function ItemEvidence({ draftId, outcome }: { draftId: string; outcome: I
   const isNoteInUse = isNoteOpen || note !== '' || showsStaffNote;
   const isStacked = isLargeText || isNoteInUse || photoIds.length > 0;
   const showsReasons = isFailing && item.failureReasons.length > 0;
-  const reasonChips = <ReasonChips draftId={draftId} item={item} chosenReasons={outcome.reasons} />;
+  const reasonProps = { draftId, item, chosenReasons: outcome.reasons };
 
   return (
     <View style={[styles.evidence, isStacked && styles.stackedEvidence]}>
       {showsReasons && !isNoteInUse ? (
         <View style={[styles.noteLine, isStacked && styles.fullWidth]}>
-          {reasonChips}
-          <IconButton
-            icon="note-edit-outline"
-            label={t('phone.items.addNoteLabel', { itemLabel })}
-            onPress={() => setIsNoteOpen(true)}
-          />
+          <ReasonChips {...reasonProps} onAddNote={() => setIsNoteOpen(true)} />
         </View>
       ) : (
         <View style={[styles.noteLine, isStacked && styles.fullWidth]}>
@@ -75,7 +70,7 @@ export function ItemEvidence({ draftId, outcome }: { draftId: string; outcome: I
           <AppText variant="caption">{t('phone.items.staffNoteHint')}</AppText>
         </View>
       )}
-      {showsReasons && isNoteInUse && reasonChips}
+      {showsReasons && isNoteInUse && <ReasonChips {...reasonProps} />}
       <Deferred>
         <PinnedBarTheme>
           <ItemActions

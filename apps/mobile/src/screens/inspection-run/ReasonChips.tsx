@@ -2,22 +2,28 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppDialog, AppText, Button, ChipRow, Icon, IconButton, Touchable } from '../../components';
 import { useAdapters, useI18n, useUserStores } from '../../hooks';
-import { PinnedBarTheme, useTheme } from '../../theme';
+import { MIN_TARGET_SIZE, PinnedBarTheme, useTheme } from '../../theme';
 import { useStyles } from './itemCardStyles';
 import type { DraftItemProps } from './itemProps';
 
+/** A narrower line of overflowing reasons leaves its note button to the dialog. */
+const MIN_TWO_BUTTON_LINE_WIDTH = 240;
+
 interface ReasonChipsProps extends DraftItemProps {
   chosenReasons: readonly string[];
+  /** Set while the reasons replace the note field. */
+  onAddNote?: () => void;
 }
 
 /** One line of failure reasons. Where they overflow it, a button lists them all in a dialog. */
-export function ReasonChips({ draftId, item, chosenReasons }: ReasonChipsProps) {
+export function ReasonChips({ draftId, item, chosenReasons, onAddNote }: ReasonChipsProps) {
   const { t } = useI18n();
   const styles = useStyles();
   const [lineWidth, setLineWidth] = useState(Infinity);
   const [contentWidth, setContentWidth] = useState(0);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = () => setIsDialogOpen(false);
+  const hasOverflow = contentWidth + (onAddNote ? MIN_TARGET_SIZE : 0) > lineWidth;
   const chips = item.failureReasons.map((reason) => (
     <ReasonChip
       key={reason}
@@ -42,7 +48,7 @@ export function ReasonChips({ draftId, item, chosenReasons }: ReasonChipsProps) 
       >
         <PinnedBarTheme>{chips}</PinnedBarTheme>
       </ScrollView>
-      {contentWidth > lineWidth && (
+      {hasOverflow && (
         <IconButton
           icon="dots-horizontal"
           label={t('phone.items.allReasonsLabel', { itemLabel: item.label })}
@@ -50,11 +56,29 @@ export function ReasonChips({ draftId, item, chosenReasons }: ReasonChipsProps) 
           style={styles.allReasonsButton}
         />
       )}
+      {onAddNote && (!hasOverflow || lineWidth >= MIN_TWO_BUTTON_LINE_WIDTH) && (
+        <IconButton
+          icon="note-edit-outline"
+          label={t('phone.items.addNoteLabel', { itemLabel: item.label })}
+          onPress={onAddNote}
+        />
+      )}
       {isDialogOpen && (
         <AppDialog
           title={t('phone.items.reasonsTitle')}
           onDismiss={closeDialog}
-          actions={<Button label={t('phone.fields.done')} onPress={closeDialog} />}
+          actions={
+            <>
+              {onAddNote && (
+                <Button
+                  variant="outlined"
+                  label={t('phone.inspectionRun.notePlaceholder')}
+                  onPress={onAddNote}
+                />
+              )}
+              <Button label={t('phone.fields.done')} onPress={closeDialog} />
+            </>
+          }
         >
           <AppText>{item.label}</AppText>
           <ChipRow>{chips}</ChipRow>

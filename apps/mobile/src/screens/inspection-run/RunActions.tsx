@@ -1,7 +1,8 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Button, useSnackbar } from '../../components';
 import { useAdapters, useDrafts, useI18n, useUserStores } from '../../hooks';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { Draft, SubmitErrorCode } from '../../store/draftsState';
 import { FullMarksButton } from './FullMarksButton';
 import { useStyles } from './inspectionRunStyles';
@@ -16,6 +17,7 @@ export function RunActions({ draftId, onShowItem }: RunActionsProps) {
   const { t } = useI18n();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { roundTemplateId } = useRoute<ScreenProps<'InspectionRun'>['route']>().params;
   const showSnackbar = useSnackbar();
   const { haptics } = useAdapters();
   const { drafts } = useUserStores();
@@ -60,7 +62,7 @@ export function RunActions({ draftId, onShowItem }: RunActionsProps) {
     const result = drafts.getState().submitDraft(draftId);
     if (!result.ok) return showSubmitError(result.errorCode);
     haptics.playSuccess();
-    navigation.replace('InspectionDetail', { inspectionId: draftId });
+    navigation.replace('InspectionDetail', { inspectionId: draftId, roundTemplateId });
   }
 
   return (

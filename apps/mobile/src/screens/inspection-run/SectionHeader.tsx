@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, joinDetails, Touchable } from '../../components';
 import { useDrafts, useI18n, useIsCompactWindow } from '../../hooks';
 import type { DraftsState } from '../../store/draftsState';
-import { PinnedBarTheme } from '../../theme';
+import { PinnedBarTheme, useTheme } from '../../theme';
 import { useStyles } from './inspectionRunStyles';
 import type { SectionRow } from './itemSelection';
 import { useBulkAction } from './useBulkAction';
@@ -18,7 +18,9 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
   const { t } = useI18n();
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
-  const { draftId, sectionIndex, heading, itemCount, hasFullMarks } = props;
+  const { isLargeText } = useTheme();
+  const { draftId, sectionIndex, itemCount, bulkActions } = props;
+  const heading = props.heading ?? t('phone.inspectionDetail.otherItems');
   const getSection = (state: DraftsState) =>
     state.draftById.get(draftId)?.progress.sections[sectionIndex];
   const scorePercent = useDrafts((state) => getSection(state)?.scorePercent ?? null);
@@ -31,10 +33,10 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
 
   return (
     <View style={[styles.section, isCompact && styles.compactSection]}>
-      {isCompact && title}
+      {isLargeText && title}
       <View style={styles.sectionRow}>
         <View style={styles.fill}>
-          {!isCompact && title}
+          {!isLargeText && title}
           <PinnedBarTheme>
             <AppText variant="caption" numberOfLines={1}>
               {joinDetails(
@@ -47,8 +49,9 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
           </PinnedBarTheme>
         </View>
         <PinnedBarTheme>
-          {hasFullMarks && <SectionButton {...props} action="full_marks" />}
-          <SectionButton {...props} action="not_applicable" />
+          {bulkActions.map((action) => (
+            <SectionButton key={action} {...props} heading={heading} action={action} />
+          ))}
         </PinnedBarTheme>
       </View>
     </View>
@@ -61,7 +64,7 @@ function SectionButton({
   heading,
   itemCount,
   action,
-}: SectionHeaderProps & { action: BulkAction }) {
+}: SectionHeaderProps & { heading: string; action: BulkAction }) {
   const { t } = useI18n();
   const styles = useStyles();
   const { applicableCount, isUndo, isAvailable, runAction } = useBulkAction(

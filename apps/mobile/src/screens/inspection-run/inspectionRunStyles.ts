@@ -19,8 +19,8 @@ export const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   list: { padding: LIST_MARGIN },
   hiddenList: { opacity: 0, pointerEvents: 'none' },
   narrowList: { paddingVertical: 8 },
-  section: { paddingLeft: 4 },
-  compactSection: { paddingLeft: 9, paddingRight: 7, paddingTop: 6 },
+  section: { paddingLeft: 4, paddingVertical: 2 },
+  compactSection: { paddingLeft: 9, paddingRight: 7 },
   sectionRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   sectionButton: { width: 12 + 72 * fontScale, height: MIN_TARGET_SIZE, justifyContent: 'center' },
   sectionButtonFace: {

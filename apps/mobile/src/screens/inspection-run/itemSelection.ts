@@ -3,6 +3,7 @@ import {
   evaluateInspection,
   getBulkAnswer,
   isAnswerRequired,
+  type BulkAction,
   type ItemOutcome,
   type TemplateItem,
 } from '@tallywalk/core';
@@ -24,10 +25,11 @@ export interface SectionRow {
   type: 'section';
   /** An index into `progress.sections`. */
   sectionIndex: number;
-  heading: string;
+  /** `null` for items that follow a section and belong to none. */
+  heading: string | null;
   itemCount: number;
-  /** Whether the section has an item that full marks can answer. */
-  hasFullMarks: boolean;
+  /** The actions that can answer an item of this section. */
+  bulkActions: readonly BulkAction[];
 }
 
 export type RunRow = ItemRow | SectionRow;
@@ -39,6 +41,8 @@ export interface ItemSelection {
   /** The index into `rows` at which the list opens. */
   initialIndex: number;
 }
+
+const BULK_ACTIONS: readonly BulkAction[] = ['full_marks', 'not_applicable'];
 
 const PREDICATE_BY_FILTER: Record<ItemFilter, (outcome: ItemOutcome) => boolean> = {
   all: () => true,
@@ -63,12 +67,12 @@ function createRows({ template, results }: Draft, filter: ItemFilter): RunRow[] 
         { type: 'item', item, itemIndex: startIndex + offset, requirement: getRequirement(item) },
       ];
     });
-    if (heading === null || itemRows.length === 0) return itemRows;
-    const hasFullMarks = outcomes.some(({ item }) =>
-      getBulkAnswer('full_marks', item, createEmptyResult(item.id)),
+    if ((heading === null && sectionIndex === 0) || itemRows.length === 0) return itemRows;
+    const bulkActions = BULK_ACTIONS.filter((action) =>
+      outcomes.some(({ item }) => getBulkAnswer(action, item, createEmptyResult(item.id))),
     );
     return [
-      { type: 'section', sectionIndex, heading, itemCount: outcomes.length, hasFullMarks },
+      { type: 'section', sectionIndex, heading, itemCount: outcomes.length, bulkActions },
       ...itemRows,
     ];
   });
@@ -78,7 +82,7 @@ function createRows({ template, results }: Draft, filter: ItemFilter): RunRow[] 
 export function selectItems(
   draft: Draft,
   filter: ItemFilter,
-  itemIndex = draft.progress.firstUnratedIndex,
+  itemIndex = draft.progress.resumeIndex,
 ): ItemSelection {
   const rows = createRows(draft, filter);
   const rowIndex = rows.findIndex((row) => row.type === 'item' && row.itemIndex === itemIndex);

@@ -17,7 +17,7 @@ export function NewInspectionScreen({ navigation, route }: ScreenProps<'NewInspe
   const { siteId, areaId, previousTemplateId } = route.params ?? {};
   const styles = useStyles();
   const { inspections } = useUserStores();
-  const { launchDraft, staleDraftDialog } = useDraftLauncher();
+  const { launchDraft, staleDraftDialog } = useDraftLauncher(previousTemplateId);
   const isKeyboardVisible = useIsKeyboardVisible();
   const siteName = useSetup((state) => siteId && state.siteById.get(siteId)?.name);
   const area = useSetup((state) => areaId && state.areaById.get(areaId));
