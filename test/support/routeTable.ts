@@ -110,6 +110,11 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     otherOrgStatus: 422,
     getBody: (scenario) => scenario.createScheduleBody(),
   },
+  'POST /schedules/preview': {
+    roles: SUPERVISORS,
+    otherOrgStatus: 422,
+    getBody: (scenario) => scenario.createScheduleBody(),
+  },
   'GET /schedules/:id/progress': { roles: STAFF, otherOrgStatus: 404, record: 'schedule' },
   'DELETE /schedules/:id': {
     roles: ADMINS,

@@ -11,6 +11,9 @@ import { StaffGate } from './shell/StaffGate';
 
 const staffRoutes: RouteObject[] = [
   ...createLazyRoutes({
+    schedules: async () => (await import('./pages/schedules/SchedulesPage')).SchedulesPage,
+    'schedules/:scheduleId': async () =>
+      (await import('./pages/schedules/SchedulePage')).SchedulePage,
     'work-orders': async () =>
       (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
     'work-orders/:id': async () =>
@@ -23,6 +26,7 @@ const signedInRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/reports" replace /> },
   ...createLazyRoutes({
     reports: async () => (await import('./pages/reports/ReportsPage')).ReportsPage,
+    coverage: async () => (await import('./pages/coverage/CoveragePage')).CoveragePage,
     inspections: async () =>
       (await import('./pages/inspections/InspectionListPage')).InspectionListPage,
     'inspections/:id': async () =>

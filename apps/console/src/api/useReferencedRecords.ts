@@ -7,6 +7,7 @@ const INDEX_NAME_BY_FIELD = {
   siteId: 'siteById',
   areaId: 'areaById',
   templateId: 'templateById',
+  scheduleId: 'scheduleById',
   inspectorId: 'userById',
   assigneeId: 'userById',
   createdById: 'userById',

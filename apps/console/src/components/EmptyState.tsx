@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 
 interface EmptyStateProps {
   icon: string;
-  colour?: 'blue' | 'green' | 'red';
+  colour?: 'blue' | 'green' | 'orange' | 'red';
   title: string;
   description?: ReactNode;
   action?: ReactNode;

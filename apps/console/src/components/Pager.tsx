@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 
 interface PagerProps {
   summary: string;
-  unit?: 'page' | 'photo' | 'sites';
+  unit?: 'page' | 'photo' | 'sites' | 'areas' | 'schedules';
   /** Omitted on the first page. */
   onPrevious?: () => void;
   /** Omitted on the last page. */

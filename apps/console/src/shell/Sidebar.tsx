@@ -2,6 +2,7 @@ import { Box, Text } from '@mantine/core';
 import { mdiAccountCircleOutline, mdiChevronRight, mdiLogout } from '@mdi/js';
 import { hasPermission } from '@tallywalk/core';
 import { NavLink } from 'react-router';
+import { useSetupDataQuery } from '../api/bootstrap';
 import { useCurrentUser, useSignOut } from '../api/session';
 import { Icon } from '../components/Icon';
 import { showError } from '../components/notifications';
@@ -15,9 +16,14 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
   const { t } = useI18n();
   const user = useCurrentUser();
   const signOut = useSignOut();
+  const { data: setupData } = useSetupDataQuery();
+  const setupEntries = SETUP_NAVIGATION.filter(({ permission = 'manageSetup' }) =>
+    hasPermission(user.role, permission),
+  );
 
-  function renderLink({ to, labelKey, icon, permission }: NavigationEntry) {
+  function renderLink({ to, labelKey, icon, permission, isSetUp }: NavigationEntry) {
     if (permission && !hasPermission(user.role, permission)) return null;
+    if (isSetUp && !(setupData && isSetUp(setupData))) return null;
     return (
       <NavLink key={to} to={to} className={classes.entry} onClick={onNavigate}>
         <Icon path={icon} size={22} />
@@ -30,10 +36,10 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
     <>
       <nav aria-label={t('console.shell.mainNavigation')}>
         {MAIN_NAVIGATION.map(renderLink)}
-        {hasPermission(user.role, 'manageSetup') && (
+        {setupEntries.length > 0 && (
           <div role="group" aria-label={t('console.shell.setup')}>
             <div className={classes.groupLabel}>{t('console.shell.setup')}</div>
-            {SETUP_NAVIGATION.map(renderLink)}
+            {setupEntries.map(renderLink)}
           </div>
         )}
       </nav>

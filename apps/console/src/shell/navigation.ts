@@ -1,5 +1,11 @@
-import { mdiChartBar, mdiClipboardCheckOutline, mdiWrenchOutline } from '@mdi/js';
+import {
+  mdiCalendarCheckOutline,
+  mdiChartBar,
+  mdiClipboardCheckOutline,
+  mdiWrenchOutline,
+} from '@mdi/js';
 import type { MessageKey, Permission } from '@tallywalk/core';
+import type { SetupData } from '../api/bootstrap';
 
 export interface NavigationEntry {
   to: string;
@@ -7,10 +13,18 @@ export interface NavigationEntry {
   icon: string;
   /** Without it, clients see the entry too. */
   permission?: Permission;
+  /** For a page that shows only once its feature is set up. */
+  isSetUp?: (setupData: SetupData) => boolean;
 }
 
 export const MAIN_NAVIGATION: NavigationEntry[] = [
   { to: '/reports', labelKey: 'console.navigation.reports', icon: mdiChartBar },
+  {
+    to: '/coverage',
+    labelKey: 'console.navigation.coverage',
+    icon: mdiCalendarCheckOutline,
+    isSetUp: ({ schedules }) => schedules.length > 0,
+  },
   {
     to: '/inspections',
     labelKey: 'console.navigation.inspections',

@@ -9,7 +9,7 @@ export const coverageQuerySchema = reportQuerySchema.safeExtend({
 export type CoverageQuery = z.infer<typeof coverageQuerySchema>;
 
 /** Counts of required inspections. */
-const coverageMetricsSchema = z.object({
+export const coverageMetricsSchema = z.object({
   /** Includes `runningCompletedCount`. */
   completedCount: z.number(),
   missedCount: z.number(),

@@ -7,6 +7,7 @@ import {
   passwordChangeBodySchema,
 } from '@tallywalk/core';
 import { useMutation } from '@tanstack/react-query';
+import { useSetupData } from '../../api/bootstrap';
 import { requestJson } from '../../api/client';
 import { useCurrentUser } from '../../api/session';
 import { showSuccess } from '../../components/notifications';
@@ -15,10 +16,12 @@ import { SectionCard } from '../../components/SectionCard';
 import { focusFirstError, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
+import { MorningEmailCard } from './MorningEmailCard';
 
 export function OwnAccountPage() {
   const { t } = useI18n();
   const user = useCurrentUser();
+  const { schedules } = useSetupData();
   const signInName = getSignInName(user);
   const form = useForm({
     initialValues: { currentPassword: '', newPassword: '' },
@@ -46,6 +49,7 @@ export function OwnAccountPage() {
         title={t('console.accounts.ownAccount')}
         subtitle={`${user.name} · ${signInName}`}
       />
+      {user.role === 'supervisor' && user.hasEmail && schedules.length > 0 && <MorningEmailCard />}
       <SectionCard
         title={t('common.accounts.passwordChange.title')}
         description={t('common.accounts.passwordChange.introduction')}

@@ -1,5 +1,6 @@
 import { Group, Stack, Text } from '@mantine/core';
 import {
+  mdiAlertOutline,
   mdiCalendarBlankOutline,
   mdiCheck,
   mdiCloseCircleOutline,
@@ -133,6 +134,7 @@ export function DecliningSitesCard({
   const { t } = useI18n();
   const decliningSites = findDecliningSites(report.sites);
   const page = usePage(decliningSites, PAGE_SIZE, ...useHistoryState('decliningPageIndex', 0));
+  const skippedAreaCount = report.skippedAreas.length;
   const hasComparison = report.sites.some(
     (site) => site.averageScore !== null && site.previousAverageScore !== null,
   );
@@ -148,7 +150,15 @@ export function DecliningSitesCard({
           description={t('console.reports.declining.noComparison.description')}
         />
       )}
-      {hasComparison && decliningSites.length === 0 && (
+      {hasComparison && decliningSites.length === 0 && skippedAreaCount > 0 && (
+        <EmptyState
+          icon={mdiAlertOutline}
+          colour="orange"
+          title={t('console.areaRankings.noDecline.heading')}
+          description={t('console.areaRankings.noDecline.warning', { count: skippedAreaCount })}
+        />
+      )}
+      {hasComparison && decliningSites.length + skippedAreaCount === 0 && (
         <EmptyState
           icon={mdiCheck}
           colour="green"

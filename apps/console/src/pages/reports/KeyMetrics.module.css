@@ -15,11 +15,11 @@
   color: inherit;
   text-decoration: none;
 
-  &:hover {
+  &[href]:hover {
     border-color: var(--colour-primary);
   }
 
-  &:active {
+  &[href]:active {
     background: var(--colour-primary-tint);
   }
 }

@@ -1,43 +1,13 @@
-import { Group, Text } from '@mantine/core';
-import { mdiChevronRight } from '@mdi/js';
 import type { ReportReply, WorkOrderCountsReply } from '@tallywalk/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { Link } from 'react-router';
-import { Icon } from '../../components/Icon';
 import { StatusChip } from '../../components/StatusChip';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { ChangeChip } from './ChangeChip';
+import { CoverageMetric } from './CoverageMetric';
+import { KeyMetric, KeyMetricGrid } from './KeyMetric';
 import { formatAverage, formatPassRate, NO_VALUE } from './metricFormatting';
-import classes from './KeyMetrics.module.css';
-
-interface KeyMetricProps {
-  label: string;
-  value: string;
-  chip: ReactNode;
-  caption: string;
-  to: string;
-}
-
-function KeyMetric({ label, value, chip, caption, to }: KeyMetricProps) {
-  return (
-    <Link to={to} className={classes.metric}>
-      <span className={classes.label}>
-        {label}
-        <Icon path={mdiChevronRight} size={18} />
-      </span>
-      <Group gap="0 10px">
-        <span className={classes.value}>{value}</span>
-        {chip}
-      </Group>
-      <Text size="xs" c="dimmed">
-        {caption}
-      </Text>
-    </Link>
-  );
-}
 
 interface KeyMetricsProps {
   report: ReportReply;
@@ -47,7 +17,7 @@ interface KeyMetricsProps {
 
 export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
   const { t, formatNumber } = useI18n();
-  const { previous } = report;
+  const { previous, areaCount, inspectedAreaCount } = report;
   const counts = countsQuery.data;
 
   function describePrevious(valueText: string): string {
@@ -66,14 +36,16 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
   }
 
   return (
-    <div className={classes.grid}>
+    <KeyMetricGrid>
       <KeyMetric
         label={t('console.reports.metrics.averageScore')}
         value={formatAverage(report.averageScore)}
         chip={<ChangeChip value={report.averageScore} previousValue={previous.averageScore} />}
         caption={describePrevious(formatAverage(previous.averageScore))}
+        note={t('console.coverage.inspectedAreas', { inspectedAreaCount, count: areaCount })}
         to={getInspectionsUrl(filters)}
       />
+      <CoverageMetric filters={filters} />
       <KeyMetric
         label={t('console.reports.passRate')}
         value={formatPassRate(report.passRate)}
@@ -110,6 +82,6 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
           to={getWorkOrdersUrl({ overdue: true, siteId: filters.siteId })}
         />
       )}
-    </div>
+    </KeyMetricGrid>
   );
 }

@@ -19,6 +19,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useOwnSites } from '../../hooks/useOwnSites';
 import { ExportMenu } from '../inspections/ExportMenu';
+import { AreaRankingCards } from './AreaRankingCards';
 import { FailingItemsCard } from './FailingItemsCard';
 import { KeyMetrics } from './KeyMetrics';
 import { NoSitesPage } from './NoSitesPage';
@@ -26,6 +27,7 @@ import { ReportPrintButton } from './ReportPrintButton';
 import { SitesCard } from './SitesCard';
 import { DecliningSitesCard } from './DecliningSitesCard';
 import { TrendCard } from './TrendCard';
+import { useReportCoverage } from './useReportCoverage';
 
 export function ReportsPage() {
   const { t, formatDateRange, formatTimeZone } = useI18n();
@@ -46,9 +48,10 @@ export function ReportsPage() {
     ...createWorkOrderCountsQuery({ siteId }),
     enabled: showsWorkOrders,
   });
+  const coverageQuery = useReportCoverage(filters);
   const counts = countsQuery.data;
   const filterKey = JSON.stringify(filters);
-  const isLoading = [reportQuery, failingItemsQuery, countsQuery].some(
+  const isLoading = [reportQuery, failingItemsQuery, countsQuery, coverageQuery].some(
     (result) => result.isEnabled && (result.isPending || result.isPlaceholderData),
   );
   const siteReports = reportQuery.data?.sites;
@@ -103,6 +106,7 @@ export function ReportsPage() {
                   />
                   <TrendCard report={report} range={report.query} filters={filters} />
                 </SplitLayout>
+                <AreaRankingCards report={report} filters={filters} />
                 <SplitLayout>
                   <SitesCard
                     key={filterKey}
@@ -122,6 +126,7 @@ export function ReportsPage() {
                     description={t('console.reports.empty.description')}
                   />
                 </SectionCard>
+                <AreaRankingCards report={report} filters={filters} />
                 {report.sites.length > 0 && (
                   <SitesCard
                     key={filterKey}

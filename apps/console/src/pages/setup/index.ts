@@ -1,6 +1,7 @@
 import {
   mdiAccountMultipleOutline,
   mdiArrowUpBoldOutline,
+  mdiCalendarEdit,
   mdiCogOutline,
   mdiEmailOutline,
   mdiFormatListChecks,
@@ -11,9 +12,16 @@ import type { NavigationEntry } from '../../shell/navigation';
 
 export { FailedEmailBanner } from './email-log/FailedEmailBanner';
 
+/** An entry without a `permission` is for admins. */
 export const SETUP_NAVIGATION: NavigationEntry[] = [
   { to: '/sites', labelKey: 'console.navigation.sites', icon: mdiOfficeBuildingOutline },
   { to: '/templates', labelKey: 'console.navigation.templates', icon: mdiFormatListChecks },
+  {
+    to: '/schedules',
+    labelKey: 'console.navigation.schedules',
+    icon: mdiCalendarEdit,
+    permission: 'manageSchedules',
+  },
   { to: '/users', labelKey: 'console.navigation.users', icon: mdiAccountMultipleOutline },
   {
     to: '/escalation-rules',

@@ -1,4 +1,5 @@
 import {
+  coverageMetricsSchema,
   excusalBodySchema,
   idParamsSchema,
   idSchema,
@@ -12,7 +13,7 @@ import { loadReportScope } from '../inspections/inspectionFilters';
 import { addPrecondition } from '../setup/preconditions';
 import { addExcusal, removeExcusal } from './excusalWrites';
 import { loadScheduleProgress } from './scheduleQueries';
-import { deleteSchedule, saveSchedule } from './scheduleWrites';
+import { deleteSchedule, previewSchedule, saveSchedule } from './scheduleWrites';
 
 const tags = ['Schedules'];
 
@@ -32,6 +33,20 @@ export function registerScheduleRoutes(app: App, context: AppContext): void {
       },
     },
     ({ user, params, body }) => saveSchedule(context, user, { ...body, ...params }),
+  );
+
+  app.post(
+    '/schedules/preview',
+    {
+      config: { access: 'manageSchedules' },
+      schema: {
+        tags,
+        summary: 'Count what a new schedule would already have missed',
+        body: scheduleWriteSchema,
+        response: { 200: coverageMetricsSchema },
+      },
+    },
+    async ({ user, body }) => previewSchedule(context, await loadReportScope(db, user), body),
   );
 
   app.delete(

@@ -1,11 +1,14 @@
 import {
   ApiError,
   applyScheduleWrite,
+  assembleCoverage,
   createMessage,
   hasSite,
+  listEndedPeriods,
   listReportedSiteIds,
   projectSchedule,
   scheduleBodySchema,
+  type CoverageMetrics,
   type Schedule,
   type ScheduleBody,
   type ScheduleSetup,
@@ -20,10 +23,12 @@ import type { Database } from '../../db/database';
 import { schedules, users } from '../../db/schema';
 import { createFieldIssue } from '../../fieldIssues';
 import { createValidationError } from '../../http/errorHandler';
+import type { ReportScope } from '../inspections/inspectionFilters';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
 import { listSchedules, loadScheduleSetup, loadToday } from '../setup/scheduleRecords';
 import { runSetupTransaction } from '../setup/setupQueries';
 import { assertReferencesExist } from '../setup/setupWrites';
+import { loadInspectionDays } from './coverageQueries';
 import { getSchedule } from './scheduleQueries';
 
 function resolveScheduleWrite(
@@ -101,6 +106,22 @@ export function saveSchedule(
     await recordChanges(transaction, orgId, [{ entity: 'schedule', entityId: id }]);
     return projectSchedule(scope, schedule);
   });
+}
+
+/** Counts the ended periods that a new schedule would start with, and stores nothing. */
+export async function previewSchedule(
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  scope: ReportScope,
+  write: ScheduleWrite,
+): Promise<CoverageMetrics> {
+  const { orgId } = scope;
+  const setup = await loadScheduleSetup(db, orgId, write.siteIds);
+  const body = resolveScheduleWrite(undefined, write, setup);
+  assertSetupReferences(scope, body, setup);
+  const today = await loadToday(db, clock, orgId);
+  const schedule = applyScheduleWrite(undefined, { ...body, id: '', orgId }, setup, today);
+  const selection = [{ schedule, periods: listEndedPeriods(schedule, today) }];
+  return assembleCoverage(selection, today, await loadInspectionDays(db, scope, selection));
 }
 
 /** Removes the schedule from every report, past ones too. Its inspections stay. */

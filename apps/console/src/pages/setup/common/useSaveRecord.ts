@@ -18,7 +18,7 @@ interface SaveOptions {
 export function useSaveRecord<Name extends SetupKind>(listName: Name) {
   const queryClient = useQueryClient();
   return async (id: string, body: unknown, options?: SaveOptions) => {
-    const path = `/admin/${kebabCase(listName)}/${id}`;
+    const path = `${listName === 'schedules' ? '' : '/admin'}/${kebabCase(listName)}/${id}`;
     const record = await requestJson<FeedRecord<Name>>(path, { method: 'PUT', ...options, body });
     await queryClient.cancelQueries(bootstrapQuery);
     queryClient.setQueryData(bootstrapQuery.queryKey, (reply) => {

@@ -6,6 +6,7 @@ import { flushSync } from 'react-dom';
 import { v4 as createRecordId } from 'uuid';
 import type { z } from 'zod';
 import { useRefreshSetupData } from '../../../api/bootstrap';
+import type { MessageByCode } from '../../../api/errorMessages';
 import { showSuccess } from '../../../components/notifications';
 import { focusFirstError, showFormError } from '../../../forms/formErrors';
 import { useSchemaValidator } from '../../../forms/useSchemaValidator';
@@ -24,6 +25,7 @@ interface SetupFormOptions<Values, Saved> {
   /** Adds the errors that `bodySchema` cannot give, among them those of a list's plain entries. */
   validateValues?: (values: Values) => FormErrors;
   saveRecord: SaveRecord<Saved>;
+  errorMessages?: MessageByCode;
   getSuccessMessage?: (saved: Saved, values: Values) => string;
   onSaved?: (saved: Saved) => unknown;
   onInvalid?: (firstErrorPath: string) => void;
@@ -73,7 +75,7 @@ export function useSetupForm<
       ),
     onError: async (error) => {
       const stored = findStoredRecord<Saved>(error);
-      if (!stored) return showFormError(form, error);
+      if (!stored) return showFormError(form, error, options.errorMessages);
       // The stored record can refer to a user or a rule that is not loaded yet.
       await refreshSetupData();
       mergeStoredRecord(stored);

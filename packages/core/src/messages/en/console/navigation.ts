@@ -1,9 +1,11 @@
 export const navigation = {
   reports: 'Reports',
+  coverage: 'Coverage',
   inspections: 'Inspections',
   workOrders: 'Work orders',
   sites: 'Sites and areas',
   templates: 'Templates',
+  schedules: 'Schedules',
   users: 'Users',
   escalationRules: 'Escalation rules',
   emailLog: 'E-mail log',

@@ -1,10 +1,14 @@
 export const pager = {
   previous: {
+    areas: 'Previous areas',
+    schedules: 'Previous schedules',
     page: 'Previous page',
     photo: 'Previous photo',
     sites: 'Previous sites',
   },
   next: {
+    areas: 'Next areas',
+    schedules: 'Next schedules',
     page: 'Next page',
     photo: 'Next photo',
     sites: 'Next sites',

@@ -3,10 +3,12 @@ import type * as english from '../../en/console/navigation';
 
 export const navigation: Translation<typeof english.navigation> = {
   reports: 'Informes',
+  coverage: 'Cobertura',
   inspections: 'Inspecciones',
   workOrders: 'Órdenes de trabajo',
   sites: 'Sitios y áreas',
   templates: 'Plantillas',
+  schedules: 'Programaciones',
   users: 'Usuarios',
   escalationRules: 'Escalamiento',
   emailLog: 'Registro de correos',

@@ -1,0 +1,57 @@
+import { VisuallyHidden } from '@mantine/core';
+import { mdiCheck, mdiClose } from '@mdi/js';
+import { type AreaCell, type CoverageGrid, formatScore } from '@tallywalk/core';
+import { Link } from 'react-router';
+import { Icon } from '../../components/Icon';
+import { getInspectionsUrl } from '../../filters/inspectionFilters';
+import { useI18n } from '../../hooks/useI18n';
+import { NO_VALUE } from '../reports/metricFormatting';
+import classes from './GridTable.module.css';
+
+interface AreaCellContentProps {
+  areaId: string;
+  period: CoverageGrid['periods'][number];
+  cell: AreaCell | null | undefined;
+}
+
+/** Shows the latest score, or what is outstanding. It opens the inspection, or the list of several. */
+export function AreaCellContent({ areaId, period, cell }: AreaCellContentProps) {
+  const { t } = useI18n();
+  if (!cell) return <span className={classes.cell}>{NO_VALUE}</span>;
+
+  const { state, requiredCount, completedCount, inspectionCount, latestInspection } = cell;
+  const outstandingText =
+    state !== 'done' &&
+    (requiredCount > 1
+      ? t(`console.coverage.outstanding.${state}`, { count: requiredCount - completedCount })
+      : t(`console.coverage.states.${state}`));
+  if (!latestInspection) {
+    return (
+      <span className={classes.cell} data-state={state}>
+        {outstandingText}
+      </span>
+    );
+  }
+
+  const { from, to, templateId } = period;
+  const band = latestInspection.passed ? 'pass' : 'fail';
+  return (
+    <Link
+      to={
+        inspectionCount > 1
+          ? getInspectionsUrl({ from, to, templateId, areaId })
+          : `/inspections/${latestInspection.id}`
+      }
+      className={classes.cell}
+      data-state={state === 'done' ? band : state}
+    >
+      {outstandingText || (
+        <>
+          <Icon path={latestInspection.passed ? mdiCheck : mdiClose} size={14} />
+          {formatScore(latestInspection.scorePercent)}
+          <VisuallyHidden> {t(`common.results.${band}`)}</VisuallyHidden>
+        </>
+      )}
+    </Link>
+  );
+}

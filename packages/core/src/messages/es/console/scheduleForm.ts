@@ -1,0 +1,83 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/console/scheduleForm';
+
+export const scheduleForm: Translation<typeof english.scheduleForm> = {
+  newTitle: 'Nueva programación',
+  back: 'Todas las programaciones',
+  notFound: 'Esta programación no existe',
+  save: 'Guardar programación',
+  editNote:
+    'Un cambio rige desde el periodo en curso. Los periodos terminados quedan como estaban.',
+  needsAllSites:
+    'Esta programación también cubre sitios que usted no tiene. Pida a un administrador que la cambie.',
+  scopeTitle: 'Qué y dónde',
+  nameHint: 'Lo ven los clientes de estos sitios',
+  templateHint: 'Solo cuentan las inspecciones con ella',
+  areas: 'Áreas',
+  allAreas: 'Todas a las que aplica la plantilla',
+  someAreas: 'Solo algunas',
+  chosenAreas: 'Áreas elegidas',
+  areaSearch: 'Buscar un área, un tipo o un piso',
+  areaGroup_one: '{{name}} ({{count, number}} área)',
+  areaGroup_other: '{{name}} (las {{count, number}} áreas)',
+  noAreas: 'Elija al menos un área',
+  inspectorHint: 'Aparece como pendiente en su teléfono. Cuenta la inspección de cualquiera.',
+  inspectorLacksSites_one:
+    'No puede inspeccionar en {{count, number}} de estos sitios; allí queda pendiente para todos.',
+  inspectorLacksSites_other:
+    'No puede inspeccionar en {{count, number}} de estos sitios; allí queda pendiente para todos.',
+  frequencyTitle: 'Frecuencia',
+  periodLength: 'Repetir cada',
+  unit: 'Unidad',
+  units: {
+    day_one: 'día',
+    day_other: 'días',
+    week_one: 'semana',
+    week_other: 'semanas',
+    month_one: 'mes',
+    month_other: 'meses',
+  },
+  startDate: 'Empieza el',
+  weekdays: 'En estos días',
+  requirement: 'En cada periodo, inspeccionar',
+  eachArea: 'Cada área',
+  sample: 'Una muestra',
+  inspectionsPerArea: 'Inspecciones de cada área',
+  sampleSize: 'Áreas distintas en cada sitio',
+  pausesAndEnd: 'Pausas y fin',
+  setEndDate: 'Poner fecha de fin',
+  endDate: 'Termina el',
+  endDateHint: 'Déjelo vacío para que no termine.',
+  cutShort: 'Esto acorta el periodo del {{range}}, que entonces no pide nada.',
+  pauses: {
+    title: 'Pausas',
+    label: 'Pausa {{number}}',
+    add: 'Agregar una pausa',
+    remove: 'Quitar la pausa {{number}}',
+    days: {
+      from: 'En pausa desde',
+      to: 'En pausa hasta',
+    },
+    covered_one: 'Cubre {{count, number}} periodo: {{range}}.',
+    covered_other: 'Cubre {{count, number}} periodos: {{range}}.',
+    noneCovered: 'No cubre ningún periodo completo, así que todo sigue pendiente.',
+    past: 'Estos días ya pasaron, así que un cambio aquí no los afecta. Un administrador puede justificar omisiones en la página Cobertura.',
+  },
+  summary: {
+    title: 'Lo que pide',
+    incomplete: 'Elija la plantilla, los sitios y la frecuencia, y aquí verá el resumen.',
+    areaCount_one: '{{count, number}} área',
+    areaCount_other: '{{count, number}} áreas',
+    noAreas:
+      'La plantilla no aplica a ningún área activa de estos sitios, así que no habrá nada pendiente.',
+    firstPeriod: 'Primer periodo: {{range}}',
+    currentPeriod: 'Periodo en curso: {{range}}',
+    ended: 'Terminó o está archivada, así que no hay nada pendiente.',
+    counting: 'Empieza en el pasado. Contando lo omitido…',
+    countFailed: 'Empieza en el pasado y no se pudo contar lo omitido. Revise su conexión.',
+    noneMissed: 'Empieza en el pasado y no se omitió nada.',
+    missed_one: 'Empieza en el pasado, así que {{count, number}} inspección contará como omitida.',
+    missed_other:
+      'Empieza en el pasado, así que {{count, number}} inspecciones contarán como omitidas.',
+  },
+};
