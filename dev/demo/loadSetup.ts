@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { applyItemDefaults, type Template } from '@tallywalk/core';
+import { applyItemDefaults, type ServiceLevel, type Template } from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
 import type { AppContext } from '../../apps/server/src/context';
 import type { AuthenticatedUser } from '../../apps/server/src/features/auth/authenticator';
 import { createOrganisation } from '../../apps/server/src/features/auth/createOrganisation';
+import { loadServiceLevel } from '../../apps/server/src/features/setup/serviceLevels';
 import {
   saveArea,
   saveEscalationRule,
+  saveOrganisation,
   saveSite,
 } from '../../apps/server/src/features/setup/setupWrites';
 import { saveTemplate } from '../../apps/server/src/features/setup/templateWrites';
@@ -19,6 +21,7 @@ import { DEMO_USERS, type UserKey } from './users';
 export interface DemoLocation {
   site: DemoSite;
   siteId: string;
+  serviceLevel: ServiceLevel;
   areaId: string;
   areaCode: string;
   template: Template;
@@ -50,7 +53,7 @@ function buildTemplate(orgId: string, demoTemplate: DemoTemplate): Template {
 
 export async function loadSetup(context: AppContext, timeZone: string): Promise<DemoSetup> {
   const { db } = context;
-  const { admin } = await createOrganisation(db, {
+  const { organisation, admin } = await createOrganisation(db, {
     name: 'Larkfield Facilities',
     timeZone,
     adminName: DEMO_USERS.admin.name,
@@ -61,16 +64,17 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
 
   const users = await loadUsers(context, admin);
 
-  const rules = mapValues(DEMO_RULES, ({ name, levels }) => ({
+  const rules = mapValues(DEMO_RULES, ({ levels, ...rule }) => ({
+    ...rule,
     id: randomUUID(),
     orgId,
-    name,
     levels: levels.map(({ afterMinutesOverdue, notifyUsers }) => ({
       afterMinutesOverdue,
       notifyUserIds: notifyUsers.map((userKey) => users[userKey].id),
     })),
   }));
   for (const rule of Object.values(rules)) await saveEscalationRule(db, rule);
+  await saveOrganisation(db, { ...organisation, defaultEscalationRuleId: rules.standard.id });
 
   const templates = mapValues(DEMO_TEMPLATES, (template) => buildTemplate(orgId, template));
   for (const template of Object.values(templates)) await saveTemplate(context, template);
@@ -85,11 +89,12 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
       recipientEmails: site.recipientEmails,
       escalationRuleId: site.rule && rules[site.rule].id,
     });
+    const serviceLevel = await loadServiceLevel(db, orgId, siteId);
     for (const [code, name, templateKey] of site.areas) {
       const { id: areaId } = await saveArea(context, { ...createRecord(), siteId, name, code });
       const template = templates[templateKey];
       const demoItems = DEMO_TEMPLATES[templateKey].items;
-      locations.push({ site, siteId, areaId, areaCode: code, template, demoItems });
+      locations.push({ site, siteId, serviceLevel, areaId, areaCode: code, template, demoItems });
     }
   }
   await assignSites(context, users, locations);

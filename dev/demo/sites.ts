@@ -1,18 +1,21 @@
+import type { EscalationRuleBody } from '@tallywalk/core';
 import type { TemplateKey } from './templates';
 import type { UserKey } from './users';
 
-interface DemoRule {
-  name: string;
+interface DemoRule extends Omit<EscalationRuleBody, 'levels'> {
   levels: { afterMinutesOverdue: number; notifyUsers: UserKey[] }[];
 }
 
+/** `standard` is the organisation's default. Its working day has 540 minutes. */
 export const DEMO_RULES = {
   standard: {
     name: 'Standard',
+    workingHours: { weekdays: [1, 2, 3, 4, 5], startTime: '08:00', endTime: '17:00', holidays: [] },
+    dueMinutesByPriority: { urgent: 240, high: 540, normal: 1620, low: 2700 },
     levels: [
       { afterMinutesOverdue: 60, notifyUsers: ['supervisor'] },
-      { afterMinutesOverdue: 480, notifyUsers: ['admin'] },
-      { afterMinutesOverdue: 2880, notifyUsers: ['supervisor', 'admin'] },
+      { afterMinutesOverdue: 540, notifyUsers: ['admin'] },
+      { afterMinutesOverdue: 1620, notifyUsers: ['supervisor', 'admin'] },
     ],
   },
   clinical: {
@@ -28,6 +31,7 @@ export interface DemoSite {
   name: string;
   clientName: string | null;
   recipientEmails: string[];
+  /** `null` follows the default. */
   rule: keyof typeof DEMO_RULES | null;
   inspector: UserKey;
   /** The probability that an item gets a low rating, or `null` on a day without an inspection. */
@@ -40,7 +44,7 @@ export const DEMO_SITES: DemoSite[] = [
     name: 'Harbour Office',
     clientName: 'Harbour Insurance',
     recipientEmails: ['facilities@harbour.example', 'reception@harbour.example'],
-    rule: 'standard',
+    rule: null,
     inspector: 'inspector',
     getFaultProbability: () => 0.06,
     areas: [
@@ -72,7 +76,7 @@ export const DEMO_SITES: DemoSite[] = [
     name: 'Northgate School',
     clientName: 'Northgate Council',
     recipientEmails: ['bursar@northgate.example'],
-    rule: 'standard',
+    rule: null,
     inspector: 'secondInspector',
     // Its scores have fallen over the last five weeks.
     getFaultProbability: (daysAgo) => Math.max(0.04, 0.32 - daysAgo * 0.008),
@@ -89,7 +93,7 @@ export const DEMO_SITES: DemoSite[] = [
     name: 'Riverside Library',
     clientName: 'Northgate Council',
     recipientEmails: ['buildings@riverside.example'],
-    rule: 'standard',
+    rule: null,
     inspector: 'supervisor',
     getFaultProbability: (daysAgo) => 0.03 + daysAgo * 0.001,
     areas: [

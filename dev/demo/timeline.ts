@@ -4,6 +4,7 @@ import {
   buildNoteWrite,
   buildTransitionWrite,
   getDefaultDueAt,
+  getNextEscalation,
   HOUR_MS,
   MINUTE_MS,
   type WorkOrder,
@@ -18,7 +19,6 @@ import { saveWorkOrder } from '../../apps/server/src/features/work-orders/saveWo
 import { buildInspection, planInspections } from './inspectionHistory';
 import type { DemoLocation, DemoSetup } from './loadSetup';
 import { drawPhoto } from './photoDrawings';
-import { DEMO_RULES } from './sites';
 import type { UserKey } from './users';
 import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders';
 
@@ -66,9 +66,9 @@ function planWorkOrder(
   const { title, description, priority, areaCode, updates = [] } = order;
   const location = setup.locations.find((candidate) => candidate.areaCode === areaCode);
   if (!location) throw new Error(`areaCode ${areaCode} is not in DEMO_SITES`);
-  const { site, siteId, areaId } = location;
+  const { siteId, areaId, serviceLevel } = location;
   const createdAtMs = nowMs - Math.round(order.createdHoursAgo * HOUR_MS);
-  const dueAt = getDefaultDueAt(priority, createdAtMs);
+  const dueAt = getDefaultDueAt(priority, createdAtMs, serviceLevel);
   const assigneeId = setup.users[order.assignee].id;
   const form = { title, description, priority, siteId, areaId, assigneeId, dueAt };
   const getWriteContext = () => ({ nowMs: context.clock.getTimeMs(), createId: randomUUID });
@@ -100,10 +100,11 @@ function planWorkOrder(
           : buildNoteWrite(stored, { text: note }, getWriteContext()),
       ),
   }));
-  const escalationSteps = (site.rule ? DEMO_RULES[site.rule].levels : []).map((level) => ({
-    timeMs: Date.parse(dueAt) + (level.afterMinutesOverdue + 1) * MINUTE_MS,
-    executeStep: () => runEscalations(context),
-  }));
+  const escalationSteps = serviceLevel.levels.flatMap((_, escalationLevel) => {
+    const next = getNextEscalation({ ...form, status: 'open', escalationLevel }, serviceLevel);
+    const executeStep = () => runEscalations(context);
+    return next ? { timeMs: next.thresholdMs + MINUTE_MS, executeStep } : [];
+  });
   return [creationStep, ...updateSteps, ...escalationSteps];
 }
 

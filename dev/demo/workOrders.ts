@@ -21,7 +21,52 @@ export interface DemoWorkOrder {
   }[];
 }
 
+type PastOrder = [
+  title: string,
+  areaCode: string,
+  priority: Priority,
+  assignee: UserKey,
+  createdDaysAgo: number,
+  hoursToComplete: number,
+];
+
+/** Closed orders of the last month, for the on-time figures. */
+const PAST_ORDERS: PastOrder[] = [
+  ['Blocked toilet', 'HO-012', 'urgent', 'assignee', 26, 2],
+  ['Refill soap dispensers', 'HO-012', 'normal', 'cleaner', 23, 5],
+  ['Descale the hot tap', 'HO-104', 'low', 'assignee', 21, 70],
+  ['Sharps bin is full', 'EC-01', 'urgent', 'cleaningLead', 19, 1],
+  ['Loose cubicle lock', 'NS-C1', 'normal', 'assignee', 18, 170],
+  ['Grease behind the servery', 'NS-A4', 'high', 'assignee', 14, 98],
+  ['Gum on the carpet', 'RL-1', 'normal', 'cleaningLead', 12, 26],
+  ['Smears on the entrance glass', 'HO-001', 'high', 'cleaner', 9, 3],
+];
+
+function createPastOrder(pastOrder: PastOrder): DemoWorkOrder {
+  const [title, areaCode, priority, assignee, createdDaysAgo, hoursToComplete] = pastOrder;
+  return {
+    title,
+    description: '',
+    areaCode,
+    priority,
+    creator: 'supervisor',
+    assignee,
+    createdHoursAgo: createdDaysAgo * 24,
+    updates: [
+      { hoursLater: hoursToComplete - 0.5, user: assignee, transition: 'start' },
+      {
+        hoursLater: hoursToComplete,
+        user: assignee,
+        transition: 'complete',
+        note: 'Done and checked.',
+      },
+      { hoursLater: hoursToComplete + 20, user: 'supervisor', transition: 'close' },
+    ],
+  };
+}
+
 export const DEMO_WORK_ORDERS: DemoWorkOrder[] = [
+  ...PAST_ORDERS.map(createPastOrder),
   {
     title: 'Fire door won’t close',
     description: 'The first-floor door stops about 10 cm short of the frame.',

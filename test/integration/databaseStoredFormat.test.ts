@@ -1,9 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { buildCreateWrite, buildNoteWrite, buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
+import mapKeys from 'lodash/mapKeys.js';
+import omit from 'lodash/omit.js';
+import snakeCase from 'lodash/snakeCase.js';
 import sortBy from 'lodash/sortBy.js';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
+import { workOrders } from '../../apps/server/src/db/schema';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { runStatement } from '../../dev/postgres';
 import { createWriteContext, signIn } from '../support/factories';
@@ -12,6 +16,7 @@ import { sendDueEmails } from '../support/outbox';
 import { createTestClock } from '../support/testClock';
 import { createTestDatabase } from '../support/testDatabase';
 import { createTestServer } from '../support/testServer';
+import { HISTORY_CASES, replayHistory } from '../support/timelinessCases';
 
 /** Serves a release's migrated dump. `replies` has that release's reply for each path. */
 async function restoreFixture(version, statementBeforeMigration = '') {
@@ -186,4 +191,24 @@ test('takes every site from the assignees of release 1.0.0, and accepts their qu
     createWriteContext(server),
   );
   expect((await server.request('PUT', `/workorders/${id}`, { user, body })).body).toEqual({ id });
+});
+
+test('derives the on-time fields from the histories of release 1.0.0', async () => {
+  const rows = HISTORY_CASES.map(([title, steps]) => {
+    const order = replayHistory(steps);
+    const events = order.events.map((event) => omit(event, 'hasEffect', 'statusBefore'));
+    return mapKeys({ ...order, id: randomUUID(), title, events }, (_, field) => snakeCase(field));
+  });
+  const { server } = await restoreFixture(
+    '1.0.0',
+    `insert into public.work_orders
+     select * from jsonb_populate_recordset(null::public.work_orders, '${JSON.stringify(rows)}')`,
+  );
+  const orders = await server.db.select().from(workOrders);
+  for (const [title, , expected] of HISTORY_CASES) {
+    expect(
+      orders.find((order) => order.title === title),
+      title,
+    ).toMatchObject(expected);
+  }
 });

@@ -4,6 +4,7 @@ import {
   applyItemDefaults,
   buildCreateWrite,
   DAY_MS,
+  escalationRuleSchema,
   getCalendarDay,
   type Area,
   type EscalationRule,
@@ -134,7 +135,11 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
 
     createEscalationRule(overrides: Partial<EscalationRule> = {}): Promise<EscalationRule> {
       const rule = { id: randomUUID(), orgId, name: 'Test rule', levels: [], ...overrides };
-      return insertRecord('escalation_rule', schema.escalationRules, rule);
+      return insertRecord(
+        'escalation_rule',
+        schema.escalationRules,
+        escalationRuleSchema.parse(rule),
+      );
     },
   };
 }

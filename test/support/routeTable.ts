@@ -92,6 +92,7 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     otherOrgStatus: 200,
     getQuery: ({ site, today }) => ({ siteId: site.id, to: today }),
   },
+  'GET /reports/workorders': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
   'GET /reports/export': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
 
   'GET /reports/coverage': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },

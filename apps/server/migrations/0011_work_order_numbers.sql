@@ -21,6 +21,10 @@ UPDATE "work_orders" SET
 	"completed_at" = CASE WHEN "status" IN ('completed', 'closed') THEN coalesce((
 		SELECT max(("event" ->> 'at')::timestamptz) FROM jsonb_array_elements("events") AS "event"
 		WHERE "event" ->> 'toStatus' = 'completed' AND NOT "event" @> '{"hasEffect": false}'
+			AND "event" ->> 'at' <= ALL (
+				SELECT "closure" ->> 'at' FROM jsonb_array_elements("events") AS "closure"
+				WHERE "status" = 'closed' AND "closure" ->> 'toStatus' = 'closed' AND NOT "closure" ? 'hasEffect'
+			)
 	), "updated_at") END
 FROM (
 	SELECT "org_id", "id", row_number() OVER (PARTITION BY "org_id" ORDER BY "created_at", "id") AS "position"

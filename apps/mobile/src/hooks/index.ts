@@ -6,6 +6,7 @@ export { useRecordSyncState, useUnsentWork } from './syncState';
 export { useIsCompactWindow } from './useIsCompactWindow';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useLocationNames } from './useLocationNames';
+export { useServiceLevel } from './useServiceLevel';
 export {
   useDrafts,
   useFormDrafts,

@@ -20,6 +20,7 @@ import attempt from 'lodash/attempt.js';
 import difference from 'lodash/difference.js';
 import { z } from 'zod';
 import type { WorkOrderFields } from '../database/formDraft';
+import { calculateDueAt } from '../services/dueTimes';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
 import { getInputFailure } from './actionFailures';
@@ -100,9 +101,11 @@ export function createWorkOrderActions(
   return {
     createWorkOrder: ({ id, inspectionId, itemId, ...fields }) => {
       if (findOrder(id)) return { ok: true };
-      const { data, error } = formSchema.safeParse(fields);
+      const writeContext = getWriteContext();
+      const dueAt = fields.dueAt ?? calculateDueAt(context, fields, writeContext.nowMs);
+      const { data, error } = formSchema.safeParse({ ...fields, dueAt });
       if (error) return getInputFailure(error);
-      const body = buildCreateWrite({ ...data, inspectionId, itemId }, getWriteContext());
+      const body = buildCreateWrite({ ...data, inspectionId, itemId }, writeContext);
       return enqueueWrite(id, body);
     },
 

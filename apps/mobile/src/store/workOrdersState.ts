@@ -50,7 +50,8 @@ export interface WorkOrdersState {
   getLastAssigneeId: (siteId: string) => string | null;
   /** Returns a new form's initial values, prefilled from `source` if given. */
   prepareWorkOrder: (source?: InspectionItemReference) => NewWorkOrder;
-  createWorkOrder: (input: NewWorkOrder) => WorkOrderResult;
+  /** Without `dueAt`, the order gets the time that its site's rule allows from now. */
+  createWorkOrder: (input: Omit<NewWorkOrder, 'dueAt'> & { dueAt?: string }) => WorkOrderResult;
   /** Pass only the fields that the user changed. `photoIds` are added; none is removed. */
   editWorkOrder: (workOrderId: string, changes: Partial<WorkOrderFields>) => WorkOrderResult;
   changeStatus: (

@@ -1,4 +1,5 @@
-import { getDefaultDueAt, getItemOutcomes, getItemWorkOrderDefaults } from '@tallywalk/core';
+import { getItemOutcomes, getItemWorkOrderDefaults } from '@tallywalk/core';
+import { calculateDueAt } from '../services/dueTimes';
 import { createId } from '../services/identifiers';
 import type { UserStores } from './sessionState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
@@ -47,15 +48,16 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
   function prepareWorkOrder(source?: InspectionItemReference): NewWorkOrder {
     const item = source && findSourceItem(sourceStores, source);
     const defaults = item ? getItemWorkOrderDefaults(item) : EMPTY_DEFAULTS;
+    const siteId = item?.siteId ?? null;
     return {
       id: createId(adapters),
       inspectionId: item?.inspectionId ?? null,
       itemId: item?.itemId ?? null,
-      siteId: item?.siteId ?? null,
+      siteId,
       areaId: item?.areaId ?? null,
       ...defaults,
       assigneeId: item ? getViews().getLastAssigneeId(item.siteId) : null,
-      dueAt: getDefaultDueAt(defaults.priority, adapters.clock.getTimeMs()),
+      dueAt: calculateDueAt(context, { ...defaults, siteId }, adapters.clock.getTimeMs()),
     };
   }
 

@@ -6,6 +6,7 @@ import {
   type emailDeliveries,
   escalationRules,
   inspections,
+  organisations,
   schedules,
   sites,
   templates,
@@ -99,7 +100,10 @@ const CONDITION_BUILDERS: Record<ScopedTable['_']['name'], (scope: AccessScope) 
     if (!isStaff(scope.role)) return NO_ROWS;
     if (scope.hasAllSites) return ALL_ROWS;
     return sql`${escalationRules.id} in (
-      select ${sites.escalationRuleId} from ${sites} where ${matchRecords(sites, scope)})`;
+      select ${sites.escalationRuleId} from ${sites} where ${matchRecords(sites, scope)}
+      union all
+      select ${organisations.defaultEscalationRuleId} from ${organisations}
+      where ${organisations.id} = ${scope.orgId})`;
   },
 
   schedules: (scope) =>

@@ -2,7 +2,7 @@ import pick from 'lodash/pick.js';
 import { hasPermission, hasSite, isStaff, type User, type UserAccess } from '../accounts';
 import type { Inspection, InspectionSummary } from '../inspections';
 import { applyResultDefaults, type ItemResult } from '../items';
-import type { Area, Site } from '../setup';
+import type { Area, Organisation, Site } from '../setup';
 import type { WorkOrderSummary } from '../work-orders';
 
 // Each function takes a record that `reader` may read, and empties the fields that they may not.
@@ -22,6 +22,10 @@ export function projectUser(reader: UserAccess, user: User): User {
     ...(!hasPermission(reader.role, 'readUserAddresses') && NO_SIGN_IN_NAMES),
     siteIds: user.siteIds.filter((siteId) => hasSite(reader, siteId)),
   };
+}
+
+export function projectOrganisation(reader: Reader, organisation: Organisation): Organisation {
+  return isStaff(reader.role) ? organisation : { ...organisation, defaultEscalationRuleId: null };
 }
 
 /** A client, or a reader who only has a work order at the site, gets little more than its name. */

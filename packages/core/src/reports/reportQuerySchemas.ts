@@ -25,6 +25,9 @@ export const reportQuerySchema = dateRangeSchema.safeExtend({
 });
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
+export const onTimeQuerySchema = dateRangeSchema.safeExtend({ siteId: idParameterSchema });
+export type OnTimeQuery = z.infer<typeof onTimeQuerySchema>;
+
 export const failingItemsQuerySchema = reportQuerySchema.safeExtend({
   limit: limitParameterSchema,
 });

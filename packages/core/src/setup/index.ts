@@ -8,3 +8,4 @@ export * from './pastedLists';
 export * from './templateChoice';
 export * from './templateSchemas';
 export * from './walkingOrder';
+export * from './workingHours';

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
-import { createIssueText, DEFAULT_LOCALE, localeSchema, nameSchema } from '../common';
+import { createIssueText, DEFAULT_LOCALE, idSchema, localeSchema, nameSchema } from '../common';
 
 export function listTimeZones(): string[] {
   return moment.tz.names();
@@ -21,8 +21,9 @@ export const timeZoneSchema = z
 export const organisationBodySchema = z.object({
   name: nameSchema,
   timeZone: timeZoneSchema,
-  /** Left out, it keeps the stored value. */
+  // Left out, each of these keeps its stored value.
   locale: localeSchema.nullish(),
+  defaultEscalationRuleId: idSchema.nullish(),
 });
 export type OrganisationBody = z.infer<typeof organisationBodySchema>;
 
@@ -31,5 +32,7 @@ export const organisationSchema = z.object({
   name: z.string(),
   timeZone: z.string(),
   locale: localeSchema.catch(DEFAULT_LOCALE),
+  /** The rule of each site that has none of its own. */
+  defaultEscalationRuleId: z.string().nullable().default(null),
 });
 export type Organisation = z.infer<typeof organisationSchema>;

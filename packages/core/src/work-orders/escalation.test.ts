@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { OFFICE_TERMS } from '../../../../test/support/serviceLevelFixtures';
 import {
   createFormatters,
   createOrder,
@@ -8,11 +9,13 @@ import {
   supervisor,
   users,
 } from '../../../../test/support/workOrderFixtures';
-import { describeOverdue, getDefaultDueAt } from './dueTimes';
+import { describeLateness, getDefaultDueAt } from './dueTimes';
 import { describeNextEscalation } from './escalation';
+import { createServiceLevel } from './serviceLevels';
 
 const formatters = createFormatters('en');
-const rule = {
+const serviceLevel = {
+  ...createServiceLevel(null, 'UTC'),
   levels: [
     { afterMinutesOverdue: 10, notifyUserIds: [supervisor.id, otherAssignee.id] },
     { afterMinutesOverdue: 60, notifyUserIds: [] },
@@ -27,13 +30,19 @@ it.each([
   [{ status: 'completed' }, 0, null],
 ])('describes the next level of %j at minute %i', (fields, minute, expectedText) => {
   const context = { ...formatters, users, nowMs: getTimeMs(minute) };
-  expect(describeNextEscalation({ ...createOrder(), ...fields }, rule, context)).toBe(expectedText);
+  expect(describeNextEscalation({ ...createOrder(), ...fields }, serviceLevel, context)).toBe(
+    expectedText,
+  );
 });
 
 it('calls an order overdue only after its due time, and while it is active', () => {
-  expect(describeOverdue(createOrder(), getTimeMs(60), formatters)).toBeNull();
-  expect(describeOverdue(createOrder(), getTimeMs(71), formatters)).toBe('11 minutes overdue');
-  expect(describeOverdue(createOrder('cancel'), getTimeMs(71), formatters)).toBeNull();
+  expect(describeLateness(createOrder(), getTimeMs(60), serviceLevel, formatters)).toBeNull();
+  expect(describeLateness(createOrder(), getTimeMs(71), serviceLevel, formatters)).toBe(
+    '11 minutes overdue',
+  );
+  expect(
+    describeLateness(createOrder('cancel'), getTimeMs(71), serviceLevel, formatters),
+  ).toBeNull();
 });
 
 it.each([
@@ -42,5 +51,41 @@ it.each([
   ['normal', 72],
   ['low', 168],
 ])('makes a %s order due in %i hours', (priority, hourCount) => {
-  expect(getDefaultDueAt(priority, getTimeMs(0))).toBe(getTime(hourCount * 60));
+  expect(getDefaultDueAt(priority, getTimeMs(0), serviceLevel)).toBe(getTime(hourCount * 60));
 });
+
+// The order is due on a Monday at 10:00, which is minute 60.
+it.each([
+  [{}, 100, '40 working minutes overdue', '40 minutos hábiles de retraso'],
+  [{}, 900, '7 working hours overdue', '7 horas hábiles de retraso'],
+  [{}, 1690, '1 working day 3 hours overdue', '1 día hábil 3 horas de retraso'],
+  [{ dueAt: getTime(480) }, 900, 'Overdue', 'Vencida'],
+  [{ priority: 'urgent' }, 900, '14 hours overdue', '14 horas de retraso'],
+  [{ status: 'closed', completedAt: getTime(60) }, 900, null, null],
+  [
+    { status: 'closed', completedAt: getTime(120) },
+    900,
+    '1 working hour late',
+    '1 hora hábil después del plazo',
+  ],
+  [
+    { status: 'completed', completedAt: getTime(120), dueAt: getTime(300) },
+    400,
+    'Was first due today 10:00',
+    'Primer vencimiento: hoy 10:00',
+  ],
+])(
+  'describes the lateness of %j at minute %i in working time',
+  (fields, minute, ...expectedTexts) => {
+    const order = { ...createOrder(), ...fields };
+    const texts = ['en', 'es'].map((language) =>
+      describeLateness(
+        order,
+        getTimeMs(minute),
+        { ...serviceLevel, ...OFFICE_TERMS },
+        createFormatters(language),
+      ),
+    );
+    expect(texts).toEqual(expectedTexts);
+  },
+);

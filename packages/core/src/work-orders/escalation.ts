@@ -1,12 +1,12 @@
 import type { User } from '../accounts';
 import { MINUTE_MS } from '../common';
-import type { EscalationRule } from '../setup';
+import { addWorkingMs } from '../setup';
 import type { WorkOrderFormatters } from './labels';
 import { isActiveStatus } from './permissions';
+import { getWorkingCalendar, type ServiceLevel } from './serviceLevels';
 import type { WorkOrder } from './workOrderSchemas';
 
-type EscalationState = Pick<WorkOrder, 'status' | 'dueAt' | 'escalationLevel'>;
-type EscalationLevels = Pick<EscalationRule, 'levels'> | null | undefined;
+type EscalationState = Pick<WorkOrder, 'status' | 'priority' | 'dueAt' | 'escalationLevel'>;
 type EscalationUser = Pick<User, 'id' | 'name' | 'role' | 'active' | 'hasEmail'>;
 
 /** The stored `text` of the note that records a reset, by which the history recognises it. */
@@ -19,16 +19,19 @@ export interface NextEscalation {
   notifyUserIds: string[];
 }
 
-/** Returns `null` when the order is not active, or `rule` has no further level. */
+/** Returns `null` when the order is not active, or `serviceLevel` has no further level. */
 export function getNextEscalation(
   order: EscalationState,
-  rule: EscalationLevels,
+  serviceLevel: ServiceLevel,
 ): NextEscalation | null {
-  const nextLevel = rule?.levels[order.escalationLevel];
+  const nextLevel = serviceLevel.levels[order.escalationLevel];
   if (!nextLevel || !isActiveStatus(order.status)) return null;
+  const delayMs = nextLevel.afterMinutesOverdue * MINUTE_MS;
+  const calendar = getWorkingCalendar(order.priority, serviceLevel);
   return {
     level: order.escalationLevel + 1,
-    thresholdMs: Date.parse(order.dueAt) + nextLevel.afterMinutesOverdue * MINUTE_MS,
+    // The delay must be exceeded, so one that ends with a shift lasts until the next shift starts.
+    thresholdMs: addWorkingMs(Date.parse(order.dueAt), delayMs + 1, calendar) - 1,
     notifyUserIds: nextLevel.notifyUserIds,
   };
 }
@@ -48,10 +51,10 @@ function getLevelUsers<Candidate extends EscalationUser>(
 /** Returns `Goes to level 2 (Ana Reis, Tom Hale) after 10:00`, or `null` when no level follows. */
 export function describeNextEscalation(
   order: EscalationState,
-  rule: EscalationLevels,
+  serviceLevel: ServiceLevel,
   context: WorkOrderFormatters & { users: readonly EscalationUser[]; nowMs: number },
 ): string | null {
-  const next = getNextEscalation(order, rule);
+  const next = getNextEscalation(order, serviceLevel);
   if (!next) return null;
   const { t, getUserName, formatTime, users, nowMs } = context;
   const { level, thresholdMs, notifyUserIds } = next;

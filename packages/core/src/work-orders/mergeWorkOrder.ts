@@ -13,6 +13,7 @@ import { findTransition, hasWorkOrderRight } from './permissions';
 import { getCompletionState } from './proof';
 import { mergeSeenAt } from './seenState';
 import { applyEvents } from './statusReplay';
+import { getTimeliness } from './timeliness';
 import {
   EDITABLE_WORK_ORDER_FIELDS,
   type EditableWorkOrderField,
@@ -55,6 +56,7 @@ function createEmptyOrder({ workOrderId, sender, body }: WorkOrderWrite, now: st
     escalatedToIds: [],
     seenAt: null,
     completedAt: null,
+    countedDueAt: body.dueAt,
     completionNote: null,
     photoIds: [],
     proofPhotoIds: [],
@@ -101,7 +103,11 @@ function isIgnoredReopening({ hasEffect, fromStatus, toStatus }: WorkOrderEvent)
   return !hasEffect && findTransition(fromStatus, toStatus) === 'reopen';
 }
 
-function omitDueTime(body: WorkOrderBody, { dueAt }: WorkOrder): WorkOrderBody {
+/** Returns a write like `body` that leaves the order's due time unchanged. */
+export function omitDueTime(
+  body: Omit<WorkOrderBody, 'dueAt'>,
+  { dueAt }: WorkOrder,
+): WorkOrderBody {
   return {
     ...body,
     dueAt,
@@ -144,7 +150,8 @@ function getAdditions(order: WorkOrder, { sender, body }: WorkOrderWrite, now: s
 /** Sets the fields of `merged` that follow from its history. */
 function deriveFields(stored: WorkOrder, merged: WorkOrder): WorkOrder {
   const order = { ...merged, ...getCompletionState(merged), seenAt: mergeSeenAt(stored, merged) };
-  return { ...order, linkedInspectionIds: getLinkedInspectionIds(order) };
+  const { countedDueAt } = getTimeliness(order);
+  return { ...order, countedDueAt, linkedInspectionIds: getLinkedInspectionIds(order) };
 }
 
 /**

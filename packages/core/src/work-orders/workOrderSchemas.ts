@@ -105,6 +105,12 @@ export const workOrderBodySchema = workOrderFormSchema.extend({
 });
 export type WorkOrderBody = z.infer<typeof workOrderBodySchema>;
 
+/** A write as the server accepts it, which may leave the due time to the site's rule. */
+export const workOrderPutBodySchema = workOrderBodySchema.extend({
+  dueAt: timestampSchema.nullish(),
+});
+export type WorkOrderPutBody = z.infer<typeof workOrderPutBodySchema>;
+
 const workOrderEventSchema = z.object({
   id: z.string(),
   workOrderId: z.string(),
@@ -198,6 +204,8 @@ export const workOrderSummarySchema = z.object({
   createdById: z.string(),
   status: z.enum(WORK_ORDER_STATUSES),
   dueAt: z.string(),
+  /** The due time that it is judged by: the first that passed. `null` if it was cancelled before. */
+  countedDueAt: z.string().nullable().default(null),
   escalationLevel: z.number(),
   /** The users named on the levels that it has reached, who may read it at any site. */
   escalatedToIds: z.array(z.string()).optional(),

@@ -1,5 +1,4 @@
 import { Stack, Text } from '@mantine/core';
-import { describeOverdue } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { createWorkOrderListQuery } from '../../api/workOrders';
 import { DividedList } from '../../components/DividedList';
@@ -10,14 +9,13 @@ import { TextLink } from '../../components/TextLink';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
-import { useNowMs } from '../../hooks/useNowMs';
+import { useLatenessText } from '../work-orders/useLatenessText';
 import { WorkOrderChips } from '../work-orders/WorkOrderChips';
 
 export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: string }) {
-  const i18n = useI18n();
-  const { t } = i18n;
+  const { t } = useI18n();
   const { getUserName } = useNames();
-  const nowMs = useNowMs();
+  const describeLateness = useLatenessText();
   const { cursor, getPagerProps } = useCursorPaging();
   const listQuery = useQuery(createWorkOrderListQuery({ inspectionId, cursor }));
   return (
@@ -33,7 +31,7 @@ export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: strin
                 <Stack component="li" key={order.id} gap={4}>
                   <TextLink to={`/work-orders/${order.id}`}>{order.title}</TextLink>
                   <Text size="sm" c="dimmed">
-                    {[getUserName(order.assigneeId), describeOverdue(order, nowMs, i18n)]
+                    {[getUserName(order.assigneeId), describeLateness(order)]
                       .filter(Boolean)
                       .join(' · ')}
                   </Text>

@@ -4,6 +4,7 @@ import {
   completionNoteSchema,
   formatDateTimeInput,
   getDefaultDueAt,
+  getServiceLevel,
   isFinalStatus,
   noteSchema,
   type TransitionInput,
@@ -31,7 +32,8 @@ interface TransitionDialogProps {
 export function TransitionDialog(props: TransitionDialogProps) {
   const { t, formatIssue } = useI18n();
   const { order, transition, isSaving, onSubmit, onClose } = props;
-  const { timeZone } = useSetupData().organisation;
+  const serviceLevel = getServiceLevel(useSetupData(), order.siteId);
+  const { timeZone } = serviceLevel;
   const nowMs = useNowMs();
   const isCompletion = transition === 'complete';
   const offersDueTime = transition === 'reopen' && Date.parse(order.dueAt) < nowMs;
@@ -39,7 +41,7 @@ export function TransitionDialog(props: TransitionDialogProps) {
   const form = useForm({
     initialValues: {
       note: '',
-      dueAt: formatDateTimeInput(getDefaultDueAt(order.priority, nowMs), timeZone),
+      dueAt: formatDateTimeInput(getDefaultDueAt(order.priority, nowMs, serviceLevel), timeZone),
     },
     validate: {
       note: (note) => {

@@ -1,7 +1,8 @@
 import { Group } from '@mantine/core';
-import { mdiAccountOffOutline, mdiArrowUpBoldOutline } from '@mdi/js';
+import { mdiAccountOffOutline, mdiArrowUpBoldOutline, mdiClockAlertOutline } from '@mdi/js';
 import {
   isActiveStatus,
+  isLateCompletion,
   needsReassignment,
   type WorkOrderStatus,
   type WorkOrderSummary,
@@ -22,11 +23,19 @@ export function WorkOrderChips({ order }: { order: WorkOrderSummary }) {
   const { t } = useI18n();
   const { userById } = useSetupData();
   const { status, escalationLevel } = order;
+  const isLate = isLateCompletion(order);
   return (
     <Group gap={6}>
-      <StatusChip tone={TONE_BY_STATUS[status]}>
-        {t(`common.workOrders.statuses.${status}`)}
-      </StatusChip>
+      {!(isLate && status === 'completed') && (
+        <StatusChip tone={TONE_BY_STATUS[status]}>
+          {t(`common.workOrders.statuses.${status}`)}
+        </StatusChip>
+      )}
+      {isLate && (
+        <StatusChip tone="warning" icon={mdiClockAlertOutline}>
+          {t('common.serviceLevels.completedLate')}
+        </StatusChip>
+      )}
       {isActiveStatus(status) && escalationLevel > 0 && (
         <StatusChip tone="warning" icon={mdiArrowUpBoldOutline}>
           {t('console.workOrders.level', { level: escalationLevel })}

@@ -1,12 +1,13 @@
 import { Group, Text } from '@mantine/core';
 import { mdiAlertCircle, mdiChevronDown, mdiChevronUp, mdiMinus } from '@mdi/js';
-import { describeOverdue, type Priority, type WorkOrderSummary } from '@tallywalk/core';
+import { type Priority, type WorkOrderSummary } from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { Icon } from '../../components/Icon';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useLatenessText } from './useLatenessText';
 import { WorkOrderChips } from './WorkOrderChips';
 
 const STYLE_BY_PRIORITY: Record<Priority, { icon: string; colour: string; fontWeight: number }> = {
@@ -28,8 +29,8 @@ function PriorityLabel({ priority }: { priority: Priority }) {
 }
 
 export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] }) {
-  const i18n = useI18n();
-  const { t, formatRelativeTime } = i18n;
+  const { t, formatRelativeTime } = useI18n();
+  const describeLateness = useLatenessText();
   const { getLocationName, getUserName } = useNames();
   const nowMs = useNowMs();
   useReferencedRecords(workOrders);
@@ -39,7 +40,7 @@ export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] 
       <>
         {formatRelativeTime(order.dueAt, nowMs)}
         <Text size="sm" c="red" fw={600}>
-          {describeOverdue(order, nowMs, i18n)}
+          {describeLateness(order)}
         </Text>
       </>
     );

@@ -19,6 +19,7 @@ import {
   useAdapters,
   useCurrentTime,
   useI18n,
+  useServiceLevel,
   useSetup,
   useUserStores,
   useWorkOrders,
@@ -70,9 +71,10 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
     { ...initialDraft, values: { note, photoIds } },
     hasInput,
   );
+  const serviceLevel = useServiceLevel(workOrder.siteId);
   const offersNewDueAt = action === 'reopen' && Date.parse(workOrder.dueAt) < nowMs;
   const [dueAt, setDueAt] = useState(
-    offersNewDueAt ? getDefaultDueAt(workOrder.priority, nowMs) : undefined,
+    offersNewDueAt ? getDefaultDueAt(workOrder.priority, nowMs, serviceLevel) : undefined,
   );
   const [error, setError] = useState<string>();
   const [isLeaving, setIsLeaving] = useState(false);

@@ -1,4 +1,9 @@
-import { needsReassignment, type Priority, type WorkOrderStatus } from '@tallywalk/core';
+import {
+  isLateCompletion,
+  needsReassignment,
+  type Priority,
+  type WorkOrderStatus,
+} from '@tallywalk/core';
 import { Chip, ChipRow, SyncStateChip } from '../../components';
 import { useI18n, useRecordSyncState, useSetup } from '../../hooks';
 import type { LocalWorkOrder } from '../../store/workOrdersState';
@@ -22,11 +27,21 @@ const PRIORITY_TONES: Record<Priority, Tone> = {
 export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
   const { t } = useI18n();
   const { status, priority, escalationLevel } = workOrder;
+  const isLate = isLateCompletion(workOrder);
   const syncState = useRecordSyncState(workOrder.id);
   const isAssigneeInactive = useSetup((state) => needsReassignment(workOrder, state.userById));
   return (
     <ChipRow>
-      <Chip label={t(`common.workOrders.statuses.${status}`)} tone={STATUS_TONES[status]} />
+      {!(isLate && status === 'completed') && (
+        <Chip label={t(`common.workOrders.statuses.${status}`)} tone={STATUS_TONES[status]} />
+      )}
+      {isLate && (
+        <Chip
+          label={t('common.serviceLevels.completedLate')}
+          tone="warning"
+          icon="clock-alert-outline"
+        />
+      )}
       <Chip label={t(`common.workOrders.priorities.${priority}`)} tone={PRIORITY_TONES[priority]} />
       {escalationLevel > 0 && (
         <Chip

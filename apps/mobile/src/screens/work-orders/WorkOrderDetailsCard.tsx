@@ -17,7 +17,14 @@ import {
   Touchable,
   type IconName,
 } from '../../components';
-import { useDrafts, useHasSite, useI18n, useInspections, useSetup } from '../../hooks';
+import {
+  useDrafts,
+  useHasSite,
+  useI18n,
+  useInspections,
+  useServiceLevel,
+  useSetup,
+} from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWorkOrderFormatters, useWorkOrderText } from './useWorkOrderText';
 import { useStyles } from './workOrderStyles';
@@ -31,10 +38,9 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
   const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
   const users = useSetup((state) => state.activeUsers);
   const isAssigneeInactive = useSetup((state) => needsReassignment(workOrder, state.userById));
-  const rule = useSetup((state) =>
-    state.escalationRuleById.get(state.siteById.get(workOrder.siteId)?.escalationRuleId ?? ''),
-  );
-  const nextEscalation = describeNextEscalation(workOrder, rule, { ...formatters, users }) ?? '';
+  const serviceLevel = useServiceLevel(workOrder.siteId);
+  const nextEscalation =
+    describeNextEscalation(workOrder, serviceLevel, { ...formatters, users }) ?? '';
   const assignee = otherAssigneeName
     ? t('phone.workOrders.assignedTo', { name: otherAssigneeName })
     : t('phone.workOrders.assignedToYou');

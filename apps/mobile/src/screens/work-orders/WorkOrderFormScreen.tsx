@@ -19,7 +19,9 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
   const { workOrders } = useUserStores();
   const { haptics } = useAdapters();
   const showSnackbar = useSnackbar();
-  const { values, changes, draft, hasInput, changeValues } = useFormValues(route.params);
+  const { values, pickedDueAt, changes, draft, hasInput, changeValues } = useFormValues(
+    route.params,
+  );
   const { keepDraft, deleteDraft, capturePhoto } = useFormDraft(draft, hasInput);
   const [errors, setErrors] = useState<SaveFailure['fieldErrors']>();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -40,7 +42,9 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
   function saveWorkOrder() {
     if (isSavedRef.current) return;
     const { createWorkOrder, editWorkOrder } = workOrders.getState();
-    const result = workOrderId ? editWorkOrder(workOrderId, changes) : createWorkOrder(values);
+    const result = workOrderId
+      ? editWorkOrder(workOrderId, changes)
+      : createWorkOrder({ ...values, dueAt: pickedDueAt });
     if (!result.ok) {
       setErrors(mapValues(result.fieldErrors, i18n.formatIssue));
       hideErrorRef.current = showSnackbar({

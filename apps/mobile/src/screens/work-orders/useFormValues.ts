@@ -4,7 +4,7 @@ import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import omitBy from 'lodash/omitBy.js';
 import { useState } from 'react';
-import { useCurrentTime, useUserStores } from '../../hooks';
+import { useCurrentTime, useServiceLevel, useUserStores } from '../../hooks';
 import type { RouteParams } from '../../navigation/routes';
 import type { WorkOrderDraft, WorkOrderFields } from '../../store/formDraftsState';
 import type { UserStores } from '../../store/sessionState';
@@ -46,7 +46,8 @@ export function useFormValues(params: FormParams) {
   const isNew = !params.workOrderId;
 
   const priority = entries.priority ?? initialValues.priority;
-  const dueAt = isNew ? getDefaultDueAt(priority, nowMs) : initialValues.dueAt;
+  const serviceLevel = useServiceLevel(entries.siteId ?? initialValues.siteId);
+  const dueAt = isNew ? getDefaultDueAt(priority, nowMs, serviceLevel) : initialValues.dueAt;
   const changes: Partial<WorkOrderFields> = omitBy(entries, (value, field) =>
     isEqual(value, initialValues[field as keyof NewWorkOrder]),
   );
@@ -59,6 +60,8 @@ export function useFormValues(params: FormParams) {
 
   return {
     values: { ...initialValues, dueAt, ...entries },
+    /** `undefined` while the form shows the rule's due time. */
+    pickedDueAt: entries.dueAt,
     changes,
     draft,
     hasInput: !isEmpty(changes) || (isNew && !!storedDraft),

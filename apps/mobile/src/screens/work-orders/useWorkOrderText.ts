@@ -1,7 +1,7 @@
-import { describeOverdue, type WorkOrder } from '@tallywalk/core';
+import { describeLateness, type WorkOrder } from '@tallywalk/core';
 import upperFirst from 'lodash/upperFirst.js';
 import { joinDetails } from '../../components';
-import { useCurrentTime, useI18n, useLocationNames, useSetup } from '../../hooks';
+import { useCurrentTime, useI18n, useLocationNames, useServiceLevel, useSetup } from '../../hooks';
 
 /** The formatters that core's history and escalation descriptions take. */
 export function useWorkOrderFormatters() {
@@ -21,13 +21,14 @@ export function useWorkOrderText(workOrder: WorkOrder) {
   const { t, nowMs, formatTime, getUserName } = useWorkOrderFormatters();
   const { siteId, areaId, assigneeId, dueAt } = workOrder;
   const { siteName, areaName } = useLocationNames({ siteId, areaId: areaId ?? '' });
+  const serviceLevel = useServiceLevel(siteId);
   const isAssignedToUser = useSetup((state) => state.currentUser.id === assigneeId);
   return {
     location: joinDetails(siteName, areaId && areaName),
     /** `null` when the order is assigned to the signed-in user. */
     otherAssigneeName: isAssignedToUser ? null : getUserName(assigneeId),
     due: t('common.workOrders.dueTime', { time: formatTime(dueAt) }),
-    /** Empty unless the order is overdue. */
-    overdue: upperFirst(describeOverdue(workOrder, nowMs, i18n) ?? ''),
+    /** Empty unless the order is overdue, or was completed late. */
+    overdue: upperFirst(describeLateness(workOrder, nowMs, serviceLevel, i18n) ?? ''),
   };
 }

@@ -1,6 +1,7 @@
-import { getDefaultDueAt, HOUR_MS, type WorkOrderBody } from '@tallywalk/core';
+import { HOUR_MS, type WorkOrderBody } from '@tallywalk/core';
 import type { Partition } from '../../database/partition';
 import type { InspectionPayload, SyncItem } from '../../database/syncItem';
+import { calculateDueAt } from '../dueTimes';
 import {
   type CheckInterval,
   correctTimestamp,
@@ -13,22 +14,31 @@ const MAX_FORM_DURATION_MS = HOUR_MS;
 
 type Databases = Pick<Partition, 'work' | 'cache'>;
 
-function hasDefaultDueAt(body: WorkOrderBody, recordedMs: number): boolean {
-  const defaultMs = Date.parse(getDefaultDueAt(body.priority, recordedMs));
-  return isWithinInterval(Date.parse(body.dueAt), defaultMs - MAX_FORM_DURATION_MS, defaultMs);
+function hasDefaultDueAt(databases: Databases, body: WorkOrderBody, recordedMs: number): boolean {
+  const getDefaultMs = (startMs: number) => Date.parse(calculateDueAt(databases, body, startMs));
+  return isWithinInterval(
+    Date.parse(body.dueAt),
+    getDefaultMs(recordedMs - MAX_FORM_DURATION_MS),
+    getDefaultMs(recordedMs),
+  );
 }
 
 /** A default due time moves with the write. One that the user picked stays. */
-function redateWrite(body: WorkOrderBody, recordedMs: number, timeMs: number): WorkOrderBody {
+function redateWrite(
+  databases: Databases,
+  body: WorkOrderBody,
+  recordedMs: number,
+  timeMs: number,
+): WorkOrderBody {
   const at = new Date(timeMs).toISOString();
   const isCreation = body.events.some((event) => event.type === 'created');
   const setsDueAt = isCreation || body.changedFields?.includes('dueAt');
-  const movesDueAt = setsDueAt && hasDefaultDueAt(body, recordedMs);
+  const movesDueAt = setsDueAt && hasDefaultDueAt(databases, body, recordedMs);
   return {
     ...body,
     createdAt: isCreation ? at : body.createdAt,
     updatedAt: at,
-    dueAt: movesDueAt ? getDefaultDueAt(body.priority, timeMs) : body.dueAt,
+    dueAt: movesDueAt ? calculateDueAt(databases, body, timeMs) : body.dueAt,
     events: body.events.map((event) => ({ ...event, at })),
   };
 }
@@ -44,7 +54,8 @@ function redateInspection(item: SyncItem, payload: InspectionPayload, interval: 
 }
 
 /** An item is written after its payload, so a crash between the two repeats the correction. */
-function redateQueue({ work: { queue }, cache }: Databases, interval: CheckInterval): void {
+function redateQueue(databases: Databases, interval: CheckInterval): void {
+  const { queue } = databases.work;
   const pendingItems = queue.getPendingItems();
   const uncheckedItems = pendingItems.filter((item) => item.isTimeUnchecked);
   const recordedTimesMs = uncheckedItems.map((item) => Date.parse(item.createdAt));
@@ -64,9 +75,9 @@ function redateQueue({ work: { queue }, cache }: Databases, interval: CheckInter
       let writeMs = Date.parse(payload.body.updatedAt);
       const isPossible = writeMs >= earliestMs && isWithinInterval(writeMs, timeMs, interval.endMs);
       if (item.isTimeUnchecked && (timeMs !== recordedMs || !isPossible)) {
-        const stored = cache.workOrders.getRecord(item.entityId);
+        const stored = databases.cache.workOrders.getRecord(item.entityId);
         writeMs = Math.max(timeMs, earliestMs, stored ? Date.parse(stored.updatedAt) + 1 : 0);
-        const body = redateWrite(payload.body, recordedMs, writeMs);
+        const body = redateWrite(databases, payload.body, recordedMs, writeMs);
         queue.putPayload(item.id, { ...payload, body });
       }
       lastWriteMsByOrderId.set(item.entityId, writeMs);

@@ -7,6 +7,8 @@ export const organisations = pgTable('organisations', {
   name: text().notNull(),
   timeZone: text().notNull(),
   locale: text().$type<Locale>().notNull().default(DEFAULT_LOCALE),
+  /** Checked when it is saved. Rules are never deleted. */
+  defaultEscalationRuleId: uuid(),
 });
 
 export const users = pgTable(

@@ -1,5 +1,9 @@
-import type { EscalationRule } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
+import {
+  DEFAULT_DUE_MINUTES_BY_PRIORITY,
+  type EscalationRule,
+  type WorkingHours,
+} from '@tallywalk/core';
 import {
   boolean,
   doublePrecision,
@@ -28,7 +32,15 @@ const namedRecordColumns = {
 
 export const escalationRules = pgTable(
   'escalation_rules',
-  { ...namedRecordColumns, levels: jsonb().$type<EscalationRule['levels']>().notNull() },
+  {
+    ...namedRecordColumns,
+    levels: jsonb().$type<EscalationRule['levels']>().notNull(),
+    dueMinutesByPriority: jsonb()
+      .$type<EscalationRule['dueMinutesByPriority']>()
+      .notNull()
+      .default(DEFAULT_DUE_MINUTES_BY_PRIORITY),
+    workingHours: jsonb().$type<WorkingHours>(),
+  },
   (table) => [primaryKey({ columns: [table.orgId, table.id] })],
 );
 

@@ -7,6 +7,7 @@ import {
 } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   jsonb,
@@ -41,6 +42,11 @@ export const workOrders = pgTable(
     createdById: uuid().notNull(),
     status: text({ enum: WORK_ORDER_STATUSES }).notNull(),
     dueAt: isoTimestamp().notNull(),
+    // These four are core's `getTimeliness`, stored so that the on-time report reads no history.
+    countedDueAt: isoTimestamp(),
+    countedAssigneeId: uuid().notNull(),
+    countedPriority: text({ enum: PRIORITIES }).notNull(),
+    wasReopened: boolean().notNull().default(false),
     escalationLevel: smallint().notNull().default(0),
     escalatedToIds: uuid().array().notNull().default([]),
     seenAt: isoTimestamp(),
@@ -58,6 +64,7 @@ export const workOrders = pgTable(
     index('work_orders_created').on(table.orgId, table.createdAt, table.id),
     uniqueIndex('work_orders_number').on(table.orgId, table.number),
     index('work_orders_due').on(table.orgId, table.dueAt, table.id),
+    index('work_orders_counted_due').on(table.orgId, table.countedDueAt),
     index('work_orders_linked').using('gin', table.linkedInspectionIds),
     index('work_orders_inspection').on(table.orgId, table.inspectionId),
     index('work_orders_assignee').on(table.orgId, table.assigneeId),

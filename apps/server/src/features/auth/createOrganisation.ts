@@ -28,7 +28,7 @@ export async function createOrganisation(
     adminPassword,
   }: NewOrganisation,
 ): Promise<{ organisation: Organisation; admin: AuthenticatedUser }> {
-  const organisation = { id: randomUUID(), name, timeZone, locale };
+  const organisation = { id: randomUUID(), name, timeZone, locale, defaultEscalationRuleId: null };
   const admin = {
     id: randomUUID(),
     orgId: organisation.id,

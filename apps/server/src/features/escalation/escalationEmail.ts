@@ -1,6 +1,7 @@
-import { isActiveStatus, isOverdue } from '@tallywalk/core';
+import { formatTimeOverdue, isActiveStatus, isOverdue, type ServiceLevel } from '@tallywalk/core';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
+import { loadServiceLevel } from '../setup/serviceLevels';
 import {
   buildActionBlock,
   buildDetailBlocks,
@@ -19,9 +20,11 @@ function findLaterChange(order: WorkOrderView['order'], nowMs: number) {
 function describeLateness(
   { order, recipient, i18n, getUserName }: WorkOrderView,
   nowMs: number,
+  serviceLevel: ServiceLevel,
 ): string {
-  const { t, formatDuration } = i18n;
-  const duration = formatDuration(nowMs - Date.parse(order.dueAt));
+  const { t } = i18n;
+  const duration =
+    formatTimeOverdue(order, nowMs, serviceLevel, i18n) ?? t('common.time.lessThanMinute');
   const name = getUserName(order.assigneeId);
   const progress = order.status === 'open' ? 'notStarted' : 'started';
   return recipient.id === order.assigneeId
@@ -47,7 +50,7 @@ export const renderEscalationEmail: EmailRenderer = async (context, delivery) =>
   const title = t('common.workOrders.escalated', { level });
   const text = laterChange
     ? t(`server.escalationEmail.outdated.${laterChange}`)
-    : describeLateness(view, nowMs);
+    : describeLateness(view, nowMs, await loadServiceLevel(context.db, order.orgId, order.siteId));
   return renderEmail(view.i18n, {
     to: recipient.email,
     subject: buildSubject(view, title, laterChange),

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createServiceLevel,
   getEscalationReasons,
   getNextEscalation,
   type NextEscalation,
+  type ServiceLevel,
   type User,
   type WorkOrder,
   type WorkOrderEvent,
@@ -18,33 +20,46 @@ import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Queryable, Transaction } from '../../db/database';
-import { escalationRules, sites, workOrders } from '../../db/schema';
 import { listUsers } from '../users/userQueries';
+import { escalationRules, organisations, sites, workOrders } from '../../db/schema';
 import { queueEmails, type QueuedEmail } from '../email/outbox';
+import { loadServiceLevel, SITE_RULE_JOIN } from '../setup/serviceLevels';
 import { ACTIVE_CONDITION } from '../work-orders/workOrderQueries';
 
 /** Bounds how long a transaction holds order rows and the organisation's change counter. */
 const BATCH_SIZE = 200;
 
 type JobContext = Pick<AppContext, 'db' | 'clock'>;
-type Candidate = Pick<WorkOrder, 'id' | 'escalationLevel'>;
+type Candidate = Pick<WorkOrder, 'id' | 'status' | 'priority' | 'dueAt' | 'escalationLevel'>;
 type LockedOrder = Awaited<ReturnType<typeof lockCandidates>>[number]['order'];
 
 const SITE_JOIN = and(eq(sites.orgId, workOrders.orgId), eq(sites.id, workOrders.siteId));
-const RULE_JOIN = and(
-  eq(escalationRules.orgId, sites.orgId),
-  eq(escalationRules.id, sites.escalationRuleId),
-);
+const ORGANISATION_JOIN = eq(organisations.id, workOrders.orgId);
 
-/** Narrows the search without locks. `getNextEscalation` decides, once a row is locked. */
-function findCandidates(db: Queryable, now: string) {
-  const { orgId, id, escalationLevel, dueAt } = workOrders;
+function findDueEscalation(order: Candidate, serviceLevel: ServiceLevel, now: string) {
+  const next = getNextEscalation(order, serviceLevel);
+  return next && next.thresholdMs < Date.parse(now) ? next : null;
+}
+
+/** Selects by elapsed time, which working time never exceeds. */
+function selectOverdueOrders(db: Queryable, now: string) {
+  const { orgId, id, siteId, status, priority, escalationLevel, dueAt } = workOrders;
   const minutesOverdue = sql`(${escalationRules.levels} -> ${escalationLevel} ->> 'afterMinutesOverdue')::int`;
   return db
-    .select({ orgId, id, escalationLevel })
+    .select({
+      orgId,
+      id,
+      siteId,
+      status,
+      priority,
+      escalationLevel,
+      dueAt,
+      ruleId: escalationRules.id,
+    })
     .from(workOrders)
     .innerJoin(sites, SITE_JOIN)
-    .innerJoin(escalationRules, RULE_JOIN)
+    .innerJoin(organisations, ORGANISATION_JOIN)
+    .innerJoin(escalationRules, SITE_RULE_JOIN)
     .where(
       and(
         ACTIVE_CONDITION,
@@ -53,6 +68,21 @@ function findCandidates(db: Queryable, now: string) {
       ),
     )
     .orderBy(dueAt, id);
+}
+
+/** Narrows the search without locks. The decision is repeated once a row is locked. */
+async function findCandidates(db: Queryable, now: string) {
+  const overdueOrders = await selectOverdueOrders(db, now);
+  const serviceLevelByRuleKey = new Map<string, ServiceLevel>();
+  const candidates = [];
+  for (const order of overdueOrders) {
+    const ruleKey = order.orgId + order.ruleId;
+    const serviceLevel =
+      serviceLevelByRuleKey.get(ruleKey) ?? (await loadServiceLevel(db, order.orgId, order.siteId));
+    serviceLevelByRuleKey.set(ruleKey, serviceLevel);
+    if (findDueEscalation(order, serviceLevel, now)) candidates.push(order);
+  }
+  return candidates;
 }
 
 function lockCandidates(transaction: Transaction, scope: AccessScope, ids: string[]) {
@@ -64,6 +94,7 @@ function lockCandidates(transaction: Transaction, scope: AccessScope, ids: strin
       'assigneeId',
       'createdById',
       'status',
+      'priority',
       'dueAt',
       'escalationLevel',
       'escalatedToIds',
@@ -72,10 +103,11 @@ function lockCandidates(transaction: Transaction, scope: AccessScope, ids: strin
   };
   // Locking in id order keeps concurrent runs from deadlocking.
   return transaction
-    .select({ order, levels: escalationRules.levels })
+    .select({ order, rule: escalationRules, timeZone: organisations.timeZone })
     .from(workOrders)
     .innerJoin(sites, SITE_JOIN)
-    .innerJoin(escalationRules, RULE_JOIN)
+    .innerJoin(organisations, ORGANISATION_JOIN)
+    .innerJoin(escalationRules, SITE_RULE_JOIN)
     .where(matchRecords(workOrders, scope, ids))
     .orderBy(workOrders.id)
     .for('update', { of: workOrders });
@@ -130,9 +162,9 @@ function escalateBatch(
     const users = await listUsers(transaction, scope);
     const rows = await lockCandidates(transaction, scope, [...foundLevelById.keys()]);
     const now = getTimestamp(clock);
-    const escalations = rows.flatMap(({ order, levels }) => {
-      const next = getNextEscalation(order, { levels });
-      if (!next || next.thresholdMs >= Date.parse(now)) return [];
+    const escalations = rows.flatMap(({ order, rule, timeZone }) => {
+      const next = findDueEscalation(order, createServiceLevel(rule, timeZone), now);
+      if (!next) return [];
       const isRaisedByAnotherRun = order.escalationLevel !== foundLevelById.get(order.id);
       return isRaisedByAnotherRun ? [] : buildEscalation(order, next, users, now);
     });

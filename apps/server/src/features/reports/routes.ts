@@ -5,6 +5,8 @@ import {
   inspectionListReplySchema,
   lastInspectedQuerySchema,
   lastInspectedReplySchema,
+  onTimeQuerySchema,
+  onTimeReportSchema,
   readingsQuerySchema,
   readingsReplySchema,
   reportQuerySchema,
@@ -14,13 +16,14 @@ import type { App, AppContext } from '../../context';
 import { loadFailingItems } from './failingItemQueries';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { listInspections } from '../inspections/inspectionList';
+import { loadOnTimeReport } from '../work-orders/onTimeReport';
 import { loadReadings } from './readingQueries';
 import { loadLastInspectedTimes, loadReport } from './reportQueries';
 
 const DEFAULT_FAILING_ITEM_COUNT = 10;
 const DEFAULT_PAGE_SIZE = 50;
 
-export function registerReportRoutes(app: App, { db }: AppContext): void {
+export function registerReportRoutes(app: App, { db, clock }: AppContext): void {
   app.get(
     '/reports',
     {
@@ -63,6 +66,21 @@ export function registerReportRoutes(app: App, { db }: AppContext): void {
       },
     },
     async ({ user, query }) => loadReadings(db, await loadReportScope(db, user), query),
+  );
+
+  app.get(
+    '/reports/workorders',
+    {
+      config: { access: 'useConsole' },
+      schema: {
+        tags: ['Reports'],
+        summary: 'Get the on-time figures of the work orders that were due in a date range',
+        querystring: onTimeQuerySchema,
+        response: { 200: onTimeReportSchema },
+      },
+    },
+    async ({ user, query }) =>
+      loadOnTimeReport({ db, clock }, await loadReportScope(db, user), query),
   );
 
   app.get(

@@ -42,7 +42,7 @@ export function registerSetupRoutes(app: App, context: AppContext): void {
       config,
       schema: {
         tags,
-        summary: "Change the organisation's name, time zone and locale",
+        summary: "Change the organisation's name, time zone, locale and default escalation rule",
         body: addPrecondition(organisationBodySchema, organisationSchema),
         response: { 200: organisationSchema },
       },

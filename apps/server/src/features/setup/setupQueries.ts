@@ -20,6 +20,7 @@ import {
   templates,
   templateVersions,
 } from '../../db/schema';
+import { SITE_RULE_ID } from './serviceLevels';
 
 /**
  * Serialises an organisation's set-up writes, so that what one reads still holds at its commit.
@@ -92,15 +93,16 @@ export function listTemplates(
     .where(matchRecords(templates, scope, ids));
 }
 
-/** A rule that the reader knows only through a work order has an empty `name`. */
+/** A rule that none of the reader's own sites follows has an empty `name`. */
 export function listEscalationRules(
   db: Queryable,
   scope: AccessScope,
   ids?: string[],
 ): Promise<EscalationRule[]> {
   const ownSiteRuleIds = db
-    .select({ id: sites.escalationRuleId })
+    .select({ id: SITE_RULE_ID })
     .from(sites)
+    .innerJoin(organisations, eq(organisations.id, sites.orgId))
     .where(and(eq(sites.orgId, scope.orgId), matchSites(scope, sites.id)));
   const name = scope.hasAllSites
     ? escalationRules.name

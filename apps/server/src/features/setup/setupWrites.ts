@@ -3,8 +3,10 @@ import {
   type Area,
   type AreaBody,
   createMessage,
+  DEFAULT_DUE_MINUTES_BY_PRIORITY,
   DEFAULT_LOCALE,
   type EscalationRule,
+  type EscalationRuleBody,
   type Organisation,
   type OrganisationBody,
   type Site,
@@ -52,10 +54,23 @@ export function saveOrganisation(
   const { id } = input;
   return runSetupTransaction(db, id, async (transaction) => {
     const stored = await getOrganisation(transaction, id);
-    const { locale = stored.locale } = input;
-    const organisation = { ...input, locale: locale ?? DEFAULT_LOCALE };
+    const { locale = stored.locale, defaultEscalationRuleId = stored.defaultEscalationRuleId } =
+      input;
+    const organisation = { ...input, locale: locale ?? DEFAULT_LOCALE, defaultEscalationRuleId };
     assertNoLostUpdate(stored, organisation, expected);
     await transaction.update(organisations).set(organisation).where(eq(organisations.id, id));
+    if (defaultEscalationRuleId && defaultEscalationRuleId !== stored.defaultEscalationRuleId) {
+      const reference = {
+        orgId: id,
+        ids: [defaultEscalationRuleId],
+        path: 'defaultEscalationRuleId',
+      };
+      await assertReferencesExist(transaction, escalationRules, reference);
+      // Users with only some of the sites may not have had the rule.
+      await recordChanges(transaction, id, [
+        { entity: 'escalation_rule', entityId: defaultEscalationRuleId },
+      ]);
+    }
     return organisation;
   });
 }
@@ -126,11 +141,20 @@ export function saveArea(
 
 export function saveEscalationRule(
   db: Database,
-  { expected, ...rule }: EscalationRule & Precondition,
+  { expected, ...input }: EscalationRuleBody & Pick<EscalationRule, 'orgId' | 'id'> & Precondition,
 ): Promise<EscalationRule> {
-  const { orgId, id } = rule;
+  const { orgId, id } = input;
   return runSetupTransaction(db, orgId, async (transaction) => {
     const [stored] = await listEscalationRules(transaction, createOrganisationScope(orgId), [id]);
+    const {
+      dueMinutesByPriority = stored?.dueMinutesByPriority,
+      workingHours = stored?.workingHours ?? null,
+    } = input;
+    const rule = {
+      ...input,
+      dueMinutesByPriority: dueMinutesByPriority ?? DEFAULT_DUE_MINUTES_BY_PRIORITY,
+      workingHours,
+    };
     assertNoLostUpdate(stored, rule, expected);
     for (const [levelIndex, { notifyUserIds }] of rule.levels.entries()) {
       const path = `levels.${levelIndex}.notifyUserIds`;

@@ -1,5 +1,10 @@
 import { Readable } from 'node:stream';
-import { bootstrapReplySchema, SETUP_KIND_NAMES, type SetupKind } from '@tallywalk/core';
+import {
+  bootstrapReplySchema,
+  projectOrganisation,
+  SETUP_KIND_NAMES,
+  type SetupKind,
+} from '@tallywalk/core';
 import { and, gt } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import { matchRecords } from '../../access/scopeConditions';
@@ -72,7 +77,11 @@ export function createBootstrapReader(db: Database) {
   return async (user: AuthenticatedUser): Promise<Readable> => {
     const { organisation, epoch, sequence } = await getFeedState(db, user.orgId);
     const cursor = encodeCursor(createInitialCursor(user, { epoch, sequence }));
-    const header = headerSchema.parse({ organisation, epoch, cursor });
+    const header = headerSchema.parse({
+      organisation: projectOrganisation(user, organisation),
+      epoch,
+      cursor,
+    });
     return Readable.from(generateChunks(user, header), { objectMode: false });
   };
 }

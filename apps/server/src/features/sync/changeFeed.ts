@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { projectOrganisation } from '@tallywalk/core';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { createFairQueue } from '../../fairQueue';
@@ -36,7 +37,7 @@ export function createChangeFeed({ db, clock }: Pick<AppContext, 'db' | 'clock'>
       const startCursor = validateCursor(since, user, state);
       const { items, cursor, hasMore } = await fillPage(startCursor, entries);
       const header = {
-        organisation,
+        organisation: projectOrganisation(user, organisation),
         epoch,
         cursor: encodeCursor(cursor),
         historyCompleteFrom: getHistoryCompleteFrom(cursor.history, clock, organisation.timeZone),

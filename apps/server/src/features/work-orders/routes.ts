@@ -3,12 +3,12 @@ import {
   acknowledgementSchema,
   canReadWorkOrder,
   idParamsSchema,
-  type WorkOrderBody,
-  workOrderBodySchema,
   workOrderCountsQuerySchema,
   workOrderCountsReplySchema,
   workOrderListQuerySchema,
   workOrderListReplySchema,
+  type WorkOrderPutBody,
+  workOrderPutBodySchema,
   workOrderSchema,
 } from '@tallywalk/core';
 import omitBy from 'lodash/omitBy.js';
@@ -21,7 +21,7 @@ import { addDerivedFields, getWorkOrder } from './workOrderQueries';
 const tags = ['Work orders'];
 
 /** Identifies a write that has no `writeId` by its content. */
-function addWriteId(body: WorkOrderBody): WorkOrderBody {
+function addWriteId(body: WorkOrderPutBody): WorkOrderPutBody {
   if (body.writeId) return body;
   // Leaving out `null` keeps the digest stable when a release adds an optional field.
   const content = JSON.stringify(omitBy(body, (value) => value === null));
@@ -39,7 +39,7 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
         description:
           'The reply is the id alone for a sender who may no longer read the order, and for a new order at a site that was taken from them.',
         params: idParamsSchema,
-        body: workOrderBodySchema,
+        body: workOrderPutBodySchema,
         response: { 200: z.union([workOrderSchema, acknowledgementSchema.strict()]) },
       },
     },

@@ -1,8 +1,10 @@
 import {
+  getTimeliness,
   hasSite,
   isNewAssignment,
   mergeWorkOrder,
   type WorkOrder,
+  type WorkOrderPutBody,
   type WorkOrderWrite,
 } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
@@ -17,6 +19,7 @@ import type { Transaction } from '../../db/database';
 import { workOrders } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { attachPhotos } from '../photos/photoAccess';
+import { resolveDueTime } from './defaultDueTime';
 import { reportIfAssigneeInactive } from './inactiveAssigneeEmail';
 import { takeOrderNumber } from './orderNumbers';
 import { queueNotifications } from './queueNotifications';
@@ -40,7 +43,9 @@ export async function lockStoredWorkOrder(
 /** Stores a new order under the organisation's next number, which it sets on `order`. */
 async function insertWorkOrder(transaction: Transaction, order: WorkOrder) {
   order.number = await takeOrderNumber(transaction, order.orgId);
-  await transaction.insert(workOrders).values({ ...order, number: order.number });
+  await transaction
+    .insert(workOrders)
+    .values({ ...order, ...getTimeliness(order), number: order.number });
 }
 
 async function updateWorkOrder(transaction: Transaction, stored: WorkOrder, merged: WorkOrder) {
@@ -48,7 +53,11 @@ async function updateWorkOrder(transaction: Transaction, stored: WorkOrder, merg
   const formerSiteIds = sql`array_remove(${workOrders.formerSiteIds}, ${siteId}) || ${siteId}::uuid`;
   await transaction
     .update(workOrders)
-    .set({ ...omit(merged, 'number'), ...(merged.siteId !== siteId && { formerSiteIds }) })
+    .set({
+      ...omit(merged, 'number'),
+      ...getTimeliness(merged),
+      ...(merged.siteId !== siteId && { formerSiteIds }),
+    })
     .where(matchRecords(workOrders, createOrganisationScope(orgId), [id]));
 }
 
@@ -85,7 +94,11 @@ export async function applyWorkOrderWrite(
  */
 export async function saveWorkOrder(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
-  { workOrderId, sender: user, body }: AuthenticatedWrite,
+  {
+    workOrderId,
+    sender: user,
+    body: sentBody,
+  }: Omit<AuthenticatedWrite, 'body'> & { body: WorkOrderPutBody },
 ): Promise<{ workOrder: WorkOrder; isNewAtRevokedSite: boolean }> {
   const { orgId } = user;
   return db.transaction(async (transaction) => {
@@ -94,6 +107,7 @@ export async function saveWorkOrder(
       sql`select pg_advisory_xact_lock(hashtextextended(${orgId + workOrderId}, 0))`,
     );
     const stored = await lockStoredWorkOrder(transaction, orgId, workOrderId);
+    const body = await resolveDueTime(transaction, clock, { orgId, stored, body: sentBody });
     const staffUser = user.isFormerStaff ? { ...user, role: 'assignee' as const } : user;
     const siteIds = [body.siteId, (stored ?? body).siteId];
     const sender = await loadUploadScope(transaction, clock, staffUser, siteIds);

@@ -7,6 +7,7 @@ export * from './requests';
 export * from './results';
 export * from './roles';
 export * from './schedules';
+export * from './serviceLevels';
 export * from './time';
 export * from './validation';
 export * from './workOrderHistory';

@@ -1,0 +1,115 @@
+import {
+  calculateAverageScore,
+  type DateRange,
+  FULL_SCORE_TENTHS,
+  getZonedRange,
+  isStaff,
+  type OnTimeMetrics,
+  type OnTimeQuery,
+  type OnTimeReport,
+  PRIORITIES,
+} from '@tallywalk/core';
+import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import sortBy from 'lodash/sortBy.js';
+import { matchSites, RELEASED_CONDITION } from '../../access/scopeConditions';
+import { getTimestamp } from '../../clock';
+import type { AppContext } from '../../context';
+import { inspections, workOrders } from '../../db/schema';
+import type { ReportScope } from '../inspections/inspectionFilters';
+
+const { countedDueAt, countedAssigneeId, countedPriority, completedAt, createdAt } = workOrders;
+
+const ON_TIME_CONDITION = sql`${completedAt} <= ${countedDueAt}`;
+
+/** The orders that a client's figures include. */
+const RELEASED_ORDER_CONDITION = sql`not exists (
+  select from ${inspections}
+  where (${inspections.orgId}, ${inspections.id}) = (${workOrders.orgId}, ${workOrders.inspectionId})
+    and not (${RELEASED_CONDITION}))`;
+
+/** Matches the orders that were completed after their due time, or not by `now`. */
+export function matchLateOrders(now: string): SQL {
+  return sql`${countedDueAt} < coalesce(${completedAt}, ${now})`;
+}
+
+export function matchCountedDays(range: DateRange, timeZone: string): SQL | undefined {
+  const { startMs, endMs } = getZonedRange(range, timeZone);
+  return and(
+    gte(countedDueAt, new Date(startMs).toISOString()),
+    lt(countedDueAt, new Date(endMs).toISOString()),
+  );
+}
+
+/** Returns a row for each site, priority and assignee, with the other two keys `null`, and the total. */
+function loadTotals(
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  scope: ReportScope,
+  query: OnTimeQuery,
+) {
+  const lateCondition = matchLateOrders(getTimestamp(clock));
+  const countMatches = (condition: SQL) =>
+    sql`count(*) filter (where ${condition})`.mapWith(Number);
+  // A phone with a slow clock can date a completion before the creation.
+  const minutesToComplete = sql`date_part('epoch', ${completedAt} - least(${createdAt}, ${completedAt})) / 60`;
+  return db
+    .select({
+      siteId: sql<string | null>`${workOrders.siteId}`,
+      priority: sql<string | null>`${countedPriority}`,
+      assigneeId: sql<string | null>`${countedAssigneeId}`,
+      onTimeCount: countMatches(ON_TIME_CONDITION),
+      lateCount: countMatches(lateCondition),
+      reopenedCount: countMatches(sql`${workOrders.wasReopened}`),
+      medianMinutesToComplete: sql<number | null>`
+        round((percentile_cont(0.5) within group (order by ${minutesToComplete}))::numeric, 1)::float8`,
+    })
+    .from(workOrders)
+    .where(
+      and(
+        eq(workOrders.orgId, scope.orgId),
+        matchSites(scope, workOrders.siteId),
+        isStaff(scope.role) ? undefined : RELEASED_ORDER_CONDITION,
+        query.siteId ? eq(workOrders.siteId, query.siteId) : undefined,
+        matchCountedDays(query, scope.timeZone),
+        sql`(${ON_TIME_CONDITION} or ${lateCondition})`,
+      ),
+    )
+    .groupBy(
+      sql`grouping sets (${workOrders.siteId}, ${countedPriority}, ${countedAssigneeId}, ())`,
+    );
+}
+
+function calculateOnTimeMetrics({
+  onTimeCount = 0,
+  lateCount = 0,
+  reopenedCount = 0,
+  medianMinutesToComplete = null,
+}: Partial<OnTimeMetrics> = {}): OnTimeMetrics {
+  const onTimePercent = calculateAverageScore(
+    onTimeCount * FULL_SCORE_TENTHS,
+    onTimeCount + lateCount,
+  );
+  return { onTimeCount, lateCount, onTimePercent, medianMinutesToComplete, reopenedCount };
+}
+
+export async function loadOnTimeReport(
+  context: Pick<AppContext, 'db' | 'clock'>,
+  scope: ReportScope,
+  query: OnTimeQuery,
+): Promise<OnTimeReport> {
+  const rows = await loadTotals(context, scope, query);
+  const groups = sortBy(
+    rows.map((row) => ({ ...row, metrics: calculateOnTimeMetrics(row) })),
+    [({ metrics }) => metrics.onTimePercent, ({ lateCount }) => -lateCount, 'siteId', 'assigneeId'],
+  );
+  return {
+    ...calculateOnTimeMetrics(rows.find((row) => !row.siteId && !row.priority && !row.assigneeId)),
+    sites: groups.flatMap(({ siteId, metrics }) => (siteId ? { siteId, ...metrics } : [])),
+    priorities: PRIORITIES.toReversed().flatMap((priority) => {
+      const group = groups.find((candidate) => candidate.priority === priority);
+      return group ? { priority, ...group.metrics } : [];
+    }),
+    assignees: groups.flatMap(({ assigneeId, metrics }) =>
+      assigneeId && isStaff(scope.role) ? { assigneeId, ...metrics } : [],
+    ),
+  };
+}
