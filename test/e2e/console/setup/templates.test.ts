@@ -14,6 +14,7 @@ import {
   putRecord,
   submitDialog,
 } from './setupActions';
+import { chooseBulkAction, moveItemUp } from './templateActions';
 
 test('builds a template from a pasted list, with order and weights', async ({
   server,
@@ -31,8 +32,8 @@ test('builds a template from a pasted list, with order and weights', async ({
   await clickButton(page, 'Save template');
   await expectFieldError(getField(page, 'Name'), /Enter a name/);
   await expectFieldError(getField(page, 'Pass mark (0 to 100)'), /from 0 to 100/);
-  await clickButton(page, 'Move item 2 up');
-  await expect(getField(page, 'Move item 1 up')).toBeFocused();
+  await moveItemUp(page, 2);
+  await expect(getField(page, 'Move item 1')).toBeFocused();
   await expectFieldError(getField(page, 'Weight of item 1'), /Enter a weight/);
   await expect(getField(page, 'Weight of item 1')).toHaveValue('1,000');
   await expectUsablePage(page);
@@ -41,7 +42,7 @@ test('builds a template from a pasted list, with order and weights', async ({
   await submitDialog(page, {}, 'Keep editing');
   await clickButton(page, 'Remove item 3');
   await expect(getField(page, 'Remove item 3')).toBeFocused();
-  await getField(page, 'Ratings of item 3').selectOption('0 to 1');
+  await getField(page, 'Answer of item 3').selectOption('0 to 1');
   await fillFields(page, {
     Name: 'Washroom',
     'Weight of item 1': '2,5',
@@ -54,9 +55,9 @@ test('builds a template from a pasted list, with order and weights', async ({
     {
       passThreshold: 75,
       items: [
-        { label: 'Bins', maxRating: 5, weight: 2.5 },
+        { label: 'Bins', maxRating: 5, weight: 2.5, isRequired: true },
         { label: 'Floors', maxRating: 5, weight: 1 },
-        { label: 'Mirrors', maxRating: 1, weight: 1 },
+        { label: 'Mirrors', maxRating: 1, weight: 1, isRequired: true },
       ],
     },
   ]);
@@ -72,8 +73,11 @@ test('pages a long list, and turns to the page of a new, moved or invalid item',
   await clickButton(page, 'Add item');
   await page.keyboard.type('Bins');
   await expect(getField(page, 'Label of item 1')).toBeHidden();
-  await clickButton(page, 'Move item 51 up');
-  await expect(getField(page, 'Move item 50 up')).toBeFocused();
+  await getField(page, 'Select item 51').check();
+  await chooseBulkAction(page, 'Move');
+  await getField(page, 'Where to').selectOption('After 49. Floors');
+  await submitDialog(page, {}, 'Move');
+  await expect(getField(page, 'Label of item 50')).toBeFocused();
   await expect(getField(page, 'Label of item 50')).toHaveValue('Bins');
 
   await fillFields(page, { Name: 'Audit', 'Weight of item 50': '0' });

@@ -1,10 +1,11 @@
 import {
   createEmptyResult,
+  createRequirementMarker,
   evaluateInspection,
   getBulkAnswer,
-  isAnswerRequired,
   type BulkAction,
   type ItemOutcome,
+  type RequirementMark,
   type TemplateItem,
 } from '@tallywalk/core';
 import type { Draft } from '../../store/draftsState';
@@ -17,8 +18,7 @@ export interface ItemRow {
   item: TemplateItem;
   /** An index into `template.items`. */
   itemIndex: number;
-  /** Set where the item differs from most of its template. */
-  requirement: 'required' | 'optional' | null;
+  requirement: RequirementMark;
 }
 
 export interface SectionRow {
@@ -51,13 +51,7 @@ const PREDICATE_BY_FILTER: Record<ItemFilter, (outcome: ItemOutcome) => boolean>
 };
 
 function createRows({ template, results }: Draft, filter: ItemFilter): RunRow[] {
-  const isMostlyRequired =
-    template.items.filter(isAnswerRequired).length > template.items.length / 2;
-  function getRequirement(item: TemplateItem): ItemRow['requirement'] {
-    if (item.isCritical || item.isRequired === isMostlyRequired) return null;
-    return item.isRequired ? 'required' : 'optional';
-  }
-
+  const getRequirement = createRequirementMarker(template.items);
   const { sections } = evaluateInspection(template, results);
   return sections.flatMap(({ heading, startIndex, outcomes }, sectionIndex): RunRow[] => {
     const itemRows = outcomes.flatMap((outcome, offset): ItemRow[] => {

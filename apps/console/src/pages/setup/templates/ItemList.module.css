@@ -1,5 +1,8 @@
-.list {
+.container {
   container-type: inline-size;
+}
+
+.list {
   margin: 0;
   padding: 0;
   list-style: none;
@@ -7,44 +10,94 @@
 
 /* Keeps a focused field clear of the sticky bar that holds the Save button. */
 html:has(.list) {
-  scroll-padding-bottom: 5rem;
+  scroll-padding-bottom: 7.5rem;
 }
 
+.header,
 .row {
-  --label-height: 1.5rem;
-
   display: grid;
   grid-template:
+    'handle selection actions'
     'label label label'
-    'rating weight actions' / minmax(5.75rem, 1fr) minmax(3.25rem, 1fr) auto;
-  gap: 4px 8px;
+    'answer answer weight'
+    'details details details' / 2.75rem minmax(0, 1fr) 5.5rem;
   align-items: start;
-  padding-block: 8px 12px;
-  border-top: 1px solid var(--colour-border);
+}
 
-  label {
-    display: block;
-    height: var(--label-height);
-    margin: 0;
-    overflow: hidden;
+.header {
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+
+  > span {
+    display: none;
   }
 }
 
-.position {
-  display: none;
-  grid-area: position;
-  margin-top: var(--label-height);
+.row {
+  position: relative;
+  padding-block: 2px 12px;
+  border-top: 1px solid var(--colour-border);
+  background: var(--colour-surface);
+
+  &[data-heading='true'] .label input {
+    background: var(--colour-primary-tint);
+    color: var(--colour-primary);
+    font-weight: 700;
+
+    &::placeholder {
+      font-weight: 400;
+    }
+  }
+
+  &[data-dragging='true'] {
+    z-index: 2;
+    border-radius: var(--mantine-radius-md);
+    box-shadow: var(--mantine-shadow-lg);
+  }
+
+  @media (prefers-reduced-motion: reduce) {
+    transition: none !important;
+  }
+}
+
+.handle {
+  display: grid;
+  grid-area: handle;
+  place-items: center;
+  height: 2.75rem;
+  padding: 0;
+  border: 0;
+  border-radius: var(--mantine-radius-md);
+  background: none;
   color: var(--colour-muted-text);
+  cursor: grab;
+  touch-action: none;
+
+  &[aria-pressed='true'] {
+    cursor: grabbing;
+  }
+}
+
+.selection {
+  display: flex;
+  grid-area: selection;
+  align-items: center;
+  gap: 8px;
+  height: 2.75rem;
+  color: var(--colour-muted-text);
+  font-size: var(--mantine-font-size-sm);
   font-weight: 600;
-  line-height: 2.75rem;
+  white-space: nowrap;
+  cursor: pointer;
 }
 
 .label {
   grid-area: label;
 }
 
-.maxRating {
-  grid-area: rating;
+.answer {
+  grid-area: answer;
+  margin-right: 8px;
 }
 
 .weight {
@@ -54,37 +107,79 @@ html:has(.list) {
 .actions {
   display: flex;
   grid-area: actions;
-  justify-content: flex-end;
-  margin-top: var(--label-height);
-
-  [data-disabled] {
-    background: none;
-  }
 }
 
-@container (width < 19rem) {
-  .row {
-    grid-template: 'label label' 'rating weight' 'actions actions' / 1fr 1fr;
-  }
-
-  .actions {
-    margin-top: 0;
-  }
+.summary {
+  display: flex;
+  flex-wrap: wrap;
+  grid-area: details;
+  align-items: center;
+  gap: 2px 8px;
+  margin-top: 4px;
+  color: var(--colour-muted-text);
+  font-size: var(--mantine-font-size-xs);
 }
 
-@container (width >= 40rem) {
-  .position {
-    display: block;
+.options {
+  display: grid;
+  grid-area: details;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 16px 28px;
+  align-items: start;
+  margin-top: 12px;
+}
+
+@container (width >= 42rem) {
+  .header,
+  .row {
+    grid-template:
+      'handle selection label answer weight actions'
+      '. . details details details details' / 2.75rem 4.5rem minmax(0, 1fr) clamp(10rem, 22cqw, 15rem) 6rem 5.5rem;
+  }
+
+  .header {
+    align-items: center;
+
+    > span {
+      display: block;
+    }
   }
 
   .row {
-    grid-template: 'position label rating weight actions' / 1.75rem 1fr 7rem 7rem auto;
     padding-block: 4px;
     border-top: 0;
 
-    /* The first row's labels serve as column headings. */
-    & + & {
-      --label-height: 0px;
+    &[data-heading='true'] {
+      &:not(:first-child) {
+        padding-top: 16px;
+      }
+
+      .label {
+        grid-column-end: weight;
+      }
     }
+  }
+
+  .label,
+  .weight {
+    margin-right: 8px;
+  }
+
+  /* The header names the columns. */
+  :is(.answer, .weight) label {
+    display: none;
+  }
+
+  .options {
+    margin-block: 8px;
+    padding: 16px;
+    border: 1px solid var(--colour-border);
+    border-radius: var(--mantine-radius-md);
+  }
+}
+
+@container (width >= 54rem) {
+  .options {
+    grid-template-columns: minmax(0, 1fr) 22.5rem;
   }
 }

@@ -1,8 +1,9 @@
 import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { mdiContentPaste, mdiFormatListChecks } from '@mdi/js';
-import { LIMITS, type Template, templateBodySchema } from '@tallywalk/core';
-import { useNavigate, useParams, useSearchParams } from 'react-router';
+import { mdiBookOpenOutline, mdiContentPaste, mdiFormatListChecks } from '@mdi/js';
+import { LIMITS, type Template } from '@tallywalk/core';
+import { useId } from 'react';
+import { useParams, useSearchParams } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
 import { MessagePage } from '../../../components/MessagePage';
@@ -10,21 +11,15 @@ import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
-import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
 import { MergeNotice } from '../common/MergeNotice';
-import { useNameValidator } from '../common/useNameValidator';
-import { useSaveRecord } from '../common/useSaveRecord';
-import { useSetupForm } from '../common/useSetupForm';
+import { AreaTypesSelect } from './AreaTypesSelect';
+import { BulkActions } from './BulkActions';
 import { ItemList } from './ItemList';
 import { PasteLabelsDialog } from './PasteLabelsDialog';
-import {
-  buildTemplateBody,
-  createItemValues,
-  createTemplateCopy,
-  createTemplateMergers,
-  createTemplateValues,
-} from './templateValues';
-import { useItemEditor } from './useItemEditor';
+import { createRows, isBlankItem, isItemRow } from './rowValues';
+import { StarterDialog } from './starters/StarterDialog';
+import type { StarterTemplate } from './starters/starterTemplates';
+import { useTemplateForm } from './useTemplateForm';
 
 function createListLink(t: ConsoleTranslate) {
   return { to: '/templates', label: t('console.templateEditor.back') };
@@ -32,34 +27,28 @@ function createListLink(t: ConsoleTranslate) {
 
 function TemplateForm({ template, original }: { template?: Template; original?: Template }) {
   const { t } = useI18n();
-  const navigate = useNavigate();
+  const formId = useId();
+  const [searchParams] = useSearchParams();
   const [isPasteDialogOpen, pasteDialog] = useDisclosure();
-  const findNameError = useNameValidator('templates', template);
-  const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
-    record: template,
-    createValues: (record) =>
-      createTemplateValues(record ?? (original && createTemplateCopy(t, original))),
-    bodySchema: templateBodySchema,
-    buildBody: buildTemplateBody,
-    fieldMergers: createTemplateMergers(t),
-    validateValues: ({ name }) => ({ name: findNameError(name) }),
-    saveRecord: useSaveRecord('templates'),
-    onSaved: () => navigate('/templates'),
-    onInvalid: (firstErrorPath): void => {
-      const [, index, field] = firstErrorPath.split('.');
-      if (field) editor.focusItem(Number(index), field);
-    },
-  });
-  useUnsavedChanges(form.isDirty);
-  const editor = useItemEditor(form);
-  const { items } = form.values;
-  const labelledItems = items.filter((item) => item.label.trim() !== '');
+  const [isStarterDialogOpen, starterDialog] = useDisclosure(searchParams.has('starter'));
+  const { form, editor, handleSubmit, isSaving, conflicts } = useTemplateForm(template, original);
+  const { rows } = form.values;
+  const items = rows.filter(isItemRow);
+  const offersStarters = !template && rows.every(isBlankItem);
+  const hasSelection = editor.selection.rowIds.size > 0;
 
   function addLabels(labels: string[]) {
-    const pastedItems = labels.map((label) => createItemValues(label, items.at(-1)));
-    form.setFieldValue('items', [...labelledItems, ...pastedItems]);
-    form.clearErrors();
+    editor.addItems(labels.map((label) => ({ label })));
     pasteDialog.close();
+  }
+
+  function applyStarter(starter: StarterTemplate) {
+    form.setValues({
+      name: form.values.name.trim() || starter.name,
+      passThreshold: String(starter.passThreshold),
+      rows: createRows(starter.items),
+    });
+    starterDialog.close();
   }
 
   return (
@@ -68,74 +57,93 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
         title={template?.name ?? t('console.templateEditor.newTitle')}
         subtitle={template && t('console.templateEditor.subtitle', { version: template.version })}
         backLink={createListLink(t)}
+        actions={
+          offersStarters && (
+            <Button variant="outline" leftSection={<Icon path={mdiBookOpenOutline} />} onClick={starterDialog.open}>
+              {t('console.templates.starters.open')}
+            </Button>
+          )
+        }
       />
-      <form onSubmit={handleSubmit} noValidate>
-        <Stack>
-          <MergeNotice conflicts={conflicts} />
-          <SectionCard>
-            <Group align="flex-start">
-              <TextInput
-                label={t('console.fields.name')}
-                flex="1 1 16rem"
-                {...form.getInputProps('name')}
-              />
-              <TextInput
-                label={t('console.templateEditor.passMark')}
-                inputMode="decimal"
-                w="11rem"
-                {...form.getInputProps('passThreshold')}
-              />
-            </Group>
-          </SectionCard>
-          <SectionCard
-            title={t('console.templateEditor.itemsTitle', { count: items.length })}
-            description={t('console.templateEditor.itemsDescription')}
-          >
-            <ItemList form={form} editor={editor} />
-            <Group gap="xs" mt="sm">
-              <AddButton variant="outline" onClick={editor.addItem}>
-                {t('console.templateEditor.addItem')}
-              </AddButton>
-              <Button
-                variant="outline"
-                leftSection={<Icon path={mdiContentPaste} />}
-                onClick={pasteDialog.open}
-              >
-                {t('console.templateEditor.paste.title')}
-              </Button>
-            </Group>
-          </SectionCard>
-          <Group
-            justify="flex-end"
-            pos="sticky"
-            bottom={0}
-            py="xs"
-            mt={-10}
-            bg="var(--colour-card)"
-            style={{ zIndex: 2 }}
-          >
-            {editor.removedLabel && (
-              <Group flex="1 1 14rem" miw={0} gap={4} wrap="nowrap">
-                <Text role="status" truncate>
-                  {t('console.templateEditor.removed', { label: editor.removedLabel })}
-                </Text>
-                <Button variant="subtle" flex="none" px="xs" onClick={editor.undoRemoval}>
-                  {t('console.templateEditor.undo')}
+      <Stack>
+        <form id={formId} onSubmit={handleSubmit} noValidate>
+          <Stack>
+            <MergeNotice conflicts={conflicts} />
+            <SectionCard>
+              <Group align="flex-start">
+                <TextInput
+                  label={t('console.fields.name')}
+                  flex="1 1 16rem"
+                  {...form.getInputProps('name')}
+                />
+                <AreaTypesSelect form={form} />
+                <TextInput
+                  label={t('console.templateEditor.passMark')}
+                  inputMode="decimal"
+                  w="11rem"
+                  {...form.getInputProps('passThreshold')}
+                />
+              </Group>
+            </SectionCard>
+            <SectionCard
+              title={t('console.templateEditor.itemsTitle', { count: items.length })}
+              description={t('console.templateEditor.itemsDescription')}
+            >
+              <ItemList form={form} editor={editor} />
+              <Group gap="xs" mt="sm">
+                <AddButton variant="outline" onClick={editor.addItem}>
+                  {t('console.templateEditor.addItem')}
+                </AddButton>
+                <AddButton variant="outline" onClick={editor.addSection}>
+                  {t('console.templateEditor.addSection')}
+                </AddButton>
+                <Button
+                  variant="outline"
+                  leftSection={<Icon path={mdiContentPaste} />}
+                  onClick={pasteDialog.open}
+                >
+                  {t('console.templateEditor.paste.title')}
                 </Button>
               </Group>
-            )}
-            <Button type="submit" loading={isSaving}>
-              {t('console.templateEditor.save')}
-            </Button>
-          </Group>
-        </Stack>
-      </form>
+            </SectionCard>
+          </Stack>
+        </form>
+        {/* Outside the form, since React would pass it the submit events of the bulk dialogs. */}
+        <Group
+          justify="flex-end"
+          gap="xs"
+          pos="sticky"
+          bottom={0}
+          py="xs"
+          mt={-10}
+          bg="var(--colour-card)"
+          style={{ zIndex: 2 }}
+        >
+          {hasSelection && <BulkActions rows={rows} editor={editor} />}
+          {!hasSelection && editor.undoDescription && (
+            <Group flex="1 1 14rem" miw={0} gap={4} wrap="nowrap">
+              <Text role="status" truncate>
+                {editor.undoDescription}
+              </Text>
+              <Button variant="subtle" flex="none" px="xs" onClick={editor.undoLastAction}>
+                {t('console.templateEditor.undo')}
+              </Button>
+            </Group>
+          )}
+          <Button type="submit" form={formId} loading={isSaving}>
+            {t('console.templateEditor.save')}
+          </Button>
+        </Group>
+      </Stack>
       {isPasteDialogOpen && (
         <PasteLabelsDialog
-          maxLabelCount={LIMITS.templateItemCount - labelledItems.length}
+          maxLabelCount={LIMITS.templateItemCount - items.filter((item) => !isBlankItem(item)).length}
           onAdd={addLabels}
           onClose={pasteDialog.close}
         />
+      )}
+      {isStarterDialogOpen && offersStarters && (
+        <StarterDialog onChoose={applyStarter} onClose={starterDialog.close} />
       )}
     </>
   );

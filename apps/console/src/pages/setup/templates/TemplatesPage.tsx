@@ -1,24 +1,29 @@
-import { Menu } from '@mantine/core';
-import { mdiFormatListChecks } from '@mdi/js';
+import { Button, Group, Menu } from '@mantine/core';
+import { mdiBookOpenOutline, mdiFormatListChecks } from '@mdi/js';
 import type { Template } from '@tallywalk/core';
 import { Link, useNavigate } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
-import { type Column, RowLink } from '../../../components/DataTable';
+import { CellDetail, type Column, RowLink } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
+import { Icon } from '../../../components/Icon';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
+import { formatNameSample } from '../common/formatNameSample';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { RowMenu } from '../common/RowMenu';
 import { SearchableTable } from '../common/SearchableTable';
 import { useToggleArchived } from '../common/useSaveRecord';
 
-const getSearchText = (template: Template) => template.name;
+const MAX_LISTED_TYPE_COUNT = 4;
+
+const getSearchText = ({ name, areaTypes }: Template) => [name, ...areaTypes].join(' ');
 
 export function TemplatesPage() {
-  const { t } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const { templates } = useSetupData();
   const navigate = useNavigate();
   const toggleArchived = useToggleArchived('templates');
@@ -26,10 +31,11 @@ export function TemplatesPage() {
   const columns: Column<Template>[] = [
     {
       header: t('console.fields.template'),
-      renderCell: ({ id, name, archived }) => (
-        <ArchivableName archived={archived}>
+      renderCell: ({ id, name, archived, areaTypes }) => (
+        <><ArchivableName archived={archived}>
           <RowLink to={`/templates/${id}`}>{name}</RowLink>
         </ArchivableName>
+{areaTypes.length > 0 && <CellDetail>{formatNameSample(i18n, areaTypes, MAX_LISTED_TYPE_COUNT)}</CellDetail>}</>
       ),
     },
     {
@@ -63,10 +69,14 @@ export function TemplatesPage() {
       ),
     },
   ];
-  const addButton = (
+  const addButtons = (
+<Group gap="xs" justify={templates.length > 0 ? undefined : 'center'}>
+<Button variant="outline" leftSection={<Icon path={mdiBookOpenOutline} />} onClick={() => void navigate('/templates/new?starter')}>
+{t('console.templates.starters.open')}
+</Button>
     <AddButton onClick={() => void navigate('/templates/new')}>
       {t('console.templates.add')}
-    </AddButton>
+    </AddButton></Group>
   );
 
   return (
@@ -74,7 +84,7 @@ export function TemplatesPage() {
       <PageHeader
         title={t('console.navigation.templates')}
         subtitle={t('console.templates.subtitle')}
-        actions={templates.length > 0 && addButton}
+        actions={templates.length > 0 && addButtons}
       />
       <NextStepNotice />
       <SectionCard>
@@ -91,7 +101,7 @@ export function TemplatesPage() {
             icon={mdiFormatListChecks}
             title={t('console.templates.empty.title')}
             description={t('console.templates.empty.description')}
-            action={addButton}
+            action={addButtons}
           />
         )}
       </SectionCard>

@@ -1,31 +1,25 @@
-import { LIMITS, parseDecimal, type Template } from '@tallywalk/core';
+import { isScoredItem, LIMITS, parseDecimal, type Template, type TemplateItem } from '@tallywalk/core';
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import { v4 as createRecordId } from 'uuid';
 import type { ConsoleTranslate } from '../../../hooks/useI18n';
-import { createValueMerger, type Edits, type FieldMergers, mergeList } from '../common/mergeEdits';
+import { buildItem } from './itemValues';
+import { createRows, isBlankItem, isItemRow, type RowValues } from './rowValues';
 
 const DEFAULT_PASS_THRESHOLD = 80;
 
-/** Numbers are held as typed. */
-export type ItemValues = Record<'id' | 'label' | 'maxRating' | 'weight', string>;
-export type TemplateValues = { name: string; passThreshold: string; items: ItemValues[] };
-
-/** A new item takes the rating scale of `previousItem`. */
-export function createItemValues(label: string, previousItem?: ItemValues): ItemValues {
-  const maxRating = previousItem?.maxRating ?? String(LIMITS.maxRating);
-  return { id: createRecordId(), label, maxRating, weight: '1' };
-}
+export type TemplateValues = {
+  name: string;
+  passThreshold: string;
+  areaTypes: string[];
+  rows: RowValues[];
+};
 
 export function createTemplateValues(template: Template | undefined): TemplateValues {
   return {
     name: template?.name ?? '',
     passThreshold: String(template?.passThreshold ?? DEFAULT_PASS_THRESHOLD),
-    items: template?.items.map((item) => ({
-      id: item.id,
-      label: item.label,
-      maxRating: String('maxRating' in item ? item.maxRating : LIMITS.maxRating),
-      weight: String('weight' in item ? item.weight : 1),
-    })) ?? [createItemValues('')],
+    areaTypes: template?.areaTypes ?? [],
+    rows: createRows(template?.items ?? [{ label: '' }]),
   };
 }
 
@@ -38,53 +32,54 @@ export function createTemplateCopy(t: ConsoleTranslate, template: Template): Tem
   };
 }
 
+export function parsePassThreshold(text: string): number {
+  return parseDecimal(text.replace(/%\s*$/, ''));
+}
+
 /** Enter in the last label leaves an empty new item behind it. */
-function dropTrailingEmptyItems(items: ItemValues[], storedItems: { id: string }[] = []) {
+export function dropTrailingBlankItems(rows: RowValues[], storedRows: { id: string }[] = []) {
   return dropRightWhile(
-    items,
-    ({ id, label }, index) =>
-      index > 0 && label === '' && !storedItems.some((item) => item.id === id),
+    rows,
+    (row, index) => index > 0 && isBlankItem(row) && !storedRows.some(({ id }) => id === row.id),
   );
 }
 
-function describeStoredItem(
-  t: ConsoleTranslate,
-  { base, stored }: Edits<ItemValues | undefined>,
-): string {
-  return stored
-    ? t('console.templateEditor.storedItem', stored)
-    : t('console.templateEditor.storedRemoval', { label: base?.label ?? '' });
-}
-
-export function createTemplateMergers(t: ConsoleTranslate): FieldMergers<TemplateValues> {
-  return {
-    name: createValueMerger(t, t('console.fields.name')),
-    passThreshold: createValueMerger(t, t('console.templates.passMark')),
-    items: (edits) => {
-      const own = dropTrailingEmptyItems(edits.own, edits.base);
-      return mergeList(
-        t,
-        { ...edits, own },
-        (item) => item.id,
-        (item) => describeStoredItem(t, item),
-      );
-    },
-  };
-}
-
 export function buildTemplateBody(values: TemplateValues, stored: Template | undefined) {
-  const items = dropTrailingEmptyItems(values.items, stored?.items);
+  const rows = dropTrailingBlankItems(values.rows, stored?.items);
   // Renumbering items that have not moved would create a version with no visible change.
-  const isSameOrder = items.every((item, index) => item.id === stored?.items[index]?.id);
+  const isSameOrder = rows.filter(isItemRow).every(({ id }, index) => id === stored?.items[index]?.id);
+  const items: TemplateItem[] = [];
+  let section: string | null = null;
+  for (const row of rows) {
+    const order = isSameOrder ? stored?.items[items.length]?.order : items.length;
+    if (isItemRow(row)) items.push(buildItem(row, section, order));
+    else section = row.label.trim() || null;
+  }
   return {
     name: values.name,
-    passThreshold: parseDecimal(values.passThreshold.replace(/%\s*$/, '')),
-    items: items.map((item, index) => ({
-      ...item,
-      maxRating: Number(item.maxRating),
-      weight: parseDecimal(item.weight),
-      order: isSameOrder ? stored?.items[index]?.order : index,
-    })),
+    passThreshold: parsePassThreshold(values.passThreshold),
+    areaTypes: values.areaTypes,
+    items,
     archived: stored?.archived,
   };
+}
+
+/** Returns what the editor demands of an item beyond the API's schema, or words differently. */
+export function findItemError(
+  t: ConsoleTranslate,
+  item: TemplateItem,
+): { field: string; message: string } | null {
+  if (item.type === 'number' && item.isCritical && !isScoredItem(item)) {
+    return { field: 'maxValue', message: t('console.itemEditor.errors.criticalLimit') };
+  }
+  if (item.type !== 'rating') return null;
+  if (item.ratingLabels && item.ratingLabels.length !== item.maxRating + 1) {
+    const maxCount = LIMITS.maxRating + 1;
+    return { field: 'ratingLabels', message: t('console.itemEditor.errors.labelCount', { maxCount }) };
+  }
+  // A scale of two ratings can fail at the lower one only.
+  const hasFailingRating = item.minPassingRating === null ? item.maxRating === 1 : item.minPassingRating > 0;
+  return item.isCritical && !hasFailingRating
+    ? { field: 'minPassingRating', message: t('console.itemEditor.errors.criticalRating') }
+    : null;
 }

@@ -15,6 +15,7 @@ export * from './excusals';
 export * from './fields';
 export * from './filters';
 export * from './inspections';
+export * from './itemEditor';
 export * from './language';
 export * from './morningEmail';
 export * from './navigation';
