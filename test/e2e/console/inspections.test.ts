@@ -53,7 +53,9 @@ test('shows an inspection with its photos, work orders, recipients and PDF', asy
 
   const page = await openConsole(organisation.supervisor, `/inspections/${inspection.id}`);
   const getEntries = (name) => page.getByRole('region', { name }).getByRole('listitem');
-  await expect(page.getByRole('main')).toContainText('60.0FailPass mark 80 · 3 of 4 answered');
+  await expect(page.getByRole('main')).toContainText(
+    '60.0Fail (partial)Pass mark 80 · 3 of 4 answered',
+  );
   await expect(getEntries('Items')).toHaveText([
     /5 \/ 5/,
     /Failing1 \/ 5Tap drips/,

@@ -6,6 +6,7 @@ import {
   indexById,
   isStaff,
   sortByName,
+  sortInWalkingOrder,
 } from '@tallywalk/core';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy.js';
@@ -17,7 +18,10 @@ const STALE_TIME_MS = 60_000;
 
 /** Indexes each list, sorts those that pages show, and gives each area and user a `label`. */
 function createSetupData(t: ConsoleTranslate, { epoch, cursor, ...reply }: BootstrapReply) {
-  const areas = sortByName(reply.areas).map((area) => ({ ...area, label: getAreaLabel(area) }));
+  const areas = sortInWalkingOrder(reply.areas).map((area) => ({
+    ...area,
+    label: getAreaLabel(area),
+  }));
   const userLabelById = getUserLabels(t, reply.users);
   const users = sortByName(reply.users).map((user) => ({
     ...user,

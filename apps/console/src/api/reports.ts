@@ -2,6 +2,8 @@ import type {
   FailingItemsReply,
   LastInspectedQuery,
   LastInspectedReply,
+  ReadingsQuery,
+  ReadingsReply,
   ReportQuery,
   ReportReply,
 } from '@tallywalk/core';
@@ -34,5 +36,13 @@ export function createLastInspectedQuery(query: LastInspectedQuery) {
     queryKey: ['reports', 'lastInspected', query],
     queryFn: ({ signal }) =>
       requestJson<LastInspectedReply>('/reports/last-inspected', { query, signal }),
+  });
+}
+
+export function createReadingsQuery(query: ReadingsQuery) {
+  return queryOptions({
+    queryKey: ['reports', 'readings', query],
+    queryFn: ({ signal }) => requestJson<ReadingsReply>('/reports/readings', { query, signal }),
+    placeholderData: keepPreviousData,
   });
 }

@@ -1,10 +1,21 @@
 import { createEmptyOrganisation } from '../../../support/factories';
 import { expect } from '../../support';
 import { getBodyRows, test } from '../consoleFixtures';
-import { clickButton, expectFieldError, expectUsablePage, fetchSetupData, fillFields, getField, submitDialog } from './setupActions';
+import {
+  clickButton,
+  expectFieldError,
+  expectUsablePage,
+  fetchSetupData,
+  fillFields,
+  getField,
+  submitDialog,
+} from './setupActions';
 import { chooseBulkAction, expectItemLabels } from './templateActions';
 
-test('starts from a starter, previews an item, and asks where a critical item fails', async ({ server, openConsole }) => {
+test('starts from a starter, previews an item, and asks where a critical item fails', async ({
+  server,
+  openConsole,
+}) => {
   const organisation = await createEmptyOrganisation(server);
   const page = await openConsole(organisation.admin, '/templates');
   await expect(page.getByText('No templates yet')).toBeVisible();
@@ -41,7 +52,11 @@ test('starts from a starter, previews an item, and asks where a critical item fa
   ]);
 });
 
-test('drags an item, and changes, removes and restores a section in bulk', async ({ server, organisation, openConsole }) => {
+test('drags an item, and changes, removes and restores a section in bulk', async ({
+  server,
+  organisation,
+  openConsole,
+}) => {
   const { id } = await organisation.createTemplate({ name: 'Daily', itemCount: 4 });
   const page = await openConsole(organisation.admin, `/templates/${id}`);
   await getField(page, 'Move item 1').hover();

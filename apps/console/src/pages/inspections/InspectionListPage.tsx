@@ -23,6 +23,10 @@ import { NoSitesPage } from '../reports/NoSitesPage';
 import { ExportMenu } from './ExportMenu';
 import { InspectionFilterBar } from './InspectionFilterBar';
 import { InspectionTable } from './InspectionTable';
+import { ReadingsCard } from './ReadingsCard';
+
+/** The readings call needs a range, also while the list has none. */
+const ALL_DATES = { from: '1970-01-01', to: '2999-12-31' };
 
 export function InspectionListPage() {
   const { t, formatDateRange, formatTimeZone } = useI18n();
@@ -35,6 +39,7 @@ export function InspectionListPage() {
   const { days, ...otherFilters } = urlFilters.filters;
   const range = resolveDateRange(urlFilters.filters, useNowMs(), timeZone);
   const filter = days ? { ...otherFilters, ...range } : otherFilters;
+  const { areaId, templateId } = filter;
   const listQuery = useQuery(createInspectionListQuery({ ...filter, cursor }));
   const { printedRows, printButtonProps } = usePrintedRows(listQuery, async (page) => {
     const { inspections, nextCursor } = await fetchInspections({ ...filter, ...page });
@@ -60,6 +65,12 @@ export function InspectionListPage() {
         }
       />
       <InspectionFilterBar {...urlFilters} range={range} />
+      {areaId && (
+        <ReadingsCard
+          key={areaId}
+          query={{ ...(filter.from ? range : ALL_DATES), areaId, templateId }}
+        />
+      )}
       <SectionCard>
         <QueryContent query={listQuery}>
           {({ inspections, nextCursor }) => (

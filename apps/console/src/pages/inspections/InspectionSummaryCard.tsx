@@ -1,13 +1,16 @@
-import { Box, Group, Stack, Text } from '@mantine/core';
+import { Alert, Box, Group, Stack, Text } from '@mantine/core';
+import { mdiAlertOctagonOutline, mdiAlertOutline } from '@mdi/js';
 import {
   evaluateInspection,
-  formatBand,
   formatProgress,
+  formatResult,
   formatScore,
+  getResultNotices,
   type Inspection,
 } from '@tallywalk/core';
 import upperFirst from 'lodash/upperFirst.js';
 import { DetailList } from '../../components/DetailList';
+import { Icon } from '../../components/Icon';
 import { SectionCard } from '../../components/SectionCard';
 import { useNames } from '../../hooks/useNames';
 import { useI18n } from '../../hooks/useI18n';
@@ -18,7 +21,9 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
 
   const { getTemplateName, getUserName } = useNames();
   const { passed, startedAt, submittedAt, results, items } = inspection;
-  const colour = passed ? 'green' : 'red';
+  const evaluation = evaluateInspection(inspection, results);
+  const passColour = evaluation.isPartial ? 'orange' : 'green';
+  const colour = passed ? passColour : 'red';
   return (
     <SectionCard>
       <Group gap="lg" align="stretch">
@@ -31,21 +36,17 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
           c={colour}
           bdrs="sm"
         >
-          <Group gap="sm" align="baseline">
+          <Group gap="0 12px" align="baseline">
             <Text fz={44} fw={700} lh={1.2}>
               {formatScore(inspection.scorePercent)}
             </Text>
             <Text size="xl" fw={700}>
-              {formatBand(i18n, passed)}
+              {formatResult(i18n, inspection)}
             </Text>
           </Group>
           <Text size="sm" fw={500}>
             {t('console.inspections.passMark', { passThreshold: inspection.passThreshold })} ·{' '}
-            {formatProgress(
-              i18n,
-              evaluateInspection(inspection, results).answeredCount,
-              items.length,
-            )}
+            {formatProgress(i18n, evaluation.answeredCount, items.length)}
           </Text>
         </Stack>
         <Box flex="20 1 20rem" miw={0}>
@@ -65,6 +66,18 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
           />
         </Box>
       </Group>
+      {getResultNotices(i18n, evaluation).map(({ tone, text }) => (
+        <Alert
+          key={text}
+          role="note"
+          color={tone === 'error' ? 'red' : 'orange'}
+          icon={<Icon path={tone === 'error' ? mdiAlertOctagonOutline : mdiAlertOutline} />}
+          p="sm"
+          mt="xs"
+        >
+          {text}
+        </Alert>
+      ))}
     </SectionCard>
   );
 }

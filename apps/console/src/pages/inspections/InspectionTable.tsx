@@ -6,7 +6,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../hooks/useI18n';
-import { BandChip } from './BandChip';
+import { ResultChip } from './ResultChip';
 
 export function InspectionTable({ inspections }: { inspections: InspectionListEntry[] }) {
   const i18n = useI18n();
@@ -18,7 +18,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
   const columns: Column<InspectionListEntry>[] = [
     {
       header: t('console.inspections.location'),
-      width: '30%',
+      width: '27%',
       renderCell: ({ id, siteId, areaId, submittedAt }) => (
         <>
           <RowLink to={`/inspections/${id}`}>{getAreaName(areaId)}</RowLink>
@@ -36,7 +36,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
     {
       header: t('console.inspections.submitted'),
       visibleFrom: 'sm',
-      width: '25%',
+      width: '21%',
       renderCell: ({ submittedAt, inspectorId, inspectorName, emailStatus, isScoreWithheld }) => (
         <>
           {formatRelativeTime(submittedAt, nowMs)}{' '}
@@ -59,22 +59,22 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
     {
       header: t('console.inspections.score'),
       align: 'right',
-      width: '15%',
-      renderCell: ({ scorePercent, passed, answeredCount, itemCount }) => (
+      width: '22%',
+      renderCell: (entry) => (
         <>
           <Flex
             direction={{ base: 'column', xs: 'row-reverse' }}
             align={{ base: 'flex-end', xs: 'center' }}
             gap="2px 6px"
           >
-            <Text fw={700} miw="3rem">
-              {formatScore(scorePercent)}
+            <Text fw={700} miw="3rem" flex="none">
+              {formatScore(entry.scorePercent)}
             </Text>
 
-            <BandChip passed={passed} />
+            <ResultChip result={entry} />
           </Flex>
-          {answeredCount < itemCount && (
-            <CellDetail>{formatProgress(i18n, answeredCount, itemCount)}</CellDetail>
+          {entry.isPartial && (
+            <CellDetail>{formatProgress(i18n, entry.answeredCount, entry.itemCount)}</CellDetail>
           )}
         </>
       ),

@@ -1,29 +1,34 @@
-import { Box, Checkbox, Group, Stack, Text } from '@mantine/core';
-import { formatAnswer, getItemOutcomes, type Inspection, type ItemOutcome } from '@tallywalk/core';
+import { Checkbox, Group, Stack, Text, Title } from '@mantine/core';
+import {
+  evaluateInspection,
+  formatScore,
+  type Inspection,
+  type ItemOutcome,
+  type SectionEvaluation,
+} from '@tallywalk/core';
 import { useState } from 'react';
 import { DividedList } from '../../components/DividedList';
 import { PhotoGallery } from '../../components/PhotoGallery';
-import { ScoreBar } from '../../components/ScoreBar';
 import { SectionCard } from '../../components/SectionCard';
-import { StatusChip } from '../../components/StatusChip';
-import { UserText } from '../../components/UserText';
+import { getInspectionsUrl } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
+import { ItemOutcomeRow } from './ItemOutcomeRow';
 
-function ItemRating({ outcome }: { outcome: ItemOutcome }) {
-  const i18n = useI18n();
-  const { score, isFailing } = outcome;
-  if (!score) return <StatusChip>{formatAnswer(i18n, outcome)}</StatusChip>;
+const listPhotos = ({ photoIds, label }: ItemOutcome) =>
+  photoIds.map((id) => ({ id, caption: label }));
+
+function SectionHeading({ section: { heading, score } }: { section: SectionEvaluation }) {
+  if (heading === null) return null;
   return (
-    <Group gap="xs" wrap="nowrap" flex="none">
-      <Box w="5rem" visibleFrom="xs">
-        <ScoreBar
-          percent={(100 * score.earnedPoints) / score.possiblePoints}
-          colour={isFailing ? 'red' : 'blue'}
-        />
-      </Box>
-      <Text fw={700} miw="2.5rem" ta="right" c={isFailing ? 'red' : undefined}>
-        {formatAnswer(i18n, outcome)}
-      </Text>
+    <Group justify="space-between" wrap="nowrap" c="blue" py={6} style={{ breakAfter: 'avoid' }}>
+      <Title order={3} fz="lg" miw={0}>
+        {heading}
+      </Title>
+      {score && (
+        <Text size="lg" fw={700} flex="none">
+          {formatScore(score.scorePercent)}
+        </Text>
+      )}
     </Group>
   );
 }
@@ -31,13 +36,13 @@ function ItemRating({ outcome }: { outcome: ItemOutcome }) {
 export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
   const { t } = useI18n();
   const [isFailingOnly, setIsFailingOnly] = useState(false);
-  const outcomes = getItemOutcomes(inspection, inspection.results);
+  const { outcomes, sections } = evaluateInspection(inspection, inspection.results);
   const failingOutcomes = outcomes.filter((outcome) => outcome.isFailing);
-  const rows = (isFailingOnly ? failingOutcomes : outcomes).map((outcome) => ({
-    outcome,
-    photos: outcome.photoIds.map((id) => ({ id, caption: outcome.label })),
-  }));
-  const viewerPhotos = rows.flatMap((row) => row.photos);
+  const isListed = (outcome: ItemOutcome) =>
+    !isFailingOnly || outcome.isFailing || outcome.isCriticalFailure;
+  const listedSections = sections.filter((section) => section.outcomes.some(isListed));
+  const viewerPhotos = outcomes.filter(isListed).flatMap(listPhotos);
+  const readingsUrl = getInspectionsUrl({ siteId: inspection.siteId, areaId: inspection.areaId });
 
   return (
     <SectionCard
@@ -60,23 +65,22 @@ export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
         )
       }
     >
-      <DividedList>
-        {rows.map(({ outcome, photos }) => (
-          <Stack component="li" key={outcome.itemId} gap={6}>
-            <Group justify="space-between" wrap="nowrap">
-              <Text fw={600}>
-                {outcome.label}{' '}
-                {outcome.isFailing && (
-                  <StatusChip tone="error">{t('console.inspections.items.failing')}</StatusChip>
-                )}
-              </Text>
-              <ItemRating outcome={outcome} />
-            </Group>
-            {outcome.note && <UserText>{outcome.note}</UserText>}
-            {photos.length > 0 && <PhotoGallery photos={photos} viewerPhotos={viewerPhotos} />}
-          </Stack>
+      <Stack>
+        {listedSections.map((section) => (
+          <div key={section.startIndex}>
+            <SectionHeading section={section} />
+            <DividedList>
+              {section.outcomes.filter(isListed).map((outcome) => (
+                <ItemOutcomeRow key={outcome.itemId} outcome={outcome} readingsUrl={readingsUrl}>
+                  {outcome.photoIds.length > 0 && (
+                    <PhotoGallery photos={listPhotos(outcome)} viewerPhotos={viewerPhotos} />
+                  )}
+                </ItemOutcomeRow>
+              ))}
+            </DividedList>
+          </div>
         ))}
-      </DividedList>
+      </Stack>
     </SectionCard>
   );
 }

@@ -1,4 +1,4 @@
-import { Box, Button } from '@mantine/core';
+import { Box, Button, Text } from '@mantine/core';
 import { mdiCheck } from '@mdi/js';
 import type { FailingItem, FailingItemsReply } from '@tallywalk/core';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -27,12 +27,19 @@ export function FailingItemsCard({ query, filters }: FailingItemsCardProps) {
   const columns: Column<FailingItem>[] = [
     {
       header: t('console.reports.failingItems.item'),
-      renderCell: ({ templateId, templateName, itemId, label }) => (
+      renderCell: ({ templateId, templateName, itemId, label, reasons }) => (
         <>
           <RowLink to={getInspectionsUrl({ ...filters, templateId, failingItemId: itemId })}>
             {label}
           </RowLink>
           {!filters.templateId && <CellDetail>{templateName}</CellDetail>}
+          {reasons.length > 0 && (
+            <Text size="sm">
+              {reasons
+                .map(({ reason, count }) => `${reason}\u00A0(${formatNumber(count)})`)
+                .join(' · ')}
+            </Text>
+          )}
         </>
       ),
     },

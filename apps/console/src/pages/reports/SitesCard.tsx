@@ -71,7 +71,11 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
   return (
     <SectionCard
       title={t('console.reports.sites.title')}
-      description={t('console.reports.sites.description')}
+      description={
+        sites.some(({ groups }) => groups.length > 0)
+          ? t('console.reports.sites.groupedDescription')
+          : t('console.reports.sites.description')
+      }
       actions={hasControls && controls}
     >
       {visibleSites.length > 0 ? (

@@ -1,6 +1,14 @@
 .name {
   min-width: 7rem;
   padding-left: 18px;
+
+  &[data-grouped='true'] {
+    padding-left: 30px;
+  }
+}
+
+tr:has([data-grouped='true'] .siteButton) {
+  background: var(--colour-card);
 }
 
 .siteButton {
@@ -45,7 +53,8 @@ tr:has(.moreButton) {
   justify-content: flex-end;
   gap: 6px;
 
-  a {
+  a,
+  b {
     min-width: 2.5rem;
     font-weight: 700;
   }

@@ -13,12 +13,17 @@ import { useI18n } from '../../hooks/useI18n';
 import { useIsPrinting } from '../../hooks/useIsPrinting';
 import { useNowMs } from '../../hooks/useNowMs';
 import { LastInspectedDay } from './LastInspectedDay';
-import { listSiteAreas, type SiteMetrics } from './siteAnalysis';
+import { type AreaMetrics, listSiteAreas, listSiteGroups, type SiteMetrics } from './siteAnalysis';
 import { type LocationRow, useMetricColumns } from './siteColumns';
 import classes from './SitesTable.module.css';
 
 const INITIAL_AREA_COUNT = 15;
 const AREA_COUNT_INCREMENT = 100;
+
+/** Identifies the site or the group that a row opens, or that holds its area. */
+function getParentKey({ site, group }: LocationRow): string {
+  return group ? `${site.siteId}/${group.groupName ?? ''}` : site.siteId;
+}
 
 interface SitesTableProps {
   sites: SiteMetrics[];
@@ -37,33 +42,50 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
     counts?.sites.map((site) => [site.siteId, site.overdueCount]),
   );
 
-  /** Returns how many of a site's areas are shown. The site of a one-site report starts open. */
-  function getAreaLimit(siteId: string): number {
+  /** Returns how many areas are shown. A one-site report starts open, as do a small site's groups. */
+  function getAreaLimit(row: LocationRow): number {
     if (isPrinting) return Infinity;
-    return areaLimits[siteId] ?? (siteId === filters.siteId ? INITIAL_AREA_COUNT : 0);
+    const { site, group } = row;
+    const startsOpen = group
+      ? site.areaCount <= INITIAL_AREA_COUNT
+      : site.siteId === filters.siteId;
+    return areaLimits[getParentKey(row)] ?? (startsOpen ? INITIAL_AREA_COUNT : 0);
   }
 
-  function listRows(site: SiteMetrics): LocationRow[] {
-    const areaLimit = getAreaLimit(site.siteId);
-    const siteRow = { site, overdueCount: counts && (overdueCountBySiteId.get(site.siteId) ?? 0) };
-    if (areaLimit === 0) return [siteRow];
-    const areas = listSiteAreas(site, areasBySiteId.get(site.siteId) ?? []);
-    const areaRows = areas.slice(0, areaLimit).map((area, areaIndex) => ({
-      site,
+  function listAreaRows(parentRow: LocationRow, areas: AreaMetrics[]): LocationRow[] {
+    const areaLimit = getAreaLimit(parentRow);
+    return areas.slice(0, areaLimit).map((area, areaIndex) => ({
+      ...parentRow,
       area,
       hiddenAreaCount: areaIndex === areaLimit - 1 ? areas.length - areaLimit : 0,
     }));
-    return [siteRow, ...areaRows];
   }
 
-  function renderName({ site, area, hiddenAreaCount = 0, overdueCount = 0 }: LocationRow) {
-    const areaLimit = getAreaLimit(site.siteId);
-    const setAreaLimit = (limit: number) => setAreaLimits({ ...areaLimits, [site.siteId]: limit });
-    const { inspectionCount } = area ?? site;
+  function listRows(site: SiteMetrics): LocationRow[] {
+    const siteRow = { site, overdueCount: counts && (overdueCountBySiteId.get(site.siteId) ?? 0) };
+    if (getAreaLimit(siteRow) === 0) return [siteRow];
+    const areas = areasBySiteId.get(site.siteId) ?? [];
+    const groups = listSiteGroups(site, areas);
+    const childRows =
+      groups.length > 0
+        ? groups.flatMap((group) => [
+            { site, group },
+            ...listAreaRows({ site, group }, group.areas),
+          ])
+        : listAreaRows({ site }, listSiteAreas(site, areas));
+    return [siteRow, ...childRows];
+  }
+
+  function renderName(row: LocationRow) {
+    const { site, group, area, hiddenAreaCount = 0, overdueCount = 0 } = row;
+    const areaLimit = getAreaLimit(row);
+    const setAreaLimit = (limit: number) =>
+      setAreaLimits({ ...areaLimits, [getParentKey(row)]: limit });
+    const { inspectionCount } = area ?? group ?? site;
     const hasAreas =
       inspectionCount > 0 || areasBySiteId.get(site.siteId)?.some(({ archived }) => !archived);
     return (
-      <div className={classes.name}>
+      <div className={classes.name} data-grouped={Boolean(group)}>
         {area?.name ?? (
           <UnstyledButton
             className={classes.siteButton}
@@ -72,13 +94,14 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
             onClick={() => setAreaLimit(areaLimit > 0 ? 0 : INITIAL_AREA_COUNT)}
           >
             <Icon path={areaLimit > 0 ? mdiChevronDown : mdiChevronRight} />
-            {site.name}
+            {group ? (group.groupName ?? t('console.reports.sites.noGroup')) : site.name}
           </UnstyledButton>
         )}
         <CellDetail hiddenFrom="sm">
           {inspectionCount > 0
             ? t('console.reports.sites.inspectionCount', { count: inspectionCount })
-            : embedElement(
+            : (area || !group) &&
+              embedElement(
                 t('console.reports.sites.latestDay', { day: ELEMENT_PLACEHOLDER }),
                 <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />,
               )}
@@ -111,7 +134,7 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
         ...metricColumns,
       ]}
       rows={sites.flatMap(listRows)}
-      getRowKey={({ site, area }) => `${site.siteId}/${area?.areaId}`}
+      getRowKey={(row) => `${getParentKey(row)}/${row.area?.areaId}`}
     />
   );
 }

@@ -1,10 +1,9 @@
-import { Box, Button } from '@mantine/core';
-import { mdiChartLine, mdiTable } from '@mdi/js';
+import { Box } from '@mantine/core';
 import { type DateRange, formatScore, type ReportReply } from '@tallywalk/core';
 import { lazy, Suspense } from 'react';
 import { useNavigate } from 'react-router';
+import { ChartTableToggle } from '../../components/ChartTableToggle';
 import { type Column, RowLink } from '../../components/DataTable';
-import { Icon } from '../../components/Icon';
 import { LoadingState } from '../../components/LoadingState';
 import { PagedTable } from '../../components/PagedTable';
 import { SectionCard } from '../../components/SectionCard';
@@ -65,19 +64,7 @@ export function TrendCard({ report, range, filters }: TrendCardProps) {
         previousAverage !== null &&
         t('console.reports.trend.previous', { score: formatScore(previousAverage) })
       }
-      actions={
-        <Button
-          variant="subtle"
-          px="xs"
-          leftSection={<Icon path={isTable ? mdiChartLine : mdiTable} />}
-          aria-label={
-            isTable ? t('console.reports.trend.showChart') : t('console.reports.trend.showTable')
-          }
-          onClick={() => setIsTable(!isTable)}
-        >
-          {isTable ? t('console.reports.trend.chart') : t('console.reports.trend.table')}
-        </Button>
-      }
+      actions={<ChartTableToggle isTable={isTable} onChange={setIsTable} />}
     >
       {isTable ? (
         <PagedTable

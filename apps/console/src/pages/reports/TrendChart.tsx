@@ -11,16 +11,10 @@ import min from 'lodash/min.js';
 import { Area, AreaChart, CartesianGrid, ReferenceLine, Tooltip, XAxis, YAxis } from 'recharts';
 import { useI18n } from '../../hooks/useI18n';
 import { formatAverage, formatPassRate } from './metricFormatting';
-import { getDayTicks, getScoreTicks } from './trendAxes';
+import { AXIS_PROPS, getDayTicks, getScoreTicks } from './trendAxes';
 import classes from './TrendChart.module.css';
 
 const MAX_DOT_COUNT = 45;
-const AXIS_PROPS = {
-  type: 'number',
-  axisLine: false,
-  tickLine: false,
-  tick: { fill: PALETTE.mutedText, fontSize: 12 },
-} as const;
 
 function DayTooltip({ day }: { day: ReportReply['days'][number] | undefined }) {
   const { t, formatDate } = useI18n();

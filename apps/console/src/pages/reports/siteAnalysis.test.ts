@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculateChange, findDecliningSites, listSiteAreas } from './siteAnalysis';
+import { calculateChange, findDecliningSites, listSiteAreas, listSiteGroups } from './siteAnalysis';
 
 test('calculates a change in exact tenths', () => {
   expect(calculateChange(86.4, 84.3)).toBe(2.1);
@@ -30,4 +30,24 @@ test('lists an archived area only when it was inspected', () => {
   const rows = listSiteAreas({ areas: [{ areaId: 'inspected' }] }, areas);
 
   expect(rows.map((row) => row.areaId)).toEqual(['inspected', 'uninspected']);
+});
+
+test('groups areas in walking order, with a floor that was not inspected', () => {
+  const areas = [
+    { id: 'yard', name: 'Yard', groupName: null },
+    { id: 'store', name: 'Store', groupName: 'Floor 10' },
+    { id: 'bath', name: 'Bath', code: '202', groupName: 'floor 2' },
+    { id: 'hall', name: 'Hall', code: '201', groupName: 'Floor 2' },
+  ];
+  const site = {
+    areas: [{ areaId: 'bath', name: 'Bath' }],
+    groups: [{ groupName: 'floor 2', areaIds: ['bath'], averageScore: 70 }],
+  };
+
+  expect(listSiteGroups(site, areas)).toMatchObject([
+    { groupName: 'Floor 2', averageScore: 70, areas: [{ areaId: 'hall' }, { areaId: 'bath' }] },
+    { groupName: 'Floor 10', averageScore: null },
+    { groupName: null, areas: [{ areaId: 'yard' }] },
+  ]);
+  expect(listSiteGroups({ areas: [] }, areas.slice(0, 1))).toEqual([]);
 });

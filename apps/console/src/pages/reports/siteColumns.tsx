@@ -8,21 +8,29 @@ import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from './metricFormatting';
 import { LastInspectedDay } from './LastInspectedDay';
-import { type AreaMetrics, calculateChange, type SiteMetrics } from './siteAnalysis';
+import {
+  type AreaMetrics,
+  calculateChange,
+  type GroupMetrics,
+  type SiteMetrics,
+} from './siteAnalysis';
 import classes from './SitesTable.module.css';
 
 export interface LocationRow {
   site: SiteMetrics;
-  /** Absent in a site's own row. */
+  /** Set in a group's row of subtotals, and in the rows of its areas. */
+  group?: GroupMetrics;
+  /** Absent in a site's or a group's own row. */
   area?: AreaMetrics;
-  /** Set in a site's last visible area row. */
+  /** Set in the last visible area row of a site or a group. */
   hiddenAreaCount?: number;
   /** Set in a site's own row, once the work order counts have loaded. */
   overdueCount?: number;
 }
 
-function renderChange({ site, area }: LocationRow) {
-  const change = area ? null : calculateChange(site.averageScore, site.previousAverageScore);
+function renderChange({ site, group, area }: LocationRow) {
+  const change =
+    (area ?? group) ? null : calculateChange(site.averageScore, site.previousAverageScore);
   if (change === null) return null;
   return (
     <span className={classes.change} data-sign={Math.sign(change)}>
@@ -33,8 +41,9 @@ function renderChange({ site, area }: LocationRow) {
 
 function AverageCell({ row, filters }: { row: LocationRow; filters: ReportFilters }) {
   const { t } = useI18n();
-  const { site, area } = row;
-  const { name, averageScore, inspectionCount } = area ?? site;
+  const { site, group, area } = row;
+  const { name } = area ?? site;
+  const { averageScore, inspectionCount } = area ?? group ?? site;
   if (averageScore === null)
     return <StatusChip tone="warning">{t('console.reports.sites.uninspected')}</StatusChip>;
   return (
@@ -43,12 +52,16 @@ function AverageCell({ row, filters }: { row: LocationRow; filters: ReportFilter
       <div className={classes.bar}>
         <ScoreBar percent={averageScore} />
       </div>
-      <RowLink
-        to={getInspectionsUrl({ ...filters, siteId: site.siteId, areaId: area?.areaId })}
-        title={t('console.reports.sites.openInspections', { count: inspectionCount, name })}
-      >
-        {formatAverage(averageScore)}
-      </RowLink>
+      {group && !area ? (
+        <b>{formatAverage(averageScore)}</b>
+      ) : (
+        <RowLink
+          to={getInspectionsUrl({ ...filters, siteId: site.siteId, areaId: area?.areaId })}
+          title={t('console.reports.sites.openInspections', { count: inspectionCount, name })}
+        >
+          {formatAverage(averageScore)}
+        </RowLink>
+      )}
     </div>
   );
 }
@@ -88,21 +101,22 @@ export function useMetricColumns(filters: ReportFilters, nowMs: number): Column<
       header: t('console.reports.passRate'),
       align: 'right',
       visibleFrom: 'sm',
-      renderCell: ({ site, area }) => formatPassRate((area ?? site).passRate),
+      renderCell: ({ site, group, area }) => formatPassRate((area ?? group ?? site).passRate),
     },
     {
       header: t('console.navigation.inspections'),
       align: 'right',
       visibleFrom: 'sm',
-      renderCell: ({ site, area }) => formatNumber((area ?? site).inspectionCount),
+      renderCell: ({ site, group, area }) => formatNumber((area ?? group ?? site).inspectionCount),
     },
     {
       header: t('console.reports.sites.latest'),
       align: 'right',
       visibleFrom: 'sm',
-      renderCell: ({ site, area }) => (
-        <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />
-      ),
+      renderCell: ({ site, group, area }) =>
+        (area || !group) && (
+          <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />
+        ),
     },
   ];
   if (!showsWorkOrders) return columns;

@@ -1,7 +1,15 @@
+import { PALETTE } from '@tallywalk/core';
 import range from 'lodash/range.js';
 
 const MAX_DAY_INTERVAL_COUNT = 7;
 const DAY_STEPS = [1, 2, 7, 14];
+
+export const AXIS_PROPS = {
+  type: 'number',
+  axisLine: false,
+  tickLine: false,
+  tick: { fill: PALETTE.mutedText, fontSize: 12 },
+} as const;
 
 /** Returns evenly spaced ticks from below the lowest score to 100, at least 20 points in all. */
 export function getScoreTicks(lowestScore: number): number[] {

@@ -1,12 +1,16 @@
-import { TextInput } from '@mantine/core';
+import { Autocomplete, TextInput } from '@mantine/core';
 import { type Area, areaBodySchema, getAreaMatchKey } from '@tallywalk/core';
+import { useMemo } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';
 import { useI18n } from '../../../hooks/useI18n';
+import { listDistinctNames } from '../common/listDistinctNames';
 import { createValueMerger } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
+
+const SUGGESTION_COUNT = 20;
 
 interface AreaDialogProps {
   siteId: string;
@@ -16,15 +20,33 @@ interface AreaDialogProps {
 
 export function AreaDialog({ siteId, area, onClose }: AreaDialogProps) {
   const { t } = useI18n();
-  const siteAreas = useSetupData().areasBySiteId.get(siteId);
+  const { areas, areasBySiteId, templates } = useSetupData();
+  const siteAreas = areasBySiteId.get(siteId);
+  const suggestions = useMemo(
+    () => ({
+      groupName: listDistinctNames(siteAreas?.map(({ groupName }) => groupName) ?? []),
+      typeName: listDistinctNames([
+        ...areas.map(({ typeName }) => typeName),
+        ...templates.flatMap(({ areaTypes }) => areaTypes),
+      ]),
+    }),
+    [areas, siteAreas, templates],
+  );
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: area,
-    createValues: (record) => ({ name: record?.name ?? '', code: record?.code ?? '' }),
+    createValues: (record) => ({
+      name: record?.name ?? '',
+      code: record?.code ?? '',
+      groupName: record?.groupName ?? '',
+      typeName: record?.typeName ?? '',
+    }),
     bodySchema: areaBodySchema,
     buildBody: (values, base) => ({ ...values, siteId, archived: base?.archived }),
     fieldMergers: {
       name: createValueMerger(t, t('console.fields.name')),
       code: createValueMerger(t, t('console.fields.code')),
+      groupName: createValueMerger(t, t('console.areas.groupName.heading')),
+      typeName: createValueMerger(t, t('console.areas.typeName.heading')),
     },
     validateValues: (values) => {
       const key = getAreaMatchKey(values);
@@ -56,6 +78,18 @@ export function AreaDialog({ siteId, area, onClose }: AreaDialogProps) {
         description={t('console.areas.codeHint')}
         {...form.getInputProps('code')}
       />
+      {(['groupName', 'typeName'] as const).map((field) => (
+        <Autocomplete
+          key={field}
+          label={t(`console.areas.${field}.label`)}
+          description={t(`console.areas.${field}.hint`)}
+          data={suggestions[field]}
+          limit={SUGGESTION_COUNT}
+          // Below the field, the list would cover Save.
+          comboboxProps={{ keepMounted: false, shadow: 'md', position: 'top' }}
+          {...form.getInputProps(field)}
+        />
+      ))}
     </FormDialog>
   );
 }

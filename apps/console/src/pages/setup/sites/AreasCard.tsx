@@ -1,9 +1,10 @@
 import { Menu } from '@mantine/core';
 import { mdiDoorOpen } from '@mdi/js';
 import { type Area, getAreaLabel } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import { useState } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
-import type { Column } from '../../../components/DataTable';
+import { CellDetail, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionCard } from '../../../components/SectionCard';
 import { TextLink } from '../../../components/TextLink';
@@ -15,18 +16,36 @@ import { SearchableTable } from '../common/SearchableTable';
 import { useToggleArchived } from '../common/useSaveRecord';
 import { AreaDialog } from './AreaDialog';
 
+const DETAIL_FIELDS = ['groupName', 'typeName'] as const;
+
+const formatDetails = (area: Area) =>
+  compact(DETAIL_FIELDS.map((field) => area[field])).join(' · ');
+const getSearchText = (area: Area) => `${getAreaLabel(area)} ${formatDetails(area)}`;
+
 export function AreasCard({ siteId }: { siteId: string }) {
   const { t } = useI18n();
   const areas = useSetupData().areasBySiteId.get(siteId);
   const [dialog, setDialog] = useState<{ area?: Area } | null>(null);
   const toggleArchived = useToggleArchived('areas');
 
+  const detailFields = DETAIL_FIELDS.filter((field) => areas?.some((area) => area[field]));
   const columns: Column<Area>[] = [
     {
       header: t('console.fields.area'),
-      renderCell: (area) => <ArchivableName archived={area.archived}>{area.name}</ArchivableName>,
+      renderCell: (area) => (
+        <>
+          <ArchivableName archived={area.archived}>{area.name}</ArchivableName>
+          <CellDetail hiddenFrom="sm">{formatDetails(area)}</CellDetail>
+        </>
+      ),
     },
     { header: t('console.fields.code'), width: '30%', renderCell: (area) => area.code ?? '–' },
+    ...detailFields.map((field): Column<Area> => ({
+      header: t(`console.areas.${field}.heading`),
+      width: '18%',
+      visibleFrom: 'sm',
+      renderCell: (area) => area[field] ?? '–',
+    })),
     {
       header: t('console.fields.actions'),
       isHeaderHidden: true,
@@ -57,7 +76,7 @@ export function AreasCard({ siteId }: { siteId: string }) {
           searchLabel={t('console.areas.search')}
           columns={columns}
           rows={areas}
-          getSearchText={getAreaLabel}
+          getSearchText={getSearchText}
         />
       ) : (
         <EmptyState

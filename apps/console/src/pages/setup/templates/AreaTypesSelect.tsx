@@ -15,7 +15,10 @@ export function AreaTypesSelect({ form }: { form: UseFormReturnType<TemplateValu
   const { areas } = useSetupData();
   const typeNames = useMemo(() => listDistinctNames(areas.map((area) => area.typeName)), [areas]);
   const { areaTypes } = form.values;
-  const options = uniqBy([...areaTypes, ...typeNames, ...form.getInitialValues().areaTypes], getMatchKey);
+  const options = uniqBy(
+    [...areaTypes, ...typeNames, ...form.getInitialValues().areaTypes],
+    getMatchKey,
+  );
   if (options.length === 0) return null;
   return (
     <MultiSelect

@@ -16,7 +16,11 @@ export function BulkActions({ rows, editor }: { rows: RowValues[]; editor: ItemE
   const closeDialog = () => setDialogName(null);
   return (
     <Group flex="1 1 14rem" miw={0} gap={4} wrap="nowrap">
-      <Menu position="top-start" withInitialFocusPlaceholder={false} styles={{ item: { minHeight: 44 } }}>
+      <Menu
+        position="top-start"
+        withInitialFocusPlaceholder={false}
+        styles={{ item: { minHeight: 44 } }}
+      >
         <Menu.Target>
           <Button variant="outline" bg="white" rightSection={<Icon path={mdiChevronUp} />}>
             {t('console.templateEditor.bulk.menu', { count: selection.items.length })}
@@ -37,9 +41,18 @@ export function BulkActions({ rows, editor }: { rows: RowValues[]; editor: ItemE
           </Menu.Item>
         </Menu.Dropdown>
       </Menu>
-      <CloseButton size={44} iconSize={20} aria-label={t('console.templateEditor.bulk.clear')} onClick={selection.clearSelection} />
+      <CloseButton
+        size={44}
+        iconSize={20}
+        aria-label={t('console.templateEditor.bulk.clear')}
+        onClick={selection.clearSelection}
+      />
       {dialogName === 'change' && (
-        <BulkChangeDialog items={selection.items} onApply={(items) => bulkActions.changeItems(items)} onClose={closeDialog} />
+        <BulkChangeDialog
+          items={selection.items}
+          onApply={(items) => bulkActions.changeItems(items)}
+          onClose={closeDialog}
+        />
       )}
       {dialogName === 'move' && (
         <MoveRowsDialog

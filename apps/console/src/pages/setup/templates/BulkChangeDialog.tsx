@@ -1,4 +1,10 @@
-import { NativeSelect, type NativeSelectProps, SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import {
+  NativeSelect,
+  type NativeSelectProps,
+  SimpleGrid,
+  Textarea,
+  TextInput,
+} from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { itemWriteSchema, parseDecimal, PHOTO_REQUIREMENTS } from '@tallywalk/core';
 import mapKeys from 'lodash/mapKeys.js';
@@ -50,7 +56,11 @@ export function BulkChangeDialog({ items, onApply, onClose }: BulkChangeDialogPr
     label: t(`console.itemEditor.photoRequirements.${value}`),
   }));
 
-  function renderSelect(field: keyof BulkChanges, label: string, options: NativeSelectProps['data'] = []) {
+  function renderSelect(
+    field: keyof BulkChanges,
+    label: string,
+    options: NativeSelectProps['data'] = [],
+  ) {
     return (
       <NativeSelect
         label={label}
@@ -69,7 +79,11 @@ export function BulkChangeDialog({ items, onApply, onClose }: BulkChangeDialogPr
       onClose={onClose}
     >
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        {renderSelect('answerKind', t('console.itemEditor.fields.answer'), listAnswerOptions(t, CUSTOM_LABELS_KIND))}
+        {renderSelect(
+          'answerKind',
+          t('console.itemEditor.fields.answer'),
+          listAnswerOptions(t, CUSTOM_LABELS_KIND),
+        )}
         <TextInput
           label={t('console.itemEditor.fields.weight')}
           placeholder={unchangedLabel}
@@ -77,11 +91,19 @@ export function BulkChangeDialog({ items, onApply, onClose }: BulkChangeDialogPr
           {...form.getInputProps('weight')}
         />
         {renderSelect('isRequired', t('console.itemEditor.fields.isRequired'), flagOptions)}
-        {renderSelect('photoRequirement', t('console.itemEditor.fields.photoRequirement'), photoOptions)}
+        {renderSelect(
+          'photoRequirement',
+          t('console.itemEditor.fields.photoRequirement'),
+          photoOptions,
+        )}
         {renderSelect('isCritical', t('console.itemEditor.fields.isCritical'), flagOptions)}
         {scale &&
           !otherScale &&
-          renderSelect('minPassingRating', t('console.itemEditor.failure.label'), listFailureOptions(t, scale, !hasCriticalItem))}
+          renderSelect(
+            'minPassingRating',
+            t('console.itemEditor.failure.label'),
+            listFailureOptions(t, scale, !hasCriticalItem),
+          )}
       </SimpleGrid>
       <Textarea
         label={t('console.itemEditor.fields.failureReasons')}

@@ -17,7 +17,11 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps<HeadingValues
       <RowCheckbox {...props} />
       <RowLabelInput rowProps={props} placeholder={t('console.templateEditor.heading.empty')} />
       <div className={classes.actions}>
-        <ActionIcon aria-label={addLabel} title={addLabel} onClick={() => handlers.onAddToSection(row.id)}>
+        <ActionIcon
+          aria-label={addLabel}
+          title={addLabel}
+          onClick={() => handlers.onAddToSection(row.id)}
+        >
           <Icon path={mdiPlus} />
         </ActionIcon>
         <RemoveRowButton {...props} />

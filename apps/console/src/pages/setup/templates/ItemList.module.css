@@ -134,7 +134,12 @@ html:has(.list) {
   .row {
     grid-template:
       'handle selection label answer weight actions'
-      '. . details details details details' / 2.75rem 4.5rem minmax(0, 1fr) clamp(10rem, 22cqw, 15rem) 6rem 5.5rem;
+      '. . details details details details' / 2.75rem 4.5rem minmax(0, 1fr) clamp(
+        10rem,
+        22cqw,
+        15rem
+      )
+      6rem 5.5rem;
   }
 
   .header {

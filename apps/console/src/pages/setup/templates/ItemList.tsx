@@ -47,7 +47,12 @@ export function ItemList({ form, editor }: ItemListProps) {
         <ItemRow row={row} {...rowProps} isOpen={isOpen} requirement={requirement} />
         {isOpen && (
           <div className={classes.options}>
-            <ItemOptions item={row} passThreshold={passThreshold} errors={errors} onChange={handlers.onChange} />
+            <ItemOptions
+              item={row}
+              passThreshold={passThreshold}
+              errors={errors}
+              onChange={handlers.onChange}
+            />
             <ItemPreview
               item={buildItem(row)}
               position={position}

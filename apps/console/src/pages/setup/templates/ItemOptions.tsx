@@ -1,4 +1,12 @@
-import { Checkbox, NativeSelect, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
+import {
+  Checkbox,
+  NativeSelect,
+  SimpleGrid,
+  Stack,
+  Text,
+  Textarea,
+  TextInput,
+} from '@mantine/core';
 import type { FormErrors } from '@mantine/form';
 import { getMinPassingRating, isAnswerRequired, PHOTO_REQUIREMENTS } from '@tallywalk/core';
 import type { ChangeEvent } from 'react';
@@ -32,7 +40,10 @@ function FailureSelect({ item, passThreshold, errors, onChange }: ItemOptionsPro
     <NativeSelect
       label={t(`console.itemEditor.failure.${item.isCritical ? 'criticalLabel' : 'label'}`)}
       data-path={getControlPath(item.id, 'minPassingRating')}
-      data={[{ value: '', label: emptyLabel }, ...listFailureOptions(t, scale, !item.isCritical || scale.minPassingRating === 0)]}
+      data={[
+        { value: '', label: emptyLabel },
+        ...listFailureOptions(t, scale, !item.isCritical || scale.minPassingRating === 0),
+      ]}
       value={scale.minPassingRating ?? ''}
       error={errors.minPassingRating}
       onChange={({ currentTarget: { value } }) =>
@@ -46,9 +57,9 @@ export function ItemOptions(props: ItemOptionsProps) {
   const { t } = useI18n();
   const { item, errors, onChange } = props;
   const isScorable = isScorableType(item.type);
-  const photoOptions = PHOTO_REQUIREMENTS.filter((value) => isScorable || value !== 'on_failure').map(
-    (value) => ({ value, label: t(`console.itemEditor.photoRequirements.${value}`) }),
-  );
+  const photoOptions = PHOTO_REQUIREMENTS.filter(
+    (value) => isScorable || value !== 'on_failure',
+  ).map((value) => ({ value, label: t(`console.itemEditor.photoRequirements.${value}`) }));
 
   function getTextProps(field: TextField) {
     return {
@@ -111,7 +122,10 @@ export function ItemOptions(props: ItemOptionsProps) {
         disabled={item.isCritical}
       />
       {(isScorable || item.isCritical) && (
-        <Checkbox {...getFlagProps('isCritical')} description={t('console.itemEditor.hints.isCritical')} />
+        <Checkbox
+          {...getFlagProps('isCritical')}
+          description={t('console.itemEditor.hints.isCritical')}
+        />
       )}
       {item.type === 'rating' && <FailureSelect {...props} />}
       <NativeSelect {...getTextProps('photoRequirement')} data={photoOptions} />

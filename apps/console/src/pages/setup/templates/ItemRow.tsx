@@ -5,7 +5,12 @@ import isEqual from 'lodash/isEqual.js';
 import { memo } from 'react';
 import { Icon } from '../../../components/Icon';
 import { useI18n } from '../../../hooks/useI18n';
-import { applyAnswerKind, CUSTOM_LABELS_KIND, getAnswerKind, listAnswerOptions } from './answerKinds';
+import {
+  applyAnswerKind,
+  CUSTOM_LABELS_KIND,
+  getAnswerKind,
+  listAnswerOptions,
+} from './answerKinds';
 import classes from './ItemList.module.css';
 import { ItemSummary } from './ItemSummary';
 import { isScorableType, type ItemValues } from './itemValues';

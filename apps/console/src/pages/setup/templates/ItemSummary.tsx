@@ -23,7 +23,8 @@ export function ItemSummary({ values, errors, requirement }: ItemSummaryProps) {
   const hasFoldedError = Object.keys(errors).some((field) => !ROW_FIELDS.includes(field));
   const reasonCount = isScorableType(item.type) ? item.failureReasons.length : 0;
   const details = compact([
-    item.type === 'choice' && t('console.itemEditor.summary.options', { count: item.options.length }),
+    item.type === 'choice' &&
+      t('console.itemEditor.summary.options', { count: item.options.length }),
     ...listItemDemands(t, item, requirement),
     reasonCount > 0 && t('console.itemEditor.summary.reasons', { count: reasonCount }),
     item.guidance && t('console.itemEditor.fields.guidance'),

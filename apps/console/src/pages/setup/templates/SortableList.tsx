@@ -37,8 +37,15 @@ interface SortableEntry {
 
 function SortableRow({ id, handleLabel, isHeading, content }: SortableEntry) {
   const { t } = useI18n();
-  const { attributes, listeners, setNodeRef, setActivatorNodeRef, transform, transition, isDragging } =
-    useSortable({ id, attributes: { roleDescription: t('console.templateEditor.drag.role') } });
+  const {
+    attributes,
+    listeners,
+    setNodeRef,
+    setActivatorNodeRef,
+    transform,
+    transition,
+    isDragging,
+  } = useSortable({ id, attributes: { roleDescription: t('console.templateEditor.drag.role') } });
   return (
     <li
       ref={setNodeRef}
@@ -77,7 +84,8 @@ export function SortableList({ entries, onMove }: SortableListProps) {
   const findIndex = (id: UniqueIdentifier) => entries.findIndex((entry) => entry.id === id);
   const getName = (id: UniqueIdentifier) => entries[findIndex(id)]?.name ?? '';
   const announcements: Announcements = {
-    onDragStart: ({ active }) => t('console.templateEditor.drag.start', { name: getName(active.id) }),
+    onDragStart: ({ active }) =>
+      t('console.templateEditor.drag.start', { name: getName(active.id) }),
     onDragOver({ active, over }) {
       if (!over || over.id === active.id) return undefined;
       const side = findIndex(over.id) < findIndex(active.id) ? 'before' : 'after';

@@ -59,7 +59,11 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
         backLink={createListLink(t)}
         actions={
           offersStarters && (
-            <Button variant="outline" leftSection={<Icon path={mdiBookOpenOutline} />} onClick={starterDialog.open}>
+            <Button
+              variant="outline"
+              leftSection={<Icon path={mdiBookOpenOutline} />}
+              onClick={starterDialog.open}
+            >
               {t('console.templates.starters.open')}
             </Button>
           )
@@ -137,7 +141,9 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
       </Stack>
       {isPasteDialogOpen && (
         <PasteLabelsDialog
-          maxLabelCount={LIMITS.templateItemCount - items.filter((item) => !isBlankItem(item)).length}
+          maxLabelCount={
+            LIMITS.templateItemCount - items.filter((item) => !isBlankItem(item)).length
+          }
           onAdd={addLabels}
           onClose={pasteDialog.close}
         />

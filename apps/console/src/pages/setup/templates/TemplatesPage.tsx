@@ -32,10 +32,14 @@ export function TemplatesPage() {
     {
       header: t('console.fields.template'),
       renderCell: ({ id, name, archived, areaTypes }) => (
-        <><ArchivableName archived={archived}>
-          <RowLink to={`/templates/${id}`}>{name}</RowLink>
-        </ArchivableName>
-{areaTypes.length > 0 && <CellDetail>{formatNameSample(i18n, areaTypes, MAX_LISTED_TYPE_COUNT)}</CellDetail>}</>
+        <>
+          <ArchivableName archived={archived}>
+            <RowLink to={`/templates/${id}`}>{name}</RowLink>
+          </ArchivableName>
+          {areaTypes.length > 0 && (
+            <CellDetail>{formatNameSample(i18n, areaTypes, MAX_LISTED_TYPE_COUNT)}</CellDetail>
+          )}
+        </>
       ),
     },
     {
@@ -70,13 +74,18 @@ export function TemplatesPage() {
     },
   ];
   const addButtons = (
-<Group gap="xs" justify={templates.length > 0 ? undefined : 'center'}>
-<Button variant="outline" leftSection={<Icon path={mdiBookOpenOutline} />} onClick={() => void navigate('/templates/new?starter')}>
-{t('console.templates.starters.open')}
-</Button>
-    <AddButton onClick={() => void navigate('/templates/new')}>
-      {t('console.templates.add')}
-    </AddButton></Group>
+    <Group gap="xs" justify={templates.length > 0 ? undefined : 'center'}>
+      <Button
+        variant="outline"
+        leftSection={<Icon path={mdiBookOpenOutline} />}
+        onClick={() => void navigate('/templates/new?starter')}
+      >
+        {t('console.templates.starters.open')}
+      </Button>
+      <AddButton onClick={() => void navigate('/templates/new')}>
+        {t('console.templates.add')}
+      </AddButton>
+    </Group>
   );
 
   return (

@@ -23,29 +23,29 @@ interface AnswerKind {
 }
 
 const listAnswerKinds = memoize((t: ConsoleTranslate): AnswerKind[] => [
-    ...range(LIMITS.maxRating, 0).map((maxRating): AnswerKind => ({
-      value: String(maxRating),
-      label: t('console.itemEditor.scale', { maxRating }),
-      fields: { type: 'rating', maxRating, ratingLabels: null, minPassingRating: null },
-    })),
-    ...RATING_PRESET_NAMES.map((presetName): AnswerKind => {
-      const preset = createRatingPreset({ t }, presetName);
-      return {
-        value: presetName,
-        label: formatRatingPresetName({ t }, presetName),
-        fields: { type: 'rating', ...preset, ratingLabels: preset.ratingLabels.join('\n') },
-      };
-    }),
-    {
-      value: CUSTOM_LABELS_KIND,
-      label: t('console.itemEditor.customLabels'),
-      fields: { type: 'rating' },
-    },
-    ...OTHER_TYPES.map((type) => ({
-      value: type,
-      label: t(`console.itemEditor.types.${type}`),
-      fields: { type },
-    })),
+  ...range(LIMITS.maxRating, 0).map((maxRating): AnswerKind => ({
+    value: String(maxRating),
+    label: t('console.itemEditor.scale', { maxRating }),
+    fields: { type: 'rating', maxRating, ratingLabels: null, minPassingRating: null },
+  })),
+  ...RATING_PRESET_NAMES.map((presetName): AnswerKind => {
+    const preset = createRatingPreset({ t }, presetName);
+    return {
+      value: presetName,
+      label: formatRatingPresetName({ t }, presetName),
+      fields: { type: 'rating', ...preset, ratingLabels: preset.ratingLabels.join('\n') },
+    };
+  }),
+  {
+    value: CUSTOM_LABELS_KIND,
+    label: t('console.itemEditor.customLabels'),
+    fields: { type: 'rating' },
+  },
+  ...OTHER_TYPES.map((type) => ({
+    value: type,
+    label: t(`console.itemEditor.types.${type}`),
+    fields: { type },
+  })),
 ]);
 
 /** Returns the `data` of a `NativeSelect`. */

@@ -95,7 +95,13 @@ export function buildItem(
   const { id, type, label, isRequired, isCritical, photoRequirement, allowsMultiple } = values;
   const weight = parseDecimal(values.weight);
   const baseFields = {
-    id, label, order, section, isRequired, isCritical, photoRequirement,
+    id,
+    label,
+    order,
+    section,
+    isRequired,
+    isCritical,
+    photoRequirement,
     guidance: values.guidance.trim() || null,
     failureReasons: splitLines(values.failureReasons),
   };

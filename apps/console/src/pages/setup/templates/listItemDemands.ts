@@ -9,7 +9,9 @@ export function listItemDemands(
   requirement: RequirementMark,
 ): string[] {
   return compact([
-    item.type === 'number' && ![item.minValue, item.maxValue].includes(NaN) && formatLimits({ t }, item),
+    item.type === 'number' &&
+      ![item.minValue, item.maxValue].includes(NaN) &&
+      formatLimits({ t }, item),
     item.type === 'choice' && item.allowsMultiple && t('console.itemEditor.preview.chooseAny'),
     requirement && t(`console.itemEditor.requirements.${requirement}`),
     item.photoRequirement !== 'none' &&

@@ -16,7 +16,13 @@ function createTemplate(items) {
   return templateBodySchema.parse({
     name: 'Washroom',
     passThreshold: 80,
-    items: items.map((item, index) => ({ id: randomUUID(), label: 'Item', order: index * 10, maxRating: 5, ...item })),
+    items: items.map((item, index) => ({
+      id: randomUUID(),
+      label: 'Item',
+      order: index * 10,
+      maxRating: 5,
+      ...item,
+    })),
   });
 }
 
@@ -46,7 +52,11 @@ describe('concurrent edits', () => {
     const rows = base.rows.map((row) => ({ ...row, ...changesByLabel[row.label] }));
     const stored = { ...template, ...storedChanges };
     const { value, conflicts } = mergeFields(
-      { base, own: { ...base, rows, areaTypes: ['Washroom'] }, stored: createTemplateValues(stored) },
+      {
+        base,
+        own: { ...base, rows, areaTypes: ['Washroom'] },
+        stored: createTemplateValues(stored),
+      },
       createTemplateMergers(t),
     );
     return { ...saveValues(value, stored), conflicts };
@@ -79,7 +89,12 @@ describe('concurrent edits', () => {
   it('keeps the own scale whole, and names the stored values that it replaces', () => {
     const merged = mergeTemplates(
       { Mirrors: { maxRating: 3 }, Water: { maxValue: '45' } },
-      { items: [{ ...mirrors, minPassingRating: 2 }, { ...water, maxValue: 50 }] },
+      {
+        items: [
+          { ...mirrors, minPassingRating: 2 },
+          { ...water, maxValue: 50 },
+        ],
+      },
     );
 
     expect(merged).toMatchObject({
@@ -91,12 +106,19 @@ describe('concurrent edits', () => {
 
 describe('appendItems', () => {
   it('requires the items of a new template, and replaces its blank row', () => {
-    const rows = appendItems(createTemplateValues(undefined).rows, [{ label: 'Bins', section: 'Waste' }]);
-    expect(rows).toMatchObject([{ type: 'heading', label: 'Waste' }, { label: 'Bins', isRequired: true }]);
+    const rows = appendItems(createTemplateValues(undefined).rows, [
+      { label: 'Bins', section: 'Waste' },
+    ]);
+    expect(rows).toMatchObject([
+      { type: 'heading', label: 'Waste' },
+      { label: 'Bins', isRequired: true },
+    ]);
   });
 
   it('continues the scale and the section, and requires nothing where nothing is required', () => {
-    const rows = createRows([{ label: 'Taps', section: 'Basins', maxRating: 3, isRequired: false }]);
+    const rows = createRows([
+      { label: 'Taps', section: 'Basins', maxRating: 3, isRequired: false },
+    ]);
     expect(appendItems(rows, [{ label: 'Bins' }]).slice(rows.length)).toMatchObject([
       { label: 'Bins', maxRating: 3, isRequired: false },
     ]);
@@ -113,5 +135,8 @@ it('changes in bulk only what fits each type, and keeps a later edit when that i
   ]);
 
   const rows = changedItems.with(0, { ...changedItems[0], label: 'Basins' });
-  expect(revertBulkChanges(rows, items, changedItems)).toEqual([{ ...items[0], label: 'Basins' }, items[1]]);
+  expect(revertBulkChanges(rows, items, changedItems)).toEqual([
+    { ...items[0], label: 'Basins' },
+    items[1],
+  ]);
 });

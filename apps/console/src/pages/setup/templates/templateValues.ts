@@ -1,4 +1,10 @@
-import { isScoredItem, LIMITS, parseDecimal, type Template, type TemplateItem } from '@tallywalk/core';
+import {
+  isScoredItem,
+  LIMITS,
+  parseDecimal,
+  type Template,
+  type TemplateItem,
+} from '@tallywalk/core';
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import { v4 as createRecordId } from 'uuid';
 import type { ConsoleTranslate } from '../../../hooks/useI18n';
@@ -47,7 +53,9 @@ export function dropTrailingBlankItems(rows: RowValues[], storedRows: { id: stri
 export function buildTemplateBody(values: TemplateValues, stored: Template | undefined) {
   const rows = dropTrailingBlankItems(values.rows, stored?.items);
   // Renumbering items that have not moved would create a version with no visible change.
-  const isSameOrder = rows.filter(isItemRow).every(({ id }, index) => id === stored?.items[index]?.id);
+  const isSameOrder = rows
+    .filter(isItemRow)
+    .every(({ id }, index) => id === stored?.items[index]?.id);
   const items: TemplateItem[] = [];
   let section: string | null = null;
   for (const row of rows) {
@@ -75,10 +83,14 @@ export function findItemError(
   if (item.type !== 'rating') return null;
   if (item.ratingLabels && item.ratingLabels.length !== item.maxRating + 1) {
     const maxCount = LIMITS.maxRating + 1;
-    return { field: 'ratingLabels', message: t('console.itemEditor.errors.labelCount', { maxCount }) };
+    return {
+      field: 'ratingLabels',
+      message: t('console.itemEditor.errors.labelCount', { maxCount }),
+    };
   }
   // A scale of two ratings can fail at the lower one only.
-  const hasFailingRating = item.minPassingRating === null ? item.maxRating === 1 : item.minPassingRating > 0;
+  const hasFailingRating =
+    item.minPassingRating === null ? item.maxRating === 1 : item.minPassingRating > 0;
   return item.isCritical && !hasFailingRating
     ? { field: 'minPassingRating', message: t('console.itemEditor.errors.criticalRating') }
     : null;

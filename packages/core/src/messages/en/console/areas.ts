@@ -19,4 +19,14 @@ export const areas = {
       archived: 'An archived area of this site has this code',
     },
   },
+  groupName: {
+    heading: 'Floor or group',
+    label: 'Floor or group (optional)',
+    hint: 'Lists and reports keep its areas together',
+  },
+  typeName: {
+    heading: 'Type',
+    label: 'Type (optional)',
+    hint: 'Such as Washroom. A template can be for certain types',
+  },
 } as const;

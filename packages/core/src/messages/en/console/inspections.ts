@@ -29,6 +29,8 @@ export const inspections = {
   duration: 'Time taken',
   noWorkOrders: 'None came from this inspection',
   items: {
+    staffNote: 'Staff note. Clients don’t see it',
+    signature: 'Signature of {{signerName}}',
     title: 'Items',
     failingOnly: 'Failing only',
     failing: 'Failing',

@@ -65,6 +65,8 @@ export const reports = {
     empty: 'No item failed',
   },
   sites: {
+    groupedDescription: 'Lowest site first, with its floors in walking order',
+    noGroup: 'Other areas',
     loadFailed: 'Didn’t load',
     title: 'By site and area',
     description: 'Lowest average first',

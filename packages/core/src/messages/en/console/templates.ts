@@ -11,15 +11,15 @@ export const templates = {
     description:
       'A template is the checklist for one kind of inspection. Type its items, or paste a list that you already have.',
   },
-  "areaTypes": "Area types",
-  "everyArea": "Every area",
-  "starters": {
-    "open": "Use a starter",
-    "title": "Starter templates",
-    "label": "Choose one to edit and save",
-    "hint": "Check its items and limits against your contract and local rules.",
-    "submit": "Use this one",
-    "itemCount_one": "{{count, number}} item",
-    "itemCount_other": "{{count, number}} items"
+  areaTypes: 'Area types',
+  everyArea: 'Every area',
+  starters: {
+    open: 'Use a starter',
+    title: 'Starter templates',
+    label: 'Choose one to edit and save',
+    hint: 'Check its items and limits against your contract and local rules.',
+    submit: 'Use this one',
+    itemCount_one: '{{count, number}} item',
+    itemCount_other: '{{count, number}} items',
   },
 } as const;

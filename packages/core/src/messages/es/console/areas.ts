@@ -22,4 +22,14 @@ export const areas: Translation<typeof english.areas> = {
       archived: 'Un área archivada de este sitio tiene este código',
     },
   },
+  groupName: {
+    heading: 'Piso o grupo',
+    label: 'Piso o grupo (opcional)',
+    hint: 'Las listas y los informes muestran juntas sus áreas',
+  },
+  typeName: {
+    heading: 'Tipo',
+    label: 'Tipo (opcional)',
+    hint: 'Por ejemplo, Baño. Una plantilla puede ser para ciertos tipos',
+  },
 };

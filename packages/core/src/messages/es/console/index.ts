@@ -26,6 +26,7 @@ export * from './password';
 export * from './phones';
 export * from './photos';
 export * from './printing';
+export * from './readings';
 export * from './reports';
 export * from './scheduleForm';
 export * from './schedules';

@@ -33,6 +33,8 @@ export const inspections: Translation<typeof english.inspections> = {
   duration: 'Duración',
   noWorkOrders: 'Ninguna surgió de esta inspección',
   items: {
+    staffNote: 'Nota interna. Los clientes no la ven',
+    signature: 'Firma de {{signerName}}',
     title: 'Puntos',
     failingOnly: 'Solo con falla',
     failing: 'Con falla',

@@ -69,6 +69,8 @@ export const reports: Translation<typeof english.reports> = {
     empty: 'Ningún punto falló',
   },
   sites: {
+    groupedDescription: 'Primero el sitio más bajo, con sus pisos en orden de recorrido',
+    noGroup: 'Otras áreas',
     loadFailed: 'No cargó',
     title: 'Por sitio y área',
     description: 'Primero el promedio más bajo',

@@ -14,15 +14,15 @@ export const templates: Translation<typeof english.templates> = {
     description:
       'Una plantilla es la lista de verificación de un tipo de inspección. Escriba sus puntos o pegue una lista que ya tenga.',
   },
-  "areaTypes": "Tipos de área",
-  "everyArea": "Todas las áreas",
-  "starters": {
-    "open": "Usar un modelo",
-    "title": "Modelos de plantilla",
-    "label": "Elija uno para editarlo y guardarlo",
-    "hint": "Compare sus puntos y límites con su contrato y las normas locales.",
-    "submit": "Usar este",
-    "itemCount_one": "{{count, number}} punto",
-    "itemCount_other": "{{count, number}} puntos"
+  areaTypes: 'Tipos de área',
+  everyArea: 'Todas las áreas',
+  starters: {
+    open: 'Usar un modelo',
+    title: 'Modelos de plantilla',
+    label: 'Elija uno para editarlo y guardarlo',
+    hint: 'Compare sus puntos y límites con su contrato y las normas locales.',
+    submit: 'Usar este',
+    itemCount_one: '{{count, number}} punto',
+    itemCount_other: '{{count, number}} puntos',
   },
 };
