@@ -18,6 +18,7 @@ const SERVER_FEATURE_ORDER = [
   'inspections',
   'work-orders',
   'exports',
+  'recipient-link',
 ];
 
 function forbidImport(name, from, to) {

@@ -155,6 +155,8 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     otherOrgStatus: 422,
     getBody: ({ secondSite }) => ({ name: randomUUID(), siteId: secondSite.id }),
   },
+  'POST /admin/areas/:id/label-token': { roles: ADMINS, otherOrgStatus: 404, record: 'area' },
+  'GET /sites/:id/labels': { roles: SUPERVISORS, otherOrgStatus: 404, record: 'site' },
   'PUT /admin/templates/:id': {
     roles: ADMINS,
     otherOrgStatus: 200,

@@ -14,6 +14,7 @@ import { registerEmailRoutes } from './features/email/routes';
 import { registerExportRoutes } from './features/exports/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerInspectionRoutes } from './features/inspections/routes';
+import { registerLabelRoutes } from './features/labels/routes';
 import { registerOpenApiRoutes } from './features/openapi/routes';
 import { registerPhoneRoutes } from './features/phones/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
@@ -50,6 +51,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerExportRoutes,
   registerRecipientLinkRoutes,
   registerAppLinkRoutes,
+  registerLabelRoutes,
   registerAccountRoutes,
   registerOwnAccountRoutes,
   registerSetupRoutes,

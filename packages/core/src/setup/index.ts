@@ -1,6 +1,7 @@
 export * from './areaImportSchemas';
 export * from './areaLabels';
 export * from './escalationRuleSchemas';
+export * from './labelSheets';
 export * from './locationSchemas';
 export * from './matchKeys';
 export * from './organisationSchemas';

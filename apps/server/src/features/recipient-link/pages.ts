@@ -8,6 +8,8 @@ import { createPageStyles } from './pageStyles';
 export interface Page {
   i18n: ServerI18n;
   title: string;
+  /** Defaults to the name of an inspection's report. */
+  headerTitle?: string;
   /** Shown under the header's title. */
   senderName: string;
   content: Html;
@@ -37,8 +39,8 @@ export function createUnavailablePage(i18n: ServerI18n): Page {
 }
 
 /** Returns the frame that all pages share, and the content security policy that it needs. */
-export function createPageLayout(basePath: string) {
-  const styles = createPageStyles(basePath);
+export function createPageLayout(basePath: string, { extraStyles = '', hasForm = false } = {}) {
+  const styles = createPageStyles(basePath) + extraStyles;
   const styleHash = createHash('sha256').update(styles).digest('base64');
   const styleElement = { markup: `<style>${styles}</style>` };
   const iconUrl = `data:image/svg+xml,${encodeURIComponent(createLogoSvg(PALETTE.primary))}`;
@@ -49,10 +51,10 @@ export function createPageLayout(basePath: string) {
       "img-src 'self' data:",
       "font-src 'self'",
       "base-uri 'none'",
-      "form-action 'none'",
+      hasForm ? "form-action 'self'" : "form-action 'none'",
       "frame-ancestors 'none'",
     ].join('; '),
-    renderPage: ({ i18n, title, senderName, content, footer }: Page): string =>
+    renderPage: ({ i18n, title, headerTitle, senderName, content, footer }: Page): string =>
       html`<!doctype html>
         <html lang="${i18n.language}">
           <head>
@@ -67,7 +69,10 @@ export function createPageLayout(basePath: string) {
             <header>
               <div>
                 ${{ markup: createLogoSvg(PALETTE.onPrimary) }}
-                <p><strong>${i18n.t('server.pdf.inspectionReport')}</strong> ${senderName}</p>
+                <p>
+                  <strong>${headerTitle ?? i18n.t('server.pdf.inspectionReport')}</strong>
+                  ${senderName}
+                </p>
               </div>
             </header>
             <main>${content}</main>

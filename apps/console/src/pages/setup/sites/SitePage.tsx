@@ -13,6 +13,7 @@ import { describeRule } from '../escalation-rules/describeRule';
 import { ArchiveSiteButton } from './ArchiveSiteButton';
 import { AreasCard } from './AreasCard';
 import { PeopleCard } from './PeopleCard';
+import { RequestsCard } from './RequestsCard';
 import { SiteDialog } from './SiteDialog';
 
 export function SitePage() {
@@ -78,6 +79,7 @@ export function SitePage() {
           </Group>
         </SectionCard>
       </SimpleGrid>
+      <RequestsCard site={site} />
       <PeopleCard site={site} />
       <AreasCard key={site.id} siteId={site.id} />
       {isDialogOpen && <SiteDialog site={site} onSaved={dialog.close} onClose={dialog.close} />}

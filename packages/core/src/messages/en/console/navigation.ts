@@ -2,6 +2,7 @@ export const navigation = {
   reports: 'Reports',
   coverage: 'Coverage',
   inspections: 'Inspections',
+  requests: 'Requests',
   workOrders: 'Work orders',
   sites: 'Sites and areas',
   templates: 'Templates',

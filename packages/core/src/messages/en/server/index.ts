@@ -1,5 +1,6 @@
 export * from './accountEmail';
 export * from './commands';
+export * from './doorLabels';
 export * from './emailLayout';
 export * from './escalationEmail';
 export * from './formerInspectorEmail';

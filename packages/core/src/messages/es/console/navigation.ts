@@ -5,6 +5,7 @@ export const navigation: Translation<typeof english.navigation> = {
   reports: 'Informes',
   coverage: 'Cobertura',
   inspections: 'Inspecciones',
+  requests: 'Solicitudes',
   workOrders: 'Órdenes de trabajo',
   sites: 'Sitios y áreas',
   templates: 'Plantillas',
