@@ -61,6 +61,8 @@ it('changes the organisation, and refuses an unknown time zone', async () => {
     id: scenario.org.id,
     name: 'Brightside',
     timeZone: 'America/Toronto',
+    locale: 'en-GB',
+    defaultEscalationRuleId: null,
   });
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, applyItemDefaults, FEED_KIND_NAMES, SETUP_KIND_NAMES } from '@tallywalk/core';
+import { ApiError, FEED_KIND_NAMES, SETUP_KIND_NAMES, templateSchema } from '@tallywalk/core';
 
 /** The fake server's one organisation: its records and their change feed. */
 export function createFakeRecords() {
@@ -69,7 +69,7 @@ export function createFakeRecords() {
         { orgId, name: 'Test Template', passThreshold: 80, items, archived: false },
         { ...fields, version: storedVersion + Number(isNewVersion) },
       );
-      template.items = template.items.map(applyItemDefaults);
+      Object.assign(template, templateSchema.parse(template));
       collections.templateVersions.set(`${template.id}:${template.version}`, template);
       return template;
     },
