@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { useScheduleScenario } from '../support/scheduleScenario';
+
+const scenario = useScheduleScenario();
+const { sendRequest, putSchedule, uploadInspection, getCoverage, createOtherSite } = scenario;
+
+it('fills in the defaults, keeps an omitted field, and restores a default for null', async () => {
+  const defaults = {
+    periodLength: 1,
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    endDate: null,
+    areaIds: [],
+    inspectionsPerArea: 1,
+    sampleSize: null,
+    inspectorId: null,
+    pauses: [],
+    archived: false,
+  };
+  expect((await putSchedule()).body).toMatchObject(defaults);
+  const fields = {
+    periodLength: 2,
+    weekdays: [1],
+    endDate: '2027-06-30',
+    areaIds: [scenario.ward.id],
+    inspectionsPerArea: 3,
+    sampleSize: 4,
+    inspectorId: scenario.org.inspector.id,
+    pauses: [{ from: '2027-02-01', to: '2027-02-14' }],
+    archived: true,
+  };
+  await putSchedule(fields);
+  expect((await putSchedule()).body).toMatchObject(fields);
+  const nulls = Object.fromEntries(Object.keys(fields).map((name) => [name, null]));
+  expect((await putSchedule(nulls)).body).toMatchObject(defaults);
+});
+
+it('refuses invalid fields and unknown references', async () => {
+  const { area } = await createOtherSite();
+  for (const [fields, expectedStatus] of [
+    [{ siteIds: [] }, 400],
+    [{ periodLength: 0 }, 400],
+    [{ weekdays: [0] }, 400],
+    [{ startDate: '2027-02-30' }, 400],
+    [{ endDate: '2027-01-03' }, 400],
+    [{ pauses: [{ from: '2027-02-02', to: '2027-02-01' }] }, 400],
+    [{ templateId: randomUUID() }, 422],
+    [{ inspectorId: randomUUID() }, 422],
+    [{ areaIds: [area.id] }, 422],
+  ]) {
+    const { status, body } = await putSchedule(fields);
+    const [field] = Object.keys(fields);
+    expect([status, body.error.details[0].path.split('.')[0]]).toEqual([expectedStatus, field]);
+  }
+});
+
+it('shows a supervisor their own sites of a schedule, and needs them all for an edit', async () => {
+  const { org } = scenario;
+  const depot = await createOtherSite();
+  const supervisor = await org.createUser({ role: 'supervisor', siteIds: [depot.id] });
+  expect((await putSchedule({}, supervisor)).status).toBe(422);
+  await putSchedule();
+  expect((await putSchedule({ siteIds: [depot.id] }, supervisor)).status).toBe(404);
+  await putSchedule({ siteIds: [org.site.id, depot.id], areaIds: [scenario.ward.id, depot.area.id] });
+  expect((await putSchedule({ siteIds: [depot.id] }, supervisor)).status).toBe(403);
+
+  const { body } = await sendRequest('GET', '/sync/bootstrap', undefined, supervisor);
+  expect(body.schedules).toMatchObject([{ siteIds: [depot.id], areaIds: [depot.area.id] }]);
+  expect(await getCoverage({}, supervisor)).toMatchObject({ missedCount: 0, dueCount: 1 });
+});
+
+it("tells only the phones of a schedule's sites that it was deleted", async () => {
+  const { org, scheduleId } = scenario;
+  await putSchedule();
+  const users = [await org.createUser({ siteIds: [org.site.id] }), await org.createUser({ siteIds: [] })];
+  for (const user of users) {
+    user.cursor = (await sendRequest('GET', '/sync/bootstrap', undefined, user)).body.cursor;
+  }
+
+  await sendRequest('DELETE', `/schedules/${scheduleId}`);
+
+  const replies = await Promise.all(
+    users.map((user) => sendRequest('GET', `/sync/changes?since=${user.cursor}`, undefined, user)),
+  );
+  expect(replies.map(({ body }) => body.removedScheduleIds)).toEqual([[scheduleId], []]);
+  expect(await getCoverage()).toMatchObject({ missedCount: 0, coveragePercent: null, sites: [] });
+});
+
+it("gives a phone each area's newest inspections of the running period, or of any date for a sample", async () => {
+  for (const date of ['2027-01-18', '2027-01-19', '2027-01-20']) await uploadInspection(scenario.ward, date);
+  await uploadInspection(scenario.lobby, '2026-03-01');
+  async function listDates(fields) {
+    await putSchedule(fields);
+    const { body } = await sendRequest('GET', `/schedules/${scenario.scheduleId}/progress`);
+    return body.inspections.map(({ submittedAt }) => submittedAt.slice(0, 10)).sort();
+  }
+  expect(await listDates({ inspectionsPerArea: 2 })).toEqual(['2027-01-19', '2027-01-20']);
+  expect(await listDates({ sampleSize: 1 })).toEqual(['2026-03-01', '2027-01-20']);
+});
