@@ -7,6 +7,7 @@ import { sendDueDeliveries } from '../../apps/server/src/features/email/outboxWo
 import { createLogger } from '../../apps/server/src/logger';
 import { DISCARDING_MAILER } from './discardingMailer';
 import { loadSetup } from './loadSetup';
+import { loadSchedules } from './schedules';
 import { planTimeline } from './timeline';
 import { DEMO_USERS } from './users';
 
@@ -22,7 +23,9 @@ async function replayHistory(db: Database, logger: AppContext['logger'], timeZon
     mailer: DISCARDING_MAILER,
     settings: PLACEHOLDER_SETTINGS,
   };
-  for (const step of planTimeline(context, await loadSetup(context, timeZone), nowMs)) {
+  const setup = await loadSetup(context, timeZone);
+  await loadSchedules(context, setup);
+  for (const step of planTimeline(context, setup, nowMs)) {
     replayTimeMs = step.timeMs;
     await step.executeStep();
     await sendDueDeliveries(context, EMAIL_RENDERERS);

@@ -6,7 +6,10 @@ import type { DemoSetup } from './loadSetup';
 import { DEMO_TEMPLATES, type TemplateKey } from './templates';
 import type { UserKey } from './users';
 
-interface DemoSchedule extends Pick<ScheduleWrite, 'name' | 'periodUnit' | 'periodLength' | 'sampleSize'> {
+interface DemoSchedule extends Pick<
+  ScheduleWrite,
+  'name' | 'periodUnit' | 'periodLength' | 'sampleSize'
+> {
   template: TemplateKey;
   siteNames: string[];
   inspector: UserKey;
@@ -55,9 +58,11 @@ export async function loadSchedules(context: AppContext, setup: DemoSetup): Prom
   for (const { template, siteNames, inspector, startDaysAgo, ...fields } of DEMO_SCHEDULES) {
     const locations = setup.locations.filter(
       (location) =>
-        siteNames.includes(location.site.name) && location.template.name === DEMO_TEMPLATES[template].name,
+        siteNames.includes(location.site.name) &&
+        location.template.name === DEMO_TEMPLATES[template].name,
     );
-    if (!locations[0]) throw new Error(`No area of ${siteNames.join()} has the template ${template}`);
+    if (!locations[0])
+      throw new Error(`No area of ${siteNames.join()} has the template ${template}`);
     await saveSchedule(context, setup.users.admin, {
       ...fields,
       id: randomUUID(),

@@ -14,8 +14,16 @@ it('counts required inspections only, takes the percentage over ended periods, a
   }
   const counts = { completedCount: 2, missedCount: 3, dueCount: 1, coveragePercent: 25 };
   expect(await getCoverage()).toMatchObject({ ...counts, sites: [counts] });
-  expect(await getCoverage({ from: '2027-01-10', to: '2027-01-16' })).toMatchObject({ completedCount: 1, missedCount: 1, dueCount: 0 });
-  expect(await getCoverage({ from: '2027-01-20', to: '2027-01-20' })).toMatchObject({ completedCount: 1, dueCount: 1, coveragePercent: null });
+  expect(await getCoverage({ from: '2027-01-10', to: '2027-01-16' })).toMatchObject({
+    completedCount: 1,
+    missedCount: 1,
+    dueCount: 0,
+  });
+  expect(await getCoverage({ from: '2027-01-20', to: '2027-01-20' })).toMatchObject({
+    completedCount: 1,
+    dueCount: 1,
+    coveragePercent: null,
+  });
 
   await uploadInspection(scenario.lobby, '2027-01-17');
   expect(await getCoverage()).toMatchObject({ missedCount: 2, coveragePercent: 50 });
@@ -47,7 +55,12 @@ it('excuses ended periods at one site with a reason, until that is withdrawn', a
   await putSchedule({ siteIds: [scenario.org.site.id, depot.id] });
   await uploadInspection(scenario.ward, '2027-01-12');
   const path = `/schedules/${scenario.scheduleId}/excusals`;
-  const excusal = { from: '2027-01-11', to: '2027-01-17', siteId: scenario.org.site.id, reason: 'Flood' };
+  const excusal = {
+    from: '2027-01-11',
+    to: '2027-01-17',
+    siteId: scenario.org.site.id,
+    reason: 'Flood',
+  };
   for (const fields of [{ to: '2027-01-24' }, { to: '2027-01-16' }, { reason: ' ' }]) {
     expect((await sendRequest('POST', path, { ...excusal, ...fields })).status).toBe(400);
   }
@@ -55,7 +68,11 @@ it('excuses ended periods at one site with a reason, until that is withdrawn', a
   const { excusals } = (await sendRequest('POST', path, excusal)).body;
 
   expect(excusals).toHaveLength(1);
-  expect(await getCoverage()).toMatchObject({ missedCount: 4, coveragePercent: 20, excusals: [{ ...excusal, excusedCount: 1 }] });
+  expect(await getCoverage()).toMatchObject({
+    missedCount: 4,
+    coveragePercent: 20,
+    excusals: [{ ...excusal, excusedCount: 1 }],
+  });
   await sendRequest('DELETE', `${path}/${excusals[0].id}`);
   expect(await getCoverage()).toMatchObject({ missedCount: 5, excusals: [] });
 });
@@ -64,7 +81,8 @@ it('pages, searches and filters the grid, whose cells name their inspections', a
   const { lobby, ward, scheduleId } = scenario;
   await putSchedule({ startDate: '2027-01-11' });
   const { body: inspection } = await uploadInspection(ward, '2027-01-12');
-  const getGrid = (query) => getCoverage({ scheduleId, ...query }, undefined, '/reports/coverage/grid');
+  const getGrid = (query) =>
+    getCoverage({ scheduleId, ...query }, undefined, '/reports/coverage/grid');
 
   expect(await getGrid({ offset: 1, limit: 1 })).toMatchObject({
     periods: [{ from: '2027-01-11', to: '2027-01-17' }, { isRunning: true }],
@@ -72,11 +90,18 @@ it('pages, searches and filters the grid, whose cells name their inspections', a
     sites: [
       {
         cells: [{ completedCount: 1, requiredCount: 2 }, { completedCount: 0 }],
-        areas: [{ areaId: ward.id, cells: [{ state: 'done', latestInspection: { id: inspection.id } }, { state: 'due' }] }],
+        areas: [
+          {
+            areaId: ward.id,
+            cells: [{ state: 'done', latestInspection: { id: inspection.id } }, { state: 'due' }],
+          },
+        ],
       },
     ],
   });
-  expect((await getGrid({ missedOnly: true })).sites[0].areas).toMatchObject([{ areaId: lobby.id }]);
+  expect((await getGrid({ missedOnly: true })).sites[0].areas).toMatchObject([
+    { areaId: lobby.id },
+  ]);
   expect((await getGrid({ search: 'WARD' })).sites[0].areas).toMatchObject([{ areaId: ward.id }]);
 });
 

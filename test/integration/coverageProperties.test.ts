@@ -39,7 +39,11 @@ function createIds() {
 function replayInCore(history, ids) {
   return listStates(history).reduce((schedule, state) => {
     const setup = mapValues(ids, (kindIds, kind) =>
-      state[kind].flatMap((fields, index) => ({ ...fields, id: kindIds[index], siteId: ids.sites[getSiteIndex(index)] })),
+      state[kind].flatMap((fields, index) => ({
+        ...fields,
+        id: kindIds[index],
+        siteId: ids.sites[getSiteIndex(index)],
+      })),
     );
     const date = getCalendarDay(state.timeMs, history.timeZone);
     if (state.kind !== 'schedule') return applySetupChange(schedule, setup, date);
@@ -60,13 +64,19 @@ it('gives the coverage and the due work of a brute-force count, for any history'
         timeZone,
         today,
         readInspections: () => inspections,
-        getInspectionTimes: (areaId, templateId) => map(filter(inspections, { areaId, templateId }), 'submittedAt'),
+        getInspectionTimes: (areaId, templateId) =>
+          map(filter(inspections, { areaId, templateId }), 'submittedAt'),
       };
       const coverage = calculateLocalCoverage(source, range);
       expect(getSiteCounts(coverage, ids.sites)).toEqual(countCoverageByBruteForce(history));
 
-      const sites = listRunningWork(source, () => true).map((work) => ({ ...work, runningCompletedCount: work.completedCount }));
-      expect(getSiteCounts({ sites }, ids.sites)).toEqual(countCoverageByBruteForce(history, { from: today, to: today }));
+      const sites = listRunningWork(source, () => true).map((work) => ({
+        ...work,
+        runningCompletedCount: work.completedCount,
+      }));
+      expect(getSiteCounts({ sites }, ids.sites)).toEqual(
+        countCoverageByBruteForce(history, { from: today, to: today }),
+      );
     }),
     { seed: 1, numRuns: 500 },
   );
@@ -91,7 +101,11 @@ it('gives that count on the server, in its export and on a phone, for any histor
   async function replayOnServer(history, ids, scheduleId) {
     const putRecord = (kind, index, fields) =>
       sendRequest('PUT', `/admin/${kind}/${ids[kind][index]}`, {
-        ...{ sites: { recipientEmails: [] }, areas: { siteId: ids.sites[getSiteIndex(index)] }, templates: template }[kind],
+        ...{
+          sites: { recipientEmails: [] },
+          areas: { siteId: ids.sites[getSiteIndex(index)] },
+          templates: template,
+        }[kind],
         name: ids[kind][index],
         ...fields,
       });
@@ -137,7 +151,12 @@ it('gives that count on the server, in its export and on a phone, for any histor
 
       const { schedules } = await sendRequest('GET', '/sync/bootstrap');
       const readInspections = () => listInspections(history, ids);
-      const source = { schedules, readInspections, timeZone, today: getCalendarDay(nowMs, timeZone) };
+      const source = {
+        schedules,
+        readInspections,
+        timeZone,
+        today: getCalendarDay(nowMs, timeZone),
+      };
       expect(calculateLocalCoverage(source, range)).toEqual(coverage);
 
       const csv = await sendRequest('GET', `/reports/coverage/export?${query}`);

@@ -36,8 +36,12 @@ it('reports what ends today and what was missed, once a day from 07:00, and noth
 
 it('leaves out the periods before the schedule was made, and catches up after days of downtime', async () => {
   await putSchedule({ periodUnit: 'day' });
-  expect(await receiveEmailsAt('2027-01-20T12:15')).toMatchObject([{ subject: '2 inspections due today' }]);
-  expect(await receiveEmailsAt('2027-01-23T09:00')).toMatchObject([{ subject: '6 inspections missed · 2 inspections due today' }]);
+  expect(await receiveEmailsAt('2027-01-20T12:15')).toMatchObject([
+    { subject: '2 inspections due today' },
+  ]);
+  expect(await receiveEmailsAt('2027-01-23T09:00')).toMatchObject([
+    { subject: '6 inspections missed · 2 inspections due today' },
+  ]);
 });
 
 it('tells each supervisor of their own sites, in their language, unless they turned it off', async () => {

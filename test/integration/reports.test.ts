@@ -313,7 +313,11 @@ describe.each(['/reports', '/reports/failing-items', '/reports/export', '/inspec
       const other = await createTestOrganisation(server);
       await other.createSite({ ...organisation.site, name: 'Other' });
       await uploadInspection(server, other, {
-        area: await other.createArea({ ...organisation.area, name: 'Other' }),
+        area: await other.createArea({
+          ...organisation.area,
+          name: 'Other',
+          labelToken: randomUUID(),
+        }),
         template: await other.createTemplate({ ...organisation.template, name: 'Other' }),
         ratings: [0, 0],
       });

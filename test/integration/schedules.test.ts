@@ -61,7 +61,10 @@ it('shows a supervisor their own sites of a schedule, and needs them all for an 
   expect((await putSchedule({}, supervisor)).status).toBe(422);
   await putSchedule();
   expect((await putSchedule({ siteIds: [depot.id] }, supervisor)).status).toBe(404);
-  await putSchedule({ siteIds: [org.site.id, depot.id], areaIds: [scenario.ward.id, depot.area.id] });
+  await putSchedule({
+    siteIds: [org.site.id, depot.id],
+    areaIds: [scenario.ward.id, depot.area.id],
+  });
   expect((await putSchedule({ siteIds: [depot.id] }, supervisor)).status).toBe(403);
 
   const { body } = await sendRequest('GET', '/sync/bootstrap', undefined, supervisor);
@@ -72,7 +75,10 @@ it('shows a supervisor their own sites of a schedule, and needs them all for an 
 it("tells only the phones of a schedule's sites that it was deleted", async () => {
   const { org, scheduleId } = scenario;
   await putSchedule();
-  const users = [await org.createUser({ siteIds: [org.site.id] }), await org.createUser({ siteIds: [] })];
+  const users = [
+    await org.createUser({ siteIds: [org.site.id] }),
+    await org.createUser({ siteIds: [] }),
+  ];
   for (const user of users) {
     user.cursor = (await sendRequest('GET', '/sync/bootstrap', undefined, user)).body.cursor;
   }
@@ -87,7 +93,8 @@ it("tells only the phones of a schedule's sites that it was deleted", async () =
 });
 
 it("gives a phone each area's newest inspections of the running period, or of any date for a sample", async () => {
-  for (const date of ['2027-01-18', '2027-01-19', '2027-01-20']) await uploadInspection(scenario.ward, date);
+  for (const date of ['2027-01-18', '2027-01-19', '2027-01-20'])
+    await uploadInspection(scenario.ward, date);
   await uploadInspection(scenario.lobby, '2026-03-01');
   async function listDates(fields) {
     await putSchedule(fields);

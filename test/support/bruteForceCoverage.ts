@@ -10,12 +10,16 @@ const parseDay = (date) => Date.parse(date) / DAY_MS;
 
 function isPeriodStart({ startDate, periodUnit, periodLength }, day) {
   const offset = day - parseDay(startDate);
-  if (periodUnit !== 'month') return offset % (periodLength * (periodUnit === 'week' ? 7 : 1)) === 0;
+  if (periodUnit !== 'month')
+    return offset % (periodLength * (periodUnit === 'week' ? 7 : 1)) === 0;
   const [start, date] = [new Date(startDate), new Date(day * DAY_MS)];
   const [year, month] = [date.getUTCFullYear(), date.getUTCMonth()];
   const monthCount = (year - start.getUTCFullYear()) * 12 + month - start.getUTCMonth();
   const monthLength = new Date(Date.UTC(year, month + 1, 0)).getUTCDate();
-  return monthCount % periodLength === 0 && date.getUTCDate() === Math.min(start.getUTCDate(), monthLength);
+  return (
+    monthCount % periodLength === 0 &&
+    date.getUTCDate() === Math.min(start.getUTCDate(), monthLength)
+  );
 }
 
 /** Returns the days of the period that holds `day`, or none if it requires nothing. */
@@ -25,8 +29,11 @@ function listPeriodDays(schedule, day) {
   while (!isPeriodStart(schedule, days[0])) days.unshift(days[0] - 1);
   while (!isPeriodStart(schedule, days.at(-1) + 1)) days.push(days.at(-1) + 1);
   const isDayOff = (periodDay) =>
-    schedule.pauses.some(({ from, to }) => parseDay(from) <= periodDay && periodDay <= parseDay(to)) ||
-    (schedule.periodUnit === 'day' && !schedule.weekdays.includes(new Date(periodDay * DAY_MS).getUTCDay() || 7));
+    schedule.pauses.some(
+      ({ from, to }) => parseDay(from) <= periodDay && periodDay <= parseDay(to),
+    ) ||
+    (schedule.periodUnit === 'day' &&
+      !schedule.weekdays.includes(new Date(periodDay * DAY_MS).getUTCDay() || 7));
   const isCutShort = schedule.endDate && parseDay(schedule.endDate) < days.at(-1);
   return isCutShort || days.every(isDayOff) ? [] : days;
 }
@@ -61,12 +68,19 @@ function isCounted(states, areaIndex, firstDay) {
 export function countCoverageByBruteForce(history, reportRange = history.range) {
   const getDay = (timeMs) => parseDay(moment.tz(timeMs, history.timeZone).format('YYYY-MM-DD'));
   const addDay = (entry) => ({ ...entry, day: getDay(entry.timeMs) });
-  const [allStates, inspections] = [listStates(history).map(addDay), history.inspections.map(addDay)];
+  const [allStates, inspections] = [
+    listStates(history).map(addDay),
+    history.inspections.map(addDay),
+  ];
   const today = getDay(history.nowMs);
 
   return range(SITE_COUNT).map((siteIndex) => {
     const counts = { completedCount: 0, runningCompletedCount: 0, missedCount: 0, dueCount: 0 };
-    for (let day = parseDay(reportRange.from); day <= Math.min(parseDay(reportRange.to), today); day++) {
+    for (
+      let day = parseDay(reportRange.from);
+      day <= Math.min(parseDay(reportRange.to), today);
+      day++
+    ) {
       const states = allStates.filter((state, index) => index === 0 || state.day <= day);
       const { schedule } = states.at(-1);
       const days = listPeriodDays(schedule, day);
@@ -76,13 +90,19 @@ export function countCoverageByBruteForce(history, reportRange = history.range) 
         .filter((index) => getSiteIndex(index) === siteIndex && isCounted(states, index, days[0]))
         .map((index) =>
           sumBy(inspections, (inspection) =>
-            Number(inspection.areaIndex === index && inspection.templateIndex === schedule.templateIndex && days.includes(inspection.day)),
+            Number(
+              inspection.areaIndex === index &&
+                inspection.templateIndex === schedule.templateIndex &&
+                days.includes(inspection.day),
+            ),
           ),
         );
       // One entry for each required inspection, which is `true` if it was done.
       const outcomes = schedule.sampleSize
         ? inspectionCounts.map(Boolean).sort().reverse().slice(0, schedule.sampleSize)
-        : inspectionCounts.flatMap((count) => range(schedule.inspectionsPerArea).map((index) => index < count));
+        : inspectionCounts.flatMap((count) =>
+            range(schedule.inspectionsPerArea).map((index) => index < count),
+          );
       for (const isDone of outcomes) {
         if (isDone) counts.completedCount++;
         if (day === today) counts[isDone ? 'runningCompletedCount' : 'dueCount']++;
@@ -97,7 +117,12 @@ export function countCoverageByBruteForce(history, reportRange = history.range) 
 export function getSiteCounts({ sites }, siteIds) {
   return siteIds.map((id) => {
     const site = sites.find(({ siteId }) => siteId === id);
-    const { completedCount = 0, runningCompletedCount = 0, missedCount = 0, dueCount = 0 } = site ?? {};
+    const {
+      completedCount = 0,
+      runningCompletedCount = 0,
+      missedCount = 0,
+      dueCount = 0,
+    } = site ?? {};
     return { completedCount, runningCompletedCount, missedCount, dueCount };
   });
 }

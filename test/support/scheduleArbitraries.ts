@@ -11,8 +11,21 @@ export const INITIAL_AREA_COUNT = 4;
 export const getSiteIndex = (areaIndex) => areaIndex % SITE_COUNT;
 
 /** Month ends, a leap day, and days near the clock changes of `TIME_ZONES`. */
-const BASE_DATES = ['2027-01-31', '2027-12-30', '2028-01-31', '2028-02-29', '2027-08-31', '2027-10-01'];
-const TIME_ZONES = ['UTC', 'America/Toronto', 'America/Santiago', 'Australia/Lord_Howe', 'Pacific/Kiritimati'];
+const BASE_DATES = [
+  '2027-01-31',
+  '2027-12-30',
+  '2028-01-31',
+  '2028-02-29',
+  '2027-08-31',
+  '2027-10-01',
+];
+const TIME_ZONES = [
+  'UTC',
+  'America/Toronto',
+  'America/Santiago',
+  'Australia/Lord_Howe',
+  'Pacific/Kiritimati',
+];
 
 const createIndexArbitrary = (count) => fc.nat(count - 1);
 const createSubsetArbitrary = (values) => fc.subarray(values, { minLength: 1 });
@@ -31,7 +44,10 @@ function createBodyShape(baseDate) {
     areaIndexes: fc.oneof(fc.constant([]), createSubsetArbitrary([0, 1, 2, 3])),
     periodUnit: fc.constantFrom('day', 'week', 'month'),
     periodLength: fc.constantFrom(1, 1, 2, 3),
-    weekdays: fc.oneof(fc.constant([1, 2, 3, 4, 5, 6, 7]), createSubsetArbitrary([1, 2, 3, 4, 5, 6, 7])),
+    weekdays: fc.oneof(
+      fc.constant([1, 2, 3, 4, 5, 6, 7]),
+      createSubsetArbitrary([1, 2, 3, 4, 5, 6, 7]),
+    ),
     startDate: fc.oneof(fc.constant(baseDate), createDateArbitrary(-10, 50)),
     endDate: fc.oneof(fc.constant(null), createDateArbitrary(50, 110)),
     inspectionsPerArea: fc.constantFrom(1, 1, 2),
@@ -52,13 +68,25 @@ export const scheduleHistoryArbitrary = fc
         .tuple(createUniformArbitrary(minOffset, maxOffset), fc.constantFrom(0, -1, 12 * HOUR_MS))
         .map(([offset, offsetMs]) => getDayStartMs(addDays(baseDate, offset), timeZone) + offsetMs);
     const createEventArbitrary = (kind, count, fields) =>
-      fc.record({ kind: fc.constant(kind), index: createIndexArbitrary(count), timeMs: createTimeArbitrary(31, 90), fields });
+      fc.record({
+        kind: fc.constant(kind),
+        index: createIndexArbitrary(count),
+        timeMs: createTimeArbitrary(31, 90),
+        fields,
+      });
     const areaFields = fc.record({ typeName: fc.constantFrom('Ward', 'Office'), archived });
     const eventArbitrary = fc.oneof(
-      { weight: 3, arbitrary: createEventArbitrary('schedule', 1, fc.record(bodyShape, { requiredKeys: [] })) },
+      {
+        weight: 3,
+        arbitrary: createEventArbitrary('schedule', 1, fc.record(bodyShape, { requiredKeys: [] })),
+      },
       { weight: 5, arbitrary: createEventArbitrary('areas', AREA_COUNT, areaFields) },
       createEventArbitrary('sites', SITE_COUNT, fc.record({ archived })),
-      createEventArbitrary('templates', TEMPLATE_COUNT, fc.record({ areaTypes: fc.subarray(['Ward', 'Office']), archived })),
+      createEventArbitrary(
+        'templates',
+        TEMPLATE_COUNT,
+        fc.record({ areaTypes: fc.subarray(['Ward', 'Office']), archived }),
+      ),
     );
     const inspectionArbitrary = fc.record({
       areaIndex: createIndexArbitrary(AREA_COUNT),
@@ -99,7 +127,10 @@ export function listStates({ creation, events }) {
     if (kind === 'schedule') {
       const schedule = { ...state.schedule, ...fields };
       const isAtSite = (areaIndex) => schedule.siteIndexes.includes(getSiteIndex(areaIndex));
-      state = { ...state, schedule: { ...schedule, areaIndexes: schedule.areaIndexes.filter(isAtSite) } };
+      state = {
+        ...state,
+        schedule: { ...schedule, areaIndexes: schedule.areaIndexes.filter(isAtSite) },
+      };
     } else {
       state = { ...state, [kind]: Object.assign(state[kind].slice(), { [index]: fields }) };
     }

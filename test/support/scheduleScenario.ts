@@ -10,14 +10,24 @@ import { createTestServer } from './testServer';
 export function useScheduleScenario() {
   const scenario = {
     async sendRequest(method, path, body?, user = scenario.org.admin) {
-      return scenario.server.request(method, path, { user: await signIn(scenario.server, user), body });
+      return scenario.server.request(method, path, {
+        user: await signIn(scenario.server, user),
+        body,
+      });
     },
     putSchedule({ id = scenario.scheduleId, ...fields } = {}, user?) {
-      const body = scenario.org.createScheduleBody({ periodUnit: 'week', startDate: '2027-01-04', ...fields });
+      const body = scenario.org.createScheduleBody({
+        periodUnit: 'week',
+        startDate: '2027-01-04',
+        ...fields,
+      });
       return scenario.sendRequest('PUT', `/schedules/${id}`, body, user);
     },
     uploadInspection(area, date) {
-      const body = scenario.org.createInspectionBody({ area, submittedAt: `${date}T06:00:00-05:00` });
+      const body = scenario.org.createInspectionBody({
+        area,
+        submittedAt: `${date}T06:00:00-05:00`,
+      });
       return scenario.sendRequest('PUT', `/inspections/${randomUUID()}`, body);
     },
     async getCoverage(query = {}, user?, path = '/reports/coverage') {

@@ -50,7 +50,9 @@ test('makes a schedule that reads back as a sentence, with its misses and its pa
   await expect(summary).toContainText('3 inspections will count as missed');
   await expectUsablePage(page);
   await clickButton(page, 'Save schedule');
-  await expect(getBodyRows(page, 'Schedules')).toHaveText([/Theatres.*About 9 inspections a month/]);
+  await expect(getBodyRows(page, 'Schedules')).toHaveText([
+    /Theatres.*About 9 inspections a month/,
+  ]);
 
   await clickLink(page, 'Theatres');
   await fillFields(page, { 'Inspections of each area': '2' });
@@ -83,13 +85,21 @@ test('shows coverage beside the average and as a grid, with what an admin excuse
   await uploader.uploadInspection({ area: rooms[1], ageDays: 3 });
   await uploader.uploadInspection({ area: rooms[1] });
   await uploader.uploadInspection({ area: rooms[2], ratings: [4, 4], ageDays: 40 });
-  const body = organisation.createScheduleBody({ name: 'Weekly audit', periodUnit: 'week', startDate: getDate(-14) });
+  const body = organisation.createScheduleBody({
+    name: 'Weekly audit',
+    periodUnit: 'week',
+    startDate: getDate(-14),
+  });
   await server.request('PUT', `/schedules/${randomUUID()}`, { user: organisation.admin, body });
 
   const page = await openConsole(organisation.admin);
   const main = page.getByRole('main');
-  await expect(main.getByRole('link', { name: /^Average score / })).toContainText('2 of 14 areas inspected');
-  await expect(page.getByRole('region', { name: 'slipping' })).toContainText('But 1 area from the period before was left out');
+  await expect(main.getByRole('link', { name: /^Average score / })).toContainText(
+    '2 of 14 areas inspected',
+  );
+  await expect(page.getByRole('region', { name: 'slipping' })).toContainText(
+    'But 1 area from the period before was left out',
+  );
   await expect(getBodyRows(page, 'Areas left out')).toHaveText([/Room 3.*80\.0/]);
   await expect(getBodyRows(page, 'Lowest areas')).toHaveText([/Room 1.*70\.0/, /Room 2.*100\.0/]);
   await main.getByRole('link', { name: /^Coverage 7\.1% 26 missed 1 of 14 so far/ }).click();
@@ -98,7 +108,10 @@ test('shows coverage beside the average and as a grid, with what an admin excuse
   await submitDialog(page, { Reason: 'Closed for repairs' }, 'Excuse');
   await expect(page.getByRole('group', { name: 'Missed' })).toHaveText(/^Missed1313 excused/);
 
-  await openConsole(await organisation.createUser({ role: 'client', siteIds: [siteId] }), '/coverage');
+  await openConsole(
+    await organisation.createUser({ role: 'client', siteIds: [siteId] }),
+    '/coverage',
+  );
   await expect(getBodyRows(page, 'Excused')).toHaveText([/^Closed for repairs.*13$/]);
   await expect(main.getByRole('button', { name: /Excuse|Withdraw/ })).toHaveCount(0);
   const rows = getBodyRows(page, 'Weekly audit');

@@ -78,6 +78,7 @@ function listAppliedExcusals(schedule: Schedule, tallies: readonly PeriodTally[]
   return schedule.excusals
     .map((excusal) => ({
       ...excusal,
+      ...getEnclosingRange(talliesById[excusal.id]?.map(({ period }) => period) ?? []),
       scheduleId: schedule.id,
       scheduleName: schedule.name,
       excusedCount: calculateCoverageMetrics(talliesById[excusal.id] ?? []).excusedCount,

@@ -36,7 +36,7 @@ export const coverageReplySchema = coverageMetricsSchema.extend({
   missedAreaCount: z.number(),
   /** The first 20 of those areas, highest `missedCount` first. */
   mostMissedAreas: z.array(z.object({ areaId: z.string(), missedCount: z.number() })),
-  /** Those that excuse something in the report, oldest first. */
+  /** Those that excuse something in the report, oldest first, with the days of those periods. */
   excusals: z.array(
     excusalSchema.extend({
       scheduleId: z.string(),

@@ -5,9 +5,20 @@ import { applyScheduleWrite } from './scheduleHistory';
 import { ALL_WEEKDAYS } from './scheduleSchemas';
 
 const today = '2027-01-20';
-const areas = ['Room 10', 'Room 3', 'Room 2', 'Room 1'].map((name) => ({ id: name, name, siteId: 'site' }));
+const areas = ['Room 10', 'Room 3', 'Room 2', 'Room 1'].map((name) => ({
+  id: name,
+  name,
+  siteId: 'site',
+}));
 const createIndex = (records) => new Map(records.map((record) => [record.id, record]));
-const createUser = (id, fields = {}) => ({ id, role: 'inspector', active: true, hasAllSites: true, siteIds: [], ...fields });
+const createUser = (id, fields = {}) => ({
+  id,
+  role: 'inspector',
+  active: true,
+  hasAllSites: true,
+  siteIds: [],
+  ...fields,
+});
 
 function createSchedule(id, fields = {}) {
   const body = {
@@ -50,7 +61,9 @@ it("lists the user's own work and that with no active inspector at the site, mos
     createSchedule('unassigned', { periodUnit: 'day' }),
   ];
   const source = { schedules, today, timeZone: 'UTC', getInspectionTimes: () => [] };
-  expect(listDueWork(source, users[0], createIndex(users)).map(({ schedule }) => schedule.id)).toEqual(['unassigned', 'own', 'assignee', 'elsewhere', 'inactive']);
+  expect(
+    listDueWork(source, users[0], createIndex(users)).map(({ schedule }) => schedule.id),
+  ).toEqual(['unassigned', 'own', 'assignee', 'elsewhere', 'inactive']);
 });
 
 it('proposes for the rest of a sample the areas inspected longest ago, in walking order', () => {
@@ -61,7 +74,11 @@ it('proposes for the rest of a sample the areas inspected longest ago, in walkin
   };
   const getInspectionTimes = (areaId) => timesByAreaId[areaId] ?? [];
   const schedules = [createSchedule('sample', { sampleSize: 3 })];
-  const [work] = listDueWork({ schedules, today, timeZone: 'UTC', getInspectionTimes }, createUser('own'), new Map());
+  const [work] = listDueWork(
+    { schedules, today, timeZone: 'UTC', getInspectionTimes },
+    createUser('own'),
+    new Map(),
+  );
   expect(work).toMatchObject({ completedCount: 1, dueCount: 2 });
   expect(proposeAreas(work, createIndex(areas), getInspectionTimes)).toMatchObject({
     proposedAreas: [{ name: 'Room 3' }, { name: 'Room 10' }],

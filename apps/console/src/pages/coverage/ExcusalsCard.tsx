@@ -32,7 +32,7 @@ export function ExcusalsCard({ excusals }: Pick<Coverage, 'excusals'>) {
   const columns = compact<Column<AppliedExcusal>>([
     {
       header: t('console.excusals.reason'),
-      renderCell: ({ reason, scheduleName, siteId, from, to }) => (
+      renderCell: ({ reason, scheduleName, siteId, from, to, excusedCount }) => (
         <>
           {reason}
           <CellDetail>
@@ -42,12 +42,16 @@ export function ExcusalsCard({ excusals }: Pick<Coverage, 'excusals'>) {
               formatDateRange({ from, to }),
             ]).join(' · ')}
           </CellDetail>
+          <CellDetail hiddenFrom="sm">
+            {t('console.coverage.outstanding.excused', { count: excusedCount })}
+          </CellDetail>
         </>
       ),
     },
     {
       header: t('console.navigation.inspections'),
       align: 'right',
+      visibleFrom: 'sm',
       renderCell: ({ excusedCount }) => formatNumber(excusedCount),
     },
     canWithdraw && {

@@ -15,6 +15,7 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { LastInspectedDay } from './LastInspectedDay';
 import { type AreaMetrics, listSiteAreas, listSiteGroups, type SiteMetrics } from './siteAnalysis';
 import { type LocationRow, useMetricColumns } from './siteColumns';
+import { SiteCoverageDetail } from './SiteCoverageDetail';
 import classes from './SitesTable.module.css';
 
 const INITIAL_AREA_COUNT = 15;
@@ -106,6 +107,7 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
                 <LastInspectedDay site={site} area={area} filters={filters} nowMs={nowMs} />,
               )}
         </CellDetail>
+        {!group && !area && <SiteCoverageDetail site={site} filters={filters} />}
         {overdueCount > 0 && (
           <CellDetail hiddenFrom="md">
             <TextLink to={getWorkOrdersUrl({ siteId: site.siteId, overdue: true })} c="orange">
