@@ -46,6 +46,7 @@ function buildTemplate(orgId: string, demoTemplate: DemoTemplate): Template {
     passThreshold,
     items,
     areaTypes: [],
+    isInternal: false,
     version: 1,
     archived: false,
   };

@@ -43,6 +43,7 @@ async function createScenario() {
   const records = {
     photo: { id: photoId },
     inspection: await putRecord('/inspections', organisation.createInspectionBody({ results })),
+    voidedInspection: await putRecord('/inspections', organisation.createInspectionBody()),
     workOrder: await putRecord(
       '/workorders',
       organisation.createWorkOrderBody({ assigneeId: siteUsers.assignee.id }),

@@ -113,6 +113,7 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
         passThreshold: 80,
         version: 1,
         areaTypes: [],
+        isInternal: false,
         archived: false,
       };
       return insertRecord('template', schema.templates, {

@@ -76,6 +76,12 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     otherOrgStatus: 404,
     record: 'inspection',
   },
+  'POST /inspections/:id/void': {
+    roles: SUPERVISORS,
+    otherOrgStatus: 404,
+    record: 'voidedInspection',
+    getBody: () => ({ reason: 'Wrong room' }),
+  },
   'GET /reports': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
   'GET /reports/failing-items': {
     roles: CONSOLE_USERS,

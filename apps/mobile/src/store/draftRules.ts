@@ -96,6 +96,7 @@ export function buildSubmission(
       passed: score.passed,
       failedCriticalItemIds: progress.failedCriticalItemIds,
       isPartial: progress.isPartial,
+      ...(template.isInternal && { isInternal: true }),
       emailStatus: combineEmailStatuses(recipients.map((recipient) => recipient.status)),
       recipients,
       updatedAt: submittedAt,

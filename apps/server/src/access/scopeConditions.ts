@@ -30,7 +30,19 @@ const ALL_ROWS = sql`true`;
 const NO_ROWS = sql`false`;
 
 /** The inspections that may reach a client or a recipient. Its columns are in the report indexes. */
-export const RELEASED_CONDITION = sql<boolean>`not ${inspections.isScoreWithheld}`;
+export const RELEASED_CONDITION = sql<boolean>`not (${inspections.isScoreWithheld} or ${inspections.isInternal})`;
+
+/** The inspections that count in figures and schedules. Its column is in the report indexes. */
+export const NOT_VOIDED_CONDITION = sql<boolean>`${inspections.voidedAt} is null`;
+
+/** The orders that may reach a client or a recipient, or the figures that they see. */
+export const RELEASED_ORDER_CONDITION = sql<boolean>`coalesce(
+  (select ${RELEASED_CONDITION} from ${inspections}
+    where (inspections.org_id, inspections.id) = (work_orders.org_id, work_orders.inspection_id)),
+  not ${workOrders.isInspectionInternal})`;
+
+/** The schedules whose template is not internal, or was not in some of their periods. */
+const RELEASED_SCHEDULE_CONDITION = sql`(not ${schedules.isInternal} or ${schedules.pastTerms} @> '[{"isInternal": false}]')`;
 
 /** `hasSite` in SQL. */
 export function matchSites(scope: AccessScope, siteIdColumn: SQLWrapper): SQL {
@@ -107,7 +119,8 @@ const CONDITION_BUILDERS: Record<ScopedTable['_']['name'], (scope: AccessScope) 
   },
 
   schedules: (scope) =>
-    sql`not ${schedules.isDeleted} and ${matchAnySite(scope, schedules.reportedSiteIds)}`,
+    sql`not ${schedules.isDeleted} and ${matchAnySite(scope, schedules.reportedSiteIds)}
+      and ${isStaff(scope.role) ? ALL_ROWS : RELEASED_SCHEDULE_CONDITION}`,
 
   email_deliveries: ({ role }) => (hasPermission(role, 'manageSetup') ? ALL_ROWS : NO_ROWS),
 

@@ -67,6 +67,7 @@ export function projectInspectionSummary(
     ...pick(summary, 'id', 'orgId', 'siteId', 'areaId', 'templateId', 'templateVersion'),
     ...pick(summary, 'inspectorId', 'status', 'startedAt', 'submittedAt', 'updatedAt'),
     ...pick(summary, 'scorePercent', 'passed', 'failedCriticalItemIds', 'isPartial'),
+    ...pick(summary, 'voidedAt', 'voidedById', 'voidReason'),
     emailStatus: '',
   };
 }

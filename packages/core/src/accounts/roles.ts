@@ -12,6 +12,7 @@ const ROLES_BY_PERMISSION = {
   manageSchedules: ['supervisor', 'admin'],
   printLabels: ['supervisor', 'admin'],
   sendScores: ['supervisor', 'admin'],
+  voidInspections: ['supervisor', 'admin'],
   readUserAddresses: ['supervisor', 'admin'],
   readRecipients: ['inspector', 'supervisor', 'admin'],
   useConsole: ['supervisor', 'admin', 'client'],

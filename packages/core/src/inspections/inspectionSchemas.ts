@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { createOptionalSchema, idSchema, LIMITS, timestampSchema } from '../common';
+import {
+  createIssueText,
+  createLineSchema,
+  createOptionalSchema,
+  idSchema,
+  LIMITS,
+  timestampSchema,
+} from '../common';
 import { itemResultBodySchema, itemResultSchema, templateItemSchema } from '../items';
 
 export const EMAIL_STATUSES = ['pending', 'sent', 'failed'] as const;
@@ -51,6 +58,14 @@ export const inspectionSummarySchema = z.object({
   emailStatus: z.enum([...EMAIL_STATUSES, '']),
   /** Set while the score waits for an admin to send it. `emailStatus` is then `pending`. */
   isScoreWithheld: z.boolean().optional(),
+  /** Set if its template version is internal. */
+  isInternal: z.boolean().optional(),
+  /** `null` unless it is voided, and absent from a record that the server has not sent. */
+  voidedAt: z.string().nullish(),
+  voidReason: z.string().nullish(),
+  /** Set with `voidedAt`. A client gets `voidedByName` too. */
+  voidedById: z.string().optional(),
+  voidedByName: z.string().optional(),
   updatedAt: z.string(),
 });
 export type InspectionSummary = z.infer<typeof inspectionSummarySchema>;
@@ -62,6 +77,10 @@ export const inspectionSchema = inspectionSummarySchema.extend({
   recipients: z.array(recipientStatusSchema.extend({ email: z.string() })),
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
+
+export const voidBodySchema = z.object({
+  reason: createLineSchema(LIMITS.noteLength, createIssueText('common.voiding.reasonRequired')),
+});
 
 export const photoFieldsSchema = z.object({ takenAt: createOptionalSchema(timestampSchema, null) });
 

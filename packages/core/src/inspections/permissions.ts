@@ -1,9 +1,15 @@
 import { hasPermission, type Role } from '../accounts';
 import type { InspectionSummary } from './inspectionSchemas';
 
+/** A voided inspection counts in no figure and towards no schedule. */
+export function isVoided({ voidedAt }: Pick<InspectionSummary, 'voidedAt'>): boolean {
+  return Boolean(voidedAt);
+}
+
 export function canSendScore(
   role: Role,
-  { isScoreWithheld }: Pick<InspectionSummary, 'isScoreWithheld'>,
+  inspection: Pick<InspectionSummary, 'isScoreWithheld' | 'isInternal' | 'voidedAt'>,
 ): boolean {
-  return hasPermission(role, isScoreWithheld ? 'manageSetup' : 'sendScores');
+  if (inspection.isInternal || isVoided(inspection)) return false;
+  return hasPermission(role, inspection.isScoreWithheld ? 'manageSetup' : 'sendScores');
 }

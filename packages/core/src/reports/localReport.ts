@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { compareNewestFirst, type InspectionSummary } from '../inspections';
+import { compareNewestFirst, isVoided, type InspectionSummary } from '../inspections';
 import type { Area, Site, Template } from '../setup';
 import { listActiveAreas } from './areaRankings';
 import { getEpochDay, getZonedRange } from './calendarDays';
@@ -11,7 +11,7 @@ import type { Report } from './reportSchemas';
 /** `submittedAt` must be in the form of `Date.toISOString`, which sorts as text. */
 export type ReportInspection = Pick<
   InspectionSummary,
-  'siteId' | 'areaId' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed'
+  'siteId' | 'areaId' | 'templateId' | 'submittedAt' | 'scorePercent' | 'passed' | 'voidedAt'
 >;
 
 interface LocalReportSource<Entry extends ReportInspection> {
@@ -50,6 +50,7 @@ export function calculateLocalReport<Entry extends ReportInspection>(
   const previousTimeBySiteId = new Map<string, string>();
   for (const inspection of source.inspections) {
     const { siteId, templateId, submittedAt } = inspection;
+    if (isVoided(inspection)) continue;
     if (query.siteId && siteId !== query.siteId) continue;
     if (query.templateId && templateId !== query.templateId) continue;
     if (submittedAt >= startAt) {

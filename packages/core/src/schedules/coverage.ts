@@ -2,7 +2,12 @@ import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
-import { calculateAverageScore, FULL_SCORE_TENTHS, type InspectionSummary } from '../inspections';
+import {
+  calculateAverageScore,
+  FULL_SCORE_TENTHS,
+  isVoided,
+  type InspectionSummary,
+} from '../inspections';
 import { getEpochDay, getZonedRange, type DateRange } from '../reports';
 import type { Coverage, CoverageMetrics, CoverageQuery } from './coverageSchemas';
 import { listReportPeriods, type Period } from './periods';
@@ -140,7 +145,10 @@ export function assembleCoverage(
   };
 }
 
-type CountedInspection = Pick<InspectionSummary, 'areaId' | 'templateId' | 'submittedAt'>;
+type CountedInspection = Pick<
+  InspectionSummary,
+  'areaId' | 'templateId' | 'submittedAt' | 'voidedAt'
+>;
 
 interface LocalCoverageSource {
   schedules: readonly Schedule[];
@@ -166,7 +174,7 @@ export function calculateLocalCoverage(
   const inspectionsByAreaId = groupBy(readInspections(range), 'areaId');
   return assembleCoverage(selection, today, (areaId, templateId) =>
     (inspectionsByAreaId[areaId] ?? [])
-      .filter((inspection) => inspection.templateId === templateId)
+      .filter((inspection) => inspection.templateId === templateId && !isVoided(inspection))
       .map(({ submittedAt }) => Date.parse(submittedAt))
       .filter((timeMs) => zonedRange.startMs <= timeMs && timeMs < zonedRange.endMs)
       .map((timeMs) => getEpochDay(timeMs, zonedRange)),

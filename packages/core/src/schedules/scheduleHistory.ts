@@ -17,7 +17,7 @@ type ScheduleArea = Pick<Area, 'id' | 'siteId' | 'typeName' | 'archived'>;
 export interface ScheduleSetup {
   areas: readonly ScheduleArea[];
   sites: readonly Pick<Site, 'id' | 'archived'>[];
-  templates: readonly Pick<Template, 'id' | 'areaTypes' | 'archived'>[];
+  templates: readonly Pick<Template, 'id' | 'areaTypes' | 'archived' | 'isInternal'>[];
 }
 
 /** Returns the areas that the schedule applies to now. An archived site or template leaves none. */
@@ -82,6 +82,29 @@ function updateMemberships(
   ];
 }
 
+function hasInternalTemplate({ templateId }: ScheduleBody, { templates }: ScheduleSetup): boolean {
+  return templates.some(({ id, isInternal }) => id === templateId && isInternal);
+}
+
+/** Returns `stored` with the terms of `body`. The former ones go on governing the ended periods. */
+function replaceTerms(
+  stored: Schedule,
+  body: ScheduleBody,
+  setup: ScheduleSetup,
+  today: string,
+): Schedule {
+  const schedule = { ...stored, ...body, isInternal: hasInternalTemplate(body, setup) };
+  const storedTerms = scheduleTermsSchema.parse(stored);
+  // Terms that became current today govern no ended period.
+  const keepsStoredTerms =
+    (stored.pastTerms.at(-1)?.replacedOn ?? '') < today &&
+    !isEqual(storedTerms, scheduleTermsSchema.parse(schedule));
+  const pastTerms = keepsStoredTerms
+    ? [...stored.pastTerms, { ...storedTerms, replacedOn: today }]
+    : stored.pastTerms;
+  return { ...schedule, pastTerms };
+}
+
 /**
  * Returns the schedule after a change to areas, sites or templates. An area that enters counts from
  * the next period, unless it left the running one, so that undoing a mistake restores what was due.
@@ -101,7 +124,7 @@ export function applySetupChange(
     schedule.memberships.filter(hasLeftPeriod).flatMap(({ areaIds }) => areaIds),
   );
   const memberships = updateMemberships(schedule, setup, today, ({ id }) => !formerIds.has(id));
-  return { ...schedule, memberships };
+  return { ...replaceTerms(schedule, schedule, setup, today), memberships };
 }
 
 /**
@@ -117,17 +140,10 @@ export function applyScheduleWrite(
   if (!stored) {
     const areas = listScheduledAreas(body, setup);
     const memberships = createMemberships(areas, { addedOn: null, isDeferred: false });
-    return { ...body, createdOn: today, pastTerms: [], memberships, excusals: [] };
+    const isInternal = hasInternalTemplate(body, setup);
+    return { ...body, isInternal, createdOn: today, pastTerms: [], memberships, excusals: [] };
   }
-  const storedTerms = scheduleTermsSchema.parse(stored);
-  // Terms that became current today govern no ended period.
-  const keepsStoredTerms =
-    (stored.pastTerms.at(-1)?.replacedOn ?? '') < today &&
-    !isEqual(storedTerms, scheduleTermsSchema.parse(body));
-  const pastTerms = keepsStoredTerms
-    ? [...stored.pastTerms, { ...storedTerms, replacedOn: today }]
-    : stored.pastTerms;
-  const schedule = { ...stored, ...body, pastTerms };
+  const schedule = replaceTerms(stored, body, setup, today);
   return { ...schedule, memberships: updateMemberships(schedule, setup, today, () => false) };
 }
 

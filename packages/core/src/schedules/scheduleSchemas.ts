@@ -101,6 +101,8 @@ export const scheduleTermsSchema = z.object({
   sampleSize: z.number().nullable(),
   pauses: z.array(storedRangeSchema),
   archived: z.boolean(),
+  /** Its template's, which the server copies. */
+  isInternal: z.boolean().optional(),
 });
 export type ScheduleTerms = z.infer<typeof scheduleTermsSchema>;
 

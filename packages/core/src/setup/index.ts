@@ -6,6 +6,7 @@ export * from './locationSchemas';
 export * from './matchKeys';
 export * from './organisationSchemas';
 export * from './pastedLists';
+export * from './recipientSchemas';
 export * from './templateChoice';
 export * from './templateSchemas';
 export * from './walkingOrder';

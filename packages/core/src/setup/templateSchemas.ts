@@ -31,6 +31,7 @@ export const templateWriteSchema = z.object({
       createIssueText('common.items.issues.tooManyEntries', { max: LIMITS.templateAreaTypeCount }),
     )
     .nullish(),
+  isInternal: z.boolean().nullish(),
   archived: createOptionalSchema(z.boolean(), false),
 });
 export type TemplateWrite = z.infer<typeof templateWriteSchema>;
@@ -42,6 +43,7 @@ export const templateBodySchema = templateWriteSchema.extend({
     createIssueText('common.items.issues.noScoredItem'),
   ),
   areaTypes: templateWriteSchema.shape.areaTypes.transform((typeNames) => typeNames ?? []),
+  isInternal: createOptionalSchema(z.boolean(), false),
 });
 
 export const templateSchema = z.object({
@@ -54,6 +56,8 @@ export const templateSchema = z.object({
   items: z.array(templateItemSchema),
   /** The `typeName`s of the areas that it applies to. Empty means every area. */
   areaTypes: z.array(z.string()).default([]),
+  /** Part of the version. Its inspections reach no recipient and no client. */
+  isInternal: z.boolean().default(false),
   archived: z.boolean(),
 });
 export type Template = z.infer<typeof templateSchema>;

@@ -95,6 +95,8 @@ export const workOrderBodySchema = workOrderFormSchema.extend({
   writeId: createOptionalSchema(idSchema, null),
   inspectionId: createOptionalSchema(idSchema, null),
   itemId: createOptionalSchema(idSchema, null),
+  /** In a creation, which can arrive before its inspection: whether that is internal. */
+  isInspectionInternal: z.boolean().optional(),
   requester: createOptionalSchema(requesterSchema, null),
   status: z.enum(WORK_ORDER_STATUSES),
   completionNote: createOptionalSchema(noteSchema, null),

@@ -20,7 +20,7 @@ export interface WriteContext {
 }
 
 export type NewWorkOrder = WorkOrderForm &
-  Partial<Pick<WorkOrderBody, 'inspectionId' | 'itemId' | 'requester'>>;
+  Partial<Pick<WorkOrderBody, 'inspectionId' | 'itemId' | 'isInspectionInternal' | 'requester'>>;
 
 export interface TransitionInput {
   transition: WorkOrderTransition;

@@ -38,7 +38,7 @@ export const emailDeliveries = pgTable(
     kind: text({ enum: EMAIL_KINDS }).notNull(),
     /** Lower values are sent first. */
     queueRank: smallint().generatedAlwaysAs(
-      sql`case kind when 'score' then 3 when 'work_order' then 2 when 'escalation' then 1 else 0 end`,
+      sql`case kind when 'monthly_review' then 5 when 'daily_summary' then 4 when 'void_notice' then 3 when 'score' then 3 when 'work_order' then 2 when 'escalation' then 1 else 0 end`,
     ),
     /** The address of the latest attempt. */
     recipientEmail: text().notNull(),
@@ -53,6 +53,10 @@ export const emailDeliveries = pgTable(
     escalation: jsonb().$type<EscalationPayload>(),
     /** Set when `kind` is `morning`: the last days of the periods that it reports, up to its own day. */
     morningRange: jsonb().$type<DateRange>(),
+    /** Set when `kind` is `daily_summary`. */
+    summary: jsonb().$type<{ date: string; inspectionIds: string[] }>(),
+    /** Set when `kind` is `monthly_review`. */
+    reviewRange: jsonb().$type<DateRange>(),
     /** Set at the first attempt. */
     subject: text(),
     status: text({ enum: DELIVERY_STATUSES }).notNull().default('pending'),
@@ -101,5 +105,11 @@ export const emailLinkTokens = pgTable('email_link_tokens', {
   tokenHash: text().primaryKey(),
   orgId: uuid().notNull(),
   deliveryId: uuid().notNull(),
+  /** Separate tokens, so that a report's link can be shared without the right to unsubscribe. */
+  purpose: text({ enum: ['report', 'preferences'] })
+    .notNull()
+    .default('report'),
+  /** Set for a report's link in a summary. Otherwise the inspection is the delivery's. */
+  inspectionId: uuid(),
   createdAt: isoTimestamp().notNull(),
 });

@@ -4,6 +4,7 @@ export * from './emailDeliveries';
 export * from './inspections';
 export * from './jobRuns';
 export * from './phoneStatuses';
+export * from './recipients';
 export * from './requests';
 export * from './schedules';
 export * from './sessions';

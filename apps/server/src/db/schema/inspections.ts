@@ -11,7 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { bytea, isoTimestamp, itemResults } from './columnTypes';
 
-/** Rows are immutable but for `isScoreWithheld`. `emailStatus` is derived from `email_deliveries`. */
+/** Only `isScoreWithheld` and the void change. `emailStatus` is derived from `email_deliveries`. */
 export const inspections = pgTable(
   'inspections',
   {
@@ -36,6 +36,11 @@ export const inspections = pgTable(
     results: itemResults().notNull(),
     /** It is dated after its inspector lost the right to inspect, and no admin has sent its score. */
     isScoreWithheld: boolean().notNull().default(false),
+    /** A copy of its template version's, so that the report indexes can hold it. */
+    isInternal: boolean().notNull().default(false),
+    voidedAt: isoTimestamp(),
+    voidedById: uuid(),
+    voidReason: text(),
   },
   (table) => [
     primaryKey({ columns: [table.orgId, table.id] }),
@@ -50,6 +55,8 @@ export const inspections = pgTable(
       table.scoreTenths,
       table.passed,
       table.isScoreWithheld,
+      table.isInternal,
+      table.voidedAt,
     ),
     // The same for one site, or for a user who has few.
     index('inspections_site').on(
@@ -62,6 +69,8 @@ export const inspections = pgTable(
       table.scoreTenths,
       table.passed,
       table.isScoreWithheld,
+      table.isInternal,
+      table.voidedAt,
     ),
   ],
 );

@@ -33,6 +33,7 @@ export const schedules = pgTable(
     inspectorId: uuid(),
     pauses: jsonb().$type<Schedule['pauses']>().notNull(),
     archived: boolean().notNull(),
+    isInternal: boolean().notNull().default(false),
     createdOn: date().notNull(),
     pastTerms: jsonb().$type<Schedule['pastTerms']>().notNull(),
     memberships: jsonb().$type<Schedule['memberships']>().notNull(),

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   DEFAULT_DUE_MINUTES_BY_PRIORITY,
   type EscalationRule,
+  type RecipientSetting,
   type WorkingHours,
 } from '@tallywalk/core';
 import {
@@ -50,6 +51,8 @@ export const sites = pgTable(
     ...namedRecordColumns,
     clientName: text(),
     recipientEmails: text().array().notNull(),
+    /** With each address's row of `recipient_choices` applied, so that an upload reads only this. */
+    recipientSettings: jsonb().$type<RecipientSetting[]>().notNull().default([]),
     escalationRuleId: uuid(),
     defaultAssigneeId: uuid(),
     acceptsRequests: boolean().notNull().default(false),
@@ -109,6 +112,7 @@ export const templateVersions = pgTable(
     version: integer().notNull(),
     passThreshold: doublePrecision().notNull(),
     items: templateItems().notNull(),
+    isInternal: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.orgId, table.templateId, table.version] }),

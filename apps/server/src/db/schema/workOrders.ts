@@ -33,6 +33,8 @@ export const workOrders = pgTable(
     /** Not a foreign key: an order can arrive before its inspection, or without it. */
     inspectionId: uuid(),
     itemId: uuid(),
+    /** As its creation stated. It applies only while the inspection is not stored. */
+    isInspectionInternal: boolean().notNull().default(false),
     linkedInspectionIds: uuid().array().notNull().default([]),
     requester: jsonb().$type<WorkOrder['requester']>(),
     title: text().notNull(),

@@ -1,7 +1,7 @@
 import { addDays, getDayStartMs, type InspectionFilter } from '@tallywalk/core';
 import { and, arrayContains, eq, gte, lt, type SQL } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
-import { matchRecords } from '../../access/scopeConditions';
+import { matchRecords, NOT_VOIDED_CONDITION } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
 import { getOrganisation } from '../setup/setupQueries';
@@ -26,6 +26,8 @@ export function matchFilter(filter: InspectionFilter, timeZone: string): SQL | u
     ...ID_FILTER_NAMES.map((name) =>
       filter[name] ? eq(inspections[name], filter[name]) : undefined,
     ),
+    // A voided inspection neither passes nor fails.
+    band || failingItemId ? NOT_VOIDED_CONDITION : undefined,
     band ? eq(inspections.passed, band === 'pass') : undefined,
     failingItemId ? arrayContains(inspections.failingItemIds, [failingItemId]) : undefined,
   );
@@ -33,5 +35,9 @@ export function matchFilter(filter: InspectionFilter, timeZone: string): SQL | u
 
 /** Every metric and export selects its inspections with this condition. */
 export function matchInspections(scope: ReportScope, filter: InspectionFilter): SQL | undefined {
-  return and(matchRecords(inspections, scope), matchFilter(filter, scope.timeZone));
+  return and(
+    matchRecords(inspections, scope),
+    NOT_VOIDED_CONDITION,
+    matchFilter(filter, scope.timeZone),
+  );
 }

@@ -37,6 +37,10 @@ export const summaryColumns = {
   failedCriticalItemIds: inspections.failedCriticalItemIds,
   isPartial: inspections.isPartial,
   isScoreWithheld: inspections.isScoreWithheld,
+  isInternal: inspections.isInternal,
+  voidedAt: inspections.voidedAt,
+  voidedById: inspections.voidedById,
+  voidReason: inspections.voidReason,
   // Drizzle omits table names in a single-table select, so the subquery spells them out.
   // An address has at most one pending or failed delivery of a score, and that is its latest.
   recipients: sql<Recipients>`(
@@ -77,8 +81,12 @@ export function toInspectionSummary(row: SummaryRow): InspectionSummary {
     failedCriticalItemIds: row.failedCriticalItemIds,
     isPartial: row.isPartial,
     emailStatus: combineEmailStatuses(row.recipients.map((recipient) => recipient.status)),
-    updatedAt: row.receivedAt,
-    ...(row.isScoreWithheld && { emailStatus: 'pending', isScoreWithheld: true }),
+    voidedAt: row.voidedAt,
+    voidReason: row.voidReason,
+    updatedAt: row.voidedAt ?? row.receivedAt,
+    ...(row.voidedById && { voidedById: row.voidedById }),
+    ...(row.isInternal && { isInternal: true }),
+    ...(row.isScoreWithheld && !row.voidedAt && { emailStatus: 'pending', isScoreWithheld: true }),
   };
 }
 

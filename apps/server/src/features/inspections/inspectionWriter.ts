@@ -60,8 +60,10 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
 
     const receivedAt = getTimestamp(clock);
     const submittedAt = clampTimestamp(body.submittedAt, receivedAt);
-    const isScoreWithheld = submittedAt > (user.inspectionRightEndedAt ?? submittedAt);
-    const notifiesAdmins = isScoreWithheld || !user.active;
+    const { isInternal } = template;
+    const isScoreWithheld =
+      !isInternal && submittedAt > (user.inspectionRightEndedAt ?? submittedAt);
+    const notifiesAdmins = isScoreWithheld || (!isInternal && !user.active);
     const row = {
       id,
       ...body,
@@ -77,6 +79,10 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
       ),
       photoIds,
       isScoreWithheld,
+      isInternal,
+      voidedAt: null,
+      voidedById: null,
+      voidReason: null,
       notifiesAdmins,
     };
     const [outcome] = await getWriteLimiter(user.orgId)(insertInspection, row);

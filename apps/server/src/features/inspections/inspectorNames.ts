@@ -15,7 +15,7 @@ export async function loadInspectorLabels(db: Queryable, { orgId }: AccessScope)
   );
 }
 
-/** Adds `inspectorName` for a client, who cannot resolve `inspectorId`. */
+/** Adds `inspectorName` and `voidedByName` for a client, who cannot resolve a user's id. */
 export async function addInspectorNames<Summary extends InspectionSummary>(
   db: Queryable,
   scope: AccessScope,
@@ -26,5 +26,6 @@ export async function addInspectorNames<Summary extends InspectionSummary>(
   return summaries.map((summary) => ({
     ...summary,
     inspectorName: labelById.get(summary.inspectorId),
+    ...(summary.voidedById && { voidedByName: labelById.get(summary.voidedById) }),
   }));
 }

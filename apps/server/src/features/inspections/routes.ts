@@ -7,12 +7,14 @@ import {
   isStaff,
   projectInspection,
   queuedEmailsReplySchema,
+  voidBodySchema,
 } from '@tallywalk/core';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { getInspection } from './inspectionQueries';
 import { createInspectionWriter } from './inspectionWriter';
 import { sendScore } from './sendScore';
+import { voidInspection } from './voidInspection';
 
 const tags = ['Inspections'];
 /** About 70 items. For a smaller reply, compression nearly doubles the CPU time of an upload. */
@@ -68,5 +70,21 @@ export function registerInspectionRoutes(app: App, context: AppContext): void {
       },
     },
     async ({ user, params }) => ({ queuedCount: await sendScore(context, user, params.id) }),
+  );
+
+  app.post(
+    '/inspections/:id/void',
+    {
+      config: { access: 'voidInspections' },
+      schema: {
+        tags,
+        summary: 'Void an inspection, which takes it out of every figure and schedule',
+        description: 'Those who were e-mailed it are told. A repeated call changes nothing.',
+        params: idParamsSchema,
+        body: voidBodySchema,
+        response: { 200: inspectionSchema },
+      },
+    },
+    ({ user, params, body }) => voidInspection(context, user, params.id, body.reason),
   );
 }

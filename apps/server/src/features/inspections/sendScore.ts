@@ -15,11 +15,19 @@ export function sendScore(
   const { orgId, role } = user;
   return db.transaction(async (transaction) => {
     const condition = matchRecords(inspections, user, [id]);
+    const { isScoreWithheld, isInternal, voidedAt } = inspections;
     const [inspection] = await transaction
-      .select({ isScoreWithheld: inspections.isScoreWithheld })
+      .select({ isScoreWithheld, isInternal, voidedAt })
       .from(inspections)
-      .where(condition);
+      .where(condition)
+      .for('no key update');
     if (!inspection) throw new ApiError('not_found', `No inspection has the id ${id}`);
+    if (inspection.isInternal || inspection.voidedAt) {
+      throw new ApiError(
+        'conflict',
+        `Inspection ${id} is internal or voided, so its score cannot be sent`,
+      );
+    }
     if (!canSendScore(role, inspection)) {
       throw new ApiError('forbidden', `Role ${role} cannot send a score with isScoreWithheld`);
     }

@@ -10,14 +10,15 @@ const CACHE_TTL_MS = 10_000;
 
 type VersionRow = typeof templateVersions.$inferSelect;
 type VersionKey = Pick<VersionRow, 'orgId' | 'templateId' | 'version'>;
-type VersionContent = Pick<VersionRow, keyof ScoringTemplate>;
+type VersionContent = Pick<VersionRow, keyof ScoringTemplate | 'isInternal'>;
 
 async function loadVersion(
   db: Database,
   { orgId, templateId, version }: VersionKey,
 ): Promise<VersionContent> {
+  const { items, passThreshold, isInternal } = templateVersions;
   const [row] = await db
-    .select({ items: templateVersions.items, passThreshold: templateVersions.passThreshold })
+    .select({ items, passThreshold, isInternal })
     .from(templateVersions)
     .where(
       and(

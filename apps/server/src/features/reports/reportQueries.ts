@@ -17,6 +17,7 @@ import {
 } from '@tallywalk/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
 import { matchSites } from '../../access/scopeConditions';
 import type { Database, Queryable } from '../../db/database';
 import { areas, inspections, sites } from '../../db/schema';
@@ -52,14 +53,14 @@ async function loadDayTotals(db: Queryable, scope: ReportScope, query: ReportQue
 
 /**
  * Runs both queries in parallel, which is faster than one statement but takes two snapshots.
- * Inspections are only ever inserted, so equal counts prove that both saw the same rows.
+ * If an upload or a void between them changes the totals, both run again in one snapshot.
  */
 async function loadRangeTotals(db: Database, scope: ReportScope, query: ReportQuery) {
   const [areaTotals, dayTotals] = await Promise.all([
     loadAreaTotals(db, scope, query),
     loadDayTotals(db, scope, query),
   ]);
-  if (sumTotals(areaTotals).inspectionCount === sumTotals(dayTotals).inspectionCount) {
+  if (isEqual(sumTotals(areaTotals), sumTotals(dayTotals))) {
     return { areaTotals, dayTotals };
   }
   return db.transaction(

@@ -5,7 +5,7 @@ import {
   type Schedule,
   type ScheduleSetup,
 } from '@tallywalk/core';
-import { and, arrayOverlaps, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual.js';
 import uniq from 'lodash/uniq.js';
 import { createOrganisationScope, type AccessScope } from '../../access/accessScope';
@@ -35,6 +35,10 @@ export async function loadToday(db: Queryable, clock: Clock, orgId: string): Pro
   return getCalendarDay(clock.getTimeMs(), (await getOrganisation(db, orgId)).timeZone);
 }
 
+const IS_TEMPLATE_INTERNAL = sql<boolean>`(
+  select is_internal from template_versions
+  where (org_id, template_id, version) = (templates.org_id, templates.id, templates.version))`;
+
 export async function loadScheduleSetup(
   db: Queryable,
   orgId: string,
@@ -51,7 +55,10 @@ export async function loadScheduleSetup(
       .select({ id: sites.id, archived: sites.archived })
       .from(sites)
       .where(matchRecords(sites, scope, siteIds)),
-    templates: await db.select().from(templates).where(matchRecords(templates, scope)),
+    templates: await db
+      .select({ ...getTableColumns(templates), isInternal: IS_TEMPLATE_INTERNAL })
+      .from(templates)
+      .where(matchRecords(templates, scope)),
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   ApiError,
   projectArea,
+  isStaff,
   projectSite,
   type Area,
   type EscalationRule,
@@ -72,22 +73,27 @@ export async function listAreas(
   return rows.map((area) => projectArea(scope, area));
 }
 
-/** Returns each template at its latest version. */
+const LATEST_RELEASED_VERSION = sql`(
+  select max(version) from template_versions released
+  where (released.org_id, released.template_id) = (templates.org_id, templates.id)
+    and not released.is_internal)`;
+
+/** Returns each template at its latest version. For a client, that is the latest not internal. */
 export function listTemplates(
   db: Queryable,
   scope: AccessScope,
   ids?: string[],
 ): Promise<Template[]> {
-  const { passThreshold, items } = templateVersions;
+  const { version, passThreshold, items, isInternal } = templateVersions;
   return db
-    .select({ ...getTableColumns(templates), passThreshold, items })
+    .select({ ...getTableColumns(templates), version, passThreshold, items, isInternal })
     .from(templates)
     .innerJoin(
       templateVersions,
       and(
         eq(templateVersions.orgId, templates.orgId),
         eq(templateVersions.templateId, templates.id),
-        eq(templateVersions.version, templates.version),
+        eq(version, isStaff(scope.role) ? templates.version : LATEST_RELEASED_VERSION),
       ),
     )
     .where(matchRecords(templates, scope, ids));

@@ -26,7 +26,7 @@ function resolveTemplateWrite(stored: Template | undefined, write: TemplateWrite
   return { ...data, items: sortBy(data.items, 'order') };
 }
 
-/** A change to `items` or `passThreshold` creates a version. Stored versions never change. */
+/** A change to `items`, `passThreshold` or `isInternal` creates a version. Stored versions never change. */
 export function saveTemplate(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   { expected, orgId, id, ...write }: TemplateWrite & Pick<Template, 'orgId' | 'id'> & Precondition,
@@ -35,9 +35,9 @@ export function saveTemplate(
     const [stored] = await listTemplates(transaction, createOrganisationScope(orgId), [id]);
     const input = resolveTemplateWrite(stored, write);
     assertNoLostUpdate(stored, input, expected);
-    const { passThreshold, items, ...unversionedFields } = input;
-    const isSameContent =
-      stored?.passThreshold === passThreshold && isDeepStrictEqual(stored.items, items);
+    const { passThreshold, items, isInternal, ...unversionedFields } = input;
+    const content = { passThreshold, items, isInternal };
+    const isSameContent = isDeepStrictEqual(stored, { ...stored, ...content });
     const version = (stored?.version ?? 0) + (isSameContent ? 0 : 1);
 
     const row = { ...unversionedFields, orgId, id, version };
@@ -48,7 +48,7 @@ export function saveTemplate(
     if (!isSameContent) {
       await transaction
         .insert(templateVersions)
-        .values({ orgId, templateId: id, version, passThreshold, items });
+        .values({ orgId, templateId: id, version, ...content });
     }
     const scheduleChanges = await updateScheduledAreas(transaction, clock, orgId, {
       templateId: id,
@@ -57,6 +57,6 @@ export function saveTemplate(
       { entity: 'template', entityId: id },
       ...scheduleChanges,
     ]);
-    return { ...row, passThreshold, items };
+    return { ...row, ...content };
   });
 }

@@ -16,8 +16,8 @@ async function advanceTemplateVersions(transaction: Transaction, nowMs: number):
   const minVersion = Math.floor((nowMs - VERSION_ORIGIN_MS) / 1000);
   await transaction.execute(sql`
     with copied as (
-      insert into template_versions (org_id, template_id, version, pass_threshold, items)
-      select org_id, template_id, greatest(version + 1, ${minVersion}), pass_threshold, items
+      insert into template_versions (org_id, template_id, version, pass_threshold, items, is_internal)
+      select org_id, template_id, greatest(version + 1, ${minVersion}), pass_threshold, items, is_internal
       from template_versions
       where (org_id, template_id, version) in (select org_id, id, version from templates)
       returning org_id, template_id, version

@@ -11,21 +11,15 @@ import {
 } from '@tallywalk/core';
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
-import { matchSites, RELEASED_CONDITION } from '../../access/scopeConditions';
+import { matchSites, RELEASED_ORDER_CONDITION } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
-import { inspections, workOrders } from '../../db/schema';
+import { workOrders } from '../../db/schema';
 import type { ReportScope } from '../inspections/inspectionFilters';
 
 const { countedDueAt, countedAssigneeId, countedPriority, completedAt, createdAt } = workOrders;
 
 const ON_TIME_CONDITION = sql`${completedAt} <= ${countedDueAt}`;
-
-/** The orders that a client's figures include. */
-const RELEASED_ORDER_CONDITION = sql`not exists (
-  select from ${inspections}
-  where (${inspections.orgId}, ${inspections.id}) = (${workOrders.orgId}, ${workOrders.inspectionId})
-    and not (${RELEASED_CONDITION}))`;
 
 /** Matches the orders that were completed after their due time, or not by `now`. */
 export function matchLateOrders(now: string): SQL {

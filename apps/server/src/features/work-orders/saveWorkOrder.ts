@@ -41,11 +41,16 @@ export async function lockStoredWorkOrder(
 }
 
 /** Stores a new order under the organisation's next number, which it sets on `order`. */
-async function insertWorkOrder(transaction: Transaction, order: WorkOrder) {
+async function insertWorkOrder(
+  transaction: Transaction,
+  order: WorkOrder,
+  { body }: WorkOrderWrite,
+) {
+  const { isInspectionInternal } = body;
   order.number = await takeOrderNumber(transaction, order.orgId);
   await transaction
     .insert(workOrders)
-    .values({ ...order, ...getTimeliness(order), number: order.number });
+    .values({ ...order, ...getTimeliness(order), number: order.number, isInspectionInternal });
 }
 
 async function updateWorkOrder(transaction: Transaction, stored: WorkOrder, merged: WorkOrder) {
@@ -81,7 +86,7 @@ export async function applyWorkOrderWrite(
   await attachPhotos(transaction, sender, record, result.addedPhotoIds);
   await (stored
     ? updateWorkOrder(transaction, stored, workOrder)
-    : insertWorkOrder(transaction, workOrder));
+    : insertWorkOrder(transaction, workOrder, write));
   await queueNotifications(transaction, clock, stored, result, sender.id);
   if (isNewAssignment(stored, workOrder))
     await reportIfAssigneeInactive(transaction, clock, workOrder);

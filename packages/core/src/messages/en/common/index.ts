@@ -10,5 +10,6 @@ export * from './schedules';
 export * from './serviceLevels';
 export * from './time';
 export * from './validation';
+export * from './voiding';
 export * from './workOrderHistory';
 export * from './workOrders';

@@ -1,0 +1,3 @@
+export const voiding = {
+  reasonRequired: 'Say why it is voided',
+} as const;

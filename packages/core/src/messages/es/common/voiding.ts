@@ -1,0 +1,6 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/common/voiding';
+
+export const voiding: Translation<typeof english.voiding> = {
+  reasonRequired: 'Indique por qué se anula',
+};
