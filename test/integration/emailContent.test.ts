@@ -85,7 +85,7 @@ it('says in an escalation what, where, who has it, how late it is and why the re
   await runEscalations(server.context);
 
   const message = await receiveMessage(supervisor.email);
-  expect(message.subject).toBe("Escalated to level 1: Fire door won't close");
+  expect(message.subject).toBe("Escalated to level 1: Fire door won't close (#1)");
   expectInBothParts(message, [
     'Staff kitchen, Harbour Office',
     '1 hour 30 minutes overdue. Abel has not started it.',
@@ -175,7 +175,7 @@ it('keeps hostile names and notes as text in headers and bodies', async () => {
 
 it('does not let an ASCII title be decoded as an encoded word', async () => {
   const title = '=?utf-8?Q?Other=0D=0Atext?=';
-  await scenario.createOrder({ title, assigneeId: scenario.otherAssignee.id });
+  const { number } = await scenario.createOrder({ title, assigneeId: scenario.otherAssignee.id });
   const { subject } = await receiveMessage(scenario.otherAssignee.email);
-  expect(subject).toBe(`Assigned to you: ${title}`);
+  expect(subject).toBe(`Assigned to you: ${title} (#${number})`);
 });

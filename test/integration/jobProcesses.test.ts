@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { ne } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createSystemClock } from '../../apps/server/src/clock';
 import { emailDeliveries, workOrders } from '../../apps/server/src/db/schema';
+import { signIn } from '../support/factories';
 import { createServerBuild } from '../support/serverProcess';
 import { startUnresponsiveListener } from '../support/smtpListener';
 import { createTestServer } from '../support/testServer';
@@ -82,4 +84,20 @@ it('sends the message that a killed process had claimed, once its lease has expi
   );
   await waitForEmptyOutbox();
   expect(build.smtpListener.getMessagesTo(assignee.email)).toHaveLength(1);
+});
+
+it('numbers concurrent orders without a gap or a repeat on two server processes', async () => {
+  const scenario = await createWorkOrderScenario(server);
+  const user = await signIn(server, scenario.creator);
+  const serverProcesses = await Promise.all([startServerProcess(), startServerProcess()]);
+  const expectedNumbers = Array.from({ length: ORDER_COUNT }, (_, index) => index + 1);
+  const replies = await Promise.all(
+    expectedNumbers.map((index) =>
+      serverProcesses[index % 2].request('PUT', `/workorders/${randomUUID()}`, {
+        user,
+        body: scenario.buildCreation(),
+      }),
+    ),
+  );
+  expect(new Set(replies.map((reply) => reply.body.number))).toEqual(new Set(expectedNumbers));
 });

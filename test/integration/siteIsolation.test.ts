@@ -28,6 +28,7 @@ const RECORD_NAMES = [
   'workOrder',
   'itemPhoto',
   'orderPhoto',
+  'proofPhoto',
   'rule',
   'schedule',
   'client',
@@ -93,7 +94,7 @@ async function createMarkedSite(inspector) {
   const photoIds = [await uploadPhoto(server, inspector, itemPhotoId)];
   const results = [
     { itemId, rating: 0, note: MARKER, staffNote: MARKER, photoIds },
-    { itemId: numberItemId, value: 4 },
+    { itemId: numberItemId, value: 9 },
     { itemId: textItemId, value: MARKER },
   ];
   const body = org.createInspectionBody({ area, template, results });
@@ -111,6 +112,17 @@ async function createMarkedSite(inspector) {
   const order = await expectSuccess(scenario.createOrder(org.inspector, fields, workOrderId));
   const note = { text: MARKER, photoIds: [await uploadPhoto(server, org.assignee, orderPhotoId)] };
   await expectSuccess(scenario.addNote(org.assignee, order, note));
+  let fixedOrder = await expectSuccess(
+    scenario.createOrder(org.inspector, { ...fields, itemId: numberItemId }),
+  );
+  const proof = {
+    note: MARKER,
+    isProof: true,
+    photoIds: [await uploadPhoto(server, org.assignee, MARKED_IDS.proofPhotoId)],
+  };
+  for (const input of [{ transition: 'start' }, { transition: 'complete', ...proof }]) {
+    fixedOrder = await expectSuccess(scenario.applyTransition(org.assignee, fixedOrder, input));
+  }
   for (const [id, fields] of [
     [MARKED_IDS.scheduleId, { name, siteIds: [siteId] }],
     [SHARED_SCHEDULE_ID, { siteIds: [org.site.id, siteId], areaIds: [org.area.id, areaId] }],
@@ -190,7 +202,9 @@ beforeAll(async () => {
   server = await createTestServer({ clock: createTestClock(`${TODAY}T12:00:00Z`) });
   scenario = await createSiteScenario(server);
   org = scenario.org;
-  template = await org.createTemplate({ items: [{}, { type: 'number' }, { type: 'text' }] });
+  template = await org.createTemplate({
+    items: [{}, { type: 'number', maxValue: 5 }, { type: 'text' }],
+  });
   for (const role of without(ROLES, 'admin')) {
     for (const siteIds of [[org.site.id], []]) {
       outsiders.push(
@@ -214,7 +228,7 @@ beforeAll(async () => {
   secrets = [MARKER, ...Object.values(MARKED_IDS)];
   repliesBefore = await readAsOutsiders();
   await createMarkedSite(outsiders[0]);
-  for (const id of [MARKED_IDS.itemPhotoId, MARKED_IDS.orderPhotoId]) {
+  for (const id of [MARKED_IDS.itemPhotoId, MARKED_IDS.orderPhotoId, MARKED_IDS.proofPhotoId]) {
     for (const size of ['full', 'thumbnail']) {
       secrets.push((await sendRead(org.admin, `/photos/${id}?size=${size}`)).content);
     }

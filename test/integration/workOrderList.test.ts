@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createTestServer } from '../support/testServer';
@@ -9,10 +10,16 @@ let server, scenario;
 
 beforeAll(async () => {
   server = await createTestServer();
-  scenario = await createWorkOrderScenario(server);
+  scenario = await createWorkOrderScenario(server, { timeZone: 'UTC' });
   const { org, otherAssignee, supervisor } = scenario;
   await (await createWorkOrderScenario(server)).createOverdueOrder(30, { title: 'foreign' });
-  await scenario.createOrder({ title: 'future', inspectionId, priority: 'urgent' });
+  await scenario.createOrder({
+    title: 'future',
+    inspectionId,
+    priority: 'urgent',
+    description: 'Café boiler WD-7 is 100% cold',
+    requester: { name: 'Ms O’Neil' },
+  });
   await scenario.createOverdueOrder(30, { title: 'escalated', assigneeId: otherAssignee.id });
   await scenario.createOverdueOrder(30, { title: 'overdue', siteId: org.site.id, areaId: null });
   server.clock.advanceTime(1);
@@ -23,6 +30,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const getPath = (path) => scenario.sendRequest(scenario.supervisor, 'GET', path);
+const getDay = (offset) => server.clock.getTimestamp(offset * DAY_MS).slice(0, 10);
 
 it.each([
   [
@@ -38,9 +46,26 @@ it.each([
   ['siteId', () => `siteId=${scenario.org.site.id}`, 'overdue'],
   ['assigneeId', () => `assigneeId=${scenario.otherAssignee.id}`, 'escalated'],
   ['inspectionId', () => `inspectionId=${inspectionId}`, 'future'],
+  ['a number', () => 'search=2', 'escalated'],
+  ['a number alone', () => 'search=%237', ''],
+  ['a number in the text', () => 'search=7', 'future'],
+  ['words in any case and order', () => 'search=+BOILER++cafe', 'future'],
+  ['a code without its hyphen', () => 'search=wd7', 'future'],
+  ['a requester', () => "search=o'neil", 'future'],
+  ['an area', () => 'search=kitchen&status=active', 'escalated future'],
+  ['a wildcard as text', () => 'search=%25', 'future'],
+  ['a number past any integer', () => 'search=99999999999999', ''],
+  ['the day of creation', () => `from=${getDay(0)}&to=${getDay(0)}&status=completed`, 'completed'],
+  ['a later first day', () => `from=${getDay(1)}`, ''],
+  ['an earlier last day', () => `to=${getDay(-1)}`, ''],
 ])('filters by %s', async (_title, getQuery, expectedTitles) => {
   const { body } = await getPath(`/workorders?${getQuery()}`);
-  expect(body.workOrders.map((order) => order.title).sort()).toEqual(expectedTitles.split(' '));
+  expect(
+    body.workOrders
+      .map((order) => order.title)
+      .sort()
+      .join(' '),
+  ).toBe(expectedTitles);
 });
 
 it('pages newest first through orders that share a creation time', async () => {
@@ -49,6 +74,14 @@ it('pages newest first through orders that share a creation time', async () => {
   const titles = [...firstPage.workOrders, ...lastPage.workOrders].map((order) => order.title);
   expect([titles[0], new Set(titles).size, lastPage.nextCursor]).toEqual(['completed', 4, null]);
   expect((await getPath('/workorders?cursor=invalid')).status).toBe(400);
+});
+
+it('pages by due time, soonest first', async () => {
+  const firstPage = (await getPath('/workorders?sort=due&limit=2')).body;
+  const lastPage = (await getPath(`/workorders?sort=due&cursor=${firstPage.nextCursor}`)).body;
+  const titles = [...firstPage.workOrders, ...lastPage.workOrders].map((order) => order.title);
+  expect(titles.slice(0, 2).sort()).toEqual(['escalated', 'overdue']);
+  expect(titles.slice(2)).toEqual(['completed', 'future']);
 });
 
 it('counts what the filters list, by site', async () => {

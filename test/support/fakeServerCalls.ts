@@ -122,6 +122,8 @@ export function createFakeCalls(records, clock, pageSize) {
     return {
       ...page,
       workOrders: page.workOrders.filter((workOrder) => canReadWorkOrder(user, workOrder)),
+      itemOrders: [],
+      removedItemOrderIds: [],
       removedScheduleIds: [],
       removedWorkOrderIds: page.workOrders.filter(isRemoved).map((workOrder) => workOrder.id),
     };

@@ -11,11 +11,13 @@ export async function sendDueEmails({ context, mailer }) {
 /** Returns the path of the recipient link in a score e-mail. */
 export const getRecipientLinkPath = ({ text }) => /\/r\/[\w-]+/.exec(text)[0];
 
-/** Returns `{ [user name]: subject }`, and fails when a user has several messages. */
+export const omitOrderNumber = (subject) => subject.replace(/ \(#\d+\)$/, '');
+
+/** Returns `{ [user name]: subject }` without order numbers, and fails when a user has several messages. */
 export function getSubjectsByName(messages, users) {
   const entries = messages.map(({ to, subject }) => [
     users.find((user) => user.email === to)?.name ?? to,
-    subject,
+    omitOrderNumber(subject),
   ]);
   const subjectByName = Object.fromEntries(entries);
   if (Object.keys(subjectByName).length < entries.length) {

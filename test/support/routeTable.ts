@@ -66,6 +66,12 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     otherOrgStatus: 404,
     record: 'workOrder',
   },
+  'POST /workorders/:id/seen': {
+    roles: ['assignee', ...SUPERVISORS],
+    otherOrgStatus: 404,
+    record: 'workOrder',
+  },
+  'GET /inspections/:id/fixes': { roles: MEMBERS, otherOrgStatus: 404, record: 'inspection' },
 
   'GET /workorders': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /workorders/counts': { roles: SUPERVISORS, otherOrgStatus: 200 },

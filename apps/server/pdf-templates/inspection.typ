@@ -48,8 +48,27 @@
   } else { render-chip(chip) }
 }
 
+#let render-photo-group(photo-ids, title: "") = if photo-ids != () {
+  block(above: 6pt, inset: (bottom: 3pt), {
+    if title != "" {
+      block(below: 3pt, sticky: true, text(size: 9pt, weight: "semibold", fill: palette.mutedText, title))
+    }
+    render-photos(photo-ids)
+  })
+}
+
+#let get-after-photo-ids(item) = if item.fix == none { () } else { item.fix.photoIds }
+
+#let render-evidence(item) = {
+  let after-ids = get-after-photo-ids(item)
+  if item.fix != none { block(above: 4pt, render-chip(item.fix.chip)) }
+  render-photo-group(item.photoIds, title: if after-ids == () { "" } else { data.photoHeadings.before })
+  render-photo-group(after-ids, title: data.photoHeadings.after)
+}
+
 #let render-item(item) = {
-  block(breakable: not is-short(item.answerText + item.reasons + item.note), width: 100%, {
+  let fits-page = is-short(item.answerText + item.reasons + item.note) and get-after-photo-ids(item).len() <= 3
+  block(breakable: not fits-page, width: 100%, {
     v(6pt)
     grid(
       columns: (1fr, auto, auto),
@@ -68,7 +87,7 @@
       item.tags.map(render-chip).join(h(4pt)),
       render-answer(item.answerChip),
     )
-    if item.photoIds != () { block(above: 6pt, inset: (bottom: 3pt), render-photos(item.photoIds)) }
+    render-evidence(item)
     v(6pt)
     line(length: 100%, stroke: 0.75pt + palette.border)
   })

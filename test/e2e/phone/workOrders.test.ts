@@ -97,7 +97,7 @@ test('acceptance check 8: Escalation', async ({ openPhone, server, waitForEmail 
   await runEscalations(server.context);
 
   const email = await waitForEmail(scenario.supervisor.email);
-  expect(email.subject).toBe("Escalated to level 1: Fire door won't close");
+  expect(email.subject).toBe("Escalated to level 1: Fire door won't close (#1)");
   expect((await scenario.getOrder(workOrder)).escalationLevel).toBe(1);
   await expect
     .poll(async () => JSON.stringify(await scenario.getOrder(workOrder)))

@@ -8,6 +8,7 @@ import {
   type FeedRecord,
   getRemovedField,
   isFinalStatus,
+  type ItemOrder,
   LIMITS,
   SETUP_KIND_NAMES,
   type UserAccess,
@@ -59,7 +60,7 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
   const records = createRecordStore(store, () => void (isDamaged = true), isOutdated);
   const tables = openTables(records);
   const typedTables = tables as unknown as Tables;
-  const { workOrders } = typedTables;
+  const { workOrders, itemOrders } = typedTables;
   const inspections = createInspectionCache(records, userId);
   const downloads = createDownloadIndex(records);
   const builderVersion = records.openValue<string | null>('appVersion', null);
@@ -106,6 +107,7 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
       const orders = workOrders.getRecords().filter((order) => canReadWorkOrder(user, order));
       const photoIds = new Set(orders.flatMap(getOrderPhotoIds));
       replaceRecords(tables.workOrders, orders);
+      replaceRecords(tables.itemOrders, []);
       unconfirmedOrderIds.setValue(map(orders, 'id'));
       downloads.retainPhotos((photoId) => photoIds.has(photoId));
       inspections.clearInspections();
@@ -139,10 +141,10 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
     },
 
     deleteExpiredWorkOrders(nowMs: number): void {
-      for (const { id, status, updatedAt } of workOrders.getRecords()) {
-        const ageMs = isFinalStatus(status) ? nowMs - Date.parse(updatedAt) : 0;
-        if (ageMs > FINAL_ORDER_RETENTION_MS) deleteWorkOrders([id]);
-      }
+      const isExpired = ({ status, updatedAt }: ItemOrder) =>
+        isFinalStatus(status) && nowMs - Date.parse(updatedAt) > FINAL_ORDER_RETENTION_MS;
+      deleteWorkOrders(map(workOrders.getRecords().filter(isExpired), 'id'));
+      map(itemOrders.getRecords().filter(isExpired), 'id').forEach(itemOrders.deleteRecord);
     },
   };
 }

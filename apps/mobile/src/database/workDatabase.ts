@@ -58,6 +58,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
   const clockCheck = records.openValue<ClockCheck | null>('clockCheck', null);
   const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
   const pendingPreferences = records.openValue<PreferencesBody | null>('pendingPreferences', null);
+  const pendingSeenTimes = records.openValue<Record<string, string>>('pendingSeenTimes', {});
 
   const photoRetention = createPhotoRetention(photos, queue, () => [
     ...drafts.getDrafts().flatMap((draft) => draft.results),
@@ -97,7 +98,15 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
 
   // These reads throw for a damaged record, so it is reported before any screen relies on it.
   for (const photoId of photoRetention.getReferencedIds()) photos.getPhoto(photoId);
-  for (const value of [account, locations, epoch, clockCheck, pendingCapture, pendingPreferences]) {
+  for (const value of [
+    account,
+    locations,
+    epoch,
+    clockCheck,
+    pendingCapture,
+    pendingPreferences,
+    pendingSeenTimes,
+  ]) {
     value.getValue();
   }
 
@@ -113,6 +122,8 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     clockCheck,
     pendingCapture,
     pendingPreferences,
+    /** When the user first opened each of their orders, until the server has been told. */
+    pendingSeenTimes,
     releasePhotos: photoRetention.releasePhotos,
     evictSentPhotos: photoRetention.evictSentPhotos,
     deleteObsoleteRecords,

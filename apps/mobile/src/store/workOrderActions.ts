@@ -2,12 +2,16 @@ import {
   ApiError,
   buildCreateWrite,
   buildEditWrite,
+  buildFindingWrite,
   buildNoteWrite,
   buildTransitionWrite,
   canEditWorkOrder,
   createIssueText,
+  type Finding,
   findTransition,
   hasWorkOrderRight,
+  isUnseen,
+  type ItemOrder,
   LIMITS,
   mergeWorkOrder,
   noteSchema,
@@ -24,7 +28,7 @@ import { calculateDueAt } from '../services/dueTimes';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
 import { getInputFailure } from './actionFailures';
-import { runWrite, type StoreContext } from './storeContext';
+import { runWrite, type StoreContext, tryWrite } from './storeContext';
 import type { LocalWorkOrder, WorkOrderResult, WorkOrdersState } from './workOrdersState';
 import { getWriteSender } from './workOrderViews';
 
@@ -43,6 +47,7 @@ const detailsSchema = z.object({
   note: noteSchema.default(''),
   photoIds: photoIdsSchema,
   dueAt: timestampSchema.optional(),
+  isProof: z.boolean().optional(),
 });
 const noteFormSchema = detailsSchema.refine(({ note, photoIds }) => note || photoIds.length > 0, {
   path: ['note'],
@@ -51,10 +56,10 @@ const noteFormSchema = detailsSchema.refine(({ note, photoIds }) => note || phot
 
 type WorkOrderActions = Pick<
   WorkOrdersState,
-  'createWorkOrder' | 'editWorkOrder' | 'changeStatus' | 'addNote'
->;
+  'createWorkOrder' | 'editWorkOrder' | 'changeStatus' | 'addNote' | 'markSeen'
+> & { enqueueFinding: (order: ItemOrder, finding: Finding) => WorkOrderResult };
 
-/** Each action queues one immutable write, and queues nothing when it is repeated. */
+/** An action queues at most one immutable write, and queues nothing when it is repeated. */
 export function createWorkOrderActions(
   context: StoreContext,
   findOrder: (workOrderId: string) => LocalWorkOrder | undefined,
@@ -140,6 +145,18 @@ export function createWorkOrderActions(
       }
       const body = buildTransitionWrite(order, { transition, ...data }, getWriteContext());
       return enqueueWrite(id, body);
+    },
+
+    enqueueFinding: (order, finding) =>
+      enqueueWrite(order.id, buildFindingWrite(order, finding, getWriteContext())),
+
+    markSeen: (id) => {
+      const order = findOrder(id);
+      if (order?.assigneeId !== getAccount().user.id || !isUnseen(order)) return;
+      const seenTimes = { ...work.pendingSeenTimes.getValue(), [id]: getTimestamp(adapters.clock) };
+      if (tryWrite(context, () => work.pendingSeenTimes.setValue(seenTimes)) !== null) return;
+      context.refreshStores();
+      void engine.requestRun();
     },
 
     addNote: (id, note, photoIds, lastCopy) => {

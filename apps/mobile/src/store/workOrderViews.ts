@@ -1,11 +1,19 @@
-import { applyPendingWrites, isActiveStatus, type WorkOrderWrite } from '@tallywalk/core';
+import {
+  applyPendingWrites,
+  hasPermission,
+  hasSite,
+  isActiveStatus,
+  type WorkOrderWrite,
+} from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
-import once from 'lodash/once.js';
 import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
+import { createItemOrderIndex } from './itemOrderIndex';
 import type { StoreContext } from './storeContext';
+import { createWorkOrderSearch } from './workOrderSearch';
 import type { LocalWorkOrder } from './workOrdersState';
 import { getWriteConflicts } from './writeConflicts';
 
@@ -26,7 +34,7 @@ function getPendingWrites(context: StoreContext): WorkOrderWrite[] {
 }
 
 function getWorkOrderById(context: StoreContext): Map<string, LocalWorkOrder> {
-  const { cache, adapters } = context;
+  const { work, cache, adapters } = context;
   const workOrderById = new Map<string, LocalWorkOrder>();
   for (const order of cache.workOrders.getRecords()) {
     workOrderById.set(order.id, { ...order, isUnsent: false });
@@ -39,26 +47,32 @@ function getWorkOrderById(context: StoreContext): Map<string, LocalWorkOrder> {
       workOrderById.set(id, { ...order, isUnsent: !stored });
     }
   }
+  for (const [id, seenAt] of Object.entries(work.pendingSeenTimes.getValue())) {
+    const order = workOrderById.get(id);
+    if (order?.assigneeId === context.getAccount().user.id) order.seenAt ??= seenAt;
+  }
   return workOrderById;
 }
 
 /** Derives the lists and queries of the work orders store. */
 export function deriveWorkOrderViews(context: StoreContext) {
-  const userId = context.getAccount().user.id;
+  const { user } = context.getAccount();
+  const userId = user.id;
   const workOrderById = getWorkOrderById(context);
   const [active, finished] = partition([...workOrderById.values()], (order) =>
     isActiveStatus(order.status),
   );
-  const allWorkOrders = [...orderBy(active, 'dueAt'), ...orderBy(finished, 'updatedAt', 'desc')];
+  const activeByDueTime = orderBy(active, 'dueAt');
+  const allWorkOrders = [...activeByDueTime, ...orderBy(finished, 'updatedAt', 'desc')];
   const assignedToMe = allWorkOrders.filter((order) => order.assigneeId === userId);
   const createdByMe = allWorkOrders.filter((order) => order.createdById === userId);
-  const getOrdersByInspectionId = once(() => groupBy(allWorkOrders, 'inspectionId'));
+  const supervisedOrders = hasPermission(user.role, 'manageAllWorkOrders')
+    ? activeByDueTime.filter((order) => order.assigneeId !== userId && hasSite(user, order.siteId))
+    : [];
 
-  function getItemWorkOrder(inspectionId: string, itemId: string): LocalWorkOrder | null {
-    const orders = getOrdersByInspectionId()[inspectionId]?.filter(
-      (order) => order.itemId === itemId && order.status !== 'cancelled',
-    );
-    return maxBy(orders, 'createdAt') ?? null;
+  function getOverdueAtMySites(nowMs: number): LocalWorkOrder[] {
+    const now = { dueAt: new Date(nowMs).toISOString() };
+    return supervisedOrders.slice(0, sortedIndexBy<typeof now>(supervisedOrders, now, 'dueAt'));
   }
 
   function getLastAssigneeId(siteId: string): string | null {
@@ -75,7 +89,10 @@ export function deriveWorkOrderViews(context: StoreContext) {
     createdByMe,
     myOpenWorkOrders: assignedToMe.filter((order) => isActiveStatus(order.status)),
     writeConflicts: getWriteConflicts(context, workOrderById),
-    getItemWorkOrder,
+    ordersToClose: createdByMe.filter((order) => order.status === 'completed'),
+    ...createItemOrderIndex(context, workOrderById),
+    searchWorkOrders: createWorkOrderSearch(context, allWorkOrders),
+    getOverdueAtMySites,
     getLastAssigneeId,
   };
 }

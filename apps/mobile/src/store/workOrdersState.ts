@@ -1,4 +1,4 @@
-import type { WorkOrder, WorkOrderEvent, WorkOrderStatus } from '@tallywalk/core';
+import type { ItemOrder, WorkOrder, WorkOrderEvent, WorkOrderStatus } from '@tallywalk/core';
 import type { WorkOrderFields, WorkOrderSource } from '../database/formDraft';
 import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { FormResult } from './actionResult';
@@ -41,11 +41,24 @@ export interface WorkOrdersState {
   createdByMe: readonly LocalWorkOrder[];
   /** Assigned to the user, and `open` or `in_progress`. */
   myOpenWorkOrders: readonly LocalWorkOrder[];
+  /** Created by the user, and `completed`. */
+  ordersToClose: readonly LocalWorkOrder[];
+  /** For a supervisor or an admin: other people's overdue orders, the longest overdue first. */
+  getOverdueAtMySites: (nowMs: number) => readonly LocalWorkOrder[];
+  searchWorkOrders: (query: string) => readonly LocalWorkOrder[];
   /** At most one for each order, until it is dismissed. */
   writeConflicts: readonly WriteConflict[];
   dismissWriteConflict: (workOrderId: string) => void;
-  /** The newest order raised from that item that is not cancelled. Usable inside a selector. */
-  getItemWorkOrder: (inspectionId: string, itemId: string) => LocalWorkOrder | null;
+  /** The newest order linked to that item that is not cancelled. Usable inside a selector. */
+  getItemWorkOrder: (inspectionId: string, itemId: string) => ItemOrder | null;
+  /** The orders that came from the area's items, except cancelled ones. */
+  getAreaItemOrders: (areaId: string) => readonly ItemOrder[];
+  /** The active orders that a new one for that item would duplicate, soonest due first. */
+  getDuplicateOrders: (source: InspectionItemReference) => readonly ItemOrder[];
+  /** Adds the item's reasons, note and photos to one of those, and links the item to it. */
+  addFinding: (order: ItemOrder, source: InspectionItemReference) => WorkOrderResult;
+  /** Does nothing unless the user is the order's assignee, and has not opened it before. */
+  markSeen: (workOrderId: string) => void;
   /** The active assignee of the user's newest order at the site, else of anyone's. */
   getLastAssigneeId: (siteId: string) => string | null;
   /** Returns a new form's initial values, prefilled from `source` if given. */
@@ -57,7 +70,7 @@ export interface WorkOrdersState {
   changeStatus: (
     workOrderId: string,
     toStatus: WorkOrderStatus,
-    details?: { note?: string; photoIds?: readonly string[]; dueAt?: string },
+    details?: { note?: string; photoIds?: readonly string[]; dueAt?: string; isProof?: boolean },
   ) => WorkOrderResult;
   /** Needs a note or a photo. `lastCopy` is used when a reassignment has removed the order. */
   addNote: (

@@ -1,10 +1,16 @@
-import { getItemOutcomes, getItemWorkOrderDefaults } from '@tallywalk/core';
+import { getItemOutcomes, getItemWorkOrderDefaults, isActiveStatus, type ItemOrder } from '@tallywalk/core';
+import sortBy from 'lodash/sortBy.js';
 import { calculateDueAt } from '../services/dueTimes';
 import { createId } from '../services/identifiers';
 import type { UserStores } from './sessionState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 import { createWorkOrderActions } from './workOrderActions';
-import type { InspectionItemReference, NewWorkOrder, WorkOrdersState } from './workOrdersState';
+import type {
+  InspectionItemReference,
+  NewWorkOrder,
+  WorkOrderResult,
+  WorkOrdersState,
+} from './workOrdersState';
 import { deriveWorkOrderViews } from './workOrderViews';
 import { dismissWriteConflict } from './writeConflicts';
 
@@ -34,15 +40,36 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
   const getViews = memoiseByDependencies(
     () => [
       work.queue.getRevision('workOrder'),
+      work.pendingSeenTimes.getValue(),
       cache.workOrders.getRevision(),
+      cache.itemOrders.getRevision(),
       cache.users.getRevision(),
     ],
     () => deriveWorkOrderViews(context),
   );
   // During a sync the cache can be ahead of the screen. An action applies to the displayed copy.
+  const { enqueueFinding, ...writeActions } = createWorkOrderActions(context, (id) =>
+    store.getState().workOrderById.get(id),
+  );
   const actions = {
-    ...createWorkOrderActions(context, (id) => store.getState().workOrderById.get(id)),
+    ...writeActions,
     dismissWriteConflict: (workOrderId: string) => dismissWriteConflict(context, workOrderId),
+
+    getDuplicateOrders(source: InspectionItemReference): ItemOrder[] {
+      const item = findSourceItem(sourceStores, source);
+      const orders = item ? getViews().getAreaItemOrders(item.areaId) : [];
+      return sortBy(orders, 'dueAt').filter(
+        (order) => order.itemId === source.itemId && isActiveStatus(order.status),
+      );
+    },
+
+    addFinding(order: ItemOrder, source: InspectionItemReference): WorkOrderResult {
+      const { inspectionId, itemId } = source;
+      if (getViews().getItemWorkOrder(inspectionId, itemId)?.id === order.id) return { ok: true };
+      const item = findSourceItem(sourceStores, source);
+      if (!item) return { ok: false, errorCode: 'unavailable' };
+      return enqueueFinding(order, { ...getItemWorkOrderDefaults(item), inspectionId });
+    },
   };
 
   function prepareWorkOrder(source?: InspectionItemReference): NewWorkOrder {

@@ -20,3 +20,18 @@ export function matchSourceItemPhoto(scope: AccessScope, photoId: SQLWrapper): S
       and ${inspections.results} @> jsonb_build_array(
         jsonb_build_object('itemId', ${workOrders.itemId}, 'photoIds', jsonb_build_array(${photoId}))))`;
 }
+
+/** Joins an inspection to the orders for its failing items. One that moved to another site has left. */
+export const FIX_JOIN = sql`
+  (${workOrders.orgId}, ${workOrders.siteId}) = (${inspections.orgId}, ${inspections.siteId})
+  and (${workOrders.inspectionId} = ${inspections.id}
+    or ${workOrders.linkedInspectionIds} @> array[${inspections.id}])
+  and ${workOrders.itemId} = any(${inspections.failingItemIds} || ${inspections.failedCriticalItemIds})`;
+
+/** For a query of `work_orders`: whether the photo proves a fix to an item that `scope` may read. */
+export function matchProofPhoto(scope: AccessScope, photoId: SQLWrapper): SQL {
+  return sql`(${photoId} = any(${workOrders.proofPhotoIds}) and exists (
+    select from ${inspections}
+    where ${inspections.id} = any(${workOrders.linkedInspectionIds} || ${workOrders.inspectionId})
+      and ${FIX_JOIN} and ${matchRecords(inspections, scope)}))`;
+}

@@ -2,7 +2,7 @@ import { ApiError, idSchema, timestampSchema } from '@tallywalk/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
-// Keyset paging for lists that are ordered by a time and an id, both descending.
+// Keyset paging for lists that are ordered by a time and an id, both in one direction.
 
 const SEPARATOR = '_';
 const cursorSchema = z.tuple([timestampSchema, idSchema]);
@@ -12,11 +12,13 @@ export function matchAfterCursor(
   timeColumn: SQLWrapper,
   idColumn: SQLWrapper,
   cursor: string | undefined,
+  { isAscending = false } = {},
 ): SQL | undefined {
   if (cursor === undefined) return undefined;
   const { data } = cursorSchema.safeParse(cursor.split(SEPARATOR));
   if (!data) throw new ApiError('validation_failed', 'cursor must be the nextCursor of a page');
-  return sql`(${timeColumn}, ${idColumn}) < (${data[0]}::timestamptz, ${data[1]}::uuid)`;
+  const operator = isAscending ? sql`>` : sql`<`;
+  return sql`(${timeColumn}, ${idColumn}) ${operator} (${data[0]}::timestamptz, ${data[1]}::uuid)`;
 }
 
 /** `rows` is the result of a query for `limit + 1` rows. */

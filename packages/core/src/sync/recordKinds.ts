@@ -3,7 +3,7 @@ import { userSchema } from '../accounts';
 import { inspectionSchema, inspectionSummarySchema } from '../inspections';
 import { scheduleSchema } from '../schedules';
 import { areaSchema, escalationRuleSchema, siteSchema, templateSchema } from '../setup';
-import { workOrderSchema } from '../work-orders';
+import { itemOrderSchema, workOrderSchema } from '../work-orders';
 
 export interface KindDefinition {
   /** The kind's stored name: in the server's change log and, in camel case, the phone's cache. */
@@ -38,6 +38,11 @@ export const FEED_KINDS = {
     entity: 'work_order',
     schema: workOrderSchema,
     removedField: 'removedWorkOrderIds',
+  },
+  itemOrders: {
+    entity: 'item_order',
+    schema: itemOrderSchema,
+    removedField: 'removedItemOrderIds',
   },
 } as const satisfies Record<string, KindDefinition>;
 

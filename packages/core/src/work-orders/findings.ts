@@ -1,6 +1,6 @@
 import { hasPermission, hasSite } from '../accounts';
 import type { WorkOrderUser } from './permissions';
-import type { WorkOrder, WorkOrderBody } from './workOrderSchemas';
+import type { WorkOrder, WorkOrderBody, WorkOrderEvent } from './workOrderSchemas';
 
 /** Whoever inspects a site can add a finding to an order that came from an item there. */
 export function canAddFinding(
@@ -23,7 +23,10 @@ export function isFindingWrite({ events, changedFields }: WorkOrderBody): boolea
 export function getLinkedInspectionIds({
   events,
   completedAt,
-}: Pick<WorkOrder, 'events' | 'completedAt'>): string[] {
+}: {
+  events: readonly Pick<WorkOrderEvent, 'at' | 'findingInspectionId'>[];
+  completedAt: string | null;
+}): string[] {
   const earlierEvents = events.filter((event) => completedAt === null || event.at <= completedAt);
   return [...new Set(earlierEvents.flatMap((event) => event.findingInspectionId ?? []))];
 }

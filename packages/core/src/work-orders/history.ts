@@ -16,7 +16,7 @@ import {
 
 export interface WorkOrderHistoryEntry {
   id: string;
-  type: WorkOrderEvent['type'] | 'edited';
+  type: WorkOrderEvent['type'] | 'edited' | 'seen';
   at: string;
   /** For example `Started by Ana Reis`. */
   title: string;
@@ -53,6 +53,7 @@ function getEventTitle(event: WorkOrderEvent, formatters: WorkOrderFormatters): 
       : t(`common.workOrderHistory.attempts.${transition}`, { name });
   }
   if (event.type === 'created') return t('common.workOrderHistory.created', { name });
+  if (event.findingInspectionId) return t('common.workOrderHistory.finding', { name });
   if (event.assigneeId) {
     const assigneeName = getUserName(event.assigneeId);
     return t('common.workOrderHistory.reassigned', { name, assigneeName });
@@ -172,13 +173,25 @@ function getWriteEntries(
   });
 }
 
+/** Gives no entry where the assignee's own write is what showed it. */
+function getSeenEntries(
+  { seenAt, assigneeId, writes }: WorkOrder,
+  { t, getUserName }: WorkOrderFormatters,
+): WorkOrderHistoryEntry[] {
+  if (!seenAt || writes.some(({ userId, at }) => userId === assigneeId && at === seenAt)) return [];
+  const title = t('common.workOrderHistory.seen', { name: getUserName(assigneeId) });
+  return [{ id: 'seen', type: 'seen', at: seenAt, title, notice: '', detail: '', photoIds: [] }];
+}
+
 /** Returns the order's timeline, oldest first: its events and its edits. */
 export function getWorkOrderHistory(
   order: WorkOrder,
   formatters: WorkOrderFormatters,
 ): WorkOrderHistoryEntry[] {
   return sortBy(
-    [...getWriteEntries(order, formatters), ...getEventEntries(order, formatters)],
+    [getWriteEntries, getEventEntries, getSeenEntries].flatMap((getEntries) =>
+      getEntries(order, formatters),
+    ),
     'at',
   );
 }

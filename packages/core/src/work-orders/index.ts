@@ -6,6 +6,7 @@ export * from './history';
 export * from './ignoredActions';
 export * from './inactiveAssignees';
 export * from './itemDefaults';
+export * from './itemOrders';
 export * from './labels';
 export * from './listSchemas';
 export { getEventText } from './mergeEvents';

@@ -21,3 +21,9 @@ export function getWorkOrderLabel({ number, title }: Pick<WorkOrder, 'number' | 
 export function formatOrderNumber(number: number): string {
   return `#${number}`;
 }
+
+/** Reads `208` or `#208`. Returns `null` for any other search. */
+export function parseOrderNumber(search: string): number | null {
+  const digits = /^#?\s*(\d{1,9})$/.exec(search.trim())?.[1];
+  return digits === undefined ? null : Number(digits);
+}

@@ -1,12 +1,26 @@
 import { z } from 'zod';
-import { createParameterSchema, idSchema, pageQueryShape } from '../common';
+import {
+  createParameterSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  LIMITS,
+  pageQueryShape,
+} from '../common';
 import { PRIORITIES, WORK_ORDER_STATUSES, workOrderSummarySchema } from './workOrderSchemas';
 
-export const workOrderListQuerySchema = z.object({
+export const workOrderFilterSchema = z.object({
+  /** A number, or words of the title, description, location or requester's name. */
+  search: createParameterSchema(createTextSchema(LIMITS.nameLength)),
+  /** The first and the last day of creation, in the organisation's time zone. */
+  from: createParameterSchema(dateSchema),
+  to: createParameterSchema(dateSchema),
   /** `active` is `open` or `in_progress`. */
   status: createParameterSchema(z.enum(['active', ...WORK_ORDER_STATUSES])),
   siteId: createParameterSchema(idSchema),
   assigneeId: createParameterSchema(idSchema),
+  areaId: createParameterSchema(idSchema),
+  /** Keeps the orders that came from this inspection, or took a finding of it. */
   inspectionId: createParameterSchema(idSchema),
   priority: createParameterSchema(z.enum(PRIORITIES)),
   /** `true` keeps active orders past their due time; `false` is no filter. */
@@ -15,12 +29,15 @@ export const workOrderListQuerySchema = z.object({
   escalated: createParameterSchema(z.stringbool()),
   /** `true` keeps active orders whose assignee is deactivated or removed; `false` is no filter. */
   inactiveAssignee: createParameterSchema(z.stringbool()),
-  ...pageQueryShape,
+  /** `created`, the default, is newest first. `due` is soonest first. */
+  sort: createParameterSchema(z.enum(['created', 'due'])),
 });
+export type WorkOrderFilter = z.infer<typeof workOrderFilterSchema>;
+
+export const workOrderListQuerySchema = workOrderFilterSchema.extend(pageQueryShape);
 export type WorkOrderListQuery = z.infer<typeof workOrderListQuerySchema>;
 
 export const workOrderListReplySchema = z.object({
-  /** Newest first. */
   workOrders: z.array(workOrderSummarySchema),
   nextCursor: z.string().nullable(),
 });

@@ -1,17 +1,28 @@
 import findLast from 'lodash/findLast.js';
 import max from 'lodash/max.js';
 import partition from 'lodash/partition.js';
+import { z } from 'zod';
+import type { I18n } from '../i18n';
+import { getCalendarDay } from '../reports/calendarDays';
 import type { WorkOrder, WorkOrderEvent } from './workOrderSchemas';
 
 type CompletionState = Pick<WorkOrder, 'completedAt' | 'proofPhotoIds'>;
 
 /** All that a client, a recipient or a requester is told of the work on a fault. */
-export interface FixStatus {
+const fixStatusSchema = z.object({
   /** `null` while it is being fixed. */
-  fixedAt: string | null;
+  fixedAt: z.string().nullable(),
   /** The After photos. */
-  photoIds: string[];
-}
+  photoIds: z.array(z.string()),
+});
+export type FixStatus = z.infer<typeof fixStatusSchema>;
+
+export const itemFixesReplySchema = z.object({
+  /** One for each failing item that has a work order. */
+  fixes: z.array(fixStatusSchema.extend({ itemId: z.string() })),
+});
+export type ItemFixesReply = z.infer<typeof itemFixesReplySchema>;
+export type ItemFix = ItemFixesReply['fixes'][number];
 
 function findCompletion(events: readonly WorkOrderEvent[]): WorkOrderEvent | undefined {
   // An event that release 1.0 stored has no `hasEffect`.
@@ -42,6 +53,23 @@ export function getFixStatus(
     fixedAt: max(completionTimes) ?? null,
     photoIds: [...new Set(countedOrders.flatMap((order) => order.proofPhotoIds))],
   };
+}
+
+export function formatFixStatus({ t, formatDate, timeZone }: I18n, { fixedAt }: FixStatus): string {
+  return fixedAt === null
+    ? t('common.proof.beingFixed')
+    : t('common.proof.fixedOn', { date: formatDate(getCalendarDay(fixedAt, timeZone)) });
+}
+
+/** Says who will see the photos of a completion. `isProof` is whether anyone outside the staff will. */
+export function describeProofAudience(
+  { t }: Pick<I18n, 't'>,
+  { itemId, requester }: Pick<WorkOrder, 'itemId' | 'requester'>,
+): { text: string; isProof: boolean } {
+  const itemAudience = requester ? 'both' : 'client';
+  const otherAudience = requester ? 'requester' : 'staff';
+  const audience = itemId ? itemAudience : otherAudience;
+  return { text: t(`common.proof.audiences.${audience}`), isProof: audience !== 'staff' };
 }
 
 /** Splits the photos that staff see at the completion that stands. */

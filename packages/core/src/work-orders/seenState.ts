@@ -1,9 +1,14 @@
 import min from 'lodash/min.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
+import { z } from 'zod';
+import { timestampSchema } from '../common';
 import { isActiveStatus } from './permissions';
 import type { WorkOrder } from './workOrderSchemas';
 
 type Assignment = Pick<WorkOrder, 'assigneeId' | 'createdAt' | 'writes'>;
+
+/** `seenAt` is for a phone that was offline, and defaults to now. */
+export const seenBodySchema = z.object({ seenAt: timestampSchema.optional() }).nullish();
 
 /** Returns since when the order has been with its present assignee. */
 export function getAssignedAt({ assigneeId, createdAt, writes }: Assignment): string {

@@ -1,5 +1,6 @@
 import difference from 'lodash/difference.js';
-import { ApiError } from '../common';
+import { ApiError, LIMITS, truncateText } from '../common';
+import type { ItemOrder } from './itemOrders';
 import { WORK_ORDER_TRANSITIONS, type WorkOrderTransition } from './permissions';
 import {
   COMPLETION_NOTE_MESSAGE,
@@ -48,14 +49,21 @@ export function buildCreateWrite(input: NewWorkOrder, context: WriteContext): Wo
   });
 }
 
+/** A clock that is behind must not make the write lose to the copy that it edits. */
+function getWriteTime(
+  { updatedAt }: Pick<ItemOrder, 'updatedAt'>,
+  { nowMs }: WriteContext,
+): string {
+  return new Date(Math.max(nowMs, Date.parse(updatedAt) + 1)).toISOString();
+}
+
 function buildUpdateWrite(
   order: WorkOrderSummary,
   values: Partial<WorkOrderBody>,
   events: EventInput[],
   context: WriteContext,
 ): WorkOrderBody {
-  // A clock that is behind must not make the write lose to the copy that it edits.
-  const at = new Date(Math.max(context.nowMs, Date.parse(order.updatedAt) + 1)).toISOString();
+  const at = getWriteTime(order, context);
   const body = workOrderBodySchema.parse({
     ...order,
     ...values,
@@ -119,4 +127,28 @@ export function buildNoteWrite(
   context: WriteContext,
 ): WorkOrderBody {
   return buildUpdateWrite(order, { photoIds }, [{ type: 'note', text }], context);
+}
+
+export type Finding = Pick<WorkOrderForm, 'title' | 'description' | 'priority' | 'photoIds'> & {
+  inspectionId: string;
+};
+
+/** Adds what would have been a new order to `order`, as a note. It needs none of the order's text. */
+export function buildFindingWrite(
+  order: ItemOrder,
+  { inspectionId, title, description, priority, photoIds }: Finding,
+  context: WriteContext,
+): WorkOrderBody {
+  const at = getWriteTime(order, context);
+  const text = truncateText(`${title}\n${description}`, LIMITS.noteLength);
+  return workOrderBodySchema.parse({
+    ...order,
+    title,
+    priority,
+    photoIds,
+    writeId: context.createId(),
+    updatedAt: at,
+    changedFields: [],
+    events: [{ id: context.createId(), type: 'note', text, at, findingInspectionId: inspectionId }],
+  });
 }

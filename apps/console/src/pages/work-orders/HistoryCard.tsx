@@ -3,6 +3,7 @@ import {
   mdiAccountSwitchOutline,
   mdiArrowUpBoldOutline,
   mdiCommentTextOutline,
+  mdiEyeOutline,
   mdiFlagOutline,
   mdiPencilOutline,
   mdiPlus,
@@ -24,6 +25,7 @@ const ICON_BY_TYPE: Record<WorkOrderHistoryEntry['type'], string> = {
   escalated: mdiArrowUpBoldOutline,
   note: mdiCommentTextOutline,
   edited: mdiPencilOutline,
+  seen: mdiEyeOutline,
 };
 
 export function HistoryCard({ order, form }: { order: WorkOrder; form: ReactNode }) {

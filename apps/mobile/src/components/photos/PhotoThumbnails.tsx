@@ -1,7 +1,7 @@
 import { RADII } from '@tallywalk/core';
 import { Image } from 'expo-image';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useI18n } from '../../hooks';
 import { createThemedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
@@ -20,7 +20,7 @@ export function PhotoThumbnails({ size, ...photoSet }: PhotoSetProps & { size: n
         <Thumbnail
           key={photoId}
           photoId={photoId}
-          size={size}
+          style={{ width: size, height: size }}
           label={t('phone.photos.position', {
             photoNumber: index + 1,
             photoCount: photoIds.length,
@@ -35,22 +35,18 @@ export function PhotoThumbnails({ size, ...photoSet }: PhotoSetProps & { size: n
   );
 }
 
-interface ThumbnailProps {
+interface ThumbnailProps extends PropsWithChildren {
   photoId: string;
-  size: number;
+  style: ViewStyle;
   label: string;
   onPress: () => void;
 }
 
-function Thumbnail({ photoId, size, label, onPress }: ThumbnailProps) {
+export function Thumbnail({ photoId, style, label, onPress, children }: ThumbnailProps) {
   const styles = useStyles();
   const { uri, errorCode } = usePhotoUri(photoId, 'thumbnail');
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.thumbnail, { width: size, height: size }]}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={[styles.thumbnail, style]}>
       {uri ? (
         <Image
           accessibilityLabel=""
@@ -61,6 +57,7 @@ function Thumbnail({ photoId, size, label, onPress }: ThumbnailProps) {
       ) : (
         <Icon name={errorCode ? 'image-off-outline' : 'image-outline'} color="mutedText" />
       )}
+      {children}
     </Touchable>
   );
 }

@@ -19,6 +19,7 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import { WorkOrderRow } from '../work-orders/WorkOrderRow';
 import { ClockNotice } from './ClockNotice';
+import { FollowUpSections } from './FollowUpSections';
 import { FormDraftSection } from './FormDraftSection';
 import { HomeHero } from './HomeHero';
 import { HomeSection } from './HomeSection';
@@ -84,6 +85,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           )
         }
       />
+      <FollowUpSections />
       <HomeSection
         title={t('phone.home.recentInspections')}
         entries={recentInspections}

@@ -1,4 +1,4 @@
-import { getItemOutcome } from '@tallywalk/core';
+import { getItemOutcome, type ItemOrder } from '@tallywalk/core';
 import { memo } from 'react';
 import { AppText, Card, Deferred } from '../../components';
 import { useDrafts, useI18n } from '../../hooks';
@@ -15,6 +15,7 @@ interface ItemCardProps extends ItemRow {
   draftId: string;
   passThreshold: number;
   hasFailedPreviously: boolean;
+  existingOrder: ItemOrder | undefined;
   /** Marks the card while it lacks a required answer or photo. */
   showsMissing: boolean;
   isNarrow: boolean;
@@ -31,6 +32,7 @@ export const ItemCard = memo(function ItemCard({
   requirement,
   passThreshold,
   hasFailedPreviously,
+  existingOrder,
   showsMissing,
   isNarrow,
 }: ItemCardProps) {
@@ -58,7 +60,12 @@ export const ItemCard = memo(function ItemCard({
           </AppText>
         </PinnedBarTheme>
       )}
-      <ItemTags item={item} requirement={requirement} hasFailedPreviously={hasFailedPreviously} />
+      <ItemTags
+        item={item}
+        requirement={requirement}
+        hasFailedPreviously={hasFailedPreviously}
+        existingOrder={existingOrder}
+      />
       <Deferred>{result.answered && <ClearAnswerButton draftId={draftId} item={item} />}</Deferred>
       {!!item.guidance && <GuidanceButton item={item} />}
       <ItemAnswer

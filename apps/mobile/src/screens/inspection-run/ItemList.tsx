@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { chooseShownOrders } from '@tallywalk/core';
 import { useCallback, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CardList } from '../../components';
@@ -21,7 +22,7 @@ interface ItemListProps {
 
 export function ItemList({ draft, selection, showsMissing, bottomInset }: ItemListProps) {
   const styles = useStyles();
-  const { inspections } = useUserStores();
+  const { inspections, workOrders } = useUserStores();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const listRef = useRef<FlashListRef<RunRow>>(null);
   const focusProps = useFocusedFieldScrolling(
@@ -30,6 +31,15 @@ export function ItemList({ draft, selection, showsMissing, bottomInset }: ItemLi
   // Read once: a sync during the run must not change the height of a card.
   const [previousFailingItemIds] = useState(() =>
     inspections.getState().getPreviousFailingItemIds(draft.areaId, draft.template.id),
+  );
+  const [orderByItemId] = useState(() =>
+    chooseShownOrders(
+      workOrders
+        .getState()
+        .getAreaItemOrders(draft.areaId)
+        .filter((order) => order.inspectionId !== draft.id),
+      inspections.getState().getLastInspection(draft.areaId, draft.template.id),
+    ),
   );
   const initialScroll = useInitialScroll(listRef, selection.initialIndex);
 
@@ -58,6 +68,7 @@ export function ItemList({ draft, selection, showsMissing, bottomInset }: ItemLi
             draftId={draft.id}
             passThreshold={draft.template.passThreshold}
             hasFailedPreviously={previousFailingItemIds.has(row.item.id)}
+            existingOrder={orderByItemId.get(row.item.id)}
             showsMissing={showsMissing}
             isNarrow={isNarrow}
           />

@@ -1,12 +1,11 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { AutocompleteInput } from 'react-native-autocomplete-input';
-import { EmptyState, MissingSetupState, SectionHeading } from '../../components';
+import { EmptyState, MissingSetupState, SearchField, SectionHeading } from '../../components';
 import { useI18n } from '../../hooks';
 import { PinnedBarTheme } from '../../theme';
 import { useStyles } from './newInspectionStyles';
 import type { PickerKind, PickerRow } from './pickerRows';
 import { ResultList } from './ResultList';
-import { SearchField } from './SearchField';
 
 /** AutocompleteInput unmounts an empty list, and mounting it again is slow, so `null` is a row. */
 const EMPTY_STATE_ROWS = [null];

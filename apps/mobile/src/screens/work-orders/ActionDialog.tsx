@@ -1,4 +1,5 @@
 import {
+  describeProofAudience,
   formatInlineStatus,
   getDefaultDueAt,
   getWorkOrderTransitions,
@@ -7,6 +8,7 @@ import {
 } from '@tallywalk/core';
 import { useRef, useState } from 'react';
 import {
+  AppText,
   ConfirmDialog,
   DateTimeField,
   describeExcessText,
@@ -26,7 +28,7 @@ import {
 } from '../../hooks';
 import type { ActionDraft } from '../../store/formDraftsState';
 import { LeaveFormDialog } from './LeaveFormDialog';
-import { describeSaveFailure } from './saveErrorText';
+import { describeSaveFailure } from '../../components/sync/saveErrorText';
 import { useFormDraft } from './useFormDraft';
 
 export type DialogRequest = Pick<ActionDraft, 'workOrder' | 'action'>;
@@ -79,6 +81,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
   const [error, setError] = useState<string>();
   const [isLeaving, setIsLeaving] = useState(false);
   const isSavedRef = useRef(false);
+  const audience = action === 'complete' ? describeProofAudience(i18n, workOrder) : null;
 
   function saveAction() {
     if (isSavedRef.current) return;
@@ -90,6 +93,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
             note,
             photoIds,
             dueAt,
+            isProof: audience?.isProof,
           });
     if (!result.ok) return setError(describeSaveFailure(result, i18n));
     isSavedRef.current = true;
@@ -137,6 +141,7 @@ export function ActionDialog({ onClose, ...request }: DialogRequest & { onClose:
             onRemove={(photoId) => setPhotoIds(photoIds.filter((id) => id !== photoId))}
           />
         )}
+        {audience && <AppText variant="caption">{audience.text}</AppText>}
       </ConfirmDialog>
       {isLeaving && (
         <LeaveFormDialog

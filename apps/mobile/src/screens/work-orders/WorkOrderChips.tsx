@@ -1,5 +1,6 @@
 import {
   isLateCompletion,
+  isUnseen,
   needsReassignment,
   type Priority,
   type WorkOrderStatus,
@@ -56,6 +57,9 @@ export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
           tone="error"
           icon="account-off-outline"
         />
+      )}
+      {isUnseen(workOrder) && !workOrder.isUnsent && (
+        <Chip label={t('common.workOrders.unseen')} tone="neutral" icon="eye-off-outline" />
       )}
       {syncState !== 'sent' && <SyncStateChip state={syncState} />}
     </ChipRow>

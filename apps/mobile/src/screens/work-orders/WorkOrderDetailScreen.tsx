@@ -1,18 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   canEditWorkOrder,
   getWorkOrderTransitions,
-  isActiveStatus,
+  formatOrderNumber,
+  splitOrderPhotos,
   type WorkOrderTransition,
 } from '@tallywalk/core';
-import difference from 'lodash/difference.js';
-import { useState } from 'react';
+import without from 'lodash/without.js';
+import { useEffect, useState } from 'react';
 import {
   AppText,
+  BeforeAfterPhotos,
   Button,
   EmptyState,
   IconButton,
-  Notice,
-  PhotoStrip,
   Screen,
   SectionHeading,
   UnsentNotice,
@@ -25,12 +26,12 @@ import type { LocalWorkOrder } from '../../store/workOrdersState';
 import { ActionDialog, type DialogRequest } from './ActionDialog';
 import { AssignmentEmailNotice } from './AssignmentEmailNotice';
 import { IgnoredTransitionNotice } from './IgnoredTransitionNotice';
-import { describeSaveFailure } from './saveErrorText';
+import { describeSaveFailure } from '../../components/sync/saveErrorText';
 import { WorkOrderChips } from './WorkOrderChips';
 import { WorkOrderDetailsCard } from './WorkOrderDetailsCard';
 import { WorkOrderHistory } from './WorkOrderHistory';
 
-/** The transitions that move an order forward. They go in the bottom bar, and the rest below the history. */
+/** The transitions that move an order forward. One is the screen's main action. */
 const FORWARD_TRANSITION_ICONS: Partial<Record<WorkOrderTransition, IconName>> = {
   start: 'play',
   complete: 'check',
@@ -89,9 +90,19 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
   const forwardTransition = transitions.find(
     (transition) => transition in FORWARD_TRANSITION_ICONS,
   );
-  const historyPhotoIds = workOrder.events.flatMap((event) =>
-    event.type === 'created' ? [] : (event.photoIds ?? []),
+  // A completed order is either closed or reopened, so those two share the bottom bar.
+  const secondaryAction = transitions.includes('reopen') ? 'reopen' : 'note';
+  const otherActions = without<WorkOrderTransition | 'note'>(
+    canWrite ? ['note', ...transitions] : [],
+    secondaryAction,
+    forwardTransition ?? secondaryAction,
   );
+  const { id, number, seenAt, assigneeId } = workOrder;
+  const isFocused = useIsFocused();
+  const markSeen = useWorkOrders((state) => state.markSeen);
+  useEffect(() => {
+    if (isFocused && seenAt === null && assigneeId === user.id) markSeen(id);
+  }, [isFocused, seenAt, assigneeId, user.id, markSeen, id]);
 
   function beginTransition(transition: WorkOrderTransition) {
     if (transition !== 'start') return onOpenDialog(transition);
@@ -100,6 +111,25 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
     else showSnackbar({ tone: 'error', message: describeSaveFailure(result, i18n) });
   }
 
+  function renderOutlinedAction(action: WorkOrderTransition | 'note') {
+    const isNote = action === 'note';
+    return (
+      <Button
+        key={action}
+        variant="outlined"
+        tone={action === 'cancel' ? 'error' : 'primary'}
+        label={
+          isNote ? t('common.workOrders.addNote') : t(`common.workOrders.transitions.${action}`)
+        }
+        onPress={() => (isNote ? onOpenDialog(action) : beginTransition(action))}
+      />
+    );
+  }
+
+  const title =
+    number === null
+      ? t('common.workOrders.detailTitle')
+      : t('phone.workOrders.numberedTitle', { number: formatOrderNumber(number) });
   const editButton = canWrite && canEditWorkOrder(user, workOrder) && (
     <IconButton
       icon="pencil-outline"
@@ -109,11 +139,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
   );
   const actions = canWrite && (
     <>
-      <Button
-        variant="outlined"
-        label={t('common.workOrders.addNote')}
-        onPress={() => onOpenDialog('note')}
-      />
+      {renderOutlinedAction(secondaryAction)}
       {forwardTransition && (
         <Button
           icon={FORWARD_TRANSITION_ICONS[forwardTransition]}
@@ -125,37 +151,20 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
   );
 
   return (
-    <Screen title={t('common.workOrders.detailTitle')} headerAction={editButton} actions={actions}>
+    <Screen title={title} headerAction={editButton} actions={actions}>
       <AppText role="heading" aria-level={2} variant="title">
         {workOrder.title}
       </AppText>
       <WorkOrderChips workOrder={workOrder} />
       <UnsentNotice recordId={workOrder.id} isOnServer={!workOrder.isUnsent} />
       <IgnoredTransitionNotice workOrder={workOrder} />
-      {workOrder.completionNote && !isActiveStatus(workOrder.status) ? (
-        <Notice
-          tone="success"
-          title={t('phone.workOrders.completionNote')}
-          message={workOrder.completionNote}
-        />
-      ) : null}
       <AssignmentEmailNotice workOrder={workOrder} />
+      <BeforeAfterPhotos {...splitOrderPhotos(workOrder)} />
       <WorkOrderDetailsCard workOrder={workOrder} />
       {workOrder.description ? <AppText selectable>{workOrder.description}</AppText> : null}
-      <PhotoStrip photoIds={difference(workOrder.photoIds, historyPhotoIds)} />
       <SectionHeading title={t('common.workOrderHistory.title')} />
       <WorkOrderHistory workOrder={workOrder} />
-      {transitions
-        .filter((transition) => transition !== forwardTransition)
-        .map((transition) => (
-          <Button
-            key={transition}
-            variant="outlined"
-            tone={transition === 'cancel' ? 'error' : 'primary'}
-            label={t(`common.workOrders.transitions.${transition}`)}
-            onPress={() => beginTransition(transition)}
-          />
-        ))}
+      {otherActions.map(renderOutlinedAction)}
     </Screen>
   );
 }

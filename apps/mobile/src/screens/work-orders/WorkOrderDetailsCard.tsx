@@ -2,6 +2,7 @@ import {
   describeNextEscalation,
   formatAnswer,
   getItemOutcomes,
+  isActiveStatus,
   type ItemOutcome,
   needsReassignment,
   type WorkOrder,
@@ -12,6 +13,7 @@ import {
   AppText,
   Card,
   Icon,
+  joinDetails,
   Notice,
   PhotoStrip,
   Touchable,
@@ -62,12 +64,23 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
         {!overdue && nextEscalation ? (
           <DetailRow icon="arrow-up-bold-outline" text={nextEscalation} />
         ) : null}
+        {workOrder.requester && <RequesterRow {...workOrder.requester} />}
         {workOrder.inspectionId !== null && (
           <SourceRow inspectionId={workOrder.inspectionId} workOrder={workOrder} />
         )}
+        {workOrder.completionNote && !isActiveStatus(workOrder.status) ? (
+          <DetailRow icon="check" text={workOrder.completionNote} />
+        ) : null}
       </Card>
     </>
   );
+}
+
+function RequesterRow({ name, email }: NonNullable<WorkOrder['requester']>) {
+  const { t } = useI18n();
+  if (!name && !email) return null;
+  const text = t('phone.workOrders.requestedBy', { name: joinDetails(name, email) });
+  return <DetailRow icon="account-voice" text={text} />;
 }
 
 /** Opens the inspection. A user without its site sees the one item here instead. */

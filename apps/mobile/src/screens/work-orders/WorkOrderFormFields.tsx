@@ -10,7 +10,7 @@ import {
 import { useCurrentTime, useHasAnySite, useI18n, useWorkOrders } from '../../hooks';
 import type { AddPhotoResult } from '../../store/draftsState';
 import type { WorkOrderFields } from '../../store/formDraftsState';
-import type { SaveFailure } from './saveErrorText';
+import type { SaveFailure } from '../../components/sync/saveErrorText';
 import { useFormOptions } from './useFormOptions';
 import { useStyles } from './workOrderStyles';
 

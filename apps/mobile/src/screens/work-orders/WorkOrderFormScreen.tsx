@@ -7,7 +7,7 @@ import { useAdapters, useI18n, useUserStores } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import type { WorkOrderFields } from '../../store/formDraftsState';
 import { LeaveFormDialog } from './LeaveFormDialog';
-import { describeSaveFailure, type SaveFailure } from './saveErrorText';
+import { describeSaveFailure, type SaveFailure } from '../../components/sync/saveErrorText';
 import { useFormDraft } from './useFormDraft';
 import { useFormValues } from './useFormValues';
 import { WorkOrderFormFields } from './WorkOrderFormFields';

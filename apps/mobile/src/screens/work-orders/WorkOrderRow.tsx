@@ -1,3 +1,4 @@
+import { formatOrderNumber } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Card, joinDetails } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
@@ -8,11 +9,12 @@ import { WorkOrderChips } from './WorkOrderChips';
 export function WorkOrderRow({ workOrder }: { workOrder: LocalWorkOrder }) {
   const navigation = useAppNavigation();
   const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
+  const number = workOrder.number !== null && formatOrderNumber(workOrder.number);
   return (
     <Card onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId: workOrder.id })}>
       <View>
         <AppText variant="label">{workOrder.title}</AppText>
-        <AppText variant="caption">{joinDetails(location, otherAssigneeName)}</AppText>
+        <AppText variant="caption">{joinDetails(number, location, otherAssigneeName)}</AppText>
         <AppText variant="caption" color={overdue ? 'error' : 'mutedText'}>
           {joinDetails(due, overdue)}
         </AppText>

@@ -1,7 +1,14 @@
 import { needsReassignment } from '@tallywalk/core';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { CardList, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
+import {
+  CardList,
+  EmptyState,
+  IconButton,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '../../components';
 import {
   useFormDrafts,
   useI18n,
@@ -12,6 +19,7 @@ import {
   useWorkOrders,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { PinnedBarTheme } from '../../theme';
 import { FormDraftRow } from './FormDraftRow';
 import { ReassignmentFilter } from './ReassignmentFilter';
 import { WorkOrderRow } from './WorkOrderRow';
@@ -37,7 +45,11 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
   );
 
   const userById = useSetup((state) => state.userById);
-  const ordersToReassign = lists[tab].filter((order) => needsReassignment(order, userById));
+  const tabOrders = lists[tab];
+  const ordersToReassign = useMemo(
+    () => tabOrders.filter((order) => needsReassignment(order, userById)),
+    [tabOrders, userById],
+  );
   const [isFiltered, setIsFiltered] = useState(false);
   if (isFiltered && ordersToReassign.length === 0) setIsFiltered(false);
 
@@ -49,39 +61,64 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
     if (createdCount < lists.createdByMe.length && tab === 'assignedToMe') setTab('createdByMe');
   }
 
+  const [query, setQuery] = useState('');
+  const { searchWorkOrders } = lists;
+  // A search covers every tab, because whoever is told a number does not know its tab.
+  const matches = useMemo(
+    () => (query.trim() ? searchWorkOrders(query) : null),
+    [searchWorkOrders, query],
+  );
+  const emptyText = matches
+    ? t('phone.workOrders.noMatch')
+    : t(`phone.workOrders.emptyTabs.${tab}`);
+
+  function openOnlyMatch(submittedQuery: string) {
+    const [match, otherMatch] = searchWorkOrders(submittedQuery);
+    if (match && !otherMatch) navigation.navigate('WorkOrderDetail', { workOrderId: match.id });
+  }
+
   return (
     <Screen title={t('common.workOrders.listTitle')} isScrollable={false}>
+      {(lists.allWorkOrders.length > 0 || matches) && (
+        <PinnedBarTheme>
+          <SearchField
+            label={t('common.workOrders.search')}
+            onQueryChange={setQuery}
+            onSubmit={openOnlyMatch}
+          />
+        </PinnedBarTheme>
+      )}
       <CardList
-        data={isFiltered ? ordersToReassign : lists[tab]}
+        // A new list starts at the top.
+        key={matches ? 'matches' : 'tabs'}
+        data={matches ?? (isFiltered ? ordersToReassign : tabOrders)}
         keyExtractor={(workOrder) => workOrder.id}
         renderItem={({ item }) => <WorkOrderRow workOrder={item} />}
         ListHeaderComponent={
-          <View style={styles.listHeader}>
-            <SegmentedControl
-              label={t('common.workOrders.listTitle')}
-              options={tabs.map((value) => ({
-                value,
-                label: t(`common.workOrders.tabs.${value}`),
-              }))}
-              value={tab}
-              onChange={setTab}
-            />
-            <ReassignmentFilter
-              orderCount={ordersToReassign.length}
-              isFiltered={isFiltered}
-              onChange={setIsFiltered}
-            />
-            <NewOrderDrafts />
-          </View>
+          matches ? null : (
+            <View style={styles.listHeader}>
+              <SegmentedControl
+                label={t('common.workOrders.listTitle')}
+                options={tabs.map((value) => ({
+                  value,
+                  label: t(`common.workOrders.tabs.${value}`),
+                }))}
+                value={tab}
+                onChange={setTab}
+              />
+              <ReassignmentFilter
+                orderCount={ordersToReassign.length}
+                isFiltered={isFiltered}
+                onChange={setIsFiltered}
+              />
+              <NewOrderDrafts />
+            </View>
+          )
         }
         ListEmptyComponent={
           <EmptyState
-            illustration="toolbox"
-            message={
-              isDownloadComplete
-                ? t(`phone.workOrders.emptyTabs.${tab}`)
-                : t('phone.status.notDownloaded')
-            }
+            illustration={matches ? 'search' : 'toolbox'}
+            message={isDownloadComplete ? emptyText : t('phone.status.notDownloaded')}
           />
         }
         ListFooterComponent={<View style={styles.listFooter} />}

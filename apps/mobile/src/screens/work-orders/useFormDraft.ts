@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useSnackbar } from '../../components';
 import { useI18n, useUserStores } from '../../hooks';
 import type { FormDraft } from '../../store/formDraftsState';
-import { describeSaveFailure } from './saveErrorText';
+import { describeSaveFailure } from '../../components/sync/saveErrorText';
 
 /** Stores `draft` after every change while `hasInput`, so that it survives a kill of the app. */
 export function useFormDraft(draft: FormDraft, hasInput: boolean) {

@@ -88,6 +88,13 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
     putInspection,
     putWorkOrder: (id: string, body: WorkOrderBody) =>
       putRecord('/workorders', id, body, workOrderReplySchema),
+    markWorkOrderSeen: (id: string, seenAt: string) =>
+      authoriseCall((accessToken) =>
+        client.sendJson(
+          { method: 'POST', path: `/workorders/${id}/seen`, accessToken, body: { seenAt } },
+          workOrderSchema,
+        ),
+      ),
 
     changePassword: (body: PasswordChangeBody) =>
       authoriseCall((accessToken) =>

@@ -1,4 +1,10 @@
-import { type AppLinkTarget, HOUR_MS, type I18n, type WorkOrder } from '@tallywalk/core';
+import {
+  type AppLinkTarget,
+  formatOrderNumber,
+  HOUR_MS,
+  type I18n,
+  type WorkOrder,
+} from '@tallywalk/core';
 import partition from 'lodash/partition.js';
 import type { SyncItem } from '../../database/syncItem';
 import { getHeadItems, isRefused } from '../sync/retryPolicy';
@@ -52,16 +58,17 @@ export function planUnsentReminders(
 /** `openOrders` are the user's own, soonest due first. */
 export function planWorkOrderNotifications(
   { t, formatDateTime }: I18n<'phone'>,
-  openOrders: readonly Pick<WorkOrder, 'id' | 'title' | 'dueAt'>[],
+  openOrders: readonly Pick<WorkOrder, 'id' | 'number' | 'title' | 'dueAt'>[],
   nowMs: number,
 ): PlannedNotification[] {
   const overdueCount = openOrders.filter((order) => Date.parse(order.dueAt) <= nowMs).length;
-  return openOrders.flatMap(({ id, title, dueAt }, orderIndex) => {
+  return openOrders.flatMap(({ id, number, title, dueAt }, orderIndex) => {
+    const dueText = t('phone.notifications.dueTime', { time: formatDateTime(dueAt) });
     const assignment: PlannedNotification = {
       id: `assigned.${id}`,
       timeMs: 0,
       title: t('phone.notifications.assigned', { title }),
-      body: t('phone.notifications.dueTime', { time: formatDateTime(dueAt) }),
+      body: number ? `${formatOrderNumber(number)} · ${dueText}` : dueText,
       target: { route: 'workOrder', id },
     };
     if (orderIndex >= overdueCount + MAX_DUE_REMINDER_COUNT) return [assignment];

@@ -118,7 +118,8 @@ export async function pullPage(
   saveAccount(context, user, page);
   reportSkippedRecords(context, page);
   updateSentInspections(work, page);
-  const changedOrderIds = [...page.workOrders.map(({ id }) => id), ...page.removedWorkOrderIds];
+  const changedOrders = [...page.workOrders, ...page.itemOrders];
+  const changedOrderIds = [...changedOrders.map(({ id }) => id), ...page.removedWorkOrderIds];
   const hasRequeuedWrites = requeueDependentWrites(work.queue, changedOrderIds);
   cache.applyChanges(page);
   if (hasRequeuedWrites) return 'requeued';

@@ -8,6 +8,7 @@ import { createBackoffSchedule } from './backoffSchedule';
 import { pullPage } from './pull';
 import { type PushContext, pushQueue } from './push';
 import { pushPreferences } from './pushPreferences';
+import { pushSeenTimes } from './pushSeenTimes';
 import { hasRetryableItem, needsHealthCheck } from './retryPolicy';
 import { createRunScheduler } from './runScheduler';
 import type { SyncContext } from './syncContext';
@@ -113,7 +114,9 @@ export function createSyncEngine(options: SyncEngineOptions) {
     try {
       isPushComplete = await pushQueue(pushContext).finally(() => (sendingItemId = null));
       reportStatus();
-      if (isPushComplete) await pullChanges();
+      if (!isPushComplete) return;
+      await pushSeenTimes(options).catch(noop);
+      await pullChanges();
     } catch (error) {
       const failure = classifyFailure(options.adapters, error);
       await recordFailure(failure);

@@ -1,4 +1,4 @@
-import { formatTimeOverdue, isActiveStatus, isOverdue, type ServiceLevel } from '@tallywalk/core';
+import { formatTimeOverdue, getWorkOrderLabel, isActiveStatus, isOverdue, type ServiceLevel } from '@tallywalk/core';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { loadServiceLevel } from '../setup/serviceLevels';
@@ -55,7 +55,7 @@ export const renderEscalationEmail: EmailRenderer = async (context, delivery) =>
     to: recipient.email,
     subject: buildSubject(view, title, laterChange),
     organisationName: view.organisation.name,
-    heading: order.title,
+    heading: getWorkOrderLabel(order),
     blocks: [
       { type: 'banner', tone: laterChange ? 'primary' : 'error', title, text },
       view.needsReassignment && buildInactiveAssigneeBlock(view),

@@ -6,6 +6,7 @@ import { createLogoSvg, createScoreRingSvg, createSignatureSvg } from '../inspec
 import { createInspectionDocument, type DocumentSection } from '../inspections/inspectionDocument';
 import type { InspectionView } from '../inspections/inspectionView';
 import { setAttachmentName } from '../../http/downloads';
+import { listItemFixes } from '../work-orders/itemFixes';
 import { loadPdfPhotos } from './pdfPhotos';
 
 const MAX_FILE_NAME_PART_LENGTH = 28;
@@ -27,15 +28,16 @@ export async function sendInspectionPdf(
   view: InspectionView,
 ): Promise<void> {
   const { i18n } = view;
-  const document = createInspectionDocument(view);
+  const fixes = await listItemFixes(db, view.orgId, view.id);
+  const document = createInspectionDocument(view, fixes);
   const items = document.sections.flatMap((section) => section.items);
-  const photoIds = items.flatMap((item) => item.photoIds);
+  const photoIds = items.flatMap((item) => [...item.photoIds, ...(item.fix?.photoIds ?? [])]);
   const characterCount = sumBy(
     items,
     ({ label, answerText, reasons, note }) => (label + answerText + reasons + note).length,
   );
   const pdf = await reply.server.pdfRenderer.renderPdf({
-    key: `inspection ${view.orgId} ${view.id} ${i18n.language}`,
+    key: `inspection ${view.orgId} ${view.id} ${i18n.language} ${JSON.stringify(fixes)}`,
     isLarge: characterCount > LARGE_PDF_CHARACTER_COUNT || photoIds.length > LARGE_PDF_PHOTO_COUNT,
     loadDocument: async () => ({
       templateName: 'inspection',

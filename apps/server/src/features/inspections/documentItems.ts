@@ -1,4 +1,10 @@
-import { formatAnswer, formatLimits, type ItemOutcome } from '@tallywalk/core';
+import {
+  formatAnswer,
+  formatFixStatus,
+  formatLimits,
+  type FixStatus,
+  type ItemOutcome,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import lowerFirst from 'lodash/lowerFirst.js';
 import sortBy from 'lodash/sortBy.js';
@@ -21,7 +27,11 @@ export interface DocumentItem extends Pick<ItemOutcome, 'label' | 'note' | 'phot
   answerText: string;
   signaturePath: string | null;
   reasons: string;
+  /** How far the work on a failing item is, with the After photos. */
+  fix: { chip: DocumentChip; photoIds: string[] } | null;
 }
+
+type FixByItemId = Partial<Record<string, FixStatus>>;
 
 function formatLongAnswer(i18n: ServerI18n, outcome: ItemOutcome): string {
   const { answer, photoIds } = outcome;
@@ -56,6 +66,7 @@ export function createDocumentItem(i18n: ServerI18n, outcome: ItemOutcome): Docu
     reasons: outcome.reasons.join(', '),
     note,
     photoIds,
+    fix: null,
   };
 }
 
@@ -63,10 +74,24 @@ export function needsAttention({ isFailing, isCriticalFailure }: ItemOutcome): b
   return isFailing || isCriticalFailure;
 }
 
+function describeFix(i18n: ServerI18n, status: FixStatus | undefined): DocumentItem['fix'] {
+  if (!status) return null;
+  const tone = status.fixedAt ? 'success' : 'warning';
+  return { chip: { text: formatFixStatus(i18n, status), tone }, photoIds: status.photoIds };
+}
+
 /** Lists `outcomes` outside their sections: critical items first, and each names its section. */
-export function createAttentionItems(i18n: ServerI18n, outcomes: ItemOutcome[]): DocumentItem[] {
+export function createAttentionItems(
+  i18n: ServerI18n,
+  outcomes: ItemOutcome[],
+  fixByItemId: FixByItemId = {},
+): DocumentItem[] {
   return sortBy(outcomes, ({ item }) => !item.isCritical).map((outcome) => {
     const item = createDocumentItem(i18n, outcome);
-    return { ...item, caption: compact([outcome.item.section, item.caption]).join(' · ') };
+    return {
+      ...item,
+      caption: compact([outcome.item.section, item.caption]).join(' · '),
+      fix: describeFix(i18n, fixByItemId[outcome.itemId]),
+    };
   });
 }

@@ -1,5 +1,12 @@
-import { formatProgress, formatResult, formatScore, getResultNotices } from '@tallywalk/core';
+import {
+  formatProgress,
+  formatResult,
+  formatScore,
+  getResultNotices,
+  type ItemFix,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
+import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import {
   createAttentionItems,
@@ -26,22 +33,25 @@ export interface InspectionDocument {
   fields: [label: string, value: string][];
   notices: DocumentChip[];
   sections: DocumentSection[];
+  /** Head an item's own photos and those of its fix, where it has the latter. */
+  photoHeadings: { before: string; after: string };
 }
 
 /**
  * What needs attention comes first. A template's own sections repeat those items without their
  * evidence, so that each section's score can be followed.
  */
-function createSections({ i18n, evaluation }: InspectionView): DocumentSection[] {
+function createSections({ i18n, evaluation }: InspectionView, fixes: ItemFix[]): DocumentSection[] {
   const { t } = i18n;
   const [attentionOutcomes, otherOutcomes] = partition(evaluation.outcomes, needsAttention);
-  const attentionSections = compact([
-    attentionOutcomes.length > 0 && {
-      heading: t('server.inspectionReport.needsAttention'),
-      scoreText: null,
-      items: createAttentionItems(i18n, attentionOutcomes),
-    },
-  ]);
+  const [fixedItems, unfixedItems] = partition(
+    createAttentionItems(i18n, attentionOutcomes, keyBy(fixes, 'itemId')),
+    (item) => item.fix?.chip.tone === 'success',
+  );
+  const attentionSections = [
+    { heading: t('server.inspectionReport.needsAttention'), scoreText: null, items: unfixedItems },
+    { heading: t('server.inspectionReport.fixedItems'), scoreText: null, items: fixedItems },
+  ].filter(({ items }) => items.length > 0);
   if (evaluation.sections.every(({ heading }) => heading === null)) {
     const headingName = attentionOutcomes.length > 0 ? 'otherItems' : 'allItems';
     const items = otherOutcomes.map((outcome) => createDocumentItem(i18n, outcome));
@@ -59,7 +69,10 @@ function createSections({ i18n, evaluation }: InspectionView): DocumentSection[]
   return [...attentionSections, ...templateSections];
 }
 
-export function createInspectionDocument(view: InspectionView): InspectionDocument {
+export function createInspectionDocument(
+  view: InspectionView,
+  fixes: ItemFix[] = [],
+): InspectionDocument {
   const { i18n, evaluation, passed, passThreshold } = view;
   const { t } = i18n;
   const { answeredCount } = evaluation;
@@ -93,6 +106,7 @@ export function createInspectionDocument(view: InspectionView): InspectionDocume
       [t('server.inspectionReport.fields.items'), progress],
     ],
     notices: getResultNotices(i18n, evaluation),
-    sections: createSections(view),
+    sections: createSections(view, fixes),
+    photoHeadings: { before: t('common.proof.before'), after: t('common.proof.after') },
   };
 }

@@ -7,7 +7,7 @@ import { matchRecords } from '../../access/scopeConditions';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { inspections, photoAttachments, photos, workOrders } from '../../db/schema';
-import { matchSourceItemPhoto } from '../../access/sourceItemConditions';
+import { matchProofPhoto, matchSourceItemPhoto } from '../../access/sourceItemConditions';
 import { buildAttachmentInsert } from './photoAttachments';
 
 type AttachmentKey = Pick<typeof photoAttachments.$inferInsert, 'entity' | 'entityId'>;
@@ -28,7 +28,7 @@ function matchAttachedRecord(
 }
 
 /**
- * A photo can be read by whoever may read a record or a source item that holds it. One that is in
+ * A photo can be read by whoever may read a record, a source item or a fix that holds it. One that is in
  * no record, or in another's order at the user's site, is forbidden to all but its uploader. Any
  * other counts as missing.
  */
@@ -40,7 +40,8 @@ async function findUnusablePhotoIds(db: Queryable, scope: AccessScope, photoIds:
       entity: photoAttachments.entity,
       orderSiteId: workOrders.siteId,
       isInReadableRecord: sql<boolean | null>`${matchRecords(inspections, scope)}
-        or ${matchRecords(workOrders, scope)} or ${matchSourceItemPhoto(scope, photos.id)}`,
+        or ${matchRecords(workOrders, scope)} or ${matchSourceItemPhoto(scope, photos.id)}
+        or ${matchProofPhoto(scope, photos.id)}`,
     })
     .from(photos)
     .leftJoin(

@@ -1,4 +1,4 @@
-import { RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
+import { RECIPIENT_LINK_DAY_COUNT, type ItemFix } from '@tallywalk/core';
 import { html, type Html } from '../../html';
 import type { ServerI18n } from '../../i18n';
 import type { DocumentChip, DocumentItem } from '../inspections/documentItems';
@@ -15,8 +15,7 @@ function renderParagraph(className: string, text: string): Html | false {
   return text !== '' && html`<p class="${className}" dir="auto">${text}</p>`;
 }
 
-function renderItem({ t }: ServerI18n, item: DocumentItem, linkPath: string): Html {
-  const { label, tags, answerChip, signaturePath, photoIds } = item;
+function renderPhotos({ t }: ServerI18n, photoIds: string[], label: string, linkPath: string) {
   const photos = photoIds.map((photoId, photoIndex) => {
     const path = `${linkPath}/photos/${photoId}`;
     const position = { photoNumber: photoIndex + 1, photoCount: photoIds.length };
@@ -25,6 +24,30 @@ function renderItem({ t }: ServerI18n, item: DocumentItem, linkPath: string): Ht
       ><img src="${path}?size=thumbnail" alt="${description}" loading="lazy"
     /></a>`;
   });
+  return photos.length > 0 && html`<div class="photos">${photos}</div>`;
+}
+
+function renderEvidence(
+  i18n: ServerI18n,
+  { label, photoIds, fix }: DocumentItem,
+  linkPath: string,
+) {
+  if (!fix?.photoIds.length) return renderPhotos(i18n, photoIds, label, linkPath);
+  const renderGroup = (heading: string, ids: string[]) =>
+    ids.length > 0 &&
+    html`<figure>
+      <figcaption>${heading}</figcaption>
+      ${renderPhotos(i18n, ids, `${label} (${heading})`, linkPath)}
+    </figure>`;
+  return html`<div class="proof">
+    ${renderGroup(i18n.t('common.proof.before'), photoIds)}
+    ${renderGroup(i18n.t('common.proof.after'), fix.photoIds)}
+  </div>`;
+}
+
+function renderItem(i18n: ServerI18n, item: DocumentItem, linkPath: string): Html {
+  const { label, answerChip, signaturePath } = item;
+  const tags = item.fix ? [item.fix.chip, ...item.tags] : item.tags;
   const details = [
     tags.length > 0 && html`<div class="tags">${tags.map(renderChip)}</div>`,
     renderParagraph('caption', item.caption),
@@ -32,7 +55,7 @@ function renderItem({ t }: ServerI18n, item: DocumentItem, linkPath: string): Ht
     renderParagraph('answer', item.answerText),
     renderParagraph('reasons', item.reasons),
     renderParagraph('note', item.note),
-    photos.length > 0 && html`<div class="photos">${photos}</div>`,
+    renderEvidence(i18n, item, linkPath),
   ];
   return html`<li>
     <div class="row">
@@ -43,10 +66,14 @@ function renderItem({ t }: ServerI18n, item: DocumentItem, linkPath: string): Ht
   </li>`;
 }
 
-export function createInspectionPage(view: InspectionView, linkPath: string): Page {
+export function createInspectionPage(
+  view: InspectionView,
+  fixes: ItemFix[],
+  linkPath: string,
+): Page {
   const { i18n } = view;
   const { t } = i18n;
-  const document = createInspectionDocument(view);
+  const document = createInspectionDocument(view, fixes);
   const { score } = document;
   const scoreLabel = t('server.recipientPage.score', { score: score.text });
   const notices = document.notices.map(({ tone, text }) => renderParagraph(tone, text));

@@ -12,6 +12,7 @@ import {
   sites,
 } from '../../db/schema';
 import { hashToken } from '../auth/tokens';
+import { listItemFixes } from '../work-orders/itemFixes';
 
 interface LinkTarget {
   orgId: string;
@@ -66,5 +67,7 @@ export async function hasInspectionPhoto(
       eq(photoAttachments.entityId, inspectionId),
     ),
   );
-  return attachmentCount > 0;
+  if (attachmentCount > 0) return true;
+  const fixes = await listItemFixes(db, orgId, inspectionId);
+  return fixes.some((fix) => fix.photoIds.includes(photoId));
 }

@@ -70,6 +70,9 @@ ${CHIP_RULES.join('\n')}
 .reasons { font-weight: 500; color: ${PALETTE.error}; }
 .answer, .note { white-space: pre-wrap; }
 .photos { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; padding-bottom: 4px; }
+.proof { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
+.proof figcaption { margin-bottom: 4px; font-size: 0.8125rem; font-weight: 600; color: ${PALETTE.mutedText}; }
+.proof .photos { grid-template-columns: repeat(auto-fit, minmax(min(100%, 9rem), 1fr)); }
 .photos img {
   display: block; width: 100%; aspect-ratio: 4 / 3; object-fit: cover;
   border-radius: ${RADII.chip}px; background: ${PALETTE.primaryTint};

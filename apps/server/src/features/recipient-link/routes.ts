@@ -14,6 +14,7 @@ import { getLanguagePreferences } from '../../http/languagePreferences';
 import { registerRequestLimit } from '../../http/requestLimit';
 import { createPhotoLoader } from '../photos/photoQueries';
 import { loadInspectionView } from '../inspections/inspectionView';
+import { listItemFixes } from '../work-orders/itemFixes';
 import { createInspectionPage } from './inspectionPage';
 import { findLinkTarget, hasInspectionPhoto } from './linkQueries';
 import { createNotFoundPage, createPageLayout, createUnavailablePage, type Page } from './pages';
@@ -81,7 +82,8 @@ function registerLinkRoutes(app: App, context: AppContext): void {
     async (request, reply) => {
       const { token } = request.params;
       const view = await loadLinkedView(request, token);
-      return sendPage(reply, createInspectionPage(view, `${PREFIX}/${token}`));
+      const fixes = await listItemFixes(db, view.orgId, view.id);
+      return sendPage(reply, createInspectionPage(view, fixes, `${PREFIX}/${token}`));
     },
   );
 

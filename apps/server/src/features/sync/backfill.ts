@@ -7,6 +7,7 @@ import {
   type InspectionSummary,
 } from '@tallywalk/core';
 import { and, desc, gt, notInArray, or, sql } from 'drizzle-orm';
+import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { matchRecords } from '../../access/scopeConditions';
 import { getTimestamp, type Clock } from '../../clock';
@@ -18,6 +19,7 @@ import {
   summaryColumns,
   toInspectionSummary,
 } from '../inspections/inspectionQueries';
+import { listItemOrders, matchItemOrders } from '../work-orders/itemOrders';
 import { loadWorkOrders } from '../work-orders/workOrderQueries';
 import type { Cursor } from './cursor';
 import { createFeedItem, MAX_PAGE_ROW_COUNT, type FeedEntry } from './feedPage';
@@ -41,7 +43,7 @@ function listNextWorkOrders(
     .from(workOrders)
     .where(
       and(
-        matchRecords(workOrders, user),
+        or(matchRecords(workOrders, user), matchItemOrders(user)),
         afterId === null ? undefined : gt(workOrders.id, afterId),
         or(
           notInArray(workOrders.status, ['closed', 'cancelled']),
@@ -65,13 +67,15 @@ export async function* readExistingWorkOrders(
     const rows = await listNextWorkOrders(db, clock, user, afterId);
     for (const batch of splitIntoBatches(rows)) {
       const ids = batch.map((row) => row.id);
-      for (const order of sortBy(await loadWorkOrders(db, user, ids), 'id')) {
-        afterId = order.id;
-        yield {
-          items: [createFeedItem('workOrders', order)],
-          position: { workOrders: { afterId } },
-        };
-      }
+      const orders = await loadWorkOrders(db, user, ids);
+      const itemOrders = await listItemOrders(db, user, ids);
+      const items = [
+        ...orders.map((order) => createFeedItem('workOrders', order)),
+        ...itemOrders.map((order) => createFeedItem('itemOrders', order)),
+      ];
+      const itemsById = groupBy(items, 'id');
+      for (afterId of ids)
+        yield { items: itemsById[afterId], position: { workOrders: { afterId } } };
     }
     if (rows.length < SIZE_QUERY_ROW_COUNT) break;
   }

@@ -28,6 +28,7 @@ import { listUsers } from '../users/userQueries';
 import { listInspectionDetails } from '../inspections/inspectionQueries';
 import { listSchedules } from '../setup/scheduleRecords';
 import { listAreas, listEscalationRules, listSites, listTemplates } from '../setup/setupQueries';
+import { listItemOrders, matchFormerSites, matchItemOrders } from '../work-orders/itemOrders';
 import { loadWorkOrders } from '../work-orders/workOrderQueries';
 import { MAX_BATCH_STORED_BYTE_COUNT } from './recordBatches';
 
@@ -55,10 +56,9 @@ interface SetupSource<Entry> extends FeedSource<Entry> {
 
 /** Matches the readable orders, and those that a reassignment or a move may have taken away. */
 function matchChangedOrders(scope: AccessScope) {
-  const wasAtOwnSite = sql`${workOrders.formerSiteIds} && ${sql.param(scope.siteIds)}::uuid[]`;
   return or(
     matchRecords(workOrders, scope),
-    hasPermission(scope.role, 'manageAllWorkOrders') ? wasAtOwnSite : undefined,
+    hasPermission(scope.role, 'manageAllWorkOrders') ? matchFormerSites(scope) : undefined,
     matchEverAssigned(scope.id),
   );
 }
@@ -105,6 +105,11 @@ export const FEED_SOURCES = {
     matchChanged: matchChangedOrders,
     getReferences: ({ siteId, areaId }, scope) =>
       hasSite(scope, siteId) ? {} : { sites: siteId, areas: areaId },
+  },
+  itemOrders: {
+    table: workOrders,
+    listRecords: listItemOrders,
+    matchChanged: (scope) => matchItemOrders(scope, { includesMoved: true }),
   },
 } satisfies {
   [Kind in FeedKind]: Kind extends SetupKind

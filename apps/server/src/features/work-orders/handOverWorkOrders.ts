@@ -7,12 +7,13 @@ import { workOrders } from '../../db/schema';
 import type { UserKey } from '../users/userQueries';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { reportInactiveAssignee } from './inactiveAssigneeEmail';
+import { getOrderChanges } from './itemOrders';
 import { applyWorkOrderWrite, lockStoredWorkOrder } from './saveWorkOrder';
 import { matchActiveAssignments } from './workOrderQueries';
 
 function selectActiveOrderIds(transaction: Transaction, assignee: UserKey) {
   return transaction
-    .select({ id: workOrders.id })
+    .select({ id: workOrders.id, itemId: workOrders.itemId })
     .from(workOrders)
     .where(matchActiveAssignments(assignee))
     .orderBy(workOrders.id);
@@ -39,7 +40,7 @@ export async function reassignWorkOrders(
       if (!(error instanceof ApiError && error.code === 'history_full')) throw error;
     }
   }
-  return rows.map(({ id }) => ({ entity: 'work_order', entityId: id }));
+  return rows.flatMap(getOrderChanges);
 }
 
 /** Tells the admins of the active orders that stay with `assignee`, if there are any. */

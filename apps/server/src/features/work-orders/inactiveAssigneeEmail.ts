@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@tallywalk/core';
+import { getWorkOrderLabel, type WorkOrder } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { createOrganisationScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
@@ -12,6 +12,7 @@ import { renderEmail } from '../email/layout';
 import { queueEmails, type EmailRenderer } from '../email/outbox';
 import { getOrganisation } from '../setup/setupQueries';
 import { ACTIVE_CONDITION } from './workOrderQueries';
+import { formatSubjectTitle } from './workOrderView';
 
 const LISTED_ORDER_COUNT = 20;
 
@@ -43,10 +44,18 @@ export async function reportIfAssigneeInactive(
 }
 
 function listOrdersToReassign(db: Queryable, orgId: string, ids: string[]) {
-  const { id, title, dueAt, assigneeId, siteId } = workOrders;
+  const { id, number, title, dueAt, assigneeId, siteId } = workOrders;
   const totalCount = sql`count(*) over ()`.mapWith(Number);
   return db
-    .select({ id, title, dueAt, siteName: sites.name, assigneeName: users.name, totalCount })
+    .select({
+      id,
+      number,
+      title,
+      dueAt,
+      siteName: sites.name,
+      assigneeName: users.name,
+      totalCount,
+    })
     .from(workOrders)
     .innerJoin(users, and(eq(users.orgId, orgId), eq(users.id, assigneeId)))
     .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, siteId)))
@@ -67,19 +76,22 @@ export const renderInactiveAssigneeEmail: EmailRenderer = async ({ db, settings 
   const orders = await listOrdersToReassign(db, delivery.orgId, delivery.workOrderIds ?? []);
   if (!orders[0]) return 'obsolete';
 
-  const { id, title, assigneeName: name, totalCount } = orders[0];
+  const { id, assigneeName: name, totalCount } = orders[0];
   const organisation = await getOrganisation(db, delivery.orgId);
   const i18n = createReaderI18n(organisation, { readerLocale: recipient.locale });
   const { t, formatFullTime } = i18n;
   const bannerTitle = t('common.workOrders.needsReassigning');
   const isSingle = totalCount === 1;
   const heading = isSingle
-    ? title
+    ? getWorkOrderLabel(orders[0])
     : t('server.inactiveAssigneeEmail.heading', { count: totalCount, name });
   const listUrl = `${settings.publicUrl}/console/work-orders`;
   return renderEmail(i18n, {
     to: recipient.email,
-    subject: t('server.workOrderEmail.subject', { title: bannerTitle, heading }),
+    subject: t('server.workOrderEmail.subject', {
+      title: bannerTitle,
+      heading: isSingle ? formatSubjectTitle(orders[0]) : heading,
+    }),
     organisationName: organisation.name,
     heading,
     blocks: [
@@ -103,7 +115,7 @@ export const renderInactiveAssigneeEmail: EmailRenderer = async ({ db, settings 
             ? t('server.inactiveAssigneeEmail.partialList', { listedCount: orders.length })
             : t('server.inactiveAssigneeEmail.wholeList', { count: totalCount }),
         items: orders.map((order) => ({
-          label: order.title,
+          label: getWorkOrderLabel(order),
           text: `${order.siteName}\n${t('common.workOrders.dueTime', { time: formatFullTime(order.dueAt) })}`,
         })),
       },

@@ -1,4 +1,9 @@
-import { formatInlineStatus, isActiveStatus, type NotificationReason } from '@tallywalk/core';
+import {
+  formatInlineStatus,
+  getWorkOrderLabel,
+  isActiveStatus,
+  type NotificationReason,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
@@ -91,7 +96,7 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
     to: view.recipient.email,
     subject: buildSubject(view, mainBanner.title, laterChange),
     organisationName: view.organisation.name,
-    heading: order.title,
+    heading: getWorkOrderLabel(order),
     blocks: [
       { type: 'banner', ...mainBanner, text: compact(lines).join('\n') },
       ...quotedEvents.map((event) => buildNoteBlock(event, view, 'common.workOrderHistory.note')),

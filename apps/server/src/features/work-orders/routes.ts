@@ -3,6 +3,8 @@ import {
   acknowledgementSchema,
   canReadWorkOrder,
   idParamsSchema,
+  itemFixesReplySchema,
+  seenBodySchema,
   workOrderCountsQuerySchema,
   workOrderCountsReplySchema,
   workOrderListQuerySchema,
@@ -14,6 +16,9 @@ import {
 import omitBy from 'lodash/omitBy.js';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
+import { getInspection } from '../inspections/inspectionQueries';
+import { listItemFixes } from './itemFixes';
+import { markWorkOrderSeen } from './markSeen';
 import { saveWorkOrder } from './saveWorkOrder';
 import { countWorkOrders, listWorkOrders } from './workOrderList';
 import { addDerivedFields, getWorkOrder } from './workOrderQueries';
@@ -66,13 +71,49 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
     ({ user, params }) => getWorkOrder(context.db, user, params.id),
   );
 
+  app.post(
+    '/workorders/:id/seen',
+    {
+      config: { access: 'usePhone' },
+      schema: {
+        tags,
+        summary: 'Record that the assignee has opened a work order',
+        description: 'The earliest time is kept. It changes nothing for another reader.',
+        params: idParamsSchema,
+        body: seenBodySchema,
+        response: { 200: workOrderSchema },
+      },
+    },
+    async ({ user, params: { id }, body }) => {
+      await markWorkOrderSeen(context, user, id, body?.seenAt);
+      return getWorkOrder(context.db, user, id);
+    },
+  );
+
+  app.get(
+    '/inspections/:id/fixes',
+    {
+      config: { access: 'member' },
+      schema: {
+        tags,
+        summary: 'Say which failing items are being fixed or fixed, with the After photos',
+        params: idParamsSchema,
+        response: { 200: itemFixesReplySchema },
+      },
+    },
+    async ({ user, params }) => {
+      const { orgId, id } = await getInspection(context.db, user, params.id);
+      return { fixes: await listItemFixes(context.db, orgId, id) };
+    },
+  );
+
   app.get(
     '/workorders',
     {
       config: { access: 'manageAllWorkOrders' },
       schema: {
         tags,
-        summary: 'List work orders, newest first',
+        summary: 'List or search work orders',
         querystring: workOrderListQuerySchema,
         response: { 200: workOrderListReplySchema },
       },

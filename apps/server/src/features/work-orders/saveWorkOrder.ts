@@ -21,6 +21,7 @@ import type { AuthenticatedUser } from '../auth/authenticator';
 import { attachPhotos } from '../photos/photoAccess';
 import { resolveDueTime } from './defaultDueTime';
 import { reportIfAssigneeInactive } from './inactiveAssigneeEmail';
+import { getOrderChanges } from './itemOrders';
 import { takeOrderNumber } from './orderNumbers';
 import { queueNotifications } from './queueNotifications';
 import { assertOrderIsKnown, assertReferencesAreKnown } from './workOrderReferences';
@@ -121,7 +122,7 @@ export async function saveWorkOrder(
 
     const workOrder = await applyWorkOrderWrite(transaction, clock, stored, write);
     if (workOrder !== stored) {
-      await recordChanges(transaction, orgId, [{ entity: 'work_order', entityId: workOrderId }]);
+      await recordChanges(transaction, orgId, getOrderChanges(workOrder));
     }
     const isRevokedSite = hasSite(sender, body.siteId) && !hasSite(user, body.siteId);
     return { workOrder, isNewAtRevokedSite: !stored && isRevokedSite };

@@ -2,35 +2,43 @@ import {
   projectRequester,
   type WorkOrderCountsQuery,
   type WorkOrderCountsReply,
+  type WorkOrderFilter,
   type WorkOrderListQuery,
   type WorkOrderListReply,
 } from '@tallywalk/core';
-import { and, count, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, asc, count, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 import sumBy from 'lodash/sumBy.js';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
+import { matchDays } from '../../db/conditions';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { workOrders } from '../../db/schema';
 import { INACTIVE_STAFF_CONDITION } from '../users/userQueries';
+import { loadReportScope } from '../inspections/inspectionFilters';
+import { matchSearch } from './orderSearch';
 import { summaryColumns } from './summaryColumns';
 import { ACTIVE_CONDITION } from './workOrderQueries';
 
-type WorkOrderFilter = Omit<WorkOrderListQuery, 'cursor' | 'limit'>;
-
-const EQUALITY_FILTERS = ['siteId', 'assigneeId', 'inspectionId', 'priority'] as const;
+const EQUALITY_FILTERS = ['siteId', 'areaId', 'assigneeId', 'priority'] as const;
 
 const INACTIVE_ASSIGNEE_CONDITION = sql`exists (
   select from users
   where (users.org_id, users.id) = (work_orders.org_id, work_orders.assignee_id)
     and ${INACTIVE_STAFF_CONDITION})`;
 
+function matchInspection(id: string): SQL | undefined {
+  return or(eq(workOrders.inspectionId, id), arrayContains(workOrders.linkedInspectionIds, [id]));
+}
+
 function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL | undefined {
   return and(
     ...EQUALITY_FILTERS.map((name) =>
       filter[name] ? eq(workOrders[name], filter[name]) : undefined,
     ),
+    filter.inspectionId ? matchInspection(filter.inspectionId) : undefined,
+    filter.search ? matchSearch(filter.search) : undefined,
     status && status !== 'active' ? eq(workOrders.status, status) : undefined,
     status === 'active' || filter.overdue || filter.escalated ? ACTIVE_CONDITION : undefined,
     filter.overdue ? lt(workOrders.dueAt, now) : undefined,
@@ -44,6 +52,9 @@ export async function listWorkOrders(
   scope: AccessScope,
   { cursor, limit, ...filter }: WorkOrderListQuery,
 ): Promise<WorkOrderListReply> {
+  const { timeZone } = await loadReportScope(db, scope);
+  const isAscending = filter.sort === 'due';
+  const sortField = isAscending ? 'dueAt' : 'createdAt';
   const rows = await db
     .select(summaryColumns)
     .from(workOrders)
@@ -51,12 +62,13 @@ export async function listWorkOrders(
       and(
         matchRecords(workOrders, scope),
         matchFilter(filter, getTimestamp(clock)),
-        matchAfterCursor(workOrders.createdAt, workOrders.id, cursor),
+        matchDays(workOrders.createdAt, filter, timeZone),
+        matchAfterCursor(workOrders[sortField], workOrders.id, cursor, { isAscending }),
       ),
     )
-    .orderBy(desc(workOrders.createdAt), desc(workOrders.id))
+    .orderBy(...[workOrders[sortField], workOrders.id].map(isAscending ? asc : desc))
     .limit(limit + 1);
-  const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.createdAt);
+  const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row[sortField]);
   const orders = pageRows.map((row) => ({ ...row, requester: projectRequester(scope, row) }));
   return { workOrders: orders, nextCursor };
 }

@@ -6,6 +6,7 @@ import {
   getPublicUserLabels,
   getUserLabels,
   getAppLinkPath,
+  formatOrderNumber,
   hasPermission,
   needsReassignment,
   type Organisation,
@@ -26,7 +27,7 @@ import { summaryColumns } from './summaryColumns';
 
 /** A work order with its names, as an e-mail shows it to one recipient. */
 export interface WorkOrderView {
-  order: WorkOrderSummary;
+  order: WorkOrderSummary & { number: number };
   /** The events that a notification announces; for an escalation, the latest note of a user. */
   quotedEvents: WorkOrderEvent[];
   organisation: Organisation;
@@ -115,12 +116,17 @@ export type LaterChange =
   | 'assignedAgain'
   | 'rescheduled';
 
+/** The number follows the title, which is what an inbox should show first. */
+export function formatSubjectTitle({ title, number }: { title: string; number: number }): string {
+  return `${title} (${formatOrderNumber(number)})`;
+}
+
 export function buildSubject(
   { order, i18n: { t }, getUserName }: WorkOrderView,
   title: string,
   change: LaterChange | null,
 ): string {
-  const heading = order.title;
+  const heading = formatSubjectTitle(order);
   if (!change) return t('server.workOrderEmail.subject', { title, heading });
   const assigneeName = getUserName(order.assigneeId);
   const laterChange = t(`server.workOrderEmail.laterChanges.${change}`, { assigneeName });

@@ -3,6 +3,8 @@ export const workOrderHistory = {
   created: 'Created by {{name}}',
   edited: 'Edited by {{name}}',
   reassigned: 'Reassigned to {{assigneeName}} by {{name}}',
+  seen: 'Seen by {{name}}',
+  finding: 'Found again by {{name}}',
   note: 'Note from {{name}}',
   photos_one: '{{count}} photo from {{name}}',
   photos_other: '{{count}} photos from {{name}}',

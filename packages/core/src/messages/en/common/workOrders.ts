@@ -38,6 +38,8 @@ export const workOrders = {
     createdByMe: 'Created by me',
     allWorkOrders: 'All',
   },
+  search: 'Search by number or text',
+  unseen: 'Not seen yet',
   addNote: 'Add note',
   needsReassigning: 'Needs reassigning',
   inactiveUser: '{{name}} (deactivated)',

@@ -1,6 +1,7 @@
 export const fields = {
   choose: 'Choose',
   done: 'Done',
+  clearSearch: 'Clear search',
   search: 'Search',
   noMatches: 'Nothing matches',
   showPassword: 'Show password',

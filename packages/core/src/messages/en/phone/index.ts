@@ -9,6 +9,7 @@ export * from './home';
 export * from './inspectionDetail';
 export * from './inspectionRun';
 export * from './inspections';
+export * from './itemOrders';
 export * from './items';
 export * from './language';
 export * from './links';

@@ -30,7 +30,6 @@ export const newInspection = {
   forAreaType: 'For the area type {{typeName}}',
   groupProgress: '{{groupName}} · {{doneCount}} of {{areaCount}} done',
   doneToday: 'Done today',
-  clearSearch: 'Clear search',
   notInspected: 'Not inspected yet',
   otherTemplatesOnly: 'Last inspected with another template',
   notDownloaded: 'Past inspections not downloaded yet',

@@ -11,6 +11,7 @@ export const inspectionReport = {
   passMark: '{{passThreshold}} out of 100',
   progressWithFailures_one: '{{answeredCount}} of {{itemCount}} answered, 1 failing',
   progressWithFailures_other: '{{answeredCount}} of {{itemCount}} answered, {{count}} failing',
+  fixedItems: 'Fixed since the inspection',
   needsAttention: 'Needs attention',
   otherItems: 'Other items',
   allItems: 'All items',

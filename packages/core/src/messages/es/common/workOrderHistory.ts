@@ -6,6 +6,8 @@ export const workOrderHistory: Translation<typeof english.workOrderHistory> = {
   created: 'Creada por {{name}}',
   edited: 'Editada por {{name}}',
   reassigned: '{{name}} la reasignó a {{assigneeName}}',
+  seen: 'Vista por {{name}}',
+  finding: '{{name}} volvió a encontrar la falla',
   note: 'Nota de {{name}}',
   photos_one: '{{count}} foto de {{name}}',
   photos_other: '{{count}} fotos de {{name}}',

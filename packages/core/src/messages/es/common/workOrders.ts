@@ -41,6 +41,8 @@ export const workOrders: Translation<typeof english.workOrders> = {
     createdByMe: 'Creadas por mí',
     allWorkOrders: 'Todas',
   },
+  search: 'Buscar número o texto',
+  unseen: 'Aún sin ver',
   addNote: 'Agregar nota',
   needsReassigning: 'Por reasignar',
   inactiveUser: '{{name}} (cuenta desactivada)',

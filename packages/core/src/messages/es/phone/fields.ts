@@ -4,6 +4,7 @@ import type * as english from '../../en/phone/fields';
 export const fields: Translation<typeof english.fields> = {
   choose: 'Elegir',
   done: 'Listo',
+  clearSearch: 'Borrar búsqueda',
   search: 'Buscar',
   noMatches: 'No hay coincidencias',
   showPassword: 'Mostrar contraseña',

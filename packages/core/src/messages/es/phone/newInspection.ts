@@ -33,7 +33,6 @@ export const newInspection: Translation<typeof english.newInspection> = {
   forAreaType: 'Para el tipo de área {{typeName}}',
   groupProgress: '{{groupName}} · {{doneCount}} de {{areaCount}} hoy',
   doneToday: 'Inspeccionadas hoy',
-  clearSearch: 'Borrar búsqueda',
   notInspected: 'Aún sin inspeccionar',
   otherTemplatesOnly: 'Última inspección con otra plantilla',
   notDownloaded: 'Falta descargar las inspecciones anteriores',

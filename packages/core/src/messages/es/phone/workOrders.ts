@@ -12,7 +12,11 @@ export const workOrders: Translation<typeof english.workOrders> = {
   wholeSite: 'Todo el sitio',
   pastDueHint: 'Esta hora ya pasó.',
   save: 'Guardar',
-  completionNote: 'Trabajo realizado',
+  numberedTitle: 'Orden {{number}}',
+  noMatch: 'Ninguna orden de este teléfono coincide. Pruebe con su número o con menos palabras.',
+  overdueAtSites: 'Vencidas en sus sitios ({{orderCount, number}})',
+  waitingToClose: 'Por cerrar ({{orderCount, number}})',
+  requestedBy: 'Solicitada por {{name}}',
   notDownloaded:
     'Esta orden de trabajo aún no está aquí. A este teléfono le faltan datos por descargar.',
   unavailable: 'Esta orden de trabajo ya no está en su teléfono. Quizá se asignó a otra persona.',

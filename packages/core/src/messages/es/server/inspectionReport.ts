@@ -15,6 +15,7 @@ export const inspectionReport: Translation<typeof english.inspectionReport> = {
   progressWithFailures_one: '{{answeredCount}} de {{itemCount}} respondidos, 1 con fallas',
   progressWithFailures_other:
     '{{answeredCount}} de {{itemCount}} respondidos, {{count}} con fallas',
+  fixedItems: 'Resuelto desde la inspección',
   needsAttention: 'Requiere atención',
   otherItems: 'Otros puntos',
   allItems: 'Todos los puntos',

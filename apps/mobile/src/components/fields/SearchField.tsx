@@ -1,8 +1,11 @@
+import { RADII } from '@tallywalk/core';
 import { memo, startTransition, useState } from 'react';
 import { View } from 'react-native';
-import { AppTextInput, Icon, IconButton } from '../../components';
 import { useI18n } from '../../hooks';
-import { useStyles } from './newInspectionStyles';
+import { createThemedStyles, SCREEN_MARGIN } from '../../theme';
+import { AppTextInput } from '../common/AppTextInput';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 
 interface SearchFieldProps {
   label: string;
@@ -45,7 +48,7 @@ export const SearchField = memo(function SearchField({
       {text !== '' && (
         <IconButton
           icon="close-circle"
-          label={t('phone.newInspection.clearSearch')}
+          label={t('phone.fields.clearSearch')}
           color="mutedText"
           onPress={() => changeText('')}
         />
@@ -53,3 +56,22 @@ export const SearchField = memo(function SearchField({
     </View>
   );
 });
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  searchField: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: 12,
+    marginBottom: 4,
+    paddingLeft: 14,
+    paddingRight: 2,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+    borderColor: colors.controlBorder,
+  },
+  focusedSearchField: { borderColor: colors.primary },
+  searchInput: { alignSelf: 'stretch', paddingVertical: 8 },
+}));
