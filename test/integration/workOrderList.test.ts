@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tallywalk/core';
+import Papa from 'papaparse';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createTestServer } from '../support/testServer';
@@ -101,4 +102,25 @@ it('counts what the filters list, by site', async () => {
     ...siteCounts,
     sites: [{ siteId, ...siteCounts }],
   });
+});
+
+it('exports what a filter lists, in local time and with text that is no formula', async () => {
+  const { createOrder, sendRequest, supervisor } = await createWorkOrderScenario(server, {
+    timeZone: 'Asia/Tokyo',
+  });
+  const requester = { name: '=1+1', email: 'pat@example.org' };
+  await createOrder({ title: 'Leak, "bad"', requester, dueAt: '2099-01-01T20:00:00Z' });
+  await createOrder({ title: 'Door' });
+  const { bytes } = await sendRequest(supervisor, 'GET', '/workorders/export?search=leak');
+  expect(Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true }).data).toMatchObject([
+    {
+      Number: '1',
+      Title: 'Leak, "bad"',
+      Area: 'Staff kitchen',
+      Assignee: 'Abel',
+      Requester: "'=1+1",
+      Due: '2099-01-02 05:00:00',
+      Seen: '',
+    },
+  ]);
 });

@@ -74,6 +74,7 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   'GET /inspections/:id/fixes': { roles: MEMBERS, otherOrgStatus: 404, record: 'inspection' },
 
   'GET /workorders': { roles: SUPERVISORS, otherOrgStatus: 200 },
+  'GET /workorders/export': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /workorders/counts': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /inspections': { roles: CONSOLE_USERS, otherOrgStatus: 200 },
   'GET /inspections/:id/pdf': { roles: CONSOLE_USERS, otherOrgStatus: 404, record: 'inspection' },

@@ -31,12 +31,12 @@ test('filters work orders', async ({ openConsole, server, organisation, uploader
   const page = await openConsole(organisation.supervisor, '/work-orders?status=x&overdue=maybe');
   const rows = getBodyRows(page, 'Work orders');
 
-  await expect(rows).toHaveText([/New job/, /Late job/, /Fire door.*3 hours .*overdue.*Level 1/]);
+  await expect(rows).toHaveText([/Fire door.*3 hours .*overdue.*Level 1/, /Late job/, /New job/]);
   await expect(page.getByText('3 to do, 2 overdue, 1 escalated')).toBeVisible();
   await expectAccessible(page);
 
   await clickButton(page, 'Overdue');
-  await expect(rows).toHaveText([/Late job/, /Fire door/]);
+  await expect(rows).toHaveText([/Fire door/, /Late job/]);
   await clickButton(page, 'Escalated');
   await expect(rows).toHaveText([/Fire door/]);
   await clickButton(page, 'All');

@@ -1,4 +1,9 @@
-import { getItemOutcomes, getItemWorkOrderDefaults, isActiveStatus, type ItemOrder } from '@tallywalk/core';
+import {
+  getItemOutcomes,
+  getItemWorkOrderDefaults,
+  isActiveStatus,
+  type ItemOrder,
+} from '@tallywalk/core';
 import sortBy from 'lodash/sortBy.js';
 import { calculateDueAt } from '../services/dueTimes';
 import { createId } from '../services/identifiers';

@@ -18,8 +18,10 @@ export const workOrderFilterSchema = z.object({
   /** `active` is `open` or `in_progress`. */
   status: createParameterSchema(z.enum(['active', ...WORK_ORDER_STATUSES])),
   siteId: createParameterSchema(idSchema),
+  clientName: createParameterSchema(createTextSchema(LIMITS.nameLength)),
   assigneeId: createParameterSchema(idSchema),
   areaId: createParameterSchema(idSchema),
+  itemId: createParameterSchema(idSchema),
   /** Keeps the orders that came from this inspection, or took a finding of it. */
   inspectionId: createParameterSchema(idSchema),
   priority: createParameterSchema(z.enum(PRIORITIES)),
@@ -34,6 +36,10 @@ export const workOrderFilterSchema = z.object({
 });
 export type WorkOrderFilter = z.infer<typeof workOrderFilterSchema>;
 
+export const workOrderExportQuerySchema = workOrderFilterSchema.extend({
+  format: createParameterSchema(z.enum(['csv'])),
+});
+
 export const workOrderListQuerySchema = workOrderFilterSchema.extend(pageQueryShape);
 export type WorkOrderListQuery = z.infer<typeof workOrderListQuerySchema>;
 
@@ -45,6 +51,7 @@ export type WorkOrderListReply = z.infer<typeof workOrderListReplySchema>;
 
 export const workOrderCountsQuerySchema = workOrderListQuerySchema.pick({
   siteId: true,
+  clientName: true,
   assigneeId: true,
 });
 export type WorkOrderCountsQuery = z.infer<typeof workOrderCountsQuerySchema>;

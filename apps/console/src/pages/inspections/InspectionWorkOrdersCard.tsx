@@ -1,4 +1,5 @@
 import { Stack, Text } from '@mantine/core';
+import { getWorkOrderLabel } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { createWorkOrderListQuery } from '../../api/workOrders';
 import { DividedList } from '../../components/DividedList';
@@ -29,7 +30,7 @@ export function InspectionWorkOrdersCard({ inspectionId }: { inspectionId: strin
             <DividedList>
               {workOrders.map((order) => (
                 <Stack component="li" key={order.id} gap={4}>
-                  <TextLink to={`/work-orders/${order.id}`}>{order.title}</TextLink>
+                  <TextLink to={`/work-orders/${order.id}`}>{getWorkOrderLabel(order)}</TextLink>
                   <Text size="sm" c="dimmed">
                     {[getUserName(order.assigneeId), describeLateness(order)]
                       .filter(Boolean)

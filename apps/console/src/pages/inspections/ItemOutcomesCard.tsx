@@ -12,6 +12,7 @@ import { PhotoGallery } from '../../components/PhotoGallery';
 import { SectionCard } from '../../components/SectionCard';
 import { getInspectionsUrl } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
+import { ItemFix } from '../work-orders/ItemFix';
 import { ItemOutcomeRow } from './ItemOutcomeRow';
 
 const listPhotos = ({ photoIds, label }: ItemOutcome) =>
@@ -44,6 +45,18 @@ export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
   const viewerPhotos = outcomes.filter(isListed).flatMap(listPhotos);
   const readingsUrl = getInspectionsUrl({ siteId: inspection.siteId, areaId: inspection.areaId });
 
+  function renderEvidence(outcome: ItemOutcome) {
+    const gallery = outcome.photoIds.length > 0 && (
+      <PhotoGallery photos={listPhotos(outcome)} viewerPhotos={viewerPhotos} />
+    );
+    if (!outcome.isFailing && !outcome.isCriticalFailure) return gallery;
+    return (
+      <ItemFix inspection={inspection} outcome={outcome}>
+        {gallery}
+      </ItemFix>
+    );
+  }
+
   return (
     <SectionCard
       title={t('console.inspections.items.title')}
@@ -72,9 +85,7 @@ export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
             <DividedList>
               {section.outcomes.filter(isListed).map((outcome) => (
                 <ItemOutcomeRow key={outcome.itemId} outcome={outcome} readingsUrl={readingsUrl}>
-                  {outcome.photoIds.length > 0 && (
-                    <PhotoGallery photos={listPhotos(outcome)} viewerPhotos={viewerPhotos} />
-                  )}
+                  {renderEvidence(outcome)}
                 </ItemOutcomeRow>
               ))}
             </DividedList>

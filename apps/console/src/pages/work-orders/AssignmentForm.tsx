@@ -2,21 +2,18 @@ import { Button, Group, Select, Stack, Text } from '@mantine/core';
 import {
   buildEditWrite,
   formatDateTimeInput,
-  hasSite,
-  isStaff,
   needsReassignment,
   PRIORITIES,
   type WorkOrder,
 } from '@tallywalk/core';
 import pickBy from 'lodash/pickBy.js';
-import sortBy from 'lodash/sortBy.js';
-import { type SyntheticEvent, useMemo, useState } from 'react';
+import { type SyntheticEvent, useState } from 'react';
 import { useSetupData } from '../../api/bootstrap';
 import { useWorkOrderWrite } from '../../api/workOrders';
 import { showError, showSuccess } from '../../components/notifications';
-import { SearchableSelect } from '../../components/SearchableSelect';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
+import { AssigneeSelect } from './AssigneeSelect';
 import { DueTimeInput, parseDueTime } from './DueTimeInput';
 
 export type AssignmentValues = Pick<WorkOrder, 'assigneeId' | 'priority' | 'dueAt'>;
@@ -30,7 +27,7 @@ interface AssignmentFormProps {
 
 export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) {
   const { t } = useI18n();
-  const { organisation, users, userById } = useSetupData();
+  const { organisation, userById } = useSetupData();
   const nowMs = useNowMs();
   const write = useWorkOrderWrite(order, buildEditWrite);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -43,18 +40,6 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
   const values = { ...savedValues, ...edits };
   const dueAt = parseDueTime(values.dueAt, organisation.timeZone);
   const resetsEscalation = order.escalationLevel > 0 && Date.parse(dueAt ?? '') > nowMs;
-
-  const assigneeOptions = useMemo(
-    () =>
-      sortBy(users, (user) => !hasSite(user, order.siteId))
-        .filter((user) => (user.active && isStaff(user.role)) || user.id === order.assigneeId)
-        .map(({ id, label, active }) => ({
-          value: id,
-          label: active ? label : t('common.workOrders.inactiveUser', { name: label }),
-          disabled: !active,
-        })),
-    [t, users, order.assigneeId, order.siteId],
-  );
 
   function setField<Field extends keyof AssignmentValues>(
     field: Field,
@@ -85,13 +70,13 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
   return (
     <form onSubmit={handleSubmit} noValidate data-print="hidden">
       <Stack gap="sm">
-        <SearchableSelect
-          label={t('common.workOrders.fields.assignee')}
+        <AssigneeSelect
+          siteId={order.siteId}
+          currentAssigneeId={order.assigneeId}
           error={
             needsReassignment({ ...order, ...values }, userById) &&
             t('console.workOrders.reassignment.advice')
           }
-          data={assigneeOptions}
           readOnly={write.isPending}
           value={values.assigneeId}
           onChange={(assigneeId) => assigneeId && setField('assigneeId', assigneeId)}

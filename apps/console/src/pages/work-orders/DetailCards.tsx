@@ -1,29 +1,37 @@
 import { Stack } from '@mantine/core';
-import { canEditWorkOrder, isActiveStatus, type WorkOrder } from '@tallywalk/core';
+import {
+  canEditWorkOrder,
+  isActiveStatus,
+  splitOrderPhotos,
+  type WorkOrder,
+} from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../api/session';
 import { DetailList } from '../../components/DetailList';
-import { PhotoGallery } from '../../components/PhotoGallery';
 import { SectionCard } from '../../components/SectionCard';
 import { UserText } from '../../components/UserText';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
+import { ProofPhotos } from './ProofPhotos';
 import { SourceInspection } from './SourceInspection';
 
 export function DescriptionCard({ order }: { order: WorkOrder }) {
   const { t, formatDateTime } = useI18n();
   const { getUserName } = useNames();
-  const { description, completionNote, inspectionId, photoIds } = order;
+  const { description, completionNote, inspectionId, requester } = order;
   return (
     <SectionCard title={t('console.workOrders.job.title')}>
       <Stack gap="sm">
         {description && <UserText>{description}</UserText>}
-        {photoIds.length > 0 && (
-          <PhotoGallery photos={photoIds.map((id) => ({ id, caption: order.title }))} />
-        )}
+        <ProofPhotos caption={order.title} {...splitOrderPhotos(order)} />
         <DetailList
           entries={{
             [t('common.workOrders.fields.creator')]: getUserName(order.createdById),
+            [t('console.workOrders.job.requester')]: compact([
+              requester?.name,
+              requester?.email,
+            ]).join(' · '),
             [t('console.workOrders.job.created')]: formatDateTime(order.createdAt),
             [t('console.workOrders.job.source')]: inspectionId && (
               <SourceInspection order={order} />

@@ -2,6 +2,7 @@ import { Text, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
   completionNoteSchema,
+  describeProofAudience,
   formatDateTimeInput,
   getDefaultDueAt,
   getServiceLevel,
@@ -15,6 +16,7 @@ import {
 import { useSetupData } from '../../api/bootstrap';
 import { FormDialog } from '../../forms/FormDialog';
 import { focusFirstError } from '../../forms/formErrors';
+import { PhotoInput, usePhotoUploads } from '../../forms/PhotoInput';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
 import { DueTimeInput, parseDueTime } from './DueTimeInput';
@@ -36,6 +38,8 @@ export function TransitionDialog(props: TransitionDialogProps) {
   const { timeZone } = serviceLevel;
   const nowMs = useNowMs();
   const isCompletion = transition === 'complete';
+  const uploads = usePhotoUploads();
+  const audience = isCompletion ? describeProofAudience({ t }, order) : null;
   const offersDueTime = transition === 'reopen' && Date.parse(order.dueAt) < nowMs;
 
   const form = useForm({
@@ -58,6 +62,8 @@ export function TransitionDialog(props: TransitionDialogProps) {
       onSubmit({
         transition,
         note,
+        photoIds: uploads.photoIds,
+        isProof: audience?.isProof,
         dueAt: offersDueTime ? parseDueTime(dueAt, timeZone) : undefined,
       }),
     (errors) => focusFirstError(form, errors),
@@ -69,8 +75,8 @@ export function TransitionDialog(props: TransitionDialogProps) {
       submitLabel={t(`console.workOrders.transitions.${transition}.submit`)}
       cancelLabel={t('console.workOrders.transitionDialog.back')}
       isDestructive={transition === 'cancel'}
-      isSaving={isSaving}
-      isDirty={form.isDirty()}
+      isSaving={isSaving || uploads.isUploading}
+      isDirty={form.isDirty() || uploads.isDirty}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
@@ -88,6 +94,7 @@ export function TransitionDialog(props: TransitionDialogProps) {
         data-autofocus
         {...form.getInputProps('note')}
       />
+      {audience && <PhotoInput uploads={uploads} description={audience.text} />}
       {offersDueTime && (
         <DueTimeInput
           label={t('common.workOrders.fields.newDue')}

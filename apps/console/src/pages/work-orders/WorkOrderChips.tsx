@@ -1,8 +1,14 @@
 import { Group } from '@mantine/core';
-import { mdiAccountOffOutline, mdiArrowUpBoldOutline, mdiClockAlertOutline } from '@mdi/js';
+import {
+  mdiAccountOffOutline,
+  mdiArrowUpBoldOutline,
+  mdiClockAlertOutline,
+  mdiEyeOffOutline,
+} from '@mdi/js';
 import {
   isActiveStatus,
   isLateCompletion,
+  isUnseen,
   needsReassignment,
   type WorkOrderStatus,
   type WorkOrderSummary,
@@ -45,6 +51,9 @@ export function WorkOrderChips({ order }: { order: WorkOrderSummary }) {
         <StatusChip tone="error" icon={mdiAccountOffOutline}>
           {t('common.workOrders.needsReassigning')}
         </StatusChip>
+      )}
+      {isUnseen(order) && (
+        <StatusChip icon={mdiEyeOffOutline}>{t('common.workOrders.unseen')}</StatusChip>
       )}
     </Group>
   );

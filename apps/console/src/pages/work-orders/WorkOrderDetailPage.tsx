@@ -1,10 +1,10 @@
 import { Group, Stack } from '@mantine/core';
-import { isFinalStatus, type Translate, type WorkOrder } from '@tallywalk/core';
+import { getWorkOrderLabel, isFinalStatus, type Translate, type WorkOrder } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
-import { createWorkOrderQuery } from '../../api/workOrders';
+import { createWorkOrderQuery, useSeenReceipt } from '../../api/workOrders';
 import { PageHeader } from '../../components/PageHeader';
 import { RecordContent } from '../../components/RecordContent';
 import { SplitLayout } from '../../components/SplitLayout';
@@ -29,6 +29,7 @@ function WorkOrderDetail({ order }: { order: WorkOrder }) {
   const { t } = useI18n();
   const { getLocationName } = useNames();
   useReferencedRecords([order]);
+  useSeenReceipt(order);
   const [edits, setEdits] = useState<Partial<AssignmentValues>>({});
   const [isNoteDirty, setIsNoteDirty] = useState(false);
   const hasEdits = !isFinalStatus(order.status) && Object.keys(edits).length > 0;
@@ -36,7 +37,7 @@ function WorkOrderDetail({ order }: { order: WorkOrder }) {
   return (
     <>
       <PageHeader
-        title={order.title}
+        title={getWorkOrderLabel(order)}
         subtitle={
           <Group gap="xs" mt={4} style={{ overflowWrap: 'anywhere' }}>
             <WorkOrderChips order={order} />

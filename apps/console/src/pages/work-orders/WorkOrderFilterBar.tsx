@@ -1,11 +1,13 @@
-import { PRIORITIES, type Translate, WORK_ORDER_STATUSES } from '@tallywalk/core';
+import { type DateRange, PRIORITIES, type Translate, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { useSetupData } from '../../api/bootstrap';
 import { FilterBar } from '../../filters/FilterBar';
 import { FilterSegment, FilterSegments } from '../../filters/FilterSegments';
+import { RangeControl } from '../../filters/RangeControl';
 import type { UrlFilters } from '../../filters/useUrlFilters';
-import type { WorkOrderFilters } from '../../filters/workOrderFilters';
+import { getStatusView, type WorkOrderFilters } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
+import { WorkOrderSearch } from './WorkOrderSearch';
 
 function describeView(
   { status, overdue, escalated, inactiveAssignee }: WorkOrderFilters,
@@ -16,17 +18,21 @@ function describeView(
     escalated && t('console.workOrders.views.escalated'),
     inactiveAssignee && t('common.workOrders.needsReassigning'),
   ]);
-  return flagLabels.join(' · ') || (status ? '' : t('console.workOrders.views.active'));
+  return (
+    flagLabels.join(' · ') || (status !== 'active' ? '' : t('console.workOrders.views.active'))
+  );
 }
 
 export function WorkOrderFilterBar({
   filters,
   hasFilters,
   updateFilters,
-}: UrlFilters<WorkOrderFilters>) {
-  const { t } = useI18n();
+  range,
+}: UrlFilters<WorkOrderFilters> & { range: DateRange }) {
+  const { t, formatDateRange } = useI18n();
   const { sites, staff } = useSetupData();
-  const { status, overdue = false, escalated = false } = filters;
+  const { search, overdue = false, escalated = false } = filters;
+  const status = getStatusView(filters);
   const hasFlag = overdue || escalated;
   const statusOptions = WORK_ORDER_STATUSES.map((id) => ({
     id,
@@ -43,10 +49,14 @@ export function WorkOrderFilterBar({
 
   return (
     <FilterBar
-      filters={{ ...filters, status: status === 'all' ? undefined : status }}
+      filters={{ ...filters, status: statusOptions.find(({ id }) => id === status)?.id }}
       hasFilters={hasFilters}
       updateFilters={updateFilters}
-      viewLabel={describeView(filters, t)}
+      viewLabel={compact([
+        describeView({ ...filters, status }, t),
+        (filters.days ?? filters.from) && formatDateRange(range),
+        search && `“${search}”`,
+      ]).join(' · ')}
       selects={[
         {
           name: 'status',
@@ -75,7 +85,10 @@ export function WorkOrderFilterBar({
       ]}
     >
       <FilterSegments label={t('console.workOrders.views.label')}>
-        <FilterSegment isSelected={!hasFlag && !status} onClick={() => selectView({})}>
+        <FilterSegment
+          isSelected={!hasFlag && status === 'active'}
+          onClick={() => selectView({ status: search ? 'active' : undefined })}
+        >
           {t('console.workOrders.views.active')}
         </FilterSegment>
         <FilterSegment isSelected={overdue} onClick={() => selectView({ overdue: true })}>
@@ -85,12 +98,19 @@ export function WorkOrderFilterBar({
           {t('console.workOrders.views.escalated')}
         </FilterSegment>
         <FilterSegment
-          isSelected={!hasFlag && Boolean(status)}
+          isSelected={!hasFlag && status !== 'active'}
           onClick={() => selectView({ status: 'all' })}
         >
           {t('console.workOrders.views.all')}
         </FilterSegment>
       </FilterSegments>
+      <WorkOrderSearch search={search} onSearch={(text) => updateFilters({ search: text })} />
+      <RangeControl
+        value={filters}
+        initialCustomRange={range}
+        onChange={updateFilters}
+        allowsAllDates
+      />
     </FilterBar>
   );
 }

@@ -1,38 +1,59 @@
-import { mdiWrenchOutline } from '@mdi/js';
+import { Button } from '@mantine/core';
+import { mdiDownload, mdiPlus, mdiWrenchOutline } from '@mdi/js';
+import type { WorkOrderFilter } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { buildUrl } from '../../api/client';
 import {
   createWorkOrderCountsQuery,
   createWorkOrderListQuery,
   fetchWorkOrders,
 } from '../../api/workOrders';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { PageHeader } from '../../components/PageHeader';
 import { Pager } from '../../components/Pager';
 import { PrintableList } from '../../components/PrintableList';
 import { PrintButton } from '../../components/PrintButton';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
+import { resolveDateRange } from '../../filters/rangeFilter';
 import { useUrlFilters } from '../../filters/useUrlFilters';
-import { parseWorkOrderFilters } from '../../filters/workOrderFilters';
+import { getStatusView, parseWorkOrderFilters } from '../../filters/workOrderFilters';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
+import { useDownload } from '../../hooks/useDownload';
 import { useI18n } from '../../hooks/useI18n';
+import { useNowMs } from '../../hooks/useNowMs';
 import { usePrintedRows } from '../../hooks/usePrintedRows';
+import { BulkActionBar, useOrderSelection } from './BulkActionBar';
+import { NewWorkOrderDialog } from './NewWorkOrderDialog';
 import { ReassignmentNotice } from './ReassignmentNotice';
 import { WorkOrderFilterBar } from './WorkOrderFilterBar';
 import { WorkOrderTable } from './WorkOrderTable';
 
 export function WorkOrderListPage() {
-  const { t, formatTimeZone } = useI18n();
+  const { t, timeZone, formatTimeZone } = useI18n();
+  const download = useDownload();
+  const [isCreating, setIsCreating] = useState(false);
   const urlFilters = useUrlFilters(parseWorkOrderFilters);
   const { cursor, getPagerProps } = useCursorPaging();
 
   const { filters, hasFilters, updateFilters } = urlFilters;
   const { siteId, assigneeId } = filters;
-  const status = filters.status === 'all' ? undefined : (filters.status ?? 'active');
-  const listQuery = useQuery(createWorkOrderListQuery({ ...filters, status, cursor }));
+  const { days, ...urlFields } = filters;
+  const status = getStatusView(filters);
+  const range = resolveDateRange(filters, useNowMs(), timeZone);
+  const filter: WorkOrderFilter = {
+    ...urlFields,
+    ...(days && range),
+    status: status === 'all' ? undefined : status,
+    sort: status === 'active' ? 'due' : 'created',
+  };
+  const listQuery = useQuery(createWorkOrderListQuery({ ...filter, cursor }));
+  const selection = useOrderSelection(listQuery.data?.workOrders ?? []);
   const counts = useQuery(createWorkOrderCountsQuery({ siteId, assigneeId })).data;
   const { printedRows, printButtonProps } = usePrintedRows(listQuery, async (page) => {
-    const { workOrders, nextCursor } = await fetchWorkOrders({ ...filters, status, ...page });
+    const { workOrders, nextCursor } = await fetchWorkOrders({ ...filter, ...page });
     return { rows: workOrders, nextCursor };
   });
 
@@ -47,9 +68,26 @@ export function WorkOrderListPage() {
             {formatTimeZone()}
           </>
         }
-        actions={<PrintButton {...printButtonProps} />}
+        actions={
+          <>
+            <PrintButton {...printButtonProps} />
+            <Button
+              variant="outline"
+              leftSection={<Icon path={mdiDownload} />}
+              onClick={() => download.mutate(buildUrl('/workorders/export', filter))}
+            >
+              {t('console.downloads.exportCsv')}
+            </Button>
+            <Button leftSection={<Icon path={mdiPlus} />} onClick={() => setIsCreating(true)}>
+              {t('console.newWorkOrder.title')}
+            </Button>
+          </>
+        }
       />
-      <WorkOrderFilterBar {...urlFilters} />
+      {isCreating && (
+        <NewWorkOrderDialog defaults={{ siteId }} onClose={() => setIsCreating(false)} />
+      )}
+      <WorkOrderFilterBar {...urlFilters} range={range} />
       {counts && (
         <ReassignmentNotice
           orderCount={counts.inactiveAssigneeCount}
@@ -60,6 +98,7 @@ export function WorkOrderListPage() {
         />
       )}
       <SectionCard>
+        <BulkActionBar selection={selection} />
         <QueryContent query={listQuery}>
           {({ workOrders, nextCursor }) => (
             <PrintableList
@@ -68,7 +107,7 @@ export function WorkOrderListPage() {
               renderRows={(rows) => <WorkOrderTable workOrders={rows} />}
             >
               {workOrders.length > 0 ? (
-                <WorkOrderTable workOrders={workOrders} />
+                <WorkOrderTable workOrders={workOrders} selection={selection} />
               ) : (
                 <EmptyState
                   icon={mdiWrenchOutline}

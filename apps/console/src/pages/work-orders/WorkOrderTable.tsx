@@ -1,12 +1,13 @@
-import { Group, Text } from '@mantine/core';
+import { Checkbox, Group, Text } from '@mantine/core';
 import { mdiAlertCircle, mdiChevronDown, mdiChevronUp, mdiMinus } from '@mdi/js';
-import { type Priority, type WorkOrderSummary } from '@tallywalk/core';
+import { getWorkOrderLabel, type Priority, type WorkOrderSummary } from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { Icon } from '../../components/Icon';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
+import type { OrderSelection } from './BulkActionBar';
 import { useLatenessText } from './useLatenessText';
 import { WorkOrderChips } from './WorkOrderChips';
 
@@ -28,7 +29,36 @@ function PriorityLabel({ priority }: { priority: Priority }) {
   );
 }
 
-export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] }) {
+function RowCheckbox({ order, selection }: { order: WorkOrderSummary; selection: OrderSelection }) {
+  const { t } = useI18n();
+  if (!selection.selectableOrders.includes(order)) return null;
+  return (
+    // The label is the target, and lies above the row's link.
+    <Group
+      component="label"
+      pos="relative"
+      w={44}
+      h={44}
+      m={-8}
+      p={8}
+      style={{ zIndex: 1 }}
+      data-print="hidden"
+    >
+      <Checkbox
+        aria-label={t('console.bulkOrders.select', { label: getWorkOrderLabel(order) })}
+        checked={selection.selectedOrders.includes(order)}
+        onChange={(event) => selection.setSelected([order], event.currentTarget.checked)}
+      />
+    </Group>
+  );
+}
+
+interface WorkOrderTableProps {
+  workOrders: WorkOrderSummary[];
+  selection?: OrderSelection;
+}
+
+export function WorkOrderTable({ workOrders, selection }: WorkOrderTableProps) {
   const { t, formatRelativeTime } = useI18n();
   const describeLateness = useLatenessText();
   const { getLocationName, getUserName } = useNames();
@@ -51,7 +81,7 @@ export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] 
       header: t('common.workOrders.detailTitle'),
       renderCell: (order) => (
         <>
-          <RowLink to={`/work-orders/${order.id}`}>{order.title}</RowLink>
+          <RowLink to={`/work-orders/${order.id}`}>{getWorkOrderLabel(order)}</RowLink>
           <CellDetail>{getLocationName(order)}</CellDetail>
           <CellDetail hiddenFrom="md">
             {getUserName(order.assigneeId)} · {renderDueTime(order)}
@@ -88,6 +118,14 @@ export function WorkOrderTable({ workOrders }: { workOrders: WorkOrderSummary[] 
       renderCell: (order) => <WorkOrderChips order={order} />,
     },
   ];
+  if (selection?.selectableOrders.length) {
+    columns.unshift({
+      header: t('console.bulkOrders.column'),
+      isHeaderHidden: true,
+      width: 40,
+      renderCell: (order) => <RowCheckbox order={order} selection={selection} />,
+    });
+  }
   return (
     <DataTable
       label={t('common.workOrders.listTitle')}

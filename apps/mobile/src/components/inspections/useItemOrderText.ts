@@ -1,21 +1,13 @@
-import {
-  describeOverdue,
-  formatOrderNumber,
-  isActiveStatus,
-  type ItemOrder,
-} from '@tallywalk/core';
+import { formatOrderNumber, isActiveStatus, type ItemOrder } from '@tallywalk/core';
 import { useCurrentTime, useI18n, useSetup } from '../../hooks';
 import { joinDetails } from '../common/joinDetails';
 
 export function useItemOrderText(order: ItemOrder) {
-  const i18n = useI18n();
-  const { t, formatInlineRelativeTime } = i18n;
+  const { t, formatInlineRelativeTime } = useI18n();
   const { nowMs } = useCurrentTime();
   const { number, status, assigneeId, dueAt } = order;
   const assigneeName = useSetup((state) => state.getUserLabels(t).get(assigneeId));
-  const dueText =
-    describeOverdue(order, nowMs, i18n) ??
-    t('common.workOrders.dueTime', { time: formatInlineRelativeTime(dueAt, nowMs) });
+  const dueText = t('common.workOrders.dueTime', { time: formatInlineRelativeTime(dueAt, nowMs) });
   return {
     name: number === null ? t('common.workOrders.detailTitle') : formatOrderNumber(number),
     /** `In progress · Abel · Due tomorrow 09:00` */

@@ -1,4 +1,10 @@
-import { formatTimeOverdue, getWorkOrderLabel, isActiveStatus, isOverdue, type ServiceLevel } from '@tallywalk/core';
+import {
+  formatTimeOverdue,
+  getWorkOrderLabel,
+  isActiveStatus,
+  isOverdue,
+  type ServiceLevel,
+} from '@tallywalk/core';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { loadServiceLevel } from '../setup/serviceLevels';

@@ -25,7 +25,7 @@ import {
 import { createExportLookup } from './exportLookups';
 
 const BATCH_SIZES: Record<ExportGranularity, number> = { inspection: 500, item: 50 };
-const WIDEST_RANGE = { from: '1899-12-31', to: '9999-01-01' };
+export const WIDEST_RANGE = { from: '1899-12-31', to: '9999-01-01' };
 const LINE_END = '\r\n';
 
 async function loadBatch(

@@ -1,5 +1,10 @@
 import { Readable } from 'node:stream';
-import { ApiError, exportQuerySchema, idParamsSchema } from '@tallywalk/core';
+import {
+  ApiError,
+  exportQuerySchema,
+  idParamsSchema,
+  workOrderExportQuerySchema,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import type { App, AppContext } from '../../context';
 import { getLanguagePreferences } from '../../http/languagePreferences';
@@ -8,6 +13,7 @@ import { loadInspectionView } from '../inspections/inspectionView';
 import { generateCsv } from './csvExport';
 import { createFileResponseSchema, setAttachmentName } from '../../http/downloads';
 import { sendInspectionPdf } from './inspectionPdf';
+import { generateWorkOrderCsv } from './workOrderExport';
 
 export function registerExportRoutes(app: App, context: AppContext): void {
   const { db } = context;
@@ -35,6 +41,26 @@ export function registerExportRoutes(app: App, context: AppContext): void {
       return setAttachmentName(reply, `${baseName}.csv`)
         .type('text/csv; charset=utf-8')
         .send(Readable.from(generateCsv(db, scope, filter, granularity), { objectMode: false }));
+    },
+  );
+
+  app.get(
+    '/workorders/export',
+    {
+      config: { access: 'manageAllWorkOrders' },
+      exposeHeadRoute: false,
+      schema: {
+        tags: ['Work orders'],
+        summary: 'Download the work orders that a filter lists',
+        querystring: workOrderExportQuerySchema,
+        response: createFileResponseSchema('text/csv'),
+      },
+    },
+    async ({ user, query }, reply) => {
+      const chunks = generateWorkOrderCsv(context, await loadReportScope(db, user), query);
+      return setAttachmentName(reply, 'Work orders.csv')
+        .type('text/csv; charset=utf-8')
+        .send(Readable.from(chunks, { objectMode: false }));
     },
   );
 

@@ -21,7 +21,7 @@ import { matchSearch } from './orderSearch';
 import { summaryColumns } from './summaryColumns';
 import { ACTIVE_CONDITION } from './workOrderQueries';
 
-const EQUALITY_FILTERS = ['siteId', 'areaId', 'assigneeId', 'priority'] as const;
+const EQUALITY_FILTERS = ['siteId', 'areaId', 'itemId', 'assigneeId', 'priority'] as const;
 
 const INACTIVE_ASSIGNEE_CONDITION = sql`exists (
   select from users
@@ -32,12 +32,20 @@ function matchInspection(id: string): SQL | undefined {
   return or(eq(workOrders.inspectionId, id), arrayContains(workOrders.linkedInspectionIds, [id]));
 }
 
+function matchClient(clientName: string): SQL {
+  return sql`exists (
+    select from sites
+    where (sites.org_id, sites.id) = (work_orders.org_id, work_orders.site_id)
+      and lower(sites.client_name) = lower(${clientName}))`;
+}
+
 function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL | undefined {
   return and(
     ...EQUALITY_FILTERS.map((name) =>
       filter[name] ? eq(workOrders[name], filter[name]) : undefined,
     ),
     filter.inspectionId ? matchInspection(filter.inspectionId) : undefined,
+    filter.clientName ? matchClient(filter.clientName) : undefined,
     filter.search ? matchSearch(filter.search) : undefined,
     status && status !== 'active' ? eq(workOrders.status, status) : undefined,
     status === 'active' || filter.overdue || filter.escalated ? ACTIVE_CONDITION : undefined,

@@ -19,7 +19,7 @@ export const workOrders = {
   },
   empty: {
     title: 'Nothing to do',
-    description: 'Work orders are created in the phone app. Choose All to see finished ones.',
+    description: 'Create a work order, or choose All to see finished ones.',
   },
   reassignment: {
     summary_one: '{{count, number}} work order is with a deactivated user',
@@ -29,6 +29,7 @@ export const workOrders = {
   },
   job: {
     title: 'The job',
+    requester: 'Requested by',
     created: 'Created',
     source: 'Found in',
     inspection: 'An inspection',

@@ -22,8 +22,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
   },
   empty: {
     title: 'Nada por hacer',
-    description:
-      'Las órdenes de trabajo se crean en la app del teléfono. Elija Todas para ver las terminadas.',
+    description: 'Cree una orden de trabajo, o elija Todas para ver las terminadas.',
   },
   reassignment: {
     summary_one: '{{count, number}} orden de trabajo es de un usuario desactivado',
@@ -33,6 +32,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
   },
   job: {
     title: 'El trabajo',
+    requester: 'Solicitada por',
     created: 'Creada',
     source: 'Origen',
     inspection: 'Una inspección',

@@ -1,0 +1,25 @@
+export const bulkOrders = {
+  column: 'Selection',
+  select: 'Select {{label}}',
+  selectAll: 'Select all on this page',
+  selected_one: '{{count}} selected',
+  selected_other: '{{count}} selected',
+  skipped_one: '{{count}} work order was left as it is. Open it to see what has changed.',
+  skipped_other: '{{count}} work orders were left as they are. Open them to see what has changed.',
+  reassign: {
+    action: 'Reassign {{orderCount}}',
+    title_one: 'Reassign {{count}} work order',
+    title_other: 'Reassign {{count}} work orders',
+    submit: 'Reassign',
+    done_one: '{{count}} work order reassigned',
+    done_other: '{{count}} work orders reassigned',
+  },
+  close: {
+    action: 'Close {{orderCount}}',
+    title_one: 'Close {{count}} completed work order?',
+    title_other: 'Close {{count}} completed work orders?',
+    warning: 'This is final: a closed work order can’t be reopened.',
+    done_one: '{{count}} work order closed',
+    done_other: '{{count}} work orders closed',
+  },
+} as const;

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { chooseShownOrders, MINUTE_MS } from '@tallywalk/core';
+import map from 'lodash/map.js';
+import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { createFakeClock } from '../support/fakeClock';
+import { createSignedInPhone } from '../support/phoneFixtures';
+import { createTestServer } from '../support/testServer';
+import { createWorkOrderScenario } from '../support/workOrderScenario';
+
+const clock = createFakeClock();
+let server, scenario;
+beforeAll(async () => {
+  server = await createTestServer({ clock });
+  return server.close;
+});
+beforeEach(async () => {
+  scenario = await createWorkOrderScenario(server);
+});
+
+async function openPhone(user) {
+  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
+  onTestFinished(phone.killApp);
+  return phone;
+}
+
+test('reports an offline opening with its time after a restart, and never as pending work', async () => {
+  const [reassignedOrder, order] = [await scenario.createOrder(), await scenario.createOrder()];
+  const phone = await openPhone(scenario.assignee);
+  phone.setAirplaneMode(true);
+  const seenAt = new Date(clock.getTimeMs()).toISOString();
+  for (const { id } of [reassignedOrder, order]) phone.getWorkOrders().markSeen(id);
+  expect(phone.getSync().pendingCount).toBe(0);
+
+  await clock.advanceTime(MINUTE_MS);
+  await scenario.editOrder(scenario.creator, reassignedOrder, {
+    assigneeId: scenario.otherAssignee.id,
+  });
+  await phone.launchApp();
+  phone.setAirplaneMode(false);
+  await clock.waitUntilIdle();
+  expect((await scenario.getOrder(order)).seenAt).toBe(seenAt);
+  expect((await scenario.getOrder(reassignedOrder)).seenAt).toBeNull();
+});
+
+test('searches by number and text, and lists what is overdue for a supervisor only', async () => {
+  await scenario.createOverdueOrder(1, { title: 'Lamp 2' });
+  await scenario.createOrder({ title: 'Café door' });
+  await scenario.createOverdueOrder(5, { title: 'Leak' });
+  const store = (await openPhone(scenario.supervisor)).getWorkOrders();
+  const searchNumbers = (query) => map(store.searchWorkOrders(query), 'number');
+  expect(['2', '#2', 'KITCHEN cafe', '#9'].map(searchNumbers)).toEqual([[2, 1], [2], [2], []]);
+
+  expect(map(store.getOverdueAtMySites(clock.getTimeMs()), 'title')).toEqual(['Leak', 'Lamp 2']);
+  const creatorStore = (await openPhone(scenario.creator)).getWorkOrders();
+  expect(creatorStore.getOverdueAtMySites(clock.getTimeMs())).toEqual([]);
+});
+
+test("asks for a check of a colleague's fix at the next inspection only", async () => {
+  const source = { inspectionId: randomUUID(), itemId: randomUUID() };
+  const order = await scenario.applyTransitions(
+    scenario.assignee,
+    await scenario.createOrder(source),
+    'start',
+    'complete',
+  );
+  const phone = await openPhone(scenario.org.inspector);
+  const orders = phone.getWorkOrders().getAreaItemOrders(scenario.area.id);
+  function isShownAfter(id, offsetMs) {
+    const submittedAt = new Date(Date.parse(order.completedAt) + offsetMs).toISOString();
+    return chooseShownOrders(orders, { id, submittedAt }).has(source.itemId);
+  }
+  expect(isShownAfter(randomUUID(), -MINUTE_MS)).toBe(true);
+  expect(isShownAfter(source.inspectionId, MINUTE_MS)).toBe(true);
+  expect(isShownAfter(randomUUID(), MINUTE_MS)).toBe(false);
+});
