@@ -89,6 +89,8 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
       clientName: site.clientName,
       recipientEmails: site.recipientEmails,
       escalationRuleId: site.rule && rules[site.rule].id,
+      acceptsRequests: site.defaultAssignee !== undefined,
+      defaultAssigneeId: site.defaultAssignee && users[site.defaultAssignee].id,
     });
     const serviceLevel = await loadServiceLevel(db, orgId, siteId);
     for (const [code, name, templateKey] of site.areas) {

@@ -34,6 +34,8 @@ export interface DemoSite {
   /** `null` follows the default. */
   rule: keyof typeof DEMO_RULES | null;
   inspector: UserKey;
+  /** With it, the site accepts requests. */
+  defaultAssignee?: UserKey;
   /** The probability that an item gets a low rating, or `null` on a day without an inspection. */
   getFaultProbability(daysAgo: number): number | null;
   areas: [code: string, name: string, template: TemplateKey][];
@@ -74,6 +76,7 @@ export const DEMO_SITES: DemoSite[] = [
   },
   {
     name: 'Northgate School',
+    defaultAssignee: 'assignee',
     clientName: 'Northgate Council',
     recipientEmails: ['bursar@northgate.example'],
     rule: null,

@@ -41,6 +41,7 @@ const SHARED_SCHEDULE_ID = randomUUID();
 const ROUTES_WITHOUT_SITE_TEXT = [
   '/auth/session',
   '/reports/failing-items',
+  '/requests',
   '/account/preferences',
 ];
 

@@ -75,6 +75,9 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
 
   'GET /workorders': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /workorders/export': { roles: SUPERVISORS, otherOrgStatus: 200 },
+  'GET /requests': { roles: ['client'], otherOrgStatus: 403, otherSiteStatus: 200 },
+  // The body is no form. requestClients.test.ts covers the sites of one that is.
+  'POST /requests': { roles: ['client'], status: 415, otherOrgStatus: 403, otherSiteStatus: 415 },
   'GET /workorders/counts': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /inspections': { roles: CONSOLE_USERS, otherOrgStatus: 200 },
   'GET /inspections/:id/pdf': { roles: CONSOLE_USERS, otherOrgStatus: 404, record: 'inspection' },
@@ -236,6 +239,10 @@ export const PUBLIC_ROUTES = {
   'GET /r/:token/pdf': 404,
   'GET /r/:token/photos/:id': 404,
   'GET /r/fonts/:subset': 404,
+  'GET /a/:labelToken': 404,
+  'POST /a/:labelToken': 404,
+  'GET /s/:token': 404,
+  'GET /s/:token/photos/:id': 404,
   'GET /.well-known/apple-app-site-association': 404,
   'GET /.well-known/assetlinks.json': 404,
   'GET /app/*': 302,

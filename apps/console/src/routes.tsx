@@ -31,6 +31,7 @@ const signedInRoutes: RouteObject[] = [
       (await import('./pages/inspections/InspectionListPage')).InspectionListPage,
     'inspections/:id': async () =>
       (await import('./pages/inspections/InspectionDetailPage')).InspectionDetailPage,
+    requests: async () => (await import('./pages/requests/RequestsPage')).RequestsPage,
     account: async () => (await import('./pages/account/OwnAccountPage')).OwnAccountPage,
   }),
   { Component: StaffGate, children: staffRoutes },

@@ -21,6 +21,7 @@ import { registerPhotoRoutes } from './features/photos/routes';
 import { registerRecipientLinkRoutes } from './features/recipient-link/routes';
 import { registerReportRoutes } from './features/reports/routes';
 import { registerCoverageRoutes } from './features/schedules/coverageRoutes';
+import { registerRequestRoutes } from './features/requests/routes';
 import { registerScheduleRoutes } from './features/schedules/routes';
 import { registerSetupRoutes } from './features/setup/routes';
 import { registerSyncRoutes } from './features/sync/routes';
@@ -52,6 +53,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerRecipientLinkRoutes,
   registerAppLinkRoutes,
   registerLabelRoutes,
+  registerRequestRoutes,
   registerAccountRoutes,
   registerOwnAccountRoutes,
   registerSetupRoutes,

@@ -5,6 +5,7 @@ import { renderEscalationEmail } from './features/escalation/escalationEmail';
 import { renderFormerInspectorEmail } from './features/inspections/formerInspectorEmail';
 import { renderScoreEmail } from './features/inspections/scoreEmail';
 import { renderMorningEmail } from './features/schedules/morningEmail';
+import { renderRequestFixedEmail } from './features/requests/fixedEmail';
 import { renderInactiveAssigneeEmail } from './features/work-orders/inactiveAssigneeEmail';
 import { renderNotificationEmail } from './features/work-orders/notificationEmail';
 
@@ -16,6 +17,7 @@ export const EMAIL_RENDERERS: EmailRenderers = {
   inactive_assignee: renderInactiveAssigneeEmail,
   former_inspector: renderFormerInspectorEmail,
   morning: renderMorningEmail,
+  request_fixed: renderRequestFixedEmail,
   invitation: renderInvitationEmail,
   password_reset: renderPasswordResetEmail,
   test: renderTestEmail,

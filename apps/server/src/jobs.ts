@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@tallywalk/core';
 import { Cron } from 'croner';
 import type { AppContext } from './context';
 import { runWithJobLock } from './db/jobLock';
+import { deleteExpiredHits } from './db/rateLimits';
 import { EMAIL_RENDERERS } from './emailRenderers';
 import { deleteExpiredSignInRecords } from './features/auth/sessions';
 import { startOutboxWorker } from './features/email/outboxWorker';
@@ -51,7 +52,9 @@ export function startJobs(context: AppContext): RunningJob {
     startOutboxWorker(context, EMAIL_RENDERERS),
     scheduleJob(context, 'escalation', ESCALATION_CRON_PATTERN, runEscalationJob),
     scheduleJob(context, 'morning-email', MORNING_EMAIL_CRON_PATTERN, runMorningEmailJob),
-    scheduleJob(context, 'clean-up', CLEAN_UP_CRON_PATTERN, deleteExpiredSignInRecords),
+    scheduleJob(context, 'clean-up', CLEAN_UP_CRON_PATTERN, () =>
+      Promise.all([deleteExpiredSignInRecords(context), deleteExpiredHits(context)]),
+    ),
   ];
   return {
     async stop() {

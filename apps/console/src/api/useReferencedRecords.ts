@@ -1,4 +1,4 @@
-import { isStaff } from '@tallywalk/core';
+import { isStaff, REQUEST_AUTHOR_ID } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { bootstrapQuery, type SetupData, useSetupData } from './bootstrap';
 import { useCurrentUser } from './session';
@@ -32,7 +32,9 @@ export function useReferencedRecords(rows: readonly References[]) {
   const missingIds = fields.flatMap((field) =>
     rows
       .map((row) => row[field])
-      .filter((id) => id && !setupData[INDEX_NAME_BY_FIELD[field]].has(id)),
+      .filter(
+        (id) => id && id !== REQUEST_AUTHOR_ID && !setupData[INDEX_NAME_BY_FIELD[field]].has(id),
+      ),
   );
   const reloadQuery = useQuery({
     queryKey: ['setupReload', [...new Set(missingIds)]],

@@ -2,6 +2,7 @@ import {
   mdiCalendarCheckOutline,
   mdiChartBar,
   mdiClipboardCheckOutline,
+  mdiMessageAlertOutline,
   mdiWrenchOutline,
 } from '@mdi/js';
 import type { MessageKey, Permission } from '@tallywalk/core';
@@ -35,5 +36,12 @@ export const MAIN_NAVIGATION: NavigationEntry[] = [
     labelKey: 'console.navigation.workOrders',
     icon: mdiWrenchOutline,
     permission: 'manageAllWorkOrders',
+  },
+  {
+    to: '/requests',
+    labelKey: 'console.navigation.requests',
+    icon: mdiMessageAlertOutline,
+    permission: 'makeRequests',
+    isSetUp: ({ sites }) => sites.some((site) => site.acceptsRequests),
   },
 ];

@@ -6,11 +6,12 @@ export interface AccessScope extends UserAccess {
   orgId: string;
 }
 
-const NIL_USER_ID = '00000000-0000-0000-0000-000000000000';
+/** Neither a user's id nor `REQUEST_AUTHOR_ID`, so it is a party to no record. */
+const SYSTEM_USER_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 /** Reads every record in full. For jobs and integrity checks: never send its results to a user. */
 export function createOrganisationScope(orgId: string): AccessScope {
-  return { orgId, id: NIL_USER_ID, role: 'admin', hasAllSites: true, siteIds: [] };
+  return { orgId, id: SYSTEM_USER_ID, role: 'admin', hasAllSites: true, siteIds: [] };
 }
 
 /** Like `createOrganisationScope`, for choosing among users: it has no active client. */

@@ -66,7 +66,7 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
     : new ApiError('internal_error', 'The server failed to handle the request');
 }
 
-function discardBody(body: IncomingMessage): void {
+export function discardBody(body: IncomingMessage): void {
   body
     .unpipe()
     .pipe(new Writable({ write: (_chunk, _encoding, done) => setTimeout(done, DISCARD_DELAY_MS) }));

@@ -16,6 +16,7 @@ const ROLES_BY_PERMISSION = {
   readUserAddresses: ['supervisor', 'admin'],
   readRecipients: ['inspector', 'supervisor', 'admin'],
   useConsole: ['supervisor', 'admin', 'client'],
+  makeRequests: ['client'],
   manageSetup: ['admin'],
 } satisfies Record<string, Role[]>;
 

@@ -9,6 +9,7 @@ export const EMAIL_KINDS = [
   'inactive_assignee',
   'former_inspector',
   'morning',
+  'request_fixed',
   'invitation',
   'password_reset',
   'test',

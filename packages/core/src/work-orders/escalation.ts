@@ -1,13 +1,14 @@
-import type { User } from '../accounts';
+import type { User, UserAccess } from '../accounts';
 import { MINUTE_MS } from '../common';
 import { addWorkingMs } from '../setup';
 import type { WorkOrderFormatters } from './labels';
 import { isActiveStatus } from './permissions';
+import { getRequestSupervisors, isRequest } from './requests';
 import { getWorkingCalendar, type ServiceLevel } from './serviceLevels';
 import type { WorkOrder } from './workOrderSchemas';
 
 type EscalationState = Pick<WorkOrder, 'status' | 'priority' | 'dueAt' | 'escalationLevel'>;
-type EscalationUser = Pick<User, 'id' | 'name' | 'role' | 'active' | 'hasEmail'>;
+type EscalationUser = UserAccess & Pick<User, 'name' | 'active' | 'hasEmail'>;
 
 /** The stored `text` of the note that records a reset, by which the history recognises it. */
 export const ESCALATION_RESET_TEXT = 'Escalation was reset because the due time moved';
@@ -67,11 +68,12 @@ export function describeNextEscalation(
 }
 
 /** The admins stand in for a level that can e-mail nobody (`admin`), and for an inactive creator. */
-export type EscalationReason = 'level' | 'admin' | 'assignee' | 'creator' | 'inactive_creator';
+export type EscalationReason =
+  'level' | 'admin' | 'assignee' | 'creator' | 'inactive_creator' | 'request';
 
 /** Returns the active users to tell about one level, each once, with the reason. */
 export function getEscalationReasons(
-  order: Pick<WorkOrder, 'assigneeId' | 'createdById'>,
+  order: Pick<WorkOrder, 'assigneeId' | 'createdById' | 'siteId'>,
   notifyUserIds: readonly string[],
   users: readonly EscalationUser[],
 ): Map<string, EscalationReason> {
@@ -85,7 +87,9 @@ export function getEscalationReasons(
   if (isActive(order.assigneeId)) reasonByUserId.set(order.assigneeId, 'assignee');
   const addReason = (userId: string, reason: EscalationReason) =>
     reasonByUserId.set(userId, reasonByUserId.get(userId) ?? reason);
-  if (isActive(order.createdById)) addReason(order.createdById, 'creator');
+  if (isRequest(order)) {
+    for (const { id } of getRequestSupervisors(order, users)) addReason(id, 'request');
+  } else if (isActive(order.createdById)) addReason(order.createdById, 'creator');
   else for (const { id } of users.filter(isActiveAdmin)) addReason(id, 'inactive_creator');
   return reasonByUserId;
 }

@@ -6,6 +6,7 @@ import { describeIgnoredTransition, isIgnoredTransition } from './ignoredActions
 import { formatInlineStatus, type WorkOrderFormatters } from './labels';
 import { getEventText } from './mergeEvents';
 import { findTransition } from './permissions';
+import { REQUEST_AUTHOR_ID } from './requests';
 import { upgradeEvents } from './statusReplay';
 import {
   type AppliedWrite,
@@ -40,6 +41,12 @@ function getEmailState({ status, willRetry, hasEmail }: EscalationRecipient) {
 function getServerEventTitle({ escalation, text }: WorkOrderEvent, { t }: WorkOrderFormatters) {
   if (escalation) return t('common.workOrders.escalated', { level: escalation.level });
   return text === ESCALATION_RESET_TEXT ? t('common.workOrderHistory.escalationReset') : text;
+}
+
+function getRequestEventTitle({ requester }: WorkOrder, { t }: WorkOrderFormatters): string {
+  return requester?.name
+    ? t('common.requests.requestedBy', { name: requester.name })
+    : t('common.requests.requestedUnnamed');
 }
 
 function getEventTitle(event: WorkOrderEvent, formatters: WorkOrderFormatters): string {
@@ -127,7 +134,10 @@ function getEventEntries(
       id: event.id,
       type: event.type,
       at: event.at,
-      title: getEventTitle(event, formatters),
+      title:
+        event.byUserId === REQUEST_AUTHOR_ID
+          ? getRequestEventTitle(order, formatters)
+          : getEventTitle(event, formatters),
       notice: isIgnoredTransition(event) ? describeIgnoredTransition(event, formatters.t) : '',
       detail: getEventDetail(event, formatters),
       photoIds: event.photoIds ?? [],

@@ -15,6 +15,7 @@ export * from './notifications';
 export * from './onTimeSchemas';
 export * from './permissions';
 export * from './proof';
+export * from './requests';
 export * from './seenState';
 export * from './serviceLevels';
 export * from './timeliness';

@@ -29,6 +29,9 @@ export interface EscalationPayload {
 /** Matches "Assigned to you". Literal SQL, so that the planner can match it with its partial index. */
 export const ASSIGNMENT_CONDITION = sql`notification -> 'reasons' @> '["assigned"]'`;
 
+/** Literal SQL, like `ASSIGNMENT_CONDITION`. */
+export const REQUESTER_CONDITION = sql`kind = 'request_fixed'`;
+
 /** The transactional outbox: one row for each recipient of each message. */
 export const emailDeliveries = pgTable(
   'email_deliveries',
@@ -82,6 +85,9 @@ export const emailDeliveries = pgTable(
     index('email_deliveries_escalation')
       .on(table.orgId, table.workOrderId)
       .where(sql`kind = 'escalation'`),
+    index('email_deliveries_requester')
+      .on(table.orgId, table.workOrderId)
+      .where(REQUESTER_CONDITION),
     index('email_deliveries_queue')
       .on(table.queueRank, table.nextAttemptAt)
       .where(sql`status = 'pending'`),

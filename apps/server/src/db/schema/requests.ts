@@ -2,14 +2,17 @@ import type { Language } from '@tallywalk/core';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columnTypes';
 
-/** How the sender of a request follows its work order. */
+/** A request as it was sent, which is what its sender sees however its work order is edited. */
 export const requests = pgTable(
   'requests',
   {
     orgId: uuid().notNull(),
     workOrderId: uuid().notNull(),
-    /** Set for a request from a door label. */
-    statusTokenHash: text().unique('requests_status_token_hash_unique'),
+    siteId: uuid().notNull(),
+    areaId: uuid(),
+    description: text().notNull(),
+    /** Also identifies a repeated submission. A client's token opens no page. */
+    statusTokenHash: text().notNull().unique('requests_status_token_hash_unique'),
     /** Set for a request from a signed-in client. */
     clientId: uuid(),
     /** The language in which the sender read the form. */

@@ -93,6 +93,7 @@ function lockCandidates(transaction: Transaction, scope: AccessScope, ids: strin
       'orgId',
       'assigneeId',
       'createdById',
+      'siteId',
       'status',
       'priority',
       'dueAt',

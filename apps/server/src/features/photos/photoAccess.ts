@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import difference from 'lodash/difference.js';
 import map from 'lodash/map.js';
 import type { AccessScope } from '../../access/accessScope';
+import { matchRequestedProof } from '../../access/requestConditions';
 import { matchRecords } from '../../access/scopeConditions';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
@@ -41,6 +42,7 @@ async function findUnusablePhotoIds(db: Queryable, scope: AccessScope, photoIds:
       orderSiteId: workOrders.siteId,
       isInReadableRecord: sql<boolean | null>`${matchRecords(inspections, scope)}
         or ${matchRecords(workOrders, scope)} or ${matchSourceItemPhoto(scope, photos.id)}
+        or ${matchRequestedProof(scope, photos.id)}
         or ${matchProofPhoto(scope, photos.id)}`,
     })
     .from(photos)

@@ -1,7 +1,10 @@
 import {
+  actsAsCreator,
   formatInlineStatus,
   getWorkOrderLabel,
   isActiveStatus,
+  isRequest,
+  REQUEST_AUTHOR_ID,
   type NotificationReason,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
@@ -68,7 +71,7 @@ function findLaterChange(reason: NotificationReason, { order, recipient }: WorkO
 
 function getRelation({ order, recipient }: WorkOrderView, reasons: NotificationReason[]) {
   if (recipient.id === order.assigneeId) return 'assignee';
-  if (recipient.id === order.createdById) return 'creator';
+  if (actsAsCreator(recipient, order)) return isRequest(order) ? 'request' : 'creator';
   return reasons.includes('completed') || reasons.includes('cancelled')
     ? 'escalated'
     : 'formerAssignee';
@@ -88,7 +91,9 @@ export const renderNotificationEmail: EmailRenderer = async (context, delivery) 
   const [laterChange = null] = reasons.map((reason) => findLaterChange(reason, view));
   const assigneeName = view.getUserName(order.assigneeId);
   const lines = [
-    ...banners.map(({ text }) => text),
+    ...banners.map(({ text }) =>
+      authorId === REQUEST_AUTHOR_ID ? t('server.requestEmail.assigned') : text,
+    ),
     laterChange && t(`server.workOrderEmail.outdated.${laterChange}`, { assigneeName }),
   ];
   const relation = isForInactiveCreator ? 'inactive_creator' : getRelation(view, reasons);

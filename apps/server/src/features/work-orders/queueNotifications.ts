@@ -1,6 +1,8 @@
 import {
   canReadWorkOrder,
   getNotificationReasons,
+  getRequestSupervisors,
+  isRequest,
   type WorkOrder,
   type WorkOrderMergeResult,
 } from '@tallywalk/core';
@@ -11,7 +13,10 @@ import type { Transaction } from '../../db/database';
 import { listActiveAdmins, listUsers } from '../users/userQueries';
 import { queueEmails, type QueuedEmail } from '../email/outbox';
 
-/** Queues one write's e-mails to active users. The admins get those of an inactive creator. */
+/**
+ * Queues one write's e-mails to active users. The admins get those of an inactive creator, and the
+ * site's supervisors those of a request, which has no creator.
+ */
 export async function queueNotifications(
   transaction: Transaction,
   clock: Clock,
@@ -29,13 +34,16 @@ export async function queueNotifications(
   ]);
   const isCreatorInactive = users.some((user) => user.id === createdById && !user.active);
   const admins = isCreatorInactive ? await listActiveAdmins(transaction, orgId) : [];
+  const standIns = isRequest(workOrder)
+    ? getRequestSupervisors(workOrder, await listUsers(transaction, createStaffScope(orgId)))
+    : admins;
   const eventIds = addedEvents.map((event) => event.id);
 
-  const emails = unionBy(admins, users, 'id').flatMap((user): QueuedEmail[] => {
-    const reasons = (admins.includes(user) ? getReasons(user.id) : reasonsByUserId).get(user.id);
+  const emails = unionBy(standIns, users, 'id').flatMap((user): QueuedEmail[] => {
+    const reasons = (standIns.includes(user) ? getReasons(user.id) : reasonsByUserId).get(user.id);
     if (!user.active || !user.hasEmail || !reasons) return [];
     if (!canReadWorkOrder(user, workOrder) && user.id !== stored?.assigneeId) return [];
-    const isForInactiveCreator = !reasonsByUserId.has(user.id);
+    const isForInactiveCreator = isCreatorInactive && !reasonsByUserId.has(user.id);
     const notification = { authorId, reasons, eventIds, isForInactiveCreator };
     const recipient = { orgId, userId: user.id, recipientEmail: user.email };
     return [{ ...recipient, kind: 'work_order', workOrderId, notification }];

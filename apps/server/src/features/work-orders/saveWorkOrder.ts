@@ -24,6 +24,7 @@ import { reportIfAssigneeInactive } from './inactiveAssigneeEmail';
 import { getOrderChanges } from './itemOrders';
 import { takeOrderNumber } from './orderNumbers';
 import { queueNotifications } from './queueNotifications';
+import { queueRequesterEmail } from './requesterDelivery';
 import { assertOrderIsKnown, assertReferencesAreKnown } from './workOrderReferences';
 
 type AuthenticatedWrite = WorkOrderWrite & { sender: AuthenticatedUser };
@@ -75,7 +76,7 @@ export async function applyWorkOrderWrite(
   transaction: Transaction,
   clock: Clock,
   stored: WorkOrder | null,
-  write: AuthenticatedWrite,
+  write: WorkOrderWrite,
 ): Promise<WorkOrder> {
   const { workOrderId, sender } = write;
   const result = mergeWorkOrder(stored, write, clock.getTimeMs());
@@ -89,6 +90,7 @@ export async function applyWorkOrderWrite(
     ? updateWorkOrder(transaction, stored, workOrder)
     : insertWorkOrder(transaction, workOrder, write));
   await queueNotifications(transaction, clock, stored, result, sender.id);
+  await queueRequesterEmail(transaction, clock, stored, workOrder);
   if (isNewAssignment(stored, workOrder))
     await reportIfAssigneeInactive(transaction, clock, workOrder);
   return workOrder;

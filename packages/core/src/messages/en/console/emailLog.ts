@@ -37,6 +37,7 @@ export const emailLog = {
     inactive_assignee: 'Work to reassign',
     former_inspector: 'Former inspector',
     morning: 'Missed and due',
+    request_fixed: 'Request fixed',
     invitation: 'Invitation',
     password_reset: 'Password reset',
     test: 'Test',

@@ -33,6 +33,7 @@ export * from './printing';
 export * from './readings';
 export * from './reports';
 export * from './requestSettings';
+export * from './requests';
 export * from './scheduleForm';
 export * from './schedules';
 export * from './scoreEmails';

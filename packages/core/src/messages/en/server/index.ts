@@ -9,6 +9,8 @@ export * from './inspectionReport';
 export * from './morningEmail';
 export * from './pdf';
 export * from './recipientPage';
+export * from './requestEmail';
+export * from './requestPages';
 export * from './scoreEmail';
 export * from './testEmail';
 export * from './workOrderEmail';

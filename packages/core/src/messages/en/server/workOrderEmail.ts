@@ -73,6 +73,7 @@ export const workOrderEmail = {
     assignee: 'You get this e-mail because this work order is assigned to you.',
     formerAssignee: 'You get this e-mail because this work order was assigned to you.',
     creator: 'You get this e-mail because you created this work order.',
+    request: 'You get this e-mail because you oversee the site that this request came from.',
     inactive_creator:
       'You get this e-mail because you are an admin, and the creator of this work order is deactivated.',
     escalated: 'You get this e-mail because this work order was escalated to you.',

@@ -40,6 +40,7 @@ export const emailLog: Translation<typeof english.emailLog> = {
     inactive_assignee: 'Trabajo por reasignar',
     former_inspector: 'Exinspector',
     morning: 'Omitidas y pendientes',
+    request_fixed: 'Solicitud resuelta',
     invitation: 'Invitación',
     password_reset: 'Cambio de contraseña',
     test: 'Prueba',

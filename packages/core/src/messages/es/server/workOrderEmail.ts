@@ -76,6 +76,7 @@ export const workOrderEmail: Translation<typeof english.workOrderEmail> = {
     assignee: 'Recibe este correo porque esta orden de trabajo está asignada a usted.',
     formerAssignee: 'Recibe este correo porque esta orden de trabajo estaba asignada a usted.',
     creator: 'Recibe este correo porque usted creó esta orden de trabajo.',
+    request: 'Recibe este correo porque supervisa el sitio del que vino esta solicitud.',
     inactive_creator:
       'Recibe este correo porque usted es administrador y la cuenta de quien creó esta orden de trabajo está desactivada.',
     escalated: 'Recibe este correo porque esta orden de trabajo se escaló a usted.',

@@ -1,0 +1,134 @@
+import {
+  DAY_MS,
+  getFixStatus,
+  RECIPIENT_LINK_DAY_COUNT,
+  REQUEST_STATUS_BY_ORDER_STATUS,
+  type RequestListReply,
+  type RequestProgress,
+} from '@tallywalk/core';
+import { and, desc, eq, gt, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
+import type { AccessScope } from '../../access/accessScope';
+import { matchSites } from '../../access/scopeConditions';
+import { getTimestamp } from '../../clock';
+import type { AppContext } from '../../context';
+import type { Queryable } from '../../db/database';
+import { matchAfterCursor, splitPage } from '../../db/keysetPages';
+import {
+  areas,
+  emailDeliveries,
+  emailLinkTokens,
+  organisations,
+  requests,
+  sites,
+  workOrders,
+} from '../../db/schema';
+import { hashToken } from '../auth/tokens';
+import { ACTIVE_CONDITION } from '../work-orders/workOrderQueries';
+
+export type Label = NonNullable<Awaited<ReturnType<typeof findLabel>>>;
+
+/** Finds nothing for a replaced token, or for an area or a site that is archived. */
+export async function findLabel(db: Queryable, labelToken: string) {
+  const [label] = await db
+    .select({
+      ...pick(areas, 'orgId', 'siteId', 'labelToken'),
+      areaId: areas.id,
+      areaName: areas.name,
+      siteName: sites.name,
+      /** `null` where the site accepts no requests. */
+      assigneeId: sql<
+        string | null
+      >`case when ${sites.acceptsRequests} then ${sites.defaultAssigneeId} end`,
+      organisation: pick(organisations, 'locale', 'timeZone'),
+    })
+    .from(areas)
+    .innerJoin(sites, and(eq(sites.orgId, areas.orgId), eq(sites.id, areas.siteId)))
+    .innerJoin(organisations, eq(organisations.id, areas.orgId))
+    .where(and(eq(areas.labelToken, labelToken), not(areas.archived), not(sites.archived)));
+  return label;
+}
+
+/** A request keeps the location that it was sent from, even if its order is moved. */
+async function listProgress(db: Queryable, condition: SQL | undefined, limit: number) {
+  const { orgId, id, createdAt } = workOrders;
+  const siteId = sql`coalesce(${requests.siteId}, ${workOrders.siteId})`;
+  const areaId = sql`case when ${requests.siteId} is null then ${workOrders.areaId} else ${requests.areaId} end`;
+  const rows = await db
+    .select({
+      id,
+      order: pick(workOrders, 'number', 'createdAt', 'status', 'completedAt', 'proofPhotoIds'),
+      ...pick(requests, 'description', 'language'),
+      siteName: sites.name,
+      areaName: areas.name,
+      organisation: organisations,
+    })
+    .from(workOrders)
+    .leftJoin(requests, and(eq(requests.orgId, orgId), eq(requests.workOrderId, id)))
+    .innerJoin(organisations, eq(organisations.id, orgId))
+    .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, siteId)))
+    .leftJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, areaId)))
+    .where(condition)
+    .orderBy(desc(createdAt), desc(id))
+    .limit(limit);
+  return rows.map(({ order, description, siteName, areaName, ...row }) => {
+    const progress: RequestProgress = {
+      ...pick(order, 'number', 'createdAt'),
+      siteName,
+      areaName,
+      description: description ?? '',
+      status: REQUEST_STATUS_BY_ORDER_STATUS[order.status],
+      ...(getFixStatus([order]) ?? { fixedAt: null, photoIds: [] }),
+    };
+    return { ...row, progress };
+  });
+}
+
+export async function findOrderProgress(
+  db: Queryable,
+  { orgId, workOrderId }: { orgId: string; workOrderId: string | null },
+  condition?: SQL,
+) {
+  if (workOrderId === null) return undefined;
+  const orderCondition = and(eq(workOrders.orgId, orgId), eq(workOrders.id, workOrderId));
+  return (await listProgress(db, and(orderCondition, condition), 1))[0];
+}
+
+/** `token` is from a label's form or from the completion e-mail. It expires after the order's end. */
+export async function findLinkedProgress(
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  token: string,
+) {
+  const tokenHash = hashToken(token);
+  const [orderKey] = await db
+    .select(pick(emailDeliveries, 'orgId', 'workOrderId'))
+    .from(emailLinkTokens)
+    .innerJoin(emailDeliveries, eq(emailDeliveries.id, emailLinkTokens.deliveryId))
+    .where(and(eq(emailLinkTokens.tokenHash, tokenHash), eq(emailDeliveries.kind, 'request_fixed')))
+    .unionAll(
+      db
+        .select(pick(requests, 'orgId', 'workOrderId'))
+        .from(requests)
+        .where(and(eq(requests.statusTokenHash, tokenHash), isNull(requests.clientId))),
+    );
+  const cutoff = getTimestamp(clock, -RECIPIENT_LINK_DAY_COUNT * DAY_MS);
+  const currentCondition = or(ACTIVE_CONDITION, gt(workOrders.updatedAt, cutoff));
+  return orderKey && findOrderProgress(db, orderKey, currentCondition);
+}
+
+export async function listClientRequests(
+  db: Queryable,
+  scope: AccessScope,
+  { cursor, limit, statusToken }: { cursor?: string; limit: number; statusToken?: string },
+): Promise<RequestListReply> {
+  const condition = and(
+    eq(requests.orgId, scope.orgId),
+    eq(requests.clientId, scope.id),
+    matchSites(scope, requests.siteId),
+    statusToken ? eq(requests.statusTokenHash, hashToken(statusToken)) : undefined,
+    matchAfterCursor(workOrders.createdAt, workOrders.id, cursor),
+  );
+  const rows = await listProgress(db, condition, limit + 1);
+  const { pageRows, nextCursor } = splitPage(rows, limit, (row) => row.progress.createdAt);
+  return { requests: pageRows.map((row) => row.progress), nextCursor };
+}
