@@ -41,7 +41,8 @@ async function capturePhoneScreens({ openPhone }: DemoSession): Promise<Buffer[]
   await getButton('Photo 1 of 1').waitFor();
   const run = await captureStablePage(phone);
 
-  await getButton(/^Full marks/).click();
+  await phone.getByRole('textbox', { name: 'Fridge temperature', exact: true }).fill('3.5');
+  await getButton(/^Full marks for/).click();
   await getButton('Submit').click();
   await phone.getByRole('button', { name: 'Submit' }).last().click();
   await getButton('Next area here').waitFor();

@@ -6,8 +6,10 @@ import {
   getDayStartMs,
   MINUTE_MS,
   type InspectionBody,
+  type TemplateItem,
 } from '@tallywalk/core';
 import range from 'lodash/range.js';
+import round from 'lodash/round.js';
 import type { DemoLocation, DemoSetup } from './loadSetup';
 import { DEMO_SITES } from './sites';
 
@@ -28,19 +30,33 @@ function getSeededFraction(seed: string): number {
   return createHash('sha256').update(seed).digest().readUInt32BE() / 2 ** 32;
 }
 
+/** `fraction` is uniform in [0, 1). A fault is a low rating, or a reading above the limit. */
+function createAnswerFields(item: TemplateItem, isFault: boolean, fraction: number) {
+  if (item.type === 'number') {
+    const offset = isFault ? 0.5 + 3 * fraction : -0.5 - 2.5 * fraction;
+    return { value: round((item.maxValue ?? 0) + offset, 1) };
+  }
+  if (item.type !== 'rating') throw new Error(`item.type must be rating or number, got ${item.type}`);
+  const { maxRating } = item;
+  if (isFault) return { rating: Math.ceil(fraction * Math.max(maxRating - 2, 0)) };
+  return { rating: maxRating - Number(maxRating > 1 && fraction < MINOR_FAULT_PROBABILITY) };
+}
+
 export function buildInspection(plan: InspectionPlan): InspectionBody {
   const { siteId, areaId, template, demoItems } = plan.location;
   const results = template.items.map((item, itemIndex) => {
-    if (item.type !== 'rating') return createEmptyResult(item.id);
-    const { id, maxRating } = item;
     const { faultNote = '', faultFactor = 1 } = demoItems[itemIndex] ?? {};
-    const faultProbability = plan.faultProbability * faultFactor;
-    const fraction = getSeededFraction(`${plan.seed} ${itemIndex}`);
-    const isFault = fraction < faultProbability;
-    const rating = isFault
-      ? Math.ceil((fraction / faultProbability) * (maxRating - 2))
-      : maxRating - Number(fraction > 1 - MINOR_FAULT_PROBABILITY);
-    return { ...createEmptyResult(id), rating, answered: true, note: isFault ? faultNote : '' };
+    const seed = `${plan.seed} ${itemIndex}`;
+    const isFault = getSeededFraction(seed) < plan.faultProbability * faultFactor;
+    const fraction = getSeededFraction(`${seed} answer`);
+    // Squaring makes the first reason the most frequent.
+    const reason = item.failureReasons[Math.floor(fraction ** 2 * item.failureReasons.length)];
+    return {
+      ...createEmptyResult(item.id),
+      ...createAnswerFields(item, isFault, fraction),
+      ...(isFault && { note: faultNote, reasons: reason ? [reason] : [] }),
+      answered: true,
+    };
   });
   return {
     siteId,

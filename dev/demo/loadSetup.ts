@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { applyItemDefaults, type ServiceLevel, type Template } from '@tallywalk/core';
+import { applyItemDefaults, type ServiceLevel, type Template, type TemplateItemInput } from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
 import type { AppContext } from '../../apps/server/src/context';
 import type { AuthenticatedUser } from '../../apps/server/src/features/auth/authenticator';
@@ -35,9 +35,9 @@ export interface DemoSetup {
 }
 
 function buildTemplate(orgId: string, demoTemplate: DemoTemplate): Template {
-  const { name, passThreshold, maxRating } = demoTemplate;
-  const items = demoTemplate.items.map(({ label, weight = 1 }, order) => {
-    return applyItemDefaults({ id: randomUUID(), label, maxRating, weight, order });
+  const { name, passThreshold, maxRating, areaTypes = [] } = demoTemplate;
+  const items = demoTemplate.items.map((item, order) => {
+    return applyItemDefaults({ id: randomUUID(), maxRating, order, ...item } as TemplateItemInput);
   });
   return {
     id: randomUUID(),
@@ -45,8 +45,8 @@ function buildTemplate(orgId: string, demoTemplate: DemoTemplate): Template {
     name,
     passThreshold,
     items,
-    areaTypes: [],
     isInternal: false,
+    areaTypes,
     version: 1,
     archived: false,
   };
@@ -93,8 +93,8 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
       defaultAssigneeId: site.defaultAssignee && users[site.defaultAssignee].id,
     });
     const serviceLevel = await loadServiceLevel(db, orgId, siteId);
-    for (const [code, name, templateKey] of site.areas) {
-      const { id: areaId } = await saveArea(context, { ...createRecord(), siteId, name, code });
+    for (const [code, name, templateKey, typeName, groupName] of site.areas) {
+      const { id: areaId } = await saveArea(context, { ...createRecord(), siteId, name, code, typeName, groupName });
       const template = templates[templateKey];
       const demoItems = DEMO_TEMPLATES[templateKey].items;
       locations.push({ site, siteId, serviceLevel, areaId, areaCode: code, template, demoItems });

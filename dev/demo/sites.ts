@@ -38,7 +38,7 @@ export interface DemoSite {
   defaultAssignee?: UserKey;
   /** The probability that an item gets a low rating, or `null` on a day without an inspection. */
   getFaultProbability(daysAgo: number): number | null;
-  areas: [code: string, name: string, template: TemplateKey][];
+  areas: [code: string, name: string, template: TemplateKey, typeName: string, groupName?: string][];
 }
 
 export const DEMO_SITES: DemoSite[] = [
@@ -50,13 +50,13 @@ export const DEMO_SITES: DemoSite[] = [
     inspector: 'inspector',
     getFaultProbability: () => 0.06,
     areas: [
-      ['HO-001', 'Reception', 'general'],
-      ['HO-012', 'Ground floor washroom', 'washroom'],
-      ['HO-101', 'Open office', 'general'],
-      ['HO-104', 'Staff kitchen', 'kitchen'],
-      ['HO-202', 'Meeting room 2', 'general'],
-      ['HO-210', 'Meeting room 10', 'general'],
-      ['HO-S1', 'East stairwell', 'safety'],
+      ['HO-001', 'Reception', 'general', 'Reception', 'Floor 0'],
+      ['HO-012', 'Ground floor washroom', 'washroom', 'Washroom', 'Floor 0'],
+      ['HO-101', 'Open office', 'general', 'Office', 'Floor 1'],
+      ['HO-104', 'Staff kitchen', 'kitchen', 'Kitchen', 'Floor 1'],
+      ['HO-202', 'Meeting room 2', 'general', 'Office', 'Floor 2'],
+      ['HO-210', 'Meeting room 10', 'general', 'Office', 'Floor 2'],
+      ['HO-S1', 'East stairwell', 'safety', 'Corridor'],
     ],
   },
   {
@@ -67,11 +67,11 @@ export const DEMO_SITES: DemoSite[] = [
     inspector: 'inspector',
     getFaultProbability: () => 0.015,
     areas: [
-      ['EC-01', 'Waiting room', 'general'],
-      ['EC-03', 'Consulting room 1', 'general'],
-      ['EC-04', 'Consulting room 2', 'general'],
-      ['EC-07', 'Patient washroom', 'washroom'],
-      ['EC-09', 'Rear corridor', 'safety'],
+      ['EC-01', 'Waiting room', 'general', 'Reception'],
+      ['EC-03', 'Consulting room 1', 'general', 'Consulting room'],
+      ['EC-04', 'Consulting room 2', 'general', 'Consulting room'],
+      ['EC-07', 'Patient washroom', 'washroom', 'Washroom'],
+      ['EC-09', 'Rear corridor', 'safety', 'Corridor'],
     ],
   },
   {
@@ -84,12 +84,12 @@ export const DEMO_SITES: DemoSite[] = [
     // Its scores have fallen over the last five weeks.
     getFaultProbability: (daysAgo) => Math.max(0.04, 0.32 - daysAgo * 0.008),
     areas: [
-      ['NS-A1', 'Main hall', 'general'],
-      ['NS-A4', 'Canteen', 'kitchen'],
-      ['NS-B2', 'Classroom 2', 'general'],
-      ['NS-B11', 'Classroom 11', 'general'],
-      ['NS-C1', 'Changing rooms', 'washroom'],
-      ['NS-C5', 'Science corridor', 'safety'],
+      ['NS-A1', 'Main hall', 'general', 'Hall', 'Block A'],
+      ['NS-A4', 'Canteen', 'kitchen', 'Kitchen', 'Block A'],
+      ['NS-B2', 'Classroom 2', 'general', 'Classroom', 'Block B'],
+      ['NS-B11', 'Classroom 11', 'general', 'Classroom', 'Block B'],
+      ['NS-C1', 'Changing rooms', 'washroom', 'Washroom', 'Block C'],
+      ['NS-C5', 'Science corridor', 'safety', 'Corridor', 'Block C'],
     ],
   },
   {
@@ -100,10 +100,10 @@ export const DEMO_SITES: DemoSite[] = [
     inspector: 'supervisor',
     getFaultProbability: (daysAgo) => 0.03 + daysAgo * 0.001,
     areas: [
-      ['RL-1', 'Reading room', 'general'],
-      ['RL-2', 'Café', 'kitchen'],
-      ['RL-3', 'Public washroom', 'washroom'],
-      ['RL-B', 'Basement archive', 'safety'],
+      ['RL-1', 'Reading room', 'general', 'Hall', 'Ground floor'],
+      ['RL-2', 'Café', 'kitchen', 'Kitchen', 'Ground floor'],
+      ['RL-3', 'Public washroom', 'washroom', 'Washroom', 'Ground floor'],
+      ['RL-B', 'Basement archive', 'safety', 'Store', 'Basement'],
     ],
   },
   {
@@ -114,9 +114,9 @@ export const DEMO_SITES: DemoSite[] = [
     inspector: 'secondInspector',
     getFaultProbability: (daysAgo) => (daysAgo > 40 ? 0.08 : null),
     areas: [
-      ['WD-1', 'Loading bay', 'safety'],
-      ['WD-2', 'Drivers’ kitchen', 'kitchen'],
-      ['WD-3', 'Dispatch office', 'general'],
+      ['WD-1', 'Loading bay', 'safety', 'Store'],
+      ['WD-2', 'Drivers’ kitchen', 'kitchen', 'Kitchen'],
+      ['WD-3', 'Dispatch office', 'general', 'Office'],
     ],
   },
 ];

@@ -1,8 +1,9 @@
-export interface DemoItem {
+import type { TemplateItem } from '@tallywalk/core';
+
+export type DemoItem = Partial<TemplateItem> & {
   label: string;
-  /** The inspector's note on a low rating. */
-  faultNote: string;
-  weight?: number;
+  /** The inspector's note on a failing answer. */
+  faultNote?: string;
   /** Multiplies the site's fault probability. */
   faultFactor?: number;
 }
@@ -11,6 +12,7 @@ export interface DemoTemplate {
   name: string;
   passThreshold: number;
   maxRating: number;
+  areaTypes?: string[];
   items: DemoItem[];
 }
 
@@ -64,14 +66,16 @@ export const DEMO_TEMPLATES: Record<TemplateKey, DemoTemplate> = {
     name: 'Kitchen hygiene',
     passThreshold: 80,
     maxRating: 5,
+    areaTypes: ['Kitchen'],
     items: [
-      { label: 'Worktops sanitised', faultNote: 'Crumbs behind the toaster.', weight: 2 },
-      { label: 'Waste removed', faultNote: 'Bin is overflowing onto the floor.', weight: 3, faultFactor: 2 },
-      { label: 'Sink and drainer', faultNote: 'Tea stains, and the drain is slow.', weight: 2 },
-      { label: 'Fridge clean, food in date', faultNote: 'Out-of-date milk on the top shelf.', faultFactor: 2 },
-      { label: 'Microwave inside and out', faultNote: 'Sauce baked onto the roof.', faultFactor: 3 },
-      { label: 'Floor free of grease', faultNote: 'Slippery in front of the sink.' },
-      { label: 'Cloths colour coded', faultNote: 'A red cloth was left on the worktop.' },
+      { section: 'Preparation', label: 'Worktops sanitised', faultNote: 'Crumbs behind the toaster.', weight: 2 },
+      { section: 'Preparation', label: 'Waste removed', faultNote: 'Bin is overflowing onto the floor.', weight: 3, faultFactor: 2 },
+      { section: 'Fridge', label: 'Fridge temperature', type: 'number', unit: '°C', minValue: 0, maxValue: 5, isCritical: true, faultFactor: 2, failureReasons: ['Door left open', 'Overloaded', 'Damaged seal'], guidance: 'Use the probe between packs on the top shelf, not the display.' },
+      { section: 'Fridge', label: 'Fridge clean, food in date', faultFactor: 2, failureReasons: ['Out of date', 'No label', 'Spills'] },
+      { section: 'Cleaning', label: 'Sink and drainer', weight: 2, failureReasons: ['Stains', 'Limescale', 'Slow drain'] },
+      { section: 'Cleaning', label: 'Microwave inside and out', faultFactor: 3, failureReasons: ['Baked-on food', 'Grease'] },
+      { section: 'Cleaning', label: 'Floor free of grease', faultNote: 'Slippery in front of the sink.' },
+      { section: 'Cleaning', label: 'Cloths colour coded', faultNote: 'A red cloth was left on the worktop.', maxRating: 1, ratingLabels: ['No', 'Yes'] },
     ],
   },
   safety: {

@@ -1,6 +1,6 @@
 import { MINUTE_MS, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { inspections, organisations, users, workOrders } from '../../apps/server/src/db/schema';
+import { areas, inspections, organisations, users, workOrders } from '../../apps/server/src/db/schema';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { DEMO_USERS, getDemoLogin, LISTED_LOGINS } from '../../dev/demo/users';
@@ -29,6 +29,13 @@ test('loads once, with a login for each role, no unsent e-mail and an order abou
   }
   const orders = await server.db.select().from(workOrders);
   expect(new Set(orders.map(({ status }) => status))).toEqual(new Set(WORK_ORDER_STATUSES));
+
+  const admin = (await server.request('POST', '/auth/login', { body: getDemoLogin('admin') })).body;
+  const canteen = (await server.db.select().from(areas)).find(({ name }) => name === 'Canteen');
+  const readingsPath = `/reports/readings?areaId=${canteen.id}&from=2000-01-01&to=2999-01-01`;
+  const [{ readings }] = (await server.request('GET', readingsPath, { user: admin })).body.series;
+  expect(canteen).toMatchObject({ groupName: 'Block A', typeName: 'Kitchen' });
+  expect(new Set(readings.map(({ isFailing }) => isFailing))).toEqual(new Set([true, false]));
 
   server.clock.setTime(startTimeMs);
   expect(await runEscalations(server.context)).toBe(0);
