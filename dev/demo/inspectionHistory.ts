@@ -36,7 +36,8 @@ function createAnswerFields(item: TemplateItem, isFault: boolean, fraction: numb
     const offset = isFault ? 0.5 + 3 * fraction : -0.5 - 2.5 * fraction;
     return { value: round((item.maxValue ?? 0) + offset, 1) };
   }
-  if (item.type !== 'rating') throw new Error(`item.type must be rating or number, got ${item.type}`);
+  if (item.type !== 'rating')
+    throw new Error(`item.type must be rating or number, got ${item.type}`);
   const { maxRating } = item;
   if (isFault) return { rating: Math.ceil(fraction * Math.max(maxRating - 2, 0)) };
   return { rating: maxRating - Number(maxRating > 1 && fraction < MINOR_FAULT_PROBABILITY) };

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { applyItemDefaults, type ServiceLevel, type Template, type TemplateItemInput } from '@tallywalk/core';
+import {
+  applyItemDefaults,
+  type ServiceLevel,
+  type Template,
+  type TemplateItemInput,
+} from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
 import type { AppContext } from '../../apps/server/src/context';
 import type { AuthenticatedUser } from '../../apps/server/src/features/auth/authenticator';
@@ -94,7 +99,14 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
     });
     const serviceLevel = await loadServiceLevel(db, orgId, siteId);
     for (const [code, name, templateKey, typeName, groupName] of site.areas) {
-      const { id: areaId } = await saveArea(context, { ...createRecord(), siteId, name, code, typeName, groupName });
+      const { id: areaId } = await saveArea(context, {
+        ...createRecord(),
+        siteId,
+        name,
+        code,
+        typeName,
+        groupName,
+      });
       const template = templates[templateKey];
       const demoItems = DEMO_TEMPLATES[templateKey].items;
       locations.push({ site, siteId, serviceLevel, areaId, areaCode: code, template, demoItems });

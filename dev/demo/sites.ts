@@ -38,7 +38,13 @@ export interface DemoSite {
   defaultAssignee?: UserKey;
   /** The probability that an item gets a low rating, or `null` on a day without an inspection. */
   getFaultProbability(daysAgo: number): number | null;
-  areas: [code: string, name: string, template: TemplateKey, typeName: string, groupName?: string][];
+  areas: [
+    code: string,
+    name: string,
+    template: TemplateKey,
+    typeName: string,
+    groupName?: string,
+  ][];
 }
 
 export const DEMO_SITES: DemoSite[] = [

@@ -6,7 +6,7 @@ export type DemoItem = Partial<TemplateItem> & {
   faultNote?: string;
   /** Multiplies the site's fault probability. */
   faultFactor?: number;
-}
+};
 
 export interface DemoTemplate {
   name: string;

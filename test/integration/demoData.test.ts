@@ -1,6 +1,12 @@
 import { MINUTE_MS, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { areas, inspections, organisations, users, workOrders } from '../../apps/server/src/db/schema';
+import {
+  areas,
+  inspections,
+  organisations,
+  users,
+  workOrders,
+} from '../../apps/server/src/db/schema';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { DEMO_USERS, getDemoLogin, LISTED_LOGINS } from '../../dev/demo/users';
