@@ -35,7 +35,7 @@ export function ScheduleGridCard({ coverage, query, isOnlyGrid }: ScheduleGridCa
   const schedule = useSetupData().scheduleById.get(scheduleId);
   const canExcuse = usePermission('manageSetup') && coverage.missedCount > 0;
   const [isExcusing, excuseDialog] = useDisclosure();
-  const [savedView, saveView] = useHistoryState(`grid ${scheduleId}`, INITIAL_VIEW);
+  const [savedView, saveView] = useHistoryState(`gridView:${scheduleId}`, INITIAL_VIEW);
   // History state updates asynchronously, so the inputs are controlled by a local copy.
   const [view, setView] = useState(savedView);
   const [search] = useDebouncedValue(view.search, SEARCH_DELAY_MS);
