@@ -77,6 +77,22 @@ it('excuses ended periods at one site with a reason, until that is withdrawn', a
   expect(await getCoverage()).toMatchObject({ missedCount: 5, excusals: [] });
 });
 
+it('narrows by site, client, template and schedule', async () => {
+  const depot = await scenario.createOtherSite({ clientName: 'Westfield Ltd' });
+  await putSchedule({ siteIds: [scenario.org.site.id, depot.id] });
+  await putSchedule({ id: randomUUID(), sampleSize: 1 });
+  for (const [query, missedCount] of [
+    [{}, 8],
+    [{ siteId: depot.id }, 2],
+    [{ clientName: 'westfield LTD' }, 2],
+    [{ clientName: 'Other' }, 0],
+    [{ templateId: randomUUID() }, 0],
+    [{ scheduleId: scenario.scheduleId }, 6],
+  ]) {
+    expect(await getCoverage(query), JSON.stringify(query)).toMatchObject({ missedCount });
+  }
+});
+
 it('pages, searches and filters the grid, whose cells name their inspections', async () => {
   const { lobby, ward, scheduleId } = scenario;
   await putSchedule({ startDate: '2027-01-11' });

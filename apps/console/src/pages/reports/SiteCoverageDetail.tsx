@@ -22,7 +22,7 @@ export function SiteCoverageDetail({
   if (count === 0) return null;
   return (
     <CellDetail>
-      <div>{t('console.coverage.inspectedAreas', { inspectedAreaCount, count })}</div>
+      <div>{t('console.coverage.areaRatio', { inspectedAreaCount, count })}</div>
       {coverageText && (
         <TextLink to={getCoverageUrl({ ...filters, siteId })} display="inline-block" lh="1.5rem">
           {coverageText}

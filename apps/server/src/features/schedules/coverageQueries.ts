@@ -1,7 +1,9 @@
 import {
   assembleCoverage,
+  filterScheduleSites,
   getCalendarDay,
   getEnclosingRange,
+  getMatchKey,
   selectSchedulePeriods,
   type Coverage,
   type CoverageQuery,
@@ -17,6 +19,7 @@ import { inspections } from '../../db/schema';
 import { selectEpochDay } from '../inspections/epochDay';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { listSchedules } from '../setup/scheduleRecords';
+import { listSites } from '../setup/setupQueries';
 
 async function loadDaysByAreaId(
   db: Queryable,
@@ -68,7 +71,16 @@ export async function loadSchedulePeriods(
     scope,
     query.scheduleId ? [query.scheduleId] : undefined,
   );
-  return selectSchedulePeriods(schedules, query, today);
+  if (!query.clientName) return selectSchedulePeriods(schedules, query, today);
+  const clientKey = getMatchKey(query.clientName);
+  const sites = await listSites(db, scope);
+  const siteIds = new Set(
+    sites.filter((site) => getMatchKey(site.clientName ?? '') === clientKey).map(({ id }) => id),
+  );
+  const clientSchedules = schedules.map((schedule) =>
+    filterScheduleSites(schedule, (siteId) => siteIds.has(siteId)),
+  );
+  return selectSchedulePeriods(clientSchedules, query, today);
 }
 
 export async function loadCoverage(

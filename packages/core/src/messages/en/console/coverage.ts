@@ -5,6 +5,8 @@ export const coverage = {
   soFar: '{{completedCount, number}} of {{requiredCount, number}} so far',
   inspectedAreas_one: '{{inspectedAreaCount, number}} of {{count, number}} area inspected',
   inspectedAreas_other: '{{inspectedAreaCount, number}} of {{count, number}} areas inspected',
+  areaRatio_one: '{{inspectedAreaCount, number}} of {{count, number}} area',
+  areaRatio_other: '{{inspectedAreaCount, number}} of {{count, number}} areas',
   noSchedules: {
     title: 'Nothing is scheduled yet',
     description: 'Once a site has a schedule, this page shows what was done and what was missed.',

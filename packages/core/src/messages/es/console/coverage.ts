@@ -3,11 +3,13 @@ import type * as english from '../../en/console/coverage';
 
 export const coverage: Translation<typeof english.coverage> = {
   export: 'Exportar CSV',
-  allSchedules: 'Toda programación',
+  allSchedules: 'Programación',
   percent: '{{percent}} de cobertura',
   soFar: '{{completedCount, number}} de {{requiredCount, number}} hasta ahora',
   inspectedAreas_one: '{{inspectedAreaCount, number}} de {{count, number}} área inspeccionada',
   inspectedAreas_other: '{{inspectedAreaCount, number}} de {{count, number}} áreas inspeccionadas',
+  areaRatio_one: '{{inspectedAreaCount, number}} de {{count, number}} área',
+  areaRatio_other: '{{inspectedAreaCount, number}} de {{count, number}} áreas',
   noSchedules: {
     title: 'Aún no hay nada programado',
     description:
