@@ -55,6 +55,7 @@ function deleteUnreferencedSetup(databases: Databases, user: UserAccess): void {
   restoreWorkLocations(databases, user);
 
   const ruleIds = new Set(cache.sites.getRecords().map((site) => site.escalationRuleId));
+  ruleIds.add(work.account.getValue()?.organisation.defaultEscalationRuleId ?? null);
   retainRecords(cache.escalationRules, ({ id }) => ruleIds.has(id));
 }
 
