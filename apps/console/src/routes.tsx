@@ -26,6 +26,7 @@ const signedInRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/reports" replace /> },
   ...createLazyRoutes({
     reports: async () => (await import('./pages/reports/ReportsPage')).ReportsPage,
+    'reports/on-time': async () => (await import('./pages/on-time/OnTimePage')).OnTimePage,
     coverage: async () => (await import('./pages/coverage/CoveragePage')).CoveragePage,
     inspections: async () =>
       (await import('./pages/inspections/InspectionListPage')).InspectionListPage,

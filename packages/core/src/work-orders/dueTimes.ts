@@ -60,6 +60,17 @@ export function formatTimeOverdue(
     : i18n.formatDuration(durationMs);
 }
 
+/** Returns `Was first due 4 Jan 09:31` for an order whose due time was moved after it was missed. */
+export function describeMissedDueTime(
+  { dueAt, countedDueAt, completedAt }: DueState & CompletionState,
+  nowMs: number,
+  { t, formatInlineRelativeTime }: I18n,
+): string | null {
+  if (!countedDueAt || countedDueAt === dueAt) return null;
+  if (completedAt && completedAt <= countedDueAt) return null;
+  return t('common.serviceLevels.missedDueTime', { time: formatInlineRelativeTime(countedDueAt, nowMs) });
+}
+
 /** Returns `5 hours overdue`, `3 days late` for a late completion, or `null` for neither. */
 export function describeLateness(
   order: DueState & CompletionState & Pick<WorkOrder, 'priority'>,
@@ -67,7 +78,7 @@ export function describeLateness(
   serviceLevel: ServiceLevel,
   i18n: I18n,
 ): string | null {
-  const { t, formatInlineRelativeTime } = i18n;
+  const { t } = i18n;
   if (isOverdue(order, nowMs)) {
     const duration = formatTimeOverdue(order, nowMs, serviceLevel, i18n);
     return duration
@@ -75,12 +86,7 @@ export function describeLateness(
       : t('common.serviceLevels.overdue');
   }
   if (!isLateCompletion(order)) return null;
-  const { dueAt, countedDueAt, completedAt } = order;
-  if (countedDueAt !== dueAt) {
-    return t('common.serviceLevels.missedDueTime', {
-      time: formatInlineRelativeTime(countedDueAt, nowMs),
-    });
-  }
-  const duration = formatTimeOverdue(order, Date.parse(completedAt), serviceLevel, i18n);
+  if (order.countedDueAt !== order.dueAt) return describeMissedDueTime(order, nowMs, i18n);
+  const duration = formatTimeOverdue(order, Date.parse(order.completedAt), serviceLevel, i18n);
   return duration && t('common.serviceLevels.lateBy', { duration });
 }

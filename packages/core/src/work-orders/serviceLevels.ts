@@ -4,10 +4,11 @@ import {
   type Organisation,
   type Site,
   type WorkingCalendar,
+  type WorkingHours,
 } from '../setup';
 import type { Priority } from './workOrderSchemas';
 
-type RuleTerms = Pick<EscalationRule, 'levels' | 'dueMinutesByPriority' | 'workingHours'>;
+export type RuleTerms = Pick<EscalationRule, 'levels' | 'dueMinutesByPriority' | 'workingHours'>;
 
 /** What decides when the orders of one site are due, and when they escalate. */
 export interface ServiceLevel extends RuleTerms {
@@ -47,9 +48,13 @@ export function getServiceLevel(setup: RuleSetup, siteId: string | null): Servic
 }
 
 /** An urgent order ignores the working hours. */
+export function getPriorityHours(priority: Priority, workingHours: WorkingHours | null): WorkingHours | null {
+  return priority === 'urgent' ? null : workingHours;
+}
+
 export function getWorkingCalendar(
   priority: Priority,
   { workingHours, timeZone }: WorkingCalendar,
 ): WorkingCalendar {
-  return { workingHours: priority === 'urgent' ? null : workingHours, timeZone };
+  return { workingHours: getPriorityHours(priority, workingHours), timeZone };
 }

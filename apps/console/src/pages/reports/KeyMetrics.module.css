@@ -52,6 +52,11 @@
     grid-auto-columns: minmax(0, 1fr);
     grid-auto-flow: column;
     gap: var(--mantine-spacing-md);
+
+    &:has(> :nth-child(6)) {
+      grid-template-columns: repeat(3, minmax(0, 1fr));
+      grid-auto-flow: row;
+    }
   }
 }
 

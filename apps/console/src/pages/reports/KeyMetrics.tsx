@@ -4,6 +4,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
+import { OnTimeReportLink } from '../on-time/OnTimeMetric';
 import { ChangeChip } from './ChangeChip';
 import { CoverageMetric } from './CoverageMetric';
 import { KeyMetric, KeyMetricGrid } from './KeyMetric';
@@ -82,6 +83,7 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
           to={getWorkOrdersUrl({ overdue: true, siteId: filters.siteId })}
         />
       )}
+      <OnTimeReportLink filters={filters} />
     </KeyMetricGrid>
   );
 }

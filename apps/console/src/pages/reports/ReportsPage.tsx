@@ -19,6 +19,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useOwnSites } from '../../hooks/useOwnSites';
 import { ExportMenu } from '../inspections/ExportMenu';
+import { useOnTimeReport } from '../on-time/useOnTimeReport';
 import { AreaRankingCards } from './AreaRankingCards';
 import { FailingItemsCard } from './FailingItemsCard';
 import { KeyMetrics } from './KeyMetrics';
@@ -49,9 +50,10 @@ export function ReportsPage() {
     enabled: showsWorkOrders,
   });
   const coverageQuery = useReportCoverage(filters);
+  const onTimeQuery = useOnTimeReport(filters).reportQuery;
   const counts = countsQuery.data;
   const filterKey = JSON.stringify(filters);
-  const isLoading = [reportQuery, failingItemsQuery, countsQuery, coverageQuery].some(
+  const isLoading = [reportQuery, failingItemsQuery, countsQuery, coverageQuery, onTimeQuery].some(
     (result) => result.isEnabled && (result.isPending || result.isPlaceholderData),
   );
   const siteReports = reportQuery.data?.sites;

@@ -1,4 +1,4 @@
-import { formatScore } from '@tallywalk/core';
+import { formatScore, type I18n, MINUTE_MS, type OnTimeMetrics } from '@tallywalk/core';
 
 export const NO_VALUE = '–';
 
@@ -8,6 +8,10 @@ export function formatAverage(averageScore: number | null): string {
 
 export function formatPassRate(passRate: number | null): string {
   return passRate === null ? NO_VALUE : `${formatScore(passRate)}%`;
+}
+
+export function formatMedianTime({ medianMinutesToComplete }: OnTimeMetrics, { formatDuration }: I18n): string {
+  return medianMinutesToComplete === null ? NO_VALUE : formatDuration(medianMinutesToComplete * MINUTE_MS);
 }
 
 export function formatSignedChange(change: number): string {

@@ -1,12 +1,12 @@
-import { Checkbox, Group, Radio, Select, Stack, TextInput } from '@mantine/core';
-import { ALL_WEEKDAYS, getWeekdayName, parseDecimal, PERIOD_UNITS } from '@tallywalk/core';
+import { Group, Radio, Select, Stack, TextInput } from '@mantine/core';
+import { parseDecimal, PERIOD_UNITS } from '@tallywalk/core';
 import { SectionCard } from '../../components/SectionCard';
+import { WeekdaysInput } from '../../forms/WeekdaysInput';
 import { useI18n } from '../../hooks/useI18n';
 import type { ScheduleForm } from './scheduleValues';
 
 export function FrequencyCard({ form }: { form: ScheduleForm }) {
-  const i18n = useI18n();
-  const { t } = i18n;
+  const { t } = useI18n();
   const { periodUnit, periodLength, isSample } = form.values;
   const count = parseDecimal(periodLength) || 1;
   const countField = isSample ? 'sampleSize' : 'inspectionsPerArea';
@@ -38,21 +38,10 @@ export function FrequencyCard({ form }: { form: ScheduleForm }) {
           />
         </Group>
         {periodUnit === 'day' && (
-          <Checkbox.Group
+          <WeekdaysInput
             label={t('console.scheduleForm.weekdays')}
             {...form.getInputProps('weekdays')}
-          >
-            <Group gap="0 1.25rem">
-              {ALL_WEEKDAYS.map((weekday) => (
-                <Checkbox
-                  key={weekday}
-                  value={String(weekday)}
-                  label={getWeekdayName(i18n, weekday, 'short')}
-                  py="sm"
-                />
-              ))}
-            </Group>
-          </Checkbox.Group>
+/>
         )}
         <Group align="flex-start">
           <Radio.Group

@@ -1,4 +1,4 @@
-import { ActionIcon, Fieldset, Group, MultiSelect, NativeSelect, TextInput } from '@mantine/core';
+import { ActionIcon, Fieldset, MultiSelect } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { isStaff } from '@tallywalk/core';
@@ -6,7 +6,7 @@ import { type SetupData, useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
 import { createOptionsFilter } from '../../../components/optionsFilter';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
-import { DELAY_UNITS } from './describeRule';
+import { DurationInput } from './DurationInput';
 import type { RuleValues } from './ruleValues';
 
 interface LevelFieldsProps {
@@ -26,8 +26,6 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
   const { t } = useI18n();
   const level = levelIndex + 1;
   const path = `levels.${levelIndex}`;
-  // The body has one field for the two inputs of the delay.
-  const delayErrorPath = `${path}.afterMinutesOverdue`;
   const selectedUserIds = form.values.levels[levelIndex]?.notifyUserIds ?? [];
   const userOptions = useSetupData()
     .users.filter(
@@ -43,30 +41,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
       p="sm"
       pt={4}
     >
-      <Group
-        gap="xs"
-        align="flex-start"
-        wrap="nowrap"
-        onChange={() => form.clearFieldError(delayErrorPath)}
-      >
-        <TextInput
-          label={t('console.escalationRules.level.delay')}
-          inputMode="decimal"
-          flex="1 1 7rem"
-          {...form.getInputProps(`${path}.delay`)}
-          data-path={delayErrorPath}
-          error={form.errors[delayErrorPath]}
-        />
-        <NativeSelect
-          label={t('console.escalationRules.level.unit')}
-          flex="1 0 7rem"
-          rightSectionWidth={28}
-          data={DELAY_UNITS.map((unit) => ({
-            value: unit,
-            label: t(`console.escalationRules.units.${unit}`),
-          }))}
-          {...form.getInputProps(`${path}.unit`)}
-        />
+      <DurationInput form={form} label={t('console.escalationRules.level.delay')} path={path} errorPath={`${path}.afterMinutesOverdue`} isWorkingTime={form.values.hasWorkingHours}>
         <ActionIcon
           aria-label={t('console.escalationRules.level.remove', { level })}
           color="red"
@@ -75,7 +50,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
         >
           <Icon path={mdiTrashCanOutline} />
         </ActionIcon>
-      </Group>
+      </DurationInput>
       <MultiSelect
         label={t('console.escalationRules.level.recipients')}
         placeholder={

@@ -1,6 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import { mdiArrowUpBoldOutline } from '@mdi/js';
-import { type EscalationRule } from '@tallywalk/core';
+import { type EscalationRule, findSiteRule, getCalendarDay } from '@tallywalk/core';
 import { useState } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import { EmptyState } from '../../../components/EmptyState';
@@ -9,34 +9,45 @@ import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
 import { TextLink } from '../../../components/TextLink';
 import { useI18n } from '../../../hooks/useI18n';
+import { useNowMs } from '../../../hooks/useNowMs';
 import { AddButton } from '../common/AddButton';
 import { NextStepNotice } from '../common/NextStepNotice';
-import { describeRule } from './describeRule';
+import { describeDueTimes, describeRule, describeWorkingHours } from './describeRule';
 import { RuleDialog } from './RuleDialog';
+import { UnescalatedSitesNotice } from './UnescalatedSitesNotice';
 
 function RuleCard({ rule, onEdit }: { rule: EscalationRule; onEdit: () => void }) {
   const i18n = useI18n();
   const { t } = i18n;
-  const { sites, userById } = useSetupData();
+  const setupData = useSetupData();
+  const { organisation, sites, userById } = setupData;
+  const today = getCalendarDay(useNowMs(), organisation.timeZone);
+  const isDefault = organisation.defaultEscalationRuleId === rule.id;
   const siteCount = sites.filter(
-    (site) => !site.archived && site.escalationRuleId === rule.id,
+    (site) => !site.archived && findSiteRule(setupData, site.id)?.id === rule.id,
   ).length;
   return (
     <SectionCard
       title={rule.name}
       description={siteCount > 0 && t('console.escalationRules.usage', { count: siteCount })}
-      actions={
+      actions={<>
+{isDefault && <StatusChip tone="info">{t('console.serviceLevels.default.chip')}</StatusChip>}
         <Button
           variant="outline"
           aria-label={t('console.escalationRules.editLabel', { name: rule.name })}
           onClick={onEdit}
         >
           {t('console.escalationRules.edit')}
-        </Button>
+        </Button></>
       }
     >
-      <Text>{describeRule(rule.levels, userById, i18n)}</Text>
-      {siteCount === 0 && (
+      <Text>{describeRule(rule, userById, i18n)}</Text>
+      <Text size="sm" fw={600} mt="xs">{t('console.serviceLevels.timeAllowed')}</Text>
+      <Text size="sm" c="dimmed">{describeDueTimes(rule, i18n)}</Text>
+      {rule.workingHours && (<>
+      <Text size="sm" fw={600} mt="xs">{t('console.serviceLevels.hours.title')}</Text>
+      <Text size="sm" c="dimmed">{describeWorkingHours(rule.workingHours, today, i18n)}</Text></>)}
+      {siteCount === 0 && !isDefault && (
         <Group gap="xs" mt="xs">
           <StatusChip tone="warning">{t('console.escalationRules.unused')}</StatusChip>
           <TextLink to="/sites">{t('console.escalationRules.chooseForSite')}</TextLink>
@@ -62,6 +73,7 @@ export function RulesPage() {
         actions={escalationRules.length > 0 && addButton}
       />
       <NextStepNotice />
+      <UnescalatedSitesNotice />
       {escalationRules.map((rule) => (
         <RuleCard key={rule.id} rule={rule} onEdit={() => setDialog({ rule })} />
       ))}

@@ -52,7 +52,9 @@ function mergeRecipients(t: ConsoleTranslate, edits: Edits<string>): MergeResult
 export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
   const i18n = useI18n();
   const { t } = i18n;
-  const { sites, escalationRules, escalationRuleById, userById } = useSetupData();
+  const { organisation, sites, escalationRules, escalationRuleById, userById } = useSetupData();
+  const defaultRule = escalationRuleById.get(organisation.defaultEscalationRuleId ?? '');
+  const noRuleLabel = defaultRule ? t('console.serviceLevels.default.option', { name: defaultRule.name }) : t('console.sites.noRule');
   const otherSites = sites.filter(({ id }) => id !== site?.id);
   const clientNameByKey = new Map(
     compact(otherSites.map(({ clientName }) => clientName))
@@ -79,7 +81,7 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
       escalationRuleId: createValueMerger(
         t,
         t('console.sites.dialog.rule'),
-        (id) => escalationRuleById.get(id)?.name ?? t('console.sites.noRule'),
+        (id) => escalationRuleById.get(id)?.name ?? noRuleLabel,
       ),
     },
     validateValues: ({ name, recipientEmails }) => ({
@@ -89,7 +91,7 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
     saveRecord: useSaveRecord('sites'),
     onSaved,
   });
-  const rule = escalationRuleById.get(form.values.escalationRuleId);
+  const rule = escalationRuleById.get(form.values.escalationRuleId) ?? defaultRule;
 
   return (
     <FormDialog
@@ -122,12 +124,12 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
         label={t('console.sites.dialog.rule')}
         description={
           escalationRules.length > 0
-            ? describeRule(rule?.levels ?? [], userById, i18n)
+            ? describeRule(rule, userById, i18n)
             : t('console.sites.dialog.noRulesHint')
         }
         inputWrapperOrder={['label', 'input', 'description', 'error']}
         data={[
-          { value: '', label: t('console.sites.noRule') },
+          { value: '', label: noRuleLabel },
           ...escalationRules.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         {...form.getInputProps('escalationRuleId')}

@@ -1,6 +1,7 @@
 import { Alert, Button, Group, SimpleGrid, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiOfficeBuildingOutline } from '@mdi/js';
+import { findSiteRule } from '@tallywalk/core';
 import { useParams } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
 import { MessagePage } from '../../../components/MessagePage';
@@ -15,11 +16,13 @@ import { AreasCard } from './AreasCard';
 import { PeopleCard } from './PeopleCard';
 import { RequestsCard } from './RequestsCard';
 import { SiteDialog } from './SiteDialog';
+import { SiteRuleName } from './SiteRuleName';
 
 export function SitePage() {
   const i18n = useI18n();
   const { t } = i18n;
-  const { siteById, escalationRuleById, userById } = useSetupData();
+  const setupData = useSetupData();
+  const { siteById, userById } = setupData;
   const site = siteById.get(useParams().siteId ?? '');
   const [isDialogOpen, dialog] = useDisclosure();
   const listLink = { to: '/sites', label: t('console.sites.back') };
@@ -33,7 +36,7 @@ export function SitePage() {
       />
     );
   }
-  const rule = escalationRuleById.get(site.escalationRuleId ?? '');
+  const rule = findSiteRule(setupData, site.id);
 
   return (
     <>
@@ -70,12 +73,8 @@ export function SitePage() {
         </SectionCard>
         <SectionCard title={t('console.sites.escalation')}>
           <Group gap="xs" style={{ rowGap: 2 }}>
-            {rule ? (
-              <Text fw={600}>{rule.name}</Text>
-            ) : (
-              <StatusChip tone="warning">{t('console.sites.noRule')}</StatusChip>
-            )}
-            <Text c="dimmed">{describeRule(rule?.levels ?? [], userById, i18n)}</Text>
+            <Text fw={600}><SiteRuleName site={site} /></Text>
+            <Text c="dimmed">{describeRule(rule, userById, i18n)}</Text>
           </Group>
         </SectionCard>
       </SimpleGrid>

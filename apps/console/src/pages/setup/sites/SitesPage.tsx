@@ -16,7 +16,9 @@ import { ArchivableName } from '../common/ArchivableName';
 import { createStackingColumns } from '../common/createStackingColumns';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { SearchableTable } from '../common/SearchableTable';
+import { UnescalatedSitesNotice } from '../escalation-rules/UnescalatedSitesNotice';
 import { SiteDialog } from './SiteDialog';
+import { SiteRuleName } from './SiteRuleName';
 
 const getSearchText = (site: Site) =>
   [site.name, site.clientName, ...site.recipientEmails].join(' ');
@@ -28,7 +30,7 @@ function renderCount(t: ConsoleTranslate, count: number, kind: 'area' | 'recipie
 
 export function SitesPage() {
   const { t } = useI18n();
-  const { sites, areasBySiteId, escalationRuleById } = useSetupData();
+  const { sites, areasBySiteId } = useSetupData();
   const [isDialogOpen, dialog] = useDisclosure();
   const navigate = useNavigate();
 
@@ -58,10 +60,7 @@ export function SitesPage() {
     },
     {
       header: t('console.sites.escalation'),
-      renderCell: ({ escalationRuleId }) =>
-        escalationRuleById.get(escalationRuleId ?? '')?.name ?? (
-          <StatusChip tone="warning">{t('console.sites.noRule')}</StatusChip>
-        ),
+      renderCell: (site) => <SiteRuleName site={site} />,
     },
   ]);
   const actions = (
@@ -86,6 +85,7 @@ export function SitesPage() {
         actions={sites.length > 0 && actions}
       />
       <NextStepNotice />
+      <UnescalatedSitesNotice />
       <SectionCard>
         {sites.length > 0 ? (
           <SearchableTable

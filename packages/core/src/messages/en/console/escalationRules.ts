@@ -1,10 +1,10 @@
 export const escalationRules = {
   title: 'Escalation rules',
-  subtitle: 'Who is told about an overdue work order, besides its assignee and its creator',
+  subtitle: 'When a work order is due, and who is told when it is overdue, besides its assignee and its creator',
   empty: {
     title: 'No escalation rules yet',
     description:
-      'Without one, nobody is e-mailed when a work order runs late. Add a rule, then choose it for each site.',
+      'Without one, nobody is e-mailed when a work order runs late. One default rule covers every site.',
   },
   add: 'Add rule',
   edit: 'Edit',

@@ -4,11 +4,11 @@ import type * as english from '../../en/console/escalationRules';
 export const escalationRules: Translation<typeof english.escalationRules> = {
   title: 'Reglas de escalamiento',
   subtitle:
-    'A quién se avisa de una orden de trabajo vencida, además de su responsable y de quien la creó',
+    'Cuándo vence una orden de trabajo y a quién se avisa si se retrasa, además de su responsable y de quien la creó',
   empty: {
     title: 'Aún no hay reglas de escalamiento',
     description:
-      'Sin una regla, nadie recibe un correo cuando una orden de trabajo se retrasa. Agregue una y elíjala en cada sitio.',
+      'Sin una regla, nadie recibe un correo cuando una orden de trabajo se retrasa. Una regla predeterminada cubre todos los sitios.',
   },
   add: 'Agregar regla',
   edit: 'Editar',
