@@ -112,6 +112,7 @@ it('leaves out only the orders cancelled before they were due, and active ones n
 it('keeps a missed order late on its day, against its assignee then, after it is moved and completed', async () => {
   const { supervisor, assignee, otherAssignee } = scenario;
   const order = await createStartedOrder();
+  await createOrder({ dueAt: getTime(8, '12:00') });
   setTime(2, '08:00');
   const changes = { dueAt: getTime(5, '12:00'), assigneeId: otherAssignee.id, priority: 'low' };
   await applyTransitions(await scenario.editOrder(supervisor, order, changes), 'complete');
@@ -122,8 +123,25 @@ it('keeps a missed order late on its day, against its assignee then, after it is
   });
   expect(await getReport({ days: [2, 9] })).toMatchObject({ onTimeCount: 0, lateCount: 0 });
   expect(
-    (await scenario.sendRequest(supervisor, 'GET', '/workorders')).body.workOrders,
+    (
+      await scenario.sendRequest(
+        supervisor,
+        'GET',
+        '/workorders?late=true&from=2027-02-01&to=2027-02-01',
+      )
+    ).body.workOrders,
   ).toMatchObject([{ countedDueAt: getTime(1, '21:00') }]);
+});
+
+it('filters by client', async () => {
+  const site = await scenario.org.createSite({ clientName: 'Elm Practice' });
+  await createOrder({ siteId: site.id, areaId: null });
+  await createOrder();
+  setTime(2, '08:00');
+  expect(await getReport({ clientName: 'Elm Practice' })).toMatchObject({
+    lateCount: 1,
+    sites: [{ siteId: site.id }],
+  });
 });
 
 it('takes a completion at the time of the phone, however late it syncs', async () => {

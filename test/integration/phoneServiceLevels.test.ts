@@ -29,7 +29,9 @@ async function createFixture() {
 
   function createOrder() {
     const { dueAt, ...values } = phone.getWorkOrders().prepareWorkOrder();
-    phone.getWorkOrders().createWorkOrder({ ...values, title: 'Leak', siteId: org.site.id, assigneeId: assignee.id });
+    phone
+      .getWorkOrders()
+      .createWorkOrder({ ...values, title: 'Leak', siteId: org.site.id, assigneeId: assignee.id });
     return phone.getWorkOrders().workOrderById.get(values.id);
   }
   return { ...scenario, phone, deviceClock, createOrder };
@@ -45,5 +47,8 @@ test('calculates it again in working time when a wrong clock dated the order', a
   deviceClock.offsetMs = -3 * DAY_MS;
   const order = createOrder();
   await syncPhone(phone);
-  expect(await getOrder(order)).toMatchObject({ createdAt: FRIDAY_EVENING, dueAt: EXPECTED_DUE_AT });
+  expect(await getOrder(order)).toMatchObject({
+    createdAt: FRIDAY_EVENING,
+    dueAt: EXPECTED_DUE_AT,
+  });
 });

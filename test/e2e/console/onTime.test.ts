@@ -5,11 +5,20 @@ import { expect } from '../support';
 import { getBodyRows, test } from './consoleFixtures';
 import { expectUsablePage } from './setup/setupActions';
 
-test('leads a supervisor from Reports to the late work, and shows a client the figures alone', async ({ server, openConsole }) => {
+test('leads a supervisor from Reports to the late work, and shows a client the figures alone', async ({
+  server,
+  openConsole,
+}) => {
   const scenario = await createWorkOrderScenario(server);
   const { org, site, supervisor } = scenario;
-  const createLateOrder = (title) => scenario.createOverdueOrder((3 * DAY_MS) / MINUTE_MS, { title });
-  await scenario.applyTransitions(supervisor, await createLateOrder('Loose lock'), 'start', 'complete');
+  const createLateOrder = (title) =>
+    scenario.createOverdueOrder((3 * DAY_MS) / MINUTE_MS, { title });
+  await scenario.applyTransitions(
+    supervisor,
+    await createLateOrder('Loose lock'),
+    'start',
+    'complete',
+  );
   await scenario.editOrder(supervisor, await createLateOrder('Leak'), {
     dueAt: getTimestamp(server.clock, DAY_MS),
     assigneeId: scenario.otherAssignee.id,
@@ -20,7 +29,10 @@ test('leads a supervisor from Reports to the late work, and shows a client the f
   await expect(getBodyRows(page, 'By site')).toHaveText([/^Harbour OfficeLate: 2 of/]);
   await expect(getBodyRows(page, 'By priority').last()).toHaveText(/^Normal.*0\.0%/);
   await expect(getBodyRows(page, 'By assignee')).toHaveText([/^Abel/]);
-  await expect(getBodyRows(page, 'Work orders')).toHaveText([/Leak.*Was first due/, /Loose lock.*3 days late.*Completed late/]);
+  await expect(getBodyRows(page, 'Work orders')).toHaveText([
+    /Leak.*Was first due/,
+    /Loose lock.*3 days late.*Completed late/,
+  ]);
   await expectUsablePage(page);
 
   const client = await org.createUser({ role: 'client', siteIds: [site.id] });

@@ -5,11 +5,16 @@ import { getButton, getDialogButton, getRow, getVisibleText } from '../support/i
 
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
-test('counts working time overdue, and calls an offline completion late', async ({ openPhone, server }) => {
+test('counts working time overdue, and calls an offline completion late', async ({
+  openPhone,
+  server,
+}) => {
   const { org, assignee, createOverdueOrder } = await createWorkOrderScenario(server);
   const rule = await org.createEscalationRule({
     workingHours: { ...OFFICE_TERMS.workingHours, holidays: [] },
-    levels: [{ afterMinutesOverdue: 6 * OFFICE_TERMS.dueMinutesByPriority.high, notifyUserIds: [] }],
+    levels: [
+      { afterMinutesOverdue: 6 * OFFICE_TERMS.dueMinutesByPriority.high, notifyUserIds: [] },
+    ],
   });
   const site = await org.createSite({ escalationRuleId: rule.id });
   const order = await createOverdueOrder(MINUTES_PER_WEEK + 1, { siteId: site.id, areaId: null });

@@ -9,7 +9,13 @@ export function WeekdaysInput(props: Omit<CheckboxGroupProps, 'children'>) {
     <Checkbox.Group {...props}>
       <Group gap="0 0.875rem">
         {ALL_WEEKDAYS.map((weekday) => (
-          <Checkbox key={weekday} value={String(weekday)} label={getWeekdayName(i18n, weekday, 'short')} py="sm" styles={{ label: { paddingInlineStart: 6 } }} />
+          <Checkbox
+            key={weekday}
+            value={String(weekday)}
+            label={getWeekdayName(i18n, weekday, 'short')}
+            py="sm"
+            styles={{ label: { paddingInlineStart: 6 } }}
+          />
         ))}
       </Group>
     </Checkbox.Group>

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import {
   createIssueText,
   createParameterSchema,
+  createTextSchema,
   dateSchema,
   idSchema,
   limitParameterSchema,
+  LIMITS,
 } from '../common';
 
 const rangeOrderCheck = z.refine<{ from?: string; to?: string }>(
@@ -25,7 +27,10 @@ export const reportQuerySchema = dateRangeSchema.safeExtend({
 });
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
-export const onTimeQuerySchema = dateRangeSchema.safeExtend({ siteId: idParameterSchema });
+export const onTimeQuerySchema = dateRangeSchema.safeExtend({
+  siteId: idParameterSchema,
+  clientName: createParameterSchema(createTextSchema(LIMITS.nameLength)),
+});
 export type OnTimeQuery = z.infer<typeof onTimeQuerySchema>;
 
 export const failingItemsQuerySchema = reportQuerySchema.safeExtend({

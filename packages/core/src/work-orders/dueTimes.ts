@@ -68,7 +68,9 @@ export function describeMissedDueTime(
 ): string | null {
   if (!countedDueAt || countedDueAt === dueAt) return null;
   if (completedAt && completedAt <= countedDueAt) return null;
-  return t('common.serviceLevels.missedDueTime', { time: formatInlineRelativeTime(countedDueAt, nowMs) });
+  return t('common.serviceLevels.missedDueTime', {
+    time: formatInlineRelativeTime(countedDueAt, nowMs),
+  });
 }
 
 /** Returns `5 hours overdue`, `3 days late` for a late completion, or `null` for neither. */

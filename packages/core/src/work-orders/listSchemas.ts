@@ -27,6 +27,8 @@ export const workOrderFilterSchema = z.object({
   priority: createParameterSchema(z.enum(PRIORITIES)),
   /** `true` keeps active orders past their due time; `false` is no filter. */
   overdue: createParameterSchema(z.stringbool()),
+  /** `true` keeps the on-time report's late orders, and applies `from` and `to` to `countedDueAt`. */
+  late: createParameterSchema(z.stringbool()),
   /** `true` keeps active orders at level 1 or above; `false` is no filter. */
   escalated: createParameterSchema(z.stringbool()),
   /** `true` keeps active orders whose assignee is deactivated or removed; `false` is no filter. */

@@ -48,7 +48,10 @@ export function getServiceLevel(setup: RuleSetup, siteId: string | null): Servic
 }
 
 /** An urgent order ignores the working hours. */
-export function getPriorityHours(priority: Priority, workingHours: WorkingHours | null): WorkingHours | null {
+export function getPriorityHours(
+  priority: Priority,
+  workingHours: WorkingHours | null,
+): WorkingHours | null {
   return priority === 'urgent' ? null : workingHours;
 }
 

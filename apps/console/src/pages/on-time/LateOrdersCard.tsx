@@ -14,7 +14,10 @@ export function LateOrdersCard({ query }: { query: OnTimeQuery }) {
   const listQuery = useQuery(createWorkOrderListQuery({ ...query, late: true, cursor }));
   return (
     <div data-print="hidden">
-      <SectionCard title={t('console.onTime.lateOrders.title')} description={t('console.onTime.lateOrders.description')}>
+      <SectionCard
+        title={t('console.onTime.lateOrders.title')}
+        description={t('console.onTime.lateOrders.description')}
+      >
         <QueryContent query={listQuery}>
           {({ workOrders, nextCursor }) => (
             <div>

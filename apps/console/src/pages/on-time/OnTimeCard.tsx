@@ -20,7 +20,11 @@ interface OnTimeCardProps {
 export function OnTimeCard({ title, nameHeader, rows }: OnTimeCardProps) {
   const i18n = useI18n();
   const { t, formatNumber } = i18n;
-  const createFigureColumn = (header: string, width: string, renderCell: (row: OnTimeRow) => string): Column<OnTimeRow> => ({
+  const createFigureColumn = (
+    header: string,
+    width: string,
+    renderCell: (row: OnTimeRow) => string,
+  ): Column<OnTimeRow> => ({
     header,
     width,
     align: 'right',
@@ -50,19 +54,31 @@ export function OnTimeCard({ title, nameHeader, rows }: OnTimeCardProps) {
       width: 104,
       renderCell: ({ onTimePercent }) => (
         <>
-          <Box mb={2} fw={700}>{formatPassRate(onTimePercent)}</Box>
+          <Box mb={2} fw={700}>
+            {formatPassRate(onTimePercent)}
+          </Box>
           <ScoreBar percent={onTimePercent ?? 0} />
         </>
       ),
     },
-    createFigureColumn(t('console.onTime.total'), '12%', (row) => formatNumber(row.onTimeCount + row.lateCount)),
+    createFigureColumn(t('console.onTime.total'), '12%', (row) =>
+      formatNumber(row.onTimeCount + row.lateCount),
+    ),
     createFigureColumn(t('console.onTime.late'), '12%', (row) => formatNumber(row.lateCount)),
     createFigureColumn(t('console.onTime.median'), '24%', (row) => formatMedianTime(row, i18n)),
-    createFigureColumn(t('console.onTime.reopened'), '12%', (row) => formatNumber(row.reopenedCount)),
+    createFigureColumn(t('console.onTime.reopened'), '12%', (row) =>
+      formatNumber(row.reopenedCount),
+    ),
   ];
   return (
     <SectionCard title={title}>
-      <PagedTable label={title} columns={columns} rows={rows} getRowKey={({ id }) => id} pageSize={PAGE_SIZE} />
+      <PagedTable
+        label={title}
+        columns={columns}
+        rows={rows}
+        getRowKey={({ id }) => id}
+        pageSize={PAGE_SIZE}
+      />
     </SectionCard>
   );
 }

@@ -13,7 +13,13 @@ export function OnTimeMetric({ metrics, to }: { metrics: OnTimeMetrics; to?: str
     <KeyMetric
       label={t('console.onTime.onTime')}
       value={formatPassRate(onTimePercent)}
-      chip={lateCount > 0 && <StatusChip tone="warning">{t('console.onTime.lateCount', { count: lateCount })}</StatusChip>}
+      chip={
+        lateCount > 0 && (
+          <StatusChip tone="warning">
+            {t('console.onTime.lateCount', { count: lateCount })}
+          </StatusChip>
+        )
+      }
       caption={t('console.onTime.ratio', { onTimeCount, count: onTimeCount + lateCount })}
       to={to}
     />
@@ -26,5 +32,14 @@ export function OnTimeReportLink({ filters }: { filters: ReportFilters }) {
   const { data: report, isError } = useOnTimeReport(filters).reportQuery;
   const to = getOnTimeUrl(filters);
   if (report) return report.onTimePercent !== null && <OnTimeMetric metrics={report} to={to} />;
-  return isError && <KeyMetric label={t('console.onTime.onTime')} value={NO_VALUE} caption={t('console.content.loadFailed')} to={to} />;
+  return (
+    isError && (
+      <KeyMetric
+        label={t('console.onTime.onTime')}
+        value={NO_VALUE}
+        caption={t('console.content.loadFailed')}
+        to={to}
+      />
+    )
+  );
 }

@@ -34,10 +34,20 @@ function OnTimeFigures({ report, filters }: { report: OnTimeReport; filters: Rep
     <>
       <KeyMetricGrid>
         <OnTimeMetric metrics={report} />
-        <KeyMetric label={t('console.onTime.reopened')} value={formatNumber(report.reopenedCount)} caption={t('console.onTime.reopenedCaption')} />
-        <KeyMetric label={t('console.onTime.median')} value={formatMedianTime(report, i18n)} caption={t('console.onTime.medianCaption')} />
+        <KeyMetric
+          label={t('console.onTime.reopened')}
+          value={formatNumber(report.reopenedCount)}
+          caption={t('console.onTime.reopenedCaption')}
+        />
+        <KeyMetric
+          label={t('console.onTime.median')}
+          value={formatMedianTime(report, i18n)}
+          caption={t('console.onTime.medianCaption')}
+        />
       </KeyMetricGrid>
-      <Text size="sm" c="dimmed">{t('console.onTime.definition')}</Text>
+      <Text size="sm" c="dimmed">
+        {t('console.onTime.definition')}
+      </Text>
       <OnTimeCard
         title={t('console.onTime.bySite')}
         nameHeader={t('common.workOrders.fields.site')}
@@ -51,13 +61,21 @@ function OnTimeFigures({ report, filters }: { report: OnTimeReport; filters: Rep
       <OnTimeCard
         title={t('console.onTime.byPriority')}
         nameHeader={t('common.workOrders.fields.priority')}
-        rows={priorities.map(({ priority, ...metrics }) => ({ ...metrics, id: priority, name: t(`common.workOrders.priorities.${priority}`) }))}
+        rows={priorities.map(({ priority, ...metrics }) => ({
+          ...metrics,
+          id: priority,
+          name: t(`common.workOrders.priorities.${priority}`),
+        }))}
       />
       {assignees.length > 0 && (
         <OnTimeCard
           title={t('console.onTime.byAssignee')}
           nameHeader={t('common.workOrders.fields.assignee')}
-          rows={assignees.map(({ assigneeId, ...metrics }) => ({ ...metrics, id: assigneeId, name: getUserName(assigneeId) }))}
+          rows={assignees.map(({ assigneeId, ...metrics }) => ({
+            ...metrics,
+            id: assigneeId,
+            name: getUserName(assigneeId),
+          }))}
         />
       )}
     </>
@@ -69,7 +87,9 @@ export function OnTimePage() {
   const sites = useOwnSites();
   const showsWorkOrders = usePermission('manageAllWorkOrders');
   const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
-  const filters = urlFilters.from ? urlFilters : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
+  const filters = urlFilters.from
+    ? urlFilters
+    : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
   const { query, reportQuery } = useOnTimeReport(filters);
 
   return (
@@ -78,21 +98,41 @@ export function OnTimePage() {
         title={t('console.onTime.title')}
         subtitle={`${formatDateRange(query)} · ${formatTimeZone()}`}
         backLink={{ to: buildUrl('/reports', urlFilters), label: t('console.navigation.reports') }}
-        actions={<PrintButton loadData={() => reportQuery.refetch({ throwOnError: true })} isDisabled={reportQuery.isPending || reportQuery.isPlaceholderData} />}
+        actions={
+          <PrintButton
+            loadData={() => reportQuery.refetch({ throwOnError: true })}
+            isDisabled={reportQuery.isPending || reportQuery.isPlaceholderData}
+          />
+        }
       />
       <FilterBar
         filters={filters}
         hasFilters={hasFilters}
         updateFilters={updateFilters}
-        selects={[{ name: 'siteId', label: t('console.fields.site'), placeholder: t('console.filters.allSites'), options: sites }]}
+        selects={[
+          {
+            name: 'siteId',
+            label: t('console.fields.site'),
+            placeholder: t('console.filters.allSites'),
+            options: sites,
+          },
+        ]}
       >
-        <RangeControl value={filters} initialCustomRange={{ from: query.from, to: query.to }} onChange={updateFilters} />
+        <RangeControl
+          value={filters}
+          initialCustomRange={{ from: query.from, to: query.to }}
+          onChange={updateFilters}
+        />
       </FilterBar>
       <QueryContent query={reportQuery}>
         {(report) =>
           report.onTimePercent === null ? (
             <SectionCard>
-              <EmptyState icon={mdiCalendarSearchOutline} title={t('console.onTime.empty.title')} description={t('console.onTime.empty.description')} />
+              <EmptyState
+                icon={mdiCalendarSearchOutline}
+                title={t('console.onTime.empty.title')}
+                description={t('console.onTime.empty.description')}
+              />
             </SectionCard>
           ) : (
             <>

@@ -10,8 +10,13 @@ export function formatPassRate(passRate: number | null): string {
   return passRate === null ? NO_VALUE : `${formatScore(passRate)}%`;
 }
 
-export function formatMedianTime({ medianMinutesToComplete }: OnTimeMetrics, { formatDuration }: I18n): string {
-  return medianMinutesToComplete === null ? NO_VALUE : formatDuration(medianMinutesToComplete * MINUTE_MS);
+export function formatMedianTime(
+  { medianMinutesToComplete }: OnTimeMetrics,
+  { formatDuration }: I18n,
+): string {
+  return medianMinutesToComplete === null
+    ? NO_VALUE
+    : formatDuration(medianMinutesToComplete * MINUTE_MS);
 }
 
 export function formatSignedChange(change: number): string {

@@ -41,7 +41,7 @@ export function FrequencyCard({ form }: { form: ScheduleForm }) {
           <WeekdaysInput
             label={t('console.scheduleForm.weekdays')}
             {...form.getInputProps('weekdays')}
-/>
+          />
         )}
         <Group align="flex-start">
           <Radio.Group

@@ -17,6 +17,7 @@ import { PrintableList } from '../../components/PrintableList';
 import { PrintButton } from '../../components/PrintButton';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
+import { TextLink } from '../../components/TextLink';
 import { resolveDateRange } from '../../filters/rangeFilter';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { getStatusView, parseWorkOrderFilters } from '../../filters/workOrderFilters';
@@ -25,6 +26,8 @@ import { useDownload } from '../../hooks/useDownload';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
 import { usePrintedRows } from '../../hooks/usePrintedRows';
+import { getOnTimeUrl } from '../on-time/useOnTimeReport';
+import { UnescalatedSitesNotice } from '../setup/escalation-rules/UnescalatedSitesNotice';
 import { BulkActionBar, useOrderSelection } from './BulkActionBar';
 import { NewWorkOrderDialog } from './NewWorkOrderDialog';
 import { ReassignmentNotice } from './ReassignmentNotice';
@@ -66,6 +69,12 @@ export function WorkOrderListPage() {
             {/* The counts ignore some filters, so a printout states its own row count. */}
             {counts && <span data-print="hidden">{t('console.workOrders.counts', counts)} · </span>}
             {formatTimeZone()}
+            <span data-print="hidden">
+              {' · '}
+              <TextLink to={getOnTimeUrl({ siteId })} underline="always">
+                {t('console.onTime.link')}
+              </TextLink>
+            </span>
           </>
         }
         actions={
@@ -87,6 +96,7 @@ export function WorkOrderListPage() {
       {isCreating && (
         <NewWorkOrderDialog defaults={{ siteId }} onClose={() => setIsCreating(false)} />
       )}
+      <UnescalatedSitesNotice />
       <WorkOrderFilterBar {...urlFilters} range={range} />
       {counts && (
         <ReassignmentNotice

@@ -1,4 +1,9 @@
-import { describeLateness, describeMissedDueTime, getServiceLevel, type WorkOrderSummary } from '@tallywalk/core';
+import {
+  describeLateness,
+  describeMissedDueTime,
+  getServiceLevel,
+  type WorkOrderSummary,
+} from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -9,5 +14,6 @@ export function useLatenessText() {
   const setupData = useSetupData();
   const nowMs = useNowMs();
   return (order: WorkOrderSummary) =>
-    describeLateness(order, nowMs, getServiceLevel(setupData, order.siteId), i18n) ?? describeMissedDueTime(order, nowMs, i18n);
+    describeLateness(order, nowMs, getServiceLevel(setupData, order.siteId), i18n) ??
+    describeMissedDueTime(order, nowMs, i18n);
 }

@@ -1,21 +1,21 @@
 import {
   calculateAverageScore,
-  type DateRange,
   FULL_SCORE_TENTHS,
-  getZonedRange,
   isStaff,
   type OnTimeMetrics,
   type OnTimeQuery,
   type OnTimeReport,
   PRIORITIES,
 } from '@tallywalk/core';
-import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
 import { matchSites, RELEASED_ORDER_CONDITION } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
+import { matchDays } from '../../db/conditions';
 import { workOrders } from '../../db/schema';
 import type { ReportScope } from '../inspections/inspectionFilters';
+import { matchClient } from './workOrderQueries';
 
 const { countedDueAt, countedAssigneeId, countedPriority, completedAt, createdAt } = workOrders;
 
@@ -24,14 +24,6 @@ const ON_TIME_CONDITION = sql`${completedAt} <= ${countedDueAt}`;
 /** Matches the orders that were completed after their due time, or not by `now`. */
 export function matchLateOrders(now: string): SQL {
   return sql`${countedDueAt} < coalesce(${completedAt}, ${now})`;
-}
-
-export function matchCountedDays(range: DateRange, timeZone: string): SQL | undefined {
-  const { startMs, endMs } = getZonedRange(range, timeZone);
-  return and(
-    gte(countedDueAt, new Date(startMs).toISOString()),
-    lt(countedDueAt, new Date(endMs).toISOString()),
-  );
 }
 
 /** Returns a row for each site, priority and assignee, with the other two keys `null`, and the total. */
@@ -63,7 +55,8 @@ function loadTotals(
         matchSites(scope, workOrders.siteId),
         isStaff(scope.role) ? undefined : RELEASED_ORDER_CONDITION,
         query.siteId ? eq(workOrders.siteId, query.siteId) : undefined,
-        matchCountedDays(query, scope.timeZone),
+        query.clientName ? matchClient(query.clientName) : undefined,
+        matchDays(countedDueAt, query, scope.timeZone),
         sql`(${ON_TIME_CONDITION} or ${lateCondition})`,
       ),
     )

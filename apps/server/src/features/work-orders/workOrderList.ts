@@ -9,7 +9,7 @@ import {
 import { and, arrayContains, asc, count, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 import sumBy from 'lodash/sumBy.js';
 import type { AccessScope } from '../../access/accessScope';
-import { matchRecords } from '../../access/scopeConditions';
+import { matchRecords, matchSites } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { matchDays } from '../../db/conditions';
@@ -17,9 +17,10 @@ import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { workOrders } from '../../db/schema';
 import { INACTIVE_STAFF_CONDITION } from '../users/userQueries';
 import { loadReportScope } from '../inspections/inspectionFilters';
+import { matchLateOrders } from './onTimeReport';
 import { matchSearch } from './orderSearch';
 import { summaryColumns } from './summaryColumns';
-import { ACTIVE_CONDITION } from './workOrderQueries';
+import { ACTIVE_CONDITION, matchClient } from './workOrderQueries';
 
 const EQUALITY_FILTERS = ['siteId', 'areaId', 'itemId', 'assigneeId', 'priority'] as const;
 
@@ -32,13 +33,6 @@ function matchInspection(id: string): SQL | undefined {
   return or(eq(workOrders.inspectionId, id), arrayContains(workOrders.linkedInspectionIds, [id]));
 }
 
-function matchClient(clientName: string): SQL {
-  return sql`exists (
-    select from sites
-    where (sites.org_id, sites.id) = (work_orders.org_id, work_orders.site_id)
-      and lower(sites.client_name) = lower(${clientName}))`;
-}
-
 function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL | undefined {
   return and(
     ...EQUALITY_FILTERS.map((name) =>
@@ -49,6 +43,7 @@ function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL |
     filter.search ? matchSearch(filter.search) : undefined,
     status && status !== 'active' ? eq(workOrders.status, status) : undefined,
     status === 'active' || filter.overdue || filter.escalated ? ACTIVE_CONDITION : undefined,
+    filter.late ? matchLateOrders(now) : undefined,
     filter.overdue ? lt(workOrders.dueAt, now) : undefined,
     filter.escalated ? gt(workOrders.escalationLevel, 0) : undefined,
     filter.inactiveAssignee ? and(ACTIVE_CONDITION, INACTIVE_ASSIGNEE_CONDITION) : undefined,
@@ -70,7 +65,9 @@ export async function listWorkOrders(
       and(
         matchRecords(workOrders, scope),
         matchFilter(filter, getTimestamp(clock)),
-        matchDays(workOrders.createdAt, filter, timeZone),
+        // Like the report, this leaves out the reader's own orders at other sites.
+        filter.late ? matchSites(scope, workOrders.siteId) : undefined,
+        matchDays(filter.late ? workOrders.countedDueAt : workOrders.createdAt, filter, timeZone),
         matchAfterCursor(workOrders[sortField], workOrders.id, cursor, { isAscending }),
       ),
     )

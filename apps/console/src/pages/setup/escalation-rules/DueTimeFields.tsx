@@ -12,11 +12,19 @@ import { buildRuleTerms, DEFAULT_DUE_DURATIONS, type RuleValues } from './ruleVa
 export function DueTimeFields({ form }: { form: UseFormReturnType<RuleValues> }) {
   const i18n = useI18n();
   const { t } = i18n;
-  const [isExpanded, setIsExpanded] = useState(!isEqual(form.values.dueDurations, DEFAULT_DUE_DURATIONS));
+  const [isExpanded, setIsExpanded] = useState(
+    !isEqual(form.values.dueDurations, DEFAULT_DUE_DURATIONS),
+  );
   const terms = buildRuleTerms(form.values);
   if (terms.workingHours && !isExpanded) setIsExpanded(true);
   return (
-    <Fieldset legend={<strong>{t('console.serviceLevels.timeAllowed')}</strong>} mx={0} miw={0} p="sm" pt={4}>
+    <Fieldset
+      legend={<strong>{t('console.serviceLevels.timeAllowed')}</strong>}
+      mx={0}
+      miw={0}
+      p="sm"
+      pt={4}
+    >
       {isExpanded ? (
         <Stack gap="xs">
           {PRIORITIES.toReversed().map((priority) => (

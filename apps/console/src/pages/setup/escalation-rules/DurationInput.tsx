@@ -15,7 +15,14 @@ interface DurationInputProps {
   children?: ReactNode;
 }
 
-export function DurationInput({ form, label, path, errorPath, isWorkingTime, children }: DurationInputProps) {
+export function DurationInput({
+  form,
+  label,
+  path,
+  errorPath,
+  isWorkingTime,
+  children,
+}: DurationInputProps) {
   const { t } = useI18n();
   return (
     <Group gap="xs" align="flex-start" onChange={() => form.clearFieldError(errorPath)}>
@@ -33,7 +40,9 @@ export function DurationInput({ form, label, path, errorPath, isWorkingTime, chi
         rightSectionWidth={28}
         data={DURATION_UNITS.map((unit) => ({
           value: unit,
-          label: isWorkingTime ? t(`console.serviceLevels.workingUnits.${unit}`) : t(`console.escalationRules.units.${unit}`),
+          label: isWorkingTime
+            ? t(`console.serviceLevels.workingUnits.${unit}`)
+            : t(`console.escalationRules.units.${unit}`),
         }))}
         {...form.getInputProps(`${path}.unit`)}
       />

@@ -41,7 +41,13 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
       p="sm"
       pt={4}
     >
-      <DurationInput form={form} label={t('console.escalationRules.level.delay')} path={path} errorPath={`${path}.afterMinutesOverdue`} isWorkingTime={form.values.hasWorkingHours}>
+      <DurationInput
+        form={form}
+        label={t('console.escalationRules.level.delay')}
+        path={path}
+        errorPath={`${path}.afterMinutesOverdue`}
+        isWorkingTime={form.values.hasWorkingHours}
+      >
         <ActionIcon
           aria-label={t('console.escalationRules.level.remove', { level })}
           color="red"

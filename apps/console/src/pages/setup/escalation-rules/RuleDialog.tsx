@@ -42,12 +42,17 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
     record: rule,
     createValues: (record) => createRuleValues(record, wasDefault || escalationRules.length === 0),
     bodySchema: escalationRuleBodySchema,
-    buildBody: (values) => ({ name: values.name, isDefault: values.isDefault, ...buildRuleTerms(values) }),
+    buildBody: (values) => ({
+      name: values.name,
+      isDefault: values.isDefault,
+      ...buildRuleTerms(values),
+    }),
     fieldMergers: {
       name: createValueMerger(t, t('console.fields.name')),
       isDefault: null,
       levels: (edits) => mergeValue(edits, describeRule(storedRule, userById, i18n)),
-      dueDurations: (edits) => mergeValue(edits, storedRule ? describeDueTimes(storedRule, i18n) : ''),
+      dueDurations: (edits) =>
+        mergeValue(edits, storedRule ? describeDueTimes(storedRule, i18n) : ''),
       hasWorkingHours: (edits) => mergeValue(edits, t('console.serviceLevels.hours.conflict')),
       workingHours: (edits) => mergeValue(edits, t('console.serviceLevels.hours.conflict')),
     },
@@ -74,7 +79,11 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
       onClose={onClose}
     >
       <MergeNotice conflicts={conflicts} />
-      <TextInput label={t('console.escalationRules.name')} data-autofocus {...form.getInputProps('name')} />
+      <TextInput
+        label={t('console.escalationRules.name')}
+        data-autofocus
+        {...form.getInputProps('name')}
+      />
       <Checkbox
         label={t('console.serviceLevels.default.enable')}
         description={t('console.serviceLevels.default.hint')}
@@ -87,7 +96,10 @@ export function RuleDialog({ rule, onClose }: { rule?: EscalationRule; onClose: 
       ))}
       {terms.levels.length < LIMITS.escalationLevelCount && (
         <div>
-          <AddButton variant="outline" onClick={() => form.insertListItem('levels', { ...EMPTY_LEVEL })}>
+          <AddButton
+            variant="outline"
+            onClick={() => form.insertListItem('levels', { ...EMPTY_LEVEL })}
+          >
             {t('console.escalationRules.level.add')}
           </AddButton>
         </div>

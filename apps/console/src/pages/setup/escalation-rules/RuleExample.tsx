@@ -31,14 +31,16 @@ export function RuleExample({ terms }: { terms: RuleTerms }) {
   const serviceLevel = createServiceLevel(terms, timeZone);
   const dueAt = getDefaultDueAt(priority, Date.parse(createdAt), serviceLevel);
   const escalations = terms.levels.flatMap(
-    (_, escalationLevel) => getNextEscalation({ status: 'open', priority, dueAt, escalationLevel }, serviceLevel) ?? [],
+    (_, escalationLevel) =>
+      getNextEscalation({ status: 'open', priority, dueAt, escalationLevel }, serviceLevel) ?? [],
   );
 
   function renderTime(label: string, time: string | number) {
     const date = getCalendarDay(time, timeZone);
     return (
       <div key={label}>
-        <b>{label}:</b> {getWeekdayName(i18n, getWeekday(date), 'long')} {formatShortDate(date, today)}, {formatClockTime(time)}
+        <b>{label}:</b> {getWeekdayName(i18n, getWeekday(date), 'long')}{' '}
+        {formatShortDate(date, today)}, {formatClockTime(time)}
       </div>
     );
   }
@@ -48,13 +50,18 @@ export function RuleExample({ terms }: { terms: RuleTerms }) {
       <NativeSelect
         label={t('console.serviceLevels.example.label')}
         mb={4}
-        data={PRIORITIES.toReversed().map((value) => ({ value, label: t(`common.workOrders.priorities.${value}`) }))}
+        data={PRIORITIES.toReversed().map((value) => ({
+          value,
+          label: t(`common.workOrders.priorities.${value}`),
+        }))}
         value={priority}
         onChange={(event) => setPriority(event.currentTarget.value as Priority)}
       />
       {renderTime(t('console.serviceLevels.example.created'), createdAt)}
       {renderTime(t('common.workOrders.fields.due'), dueAt)}
-      {escalations.map(({ level, thresholdMs }) => renderTime(t('console.workOrders.level', { level }), thresholdMs))}
+      {escalations.map(({ level, thresholdMs }) =>
+        renderTime(t('console.workOrders.level', { level }), thresholdMs),
+      )}
     </Stack>
   );
 }

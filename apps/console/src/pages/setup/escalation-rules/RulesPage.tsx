@@ -30,23 +30,38 @@ function RuleCard({ rule, onEdit }: { rule: EscalationRule; onEdit: () => void }
     <SectionCard
       title={rule.name}
       description={siteCount > 0 && t('console.escalationRules.usage', { count: siteCount })}
-      actions={<>
-{isDefault && <StatusChip tone="info">{t('console.serviceLevels.default.chip')}</StatusChip>}
-        <Button
-          variant="outline"
-          aria-label={t('console.escalationRules.editLabel', { name: rule.name })}
-          onClick={onEdit}
-        >
-          {t('console.escalationRules.edit')}
-        </Button></>
+      actions={
+        <>
+          {isDefault && (
+            <StatusChip tone="info">{t('console.serviceLevels.default.chip')}</StatusChip>
+          )}
+          <Button
+            variant="outline"
+            aria-label={t('console.escalationRules.editLabel', { name: rule.name })}
+            onClick={onEdit}
+          >
+            {t('console.escalationRules.edit')}
+          </Button>
+        </>
       }
     >
       <Text>{describeRule(rule, userById, i18n)}</Text>
-      <Text size="sm" fw={600} mt="xs">{t('console.serviceLevels.timeAllowed')}</Text>
-      <Text size="sm" c="dimmed">{describeDueTimes(rule, i18n)}</Text>
-      {rule.workingHours && (<>
-      <Text size="sm" fw={600} mt="xs">{t('console.serviceLevels.hours.title')}</Text>
-      <Text size="sm" c="dimmed">{describeWorkingHours(rule.workingHours, today, i18n)}</Text></>)}
+      <Text size="sm" fw={600} mt="xs">
+        {t('console.serviceLevels.timeAllowed')}
+      </Text>
+      <Text size="sm" c="dimmed">
+        {describeDueTimes(rule, i18n)}
+      </Text>
+      {rule.workingHours && (
+        <>
+          <Text size="sm" fw={600} mt="xs">
+            {t('console.serviceLevels.hours.title')}
+          </Text>
+          <Text size="sm" c="dimmed">
+            {describeWorkingHours(rule.workingHours, today, i18n)}
+          </Text>
+        </>
+      )}
       {siteCount === 0 && !isDefault && (
         <Group gap="xs" mt="xs">
           <StatusChip tone="warning">{t('console.escalationRules.unused')}</StatusChip>

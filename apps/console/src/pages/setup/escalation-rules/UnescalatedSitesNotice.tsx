@@ -27,27 +27,43 @@ export function UnescalatedSitesNotice() {
     onSuccess: () => showSuccess(t('console.serviceLevels.default.saved')),
     onError: (error) => showError(error),
   });
-  const sites = useOwnSites().filter(({ id, archived }) => !archived && !findSiteRule(setupData, id)?.levels.length);
+  const sites = useOwnSites().filter(
+    ({ id, archived }) => !archived && !findSiteRule(setupData, id)?.levels.length,
+  );
   if (sites.length === 0) return null;
 
   const needsDefault = isAdmin && sites.some(({ id }) => !findSiteRule(setupData, id));
-  const proposedRule = needsDefault && setupData.escalationRules.find(({ levels }) => levels.length > 0);
-  const names = formatNameSample(i18n, sites.map(({ name }) => name), MAX_NAME_COUNT);
+  const proposedRule =
+    needsDefault && setupData.escalationRules.find(({ levels }) => levels.length > 0);
+  const names = formatNameSample(
+    i18n,
+    sites.map(({ name }) => name),
+    MAX_NAME_COUNT,
+  );
 
   function describeRemedy(): string {
     if (!isAdmin) return t('console.serviceLevels.unescalated.askAdmin');
-    if (proposedRule) return t('console.serviceLevels.unescalated.proposal', { name: proposedRule.name });
-    return needsDefault ? t('console.serviceLevels.unescalated.addRule') : t('console.serviceLevels.unescalated.addLevel');
+    if (proposedRule)
+      return t('console.serviceLevels.unescalated.proposal', { name: proposedRule.name });
+    return needsDefault
+      ? t('console.serviceLevels.unescalated.addRule')
+      : t('console.serviceLevels.unescalated.addLevel');
   }
 
   return (
     <Alert role="note" color="orange" p="sm" data-print="hidden">
       <Group justify="space-between" gap="xs">
         <Text size="sm" flex="1 1 18rem" miw={0}>
-          <b>{t('console.serviceLevels.unescalated.summary', { count: sites.length, names })}</b> {describeRemedy()}
+          <b>{t('console.serviceLevels.unescalated.summary', { count: sites.length, names })}</b>{' '}
+          {describeRemedy()}
         </Text>
         {proposedRule && (
-          <Button variant="outline" bg="white" loading={makeDefault.isPending} onClick={() => makeDefault.mutate(proposedRule.id)}>
+          <Button
+            variant="outline"
+            bg="white"
+            loading={makeDefault.isPending}
+            onClick={() => makeDefault.mutate(proposedRule.id)}
+          >
             {t('console.serviceLevels.default.accept')}
           </Button>
         )}

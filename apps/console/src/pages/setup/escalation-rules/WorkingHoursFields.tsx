@@ -1,4 +1,13 @@
-import { ActionIcon, Checkbox, Fieldset, Group, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import {
+  ActionIcon,
+  Checkbox,
+  Fieldset,
+  Group,
+  SimpleGrid,
+  Stack,
+  Text,
+  TextInput,
+} from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { Icon } from '../../../components/Icon';
@@ -49,7 +58,10 @@ export function WorkingHoursFields({ form }: FieldsProps) {
   const { hasWorkingHours, workingHours, dueDurations } = form.values;
   const endsNextDay = workingHours.endTime !== '' && workingHours.endTime <= workingHours.startTime;
   const setHasWorkingHours = (isChecked: boolean) =>
-    form.setValues({ hasWorkingHours: isChecked, dueDurations: proposeDueDurations(dueDurations, isChecked) });
+    form.setValues({
+      hasWorkingHours: isChecked,
+      dueDurations: proposeDueDurations(dueDurations, isChecked),
+    });
 
   return (
     <>
@@ -61,14 +73,21 @@ export function WorkingHoursFields({ form }: FieldsProps) {
       />
       {hasWorkingHours && (
         <Fieldset
-          legend={<><strong>{t('console.serviceLevels.hours.title')}</strong> · {formatTimeZone()}</>}
+          legend={
+            <>
+              <strong>{t('console.serviceLevels.hours.title')}</strong> · {formatTimeZone()}
+            </>
+          }
           mx={0}
           miw={0}
           p="sm"
           pt={4}
         >
           <Stack gap="xs">
-            <WeekdaysInput label={t('console.serviceLevels.hours.weekdays')} {...form.getInputProps('workingHours.weekdays')} />
+            <WeekdaysInput
+              label={t('console.serviceLevels.hours.weekdays')}
+              {...form.getInputProps('workingHours.weekdays')}
+            />
             <Group gap="xs" align="flex-start">
               {(['startTime', 'endTime'] as const).map((field) => (
                 <TextInput
@@ -85,7 +104,9 @@ export function WorkingHoursFields({ form }: FieldsProps) {
                 {t('console.serviceLevels.hours.endsNextDay')}
               </Text>
             )}
-            <Text size="sm" fw={600} mb={-6}>{t('console.serviceLevels.holidays.title')}</Text>
+            <Text size="sm" fw={600} mb={-6}>
+              {t('console.serviceLevels.holidays.title')}
+            </Text>
             <HolidayFields form={form} />
           </Stack>
         </Fieldset>

@@ -1,4 +1,10 @@
-import { getWorkingDayMs, MINUTE_MS, parseDecimal, type Translate, type WorkingHours } from '@tallywalk/core';
+import {
+  getWorkingDayMs,
+  MINUTE_MS,
+  parseDecimal,
+  type Translate,
+  type WorkingHours,
+} from '@tallywalk/core';
 import round from 'lodash/round.js';
 
 export const DURATION_UNITS = ['minute', 'hour', 'day'] as const;
@@ -14,21 +20,35 @@ function getUnitMinutes(unit: DurationUnit, workingHours: WorkingHours | null): 
 }
 
 /** Expresses `minuteCount` in the largest unit that divides it. */
-export function splitDuration(minuteCount: number, workingHours: WorkingHours | null): DurationValues {
+export function splitDuration(
+  minuteCount: number,
+  workingHours: WorkingHours | null,
+): DurationValues {
   const unit =
-    DURATION_UNITS.findLast((name) => minuteCount > 0 && minuteCount % getUnitMinutes(name, workingHours) === 0) ?? 'minute';
+    DURATION_UNITS.findLast(
+      (name) => minuteCount > 0 && minuteCount % getUnitMinutes(name, workingHours) === 0,
+    ) ?? 'minute';
   return { amount: String(minuteCount / getUnitMinutes(unit, workingHours)), unit };
 }
 
-export function parseMinutes({ amount, unit }: DurationValues, workingHours: WorkingHours | null): number {
+export function parseMinutes(
+  { amount, unit }: DurationValues,
+  workingHours: WorkingHours | null,
+): number {
   const minuteCount = parseDecimal(amount) * getUnitMinutes(unit, workingHours);
   // Half a working day need not be whole minutes. Otherwise only the floating-point error is removed.
   return round(minuteCount, workingHours && unit === 'day' ? 0 : 6);
 }
 
 /** `3 days`, or `3 working days`. */
-export function formatMinutes(t: Translate, minuteCount: number, workingHours: WorkingHours | null): string {
+export function formatMinutes(
+  t: Translate,
+  minuteCount: number,
+  workingHours: WorkingHours | null,
+): string {
   const { amount, unit } = splitDuration(minuteCount, workingHours);
   const count = Number(amount);
-  return workingHours ? t(`common.serviceLevels.workingTime.${unit}`, { count }) : t(`common.time.${unit}s`, { count });
+  return workingHours
+    ? t(`common.serviceLevels.workingTime.${unit}`, { count })
+    : t(`common.time.${unit}s`, { count });
 }

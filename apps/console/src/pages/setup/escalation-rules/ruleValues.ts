@@ -25,9 +25,17 @@ export type RuleValues = {
 
 export const EMPTY_LEVEL: LevelValues = { amount: '', unit: 'hour', notifyUserIds: [] };
 
-const PROPOSED_HOURS: WorkingHours = { weekdays: [1, 2, 3, 4, 5], startTime: '08:30', endTime: '17:00', holidays: [] };
+const PROPOSED_HOURS: WorkingHours = {
+  weekdays: [1, 2, 3, 4, 5],
+  startTime: '08:30',
+  endTime: '17:00',
+  holidays: [],
+};
 
-function splitDueMinutes(minutesByPriority: RuleTerms['dueMinutesByPriority'], workingHours: WorkingHours | null): DueDurations {
+function splitDueMinutes(
+  minutesByPriority: RuleTerms['dueMinutesByPriority'],
+  workingHours: WorkingHours | null,
+): DueDurations {
   return mapValues(minutesByPriority, (minuteCount, priority) =>
     splitDuration(minuteCount, getPriorityHours(priority as Priority, workingHours)),
   );
@@ -43,16 +51,25 @@ const WORKING_DUE_DURATIONS: DueDurations = {
 };
 
 /** Returns the durations for a change of `hasWorkingHours`. Those that the admin chose stay. */
-export function proposeDueDurations(durations: DueDurations, hasWorkingHours: boolean): DueDurations {
+export function proposeDueDurations(
+  durations: DueDurations,
+  hasWorkingHours: boolean,
+): DueDurations {
   const previous = hasWorkingHours ? DEFAULT_DUE_DURATIONS : WORKING_DUE_DURATIONS;
   const proposed = hasWorkingHours ? WORKING_DUE_DURATIONS : DEFAULT_DUE_DURATIONS;
   return mapValues(durations, (duration, priority) =>
-    isEqual(duration, previous[priority as Priority]) ? { ...proposed[priority as Priority] } : duration,
+    isEqual(duration, previous[priority as Priority])
+      ? { ...proposed[priority as Priority] }
+      : duration,
   );
 }
 
 export function createRuleValues(rule: EscalationRule | undefined, isDefault: boolean): RuleValues {
-  const { name = '', workingHours = null, dueMinutesByPriority = DEFAULT_DUE_MINUTES_BY_PRIORITY } = rule ?? {};
+  const {
+    name = '',
+    workingHours = null,
+    dueMinutesByPriority = DEFAULT_DUE_MINUTES_BY_PRIORITY,
+  } = rule ?? {};
   const levels = rule?.levels.map(({ afterMinutesOverdue, notifyUserIds }) => ({
     ...splitDuration(afterMinutesOverdue, workingHours),
     notifyUserIds,

@@ -12,7 +12,9 @@ export function useSaveDefaultRule() {
   return async (ruleId: string, isDefault: boolean) => {
     await saveChanges(saveOrganisation, organisation, (stored) =>
       // Another admin may have chosen a different default, which unsetting this one must not clear.
-      isDefault || stored.defaultEscalationRuleId === ruleId ? { defaultEscalationRuleId: isDefault ? ruleId : null } : {},
+      isDefault || stored.defaultEscalationRuleId === ruleId
+        ? { defaultEscalationRuleId: isDefault ? ruleId : null }
+        : {},
     );
     await refreshSetupData();
   };

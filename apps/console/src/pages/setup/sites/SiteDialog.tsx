@@ -54,7 +54,9 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
   const { t } = i18n;
   const { organisation, sites, escalationRules, escalationRuleById, userById } = useSetupData();
   const defaultRule = escalationRuleById.get(organisation.defaultEscalationRuleId ?? '');
-  const noRuleLabel = defaultRule ? t('console.serviceLevels.default.option', { name: defaultRule.name }) : t('console.sites.noRule');
+  const noRuleLabel = defaultRule
+    ? t('console.serviceLevels.default.option', { name: defaultRule.name })
+    : t('console.sites.noRule');
   const otherSites = sites.filter(({ id }) => id !== site?.id);
   const clientNameByKey = new Map(
     compact(otherSites.map(({ clientName }) => clientName))

@@ -73,7 +73,9 @@ export function SitePage() {
         </SectionCard>
         <SectionCard title={t('console.sites.escalation')}>
           <Group gap="xs" style={{ rowGap: 2 }}>
-            <Text fw={600}><SiteRuleName site={site} /></Text>
+            <Text fw={600}>
+              <SiteRuleName site={site} />
+            </Text>
             <Text c="dimmed">{describeRule(rule, userById, i18n)}</Text>
           </Group>
         </SectionCard>

@@ -1,6 +1,7 @@
 export const escalationRules = {
   title: 'Escalation rules',
-  subtitle: 'When a work order is due, and who is told when it is overdue, besides its assignee and its creator',
+  subtitle:
+    'When a work order is due, and who is told when it is overdue, besides its assignee and its creator',
   empty: {
     title: 'No escalation rules yet',
     description:

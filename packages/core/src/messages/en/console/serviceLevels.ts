@@ -5,7 +5,8 @@ export const serviceLevels = {
   hours: {
     title: 'Working hours',
     enable: 'Count working hours only',
-    enableHint: 'Due times and escalation then pause outside them. Urgent always runs round the clock.',
+    enableHint:
+      'Due times and escalation then pause outside them. Urgent always runs round the clock.',
     weekdays: 'Days',
     startTime: 'From',
     endTime: 'Until',

@@ -8,11 +8,13 @@ export const serviceLevels: Translation<typeof english.serviceLevels> = {
   hours: {
     title: 'Horario laboral',
     enable: 'Contar solo el horario laboral',
-    enableHint: 'Los plazos y el escalamiento se detienen fuera de él. Lo urgente siempre corre las 24 horas.',
+    enableHint:
+      'Los plazos y el escalamiento se detienen fuera de él. Lo urgente siempre corre las 24 horas.',
     weekdays: 'Días',
     startTime: 'Desde',
     endTime: 'Hasta',
-    endsNextDay: 'Este turno termina al día siguiente. Los días y los feriados se refieren al día en que empieza.',
+    endsNextDay:
+      'Este turno termina al día siguiente. Los días y los feriados se refieren al día en que empieza.',
     summary: '{{dayNames}}, de {{startTime}} a {{endTime}}',
     conflict: 'Otro horario laboral u otros feriados',
   },
