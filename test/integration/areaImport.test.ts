@@ -39,7 +39,7 @@ it('previews without storing, then stores what it previewed and adds it to the f
 it('adds nothing for the same rows in another form', async () => {
   await importRows(ROWS);
   const text =
-    'Rooms, 2027\r\n\r\nCODE\tFloor\t area \tSITE\r\n001\t1\tWC\toffice \r\n\t0\t YARD\tdepot';
+    'Rooms, 2027\r\n\r\nCODE\tSize\t area \tSITE\r\n001\t1\ttoilet\toffice \r\n\t0\t YARD\tdepot';
   expect((await importRows([], { text })).body).toMatchObject(createCounts(0, 0, 0, 2));
   expect(await listStoredRows()).toEqual(ROWS);
 });
@@ -99,18 +99,124 @@ it('names every invalid row with its cause, and stores no row', async () => {
     {
       row: 3,
       message: 'Code 7 is also used for Yard, in row 2',
-      code: 'common.areaImport.repeatedCode',
+      code: 'common.importing.repeatedCode',
       params: { code: '7', name: 'Yard', row: 2 },
     },
-    { row: 5, message: 'Site is empty', code: 'common.areaImport.site.empty' },
+    {
+      row: 5,
+      message: 'Site is empty',
+      code: 'common.importing.empty',
+      params: { column: 'Site' },
+    },
     {
       row: 6,
       message: 'More than one site is named Clinic. Rename one of them first',
-      code: 'common.areaImport.ambiguousSite',
+      code: 'common.importing.ambiguousSite',
       params: { name: 'Clinic' },
     },
   ]);
   expect(await listStoredRows()).toEqual([]);
+});
+
+const importText = (...lines) => importRows([], { text: lines.join('\n') });
+
+it('refuses a renumbered list, and names both areas of each code', async () => {
+  const rows = ['Hall,Kitchen,A2', 'Hall,Lobby,A1', 'Hall,Store,A3'];
+  await importRows(rows);
+  const reply = await importRows([
+    'Hall,Lobby,A1',
+    'Hall,Gym,A2',
+    'Hall,Kitchen,A3',
+    'Hall,Store,A4',
+  ]);
+  expectError(reply, 422, 'invalid_rows');
+  expect(reply.body.error.details.map(({ row, message }) => `${row} ${message}`)).toEqual([
+    '3 A2 is Kitchen here and Gym in the list. Correct one of them',
+    '4 A3 is Store here and Kitchen in the list. Correct one of them',
+    '5 Store is A3 here, and the list gives that code to another area',
+  ]);
+  expect(await listStoredRows()).toEqual(rows);
+});
+
+it.each([
+  [
+    'n/a as no code',
+    ['Site,Area,Code', 'Hall,Office,n/a', 'Hall,Store,N/A'],
+    ['Hall,Office,', 'Hall,Store,'],
+  ],
+  [
+    'the names, where Area is a size',
+    ['Site,Area name,Code,Area', 'Hall,Office,1,24.5', 'Hall,Store,2,12'],
+    ['Hall,Office,1', 'Hall,Store,2'],
+  ],
+  [
+    'Building and Room, where Area is a size',
+    ['Building,Area,Room', 'Hall,24.5,Office'],
+    ['Hall,Office,'],
+  ],
+  [
+    'a site whose name starts with Total',
+    ['Site,Area', 'Total Building,201', 'Total Building,202'],
+    ['Total Building,201,', 'Total Building,202,'],
+  ],
+  [
+    'Room number as the code',
+    ['Site,Area,Room number', 'Hall,Office,101', 'Hall,Office,102'],
+    ['Hall,Office,101', 'Hall,Office,102'],
+  ],
+])('reads %s', async (_, lines, expectedRows) => {
+  expect((await importText(...lines)).body).toMatchObject({ warnings: [], excludedCount: 0 });
+  expect(await listStoredRows()).toEqual(expectedRows);
+});
+
+it('reports the rows that it leaves out, and warns of names that look like sizes', async () => {
+  const reply = await importText(
+    'Rooms in 2027',
+    'Site,Area',
+    'Hall,24.5',
+    'Hall,12',
+    'Total,36.5',
+  );
+  expect(reply.body).toMatchObject({
+    excludedCount: 2,
+    excludedRows: [
+      { row: 1, message: 'Above the headings' },
+      { row: 5, message: 'A total' },
+    ],
+    warnings: [{ code: 'common.importing.numericNames' }],
+  });
+});
+
+it("warns where a renamed site's old list would create it again", async () => {
+  await importRows(ROWS);
+  const site = (await getBootstrap()).sites.find(({ name }) => name === 'Office');
+  await requestAsAdmin('PUT', `/admin/sites/${site.id}`, { ...site, name: 'Head office' });
+  expect((await importRows(ROWS, { dryRun: true })).body.warnings).toMatchObject([
+    { code: 'common.importing.similarSite', params: { name: 'Office', storedName: 'Head office' } },
+  ]);
+});
+
+it('reads Floor, Type and Client but no recipients, and keeps what a blank cell omits', async () => {
+  const header = 'Site,Client,Floor,Area,Type,Recipients';
+  await importText(
+    header,
+    'Hall,Acme Ltd,1,WC,Washroom,ana@example.org',
+    'Hall,,2,WC,washroom,',
+    'Depot,ACME  LTD,,Yard,,',
+  );
+  const reply = await importText(
+    header,
+    'Hall,,1,WC,,',
+    'Hall,,2,WC,Staff,',
+    'Depot,,Ground,Yard,,',
+  );
+  expect(reply.body).toMatchObject(createCounts(0, 0, 2, 1));
+
+  const { sites, areas } = await getBootstrap();
+  expect(sites).toMatchObject(Array(2).fill({ clientName: 'Acme Ltd', recipientEmails: [] }));
+  expect(
+    areas.map(({ groupName, name, typeName }) => [groupName, name, typeName].join()).sort(),
+  ).toEqual(['1,WC,Washroom', '2,WC,Staff', 'Ground,Yard,']);
 });
 
 it('stores names that look like code as text', async () => {

@@ -190,6 +190,24 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     otherOrgStatus: 200,
     getBody: () => ({ text: 'Site,Area\nTest site,Lobby' }),
   },
+  'POST /admin/imports/locations': {
+    roles: ADMINS,
+    status: 204,
+    otherOrgStatus: 422,
+    getBody: ({ area }) => ({ sites: [], areas: [area] }),
+  },
+  'POST /admin/changes/sites': {
+    roles: ADMINS,
+    status: 204,
+    otherOrgStatus: 422,
+    getBody: ({ site }) => ({ ids: [site.id] }),
+  },
+  'POST /admin/changes/areas': {
+    roles: ADMINS,
+    status: 204,
+    otherOrgStatus: 422,
+    getBody: ({ area }) => ({ ids: [area.id], groupName: null }),
+  },
   'PUT /admin/users/:id': {
     roles: ADMINS,
     otherOrgStatus: 200,

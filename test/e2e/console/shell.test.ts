@@ -8,7 +8,7 @@ test('shows the next step on each page of a new organisation', async ({ openCons
   const page = await openConsole((await createEmptyOrganisation(server)).admin);
   await expect(page.getByText('No sites yet')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('link', { name: 'Add your sites' }).click();
+  await page.getByRole('link', { name: 'Add by hand' }).first().click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sites and areas');
 
   await page.getByRole('link', { name: 'Inspections' }).click();

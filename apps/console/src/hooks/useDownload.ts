@@ -14,7 +14,7 @@ async function readFile(response: Response): Promise<File> {
   return new File([blob], parameters.filename, { type: blob.type });
 }
 
-function saveFile(file: File): void {
+export function saveFile(file: File): void {
   const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   // No event reports when the browser has opened the URL.

@@ -1,5 +1,7 @@
 import type { ItemScore, TemplateItem } from '../items';
 
+export const DEFAULT_PASS_THRESHOLD = 80;
+
 export const FULL_SCORE_TENTHS = 1000;
 
 export interface ScoringTemplate {

@@ -22,21 +22,25 @@ const areaImportRowSchema = z.object({
 });
 export type AreaImportRow = z.infer<typeof areaImportRowSchema>;
 
+const wordedMessageSchema = messageSchema.extend({ message: z.string() });
+
+/** Also an entry of the `details` of `invalid_rows`. */
+const rowIssueSchema = wordedMessageSchema.extend({ row: z.number() });
+export type RowIssue = z.infer<typeof rowIssueSchema>;
+
 export const areaImportReplySchema = z.object({
   createdSiteCount: z.number(),
   createdAreaCount: z.number(),
-  /** Areas that had no code and take the code of their row. */
+  /** Rows that change a stored area or its site's client. */
   updatedAreaCount: z.number(),
   unchangedCount: z.number(),
   /** The part of `unchangedCount` that names the same area as an earlier row. */
   repeatedCount: z.number(),
   /** A bounded sample, in which repeated rows come first and unchanged rows last. */
   previewRows: z.array(areaImportRowSchema),
+  /** Titles, totals and repeated headers. `excludedRows` is a bounded sample, with the reasons. */
+  excludedCount: z.number(),
+  excludedRows: z.array(rowIssueSchema),
+  warnings: z.array(wordedMessageSchema),
 });
 export type AreaImportReply = z.infer<typeof areaImportReplySchema>;
-
-/** The `details` of `invalid_rows`. */
-export const rowIssuesSchema = z.array(
-  messageSchema.extend({ row: z.number(), message: z.string() }),
-);
-export type RowIssue = z.infer<typeof rowIssuesSchema>[number];

@@ -2,6 +2,7 @@ export * from './areaImportSchemas';
 export * from './areaLabels';
 export * from './escalationRuleSchemas';
 export * from './labelSheets';
+export * from './locationBatchSchemas';
 export * from './locationSchemas';
 export * from './matchKeys';
 export * from './organisationSchemas';

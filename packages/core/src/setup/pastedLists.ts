@@ -5,10 +5,6 @@ const ADDRESS_DELIMITERS = /[<([\t]/;
 const ADDRESS_DECORATION = /^(?:['‘]|mailto:|to:|b?cc:)+|['’]?\.?$/gi;
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
 
-// A number is a marker only with its punctuation or a tab, so `2 exits are clear` stays whole.
-const LIST_MARKER =
-  /^(?:(?:[•◦▪●○■□☐☑☒✓✔·\uF0A7\uF0B7]|\[[ x]?\])\s*|(?:[-–—*]|\(?\d+(?:\.\d+)*[.)]|\(?[a-z]\))(?:\s+|$)|(?:\d+(?:\.\d+)*|[a-z]\.?)\t\s*)+/i;
-
 /**
  * Extracts the addresses from text that was typed, or pasted from a mail program or a spreadsheet.
  * Display names are dropped. Malformed entries are returned too, so that validation can name them.
@@ -37,13 +33,4 @@ export function parseRecipientList(text: string): string[] {
       return isUnambiguous ? addresses : [recipient.trim()];
     });
   });
-}
-
-/** Returns one label for each non-empty line, without its bullet, number or check box. */
-export function parseLabelList(text: string): string[] {
-  return text
-    .replace(INVISIBLE_CHARACTERS, '')
-    .split(/[\r\n]+/)
-    .map((line) => line.trim().replace(LIST_MARKER, '').replace(/\s+/g, ' '))
-    .filter(Boolean);
 }

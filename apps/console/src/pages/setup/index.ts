@@ -34,11 +34,13 @@ export const SETUP_NAVIGATION: NavigationEntry[] = [
 
 export const setupRoutes = createLazyRoutes({
   sites: async () => (await import('./sites/SitesPage')).SitesPage,
-  'sites/import': async () => (await import('./sites/AreaImportPage')).AreaImportPage,
+  'sites/import': async () => (await import('./import/AreaImportPage')).AreaImportPage,
   'sites/:siteId': async () => (await import('./sites/SitePage')).SitePage,
   templates: async () => (await import('./templates/TemplatesPage')).TemplatesPage,
+  'templates/import': async () => (await import('./import/TemplateImportPage')).TemplateImportPage,
   'templates/:templateId': async () => (await import('./templates/TemplatePage')).TemplatePage,
   users: async () => (await import('./users/UsersPage')).UsersPage,
+  'users/import': async () => (await import('./import/UserImportPage')).UserImportPage,
   'escalation-rules': async () => (await import('./escalation-rules/RulesPage')).RulesPage,
   emails: async () => (await import('./email-log/EmailLogPage')).EmailLogPage,
   organisation: async () => (await import('./organisation/OrganisationPage')).OrganisationPage,

@@ -1,21 +1,25 @@
 import {
   areaBodySchema,
+  areaChangeSchema,
   areaImportBodySchema,
   areaImportReplySchema,
   areaSchema,
   escalationRuleBodySchema,
   escalationRuleSchema,
   idParamsSchema,
+  locationBatchSchema,
   organisationBodySchema,
   organisationSchema,
   siteBodySchema,
+  siteChangeSchema,
   siteSchema,
   templateSchema,
   templateWriteSchema,
 } from '@tallywalk/core';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { importAreas } from './importAreas';
+import { changeAreas, changeSites, saveLocationBatch } from './locationBatches';
 import { addPrecondition } from './preconditions';
 import { saveArea, saveEscalationRule, saveOrganisation, saveSite } from './setupWrites';
 import { saveTemplate } from './templateWrites';
@@ -31,6 +35,39 @@ function createPutOptions<Shape extends z.ZodRawShape, Reply extends z.ZodObject
   const body = addPrecondition(bodySchema, reply);
   const schema = { tags, summary, params: idParamsSchema, body, response: { 200: reply } };
   return { config, schema };
+}
+
+function createBatchOptions<Body extends z.ZodType>(summary: string, body: Body) {
+  return { config, schema: { tags, summary, body, response: { 204: z.undefined() } } };
+}
+
+function registerBatchRoutes(app: App, context: AppContext): void {
+  app.post(
+    '/admin/imports/locations',
+    createBatchOptions('Create or change many sites and areas', locationBatchSchema),
+    async ({ user, body }, reply) => {
+      await saveLocationBatch(context, user.orgId, body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/admin/changes/sites',
+    createBatchOptions('Change the recipients, rule or client of many sites', siteChangeSchema),
+    async ({ user, body }, reply) => {
+      await changeSites(context, user.orgId, body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/admin/changes/areas',
+    createBatchOptions('Change the group or type of many areas', areaChangeSchema),
+    async ({ user, body }, reply) => {
+      await changeAreas(context, user.orgId, body);
+      return reply.code(204).send();
+    },
+  );
 }
 
 export function registerSetupRoutes(app: App, context: AppContext): void {
@@ -91,4 +128,6 @@ export function registerSetupRoutes(app: App, context: AppContext): void {
     },
     ({ user, body }) => importAreas(context, user, body),
   );
+
+  registerBatchRoutes(app, context);
 }

@@ -3,6 +3,7 @@ import {
   type Area,
   type AreaBody,
   createMessage,
+  createSpellingResolver,
   DEFAULT_DUE_MINUTES_BY_PRIORITY,
   DEFAULT_LOCALE,
   type EscalationRule,
@@ -12,7 +13,7 @@ import {
   type Site,
   type SiteBody,
 } from '@tallywalk/core';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { createOrganisationScope, createStaffScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
@@ -35,7 +36,7 @@ import {
 /** `ids` must be distinct. `path` is the field of the body that holds them. A client is unknown. */
 export async function assertReferencesExist(
   transaction: Transaction,
-  table: typeof escalationRules | typeof sites | typeof users,
+  table: typeof areas | typeof escalationRules | typeof sites | typeof users,
   { orgId, ids, path }: { orgId: string; ids: string[]; path: string },
 ): Promise<void> {
   const condition = matchRecords(table, createStaffScope(orgId), ids);
@@ -75,6 +76,21 @@ export function saveOrganisation(
   });
 }
 
+/** Another spelling of a known client's name would split its sites into two groups. */
+async function resolveClientName(
+  transaction: Transaction,
+  { orgId, id, clientName }: Pick<Site, 'orgId' | 'id'> & Pick<SiteBody, 'clientName'>,
+  stored: Site | undefined,
+): Promise<string | null> {
+  if (clientName === undefined) return stored?.clientName ?? null;
+  if (clientName === null) return null;
+  const otherSites = await transaction
+    .selectDistinct({ clientName: sites.clientName })
+    .from(sites)
+    .where(and(eq(sites.orgId, orgId), ne(sites.id, id)));
+  return createSpellingResolver(otherSites.map((site) => site.clientName))(clientName);
+}
+
 export function saveSite(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   { expected, ...input }: SiteBody & Pick<Site, 'orgId' | 'id'> & Precondition,
@@ -82,7 +98,7 @@ export function saveSite(
   const { orgId, id, escalationRuleId } = input;
   return runSetupTransaction(db, orgId, async (transaction) => {
     const [stored] = await listSites(transaction, createOrganisationScope(orgId), [id]);
-    const { clientName = stored?.clientName ?? null } = input;
+    const clientName = await resolveClientName(transaction, input, stored);
     const requestSettings = await resolveRequestSettings(transaction, input, stored);
     const site = { ...input, ...requestSettings, clientName };
     assertNoLostUpdate(stored, site, expected);

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PagedTable } from '../../../components/PagedTable';
 import { SearchInput } from '../../../components/SearchInput';
 import { useI18n } from '../../../hooks/useI18n';
+import { type BulkChange, useBulkSelection } from './useBulkSelection';
 
 interface SearchableTableProps<Row> {
   label: string;
@@ -18,6 +19,8 @@ interface SearchableTableProps<Row> {
   /** Rows that are listed only on request, and what they are. By default, archived rows. */
   isHidden?: (row: Row) => boolean;
   hiddenKind?: 'archived' | 'removed';
+  /** Lets the user select rows and change them at once. */
+  bulkChange?: BulkChange<Row>;
 }
 
 export function SearchableTable<Row extends { id: string; archived?: boolean }>({
@@ -26,7 +29,9 @@ export function SearchableTable<Row extends { id: string; archived?: boolean }>(
   isHidden = (row) => row.archived === true,
   hiddenKind = 'archived',
   searchLabel,
-  ...tableProps
+  label,
+  columns,
+  bulkChange,
 }: SearchableTableProps<Row>) {
   const { t } = useI18n();
   const [search, setSearch] = useState('');
@@ -35,22 +40,32 @@ export function SearchableTable<Row extends { id: string; archived?: boolean }>(
   const matches = searchRows(search);
   const hiddenMatchCount = matches.filter(isHidden).length;
   const visibleRows = showsHiddenRows ? matches : matches.filter((row) => !isHidden(row));
+  const selection = useBulkSelection(rows, visibleRows, bulkChange);
 
   return (
     <Stack gap="xs">
       <Group justify="space-between" gap="xs">
         <SearchInput label={searchLabel} flex="0 1 22rem" value={search} onChange={setSearch} />
-        {rows.some(isHidden) && (
-          <Checkbox
-            label={t(`console.search.${hiddenKind}.show`, { count: hiddenMatchCount })}
-            py="sm"
-            checked={showsHiddenRows}
-            onChange={(event) => setShowsHiddenRows(event.currentTarget.checked)}
-          />
-        )}
+        <Group gap="0 1.25rem">
+          {rows.some(isHidden) && (
+            <Checkbox
+              label={t(`console.search.${hiddenKind}.show`, { count: hiddenMatchCount })}
+              py="sm"
+              checked={showsHiddenRows}
+              onChange={(event) => setShowsHiddenRows(event.currentTarget.checked)}
+            />
+          )}
+          {selection.controls}
+        </Group>
       </Group>
       {visibleRows.length > 0 ? (
-        <PagedTable key={search} {...tableProps} rows={visibleRows} getRowKey={(row) => row.id} />
+        <PagedTable
+          key={search}
+          label={label}
+          columns={[...selection.columns, ...columns]}
+          rows={visibleRows}
+          getRowKey={(row) => row.id}
+        />
       ) : (
         <EmptyState
           icon={mdiMagnify}

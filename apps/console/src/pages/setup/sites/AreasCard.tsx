@@ -7,14 +7,15 @@ import { useSetupData } from '../../../api/bootstrap';
 import { CellDetail, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionCard } from '../../../components/SectionCard';
-import { TextLink } from '../../../components/TextLink';
 import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
+import { ImportLink } from '../common/ImportLink';
 import { RowMenu } from '../common/RowMenu';
 import { SearchableTable } from '../common/SearchableTable';
 import { useToggleArchived } from '../common/useSaveRecord';
 import { AreaDialog } from './AreaDialog';
+import { ChangeAreasDialog } from './ChangeAreasDialog';
 
 const DETAIL_FIELDS = ['groupName', 'typeName'] as const;
 
@@ -77,13 +78,18 @@ export function AreasCard({ siteId }: { siteId: string }) {
           columns={columns}
           rows={areas}
           getSearchText={getSearchText}
+          bulkChange={{
+            listName: 'areas',
+            getRowName: getAreaLabel,
+            renderDialog: (props) => <ChangeAreasDialog {...props} />,
+          }}
         />
       ) : (
         <EmptyState
           icon={mdiDoorOpen}
           title={t('console.areas.empty.title')}
           description={t('console.areas.empty.description')}
-          action={<TextLink to="/sites/import">{t('console.areaImport.title')}</TextLink>}
+          action={<ImportLink to={`/sites/import?siteId=${siteId}`} />}
         />
       )}
       {dialog && <AreaDialog siteId={siteId} {...dialog} onClose={() => setDialog(null)} />}

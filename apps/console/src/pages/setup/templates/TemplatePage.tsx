@@ -12,10 +12,11 @@ import { SectionCard } from '../../../components/SectionCard';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { MergeNotice } from '../common/MergeNotice';
+import { PasteItemsDialog } from '../import/PasteItemsDialog';
 import { AreaTypesSelect } from './AreaTypesSelect';
 import { BulkActions } from './BulkActions';
 import { ItemList } from './ItemList';
-import { PasteLabelsDialog } from './PasteLabelsDialog';
+import type { ItemFields } from './itemValues';
 import { createRows, isBlankItem, isItemRow } from './rowValues';
 import { StarterDialog } from './starters/StarterDialog';
 import type { StarterTemplate } from './starters/starterTemplates';
@@ -37,8 +38,8 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
   const offersStarters = !template && rows.every(isBlankItem);
   const hasSelection = editor.selection.rowIds.size > 0;
 
-  function addLabels(labels: string[]) {
-    editor.addItems(labels.map((label) => ({ label })));
+  function addPastedItems(pastedItems: ItemFields[]) {
+    editor.addItems(pastedItems);
     pasteDialog.close();
   }
 
@@ -140,11 +141,11 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
         </Group>
       </Stack>
       {isPasteDialogOpen && (
-        <PasteLabelsDialog
-          maxLabelCount={
+        <PasteItemsDialog
+          maxItemCount={
             LIMITS.templateItemCount - items.filter((item) => !isBlankItem(item)).length
           }
-          onAdd={addLabels}
+          onAdd={addPastedItems}
           onClose={pasteDialog.close}
         />
       )}

@@ -12,10 +12,12 @@ import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
 import { formatNameSample } from '../common/formatNameSample';
+import { ImportLink } from '../common/ImportLink';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { RowMenu } from '../common/RowMenu';
 import { SearchableTable } from '../common/SearchableTable';
 import { useToggleArchived } from '../common/useSaveRecord';
+import { useTemplateExport } from '../import/useTemplateExport';
 
 const MAX_LISTED_TYPE_COUNT = 4;
 
@@ -27,6 +29,7 @@ export function TemplatesPage() {
   const { templates } = useSetupData();
   const navigate = useNavigate();
   const toggleArchived = useToggleArchived('templates');
+  const exportTemplate = useTemplateExport();
 
   const columns: Column<Template>[] = [
     {
@@ -66,6 +69,9 @@ export function TemplatesPage() {
           <Menu.Item component={Link} to={`/templates/new?copyOf=${template.id}`}>
             {t('console.templates.copy')}
           </Menu.Item>
+          <Menu.Item onClick={() => exportTemplate.mutate(template)}>
+            {t('console.templateImport.export')}
+          </Menu.Item>
           <Menu.Item onClick={() => toggleArchived.mutate(template)}>
             {template.archived ? t('console.actions.restore') : t('console.actions.archive')}
           </Menu.Item>
@@ -75,6 +81,7 @@ export function TemplatesPage() {
   ];
   const addButtons = (
     <Group gap="xs" justify={templates.length > 0 ? undefined : 'center'}>
+      <ImportLink to="/templates/import" />
       <Button
         variant="outline"
         leftSection={<Icon path={mdiBookOpenOutline} />}

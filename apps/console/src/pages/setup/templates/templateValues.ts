@@ -1,4 +1,5 @@
 import {
+  DEFAULT_PASS_THRESHOLD,
   isScoredItem,
   LIMITS,
   parseDecimal,
@@ -10,8 +11,6 @@ import { v4 as createRecordId } from 'uuid';
 import type { ConsoleTranslate } from '../../../hooks/useI18n';
 import { buildItem } from './itemValues';
 import { createRows, isBlankItem, isItemRow, type RowValues } from './rowValues';
-
-const DEFAULT_PASS_THRESHOLD = 80;
 
 export type TemplateValues = {
   name: string;

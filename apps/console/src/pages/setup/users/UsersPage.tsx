@@ -13,6 +13,7 @@ import { StatusChip, type Tone } from '../../../components/StatusChip';
 import { useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { createStackingColumns } from '../common/createStackingColumns';
+import { ImportLink } from '../common/ImportLink';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { SearchableTable } from '../common/SearchableTable';
 import { DeactivateDialog } from './DeactivateDialog';
@@ -110,9 +111,12 @@ export function UsersPage() {
         title={t('console.navigation.users')}
         subtitle={t('console.users.subtitle')}
         actions={
-          <AddButton onClick={() => setDialog({ action: 'add' })}>
-            {t('console.users.add')}
-          </AddButton>
+          <>
+            <ImportLink to="/users/import" />
+            <AddButton onClick={() => setDialog({ action: 'add' })}>
+              {t('console.users.add')}
+            </AddButton>
+          </>
         }
       />
       <NextStepNotice />

@@ -9,7 +9,7 @@ export const sites = {
   empty: {
     title: 'No sites yet',
     description:
-      'A site is a building, and its areas are the rooms that get inspected. Add one, or paste them all at once.',
+      'A site is a building, and its areas are the rooms that get inspected. Add one, or import them all from a spreadsheet.',
   },
   area: {
     count_one: '{{count, number}} area',

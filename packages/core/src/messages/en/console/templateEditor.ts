@@ -12,7 +12,7 @@ export const templateEditor = {
   save: 'Save template',
   paste: {
     title: 'Paste a list',
-    description: 'One on each line. Bullets, numbering and empty lines are dropped.',
+    description: 'One on each line, or rows from a spreadsheet. Headings become sections.',
     required: 'Paste at least one item',
     tooMany_one: 'A template can have {{maxCount}} items at most. Remove {{count, number}} line',
     tooMany_other: 'A template can have {{maxCount}} items at most. Remove {{count, number}} lines',

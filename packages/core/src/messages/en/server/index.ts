@@ -1,4 +1,5 @@
 export * from './accountEmail';
+export * from './areaImport';
 export * from './commands';
 export * from './doorLabels';
 export * from './emailLayout';

@@ -12,7 +12,7 @@ export const sites: Translation<typeof english.sites> = {
   empty: {
     title: 'Aún no hay sitios',
     description:
-      'Un sitio es un edificio, y sus áreas son los espacios que se inspeccionan. Agregue uno o péguelos todos a la vez.',
+      'Un sitio es un edificio, y sus áreas son los espacios que se inspeccionan. Agregue uno o impórtelos todos de una hoja de cálculo.',
   },
   area: {
     count_one: '{{count, number}} área',

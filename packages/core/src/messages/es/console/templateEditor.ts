@@ -17,7 +17,8 @@ export const templateEditor: Translation<typeof english.templateEditor> = {
   save: 'Guardar plantilla',
   paste: {
     title: 'Pegar una lista',
-    description: 'Uno por línea. Se omiten las viñetas, la numeración y las líneas vacías.',
+    description:
+      'Uno en cada línea, o filas de una hoja de cálculo. Los títulos se convierten en secciones.',
     required: 'Pegue al menos un punto',
     tooMany_one:
       'Una plantilla puede tener {{maxCount}} puntos como máximo. Quite {{count, number}} línea',

@@ -1,0 +1,103 @@
+import { getMatchKey } from '@tallywalk/core';
+import {
+  exceedsRowLimit,
+  type FieldValues,
+  FIELD_DEFINITIONS,
+  type ImportField,
+  type ImportKind,
+  type Layout,
+  listMissingFields,
+  proposeLayout,
+  readTable,
+  type Sheet,
+} from '@tallywalk/core/importing';
+import omit from 'lodash/omit.js';
+import { useMemo, useState } from 'react';
+
+/** A value of the sheet that the admin has said to read as another. */
+export interface Replacement {
+  field: ImportField;
+  from: string;
+  to: string;
+}
+
+/** A required field with no column asks for one value, which `defaultValues` can suggest. */
+function createLayout(
+  kind: ImportKind,
+  sheet: Sheet,
+  defaultValues: FieldValues,
+  headerRow?: number,
+): Layout {
+  const layout = proposeLayout(kind, sheet, headerRow);
+  for (const field of listMissingFields(kind, layout)) {
+    if (FIELD_DEFINITIONS[field].isShareable)
+      layout.sharedValues[field] = defaultValues[field] ?? '';
+  }
+  return layout;
+}
+
+/** Holds the admin's corrections to the proposed reading of `sheet`, until `sheet` changes. */
+export function useSheetReading(kind: ImportKind, sheet: Sheet, defaultValues: FieldValues) {
+  const createState = () => ({
+    sheet,
+    layout: createLayout(kind, sheet, defaultValues),
+    inclusionByRow: new Map<number, boolean>(),
+    headingByRow: new Map<number, boolean>(),
+    replacements: [] as Replacement[],
+  });
+  const [state, setState] = useState(createState);
+  if (state.sheet !== sheet) setState(createState());
+  const { layout, inclusionByRow, headingByRow, replacements } = state;
+  const updateState = (changes: Partial<typeof state>) =>
+    setState((current) => ({ ...current, ...changes }));
+
+  const isOverLimit = exceedsRowLimit(sheet, layout);
+  const table = useMemo(() => {
+    if (isOverLimit || listMissingFields(kind, layout).length > 0) return null;
+    const sourceTable = readTable(kind, sheet, layout, inclusionByRow);
+    for (const { values } of sourceTable.records) {
+      const replacement = replacements.findLast(
+        ({ field, from }) => getMatchKey(values[field] ?? '') === getMatchKey(from),
+      );
+      if (replacement) values[replacement.field] = replacement.to;
+    }
+    return sourceTable;
+  }, [kind, sheet, layout, inclusionByRow, replacements, isOverLimit]);
+
+  /** `source` is a column's index, one value for all rows, or `undefined` for neither. */
+  function setFieldSource(field: ImportField, source: number | string | undefined): void {
+    setState((current) => {
+      const columns: Layout['columns'] = omit(current.layout.columns, field);
+      const sharedValues: FieldValues = omit(current.layout.sharedValues, field);
+      if (typeof source === 'number') columns[field] = source;
+      if (typeof source === 'string') sharedValues[field] = source;
+      return { ...current, layout: { ...current.layout, columns, sharedValues } };
+    });
+  }
+
+  return {
+    ...state,
+    kind,
+    isOverLimit,
+    /** `null` until each required field has a column or a value. */
+    table,
+    setFieldSource,
+    setHeaderRow: (headerRow: number) =>
+      updateState({
+        layout: createLayout(kind, sheet, { ...defaultValues, ...layout.sharedValues }, headerRow),
+      }),
+    setInclusion: (rows: number[], isIncluded: boolean) =>
+      updateState({
+        inclusionByRow: new Map([
+          ...inclusionByRow,
+          ...rows.map((row) => [row, isIncluded] as const),
+        ]),
+      }),
+    setIsHeading: (row: number, isHeading: boolean) =>
+      updateState({ headingByRow: new Map(headingByRow).set(row, isHeading) }),
+    addReplacement: (replacement: Replacement) =>
+      updateState({ replacements: [...replacements, replacement] }),
+  };
+}
+
+export type SheetReading = ReturnType<typeof useSheetReading>;

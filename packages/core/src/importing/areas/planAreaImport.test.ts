@@ -1,0 +1,87 @@
+import { expect, it } from 'vitest';
+import { planImport } from '../../../../../test/support/importPlans';
+
+const SITE = {
+  id: 'hall',
+  name: 'Hall',
+  clientName: 'Acme',
+  recipientEmails: ['ana@example.org'],
+  archived: false,
+};
+const createArea = (id, name, groupName, code = null) => ({
+  id,
+  siteId: SITE.id,
+  name,
+  groupName,
+  code,
+  typeName: null,
+  archived: false,
+});
+const SETUP = {
+  sites: [SITE],
+  areas: [
+    createArea('wc1', 'WC', '1'),
+    createArea('wc2', 'WC', '2'),
+    createArea('gym', 'Gym', null, 'G'),
+  ],
+};
+
+it('matches an area with no code by its group and name', () => {
+  const plan = planImport('areas', 'Piso;Área;Tipo\n2;wc;Baño\n3;WC;Baño\n1;Gym;', SETUP);
+  expect(plan.lines).toEqual(['updated: WC', 'created: WC', 'updated: Gym (G)']);
+  expect(plan.areas).toMatchObject([
+    { id: 'wc2', typeName: 'Baño' },
+    { groupName: '3' },
+    { id: 'gym', groupName: '1' },
+  ]);
+});
+
+it('does not guess which of several areas a row changes', () => {
+  expect(planImport('areas', 'Area,Type\nWC,', SETUP).lines).toEqual(['unchanged: WC']);
+  expect(planImport('areas', 'Area,Type\nWC,Washroom', SETUP).lines).toEqual([
+    expect.stringMatching(/^problem.*More than one area/),
+  ]);
+});
+
+it("collects a site's recipients from its rows, and shows the change", () => {
+  const plan = planImport(
+    'areas',
+    'Area,Client,Recipients\nGym,ACME,Ben <Ben@example.org>\nPool,,cat@example.org\nSpa,Other,\nBar,,ben@',
+    SETUP,
+  );
+  expect(plan.sites).toEqual([
+    { id: 'hall', name: 'Hall', recipientEmails: ['ben@example.org', 'cat@example.org'] },
+  ]);
+  expect(plan.rows).toMatchObject([
+    {
+      outcome: 'updated',
+      changes: [{ from: 'ana@example.org', to: 'ben@example.org, cat@example.org' }],
+    },
+    { outcome: 'created' },
+    { outcome: 'problem', note: { code: 'common.importing.differentClient' } },
+    { outcome: 'problem', note: { code: 'common.importing.invalidEmail' } },
+  ]);
+});
+
+it('lets the admin include a total and leave out any other row', () => {
+  const text = 'Site,Area,Code\nDepot,Yard,1\nDepot,Gate,1\nTotal,12,';
+  expect(planImport('areas', text).rows.map(({ outcome }) => outcome)).toEqual([
+    'created',
+    'problem',
+    'excluded',
+  ]);
+  const inclusionByRow = new Map([
+    [2, false],
+    [4, true],
+  ]);
+  expect(planImport('areas', text, { inclusionByRow }).lines).toEqual([
+    'excluded: Depot · Yard · 1: Your choice',
+    'created: Gate (1)',
+    'created: 12',
+  ]);
+});
+
+it('imports no row of a second table whose columns differ', () => {
+  const plan = planImport('areas', 'Site,Area\nDepot,Yard\n\nArea,Site\nGym,School');
+  expect(plan.rows.map(({ outcome }) => outcome)).toEqual(['created', 'problem', 'problem']);
+});

@@ -1,0 +1,194 @@
+import compact from 'lodash/compact.js';
+import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
+import { createMessage } from '../../common';
+import { createSpellingResolver, getAreaLabel, getMatchKey, type LocationBatch } from '../../setup';
+import {
+  createSkippedRow,
+  findSkippedRow,
+  groupEntries,
+  type FieldChange,
+  type ImportPlan,
+  type PlannedRow,
+} from '../plans';
+import { isMajority, MEASUREMENT } from '../sheets/cellText';
+import type { SourceRecord, SourceTable } from '../sheets/records';
+import { matchAreas, type AreaMatch, type StoredArea } from './matchAreas';
+import { findSimilarSites, type SimilarSite } from './similarSites';
+import { createSiteFieldCollector, type StoredSite } from './siteFields';
+
+type WrittenArea = LocationBatch['areas'][number];
+
+export interface PlannedAreaRow extends PlannedRow {
+  /** Absent for a problem and for a row that is left out. */
+  match?: { siteName: string; areaName: string; code: string | null; archived: boolean };
+}
+
+/** `sites` and `areas` hold the new and the changed ones. */
+export interface AreaImportPlan extends ImportPlan, LocationBatch {
+  rows: PlannedAreaRow[];
+  createdSiteCount: number;
+  similarSites: SimilarSite[];
+  /** Most new areas would be named by a number, and some by a decimal one, as in square metres. */
+  hasNumericNames: boolean;
+}
+
+interface PlanContext {
+  plan: AreaImportPlan;
+  createId: () => string;
+  resolveClient: (name: string) => string;
+  resolveType: (name: string) => string;
+}
+
+const PROPERTY_BY_FIELD = { code: 'code', group: 'groupName', type: 'typeName' } as const;
+const CHANGEABLE_FIELDS = ['code', 'group', 'type'] as const;
+
+/** A blank cell changes nothing, and neither does another spelling of the stored value. */
+function listChanges({ record, stored }: AreaMatch): FieldChange[] {
+  if (!stored) return [];
+  return CHANGEABLE_FIELDS.flatMap((field) => {
+    const from = stored[PROPERTY_BY_FIELD[field]] ?? '';
+    const to = record.values[field] ?? from;
+    return from === to || getMatchKey(from) === getMatchKey(to) ? [] : [{ field, from, to }];
+  });
+}
+
+function planSite(
+  { plan, createId, resolveClient, resolveType }: PlanContext,
+  records: SourceRecord[],
+  storedSite: StoredSite | undefined,
+  storedAreas: StoredArea[],
+): void {
+  const site = storedSite ?? {
+    id: createId(),
+    name: records[0]?.values.site ?? '',
+    archived: false,
+  };
+  const siteFields = createSiteFieldCollector(storedSite, resolveClient);
+  const resolveGroup = createSpellingResolver(storedAreas.map(({ groupName }) => groupName));
+  const rowByMatch = new Map<AreaMatch, PlannedAreaRow>();
+
+  function buildArea({
+    record: { values },
+    stored,
+    name,
+    code,
+  }: AreaMatch): Omit<WrittenArea, 'id'> {
+    return {
+      siteId: site.id,
+      name: stored?.name ?? name,
+      code: stored?.code ?? code,
+      groupName: values.group ? resolveGroup(values.group) : undefined,
+      typeName: values.type ? resolveType(values.type) : undefined,
+    };
+  }
+
+  for (const match of matchAreas(records, storedAreas)) {
+    const { record, stored, original } = match;
+    const changes = listChanges(match);
+    if (match.isAmbiguous && changes.length > 0) {
+      match.problem ??= createMessage('common.importing.ambiguousArea', { name: match.name });
+    }
+    match.problem ??= original?.problem ?? siteFields.addValues(record.values);
+    if (match.problem) {
+      plan.rows.push(createSkippedRow(record, 'problem', match.problem));
+      continue;
+    }
+
+    const area = buildArea(original ?? match);
+    const archived = site.archived || (original ?? match).stored?.archived === true;
+    const { client, recipients } = record.values;
+    const row: PlannedAreaRow = {
+      row: record.row,
+      outcome: 'unchanged',
+      title: getAreaLabel(area),
+      details: compact([site.name, area.groupName, area.typeName, client, recipients]),
+      changes,
+      note: archived ? createMessage('common.importing.archived') : undefined,
+      match: { siteName: site.name, areaName: area.name, code: area.code, archived },
+    };
+    if (original) {
+      row.outcome = 'repeated';
+      row.note = createMessage('common.importing.repeatedArea', { row: original.record.row });
+    } else if (!stored || changes.length > 0) {
+      row.outcome = stored ? 'updated' : 'created';
+      plan.areas.push({ id: stored?.id ?? createId(), ...area });
+    }
+    rowByMatch.set(match, row);
+    plan.rows.push(row);
+  }
+
+  const { fields, changes } = siteFields.getChangedFields();
+  if (storedSite ? changes.length === 0 : rowByMatch.size === 0) return;
+  plan.sites.push({ id: site.id, name: site.name, ...fields });
+  if (!storedSite) plan.createdSiteCount++;
+  // A change to a stored site shows in the first row that asks for it.
+  for (const change of storedSite ? changes : []) {
+    const [, row] = [...rowByMatch].find(([{ record }]) => record.values[change.field]) ?? [];
+    row?.changes.push(change);
+    if (row?.outcome === 'unchanged') row.outcome = 'updated';
+  }
+}
+
+/** Matches a site by its name, and an area by its code or else by its group and name. */
+export function planAreaImport(
+  table: SourceTable,
+  { sites, areas }: { sites: StoredSite[]; areas: StoredArea[] },
+  createId: () => string,
+): AreaImportPlan {
+  const plan: AreaImportPlan = {
+    rows: [],
+    sites: [],
+    areas: [],
+    createdSiteCount: 0,
+    similarSites: [],
+    hasNumericNames: false,
+  };
+  const context: PlanContext = {
+    plan,
+    createId,
+    resolveClient: createSpellingResolver(sites.map(({ clientName }) => clientName)),
+    resolveType: createSpellingResolver(areas.map(({ typeName }) => typeName)),
+  };
+  const validRecords: SourceRecord[] = [];
+  for (const record of table.records) {
+    const skippedRow = findSkippedRow(table, record, ['site', 'area']);
+    if (skippedRow) plan.rows.push(skippedRow);
+    else validRecords.push(record);
+  }
+
+  const getSiteKey = memoize(getMatchKey);
+  const recordsBySiteKey = groupEntries(validRecords, ({ values }) =>
+    getSiteKey(values.site ?? ''),
+  );
+  const sitesByKey = groupEntries(sortBy(sites, 'archived'), ({ name }) => getSiteKey(name));
+  const areasBySiteId = groupEntries(areas, ({ siteId }) => siteId);
+  const newSites = [];
+  for (const [siteKey, records] of recordsBySiteKey) {
+    const [site, duplicateSite] = sitesByKey.get(siteKey) ?? [];
+    if (site && duplicateSite?.archived === site.archived) {
+      const problem = createMessage('common.importing.ambiguousSite', { name: site.name });
+      for (const record of records) plan.rows.push(createSkippedRow(record, 'problem', problem));
+      continue;
+    }
+    planSite(context, records, site, areasBySiteId.get(site?.id ?? '') ?? []);
+    if (site) continue;
+    const areaNames = records.map(({ values }) => values.area ?? '');
+    newSites.push({ name: records[0]?.values.site ?? '', areaNames });
+  }
+
+  const unlistedSites = sites
+    .filter(({ name }) => !recordsBySiteKey.has(getSiteKey(name)))
+    .map(({ id, name }) => ({
+      name,
+      areaNames: areasBySiteId.get(id)?.map((area) => area.name) ?? [],
+    }));
+  plan.rows.sort((first, second) => first.row - second.row);
+  const newNames = plan.rows.flatMap(({ outcome, match }) =>
+    outcome === 'created' && match ? match.areaName : [],
+  );
+  const hasNumericNames =
+    isMajority(newNames, (name) => MEASUREMENT.test(name)) &&
+    newNames.some((name) => /\D/.test(name) && MEASUREMENT.test(name));
+  return { ...plan, similarSites: findSimilarSites(newSites, unlistedSites), hasNumericNames };
+}

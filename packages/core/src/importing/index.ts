@@ -1,0 +1,14 @@
+export * from './areas/planAreaImport';
+export * from './areas/similarSites';
+export * from './plans';
+export * from './sheets/delimitedText';
+export * from './sheets/headings';
+export * from './sheets/importFields';
+export * from './sheets/layout';
+export * from './sheets/records';
+export * from './sheets/sheet';
+export * from './sheets/sourceFile';
+export * from './templates/planTemplateImport';
+export * from './templates/templateRows';
+export * from './users/planUserImport';
+export { parseRole } from './users/userValues';

@@ -1,0 +1,199 @@
+import isUndefined from 'lodash/isUndefined.js';
+import omitBy from 'lodash/omitBy.js';
+import {
+  createMessage,
+  LIMITS,
+  parseDecimal,
+  parseIssueText,
+  truncateText,
+  type Message,
+} from '../../common';
+import { itemBodySchema, type PhotoRequirement, type TemplateItem } from '../../items';
+import type { PreviewText } from '../plans';
+import { createWordParser } from '../sheets/cellText';
+import type { ItemField } from '../sheets/importFields';
+import type { FieldValues } from '../sheets/layout';
+
+const RATING_RANGE = /^(?:[01] ?(?:[-–—]|to|a|\.\.) ?|out of |\/ ?)?(\d+)(?:[.,]0+)?$/i;
+
+const parseFlag = createWordParser({
+  yes: 'yes, y, true, 1, x, ✓, ✔, ☑, *, sí, s, verdadero, critical, crítico, required, obligatorio',
+  no: 'no, n, false, 0, ☐, falso',
+});
+const parseAnswerType = createWordParser({
+  number: 'number, numeric, reading, número, lectura',
+  choice: 'choice, one choice, single choice, opción, una opción',
+  multipleChoice: 'several choices, multiple choice, varias opciones, opción múltiple',
+  text: 'text, free text, texto',
+  signature: 'signature, firma',
+});
+const parsePhotoRequirement = createWordParser<PhotoRequirement>({
+  none: 'no, never, none, nunca',
+  on_failure: 'on failure, si falla',
+  always: 'always, yes, x, siempre, sí',
+});
+const parseBestLabel = createWordParser({
+  best: 'yes, y, pass, ok, good, excellent, clean, sí, s, cumple, bien, bueno, excelente, aprobado',
+});
+
+export function splitLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+/** Reads `0 to 5`, `5`, `Pass / Fail` or a type of answer. */
+function parseScale(text: string, stored: TemplateItem | undefined): object | undefined {
+  const answerType = parseAnswerType(text);
+  if (answerType === 'multipleChoice') return { type: 'choice', allowsMultiple: true };
+  if (answerType) return { type: answerType, allowsMultiple: false };
+
+  const rangeEnd = RATING_RANGE.exec(text)?.[1];
+  if (rangeEnd) {
+    const maxRating = Number(rangeEnd);
+    const isSameScale = stored?.type === 'rating' && stored.maxRating === maxRating;
+    return isSameScale
+      ? {}
+      : { type: 'rating', maxRating, ratingLabels: null, minPassingRating: null };
+  }
+  // Every rating item offers N/A by itself.
+  const labels = splitLines(text.replace(/\bn\/?a\b/i, '').replace(/[/,;|]| or? /g, '\n'));
+  if (parseBestLabel(labels[0] ?? '')) labels.reverse();
+  const maxRating = labels.length - 1;
+  if (maxRating < 1 || !parseBestLabel(labels[maxRating] ?? '')) return undefined;
+  return {
+    type: 'rating',
+    maxRating,
+    ratingLabels: labels,
+    minPassingRating: maxRating > 2 ? null : maxRating,
+  };
+}
+
+export function parseNumber(text: string): number | undefined {
+  const value = parseDecimal(text.replace(/ ?%$/, ''));
+  return Number.isNaN(value) ? undefined : value;
+}
+
+export function parseBoolean(text: string): boolean | undefined {
+  const flag = parseFlag(text);
+  return flag && flag === 'yes';
+}
+
+const keepText = (text: string) => text;
+
+/** Each item property with its field and its parser, which returns `undefined` for bad text. */
+const PROPERTY_PARSERS: [property: string, field: ItemField, parse: (text: string) => unknown][] = [
+  ['label', 'label', keepText],
+  ['section', 'section', keepText],
+  ['guidance', 'guidance', keepText],
+  ['weight', 'weight', parseNumber],
+  ['isCritical', 'critical', parseBoolean],
+  ['isRequired', 'required', parseBoolean],
+  ['photoRequirement', 'photo', parsePhotoRequirement],
+  ['failureReasons', 'reasons', splitLines],
+  ['ratingLabels', 'answers', splitLines],
+  ['options', 'answers', splitLines],
+  ['minPassingRating', 'passingRating', parseNumber],
+  ['unit', 'unit', keepText],
+  ['minValue', 'minValue', parseNumber],
+  ['maxValue', 'maxValue', parseNumber],
+  // The template's own, so that an unreadable value is a problem of its row.
+  ['isInternal', 'internal', parseBoolean],
+];
+
+export type BuiltItem = { item: TemplateItem } | { field: ItemField; problem: Message };
+
+/** Applies the non-blank `values` to the `stored` item, or to a new one with the id `id`. */
+export function buildItem(
+  values: FieldValues,
+  id: string,
+  stored: TemplateItem | undefined,
+): BuiltItem {
+  const quoteValue = (field: ItemField) => ({
+    value: truncateText(values[field] ?? '', LIMITS.nameLength),
+  });
+  const scale = values.scale ? parseScale(values.scale, stored) : {};
+  if (!scale)
+    return {
+      field: 'scale',
+      problem: createMessage('console.templateImport.unknownScale', quoteValue('scale')),
+    };
+
+  const properties: Record<string, unknown> = {};
+  for (const [property, field, parseText] of PROPERTY_PARSERS) {
+    const text = values[field];
+    properties[property] = text && parseText(text);
+    if (!text || properties[property] !== undefined) continue;
+    const code =
+      parseText === parseNumber
+        ? 'console.templateImport.notNumber'
+        : 'console.templateImport.notFlag';
+    return { field, problem: createMessage(code, quoteValue(field)) };
+  }
+
+  // These are the editor's defaults for a new item.
+  const defaults = { id, order: 0, maxRating: LIMITS.maxRating, isRequired: true };
+  const { data, error } = itemBodySchema.safeParse({
+    ...defaults,
+    ...stored,
+    ...scale,
+    ...omitBy(properties, isUndefined),
+  });
+  if (data) return { item: data };
+  const [issue] = error.issues;
+  const field = PROPERTY_PARSERS.find(([property]) => property === issue?.path[0])?.[1] ?? 'scale';
+  return {
+    field,
+    problem: parseIssueText(issue?.message ?? '') ?? createMessage('common.validation.invalid'),
+  };
+}
+
+export function describeFlag(isSet: boolean): Message {
+  return createMessage(isSet ? 'common.items.presetLabels.yes' : 'common.items.presetLabels.no');
+}
+
+function describeTypeFields(item: TemplateItem): Partial<Record<ItemField, PreviewText>> {
+  const formatNumber = (value: number | null) => (value === null ? '' : String(value));
+  switch (item.type) {
+    case 'rating':
+      return {
+        scale: createMessage('console.templateImport.scales.rating', { maxRating: item.maxRating }),
+        weight: formatNumber(item.weight),
+        answers: item.ratingLabels?.join('\n') ?? '',
+        passingRating: formatNumber(item.minPassingRating),
+      };
+    case 'number':
+      return {
+        scale: createMessage('console.templateImport.scales.number'),
+        weight: formatNumber(item.weight),
+        unit: item.unit ?? '',
+        minValue: formatNumber(item.minValue),
+        maxValue: formatNumber(item.maxValue),
+      };
+    case 'choice':
+      return {
+        scale: createMessage(
+          `console.templateImport.scales.${item.allowsMultiple ? 'multipleChoice' : 'choice'}`,
+        ),
+        answers: item.options.join('\n'),
+      };
+    case 'text':
+    case 'signature':
+      return { scale: createMessage(`console.templateImport.scales.${item.type}`) };
+  }
+}
+
+/** The inverse of `buildItem`. */
+export function describeItem(item: TemplateItem): Partial<Record<ItemField, PreviewText>> {
+  return {
+    label: item.label,
+    section: item.section ?? '',
+    guidance: item.guidance ?? '',
+    critical: describeFlag(item.isCritical),
+    required: describeFlag(item.isRequired),
+    photo: createMessage(`console.templateImport.photo.${item.photoRequirement}`),
+    reasons: item.failureReasons.join('\n'),
+    ...describeTypeFields(item),
+  };
+}

@@ -1,0 +1,109 @@
+import { expect, it } from 'vitest';
+import { planImport } from '../../../../../test/support/importPlans';
+
+const sites = ['Hall', 'Depot', 'Depot, Leeds'].map((name) => ({
+  id: name,
+  name,
+  archived: false,
+}));
+const createUser = (id, fields) => ({
+  id,
+  name: id,
+  email: '',
+  username: null,
+  role: 'inspector',
+  active: true,
+  locale: null,
+  hasAllSites: false,
+  siteIds: ['Hall'],
+  ...fields,
+});
+const users = [
+  createUser('Ada', { email: 'ada@example.org', role: 'admin', hasAllSites: true, siteIds: [] }),
+  createUser('Sam', {
+    email: 'sam@example.org',
+    username: 'sam',
+    role: 'supervisor',
+    locale: 'es',
+  }),
+  createUser('Li Wu', { username: 'li.wu' }),
+  createUser('Old', { email: 'old@example.org', active: false }),
+];
+const HEADER = 'Name\tE-mail\tUsername\tRole\tSites\tLanguage';
+const planText = (text) => planImport('users', text, { sites, users, currentUserId: 'Ada' });
+const planRows = (...rows) => planText([HEADER, ...rows].join('\n').replaceAll('|', '\t'));
+
+it('reads Spanish headings and values, joins names, and makes a username where there is no address', () => {
+  const plan = planText(
+    'Nombre;Apellidos;Correo;Puesto;Sedes;Idioma\nJosé;Núñez;;Limpiador;hall;Español\nEva;Ruiz;EVA@example.org;Supervisora;Todos;',
+  );
+  expect(plan.users.map(({ profile }) => profile)).toEqual([
+    {
+      name: 'José Núñez',
+      email: '',
+      username: 'jose.nunez',
+      role: 'assignee',
+      locale: 'es',
+      hasAllSites: false,
+      siteIds: ['Hall'],
+    },
+    {
+      name: 'Eva Ruiz',
+      email: 'eva@example.org',
+      username: null,
+      role: 'supervisor',
+      locale: null,
+      hasAllSites: true,
+      siteIds: [],
+    },
+  ]);
+});
+
+it.each([
+  ['Hall, Depot', { siteIds: ['Hall', 'Depot'] }],
+  ['Depot, Leeds; hall;', { siteIds: ['Depot, Leeds', 'Hall'] }],
+  ['none', { hasAllSites: false, siteIds: [] }],
+  ['-', { hasAllSites: false, siteIds: [] }],
+  ['', { hasAllSites: true }],
+])('reads the sites %j', (cell, expectedAccess) => {
+  expect(planRows(`Ana||ana|Inspector|${cell}`).users).toMatchObject([{ profile: expectedAccess }]);
+});
+
+it('joins the sites of a person who has several rows', () => {
+  const plan = planRows('Ana||ana|Assignee|Hall', 'Ana||ANA||Depot');
+  expect(plan.users).toMatchObject([{ profile: { siteIds: ['Hall', 'Depot'] } }]);
+  expect(plan.rows.map(({ outcome }) => outcome)).toEqual(['created', 'repeated']);
+});
+
+it('gives no account to a footnote or a code fence', () => {
+  const plan = planRows('Ana||ana|Assignee', 'Ben||ben|Assignee', 'Printed in January', '```');
+  expect(plan.rows.map(({ outcome }) => outcome)).toEqual(['created', 'created', 'excluded']);
+});
+
+it('changes nothing for a blank cell, and activates nobody', () => {
+  const plan = planRows('sam|Sam@example.org', 'Li Wu', 'Old|old@example.org||Admin');
+  expect(plan.users).toEqual([]);
+  expect(plan.lines).toEqual([
+    'unchanged: Sam',
+    'unchanged: Li Wu',
+    expect.stringContaining('deactivated'),
+  ]);
+});
+
+it.each([
+  [['Ana||ana||Hall, Dept'], 'No site is named “Dept”'],
+  [['Ana||ana|Porter'], 'Choose a role for “Porter”'],
+  [['Ana||ana|||Polish'], '“Polish” isn’t English or Spanish'],
+  [['Ana|ana.example.org'], 'isn’t an address'],
+  [['Ana||ana|Admin'], 'e-mail'],
+  [['Ana|ana@example.org||Client|All'], 'A client can’t have all sites'],
+  [['Ada|ada@example.org||Inspector'], 'your own role'],
+  [['Sam|other@example.org|sam'], 'Sam signs in as sam@example.org'],
+  [['Sam|sam@example.org|li.wu'], 'More than one user'],
+  [['Ana|team@example.org', 'Ben|team@example.org'], 'Row 2 has the same e-mail address'],
+  [['Ana', 'Ana'], 'Row 2 has the same name'],
+])('names the problem of %j', (rows, cause) => {
+  const plan = planRows(...rows);
+  expect(plan.lines.at(-1)).toMatch(new RegExp(`^problem.*${cause}`));
+  expect(plan.users).toHaveLength(rows.length - 1);
+});

@@ -1,0 +1,152 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/console/importing';
+
+export const importing: Translation<typeof english.importing> = {
+  link: 'Importar',
+  areas: {
+    title: 'Importar sitios y áreas',
+    hint: 'Use la lista de áreas que ya tiene. Cada fila es un área, y también puede indicar su sitio, cliente, piso, código, tipo y destinatarios.',
+    example:
+      'Sitio, Piso, Área, Código\nSede, Planta baja, Recepción, 001\nSede, Piso 1, Cocina, 1.10',
+    back: 'Todos los sitios',
+  },
+  templates: {
+    title: 'Importar plantillas',
+    hint: 'Use la lista de revisión que ya tiene. Cada fila es un punto, y también puede indicar su sección, indicaciones, escala, peso y si es crítico.',
+    example: '# Cocina\nLas superficies están limpias\nLos basureros están vacíos',
+    back: 'Todas las plantillas',
+  },
+  users: {
+    title: 'Importar usuarios',
+    hint: 'Use la lista de personal que ya tiene. Cada fila es una persona, y también puede indicar su correo o usuario, rol, sitios e idioma.',
+    example:
+      'Nombre, Correo, Rol, Sitios\nAna Reyes, ana@example.org, Inspector, Todos\nBruno Soto, , Responsable, Sede',
+    back: 'Todos los usuarios',
+  },
+  source: {
+    chooseFile: 'Elegir un archivo',
+    formats: 'O suéltelo aquí. Excel, OpenDocument, CSV o texto.',
+    rows: 'O pegue las filas',
+    preview: 'Vista previa',
+    reading: 'Leyendo {{name}}…',
+    pastedRows: 'Filas pegadas',
+    change: 'Empezar de nuevo',
+  },
+  fileErrors: {
+    tooLarge: 'Ocupa más de {{megabyteCount}} MB. Guarde solo la hoja que necesita, o divídala.',
+    damaged:
+      'Este archivo no se puede abrir como hoja de cálculo. Puede estar dañado, tener contraseña o ser otro tipo de documento.',
+    unsupported:
+      'Este archivo no es una hoja de cálculo. Elija un archivo xlsx, xls, ods o CSV, o pegue las filas.',
+    empty: 'No hay filas que leer. Elija otro archivo, o pegue las filas.',
+    timeout:
+      'Este archivo tarda demasiado en leerse. Guarde como CSV la hoja que necesita e intente de nuevo.',
+    readerFailed:
+      'No se pudo leer. Revise su conexión, recargue la página y elija el archivo de nuevo.',
+  },
+  layout: {
+    description: 'Revise de dónde sale cada dato.',
+    sheet: 'Hoja',
+    sheetOption: '{{name}} ({{position}} de {{total}})',
+    headerRow: 'Encabezados',
+    noHeader: 'Sin encabezados',
+    rowOption: 'Fila {{row}}: {{cells}}',
+    noColumn: 'Ninguna columna',
+    sharedValue: 'Igual en todas las filas',
+    sharedValueLabel: '{{field}} en todas las filas',
+    required: 'Elija una columna',
+    encoding: 'Codificación del texto',
+    encodingErrors:
+      'Algunos caracteres no se pueden leer. Elija cómo se guardó el archivo: casi siempre Occidental (Windows).',
+    encodings: {
+      'utf-8': 'Unicode (UTF-8)',
+      'windows-1252': 'Occidental (Windows)',
+      macintosh: 'Occidental (Mac)',
+      'windows-1250': 'Centroeuropea (Windows)',
+      'windows-1251': 'Cirílica (Windows)',
+    },
+    tooManyRows:
+      'Esta hoja tiene más de {{maxCount, number}} filas. Divídala e importe una parte a la vez.',
+  },
+  fields: {
+    area: 'Área',
+    site: 'Sitio',
+    code: 'Código',
+    group: 'Piso o grupo',
+    type: 'Tipo',
+    client: 'Cliente',
+    recipients: 'Destinatarios',
+    label: 'Punto',
+    template: 'Plantilla',
+    section: 'Sección',
+    guidance: 'Indicaciones',
+    scale: 'Escala',
+    weight: 'Peso',
+    critical: 'Crítico',
+    required: 'Obligatorio',
+    photo: 'Foto necesaria',
+    reasons: 'Motivos de falla',
+    answers: 'Textos de respuesta',
+    passingRating: 'Calificación mínima para aprobar',
+    unit: 'Unidad de medida',
+    minValue: 'Valor mínimo',
+    maxValue: 'Valor máximo',
+    passMark: 'Puntuación mínima',
+    areaTypes: 'Tipos de área',
+    internal: 'Plantilla interna',
+    name: 'Nombre',
+    lastName: 'Apellidos',
+    email: 'Correo',
+    username: 'Usuario',
+    role: 'Rol',
+    sites: 'Sitios',
+    language: 'Idioma',
+  },
+  preview: {
+    title: 'Vista previa',
+    nothingToImport: 'No hay nada que agregar ni cambiar',
+    filter: 'Filas por mostrar',
+    row: 'Fila',
+    content: 'Se lee como',
+    include: 'Incluir la fila {{row}}',
+    change: '{{field}}: {{from}} → {{to}}',
+    fieldNote: '{{field}}: {{text}}',
+    problems_one:
+      '{{count, number}} fila tiene un problema y no se importará. Puede corregirla e importar la lista de nuevo después.',
+    problems_other:
+      '{{count, number}} filas tienen un problema y no se importarán. Puede corregirlas e importar la lista de nuevo después.',
+  },
+  filters: {
+    all: 'Todas {{total, number}}',
+    problem: 'Problemas {{total, number}}',
+    created: 'Nuevas {{total, number}}',
+    updated: 'Con cambios {{total, number}}',
+    unchanged: 'Sin cambios {{total, number}}',
+    repeated: 'Repetidas {{total, number}}',
+    section: 'Secciones {{total, number}}',
+    excluded: 'Omitidas {{total, number}}',
+  },
+  outcomes: {
+    problem: 'Problema',
+    created: 'Nueva',
+    updated: 'Con cambios',
+    unchanged: 'Sin cambios',
+    repeated: 'Repetida',
+    section: 'Sección',
+    excluded: 'Omitida',
+  },
+  run: {
+    titles: {
+      running: 'Importando…',
+      stopped: 'La importación se detuvo',
+      finished: 'Importación terminada',
+    },
+    progress: '{{savedCount, number}} de {{total, number}} guardados',
+    conflict:
+      'Otra persona acaba de cambiar estos registros. Vuelva a la vista previa para ver qué falta importar.',
+    skipped_one: '{{count, number}} fila no se importó',
+    skipped_other: '{{count, number}} filas no se importaron',
+    back: 'Volver a la vista previa',
+    done: 'Listo',
+  },
+};
