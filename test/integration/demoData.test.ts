@@ -1,4 +1,4 @@
-import { MINUTE_MS, WORK_ORDER_STATUSES } from '@tallywalk/core';
+import { getRecentDateRange, MINUTE_MS, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import {
   areas,
@@ -42,6 +42,13 @@ test('loads once, with a login for each role, no unsent e-mail and an order abou
   const [{ readings }] = (await server.request('GET', readingsPath, { user: admin })).body.series;
   expect(canteen).toMatchObject({ groupName: 'Block A', typeName: 'Kitchen' });
   expect(new Set(readings.map(({ isFailing }) => isFailing))).toEqual(new Set([true, false]));
+
+  const login = await server.request('POST', '/auth/login', { body: getDemoLogin('admin') });
+  const range = getRecentDateRange(30, server.clock.getTimeMs(), 'America/Toronto');
+  const coveragePath = `/reports/coverage?${new URLSearchParams(range)}`;
+  const { body: coverage } = await server.request('GET', coveragePath, { user: login.body });
+  expect(coverage.missedCount).toBeGreaterThan(0);
+  expect(coverage.schedules.map(({ dueOn }) => dueOn)).toContain(range.to);
 
   server.clock.setTime(startTimeMs);
   expect(await runEscalations(server.context)).toBe(0);
