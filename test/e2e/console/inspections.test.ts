@@ -15,7 +15,7 @@ test('pages and filters inspections, and returns to the same page', async ({
 
   await expect(rows).toHaveCount(50);
   await page.getByRole('button', { name: 'Next page' }).click();
-  await expect(rows).toHaveText([/Kitchen.*20\.0Fail1 of 2 answered/]);
+  await expect(rows).toHaveText([/Kitchen.*20\.0Fail \(partial\)1 of 2 answered/]);
   await expectAccessible(page);
 
   await rows.click();

@@ -1,4 +1,5 @@
 import { Center, Group, Modal, UnstyledButton } from '@mantine/core';
+import isEqual from 'lodash/isEqual.js';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiImageOffOutline } from '@mdi/js';
 import { type KeyboardEvent, useState } from 'react';
@@ -71,7 +72,7 @@ export function PhotoGallery({ photos, viewerPhotos = photos }: PhotoGalleryProp
             caption: photo.caption,
           })}
           onClick={() => {
-            setViewedIndex(viewerPhotos.indexOf(photo));
+            setViewedIndex(viewerPhotos.findIndex((entry) => isEqual(entry, photo)));
             viewer.open();
           }}
         >

@@ -18,7 +18,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
   const columns: Column<InspectionListEntry>[] = [
     {
       header: t('console.inspections.location'),
-      width: '27%',
+      width: '30%',
       renderCell: ({ id, siteId, areaId, submittedAt }) => (
         <>
           <RowLink to={`/inspections/${id}`}>{getAreaName(areaId)}</RowLink>
@@ -59,7 +59,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
     {
       header: t('console.inspections.score'),
       align: 'right',
-      width: '22%',
+      width: '19%',
       renderCell: (entry) => (
         <>
           <Flex

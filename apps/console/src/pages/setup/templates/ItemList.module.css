@@ -104,6 +104,10 @@ html:has(.list) {
   grid-area: weight;
 }
 
+:is(.answer, .weight) label {
+  margin-top: 6px;
+}
+
 .actions {
   display: flex;
   grid-area: actions;
