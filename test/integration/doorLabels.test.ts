@@ -66,6 +66,10 @@ async function decodeLabels(pdf, { columnCount, rowCount, widthMm, heightMm, col
 }
 
 beforeAll(async () => {
+  // PDF.js calls this to draw text, and Node 20 lacks it.
+  ArrayBuffer.prototype.transferToFixedLength ??= function (byteCount) {
+    return this.slice(0, byteCount);
+  };
   const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
   // Without `wasmBinary`, the library fetches it from a CDN.
   prepareZXingModule({ overrides: { wasmBinary: await readFile(wasmPath) } });
@@ -92,7 +96,6 @@ it.each(Object.entries(LABEL_SHEETS))(
   'prints a decodable label for each active area on %s, in walking order',
   async (sheetName, sheet) => {
     const { bytes } = await getLabels(`sheet=${sheetName}`);
-    (await import('node:fs')).writeFileSync(`/tmp/shots/labels/${sheetName}.pdf`, bytes); // SHOT
     expect(await decodeLabels(bytes, sheet)).toEqual(areas.map(getLabelUrl));
     expect((await readPdf(bytes)).text).toContain('Staff kitchen R1 Floor 2 · Harbour Office');
   },

@@ -16,11 +16,13 @@ let server, secondServer, scenario, org;
 
 /** Posts `count` forms, to the two servers in turn. Returns the number of replies of each status. */
 async function postRequests(count, getInput = (_index) => ({})) {
-  const replies = await pLimit(CONNECTION_COUNT).map(times(count), (index) => {
+  const runLimited = pLimit(CONNECTION_COUNT);
+  function postRequest(index) {
     const { area, address = `198.51.100.${index % 250}`, ...fields } = getInput(index);
     const target = index % 2 === 0 ? server : secondServer;
     return scenario.postRequest(fields, { area, target, headers: { 'x-forwarded-for': address } });
-  });
+  }
+  const replies = await Promise.all(times(count, (index) => runLimited(postRequest, index)));
   return countBy(replies, 'status');
 }
 

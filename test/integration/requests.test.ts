@@ -138,7 +138,7 @@ describe("a request's order", () => {
     expect(await listRecipients()).toEqual([org.supervisor.email]);
     await scenario.updateUser(org.supervisor, { active: false });
     await scenario.completeOrder(order);
-    expect(await listRecipients()).toEqual([org.admin.email]);
+    expect(await listRecipients()).toEqual([org.admin.email, org.inspector.email]);
   });
 
   it('goes to the user who took over from a deactivated default assignee', async () => {
@@ -216,7 +216,7 @@ describe('the sender', () => {
     }
 
     const [message] = server.mailer.getMessagesTo(email);
-    expect(message.subject).toBe(`Resuelta: ${org.area.name}, ${org.site.name} (solicitud #1)`);
+    expect(message.subject).toBe(`Resuelto: ${org.area.name}, ${org.site.name} (solicitud #1)`);
     expect(JSON.stringify(message)).not.toMatch(/typed|Private/);
     expect(await scenario.getPage(/\/s\/[\w-]+/.exec(message.text)[0])).toContain('Request #1');
   });

@@ -7,7 +7,7 @@
 #let (width, height) = (sheet.widthMm * 1mm, sheet.heightMm * 1mm)
 #let column-gap = sheet.columnGapMm * 1mm
 // Covers the code's quiet zone, and a printer's misalignment.
-#let padding = calc.clamp(height * 0.1, 3mm, 5mm)
+#let padding = calc.min(calc.max(height * 0.1, 3mm), 5mm)
 #let code-size = calc.min(height - 2 * padding, width * 0.4)
 #let text-width = width - code-size - 3 * padding
 #let max-name-size = calc.min(height / 7, text-width / 7)

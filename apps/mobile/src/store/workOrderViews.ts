@@ -1,4 +1,5 @@
 import {
+  actsAsCreator,
   applyPendingWrites,
   hasPermission,
   hasSite,
@@ -89,7 +90,9 @@ export function deriveWorkOrderViews(context: StoreContext) {
     createdByMe,
     myOpenWorkOrders: assignedToMe.filter((order) => isActiveStatus(order.status)),
     writeConflicts: getWriteConflicts(context, workOrderById),
-    ordersToClose: createdByMe.filter((order) => order.status === 'completed'),
+    ordersToClose: allWorkOrders.filter(
+      (order) => order.status === 'completed' && actsAsCreator(user, order),
+    ),
     ...createItemOrderIndex(context, workOrderById),
     searchWorkOrders: createWorkOrderSearch(context, allWorkOrders),
     getOverdueAtMySites,

@@ -4,6 +4,7 @@ import partition from 'lodash/partition.js';
 import { z } from 'zod';
 import type { I18n } from '../i18n';
 import { getCalendarDay } from '../reports/calendarDays';
+import { isRequest, type RequestProgress } from './requests';
 import type { WorkOrder, WorkOrderEvent } from './workOrderSchemas';
 
 type CompletionState = Pick<WorkOrder, 'completedAt' | 'proofPhotoIds'>;
@@ -61,14 +62,22 @@ export function formatFixStatus({ t, formatDate, timeZone }: I18n, { fixedAt }: 
     : t('common.proof.fixedOn', { date: formatDate(getCalendarDay(fixedAt, timeZone)) });
 }
 
+export function formatRequestStatus(i18n: I18n, { status, ...fix }: RequestProgress): string {
+  return status === 'received' || status === 'cancelled'
+    ? i18n.t(`common.requests.statuses.${status}`)
+    : formatFixStatus(i18n, fix);
+}
+
 /** Says who will see the photos of a completion. `isProof` is whether anyone outside the staff will. */
 export function describeProofAudience(
   { t }: Pick<I18n, 't'>,
-  { itemId, requester }: Pick<WorkOrder, 'itemId' | 'requester'>,
+  order: Pick<WorkOrder, 'itemId' | 'requester' | 'createdById'>,
 ): { text: string; isProof: boolean } {
-  const itemAudience = requester ? 'both' : 'client';
-  const otherAudience = requester ? 'requester' : 'staff';
-  const audience = itemId ? itemAudience : otherAudience;
+  // A sender who left no name or address still has the status link.
+  const hasRequester = order.requester || isRequest(order);
+  const itemAudience = hasRequester ? 'both' : 'client';
+  const otherAudience = hasRequester ? 'requester' : 'staff';
+  const audience = order.itemId ? itemAudience : otherAudience;
   return { text: t(`common.proof.audiences.${audience}`), isProof: audience !== 'staff' };
 }
 

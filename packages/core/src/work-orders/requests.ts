@@ -1,3 +1,4 @@
+import compact from 'lodash/compact.js';
 import { z } from 'zod';
 import { hasPermission, hasSite, type User, type UserAccess } from '../accounts';
 import {
@@ -94,11 +95,13 @@ export function getRequestSupervisors<Entry extends UserAccess & Pick<User, 'act
   return supervisors.length > 0 ? supervisors : candidates;
 }
 
-export function getRequesterName(
-  { requester }: Pick<WorkOrder, 'requester'>,
+/** Returns what the order's reader knows of its requester, or `null` if it has none. */
+export function getRequesterLabel(
+  order: Pick<WorkOrder, 'requester' | 'createdById'>,
   t: Translate,
-): string {
-  return requester?.name || t('common.requests.unnamedRequester');
+): string | null {
+  const label = compact([order.requester?.name, order.requester?.email]).join(' · ');
+  return label || (isRequest(order) ? t('common.requests.unnamedRequester') : null);
 }
 
 /** Returns the start of `description` on one line, cut at a word boundary where one is near. */

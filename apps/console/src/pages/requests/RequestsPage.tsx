@@ -1,7 +1,7 @@
 import { Box, Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiMessageAlertOutline } from '@mdi/js';
-import { getCalendarDay, type RequestListReply, type RequestProgress } from '@tallywalk/core';
+import { formatRequestStatus, type RequestListReply, type RequestProgress } from '@tallywalk/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import compact from 'lodash/compact.js';
 import { requestJson } from '../../api/client';
@@ -30,9 +30,9 @@ const TONE_BY_STATUS = {
 } as const;
 
 function RequestEntry({ request }: { request: RequestProgress }) {
-  const { t, formatDate, formatDateTime, timeZone } = useI18n();
-  const { number, areaName, siteName, status, fixedAt, photoIds } = request;
-  const date = fixedAt ? formatDate(getCalendarDay(fixedAt, timeZone)) : '';
+  const i18n = useI18n();
+  const { t, formatDateTime } = i18n;
+  const { number, areaName, siteName, status, photoIds } = request;
   const caption = t('common.requests.afterPhotos');
   return (
     <Stack component="li" gap={6}>
@@ -44,9 +44,7 @@ function RequestEntry({ request }: { request: RequestProgress }) {
             {t('common.requests.sentAt', { time: formatDateTime(request.createdAt) })}
           </Text>
         </Box>
-        <StatusChip tone={TONE_BY_STATUS[status]}>
-          {t(`common.requests.statuses.${status}`, { date })}
-        </StatusChip>
+        <StatusChip tone={TONE_BY_STATUS[status]}>{formatRequestStatus(i18n, request)}</StatusChip>
       </Group>
       <UserText>{request.description}</UserText>
       {photoIds.length > 0 && (

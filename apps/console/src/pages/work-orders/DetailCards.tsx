@@ -1,11 +1,12 @@
 import { Stack } from '@mantine/core';
 import {
   canEditWorkOrder,
+  getRequesterLabel,
+  isRequest,
   isActiveStatus,
   splitOrderPhotos,
   type WorkOrder,
 } from '@tallywalk/core';
-import compact from 'lodash/compact.js';
 import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../api/session';
 import { DetailList } from '../../components/DetailList';
@@ -19,7 +20,7 @@ import { SourceInspection } from './SourceInspection';
 export function DescriptionCard({ order }: { order: WorkOrder }) {
   const { t, formatDateTime } = useI18n();
   const { getUserName } = useNames();
-  const { description, completionNote, inspectionId, requester } = order;
+  const { description, completionNote, inspectionId } = order;
   return (
     <SectionCard title={t('console.workOrders.job.title')}>
       <Stack gap="sm">
@@ -27,11 +28,9 @@ export function DescriptionCard({ order }: { order: WorkOrder }) {
         <ProofPhotos caption={order.title} {...splitOrderPhotos(order)} />
         <DetailList
           entries={{
-            [t('common.workOrders.fields.creator')]: getUserName(order.createdById),
-            [t('console.workOrders.job.requester')]: compact([
-              requester?.name,
-              requester?.email,
-            ]).join(' · '),
+            [t('common.workOrders.fields.creator')]:
+              !isRequest(order) && getUserName(order.createdById),
+            [t('common.workOrders.fields.requester')]: getRequesterLabel(order, t),
             [t('console.workOrders.job.created')]: formatDateTime(order.createdAt),
             [t('console.workOrders.job.source')]: inspectionId && (
               <SourceInspection order={order} />

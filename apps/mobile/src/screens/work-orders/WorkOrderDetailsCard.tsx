@@ -3,6 +3,7 @@ import {
   formatAnswer,
   getItemOutcomes,
   isActiveStatus,
+  isRequest,
   type ItemOutcome,
   needsReassignment,
   type WorkOrder,
@@ -64,7 +65,7 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
         {!overdue && nextEscalation ? (
           <DetailRow icon="arrow-up-bold-outline" text={nextEscalation} />
         ) : null}
-        {workOrder.requester && <RequesterRow {...workOrder.requester} />}
+        <RequesterRow workOrder={workOrder} />
         {workOrder.inspectionId !== null && (
           <SourceRow inspectionId={workOrder.inspectionId} workOrder={workOrder} />
         )}
@@ -76,10 +77,13 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
   );
 }
 
-function RequesterRow({ name, email }: NonNullable<WorkOrder['requester']>) {
+function RequesterRow({ workOrder }: { workOrder: WorkOrder }) {
   const { t } = useI18n();
-  if (!name && !email) return null;
-  const text = t('phone.workOrders.requestedBy', { name: joinDetails(name, email) });
+  const name = joinDetails(workOrder.requester?.name, workOrder.requester?.email);
+  if (!name && !isRequest(workOrder)) return null;
+  const text = name
+    ? t('common.requests.requestedBy', { name })
+    : t('common.requests.requestedUnnamed');
   return <DetailRow icon="account-voice" text={text} />;
 }
 

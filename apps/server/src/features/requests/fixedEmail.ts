@@ -1,3 +1,4 @@
+import { formatRequestStatus } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { getTimestamp } from '../../clock';
 import { emailLinkTokens } from '../../db/schema';
@@ -6,7 +7,7 @@ import { createToken, hashToken } from '../auth/tokens';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { findOrderProgress } from './requestQueries';
-import { formatLocation, formatStatus, getStatusPath } from './statusPage';
+import { formatLocation, getStatusPath } from './statusPage';
 
 /** The address is unverified, so the message holds nothing that the request's sender typed. */
 export const renderRequestFixedEmail: EmailRenderer = async ({ db, clock, settings }, delivery) => {
@@ -32,7 +33,7 @@ export const renderRequestFixedEmail: EmailRenderer = async ({ db, clock, settin
       {
         type: 'banner',
         tone: 'success',
-        title: formatStatus(i18n, progress),
+        title: formatRequestStatus(i18n, progress),
         text: t('server.requestPages.explanations.fixed'),
       },
       {

@@ -32,4 +32,4 @@ button:active { opacity: 0.8; }
 .neutral { color: ${PALETTE.text}; background: ${PALETTE.border}; }
 .progress { padding: 14px 16px; border-radius: ${RADII.control}px; }
 .progress strong { display: block; font-size: 1.125rem; }
-.photos { grid-template-columns: repeat(2, 1fr); }`;
+.photos { grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr)); }`;

@@ -1,4 +1,8 @@
-import { getCalendarDay, RECIPIENT_LINK_DAY_COUNT, type RequestProgress } from '@tallywalk/core';
+import {
+  formatRequestStatus,
+  RECIPIENT_LINK_DAY_COUNT,
+  type RequestProgress,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { html } from '../../html';
 import type { ServerI18n } from '../../i18n';
@@ -17,11 +21,6 @@ export function getStatusPath(token: string): string {
 
 export function formatLocation({ areaName, siteName }: RequestProgress): string {
   return compact([areaName, siteName]).join(', ');
-}
-
-export function formatStatus(i18n: ServerI18n, { status, fixedAt }: RequestProgress): string {
-  const date = fixedAt ? i18n.formatDate(getCalendarDay(fixedAt, i18n.timeZone)) : '';
-  return i18n.t(`common.requests.statuses.${status}`, { date });
 }
 
 export function createStatusPage(
@@ -48,7 +47,7 @@ export function createStatusPage(
       <p class="muted" dir="auto">${formatLocation(progress)}</p>
     </div>
     <p class="progress ${TONE_BY_STATUS[status]}" role="status">
-      <strong>${formatStatus(i18n, progress)}</strong>
+      <strong>${formatRequestStatus(i18n, progress)}</strong>
       ${t(`server.requestPages.explanations.${status}`)}
     </p>
     ${

@@ -7,7 +7,10 @@ import {
   getUserLabels,
   getAppLinkPath,
   formatOrderNumber,
+  getRequesterLabel,
   hasPermission,
+  isRequest,
+  projectRequester,
   needsReassignment,
   type Organisation,
   type User,
@@ -158,8 +161,13 @@ export function buildDetailBlocks(view: WorkOrderView): EmailBlock[] {
     [t('common.workOrders.fields.priority'), t(`common.workOrders.priorities.${order.priority}`)],
     [t('common.workOrders.fields.status'), t(`common.workOrders.statuses.${order.status}`)],
     [t('server.workOrderEmail.fields.assignee'), getUserName(order.assigneeId)],
-    [t('common.workOrders.fields.creator'), getUserName(order.createdById)],
   ];
+  if (!isRequest(order)) {
+    fields.push([t('common.workOrders.fields.creator'), getUserName(order.createdById)]);
+  }
+  const requester = projectRequester(view.recipient, order);
+  const requesterLabel = getRequesterLabel({ ...order, requester }, t);
+  if (requesterLabel) fields.push([t('common.workOrders.fields.requester'), requesterLabel]);
   if (order.photoIds.length > 0) {
     const photoText = t('server.workOrderEmail.photos', { count: order.photoIds.length });
     fields.push([t('server.workOrderEmail.fields.photos'), photoText]);

@@ -1,4 +1,4 @@
-import { Menu } from '@mantine/core';
+import { Button, Menu } from '@mantine/core';
 import { mdiDoorOpen } from '@mdi/js';
 import { type Area, getAreaLabel } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
@@ -8,6 +8,8 @@ import { CellDetail, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionCard } from '../../../components/SectionCard';
 import { useI18n } from '../../../hooks/useI18n';
+import { PrintLabelsDialog } from '../../labels/PrintLabelsDialog';
+import { ReplaceLabelDialog } from '../../labels/ReplaceLabelDialog';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
 import { ImportLink } from '../common/ImportLink';
@@ -27,6 +29,8 @@ export function AreasCard({ siteId }: { siteId: string }) {
   const { t } = useI18n();
   const areas = useSetupData().areasBySiteId.get(siteId);
   const [dialog, setDialog] = useState<{ area?: Area } | null>(null);
+  const [printDialog, setPrintDialog] = useState<{ areaId?: string } | null>(null);
+  const [relabelledArea, setRelabelledArea] = useState<Area | null>(null);
   const toggleArchived = useToggleArchived('areas');
 
   const detailFields = DETAIL_FIELDS.filter((field) => areas?.some((area) => area[field]));
@@ -54,6 +58,16 @@ export function AreasCard({ siteId }: { siteId: string }) {
       renderCell: (area) => (
         <RowMenu rowName={getAreaLabel(area)}>
           <Menu.Item onClick={() => setDialog({ area })}>{t('console.actions.edit')}</Menu.Item>
+          {!area.archived && (
+            <>
+              <Menu.Item onClick={() => setPrintDialog({ areaId: area.id })}>
+                {t('console.doorLabels.printOne')}
+              </Menu.Item>
+              <Menu.Item onClick={() => setRelabelledArea(area)}>
+                {t('console.doorLabels.replace.action')}
+              </Menu.Item>
+            </>
+          )}
           <Menu.Item onClick={() => toggleArchived.mutate(area)}>
             {area.archived ? t('console.actions.restore') : t('console.actions.archive')}
           </Menu.Item>
@@ -66,9 +80,16 @@ export function AreasCard({ siteId }: { siteId: string }) {
     <SectionCard
       title={t('console.areas.title')}
       actions={
-        <AddButton variant="outline" onClick={() => setDialog({})}>
-          {t('console.areas.add')}
-        </AddButton>
+        <>
+          {areas?.some((area) => !area.archived) && (
+            <Button variant="outline" onClick={() => setPrintDialog({})}>
+              {t('console.doorLabels.print')}
+            </Button>
+          )}
+          <AddButton variant="outline" onClick={() => setDialog({})}>
+            {t('console.areas.add')}
+          </AddButton>
+        </>
       }
     >
       {areas ? (
@@ -93,6 +114,12 @@ export function AreasCard({ siteId }: { siteId: string }) {
         />
       )}
       {dialog && <AreaDialog siteId={siteId} {...dialog} onClose={() => setDialog(null)} />}
+      {printDialog && (
+        <PrintLabelsDialog siteId={siteId} {...printDialog} onClose={() => setPrintDialog(null)} />
+      )}
+      {relabelledArea && (
+        <ReplaceLabelDialog area={relabelledArea} onClose={() => setRelabelledArea(null)} />
+      )}
     </SectionCard>
   );
 }

@@ -11,8 +11,6 @@ export const requests = {
   },
   statuses: {
     received: 'Received',
-    being_fixed: 'Being fixed',
-    fixed: 'Fixed on {{date}}',
     cancelled: 'Cancelled',
   },
   unnamedRequester: 'Someone in the building',

@@ -32,6 +32,7 @@ export const workOrders = {
     newDue: 'New due time',
     status: 'Status',
     creator: 'Created by',
+    requester: 'Requested by',
   },
   tabs: {
     assignedToMe: 'Assigned to me',

@@ -29,7 +29,6 @@ export const workOrders = {
   },
   job: {
     title: 'The job',
-    requester: 'Requested by',
     created: 'Created',
     source: 'Found in',
     inspection: 'An inspection',

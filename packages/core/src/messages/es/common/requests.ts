@@ -14,8 +14,6 @@ export const requests: Translation<typeof english.requests> = {
   },
   statuses: {
     received: 'Recibida',
-    being_fixed: 'En arreglo',
-    fixed: 'Resuelta el {{date}}',
     cancelled: 'Cancelada',
   },
   unnamedRequester: 'Alguien del edificio',

@@ -35,6 +35,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
     newDue: 'Nuevo vencimiento',
     status: 'Estado',
     creator: 'Creada por',
+    requester: 'Solicitada por',
   },
   tabs: {
     assignedToMe: 'Para mí',

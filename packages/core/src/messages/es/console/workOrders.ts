@@ -32,7 +32,6 @@ export const workOrders: Translation<typeof english.workOrders> = {
   },
   job: {
     title: 'El trabajo',
-    requester: 'Solicitada por',
     created: 'Creada',
     source: 'Origen',
     inspection: 'Una inspección',

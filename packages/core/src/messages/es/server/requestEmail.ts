@@ -2,7 +2,7 @@ import type { Translation } from '../../catalogueTypes';
 import type * as english from '../../en/server/requestEmail';
 
 export const requestEmail: Translation<typeof english.requestEmail> = {
-  subject: 'Resuelta: {{location}} (solicitud #{{number}})',
+  subject: 'Resuelto: {{location}} (solicitud #{{number}})',
   button: 'Ver la solicitud',
   requested: 'Solicitada',
   footer:
