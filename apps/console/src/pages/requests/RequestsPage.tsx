@@ -81,7 +81,7 @@ function RequestList() {
           sites.length > 0 && <Button onClick={dialog.open}>{t('console.requests.add')}</Button>
         }
       />
-      <SectionCard>
+      <SectionCard title={t('console.requests.listTitle')}>
         <QueryContent query={listQuery}>
           {({ requests, nextCursor }) =>
             requests.length > 0 ? (

@@ -1,4 +1,5 @@
 export const requests = {
+  listTitle: 'Sent by you',
   add: 'New request',
   area: 'Area (optional)',
   choosePhoto: 'Choose a photo',

@@ -2,6 +2,7 @@ import type { Translation } from '../../catalogueTypes';
 import type * as english from '../../en/console/requests';
 
 export const requests: Translation<typeof english.requests> = {
+  listTitle: 'Enviadas por usted',
   add: 'Nueva solicitud',
   area: 'Área (opcional)',
   choosePhoto: 'Elegir una foto',
