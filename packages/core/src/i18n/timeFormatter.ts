@@ -1,7 +1,12 @@
 import lowerFirst from 'lodash/lowerFirst.js';
 import moment from 'moment-timezone';
 import { LOCALE_SETTINGS, MINUTE_MS, type Locale } from '../common';
-import { getCalendarDay, getDayDifference, type DateRange } from '../reports/calendarDays';
+import {
+  countWholeMonths,
+  getCalendarDay,
+  getDayDifference,
+  type DateRange,
+} from '../reports/calendarDays';
 import type { Translate } from './translator';
 
 /** An ISO 8601 time or epoch milliseconds. */
@@ -59,6 +64,18 @@ export function createTimeFormatter(t: Translate, { locale, timeZone }: Regional
     if (from === to) return formatDate(to);
     const start = formatCalendarDay(from, 'long', !isSameYear(from, to));
     return t('common.time.range', { start, end: formatDate(to) });
+  }
+
+  /** `December 2026` or `October to December 2026` for whole months, else like `formatDateRange`. */
+  function formatPeriod(range: DateRange): string {
+    const { from, to } = range;
+    const monthCount = countWholeMonths(range);
+    if (monthCount === 0) return formatDateRange(range);
+    const formatMonth = (date: string) =>
+      t('common.time.monthWithYear', { month: getMonthName(date, 'long'), year: date.slice(0, 4) });
+    if (monthCount === 1) return formatMonth(to);
+    const start = isSameYear(from, to) ? getMonthName(from, 'long') : formatMonth(from);
+    return t('common.time.monthRange', { start, end: formatMonth(to) });
   }
 
   /** `Toronto time`. A zone that is not named after a city, such as `UTC`, keeps its name. */
@@ -137,9 +154,11 @@ export function createTimeFormatter(t: Translate, { locale, timeZone }: Regional
   }
 
   return {
+    getMonthName,
     formatDate,
     formatShortDate,
     formatDateRange,
+    formatPeriod,
     formatTimeZone,
     formatClockTime,
     formatDateTime,

@@ -7,6 +7,10 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 /** The lengths of the ready-made report ranges. */
 export const REPORT_DAY_COUNTS = [7, 30, 90] as const;
 
+/** The ready-made report ranges that follow the calendar. */
+export const CALENDAR_PERIODS = ['thisMonth', 'lastMonth', 'lastQuarter'] as const;
+export type CalendarPeriod = (typeof CALENDAR_PERIODS)[number];
+
 /** Calendar days as `YYYY-MM-DD`, both included. */
 export interface DateRange {
   from: string;
@@ -58,10 +62,37 @@ export function getRecentDateRange(dayCount: number, nowMs: number, timeZone: st
   return { from: addDays(to, 1 - dayCount), to };
 }
 
-/** Returns as many days as `range` has, ending the day before it and starting in year 1 at the earliest. */
-export function getPreviousDateRange({ from, to }: DateRange): DateRange {
-  const dayCount = Math.min(getDayDifference(to, from) + 1, getDayDifference(from, '0001-01-02'));
-  return { from: addDays(from, -dayCount), to: addDays(from, -1) };
+/** `thisMonth` includes its days to come, so that it too is compared with a whole month. */
+export function getCalendarDateRange(
+  period: CalendarPeriod,
+  nowMs: number,
+  timeZone: string,
+): DateRange {
+  const unit = period === 'lastQuarter' ? 'quarter' : 'month';
+  const day = moment
+    .utc(getCalendarDay(nowMs, timeZone))
+    .subtract(period === 'thisMonth' ? 0 : 1, unit);
+  return { from: day.startOf(unit).format(DATE_FORMAT), to: day.endOf(unit).format(DATE_FORMAT) };
+}
+
+/** Returns the number of months in a range of whole calendar months, and 0 for any other range. */
+export function countWholeMonths({ from, to }: DateRange): number {
+  const [start, end] = [moment.utc(from), moment.utc(to).add(1, 'day')];
+  return start.date() === 1 && end.date() === 1 ? end.diff(start, 'months') : 0;
+}
+
+/**
+ * Returns as many whole calendar months as `range` is, or else as many days as it has. The result
+ * ends the day before `range`, and starts in year 1 at the earliest.
+ */
+export function getPreviousDateRange(range: DateRange): DateRange {
+  const { from, to } = range;
+  const monthCount = countWholeMonths(range);
+  const dayCount = monthCount
+    ? moment.utc(from).diff(moment.utc(from).subtract(monthCount, 'months'), 'days')
+    : getDayDifference(to, from) + 1;
+  const availableDayCount = getDayDifference(from, '0001-01-02');
+  return { from: addDays(from, -Math.min(dayCount, availableDayCount)), to: addDays(from, -1) };
 }
 
 export function getZonedRange({ from, to }: DateRange, timeZone: string): ZonedRange {

@@ -61,7 +61,7 @@ export type Report = z.infer<typeof reportSchema>;
 
 export const reportReplySchema = reportSchema.extend({
   sites: z.array(siteReportSchema.extend({ previousAverageScore: z.number().nullable() })),
-  /** The period of the same length that ends the day before `from`. */
+  /** As many whole calendar months as the range is, or else as many days, up to the day before `from`. */
   previous: metricsSchema.extend({ from: z.string(), to: z.string() }),
   /** Inspected in `previous` and not in the range, with their figures of `previous`. Lowest first. */
   skippedAreas: z.array(areaAverageSchema),
