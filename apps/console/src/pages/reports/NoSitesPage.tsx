@@ -3,7 +3,9 @@ import { hasPermission, isStaff } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { useCurrentUser } from '../../api/session';
 import { MessagePage } from '../../components/MessagePage';
+import { PageHeader } from '../../components/PageHeader';
 import { useI18n } from '../../hooks/useI18n';
+import { SetupChecklist } from './SetupChecklist';
 
 /** For an organisation without sites, and for a user who has none of them. */
 export function NoSitesPage({ pageTitle }: { pageTitle: string }) {
@@ -11,11 +13,16 @@ export function NoSitesPage({ pageTitle }: { pageTitle: string }) {
   const { role, hasAllSites } = useCurrentUser();
   const organisationName = useSetupData().organisation.name;
 
+  if (hasPermission(role, 'manageSetup')) {
+    return (
+      <>
+        <PageHeader title={pageTitle} subtitle={t('console.reports.noSites.admin')} />
+        <SetupChecklist />
+      </>
+    );
+  }
+
   function getNextStep() {
-    if (hasPermission(role, 'manageSetup')) {
-      const link = { to: '/sites', label: t('console.reports.noSites.link') };
-      return { description: t('console.reports.noSites.admin'), link };
-    }
     if (hasAllSites) return { description: t('console.reports.noSites.supervisor'), action: null };
     if (!isStaff(role)) {
       return {

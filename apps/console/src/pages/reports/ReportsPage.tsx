@@ -25,6 +25,7 @@ import { FailingItemsCard } from './FailingItemsCard';
 import { KeyMetrics } from './KeyMetrics';
 import { NoSitesPage } from './NoSitesPage';
 import { ReportPrintButton } from './ReportPrintButton';
+import { SetupChecklist } from './SetupChecklist';
 import { SitesCard } from './SitesCard';
 import { DecliningSitesCard } from './DecliningSitesCard';
 import { TrendCard } from './TrendCard';
@@ -72,6 +73,7 @@ export function ReportsPage() {
           </>
         }
       />
+      <SetupChecklist />
       <FilterBar
         filters={filters}
         hasFilters={hasFilters}

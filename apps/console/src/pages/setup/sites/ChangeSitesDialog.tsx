@@ -15,6 +15,7 @@ import { listDistinctNames } from '../common/listDistinctNames';
 import type { BulkDialogProps } from '../common/useBulkSelection';
 import { findRecipientError } from './findRecipientError';
 import { useBulkChange } from './useBulkChange';
+import { useNoRuleLabel } from './useNoRuleLabel';
 
 const MAX_LISTED_NAME_COUNT = 6;
 const SUGGESTION_COUNT = 5;
@@ -26,6 +27,7 @@ export function ChangeSitesDialog(props: BulkDialogProps<Site>) {
   const i18n = useI18n();
   const { t } = i18n;
   const { sites, escalationRules } = useSetupData();
+  const noRuleLabel = useNoRuleLabel();
   const change = useBulkChange('sites', props);
 
   function validateRecipients(text: string, { operation }: { operation: Operation }) {
@@ -88,7 +90,7 @@ export function ChangeSitesDialog(props: BulkDialogProps<Site>) {
         <NativeSelect
           label={t('console.sites.dialog.rule')}
           data={[
-            { value: '', label: t('console.sites.noRule') },
+            { value: '', label: noRuleLabel },
             ...escalationRules.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           {...form.getInputProps('ruleId')}

@@ -1,23 +1,23 @@
 import { Autocomplete, NativeSelect, Textarea, TextInput } from '@mantine/core';
 import {
-  emailSchema,
   getMatchKey,
   parseRecipientList,
   type Site,
   siteBodySchema,
 } from '@tallywalk/core';
-import compact from 'lodash/compact.js';
 import mapValues from 'lodash/mapValues.js';
-import truncate from 'lodash/truncate.js';
 import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
+import { listDistinctNames } from '../common/listDistinctNames';
 import { createValueMerger, type Edits, mergeList, type MergeResult } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { useNameValidator } from '../common/useNameValidator';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { describeRule } from '../escalation-rules/describeRule';
+import { findRecipientError } from './findRecipientError';
+import { useNoRuleLabel } from './useNoRuleLabel';
 
 const CLIENT_SUGGESTION_COUNT = 5;
 
@@ -36,13 +36,6 @@ function createSiteValues(site: Site | undefined) {
   };
 }
 
-function findRecipientError(t: ConsoleTranslate, text: string): string | undefined {
-  const entry = parseRecipientList(text).find((email) => !emailSchema.safeParse(email).success);
-  return (
-    entry && t('console.sites.dialog.invalidRecipient', { entry: truncate(entry, { length: 80 }) })
-  );
-}
-
 /** Recipients are a set, so two edits of them cannot conflict. */
 function mergeRecipients(t: ConsoleTranslate, edits: Edits<string>): MergeResult<string> {
   const { value } = mergeList(t, mapValues(edits, parseRecipientList), getMatchKey);
@@ -54,15 +47,7 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
   const { t } = i18n;
   const { organisation, sites, escalationRules, escalationRuleById, userById } = useSetupData();
   const defaultRule = escalationRuleById.get(organisation.defaultEscalationRuleId ?? '');
-  const noRuleLabel = defaultRule
-    ? t('console.serviceLevels.default.option', { name: defaultRule.name })
-    : t('console.sites.noRule');
-  const otherSites = sites.filter(({ id }) => id !== site?.id);
-  const clientNameByKey = new Map(
-    compact(otherSites.map(({ clientName }) => clientName))
-      .sort()
-      .map((name) => [getMatchKey(name), name]),
-  );
+  const noRuleLabel = useNoRuleLabel();
   const findNameError = useNameValidator('sites', site);
   const { form, handleSubmit, isSaving, conflicts } = useSetupForm({
     record: site,
@@ -70,8 +55,7 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
     bodySchema: siteBodySchema,
     buildBody: ({ name, clientName, recipientEmails, escalationRuleId }, base) => ({
       name,
-      // Another spelling of a known client would split its sites into two groups.
-      clientName: clientNameByKey.get(getMatchKey(clientName)) ?? clientName,
+      clientName,
       recipientEmails: parseRecipientList(recipientEmails),
       escalationRuleId: escalationRuleId || null,
       archived: base?.archived,
@@ -108,7 +92,7 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
       <Autocomplete
         label={t('console.siteAccess.clientName')}
         description={t('console.siteAccess.clientNameHint')}
-        data={[...clientNameByKey.values()]}
+        data={listDistinctNames(sites.map(({ clientName }) => clientName))}
         limit={CLIENT_SUGGESTION_COUNT}
         comboboxProps={{ keepMounted: false, shadow: 'md' }}
         {...form.getInputProps('clientName')}

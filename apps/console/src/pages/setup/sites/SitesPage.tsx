@@ -1,12 +1,11 @@
-import { Button, Group } from '@mantine/core';
+import { Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { mdiContentPaste, mdiOfficeBuildingOutline } from '@mdi/js';
+import { mdiOfficeBuildingOutline } from '@mdi/js';
 import type { Site } from '@tallywalk/core';
-import { Link, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import { useSetupData } from '../../../api/bootstrap';
 import { CellDetail, RowLink } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
-import { Icon } from '../../../components/Icon';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
@@ -14,9 +13,11 @@ import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { ArchivableName } from '../common/ArchivableName';
 import { createStackingColumns } from '../common/createStackingColumns';
+import { ImportLink } from '../common/ImportLink';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { SearchableTable } from '../common/SearchableTable';
 import { UnescalatedSitesNotice } from '../escalation-rules/UnescalatedSitesNotice';
+import { ChangeSitesDialog } from './ChangeSitesDialog';
 import { SiteDialog } from './SiteDialog';
 import { SiteRuleName } from './SiteRuleName';
 
@@ -65,14 +66,7 @@ export function SitesPage() {
   ]);
   const actions = (
     <Group gap="xs" justify={sites.length > 0 ? undefined : 'center'}>
-      <Button
-        component={Link}
-        to="/sites/import"
-        variant="outline"
-        leftSection={<Icon path={mdiContentPaste} />}
-      >
-        {t('console.areaImport.title')}
-      </Button>
+      <ImportLink to="/sites/import" />
       <AddButton onClick={dialog.open}>{t('console.sites.add')}</AddButton>
     </Group>
   );
@@ -94,6 +88,7 @@ export function SitesPage() {
             columns={columns}
             rows={sites}
             getSearchText={getSearchText}
+ bulkChange={{ listName: 'sites', getRowName: (site) => site.name, renderDialog: (props) => <ChangeSitesDialog {...props} /> }}
           />
         ) : (
           <EmptyState

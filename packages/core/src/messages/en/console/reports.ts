@@ -6,9 +6,7 @@ export const reports = {
   },
   noSites: {
     title: 'No sites yet',
-    admin:
-      'Add your sites and a template, then invite your inspectors. Their scores appear here as soon as their phones sync.',
-    link: 'Add your sites',
+    admin: 'No sites yet. Scores appear here as soon as a phone syncs.',
     supervisor: 'Ask your admin to add them. Scores appear here as soon as a phone syncs.',
   },
   change: {

@@ -9,9 +9,7 @@ export const reports: Translation<typeof english.reports> = {
   },
   noSites: {
     title: 'Aún no hay sitios',
-    admin:
-      'Agregue sus sitios y una plantilla, y luego invite a sus inspectores. Sus puntuaciones aparecerán aquí en cuanto sus teléfonos se sincronicen.',
-    link: 'Agregar sus sitios',
+    admin: 'Aún no hay sitios. Las puntuaciones aparecen aquí en cuanto un teléfono sincroniza.',
     supervisor:
       'Pida a su administrador que los agregue. Las puntuaciones aparecerán aquí en cuanto un teléfono se sincronice.',
   },
