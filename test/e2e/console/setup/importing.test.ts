@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { writeWorkbook } from '@tallywalk/core/importing/files';
 import times from 'lodash/times.js';
-import { createEmptyOrganisation } from '../../../support/factories';
+import { createOrganisation } from '../../../../apps/server/src/features/auth/createOrganisation';
+import { createEmptyOrganisation, signIn } from '../../../support/factories';
 import { expect } from '../../support';
 import { downloadFile, getBodyRows, test } from '../consoleFixtures';
 import {
@@ -24,6 +26,18 @@ async function chooseFile(page, name: string, buffer: Buffer) {
   await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
 }
 
+async function createAdminOnlyOrganisation(server) {
+  const password = randomUUID();
+  const { admin } = await createOrganisation(server.db, {
+    name: 'Brightside',
+    timeZone: 'Europe/London',
+    adminName: 'Ada',
+    adminEmail: 'ada@example.org',
+    adminPassword: password,
+  });
+  return { admin: await signIn(server, { ...admin, password }) };
+}
+
 const expectImported = (page) =>
   expect(page.getByRole('heading', { name: 'Imported', exact: true })).toBeVisible({
     timeout: 90_000,
@@ -35,7 +49,7 @@ test('sets up 40 sites, 400 areas, 3 templates and 150 users in at most 30 click
   waitForEmail,
 }) => {
   test.slow();
-  const organisation = await createEmptyOrganisation(server);
+  const organisation = await createAdminOnlyOrganisation(server);
   const page = await openConsole(organisation.admin);
   const counter = await page.evaluateHandle(() => {
     const state = { clickCount: 0 };

@@ -15,7 +15,7 @@ import compact from 'lodash/compact.js';
 import range from 'lodash/range.js';
 import truncate from 'lodash/truncate.js';
 import uniq from 'lodash/uniq.js';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useI18n } from '../../../hooks/useI18n';
 import classes from './LayoutFields.module.css';
 import type { SheetReading } from './useSheetReading';

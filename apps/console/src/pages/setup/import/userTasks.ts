@@ -59,7 +59,7 @@ export function createUserTask({
         return saveUser(attemptCount + 1);
       }
       const [issue] = z.array(messageSchema).safeParse(error.details).data ?? [];
-      const note = issue ?? createMessage('console.errors.stale_record');
+      const note = issue ?? createMessage('console.importing.run.conflict');
       const details = [email || (username ?? '')];
       return { refusedRow: { row, outcome: 'problem', title: name, details, changes: [], note } };
     }

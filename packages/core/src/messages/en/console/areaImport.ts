@@ -5,6 +5,5 @@ export const areaImport = {
   createdAreas_other: '{{count, number}} new areas',
   updatedRows_one: '{{count, number}} changed row',
   updatedRows_other: '{{count, number}} changed rows',
-  title: 'Import',
   useStoredSite: 'Yes, it is the same site',
 } as const;

@@ -8,6 +8,5 @@ export const areaImport: Translation<typeof english.areaImport> = {
   createdAreas_other: '{{count, number}} áreas nuevas',
   updatedRows_one: '{{count, number}} fila con cambios',
   updatedRows_other: '{{count, number}} filas con cambios',
-  title: 'Importar',
   useStoredSite: 'Sí, es el mismo sitio',
 };
