@@ -140,7 +140,9 @@ test.describe('in a Spanish browser', () => {
     await clickButton(page, 'Cerrar');
 
     await page.goto('/console/sites/import');
-    await fillFields(page, { 'O pegue las filas': 'Sitio;Área;Código\nSede;Patio;7\nSede;Portón;7' });
+    await fillFields(page, {
+      'O pegue las filas': 'Sitio;Área;Código\nSede;Patio;7\nSede;Portón;7',
+    });
     await clickButton(page, 'Vista previa');
     await expect(getBodyRows(page, 'Vista previa').first()).toContainText(
       'El código 7 también se usa para Patio, en la fila 2',

@@ -1,10 +1,5 @@
 import { Autocomplete, NativeSelect, Textarea, TextInput } from '@mantine/core';
-import {
-  getMatchKey,
-  parseRecipientList,
-  type Site,
-  siteBodySchema,
-} from '@tallywalk/core';
+import { getMatchKey, parseRecipientList, type Site, siteBodySchema } from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
 import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';

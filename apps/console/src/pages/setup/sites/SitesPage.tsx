@@ -88,7 +88,11 @@ export function SitesPage() {
             columns={columns}
             rows={sites}
             getSearchText={getSearchText}
- bulkChange={{ listName: 'sites', getRowName: (site) => site.name, renderDialog: (props) => <ChangeSitesDialog {...props} /> }}
+            bulkChange={{
+              listName: 'sites',
+              getRowName: (site) => site.name,
+              renderDialog: (props) => <ChangeSitesDialog {...props} />,
+            }}
           />
         ) : (
           <EmptyState

@@ -8,4 +8,3 @@ export function findRecipientError(t: ConsoleTranslate, text: string): string | 
     entry && t('console.sites.dialog.invalidRecipient', { entry: truncate(entry, { length: 80 }) })
   );
 }
-

@@ -6,5 +6,7 @@ export function useNoRuleLabel(): string {
   const { t } = useI18n();
   const { organisation, escalationRuleById } = useSetupData();
   const defaultRule = escalationRuleById.get(organisation.defaultEscalationRuleId ?? '');
-  return defaultRule ? t('console.serviceLevels.default.option', { name: defaultRule.name }) : t('console.sites.noRule');
+  return defaultRule
+    ? t('console.serviceLevels.default.option', { name: defaultRule.name })
+    : t('console.sites.noRule');
 }

@@ -1,8 +1,11 @@
 export const importing = {
   unclosedQuote: 'A quotation mark is not closed',
-  strayQuote: 'A cell has both tabs and line breaks. Look for a stray quotation mark, which joins rows',
-  tooManyCells: 'More cells than the header has. Put a name with a comma or semicolon in quotation marks',
-  differentHeadings: 'This table’s headings differ from those in row {{row}}. Import one table at a time',
+  strayQuote:
+    'A cell has both tabs and line breaks. Look for a stray quotation mark, which joins rows',
+  tooManyCells:
+    'More cells than the header has. Put a name with a comma or semicolon in quotation marks',
+  differentHeadings:
+    'This table’s headings differ from those in row {{row}}. Import one table at a time',
   repeatedHeading: 'More than one column is named {{column}}',
   empty: '{{column}} is empty',
   formulaError: '{{column}} shows the spreadsheet error {{value}}',
@@ -14,11 +17,15 @@ export const importing = {
   differentCode: '{{name}} is {{code}} here, and the list gives that code to another area',
   differentClient: 'An earlier row gives this site the client {{name}}',
   ambiguousSite: 'More than one site is named {{name}}. Rename one of them first',
-  ambiguousArea: 'More than one area of this site is named {{name}}. Give the row its code and floor',
-  repeatedArea: 'The same area as row {{row}}. If it is another, give it its own name, code or floor',
+  ambiguousArea:
+    'More than one area of this site is named {{name}}. Give the row its code and floor',
+  repeatedArea:
+    'The same area as row {{row}}. If it is another, give it its own name, code or floor',
   archived: 'It is archived, and stays so',
-  similarSite: 'The new site {{name}} has much the same areas as {{storedName}}, which isn’t in the list. Was it renamed?',
-  numericNames: 'Most of these areas would be named by a number. Check that the column holds names, not sizes.',
+  similarSite:
+    'The new site {{name}} has much the same areas as {{storedName}}, which isn’t in the list. Was it renamed?',
+  numericNames:
+    'Most of these areas would be named by a number. Check that the column holds names, not sizes.',
   exclusions: {
     aboveHeader: 'Above the headings',
     repeatedHeader: 'Repeats the headings',

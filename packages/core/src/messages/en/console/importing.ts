@@ -3,7 +3,8 @@ export const importing = {
   areas: {
     title: 'Import sites and areas',
     hint: 'Use the room list that you already have. Each row is an area, and can also give its site, client, floor, code, type and recipients.',
-    example: 'Site, Floor, Area, Code\nHead office, Ground, Reception, 001\nHead office, First, Kitchen, 1.10',
+    example:
+      'Site, Floor, Area, Code\nHead office, Ground, Reception, 001\nHead office, First, Kitchen, 1.10',
     back: 'All sites',
   },
   templates: {
@@ -15,7 +16,8 @@ export const importing = {
   users: {
     title: 'Import users',
     hint: 'Use the staff list that you already have. Each row is a person, and can also give their e-mail or username, role, sites and language.',
-    example: 'Name, E-mail, Role, Sites\nAna Reyes, ana@example.org, Inspector, All\nBen Cole, , Assignee, Head office',
+    example:
+      'Name, E-mail, Role, Sites\nAna Reyes, ana@example.org, Inspector, All\nBen Cole, , Assignee, Head office',
     back: 'All users',
   },
   source: {
@@ -29,11 +31,15 @@ export const importing = {
   },
   fileErrors: {
     tooLarge: 'This is over {{megabyteCount}} MB. Save only the sheet that you need, or split it.',
-    damaged: 'This file can’t be opened as a spreadsheet. It may be damaged, have a password, or be another kind of document.',
-    unsupported: 'This file isn’t a spreadsheet. Choose an xlsx, xls, ods or CSV file, or paste the rows.',
+    damaged:
+      'This file can’t be opened as a spreadsheet. It may be damaged, have a password, or be another kind of document.',
+    unsupported:
+      'This file isn’t a spreadsheet. Choose an xlsx, xls, ods or CSV file, or paste the rows.',
     empty: 'There are no rows to read. Choose another file, or paste the rows.',
-    timeout: 'This file takes too long to read. Save the sheet that you need as CSV, and try again.',
-    readerFailed: 'This couldn’t be read. Check your connection, reload the page and choose the file again.',
+    timeout:
+      'This file takes too long to read. Save the sheet that you need as CSV, and try again.',
+    readerFailed:
+      'This couldn’t be read. Check your connection, reload the page and choose the file again.',
   },
   layout: {
     description: 'Check where each detail comes from.',
@@ -47,7 +53,8 @@ export const importing = {
     sharedValueLabel: '{{field}} for all rows',
     required: 'Choose a column',
     encoding: 'Text encoding',
-    encodingErrors: 'Some characters can’t be read. Choose how the file was saved: usually Western (Windows).',
+    encodingErrors:
+      'Some characters can’t be read. Choose how the file was saved: usually Western (Windows).',
     encodings: {
       'utf-8': 'Unicode (UTF-8)',
       'windows-1252': 'Western (Windows)',
@@ -55,7 +62,8 @@ export const importing = {
       'windows-1250': 'Central European (Windows)',
       'windows-1251': 'Cyrillic (Windows)',
     },
-    tooManyRows: 'This sheet has over {{maxCount, number}} rows. Split it, and import one part at a time.',
+    tooManyRows:
+      'This sheet has over {{maxCount, number}} rows. Split it, and import one part at a time.',
   },
   fields: {
     area: 'Area',
@@ -100,8 +108,10 @@ export const importing = {
     include: 'Include row {{row}}',
     change: '{{field}}: {{from}} → {{to}}',
     fieldNote: '{{field}}: {{text}}',
-    problems_one: '{{count, number}} row has a problem, and won’t be imported. You can correct it and import the list again later.',
-    problems_other: '{{count, number}} rows have a problem, and won’t be imported. You can correct them and import the list again later.',
+    problems_one:
+      '{{count, number}} row has a problem, and won’t be imported. You can correct it and import the list again later.',
+    problems_other:
+      '{{count, number}} rows have a problem, and won’t be imported. You can correct them and import the list again later.',
   },
   filters: {
     all: 'All {{total, number}}',
@@ -129,7 +139,8 @@ export const importing = {
       finished: 'Imported',
     },
     progress: '{{savedCount, number}} of {{total, number}} saved',
-    conflict: 'Somebody else has just changed these records. Go back to the preview to see what is left to import.',
+    conflict:
+      'Somebody else has just changed these records. Go back to the preview to see what is left to import.',
     skipped_one: '{{count, number}} row wasn’t imported',
     skipped_other: '{{count, number}} rows weren’t imported',
     back: 'Back to the preview',

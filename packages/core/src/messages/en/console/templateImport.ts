@@ -4,14 +4,17 @@ export const templateImport = {
   sections_one: '{{count, number}} section',
   sections_other: '{{count, number}} sections',
   unlistedItems_one: '{{name}} also has {{count, number}} item that isn’t in this list. It stays.',
-  unlistedItems_other: '{{name}} also has {{count, number}} items that aren’t in this list. They stay.',
+  unlistedItems_other:
+    '{{name}} also has {{count, number}} items that aren’t in this list. They stay.',
   pasteProblems: 'Correct or leave out the rows that have a problem',
   created: 'New template {{name}}: {{contents}}',
   updated: 'New version of {{name}}: {{contents}}',
   problem: '{{name}}: {{problem}}',
   archived: '{{name}} is archived, and stays so. Use another name to make a new template.',
-  tooManyItems: '{{itemCount, number}} items are over the limit of {{maxCount}}. Leave out some sections or rows, and import those under another name afterwards.',
-  withinLimit: '{{name}} is now within the limit of {{maxCount}} items. Afterwards, you can import the other sections under another name.',
+  tooManyItems:
+    '{{itemCount, number}} items are over the limit of {{maxCount}}. Leave out some sections or rows, and import those under another name afterwards.',
+  withinLimit:
+    '{{name}} is now within the limit of {{maxCount}} items. Afterwards, you can import the other sections under another name.',
   chooseSections: 'Sections of {{name}} to import',
   sectionOption: '{{name}} ({{itemCount, number}})',
   noSection: 'No section',

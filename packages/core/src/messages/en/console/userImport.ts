@@ -34,7 +34,8 @@ export const userImport = {
   sameName: 'Another user already has this name',
   passwords: {
     title: 'First passwords',
-    description: 'For the people without e-mail. They are shown only now: print the sheet, cut it up and hand each person theirs.',
+    description:
+      'For the people without e-mail. They are shown only now: print the sheet, cut it up and hand each person theirs.',
     instructions: 'Sign in to Tallywalk with these details, then choose your own password.',
     server: 'Server address',
     leave: 'Have you printed the passwords?',

@@ -6,7 +6,8 @@ export const importing: Translation<typeof english.importing> = {
   areas: {
     title: 'Importar sitios y áreas',
     hint: 'Use la lista de áreas que ya tiene. Cada fila es un área, y también puede indicar su sitio, cliente, piso, código, tipo y destinatarios.',
-    example: 'Sitio, Piso, Área, Código\nSede, Planta baja, Recepción, 001\nSede, Piso 1, Cocina, 1.10',
+    example:
+      'Sitio, Piso, Área, Código\nSede, Planta baja, Recepción, 001\nSede, Piso 1, Cocina, 1.10',
     back: 'Todos los sitios',
   },
   templates: {
@@ -18,7 +19,8 @@ export const importing: Translation<typeof english.importing> = {
   users: {
     title: 'Importar usuarios',
     hint: 'Use la lista de personal que ya tiene. Cada fila es una persona, y también puede indicar su correo o usuario, rol, sitios e idioma.',
-    example: 'Nombre, Correo, Rol, Sitios\nAna Reyes, ana@example.org, Inspector, Todos\nBruno Soto, , Responsable, Sede',
+    example:
+      'Nombre, Correo, Rol, Sitios\nAna Reyes, ana@example.org, Inspector, Todos\nBruno Soto, , Responsable, Sede',
     back: 'Todos los usuarios',
   },
   source: {
@@ -32,11 +34,15 @@ export const importing: Translation<typeof english.importing> = {
   },
   fileErrors: {
     tooLarge: 'Ocupa más de {{megabyteCount}} MB. Guarde solo la hoja que necesita, o divídala.',
-    damaged: 'Este archivo no se puede abrir como hoja de cálculo. Puede estar dañado, tener contraseña o ser otro tipo de documento.',
-    unsupported: 'Este archivo no es una hoja de cálculo. Elija un archivo xlsx, xls, ods o CSV, o pegue las filas.',
+    damaged:
+      'Este archivo no se puede abrir como hoja de cálculo. Puede estar dañado, tener contraseña o ser otro tipo de documento.',
+    unsupported:
+      'Este archivo no es una hoja de cálculo. Elija un archivo xlsx, xls, ods o CSV, o pegue las filas.',
     empty: 'No hay filas que leer. Elija otro archivo, o pegue las filas.',
-    timeout: 'Este archivo tarda demasiado en leerse. Guarde como CSV la hoja que necesita e intente de nuevo.',
-    readerFailed: 'No se pudo leer. Revise su conexión, recargue la página y elija el archivo de nuevo.',
+    timeout:
+      'Este archivo tarda demasiado en leerse. Guarde como CSV la hoja que necesita e intente de nuevo.',
+    readerFailed:
+      'No se pudo leer. Revise su conexión, recargue la página y elija el archivo de nuevo.',
   },
   layout: {
     description: 'Revise de dónde sale cada dato.',
@@ -50,7 +56,8 @@ export const importing: Translation<typeof english.importing> = {
     sharedValueLabel: '{{field}} en todas las filas',
     required: 'Elija una columna',
     encoding: 'Codificación del texto',
-    encodingErrors: 'Algunos caracteres no se pueden leer. Elija cómo se guardó el archivo: casi siempre Occidental (Windows).',
+    encodingErrors:
+      'Algunos caracteres no se pueden leer. Elija cómo se guardó el archivo: casi siempre Occidental (Windows).',
     encodings: {
       'utf-8': 'Unicode (UTF-8)',
       'windows-1252': 'Occidental (Windows)',
@@ -58,7 +65,8 @@ export const importing: Translation<typeof english.importing> = {
       'windows-1250': 'Centroeuropea (Windows)',
       'windows-1251': 'Cirílica (Windows)',
     },
-    tooManyRows: 'Esta hoja tiene más de {{maxCount, number}} filas. Divídala e importe una parte a la vez.',
+    tooManyRows:
+      'Esta hoja tiene más de {{maxCount, number}} filas. Divídala e importe una parte a la vez.',
   },
   fields: {
     area: 'Área',
@@ -103,8 +111,10 @@ export const importing: Translation<typeof english.importing> = {
     include: 'Incluir la fila {{row}}',
     change: '{{field}}: {{from}} → {{to}}',
     fieldNote: '{{field}}: {{text}}',
-    problems_one: '{{count, number}} fila tiene un problema y no se importará. Puede corregirla e importar la lista de nuevo después.',
-    problems_other: '{{count, number}} filas tienen un problema y no se importarán. Puede corregirlas e importar la lista de nuevo después.',
+    problems_one:
+      '{{count, number}} fila tiene un problema y no se importará. Puede corregirla e importar la lista de nuevo después.',
+    problems_other:
+      '{{count, number}} filas tienen un problema y no se importarán. Puede corregirlas e importar la lista de nuevo después.',
   },
   filters: {
     all: 'Todas {{total, number}}',
@@ -132,7 +142,8 @@ export const importing: Translation<typeof english.importing> = {
       finished: 'Importación terminada',
     },
     progress: '{{savedCount, number}} de {{total, number}} guardados',
-    conflict: 'Otra persona acaba de cambiar estos registros. Vuelva a la vista previa para ver qué falta importar.',
+    conflict:
+      'Otra persona acaba de cambiar estos registros. Vuelva a la vista previa para ver qué falta importar.',
     skipped_one: '{{count, number}} fila no se importó',
     skipped_other: '{{count, number}} filas no se importaron',
     back: 'Volver a la vista previa',

@@ -24,7 +24,8 @@ export const setupChecklist: Translation<typeof english.setupChecklist> = {
   },
   recipients: {
     title: 'Elija quién recibe las puntuaciones',
-    description: 'Ningún sitio tiene destinatarios aún. Seleccione sitios para agregarlos a varios a la vez.',
+    description:
+      'Ningún sitio tiene destinatarios aún. Seleccione sitios para agregarlos a varios a la vez.',
     action: 'Agregar destinatarios',
   },
   escalation: {

@@ -6,15 +6,19 @@ export const templateImport: Translation<typeof english.templateImport> = {
   items_other: '{{count, number}} puntos',
   sections_one: '{{count, number}} sección',
   sections_other: '{{count, number}} secciones',
-  unlistedItems_one: '{{name}} también tiene {{count, number}} punto que no está en esta lista. Se conserva.',
-  unlistedItems_other: '{{name}} también tiene {{count, number}} puntos que no están en esta lista. Se conservan.',
+  unlistedItems_one:
+    '{{name}} también tiene {{count, number}} punto que no está en esta lista. Se conserva.',
+  unlistedItems_other:
+    '{{name}} también tiene {{count, number}} puntos que no están en esta lista. Se conservan.',
   pasteProblems: 'Corrija u omita las filas que tienen un problema',
   created: 'Plantilla nueva {{name}}: {{contents}}',
   updated: 'Nueva versión de {{name}}: {{contents}}',
   problem: '{{name}}: {{problem}}',
   archived: '{{name}} está archivada, y así queda. Use otro nombre para crear una plantilla nueva.',
-  tooManyItems: '{{itemCount, number}} puntos superan el límite de {{maxCount}}. Omita algunas secciones o filas, e impórtelas después con otro nombre.',
-  withinLimit: '{{name}} ya está dentro del límite de {{maxCount}} puntos. Después puede importar las demás secciones con otro nombre.',
+  tooManyItems:
+    '{{itemCount, number}} puntos superan el límite de {{maxCount}}. Omita algunas secciones o filas, e impórtelas después con otro nombre.',
+  withinLimit:
+    '{{name}} ya está dentro del límite de {{maxCount}} puntos. Después puede importar las demás secciones con otro nombre.',
   chooseSections: 'Secciones de {{name}} por importar',
   sectionOption: '{{name}} ({{itemCount, number}})',
   noSection: 'Sin sección',

@@ -27,7 +27,8 @@ export const userImport: Translation<typeof english.userImport> = {
   unknownLanguage: '“{{value}}” no es inglés ni español',
   ambiguousUser: 'Más de un usuario coincide con esta fila. Indique un solo correo o usuario',
   differentSignInName: '{{name}} inicia sesión como {{value}}. Cámbielo en Usuarios',
-  repeatedName: 'La fila {{row}} tiene el mismo nombre. Agregue un correo o un usuario a estas filas',
+  repeatedName:
+    'La fila {{row}} tiene el mismo nombre. Agregue un correo o un usuario a estas filas',
   repeatedSignInName: 'La fila {{row}} tiene el mismo correo o usuario, con otros datos',
   repeatedUser: 'Es la misma persona de la fila {{row}}, con los sitios de ambas filas',
   ownRole: 'Una importación no puede cambiar su propio rol',
@@ -37,7 +38,8 @@ export const userImport: Translation<typeof english.userImport> = {
   sameName: 'Otro usuario ya tiene este nombre',
   passwords: {
     title: 'Contraseñas iniciales',
-    description: 'Para las personas sin correo. Solo se muestran ahora: imprima la hoja, recórtela y entregue a cada persona la suya.',
+    description:
+      'Para las personas sin correo. Solo se muestran ahora: imprima la hoja, recórtela y entregue a cada persona la suya.',
     instructions: 'Inicie sesión en Tallywalk con estos datos y luego elija su propia contraseña.',
     server: 'Dirección del servidor',
     leave: '¿Ya imprimió las contraseñas?',
