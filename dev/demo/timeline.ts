@@ -18,7 +18,7 @@ import { createPhotoWriter } from '../../apps/server/src/features/photos/photoWr
 import { saveWorkOrder } from '../../apps/server/src/features/work-orders/saveWorkOrder';
 import { buildInspection, planInspections } from './inspectionHistory';
 import type { DemoLocation, DemoSetup } from './loadSetup';
-import { drawPhoto } from './photoDrawings';
+import { drawPhoto, type DrawingName } from './photoDrawings';
 import type { UserKey } from './users';
 import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders';
 
@@ -26,6 +26,22 @@ import { DEMO_WORK_ORDERS, type DemoWorkOrder } from './workOrders';
 interface Step {
   timeMs: number;
   executeStep(): Promise<unknown>;
+}
+
+async function uploadDrawing(
+  context: AppContext,
+  user: DemoSetup['users'][UserKey],
+  drawing: DrawingName,
+) {
+  const id = randomUUID();
+  const bytes = await drawPhoto(drawing);
+  await createPhotoWriter(context)(user, {
+    id,
+    takenAt: null,
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+    readBytes: () => Promise.resolve(bytes),
+  });
+  return id;
 }
 
 /** Submits the inspection that found the fault, and returns the order's references to it. */
@@ -37,16 +53,8 @@ async function submitFinding(
 ) {
   if (!finding) return { photoIds: [] };
   const { itemIndex, drawing } = finding;
-  const [inspectionId, photoId] = [randomUUID(), randomUUID()];
-  const photoIds = [photoId];
-  const bytes = await drawPhoto(drawing);
-  await createPhotoWriter(context)(users[creator], {
-    id: photoId,
-    takenAt: null,
-    sha256: createHash('sha256').update(bytes).digest('hex'),
-    readBytes: () => Promise.resolve(bytes),
-  });
-
+  const inspectionId = randomUUID();
+  const photoIds = [await uploadDrawing(context, users[creator], drawing)];
   const timeMs = context.clock.getTimeMs();
   const body = buildInspection({ location, timeMs, faultProbability: 0.1, seed: title });
   const note = location.demoItems[itemIndex]?.faultNote ?? '';
@@ -90,15 +98,21 @@ function planWorkOrder(
       );
     },
   };
-  const updateSteps = updates.map(({ hoursLater, user, transition, note = '' }) => ({
+  const updateSteps = updates.map(({ hoursLater, user, transition, note = '', drawing }) => ({
     timeMs: createdAtMs + hoursLater * HOUR_MS,
-    executeStep: () =>
-      saveWrite(
+    async executeStep() {
+      const photoIds = drawing ? [await uploadDrawing(context, setup.users[user], drawing)] : [];
+      await saveWrite(
         user,
         transition
-          ? buildTransitionWrite(stored, { transition, note }, getWriteContext())
+          ? buildTransitionWrite(
+              stored,
+              { transition, note, photoIds, isProof: !!drawing },
+              getWriteContext(),
+            )
           : buildNoteWrite(stored, { text: note }, getWriteContext()),
-      ),
+      );
+    },
   }));
   const escalationSteps = serviceLevel.levels.flatMap((_, escalationLevel) => {
     const next = getNextEscalation({ ...form, status: 'open', escalationLevel }, serviceLevel);

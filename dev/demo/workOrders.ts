@@ -18,6 +18,8 @@ export interface DemoWorkOrder {
     user: UserKey;
     transition?: WorkOrderTransition;
     note?: string;
+    /** A completion's After photo. */
+    drawing?: DrawingName;
   }[];
 }
 
@@ -113,7 +115,13 @@ export const DEMO_WORK_ORDERS: DemoWorkOrder[] = [
     finding: { itemIndex: 0, drawing: 'spill' },
     updates: [
       { hoursLater: 1, user: 'cleaningLead', transition: 'start' },
-      { hoursLater: 2, user: 'cleaningLead', transition: 'complete', note: 'Scrubbed and sealed.' },
+      {
+        hoursLater: 2,
+        user: 'cleaningLead',
+        transition: 'complete',
+        note: 'Scrubbed and sealed.',
+        drawing: 'clean-floor',
+      },
     ],
   },
   {

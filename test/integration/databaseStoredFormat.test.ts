@@ -212,3 +212,22 @@ test('derives the on-time fields from the histories of release 1.0.0', async () 
     ).toMatchObject(expected);
   }
 });
+
+test('numbers the work orders of release 1.0.0 by age, and takes none of their photos as proof', async () => {
+  const { server, replies } = await restoreFixture(
+    '1.0.0',
+    `insert into public.work_orders
+     select copy.* from public.work_orders original, jsonb_populate_record(original, jsonb_build_object(
+       'id', gen_random_uuid(), 'created_at', '2020-01-01Z', 'status', 'completed')) as copy`,
+  );
+  const admin = replies['/sync/bootstrap'].users.find(({ role }) => role === 'admin');
+  const user = await signIn(server, { ...admin });
+  const { workOrders } = (await server.request('GET', '/workorders', { user })).body;
+  expect(workOrders).toMatchObject([
+    { number: 2, seenAt: expect.any(String), completedAt: null },
+    { number: 1, completedAt: expect.any(String), proofPhotoIds: [] },
+  ]);
+  const body = { ...workOrders[0], status: 'open', events: [] };
+  const reply = await server.request('PUT', `/workorders/${crypto.randomUUID()}`, { user, body });
+  expect(reply.body.number).toBe(3);
+});

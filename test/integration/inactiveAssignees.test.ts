@@ -99,7 +99,7 @@ describe.each([
     expect(messages).toMatchObject([
       { to: admin.email, subject: 'Needs reassigning: 2 work orders of Abel' },
     ]);
-    expect(messages[0].text).toContain('- Broken lamp\n  Harbour Office');
+    expect(messages[0].text).toContain('- #2 Broken lamp\n  Harbour Office');
     expect(await collectMessages(() => removeUser(assignee))).toEqual([]);
     expect(await listTitlesToReassign()).toEqual(['Broken lamp', 'Leak']);
     expect((await requestAsAdmin('GET', '/workorders/counts')).body).toMatchObject({
@@ -164,9 +164,9 @@ describe('an order that reaches an inactive assignee', () => {
       ]),
     );
     const adminMessages = messages.filter(({ to }) => to === scenario.admin.email);
-    expect(adminMessages.flatMap(({ text }) => text.match(/(?<=^- )Leak .$/gm)).sort()).toEqual(
-      titles,
-    );
+    expect(
+      adminMessages.flatMap(({ text }) => text.match(/(?<=^- #\d+ )Leak .$/gm)).sort(),
+    ).toEqual(titles);
   });
 
   it('says so when it escalates', async () => {

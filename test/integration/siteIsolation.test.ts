@@ -20,6 +20,8 @@ import { createTestServer } from '../support/testServer';
 // Each user without the marked site makes every read twice: before that site exists, and after.
 
 const MARKER = 'zqmarker';
+/** The set-up makes several thousand requests. */
+const SETUP_TIMEOUT_MS = 240_000;
 const TODAY = '2027-03-10';
 const RECORD_NAMES = [
   'site',
@@ -236,7 +238,7 @@ beforeAll(async () => {
   }
   repliesAfter = await readAsOutsiders();
   return server.close;
-});
+}, SETUP_TIMEOUT_MS);
 
 it('finds the marked site in every read of an admin, so that no route is tested without data', async () => {
   const routesWithoutMarker = [];

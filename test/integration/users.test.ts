@@ -173,7 +173,7 @@ it("lists a user's open work orders, recipient lists and escalation levels", asy
     (await requestAsAdmin('GET', `/admin/users/${assignee.id}/responsibilities`)).body,
   ).toEqual({
     openWorkOrderCount: 1,
-    openWorkOrders: [{ id, title }],
+    openWorkOrders: [{ id, number: expect.any(Number), title }],
     recipientSites: [{ id: site.id, name: 'North Clinic' }],
     escalationLevels: [
       { ruleId: rule.id, ruleName: rule.name, level: 1, hasOtherActiveUser: true },

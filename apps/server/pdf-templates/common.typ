@@ -28,14 +28,18 @@
 )
 
 // Each photo fits a square of a third of the width.
-#let render-photos(photo-ids) = layout(size => {
+// `captions` is empty, or has one for each photo.
+#let render-photos(photo-ids, captions: ()) = layout(size => {
   let side = (size.width - 2 * gap) / 3
-  let render-photo(photo-id) = {
+  let render-photo((index, photo-id)) = block(breakable: false, {
+    if captions != () {
+      block(below: 3pt, text(size: 9pt, weight: "semibold", fill: palette.mutedText, captions.at(index)))
+    }
     let file-name = photo-id + ".jpg"
     let (width, height) = measure(image(file-name))
     if width >= height { image(file-name, width: side) } else { image(file-name, height: side) }
-  }
-  grid(columns: 3, gutter: gap, ..photo-ids.map(render-photo))
+  })
+  grid(columns: 3, gutter: gap, ..photo-ids.enumerate().map(render-photo))
 })
 
 // The band across the top of the first page.

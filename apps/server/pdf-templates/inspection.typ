@@ -48,22 +48,16 @@
   } else { render-chip(chip) }
 }
 
-#let render-photo-group(photo-ids, title: "") = if photo-ids != () {
-  block(above: 6pt, inset: (bottom: 3pt), {
-    if title != "" {
-      block(below: 3pt, sticky: true, text(size: 9pt, weight: "semibold", fill: palette.mutedText, title))
-    }
-    render-photos(photo-ids)
-  })
-}
-
 #let get-after-photo-ids(item) = if item.fix == none { () } else { item.fix.photoIds }
 
 #let render-evidence(item) = {
   let after-ids = get-after-photo-ids(item)
   if item.fix != none { block(above: 4pt, render-chip(item.fix.chip)) }
-  render-photo-group(item.photoIds, title: if after-ids == () { "" } else { data.photoHeadings.before })
-  render-photo-group(after-ids, title: data.photoHeadings.after)
+  let photo-ids = item.photoIds + after-ids
+  let captions = if after-ids == () { () } else {
+    item.photoIds.map(_ => data.photoHeadings.before) + after-ids.map(_ => data.photoHeadings.after)
+  }
+  if photo-ids != () { block(above: 6pt, inset: (bottom: 3pt), render-photos(photo-ids, captions: captions)) }
 }
 
 #let render-item(item) = {

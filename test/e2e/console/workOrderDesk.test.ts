@@ -77,14 +77,14 @@ test('reassigns and closes several orders, and reports one that changed meanwhil
   await page.getByRole('checkbox', { name: /Leak/ }).check();
   await page.getByRole('checkbox', { name: '1 selected' }).click();
   await expectAccessible(page);
-  await clickButton(page, 'Reassign 2');
+  await clickButton(page, 'Reassign (2)');
   await selectDialogOption(page, 'Assignee', 'Sara');
   await clickButton(dialog, 'Reassign');
   await expect(getBodyRows(page, 'Work orders').filter({ hasText: 'Sara' })).toHaveCount(2);
 
-  await clickButton(page, 'Close 2');
+  await clickButton(page, 'Close (2)');
   await applyTransitions(supervisor, reopenedOrder, 'reopen');
-  await clickButton(dialog, 'Close 2');
+  await clickButton(dialog, 'Close (2)');
   await expect(page.getByText('1 work order closed')).toBeVisible();
   await expect(page.getByText('1 work order was left as it is')).toBeVisible();
   await page.setViewportSize({ width: 320, height: 1200 });

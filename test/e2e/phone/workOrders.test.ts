@@ -79,6 +79,7 @@ test('acceptance check 7: Assignee flow', async ({ openPhone, server }) => {
   await expect(getVisibleText(phone, 'Completed')).toBeVisible();
   await expect(phone.getByRole('listitem')).toHaveText([
     /^Created by Ines/,
+    /^Seen by Abel/,
     /^Started by Abel/,
     /^Completed by Abel.*Closer arm replaced/,
   ]);

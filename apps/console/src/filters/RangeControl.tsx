@@ -47,12 +47,14 @@ interface RangeControlProps {
   value: RangeFilter;
   initialCustomRange: DateRange;
   allowsAllDates?: boolean;
+  /** For a page on which "All" already names something else. */
+  allDatesLabel?: string;
   onChange: (value: RangeFilter) => void;
 }
 
 export function RangeControl(props: RangeControlProps) {
   const { t } = useI18n();
-  const { value, initialCustomRange, allowsAllDates, onChange } = props;
+  const { value, initialCustomRange, allowsAllDates, allDatesLabel, onChange } = props;
   const [isFormOpen, customForm] = useDisclosure();
 
   function selectRange({ days, from, to }: RangeFilter) {
@@ -64,7 +66,7 @@ export function RangeControl(props: RangeControlProps) {
     <FilterSegments label={t('console.filters.range.label')}>
       {allowsAllDates && (
         <FilterSegment isSelected={!value.days && !value.from} onClick={() => selectRange({})}>
-          {t('console.filters.range.all')}
+          {allDatesLabel ?? t('console.filters.range.all')}
         </FilterSegment>
       )}
       {REPORT_DAY_COUNTS.map((days) => (

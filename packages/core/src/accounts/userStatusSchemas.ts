@@ -16,7 +16,7 @@ export const invitationListReplySchema = z.object({ invitations: z.array(invitat
 export const userResponsibilitiesSchema = z.object({
   openWorkOrderCount: z.number(),
   /** A bounded sample of the open orders assigned to the user, earliest due time first. */
-  openWorkOrders: z.array(z.object({ id: z.string(), title: z.string() })),
+  openWorkOrders: z.array(z.object({ id: z.string(), number: z.number(), title: z.string() })),
   /** The sites whose scores go to the user's address. */
   recipientSites: z.array(z.object({ id: z.string(), name: z.string() })),
   escalationLevels: z.array(

@@ -60,7 +60,7 @@ test('marks and filters the orders of a deactivated user, until they are handed 
   await page.getByLabel('Show only work that needs reassigning').click();
   await expect(rows).toHaveText([/Fix the tap.*Needs reassigning/]);
   await expectUsablePage(page);
-  await clickLink(page, 'Fix the tap');
+  await clickLink(page, '#1 Fix the tap');
   await expect(getSelect(page, 'Assignee')).toHaveAccessibleDescription(/nobody is doing this/);
 
   await clickLink(page, 'Users');

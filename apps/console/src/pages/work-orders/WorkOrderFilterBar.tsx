@@ -110,6 +110,7 @@ export function WorkOrderFilterBar({
         initialCustomRange={range}
         onChange={updateFilters}
         allowsAllDates
+        allDatesLabel={t('console.workOrders.filters.anyDate')}
       />
     </FilterBar>
   );

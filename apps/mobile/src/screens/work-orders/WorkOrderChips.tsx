@@ -25,9 +25,15 @@ const PRIORITY_TONES: Record<Priority, Tone> = {
   urgent: 'error',
 };
 
-export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
-  const { t } = useI18n();
-  const { status, priority, escalationLevel } = workOrder;
+interface WorkOrderChipsProps {
+  workOrder: LocalWorkOrder;
+  /** Adds how long an order that was completed on time took. */
+  showsDuration?: boolean;
+}
+
+export function WorkOrderChips({ workOrder, showsDuration = false }: WorkOrderChipsProps) {
+  const { t, formatDuration } = useI18n();
+  const { status, priority, escalationLevel, createdAt, completedAt } = workOrder;
   const isLate = isLateCompletion(workOrder);
   const syncState = useRecordSyncState(workOrder.id);
   const isAssigneeInactive = useSetup((state) => needsReassignment(workOrder, state.userById));
@@ -41,6 +47,14 @@ export function WorkOrderChips({ workOrder }: { workOrder: LocalWorkOrder }) {
           label={t('common.serviceLevels.completedLate')}
           tone="warning"
           icon="clock-alert-outline"
+        />
+      )}
+      {showsDuration && completedAt !== null && !isLate && (
+        <Chip
+          label={t('phone.workOrders.onTime', {
+            duration: formatDuration(Date.parse(completedAt) - Date.parse(createdAt)),
+          })}
+          tone="success"
         />
       )}
       <Chip label={t(`common.workOrders.priorities.${priority}`)} tone={PRIORITY_TONES[priority]} />

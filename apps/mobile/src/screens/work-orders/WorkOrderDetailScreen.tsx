@@ -155,13 +155,13 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
       <AppText role="heading" aria-level={2} variant="title">
         {workOrder.title}
       </AppText>
-      <WorkOrderChips workOrder={workOrder} />
+      <WorkOrderChips workOrder={workOrder} showsDuration />
       <UnsentNotice recordId={workOrder.id} isOnServer={!workOrder.isUnsent} />
       <IgnoredTransitionNotice workOrder={workOrder} />
       <AssignmentEmailNotice workOrder={workOrder} />
+      {workOrder.description ? <AppText selectable>{workOrder.description}</AppText> : null}
       <BeforeAfterPhotos {...splitOrderPhotos(workOrder)} />
       <WorkOrderDetailsCard workOrder={workOrder} />
-      {workOrder.description ? <AppText selectable>{workOrder.description}</AppText> : null}
       <SectionHeading title={t('common.workOrderHistory.title')} />
       <WorkOrderHistory workOrder={workOrder} />
       {otherActions.map(renderOutlinedAction)}

@@ -19,7 +19,7 @@ export async function getUserResponsibilities(
   const [openWorkOrderCount, openWorkOrders, recipientSites, rules, users] = await Promise.all([
     db.$count(workOrders, openOrderCondition),
     db
-      .select({ id: workOrders.id, title: workOrders.title })
+      .select({ id: workOrders.id, number: workOrders.number, title: workOrders.title })
       .from(workOrders)
       .where(openOrderCondition)
       .orderBy(asc(workOrders.dueAt))

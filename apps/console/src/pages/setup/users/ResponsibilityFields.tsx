@@ -1,5 +1,9 @@
 import { Checkbox, List, Stack, Text, Title } from '@mantine/core';
-import type { DeactivationQuery, UserResponsibilities } from '@tallywalk/core';
+import {
+  type DeactivationQuery,
+  getWorkOrderLabel,
+  type UserResponsibilities,
+} from '@tallywalk/core';
 import type { ReactNode } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import { SearchableSelect } from '../../../components/SearchableSelect';
@@ -47,8 +51,8 @@ export function ResponsibilityFields({
       {openWorkOrderCount > 0 && (
         <Section title={t('console.deactivation.workOrders.count', { count: openWorkOrderCount })}>
           <List spacing={4}>
-            {openWorkOrders.slice(0, LISTED_WORK_ORDER_COUNT).map(({ id, title }) => (
-              <List.Item key={id}>{title}</List.Item>
+            {openWorkOrders.slice(0, LISTED_WORK_ORDER_COUNT).map((order) => (
+              <List.Item key={order.id}>{getWorkOrderLabel(order)}</List.Item>
             ))}
           </List>
           {openWorkOrderCount > LISTED_WORK_ORDER_COUNT && (

@@ -1,6 +1,6 @@
 export const findings = {
   title: 'Already reported',
   advice:
-    'Somebody is on this already. Add what you found, with its note and photos, or create a new work order.',
+    'This item already has a work order. Add what you found, with its note and photos, or create a new one.',
   add: 'Add my finding',
 } as const;

@@ -7,7 +7,7 @@ export const bulkOrders = {
   skipped_one: '{{count}} work order was left as it is. Open it to see what has changed.',
   skipped_other: '{{count}} work orders were left as they are. Open them to see what has changed.',
   reassign: {
-    action: 'Reassign {{orderCount}}',
+    action: 'Reassign ({{orderCount}})',
     title_one: 'Reassign {{count}} work order',
     title_other: 'Reassign {{count}} work orders',
     submit: 'Reassign',
@@ -15,7 +15,7 @@ export const bulkOrders = {
     done_other: '{{count}} work orders reassigned',
   },
   close: {
-    action: 'Close {{orderCount}}',
+    action: 'Close ({{orderCount}})',
     title_one: 'Close {{count}} completed work order?',
     title_other: 'Close {{count}} completed work orders?',
     warning: 'This is final: a closed work order can’t be reopened.',

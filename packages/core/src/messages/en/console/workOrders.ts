@@ -11,6 +11,7 @@ export const workOrders = {
   },
   filters: {
     allAssignees: 'All assignees',
+    anyDate: 'Any',
     anyPriority: 'Any priority',
   },
   noMatches: {

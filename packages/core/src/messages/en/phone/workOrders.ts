@@ -13,6 +13,7 @@ export const workOrders = {
   noMatch: 'No work order on this phone matches. Try its number, or fewer words.',
   overdueAtSites: 'Overdue at your sites ({{orderCount, number}})',
   waitingToClose: 'Waiting to be closed ({{orderCount, number}})',
+  onTime: 'On time, in {{duration}}',
   notDownloaded: "This work order isn't here so far. This phone has more to download.",
   unavailable:
     "This work order isn't on your phone any more. It may have been given to someone else.",

@@ -4,7 +4,7 @@ import type * as english from '../../en/common/proof';
 export const proof: Translation<typeof english.proof> = {
   before: 'Antes',
   after: 'Después',
-  beingFixed: 'En reparación',
+  beingFixed: 'Se está resolviendo',
   fixedOn: 'Resuelto el {{date}}',
   audiences: {
     staff: 'Solo el personal verá estas fotos y su nota.',

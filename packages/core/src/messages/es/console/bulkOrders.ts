@@ -10,7 +10,7 @@ export const bulkOrders: Translation<typeof english.bulkOrders> = {
   skipped_one: '{{count}} orden quedó como estaba. Ábrala para ver qué cambió.',
   skipped_other: '{{count}} órdenes quedaron como estaban. Ábralas para ver qué cambió.',
   reassign: {
-    action: 'Reasignar {{orderCount}}',
+    action: 'Reasignar ({{orderCount}})',
     title_one: 'Reasignar {{count}} orden de trabajo',
     title_other: 'Reasignar {{count}} órdenes de trabajo',
     submit: 'Reasignar',
@@ -18,7 +18,7 @@ export const bulkOrders: Translation<typeof english.bulkOrders> = {
     done_other: 'Se reasignaron {{count}} órdenes',
   },
   close: {
-    action: 'Cerrar {{orderCount}}',
+    action: 'Cerrar ({{orderCount}})',
     title_one: '¿Cerrar {{count}} orden completada?',
     title_other: '¿Cerrar {{count}} órdenes completadas?',
     warning: 'Es definitivo: una orden cerrada no se puede reabrir.',

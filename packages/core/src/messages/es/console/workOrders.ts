@@ -14,6 +14,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
   },
   filters: {
     allAssignees: 'Responsable',
+    anyDate: 'Todo',
     anyPriority: 'Prioridad',
   },
   noMatches: {

@@ -16,6 +16,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
   noMatch: 'Ninguna orden de este teléfono coincide. Pruebe con su número o con menos palabras.',
   overdueAtSites: 'Vencidas en sus sitios ({{orderCount, number}})',
   waitingToClose: 'Por cerrar ({{orderCount, number}})',
+  onTime: 'A tiempo, en {{duration}}',
   notDownloaded:
     'Esta orden de trabajo aún no está aquí. A este teléfono le faltan datos por descargar.',
   unavailable: 'Esta orden de trabajo ya no está en su teléfono. Quizá se asignó a otra persona.',
