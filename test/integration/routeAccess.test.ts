@@ -33,6 +33,10 @@ async function createSiteUsers(organisation, site) {
 async function createScenario() {
   const organisation = await createTestOrganisation(server, { recipientEmails: [createEmail()] });
   const user = organisation.admin;
+  await server.request('PUT', `/admin/sites/${organisation.site.id}`, {
+    user,
+    body: { ...organisation.site, acceptsRequests: true, defaultAssigneeId: user.id },
+  });
   const secondSite = await organisation.createSite({ name: 'Second site' });
   const siteUsers = await createSiteUsers(organisation, organisation.site);
   const putRecord = async (path, body) =>
@@ -114,7 +118,7 @@ it('describes every API route in the OpenAPI document', async () => {
     const operation = document.paths[url.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()];
     expect(operation.summary, name).toBeTruthy();
     expect(Object.keys(operation.responses), name).toEqual([
-      expect.stringMatching(/^20/),
+      expect.stringMatching(/^(20\d|303)$/),
       'default',
     ]);
     expect(operation.security, name).toEqual(name in PUBLIC_ROUTES ? [] : undefined);

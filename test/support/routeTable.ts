@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createEmail } from './factories';
+import { createRequestForm } from './requestScenario';
 import { createPhotoForm } from './testImages';
 
 // The roles are spelled out, so that the table does not depend on the permissions that it checks.
@@ -76,8 +77,12 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
   'GET /workorders': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /workorders/export': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /requests': { roles: ['client'], otherOrgStatus: 403, otherSiteStatus: 200 },
-  // The body is no form. requestClients.test.ts covers the sites of one that is.
-  'POST /requests': { roles: ['client'], status: 415, otherOrgStatus: 403, otherSiteStatus: 415 },
+  'POST /requests': {
+    roles: ['client'],
+    otherOrgStatus: 403,
+    otherSiteStatus: 422,
+    getBody: ({ site }) => createRequestForm({ siteId: site.id }),
+  },
   'GET /workorders/counts': { roles: SUPERVISORS, otherOrgStatus: 200 },
   'GET /inspections': { roles: CONSOLE_USERS, otherOrgStatus: 200 },
   'GET /inspections/:id/pdf': { roles: CONSOLE_USERS, otherOrgStatus: 404, record: 'inspection' },

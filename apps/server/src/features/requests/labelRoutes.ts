@@ -113,7 +113,12 @@ export function registerLabelPageRoutes(
         access: 'public',
         formSchema: labelRequestFormSchema.extend({ photo: z.file().optional() }),
       },
-      schema: { tags, summary: 'Make a request, and redirect to its status page', params },
+      schema: {
+        tags,
+        summary: 'Make a request, and redirect to its status page',
+        params,
+        response: { 303: z.null().describe('Location is the status page') },
+      },
     },
     async (request, reply) => {
       const { label, i18n, appUrl } = await loadLabel(request, request.params.labelToken);
