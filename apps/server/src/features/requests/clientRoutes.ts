@@ -27,7 +27,7 @@ async function getAssigneeId(
 ): Promise<string> {
   const [site] = await listSites(db, createOrganisationScope(scope.orgId), [siteId]);
   if (!site || !hasSite(scope, siteId)) {
-    throw new ApiError('unknown_reference', `siteId ${siteId} names no site`);
+    throw new ApiError('unknown_reference', 'siteId must name a site of the caller');
   }
   if (areaId && (await listAreas(db, scope, [areaId]))[0]?.siteId !== siteId) {
     throw new ApiError('unknown_reference', `areaId ${areaId} names no area of site ${siteId}`);
