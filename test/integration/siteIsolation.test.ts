@@ -43,6 +43,7 @@ const SHARED_SCHEDULE_ID = randomUUID();
 const ROUTES_WITHOUT_SITE_TEXT = [
   '/auth/session',
   '/reports/failing-items',
+  '/reports/inspectors',
   '/requests',
   '/account/preferences',
 ];

@@ -103,6 +103,11 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     otherOrgStatus: 200,
     getQuery: getDateRange,
   },
+  'GET /reports/inspectors': {
+    roles: ['supervisor', 'admin'],
+    otherOrgStatus: 200,
+    getQuery: getDateRange,
+  },
   'GET /reports/readings': {
     roles: CONSOLE_USERS,
     otherOrgStatus: 200,

@@ -29,6 +29,7 @@ import { registerWorkOrderRoutes } from './features/work-orders/routes';
 import { registerAccessControl } from './http/access';
 import { PUBLIC_BODY_BYTE_COUNT, registerBodyLimits } from './http/bodyLimits';
 import { handleClientError, handleError, handleUnknownRoute } from './http/errorHandler';
+import { registerReportQueue } from './http/reportQueue';
 import { registerRequestLimit } from './http/requestLimit';
 import { RequestLogController } from './http/requestLog';
 import { createSecurityHeaders } from './http/securityHeaders';
@@ -118,6 +119,7 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   registerRequestLimit(app, ({ user }) => user && user.orgId + user.id);
   registerBodyLimits(app);
   registerPasswordQueue(app);
+  registerReportQueue(app);
 
   for (const registerRoutes of ROUTE_REGISTRARS) await registerRoutes(app, context);
   if (options.consoleDirectory) await registerConsoleRoutes(app, options.consoleDirectory);

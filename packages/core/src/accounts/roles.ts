@@ -13,6 +13,7 @@ const ROLES_BY_PERMISSION = {
   printLabels: ['supervisor', 'admin'],
   sendScores: ['supervisor', 'admin'],
   voidInspections: ['supervisor', 'admin'],
+  readTeamReport: ['supervisor', 'admin'],
   readUserAddresses: ['supervisor', 'admin'],
   readRecipients: ['inspector', 'supervisor', 'admin'],
   useConsole: ['supervisor', 'admin', 'client'],

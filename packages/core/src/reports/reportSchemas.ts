@@ -91,6 +91,18 @@ export type FailingItem = z.infer<typeof failingItemSchema>;
 export const failingItemsReplySchema = z.object({ items: z.array(failingItemSchema) });
 export type FailingItemsReply = z.infer<typeof failingItemsReplySchema>;
 
+const inspectorReportSchema = metricsSchema.extend({
+  userId: z.string(),
+  /** From `startedAt` to `submittedAt`, rounded to a second. */
+  medianDurationSeconds: z.number(),
+  lastInspectedAt: z.string(),
+});
+export type InspectorReport = z.infer<typeof inspectorReportSchema>;
+
+/** Highest `inspectionCount` first. Omits users with no inspections. */
+export const inspectorsReplySchema = z.object({ inspectors: z.array(inspectorReportSchema) });
+export type InspectorsReply = z.infer<typeof inspectorsReplySchema>;
+
 const readingSeriesSchema = z.object({
   templateId: z.string(),
   itemId: z.string(),

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -72,6 +73,16 @@ export const inspections = pgTable(
       table.isInternal,
       table.voidedAt,
     ),
+    // One for each filter of the list, so that a filter with few matches reads few rows.
+    index('inspections_area').on(table.orgId, table.areaId, table.submittedAt),
+    index('inspections_template').on(table.orgId, table.templateId, table.submittedAt),
+    index('inspections_inspector').on(table.orgId, table.inspectorId, table.submittedAt),
+    index('inspections_band').on(table.orgId, table.passed, table.submittedAt),
+    // An upload only appends to the pending list, which every search reads whole. The limit is in kB.
+    index('inspections_failing_items')
+      .using('gin', table.failingItemIds)
+      .with({ gin_pending_list_limit: 256 })
+      .where(sql`${table.failingItemIds} <> '{}'`),
   ],
 );
 

@@ -11,6 +11,7 @@ import { summaryColumns, toInspectionSummary } from './inspectionQueries';
 import { matchFilter, type ReportScope } from './inspectionFilters';
 import { addInspectorNames } from './inspectorNames';
 import { matchNewestInspections } from './newestInspections';
+import { matchRareFailures } from './rareFailures';
 
 const ITEM_COUNT = sql<number>`(
   select jsonb_array_length(items) from template_versions
@@ -26,6 +27,9 @@ export async function listInspections(
   const pageCondition = and(
     matchFilter(filter, scope.timeZone),
     matchAfterCursor(inspections.submittedAt, inspections.id, cursor),
+    filter.failingItemId
+      ? await matchRareFailures(db, scope.orgId, filter.failingItemId)
+      : undefined,
   );
   const rows = await db
     .select({

@@ -25,11 +25,11 @@ import { selectEpochDay } from '../inspections/epochDay';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { listTemplates } from '../setup/setupQueries';
 
-const TOTALS = sql`
+export const TOTALS = sql`
   count(*)::int as "inspectionCount",
   sum(score_tenths)::float8 as "scoreTenthsSum",
   (count(*) filter (where passed))::int as "passedCount"`;
-const LAST_INSPECTED_AT = sql`
+export const LAST_INSPECTED_AT = sql`
   to_char(max(submitted_at), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastInspectedAt"`;
 
 async function loadAreaTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {

@@ -3,6 +3,7 @@ import {
   failingItemsReplySchema,
   inspectionListQuerySchema,
   inspectionListReplySchema,
+  inspectorsReplySchema,
   lastInspectedQuerySchema,
   lastInspectedReplySchema,
   onTimeQuerySchema,
@@ -17,6 +18,7 @@ import { loadFailingItems } from './failingItemQueries';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { listInspections } from '../inspections/inspectionList';
 import { loadOnTimeReport } from '../work-orders/onTimeReport';
+import { loadInspectorReports } from './inspectorQueries';
 import { loadReadings } from './readingQueries';
 import { loadLastInspectedTimes, loadReport } from './reportQueries';
 
@@ -27,7 +29,7 @@ export function registerReportRoutes(app: App, { db, clock }: AppContext): void 
   app.get(
     '/reports',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       schema: {
         tags: ['Reports'],
         summary: 'Get the metrics of a date range, by site, area and day',
@@ -41,7 +43,7 @@ export function registerReportRoutes(app: App, { db, clock }: AppContext): void 
   app.get(
     '/reports/failing-items',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       schema: {
         tags: ['Reports'],
         summary: 'List the template items that fail most in a date range',
@@ -55,9 +57,25 @@ export function registerReportRoutes(app: App, { db, clock }: AppContext): void 
   );
 
   app.get(
+    '/reports/inspectors',
+    {
+      config: { access: 'readTeamReport', isReport: true },
+      schema: {
+        tags: ['Reports'],
+        summary: "Get each inspector's count, average score and median duration in a date range",
+        querystring: reportQuerySchema,
+        response: { 200: inspectorsReplySchema },
+      },
+    },
+    async ({ user, query }) => ({
+      inspectors: await loadInspectorReports(db, await loadReportScope(db, user), query),
+    }),
+  );
+
+  app.get(
     '/reports/readings',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       schema: {
         tags: ['Reports'],
         summary: "Get an area's readings in a date range, with a series for each number item",
@@ -71,7 +89,7 @@ export function registerReportRoutes(app: App, { db, clock }: AppContext): void 
   app.get(
     '/reports/workorders',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       schema: {
         tags: ['Reports'],
         summary: 'Get the on-time figures of the work orders that were due in a date range',
@@ -86,7 +104,7 @@ export function registerReportRoutes(app: App, { db, clock }: AppContext): void 
   app.get(
     '/reports/last-inspected',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       schema: {
         tags: ['Reports'],
         summary: 'Get the time at which each area of a site was last inspected',

@@ -18,7 +18,7 @@ export function registerCoverageRoutes(app: App, context: AppContext): void {
   app.get(
     '/reports/coverage',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       schema: {
         tags: ['Reports'],
         summary: 'Count the scheduled inspections that are done, missed and due in a date range',
@@ -32,7 +32,7 @@ export function registerCoverageRoutes(app: App, context: AppContext): void {
   app.get(
     '/reports/coverage/grid',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       schema: {
         tags: ['Reports'],
         summary: "Get a page of one schedule's areas against its periods",
