@@ -145,6 +145,8 @@ export function createTestPhone({
     getDrafts: () => getStores().drafts.getState(),
     getFormDrafts: () => getStores().formDrafts.getState(),
     getInspections: () => getStores().inspections.getState(),
+    getDue: () => getStores().due.getState(),
+    getRounds: () => getStores().rounds.getState(),
     getWorkOrders: () => getStores().workOrders.getState(),
     getPhotos: () => getStores().photos.getState(),
     getSync: () => getStores().sync.getState(),

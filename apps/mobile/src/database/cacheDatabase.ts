@@ -22,6 +22,7 @@ import { createInspectionCache } from './inspectionCache';
 import { CACHE_MIGRATIONS, migrateStore } from './migrations';
 import type { NotificationRecord, NotificationSettings } from './notificationRecord';
 import { createRecordStore, type RecordStore, type Table } from './recordStore';
+import { createScheduleCache } from './scheduleCache';
 
 const FINAL_ORDER_RETENTION_MS = LIMITS.cachedFinalWorkOrderDayCount * DAY_MS;
 
@@ -62,6 +63,7 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
   const typedTables = tables as unknown as Tables;
   const { workOrders, itemOrders } = typedTables;
   const inspections = createInspectionCache(records, userId);
+  const scheduleProgress = createScheduleCache(records, typedTables);
   const downloads = createDownloadIndex(records);
   const builderVersion = records.openValue<string | null>('appVersion', null);
   const pullState = records.openValue<PullState | null>('pull', null);
@@ -88,6 +90,7 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
   return {
     ...typedTables,
     inspections,
+    scheduleProgress,
     downloads,
     lastSyncAt,
     notifications: records.openTable<NotificationRecord>('notification'),
@@ -103,6 +106,7 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
     /** Keeps the orders that `user` may still read, so that a lost signal leaves them their jobs. */
     rebuildCache(reply: BootstrapReply, user: UserAccess, historyCompleteFrom: string): void {
       pullState.setValue(null);
+      scheduleProgress.clearProgress();
       for (const kind of SETUP_KIND_NAMES) replaceRecords(tables[kind], reply[kind]);
       const orders = workOrders.getRecords().filter((order) => canReadWorkOrder(user, order));
       const photoIds = new Set(orders.flatMap(getOrderPhotoIds));
@@ -119,6 +123,7 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
 
     /** Stores the cursor last, so a page that a crash interrupted is pulled again. */
     applyChanges(page: ChangesReply): void {
+      scheduleProgress.invalidateSchedules(page.schedules, page.removedScheduleIds);
       for (const kind of TABLE_KINDS) {
         putRecords(tables[kind], page[kind]);
         const removedField = getRemovedField(kind);
@@ -128,6 +133,7 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
       }
       confirmWorkOrders(page);
       inspections.putInspections(page.inspections);
+      scheduleProgress.putInspections(page.inspections);
       pullState.setValue({ cursor: page.cursor, historyCompleteFrom: page.historyCompleteFrom });
     },
 

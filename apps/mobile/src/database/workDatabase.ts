@@ -40,6 +40,19 @@ export type CaptureTarget = { draftId: string; itemId: string } | { formDraftId:
 /** Stored while the camera is open. `hasPhoto` is set once a recovery has attached the photo. */
 type PendingCapture = CaptureTarget & { hasPhoto?: boolean };
 
+/** One pass through the due areas of a schedule at a site. */
+export interface RoundRecord {
+  scheduleId: string;
+  siteId: string;
+  templateId: string;
+  /** The area that is open, or was last. */
+  areaId: string;
+  /** Each is added before its draft is submitted, so only those in the queue count. */
+  inspectionIds: string[];
+  skippedAreaIds: string[];
+  updatedAt: string;
+}
+
 export type WorkDatabase = ReturnType<typeof openWorkDatabase>;
 
 /** Opens the user's own work. Throws, and changes no record, when any of it is unreadable. */
@@ -59,6 +72,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
   const pendingCapture = records.openValue<PendingCapture | null>('pendingCapture', null);
   const pendingPreferences = records.openValue<PreferencesBody | null>('pendingPreferences', null);
   const pendingSeenTimes = records.openValue<Record<string, string>>('pendingSeenTimes', {});
+  const round = records.openValue<RoundRecord | null>('round', null);
 
   const photoRetention = createPhotoRetention(photos, queue, () => [
     ...drafts.getDrafts().flatMap((draft) => draft.results),
@@ -106,6 +120,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     pendingCapture,
     pendingPreferences,
     pendingSeenTimes,
+    round,
   ]) {
     value.getValue();
   }
@@ -124,6 +139,7 @@ export function openWorkDatabase(store: KeyValueStore, files: DocumentFiles, dir
     pendingPreferences,
     /** When the user first opened each of their orders, until the server has been told. */
     pendingSeenTimes,
+    round,
     releasePhotos: photoRetention.releasePhotos,
     evictSentPhotos: photoRetention.evictSentPhotos,
     deleteObsoleteRecords,

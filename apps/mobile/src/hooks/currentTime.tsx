@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@tallywalk/core';
+import { getCalendarDay, MINUTE_MS } from '@tallywalk/core';
 import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { useAppDependencies, useSession } from './appContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -33,4 +33,10 @@ export function useCurrentTime(): { nowMs: number; timeZone: string } {
   const clockOffsetMs = useSession((state) => state.clockOffsetMs);
   const timeZone = useSetup((state) => state.organisation.timeZone);
   return { nowMs: nowMs + clockOffsetMs, timeZone };
+}
+
+/** The organisation's calendar day. It changes at midnight, with or without a signal. */
+export function useToday(): string {
+  const { nowMs, timeZone } = useCurrentTime();
+  return getCalendarDay(nowMs, timeZone);
 }

@@ -21,6 +21,8 @@ export const useSetup = createStoreHook((stores) => stores.setup);
 export const useDrafts = createStoreHook((stores) => stores.drafts);
 export const useFormDrafts = createStoreHook((stores) => stores.formDrafts);
 export const useInspections = createStoreHook((stores) => stores.inspections);
+export const useDue = createStoreHook((stores) => stores.due);
+export const useRounds = createStoreHook((stores) => stores.rounds);
 export const useWorkOrders = createStoreHook((stores) => stores.workOrders);
 export const usePhotos = createStoreHook((stores) => stores.photos);
 export const useSync = createStoreHook((stores) => stores.sync);

@@ -1,7 +1,8 @@
-import type { DateRange, FailureReasonCount, InspectionSummary, Report } from '@tallywalk/core';
+import type { AreaAverage, Coverage, DateRange, FailureReasonCount, InspectionSummary, Report } from '@tallywalk/core';
 
 export interface LocalReportFilter extends DateRange {
   templateId: string | null;
+  siteId?: string | null;
 }
 
 /** Which of the organisation's inspections the phone holds. */
@@ -18,6 +19,11 @@ export interface ReasonReport {
   uncountedInspectionCount: number;
 }
 
+export interface ScheduleCoverage extends Coverage {
+  /** Ended periods reach beyond the phone's history, so only the running ones are counted. */
+  omitsEndedPeriods: boolean;
+}
+
 export interface LocalReport {
   report: Report;
   reasons: ReasonReport;
@@ -25,6 +31,10 @@ export interface LocalReport {
   inspections: readonly InspectionSummary[];
   /** `complete` if the phone holds every day of the range. */
   coverage: HistoryCoverage;
+  /** `null` where nothing is scheduled, and until the history has been downloaded. */
+  scheduleCoverage: ScheduleCoverage | null;
+  /** Inspected in the period before and not in the range, lowest first. Empty unless `coverage` is complete. */
+  skippedAreas: readonly AreaAverage[];
 }
 
 export interface ReportsState {

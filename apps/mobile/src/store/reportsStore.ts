@@ -2,13 +2,20 @@ import {
   addDays,
   calculateLocalReport,
   countFailureReasons,
+  type DateRange,
   getCalendarDay,
+  getEnclosingRange,
+  getPreviousDateRange,
   hasSite,
   type InspectionSummary,
+  listActiveAreas,
+  listLowestAreas,
+  listSkippedAreas,
 } from '@tallywalk/core';
 import max from 'lodash/max.js';
 import { createOwnInspectionReader, getOwnInspections } from './ownInspections';
 import type { HistoryCoverage, LocalReport, LocalReportFilter, ReportsState } from './reportsState';
+import { prepareCoverage } from './scheduleCoverage';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 
 /** Returns `null` when the phone holds the whole history of the user's sites. */
@@ -54,32 +61,55 @@ function calculateReasons(
   };
 }
 
-function calculateReport(context: StoreContext, filter: LocalReportFilter): LocalReport {
-  const { work, cache } = context;
-  const { user, organisation } = context.getAccount();
-  const { from, to, templateId } = filter;
+/** Returns at least the inspections of `range`, with the user's unsent ones, each once. */
+function readInspections({ work, cache, getAccount }: StoreContext, { from, to }: DateRange) {
   // The cache is divided by UTC day, which is never more than one day from the organisation's.
   const cached = cache.inspections.readSummaries(addDays(from, -1), addDays(to, 1));
-  const own = getOwnInspections(work.queue).filter(({ siteId }) => hasSite(user, siteId));
+  const own = getOwnInspections(work.queue).filter(({ siteId }) => hasSite(getAccount().user, siteId));
   const ownIds = new Set(own.map((inspection) => inspection.id));
-  const { inspections, ...report } = calculateLocalReport(
-    {
-      inspections: [...own, ...cached.filter((summary) => !ownIds.has(summary.id))],
-      sites: cache.sites.getRecords().filter(({ id }) => hasSite(user, id)),
-      areas: cache.areas.getRecords().filter(({ siteId }) => hasSite(user, siteId)),
-      templates: cache.templates.getRecords(),
-      timeZone: organisation.timeZone,
-    },
-    { from, to, templateId: templateId ?? undefined },
-  );
-  const coverage = getHistoryCoverage(context);
+  return [...own, ...cached.filter((summary) => !ownIds.has(summary.id))];
+}
+
+function calculateReport(context: StoreContext, filter: LocalReportFilter): LocalReport {
+  const { cache } = context;
+  const { user, organisation } = context.getAccount();
+  const { from, to } = filter;
+  const query = { from, to, siteId: filter.siteId ?? undefined, templateId: filter.templateId ?? undefined };
+  const history = getHistoryCoverage(context);
   const isRangeComplete =
-    coverage.type !== 'complete' && coverage.completeFrom !== null && from >= coverage.completeFrom;
+    history.type === 'complete' || (history.completeFrom !== null && from >= history.completeFrom);
+  const previousRange = getPreviousDateRange(query);
+  const coverageCalculation = prepareCoverage(context, query, history);
+  const ranges = [query, previousRange, coverageCalculation?.range ?? query];
+  const source = {
+    inspections: readInspections(context, getEnclosingRange(ranges) ?? query),
+    sites: cache.sites.getRecords().filter(({ id }) => hasSite(user, id)),
+    areas: cache.areas.getRecords().filter(({ siteId }) => hasSite(user, siteId)),
+    templates: cache.templates.getRecords(),
+    timeZone: organisation.timeZone,
+  };
+  const { inspections, ...report } = calculateLocalReport(source, query);
+
+  function findSkippedAreas() {
+    const inspectedIds = new Set(inspections.map(({ areaId }) => areaId));
+    const areas = source.areas.filter(({ id }) => !inspectedIds.has(id));
+    const otherInspections = source.inspections.filter(({ areaId }) => !inspectedIds.has(areaId));
+    const previousReport = calculateLocalReport(
+      { ...source, areas, inspections: otherInspections },
+      { ...query, ...previousRange },
+    );
+    const template = source.templates.find(({ id }) => id === query.templateId);
+    const activeAreas = listActiveAreas(areas, source.sites, template);
+    return listSkippedAreas(report, listLowestAreas(previousReport), activeAreas);
+  }
+
   return {
     report,
     inspections,
     reasons: calculateReasons(context, inspections),
-    coverage: isRangeComplete ? { type: 'complete' } : coverage,
+    coverage: isRangeComplete ? { type: 'complete' } : history,
+    scheduleCoverage: coverageCalculation?.calculateCoverage(source.inspections) ?? null,
+    skippedAreas: isRangeComplete ? findSkippedAreas() : [],
   };
 }
 
@@ -93,6 +123,8 @@ export function createReportsStore(context: StoreContext) {
     cache.sites.getRevision(),
     cache.areas.getRevision(),
     cache.templates.getRevision(),
+    cache.schedules.getRevision(),
+    cache.scheduleProgress.getRevision(),
     context.getAccount().organisation.timeZone,
   ];
   const deriveState = (): ReportsState => ({

@@ -1,10 +1,12 @@
 import type { UserSession } from '../session/userSession';
 import { createDraftsStore } from './draftsStore';
+import { createDueStore } from './dueStore';
 import { createFormDraftsStore } from './formDraftsStore';
 import { createInspectionsStore } from './inspectionsStore';
 import { createNotificationsStore } from './notificationsStore';
 import { createPhotosStore } from './photosStore';
 import { createReportsStore } from './reportsStore';
+import { createRoundsStore } from './roundsStore';
 import { getSessionI18n } from './sessionI18n';
 import type { UserStores } from './sessionState';
 import { createSetupStore } from './setupStore';
@@ -24,6 +26,7 @@ export function createUserStores(userSession: UserSession) {
   const drafts = createDraftsStore(context);
   const formDrafts = createFormDraftsStore(context);
   const inspections = createInspectionsStore(context);
+  const due = createDueStore(context, { setup });
   const workOrders = createWorkOrdersStore(context, { drafts, inspections });
   const sync = createSyncStore(context);
   const userStores: UserStores = {
@@ -31,6 +34,8 @@ export function createUserStores(userSession: UserSession) {
     drafts,
     formDrafts,
     inspections,
+    due,
+    rounds: createRoundsStore(context, { setup, drafts, due }),
     workOrders,
     photos: createPhotosStore(context, { drafts, formDrafts }),
     reports: createReportsStore(context),

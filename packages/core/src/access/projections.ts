@@ -52,8 +52,8 @@ export function projectRequester(
 }
 
 export function projectArea(reader: UserAccess, area: Area): Area {
-  const mayInspect = hasPermission(reader.role, 'runInspections') && hasSite(reader, area.siteId);
-  return mayInspect ? area : { ...area, labelToken: '' };
+  const isSiteStaff = isStaff(reader.role) && hasSite(reader, area.siteId);
+  return isSiteStaff ? area : { ...area, labelToken: '' };
 }
 
 // The fields for clients and recipients are listed, so that a new field is private by default.

@@ -11,6 +11,7 @@ const PATH_BY_ROUTE = {
   sync: '/app/sync',
   inspection: '/app/inspections/:id',
   workOrder: '/app/work-orders/:id',
+  label: '/a/:id',
 } as const;
 
 const LINK_PATTERN = /^(([a-z]+):\/\/[^/?#]+)(\/[^?#]*?)\/?(?:\?([^#]*))?(?:#.*)?$/i;

@@ -1,7 +1,9 @@
 import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
+import once from 'lodash/once.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { hasPermission, hasSite, type User, type UserAccess } from '../accounts';
 import { addDays, getDayStartMs } from '../reports';
 import { sortInWalkingOrder, type Area } from '../setup';
@@ -19,6 +21,8 @@ export type GetInspectionTimes = (areaId: string, templateId: string) => readonl
 export interface DueWorkSource {
   schedules: readonly Schedule[];
   getInspectionTimes: GetInspectionTimes;
+  /** Returns a stored `completedCount` that still holds, so that the site's areas are not read. */
+  getKnownCount?: (schedule: Schedule, siteId: string, period: Period) => number | undefined;
   timeZone: string;
   today: string;
 }
@@ -32,7 +36,7 @@ export interface DueWork {
   completedCount: number;
   dueCount: number;
   /** The areas in which one more inspection would count, in no order. */
-  dueAreaIds: string[];
+  getDueAreaIds: () => string[];
 }
 
 /** Returns the schedule's inspector, if they are active and can inspect at the site. */
@@ -46,9 +50,15 @@ export function findResponsibleInspector<Entry extends UserAccess & Pick<User, '
   return canInspect && hasSite(user, siteId) ? user : undefined;
 }
 
+function createPeriodFilter({ from, to }: Period, timeZone: string) {
+  const startAt = new Date(getDayStartMs(from, timeZone)).toISOString();
+  const endAt = new Date(getDayStartMs(addDays(to, 1), timeZone)).toISOString();
+  return (time: string) => startAt <= time && time < endAt;
+}
+
 /** Returns the running periods, finished ones too, of the pairs that `isIncluded` accepts. */
 export function listRunningWork(
-  { schedules, getInspectionTimes, timeZone, today }: DueWorkSource,
+  { schedules, getInspectionTimes, getKnownCount, timeZone, today }: DueWorkSource,
   isIncluded: (schedule: Schedule, siteId: string) => boolean,
 ): DueWork[] {
   return schedules.flatMap((schedule) => {
@@ -56,27 +66,24 @@ export function listRunningWork(
     if (!period) return [];
     const { terms } = period;
     const quota = getAreaQuota(terms);
-    const startAt = new Date(getDayStartMs(period.from, timeZone)).toISOString();
-    const endAt = new Date(getDayStartMs(addDays(period.to, 1), timeZone)).toISOString();
-    const isInPeriod = (time: string) => startAt <= time && time < endAt;
+    const getPeriodFilter = once(() => createPeriodFilter(period, timeZone));
+    const countInspections = (areaId: string) =>
+      Math.min(getInspectionTimes(areaId, terms.templateId).filter(getPeriodFilter()).length, quota);
     const memberships = schedule.memberships.filter(
       (entry) => isMemberInPeriod(entry, period) && isIncluded(schedule, entry.siteId),
     );
 
     return Object.entries(groupBy(memberships, 'siteId')).map(([siteId, siteMemberships]) => {
-      const areaIds = siteMemberships.flatMap((membership) => membership.areaIds);
-      const openAreaIds: string[] = [];
-      let countedTotal = 0;
-      for (const areaId of areaIds) {
-        const { length } = getInspectionTimes(areaId, terms.templateId).filter(isInPeriod);
-        countedTotal += Math.min(length, quota);
-        if (length < quota) openAreaIds.push(areaId);
-      }
-      const requiredCount = getRequiredCount(terms, areaIds.length);
-      const completedCount = Math.min(countedTotal, requiredCount);
+      const getAreaIds = () => siteMemberships.flatMap(({ areaIds }) => areaIds);
+      const areaCount = sumBy(siteMemberships, ({ areaIds }) => areaIds.length);
+      const requiredCount = getRequiredCount(terms, areaCount);
+      const completedCount =
+        getKnownCount?.(schedule, siteId, period) ??
+        Math.min(sumBy(getAreaIds(), countInspections), requiredCount);
       const dueCount = requiredCount - completedCount;
-      const dueAreaIds = dueCount > 0 ? openAreaIds : [];
-      return { schedule, siteId, period, requiredCount, completedCount, dueCount, dueAreaIds };
+      const getDueAreaIds = () =>
+        dueCount > 0 ? getAreaIds().filter((areaId) => countInspections(areaId) < quota) : [];
+      return { schedule, siteId, period, requiredCount, completedCount, dueCount, getDueAreaIds };
     });
   });
 }
@@ -111,11 +118,11 @@ export function listDueWork(
  * sample proposes the areas inspected longest ago, starting with those never inspected.
  */
 export function proposeAreas<Entry extends Area>(
-  { dueAreaIds, dueCount, period: { terms } }: DueWork,
+  { getDueAreaIds, dueCount, period: { terms } }: DueWork,
   areaById: ReadonlyMap<string, Entry>,
   getInspectionTimes: GetInspectionTimes,
 ): { proposedAreas: Entry[]; otherAreas: Entry[] } {
-  const areas = sortInWalkingOrder(dueAreaIds.flatMap((areaId) => areaById.get(areaId) ?? []));
+  const areas = sortInWalkingOrder(getDueAreaIds().flatMap((areaId) => areaById.get(areaId) ?? []));
   if (terms.sampleSize === null) return { proposedAreas: areas, otherAreas: [] };
   const oldestFirst = sortBy(
     areas,

@@ -3,6 +3,7 @@ export * from './coverageGrid';
 export * from './coverageSchemas';
 export * from './dueWork';
 export * from './periods';
+export * from './roundPlan';
 export * from './scheduleHistory';
 export * from './scheduleSchemas';
 export * from './scheduleText';

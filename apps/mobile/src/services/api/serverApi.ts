@@ -5,6 +5,7 @@ import {
   photoUploadReplySchema,
   type PasswordChangeBody,
   type PreferencesBody,
+  scheduleProgressReplySchema,
   timeReplySchema,
   userSchema,
   type WorkOrderBody,
@@ -84,6 +85,8 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
         `/sync/changes?since=${encodeURIComponent(cursor)}&pendingCount=${pendingCount}`,
         partialChangesSchema,
       ),
+    getScheduleProgress: (id: string) =>
+      getJson(`/schedules/${id}/progress`, scheduleProgressReplySchema),
     getInspection,
     putInspection,
     putWorkOrder: (id: string, body: WorkOrderBody) =>

@@ -14,6 +14,7 @@ import type { PartialReply } from '../api/feedSchemas';
 import { createConsoleOnlyError, getFailure } from '../api/syncError';
 import { requeueDependentWrites } from './dependentWrites';
 import { deleteInaccessibleRecords } from './inaccessibleRecords';
+import { pullScheduleProgress } from './pullScheduleProgress';
 import { getHeadItems } from './retryPolicy';
 import type { SyncContext } from './syncContext';
 import { restoreWorkLocations, saveWorkLocations } from './workLocations';
@@ -125,5 +126,6 @@ export async function pullPage(
   if (hasRequeuedWrites) return 'requeued';
   if (page.hasMore) return 'incomplete';
   deleteInaccessibleRecords(context, user);
-  return 'complete';
+  const hasAllProgress = await pullScheduleProgress(context, page.organisation.timeZone);
+  return hasAllProgress ? 'complete' : 'incomplete';
 }
