@@ -87,7 +87,7 @@
   font: inherit;
 }
 
-.phone-frame form input {
+.phone-frame form :is(input, select) {
   flex: 1;
   min-width: 0;
 }

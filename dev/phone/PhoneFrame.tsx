@@ -21,10 +21,11 @@ const SWITCH_ROWS: { name: keyof Switches; label: string; hint: string }[] = [
 interface PhoneFrameProps {
   switchStore: SwitchStore;
   systemStore: SystemStore;
+  serverUrl: string | null;
 }
 
 /** The iframe gives the app a phone-sized window, which dialogs and dropdowns measure. */
-export function PhoneFrame({ switchStore, systemStore }: PhoneFrameProps) {
+export function PhoneFrame({ switchStore, ...panelProps }: PhoneFrameProps) {
   const switches = useStore(switchStore);
   return (
     <main className="phone-frame">
@@ -46,7 +47,7 @@ export function PhoneFrame({ switchStore, systemStore }: PhoneFrameProps) {
             />
           </label>
         ))}
-        <SystemPanel systemStore={systemStore} />
+        <SystemPanel {...panelProps} />
       </section>
     </main>
   );

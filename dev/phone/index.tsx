@@ -27,7 +27,13 @@ async function startPage(): Promise<void> {
   const switchStore = createSwitchStore();
   const systemStore = createSystemStore();
   if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH_PX) {
-    registerRootComponent(() => <PhoneFrame switchStore={switchStore} systemStore={systemStore} />);
+    registerRootComponent(() => (
+      <PhoneFrame
+        switchStore={switchStore}
+        systemStore={systemStore}
+        serverUrl={readBuildSettings().serverUrl}
+      />
+    ));
     return;
   }
   await acquireTabLock();

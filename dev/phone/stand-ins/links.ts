@@ -15,5 +15,6 @@ export function createLinks(switchStore: SwitchStore, systemStore: SystemStore):
       deliverLink();
       return systemStore.subscribe(deliverLink);
     },
+    openWebPage: (url) => Promise.resolve(void window.open(url)),
   };
 }

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { createTestOrganisation } from '../../support/factories';
 import { expect, setSwitches, test } from '../support';
 import {
@@ -9,20 +8,7 @@ import {
   startInspection,
   submitInspection,
 } from '../support/inspectionActions';
-
-/** Returns a function that counts the touches that the page receives during an operation. */
-async function createTapCounter(phone: Page) {
-  const counter = await phone.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => state.tapCount++, { capture: true });
-    return state;
-  });
-  return async (operation: () => Promise<void>) => {
-    const initialState = await counter.jsonValue();
-    await operation();
-    return (await counter.jsonValue()).tapCount - initialState.tapCount;
-  };
-}
+import { createTapCounter } from '../support/tapCounter';
 
 test('submits 20 items offline in 7 taps, then in 4, 6 and 5', async ({ openPhone, server }) => {
   const organisation = await createTestOrganisation(server, { itemCount: 20 });

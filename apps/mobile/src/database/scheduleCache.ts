@@ -103,7 +103,12 @@ export function createScheduleCache(
     const isCurrent = stored.calculatedOn === today && stored.timeZone === timeZone;
     const countsBySiteId = isCurrent ? { ...stored.countsBySiteId } : {};
     const uncountedWork = listRunningWork(
-      { schedules: schedules.getRecords(), getInspectionTimes: createTimeReader(), timeZone, today },
+      {
+        schedules: schedules.getRecords(),
+        getInspectionTimes: createTimeReader(),
+        timeZone,
+        today,
+      },
       (_schedule, siteId) => !(siteId in countsBySiteId),
     );
     for (const { siteId, schedule, completedCount } of uncountedWork) {
@@ -154,7 +159,10 @@ export function createScheduleCache(
     },
 
     /** Call it before the changes are stored. */
-    invalidateSchedules(changedSchedules: readonly Schedule[], removedIds: readonly string[]): void {
+    invalidateSchedules(
+      changedSchedules: readonly Schedule[],
+      removedIds: readonly string[],
+    ): void {
       if (changedSchedules.length > 0) clearCounts();
       const outdatedIds = changedSchedules
         .filter((schedule) => loadedKeys.getRecord(schedule.id) !== getProgressKey(schedule))

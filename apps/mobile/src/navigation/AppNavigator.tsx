@@ -12,9 +12,12 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { InspectionDetailScreen } from '../screens/inspection-detail/InspectionDetailScreen';
 import { InspectionRunScreen } from '../screens/inspection-run/InspectionRunScreen';
+import { LabelScreen } from '../screens/labels/LabelScreen';
 import { ChangeTemplateScreen } from '../screens/new-inspection/ChangeTemplateScreen';
 import { NewInspectionScreen } from '../screens/new-inspection/NewInspectionScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { RoundAreasScreen } from '../screens/rounds/RoundAreasScreen';
+import { RoundSummaryScreen } from '../screens/rounds/RoundSummaryScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { WorkOrderDetailScreen } from '../screens/work-orders/WorkOrderDetailScreen';
 import { WorkOrderFormScreen } from '../screens/work-orders/WorkOrderFormScreen';
@@ -77,6 +80,9 @@ export function AppNavigator() {
                 <Stack.Screen name="ChangeTemplate" component={ChangeTemplateScreen} />
                 <Stack.Screen name="InspectionRun" component={InspectionRunScreen} />
                 <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+                <Stack.Screen name="RoundAreas" component={RoundAreasScreen} />
+                <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
+                <Stack.Screen name="Label" component={LabelScreen} />
                 <Stack.Screen name="Reports" component={ReportsScreen} />
                 <Stack.Screen name="WorkOrders" component={WorkOrdersScreen} />
                 <Stack.Screen name="WorkOrderForm" component={WorkOrderFormScreen} />

@@ -22,6 +22,8 @@ function getLinkRoute(target: AppLinkTarget): Route | null {
       return { name: 'InspectionDetail', params: { inspectionId: target.id } };
     case 'workOrder':
       return { name: 'WorkOrderDetail', params: { workOrderId: target.id } };
+    case 'label':
+      return { name: 'Label', params: { labelToken: target.id } };
   }
 }
 

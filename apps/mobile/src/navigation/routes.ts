@@ -3,7 +3,9 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { InspectionTarget } from '../store/draftsState';
 import type { ActionDraft, FormDraft } from '../store/formDraftsState';
+import type { RoundOutcome } from '../store/roundsState';
 import type { InspectionItemReference } from '../store/workOrdersState';
 
 export type RouteParams = {
@@ -15,14 +17,31 @@ export type RouteParams = {
   /** One route for each step. `previousTemplateId` ("Next area here") skips the template step. */
   NewInspection: { siteId: string; areaId?: string; previousTemplateId?: string } | undefined;
   ChangeTemplate: { draftId: string; areaId: string };
-  /** Opens at `itemIndex`, by default that of the first unrated item. */
-  InspectionRun: { draftId: string; itemIndex?: number; roundTemplateId?: string };
+  InspectionRun: {
+    draftId: string;
+    /** The item to open at, by default the first unrated one. */
+    itemIndex?: number;
+    roundTemplateId?: string;
+    /** Asks whether to continue the draft or start again. */
+    isStale?: boolean;
+    /** The screen replaces another area's, so it ignores a repeat of the tap that opened it. */
+    blocksRepeatedTap?: boolean;
+  };
+  /** The params are the round's open area. */
+  RoundAreas: InspectionTarget;
+  RoundSummary: RoundOutcome;
+  Label: { labelToken: string; syncedBeforeLinkAt?: string | null };
   /** `roundTemplateId` outlasts an area whose type needed another template. */
   InspectionDetail: { inspectionId: string; roundTemplateId?: string };
   Reports: undefined;
   WorkOrders: undefined;
   /** Edits `workOrderId`, continues the draft of the new order `draftOrderId`, or starts a new one. */
-  WorkOrderForm: { workOrderId?: string; draftOrderId?: string; source?: InspectionItemReference };
+  WorkOrderForm: {
+    workOrderId?: string;
+    draftOrderId?: string;
+    source?: InspectionItemReference;
+    areaId?: string;
+  };
   WorkOrderDetail: {
     workOrderId: string;
     /** Also opens this draft's dialog. */

@@ -40,6 +40,8 @@ export interface BackgroundTask {
 export interface Links {
   /** Reports the link or notification that opened the app's window, and each later one. */
   subscribe(listener: (url: string) => void): Unsubscribe;
+  /** Shows `url` in a browser, even where the system would hand it to this app. */
+  openWebPage(url: string): Promise<void>;
 }
 
 export interface Haptics {

@@ -7,10 +7,16 @@ import type { UserStores } from './sessionState';
  * of the most pressing schedule, of the area's last inspection, or the only one that applies.
  * Returns `null` where the user has to choose.
  */
-export function chooseLabelTemplateId(stores: UserStores, area: Area, today: string): string | null {
+export function chooseLabelTemplateId(
+  stores: UserStores,
+  area: Area,
+  today: string,
+): string | null {
   const { id: areaId, siteId } = area;
   const { draftById, resumableDraftIds } = stores.drafts.getState();
-  const draft = resumableDraftIds.map((id) => draftById.get(id)).find((entry) => entry?.areaId === areaId);
+  const draft = resumableDraftIds
+    .map((id) => draftById.get(id))
+    .find((entry) => entry?.areaId === areaId);
   if (draft) return draft.template.id;
 
   const { getDueWork, getSiteWork } = stores.due.getState();
@@ -19,7 +25,8 @@ export function chooseLabelTemplateId(stores: UserStores, area: Area, today: str
     .filter(isDue)
     .map(({ period }) => period.terms.templateId);
   const { getStep } = stores.rounds.getState();
-  const dueId = dueIds.find((templateId) => getStep({ siteId, areaId, templateId }, today)) ?? dueIds[0];
+  const dueId =
+    dueIds.find((templateId) => getStep({ siteId, areaId, templateId }, today)) ?? dueIds[0];
   if (dueId) return dueId;
 
   const templates = stores.setup.getState().searchTemplates('');

@@ -1,4 +1,11 @@
-import type { AreaAverage, Coverage, DateRange, FailureReasonCount, InspectionSummary, Report } from '@tallywalk/core';
+import type {
+  AreaAverage,
+  Coverage,
+  DateRange,
+  FailureReasonCount,
+  InspectionSummary,
+  Report,
+} from '@tallywalk/core';
 
 export interface LocalReportFilter extends DateRange {
   templateId: string | null;

@@ -65,7 +65,9 @@ function calculateReasons(
 function readInspections({ work, cache, getAccount }: StoreContext, { from, to }: DateRange) {
   // The cache is divided by UTC day, which is never more than one day from the organisation's.
   const cached = cache.inspections.readSummaries(addDays(from, -1), addDays(to, 1));
-  const own = getOwnInspections(work.queue).filter(({ siteId }) => hasSite(getAccount().user, siteId));
+  const own = getOwnInspections(work.queue).filter(({ siteId }) =>
+    hasSite(getAccount().user, siteId),
+  );
   const ownIds = new Set(own.map((inspection) => inspection.id));
   return [...own, ...cached.filter((summary) => !ownIds.has(summary.id))];
 }
@@ -74,7 +76,12 @@ function calculateReport(context: StoreContext, filter: LocalReportFilter): Loca
   const { cache } = context;
   const { user, organisation } = context.getAccount();
   const { from, to } = filter;
-  const query = { from, to, siteId: filter.siteId ?? undefined, templateId: filter.templateId ?? undefined };
+  const query = {
+    from,
+    to,
+    siteId: filter.siteId ?? undefined,
+    templateId: filter.templateId ?? undefined,
+  };
   const history = getHistoryCoverage(context);
   const isRangeComplete =
     history.type === 'complete' || (history.completeFrom !== null && from >= history.completeFrom);

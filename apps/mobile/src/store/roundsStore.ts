@@ -43,7 +43,9 @@ export function createRoundsStore(
 
   function getActiveRound(): Round | null {
     const round = storedRound.getValue();
-    return round && clock.getTimeMs() - Date.parse(round.updatedAt) < ROUND_TIMEOUT_MS ? round : null;
+    return round && clock.getTimeMs() - Date.parse(round.updatedAt) < ROUND_TIMEOUT_MS
+      ? round
+      : null;
   }
 
   const isRoundOf = (round: Round, { schedule, siteId, period }: DueWork) =>
@@ -69,13 +71,19 @@ export function createRoundsStore(
   /** A round that has visited every area gives way to a new one, for those that are still due. */
   function prepareRound(work: DueWork) {
     const active = getActiveRound();
-    const area = active && isRoundOf(active, work) && getPlan(active, work).nextAreas[0];
-    if (area) return { round: active, area, isStarted: true };
+    if (active && isRoundOf(active, work)) {
+      const { nextAreas, otherAreas } = getPlan(active, work);
+      const area = otherAreas.find(({ id }) => id === active.areaId) ?? nextAreas[0];
+      if (area) return { round: active, area, isStarted: true };
+    }
     const round = createRound(work);
     return { round, area: getPlan(round, work).nextAreas[0], isStarted: false };
   }
 
-  function getStep({ siteId, areaId, templateId }: InspectionTarget, today: string): RoundStep | null {
+  function getStep(
+    { siteId, areaId, templateId }: InspectionTarget,
+    today: string,
+  ): RoundStep | null {
     const round = getActiveRound();
     if (round?.siteId !== siteId || round.templateId !== templateId) return null;
     const work = findWork(round, today);

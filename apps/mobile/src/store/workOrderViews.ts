@@ -76,9 +76,12 @@ export function deriveWorkOrderViews(context: StoreContext) {
     return supervisedOrders.slice(0, sortedIndexBy<typeof now>(supervisedOrders, now, 'dueAt'));
   }
 
-  function getLastAssigneeId(siteId: string): string | null {
+  function getDefaultAssigneeId(siteId: string): string | null {
+    const isActive = (userId: string) => context.cache.users.getRecord(userId)?.active;
+    const defaultAssigneeId = context.cache.sites.getRecord(siteId)?.defaultAssigneeId;
+    if (defaultAssigneeId && isActive(defaultAssigneeId)) return defaultAssigneeId;
     const isCandidate = (order: LocalWorkOrder) =>
-      order.siteId === siteId && context.cache.users.getRecord(order.assigneeId)?.active;
+      order.siteId === siteId && isActive(order.assigneeId);
     const findNewest = (orders: LocalWorkOrder[]) => maxBy(orders.filter(isCandidate), 'createdAt');
     return (findNewest(createdByMe) ?? findNewest(allWorkOrders))?.assigneeId ?? null;
   }
@@ -96,6 +99,6 @@ export function deriveWorkOrderViews(context: StoreContext) {
     ...createItemOrderIndex(context, workOrderById),
     searchWorkOrders: createWorkOrderSearch(context, allWorkOrders),
     getOverdueAtMySites,
-    getLastAssigneeId,
+    getDefaultAssigneeId,
   };
 }

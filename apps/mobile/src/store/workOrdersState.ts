@@ -59,8 +59,8 @@ export interface WorkOrdersState {
   addFinding: (order: ItemOrder, source: InspectionItemReference) => WorkOrderResult;
   /** Does nothing unless the user is the order's assignee, and has not opened it before. */
   markSeen: (workOrderId: string) => void;
-  /** The active assignee of the user's newest order at the site, else of anyone's. */
-  getLastAssigneeId: (siteId: string) => string | null;
+  /** The site's default assignee, else that of the user's newest order there, else of anyone's. Active users only. */
+  getDefaultAssigneeId: (siteId: string) => string | null;
   /** Returns a new form's initial values, prefilled from `source` if given. */
   prepareWorkOrder: (source?: InspectionItemReference) => NewWorkOrder;
   /** Without `dueAt`, the order gets the time that its site's rule allows from now. */

@@ -28,7 +28,7 @@ test('prefills an order from a draft item, and keeps its photos when the draft i
   server.putUser({ id: assignee.id, active: false });
   await clock.waitUntilIdle();
   expect(server.records.workOrders.get(input.id).photoIds).toHaveLength(1);
-  expect(phone.getWorkOrders().getLastAssigneeId(target.siteId)).toBeNull();
+  expect(phone.getWorkOrders().getDefaultAssigneeId(target.siteId)).toBeNull();
 });
 
 test('gives each field its error and queues nothing', async () => {

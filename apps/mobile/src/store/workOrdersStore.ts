@@ -88,7 +88,7 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
       siteId,
       areaId: item?.areaId ?? null,
       ...defaults,
-      assigneeId: item ? getViews().getLastAssigneeId(item.siteId) : null,
+      assigneeId: item ? getViews().getDefaultAssigneeId(item.siteId) : null,
       dueAt: calculateDueAt(context, { ...defaults, siteId }, adapters.clock.getTimeMs()),
     };
   }

@@ -29,7 +29,7 @@ export interface LocalReport<Entry extends ReportInspection = InspectionSummary>
   inspections: Entry[];
 }
 
-function calculateTotals(inspections: readonly ReportInspection[]): InspectionTotals {
+export function calculateTotals(inspections: readonly ReportInspection[]): InspectionTotals {
   return {
     inspectionCount: inspections.length,
     scoreTenthsSum: sumBy(inspections, (inspection) => Math.round(inspection.scorePercent * 10)),

@@ -68,7 +68,10 @@ export function listRunningWork(
     const quota = getAreaQuota(terms);
     const getPeriodFilter = once(() => createPeriodFilter(period, timeZone));
     const countInspections = (areaId: string) =>
-      Math.min(getInspectionTimes(areaId, terms.templateId).filter(getPeriodFilter()).length, quota);
+      Math.min(
+        getInspectionTimes(areaId, terms.templateId).filter(getPeriodFilter()).length,
+        quota,
+      );
     const memberships = schedule.memberships.filter(
       (entry) => isMemberInPeriod(entry, period) && isIncluded(schedule, entry.siteId),
     );

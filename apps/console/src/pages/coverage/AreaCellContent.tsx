@@ -23,7 +23,7 @@ export function AreaCellContent({ areaId, period, cell }: AreaCellContentProps) 
   const outstandingText =
     state !== 'done' &&
     (requiredCount > 1
-      ? t(`console.coverage.outstanding.${state}`, { count: requiredCount - completedCount })
+      ? t(`common.coverage.outstanding.${state}`, { count: requiredCount - completedCount })
       : t(`console.coverage.states.${state}`));
   if (!latestInspection) {
     return (

@@ -1,4 +1,4 @@
-import type { Coverage } from '@tallywalk/core';
+import { describeProgress, type Coverage } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import min from 'lodash/min.js';
 import sumBy from 'lodash/sumBy.js';
@@ -8,7 +8,6 @@ import { useToday } from '../../hooks/useToday';
 import { ChangeChip } from '../reports/ChangeChip';
 import { KeyMetric, KeyMetricGrid } from '../reports/KeyMetric';
 import { formatPassRate } from '../reports/metricFormatting';
-import { describeProgress } from './coverageText';
 
 /** Counts what is due first. */
 function DueChip({ schedules }: Pick<Coverage, 'schedules'>) {
@@ -60,7 +59,7 @@ export function CoverageKeyMetrics({ coverage, previous }: CoverageKeyMetricsPro
         chip={
           excusedCount > 0 && (
             <StatusChip>
-              {t('console.coverage.outstanding.excused', { count: excusedCount })}
+              {t('common.coverage.outstanding.excused', { count: excusedCount })}
             </StatusChip>
           )
         }

@@ -43,7 +43,7 @@ export function ExcusalsCard({ excusals }: Pick<Coverage, 'excusals'>) {
             ]).join(' · ')}
           </CellDetail>
           <CellDetail hiddenFrom="sm">
-            {t('console.coverage.outstanding.excused', { count: excusedCount })}
+            {t('common.coverage.outstanding.excused', { count: excusedCount })}
           </CellDetail>
         </>
       ),

@@ -1,4 +1,4 @@
-import type { Coverage } from '@tallywalk/core';
+import { describeProgress, type Coverage } from '@tallywalk/core';
 import sortBy from 'lodash/sortBy.js';
 import { type Column, RowLink } from '../../components/DataTable';
 import { PagedTable } from '../../components/PagedTable';
@@ -7,7 +7,6 @@ import { type CoverageFilters, getCoverageUrl } from '../../filters/coverageFilt
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { formatPassRate, NO_VALUE } from '../reports/metricFormatting';
-import { describeProgress } from './coverageText';
 
 const PAGE_SIZE = 6;
 

@@ -28,7 +28,7 @@ function AreaListCard({ kind, description, areas, filters }: AreaListCardProps) 
   const { getSiteName, getAreaName } = useNames();
   const page = usePage(areas, PAGE_SIZE, ...useHistoryState(`${kind}AreasPageIndex`, 0));
   useReferencedRecords(page.rows);
-  const title = t(`console.areaRankings.${kind}.title`);
+  const title = t(`common.areaRankings.${kind}.title`);
   const columns: Column<AreaAverage>[] = [
     {
       header: t('console.fields.area'),
@@ -44,7 +44,7 @@ function AreaListCard({ kind, description, areas, filters }: AreaListCardProps) 
       ),
     },
     {
-      header: t(`console.areaRankings.${kind}.average`),
+      header: t(`common.areaRankings.${kind}.average`),
       align: 'right',
       renderCell: ({ averageScore }) => <b>{formatAverage(averageScore)}</b>,
     },
@@ -81,7 +81,7 @@ export function AreaRankingCards({
       {hasSkippedAreas && (
         <AreaListCard
           kind="skipped"
-          description={t('console.areaRankings.skipped.description', {
+          description={t('common.areaRankings.skipped.description', {
             count: skippedAreas.length,
           })}
           areas={skippedAreas}
@@ -91,7 +91,7 @@ export function AreaRankingCards({
       {hasRanking && (
         <AreaListCard
           kind="lowest"
-          description={t('console.areaRankings.lowest.description')}
+          description={t('common.areaRankings.lowest.description')}
           areas={lowestAreas}
           filters={filters}
         />

@@ -1,7 +1,7 @@
+import { describeProgress } from '@tallywalk/core';
 import { getCoverageUrl } from '../../filters/coverageFilters';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
-import { describeProgress } from '../coverage/coverageText';
 import { KeyMetric } from './KeyMetric';
 import { formatPassRate } from './metricFormatting';
 import { useReportCoverage } from './useReportCoverage';
@@ -16,7 +16,7 @@ export function CoverageMetric({ filters }: { filters: ReportFilters }) {
     if (coverage.schedules.length === 0) return t('console.coverage.noMatches.title');
     return coverage.coveragePercent === null
       ? t('console.coverage.metrics.noEndedPeriod')
-      : t('console.coverage.outstanding.missed', { count: coverage.missedCount });
+      : t('common.coverage.outstanding.missed', { count: coverage.missedCount });
   }
 
   return (

@@ -154,8 +154,8 @@ export function DecliningSitesCard({
         <EmptyState
           icon={mdiAlertOutline}
           colour="orange"
-          title={t('console.areaRankings.noDecline.heading')}
-          description={t('console.areaRankings.noDecline.warning', { count: skippedAreaCount })}
+          title={t('common.areaRankings.noDecline.heading')}
+          description={t('common.areaRankings.noDecline.warning', { count: skippedAreaCount })}
         />
       )}
       {hasComparison && decliningSites.length + skippedAreaCount === 0 && (

@@ -43,7 +43,7 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
         value={formatAverage(report.averageScore)}
         chip={<ChangeChip value={report.averageScore} previousValue={previous.averageScore} />}
         caption={describePrevious(formatAverage(previous.averageScore))}
-        note={t('console.coverage.inspectedAreas', { inspectedAreaCount, count: areaCount })}
+        note={t('common.coverage.inspectedAreas', { inspectedAreaCount, count: areaCount })}
         to={getInspectionsUrl(filters)}
       />
       <CoverageMetric filters={filters} />

@@ -14,6 +14,8 @@ import { Touchable } from './Touchable';
 
 export interface ButtonProps {
   label: string;
+  /** A second line, which is shortened in the middle if it does not fit. */
+  detail?: string;
   onPress: () => void;
   /** `inline` is `text` that lines up with the paragraph above it. */
   variant?: 'filled' | 'outlined' | 'tonal' | 'text' | 'inline';
@@ -41,6 +43,7 @@ export function ButtonRow({ style, children }: Pick<ViewProps, 'style' | 'childr
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'filled',
   tone = 'primary',
@@ -48,7 +51,7 @@ export function Button({
   trailingIcon,
   isLoading = false,
   disabled = false,
-  accessibilityLabel = label,
+  accessibilityLabel = detail ? `${label}: ${detail}` : label,
   style,
 }: ButtonProps) {
   const styles = useStyles();
@@ -69,7 +72,13 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, variantStyle, isInRow && styles.rowButton, style]}
+      style={[
+        styles.button,
+        variantStyle,
+        isInRow && styles.rowButton,
+        !!detail && styles.twoLineButton,
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isLoading && <Icon name={icon} color={contentColor} />}
@@ -80,6 +89,11 @@ export function Button({
       >
         {label}
       </AppText>
+      {detail ? (
+        <AppText variant="caption" color={contentColor} numberOfLines={1} ellipsizeMode="middle">
+          {detail}
+        </AppText>
+      ) : null}
       {trailingIcon && <Icon name={trailingIcon} color={contentColor} />}
     </Touchable>
   );
@@ -99,6 +113,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   rowButton: { flexGrow: 1, maxWidth: '100%' },
+  twoLineButton: { flexDirection: 'column', gap: 0, paddingVertical: 9 },
   primaryOutline: { borderColor: colors.primary },
   primaryFill: { backgroundColor: colors.primary },
   errorOutline: { borderColor: colors.error },

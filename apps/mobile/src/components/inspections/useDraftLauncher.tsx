@@ -1,7 +1,7 @@
-import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useI18n, useUserStores } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
+import { createResetAction, listRunRoutes } from '../../navigation/stackActions';
 import type { Draft, DraftsState, StartDraftResult } from '../../store/draftsState';
 import { useSnackbar } from '../common/SnackbarProvider';
 import { StaleDraftDialog } from './StaleDraftDialog';
@@ -14,21 +14,16 @@ export function useDraftLauncher(roundTemplateId?: string) {
   const showSnackbar = useSnackbar();
   const [staleDraft, setStaleDraft] = useState<Draft>();
 
-  const findRunRoute = () =>
-    navigation.getState().routes.find((route) => route.name === 'InspectionRun');
+  const findRunRoute = () => listRunRoutes(navigation.getState())[0];
 
   /** Drops the pickers from the stack, so that Back leads from the run to Home. */
   function showDraft(draftId: string) {
     setStaleDraft(undefined);
-    const { routes } = navigation.getState();
-
     navigation.dispatch(
-      CommonActions.reset({
-        index: 1,
-        routes: [
-          ...routes.slice(0, 1).map(({ key, name }) => ({ key, name })),
-          { key: findRunRoute()?.key, name: 'InspectionRun', params: { draftId, roundTemplateId } },
-        ],
+      createResetAction(navigation.getState(), {
+        key: findRunRoute()?.key,
+        name: 'InspectionRun',
+        params: { draftId, roundTemplateId },
       }),
     );
   }

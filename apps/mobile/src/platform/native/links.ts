@@ -4,7 +4,8 @@ import {
   getLastNotificationResponse,
   type NotificationResponse,
 } from 'expo-notifications';
-import { Linking } from 'react-native';
+import { getCustomTabsSupportingBrowsersAsync, openBrowserAsync } from 'expo-web-browser';
+import { Linking, Platform } from 'react-native';
 import type { Links } from '../system';
 
 export const links: Links = {
@@ -26,5 +27,13 @@ export const links: Links = {
     if (launchResponse) handleResponse(launchResponse);
     else void Linking.getInitialURL().then((url) => url && listener(url));
     return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+
+  async openWebPage(url) {
+    // Without a browser's package, Android resolves a verified app link to this app again.
+    const browsers =
+      Platform.OS === 'android' ? await getCustomTabsSupportingBrowsersAsync() : null;
+    const browserPackage = browsers?.preferredBrowserPackage ?? browsers?.browserPackages[0];
+    await openBrowserAsync(url, { browserPackage });
   },
 };

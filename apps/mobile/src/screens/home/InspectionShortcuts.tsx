@@ -1,9 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { joinDetails, ListRow, useDraftLauncher } from '../../components';
-import { useI18n, useInspections, useLocationNames, useSetup, useUserStores } from '../../hooks';
+import {
+  useDue,
+  useI18n,
+  useInspections,
+  useLocationNames,
+  useSetup,
+  useToday,
+  useUserStores,
+} from '../../hooks';
 import type { Draft, InspectionTarget } from '../../store/draftsState';
 import { DraftRow } from './DraftRow';
+import { DueSection } from './DueSection';
 import { HomeSection } from './HomeSection';
 
 /** Subscribes only while Home is focused, so a rating on the run screen renders nothing here. */
@@ -19,11 +28,13 @@ function useResumableDrafts(): Draft[] {
   return resumableDraftIds.flatMap((draftId) => draftById.get(draftId) ?? []);
 }
 
-/** The rows that open the run screen in one tap: "Continue" and "Inspect again". */
+/** The rows that open the run screen in one tap: "Continue", then Due or, with nothing due, "Inspect again". */
 export function InspectionShortcuts() {
   const { t } = useI18n();
   const { launchDraft, staleDraftDialog } = useDraftLauncher();
   const resumableDrafts = useResumableDrafts();
+  const getDueWork = useDue((state) => state.getDueWork);
+  const dueWork = getDueWork(useToday());
   const targets = useInspections((state) => state.recentTargets).filter(
     ({ areaId, templateId }) =>
       !resumableDrafts.some((draft) => draft.areaId === areaId && draft.template.id === templateId),
@@ -44,9 +55,10 @@ export function InspectionShortcuts() {
           />
         )}
       />
+      <DueSection dueWork={dueWork} />
       <HomeSection
         title={t('phone.home.inspectAgain')}
-        entries={targets}
+        entries={dueWork.length > 0 ? [] : targets}
         renderRow={(target) => (
           <TargetRow
             key={`${target.areaId}/${target.templateId}`}

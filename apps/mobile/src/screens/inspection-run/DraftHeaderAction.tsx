@@ -2,9 +2,18 @@ import { useState } from 'react';
 import { ConfirmDialog, IconButton, useSnackbar } from '../../components';
 import { useDrafts, useI18n } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
+import type { InspectionTarget } from '../../store/draftsState';
+import type { RoundStep } from '../../store/roundsState';
+import { RoundMenu } from '../rounds/RoundMenu';
 
-/** "Change template" until something is entered, and "Delete draft" from then on. */
-export function DraftHeaderAction({ draftId, areaId }: { draftId: string; areaId: string }) {
+interface DraftHeaderActionProps {
+  draftId: string;
+  target: InspectionTarget;
+  roundStep: RoundStep | null;
+}
+
+/** A round's menu. Otherwise "Change template" until something is entered, and "Delete draft" from then on. */
+export function DraftHeaderAction({ draftId, target, roundStep }: DraftHeaderActionProps) {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
@@ -19,22 +28,30 @@ export function DraftHeaderAction({ draftId, areaId }: { draftId: string; areaId
     else showSnackbar({ tone: 'error', message: t(`phone.saveErrors.${result.errorCode}`) });
   }
 
-  if (!hasEntries) {
+  if (!hasEntries && !roundStep) {
     return (
       <IconButton
         icon="swap-horizontal"
         label={t('phone.inspectionRun.changeTemplate')}
-        onPress={() => navigation.navigate('ChangeTemplate', { draftId, areaId })}
+        onPress={() => navigation.navigate('ChangeTemplate', { draftId, areaId: target.areaId })}
       />
     );
   }
   return (
     <>
-      <IconButton
-        icon="trash-can-outline"
-        label={t('phone.inspectionRun.deleteDraft')}
-        onPress={() => setIsConfirming(true)}
-      />
+      {roundStep ? (
+        <RoundMenu
+          target={target}
+          step={roundStep}
+          onDeleteDraft={hasEntries ? () => setIsConfirming(true) : undefined}
+        />
+      ) : (
+        <IconButton
+          icon="trash-can-outline"
+          label={t('phone.inspectionRun.deleteDraft')}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       {isConfirming && (
         <ConfirmDialog
           isDestructive

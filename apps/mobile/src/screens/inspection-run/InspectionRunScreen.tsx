@@ -1,11 +1,18 @@
 import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { BannerOverlay, EmptyState, joinDetails, Screen } from '../../components';
+import {
+  BannerOverlay,
+  EmptyState,
+  joinDetails,
+  RepeatedTapBlocker,
+  Screen,
+} from '../../components';
 import {
   useDrafts,
   useI18n,
   useIsKeyboardVisible,
   useLocationNames,
+  useRoundStep,
   useUserStores,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,10 +24,11 @@ import { ItemList } from './ItemList';
 import { selectItems, type ItemFilter } from './itemSelection';
 import { RunActions } from './RunActions';
 import { ScorePanel } from './ScorePanel';
+import { StaleDraftPrompt } from './StaleDraftPrompt';
 
 export function InspectionRunScreen({ navigation, route }: ScreenProps<'InspectionRun'>) {
   const { t } = useI18n();
-  const { draftId, itemIndex } = route.params;
+  const { draftId, itemIndex, isStale, blocksRepeatedTap } = route.params;
   const { drafts } = useUserStores();
   // Only the template is subscribed to, so an entry renders neither the screen nor the list.
   const templateId = useDrafts((state) => state.draftById.get(draftId)?.template.id);
@@ -40,6 +48,8 @@ export function InspectionRunScreen({ navigation, route }: ScreenProps<'Inspecti
           initialDraft={draft}
           initialItemIndex={itemIndex}
         />
+        {isStale && <StaleDraftPrompt draft={draft} />}
+        {blocksRepeatedTap && <RepeatedTapBlocker />}
       </SignatureDialogHost>
     );
   return (
@@ -56,7 +66,9 @@ interface DraftEditorProps {
 
 function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
   const { t } = useI18n();
-  const { id: draftId, areaId, template } = initialDraft;
+  const { id: draftId, siteId, areaId, template } = initialDraft;
+  const target = { siteId, areaId, templateId: template.id };
+  const roundStep = useRoundStep(target);
   const { drafts } = useUserStores();
   const { siteName, areaName } = useLocationNames(initialDraft);
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -81,9 +93,23 @@ function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
   return (
     <Screen
       title={areaName}
-      subtitle={joinDetails(template.name, siteName)}
-      headerAction={<DraftHeaderAction draftId={draftId} areaId={areaId} />}
-      actions={!isKeyboardVisible && <RunActions draftId={draftId} onShowItem={showItem} />}
+      subtitle={
+        roundStep
+          ? joinDetails(
+              t('phone.rounds.position', {
+                areaNumber: roundStep.areaNumber,
+                areaCount: roundStep.areaCount,
+              }),
+              template.name,
+            )
+          : joinDetails(template.name, siteName)
+      }
+      headerAction={<DraftHeaderAction draftId={draftId} target={target} roundStep={roundStep} />}
+      actions={
+        !isKeyboardVisible && (
+          <RunActions draftId={draftId} roundStep={roundStep} onShowItem={showItem} />
+        )
+      }
       hasBanner={false}
       isScrollable={false}
     >

@@ -4,23 +4,27 @@ import { Button, useSnackbar } from '../../components';
 import { useAdapters, useDrafts, useI18n, useUserStores } from '../../hooks';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { Draft, SubmitErrorCode } from '../../store/draftsState';
+import type { RoundStep } from '../../store/roundsState';
+import { useRoundNavigation } from '../rounds/useRoundNavigation';
 import { FullMarksButton } from './FullMarksButton';
 import { useStyles } from './inspectionRunStyles';
 import { SubmitDialog } from './SubmitDialog';
 
 interface RunActionsProps {
   draftId: string;
+  roundStep: RoundStep | null;
   onShowItem: (itemIndex: number) => void;
 }
 
-export function RunActions({ draftId, onShowItem }: RunActionsProps) {
+export function RunActions({ draftId, roundStep, onShowItem }: RunActionsProps) {
   const { t } = useI18n();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { roundTemplateId } = useRoute<ScreenProps<'InspectionRun'>['route']>().params;
   const showSnackbar = useSnackbar();
   const { haptics } = useAdapters();
-  const { drafts } = useUserStores();
+  const { drafts, rounds } = useUserStores();
+  const runRoundAction = useRoundNavigation();
   const hasFullMarksButton = useDrafts((state) => {
     const sections = state.draftById.get(draftId)?.progress.sections ?? [];
     return sections
@@ -56,12 +60,13 @@ export function RunActions({ draftId, onShowItem }: RunActionsProps) {
     if (problem.itemIndex !== undefined) onShowItem(problem.itemIndex);
   }
 
-  function submitDraft() {
+  function submitDraft(continuesRound: boolean) {
     setDraftToConfirm(undefined);
     if (!navigation.isFocused()) return;
-    const result = drafts.getState().submitDraft(draftId);
+    const result = (roundStep ? rounds : drafts).getState().submitDraft(draftId);
     if (!result.ok) return showSubmitError(result.errorCode);
     haptics.playSuccess();
+    if (continuesRound && runRoundAction((state) => state.openNextArea())) return;
     navigation.replace('InspectionDetail', { inspectionId: draftId, roundTemplateId });
   }
 
@@ -77,6 +82,7 @@ export function RunActions({ draftId, onShowItem }: RunActionsProps) {
         <SubmitDialog
           draft={draftToConfirm}
           score={draftToConfirm.progress.score}
+          roundStep={roundStep}
           onConfirm={submitDraft}
           onCancel={() => setDraftToConfirm(undefined)}
           onShowUnrated={() => {

@@ -7,19 +7,20 @@ import {
 } from '@tallywalk/core';
 import { View } from 'react-native';
 import {
+  AppDialog,
   AppText,
   BandChip,
   Button,
   Card,
   Chip,
   ChipRow,
-  ConfirmDialog,
   joinDetails,
   ResultNotices,
 } from '../../components';
 import { useHasSite, useI18n, useLocationNames, useSetup } from '../../hooks';
 import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
+import { SubmitButtons, type SubmitButtonsProps } from './SubmitButtons';
 
 const LISTED_RECIPIENT_COUNT = 3;
 
@@ -32,15 +33,13 @@ function describeRecipients(t: Translate<'phone'>, allEmails: readonly string[] 
     : t('phone.inspectionRun.recipients', { emails });
 }
 
-interface SubmitDialogProps {
+interface SubmitDialogProps extends SubmitButtonsProps {
   draft: Draft;
   score: Score;
-  onConfirm: () => void;
-  onCancel: () => void;
   onShowUnrated: () => void;
 }
 
-export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: SubmitDialogProps) {
+export function SubmitDialog({ draft, score, onShowUnrated, ...buttonProps }: SubmitDialogProps) {
   const { t } = useI18n();
   const styles = useStyles();
   const { siteName, areaName } = useLocationNames(draft);
@@ -52,11 +51,10 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
   const hasStaffNotes = draft.results.some(({ staffNote }) => staffNote.trim() !== '');
 
   return (
-    <ConfirmDialog
-      {...dialogProps}
+    <AppDialog
       title={t('phone.inspectionRun.submitTitle')}
-      confirmLabel={t('phone.inspectionRun.submit')}
-      cancelLabel={t('phone.actions.keepEditing')}
+      onDismiss={buttonProps.onCancel}
+      actions={<SubmitButtons {...buttonProps} />}
     >
       <Card>
         <View>
@@ -94,6 +92,6 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...dialogProps }: Su
         {recipientsText} {hasStaffNotes && `${t('phone.inspectionRun.staffNotesPrivate')} `}
         {t('phone.inspectionRun.readOnlyWarning')}
       </AppText>
-    </ConfirmDialog>
+    </AppDialog>
   );
 }

@@ -30,5 +30,6 @@ export const useStyles = createThemedStyles(({ colors, fontScale }) => ({
     backgroundColor: colors.primaryTint,
   },
   submitButton: { flexGrow: 0, minWidth: '28%' },
+  roundButton: { width: '100%' },
   summaryScoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 }));

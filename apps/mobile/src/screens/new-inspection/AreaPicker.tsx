@@ -75,7 +75,7 @@ interface AreaRowProps extends Omit<AreaPickerProps, 'siteId'> {
   area: Area;
 }
 
-const AreaRow = memo(function AreaRow({ area, roundTemplateId, onPick }: AreaRowProps) {
+export const AreaRow = memo(function AreaRow({ area, roundTemplateId, onPick }: AreaRowProps) {
   const i18n = useI18n();
   const { nowMs } = useCurrentTime();
   const lastInspection = useInspections((state) =>

@@ -11,6 +11,7 @@ interface ReportFiltersProps {
   period: ReportPeriod;
   filter: LocalReportFilter;
   onPeriodChange: (period: ReportPeriod) => void;
+  onSiteChange: (siteId: string | null) => void;
   onTemplateChange: (templateId: string | null) => void;
 }
 
@@ -18,10 +19,20 @@ export function ReportFilters({
   period,
   filter,
   onPeriodChange,
+  onSiteChange,
   onTemplateChange,
 }: ReportFiltersProps) {
   const { t } = useI18n();
-  const { from, to, templateId } = filter;
+  const { from, to, siteId, templateId } = filter;
+  const searchSites = useSetup((state) => state.searchSites);
+  const siteOptions = useMemo(
+    () => [
+      { value: '', label: t('phone.reports.allSites') },
+      ...searchSites('').map(({ id, name }) => ({ value: id, label: name })),
+    ],
+    [t, searchSites],
+  );
+  const hasSiteFilter = searchSites('').length > 1 || !!siteId;
   const templateById = useSetup((state) => state.templateById);
   const templateOptions = useMemo(
     () => [
@@ -59,6 +70,14 @@ export function ReportFilters({
           <DateField label={t('phone.reports.from')} value={from} onChange={changeFrom} />
           <DateField label={t('phone.reports.to')} value={to} onChange={changeTo} />
         </>
+      )}
+      {hasSiteFilter && (
+        <SelectField
+          label={t('phone.reports.site')}
+          options={siteOptions}
+          value={siteId ?? ''}
+          onChange={(value) => onSiteChange(value || null)}
+        />
       )}
       <SelectField
         label={t('phone.reports.template')}

@@ -1,11 +1,12 @@
 import { formatScore } from '@tallywalk/core';
 import { View } from 'react-native';
-import { AppText, Icon, Notice } from '../../components';
+import { AppText, Icon, MetricTiles, Notice } from '../../components';
 import { useI18n } from '../../hooks';
 import type { LocalReport } from '../../store/reportsState';
+import { CoverageCard } from './CoverageCard';
 import { useStyles } from './reportsStyles';
 
-export function ReportTotals({ report, coverage }: Pick<LocalReport, 'report' | 'coverage'>) {
+export function ReportTotals({ report, coverage, scheduleCoverage }: LocalReport) {
   const { t, formatDate, formatNumber } = useI18n();
   const styles = useStyles();
   const { averageScore, passRate, inspectionCount } = report;
@@ -27,26 +28,15 @@ export function ReportTotals({ report, coverage }: Pick<LocalReport, 'report' | 
         />
       )}
       {averageScore !== null && (
-        <View style={styles.tiles}>
-          <Tile metric={formatScore(averageScore)} label={t('phone.reports.averageScore')} />
-          <Tile metric={`${passRate}%`} label={t('phone.reports.passRate')} />
-          <Tile metric={formatNumber(inspectionCount)} label={t('phone.reports.inspections')} />
-        </View>
+        <MetricTiles
+          tiles={[
+            { label: t('phone.reports.averageScore'), metric: formatScore(averageScore) },
+            { label: t('phone.reports.passRate'), metric: `${passRate}%` },
+            { label: t('phone.reports.inspections'), metric: formatNumber(inspectionCount) },
+          ]}
+        />
       )}
+      <CoverageCard report={report} scheduleCoverage={scheduleCoverage} />
     </>
-  );
-}
-
-function Tile({ metric, label }: { metric: string; label: string }) {
-  const styles = useStyles();
-  return (
-    <View accessible role="group" aria-label={`${label}, ${metric}`} style={styles.tile}>
-      <AppText variant="metric" color="onHero">
-        {metric}
-      </AppText>
-      <AppText variant="caption" color="onHeroMuted">
-        {label}
-      </AppText>
-    </View>
   );
 }

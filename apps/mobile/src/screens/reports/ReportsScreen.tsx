@@ -1,6 +1,8 @@
 import {
+  type AreaAverage,
   getRecentDateRange,
   type InspectionSummary,
+  listLowestAreas,
   type SiteReport,
   type Translate,
 } from '@tallywalk/core';
@@ -9,6 +11,7 @@ import { View } from 'react-native';
 import { CardList, EmptyState, InspectionRow, Screen, SectionHeading } from '../../components';
 import { useCurrentTime, useHasAnySite, useI18n, useReports } from '../../hooks';
 import type { LocalReport } from '../../store/reportsState';
+import { AreaRankingCard, type RankingKind } from './AreaRankingCard';
 import { ReasonsCard } from './ReasonsCard';
 import { ReportFilters, type ReportPeriod } from './ReportFilters';
 import { useStyles } from './reportsStyles';
@@ -19,21 +22,37 @@ const DEFAULT_DAY_COUNT = 30;
 
 type ReportRow = { key: string } & (
   | { type: 'heading' }
+  | { type: 'empty' }
   | { type: 'reasons' }
+  | { type: RankingKind; areas: readonly AreaAverage[] }
   | { type: 'site'; site: SiteReport }
   | { type: 'inspection'; inspection: InspectionSummary }
 );
 
 function createRows(
   t: Translate<'phone'>,
-  { report, reasons, inspections }: LocalReport,
+  { report, reasons, inspections, skippedAreas }: LocalReport,
 ): ReportRow[] {
-  if (inspections.length === 0) return [];
+  const createRankingRows = (type: RankingKind, areas: readonly AreaAverage[]): ReportRow[] =>
+    areas.length > 0
+      ? [
+          { type: 'heading', key: t(`common.areaRankings.${type}.title`) },
+          { type, key: type, areas },
+        ]
+      : [];
+  const skippedRows = createRankingRows('skipped', skippedAreas);
+  if (inspections.length === 0) return [{ type: 'empty', key: 'empty' }, ...skippedRows];
+  // The card of a single site without groups already ranks its areas.
+  const needsRanking = report.sites.some(
+    (site, index) => site.groups.length > 1 || (index > 0 && site.inspectionCount > 0),
+  );
   const reasonRows: ReportRow[] = [
     { type: 'heading', key: t('phone.reports.reasons') },
     { type: 'reasons', key: 'reasons' },
   ];
   return [
+    ...skippedRows,
+    ...createRankingRows('lowest', needsRanking ? listLowestAreas(report) : []),
     { type: 'heading', key: t('phone.reports.bySite') },
     ...report.sites.map((site): ReportRow => ({ type: 'site', key: site.siteId, site })),
     ...(reasons.counts.length > 0 ? reasonRows : []),
@@ -53,13 +72,14 @@ export function ReportsScreen() {
   const hasAnySite = useHasAnySite();
   const getReport = useReports((state) => state.getReport);
   const [period, setPeriod] = useState<ReportPeriod>(DEFAULT_DAY_COUNT);
+  const [siteId, setSiteId] = useState<string | null>(null);
   const [templateId, setTemplateId] = useState<string | null>(null);
   const [areaLimitByKey, setAreaLimitByKey] = useState<Record<string, number>>({});
   const { from, to } =
     typeof period === 'number' ? getRecentDateRange(period, nowMs, timeZone) : period;
   const localReport = useMemo(
-    () => getReport({ from, to, templateId }),
-    [getReport, from, to, templateId],
+    () => getReport({ from, to, siteId, templateId }),
+    [getReport, from, to, siteId, templateId],
   );
   const rows = useMemo(() => createRows(t, localReport), [t, localReport]);
   const isComplete = localReport.coverage.type === 'complete';
@@ -68,9 +88,15 @@ export function ReportsScreen() {
     if (row.type === 'heading') return <SectionHeading title={row.key} />;
     if (row.type === 'inspection') return <InspectionRow inspection={row.inspection} />;
     if (row.type === 'reasons') return <ReasonsCard {...localReport.reasons} />;
+    if (row.type === 'empty') {
+      const message = isComplete ? t('phone.reports.empty') : t('phone.reports.emptyOnPhone');
+      return <EmptyState illustration="chart" message={message} />;
+    }
+    if (row.type !== 'site') return <AreaRankingCard kind={row.type} areas={row.areas} />;
     return (
       <SiteCard
         site={row.site}
+        coverage={localReport.scheduleCoverage?.sites.find((site) => site.siteId === row.key)}
         isComplete={isComplete}
         isInitiallyExpanded={row.site === localReport.report.sites[0]}
         areaLimitByKey={areaLimitByKey}
@@ -100,18 +126,13 @@ export function ReportsScreen() {
           <View style={styles.header}>
             <ReportFilters
               period={period}
-              filter={{ from, to, templateId }}
+              filter={{ from, to, siteId, templateId }}
               onPeriodChange={setPeriod}
+              onSiteChange={setSiteId}
               onTemplateChange={setTemplateId}
             />
             <ReportTotals {...localReport} />
           </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            illustration="chart"
-            message={isComplete ? t('phone.reports.empty') : t('phone.reports.emptyOnPhone')}
-          />
         }
       />
     </Screen>

@@ -8,9 +8,10 @@ import { useStyles } from './reportsStyles';
 export interface ScoreBarProps {
   metrics: ReportMetrics & { name: string };
   nameVariant: TextVariant;
+  note?: string;
 }
 
-export function ScoreBar({ metrics, nameVariant }: ScoreBarProps) {
+export function ScoreBar({ metrics, nameVariant, note }: ScoreBarProps) {
   const { t } = useI18n();
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
@@ -30,6 +31,7 @@ export function ScoreBar({ metrics, nameVariant }: ScoreBarProps) {
         <AppText variant="heading">{formatScore(averageScore)}</AppText>
       </View>
       <ProgressBar fraction={averageScore / 100} />
+      {note ? <AppText variant="caption">{note}</AppText> : null}
     </View>
   );
 }

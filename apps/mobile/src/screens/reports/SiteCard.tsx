@@ -1,9 +1,15 @@
-import { labelAreaReports, type AreaReport, type SiteReport } from '@tallywalk/core';
+import {
+  labelAreaReports,
+  type AreaReport,
+  type CoverageMetrics,
+  type SiteReport,
+} from '@tallywalk/core';
 import keyBy from 'lodash/keyBy.js';
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Chip, Icon, ListRow, Touchable } from '../../components';
+import { Button, Card, Chip, Icon, joinDetails, ListRow, Touchable } from '../../components';
 import { useI18n, useSetup } from '../../hooks';
+import { describeCoverage, describeInspectedAreas } from './coverageText';
 import { useStyles } from './reportsStyles';
 import { ScoreBar, type ScoreBarProps } from './ScoreBar';
 
@@ -12,6 +18,8 @@ const AREA_PAGE_SIZE = 25;
 
 interface SiteCardProps {
   site: SiteReport;
+  /** Absent for a site with no schedule. */
+  coverage: CoverageMetrics | undefined;
   /** The phone holds every inspection of the report's days. */
   isComplete: boolean;
   isInitiallyExpanded: boolean;
@@ -29,6 +37,7 @@ interface AreaLimitProps {
 /** Lists a site's groups in walking order, or without groups its areas from the lowest score up. */
 export function SiteCard({
   site,
+  coverage,
   isComplete,
   isInitiallyExpanded,
   areaLimitByKey,
@@ -37,10 +46,12 @@ export function SiteCard({
   const { t } = useI18n();
   const styles = useStyles();
   const areaById = useSetup((state) => state.areaById);
+  const coverageText = coverage && describeCoverage(t, coverage);
   if (site.inspectionCount === 0) {
     return (
       <ListRow
         title={site.name}
+        subtitle={coverageText ?? undefined}
         trailing={
           isComplete ? (
             <Chip tone="warning" label={t('phone.reports.notInspected')} />
@@ -83,7 +94,11 @@ export function SiteCard({
 
   return (
     <Card>
-      <ExpandButton metrics={site} {...siteLimitProps} />
+      <ExpandButton
+        metrics={site}
+        note={joinDetails(describeInspectedAreas(t, site), coverageText)}
+        {...siteLimitProps}
+      />
       {siteLimitProps.areaLimit > 0 && renderAreas()}
     </Card>
   );
@@ -91,9 +106,10 @@ export function SiteCard({
 
 function ExpandButton({
   metrics,
+  note,
   areaLimit,
   onChange,
-}: AreaLimitProps & Pick<ScoreBarProps, 'metrics'>) {
+}: AreaLimitProps & Pick<ScoreBarProps, 'metrics' | 'note'>) {
   const styles = useStyles();
   const isExpanded = areaLimit > 0;
   return (
@@ -103,7 +119,7 @@ function ExpandButton({
       style={styles.siteButton}
     >
       <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} />
-      <ScoreBar metrics={metrics} nameVariant="label" />
+      <ScoreBar metrics={metrics} nameVariant="label" note={note} />
     </Touchable>
   );
 }

@@ -1,12 +1,9 @@
-import { RADII } from '@tallywalk/core';
 import { CARD_GAP, createThemedStyles } from '../../theme';
 
-export const useStyles = createThemedStyles(({ colors }) => ({
+export const useStyles = createThemedStyles(() => ({
   header: { gap: CARD_GAP, marginBottom: CARD_GAP },
   note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   noteText: { flex: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  tile: { flexGrow: 1, padding: 12, borderRadius: RADII.control, backgroundColor: colors.hero },
   siteButton: { flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: -6 },
   areas: { gap: 12, paddingLeft: 20, paddingBottom: 4 },
   scoreBar: { flexGrow: 1, flexShrink: 1, gap: 6 },

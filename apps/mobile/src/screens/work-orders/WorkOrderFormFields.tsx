@@ -15,6 +15,7 @@ import { useFormOptions } from './useFormOptions';
 import { useStyles } from './workOrderStyles';
 
 interface WorkOrderFormFieldsProps {
+  isNew: boolean;
   values: WorkOrderFields;
   errors: SaveFailure['fieldErrors'];
   onChange: (changes: Partial<WorkOrderFields>) => void;
@@ -22,6 +23,7 @@ interface WorkOrderFormFieldsProps {
 }
 
 export function WorkOrderFormFields({
+  isNew,
   values,
   errors,
   onChange,
@@ -30,13 +32,15 @@ export function WorkOrderFormFields({
   const { t } = useI18n();
   const styles = useStyles();
   const { nowMs } = useCurrentTime();
-  const getLastAssigneeId = useWorkOrders((state) => state.getLastAssigneeId);
+  const getDefaultAssigneeId = useWorkOrders((state) => state.getDefaultAssigneeId);
   const { siteOptions, areaOptions, assigneeOptions, priorityOptions } = useFormOptions(values);
   const noSitesKey = useHasAnySite() ? 'phone.inspections.noSites' : 'phone.access.noSitesForOrder';
 
   function changeSite(siteId: string) {
     if (siteId === values.siteId) return;
-    onChange({ siteId, areaId: null, assigneeId: values.assigneeId ?? getLastAssigneeId(siteId) });
+    const isPrefilled = isNew && values.assigneeId === getDefaultAssigneeId(values.siteId ?? '');
+    const assigneeId = (isPrefilled ? getDefaultAssigneeId(siteId) : null) ?? values.assigneeId;
+    onChange({ siteId, areaId: null, assigneeId });
   }
 
   return (

@@ -65,6 +65,7 @@ export function WorkOrderFormScreen({ navigation, route }: ScreenProps<'WorkOrde
       actions={<Button label={t('phone.workOrders.save')} onPress={saveWorkOrder} />}
     >
       <WorkOrderFormFields
+        isNew={!workOrderId}
         values={values}
         errors={errors}
         onChange={changeFields}

@@ -23,17 +23,19 @@ function findDraft({ formDrafts }: UserStores, { workOrderId, draftOrderId, sour
 }
 
 function getInitialValues(
-  { workOrders }: UserStores,
-  { workOrderId, source }: FormParams,
+  { workOrders, setup }: UserStores,
+  { workOrderId, source, areaId }: FormParams,
   draft?: WorkOrderDraft,
 ): NewWorkOrder {
-  const { workOrderById, prepareWorkOrder } = workOrders.getState();
+  const { workOrderById, prepareWorkOrder, getDefaultAssigneeId } = workOrders.getState();
   const workOrder = workOrderId && workOrderById.get(workOrderId);
   // An edit can only add photos, so the form holds the added ones.
   if (workOrder) return { ...workOrder, photoIds: [] };
   const { inspectionId, itemId } = source ?? draft?.values ?? {};
   const values = prepareWorkOrder(inspectionId && itemId ? { inspectionId, itemId } : undefined);
-  return { ...values, id: workOrderId ?? draft?.workOrderId ?? values.id };
+  const siteId = setup.getState().areaById.get(areaId ?? '')?.siteId;
+  const areaValues = siteId && { siteId, areaId, assigneeId: getDefaultAssigneeId(siteId) };
+  return { ...values, ...areaValues, id: workOrderId ?? draft?.workOrderId ?? values.id };
 }
 
 /** Holds the form's values, starting from its stored draft if it has one. */

@@ -1,10 +1,6 @@
 export const coverage = {
   export: 'Export CSV',
   allSchedules: 'All schedules',
-  percent: '{{percent}} coverage',
-  soFar: '{{completedCount, number}} of {{requiredCount, number}} so far',
-  inspectedAreas_one: '{{inspectedAreaCount, number}} of {{count, number}} area inspected',
-  inspectedAreas_other: '{{inspectedAreaCount, number}} of {{count, number}} areas inspected',
   areaRatio_one: '{{inspectedAreaCount, number}} of {{count, number}} area',
   areaRatio_other: '{{inspectedAreaCount, number}} of {{count, number}} areas',
   noSchedules: {
@@ -23,14 +19,6 @@ export const coverage = {
     due: 'Due',
     missed: 'Missed',
     excused: 'Excused',
-  },
-  outstanding: {
-    due_one: '{{count, number}} due',
-    due_other: '{{count, number}} due',
-    missed_one: '{{count, number}} missed',
-    missed_other: '{{count, number}} missed',
-    excused_one: '{{count, number}} excused',
-    excused_other: '{{count, number}} excused',
   },
   metrics: {
     noEndedPeriod: 'No ended period to count',

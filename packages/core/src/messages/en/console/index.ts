@@ -2,7 +2,6 @@ export * from './accounts';
 export * from './actions';
 export * from './appLinks';
 export * from './areaImport';
-export * from './areaRankings';
 export * from './areas';
 export * from './bulkChange';
 export * from './bulkOrders';

@@ -4,6 +4,11 @@ export const reports = {
   customRange: 'Custom',
   from: 'From',
   to: 'To',
+  site: 'Site',
+  allSites: 'All sites',
+  runningPeriods: 'Scheduled now: {{progress}}',
+  endedPeriodsOmitted:
+    "This phone's history is too short for the coverage of ended periods. The console has it.",
   template: 'Template',
   allTemplates: 'All templates',
   archivedTemplate: '{{name}} (archived)',

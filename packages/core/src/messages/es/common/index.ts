@@ -1,5 +1,7 @@
 export * from './accounts';
 export * from './appLinks';
+export * from './areaRankings';
+export * from './coverage';
 export * from './findings';
 export * from './format';
 export * from './importing';

@@ -4,10 +4,6 @@ import type * as english from '../../en/console/coverage';
 export const coverage: Translation<typeof english.coverage> = {
   export: 'Exportar CSV',
   allSchedules: 'Programación',
-  percent: '{{percent}} de cobertura',
-  soFar: '{{completedCount, number}} de {{requiredCount, number}} hasta ahora',
-  inspectedAreas_one: '{{inspectedAreaCount, number}} de {{count, number}} área inspeccionada',
-  inspectedAreas_other: '{{inspectedAreaCount, number}} de {{count, number}} áreas inspeccionadas',
   areaRatio_one: '{{inspectedAreaCount, number}} de {{count, number}} área',
   areaRatio_other: '{{inspectedAreaCount, number}} de {{count, number}} áreas',
   noSchedules: {
@@ -27,14 +23,6 @@ export const coverage: Translation<typeof english.coverage> = {
     due: 'Pendiente',
     missed: 'Omitida',
     excused: 'Justificada',
-  },
-  outstanding: {
-    due_one: '{{count, number}} pendiente',
-    due_other: '{{count, number}} pendientes',
-    missed_one: '{{count, number}} omitida',
-    missed_other: '{{count, number}} omitidas',
-    excused_one: '{{count, number}} justificada',
-    excused_other: '{{count, number}} justificadas',
   },
   metrics: {
     noEndedPeriod: 'No hay periodos terminados que contar',

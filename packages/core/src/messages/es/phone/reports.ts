@@ -7,6 +7,11 @@ export const reports: Translation<typeof english.reports> = {
   customRange: 'Otro',
   from: 'Desde',
   to: 'Hasta',
+  site: 'Sitio',
+  allSites: 'Todos los sitios',
+  runningPeriods: 'Programación en curso: {{progress}}',
+  endedPeriodsOmitted:
+    'El historial de este teléfono no alcanza para la cobertura de los periodos terminados. Está en la consola.',
   template: 'Plantilla',
   allTemplates: 'Todas las plantillas',
   archivedTemplate: '{{name}} (archivada)',

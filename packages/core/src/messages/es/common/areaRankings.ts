@@ -1,5 +1,5 @@
 import type { Translation } from '../../catalogueTypes';
-import type * as english from '../../en/console/areaRankings';
+import type * as english from '../../en/common/areaRankings';
 
 export const areaRankings: Translation<typeof english.areaRankings> = {
   lowest: {

@@ -1,0 +1,17 @@
+export const due = {
+  title: 'Due',
+  nothingDue: 'Nothing is due for you now.',
+  notDownloaded: 'This phone has more to download, so some of these may be done already.',
+  areasLeft_one: '{{count, number}} area left',
+  areasLeft_other: '{{count, number}} areas left',
+  inspectionsLeft_one: '{{count, number}} inspection left',
+  inspectionsLeft_other: '{{count, number}} inspections left',
+  sample_one: 'Any {{count, number}} area',
+  sample_other: 'Any {{count, number}} areas',
+  sampleLeft_one: 'Any {{count, number}} more area',
+  sampleLeft_other: 'Any {{count, number}} more areas',
+  deadline: 'By {{day}}',
+  next: 'Next: {{areaName}}',
+  nextWithDate: 'Next: {{areaName}}, last inspected {{day}}',
+  continueRound: 'Continue your round at {{areaName}}',
+} as const;

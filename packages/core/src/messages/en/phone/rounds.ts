@@ -1,0 +1,20 @@
+export const rounds = {
+  position: 'Area {{areaNumber, number}} of {{areaCount, number}}',
+  submitAndNext: 'Submit and next',
+  submitAndFinish: 'Submit and finish',
+  options: 'Round options',
+  skip: 'Skip this area',
+  chooseAnother: 'Choose another area',
+  noOtherArea: 'No other area is left on this round.',
+  stop: 'Stop the round',
+  draftKept: 'If you leave this area, what you entered stays on Home as a draft.',
+  sections: { next: 'Still to do', skipped: 'Skipped', other: 'These count too' },
+  summary: {
+    title: 'Round summary',
+    complete: 'Everything due here is done',
+    stillDue: 'Still due',
+    inspected: 'Inspected',
+    failed: 'Failed',
+    empty: 'You inspected no areas on this round.',
+  },
+} as const;
