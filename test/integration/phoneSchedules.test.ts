@@ -4,7 +4,12 @@ import map from 'lodash/map.js';
 import { afterEach, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestOrganisation, signIn } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
-import { createSignedInPhone, fillDraft, getTarget, submitInspection } from '../support/phoneFixtures';
+import {
+  createSignedInPhone,
+  fillDraft,
+  getTarget,
+  submitInspection,
+} from '../support/phoneFixtures';
 import { createTestServer } from '../support/testServer';
 
 const TIME_ZONE = 'America/Toronto';
@@ -19,7 +24,8 @@ beforeEach(async () => {
   org = await createTestOrganisation(server, { timeZone: TIME_ZONE });
   scheduleId = randomUUID();
   rooms = [];
-  for (const name of ['A', 'B', 'C', 'D']) rooms.push(await org.createArea({ siteId: org.site.id, name }));
+  for (const name of ['A', 'B', 'C', 'D'])
+    rooms.push(await org.createArea({ siteId: org.site.id, name }));
 });
 afterEach(() => vi.restoreAllMocks());
 
@@ -41,10 +47,15 @@ function putSchedule(fields = {}) {
 
 function uploadInspection(area, ageDays = 0) {
   const submittedAt = new Date(clock.getTimeMs() - ageDays * DAY_MS).toISOString();
-  return sendRequest('PUT', `/inspections/${randomUUID()}`, org.createInspectionBody({ area, submittedAt }));
+  return sendRequest(
+    'PUT',
+    `/inspections/${randomUUID()}`,
+    org.createInspectionBody({ area, submittedAt }),
+  );
 }
 
-const voidInspection = (id) => sendRequest('POST', `/inspections/${id}/void`, { reason: 'Wrong room' });
+const voidInspection = (id) =>
+  sendRequest('POST', `/inspections/${id}/void`, { reason: 'Wrong room' });
 
 async function openPhone(user = org.inspector) {
   const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
@@ -113,12 +124,15 @@ test('starts the next period with no signal', async () => {
   await uploadInspection(rooms[0]);
   const phone = await openPhone();
   await expectServerFigures(phone, 3);
-  expect([4, 5].flatMap((dayCount) => getDueCounts(phone, addDays(getToday(), dayCount)))).toEqual([3, 4]);
+  expect([4, 5].flatMap((dayCount) => getDueCounts(phone, addDays(getToday(), dayCount)))).toEqual([
+    3, 4,
+  ]);
 });
 
 test('reports the coverage, inspected areas and skipped areas that the server does', async () => {
   await putSchedule({ startDate: addDays(getToday(), -16) });
-  for (const [index, ageDays] of [20, 12, 5, 0].entries()) await uploadInspection(rooms[index], ageDays);
+  for (const [index, ageDays] of [20, 12, 5, 0].entries())
+    await uploadInspection(rooms[index], ageDays);
   const otherSite = await org.createSite();
   const phone = await openPhone();
   const { localReport, range } = await expectServerFigures(phone, 3, 14);
@@ -145,7 +159,8 @@ async function submitAndOpenNext(phone, area) {
 }
 
 test('samples the areas inspected longest ago, and replaces a skipped one', async () => {
-  for (const [index, ageDays] of [10, 30, 20].entries()) await uploadInspection(rooms[index], ageDays);
+  for (const [index, ageDays] of [10, 30, 20].entries())
+    await uploadInspection(rooms[index], ageDays);
   await putSchedule({ sampleSize: 2 });
   const phone = await openPhone();
   phone.setAirplaneMode(true);
@@ -155,7 +170,10 @@ test('samples the areas inspected longest ago, and replaces a skipped one', asyn
   phone.getRounds().chooseArea(rooms[0].id);
   await phone.launchApp();
   expect(getOpenedName(phone, phone.getRounds().startRound(getDueWork(phone)[0]))).toBe('A');
-  expect(phone.getRounds().getStep(getRoomTarget(rooms[0]), getToday())).toMatchObject({ areaNumber: 1, areaCount: 2 });
+  expect(phone.getRounds().getStep(getRoomTarget(rooms[0]), getToday())).toMatchObject({
+    areaNumber: 1,
+    areaCount: 2,
+  });
   expect(getOpenedName(phone, await submitAndOpenNext(phone, rooms[0]))).toBe('D');
   expect((await submitAndOpenNext(phone, rooms[3])).outcome.inspectionIds).toHaveLength(2);
   expect(getDueWork(phone)).toEqual([]);

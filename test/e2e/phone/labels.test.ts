@@ -1,11 +1,21 @@
 import { expect, expectAccessible, openLink, setSwitches, test } from '../support';
 import { getButton, getRating, getVisibleText } from '../support/inspectionActions';
-import { disconnectAfterSync, expectHeading, scheduleRooms, submitCleanArea } from '../support/roundActions';
+import {
+  disconnectAfterSync,
+  expectHeading,
+  scheduleRooms,
+  submitCleanArea,
+} from '../support/roundActions';
 import { createTapCounter } from '../support/tapCounter';
 
-const scanLabel = (phone, server, { labelToken }) => openLink(phone, `${server.url}/a/${labelToken}`);
+const scanLabel = (phone, server, { labelToken }) =>
+  openLink(phone, `${server.url}/a/${labelToken}`);
 
-test('opens a label offline with its due template, above an open draft', async ({ openPhone, organisation, server }) => {
+test('opens a label offline with its due template, above an open draft', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
   await organisation.createTemplate({ name: 'Another template' });
   const rooms = await scheduleRooms(server, organisation, 2);
   const phone = await openPhone(organisation.inspector);
@@ -30,7 +40,11 @@ test('opens a label offline with its due template, above an open draft', async (
   await expect(getVisibleText(phone, 'Step 3 of 3: choose a template')).toBeVisible();
 });
 
-test('says why a label opens nothing, and opens a new one once it has synced', async ({ openPhone, organisation, server }) => {
+test('says why a label opens nothing, and opens a new one once it has synced', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
   const siteId = organisation.site.id;
   const archivedArea = await organisation.createArea({ siteId, name: 'Annex', archived: true });
   const phone = await openPhone(organisation.inspector);
@@ -47,16 +61,27 @@ test('says why a label opens nothing, and opens a new one once it has synced', a
   await expectHeading(phone, 'New wing');
 });
 
-test("gives an assignee the area's fault form, with the site's default assignee", async ({ openPhone, organisation, server }) => {
-  const site = await organisation.createSite({ name: 'Depot', defaultAssigneeId: organisation.supervisor.id });
+test("gives an assignee the area's fault form, with the site's default assignee", async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
+  const site = await organisation.createSite({
+    name: 'Depot',
+    defaultAssigneeId: organisation.supervisor.id,
+  });
   const area = await organisation.createArea({ siteId: site.id, name: 'Yard' });
-  const phone = await openPhone(await organisation.createUser({ role: 'assignee', siteIds: [site.id] }));
+  const phone = await openPhone(
+    await organisation.createUser({ role: 'assignee', siteIds: [site.id] }),
+  );
 
   await scanLabel(phone, server, area);
   for (const name of ['Site, Depot', 'Area, Yard', 'Assignee, Test supervisor']) {
     await expect(getButton(phone, name)).toBeVisible();
   }
   await scanLabel(phone, server, organisation.area);
-  await expect(getVisibleText(phone, /^This label is for a site that you don’t have/)).toBeVisible();
+  await expect(
+    getVisibleText(phone, /^This label is for a site that you don’t have/),
+  ).toBeVisible();
   await expect(getButton(phone, 'Report a problem online')).toBeVisible();
 });

@@ -1,7 +1,12 @@
 import { createTestOrganisation } from '../../support/factories';
 import { expect, expectAccessible, restartPhone, setSwitches, test } from '../support';
 import { getButton, getRating, getRow, getVisibleText } from '../support/inspectionActions';
-import { disconnectAfterSync, expectHeading, scheduleRooms, submitCleanArea } from '../support/roundActions';
+import {
+  disconnectAfterSync,
+  expectHeading,
+  scheduleRooms,
+  submitCleanArea,
+} from '../support/roundActions';
 import { createTapCounter } from '../support/tapCounter';
 
 async function chooseRoundOption(phone, title) {
@@ -40,7 +45,11 @@ test('does a round of ten clean areas offline in 31 taps', async ({ openPhone, s
   await expect(getVisibleText(phone, 'Nothing is due for you now.')).toBeVisible();
 });
 
-test('resumes a round after a restart, then chooses another area and stops', async ({ openPhone, organisation, server }) => {
+test('resumes a round after a restart, then chooses another area and stops', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
   await scheduleRooms(server, organisation, 5);
   const phone = await openPhone(organisation.inspector);
   await disconnectAfterSync(phone);
@@ -72,7 +81,11 @@ test('resumes a round after a restart, then chooses another area and stops', asy
   await expect(getVisibleText(phone, /^Area 1 of 2/)).toBeVisible();
 });
 
-test('covers every control of the next area when it appears', async ({ openPhone, organisation, server }) => {
+test('covers every control of the next area when it appears', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
   await scheduleRooms(server, organisation, 2);
   const phone = await openPhone(organisation.inspector);
   await getRow(phone, 'Test site').tap();

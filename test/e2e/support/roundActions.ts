@@ -7,11 +7,16 @@ import { getButton } from './inspectionActions';
 export async function scheduleRooms(server, organisation, roomCount: number) {
   const rooms = [];
   for (let number = roomCount; number > 0; number--) {
-    rooms.unshift(await organisation.createArea({ siteId: organisation.site.id, name: `Room ${number}` }));
+    rooms.unshift(
+      await organisation.createArea({ siteId: organisation.site.id, name: `Room ${number}` }),
+    );
   }
   await server.request('PUT', `/schedules/${randomUUID()}`, {
     user: organisation.admin,
-    body: organisation.createScheduleBody({ periodUnit: 'week', areaIds: rooms.map(({ id }) => id) }),
+    body: organisation.createScheduleBody({
+      periodUnit: 'week',
+      areaIds: rooms.map(({ id }) => id),
+    }),
   });
   return rooms;
 }

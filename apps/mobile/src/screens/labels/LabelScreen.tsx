@@ -33,7 +33,9 @@ export function LabelScreen({ navigation, route }: ScreenProps<'Label'>) {
     if (!canStartInspection) return navigation.replace('WorkOrderForm', { areaId: labelArea.id });
     const { draftById, startDraft } = stores.drafts.getState();
     const { routes } = navigation.getState();
-    const openRun = listRunRoutes({ routes }).find(({ draftId }) => draftById.get(draftId)?.areaId === labelArea.id);
+    const openRun = listRunRoutes({ routes }).find(
+      ({ draftId }) => draftById.get(draftId)?.areaId === labelArea.id,
+    );
     if (openRun) {
       const upperRoutes = takeRightWhile(routes, ({ key }) => key !== openRun.key);
       const hasOpenForm = upperRoutes.some(({ name }) => name === 'WorkOrderForm');
