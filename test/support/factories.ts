@@ -82,6 +82,7 @@ function createRecordFactories(context: FactoryContext, orgId: string) {
         name: 'Test site',
         clientName: null,
         recipientEmails: [],
+        recipientSettings: [],
         escalationRuleId: null,
         defaultAssigneeId: null,
         acceptsRequests: false,

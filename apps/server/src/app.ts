@@ -18,6 +18,7 @@ import { registerLabelRoutes } from './features/labels/routes';
 import { registerOpenApiRoutes } from './features/openapi/routes';
 import { registerPhoneRoutes } from './features/phones/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
+import { registerPreferencesRoutes } from './features/recipient-link/preferencesRoutes';
 import { registerRecipientLinkRoutes } from './features/recipient-link/routes';
 import { registerReportRoutes } from './features/reports/routes';
 import { registerCoverageRoutes } from './features/schedules/coverageRoutes';
@@ -52,6 +53,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerReportRoutes,
   registerExportRoutes,
   registerRecipientLinkRoutes,
+  registerPreferencesRoutes,
   registerAppLinkRoutes,
   registerLabelRoutes,
   registerRequestRoutes,

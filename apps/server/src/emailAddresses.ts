@@ -9,7 +9,11 @@ export function convertToAsciiAddress(email: string): string {
 }
 
 /** Addresses are stored as typed, so a look-up must match each encoding of the domain. */
-export function matchEmailAddress(column: Column, email: string): SQL {
+export function listAddressEncodings(email: string): string[] {
   const unicodeAddress = email.replace(DOMAIN, (domain) => domainToUnicode(domain) || domain);
-  return inArray(column, [email, convertToAsciiAddress(email), unicodeAddress]);
+  return [email, convertToAsciiAddress(email), unicodeAddress];
+}
+
+export function matchEmailAddress(column: Column, email: string): SQL {
+  return inArray(column, listAddressEncodings(email));
 }

@@ -4,6 +4,8 @@ import type { EmailRenderers } from './features/email/outbox';
 import { renderEscalationEmail } from './features/escalation/escalationEmail';
 import { renderFormerInspectorEmail } from './features/inspections/formerInspectorEmail';
 import { renderScoreEmail } from './features/inspections/scoreEmail';
+import { renderVoidNotice } from './features/inspections/voidNotice';
+import { renderSummaryEmail } from './features/recipient-emails/summaryEmail';
 import { renderMorningEmail } from './features/schedules/morningEmail';
 import { renderRequestFixedEmail } from './features/requests/fixedEmail';
 import { renderInactiveAssigneeEmail } from './features/work-orders/inactiveAssigneeEmail';
@@ -12,6 +14,8 @@ import { renderNotificationEmail } from './features/work-orders/notificationEmai
 /** Handed to the outbox worker, so that `features/email/` imports no other feature. */
 export const EMAIL_RENDERERS: EmailRenderers = {
   score: renderScoreEmail,
+  daily_summary: renderSummaryEmail,
+  void_notice: renderVoidNotice,
   work_order: renderNotificationEmail,
   escalation: renderEscalationEmail,
   inactive_assignee: renderInactiveAssigneeEmail,

@@ -7,11 +7,12 @@ import { EMAIL_RENDERERS } from './emailRenderers';
 import { deleteExpiredSignInRecords } from './features/auth/sessions';
 import { startOutboxWorker } from './features/email/outboxWorker';
 import { runEscalationJob } from './features/escalation/escalationJob';
+import { runRecipientEmailJob } from './features/recipient-emails/recipientEmailJob';
 import { runMorningEmailJob } from './features/schedules/morningEmailJob';
 
 const ESCALATION_CRON_PATTERN = '*/5 * * * *';
 /** Every zone's offset is a multiple of 15 minutes. */
-const MORNING_EMAIL_CRON_PATTERN = '*/15 * * * *';
+const LOCAL_HOUR_CRON_PATTERN = '*/15 * * * *';
 const CLEAN_UP_CRON_PATTERN = '0 * * * *';
 
 export interface RunningJob {
@@ -51,7 +52,8 @@ export function startJobs(context: AppContext): RunningJob {
   const jobs = [
     startOutboxWorker(context, EMAIL_RENDERERS),
     scheduleJob(context, 'escalation', ESCALATION_CRON_PATTERN, runEscalationJob),
-    scheduleJob(context, 'morning-email', MORNING_EMAIL_CRON_PATTERN, runMorningEmailJob),
+    scheduleJob(context, 'morning-email', LOCAL_HOUR_CRON_PATTERN, runMorningEmailJob),
+    scheduleJob(context, 'recipient-email', LOCAL_HOUR_CRON_PATTERN, runRecipientEmailJob),
     scheduleJob(context, 'clean-up', CLEAN_UP_CRON_PATTERN, () =>
       Promise.all([deleteExpiredSignInRecords(context), deleteExpiredHits(context)]),
     ),

@@ -1,7 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { inspections, workOrders } from '../db/schema';
 import type { AccessScope } from './accessScope';
-import { matchRecords } from './scopeConditions';
+import { matchRecords, RELEASED_ORDER_CONDITION } from './scopeConditions';
 
 /**
  * Joins an order to the inspection whose item it shows. A write can name any inspection, so this
@@ -25,7 +25,7 @@ export function matchSourceItemPhoto(scope: AccessScope, photoId: SQLWrapper): S
 export const FIX_JOIN = sql`
   (${workOrders.orgId}, ${workOrders.siteId}) = (${inspections.orgId}, ${inspections.siteId})
   and (${workOrders.inspectionId} = ${inspections.id}
-    or ${workOrders.linkedInspectionIds} @> array[${inspections.id}])
+    or (${workOrders.linkedInspectionIds} @> array[${inspections.id}] and ${RELEASED_ORDER_CONDITION}))
   and ${workOrders.itemId} = any(${inspections.failingItemIds} || ${inspections.failedCriticalItemIds})`;
 
 /** For a query of `work_orders`: whether the photo proves a fix to an item that `scope` may read. */

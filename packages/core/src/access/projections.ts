@@ -36,6 +36,7 @@ export function projectSite(reader: UserAccess, site: Site): Site {
     ...pick(site, 'id', 'orgId', 'name', 'archived'),
     clientName: isOwnSite ? site.clientName : null,
     recipientEmails: [],
+    recipientSettings: [],
     escalationRuleId: isStaff(reader.role) ? site.escalationRuleId : null,
     defaultAssigneeId: isOwnSite && isStaff(reader.role) ? site.defaultAssigneeId : null,
     acceptsRequests: isOwnSite && site.acceptsRequests,

@@ -4,6 +4,8 @@ import { EMAIL_STATUSES } from '../inspections';
 
 export const EMAIL_KINDS = [
   'score',
+  'daily_summary',
+  'void_notice',
   'work_order',
   'escalation',
   'inactive_assignee',
@@ -19,6 +21,7 @@ export type EmailKind = (typeof EMAIL_KINDS)[number];
 /** Why a queued message is not to be sent. */
 export const EMAIL_SKIP_REASONS = [
   'recipient_removed',
+  'unsubscribed',
   'user_deactivated',
   'address_changed',
   'obsolete',

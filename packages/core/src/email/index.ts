@@ -1,1 +1,3 @@
 export * from './emailLogSchemas';
+export * from './scoreDelivery';
+export * from './sendingTimes';

@@ -74,7 +74,13 @@ export const inspectionSchema = inspectionSummarySchema.extend({
   results: z.array(itemResultSchema),
   items: z.array(templateItemSchema),
   passThreshold: z.number(),
-  recipients: z.array(recipientStatusSchema.extend({ email: z.string() })),
+  recipients: z.array(
+    recipientStatusSchema.extend({
+      email: z.string(),
+      /** Set where `status` is that of a daily summary, which `emailStatus` leaves out. */
+      isInSummary: z.boolean().optional(),
+    }),
+  ),
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
 

@@ -8,6 +8,7 @@ export * from './matchKeys';
 export * from './organisationSchemas';
 export * from './pastedLists';
 export * from './recipientSchemas';
+export * from './recipientSettings';
 export * from './templateChoice';
 export * from './templateSchemas';
 export * from './walkingOrder';

@@ -9,6 +9,7 @@ import {
   LIMITS,
   nameSchema,
 } from '../common';
+import { recipientSettingSchema, recipientSettingWriteSchema } from './recipientSchemas';
 
 export const siteBodySchema = z.object({
   name: nameSchema,
@@ -23,6 +24,8 @@ export const siteBodySchema = z.object({
         maxCount: LIMITS.siteRecipientCount,
       }),
     ),
+  /** Left out, it keeps the stored value. */
+  recipientSettings: z.array(recipientSettingWriteSchema).max(LIMITS.siteRecipientCount).nullish(),
   escalationRuleId: createOptionalSchema(idSchema, null),
   /** Left out, each of these two keeps its stored value. */
   defaultAssigneeId: idSchema.nullish(),
@@ -37,6 +40,8 @@ export const siteSchema = z.object({
   name: z.string(),
   clientName: z.string().nullable().catch(null),
   recipientEmails: z.array(z.string()),
+  /** An address with no entry has the defaults. `listRecipientSettings` fills them in. */
+  recipientSettings: z.array(recipientSettingSchema).default([]),
   escalationRuleId: z.string().nullable(),
   /** Who is assigned the site's requests. */
   defaultAssigneeId: z.string().nullable().default(null),

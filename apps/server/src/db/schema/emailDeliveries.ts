@@ -115,7 +115,7 @@ export const emailLinkTokens = pgTable('email_link_tokens', {
   purpose: text({ enum: ['report', 'preferences'] })
     .notNull()
     .default('report'),
-  /** Set for a report's link in a summary. Otherwise the inspection is the delivery's. */
+  /** The report that it opens. Where it is `null`, that is the delivery's inspection. */
   inspectionId: uuid(),
   createdAt: isoTimestamp().notNull(),
 });

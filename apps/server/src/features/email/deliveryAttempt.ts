@@ -1,4 +1,4 @@
-import { cleanText, HOUR_MS, MINUTE_MS, truncateText } from '@tallywalk/core';
+import { cleanText, HOUR_MS, MINUTE_MS, truncateText, type EmailKind } from '@tallywalk/core';
 import { gt } from 'drizzle-orm';
 import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
@@ -10,6 +10,17 @@ import type { EmailRenderers } from './outbox';
 
 /** Counted from the first attempt. */
 const RETRY_DELAYS_MS = [5 * MINUTE_MS, 10 * MINUTE_MS, 15 * MINUTE_MS];
+const LONG_RETRY_DELAYS_MS = [
+  ...RETRY_DELAYS_MS,
+  ...[1, 3, 6, 12, 18, 24, 30, 36, 42, 48, 54, 60, 66, 72].map((hourCount) => hourCount * HOUR_MS),
+];
+const RETRY_DELAYS_MS_BY_KIND: Partial<Record<EmailKind, number[]>> = {
+  // The admin who asks for a test e-mail is waiting for its result.
+  test: [],
+  // These are still of use after an outage of the mail server.
+  daily_summary: LONG_RETRY_DELAYS_MS,
+  void_notice: LONG_RETRY_DELAYS_MS,
+};
 const OUTAGE_RETRY_DELAY_MS = 2000;
 /** Throttling counts as a failed attempt once nothing has been accepted for this long. */
 const THROTTLE_TIMEOUT_MS = HOUR_MS;
@@ -36,8 +47,9 @@ function countAttempt(delivery: EmailDeliveryRow, clock: Clock) {
 
 function countFailedAttempt(delivery: EmailDeliveryRow, clock: Clock): DeliveryUpdate {
   const attempt = countAttempt(delivery, clock);
-  // The admin who asks for a test e-mail is waiting for its result.
-  const delayMs = delivery.kind === 'test' ? undefined : RETRY_DELAYS_MS[delivery.attemptCount];
+  const delayMs = (RETRY_DELAYS_MS_BY_KIND[delivery.kind] ?? RETRY_DELAYS_MS)[
+    delivery.attemptCount
+  ];
   if (delayMs === undefined) return { ...attempt, status: 'failed' };
   const nextAttemptAt = new Date(Date.parse(attempt.firstAttemptAt) + delayMs).toISOString();
   return { ...attempt, nextAttemptAt };

@@ -17,7 +17,7 @@ export type EmailBlock =
   | {
       type: 'list';
       title: string;
-      items: { label: string; value?: string; text: string }[];
+      items: { label: string; value?: string; text: string; url?: string }[];
       /** `error` unless given. */
       valueColour?: 'error' | 'text';
     };
@@ -32,6 +32,8 @@ export interface EmailDocument {
   blocks: (EmailBlock | false | null | undefined)[];
   /** Says why the reader gets the message. */
   footer: string;
+  /** For a site's recipient. It adds the link to their choices, and one-click unsubscribe. */
+  preferencesUrl?: string;
 }
 
 // Mail clients drop style sheets and web fonts, so styles are inline and the fonts are the device's.
@@ -48,6 +50,10 @@ function getToneStyle(tone: Tone): string {
 
 function renderLinesHtml(text: string): Html[] {
   return text.split(/\r\n?|\n/).map((line, index) => html`${index > 0 && html`<br />`}${line}`);
+}
+
+function renderLinkHtml(label: string, url: string): Html {
+  return html`<a href="${url}" style="color:${PALETTE.primary}">${label}</a>`;
 }
 
 function renderTitleHtml(title: string): Html {
@@ -103,9 +109,9 @@ function renderBlockHtml(block: EmailBlock): Html {
       const valueColour = PALETTE[block.valueColour ?? 'error'];
       const hasLongValue = block.items.some(({ value = '' }) => value.length > SHORT_VALUE_LENGTH);
       const rows = block.items.map(
-        ({ label, value = '', text }) =>
+        ({ label, value = '', text, url }) =>
           html`<td style="${ROW_STYLE}">
-              <div style="font-weight:600">${label}</div>
+              <div style="font-weight:600">${url ? renderLinkHtml(label, url) : label}</div>
               <div style="color:${PALETTE.mutedText}">${renderLinesHtml(text)}</div>
             </td>
             <td
@@ -141,20 +147,32 @@ function renderBlockText(block: EmailBlock): string {
     case 'list':
       return compact([
         block.title,
-        ...block.items.flatMap(({ label, value, text }) => [
+        ...block.items.flatMap(({ label, value, text, url = '' }) => [
           value ? `- ${label}: ${value}` : `- ${label}`,
           indentText(text),
+          indentText(url),
         ]),
       ]).join('\n');
   }
 }
 
+/** RFC 8058. */
+function createUnsubscribeHeaders(preferencesUrl: string) {
+  return {
+    'List-Unsubscribe': `<${preferencesUrl}/unsubscribe>`,
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
+}
+
 /** Renders the text part and the HTML part from one description. The HTML loads nothing. */
 export function renderEmail({ t, language }: ServerI18n, document: EmailDocument): EmailContent {
-  const { to, organisationName, heading, footer } = document;
+  const { to, organisationName, heading, footer, preferencesUrl } = document;
   const subject = document.subject.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   const blocks = compact(document.blocks);
   const signature = t('server.emailLayout.signature', { organisationName });
+  const preferencesLabel = t('server.emailLayout.preferences');
+  const preferencesHtml =
+    preferencesUrl !== undefined && html`${renderLinkHtml(preferencesLabel, preferencesUrl)}<br />`;
   const { markup } = html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -184,13 +202,26 @@ export function renderEmail({ t, language }: ServerI18n, document: EmailDocument
               <p
                 style="margin:0;padding-top:14px;border-top:1px solid ${PALETTE.border};font-size:13px;color:${PALETTE.mutedText}"
               >
-                ${footer}<br />${signature}
+                ${footer}<br />${preferencesHtml}${signature}
               </p>
             </td>
           </tr>
         </table>
       </body>
     </html> `;
-  const text = [heading, ...blocks.map(renderBlockText), `${footer}\n${signature}\n`].join('\n\n');
-  return { to, subject, text, html: markup };
+  const footerLines = compact([
+    footer,
+    preferencesUrl && `${preferencesLabel}:\n${preferencesUrl}`,
+    signature,
+  ]);
+  const text = [heading, ...blocks.map(renderBlockText), `${footerLines.join('\n')}\n`].join(
+    '\n\n',
+  );
+  return {
+    to,
+    subject,
+    text,
+    html: markup,
+    ...(preferencesUrl && { headers: createUnsubscribeHeaders(preferencesUrl) }),
+  };
 }

@@ -4,6 +4,7 @@ export interface EmailContent {
   subject: string;
   text: string;
   html: string;
+  headers?: Record<string, string>;
 }
 
 export interface EmailMessage extends EmailContent {

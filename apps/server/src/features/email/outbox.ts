@@ -60,6 +60,7 @@ const KEY_COLUMNS = {
   inspectionId: emailDeliveries.inspectionId,
   workOrderId: emailDeliveries.workOrderId,
   notification: emailDeliveries.notification,
+  summary: emailDeliveries.summary,
 };
 
 /** Restarts the retry schedule of the failed deliveries that match `condition`. */
@@ -97,13 +98,15 @@ export function skipDeliveries(
     .returning(KEY_COLUMNS);
 }
 
-/** Returns the record that shows the status of a delivery, for the change feed. */
+/** Returns the records that show the status of a delivery, for the change feed. */
 export function getStatusChanges({
   kind,
   inspectionId,
   workOrderId,
   notification,
+  summary,
 }: DeliveryKey): Change[] {
+  if (summary) return summary.inspectionIds.map((entityId) => ({ entity: 'inspection', entityId }));
   if (inspectionId) return [{ entity: 'inspection', entityId: inspectionId }];
   const isShownOnOrder = kind === 'escalation' || notification?.reasons.includes('assigned');
   return isShownOnOrder && workOrderId ? [{ entity: 'work_order', entityId: workOrderId }] : [];

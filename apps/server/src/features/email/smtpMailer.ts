@@ -90,7 +90,7 @@ export function createSmtpMailer(
           // An address object is never parsed as a list of addresses.
           to: { name: '', address: to },
           signal: AbortSignal.timeout(MESSAGE_TIMEOUT_MS),
-          headers: AUTO_REPLY_HEADERS,
+          headers: { ...AUTO_REPLY_HEADERS, ...message.headers },
         })
         .catch((error: SmtpError) => {
           throw isThrottlingReply(error) ? new MailThrottleError(error.message) : error;

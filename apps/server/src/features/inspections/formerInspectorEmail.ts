@@ -22,7 +22,7 @@ export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }
   const scope = { ...recipient, orgId };
   const reader = { readerLocale: recipient.locale };
   const view = inspectionId && (await loadInspectionView(db, scope, inspectionId, reader));
-  if (!view) return 'obsolete';
+  if (!view || view.voiding) return 'obsolete';
 
   const [summary] = await listInspectionSummaries(db, scope, [view.id]);
   const scoreState = summary?.isScoreWithheld ? 'withheld' : 'released';

@@ -5,6 +5,7 @@ import { buildPlaceholderInsert, prepareStatement } from '../../db/preparedState
 import { inspections } from '../../db/schema';
 import { buildDeliveryInsert } from '../email/outbox';
 import { selectScoreDeliveries } from '../email/scoreDeliveries';
+import { buildSummaryEntryInsert } from '../email/summaryEntries';
 import { buildAttachmentInsert } from '../photos/photoAttachments';
 import { selectFormerInspectorDeliveries } from './formerInspectorEmail';
 
@@ -22,6 +23,8 @@ interface InsertOutcome {
   queuedCount: number;
   /** The addresses for which the score was queued. */
   recipientEmails: string[];
+  /** The addresses whose next daily summary will have it. */
+  summaryEmails: string[];
 }
 
 /**
@@ -32,7 +35,7 @@ interface InsertOutcome {
 export function prepareInsertStatement(db: Database) {
   const inserted = sql`inserted`;
   const deliveries = sql`
-    ${selectScoreDeliveries(inserted)}
+    select * from scores where kind = 'score'
     union all ${selectFormerInspectorDeliveries(inserted, placeholder('notifiesAdmins'))}`;
   // The final SELECT counts each insert's rows, so that all of them run before the counter is locked.
   const statement = sql`
@@ -44,6 +47,8 @@ export function prepareInsertStatement(db: Database) {
     inserted as (
       ${buildPlaceholderInsert(inspections)} from location on conflict do nothing returning *
     ),
+    scores as (${selectScoreDeliveries(inserted)}),
+    summarised as (${buildSummaryEntryInsert(sql`scores`, placeholder('receivedAt'))}),
     queued as (${buildDeliveryInsert(deliveries, placeholder('receivedAt'))}),
     attached as (${buildAttachmentInsert('inspection', inserted, placeholder('photoIds'))}),
     changed (entity, entity_id) as (
@@ -57,6 +62,7 @@ export function prepareInsertStatement(db: Database) {
     select exists (select from inserted) as "isInserted",
       (select count(*) from queued)::int as "queuedCount",
       array(select "recipientEmail" from queued where kind = 'score') as "recipientEmails",
+      array(select "recipientEmail" from summarised) as "summaryEmails",
       (select count(*) from attached)
     from location`;
   return prepareStatement<InsertValues, InsertOutcome>(db, 'insert_inspection', statement);

@@ -69,6 +69,24 @@ function createSections({ i18n, evaluation }: InspectionView, fixes: ItemFix[]):
   return [...attentionSections, ...templateSections];
 }
 
+function createStatusNotices({ i18n, isInternal, voiding }: InspectionView): DocumentChip[] {
+  const { t, formatFullTime } = i18n;
+  return compact<DocumentChip>([
+    voiding && {
+      tone: 'warning',
+      text: [
+        t('common.voiding.byline', {
+          name: voiding.authorName,
+          time: formatFullTime(voiding.voidedAt),
+        }),
+        t('common.voiding.reason', { reason: voiding.reason }),
+        t('common.voiding.effect'),
+      ].join('\n'),
+    },
+    isInternal && { tone: 'primary', text: t('common.internalUse.notice') },
+  ]);
+}
+
 export function createInspectionDocument(
   view: InspectionView,
   fixes: ItemFix[] = [],
@@ -90,10 +108,12 @@ export function createInspectionDocument(
     score: {
       percent: view.scorePercent,
       text: formatScore(view.scorePercent),
-      band: {
-        text: formatResult(i18n, { ...evaluation, passed }),
-        tone: passed ? 'success' : 'error',
-      },
+      band: view.voiding
+        ? { text: t('common.voiding.voided'), tone: 'warning' }
+        : {
+            text: formatResult(i18n, { ...evaluation, passed }),
+            tone: passed ? 'success' : 'error',
+          },
     },
     fields: [
       [t('server.inspectionReport.fields.inspection'), view.templateName],
@@ -105,7 +125,7 @@ export function createInspectionDocument(
       ],
       [t('server.inspectionReport.fields.items'), progress],
     ],
-    notices: getResultNotices(i18n, evaluation),
+    notices: [...createStatusNotices(view), ...getResultNotices(i18n, evaluation)],
     sections: createSections(view, fixes),
     photoHeadings: { before: t('common.proof.before'), after: t('common.proof.after') },
   };

@@ -7,6 +7,8 @@ import {
   type InspectionSummary,
 } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
+import sortBy from 'lodash/sortBy.js';
+import unionBy from 'lodash/unionBy.js';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
@@ -44,7 +46,7 @@ export const summaryColumns = {
   // Drizzle omits table names in a single-table select, so the subquery spells them out.
   // An address has at most one pending or failed delivery of a score, and that is its latest.
   recipients: sql<Recipients>`(
-    select coalesce(json_strip_nulls(json_agg(recipient order by email collate "C")), '[]')
+    select coalesce(json_strip_nulls(json_agg(recipient)), '[]')
     from (
       select distinct on (recipient_email) recipient_email as email, delivery.status,
         nullif(delivery.status = 'pending' and error_code is not null, false) as "willRetry"
@@ -58,11 +60,25 @@ export const summaryColumns = {
   )`,
 };
 
+const DAILY_SUMMARY_RECIPIENTS = sql<Recipients>`(
+  select coalesce(json_strip_nulls(json_agg(recipient)), '[]')
+  from (
+    select entry.recipient_email as email, coalesce(delivery.status, 'pending') as status,
+      nullif(delivery.status = 'pending' and error_code is not null, false) as "willRetry"
+    from summary_entries entry
+    left join email_deliveries delivery on delivery.id = entry.delivery_id
+    where entry.org_id = inspections.org_id
+      and entry.inspection_id = inspections.id
+      and delivery.status is distinct from 'skipped'
+  ) recipient
+)`;
+
 type SummaryRow = Pick<
   typeof inspections.$inferSelect & { recipients: Recipients },
   keyof typeof summaryColumns
 >;
-type DetailRow = SummaryRow & Pick<Inspection, 'results' | 'items' | 'passThreshold'>;
+type DetailRow = SummaryRow &
+  Pick<Inspection, 'results' | 'items' | 'passThreshold'> & { summaryRecipients?: Recipients };
 
 export function toInspectionSummary(row: SummaryRow): InspectionSummary {
   return {
@@ -91,7 +107,12 @@ export function toInspectionSummary(row: SummaryRow): InspectionSummary {
 }
 
 export function toInspection(row: DetailRow): Inspection {
-  const { results, items, passThreshold, recipients } = row;
+  const { results, items, passThreshold } = row;
+  const summaryRecipients = row.summaryRecipients?.map((entry) => ({
+    ...entry,
+    isInSummary: true,
+  }));
+  const recipients = sortBy(unionBy(row.recipients, summaryRecipients, 'email'), 'email');
   return { ...toInspectionSummary(row), results, items, passThreshold, recipients };
 }
 
@@ -109,7 +130,13 @@ export async function listInspectionDetails(db: Queryable, scope: AccessScope, i
   if (ids.length === 0) return [];
   const { items, passThreshold } = templateVersions;
   const rows = await db
-    .select({ ...summaryColumns, results: inspections.results, items, passThreshold })
+    .select({
+      ...summaryColumns,
+      results: inspections.results,
+      items,
+      passThreshold,
+      summaryRecipients: DAILY_SUMMARY_RECIPIENTS,
+    })
     .from(inspections)
     .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
     .where(matchRecords(inspections, scope, ids));

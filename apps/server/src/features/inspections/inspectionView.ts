@@ -41,6 +41,8 @@ export interface InspectionView {
   passed: boolean;
   passThreshold: number;
   evaluation: InspectionEvaluation;
+  isInternal: boolean;
+  voiding: { voidedAt: string; authorName: string; reason: string } | null;
 }
 
 // Prepared once for each pool, because planning the joins takes longer than running them.
@@ -60,6 +62,9 @@ function prepareViewStatement(db: Database) {
       stored: inspections,
       version: pick(templateVersions, 'items', 'passThreshold'),
       isReleased: RELEASED_CONDITION,
+      voidedByName: sql<string | null>`(
+        select name from users author
+        where (author.org_id, author.id) = (inspections.org_id, inspections.voided_by_id))`,
     })
     .from(inspections)
     .innerJoin(organisations, eq(organisations.id, orgId))
@@ -89,6 +94,7 @@ export async function loadInspectionView(
     stored,
     version,
     isReleased,
+    voidedByName,
     area,
     inspector,
     sameNameUsers,
@@ -110,5 +116,13 @@ export async function loadInspectionView(
     groupName: area.groupName,
     inspectorLabel: getUserLabels(i18n.t, sameNameUsers).get(inspector.id) ?? inspector.name,
     evaluation: evaluateInspection(inspection, inspection.results),
+    isInternal: stored.isInternal,
+    voiding: stored.voidedAt
+      ? {
+          voidedAt: stored.voidedAt,
+          authorName: voidedByName ?? '',
+          reason: stored.voidReason ?? '',
+        }
+      : null,
   };
 }

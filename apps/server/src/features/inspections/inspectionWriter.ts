@@ -36,6 +36,10 @@ function rejectLocation({ siteId, areaId }: InspectionBody): never {
   throw new ApiError('unknown_reference', `siteId ${siteId} has no areaId ${areaId}`);
 }
 
+function listPendingRecipients(emails: string[]): Inspection['recipients'] {
+  return emails.map((email) => ({ email, status: 'pending' }));
+}
+
 /** Returns a function that scores and stores an inspection once, however often it is sent. */
 export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'clock'>) {
   const getTemplateVersion = createTemplateVersionCache(db);
@@ -93,10 +97,9 @@ export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'c
       return stored;
     }
 
-    const recipients = outcome.recipientEmails
-      .sort()
-      .map((email) => ({ email, status: 'pending' as const }));
+    const recipients = listPendingRecipients(outcome.recipientEmails);
+    const summaryRecipients = listPendingRecipients(outcome.summaryEmails);
     if (outcome.queuedCount > 0) emitAfterCommit(db, 'emailQueued');
-    return toInspection({ recipients, ...row, ...template });
+    return toInspection({ recipients, summaryRecipients, ...row, ...template });
   };
 }

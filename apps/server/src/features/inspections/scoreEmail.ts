@@ -7,15 +7,12 @@ import {
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { createRecipientScope } from '../../access/accessScope';
-import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
-import { emailLinkTokens, type EmailDeliveryRow } from '../../db/schema';
-import { createToken, hashToken } from '../auth/tokens';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { findRecipientLocale } from '../email/recipientLocale';
-import { isRecipientRemoved } from '../email/scoreDeliveries';
+import { findSkipReason } from '../email/recipientState';
 import { loadInspectionView } from './inspectionView';
+import { createRecipientLinks } from './recipientLinks';
 import {
   buildFailingItemsBlock,
   buildNoticeBlocks,
@@ -23,26 +20,16 @@ import {
   buildSectionScoresBlock,
 } from './scoreEmailBlocks';
 
-/** Only the token's hash is stored, so that a database dump holds no working link. */
-async function createRecipientLink(
-  { db, clock, settings }: AppContext,
-  { orgId, id: deliveryId }: EmailDeliveryRow,
-): Promise<string> {
-  const token = createToken();
-  await db
-    .insert(emailLinkTokens)
-    .values({ tokenHash: hashToken(token), orgId, deliveryId, createdAt: getTimestamp(clock) });
-  return `${settings.publicUrl}/r/${token}`;
-}
-
 export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
   const { db } = context;
   const { orgId, inspectionId } = delivery;
-  if (await isRecipientRemoved(db, delivery.id)) return 'recipient_removed';
+  const skipReason = await findSkipReason(db, delivery.id);
+  if (skipReason) return skipReason;
   const reader = { readerLocale: await findRecipientLocale(db, delivery) };
   const scope = createRecipientScope(orgId);
   const view = inspectionId && (await loadInspectionView(db, scope, inspectionId, reader));
-  if (!view) return 'obsolete';
+  if (!view || view.voiding) return 'obsolete';
+  const { preferencesUrl, getReportUrl } = await createRecipientLinks(context, delivery, [view.id]);
 
   const { i18n, evaluation, passThreshold, siteName } = view;
   const { t } = i18n;
@@ -74,7 +61,7 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
       {
         type: 'button',
         label: t('server.scoreEmail.button'),
-        url: await createRecipientLink(context, delivery),
+        url: getReportUrl(view.id),
       },
       ...buildNoticeBlocks(view),
       buildFailingItemsBlock(view),
@@ -90,5 +77,6 @@ export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
       },
     ],
     footer: t('server.scoreEmail.footer', { siteName, dayCount: RECIPIENT_LINK_DAY_COUNT }),
+    preferencesUrl,
   });
 };

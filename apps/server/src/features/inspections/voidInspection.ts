@@ -7,6 +7,7 @@ import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { inspections } from '../../db/schema';
 import { getInspection } from './inspectionQueries';
+import { withdrawScore } from './voidNotice';
 
 /** A repeated call changes nothing, so the first author and reason stay. */
 export async function voidInspection(
@@ -21,6 +22,7 @@ export async function voidInspection(
       .set({ voidedAt: getTimestamp(clock), voidedById: user.id, voidReason })
       .where(and(matchRecords(inspections, user, [id]), NOT_VOIDED_CONDITION));
     if (rowCount === 0) return;
+    await withdrawScore(transaction, clock, user.orgId, id);
     await recordChanges(transaction, user.orgId, [{ entity: 'inspection', entityId: id }]);
   });
   return getInspection(db, user, id);

@@ -18,6 +18,7 @@ interface LinkTarget {
   orgId: string;
   inspectionId: string;
   recipientEmail: string;
+  voidedAt: string | null;
 }
 
 /** Finds nothing for a token that is unknown, expired, or whose recipient has left the site. */
@@ -30,6 +31,7 @@ export async function findLinkTarget(
       orgId: inspections.orgId,
       inspectionId: inspections.id,
       recipientEmail: emailDeliveries.recipientEmail,
+      voidedAt: inspections.voidedAt,
     })
     .from(emailLinkTokens)
     .innerJoin(emailDeliveries, eq(emailDeliveries.id, emailLinkTokens.deliveryId))
@@ -37,20 +39,38 @@ export async function findLinkTarget(
       inspections,
       and(
         eq(inspections.orgId, emailDeliveries.orgId),
-        eq(inspections.id, emailDeliveries.inspectionId),
+        eq(
+          inspections.id,
+          sql`coalesce(${emailLinkTokens.inspectionId}, ${emailDeliveries.inspectionId})`,
+        ),
       ),
     )
     .innerJoin(sites, and(eq(sites.orgId, inspections.orgId), eq(sites.id, inspections.siteId)))
     .where(
       and(
         eq(emailLinkTokens.tokenHash, hashToken(token)),
-        eq(emailDeliveries.kind, 'score'),
+        eq(emailLinkTokens.purpose, 'report'),
         RELEASED_CONDITION,
         gt(emailLinkTokens.createdAt, getTimestamp(clock, -RECIPIENT_LINK_DAY_COUNT * DAY_MS)),
         sql`${emailDeliveries.recipientEmail} = any(${sites.recipientEmails})`,
       ),
     );
   return target;
+}
+
+/** Such a link does not expire, because an old e-mail must still let its reader unsubscribe. */
+export async function findPreferencesOwner(db: Queryable, token: string) {
+  const [owner] = await db
+    .select({ orgId: emailDeliveries.orgId, email: emailDeliveries.recipientEmail })
+    .from(emailLinkTokens)
+    .innerJoin(emailDeliveries, eq(emailDeliveries.id, emailLinkTokens.deliveryId))
+    .where(
+      and(
+        eq(emailLinkTokens.tokenHash, hashToken(token)),
+        eq(emailLinkTokens.purpose, 'preferences'),
+      ),
+    );
+  return owner;
 }
 
 export async function hasInspectionPhoto(

@@ -16,7 +16,7 @@ export interface Page {
   footer?: string;
 }
 
-function createMessagePage(i18n: ServerI18n, title: string, paragraphs: string[]): Page {
+export function createMessagePage(i18n: ServerI18n, title: string, paragraphs: string[]): Page {
   const content = html`<section class="card">
     <h1>${title}</h1>
     ${paragraphs.map((text) => html`<p>${text}</p>`)}

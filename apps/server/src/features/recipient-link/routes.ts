@@ -15,10 +15,12 @@ import { registerRequestLimit } from '../../http/requestLimit';
 import { createPhotoLoader } from '../photos/photoQueries';
 import { loadInspectionView } from '../inspections/inspectionView';
 import { listItemFixes } from '../work-orders/itemFixes';
+import { describeWithdrawal } from '../inspections/voidNotice';
 import { createInspectionPage } from './inspectionPage';
 import { findLinkTarget, hasInspectionPhoto } from './linkQueries';
 import { createNotFoundPage, createPageLayout, createUnavailablePage, type Page } from './pages';
 import { FONT_SUBSETS } from './pageStyles';
+import { createWithdrawnPage } from './withdrawnPage';
 
 const PREFIX = '/r';
 
@@ -35,8 +37,9 @@ function registerLinkRoutes(app: App, context: AppContext): void {
   const loadPhoto = createPhotoLoader(db);
   const layout = createPageLayout(PREFIX);
 
-  function sendPage(reply: FastifyReply, page: Page): FastifyReply {
+  function sendPage(reply: FastifyReply, page: Page, statusCode = 200): FastifyReply {
     return reply
+      .code(statusCode)
       .header('content-security-policy', layout.contentSecurityPolicy)
       .type('text/html; charset=utf-8')
       .send(layout.renderPage(page));
@@ -46,7 +49,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
   function sendErrorPage(reply: FastifyReply, statusCode: 404 | 503): FastifyReply {
     const language = resolveLanguage(getLanguagePreferences(reply.request));
     const createPage = statusCode === 404 ? createNotFoundPage : createUnavailablePage;
-    return sendPage(reply.code(statusCode), createPage(createI18n(SERVER_CATALOGUES[language])));
+    return sendPage(reply, createPage(createI18n(SERVER_CATALOGUES[language])), statusCode);
   }
 
   async function loadLinkedView(request: FastifyRequest, token: string) {
@@ -82,6 +85,8 @@ function registerLinkRoutes(app: App, context: AppContext): void {
     async (request, reply) => {
       const { token } = request.params;
       const view = await loadLinkedView(request, token);
+      const withdrawal = describeWithdrawal(view);
+      if (withdrawal) return sendPage(reply, createWithdrawnPage(withdrawal));
       const fixes = await listItemFixes(db, view.orgId, view.id);
       return sendPage(reply, createInspectionPage(view, fixes, `${PREFIX}/${token}`));
     },
@@ -98,8 +103,12 @@ function registerLinkRoutes(app: App, context: AppContext): void {
         response: createFileResponseSchema('application/pdf'),
       },
     },
-    async (request, reply) =>
-      sendInspectionPdf(db, reply, await loadLinkedView(request, request.params.token)),
+    async (request, reply) => {
+      const view = await loadLinkedView(request, request.params.token);
+      const withdrawal = describeWithdrawal(view);
+      if (withdrawal) return sendPage(reply, createWithdrawnPage(withdrawal), 410);
+      return sendInspectionPdf(db, reply, view);
+    },
   );
 
   app.get(
@@ -116,7 +125,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
     },
     async ({ params: { token, id }, query }, reply) => {
       const target = (await findLinkTarget(context, token)) ?? throwNotFound();
-      if (!(await hasInspectionPhoto(db, target, id))) throwNotFound();
+      if (target.voidedAt || !(await hasInspectionPhoto(db, target, id))) throwNotFound();
       const image = (await loadPhoto(target.orgId, id, query.size)) ?? throwNotFound();
       return reply.type('image/jpeg').send(image);
     },

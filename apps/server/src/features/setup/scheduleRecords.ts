@@ -89,11 +89,12 @@ export async function updateScheduledAreas(
   const today = await loadToday(transaction, clock, orgId);
   const changes: Change[] = [];
   for (const schedule of affected) {
-    const { memberships } = applySetupChange(schedule, setup, today);
-    if (isEqual(memberships, schedule.memberships)) continue;
+    const updated = applySetupChange(schedule, setup, today);
+    if (isEqual(updated, schedule)) continue;
+    const { memberships, pastTerms, isInternal } = updated;
     await transaction
       .update(schedules)
-      .set({ memberships })
+      .set({ memberships, pastTerms, isInternal })
       .where(matchRecords(schedules, scope, [schedule.id]));
     changes.push({ entity: 'schedule', entityId: schedule.id });
   }

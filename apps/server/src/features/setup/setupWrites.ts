@@ -23,6 +23,7 @@ import { areas, escalationRules, organisations, sites, users } from '../../db/sc
 import { createFieldIssue } from '../../fieldIssues';
 import { applyRecipientChange } from '../email/scoreDeliveries';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
+import { resolveRecipientSettings } from './recipientChoices';
 import { resolveRequestSettings } from './requestSettings';
 import { updateScheduledAreas } from './scheduleRecords';
 import {
@@ -100,7 +101,12 @@ export function saveSite(
     const [stored] = await listSites(transaction, createOrganisationScope(orgId), [id]);
     const clientName = await resolveClientName(transaction, input, stored);
     const requestSettings = await resolveRequestSettings(transaction, input, stored);
-    const site = { ...input, ...requestSettings, clientName };
+    const recipientSettings = await resolveRecipientSettings(
+      transaction,
+      input,
+      stored?.recipientSettings,
+    );
+    const site = { ...input, ...requestSettings, clientName, recipientSettings };
     assertNoLostUpdate(stored, site, expected);
     if (escalationRuleId !== null) {
       const reference = { orgId, ids: [escalationRuleId], path: 'escalationRuleId' };
@@ -110,8 +116,7 @@ export function saveSite(
       .insert(sites)
       .values(site)
       .onConflictDoUpdate({ target: [sites.orgId, sites.id], set: site });
-    const previousEmails = stored?.recipientEmails ?? [];
-    const emailChanges = await applyRecipientChange(transaction, clock, site, previousEmails);
+    const emailChanges = await applyRecipientChange(transaction, clock, site, stored);
     const scheduleChanges = await updateScheduledAreas(transaction, clock, orgId, {
       siteIds: [id],
     });

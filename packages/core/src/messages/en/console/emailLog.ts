@@ -32,6 +32,8 @@ export const emailLog = {
   },
   kinds: {
     score: 'Score',
+    daily_summary: 'Daily summary',
+    void_notice: 'Withdrawn inspection',
     work_order: 'Work order',
     escalation: 'Escalation',
     inactive_assignee: 'Work to reassign',
@@ -44,6 +46,7 @@ export const emailLog = {
   },
   skipReasons: {
     recipient_removed: 'This address was taken off the site’s list.',
+    unsubscribed: 'This recipient no longer gets these e-mails.',
     user_deactivated: 'This user was deactivated.',
     address_changed: 'This user’s address has changed.',
     obsolete: 'It was no longer needed.',

@@ -35,6 +35,8 @@ export const emailLog: Translation<typeof english.emailLog> = {
   },
   kinds: {
     score: 'Puntuación',
+    daily_summary: 'Resumen diario',
+    void_notice: 'Inspección retirada',
     work_order: 'Orden de trabajo',
     escalation: 'Escalamiento',
     inactive_assignee: 'Trabajo por reasignar',
@@ -47,6 +49,7 @@ export const emailLog: Translation<typeof english.emailLog> = {
   },
   skipReasons: {
     recipient_removed: 'Esta dirección se quitó de la lista del sitio.',
+    unsubscribed: 'Este destinatario ya no recibe estos correos.',
     user_deactivated: 'Este usuario fue desactivado.',
     address_changed: 'La dirección de este usuario cambió.',
     obsolete: 'Ya no era necesario.',

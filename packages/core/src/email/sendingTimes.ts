@@ -1,0 +1,29 @@
+import moment from 'moment-timezone';
+import { addDays, getCalendarDay, type DateRange } from '../reports';
+
+const SENDING_HOUR = 7;
+/** Leaves phones two days to upload the month's last inspections. */
+const REVIEW_DAY_OF_MONTH = 3;
+
+function getSendingTimeOfDay(timeMs: number, timeZone: string) {
+  return moment.tz(timeMs, timeZone).hour(SENDING_HOUR).startOf('hour');
+}
+
+/** Returns the last time at which daily summaries were due. */
+export function getLatestSummaryTimeMs(nowMs: number, timeZone: string): number {
+  const time = getSendingTimeOfDay(nowMs, timeZone);
+  return (time.isAfter(nowMs) ? time.subtract(1, 'day') : time).valueOf();
+}
+
+/** Returns the last time at which monthly reviews were due. */
+export function getLatestReviewTimeMs(nowMs: number, timeZone: string): number {
+  const time = getSendingTimeOfDay(nowMs, timeZone).date(REVIEW_DAY_OF_MONTH);
+  return (time.isAfter(nowMs) ? time.subtract(1, 'month') : time).valueOf();
+}
+
+/** Returns the calendar month before the one that contains `reviewTimeMs`. */
+export function getReviewedMonth(reviewTimeMs: number, timeZone: string): DateRange {
+  const getMonthStart = (date: string) => date.replace(/\d+$/, '01');
+  const to = addDays(getMonthStart(getCalendarDay(reviewTimeMs, timeZone)), -1);
+  return { from: getMonthStart(to), to };
+}

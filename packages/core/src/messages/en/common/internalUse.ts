@@ -1,0 +1,3 @@
+export const internalUse = {
+  notice: 'This inspection is internal. No recipient or client gets it.',
+} as const;

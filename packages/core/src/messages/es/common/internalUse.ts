@@ -1,0 +1,6 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/common/internalUse';
+
+export const internalUse: Translation<typeof english.internalUse> = {
+  notice: 'Esta inspección es interna. No llega a ningún destinatario ni cliente.',
+};
