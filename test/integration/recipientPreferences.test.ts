@@ -81,6 +81,16 @@ it('keeps an unsubscribe through saves, a removal, another encoding and a new si
   expect(await sendDueEmails(server)).toEqual([]);
 });
 
+it('keeps an unsubscribe when an import lists the address, at a stored site and a new one', async () => {
+  await scenario.postForm((await receiveScore()).unsubscribePath, ONE_CLICK);
+  await scenario.saveSite([]);
+
+  const text = `Site,Area,Recipients\nTest site,Hall,${email}\nDepot,Yard,${email}`;
+  await scenario.request('POST', '/admin/imports/areas', { text });
+
+  expect(await listSettings()).toMatchObject([{ deliveryMode: 'none' }, { deliveryMode: 'none' }]);
+});
+
 it('leaves the same address subscribed in another organisation', async () => {
   await scenario.postForm((await receiveScore()).unsubscribePath, ONE_CLICK);
   scenario = await createRecipientScenario(server);

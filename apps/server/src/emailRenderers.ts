@@ -5,6 +5,7 @@ import { renderEscalationEmail } from './features/escalation/escalationEmail';
 import { renderFormerInspectorEmail } from './features/inspections/formerInspectorEmail';
 import { renderScoreEmail } from './features/inspections/scoreEmail';
 import { renderVoidNotice } from './features/inspections/voidNotice';
+import { renderReviewEmail } from './features/recipient-emails/reviewEmail';
 import { renderSummaryEmail } from './features/recipient-emails/summaryEmail';
 import { renderMorningEmail } from './features/schedules/morningEmail';
 import { renderRequestFixedEmail } from './features/requests/fixedEmail';
@@ -15,6 +16,7 @@ import { renderNotificationEmail } from './features/work-orders/notificationEmai
 export const EMAIL_RENDERERS: EmailRenderers = {
   score: renderScoreEmail,
   daily_summary: renderSummaryEmail,
+  monthly_review: renderReviewEmail,
   void_notice: renderVoidNotice,
   work_order: renderNotificationEmail,
   escalation: renderEscalationEmail,

@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@tallywalk/core';
 import { emailDeliveries } from '../../../apps/server/src/db/schema';
 import { createTestOrganisation } from '../../support/factories';
+import { createRecipientScenario } from '../../support/recipientScenario';
 import { expect, setSwitches, test } from '../support';
 import {
+  getButton,
+  getDialogButton,
   getRow,
   getVisibleText,
   rateItems,
@@ -58,4 +61,39 @@ test('says that a withheld score waits for an admin', async ({ openPhone, server
   await expect(
     getVisibleText(phone, /^This score is waiting for an admin to send it/),
   ).toBeVisible();
+});
+
+test('says who gets a score and when, and marks it once it is voided', async ({
+  openPhone,
+  server,
+}) => {
+  const scenario = await createRecipientScenario(server);
+  const template = await scenario.createTemplate({ name: 'Spot check' });
+  const internalTemplate = await scenario.createTemplate({ name: 'Training', isInternal: true });
+  await scenario.saveSite([
+    { email: 'ana@example.org', deliveryMode: 'failures' },
+    { email: 'ben@example.org', deliveryMode: 'daily' },
+  ]);
+  const phone = await openPhone(scenario.inspector);
+  await startInspection(phone, { ...scenario, template });
+  await rateItems(phone, [1, 1]);
+  await getButton(phone, 'Submit').tap();
+  await expect(phone.getByRole('dialog')).toContainText(
+    'photos go to ana@example.org. It goes in the next daily summary for ben@example.org.',
+  );
+  await getDialogButton(phone, 'Submit').tap();
+  await expect(getVisibleText(phone, 'Sent')).toBeVisible();
+  await expect(getVisibleText(phone, 'Next daily summary')).toBeVisible();
+
+  await setSwitches(phone, { airplaneMode: true });
+  await scenario.voidInspection((await scenario.getJson('/inspections')).inspections[0]);
+  await setSwitches(phone, { airplaneMode: false });
+  await expect(getVisibleText(phone, /^Voided by Test supervisor/)).toBeVisible();
+  await getButton(phone, 'Home').tap();
+  await expect(getVisibleText(phone, 'Voided')).toBeVisible();
+
+  await startInspection(phone, { ...scenario, template: internalTemplate });
+  await rateItems(phone, [1, 1]);
+  await getButton(phone, 'Submit').tap();
+  await expect(phone.getByRole('dialog')).toContainText('No recipient or client gets it.');
 });

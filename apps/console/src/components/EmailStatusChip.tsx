@@ -13,12 +13,15 @@ const TONE_BY_STATE: Record<DeliveryStatus | 'retrying', Tone> = {
 interface EmailStatusChipProps {
   status: DeliveryStatus;
   willRetry?: boolean;
+  isInSummary?: boolean;
 }
 
-export function EmailStatusChip({ status, willRetry }: EmailStatusChipProps) {
+export function EmailStatusChip({ status, willRetry, isInSummary }: EmailStatusChipProps) {
   const { t } = useI18n();
   const state = willRetry ? 'retrying' : status;
-  return (
-    <StatusChip tone={TONE_BY_STATE[state]}>{t(`console.emailLog.statuses.${state}`)}</StatusChip>
-  );
+  const label =
+    isInSummary && state !== 'skipped'
+      ? t(`common.dailySummary.statuses.${state}`)
+      : t(`console.emailLog.statuses.${state}`);
+  return <StatusChip tone={TONE_BY_STATE[state]}>{label}</StatusChip>;
 }

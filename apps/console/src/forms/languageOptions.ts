@@ -20,7 +20,7 @@ export function listLanguageOptions(automaticLabel: string) {
 }
 
 /** The locales of one language share an option. */
-export function getLanguageOptionValue(user: User | undefined): string {
+export function getLanguageOptionValue(user: Pick<User, 'locale'> | undefined): string {
   return user?.locale ? getLanguageLocale(LOCALE_SETTINGS[user.locale].language) : AUTOMATIC_LOCALE;
 }
 

@@ -94,5 +94,12 @@ export function createDraftRepository(records: RecordStore) {
     headers.deleteRecord(draftId);
   }
 
-  return { getDrafts, createDraft, saveResults, redateDrafts, deleteDraft };
+  return {
+    getHeader: headers.getRecord,
+    getDrafts,
+    createDraft,
+    saveResults,
+    redateDrafts,
+    deleteDraft,
+  };
 }

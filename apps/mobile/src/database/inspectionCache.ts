@@ -4,11 +4,15 @@ import {
   inspectionSchema,
   type InspectionSummary,
   inspectionSummarySchema,
+  isVoided,
   LIMITS,
 } from '@tallywalk/core';
+import differenceBy from 'lodash/differenceBy.js';
 import groupBy from 'lodash/groupBy.js';
+import intersectionBy from 'lodash/intersectionBy.js';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
+import reject from 'lodash/reject.js';
 import sum from 'lodash/sum.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
@@ -100,10 +104,30 @@ export function createInspectionCache(records: RecordStore, userId: string) {
     }
   }
 
+  /** Reads the stored days, newest first, until it finds one. */
+  function findLatestCounted(targetKey: string): InspectionSummary | undefined {
+    for (const day of [...days.getIds()].sort().reverse()) {
+      const match = days
+        .getRecord(day)
+        ?.find((summary) => getTargetKey(summary) === targetKey && !isVoided(summary));
+      if (match) return match;
+    }
+    return undefined;
+  }
+
+  /** Call it after `putDays`, from which a voided inspection's predecessor is read. */
   function putLatestInspections(summaries: readonly InspectionSummary[]): void {
     for (const [areaId, group] of Object.entries(groupBy(summaries, 'areaId'))) {
       const stored = latestByArea.getRecord(areaId);
-      const merged = uniqBy(mergeNewestFirst(group.map(toLatestInspection), stored), 'templateId');
+      const voided = intersectionBy(group.filter(isVoided), stored ?? [], 'id');
+      const predecessors = voided.flatMap(
+        (summary) => findLatestCounted(getTargetKey(summary)) ?? [],
+      );
+      const added = [...reject(group, isVoided), ...predecessors].map(toLatestInspection);
+      const merged = uniqBy(
+        mergeNewestFirst(added, differenceBy(stored, voided, 'id')),
+        'templateId',
+      );
       if (!isEqual(merged, stored)) latestByArea.putRecord(areaId, merged);
     }
   }
@@ -137,12 +161,13 @@ export function createInspectionCache(records: RecordStore, userId: string) {
     // A summary alone may outdate the recipients of a stored detail, which is then fetched again.
     for (const entry of inspections) if (!('results' in entry)) details.deleteRecord(entry.id);
     putDetails(inspections.filter((inspection) => 'results' in inspection));
+    const dayIndex = putDays(summaries);
     putLatestInspections(summaries);
     const { newest, ownNewestByTarget } = index.getValue();
     const ownSummaries = summaries.filter((summary) => summary.inspectorId === userId);
     const ownNewest = uniqBy(mergeNewestFirst(ownSummaries, ownNewestByTarget), getTargetKey);
     index.setValue({
-      ...putDays(summaries),
+      ...dayIndex,
       newest: mergeNewestFirst(summaries, newest).slice(0, RECENT_INSPECTION_COUNT),
       ownNewestByTarget: ownNewest.slice(0, RECENT_TARGET_COUNT),
     });

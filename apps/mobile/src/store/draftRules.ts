@@ -7,7 +7,9 @@ import {
   HOUR_MS,
   inspectionBodySchema,
   type ItemResult,
+  listScoreRecipients,
   type Score,
+  type Site,
 } from '@tallywalk/core';
 import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
@@ -21,7 +23,7 @@ const STALE_DRAFT_AGE_MS = 12 * HOUR_MS;
 interface SubmissionContext {
   score: Score;
   inspectorId: string;
-  recipientEmails: readonly string[];
+  site: Site | undefined;
   submittedAt: string;
 }
 
@@ -75,15 +77,30 @@ export function findSubmitProblem(draft: DraftRecord): SubmitProblem | null {
   return findSubmitBlocker(evaluateInspection(template, results));
 }
 
+/** Returns who would get the score if the draft were submitted now. */
+export function listDraftRecipients(
+  { template, progress }: Pick<Draft, 'template' | 'progress'>,
+  site: Site | undefined,
+) {
+  const { score, failedCriticalItemIds } = progress;
+  const { isInternal } = template;
+  return listScoreRecipients(site, {
+    passed: score?.passed ?? false,
+    failedCriticalItemIds,
+    isInternal,
+  });
+}
+
 /** Parses with the server's schema, so the phone cannot queue what the server would refuse. */
 export function buildSubmission(
   { id, siteId, areaId, template, startedAt, results, progress }: Draft,
-  { score, inspectorId, recipientEmails, submittedAt }: SubmissionContext,
+  { score, inspectorId, site, submittedAt }: SubmissionContext,
 ): { header: InspectionHeader; payload: InspectionPayload } {
   const { id: templateId, version: templateVersion, orgId, items, passThreshold } = template;
   const fields = { siteId, areaId, templateId, templateVersion, startedAt, submittedAt };
   const body = inspectionBodySchema.parse({ ...fields, results });
-  const recipients = recipientEmails.map((email) => ({ email, status: 'pending' as const }));
+  const recipients = listDraftRecipients({ template, progress }, site);
+  const immediateRecipients = recipients.filter(({ isInSummary }) => !isInSummary);
   return {
     payload: { entity: 'inspection', body, items, passThreshold },
     header: {
@@ -97,7 +114,7 @@ export function buildSubmission(
       failedCriticalItemIds: progress.failedCriticalItemIds,
       isPartial: progress.isPartial,
       ...(template.isInternal && { isInternal: true }),
-      emailStatus: combineEmailStatuses(recipients.map((recipient) => recipient.status)),
+      emailStatus: combineEmailStatuses(immediateRecipients.map((recipient) => recipient.status)),
       recipients,
       updatedAt: submittedAt,
     },

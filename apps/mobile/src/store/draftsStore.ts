@@ -135,7 +135,7 @@ export function createDraftsStore(context: StoreContext) {
     const { header, payload } = buildSubmission(draft, {
       score,
       inspectorId: getAccount().user.id,
-      recipientEmails: cache.sites.getRecord(draft.siteId)?.recipientEmails ?? [],
+      site: cache.sites.getRecord(draft.siteId),
       submittedAt: createdAt,
     });
     const area = cache.areas.getRecord(draft.areaId);

@@ -3,10 +3,12 @@ import {
   getItemOutcomes,
   hasSite,
   type InspectionSummary,
+  isVoided,
 } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
+import reject from 'lodash/reject.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {
@@ -67,7 +69,7 @@ export function createInspectionsStore(context: StoreContext) {
     const recentTargets = uniqBy([...own, ...ownNewestByTarget], getTargetKey)
       .filter(isRepeatable)
       .map(({ siteId, areaId, templateId }) => ({ siteId, areaId, templateId }));
-    const getOwnByAreaId = once(() => groupBy(own, 'areaId'));
+    const getOwnByAreaId = once(() => groupBy(reject(own, isVoided), 'areaId'));
     const getLatestInspections = (areaId: string) =>
       mergeNewestFirst<LatestInspection>(
         getOwnByAreaId()[areaId] ?? [],

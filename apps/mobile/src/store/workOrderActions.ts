@@ -85,6 +85,12 @@ export function createWorkOrderActions(
     return siteId !== undefined && siteId !== order.siteId ? { areaId: null } : {};
   }
 
+  /** Looks at this phone's own work only, since the server knows the rest. */
+  function isInternalInspection(inspectionId: string): boolean | undefined {
+    const submitted = work.queue.getItem(inspectionId)?.inspection;
+    return (submitted ?? work.drafts.getHeader(inspectionId)?.template)?.isInternal;
+  }
+
   function enqueueWrite(entityId: string, body: WorkOrderBody): WorkOrderResult {
     if (!getAccount().user.active) return { ok: false, errorCode: 'not_allowed' };
     if (exceedsHistoryLimit(entityId, body)) return { ok: false, errorCode: 'history_full' };
@@ -110,7 +116,11 @@ export function createWorkOrderActions(
       const dueAt = fields.dueAt ?? calculateDueAt(context, fields, writeContext.nowMs);
       const { data, error } = formSchema.safeParse({ ...fields, dueAt });
       if (error) return getInputFailure(error);
-      const body = buildCreateWrite({ ...data, inspectionId, itemId }, writeContext);
+      const isInspectionInternal = inspectionId ? isInternalInspection(inspectionId) : undefined;
+      const body = buildCreateWrite(
+        { ...data, inspectionId, itemId, isInspectionInternal },
+        writeContext,
+      );
       return enqueueWrite(id, body);
     },
 

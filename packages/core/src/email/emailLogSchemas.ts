@@ -5,6 +5,7 @@ import { EMAIL_STATUSES } from '../inspections';
 export const EMAIL_KINDS = [
   'score',
   'daily_summary',
+  'monthly_review',
   'void_notice',
   'work_order',
   'escalation',

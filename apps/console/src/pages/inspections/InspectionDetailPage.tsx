@@ -1,6 +1,7 @@
 import { Button, Stack } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { mdiDownload } from '@mdi/js';
-import { type Inspection, isStaff } from '@tallywalk/core';
+import { hasPermission, type Inspection, isStaff, isVoided } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { createInspectionQuery } from '../../api/inspections';
@@ -19,6 +20,8 @@ import { InspectionSummaryCard } from './InspectionSummaryCard';
 import { InspectionWorkOrdersCard } from './InspectionWorkOrdersCard';
 import { ItemOutcomesCard } from './ItemOutcomesCard';
 import { RecipientsCard } from './RecipientsCard';
+import { VoidDialog } from './VoidDialog';
+import { VoidNotice } from './VoidNotice';
 
 function createListLink(t: ConsoleTranslate) {
   return { to: '/inspections', label: t('console.navigation.inspections') };
@@ -29,6 +32,7 @@ function InspectionDetail({ inspection }: { inspection: Inspection }) {
   const { getSiteName, getAreaName } = useNames();
   const { role } = useCurrentUser();
   const download = useDownload();
+  const [isVoidDialogOpen, voidDialog] = useDisclosure();
   useReferencedRecords([inspection]);
   const { id, siteId, areaId } = inspection;
   return (
@@ -48,15 +52,24 @@ function InspectionDetail({ inspection }: { inspection: Inspection }) {
         }
         backLink={createListLink(t)}
         actions={
-          <Button
-            leftSection={<Icon path={mdiDownload} />}
-            loading={download.isPending}
-            onClick={() => download.mutate(`/inspections/${id}/pdf`)}
-          >
-            {t('console.downloads.pdf')}
-          </Button>
+          <>
+            {hasPermission(role, 'voidInspections') && !isVoided(inspection) && (
+              <Button variant="outline" onClick={voidDialog.open}>
+                {t('console.voiding.open')}
+              </Button>
+            )}
+            <Button
+              leftSection={<Icon path={mdiDownload} />}
+              loading={download.isPending}
+              onClick={() => download.mutate(`/inspections/${id}/pdf`)}
+            >
+              {t('console.downloads.pdf')}
+            </Button>
+          </>
         }
       />
+      {isVoidDialogOpen && <VoidDialog inspection={inspection} onClose={voidDialog.close} />}
+      <VoidNotice inspection={inspection} />
       <InspectionSummaryCard inspection={inspection} />
       {isStaff(role) ? (
         <SplitLayout>

@@ -7,6 +7,7 @@ import {
   formatScore,
   getResultNotices,
   type Inspection,
+  isVoided,
 } from '@tallywalk/core';
 import upperFirst from 'lodash/upperFirst.js';
 import { DetailList } from '../../components/DetailList';
@@ -24,6 +25,7 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
   const evaluation = evaluateInspection(inspection, results);
   const passColour = evaluation.isPartial ? 'orange' : 'green';
   const colour = passed ? passColour : 'red';
+  const isCounted = !isVoided(inspection);
   return (
     <SectionCard>
       <Group gap="lg" align="stretch">
@@ -32,16 +34,16 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
           gap={0}
           justify="center"
           p="md"
-          bg={`${colour}.0`}
-          c={colour}
+          bg={isCounted ? `${colour}.0` : 'var(--colour-card)'}
+          c={isCounted ? colour : 'dimmed'}
           bdrs="sm"
         >
           <Group gap="0 12px" align="baseline">
-            <Text fz={44} fw={700} lh={1.2}>
+            <Text fz={44} fw={700} lh={1.2} td={isCounted ? undefined : 'line-through'}>
               {formatScore(inspection.scorePercent)}
             </Text>
             <Text size="xl" fw={700}>
-              {formatResult(i18n, inspection)}
+              {isCounted ? formatResult(i18n, inspection) : t('common.voiding.voided')}
             </Text>
           </Group>
           <Text size="sm" fw={500}>

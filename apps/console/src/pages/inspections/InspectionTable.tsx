@@ -1,7 +1,9 @@
 import { Flex, Text } from '@mantine/core';
-import { formatProgress, formatScore, type InspectionListEntry } from '@tallywalk/core';
+import { mdiCancel } from '@mdi/js';
+import { formatProgress, formatScore, type InspectionListEntry, isVoided } from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
+import { InternalChip } from '../../components/InternalChip';
 import { StatusChip } from '../../components/StatusChip';
 import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -19,9 +21,10 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
     {
       header: t('console.inspections.location'),
       width: '30%',
-      renderCell: ({ id, siteId, areaId, submittedAt }) => (
+      renderCell: ({ id, siteId, areaId, submittedAt, isInternal }) => (
         <>
           <RowLink to={`/inspections/${id}`}>{getAreaName(areaId)}</RowLink>
+          {isInternal && <InternalChip />}
           <CellDetail>{getSiteName(siteId)}</CellDetail>
           <CellDetail hiddenFrom="sm">{formatRelativeTime(submittedAt, nowMs)}</CellDetail>
         </>
@@ -67,11 +70,20 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
             align={{ base: 'flex-end', xs: 'center' }}
             gap="2px 6px"
           >
-            <Text fw={700} miw="3rem" flex="none">
+            <Text
+              fw={700}
+              miw="3rem"
+              flex="none"
+              {...(isVoided(entry) && { c: 'dimmed', td: 'line-through' })}
+            >
               {formatScore(entry.scorePercent)}
             </Text>
 
-            <ResultChip result={entry} />
+            {isVoided(entry) ? (
+              <StatusChip icon={mdiCancel}>{t('common.voiding.voided')}</StatusChip>
+            ) : (
+              <ResultChip result={entry} />
+            )}
           </Flex>
           {entry.isPartial && (
             <CellDetail>{formatProgress(i18n, entry.answeredCount, entry.itemCount)}</CellDetail>

@@ -1,5 +1,5 @@
 import { Alert, Button, Group, Text } from '@mantine/core';
-import { canSendScore, hasPermission, type Inspection } from '@tallywalk/core';
+import { canSendScore, hasPermission, type Inspection, listScoreRecipients } from '@tallywalk/core';
 import { useState } from 'react';
 import { useRefreshSetupData, useSetupData } from '../../api/bootstrap';
 import { useCurrentUser } from '../../api/session';
@@ -14,7 +14,17 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
   const { t } = useI18n();
   const { role } = useCurrentUser();
   const isAdmin = hasPermission(role, 'manageSetup');
-  const siteEmails = useSetupData().siteById.get(inspection.siteId)?.recipientEmails ?? [];
+  const site = useSetupData().siteById.get(inspection.siteId);
+  const siteEmails = site?.recipientEmails ?? [];
+  // A summary does not repeat a score that its recipient already has.
+  const nextRecipients = listScoreRecipients(site, inspection).filter(
+    ({ email, isInSummary }) =>
+      !isInSummary || inspection.recipients.every((entry) => entry.email !== email),
+  );
+  const unsentText =
+    siteEmails.length > 0
+      ? t('console.scoreEmails.notSent')
+      : t('console.scoreEmails.noRecipients');
   const isWaitingForAdmin = inspection.isScoreWithheld && siteEmails.length > 0;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const refreshSetupData = useRefreshSetupData();
@@ -34,16 +44,14 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
       )}
       {!isWaitingForAdmin && inspection.recipients.length === 0 && (
         <Text c="dimmed">
-          {siteEmails.length > 0
-            ? t('console.scoreEmails.notSent')
-            : t('console.scoreEmails.noRecipients')}
+          {inspection.isInternal ? t('common.internalUse.notice') : unsentText}
         </Text>
       )}
       <DividedList>
-        {inspection.recipients.map(({ email, status, willRetry }) => (
-          <Group component="li" key={email} justify="space-between" wrap="nowrap" gap="xs">
+        {inspection.recipients.map(({ email, ...state }) => (
+          <Group component="li" key={email} justify="space-between" gap="4px 10px">
             <Text size="sm">{email}</Text>
-            <EmailStatusChip status={status} willRetry={willRetry} />
+            <EmailStatusChip {...state} />
           </Group>
         ))}
       </DividedList>
@@ -52,7 +60,7 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
           <TextLink to="/emails?status=failed">{t('console.scoreEmails.logLink')}</TextLink>
         </Text>
       )}
-      {siteEmails.length > 0 && canSendScore(role, inspection) && (
+      {nextRecipients.length > 0 && canSendScore(role, inspection) && (
         <Button variant="outline" fullWidth mt="sm" data-print="hidden" onClick={openDialog}>
           {t('console.scoreEmails.send')}
         </Button>
@@ -60,7 +68,7 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
       {isDialogOpen && (
         <SendScoreDialog
           inspectionId={inspection.id}
-          recipientEmails={siteEmails}
+          recipients={nextRecipients}
           onClose={() => setIsDialogOpen(false)}
         />
       )}

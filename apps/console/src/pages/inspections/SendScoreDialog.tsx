@@ -1,8 +1,9 @@
-import { Text } from '@mantine/core';
-import type { QueuedEmailsReply } from '@tallywalk/core';
+import { Group, Text } from '@mantine/core';
+import type { Inspection, QueuedEmailsReply } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestJson } from '../../api/client';
 import { DividedList } from '../../components/DividedList';
+import { EmailStatusChip } from '../../components/EmailStatusChip';
 import { showError, showSuccess } from '../../components/notifications';
 import { FormDialog } from '../../forms/FormDialog';
 import { useI18n } from '../../hooks/useI18n';
@@ -10,11 +11,11 @@ import { EMAIL_LOG_KEY } from '../setup/email-log/emailLogQuery';
 
 interface SendScoreDialogProps {
   inspectionId: string;
-  recipientEmails: string[];
+  recipients: Inspection['recipients'];
   onClose: () => void;
 }
 
-export function SendScoreDialog({ inspectionId, recipientEmails, onClose }: SendScoreDialogProps) {
+export function SendScoreDialog({ inspectionId, recipients, onClose }: SendScoreDialogProps) {
   const { t } = useI18n();
   const queryClient = useQueryClient();
   const sendScore = useMutation({
@@ -43,10 +44,11 @@ export function SendScoreDialog({ inspectionId, recipientEmails, onClose }: Send
     >
       <Text>{t('console.scoreEmails.dialog.text')}</Text>
       <DividedList>
-        {recipientEmails.map((email) => (
-          <Text component="li" key={email} size="sm">
-            {email}
-          </Text>
+        {recipients.map(({ email, ...state }) => (
+          <Group component="li" key={email} justify="space-between" gap="4px 10px">
+            <Text size="sm">{email}</Text>
+            {state.isInSummary && <EmailStatusChip {...state} />}
+          </Group>
         ))}
       </DividedList>
     </FormDialog>

@@ -3,6 +3,8 @@ import {
   formatResult,
   formatScore,
   hasCriticalFailure,
+  type InspectionSummary,
+  isVoided,
   RADII,
   type ResultFlags,
 } from '@tallywalk/core';
@@ -49,10 +51,18 @@ export const Chip = memo(function Chip({
   );
 });
 
+type ChipResult = ResultFlags & Pick<InspectionSummary, 'voidedAt'>;
+
+function VoidedChip() {
+  const { t } = useI18n();
+  return <Chip tone="neutral" icon="cancel" label={t('common.voiding.voided')} />;
+}
+
 /** For a list row. "Critical" and "Partial" go below the score, so that the row's title keeps its width. */
-export function ScoreChip(result: ResultFlags & { scorePercent: number }) {
+export function ScoreChip(result: ChipResult & { scorePercent: number }) {
   const { t } = useI18n();
   const { isLargeText } = useTheme();
+  if (isVoided(result)) return <VoidedChip />;
   const { scorePercent, passed, isPartial } = result;
   const isCritical = hasCriticalFailure(result);
   const scoreChip = (
@@ -77,8 +87,9 @@ export function ScoreChip(result: ResultFlags & { scorePercent: number }) {
   );
 }
 
-export function BandChip(result: ResultFlags) {
+export function BandChip(result: ChipResult) {
   const i18n = useI18n();
+  if (isVoided(result)) return <VoidedChip />;
   const { passed } = result;
   return (
     <Chip

@@ -14,15 +14,17 @@ const CHIP_BY_STATE: Record<EmailStatus | 'retrying', Omit<ChipProps, 'label'>> 
 export function RecipientsCard({ inspection }: { inspection: Inspection }) {
   const { t } = useI18n();
   const styles = useStyles();
-  const { recipients, siteId, isScoreWithheld } = inspection;
+  const { recipients, siteId, isScoreWithheld, isInternal } = inspection;
   const unsentText = isScoreWithheld
     ? t('phone.inspectionDetail.withheld')
     : t('phone.inspectionDetail.notEmailed');
   const siteEmails = useSetup((state) => state.siteById.get(siteId)?.recipientEmails);
-  if (!useHasSite(siteId)) {
+  if (!useHasSite(siteId) || isInternal) {
     return (
       <Card>
-        <AppText color="mutedText">{t('phone.access.formerSiteDraft')}</AppText>
+        <AppText color="mutedText">
+          {isInternal ? t('common.internalUse.notice') : t('phone.access.formerSiteDraft')}
+        </AppText>
       </Card>
     );
   }
@@ -33,19 +35,23 @@ export function RecipientsCard({ inspection }: { inspection: Inspection }) {
           {siteEmails?.length ? unsentText : t('phone.inspections.noRecipients')}
         </AppText>
       )}
-      {recipients.map(({ email, status, willRetry }) => {
+      {recipients.map(({ email, status, willRetry, isInSummary }) => {
         const state = willRetry ? 'retrying' : status;
         return (
           <View key={email} accessible style={styles.recipient}>
             <AppText style={styles.recipientEmail}>{email}</AppText>
             <Chip
               {...CHIP_BY_STATE[state]}
-              label={t(`phone.inspectionDetail.emailStatuses.${state}`)}
+              label={
+                isInSummary
+                  ? t(`common.dailySummary.statuses.${state}`)
+                  : t(`phone.inspectionDetail.emailStatuses.${state}`)
+              }
             />
           </View>
         );
       })}
-      {recipients.some(({ status }) => status === 'failed') && (
+      {recipients.some(({ status, isInSummary }) => status === 'failed' && !isInSummary) && (
         <AppText variant="caption">{t('phone.inspectionDetail.emailFailedHint')}</AppText>
       )}
     </Card>

@@ -1,4 +1,4 @@
-import { formatScore, type Score } from '@tallywalk/core';
+import { formatScore, type InspectionSummary } from '@tallywalk/core';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '../../components';
@@ -8,9 +8,14 @@ import { useStyles } from './inspectionDetailStyles';
 const RING = { cx: 50, cy: 50, r: 45, strokeWidth: 9, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
-export function ScoreRing({ scorePercent, passed }: Pick<Score, 'scorePercent' | 'passed'>) {
+export function ScoreRing({
+  scorePercent,
+  passed,
+  voidedAt,
+}: Pick<InspectionSummary, 'scorePercent' | 'passed' | 'voidedAt'>) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const bandColor = passed ? colors.success : colors.error;
   return (
     <View style={styles.ring}>
       <View aria-hidden style={styles.ringArcs}>
@@ -18,13 +23,15 @@ export function ScoreRing({ scorePercent, passed }: Pick<Score, 'scorePercent' |
           <Circle {...RING} stroke={colors.border} />
           <Circle
             {...RING}
-            stroke={passed ? colors.success : colors.error}
+            stroke={voidedAt ? colors.border : bandColor}
             strokeDasharray={[(CIRCUMFERENCE * scorePercent) / 100, CIRCUMFERENCE]}
             strokeLinecap="round"
           />
         </Svg>
       </View>
-      <AppText variant="title">{formatScore(scorePercent)}</AppText>
+      <AppText variant="title" style={voidedAt ? styles.voidedScore : undefined}>
+        {formatScore(scorePercent)}
+      </AppText>
     </View>
   );
 }

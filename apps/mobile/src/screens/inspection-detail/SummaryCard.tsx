@@ -12,6 +12,7 @@ import {
   ChipRow,
   Icon,
   joinDetails,
+  Notice,
   SyncStateChip,
   type IconName,
 } from '../../components';
@@ -38,7 +39,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
   return (
     <Card>
       <View style={styles.summary}>
-        <ScoreRing scorePercent={inspection.scorePercent} passed={inspection.passed} />
+        <ScoreRing {...inspection} />
         <View style={styles.summaryText}>
           <View>
             <AppText role="heading" aria-level={2} variant="heading">
@@ -52,6 +53,7 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
           </ChipRow>
         </View>
       </View>
+      <VoidNotice {...inspection} />
       <View style={styles.details}>
         <DetailLine icon="account-outline" text={joinDetails(inspectorName, submittedAt)} />
         {templateName && <DetailLine icon="clipboard-text-outline" text={templateName} />}
@@ -70,6 +72,19 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
         )}
       </View>
     </Card>
+  );
+}
+
+function VoidNotice({ voidedAt, voidedById = '', voidReason }: InspectionSummary) {
+  const { t, formatDateTime } = useI18n();
+  const name = useSetup((state) => state.getUserLabels(t).get(voidedById) ?? '');
+  if (!voidedAt) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t('common.voiding.byline', { name, time: formatDateTime(voidedAt) })}
+      message={`${t('common.voiding.reason', { reason: voidReason ?? '' })}\n${t('common.voiding.effect')}`}
+    />
   );
 }
 

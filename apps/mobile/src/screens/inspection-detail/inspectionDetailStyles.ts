@@ -15,6 +15,7 @@ export const useStyles = createThemedStyles(({ colors, fontScale, isLargeText })
     justifyContent: 'center',
   },
   ringArcs: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },
+  voidedScore: { color: colors.mutedText, textDecorationLine: 'line-through' },
   details: { gap: 6, marginTop: 4, paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
   detailLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   detailText: { flex: 1 },

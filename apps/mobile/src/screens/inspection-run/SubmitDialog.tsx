@@ -1,10 +1,4 @@
-import {
-  evaluateInspection,
-  formatProgress,
-  formatScore,
-  type Score,
-  type Translate,
-} from '@tallywalk/core';
+import { evaluateInspection, formatProgress, formatScore, type Score } from '@tallywalk/core';
 import { View } from 'react-native';
 import {
   AppDialog,
@@ -17,21 +11,11 @@ import {
   joinDetails,
   ResultNotices,
 } from '../../components';
-import { useHasSite, useI18n, useLocationNames, useSetup } from '../../hooks';
+import { useI18n, useLocationNames } from '../../hooks';
 import type { Draft } from '../../store/draftsState';
 import { useStyles } from './inspectionRunStyles';
 import { SubmitButtons, type SubmitButtonsProps } from './SubmitButtons';
-
-const LISTED_RECIPIENT_COUNT = 3;
-
-function describeRecipients(t: Translate<'phone'>, allEmails: readonly string[] = []): string {
-  if (allEmails.length === 0) return t('phone.inspectionRun.noRecipients');
-  const emails = allEmails.slice(0, LISTED_RECIPIENT_COUNT).join(', ');
-  const unlistedCount = allEmails.length - LISTED_RECIPIENT_COUNT;
-  return unlistedCount > 0
-    ? t('phone.inspectionRun.recipientsAndOthers', { emails, count: unlistedCount })
-    : t('phone.inspectionRun.recipients', { emails });
-}
+import { useRecipientsText } from './useRecipientsText';
 
 interface SubmitDialogProps extends SubmitButtonsProps {
   draft: Draft;
@@ -43,10 +27,7 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...buttonProps }: Su
   const { t } = useI18n();
   const styles = useStyles();
   const { siteName, areaName } = useLocationNames(draft);
-  const recipientEmails = useSetup((state) => state.siteById.get(draft.siteId)?.recipientEmails);
-  const recipientsText = useHasSite(draft.siteId)
-    ? describeRecipients(t, recipientEmails)
-    : t('phone.access.formerSiteDraft');
+  const recipientsText = useRecipientsText(draft);
   const { itemCount, answeredCount, failingCount, unratedCount } = draft.progress;
   const hasStaffNotes = draft.results.some(({ staffNote }) => staffNote.trim() !== '');
 

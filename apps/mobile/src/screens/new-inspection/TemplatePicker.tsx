@@ -43,6 +43,7 @@ export function TemplatePicker({ areaId, onPick }: TemplatePickerProps) {
           icon="clipboard-text-outline"
           title={template.name}
           subtitle={joinDetails(
+            template.isInternal && t('common.internalUse.label'),
             t('phone.newInspection.itemCount', { count: template.items.length }),
             t('phone.inspections.passMark', { passThreshold: template.passThreshold }),
           )}

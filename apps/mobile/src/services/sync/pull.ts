@@ -57,7 +57,7 @@ function mergeHeader(
 ): InspectionHeader {
   if ('results' in changed) return toInspectionHeader(changed);
   const recipients = stored.recipients.map((recipient) =>
-    recipient.status === 'sent'
+    recipient.status === 'sent' || recipient.isInSummary
       ? recipient
       : { email: recipient.email, status: changed.emailStatus || recipient.status },
   );

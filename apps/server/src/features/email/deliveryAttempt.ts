@@ -19,6 +19,7 @@ const RETRY_DELAYS_MS_BY_KIND: Partial<Record<EmailKind, number[]>> = {
   test: [],
   // These are still of use after an outage of the mail server.
   daily_summary: LONG_RETRY_DELAYS_MS,
+  monthly_review: LONG_RETRY_DELAYS_MS,
   void_notice: LONG_RETRY_DELAYS_MS,
 };
 const OUTAGE_RETRY_DELAY_MS = 2000;

@@ -1,11 +1,13 @@
-import { getCalendarDay, getLatestSummaryTimeMs } from '@tallywalk/core';
+import { getCalendarDay, getLatestReviewTimeMs, getLatestSummaryTimeMs } from '@tallywalk/core';
 import { and, eq, lt } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { organisations, recipientEmailRuns } from '../../db/schema';
+import { queueReviews } from './reviewQueue';
 import { queueSummaries } from './summaryQueue';
 
 const PERIODIC_EMAILS = [
   { kind: 'daily_summary', getDueTimeMs: getLatestSummaryTimeMs, queueRun: queueSummaries },
+  { kind: 'monthly_review', getDueTimeMs: getLatestReviewTimeMs, queueRun: queueReviews },
 ] as const;
 
 async function queueDueRuns(

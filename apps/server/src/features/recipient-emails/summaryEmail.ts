@@ -1,43 +1,41 @@
 import {
-  calculateAverageScore,
   formatResult,
   formatScore,
   getAreaLabel,
   hasCriticalFailure,
   RECIPIENT_LINK_DAY_COUNT,
+  sumTotals,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { createReaderI18n, type ServerI18n } from '../../i18n';
-import { renderEmail, type EmailBlock } from '../email/layout';
+import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { findRecipientLocale } from '../email/recipientLocale';
 import { createRecipientLinks } from '../inspections/recipientLinks';
 import { getOrganisation } from '../setup/setupQueries';
+import {
+  buildList,
+  buildSiteList,
+  buildTotalsBanner,
+  formatCounts,
+  formatLocation,
+  LISTED_ROW_COUNT,
+  type SiteTotals,
+} from './figureBlocks';
 import { listSummaryRows, type SummaryRow } from './summaryQueries';
 
-/** For each of the three lists. It keeps a message near the 102 KB at which Gmail clips one. */
-const LISTED_ROW_COUNT = 40;
 const LISTED_LABEL_COUNT = 3;
 
-type ListItem = Extract<EmailBlock, { type: 'list' }>['items'][number];
-
-function calculateAverage(rows: SummaryRow[]): number {
-  return calculateAverageScore(sumBy(rows, 'scoreTenths'), rows.length) ?? 0;
-}
-
-function formatCounts({ t }: ServerI18n, rows: SummaryRow[]) {
-  const count = rows.filter((row) => !row.passed).length;
-  return {
-    inspections: t('server.summaryEmail.inspections', { count: rows.length }),
-    failures:
-      count > 0
-        ? t('server.summaryEmail.failures', { count })
-        : t('server.summaryEmail.noFailures'),
-  };
+function calculateSiteTotals(rows: SummaryRow[]): SiteTotals[] {
+  return Object.values(groupBy(rows, 'siteId')).map((siteRows) => ({
+    name: siteRows[0]?.siteName ?? '',
+    inspectionCount: siteRows.length,
+    scoreTenthsSum: sumBy(siteRows, 'scoreTenths'),
+    passedCount: siteRows.filter((row) => row.passed).length,
+  }));
 }
 
 function describeInspection(i18n: ServerI18n, row: SummaryRow, showsSite: boolean): string {
@@ -60,75 +58,41 @@ function describeInspection(i18n: ServerI18n, row: SummaryRow, showsSite: boolea
   ]).join('\n');
 }
 
-function buildList<Entry>(
-  { t }: ServerI18n,
-  listName: 'failed' | 'passed' | 'sites',
-  entries: Entry[],
-  createItem: (entry: Entry) => ListItem,
-): EmailBlock[] {
-  const count = entries.length - LISTED_ROW_COUNT;
-  return compact([
-    entries.length > 0 && {
-      type: 'list',
-      title: t(`server.summaryEmail.titles.${listName}`),
-      valueColour: listName === 'failed' ? 'error' : 'text',
-      items: entries.slice(0, LISTED_ROW_COUNT).map(createItem),
-    },
-    count > 0 && { type: 'paragraph', text: t('server.summaryEmail.omitted', { count }) },
-  ]);
-}
-
 export const renderSummaryEmail: EmailRenderer = async (context, delivery) => {
   const { db } = context;
   const rows = await listSummaryRows(db, delivery.id);
-  if (!delivery.summary || !rows[0]) return 'obsolete';
+  if (!delivery.summary || rows.length === 0) return 'obsolete';
 
   const organisation = await getOrganisation(db, delivery.orgId);
-  const i18n = createReaderI18n(organisation, {
-    readerLocale: await findRecipientLocale(db, delivery),
-  });
+  const readerLocale = await findRecipientLocale(db, delivery);
+  const i18n = createReaderI18n(organisation, { readerLocale });
   const { t } = i18n;
   const [passedRows, failedRows] = partition(rows, 'passed');
   const listedIds = [failedRows, passedRows].flatMap((list) =>
     list.slice(0, LISTED_ROW_COUNT).map(({ id }) => id),
   );
   const { preferencesUrl, getReportUrl } = await createRecipientLinks(context, delivery, listedIds);
-  const siteGroups = sortBy(Object.values(groupBy(rows, 'siteId')), calculateAverage);
-  const hasSeveralSites = siteGroups.length > 1;
-  const location = hasSeveralSites
-    ? t('server.summaryEmail.sites', { count: siteGroups.length })
-    : rows[0].siteName;
-  const createInspectionItem = (row: SummaryRow) => ({
+  const siteTotals = calculateSiteTotals(rows);
+  const totals = sumTotals(siteTotals);
+  const hasSeveralSites = siteTotals.length > 1;
+  const location = formatLocation(i18n, siteTotals);
+  const createItem = (row: SummaryRow) => ({
     label: getAreaLabel(row.area),
     value: formatScore(row.scoreTenths / 10),
     text: describeInspection(i18n, row, hasSeveralSites),
     url: getReportUrl(row.id),
   });
-  const createSiteItem = (siteRows: SummaryRow[]) => ({
-    label: siteRows[0]?.siteName ?? '',
-    value: formatScore(calculateAverage(siteRows)),
-    text: t('server.summaryEmail.counts', formatCounts(i18n, siteRows)),
-  });
 
-  const counts = formatCounts(i18n, rows);
   return renderEmail(i18n, {
     to: delivery.recipientEmail,
-    subject: t('server.summaryEmail.subject', { location, ...counts }),
+    subject: t('server.summaryEmail.subject', { location, ...formatCounts(i18n, totals) }),
     organisationName: organisation.name,
     heading: t('server.summaryEmail.heading', { date: i18n.formatDate(delivery.summary.date) }),
     blocks: [
-      {
-        type: 'banner',
-        tone: failedRows.length > 0 ? 'warning' : 'success',
-        title: t('server.summaryEmail.counts', counts),
-        text: t('server.summaryEmail.average', {
-          location,
-          score: formatScore(calculateAverage(rows)),
-        }),
-      },
-      ...buildList(i18n, 'failed', failedRows, createInspectionItem),
-      ...buildList(i18n, 'sites', hasSeveralSites ? siteGroups : [], createSiteItem),
-      ...buildList(i18n, 'passed', passedRows, createInspectionItem),
+      buildTotalsBanner(i18n, totals, location),
+      ...buildList(i18n, 'failed', failedRows, createItem),
+      ...(hasSeveralSites ? buildSiteList(i18n, siteTotals) : []),
+      ...buildList(i18n, 'passed', passedRows, createItem),
     ],
     footer: t('server.summaryEmail.footer', { dayCount: RECIPIENT_LINK_DAY_COUNT }),
     preferencesUrl,

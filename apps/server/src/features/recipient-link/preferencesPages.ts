@@ -150,7 +150,7 @@ function createPage(
   const content = html`<section class="card">
       <div>
         <h1>${title}</h1>
-        <p class="address">${email}</p>
+        <p class="address">${email.split(/(?=@)/).map((part) => html`${part}<wbr />`)}</p>
       </div>
       ${body}
     </section>

@@ -1,10 +1,10 @@
-import { indexById, type LocationBatch, type Site } from '@tallywalk/core';
+import { indexById, mergeRecipientSettings, type LocationBatch, type Site } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
-import isEqual from 'lodash/isEqual.js';
 import type { Clock } from '../../clock';
 import { recordChanges, type Change } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
 import { applyRecipientChange } from '../email/scoreDeliveries';
+import { loadRecipientChoices } from './recipientChoices';
 import { updateScheduledAreas } from './scheduleRecords';
 
 interface LocationWrites {
@@ -20,6 +20,11 @@ async function writeSites(
   writes: LocationWrites['sites'],
 ): Promise<Change[]> {
   const siteById = indexById(storedSites);
+  const findChoice = await loadRecipientChoices(
+    transaction,
+    orgId,
+    [...storedSites, ...writes].flatMap((site) => site.recipientEmails ?? []),
+  );
   const sites = writes.map(({ id, name, ...write }) => {
     const stored = siteById.get(id);
     const {
@@ -27,28 +32,29 @@ async function writeSites(
       recipientEmails = stored?.recipientEmails ?? [],
       escalationRuleId = stored?.escalationRuleId,
     } = write;
-    return { id, name, clientName, recipientEmails, escalationRuleId };
+    const recipientSettings = mergeRecipientSettings(
+      stored?.recipientSettings ?? [],
+      { recipientEmails },
+      findChoice,
+    );
+    return { id, name, clientName, recipientEmails, recipientSettings, escalationRuleId };
   });
   await transaction.execute(sql`
-    insert into sites (org_id, id, name, client_name, recipient_emails, escalation_rule_id)
+    insert into sites
+      (org_id, id, name, client_name, recipient_emails, recipient_settings, escalation_rule_id)
     select ${orgId}, * from json_to_recordset(${JSON.stringify(sites)}) as input (
-      id uuid, name text, "clientName" text, "recipientEmails" text[], "escalationRuleId" uuid)
+      id uuid, name text, "clientName" text, "recipientEmails" text[],
+      "recipientSettings" jsonb, "escalationRuleId" uuid)
     on conflict (org_id, id) do update set
       client_name = excluded.client_name,
       recipient_emails = excluded.recipient_emails,
+      recipient_settings = excluded.recipient_settings,
       escalation_rule_id = excluded.escalation_rule_id`);
 
   const changes: Change[][] = [sites.map(({ id }) => ({ entity: 'site', entityId: id }))];
-  for (const { id, recipientEmails } of sites) {
-    const previousEmails = siteById.get(id)?.recipientEmails ?? recipientEmails;
-    if (isEqual(previousEmails, recipientEmails)) continue;
+  for (const site of sites) {
     changes.push(
-      await applyRecipientChange(
-        transaction,
-        clock,
-        { orgId, id, recipientEmails },
-        previousEmails,
-      ),
+      await applyRecipientChange(transaction, clock, { ...site, orgId }, siteById.get(site.id)),
     );
   }
   return changes.flat();

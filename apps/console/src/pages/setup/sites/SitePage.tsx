@@ -7,7 +7,6 @@ import { useSetupData } from '../../../api/bootstrap';
 import { MessagePage } from '../../../components/MessagePage';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
-import { StatusChip } from '../../../components/StatusChip';
 import { useI18n } from '../../../hooks/useI18n';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { describeRule } from '../escalation-rules/describeRule';
@@ -16,6 +15,7 @@ import { AreasCard } from './AreasCard';
 import { PeopleCard } from './PeopleCard';
 import { RequestsCard } from './RequestsCard';
 import { SiteDialog } from './SiteDialog';
+import { SiteRecipientsCard } from './SiteRecipientsCard';
 import { SiteRuleName } from './SiteRuleName';
 
 export function SitePage() {
@@ -61,16 +61,7 @@ export function SitePage() {
         <NextStepNotice />
       )}
       <SimpleGrid cols={{ base: 1, md: 2 }}>
-        <SectionCard title={t('console.sites.scoresGoTo')}>
-          {site.recipientEmails.length > 0 ? (
-            <Text>{site.recipientEmails.join(', ')}</Text>
-          ) : (
-            <Group gap="xs">
-              <StatusChip tone="warning">{t('console.sites.recipient.none')}</StatusChip>
-              <Text c="dimmed">{t('console.sites.noRecipientsNotice')}</Text>
-            </Group>
-          )}
-        </SectionCard>
+        <SiteRecipientsCard site={site} />
         <SectionCard title={t('console.sites.escalation')}>
           <Group gap="xs" style={{ rowGap: 2 }}>
             <Text fw={600}>

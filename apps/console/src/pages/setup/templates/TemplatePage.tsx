@@ -1,4 +1,4 @@
-import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
+import { Button, Checkbox, Group, Stack, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiBookOpenOutline, mdiContentPaste, mdiFormatListChecks } from '@mdi/js';
 import { LIMITS, type Template } from '@tallywalk/core';
@@ -89,6 +89,12 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
                   {...form.getInputProps('passThreshold')}
                 />
               </Group>
+              <Checkbox
+                label={t('common.internalUse.label')}
+                description={t('console.templateEditor.internalHint')}
+                mt="sm"
+                {...form.getInputProps('isInternal', { type: 'checkbox' })}
+              />
             </SectionCard>
             <SectionCard
               title={t('console.templateEditor.itemsTitle', { count: items.length })}

@@ -6,6 +6,7 @@ import { useSetupData } from '../../../api/bootstrap';
 import { CellDetail, type Column, RowLink } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
+import { InternalChip } from '../../../components/InternalChip';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { useI18n } from '../../../hooks/useI18n';
@@ -34,10 +35,11 @@ export function TemplatesPage() {
   const columns: Column<Template>[] = [
     {
       header: t('console.fields.template'),
-      renderCell: ({ id, name, archived, areaTypes }) => (
+      renderCell: ({ id, name, archived, areaTypes, isInternal }) => (
         <>
           <ArchivableName archived={archived}>
             <RowLink to={`/templates/${id}`}>{name}</RowLink>
+            {isInternal && <InternalChip />}
           </ArchivableName>
           {areaTypes.length > 0 && (
             <CellDetail>{formatNameSample(i18n, areaTypes, MAX_LISTED_TYPE_COUNT)}</CellDetail>

@@ -94,6 +94,7 @@ export function createTemplateMergers(t: ConsoleTranslate): FieldMergers<Templat
     name: createValueMerger(t, t('console.fields.name')),
     passThreshold: createValueMerger(t, t('console.templates.passMark')),
     areaTypes: (edits) => mergeList(t, edits, String),
+    isInternal: createValueMerger(t, t('common.internalUse.label')),
     rows: (edits) => mergeRows(t, { ...edits, own: dropTrailingBlankItems(edits.own, edits.base) }),
   };
 }

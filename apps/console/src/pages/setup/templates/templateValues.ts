@@ -16,6 +16,7 @@ export type TemplateValues = {
   name: string;
   passThreshold: string;
   areaTypes: string[];
+  isInternal: boolean;
   rows: RowValues[];
 };
 
@@ -24,6 +25,7 @@ export function createTemplateValues(template: Template | undefined): TemplateVa
     name: template?.name ?? '',
     passThreshold: String(template?.passThreshold ?? DEFAULT_PASS_THRESHOLD),
     areaTypes: template?.areaTypes ?? [],
+    isInternal: template?.isInternal ?? false,
     rows: createRows(template?.items ?? [{ label: '' }]),
   };
 }
@@ -66,6 +68,7 @@ export function buildTemplateBody(values: TemplateValues, stored: Template | und
     name: values.name,
     passThreshold: parsePassThreshold(values.passThreshold),
     areaTypes: values.areaTypes,
+    isInternal: values.isInternal,
     items,
     archived: stored?.archived,
   };

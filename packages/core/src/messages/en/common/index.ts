@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './appLinks';
 export * from './areaRankings';
 export * from './coverage';
+export * from './dailySummary';
 export * from './deliveryModes';
 export * from './findings';
 export * from './format';

@@ -1,3 +1,4 @@
 export const internalUse = {
+  label: 'Internal',
   notice: 'This inspection is internal. No recipient or client gets it.',
 } as const;

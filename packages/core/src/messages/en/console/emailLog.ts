@@ -33,6 +33,7 @@ export const emailLog = {
   kinds: {
     score: 'Score',
     daily_summary: 'Daily summary',
+    monthly_review: 'Monthly review',
     void_notice: 'Withdrawn inspection',
     work_order: 'Work order',
     escalation: 'Escalation',

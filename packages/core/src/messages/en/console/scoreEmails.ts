@@ -10,7 +10,7 @@ export const scoreEmails = {
   send: 'Send the score',
   dialog: {
     title: 'Send the score?',
-    text: 'It goes to everyone who is on this site’s list now, even if they already have it.',
+    text: 'It goes to those on this site’s list who get this kind of score, even if they already have it.',
     submit: 'Send',
   },
   alreadyQueued: 'The score is already waiting to be sent',

@@ -4,6 +4,8 @@ export const templateEditor = {
   notFound: 'This template wasn’t found',
   subtitle: 'Version {{version}}. Changes apply to new inspections, never to past scores.',
   passMark: 'Pass mark (0 to 100)',
+  internalHint:
+    'For training and self-checks. Its inspections, schedules and work orders reach no recipient or client. Past inspections stay as they were.',
   itemsTitle: 'Items ({{count}})',
   itemsDescription: 'Inspectors see them in this order. A weight of 2 counts twice in the score.',
   addItem: 'Add item',

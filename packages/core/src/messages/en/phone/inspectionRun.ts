@@ -45,6 +45,13 @@ export const inspectionRun = {
   recipients: 'The score, notes and photos go to {{emails}}.',
   recipientsAndOthers_one: 'The score, notes and photos go to {{emails}} and {{count}} other.',
   recipientsAndOthers_other: 'The score, notes and photos go to {{emails}} and {{count}} others.',
+  summaryRecipients: 'It goes in the next daily summary for {{emails}}.',
+  summaryRecipientsAndOthers_one:
+    'It goes in the next daily summary for {{emails}} and {{count}} other.',
+  summaryRecipientsAndOthers_other:
+    'It goes in the next daily summary for {{emails}} and {{count}} others.',
+  noneEmailed:
+    'No recipient gets this result by e-mail. The score, notes and photos still show in reports.',
   noRecipients:
     'No recipients are set for this site. Your team can see the score, notes and photos.',
   staffNotesPrivate: 'Staff notes stay with your team.',

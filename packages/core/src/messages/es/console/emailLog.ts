@@ -36,6 +36,7 @@ export const emailLog: Translation<typeof english.emailLog> = {
   kinds: {
     score: 'Puntuación',
     daily_summary: 'Resumen diario',
+    monthly_review: 'Revisión mensual',
     void_notice: 'Inspección retirada',
     work_order: 'Orden de trabajo',
     escalation: 'Escalamiento',

@@ -13,7 +13,7 @@ export const scoreEmails: Translation<typeof english.scoreEmails> = {
   send: 'Enviar la puntuación',
   dialog: {
     title: '¿Enviar la puntuación?',
-    text: 'Se envía a todos los que están ahora en la lista de este sitio, aunque ya la tengan.',
+    text: 'Se envía a quienes están en la lista de este sitio y reciben este tipo de puntuación, aunque ya la tengan.',
     submit: 'Enviar',
   },
   alreadyQueued: 'La puntuación ya está en espera de envío',

@@ -8,6 +8,8 @@ export const templateEditor: Translation<typeof english.templateEditor> = {
   subtitle:
     'Versión {{version}}. Los cambios se aplican a las inspecciones nuevas, nunca a puntuaciones pasadas.',
   passMark: 'Aprueba con (0 a 100)',
+  internalHint:
+    'Para capacitación y autoevaluaciones. Sus inspecciones, programaciones y órdenes de trabajo no llegan a destinatarios ni clientes. Las inspecciones pasadas no cambian.',
   itemsTitle: 'Puntos ({{count}})',
   itemsDescription:
     'Los inspectores los ven en este orden. Un peso de 2 cuenta doble en la puntuación.',

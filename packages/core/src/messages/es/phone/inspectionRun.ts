@@ -49,6 +49,13 @@ export const inspectionRun: Translation<typeof english.inspectionRun> = {
     'La puntuación, las notas y las fotos se envían a {{emails}} y a {{count}} destinatario más.',
   recipientsAndOthers_other:
     'La puntuación, las notas y las fotos se envían a {{emails}} y a {{count}} destinatarios más.',
+  summaryRecipients: 'Va en el próximo resumen diario de {{emails}}.',
+  summaryRecipientsAndOthers_one:
+    'Va en el próximo resumen diario de {{emails}} y de {{count}} destinatario más.',
+  summaryRecipientsAndOthers_other:
+    'Va en el próximo resumen diario de {{emails}} y de {{count}} destinatarios más.',
+  noneEmailed:
+    'Ningún destinatario recibe este resultado por correo. La puntuación, las notas y las fotos sí aparecen en los informes.',
   noRecipients:
     'Este sitio no tiene destinatarios. Su equipo puede ver la puntuación, las notas y las fotos.',
   staffNotesPrivate: 'Solo su equipo ve las notas internas.',

@@ -1,0 +1,69 @@
+import { getReviewedMonth } from '@tallywalk/core';
+import { and, eq, lt, not, sql } from 'drizzle-orm';
+import uniq from 'lodash/uniq.js';
+import type { Clock } from '../../clock';
+import type { Queryable, Transaction } from '../../db/database';
+import { inspections, sites } from '../../db/schema';
+import { queueEmails } from '../email/outbox';
+
+interface ReviewRun {
+  orgId: string;
+  timeZone: string;
+  dueTimeMs: number;
+  lastRunDate: string | null;
+}
+
+/** Returns the active sites whose review is on for `email`, or for anyone where that is omitted. */
+export function listReviewedSites(db: Queryable, orgId: string, email?: string) {
+  const { id, name, recipientSettings } = sites;
+  const entries = JSON.stringify([{ email, receivesMonthlyReport: true }]);
+  return db
+    .select({ id, name, recipientSettings })
+    .from(sites)
+    .where(
+      and(
+        eq(sites.orgId, orgId),
+        not(sites.archived),
+        sql`${recipientSettings} @> ${entries}::jsonb`,
+      ),
+    );
+}
+
+async function wasInUse(db: Queryable, { orgId, dueTimeMs }: ReviewRun): Promise<boolean> {
+  const rows = await db
+    .select({ id: inspections.id })
+    .from(inspections)
+    .where(
+      and(
+        eq(inspections.orgId, orgId),
+        lt(inspections.receivedAt, new Date(dueTimeMs).toISOString()),
+      ),
+    )
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** Queues one review for each address. Its sites are chosen when it is sent. */
+export async function queueReviews(
+  transaction: Transaction,
+  clock: Clock,
+  run: ReviewRun,
+): Promise<void> {
+  const { orgId, timeZone, dueTimeMs, lastRunDate } = run;
+  // An organisation's first run can be for a month before it existed.
+  if (lastRunDate === null && !(await wasInUse(transaction, run))) return;
+  const emails = (await listReviewedSites(transaction, orgId))
+    .flatMap((site) => site.recipientSettings)
+    .flatMap(({ email, receivesMonthlyReport }) => (receivesMonthlyReport ? email : []));
+  const reviewRange = getReviewedMonth(dueTimeMs, timeZone);
+  await queueEmails(
+    transaction,
+    clock,
+    uniq(emails).map((recipientEmail) => ({
+      orgId,
+      kind: 'monthly_review',
+      recipientEmail,
+      reviewRange,
+    })),
+  );
+}

@@ -1,0 +1,10 @@
+import type { Translation } from '../../catalogueTypes';
+import type * as english from '../../en/server/reviewEmail';
+
+export const reviewEmail: Translation<typeof english.reviewEmail> = {
+  subject: 'Revisión mensual de {{location}}: {{period}}',
+  heading: 'Revisión mensual, {{period}}',
+  noInspections: 'No se registraron inspecciones en este período.',
+  footer:
+    'Recibe este correo el día 3 de cada mes porque {{organisationName}} lo activó para usted.',
+};

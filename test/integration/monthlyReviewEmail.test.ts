@@ -1,0 +1,89 @@
+import { HOUR_MS } from '@tallywalk/core';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { createRecipientScenario, getPreferencesPath, RATINGS } from '../support/recipientScenario';
+import { createTestServer } from '../support/testServer';
+
+const email = 'ana@example.org';
+const REVIEW_ONLY = [{ email, deliveryMode: 'none', receivesMonthlyReport: true }];
+const DUE_TIME = '2027-04-03T07:00-04:00';
+
+let server;
+let scenario;
+
+beforeAll(async () => {
+  server = await createTestServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  server.mailer.isOffline = false;
+  server.clock.setTime('2027-03-10T10:00-05:00');
+  await server.db.$client.query('delete from email_deliveries; update sites set archived = true');
+  scenario = await createRecipientScenario(server);
+});
+
+it("sends one review on the third, with the client's figures for the sites where it is on", async () => {
+  const siteOptions = [
+    ['Depot', REVIEW_ONLY, false],
+    ['Archived site', REVIEW_ONLY, true],
+    ['Scores only', [{ email, deliveryMode: 'none' }], false],
+    ['Other client', [], false],
+  ];
+  for (const [name, settings, archived] of siteOptions) {
+    const site = await scenario.createSite({ name });
+    await scenario.saveSite(settings, { site, archived });
+    await scenario.uploadInspection({ area: await scenario.createArea({ siteId: site.id }) });
+  }
+  await scenario.saveSite(REVIEW_ONLY);
+  await scenario.voidInspection(await scenario.uploadInspection());
+  await scenario.uploadInspection({
+    template: await scenario.createTemplate({ isInternal: true }),
+  });
+  expect(await scenario.runJobAt('2027-04-03T06:45-04:00')).toEqual([]);
+  await scenario.uploadInspection({ submittedAt: '2027-03-31T23:30-04:00', ratings: RATINGS.fail });
+  await scenario.uploadInspection({ submittedAt: '2027-04-01T00:30-04:00' });
+
+  const messages = await scenario.runJobAt(DUE_TIME);
+
+  expect(messages).toMatchObject([
+    { to: email, subject: 'Monthly review for 2 sites: 1 March to 31 March 2027' },
+  ]);
+  expect(messages[0].text).toContain('2 inspections, 1 failed\n2 sites. Average score: 70.0');
+  expect(messages[0].text).not.toMatch(/Archived site|Scores only|Other client/);
+  expect(await scenario.runJobAt('2027-05-02T12:00-04:00')).toEqual([]);
+  expect(await scenario.runJobAt('2027-05-03T07:00-04:00')).toHaveLength(1);
+  const [emptyReview] = await scenario.runJobAt('2027-06-03T07:00-04:00');
+  expect(emptyReview.text).toContain('No inspections were recorded');
+});
+
+it('sends it once after the server is down for two days', async () => {
+  await scenario.saveSite(REVIEW_ONLY);
+  expect(await scenario.runJobAt('2027-04-02T23:00-04:00')).toEqual([]);
+  expect(await scenario.runJobAt('2027-04-05T02:00-04:00')).toHaveLength(1);
+  expect(await scenario.runJobAt('2027-04-05T07:00-04:00')).toEqual([]);
+});
+
+it('sends it once after the mail server is down for two days', async () => {
+  await scenario.saveSite(REVIEW_ONLY);
+  await scenario.uploadInspection();
+  const messages = [];
+  for (let hourCount = 0; hourCount <= 72; hourCount += 6) {
+    server.mailer.isOffline = hourCount <= 48;
+    messages.push(...(await scenario.runJobAt(Date.parse(DUE_TIME) + hourCount * HOUR_MS)));
+  }
+  expect(messages).toHaveLength(1);
+});
+
+it('stops once the recipient declines it, whatever a later save says', async () => {
+  await scenario.saveSite(REVIEW_ONLY);
+  await scenario.uploadInspection();
+  const [message] = await scenario.runJobAt(DUE_TIME);
+
+  await scenario.postForm(getPreferencesPath(message), {
+    deliveryMode: 'failures',
+    allowsMonthlyReport: 'false',
+    locale: 'en-GB',
+  });
+  await scenario.saveSite(REVIEW_ONLY);
+
+  expect(await scenario.runJobAt('2027-05-03T07:00-04:00')).toEqual([]);
+});
