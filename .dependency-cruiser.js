@@ -19,6 +19,9 @@ const SERVER_FEATURE_ORDER = [
   'work-orders',
   'exports',
   'recipient-link',
+  'reports',
+  'schedules',
+  'review',
 ];
 
 function forbidImport(name, from, to) {

@@ -2,6 +2,7 @@ import { createApp } from '../apps/server/src/app';
 import { createSystemClock } from '../apps/server/src/clock';
 import { type AppContext } from '../apps/server/src/context';
 import { startJobs } from '../apps/server/src/jobs';
+import { createPdfRenderer } from '../apps/server/src/pdf/pdfRenderer';
 import { allowPhoneOrigins } from './phoneCors';
 import { HOST } from './ports';
 
@@ -16,7 +17,12 @@ interface DevServerOptions extends Pick<AppContext, 'db' | 'logger' | 'mailer'> 
 export async function startDevServer(options: DevServerOptions) {
   const { port, consoleDirectory, phoneOrigins, ...dependencies } = options;
   const settings = { publicUrl: `http://${HOST}:${port}`, trustedProxies: [] };
-  const context = { ...dependencies, settings, clock: createSystemClock() };
+  const context = {
+    ...dependencies,
+    settings,
+    clock: createSystemClock(),
+    pdfRenderer: createPdfRenderer(),
+  };
   const app = await createApp(context, {
     consoleDirectory,
     configureApp: (newApp) => allowPhoneOrigins(newApp, phoneOrigins),

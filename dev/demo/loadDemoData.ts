@@ -5,6 +5,7 @@ import { organisations, users } from '../../apps/server/src/db/schema';
 import { EMAIL_RENDERERS } from '../../apps/server/src/emailRenderers';
 import { sendDueDeliveries } from '../../apps/server/src/features/email/outboxWorker';
 import { createLogger } from '../../apps/server/src/logger';
+import { createPdfRenderer } from '../../apps/server/src/pdf/pdfRenderer';
 import { DISCARDING_MAILER } from './discardingMailer';
 import { loadSetup } from './loadSetup';
 import { loadSchedules } from './schedules';
@@ -21,6 +22,7 @@ async function replayHistory(db: Database, logger: AppContext['logger'], timeZon
     logger,
     clock: { getTimeMs: () => replayTimeMs },
     mailer: DISCARDING_MAILER,
+    pdfRenderer: createPdfRenderer(),
     settings: PLACEHOLDER_SETTINGS,
   };
   const setup = await loadSetup(context, timeZone);

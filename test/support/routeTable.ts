@@ -119,6 +119,11 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     getQuery: ({ site, today }) => ({ siteId: site.id, to: today }),
   },
   'GET /reports/workorders': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
+  'GET /reports/pdf': {
+    roles: CONSOLE_USERS,
+    otherOrgStatus: 404,
+    getQuery: (scenario) => ({ ...getDateRange(scenario), siteId: scenario.site.id }),
+  },
   'GET /reports/export': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
 
   'GET /reports/coverage': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
@@ -170,6 +175,13 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     otherOrgStatus: 200,
     getBody: () => ({ name: randomUUID(), timeZone: 'UTC' }),
   },
+  'GET /admin/organisation/logo': { roles: ADMINS, otherOrgStatus: 200 },
+  'PUT /admin/organisation/logo': {
+    roles: ADMINS,
+    otherOrgStatus: 200,
+    getBody: ({ jpeg }) => createPhotoForm(jpeg),
+  },
+  'DELETE /admin/organisation/logo': { roles: ADMINS, otherOrgStatus: 200 },
   'PUT /admin/sites/:id': {
     roles: ADMINS,
     otherOrgStatus: 200,

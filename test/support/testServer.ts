@@ -7,6 +7,7 @@ import { type AppContext } from '../../apps/server/src/context';
 import type { Mailer } from '../../apps/server/src/features/email/mailer';
 import { startJobs } from '../../apps/server/src/jobs';
 import { createLogger } from '../../apps/server/src/logger';
+import { createPdfRenderer } from '../../apps/server/src/pdf/pdfRenderer';
 import { createFakeMailer } from './fakeMailer';
 import { createHttpClient } from './httpClient';
 import { createTestClock, type TestClock } from './testClock';
@@ -41,6 +42,7 @@ export async function createTestServer<
     db: database.db,
     clock,
     mailer,
+    pdfRenderer: createPdfRenderer(),
     logger: options.logger ?? createLogger('error'),
     settings: { publicUrl: url, trustedProxies: [], ...options.settings },
   };
@@ -56,6 +58,7 @@ export async function createTestServer<
   /** Replaces the app, and so its in-memory state, as a restart does. The address stays. */
   async function restartApp() {
     await app?.close();
+    context.pdfRenderer = createPdfRenderer();
     app = await createApp(context, options);
     await app.ready();
   }

@@ -21,6 +21,7 @@ import { registerPhotoRoutes } from './features/photos/routes';
 import { registerPreferencesRoutes } from './features/recipient-link/preferencesRoutes';
 import { registerRecipientLinkRoutes } from './features/recipient-link/routes';
 import { registerReportRoutes } from './features/reports/routes';
+import { registerReviewRoutes } from './features/review/routes';
 import { registerCoverageRoutes } from './features/schedules/coverageRoutes';
 import { registerRequestRoutes } from './features/requests/routes';
 import { registerScheduleRoutes } from './features/schedules/routes';
@@ -34,7 +35,6 @@ import { registerReportQueue } from './http/reportQueue';
 import { registerRequestLimit } from './http/requestLimit';
 import { RequestLogController } from './http/requestLog';
 import { createSecurityHeaders } from './http/securityHeaders';
-import { createPdfRenderer } from './pdf/pdfRenderer';
 
 /** Closes the socket of a client that stopped sending or reading, as a phone out of range does. */
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
@@ -52,6 +52,7 @@ const ROUTE_REGISTRARS: ((app: App, context: AppContext) => void | Promise<void>
   registerWorkOrderRoutes,
   registerReportRoutes,
   registerExportRoutes,
+  registerReviewRoutes,
   registerRecipientLinkRoutes,
   registerPreferencesRoutes,
   registerAppLinkRoutes,
@@ -116,7 +117,7 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
     threshold: MIN_COMPRESSED_BYTE_COUNT,
   });
   registerAccessControl(app, context);
-  app.decorate('pdfRenderer', createPdfRenderer());
+  app.decorate('pdfRenderer', context.pdfRenderer);
   app.addHook('onClose', async () => app.pdfRenderer.closeRenderer());
   registerRequestLimit(app, ({ user }) => user && user.orgId + user.id);
   registerBodyLimits(app);

@@ -10,6 +10,7 @@ import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { Mailer } from './features/email/mailer';
 import type { Logger } from './logger';
+import type { PdfRenderer } from './pdf/pdfRenderer';
 import type { Settings } from './settings';
 
 export type App = FastifyInstance<
@@ -24,6 +25,8 @@ export type App = FastifyInstance<
 export interface AppContext {
   db: Database;
   mailer: Mailer;
+  /** Downloads and e-mails share its queues. Closing the app closes it. */
+  pdfRenderer: PdfRenderer;
   clock: Clock;
   logger: Logger;
   settings: Pick<Settings, 'publicUrl' | 'trustedProxies' | 'iosAppId' | 'androidApp'>;

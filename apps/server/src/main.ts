@@ -9,6 +9,7 @@ import { configureImageLibrary } from './features/photos/imageEncoding';
 import { startJobs } from './jobs';
 import { createLogger } from './logger';
 import { CONSOLE_DIRECTORY } from './paths';
+import { createPdfRenderer } from './pdf/pdfRenderer';
 import { ConfigurationError, parseSettings } from './settings';
 
 /** One write for many lines under load. */
@@ -35,7 +36,14 @@ async function runServer(): Promise<void> {
   const logger = createLogger('info', destination(LOG_BUFFERING));
   const db = await openMigratedDatabase(settings.databaseUrl, logger);
   const mailer = createSmtpMailer(settings);
-  const context = { db, mailer, logger, settings, clock: createSystemClock() };
+  const context = {
+    db,
+    mailer,
+    logger,
+    settings,
+    clock: createSystemClock(),
+    pdfRenderer: createPdfRenderer(),
+  };
   configureImageLibrary();
   // Node's own report would print a failed query's parameter values.
   process.on('uncaughtException', (error) => {

@@ -13,8 +13,8 @@ interface SelectDefinition<Filters> extends Pick<FilterSelectProps, 'label' | 'p
   name: keyof Filters;
   /** `undefined` hides the select. */
   options: FilterSelectProps['options'] | undefined;
-  /** The filter that a change of this one clears. */
-  dependentName?: keyof Filters;
+  /** The filters that a change of this one clears. */
+  dependentNames?: string[];
 }
 
 interface FilterBarProps<Filters> extends UrlFilters<Filters> {
@@ -36,16 +36,21 @@ export function FilterBar<Filters extends QueryParameters>(props: FilterBarProps
     return options && placeholder !== label ? placeholder : null;
   }
 
-  function renderSelect({ name, dependentName, options, ...texts }: SelectDefinition<Filters>) {
+  function renderSelect({
+    name,
+    dependentNames = [],
+    options,
+    ...texts
+  }: SelectDefinition<Filters>) {
     if (!options) return null;
-    const clearedFilter = dependentName ? { [dependentName]: undefined } : {};
+    const clearedFilters = Object.fromEntries(dependentNames.map((key) => [key, undefined]));
     return (
       <FilterSelect
         key={texts.label}
         {...texts}
         options={options}
         value={filters[name]?.toString()}
-        onChange={(id) => updateFilters({ [name]: id, ...clearedFilter } as Partial<Filters>)}
+        onChange={(id) => updateFilters({ [name]: id, ...clearedFilters } as Partial<Filters>)}
       />
     );
   }

@@ -2,11 +2,12 @@ import { idSchema } from '@tallywalk/core';
 import { z } from 'zod';
 import type { SetupData } from '../api/bootstrap';
 import { buildUrl } from '../api/client';
-import { createKnownIdSchema, createLenientSchema } from './filterSchemas';
+import { createKnownClientSchema, createKnownIdSchema, createLenientSchema } from './filterSchemas';
 import { parseRangeFilter } from './rangeFilter';
 
 export function parseReportFilters(parameters: Record<string, string>, setupData: SetupData) {
   const schema = z.object({
+    clientName: createKnownClientSchema(setupData.sites),
     siteId: createKnownIdSchema(setupData.siteById),
     templateId: createKnownIdSchema(setupData.templateById),
   });

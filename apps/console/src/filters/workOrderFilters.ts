@@ -2,7 +2,7 @@ import { LIMITS, PRIORITIES, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { z } from 'zod';
 import type { SetupData } from '../api/bootstrap';
 import { buildUrl } from '../api/client';
-import { createKnownIdSchema, createLenientSchema } from './filterSchemas';
+import { createKnownClientSchema, createKnownIdSchema, createLenientSchema } from './filterSchemas';
 import { parseRangeFilter } from './rangeFilter';
 
 const flagSchema = createLenientSchema(z.stringbool().pipe(z.literal(true)));
@@ -15,6 +15,7 @@ export function parseWorkOrderFilters(parameters: Record<string, string>, setupD
     overdue: flagSchema,
     escalated: flagSchema,
     inactiveAssignee: flagSchema,
+    clientName: createKnownClientSchema(setupData.sites),
     siteId: createKnownIdSchema(setupData.siteById),
     assigneeId: createKnownIdSchema(setupData.userById),
     priority: createLenientSchema(z.enum(PRIORITIES)),

@@ -9,8 +9,12 @@ export function createFileResponseSchema(mediaType: string) {
   return { 200: { content: { [mediaType]: { schema: z.unknown() } } } };
 }
 
+export function cleanFileName(name: string): string {
+  return name.replace(RESERVED_FILE_NAME_CHARACTERS, ' ');
+}
+
 export function setAttachmentName(reply: FastifyReply, name: string): FastifyReply {
-  const fileName = name.replace(RESERVED_FILE_NAME_CHARACTERS, ' ');
+  const fileName = cleanFileName(name);
   // Clients that do not read `filename*` get an ASCII name.
   const fallback = deburr(fileName).replace(/[^ -~]/gu, '_');
   return reply.header('content-disposition', createContentDisposition(fileName, { fallback }));

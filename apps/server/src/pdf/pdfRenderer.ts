@@ -5,9 +5,11 @@ import { createTypstProcess, type TypstTask } from './typstProcess';
 
 declare module 'fastify' {
   interface FastifyInstance {
-    pdfRenderer: ReturnType<typeof createPdfRenderer>;
+    pdfRenderer: PdfRenderer;
   }
 }
+
+export type PdfRenderer = ReturnType<typeof createPdfRenderer>;
 
 const MAX_PENDING_COUNT = 50;
 const PROCESS_IDLE_TIMEOUT_MS = 60_000;

@@ -3,6 +3,7 @@ export * from './calendarDays';
 export * from './dateTimeInput';
 export * from './failureReasons';
 export * from './localReport';
+export * from './metricFormatting';
 export * from './recipientLink';
 export * from './reportAssembly';
 export * from './reportQuerySchemas';

@@ -21,16 +21,22 @@ export const dateRangeSchema = z
 
 const idParameterSchema = createParameterSchema(idSchema);
 
-export const reportQuerySchema = dateRangeSchema.safeExtend({
+/** Every report, list and export takes these. The server applies `clientName`; the phone has no use for it. */
+export const siteFilterShape = {
   siteId: idParameterSchema,
+  clientName: createParameterSchema(createTextSchema(LIMITS.nameLength)),
+};
+
+export const reviewQuerySchema = dateRangeSchema.safeExtend(siteFilterShape);
+export type SiteFilter = Pick<z.infer<typeof reviewQuerySchema>, keyof typeof siteFilterShape>;
+
+export const reportQuerySchema = dateRangeSchema.safeExtend({
+  ...siteFilterShape,
   templateId: idParameterSchema,
 });
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
-export const onTimeQuerySchema = dateRangeSchema.safeExtend({
-  siteId: idParameterSchema,
-  clientName: createParameterSchema(createTextSchema(LIMITS.nameLength)),
-});
+export const onTimeQuerySchema = dateRangeSchema.safeExtend(siteFilterShape);
 export type OnTimeQuery = z.infer<typeof onTimeQuerySchema>;
 
 export const failingItemsQuerySchema = reportQuerySchema.safeExtend({
@@ -41,6 +47,7 @@ export const readingsQuerySchema = reportQuerySchema.safeExtend({ areaId: idSche
 export type ReadingsQuery = z.infer<typeof readingsQuerySchema>;
 
 export const lastInspectedQuerySchema = z.object({
+  ...siteFilterShape,
   siteId: idSchema,
   to: dateSchema,
   templateId: idParameterSchema,
@@ -51,7 +58,7 @@ const inspectionFilterSchema = z
   .object({
     from: createParameterSchema(dateSchema),
     to: createParameterSchema(dateSchema),
-    siteId: idParameterSchema,
+    ...siteFilterShape,
     areaId: idParameterSchema,
     templateId: idParameterSchema,
     inspectorId: idParameterSchema,

@@ -1,12 +1,10 @@
 import { z } from 'zod';
-import { createParameterSchema, createTextSchema, idSchema, LIMITS } from '../common';
+import { createParameterSchema, idSchema } from '../common';
 import { reportQuerySchema } from '../reports';
 import { excusalSchema } from './scheduleSchemas';
 
 export const coverageQuerySchema = reportQuerySchema.safeExtend({
   scheduleId: createParameterSchema(idSchema),
-  /** Applied by the server, which narrows the schedules to this client's sites. */
-  clientName: createParameterSchema(createTextSchema(LIMITS.nameLength)),
 });
 export type CoverageQuery = z.infer<typeof coverageQuerySchema>;
 

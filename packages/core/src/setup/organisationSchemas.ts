@@ -36,3 +36,7 @@ export const organisationSchema = z.object({
   defaultEscalationRuleId: z.string().nullable().default(null),
 });
 export type Organisation = z.infer<typeof organisationSchema>;
+
+/** A PNG as a `data:` URL, or `null` with no logo. */
+export const logoReplySchema = z.object({ dataUrl: z.string().nullable() });
+export type LogoReply = z.infer<typeof logoReplySchema>;

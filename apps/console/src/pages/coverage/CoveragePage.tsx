@@ -18,6 +18,7 @@ import { parseCoverageFilters } from '../../filters/coverageFilters';
 import { FilterBar } from '../../filters/FilterBar';
 import { RangeControl } from '../../filters/RangeControl';
 import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
+import { useLocationSelects } from '../../filters/useLocationSelects';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useDownload } from '../../hooks/useDownload';
 import { useHistoryState } from '../../hooks/useHistoryState';
@@ -66,6 +67,7 @@ export function CoveragePage() {
   const filters = urlFilters.from
     ? urlFilters
     : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
+  const locationSelects = useLocationSelects(sites, filters);
   const { days, ...recordFilters } = filters;
   const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);
   const query = { ...recordFilters, ...range };
@@ -110,12 +112,7 @@ export function CoveragePage() {
         hasFilters={hasFilters}
         updateFilters={updateFilters}
         selects={[
-          {
-            name: 'siteId',
-            label: t('console.fields.site'),
-            placeholder: t('console.filters.allSites'),
-            options: sites,
-          },
+          ...locationSelects,
           {
             name: 'scheduleId',
             label: t('console.schedules.schedule'),

@@ -5,6 +5,7 @@ import { useCurrentUser } from '../../api/session';
 import { FilterBar } from '../../filters/FilterBar';
 import type { InspectionFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
+import { useLocationSelects } from '../../filters/useLocationSelects';
 import type { UrlFilters } from '../../filters/useUrlFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { useOwnSites } from '../../hooks/useOwnSites';
@@ -20,6 +21,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
   const { siteId, templateId, failingItemId } = filters;
   const { templates, staff, areasBySiteId, templateById } = useSetupData();
   const sites = useOwnSites();
+  const locationSelects = useLocationSelects(sites, filters);
   const { role } = useCurrentUser();
 
   const itemOptions = useMemo(() => {
@@ -41,13 +43,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
     <FilterBar
       {...props}
       selects={[
-        {
-          name: 'siteId',
-          label: t('console.fields.site'),
-          placeholder: t('console.filters.allSites'),
-          options: sites,
-          dependentName: 'areaId',
-        },
+        ...locationSelects,
         {
           name: 'areaId',
           label: t('console.fields.area'),
@@ -59,7 +55,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
           label: t('console.fields.template'),
           placeholder: t('console.filters.allTemplates'),
           options: templates,
-          dependentName: 'failingItemId',
+          dependentNames: ['failingItemId'],
         },
         {
           name: 'failingItemId',

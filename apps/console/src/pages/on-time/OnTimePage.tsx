@@ -13,6 +13,7 @@ import { FilterBar } from '../../filters/FilterBar';
 import { parseReportFilters, type ReportFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
 import { DEFAULT_DAY_COUNT } from '../../filters/rangeFilter';
+import { useLocationSelects } from '../../filters/useLocationSelects';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
@@ -90,6 +91,7 @@ export function OnTimePage() {
   const filters = urlFilters.from
     ? urlFilters
     : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
+  const locationSelects = useLocationSelects(sites, filters);
   const { query, reportQuery } = useOnTimeReport(filters);
 
   return (
@@ -109,14 +111,7 @@ export function OnTimePage() {
         filters={filters}
         hasFilters={hasFilters}
         updateFilters={updateFilters}
-        selects={[
-          {
-            name: 'siteId',
-            label: t('console.fields.site'),
-            placeholder: t('console.filters.allSites'),
-            options: sites,
-          },
-        ]}
+        selects={[...locationSelects]}
       >
         <RangeControl
           value={filters}

@@ -1,8 +1,7 @@
 import { mdiArrowDown, mdiArrowUp } from '@mdi/js';
-import { formatScore } from '@tallywalk/core';
+import { calculateChange, formatScore } from '@tallywalk/core';
 import { StatusChip } from '../../components/StatusChip';
 import { useI18n } from '../../hooks/useI18n';
-import { calculateChange } from './siteAnalysis';
 
 interface ChangeChipProps {
   value: number | null;

@@ -4,6 +4,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
+import { useToday } from '../../hooks/useToday';
 import { OnTimeReportLink } from '../on-time/OnTimeMetric';
 import { ChangeChip } from './ChangeChip';
 import { CoverageMetric } from './CoverageMetric';
@@ -20,6 +21,8 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
   const { t, formatNumber } = useI18n();
   const { previous, areaCount, inspectedAreaCount } = report;
   const counts = countsQuery.data;
+  // The count of an unfinished period would always seem to have fallen.
+  const hasFutureDays = (filters.to ?? '') > useToday();
 
   function describePrevious(valueText: string): string {
     return previous.inspectionCount > 0
@@ -60,7 +63,7 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
         chip={
           <ChangeChip
             value={report.inspectionCount}
-            previousValue={previous.inspectionCount || null}
+            previousValue={hasFutureDays ? null : previous.inspectionCount || null}
             unit="count"
           />
         }
@@ -80,7 +83,11 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
             )
           }
           caption={describeCounts()}
-          to={getWorkOrdersUrl({ overdue: true, siteId: filters.siteId })}
+          to={getWorkOrdersUrl({
+            overdue: true,
+            clientName: filters.clientName,
+            siteId: filters.siteId,
+          })}
         />
       )}
       <OnTimeReportLink filters={filters} />

@@ -14,6 +14,7 @@ import { FilterBar } from '../../filters/FilterBar';
 import { parseReportFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
 import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
+import { useLocationSelects } from '../../filters/useLocationSelects';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -25,6 +26,7 @@ import { FailingItemsCard } from './FailingItemsCard';
 import { KeyMetrics } from './KeyMetrics';
 import { NoSitesPage } from './NoSitesPage';
 import { ReportPrintButton } from './ReportPrintButton';
+import { ReviewButton } from './ReviewButton';
 import { SetupChecklist } from './SetupChecklist';
 import { SitesCard } from './SitesCard';
 import { DecliningSitesCard } from './DecliningSitesCard';
@@ -40,14 +42,15 @@ export function ReportsPage() {
   const filters = urlFilters.from
     ? urlFilters
     : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
-  const { siteId, templateId } = filters;
+  const locationSelects = useLocationSelects(sites, filters);
+  const { clientName, siteId, templateId } = filters;
   const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);
-  const query = { ...range, siteId, templateId };
+  const query = { ...range, clientName, siteId, templateId };
 
   const reportQuery = useQuery(createReportQuery(query));
   const failingItemsQuery = useQuery(createFailingItemsQuery(query));
   const countsQuery = useQuery({
-    ...createWorkOrderCountsQuery({ siteId }),
+    ...createWorkOrderCountsQuery({ clientName, siteId }),
     enabled: showsWorkOrders,
   });
   const coverageQuery = useReportCoverage(filters);
@@ -70,6 +73,7 @@ export function ReportsPage() {
           <>
             <ExportMenu filter={query} />
             <ReportPrintButton query={query} sites={isLoading ? undefined : siteReports} />
+            <ReviewButton filters={urlFilters} />
           </>
         }
       />
@@ -79,12 +83,7 @@ export function ReportsPage() {
         hasFilters={hasFilters}
         updateFilters={updateFilters}
         selects={[
-          {
-            name: 'siteId',
-            label: t('console.fields.site'),
-            placeholder: t('console.filters.allSites'),
-            options: sites,
-          },
+          ...locationSelects,
           {
             name: 'templateId',
             label: t('console.fields.template'),

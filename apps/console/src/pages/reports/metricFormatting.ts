@@ -1,14 +1,6 @@
-import { formatScore, type I18n, MINUTE_MS, type OnTimeMetrics } from '@tallywalk/core';
+import { type I18n, MINUTE_MS, NO_VALUE, type OnTimeMetrics } from '@tallywalk/core';
 
-export const NO_VALUE = '–';
-
-export function formatAverage(averageScore: number | null): string {
-  return averageScore === null ? NO_VALUE : formatScore(averageScore);
-}
-
-export function formatPassRate(passRate: number | null): string {
-  return passRate === null ? NO_VALUE : `${formatScore(passRate)}%`;
-}
+export { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from '@tallywalk/core';
 
 export function formatMedianTime(
   { medianMinutesToComplete }: OnTimeMetrics,
@@ -17,9 +9,4 @@ export function formatMedianTime(
   return medianMinutesToComplete === null
     ? NO_VALUE
     : formatDuration(medianMinutesToComplete * MINUTE_MS);
-}
-
-export function formatSignedChange(change: number): string {
-  if (change === 0) return formatScore(change);
-  return `${change > 0 ? '+' : '−'}${formatScore(Math.abs(change))}`;
 }

@@ -1,5 +1,6 @@
+import { calculateChange } from '@tallywalk/core';
 import { expect, test } from 'vitest';
-import { calculateChange, findDecliningSites, listSiteAreas, listSiteGroups } from './siteAnalysis';
+import { findDecliningSites, listSiteAreas, listSiteGroups } from './siteAnalysis';
 
 test('calculates a change in exact tenths', () => {
   expect(calculateChange(86.4, 84.3)).toBe(2.1);

@@ -1,6 +1,7 @@
 import {
   type Area,
   type AreaReport,
+  calculateChange,
   getAreaLabel,
   groupAreas,
   labelAreaReports,
@@ -18,12 +19,6 @@ export type AreaMetrics = Omit<AreaReport, 'lastInspectedAt'> & { lastInspectedA
 const MIN_DECLINE_POINTS = 1;
 
 const NO_METRICS: ReportMetrics = { inspectionCount: 0, averageScore: null, passRate: null };
-
-/** Subtracts values of one decimal without a floating-point remainder. `null` if either is. */
-export function calculateChange(value: number | null, previousValue: number | null): number | null {
-  if (value === null || previousValue === null) return null;
-  return Math.round((value - previousValue) * 10) / 10;
-}
 
 /** Returns the sites whose average fell by `MIN_DECLINE_POINTS` or more, largest fall first. */
 export function findDecliningSites(sites: SiteMetrics[]): SiteMetrics[] {

@@ -1,3 +1,4 @@
+import { calculateChange } from '@tallywalk/core';
 import { usePermission } from '../../api/session';
 import { CellDetail, type Column, RowLink } from '../../components/DataTable';
 import { ScoreBar } from '../../components/ScoreBar';
@@ -8,12 +9,7 @@ import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from './metricFormatting';
 import { LastInspectedDay } from './LastInspectedDay';
-import {
-  type AreaMetrics,
-  calculateChange,
-  type GroupMetrics,
-  type SiteMetrics,
-} from './siteAnalysis';
+import { type AreaMetrics, type GroupMetrics, type SiteMetrics } from './siteAnalysis';
 import classes from './SitesTable.module.css';
 
 export interface LocationRow {

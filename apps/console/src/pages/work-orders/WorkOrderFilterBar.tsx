@@ -4,6 +4,7 @@ import { useSetupData } from '../../api/bootstrap';
 import { FilterBar } from '../../filters/FilterBar';
 import { FilterSegment, FilterSegments } from '../../filters/FilterSegments';
 import { RangeControl } from '../../filters/RangeControl';
+import { useLocationSelects } from '../../filters/useLocationSelects';
 import type { UrlFilters } from '../../filters/useUrlFilters';
 import { getStatusView, type WorkOrderFilters } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
@@ -31,6 +32,7 @@ export function WorkOrderFilterBar({
 }: UrlFilters<WorkOrderFilters> & { range: DateRange }) {
   const { t, formatDateRange } = useI18n();
   const { sites, staff } = useSetupData();
+  const locationSelects = useLocationSelects(sites, filters);
   const { search, overdue = false, escalated = false } = filters;
   const status = getStatusView(filters);
   const hasFlag = overdue || escalated;
@@ -64,12 +66,7 @@ export function WorkOrderFilterBar({
           placeholder: t('common.workOrders.fields.status'),
           options: statusOptions,
         },
-        {
-          name: 'siteId',
-          label: t('common.workOrders.fields.site'),
-          placeholder: t('console.filters.allSites'),
-          options: sites,
-        },
+        ...locationSelects,
         {
           name: 'assigneeId',
           label: t('common.workOrders.fields.assignee'),

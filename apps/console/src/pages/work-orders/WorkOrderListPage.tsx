@@ -42,7 +42,7 @@ export function WorkOrderListPage() {
   const { cursor, getPagerProps } = useCursorPaging();
 
   const { filters, hasFilters, updateFilters } = urlFilters;
-  const { siteId, assigneeId } = filters;
+  const { clientName, siteId, assigneeId } = filters;
   const { days, ...urlFields } = filters;
   const status = getStatusView(filters);
   const range = resolveDateRange(filters, useNowMs(), timeZone);
@@ -54,7 +54,7 @@ export function WorkOrderListPage() {
   };
   const listQuery = useQuery(createWorkOrderListQuery({ ...filter, cursor }));
   const selection = useOrderSelection(listQuery.data?.workOrders ?? []);
-  const counts = useQuery(createWorkOrderCountsQuery({ siteId, assigneeId })).data;
+  const counts = useQuery(createWorkOrderCountsQuery({ clientName, siteId, assigneeId })).data;
   const { printedRows, printButtonProps } = usePrintedRows(listQuery, async (page) => {
     const { workOrders, nextCursor } = await fetchWorkOrders({ ...filter, ...page });
     return { rows: workOrders, nextCursor };
@@ -71,7 +71,7 @@ export function WorkOrderListPage() {
             {formatTimeZone()}
             <span data-print="hidden">
               {' · '}
-              <TextLink to={getOnTimeUrl({ siteId })} underline="always">
+              <TextLink to={getOnTimeUrl({ clientName, siteId })} underline="always">
                 {t('console.onTime.link')}
               </TextLink>
             </span>

@@ -3,6 +3,7 @@ export * from './changes';
 export * from './emailDeliveries';
 export * from './inspections';
 export * from './jobRuns';
+export * from './organisationLogos';
 export * from './phoneStatuses';
 export * from './recipients';
 export * from './requests';

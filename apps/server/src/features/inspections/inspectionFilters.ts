@@ -1,6 +1,7 @@
 import { addDays, getDayStartMs, type InspectionFilter } from '@tallywalk/core';
 import { and, arrayContains, eq, gte, lt, type SQL } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
+import { matchClient } from '../../access/clientCondition';
 import { matchRecords, NOT_VOIDED_CONDITION } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
@@ -26,6 +27,7 @@ export function matchFilter(filter: InspectionFilter, timeZone: string): SQL | u
     ...ID_FILTER_NAMES.map((name) =>
       filter[name] ? eq(inspections[name], filter[name]) : undefined,
     ),
+    matchClient(inspections, filter.clientName),
     // A voided inspection neither passes nor fails.
     band || failingItemId ? NOT_VOIDED_CONDITION : undefined,
     band ? eq(inspections.passed, band === 'pass') : undefined,

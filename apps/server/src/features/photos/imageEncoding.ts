@@ -5,6 +5,8 @@ import { removeJpegMetadata } from './jpegSegments';
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_IMAGE_EDGE_PX = 4096;
 const MAX_THUMBNAIL_EDGE_PX = 400;
+/** Over 400 dots an inch at the size in a review. */
+const MAX_LOGO_SIZE_PX = { width: 780, height: 288 };
 const IMAGE_QUALITY = 82;
 const THUMBNAIL_QUALITY = 72;
 /** Above any photo of the phone app. A larger file is worth encoding again, to save storage. */
@@ -85,4 +87,14 @@ export function encodePhoto(bytes: Buffer): Promise<Buffer> {
 
 export function encodeThumbnail(image: Buffer): Promise<Buffer> {
   return encodeJpeg(image, MAX_THUMBNAIL_EDGE_PX, THUMBNAIL_QUALITY);
+}
+
+/** Returns an upright PNG without metadata. Transparency is kept. */
+export async function encodeLogo(bytes: Buffer): Promise<Buffer> {
+  await readImageHeader(bytes);
+  return sharp(bytes, { ...DECODER_OPTIONS, autoOrient: true })
+    .resize({ ...MAX_LOGO_SIZE_PX, fit: 'inside', withoutEnlargement: true })
+    .png()
+    .toBuffer()
+    .catch(rejectImage);
 }

@@ -18,12 +18,13 @@ import {
 import { and, desc, eq, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
+import { matchClient } from '../../access/clientCondition';
 import { matchSites } from '../../access/scopeConditions';
 import type { Database, Queryable } from '../../db/database';
 import { areas, inspections, sites } from '../../db/schema';
 import { selectEpochDay } from '../inspections/epochDay';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
-import { listTemplates } from '../setup/setupQueries';
+import { listTemplates, matchOwnSites } from '../setup/setupQueries';
 
 export const TOTALS = sql`
   count(*)::int as "inspectionCount",
@@ -44,7 +45,7 @@ async function loadAreaTotals(db: Queryable, scope: ReportScope, query: ReportQu
   return rows;
 }
 
-async function loadDayTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
+export async function loadDayTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
   const { rows } = await db.execute<DayTotals>(sql`
     select ${selectEpochDay(query, scope.timeZone)} as "epochDay", ${TOTALS}
     from inspections where ${matchInspections(scope, query)} group by 1`);
@@ -79,11 +80,16 @@ async function loadPreviousTotals(db: Queryable, scope: ReportScope, query: Repo
   return rows;
 }
 
-async function loadReportAreas(db: Queryable, scope: ReportScope, { siteId }: ReportQuery) {
+async function loadReportAreas(
+  db: Queryable,
+  scope: ReportScope,
+  { siteId, clientName }: ReportQuery,
+) {
   const condition = and(
     eq(areas.orgId, scope.orgId),
     matchSites(scope, areas.siteId),
     siteId ? eq(areas.siteId, siteId) : undefined,
+    matchClient(areas, clientName),
   );
   const { rows } = await db.execute<Pick<Area, 'id' | 'siteId' | 'typeName' | 'archived'>>(sql`
     select id, site_id as "siteId", type_name as "typeName", archived from areas where ${condition}`);
@@ -110,13 +116,7 @@ function loadReportSites(db: Queryable, scope: ReportScope, query: ReportQuery) 
     })
     .from(sites)
     .leftJoinLateral(latestTime, sql`true`)
-    .where(
-      and(
-        eq(sites.orgId, scope.orgId),
-        matchSites(scope, sites.id),
-        query.siteId ? eq(sites.id, query.siteId) : undefined,
-      ),
-    );
+    .where(matchOwnSites(scope, query));
 }
 
 export async function loadReport(

@@ -5,6 +5,7 @@ import {
   pageQueryShape,
   requestListReplySchema,
   requestProgressSchema,
+  siteFilterShape,
 } from '@tallywalk/core';
 import { z } from 'zod';
 import { createOrganisationScope, type AccessScope } from '../../access/accessScope';
@@ -46,7 +47,7 @@ export function registerClientRoutes(app: App, { db }: AppContext, intake: Reque
       schema: {
         tags,
         summary: "List the caller's own requests, newest first",
-        querystring: z.object(pageQueryShape),
+        querystring: z.object({ ...siteFilterShape, ...pageQueryShape }),
         response: { 200: requestListReplySchema },
       },
     },

@@ -5,10 +5,12 @@ import {
   REQUEST_STATUS_BY_ORDER_STATUS,
   type RequestListReply,
   type RequestProgress,
+  type SiteFilter,
 } from '@tallywalk/core';
 import { and, desc, eq, gt, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import type { AccessScope } from '../../access/accessScope';
+import { matchClient } from '../../access/clientCondition';
 import { matchSites } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
@@ -119,12 +121,20 @@ export async function findLinkedProgress(
 export async function listClientRequests(
   db: Queryable,
   scope: AccessScope,
-  { cursor, limit, statusToken }: { cursor?: string; limit: number; statusToken?: string },
+  {
+    cursor,
+    limit,
+    statusToken,
+    siteId,
+    clientName,
+  }: SiteFilter & { cursor?: string; limit: number; statusToken?: string },
 ): Promise<RequestListReply> {
   const condition = and(
     eq(requests.orgId, scope.orgId),
     eq(requests.clientId, scope.id),
     matchSites(scope, requests.siteId),
+    siteId ? eq(requests.siteId, siteId) : undefined,
+    matchClient(requests, clientName),
     statusToken ? eq(requests.statusTokenHash, hashToken(statusToken)) : undefined,
     matchAfterCursor(workOrders.createdAt, workOrders.id, cursor),
   );

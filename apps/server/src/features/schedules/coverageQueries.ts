@@ -3,7 +3,6 @@ import {
   filterScheduleSites,
   getCalendarDay,
   getEnclosingRange,
-  getMatchKey,
   selectSchedulePeriods,
   type Coverage,
   type CoverageQuery,
@@ -19,7 +18,7 @@ import { inspections } from '../../db/schema';
 import { selectEpochDay } from '../inspections/epochDay';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { listSchedules } from '../setup/scheduleRecords';
-import { listSites } from '../setup/setupQueries';
+import { listOwnSiteIds } from '../setup/setupQueries';
 
 async function loadDaysByAreaId(
   db: Queryable,
@@ -72,11 +71,7 @@ export async function loadSchedulePeriods(
     query.scheduleId ? [query.scheduleId] : undefined,
   );
   if (!query.clientName) return selectSchedulePeriods(schedules, query, today);
-  const clientKey = getMatchKey(query.clientName);
-  const sites = await listSites(db, scope);
-  const siteIds = new Set(
-    sites.filter((site) => getMatchKey(site.clientName ?? '') === clientKey).map(({ id }) => id),
-  );
+  const siteIds = new Set(await listOwnSiteIds(db, scope, query));
   const clientSchedules = schedules.map((schedule) =>
     filterScheduleSites(schedule, (siteId) => siteIds.has(siteId)),
   );

@@ -7,10 +7,12 @@ import {
   type EscalationRule,
   type Organisation,
   type Site,
+  type SiteFilter,
   type Template,
 } from '@tallywalk/core';
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
+import { matchClient } from '../../access/clientCondition';
 import { matchRecords, matchSites } from '../../access/scopeConditions';
 import type { Database, Queryable, Transaction } from '../../db/database';
 import {
@@ -58,6 +60,25 @@ export async function listSites(
     .from(sites)
     .where(matchRecords(sites, scope, ids));
   return rows.map((site) => projectSite(scope, site));
+}
+
+/** Matches the sites whose reports `scope` may read, narrowed by `filter`. */
+export function matchOwnSites(scope: AccessScope, filter: SiteFilter) {
+  return and(
+    eq(sites.orgId, scope.orgId),
+    matchSites(scope, sites.id),
+    filter.siteId ? eq(sites.id, filter.siteId) : undefined,
+    matchClient({ orgId: sites.orgId, siteId: sites.id }, filter.clientName),
+  );
+}
+
+export async function listOwnSiteIds(
+  db: Queryable,
+  scope: AccessScope,
+  filter: SiteFilter,
+): Promise<string[]> {
+  const rows = await db.select({ id: sites.id }).from(sites).where(matchOwnSites(scope, filter));
+  return rows.map(({ id }) => id);
 }
 
 export async function listAreas(

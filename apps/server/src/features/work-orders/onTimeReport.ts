@@ -9,13 +9,13 @@ import {
 } from '@tallywalk/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
+import { matchClient } from '../../access/clientCondition';
 import { matchSites, RELEASED_ORDER_CONDITION } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { matchDays } from '../../db/conditions';
 import { workOrders } from '../../db/schema';
 import type { ReportScope } from '../inspections/inspectionFilters';
-import { matchClient } from './workOrderQueries';
 
 const { countedDueAt, countedAssigneeId, countedPriority, completedAt, createdAt } = workOrders;
 
@@ -55,7 +55,7 @@ function loadTotals(
         matchSites(scope, workOrders.siteId),
         isStaff(scope.role) ? undefined : RELEASED_ORDER_CONDITION,
         query.siteId ? eq(workOrders.siteId, query.siteId) : undefined,
-        query.clientName ? matchClient(query.clientName) : undefined,
+        matchClient(workOrders, query.clientName),
         matchDays(countedDueAt, query, scope.timeZone),
         sql`(${ON_TIME_CONDITION} or ${lateCondition})`,
       ),

@@ -9,6 +9,7 @@ import {
 import { and, arrayContains, asc, count, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 import sumBy from 'lodash/sumBy.js';
 import type { AccessScope } from '../../access/accessScope';
+import { matchClient } from '../../access/clientCondition';
 import { matchRecords, matchSites } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
@@ -20,7 +21,7 @@ import { loadReportScope } from '../inspections/inspectionFilters';
 import { matchLateOrders } from './onTimeReport';
 import { matchSearch } from './orderSearch';
 import { summaryColumns } from './summaryColumns';
-import { ACTIVE_CONDITION, matchClient } from './workOrderQueries';
+import { ACTIVE_CONDITION } from './workOrderQueries';
 
 const EQUALITY_FILTERS = ['siteId', 'areaId', 'itemId', 'assigneeId', 'priority'] as const;
 
@@ -39,7 +40,7 @@ function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL |
       filter[name] ? eq(workOrders[name], filter[name]) : undefined,
     ),
     filter.inspectionId ? matchInspection(filter.inspectionId) : undefined,
-    filter.clientName ? matchClient(filter.clientName) : undefined,
+    matchClient(workOrders, filter.clientName),
     filter.search ? matchSearch(filter.search) : undefined,
     status && status !== 'active' ? eq(workOrders.status, status) : undefined,
     status === 'active' || filter.overdue || filter.escalated ? ACTIVE_CONDITION : undefined,
@@ -66,7 +67,7 @@ export async function listWorkOrders(
         matchRecords(workOrders, scope),
         matchFilter(filter, getTimestamp(clock)),
         // Like the report, this leaves out the reader's own orders at other sites.
-        filter.late ? matchSites(scope, workOrders.siteId) : undefined,
+        filter.late || filter.clientName ? matchSites(scope, workOrders.siteId) : undefined,
         matchDays(filter.late ? workOrders.countedDueAt : workOrders.createdAt, filter, timeZone),
         matchAfterCursor(workOrders[sortField], workOrders.id, cursor, { isAscending }),
       ),
@@ -95,7 +96,13 @@ export async function countWorkOrders(
       inactiveAssigneeCount: countMatches({ inactiveAssignee: true }),
     })
     .from(workOrders)
-    .where(and(matchRecords(workOrders, scope), matchFilter({ ...filter, status: 'active' }, now)))
+    .where(
+      and(
+        matchRecords(workOrders, scope),
+        matchFilter({ ...filter, status: 'active' }, now),
+        filter.clientName ? matchSites(scope, workOrders.siteId) : undefined,
+      ),
+    )
     .groupBy(workOrders.siteId)
     .orderBy(workOrders.siteId);
   return {

@@ -10,13 +10,6 @@ import { addSourceItems } from './sourceItems';
 /** Literal SQL, so that the planner can match it with the partial index `work_orders_active`. */
 export const ACTIVE_CONDITION = sql`${workOrders.status} in ('open', 'in_progress')`;
 
-export function matchClient(clientName: string) {
-  return sql`exists (
-    select from sites
-    where (sites.org_id, sites.id) = (work_orders.org_id, work_orders.site_id)
-      and lower(sites.client_name) = lower(${clientName}))`;
-}
-
 export function matchActiveAssignments(assignee: { orgId: string; id: string }) {
   const { orgId, assigneeId } = workOrders;
   return and(eq(orgId, assignee.orgId), eq(assigneeId, assignee.id), ACTIVE_CONDITION);

@@ -10,6 +10,7 @@ import { MergeNotice } from '../common/MergeNotice';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
 import { useSetupForm } from '../common/useSetupForm';
+import { LogoCard } from './LogoCard';
 import { TimeZoneSelect } from './TimeZoneSelect';
 
 export function OrganisationPage() {
@@ -68,6 +69,7 @@ export function OrganisationPage() {
           </Stack>
         </form>
       </SectionCard>
+      <LogoCard />
     </>
   );
 }

@@ -3,11 +3,13 @@ export const filters = {
   clearAll: 'Clear filters',
   clear: 'Clear {{filterName}}',
   archivedOption: '{{name}} (archived)',
+  allClients: 'All clients',
   allSites: 'All sites',
   allTemplates: 'All templates',
   range: {
     label: 'Dates',
     all: 'All',
+    periods: 'Calendar periods',
     custom: 'Custom',
     from: 'First day',
     to: 'Last day',

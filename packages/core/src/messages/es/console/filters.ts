@@ -6,11 +6,13 @@ export const filters: Translation<typeof english.filters> = {
   clearAll: 'Quitar filtros',
   clear: 'Quitar el filtro de {{filterName}}',
   archivedOption: '{{name}} (en archivo)',
+  allClients: 'Cliente',
   allSites: 'Sitio',
   allTemplates: 'Plantilla',
   range: {
     label: 'Fechas',
     all: 'Todo',
+    periods: 'Períodos del calendario',
     custom: 'Otro',
     from: 'Primer día',
     to: 'Último día',

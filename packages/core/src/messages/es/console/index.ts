@@ -37,6 +37,7 @@ export * from './recipientSettings';
 export * from './reports';
 export * from './requestSettings';
 export * from './requests';
+export * from './review';
 export * from './scheduleForm';
 export * from './schedules';
 export * from './scoreEmails';

@@ -13,6 +13,7 @@ export * from './preferencesPage';
 export * from './recipientPage';
 export * from './requestEmail';
 export * from './requestPages';
+export * from './review';
 export * from './reviewEmail';
 export * from './scoreEmail';
 export * from './summaryEmail';

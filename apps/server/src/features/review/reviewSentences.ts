@@ -1,0 +1,75 @@
+import { calculateChange, formatAverage, formatScore } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
+import type { ServerI18n } from '../../i18n';
+import type { ReviewData } from './reviewData';
+import { countEndedPeriods, formatLocation } from './reviewText';
+
+function describeScore({ t }: ServerI18n, { report }: ReviewData): string {
+  const { averageScore, inspectionCount: count, previous } = report;
+  if (averageScore === null) return t('server.review.summary.noInspections');
+  const score = formatScore(averageScore);
+  const change = calculateChange(averageScore, previous.averageScore);
+  if (change === null) return t('server.review.summary.score', { score, count });
+  if (change === 0) return t('server.review.summary.unchanged', { score, count });
+  const direction = change > 0 ? 'increase' : 'decrease';
+  return t(`server.review.summary.${direction}`, {
+    score,
+    count,
+    points: formatScore(Math.abs(change)),
+  });
+}
+
+function describeCoverage(
+  { t, formatNumber }: ServerI18n,
+  { coverage }: ReviewData,
+): string | null {
+  if (coverage.coveragePercent === null) return null;
+  if (coverage.missedCount === 0) return t('server.review.summary.noneMissed');
+  const total = formatNumber(countEndedPeriods(coverage).scheduledCount);
+  return t('server.review.summary.missed', { count: coverage.missedCount, total });
+}
+
+function describeCriticalFaults(
+  { t, formatNumber }: ServerI18n,
+  { faults, report }: ReviewData,
+): string | null {
+  const { criticalCount: count, fixedCriticalCount } = faults;
+  if (report.inspectionCount === 0) return null;
+  if (count === 0) return t('server.review.summary.noCritical');
+  if (fixedCriticalCount === 0) return t('server.review.summary.critical', { count });
+  if (fixedCriticalCount === count) return t('server.review.summary.criticalFixed', { count });
+  return t('server.review.summary.criticalPartlyFixed', {
+    count: fixedCriticalCount,
+    total: formatNumber(count),
+  });
+}
+
+export function describePeriod(i18n: ServerI18n, data: ReviewData): string {
+  const describers = [describeScore, describeCoverage, describeCriticalFaults];
+  return compact(describers.map((describe) => describe(i18n, data))).join(' ');
+}
+
+/** Says what the figures leave out. */
+export function describeOmissions(i18n: ServerI18n, data: ReviewData): string {
+  const { t } = i18n;
+  const { report, coverage, faults, voidedCount } = data;
+  const [skippedArea] = report.skippedAreas;
+  const describeCount = (
+    name: 'areas' | 'voided' | 'excused' | 'due' | 'withoutOrder',
+    count: number,
+  ) => count > 0 && t(`server.review.omissions.${name}`, { count });
+  return compact([
+    data.range.to >= data.today && t('server.review.omissions.running'),
+    describeCount('areas', report.areaCount - report.inspectedAreaCount),
+    skippedArea &&
+      t('server.review.omissions.skippedArea', {
+        location: formatLocation(data, skippedArea.areaId),
+        score: formatAverage(skippedArea.averageScore),
+      }),
+    describeCount('voided', voidedCount) || t('server.review.omissions.noneVoided'),
+    describeCount('excused', coverage.excusedCount),
+    describeCount('due', coverage.dueCount),
+    describeCount('withoutOrder', faults.withoutOrderCount),
+    t('server.review.omissions.later', { time: i18n.formatDateTime(data.nowMs) }),
+  ]).join(' ');
+}
