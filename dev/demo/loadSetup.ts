@@ -93,6 +93,9 @@ export async function loadSetup(context: AppContext, timeZone: string): Promise<
       name: site.name,
       clientName: site.clientName,
       recipientEmails: site.recipientEmails,
+      recipientSettings: site.reviewRecipientEmail
+        ? [{ email: site.reviewRecipientEmail, receivesMonthlyReport: true }]
+        : [],
       escalationRuleId: site.rule && rules[site.rule].id,
       acceptsRequests: site.defaultAssignee !== undefined,
       defaultAssigneeId: site.defaultAssignee && users[site.defaultAssignee].id,

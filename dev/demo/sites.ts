@@ -31,6 +31,8 @@ export interface DemoSite {
   name: string;
   clientName: string | null;
   recipientEmails: string[];
+  /** One of `recipientEmails`. The server's first job run sends them a review, after the start. */
+  reviewRecipientEmail?: string;
   /** `null` follows the default. */
   rule: keyof typeof DEMO_RULES | null;
   inspector: UserKey;
@@ -52,6 +54,7 @@ export const DEMO_SITES: DemoSite[] = [
     name: 'Harbour Office',
     clientName: 'Harbour Insurance',
     recipientEmails: ['facilities@harbour.example', 'reception@harbour.example'],
+    reviewRecipientEmail: 'facilities@harbour.example',
     rule: null,
     inspector: 'inspector',
     getFaultProbability: () => 0.06,

@@ -8,6 +8,7 @@ import {
   workOrders,
 } from '../../apps/server/src/db/schema';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { runRecipientEmailJob } from '../../apps/server/src/features/recipient-emails/recipientEmailJob';
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { DEMO_USERS, getDemoLogin, LISTED_LOGINS } from '../../dev/demo/users';
 import { createEmptyOrganisation } from '../support/factories';
@@ -22,7 +23,7 @@ afterEach(() => server.close());
 
 const loadDemo = () => loadDemoData(server.database.url, 'America/Toronto');
 
-test('loads once, with a login for each role, no unsent e-mail and an order about to escalate', async () => {
+test('loads once, with a login for each role, no unsent e-mail, an order about to escalate and a review due', async () => {
   const startTimeMs = Date.now();
   expect([await loadDemo(), await loadDemo()]).toEqual([true, true]);
 
@@ -55,6 +56,11 @@ test('loads once, with a login for each role, no unsent e-mail and an order abou
   server.clock.advanceTime(5 * MINUTE_MS);
   expect(await sendDueEmails(server)).toEqual([]);
   expect(await runEscalations(server.context)).toBe(1);
+
+  await runRecipientEmailJob(server.context);
+  expect((await sendDueEmails(server)).filter(({ attachments }) => attachments)).toMatchObject([
+    { to: 'facilities@harbour.example', attachments: [{ contentType: 'application/pdf' }] },
+  ]);
 });
 
 test('adds nothing to a database that has an organisation', async () => {

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@tallywalk/core';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createRecipientScenario, getPreferencesPath, RATINGS } from '../support/recipientScenario';
+import { readPdf } from '../support/reportFixtures';
 import { createTestServer } from '../support/testServer';
 
 const email = 'ana@example.org';
@@ -45,10 +46,14 @@ it("sends one review on the third, with the client's figures for the sites where
   const messages = await scenario.runJobAt(DUE_TIME);
 
   expect(messages).toMatchObject([
-    { to: email, subject: 'Monthly review for 2 sites: 1 March to 31 March 2027' },
+    { to: email, subject: 'Monthly review for 2 sites: March 2027' },
   ]);
   expect(messages[0].text).toContain('2 inspections, 1 failed\n2 sites. Average score: 70.0');
-  expect(messages[0].text).not.toMatch(/Archived site|Scores only|Other client/);
+  const [{ filename, content }] = messages[0].attachments;
+  const { text: pdfText } = await readPdf(content);
+  expect(filename).toBe('Review 2 sites March 2027.pdf');
+  expect(pdfText).toContain('The average score was 70.0, over 2 inspections.');
+  expect(messages[0].text + pdfText).not.toMatch(/Archived site|Scores only|Other client/);
   expect(await scenario.runJobAt('2027-05-02T12:00-04:00')).toEqual([]);
   expect(await scenario.runJobAt('2027-05-03T07:00-04:00')).toHaveLength(1);
   const [emptyReview] = await scenario.runJobAt('2027-06-03T07:00-04:00');

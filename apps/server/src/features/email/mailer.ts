@@ -4,6 +4,7 @@ export interface EmailContent {
   subject: string;
   text: string;
   html: string;
+  attachments?: { filename: string; contentType: string; content: Buffer }[];
   headers?: Record<string, string>;
 }
 

@@ -8,6 +8,7 @@ import type { EmailRenderer } from '../email/outbox';
 import { findRecipientLocale } from '../email/recipientLocale';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { createRecipientLinks } from '../inspections/recipientLinks';
+import { renderReviewPdf } from '../review/reviewPdf';
 import { getOrganisation } from '../setup/setupQueries';
 import { buildSiteList, buildTotalsBanner, formatLocation, type SiteTotals } from './figureBlocks';
 import { listReviewedSites } from './reviewQueue';
@@ -36,10 +37,16 @@ export const renderReviewEmail: EmailRenderer = async (context, delivery) => {
   const siteIds = sites.map(({ id }) => id);
   const scope = { ...createRecipientScope(orgId), hasAllSites: false, siteIds, timeZone };
   const siteTotals = await loadSiteTotals(db, scope, reviewRange);
+  const { fileName, pdf } = await renderReviewPdf(context, {
+    orgId,
+    siteIds,
+    range: reviewRange,
+    i18n,
+  });
   const { preferencesUrl } = await createRecipientLinks(context, delivery);
   const location = formatLocation(i18n, sites);
-  const period = i18n.formatDateRange(reviewRange);
-  return renderEmail(i18n, {
+  const period = i18n.formatPeriod(reviewRange);
+  const content = renderEmail(i18n, {
     to: recipientEmail,
     subject: t('server.reviewEmail.subject', { location, period }),
     organisationName,
@@ -49,8 +56,13 @@ export const renderReviewEmail: EmailRenderer = async (context, delivery) => {
         ? buildTotalsBanner(i18n, sumTotals(siteTotals), location)
         : { type: 'paragraph', text: t('server.reviewEmail.noInspections') },
       ...(sites.length > 1 ? buildSiteList(i18n, siteTotals) : []),
+      { type: 'paragraph', text: t('server.reviewEmail.attachment') },
     ],
     footer: t('server.reviewEmail.footer', { organisationName }),
     preferencesUrl,
   });
+  return {
+    ...content,
+    attachments: [{ filename: fileName, contentType: 'application/pdf', content: pdf }],
+  };
 };

@@ -2,6 +2,8 @@ export const reviewEmail = {
   subject: 'Monthly review for {{location}}: {{period}}',
   heading: 'Monthly review, {{period}}',
   noInspections: 'No inspections were recorded in this period.',
+  attachment:
+    'The attached PDF shows what was inspected, what was found and how fast it was fixed.',
   footer:
     'You get this e-mail on the third of each month, because {{organisationName}} turned it on for you.',
 } as const;

@@ -5,6 +5,8 @@ export const reviewEmail: Translation<typeof english.reviewEmail> = {
   subject: 'Revisión mensual de {{location}}: {{period}}',
   heading: 'Revisión mensual, {{period}}',
   noInspections: 'No se registraron inspecciones en este período.',
+  attachment:
+    'El PDF adjunto muestra qué se inspeccionó, qué se encontró y en cuánto tiempo se resolvió.',
   footer:
     'Recibe este correo el día 3 de cada mes porque {{organisationName}} lo activó para usted.',
 };
