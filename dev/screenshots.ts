@@ -32,7 +32,9 @@ async function capturePhoneScreens({ openPhone }: DemoSession): Promise<Buffer[]
   const phone = await openPhone('inspector', PAGE_OPTIONS);
   const getButton = (name: string | RegExp) => phone.getByRole('button', { name }).first();
 
-  await getButton(/Staff kitchen.*Kitchen hygiene/).click();
+  await getButton('New inspection').click();
+  for (const name of [/^Harbour Office$/, /^Staff kitchen/, /^Kitchen hygiene/])
+    await getButton(name).click();
   await setSwitches(phone, { airplaneMode: true });
   await phone.getByRole('radio', { name: 'Worktops sanitised, 5 of 5' }).click();
   await phone.getByRole('radio', { name: 'Waste removed, 2 of 5' }).click();

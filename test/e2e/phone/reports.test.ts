@@ -58,6 +58,13 @@ test('counts an unsent inspection offline, by template and for a custom range', 
   await getButton(phone, 'Reports').tap();
   await expectTotals(phone, '80.0', 2);
 
+  await phone.getByRole('tab', { name: 'This month' }).tap();
+  await expect(getRow(phone, '100.0 Pass')).toBeVisible();
+  await phone.getByRole('tab', { name: 'Last month' }).tap();
+  await expect(getRow(phone, '100.0 Pass')).toBeHidden();
+  await phone.getByRole('tab', { name: '30 days' }).tap();
+  await expect(getVisibleText(phone, '1 of 1 area inspected')).toHaveCount(2);
+
   await selectOption(phone, 'Template', 'Safety');
   await expectTotals(phone, '60.0', 1);
 

@@ -36,10 +36,11 @@ export function createDueStore(context: StoreContext, { setup }: Pick<UserStores
 
   function deriveState(): DueState {
     const { user } = getAccount();
+    const { userById, siteById } = setup.getState();
     const getSource = once(() => createSource(context));
     return {
       getDueWork: memoize((today: string) =>
-        listDueWork({ ...getSource(), today }, user, setup.getState().userById),
+        listDueWork({ ...getSource(), today }, user, userById, siteById),
       ),
       getSiteWork: memoize(
         (siteId: string, today: string) =>
@@ -56,8 +57,8 @@ export function createDueStore(context: StoreContext, { setup }: Pick<UserStores
   const getDependencies = () => [
     getAccount(),
     work.queue.getRevision('inspection'),
-    ...[cache.scheduleProgress, cache.schedules, cache.areas, cache.users].map((table) =>
-      table.getRevision(),
+    ...[cache.scheduleProgress, cache.schedules, cache.sites, cache.areas, cache.users].map(
+      (table) => table.getRevision(),
     ),
   ];
   return createDerivedStore(context, memoiseByDependencies(getDependencies, deriveState));

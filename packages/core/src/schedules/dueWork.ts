@@ -1,12 +1,14 @@
 import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
+import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { hasPermission, hasSite, type User, type UserAccess } from '../accounts';
+import { getNaturalSortKey } from '../common';
 import { addDays, getDayStartMs } from '../reports';
-import { sortInWalkingOrder, type Area } from '../setup';
+import { sortInWalkingOrder, type Area, type Site } from '../setup';
 import { findRunningPeriod, type Period } from './periods';
 import { isMemberInPeriod } from './scheduleHistory';
 import type { Schedule } from './scheduleSchemas';
@@ -93,12 +95,13 @@ export function listRunningWork(
 
 /**
  * Returns the user's own outstanding work, and that with no responsible inspector. The period that
- * ends first is first, then the user's own, then the one with most left.
+ * ends first is first, then the user's own, then the one with most left, then by the site's name.
  */
 export function listDueWork(
   source: DueWorkSource,
   user: UserAccess,
   userById: ReadonlyMap<string, UserAccess & Pick<User, 'active'>>,
+  siteById?: ReadonlyMap<string, Pick<Site, 'name'>>,
 ): DueWork[] {
   if (!hasPermission(user.role, 'runInspections')) return [];
   const entries = listRunningWork(
@@ -107,13 +110,23 @@ export function listDueWork(
       hasSite(user, siteId) &&
       (findResponsibleInspector(schedule, siteId, userById) ?? user).id === user.id,
   );
-  return sortBy(
-    entries.filter(({ dueCount }) => dueCount > 0),
-    ({ period }) => period.to,
-    ({ schedule }) => schedule.inspectorId !== user.id,
-    ({ dueCount }) => -dueCount,
-    ({ schedule, siteId }) => schedule.id + siteId,
+  const getSortKey = memoize(
+    ({ siteId, schedule }: DueWork) =>
+      getNaturalSortKey(`${siteById?.get(siteId)?.name ?? ''} ${schedule.name}`) +
+      schedule.id +
+      siteId,
   );
+  const isOwn = ({ schedule }: DueWork) => schedule.inspectorId === user.id;
+  const compareText = (left: string, right: string) => Number(left > right) - Number(left < right);
+  return entries
+    .filter(({ dueCount }) => dueCount > 0)
+    .sort(
+      (left, right) =>
+        compareText(left.period.to, right.period.to) ||
+        Number(isOwn(right)) - Number(isOwn(left)) ||
+        right.dueCount - left.dueCount ||
+        compareText(getSortKey(left), getSortKey(right)),
+    );
 }
 
 /**

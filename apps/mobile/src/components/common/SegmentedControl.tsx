@@ -1,4 +1,5 @@
 import { RADII } from '@tallywalk/core';
+import { Fragment } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
@@ -7,7 +8,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; startsRow?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -24,17 +25,19 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
-          >
-            <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'primary'}>
-              {option.label}
-            </AppText>
-          </Touchable>
+          <Fragment key={option.value}>
+            {option.startsRow && <View style={styles.rowDivider} />}
+            <Touchable
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
+            >
+              <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'primary'}>
+                {option.label}
+              </AppText>
+            </Touchable>
+          </Fragment>
         );
       })}
     </View>
@@ -50,6 +53,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.control,
     borderColor: colors.primary,
   },
+  rowDivider: { width: '100%', height: 1, backgroundColor: colors.border },
   segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 6 },
   selectedSegment: { backgroundColor: colors.primary },
 }));

@@ -13,6 +13,7 @@ import {
   useIsKeyboardVisible,
   useLocationNames,
   useRoundStep,
+  useSetup,
   useUserStores,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -71,6 +72,7 @@ function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
   const roundStep = useRoundStep(target);
   const { drafts } = useUserStores();
   const { siteName, areaName } = useLocationNames(initialDraft);
+  const groupName = useSetup((state) => state.areaById.get(areaId)?.groupName);
   const isKeyboardVisible = useIsKeyboardVisible();
   // A new `listKey` mounts the list again, at the selection's `initialIndex`.
   const [{ listKey, selection }, setListState] = useState(() => ({
@@ -100,6 +102,7 @@ function DraftEditor({ initialDraft, initialItemIndex }: DraftEditorProps) {
                 areaNumber: roundStep.areaNumber,
                 areaCount: roundStep.areaCount,
               }),
+              groupName,
               template.name,
             )
           : joinDetails(template.name, siteName)

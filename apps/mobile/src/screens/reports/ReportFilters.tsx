@@ -1,11 +1,17 @@
-import { REPORT_DAY_COUNTS, sortByName, type DateRange } from '@tallywalk/core';
+import {
+  CALENDAR_PERIODS,
+  type CalendarPeriod,
+  REPORT_DAY_COUNTS,
+  sortByName,
+  type DateRange,
+} from '@tallywalk/core';
 import { useMemo } from 'react';
 import { DateField, SegmentedControl, SelectField } from '../../components';
 import { useI18n, useSetup } from '../../hooks';
 import type { LocalReportFilter } from '../../store/reportsState';
 
-/** A number of days that end today, or a custom range. */
-export type ReportPeriod = number | DateRange;
+/** A number of days that end today, a calendar period, or a custom range. */
+export type ReportPeriod = number | CalendarPeriod | DateRange;
 
 interface ReportFiltersProps {
   period: ReportPeriod;
@@ -44,14 +50,23 @@ export function ReportFilters({
     ],
     [t, templateById],
   );
-  const periodOptions: { value: number | 'custom'; label: string }[] = [
+  const periodOptions: {
+    value: number | CalendarPeriod | 'custom';
+    label: string;
+    startsRow?: boolean;
+  }[] = [
     ...REPORT_DAY_COUNTS.map((count) => ({
       value: count,
       label: t('common.time.days', { count }),
     })),
     { value: 'custom', label: t('phone.reports.customRange') },
+    ...CALENDAR_PERIODS.map((value, index) => ({
+      value,
+      label: t(`common.time.periods.${value}`),
+      startsRow: index === 0,
+    })),
   ];
-  const isCustom = typeof period !== 'number';
+  const isCustom = typeof period === 'object';
 
   // A day picked beyond the other end moves that end too, so the range is never reversed.
   const changeFrom = (date: string) => onPeriodChange({ from: date, to: date > to ? date : to });

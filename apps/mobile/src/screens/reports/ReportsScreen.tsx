@@ -1,5 +1,7 @@
 import {
   type AreaAverage,
+  type DateRange,
+  getCalendarDateRange,
   getRecentDateRange,
   type InspectionSummary,
   listLowestAreas,
@@ -28,6 +30,11 @@ type ReportRow = { key: string } & (
   | { type: 'site'; site: SiteReport }
   | { type: 'inspection'; inspection: InspectionSummary }
 );
+
+function getPeriodRange(period: ReportPeriod, nowMs: number, timeZone: string): DateRange {
+  if (typeof period === 'number') return getRecentDateRange(period, nowMs, timeZone);
+  return typeof period === 'string' ? getCalendarDateRange(period, nowMs, timeZone) : period;
+}
 
 function createRows(
   t: Translate<'phone'>,
@@ -75,8 +82,7 @@ export function ReportsScreen() {
   const [siteId, setSiteId] = useState<string | null>(null);
   const [templateId, setTemplateId] = useState<string | null>(null);
   const [areaLimitByKey, setAreaLimitByKey] = useState<Record<string, number>>({});
-  const { from, to } =
-    typeof period === 'number' ? getRecentDateRange(period, nowMs, timeZone) : period;
+  const { from, to } = getPeriodRange(period, nowMs, timeZone);
   const localReport = useMemo(
     () => getReport({ from, to, siteId, templateId }),
     [getReport, from, to, siteId, templateId],

@@ -1,17 +1,23 @@
 import { type DueWork, getAreaLabel } from '@tallywalk/core';
 import { useMemo } from 'react';
-import { View } from 'react-native';
-import { AppText, Chip, ListRow, ProgressBar } from '../../components';
-import { useCurrentTime, useDue, useI18n, useRounds, useSetup, useToday } from '../../hooks';
+import { AppText, Chip, ChipRow, joinDetails, ListRow, ProgressBar } from '../../components';
+import {
+  useCurrentTime,
+  useDue,
+  useI18n,
+  useIsCompactWindow,
+  useRounds,
+  useSetup,
+  useToday,
+} from '../../hooks';
 import { describeDeadline, describeDueCount } from './dueText';
-import { useStyles } from './roundStyles';
 import { useRoundNavigation } from './useRoundNavigation';
 
 /** Starts or continues the round of `work`. */
 export function DueRow({ work }: { work: DueWork }) {
   const i18n = useI18n();
   const { t } = i18n;
-  const styles = useStyles();
+  const isCompact = useIsCompactWindow();
   const today = useToday();
   const { nowMs } = useCurrentTime();
   const runRoundAction = useRoundNavigation();
@@ -35,22 +41,21 @@ export function DueRow({ work }: { work: DueWork }) {
       : t('phone.due.next', { areaName });
   }
 
+  const deadlineChip = (
+    <Chip
+      tone={lastDay === today ? 'warning' : 'primary'}
+      label={describeDeadline(i18n, lastDay, today)}
+    />
+  );
   return (
     <ListRow
       icon="map-marker-path"
       title={siteName ?? t('phone.inspections.unknownSite')}
-      subtitle={work.schedule.name}
+      subtitle={joinDetails(describeDueCount(i18n, work), work.schedule.name)}
+      trailing={!isCompact && deadlineChip}
       onPress={() => runRoundAction((state) => state.startRound(work))}
     >
-      <View style={styles.dueLine}>
-        <AppText variant="captionStrong" color="text" style={styles.dueCount}>
-          {describeDueCount(i18n, work)}
-        </AppText>
-        <Chip
-          tone={lastDay === today ? 'warning' : 'primary'}
-          label={describeDeadline(i18n, lastDay, today)}
-        />
-      </View>
+      {isCompact && <ChipRow>{deadlineChip}</ChipRow>}
       <ProgressBar fraction={work.completedCount / work.requiredCount} />
       <AppText
         variant={isStarted ? 'captionStrong' : 'caption'}
