@@ -85,8 +85,11 @@ it('keeps an unsubscribe when an import lists the address, at a stored site and 
   await scenario.postForm((await receiveScore()).unsubscribePath, ONE_CLICK);
   await scenario.saveSite([]);
 
-  const text = `Site,Area,Recipients\nTest site,Hall,${email}\nDepot,Yard,${email}`;
-  await scenario.request('POST', '/admin/imports/areas', { text });
+  const sites = [
+    { id: scenario.site.id, name: scenario.site.name, recipientEmails: [email] },
+    { id: crypto.randomUUID(), name: 'Depot', recipientEmails: [email] },
+  ];
+  await scenario.request('POST', '/admin/imports/locations', { sites, areas: [] });
 
   expect(await listSettings()).toMatchObject([{ deliveryMode: 'none' }, { deliveryMode: 'none' }]);
 });

@@ -16,7 +16,7 @@ import {
 import { getTimestamp, type Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
 import { emitAfterCommit } from '../../db/commitEvents';
-import type { Queryable, Transaction } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { emailDeliveries, inspections } from '../../db/schema';
 import {
   buildDeliveryInsert,
