@@ -5,7 +5,9 @@ import { hashBytes } from '../support/memoryStorage';
 const CONTENDED_ORDER_COUNT = 2;
 
 /** Returns a write that the user's screens would offer. `eventText` is unique to it. */
-function pickWrite({ random, actors, expectedWrites }, { phone, user }, photoIds) {
+function pickWrite({ random, actors, expectedWrites }, { phone }, photoIds) {
+  // An offline phone does not know of a change to its user's sites.
+  const user = phone.getSetup().currentUser;
   const workOrders = phone.getWorkOrders();
   const eventText = `Write ${expectedWrites.length}`;
   const assigneeId = random.pickElement(actors).user.id;
