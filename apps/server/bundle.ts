@@ -1,8 +1,16 @@
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
 
-/** Bundles the server with core, which is TypeScript source. Its other dependencies stay external. */
+/** These load a binary from their own directory. */
+const NATIVE_PACKAGES = ['@myriaddreamin/typst-ts-node-compiler', '@node-rs/argon2', 'sharp'];
+/** Bundled CommonJS packages call `require` for Node's own modules. */
+const REQUIRE_DEFINITION =
+  "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);";
+
+/**
+ * Bundles the server with its JavaScript dependencies, since resolving and reading their files took
+ * most of a start. What the source imports on demand goes into a file of its own.
+ */
 export async function bundleServer(outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL('.', import.meta.url)),
@@ -10,9 +18,11 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
     entryNames: '[name]',
     outdir: outputDirectory,
     bundle: true,
+    splitting: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    external: Object.keys(manifest.dependencies).filter((name) => name !== '@tallywalk/core'),
+    external: NATIVE_PACKAGES,
+    banner: { js: REQUIRE_DEFINITION },
   });
 }

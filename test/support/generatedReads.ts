@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readPdf } from './reportFixtures';
+import { readSheet } from './spreadsheets';
 
 /** Returns the values of an OpenAPI schema's `enum`, at any depth. */
 function findEnumValues(schema) {
@@ -41,6 +42,7 @@ export async function decodeReply({ headers, body, bytes }) {
   if (body !== undefined) return body;
   if (contentType.startsWith('text/')) return bytes.toString();
   if (contentType === 'application/pdf') return readPdf(bytes);
+  if (contentType.includes('spreadsheetml')) return readSheet(bytes).xml;
   if (contentType.startsWith('image/')) return createHash('sha256').update(bytes).digest('hex');
   throw new Error(`decodeReply has no decoder for the content type ${contentType}`);
 }

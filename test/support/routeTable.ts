@@ -104,7 +104,7 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     getQuery: getDateRange,
   },
   'GET /reports/inspectors': {
-    roles: ['supervisor', 'admin'],
+    roles: SUPERVISORS,
     otherOrgStatus: 200,
     getQuery: getDateRange,
   },

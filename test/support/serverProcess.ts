@@ -12,7 +12,7 @@ import { createHttpClient } from './httpClient';
 import { startSmtpListener } from './smtpListener';
 import { waitUntil } from './waitUntil';
 
-const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
+export const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 type Environment = Record<string, string | undefined>;
 

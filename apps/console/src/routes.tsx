@@ -14,6 +14,7 @@ const staffRoutes: RouteObject[] = [
     schedules: async () => (await import('./pages/schedules/SchedulesPage')).SchedulesPage,
     'schedules/:scheduleId': async () =>
       (await import('./pages/schedules/SchedulePage')).SchedulePage,
+    team: async () => (await import('./pages/team/TeamPage')).TeamPage,
     'work-orders': async () =>
       (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
     'work-orders/:id': async () =>

@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import { fastify, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import once from 'lodash/once.js';
 import { z } from 'zod';
 import type { App, AppContext } from './context';
 import { registerOwnAccountRoutes } from './features/accounts/ownAccountRoutes';
@@ -93,13 +94,15 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler<z.ZodType>((route) =>
-    validatorCompiler({ ...route, schema: z.compile(route.schema) }),
-  );
+  // A schema is compiled at its first use. Compiling all of them would delay the start.
+  app.setValidatorCompiler<z.ZodType>((route) => {
+    const getValidator = once(() => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
+    return (input) => getValidator()(input);
+  });
   // The type provider's serialiser encodes, and zod compiles only the parsing direction.
   app.setSerializerCompiler<z.ZodType>((route) => {
-    const schema = z.compile(route.schema);
-    return (payload) => JSON.stringify(schema.parse(payload));
+    const getSchema = once(() => z.compile(route.schema));
+    return (payload) => JSON.stringify(getSchema().parse(payload));
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);

@@ -9,7 +9,7 @@ function recordFileNames(page) {
   return fileNames;
 }
 
-const getCsvItem = (page) => page.getByRole('menuitem', { name: 'One row per inspection' });
+const getCsvItem = (page) => page.getByRole('menuitem', { name: 'CSV: a row per inspection' });
 
 test('saves no file for a PDF that fails or is cancelled, and one for a double click', async ({
   openConsole,
@@ -54,7 +54,7 @@ test('saves no file for a CSV that fails after its header row', async ({
   await expect(getBodyRows(page, 'Inspections')).toHaveCount(1);
 
   await server.db.execute(sql`alter table inspections rename column started_at to renamed_column`);
-  await clickButton(page, 'Export CSV');
+  await clickButton(page, 'Export');
   await getCsvItem(page).click();
 
   await expect(page.getByRole('alert')).toContainText('The download failed');
@@ -80,13 +80,13 @@ test('keeps the filter of a site that was added after the page loaded, in the CS
   await getBodyRows(page, 'By site and area').getByRole('link', { name: '20.0' }).click();
   const error = page.getByRole('alert').filter({ hasText: 'This didn’t load' });
   await expect(error).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Export CSV' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Export' })).toBeHidden();
   await page.unrouteAll();
   await clickButton(error, 'Try again');
 
   await expect(getSelect(page, 'Site')).toHaveValue('Harbour');
   await expect(getBodyRows(page, 'Inspections')).toHaveText([/QuayHarbour/]);
-  await clickButton(page, 'Export CSV');
+  await clickButton(page, 'Export');
   const csv = await downloadFile(getCsvItem(page));
   expect(csv.toString().trim().split('\n').slice(1)).toEqual([
     expect.stringContaining('Harbour,Quay'),

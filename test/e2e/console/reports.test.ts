@@ -123,10 +123,10 @@ test('keeps filters in the URL, exports what they select, and ignores invalid on
   await expect(averageScore).toContainText('40.0');
 
   for (const [name, expectedRowCount] of [
-    ['One row per inspection', 1],
-    ['One row per item', 3],
+    ['CSV: a row per inspection', 1],
+    ['CSV: a row per item', 3],
   ] as const) {
-    await page.getByRole('button', { name: 'Export CSV' }).click();
+    await page.getByRole('button', { name: 'Export' }).click();
     const csv = await downloadFile(page.getByRole('menuitem', { name }));
     const rows = csv.toString().trim().split('\n').slice(1);
     expect(rows).toEqual(Array(expectedRowCount).fill(expect.stringContaining('Café check')));
@@ -163,7 +163,7 @@ test('pages and searches many sites, and prints them all', async ({
   expect(text.match(/Dépôt \d+/g)).toHaveLength(20);
   expect(text).toContain('Test organisation · All sites · All templates');
   expect(text).toMatch(/Printed \d+ \w+ \d{4}/);
-  expect(text).not.toMatch(/Sign out|Export CSV/);
+  expect(text).not.toMatch(/Sign out|Export/);
 
   await page.getByRole('searchbox', { name: 'Find a site' }).fill('test');
   await rows.getByRole('link', { name: '100.0' }).click();

@@ -29,6 +29,7 @@ test('explains an unknown address, and keeps set-up from a supervisor', async ({
     'Reports',
     'Inspections',
     'Work orders',
+    'Team',
     'Schedules',
   ]);
 

@@ -53,7 +53,8 @@ test('creates an order with a photo and a requester, then finds and exports it',
   await expect(rows).toHaveText([/Fire door.*Cancelled/]);
   await page.getByRole('searchbox').fill('pat lee');
   await expect(rows).toHaveText([/No hot water/]);
-  const csv = await downloadFile(page.getByRole('button', { name: 'Export CSV' }));
+  await page.getByRole('button', { name: 'Export' }).click();
+  const csv = await downloadFile(page.getByRole('menuitem', { name: 'CSV' }));
   expect(csv.toString().trim().split('\r\n').slice(1)).toEqual([
     expect.stringMatching(/^2,No hot/),
   ]);

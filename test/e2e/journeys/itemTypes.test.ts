@@ -136,8 +136,8 @@ test('takes every type of item from the editor, through a phone offline, to each
       /Floor 2.*25\.0/,
       /Staff toilet/,
     ]);
-    await clickButton(page, 'Export CSV');
-    const csv = await downloadFile(page.getByRole('menuitem', { name: /One row per item/ }));
+    await clickButton(page, 'Export');
+    const csv = await downloadFile(page.getByRole('menuitem', { name: /CSV: a row per item/ }));
     expect(Papa.parse(csv.toString(), { header: true, skipEmptyLines: true }).data).toMatchObject([
       { Answer: 'Fair', Reasons: 'Streaks', 'Staff note': STAFF_NOTE, 'Area group': 'Floor 2' },
       { Answer: '48.5', Maximum: '43', Critical: 'Yes' },

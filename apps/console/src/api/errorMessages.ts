@@ -15,6 +15,7 @@ const WORDED_CODES = [
   'unknown_reference',
   'validation_failed',
   'payload_too_large',
+  'too_many_rows',
   'rate_limited',
 ] as const;
 

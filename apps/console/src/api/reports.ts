@@ -1,5 +1,6 @@
 import type {
   FailingItemsReply,
+  InspectorsReply,
   LastInspectedQuery,
   LastInspectedReply,
   ReadingsQuery,
@@ -27,6 +28,14 @@ export function createFailingItemsQuery(query: ReportQuery) {
     queryKey: ['reports', 'failingItems', query],
     queryFn: ({ signal }) =>
       requestJson<FailingItemsReply>('/reports/failing-items', { query, signal }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function createInspectorsQuery(query: ReportQuery) {
+  return queryOptions({
+    queryKey: ['reports', 'inspectors', query],
+    queryFn: ({ signal }) => requestJson<InspectorsReply>('/reports/inspectors', { query, signal }),
     placeholderData: keepPreviousData,
   });
 }

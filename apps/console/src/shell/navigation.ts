@@ -1,4 +1,5 @@
 import {
+  mdiAccountGroupOutline,
   mdiCalendarCheckOutline,
   mdiChartBar,
   mdiClipboardCheckOutline,
@@ -36,6 +37,12 @@ export const MAIN_NAVIGATION: NavigationEntry[] = [
     labelKey: 'console.navigation.workOrders',
     icon: mdiWrenchOutline,
     permission: 'manageAllWorkOrders',
+  },
+  {
+    to: '/team',
+    labelKey: 'console.navigation.team',
+    icon: mdiAccountGroupOutline,
+    permission: 'readTeamReport',
   },
   {
     to: '/requests',

@@ -5,8 +5,9 @@ import { z } from 'zod';
 
 const RESERVED_FILE_NAME_CHARACTERS = /[\s"*/:<>?\\|%\p{C}]+/gu;
 
-export function createFileResponseSchema(mediaType: string) {
-  return { 200: { content: { [mediaType]: { schema: z.unknown() } } } };
+export function createFileResponseSchema(...mediaTypes: string[]) {
+  const entries = mediaTypes.map((mediaType) => [mediaType, { schema: z.unknown() }] as const);
+  return { 200: { content: Object.fromEntries(entries) } };
 }
 
 export function cleanFileName(name: string): string {

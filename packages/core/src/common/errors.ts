@@ -25,6 +25,7 @@ const ERROR_STATUS_BY_CODE = {
   history_full: 422,
   invalid_token: 422,
   invalid_rows: 422,
+  too_many_rows: 422,
   upgrade_required: 426,
   rate_limited: 429,
   internal_error: 500,

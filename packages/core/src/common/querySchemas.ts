@@ -16,3 +16,7 @@ export const pageQueryShape = {
   cursor: createParameterSchema(z.string().max(200)),
   limit: limitParameterSchema.transform((limit) => limit ?? DEFAULT_PAGE_SIZE),
 };
+
+const exportFormatSchema = z.enum(['csv', 'xlsx']);
+export type ExportFormat = z.infer<typeof exportFormatSchema>;
+export const formatParameterSchema = createParameterSchema(exportFormatSchema);

@@ -4,6 +4,7 @@ import {
   createParameterSchema,
   createTextSchema,
   dateSchema,
+  formatParameterSchema,
   idSchema,
   limitParameterSchema,
   LIMITS,
@@ -74,9 +75,11 @@ export const inspectionListQuerySchema = inspectionFilterSchema.safeExtend({
   limit: limitParameterSchema,
 });
 
-const granularitySchema = z.enum(['inspection', 'item']);
+const granularitySchema = z.enum(['inspection', 'item', 'answers']);
 export type ExportGranularity = z.infer<typeof granularitySchema>;
 
 export const exportQuerySchema = inspectionFilterSchema.safeExtend({
   granularity: createParameterSchema(granularitySchema),
-});
+  format: formatParameterSchema,
+}).refine(({ granularity, templateId }) => granularity !== 'answers' || templateId, {
+ path: ['templateId'], error: 'templateId is required with granularity=answers' });

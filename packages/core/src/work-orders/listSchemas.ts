@@ -3,6 +3,7 @@ import {
   createParameterSchema,
   createTextSchema,
   dateSchema,
+  formatParameterSchema,
   idSchema,
   LIMITS,
   pageQueryShape,
@@ -39,7 +40,7 @@ export const workOrderFilterSchema = z.object({
 export type WorkOrderFilter = z.infer<typeof workOrderFilterSchema>;
 
 export const workOrderExportQuerySchema = workOrderFilterSchema.extend({
-  format: createParameterSchema(z.enum(['csv'])),
+  format: formatParameterSchema,
 });
 
 export const workOrderListQuerySchema = workOrderFilterSchema.extend(pageQueryShape);

@@ -1,36 +1,31 @@
-import { Button, Menu, Text } from '@mantine/core';
-import { mdiDownload } from '@mdi/js';
-import type { ExportGranularity, InspectionFilter } from '@tallywalk/core';
+import type { ExportFormat, ExportGranularity, InspectionFilter } from '@tallywalk/core';
 import { buildUrl } from '../../api/client';
-import { Icon } from '../../components/Icon';
-import { useDownload } from '../../hooks/useDownload';
+import { DownloadMenu } from '../../components/DownloadMenu';
 import { useI18n } from '../../hooks/useI18n';
 
-const GRANULARITIES: ExportGranularity[] = ['inspection', 'item'];
+const GRANULARITIES: ExportGranularity[] = ['inspection', 'answers', 'item'];
 
 export function ExportMenu({ filter }: { filter: InspectionFilter }) {
   const { t } = useI18n();
-  const download = useDownload();
+  const isAvailable = (granularity: ExportGranularity) =>
+    granularity !== 'answers' || Boolean(filter.templateId);
+  const createOption = (granularity: ExportGranularity, format: ExportFormat) => ({
+    label: t(`console.downloads.${granularity}.${format}`),
+    url: isAvailable(granularity)
+      ? buildUrl('/reports/export', { ...filter, granularity, format })
+      : null,
+  });
   return (
-    <Menu>
-      <Menu.Target>
-        <Button variant="outline" leftSection={<Icon path={mdiDownload} />}>
-          {t('console.downloads.exportCsv')}
-        </Button>
-      </Menu.Target>
-      <Menu.Dropdown>
-        {GRANULARITIES.map((granularity) => (
-          <Menu.Item
-            key={granularity}
-            onClick={() => download.mutate(buildUrl('/reports/export', { ...filter, granularity }))}
-          >
-            <Text fw={600}>{t(`console.downloads.${granularity}.label`)}</Text>
-            <Text size="xs" c="dimmed">
-              {t(`console.downloads.${granularity}.description`)}
-            </Text>
-          </Menu.Item>
-        ))}
-      </Menu.Dropdown>
-    </Menu>
+    <DownloadMenu
+      groups={[
+        GRANULARITIES.map((granularity) => ({
+          ...createOption(granularity, 'xlsx'),
+          description: isAvailable(granularity)
+            ? t(`console.downloads.${granularity}.description`)
+            : t('console.downloads.needsTemplate'),
+        })),
+        GRANULARITIES.filter(isAvailable).map((granularity) => createOption(granularity, 'csv')),
+      ]}
+    />
   );
 }

@@ -1,9 +1,8 @@
 import { Button } from '@mantine/core';
-import { mdiDownload, mdiPlus, mdiWrenchOutline } from '@mdi/js';
+import { mdiPlus, mdiWrenchOutline } from '@mdi/js';
 import type { WorkOrderFilter } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { buildUrl } from '../../api/client';
 import {
   createWorkOrderCountsQuery,
   createWorkOrderListQuery,
@@ -22,7 +21,6 @@ import { resolveDateRange } from '../../filters/rangeFilter';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { getStatusView, parseWorkOrderFilters } from '../../filters/workOrderFilters';
 import { useCursorPaging } from '../../hooks/useCursorPaging';
-import { useDownload } from '../../hooks/useDownload';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
 import { usePrintedRows } from '../../hooks/usePrintedRows';
@@ -31,12 +29,12 @@ import { UnescalatedSitesNotice } from '../setup/escalation-rules/UnescalatedSit
 import { BulkActionBar, useOrderSelection } from './BulkActionBar';
 import { NewWorkOrderDialog } from './NewWorkOrderDialog';
 import { ReassignmentNotice } from './ReassignmentNotice';
+import { WorkOrderExportMenu } from './WorkOrderExportMenu';
 import { WorkOrderFilterBar } from './WorkOrderFilterBar';
 import { WorkOrderTable } from './WorkOrderTable';
 
 export function WorkOrderListPage() {
   const { t, timeZone, formatTimeZone } = useI18n();
-  const download = useDownload();
   const [isCreating, setIsCreating] = useState(false);
   const urlFilters = useUrlFilters(parseWorkOrderFilters);
   const { cursor, getPagerProps } = useCursorPaging();
@@ -80,13 +78,7 @@ export function WorkOrderListPage() {
         actions={
           <>
             <PrintButton {...printButtonProps} />
-            <Button
-              variant="outline"
-              leftSection={<Icon path={mdiDownload} />}
-              onClick={() => download.mutate(buildUrl('/workorders/export', filter))}
-            >
-              {t('console.downloads.exportCsv')}
-            </Button>
+            <WorkOrderExportMenu filter={filter} />
             <Button leftSection={<Icon path={mdiPlus} />} onClick={() => setIsCreating(true)}>
               {t('console.newWorkOrder.title')}
             </Button>

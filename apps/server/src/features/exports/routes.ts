@@ -1,66 +1,58 @@
-import { Readable } from 'node:stream';
 import {
   ApiError,
   exportQuerySchema,
   idParamsSchema,
   workOrderExportQuerySchema,
 } from '@tallywalk/core';
-import compact from 'lodash/compact.js';
 import type { App, AppContext } from '../../context';
+import { createFileResponseSchema } from '../../http/downloads';
 import { getLanguagePreferences } from '../../http/languagePreferences';
 import { loadReportScope } from '../inspections/inspectionFilters';
 import { loadInspectionView } from '../inspections/inspectionView';
-import { generateCsv } from './csvExport';
-import { createFileResponseSchema, setAttachmentName } from '../../http/downloads';
+import { createInspectionTable } from './inspectionExport';
 import { sendInspectionPdf } from './inspectionPdf';
-import { generateWorkOrderCsv } from './workOrderExport';
+import { createTableSender, TABLE_RESPONSE_SCHEMA } from './tableDownload';
+import { createWorkOrderTable } from './workOrderExport';
 
 export function registerExportRoutes(app: App, context: AppContext): void {
   const { db } = context;
+  const sendTable = createTableSender();
 
   app.get(
     '/reports/export',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       // Fastify answers HEAD by generating the whole body.
       exposeHeadRoute: false,
       schema: {
         tags: ['Reports'],
-        summary: 'Download inspections as CSV, with a row for each inspection or for each item',
+        summary: 'Download inspections as CSV or xlsx, with or without their answers',
         querystring: exportQuerySchema,
-        response: createFileResponseSchema('text/csv'),
+        response: TABLE_RESPONSE_SCHEMA,
       },
     },
-    async ({ user, query: { granularity = 'inspection', ...filter } }, reply) => {
+    async ({ user, query: { granularity = 'inspection', format, ...filter } }, reply) => {
       const scope = await loadReportScope(db, user);
-      const baseName = compact([
-        granularity === 'item' ? 'Inspection items' : 'Inspections',
-        filter.from && `from ${filter.from}`,
-        filter.to && `to ${filter.to}`,
-      ]).join(' ');
-      return setAttachmentName(reply, `${baseName}.csv`)
-        .type('text/csv; charset=utf-8')
-        .send(Readable.from(generateCsv(db, scope, filter, granularity), { objectMode: false }));
+      const table = await createInspectionTable(db, scope, filter, granularity);
+      return sendTable(reply, table, { format, from: filter.from, to: filter.to });
     },
   );
 
   app.get(
     '/workorders/export',
     {
-      config: { access: 'manageAllWorkOrders' },
+      config: { access: 'manageAllWorkOrders', isReport: true },
       exposeHeadRoute: false,
       schema: {
         tags: ['Work orders'],
         summary: 'Download the work orders that a filter lists',
         querystring: workOrderExportQuerySchema,
-        response: createFileResponseSchema('text/csv'),
+        response: TABLE_RESPONSE_SCHEMA,
       },
     },
-    async ({ user, query }, reply) => {
-      const chunks = generateWorkOrderCsv(context, await loadReportScope(db, user), query);
-      return setAttachmentName(reply, 'Work orders.csv')
-        .type('text/csv; charset=utf-8')
-        .send(Readable.from(chunks, { objectMode: false }));
+    async ({ user, query: { format, ...filter } }, reply) => {
+      const table = createWorkOrderTable(context, await loadReportScope(db, user), filter);
+      return sendTable(reply, table, { format });
     },
   );
 

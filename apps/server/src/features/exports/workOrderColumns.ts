@@ -6,9 +6,7 @@ import {
   type WorkOrderSummary,
 } from '@tallywalk/core';
 import { API_I18N } from '../../i18n';
-
-/** A `Date` holds the organisation's local time in its UTC fields. */
-export type WorkOrderCell = string | number | Date | null | undefined;
+import { defineColumns } from './exportTable';
 
 export interface ExportedWorkOrder {
   order: WorkOrderSummary;
@@ -28,29 +26,29 @@ function formatOnTime({ order, now }: ExportedWorkOrder): string | null {
   return order.countedDueAt && order.countedDueAt < now ? 'No' : null;
 }
 
-export const WORK_ORDER_COLUMNS: Record<string, (source: ExportedWorkOrder) => WorkOrderCell> = {
+export const WORK_ORDER_COLUMNS = defineColumns<ExportedWorkOrder>({
   Number: ({ order }) => order.number,
-  Title: ({ order }) => order.title,
+  Title: ['text', ({ order }) => order.title],
   Status: ({ order }) => t(`common.workOrders.statuses.${order.status}`),
   Priority: ({ order }) => t(`common.workOrders.priorities.${order.priority}`),
-  Client: ({ site }) => site?.clientName,
-  Site: ({ site }) => site?.name,
-  Area: ({ area }) => area?.name,
+  Client: ['name', ({ site }) => site?.clientName],
+  Site: ['name', ({ site }) => site?.name],
+  Area: ['name', ({ area }) => area?.name],
   'Area code': ({ area }) => area?.code,
-  Assignee: ({ order, getUserName }) => getUserName(order.assigneeId),
-  'Created by': ({ order, getUserName }) => getUserName(order.createdById),
-  Requester: ({ order }) => order.requester?.name,
-  'Requester e-mail': ({ order }) => order.requester?.email,
-  Created: ({ order, toLocalTime }) => toLocalTime(order.createdAt),
-  Seen: ({ order, toLocalTime }) => toLocalTime(order.seenAt),
-  Due: ({ order, toLocalTime }) => toLocalTime(order.dueAt),
-  Completed: ({ order, toLocalTime }) => toLocalTime(order.completedAt),
+  Assignee: ['name', ({ order, getUserName }) => getUserName(order.assigneeId)],
+  'Created by': ['name', ({ order, getUserName }) => getUserName(order.createdById)],
+  Requester: ['name', ({ order }) => order.requester?.name],
+  'Requester e-mail': ['name', ({ order }) => order.requester?.email],
+  Created: ['time', ({ order, toLocalTime }) => toLocalTime(order.createdAt)],
+  Seen: ['time', ({ order, toLocalTime }) => toLocalTime(order.seenAt)],
+  Due: ['time', ({ order, toLocalTime }) => toLocalTime(order.dueAt)],
+  Completed: ['time', ({ order, toLocalTime }) => toLocalTime(order.completedAt)],
   'On time': formatOnTime,
   'Escalation level': ({ order }) => order.escalationLevel,
-  Description: ({ order }) => order.description,
-  'Work done': ({ order }) => (isActiveStatus(order.status) ? null : order.completionNote),
+  Description: ['text', ({ order }) => order.description],
+  'Work done': ['text', ({ order }) => (isActiveStatus(order.status) ? null : order.completionNote)],
   Photos: ({ order }) => order.photoIds.length,
-  'Time zone': ({ timeZone }) => timeZone,
-  'Inspection ID': ({ order }) => order.inspectionId,
-  'Work order ID': ({ order }) => order.id,
-};
+  'Time zone': ['name', ({ timeZone }) => timeZone],
+  'Inspection ID': ['text', ({ order }) => order.inspectionId],
+  'Work order ID': ['text', ({ order }) => order.id],
+});

@@ -9,15 +9,14 @@ import {
 } from '@tallywalk/core';
 import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
-import Papa from 'papaparse';
 import type { AppContext } from '../../context';
-import { formatCells } from '../exports/csvCells';
+import { generateCsv } from '../exports/csvFile';
+import { defineColumns, getCells, type Cell } from '../exports/exportTable';
 import type { ReportScope } from '../inspections/inspectionFilters';
 import { loadGridCells, loadGridRows, type GridRow } from './coverageGrid';
 import { loadSchedulePeriods } from './coverageQueries';
 
 const BATCH_CELL_COUNT = 5000;
-const LINE_END = '\r\n';
 
 interface ExportRow {
   schedule: Schedule;
@@ -32,7 +31,7 @@ function countOutstanding({ cell }: ExportRow, state: GridCell['state']): number
   return cell.state === state ? cell.requiredCount - cell.completedCount : 0;
 }
 
-const COLUMNS: Record<string, (row: ExportRow) => unknown> = {
+const COLUMNS = defineColumns<ExportRow>({
   Schedule: ({ schedule }) => schedule.name,
   Site: ({ site }) => site.name,
   Area: ({ area }) => area?.name,
@@ -45,43 +44,46 @@ const COLUMNS: Record<string, (row: ExportRow) => unknown> = {
   Due: (row) => countOutstanding(row, 'due'),
   Excused: (row) => countOutstanding(row, 'excused'),
   Reason: ({ cell, tally }) => (cell.state === 'excused' ? tally.excusal?.reason : null),
-};
+});
 
-function formatLines(
+function createRows(
   location: Pick<ExportRow, 'schedule' | 'site' | 'area'>,
   cells: (GridCell | null)[],
-): string {
-  const lines = location.site.periods.map((tally, periodIndex) => {
+): Cell[][] {
+  return location.site.periods.flatMap((tally, periodIndex) => {
     const cell = cells[periodIndex];
-    if (!cell?.requiredCount) return '';
-    const row = { ...location, tally, cell };
-    return formatCells(Object.values(COLUMNS).map((getValue) => getValue(row))) + LINE_END;
+    return cell?.requiredCount ? [getCells(COLUMNS, { ...location, tally, cell })] : [];
   });
-  return lines.join('');
 }
 
 function createSampleCell(tally: PeriodTally): GridCell | null {
   return tally.period.terms.sampleSize === null ? null : createSiteCell(tally);
 }
 
-/** Yields CSV text with a row for each area and period. Its columns add up to the coverage report. */
-export async function* generateCoverageCsv(
+async function* generateRowBatches(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   scope: ReportScope,
   query: CoverageQuery,
-): AsyncGenerator<string> {
+): AsyncGenerator<Cell[][]> {
   const today = getCalendarDay(clock.getTimeMs(), scope.timeZone);
   const selection = await loadSchedulePeriods(db, scope, query, today);
-  yield Papa.BYTE_ORDER_MARK + formatCells(Object.keys(COLUMNS)) + LINE_END;
   for (const { schedule, periods } of selection) {
     const rows = await loadGridRows(db, scope, { schedule, periods }, today);
     for (const site of uniq(rows.map((row) => row.site))) {
-      yield formatLines({ schedule, site }, site.periods.map(createSampleCell));
+      yield createRows({ schedule, site }, site.periods.map(createSampleCell));
     }
     for (const batch of chunk(rows, Math.ceil(BATCH_CELL_COUNT / periods.length))) {
       yield (await loadGridCells(db, scope, periods, batch))
-        .map(({ site, area, cells }) => formatLines({ schedule, site, area }, cells))
-        .join('');
+        .flatMap(({ site, area, cells }) => createRows({ schedule, site, area }, cells));
     }
   }
+}
+
+/** Yields CSV text with a row for each area and period. Its columns add up to the coverage report. */
+export function generateCoverageCsv(
+  context: Pick<AppContext, 'db' | 'clock'>,
+  scope: ReportScope,
+  query: CoverageQuery,
+): AsyncGenerator<string> {
+  return generateCsv({ columns: COLUMNS, rowBatches: generateRowBatches(context, scope, query) });
 }

@@ -17,7 +17,7 @@ import { matchDays } from '../../db/conditions';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { workOrders } from '../../db/schema';
 import { INACTIVE_STAFF_CONDITION } from '../users/userQueries';
-import { loadReportScope } from '../inspections/inspectionFilters';
+import { loadReportScope, type ReportScope } from '../inspections/inspectionFilters';
 import { matchLateOrders } from './onTimeReport';
 import { matchSearch } from './orderSearch';
 import { summaryColumns } from './summaryColumns';
@@ -51,12 +51,30 @@ function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL |
   );
 }
 
+function matchListedOrders(scope: ReportScope, filter: WorkOrderFilter, now: string) {
+  return and(
+        matchRecords(workOrders, scope),
+        matchFilter(filter, now),
+        // Like the report, this leaves out the reader's own orders at other sites.
+        filter.late || filter.clientName ? matchSites(scope, workOrders.siteId) : undefined,
+        matchDays(filter.late ? workOrders.countedDueAt : workOrders.createdAt, filter, scope.timeZone),
+  );
+}
+
+export function countListedWorkOrders(
+  { db, clock }: AppContext,
+  scope: ReportScope,
+  filter: WorkOrderFilter,
+): Promise<number> {
+  return db.$count(workOrders, matchListedOrders(scope, filter, getTimestamp(clock)));
+}
+
 export async function listWorkOrders(
   { db, clock }: AppContext,
   scope: AccessScope,
   { cursor, limit, ...filter }: WorkOrderListQuery,
 ): Promise<WorkOrderListReply> {
-  const { timeZone } = await loadReportScope(db, scope);
+  const reportScope = await loadReportScope(db, scope);
   const isAscending = filter.sort === 'due';
   const sortField = isAscending ? 'dueAt' : 'createdAt';
   const rows = await db
@@ -64,11 +82,7 @@ export async function listWorkOrders(
     .from(workOrders)
     .where(
       and(
-        matchRecords(workOrders, scope),
-        matchFilter(filter, getTimestamp(clock)),
-        // Like the report, this leaves out the reader's own orders at other sites.
-        filter.late || filter.clientName ? matchSites(scope, workOrders.siteId) : undefined,
-        matchDays(filter.late ? workOrders.countedDueAt : workOrders.createdAt, filter, timeZone),
+        matchListedOrders(reportScope, filter, getTimestamp(clock)),
         matchAfterCursor(workOrders[sortField], workOrders.id, cursor, { isAscending }),
       ),
     )

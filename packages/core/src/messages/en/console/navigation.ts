@@ -4,6 +4,7 @@ export const navigation = {
   inspections: 'Inspections',
   requests: 'Requests',
   workOrders: 'Work orders',
+  team: 'Team',
   sites: 'Sites and areas',
   templates: 'Templates',
   schedules: 'Schedules',

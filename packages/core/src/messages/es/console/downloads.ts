@@ -4,14 +4,26 @@ import type * as english from '../../en/console/downloads';
 export const downloads: Translation<typeof english.downloads> = {
   preparing: 'Preparando la descarga',
   failed: 'La descarga falló. {{reason}}',
-  exportCsv: 'Exportar CSV',
+  export: 'Exportar',
+  formats: {
+    xlsx: { label: 'Excel', description: 'Listo para ordenar y filtrar' },
+    csv: { label: 'CSV', description: 'Texto simple, para otros programas' },
+  },
   inspection: {
-    label: 'Una fila por inspección',
+    xlsx: 'Excel: una fila por inspección',
+    csv: 'CSV: una fila por inspección',
     description: 'Lugar, inspector, puntuación y resultado',
   },
-  item: {
-    label: 'Una fila por punto',
-    description: 'Todas las calificaciones y notas',
+  answers: {
+    xlsx: 'Excel: una columna por punto',
+    csv: 'CSV: una columna por punto',
+    description: 'Cada inspección con todas sus respuestas',
   },
+  item: {
+    xlsx: 'Excel: una fila por punto',
+    csv: 'CSV: una fila por punto',
+    description: 'Cada respuesta y nota, con su resultado',
+  },
+  needsTemplate: 'Primero elija una plantilla',
   pdf: 'Descargar PDF',
 };

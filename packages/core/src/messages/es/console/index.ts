@@ -49,6 +49,7 @@ export * from './shell';
 export * from './signIn';
 export * from './siteAccess';
 export * from './sites';
+export * from './team';
 export * from './templateEditor';
 export * from './templateImport';
 export * from './templates';

@@ -7,6 +7,7 @@ export const navigation: Translation<typeof english.navigation> = {
   inspections: 'Inspecciones',
   requests: 'Solicitudes',
   workOrders: 'Órdenes de trabajo',
+  team: 'Equipo',
   sites: 'Sitios y áreas',
   templates: 'Plantillas',
   schedules: 'Programaciones',

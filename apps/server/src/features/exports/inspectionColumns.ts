@@ -1,43 +1,26 @@
 import {
   formatBand,
-  formatScore,
   getItemWeight,
   type ItemOutcome,
-  type StoredItemResult,
 } from '@tallywalk/core';
 import capitalize from 'lodash/capitalize.js';
 import { API_I18N } from '../../i18n';
-import type { ReferencedRecords, References } from './exportLookups';
+import type { ReferencedRecords } from './exportLookups';
+import { defineColumns, type Cell } from './exportTable';
+import type { ExportRow } from './inspectionRows';
 
-type Cell = string | number | null;
-type Columns<Source> = Record<string, (source: Source) => Cell>;
-
-const LIST_SEPARATOR = '; ';
-
-export type ExportRow = References & {
-  id: string;
-  startedAtMs: number;
-  submittedAtMs: number;
-  scoreTenths: number;
-  passed: boolean;
-  answeredCount: number;
-  failingItemCount: number;
-  failedCriticalItemCount: number;
-  isPartial: boolean;
-  /** `null` unless the export is by item. */
-  results: StoredItemResult[] | null;
-};
+export const LIST_SEPARATOR = '; ';
 
 interface ExportedInspection extends ReferencedRecords {
   row: ExportRow;
   timeZone: string;
-  formatTime: (timeMs: number) => string;
+  toLocalTime: (timeMs: number) => Date;
 }
 
 const formatBoolean = (value: boolean) => (value ? 'Yes' : 'No');
 
 /** A reading stays a number, so that a negative one is not escaped as a formula. */
-function getAnswerCell({ item, answer }: ItemOutcome): Cell {
+export function getAnswerCell({ item, answer }: ItemOutcome): Cell {
   if (item.type === 'rating' && answer.type === 'rating') {
     return item.ratingLabels?.[answer.rating] ?? answer.rating;
   }
@@ -45,28 +28,28 @@ function getAnswerCell({ item, answer }: ItemOutcome): Cell {
   return 'value' in answer ? answer.value : null;
 }
 
-export const INSPECTION_COLUMNS: Columns<ExportedInspection> = {
-  Submitted: ({ row, formatTime }) => formatTime(row.submittedAtMs),
-  Site: ({ site }) => site.name,
-  Area: ({ area }) => area.name,
+export const INSPECTION_COLUMNS = defineColumns<ExportedInspection>({
+  Submitted: ['time', ({ row, toLocalTime }) => toLocalTime(row.submittedAtMs)],
+  Site: ['name', ({ site }) => site.name],
+  Area: ['name', ({ area }) => area.name],
   'Area code': ({ area }) => area.code,
-  Template: ({ template }) => template.name,
-  Inspector: ({ inspector }) => inspector.label,
-  Score: ({ row }) => formatScore(row.scoreTenths / 10),
+  Template: ['name', ({ template }) => template.name],
+  Inspector: ['name', ({ inspector }) => inspector.label],
+  Score: ['score', ({ row }) => row.scoreTenths / 10],
   Result: ({ row }) => formatBand(API_I18N, row.passed),
   'Pass mark': ({ version }) => version.passThreshold,
   Items: ({ version }) => version.items.length,
   'Items rated': ({ row }) => row.answeredCount,
   'Items failing': ({ row }) => row.failingItemCount,
-  Started: ({ row, formatTime }) => formatTime(row.startedAtMs),
-  'Time zone': ({ timeZone }) => timeZone,
+  Started: ['time', ({ row, toLocalTime }) => toLocalTime(row.startedAtMs)],
+  'Time zone': ['name', ({ timeZone }) => timeZone],
   'Template version': ({ row }) => row.templateVersion,
-  'Inspection ID': ({ row }) => row.id,
-};
+  'Inspection ID': ['text', ({ row }) => row.id],
+});
 
 /** Follows `INSPECTION_COLUMNS` in an export by item. */
-export const ITEM_COLUMNS: Columns<ItemOutcome> = {
-  Item: ({ label }) => label,
+export const ITEM_COLUMNS = defineColumns<ItemOutcome>({
+  Item: ['text', ({ label }) => label],
   Rating: ({ answer }) => (answer.type === 'rating' ? answer.rating : null),
   'Out of': ({ item }) => (item.type === 'rating' ? item.maxRating : null),
   Weight: ({ item }) => getItemWeight(item),
@@ -75,32 +58,28 @@ export const ITEM_COLUMNS: Columns<ItemOutcome> = {
     if (answer.type === 'unanswered') return 'Not rated';
     return answer.type === 'not_applicable' ? 'N/A' : 'Recorded';
   },
-  Note: ({ note }) => note,
+  Note: ['text', ({ note }) => note],
   Photos: ({ photoIds }) => photoIds.length,
-  Section: ({ item }) => item.section,
+  Section: ['name', ({ item }) => item.section],
   'Item type': ({ item }) => capitalize(item.type),
-  Answer: getAnswerCell,
+  Answer: ['name', getAnswerCell],
   Unit: ({ item }) => (item.type === 'number' ? item.unit : null),
   Minimum: ({ item }) => (item.type === 'number' ? item.minValue : null),
   Maximum: ({ item }) => (item.type === 'number' ? item.maxValue : null),
   Critical: ({ item }) => formatBoolean(item.isCritical),
-  Reasons: ({ reasons }) => reasons.join(LIST_SEPARATOR),
+  Reasons: ['text', ({ reasons }) => reasons.join(LIST_SEPARATOR)],
   Missing: ({ missing }) => missing && capitalize(missing),
-};
+});
 
-export const STAFF_ITEM_COLUMNS: Columns<ItemOutcome> = {
+export const STAFF_ITEM_COLUMNS = [
   ...ITEM_COLUMNS,
-  'Staff note': ({ staffNote }) => staffNote,
-};
+  ...defineColumns<ItemOutcome>({ 'Staff note': ['text', ({ staffNote }) => staffNote] }),
+];
 
 /** Ends every row, so that the columns of release 1.0 keep their positions in an export by item too. */
-export const TRAILING_INSPECTION_COLUMNS: Columns<ExportedInspection> = {
+export const TRAILING_INSPECTION_COLUMNS = defineColumns<ExportedInspection>({
   'Critical failures': ({ row }) => row.failedCriticalItemCount,
   Partial: ({ row }) => formatBoolean(row.isPartial),
-  'Area group': ({ area }) => area.groupName,
-  'Area type': ({ area }) => area.typeName,
-};
-
-export function getCells<Source>(columns: Columns<Source>, source: Source): Cell[] {
-  return Object.values(columns).map((getCell) => getCell(source));
-}
+  'Area group': ['name', ({ area }) => area.groupName],
+  'Area type': ['name', ({ area }) => area.typeName],
+});
