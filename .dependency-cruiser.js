@@ -44,6 +44,11 @@ export default {
       { path: ['^(dev|test|bench)/', '^apps/[^/]+/test/'] },
     ),
     forbidImport(
+      'server-uses-sharp-through-load-sharp',
+      { path: '^apps/server/src/', pathNot: [TEST_FILES, '/photos/imageLibrary\\.ts$'] },
+      { path: 'node_modules/sharp/', dependencyTypesNot: ['type-only'] },
+    ),
+    forbidImport(
       'core-imports-no-app',
       { path: '^packages/core/', pathNot: TEST_FILES },
       { path: '^apps/' },

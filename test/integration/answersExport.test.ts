@@ -15,7 +15,10 @@ async function saveTemplate(items, fields = {}) {
     items: items.map((item, order) => ({ weight: 1, ...item, order })),
     ...fields,
   };
-  const reply = await server.request('PUT', `/admin/templates/${templateId}`, { user: organisation.admin, body });
+  const reply = await server.request('PUT', `/admin/templates/${templateId}`, {
+    user: organisation.admin,
+    body,
+  });
   expect(reply.status, JSON.stringify(reply.body)).toBe(200);
   return reply.body;
 }
@@ -23,8 +26,14 @@ async function saveTemplate(items, fields = {}) {
 async function exportAnswers(user) {
   const path = `/reports/export?granularity=answers&templateId=${templateId}`;
   const text = (await server.request('GET', path, { user })).bytes.toString();
-  const { data: rows, meta: { fields } } = Papa.parse(text, { header: true, skipEmptyLines: true });
-  const headers = fields.slice(fields.indexOf('Inspection ID') + 1, fields.indexOf('Critical failures'));
+  const {
+    data: rows,
+    meta: { fields },
+  } = Papa.parse(text, { header: true, skipEmptyLines: true });
+  const headers = fields.slice(
+    fields.indexOf('Inspection ID') + 1,
+    fields.indexOf('Critical failures'),
+  );
   return { text, rows, headers };
 }
 
@@ -45,11 +54,15 @@ beforeAll(async () => {
   await uploadResults(await saveTemplate([floor, drill], { isInternal: true }), '2027-01-01', [
     { itemId: drill.id, rating: 4 },
   ]);
-  await uploadResults(await saveTemplate([floor, bin, fridge], { isInternal: false }), '2027-01-02', [
-    { itemId: floor.id, rating: 0, note: 'By the door', reasons: ['Wet'], staffNote: 'Secret' },
-    { itemId: bin.id, rating: null, note: 'Removed' },
-    { itemId: fridge.id, value: 38 },
-  ]);
+  await uploadResults(
+    await saveTemplate([floor, bin, fridge], { isInternal: false }),
+    '2027-01-02',
+    [
+      { itemId: floor.id, rating: 0, note: 'By the door', reasons: ['Wet'], staffNote: 'Secret' },
+      { itemId: bin.id, rating: null, note: 'Removed' },
+      { itemId: fridge.id, value: 38 },
+    ],
+  );
   const newestItems = [{ ...fridge, unit: '°C' }, { ...floor, label: 'Floor is dry' }, result];
   await uploadResults(await saveTemplate(newestItems, { isInternal: false }), '2027-01-03', [
     { itemId: floor.id, rating: 5 },
@@ -63,7 +76,11 @@ beforeAll(async () => {
 it('has a row for each inspection, and a column for each item and unit of any version', async () => {
   const { headers, rows } = await exportAnswers(organisation.supervisor);
 
-  expect([headers, ...rows.map((row) => headers.map((header) => row[header]))].map((cells) => cells.join('|'))).toEqual([
+  expect(
+    [headers, ...rows.map((row) => headers.map((header) => row[header]))].map((cells) =>
+      cells.join('|'),
+    ),
+  ).toEqual([
     'Fridge (°C)|Floor is dry|Result (2)|Bin|Fridge (°F)|Secret drill|Reasons|Notes|Staff notes',
     '-1.5|5|Good||||||',
     '|0||N/A|38||Floor is dry: Wet|Floor is dry: By the door\nBin: Removed|Floor is dry: Secret',
@@ -86,6 +103,8 @@ it('names no item to a client whose sites never used the template', async () => 
 });
 
 it('returns 400 without templateId', async () => {
-  const { status, body } = await server.request('GET', '/reports/export?granularity=answers', { user: organisation.admin });
+  const { status, body } = await server.request('GET', '/reports/export?granularity=answers', {
+    user: organisation.admin,
+  });
   expect([status, body.error.message]).toEqual([400, expect.stringContaining('templateId')]);
 });

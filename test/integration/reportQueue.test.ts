@@ -18,7 +18,9 @@ it('leaves connections to other calls while many slow reports wait, and answers 
   await lockHolder.query('begin; lock table inspections');
 
   const replies = times(REPORT_COUNT, () =>
-    server.request('GET', '/reports/failing-items?from=2000-01-01&to=2027-01-01', { user: supervisor }),
+    server.request('GET', '/reports/failing-items?from=2000-01-01&to=2027-01-01', {
+      user: supervisor,
+    }),
   );
   try {
     await waitUntil(() => arrivedCount === REPORT_COUNT);
@@ -30,5 +32,7 @@ it('leaves connections to other calls while many slow reports wait, and answers 
     lockHolder.release();
   }
 
-  expect((await Promise.all(replies)).map(({ status }) => status)).toEqual(Array(REPORT_COUNT).fill(200));
+  expect((await Promise.all(replies)).map(({ status }) => status)).toEqual(
+    Array(REPORT_COUNT).fill(200),
+  );
 });

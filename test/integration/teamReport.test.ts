@@ -10,9 +10,14 @@ it("gives each inspector's figures at the reader's sites, without voided inspect
   onTestFinished(server.close);
   const organisation = await createTestOrganisation(server);
   const { inspector, admin, site } = organisation;
-  const otherArea = await organisation.createArea({ siteId: (await organisation.createSite({ name: 'Other' })).id });
+  const otherArea = await organisation.createArea({
+    siteId: (await organisation.createSite({ name: 'Other' })).id,
+  });
   const uploadTimed = (durationSeconds, options) =>
-    uploadInspection(server, organisation, { startedAt: server.clock.getTimestamp(-durationSeconds * 1000), ...options });
+    uploadInspection(server, organisation, {
+      startedAt: server.clock.getTimestamp(-durationSeconds * 1000),
+      ...options,
+    });
   await uploadTimed(60, { ratings: [5, 5] });
   await uploadTimed(90, { ratings: [5, 4] });
   await uploadTimed(50_000, { ratings: [1, 0] });
@@ -21,7 +26,8 @@ it("gives each inspector's figures at the reader's sites, without voided inspect
   const { id } = await uploadTimed(1, { ratings: [0, 0] });
   await server.db.execute(sql`update inspections set voided_at = now() where id = ${id}`);
   const listInspectors = async (user) =>
-    (await server.request('GET', '/reports/inspectors?from=2027-01-07&to=2027-01-07', { user })).body.inspectors;
+    (await server.request('GET', '/reports/inspectors?from=2027-01-07&to=2027-01-07', { user }))
+      .body.inspectors;
 
   expect(await listInspectors(admin)).toMatchObject([
     { userId: inspector.id, inspectionCount: 4, averageScore: 75, medianDurationSeconds: 106 },

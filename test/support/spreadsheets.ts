@@ -7,6 +7,7 @@ export function readSheet(bytes: Buffer) {
   return {
     /** A date has the sheet's time in its UTC fields. */
     rows: utils.sheet_to_json(sheet, { UTC: true }),
+    displayedRows: utils.sheet_to_json(sheet, { raw: false }),
     xml: Buffer.from(workbook.files['xl/worksheets/sheet1.xml'].content).toString(),
   };
 }

@@ -96,7 +96,9 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
 
   // A schema is compiled at its first use. Compiling all of them would delay the start.
   app.setValidatorCompiler<z.ZodType>((route) => {
-    const getValidator = once(() => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
+    const getValidator = once(() =>
+      validatorCompiler({ ...route, schema: z.compile(route.schema) }),
+    );
     return (input) => getValidator()(input);
   });
   // The type provider's serialiser encodes, and zod compiles only the parsing direction.

@@ -5,7 +5,7 @@ import type { App } from './context';
 import { openMigratedDatabase } from './db/migrate';
 import { runEntryPoint } from './entryPoint';
 import { createSmtpMailer } from './features/email/smtpMailer';
-import { configureImageLibrary } from './features/photos/imageEncoding';
+import { configureImageLibrary } from './features/photos/imageLibrary';
 import { startJobs } from './jobs';
 import { createLogger } from './logger';
 import { CONSOLE_DIRECTORY } from './paths';

@@ -1,12 +1,28 @@
 import { uploadInspection } from '../../support/reportFixtures';
 import { readSheet } from '../../support/spreadsheets';
 import { expect, expectAccessible } from '../support';
-import { downloadFile, expectNoHorizontalOverflow, getBodyRows, selectOption, test } from './consoleFixtures';
+import {
+  downloadFile,
+  expectNoHorizontalOverflow,
+  getBodyRows,
+  selectOption,
+  test,
+} from './consoleFixtures';
 
-test("compares inspectors, and exports one person's answers to Excel", async ({ openConsole, server, organisation }) => {
-  const user = await organisation.createUser({ name: 'María de los Ángeles Fernández-Castellanos' });
+test("compares inspectors, and exports one person's answers to Excel", async ({
+  openConsole,
+  server,
+  organisation,
+}) => {
+  const user = await organisation.createUser({
+    name: 'María de los Ángeles Fernández-Castellanos',
+  });
   const submittedAtMs = Date.parse('2020-03-10T12:00:00Z');
-  for (const [durationSeconds, options] of [[45, { user }], [200, { ratings: [5, 4] }], [300, { ratings: [2, 3] }]]) {
+  for (const [durationSeconds, options] of [
+    [45, { user }],
+    [200, { ratings: [5, 4] }],
+    [300, { ratings: [2, 3] }],
+  ]) {
     await uploadInspection(server, organisation, {
       startedAt: new Date(submittedAtMs - durationSeconds * 1000).toISOString(),
       submittedAt: new Date(submittedAtMs).toISOString(),
@@ -19,12 +35,10 @@ test("compares inspectors, and exports one person's answers to Excel", async ({ 
     /Test inspector.*70\.050\.0%4 min 10 s/,
     /María.*100\.0100\.0%45 s/,
   ]);
-  await page.screenshot({ path: '/tmp/shots/exports/a.png' });
   await expectAccessible(page);
   const viewport = page.viewportSize();
   await page.setViewportSize({ width: 320, height: 720 });
   await expect(() => expectNoHorizontalOverflow(page)).toPass();
-  await page.screenshot({ path: '/tmp/shots/exports/b.png', animations: 'disabled' });
   await page.setViewportSize(viewport);
 
   await page.getByRole('link', { name: 'Test inspector' }).click();
@@ -33,7 +47,6 @@ test("compares inspectors, and exports one person's answers to Excel", async ({ 
   const answersItem = page.getByRole('menuitem', { name: 'Excel: a column per item' });
   await exportButton.click();
   await expect(answersItem).toBeDisabled();
-  await page.screenshot({ path: '/tmp/shots/exports/c.png', animations: 'disabled' });
   await page.keyboard.press('Escape');
   await selectOption(page, 'Template', 'Test template');
   await exportButton.click();

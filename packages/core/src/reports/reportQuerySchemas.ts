@@ -78,8 +78,12 @@ export const inspectionListQuerySchema = inspectionFilterSchema.safeExtend({
 const granularitySchema = z.enum(['inspection', 'item', 'answers']);
 export type ExportGranularity = z.infer<typeof granularitySchema>;
 
-export const exportQuerySchema = inspectionFilterSchema.safeExtend({
-  granularity: createParameterSchema(granularitySchema),
-  format: formatParameterSchema,
-}).refine(({ granularity, templateId }) => granularity !== 'answers' || templateId, {
- path: ['templateId'], error: 'templateId is required with granularity=answers' });
+export const exportQuerySchema = inspectionFilterSchema
+  .safeExtend({
+    granularity: createParameterSchema(granularitySchema),
+    format: formatParameterSchema,
+  })
+  .refine(({ granularity, templateId }) => granularity !== 'answers' || templateId, {
+    path: ['templateId'],
+    error: 'templateId is required with granularity=answers',
+  });

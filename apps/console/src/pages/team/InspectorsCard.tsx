@@ -56,7 +56,10 @@ export function InspectorsCard({ inspectors, filters }: InspectorsCardProps) {
             {getUserName(row.userId)}
           </RowLink>
           <CellDetail hiddenFrom="md">
-            {t('console.team.rowSummary', { count: row.inspectionCount, median: formatMedian(row) })}
+            {t('console.team.rowSummary', {
+              count: row.inspectionCount,
+              median: formatMedian(row),
+            })}
           </CellDetail>
         </>
       ),

@@ -73,7 +73,11 @@ export function TeamPage() {
             </SectionCard>
           ) : (
             <>
-              <InspectorsCard key={JSON.stringify(query)} inspectors={inspectors} filters={filters} />
+              <InspectorsCard
+                key={JSON.stringify(query)}
+                inspectors={inspectors}
+                filters={filters}
+              />
               <Text size="sm" c="dimmed">
                 {t('console.team.definition')}
               </Text>

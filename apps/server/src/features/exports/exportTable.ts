@@ -27,8 +27,7 @@ export interface ExportTable {
 }
 
 type ColumnDefinition<Source> =
-  | SourceColumn<Source>['getCell']
-  | [ColumnKind, SourceColumn<Source>['getCell']];
+  SourceColumn<Source>['getCell'] | [ColumnKind, SourceColumn<Source>['getCell']];
 
 export function defineColumns<Source>(
   definitionByHeader: Record<string, ColumnDefinition<Source>>,

@@ -1,8 +1,4 @@
-import {
-  formatBand,
-  getItemWeight,
-  type ItemOutcome,
-} from '@tallywalk/core';
+import { formatBand, getItemWeight, type ItemOutcome } from '@tallywalk/core';
 import capitalize from 'lodash/capitalize.js';
 import { API_I18N } from '../../i18n';
 import type { ReferencedRecords } from './exportLookups';

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import type { Database } from '../../db/database';
+import { loadSharp } from '../photos/imageLibrary';
 import { loadPhotoImage } from '../photos/photoQueries';
 
 /** Leaves half of libuv's four threads to photo uploads. */
@@ -20,6 +20,7 @@ export async function loadPdfPhotos(
   const scale = Math.min(1, Math.sqrt(FULL_SIZE_PHOTO_COUNT / photoIds.size));
   const sidePixels = Math.round(MAX_PHOTO_SIDE_PIXELS * scale);
   const size = sidePixels <= THUMBNAIL_SOURCE_MAX_SIDE_PIXELS ? 'thumbnail' : undefined;
+  const sharp = await loadSharp();
   const entries = await pLimit(PHOTO_CONCURRENCY).map(photoIds, async (photoId) => {
     const image = await loadPhotoImage(db, orgId, photoId, size);
     if (!image) throw new Error(`No photo has the id ${photoId}`);

@@ -46,7 +46,10 @@ export const WORK_ORDER_COLUMNS = defineColumns<ExportedWorkOrder>({
   'On time': formatOnTime,
   'Escalation level': ({ order }) => order.escalationLevel,
   Description: ['text', ({ order }) => order.description],
-  'Work done': ['text', ({ order }) => (isActiveStatus(order.status) ? null : order.completionNote)],
+  'Work done': [
+    'text',
+    ({ order }) => (isActiveStatus(order.status) ? null : order.completionNote),
+  ],
   Photos: ({ order }) => order.photoIds.length,
   'Time zone': ['name', ({ timeZone }) => timeZone],
   'Inspection ID': ['text', ({ order }) => order.inspectionId],

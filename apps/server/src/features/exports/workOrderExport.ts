@@ -1,8 +1,4 @@
-import {
-  getUserLabels,
-  indexById,
-  type WorkOrderFilter,
-} from '@tallywalk/core';
+import { getUserLabels, indexById, type WorkOrderFilter } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import map from 'lodash/map.js';
 import { getTimestamp } from '../../clock';
@@ -31,8 +27,7 @@ async function* generateRowBatches(
     now: getTimestamp(clock),
     timeZone,
     getUserName: (userId: string) => userLabelById.get(userId),
-    toLocalTime: (time: string | null) =>
-      time === null ? null : convertTime(Date.parse(time)),
+    toLocalTime: (time: string | null) => (time === null ? null : convertTime(Date.parse(time))),
   };
 
   let cursor: string | undefined;

@@ -1,5 +1,6 @@
 import { ApiError, LIMITS } from '@tallywalk/core';
-import sharp, { type Metadata } from 'sharp';
+import type { Metadata } from 'sharp';
+import { loadSharp } from './imageLibrary';
 import { removeJpegMetadata } from './jpegSegments';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
@@ -16,23 +17,13 @@ const SRGB_RED_PRIMARY_TAG = Buffer.from('XYZ \0\0\0\0\0\0\x6f', 'latin1');
 /** Some cameras write valid files that raise decoder warnings. `error` still rejects truncation. */
 const DECODER_OPTIONS = { failOn: 'error', limitInputPixels: false } as const;
 
-/** Changes process-wide settings of libvips, so only an entry point calls it. */
-export function configureImageLibrary(): void {
-  // No image is decoded twice, so the operation cache would only retain memory.
-  sharp.cache(false);
-  // Uploads are untrusted: no decoder but these three reads even a header.
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({
-    operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'],
-  });
-}
-
 function rejectImage(): never {
   throw new ApiError('unsupported_media_type', 'file must be a whole JPEG, PNG or WebP image');
 }
 
 /** sharp writes no metadata by default. `optimiseCoding` would hold the whole image in memory. */
-function encodeJpeg(bytes: Buffer, maxEdgePx: number, quality: number): Promise<Buffer> {
+async function encodeJpeg(bytes: Buffer, maxEdgePx: number, quality: number): Promise<Buffer> {
+  const sharp = await loadSharp();
   return sharp(bytes, { ...DECODER_OPTIONS, autoOrient: true })
     .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -43,6 +34,7 @@ function encodeJpeg(bytes: Buffer, maxEdgePx: number, quality: number): Promise<
 /** Checks an upload's format and pixel count, without decoding it. */
 export async function readImageHeader(bytes: Buffer): Promise<Metadata> {
   if (bytes.length === 0) rejectImage();
+  const sharp = await loadSharp();
   const header = await sharp(bytes, DECODER_OPTIONS).metadata().catch(rejectImage);
   const { format, width, height } = header;
   if (!ACCEPTED_FORMATS.includes(format)) rejectImage();
@@ -71,6 +63,7 @@ export async function extractStorableJpeg(bytes: Buffer, header: Metadata): Prom
   const image = isStorable ? removeJpegMetadata(bytes) : null;
   if (!image) return null;
 
+  const sharp = await loadSharp();
   // The decoder rejects invalid tables before its first pixel. It only warns of faults in the scan.
   await sharp(image, DECODER_OPTIONS)
     .extract({ left: 0, top: 0, width: 1, height: 1 })
@@ -92,6 +85,7 @@ export function encodeThumbnail(image: Buffer): Promise<Buffer> {
 /** Returns an upright PNG without metadata. Transparency is kept. */
 export async function encodeLogo(bytes: Buffer): Promise<Buffer> {
   await readImageHeader(bytes);
+  const sharp = await loadSharp();
   return sharp(bytes, { ...DECODER_OPTIONS, autoOrient: true })
     .resize({ ...MAX_LOGO_SIZE_PX, fit: 'inside', withoutEnlargement: true })
     .png()

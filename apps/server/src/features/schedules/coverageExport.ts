@@ -73,8 +73,9 @@ async function* generateRowBatches(
       yield createRows({ schedule, site }, site.periods.map(createSampleCell));
     }
     for (const batch of chunk(rows, Math.ceil(BATCH_CELL_COUNT / periods.length))) {
-      yield (await loadGridCells(db, scope, periods, batch))
-        .flatMap(({ site, area, cells }) => createRows({ schedule, site, area }, cells));
+      yield (await loadGridCells(db, scope, periods, batch)).flatMap(({ site, area, cells }) =>
+        createRows({ schedule, site, area }, cells),
+      );
     }
   }
 }

@@ -53,11 +53,11 @@ function matchFilter({ status, ...filter }: WorkOrderFilter, now: string): SQL |
 
 function matchListedOrders(scope: ReportScope, filter: WorkOrderFilter, now: string) {
   return and(
-        matchRecords(workOrders, scope),
-        matchFilter(filter, now),
-        // Like the report, this leaves out the reader's own orders at other sites.
-        filter.late || filter.clientName ? matchSites(scope, workOrders.siteId) : undefined,
-        matchDays(filter.late ? workOrders.countedDueAt : workOrders.createdAt, filter, scope.timeZone),
+    matchRecords(workOrders, scope),
+    matchFilter(filter, now),
+    // Like the report, this leaves out the reader's own orders at other sites.
+    filter.late || filter.clientName ? matchSites(scope, workOrders.siteId) : undefined,
+    matchDays(filter.late ? workOrders.countedDueAt : workOrders.createdAt, filter, scope.timeZone),
   );
 }
 

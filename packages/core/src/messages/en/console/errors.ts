@@ -10,7 +10,8 @@ export const errors = {
   unknown_reference: 'Something that you chose no longer exists. Reload the page and try again.',
   validation_failed: 'Some of what you entered isn’t valid. Check it and try again.',
   payload_too_large: 'That is too much to send at once. Split it into smaller parts.',
-  too_many_rows: 'That is more rows than an Excel sheet holds. Choose a shorter period, or export it as CSV.',
+  too_many_rows:
+    'That is more rows than an Excel sheet holds. Choose a shorter period, or export it as CSV.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   unknown: 'Something went wrong. Try again in a moment.',
 } as const;
