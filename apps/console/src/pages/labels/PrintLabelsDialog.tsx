@@ -11,12 +11,15 @@ import { useMemo, useState } from 'react';
 import { useSetupData } from '../../api/bootstrap';
 import { buildUrl } from '../../api/client';
 import { createOptionsFilter } from '../../components/optionsFilter';
+import { SearchableSelect } from '../../components/SearchableSelect';
 import { FormDialog } from '../../forms/FormDialog';
 import { useDownload } from '../../hooks/useDownload';
 import { useI18n } from '../../hooks/useI18n';
+import { useNames } from '../../hooks/useNames';
 
 interface PrintLabelsDialogProps {
-  siteId: string;
+  /** With more than one, the user chooses the site. */
+  siteIds: string[];
   /** Opens the dialog with this area chosen. */
   areaId?: string;
   onClose: () => void;
@@ -32,8 +35,10 @@ function useSheetName() {
   return [LABEL_SHEET_NAMES.find((name) => name === storedName) ?? defaultName, setName] as const;
 }
 
-export function PrintLabelsDialog({ siteId, areaId, onClose }: PrintLabelsDialogProps) {
+export function PrintLabelsDialog({ siteIds, areaId, onClose }: PrintLabelsDialogProps) {
   const { t } = useI18n();
+  const { getSiteName } = useNames();
+  const [siteId, setSiteId] = useState(siteIds[0] ?? '');
   const siteAreas = useSetupData().areasBySiteId.get(siteId);
   const groups = useMemo(
     () => groupAreas(siteAreas?.filter((area) => !area.archived) ?? []),
@@ -53,6 +58,12 @@ export function PrintLabelsDialog({ siteId, areaId, onClose }: PrintLabelsDialog
   const sheet = LABEL_SHEETS[sheetName];
   const sheetUsedCount = Math.min(usedCount, sheet.labelCount - 1);
   const sheetCount = Math.ceil((sheetUsedCount + labelCount) / sheet.labelCount);
+
+  function selectSite(id: string | null) {
+    setSiteId(id ?? siteId);
+    setSelection('all');
+    setAreaIds([]);
+  }
 
   function downloadLabels() {
     setIsSubmitted(true);
@@ -75,6 +86,14 @@ export function PrintLabelsDialog({ siteId, areaId, onClose }: PrintLabelsDialog
       onClose={onClose}
     >
       <Text>{t('console.doorLabels.purpose')}</Text>
+      {siteIds.length > 1 && (
+        <SearchableSelect
+          label={t('console.fields.site')}
+          data={siteIds.map((id) => ({ value: id, label: getSiteName(id) }))}
+          value={siteId}
+          onChange={selectSite}
+        />
+      )}
       <NativeSelect
         label={t('console.doorLabels.selection')}
         data={[

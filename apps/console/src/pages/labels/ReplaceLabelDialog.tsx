@@ -21,7 +21,7 @@ export function ReplaceLabelDialog({ area, onClose }: { area: Area; onClose: () 
     onError: (error) => showError(error),
   });
   if (replaceToken.isSuccess) {
-    return <PrintLabelsDialog siteId={area.siteId} areaId={area.id} onClose={onClose} />;
+    return <PrintLabelsDialog siteIds={[area.siteId]} areaId={area.id} onClose={onClose} />;
   }
   return (
     <FormDialog

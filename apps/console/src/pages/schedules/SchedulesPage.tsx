@@ -1,6 +1,6 @@
 import { Menu } from '@mantine/core';
 import { mdiCalendarEdit } from '@mdi/js';
-import { describeSchedule, type Schedule } from '@tallywalk/core';
+import { describeSchedule, findResponsibleInspector, type Schedule } from '@tallywalk/core';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { Link, useNavigate } from 'react-router';
@@ -14,6 +14,8 @@ import { SectionCard } from '../../components/SectionCard';
 import { getCoverageUrl } from '../../filters/coverageFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
+import { useOwnSites } from '../../hooks/useOwnSites';
+import { PrintLabelsButton } from '../labels/PrintLabelsButton';
 import { AddButton } from '../setup/common/AddButton';
 import { ArchivableName } from '../setup/common/ArchivableName';
 import { createStackingColumns } from '../setup/common/createStackingColumns';
@@ -57,6 +59,7 @@ export function SchedulesPage() {
   const navigate = useNavigate();
   const { schedules: readableSchedules, siteById, userById } = useSetupData();
   const { getSiteName } = useNames();
+  const ownSites = useOwnSites();
   const [scheduleToDelete, setScheduleToDelete] = useState<Schedule | null>(null);
   // One that has left the reader's sites is readable for its past coverage alone.
   const schedules = readableSchedules.filter(({ siteIds }) => siteIds.length > 0);
@@ -88,9 +91,11 @@ export function SchedulesPage() {
       },
       {
         header: t('console.schedules.inspector'),
-        renderCell: ({ inspectorId }) => {
-          const inspector = userById.get(inspectorId ?? '');
-          return inspector?.active ? inspector.label : t('console.schedules.anyInspector');
+        renderCell: (schedule) => {
+          const [inspector] = schedule.siteIds.flatMap(
+            (siteId) => findResponsibleInspector(schedule, siteId, userById) ?? [],
+          );
+          return inspector?.label ?? t('console.schedules.anyInspector');
         },
       },
       {
@@ -118,7 +123,12 @@ export function SchedulesPage() {
       <PageHeader
         title={t('console.navigation.schedules')}
         subtitle={t('console.schedules.subtitle')}
-        actions={schedules.length > 0 && addButton}
+        actions={
+          <>
+            <PrintLabelsButton siteIds={ownSites.map(({ id }) => id)} />
+            {schedules.length > 0 && addButton}
+          </>
+        }
       />
       <SectionCard>
         {schedules.length > 0 ? (

@@ -1,4 +1,4 @@
-import { Button, Menu } from '@mantine/core';
+import { Menu } from '@mantine/core';
 import { mdiDoorOpen } from '@mdi/js';
 import { type Area, getAreaLabel } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
@@ -8,6 +8,7 @@ import { CellDetail, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionCard } from '../../../components/SectionCard';
 import { useI18n } from '../../../hooks/useI18n';
+import { PrintLabelsButton } from '../../labels/PrintLabelsButton';
 import { PrintLabelsDialog } from '../../labels/PrintLabelsDialog';
 import { ReplaceLabelDialog } from '../../labels/ReplaceLabelDialog';
 import { AddButton } from '../common/AddButton';
@@ -29,7 +30,7 @@ export function AreasCard({ siteId }: { siteId: string }) {
   const { t } = useI18n();
   const areas = useSetupData().areasBySiteId.get(siteId);
   const [dialog, setDialog] = useState<{ area?: Area } | null>(null);
-  const [printDialog, setPrintDialog] = useState<{ areaId?: string } | null>(null);
+  const [printedAreaId, setPrintedAreaId] = useState<string | null>(null);
   const [relabelledArea, setRelabelledArea] = useState<Area | null>(null);
   const toggleArchived = useToggleArchived('areas');
 
@@ -60,7 +61,7 @@ export function AreasCard({ siteId }: { siteId: string }) {
           <Menu.Item onClick={() => setDialog({ area })}>{t('console.actions.edit')}</Menu.Item>
           {!area.archived && (
             <>
-              <Menu.Item onClick={() => setPrintDialog({ areaId: area.id })}>
+              <Menu.Item onClick={() => setPrintedAreaId(area.id)}>
                 {t('console.doorLabels.printOne')}
               </Menu.Item>
               <Menu.Item onClick={() => setRelabelledArea(area)}>
@@ -81,11 +82,7 @@ export function AreasCard({ siteId }: { siteId: string }) {
       title={t('console.areas.title')}
       actions={
         <>
-          {areas?.some((area) => !area.archived) && (
-            <Button variant="outline" onClick={() => setPrintDialog({})}>
-              {t('console.doorLabels.print')}
-            </Button>
-          )}
+          <PrintLabelsButton siteIds={[siteId]} />
           <AddButton variant="outline" onClick={() => setDialog({})}>
             {t('console.areas.add')}
           </AddButton>
@@ -114,8 +111,8 @@ export function AreasCard({ siteId }: { siteId: string }) {
         />
       )}
       {dialog && <AreaDialog siteId={siteId} {...dialog} onClose={() => setDialog(null)} />}
-      {printDialog && (
-        <PrintLabelsDialog siteId={siteId} {...printDialog} onClose={() => setPrintDialog(null)} />
+      {printedAreaId && (
+        <PrintLabelsDialog siteIds={[siteId]} areaId={printedAreaId} onClose={() => setPrintedAreaId(null)} />
       )}
       {relabelledArea && (
         <ReplaceLabelDialog area={relabelledArea} onClose={() => setRelabelledArea(null)} />
