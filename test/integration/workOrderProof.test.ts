@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { buildFindingWrite, HOUR_MS } from '@tallywalk/core';
+import { buildFindingWrite, formatOrderStatus, HOUR_MS } from '@tallywalk/core';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { getTimestamp } from '../../apps/server/src/clock';
+import { API_I18N } from '../../apps/server/src/i18n';
 import { createWriteContext, signIn } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
 import { decodeReply } from '../support/generatedReads';
@@ -137,6 +139,18 @@ describe("a colleague's order", () => {
     expect(await reader.readPages()).toMatchObject([
       { itemOrders: [], removedItemOrderIds: [order.id] },
     ]);
+  });
+
+  it('says that it was completed late, also after its due time was moved and it was closed', async () => {
+    server.clock.setTime(new Date(Date.parse(order.dueAt) + HOUR_MS).toISOString());
+    const dueAt = getTimestamp(server.clock, HOUR_MS);
+    order = (await scenario.editOrder(org.admin, order, { dueAt })).body;
+    await completeOrder();
+    await applyTransition('close');
+
+    const reader = await createFeedReader(server, await signIn(server, colleague));
+    const [{ itemOrders }] = await reader.readPages();
+    expect(formatOrderStatus(itemOrders[0], API_I18N.t)).toBe('Completed late');
   });
 
   it('takes their finding, which then shares its fix', async () => {

@@ -107,6 +107,10 @@ test('shows coverage beside the average and as a grid, with what an admin excuse
   await clickButton(page, 'Excuse misses');
   await submitDialog(page, { Reason: 'Closed for repairs' }, 'Excuse');
   await expect(page.getByRole('group', { name: 'Missed' })).toHaveText(/^Missed1313 excused/);
+  await clickLink(page, 'Reports');
+  await expect(main.getByRole('link', { name: /^Coverage 13\.3%/ })).toContainText(
+    '13 missed · 13 excused · Closed for repairs',
+  );
 
   await openConsole(
     await organisation.createUser({ role: 'client', siteIds: [siteId] }),

@@ -1,6 +1,7 @@
 export * from './coverage';
 export * from './coverageGrid';
 export * from './coverageSchemas';
+export * from './coverageText';
 export * from './dueWork';
 export * from './periods';
 export * from './roundPlan';

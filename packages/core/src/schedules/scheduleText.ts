@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
-import type { I18n, Translate } from '../i18n';
-import type { CoverageMetrics } from './coverageSchemas';
+import type { I18n } from '../i18n';
 import { ALL_WEEKDAYS, type Schedule } from './scheduleSchemas';
 import { getRequiredCount } from './tallies';
 
@@ -50,13 +49,4 @@ export function describeSchedule(i18n: I18n, schedule: Schedule): string {
   }
   if (endDate) sentences.push(t('common.schedules.lastDay', { date: formatDate(endDate) }));
   return sentences.join(' ');
-}
-
-/** `8 of 84 so far`, or `null` if no period is running. */
-export function describeProgress(
-  t: Translate,
-  { runningCompletedCount: completedCount, dueCount }: CoverageMetrics,
-): string | null {
-  const requiredCount = completedCount + dueCount;
-  return requiredCount > 0 ? t('common.coverage.soFar', { completedCount, requiredCount }) : null;
 }

@@ -15,6 +15,7 @@ export const itemOrderSchema = workOrderSummarySchema.pick({
   status: true,
   assigneeId: true,
   dueAt: true,
+  countedDueAt: true,
   completedAt: true,
   createdAt: true,
   updatedAt: true,

@@ -1,4 +1,5 @@
 import type { Translate } from '../i18n';
+import { isLateCompletion } from './dueTimes';
 import type { WorkOrder, WorkOrderStatus } from './workOrderSchemas';
 
 /** What a description of a work order needs from its reader's app. */
@@ -11,6 +12,17 @@ export interface WorkOrderFormatters {
 /** `in progress`, for the middle of a sentence. */
 export function formatInlineStatus(status: WorkOrderStatus, t: Translate): string {
   return t(`common.workOrders.statuses.${status}`).toLowerCase();
+}
+
+/** Returns `Completed late` or the status, for a view that has room for one label only. */
+export function formatOrderStatus(
+  order: Pick<WorkOrder, 'status' | 'completedAt' | 'countedDueAt'>,
+  t: Translate,
+): string {
+  const { status } = order;
+  return isLateCompletion(order)
+    ? t('common.serviceLevels.completedLate')
+    : t(`common.workOrders.statuses.${status}`);
 }
 
 /** `#208 Leaking tap`, or the title alone for an order that has no number yet. */

@@ -1,4 +1,4 @@
-import { describeProgress, type Coverage } from '@tallywalk/core';
+import { describeExcusals, describeProgress, type Coverage } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import min from 'lodash/min.js';
 import sumBy from 'lodash/sumBy.js';
@@ -38,7 +38,9 @@ export function CoverageKeyMetrics({ coverage, previous }: CoverageKeyMetricsPro
   const requiredCount = coverage.completedCount - coverage.runningCompletedCount + missedCount;
 
   function describePrevious(): string {
-    if (coveragePercent === null) return t('console.coverage.metrics.noEndedPeriod');
+    if (coveragePercent === null) {
+      return describeExcusals(t, coverage) ?? t('console.coverage.metrics.noEndedPeriod');
+    }
     if (!previous) return '';
     return previousPercent === null
       ? t('console.reports.metrics.noPrevious')

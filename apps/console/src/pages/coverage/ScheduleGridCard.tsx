@@ -1,6 +1,6 @@
 import { Button, Checkbox, Group, Text } from '@mantine/core';
 import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
-import { type Coverage, type CoverageQuery, describeSchedule } from '@tallywalk/core';
+import { type Coverage, type CoverageQuery, describeCoverage, describeSchedule } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSetupData } from '../../api/bootstrap';
@@ -13,7 +13,6 @@ import { SearchInput } from '../../components/SearchInput';
 import { SectionCard } from '../../components/SectionCard';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useI18n } from '../../hooks/useI18n';
-import { describeCoverage } from './coverageText';
 import { ExcuseDialog } from './ExcuseDialog';
 import { GridTable } from './GridTable';
 

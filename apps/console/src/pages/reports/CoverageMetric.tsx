@@ -1,10 +1,15 @@
-import { describeProgress } from '@tallywalk/core';
+import { describeExcusals, describeProgress } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
+import truncate from 'lodash/truncate.js';
 import { getCoverageUrl } from '../../filters/coverageFilters';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { KeyMetric } from './KeyMetric';
 import { formatPassRate } from './metricFormatting';
 import { useReportCoverage } from './useReportCoverage';
+
+/** The Coverage page has every reason in full. */
+const MAX_CAPTION_LENGTH = 90;
 
 export function CoverageMetric({ filters }: { filters: ReportFilters }) {
   const { t } = useI18n();
@@ -14,16 +19,19 @@ export function CoverageMetric({ filters }: { filters: ReportFilters }) {
   function describeMisses(): string {
     if (!coverage) return isError ? t('console.content.loadFailed') : t('console.content.loading');
     if (coverage.schedules.length === 0) return t('console.coverage.noMatches.title');
-    return coverage.coveragePercent === null
-      ? t('console.coverage.metrics.noEndedPeriod')
-      : t('common.coverage.outstanding.missed', { count: coverage.missedCount });
+    const excusalText = describeExcusals(t, coverage);
+    if (coverage.coveragePercent === null) {
+      return excusalText ?? t('console.coverage.metrics.noEndedPeriod');
+    }
+    const missedText = t('common.coverage.outstanding.missed', { count: coverage.missedCount });
+    return compact([missedText, excusalText]).join(' · ');
   }
 
   return (
     <KeyMetric
       label={t('console.navigation.coverage')}
       value={formatPassRate(coverage?.coveragePercent ?? null)}
-      caption={describeMisses()}
+      caption={truncate(describeMisses(), { length: MAX_CAPTION_LENGTH, omission: '…' })}
       note={coverage && describeProgress(t, coverage)}
       to={getCoverageUrl(filters)}
     />

@@ -1,9 +1,9 @@
+import { describeCoverage } from '@tallywalk/core';
 import { CellDetail } from '../../components/DataTable';
 import { TextLink } from '../../components/TextLink';
 import { getCoverageUrl } from '../../filters/coverageFilters';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
-import { describeCoverage } from '../coverage/coverageText';
 import type { SiteMetrics } from './siteAnalysis';
 import { useReportCoverage } from './useReportCoverage';
 

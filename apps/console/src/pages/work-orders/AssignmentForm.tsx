@@ -1,9 +1,8 @@
-import { Button, Group, Select, Stack, Text } from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import {
   buildEditWrite,
   formatDateTimeInput,
   needsReassignment,
-  PRIORITIES,
   type WorkOrder,
 } from '@tallywalk/core';
 import pickBy from 'lodash/pickBy.js';
@@ -15,6 +14,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
 import { AssigneeSelect } from './AssigneeSelect';
 import { DueTimeInput, parseDueTime } from './DueTimeInput';
+import { PrioritySelect } from './PrioritySelect';
 
 export type AssignmentValues = Pick<WorkOrder, 'assigneeId' | 'priority' | 'dueAt'>;
 
@@ -81,13 +81,7 @@ export function AssignmentForm({ order, edits, setEdits }: AssignmentFormProps) 
           value={values.assigneeId}
           onChange={(assigneeId) => assigneeId && setField('assigneeId', assigneeId)}
         />
-        <Select
-          label={t('common.workOrders.fields.priority')}
-          data={PRIORITIES.map((value) => ({
-            value,
-            label: t(`common.workOrders.priorities.${value}`),
-          }))}
-          allowDeselect={false}
+        <PrioritySelect
           readOnly={write.isPending}
           value={values.priority}
           onChange={(priority) => priority && setField('priority', priority)}

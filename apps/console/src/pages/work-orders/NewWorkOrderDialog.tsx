@@ -1,5 +1,5 @@
-import { Select, SimpleGrid, Textarea, TextInput } from '@mantine/core';
-import { formatOrderNumber, PRIORITIES } from '@tallywalk/core';
+import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { formatOrderNumber } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { showSuccess } from '../../components/notifications';
 import { SearchableSelect } from '../../components/SearchableSelect';
@@ -11,6 +11,7 @@ import { useOwnSites } from '../../hooks/useOwnSites';
 import { AssigneeSelect } from './AssigneeSelect';
 import { DueTimeInput } from './DueTimeInput';
 import { DuplicateOrders } from './DuplicateOrders';
+import { PrioritySelect } from './PrioritySelect';
 import { type NewOrderDefaults, useNewOrderForm } from './useNewOrderForm';
 
 const COLUMN_COUNTS = { base: 1, xs: 2 };
@@ -99,13 +100,7 @@ export function NewWorkOrderDialog({ defaults, onClose }: NewWorkOrderDialogProp
           {...form.getInputProps('assigneeId')}
           value={input.assigneeId || null}
         />
-        <Select
-          label={t('common.workOrders.fields.priority')}
-          data={PRIORITIES.map((value) => ({
-            value,
-            label: t(`common.workOrders.priorities.${value}`),
-          }))}
-          allowDeselect={false}
+        <PrioritySelect
           {...form.getInputProps('priority')}
         />
       </SimpleGrid>

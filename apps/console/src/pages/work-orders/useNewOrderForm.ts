@@ -5,6 +5,7 @@ import {
   formatDateTimeInput,
   getDefaultDueAt,
   getServiceLevel,
+  isStaff,
   type NewWorkOrder,
   requesterSchema,
   workOrderFormSchema,
@@ -31,8 +32,12 @@ export function useNewOrderForm(defaults: NewOrderDefaults) {
   const { timeZone } = setupData.organisation;
   const nowMs = useNowMs();
   const validateValues = useSchemaValidator(valuesSchema);
-  const getSiteAssigneeId = (siteId = '') =>
-    setupData.siteById.get(siteId)?.defaultAssigneeId ?? '';
+
+  function getSiteAssigneeId(siteId: string): string {
+    const user = setupData.userById.get(setupData.siteById.get(siteId)?.defaultAssigneeId ?? '');
+    return user?.active && isStaff(user.role) ? user.id : '';
+  }
+
   const {
     title = '',
     description = '',

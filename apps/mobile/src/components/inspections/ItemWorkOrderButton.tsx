@@ -1,4 +1,4 @@
-import { formatOrderNumber, type ItemOrder } from '@tallywalk/core';
+import { formatOrderNumber, formatOrderStatus, type ItemOrder } from '@tallywalk/core';
 import { useState } from 'react';
 import { useI18n, useIsCompactWindow, useSession, useUserStores, useWorkOrders } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
@@ -33,7 +33,7 @@ function OpenOrderButton(props: ItemWorkOrderButtonProps & { order: ItemOrder })
   const label =
     number === null
       ? statusLabel
-      : `${formatOrderNumber(number)} ${t(`common.workOrders.statuses.${status}`)}`;
+      : `${formatOrderNumber(number)} ${formatOrderStatus(order, t)}`;
   const accessibilityLabel = `${label}: ${itemLabel}`;
 
   function openOrder() {

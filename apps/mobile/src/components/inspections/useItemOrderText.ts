@@ -1,4 +1,4 @@
-import { formatOrderNumber, isActiveStatus, type ItemOrder } from '@tallywalk/core';
+import { formatOrderNumber, formatOrderStatus, isActiveStatus, type ItemOrder } from '@tallywalk/core';
 import { useCurrentTime, useI18n, useSetup } from '../../hooks';
 import { joinDetails } from '../common/joinDetails';
 
@@ -12,7 +12,7 @@ export function useItemOrderText(order: ItemOrder) {
     name: number === null ? t('common.workOrders.detailTitle') : formatOrderNumber(number),
     /** `In progress · Abel · Due tomorrow 09:00` */
     details: joinDetails(
-      t(`common.workOrders.statuses.${status}`),
+      formatOrderStatus(order, t),
       assigneeName,
       isActiveStatus(status) && dueText,
     ),

@@ -1,9 +1,7 @@
-import { describeProgress } from '@tallywalk/core';
-import uniq from 'lodash/uniq.js';
+import { describeCoverage, describeExcusals, describeInspectedAreas, describeProgress } from '@tallywalk/core';
 import { AppText, Card, joinDetails, ProgressBar } from '../../components';
 import { useI18n } from '../../hooks';
 import type { LocalReport, ScheduleCoverage } from '../../store/reportsState';
-import { describeCoverage, describeInspectedAreas } from './coverageText';
 
 export function CoverageCard({
   report,
@@ -22,8 +20,9 @@ export function CoverageCard({
 
 function ScheduleLines(coverage: ScheduleCoverage) {
   const { t } = useI18n();
-  const { coveragePercent, missedCount, excusedCount, excusals, omitsEndedPeriods } = coverage;
+  const { coveragePercent, missedCount, omitsEndedPeriods } = coverage;
   const progress = describeProgress(t, coverage);
+  const excusalText = describeExcusals(t, coverage);
   return (
     <>
       {coveragePercent !== null && (
@@ -40,14 +39,7 @@ function ScheduleLines(coverage: ScheduleCoverage) {
       {progress && (
         <AppText variant="caption">{t('phone.reports.runningPeriods', { progress })}</AppText>
       )}
-      {excusedCount > 0 && (
-        <AppText variant="caption">
-          {joinDetails(
-            t('common.coverage.outstanding.excused', { count: excusedCount }),
-            ...uniq(excusals.map(({ reason }) => reason)),
-          )}
-        </AppText>
-      )}
+      {excusalText && <AppText variant="caption">{excusalText}</AppText>}
       {omitsEndedPeriods && (
         <AppText variant="caption">{t('phone.reports.endedPeriodsOmitted')}</AppText>
       )}

@@ -1,15 +1,9 @@
-import {
-  labelAreaReports,
-  type AreaReport,
-  type CoverageMetrics,
-  type SiteReport,
-} from '@tallywalk/core';
+import { type AreaReport, type CoverageMetrics, describeCoverage, describeInspectedAreas, labelAreaReports, type SiteReport } from '@tallywalk/core';
 import keyBy from 'lodash/keyBy.js';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Chip, Icon, joinDetails, ListRow, Touchable } from '../../components';
 import { useI18n, useSetup } from '../../hooks';
-import { describeCoverage, describeInspectedAreas } from './coverageText';
 import { useStyles } from './reportsStyles';
 import { ScoreBar, type ScoreBarProps } from './ScoreBar';
 
