@@ -115,6 +115,18 @@ it('prints chosen areas after the used positions, or one group', async () => {
   expect((await getLabels('groupName=Roof')).status).toBe(404);
 });
 
+it('prints every label of a site that needs the queue for large PDFs', async () => {
+  const { id } = await org.createSite({ name: 'Campus' });
+  const names = Array.from({ length: 160 }, (_, index) => `Room ${index + 1}`);
+  const text = ['Site,Area', ...names.map((name) => `Campus,${name}`)].join('\n');
+  await scenario.sendRequest(org.admin, 'POST', '/admin/imports/areas', { text });
+
+  const { bytes } = await scenario.sendRequest(org.supervisor, 'GET', `/sites/${id}/labels`);
+
+  const pdf = await readPdf(bytes);
+  expect([pdf.pageCount, pdf.text.match(/Room \d+/g)]).toEqual([12, names]);
+});
+
 it('keeps a token through a rename, and ignores one in a write', async () => {
   const area = await putArea(randomUUID(), { siteId: org.site.id, name: 'Lobby' });
   expect(area.labelToken).toMatch(/^[\w-]{22}$/);

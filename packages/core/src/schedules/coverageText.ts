@@ -28,8 +28,13 @@ export function describeCoverage(t: Translate, metrics: CoverageMetrics): string
 }
 
 /** `13 excused · Flood`, or `null` if nothing is excused. */
-export function describeExcusals(t: Translate, { excusedCount, excusals }: Coverage): string | null {
+export function describeExcusals(
+  t: Translate,
+  { excusedCount, excusals }: Coverage,
+): string | null {
   if (excusedCount === 0) return null;
   const reasons = new Set(excusals.map(({ reason }) => reason));
-  return [t('common.coverage.outstanding.excused', { count: excusedCount }), ...reasons].join(' · ');
+  return [t('common.coverage.outstanding.excused', { count: excusedCount }), ...reasons].join(
+    ' · ',
+  );
 }

@@ -1,6 +1,11 @@
 import { Button, Checkbox, Group, Text } from '@mantine/core';
 import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
-import { type Coverage, type CoverageQuery, describeCoverage, describeSchedule } from '@tallywalk/core';
+import {
+  type Coverage,
+  type CoverageQuery,
+  describeCoverage,
+  describeSchedule,
+} from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSetupData } from '../../api/bootstrap';

@@ -100,9 +100,7 @@ export function NewWorkOrderDialog({ defaults, onClose }: NewWorkOrderDialogProp
           {...form.getInputProps('assigneeId')}
           value={input.assigneeId || null}
         />
-        <PrioritySelect
-          {...form.getInputProps('priority')}
-        />
+        <PrioritySelect {...form.getInputProps('priority')} />
       </SimpleGrid>
       <DueTimeInput
         label={t('common.workOrders.fields.due')}

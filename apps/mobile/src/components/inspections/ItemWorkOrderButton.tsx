@@ -31,9 +31,7 @@ function OpenOrderButton(props: ItemWorkOrderButtonProps & { order: ItemOrder })
   const { id, number, status } = order;
   const statusLabel = t(`phone.inspections.workOrderStatuses.${status}`);
   const label =
-    number === null
-      ? statusLabel
-      : `${formatOrderNumber(number)} ${formatOrderStatus(order, t)}`;
+    number === null ? statusLabel : `${formatOrderNumber(number)} ${formatOrderStatus(order, t)}`;
   const accessibilityLabel = `${label}: ${itemLabel}`;
 
   function openOrder() {

@@ -1,4 +1,9 @@
-import { formatOrderNumber, formatOrderStatus, isActiveStatus, type ItemOrder } from '@tallywalk/core';
+import {
+  formatOrderNumber,
+  formatOrderStatus,
+  isActiveStatus,
+  type ItemOrder,
+} from '@tallywalk/core';
 import { useCurrentTime, useI18n, useSetup } from '../../hooks';
 import { joinDetails } from '../common/joinDetails';
 

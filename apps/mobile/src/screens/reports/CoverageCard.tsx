@@ -1,4 +1,9 @@
-import { describeCoverage, describeExcusals, describeInspectedAreas, describeProgress } from '@tallywalk/core';
+import {
+  describeCoverage,
+  describeExcusals,
+  describeInspectedAreas,
+  describeProgress,
+} from '@tallywalk/core';
 import { AppText, Card, joinDetails, ProgressBar } from '../../components';
 import { useI18n } from '../../hooks';
 import type { LocalReport, ScheduleCoverage } from '../../store/reportsState';

@@ -1,4 +1,11 @@
-import { type AreaReport, type CoverageMetrics, describeCoverage, describeInspectedAreas, labelAreaReports, type SiteReport } from '@tallywalk/core';
+import {
+  type AreaReport,
+  type CoverageMetrics,
+  describeCoverage,
+  describeInspectedAreas,
+  labelAreaReports,
+  type SiteReport,
+} from '@tallywalk/core';
 import keyBy from 'lodash/keyBy.js';
 import { Fragment } from 'react';
 import { View } from 'react-native';

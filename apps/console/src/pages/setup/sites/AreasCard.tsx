@@ -112,7 +112,11 @@ export function AreasCard({ siteId }: { siteId: string }) {
       )}
       {dialog && <AreaDialog siteId={siteId} {...dialog} onClose={() => setDialog(null)} />}
       {printedAreaId && (
-        <PrintLabelsDialog siteIds={[siteId]} areaId={printedAreaId} onClose={() => setPrintedAreaId(null)} />
+        <PrintLabelsDialog
+          siteIds={[siteId]}
+          areaId={printedAreaId}
+          onClose={() => setPrintedAreaId(null)}
+        />
       )}
       {relabelledArea && (
         <ReplaceLabelDialog area={relabelledArea} onClose={() => setRelabelledArea(null)} />
