@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '@tallywalk/core';
+import { DAY_MS, getWorkOrderHistory, HOUR_MS } from '@tallywalk/core';
 import map from 'lodash/map.js';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
+import { API_I18N } from '../../apps/server/src/i18n';
 import { expectError } from '../support/expectError';
 import { createFeedReader } from '../support/feedReader';
 import { sendDueEmails } from '../support/outbox';
@@ -196,6 +197,47 @@ describe('a supervisor without the site', () => {
       422,
       'unknown_reference',
     );
+  });
+
+  it.each([
+    ['Assigned to Sam', () => ({ assigneeId: org.supervisor.id })],
+    ['Location changed', getSecondLocation],
+  ])('gains no access by a queued edit, which the history keeps: %s', async (detail, getChanges) => {
+    const order = await createOrder();
+    const { id, assigneeId, siteId } = order;
+    await scenario.updateUser(org.supervisor, { siteIds: [secondSite.id] });
+
+    const changes = { ...getChanges(), priority: 'urgent' };
+    expect((await scenario.editOrder(org.supervisor, order, changes)).body).toEqual({ id });
+
+    expect(await scenario.getStatus(org.supervisor, `/workorders/${id}`)).toBe(404);
+    expect(await receiveEmails(org.supervisor)).toEqual([]);
+    const stored = await scenario.getBody(org.admin, `/workorders/${id}`);
+    expect(stored).toMatchObject({ assigneeId, siteId, priority: 'urgent' });
+    expect(getWorkOrderHistory(stored, { ...API_I18N, getUserName: () => 'Sam' })).toMatchObject([
+      { type: 'created' },
+      { title: 'Edited by Sam', detail: 'Priority set to Urgent' },
+      { title: 'Sam tried to edit it', detail, notice: 'No effect: they no longer had this site.' },
+    ]);
+  });
+
+  it('uploads the queued completion of a job that they took after the site was taken', async () => {
+    const order = await createOrder();
+    await scenario.updateUser(org.supervisor, { siteIds: [] });
+    const assigneeId = org.supervisor.id;
+    await scenario.editOrder(org.supervisor, order, { assigneeId });
+    for (const [status, transition] of [
+      ['open', 'start'],
+      ['in_progress', 'complete'],
+    ]) {
+      server.clock.advanceTime(1000);
+      const phoneCopy = { ...order, assigneeId, status };
+      await scenario.applyTransition(org.supervisor, phoneCopy, { transition, note: 'Fixed' });
+    }
+    expect(await scenario.getBody(org.admin, `/workorders/${order.id}`)).toMatchObject({
+      status: 'completed',
+      assigneeId: order.assigneeId,
+    });
   });
 });
 

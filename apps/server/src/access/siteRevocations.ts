@@ -40,12 +40,13 @@ export async function loadUploadScope<Scope extends AccessScope>(
   clock: Clock,
   scope: Scope,
   siteIds: readonly string[],
-): Promise<Scope> {
+): Promise<Scope & { revokedSiteIds?: string[] }> {
   if (siteIds.every((siteId) => hasSite(scope, siteId))) return scope;
   const { orgId, userId, siteId, revokedAt } = siteRevocations;
   const rows = await db
     .select({ siteId })
     .from(siteRevocations)
     .where(and(eq(orgId, scope.orgId), eq(userId, scope.id), gt(revokedAt, getGraceCutoff(clock))));
-  return { ...scope, siteIds: [...scope.siteIds, ...rows.map((row) => row.siteId)] };
+  const revokedSiteIds = rows.map((row) => row.siteId).filter((id) => !hasSite(scope, id));
+  return { ...scope, siteIds: [...scope.siteIds, ...revokedSiteIds], revokedSiteIds };
 }

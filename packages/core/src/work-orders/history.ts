@@ -125,7 +125,7 @@ function getEventEntries(
   order: WorkOrder,
   formatters: WorkOrderFormatters,
 ): WorkOrderHistoryEntry[] {
-  // A deactivated sender's reassignment is stored as an empty note, and its write describes it.
+  // An ignored reassignment is stored as an empty note, and its write describes it.
   const isIgnoredReassignment = (event: WorkOrderEvent) =>
     event.type === 'note' && event.isSenderInactive && !event.text && !event.photoIds;
   return upgradeEvents(order)
@@ -144,6 +144,15 @@ function getEventEntries(
     }));
 }
 
+/** A write that was ignored in part has an entry for each part. */
+function splitIgnoredValues(write: AppliedWrite): AppliedWrite[] {
+  if (!write.isSiteRevoked) return [write];
+  return [
+    { ...write, ignoredValues: undefined },
+    { ...write, photoIds: [] },
+  ];
+}
+
 function getWriteEntries(
   order: WorkOrder,
   formatters: WorkOrderFormatters,
@@ -156,7 +165,7 @@ function getWriteEntries(
       assigneeId ? `${byUserId}/${assigneeId}` : [],
     ),
   );
-  return order.writes.flatMap((write): WorkOrderHistoryEntry[] => {
+  return order.writes.flatMap(splitIgnoredValues).flatMap((write): WorkOrderHistoryEntry[] => {
     const { userId, writeId, sentAt, at, ignoredValues } = write;
     const photoIds = write.photoIds.filter((photoId) => !eventPhotoIds.has(photoId));
     const entry = { id: `${userId}/${writeId ?? sentAt}`, at, notice: '', photoIds };
@@ -173,10 +182,12 @@ function getWriteEntries(
       { hasReassignedEvent, photoCount: photoIds.length },
       formatters,
     );
+    const cause = write.isSiteRevoked ? 'revokedSite' : 'inactiveSender';
     const heading = ignoredValues
       ? {
+          id: `${entry.id}/ignored`,
           title: t('common.workOrderHistory.attempts.edit', { name }),
-          notice: t('common.workOrderHistory.noEffect.inactiveSender'),
+          notice: t(`common.workOrderHistory.noEffect.${cause}`),
         }
       : { title: t('common.workOrderHistory.edited', { name }) };
     return detail ? [{ ...entry, ...heading, type: 'edited', detail }] : [];

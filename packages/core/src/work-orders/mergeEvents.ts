@@ -4,6 +4,7 @@ import { canAddFinding } from './findings';
 import { findTransition, hasWorkOrderRight, type WorkOrderUser } from './permissions';
 import { getReplayedStatus } from './statusReplay';
 import {
+  type AppliedWrite,
   COMPLETION_NOTE_MESSAGE,
   type WorkOrder,
   type WorkOrderBody,
@@ -76,11 +77,12 @@ function convertToNote(event: WorkOrderEvent): WorkOrderEvent {
 
 /**
  * Validates the new events of one write, and returns them as they are stored.
- * `order` has the write's fields applied, but not yet its events.
+ * `order` has the write's fields applied, as its log `entry` says, but not yet its events.
  */
 export function acceptEvents(
   order: WorkOrder,
   { sender, body }: WorkOrderWrite,
+  entry: AppliedWrite,
   newEvents: readonly WorkOrderEvent[],
 ): WorkOrderEvent[] {
   if (!newEvents.some((event) => event.type === 'status')) {
@@ -141,7 +143,7 @@ export function acceptEvents(
     }
     if (event.type === 'status') return acceptTransition(event);
     if (event.type === 'reassigned' && hasWorkOrderRight(sender, order, 'edit')) {
-      return sender.active
+      return sender.active && !entry.ignoredValues?.assigneeId
         ? { ...event, assigneeId: body.assigneeId }
         : { ...event, type: 'note', isSenderInactive: true };
     }

@@ -1,6 +1,8 @@
+import difference from 'lodash/difference.js';
+import intersection from 'lodash/intersection.js';
 import pick from 'lodash/pick.js';
 import { ApiError } from '../common';
-import { hasWorkOrderRight } from './permissions';
+import { canReadWorkOrder, hasWorkOrderRight } from './permissions';
 import {
   type AppliedWrite,
   EDITABLE_WORK_ORDER_FIELDS,
@@ -54,6 +56,25 @@ function getWrittenFields(
   );
 }
 
+/** Returns the fields whose sent values would let a sender who has lost the site read the order. */
+function getAccessGrantingFields(
+  order: WorkOrder,
+  { sender, body }: WorkOrderWrite,
+): EditableWorkOrderField[] {
+  const reader = { ...sender, siteIds: difference(sender.siteIds, sender.revokedSiteIds ?? []) };
+  if (canReadWorkOrder(reader, order)) return [];
+  return [LOCATION_FIELDS, ['assigneeId' as const]]
+    .filter((fields) => canReadWorkOrder(reader, { ...order, ...pick(body, fields) }))
+    .flat();
+}
+
+function ignoreFields(entry: AppliedWrite, body: WorkOrderBody, fields: EditableWorkOrderField[]) {
+  const ignoredFields = intersection(entry.fields, fields);
+  if (ignoredFields.length === 0) return;
+  entry.ignoredValues = pick(body, ignoredFields);
+  entry.fields = difference(entry.fields, ignoredFields);
+}
+
 /**
  * Applies the write's fields and photos, and adds the write to the log as `entry`.
  * `hasAdditions` is whether the write carries new events or photos.
@@ -74,9 +95,11 @@ export function mergeFields(
     isFirstWrite && entry.isCreation
       ? [...EDITABLE_WORK_ORDER_FIELDS]
       : getWrittenFields(order, write, overriddenFields, hasAdditions);
-  if (!write.sender.active && !isFirstWrite && entry.fields.length > 0) {
-    entry.ignoredValues = pick(write.body, entry.fields);
-    entry.fields = [];
+  if (write.sender.active) {
+    ignoreFields(entry, write.body, getAccessGrantingFields(order, write));
+    if (entry.ignoredValues) entry.isSiteRevoked = true;
+  } else if (!isFirstWrite) {
+    ignoreFields(entry, write.body, entry.fields);
   }
   const loggedFields = LOGGED_VALUE_FIELDS.filter(
     (field) => isFirstWrite || entry.isCreation || entry.fields.includes(field),

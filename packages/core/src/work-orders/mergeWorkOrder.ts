@@ -197,7 +197,7 @@ export function mergeWorkOrder(
   const mergeBody = (mergedBody: WorkOrderBody) =>
     mergeFields(order, { ...write, body: mergedBody }, version, hasAdditions);
   const fieldMerge = mergeBody(body);
-  const addedEvents = acceptEvents(fieldMerge.edited, write, newEvents);
+  const addedEvents = acceptEvents(fieldMerge.edited, write, fieldMerge.entry, newEvents);
   const lastEvent = addedEvents.at(-1);
   if (lastEvent && addedPhotoIds.length > 0) lastEvent.photoIds = addedPhotoIds;
   const statusState = applyEvents(order, addedEvents);

@@ -136,7 +136,7 @@ const workOrderEventSchema = z.object({
   hasEffect: z.boolean().optional(),
   /** Set with `hasEffect`: the status against which the transition was judged. */
   statusBefore: z.enum(WORK_ORDER_STATUSES).optional(),
-  /** Set on an action that was ignored because its sender had been deactivated. */
+  /** Set on an action that was ignored because its sender had been deactivated or had lost the site. */
   isSenderInactive: z.boolean().optional(),
   /** A status stored by release 1.0 that a replay contradicts. Replays start here, after this event. */
   baselineStatus: z.enum(WORK_ORDER_STATUSES).optional(),
@@ -183,6 +183,8 @@ const appliedWriteSchema = z.object({
   ...editedValuesSchema.pick({ assigneeId: true, priority: true, dueAt: true }).shape,
   /** The edit of a deactivated sender, which is kept for the history only. */
   ignoredValues: editedValuesSchema.optional(),
+  /** `ignoredValues` are instead those that would open the order to a sender who had lost its site. */
+  isSiteRevoked: z.boolean().optional(),
 });
 export type AppliedWrite = z.infer<typeof appliedWriteSchema>;
 

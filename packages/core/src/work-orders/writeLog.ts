@@ -11,7 +11,12 @@ import {
 
 export interface WorkOrderWrite {
   workOrderId: string;
-  sender: WorkOrderUser & { orgId: string; active: boolean };
+  sender: WorkOrderUser & {
+    orgId: string;
+    active: boolean;
+    /** Those of `siteIds` at which the sender may still upload, but no longer read. */
+    revokedSiteIds?: string[];
+  };
   body: WorkOrderBody;
 }
 

@@ -34,6 +34,7 @@ export const workOrderHistory = {
     reopened: 'No effect: it had been reopened.',
     reassigned: 'No effect: it had been given to someone else.',
     inactiveSender: 'No effect: the account had been deactivated.',
+    revokedSite: 'No effect: they no longer had this site.',
   },
   edits: {
     title: 'title changed',

@@ -37,6 +37,7 @@ export const workOrderHistory: Translation<typeof english.workOrderHistory> = {
     reopened: 'Sin efecto: se había reabierto.',
     reassigned: 'Sin efecto: se había asignado a otra persona.',
     inactiveSender: 'Sin efecto: la cuenta estaba desactivada.',
+    revokedSite: 'Sin efecto: ya no tenía acceso a este sitio.',
   },
   edits: {
     title: 'cambió el título',
