@@ -104,3 +104,80 @@ it("gives a phone each area's newest inspections of the running period, or of an
   expect(await listDates({ inspectionsPerArea: 2 })).toEqual(['2027-01-19', '2027-01-20']);
   expect(await listDates({ sampleSize: 1 })).toEqual(['2026-03-01', '2027-01-20']);
 });
+
+it("leaves a former site's areas and excusals out of a supervisor's stale_record error", async () => {
+  const { org, scheduleId } = scenario;
+  const depot = await createOtherSite();
+  const supervisor = await org.createUser({ role: 'supervisor', siteIds: [org.site.id] });
+  await putSchedule({ siteIds: [org.site.id, depot.id] });
+  const excusal = { from: '2027-01-10', to: '2027-01-10', siteId: depot.id, reason: 'Strike' };
+  await sendRequest('POST', `/schedules/${scheduleId}/excusals`, excusal);
+  await putSchedule();
+
+  const { body, bytes } = await putSchedule({ name: 'New', expected: { name: 'Old' } }, supervisor);
+
+  expect(body.error.code).toBe('stale_record');
+  expect(bytes.toString()).not.toMatch(new RegExp(`Strike|${depot.id}|${depot.area.id}`));
+});
+
+it("shows each client only their own name and excusals of a schedule that moved between them", async () => {
+  const { org, scheduleId, server } = scenario;
+  const depot = await createOtherSite();
+  await putSchedule({ name: 'Acme weekly' });
+  await putSchedule({ name: 'Borealis weekly', siteIds: [depot.id] });
+  server.clock.setTime('2027-01-27T12:00:00-05:00');
+  const excusal = { from: '2027-01-24', to: '2027-01-24', reason: 'Borealis was closed' };
+  expect((await sendRequest('POST', `/schedules/${scheduleId}/excusals`, excusal)).status).toBe(200);
+
+  for (const [site, ownName, otherName] of [
+    [org.site, 'Acme', 'Borealis'],
+    [depot, 'Borealis', 'Acme'],
+  ]) {
+    const client = await org.createUser({ role: 'client', siteIds: [site.id] });
+    const { body } = await sendRequest('GET', '/sync/bootstrap', undefined, client);
+    const text = JSON.stringify([body, await getCoverage({}, client)]);
+    expect(text).toContain(`${ownName} weekly`);
+    expect(text).not.toContain(otherName);
+  }
+});
+
+it("does not grow a schedule with each of one day's edits", async () => {
+  const membershipCounts = [];
+  for (let index = 0; index < 8; index++) {
+    const area = index % 2 === 0 ? scenario.ward : scenario.lobby;
+    membershipCounts.push((await putSchedule({ areaIds: [area.id] })).body.memberships.length);
+  }
+  expect(membershipCounts).toEqual([1, 2, 3, 3, 3, 3, 3, 3]);
+  expect(await getCoverage()).toMatchObject({ missedCount: 2, dueCount: 1 });
+});
+
+it('refuses to count more than a million periods of sites in one call', async () => {
+  const rows = Array.from({ length: 110 }, (_, index) => `Branch ${index},Hall`);
+  await sendRequest('POST', '/admin/imports/areas', { text: ['Site,Area', ...rows].join('\n') });
+  const { sites } = (await sendRequest('GET', '/sync/bootstrap')).body;
+  const fields = { siteIds: sites.map(({ id }) => id), periodUnit: 'day', startDate: '2000-01-01' };
+  const { body: schedule } = await putSchedule(fields);
+
+  for (const request of [
+    ['POST', '/schedules/preview', schedule],
+    ['GET', '/reports/coverage?from=2000-01-01&to=2027-01-31'],
+    ['GET', '/reports/coverage/export?from=2000-01-01&to=2027-01-31'],
+  ]) {
+    const { status, body } = await sendRequest(...request);
+    expect([status, body.error.details[0].message]).toEqual([400, 'Choose fewer days or fewer sites']);
+  }
+  expect((await getCoverage()).dueCount).toBe(112);
+});
+
+it('refuses a new schedule at the limit, and still accepts an edit', async () => {
+  await putSchedule();
+  await scenario.server.db.$client.query(
+    `insert into schedules
+     select copy.* from schedules, generate_series(2, 10000) as copy_index,
+       jsonb_populate_record(schedules, jsonb_build_object('id', md5(copy_index::text))) as copy
+     where schedules.id = $1`,
+    [scenario.scheduleId],
+  );
+  expect((await putSchedule({ id: randomUUID() })).status).toBe(400);
+  expect((await putSchedule({ name: 'Edited' })).status).toBe(200);
+});

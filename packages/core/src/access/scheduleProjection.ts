@@ -1,4 +1,5 @@
 import findLast from 'lodash/findLast.js';
+import maxBy from 'lodash/maxBy.js';
 import { hasSite, isStaff, type UserAccess } from '../accounts';
 import {
   filterScheduleSites,
@@ -16,8 +17,16 @@ function hideInternalTerms(schedule: Schedule): Schedule {
   return { ...hideTerms(schedule), pastTerms: schedule.pastTerms.map(hideTerms) };
 }
 
+/** A schedule that has left all of a reader's sites may since name another client. */
+function hideLaterText(ownPart: Schedule): Schedule {
+  if (ownPart.siteIds.length > 0) return ownPart;
+  const { formerName = '', removedOn } = maxBy(ownPart.memberships, 'removedOn') ?? {};
+  const excusals = ownPart.excusals.filter(({ from }) => from < (removedOn ?? ''));
+  return { ...ownPart, name: formerName, excusals };
+}
+
 /** A reader sees their own sites of a schedule. */
 export function projectSchedule(reader: UserAccess, schedule: Schedule): Schedule {
-  const ownPart = filterScheduleSites(schedule, (siteId) => hasSite(reader, siteId));
+  const ownPart = hideLaterText(filterScheduleSites(schedule, (siteId) => hasSite(reader, siteId)));
   return isStaff(reader.role) ? ownPart : { ...hideInternalTerms(ownPart), inspectorId: null };
 }

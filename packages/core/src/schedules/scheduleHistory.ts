@@ -1,3 +1,4 @@
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import partition from 'lodash/partition.js';
@@ -67,6 +68,11 @@ function updateMemberships(
 ): Membership[] {
   const addedAreaById = new Map(listScheduledAreas(schedule, setup).map((area) => [area.id, area]));
   const existing = schedule.memberships.flatMap((membership) => {
+    // This one applies to no period. Reusing its areas bounds what one day's edits can add.
+    if (membership.addedOn === today && membership.removedOn === today) {
+      const areaIds = membership.areaIds.filter((id) => !addedAreaById.has(id));
+      return areaIds.length > 0 ? { ...membership, areaIds } : [];
+    }
     if (membership.removedOn !== null) return membership;
     const [keptIds, removedIds] = partition(membership.areaIds, (id) => addedAreaById.delete(id));
     return [
@@ -144,7 +150,11 @@ export function applyScheduleWrite(
     return { ...body, isInternal, createdOn: today, pastTerms: [], memberships, excusals: [] };
   }
   const schedule = replaceTerms(stored, body, setup, today);
-  return { ...schedule, memberships: updateMemberships(schedule, setup, today, () => false) };
+  const removedSiteIds = new Set(difference(stored.siteIds, body.siteIds));
+  const memberships = updateMemberships(schedule, setup, today, () => false).map((membership) =>
+    removedSiteIds.has(membership.siteId) ? { ...membership, formerName: stored.name } : membership,
+  );
+  return { ...schedule, memberships };
 }
 
 /** Returns the schedule's sites, and the former ones that still have ended periods to report. */

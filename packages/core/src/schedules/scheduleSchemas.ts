@@ -24,6 +24,9 @@ export const SCHEDULE_LIMITS = {
   pauseCount: 200,
   excusalCount: 1000,
   reasonLength: 300,
+  scheduleCount: 10_000,
+  /** Periods times sites, in one report or preview. */
+  sitePeriodCount: 1_000_000,
 } as const;
 
 function createCountSchema(max: number) {
@@ -115,6 +118,8 @@ const membershipSchema = z.object({
   /** Whether the period that was running on `addedOn` leaves them out. */
   isDeferred: z.boolean(),
   removedOn: z.string().nullable(),
+  /** The schedule's name when the site was last taken off it. */
+  formerName: z.string().optional(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
 

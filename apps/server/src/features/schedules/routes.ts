@@ -38,7 +38,7 @@ export function registerScheduleRoutes(app: App, context: AppContext): void {
   app.post(
     '/schedules/preview',
     {
-      config: { access: 'manageSchedules' },
+      config: { access: 'manageSchedules', isReport: true },
       schema: {
         tags,
         summary: 'Count what a new schedule would already have missed',

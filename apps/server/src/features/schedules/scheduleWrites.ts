@@ -29,6 +29,7 @@ import { listSchedules, loadScheduleSetup, loadToday } from '../setup/scheduleRe
 import { runSetupTransaction } from '../setup/setupQueries';
 import { assertReferencesExist } from '../setup/setupWrites';
 import { loadInspectionDays } from './coverageQueries';
+import { assertScheduleCanBeAdded, createPeriodLimiter } from './scheduleLimits';
 import { getSchedule } from './scheduleQueries';
 
 function resolveScheduleWrite(
@@ -85,8 +86,9 @@ export function saveSchedule(
     }
     const setup = await loadScheduleSetup(transaction, orgId, write.siteIds);
     const body = resolveScheduleWrite(stored, write, setup);
-    assertNoLostUpdate(stored, body, expected);
+    assertNoLostUpdate(stored && projectSchedule(scope, stored), body, expected);
     assertSetupReferences(scope, body, setup);
+    if (!stored) await assertScheduleCanBeAdded(transaction, orgId);
     if (body.inspectorId && body.inspectorId !== stored?.inspectorId) {
       const reference = { orgId, ids: [body.inspectorId], path: 'inspectorId' };
       await assertReferencesExist(transaction, users, reference);
@@ -120,7 +122,8 @@ export async function previewSchedule(
   assertSetupReferences(scope, body, setup);
   const today = await loadToday(db, clock, orgId);
   const schedule = applyScheduleWrite(undefined, { ...body, id: '', orgId }, setup, today);
-  const selection = [{ schedule, periods: listEndedPeriods(schedule, today) }];
+  const admitPeriods = createPeriodLimiter('startDate');
+  const selection = [admitPeriods({ schedule, periods: listEndedPeriods(schedule, today) })];
   return assembleCoverage(selection, today, await loadInspectionDays(db, scope, selection));
 }
 

@@ -31,6 +31,8 @@ export const schedules = {
     noSites: 'Choose at least one site',
     noWeekdays: 'Choose at least one day',
     earlyStart: 'Choose a date in 2000 or later',
+    tooManyPeriods: 'Choose fewer days or fewer sites',
+    tooManySchedules: 'There are already {{max}} schedules. Ask an admin to delete one',
     noReason: 'Enter a reason',
     notEnded: 'Choose a day before today',
     noEndedPeriod: 'No period ended on these days',

@@ -34,6 +34,8 @@ export const schedules: Translation<typeof english.schedules> = {
     noSites: 'Elija al menos un sitio',
     noWeekdays: 'Elija al menos un día',
     earlyStart: 'Elija una fecha de 2000 en adelante',
+    tooManyPeriods: 'Elija menos días o menos sitios',
+    tooManySchedules: 'Ya hay {{max}} programaciones. Pida a un administrador que elimine una',
     noReason: 'Escriba un motivo',
     notEnded: 'Elija un día anterior a hoy',
     noEndedPeriod: 'Ningún periodo terminó en estos días',
