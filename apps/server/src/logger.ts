@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import get from 'lodash/get.js';
 import pg from 'pg';
 import { pino, type DestinationStream, type Level, type Logger } from 'pino';
 
@@ -36,12 +37,25 @@ export function serialiseError(error: unknown): SerialisedError {
   };
 }
 
-/** Creates a JSON logger. Log an error under the key `err`, with a message of its own. */
+/** Pino, Fastify and its plugins default a line's message to that of its error. */
+function replaceErrorMessage(args: unknown[]): unknown[] {
+  const [fields, message] = args;
+  const error: unknown = fields instanceof Error ? fields : get(fields, 'err');
+  const hasErrorMessage = error instanceof Error && (message ?? error.message) === error.message;
+  return hasErrorMessage ? [fields, getSafeMessage(error)] : args;
+}
+
+/** Creates a JSON logger. Log an error under the key `err`. */
 export function createLogger(level: Level = 'info', destination?: DestinationStream): Logger {
   return pino(
     {
       level,
       timestamp: pino.stdTimeFunctions.isoTime,
+      hooks: {
+        logMethod(args, method) {
+          method.apply(this, replaceErrorMessage(args) as typeof args);
+        },
+      },
       // Fastify's own `req` serialiser includes the URL, which can hold a link token.
       serializers: { err: serialiseError, req: ({ method }: { method: string }) => ({ method }) },
     },

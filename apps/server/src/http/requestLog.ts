@@ -6,6 +6,14 @@ export class RequestLogController extends LogController {
     // `requestCompleted` logs the same fields.
   }
 
+  override headersAlreadySent(_error: Error, request: FastifyRequest): void {
+    request.log.warn({ route: request.routeOptions.url }, 'reply was already sent');
+  }
+
+  override replyAlreadySent(error: Error, request: FastifyRequest): void {
+    this.headersAlreadySent(error, request);
+  }
+
   override requestCompleted(
     error: Error | null | undefined,
     request: FastifyRequest,
