@@ -150,6 +150,23 @@ describe('failed sign-in limit', () => {
     expect((await logIn(user)).status).toBe(200);
   });
 
+  it.each(['/auth/login', '/auth/console/login'])(
+    'gives a device that has signed in at %s its own limit, for that account only',
+    async (path) => {
+      async function createDevice(owner) {
+        const { headers } = await logIn(owner, { path });
+        return { path, headers: { cookie: headers.getSetCookie().at(-1).split(';')[0] } };
+      }
+      const ownDevice = await createDevice(user);
+      const otherDevice = await createDevice(organisation.supervisor);
+
+      expect(await countStatuses(11, () => failLogin(otherDevice))).toEqual({ 401: 10, 429: 1 });
+      expect((await logIn(user, { path })).status).toBe(429);
+      expect((await logIn(user, ownDevice)).status).toBe(200);
+      expect(await countStatuses(11, () => failLogin(ownDevice))).toEqual({ 401: 10, 429: 1 });
+    },
+  );
+
   it('answers exactly 10 of 24 parallel guesses across two servers', async () => {
     const targets = [server, await createSecondServer()];
     const guess = { email: createEmail(), password: randomUUID() };
@@ -178,7 +195,7 @@ describe('failed sign-in limit', () => {
 describe('console cookie', () => {
   async function logInToConsole(options = {}) {
     const { headers } = await logIn(user, { path: '/auth/console/login', ...options });
-    const [cookie, ...attributes] = headers.get('set-cookie').split('; ');
+    const [cookie, ...attributes] = headers.getSetCookie()[0].split('; ');
     return { cookie, attributes };
   }
 

@@ -1,6 +1,9 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
-import { ApiError } from '@tallywalk/core';
+import { ApiError, DAY_MS } from '@tallywalk/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+
+const DEVICE_COOKIE_NAME = 'tallywalk_device';
+const DEVICE_COOKIE_LIFETIME_MS = 365 * DAY_MS;
 
 export function isHttps(publicUrl: string): boolean {
   return publicUrl.startsWith('https:');
@@ -33,6 +36,19 @@ export function setSessionCookie(
 
 export function clearSessionCookie(reply: FastifyReply, publicUrl: string): void {
   reply.clearCookie(getSessionCookieName(publicUrl), getCookieOptions(publicUrl));
+}
+
+export function readDeviceCookie(request: FastifyRequest): string | undefined {
+  return request.cookies[DEVICE_COOKIE_NAME];
+}
+
+/** Outlasts the session, and is sent only to the sign-in calls. */
+export function setDeviceCookie(reply: FastifyReply, publicUrl: string, token: string): void {
+  reply.setCookie(DEVICE_COOKIE_NAME, token, {
+    ...getCookieOptions(publicUrl),
+    path: '/auth',
+    maxAge: DEVICE_COOKIE_LIFETIME_MS / 1000,
+  });
 }
 
 /**

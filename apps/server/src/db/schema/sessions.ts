@@ -39,7 +39,7 @@ export const signInFailures = pgTable(
   'sign_in_failures',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** Digest of the account, the client's network and the current password hash. */
+    /** Digest of the account, the client's device or network, and the current password hash. */
     attemptKey: text().notNull(),
     expiresAt: isoTimestamp().notNull(),
   },

@@ -10,6 +10,7 @@ import {
   assertSameOrigin,
   clearSessionCookie,
   readSessionCookie,
+  setDeviceCookie,
   setSessionCookie,
 } from '../../http/sessionCookie';
 import { queueSignIn } from './signIn';
@@ -36,7 +37,11 @@ function registerTokenRoutes(app: App, context: AppContext): void {
         response: { 200: loginReplySchema },
       },
     },
-    (request) => queueSignIn(context, request, createSession),
+    async (request, reply) => {
+      const { session, deviceToken } = await queueSignIn(context, request, createSession);
+      setDeviceCookie(reply, context.settings.publicUrl, deviceToken);
+      return session;
+    },
   );
 
   app.post(
@@ -87,9 +92,10 @@ function registerCookieRoutes(app: App, context: AppContext): void {
     },
     async (request, reply) => {
       assertSameOrigin(request, publicUrl);
-      const { user, token } = await queueSignIn(context, request, createConsoleSession);
-      setSessionCookie(reply, publicUrl, token, CONSOLE_SESSION_LIFETIME_MS);
-      return { user };
+      const { session, deviceToken } = await queueSignIn(context, request, createConsoleSession);
+      setSessionCookie(reply, publicUrl, session.token, CONSOLE_SESSION_LIFETIME_MS);
+      setDeviceCookie(reply, publicUrl, deviceToken);
+      return { user: session.user };
     },
   );
 

@@ -5,8 +5,10 @@ import type { AppContext } from '../../context';
 import { users } from '../../db/schema';
 import { convertToAsciiAddress } from '../../emailAddresses';
 import { getClientNetwork } from '../../http/clientNetwork';
+import { readDeviceCookie } from '../../http/sessionCookie';
 import { matchSignInName } from '../users/userQueries';
 import { accountColumns, getAuthenticatedUser, type AuthenticatedUser } from './authenticator';
+import { createDeviceToken } from './deviceTokens';
 import type { SessionContext } from './sessions';
 import { getAccountKey, verifyPasswordAttempt } from './signInLimit';
 
@@ -14,6 +16,11 @@ type SessionStarter<Session> = (
   context: SessionContext,
   user: AuthenticatedUser,
 ) => Promise<Session>;
+
+interface SignInResult<Session> {
+  session: Session;
+  deviceToken: string;
+}
 
 function rejectCredentials(): never {
   throw new ApiError('invalid_credentials', 'email or password is incorrect');
@@ -23,9 +30,9 @@ function rejectCredentials(): never {
 async function signIn<Session>(
   { db, clock }: AppContext,
   { email: signInName, password }: LoginBody,
-  clientNetwork: string,
+  source: { clientNetwork: string; deviceToken?: string },
   startSession: SessionStarter<Session>,
-): Promise<Session> {
+): Promise<SignInResult<Session>> {
   const [account] = await db
     .select({ orgId: users.orgId, id: users.id, passwordHash: users.passwordHash })
     .from(users)
@@ -33,7 +40,7 @@ async function signIn<Session>(
   const passwordHash = account?.passwordHash ?? null;
   const canonicalName = isUsername(signInName) ? signInName : convertToAsciiAddress(signInName);
   const accountKey = account ? getAccountKey(account) : canonicalName;
-  const attempt = { accountKey, password, passwordHash, clientNetwork };
+  const attempt = { accountKey, password, passwordHash, ...source };
   const isPasswordCorrect = await verifyPasswordAttempt(db, clock, attempt);
   if (passwordHash === null || !isPasswordCorrect) rejectCredentials();
 
@@ -50,7 +57,8 @@ async function signIn<Session>(
 
     const user = getAuthenticatedUser(row.account, clock);
     if (!user.active) throw new ApiError('user_inactive', 'The account is deactivated');
-    return startSession({ db: transaction, clock }, user);
+    const session = await startSession({ db: transaction, clock }, user);
+    return { session, deviceToken: createDeviceToken(passwordHash) };
   });
 }
 
@@ -59,9 +67,9 @@ export function queueSignIn<Session>(
   context: AppContext,
   request: FastifyRequest<{ Body: LoginBody }>,
   startSession: SessionStarter<Session>,
-): Promise<Session> {
-  const clientNetwork = getClientNetwork(request);
+): Promise<SignInResult<Session>> {
+  const source = { clientNetwork: getClientNetwork(request), deviceToken: readDeviceCookie(request) };
   return request.server.runPasswordTask(request, () =>
-    signIn(context, request.body, clientNetwork, startSession),
+    signIn(context, request.body, source, startSession),
   );
 }

@@ -4,6 +4,7 @@ import { getTimestamp, type Clock } from '../../clock';
 import type { Database, Queryable } from '../../db/database';
 import { signInFailures } from '../../db/schema';
 import { API_I18N } from '../../i18n';
+import { isKnownDevice } from './deviceTokens';
 import { verifyPassword } from './passwords';
 import { hashToken } from './tokens';
 
@@ -16,6 +17,7 @@ interface PasswordAttempt {
   password: string;
   passwordHash: string | null;
   clientNetwork: string;
+  deviceToken?: string;
 }
 
 /** An account's address and username share one limit. */
@@ -24,11 +26,13 @@ export function getAccountKey({ orgId, id }: { orgId: string; id: string }): str
 }
 
 /**
- * Includes `clientNetwork`, so that guesses from elsewhere never block the account's owner, and
- * `passwordHash`, so that setting a new password ends the block.
+ * Includes the known device, or else `clientNetwork`, so that guesses from elsewhere never block the
+ * account's owner, and `passwordHash`, so that setting a new password ends the block.
  */
-function getAttemptKey({ accountKey, clientNetwork, passwordHash }: PasswordAttempt): string {
-  return hashToken(`${accountKey} ${clientNetwork} ${passwordHash}`);
+function getAttemptKey(attempt: PasswordAttempt): string {
+  const { accountKey, clientNetwork, deviceToken, passwordHash } = attempt;
+  const source = isKnownDevice(passwordHash, deviceToken) ? deviceToken : clientNetwork;
+  return hashToken(`${accountKey} ${source} ${passwordHash}`);
 }
 
 /** Throws `rate_limited` while `attemptKey` has its maximum of failures within the window. */
