@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, expect, it } from 'vitest';
+import { createEmail } from '../support/factories';
 import { sendDueEmails } from '../support/outbox';
 import { createRequestForm, createRequestScenario } from '../support/requestScenario';
 import { uploadPhoto } from '../support/testImages';
@@ -72,4 +73,37 @@ it("refuses another site, another site's area, and a site that accepts no reques
   await scenario.updateSite({ acceptsRequests: false });
   expect((await postRequest()).status).toBe(403);
   expect(await scenario.listOrders()).toEqual([]);
+});
+
+async function completeRequest() {
+  await postRequest();
+  const [order] = await scenario.listOrders();
+  await scenario.completeOrder(order, {});
+}
+
+it.each([{ siteIds: [] }, { active: false }])(
+  "ends a client's status link, and sends no waiting e-mail, after %o",
+  async (changes) => {
+    await completeRequest();
+    await sendDueEmails(server);
+    const [statusPath] = /\/s\/[\w-]+/.exec(server.mailer.getMessagesTo(client.email)[0].text);
+    expect((await server.request('GET', statusPath)).status).toBe(200);
+    server.clock.advanceTime(1000);
+    await completeRequest();
+
+    await scenario.updateUser(client, changes);
+    await sendDueEmails(server);
+
+    expect(server.mailer.getMessagesTo(client.email)).toHaveLength(1);
+    expect((await server.request('GET', statusPath)).status).toBe(404);
+  },
+);
+
+it("sends a waiting completion e-mail to a client's current address", async () => {
+  await completeRequest();
+  const email = createEmail();
+  await scenario.updateUser(client, { email, keepsPassword: true });
+  await sendDueEmails(server);
+  expect(server.mailer.getMessagesTo(client.email)).toEqual([]);
+  expect(server.mailer.getMessagesTo(email)).toMatchObject([{ text: expect.stringContaining('/s/') }]);
 });

@@ -6,15 +6,20 @@ import { createReaderI18n } from '../../i18n';
 import { createToken, hashToken } from '../auth/tokens';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
-import { findOrderProgress } from './requestQueries';
+import { findAccessLoss, findOrderProgress } from './requestQueries';
 import { formatLocation, getStatusPath } from './statusPage';
 
 /** The address is unverified, so the message holds nothing that the request's sender typed. */
 export const renderRequestFixedEmail: EmailRenderer = async ({ db, clock, settings }, delivery) => {
   const request = await findOrderProgress(db, delivery);
   if (request?.progress.status !== 'fixed') return 'obsolete';
-  const { organisation, language, progress } = request;
-  const i18n = createReaderI18n(organisation, { deviceLanguageTags: compact([language]) });
+  const skipReason = findAccessLoss(request);
+  if (skipReason) return skipReason;
+  const { organisation, language, progress, client } = request;
+  const to = client ? client.email : delivery.recipientEmail;
+  if (!to) return 'address_changed';
+  const reader = { readerLocale: client?.locale, deviceLanguageTags: compact([language]) };
+  const i18n = createReaderI18n(organisation, reader);
   const { t } = i18n;
   const token = createToken();
   await db.insert(emailLinkTokens).values({
@@ -25,7 +30,7 @@ export const renderRequestFixedEmail: EmailRenderer = async ({ db, clock, settin
   });
   const params = { number: progress.number, location: formatLocation(progress) };
   return renderEmail(i18n, {
-    to: delivery.recipientEmail,
+    to,
     subject: t('server.requestEmail.subject', params),
     organisationName: organisation.name,
     heading: t('common.requests.title', params),

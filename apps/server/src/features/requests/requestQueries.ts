@@ -1,8 +1,10 @@
 import {
   DAY_MS,
   getFixStatus,
+  hasSite,
   RECIPIENT_LINK_DAY_COUNT,
   REQUEST_STATUS_BY_ORDER_STATUS,
+  type EmailSkipReason,
   type RequestListReply,
   type RequestProgress,
   type SiteFilter,
@@ -23,6 +25,7 @@ import {
   organisations,
   requests,
   sites,
+  users,
   workOrders,
 } from '../../db/schema';
 import { hashToken } from '../auth/tokens';
@@ -60,13 +63,15 @@ async function listProgress(db: Queryable, condition: SQL | undefined, limit: nu
     .select({
       id,
       order: pick(workOrders, 'number', 'createdAt', 'status', 'completedAt', 'proofPhotoIds'),
-      ...pick(requests, 'description', 'language'),
+      ...pick(requests, 'description', 'language', 'siteId'),
+      client: pick(users, 'id', 'email', 'locale', 'hasAllSites', 'siteIds', 'deactivatedAt'),
       siteName: sites.name,
       areaName: areas.name,
       organisation: organisations,
     })
     .from(workOrders)
     .leftJoin(requests, and(eq(requests.orgId, orgId), eq(requests.workOrderId, id)))
+    .leftJoin(users, and(eq(users.orgId, orgId), eq(users.id, requests.clientId)))
     .innerJoin(organisations, eq(organisations.id, orgId))
     .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, siteId)))
     .leftJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, areaId)))
@@ -84,6 +89,16 @@ async function listProgress(db: Queryable, condition: SQL | undefined, limit: nu
     };
     return { ...row, progress };
   });
+}
+
+/** Returns why the signed-in client who made a request may no longer follow it, or `null`. */
+export function findAccessLoss({
+  client,
+  siteId,
+}: Awaited<ReturnType<typeof listProgress>>[number]): EmailSkipReason | null {
+  if (!client || !siteId) return null;
+  if (client.deactivatedAt !== null) return 'user_deactivated';
+  return hasSite(client, siteId) ? null : 'recipient_removed';
 }
 
 export async function findOrderProgress(
@@ -115,7 +130,8 @@ export async function findLinkedProgress(
     );
   const cutoff = getTimestamp(clock, -RECIPIENT_LINK_DAY_COUNT * DAY_MS);
   const currentCondition = or(ACTIVE_CONDITION, gt(workOrders.updatedAt, cutoff));
-  return orderKey && findOrderProgress(db, orderKey, currentCondition);
+  const request = orderKey && (await findOrderProgress(db, orderKey, currentCondition));
+  return request && !findAccessLoss(request) ? request : undefined;
 }
 
 export async function listClientRequests(
