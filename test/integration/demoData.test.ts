@@ -1,4 +1,4 @@
-import { getRecentDateRange, MINUTE_MS, WORK_ORDER_STATUSES } from '@tallywalk/core';
+import { findSiteRule, getRecentDateRange, indexById, MINUTE_MS, WORK_ORDER_STATUSES } from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import {
   areas,
@@ -43,6 +43,10 @@ test('loads once, with a login for each role, no unsent e-mail, an order about t
   const [{ readings }] = (await server.request('GET', readingsPath, { user: admin })).body.series;
   expect(canteen).toMatchObject({ groupName: 'Block A', typeName: 'Kitchen' });
   expect(new Set(readings.map(({ isFailing }) => isFailing))).toEqual(new Set([true, false]));
+
+  const setup = (await server.request('GET', '/sync/bootstrap', { user: admin })).body;
+  const indexes = { siteById: indexById(setup.sites), escalationRuleById: indexById(setup.escalationRules) };
+  expect(setup.sites.filter(({ id }) => !findSiteRule({ ...setup, ...indexes }, id))).toEqual([]);
 
   const login = await server.request('POST', '/auth/login', { body: getDemoLogin('admin') });
   const range = getRecentDateRange(30, server.clock.getTimeMs(), 'America/Toronto');

@@ -172,14 +172,12 @@ describe.each(Object.entries(PROTECTED_ROUTES))('%s', (route, routeCase) => {
   });
 
   it('shows nothing of the site to any role that lacks it', async () => {
-    const { otherSiteStatus = otherOrgStatus } = routeCase;
+    const { otherSiteStatus = otherOrgStatus, otherSiteRoles = roles } = routeCase;
     const { site, area, inspection, workOrder, photo } = scenario;
     const siteRecordIds = [site, area, inspection, workOrder, photo].map(({ id }) => id);
     for (const [role, user] of Object.entries(scenario.otherSiteUsers)) {
       const reply = await sendRequest(user);
-      const isAdmitted =
-        roles.includes(role) || registeredRoutes.get(route).config.access === 'member';
-      expect(reply.status, role).toBe(isAdmitted ? otherSiteStatus : 403);
+      expect(reply.status, role).toBe(otherSiteRoles.includes(role) ? otherSiteStatus : 403);
       const receivedIds = difference(findIds(reply.bytes.toString()), reply.sentIds);
       expect(intersection(receivedIds, siteRecordIds), role).toEqual([]);
     }

@@ -194,10 +194,15 @@ async function sendRead(user, pathTemplate) {
 async function readAsOutsiders() {
   const replyByLabel = {};
   for (const { paths, isPublic } of reads) {
-    for (const user of isPublic ? [undefined] : outsiders) {
-      for (const path of paths)
-        replyByLabel[`${path} as ${user?.name}`] = await sendRead(user, path);
-    }
+    const userReads = (isPublic ? [undefined] : outsiders).map(async (user) => {
+      for (const path of paths) {
+        const reply = await sendRead(user, path);
+        replyByLabel[`${path} as ${user?.name}`] = reply;
+        // A role is refused before the route's parameters are read.
+        if (reply.content.error?.message.startsWith(`Role ${user?.role} lacks`)) break;
+      }
+    });
+    await Promise.all(userReads);
   }
   return replyByLabel;
 }
@@ -244,10 +249,9 @@ beforeAll(async () => {
 it('finds the marked site in every read of an admin, so that no route is tested without data', async () => {
   const routesWithoutMarker = [];
   for (const { route, paths } of reads.filter(({ isPublic }) => !isPublic)) {
-    const replies = [];
-    for (const path of paths) replies.push(await sendRead(org.admin, path));
-    if (replies.every(({ foundSecrets }) => foundSecrets.length === 0))
-      routesWithoutMarker.push(route);
+    let hasSecret = false;
+    for (const path of paths) hasSecret ||= (await sendRead(org.admin, path)).foundSecrets.length > 0;
+    if (!hasSecret) routesWithoutMarker.push(route);
   }
   expect(routesWithoutMarker).toEqual(ROUTES_WITHOUT_SITE_TEXT);
 });

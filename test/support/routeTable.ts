@@ -19,6 +19,8 @@ interface RouteCase {
   otherOrgStatus: number;
   /** The status for those roles without the scenario's site, if it is not `otherOrgStatus`. */
   otherSiteStatus?: number;
+  /** The roles that get `otherSiteStatus`, where the record admits fewer roles than the route. */
+  otherSiteRoles?: string[];
   /** The key of the scenario's record whose id replaces `:id`. Without it, the id is new. */
   record?: string;
   getQuery?: (scenario, user) => Record<string, string>;
@@ -63,11 +65,13 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     getBody: (scenario) => scenario.createWorkOrderBody(),
   },
   'GET /workorders/:id': {
+    otherSiteRoles: MEMBERS,
     roles: ['assignee', ...SUPERVISORS],
     otherOrgStatus: 404,
     record: 'workOrder',
   },
   'POST /workorders/:id/seen': {
+    otherSiteRoles: STAFF,
     roles: ['assignee', ...SUPERVISORS],
     otherOrgStatus: 404,
     record: 'workOrder',
