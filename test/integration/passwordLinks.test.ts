@@ -30,13 +30,15 @@ async function listInvitationStatuses() {
 
 describe('invitations', () => {
   it.each(ROLES)('lets an invited %s set a password once, and sign in', async (role) => {
-    const user = await inviteUser({ role });
+    const user = await inviteUser({ role, locale: 'es' });
     const [token] = await receiveTokens(user);
     const password = randomUUID();
     expect((await postPublic('/auth/password-token', { token })).body).toEqual({
       email: user.email,
       role,
+      locale: 'es',
       organisationName: scenario.org.name,
+      organisationLocale: 'en-GB',
     });
     expectError(await setPassword(token, 'short'), 400, 'validation_failed');
     expect((await setPassword(token, password)).status).toBe(204);

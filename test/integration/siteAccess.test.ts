@@ -200,6 +200,29 @@ describe('a client', () => {
     expect(await scenario.getStatus(client, `/photos/${results[0].photoIds[0]}`)).toBe(200);
   });
 
+  it('reads the role that distinguishes two inspectors of one name in their own language', async () => {
+    const client = await createSiteUser('client');
+    await scenario.updateUser(org.inspector, { name: org.admin.name });
+    const { id } = (await scenario.uploadFindings(org.admin)).body;
+    async function getInspectorName(language) {
+      const options = { user: client, headers: { 'accept-language': language } };
+      return (await server.request('GET', `/inspections/${id}`, options)).body.inspectorName;
+    }
+    expect(await getInspectorName('en-GB')).toBe(`${org.admin.name} (Admin)`);
+    expect(await getInspectorName('es-MX')).toBe(`${org.admin.name} (Administrador)`);
+    await scenario.updateUser(client, { locale: 'es' });
+    expect(await getInspectorName('en-GB')).toBe(`${org.admin.name} (Administrador)`);
+  });
+
+  it('who was staff is marked so for admins alone', async () => {
+    await createSiteUser('client');
+    await scenario.updateUser(org.inspector, { role: 'client' });
+    const listMarkedUsers = async (reader) =>
+      (await getBootstrap(reader)).users.filter(({ wasStaff }) => wasStaff);
+    expect(await listMarkedUsers(org.admin)).toMatchObject([{ id: org.inspector.id }]);
+    expect(await listMarkedUsers(org.supervisor)).toEqual([]);
+  });
+
   it('neither reads nor counts an inspection while its score is withheld', async () => {
     const client = await createSiteUser('client');
     await scenario.updateUser(org.inspector, { active: false });

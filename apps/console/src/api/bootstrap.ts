@@ -35,6 +35,7 @@ function createSetupData(t: ConsoleTranslate, { epoch, cursor, ...reply }: Boots
     templates: sortByName(reply.templates),
     users,
     staff: users.filter((user) => isStaff(user.role)),
+    currentAndFormerStaff: users.filter((user) => isStaff(user.role) || user.wasStaff),
     escalationRules: sortByName(reply.escalationRules),
     schedules: sortByName(reply.schedules),
     areaById: indexById(areas),

@@ -6,7 +6,7 @@ import {
   MantineThemeProvider,
   Overlay,
 } from '@mantine/core';
-import { createI18n, PALETTE, resolveLanguage } from '@tallywalk/core';
+import { createI18n, PALETTE, type PasswordTokenOwner, resolveLanguage } from '@tallywalk/core';
 import {
   FALLBACK_CONSOLE_CATALOGUES,
   loadConsoleCatalogue,
@@ -15,12 +15,12 @@ import { useQuery } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 import { bootstrapQuery } from '../api/bootstrap';
 import { sessionQuery } from '../api/session';
-import { I18nContext, useI18n } from '../hooks/useI18n';
+import { I18nContext, LinkOwnerContext, useI18n } from '../hooks/useI18n';
 import { createLabelTheme } from '../theme/theme';
 import { RootErrorPage } from './RouteErrorPage';
 
 /** Reads the session and the set-up data, which other components load. */
-function useLanguageSettings() {
+function useLanguageSettings(linkOwner: PasswordTokenOwner | undefined) {
   const session = useQuery({ ...sessionQuery, enabled: false });
   const { data: organisation, isPending } = useQuery({
     ...bootstrapQuery,
@@ -28,9 +28,9 @@ function useLanguageSettings() {
     enabled: false,
   });
   const language = resolveLanguage({
-    readerLocale: session.data?.user.locale,
+    readerLocale: (linkOwner ?? session.data?.user)?.locale,
     deviceLanguageTags: navigator.languages,
-    organisationLocale: organisation?.locale,
+    organisationLocale: linkOwner?.organisationLocale ?? organisation?.locale,
   });
   return { language, organisation, isPending: session.data ? isPending : session.isPending };
 }
@@ -55,7 +55,8 @@ function DownloadFailureNotice() {
 
 /** Covers `children` until the language and formats are known. A later change never unmounts them. */
 export function I18nProvider({ children }: PropsWithChildren) {
-  const { language, organisation, isPending } = useLanguageSettings();
+  const [linkOwner, setLinkOwner] = useState<PasswordTokenOwner>();
+  const { language, organisation, isPending } = useLanguageSettings(linkOwner);
   const download = useQuery({
     queryKey: ['catalogue', language],
     queryFn: () => loadConsoleCatalogue(language),
@@ -75,7 +76,7 @@ export function I18nProvider({ children }: PropsWithChildren) {
     <I18nContext value={i18n}>
       <MantineThemeProvider theme={labelTheme}>
         {download.isError && (lastCatalogue ? <DownloadFailureNotice /> : <RootErrorPage />)}
-        {lastCatalogue && children}
+        <LinkOwnerContext value={setLinkOwner}>{lastCatalogue && children}</LinkOwnerContext>
         {(isPending || download.isPending) && (
           <Overlay
             fixed

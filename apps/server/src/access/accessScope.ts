@@ -1,9 +1,12 @@
 import { hash } from 'node:crypto';
 import type { UserAccess } from '@tallywalk/core';
+import type { ReaderPreferences } from '../i18n';
 
 /** The reader of a query. A request's scope is `request.user`, which the authenticator makes. */
 export interface AccessScope extends UserAccess {
   orgId: string;
+  /** For the text that the server words in a reply. Without it, that text is English. */
+  languagePreferences?: ReaderPreferences;
 }
 
 /** Neither a user's id nor `REQUEST_AUTHOR_ID`, so it is a party to no record. */

@@ -2,6 +2,7 @@ import { ApiError, hasPermission, type Permission } from '@tallywalk/core';
 import type { FastifyRequest } from 'fastify';
 import type { App, AppContext } from '../context';
 import { createAuthenticator, type AuthenticatedUser } from '../features/auth/authenticator';
+import { getLanguagePreferences } from './languagePreferences';
 import { assertSameOrigin, readSessionCookie } from './sessionCookie';
 
 /** `member` is any signed-in user of an organisation, including a client. */
@@ -49,6 +50,7 @@ export function registerAccessControl(app: App, context: AppContext): void {
     if (access === undefined || access === 'public') return;
 
     const user = await authenticateToken(readAccessToken(request, context.settings.publicUrl));
+    user.languagePreferences = getLanguagePreferences(request, user.locale);
     request.user = user;
     if (!user.active && !allowsInactiveUser) {
       throw new ApiError('user_inactive', 'The account is deactivated');

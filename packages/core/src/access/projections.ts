@@ -15,7 +15,8 @@ export function projectUser(reader: UserAccess, user: User): User {
   if (user.id === reader.id || hasPermission(reader.role, 'manageSetup')) return user;
   // Only admins know of clients. To other staff, a colleague who became one has left.
   if (!isStaff(user.role)) {
-    return { ...user, ...NO_SIGN_IN_NAMES, role: 'assignee', active: false, siteIds: [] };
+    const { wasStaff, ...colleague } = user;
+    return { ...colleague, ...NO_SIGN_IN_NAMES, role: 'assignee', active: false, siteIds: [] };
   }
   return {
     ...user,

@@ -80,6 +80,8 @@ export const userSchema = z.object({
   username: z.string().nullable().catch(null),
   hasEmail: z.boolean().catch(true),
   role: z.enum(ROLES),
+  /** Set on a client who was staff, and whom past records may therefore name. */
+  wasStaff: z.boolean().optional(),
   active: z.boolean(),
   /** Gives the language only. `null` follows the device, then the organisation. */
   locale: localeSchema.nullable().catch(null),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { localeSchema } from '../common';
 import { userSchema } from './userSchemas';
 
 const invitationSchema = z.object({
@@ -33,6 +34,6 @@ export type UserResponsibilities = z.infer<typeof userResponsibilitiesSchema>;
 
 /** The account that a set-password link belongs to. */
 export const passwordTokenOwnerSchema = userSchema
-  .pick({ email: true, role: true })
-  .extend({ organisationName: z.string() });
+  .pick({ email: true, role: true, locale: true })
+  .extend({ organisationName: z.string(), organisationLocale: localeSchema });
 export type PasswordTokenOwner = z.infer<typeof passwordTokenOwnerSchema>;

@@ -9,7 +9,7 @@ import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { TextLink } from '../../components/TextLink';
 import { focusFirstError, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
-import { useI18n } from '../../hooks/useI18n';
+import { useI18n, useLinkOwnerLanguage } from '../../hooks/useI18n';
 import { PasswordSavedPage } from './PasswordSavedPage';
 
 const formSchema = setPasswordBodySchema.pick({ password: true });
@@ -38,6 +38,7 @@ function SetPasswordForm({ token }: { token: string }) {
     staleTime: 'static',
     gcTime: 0,
   });
+  useLinkOwnerLanguage(ownerQuery.data);
   const form = useForm({
     initialValues: { password: '' },
     validate: useSchemaValidator(formSchema),

@@ -1,5 +1,6 @@
 import { TextInput, type TextInputProps } from '@mantine/core';
 import { parseDateTimeInput, timestampSchema } from '@tallywalk/core';
+import { useSetupData } from '../../api/bootstrap';
 import { useI18n } from '../../hooks/useI18n';
 
 /** Returns `undefined` for an incomplete time, and for one that the server would refuse. */
@@ -7,8 +8,21 @@ export function parseDueTime(text: string, timeZone: string): string | undefined
   return timestampSchema.safeParse(parseDateTimeInput(text, timeZone)).data;
 }
 
-/** Its value is a local time in the organisation's zone, whatever the browser's zone is. */
+/**
+ * Its value is a local time in the organisation's zone, whatever the browser's zone is. The native
+ * control has the browser's date order and clock, so the description repeats it in the organisation's.
+ */
 export function DueTimeInput({ label, ...props }: TextInputProps & { label: string }) {
-  const { formatTimeZone } = useI18n();
-  return <TextInput type="datetime-local" label={`${label} (${formatTimeZone()})`} {...props} />;
+  const { formatFullTime, formatTimeZone } = useI18n();
+  const { timeZone } = useSetupData().organisation;
+  const dueAt = typeof props.value === 'string' && parseDueTime(props.value, timeZone);
+  return (
+    <TextInput
+      type="datetime-local"
+      label={`${label} (${formatTimeZone()})`}
+      description={dueAt && formatFullTime(dueAt)}
+      inputWrapperOrder={['label', 'input', 'description', 'error']}
+      {...props}
+    />
+  );
 }

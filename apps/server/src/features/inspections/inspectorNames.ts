@@ -3,14 +3,15 @@ import { createStaffScope, type AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/schema';
-import { API_I18N } from '../../i18n';
+import { API_I18N, createReaderI18n } from '../../i18n';
+import { getOrganisation } from '../setup/setupQueries';
 
 /** Maps all staff to their labels. Show a label only with an inspection that the reader may read. */
-export async function loadInspectorLabels(db: Queryable, { orgId }: AccessScope) {
+export async function loadInspectorLabels(db: Queryable, { orgId }: AccessScope, { t } = API_I18N) {
   const { id, name, role } = users;
   const condition = matchRecords(users, createStaffScope(orgId));
   return getPublicUserLabels(
-    API_I18N.t,
+    t,
     await db.select({ id, name, role }).from(users).where(condition),
   );
 }
@@ -22,7 +23,10 @@ export async function addInspectorNames<Summary extends InspectionSummary>(
   summaries: Summary[],
 ): Promise<Summary[]> {
   if (isStaff(scope.role) || summaries.length === 0) return summaries;
-  const labelById = await loadInspectorLabels(db, scope);
+  const { orgId, languagePreferences } = scope;
+  const i18n =
+    languagePreferences && createReaderI18n(await getOrganisation(db, orgId), languagePreferences);
+  const labelById = await loadInspectorLabels(db, scope, i18n);
   return summaries.map((summary) => ({
     ...summary,
     inspectorName: labelById.get(summary.inspectorId),

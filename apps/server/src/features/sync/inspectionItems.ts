@@ -1,10 +1,11 @@
-import { hasSite, LIMITS, type InspectionSummary } from '@tallywalk/core';
+import { hasSite, isStaff, LIMITS, type InspectionSummary } from '@tallywalk/core';
 import { desc } from 'drizzle-orm';
 import once from 'lodash/once.js';
 import { LRUCache } from 'lru-cache';
 import type { AccessScope } from '../../access/accessScope';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
+import { hashToken } from '../auth/tokens';
 import { listInspectionDetails, listInspectionSummaries } from '../inspections/inspectionQueries';
 import { matchNewestInspections } from '../inspections/newestInspections';
 import { createFeedItem, type FeedItem } from './feedPage';
@@ -33,7 +34,9 @@ function createItemCache(listRecords: typeof listInspectionSummaries) {
   });
 
   return async (db: Queryable, user: AccessScope, epoch: string, changes: RecordChange[]) => {
-    const keyPrefix = user.orgId + epoch + user.role;
+    // A client's `inspectorName` depends on their language.
+    const languageKey = isStaff(user.role) ? '' : JSON.stringify(user.languagePreferences);
+    const keyPrefix = user.orgId + epoch + user.role + (languageKey && hashToken(languageKey));
     const getKey = (id: string) => keyPrefix + id;
     const itemById = new Map<string, InspectionItem>();
     const missingSequenceById = new Map<string, number>();

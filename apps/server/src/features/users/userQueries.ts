@@ -1,4 +1,4 @@
-import { ApiError, isUsername, projectUser, type User } from '@tallywalk/core';
+import { ApiError, isStaff, isUsername, projectUser, type User } from '@tallywalk/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
@@ -24,6 +24,7 @@ export function convertToUser(row: UserRow): User {
     hasEmail: email !== null,
     username: row.username,
     role,
+    ...(!isStaff(role) && row.staffRoleEndedAt !== null && { wasStaff: true }),
     hasAllSites,
     siteIds,
     active: deactivatedAt === null,
