@@ -13,14 +13,14 @@ export function parseDueTime(text: string, timeZone: string): string | undefined
  * control has the browser's date order and clock, so the description repeats it in the organisation's.
  */
 export function DueTimeInput({ label, ...props }: TextInputProps & { label: string }) {
-  const { formatFullTime, formatTimeZone } = useI18n();
+  const { formatDateTime, formatTimeZone } = useI18n();
   const { timeZone } = useSetupData().organisation;
   const dueAt = typeof props.value === 'string' && parseDueTime(props.value, timeZone);
   return (
     <TextInput
       type="datetime-local"
       label={`${label} (${formatTimeZone()})`}
-      description={dueAt && formatFullTime(dueAt)}
+      description={dueAt && formatDateTime(dueAt)}
       inputWrapperOrder={['label', 'input', 'description', 'error']}
       {...props}
     />
