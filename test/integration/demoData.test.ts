@@ -1,4 +1,10 @@
-import { findSiteRule, getRecentDateRange, indexById, MINUTE_MS, WORK_ORDER_STATUSES } from '@tallywalk/core';
+import {
+  findSiteRule,
+  getRecentDateRange,
+  indexById,
+  MINUTE_MS,
+  WORK_ORDER_STATUSES,
+} from '@tallywalk/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import {
   areas,
@@ -45,7 +51,10 @@ test('loads once, with a login for each role, no unsent e-mail, an order about t
   expect(new Set(readings.map(({ isFailing }) => isFailing))).toEqual(new Set([true, false]));
 
   const setup = (await server.request('GET', '/sync/bootstrap', { user: admin })).body;
-  const indexes = { siteById: indexById(setup.sites), escalationRuleById: indexById(setup.escalationRules) };
+  const indexes = {
+    siteById: indexById(setup.sites),
+    escalationRuleById: indexById(setup.escalationRules),
+  };
   expect(setup.sites.filter(({ id }) => !findSiteRule({ ...setup, ...indexes }, id))).toEqual([]);
 
   const login = await server.request('POST', '/auth/login', { body: getDemoLogin('admin') });

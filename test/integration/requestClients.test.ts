@@ -105,5 +105,7 @@ it("sends a waiting completion e-mail to a client's current address", async () =
   await scenario.updateUser(client, { email, keepsPassword: true });
   await sendDueEmails(server);
   expect(server.mailer.getMessagesTo(client.email)).toEqual([]);
-  expect(server.mailer.getMessagesTo(email)).toMatchObject([{ text: expect.stringContaining('/s/') }]);
+  expect(server.mailer.getMessagesTo(email)).toMatchObject([
+    { text: expect.stringContaining('/s/') },
+  ]);
 });

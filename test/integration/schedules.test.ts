@@ -120,14 +120,16 @@ it("leaves a former site's areas and excusals out of a supervisor's stale_record
   expect(bytes.toString()).not.toMatch(new RegExp(`Strike|${depot.id}|${depot.area.id}`));
 });
 
-it("shows each client only their own name and excusals of a schedule that moved between them", async () => {
+it('shows each client only their own name and excusals of a schedule that moved between them', async () => {
   const { org, scheduleId, server } = scenario;
   const depot = await createOtherSite();
   await putSchedule({ name: 'Acme weekly' });
   await putSchedule({ name: 'Borealis weekly', siteIds: [depot.id] });
   server.clock.setTime('2027-01-27T12:00:00-05:00');
   const excusal = { from: '2027-01-24', to: '2027-01-24', reason: 'Borealis was closed' };
-  expect((await sendRequest('POST', `/schedules/${scheduleId}/excusals`, excusal)).status).toBe(200);
+  expect((await sendRequest('POST', `/schedules/${scheduleId}/excusals`, excusal)).status).toBe(
+    200,
+  );
 
   for (const [site, ownName, otherName] of [
     [org.site, 'Acme', 'Borealis'],
@@ -164,7 +166,10 @@ it('refuses to count more than a million periods of sites in one call', async ()
     ['GET', '/reports/coverage/export?from=2000-01-01&to=2027-01-31'],
   ]) {
     const { status, body } = await sendRequest(...request);
-    expect([status, body.error.details[0].message]).toEqual([400, 'Choose fewer days or fewer sites']);
+    expect([status, body.error.details[0].message]).toEqual([
+      400,
+      'Choose fewer days or fewer sites',
+    ]);
   }
   expect((await getCoverage()).dueCount).toBe(112);
 });

@@ -250,7 +250,8 @@ it('finds the marked site in every read of an admin, so that no route is tested 
   const routesWithoutMarker = [];
   for (const { route, paths } of reads.filter(({ isPublic }) => !isPublic)) {
     let hasSecret = false;
-    for (const path of paths) hasSecret ||= (await sendRead(org.admin, path)).foundSecrets.length > 0;
+    for (const path of paths)
+      hasSecret ||= (await sendRead(org.admin, path)).foundSecrets.length > 0;
     if (!hasSecret) routesWithoutMarker.push(route);
   }
   expect(routesWithoutMarker).toEqual(ROUTES_WITHOUT_SITE_TEXT);

@@ -202,24 +202,31 @@ describe('a supervisor without the site', () => {
   it.each([
     ['Assigned to Sam', () => ({ assigneeId: org.supervisor.id })],
     ['Location changed', getSecondLocation],
-  ])('gains no access by a queued edit, which the history keeps: %s', async (detail, getChanges) => {
-    const order = await createOrder();
-    const { id, assigneeId, siteId } = order;
-    await scenario.updateUser(org.supervisor, { siteIds: [secondSite.id] });
+  ])(
+    'gains no access by a queued edit, which the history keeps: %s',
+    async (detail, getChanges) => {
+      const order = await createOrder();
+      const { id, assigneeId, siteId } = order;
+      await scenario.updateUser(org.supervisor, { siteIds: [secondSite.id] });
 
-    const changes = { ...getChanges(), priority: 'urgent' };
-    expect((await scenario.editOrder(org.supervisor, order, changes)).body).toEqual({ id });
+      const changes = { ...getChanges(), priority: 'urgent' };
+      expect((await scenario.editOrder(org.supervisor, order, changes)).body).toEqual({ id });
 
-    expect(await scenario.getStatus(org.supervisor, `/workorders/${id}`)).toBe(404);
-    expect(await receiveEmails(org.supervisor)).toEqual([]);
-    const stored = await scenario.getBody(org.admin, `/workorders/${id}`);
-    expect(stored).toMatchObject({ assigneeId, siteId, priority: 'urgent' });
-    expect(getWorkOrderHistory(stored, { ...API_I18N, getUserName: () => 'Sam' })).toMatchObject([
-      { type: 'created' },
-      { title: 'Edited by Sam', detail: 'Priority set to Urgent' },
-      { title: 'Sam tried to edit it', detail, notice: 'No effect: they no longer had this site.' },
-    ]);
-  });
+      expect(await scenario.getStatus(org.supervisor, `/workorders/${id}`)).toBe(404);
+      expect(await receiveEmails(org.supervisor)).toEqual([]);
+      const stored = await scenario.getBody(org.admin, `/workorders/${id}`);
+      expect(stored).toMatchObject({ assigneeId, siteId, priority: 'urgent' });
+      expect(getWorkOrderHistory(stored, { ...API_I18N, getUserName: () => 'Sam' })).toMatchObject([
+        { type: 'created' },
+        { title: 'Edited by Sam', detail: 'Priority set to Urgent' },
+        {
+          title: 'Sam tried to edit it',
+          detail,
+          notice: 'No effect: they no longer had this site.',
+        },
+      ]);
+    },
+  );
 
   it('uploads the queued completion of a job that they took after the site was taken', async () => {
     const order = await createOrder();

@@ -24,4 +24,5 @@ test("uses neither the browser's clock nor its time zone", async ({
     .toMatchObject({ dueAt: '2027-03-14T09:30:00.000Z' });
   await page.reload();
   await expect(page.getByLabel('Due (Phoenix time)')).toHaveValue('2027-03-14T02:30');
+  await expect(page.getByLabel('Due (Phoenix time)')).toHaveAccessibleDescription(/14 Mar.* 02:30/);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createEmail } from '../../../support/factories';
 import { expect, signIn } from '../../support';
 import { test } from '../consoleFixtures';
 import {
@@ -10,6 +11,7 @@ import {
   fillFields,
   findPasswordLink,
   getField,
+  putRecord,
 } from './setupActions';
 
 test('resets a forgotten password once, and sends field staff to the phone app', async ({
@@ -65,4 +67,21 @@ test("opens sign-in after a password is set in a browser that has an admin's ses
 
   await expect(page.getByRole('banner')).toContainText(name);
   await expect(page.getByRole('link', { name: 'Users' })).toBeHidden();
+});
+
+test("shows an invitation's page in the invitee's language, whatever the browser's", async ({
+  server,
+  organisation,
+  openConsole,
+  waitForEmail,
+}) => {
+  const email = createEmail();
+  const invitee = { name: 'Inés', email, role: 'assignee', active: true, locale: 'es' };
+  await putRecord(server, organisation, `users/${randomUUID()}`, invitee);
+  const page = await openConsole(null);
+  await page.goto(findPasswordLink((await waitForEmail(email)).text));
+  await expect(page.getByRole('heading', { name: 'Elija una contraseña' })).toBeVisible();
+  await fillFields(page, { 'Contraseña nueva': randomUUID() });
+  await clickButton(page, 'Guardar contraseña');
+  await expect(page.getByRole('heading', { name: 'Se guardó su contraseña' })).toBeVisible();
 });

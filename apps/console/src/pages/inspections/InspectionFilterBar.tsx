@@ -19,7 +19,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
   ];
   const { filters, updateFilters, range } = props;
   const { siteId, templateId, failingItemId } = filters;
-  const { templates, staff, areasBySiteId, templateById } = useSetupData();
+  const { templates, currentAndFormerStaff, areasBySiteId, templateById } = useSetupData();
   const sites = useOwnSites();
   const locationSelects = useLocationSelects(sites, filters);
   const { role } = useCurrentUser();
@@ -67,7 +67,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
           name: 'inspectorId',
           label: t('console.inspections.inspector'),
           placeholder: t('console.inspections.filters.allInspectors'),
-          options: isStaff(role) ? staff : undefined,
+          options: isStaff(role) ? currentAndFormerStaff : undefined,
         },
         {
           name: 'band',

@@ -31,7 +31,7 @@ export function WorkOrderFilterBar({
   range,
 }: UrlFilters<WorkOrderFilters> & { range: DateRange }) {
   const { t, formatDateRange } = useI18n();
-  const { sites, staff } = useSetupData();
+  const { sites, currentAndFormerStaff } = useSetupData();
   const locationSelects = useLocationSelects(sites, filters);
   const { search, overdue = false, escalated = false } = filters;
   const status = getStatusView(filters);
@@ -71,7 +71,7 @@ export function WorkOrderFilterBar({
           name: 'assigneeId',
           label: t('common.workOrders.fields.assignee'),
           placeholder: t('console.workOrders.filters.allAssignees'),
-          options: staff,
+          options: currentAndFormerStaff,
         },
         {
           name: 'priority',

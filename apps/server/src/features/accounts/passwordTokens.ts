@@ -46,7 +46,15 @@ export async function revokePasswordTokens(db: Queryable, key: UserKey): Promise
 export async function getPasswordTokenOwner({ db, clock }: TokenContext, token: string) {
   const { orgId, id, email, role, locale } = users;
   const [owner] = await db
-    .select({ orgId, id, email: passwordTokens.email, role, locale, organisationName: organisations.name, organisationLocale: organisations.locale })
+    .select({
+      orgId,
+      id,
+      email: passwordTokens.email,
+      role,
+      locale,
+      organisationName: organisations.name,
+      organisationLocale: organisations.locale,
+    })
     .from(passwordTokens)
     .innerJoin(users, and(eq(orgId, passwordTokens.orgId), eq(id, passwordTokens.userId)))
     .innerJoin(organisations, eq(organisations.id, orgId))

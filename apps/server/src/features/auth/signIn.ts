@@ -58,7 +58,7 @@ async function signIn<Session>(
     const user = getAuthenticatedUser(row.account, clock);
     if (!user.active) throw new ApiError('user_inactive', 'The account is deactivated');
     const session = await startSession({ db: transaction, clock }, user);
-    return { session, deviceToken: createDeviceToken(passwordHash) };
+    return { session, deviceToken: createDeviceToken(accountKey, passwordHash) };
   });
 }
 
@@ -68,7 +68,10 @@ export function queueSignIn<Session>(
   request: FastifyRequest<{ Body: LoginBody }>,
   startSession: SessionStarter<Session>,
 ): Promise<SignInResult<Session>> {
-  const source = { clientNetwork: getClientNetwork(request), deviceToken: readDeviceCookie(request) };
+  const source = {
+    clientNetwork: getClientNetwork(request),
+    deviceToken: readDeviceCookie(request),
+  };
   return request.server.runPasswordTask(request, () =>
     signIn(context, request.body, source, startSession),
   );

@@ -31,7 +31,7 @@ export function getAccountKey({ orgId, id }: { orgId: string; id: string }): str
  */
 function getAttemptKey(attempt: PasswordAttempt): string {
   const { accountKey, clientNetwork, deviceToken, passwordHash } = attempt;
-  const source = isKnownDevice(passwordHash, deviceToken) ? deviceToken : clientNetwork;
+  const source = isKnownDevice(accountKey, passwordHash, deviceToken) ? deviceToken : clientNetwork;
   return hashToken(`${accountKey} ${source} ${passwordHash}`);
 }
 

@@ -10,10 +10,7 @@ import { getOrganisation } from '../setup/setupQueries';
 export async function loadInspectorLabels(db: Queryable, { orgId }: AccessScope, { t } = API_I18N) {
   const { id, name, role } = users;
   const condition = matchRecords(users, createStaffScope(orgId));
-  return getPublicUserLabels(
-    t,
-    await db.select({ id, name, role }).from(users).where(condition),
-  );
+  return getPublicUserLabels(t, await db.select({ id, name, role }).from(users).where(condition));
 }
 
 /** Adds `inspectorName` and `voidedByName` for a client, who cannot resolve a user's id. */

@@ -7,6 +7,7 @@ import {
   type Coverage,
   type CoverageQuery,
   type GetInspectionDays,
+  type Schedule,
   type SchedulePeriods,
 } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
@@ -19,6 +20,7 @@ import { selectEpochDay } from '../inspections/epochDay';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { listSchedules } from '../setup/scheduleRecords';
 import { listOwnSiteIds } from '../setup/setupQueries';
+import { createPeriodLimiter } from './scheduleLimits';
 
 async function loadDaysByAreaId(
   db: Queryable,
@@ -70,12 +72,15 @@ export async function loadSchedulePeriods(
     scope,
     query.scheduleId ? [query.scheduleId] : undefined,
   );
-  if (!query.clientName) return selectSchedulePeriods(schedules, query, today);
+  const admitPeriods = createPeriodLimiter('from');
+  const selectPeriods = (schedule: Schedule) =>
+    selectSchedulePeriods([schedule], query, today).map(admitPeriods);
+  if (!query.clientName) return schedules.flatMap(selectPeriods);
   const siteIds = new Set(await listOwnSiteIds(db, scope, query));
   const clientSchedules = schedules.map((schedule) =>
     filterScheduleSites(schedule, (siteId) => siteIds.has(siteId)),
   );
-  return selectSchedulePeriods(clientSchedules, query, today);
+  return clientSchedules.flatMap(selectPeriods);
 }
 
 export async function loadCoverage(
