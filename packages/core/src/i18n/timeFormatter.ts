@@ -1,5 +1,4 @@
 import lowerFirst from 'lodash/lowerFirst.js';
-import moment from 'moment-timezone';
 import { LOCALE_SETTINGS, MINUTE_MS, type Locale } from '../common';
 import {
   countWholeMonths,
@@ -7,6 +6,7 @@ import {
   getDayDifference,
   type DateRange,
 } from '../reports/calendarDays';
+import { moment } from '../time-zones/moment';
 import type { Translate } from './translator';
 
 /** An ISO 8601 time or epoch milliseconds. */

@@ -1,6 +1,6 @@
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
-import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from '../common';
+import { moment } from '../time-zones/moment';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 

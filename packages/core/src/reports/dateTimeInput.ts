@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import { moment } from '../time-zones/moment';
 
 const DATE_TIME_INPUT_FORMAT = 'YYYY-MM-DDTHH:mm';
 

@@ -1,5 +1,5 @@
-import moment from 'moment-timezone';
 import { formatEpochDay, parseEpochDay, type DateRange } from '../reports';
+import { moment } from '../time-zones/moment';
 import { SCHEDULE_LIMITS, type Schedule, type ScheduleTerms } from './scheduleSchemas';
 
 const DAYS_PER_WEEK = 7;

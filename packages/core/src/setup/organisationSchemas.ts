@@ -1,6 +1,6 @@
-import moment from 'moment-timezone';
 import { z } from 'zod';
 import { createIssueText, DEFAULT_LOCALE, idSchema, localeSchema, nameSchema } from '../common';
+import { moment } from '../time-zones/moment';
 
 export function listTimeZones(): string[] {
   return moment.tz.names();

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy.js';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import uniq from 'lodash/uniq.js';
-import moment from 'moment-timezone';
 import { z } from 'zod';
 import { createIssueText, dateSchema, DAY_MS, MINUTE_MS } from '../common';
 import { formatEpochDay } from '../reports/calendarDays';
+import { moment } from '../time-zones/moment';
 
 const MAX_HOLIDAY_COUNT = 500;
 /** Bounds the search where a long duration meets a few working minutes a week. */
