@@ -66,6 +66,12 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(nativeNames.filter((name) => !declaredNames.includes(name))).toEqual([]);
   });
 
+  test('holds neither the full time zone history nor unused Paper components', () => {
+    const unusedPattern = /moment-timezone\/(index\.js|data\/)|react-native-paper\/.*\/DataTable/;
+
+    expect(sourcePaths.filter((path) => unusedPattern.test(path))).toEqual([]);
+  });
+
   test('holds no development tool, stand-in, test or demo login', () => {
     const ownPaths = sourcePaths.filter((path) => !path.includes('/node_modules/'));
 

@@ -1,12 +1,13 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as baseTheme, type MD3Theme } from 'react-native-paper';
 import { FONT_FAMILIES } from './fonts';
 import type { Theme } from './theme';
 
+/** Paper's Babel plugin has no path for `MD3DarkTheme`, so importing it would bundle all of Paper. */
 export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
+    dark: isDark,
     animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' } }),
     colors: {
