@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createTestServer } from '../support/testServer';
 
@@ -47,6 +48,24 @@ test('serves an asset compressed and cached for a year', async () => {
   expect(await response.text()).toContain('export {};');
   expect(response.headers.get('content-encoding')).toBe('gzip');
   expect(response.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
+});
+
+test.each([
+  ['gzip, br', 'br'],
+  ['gzip', 'gzip'],
+])('answers Accept-Encoding "%s" with %s where the build has a Brotli file', async (accepted, expected) => {
+  const content = 'export const a = 1;\n'.repeat(5000);
+  const filePath = join(consoleDirectory, 'assets', 'page-3c4d.js');
+  await writeFile(filePath, content);
+  await writeFile(`${filePath}.br`, brotliCompressSync(content));
+
+  const response = await fetch(`${server.url}/console/assets/page-3c4d.js`, {
+    headers: { 'accept-encoding': accepted },
+  });
+
+  expect(await response.text()).toBe(content);
+  expect(response.headers.get('content-encoding')).toBe(expected);
+  expect(response.headers.get('content-type')).toContain('javascript');
 });
 
 test.each(['index-old.js', '..%2Findex.html', '%00', ''])(

@@ -33,6 +33,7 @@ export async function registerConsoleRoutes(
   await app.register(fastifyStatic, {
     root: path.resolve(consoleDirectory, 'assets'),
     serve: false,
+    preCompressed: true,
     // Each file name contains a hash of its content.
     maxAge: '365d',
     immutable: true,
