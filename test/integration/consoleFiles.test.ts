@@ -53,20 +53,23 @@ test('serves an asset compressed and cached for a year', async () => {
 test.each([
   ['gzip, br', 'br'],
   ['gzip', 'gzip'],
-])('answers Accept-Encoding "%s" with %s where the build has a Brotli file', async (accepted, expected) => {
-  const content = 'export const a = 1;\n'.repeat(5000);
-  const filePath = join(consoleDirectory, 'assets', 'page-3c4d.js');
-  await writeFile(filePath, content);
-  await writeFile(`${filePath}.br`, brotliCompressSync(content));
+])(
+  'answers Accept-Encoding "%s" with %s where the build has a Brotli file',
+  async (accepted, expected) => {
+    const content = 'export const a = 1;\n'.repeat(5000);
+    const filePath = join(consoleDirectory, 'assets', 'page-3c4d.js');
+    await writeFile(filePath, content);
+    await writeFile(`${filePath}.br`, brotliCompressSync(content));
 
-  const response = await fetch(`${server.url}/console/assets/page-3c4d.js`, {
-    headers: { 'accept-encoding': accepted },
-  });
+    const response = await fetch(`${server.url}/console/assets/page-3c4d.js`, {
+      headers: { 'accept-encoding': accepted },
+    });
 
-  expect(await response.text()).toBe(content);
-  expect(response.headers.get('content-encoding')).toBe(expected);
-  expect(response.headers.get('content-type')).toContain('javascript');
-});
+    expect(await response.text()).toBe(content);
+    expect(response.headers.get('content-encoding')).toBe(expected);
+    expect(response.headers.get('content-type')).toContain('javascript');
+  },
+);
 
 test.each(['index-old.js', '..%2Findex.html', '%00', ''])(
   'refuses the asset name "%s" without caching the reply',

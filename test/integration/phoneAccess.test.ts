@@ -165,7 +165,7 @@ describe('a change of sites', () => {
 
     removeFault();
     await scenario.syncPhone(phone);
-    expect(map(phone.getWorkOrders().allWorkOrders, 'id')).toEqual([kept.id]);
+    expect(map(phone.getWorkOrders().getOrderList('allWorkOrders'), 'id')).toEqual([kept.id]);
   });
 });
 
@@ -183,10 +183,9 @@ describe('work at a lost site', () => {
     expect((await getRecord(`/inspections/${inspectionId}`)).results[0].photoIds).toHaveLength(1);
     expect((await scenario.getOrder(order)).status).toBe('cancelled');
     expect(phone.getSync().pendingCount).toBe(0);
-    expect(phone.getWorkOrders()).toMatchObject({
-      allWorkOrders: [{ id: ownOrderId }],
-      writeConflicts: [],
-    });
+    const { getOrderList, writeConflicts } = phone.getWorkOrders();
+    expect(getOrderList('allWorkOrders')).toMatchObject([{ id: ownOrderId }]);
+    expect(writeConflicts).toEqual([]);
     expect(readDiskText(phone.disk)).not.toMatch(new RegExp(`${inspectionId}|${order.id}`));
   });
 
@@ -226,9 +225,9 @@ describe('an assignee with no sites', () => {
     await scenario.syncPhone(phone);
     const { searchSites, searchWorkOrderSites } = phone.getSetup();
     expect([searchSites(''), map(searchWorkOrderSites(''), 'id')]).toEqual([[], [site.id]]);
-    expect(phone.getWorkOrders().allWorkOrders[0].sourceItem.results).toMatchObject([
-      { rating: 1, note: MARKER },
-    ]);
+    expect(phone.getWorkOrders().getOrderList('allWorkOrders')[0].sourceItem.results).toMatchObject(
+      [{ rating: 1, note: MARKER }],
+    );
     expect([phone.disk.files.size, listReportedIds(phone)]).toEqual([2, []]);
 
     const order = await scenario.getOrder({ id: orderId });

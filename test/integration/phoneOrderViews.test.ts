@@ -50,9 +50,45 @@ test('searches by number and text, and lists what is overdue for a supervisor on
   const searchNumbers = (query) => map(store.searchWorkOrders(query), 'number');
   expect(['2', '#2', 'KITCHEN cafe', '#9'].map(searchNumbers)).toEqual([[2, 1], [2], [2], []]);
 
-  expect(map(store.getOverdueAtMySites(clock.getTimeMs()), 'title')).toEqual(['Leak', 'Lamp 2']);
+  expect(map(store.getOverdueAtMySites(clock.getTimeMs()).slice(), 'title')).toEqual([
+    'Leak',
+    'Lamp 2',
+  ]);
   const creatorStore = (await openPhone(scenario.creator)).getWorkOrders();
   expect(creatorStore.getOverdueAtMySites(clock.getTimeMs())).toEqual([]);
+});
+
+test('counts overdue orders after a restart, with unsent changes, and without other sites', async () => {
+  const { org, site, assignee } = scenario;
+  const supervisor = await org.createUser({
+    role: 'supervisor',
+    hasAllSites: false,
+    siteIds: [site.id],
+  });
+  const otherSite = await org.createSite({ name: 'Depot' });
+  const dueAt = new Date(clock.getTimeMs() - 9 * MINUTE_MS).toISOString();
+  const movedOrder = await scenario.createOrder({ title: 'Moved', dueAt }, supervisor);
+  await scenario.editOrder(scenario.admin, movedOrder, { siteId: otherSite.id, areaId: null });
+  await scenario.createOverdueOrder(8, { title: 'Own', assigneeId: supervisor.id });
+  const cancelledOrder = await scenario.createOverdueOrder(7, { title: 'Cancelled' });
+  const delegatedOrder = await scenario.createOverdueOrder(6, {
+    title: 'Delegated',
+    assigneeId: supervisor.id,
+  });
+  const notedOrder = await scenario.createOverdueOrder(4, { title: 'Noted' });
+  await scenario.createOverdueOrder(5, { title: 'Leak' });
+  const phone = await openPhone(supervisor);
+  phone.setAirplaneMode(true);
+  phone.getWorkOrders().changeStatus(cancelledOrder.id, 'cancelled');
+  phone.getWorkOrders().editWorkOrder(delegatedOrder.id, { assigneeId: assignee.id });
+  phone.getWorkOrders().addNote(notedOrder.id, 'Parts ordered');
+  await phone.launchApp();
+
+  const orders = phone.getWorkOrders().getOverdueAtMySites(clock.getTimeMs());
+  expect(phone.getWorkOrders().workOrderById.get(movedOrder.id).siteId).toBe(otherSite.id);
+  expect(orders.length).toBe(3);
+  expect(map(orders.slice(0, 2), 'title')).toEqual(['Delegated', 'Leak']);
+  expect(map(orders.slice(), 'title')).toEqual(['Delegated', 'Leak', 'Noted']);
 });
 
 test("asks for a check of a colleague's fix at the next inspection only", async () => {

@@ -135,7 +135,7 @@ test("sends today's work again, with its photos, after a restore", async () => {
   expect(uploadedIds).toEqual(laterPhotoIds);
   for (const reader of [phone, assigneePhone]) {
     expect(reader.getSync().pendingCount).toBe(0);
-    expect(reader.getWorkOrders().allWorkOrders).toMatchObject([
+    expect(reader.getWorkOrders().getOrderList('allWorkOrders')).toMatchObject([
       { id: orderId, status: 'in_progress', createdById: organisation.inspector.id },
     ]);
     expect((await reader.getPhotos().loadPhotoUri(laterPhotoIds[0], 'thumbnail')).ok).toBe(true);
@@ -208,6 +208,6 @@ test('rebuilds the cache when the role changes', async () => {
     await updateUser(organisation, organisation.inspector, { role });
     await clock.advanceTime(MINUTE_MS);
     expect(phone.getSetup().currentUser.role).toBe(role);
-    expect(phone.getWorkOrders().allWorkOrders).toHaveLength(expectedCount);
+    expect(phone.getWorkOrders().getOrderList('allWorkOrders')).toHaveLength(expectedCount);
   }
 });

@@ -49,7 +49,7 @@ it('captures and uploads with an unsupported version, and catches up after the u
     pendingCount: 0,
     connection: 'online',
   });
-  expect(map(phone.getWorkOrders().allWorkOrders, 'id')).toEqual([ownId]);
+  expect(map(phone.getWorkOrders().getOrderList('allWorkOrders'), 'id')).toEqual([ownId]);
   const reply = await scenario.sendRequest(scenario.admin, 'GET', `/inspections/${inspectionId}`);
   expect(reply.status).toBe(200);
 
@@ -70,7 +70,7 @@ it('skips the records that it cannot parse, and gets them after an update', asyn
   const skipped = await scenario.createOrder({ priority: 'urgent' });
   const parsed = await scenario.createOrder();
   await scenario.syncPhone(phone);
-  expect(map(phone.getWorkOrders().allWorkOrders, 'id')).toEqual([parsed.id]);
+  expect(map(phone.getWorkOrders().getOrderList('allWorkOrders'), 'id')).toEqual([parsed.id]);
   expect(phone.getSync()).toMatchObject({ hasSkippedRecords: true, lastError: null });
   expect(map(phone.loggedErrors, 'code')).toEqual(['record_skipped']);
 

@@ -19,6 +19,8 @@ test('zoneData.json is what `npm run time-zones` writes from the installed momen
 test('every zone has the clock changes of the full database from 2000 to 2099', () => {
   for (const packedZone of packedData.zones) {
     const fullZone = new moment.tz.Zone(packedZone);
-    expect(listOffsets(moment.tz.zone(fullZone.name)), fullZone.name).toEqual(listOffsets(fullZone));
+    expect(listOffsets(moment.tz.zone(fullZone.name)), fullZone.name).toEqual(
+      listOffsets(fullZone),
+    );
   }
 });

@@ -34,7 +34,10 @@ export async function grantAllSites(simulation) {
 export async function checkPhoneSites(simulation) {
   const rows = await selectRows(simulation, 'id, site_id', 'inspections');
   for (const { phone, user } of simulation.actors) {
-    const orderSiteIds = phone.getWorkOrders().allWorkOrders.map((order) => order.siteId);
+    const orderSiteIds = phone
+      .getWorkOrders()
+      .getOrderList('allWorkOrders')
+      .map((order) => order.siteId);
     const expectedIds = simulation.areas
       .map((area) => area.siteId)
       .filter((siteId) => hasSite(user, siteId) || orderSiteIds.includes(siteId));

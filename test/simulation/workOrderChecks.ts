@@ -86,8 +86,9 @@ function checkOutcome(order, writes, { deactivatedUserIds }) {
 }
 
 function checkCachedOrders({ phone, user }, orderById) {
-  const { workOrderById } = phone.getWorkOrders();
-  for (const id of workOrderById.keys()) assert(orderById.has(id), `only a phone has order ${id}`);
+  const { workOrderById, getOrderList } = phone.getWorkOrders();
+  for (const { id } of getOrderList('allWorkOrders'))
+    assert(orderById.has(id), `only a phone has order ${id}`);
   for (const [id, order] of orderById) {
     const cachedOrder = workOrderById.get(id);
     assert.deepEqual(

@@ -7,8 +7,6 @@ import {
   FEED_KINDS,
   type FeedRecord,
   getRemovedField,
-  isFinalStatus,
-  type ItemOrder,
   LIMITS,
   SETUP_KIND_NAMES,
   type UserAccess,
@@ -16,11 +14,13 @@ import {
 import camelCase from 'lodash/camelCase.js';
 import difference from 'lodash/difference.js';
 import map from 'lodash/map.js';
+import max from 'lodash/max.js';
 import type { KeyValueStore } from '../platform/storage';
 import { createDownloadIndex, getOrderPhotoIds } from './downloadIndex';
 import { createInspectionCache } from './inspectionCache';
 import { CACHE_MIGRATIONS, migrateStore } from './migrations';
 import type { NotificationRecord, NotificationSettings } from './notificationRecord';
+import { indexItemOrders, indexWorkOrders } from './orderIndexes';
 import { createRecordStore, type RecordStore, type Table } from './recordStore';
 import { createScheduleCache } from './scheduleCache';
 
@@ -35,12 +35,17 @@ type PullState = Pick<ChangesReply, 'cursor' | 'historyCompleteFrom'>;
 
 export type CacheDatabase = ReturnType<typeof openCacheDatabase>;
 
-function openTables(records: RecordStore) {
+function openTables(records: RecordStore, userId: string) {
   const entries = TABLE_KINDS.map((kind) => {
     const { entity, schema } = FEED_KINDS[kind];
     return [kind, records.openTable(camelCase(entity), { schema })];
   });
-  return Object.fromEntries(entries) as Record<keyof Tables, Table<Entry>>;
+  const tables = Object.fromEntries(entries) as Tables;
+  return {
+    ...tables,
+    workOrders: indexWorkOrders(records, tables.workOrders, userId),
+    itemOrders: indexItemOrders(records, tables.itemOrders),
+  };
 }
 
 function putRecords(table: Table<Entry>, values: Entry[]): void {
@@ -59,8 +64,8 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
   let isDamaged = false;
   const isOutdated = (): boolean => builderVersion.getValue() !== appVersion;
   const records = createRecordStore(store, () => void (isDamaged = true), isOutdated);
-  const tables = openTables(records);
-  const typedTables = tables as unknown as Tables;
+  const typedTables = openTables(records, userId);
+  const tables = typedTables as unknown as Record<keyof Tables, Table<Entry>>;
   const { workOrders, itemOrders } = typedTables;
   const inspections = createInspectionCache(records, userId);
   const scheduleProgress = createScheduleCache(records, typedTables);
@@ -71,6 +76,17 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
   const hasSkippedRecords = records.openValue('hasSkippedRecords', false);
   /** The orders that a rebuild kept, and that the feed has not delivered since. */
   const unconfirmedOrderIds = records.openValue<string[]>('unconfirmedOrderIds', []);
+  const latestOrderTimeMs = records.openValue('latestOrderTimeMs', 0);
+
+  /** An index that was built without an unreadable record must not outlast this process. */
+  function saveOrderIndexes(): void {
+    for (const table of [workOrders, itemOrders]) if (!isDamaged) table.saveIndexes();
+  }
+
+  function advanceLatestOrderTime(page: ChangesReply): void {
+    const timeMs = max(page.workOrders.map((order) => Date.parse(order.updatedAt))) ?? 0;
+    if (timeMs > latestOrderTimeMs.getValue()) latestOrderTimeMs.setValue(timeMs);
+  }
 
   function deleteWorkOrders(ids: readonly string[]): void {
     const orders = ids.flatMap((id) => workOrders.getRecord(id) ?? []);
@@ -112,6 +128,9 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
       const photoIds = new Set(orders.flatMap(getOrderPhotoIds));
       replaceRecords(tables.workOrders, orders);
       replaceRecords(tables.itemOrders, []);
+      workOrders.rebuildIndexes();
+      itemOrders.rebuildIndexes();
+      latestOrderTimeMs.setValue(0);
       unconfirmedOrderIds.setValue(map(orders, 'id'));
       downloads.retainPhotos((photoId) => photoIds.has(photoId));
       inspections.clearInspections();
@@ -132,6 +151,9 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
         else removedIds.forEach(tables[kind].deleteRecord);
       }
       confirmWorkOrders(page);
+      advanceLatestOrderTime(page);
+      // Each page touches most buckets, so saving them with each would take quadratic time.
+      if (!page.hasMore) saveOrderIndexes();
       inspections.putInspections(page.inspections);
       scheduleProgress.putInspections(page.inspections);
       pullState.setValue({ cursor: page.cursor, historyCompleteFrom: page.historyCompleteFrom });
@@ -139,18 +161,19 @@ export function openCacheDatabase(store: KeyValueStore, userId: string, appVersi
 
     /** Returns a time that the server's clock has reached, or 0 when the cache shows none. */
     getLatestServerTimeMs(): number {
-      const changedRecords = [...inspections.getIndex().newest, ...workOrders.getRecords()];
-      return changedRecords.reduce(
-        (latestMs, record) => Math.max(latestMs, Date.parse(record.updatedAt)),
-        0,
-      );
+      return inspections
+        .getIndex()
+        .newest.reduce(
+          (latestMs, record) => Math.max(latestMs, Date.parse(record.updatedAt)),
+          latestOrderTimeMs.getValue(),
+        );
     },
 
     deleteExpiredWorkOrders(nowMs: number): void {
-      const isExpired = ({ status, updatedAt }: ItemOrder) =>
-        isFinalStatus(status) && nowMs - Date.parse(updatedAt) > FINAL_ORDER_RETENTION_MS;
-      deleteWorkOrders(map(workOrders.getRecords().filter(isExpired), 'id'));
-      map(itemOrders.getRecords().filter(isExpired), 'id').forEach(itemOrders.deleteRecord);
+      const limit = new Date(nowMs - FINAL_ORDER_RETENTION_MS).toISOString();
+      deleteWorkOrders(workOrders.findIdsBelow('finalisedAt', limit));
+      itemOrders.findIdsBelow('finalisedAt', limit).forEach(itemOrders.deleteRecord);
+      saveOrderIndexes();
     },
   };
 }

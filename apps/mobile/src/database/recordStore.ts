@@ -39,16 +39,20 @@ export interface StoredValue<Value> {
 
 export type RecordStore = ReturnType<typeof createRecordStore>;
 
-function groupIdsByTable(keys: readonly string[]): Map<string, string[]> {
-  const idsByTable = new Map<string, string[]>();
-  for (const key of keys) {
-    const separatorIndex = key.indexOf('/');
-    const tableName = key.slice(0, separatorIndex);
-    const ids = idsByTable.get(tableName) ?? [];
-    if (ids.length === 0) idsByTable.set(tableName, ids);
-    ids.push(key.slice(separatorIndex + 1));
-  }
-  return idsByTable;
+/** Groups by `<name>/`. Where one table has most keys, a key mostly costs one comparison. */
+function groupKeysByPrefix(keys: readonly string[]): Map<string, string[]> {
+  const keysByPrefix = new Map<string, string[]>();
+  let prefix = '';
+  let group: string[] = [];
+  keys.forEach((key) => {
+    if (prefix === '' || !key.startsWith(prefix)) {
+      prefix = key.slice(0, key.indexOf('/') + 1);
+      group = keysByPrefix.get(prefix) ?? [];
+      if (group.length === 0) keysByPrefix.set(prefix, group);
+    }
+    group.push(key);
+  });
+  return keysByPrefix;
 }
 
 /**
@@ -60,7 +64,7 @@ export function createRecordStore(
   onUnreadable: (error: unknown) => void,
   isOutdated = () => true,
 ) {
-  const getInitialIds = once(() => groupIdsByTable(store.listKeys()));
+  const getInitialKeys = once(() => groupKeysByPrefix(store.listKeys()));
   let isClosed = false;
 
   function readJson(key: string, schema?: z.ZodType): unknown {
@@ -84,8 +88,8 @@ export function createRecordStore(
     name: string,
     { isMemoised = true, schema }: TableOptions = {},
   ): Table<Value> {
-    const initialIds = getInitialIds().get(name);
-    const getIdSet = once(() => new Set(initialIds));
+    const initialKeys = getInitialKeys().get(`${name}/`);
+    const getIdSet = once(() => new Set(initialKeys?.map((key) => key.slice(name.length + 1))));
     const valueById = new Map<string, Value>();
     let revision = 0;
 

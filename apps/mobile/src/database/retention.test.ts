@@ -23,7 +23,7 @@ test('deletes sent work after 30 days and cancelled orders after 90, but never u
     otherPhone.killApp();
     await phone.getSync().syncNow();
     await phone.launchApp();
-    const { allWorkOrders } = phone.getWorkOrders();
+    const allWorkOrders = phone.getWorkOrders().getOrderList('allWorkOrders');
     return { fileCount: phone.disk.files.size, orderCount: allWorkOrders.length };
   }
   server.switches.refusalCode = 'forbidden';

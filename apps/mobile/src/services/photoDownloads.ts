@@ -1,4 +1,4 @@
-import { isActiveStatus } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { getOrderPhotoIds } from '../database/downloadIndex';
@@ -59,12 +59,11 @@ export function createPhotoDownloads(
     return download;
   }
 
-  /** Downloads the photos of the assignee's open orders, soonest due first, for use offline. */
-  async function prefetchPhotos(assigneeId: string, isUploading: () => boolean): Promise<void> {
+  /** Downloads the photos of the user's open orders, soonest due first, for use offline. */
+  async function prefetchPhotos(isUploading: () => boolean): Promise<void> {
     if (isPrefetching) return;
-    const orders = cache.workOrders
-      .getRecords()
-      .filter((order) => order.assigneeId === assigneeId && isActiveStatus(order.status));
+    const orderIds = cache.workOrders.findIds('ownList', 'myOpenWorkOrders');
+    const orders = compact(orderIds.map(cache.workOrders.getRecord));
     const photoIds = uniq(sortBy(orders, 'dueAt').flatMap(getOrderPhotoIds));
     isPrefetching = true;
     for (const photoId of photoIds.slice(0, MAX_PREFETCH_COUNT)) {

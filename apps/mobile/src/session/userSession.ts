@@ -83,7 +83,7 @@ export function createUserSession(options: UserSessionOptions) {
     onPullComplete() {
       attempt(work.evictSentPhotos);
       downloads.deleteUnlistedFiles();
-      void downloads.prefetchPhotos(session.userId, isUploading);
+      void downloads.prefetchPhotos(isUploading);
     },
     onDeactivated: handleDeactivation,
   });

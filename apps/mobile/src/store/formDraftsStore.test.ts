@@ -66,7 +66,7 @@ test('deletes the draft of a note that was saved just before a kill, but not one
   createWorkOrder(phone, fixture);
   const values = { note: 'Waiting for parts ', photoIds: [] };
   function saveNoteDraft() {
-    const [workOrder] = phone.getWorkOrders().allWorkOrders;
+    const [workOrder] = phone.getWorkOrders().getOrderList('allWorkOrders');
     const draft = { kind: 'action', action: 'note', workOrderId: workOrder.id, workOrder, values };
     phone.getFormDrafts().saveFormDraft(draft);
     return draft;

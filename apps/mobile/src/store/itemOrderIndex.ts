@@ -1,49 +1,56 @@
 import { getLinkedInspectionIds, type ItemOrder } from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import compact from 'lodash/compact.js';
+import findLast from 'lodash/findLast.js';
 import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
+import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
+import { isLinkedToItem, listSourceInspectionIds } from '../database/orderIndexes';
+import type { LocalWorkOrders } from './localWorkOrders';
 import type { StoreContext } from './storeContext';
 
-/** Returns the orders that the user may not read, with the findings that this phone has added. */
-function listOtherOrders({ cache, work }: StoreContext, readableIds: ReadonlyMap<string, unknown>) {
-  const itemsByOrderId = groupBy(work.queue.getAllItems(), 'entityId');
-  const orders = cache.itemOrders.getRecords().filter((order) => !readableIds.has(order.id));
-  return orders.map((order): ItemOrder => {
-    const events = (itemsByOrderId[order.id] ?? []).flatMap(({ id }) => {
+/** Finds the orders that came from inspection items, a colleague's too. */
+export function createItemOrderIndex({ cache, work }: StoreContext, { getOrder }: LocalWorkOrders) {
+  const getItemsByOrderId = once(() => {
+    const items = work.queue.getAllItems().filter((item) => item.entity === 'workOrder');
+    return new Map(Object.entries(groupBy(items, 'entityId')));
+  });
+
+  /** Returns an order that the user may not read, with the findings that this phone has added. */
+  function getOtherOrder(orderId: string): ItemOrder | undefined {
+    const order = cache.itemOrders.getRecord(orderId);
+    if (!order) return undefined;
+    const events = (getItemsByOrderId().get(orderId) ?? []).flatMap(({ id }) => {
       const body = attempt(() => work.queue.getPayload(id).body);
       return 'events' in body ? body.events : [];
     });
     if (events.length === 0) return order;
     const addedIds = getLinkedInspectionIds({ ...order, events });
     return { ...order, linkedInspectionIds: union(order.linkedInspectionIds, addedIds) };
-  });
-}
+  }
 
-/** Finds the orders that came from inspection items, a colleague's too. Indexes on first use. */
-export function createItemOrderIndex(
-  context: StoreContext,
-  workOrderById: ReadonlyMap<string, ItemOrder>,
-) {
-  const getIndexes = once(() => {
-    const orders = [...workOrderById.values(), ...listOtherOrders(context, workOrderById)].filter(
-      (order) => order.itemId !== null && order.status !== 'cancelled',
+  /** Includes every order that this phone has written to, which the indexes may not reflect. */
+  function listCandidates(indexName: 'itemAreaId' | 'inspectionId', value: string): ItemOrder[] {
+    const ids = union(
+      cache.workOrders.findIds(indexName, value),
+      cache.itemOrders.findIds(indexName, value),
+      [...getItemsByOrderId().keys()],
     );
-    const newestByFinding = new Map<string, ItemOrder>();
-    for (const order of orders) {
-      for (const inspectionId of compact([order.inspectionId, ...order.linkedInspectionIds])) {
-        const key = `${inspectionId} ${order.itemId}`;
-        const isNewest = order.createdAt >= (newestByFinding.get(key)?.createdAt ?? '');
-        if (isNewest) newestByFinding.set(key, order);
-      }
-    }
-    return { newestByFinding, ordersByAreaId: groupBy(orders, 'areaId') };
-  });
+    return compact(ids.map((id) => getOrder(id) ?? getOtherOrder(id))).filter(isLinkedToItem);
+  }
+
+  const listInspectionOrders = memoize((inspectionId: string) =>
+    sortBy(listCandidates('inspectionId', inspectionId), 'createdAt').filter((order) =>
+      listSourceInspectionIds(order).includes(inspectionId),
+    ),
+  );
 
   return {
-    getAreaItemOrders: (areaId: string) => getIndexes().ordersByAreaId[areaId] ?? [],
+    getAreaItemOrders: (areaId: string) =>
+      listCandidates('itemAreaId', areaId).filter((order) => order.areaId === areaId),
     getItemWorkOrder: (inspectionId: string, itemId: string) =>
-      getIndexes().newestByFinding.get(`${inspectionId} ${itemId}`) ?? null,
+      findLast(listInspectionOrders(inspectionId), (order) => order.itemId === itemId) ?? null,
   };
 }

@@ -28,9 +28,9 @@ import { calculateDueAt } from '../services/dueTimes';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
 import { getInputFailure } from './actionFailures';
+import { getWriteSender } from './localWorkOrders';
 import { runWrite, type StoreContext, tryWrite } from './storeContext';
 import type { LocalWorkOrder, WorkOrderResult, WorkOrdersState } from './workOrdersState';
-import { getWriteSender } from './workOrderViews';
 
 const DOUBLE_TAP_INTERVAL_MS = 5000;
 const MAX_PHOTO_COUNT = LIMITS.workOrderAddedPhotoCount;

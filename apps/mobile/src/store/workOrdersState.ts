@@ -1,5 +1,6 @@
 import type { ItemOrder, WorkOrder, WorkOrderEvent, WorkOrderStatus } from '@tallywalk/core';
 import type { WorkOrderFields, WorkOrderSource } from '../database/formDraft';
+import type { OwnListName } from '../database/orderIndexes';
 import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { FormResult } from './actionResult';
 
@@ -33,18 +34,21 @@ export type WorkOrderResult = FormResult<
   keyof WorkOrderFields | 'note'
 >;
 
+export type OrderListName = OwnListName | 'allWorkOrders';
+
+/** Reads only the entries that `slice` returns. Its indexes must not be negative. */
+export type LazyList<Entry> = Pick<readonly Entry[], 'length' | 'slice'>;
+
 export interface WorkOrdersState {
-  workOrderById: ReadonlyMap<string, LocalWorkOrder>;
+  workOrderById: Pick<ReadonlyMap<string, LocalWorkOrder>, 'get' | 'has'>;
   /** Each list has the unfinished orders first, soonest due first; then the rest, newest first. */
-  allWorkOrders: readonly LocalWorkOrder[];
-  assignedToMe: readonly LocalWorkOrder[];
-  createdByMe: readonly LocalWorkOrder[];
+  getOrderList: (listName: OrderListName) => readonly LocalWorkOrder[];
   /** Assigned to the user, and `open` or `in_progress`. */
   myOpenWorkOrders: readonly LocalWorkOrder[];
   /** Created by the user, and `completed`. */
   ordersToClose: readonly LocalWorkOrder[];
   /** For a supervisor or an admin: other people's overdue orders, the longest overdue first. */
-  getOverdueAtMySites: (nowMs: number) => readonly LocalWorkOrder[];
+  getOverdueAtMySites: (nowMs: number) => LazyList<LocalWorkOrder>;
   searchWorkOrders: (query: string) => readonly LocalWorkOrder[];
   /** At most one for each order, until it is dismissed. */
   writeConflicts: readonly WriteConflict[];

@@ -66,7 +66,7 @@ test("merges an assignee's offline completion with the creator's later edit", as
   assigneePhone.setAirplaneMode(false);
   await clock.advanceTime(MINUTE_MS);
   for (const reader of [phone, assigneePhone]) {
-    expect(reader.getWorkOrders().allWorkOrders).toMatchObject([
+    expect(reader.getWorkOrders().getOrderList('allWorkOrders')).toMatchObject([
       { status: 'completed', priority: 'urgent' },
     ]);
   }
@@ -82,7 +82,7 @@ test("removes a reassigned order from its former assignee's phone, after their n
   await clock.advanceTime(1000);
   assigneePhone.getWorkOrders().addNote(orderId, 'Part ordered');
   await clock.waitUntilIdle();
-  expect(assigneePhone.getWorkOrders().allWorkOrders).toEqual([]);
+  expect(assigneePhone.getWorkOrders().getOrderList('allWorkOrders')).toEqual([]);
   expect(server.records.workOrders.get(orderId).events.at(-1).text).toBe('Part ordered');
 });
 

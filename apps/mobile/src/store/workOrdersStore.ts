@@ -10,6 +10,7 @@ import { createId } from '../services/identifiers';
 import type { UserStores } from './sessionState';
 import { createDerivedStore, memoiseByDependencies, type StoreContext } from './storeContext';
 import { createWorkOrderActions } from './workOrderActions';
+import type { SearchTextCache } from './workOrderSearch';
 import type {
   InspectionItemReference,
   NewWorkOrder,
@@ -42,6 +43,10 @@ function findSourceItem(stores: SourceStores, { inspectionId, itemId }: Inspecti
 
 export function createWorkOrdersStore(context: StoreContext, sourceStores: SourceStores) {
   const { adapters, work, cache } = context;
+  const getSearchTextCache = memoiseByDependencies<SearchTextCache>(
+    () => [cache.sites.getRevision(), cache.areas.getRevision()],
+    () => new WeakMap(),
+  );
   const getViews = memoiseByDependencies(
     () => [
       work.queue.getRevision('workOrder'),
@@ -50,7 +55,7 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
       cache.itemOrders.getRevision(),
       cache.users.getRevision(),
     ],
-    () => deriveWorkOrderViews(context),
+    () => deriveWorkOrderViews(context, getSearchTextCache),
   );
   // During a sync the cache can be ahead of the screen. An action applies to the displayed copy.
   const { enqueueFinding, ...writeActions } = createWorkOrderActions(context, (id) =>

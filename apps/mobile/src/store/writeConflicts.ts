@@ -10,12 +10,12 @@ function getConflictItems({ work }: StoreContext) {
 
 export function getWriteConflicts(
   context: StoreContext,
-  workOrderById: ReadonlyMap<string, WorkOrder>,
+  getOrder: (workOrderId: string) => WorkOrder | undefined,
 ): WriteConflict[] {
   const userId = context.getAccount().user.id;
   return uniqBy(getConflictItems(context), 'entityId').flatMap((item): WriteConflict[] => {
     const { entityId: workOrderId, name } = item;
-    const order = workOrderById.get(workOrderId);
+    const order = getOrder(workOrderId);
     if (!order) {
       return isLostAssignment(context.work.queue, item, userId)
         ? [{ workOrderId, title: name, ignoredEvent: null }]

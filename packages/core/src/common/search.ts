@@ -42,9 +42,19 @@ function createWordMatcher(word: string, wordIndex: number): (indexText: string)
  * Returns a search for the entries whose text contains every word of the query. It ignores letter
  * case, accents, punctuation and a space before a number, so `wd2` finds `WD-2` and `WD 2`. The
  * texts are folded once, at the first non-empty query, so a keystroke costs one scan.
+ * `textCache` shares the folded texts between searches that have entries in common.
  */
-export function createSearch<Entry>(entries: readonly Entry[], getText: (entry: Entry) => string) {
-  const getTexts = once(() => entries.map((entry) => createIndexText(getText(entry))));
+export function createSearch<Entry>(
+  entries: readonly Entry[],
+  getText: (entry: Entry) => string,
+  textCache?: { get(entry: Entry): string | undefined; set(entry: Entry, text: string): unknown },
+) {
+  function getIndexText(entry: Entry): string {
+    const text = textCache?.get(entry) ?? createIndexText(getText(entry));
+    textCache?.set(entry, text);
+    return text;
+  }
+  const getTexts = once(() => entries.map(getIndexText));
 
   return (query: string): readonly Entry[] => {
     const words = normaliseSearchText(query).match(/\S+/g);

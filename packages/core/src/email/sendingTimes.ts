@@ -1,5 +1,5 @@
-import moment from 'moment-timezone';
 import { addDays, getCalendarDay, type DateRange } from '../reports';
+import { moment } from '../time-zones/moment';
 
 const SENDING_HOUR = 7;
 /** Leaves phones two days to upload the month's last inspections. */

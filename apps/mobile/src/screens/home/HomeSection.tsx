@@ -1,12 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button, SectionHeading } from '../../components';
 import { useI18n } from '../../hooks';
+import type { LazyList } from '../../store/workOrdersState';
 
 const PAGE_ROW_COUNT = 20;
 
 interface HomeSectionProps<Entry> {
   title: string;
-  entries: readonly Entry[];
+  entries: LazyList<Entry>;
   /** Returns an element with a `key`. */
   renderRow: (entry: Entry) => ReactElement;
   initialRowCount?: number;

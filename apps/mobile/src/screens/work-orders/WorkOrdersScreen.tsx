@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { needsReassignment } from '@tallywalk/core';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -28,24 +29,33 @@ import { useStyles } from './workOrderStyles';
 const TABS = ['assignedToMe', 'createdByMe', 'allWorkOrders'] as const;
 type Tab = (typeof TABS)[number];
 
+/** Holds the state while another screen is on top, so that a save there sorts no hidden list. */
+function useFocusedWorkOrders() {
+  const isFocused = useIsFocused();
+  const currentState = useWorkOrders((state) => state);
+  const [heldState, setHeldState] = useState(currentState);
+  if (isFocused && heldState !== currentState) setHeldState(currentState);
+  return heldState;
+}
+
 export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
   const { t } = useI18n();
   const styles = useStyles();
   const canReadAll = usePermission('manageAllWorkOrders');
   const isDownloadComplete = useSync((state) => state.isDownloadComplete);
   const isDeactivated = useSession((state) => state.isDeactivated);
-  const lists = useWorkOrders((state) => state);
+  const { getOrderList, searchWorkOrders } = useFocusedWorkOrders();
   const userId = useSetup((state) => state.currentUser.id);
   // An order that was escalated to the user need not be in either of the other tabs.
   const hasAllTab =
-    canReadAll || lists.allWorkOrders.some((order) => order.escalatedToIds?.includes(userId));
+    canReadAll ||
+    getOrderList('allWorkOrders').some((order) => order.escalatedToIds?.includes(userId));
   const tabs = TABS.filter((tab) => tab !== 'allWorkOrders' || hasAllTab);
-  const [tab, setTab] = useState<Tab>(
-    () => tabs.find((name) => lists[name].length > 0) ?? 'assignedToMe',
-  );
+  const hasOrders = (name: Tab) => getOrderList(name).length > 0;
+  const [tab, setTab] = useState<Tab>(() => tabs.find(hasOrders) ?? 'assignedToMe');
 
   const userById = useSetup((state) => state.userById);
-  const tabOrders = lists[tab];
+  const tabOrders = getOrderList(tab);
   const ordersToReassign = useMemo(
     () => tabOrders.filter((order) => needsReassignment(order, userById)),
     [tabOrders, userById],
@@ -54,15 +64,15 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
   if (isFiltered && ordersToReassign.length === 0) setIsFiltered(false);
 
   // An order that the user has just saved must be in the list that they return to.
-  const [createdCount, setCreatedCount] = useState(lists.createdByMe.length);
-  if (createdCount !== lists.createdByMe.length) {
-    setCreatedCount(lists.createdByMe.length);
+  const createdByMe = getOrderList('createdByMe');
+  const [createdCount, setCreatedCount] = useState(createdByMe.length);
+  if (createdCount !== createdByMe.length) {
+    setCreatedCount(createdByMe.length);
     setIsFiltered(false);
-    if (createdCount < lists.createdByMe.length && tab === 'assignedToMe') setTab('createdByMe');
+    if (createdCount < createdByMe.length && tab === 'assignedToMe') setTab('createdByMe');
   }
 
   const [query, setQuery] = useState('');
-  const { searchWorkOrders } = lists;
   // A search covers every tab, because whoever is told a number does not know its tab.
   const matches = useMemo(
     () => (query.trim() ? searchWorkOrders(query) : null),
@@ -79,7 +89,7 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
 
   return (
     <Screen title={t('common.workOrders.listTitle')} isScrollable={false}>
-      {(lists.allWorkOrders.length > 0 || matches) && (
+      {(TABS.some(hasOrders) || matches) && (
         <PinnedBarTheme>
           <SearchField
             label={t('common.workOrders.search')}

@@ -85,7 +85,7 @@ test.each(['no damage', ...Object.keys(STORE_DAMAGES)])(
         expect(isDraft && saved.isSubmitted).toBe(false);
         phone.getDrafts().submitDraft(saved.draftId);
       }
-      if (saved.orderId) expect(phone.getWorkOrders().createdByMe).toHaveLength(1);
+      if (saved.orderId) expect(phone.getWorkOrders().getOrderList('createdByMe')).toHaveLength(1);
 
       phone.setAirplaneMode(false);
       await clock.waitUntilIdle();
@@ -118,7 +118,7 @@ test("keeps one user's work from another user on the same phone", async () => {
   expect(phone.getSync().pendingCount).toBe(0);
   expect(phone.getDrafts().draftById.size).toBe(0);
   expect(phone.getInspections().recentInspections).toEqual([]);
-  expect(phone.getWorkOrders().allWorkOrders).toEqual([]);
+  expect(phone.getWorkOrders().getOrderList('allWorkOrders')).toEqual([]);
   expect(phone.getPhotos().getPhotoUri(photoId, 'full')).toBeNull();
   expect(countRequests('PUT') + countRequests('POST /photos')).toBe(0);
 

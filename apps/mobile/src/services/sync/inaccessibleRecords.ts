@@ -1,6 +1,7 @@
 import { hasSite, isStaff, type UserAccess } from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import isEqual from 'lodash/isEqual.js';
+import { listOrdersOutsideSites } from '../../database/orderIndexes';
 import type { Table } from '../../database/recordStore';
 import type { SyncItem } from '../../database/syncItem';
 import { isLostAssignment } from './lostAssignments';
@@ -43,7 +44,7 @@ function retainRecords<Entry extends { id: string }>(
 /** The feed sends a site, an area and a rule with an order, and does not say when the last one left. */
 function deleteUnreferencedSetup(databases: Databases, user: UserAccess): void {
   const { work, cache } = databases;
-  const orders = cache.workOrders.getRecords();
+  const orders = listOrdersOutsideSites(cache.workOrders, user);
   const orderLocationIds = new Set(orders.flatMap((order) => [order.siteId, order.areaId]));
   const isAccessible = (id: string, siteId: string) =>
     hasSite(user, siteId) || orderLocationIds.has(id);
