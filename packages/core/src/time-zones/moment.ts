@@ -1,7 +1,11 @@
 // This entry point has no data. The package's own, which runs to the year 2499, is 700 kB.
-import moment from 'moment-timezone/moment-timezone.js';
+import momentTimezone from 'moment-timezone/moment-timezone.js';
 import zoneData from './zoneData.json' with { type: 'json' };
 
-moment.tz.load(zoneData);
+function loadMoment() {
+  momentTimezone.tz.load(zoneData);
+  return momentTimezone;
+}
 
-export { moment };
+// Not a re-export: core declares `sideEffects: false`, so a bundler would skip this module.
+export const moment = loadMoment();
