@@ -152,8 +152,24 @@ describe('a set-up PUT', () => {
     expect(body.items[1]).not.toHaveProperty('unit');
   });
 
+  it('drops only the stored fields that a new maxRating makes invalid', async () => {
+    const { plainItems, putTemplate } = await createTemplateWriter();
+    const putItem = async (fields) =>
+      (await putTemplate({ items: [{ ...plainItems[0], ...fields }] })).body.items[0];
+    await putItem({ minPassingRating: 1 });
+
+    expect(await putItem({ maxRating: 5 })).toMatchObject({
+      ratingLabels: null,
+      minPassingRating: null,
+      failureReasons: ['Streaks', 'Dust'],
+    });
+    await putItem({ maxRating: 5, minPassingRating: 4 });
+    expect(await putItem({ maxRating: 4 })).toMatchObject({ minPassingRating: 4 });
+    expect(await putItem({ maxRating: 3 })).toMatchObject({ minPassingRating: null });
+  });
+
   it.each([
-    [0, { maxRating: 5 }, 'items.0.ratingLabels: Give each rating one label'],
+    [0, { ratingLabels: ['No', 'Yes'] }, 'items.0.ratingLabels: Give each rating one label'],
     [0, { minPassingRating: 3 }, 'items.0.minPassingRating: Choose one'],
     [0, { failureReasons: ['Dust', 'dust'] }, 'items.0.failureReasons: Remove the repeated'],
     [0, { type: 'choice' }, 'items.0.options: Add at least one option'],

@@ -16,6 +16,11 @@ export function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : [...text].slice(0, maxLength).join('');
 }
 
+/** Returns the trimmed lines of `text` that are not blank. */
+export function splitLines(text: string): string[] {
+  return text.split('\n').flatMap((line) => line.trim() || []);
+}
+
 /** Folds letter case and accents, so that `Café` matches `cafe`. */
 export function normaliseSearchText(text: string): string {
   return deburr(text.normalize('NFD').replace(COMBINING_MARKS, '')).toLowerCase();

@@ -72,6 +72,12 @@ it('reports text that is not UTF-8, and reads it in the chosen encoding or by it
   expect(readAreas(Buffer.from(`\uFEFF${text}`, 'utf16le')).lines).toEqual(['created: Café']);
 });
 
+it("reads Excel's Unicode text, and CSV with a stray NUL character", () => {
+  const text = '\uFEFFSite\tArea\tCode\r\nDepot\t"Кухня, 厨房"\t007\r\n';
+  expect(readAreas(Buffer.from(text, 'utf16le')).lines).toEqual(['created: Кухня, 厨房 (007)']);
+  expect(readAreas(Buffer.from('Site,Area\nDepot,Ya\0rd')).lines).toEqual(['created: Yard']);
+});
+
 it.each([
   [
     'a truncated workbook',

@@ -14,7 +14,7 @@ const WORKBOOK_SIGNATURES = [
 /** Many programs export an HTML or XML table under the extension `xls`. */
 const MARKUP_WORKBOOK = /^\s*(?=<)[^]*?<(?:table|workbook)\b/i;
 // eslint-disable-next-line no-control-regex -- control characters tell a binary file from text
-const OTHER_FORMAT = /^\s*(?:%PDF|\{\\rtf|<[?!a-z]|[[{]\s*["{])|[\0-\x08\x0E-\x19]/i;
+const OTHER_FORMAT = /^\s*(?:%PDF|\{\\rtf|<[?!a-z]|[[{]\s*["{])|\0[^]?\0|[\x01-\x08\x0E-\x19]/i;
 const FORMAT_SAMPLE_LENGTH = 10_000;
 const COLUMN_WIDTH_RANGE = { min: 10, max: 60 };
 

@@ -8,7 +8,7 @@ import {
   idSchema,
   LIMITS,
 } from '../common';
-import { ITEM_TYPES, PHOTO_REQUIREMENTS } from './itemSchemas';
+import { ITEM_TYPES, PHOTO_REQUIREMENTS, type TemplateItem } from './itemSchemas';
 
 const MAX_RATING_ISSUE = createIssueText('common.items.issues.maxRating', {
   max: LIMITS.maxRating,
@@ -75,6 +75,20 @@ export const itemWriteSchema = identitySchema.extend({
   options: optionsSchema.nullish(),
   allowsMultiple: z.boolean().nullish(),
 });
+export type ItemWrite = z.infer<typeof itemWriteSchema>;
+
+/**
+ * Returns the input of `itemBodySchema`, with stored values for what `write` leaves out. Another
+ * `maxRating` drops the stored labels, and a `minPassingRating` that was one of them or exceeds it.
+ */
+export function mergeItemWrite(stored: TemplateItem | undefined, write: Partial<ItemWrite>) {
+  if (stored?.type !== 'rating' || !write.maxRating || write.maxRating === stored.maxRating) {
+    return { ...stored, ...write };
+  }
+  const isPassingRatingValid = !stored.ratingLabels && (stored.minPassingRating ?? 0) <= write.maxRating;
+  const minPassingRating = isPassingRatingValid ? stored.minPassingRating : null;
+  return { ...stored, ratingLabels: null, minPassingRating, ...write };
+}
 
 const fields = itemWriteSchema.shape;
 

@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 import { createIssueText, createOptionalSchema, LIMITS, nameSchema } from '../common';
-import { isScoredItem, itemBodySchema, itemWriteSchema, templateItemSchema } from '../items';
+import { isScoredItem, itemBodySchema, itemWriteSchema, mergeItemWrite, templateItemSchema } from '../items';
 import { getMatchKey } from './matchKeys';
 
 const THRESHOLD_ISSUE = createIssueText('common.items.issues.passThreshold');
@@ -65,6 +65,6 @@ export type Template = z.infer<typeof templateSchema>;
 /** Returns the input of `templateBodySchema`, with stored values for what `write` leaves out. */
 export function mergeTemplateWrite(stored: Template | undefined, write: TemplateWrite) {
   const storedItemById = new Map(stored?.items.map((item) => [item.id, item]));
-  const items = write.items.map((item) => ({ ...storedItemById.get(item.id), ...item }));
+  const items = write.items.map((item) => mergeItemWrite(storedItemById.get(item.id), item));
   return { ...stored, ...write, items };
 }

@@ -81,6 +81,16 @@ it('lets the admin include a total and leave out any other row', () => {
   ]);
 });
 
+it.each(['n/a.', 'Not applicable', 'unknown', 'No code'])('reads %j as no code', (code) => {
+  const plan = planImport('areas', `Area,Code\nOffice,${code}\nStore,${code}`);
+  expect(plan.lines).toEqual(['created: Office', 'created: Store']);
+});
+
+it('takes the codes from Room number where the Code column is empty', () => {
+  const plan = planImport('areas', 'Area,Code,Room number\nOffice,,101\nOffice,,102');
+  expect(plan.lines).toEqual(['created: Office (101)', 'created: Office (102)']);
+});
+
 it('imports no row of a second table whose columns differ', () => {
   const plan = planImport('areas', 'Site,Area\nDepot,Yard\n\nArea,Site\nGym,School');
   expect(plan.rows.map(({ outcome }) => outcome)).toEqual(['created', 'problem', 'problem']);

@@ -96,7 +96,8 @@ const ITEM_FIELDS = {
   guidance: {
     keepsLineBreaks: true,
     headings: 'guidance, instructions, help, hint, indicaciones, guía, instrucciones, ayuda',
-    weakHeadings: 'standard, description, details, notes, estándar, descripción, detalle, notas',
+    weakHeadings: `standard, description, task, check, question, criteria, requirement, details,
+      notes, estándar, descripción, tarea, pregunta, criterio, detalle, notas`,
   },
   scale: {
     isShareable: true,
@@ -144,6 +145,10 @@ const USER_FIELDS = {
   },
   email: {
     headings: 'email, email address, work email, mail, correo, correo electrónico',
+    // No `* email`, because `Manager email` is another person's address.
+    weakHeadings: `work email address, company email, business email, staff email, employee email,
+      user email, email id, contact email, personal email, dirección de correo, correo de trabajo,
+      dirección de correo electrónico, correo corporativo`,
   },
   username: {
     headings: 'username, email or username, login, usuario, nombre de usuario, correo o usuario',
@@ -158,7 +163,7 @@ const USER_FIELDS = {
     keepsLineBreaks: true,
     headings: `sites, site, site names, site name, buildings, building, sitios, sitio, sedes, sede,
       edificios, edificio`,
-    weakHeadings: 'locations, location, ubicación, centro de trabajo, * sites, * site',
+    weakHeadings: 'locations, location, ubicación, centro de trabajo, site 1, sitio 1, * sites, * site',
   },
   language: { isShareable: true, headings: 'language, preferred language, locale, idioma, lengua' },
 };

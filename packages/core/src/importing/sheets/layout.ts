@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { hasWord, isMajority, MEASUREMENT, normaliseWords } from './cellText';
 import { findHeader, getHeadingKey, matchHeadings, type HeadingMatch } from './headings';
-import { KIND_DEFINITIONS, type ImportField, type ImportKind } from './importFields';
+import { FIELD_DEFINITIONS, KIND_DEFINITIONS, type ImportField, type ImportKind } from './importFields';
 import {
   countColumns,
   listColumnValues,
@@ -72,7 +72,19 @@ export function proposeColumns(
     getKey(match) === 'area' &&
     isMajority(listColumnValues(rows, match.columnIndex), (cell) => MEASUREMENT.test(cell));
 
-  const matches = matchHeadings(kind, headerCells).filter(acceptsMatch);
+  const hasValues = ({ columnIndex }: HeadingMatch) =>
+    sheet.rows.some(({ row, cells }) => row > headerRow && cells[columnIndex]);
+
+  const allMatches = matchHeadings(kind, headerCells).filter(acceptsMatch);
+  // An empty `Code` column must not hide a filled `Room number`.
+  const filledMatches = allMatches.filter((match) => !match.isWeak && hasValues(match));
+  const matches = allMatches.filter(
+    (match) =>
+      match.isWeak ||
+      FIELD_DEFINITIONS[match.field].isRequired ||
+      filledMatches.includes(match) ||
+      !filledMatches.some(({ field }) => field === match.field),
+  );
   const otherMatches = matches.filter(({ field }) => field !== mainField);
   const isReserved = ({ columnIndex }: HeadingMatch) =>
     otherMatches.some((other) => other.columnIndex === columnIndex && !other.isWeak);

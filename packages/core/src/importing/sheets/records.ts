@@ -11,11 +11,11 @@ import {
 } from './importFields';
 import { assignColumns, getHeaderCells, type FieldValues, type Layout } from './layout';
 import { getColumnLetter, type Sheet, type SheetRow } from './sheet';
-import { isTotalRow } from './totalRows';
+import { createTotalRowDetector } from './totalRows';
 
 const EMPTY_MARK = /^(?::?[-–—]+:?|n\/[ad])$/i;
 /** `None` can be a name, but is no code, floor or address. */
-const OPTIONAL_EMPTY_MARK = /^(?:n\.?a\.?|s\/n|none|null|nan|tb[acd]|\?+|ningun[oa]|no aplica)$/i;
+const OPTIONAL_EMPTY_MARK = /^(?:n ?[./]? ?a\.?|s\/n|none|null|nan|tb[acd]|\?+|unknown|not applicable|no (?:code|e-?mail|aplica|tiene)|ningun[oa]|sin (?:código|correo))$/i;
 
 export interface SourceRecord extends Pick<SheetRow, 'row' | 'cells'> {
   values: FieldValues;
@@ -127,6 +127,7 @@ export function readTable(
     headerRow > 0 && (sheet.delimiter ?? '\t') !== '\t' ? headerCells.length : Infinity;
   const getColumnName = (field: ImportField, row: number) =>
     headerCells[columns[field] ?? -1] || `${getColumnLetter(columns[field] ?? 0)}${row}`;
+  const isTotalRow = createTotalRowDetector(sheet.rows, columns[mainField]);
   let otherTableProblem: Message | undefined;
 
   function readRecord({ row, cells, syntaxError }: SheetRow, rowIndex: number): SourceRecord {
@@ -154,7 +155,7 @@ export function readTable(
       // An unclosed quote hides the rows that it encloses, so its row stays a problem.
       if (syntaxError) return undefined;
       if (headerMatch === 'same') return 'repeatedHeader';
-      if (!isVerbatim && isTotalRow(sheet.rows, rowIndex, columns[mainField])) return 'total';
+      if (!isVerbatim && isTotalRow(rowIndex)) return 'total';
       return mappedFields.some((field) => field in values) ? undefined : 'noValues';
     }
     const reason = findExclusionReason();

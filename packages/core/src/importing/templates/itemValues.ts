@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import isUndefined from 'lodash/isUndefined.js';
 import omitBy from 'lodash/omitBy.js';
 import {
@@ -5,70 +6,26 @@ import {
   LIMITS,
   parseDecimal,
   parseIssueText,
+  splitLines,
   truncateText,
   type Message,
 } from '../../common';
-import { itemBodySchema, type PhotoRequirement, type TemplateItem } from '../../items';
+import { itemBodySchema, mergeItemWrite, type PhotoRequirement, type TemplateItem } from '../../items';
 import type { PreviewText } from '../plans';
 import { createWordParser } from '../sheets/cellText';
 import type { ItemField } from '../sheets/importFields';
 import type { FieldValues } from '../sheets/layout';
-
-const RATING_RANGE = /^(?:[01] ?(?:[-–—]|to|a|\.\.) ?|out of |\/ ?)?(\d+)(?:[.,]0+)?$/i;
+import { parseScale } from './scales';
 
 const parseFlag = createWordParser({
   yes: 'yes, y, true, 1, x, ✓, ✔, ☑, *, sí, s, verdadero, critical, crítico, required, obligatorio',
   no: 'no, n, false, 0, ☐, falso',
-});
-const parseAnswerType = createWordParser({
-  number: 'number, numeric, reading, número, lectura',
-  choice: 'choice, one choice, single choice, opción, una opción',
-  multipleChoice: 'several choices, multiple choice, varias opciones, opción múltiple',
-  text: 'text, free text, texto',
-  signature: 'signature, firma',
 });
 const parsePhotoRequirement = createWordParser<PhotoRequirement>({
   none: 'no, never, none, nunca',
   on_failure: 'on failure, si falla',
   always: 'always, yes, x, siempre, sí',
 });
-const parseBestLabel = createWordParser({
-  best: 'yes, y, pass, ok, good, excellent, clean, sí, s, cumple, bien, bueno, excelente, aprobado',
-});
-
-export function splitLines(text: string): string[] {
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean);
-}
-
-/** Reads `0 to 5`, `5`, `Pass / Fail` or a type of answer. */
-function parseScale(text: string, stored: TemplateItem | undefined): object | undefined {
-  const answerType = parseAnswerType(text);
-  if (answerType === 'multipleChoice') return { type: 'choice', allowsMultiple: true };
-  if (answerType) return { type: answerType, allowsMultiple: false };
-
-  const rangeEnd = RATING_RANGE.exec(text)?.[1];
-  if (rangeEnd) {
-    const maxRating = Number(rangeEnd);
-    const isSameScale = stored?.type === 'rating' && stored.maxRating === maxRating;
-    return isSameScale
-      ? {}
-      : { type: 'rating', maxRating, ratingLabels: null, minPassingRating: null };
-  }
-  // Every rating item offers N/A by itself.
-  const labels = splitLines(text.replace(/\bn\/?a\b/i, '').replace(/[/,;|]| or? /g, '\n'));
-  if (parseBestLabel(labels[0] ?? '')) labels.reverse();
-  const maxRating = labels.length - 1;
-  if (maxRating < 1 || !parseBestLabel(labels[maxRating] ?? '')) return undefined;
-  return {
-    type: 'rating',
-    maxRating,
-    ratingLabels: labels,
-    minPassingRating: maxRating > 2 ? null : maxRating,
-  };
-}
 
 export function parseNumber(text: string): number | undefined {
   const value = parseDecimal(text.replace(/ ?%$/, ''));
@@ -113,7 +70,7 @@ export function buildItem(
   const quoteValue = (field: ItemField) => ({
     value: truncateText(values[field] ?? '', LIMITS.nameLength),
   });
-  const scale = values.scale ? parseScale(values.scale, stored) : {};
+  const scale = values.scale ? parseScale(values.scale) : {};
   if (!scale)
     return {
       field: 'scale',
@@ -134,12 +91,10 @@ export function buildItem(
 
   // These are the editor's defaults for a new item.
   const defaults = { id, order: 0, maxRating: LIMITS.maxRating, isRequired: true };
-  const { data, error } = itemBodySchema.safeParse({
-    ...defaults,
-    ...stored,
-    ...scale,
-    ...omitBy(properties, isUndefined),
-  });
+  // Unchanged labels keep the stored `minPassingRating`.
+  const hasSameLabels = stored?.type === 'rating' && isEqual(stored.ratingLabels, scale.ratingLabels);
+  const write = { ...(!hasSameLabels && scale), ...omitBy(properties, isUndefined) };
+  const { data, error } = itemBodySchema.safeParse({ ...defaults, ...mergeItemWrite(stored, write) });
   if (data) return { item: data };
   const [issue] = error.issues;
   const field = PROPERTY_PARSERS.find(([property]) => property === issue?.path[0])?.[1] ?? 'scale';

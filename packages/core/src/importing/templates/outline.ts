@@ -2,16 +2,16 @@ import { createMessage, LIMITS, truncateText } from '../../common';
 import { createSpellingResolver, getMatchKey } from '../../setup';
 import { collapseWhiteSpace, hasWord, isMajority } from '../sheets/cellText';
 import type { SourceRecord, SourceTable } from '../sheets/records';
+import { parseBoolean } from './itemValues';
+import { AMBIGUOUS_NUMBERING, LIST_MARKER, MARKDOWN_EMPHASIS, MARKDOWN_HEADING, removeFormatting } from './labelText';
 
-// A number is a marker only with its punctuation, so `2 exits are clear` stays whole.
-const LIST_MARKER =
-  /^(?:(?:[•◦▪●○■□☐☑☒✓✔·\uF0A7\uF0B7]|\[[ x]?\])\s*|(?:[-–—*+]|\(?\d+(?:\.\d+)*[.)]|\(?[a-z]\))(?:\s+|$))+/i;
 const LEADING_NUMBER = /^(\d+(?:\.\d+)*)[.)]?(?: |$)/;
-const MARKDOWN_HEADING = /^#{1,6} /;
-const EMPHASIS = /^(\*\*|__)(.+)\1$/;
+const LEADING_CAPITAL = /^(?:[A-Z]|[IVX]+)[.)] /;
 /** `KITCHEN`, or `FACILITY: Reception`. */
 const UPPER_CASE_START = /^[^\p{Ll}\p{Lo}:]*\p{Lu}{4}[^\p{Ll}\p{Lo}:]*(?::|$)/u;
 const ITEM_ONLY_FIELDS = ['scale', 'weight', 'critical'] as const;
+/** Blank cells mark a heading only where at least this share of the other rows fills them. */
+const MIN_FILLED_ROW_RATIO = 0.8;
 
 export interface OutlineRecord extends SourceRecord {
   /** The row names the section in `values.section`, and is no item. */
@@ -26,8 +26,10 @@ interface Line {
   hasBullet: boolean;
   /** The row has no text in any other cell. */
   isAlone: boolean;
-  /** The row has numbering, a bullet or another cell, apart from guidance. */
-  isMarked: boolean;
+  /** The row has numbering, a bullet or a tick box. */
+  isListEntry: boolean;
+  /** The row has another cell, apart from those that an item often leaves blank. */
+  isFilled: boolean;
   isMarkdownHeading: boolean;
   isEmphasised: boolean;
 }
@@ -39,7 +41,10 @@ function readLines(
   const labelIndex = columns.label ?? 0;
   const isNumbered =
     records.length > 2 &&
-    isMajority(records, ({ values }) => LEADING_NUMBER.test(values.label ?? ''));
+    isMajority(records, ({ values }) => AMBIGUOUS_NUMBERING.test(values.label ?? ''));
+  // Where no row says No under Critical, a blank cell there means No.
+  const hasExplicitFlags = records.some(({ values }) => parseBoolean(values.critical ?? '') === false);
+  const optionalIndexes = [columns.guidance, hasExplicitFlags ? undefined : columns.critical];
   return records.map((record) => {
     const { cells, values } = record;
     const otherCells = cells.filter(
@@ -47,27 +52,31 @@ function readLines(
     );
     const otherTexts = otherCells.filter(hasWord);
     const otherText = otherTexts.length === 1 ? collapseWhiteSpace(otherTexts.join('')) : '';
-    // A word processor puts a tab between a bullet and its text.
-    const isSplit = headerRow === 0 && values.label?.replace(LIST_MARKER, '') === '';
-    const sourceText = isSplit ? `${values.label} ${otherText}` : (values.label ?? otherText);
+    // A word processor puts a tab between a bullet and its text, and copies `◦` as `o`.
+    const marker = values.label === 'o' ? '◦' : values.label;
+    const isSplit = headerRow === 0 && marker?.replace(LIST_MARKER, '') === '';
+    const sourceText = isSplit ? `${marker} ${otherText}` : (values.label ?? otherText);
     const numberedCell = [...cells.slice(0, labelIndex), sourceText].find((cell) =>
       LEADING_NUMBER.test(cell),
     );
     const unmarkedText = sourceText.replace(MARKDOWN_HEADING, '').replace(LIST_MARKER, '');
     const isBare = unmarkedText === sourceText;
-    const text = isNumbered && isBare ? sourceText.replace(LEADING_NUMBER, '') : unmarkedText;
+    const text = isNumbered && isBare ? sourceText.replace(AMBIGUOUS_NUMBERING, '') : unmarkedText;
+    const plainText = removeFormatting(text);
+    const isEmphasised = MARKDOWN_EMPHASIS.test(text);
     const hasItemField = ITEM_ONLY_FIELDS.some(
       (field) => columns[field] !== undefined && values[field],
     );
     return {
       record,
-      text: text.replace(EMPHASIS, '$2'),
+      text: plainText,
       number: LEADING_NUMBER.exec(numberedCell ?? '')?.[1],
       hasBullet: LIST_MARKER.test(sourceText) && !LEADING_NUMBER.test(sourceText),
       isAlone: otherTexts.length === (values.label ? 0 : 1) && !hasItemField,
-      isMarked: text !== sourceText || otherCells.length > (values.guidance ? 1 : 0),
+      isListEntry: (isEmphasised ? text : plainText) !== sourceText || (numberedCell ?? sourceText) !== sourceText,
+      isFilled: otherCells.length > optionalIndexes.filter((index) => cells[index ?? -1]).length,
       isMarkdownHeading: MARKDOWN_HEADING.test(sourceText),
-      isEmphasised: EMPHASIS.test(text) || text.endsWith(':'),
+      isEmphasised: isEmphasised || text.endsWith(':'),
     };
   });
 }
@@ -75,13 +84,18 @@ function readLines(
 /** A list marks its headings in one way, so the first of these styles that it uses decides. */
 function findStyledHeadings(lines: Line[]): Line[] {
   const isUpperCase = ({ text }: Line) => UPPER_CASE_START.test(text.slice(0, LIMITS.nameLength));
-  const startsUnmarked = lines[0]?.isMarked === false;
+  const isLettered = ({ record }: Line) => LEADING_CAPITAL.test(record.values.label ?? '');
+  const filledCount = lines.filter(({ isFilled }) => isFilled).length;
+  const itemCount = lines.filter((line, index) => line.isFilled || !lines[index + 1]?.isFilled).length;
+  const areItemsFilled = filledCount >= itemCount * MIN_FILLED_ROW_RATIO;
+  const isMarked = (line?: Line) => !!line && (line.isListEntry || (areItemsFilled && line.isFilled));
   const styles: ((line: Line, next: Line | undefined) => boolean)[] = [
     ({ number }, next) =>
       number !== undefined && next?.number?.startsWith(`${number.replace(/\.0$/, '')}.`) === true,
+    (line, next) => isLettered(line) && next?.isListEntry === true && !isLettered(next),
     isUpperCase,
     ({ isEmphasised }) => isEmphasised,
-    ({ isMarked }, next) => startsUnmarked && !isMarked && next?.isMarked === true,
+    (line, next) => !isMarked(lines[0]) && !isMarked(line) && isMarked(next),
   ];
   for (const hasStyle of styles) {
     const styledLines = lines.filter((line, index) => hasStyle(line, lines[index + 1]));
@@ -129,7 +143,7 @@ export function readOutline(
     lines.some((line) => line.isMarkdownHeading && headings.has(line)) &&
     isMajority(
       lines.filter((line) => !headings.has(line)),
-      ({ isMarked }) => isMarked,
+      ({ isListEntry, isFilled }) => isListEntry || isFilled,
     );
   const resolveSection = isVerbatim ? (name: string) => name : createSpellingResolver([]);
   const outlineByRow = new Map<number, OutlineRecord>();
@@ -165,7 +179,8 @@ export function readOutline(
       outline.values = { template, section, label: text };
       continue;
     }
-    if (isMarkdownList && !line.isMarked && !record.isForced && !headingByRow.has(record.row)) {
+    const isProse = isMarkdownList && !line.isListEntry && !line.isFilled;
+    if (isProse && !record.isForced && !headingByRow.has(record.row)) {
       outline.exclusion ??= createMessage('console.templateImport.notInList');
       continue;
     }

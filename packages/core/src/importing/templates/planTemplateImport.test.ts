@@ -22,11 +22,40 @@ it.each([
   '1.1\tFloors\nb.\tBins emptied',
   '- [ ] Floors\n☐ Bins emptied',
   '(a) Floors\n\uF0B7\tBins emptied',
+  '✅ Floors\n☑️ Bins emptied',
+  '•\tFloors\no\tBins emptied',
+  '( ) Floors\n___ Bins emptied',
+  'Floors ☐ Yes ☐ No ☐ N/A\nBins emptied Yes [ ] No [ ]',
+  'Floors ☐\nBins emptied ______',
+  '- **Floors**\n- [Bins](bins.md) `emptied`',
   'Task\nFloors\n"Bins\nemptied"\nTotal',
   'Item,Description,OK\n1,Floors,\nItem,Description,OK\n2,Bins emptied,',
   '| Task | Done |\n| --- | :-: |\n| Floors | |\n| Bins emptied | |',
 ])('reads the labels of %j', (text) => {
   expect(listItems(text)).toEqual(['Floors', 'Bins emptied']);
+});
+
+it.each([
+  ['1 - ', '2 - ', '3 - '],
+  ['1.', '2.', '3.'],
+  ['1: ', '2: ', '3: '],
+  ['Q1. ', 'Q2. ', 'Q3. '],
+  ['a. ', 'b. ', 'c. '],
+  ['i. ', 'ii. ', 'iii. '],
+])('removes the numbering %j from a numbered list', (...markers) => {
+  const labels = ['Sink', 'E. coli swab', 'Mat'];
+  const lines = labels.map((label, index) => markers[index] + label);
+  expect(listItems(lines.join('\n'))).toEqual(labels);
+});
+
+it.each([
+  ['Critical', ['', 'Yes', 'Yes', '', 'x']],
+  ['Weight', ['', '3', '', '', '2']],
+  ['Comments', ['', 'Ask Ana', '', '', 'Worn']],
+])('makes no section of an item whose %s cell is blank', (heading, cells) => {
+  const labels = ['Sink', 'Extinguisher', 'Exit', 'Mat', 'Rail'];
+  const lines = labels.map((label, index) => `${label},${cells[index]}`);
+  expect(listItems([`Item,${heading}`, ...lines].join('\n'))).toEqual(labels);
 });
 
 it('keeps labels whole that have commas, leading numbers or capitals', () => {
@@ -50,6 +79,9 @@ it.each([
     'Markdown',
     '# Daily\nFor the day shift.\n\n## Kitchen\n- [x] Sink\n- [ ] Bins\n## Lobby\n- Mat',
   ],
+  ['loose Markdown', '##Kitchen\n- Sink\n- Bins\n## **Lobby** ##\n- Mat'],
+  ['letters above numbers', 'A. Kitchen\n1. Sink\n2. Bins\nB. Lobby\n1. Mat'],
+  ['rows without a critical flag', 'Item,Critical\nKitchen,\nSink,Yes\nBins,No\nLobby,\nMat,No'],
   ['colons', 'Kitchen:\nSink\nBins\nLobby:\nMat'],
   ['outline numbers', '1 Kitchen\n1.1 Sink\n1.2 Bins\n2 Lobby\n2.1 Mat'],
   ['bullets below plain lines', 'Kitchen\n• Sink\n• Bins\nLobby\n• Mat'],
@@ -109,6 +141,50 @@ it('reads guidance, scale, weight and the critical flag, and names a bad value',
   expect(plan.rows.slice(2)).toMatchObject(
     ['scale', 'weight', 'critical'].map((noteField) => ({ outcome: 'problem', noteField })),
   );
+});
+
+it.each([
+  ['Cleaned / Not cleaned', ['Not cleaned', 'Cleaned'], 1],
+  ['Unsatisfactory or Satisfactory', ['Unsatisfactory', 'Satisfactory'], 1],
+  ['Pass/Fail/Not applicable', ['Fail', 'Pass'], 1],
+  ['Cumple / No cumple / No aplica', ['No cumple', 'Cumple'], 1],
+  ['OK / Defective', ['Defective', 'OK'], 1],
+  ['Yes / No / Partly', ['No', 'Partly', 'Yes'], 2],
+  ['OK / Good / Excellent', ['OK', 'Good', 'Excellent'], 1],
+  ['Excellent, Good, Fair, Poor', ['Poor', 'Fair', 'Good', 'Excellent'], 2],
+  ['1, 2, 3', null, null],
+])('reads the scale %j from worst to best', (scale, ratingLabels, minPassingRating) => {
+  expect(planTemplate(`Item\tScale\nSink\t${scale}`).body.items).toMatchObject([
+    { maxRating: ratingLabels ? ratingLabels.length - 1 : 3, ratingLabels, minPassingRating },
+  ]);
+});
+
+it.each(['No issues / Minor / Major', 'G / F / P', 'Good', '5, 4, 3, 2, 1'])(
+  'does not guess the best rating of the scale %j',
+  (scale) => {
+    expect(planImport('templates', `Item\tScale\nSink\t${scale}`).rows).toMatchObject([
+      { outcome: 'problem', noteField: 'scale' },
+    ]);
+  },
+);
+
+it('keeps where a stored item fails while its scale is the same', () => {
+  const text = 'Item,Scale\nSink,Good / Fair / Poor\nMat,0-5';
+  const { body } = planTemplate(text);
+  const stored = { ...body, items: body.items.map((item) => ({ ...item, minPassingRating: 1 })) };
+  expect(planTemplate(text, { templates: [stored] }).isChanged).toBe(false);
+});
+
+it('says that a critical number cannot fail without limits', () => {
+  expect(planImport('templates', 'Item,Scale,Critical\nFridge,Temperature,Yes').lines).toEqual([
+    expect.stringContaining('created: Fridge: No reading fails it'),
+  ]);
+});
+
+it('takes the task beside an item as its guidance', () => {
+  expect(planTemplate('Area,Item,Task\nKitchen,Sink,Descale it').body.items).toMatchObject([
+    { section: 'Kitchen', label: 'Sink', guidance: 'Descale it' },
+  ]);
 });
 
 it('refuses a template over the item limit until a section is left out', () => {

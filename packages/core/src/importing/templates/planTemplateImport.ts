@@ -1,9 +1,9 @@
 import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
-import { createMessage, LIMITS, parseIssueText, type Message } from '../../common';
+import { createMessage, LIMITS, parseIssueText, splitLines, type Message } from '../../common';
 import { DEFAULT_PASS_THRESHOLD } from '../../inspections';
-import type { TemplateItem } from '../../items';
+import { isScoredItem, type TemplateItem } from '../../items';
 import { getMatchKey, templateBodySchema, type Template } from '../../setup';
 import {
   appendToGroup,
@@ -17,7 +17,7 @@ import {
 } from '../plans';
 import { ITEM_FIELD_NAMES, type ItemField } from '../sheets/importFields';
 import type { SourceTable } from '../sheets/records';
-import { buildItem, describeItem, parseBoolean, parseNumber, splitLines } from './itemValues';
+import { buildItem, describeItem, parseBoolean, parseNumber } from './itemValues';
 import { readOutline, type OutlineRecord } from './outline';
 import { describeTemplate } from './templateRows';
 
@@ -115,7 +115,11 @@ function createItemRow(
     item.guidance,
   ]);
   const storedOutcome = changes.length > 0 ? 'updated' : 'unchanged';
-  return { row, outcome: stored ? storedOutcome : 'created', title: item.label, details, changes };
+  const note =
+    item.type === 'number' && item.isCritical && !isScoredItem(item)
+      ? createMessage('console.templateImport.noLimits')
+      : undefined;
+  return { row, outcome: stored ? storedOutcome : 'created', title: item.label, details, changes, note };
 }
 
 function findTemplateProblem(body: PlannedTemplate['body']): Message | undefined {

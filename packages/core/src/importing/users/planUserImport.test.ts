@@ -69,6 +69,11 @@ it.each([
   expect(planRows(`Ana||ana|Inspector|${cell}`).users).toMatchObject([{ profile: expectedAccess }]);
 });
 
+it('finds the address under a longer heading, and reads "no email" as none', () => {
+  const plan = planText('Name,Manager email,Work e-mail address\nAna,ada@example.org,ana@example.org\nBen,ada@example.org,no email');
+  expect(plan.users.map(({ profile }) => profile.email)).toEqual(['ana@example.org', '']);
+});
+
 it('joins the sites of a person who has several rows', () => {
   const plan = planRows('Ana||ana|Assignee|Hall', 'Ana||ANA||Depot');
   expect(plan.users).toMatchObject([{ profile: { siteIds: ['Hall', 'Depot'] } }]);

@@ -6,7 +6,7 @@ import {
   TextInput,
 } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { itemWriteSchema, parseDecimal, PHOTO_REQUIREMENTS } from '@tallywalk/core';
+import { itemWriteSchema, parseDecimal, PHOTO_REQUIREMENTS, splitLines } from '@tallywalk/core';
 import mapKeys from 'lodash/mapKeys.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { FormDialog } from '../../../forms/FormDialog';
@@ -14,7 +14,7 @@ import { useSchemaValidator } from '../../../forms/useSchemaValidator';
 import { useI18n } from '../../../hooks/useI18n';
 import { CUSTOM_LABELS_KIND, listAnswerOptions, listFailureOptions } from './answerKinds';
 import { applyBulkChanges, type BulkChanges, NO_BULK_CHANGES } from './bulkChanges';
-import { getRatingScale, type ItemValues, splitLines } from './itemValues';
+import { getRatingScale, type ItemValues } from './itemValues';
 
 const typedFieldsSchema = itemWriteSchema.pick({ weight: true, failureReasons: true });
 

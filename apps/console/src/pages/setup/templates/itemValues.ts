@@ -1,16 +1,15 @@
 import {
   type ItemType,
-  type itemWriteSchema,
+  type ItemWrite,
   LIMITS,
   parseDecimal,
   type PhotoRequirement,
   type RatingItem,
+  splitLines,
   type TemplateItem,
 } from '@tallywalk/core';
 import clamp from 'lodash/clamp.js';
-import compact from 'lodash/compact.js';
 import { v4 as createRecordId } from 'uuid';
-import type { z } from 'zod';
 
 /**
  * An item as the form holds it: numbers as typed, and lists with one entry on each line. It has the
@@ -38,13 +37,9 @@ export interface ItemValues {
 }
 
 /** An item in the API's fields, of which only `label` is needed. */
-export type ItemFields = Partial<z.infer<typeof itemWriteSchema>> & { label: string };
+export type ItemFields = Partial<ItemWrite> & { label: string };
 
 export type RatingScale = Pick<RatingItem, 'maxRating' | 'ratingLabels' | 'minPassingRating'>;
-
-export function splitLines(text: string): string[] {
-  return compact(text.split('\n').map((line) => line.trim()));
-}
 
 export function createItemValues(fields: ItemFields): ItemValues {
   return {

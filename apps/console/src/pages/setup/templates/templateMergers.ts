@@ -1,3 +1,4 @@
+import { splitLines } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
@@ -12,7 +13,7 @@ import {
   type MergeResult,
 } from '../common/mergeEdits';
 import { formatFailingRatings } from './answerKinds';
-import { getRatingScale, type ItemValues, splitLines } from './itemValues';
+import { getRatingScale, type ItemValues } from './itemValues';
 import { isItemRow, type RowValues } from './rowValues';
 import { dropTrailingBlankItems, type TemplateValues } from './templateValues';
 

@@ -25,6 +25,7 @@ export const templateImport = {
   notInList: 'Not part of the list',
   emptyHeading: 'A heading with no items',
   unknownScale: '“{{value}}” isn’t a scale like 0 to 5 or Pass / Fail',
+  noLimits: 'No reading fails it until you set its limits in the template',
   notNumber: '“{{value}}” isn’t a number like 1.5',
   notFlag: '“{{value}}” isn’t Yes or No',
   weight: 'Weight {{weight}}',

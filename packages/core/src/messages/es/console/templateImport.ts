@@ -29,6 +29,7 @@ export const templateImport: Translation<typeof english.templateImport> = {
   notInList: 'No es parte de la lista',
   emptyHeading: 'Es un título sin puntos',
   unknownScale: '“{{value}}” no es una escala como 0 a 5 o Cumple / No cumple',
+  noLimits: 'Ninguna lectura lo hará fallar hasta que defina sus límites en la plantilla',
   notNumber: '“{{value}}” no es un número como 1.5',
   notFlag: '“{{value}}” no es Sí ni No',
   weight: 'Peso {{weight}}',
