@@ -62,7 +62,7 @@ test('signs a user out, and shows what their deactivation leaves open', async ({
 
   await chooseRowAction(page, assignee.name, 'Deactivate');
   await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText([
-    'Fix the tap',
+    '#1 Fix the tap',
     'Test rule, level 1: nobody else on it gets e-mail, so the admins will be told',
   ]);
   await expectUsablePage(page);

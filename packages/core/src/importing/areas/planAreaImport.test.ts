@@ -91,6 +91,13 @@ it('takes the codes from Room number where the Code column is empty', () => {
   expect(plan.lines).toEqual(['created: Office (101)', 'created: Office (102)']);
 });
 
+it.each([
+  ['Room number,Area\n101,24\n102,12', true],
+  ['Area,Code\n101,B-101\n102,', false],
+])('sets hasNumericNames for %j to %s', (text, expected) => {
+  expect(planImport('areas', text).hasNumericNames).toBe(expected);
+});
+
 it('imports no row of a second table whose columns differ', () => {
   const plan = planImport('areas', 'Site,Area\nDepot,Yard\n\nArea,Site\nGym,School');
   expect(plan.rows.map(({ outcome }) => outcome)).toEqual(['created', 'problem', 'problem']);

@@ -11,7 +11,7 @@ import {
   type ImportPlan,
   type PlannedRow,
 } from '../plans';
-import { isMajority, MEASUREMENT } from '../sheets/cellText';
+import { MEASUREMENT } from '../sheets/cellText';
 import type { SourceRecord, SourceTable } from '../sheets/records';
 import { matchAreas, type AreaMatch, type StoredArea } from './matchAreas';
 import { findSimilarSites, type SimilarSite } from './similarSites';
@@ -29,7 +29,7 @@ export interface AreaImportPlan extends ImportPlan, LocationBatch {
   rows: PlannedAreaRow[];
   createdSiteCount: number;
   similarSites: SimilarSite[];
-  /** Most new areas would be named by a number, and some by a decimal one, as in square metres. */
+  /** Most new areas would be named by a number that looks like a size. */
   hasNumericNames: boolean;
 }
 
@@ -130,6 +130,16 @@ function planSite(
   }
 }
 
+/** A whole number can be a room's number, unless the row has another as its code. */
+function hasNumericNames(rows: PlannedAreaRow[]): boolean {
+  const newAreas = rows.flatMap(({ outcome, match }) => (outcome === 'created' && match ? match : []));
+  const numericAreas = newAreas.filter(({ areaName }) => MEASUREMENT.test(areaName));
+  return (
+    numericAreas.length * 2 > newAreas.length &&
+    numericAreas.some(({ areaName, code }) => /\D/.test(areaName) || code?.includes(areaName) === false)
+  );
+}
+
 /** Matches a site by its name, and an area by its code or else by its group and name. */
 export function planAreaImport(
   table: SourceTable,
@@ -184,11 +194,5 @@ export function planAreaImport(
       areaNames: areasBySiteId.get(id)?.map((area) => area.name) ?? [],
     }));
   plan.rows.sort((first, second) => first.row - second.row);
-  const newNames = plan.rows.flatMap(({ outcome, match }) =>
-    outcome === 'created' && match ? match.areaName : [],
-  );
-  const hasNumericNames =
-    isMajority(newNames, (name) => MEASUREMENT.test(name)) &&
-    newNames.some((name) => /\D/.test(name) && MEASUREMENT.test(name));
-  return { ...plan, similarSites: findSimilarSites(newSites, unlistedSites), hasNumericNames };
+  return { ...plan, similarSites: findSimilarSites(newSites, unlistedSites), hasNumericNames: hasNumericNames(plan.rows) };
 }

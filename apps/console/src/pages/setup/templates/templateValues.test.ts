@@ -8,7 +8,7 @@ import { mergeFields } from '../common/mergeEdits';
 import { applyBulkChanges, NO_BULK_CHANGES, revertBulkChanges } from './bulkChanges';
 import { appendItems, createRows } from './rowValues';
 import { createTemplateMergers } from './templateMergers';
-import { buildTemplateBody, createTemplateValues } from './templateValues';
+import { buildTemplateBody, createTemplateCopy, createTemplateValues } from './templateValues';
 
 const { t } = createI18n(await loadConsoleCatalogue('en'));
 
@@ -38,6 +38,12 @@ it('saves any template unchanged when nothing was edited', () => {
       expect(saveValues(createTemplateValues(template), template)).toEqual(template);
     }),
   );
+});
+
+it('keeps the copy of an internal template internal, with its area types', () => {
+  const fields = { isInternal: true, areaTypes: ['Washroom'] };
+  const copy = createTemplateCopy(t, { ...createTemplate([{}]), ...fields });
+  expect(saveValues(createTemplateValues(copy), undefined)).toMatchObject(fields);
 });
 
 describe('concurrent edits', () => {
