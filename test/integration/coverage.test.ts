@@ -121,6 +121,22 @@ it('pages, searches and filters the grid, whose cells name their inspections', a
   expect((await getGrid({ search: 'WARD' })).sites[0].areas).toMatchObject([{ areaId: ward.id }]);
 });
 
+it("marks a critical failure and a partial inspection in the grid's cell", async () => {
+  const { org, ward, scheduleId } = scenario;
+  const template = await org.createTemplate({ items: [{ isCritical: true }, {}] });
+  await putSchedule({ templateId: template.id, startDate: '2027-01-11' });
+  const submittedAt = '2027-01-12T12:00:00Z';
+  const body = org.createInspectionBody({ area: ward, template, ratings: [0], submittedAt });
+  await sendRequest('PUT', `/inspections/${randomUUID()}`, body);
+
+  const grid = await getCoverage({ scheduleId, search: 'ward' }, undefined, '/reports/coverage/grid');
+
+  expect(grid.sites[0].areas[0].cells[0].latestInspection).toMatchObject({
+    failedCriticalItemIds: [template.items[0].id],
+    isPartial: true,
+  });
+});
+
 it('answers the widest range of a daily schedule, and limits the columns of its grid', async () => {
   await putSchedule({ periodUnit: 'day', startDate: '2026-01-20' });
   const query = { from: '1900-01-01', to: '9998-12-31', scheduleId: scenario.scheduleId };

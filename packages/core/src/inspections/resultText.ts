@@ -22,6 +22,11 @@ export function hasCriticalFailure(result: Pick<ResultFlags, 'failedCriticalItem
   return Boolean(result.failedCriticalItemIds?.length);
 }
 
+/** Whether `formatResult` says more than Pass or Fail. */
+export function isQualifiedResult(result: ResultFlags): boolean {
+  return result.isPartial === true || hasCriticalFailure(result);
+}
+
 /** `Pass` or `Fail`. For an inspection use `formatResult`, which also says critical and partial. */
 export function formatBand({ t }: Pick<I18n, 't'>, passed: boolean): string {
   return t(passed ? 'common.results.pass' : 'common.results.fail');

@@ -6,6 +6,7 @@ import {
   LIMITS,
   pageQueryShape,
 } from '../common';
+import { inspectionSummarySchema } from '../inspections';
 import { coverageQuerySchema } from './coverageSchemas';
 import { storedRangeSchema } from './scheduleSchemas';
 import type { PeriodTally } from './tallies';
@@ -33,8 +34,8 @@ export type GridCell = z.infer<typeof gridCellSchema>;
 const areaCellSchema = gridCellSchema.extend({
   /** Extra ones included. */
   inspectionCount: z.number(),
-  latestInspection: z
-    .object({ id: z.string(), scorePercent: z.number(), passed: z.boolean() })
+  latestInspection: inspectionSummarySchema
+    .pick({ id: true, scorePercent: true, passed: true, failedCriticalItemIds: true, isPartial: true })
     .nullable(),
 });
 export type AreaCell = z.infer<typeof areaCellSchema>;

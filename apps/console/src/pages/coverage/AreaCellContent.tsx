@@ -1,6 +1,6 @@
 import { VisuallyHidden } from '@mantine/core';
 import { mdiCheck, mdiClose } from '@mdi/js';
-import { type AreaCell, type CoverageGrid, formatScore } from '@tallywalk/core';
+import { type AreaCell, type CoverageGrid, formatResult, formatScore, isQualifiedResult } from '@tallywalk/core';
 import { Link } from 'react-router';
 import { Icon } from '../../components/Icon';
 import { getInspectionsUrl } from '../../filters/inspectionFilters';
@@ -16,7 +16,8 @@ interface AreaCellContentProps {
 
 /** Shows the latest score, or what is outstanding. It opens the inspection, or the list of several. */
 export function AreaCellContent({ areaId, period, cell }: AreaCellContentProps) {
-  const { t } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   if (!cell) return <span className={classes.cell}>{NO_VALUE}</span>;
 
   const { state, requiredCount, completedCount, inspectionCount, latestInspection } = cell;
@@ -35,6 +36,7 @@ export function AreaCellContent({ areaId, period, cell }: AreaCellContentProps) 
 
   const { from, to, templateId } = period;
   const band = latestInspection.passed ? 'pass' : 'fail';
+  const resultText = formatResult(i18n, latestInspection);
   return (
     <Link
       to={
@@ -49,7 +51,7 @@ export function AreaCellContent({ areaId, period, cell }: AreaCellContentProps) 
         <>
           <Icon path={latestInspection.passed ? mdiCheck : mdiClose} size={14} />
           {formatScore(latestInspection.scorePercent)}
-          <VisuallyHidden> {t(`common.results.${band}`)}</VisuallyHidden>
+          {isQualifiedResult(latestInspection) ? <small> {resultText}</small> : <VisuallyHidden> {resultText}</VisuallyHidden>}
         </>
       )}
     </Link>

@@ -1,5 +1,5 @@
 import { mdiAlertOctagonOutline, mdiCheck, mdiCircleHalfFull, mdiClose } from '@mdi/js';
-import { formatResult, hasCriticalFailure, type ResultFlags } from '@tallywalk/core';
+import { formatResult, hasCriticalFailure, isQualifiedResult, type ResultFlags } from '@tallywalk/core';
 import { StatusChip, type Tone } from '../../components/StatusChip';
 import { useI18n } from '../../hooks/useI18n';
 
@@ -14,7 +14,7 @@ function getAppearance(result: ResultFlags): { tone: Tone; icon: string } {
 export function ResultChip({ result }: { result: ResultFlags }) {
   const i18n = useI18n();
   // A qualified result is too long for one line in a narrow table.
-  const isQualified = result.isPartial || hasCriticalFailure(result);
+  const isQualified = isQualifiedResult(result);
   return (
     <StatusChip {...getAppearance(result)}>
       <span

@@ -86,6 +86,8 @@ async function loadRowInspections(
       templateId,
       scoreTenths,
       passed,
+      failedCriticalItemIds: inspections.failedCriticalItemIds,
+      isPartial: inspections.isPartial,
       day: selectEpochDay(range, scope.timeZone),
     })
     .from(inspections)
