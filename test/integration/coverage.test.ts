@@ -129,7 +129,11 @@ it("marks a critical failure and a partial inspection in the grid's cell", async
   const body = org.createInspectionBody({ area: ward, template, ratings: [0], submittedAt });
   await sendRequest('PUT', `/inspections/${randomUUID()}`, body);
 
-  const grid = await getCoverage({ scheduleId, search: 'ward' }, undefined, '/reports/coverage/grid');
+  const grid = await getCoverage(
+    { scheduleId, search: 'ward' },
+    undefined,
+    '/reports/coverage/grid',
+  );
 
   expect(grid.sites[0].areas[0].cells[0].latestInspection).toMatchObject({
     failedCriticalItemIds: [template.items[0].id],

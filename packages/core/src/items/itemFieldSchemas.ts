@@ -85,7 +85,8 @@ export function mergeItemWrite(stored: TemplateItem | undefined, write: Partial<
   if (stored?.type !== 'rating' || !write.maxRating || write.maxRating === stored.maxRating) {
     return { ...stored, ...write };
   }
-  const isPassingRatingValid = !stored.ratingLabels && (stored.minPassingRating ?? 0) <= write.maxRating;
+  const isPassingRatingValid =
+    !stored.ratingLabels && (stored.minPassingRating ?? 0) <= write.maxRating;
   const minPassingRating = isPassingRatingValid ? stored.minPassingRating : null;
   return { ...stored, ratingLabels: null, minPassingRating, ...write };
 }

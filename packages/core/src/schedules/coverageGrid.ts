@@ -35,7 +35,13 @@ const areaCellSchema = gridCellSchema.extend({
   /** Extra ones included. */
   inspectionCount: z.number(),
   latestInspection: inspectionSummarySchema
-    .pick({ id: true, scorePercent: true, passed: true, failedCriticalItemIds: true, isPartial: true })
+    .pick({
+      id: true,
+      scorePercent: true,
+      passed: true,
+      failedCriticalItemIds: true,
+      isPartial: true,
+    })
     .nullable(),
 });
 export type AreaCell = z.infer<typeof areaCellSchema>;

@@ -1,7 +1,13 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 import { createIssueText, createOptionalSchema, LIMITS, nameSchema } from '../common';
-import { isScoredItem, itemBodySchema, itemWriteSchema, mergeItemWrite, templateItemSchema } from '../items';
+import {
+  isScoredItem,
+  itemBodySchema,
+  itemWriteSchema,
+  mergeItemWrite,
+  templateItemSchema,
+} from '../items';
 import { getMatchKey } from './matchKeys';
 
 const THRESHOLD_ISSUE = createIssueText('common.items.issues.passThreshold');

@@ -1,6 +1,12 @@
 import { VisuallyHidden } from '@mantine/core';
 import { mdiCheck, mdiClose } from '@mdi/js';
-import { type AreaCell, type CoverageGrid, formatResult, formatScore, isQualifiedResult } from '@tallywalk/core';
+import {
+  type AreaCell,
+  type CoverageGrid,
+  formatResult,
+  formatScore,
+  isQualifiedResult,
+} from '@tallywalk/core';
 import { Link } from 'react-router';
 import { Icon } from '../../components/Icon';
 import { getInspectionsUrl } from '../../filters/inspectionFilters';
@@ -51,7 +57,11 @@ export function AreaCellContent({ areaId, period, cell }: AreaCellContentProps) 
         <>
           <Icon path={latestInspection.passed ? mdiCheck : mdiClose} size={14} />
           {formatScore(latestInspection.scorePercent)}
-          {isQualifiedResult(latestInspection) ? <small> {resultText}</small> : <VisuallyHidden> {resultText}</VisuallyHidden>}
+          {isQualifiedResult(latestInspection) ? (
+            <small> {resultText}</small>
+          ) : (
+            <VisuallyHidden> {resultText}</VisuallyHidden>
+          )}
         </>
       )}
     </Link>

@@ -1,5 +1,10 @@
 import { mdiAlertOctagonOutline, mdiCheck, mdiCircleHalfFull, mdiClose } from '@mdi/js';
-import { formatResult, hasCriticalFailure, isQualifiedResult, type ResultFlags } from '@tallywalk/core';
+import {
+  formatResult,
+  hasCriticalFailure,
+  isQualifiedResult,
+  type ResultFlags,
+} from '@tallywalk/core';
 import { StatusChip, type Tone } from '../../components/StatusChip';
 import { useI18n } from '../../hooks/useI18n';
 

@@ -132,11 +132,15 @@ function planSite(
 
 /** A whole number can be a room's number, unless the row has another as its code. */
 function hasNumericNames(rows: PlannedAreaRow[]): boolean {
-  const newAreas = rows.flatMap(({ outcome, match }) => (outcome === 'created' && match ? match : []));
+  const newAreas = rows.flatMap(({ outcome, match }) =>
+    outcome === 'created' && match ? match : [],
+  );
   const numericAreas = newAreas.filter(({ areaName }) => MEASUREMENT.test(areaName));
   return (
     numericAreas.length * 2 > newAreas.length &&
-    numericAreas.some(({ areaName, code }) => /\D/.test(areaName) || code?.includes(areaName) === false)
+    numericAreas.some(
+      ({ areaName, code }) => /\D/.test(areaName) || code?.includes(areaName) === false,
+    )
   );
 }
 
@@ -194,5 +198,9 @@ export function planAreaImport(
       areaNames: areasBySiteId.get(id)?.map((area) => area.name) ?? [],
     }));
   plan.rows.sort((first, second) => first.row - second.row);
-  return { ...plan, similarSites: findSimilarSites(newSites, unlistedSites), hasNumericNames: hasNumericNames(plan.rows) };
+  return {
+    ...plan,
+    similarSites: findSimilarSites(newSites, unlistedSites),
+    hasNumericNames: hasNumericNames(plan.rows),
+  };
 }

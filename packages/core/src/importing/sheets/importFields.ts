@@ -163,7 +163,8 @@ const USER_FIELDS = {
     keepsLineBreaks: true,
     headings: `sites, site, site names, site name, buildings, building, sitios, sitio, sedes, sede,
       edificios, edificio`,
-    weakHeadings: 'locations, location, ubicación, centro de trabajo, site 1, sitio 1, * sites, * site',
+    weakHeadings:
+      'locations, location, ubicación, centro de trabajo, site 1, sitio 1, * sites, * site',
   },
   language: { isShareable: true, headings: 'language, preferred language, locale, idioma, lengua' },
 };

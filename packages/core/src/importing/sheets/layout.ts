@@ -3,7 +3,12 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { hasWord, isMajority, MEASUREMENT, normaliseWords } from './cellText';
 import { findHeader, getHeadingKey, matchHeadings, type HeadingMatch } from './headings';
-import { FIELD_DEFINITIONS, KIND_DEFINITIONS, type ImportField, type ImportKind } from './importFields';
+import {
+  FIELD_DEFINITIONS,
+  KIND_DEFINITIONS,
+  type ImportField,
+  type ImportKind,
+} from './importFields';
 import {
   countColumns,
   listColumnValues,

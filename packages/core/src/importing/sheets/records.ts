@@ -15,7 +15,8 @@ import { createTotalRowDetector } from './totalRows';
 
 const EMPTY_MARK = /^(?::?[-–—]+:?|n\/[ad])$/i;
 /** `None` can be a name, but is no code, floor or address. */
-const OPTIONAL_EMPTY_MARK = /^(?:n ?[./]? ?a\.?|s\/n|none|null|nan|tb[acd]|\?+|unknown|not applicable|no (?:code|e-?mail|aplica|tiene)|ningun[oa]|sin (?:código|correo))$/i;
+const OPTIONAL_EMPTY_MARK =
+  /^(?:n ?[./]? ?a\.?|s\/n|none|null|nan|tb[acd]|\?+|unknown|not applicable|no (?:code|e-?mail|aplica|tiene)|ningun[oa]|sin (?:código|correo))$/i;
 
 export interface SourceRecord extends Pick<SheetRow, 'row' | 'cells'> {
   values: FieldValues;

@@ -6,7 +6,8 @@ import { listColumnValues, type SheetRow } from './sheet';
 const TOTAL = '(?:grand |suma |sub ?)?total(?:e?s| general)?';
 const TOTAL_AFFIX = new RegExp(`^${TOTAL}(?: for| de)?(?: |$)| ${TOTAL}$`);
 const NAMED_TOTAL = new RegExp(`^${TOTAL} (?:for|de) | ${TOTAL}$`);
-const COUNT = /^(?:$|\d|(?:(?:number|no) of )?(?:area|room|site|location|item|point|user|sitio|punto)s$|score$|staff$)/;
+const COUNT =
+  /^(?:$|\d|(?:(?:number|no) of )?(?:area|room|site|location|item|point|user|sitio|punto)s$|score$|staff$)/;
 const UNAMBIGUOUS_LABEL = /^(?:grand total|sub ?total)s?$/;
 const FIGURE = /^(?:$|\d|n a$|total$|all (?:sites|areas)$)/;
 

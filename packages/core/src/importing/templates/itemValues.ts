@@ -10,12 +10,19 @@ import {
   truncateText,
   type Message,
 } from '../../common';
-import { itemBodySchema, mergeItemWrite, type PhotoRequirement, type TemplateItem } from '../../items';
+import {
+  itemBodySchema,
+  mergeItemWrite,
+  type PhotoRequirement,
+  type TemplateItem,
+} from '../../items';
 import type { PreviewText } from '../plans';
 import { createWordParser } from '../sheets/cellText';
 import type { ItemField } from '../sheets/importFields';
 import type { FieldValues } from '../sheets/layout';
 import { parseScale } from './scales';
+
+const EXPONENT_NOTATION = /^-?\d+(?:\.\d+)?e[-+]?\d+$/i;
 
 const parseFlag = createWordParser({
   yes: 'yes, y, true, 1, x, ✓, ✔, ☑, *, sí, s, verdadero, critical, crítico, required, obligatorio',
@@ -28,8 +35,10 @@ const parsePhotoRequirement = createWordParser<PhotoRequirement>({
 });
 
 export function parseNumber(text: string): number | undefined {
-  const value = parseDecimal(text.replace(/ ?%$/, ''));
-  return Number.isNaN(value) ? undefined : value;
+  const value = EXPONENT_NOTATION.test(text)
+    ? Number(text)
+    : parseDecimal(text.replace(/ ?%$/, ''));
+  return Number.isFinite(value) ? value : undefined;
 }
 
 export function parseBoolean(text: string): boolean | undefined {
@@ -92,9 +101,13 @@ export function buildItem(
   // These are the editor's defaults for a new item.
   const defaults = { id, order: 0, maxRating: LIMITS.maxRating, isRequired: true };
   // Unchanged labels keep the stored `minPassingRating`.
-  const hasSameLabels = stored?.type === 'rating' && isEqual(stored.ratingLabels, scale.ratingLabels);
+  const hasSameLabels =
+    stored?.type === 'rating' && isEqual(stored.ratingLabels, scale.ratingLabels);
   const write = { ...(!hasSameLabels && scale), ...omitBy(properties, isUndefined) };
-  const { data, error } = itemBodySchema.safeParse({ ...defaults, ...mergeItemWrite(stored, write) });
+  const { data, error } = itemBodySchema.safeParse({
+    ...defaults,
+    ...mergeItemWrite(stored, write),
+  });
   if (data) return { item: data };
   const [issue] = error.issues;
   const field = PROPERTY_PARSERS.find(([property]) => property === issue?.path[0])?.[1] ?? 'scale';

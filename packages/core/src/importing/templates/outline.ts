@@ -3,7 +3,13 @@ import { createSpellingResolver, getMatchKey } from '../../setup';
 import { collapseWhiteSpace, hasWord, isMajority } from '../sheets/cellText';
 import type { SourceRecord, SourceTable } from '../sheets/records';
 import { parseBoolean } from './itemValues';
-import { AMBIGUOUS_NUMBERING, LIST_MARKER, MARKDOWN_EMPHASIS, MARKDOWN_HEADING, removeFormatting } from './labelText';
+import {
+  AMBIGUOUS_NUMBERING,
+  LIST_MARKER,
+  MARKDOWN_EMPHASIS,
+  MARKDOWN_HEADING,
+  removeFormatting,
+} from './labelText';
 
 const LEADING_NUMBER = /^(\d+(?:\.\d+)*)[.)]?(?: |$)/;
 const LEADING_CAPITAL = /^(?:[A-Z]|[IVX]+)[.)] /;
@@ -43,7 +49,9 @@ function readLines(
     records.length > 2 &&
     isMajority(records, ({ values }) => AMBIGUOUS_NUMBERING.test(values.label ?? ''));
   // Where no row says No under Critical, a blank cell there means No.
-  const hasExplicitFlags = records.some(({ values }) => parseBoolean(values.critical ?? '') === false);
+  const hasExplicitFlags = records.some(
+    ({ values }) => parseBoolean(values.critical ?? '') === false,
+  );
   const optionalIndexes = [columns.guidance, hasExplicitFlags ? undefined : columns.critical];
   return records.map((record) => {
     const { cells, values } = record;
@@ -73,7 +81,9 @@ function readLines(
       number: LEADING_NUMBER.exec(numberedCell ?? '')?.[1],
       hasBullet: LIST_MARKER.test(sourceText) && !LEADING_NUMBER.test(sourceText),
       isAlone: otherTexts.length === (values.label ? 0 : 1) && !hasItemField,
-      isListEntry: (isEmphasised ? text : plainText) !== sourceText || (numberedCell ?? sourceText) !== sourceText,
+      isListEntry:
+        (isEmphasised ? text : plainText) !== sourceText ||
+        (numberedCell ?? sourceText) !== sourceText,
       isFilled: otherCells.length > optionalIndexes.filter((index) => cells[index ?? -1]).length,
       isMarkdownHeading: MARKDOWN_HEADING.test(sourceText),
       isEmphasised: isEmphasised || text.endsWith(':'),
@@ -86,9 +96,12 @@ function findStyledHeadings(lines: Line[]): Line[] {
   const isUpperCase = ({ text }: Line) => UPPER_CASE_START.test(text.slice(0, LIMITS.nameLength));
   const isLettered = ({ record }: Line) => LEADING_CAPITAL.test(record.values.label ?? '');
   const filledCount = lines.filter(({ isFilled }) => isFilled).length;
-  const itemCount = lines.filter((line, index) => line.isFilled || !lines[index + 1]?.isFilled).length;
+  const itemCount = lines.filter(
+    (line, index) => line.isFilled || !lines[index + 1]?.isFilled,
+  ).length;
   const areItemsFilled = filledCount >= itemCount * MIN_FILLED_ROW_RATIO;
-  const isMarked = (line?: Line) => !!line && (line.isListEntry || (areItemsFilled && line.isFilled));
+  const isMarked = (line?: Line) =>
+    !!line && (line.isListEntry || (areItemsFilled && line.isFilled));
   const styles: ((line: Line, next: Line | undefined) => boolean)[] = [
     ({ number }, next) =>
       number !== undefined && next?.number?.startsWith(`${number.replace(/\.0$/, '')}.`) === true,

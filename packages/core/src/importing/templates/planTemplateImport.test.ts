@@ -237,6 +237,7 @@ describe.each(LANGUAGES)('an export in %s', (language) => {
     },
     { label: 'Total', maxRating: 1, guidance: '-', isRequired: true },
     { label: '=1+1', section: 'n/a', type: 'number', unit: '°C', minValue: -18.5, maxValue: 0 },
+    { label: 'Lead', type: 'number', maxValue: 5e-7 },
     { label: '## Item', type: 'choice', options: ['007', 'A / B'], allowsMultiple: true },
     { label: 'Item', type: 'choice', options: ['None'] },
     { label: 'Item', type: 'text', photoRequirement: 'always' },

@@ -119,7 +119,14 @@ function createItemRow(
     item.type === 'number' && item.isCritical && !isScoredItem(item)
       ? createMessage('console.templateImport.noLimits')
       : undefined;
-  return { row, outcome: stored ? storedOutcome : 'created', title: item.label, details, changes, note };
+  return {
+    row,
+    outcome: stored ? storedOutcome : 'created',
+    title: item.label,
+    details,
+    changes,
+    note,
+  };
 }
 
 function findTemplateProblem(body: PlannedTemplate['body']): Message | undefined {

@@ -59,7 +59,9 @@ function parseLabelScale(text: string): Scale | undefined {
     type: 'rating',
     maxRating: labels.length - 1,
     ratingLabels,
-    minPassingRating: ratingLabels.findIndex((label, rating) => rating > 0 && getRank(label) > NEUTRAL_RANK),
+    minPassingRating: ratingLabels.findIndex(
+      (label, rating) => rating > 0 && getRank(label) > NEUTRAL_RANK,
+    ),
   };
 }
 

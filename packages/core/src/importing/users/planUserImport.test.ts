@@ -70,7 +70,9 @@ it.each([
 });
 
 it('finds the address under a longer heading, and reads "no email" as none', () => {
-  const plan = planText('Name,Manager email,Work e-mail address\nAna,ada@example.org,ana@example.org\nBen,ada@example.org,no email');
+  const plan = planText(
+    'Name,Manager email,Work e-mail address\nAna,ada@example.org,ana@example.org\nBen,ada@example.org,no email',
+  );
   expect(plan.users.map(({ profile }) => profile.email)).toEqual(['ana@example.org', '']);
 });
 
