@@ -60,6 +60,8 @@ function matchChangedOrders(scope: AccessScope) {
     matchRecords(workOrders, scope),
     hasPermission(scope.role, 'manageAllWorkOrders') ? matchFormerSites(scope) : undefined,
     matchEverAssigned(scope.id),
+    // After a restore, the first sender counts as the creator until the creation arrives again.
+    sql`${workOrders.writes} @> ${JSON.stringify([{ userId: scope.id }])}::jsonb`,
   );
 }
 
