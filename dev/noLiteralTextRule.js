@@ -11,7 +11,7 @@ const TEXT_NAME =
   /^(?:accessibilityHint|alt|aria-label|caption|description|header|hint|label|message|placeholder|subtitle|text|title)$|(?:Label|Message|Title)$/;
 /** Props, properties and functions that take identifiers, such as route names and CSS values. */
 const IDENTIFIER_NAME =
-  /^(?:name|screen|initialRouteName|navigate|push|replace|popTo|jumpTo|rel|style|styles|useMediaQuery|FONT_FAMILY)$/;
+  /^(?:name|screen|initialRouteName|navigate|push|replace|popTo|jumpTo|rel|style|styles|createMessage|useMediaQuery|FONT_FAMILY)$/;
 const TRANSPARENT_TYPES = new Set([
   'ConditionalExpression',
   'JSXExpressionContainer',

@@ -10,7 +10,7 @@ import {
 } from './recordKinds';
 
 function createListShape<Kinds extends Record<string, KindDefinition>>(kinds: Kinds) {
-  return mapValues(kinds, ({ schema }) => z.array(schema)) as unknown as {
+  return mapValues(kinds, ({ schema }) => z.array(schema)) as {
     -readonly [Kind in keyof Kinds]: z.ZodArray<Kinds[Kind]['schema']>;
   };
 }

@@ -29,5 +29,5 @@ export const documentFiles: DocumentFiles = {
   },
   deleteFile: (relativePath) => deleteFileIfPresent(getFile(relativePath).uri),
   // iOS returns null when it cannot read the value, which must not count as a full disk.
-  getFreeByteCount: () => (Paths.availableDiskSpace as number | null) ?? Infinity,
+  getFreeByteCount: () => Paths.availableDiskSpace ?? Infinity,
 };

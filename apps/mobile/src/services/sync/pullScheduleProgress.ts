@@ -13,17 +13,17 @@ export async function pullScheduleProgress(
   { adapters, api, cache }: Pick<SyncContext, 'adapters' | 'api' | 'cache'>,
   timeZone: string,
 ): Promise<boolean> {
-  const { listUnloadedSchedules, putProgress, updateCounts } = cache.scheduleProgress;
-  const schedules = listUnloadedSchedules();
+  const { scheduleProgress } = cache;
+  const schedules = scheduleProgress.listUnloadedSchedules();
   for (const schedule of schedules.slice(0, MAX_REQUEST_COUNT)) {
     const reply = await api.getScheduleProgress(schedule.id).catch((error: unknown) => {
       // The next page removes a schedule that the server no longer shows to the user.
       if (getFailure(error).code === 'not_found') return { inspections: [] };
       throw error;
     });
-    putProgress(schedule, reply.inspections);
+    scheduleProgress.putProgress(schedule, reply.inspections);
   }
   if (schedules.length > MAX_REQUEST_COUNT) return false;
-  updateCounts(getCalendarDay(adapters.clock.getTimeMs(), timeZone), timeZone);
+  scheduleProgress.updateCounts(getCalendarDay(adapters.clock.getTimeMs(), timeZone), timeZone);
   return true;
 }
