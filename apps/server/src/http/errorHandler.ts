@@ -87,6 +87,7 @@ export function handleError(
   reply
     .code(apiError.statusCode)
     .removeHeader('content-disposition')
+    .removeHeader('content-encoding')
     .header('cache-control', 'no-store')
     .type('application/json')
     .send(createErrorReply(apiError));

@@ -20,7 +20,7 @@ interface OnTimeCardProps {
 export function OnTimeCard({ title, nameHeader, rows }: OnTimeCardProps) {
   const i18n = useI18n();
   const { t, formatNumber } = i18n;
-  const createFigureColumn = (
+  const createMetricColumn = (
     header: string,
     width: string,
     renderCell: (row: OnTimeRow) => string,
@@ -61,12 +61,12 @@ export function OnTimeCard({ title, nameHeader, rows }: OnTimeCardProps) {
         </>
       ),
     },
-    createFigureColumn(t('console.onTime.total'), '12%', (row) =>
+    createMetricColumn(t('console.onTime.total'), '12%', (row) =>
       formatNumber(row.onTimeCount + row.lateCount),
     ),
-    createFigureColumn(t('console.onTime.late'), '12%', (row) => formatNumber(row.lateCount)),
-    createFigureColumn(t('console.onTime.median'), '24%', (row) => formatMedianTime(row, i18n)),
-    createFigureColumn(t('console.onTime.reopened'), '12%', (row) =>
+    createMetricColumn(t('console.onTime.late'), '12%', (row) => formatNumber(row.lateCount)),
+    createMetricColumn(t('console.onTime.median'), '24%', (row) => formatMedianTime(row, i18n)),
+    createMetricColumn(t('console.onTime.reopened'), '12%', (row) =>
       formatNumber(row.reopenedCount),
     ),
   ];

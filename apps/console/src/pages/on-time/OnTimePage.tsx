@@ -25,7 +25,7 @@ import { OnTimeCard } from './OnTimeCard';
 import { OnTimeMetric } from './OnTimeMetric';
 import { getOnTimeUrl, useOnTimeReport } from './useOnTimeReport';
 
-function OnTimeFigures({ report, filters }: { report: OnTimeReport; filters: ReportFilters }) {
+function OnTimeMetricCards({ report, filters }: { report: OnTimeReport; filters: ReportFilters }) {
   const i18n = useI18n();
   const { t, formatNumber } = i18n;
   const { getSiteName, getUserName } = useNames();
@@ -131,7 +131,7 @@ export function OnTimePage() {
             </SectionCard>
           ) : (
             <>
-              <OnTimeFigures key={JSON.stringify(query)} report={report} filters={filters} />
+              <OnTimeMetricCards key={JSON.stringify(query)} report={report} filters={filters} />
               {showsWorkOrders && report.lateCount > 0 && <LateOrdersCard query={query} />}
             </>
           )

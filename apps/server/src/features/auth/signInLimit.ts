@@ -1,8 +1,9 @@
 import { ApiError, MINUTE_MS } from '@tallywalk/core';
-import { and, asc, eq, gt, sql } from 'drizzle-orm';
+import { and, asc, eq, gt } from 'drizzle-orm';
 import { getTimestamp, type Clock } from '../../clock';
 import type { Database, Queryable } from '../../db/database';
 import { signInFailures } from '../../db/schema';
+import { acquireTransactionLock } from '../../db/transactionLock';
 import { API_I18N } from '../../i18n';
 import { isKnownDevice } from './deviceTokens';
 import { verifyPassword } from './passwords';
@@ -74,9 +75,7 @@ function recordSignInAttempt(
   isPasswordCorrect: boolean,
 ): Promise<void> {
   return db.transaction(async (transaction) => {
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${attemptKey}, 0))`,
-    );
+    await acquireTransactionLock(transaction, attemptKey);
     await assertBelowFailureLimit(transaction, clock, attemptKey);
     if (isPasswordCorrect) return;
     await transaction

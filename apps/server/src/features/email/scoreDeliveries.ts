@@ -18,6 +18,7 @@ import type { Change } from '../../db/changeLog';
 import { emitAfterCommit } from '../../db/commitEvents';
 import type { Transaction } from '../../db/database';
 import { emailDeliveries, inspections } from '../../db/schema';
+import { acquireTransactionLock } from '../../db/transactionLock';
 import {
   buildDeliveryInsert,
   getStatusChanges,
@@ -37,9 +38,7 @@ const REMOVED_RECIPIENT_CONDITION = matchSkippedScores('recipient_removed');
 
 /** Serialises an organisation's changes to existing deliveries, so that none queues a score twice. */
 export async function lockScoreDeliveries(transaction: Transaction, orgId: string): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`score deliveries ${orgId}`}, 0))`,
-  );
+  await acquireTransactionLock(transaction, `score deliveries ${orgId}`);
 }
 
 /** Skips the unsent scores that match `condition` and whose address was removed. */

@@ -1,10 +1,11 @@
 import { hash, randomUUID } from 'node:crypto';
 import { ApiError, createMessage, REQUEST_PHOTO_BYTE_COUNT } from '@tallywalk/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Queryable, Transaction } from '../../db/database';
 import { assertBelowLimits, consumeLimits } from '../../db/rateLimits';
 import { requests } from '../../db/schema';
+import { acquireTransactionLock } from '../../db/transactionLock';
 import { createFairQueue } from '../../fairQueue';
 import { createFieldIssue } from '../../fieldIssues';
 import { createPayloadTooLargeError } from '../../http/errorHandler';
@@ -56,7 +57,7 @@ export function createRequestIntake({ db, clock }: AppContext) {
   function runLocked(orgId: string, operation: (transaction: Transaction) => Promise<void>) {
     return db.transaction(async (transaction) => {
       const lockKey = `requests ${orgId}`;
-      await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+      await acquireTransactionLock(transaction, lockKey);
       await operation(transaction);
     });
   }

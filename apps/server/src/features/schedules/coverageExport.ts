@@ -6,10 +6,12 @@ import {
   type GridCell,
   type PeriodTally,
   type Schedule,
+  type SchedulePeriods,
 } from '@tallywalk/core';
 import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
 import type { AppContext } from '../../context';
+import type { Queryable } from '../../db/database';
 import { generateCsv } from '../exports/csvFile';
 import { defineColumns, getCells, type Cell } from '../exports/exportTable';
 import type { ReportScope } from '../inspections/inspectionFilters';
@@ -61,12 +63,11 @@ function createSampleCell(tally: PeriodTally): GridCell | null {
 }
 
 async function* generateRowBatches(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  db: Queryable,
   scope: ReportScope,
-  query: CoverageQuery,
+  selection: SchedulePeriods[],
+  today: string,
 ): AsyncGenerator<Cell[][]> {
-  const today = getCalendarDay(clock.getTimeMs(), scope.timeZone);
-  const selection = await loadSchedulePeriods(db, scope, query, today);
   for (const { schedule, periods } of selection) {
     const rows = await loadGridRows(db, scope, { schedule, periods }, today);
     for (const site of uniq(rows.map((row) => row.site))) {
@@ -80,11 +81,16 @@ async function* generateRowBatches(
   }
 }
 
-/** Yields CSV text with a row for each area and period. Its columns add up to the coverage report. */
-export function generateCoverageCsv(
-  context: Pick<AppContext, 'db' | 'clock'>,
+/** Returns CSV chunks with a row for each area and period. Its columns add up to the coverage report. */
+export async function loadCoverageCsv(
+  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   scope: ReportScope,
   query: CoverageQuery,
-): AsyncGenerator<string> {
-  return generateCsv({ columns: COLUMNS, rowBatches: generateRowBatches(context, scope, query) });
+): Promise<AsyncGenerator<string>> {
+  const today = getCalendarDay(clock.getTimeMs(), scope.timeZone);
+  const selection = await loadSchedulePeriods(db, scope, query, today);
+  return generateCsv({
+    columns: COLUMNS,
+    rowBatches: generateRowBatches(db, scope, selection, today),
+  });
 }

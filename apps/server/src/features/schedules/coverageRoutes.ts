@@ -8,7 +8,7 @@ import {
 import type { App, AppContext } from '../../context';
 import { createFileResponseSchema, setAttachmentName } from '../../http/downloads';
 import { loadReportScope } from '../inspections/inspectionFilters';
-import { generateCoverageCsv } from './coverageExport';
+import { loadCoverageCsv } from './coverageExport';
 import { loadCoverageGrid } from './coverageGrid';
 import { loadCoverage } from './coverageQueries';
 
@@ -57,7 +57,7 @@ export function registerCoverageRoutes(app: App, context: AppContext): void {
       },
     },
     async ({ user, query }, reply) => {
-      const chunks = generateCoverageCsv(context, await loadReportScope(db, user), query);
+      const chunks = await loadCoverageCsv(context, await loadReportScope(db, user), query);
       return setAttachmentName(reply, `Coverage from ${query.from} to ${query.to}.csv`)
         .type('text/csv; charset=utf-8')
         .send(Readable.from(chunks, { objectMode: false }));

@@ -42,7 +42,7 @@ export interface FeedSource<Entry> {
   storedByteCount?: SQL<number>;
   /**
    * For a kind with many records: the rows whose changes concern `scope`, including those that have
-   * left it. The others then cost no place on a page.
+   * left it. The others then do not count towards a page's row limit.
    */
   matchChanged?: (scope: AccessScope) => SQL | undefined;
   /** Returns the records that `scope` may read only because of `record`. They are sent with it. */

@@ -34,13 +34,15 @@ export async function queueNotifications(
   ]);
   const isCreatorInactive = users.some((user) => user.id === createdById && !user.active);
   const admins = isCreatorInactive ? await listActiveAdmins(transaction, orgId) : [];
-  const standIns = isRequest(workOrder)
+  const fallbackRecipients = isRequest(workOrder)
     ? getRequestSupervisors(workOrder, await listUsers(transaction, createStaffScope(orgId)))
     : admins;
   const eventIds = addedEvents.map((event) => event.id);
 
-  const emails = unionBy(standIns, users, 'id').flatMap((user): QueuedEmail[] => {
-    const reasons = (standIns.includes(user) ? getReasons(user.id) : reasonsByUserId).get(user.id);
+  const emails = unionBy(fallbackRecipients, users, 'id').flatMap((user): QueuedEmail[] => {
+    const reasons = (fallbackRecipients.includes(user) ? getReasons(user.id) : reasonsByUserId).get(
+      user.id,
+    );
     if (!user.active || !user.hasEmail || !reasons) return [];
     if (!canReadWorkOrder(user, workOrder) && user.id !== stored?.assigneeId) return [];
     const isForInactiveCreator = isCreatorInactive && !reasonsByUserId.has(user.id);

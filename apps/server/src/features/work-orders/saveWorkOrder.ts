@@ -17,6 +17,7 @@ import type { AppContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
 import { workOrders } from '../../db/schema';
+import { acquireTransactionLock } from '../../db/transactionLock';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { attachPhotos } from '../photos/photoAccess';
 import { resolveDueTime } from './defaultDueTime';
@@ -111,9 +112,7 @@ export async function saveWorkOrder(
   const { orgId } = user;
   return db.transaction(async (transaction) => {
     // A new order has no row to lock, so an advisory lock serialises concurrent creations.
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${orgId + workOrderId}, 0))`,
-    );
+    await acquireTransactionLock(transaction, orgId + workOrderId);
     const stored = await lockStoredWorkOrder(transaction, orgId, workOrderId);
     const body = await resolveDueTime(transaction, clock, { orgId, stored, body: sentBody });
     const staffUser = user.isFormerStaff ? { ...user, role: 'assignee' as const } : user;
