@@ -53,6 +53,17 @@ test('reports a completion with no effect until it is dismissed, also after a re
   expect(phone.getWorkOrders().writeConflicts).toEqual([]);
 });
 
+test('gives the number of an order in the pending list and the history', async () => {
+  const phone = await openPhone(scenario.assignee);
+  const expectedRecords = [{ name: `#${order.number} ${order.title}` }];
+  phone.setAirplaneMode(true);
+  await changeStatuses(phone, 'in_progress');
+  expect(phone.getSync().getPendingRecords()).toMatchObject(expectedRecords);
+  phone.setAirplaneMode(false);
+  await clock.waitUntilIdle();
+  expect(phone.getSync().getHistory()).toMatchObject(expectedRecords);
+});
+
 test('tells a former assignee that their start reached a reassigned order', async () => {
   const phone = await openPhone(scenario.assignee);
   await scenario.editOrder(scenario.creator, order, { assigneeId: scenario.otherAssignee.id });

@@ -41,7 +41,7 @@ test('distinguishes areas and people of one name in reports, filters and lists',
   await clickLink(page, 'Work orders');
   await selectOption(page, 'Assignee', 'Ana Reis (ana@example.org)');
   await expect(getBodyRows(page, 'Work orders')).toHaveText([/Bath \(X101\).*Ana Reis \(ana@/]);
-  await clickLink(page, 'Fix the tap');
+  await clickLink(page, '#1 Fix the tap');
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('#1 Fix the tap');
   await expect(page.getByText('Test site · Bath (X101)')).toBeVisible();
   await expect(getSelect(page, 'Assignee')).toHaveValue('Ana Reis (ana@example.org)');

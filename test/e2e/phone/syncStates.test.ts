@@ -80,9 +80,9 @@ test('names the refused change before discarding it, and sends the later one', a
   await phone.unrouteAll();
 
   await getButton(phone, 'See why').tap();
-  await getButton(phone, 'Discard Leak').tap();
+  await getButton(phone, 'Discard #1 Leak').tap();
   await expect(phone.getByRole('dialog')).toContainText(
-    /Discard one change to “Leak”\?.*Part ordered.*later change will then be sent.*Marked in progress/,
+    /Discard one change to “#1 Leak”\?.*Part ordered.*later change will then be sent.*Marked in progress/,
   );
   await getDialogButton(phone, 'Discard').tap();
   await expect(getVisibleText(phone, '0 pending')).toBeVisible();

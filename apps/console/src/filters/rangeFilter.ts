@@ -8,11 +8,16 @@ import {
 /** A custom range, a number of recent days, or neither. */
 export type RangeFilter = { days?: number; from?: string; to?: string };
 
-export const DEFAULT_DAY_COUNT = 30;
+const DEFAULT_DAY_COUNT = 30;
 
 export function parseRangeFilter({ days, from, to }: Record<string, string>): RangeFilter {
   const customRange = dateRangeSchema.safeParse({ from, to });
   return customRange.data ?? { days: REPORT_DAY_COUNTS.find((count) => String(count) === days) };
+}
+
+/** For a page that always shows a range. */
+export function addDefaultRange<Filters extends RangeFilter>(filters: Filters): Filters {
+  return filters.from ? filters : { ...filters, days: filters.days ?? DEFAULT_DAY_COUNT };
 }
 
 export function resolveDateRange(

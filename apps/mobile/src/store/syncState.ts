@@ -46,7 +46,7 @@ export interface PendingRecord {
   /** The inspection's or the work order's id. */
   id: string;
   entity: 'inspection' | 'workOrder';
-  /** The area's name, or the order's title. */
+  /** The area's name, or the order's number and title. */
   name: string;
   createdAt: string;
   /** The id of the record's oldest queued item, which its other fields describe. */

@@ -1,6 +1,8 @@
+import { getWorkOrderLabel } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import once from 'lodash/once.js';
 import orderBy from 'lodash/orderBy.js';
+import type { SyncItem } from '../database/syncItem';
 import { getHeadItems, isFlagged } from '../services/sync/retryPolicy';
 import { getConnection, getUnsentState } from './recordSyncState';
 import { canOmitFailedPhotos, createRefusedItemActions } from './refusedItems';
@@ -8,6 +10,12 @@ import { createDerivedStore, memoiseByDependencies, type StoreContext } from './
 import type { PendingRecord, SentRecord, SyncState } from './syncState';
 
 const HISTORY_LENGTH = 50;
+
+/** An order can get its number after its item was queued. */
+function getRecordName({ cache }: StoreContext, { entity, entityId, name }: SyncItem): string {
+  const order = entity === 'workOrder' ? cache.workOrders.getRecord(entityId) : undefined;
+  return order ? getWorkOrderLabel({ number: order.number, title: name }) : name;
+}
 
 function getPendingRecords(context: StoreContext): PendingRecord[] {
   const { work, engine } = context;
@@ -20,7 +28,7 @@ function getPendingRecords(context: StoreContext): PendingRecord[] {
     return {
       id: head.entityId,
       entity: head.entity,
-      name: (items[items.length - 1] ?? head).name,
+      name: getRecordName(context, items[items.length - 1] ?? head),
       createdAt: head.createdAt,
       headItemId: head.id,
       state: getUnsentState(context, head),
@@ -35,13 +43,15 @@ function getPendingRecords(context: StoreContext): PendingRecord[] {
   });
 }
 
-function getHistory({ work }: StoreContext): SentRecord[] {
-  const sentItems = work.queue.getAllItems().filter((item) => item.sentAt !== null);
+function getHistory(context: StoreContext): SentRecord[] {
+  const sentItems = context.work.queue.getAllItems().filter((item) => item.sentAt !== null);
   return orderBy(sentItems, ['sentAt', 'sequence'], ['desc', 'desc'])
     .slice(0, HISTORY_LENGTH)
-    .flatMap(({ id, entityId, entity, name, sentAt }) =>
-      sentAt === null ? [] : { key: id, id: entityId, entity, name, sentAt },
-    );
+    .flatMap((item) => {
+      const { id, entityId, entity, sentAt } = item;
+      const name = getRecordName(context, item);
+      return sentAt === null ? [] : { key: id, id: entityId, entity, name, sentAt };
+    });
 }
 
 export function createSyncStore(context: StoreContext) {

@@ -17,7 +17,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { parseCoverageFilters } from '../../filters/coverageFilters';
 import { FilterBar } from '../../filters/FilterBar';
 import { RangeControl } from '../../filters/RangeControl';
-import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
+import { addDefaultRange, resolveDateRange } from '../../filters/rangeFilter';
 import { useLocationSelects } from '../../filters/useLocationSelects';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useDownload } from '../../hooks/useDownload';
@@ -64,9 +64,7 @@ export function CoveragePage() {
   const canManageSchedules = usePermission('manageSchedules');
   const download = useDownload();
   const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseCoverageFilters);
-  const filters = urlFilters.from
-    ? urlFilters
-    : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
+  const filters = addDefaultRange(urlFilters);
   const locationSelects = useLocationSelects(sites, filters);
   const { days, ...recordFilters } = filters;
   const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);

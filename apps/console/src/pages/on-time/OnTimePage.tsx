@@ -12,7 +12,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { FilterBar } from '../../filters/FilterBar';
 import { parseReportFilters, type ReportFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
-import { DEFAULT_DAY_COUNT } from '../../filters/rangeFilter';
+import { addDefaultRange } from '../../filters/rangeFilter';
 import { useLocationSelects } from '../../filters/useLocationSelects';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useI18n } from '../../hooks/useI18n';
@@ -88,9 +88,7 @@ export function OnTimePage() {
   const sites = useOwnSites();
   const showsWorkOrders = usePermission('manageAllWorkOrders');
   const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
-  const filters = urlFilters.from
-    ? urlFilters
-    : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
+  const filters = addDefaultRange(urlFilters);
   const locationSelects = useLocationSelects(sites, filters);
   const { query, reportQuery } = useOnTimeReport(filters);
 

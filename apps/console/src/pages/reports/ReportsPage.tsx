@@ -13,7 +13,7 @@ import { SplitLayout } from '../../components/SplitLayout';
 import { FilterBar } from '../../filters/FilterBar';
 import { parseReportFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
-import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
+import { addDefaultRange, resolveDateRange } from '../../filters/rangeFilter';
 import { useLocationSelects } from '../../filters/useLocationSelects';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useI18n } from '../../hooks/useI18n';
@@ -39,9 +39,7 @@ export function ReportsPage() {
   const sites = useOwnSites();
   const showsWorkOrders = usePermission('manageAllWorkOrders');
   const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
-  const filters = urlFilters.from
-    ? urlFilters
-    : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
+  const filters = addDefaultRange(urlFilters);
   const locationSelects = useLocationSelects(sites, filters);
   const { clientName, siteId, templateId } = filters;
   const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);

@@ -11,7 +11,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { FilterBar } from '../../filters/FilterBar';
 import { parseReportFilters } from '../../filters/inspectionFilters';
 import { RangeControl } from '../../filters/RangeControl';
-import { DEFAULT_DAY_COUNT, resolveDateRange } from '../../filters/rangeFilter';
+import { addDefaultRange, resolveDateRange } from '../../filters/rangeFilter';
 import { useLocationSelects } from '../../filters/useLocationSelects';
 import { useUrlFilters } from '../../filters/useUrlFilters';
 import { useI18n } from '../../hooks/useI18n';
@@ -24,9 +24,7 @@ export function TeamPage() {
   const { organisation, templates } = useSetupData();
   const sites = useOwnSites();
   const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
-  const filters = urlFilters.from
-    ? urlFilters
-    : { ...urlFilters, days: urlFilters.days ?? DEFAULT_DAY_COUNT };
+  const filters = addDefaultRange(urlFilters);
   const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);
   const locationSelects = useLocationSelects(sites, filters);
   const { clientName, siteId, templateId } = filters;

@@ -1,4 +1,4 @@
-import { describeIgnoredTransition } from '@tallywalk/core';
+import { describeIgnoredTransition, getWorkOrderLabel } from '@tallywalk/core';
 import { Button, Notice } from '../../components';
 import { useI18n, useWorkOrders } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
@@ -9,9 +9,13 @@ export function WriteConflictNotices() {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const conflicts = useWorkOrders((state) => state.writeConflicts);
+  const workOrderById = useWorkOrders((state) => state.workOrderById);
   const dismissConflict = useWorkOrders((state) => state.dismissWriteConflict);
 
-  return conflicts.slice(0, MAX_NOTICE_COUNT).map(({ workOrderId, title, ignoredEvent }) => {
+  return conflicts.slice(0, MAX_NOTICE_COUNT).map((conflict) => {
+    const { workOrderId, ignoredEvent } = conflict;
+    const order = workOrderById.get(workOrderId);
+    const title = order ? getWorkOrderLabel(order) : conflict.title;
     const label = ignoredEvent
       ? t('phone.workOrders.conflict.open')
       : t('phone.workOrders.conflict.dismiss');
