@@ -46,7 +46,8 @@ test('shows a client the reports, inspections and downloads of their sites, and 
   const refusedUrls = recordRefusedUrls(page);
   const expectNoStaffText = () =>
     expect(page.locator('body')).not.toContainText(
-      /work order|overdue|e-mail|recipient|clerk@|Rival|Test assignee|New user/i,
+      // The on-time figure is the only mention of work orders that a client gets.
+      /(?<!0 of 1 )work order|overdue|e-mail|recipient|clerk@|Rival|Test assignee|New user/i,
       { useInnerText: true },
     );
 
@@ -57,6 +58,7 @@ test('shows a client the reports, inspections and downloads of their sites, and 
     'Inspections',
   ]);
   await expect(page.getByRole('button', { name: /^Print/ })).toBeEnabled();
+  await expect(page.getByRole('link', { name: /^On time/ })).toContainText('0 of 1 work order');
   await expectNoStaffText();
   await expectUsablePage(page);
 
