@@ -71,9 +71,11 @@ it('keeps an unsubscribe through saves, a removal, another encoding and a new si
   expect((await scenario.saveSite([setting])).recipientSettings).toMatchObject(expected);
   for (const recipientEmails of [[email], ['ana@xn--gebude-dua.example']]) {
     await scenario.saveSite([]);
-    expect((await scenario.saveSite(null, { recipientEmails })).recipientSettings).toMatchObject(
-      expected,
-    );
+    expect((await scenario.saveSite(null, { recipientEmails })).recipientSettings).toMatchObject([
+      { ...expected[0], email: recipientEmails[0] },
+    ]);
+    await scenario.uploadInspection();
+    expect(await sendDueEmails(server)).toEqual([]);
   }
   const site = await scenario.createSite();
   expect((await scenario.saveSite([setting], { site })).recipientSettings).toMatchObject(expected);
@@ -92,6 +94,8 @@ it('keeps an unsubscribe when an import lists the address, at a stored site and 
   await scenario.request('POST', '/admin/imports/locations', { sites, areas: [] });
 
   expect(await listSettings()).toMatchObject([{ deliveryMode: 'none' }, { deliveryMode: 'none' }]);
+  await scenario.uploadInspection();
+  expect(await sendDueEmails(server)).toEqual([]);
 });
 
 it('leaves the same address subscribed in another organisation', async () => {

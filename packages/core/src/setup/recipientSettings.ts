@@ -53,6 +53,7 @@ export function mergeRecipientSettings(
   return recipientEmails.flatMap((email) => {
     const choice = findChoice(email);
     const entry = writeByEmail[email] && { ...storedByEmail[email], ...writeByEmail[email] };
-    return entry || choice ? createSetting({ email, ...choice, ...entry }, choice) : [];
+    // `email` is last, because a stored `choice` can have the address in another encoding.
+    return entry || choice ? createSetting({ ...choice, ...entry, email }, choice) : [];
   });
 }
