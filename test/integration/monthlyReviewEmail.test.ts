@@ -67,6 +67,20 @@ it('sends it once after the server is down for two days', async () => {
   expect(await scenario.runJobAt('2027-04-05T07:00-04:00')).toEqual([]);
 });
 
+it('sends each month once after the server is down over several due dates', async () => {
+  await scenario.saveSite(REVIEW_ONLY);
+  expect(await scenario.runJobAt('2027-04-02T23:00-04:00')).toEqual([]);
+
+  const messages = await scenario.runJobAt('2027-06-03T07:00-04:00');
+
+  expect(messages.map(({ subject }) => subject.split(': ')[1]).sort()).toEqual([
+    'April 2027',
+    'March 2027',
+    'May 2027',
+  ]);
+  expect(await scenario.runJobAt('2027-06-04T07:00-04:00')).toEqual([]);
+});
+
 it('sends it once after the mail server is down for two days', async () => {
   await scenario.saveSite(REVIEW_ONLY);
   await scenario.uploadInspection();

@@ -1,4 +1,4 @@
-import { addDays, getCalendarDay, type DateRange } from '../reports';
+import { addDays, type DateRange } from '../reports';
 import { moment } from '../time-zones/moment';
 
 const SENDING_HOUR = 7;
@@ -21,9 +21,14 @@ export function getLatestReviewTimeMs(nowMs: number, timeZone: string): number {
   return (time.isAfter(nowMs) ? time.subtract(1, 'month') : time).valueOf();
 }
 
-/** Returns the calendar month before the one that contains `reviewTimeMs`. */
-export function getReviewedMonth(reviewTimeMs: number, timeZone: string): DateRange {
+/**
+ * Returns the months whose reviews fell due after `lastRunDate` and up to `runDate`, oldest first.
+ * With no `lastRunDate`, that is only the month before `runDate`.
+ */
+export function listReviewedMonths(runDate: string, lastRunDate: string | null): DateRange[] {
   const getMonthStart = (date: string) => date.replace(/\d+$/, '01');
-  const to = addDays(getMonthStart(getCalendarDay(reviewTimeMs, timeZone)), -1);
-  return { from: getMonthStart(to), to };
+  const to = addDays(getMonthStart(runDate), -1);
+  const from = getMonthStart(to);
+  const hasMissedRun = lastRunDate !== null && lastRunDate < from;
+  return [...(hasMissedRun ? listReviewedMonths(from, lastRunDate) : []), { from, to }];
 }

@@ -1,4 +1,4 @@
-import { getReviewedMonth } from '@tallywalk/core';
+import { listReviewedMonths } from '@tallywalk/core';
 import { and, eq, lt, not, sql } from 'drizzle-orm';
 import uniq from 'lodash/uniq.js';
 import type { Clock } from '../../clock';
@@ -8,7 +8,7 @@ import { queueEmails } from '../email/outbox';
 
 interface ReviewRun {
   orgId: string;
-  timeZone: string;
+  date: string;
   dueTimeMs: number;
   lastRunDate: string | null;
 }
@@ -43,27 +43,28 @@ async function wasInUse(db: Queryable, { orgId, dueTimeMs }: ReviewRun): Promise
   return rows.length > 0;
 }
 
-/** Queues one review for each address. Its sites are chosen when it is sent. */
+/** Queues one review for each address and due month. Its sites are chosen when it is sent. */
 export async function queueReviews(
   transaction: Transaction,
   clock: Clock,
   run: ReviewRun,
 ): Promise<void> {
-  const { orgId, timeZone, dueTimeMs, lastRunDate } = run;
+  const { orgId, date, lastRunDate } = run;
   // An organisation's first run can be for a month before it existed.
   if (lastRunDate === null && !(await wasInUse(transaction, run))) return;
   const emails = (await listReviewedSites(transaction, orgId))
     .flatMap((site) => site.recipientSettings)
     .flatMap(({ email, receivesMonthlyReport }) => (receivesMonthlyReport ? email : []));
-  const reviewRange = getReviewedMonth(dueTimeMs, timeZone);
-  await queueEmails(
-    transaction,
-    clock,
-    uniq(emails).map((recipientEmail) => ({
-      orgId,
-      kind: 'monthly_review',
-      recipientEmail,
-      reviewRange,
-    })),
-  );
+  for (const reviewRange of listReviewedMonths(date, lastRunDate)) {
+    await queueEmails(
+      transaction,
+      clock,
+      uniq(emails).map((recipientEmail) => ({
+        orgId,
+        kind: 'monthly_review',
+        recipientEmail,
+        reviewRange,
+      })),
+    );
+  }
 }
