@@ -21,7 +21,7 @@ import { loadRecipientChoices } from '../setup/recipientChoices';
 import { getOrganisation } from '../setup/setupQueries';
 import { listSubscriptions, saveRecipientChoice } from '../setup/siteRecipients';
 import { findPreferencesOwner } from './linkQueries';
-import { createPageLayout, type Page } from './pages';
+import { createPageSender } from './pages';
 import {
   createPreferencesErrorPage,
   createPreferencesPage,
@@ -59,14 +59,7 @@ async function parseForm({ headers }: FastifyRequest, body: string) {
 
 function registerPages(app: App, context: AppContext): void {
   const { db, clock } = context;
-  const layout = createPageLayout('/r', { extraStyles: PREFERENCES_STYLES, hasForm: true });
-
-  function sendPage(reply: FastifyReply, page: Page): FastifyReply {
-    return reply
-      .header('content-security-policy', layout.contentSecurityPolicy)
-      .type('text/html; charset=utf-8')
-      .send(layout.renderPage(page));
-  }
+  const sendPage = createPageSender({ extraStyles: PREFERENCES_STYLES, hasForm: true });
 
   function sendErrorPage(reply: FastifyReply, statusCode: 400 | 404 | 503): FastifyReply {
     const i18n = createI18n(

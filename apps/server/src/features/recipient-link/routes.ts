@@ -18,11 +18,14 @@ import { listItemFixes } from '../work-orders/itemFixes';
 import { describeWithdrawal } from '../inspections/voidNotice';
 import { createInspectionPage } from './inspectionPage';
 import { findLinkTarget, hasInspectionPhoto } from './linkQueries';
-import { createNotFoundPage, createPageLayout, createUnavailablePage, type Page } from './pages';
+import {
+  createNotFoundPage,
+  createPageSender,
+  createUnavailablePage,
+  RECIPIENT_LINK_PREFIX,
+} from './pages';
 import { FONT_SUBSETS } from './pageStyles';
 import { createWithdrawnPage } from './withdrawnPage';
-
-const PREFIX = '/r';
 
 const config = { access: 'public' } as const;
 const tags = ['Recipient link'];
@@ -35,21 +38,13 @@ function throwNotFound(): never {
 function registerLinkRoutes(app: App, context: AppContext): void {
   const { db } = context;
   const loadPhoto = createPhotoLoader(db);
-  const layout = createPageLayout(PREFIX);
-
-  function sendPage(reply: FastifyReply, page: Page, statusCode = 200): FastifyReply {
-    return reply
-      .code(statusCode)
-      .header('content-security-policy', layout.contentSecurityPolicy)
-      .type('text/html; charset=utf-8')
-      .send(layout.renderPage(page));
-  }
+  const sendPage = createPageSender();
 
   /** Its language is the browser's, since the organisation's would tell something about the token. */
   function sendErrorPage(reply: FastifyReply, statusCode: 404 | 503): FastifyReply {
     const language = resolveLanguage(getLanguagePreferences(reply.request));
     const createPage = statusCode === 404 ? createNotFoundPage : createUnavailablePage;
-    return sendPage(reply, createPage(createI18n(SERVER_CATALOGUES[language])), statusCode);
+    return sendPage(reply.code(statusCode), createPage(createI18n(SERVER_CATALOGUES[language])));
   }
 
   async function loadLinkedView(request: FastifyRequest, token: string) {
@@ -88,7 +83,10 @@ function registerLinkRoutes(app: App, context: AppContext): void {
       const withdrawal = describeWithdrawal(view);
       if (withdrawal) return sendPage(reply, createWithdrawnPage(withdrawal));
       const fixes = await listItemFixes(db, view.orgId, view.id);
-      return sendPage(reply, createInspectionPage(view, fixes, `${PREFIX}/${token}`));
+      return sendPage(
+        reply,
+        createInspectionPage(view, fixes, `${RECIPIENT_LINK_PREFIX}/${token}`),
+      );
     },
   );
 
@@ -106,7 +104,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
     async (request, reply) => {
       const view = await loadLinkedView(request, request.params.token);
       const withdrawal = describeWithdrawal(view);
-      if (withdrawal) return sendPage(reply, createWithdrawnPage(withdrawal), 410);
+      if (withdrawal) return sendPage(reply.code(410), createWithdrawnPage(withdrawal));
       return sendInspectionPdf(db, reply, view);
     },
   );
@@ -144,5 +142,7 @@ function registerLinkRoutes(app: App, context: AppContext): void {
 
 export async function registerRecipientLinkRoutes(app: App, context: AppContext): Promise<void> {
   // A scope of its own, in which errors are pages.
-  await app.register(async (scope) => registerLinkRoutes(scope, context), { prefix: PREFIX });
+  await app.register(async (scope) => registerLinkRoutes(scope, context), {
+    prefix: RECIPIENT_LINK_PREFIX,
+  });
 }

@@ -13,7 +13,7 @@ import { createFileResponseSchema } from '../../http/downloads';
 import { getLanguagePreferences } from '../../http/languagePreferences';
 import { createReaderI18n, type ServerI18n } from '../../i18n';
 import { createLabelPage, type FormState } from './labelPage';
-import { sendPage } from './pageSender';
+import { sendRequestPage } from './pageSender';
 import { receiveRequestForm, type FormFields } from './requestForm';
 import type { RequestIntake } from './requestIntake';
 import { findLabel, type Label } from './requestQueries';
@@ -102,7 +102,7 @@ export function registerLabelPageRoutes(
       const { label, i18n, appUrl } = await loadLabel(request, request.params.labelToken);
       // With `no-store`, some browsers empty the form on Back.
       reply.header('cache-control', 'private, no-cache');
-      return sendPage(reply, createLabelPage(i18n, label, appUrl));
+      return sendRequestPage(reply, createLabelPage(i18n, label, appUrl));
     },
   );
 
@@ -128,7 +128,7 @@ export function registerLabelPageRoutes(
         return await reply.redirect(getStatusPath(statusToken), 303);
       } catch (error) {
         const form = { fields, ...describeFailure(reply, i18n, error) };
-        return sendPage(reply, createLabelPage(i18n, label, appUrl, form));
+        return sendRequestPage(reply, createLabelPage(i18n, label, appUrl, form));
       }
     },
   );

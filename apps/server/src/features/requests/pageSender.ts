@@ -4,20 +4,16 @@ import type { FastifyReply } from 'fastify';
 import { html } from '../../html';
 import { discardBody } from '../../http/errorHandler';
 import { getLanguagePreferences } from '../../http/languagePreferences';
-import { createPageLayout, type Page } from '../recipient-link/pages';
+import { createPageSender, type Page } from '../recipient-link/pages';
 import { REQUEST_STYLES } from './requestStyles';
 
-/** The recipient link's routes serve the fonts. */
-const LAYOUT = createPageLayout('/r', { extraStyles: REQUEST_STYLES, hasForm: true });
+const sendFormPage = createPageSender({ extraStyles: REQUEST_STYLES, hasForm: true });
 
 export type RequestPage = Pick<Page, 'i18n' | 'title' | 'content' | 'footer'>;
 
-export function sendPage(reply: FastifyReply, page: RequestPage): FastifyReply {
+export function sendRequestPage(reply: FastifyReply, page: RequestPage): FastifyReply {
   discardBody(reply.request.raw);
-  return reply
-    .header('content-security-policy', LAYOUT.contentSecurityPolicy)
-    .type('text/html; charset=utf-8')
-    .send(LAYOUT.renderPage({ ...page, headerTitle: 'Tallywalk', senderName: '' }));
+  return sendFormPage(reply, { ...page, headerTitle: 'Tallywalk', senderName: '' });
 }
 
 /** Its language is the browser's, since the organisation's would tell something about the token. */
@@ -32,5 +28,5 @@ export function sendMessagePage(
     <h1>${title}</h1>
     <p>${i18n.t(`server.requestPages.messages.${name}.advice`)}</p>
   </section>`;
-  return sendPage(reply, { i18n, title, content });
+  return sendRequestPage(reply, { i18n, title, content });
 }

@@ -11,7 +11,7 @@ import { createReaderI18n } from '../../i18n';
 import { createPhotoLoader } from '../photos/photoQueries';
 import { registerClientRoutes } from './clientRoutes';
 import { registerLabelPageRoutes } from './labelRoutes';
-import { sendMessagePage, sendPage } from './pageSender';
+import { sendMessagePage, sendRequestPage } from './pageSender';
 import { createRequestIntake, type RequestIntake } from './requestIntake';
 import { findLinkedProgress } from './requestQueries';
 import { createStatusPage } from './statusPage';
@@ -46,7 +46,7 @@ function registerStatusRoutes(app: App, context: AppContext, { runQueries }: Req
       const { organisation, progress } = await loadRequest(request, token);
       const i18n = createReaderI18n(organisation, getLanguagePreferences(request));
       const link = { publicUrl: context.settings.publicUrl, token };
-      return sendPage(reply, createStatusPage(i18n, progress, link));
+      return sendRequestPage(reply, createStatusPage(i18n, progress, link));
     },
   );
 
