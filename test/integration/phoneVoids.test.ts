@@ -1,8 +1,13 @@
-import { getRecentDateRange } from '@tallywalk/core';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { getRecentDateRange, LIMITS } from '@tallywalk/core';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { workOrders } from '../../apps/server/src/db/schema';
 import { createFakeClock } from '../support/fakeClock';
-import { createWorkOrder, fillDraft, submitInspection } from '../support/phoneFixtures';
+import {
+  createWorkOrder,
+  fillDraft,
+  signInPhone,
+  submitInspection,
+} from '../support/phoneFixtures';
 import { createPhoneScenario } from '../support/phoneScenario';
 import { createTestServer } from '../support/testServer';
 
@@ -47,6 +52,44 @@ it("takes a voided inspection out of its author's and a colleague's figures", as
       voidReason: 'Wrong room',
     });
   }
+});
+
+it('promises no e-mail of an inspection that was voided while its author was signed out', async () => {
+  const { org, target, openPhone, syncPhone } = scenario;
+  const email = 'ana@example.org';
+  const site = await org.createSite();
+  await server.request('PUT', `/admin/sites/${site.id}`, {
+    user: org.admin,
+    body: {
+      name: 'Depot',
+      recipientEmails: [email],
+      recipientSettings: [{ email, deliveryMode: 'daily' }],
+    },
+  });
+  const area = await org.createArea({ siteId: site.id });
+  const phone = await openPhone(org.inspector);
+  const id = await submitInspection(phone, { ...target, siteId: site.id, areaId: area.id });
+  await syncPhone(phone);
+  const getInspection = () => phone.getInspections().getInspection(id);
+  expect(getInspection().recipients).toEqual([{ email, status: 'pending', isInSummary: true }]);
+  await phone.getSession().signOut();
+  await server.request('POST', `/inspections/${id}/void`, {
+    user: org.supervisor,
+    body: { reason: 'Wrong room' },
+  });
+  // History has item results and recipients only for the newest inspections.
+  const limitSpy = vi.spyOn(LIMITS, 'cachedInspectionDetailCount', 'get').mockReturnValue(1);
+  onTestFinished(() => limitSpy.mockRestore());
+  await server.clock.advanceTime(1000);
+  await server.request('PUT', `/inspections/${crypto.randomUUID()}`, {
+    user: org.supervisor,
+    body: org.createInspectionBody({ area }),
+  });
+
+  await signInPhone(phone, org.inspector);
+  await syncPhone(phone);
+
+  expect(getInspection()).toMatchObject({ voidReason: 'Wrong room', recipients: [] });
 });
 
 it('marks an order from an internal draft, which reaches the server first', async () => {

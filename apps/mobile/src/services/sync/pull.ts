@@ -5,6 +5,7 @@ import {
   type CursorExpiry,
   getCalendarDay,
   hasPermission,
+  isVoided,
   type User,
 } from '@tallywalk/core';
 import isEqual from 'lodash/isEqual.js';
@@ -61,7 +62,11 @@ function mergeHeader(
       ? recipient
       : { email: recipient.email, status: changed.emailStatus || recipient.status },
   );
-  return { ...changed, recipients };
+  // A void ends the e-mails that were not sent.
+  return {
+    ...changed,
+    recipients: recipients.filter(({ status }) => status === 'sent' || !isVoided(changed)),
+  };
 }
 
 function updateSentInspections({ queue }: WorkDatabase, page: ChangesReply): void {
