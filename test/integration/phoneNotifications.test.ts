@@ -10,7 +10,7 @@ import {
   signInPhone,
   submitInspection,
 } from '../support/phoneFixtures';
-import { createErrorResponse } from '../support/phoneTransport';
+import { createErrorResponse, throwNetworkError } from '../support/phoneTransport';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
 
@@ -57,6 +57,66 @@ test('reminds of work unsent for an hour, until a background run in a new proces
     200,
   );
   expect([phone.notifications.getCount(), phone.loggedErrors]).toEqual([0, []]);
+});
+
+/** Queues three inspections offline, and dismisses the reminder of the first. */
+async function createBacklogFixture() {
+  const fixture = await createFixture('creator');
+  const { phone, target, takeTitlesAfter } = fixture;
+  phone.setAirplaneMode(true);
+  for (let index = 0; index < 3; index++) await submitInspection(phone, target);
+  phone.killApp();
+  expect(await takeTitlesAfter(2 * HOUR_MS)).toEqual(['Your work has not been sent']);
+  phone.setAirplaneMode(false);
+  return fixture;
+}
+
+test('shows no reminder for work that a slow background run is sending', async () => {
+  const { phone, takeTitlesAfter } = await createBacklogFixture();
+  const shown = [];
+  phone.interceptRequest = async (request, forward) => {
+    await clock.waitForDelay(1000);
+    shown.push(...phone.notifications.takeShown());
+    return forward(request);
+  };
+
+  await Promise.all([phone.wakeApp(), clock.advanceTime(MINUTE_MS)]);
+
+  expect([shown, await takeTitlesAfter(2 * HOUR_MS)]).toEqual([[], []]);
+});
+
+test('reminds again when the open app sends only a part of the work', async () => {
+  const { phone, takeTitlesAfter } = await createBacklogFixture();
+  let uploadCount = 0;
+  phone.interceptRequest = (request, forward) => {
+    if (request.method === 'PUT' && request.url.includes('/inspections/')) uploadCount++;
+    return uploadCount > 2 ? throwNetworkError() : forward(request);
+  };
+
+  await phone.launchApp();
+  expect(await takeTitlesAfter(MINUTE_MS)).toEqual([]);
+  phone.killApp();
+
+  expect(await takeTitlesAfter(HOUR_MS)).toEqual(['Your work has not been sent']);
+  await phone.wakeApp();
+  expect(await takeTitlesAfter(HOUR_MS)).toEqual([]);
+});
+
+test('drops the reminder of sent work while the cache is being rebuilt', async () => {
+  const { phone, target, takeTitlesAfter } = await createFixture('creator');
+  let pullCount = 0;
+  phone.interceptRequest = (request, forward) => {
+    if (!request.url.includes('/sync/changes')) return forward(request);
+    return pullCount++ === 0 ? createErrorResponse(410, 'cursor_expired') : throwNetworkError();
+  };
+  await phone.getSync().syncNow();
+  expect(phone.getSync().isDownloadComplete).toBe(false);
+
+  await submitInspection(phone, target);
+  await clock.advanceTime(MINUTE_MS);
+  phone.killApp();
+
+  expect(await takeTitlesAfter(2 * HOUR_MS)).toEqual([]);
 });
 
 test('says at once when a background run is refused', async () => {

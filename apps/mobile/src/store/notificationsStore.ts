@@ -60,9 +60,9 @@ export function createNotificationsStore(
       channelName: i18n.t('phone.notifications.channelName'),
       isGranted: permission === 'granted',
       showsElapsed: hasBaseline && !isForeground.getValue(),
+      isCacheRebuilding: hasBaseline && !isDownloadComplete,
     };
-    // While the cache is rebuilt, an absent work order may still be the user's.
-    if (isDownloadComplete || !hasBaseline) await cancelObsoleteNotifications(planContext, plan);
+    await cancelObsoleteNotifications(planContext, plan);
     await schedulePlannedNotifications(planContext, plan);
     if (isDownloadComplete && !hasBaseline) saveSettings({ hasBaseline: true });
   }

@@ -2,7 +2,7 @@ import { getAppLinkPath, getAppSchemeUrl } from '@tallywalk/core';
 import type { NotificationRecord } from '../../database/notificationRecord';
 import type { Table } from '../../database/recordStore';
 import type { Notifications } from '../../platform/notifications';
-import type { PlannedNotification } from './notificationPlan';
+import { isWorkOrderNotificationId, type PlannedNotification } from './notificationPlan';
 
 interface PlanContext {
   notifications: Notifications;
@@ -13,16 +13,18 @@ interface PlanContext {
   isGranted: boolean;
   /** Whether to show a new notification whose time has come. If not, it is only recorded. */
   showsElapsed: boolean;
+  /** If so, a work order that the plan lacks may still be the user's. */
+  isCacheRebuilding: boolean;
 }
 
 /** Cancels each recorded notification that is no longer planned. */
 export async function cancelObsoleteNotifications(
-  { notifications, records }: PlanContext,
+  { notifications, records, isCacheRebuilding }: PlanContext,
   plan: readonly PlannedNotification[],
 ): Promise<void> {
   const plannedIds = new Set(plan.map(({ id }) => id));
   for (const id of records.getIds()) {
-    if (plannedIds.has(id)) continue;
+    if (plannedIds.has(id) || (isCacheRebuilding && isWorkOrderNotificationId(id))) continue;
     await notifications.cancelNotification(id);
     records.deleteRecord(id);
   }
@@ -35,9 +37,9 @@ export async function schedulePlannedNotifications(
 ): Promise<void> {
   const { notifications, records, serverUrl, channelName, nowMs, isGranted } = context;
   const scheduledIds = new Set<string | undefined>();
-  for (const { id, timeMs, title, body, target, supersededById } of plan) {
+  for (const { id, timeMs, minDelayMs = 0, title, body, target, supersededById } of plan) {
     const record = records.getRecord(id);
-    const delayMs = Math.max(timeMs - nowMs, 0);
+    const delayMs = Math.max(timeMs - nowMs, record ? 0 : minDelayMs);
     const isUnchanged = record?.timeMs === timeMs && record.title === title && record.body === body;
     if (delayMs > 0 ? isUnchanged || !isGranted : record) continue;
     if (delayMs > 0 || (isGranted && context.showsElapsed && !scheduledIds.has(supersededById))) {

@@ -3,6 +3,7 @@ import {
   formatOrderNumber,
   HOUR_MS,
   type I18n,
+  MINUTE_MS,
   type WorkOrder,
 } from '@tallywalk/core';
 import partition from 'lodash/partition.js';
@@ -10,6 +11,8 @@ import type { SyncItem } from '../../database/syncItem';
 import { getHeadItems, isRefused } from '../sync/retryPolicy';
 
 const UNSENT_DELAY_MS = HOUR_MS;
+/** Each record of a backlog is the oldest in turn. A run that sends it within this time shows nothing. */
+const MIN_UNSENT_DELAY_MS = 15 * MINUTE_MS;
 const DUE_LEAD_TIME_MS = HOUR_MS;
 /** iOS keeps 64 scheduled notifications. */
 const MAX_DUE_REMINDER_COUNT = 60;
@@ -19,6 +22,8 @@ export interface PlannedNotification {
   id: string;
   /** On the server's clock. */
   timeMs: number;
+  /** The least delay from when it is first scheduled, also where `timeMs` has passed. */
+  minDelayMs?: number;
   title: string;
   /** Never has a note or a description, because a locked phone shows it. */
   body: string;
@@ -49,11 +54,13 @@ export function planUnsentReminders(
       target:
         kind === 'unsent' && count === 0 ? { route: entity, id: entityId } : { route: 'sync' },
     };
-    if (kind === 'unsent') return [reminder];
+    if (kind === 'unsent') return [{ ...reminder, minDelayMs: MIN_UNSENT_DELAY_MS }];
     const refusal = { ...reminder, id: `refusal.${id}`, timeMs: 0 };
     return [refusal, { ...reminder, supersededById: refusal.id }];
   });
 }
+
+export const isWorkOrderNotificationId = (id: string) => /^(assigned|due)\./.test(id);
 
 /** `openOrders` are the user's own, soonest due first. */
 export function planWorkOrderNotifications(
