@@ -75,7 +75,6 @@ test('goes to an unrated item far into 500 items with mixed heights', async ({
 }) => {
   const phone = await startMixedRun(openPhone, organisation, 500);
   await getButton(phone, 'Full marks for 500 left').tap();
-  await phone.mouse.move(6, 400);
 
   // Each step ends above the previous one, so the cleared item is the first unrated.
   for (const scrollStepPx of [200_000, -15_000, -25_000]) {
@@ -88,8 +87,14 @@ test('goes to an unrated item far into 500 items with mixed heights', async ({
       );
     const previousNumber = parseInt(await readCentreHeading());
     let itemNumber;
-    await phone.mouse.wheel(0, scrollStepPx);
+    const list = await headings.first().evaluateHandle((element) => {
+      while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
+      return element;
+    });
+    const scrollTop = (await list.evaluate((element) => element.scrollTop)) + scrollStepPx;
     await expect(async () => {
+      // Repeated, because the list realigns itself until its jump to an item has settled.
+      await list.evaluate((element, top) => element.scroll({ top }), scrollTop);
       itemNumber = parseInt(await readCentreHeading());
       expect(Math.abs(itemNumber - previousNumber)).toBeGreaterThan(50);
     }).toPass();

@@ -19,12 +19,15 @@ export function CardList<Row>(listProps: FlashListProps<Row> & { ref?: Ref<Flash
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
       drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={CardSeparator}
       maintainVisibleContentPosition={NO_ANCHORING}
       contentContainerStyle={styles.content}
       {...listProps}
+      onScrollBeginDrag={(event) => {
+        Keyboard.dismiss();
+        listProps.onScrollBeginDrag?.(event);
+      }}
     />
   );
 }

@@ -49,6 +49,7 @@ export function ItemList({ draft, selection, showsMissing, bottomInset }: ItemLi
       {...focusProps}
       data={selection.rows}
       onLoad={initialScroll.onLoad}
+      onScrollBeginDrag={initialScroll.onScrollBeginDrag}
       onCommitLayoutEffect={initialScroll.onCommitLayoutEffect}
       onScroll={(event) => {
         focusProps.onScroll(event);

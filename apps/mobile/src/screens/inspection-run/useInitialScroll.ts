@@ -40,6 +40,7 @@ export function useInitialScroll<Row>(listRef: RefObject<FlashListRef<Row> | nul
     isAtIndex,
     onLoad: () => void scrollToRow(),
     onScroll: () => setIsAtIndex(true),
+    onScrollBeginDrag: () => void (isSettledRef.current = true),
     onCommitLayoutEffect: realignRow,
   };
 }
