@@ -42,16 +42,21 @@
   grid(columns: (width,) * tiles.len(), gutter: 6pt, ..tiles.map(render-tile.with(height: height)))
 })
 
+// A review has thousands of cells, and most need none of the work of `render-user-text`.
+#let plain-line = regex("^[!-ɏ]{1,23}( [!-ɏ]{1,23})*$")
+#let render-cell-text(value) = if value.contains(plain-line) { value } else { render-user-text(value) }
+
 // The first `text-column-count` columns hold users' text. The others hold figures.
 #let render-table(source, columns, text-column-count: 1, padding: 3pt, is-titled: false) = {
   let render-cell(index, value, is-subtotal) = {
+    if type(value) == str and index >= text-column-count and not is-subtotal { return value }
     let cell = if type(value) == str { (text: value) } else { value }
     let detail = cell.at("detail", default: "")
     table.cell(colspan: cell.at("columnSpan", default: 1), fill: if is-subtotal { palette.card }, breakable: false, {
       text(
         fill: palette.at(cell.at("tone", default: "text")),
         weight: if is-subtotal or (index == 0 and not is-titled) { "semibold" } else { "regular" },
-        if index < text-column-count { render-user-text(cell.text) } else { cell.text },
+        if index < text-column-count { render-cell-text(cell.text) } else { cell.text },
       )
       if detail != "" { text(size: 8pt, fill: palette.mutedText, render-user-text(detail)) }
     })
@@ -80,7 +85,7 @@
   render-table((..data.siteTable, rows: rows), (1fr, ..figure-widths))
 }
 
-#let render-fault-table(source) = render-table(source, (3fr, 2fr, 66pt, 104pt), text-column-count: 4)
+#let render-fault-table(source) = render-table(source, (6fr, 5fr, 66pt, 98pt), text-column-count: 4)
 
 // A photo is shown whole, because a crop could hide the fault.
 #let render-fix-photo(photo) = block(..photo-size, radius: 7pt, clip: true, fill: palette.primaryTint, {

@@ -12,7 +12,7 @@ import {
   createSiteTable,
   describeCause,
 } from './reviewTables';
-import { abbreviateText, countEndedPeriods, formatLocation } from './reviewText';
+import { countEndedPeriods, formatLocation } from './reviewText';
 
 /** The first page has room for this many. */
 const OVERVIEW_SITE_COUNT = 4;

@@ -118,8 +118,8 @@ export const review: Translation<typeof english.review> = {
   },
   omissions: {
     running: 'El período aún no termina.',
-    areas_one: 'No se inspeccionó {{count, number}} área.',
-    areas_other: 'No se inspeccionaron {{count, number}} áreas.',
+    areas_one: 'Quedó {{count, number}} área sin inspeccionar.',
+    areas_other: 'Quedaron {{count, number}} áreas sin inspeccionar.',
     skippedArea: 'Queda fuera {{location}}, que promedió {{score}} el período anterior.',
     noneVoided: 'No se anuló ninguna inspección.',
     voided_one: 'Se anuló {{count, number}} inspección.',
