@@ -98,7 +98,10 @@ function registerLinkRoutes(app: App, context: AppContext): void {
         tags,
         summary: 'Download the inspection of a score e-mail as a PDF',
         params: tokenParamsSchema,
-        response: createFileResponseSchema('application/pdf'),
+        response: {
+          ...createFileResponseSchema('application/pdf'),
+          410: createFileResponseSchema('text/html')[200],
+        },
       },
     },
     async (request, reply) => {
