@@ -31,3 +31,6 @@ export interface AppContext {
   logger: Logger;
   settings: Pick<Settings, 'publicUrl' | 'trustedProxies' | 'iosAppId' | 'androidApp'>;
 }
+
+/** What a query or a write needs. The admin commands have no more. */
+export type DatabaseContext = Pick<AppContext, 'db' | 'clock'>;

@@ -1,11 +1,9 @@
 import { parseArgs, type ParseArgsConfig } from 'node:util';
-import type { AppContext } from '../context';
+import type { DatabaseContext } from '../context';
 import { ConfigurationError } from '../settings';
 
 /** Validates the arguments, and returns the action. The action's result is printed. */
-export type Command = (
-  args: string[],
-) => Promise<(context: Pick<AppContext, 'db' | 'clock'>) => Promise<string>>;
+export type Command = (args: string[]) => Promise<(context: DatabaseContext) => Promise<string>>;
 
 export function parseOptions<const Options extends ParseArgsConfig['options']>(
   args: string[],

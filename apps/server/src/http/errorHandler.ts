@@ -3,6 +3,7 @@ import type { Socket } from 'node:net';
 import { Writable } from 'node:stream';
 import { ApiError, type ErrorReply } from '@tallywalk/core';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
 import { isDatabaseOutage } from '../db/errors';
 import { parseFieldIssue } from '../fieldIssues';
 
@@ -18,6 +19,18 @@ export function createValidationError(issues: { path: string; message: string }[
     .map(({ path, message }) => parseFieldIssue(path, message));
   const [{ path, message } = { path: '', message: 'Invalid input' }] = details;
   return new ApiError('validation_failed', path ? `${path}: ${message}` : message, details);
+}
+
+/** Throws `validation_failed` unless `input` fits `schema`, as a route's own schema does. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw createValidationError(
+    result.error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
+  );
 }
 
 export function createPayloadTooLargeError(subject: string, maxByteCount: number): ApiError {

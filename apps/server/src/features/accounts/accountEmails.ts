@@ -5,8 +5,9 @@ import { createReaderI18n, type ServerI18n } from '../../i18n';
 import { renderEmail, type EmailBlock } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { getOrganisation } from '../setup/setupQueries';
+import { findUserRecipient } from '../users/userRecipients';
 import { createPasswordLink, LINK_LIFETIMES_MS, type PasswordLinkKind } from './passwordTokens';
-import { getUserRow, type UserRow } from '../users/userQueries';
+import type { UserRow } from '../users/userQueries';
 
 function getAccountEmailText(
   { t }: ServerI18n,
@@ -61,12 +62,12 @@ function buildSignInBlocks(
 
 async function renderAccountEmail(
   context: AppContext,
-  { orgId, userId, recipientEmail }: EmailDeliveryRow,
+  delivery: EmailDeliveryRow,
   kind: PasswordLinkKind,
 ): ReturnType<EmailRenderer> {
-  if (userId === null) return 'obsolete';
-  const user = await getUserRow(context.db, { orgId, id: userId });
-  if (user.deactivatedAt !== null) return 'user_deactivated';
+  const { orgId, recipientEmail } = delivery;
+  const user = await findUserRecipient(context.db, delivery);
+  if (typeof user === 'string') return user;
   if (user.email !== recipientEmail) return 'address_changed';
   if (kind === 'invitation' && user.passwordHash !== null) return 'obsolete';
 

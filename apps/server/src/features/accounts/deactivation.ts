@@ -1,5 +1,4 @@
-import { ApiError, type DeactivationQuery } from '@tallywalk/core';
-import { createStaffScope } from '../../access/accessScope';
+import type { DeactivationQuery } from '@tallywalk/core';
 import type { Clock } from '../../clock';
 import type { Change } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
@@ -8,17 +7,11 @@ import { revokeUserSessions } from '../auth/sessions';
 import { replaceDefaultAssignee } from '../setup/requestSettings';
 import { removeSiteRecipient } from '../setup/siteRecipients';
 import { reassignWorkOrders, reportRemainingWorkOrders } from '../work-orders/handOverWorkOrders';
-import { listUsers, type UserRow } from '../users/userQueries';
+import { assertActiveStaff, type UserRow } from '../users/userQueries';
 
 export interface DeactivationOptions extends DeactivationQuery {
   /** The admin who makes the call. */
   sender: AuthenticatedUser;
-}
-
-async function assertActiveAssignee(transaction: Transaction, orgId: string, id: string) {
-  const [assignee] = await listUsers(transaction, createStaffScope(orgId), [id]);
-  if (assignee?.active) return;
-  throw new ApiError('unknown_reference', `reassignToId must name an active user, got ${id}`);
 }
 
 /**
@@ -39,7 +32,7 @@ export async function applyDeactivation(
 
   if (options?.reassignToId) {
     const { reassignToId: assigneeId, sender } = options;
-    await assertActiveAssignee(transaction, row.orgId, assigneeId);
+    await assertActiveStaff(transaction, { orgId: row.orgId, id: assigneeId }, 'reassignToId');
     changes.push(...(await replaceDefaultAssignee(transaction, row, assigneeId)));
     changes.push(...(await reassignWorkOrders(transaction, clock, row, { assigneeId, sender })));
   }

@@ -1,7 +1,7 @@
 import { ApiError, DAY_MS, HOUR_MS } from '@tallywalk/core';
 import { and, eq, gt, isNull, lte } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { AppContext, DatabaseContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { organisations, passwordTokens, users } from '../../db/schema';
 import { hashPassword } from '../auth/passwords';
@@ -72,7 +72,7 @@ export async function getPasswordTokenOwner({ db, clock }: TokenContext, token: 
 
 /** Sets the password of the token's owner, and revokes all of their links and sessions. */
 export async function redeemPasswordToken(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   { token, password }: { token: string; password: string },
 ): Promise<void> {
   const owner = await getPasswordTokenOwner({ db, clock }, token);

@@ -2,12 +2,11 @@ import { createReaderI18n } from '../../i18n';
 import { getOrganisation } from '../setup/setupQueries';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
-import { getUserRow } from '../users/userQueries';
+import { findUserRecipient } from '../users/userRecipients';
 
 export const renderTestEmail: EmailRenderer = async ({ db, settings }, delivery) => {
-  if (delivery.userId === null) return 'obsolete';
-  const user = await getUserRow(db, { orgId: delivery.orgId, id: delivery.userId });
-  if (user.deactivatedAt !== null) return 'user_deactivated';
+  const user = await findUserRecipient(db, delivery);
+  if (typeof user === 'string') return user;
 
   const organisation = await getOrganisation(db, delivery.orgId);
   const i18n = createReaderI18n(organisation, { readerLocale: user.locale });

@@ -1,9 +1,11 @@
 import { ApiError, hasPermission, isStaff, type User } from '@tallywalk/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
 import type { AccessScope } from '../../access/accessScope';
 import { getGraceCutoff } from '../../access/siteRevocations';
 import { clampTimestamp, getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
+import { matchKey } from '../../db/conditions';
 import { accessTokens, sessions, users } from '../../db/schema';
 import { hashToken } from './tokens';
 
@@ -17,25 +19,12 @@ export interface AuthenticatedUser extends Omit<User, 'orgId'>, AccessScope {
 }
 
 export const accountColumns = {
-  id: users.id,
-  orgId: users.orgId,
-  name: users.name,
-  email: users.email,
-  username: users.username,
-  role: users.role,
-  hasAllSites: users.hasAllSites,
-  siteIds: users.siteIds,
-  locale: users.locale,
-  deactivatedAt: users.deactivatedAt,
-  inspectorRoleEndedAt: users.inspectorRoleEndedAt,
-  staffRoleEndedAt: users.staffRoleEndedAt,
+  ...pick(users, 'id', 'orgId', 'name', 'email', 'username', 'role', 'hasAllSites', 'siteIds'),
+  ...pick(users, 'locale', 'deactivatedAt', 'inspectorRoleEndedAt', 'staffRoleEndedAt'),
 };
 type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns>;
 
-export const SESSION_USER_JOIN = and(
-  eq(users.orgId, sessions.orgId),
-  eq(users.id, sessions.userId),
-);
+export const SESSION_USER_JOIN = matchKey(users, sessions.orgId, sessions.userId);
 
 function getInspectionRightEnd(account: Account, graceCutoff: string): string | undefined {
   const { role, deactivatedAt, inspectorRoleEndedAt: roleEndedAt } = account;

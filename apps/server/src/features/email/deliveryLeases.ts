@@ -1,6 +1,6 @@
 import { and, eq, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Database } from '../../db/database';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
@@ -31,7 +31,7 @@ function matchLease({ leaseId }: EmailDeliveryRow): SQL {
 
 /** Leases the first due delivery. No transaction or connection is held while it is being sent. */
 export async function claimDelivery(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   { leaseDurationMs, isUrgentOnly, skipsExpiredLeases }: ClaimOptions,
 ): Promise<EmailDeliveryRow | undefined> {
   const { id, queueRank, nextAttemptAt, leaseExpiresAt } = emailDeliveries;

@@ -17,8 +17,9 @@ import union from 'lodash/union.js';
 import { createStaffScope, type AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { AppContext, DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
+import { matchKey } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { listUsers } from '../users/userQueries';
 import { escalationRules, organisations, sites, workOrders } from '../../db/schema';
@@ -29,11 +30,10 @@ import { ACTIVE_CONDITION } from '../work-orders/workOrderQueries';
 /** Bounds how long a transaction holds order rows and the organisation's change counter. */
 const BATCH_SIZE = 200;
 
-type JobContext = Pick<AppContext, 'db' | 'clock'>;
 type Candidate = Pick<WorkOrder, 'id' | 'status' | 'priority' | 'dueAt' | 'escalationLevel'>;
 type LockedOrder = Awaited<ReturnType<typeof lockCandidates>>[number]['order'];
 
-const SITE_JOIN = and(eq(sites.orgId, workOrders.orgId), eq(sites.id, workOrders.siteId));
+const SITE_JOIN = matchKey(sites, workOrders.orgId, workOrders.siteId);
 const ORGANISATION_JOIN = eq(organisations.id, workOrders.orgId);
 
 function findDueEscalation(order: Candidate, serviceLevel: ServiceLevel, now: string) {
@@ -152,7 +152,7 @@ function buildEscalation(order: LockedOrder, next: NextEscalation, users: User[]
 
 /** Writes the levels, their events and their e-mails in one transaction. Returns the count. */
 function escalateBatch(
-  { db, clock }: JobContext,
+  { db, clock }: DatabaseContext,
   orgId: string,
   candidates: Candidate[],
 ): Promise<number> {
@@ -194,7 +194,7 @@ function escalateBatch(
 }
 
 /** Raises each order that is past its next level by one level, and returns their count. */
-export async function runEscalations(context: JobContext): Promise<number> {
+export async function runEscalations(context: DatabaseContext): Promise<number> {
   const candidates = await findCandidates(context.db, getTimestamp(context.clock));
   let escalatedCount = 0;
   for (const [orgId, orgCandidates] of Object.entries(groupBy(candidates, 'orgId'))) {

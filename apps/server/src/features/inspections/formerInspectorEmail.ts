@@ -1,6 +1,6 @@
 import { formatResult, formatScore } from '@tallywalk/core';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { findAdminRecipient } from '../users/adminRecipients';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { findAdminRecipient } from '../users/userRecipients';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { listInspectionSummaries } from './inspectionQueries';

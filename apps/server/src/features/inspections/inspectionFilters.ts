@@ -1,8 +1,9 @@
-import { addDays, getDayStartMs, type InspectionFilter } from '@tallywalk/core';
-import { and, arrayContains, eq, gte, lt, type SQL } from 'drizzle-orm';
+import type { InspectionFilter } from '@tallywalk/core';
+import { and, arrayContains, eq, type SQL } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
-import { matchClient } from '../../access/clientCondition';
+import { matchClient } from '../../access/siteFilter';
 import { matchRecords, NOT_VOIDED_CONDITION } from '../../access/scopeConditions';
+import { matchDays } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
 import { getOrganisation } from '../setup/setupQueries';
@@ -19,11 +20,9 @@ export async function loadReportScope(db: Queryable, scope: AccessScope): Promis
 }
 
 export function matchFilter(filter: InspectionFilter, timeZone: string): SQL | undefined {
-  const { from, to, band, failingItemId } = filter;
-  const getDayStart = (date: string) => new Date(getDayStartMs(date, timeZone)).toISOString();
+  const { band, failingItemId } = filter;
   return and(
-    from ? gte(inspections.submittedAt, getDayStart(from)) : undefined,
-    to ? lt(inspections.submittedAt, getDayStart(addDays(to, 1))) : undefined,
+    matchDays(inspections.submittedAt, filter, timeZone),
     ...ID_FILTER_NAMES.map((name) =>
       filter[name] ? eq(inspections[name], filter[name]) : undefined,
     ),

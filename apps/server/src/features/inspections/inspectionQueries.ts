@@ -7,6 +7,7 @@ import {
   type InspectionSummary,
 } from '@tallywalk/core';
 import { and, eq, sql } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import type { AccessScope } from '../../access/accessScope';
@@ -24,25 +25,10 @@ export const TEMPLATE_VERSION_JOIN = and(
 );
 
 export const summaryColumns = {
-  id: inspections.id,
-  orgId: inspections.orgId,
-  siteId: inspections.siteId,
-  areaId: inspections.areaId,
-  templateId: inspections.templateId,
-  templateVersion: inspections.templateVersion,
-  inspectorId: inspections.inspectorId,
-  startedAt: inspections.startedAt,
-  submittedAt: inspections.submittedAt,
-  receivedAt: inspections.receivedAt,
-  scoreTenths: inspections.scoreTenths,
-  passed: inspections.passed,
-  failedCriticalItemIds: inspections.failedCriticalItemIds,
-  isPartial: inspections.isPartial,
-  isScoreWithheld: inspections.isScoreWithheld,
-  isInternal: inspections.isInternal,
-  voidedAt: inspections.voidedAt,
-  voidedById: inspections.voidedById,
-  voidReason: inspections.voidReason,
+  ...pick(inspections, 'id', 'orgId', 'siteId', 'areaId', 'templateId', 'templateVersion'),
+  ...pick(inspections, 'inspectorId', 'startedAt', 'submittedAt', 'receivedAt'),
+  ...pick(inspections, 'scoreTenths', 'passed', 'failedCriticalItemIds', 'isPartial'),
+  ...pick(inspections, 'isScoreWithheld', 'isInternal', 'voidedAt', 'voidedById', 'voidReason'),
   // Drizzle omits table names in a single-table select, so the subquery spells them out.
   // An address has at most one pending or failed delivery of a score, and that is its latest.
   recipients: sql<Recipients>`(

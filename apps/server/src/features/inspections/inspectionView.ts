@@ -11,6 +11,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import { createRecipientScope, type AccessScope } from '../../access/accessScope';
 import { RELEASED_CONDITION } from '../../access/scopeConditions';
+import { matchKey } from '../../db/conditions';
 import type { Database } from '../../db/database';
 import {
   areas,
@@ -68,10 +69,10 @@ function prepareViewStatement(db: Database) {
     })
     .from(inspections)
     .innerJoin(organisations, eq(organisations.id, orgId))
-    .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, inspections.siteId)))
-    .innerJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, inspections.areaId)))
-    .innerJoin(users, and(eq(users.orgId, orgId), eq(users.id, inspections.inspectorId)))
-    .innerJoin(templates, and(eq(templates.orgId, orgId), eq(templates.id, inspections.templateId)))
+    .innerJoin(sites, matchKey(sites, orgId, inspections.siteId))
+    .innerJoin(areas, matchKey(areas, orgId, inspections.areaId))
+    .innerJoin(users, matchKey(users, orgId, inspections.inspectorId))
+    .innerJoin(templates, matchKey(templates, orgId, inspections.templateId))
     .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
     .where(and(eq(inspections.orgId, orgId), eq(inspections.id, sql.placeholder('inspectionId'))))
     .prepare('select_inspection_view');

@@ -12,7 +12,7 @@ import pLimit from 'p-limit';
 import { createOrganisationScope } from '../../access/accessScope';
 import { loadUploadScope } from '../../access/siteRevocations';
 import { clampTimestamp, getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { emitAfterCommit } from '../../db/commitEvents';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { assertPhotosAttachable } from '../photos/photoAccess';
@@ -41,7 +41,7 @@ function listPendingRecipients(emails: string[]): Inspection['recipients'] {
 }
 
 /** Returns a function that scores and stores an inspection once, however often it is sent. */
-export function createInspectionWriter({ db, clock }: Pick<AppContext, 'db' | 'clock'>) {
+export function createInspectionWriter({ db, clock }: DatabaseContext) {
   const getTemplateVersion = createTemplateVersionCache(db);
   const insertInspection = prepareInsertStatement(db);
   const getWriteLimiter = memoize((_orgId: string) =>

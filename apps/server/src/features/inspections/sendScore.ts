@@ -1,6 +1,6 @@
 import { ApiError, canSendScore } from '@tallywalk/core';
 import { matchRecords } from '../../access/scopeConditions';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { inspections } from '../../db/schema';
 import type { AuthenticatedUser } from '../auth/authenticator';
@@ -8,7 +8,7 @@ import { queueScoreForRecipients } from '../email/scoreDeliveries';
 
 /** E-mails a stored inspection's score to its site's current recipients. Returns the queued count. */
 export function sendScore(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   user: AuthenticatedUser,
   id: string,
 ): Promise<number> {

@@ -3,7 +3,7 @@ import { and } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords, NOT_VOIDED_CONDITION } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { inspections } from '../../db/schema';
 import { getInspection } from './inspectionQueries';
@@ -11,7 +11,7 @@ import { withdrawScore } from './voidNotice';
 
 /** A repeated call changes nothing, so the first author and reason stay. */
 export async function voidInspection(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   user: AccessScope,
   id: string,
   voidReason: string,

@@ -1,6 +1,10 @@
 import { ApiError, LIMITS, photoFieldsSchema } from '@tallywalk/core';
 import type { FastifyRequest } from 'fastify';
-import { createPayloadTooLargeError, createValidationError } from '../../http/errorHandler';
+import {
+  createPayloadTooLargeError,
+  createValidationError,
+  parseInput,
+} from '../../http/errorHandler';
 import type { PhotoUpload } from './photoWriter';
 import { createUploadFile, type UploadFile } from './uploadFile';
 
@@ -60,12 +64,7 @@ export async function receivePhotoForm<Result>(
   try {
     const { sha256, takenAt } = await readParts(request, file);
     if (!sha256) throw createValidationError([{ path: 'file', message: 'The part is required' }]);
-    const { data: fields, error } = photoFieldsSchema.safeParse({ takenAt });
-    if (error) {
-      throw createValidationError(
-        error.issues.map(({ message }) => ({ path: 'takenAt', message })),
-      );
-    }
+    const fields = parseInput(photoFieldsSchema, { takenAt });
     return await handleForm({ sha256, readBytes: file.readBytes, takenAt: fields.takenAt });
   } finally {
     await file.close();

@@ -1,6 +1,6 @@
 import { ApiError } from '@tallywalk/core';
 import { clampTimestamp, getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { photos } from '../../db/schema';
 import { createFairQueue } from '../../fairQueue';
 import type { AuthenticatedUser } from '../auth/authenticator';
@@ -33,7 +33,7 @@ function assertIsResend({ id, sha256 }: PhotoUpload, storedSha256: string | unde
  * Returns a function that stores a photo once, however often it is sent. Photos that need no
  * encoding, small ones and large ones have separate queues, in each of which users take turns.
  */
-export function createPhotoWriter({ db, clock }: Pick<AppContext, 'db' | 'clock'>) {
+export function createPhotoWriter({ db, clock }: DatabaseContext) {
   const runCheck = createFairQueue({ concurrency: MAX_CONCURRENT_CHECK_COUNT });
   const runSmallEncoding = createFairQueue({ concurrency: MAX_CONCURRENT_ENCODING_COUNT });
   const runLargeEncoding = createFairQueue({ concurrency: 1 });

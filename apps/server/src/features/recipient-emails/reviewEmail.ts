@@ -8,6 +8,7 @@ import type { EmailRenderer } from '../email/outbox';
 import { findRecipientLocale } from '../email/recipientLocale';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { createRecipientLinks } from '../inspections/recipientLinks';
+import { TOTALS } from '../reports/reportQueries';
 import { renderReviewPdf } from '../review/reviewPdf';
 import { getOrganisation } from '../setup/setupQueries';
 import { buildSiteList, buildTotalsBanner, formatLocation, type SiteTotals } from './figureBlocks';
@@ -15,8 +16,7 @@ import { listReviewedSites } from './reviewQueue';
 
 async function loadSiteTotals(db: Queryable, scope: ReportScope, range: DateRange) {
   const { rows } = await db.execute<SiteTotals>(sql`
-    select sites.name, count(*)::int as "inspectionCount", sum(score_tenths)::float8 as "scoreTenthsSum",
-      (count(*) filter (where passed))::int as "passedCount"
+    select sites.name, ${TOTALS}
     from inspections join sites on (sites.org_id, sites.id) = (inspections.org_id, site_id)
     where ${matchInspections(scope, range)}
     group by sites.org_id, sites.id`);

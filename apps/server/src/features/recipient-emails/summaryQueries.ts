@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import { NOT_VOIDED_CONDITION, RELEASED_CONDITION } from '../../access/scopeConditions';
+import { matchKey } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { areas, inspections, sites, summaryEntries, templates } from '../../db/schema';
 import { selectSkipReason } from '../email/recipientState';
@@ -27,13 +28,10 @@ export function listSummaryRows(db: Queryable, deliveryId: string) {
       failingLabels: FAILING_LABELS,
     })
     .from(summaryEntries)
-    .innerJoin(
-      inspections,
-      and(eq(inspections.orgId, orgId), eq(inspections.id, summaryEntries.inspectionId)),
-    )
-    .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, inspections.siteId)))
-    .innerJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, inspections.areaId)))
-    .innerJoin(templates, and(eq(templates.orgId, orgId), eq(templates.id, inspections.templateId)))
+    .innerJoin(inspections, matchKey(inspections, orgId, summaryEntries.inspectionId))
+    .innerJoin(sites, matchKey(sites, orgId, inspections.siteId))
+    .innerJoin(areas, matchKey(areas, orgId, inspections.areaId))
+    .innerJoin(templates, matchKey(templates, orgId, inspections.templateId))
     .where(
       and(
         eq(summaryEntries.deliveryId, deliveryId),

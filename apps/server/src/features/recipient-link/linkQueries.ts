@@ -2,7 +2,8 @@ import { DAY_MS, RECIPIENT_LINK_DAY_COUNT } from '@tallywalk/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { RELEASED_CONDITION } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
+import { matchKey } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import {
   emailDeliveries,
@@ -23,7 +24,7 @@ interface LinkTarget {
 
 /** Finds nothing for a token that is unknown, expired, or whose recipient has left the site. */
 export async function findLinkTarget(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   token: string,
 ): Promise<LinkTarget | undefined> {
   const [target] = await db
@@ -45,7 +46,7 @@ export async function findLinkTarget(
         ),
       ),
     )
-    .innerJoin(sites, and(eq(sites.orgId, inspections.orgId), eq(sites.id, inspections.siteId)))
+    .innerJoin(sites, matchKey(sites, inspections.orgId, inspections.siteId))
     .where(
       and(
         eq(emailLinkTokens.tokenHash, hashToken(token)),

@@ -4,9 +4,9 @@ import {
   type ReadingsQuery,
   type ReadingsReply,
 } from '@tallywalk/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { areas, inspections, templateVersions } from '../../db/schema';
+import { inspections, templateVersions } from '../../db/schema';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { TEMPLATE_VERSION_JOIN } from '../inspections/inspectionQueries';
 
@@ -18,11 +18,6 @@ const NUMBER_ITEMS_PATH = sql`'$[*] ? (@.type == "number")'`;
 function loadInspectionsWithReadings(db: Queryable, scope: ReportScope, query: ReadingsQuery) {
   const { results } = inspections;
   const { items, passThreshold } = templateVersions;
-  // The site narrows the scan, since no index starts with the area.
-  const siteId = db
-    .select({ siteId: areas.siteId })
-    .from(areas)
-    .where(and(eq(areas.orgId, scope.orgId), eq(areas.id, query.areaId)));
   return db
     .select({
       inspectionId: inspections.id,
@@ -34,13 +29,7 @@ function loadInspectionsWithReadings(db: Queryable, scope: ReportScope, query: R
     })
     .from(inspections)
     .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
-    .where(
-      and(
-        matchInspections(scope, query),
-        eq(inspections.siteId, siteId),
-        sql`${results} @? ${READINGS_PATH}`,
-      ),
-    )
+    .where(and(matchInspections(scope, query), sql`${results} @? ${READINGS_PATH}`))
     .orderBy(desc(inspections.submittedAt), desc(inspections.id))
     .limit(MAX_INSPECTION_COUNT + 1);
 }

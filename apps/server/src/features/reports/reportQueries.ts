@@ -18,8 +18,7 @@ import {
 import { and, desc, eq, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
-import { matchClient } from '../../access/clientCondition';
-import { matchSites } from '../../access/scopeConditions';
+import { matchSiteFilter } from '../../access/siteFilter';
 import type { Database, Queryable } from '../../db/database';
 import { areas, inspections, sites } from '../../db/schema';
 import { selectEpochDay } from '../inspections/epochDay';
@@ -80,17 +79,8 @@ async function loadPreviousTotals(db: Queryable, scope: ReportScope, query: Repo
   return rows;
 }
 
-async function loadReportAreas(
-  db: Queryable,
-  scope: ReportScope,
-  { siteId, clientName }: ReportQuery,
-) {
-  const condition = and(
-    eq(areas.orgId, scope.orgId),
-    matchSites(scope, areas.siteId),
-    siteId ? eq(areas.siteId, siteId) : undefined,
-    matchClient(areas, clientName),
-  );
+async function loadReportAreas(db: Queryable, scope: ReportScope, query: ReportQuery) {
+  const condition = matchSiteFilter(areas, scope, query);
   const { rows } = await db.execute<Pick<Area, 'id' | 'siteId' | 'typeName' | 'archived'>>(sql`
     select id, site_id as "siteId", type_name as "typeName", archived from areas where ${condition}`);
   return rows;

@@ -1,7 +1,11 @@
 import { ApiError, REQUEST_PHOTO_BYTE_COUNT } from '@tallywalk/core';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { createPayloadTooLargeError, createValidationError } from '../../http/errorHandler';
+import {
+  createPayloadTooLargeError,
+  createValidationError,
+  parseInput,
+} from '../../http/errorHandler';
 import { createUploadFile, type UploadFile } from '../photos/uploadFile';
 
 /** A photo that is too large is read to its end up to this size, for the fields that follow it. */
@@ -70,11 +74,7 @@ export async function receiveRequestForm<Schema extends z.ZodType, Result>(
   const file = await createUploadFile();
   try {
     const photo = await readParts(request, file, fields);
-    const result = schema.safeParse(fields);
-    if (result.success) return await handleForm(result.data, photo);
-    throw createValidationError(
-      result.error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
-    );
+    return await handleForm(parseInput(schema, fields), photo);
   } finally {
     await file.close();
   }

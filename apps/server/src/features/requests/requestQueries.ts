@@ -12,10 +12,10 @@ import {
 import { and, desc, eq, gt, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import type { AccessScope } from '../../access/accessScope';
-import { matchClient } from '../../access/clientCondition';
-import { matchSites } from '../../access/scopeConditions';
+import { matchSiteFilter } from '../../access/siteFilter';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
+import { matchKey } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import {
@@ -48,7 +48,7 @@ export async function findLabel(db: Queryable, labelToken: string) {
       organisation: pick(organisations, 'locale', 'timeZone'),
     })
     .from(areas)
-    .innerJoin(sites, and(eq(sites.orgId, areas.orgId), eq(sites.id, areas.siteId)))
+    .innerJoin(sites, matchKey(sites, areas.orgId, areas.siteId))
     .innerJoin(organisations, eq(organisations.id, areas.orgId))
     .where(and(eq(areas.labelToken, labelToken), not(areas.archived), not(sites.archived)));
   return label;
@@ -71,10 +71,10 @@ async function listProgress(db: Queryable, condition: SQL | undefined, limit: nu
     })
     .from(workOrders)
     .leftJoin(requests, and(eq(requests.orgId, orgId), eq(requests.workOrderId, id)))
-    .leftJoin(users, and(eq(users.orgId, orgId), eq(users.id, requests.clientId)))
+    .leftJoin(users, matchKey(users, orgId, requests.clientId))
     .innerJoin(organisations, eq(organisations.id, orgId))
-    .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, siteId)))
-    .leftJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, areaId)))
+    .innerJoin(sites, matchKey(sites, orgId, siteId))
+    .leftJoin(areas, matchKey(areas, orgId, areaId))
     .where(condition)
     .orderBy(desc(createdAt), desc(id))
     .limit(limit);
@@ -107,15 +107,12 @@ export async function findOrderProgress(
   condition?: SQL,
 ) {
   if (workOrderId === null) return undefined;
-  const orderCondition = and(eq(workOrders.orgId, orgId), eq(workOrders.id, workOrderId));
+  const orderCondition = matchKey(workOrders, orgId, workOrderId);
   return (await listProgress(db, and(orderCondition, condition), 1))[0];
 }
 
 /** `token` is from a label's form or from the completion e-mail. It expires after the order's end. */
-export async function findLinkedProgress(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
-  token: string,
-) {
+export async function findLinkedProgress({ db, clock }: DatabaseContext, token: string) {
   const tokenHash = hashToken(token);
   const [orderKey] = await db
     .select(pick(emailDeliveries, 'orgId', 'workOrderId'))
@@ -141,16 +138,12 @@ export async function listClientRequests(
     cursor,
     limit,
     statusToken,
-    siteId,
-    clientName,
+    ...filter
   }: SiteFilter & { cursor?: string; limit: number; statusToken?: string },
 ): Promise<RequestListReply> {
   const condition = and(
-    eq(requests.orgId, scope.orgId),
+    matchSiteFilter(requests, scope, filter),
     eq(requests.clientId, scope.id),
-    matchSites(scope, requests.siteId),
-    siteId ? eq(requests.siteId, siteId) : undefined,
-    matchClient(requests, clientName),
     statusToken ? eq(requests.statusTokenHash, hashToken(statusToken)) : undefined,
     matchAfterCursor(workOrders.createdAt, workOrders.id, cursor),
   );

@@ -12,7 +12,7 @@ import {
 import { and, not } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import { matchRecords, NOT_VOIDED_CONDITION } from '../../access/scopeConditions';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { inspections, templateVersions } from '../../db/schema';
 import { matchFilter, matchInspections, type ReportScope } from '../inspections/inspectionFilters';
@@ -56,7 +56,7 @@ async function loadTrend(db: Queryable, scope: ReportScope, lastDay: string) {
 
 /** Runs the console's own queries, one at a time, so that a review leaves the pool to uploads. */
 export async function loadReviewData(
-  context: Pick<AppContext, 'db' | 'clock'>,
+  context: DatabaseContext,
   scope: ReportScope,
   range: DateRange,
 ) {

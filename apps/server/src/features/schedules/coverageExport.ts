@@ -10,7 +10,7 @@ import {
 } from '@tallywalk/core';
 import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { generateCsv } from '../exports/csvFile';
 import { defineColumns, getCells, type Cell } from '../exports/exportTable';
@@ -83,7 +83,7 @@ async function* generateRowBatches(
 
 /** Returns CSV chunks with a row for each area and period. Its columns add up to the coverage report. */
 export async function loadCoverageCsv(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   scope: ReportScope,
   query: CoverageQuery,
 ): Promise<AsyncGenerator<string>> {

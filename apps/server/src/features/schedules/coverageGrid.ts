@@ -24,7 +24,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortedIndex from 'lodash/sortedIndex.js';
 import uniq from 'lodash/uniq.js';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
@@ -78,7 +78,7 @@ async function loadRowInspections(
 ) {
   const range = getEnclosingRange(periods);
   if (!range) return [];
-  const { id, siteId, areaId, templateId, submittedAt, scoreTenths, passed } = inspections;
+  const { id, areaId, templateId, submittedAt, scoreTenths, passed } = inspections;
   const records = await db
     .select({
       id,
@@ -94,8 +94,6 @@ async function loadRowInspections(
     .where(
       and(
         matchInspections(scope, range),
-        // The sites narrow the scan, since no index starts with the area.
-        matchAnyId(siteId, uniq(rows.map(({ area }) => area.siteId))),
         matchAnyId(
           areaId,
           rows.map(({ area }) => area.id),
@@ -146,7 +144,7 @@ const getSearchText = ({ site, area }: GridRow) =>
   [site.name, area.groupName, area.name, area.code].join('\n');
 
 export async function loadCoverageGrid(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   scope: ReportScope,
   { search = '', missedOnly, offset = 0, limit, ...query }: CoverageGridQuery,
 ): Promise<CoverageGrid> {

@@ -10,9 +10,9 @@ import {
   type Schedule,
   type SchedulePeriods,
 } from '@tallywalk/core';
-import { sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import uniq from 'lodash/uniq.js';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
@@ -84,7 +84,7 @@ export async function loadSchedulePeriods(
 }
 
 export async function loadCoverage(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   scope: ReportScope,
   query: CoverageQuery,
 ): Promise<Coverage> {

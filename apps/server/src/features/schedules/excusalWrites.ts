@@ -12,7 +12,7 @@ import {
 import some from 'lodash/some.js';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { schedules } from '../../db/schema';
 import { createValidationError } from '../../http/errorHandler';
@@ -20,11 +20,9 @@ import { loadToday } from '../setup/scheduleRecords';
 import { runSetupTransaction } from '../setup/setupQueries';
 import { getSchedule } from './scheduleQueries';
 
-type Context = Pick<AppContext, 'db' | 'clock'>;
-
 /** `admin` has all sites, so the schedule that it reads has every excusal. */
 function updateExcusals(
-  { db, clock }: Context,
+  { db, clock }: DatabaseContext,
   admin: AccessScope,
   scheduleId: string,
   getExcusals: (schedule: Schedule, today: string) => Excusal[],
@@ -55,7 +53,7 @@ function findExcusalIssue(schedule: Schedule, body: ExcusalBody, today: string):
 
 /** A repeated call adds nothing. */
 export function addExcusal(
-  context: Context,
+  context: DatabaseContext,
   admin: AccessScope,
   scheduleId: string,
   body: ExcusalBody,
@@ -73,7 +71,7 @@ export function addExcusal(
 }
 
 export function removeExcusal(
-  context: Context,
+  context: DatabaseContext,
   admin: AccessScope,
   scheduleId: string,
   excusalId: string,

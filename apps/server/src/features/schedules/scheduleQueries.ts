@@ -8,7 +8,7 @@ import {
 } from '@tallywalk/core';
 import { and, lte, sql } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
@@ -26,7 +26,7 @@ export async function getSchedule(
 }
 
 export async function loadScheduleProgress(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   scope: ReportScope,
   scheduleId: string,
 ): Promise<ScheduleProgressReply> {

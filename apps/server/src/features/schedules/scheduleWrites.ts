@@ -2,7 +2,6 @@ import {
   ApiError,
   applyScheduleWrite,
   assembleCoverage,
-  createMessage,
   hasSite,
   listEndedPeriods,
   listReportedSiteIds,
@@ -17,12 +16,12 @@ import {
 import { sql } from 'drizzle-orm';
 import { createOrganisationScope, type AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Database } from '../../db/database';
 import { schedules, users } from '../../db/schema';
-import { createFieldIssue } from '../../fieldIssues';
-import { createValidationError } from '../../http/errorHandler';
+import { createUnknownReferenceError } from '../../fieldIssues';
+import { parseInput } from '../../http/errorHandler';
 import type { ReportScope } from '../inspections/inspectionFilters';
 import { assertNoLostUpdate, type Precondition } from '../setup/preconditions';
 import { listSchedules, loadScheduleSetup, loadToday } from '../setup/scheduleRecords';
@@ -41,11 +40,7 @@ function resolveScheduleWrite(
   const siteAreaIds = new Set(setup.areas.map(({ id }) => id));
   const keptAreaIds = stored?.areaIds.filter((id) => siteAreaIds.has(id));
   const areaIds = keptAreaIds?.length ? keptAreaIds : stored?.areaIds;
-  const { data, error } = scheduleBodySchema.safeParse({ ...stored, areaIds, ...write });
-  if (!error) return data;
-  throw createValidationError(
-    error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
-  );
+  return parseInput(scheduleBodySchema, { ...stored, areaIds, ...write });
 }
 
 function assertSetupReferences(scope: AccessScope, body: ScheduleBody, setup: ScheduleSetup): void {
@@ -62,17 +57,12 @@ function assertSetupReferences(scope: AccessScope, body: ScheduleBody, setup: Sc
   for (const [path, ids, records, description] of references) {
     const knownIds = new Set(records.map(({ id }) => id));
     const unknownId = ids.find((id) => !knownIds.has(id));
-    if (!unknownId) continue;
-    throw new ApiError(
-      'unknown_reference',
-      `${path} must refer to ${description}, got ${unknownId}`,
-      [createFieldIssue(path, createMessage('common.validation.unknownReference'))],
-    );
+    if (unknownId) throw createUnknownReferenceError(path, description, [unknownId]);
   }
 }
 
 export function saveSchedule(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   scope: AccessScope,
   { expected, id, ...write }: ScheduleWrite & Pick<Schedule, 'id'> & Precondition,
 ): Promise<Schedule> {
@@ -112,7 +102,7 @@ export function saveSchedule(
 
 /** Counts the ended periods that a new schedule would start with, and stores nothing. */
 export async function previewSchedule(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   scope: ReportScope,
   write: ScheduleWrite,
 ): Promise<CoverageMetrics> {

@@ -11,7 +11,7 @@ import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { AccessScope } from '../../access/accessScope';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { API_I18N } from '../../i18n';
 import { writeLocations } from './locationWrites';
 import { readAreaText, type RowNote } from './readAreaText';
@@ -83,7 +83,7 @@ function buildReply(plan: AreaImportPlan): AreaImportReply {
 
 /** Stores all rows of `text` or none. With `dryRun` it returns the same reply and stores none. */
 export async function importAreas(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   scope: AccessScope,
   { text, dryRun }: AreaImportBody,
 ): Promise<AreaImportReply> {

@@ -18,7 +18,7 @@ import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 import { createOrganisationScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { matchAnyId } from '../../db/conditions';
 import { areas, escalationRules, sites } from '../../db/schema';
@@ -26,8 +26,6 @@ import { createValidationError } from '../../http/errorHandler';
 import { collectAreaChanges, writeLocations } from './locationWrites';
 import { listAreas, listSites, runSetupTransaction } from './setupQueries';
 import { assertReferencesExist } from './setupWrites';
-
-type WriteContext = Pick<AppContext, 'db' | 'clock'>;
 
 /** A batch is planned from a copy of the set-up, so another admin may have added the same record. */
 function assertNoDuplicates<Entry extends { id: string }>(
@@ -57,7 +55,7 @@ function assertSameSites(storedAreas: Area[], writtenAreas: LocationBatch['areas
 
 /** Stores all of `batch` or none of it. Sending it again changes nothing. */
 export function saveLocationBatch(
-  { db, clock }: WriteContext,
+  { db, clock }: DatabaseContext,
   orgId: string,
   batch: LocationBatch,
 ): Promise<void> {
@@ -104,7 +102,7 @@ export function saveLocationBatch(
 }
 
 export function changeSites(
-  { db, clock }: WriteContext,
+  { db, clock }: DatabaseContext,
   orgId: string,
   { ids, clientName, escalationRuleId, recipients }: SiteChange,
 ): Promise<void> {
@@ -143,7 +141,7 @@ export function changeSites(
 }
 
 export function changeAreas(
-  { db, clock }: WriteContext,
+  { db, clock }: DatabaseContext,
   orgId: string,
   { ids, ...fields }: AreaChange,
 ): Promise<void> {

@@ -1,34 +1,12 @@
-import {
-  ApiError,
-  createIssueText,
-  createMessage,
-  type Site,
-  type SiteBody,
-} from '@tallywalk/core';
-import { and, eq, isNull, ne } from 'drizzle-orm';
-import { createStaffScope } from '../../access/accessScope';
-import { matchRecords } from '../../access/scopeConditions';
+import { createIssueText, type Site, type SiteBody } from '@tallywalk/core';
+import { and, eq } from 'drizzle-orm';
 import type { Change } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
-import { sites, users } from '../../db/schema';
-import { createFieldIssue } from '../../fieldIssues';
+import { sites } from '../../db/schema';
 import { createValidationError } from '../../http/errorHandler';
+import { assertActiveStaff } from '../users/userQueries';
 
 type RequestSettings = Pick<Site, 'acceptsRequests' | 'defaultAssigneeId'>;
-
-async function assertActiveStaff(transaction: Transaction, orgId: string, userId: string) {
-  const condition = and(
-    matchRecords(users, createStaffScope(orgId), [userId]),
-    ne(users.role, 'client'),
-    isNull(users.deactivatedAt),
-  );
-  if ((await transaction.$count(users, condition)) > 0) return;
-  throw new ApiError(
-    'unknown_reference',
-    `defaultAssigneeId must name an active staff user, got ${userId}`,
-    [createFieldIssue('defaultAssigneeId', createMessage('common.validation.unknownReference'))],
-  );
-}
 
 /** Validates the request settings of a site's write. One that `input` leaves out is kept. */
 export async function resolveRequestSettings(
@@ -43,7 +21,11 @@ export async function resolveRequestSettings(
     throw createValidationError([{ path: 'defaultAssigneeId', message }]);
   }
   if (defaultAssigneeId !== null && defaultAssigneeId !== stored.defaultAssigneeId) {
-    await assertActiveStaff(transaction, input.orgId, defaultAssigneeId);
+    await assertActiveStaff(
+      transaction,
+      { orgId: input.orgId, id: defaultAssigneeId },
+      'defaultAssigneeId',
+    );
   }
   return { acceptsRequests: acceptsRequests ?? false, defaultAssigneeId };
 }

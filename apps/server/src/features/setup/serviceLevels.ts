@@ -1,15 +1,13 @@
 import { ApiError, createServiceLevel, type ServiceLevel } from '@tallywalk/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { matchKey } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { escalationRules, organisations, sites } from '../../db/schema';
 
 /** `findSiteRule` in SQL, for a query that has `sites` and `organisations`. */
 export const SITE_RULE_ID = sql`coalesce(${sites.escalationRuleId}, ${organisations.defaultEscalationRuleId})`;
 
-export const SITE_RULE_JOIN = and(
-  eq(escalationRules.orgId, organisations.id),
-  eq(escalationRules.id, SITE_RULE_ID),
-);
+export const SITE_RULE_JOIN = matchKey(escalationRules, organisations.id, SITE_RULE_ID);
 
 /** An unknown `siteId` gets the organisation's default. */
 export async function loadServiceLevel(
@@ -20,7 +18,7 @@ export async function loadServiceLevel(
   const [row] = await db
     .select({ rule: escalationRules, timeZone: organisations.timeZone })
     .from(organisations)
-    .leftJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, siteId)))
+    .leftJoin(sites, matchKey(sites, orgId, siteId))
     .leftJoin(escalationRules, SITE_RULE_JOIN)
     .where(eq(organisations.id, orgId));
   if (!row) throw new ApiError('not_found', `No organisation has the id ${orgId}`);

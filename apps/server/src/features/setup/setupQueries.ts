@@ -12,7 +12,7 @@ import {
 } from '@tallywalk/core';
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
-import { matchClient } from '../../access/clientCondition';
+import { matchSiteFilter } from '../../access/siteFilter';
 import { matchRecords, matchSites } from '../../access/scopeConditions';
 import type { Database, Queryable, Transaction } from '../../db/database';
 import {
@@ -64,12 +64,7 @@ export async function listSites(
 
 /** Matches the sites whose reports `scope` may read, narrowed by `filter`. */
 export function matchOwnSites(scope: AccessScope, filter: SiteFilter) {
-  return and(
-    eq(sites.orgId, scope.orgId),
-    matchSites(scope, sites.id),
-    filter.siteId ? eq(sites.id, filter.siteId) : undefined,
-    matchClient({ orgId: sites.orgId, siteId: sites.id }, filter.clientName),
-  );
+  return matchSiteFilter({ orgId: sites.orgId, siteId: sites.id }, scope, filter);
 }
 
 export async function listOwnSiteIds(

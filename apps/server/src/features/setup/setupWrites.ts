@@ -2,7 +2,6 @@ import {
   ApiError,
   type Area,
   type AreaBody,
-  createMessage,
   createSpellingResolver,
   DEFAULT_DUE_MINUTES_BY_PRIORITY,
   DEFAULT_LOCALE,
@@ -16,11 +15,11 @@ import {
 import { and, eq, ne } from 'drizzle-orm';
 import { createOrganisationScope, createStaffScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Database, Transaction } from '../../db/database';
 import { areas, escalationRules, organisations, sites, users } from '../../db/schema';
-import { createFieldIssue } from '../../fieldIssues';
+import { createUnknownReferenceError } from '../../fieldIssues';
 import { applyRecipientChange } from '../email/scoreDeliveries';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
 import { resolveRecipientSettings } from './recipientChoices';
@@ -42,11 +41,7 @@ export async function assertReferencesExist(
 ): Promise<void> {
   const condition = matchRecords(table, createStaffScope(orgId), ids);
   if ((await transaction.$count(table, condition)) === ids.length) return;
-  throw new ApiError(
-    'unknown_reference',
-    `${path} must refer to records of the organisation, got ${ids.join(', ')}`,
-    [createFieldIssue(path, createMessage('common.validation.unknownReference'))],
-  );
+  throw createUnknownReferenceError(path, 'records of the organisation', ids);
 }
 
 export function saveOrganisation(
@@ -93,7 +88,7 @@ async function resolveClientName(
 }
 
 export function saveSite(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   { expected, ...input }: SiteBody & Pick<Site, 'orgId' | 'id'> & Precondition,
 ): Promise<Site> {
   const { orgId, id, escalationRuleId } = input;
@@ -130,7 +125,7 @@ export function saveSite(
 }
 
 export function saveArea(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   { expected, ...input }: AreaBody & Precondition & { orgId: string; id: string },
 ): Promise<Area> {
   const { orgId, id, siteId } = input;

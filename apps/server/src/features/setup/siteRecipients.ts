@@ -6,8 +6,9 @@ import {
 } from '@tallywalk/core';
 import { and, arrayOverlaps, eq } from 'drizzle-orm';
 import type { Clock } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges, type Change } from '../../db/changeLog';
+import { matchKey } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { recipientChoices, sites } from '../../db/schema';
 import { convertToAsciiAddress, listAddressEncodings } from '../../emailAddresses';
@@ -62,7 +63,7 @@ async function updateRecipientSites(
     await transaction
       .update(sites)
       .set({ recipientEmails, recipientSettings })
-      .where(and(eq(sites.orgId, orgId), eq(sites.id, id)));
+      .where(matchKey(sites, orgId, id));
     changes.push(
       [{ entity: 'site', entityId: id }],
       await applyRecipientChange(transaction, clock, { ...write, recipientSettings }, stored),
@@ -84,7 +85,7 @@ export function removeSiteRecipient(
 
 /** Stores the fields that a recipient has chosen, and applies them at every site that lists them. */
 export function saveRecipientChoice(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   recipient: Recipient & { email: string },
   choice: Partial<RecipientChoice>,
 ): Promise<void> {

@@ -7,28 +7,23 @@ import {
 } from '@tallywalk/core';
 import sortBy from 'lodash/sortBy.js';
 import { createOrganisationScope } from '../../access/accessScope';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { templates, templateVersions } from '../../db/schema';
-import { createValidationError } from '../../http/errorHandler';
+import { parseInput } from '../../http/errorHandler';
 import { assertNoLostUpdate, type Precondition } from './preconditions';
 import { updateScheduledAreas } from './scheduleRecords';
 import { listTemplates, runSetupTransaction } from './setupQueries';
 
 /** Fields that depend on each other can only be checked once the stored values are filled in. */
 function resolveTemplateWrite(stored: Template | undefined, write: TemplateWrite) {
-  const { data, error } = templateBodySchema.safeParse(mergeTemplateWrite(stored, write));
-  if (error) {
-    throw createValidationError(
-      error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
-    );
-  }
-  return { ...data, items: sortBy(data.items, 'order') };
+  const body = parseInput(templateBodySchema, mergeTemplateWrite(stored, write));
+  return { ...body, items: sortBy(body.items, 'order') };
 }
 
 /** A change to `items`, `passThreshold` or `isInternal` creates a version. Stored versions never change. */
 export function saveTemplate(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   { expected, orgId, id, ...write }: TemplateWrite & Pick<Template, 'orgId' | 'id'> & Precondition,
 ): Promise<Template> {
   return runSetupTransaction(db, orgId, async (transaction) => {

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import { projectOrganisation } from '@tallywalk/core';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { createFairQueue } from '../../fairQueue';
 import type { AuthenticatedUser } from '../auth/authenticator';
@@ -16,7 +16,7 @@ const SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } 
 /** Bounds memory when all phones pull at once, and leaves the other connections to uploads. */
 const MAX_CONCURRENT_SNAPSHOT_COUNT = 4;
 
-export function createChangeFeed({ db, clock }: Pick<AppContext, 'db' | 'clock'>) {
+export function createChangeFeed({ db, clock }: DatabaseContext) {
   const inspectionCaches = createInspectionCaches();
   const runSnapshotRead = createFairQueue({ concurrency: MAX_CONCURRENT_SNAPSHOT_COUNT });
   const readSnapshot = <Result>(

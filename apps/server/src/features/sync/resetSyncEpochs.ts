@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { changeCounters } from '../../db/schema';
 import { skipOrderNumbers } from '../work-orders/orderNumbers';
@@ -30,7 +30,7 @@ async function advanceTemplateVersions(transaction: Transaction, nowMs: number):
  * Prepares a restored database for phones that hold later data. Every organisation gets a new epoch,
  * which expires its cursors. Returns the count of organisations.
  */
-export function resetSyncEpochs({ db, clock }: Pick<AppContext, 'db' | 'clock'>): Promise<number> {
+export function resetSyncEpochs({ db, clock }: DatabaseContext): Promise<number> {
   return db.transaction(async (transaction) => {
     await advanceTemplateVersions(transaction, clock.getTimeMs());
     await skipOrderNumbers(transaction, getTimestamp(clock));

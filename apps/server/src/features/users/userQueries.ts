@@ -1,10 +1,12 @@
 import { ApiError, isStaff, isUsername, projectUser, type User } from '@tallywalk/core';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, sql } from 'drizzle-orm';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
+import { matchKey } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/schema';
 import { matchEmailAddress } from '../../emailAddresses';
+import { createUnknownReferenceError } from '../../fieldIssues';
 
 export type UserRow = typeof users.$inferSelect;
 export type UserKey = Pick<UserRow, 'orgId' | 'id'>;
@@ -33,7 +35,7 @@ export function convertToUser(row: UserRow): User {
 }
 
 export function matchUser({ orgId, id }: UserKey) {
-  return and(eq(users.orgId, orgId), eq(users.id, id));
+  return matchKey(users, orgId, id);
 }
 
 /** `signInName` is a normalised e-mail address or username. */
@@ -67,4 +69,10 @@ export async function getUserRow(db: Queryable, key: UserKey): Promise<UserRow> 
   const [row] = await db.select().from(users).where(matchUser(key));
   if (!row) throw new ApiError('not_found', `No user has the id ${key.id}`);
   return row;
+}
+
+/** `path` is the field of the request that holds the user's id. */
+export async function assertActiveStaff(db: Queryable, key: UserKey, path: string): Promise<void> {
+  if ((await db.$count(users, and(matchUser(key), not(INACTIVE_STAFF_CONDITION)))) > 0) return;
+  throw createUnknownReferenceError(path, 'an active staff user', [key.id]);
 }

@@ -1,13 +1,14 @@
 import { getWorkOrderLabel, type WorkOrder } from '@tallywalk/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { createOrganisationScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { Clock } from '../../clock';
+import { matchKey } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { sites, users, workOrders } from '../../db/schema';
 import { createReaderI18n } from '../../i18n';
 import { INACTIVE_STAFF_CONDITION, listActiveAdmins, matchUser } from '../users/userQueries';
-import { findAdminRecipient } from '../users/adminRecipients';
+import { findAdminRecipient } from '../users/userRecipients';
 import { renderEmail } from '../email/layout';
 import { queueEmails, type EmailRenderer } from '../email/outbox';
 import { getOrganisation } from '../setup/setupQueries';
@@ -57,8 +58,8 @@ function listOrdersToReassign(db: Queryable, orgId: string, ids: string[]) {
       totalCount,
     })
     .from(workOrders)
-    .innerJoin(users, and(eq(users.orgId, orgId), eq(users.id, assigneeId)))
-    .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, siteId)))
+    .innerJoin(users, matchKey(users, orgId, assigneeId))
+    .innerJoin(sites, matchKey(sites, orgId, siteId))
     .where(
       and(
         matchRecords(workOrders, createOrganisationScope(orgId), ids),

@@ -1,8 +1,8 @@
 import { getFixStatus, type ItemFix } from '@tallywalk/core';
-import { and, eq } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import { FIX_JOIN } from '../../access/sourceItemConditions';
+import { matchKey } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { inspections, workOrders } from '../../db/schema';
 
@@ -16,7 +16,7 @@ export async function listItemFixes(
     .select(pick(workOrders, 'itemId', 'status', 'completedAt', 'proofPhotoIds'))
     .from(inspections)
     .innerJoin(workOrders, FIX_JOIN)
-    .where(and(eq(inspections.orgId, orgId), eq(inspections.id, inspectionId)))
+    .where(matchKey(inspections, orgId, inspectionId))
     .orderBy(workOrders.completedAt, workOrders.id);
   return Object.entries(groupBy(orders, 'itemId')).flatMap(([itemId, itemOrders]) => {
     const status = getFixStatus(itemOrders);

@@ -4,14 +4,14 @@ import min from 'lodash/min.js';
 import type { AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import { workOrders } from '../../db/schema';
 import { lockStoredWorkOrder } from './saveWorkOrder';
 
 /** Records the first opening by the assignee. It is no write, so `updatedAt` stays. */
 export function markWorkOrderSeen(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   reader: AccessScope,
   id: string,
   openedAt: string | undefined,

@@ -7,12 +7,12 @@ import {
   type OnTimeReport,
   PRIORITIES,
 } from '@tallywalk/core';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
-import { matchClient } from '../../access/clientCondition';
-import { matchSites, RELEASED_ORDER_CONDITION } from '../../access/scopeConditions';
+import { matchSiteFilter } from '../../access/siteFilter';
+import { RELEASED_ORDER_CONDITION } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { matchDays } from '../../db/conditions';
 import { workOrders } from '../../db/schema';
 import type { ReportScope } from '../inspections/inspectionFilters';
@@ -27,11 +27,7 @@ export function matchLateOrders(now: string): SQL {
 }
 
 /** Returns a row for each site, priority and assignee, with the other two keys `null`, and the total. */
-function loadTotals(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
-  scope: ReportScope,
-  query: OnTimeQuery,
-) {
+function loadTotals({ db, clock }: DatabaseContext, scope: ReportScope, query: OnTimeQuery) {
   const lateCondition = matchLateOrders(getTimestamp(clock));
   const countMatches = (condition: SQL) =>
     sql`count(*) filter (where ${condition})`.mapWith(Number);
@@ -51,11 +47,8 @@ function loadTotals(
     .from(workOrders)
     .where(
       and(
-        eq(workOrders.orgId, scope.orgId),
-        matchSites(scope, workOrders.siteId),
+        matchSiteFilter(workOrders, scope, query),
         isStaff(scope.role) ? undefined : RELEASED_ORDER_CONDITION,
-        query.siteId ? eq(workOrders.siteId, query.siteId) : undefined,
-        matchClient(workOrders, query.clientName),
         matchDays(countedDueAt, query, scope.timeZone),
         sql`(${ON_TIME_CONDITION} or ${lateCondition})`,
       ),
@@ -79,7 +72,7 @@ function calculateOnTimeMetrics({
 }
 
 export async function loadOnTimeReport(
-  context: Pick<AppContext, 'db' | 'clock'>,
+  context: DatabaseContext,
   scope: ReportScope,
   query: OnTimeQuery,
 ): Promise<OnTimeReport> {

@@ -13,7 +13,7 @@ import { createOrganisationScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import { loadUploadScope } from '../../access/siteRevocations';
 import type { Clock } from '../../clock';
-import type { AppContext } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { recordChanges } from '../../db/changeLog';
 import type { Transaction } from '../../db/database';
 import { workOrders } from '../../db/schema';
@@ -102,7 +102,7 @@ export async function applyWorkOrderWrite(
  * sender need not be able to read.
  */
 export async function saveWorkOrder(
-  { db, clock }: Pick<AppContext, 'db' | 'clock'>,
+  { db, clock }: DatabaseContext,
   {
     workOrderId,
     sender: user,

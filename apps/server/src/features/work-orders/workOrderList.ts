@@ -9,7 +9,7 @@ import {
 import { and, arrayContains, asc, count, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 import sumBy from 'lodash/sumBy.js';
 import type { AccessScope } from '../../access/accessScope';
-import { matchClient } from '../../access/clientCondition';
+import { matchClient } from '../../access/siteFilter';
 import { matchRecords, matchSites } from '../../access/scopeConditions';
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';

@@ -17,11 +17,12 @@ import {
   type WorkOrderEvent,
   type WorkOrderSummary,
 } from '@tallywalk/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
 import { createStaffScope } from '../../access/accessScope';
 import { matchEverAssigned, matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
+import { matchKey } from '../../db/conditions';
 import { areas, organisations, sites, workOrders, type EmailDeliveryRow } from '../../db/schema';
 import { createReaderI18n, type ServerI18n } from '../../i18n';
 import { listUsers } from '../users/userQueries';
@@ -77,8 +78,8 @@ export async function loadWorkOrderView(
     })
     .from(workOrders)
     .innerJoin(organisations, eq(organisations.id, orgId))
-    .innerJoin(sites, and(eq(sites.orgId, orgId), eq(sites.id, workOrders.siteId)))
-    .leftJoin(areas, and(eq(areas.orgId, orgId), eq(areas.id, workOrders.areaId)))
+    .innerJoin(sites, matchKey(sites, orgId, workOrders.siteId))
+    .leftJoin(areas, matchKey(areas, orgId, workOrders.areaId))
     .where(matchRecords(workOrders, staffScope, compact([workOrderId])));
   if (!row) return 'obsolete';
 
