@@ -1,8 +1,3 @@
-CREATE TABLE "morning_email_runs" (
-	"org_id" uuid PRIMARY KEY NOT NULL,
-	"date" date NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "schedules" (
 	"org_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -32,5 +27,4 @@ CREATE TABLE "schedules" (
 --> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "receives_morning_email" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "email_deliveries" ADD COLUMN "morning_range" jsonb;--> statement-breakpoint
-ALTER TABLE "morning_email_runs" ADD CONSTRAINT "morning_email_runs_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;

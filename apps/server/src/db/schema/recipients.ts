@@ -42,12 +42,12 @@ export const summaryEntries = pgTable(
   ],
 );
 
-/** The latest day for which each organisation's summaries, and its reviews, were queued. */
+/** The latest day for which each organisation's periodic e-mails of each kind were queued. */
 export const recipientEmailRuns = pgTable(
   'recipient_email_runs',
   {
     orgId: uuid().notNull(),
-    kind: text({ enum: ['daily_summary', 'monthly_review'] }).notNull(),
+    kind: text({ enum: ['daily_summary', 'monthly_review', 'morning'] }).notNull(),
     date: date().notNull(),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.kind] })],

@@ -47,11 +47,3 @@ export const schedules = pgTable(
   },
   (table) => [primaryKey({ columns: [table.orgId, table.id] })],
 );
-
-/** The latest day for which each organisation's morning e-mails were decided. */
-export const morningEmailRuns = pgTable('morning_email_runs', {
-  orgId: uuid()
-    .primaryKey()
-    .references(() => organisations.id),
-  date: date().notNull(),
-});

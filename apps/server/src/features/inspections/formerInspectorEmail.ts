@@ -26,10 +26,9 @@ export const renderFormerInspectorEmail: EmailRenderer = async ({ db, settings }
 
   const [summary] = await listInspectionSummaries(db, scope, [view.id]);
   const scoreState = summary?.isScoreWithheld ? 'withheld' : 'released';
-  const { i18n, evaluation, passed } = view;
+  const { i18n, evaluation, passed, locationName } = view;
   const { t } = i18n;
   const title = t(`server.formerInspectorEmail.${scoreState}.title`);
-  const locationName = `${view.areaLabel}, ${view.siteName}`;
   return renderEmail(i18n, {
     to: recipient.email,
     subject: `${title}: ${locationName}`,

@@ -101,7 +101,7 @@ export function createInspectionDocument(
       ? t('server.inspectionReport.progressWithFailures', { answeredCount, itemCount, count })
       : formatProgress(i18n, answeredCount, itemCount);
   return {
-    title: t('server.inspectionReport.title', { location: `${view.areaLabel}, ${view.siteName}` }),
+    title: t('server.inspectionReport.title', { location: view.locationName }),
     organisationName: view.organisationName,
     heading: view.areaLabel,
     subheading: compact([view.siteName, view.groupName]).join(' · '),

@@ -34,6 +34,8 @@ export interface InspectionView {
   i18n: ServerI18n;
   siteName: string;
   areaLabel: string;
+  /** `Staff kitchen (1.04), Harbour Office` */
+  locationName: string;
   groupName: string | null;
   templateName: string;
   inspectorLabel: string;
@@ -114,6 +116,7 @@ export async function loadInspectionView(
     i18n,
     ...pick(inspection, 'id', 'orgId', 'submittedAt', 'scorePercent', 'passed', 'passThreshold'),
     areaLabel: getAreaLabel(area),
+    locationName: `${getAreaLabel(area)}, ${fields.siteName}`,
     groupName: area.groupName,
     inspectorLabel: getUserLabels(i18n.t, sameNameUsers).get(inspector.id) ?? inspector.name,
     evaluation: evaluateInspection(inspection, inspection.results),

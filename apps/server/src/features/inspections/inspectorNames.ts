@@ -3,8 +3,8 @@ import { createStaffScope, type AccessScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/schema';
-import { API_I18N, createReaderI18n } from '../../i18n';
-import { getOrganisation } from '../setup/setupQueries';
+import { API_I18N } from '../../i18n';
+import { loadReaderI18n } from '../setup/setupQueries';
 
 /** Maps all staff to their labels. Show a label only with an inspection that the reader may read. */
 export async function loadInspectorLabels(db: Queryable, { orgId }: AccessScope, { t } = API_I18N) {
@@ -20,9 +20,7 @@ export async function addInspectorNames<Summary extends InspectionSummary>(
   summaries: Summary[],
 ): Promise<Summary[]> {
   if (isStaff(scope.role) || summaries.length === 0) return summaries;
-  const { orgId, languagePreferences } = scope;
-  const i18n =
-    languagePreferences && createReaderI18n(await getOrganisation(db, orgId), languagePreferences);
+  const i18n = scope.languagePreferences && (await loadReaderI18n(db, scope));
   const labelById = await loadInspectorLabels(db, scope, i18n);
   return summaries.map((summary) => ({
     ...summary,

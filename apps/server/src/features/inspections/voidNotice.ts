@@ -73,7 +73,7 @@ export function describeWithdrawal(view: InspectionView) {
   return {
     i18n,
     organisationName,
-    location: `${view.areaLabel}, ${view.siteName}`,
+    location: view.locationName,
     title: t('server.voidNotice.title'),
     text: t('server.voidNotice.text', { organisationName }),
     fields,

@@ -14,9 +14,7 @@ import type { App, AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { areas } from '../../db/schema';
 import { createFileResponseSchema } from '../../http/downloads';
-import { getLanguagePreferences } from '../../http/languagePreferences';
-import { createReaderI18n } from '../../i18n';
-import { getOrganisation, listSites } from '../setup/setupQueries';
+import { listSites, loadReaderI18n } from '../setup/setupQueries';
 import { sendLabelPdf } from './labelPdf';
 import { replaceLabelToken } from './labelTokens';
 
@@ -58,11 +56,9 @@ export function registerLabelRoutes(app: App, { db, settings }: AppContext): voi
         response: createFileResponseSchema('application/pdf'),
       },
     },
-    async (request, reply) => {
-      const { user, params, query } = request;
+    async ({ user, params, query }, reply) => {
       const records = await loadLabelledAreas(db, user, params.id, query);
-      const organisation = await getOrganisation(db, user.orgId);
-      const i18n = createReaderI18n(organisation, getLanguagePreferences(request, user.locale));
+      const i18n = await loadReaderI18n(db, user);
       await sendLabelPdf(reply, i18n, { ...query, ...records, publicUrl: settings.publicUrl });
     },
   );

@@ -5,13 +5,7 @@ import type { Clock } from '../../clock';
 import type { Queryable, Transaction } from '../../db/database';
 import { inspections, sites } from '../../db/schema';
 import { queueEmails } from '../email/outbox';
-
-interface ReviewRun {
-  orgId: string;
-  date: string;
-  dueTimeMs: number;
-  lastRunDate: string | null;
-}
+import type { PeriodicRun } from '../email/periodicRuns';
 
 /** Returns the active sites whose review is on for `email`, or for anyone where that is omitted. */
 export function listReviewedSites(db: Queryable, orgId: string, email?: string) {
@@ -29,7 +23,7 @@ export function listReviewedSites(db: Queryable, orgId: string, email?: string) 
     );
 }
 
-async function wasInUse(db: Queryable, { orgId, dueTimeMs }: ReviewRun): Promise<boolean> {
+async function wasInUse(db: Queryable, { orgId, dueTimeMs }: PeriodicRun): Promise<boolean> {
   const rows = await db
     .select({ id: inspections.id })
     .from(inspections)
@@ -47,7 +41,7 @@ async function wasInUse(db: Queryable, { orgId, dueTimeMs }: ReviewRun): Promise
 export async function queueReviews(
   transaction: Transaction,
   clock: Clock,
-  run: ReviewRun,
+  run: PeriodicRun,
 ): Promise<void> {
   const { orgId, date, lastRunDate } = run;
   // An organisation's first run can be for a month before it existed.

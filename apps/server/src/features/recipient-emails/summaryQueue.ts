@@ -2,13 +2,14 @@ import { sql } from 'drizzle-orm';
 import { getTimestamp, type Clock } from '../../clock';
 import { emitAfterCommit } from '../../db/commitEvents';
 import type { Transaction } from '../../db/database';
+import type { PeriodicRun } from '../email/periodicRuns';
 import { lockScoreDeliveries } from '../email/scoreDeliveries';
 
 /** Queues one summary for each address, with all of its entries from before `dueTimeMs`. */
 export async function queueSummaries(
   transaction: Transaction,
   clock: Clock,
-  { orgId, date, dueTimeMs }: { orgId: string; date: string; dueTimeMs: number },
+  { orgId, date, dueTimeMs }: PeriodicRun,
 ): Promise<void> {
   const now = getTimestamp(clock);
   const dueCondition = sql`entry.org_id = ${orgId} and entry.delivery_id is null

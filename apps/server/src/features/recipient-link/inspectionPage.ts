@@ -5,7 +5,7 @@ import type { DocumentChip, DocumentItem } from '../inspections/documentItems';
 import { createScoreRingSvg, createSignatureSvg } from '../inspections/documentSvg';
 import { createInspectionDocument } from '../inspections/inspectionDocument';
 import type { InspectionView } from '../inspections/inspectionView';
-import type { Page } from './pages';
+import { renderFields, type Page } from './pages';
 
 function renderChip({ text, tone }: DocumentChip): Html {
   return html`<span class="chip ${tone}">${text}</span>`;
@@ -77,13 +77,6 @@ export function createInspectionPage(
   const { score } = document;
   const scoreLabel = t('server.recipientPage.score', { score: score.text });
   const notices = document.notices.map(({ tone, text }) => renderParagraph(tone, text));
-  const fields = document.fields.map(
-    ([label, value]) =>
-      html`<div>
-        <dt>${label}</dt>
-        <dd>${value}</dd>
-      </div>`,
-  );
   const sections = document.sections.map(
     ({ heading, scoreText, items }) =>
       html`<h2>
@@ -111,7 +104,7 @@ export function createInspectionPage(
           </div>
         </div>
         ${notices.length > 0 && html`<div class="notices">${notices}</div>`}
-        <dl>${fields}</dl>
+        ${renderFields(document.fields)}
         <a class="button" href="${linkPath}/pdf">${t('server.recipientPage.downloadPdf')}</a>
       </section>
       ${sections}`,

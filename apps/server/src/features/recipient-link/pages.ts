@@ -20,6 +20,17 @@ export interface Page {
   footer?: string;
 }
 
+export function renderFields(fields: [label: string, value: string][]): Html {
+  const rows = fields.map(
+    ([label, value]) =>
+      html`<div>
+        <dt>${label}</dt>
+        <dd dir="auto">${value}</dd>
+      </div>`,
+  );
+  return html`<dl>${rows}</dl>`;
+}
+
 export function createMessagePage(i18n: ServerI18n, title: string, paragraphs: string[]): Page {
   const content = html`<section class="card">
     <h1>${title}</h1>

@@ -1,20 +1,10 @@
-import {
-  ApiError,
-  createI18n,
-  DELIVERY_MODES,
-  getLatestSummaryTimeMs,
-  localeSchema,
-  resolveLanguage,
-} from '@tallywalk/core';
-import { SERVER_CATALOGUES } from '@tallywalk/core/messages/server';
+import { DELIVERY_MODES, getLatestSummaryTimeMs, localeSchema } from '@tallywalk/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
-import { getClientNetwork } from '../../http/clientNetwork';
 import { createFileResponseSchema } from '../../http/downloads';
 import { createValidationError } from '../../http/errorHandler';
-import { getLanguagePreferences } from '../../http/languagePreferences';
-import { registerRequestLimit } from '../../http/requestLimit';
+import { createBrowserI18n, getLanguagePreferences } from '../../http/languagePreferences';
 import { createReaderI18n } from '../../i18n';
 import { findRecipientLocale } from '../email/recipientLocale';
 import { loadRecipientChoices } from '../setup/recipientChoices';
@@ -22,6 +12,7 @@ import { getOrganisation } from '../setup/setupQueries';
 import { listSubscriptions, saveRecipientChoice } from '../setup/siteRecipients';
 import { findPreferencesOwner } from './linkQueries';
 import { createPageSender } from './pages';
+import { preparePageScope, throwUnknownLink } from './pageScope';
 import {
   createPreferencesErrorPage,
   createPreferencesPage,
@@ -62,20 +53,15 @@ function registerPages(app: App, context: AppContext): void {
   const sendPage = createPageSender({ extraStyles: PREFERENCES_STYLES, hasForm: true });
 
   function sendErrorPage(reply: FastifyReply, statusCode: 400 | 404 | 503): FastifyReply {
-    const i18n = createI18n(
-      SERVER_CATALOGUES[resolveLanguage(getLanguagePreferences(reply.request))],
-    );
+    const i18n = createBrowserI18n(reply.request);
     const errorName = ({ 400: 'invalid', 404: 'notFound', 503: 'unavailable' } as const)[
       statusCode
     ];
     return sendPage(reply.code(statusCode), createPreferencesErrorPage(i18n, errorName));
   }
 
-  async function getOwner(token: string) {
-    const owner = await findPreferencesOwner(db, token);
-    if (!owner) throw new ApiError('not_found', 'The link is unknown');
-    return owner;
-  }
+  const getOwner = async (token: string) =>
+    (await findPreferencesOwner(db, token)) ?? throwUnknownLink();
 
   async function loadView(request: FastifyRequest, token: string): Promise<PreferencesView> {
     const { orgId, email } = await getOwner(token);
@@ -94,10 +80,7 @@ function registerPages(app: App, context: AppContext): void {
     };
   }
 
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('x-robots-tag', 'noindex, nofollow, noarchive');
-  });
-  registerRequestLimit(app, getClientNetwork);
+  preparePageScope(app);
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'string' }, parseForm);
   app.setNotFoundHandler((_request, reply) => sendErrorPage(reply, 404));

@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { ApiError, createI18n, idSchema, resolveLanguage } from '@tallywalk/core';
-import { SERVER_CATALOGUES } from '@tallywalk/core/messages/server';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { createRecipientScope } from '../../access/accessScope';
@@ -9,10 +7,7 @@ import type { App, AppContext } from '../../context';
 import { findRecipientLocale } from '../email/recipientLocale';
 import { createFileResponseSchema } from '../../http/downloads';
 import { sendInspectionPdf } from '../exports/inspectionPdf';
-import { getClientNetwork } from '../../http/clientNetwork';
-import { getLanguagePreferences } from '../../http/languagePreferences';
-import { registerRequestLimit } from '../../http/requestLimit';
-import { createPhotoLoader } from '../photos/photoQueries';
+import { createBrowserI18n, getLanguagePreferences } from '../../http/languagePreferences';
 import { loadInspectionView } from '../inspections/inspectionView';
 import { listItemFixes } from '../work-orders/itemFixes';
 import { describeWithdrawal } from '../inspections/voidNotice';
@@ -24,41 +19,35 @@ import {
   createUnavailablePage,
   RECIPIENT_LINK_PREFIX,
 } from './pages';
+import {
+  preparePageScope,
+  registerLinkPhotoRoute,
+  throwUnknownLink,
+  tokenParamsSchema,
+} from './pageScope';
 import { FONT_SUBSETS } from './pageStyles';
 import { createWithdrawnPage } from './withdrawnPage';
 
 const config = { access: 'public' } as const;
 const tags = ['Recipient link'];
-const tokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]+$/) });
-
-function throwNotFound(): never {
-  throw new ApiError('not_found', 'The link is unknown, expired or revoked');
-}
 
 function registerLinkRoutes(app: App, context: AppContext): void {
   const { db } = context;
-  const loadPhoto = createPhotoLoader(db);
   const sendPage = createPageSender();
 
-  /** Its language is the browser's, since the organisation's would tell something about the token. */
   function sendErrorPage(reply: FastifyReply, statusCode: 404 | 503): FastifyReply {
-    const language = resolveLanguage(getLanguagePreferences(reply.request));
     const createPage = statusCode === 404 ? createNotFoundPage : createUnavailablePage;
-    return sendPage(reply.code(statusCode), createPage(createI18n(SERVER_CATALOGUES[language])));
+    return sendPage(reply.code(statusCode), createPage(createBrowserI18n(reply.request)));
   }
 
   async function loadLinkedView(request: FastifyRequest, token: string) {
-    const target = (await findLinkTarget(context, token)) ?? throwNotFound();
+    const target = (await findLinkTarget(context, token)) ?? throwUnknownLink();
     const scope = createRecipientScope(target.orgId);
     const reader = getLanguagePreferences(request, await findRecipientLocale(db, target));
-    return (await loadInspectionView(db, scope, target.inspectionId, reader)) ?? throwNotFound();
+    return (await loadInspectionView(db, scope, target.inspectionId, reader)) ?? throwUnknownLink();
   }
 
-  // The app's default headers already forbid caching and referrers.
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('x-robots-tag', 'noindex, nofollow, noarchive');
-  });
-  registerRequestLimit(app, getClientNetwork);
+  preparePageScope(app);
   app.setNotFoundHandler((_request, reply) => sendErrorPage(reply, 404));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     if (error.validation || error.statusCode === 404) return sendErrorPage(reply, 404);
@@ -112,25 +101,15 @@ function registerLinkRoutes(app: App, context: AppContext): void {
     },
   );
 
-  app.get(
-    '/:token/photos/:id',
-    {
-      config,
-      schema: {
-        tags,
-        summary: 'Get a photo from the inspection of a score e-mail',
-        params: tokenParamsSchema.extend({ id: idSchema }),
-        querystring: z.object({ size: z.literal('thumbnail').optional() }),
-        response: createFileResponseSchema('image/jpeg'),
-      },
+  registerLinkPhotoRoute(app, db, {
+    pagePath: '/:token',
+    schema: { tags, summary: 'Get a photo from the inspection of a score e-mail' },
+    async findOrgId(_request, token, photoId) {
+      const target = await findLinkTarget(context, token);
+      if (!target || target.voidedAt) return null;
+      return (await hasInspectionPhoto(db, target, photoId)) ? target.orgId : null;
     },
-    async ({ params: { token, id }, query }, reply) => {
-      const target = (await findLinkTarget(context, token)) ?? throwNotFound();
-      if (target.voidedAt || !(await hasInspectionPhoto(db, target, id))) throwNotFound();
-      const image = (await loadPhoto(target.orgId, id, query.size)) ?? throwNotFound();
-      return reply.type('image/jpeg').send(image);
-    },
-  );
+  });
 
   app.get(
     '/fonts/:subset',

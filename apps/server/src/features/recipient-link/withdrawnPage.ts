@@ -1,6 +1,6 @@
 import { html } from '../../html';
 import type { Withdrawal } from '../inspections/voidNotice';
-import type { Page } from './pages';
+import { renderFields, type Page } from './pages';
 
 export function createWithdrawnPage(withdrawal: Withdrawal): Page {
   const { i18n, organisationName, location, title, text, fields } = withdrawal;
@@ -10,15 +10,7 @@ export function createWithdrawnPage(withdrawal: Withdrawal): Page {
       <p class="muted" dir="auto">${location}</p>
     </div>
     <div class="notices"><p class="warning">${text}</p></div>
-    <dl>
-      ${fields.map(
-        ([label, value]) =>
-          html`<div>
-            <dt>${label}</dt>
-            <dd dir="auto">${value}</dd>
-          </div>`,
-      )}
-    </dl>
+    ${renderFields(fields)}
   </section>`;
   return { i18n, title, senderName: organisationName, content };
 }

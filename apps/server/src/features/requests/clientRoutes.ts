@@ -11,9 +11,7 @@ import { z } from 'zod';
 import { createOrganisationScope, type AccessScope } from '../../access/accessScope';
 import type { App, AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
-import { getLanguagePreferences } from '../../http/languagePreferences';
-import { createReaderI18n } from '../../i18n';
-import { getOrganisation, listAreas, listSites } from '../setup/setupQueries';
+import { listAreas, listSites, loadReaderI18n } from '../setup/setupQueries';
 import { receiveRequestForm } from './requestForm';
 import type { RequestIntake } from './requestIntake';
 import { listClientRequests } from './requestQueries';
@@ -71,8 +69,7 @@ export function registerClientRoutes(app: App, { db }: AppContext, intake: Reque
       const { user } = request;
       const sender = { orgId: user.orgId, clientId: user.id };
       await intake.admitSubmission(sender);
-      const organisation = await getOrganisation(db, user.orgId);
-      const reader = getLanguagePreferences(request, user.locale);
+      const { language } = await loadReaderI18n(db, user);
       const form = { schema: clientRequestFormSchema };
       const statusToken = await receiveRequestForm(request, form, async (values, photo) =>
         intake.submitRequest(sender, {
@@ -80,7 +77,7 @@ export function registerClientRoutes(app: App, { db }: AppContext, intake: Reque
           ...sender,
           assigneeId: await getAssigneeId(db, user, values),
           requester: { name: user.name, email: user.email },
-          language: createReaderI18n(organisation, reader).language,
+          language,
           photo,
         }),
       );

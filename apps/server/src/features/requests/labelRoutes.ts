@@ -12,6 +12,7 @@ import { getClientNetwork } from '../../http/clientNetwork';
 import { createFileResponseSchema } from '../../http/downloads';
 import { getLanguagePreferences } from '../../http/languagePreferences';
 import { createReaderI18n, type ServerI18n } from '../../i18n';
+import { tokenSchema } from '../recipient-link/pageScope';
 import { createLabelPage, type FormState } from './labelPage';
 import { sendRequestPage } from './pageSender';
 import { receiveRequestForm, type FormFields } from './requestForm';
@@ -20,7 +21,7 @@ import { findLabel, type Label } from './requestQueries';
 import { getStatusPath } from './statusPage';
 
 const tags = ['Requests'];
-const params = z.object({ labelToken: z.string().regex(/^[\w-]+$/) });
+const params = z.object({ labelToken: tokenSchema });
 const issuesSchema = z.array(messageSchema.extend({ path: z.string() })).catch([]);
 const retrySchema = z.object({ retryAfterSeconds: z.number() });
 

@@ -1,14 +1,16 @@
 import multipart from '@fastify/multipart';
-import { ApiError, idSchema } from '@tallywalk/core';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { getClientNetwork } from '../../http/clientNetwork';
 import { createFileResponseSchema } from '../../http/downloads';
 import { getLanguagePreferences } from '../../http/languagePreferences';
-import { registerRequestLimit } from '../../http/requestLimit';
 import { createReaderI18n } from '../../i18n';
-import { createPhotoLoader } from '../photos/photoQueries';
+import {
+  preparePageScope,
+  registerLinkPhotoRoute,
+  throwUnknownLink,
+  tokenParamsSchema,
+} from '../recipient-link/pageScope';
 import { registerClientRoutes } from './clientRoutes';
 import { registerLabelPageRoutes } from './labelRoutes';
 import { sendMessagePage, sendRequestPage } from './pageSender';
@@ -18,17 +20,11 @@ import { createStatusPage } from './statusPage';
 
 const config = { access: 'public' } as const;
 const tags = ['Requests'];
-const tokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]+$/) });
-
-function throwNotFound(): never {
-  throw new ApiError('not_found', 'The link is unknown or expired');
-}
 
 function registerStatusRoutes(app: App, context: AppContext, { runQueries }: RequestIntake): void {
-  const loadPhoto = createPhotoLoader(context.db);
   const loadRequest = async (request: FastifyRequest, token: string) =>
     (await runQueries(getClientNetwork(request), () => findLinkedProgress(context, token))) ??
-    throwNotFound();
+    throwUnknownLink();
 
   app.get(
     '/s/:token',
@@ -50,33 +46,18 @@ function registerStatusRoutes(app: App, context: AppContext, { runQueries }: Req
     },
   );
 
-  app.get(
-    '/s/:token/photos/:id',
-    {
-      config,
-      schema: {
-        tags,
-        summary: 'Get an After photo of a request that is fixed',
-        params: tokenParamsSchema.extend({ id: idSchema }),
-        querystring: z.object({ size: z.literal('thumbnail').optional() }),
-        response: createFileResponseSchema('image/jpeg'),
-      },
-    },
-    async (request, reply) => {
-      const { token, id } = request.params;
+  registerLinkPhotoRoute(app, context.db, {
+    pagePath: '/s/:token',
+    schema: { tags, summary: 'Get an After photo of a request that is fixed' },
+    async findOrgId(request, token, photoId) {
       const { organisation, progress } = await loadRequest(request, token);
-      if (!progress.photoIds.includes(id)) throwNotFound();
-      const image = (await loadPhoto(organisation.id, id, request.query.size)) ?? throwNotFound();
-      return reply.type('image/jpeg').send(image);
+      return progress.photoIds.includes(photoId) ? organisation.id : null;
     },
-  );
+  });
 }
 
 function registerPageRoutes(app: App, context: AppContext, intake: RequestIntake): void {
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('x-robots-tag', 'noindex, nofollow, noarchive');
-  });
-  registerRequestLimit(app, getClientNetwork);
+  preparePageScope(app);
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const { statusCode = 503 } = error;
     if (error.validation || statusCode === 404) {

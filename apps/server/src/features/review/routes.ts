@@ -4,11 +4,9 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { createFileResponseSchema, setAttachmentName } from '../../http/downloads';
-import { getLanguagePreferences } from '../../http/languagePreferences';
-import { createReaderI18n } from '../../i18n';
 import { encodeLogo } from '../photos/imageEncoding';
 import { receivePhotoForm } from '../photos/photoForm';
-import { getOrganisation, listOwnSiteIds } from '../setup/setupQueries';
+import { listOwnSiteIds, loadReaderI18n } from '../setup/setupQueries';
 import { deleteLogo, findLogo, saveLogo } from './logoQueries';
 import { renderReviewPdf } from './reviewPdf';
 
@@ -73,20 +71,13 @@ export async function registerReviewRoutes(app: App, context: AppContext): Promi
         response: createFileResponseSchema('application/pdf'),
       },
     },
-    async (request, reply) => {
-      const {
-        user,
-        query: { from, to, ...filter },
-      } = request;
+    async ({ user, query: { from, to, ...filter } }, reply) => {
       const siteIds = await listOwnSiteIds(db, user, filter);
       if (siteIds.length === 0) {
         throw new ApiError('not_found', 'No site of the caller matches siteId and clientName');
       }
       const { orgId } = user;
-      const i18n = createReaderI18n(
-        await getOrganisation(db, orgId),
-        getLanguagePreferences(request, user.locale),
-      );
+      const i18n = await loadReaderI18n(db, user);
       const { fileName, pdf } = await renderReviewPdf(context, {
         orgId,
         siteIds,

@@ -23,6 +23,7 @@ import {
   templates,
   templateVersions,
 } from '../../db/schema';
+import { createReaderI18n, type ServerI18n } from '../../i18n';
 import { SITE_RULE_ID } from './serviceLevels';
 
 /**
@@ -48,6 +49,13 @@ export async function getOrganisation(db: Queryable, orgId: string): Promise<Org
   const [organisation] = await db.select().from(organisations).where(eq(organisations.id, orgId));
   if (!organisation) throw new ApiError('not_found', `No organisation has the id ${orgId}`);
   return organisation;
+}
+
+export async function loadReaderI18n(
+  db: Queryable,
+  { orgId, languagePreferences = {} }: AccessScope,
+): Promise<ServerI18n> {
+  return createReaderI18n(await getOrganisation(db, orgId), languagePreferences);
 }
 
 export async function listSites(
