@@ -74,6 +74,17 @@ export function requestJson<Reply = undefined>(
   });
 }
 
+/** Omits empty fields. It has no timeout, because a photo can take minutes on a slow connection. */
+export function sendForm<Reply>(
+  method: 'POST' | 'PUT',
+  path: string,
+  fields: Record<string, string | File | null>,
+): Promise<Reply> {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) if (value) body.append(name, value);
+  return sendRequest(path, { method, body }, (response) => response.json() as Promise<Reply>);
+}
+
 /** Loads the record whose `id` comes from a URL. A malformed `id` must not select another route. */
 export async function requestRecord<Reply>(
   collectionPath: string,

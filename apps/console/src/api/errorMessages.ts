@@ -31,3 +31,8 @@ export function getErrorMessage(
   const wordedCode = WORDED_CODES.find((candidate) => candidate === code) ?? 'unknown';
   return t(`console.errors.${wordedCode}`);
 }
+
+/** Returns `overrides` that give `text` for each refusal of an uploaded image. */
+export function createImageErrorMessages(text: string): MessageByCode {
+  return { payload_too_large: text, unsupported_media_type: text, validation_failed: text };
+}

@@ -1,4 +1,4 @@
-import { Select, type SelectProps } from '@mantine/core';
+import { MultiSelect, Select, type MultiSelectProps, type SelectProps } from '@mantine/core';
 import { useI18n } from '../hooks/useI18n';
 import { createOptionsFilter } from './optionsFilter';
 
@@ -11,8 +11,20 @@ export function SearchableSelect(props: SelectProps) {
       allowDeselect={false}
       filter={createOptionsFilter(t)}
       nothingFoundMessage={t('console.search.noMatches')}
-      comboboxProps={{ keepMounted: false, shadow: 'md' }}
       onFocus={(event) => event.currentTarget.select()}
+      {...props}
+    />
+  );
+}
+
+export function SearchableMultiSelect(props: MultiSelectProps) {
+  const { t } = useI18n();
+  return (
+    <MultiSelect
+      searchable
+      hidePickedOptions
+      filter={createOptionsFilter(t)}
+      nothingFoundMessage={t('console.search.noMatches')}
       {...props}
     />
   );

@@ -4,20 +4,13 @@ import { LIMITS } from '@tallywalk/core';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { v4 as createId } from 'uuid';
-import { buildUrl, sendRequest } from '../api/client';
-import { getErrorMessage } from '../api/errorMessages';
+import { buildUrl, sendForm } from '../api/client';
+import { createImageErrorMessages, getErrorMessage } from '../api/errorMessages';
 import { Icon } from '../components/Icon';
 import { useI18n } from '../hooks/useI18n';
 
 const MAX_PHOTO_COUNT = LIMITS.workOrderAddedPhotoCount;
 const THUMBNAIL_SIZE = '5.5rem';
-
-async function uploadPhoto(file: File): Promise<string> {
-  const id = createId();
-  const body = new FormData();
-  body.append('file', file);
-  return sendRequest(`/photos/${id}`, { method: 'POST', body }, () => Promise.resolve(id));
-}
 
 /** Holds a form's photos. Each is uploaded when it is chosen. */
 export function usePhotoUploads(initialIds: readonly string[] = []) {
@@ -27,8 +20,8 @@ export function usePhotoUploads(initialIds: readonly string[] = []) {
     mutationFn: async (files: File[]) => {
       setFailures([]);
       for (const file of files) {
-        await uploadPhoto(file).then(
-          (id) => setPhotoIds((ids) => [...ids, id]),
+        await sendForm<{ id: string }>('POST', `/photos/${createId()}`, { file }).then(
+          ({ id }) => setPhotoIds((ids) => [...ids, id]),
           (error: unknown) => setFailures((others) => [...others, { fileName: file.name, error }]),
         );
       }
@@ -54,12 +47,7 @@ export function PhotoInput({ uploads, description }: PhotoInputProps) {
   const { photoIds, failures } = uploads;
   const resetRef = useRef<() => void>(null);
   const [hasTooMany, setHasTooMany] = useState(false);
-  const unusable = t('console.photoInput.unusable');
-  const overrides = {
-    payload_too_large: unusable,
-    unsupported_media_type: unusable,
-    validation_failed: unusable,
-  };
+  const overrides = createImageErrorMessages(t('console.photoInput.unusable'));
   const errors = hasTooMany
     ? [t('common.validation.tooManyAddedPhotos', { maxCount: MAX_PHOTO_COUNT })]
     : failures.map(({ fileName, error }) => `${fileName}: ${getErrorMessage(t, error, overrides)}`);

@@ -1,4 +1,4 @@
-import type { FormErrors } from '@mantine/form';
+import type { FormErrors, UseFormReturnType } from '@mantine/form';
 import { type Message, messageSchema } from '@tallywalk/core';
 import has from 'lodash/has.js';
 import { z } from 'zod';
@@ -22,6 +22,14 @@ interface ErrorTarget {
 export function focusFirstError(form: Pick<ErrorTarget, 'getInputNode'>, errors: FormErrors): void {
   const [firstPath] = Object.keys(errors);
   if (firstPath) form.getInputNode(firstPath)?.focus();
+}
+
+/** Returns the `onSubmit` of a form element. Invalid values move the focus to the first error. */
+export function createSubmitHandler<Values>(
+  form: UseFormReturnType<Values>,
+  onValid: (values: Values) => void,
+) {
+  return form.onSubmit(onValid, (errors) => focusFirstError(form, errors));
 }
 
 /** Shows the server's field issues beside their fields, and any other failure as a notification. */

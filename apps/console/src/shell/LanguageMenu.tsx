@@ -31,11 +31,7 @@ export function LanguageMenu() {
   });
 
   return (
-    <Menu
-      position="top-start"
-      withInitialFocusPlaceholder={false}
-      styles={{ item: { minHeight: 44 } }}
-    >
+    <Menu position="top-start">
       <Menu.Target>
         <button type="button" className={classes.entry}>
           <Icon path={mdiTranslate} size={22} />

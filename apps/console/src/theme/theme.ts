@@ -38,9 +38,14 @@ export const theme = createTheme({
     ActionIcon: { defaultProps: { size: 44, variant: 'subtle' } },
     Button: { defaultProps: { size: 'md' } },
     Checkbox: { defaultProps: { radius: 4 } },
+    Combobox: { defaultProps: { keepMounted: false, shadow: 'md' } },
+    Fieldset: { defaultProps: { mx: 0, miw: 0, p: 'sm', pt: 4 } },
     Input: { defaultProps: { size: 'md' } },
     InputWrapper: { defaultProps: { size: 'md' } },
-    Menu: { defaultProps: { shadow: 'md', position: 'bottom-end' } },
+    Menu: {
+      defaultProps: { shadow: 'md', position: 'bottom-end', withInitialFocusPlaceholder: false },
+      styles: { item: { minHeight: 44 } },
+    },
     Modal: { defaultProps: { centered: true, padding: 'lg', closeButtonProps: { size: 44 } } },
     // Its default, a header element, would be the page's second banner landmark.
     ModalHeader: { defaultProps: { component: 'div' } },

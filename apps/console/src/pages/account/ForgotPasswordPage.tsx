@@ -6,7 +6,7 @@ import { requestJson } from '../../api/client';
 import { ELEMENT_PLACEHOLDER, embedElement } from '../../components/embedElement';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { TextLink } from '../../components/TextLink';
-import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { createSubmitHandler, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
 
@@ -21,10 +21,7 @@ export function ForgotPasswordPage() {
       requestJson('/auth/password-reset', { method: 'POST', body }),
     onError: (error) => showFormError(form, error),
   });
-  const handleSubmit = form.onSubmit(
-    (values) => requestReset.mutate(values),
-    (errors) => focusFirstError(form, errors),
-  );
+  const handleSubmit = createSubmitHandler(form, (values) => requestReset.mutate(values));
   const outcome = isUsername(form.values.email)
     ? {
         title: t('console.accounts.usernameReset.title'),

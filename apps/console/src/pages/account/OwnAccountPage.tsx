@@ -13,7 +13,7 @@ import { useCurrentUser } from '../../api/session';
 import { showSuccess } from '../../components/notifications';
 import { PageHeader } from '../../components/PageHeader';
 import { SectionCard } from '../../components/SectionCard';
-import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { createSubmitHandler, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
 import { MorningEmailCard } from './MorningEmailCard';
@@ -38,10 +38,7 @@ export function OwnAccountPage() {
     },
     onError: (error) => showFormError(form, error),
   });
-  const handleSubmit = form.onSubmit(
-    (values) => changePassword.mutate(values),
-    (errors) => focusFirstError(form, errors),
-  );
+  const handleSubmit = createSubmitHandler(form, (values) => changePassword.mutate(values));
 
   return (
     <>

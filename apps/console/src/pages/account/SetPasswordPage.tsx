@@ -7,7 +7,7 @@ import { hasErrorCode, requestJson } from '../../api/client';
 import { QueryContent } from '../../components/QueryContent';
 import { SignedOutLayout } from '../../components/SignedOutLayout';
 import { TextLink } from '../../components/TextLink';
-import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { createSubmitHandler, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n, useLinkOwnerLanguage } from '../../hooks/useI18n';
 import { PasswordSavedPage } from './PasswordSavedPage';
@@ -51,10 +51,7 @@ function SetPasswordForm({ token }: { token: string }) {
       if (!hasErrorCode(error, 'invalid_token')) showFormError(form, error);
     },
   });
-  const handleSubmit = form.onSubmit(
-    ({ password }) => setPassword.mutate(password),
-    (errors) => focusFirstError(form, errors),
-  );
+  const handleSubmit = createSubmitHandler(form, ({ password }) => setPassword.mutate(password));
 
   if (setPassword.isSuccess && ownerQuery.data) return <PasswordSavedPage {...ownerQuery.data} />;
   if (

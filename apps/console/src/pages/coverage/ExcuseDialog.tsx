@@ -15,7 +15,7 @@ import { requestJson } from '../../api/client';
 import { showSuccess } from '../../components/notifications';
 import { SearchableSelect } from '../../components/SearchableSelect';
 import { FormDialog } from '../../forms/FormDialog';
-import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { createSubmitHandler, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
 import { useToday } from '../../hooks/useToday';
@@ -63,10 +63,7 @@ export function ExcuseDialog({ schedule, query, onClose }: ExcuseDialogProps) {
       submitLabel={t('console.excusals.submit')}
       isSaving={addExcusal.isPending}
       isDirty={form.isDirty()}
-      onSubmit={form.onSubmit(
-        (values) => addExcusal.mutate(values),
-        (errors) => focusFirstError(form, errors),
-      )}
+      onSubmit={createSubmitHandler(form, (values) => addExcusal.mutate(values))}
       onClose={onClose}
     >
       <Text>{t('console.excusals.introduction')}</Text>

@@ -1,6 +1,12 @@
 import { Flex, Text } from '@mantine/core';
 import { mdiCancel } from '@mdi/js';
-import { formatProgress, formatScore, type InspectionListEntry, isVoided } from '@tallywalk/core';
+import {
+  formatProgress,
+  formatScore,
+  isVoided,
+  NO_VALUE,
+  type InspectionListEntry,
+} from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { InternalChip } from '../../components/InternalChip';
@@ -57,7 +63,7 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
       header: t('console.inspections.failingItems'),
       align: 'right',
       visibleFrom: 'md',
-      renderCell: ({ failingItemCount }) => failingItemCount || '–',
+      renderCell: ({ failingItemCount }) => failingItemCount || NO_VALUE,
     },
     {
       header: t('console.inspections.score'),

@@ -3,16 +3,15 @@ import { useForm } from '@mantine/form';
 import { type Inspection, voidBodySchema } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestJson } from '../../api/client';
-import { COVERAGE_QUERY_KEY } from '../../api/coverage';
 import { createInspectionQuery } from '../../api/inspections';
 import { showSuccess } from '../../components/notifications';
 import { FormDialog } from '../../forms/FormDialog';
-import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { createSubmitHandler, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
 import { EMAIL_LOG_KEY } from '../setup/email-log/emailLogQuery';
 
-const AFFECTED_QUERY_KEYS = [['inspections'], ['reports'], COVERAGE_QUERY_KEY, [EMAIL_LOG_KEY]];
+const AFFECTED_QUERY_KEYS = [['inspections'], ['reports'], [EMAIL_LOG_KEY]];
 
 export function VoidDialog({
   inspection,
@@ -46,10 +45,7 @@ export function VoidDialog({
       isDestructive
       isSaving={voidInspection.isPending}
       isDirty={form.isDirty()}
-      onSubmit={form.onSubmit(
-        (values) => voidInspection.mutate(values),
-        (errors) => focusFirstError(form, errors),
-      )}
+      onSubmit={createSubmitHandler(form, (values) => voidInspection.mutate(values))}
       onClose={onClose}
     >
       <Text>{t('console.voiding.text')}</Text>

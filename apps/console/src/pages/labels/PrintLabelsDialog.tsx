@@ -1,4 +1,4 @@
-import { MultiSelect, NativeSelect, NumberInput, Text } from '@mantine/core';
+import { NativeSelect, NumberInput, Text } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
 import {
   getDefaultLabelSheet,
@@ -10,8 +10,7 @@ import {
 import { useMemo, useState } from 'react';
 import { useSetupData } from '../../api/bootstrap';
 import { buildUrl } from '../../api/client';
-import { createOptionsFilter } from '../../components/optionsFilter';
-import { SearchableSelect } from '../../components/SearchableSelect';
+import { SearchableMultiSelect, SearchableSelect } from '../../components/SearchableSelect';
 import { FormDialog } from '../../forms/FormDialog';
 import { useDownload } from '../../hooks/useDownload';
 import { useI18n } from '../../hooks/useI18n';
@@ -107,14 +106,9 @@ export function PrintLabelsDialog({ siteIds, areaId, onClose }: PrintLabelsDialo
         onChange={(event) => setSelection(event.currentTarget.value)}
       />
       {isChoosing && (
-        <MultiSelect
+        <SearchableMultiSelect
           label={t('console.areas.title')}
-          searchable
-          hidePickedOptions
           maxValues={MAX_CHOSEN_LABEL_COUNT}
-          filter={createOptionsFilter(t)}
-          nothingFoundMessage={t('console.search.noMatches')}
-          comboboxProps={{ keepMounted: false, shadow: 'md' }}
           data={areas.map(({ id, label }) => ({ value: id, label }))}
           error={isSubmitted && labelCount === 0 && t('console.doorLabels.areaRequired')}
           value={areaIds}

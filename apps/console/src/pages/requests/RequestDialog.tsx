@@ -10,26 +10,15 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createId } from 'uuid';
 import { useSetupData } from '../../api/bootstrap';
-import { sendRequest } from '../../api/client';
+import { sendForm } from '../../api/client';
 import { showSuccess } from '../../components/notifications';
 import { SearchableSelect } from '../../components/SearchableSelect';
 import { FormDialog } from '../../forms/FormDialog';
-import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { createSubmitHandler, showFormError } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
 
 type Values = { siteId: string; areaId: string; description: string; photo: File | null };
-
-/** It has no timeout, because a camera's photo can take minutes on a slow connection. */
-function postRequest(fields: Values & { submissionId: string }) {
-  const body = new FormData();
-  for (const [name, value] of Object.entries(fields)) if (value) body.append(name, value);
-  return sendRequest(
-    '/requests',
-    { method: 'POST', body },
-    (response) => response.json() as Promise<RequestProgress>,
-  );
-}
 
 export function RequestDialog({ sites, onClose }: { sites: Site[]; onClose: () => void }) {
   const { t } = useI18n();
@@ -48,7 +37,8 @@ export function RequestDialog({ sites, onClose }: { sites: Site[]; onClose: () =
     }),
   });
   const send = useMutation({
-    mutationFn: (values: Values) => postRequest({ submissionId, ...values }),
+    mutationFn: (values: Values) =>
+      sendForm<RequestProgress>('POST', '/requests', { submissionId, ...values }),
     onSuccess: async ({ number }) => {
       await queryClient.invalidateQueries({ queryKey: ['requests'] });
       showSuccess(t('console.requests.sent', { number }));
@@ -68,10 +58,7 @@ export function RequestDialog({ sites, onClose }: { sites: Site[]; onClose: () =
       submitLabel={t('common.requests.send')}
       isSaving={send.isPending}
       isDirty={form.isDirty()}
-      onSubmit={form.onSubmit(
-        (values) => send.mutate(values),
-        (errors) => focusFirstError(form, errors),
-      )}
+      onSubmit={createSubmitHandler(form, (values) => send.mutate(values))}
       onClose={onClose}
     >
       <SearchableSelect

@@ -1,9 +1,8 @@
-import { MultiSelect } from '@mantine/core';
 import { getMatchKey } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import { useMemo } from 'react';
 import { type SetupData, useSetupData } from '../../api/bootstrap';
-import { createOptionsFilter } from '../../components/optionsFilter';
+import { SearchableMultiSelect } from '../../components/SearchableSelect';
 import { type ConsoleTranslate, useI18n } from '../../hooks/useI18n';
 import type { ScheduleForm } from './scheduleValues';
 
@@ -45,16 +44,11 @@ export function AreaSelect({ form }: { form: ScheduleForm }) {
     [t, setupData, siteIds],
   );
   return (
-    <MultiSelect
+    <SearchableMultiSelect
       label={t('console.scheduleForm.chosenAreas')}
       placeholder={t('console.scheduleForm.areaSearch')}
-      searchable
-      hidePickedOptions
       selectFirstOptionOnChange
       clearable
-      filter={createOptionsFilter(t)}
-      nothingFoundMessage={t('console.search.noMatches')}
-      comboboxProps={{ keepMounted: false, shadow: 'md' }}
       styles={{
         pillsList: { maxHeight: '10rem', overflowY: 'auto' },
         inputField: { minWidth: '13rem' },

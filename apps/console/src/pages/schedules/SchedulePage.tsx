@@ -1,4 +1,4 @@
-import { Button, Group, Stack } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { mdiCalendarEdit } from '@mdi/js';
 import { type Schedule, scheduleBodySchema } from '@tallywalk/core';
 import { useNavigate, useParams } from 'react-router';
@@ -7,6 +7,7 @@ import { MessagePage } from '../../components/MessagePage';
 import { PageHeader } from '../../components/PageHeader';
 import { SplitLayout } from '../../components/SplitLayout';
 import { getCoverageUrl } from '../../filters/coverageFilters';
+import { SaveBar } from '../../forms/SaveBar';
 import { useUnsavedChanges } from '../../forms/useUnsavedChanges';
 import { useI18n } from '../../hooks/useI18n';
 import { useOwnSites } from '../../hooks/useOwnSites';
@@ -85,19 +86,11 @@ function ScheduleEditor({ schedule }: { schedule: Schedule | undefined }) {
             </Stack>
             <ScheduleSummaryCard values={form.values} stored={schedule} />
           </SplitLayout>
-          <Group
-            justify="flex-end"
-            pos="sticky"
-            bottom={0}
-            py="xs"
-            mt={-10}
-            bg="var(--colour-card)"
-            style={{ zIndex: 2 }}
-          >
+          <SaveBar>
             <Button type="submit" loading={isSaving}>
               {t('console.scheduleForm.save')}
             </Button>
-          </Group>
+          </SaveBar>
         </Stack>
       </form>
     </>

@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 import { hasErrorCode } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useSignIn } from '../../api/session';
-import { focusFirstError } from '../../forms/formErrors';
+import { createSubmitHandler } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
 
@@ -21,9 +21,8 @@ export function SignInForm({ initialEmail = '', onSignedIn }: SignInFormProps) {
     initialValues: { email: initialEmail, password: '' },
     validate: useSchemaValidator(loginBodySchema),
   });
-  const handleSubmit = form.onSubmit(
-    (values) => signIn.mutate(values, { onSuccess: onSignedIn }),
-    (errors) => focusFirstError(form, errors),
+  const handleSubmit = createSubmitHandler(form, (values) =>
+    signIn.mutate(values, { onSuccess: onSignedIn }),
   );
 
   return (

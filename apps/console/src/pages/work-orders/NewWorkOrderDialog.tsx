@@ -4,7 +4,7 @@ import { useSetupData } from '../../api/bootstrap';
 import { showSuccess } from '../../components/notifications';
 import { SearchableSelect } from '../../components/SearchableSelect';
 import { FormDialog } from '../../forms/FormDialog';
-import { focusFirstError, showFormError } from '../../forms/formErrors';
+import { createSubmitHandler, showFormError } from '../../forms/formErrors';
 import { PhotoInput, usePhotoUploads } from '../../forms/PhotoInput';
 import { useI18n } from '../../hooks/useI18n';
 import { useOwnSites } from '../../hooks/useOwnSites';
@@ -55,7 +55,7 @@ export function NewWorkOrderDialog({ defaults, onClose }: NewWorkOrderDialogProp
       submitLabel={t('console.newWorkOrder.create')}
       isSaving={isBusy}
       isDirty={form.isDirty() || uploads.isDirty}
-      onSubmit={form.onSubmit(saveOrder, (errors) => focusFirstError(form, errors))}
+      onSubmit={createSubmitHandler(form, saveOrder)}
       onClose={onClose}
     >
       {inspectionId && itemId && areaId && (

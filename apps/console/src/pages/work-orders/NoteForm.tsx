@@ -4,7 +4,7 @@ import { buildNoteWrite, createIssueText, noteSchema, type WorkOrder } from '@ta
 import { z } from 'zod';
 import { useWorkOrderWrite } from '../../api/workOrders';
 import { showError, showSuccess } from '../../components/notifications';
-import { focusFirstError } from '../../forms/formErrors';
+import { createSubmitHandler } from '../../forms/formErrors';
 import { useSchemaValidator } from '../../forms/useSchemaValidator';
 import { useI18n } from '../../hooks/useI18n';
 
@@ -25,16 +25,14 @@ export function NoteForm({ order, onDirtyChange }: NoteFormProps) {
     validate: useSchemaValidator(noteFormSchema),
     onValuesChange: ({ text }) => onDirtyChange(text.trim() !== ''),
   });
-  const handleSubmit = form.onSubmit(
-    (values) =>
-      write.mutate(values, {
-        onSuccess: () => {
-          form.setValues({ text: '' });
-          showSuccess(t('console.workOrders.note.added'));
-        },
-        onError: (error) => showError(error),
-      }),
-    (errors) => focusFirstError(form, errors),
+  const handleSubmit = createSubmitHandler(form, (values) =>
+    write.mutate(values, {
+      onSuccess: () => {
+        form.setValues({ text: '' });
+        showSuccess(t('console.workOrders.note.added'));
+      },
+      onError: (error) => showError(error),
+    }),
   );
 
   return (

@@ -15,7 +15,7 @@ import {
 } from '@tallywalk/core';
 import { useSetupData } from '../../api/bootstrap';
 import { FormDialog } from '../../forms/FormDialog';
-import { focusFirstError } from '../../forms/formErrors';
+import { createSubmitHandler } from '../../forms/formErrors';
 import { PhotoInput, usePhotoUploads } from '../../forms/PhotoInput';
 import { useI18n } from '../../hooks/useI18n';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -57,16 +57,14 @@ export function TransitionDialog(props: TransitionDialogProps) {
         parseDueTime(text, timeZone) ? null : t('console.workOrders.incompleteDueTime'),
     },
   });
-  const handleSubmit = form.onSubmit(
-    ({ note, dueAt }) =>
-      onSubmit({
-        transition,
-        note,
-        photoIds: uploads.photoIds,
-        isProof: audience?.isProof,
-        dueAt: offersDueTime ? parseDueTime(dueAt, timeZone) : undefined,
-      }),
-    (errors) => focusFirstError(form, errors),
+  const handleSubmit = createSubmitHandler(form, ({ note, dueAt }) =>
+    onSubmit({
+      transition,
+      note,
+      photoIds: uploads.photoIds,
+      isProof: audience?.isProof,
+      dueAt: offersDueTime ? parseDueTime(dueAt, timeZone) : undefined,
+    }),
   );
 
   return (

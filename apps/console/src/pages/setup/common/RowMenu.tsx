@@ -8,7 +8,7 @@ import { useI18n } from '../../../hooks/useI18n';
 export function RowMenu({ rowName, children }: { rowName: string; children: ReactNode }) {
   const { t } = useI18n();
   return (
-    <Menu withInitialFocusPlaceholder={false} styles={{ item: { minHeight: 44 } }}>
+    <Menu>
       <Menu.Target>
         <ActionIcon
           aria-label={t('console.setup.rowActions', { name: rowName })}

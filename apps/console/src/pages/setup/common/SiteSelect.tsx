@@ -1,7 +1,8 @@
-import { MultiSelect, type MultiSelectProps } from '@mantine/core';
+import type { MultiSelectProps } from '@mantine/core';
 import groupBy from 'lodash/groupBy.js';
 import { useSetupData } from '../../../api/bootstrap';
 import { createOptionsFilter } from '../../../components/optionsFilter';
+import { SearchableMultiSelect } from '../../../components/SearchableSelect';
 import { useI18n } from '../../../hooks/useI18n';
 import { useOwnSites } from '../../../hooks/useOwnSites';
 
@@ -36,7 +37,7 @@ export function SiteSelect({ siteIds, emptyHint, onChange, ...inputProps }: Site
   }
 
   return (
-    <MultiSelect
+    <SearchableMultiSelect
       {...inputProps}
       description={
         siteIds.length > 0
@@ -44,8 +45,6 @@ export function SiteSelect({ siteIds, emptyHint, onChange, ...inputProps }: Site
           : emptyHint
       }
       placeholder={t('console.siteAccess.search')}
-      searchable
-      hidePickedOptions
       selectFirstOptionOnChange
       clearable
       clearButtonProps={{ 'aria-label': t('console.siteAccess.clear') }}
@@ -53,8 +52,6 @@ export function SiteSelect({ siteIds, emptyHint, onChange, ...inputProps }: Site
         t,
         ({ value, label }) => `${label} ${siteById.get(value)?.clientName ?? ''}`,
       )}
-      nothingFoundMessage={t('console.search.noMatches')}
-      comboboxProps={{ keepMounted: false, shadow: 'md' }}
       styles={{
         pillsList: { maxHeight: '10rem', overflowY: 'auto' },
         inputField: { minWidth: '13rem' },

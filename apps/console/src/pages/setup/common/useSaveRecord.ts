@@ -1,11 +1,11 @@
-import { type FeedRecord, getAreaLabel, type SetupKind } from '@tallywalk/core';
+import { getAreaLabel, type FeedRecord, type Organisation, type SetupKind } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import kebabCase from 'lodash/kebabCase.js';
 import { bootstrapQuery } from '../../../api/bootstrap';
 import { type QueryParameters, requestJson } from '../../../api/client';
 import { showError, showSuccess } from '../../../components/notifications';
 import { useI18n } from '../../../hooks/useI18n';
-import { saveChanges } from './staleRecords';
+import { saveChanges, type SaveRecord } from './staleRecords';
 
 type ArchivableListName = 'sites' | 'areas' | 'templates';
 
@@ -49,3 +49,6 @@ export function useToggleArchived<Name extends ArchivableListName>(listName: Nam
     onError: (error) => showError(error),
   });
 }
+
+export const saveOrganisation: SaveRecord<Organisation> = (_id, body) =>
+  requestJson<Organisation>('/admin/organisation', { method: 'PUT', body });

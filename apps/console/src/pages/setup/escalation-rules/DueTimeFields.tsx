@@ -18,13 +18,7 @@ export function DueTimeFields({ form }: { form: UseFormReturnType<RuleValues> })
   const terms = buildRuleTerms(form.values);
   if (terms.workingHours && !isExpanded) setIsExpanded(true);
   return (
-    <Fieldset
-      legend={<strong>{t('console.serviceLevels.timeAllowed')}</strong>}
-      mx={0}
-      miw={0}
-      p="sm"
-      pt={4}
-    >
+    <Fieldset legend={<strong>{t('console.serviceLevels.timeAllowed')}</strong>}>
       {isExpanded ? (
         <Stack gap="xs">
           {PRIORITIES.toReversed().map((priority) => (

@@ -1,10 +1,10 @@
-import { ActionIcon, Fieldset, MultiSelect } from '@mantine/core';
+import { ActionIcon, Fieldset } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { isStaff } from '@tallywalk/core';
 import { type SetupData, useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
-import { createOptionsFilter } from '../../../components/optionsFilter';
+import { SearchableMultiSelect } from '../../../components/SearchableSelect';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { DurationInput } from './DurationInput';
 import type { RuleValues } from './ruleValues';
@@ -34,13 +34,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
     .map((user) => ({ value: user.id, label: formatOptionLabel(t, user) }));
 
   return (
-    <Fieldset
-      legend={<strong>{t('console.workOrders.level', { level })}</strong>}
-      mx={0}
-      miw={0}
-      p="sm"
-      pt={4}
-    >
+    <Fieldset legend={<strong>{t('console.workOrders.level', { level })}</strong>}>
       <DurationInput
         form={form}
         label={t('console.escalationRules.level.delay')}
@@ -57,7 +51,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
           <Icon path={mdiTrashCanOutline} />
         </ActionIcon>
       </DurationInput>
-      <MultiSelect
+      <SearchableMultiSelect
         label={t('console.escalationRules.level.recipients')}
         placeholder={
           selectedUserIds.length > 0
@@ -65,11 +59,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
             : t('console.escalationRules.level.defaultRecipients')
         }
         mt="xs"
-        searchable
-        hidePickedOptions
-        filter={createOptionsFilter(t)}
         nothingFoundMessage={t('console.escalationRules.level.noMatches')}
-        comboboxProps={{ keepMounted: false, shadow: 'md' }}
         data={userOptions}
         {...form.getInputProps(`${path}.notifyUserIds`)}
       />

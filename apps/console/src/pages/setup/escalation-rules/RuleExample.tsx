@@ -13,7 +13,7 @@ import {
 } from '@tallywalk/core';
 import { useState } from 'react';
 import { useI18n } from '../../../hooks/useI18n';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useToday } from '../../../hooks/useToday';
 
 const FRIDAY = 5;
 const CREATION_CLOCK_TIME = '18:00';
@@ -25,7 +25,7 @@ export function RuleExample({ terms }: { terms: RuleTerms }) {
   const i18n = useI18n();
   const { t, timeZone, formatShortDate, formatClockTime } = i18n;
   const [priority, setPriority] = useState<Priority>('normal');
-  const today = getCalendarDay(useNowMs(), timeZone);
+  const today = useToday();
   const friday = addDays(today, (FRIDAY - getWeekday(today) + 7) % 7);
   const createdAt = parseDateTimeInput(`${friday}T${CREATION_CLOCK_TIME}`, timeZone) ?? friday;
   const serviceLevel = createServiceLevel(terms, timeZone);

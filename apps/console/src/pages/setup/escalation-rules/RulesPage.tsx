@@ -1,6 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import { mdiArrowUpBoldOutline } from '@mdi/js';
-import { type EscalationRule, findSiteRule, getCalendarDay } from '@tallywalk/core';
+import { type EscalationRule, findSiteRule } from '@tallywalk/core';
 import { useState } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import { EmptyState } from '../../../components/EmptyState';
@@ -9,7 +9,7 @@ import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
 import { TextLink } from '../../../components/TextLink';
 import { useI18n } from '../../../hooks/useI18n';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useToday } from '../../../hooks/useToday';
 import { AddButton } from '../common/AddButton';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { describeDueTimes, describeRule, describeWorkingHours } from './describeRule';
@@ -21,7 +21,7 @@ function RuleCard({ rule, onEdit }: { rule: EscalationRule; onEdit: () => void }
   const { t } = i18n;
   const setupData = useSetupData();
   const { organisation, sites, userById } = setupData;
-  const today = getCalendarDay(useNowMs(), organisation.timeZone);
+  const today = useToday();
   const isDefault = organisation.defaultEscalationRuleId === rule.id;
   const siteCount = sites.filter(
     (site) => !site.archived && findSiteRule(setupData, site.id)?.id === rule.id,

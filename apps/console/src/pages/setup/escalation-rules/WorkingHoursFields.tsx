@@ -78,10 +78,6 @@ export function WorkingHoursFields({ form }: FieldsProps) {
               <strong>{t('console.serviceLevels.hours.title')}</strong> · {formatTimeZone()}
             </>
           }
-          mx={0}
-          miw={0}
-          p="sm"
-          pt={4}
         >
           <Stack gap="xs">
             <WeekdaysInput

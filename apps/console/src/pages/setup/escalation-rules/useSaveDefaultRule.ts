@@ -1,10 +1,6 @@
-import type { Organisation } from '@tallywalk/core';
 import { useRefreshSetupData, useSetupData } from '../../../api/bootstrap';
-import { requestJson } from '../../../api/client';
 import { saveChanges } from '../common/staleRecords';
-
-const saveOrganisation = (_id: string, body: unknown) =>
-  requestJson<Organisation>('/admin/organisation', { method: 'PUT', body });
+import { saveOrganisation } from '../common/useSaveRecord';
 
 export function useSaveDefaultRule() {
   const { organisation } = useSetupData();

@@ -2,8 +2,8 @@ import { Button, FileButton, Group, Image, Input, Paper, Stack } from '@mantine/
 import type { LogoReply } from '@tallywalk/core';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { requestJson, sendRequest } from '../../../api/client';
-import { getErrorMessage } from '../../../api/errorMessages';
+import { requestJson, sendForm } from '../../../api/client';
+import { createImageErrorMessages, getErrorMessage } from '../../../api/errorMessages';
 import { QueryContent } from '../../../components/QueryContent';
 import { SectionCard } from '../../../components/SectionCard';
 import { useI18n } from '../../../hooks/useI18n';
@@ -14,13 +14,7 @@ const queryKey = ['logo'];
 /** `null` removes the logo. */
 function saveLogo(file: File | null): Promise<LogoReply> {
   if (!file) return requestJson<LogoReply>(LOGO_PATH, { method: 'DELETE' });
-  const body = new FormData();
-  body.append('file', file);
-  return sendRequest(
-    LOGO_PATH,
-    { method: 'PUT', body },
-    (response) => response.json() as Promise<LogoReply>,
-  );
+  return sendForm<LogoReply>('PUT', LOGO_PATH, { file });
 }
 
 export function LogoCard() {
@@ -35,12 +29,7 @@ export function LogoCard() {
     mutationFn: saveLogo,
     onSuccess: (reply) => queryClient.setQueryData(queryKey, reply),
   });
-  const unusable = t('console.review.logo.unusable');
-  const overrides = {
-    payload_too_large: unusable,
-    unsupported_media_type: unusable,
-    validation_failed: unusable,
-  };
+  const overrides = createImageErrorMessages(t('console.review.logo.unusable'));
 
   function uploadFile(file: File | null) {
     // Otherwise the browser ignores a second choice of the same file.

@@ -1,7 +1,6 @@
 import { Button, NativeSelect, Stack, TextInput } from '@mantine/core';
 import { type Locale, LOCALES, type Organisation, organisationBodySchema } from '@tallywalk/core';
 import { useRefreshSetupData, useSetupData } from '../../../api/bootstrap';
-import { requestJson } from '../../../api/client';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
 import { useI18n } from '../../../hooks/useI18n';
@@ -9,6 +8,7 @@ import { createValueMerger } from '../common/mergeEdits';
 import { MergeNotice } from '../common/MergeNotice';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
+import { saveOrganisation } from '../common/useSaveRecord';
 import { useSetupForm } from '../common/useSetupForm';
 import { LogoCard } from './LogoCard';
 import { TimeZoneSelect } from './TimeZoneSelect';
@@ -32,8 +32,7 @@ export function OrganisationPage() {
       timeZone: createValueMerger(t, t('console.organisation.timeZone.label')),
       locale: createValueMerger(t, t('console.organisation.region'), getRegionName),
     },
-    saveRecord: (_id, body) =>
-      requestJson<Organisation>('/admin/organisation', { method: 'PUT', body }),
+    saveRecord: saveOrganisation,
     onSaved: refreshSetupData,
   });
   useUnsavedChanges(form.isDirty);

@@ -1,11 +1,10 @@
-import { MultiSelect } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { hasSite, type Site } from '@tallywalk/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
 import { showError, showSuccess } from '../../../components/notifications';
-import { createOptionsFilter } from '../../../components/optionsFilter';
+import { SearchableMultiSelect } from '../../../components/SearchableSelect';
 import { FormDialog } from '../../../forms/FormDialog';
 import { useI18n } from '../../../hooks/useI18n';
 import { saveChanges } from '../common/staleRecords';
@@ -47,16 +46,12 @@ export function AddPeopleDialog({ site, onClose }: { site: Site; onClose: () => 
       onSubmit={form.onSubmit(({ userIds }) => addPeople.mutate(userIds))}
       onClose={onClose}
     >
-      <MultiSelect
+      <SearchableMultiSelect
         label={t('console.siteAccess.people.title')}
         description={t('console.siteAccess.people.hint')}
-        searchable
-        hidePickedOptions
         selectFirstOptionOnChange
-        filter={createOptionsFilter(t)}
-        nothingFoundMessage={t('console.search.noMatches')}
         // Below the input, the list would cover the dialog's buttons.
-        comboboxProps={{ keepMounted: false, shadow: 'md', position: 'top' }}
+        comboboxProps={{ position: 'top' }}
         data={candidates.map(({ id, label, role }) => ({
           value: id,
           label: `${label} · ${t(`common.roles.${role}`)}`,

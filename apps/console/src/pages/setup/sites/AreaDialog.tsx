@@ -86,7 +86,7 @@ export function AreaDialog({ siteId, area, onClose }: AreaDialogProps) {
           data={suggestions[field]}
           limit={SUGGESTION_COUNT}
           // Below the field, the list would cover Save.
-          comboboxProps={{ keepMounted: false, shadow: 'md', position: 'top' }}
+          comboboxProps={{ position: 'top' }}
           {...form.getInputProps(field)}
         />
       ))}

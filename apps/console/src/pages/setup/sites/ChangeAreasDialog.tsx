@@ -51,7 +51,7 @@ export function ChangeAreasDialog(props: BulkDialogProps<Area>) {
         data={listDistinctNames(relatedAreas.map((area) => area[field]))}
         limit={SUGGESTION_COUNT}
         maxLength={LIMITS.nameLength}
-        comboboxProps={{ keepMounted: false, shadow: 'md', position: 'top' }}
+        comboboxProps={{ position: 'top' }}
         {...form.getInputProps('text')}
       />
     </FormDialog>

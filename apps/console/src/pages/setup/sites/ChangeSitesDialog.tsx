@@ -103,7 +103,7 @@ export function ChangeSitesDialog(props: BulkDialogProps<Site>) {
           data={listDistinctNames(sites.map((site) => site.clientName))}
           limit={SUGGESTION_COUNT}
           maxLength={LIMITS.nameLength}
-          comboboxProps={{ keepMounted: false, shadow: 'md', position: 'top' }}
+          comboboxProps={{ position: 'top' }}
           {...form.getInputProps('clientName')}
         />
       )}

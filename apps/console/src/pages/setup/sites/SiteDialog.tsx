@@ -89,7 +89,6 @@ export function SiteDialog({ site, onSaved, onClose }: SiteDialogProps) {
         description={t('console.siteAccess.clientNameHint')}
         data={listDistinctNames(sites.map(({ clientName }) => clientName))}
         limit={CLIENT_SUGGESTION_COUNT}
-        comboboxProps={{ keepMounted: false, shadow: 'md' }}
         {...form.getInputProps('clientName')}
       />
       <Textarea

@@ -1,10 +1,9 @@
-import { MultiSelect } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { getMatchKey } from '@tallywalk/core';
 import uniqBy from 'lodash/uniqBy.js';
 import { useMemo } from 'react';
 import { useSetupData } from '../../../api/bootstrap';
-import { createOptionsFilter } from '../../../components/optionsFilter';
+import { SearchableMultiSelect } from '../../../components/SearchableSelect';
 import { useI18n } from '../../../hooks/useI18n';
 import { listDistinctNames } from '../common/listDistinctNames';
 import type { TemplateValues } from './templateValues';
@@ -21,16 +20,12 @@ export function AreaTypesSelect({ form }: { form: UseFormReturnType<TemplateValu
   );
   if (options.length === 0) return null;
   return (
-    <MultiSelect
+    <SearchableMultiSelect
       label={t('console.templates.areaTypes')}
       placeholder={areaTypes.length === 0 ? t('console.templates.everyArea') : undefined}
       flex="1 1 16rem"
       miw={0}
       data={options}
-      searchable
-      hidePickedOptions
-      filter={createOptionsFilter(t)}
-      comboboxProps={{ keepMounted: false, shadow: 'md' }}
       {...form.getInputProps('areaTypes')}
     />
   );

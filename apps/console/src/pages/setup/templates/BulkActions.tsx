@@ -16,11 +16,7 @@ export function BulkActions({ rows, editor }: { rows: RowValues[]; editor: ItemE
   const closeDialog = () => setDialogName(null);
   return (
     <Group flex="1 1 14rem" miw={0} gap={4} wrap="nowrap">
-      <Menu
-        position="top-start"
-        withInitialFocusPlaceholder={false}
-        styles={{ item: { minHeight: 44 } }}
-      >
+      <Menu position="top-start">
         <Menu.Target>
           <Button variant="outline" bg="white" rightSection={<Icon path={mdiChevronUp} />}>
             {t('console.templateEditor.bulk.menu', { count: selection.items.length })}

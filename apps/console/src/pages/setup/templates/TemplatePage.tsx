@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { MessagePage } from '../../../components/MessagePage';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
+import { SaveBar } from '../../../forms/SaveBar';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
 import { AddButton } from '../common/AddButton';
 import { MergeNotice } from '../common/MergeNotice';
@@ -120,16 +121,7 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
           </Stack>
         </form>
         {/* Outside the form, since React would pass it the submit events of the bulk dialogs. */}
-        <Group
-          justify="flex-end"
-          gap="xs"
-          pos="sticky"
-          bottom={0}
-          py="xs"
-          mt={-10}
-          bg="var(--colour-card)"
-          style={{ zIndex: 2 }}
-        >
+        <SaveBar>
           {hasSelection && <BulkActions rows={rows} editor={editor} />}
           {!hasSelection && editor.undoDescription && (
             <Group flex="1 1 14rem" miw={0} gap={4} wrap="nowrap">
@@ -144,7 +136,7 @@ function TemplateForm({ template, original }: { template?: Template; original?: 
           <Button type="submit" form={formId} loading={isSaving}>
             {t('console.templateEditor.save')}
           </Button>
-        </Group>
+        </SaveBar>
       </Stack>
       {isPasteDialogOpen && (
         <PasteItemsDialog
