@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getDefaultDueAt, getRecentDateRange } from '@tallywalk/core';
+import { getRecentDateRange, HOUR_MS } from '@tallywalk/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createTestOrganisation } from '../support/factories';
@@ -161,7 +161,7 @@ test('words a work order from its reasons, without the staff note, and counts th
   });
   expect(prepareOrder(itemIds.extinguisher)).toMatchObject({
     priority: 'urgent',
-    dueAt: getDefaultDueAt('urgent', clock.getTimeMs()),
+    dueAt: new Date(clock.getTimeMs() + 4 * HOUR_MS).toISOString(),
   });
 
   drafts.setRating(draftId, itemIds.extinguisher, 1);
