@@ -25,6 +25,20 @@ async function lockTable(tableName) {
   return () => lockHolder.release(true);
 }
 
+it('fills only the lists in kinds, and rejects an unknown kind', async () => {
+  const requestBootstrap = (kinds) =>
+    server.request('GET', `/sync/bootstrap?kinds=${kinds}`, { user: organisation.supervisor });
+  const { body } = await requestBootstrap('');
+
+  expect(body.areas).toHaveLength(1);
+  expect((await requestBootstrap('sites,users')).body).toEqual({
+    ...body,
+    areas: [],
+    templates: [],
+  });
+  expect((await requestBootstrap('sites,rooms')).status).toBe(400);
+});
+
 it('delivers each record once when they take several batches', async () => {
   const text = ['Site,Area', ...times(1999, (index) => `Site ${index % 150},Room ${index}`)].join(
     '\n',

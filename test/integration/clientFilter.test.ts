@@ -17,6 +17,7 @@ const readContent = async (path, query?, user?) =>
 
 it.each([
   '/reports',
+  '/reports/overview',
   '/reports/failing-items',
   '/reports/workorders',
   '/reports/coverage',

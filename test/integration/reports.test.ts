@@ -125,6 +125,44 @@ describe('GET /reports', () => {
     expect(theatres.body).toMatchObject({ areaCount: 2, inspectedAreaCount: 0 });
   });
 
+  it('abridges the overview above maxAreaCount, and keeps every figure', async () => {
+    const siteId = organisation.site.id;
+    for (let number = 1; number <= 21; number++) {
+      const area = await organisation.createArea({ siteId, name: 'Room', code: `R${number}` });
+      const ratings = number === 21 ? [1, 1] : [5, 5];
+      await addInspection({ area, ratings, submittedAt: '2026-11-20T12:00:00Z' });
+    }
+    for (const code of ['B10', 'B9']) {
+      const area = await organisation.createArea({ siteId, name: 'Bath', code, groupName: 'East' });
+      await addInspection({ area, ratings: [2, 2] });
+    }
+
+    const overview = (await requestReport('/reports/overview', { maxAreaCount: 24 })).body;
+    const abridged = (await requestReport('/reports/overview', { maxAreaCount: 23 })).body;
+
+    expect(overview).toMatchObject({
+      isAbridged: false,
+      hasGroups: true,
+      averageScore: 40,
+      skippedAreaCount: 21,
+      sites: [{ areaCount: 24, lowestArea: { name: 'Bath (B9)' } }],
+    });
+    expect(overview.sites[0].areas).toHaveLength(24);
+    expect(overview.lowestAreas.map(({ name }) => name).sort()).toEqual([
+      'Bath (B10)',
+      'Bath (B9)',
+    ]);
+    expect(overview.skippedAreas).toHaveLength(21);
+    expect(overview.skippedAreas[0]).toMatchObject({ name: 'Room (R21)', averageScore: 20 });
+    expect((await requestReport('/reports/overview')).body).toEqual(overview);
+    expect(abridged).toEqual({
+      ...overview,
+      isAbridged: true,
+      sites: [{ ...overview.sites[0], areas: [], groups: [] }],
+      skippedAreas: overview.skippedAreas.slice(0, 20),
+    });
+  });
+
   it('answers the widest range, with an inspection from a phone whose clock was far off', async () => {
     await addInspection({ submittedAt: '1969-12-31T23:00:00-05:00' });
     await addInspection();

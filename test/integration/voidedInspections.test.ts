@@ -27,7 +27,9 @@ it('leaves every figure as it was before the upload, and stays in the list', asy
   );
   await scenario.uploadInspection({ submittedAt: '2027-03-09T10:00-05:00' });
   const paths = [
-    ...['', '/failing-items', '/coverage', '/export'].map((path) => `/reports${path}?${RANGE}`),
+    ...['', '/overview', '/failing-items', '/coverage', '/export'].map(
+      (path) => `/reports${path}?${RANGE}`,
+    ),
     `/reports/coverage/grid?${RANGE}&scheduleId=${scheduleId}`,
     `/reports/last-inspected?to=2027-03-31&siteId=${scenario.site.id}`,
     `/schedules/${scheduleId}/progress`,

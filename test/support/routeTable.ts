@@ -102,6 +102,7 @@ export const PROTECTED_ROUTES: Record<string, RouteCase> = {
     getBody: () => ({ reason: 'Wrong room' }),
   },
   'GET /reports': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
+  'GET /reports/overview': { roles: CONSOLE_USERS, otherOrgStatus: 200, getQuery: getDateRange },
   'GET /reports/failing-items': {
     roles: CONSOLE_USERS,
     otherOrgStatus: 200,

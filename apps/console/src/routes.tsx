@@ -1,4 +1,5 @@
 import { Navigate, type RouteObject } from 'react-router';
+import { AREAS_ROUTE_ID } from './api/areas';
 import { LoadingState } from './components/LoadingState';
 import { accountRoutes } from './pages/account';
 import { setupRoutes } from './pages/setup';
@@ -23,10 +24,8 @@ const staffRoutes: RouteObject[] = [
   { Component: AdminGate, children: setupRoutes },
 ];
 
-const signedInRoutes: RouteObject[] = [
-  { index: true, element: <Navigate to="/reports" replace /> },
+const routesWithAreas: RouteObject[] = [
   ...createLazyRoutes({
-    reports: async () => (await import('./pages/reports/ReportsPage')).ReportsPage,
     'reports/on-time': async () => (await import('./pages/on-time/OnTimePage')).OnTimePage,
     coverage: async () => (await import('./pages/coverage/CoveragePage')).CoveragePage,
     inspections: async () =>
@@ -34,9 +33,17 @@ const signedInRoutes: RouteObject[] = [
     'inspections/:id': async () =>
       (await import('./pages/inspections/InspectionDetailPage')).InspectionDetailPage,
     requests: async () => (await import('./pages/requests/RequestsPage')).RequestsPage,
-    account: async () => (await import('./pages/account/OwnAccountPage')).OwnAccountPage,
   }),
   { Component: StaffGate, children: staffRoutes },
+];
+
+const signedInRoutes: RouteObject[] = [
+  { index: true, element: <Navigate to="/reports" replace /> },
+  ...createLazyRoutes({
+    reports: async () => (await import('./pages/reports/ReportsPage')).ReportsPage,
+    account: async () => (await import('./pages/account/OwnAccountPage')).OwnAccountPage,
+  }),
+  { id: AREAS_ROUTE_ID, children: routesWithAreas },
   { path: '*', Component: NotFoundPage },
 ];
 

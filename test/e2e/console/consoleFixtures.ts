@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import times from 'lodash/times.js';
 import { createUploader } from '../../support/consoleRecords';
 import { test as baseTest, expect } from '../support';
 
@@ -42,4 +43,15 @@ export async function expectNoHorizontalOverflow(page: Page) {
       elements.map((element) => element.scrollWidth - element.clientWidth),
     );
   expect(Math.max(...overflowWidths), page.url()).toBe(0);
+}
+
+/** Adds a site of 500 rooms. The first was inspected today, and the next 22 in the period before. */
+export async function createLargeReport(organisation, uploader) {
+  const { id: siteId } = await organisation.createSite({ name: 'Tower' });
+  const rooms = await Promise.all(
+    times(500, (index) => organisation.createArea({ siteId, name: 'Room', code: `R${index + 1}` })),
+  );
+  await uploader.uploadInspection({ area: rooms[0], ratings: [2, 2] });
+  for (const area of rooms.slice(1, 23)) await uploader.uploadInspection({ area, ageDays: 40 });
+  return rooms;
 }

@@ -75,7 +75,7 @@ test('keeps the filter of a site that was added after the page loaded, in the CS
   const area = await organisation.createArea({ siteId: site.id, name: 'Quay' });
   await uploader.uploadInspection({ area, ratings: [1, 1] });
 
-  await page.route('/sync/bootstrap', (route) => route.abort());
+  await page.route('/sync/bootstrap?*', (route) => route.abort());
   await clickButton(page, '7 days');
   await getBodyRows(page, 'By site and area').getByRole('link', { name: '20.0' }).click();
   const error = page.getByRole('alert').filter({ hasText: 'This didn’t load' });

@@ -96,7 +96,7 @@ for (const [noun, path, factoryName, saveLabel] of [
     await organisation[factoryName]({ name: "St Mary's" });
 
     const [response] = await Promise.all([
-      page.waitForResponse('/sync/bootstrap'),
+      page.waitForResponse('/sync/bootstrap?*sites*'),
       addButton.click(),
     ]);
     await response.finished();

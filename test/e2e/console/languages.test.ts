@@ -96,7 +96,7 @@ test.describe('in a browser whose language is not supported', () => {
       locale: 'es',
     });
     const bootstrapRoute = new Promise<Route>((resolve) =>
-      page.route('**/sync/bootstrap', resolve, { times: 1 }),
+      page.route('/sync/bootstrap?*sites*', resolve, { times: 1 }),
     );
     await openConsole(organisation.supervisor, '/inspections');
     await expect(page.locator('[aria-busy=true]')).toBeInViewport({ ratio: 1 });

@@ -1,7 +1,7 @@
 import times from 'lodash/times.js';
 import { readPdf } from '../../support/reportFixtures';
 import { expect } from '../support';
-import { getBodyRows, selectOption, test } from './consoleFixtures';
+import { createLargeReport, getBodyRows, selectOption, test } from './consoleFixtures';
 import { clickButton } from './setup/setupActions';
 
 // Headless Chromium has no print dialog, so the calls are counted and the page is saved as a PDF.
@@ -109,4 +109,25 @@ test('prints every declining site, day and area of a report', async ({
   expect(text).toContain('Room 19 Not inspected – 0 10 Mar 2020');
   expect(text).not.toMatch(/…|other pages/);
   await expect(getBodyRows(page, 'By site and area')).toHaveCount(10);
+});
+
+test('prints every area of a large report, and says so where the browser’s menu cannot', async ({
+  openConsole,
+  organisation,
+  uploader,
+}) => {
+  await createLargeReport(organisation, uploader);
+  const page = await openConsole(organisation.supervisor);
+  await clickButton(page, 'Test site');
+  await expect(getBodyRows(page, 'By site and area')).toHaveCount(3);
+
+  const menuText = await readPrintout(page);
+  expect(menuText).toContain('This printout has areas only for the sites that you opened.');
+  expect(menuText).toContain('1–20 of 22. The list’s other pages aren’t in this printout.');
+  expect(menuText).toContain('Test area Not inspected');
+
+  const text = await printPage(page);
+  expect(text.match(/Room \(R\d+\) Not inspected/g)).toHaveLength(499);
+  expect(text.match(/Room \(R\d+\) Tower · 1 inspection/g)).toHaveLength(22);
+  expect(text).not.toMatch(/…|printout/);
 });

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { readPdf } from '../../support/reportFixtures';
 import { expect, expectAccessible } from '../support';
-import { downloadFile, getBodyRows, getSelect, selectOption, test } from './consoleFixtures';
+import {
+  createLargeReport,
+  downloadFile,
+  getBodyRows,
+  getSelect,
+  selectOption,
+  test,
+} from './consoleFixtures';
+import { clickButton } from './setup/setupActions';
 
 function getKeyMetric(page, label) {
   return page.getByRole('main').getByRole('link', { name: new RegExp(`^${label} `) });
@@ -176,4 +184,46 @@ test('pages and searches many sites, and prints them all', async ({
   await page.keyboard.press('Enter');
   await page.getByRole('button', { name: 'More areas (6)' }).click();
   await expect(rows).toHaveCount(22);
+});
+
+test('loads the areas of a large report only as they are opened', async ({
+  page,
+  openConsole,
+  organisation,
+  uploader,
+  browserErrors,
+}) => {
+  browserErrors.allowError(/ERR_FAILED/);
+  const rooms = await createLargeReport(organisation, uploader);
+  const responses = [];
+  page.on('response', (response) => {
+    if (response.request().resourceType() === 'fetch') responses.push(response);
+  });
+  await openConsole(organisation.admin);
+  const rows = getLocationRows(page);
+  await expect(rows).toHaveText([/Tower.*1 of 500 areas.*40\.0/, /Test site.*Not inspected/]);
+  await expect(page.getByRole('region', { name: 'slipping' })).toContainText('Room (R1) (40.0)');
+  const replyText = (await Promise.all(responses.map((response) => response.text()))).join();
+  expect(rooms.filter(({ id }) => replyText.includes(id))).toHaveLength(21);
+
+  await page.route('/reports/overview?*siteId=*', (route) => route.abort());
+  await clickButton(page, 'Tower');
+  const error = page.getByRole('alert').filter({ hasText: 'The areas didn’t load.' });
+  await expect(error).toBeVisible();
+  await expectAccessible(page);
+  await page.unrouteAll();
+  await uploader.uploadInspection({ area: rooms[0], ratings: [3, 3] });
+  await clickButton(error, 'Try again');
+  await expect(rows).toContainText([/Tower.*50\.0/, /Room \(R1\).*50\.0/, /R2.*Not inspected/]);
+  await expect(page.getByRole('button', { name: 'More areas (485)' })).toBeVisible();
+
+  const skippedCard = page.getByRole('region').filter({ hasText: '22 areas' });
+  for (const summary of ['6–10', '11–15', '16–20', '21–22']) {
+    await clickButton(skippedCard, 'Next areas');
+    await expect(skippedCard).toContainText(`${summary} of 22`);
+  }
+  await expect(skippedCard.locator('tbody tr')).toHaveText([/Room.*100\.0/, /Room.*100\.0/]);
+  await rows.getByRole('link', { name: '50.0' }).last().click();
+  await expect(getSelect(page, 'Area')).toHaveValue('Room (R1)');
+  await expect(getBodyRows(page, 'Inspections')).toHaveCount(2);
 });

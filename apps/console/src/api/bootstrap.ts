@@ -1,56 +1,62 @@
 import {
   type BootstrapReply,
   createSetupIndexes,
-  getAreaLabel,
   getUserLabels,
   indexById,
   isStaff,
+  SETUP_KIND_NAMES,
+  type SetupKind,
   sortByName,
-  sortInWalkingOrder,
 } from '@tallywalk/core';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import groupBy from 'lodash/groupBy.js';
 import { createContext, use, useCallback } from 'react';
 import { type ConsoleTranslate, useI18n } from '../hooks/useI18n';
 import { requestJson } from './client';
 
 const STALE_TIME_MS = 60_000;
 
-/** Indexes each list, sorts those that pages show, and gives each area and user a `label`. */
-function createSetupData(t: ConsoleTranslate, { epoch, cursor, ...reply }: BootstrapReply) {
-  const areas = sortInWalkingOrder(reply.areas).map((area) => ({
-    ...area,
-    label: getAreaLabel(area),
-  }));
+/** Indexes each list, sorts those that pages show, and gives each user a `label`. */
+function createSetupData(t: ConsoleTranslate, reply: BootstrapReply) {
+  const { areaById, ...indexes } = createSetupIndexes((kind) =>
+    indexById<{ id: string }>(reply[kind]),
+  );
   const userLabelById = getUserLabels(t, reply.users);
   const users = sortByName(reply.users).map((user) => ({
     ...user,
     label: userLabelById.get(user.id) ?? user.name,
   }));
   return {
-    ...reply,
-    ...createSetupIndexes((kind) => indexById<{ id: string }>(reply[kind])),
+    ...indexes,
+    organisation: reply.organisation,
     sites: sortByName(reply.sites),
-    areas,
     templates: sortByName(reply.templates),
     users,
     staff: users.filter((user) => isStaff(user.role)),
     currentAndFormerStaff: users.filter((user) => isStaff(user.role) || user.wasStaff),
     escalationRules: sortByName(reply.escalationRules),
     schedules: sortByName(reply.schedules),
-    areaById: indexById(areas),
     userById: indexById(users),
-    areasBySiteId: new Map(Object.entries(groupBy(areas, (area) => area.siteId))),
   };
 }
 
 export type SetupData = ReturnType<typeof createSetupData>;
 
-export const bootstrapQuery = queryOptions({
-  queryKey: ['bootstrap'],
-  queryFn: ({ signal }) => requestJson<BootstrapReply>('/sync/bootstrap', { signal }),
-  staleTime: STALE_TIME_MS,
-});
+/** Matches every query from `createBootstrapQuery`. */
+export const SETUP_QUERY_FILTER = { queryKey: ['bootstrap'] };
+
+export function createBootstrapQuery(kinds: SetupKind[]) {
+  return queryOptions({
+    queryKey: [...SETUP_QUERY_FILTER.queryKey, kinds],
+    queryFn: ({ signal }) =>
+      requestJson<BootstrapReply>('/sync/bootstrap', { query: { kinds: kinds.join() }, signal }),
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+/** Omits the areas, which can outweigh all other kinds. `areasQuery` loads them. */
+export const bootstrapQuery = createBootstrapQuery(
+  SETUP_KIND_NAMES.filter((kind) => kind !== 'areas'),
+);
 
 export function useSetupDataQuery() {
   const { t } = useI18n();
@@ -67,8 +73,8 @@ export function useSetupData(): SetupData {
   return setupData;
 }
 
-/** Returns a function that resolves once `useSetupData` reflects the server again. */
+/** Returns a function that resolves once `useSetupData` and `useAreas` reflect the server again. */
 export function useRefreshSetupData(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: bootstrapQuery.queryKey });
+  return () => queryClient.invalidateQueries(SETUP_QUERY_FILTER);
 }

@@ -5,21 +5,26 @@ import type {
   LastInspectedReply,
   ReadingsQuery,
   ReadingsReply,
+  ReportOverview,
   ReportQuery,
-  ReportReply,
 } from '@tallywalk/core';
 import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 import { requestJson } from './client';
 
-export function createReportQuery(query: ReportQuery) {
+/** A report carries its query, because it stays on screen while the next filter's data loads. */
+export type LoadedReport = ReportOverview & { query: ReportQuery };
+
+/** With `maxAreaCount`, a report of more areas is abridged. */
+export function createReportQuery(query: ReportQuery, maxAreaCount?: number) {
   return queryOptions({
-    queryKey: ['reports', 'metrics', query],
-    // The data carries its query, because it stays on screen while the next filter's data loads.
-    queryFn: async ({ signal }) => ({
-      ...(await requestJson<ReportReply>('/reports', { query, signal })),
+    queryKey: ['reports', 'metrics', query, maxAreaCount],
+    queryFn: async ({ signal }): Promise<LoadedReport> => ({
+      ...(await requestJson<ReportOverview>('/reports/overview', {
+        query: { ...query, maxAreaCount },
+        signal,
+      })),
       query,
     }),
-    placeholderData: keepPreviousData,
   });
 }
 

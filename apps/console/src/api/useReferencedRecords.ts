@@ -1,6 +1,8 @@
 import { isStaff, REQUEST_AUTHOR_ID } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
-import { bootstrapQuery, type SetupData, useSetupData } from './bootstrap';
+import { use } from 'react';
+import { type AreaData, AreaDataContext } from './areas';
+import { SETUP_QUERY_FILTER, type SetupData, useSetupData } from './bootstrap';
 import { useCurrentUser } from './session';
 
 const INDEX_NAME_BY_FIELD = {
@@ -11,7 +13,7 @@ const INDEX_NAME_BY_FIELD = {
   inspectorId: 'userById',
   assigneeId: 'userById',
   createdById: 'userById',
-} as const satisfies Record<string, keyof SetupData>;
+} as const satisfies Record<string, keyof SetupData | keyof AreaData>;
 
 type ReferenceField = keyof typeof INDEX_NAME_BY_FIELD;
 type References = Partial<Record<ReferenceField, string | null>>;
@@ -23,7 +25,8 @@ const REFERENCE_FIELDS = Object.keys(INDEX_NAME_BY_FIELD) as ReferenceField[];
  * ids. Returns the reload's query, or `null` when no record is missing.
  */
 export function useReferencedRecords(rows: readonly References[]) {
-  const setupData = useSetupData();
+  // A page without the areas has no `areaById`, and so misses no area.
+  const indexes = { ...useSetupData(), areaById: use(AreaDataContext)?.areaById };
   // A client's set-up data never has other users.
   const hasStaffList = isStaff(useCurrentUser().role);
   const fields = REFERENCE_FIELDS.filter(
@@ -33,16 +36,17 @@ export function useReferencedRecords(rows: readonly References[]) {
     rows
       .map((row) => row[field])
       .filter(
-        (id) => id && id !== REQUEST_AUTHOR_ID && !setupData[INDEX_NAME_BY_FIELD[field]].has(id),
+        (id) =>
+          id && id !== REQUEST_AUTHOR_ID && indexes[INDEX_NAME_BY_FIELD[field]]?.has(id) === false,
       ),
   );
   const reloadQuery = useQuery({
     queryKey: ['setupReload', [...new Set(missingIds)]],
     queryFn: async ({ client }) => {
-      await client.refetchQueries(
-        { queryKey: bootstrapQuery.queryKey },
-        { throwOnError: true, cancelRefetch: false },
-      );
+      await client.invalidateQueries(SETUP_QUERY_FILTER, {
+        throwOnError: true,
+        cancelRefetch: false,
+      });
       return true;
     },
     enabled: missingIds.length > 0,

@@ -1,5 +1,6 @@
 import { idSchema } from '@tallywalk/core';
 import { z } from 'zod';
+import type { AreaData } from '../api/areas';
 import type { SetupData } from '../api/bootstrap';
 import { buildUrl } from '../api/client';
 import { createKnownClientSchema, createKnownIdSchema, createLenientSchema } from './filterSchemas';
@@ -15,16 +16,20 @@ export function parseReportFilters(parameters: Record<string, string>, setupData
 }
 export type ReportFilters = ReturnType<typeof parseReportFilters>;
 
-export function parseInspectionFilters(parameters: Record<string, string>, setupData: SetupData) {
+export function parseInspectionFilters(
+  parameters: Record<string, string>,
+  setupData: SetupData,
+  { areaById }: AreaData,
+) {
   const schema = z.object({
-    areaId: createKnownIdSchema(setupData.areaById),
+    areaId: createKnownIdSchema(areaById),
     inspectorId: createKnownIdSchema(setupData.userById),
     band: createLenientSchema(z.enum(['pass', 'fail'])),
     failingItemId: createLenientSchema(idSchema),
   });
   const filters = { ...parseReportFilters(parameters, setupData), ...schema.parse(parameters) };
   // The area's control needs a site, and the item's a template. No filter applies without a control.
-  if (filters.areaId) filters.siteId = setupData.areaById.get(filters.areaId)?.siteId;
+  if (filters.areaId) filters.siteId = areaById.get(filters.areaId)?.siteId;
   if (!filters.templateId) filters.failingItemId = undefined;
   return filters;
 }

@@ -1,10 +1,12 @@
+import { useAreas } from '../api/areas';
 import { useSetupData } from '../api/bootstrap';
 import { useI18n } from './useI18n';
 
 /** Looks up names by id. The fallbacks show while `useReferencedRecords` loads a new record. */
 export function useNames() {
   const { t } = useI18n();
-  const { siteById, areaById, templateById, userById } = useSetupData();
+  const { siteById, templateById, userById } = useSetupData();
+  const { areaById } = useAreas();
   const getSiteName = (siteId: string) =>
     siteById.get(siteId)?.name ?? t('console.content.newSite');
   const getAreaName = (areaId: string) =>

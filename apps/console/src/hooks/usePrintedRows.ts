@@ -2,7 +2,7 @@ import { useDidUpdate } from '@mantine/hooks';
 import { MAX_PAGE_SIZE } from '@tallywalk/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { bootstrapQuery } from '../api/bootstrap';
+import { SETUP_QUERY_FILTER } from '../api/bootstrap';
 import { RequestError } from '../api/client';
 
 export const MAX_PRINTED_ROW_COUNT = 5000;
@@ -32,7 +32,7 @@ export function usePrintedRows<Row>(listQuery: UseQueryResult, loadPage: PageLoa
 
   async function loadData() {
     // A row on a later page can refer to a record that the cached set-up data lacks.
-    await queryClient.fetchQuery({ ...bootstrapQuery, staleTime: 0 });
+    await queryClient.refetchQueries(SETUP_QUERY_FILTER, { throwOnError: true });
     return loadAllRows(loadPage);
   }
 

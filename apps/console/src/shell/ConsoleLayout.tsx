@@ -3,7 +3,8 @@ import { useDidUpdate, useDisclosure } from '@mantine/hooks';
 import { hasPermission } from '@tallywalk/core';
 import { useRef } from 'react';
 import { ScrollRestoration, useLocation } from 'react-router';
-import { SetupDataContext, useSetupDataQuery } from '../api/bootstrap';
+import { AreaDataContext } from '../api/areas';
+import { SetupDataContext } from '../api/bootstrap';
 import { useCurrentUser } from '../api/session';
 import { Logo } from '../components/Logo';
 import { QueryContent } from '../components/QueryContent';
@@ -14,19 +15,19 @@ import classes from './ConsoleLayout.module.css';
 import { PrintTime } from './PrintTime';
 import { Sidebar } from './Sidebar';
 import { UrlRecordsGate } from './UrlRecordsGate';
+import { usePageSetupQuery } from './usePageSetupQuery';
 
 export function ConsoleLayout() {
   const { t } = useI18n();
   const user = useCurrentUser();
-  const setupDataQuery = useSetupDataQuery();
+  const setupQuery = usePageSetupQuery();
   const [isMenuOpen, menu] = useDisclosure();
   const mainRef = useRef<HTMLElement>(null);
   const { pathname } = useLocation();
 
-  // A client-side navigation does not move the focus or reload names, as a document load would.
+  // A client-side navigation does not move the focus, as a document load would.
   useDidUpdate(() => {
     mainRef.current?.focus({ preventScroll: true });
-    if (setupDataQuery.isStale) void setupDataQuery.refetch({ cancelRefetch: false });
   }, [pathname]);
 
   return (
@@ -60,13 +61,15 @@ export function ConsoleLayout() {
         </div>
       </header>
       <main id="content" ref={mainRef} tabIndex={-1} className={classes.main}>
-        <QueryContent query={setupDataQuery}>
-          {(setupData) => (
+        <QueryContent query={setupQuery}>
+          {({ setupData, areaData }) => (
             <SetupDataContext value={setupData}>
               {hasPermission(user.role, 'manageSetup') && <FailedEmailBanner />}
               <PrintTime />
               <UnsavedChangesGuard>
-                <UrlRecordsGate />
+                <AreaDataContext value={areaData}>
+                  <UrlRecordsGate />
+                </AreaDataContext>
               </UnsavedChangesGuard>
             </SetupDataContext>
           )}

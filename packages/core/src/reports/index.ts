@@ -6,5 +6,6 @@ export * from './localReport';
 export * from './metricFormatting';
 export * from './recipientLink';
 export * from './reportAssembly';
+export * from './reportOverview';
 export * from './reportQuerySchemas';
 export * from './reportSchemas';

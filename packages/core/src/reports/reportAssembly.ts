@@ -67,7 +67,7 @@ function createRankComparator() {
 /** Replaces each `name` with the area's label, which then orders the areas of equal average. */
 export function labelAreaReports(
   areaReports: readonly AreaReport[],
-  areaById: ReadonlyMap<string, Area>,
+  areaById: ReadonlyMap<string, Pick<Area, 'code'>>,
 ): AreaReport[] {
   return areaReports
     .map((areaReport) => {

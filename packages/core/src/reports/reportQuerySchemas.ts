@@ -37,6 +37,12 @@ export const reportQuerySchema = dateRangeSchema.safeExtend({
 });
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
+export const reportOverviewQuerySchema = reportQuerySchema.safeExtend({
+  /** The reply is abridged where the selected sites have more areas than this. */
+  maxAreaCount: createParameterSchema(z.coerce.number().int().min(0)),
+});
+export type ReportOverviewQuery = z.infer<typeof reportOverviewQuerySchema>;
+
 export const onTimeQuerySchema = dateRangeSchema.safeExtend(siteFilterShape);
 export type OnTimeQuery = z.infer<typeof onTimeQuerySchema>;
 

@@ -59,14 +59,41 @@ const reportSchema = metricsSchema.extend({
 /** What the phone and the server both calculate. */
 export type Report = z.infer<typeof reportSchema>;
 
+const comparedSiteSchema = siteReportSchema.extend({ previousAverageScore: z.number().nullable() });
+
 export const reportReplySchema = reportSchema.extend({
-  sites: z.array(siteReportSchema.extend({ previousAverageScore: z.number().nullable() })),
+  sites: z.array(comparedSiteSchema),
   /** As many whole calendar months as the range is, or else as many days, up to the day before `from`. */
   previous: metricsSchema.extend({ from: z.string(), to: z.string() }),
   /** Inspected in `previous` and not in the range, with their figures of `previous`. Lowest first. */
   skippedAreas: z.array(areaAverageSchema),
 });
 export type ReportReply = z.infer<typeof reportReplySchema>;
+
+const rankedAreaSchema = areaAverageSchema.extend({ name: z.string() });
+export type RankedArea = z.infer<typeof rankedAreaSchema>;
+
+const areaOverviewSchema = areaReportSchema.partial({ lastInspectedAt: true });
+export type AreaOverview = z.infer<typeof areaOverviewSchema>;
+
+const siteOverviewSchema = comparedSiteSchema.extend({
+  lowestArea: areaReportSchema.pick({ areaId: true, name: true, averageScore: true }).nullable(),
+  /** Lowest average first, then the unarchived areas with no inspections. */
+  areas: z.array(areaOverviewSchema),
+});
+export type SiteOverview = z.infer<typeof siteOverviewSchema>;
+
+/** A report that can be shown without the set-up's areas. The `name` of an area is its label. */
+export const reportOverviewSchema = reportReplySchema.extend({
+  /** If true, each site's `areas` and `groups` are empty, and `skippedAreas` has only the lowest. */
+  isAbridged: z.boolean(),
+  hasGroups: z.boolean(),
+  sites: z.array(siteOverviewSchema),
+  lowestAreas: z.array(rankedAreaSchema),
+  skippedAreas: z.array(rankedAreaSchema),
+  skippedAreaCount: z.number(),
+});
+export type ReportOverview = z.infer<typeof reportOverviewSchema>;
 
 /** Omits areas with no inspection up to the end of the day `to`. */
 export const lastInspectedReplySchema = z.object({

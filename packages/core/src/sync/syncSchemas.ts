@@ -1,11 +1,13 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
+import { createParameterSchema } from '../common';
 import { organisationSchema } from '../setup';
 import {
   FEED_KINDS,
   type KindDefinition,
   REMOVED_FIELDS,
   type RemovedField,
+  SETUP_KIND_NAMES,
   SETUP_KINDS,
 } from './recordKinds';
 
@@ -18,6 +20,16 @@ function createListShape<Kinds extends Record<string, KindDefinition>>(kinds: Ki
 const removedIdsShape = Object.fromEntries(
   REMOVED_FIELDS.map((field) => [field, z.array(z.string())]),
 ) as Record<RemovedField, z.ZodArray<z.ZodString>>;
+
+export const bootstrapQuerySchema = z.object({
+  /** The lists to fill, separated by commas. The others are then empty. */
+  kinds: createParameterSchema(
+    z
+      .string()
+      .transform((kinds) => kinds.split(','))
+      .pipe(z.array(z.enum(SETUP_KIND_NAMES))),
+  ),
+});
 
 /** Includes archived records and inactive users, because past records refer to them. */
 export const bootstrapReplySchema = z.object({

@@ -1,6 +1,6 @@
 import { type CoverageGrid, groupAreas } from '@tallywalk/core';
 import { Fragment, useLayoutEffect, useRef } from 'react';
-import { useSetupData } from '../../api/bootstrap';
+import { useAreas } from '../../api/areas';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { AreaCellContent } from './AreaCellContent';
@@ -12,7 +12,7 @@ interface SiteRowsProps extends Pick<CoverageGrid, 'periods'> {
 
 function SiteRows({ site, periods }: SiteRowsProps) {
   const { t } = useI18n();
-  const { areaById } = useSetupData();
+  const { areaById } = useAreas();
   const { getSiteName, getAreaName } = useNames();
   const groups = groupAreas(
     site.areas.map((row) => ({

@@ -1,5 +1,6 @@
 import { type DateRange, formatBand, isStaff } from '@tallywalk/core';
 import { useMemo } from 'react';
+import { useAreas } from '../../api/areas';
 import { useSetupData } from '../../api/bootstrap';
 import { useCurrentUser } from '../../api/session';
 import { FilterBar } from '../../filters/FilterBar';
@@ -19,7 +20,8 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
   ];
   const { filters, updateFilters, range } = props;
   const { siteId, templateId, failingItemId } = filters;
-  const { templates, currentAndFormerStaff, areasBySiteId, templateById } = useSetupData();
+  const { templates, currentAndFormerStaff, templateById } = useSetupData();
+  const { areasBySiteId } = useAreas();
   const sites = useOwnSites();
   const locationSelects = useLocationSelects(sites, filters);
   const { role } = useCurrentUser();

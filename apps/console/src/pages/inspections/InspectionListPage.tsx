@@ -1,6 +1,7 @@
 import { mdiClipboardCheckOutline } from '@mdi/js';
 import { isStaff } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
+import { useAreas } from '../../api/areas';
 import { useSetupData } from '../../api/bootstrap';
 import { createInspectionListQuery, fetchInspections } from '../../api/inspections';
 import { useCurrentUser } from '../../api/session';
@@ -33,7 +34,10 @@ export function InspectionListPage() {
   const { timeZone } = useSetupData().organisation;
   const { role, hasAllSites } = useCurrentUser();
   const sites = useOwnSites();
-  const urlFilters = useUrlFilters(parseInspectionFilters);
+  const areaData = useAreas();
+  const urlFilters = useUrlFilters((parameters, setupData) =>
+    parseInspectionFilters(parameters, setupData, areaData),
+  );
   const { cursor, getPagerProps } = useCursorPaging();
 
   const { days, ...otherFilters } = urlFilters.filters;

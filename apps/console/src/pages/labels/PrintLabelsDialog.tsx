@@ -8,6 +8,7 @@ import {
   MAX_CHOSEN_LABEL_COUNT,
 } from '@tallywalk/core';
 import { useMemo, useState } from 'react';
+import { useAreas } from '../../api/areas';
 import { useSetupData } from '../../api/bootstrap';
 import { buildUrl } from '../../api/client';
 import { SearchableMultiSelect, SearchableSelect } from '../../components/SearchableSelect';
@@ -38,7 +39,7 @@ export function PrintLabelsDialog({ siteIds, areaId, onClose }: PrintLabelsDialo
   const { t } = useI18n();
   const { getSiteName } = useNames();
   const [siteId, setSiteId] = useState(siteIds[0] ?? '');
-  const siteAreas = useSetupData().areasBySiteId.get(siteId);
+  const siteAreas = useAreas().areasBySiteId.get(siteId);
   const groups = useMemo(
     () => groupAreas(siteAreas?.filter((area) => !area.archived) ?? []),
     [siteAreas],

@@ -1,44 +1,57 @@
 import { SimpleGrid } from '@mantine/core';
-import { type AreaAverage, listLowestAreas, type ReportReply } from '@tallywalk/core';
-import { useMemo } from 'react';
-import { useReferencedRecords } from '../../api/useReferencedRecords';
+import type { RankedArea } from '@tallywalk/core';
+import { useQuery } from '@tanstack/react-query';
+import { createReportQuery, type LoadedReport } from '../../api/reports';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { Pager } from '../../components/Pager';
+import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useI18n } from '../../hooks/useI18n';
-import { useNames } from '../../hooks/useNames';
-import { usePage } from '../../hooks/usePage';
+import { useIsPrinting } from '../../hooks/useIsPrinting';
+import { usePageRange } from '../../hooks/usePage';
 import { formatAverage } from './metricFormatting';
 
 const PAGE_SIZE = 5;
-const LOWEST_AREA_COUNT = 20;
 
 interface AreaListCardProps {
   kind: 'lowest' | 'skipped';
   description: string;
-  areas: AreaAverage[];
+  report: LoadedReport;
+  /** The length of the whole list, of which an abridged `report` has the start. */
+  areaCount: number;
   /** Selects the inspections behind the averages. */
   filters: ReportFilters;
 }
 
-function AreaListCard({ kind, description, areas, filters }: AreaListCardProps) {
+function AreaListCard({ kind, description, report, areaCount, filters }: AreaListCardProps) {
   const { t } = useI18n();
-  const { getSiteName, getAreaName } = useNames();
-  const page = usePage(areas, PAGE_SIZE, ...useHistoryState(`${kind}AreasPageIndex`, 0));
-  useReferencedRecords(page.rows);
+  const listName = `${kind}Areas` as const;
+  const [pageIndex, setPageIndex] = useHistoryState(`${listName}PageIndex`, 0);
+  const loadedCount = report[listName].length;
+  // The browser's own print command cannot wait for more rows.
+  const isPrinting = useIsPrinting();
+  const { startIndex, endIndex, pagerProps } = usePageRange(
+    areaCount,
+    isPrinting ? loadedCount : PAGE_SIZE,
+    isPrinting ? 0 : pageIndex,
+    setPageIndex,
+  );
+  const unabridgedQuery = useQuery({
+    ...createReportQuery(report.query),
+    enabled: endIndex > loadedCount,
+  });
+  const siteNameById = new Map(report.sites.map(({ siteId, name }) => [siteId, name]));
   const title = t(`common.areaRankings.${kind}.title`);
-  const columns: Column<AreaAverage>[] = [
+  const columns: Column<RankedArea>[] = [
     {
       header: t('console.fields.area'),
-      renderCell: ({ siteId, areaId, inspectionCount: count }) => (
+      renderCell: ({ siteId, areaId, name, inspectionCount: count }) => (
         <>
-          <RowLink to={getInspectionsUrl({ ...filters, siteId, areaId })}>
-            {getAreaName(areaId)}
-          </RowLink>
+          <RowLink to={getInspectionsUrl({ ...filters, siteId, areaId })}>{name}</RowLink>
           <CellDetail>
-            {getSiteName(siteId)} · {t('console.reports.sites.inspectionCount', { count })}
+            {siteNameById.get(siteId)} · {t('console.reports.sites.inspectionCount', { count })}
           </CellDetail>
         </>
       ),
@@ -49,15 +62,22 @@ function AreaListCard({ kind, description, areas, filters }: AreaListCardProps) 
       renderCell: ({ averageScore }) => <b>{formatAverage(averageScore)}</b>,
     },
   ];
+  const renderTable = (loadedReport: LoadedReport) => (
+    <DataTable
+      label={title}
+      columns={columns}
+      rows={loadedReport[listName].slice(startIndex, endIndex)}
+      getRowKey={({ areaId }) => areaId}
+    />
+  );
   return (
     <SectionCard title={title} description={description}>
-      <DataTable
-        label={title}
-        columns={columns}
-        rows={page.rows}
-        getRowKey={({ areaId }) => areaId}
-      />
-      <Pager {...page.pagerProps} unit="areas" />
+      {unabridgedQuery.isEnabled ? (
+        <QueryContent query={unabridgedQuery}>{renderTable}</QueryContent>
+      ) : (
+        renderTable(report)
+      )}
+      <Pager {...pagerProps} unit="areas" />
     </SectionCard>
   );
 }
@@ -67,13 +87,12 @@ export function AreaRankingCards({
   report,
   filters,
 }: {
-  report: ReportReply;
+  report: LoadedReport;
   filters: ReportFilters;
 }) {
   const { t } = useI18n();
-  const { skippedAreas, previous } = report;
-  const lowestAreas = useMemo(() => listLowestAreas(report).slice(0, LOWEST_AREA_COUNT), [report]);
-  const hasSkippedAreas = skippedAreas.length > 0;
+  const { lowestAreas, skippedAreaCount, previous } = report;
+  const hasSkippedAreas = skippedAreaCount > 0;
   const hasRanking = lowestAreas.length > 1;
   if (!hasSkippedAreas && !hasRanking) return null;
   return (
@@ -82,9 +101,10 @@ export function AreaRankingCards({
         <AreaListCard
           kind="skipped"
           description={t('common.areaRankings.skipped.description', {
-            count: skippedAreas.length,
+            count: skippedAreaCount,
           })}
-          areas={skippedAreas}
+          report={report}
+          areaCount={skippedAreaCount}
           filters={{ ...filters, days: undefined, from: previous.from, to: previous.to }}
         />
       )}
@@ -92,7 +112,8 @@ export function AreaRankingCards({
         <AreaListCard
           kind="lowest"
           description={t('common.areaRankings.lowest.description')}
-          areas={lowestAreas}
+          report={report}
+          areaCount={lowestAreas.length}
           filters={filters}
         />
       )}

@@ -7,14 +7,13 @@ import {
   mdiMapMarkerOutline,
   mdiWrenchOutline,
 } from '@mdi/js';
-import {
-  labelAreaReports,
-  type ReportQuery,
-  type ReportReply,
-  type WorkOrderCountsReply,
+import type {
+  ReportOverview,
+  ReportQuery,
+  SiteOverview,
+  WorkOrderCountsReply,
 } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
-import { useSetupData } from '../../api/bootstrap';
 import { buildUrl } from '../../api/client';
 import { createFailingItemsQuery } from '../../api/reports';
 import { usePermission } from '../../api/session';
@@ -31,7 +30,7 @@ import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { ChangeChip } from './ChangeChip';
 import { formatAverage } from './metricFormatting';
-import { findDecliningSites, type SiteMetrics } from './siteAnalysis';
+import { findDecliningSites } from './siteAnalysis';
 
 // Each site shown makes one call for its failing items.
 const PAGE_SIZE = 3;
@@ -72,12 +71,11 @@ interface ReportContext {
   counts: WorkOrderCountsReply | undefined;
 }
 
-function DecliningSite({ site, query, filters, counts }: ReportContext & { site: SiteMetrics }) {
+function DecliningSite({ site, query, filters, counts }: ReportContext & { site: SiteOverview }) {
   const { t } = useI18n();
   const showsWorkOrders = usePermission('manageAllWorkOrders');
-  const { siteId } = site;
+  const { siteId, lowestArea } = site;
   const failingItem = useQuery(createFailingItemsQuery({ ...query, siteId })).data?.items[0];
-  const [lowestArea] = labelAreaReports(site.areas, useSetupData().areaById);
   return (
     <li>
       <Group justify="space-between" wrap="nowrap" gap="xs" mb={2}>
@@ -130,11 +128,11 @@ function DecliningSite({ site, query, filters, counts }: ReportContext & { site:
 export function DecliningSitesCard({
   report,
   ...context
-}: ReportContext & { report: ReportReply }) {
+}: ReportContext & { report: ReportOverview }) {
   const { t } = useI18n();
   const decliningSites = findDecliningSites(report.sites);
   const page = usePage(decliningSites, PAGE_SIZE, ...useHistoryState('decliningPageIndex', 0));
-  const skippedAreaCount = report.skippedAreas.length;
+  const { skippedAreaCount } = report;
   const hasComparison = report.sites.some(
     (site) => site.averageScore !== null && site.previousAverageScore !== null,
   );

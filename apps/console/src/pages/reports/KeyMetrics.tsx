@@ -1,4 +1,4 @@
-import type { ReportReply, WorkOrderCountsReply } from '@tallywalk/core';
+import type { ReportOverview, WorkOrderCountsReply } from '@tallywalk/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { StatusChip } from '../../components/StatusChip';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
@@ -12,7 +12,7 @@ import { KeyMetric, KeyMetricGrid } from './KeyMetric';
 import { formatAverage, formatPassRate, NO_VALUE } from './metricFormatting';
 
 interface KeyMetricsProps {
-  report: ReportReply;
+  report: ReportOverview;
   filters: ReportFilters;
   countsQuery: UseQueryResult<WorkOrderCountsReply>;
 }

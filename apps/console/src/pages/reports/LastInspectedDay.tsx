@@ -1,3 +1,4 @@
+import type { AreaOverview, SiteOverview } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createLastInspectedQuery } from '../../api/reports';
@@ -5,16 +6,15 @@ import type { ReportFilters } from '../../filters/inspectionFilters';
 import { resolveDateRange } from '../../filters/rangeFilter';
 import { useI18n } from '../../hooks/useI18n';
 import { NO_VALUE } from './metricFormatting';
-import type { AreaMetrics, SiteMetrics } from './siteAnalysis';
 
 interface LastInspectedDayProps {
-  site: SiteMetrics;
-  area?: AreaMetrics;
+  site: SiteOverview;
+  area?: AreaOverview;
   filters: ReportFilters;
   nowMs: number;
 }
 
-/** The report omits areas with no inspection in the range; those of one site share a further call. */
+/** The report has no time for areas with no inspection in the range; those of one site share a further call. */
 export function LastInspectedDay({ site, area, filters, nowMs }: LastInspectedDayProps) {
   const { t, formatRelativeDay } = useI18n();
   const { timeZone } = useSetupData().organisation;

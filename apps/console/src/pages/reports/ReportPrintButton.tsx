@@ -1,34 +1,42 @@
-import type { ReportQuery, ReportReply } from '@tallywalk/core';
 import { useQueryClient } from '@tanstack/react-query';
-import { useSetupData } from '../../api/bootstrap';
-import { createFailingItemsQuery, createLastInspectedQuery } from '../../api/reports';
+import {
+  createFailingItemsQuery,
+  createLastInspectedQuery,
+  createReportQuery,
+  type LoadedReport,
+} from '../../api/reports';
 import { PrintButton } from '../../components/PrintButton';
-import { findDecliningSites, listSiteAreas } from './siteAnalysis';
+import { findDecliningSites } from './siteAnalysis';
 
 interface ReportPrintButtonProps {
-  query: ReportQuery;
-  /** `undefined` until the report of `query` has loaded. */
-  sites: ReportReply['sites'] | undefined;
+  /** `undefined` until the report of the current filters has loaded. */
+  report: LoadedReport | undefined;
+  onLoaded: (unabridgedReport: LoadedReport | undefined) => void;
 }
 
-/** Fills the query cache for the rows that are collapsed or on another page of the screen. */
-export function ReportPrintButton({ query, sites }: ReportPrintButtonProps) {
+/** Loads the rows that are abridged, collapsed or on another page of the screen. */
+export function ReportPrintButton({ report, onLoaded }: ReportPrintButtonProps) {
   const queryClient = useQueryClient();
-  const { areasBySiteId } = useSetupData();
 
   // Sequential, because a request's timeout also counts its time in the browser's queue.
-  async function loadSiteDetails() {
+  async function loadSiteDetails({ query, sites }: LoadedReport) {
     const { to, templateId } = query;
-    for (const { siteId } of findDecliningSites(sites ?? [])) {
+    for (const { siteId } of findDecliningSites(sites)) {
       await queryClient.fetchQuery(createFailingItemsQuery({ ...query, siteId }));
     }
-    for (const site of sites ?? []) {
-      const { siteId, lastInspectedAt } = site;
-      const areas = listSiteAreas(site, areasBySiteId.get(siteId) ?? []);
+    for (const { siteId, lastInspectedAt, areas } of sites) {
       if (!lastInspectedAt || areas.every((area) => area.lastInspectedAt)) continue;
       await queryClient.fetchQuery(createLastInspectedQuery({ siteId, to, templateId }));
     }
   }
 
-  return <PrintButton loadData={loadSiteDetails} isDisabled={!sites} />;
+  async function loadUnabridgedReport() {
+    const unabridgedReport = report?.isAbridged
+      ? await queryClient.fetchQuery(createReportQuery(report.query))
+      : report;
+    if (unabridgedReport) await loadSiteDetails(unabridgedReport);
+    return unabridgedReport;
+  }
+
+  return <PrintButton loadData={loadUnabridgedReport} onLoaded={onLoaded} isDisabled={!report} />;
 }

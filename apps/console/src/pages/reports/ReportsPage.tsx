@@ -1,7 +1,9 @@
+import { useDidUpdate } from '@mantine/hooks';
 import { mdiCalendarSearchOutline } from '@mdi/js';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useSetupData } from '../../api/bootstrap';
-import { createFailingItemsQuery, createReportQuery } from '../../api/reports';
+import { createFailingItemsQuery, createReportQuery, type LoadedReport } from '../../api/reports';
 import { usePermission } from '../../api/session';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { createWorkOrderCountsQuery } from '../../api/workOrders';
@@ -33,6 +35,9 @@ import { DecliningSitesCard } from './DecliningSitesCard';
 import { TrendCard } from './TrendCard';
 import { useReportCoverage } from './useReportCoverage';
 
+/** A report of more areas loads a site's rows when it is opened, and all rows for a printout. */
+const MAX_PRELOADED_AREA_COUNT = 500;
+
 export function ReportsPage() {
   const { t, formatDateRange, formatTimeZone } = useI18n();
   const { organisation, templates } = useSetupData();
@@ -45,7 +50,12 @@ export function ReportsPage() {
   const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);
   const query = { ...range, clientName, siteId, templateId };
 
-  const reportQuery = useQuery(createReportQuery(query));
+  const reportQuery = useQuery({
+    ...createReportQuery(query, MAX_PRELOADED_AREA_COUNT),
+    placeholderData: keepPreviousData,
+  });
+  const [printedReport, setPrintedReport] = useState<LoadedReport>();
+  useDidUpdate(() => setPrintedReport(undefined), [reportQuery.dataUpdatedAt]);
   const failingItemsQuery = useQuery(createFailingItemsQuery(query));
   const countsQuery = useQuery({
     ...createWorkOrderCountsQuery({ clientName, siteId }),
@@ -58,8 +68,7 @@ export function ReportsPage() {
   const isLoading = [reportQuery, failingItemsQuery, countsQuery, coverageQuery, onTimeQuery].some(
     (result) => result.isEnabled && (result.isPending || result.isPlaceholderData),
   );
-  const siteReports = reportQuery.data?.sites;
-  useReferencedRecords(siteReports?.flatMap((site) => [site, ...site.areas]) ?? []);
+  useReferencedRecords(reportQuery.data?.sites ?? []);
 
   if (sites.length === 0) return <NoSitesPage pageTitle={t('console.navigation.reports')} />;
   return (
@@ -70,12 +79,15 @@ export function ReportsPage() {
         actions={
           <>
             <ExportMenu filter={query} />
-            <ReportPrintButton query={query} sites={isLoading ? undefined : siteReports} />
+            <ReportPrintButton
+              report={isLoading ? undefined : reportQuery.data}
+              onLoaded={setPrintedReport}
+            />
             <ReviewButton filters={urlFilters} />
           </>
         }
       />
-      <SetupChecklist />
+      <SetupChecklist reportedAreaCount={reportQuery.data?.areaCount} />
       <FilterBar
         filters={filters}
         hasFilters={hasFilters}
@@ -92,7 +104,7 @@ export function ReportsPage() {
       >
         <RangeControl value={filters} initialCustomRange={range} onChange={updateFilters} />
       </FilterBar>
-      <QueryContent query={reportQuery}>
+      <QueryContent query={{ ...reportQuery, data: printedReport ?? reportQuery.data }}>
         {(report) => (
           <>
             <KeyMetrics report={report} filters={filters} countsQuery={countsQuery} />
@@ -109,12 +121,7 @@ export function ReportsPage() {
                 </SplitLayout>
                 <AreaRankingCards report={report} filters={filters} />
                 <SplitLayout>
-                  <SitesCard
-                    key={filterKey}
-                    sites={report.sites}
-                    filters={filters}
-                    counts={counts}
-                  />
+                  <SitesCard key={filterKey} report={report} filters={filters} counts={counts} />
                   <FailingItemsCard query={failingItemsQuery} filters={filters} />
                 </SplitLayout>
               </>
@@ -129,12 +136,7 @@ export function ReportsPage() {
                 </SectionCard>
                 <AreaRankingCards report={report} filters={filters} />
                 {report.sites.length > 0 && (
-                  <SitesCard
-                    key={filterKey}
-                    sites={report.sites}
-                    filters={filters}
-                    counts={counts}
-                  />
+                  <SitesCard key={filterKey} report={report} filters={filters} counts={counts} />
                 )}
               </>
             )}

@@ -1,7 +1,9 @@
 import { Box, Button, Group, Text, ThemeIcon } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
 import { mdiCheck } from '@mdi/js';
+import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
+import { areasQuery } from '../../api/areas';
 import { useSetupData } from '../../api/bootstrap';
 import { usePermission } from '../../api/session';
 import { DividedList } from '../../components/DividedList';
@@ -12,12 +14,19 @@ import { useI18n } from '../../hooks/useI18n';
 import { useSetupSteps } from '../setup/common/useSetupSteps';
 
 /** Tells an admin what the organisation still lacks. Its optional steps can be hidden. */
-export function SetupChecklist() {
+export function SetupChecklist({ reportedAreaCount }: { reportedAreaCount?: number }) {
   const { t } = useI18n();
-  const steps = useSetupSteps();
+  const { organisation, sites } = useSetupData();
   const isAdmin = usePermission('manageSetup');
+  // A report with an area proves that one exists. A report with none may only be filtered.
+  const { data, isEnabled } = useQuery({
+    ...areasQuery,
+    enabled: isAdmin && reportedAreaCount === 0,
+  });
+  const hasNoAreas = sites.length === 0 || (isEnabled && data?.areas.length === 0);
+  const steps = useSetupSteps(!hasNoAreas);
   const [isHidden, setIsHidden] = useLocalStorage({
-    key: `setupChecklistHidden:${useSetupData().organisation.id}`,
+    key: `setupChecklistHidden:${organisation.id}`,
     defaultValue: false,
     getInitialValueInEffect: false,
   });

@@ -1,10 +1,9 @@
-import { describeCoverage } from '@tallywalk/core';
+import { describeCoverage, type SiteOverview } from '@tallywalk/core';
 import { CellDetail } from '../../components/DataTable';
 import { TextLink } from '../../components/TextLink';
 import { getCoverageUrl } from '../../filters/coverageFilters';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
-import type { SiteMetrics } from './siteAnalysis';
 import { useReportCoverage } from './useReportCoverage';
 
 /** Says how much of a site its average rests on. */
@@ -12,7 +11,7 @@ export function SiteCoverageDetail({
   site,
   filters,
 }: {
-  site: SiteMetrics;
+  site: SiteOverview;
   filters: ReportFilters;
 }) {
   const { t } = useI18n();

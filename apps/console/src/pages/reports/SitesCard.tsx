@@ -1,7 +1,8 @@
-import { Checkbox } from '@mantine/core';
+import { Checkbox, Text } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
 import { createSearch, type WorkOrderCountsReply } from '@tallywalk/core';
 import { useState } from 'react';
+import type { LoadedReport } from '../../api/reports';
 import { EmptyState } from '../../components/EmptyState';
 import { useI18n } from '../../hooks/useI18n';
 import { usePage } from '../../hooks/usePage';
@@ -11,20 +12,20 @@ import { SectionCard } from '../../components/SectionCard';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useIsPrinting } from '../../hooks/useIsPrinting';
-import type { SiteMetrics } from './siteAnalysis';
 import { SitesTable } from './SitesTable';
 
 const PAGE_SIZE = 12;
 const INITIAL_VIEW = { search: '', isUninspectedOnly: false, pageIndex: 0 };
 
 interface SitesCardProps {
-  sites: SiteMetrics[];
+  report: LoadedReport;
   filters: ReportFilters;
   counts: WorkOrderCountsReply | undefined;
 }
 
-export function SitesCard({ sites, filters, counts }: SitesCardProps) {
+export function SitesCard({ report, filters, counts }: SitesCardProps) {
   const { t } = useI18n();
+  const { sites } = report;
   const isPrinting = useIsPrinting();
   const [savedView, saveView] = useHistoryState('sitesView', INITIAL_VIEW);
   // History state updates asynchronously, so the inputs are controlled by a local copy.
@@ -72,14 +73,19 @@ export function SitesCard({ sites, filters, counts }: SitesCardProps) {
     <SectionCard
       title={t('console.reports.sites.title')}
       description={
-        sites.some(({ groups }) => groups.length > 0)
+        report.hasGroups
           ? t('console.reports.sites.groupedDescription')
           : t('console.reports.sites.description')
       }
       actions={hasControls && controls}
     >
+      {report.isAbridged && (
+        <Text size="sm" c="dimmed" data-print="only">
+          {t('console.printing.noAreas')}
+        </Text>
+      )}
       {visibleSites.length > 0 ? (
-        <SitesTable sites={visibleSites} filters={filters} counts={counts} />
+        <SitesTable report={report} sites={visibleSites} filters={filters} counts={counts} />
       ) : (
         <EmptyState icon={mdiMagnify} title={t('console.reports.sites.noMatches')} />
       )}

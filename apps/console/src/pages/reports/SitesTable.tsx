@@ -1,7 +1,9 @@
 import { Anchor, UnstyledButton } from '@mantine/core';
 import { mdiChevronDown, mdiChevronRight } from '@mdi/js';
-import type { WorkOrderCountsReply } from '@tallywalk/core';
-import { useSetupData } from '../../api/bootstrap';
+import type { AreaOverview, SiteOverview, WorkOrderCountsReply } from '@tallywalk/core';
+import { useQueries } from '@tanstack/react-query';
+import keyBy from 'lodash/keyBy.js';
+import { createReportQuery, type LoadedReport } from '../../api/reports';
 import { CellDetail, DataTable } from '../../components/DataTable';
 import { ELEMENT_PLACEHOLDER, embedElement } from '../../components/embedElement';
 import { Icon } from '../../components/Icon';
@@ -13,9 +15,9 @@ import { useI18n } from '../../hooks/useI18n';
 import { useIsPrinting } from '../../hooks/useIsPrinting';
 import { useNowMs } from '../../hooks/useNowMs';
 import { LastInspectedDay } from './LastInspectedDay';
-import { type AreaMetrics, listSiteAreas, listSiteGroups, type SiteMetrics } from './siteAnalysis';
 import { type LocationRow, useMetricColumns } from './siteColumns';
 import { SiteCoverageDetail } from './SiteCoverageDetail';
+import { SiteLoadStatus } from './SiteLoadStatus';
 import classes from './SitesTable.module.css';
 
 const INITIAL_AREA_COUNT = 15;
@@ -27,14 +29,15 @@ function getParentKey({ site, group }: LocationRow): string {
 }
 
 interface SitesTableProps {
-  sites: SiteMetrics[];
+  report: LoadedReport;
+  /** Those of `report` to show. */
+  sites: SiteOverview[];
   filters: ReportFilters;
   counts: WorkOrderCountsReply | undefined;
 }
 
-export function SitesTable({ sites, filters, counts }: SitesTableProps) {
+export function SitesTable({ report, sites, filters, counts }: SitesTableProps) {
   const { t } = useI18n();
-  const { areasBySiteId } = useSetupData();
   const nowMs = useNowMs();
   const metricColumns = useMetricColumns(filters, nowMs);
   const isPrinting = useIsPrinting();
@@ -43,9 +46,8 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
     counts?.sites.map((site) => [site.siteId, site.overdueCount]),
   );
 
-  /** Returns how many areas are shown. A one-site report starts open, as do a small site's groups. */
-  function getAreaLimit(row: LocationRow): number {
-    if (isPrinting) return Infinity;
+  /** Returns how many areas are on screen. A one-site report starts open, as do a small site's groups. */
+  function getScreenAreaLimit(row: LocationRow): number {
     const { site, group } = row;
     const startsOpen = group
       ? site.areaCount <= INITIAL_AREA_COUNT
@@ -53,7 +55,17 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
     return areaLimits[getParentKey(row)] ?? (startsOpen ? INITIAL_AREA_COUNT : 0);
   }
 
-  function listAreaRows(parentRow: LocationRow, areas: AreaMetrics[]): LocationRow[] {
+  const getAreaLimit = (row: LocationRow) => (isPrinting ? Infinity : getScreenAreaLimit(row));
+
+  const siteQueries = useQueries({
+    queries: (report.isAbridged ? sites : []).map((site) => ({
+      ...createReportQuery({ ...report.query, siteId: site.siteId }),
+      enabled: getScreenAreaLimit({ site }) > 0,
+    })),
+  });
+  const queryBySiteId = new Map(sites.map(({ siteId }, index) => [siteId, siteQueries[index]]));
+
+  function listAreaRows(parentRow: LocationRow, areas: AreaOverview[]): LocationRow[] {
     const areaLimit = getAreaLimit(parentRow);
     return areas.slice(0, areaLimit).map((area, areaIndex) => ({
       ...parentRow,
@@ -62,18 +74,24 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
     }));
   }
 
-  function listRows(site: SiteMetrics): LocationRow[] {
+  function listRows(listedSite: SiteOverview): LocationRow[] {
+    // The site's own row comes from the same reply as its areas, so that their figures add up.
+    const query = queryBySiteId.get(listedSite.siteId);
+    const site = (query?.isEnabled ? query.data?.sites[0] : undefined) ?? listedSite;
     const siteRow = { site, overdueCount: counts && (overdueCountBySiteId.get(site.siteId) ?? 0) };
     if (getAreaLimit(siteRow) === 0) return [siteRow];
-    const areas = areasBySiteId.get(site.siteId) ?? [];
-    const groups = listSiteGroups(site, areas);
+    const { areas, groups } = site;
+    const areaById = keyBy(areas, 'areaId');
     const childRows =
       groups.length > 0
         ? groups.flatMap((group) => [
             { site, group },
-            ...listAreaRows({ site, group }, group.areas),
+            ...listAreaRows(
+              { site, group },
+              group.areaIds.flatMap((id) => areaById[id] ?? []),
+            ),
           ])
-        : listAreaRows({ site }, listSiteAreas(site, areas));
+        : listAreaRows({ site }, areas);
     return [siteRow, ...childRows];
   }
 
@@ -83,14 +101,13 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
     const setAreaLimit = (limit: number) =>
       setAreaLimits({ ...areaLimits, [getParentKey(row)]: limit });
     const { inspectionCount } = area ?? group ?? site;
-    const hasAreas =
-      inspectionCount > 0 || areasBySiteId.get(site.siteId)?.some(({ archived }) => !archived);
+    const siteQuery = queryBySiteId.get(site.siteId);
     return (
       <div className={classes.name} data-grouped={Boolean(group)}>
         {area?.name ?? (
           <UnstyledButton
             className={classes.siteButton}
-            disabled={!hasAreas}
+            disabled={site.areaCount === 0}
             aria-expanded={areaLimit > 0}
             onClick={() => setAreaLimit(areaLimit > 0 ? 0 : INITIAL_AREA_COUNT)}
           >
@@ -108,6 +125,7 @@ export function SitesTable({ sites, filters, counts }: SitesTableProps) {
               )}
         </CellDetail>
         {!group && !area && <SiteCoverageDetail site={site} filters={filters} />}
+        {!group && !area && siteQuery && <SiteLoadStatus query={siteQuery} />}
         {overdueCount > 0 && (
           <CellDetail hiddenFrom="md">
             <TextLink to={getWorkOrdersUrl({ siteId: site.siteId, overdue: true })} c="orange">

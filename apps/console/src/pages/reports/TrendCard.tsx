@@ -1,5 +1,5 @@
 import { Box } from '@mantine/core';
-import { type DateRange, formatScore, type ReportReply } from '@tallywalk/core';
+import { type DateRange, formatScore, type ReportOverview } from '@tallywalk/core';
 import { lazy, Suspense } from 'react';
 import { useNavigate } from 'react-router';
 import { ChartTableToggle } from '../../components/ChartTableToggle';
@@ -16,7 +16,7 @@ import { formatAverage, formatPassRate } from './metricFormatting';
 const TrendChart = lazy(() => import('./TrendChart'));
 
 interface TrendCardProps {
-  report: ReportReply;
+  report: ReportOverview;
   range: DateRange;
   filters: ReportFilters;
 }
@@ -31,7 +31,7 @@ export function TrendCard({ report, range, filters }: TrendCardProps) {
     return getInspectionsUrl({ ...filters, days: undefined, from: date, to: date });
   }
 
-  const columns: Column<ReportReply['days'][number]>[] = [
+  const columns: Column<ReportOverview['days'][number]>[] = [
     {
       header: t('console.reports.trend.day'),
       renderCell: ({ date }) => (

@@ -5,7 +5,7 @@ import {
   type DateRange,
   getDayDifference,
   PALETTE,
-  type ReportReply,
+  type ReportOverview,
 } from '@tallywalk/core';
 import min from 'lodash/min.js';
 import { Area, AreaChart, CartesianGrid, ReferenceLine, Tooltip, XAxis, YAxis } from 'recharts';
@@ -16,7 +16,7 @@ import classes from './TrendChart.module.css';
 
 const MAX_DOT_COUNT = 45;
 
-function DayTooltip({ day }: { day: ReportReply['days'][number] | undefined }) {
+function DayTooltip({ day }: { day: ReportOverview['days'][number] | undefined }) {
   const { t, formatDate } = useI18n();
   return (
     <div role="status">
@@ -41,7 +41,7 @@ function DayTooltip({ day }: { day: ReportReply['days'][number] | undefined }) {
 }
 
 interface TrendChartProps {
-  report: ReportReply;
+  report: ReportOverview;
   range: DateRange;
   onSelectDay: (date: string) => void;
 }

@@ -1,4 +1,9 @@
-import { calculateChange } from '@tallywalk/core';
+import {
+  type AreaOverview,
+  calculateChange,
+  type GroupReport,
+  type SiteOverview,
+} from '@tallywalk/core';
 import { usePermission } from '../../api/session';
 import { CellDetail, type Column, RowLink } from '../../components/DataTable';
 import { ScoreBar } from '../../components/ScoreBar';
@@ -9,15 +14,14 @@ import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from './metricFormatting';
 import { LastInspectedDay } from './LastInspectedDay';
-import { type AreaMetrics, type GroupMetrics, type SiteMetrics } from './siteAnalysis';
 import classes from './SitesTable.module.css';
 
 export interface LocationRow {
-  site: SiteMetrics;
+  site: SiteOverview;
   /** Set in a group's row of subtotals, and in the rows of its areas. */
-  group?: GroupMetrics;
+  group?: GroupReport;
   /** Absent in a site's or a group's own row. */
-  area?: AreaMetrics;
+  area?: AreaOverview;
   /** Set in the last visible area row of a site or a group. */
   hiddenAreaCount?: number;
   /** Set in a site's own row, once the work order counts have loaded. */

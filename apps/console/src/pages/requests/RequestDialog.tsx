@@ -9,7 +9,7 @@ import {
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createId } from 'uuid';
-import { useSetupData } from '../../api/bootstrap';
+import { useAreas } from '../../api/areas';
 import { sendForm } from '../../api/client';
 import { showSuccess } from '../../components/notifications';
 import { SearchableSelect } from '../../components/SearchableSelect';
@@ -23,7 +23,7 @@ type Values = { siteId: string; areaId: string; description: string; photo: File
 export function RequestDialog({ sites, onClose }: { sites: Site[]; onClose: () => void }) {
   const { t } = useI18n();
   const queryClient = useQueryClient();
-  const { areasBySiteId } = useSetupData();
+  const { areasBySiteId } = useAreas();
   const [submissionId] = useState(() => createId());
   const validateFields = useSchemaValidator(clientRequestFormSchema);
   const onlySite = sites.length === 1 ? sites[0] : undefined;

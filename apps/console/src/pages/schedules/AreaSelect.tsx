@@ -1,6 +1,7 @@
 import { getMatchKey } from '@tallywalk/core';
 import groupBy from 'lodash/groupBy.js';
 import { useMemo } from 'react';
+import { type AreaData, useAreas } from '../../api/areas';
 import { type SetupData, useSetupData } from '../../api/bootstrap';
 import { SearchableMultiSelect } from '../../components/SearchableSelect';
 import { type ConsoleTranslate, useI18n } from '../../hooks/useI18n';
@@ -9,7 +10,8 @@ import type { ScheduleForm } from './scheduleValues';
 /** Returns an option for each type and each group, as a short cut to its areas, then for each area. */
 function createOptions(
   t: ConsoleTranslate,
-  { areasBySiteId, siteById }: SetupData,
+  { siteById }: SetupData,
+  { areasBySiteId }: AreaData,
   siteIds: string[],
 ) {
   const areas = siteIds.flatMap((siteId) => areasBySiteId.get(siteId) ?? []);
@@ -38,10 +40,11 @@ function createOptions(
 export function AreaSelect({ form }: { form: ScheduleForm }) {
   const { t } = useI18n();
   const setupData = useSetupData();
+  const areaData = useAreas();
   const { siteIds } = form.values;
   const { options, idsByShortcut } = useMemo(
-    () => createOptions(t, setupData, siteIds),
-    [t, setupData, siteIds],
+    () => createOptions(t, setupData, areaData, siteIds),
+    [t, setupData, areaData, siteIds],
   );
   return (
     <SearchableMultiSelect

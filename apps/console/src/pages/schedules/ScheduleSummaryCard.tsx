@@ -10,6 +10,7 @@ import {
 } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useAreas } from '../../api/areas';
 import { useSetupData } from '../../api/bootstrap';
 import { createSchedulePreviewQuery } from '../../api/coverage';
 import { SectionCard } from '../../components/SectionCard';
@@ -46,7 +47,7 @@ function PastStartNotice({ body }: { body: ScheduleBody }) {
 function ScheduleSummary({ body, stored }: { body: ScheduleBody; stored: Schedule | undefined }) {
   const i18n = useI18n();
   const { t, formatDateRange } = i18n;
-  const setupData = useSetupData();
+  const setupData = { ...useSetupData(), ...useAreas() };
   const today = useToday();
   const schedule = applyScheduleWrite(undefined, { ...body, id: '', orgId: '' }, setupData, today);
   const areaCount = listScheduledAreas(body, setupData).length;

@@ -1,5 +1,6 @@
 import { Group, Radio, Stack, TextInput } from '@mantine/core';
 import { findResponsibleInspector, hasPermission } from '@tallywalk/core';
+import { useAreas } from '../../api/areas';
 import { useSetupData } from '../../api/bootstrap';
 import { SearchableSelect } from '../../components/SearchableSelect';
 import { SectionCard } from '../../components/SectionCard';
@@ -37,7 +38,8 @@ function InspectorSelect({ form }: { form: ScheduleForm }) {
 
 export function ScopeCard({ form }: { form: ScheduleForm }) {
   const { t } = useI18n();
-  const { templates, areaById } = useSetupData();
+  const { templates } = useSetupData();
+  const { areaById } = useAreas();
   const { templateId, siteIds, areaIds, hasChosenAreas } = form.values;
 
   function changeSites(nextSiteIds: string[]) {

@@ -1,6 +1,6 @@
 import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { formatOrderNumber } from '@tallywalk/core';
-import { useSetupData } from '../../api/bootstrap';
+import { useAreas } from '../../api/areas';
 import { showSuccess } from '../../components/notifications';
 import { SearchableSelect } from '../../components/SearchableSelect';
 import { FormDialog } from '../../forms/FormDialog';
@@ -23,7 +23,7 @@ interface NewWorkOrderDialogProps {
 
 export function NewWorkOrderDialog({ defaults, onClose }: NewWorkOrderDialogProps) {
   const { t } = useI18n();
-  const { areasBySiteId } = useSetupData();
+  const { areasBySiteId } = useAreas();
   const sites = useOwnSites().filter((site) => !site.archived || site.id === defaults.siteId);
   const onlySiteId = sites.length === 1 ? sites[0]?.id : undefined;
   const { form, write, dueText, selectSite } = useNewOrderForm({

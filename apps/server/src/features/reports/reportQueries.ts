@@ -2,6 +2,7 @@ import {
   addDays,
   assembleReport,
   calculateMetrics,
+  createReportOverview,
   getPreviousDateRange,
   listActiveAreas,
   listSkippedAreas,
@@ -12,6 +13,9 @@ import {
   type InspectionTotals,
   type LastInspectedQuery,
   type LastInspectedReply,
+  type ReportedArea,
+  type ReportOverview,
+  type ReportOverviewQuery,
   type ReportQuery,
   type ReportReply,
 } from '@tallywalk/core';
@@ -141,6 +145,19 @@ export async function loadReport(
     previous: { ...previousRange, ...calculateMetrics(sumTotals(previousTotals)) },
     skippedAreas: listSkippedAreas(report, previousAreas, activeAreas),
   };
+}
+
+export async function loadReportOverview(
+  db: Database,
+  scope: ReportScope,
+  { maxAreaCount, ...query }: ReportOverviewQuery,
+): Promise<ReportOverview> {
+  const report = await loadReport(db, scope, query);
+  // Read after the report, so that it has every area that the report refers to.
+  const { rows } = await db.execute<ReportedArea>(sql`
+    select id, site_id as "siteId", name, code, group_name as "groupName", archived
+    from areas where ${matchSiteFilter(areas, scope, query)}`);
+  return createReportOverview(report, rows, maxAreaCount);
 }
 
 /** Separate from the report, because it scans the site's whole history. */

@@ -10,6 +10,8 @@ import {
   onTimeReportSchema,
   readingsQuerySchema,
   readingsReplySchema,
+  reportOverviewQuerySchema,
+  reportOverviewSchema,
   reportQuerySchema,
   reportReplySchema,
 } from '@tallywalk/core';
@@ -20,7 +22,7 @@ import { listInspections } from '../inspections/inspectionList';
 import { loadOnTimeReport } from '../work-orders/onTimeReport';
 import { loadInspectorReports } from './inspectorQueries';
 import { loadReadings } from './readingQueries';
-import { loadLastInspectedTimes, loadReport } from './reportQueries';
+import { loadLastInspectedTimes, loadReport, loadReportOverview } from './reportQueries';
 
 const DEFAULT_FAILING_ITEM_COUNT = 10;
 const DEFAULT_PAGE_SIZE = 50;
@@ -38,6 +40,20 @@ export function registerReportRoutes(app: App, { db, clock }: AppContext): void 
       },
     },
     async ({ user, query }) => loadReport(db, await loadReportScope(db, user), query),
+  );
+
+  app.get(
+    '/reports/overview',
+    {
+      config: { access: 'useConsole', isReport: true },
+      schema: {
+        tags: ['Reports'],
+        summary: 'Get the report as the console shows it, with area labels and rankings',
+        querystring: reportOverviewQuerySchema,
+        response: { 200: reportOverviewSchema },
+      },
+    },
+    async ({ user, query }) => loadReportOverview(db, await loadReportScope(db, user), query),
   );
 
   app.get(

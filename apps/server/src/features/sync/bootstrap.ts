@@ -64,17 +64,21 @@ export function createBootstrapReader(db: Database) {
     } while (ids.length === ID_PAGE_SIZE);
   }
 
-  async function* generateChunks(user: AuthenticatedUser, header: object): AsyncGenerator<string> {
+  async function* generateChunks(
+    user: AuthenticatedUser,
+    header: object,
+    kinds: SetupKind[],
+  ): AsyncGenerator<string> {
     yield JSON.stringify(header).slice(0, -1);
     for (const kind of SETUP_KIND_NAMES) {
       yield `,"${kind}":[`;
-      yield* generateElements(user, kind);
+      if (kinds.includes(kind)) yield* generateElements(user, kind);
       yield ']';
     }
     yield '}';
   }
 
-  return async (user: AuthenticatedUser): Promise<Readable> => {
+  return async (user: AuthenticatedUser, kinds = SETUP_KIND_NAMES): Promise<Readable> => {
     const { organisation, epoch, sequence } = await getFeedState(db, user.orgId);
     const cursor = encodeCursor(createInitialCursor(user, { epoch, sequence }));
     const header = headerSchema.parse({
@@ -82,6 +86,6 @@ export function createBootstrapReader(db: Database) {
       epoch,
       cursor,
     });
-    return Readable.from(generateChunks(user, header), { objectMode: false });
+    return Readable.from(generateChunks(user, header, kinds), { objectMode: false });
   };
 }

@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import {
   ApiError,
   APP_VERSION_HEADER,
+  bootstrapQuerySchema,
   bootstrapReplySchema,
   changesQuerySchema,
   changesReplySchema,
@@ -52,12 +53,13 @@ export function registerSyncRoutes(app: App, context: AppContext): void {
       schema: {
         tags,
         summary: 'Get the set-up that the caller may see, and the first cursor',
+        querystring: bootstrapQuerySchema,
         response: { 200: bootstrapReplySchema },
       },
     },
-    async ({ user, headers }, reply) => {
+    async ({ user, headers, query }, reply) => {
       assertAppIsSupported(headers);
-      return sendJson(reply, await readBootstrap(user));
+      return sendJson(reply, await readBootstrap(user, query.kinds));
     },
   );
 

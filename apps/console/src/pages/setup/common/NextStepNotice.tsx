@@ -1,5 +1,6 @@
 import { Alert } from '@mantine/core';
 import { useLocation } from 'react-router';
+import { useAreas } from '../../../api/areas';
 import { ELEMENT_PLACEHOLDER, embedElement } from '../../../components/embedElement';
 import { TextLink } from '../../../components/TextLink';
 import { useI18n } from '../../../hooks/useI18n';
@@ -9,7 +10,7 @@ import { useSetupSteps } from './useSetupSteps';
 export function NextStepNotice() {
   const { t } = useI18n();
   const { pathname } = useLocation();
-  const nextStep = useSetupSteps().find((step) => !step.isDone);
+  const nextStep = useSetupSteps(useAreas().areas.length > 0).find((step) => !step.isDone);
   if (!nextStep?.isRequired || pathname.startsWith(nextStep.path)) return null;
   return (
     <Alert role="note" p="sm">

@@ -1,6 +1,7 @@
 import { getAreaLabel, type FeedRecord, type Organisation, type SetupKind } from '@tallywalk/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import kebabCase from 'lodash/kebabCase.js';
+import { areasQuery } from '../../../api/areas';
 import { bootstrapQuery } from '../../../api/bootstrap';
 import { type QueryParameters, requestJson } from '../../../api/client';
 import { showError, showSuccess } from '../../../components/notifications';
@@ -17,11 +18,12 @@ interface SaveOptions {
 /** Returns a function that writes one record, and puts the reply into the cached set-up data. */
 export function useSaveRecord<Name extends SetupKind>(listName: Name) {
   const queryClient = useQueryClient();
+  const listQuery = listName === 'areas' ? areasQuery : bootstrapQuery;
   return async (id: string, body: unknown, options?: SaveOptions) => {
     const path = `${listName === 'schedules' ? '' : '/admin'}/${kebabCase(listName)}/${id}`;
     const record = await requestJson<FeedRecord<Name>>(path, { method: 'PUT', ...options, body });
-    await queryClient.cancelQueries(bootstrapQuery);
-    queryClient.setQueryData(bootstrapQuery.queryKey, (reply) => {
+    await queryClient.cancelQueries(listQuery);
+    queryClient.setQueryData(listQuery.queryKey, (reply) => {
       if (!reply) return reply;
       const records: { id: string }[] = reply[listName];
       const index = records.findIndex((entry) => entry.id === id);

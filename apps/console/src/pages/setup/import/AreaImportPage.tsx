@@ -7,6 +7,7 @@ import countBy from 'lodash/countBy.js';
 import { useMemo } from 'react';
 import { useSearchParams } from 'react-router';
 import { v4 as createRecordId } from 'uuid';
+import { useAreas } from '../../../api/areas';
 import { useSetupData } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
@@ -43,7 +44,8 @@ function describePlan(t: ConsoleTranslate, { rows, createdSiteCount }: AreaImpor
 
 function AreaPreview({ reading, table, onImport }: PreviewProps) {
   const { t } = useI18n();
-  const { sites, areas } = useSetupData();
+  const { sites } = useSetupData();
+  const { areas } = useAreas();
   const plan = useMemo(
     () => planAreaImport(table, { sites, areas }, createRecordId),
     [table, sites, areas],

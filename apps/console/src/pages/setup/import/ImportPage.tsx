@@ -3,7 +3,7 @@ import { type ImportKind, proposeSheetIndex, type Sheet } from '@tallywalk/core/
 import { useQueryClient } from '@tanstack/react-query';
 import upperFirst from 'lodash/upperFirst.js';
 import { type ComponentType, useEffect, useState } from 'react';
-import { bootstrapQuery } from '../../../api/bootstrap';
+import { SETUP_QUERY_FILTER } from '../../../api/bootstrap';
 import { PageHeader } from '../../../components/PageHeader';
 import { useUnsavedChanges } from '../../../forms/useUnsavedChanges';
 import { useI18n } from '../../../hooks/useI18n';
@@ -73,7 +73,7 @@ export function ImportPage(props: ImportPageProps) {
   const [text, setText] = useState('');
   const queryClient = useQueryClient();
   // The preview compares the rows with the set-up data, which another admin may have changed.
-  useEffect(() => void queryClient.invalidateQueries(bootstrapQuery), [queryClient]);
+  useEffect(() => void queryClient.invalidateQueries(SETUP_QUERY_FILTER), [queryClient]);
   useUnsavedChanges(() => !reader.source && text.trim() !== '');
 
   return (

@@ -1,6 +1,7 @@
 import { Autocomplete, TextInput } from '@mantine/core';
 import { type Area, areaBodySchema, getAreaMatchKey } from '@tallywalk/core';
 import { useMemo } from 'react';
+import { useAreas } from '../../../api/areas';
 import { useSetupData } from '../../../api/bootstrap';
 import { FormDialog } from '../../../forms/FormDialog';
 import { useI18n } from '../../../hooks/useI18n';
@@ -20,7 +21,8 @@ interface AreaDialogProps {
 
 export function AreaDialog({ siteId, area, onClose }: AreaDialogProps) {
   const { t } = useI18n();
-  const { areas, areasBySiteId, templates } = useSetupData();
+  const { templates } = useSetupData();
+  const { areas, areasBySiteId } = useAreas();
   const siteAreas = areasBySiteId.get(siteId);
   const suggestions = useMemo(
     () => ({

@@ -3,7 +3,7 @@ import { mdiDoorOpen } from '@mdi/js';
 import { type Area, getAreaLabel } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { useState } from 'react';
-import { useSetupData } from '../../../api/bootstrap';
+import { useAreas } from '../../../api/areas';
 import { CellDetail, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionCard } from '../../../components/SectionCard';
@@ -28,7 +28,7 @@ const getSearchText = (area: Area) => `${getAreaLabel(area)} ${formatDetails(are
 
 export function AreasCard({ siteId }: { siteId: string }) {
   const { t } = useI18n();
-  const areas = useSetupData().areasBySiteId.get(siteId);
+  const areas = useAreas().areasBySiteId.get(siteId);
   const [dialog, setDialog] = useState<{ area?: Area } | null>(null);
   const [printedAreaId, setPrintedAreaId] = useState<string | null>(null);
   const [relabelledArea, setRelabelledArea] = useState<Area | null>(null);

@@ -1,7 +1,7 @@
 import { Autocomplete, NativeSelect, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { type Area, getAreaLabel, LIMITS } from '@tallywalk/core';
-import { useSetupData } from '../../../api/bootstrap';
+import { useAreas } from '../../../api/areas';
 import { FormDialog } from '../../../forms/FormDialog';
 import { useI18n } from '../../../hooks/useI18n';
 import { formatNameSample } from '../common/formatNameSample';
@@ -17,7 +17,7 @@ export function ChangeAreasDialog(props: BulkDialogProps<Area>) {
   const { rows, onClose } = props;
   const i18n = useI18n();
   const { t } = i18n;
-  const { areas } = useSetupData();
+  const { areas } = useAreas();
   const change = useBulkChange('areas', props);
   const form = useForm({
     initialValues: { field: 'groupName' as (typeof FIELDS)[number], text: '' },

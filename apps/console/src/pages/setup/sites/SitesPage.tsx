@@ -3,6 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { mdiOfficeBuildingOutline } from '@mdi/js';
 import type { Site } from '@tallywalk/core';
 import { useNavigate } from 'react-router';
+import { useAreas } from '../../../api/areas';
 import { useSetupData } from '../../../api/bootstrap';
 import { CellDetail, RowLink } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
@@ -31,7 +32,8 @@ function renderCount(t: ConsoleTranslate, count: number, kind: 'area' | 'recipie
 
 export function SitesPage() {
   const { t } = useI18n();
-  const { sites, areasBySiteId } = useSetupData();
+  const { sites } = useSetupData();
+  const { areasBySiteId } = useAreas();
   const [isDialogOpen, dialog] = useDisclosure();
   const navigate = useNavigate();
 

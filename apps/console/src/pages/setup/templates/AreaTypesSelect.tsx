@@ -2,7 +2,7 @@ import type { UseFormReturnType } from '@mantine/form';
 import { getMatchKey } from '@tallywalk/core';
 import uniqBy from 'lodash/uniqBy.js';
 import { useMemo } from 'react';
-import { useSetupData } from '../../../api/bootstrap';
+import { useAreas } from '../../../api/areas';
 import { SearchableMultiSelect } from '../../../components/SearchableSelect';
 import { useI18n } from '../../../hooks/useI18n';
 import { listDistinctNames } from '../common/listDistinctNames';
@@ -11,7 +11,7 @@ import type { TemplateValues } from './templateValues';
 /** Shows once an area has a type. */
 export function AreaTypesSelect({ form }: { form: UseFormReturnType<TemplateValues> }) {
   const { t } = useI18n();
-  const { areas } = useSetupData();
+  const { areas } = useAreas();
   const typeNames = useMemo(() => listDistinctNames(areas.map((area) => area.typeName)), [areas]);
   const { areaTypes } = form.values;
   const options = uniqBy(

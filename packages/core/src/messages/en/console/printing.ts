@@ -3,6 +3,8 @@ export const printing = {
   failed: 'Nothing was printed. {{reason}}',
   tooManyRows:
     'The list has over {{maxCount, number}} rows. Narrow the filters, and print it in parts.',
+  noAreas:
+    'This printout has areas only for the sites that you opened. The page’s Print button includes them all.',
   rowCount: {
     inspection_one: '{{count, number}} inspection',
     inspection_other: '{{count, number}} inspections',

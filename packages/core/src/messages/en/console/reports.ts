@@ -74,6 +74,7 @@ export const reports = {
     inspectionCount_one: '{{count, number}} inspection',
     inspectionCount_other: '{{count, number}} inspections',
     latestDay: 'Latest: {{day}}',
+    areasFailed: 'The areas didn’t load.',
     moreAreas: 'More areas ({{count, number}})',
     change: 'Change',
     latest: 'Latest',

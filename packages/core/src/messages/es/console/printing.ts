@@ -6,6 +6,8 @@ export const printing: Translation<typeof english.printing> = {
   failed: 'No se imprimió nada. {{reason}}',
   tooManyRows:
     'La lista tiene más de {{maxCount, number}} filas. Use más filtros e imprímala por partes.',
+  noAreas:
+    'Esta impresión solo tiene las áreas de los sitios que usted abrió. El botón Imprimir de la página las incluye todas.',
   rowCount: {
     inspection_one: '{{count, number}} inspección',
     inspection_other: '{{count, number}} inspecciones',

@@ -78,6 +78,7 @@ export const reports: Translation<typeof english.reports> = {
     inspectionCount_one: '{{count, number}} inspección',
     inspectionCount_other: '{{count, number}} inspecciones',
     latestDay: 'Última: {{day}}',
+    areasFailed: 'Las áreas no se cargaron.',
     moreAreas: 'Más áreas ({{count, number}})',
     change: 'Cambio',
     latest: 'Última',
