@@ -11,7 +11,7 @@ export async function sendDueEmails({ context, mailer }) {
 /** Returns the path of the recipient link in a score e-mail. */
 export const getRecipientLinkPath = ({ text }) => /\/r\/[\w-]+/.exec(text)[0];
 
-export const omitOrderNumber = (subject) => subject.replace(/ \(#\d+\)$/, '');
+const omitOrderNumber = (subject) => subject.replace(/ \(#\d+\)$/, '');
 
 /** Returns `{ [user name]: subject }` without order numbers, and fails when a user has several messages. */
 export function getSubjectsByName(messages, users) {

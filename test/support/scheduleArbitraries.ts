@@ -7,7 +7,7 @@ export const SITE_COUNT = 2;
 export const AREA_COUNT = 6;
 export const TEMPLATE_COUNT = 2;
 /** The other areas exist once an event has written them. */
-export const INITIAL_AREA_COUNT = 4;
+const INITIAL_AREA_COUNT = 4;
 export const getSiteIndex = (areaIndex) => areaIndex % SITE_COUNT;
 
 /** Month ends, a leap day, and days near the clock changes of `TIME_ZONES`. */

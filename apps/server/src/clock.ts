@@ -11,8 +11,3 @@ export function createSystemClock(): Clock {
 export function getTimestamp(clock: Clock, offsetMs = 0): string {
   return new Date(clock.getTimeMs() + offsetMs).toISOString();
 }
-
-/** Returns the earlier of two times in the form of `getTimestamp`, which sorts as text. */
-export function clampTimestamp(timestamp: string, maxTimestamp: string): string {
-  return timestamp < maxTimestamp ? timestamp : maxTimestamp;
-}

@@ -3,10 +3,10 @@ import {
   getUserLabels,
   hasSite,
   indexById,
-  isStaff,
-  type SetupKind,
+  isActiveStaff,
   sortByName,
   sortInWalkingOrder,
+  type SetupKind,
   type Translate,
 } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
@@ -50,7 +50,7 @@ export function createSetupStore(context: StoreContext) {
   );
   const getUserState = memoiseByTable(cache.users, (users) => ({
     getUserLabels: memoize((t: Translate) => getUserLabels(t, users)),
-    activeUsers: sortByName(users.filter((user) => user.active && isStaff(user.role))),
+    activeUsers: sortByName(users.filter((user) => isActiveStaff(user))),
   }));
 
   return createDerivedStore<SetupState>(context, () => ({

@@ -9,7 +9,7 @@ declare module 'fastify' {
 }
 
 /** A report takes up to 6 of the pool's 16 connections. */
-export const MAX_CONCURRENT_REPORT_COUNT = 2;
+const MAX_CONCURRENT_REPORT_COUNT = 2;
 
 /**
  * Makes reports wait in the process, where no pool or statement timeout runs. Organisations take

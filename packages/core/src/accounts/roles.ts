@@ -1,4 +1,4 @@
-export const STAFF_ROLES = ['inspector', 'assignee', 'supervisor', 'admin'] as const;
+const STAFF_ROLES = ['inspector', 'assignee', 'supervisor', 'admin'] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];
 
 export const ROLES = [...STAFF_ROLES, 'client'] as const;
@@ -30,4 +30,8 @@ export function hasPermission(role: Role, permission: Permission): boolean {
 
 export function isStaff(role: Role): role is StaffRole {
   return role !== 'client';
+}
+
+export function isActiveStaff({ active, role }: { active: boolean; role: Role }): boolean {
+  return active && isStaff(role);
 }

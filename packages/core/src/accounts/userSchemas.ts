@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import {
   createIssueText,
@@ -43,10 +44,7 @@ export const userBodySchema = z.object({
   locale: localeSchema.nullish(),
   /** `resolveSiteAccess` has the rules for this field and `siteIds`. */
   hasAllSites: z.boolean().nullish(),
-  siteIds: z
-    .array(idSchema)
-    .overwrite((siteIds) => [...new Set(siteIds)])
-    .nullish(),
+  siteIds: z.array(idSchema).overwrite(uniq).nullish(),
   password: createOptionalSchema(passwordSchema, null),
   /** Whether the password outlasts a new `email`. By default, only one that an admin set does. */
   keepsPassword: z.boolean().nullish(),

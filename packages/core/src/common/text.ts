@@ -26,6 +26,17 @@ export function normaliseSearchText(text: string): string {
   return deburr(text.normalize('NFD').replace(COMBINING_MARKS, '')).toLowerCase();
 }
 
+/** Compares by code unit, so the order does not depend on the host's locale data. */
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** Returns the earlier of two times in the form of `Date.toISOString`, which sorts as text. */
+export function clampTimestamp(timestamp: string, maxTimestamp: string): string {
+  return timestamp < maxTimestamp ? timestamp : maxTimestamp;
+}
+
 /** Returns a key whose code unit order is the natural order: `Room 2` before `room 10`. */
 export function getNaturalSortKey(text: string): string {
   return normaliseSearchText(text).replace(/\d+/g, (digits) =>

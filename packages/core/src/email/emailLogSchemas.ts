@@ -31,7 +31,6 @@ export type EmailSkipReason = (typeof EMAIL_SKIP_REASONS)[number];
 
 /** Why the latest attempt did not succeed. */
 export const EMAIL_ERROR_CODES = ['send_failed', 'throttled', 'render_failed'] as const;
-export type EmailErrorCode = (typeof EMAIL_ERROR_CODES)[number];
 
 /** A `skipped` delivery shows in the log only. It counts towards no status and no failure count. */
 export const DELIVERY_STATUSES = [...EMAIL_STATUSES, 'skipped'] as const;

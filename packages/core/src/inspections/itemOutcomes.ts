@@ -79,3 +79,7 @@ export function getItemOutcomes(
     getItemOutcome(item, resultByItemId.get(item.id) ?? createEmptyResult(item.id), passThreshold),
   );
 }
+
+export function needsAttention({ isFailing, isCriticalFailure }: ItemOutcome): boolean {
+  return isFailing || isCriticalFailure;
+}

@@ -2,7 +2,7 @@ import type { ItemScore, TemplateItem } from '../items';
 
 export const DEFAULT_PASS_THRESHOLD = 80;
 
-export const FULL_SCORE_TENTHS = 1000;
+const FULL_SCORE_TENTHS = 1000;
 
 export interface ScoringTemplate {
   items: readonly TemplateItem[];
@@ -51,4 +51,9 @@ export function calculateAverageScore(
   inspectionCount: number,
 ): number | null {
   return inspectionCount === 0 ? null : divideRoundingHalfUp(scoreTenthsSum, inspectionCount) / 10;
+}
+
+/** Rounds as a score does. Returns `null` when `totalCount` is 0. */
+export function calculatePercent(count: number, totalCount: number): number | null {
+  return calculateAverageScore(count * FULL_SCORE_TENTHS, totalCount);
 }

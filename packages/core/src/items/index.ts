@@ -6,5 +6,5 @@ export * from './itemSchemas';
 export * from './ratingPresets';
 export * from './requirementMarks';
 export { formatLimits, formatReading } from './types/numberItem';
-export { formatRating, getMinPassingRating } from './types/ratingItem';
+export { getMinPassingRating } from './types/ratingItem';
 export { encodeSignature, SIGNATURE_SIZE, type SignaturePoint } from './types/signatureItem';

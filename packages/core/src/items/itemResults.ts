@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import { createIssueText, idSchema, LIMITS, noteSchema } from '../common';
 
@@ -24,7 +25,7 @@ export type ItemResult = z.infer<typeof itemResultSchema>;
 /** A result that may lack the fields which release 1.0 did not have. */
 export type StoredItemResult = z.input<typeof itemResultSchema>;
 
-const labelsSchema = z.array(noteSchema).overwrite((labels) => [...new Set(labels)]);
+const labelsSchema = z.array(noteSchema).overwrite(uniq);
 
 const isEmptyValue = (value: unknown) =>
   value === null || value === '' || (Array.isArray(value) && value.length === 0);

@@ -58,7 +58,6 @@ export type TemplateItemInput = z.input<typeof templateItemSchema>;
 export type ItemOfType<Type extends ItemType> = Extract<TemplateItem, { type: Type }>;
 export type RatingItem = ItemOfType<'rating'>;
 export type NumberItem = ItemOfType<'number'>;
-export type ChoiceItem = ItemOfType<'choice'>;
 
 export function applyItemDefaults(item: TemplateItemInput): TemplateItem {
   return templateItemSchema.parse(item);

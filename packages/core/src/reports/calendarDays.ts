@@ -1,6 +1,6 @@
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
-import { DAY_MS, MINUTE_MS } from '../common';
-import { moment } from '../time-zones/moment';
+import { DAY_MS, DAYS_PER_WEEK } from '../common';
+import { getUtcOffsetMs, getZone, moment } from '../time-zones/moment';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -96,14 +96,12 @@ export function getPreviousDateRange(range: DateRange): DateRange {
 }
 
 export function getZonedRange({ from, to }: DateRange, timeZone: string): ZonedRange {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) throw new Error(`timeZone must be an IANA name, got ${timeZone}`);
+  const zone = getZone(timeZone);
   const startMs = getDayStartMs(from, timeZone);
   const endMs = getDayStartMs(addDays(to, 1), timeZone);
   const transitionTimesMs = zone.untils.filter((timeMs) => timeMs > startMs && timeMs < endMs);
-  // moment-timezone counts minutes west of UTC.
   const utcOffsetsMs = [startMs, ...transitionTimesMs].map((timeMs) =>
-    Math.round(0 - zone.utcOffset(timeMs) * MINUTE_MS),
+    getUtcOffsetMs(zone, timeMs),
   );
   return { startMs, endMs, transitionTimesMs, utcOffsetsMs };
 }
@@ -116,6 +114,11 @@ export function getLocalTimeMs(timeMs: number, range: ZonedRange): number {
 /** Returns the calendar day of a time within `range`, as days since 1970-01-01. */
 export function getEpochDay(timeMs: number, range: ZonedRange): number {
   return Math.floor(getLocalTimeMs(timeMs, range) / DAY_MS);
+}
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getWeekday(epochDay: number): number {
+  return new Date(epochDay * DAY_MS).getUTCDay() || DAYS_PER_WEEK;
 }
 
 export function parseEpochDay(date: string): number {

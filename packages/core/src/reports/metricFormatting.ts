@@ -6,8 +6,8 @@ export function formatAverage(averageScore: number | null): string {
   return averageScore === null ? NO_VALUE : formatScore(averageScore);
 }
 
-export function formatPassRate(passRate: number | null): string {
-  return passRate === null ? NO_VALUE : `${formatScore(passRate)}%`;
+export function formatPassRate(percent: number | null): string {
+  return percent === null ? NO_VALUE : `${formatScore(percent)}%`;
 }
 
 /** Subtracts values of one decimal without a floating-point remainder. `null` if either is. */

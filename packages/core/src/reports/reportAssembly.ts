@@ -4,8 +4,8 @@ import max from 'lodash/max.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { getNaturalSortKey } from '../common';
-import { calculateAverageScore, FULL_SCORE_TENTHS } from '../inspections';
+import { compareText, getNaturalSortKey } from '../common';
+import { calculateAverageScore, calculatePercent } from '../inspections';
 import { getAreaLabel, groupAreas, type Area, type Site } from '../setup';
 import type { ActiveArea } from './areaRankings';
 import { formatEpochDay } from './calendarDays';
@@ -46,7 +46,7 @@ export function calculateMetrics(totals: InspectionTotals): ReportMetrics {
   return {
     inspectionCount,
     averageScore: calculateAverageScore(scoreTenthsSum, inspectionCount),
-    passRate: calculateAverageScore(passedCount * FULL_SCORE_TENTHS, inspectionCount),
+    passRate: calculatePercent(passedCount, inspectionCount),
   };
 }
 
@@ -58,9 +58,7 @@ function createRankComparator() {
     if (left.averageScore !== right.averageScore) {
       return (left.averageScore ?? Infinity) - (right.averageScore ?? Infinity);
     }
-    const leftKey = getSortKey(left.name);
-    const rightKey = getSortKey(right.name);
-    return Number(leftKey > rightKey) - Number(leftKey < rightKey);
+    return compareText(getSortKey(left.name), getSortKey(right.name));
   };
 }
 

@@ -2,12 +2,8 @@ import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
-import {
-  calculateAverageScore,
-  FULL_SCORE_TENTHS,
-  isVoided,
-  type InspectionSummary,
-} from '../inspections';
+import { compareText } from '../common';
+import { calculatePercent, isVoided, type InspectionSummary } from '../inspections';
 import { getEpochDay, getZonedRange, type DateRange } from '../reports';
 import type { Coverage, CoverageMetrics, CoverageQuery } from './coverageSchemas';
 import { listReportPeriods, type Period } from './periods';
@@ -61,18 +57,21 @@ export function calculateCoverageMetrics(tallies: readonly PeriodTally[]): Cover
     completedCount += tally.completedCount;
     if (tally.outstandingState === 'due') runningCompletedCount += tally.completedCount;
   }
-  const endedCompletedCount = completedCount - runningCompletedCount;
-  return {
+  const counts = {
     completedCount,
     missedCount: outstandingCounts.missed,
     excusedCount: outstandingCounts.excused,
     dueCount: outstandingCounts.due,
     runningCompletedCount,
-    coveragePercent: calculateAverageScore(
-      endedCompletedCount * FULL_SCORE_TENTHS,
-      endedCompletedCount + outstandingCounts.missed,
-    ),
   };
+  const { madeCount, scheduledCount } = countEndedPeriods(counts);
+  return { ...counts, coveragePercent: calculatePercent(madeCount, scheduledCount) };
+}
+
+/** The two counts behind `coveragePercent`, which leaves out running periods. */
+export function countEndedPeriods(counts: Omit<CoverageMetrics, 'coveragePercent'>) {
+  const madeCount = counts.completedCount - counts.runningCompletedCount;
+  return { madeCount, scheduledCount: madeCount + counts.missedCount };
 }
 
 function listAppliedExcusals(schedule: Schedule, tallies: readonly PeriodTally[]) {
@@ -133,7 +132,7 @@ export function assembleCoverage(
     areaId,
     missedCount,
   })).sort(
-    (left, right) => right.missedCount - left.missedCount || (left.areaId < right.areaId ? -1 : 1),
+    (left, right) => right.missedCount - left.missedCount || compareText(left.areaId, right.areaId),
   );
   return {
     ...calculateCoverageMetrics([...talliesBySiteId.values()].flat()),

@@ -6,7 +6,7 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { hasPermission, hasSite, type User, type UserAccess } from '../accounts';
-import { getNaturalSortKey } from '../common';
+import { compareText, getNaturalSortKey } from '../common';
 import { addDays, getDayStartMs } from '../reports';
 import { sortInWalkingOrder, type Area, type Site } from '../setup';
 import { findRunningPeriod, type Period } from './periods';
@@ -117,7 +117,6 @@ export function listDueWork(
       siteId,
   );
   const isOwn = ({ schedule }: DueWork) => schedule.inspectorId === user.id;
-  const compareText = (left: string, right: string) => Number(left > right) - Number(left < right);
   return entries
     .filter(({ dueCount }) => dueCount > 0)
     .sort(

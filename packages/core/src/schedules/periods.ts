@@ -1,10 +1,7 @@
-import { formatEpochDay, parseEpochDay, type DateRange } from '../reports';
+import { DAYS_PER_WEEK } from '../common';
+import { formatEpochDay, getWeekday, parseEpochDay, type DateRange } from '../reports';
 import { moment } from '../time-zones/moment';
 import { SCHEDULE_LIMITS, type Schedule, type ScheduleTerms } from './scheduleSchemas';
-
-const DAYS_PER_WEEK = 7;
-/** 1970-01-01 was a Thursday. */
-const EPOCH_WEEKDAY_INDEX = 3;
 
 export interface Period extends DateRange {
   /** Those that were current on its last day, or are now if it has not ended. */
@@ -60,8 +57,7 @@ export function isPeriodPaused(
 ): boolean {
   const lastDay = parseEpochDay(period.to);
   for (let day = parseEpochDay(period.from); day <= lastDay; day++) {
-    const weekday = ((day + EPOCH_WEEKDAY_INDEX) % DAYS_PER_WEEK) + 1;
-    if (periodUnit === 'day' && !weekdays.includes(weekday)) continue;
+    if (periodUnit === 'day' && !weekdays.includes(getWeekday(day))) continue;
     const date = formatEpochDay(day);
     if (!pauses.some(({ from, to }) => from <= date && date <= to)) return false;
   }

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import {
   createIssueText,
@@ -34,7 +35,7 @@ function createCountSchema(max: number) {
   return z.int(issueText).min(1, issueText).max(max, issueText);
 }
 
-const idSetSchema = z.array(idSchema).overwrite((ids) => [...new Set(ids)]);
+const idSetSchema = z.array(idSchema).overwrite(uniq);
 
 /** The body of a `PUT`. An omitted field keeps its stored value, and `null` restores its default. */
 export const scheduleWriteSchema = z.object({

@@ -20,7 +20,6 @@ const areaImportRowSchema = z.object({
   /** Whether the area or its site is archived. An import restores neither. */
   archived: z.boolean(),
 });
-export type AreaImportRow = z.infer<typeof areaImportRowSchema>;
 
 const wordedMessageSchema = messageSchema.extend({ message: z.string() });
 

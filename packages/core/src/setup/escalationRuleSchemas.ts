@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import { createIssueText, idSchema, LIMITS, nameSchema } from '../common';
 import { workingHoursBodySchema, workingHoursSchema } from './workingHours';
@@ -30,7 +31,7 @@ const escalationLevelBodySchema = z.object({
     .max(MAX_MINUTE_COUNT, MINUTES_MESSAGE),
   notifyUserIds: z
     .array(idSchema)
-    .overwrite((userIds) => [...new Set(userIds)])
+    .overwrite(uniq)
     .max(
       MAX_LEVEL_USER_COUNT,
       createIssueText('common.validation.tooManyLevelUsers', { maxCount: MAX_LEVEL_USER_COUNT }),

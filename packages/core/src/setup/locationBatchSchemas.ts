@@ -1,5 +1,6 @@
 import difference from 'lodash/difference.js';
 import union from 'lodash/union.js';
+import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import { idSchema } from '../common';
 import { areaBodySchema, siteBodySchema } from './locationSchemas';
@@ -20,10 +21,7 @@ export const locationBatchSchema = z.object({
 });
 export type LocationBatch = z.infer<typeof locationBatchSchema>;
 
-const idsSchema = z
-  .array(idSchema)
-  .min(1)
-  .overwrite((ids) => [...new Set(ids)]);
+const idsSchema = z.array(idSchema).min(1).overwrite(uniq);
 
 export const RECIPIENT_OPERATIONS = ['add', 'remove', 'replace'] as const;
 

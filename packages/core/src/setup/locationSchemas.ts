@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import {
   createIssueText,
@@ -17,7 +18,7 @@ export const siteBodySchema = z.object({
   clientName: createOptionalLineSchema(LIMITS.nameLength),
   recipientEmails: z
     .array(emailSchema)
-    .overwrite((emails) => [...new Set(emails)])
+    .overwrite(uniq)
     .max(
       LIMITS.siteRecipientCount,
       createIssueText('common.validation.tooManyRecipients', {

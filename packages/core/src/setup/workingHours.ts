@@ -2,9 +2,9 @@ import sortBy from 'lodash/sortBy.js';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
-import { createIssueText, dateSchema, DAY_MS, MINUTE_MS } from '../common';
-import { formatEpochDay } from '../reports/calendarDays';
-import { moment } from '../time-zones/moment';
+import { createIssueText, dateSchema, DAY_MS } from '../common';
+import { formatEpochDay, getWeekday } from '../reports/calendarDays';
+import { getUtcOffsetMs, getZone } from '../time-zones/moment';
 
 const MAX_HOLIDAY_COUNT = 500;
 /** Bounds the search where a long duration meets a few working minutes a week. */
@@ -53,7 +53,7 @@ export interface WorkingCalendar {
 }
 
 /** Returns the milliseconds from midnight to `clockTime`, which is `HH:mm`. */
-export function parseClockTimeMs(clockTime: string): number {
+function parseClockTimeMs(clockTime: string): number {
   return Date.parse(`1970-01-01T${clockTime}:00Z`);
 }
 
@@ -67,18 +67,15 @@ export function getWorkingDayMs({
 }
 
 function isWorkingDay({ weekdays, holidays }: WorkingHours, epochDay: number): boolean {
-  const weekday = new Date(epochDay * DAY_MS).getUTCDay() || 7;
-  return weekdays.includes(weekday) && !holidays.includes(formatEpochDay(epochDay));
+  return weekdays.includes(getWeekday(epochDay)) && !holidays.includes(formatEpochDay(epochDay));
 }
 
 /** Splits the time from `fromMs` to `toMs` at each clock change. */
 function* iterateOffsetIntervals(fromMs: number, toMs: number, timeZone: string) {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) throw new Error(`timeZone must be an IANA name, got ${timeZone}`);
+  const zone = getZone(timeZone);
   for (let startMs = fromMs; startMs < toMs;) {
     const endMs = Math.min(zone.untils[sortedLastIndex(zone.untils, startMs)] ?? toMs, toMs);
-    // moment-timezone counts minutes west of UTC.
-    yield { startMs, endMs, utcOffsetMs: Math.round(-zone.utcOffset(startMs) * MINUTE_MS) };
+    yield { startMs, endMs, utcOffsetMs: getUtcOffsetMs(zone, startMs) };
     startMs = endMs;
   }
 }

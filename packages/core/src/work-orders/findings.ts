@@ -1,10 +1,9 @@
-import { hasPermission, hasSite } from '../accounts';
-import type { WorkOrderUser } from './permissions';
+import { hasPermission, hasSite, type UserAccess } from '../accounts';
 import type { WorkOrder, WorkOrderBody, WorkOrderEvent } from './workOrderSchemas';
 
 /** Whoever inspects a site can add a finding to an order that came from an item there. */
 export function canAddFinding(
-  user: WorkOrderUser,
+  user: UserAccess,
   { siteId, itemId }: Pick<WorkOrder, 'siteId' | 'itemId'>,
 ): boolean {
   return itemId !== null && hasPermission(user.role, 'runInspections') && hasSite(user, siteId);

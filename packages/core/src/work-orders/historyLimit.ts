@@ -1,6 +1,6 @@
-import { hasPermission } from '../accounts';
+import { hasPermission, type UserAccess } from '../accounts';
 import { ApiError, LIMITS } from '../common';
-import { findTransition, type WorkOrderUser } from './permissions';
+import { findTransition } from './permissions';
 import { EDITABLE_WORK_ORDER_FIELDS, type WorkOrder } from './workOrderSchemas';
 
 /** Extra length, so that no other user can block a supervisor's edit or reopening. */
@@ -17,7 +17,7 @@ const HISTORY_FULL_MESSAGE =
 export function assertHistoryLength(
   stored: WorkOrder,
   merged: WorkOrder,
-  sender: WorkOrderUser,
+  sender: UserAccess,
 ): void {
   const isStatusChanged = merged.status !== stored.status;
   const isAdvance = isStatusChanged && findTransition(stored.status, merged.status) !== 'reopen';

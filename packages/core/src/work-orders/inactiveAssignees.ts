@@ -1,4 +1,4 @@
-import { isStaff, type User } from '../accounts';
+import { isActiveStaff, type User } from '../accounts';
 import { isActiveStatus } from './permissions';
 import type { WorkOrder } from './workOrderSchemas';
 
@@ -10,8 +10,7 @@ export function needsReassignment(
   userById: ReadonlyMap<string, Pick<User, 'active' | 'role'>>,
 ): boolean {
   const assignee = userById.get(order.assigneeId);
-  if (!assignee || !isActiveStatus(order.status)) return false;
-  return !assignee.active || !isStaff(assignee.role);
+  return !!assignee && isActiveStatus(order.status) && !isActiveStaff(assignee);
 }
 
 /** Whether a write gave the assignee work: it created, reassigned or reopened the order. */

@@ -23,7 +23,7 @@ export const itemOrderSchema = workOrderSummarySchema.pick({
 export type ItemOrder = z.infer<typeof itemOrderSchema>;
 
 /** Whether the order came from that inspection, or took a finding of it. */
-export function isLinkedToInspection(order: ItemOrder, inspectionId: string): boolean {
+function isLinkedToInspection(order: ItemOrder, inspectionId: string): boolean {
   return order.inspectionId === inspectionId || order.linkedInspectionIds.includes(inspectionId);
 }
 

@@ -1,7 +1,8 @@
 import findLast from 'lodash/findLast.js';
+import type { UserAccess } from '../accounts';
 import { ApiError } from '../common';
 import { canAddFinding } from './findings';
-import { findTransition, hasWorkOrderRight, type WorkOrderUser } from './permissions';
+import { findTransition, hasWorkOrderRight } from './permissions';
 import { getReplayedStatus } from './statusReplay';
 import {
   type AppliedWrite,
@@ -25,7 +26,7 @@ export function getEventText({ text, completionNote = '' }: WorkOrderEvent): str
 }
 
 /** Refuses a write that sets `status` and has no `status` event for it. */
-function assertStatusUnchanged(order: WorkOrder, sender: WorkOrderUser, body: WorkOrderBody): void {
+function assertStatusUnchanged(order: WorkOrder, sender: UserAccess, body: WorkOrderBody): void {
   if (body.status === order.status || body.changedFields?.includes('status') === false) return;
   if (body.changedFields === null) {
     // An outdated copy has the status of the events that it carries, or that of its own time.

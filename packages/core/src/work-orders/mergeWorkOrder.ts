@@ -3,7 +3,7 @@ import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import without from 'lodash/without.js';
-import { ApiError, LIMITS } from '../common';
+import { ApiError, clampTimestamp, LIMITS } from '../common';
 import { ESCALATION_RESET_TEXT } from './escalation';
 import { canAddFinding, getLinkedInspectionIds, isFindingWrite } from './findings';
 import { assertHistoryLength } from './historyLimit';
@@ -36,10 +36,6 @@ const MAX_ADDED_EVENT_COUNT = 1000;
 const REQUIRED_FIELDS = ['title', 'siteId', 'assigneeId'];
 const UUID_NODE_LENGTH = 12;
 
-function clampTime(time: string, latestTime: string): string {
-  return time < latestTime ? time : latestTime;
-}
-
 function createEmptyOrder({ workOrderId, sender, body }: WorkOrderWrite, now: string): WorkOrder {
   if (isFindingWrite(body)) {
     throw new ApiError('unknown_reference', `No work order has the id ${workOrderId}`);
@@ -60,8 +56,8 @@ function createEmptyOrder({ workOrderId, sender, body }: WorkOrderWrite, now: st
     completionNote: null,
     photoIds: [],
     proofPhotoIds: [],
-    createdAt: clampTime(body.createdAt, now),
-    updatedAt: clampTime(body.updatedAt, now),
+    createdAt: clampTimestamp(body.createdAt, now),
+    updatedAt: clampTimestamp(body.updatedAt, now),
     events: [],
     writes: [],
   };
@@ -139,7 +135,7 @@ function getAdditions(order: WorkOrder, { sender, body }: WorkOrderWrite, now: s
     .filter((event) => event.type !== 'escalated' && !storedEventIds.has(event.id))
     .map((event) => ({
       ...event,
-      at: clampTime(event.at, now),
+      at: clampTimestamp(event.at, now),
       workOrderId: order.id,
       byUserId: sender.id,
     }));
@@ -190,7 +186,7 @@ export function mergeWorkOrder(
     ...(body.writeId && { writeId: body.writeId }),
     userId: sender.id,
     sentAt: body.updatedAt,
-    at: clampTime(body.updatedAt, now),
+    at: clampTimestamp(body.updatedAt, now),
     isCreation,
     photoIds: addedPhotoIds,
   };

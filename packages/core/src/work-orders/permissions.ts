@@ -1,7 +1,6 @@
 import { hasPermission, hasSite, isStaff, type UserAccess } from '../accounts';
 import type { WorkOrder, WorkOrderStatus } from './workOrderSchemas';
 
-export type WorkOrderUser = UserAccess;
 type PartyField = 'assigneeId' | 'createdById';
 type WorkOrderParties = Pick<WorkOrder, PartyField | 'siteId' | 'escalatedToIds'>;
 
@@ -57,7 +56,7 @@ export function findTransition(
 
 /** Checks the user's rights only, not the order's status. */
 export function hasWorkOrderRight(
-  user: WorkOrderUser,
+  user: UserAccess,
   order: WorkOrderParties,
   action: WorkOrderAction,
 ): boolean {
@@ -68,13 +67,13 @@ export function hasWorkOrderRight(
   );
 }
 
-export function canReadWorkOrder(user: WorkOrderUser, order: WorkOrderParties): boolean {
+export function canReadWorkOrder(user: UserAccess, order: WorkOrderParties): boolean {
   return isStaff(user.role) && hasWorkOrderRight(user, order, 'note');
 }
 
 /** Returns the transitions that role and status allow, the main one first. */
 export function getWorkOrderTransitions(
-  user: WorkOrderUser,
+  user: UserAccess,
   order: WorkOrderParties & Pick<WorkOrder, 'status'>,
 ): WorkOrderTransition[] {
   return TRANSITION_NAMES.filter(
@@ -86,7 +85,7 @@ export function getWorkOrderTransitions(
 
 /** Editing includes reassigning and moving the due time. */
 export function canEditWorkOrder(
-  user: WorkOrderUser,
+  user: UserAccess,
   order: WorkOrderParties & Pick<WorkOrder, 'status'>,
 ): boolean {
   return !isFinalStatus(order.status) && hasWorkOrderRight(user, order, 'edit');

@@ -1,7 +1,7 @@
 import findLast from 'lodash/findLast.js';
 import findLastIndex from 'lodash/findLastIndex.js';
 import sortBy from 'lodash/sortBy.js';
-import type { WorkOrderUser } from './permissions';
+import type { UserAccess } from '../accounts';
 import {
   type AppliedWrite,
   EDITABLE_WORK_ORDER_FIELDS,
@@ -11,7 +11,7 @@ import {
 
 export interface WorkOrderWrite {
   workOrderId: string;
-  sender: WorkOrderUser & {
+  sender: UserAccess & {
     orgId: string;
     active: boolean;
     /** Those of `siteIds` at which the sender may still upload, but no longer read. */

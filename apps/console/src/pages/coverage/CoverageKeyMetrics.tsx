@@ -1,4 +1,9 @@
-import { describeExcusals, describeProgress, type Coverage } from '@tallywalk/core';
+import {
+  countEndedPeriods,
+  describeExcusals,
+  describeProgress,
+  type Coverage,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import min from 'lodash/min.js';
 import sumBy from 'lodash/sumBy.js';
@@ -35,7 +40,7 @@ export function CoverageKeyMetrics({ coverage, previous }: CoverageKeyMetricsPro
   const { t, formatNumber } = useI18n();
   const { coveragePercent, missedCount, excusedCount } = coverage;
   const previousPercent = previous?.coveragePercent ?? null;
-  const requiredCount = coverage.completedCount - coverage.runningCompletedCount + missedCount;
+  const { scheduledCount } = countEndedPeriods(coverage);
 
   function describePrevious(): string {
     if (coveragePercent === null) {
@@ -65,7 +70,7 @@ export function CoverageKeyMetrics({ coverage, previous }: CoverageKeyMetricsPro
             </StatusChip>
           )
         }
-        caption={t('console.coverage.metrics.required', { count: requiredCount })}
+        caption={t('console.coverage.metrics.required', { count: scheduledCount })}
       />
       <KeyMetric
         label={t('console.coverage.counts.due')}

@@ -2,6 +2,7 @@ import { Checkbox, Group, Stack, Text, Title } from '@mantine/core';
 import {
   evaluateInspection,
   formatScore,
+  needsAttention,
   type Inspection,
   type ItemOutcome,
   type SectionEvaluation,
@@ -39,8 +40,7 @@ export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
   const [isFailingOnly, setIsFailingOnly] = useState(false);
   const { outcomes, sections } = evaluateInspection(inspection, inspection.results);
   const failingOutcomes = outcomes.filter((outcome) => outcome.isFailing);
-  const isListed = (outcome: ItemOutcome) =>
-    !isFailingOnly || outcome.isFailing || outcome.isCriticalFailure;
+  const isListed = (outcome: ItemOutcome) => !isFailingOnly || needsAttention(outcome);
   const listedSections = sections.filter((section) => section.outcomes.some(isListed));
   const viewerPhotos = outcomes.filter(isListed).flatMap(listPhotos);
   const readingsUrl = getInspectionsUrl({ siteId: inspection.siteId, areaId: inspection.areaId });
@@ -49,7 +49,7 @@ export function ItemOutcomesCard({ inspection }: { inspection: Inspection }) {
     const gallery = outcome.photoIds.length > 0 && (
       <PhotoGallery photos={listPhotos(outcome)} viewerPhotos={viewerPhotos} />
     );
-    if (!outcome.isFailing && !outcome.isCriticalFailure) return gallery;
+    if (!needsAttention(outcome)) return gallery;
     return (
       <ItemFix inspection={inspection} outcome={outcome}>
         {gallery}

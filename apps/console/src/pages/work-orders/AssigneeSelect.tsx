@@ -1,5 +1,5 @@
 import type { SelectProps } from '@mantine/core';
-import { hasSite, isStaff } from '@tallywalk/core';
+import { hasSite, isActiveStaff } from '@tallywalk/core';
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
 import { useSetupData } from '../../api/bootstrap';
@@ -19,7 +19,7 @@ export function AssigneeSelect({ siteId, currentAssigneeId, ...props }: Assignee
   const options = useMemo(
     () =>
       sortBy(users, (user) => siteId && !hasSite(user, siteId))
-        .filter((user) => (user.active && isStaff(user.role)) || user.id === currentAssigneeId)
+        .filter((user) => isActiveStaff(user) || user.id === currentAssigneeId)
         .map(({ id, label, active }) => ({
           value: id,
           label: active ? label : t('common.workOrders.inactiveUser', { name: label }),

@@ -5,10 +5,10 @@ import {
   formatDateTimeInput,
   getDefaultDueAt,
   getServiceLevel,
-  isStaff,
-  type NewWorkOrder,
+  isActiveStaff,
   requesterSchema,
   workOrderFormSchema,
+  type NewWorkOrder,
   type WriteContext,
 } from '@tallywalk/core';
 import { useState } from 'react';
@@ -35,7 +35,7 @@ export function useNewOrderForm(defaults: NewOrderDefaults) {
 
   function getSiteAssigneeId(siteId: string): string {
     const user = setupData.userById.get(setupData.siteById.get(siteId)?.defaultAssigneeId ?? '');
-    return user?.active && isStaff(user.role) ? user.id : '';
+    return user && isActiveStaff(user) ? user.id : '';
   }
 
   const {

@@ -23,7 +23,8 @@ type ReportRow =
   | { type: 'sections'; sections: SectionEvaluation[] }
   | { type: 'recipients' };
 
-const needsAttention = ({ isFailing, missing }: ItemOutcome) => isFailing || missing !== null;
+const isFailingOrIncomplete = ({ isFailing, missing }: ItemOutcome) =>
+  isFailing || missing !== null;
 
 function createItemSection(title: string, outcomes: ItemOutcome[]): ReportRow[] {
   if (outcomes.length === 0) return [];
@@ -38,7 +39,7 @@ function createReportRows(
   { outcomes, sections }: InspectionEvaluation,
   showsRecipients: boolean,
 ): ReportRow[] {
-  const failingOutcomes = outcomes.filter(needsAttention);
+  const failingOutcomes = outcomes.filter(isFailingOrIncomplete);
   const otherTitle =
     failingOutcomes.length > 0 || sections.length > 1
       ? t('phone.inspectionDetail.otherItems')
@@ -57,7 +58,10 @@ function createReportRows(
     ...(scoredSections.length > 0 ? sectionRows : []),
     ...(showsRecipients ? recipientRows : []),
     ...sections.flatMap((section) =>
-      createItemSection(section.heading ?? otherTitle, reject(section.outcomes, needsAttention)),
+      createItemSection(
+        section.heading ?? otherTitle,
+        reject(section.outcomes, isFailingOrIncomplete),
+      ),
     ),
   ];
 }
@@ -95,7 +99,7 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
               <OutcomeCard
                 inspectionId={inspection.id}
                 outcome={row.outcome}
-                showsSection={needsAttention(row.outcome)}
+                showsSection={isFailingOrIncomplete(row.outcome)}
               />
             );
           case 'sections':

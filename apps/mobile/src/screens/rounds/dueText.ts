@@ -1,14 +1,19 @@
-import { type DueWork, getDayDifference, getWeekdayName } from '@tallywalk/core';
+import {
+  DAYS_PER_WEEK,
+  getDayDifference,
+  getWeekday,
+  getWeekdayName,
+  parseEpochDay,
+  type DueWork,
+} from '@tallywalk/core';
 import type { PhoneI18n } from '../../hooks';
-
-const DAYS_PER_WEEK = 7;
 
 /** `Today`, `By Friday` or `By 31 Jan`. */
 export function describeDeadline(i18n: PhoneI18n, lastDay: string, today: string): string {
   if (lastDay === today) return i18n.t('common.time.today');
   const day =
     getDayDifference(lastDay, today) < DAYS_PER_WEEK
-      ? getWeekdayName(i18n, new Date(lastDay).getUTCDay() || DAYS_PER_WEEK, 'long')
+      ? getWeekdayName(i18n, getWeekday(parseEpochDay(lastDay)), 'long')
       : i18n.formatShortDate(lastDay, today);
   return i18n.t('phone.due.deadline', { day });
 }

@@ -1,9 +1,9 @@
-import { ApiError, hasPermission, isStaff, type User } from '@tallywalk/core';
+import { ApiError, clampTimestamp, hasPermission, isStaff, type User } from '@tallywalk/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import type { AccessScope } from '../../access/accessScope';
 import { getGraceCutoff } from '../../access/siteRevocations';
-import { clampTimestamp, getTimestamp, type Clock } from '../../clock';
+import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import { matchKey } from '../../db/conditions';
 import { accessTokens, sessions, users } from '../../db/schema';

@@ -2,6 +2,7 @@ import {
   formatAnswer,
   formatFixStatus,
   formatLimits,
+  needsAttention,
   type FixStatus,
   type ItemOutcome,
 } from '@tallywalk/core';
@@ -68,10 +69,6 @@ export function createDocumentItem(i18n: ServerI18n, outcome: ItemOutcome): Docu
     photoIds,
     fix: null,
   };
-}
-
-export function needsAttention({ isFailing, isCriticalFailure }: ItemOutcome): boolean {
-  return isFailing || isCriticalFailure;
 }
 
 function describeFix(i18n: ServerI18n, status: FixStatus | undefined): DocumentItem['fix'] {

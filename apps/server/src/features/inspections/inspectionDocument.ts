@@ -3,6 +3,7 @@ import {
   formatResult,
   formatScore,
   getResultNotices,
+  needsAttention,
   type ItemFix,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
@@ -11,7 +12,6 @@ import partition from 'lodash/partition.js';
 import {
   createAttentionItems,
   createDocumentItem,
-  needsAttention,
   type DocumentChip,
   type DocumentItem,
 } from './documentItems';

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  clampTimestamp,
   evaluateSubmission,
   hasSite,
   serialiseSubmissionContent,
@@ -11,7 +12,7 @@ import pick from 'lodash/pick.js';
 import pLimit from 'p-limit';
 import { createOrganisationScope } from '../../access/accessScope';
 import { loadUploadScope } from '../../access/siteRevocations';
-import { clampTimestamp, getTimestamp } from '../../clock';
+import { getTimestamp } from '../../clock';
 import type { DatabaseContext } from '../../context';
 import { emitAfterCommit } from '../../db/commitEvents';
 import type { AuthenticatedUser } from '../auth/authenticator';

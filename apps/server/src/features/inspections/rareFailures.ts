@@ -3,7 +3,7 @@ import { matchAnyId } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
 
-export const MAX_RARE_FAILURE_COUNT = 500;
+const MAX_RARE_FAILURE_COUNT = 500;
 
 /**
  * Matches by id the inspections in which `itemId` failed, or gives `undefined` where there are many.

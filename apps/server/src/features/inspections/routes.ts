@@ -4,7 +4,7 @@ import {
   idParamsSchema,
   inspectionBodySchema,
   inspectionSchema,
-  isStaff,
+  isActiveStaff,
   projectInspection,
   queuedEmailsReplySchema,
   voidBodySchema,
@@ -38,7 +38,7 @@ export function registerInspectionRoutes(app: App, context: AppContext): void {
     },
     async ({ user, params: { id }, body }) => {
       const inspection = await storeInspection(user, id, body);
-      const isReadable = user.active && isStaff(user.role) && hasSite(user, inspection.siteId);
+      const isReadable = isActiveStaff(user) && hasSite(user, inspection.siteId);
       return isReadable ? projectInspection(user, inspection) : { id };
     },
   );

@@ -1,5 +1,5 @@
-import { ApiError } from '@tallywalk/core';
-import { clampTimestamp, getTimestamp } from '../../clock';
+import { ApiError, clampTimestamp } from '@tallywalk/core';
+import { getTimestamp } from '../../clock';
 import type { DatabaseContext } from '../../context';
 import { photos } from '../../db/schema';
 import { createFairQueue } from '../../fairQueue';

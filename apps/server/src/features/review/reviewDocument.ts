@@ -1,4 +1,10 @@
-import { countWholeMonths, formatAverage, formatPassRate, MINUTE_MS } from '@tallywalk/core';
+import {
+  countEndedPeriods,
+  countWholeMonths,
+  formatAverage,
+  formatPassRate,
+  MINUTE_MS,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import uniq from 'lodash/uniq.js';
 import type { ServerI18n } from '../../i18n';
@@ -12,7 +18,7 @@ import {
   createSiteTable,
   describeCause,
 } from './reviewTables';
-import { countEndedPeriods, formatLocation } from './reviewText';
+import { formatLocation } from './reviewText';
 
 /** The first page has room for this many. */
 const OVERVIEW_SITE_COUNT = 4;

@@ -1,8 +1,8 @@
-import { calculateChange, formatAverage, formatScore } from '@tallywalk/core';
+import { calculateChange, countEndedPeriods, formatAverage, formatScore } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import type { ServerI18n } from '../../i18n';
 import type { ReviewData } from './reviewData';
-import { countEndedPeriods, formatLocation } from './reviewText';
+import { formatLocation } from './reviewText';
 
 function describeScore({ t }: ServerI18n, { report }: ReviewData): string {
   const { averageScore, inspectionCount: count, previous } = report;

@@ -1,4 +1,4 @@
-import { getAreaLabel, truncateText, type CoverageMetrics } from '@tallywalk/core';
+import { getAreaLabel, truncateText } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import type { ReviewData } from './reviewData';
 
@@ -15,10 +15,4 @@ export function formatLocation({ siteById, areaById }: ReviewData, areaId: strin
   if (!area) return '';
   const siteName = siteById.size > 1 && siteById.get(area.siteId)?.name;
   return compact([siteName, !area.code && area.groupName, getAreaLabel(area)]).join(' · ');
-}
-
-/** The two counts behind `coveragePercent`, which leaves out running periods. */
-export function countEndedPeriods(coverage: CoverageMetrics) {
-  const madeCount = coverage.completedCount - coverage.runningCompletedCount;
-  return { madeCount, scheduledCount: madeCount + coverage.missedCount };
 }

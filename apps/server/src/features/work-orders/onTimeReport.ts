@@ -1,11 +1,10 @@
 import {
-  calculateAverageScore,
-  FULL_SCORE_TENTHS,
+  calculatePercent,
   isStaff,
+  PRIORITIES,
   type OnTimeMetrics,
   type OnTimeQuery,
   type OnTimeReport,
-  PRIORITIES,
 } from '@tallywalk/core';
 import { and, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
@@ -64,10 +63,7 @@ function calculateOnTimeMetrics({
   reopenedCount = 0,
   medianMinutesToComplete = null,
 }: Partial<OnTimeMetrics> = {}): OnTimeMetrics {
-  const onTimePercent = calculateAverageScore(
-    onTimeCount * FULL_SCORE_TENTHS,
-    onTimeCount + lateCount,
-  );
+  const onTimePercent = calculatePercent(onTimeCount, onTimeCount + lateCount);
   return { onTimeCount, lateCount, onTimePercent, medianMinutesToComplete, reopenedCount };
 }
 

@@ -1,9 +1,10 @@
 import memoize from 'lodash/memoize.js';
 import union from 'lodash/union.js';
 import xor from 'lodash/xor.js';
-import { createMessage, emailSchema, LIMITS, truncateText, type Message } from '../../common';
+import { createMessage, emailSchema, LIMITS, type Message } from '../../common';
 import { getMatchKey, parseRecipientList, type Site } from '../../setup';
 import type { FieldChange } from '../plans';
+import { quoteCell } from '../sheets/cellText';
 import type { FieldValues } from '../sheets/layout';
 
 export type StoredSite = Pick<Site, 'id' | 'name' | 'clientName' | 'recipientEmails' | 'archived'>;
@@ -36,9 +37,7 @@ export function createSiteFieldCollector(
     if (recipients) {
       const { emails, invalidEntry } = parseRecipientsOnce(recipients);
       if (invalidEntry !== undefined) {
-        return createMessage('common.importing.invalidEmail', {
-          value: truncateText(invalidEntry, LIMITS.nameLength),
-        });
+        return createMessage('common.importing.invalidEmail', quoteCell(invalidEntry));
       }
       const allEmails = union(recipientEmails, emails);
       if (allEmails.length > LIMITS.siteRecipientCount) {

@@ -1,4 +1,5 @@
-import { cleanText, normaliseSearchText } from '../../common/text';
+import { LIMITS } from '../../common/limits';
+import { cleanText, normaliseSearchText, truncateText } from '../../common/text';
 
 const MAX_WORD_KEY_LENGTH = 120;
 const INVISIBLE_CHARACTERS = /[\u200B\u2060\u00AD\uFEFF]/g;
@@ -20,6 +21,11 @@ export function cleanCell(cell: string): string {
     .trim()
     .replace(TEXT_FORMULA, '$1')
     .normalize();
+}
+
+/** Returns the parameters of a message that quotes `cell`. */
+export function quoteCell(cell = '') {
+  return { value: truncateText(cell.trim(), LIMITS.nameLength) };
 }
 
 export function collapseWhiteSpace(text: string): string {

@@ -7,7 +7,6 @@ import {
   parseDecimal,
   parseIssueText,
   splitLines,
-  truncateText,
   type Message,
 } from '../../common';
 import {
@@ -17,7 +16,7 @@ import {
   type TemplateItem,
 } from '../../items';
 import type { PreviewText } from '../plans';
-import { createWordParser } from '../sheets/cellText';
+import { createWordParser, quoteCell } from '../sheets/cellText';
 import type { ItemField } from '../sheets/importFields';
 import type { FieldValues } from '../sheets/layout';
 import { parseScale } from './scales';
@@ -76,14 +75,11 @@ export function buildItem(
   id: string,
   stored: TemplateItem | undefined,
 ): BuiltItem {
-  const quoteValue = (field: ItemField) => ({
-    value: truncateText(values[field] ?? '', LIMITS.nameLength),
-  });
   const scale = values.scale ? parseScale(values.scale) : {};
   if (!scale)
     return {
       field: 'scale',
-      problem: createMessage('console.templateImport.unknownScale', quoteValue('scale')),
+      problem: createMessage('console.templateImport.unknownScale', quoteCell(values.scale)),
     };
 
   const properties: Record<string, unknown> = {};
@@ -95,7 +91,7 @@ export function buildItem(
       parseText === parseNumber
         ? 'console.templateImport.notNumber'
         : 'console.templateImport.notFlag';
-    return { field, problem: createMessage(code, quoteValue(field)) };
+    return { field, problem: createMessage(code, quoteCell(values[field])) };
   }
 
   // These are the editor's defaults for a new item.

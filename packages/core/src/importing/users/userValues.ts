@@ -11,7 +11,7 @@ import {
 } from '../../common';
 import { getMatchKey, parseRecipientList, type Site } from '../../setup';
 import { groupEntries } from '../plans';
-import { createWordParser } from '../sheets/cellText';
+import { createWordParser, quoteCell } from '../sheets/cellText';
 import type { FieldValues } from '../sheets/layout';
 
 export const parseRole = createWordParser<Role>({
@@ -48,8 +48,6 @@ export interface UserValues {
 type SitesByKey = Map<string, Pick<Site, 'id' | 'name' | 'archived'>[]>;
 type Parsed<Value> = Value | { problem: Message };
 
-const quoteValue = (value: string) => ({ value: truncateText(value.trim(), LIMITS.nameLength) });
-
 function parseSites(text: string, sitesByKey: SitesByKey): Parsed<Pick<UserValues, 'sites'>> {
   const keyword = sitesByKey.has(getMatchKey(text)) ? undefined : parseSiteKeyword(text);
   if (keyword) return { sites: keyword === 'all' ? 'all' : [] };
@@ -71,7 +69,7 @@ function parseSites(text: string, sitesByKey: SitesByKey): Parsed<Pick<UserValue
     }
     if (site) siteIds.add(site.id);
     else if (name.trim())
-      return { problem: createMessage('console.userImport.unknownSite', quoteValue(name)) };
+      return { problem: createMessage('console.userImport.unknownSite', quoteCell(name)) };
     index += count;
   }
   return { sites: [...siteIds] };
@@ -83,7 +81,7 @@ function parseSignInNames(values: FieldValues): Parsed<Pick<UserValues, 'email' 
   const [address, otherAddress] = parseRecipientList(emailText ?? '');
   const email = otherAddress === undefined ? emailSchema.safeParse(address).data : undefined;
   if (emailText && !email)
-    return { problem: createMessage('common.importing.invalidEmail', quoteValue(emailText)) };
+    return { problem: createMessage('common.importing.invalidEmail', quoteCell(emailText)) };
   if (!hasUsername) return { email };
   const { data: username, error } = usernameSchema.safeParse(values.username);
   const problem = error && parseIssueText(error.issues[0]?.message ?? '');
@@ -99,11 +97,11 @@ export function createUserParser(sites: Pick<Site, 'id' | 'name' | 'archived'>[]
     const role = parseRole(values.role ?? '');
     const language = parseLanguage(values.language ?? '');
     if (values.role && !role) {
-      return { problem: createMessage('console.userImport.unknownRole', quoteValue(values.role)) };
+      return { problem: createMessage('console.userImport.unknownRole', quoteCell(values.role)) };
     }
     if (values.language && !language) {
       return {
-        problem: createMessage('console.userImport.unknownLanguage', quoteValue(values.language)),
+        problem: createMessage('console.userImport.unknownLanguage', quoteCell(values.language)),
       };
     }
     const isFullName = !lastName || getMatchKey(name).endsWith(` ${getMatchKey(lastName)}`);

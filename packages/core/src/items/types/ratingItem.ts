@@ -16,7 +16,7 @@ export function getMinPassingRating(
 }
 
 /** `Good`, or `4 / 5`. A label stands alone, because a scale such as APPA's has numbers of its own. */
-export function formatRating(
+function formatRating(
   { maxRating, ratingLabels }: Pick<RatingItem, 'maxRating' | 'ratingLabels'>,
   rating: number,
 ): string {

@@ -1,7 +1,7 @@
 import { ActionIcon, Fieldset } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { mdiTrashCanOutline } from '@mdi/js';
-import { isStaff } from '@tallywalk/core';
+import { isActiveStaff } from '@tallywalk/core';
 import { type SetupData, useSetupData } from '../../../api/bootstrap';
 import { Icon } from '../../../components/Icon';
 import { SearchableMultiSelect } from '../../../components/SearchableSelect';
@@ -28,9 +28,7 @@ export function LevelFields({ form, levelIndex }: LevelFieldsProps) {
   const path = `levels.${levelIndex}`;
   const selectedUserIds = form.values.levels[levelIndex]?.notifyUserIds ?? [];
   const userOptions = useSetupData()
-    .users.filter(
-      ({ id, role, active }) => (active && isStaff(role)) || selectedUserIds.includes(id),
-    )
+    .users.filter((user) => isActiveStaff(user) || selectedUserIds.includes(user.id))
     .map((user) => ({ value: user.id, label: formatOptionLabel(t, user) }));
 
   return (

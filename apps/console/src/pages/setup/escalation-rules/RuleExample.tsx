@@ -2,11 +2,14 @@ import { NativeSelect, Stack } from '@mantine/core';
 import {
   addDays,
   createServiceLevel,
+  DAYS_PER_WEEK,
   getCalendarDay,
   getDefaultDueAt,
   getNextEscalation,
+  getWeekday,
   getWeekdayName,
   parseDateTimeInput,
+  parseEpochDay,
   PRIORITIES,
   type Priority,
   type RuleTerms,
@@ -18,15 +21,14 @@ import { useToday } from '../../../hooks/useToday';
 const FRIDAY = 5;
 const CREATION_CLOCK_TIME = '18:00';
 
-const getWeekday = (date: string) => new Date(date).getUTCDay() || 7;
-
 /** Shows when an order that is created on the coming Friday evening is due, and when it escalates. */
 export function RuleExample({ terms }: { terms: RuleTerms }) {
   const i18n = useI18n();
   const { t, timeZone, formatShortDate, formatClockTime } = i18n;
   const [priority, setPriority] = useState<Priority>('normal');
   const today = useToday();
-  const friday = addDays(today, (FRIDAY - getWeekday(today) + 7) % 7);
+  const weekday = getWeekday(parseEpochDay(today));
+  const friday = addDays(today, (FRIDAY - weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK);
   const createdAt = parseDateTimeInput(`${friday}T${CREATION_CLOCK_TIME}`, timeZone) ?? friday;
   const serviceLevel = createServiceLevel(terms, timeZone);
   const dueAt = getDefaultDueAt(priority, Date.parse(createdAt), serviceLevel);
@@ -39,7 +41,7 @@ export function RuleExample({ terms }: { terms: RuleTerms }) {
     const date = getCalendarDay(time, timeZone);
     return (
       <div key={label}>
-        <b>{label}:</b> {getWeekdayName(i18n, getWeekday(date), 'long')}{' '}
+        <b>{label}:</b> {getWeekdayName(i18n, getWeekday(parseEpochDay(date)), 'long')}{' '}
         {formatShortDate(date, today)}, {formatClockTime(time)}
       </div>
     );

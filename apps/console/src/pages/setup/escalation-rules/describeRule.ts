@@ -1,7 +1,7 @@
 import {
   getPriorityHours,
   getWeekdayName,
-  isStaff,
+  isActiveStaff,
   parseDateTimeInput,
   PRIORITIES,
   type RuleTerms,
@@ -24,7 +24,7 @@ export function describeRule(
   const clauses = rule.levels.map(({ afterMinutesOverdue, notifyUserIds }, levelIndex) => {
     const userLabels = notifyUserIds.flatMap((userId) => {
       const user = userById.get(userId);
-      return user?.active && user.hasEmail && isStaff(user.role) ? [user.label] : [];
+      return user?.hasEmail && isActiveStaff(user) ? [user.label] : [];
     });
     const names = formatList(userLabels) || t('console.escalationRules.summary.admins');
     if (afterMinutesOverdue === 0)

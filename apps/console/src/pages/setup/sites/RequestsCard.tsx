@@ -1,6 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { isStaff, type Site } from '@tallywalk/core';
+import { isActiveStaff, type Site } from '@tallywalk/core';
 import { useSetupData } from '../../../api/bootstrap';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
@@ -13,7 +13,7 @@ function RequestSettingsSummary({ site }: { site: Site }) {
   if (!site.acceptsRequests || !assignee) {
     return <Text c="dimmed">{t('console.requestSettings.off')}</Text>;
   }
-  const state = assignee.active && isStaff(assignee.role) ? 'on' : 'inactiveAssignee';
+  const state = isActiveStaff(assignee) ? 'on' : 'inactiveAssignee';
   return (
     <Group gap="xs" style={{ rowGap: 2 }}>
       <StatusChip tone={state === 'on' ? 'success' : 'warning'}>
