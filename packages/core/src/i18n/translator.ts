@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import mapValues from 'lodash/mapValues.js';
+import memoize from 'lodash/memoize.js';
 import {
   parseIssueText,
   type CatalogueSection,
@@ -62,7 +63,10 @@ export function createTranslator<Section extends CatalogueSection>({
     const keys = [code, `${code}_other`, 'common.validation.invalid'];
     return instance.t(keys, { count, replace }).replaceAll(ESCAPED_BRACE, '{');
   }
-  const t = (code: string, params?: Message['params']) => formatMessage({ code, params });
+  // An export or a list repeats these for each row, and a lookup in i18next takes microseconds.
+  const formatConstantMessage = memoize((code: string) => formatMessage({ code }));
+  const t = (code: string, params?: Message['params']) =>
+    params ? formatMessage({ code, params }) : formatConstantMessage(code);
 
   // The decimal mark is a point in every language, as it is in scores and exports.
   const groupSeparator = t('common.format.groupSeparator');

@@ -69,14 +69,21 @@ export function getItemOutcome(
   };
 }
 
+/** Returns each item's result at the item's index, where a phone has already put it. */
+function alignResults(items: ScoringTemplate['items'], results: readonly ItemResult[]) {
+  if (results.every(({ itemId }, index) => itemId === items[index]?.id)) return results;
+  const resultByItemId = new Map(results.map((result) => [result.itemId, result]));
+  return items.map(({ id }) => resultByItemId.get(id));
+}
+
 /** Returns one outcome for each template item, in template order. */
 export function getItemOutcomes(
   { items, passThreshold }: ScoringTemplate,
   results: readonly ItemResult[],
 ): ItemOutcome[] {
-  const resultByItemId = new Map(results.map((result) => [result.itemId, result]));
-  return items.map((item) =>
-    getItemOutcome(item, resultByItemId.get(item.id) ?? createEmptyResult(item.id), passThreshold),
+  const alignedResults = alignResults(items, results);
+  return items.map((item, index) =>
+    getItemOutcome(item, alignedResults[index] ?? createEmptyResult(item.id), passThreshold),
   );
 }
 

@@ -64,25 +64,23 @@ export const itemResultBodySchema = z
     };
   });
 
-export function createEmptyResult(itemId: string): ItemResult {
-  return {
-    itemId,
-    rating: null,
-    answered: false,
-    note: '',
-    photoIds: [],
-    value: null,
-    signaturePath: null,
-    reasons: [],
-    staffNote: '',
-  };
+/** The returned fields are always in the same order. */
+export function applyResultDefaults({
+  itemId,
+  rating = null,
+  answered = false,
+  note = '',
+  photoIds = [],
+  value = null,
+  signaturePath = null,
+  reasons = [],
+  staffNote = '',
+}: Partial<ItemResult> & Pick<ItemResult, 'itemId'>): ItemResult {
+  return { itemId, rating, answered, note, photoIds, value, signaturePath, reasons, staffNote };
 }
 
-/** The returned fields are always in the same order. */
-export function applyResultDefaults(
-  result: Partial<ItemResult> & Pick<ItemResult, 'itemId'>,
-): ItemResult {
-  return { ...createEmptyResult(result.itemId), ...result };
+export function createEmptyResult(itemId: string): ItemResult {
+  return applyResultDefaults({ itemId });
 }
 
 /** The inverse of `applyResultDefaults`, for storage. */

@@ -5,6 +5,8 @@ import {
   type ExportGranularity,
   type InspectionFilter,
   type ItemOutcome,
+  type ItemResult,
+  type StoredItemResult,
 } from '@tallywalk/core';
 import { and, inArray, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -87,6 +89,10 @@ const LAYOUT_FACTORIES = {
   answers: loadAnswerLayout,
 };
 
+function parseResults(json: string): ItemResult[] {
+  return (JSON.parse(json) as StoredItemResult[]).map(applyResultDefaults);
+}
+
 /** Returns the table of the matching inspections, newest first. */
 export async function createInspectionTable(
   db: Queryable,
@@ -107,9 +113,8 @@ export async function createInspectionTable(
         const inspection = { row, timeZone, toLocalTime, site, area, inspector, template, version };
         const leadingCells = getCells(INSPECTION_COLUMNS, inspection);
         const trailingCells = getCells(TRAILING_INSPECTION_COLUMNS, inspection);
-        const results = row.results?.map(applyResultDefaults);
         return layout
-          .getRows(results ? getItemOutcomes(version, results) : [])
+          .getRows(row.resultsJson ? getItemOutcomes(version, parseResults(row.resultsJson)) : [])
           .map((cells) => leadingCells.concat(cells, trailingCells));
       });
     }

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ScoringTemplate, StoredItemResult } from '@tallywalk/core';
+import type { ScoringTemplate } from '@tallywalk/core';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import noop from 'lodash/noop.js';
 import sumBy from 'lodash/sumBy.js';
@@ -18,8 +18,11 @@ export type ExportRow = References & {
   failingItemCount: number;
   failedCriticalItemCount: number;
   isPartial: boolean;
-  /** `null` unless `includesResults` is set. */
-  results: StoredItemResult[] | null;
+  /**
+   * `null` unless `includesResults` is set. It stays text until its row is formatted, since the garbage
+   * collector would copy the objects of a whole batch.
+   */
+  resultsJson: string | null;
 };
 
 export interface RowSelection {
@@ -38,7 +41,7 @@ async function loadBatch(db: Queryable, selection: RowSelection, cursor?: string
       score_tenths as "scoreTenths", passed, answered_count as "answeredCount",
       cardinality(failing_item_ids) as "failingItemCount",
       cardinality(failed_critical_item_ids) as "failedCriticalItemCount", is_partial as "isPartial",
-      ${includesResults ? inspections.results : sql`null`} as results
+      ${includesResults ? inspections.results : sql`null`}::text as "resultsJson"
     from inspections
     where ${and(condition, matchAfterCursor(inspections.submittedAt, inspections.id, cursor))}
     order by submitted_at desc, id desc
