@@ -16,10 +16,12 @@ export function buildChangeLogCtes(
   orgId: string | Placeholder,
   inspectionSiteId: Placeholder | null = null,
 ): SQL {
+  // An UPDATE that has waited for the lock initialises the whole statement again while it holds it.
   return sql`
     counter as (
-      update change_counters set value = value + (select count(*) from changed)
-      where org_id = ${orgId} and exists (select from changed)
+      insert into change_counters (org_id, value)
+      select ${orgId}, count(*) from changed having count(*) > 0
+      on conflict (org_id) do update set value = change_counters.value + excluded.value
       returning org_id, value
     ),
     logged as (
