@@ -2,8 +2,13 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, open, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import times from 'lodash/times.js';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import {
+  MAX_MEMORY_BYTE_COUNT,
+  MAX_MEMORY_CHUNK_COUNT,
+} from '../../apps/server/src/features/photos/uploadFile';
 import { createTestOrganisation } from '../support/factories';
 import { createPhotoForm, startChunkedUpload } from '../support/testImages';
 import { createTestServer } from '../support/testServer';
@@ -12,6 +17,7 @@ import { waitUntil } from '../support/waitUntil';
 vi.mock('node:fs/promises', { spy: true });
 
 const PRIVATE_TEXT = 'Private location';
+const LARGE_BYTE_COUNT = 10_000_000;
 
 let server;
 let user;
@@ -130,15 +136,43 @@ describe('temporary files', () => {
     const getLastHandle = () => vi.mocked(open).mock.results.at(-1)?.value;
     vi.mocked(open).mockClear();
 
-    const upload = startChunkedUpload(server, user, 10_000);
+    const upload = startChunkedUpload(server, user, LARGE_BYTE_COUNT);
     const handle = await waitUntil(getLastHandle);
     await waitUntil(async () => (await handle.stat()).size > 0);
     expect(await readdir(directory)).toEqual([]);
     upload.destroy();
     await waitUntil(() => handle.fd === -1);
 
-    expect((await postPhoto(await createNoise().jpeg().toBuffer())).status).toBe(200);
+    const jpeg = await createNoise().jpeg().toBuffer();
+    expect((await postPhoto(Buffer.concat([jpeg], LARGE_BYTE_COUNT))).status).toBe(200);
+    expect(open).toHaveBeenCalledTimes(2);
     expect((await getLastHandle()).fd).toBe(-1);
+  });
+
+  async function writeUpload(chunks) {
+    const file = server.app.createUploadFile();
+    onTestFinished(file.close);
+    await file.writeStream(chunks);
+    expect((await file.readBytes()).equals(Buffer.concat(chunks))).toBe(true);
+    return file;
+  }
+
+  it('hold only an upload of many chunks', async () => {
+    vi.mocked(open).mockClear();
+    await writeUpload(times(MAX_MEMORY_CHUNK_COUNT, () => randomBytes(10)));
+    expect(open).not.toHaveBeenCalled();
+    await writeUpload(times(MAX_MEMORY_CHUNK_COUNT + 2, () => randomBytes(10)));
+    expect(open).toHaveBeenCalledOnce();
+  });
+
+  it('hold a small upload while others use up the memory limit', async () => {
+    vi.mocked(open).mockClear();
+    const otherFile = await writeUpload([Buffer.alloc(MAX_MEMORY_BYTE_COUNT)]);
+    await writeUpload([randomBytes(10)]);
+    expect(open).toHaveBeenCalledOnce();
+    await otherFile.close();
+    await writeUpload([randomBytes(10)]);
+    expect(open).toHaveBeenCalledOnce();
   });
 
   it('of a killed process are removed at the next start', async () => {

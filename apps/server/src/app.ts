@@ -19,6 +19,7 @@ import { registerLabelRoutes } from './features/labels/routes';
 import { registerOpenApiRoutes } from './features/openapi/routes';
 import { registerPhoneRoutes } from './features/phones/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
+import { registerUploadFiles } from './features/photos/uploadFile';
 import { registerPreferencesRoutes } from './features/recipient-link/preferencesRoutes';
 import { registerRecipientLinkRoutes } from './features/recipient-link/routes';
 import { registerReportRoutes } from './features/reports/routes';
@@ -128,6 +129,7 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
   registerBodyLimits(app);
   registerPasswordQueue(app);
   registerReportQueue(app);
+  await registerUploadFiles(app);
 
   for (const registerRoutes of ROUTE_REGISTRARS) await registerRoutes(app, context);
   if (options.consoleDirectory) await registerConsoleRoutes(app, options.consoleDirectory);

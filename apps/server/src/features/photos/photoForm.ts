@@ -6,7 +6,7 @@ import {
   parseInput,
 } from '../../http/errorHandler';
 import type { PhotoUpload } from './photoWriter';
-import { createUploadFile, type UploadFile } from './uploadFile';
+import type { UploadFile } from './uploadFile';
 
 const FORM_LIMITS = { fileSize: LIMITS.photoByteCount, files: 1, fields: 20, fieldSize: 1024 };
 const MAX_FORM_OVERHEAD_BYTE_COUNT = 64 * 1024;
@@ -44,10 +44,7 @@ async function readParts(request: FastifyRequest, file: UploadFile) {
   }
 }
 
-/**
- * Streams the upload to a temporary file, which exists until `handleForm` has settled. Memory use
- * therefore does not grow with the number of uploads that are arriving or waiting.
- */
+/** Streams the upload to an `UploadFile`, which exists until `handleForm` has settled. */
 export async function receivePhotoForm<Result>(
   request: FastifyRequest,
   handleForm: (form: PhotoForm) => Promise<Result>,
@@ -60,7 +57,7 @@ export async function receivePhotoForm<Result>(
     throw createFileTooLargeError();
   }
 
-  const file = await createUploadFile();
+  const file = request.server.createUploadFile();
   try {
     const { sha256, takenAt } = await readParts(request, file);
     if (!sha256) throw createValidationError([{ path: 'file', message: 'The part is required' }]);

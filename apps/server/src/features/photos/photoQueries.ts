@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder } from 'drizzle-orm';
 import noop from 'lodash/noop.js';
-import type { Database, Queryable } from '../../db/database';
+import type { Database } from '../../db/database';
+import { buildPlaceholderInsert, prepareStatement } from '../../db/preparedStatement';
 import { photos } from '../../db/schema';
 import { createFairQueue } from '../../fairQueue';
 import { encodeThumbnail } from './imageEncoding';
@@ -10,7 +11,7 @@ const MAX_CONCURRENT_READ_COUNT = 3;
 
 type PhotoSize = 'thumbnail' | 'full' | null;
 
-function matchPhoto(orgId: string, id: string) {
+function matchPhoto(orgId: string | Placeholder, id: string | Placeholder) {
   return and(eq(photos.orgId, orgId), eq(photos.id, id));
 }
 
@@ -51,10 +52,21 @@ export function createPhotoLoader(db: Database) {
     runRead(orgId, () => loadPhotoImage(db, orgId, id, size));
 }
 
-export async function findPhotoSha256(db: Queryable, orgId: string, id: string) {
-  const [photo] = await db
+/** Returns a function that gives a stored photo's digest, or `undefined` for an unknown id. */
+export function preparePhotoSha256Query(db: Database) {
+  const query = db
     .select({ sha256: photos.sha256 })
     .from(photos)
-    .where(matchPhoto(orgId, id));
-  return photo?.sha256;
+    .where(matchPhoto(sql.placeholder('orgId'), sql.placeholder('id')))
+    .prepare('select_photo_sha256');
+  return async (orgId: string, id: string) => (await query.execute({ orgId, id }))[0]?.sha256;
+}
+
+/** The statement gives no row, and writes nothing, where the id exists. */
+export function preparePhotoInsert(db: Database) {
+  return prepareStatement<typeof photos.$inferSelect, { id: string }>(
+    db,
+    'insert_photo',
+    sql`${buildPlaceholderInsert(photos)} on conflict do nothing returning id`,
+  );
 }

@@ -1,11 +1,10 @@
 import { ApiError, clampTimestamp } from '@tallywalk/core';
 import { getTimestamp } from '../../clock';
 import type { DatabaseContext } from '../../context';
-import { photos } from '../../db/schema';
 import { createFairQueue } from '../../fairQueue';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { encodePhoto, extractStorableJpeg, readImageHeader } from './imageEncoding';
-import { findPhotoSha256 } from './photoQueries';
+import { preparePhotoInsert, preparePhotoSha256Query } from './photoQueries';
 
 const MAX_CONCURRENT_CHECK_COUNT = 8;
 /** With one large image, this leaves one of libuv's four threads to other work. */
@@ -37,6 +36,8 @@ export function createPhotoWriter({ db, clock }: DatabaseContext) {
   const runCheck = createFairQueue({ concurrency: MAX_CONCURRENT_CHECK_COUNT });
   const runSmallEncoding = createFairQueue({ concurrency: MAX_CONCURRENT_ENCODING_COUNT });
   const runLargeEncoding = createFairQueue({ concurrency: 1 });
+  const findSha256 = preparePhotoSha256Query(db);
+  const insertRow = preparePhotoInsert(db);
 
   async function insertPhoto(
     { orgId, id: uploaderId }: Uploader,
@@ -46,11 +47,16 @@ export function createPhotoWriter({ db, clock }: DatabaseContext) {
     const { id, sha256 } = upload;
     const now = getTimestamp(clock);
     const takenAt = clampTimestamp(upload.takenAt ?? now, now);
-    const { rowCount } = await db
-      .insert(photos)
-      .values({ orgId, id, uploaderId, sha256, takenAt, image })
-      .onConflictDoNothing();
-    if (rowCount === 0) assertIsResend(upload, await findPhotoSha256(db, orgId, id));
+    const rows = await insertRow({
+      orgId,
+      id,
+      uploaderId,
+      sha256,
+      takenAt,
+      image,
+      thumbnail: null,
+    });
+    if (rows.length === 0) assertIsResend(upload, await findSha256(orgId, id));
   }
 
   /** Returns the queue for an upload that needs encoding, or `null` once it is stored. */
@@ -68,7 +74,7 @@ export function createPhotoWriter({ db, clock }: DatabaseContext) {
   }
 
   return async (user: Uploader, upload: PhotoUpload): Promise<void> => {
-    const storedSha256 = await findPhotoSha256(db, user.orgId, upload.id);
+    const storedSha256 = await findSha256(user.orgId, upload.id);
     if (storedSha256 !== undefined) return assertIsResend(upload, storedSha256);
 
     const userKey = user.orgId + user.id;

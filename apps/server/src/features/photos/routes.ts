@@ -7,13 +7,11 @@ import { assertPhotoReadable } from './photoAccess';
 import { receivePhotoForm } from './photoForm';
 import { createPhotoLoader } from './photoQueries';
 import { createPhotoWriter } from './photoWriter';
-import { removeOrphanedUploadFiles } from './uploadFile';
 
 const tags = ['Photos'];
 
 async function registerUploadRoute(app: App, context: AppContext): Promise<void> {
   const storePhoto = createPhotoWriter(context);
-  await removeOrphanedUploadFiles();
   await app.register(multipart);
 
   app.post(

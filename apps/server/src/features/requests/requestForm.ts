@@ -6,7 +6,7 @@ import {
   createValidationError,
   parseInput,
 } from '../../http/errorHandler';
-import { createUploadFile, type UploadFile } from '../photos/uploadFile';
+import type { UploadFile } from '../photos/uploadFile';
 
 /** A photo that is too large is read to its end up to this size, for the fields that follow it. */
 const MAX_READ_BYTE_COUNT = 4 * REQUEST_PHOTO_BYTE_COUNT;
@@ -61,7 +61,7 @@ async function readParts(request: FastifyRequest, file: UploadFile, fields: Form
 
 /**
  * Reads the text parts into `fields`, which so keeps them on any failure. The photo is streamed to
- * a temporary file, which exists until `handleForm` has settled.
+ * an `UploadFile`, which exists until `handleForm` has settled.
  */
 export async function receiveRequestForm<Schema extends z.ZodType, Result>(
   request: FastifyRequest,
@@ -71,7 +71,7 @@ export async function receiveRequestForm<Schema extends z.ZodType, Result>(
   if (!request.isMultipart()) {
     throw new ApiError('unsupported_media_type', 'Content-Type must be multipart/form-data');
   }
-  const file = await createUploadFile();
+  const file = request.server.createUploadFile();
   try {
     const photo = await readParts(request, file, fields);
     return await handleForm(parseInput(schema, fields), photo);
