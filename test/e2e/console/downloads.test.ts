@@ -53,9 +53,12 @@ test('saves no file for a CSV that fails after its header row', async ({
   const fileNames = recordFileNames(page);
   await expect(getBodyRows(page, 'Inspections')).toHaveCount(1);
 
-  await server.db.execute(sql`alter table inspections rename column started_at to renamed_column`);
   await clickButton(page, 'Export');
-  await getCsvItem(page).click();
+  // The transaction's table lock delays the export's query until the header row has arrived.
+  await server.db.transaction(async (transaction) => {
+    await transaction.execute(sql`alter table inspections rename started_at to renamed_column`);
+    await Promise.all([page.waitForResponse('**/reports/export*'), getCsvItem(page).click()]);
+  });
 
   await expect(page.getByRole('alert')).toContainText('The download failed');
   expect(fileNames).toEqual([]);

@@ -76,7 +76,7 @@ test('resumes a round after a restart, then chooses another area and stops', asy
   for (const name of ['Inspections, 3', 'Average score, 86.7', 'Failed, 1']) {
     await expect(phone.getByRole('group', { name })).toBeVisible();
   }
-  await expect(getVisibleText(phone, '2 areas left')).toBeVisible();
+  await expect(getVisibleText(phone, '2 areas left · Test schedule')).toBeVisible();
   await getRow(phone, 'Room 1').tap();
   await expect(getVisibleText(phone, /^Area 1 of 2/)).toBeVisible();
 });

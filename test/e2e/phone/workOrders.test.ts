@@ -107,9 +107,11 @@ test('acceptance check 8: Escalation', async ({ openPhone, server, waitForEmail 
   const phone = await openPhone(scenario.assignee);
   await getRow(phone, 'Escalated · level 1').tap();
   await expect(getVisibleText(phone, /^Goes to level 2 \(Mark\) after/)).toBeVisible();
-  await expect(phone.getByRole('listitem').last()).toContainText(
-    /Escalated to level 1.*Notified.*Sara/,
-  );
+  await expect(phone.getByRole('listitem')).toHaveText([
+    /^Created/,
+    /^Escalated to level 1.*Notified.*Sara/,
+    /^Seen by Abel/,
+  ]);
   await expectAccessible(phone);
 });
 
@@ -149,7 +151,7 @@ test('a supervisor creates, edits and cancels an order, and is asked before losi
 
   await getRow(phone, 'Replace the light').tap();
   await getButton(phone, 'Edit work order').tap();
-  await selectOption(phone, 'Assignee', `Omar · ${scenario.otherAssignee.email}`);
+  await selectOption(phone, 'Assignee', `Omar (${scenario.otherAssignee.email})`);
   await getButton(phone, 'Save').tap();
   await getButton(phone, 'Cancel work order').tap();
   await getDialogButton(phone, 'Cancel work order').tap();
