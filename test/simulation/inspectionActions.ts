@@ -69,10 +69,10 @@ async function editDraft({ random, organisation }, actor, editKind) {
 
 /** Returns the area of the open draft, even at a lost site, or else one that the phone offers. */
 function pickArea({ random, areas }, { phone, draft }) {
-  const siteId = draft
-    ? phone.getDrafts().draftById.get(draft.id).siteId
-    : random.pickElement(phone.getSetup().searchSites(''))?.id;
-  return areas.find((area) => area.siteId === siteId);
+  const { searchSites, searchAreas } = phone.getSetup();
+  return draft
+    ? areas.find(({ id }) => id === phone.getDrafts().draftById.get(draft.id).areaId)
+    : random.pickElement(searchSites('').flatMap((site) => searchAreas(site.id, '')));
 }
 
 /** Starts or continues a draft, and usually submits it. */

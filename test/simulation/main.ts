@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
+import range from 'lodash/range.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
@@ -8,28 +9,31 @@ import { createSimulator } from './simulator';
 const SEED_COUNT = 50;
 
 const { values } = parseArgs({
-  options: { seed: { type: 'string' }, inspections: { type: 'string' } },
+  options: { seed: { type: 'string' }, seeds: { type: 'string' }, inspections: { type: 'string' } },
 });
+const countSchema = z.coerce.number().int().min(1);
 const options = z
   .object({
-    seed: z.coerce.number().int().optional(),
-    inspections: z.coerce.number().int().min(1).default(200),
+    /** The first of `seeds` consecutive seeds. */
+    seed: z.coerce.number().int().default(randomInt(1e9)),
+    seeds: countSchema.default(values.seed === undefined ? SEED_COUNT : 1),
+    inspections: countSchema.default(200),
   })
   .parse(values);
-const seeds =
-  options.seed === undefined
-    ? Array.from({ length: SEED_COUNT }, () => randomInt(1e9))
-    : [options.seed];
 
-const simulator = await createSimulator();
 const results = [];
-try {
-  for (const seed of seeds) {
+for (const seed of range(options.seed, options.seed + options.seeds)) {
+  // A shared server would make each backup copy the earlier seeds, and a replay start at another time.
+  const simulator = await createSimulator();
+  try {
     results.push(await simulator.runSeed(seed, options.inspections));
-    console.log(`Seed ${seed} passed (${results.length} of ${seeds.length})`);
+    console.log(`Seed ${seed} passed (${results.length} of ${options.seeds})`);
+  } catch (error) {
+    console.error(error);
+    process.exitCode = 1;
+  } finally {
+    await simulator.close();
   }
-} finally {
-  await simulator.close();
 }
 
 const faultNames = new Set(results.flatMap((result) => Object.keys(result.countByFault)).sort());
@@ -37,6 +41,7 @@ const countByFault = Object.fromEntries(
   [...faultNames].map((name) => [name, sumBy(results, (result) => result.countByFault[name] ?? 0)]),
 );
 console.log({
+  failedSeedCount: options.seeds - results.length,
   inspectionCount: sumBy(results, 'inspectionCount'),
   workOrderWriteCount: sumBy(results, 'workOrderWriteCount'),
   outdatedActionCount: sumBy(results, 'outdatedActionCount'),
