@@ -19,6 +19,15 @@ beforeEach(async () => {
 const putOrder = (id, body) =>
   scenario.sendRequest(scenario.supervisor, 'PUT', `/workorders/${id}`, body);
 
+const copyOrder = (id, copyCount) =>
+  server.db.$client.query(
+    `insert into work_orders
+     select copied.* from work_orders, generate_series(1, $2) as copy_index, jsonb_populate_record(
+       work_orders, jsonb_build_object('id', gen_random_uuid(), 'number', -copy_index)) as copied
+     where work_orders.id = $1`,
+    [id, copyCount],
+  );
+
 describe('number', () => {
   it('is not used up by a repeat or a refusal, and cannot be written', async () => {
     const [id, body] = [randomUUID(), { ...scenario.buildCreation(), number: 77 }];
@@ -51,6 +60,23 @@ describe('number', () => {
       lastNumber = number;
     }
     expect(lastNumber).toBeLessThan(10_000);
+  });
+
+  it("is not reused when a busy day's orders return between two restores", async () => {
+    const dailyOrderCount = 40;
+    const { id } = await scenario.createOrder();
+    await copyOrder(id, 30 * dailyOrderCount);
+    const restoreBackup = await createBackup(server);
+    const numbers = [];
+    for (const elapsedMs of [DAY_MS, 5 * MINUTE_MS]) {
+      server.clock.advanceTime(elapsedMs);
+      await restoreBackup();
+      await resetSyncEpochs(server.context);
+      for (let orderIndex = 0; orderIndex < dailyOrderCount; orderIndex++) {
+        numbers.push((await scenario.createOrder()).number);
+      }
+    }
+    expect(new Set(numbers).size).toBe(numbers.length);
   });
 });
 
