@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { buildNoteWrite } from '@tallywalk/core';
 import map from 'lodash/map.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { decodeCursor, encodeCursor } from '../../apps/server/src/features/sync/cursor';
 import { MAX_PAGE_ROW_COUNT } from '../../apps/server/src/features/sync/feedPage';
-import { createEmail } from '../support/factories';
+import { createBackup } from '../support/databaseBackup';
+import { createEmail, createWriteContext } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
@@ -93,6 +95,23 @@ describe('work orders', () => {
       removedWorkOrderIds: [order.id],
     });
     expect(await otherReader.readPage()).toMatchObject({ workOrders: [], removedWorkOrderIds: [] });
+  });
+
+  it('names an order as removed to the user who rebuilt it, once its creation returns', async () => {
+    const user = await org.createUser({ role: 'supervisor', siteIds: [scenario.site.id] });
+    const restoreBackup = await createBackup(server);
+    const [id, creation] = [randomUUID(), scenario.buildCreation()];
+    const putOrder = async (sender, body) =>
+      (await scenario.sendRequest(sender, 'PUT', `/workorders/${id}`, body)).body;
+    const order = await putOrder(scenario.creator, creation);
+    await restoreBackup();
+    await putOrder(user, buildNoteWrite(order, { text: 'Seen' }, createWriteContext(server)));
+    await scenario.updateUser(user, { siteIds: [] });
+    const reader = await createFeedReader(server, user);
+    expect(await reader.readPages()).toMatchObject([{ workOrders: [{ id }] }]);
+
+    await putOrder(scenario.creator, creation);
+    expect(await reader.readPages()).toMatchObject([{ workOrders: [], removedWorkOrderIds: [id] }]);
   });
 });
 
