@@ -134,6 +134,57 @@ describe('a change of sites', () => {
     },
   );
 
+  it('leaves no gap and no surplus when it is undone between two pulls', async () => {
+    const { site, target } = await createMarkedSite();
+    const colleague = await scenario.openPhone(scenario.creator);
+    const keptOrder = await scenario.createOrder();
+    const movedOrder = await scenario.createOrder();
+    const { user, phone } = await openPhoneAs('supervisor', [scenario.site.id]);
+    const removeFault = injectFault(phone, /sync\/changes/, throwNetworkError);
+
+    await scenario.updateUser(user, { siteIds: [site.id] });
+    await sendMarkedWork(colleague, target);
+    await scenario.editOrder(org.admin, movedOrder, { title: MARKER, siteId: site.id, areaId: null });
+    const newOrder = await scenario.createOrder();
+    // The replies to these uploads follow the other access: `keptOrder` is withheld, and `movedOrder` is not.
+    for (const { id } of [keptOrder, movedOrder]) phone.getWorkOrders().addNote(id, 'Seen', []);
+    const inspectionIds = [];
+    for (const device of [colleague, phone]) {
+      inspectionIds.push(await submitInspection(device, scenario.target));
+      await scenario.syncPhone(device);
+    }
+    expect(phone.getWorkOrders().workOrderById.get(movedOrder.id).title).toBe(MARKER);
+
+    await scenario.updateUser(user, { siteIds: [scenario.site.id] });
+    removeFault();
+    await scenario.syncPhone(phone);
+    const { getOrderList, workOrderById } = phone.getWorkOrders();
+    expect(listReportedIds(phone).sort()).toEqual(inspectionIds.sort());
+    expect(map(getOrderList('allWorkOrders'), 'id').sort()).toEqual([keptOrder.id, newOrder.id].sort());
+    expect(map(workOrderById.get(keptOrder.id).events, 'text')).toContain('Seen');
+    expect(readDiskText(phone.disk)).not.toMatch(new RegExp(`${MARKER}|${site.id}`));
+  });
+
+  it('sends an inspection by itself once access that a restore undid is given again', async () => {
+    const { user, phone } = await openPhoneAs('inspector', []);
+    const restoreBackup = await createBackup(server);
+    async function grantSite() {
+      await scenario.updateUser(user, { siteIds: [scenario.site.id] });
+      await scenario.syncPhone(phone);
+    }
+    await grantSite();
+    const id = await submitInspection(phone, scenario.target);
+    await scenario.syncPhone(phone);
+    await restoreBackup();
+    await resetSyncEpochs(server);
+    await scenario.syncPhone(phone);
+    expect(phone.getSync().pendingCount).toBe(1);
+
+    await grantSite();
+    expect(phone.getSync().pendingCount).toBe(0);
+    expect(await getRecord(`/inspections/${id}`)).toMatchObject({ scorePercent: 80 });
+  });
+
   it('deletes a photo whose download was in flight', async () => {
     const { photoIds } = await sendMarkedWork(await scenario.openPhone(org.admin), scenario.target);
     const { user, phone } = await openPhoneAs('inspector', [scenario.site.id]);

@@ -10,12 +10,11 @@ import { changeSites, grantAllSites } from './siteAccess';
 import { checkInactiveAssignees } from './workOrderChecks';
 
 async function editTemplate(simulation) {
-  const { random, organisation, backup, lostTemplateVersions } = simulation;
+  const { random, organisation } = simulation;
   const { template } = organisation;
   const items = template.items.map((item) => ({ ...item, weight: 1 + random.getInteger(9) }));
   const body = { ...template, items, passThreshold: 40 + random.getInteger(50) };
-  const { version } = await putRecord(simulation, `/admin/templates/${template.id}`, body);
-  if (backup) lostTemplateVersions.add(version);
+  await putRecord(simulation, `/admin/templates/${template.id}`, body);
 }
 
 function saveUser(simulation, { id, name, email, role }, active: boolean, query = '') {

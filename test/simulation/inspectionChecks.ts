@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { hasSite } from '@tallywalk/core';
-import partition from 'lodash/partition.js';
 import { selectRows } from './queries';
 import { checkRecordedTime } from './timeChecks';
 
@@ -61,17 +60,10 @@ async function checkDeliveries(simulation, expectedIds) {
   }
 }
 
-/** Returns the ids of the inspections whose template version the restore lost, and of the others. */
-export function partitionInspectionIds({ expectedInspections, lostTemplateVersions }) {
-  return partition([...expectedInspections.keys()], (id) =>
-    lostTemplateVersions.has(expectedInspections.get(id).templateVersion),
-  );
-}
-
 export async function checkInspections(simulation, hashByPhotoId) {
   const rows = await selectRows(simulation, '*', 'inspections');
   for (const row of rows) checkStoredInspection(simulation, row, hashByPhotoId);
-  const [, expectedIds] = partitionInspectionIds(simulation);
+  const expectedIds = [...simulation.expectedInspections.keys()];
   assert.deepEqual(rows.map((row) => row.id).sort(), expectedIds.sort());
   checkPhoneInspections(simulation, rows);
   const emailedIds = rows.filter((row) => !row.is_score_withheld).map((row) => row.id);

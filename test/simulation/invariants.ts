@@ -1,22 +1,15 @@
 import assert from 'node:assert/strict';
-import { checkInspections, partitionInspectionIds } from './inspectionChecks';
+import { checkInspections } from './inspectionChecks';
 import { selectRows } from './queries';
 import { checkPhoneSites } from './siteAccess';
 import { checkWorkOrders } from './workOrderChecks';
 
-/** Only an inspection whose template version was lost stays on its phone. */
-function checkQueues(simulation) {
-  const [expectedIds] = partitionInspectionIds(simulation);
-  const records = simulation.actors.flatMap(({ phone, user }) => {
-    const { getPendingRecords, pendingCount, lastError } = phone.getSync();
-    if (pendingCount === 0) assert.equal(lastError, null, `the ${user.role}'s last run failed`);
-    return getPendingRecords();
-  });
-  assert.deepEqual(
-    records.filter(({ id }) => !expectedIds.includes(id)),
-    [],
-  );
-  assert.equal(records.length, expectedIds.length, 'a lost template version was accepted');
+function checkQueues({ actors }) {
+  for (const { phone, user } of actors) {
+    const { getPendingRecords, lastError } = phone.getSync();
+    assert.deepEqual(getPendingRecords(), []);
+    assert.equal(lastError, null, `the ${user.role}'s last run failed`);
+  }
 }
 
 /** Throws unless the server and every phone hold what the users did and saw. */

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@tallywalk/core';
+import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { createEmail, createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import { sendDueEmails } from '../support/outbox';
@@ -13,7 +13,6 @@ import {
   scheduleKill,
 } from './faults';
 import { checkDraftAfterRestart, runInspection } from './inspectionActions';
-import { partitionInspectionIds } from './inspectionChecks';
 import { checkInvariants } from './invariants';
 import { createSeededRandom } from './seededRandom';
 import { changeSites } from './siteAccess';
@@ -100,8 +99,7 @@ async function waitForRecovery(simulation) {
       const isReady = await resumeActor(simulation, actor);
       pendingCount += isReady ? actor.phone.getSync().pendingCount : Infinity;
     }
-    const [unsendableIds] = partitionInspectionIds(simulation);
-    idleMinuteCount = pendingCount > unsendableIds.length ? 0 : idleMinuteCount + 1;
+    idleMinuteCount = pendingCount > 0 ? 0 : idleMinuteCount + 1;
     if (idleMinuteCount > IDLE_MINUTE_COUNT) return;
     await clock.waitUntilIdle();
     await sendDueEmails(server);
@@ -116,6 +114,9 @@ export async function createSimulator() {
   await createStatusLog(server);
 
   async function runSeed(seed: number, inspectionCount: number) {
+    const random = createSeededRandom(seed);
+    // Some runs then cross midnight.
+    await clock.advanceTime(random.getInteger(DAY_MS));
     const recipientEmails = [createEmail('manager'), createEmail('client')];
     const organisation = await createTestOrganisation(server, { recipientEmails, itemCount: 5 });
     const areas = [organisation.area];
@@ -129,7 +130,7 @@ export async function createSimulator() {
       organisation,
       /** One at each site. */
       areas,
-      random: createSeededRandom(seed),
+      random,
       actors: [],
       hasFaults: false,
       expectedInspections: new Map(),
@@ -139,7 +140,6 @@ export async function createSimulator() {
       inactiveUser: null,
       deactivatedUserIds: new Set(),
       backup: null,
-      lostTemplateVersions: new Set(),
       revertedInspectionCount: 0,
       countByFault: {} as Record<string, number>,
     };

@@ -8,6 +8,7 @@ import {
   timestampSchema,
 } from '../common';
 import { itemResultBodySchema, itemResultSchema, templateItemSchema } from '../items';
+import { templateBodySchema } from '../setup';
 
 export const EMAIL_STATUSES = ['pending', 'sent', 'failed'] as const;
 export type EmailStatus = (typeof EMAIL_STATUSES)[number];
@@ -34,6 +35,17 @@ export const inspectionBodySchema = z.object({
     ),
 });
 export type InspectionBody = z.infer<typeof inspectionBodySchema>;
+
+/** The `details.reason` of an `unknown_reference` that `templateContent` can resolve. */
+export const TEMPLATE_VERSION_MISSING = 'template_version_missing';
+
+export const inspectionPutBodySchema = inspectionBodySchema.extend({
+  /** The content of `templateVersion`, for a server that has lost it in a restore. */
+  templateContent: templateBodySchema
+    .pick({ items: true, passThreshold: true, isInternal: true })
+    .nullish(),
+});
+export type InspectionPutBody = z.infer<typeof inspectionPutBodySchema>;
 
 export const inspectionSummarySchema = z.object({
   id: z.string(),

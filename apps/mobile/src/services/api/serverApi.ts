@@ -1,6 +1,6 @@
 import {
   acknowledgementSchema,
-  type InspectionBody,
+  type InspectionPutBody,
   inspectionSchema,
   photoUploadReplySchema,
   type PasswordChangeBody,
@@ -65,7 +65,7 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
   /** After a change of role the server refuses a repeat too, so its stored copy acknowledges that. */
   async function putInspection(
     id: string,
-    body: InspectionBody,
+    body: InspectionPutBody,
   ): Promise<z.infer<typeof inspectionReplySchema>> {
     try {
       return await putRecord('/inspections', id, body, inspectionReplySchema);

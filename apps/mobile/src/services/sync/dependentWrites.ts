@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@tallywalk/core';
 import type { SyncQueue } from '../../database/syncQueue';
 
-/** The refusals of a write that arrives before a creation, transition or reassignment that it needs. */
+/** The refusals of an upload that precedes a creation, transition, reassignment or right that it needs. */
 const DEPENDENCY_ERROR_CODES: ErrorCode[] = [
   'invalid_transition',
   'forbidden',
@@ -9,15 +9,15 @@ const DEPENDENCY_ERROR_CODES: ErrorCode[] = [
 ];
 
 /**
- * Requeues the refused writes that another user's write can have made valid, as when phones sync in
- * another order after a restore. `changedOrderIds` defaults to all. Returns whether there was one.
+ * Requeues the refused items that another user's write can have made valid, as when phones sync in
+ * another order after a restore. Without `changedOrderIds`, that is every order's and inspection's.
+ * Returns whether there was one.
  */
 export function requeueDependentWrites(queue: SyncQueue, changedOrderIds?: string[]): boolean {
   const items = queue
     .getPendingItems()
     .filter(
-      ({ entity, entityId, lastError }) =>
-        entity === 'workOrder' &&
+      ({ entityId, lastError }) =>
         DEPENDENCY_ERROR_CODES.some((code) => code === lastError?.code) &&
         (changedOrderIds?.includes(entityId) ?? true),
     );

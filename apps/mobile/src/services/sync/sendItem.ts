@@ -1,6 +1,6 @@
-import { hasIgnoredTransition, type WorkOrder, type WorkOrderBody } from '@tallywalk/core';
+import { hasIgnoredTransition, TEMPLATE_VERSION_MISSING, type WorkOrder, type WorkOrderBody } from '@tallywalk/core';
 import max from 'lodash/max.js';
-import { type SyncItem, toInspectionHeader } from '../../database/syncItem';
+import { type InspectionPayload, type SyncItem, toInspectionHeader } from '../../database/syncItem';
 import { getFailure, SyncError } from '../api/syncError';
 import { getTimestamp } from '../timestamps';
 import type { SyncContext } from './syncContext';
@@ -42,13 +42,23 @@ function getConflict(body: WorkOrderBody, reply: WorkOrder | { id: string }): Sy
   return body.events.some((event) => event.type === 'status') ? 'unreadable' : undefined;
 }
 
+/** Adds the template version's content only if the server lacks it, as after a restore. */
+function uploadInspection(api: SyncContext['api'], item: SyncItem, payload: InspectionPayload) {
+  const { body, items, passThreshold } = payload;
+  return api.putInspection(item.entityId, body).catch((error: unknown) => {
+    if (getFailure(error).reason !== TEMPLATE_VERSION_MISSING) throw error;
+    const templateContent = { items, passThreshold, isInternal: !!item.inspection?.isInternal };
+    return api.putInspection(item.entityId, { ...body, templateContent });
+  });
+}
+
 /** Marks the item as sent only after the acknowledgement. */
 async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: SyncItem) {
   const payload = work.queue.getPayload(item.id);
   let { inspection } = item;
   let conflict: SyncItem['conflict'];
   if (payload.entity === 'inspection') {
-    const reply = await api.putInspection(item.entityId, payload.body);
+    const reply = await uploadInspection(api, item, payload);
     if ('results' in reply) inspection = toInspectionHeader(reply);
     else inspection &&= { ...inspection, status: 'synced' };
   } else {

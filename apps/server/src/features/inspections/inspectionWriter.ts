@@ -6,6 +6,7 @@ import {
   serialiseSubmissionContent,
   type Inspection,
   type InspectionBody,
+  type InspectionPutBody,
 } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import pick from 'lodash/pick.js';
@@ -19,6 +20,7 @@ import type { AuthenticatedUser } from '../auth/authenticator';
 import { assertPhotosAttachable } from '../photos/photoAccess';
 import { prepareInsertStatement } from './insertStatement';
 import { getInspection, toInspection } from './inspectionQueries';
+import { recoverTemplateVersion } from './lostTemplateVersions';
 import { createTemplateVersionCache } from './templateVersionCache';
 
 // An organisation's commits are serial. Further writes would only hold connections while they wait.
@@ -52,13 +54,17 @@ export function createInspectionWriter({ db, clock }: DatabaseContext) {
   return async function storeInspection(
     user: AuthenticatedUser,
     id: string,
-    body: InspectionBody,
+    { templateContent, ...body }: InspectionPutBody,
   ): Promise<Inspection> {
     const uploadScope = await loadUploadScope(db, clock, user, [body.siteId]);
     if (!hasSite(uploadScope, body.siteId)) rejectLocation(body);
 
-    const { templateId, templateVersion: version } = body;
-    const template = await getTemplateVersion({ orgId: user.orgId, templateId, version });
+    const key = { orgId: user.orgId, templateId: body.templateId, version: body.templateVersion };
+    // Colleagues' inspections are scored on that content too, so former staff cannot supply it.
+    if (templateContent && !user.inspectionRightEndedAt) {
+      await recoverTemplateVersion(db, { ...key, ...templateContent });
+    }
+    const template = await getTemplateVersion(key);
     const evaluation = evaluateSubmission(template, body.results);
     const photoIds = [...new Set(body.results.flatMap((result) => result.photoIds))];
     await assertPhotosAttachable(db, uploadScope, photoIds);

@@ -1,4 +1,4 @@
-import { ApiError, type ScoringTemplate } from '@tallywalk/core';
+import { ApiError, TEMPLATE_VERSION_MISSING, type ScoringTemplate } from '@tallywalk/core';
 import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/database';
@@ -28,7 +28,9 @@ async function loadVersion(
       ),
     );
   if (!row) {
-    throw new ApiError('unknown_reference', `templateId ${templateId} has no version ${version}`);
+    throw new ApiError('unknown_reference', `templateId ${templateId} has no version ${version}`, {
+      reason: TEMPLATE_VERSION_MISSING,
+    });
   }
   return row;
 }
