@@ -144,7 +144,11 @@ describe('a change of sites', () => {
 
     await scenario.updateUser(user, { siteIds: [site.id] });
     await sendMarkedWork(colleague, target);
-    await scenario.editOrder(org.admin, movedOrder, { title: MARKER, siteId: site.id, areaId: null });
+    await scenario.editOrder(org.admin, movedOrder, {
+      title: MARKER,
+      siteId: site.id,
+      areaId: null,
+    });
     const newOrder = await scenario.createOrder();
     // The replies to these uploads follow the other access: `keptOrder` is withheld, and `movedOrder` is not.
     for (const { id } of [keptOrder, movedOrder]) phone.getWorkOrders().addNote(id, 'Seen', []);
@@ -160,7 +164,9 @@ describe('a change of sites', () => {
     await scenario.syncPhone(phone);
     const { getOrderList, workOrderById } = phone.getWorkOrders();
     expect(listReportedIds(phone).sort()).toEqual(inspectionIds.sort());
-    expect(map(getOrderList('allWorkOrders'), 'id').sort()).toEqual([keptOrder.id, newOrder.id].sort());
+    expect(map(getOrderList('allWorkOrders'), 'id').sort()).toEqual(
+      [keptOrder.id, newOrder.id].sort(),
+    );
     expect(map(workOrderById.get(keptOrder.id).events, 'text')).toContain('Seen');
     expect(readDiskText(phone.disk)).not.toMatch(new RegExp(`${MARKER}|${site.id}`));
   });

@@ -83,6 +83,7 @@ export async function runInspection(simulation, actor) {
   if (!area) return;
   const started = phone.getDrafts().startDraft(getTarget({ ...organisation, area }));
   if (!phone.isAlive()) return;
+  assert(started.ok, `an offered area cannot be inspected: ${JSON.stringify(started)}`);
   actor.draft ??= {
     id: started.draftId,
     content: organisation.template.items.map(() => ({ rating: null, note: '', photoHashes: [] })),

@@ -1,4 +1,9 @@
-import { hasIgnoredTransition, TEMPLATE_VERSION_MISSING, type WorkOrder, type WorkOrderBody } from '@tallywalk/core';
+import {
+  hasIgnoredTransition,
+  TEMPLATE_VERSION_MISSING,
+  type WorkOrder,
+  type WorkOrderBody,
+} from '@tallywalk/core';
 import max from 'lodash/max.js';
 import { type InspectionPayload, type SyncItem, toInspectionHeader } from '../../database/syncItem';
 import { getFailure, SyncError } from '../api/syncError';
