@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { runMorningEmailJob } from '../../apps/server/src/features/schedules/morningEmailJob';
 import { sendDueEmails } from '../support/outbox';
-import { useScheduleScenario } from '../support/scheduleScenario';
+import { registerScheduleScenario } from '../support/scheduleScenario';
 
-const scenario = useScheduleScenario();
+const scenario = registerScheduleScenario();
 const { sendRequest, putSchedule, uploadInspection } = scenario;
 
 /** Runs the job twice at once, as two processes would. */

@@ -1,10 +1,9 @@
 import { DAY_MS, getRecentDateRange, HOUR_MS, MINUTE_MS } from '@tallywalk/core';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { getTimestamp } from '../../apps/server/src/clock';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
 import { createFakeClock } from '../support/fakeClock';
 import {
-  createSignedInPhone,
   createSkewedClock,
   createWorkOrder,
   fillDraft,
@@ -13,6 +12,7 @@ import {
   injectFault,
   submitInspection,
 } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { throwNetworkError } from '../support/phoneTransport';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
@@ -29,9 +29,7 @@ afterAll(() => server.close());
 async function createFixture(initialErrorMs = 0) {
   const scenario = await createWorkOrderScenario(server);
   const deviceClock = createSkewedClock(clock, initialErrorMs);
-  const options = { clock: deviceClock, serverUrl: server.url };
-  const phone = await createSignedInPhone(options, scenario.creator);
-  onTestFinished(phone.killApp);
+  const phone = await openPhone(server, scenario.creator, deviceClock);
   const getJson = async (path) => (await scenario.sendRequest(scenario.admin, 'GET', path)).body;
 
   async function reconnectPhone() {

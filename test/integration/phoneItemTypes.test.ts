@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { getRecentDateRange, HOUR_MS } from '@tallywalk/core';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import { answeredItemArbitrary } from '../support/itemArbitraries';
 import { createItemTypeFixture, SIGNATURE_PATH, STAFF_NOTE } from '../support/itemTypeFixtures';
-import { createSignedInPhone, getTarget } from '../support/phoneFixtures';
+import { getTarget } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createTestServer } from '../support/testServer';
 
 const SIGNATURE = { type: 'signature', value: 'Ana Reis', signaturePath: SIGNATURE_PATH };
@@ -18,16 +19,10 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function openPhone(user) {
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
-  onTestFinished(phone.killApp);
-  return phone;
-}
-
 /** An offline phone with an empty draft of the template that has every type of item. */
 async function openDraft() {
   const { organisation, template, itemIds } = await createItemTypeFixture(server);
-  const phone = await openPhone(organisation.inspector);
+  const phone = await openPhone(server, organisation.inspector);
   phone.setAirplaneMode(true);
   const drafts = phone.getDrafts();
   const { draftId } = drafts.startDraft(getTarget({ ...organisation, template }));
@@ -37,7 +32,7 @@ async function openDraft() {
 
 test('any draft survives a restart whole', async () => {
   const organisation = await createTestOrganisation(server);
-  const phone = await openPhone(organisation.inspector);
+  const phone = await openPhone(server, organisation.inspector);
   const entryArbitrary = fc.record({
     row: answeredItemArbitrary,
     isSkipped: fc.boolean(),
@@ -112,7 +107,7 @@ test('stops Submit at each missing or invalid entry, then sends a critical, part
   expect(phone.getInspections().recentInspections).toMatchObject([expectedResult]);
   phone.setAirplaneMode(false);
   await phone.getSync().syncNow();
-  const inspections = (await openPhone(organisation.supervisor)).getInspections();
+  const inspections = (await openPhone(server, organisation.supervisor)).getInspections();
   expect(inspections.getLastInspection(organisation.area.id)).toMatchObject(expectedResult);
   await inspections.loadInspection(draftId);
   expect(inspections.getInspection(draftId).results[3].value).toBe(-18.5);
@@ -200,7 +195,7 @@ test("a colleague's fire walk neither changes a round's template nor counts as d
   }
 
   const { getNextTemplateId, getLastInspection } = (
-    await openPhone(organisation.inspector)
+    await openPhone(server, organisation.inspector)
   ).getInspections();
 
   const areas = [office, washroom, kitchen];

@@ -1,14 +1,9 @@
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { getSessionI18n } from '../../apps/mobile/src/store/sessionI18n';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
-import {
-  createSignedInPhone,
-  getTarget,
-  injectFault,
-  signInPhone,
-  submitInspection,
-} from '../support/phoneFixtures';
+import { getTarget, injectFault, signInPhone, submitInspection } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createHtmlResponse } from '../support/phoneTransport';
 import { createTestServer } from '../support/testServer';
 
@@ -19,18 +14,12 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function openPhone(user) {
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
-  onTestFinished(phone.killApp);
-  return phone;
-}
-
 async function createFixture() {
   const organisation = await createTestOrganisation(server);
   return {
     organisation,
     user: organisation.inspector,
-    phone: await openPhone(organisation.inspector),
+    phone: await openPhone(server, organisation.inspector),
   };
 }
 
@@ -64,7 +53,7 @@ test('adopts a later choice from another device', async () => {
   const { phone, user } = await createFixture();
   phone.getSetup().savePreferences({ locale: 'es' });
   await phone.getSync().syncNow();
-  const otherPhone = await openPhone(user);
+  const otherPhone = await openPhone(server, user);
   expect(getLanguage(otherPhone)).toBe('es');
 
   otherPhone.getSetup().savePreferences({ locale: null });

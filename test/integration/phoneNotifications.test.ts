@@ -1,15 +1,15 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, parseAppLink } from '@tallywalk/core';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { getTimestamp } from '../../apps/server/src/clock';
 import { createFakeClock } from '../support/fakeClock';
 import {
-  createSignedInPhone,
   createSkewedClock,
   getTarget,
   injectFault,
   signInPhone,
   submitInspection,
 } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createErrorResponse, throwNetworkError } from '../support/phoneTransport';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
@@ -26,9 +26,7 @@ async function createFixture(personName: string, phoneClock = clock) {
   const createOrder = (title, dueInMs, fields = {}) =>
     scenario.createOrder({ title, dueAt: getTimestamp(clock, dueInMs), ...fields });
   await createOrder('From before the sign-in', 30 * DAY_MS);
-  const options = { clock: phoneClock, serverUrl: server.url };
-  const phone = await createSignedInPhone(options, scenario[personName]);
-  onTestFinished(phone.killApp);
+  const phone = await openPhone(server, scenario[personName], phoneClock);
   await clock.waitUntilIdle();
 
   async function takeTitlesAfter(durationMs: number) {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { chooseShownOrders, MINUTE_MS } from '@tallywalk/core';
 import map from 'lodash/map.js';
-import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { createFakeClock } from '../support/fakeClock';
-import { createSignedInPhone } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
 
@@ -17,15 +17,9 @@ beforeEach(async () => {
   scenario = await createWorkOrderScenario(server);
 });
 
-async function openPhone(user) {
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
-  onTestFinished(phone.killApp);
-  return phone;
-}
-
 test('reports an offline opening with its time after a restart, and never as pending work', async () => {
   const [reassignedOrder, order] = [await scenario.createOrder(), await scenario.createOrder()];
-  const phone = await openPhone(scenario.assignee);
+  const phone = await openPhone(server, scenario.assignee);
   phone.setAirplaneMode(true);
   const seenAt = new Date(clock.getTimeMs()).toISOString();
   for (const { id } of [reassignedOrder, order]) phone.getWorkOrders().markSeen(id);
@@ -46,7 +40,7 @@ test('searches by number and text, and lists what is overdue for a supervisor on
   await scenario.createOverdueOrder(1, { title: 'Lamp 2' });
   await scenario.createOrder({ title: 'Café door' });
   await scenario.createOverdueOrder(5, { title: 'Leak' });
-  const store = (await openPhone(scenario.supervisor)).getWorkOrders();
+  const store = (await openPhone(server, scenario.supervisor)).getWorkOrders();
   const searchNumbers = (query) => map(store.searchWorkOrders(query), 'number');
   expect(['2', '#2', 'KITCHEN cafe', '#9'].map(searchNumbers)).toEqual([[2, 1], [2], [2], []]);
 
@@ -54,7 +48,7 @@ test('searches by number and text, and lists what is overdue for a supervisor on
     'Leak',
     'Lamp 2',
   ]);
-  const creatorStore = (await openPhone(scenario.creator)).getWorkOrders();
+  const creatorStore = (await openPhone(server, scenario.creator)).getWorkOrders();
   expect(creatorStore.getOverdueAtMySites(clock.getTimeMs())).toEqual([]);
 });
 
@@ -77,7 +71,7 @@ test('counts overdue orders after a restart, with unsent changes, and without ot
   });
   const notedOrder = await scenario.createOverdueOrder(4, { title: 'Noted' });
   await scenario.createOverdueOrder(5, { title: 'Leak' });
-  const phone = await openPhone(supervisor);
+  const phone = await openPhone(server, supervisor);
   phone.setAirplaneMode(true);
   phone.getWorkOrders().changeStatus(cancelledOrder.id, 'cancelled');
   phone.getWorkOrders().editWorkOrder(delegatedOrder.id, { assigneeId: assignee.id });
@@ -99,7 +93,7 @@ test("asks for a check of a colleague's fix at the next inspection only", async 
     'start',
     'complete',
   );
-  const phone = await openPhone(scenario.org.inspector);
+  const phone = await openPhone(server, scenario.org.inspector);
   const orders = phone.getWorkOrders().getAreaItemOrders(scenario.area.id);
   function isShownAfter(id, offsetMs) {
     const submittedAt = new Date(Date.parse(order.completedAt) + offsetMs).toISOString();

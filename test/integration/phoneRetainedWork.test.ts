@@ -1,9 +1,8 @@
 import { getAreaLabel } from '@tallywalk/core';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import {
-  createSignedInPhone,
   createWorkOrder,
   fillDraft,
   getTarget,
@@ -11,6 +10,7 @@ import {
   signInPhone,
   submitInspection,
 } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createErrorResponse, throwNetworkError } from '../support/phoneTransport';
 import { createTestServer } from '../support/testServer';
 
@@ -24,8 +24,7 @@ afterAll(() => server.close());
 async function createFixture(role = 'inspector') {
   const organisation = await createTestOrganisation(server);
   const user = organisation[role];
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
-  onTestFinished(phone.killApp);
+  const phone = await openPhone(server, user);
   return { organisation, user, phone, target: getTarget(organisation) };
 }
 

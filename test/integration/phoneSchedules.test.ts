@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, getCalendarDay, HOUR_MS, LIMITS } from '@tallywalk/core';
 import map from 'lodash/map.js';
-import { afterEach, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { createTestOrganisation, signIn } from '../support/factories';
+import { afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
-import {
-  createSignedInPhone,
-  fillDraft,
-  getTarget,
-  submitInspection,
-} from '../support/phoneFixtures';
+import { fillDraft, getTarget, submitInspection } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createTestServer } from '../support/testServer';
+import { requestAs } from '../support/userRequests';
 
 const TIME_ZONE = 'America/Toronto';
 const clock = createFakeClock();
@@ -35,7 +32,7 @@ const getDueCounts = (phone, today?) => map(getDueWork(phone, today), 'dueCount'
 const getRoomTarget = (area) => getTarget({ ...org, area });
 
 async function sendRequest(method, path, body?) {
-  const reply = await server.request(method, path, { user: await signIn(server, org.admin), body });
+  const reply = await requestAs(server, org.admin, method, path, body);
   expect(reply.status).toBeLessThan(300);
   return reply.body;
 }
@@ -56,12 +53,6 @@ function uploadInspection(area, ageDays = 0) {
 
 const voidInspection = (id) =>
   sendRequest('POST', `/inspections/${id}/void`, { reason: 'Wrong room' });
-
-async function openPhone(user = org.inspector) {
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
-  onTestFinished(phone.killApp);
-  return phone;
-}
 
 /** Syncs and restarts the phone, and compares its Due list and its report with the server's. */
 async function expectServerFigures(phone, expectedDueCount, dayCount = 7) {
@@ -85,13 +76,13 @@ test('agrees with the server over a period longer than its history, through edit
   await uploadInspection(rooms[1], 100);
   await uploadInspection(rooms[2], 400);
   for (const ageDays of [1, 2]) await uploadInspection(org.area, ageDays);
-  const phone = await openPhone();
+  const phone = await openPhone(server, org.inspector);
   expect(phone.getReports().historyCoverage.type).toBe('truncated');
 
   const terms = { periodUnit: 'month', periodLength: 12, startDate: addDays(getToday(), -600) };
   await putSchedule(terms);
   await expectServerFigures(phone, 2);
-  await expectServerFigures(await openPhone(org.supervisor), 2);
+  await expectServerFigures(await openPhone(server, org.supervisor), 2);
   await voidInspection(newerInspection.id);
   await expectServerFigures(phone, 2);
   await uploadInspection(rooms[1], 120);
@@ -109,7 +100,7 @@ test('agrees with the server over a period longer than its history, through edit
 
 test('counts an own inspection once, unsent or sent, until it is voided', async () => {
   await putSchedule({ inspectionsPerArea: 2 });
-  const phone = await openPhone();
+  const phone = await openPhone(server, org.inspector);
   phone.setAirplaneMode(true);
   const inspectionId = await submitInspection(phone, getRoomTarget(rooms[0]));
   expect(getDueCounts(phone)).toEqual([7]);
@@ -122,7 +113,7 @@ test('counts an own inspection once, unsent or sent, until it is voided', async 
 test('starts the next period with no signal', async () => {
   await putSchedule();
   await uploadInspection(rooms[0]);
-  const phone = await openPhone();
+  const phone = await openPhone(server, org.inspector);
   await expectServerFigures(phone, 3);
   expect([4, 5].flatMap((dayCount) => getDueCounts(phone, addDays(getToday(), dayCount)))).toEqual([
     3, 4,
@@ -134,7 +125,7 @@ test('reports the coverage, inspected areas and skipped areas that the server do
   for (const [index, ageDays] of [20, 12, 5, 0].entries())
     await uploadInspection(rooms[index], ageDays);
   const otherSite = await org.createSite();
-  const phone = await openPhone();
+  const phone = await openPhone(server, org.inspector);
   const { localReport, range } = await expectServerFigures(phone, 3, 14);
 
   const report = await sendRequest('GET', `/reports?${new URLSearchParams(range)}`);
@@ -162,7 +153,7 @@ test('samples the areas inspected longest ago, and replaces a skipped one', asyn
   for (const [index, ageDays] of [10, 30, 20].entries())
     await uploadInspection(rooms[index], ageDays);
   await putSchedule({ sampleSize: 2 });
-  const phone = await openPhone();
+  const phone = await openPhone(server, org.inspector);
   phone.setAirplaneMode(true);
 
   expect(getOpenedName(phone, phone.getRounds().startRound(getDueWork(phone)[0]))).toBe('B');
@@ -181,7 +172,7 @@ test('samples the areas inspected longest ago, and replaces a skipped one', asyn
 
 test('visits an area once in a round, omits what a colleague finished, and expires', async () => {
   await putSchedule({ inspectionsPerArea: 2 });
-  const phone = await openPhone();
+  const phone = await openPhone(server, org.inspector);
   phone.getRounds().startRound(getDueWork(phone)[0]);
   for (const area of [rooms[1], rooms[1], rooms[3], rooms[3]]) await uploadInspection(area);
   await expectServerFigures(phone, 4);

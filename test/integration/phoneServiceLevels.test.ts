@@ -1,8 +1,8 @@
 import { DAY_MS } from '@tallywalk/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { createFakeClock } from '../support/fakeClock';
-import { createSignedInPhone, createSkewedClock } from '../support/phoneFixtures';
-import { createPhoneScenario } from '../support/phoneScenario';
+import { createSkewedClock } from '../support/phoneFixtures';
+import { createPhoneScenario, openPhone } from '../support/phoneScenario';
 import { OFFICE_TERMS } from '../support/serviceLevelFixtures';
 import { createTestServer } from '../support/testServer';
 
@@ -19,8 +19,7 @@ async function createFixture() {
   const rule = await org.createEscalationRule(OFFICE_TERMS);
   const inspector = await org.createUser({ siteIds: [org.site.id] });
   const deviceClock = createSkewedClock(server.clock, 0);
-  const phone = await createSignedInPhone({ clock: deviceClock, serverUrl: server.url }, inspector);
-  onTestFinished(phone.killApp);
+  const phone = await openPhone(server, inspector, deviceClock);
 
   const body = { name: org.name, timeZone: org.timeZone, defaultEscalationRuleId: rule.id };
   await scenario.sendRequest(admin, 'PUT', '/admin/organisation', body);

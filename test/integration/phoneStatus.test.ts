@@ -3,12 +3,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { getTimestamp } from '../../apps/server/src/clock';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
-import {
-  createSignedInPhone,
-  getTarget,
-  injectFault,
-  submitInspections,
-} from '../support/phoneFixtures';
+import { getTarget, injectFault, submitInspections } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createErrorResponse } from '../support/phoneTransport';
 import { createTestServer } from '../support/testServer';
 
@@ -21,8 +17,7 @@ test("shows an admin each phone's version, last sync and pending count", async (
   const getJson = async (user, path) => (await server.request('GET', path, { user })).body;
   const getStatus = async ({ id }) =>
     (await getJson(admin, '/admin/phones')).phones.find(({ userId }) => userId === id);
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, inspector);
-  onTestFinished(phone.killApp);
+  const phone = await openPhone(server, inspector);
 
   const removeFault = injectFault(phone, /^PUT/, () => createErrorResponse(500, 'internal_error'));
   await submitInspections(phone, getTarget(organisation), 2);

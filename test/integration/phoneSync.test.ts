@@ -1,12 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { resetSyncEpochs } from '../../apps/server/src/features/sync/resetSyncEpochs';
 import { createBackup } from '../support/databaseBackup';
 import { createEmail, createTestOrganisation, signIn } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import { sendDueEmails } from '../support/outbox';
 import {
-  createSignedInPhone,
   createWorkOrder,
   fillDraft,
   getInspectionPhotoIds,
@@ -16,6 +15,7 @@ import {
   submitInspection,
   submitInspections,
 } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createErrorResponse, throwNetworkError } from '../support/phoneTransport';
 import { createTestServer } from '../support/testServer';
 
@@ -33,12 +33,6 @@ async function getIds(tableName, organisation) {
   return new Set(rows.map((row) => row.id));
 }
 
-async function openPhone(user) {
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
-  onTestFinished(phone.killApp);
-  return phone;
-}
-
 async function updateUser({ admin }, { id, name, email, role }, changes) {
   const body = { name, email, role, active: true, ...changes };
   const user = await signIn(server, admin);
@@ -48,7 +42,7 @@ async function updateUser({ admin }, { id, name, email, role }, changes) {
 test('stores one inspection and mails each recipient once when the reply is lost', async () => {
   const recipientEmails = [createEmail(), createEmail()];
   const organisation = await createTestOrganisation(server, { recipientEmails });
-  const phone = await openPhone(organisation.inspector);
+  const phone = await openPhone(server, organisation.inspector);
   const removeFault = injectFault(phone, /^PUT/, (request, forward) =>
     forward(request).then(throwNetworkError),
   );
@@ -70,7 +64,7 @@ test('stores one inspection and mails each recipient once when the reply is lost
 test("sends a deactivated user's 50 items, then signs out", async () => {
   const organisation = await createTestOrganisation(server);
   const target = getTarget(organisation);
-  const phone = await openPhone(organisation.inspector);
+  const phone = await openPhone(server, organisation.inspector);
   phone.setAirplaneMode(true);
   const delayedId = await submitInspection(phone, target, { photoCount: 1 });
   await submitInspections(phone, target, 48);
@@ -96,7 +90,7 @@ test("sends a deactivated user's 50 items, then signs out", async () => {
 test("sends today's work again, with its photos, after a restore", async () => {
   const organisation = await createTestOrganisation(server);
   const target = getTarget(organisation);
-  const phone = await openPhone(organisation.inspector);
+  const phone = await openPhone(server, organisation.inspector);
   const earlierId = await submitInspection(phone, target, { photoCount: 1 });
   phone.isForeground.setValue(false);
   await clock.waitUntilIdle();
@@ -108,7 +102,7 @@ test("sends today's work again, with its photos, after a restore", async () => {
   const orderId = createWorkOrder(phone, organisation);
   await clock.advanceTime(MINUTE_MS);
   // This sign-in is not in the backup.
-  const assigneePhone = await openPhone(organisation.assignee);
+  const assigneePhone = await openPhone(server, organisation.assignee);
   assigneePhone.getWorkOrders().changeStatus(orderId, 'in_progress');
   await clock.waitUntilIdle();
 
@@ -144,7 +138,7 @@ test("sends today's work again, with its photos, after a restore", async () => {
 
 test('sends work again after a restore that kept the epoch and the sign-in', async () => {
   const organisation = await createTestOrganisation(server);
-  const phone = await openPhone(organisation.inspector);
+  const phone = await openPhone(server, organisation.inspector);
   const restoreBackup = await createBackup(server);
   const inspectionId = await submitInspection(phone, getTarget(organisation), { photoCount: 1 });
   await clock.waitUntilIdle();
@@ -158,7 +152,7 @@ test('sends work again after a restore that kept the epoch and the sign-in', asy
 test('sends what a restore lost although the user may no longer inspect', async () => {
   const organisation = await createTestOrganisation(server);
   const target = getTarget(organisation);
-  const phone = await openPhone(organisation.inspector);
+  const phone = await openPhone(server, organisation.inspector);
   const earlierId = await submitInspection(phone, target);
   await clock.waitUntilIdle();
   const restoreBackup = await createBackup(server);
@@ -177,7 +171,7 @@ test('sends what a restore lost although the user may no longer inspect', async 
 
 test('keeps an upload with its user when another user signs in during it', async () => {
   const organisation = await createTestOrganisation(server);
-  const phone = await openPhone(organisation.inspector);
+  const phone = await openPhone(server, organisation.inspector);
   const removeFault = injectFault(phone, /^POST .*photos/, (request, forward) =>
     clock.waitForDelay(1000).then(() => forward(request)),
   );
@@ -197,8 +191,8 @@ test('keeps an upload with its user when another user signs in during it', async
 
 test('rebuilds the cache when the role changes', async () => {
   const organisation = await createTestOrganisation(server);
-  const phone = await openPhone(organisation.inspector);
-  createWorkOrder(await openPhone(organisation.supervisor), organisation);
+  const phone = await openPhone(server, organisation.inspector);
+  createWorkOrder(await openPhone(server, organisation.supervisor), organisation);
 
   for (const [role, expectedCount] of [
     ['inspector', 0],

@@ -1,9 +1,8 @@
 import { getRecentDateRange, MINUTE_MS } from '@tallywalk/core';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import {
-  createSignedInPhone,
   createWorkOrder,
   getTarget,
   injectFault,
@@ -11,6 +10,7 @@ import {
   submitInspection,
   submitInspections,
 } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import {
   createErrorResponse,
   createHtmlResponse,
@@ -28,8 +28,7 @@ afterAll(() => server.close());
 async function createFixture(role = 'inspector') {
   const organisation = await createTestOrganisation(server);
   const user = organisation[role];
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
-  onTestFinished(phone.killApp);
+  const phone = await openPhone(server, user);
   return { organisation, user, phone, target: getTarget(organisation) };
 }
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { buildNoteWrite, MINUTE_MS } from '@tallywalk/core';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { resetSyncEpochs } from '../../apps/server/src/features/sync/resetSyncEpochs';
 import { createBackup } from '../support/databaseBackup';
 import { createWriteContext } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
-import { createSignedInPhone, injectFault } from '../support/phoneFixtures';
+import { injectFault } from '../support/phoneFixtures';
+import { openPhone } from '../support/phoneScenario';
 import { createTestServer } from '../support/testServer';
 import { createWorkOrderScenario } from '../support/workOrderScenario';
 
@@ -20,12 +21,6 @@ beforeEach(async () => {
 });
 afterAll(() => server.close());
 
-async function openPhone(user) {
-  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, user);
-  onTestFinished(phone.killApp);
-  return phone;
-}
-
 const getLocalOrder = (phone) => phone.getWorkOrders().workOrderById.get(order.id);
 
 async function changeStatuses(phone, ...statuses) {
@@ -36,7 +31,7 @@ async function changeStatuses(phone, ...statuses) {
 }
 
 test('reports a completion with no effect until it is dismissed, also after a restart', async () => {
-  const phone = await openPhone(scenario.assignee);
+  const phone = await openPhone(server, scenario.assignee);
   await scenario.applyTransitions(scenario.creator, order, 'cancel');
   phone.setAirplaneMode(true);
   await changeStatuses(phone, 'in_progress', 'completed');
@@ -54,7 +49,7 @@ test('reports a completion with no effect until it is dismissed, also after a re
 });
 
 test('gives the number of an order in the pending list and the history', async () => {
-  const phone = await openPhone(scenario.assignee);
+  const phone = await openPhone(server, scenario.assignee);
   const expectedRecords = [{ name: `#${order.number} ${order.title}` }];
   phone.setAirplaneMode(true);
   await changeStatuses(phone, 'in_progress');
@@ -65,7 +60,7 @@ test('gives the number of an order in the pending list and the history', async (
 });
 
 test('tells a former assignee that their start reached a reassigned order', async () => {
-  const phone = await openPhone(scenario.assignee);
+  const phone = await openPhone(server, scenario.assignee);
   await scenario.editOrder(scenario.creator, order, { assigneeId: scenario.otherAssignee.id });
   await changeStatuses(phone, 'in_progress');
   expect(phone.getWorkOrders().writeConflicts).toEqual([
@@ -74,7 +69,7 @@ test('tells a former assignee that their start reached a reassigned order', asyn
 });
 
 test('reports no conflict when the order gets the status that the user chose', async () => {
-  const phone = await openPhone(scenario.assignee);
+  const phone = await openPhone(server, scenario.assignee);
   await scenario.applyTransitions(scenario.supervisor, order, 'start');
   for (const status of ['in_progress', 'completed']) {
     await changeStatuses(phone, status);
@@ -91,7 +86,7 @@ test.each(['area', 'site'])(
       formField === 'area'
         ? [{ areaId: area.id }, { siteId: org.site.id }, { siteId: area.siteId, areaId: area.id }]
         : [{ siteId: org.site.id }, { areaId: area.id }, { siteId: org.site.id, areaId: null }];
-    const phone = await openPhone(creator);
+    const phone = await openPhone(server, creator);
     await scenario.editOrder(supervisor, order, pulledChanges);
     await phone.getSync().syncNow();
 
@@ -107,9 +102,9 @@ test.each(['area', 'site'])(
 test('retries refused writes when phones sync in the reverse order after a restore', async () => {
   const { supervisor, otherAssignee, creator } = scenario;
   const phones = [
-    await openPhone(supervisor),
-    await openPhone(otherAssignee),
-    await openPhone(creator),
+    await openPhone(server, supervisor),
+    await openPhone(server, otherAssignee),
+    await openPhone(server, creator),
   ];
   const [supervisorPhone, assigneePhone, creatorPhone] = phones;
   const restoreBackup = await createBackup(server);
@@ -153,7 +148,7 @@ function sendLongNotes(noteCount) {
 }
 
 test('sends a completion that is queued behind a note that a full history refuses', async () => {
-  const phone = await openPhone(scenario.assignee);
+  const phone = await openPhone(server, scenario.assignee);
   phone.setAirplaneMode(true);
   const note = 'y'.repeat(2000);
   phone.getWorkOrders().addNote(order.id, note);
@@ -172,7 +167,7 @@ test('sends a completion that is queued behind a note that a full history refuse
 
 test('refuses a note that a full history has no room for, and queues a cancellation', async () => {
   await sendLongNotes(440);
-  const phone = await openPhone(scenario.creator);
+  const phone = await openPhone(server, scenario.creator);
   phone.setAirplaneMode(true);
 
   const results = [...'0123456789'].map((digit) =>

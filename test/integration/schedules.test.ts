@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { useScheduleScenario } from '../support/scheduleScenario';
+import { registerScheduleScenario } from '../support/scheduleScenario';
 
-const scenario = useScheduleScenario();
+const scenario = registerScheduleScenario();
 const { sendRequest, putSchedule, uploadInspection, getCoverage, createOtherSite } = scenario;
 
 it('fills in the defaults, keeps an omitted field, and restores a default for null', async () => {

@@ -1,12 +1,9 @@
-import assert from 'node:assert/strict';
-import { signIn } from '../support/factories';
+import { putAs, requestAs } from '../support/userRequests';
 
-export async function sendAdminRequest({ server, organisation }, method, path, body?) {
-  return server.request(method, path, { user: await signIn(server, organisation.admin), body });
+export function sendAdminRequest({ server, organisation }, method, path, body?) {
+  return requestAs(server, organisation.admin, method, path, body);
 }
 
-export async function putRecord(simulation, path, body) {
-  const reply = await sendAdminRequest(simulation, 'PUT', path, body);
-  assert.equal(reply.status, 200, `PUT ${path}: ${JSON.stringify(reply.body)}`);
-  return reply.body;
+export function putRecord({ server, organisation }, path, body) {
+  return putAs(server, organisation.admin, path, body);
 }

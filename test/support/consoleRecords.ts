@@ -1,17 +1,15 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@tallywalk/core';
 import { getTimestamp } from '../../apps/server/src/clock';
 import { createWriteContext } from './factories';
+import { assertSuccess } from './httpClient';
 import { uploadInspection } from './reportFixtures';
 import { uploadPhoto } from './testImages';
 
 /** Returns functions that upload records through the API, as the inspector's phone does. */
 export function createUploader(server, organisation) {
   async function sendRequest(method, path, body?, user = organisation.inspector) {
-    const response = await server.request(method, path, { user, body });
-    assert.equal(response.status, 200, JSON.stringify(response.body));
-    return response.body;
+    return assertSuccess(await server.request(method, path, { user, body })).body;
   }
 
   return {

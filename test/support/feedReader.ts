@@ -1,3 +1,5 @@
+import { assertSuccess } from './httpClient';
+
 /** Calls bootstrap as `user`, and returns functions that follow the feed from its cursor. */
 export async function createFeedReader(server, user) {
   const { body: bootstrap } = await server.request('GET', '/sync/bootstrap', { user });
@@ -12,9 +14,7 @@ export async function createFeedReader(server, user) {
   async function readPages() {
     const pages = [];
     do {
-      const { status, body } = await requestPage();
-      if (status !== 200) throw new Error(`GET /sync/changes returned ${status}`);
-      pages.push(body);
+      pages.push(assertSuccess(await requestPage()).body);
     } while (pages.at(-1).hasMore);
     return pages;
   }

@@ -34,3 +34,10 @@ export function createHttpClient(baseUrl: string) {
     };
   };
 }
+
+/** Returns `reply`, and throws with its body unless its status is 200. */
+export function assertSuccess<Reply extends { status: number; bytes: Buffer }>(reply: Reply) {
+  if (reply.status !== 200)
+    throw new Error(`Expected status 200, got ${reply.status}: ${reply.bytes}`);
+  return reply;
+}

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { runRecipientEmailJob } from '../../apps/server/src/features/recipient-emails/recipientEmailJob';
-import { createTestOrganisation, signIn } from './factories';
+import { createTestOrganisation } from './factories';
 import { sendDueEmails } from './outbox';
+import { putAs, requestAs } from './userRequests';
 
 /** Ratings for the scenario's template, whose last item is critical. */
 export const RATINGS = { pass: [5, 5, 5], fail: [0, 1, 5], critical: [5, 5, 0] };
@@ -19,15 +20,9 @@ export async function createRecipientScenario(server) {
     items: [{ label: 'Floors' }, { label: 'Bins' }, { label: 'Fire exit', isCritical: true }],
   });
 
-  async function request(method, path, body?, user = organisation.admin) {
-    return server.request(method, path, { user: await signIn(server, user), body });
-  }
-
-  async function putRecord(path, body, user?) {
-    const reply = await request('PUT', path, body, user);
-    if (reply.status !== 200) throw new Error(`PUT ${path} gave ${reply.bytes.toString()}`);
-    return reply.body;
-  }
+  const request = (method, path, body?, user = organisation.admin) =>
+    requestAs(server, user, method, path, body);
+  const putRecord = (path, body, user = organisation.admin) => putAs(server, user, path, body);
 
   return {
     ...organisation,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { createTestOrganisation, type TestOrganisation } from './factories';
+import { assertSuccess } from './httpClient';
 import { uploadPhoto } from './testImages';
 import type { TestServer } from './testServer';
 
@@ -15,8 +16,7 @@ export async function uploadInspection(
 ) {
   const body = organisation.createInspectionBody(options);
   const reply = await server.request('PUT', `/inspections/${randomUUID()}`, { user, body });
-  if (reply.status !== 200) throw new Error(`PUT /inspections returned ${reply.bytes}`);
-  return reply.body;
+  return assertSuccess(reply).body;
 }
 
 /** Creates an organisation with one inspection, in which each name and the note is `text` and a suffix. */

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
 import { createTestOrganisation, createWriteContext, signIn } from './factories';
+import { assertSuccess } from './httpClient';
 import { uploadPhoto } from './testImages';
+import { putAs, requestAs } from './userRequests';
 
 /** Marks all text that must not reach the client Elm Trust. */
 export const PRIVATE_TEXT = 'zqprivate';
@@ -17,13 +19,10 @@ export async function createReviewScenario(server) {
     timeZone: 'America/Toronto',
   });
 
-  async function sendRequest(method, path, body?, user = org.admin) {
-    const reply = await server.request(method, path, { user: await signIn(server, user), body });
-    if (reply.status !== 200) throw new Error(`${method} ${path} returned ${reply.bytes}`);
-    return reply;
-  }
-  const putRecord = async (path, body, id = randomUUID()) =>
-    (await sendRequest('PUT', `${path}/${id}`, body)).body;
+  const sendRequest = async (method, path, body?, user = org.admin) =>
+    assertSuccess(await requestAs(server, user, method, path, body));
+  const putRecord = (path, body, id = randomUUID()) =>
+    putAs(server, org.admin, `${path}/${id}`, body);
   const createPhoto = async () => uploadPhoto(server, await signIn(server, org.admin));
 
   const clinic = await org.createSite({ name: 'Clinic', clientName: CLIENT_NAME });

@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach } from 'vitest';
-import { createTestOrganisation, signIn } from './factories';
+import { createTestOrganisation } from './factories';
 import { createTestServer } from './testServer';
+import { requestAs } from './userRequests';
 
 /**
  * Gives each test an organisation in Toronto on Wednesday 20 January 2027, with a lobby and a ward
  * at one site. `putSchedule` writes a weekly schedule from Monday 4 January.
  */
-export function useScheduleScenario() {
+export function registerScheduleScenario() {
   const scenario = {
-    async sendRequest(method, path, body?, user = scenario.org.admin) {
-      return scenario.server.request(method, path, {
-        user: await signIn(scenario.server, user),
-        body,
-      });
-    },
+    sendRequest: (method, path, body?, user = scenario.org.admin) =>
+      requestAs(scenario.server, user, method, path, body),
     putSchedule({ id = scenario.scheduleId, ...fields } = {}, user?) {
       const body = scenario.org.createScheduleBody({
         periodUnit: 'week',

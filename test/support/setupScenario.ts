@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { createEmail, createEmptyOrganisation, signIn } from './factories';
+import { createEmail, createEmptyOrganisation } from './factories';
 import { sendDueEmails } from './outbox';
 import { createTestServer, type TestServer } from './testServer';
+import { requestAs } from './userRequests';
 
 /** Registers hooks that give a file one server, and each of its tests a new, empty organisation. */
 export function registerSetupScenario() {
@@ -14,11 +15,8 @@ export function registerSetupScenario() {
   afterAll(() => scenario.server.close());
   beforeEach(async () => void (scenario.org = await createEmptyOrganisation(scenario.server)));
 
-  /** Signs in for each call, because tests move the clock past the lifetime of a token. */
-  async function requestAsAdmin(method: string, path: string, body?: unknown) {
-    const { server, org } = scenario;
-    return server.request(method, path, { user: await signIn(server, org.admin), body });
-  }
+  const requestAsAdmin = (method: string, path: string, body?: unknown) =>
+    requestAs(scenario.server, scenario.org.admin, method, path, body);
 
   const putRecord = (collection: string, { id = randomUUID(), ...body }) =>
     requestAsAdmin('PUT', `/admin/${collection}/${id}`, body);

@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { buildEditWrite, buildNoteWrite, buildTransitionWrite } from '@tallywalk/core';
 import { createEmail, createTestOrganisation, createWriteContext, signIn } from './factories';
 import { uploadPhoto } from './testImages';
+import { requestAs } from './userRequests';
 
 /** Creates an organisation with one site, and functions that act over HTTP as any of its users. */
 export async function createSiteScenario(server) {
   const org = await createTestOrganisation(server, { recipientEmails: [createEmail('recipient')] });
 
-  /** Signs in for each call, because tests move the clock past the lifetime of a token. */
-  const sendRequest = async (user, method, path, body?) =>
-    server.request(method, path, { user: await signIn(server, user), body });
+  const sendRequest = (user, method, path, body?) => requestAs(server, user, method, path, body);
   const putOrder = (user, id, body) => sendRequest(user, 'PUT', `/workorders/${id}`, body);
   const createOrderWriter = (buildWrite) => (user, order, input) =>
     putOrder(user, order.id, buildWrite(order, input, createWriteContext(server)));

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { request as createRequest } from 'node:http';
 import sharp from 'sharp';
-import type { createHttpClient } from './httpClient';
+import { assertSuccess, type createHttpClient } from './httpClient';
 
 /** Returns a sharp pipeline of one random colour, so that two images differ in their bytes. */
 export function createImage(width = 64, height = 48) {
@@ -23,8 +23,7 @@ export async function uploadPhoto(
   id = randomUUID(),
 ) {
   const body = createPhotoForm(await createImage().jpeg().toBuffer());
-  const { status } = await server.request('POST', `/photos/${id}`, { user, body });
-  if (status !== 200) throw new Error(`POST /photos/${id} returned ${status}`);
+  assertSuccess(await server.request('POST', `/photos/${id}`, { user, body }));
   return id;
 }
 

@@ -7,7 +7,8 @@ import {
   MINUTE_MS,
 } from '@tallywalk/core';
 import { getTimestamp } from '../../apps/server/src/clock';
-import { createTestOrganisation, createWriteContext, signIn } from './factories';
+import { createTestOrganisation, createWriteContext } from './factories';
+import { putAs, requestAs } from './userRequests';
 
 /**
  * Creates an organisation whose site escalates to Sara after 10 minutes, to Mark after 60 and to
@@ -34,18 +35,9 @@ export async function createWorkOrderScenario(server, organisationOptions = {}) 
   const site = await org.createSite({ name: 'Harbour Office', escalationRuleId: rule.id });
   const area = await org.createArea({ name: 'Staff kitchen', siteId: site.id });
 
-  /** Signs in for each call, because tests move the clock past the lifetime of a token. */
-  async function sendRequest(user, method, path, body?) {
-    return server.request(method, path, { user: await signIn(server, user), body });
-  }
+  const sendRequest = (user, method, path, body?) => requestAs(server, user, method, path, body);
 
-  async function putRecord(user, path, body) {
-    const reply = await sendRequest(user, 'PUT', path, body);
-    if (reply.status !== 200) throw new Error(`PUT ${path}: ${JSON.stringify(reply.body)}`);
-    return reply.body;
-  }
-
-  const putOrder = (user, id, body) => putRecord(user, `/workorders/${id}`, body);
+  const putOrder = (user, id, body) => putAs(server, user, `/workorders/${id}`, body);
 
   function buildCreation(fields = {}) {
     return org.createWorkOrderBody({
@@ -89,6 +81,6 @@ export async function createWorkOrderScenario(server, organisationOptions = {}) 
       return order;
     },
     updateUser: ({ id, name, email, role, active }, changes) =>
-      putRecord(org.admin, `/admin/users/${id}`, { name, email, role, active, ...changes }),
+      putAs(server, org.admin, `/admin/users/${id}`, { name, email, role, active, ...changes }),
   };
 }
