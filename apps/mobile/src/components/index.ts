@@ -17,6 +17,7 @@ export { ProgressBar } from './common/ProgressBar';
 export { RepeatedTapBlocker } from './common/RepeatedTapBlocker';
 export { SectionHeading } from './common/SectionHeading';
 export { SegmentedControl } from './common/SegmentedControl';
+export { ShowMoreButton } from './common/ShowMoreButton';
 export { useSnackbar } from './common/SnackbarProvider';
 export { TextField } from './common/TextField';
 export { Touchable } from './common/Touchable';

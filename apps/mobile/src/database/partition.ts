@@ -26,9 +26,12 @@ export interface PartitionKey {
   userId: string;
 }
 
-export interface Partition {
+export interface Databases {
   work: WorkDatabase;
   cache: CacheDatabase;
+}
+
+export interface Partition extends Databases {
   downloadDirectory: string;
 }
 

@@ -1,11 +1,11 @@
 import { getDefaultDueAt, getServiceLevel, type Priority } from '@tallywalk/core';
-import type { Partition } from '../database/partition';
+import type { Databases } from '../database/partition';
 
 const NO_ORGANISATION = { timeZone: 'UTC', defaultEscalationRuleId: null };
 
 /** Returns the due time that the cached rule of the order's site allows from `startMs`. */
 export function calculateDueAt(
-  { work, cache }: Pick<Partition, 'work' | 'cache'>,
+  { work, cache }: Databases,
   { siteId, priority }: { siteId: string | null; priority: Priority },
   startMs: number,
 ): string {

@@ -9,10 +9,12 @@ import type { FormResult } from './actionResult';
 import type { LoadErrorCode } from './photosState';
 import type { StoreContext } from './storeContext';
 
+export type PasswordChangeErrorCode = LoadErrorCode | 'rate_limited';
+
 /** Needs a connection. This phone stays signed in. */
 export type ChangePassword = (
   input: PasswordChangeBody,
-) => Promise<FormResult<LoadErrorCode | 'rate_limited', keyof PasswordChangeBody>>;
+) => Promise<FormResult<PasswordChangeErrorCode, keyof PasswordChangeBody>>;
 
 export function createChangePassword({ adapters, api }: StoreContext): ChangePassword {
   return async (input) => {

@@ -2,7 +2,8 @@ import { useRef } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { TextField } from '../../components';
 import { useI18n } from '../../hooks';
-import { useShowsServerUrl, type AuthErrors } from './useAuthRequest';
+import { useShowsServerUrl } from './useAuthRequest';
+import type { FormErrors } from './useFormRequest';
 
 interface Account {
   serverUrl: string;
@@ -11,7 +12,7 @@ interface Account {
 
 interface AccountFieldsProps extends Pick<TextInputProps, 'returnKeyType' | 'onSubmitEditing'> {
   account: Account;
-  errors: AuthErrors;
+  errors: FormErrors;
   onChange: (account: Account) => void;
 }
 

@@ -1,13 +1,13 @@
 import { LIMITS } from '@tallywalk/core';
-import mapValues from 'lodash/mapValues.js';
 import { useRef, useState } from 'react';
-import { Keyboard, View, type TextInput } from 'react-native';
-import { AppText, Button, Notice, Screen, TextField, useSnackbar } from '../../components';
+import { View, type TextInput } from 'react-native';
+import { AppText, Button, Screen, TextField, useSnackbar } from '../../components';
 import { useI18n, useSetup } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import type { PasswordChangeErrorCode } from '../../store/passwordChange';
 import { styles } from './authStyles';
-
-type FormErrors = Partial<Record<'currentPassword' | 'newPassword' | 'form', string>>;
+import { FormError } from './FormError';
+import { useFormRequest } from './useFormRequest';
 
 const PASSWORD_PROPS = {
   icon: 'lock-outline',
@@ -17,31 +17,23 @@ const PASSWORD_PROPS = {
 } as const;
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
-  const { t, formatIssue } = useI18n();
+  const { t } = useI18n();
   const showSnackbar = useSnackbar();
   const changePassword = useSetup((state) => state.changePassword);
   const [currentPassword, setCurrentPassword] = useState('');
   const [newPassword, setNewPassword] = useState('');
-  const [isPending, setIsPending] = useState(false);
-  const [errors, setErrors] = useState<FormErrors>({});
   const newPasswordRef = useRef<TextInput>(null);
 
-  async function submitForm() {
-    if (isPending) return;
-    Keyboard.dismiss();
-    setIsPending(true);
-    setErrors({});
-    const result = await changePassword({ currentPassword, newPassword });
-    setIsPending(false);
-    if (result.ok) {
+  const { isPending, errors, sendRequest } = useFormRequest(
+    (errorCode: PasswordChangeErrorCode) => ({
+      form: t(`phone.auth.passwordChangeErrors.${errorCode}`),
+    }),
+    () => {
       showSnackbar({ message: t('common.accounts.passwordChange.success') });
       if (navigation.isFocused()) navigation.goBack();
-    } else if (result.errorCode === 'invalid_input') {
-      setErrors(mapValues(result.fieldErrors ?? {}, formatIssue));
-    } else {
-      setErrors({ form: t(`phone.auth.passwordChangeErrors.${result.errorCode}`) });
-    }
-  }
+    },
+  );
+  const submitForm = () => sendRequest(() => changePassword({ currentPassword, newPassword }));
 
   return (
     <Screen
@@ -79,9 +71,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           returnKeyType="go"
           onSubmitEditing={() => void submitForm()}
         />
-        {errors.form ? (
-          <Notice tone="error" icon="alert-circle-outline" message={errors.form} />
-        ) : null}
+        <FormError message={errors.form} />
       </View>
     </Screen>
   );

@@ -1,11 +1,12 @@
 import { isUsername } from '@tallywalk/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, EmptyState, Notice, Screen } from '../../components';
+import { AppText, Button, EmptyState, Screen } from '../../components';
 import { useI18n, useSession } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountFields } from './AccountFields';
 import { styles } from './authStyles';
+import { FormError } from './FormError';
 import { useAuthRequest } from './useAuthRequest';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
@@ -52,9 +53,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
           returnKeyType="send"
           onSubmitEditing={submitForm}
         />
-        {errors.form ? (
-          <Notice tone="error" icon="alert-circle-outline" message={errors.form} />
-        ) : null}
+        <FormError message={errors.form} />
       </View>
     </Screen>
   );

@@ -6,7 +6,6 @@ import {
   Button,
   HeroScreen,
   Logo,
-  Notice,
   RetainedWorkNotice,
   Screen,
   TextField,
@@ -18,6 +17,7 @@ import { AccountFields } from './AccountFields';
 import { styles } from './authStyles';
 import { ClientNotice } from './ClientNotice';
 import { DeactivationNotice } from './DeactivationNotice';
+import { FormError } from './FormError';
 import { LinkedServerDialog } from './LinkedServerDialog';
 import { SwitchUserDialog } from './SwitchUserDialog';
 import { useAuthRequest } from './useAuthRequest';
@@ -89,9 +89,7 @@ export function SignInScreen() {
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      {errors.form ? (
-        <Notice tone="error" icon="alert-circle-outline" message={errors.form} />
-      ) : null}
+      <FormError message={errors.form} />
       <View style={styles.buttons}>
         {!isKeyboardVisible && submitButton}
         <Button

@@ -1,9 +1,8 @@
 import { type AreaAverage, formatScore } from '@tallywalk/core';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { AppText, Button, Card, joinDetails } from '../../components';
+import { AppText, Card, joinDetails, ShowMoreButton } from '../../components';
 import { useI18n, useLocationNames } from '../../hooks';
-import { useStyles } from './reportsStyles';
+import { FigureLine } from './FigureLine';
 
 const INITIAL_AREA_COUNT = 3;
 const AREA_PAGE_SIZE = 10;
@@ -19,9 +18,6 @@ export function AreaRankingCard({
 }) {
   const { t } = useI18n();
   const [limit, setLimit] = useState(INITIAL_AREA_COUNT);
-  const showMoreLabel = t('phone.actions.showMore', {
-    count: Math.min(areas.length - limit, AREA_PAGE_SIZE),
-  });
   return (
     <Card>
       <AppText variant="caption">
@@ -32,33 +28,28 @@ export function AreaRankingCard({
       {areas.slice(0, limit).map((area) => (
         <AreaLine key={area.areaId} kind={kind} area={area} />
       ))}
-      {areas.length > limit && (
-        <Button
-          variant="text"
-          label={showMoreLabel}
-          accessibilityLabel={`${showMoreLabel}: ${t(`common.areaRankings.${kind}.title`)}`}
-          onPress={() => setLimit(limit + AREA_PAGE_SIZE)}
-        />
-      )}
+      <ShowMoreButton
+        hiddenCount={areas.length - limit}
+        pageSize={AREA_PAGE_SIZE}
+        listTitle={t(`common.areaRankings.${kind}.title`)}
+        onPress={() => setLimit(limit + AREA_PAGE_SIZE)}
+      />
     </Card>
   );
 }
 
 function AreaLine({ kind, area }: { kind: RankingKind; area: AreaAverage }) {
   const { t } = useI18n();
-  const styles = useStyles();
   const { siteName, areaName } = useLocationNames(area);
   const detail =
     kind === 'lowest'
       ? t('phone.reports.inspectionCount', { count: area.inspectionCount })
       : t('common.areaRankings.skipped.average');
   return (
-    <View accessible style={styles.scoreLine}>
-      <View style={styles.scoreName}>
-        <AppText variant="label">{areaName}</AppText>
-        <AppText variant="caption">{joinDetails(siteName, detail)}</AppText>
-      </View>
-      <AppText variant="heading">{formatScore(area.averageScore ?? 0)}</AppText>
-    </View>
+    <FigureLine
+      name={areaName}
+      detail={joinDetails(siteName, detail)}
+      figure={formatScore(area.averageScore ?? 0)}
+    />
   );
 }

@@ -9,7 +9,15 @@ import {
 import keyBy from 'lodash/keyBy.js';
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Chip, Icon, joinDetails, ListRow, Touchable } from '../../components';
+import {
+  Card,
+  Chip,
+  Icon,
+  joinDetails,
+  ListRow,
+  ShowMoreButton,
+  Touchable,
+} from '../../components';
 import { useI18n, useSetup } from '../../hooks';
 import { useStyles } from './reportsStyles';
 import { ScoreBar, type ScoreBarProps } from './ScoreBar';
@@ -126,10 +134,8 @@ function ExpandButton({
 }
 
 function AreaList({ areas, areaLimit, onChange }: AreaLimitProps & { areas: AreaReport[] }) {
-  const { t } = useI18n();
   const styles = useStyles();
   if (areaLimit === 0) return null;
-  const hiddenAreaCount = areas.length - areaLimit;
   return (
     <>
       <View style={styles.areas}>
@@ -137,13 +143,11 @@ function AreaList({ areas, areaLimit, onChange }: AreaLimitProps & { areas: Area
           <ScoreBar key={area.areaId} metrics={area} nameVariant="body" />
         ))}
       </View>
-      {hiddenAreaCount > 0 && (
-        <Button
-          variant="text"
-          label={t('phone.actions.showMore', { count: Math.min(hiddenAreaCount, AREA_PAGE_SIZE) })}
-          onPress={() => onChange(areaLimit + AREA_PAGE_SIZE)}
-        />
-      )}
+      <ShowMoreButton
+        hiddenCount={areas.length - areaLimit}
+        pageSize={AREA_PAGE_SIZE}
+        onPress={() => onChange(areaLimit + AREA_PAGE_SIZE)}
+      />
     </>
   );
 }

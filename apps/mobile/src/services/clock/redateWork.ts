@@ -1,5 +1,5 @@
 import { HOUR_MS, type WorkOrderBody } from '@tallywalk/core';
-import type { Partition } from '../../database/partition';
+import type { Databases } from '../../database/partition';
 import type { InspectionPayload, SyncItem } from '../../database/syncItem';
 import { calculateDueAt } from '../dueTimes';
 import {
@@ -11,8 +11,6 @@ import {
 
 /** A default due time is calculated when its form opens, at most this long before the save. */
 const MAX_FORM_DURATION_MS = HOUR_MS;
-
-type Databases = Pick<Partition, 'work' | 'cache'>;
 
 function hasDefaultDueAt(databases: Databases, body: WorkOrderBody, recordedMs: number): boolean {
   const getDefaultMs = (startMs: number) => Date.parse(calculateDueAt(databases, body, startMs));

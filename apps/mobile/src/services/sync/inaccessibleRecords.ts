@@ -2,13 +2,11 @@ import { hasSite, isStaff, type UserAccess } from '@tallywalk/core';
 import attempt from 'lodash/attempt.js';
 import isEqual from 'lodash/isEqual.js';
 import { listOrdersOutsideSites } from '../../database/orderIndexes';
+import type { Databases } from '../../database/partition';
 import type { Table } from '../../database/recordStore';
 import type { SyncItem } from '../../database/syncItem';
 import { isLostAssignment } from './lostAssignments';
-import type { SyncContext } from './syncContext';
 import { restoreWorkLocations, saveWorkLocations } from './workLocations';
-
-type Databases = Pick<SyncContext, 'work' | 'cache'>;
 
 /** An item stays while it is unsent, or its user has yet to see that it had no effect. */
 function deleteSentItems({ work, cache }: Databases, user: UserAccess): void {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@tallywalk/core';
+import uniqBy from 'lodash/uniqBy.js';
 import type { SyncFailure, SyncItem } from '../../database/syncItem';
 import { isConnectionFailure } from '../api/syncError';
 
@@ -34,11 +35,7 @@ export function isCountedAttempt(failure: SyncFailure, isServerHealthy: boolean)
 
 /** Returns each record's oldest item. Its later items depend on that one. */
 export function getHeadItems(pendingItems: readonly SyncItem[]): SyncItem[] {
-  const headByEntityId = new Map<string, SyncItem>();
-  for (const item of pendingItems) {
-    if (!headByEntityId.has(item.entityId)) headByEntityId.set(item.entityId, item);
-  }
-  return [...headByEntityId.values()];
+  return uniqBy(pendingItems, 'entityId');
 }
 
 /** A write that a full history refused must not delay the completion of its order. */

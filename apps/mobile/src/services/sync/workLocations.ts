@@ -3,12 +3,10 @@ import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
-import type { SyncContext } from './syncContext';
+import type { Databases } from '../../database/partition';
 
 // Unsent work can name a site that its user has lost. Its site and area then stay in the cache as
 // archived records with a name alone, which screens can show and pickers do not offer.
-
-type Databases = Pick<SyncContext, 'work' | 'cache'>;
 
 function listUnsentLocations({
   work,
