@@ -28,9 +28,10 @@ it('reports what ends today and what was missed, once a day from 07:00, and noth
     { subject: '1 inspection due today', text: expect.stringContaining('1 of 2 so far') },
   ]);
   expect(await receiveEmailsAt('2027-01-24T23:45')).toEqual([]);
-  const [{ subject, text }] = await receiveEmailsAt('2027-01-25T07:00');
+  const [{ subject, text, html }] = await receiveEmailsAt('2027-01-25T07:00');
   expect(subject).toBe('1 inspection missed');
   expect(text).toContain('- Test site · Test schedule: 1\n  18 January to 24 January 2027\n  Ward');
+  expect(html).toContain(`<a href="${scenario.server.url}/console/account"`);
   expect(await receiveEmailsAt('2027-01-26T07:00')).toEqual([]);
 });
 

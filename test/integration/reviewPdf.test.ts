@@ -41,7 +41,7 @@ const COMMON_TABLES = `
     from december, jsonb_array_elements(results) with ordinality as entry (result, position)
     where (result->>'rating')::int < 4
   ), orders as (
-    select site, completed_at, completed_at - created_at as duration, coalesce(completed_at <= due_at, false) as is_on_time,
+    select site, month, completed_at, completed_at - created_at as duration, coalesce(completed_at <= due_at, false) as is_on_time,
       to_char(due_at at time zone 'America/Toronto', 'YYYY-MM') = '2026-12' as is_counted
     from work_orders join history on history.id = inspection_id
   ), visits as (
@@ -63,10 +63,11 @@ const QUERY_BY_FIGURE = {
   coverage: `
     select format('Coverage %s%% %s of %s scheduled', round(avg(made) * 50, 1), sum(made), 2 * count(*)) from visits`,
   'missed inspections': `
-    select format('Of %s scheduled, %s inspections were missed.', 2 * count(*), sum(2 - made)) from visits`,
+    select format('Of %s scheduled inspections, %s were missed.', 2 * count(*), sum(2 - made)) from visits`,
   'the counts of faults': `
-    select format('Faults found %s %s critical %s still open', count(*), count(*) filter (where position = 3),
-      (select count(*) from orders where completed_at is null)) from faults`,
+    select format('Faults found %s %s critical %s still open %s older one open', count(*), count(*) filter (where position = 3),
+      (select count(*) from orders where completed_at is null and month = '2026-12'),
+      (select count(*) from orders where completed_at is null and month < '2026-12')) from faults`,
   'what failed most': `select format('%s %s', label, count(*)) from faults group by label`,
   'work on time': `
     select format('Fixed on time %s%% %s of %s work orders Median %s hours', round(avg(is_on_time::int) * 100, 1),

@@ -16,6 +16,9 @@
 )
 
 #let headings = data.headings
+// An area table up to this size stays on one page.
+#let max-unbroken-row-count = 12
+#let max-unbroken-byte-count = 600
 #let photo-size = (width: 144pt, height: 104pt)
 
 #let render-note(value, ..options) = if value != none {
@@ -178,7 +181,12 @@
   heading(headings.areas)
   for (index, source) in data.areaTables.enumerate() {
     let columns = (1fr, 68pt, 56pt, 62pt, 86pt)
-    block(above: if index == 0 { gap } else { 2 * gap }, render-table(source, columns, padding: 2pt, is-titled: true))
+    let name-byte-count = source.rows.map(row => row.cells.first().len()).sum()
+    block(
+      above: if index == 0 { gap } else { 2 * gap },
+      breakable: source.rows.len() > max-unbroken-row-count or name-byte-count > max-unbroken-byte-count,
+      render-table(source, columns, padding: 2pt, is-titled: true),
+    )
   }
 }
 #heading(headings.method)

@@ -14,20 +14,25 @@ export type PdfRenderer = ReturnType<typeof createPdfRenderer>;
 const MAX_PENDING_COUNT = 50;
 const PROCESS_IDLE_TIMEOUT_MS = 60_000;
 
-export interface PdfDocument extends Pick<TypstTask, 'templateName' | 'files'> {
+export interface PdfDocument<Data = object> extends Pick<TypstTask, 'templateName' | 'files'> {
   /** Gives the language and the paper size. */
   i18n: I18n<'server'>;
   /** The template reads this as `data`. */
-  data: object;
+  data: Data;
 }
 
-interface PdfRequest {
+interface PdfRequest<Data> {
   /** Concurrent requests with one key share a render, so it names all that the content depends on. */
   key: string;
   /** Large PDFs have their own queue, so that they do not delay the others. */
   isLarge: boolean;
   /** Called when the request is first in its queue, so that a waiting one holds no photos. */
-  loadDocument: () => Promise<PdfDocument>;
+  loadDocument: () => Promise<PdfDocument<Data>>;
+}
+
+interface RenderedPdf<Data> {
+  pdf: Buffer;
+  data: Data;
 }
 
 /** A font has no glyph for a control character. */
@@ -50,13 +55,17 @@ function createTypstTask({ templateName, files, i18n, data }: PdfDocument): Typs
 
 /** Each of the two queues renders one PDF at a time. */
 export function createPdfRenderer() {
-  const pendingByKey = new Map<string, Promise<Buffer>>();
+  const pendingByKey = new Map<string, Promise<RenderedPdf<object>>>();
   const smallQueue = { runExclusively: pLimit(1), ...createTypstProcess(PROCESS_IDLE_TIMEOUT_MS) };
   const largeQueue = { runExclusively: pLimit(1), ...createTypstProcess(0) };
   let isClosed = false;
 
-  async function renderPdf({ key, isLarge, loadDocument }: PdfRequest): Promise<Buffer> {
-    let pending = pendingByKey.get(key);
+  async function renderPdf<Data extends object>({
+    key,
+    isLarge,
+    loadDocument,
+  }: PdfRequest<Data>): Promise<RenderedPdf<Data>> {
+    let pending = pendingByKey.get(key) as Promise<RenderedPdf<Data>> | undefined;
     if (pending) return pending;
     if (pendingByKey.size >= MAX_PENDING_COUNT) {
       throw new ApiError(
@@ -66,9 +75,9 @@ export function createPdfRenderer() {
     }
     const { runExclusively, compilePdf } = isLarge ? largeQueue : smallQueue;
     pending = runExclusively(async () => {
-      const task = createTypstTask(await loadDocument());
+      const document = await loadDocument();
       if (isClosed) throw new ApiError('service_unavailable', 'The server is shutting down');
-      return compilePdf(task);
+      return { pdf: await compilePdf(createTypstTask(document)), data: document.data };
     }).finally(() => pendingByKey.delete(key));
     pendingByKey.set(key, pending);
     return pending;

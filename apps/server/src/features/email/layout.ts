@@ -34,6 +34,8 @@ export interface EmailDocument {
   footer: string;
   /** For a site's recipient. It adds the link to their choices, and one-click unsubscribe. */
   preferencesUrl?: string;
+  /** For a user. It adds the link to the page on which they turn the message off. */
+  accountUrl?: string;
 }
 
 // Mail clients drop style sheets and web fonts, so styles are inline and the fonts are the device's.
@@ -96,7 +98,9 @@ function renderBlockHtml(block: EmailBlock): Html {
       return renderTableHtml(
         block.fields.map(
           ([label, value]) =>
-            html`<td width="100" style="${ROW_STYLE};color:${PALETTE.mutedText}">${label}</td>
+            html`<td width="104" style="${ROW_STYLE};padding-right:8px;color:${PALETTE.mutedText}">
+                ${label}
+              </td>
               <td style="${ROW_STYLE}">${value}</td>`,
         ),
       );
@@ -166,13 +170,15 @@ function createUnsubscribeHeaders(preferencesUrl: string) {
 
 /** Renders the text part and the HTML part from one description. The HTML loads nothing. */
 export function renderEmail({ t, language }: ServerI18n, document: EmailDocument): EmailContent {
-  const { to, organisationName, heading, footer, preferencesUrl } = document;
+  const { to, organisationName, heading, footer, preferencesUrl, accountUrl } = document;
   const subject = document.subject.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   const blocks = compact(document.blocks);
   const signature = t('server.emailLayout.signature', { organisationName });
-  const preferencesLabel = t('server.emailLayout.preferences');
-  const preferencesHtml =
-    preferencesUrl !== undefined && html`${renderLinkHtml(preferencesLabel, preferencesUrl)}<br />`;
+  const links = compact([
+    preferencesUrl && { label: t('server.emailLayout.preferences'), url: preferencesUrl },
+    accountUrl && { label: t('server.emailLayout.turnOff'), url: accountUrl },
+  ]);
+  const linksHtml = links.map(({ label, url }) => html`${renderLinkHtml(label, url)}<br />`);
   const { markup } = html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -202,18 +208,14 @@ export function renderEmail({ t, language }: ServerI18n, document: EmailDocument
               <p
                 style="margin:0;padding-top:14px;border-top:1px solid ${PALETTE.border};font-size:13px;color:${PALETTE.mutedText}"
               >
-                ${footer}<br />${preferencesHtml}${signature}
+                ${footer}<br />${linksHtml}${signature}
               </p>
             </td>
           </tr>
         </table>
       </body>
     </html> `;
-  const footerLines = compact([
-    footer,
-    preferencesUrl && `${preferencesLabel}:\n${preferencesUrl}`,
-    signature,
-  ]);
+  const footerLines = [footer, ...links.map(({ label, url }) => `${label}:\n${url}`), signature];
   const text = [heading, ...blocks.map(renderBlockText), `${footerLines.join('\n')}\n`].join(
     '\n\n',
   );

@@ -36,7 +36,7 @@ export async function sendInspectionPdf(
     items,
     ({ label, answerText, reasons, note }) => (label + answerText + reasons + note).length,
   );
-  const pdf = await reply.server.pdfRenderer.renderPdf({
+  const { pdf } = await reply.server.pdfRenderer.renderPdf({
     key: `inspection ${view.orgId} ${view.id} ${i18n.language} ${JSON.stringify([fixes, view.voiding])}`,
     isLarge: characterCount > LARGE_PDF_CHARACTER_COUNT || photoIds.length > LARGE_PDF_PHOTO_COUNT,
     loadDocument: async () => ({

@@ -48,7 +48,7 @@ export async function sendLabelPdf(
   const sheet = LABEL_SHEETS[job.sheet ?? getDefaultLabelSheet(i18n.locale)];
   const title = i18n.t('server.doorLabels.title', { siteName: site.name });
   const usedPositions = Array.from({ length: usedCount % sheet.labelCount }, () => null);
-  const pdf = await reply.server.pdfRenderer.renderPdf({
+  const { pdf } = await reply.server.pdfRenderer.renderPdf({
     key: `labels ${i18n.language} ${hash('sha256', JSON.stringify(job))}`,
     isLarge: areas.length > LARGE_PDF_LABEL_COUNT,
     loadDocument: async () => ({

@@ -1,28 +1,13 @@
-import { sumTotals, type DateRange } from '@tallywalk/core';
-import { sql } from 'drizzle-orm';
-import { createRecipientScope } from '../../access/accessScope';
-import type { Queryable } from '../../db/database';
 import { createReaderI18n } from '../../i18n';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';
 import { findRecipientLocale } from '../email/recipientLocale';
-import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { createRecipientLinks } from '../inspections/recipientLinks';
-import { TOTALS } from '../reports/reportQueries';
 import { renderReviewPdf } from '../review/reviewPdf';
 import { getOrganisation } from '../setup/setupQueries';
-import { buildSiteList, buildTotalsBanner, formatLocation, type SiteTotals } from './figureBlocks';
 import { listReviewedSites } from './reviewQueue';
 
-async function loadSiteTotals(db: Queryable, scope: ReportScope, range: DateRange) {
-  const { rows } = await db.execute<SiteTotals>(sql`
-    select sites.name, ${TOTALS}
-    from inspections join sites on (sites.org_id, sites.id) = (inspections.org_id, site_id)
-    where ${matchInspections(scope, range)}
-    group by sites.org_id, sites.id`);
-  return rows;
-}
-
+/** Repeats the summary and the figures of the attached PDF's first page. */
 export const renderReviewEmail: EmailRenderer = async (context, delivery) => {
   const { db } = context;
   const { orgId, recipientEmail, reviewRange } = delivery;
@@ -30,32 +15,39 @@ export const renderReviewEmail: EmailRenderer = async (context, delivery) => {
   if (!reviewRange || sites.length === 0) return 'unsubscribed';
 
   const organisation = await getOrganisation(db, orgId);
-  const { name: organisationName, timeZone } = organisation;
+  const organisationName = organisation.name;
   const readerLocale = await findRecipientLocale(db, delivery);
   const i18n = createReaderI18n(organisation, { readerLocale });
   const { t } = i18n;
   const siteIds = sites.map(({ id }) => id);
-  const scope = { ...createRecipientScope(orgId), hasAllSites: false, siteIds, timeZone };
-  const siteTotals = await loadSiteTotals(db, scope, reviewRange);
-  const { fileName, pdf } = await renderReviewPdf(context, {
+  const { fileName, pdf, document } = await renderReviewPdf(context, {
     orgId,
     siteIds,
     range: reviewRange,
     i18n,
   });
   const { preferencesUrl } = await createRecipientLinks(context, delivery);
-  const location = formatLocation(i18n, sites);
-  const period = i18n.formatPeriod(reviewRange);
+  const subject = t('server.reviewEmail.subject', {
+    location: document.scopeName,
+    period: i18n.formatPeriod(reviewRange),
+  });
   const content = renderEmail(i18n, {
     to: recipientEmail,
-    subject: t('server.reviewEmail.subject', { location, period }),
+    subject,
     organisationName,
-    heading: t('server.reviewEmail.heading', { period }),
+    heading: document.scopeName,
     blocks: [
-      siteTotals.length > 0
-        ? buildTotalsBanner(i18n, sumTotals(siteTotals), location)
-        : { type: 'paragraph', text: t('server.reviewEmail.noInspections') },
-      ...(sites.length > 1 ? buildSiteList(i18n, siteTotals) : []),
+      { type: 'banner', tone: 'primary', title: document.overline, text: document.summary },
+      {
+        type: 'list',
+        title: t('server.reviewEmail.figures'),
+        valueColour: 'text',
+        items: document.tiles.map(({ label, value, captions }) => ({
+          label,
+          value,
+          text: captions.join(' · '),
+        })),
+      },
       { type: 'paragraph', text: t('server.reviewEmail.attachment') },
     ],
     footer: t('server.reviewEmail.footer', { organisationName }),

@@ -24,7 +24,7 @@ import {
   formatLocation,
   LISTED_ROW_COUNT,
   type SiteTotals,
-} from './figureBlocks';
+} from './summaryBlocks';
 import { listSummaryRows, type SummaryRow } from './summaryQueries';
 
 const LISTED_LABEL_COUNT = 3;

@@ -1,4 +1,5 @@
 import {
+  getDayStartMs,
   getFixStatus,
   type DateRange,
   type FixStatus,
@@ -37,10 +38,13 @@ export interface FaultList {
   faults: Fault[];
   /** Includes those past the list's limit. */
   totalCount: number;
+  /** The part of `totalCount` that was first found before the review's range. */
+  earlierCount: number;
 }
 
 type FaultRow = Omit<Fault, 'fix'> & {
   totalCount: number;
+  earlierCount: number;
   orders: Parameters<typeof getFixStatus>[0] | null;
 };
 
@@ -106,18 +110,22 @@ interface FaultSelection {
 async function listFaults(
   db: Queryable,
   scope: ReportScope,
+  range: DateRange,
   { filter, condition, distinctColumns, limit, isNewestFirst }: FaultSelection,
 ): Promise<FaultList> {
   const order = sql`is_critical desc, found_at ${isNewestFirst ? sql`desc` : sql`asc`}, inspection_id, item_id`;
+  const startsAt = new Date(getDayStartMs(range.from, scope.timeZone)).toISOString();
   const { rows } = await db.execute<FaultRow>(sql`
-    select total_count as "totalCount", site_id as "siteId", listed.area_id as "areaId",
+    select total_count as "totalCount", earlier_count as "earlierCount",
+      site_id as "siteId", listed.area_id as "areaId",
       to_json(found_at) as "foundAt", is_critical as "isCritical", orders,
       item_id <> all(failing_item_ids) as "isUnanswered", item->>'label' as label, item->>'unit' as unit,
       jsonb_path_query_array(failure_reasons, '$[*] ? (@.itemId == $id).reason', variables) as reasons,
       jsonb_path_query_first(result, '$.value ? (@.type() == "number")') as reading,
       result->>'note' as note, result->'photoIds'->>0 as "photoId"
     from (
-      select *, (count(*) over ())::int as total_count
+      select *, (count(*) over ())::int as total_count,
+        (count(*) filter (where found_at < ${startsAt}) over ())::int as earlier_count
       from (
         select distinct on (${distinctColumns}) * from (${selectFaults(scope, filter)}) as faults
         where ${condition} order by ${distinctColumns}, found_at, inspection_id
@@ -131,11 +139,12 @@ async function listFaults(
     cross join jsonb_path_query_first(results, '$[*] ? (@.itemId == $id)', variables) as result
     order by ${order}`);
   return {
-    faults: rows.map(({ totalCount, orders, ...fault }) => ({
+    faults: rows.map(({ totalCount, earlierCount, orders, ...fault }) => ({
       ...fault,
       fix: getFixStatus(orders ?? []),
     })),
     totalCount: rows[0]?.totalCount ?? 0,
+    earlierCount: rows[0]?.earlierCount ?? 0,
   };
 }
 
@@ -143,19 +152,19 @@ async function listFaults(
 export async function loadFaults(db: Queryable, scope: ReportScope, range: DateRange) {
   return {
     ...(await countFaults(db, scope, range)),
-    critical: await listFaults(db, scope, {
+    critical: await listFaults(db, scope, range, {
       filter: range,
       condition: sql`is_critical`,
       distinctColumns: sql`inspection_id, item_id`,
       limit: MAX_LISTED_FAULT_COUNT,
     }),
-    open: await listFaults(db, scope, {
+    open: await listFaults(db, scope, range, {
       filter: { to: range.to },
       condition: sql`is_open`,
       distinctColumns: sql`area_id, item_id`,
       limit: MAX_LISTED_FAULT_COUNT,
     }),
-    pictured: await listFaults(db, scope, {
+    pictured: await listFaults(db, scope, range, {
       filter: range,
       condition: sql`has_proof and not is_open`,
       distinctColumns: sql`order_key`,

@@ -32,7 +32,12 @@ function getSubject({ t }: ServerI18n, { report, siteById }: ReviewData) {
     site && !otherSite ? site.name : t('server.review.sites', { count: sites.length });
   const [clientName, ...otherClientNames] = uniq(sites.map((entry) => entry.clientName));
   const name = clientName && otherClientNames.length === 0 ? clientName : sitesText;
-  return { name, sitesText: name === sitesText ? null : sitesText };
+  return {
+    name,
+    sitesText: name === sitesText ? null : sitesText,
+    /** Distinguishes the reviews of one client's sites in a file name or an e-mail's subject. */
+    scopeName: otherSite ? name : sitesText,
+  };
 }
 
 function describePreviousScore(
@@ -50,6 +55,7 @@ function createTiles(i18n: ServerI18n, data: ReviewData) {
   const { t, formatNumber, formatDuration } = i18n;
   const { report, coverage, faults, onTime } = data;
   const { madeCount, scheduledCount } = countEndedPeriods(coverage);
+  const { open } = faults;
   const orderCount = onTime.onTimeCount + onTime.lateCount;
   const medianMinutes = onTime.medianMinutesToComplete;
   return [
@@ -77,10 +83,11 @@ function createTiles(i18n: ServerI18n, data: ReviewData) {
     {
       label: t('server.review.tiles.faults'),
       value: formatNumber(faults.faultCount),
-      captions: [
+      captions: compact([
         t('server.review.tiles.critical', { count: faults.criticalCount }),
-        t('server.review.tiles.open', { count: faults.open.totalCount }),
-      ],
+        t('server.review.tiles.open', { count: open.totalCount - open.earlierCount }),
+        open.earlierCount > 0 && t('server.review.tiles.earlier', { count: open.earlierCount }),
+      ]),
     },
     {
       label: t('server.review.tiles.onTime'),
@@ -144,7 +151,7 @@ export function createReviewDocument(i18n: ServerI18n, data: ReviewData) {
   const { t, formatNumber } = i18n;
   const { range, report, faults, failingItems } = data;
   const organisationName = data.organisation.name;
-  const { name, sitesText } = getSubject(i18n, data);
+  const { name, sitesText, scopeName } = getSubject(i18n, data);
   const period = i18n.formatPeriod(range);
   const kind =
     countWholeMonths(range) === 1 ? t('server.review.monthlyTitle') : t('server.review.title');
@@ -153,6 +160,7 @@ export function createReviewDocument(i18n: ServerI18n, data: ReviewData) {
   const siteCount = report.sites.length;
   return {
     name,
+    scopeName,
     organisationName,
     title: [kind, name, period].join(' · '),
     overline: [kind, period].join(' · '),

@@ -1,6 +1,5 @@
 import { truncateText, type DateRange } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
-import uniq from 'lodash/uniq.js';
 import { createRecipientScope } from '../../access/accessScope';
 import { matchRecords } from '../../access/scopeConditions';
 import type { AppContext } from '../../context';
@@ -8,14 +7,13 @@ import { areas } from '../../db/schema';
 import { cleanFileName } from '../../http/downloads';
 import type { ServerI18n } from '../../i18n';
 import { loadPdfPhotos } from '../exports/pdfPhotos';
-import { listSites } from '../setup/setupQueries';
 import { findLogo } from './logoQueries';
 import { loadReviewData } from './reviewData';
 import { createReviewDocument } from './reviewDocument';
 
 /** Past this count, a review takes more than about a second. */
 const LARGE_REVIEW_AREA_COUNT = 300;
-const MAX_FILE_NAME_PART_LENGTH = 40;
+const MAX_FILE_NAME_PART_LENGTH = 70;
 
 interface ReviewRequest {
   orgId: string;
@@ -29,7 +27,7 @@ interface ReviewRequest {
 export async function renderReviewPdf(
   context: Pick<AppContext, 'db' | 'clock' | 'pdfRenderer'>,
   { orgId, siteIds, range, i18n }: ReviewRequest,
-): Promise<{ fileName: string; pdf: Buffer }> {
+) {
   const { db } = context;
   const scope = {
     ...createRecipientScope(orgId),
@@ -53,21 +51,14 @@ export async function renderReviewPdf(
     };
   }
 
-  const pdf = await context.pdfRenderer.renderPdf({
+  const { pdf, data: document } = await context.pdfRenderer.renderPdf({
     key: ['review', orgId, range.from, range.to, i18n.language, ...siteIds.toSorted()].join(' '),
     isLarge: (await db.$count(areas, matchRecords(areas, scope))) > LARGE_REVIEW_AREA_COUNT,
     loadDocument,
   });
-  const sites = await listSites(db, scope);
-  const [name, ...otherNames] = uniq(
-    sites.map((site) => (sites.length > 1 ? site.clientName : site.name)),
-  );
   const fileName = i18n.t('server.review.fileName', {
-    name:
-      name && otherNames.length === 0
-        ? truncateText(name, MAX_FILE_NAME_PART_LENGTH)
-        : i18n.t('server.review.sites', { count: sites.length }),
+    name: truncateText(document.scopeName, MAX_FILE_NAME_PART_LENGTH),
     period: i18n.formatPeriod(range),
   });
-  return { fileName: cleanFileName(fileName), pdf };
+  return { fileName: cleanFileName(fileName), pdf, document };
 }

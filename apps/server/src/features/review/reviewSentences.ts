@@ -54,15 +54,17 @@ export function describeOmissions(i18n: ServerI18n, data: ReviewData): string {
   const { t } = i18n;
   const { report, coverage, faults, voidedCount } = data;
   const [skippedArea] = report.skippedAreas;
+  const uninspectedCount = report.areaCount - report.inspectedAreaCount;
   const describeCount = (
     name: 'areas' | 'voided' | 'excused' | 'due' | 'withoutOrder',
     count: number,
   ) => count > 0 && t(`server.review.omissions.${name}`, { count });
   return compact([
     data.range.to >= data.today && t('server.review.omissions.running'),
-    describeCount('areas', report.areaCount - report.inspectedAreaCount),
+    describeCount('areas', uninspectedCount),
     skippedArea &&
       t('server.review.omissions.skippedArea', {
+        count: Math.max(uninspectedCount, 1),
         location: formatLocation(data, skippedArea.areaId),
         score: formatAverage(skippedArea.averageScore),
       }),

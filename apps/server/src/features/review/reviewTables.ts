@@ -16,6 +16,7 @@ import {
 import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
 import type { ServerI18n } from '../../i18n';
 import type { Fault, FaultList } from './faultQueries';
 import type { ReviewData } from './reviewData';
@@ -41,7 +42,10 @@ interface ReviewTable {
   footnote?: string;
 }
 
-/** Lowest average first. It has no column for a figure that no site has. */
+/**
+ * Sites with misses and no inspection are first, so that the first page shows them, then the lowest
+ * averages. It has no column for a figure that no site has.
+ */
 export function createSiteTable(
   { t, formatNumber }: ServerI18n,
   { report, coverage, onTime }: ReviewData,
@@ -54,6 +58,8 @@ export function createSiteTable(
     total > 0
       ? t('server.review.ratio', { part: formatNumber(part), total: formatNumber(total) })
       : NO_VALUE;
+  const isSkipped = ({ siteId, inspectionCount }: SiteReport) =>
+    inspectionCount === 0 && (coverageBySiteId[siteId]?.missedCount ?? 0) > 0;
   return {
     headers: compact([
       t('server.review.columns.site'),
@@ -63,7 +69,7 @@ export function createSiteTable(
       hasCoverage && t('server.review.tiles.coverage'),
       hasOrders && t('server.review.tiles.onTime'),
     ]),
-    rows: report.sites.map((site) => {
+    rows: sortBy(report.sites, (site) => !isSkipped(site)).map((site) => {
       const change = calculateChange(site.averageScore, site.previousAverageScore);
       const { onTimeCount = 0, lateCount = 0 } = onTimeBySiteId[site.siteId] ?? {};
       return {

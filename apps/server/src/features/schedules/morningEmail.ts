@@ -121,6 +121,7 @@ export const renderMorningEmail: EmailRenderer = async ({ db, clock, settings },
         url: `${settings.publicUrl}/console/coverage`,
       },
     ],
-    footer: t('server.morningEmail.footer', { url: `${settings.publicUrl}/console/account` }),
+    footer: t('server.morningEmail.footer'),
+    accountUrl: `${settings.publicUrl}/console/account`,
   });
 };

@@ -15,5 +15,5 @@ export const morningEmail = {
   omitted_other: 'The Coverage page has {{count, number}} more.',
   lateSync: 'An inspection that is still on a phone counts as soon as that phone syncs.',
   open: 'Open Coverage',
-  footer: 'You get this e-mail because you supervise these sites. Turn it off at {{url}}',
+  footer: 'You get this e-mail because you supervise these sites.',
 } as const;

@@ -1,7 +1,6 @@
 export const reviewEmail = {
   subject: 'Monthly review for {{location}}: {{period}}',
-  heading: 'Monthly review, {{period}}',
-  noInspections: 'No inspections were recorded in this period.',
+  figures: 'The month in figures',
   attachment:
     'The attached PDF shows what was inspected, what was found and how fast it was fixed.',
   footer:

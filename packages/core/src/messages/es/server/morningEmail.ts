@@ -18,5 +18,5 @@ export const morningEmail: Translation<typeof english.morningEmail> = {
   omitted_other: 'La página Cobertura tiene {{count, number}} más.',
   lateSync: 'Una inspección que sigue en un teléfono cuenta en cuanto ese teléfono se sincroniza.',
   open: 'Abrir Cobertura',
-  footer: 'Recibe este correo porque supervisa estos sitios. Desactívelo en {{url}}',
+  footer: 'Recibe este correo porque supervisa estos sitios.',
 };

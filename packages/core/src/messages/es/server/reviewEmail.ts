@@ -3,8 +3,7 @@ import type * as english from '../../en/server/reviewEmail';
 
 export const reviewEmail: Translation<typeof english.reviewEmail> = {
   subject: 'Revisión mensual de {{location}}: {{period}}',
-  heading: 'Revisión mensual, {{period}}',
-  noInspections: 'No se registraron inspecciones en este período.',
+  figures: 'El mes en cifras',
   attachment:
     'El PDF adjunto muestra qué se inspeccionó, qué se encontró y en cuánto tiempo se resolvió.',
   footer:
