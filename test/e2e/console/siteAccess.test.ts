@@ -67,7 +67,8 @@ test('shows a client the reports, inspections and downloads of their sites, and 
   await expect(getSelect(page, 'Inspector')).toBeHidden();
   await expectNoStaffText();
   await page.getByRole('button', { name: /^Export/ }).click();
-  expect(String(await downloadFile(page.getByRole('menuitem').first()))).toContain('Town Hall');
+  const csvItem = page.getByRole('menuitem', { name: 'CSV: a row per inspection' });
+  expect(String(await downloadFile(csvItem))).toContain('Town Hall');
 
   await clickLink(getBodyRows(page, 'Inspections').first(), 'Lobby');
   const pdf = await downloadFile(page.getByRole('button', { name: /PDF/ }));
