@@ -4,12 +4,14 @@ import { request as createRequest } from 'node:http';
 import countBy from 'lodash/countBy.js';
 import times from 'lodash/times.js';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { MAX_CONCURRENT_WRITE_COUNT } from '../../apps/server/src/db/writeQueue';
 import { PASSWORD_QUEUE_CAPACITY } from '../../apps/server/src/features/auth/passwordQueue';
 import { PUBLIC_BODY_BYTE_COUNT } from '../../apps/server/src/http/bodyLimits';
 import {
   MAX_CONCURRENT_REQUEST_COUNT,
   MAX_WAITING_REQUEST_COUNT,
 } from '../../apps/server/src/http/requestLimit';
+import { waitForBlockedQueries } from '../support/databaseFaults';
 import { expectError } from '../support/expectError';
 import { createTestOrganisation } from '../support/factories';
 import { uploadPhoto } from '../support/testImages';
@@ -129,4 +131,22 @@ it("refuses a user's requests past their queue, serves others, and recovers when
       timeout: 10_000,
     })
     .toBe(200);
+});
+
+it("leaves connections to others while one organisation's work order writes wait", async () => {
+  const { id, supervisor: user, createWorkOrderBody } = await createTestOrganisation(server);
+  const lockHolder = await server.db.$client.connect();
+  await lockHolder.query('begin');
+  await lockHolder.query('select from change_counters where org_id = $1 for update', [id]);
+
+  const replies = times(MAX_CONCURRENT_REQUEST_COUNT, () =>
+    server.request('PUT', `/workorders/${randomUUID()}`, { user, body: createWorkOrderBody() }),
+  );
+  try {
+    await waitForBlockedQueries(server.db, MAX_CONCURRENT_WRITE_COUNT);
+    await uploadPhoto(server, organisation.inspector);
+  } finally {
+    lockHolder.release(true);
+  }
+  expect(countBy(await Promise.all(replies), 'status')).toEqual({ 200: replies.length });
 });

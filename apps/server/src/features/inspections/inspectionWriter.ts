@@ -8,23 +8,18 @@ import {
   type InspectionBody,
   type InspectionPutBody,
 } from '@tallywalk/core';
-import memoize from 'lodash/memoize.js';
-import pick from 'lodash/pick.js';
-import pLimit from 'p-limit';
 import { createOrganisationScope } from '../../access/accessScope';
 import { loadUploadScope } from '../../access/siteRevocations';
 import { getTimestamp } from '../../clock';
 import type { DatabaseContext } from '../../context';
 import { emitAfterCommit } from '../../db/commitEvents';
+import { createWriteQueue } from '../../db/writeQueue';
 import type { AuthenticatedUser } from '../auth/authenticator';
 import { assertPhotosAttachable } from '../photos/photoAccess';
 import { prepareInsertStatement } from './insertStatement';
 import { getInspection, toInspection } from './inspectionQueries';
 import { recoverTemplateVersion } from './lostTemplateVersions';
 import { createTemplateVersionCache } from './templateVersionCache';
-
-// An organisation's commits are serial. Further writes would only hold connections while they wait.
-const MAX_CONCURRENT_WRITES_PER_ORGANISATION = 3;
 
 function assertIsResend(stored: Inspection, user: AuthenticatedUser, body: InspectionBody): void {
   if (stored.inspectorId !== user.id) {
@@ -47,9 +42,7 @@ function listPendingRecipients(emails: string[]): Inspection['recipients'] {
 export function createInspectionWriter({ db, clock }: DatabaseContext) {
   const getTemplateVersion = createTemplateVersionCache(db);
   const insertInspection = prepareInsertStatement(db);
-  const getWriteLimiter = memoize((_orgId: string) =>
-    pLimit(MAX_CONCURRENT_WRITES_PER_ORGANISATION),
-  );
+  const runWrite = createWriteQueue();
 
   return async function storeInspection(
     user: AuthenticatedUser,
@@ -76,15 +69,23 @@ export function createInspectionWriter({ db, clock }: DatabaseContext) {
       !isInternal && submittedAt > (user.inspectionRightEndedAt ?? submittedAt);
     const notifiesAdmins = isScoreWithheld || (!isInternal && !user.active);
     const row = {
-      id,
-      ...body,
       orgId: user.orgId,
+      id,
+      siteId: body.siteId,
+      areaId: body.areaId,
+      templateId: body.templateId,
+      templateVersion: body.templateVersion,
+      results: body.results,
       inspectorId: user.id,
       startedAt: clampTimestamp(body.startedAt, receivedAt),
       submittedAt,
       receivedAt,
-      ...pick(evaluation, 'scoreTenths', 'passed', 'answeredCount', 'isPartial'),
-      ...pick(evaluation, 'failingItemIds', 'failedCriticalItemIds'),
+      scoreTenths: evaluation.scoreTenths,
+      passed: evaluation.passed,
+      answeredCount: evaluation.answeredCount,
+      isPartial: evaluation.isPartial,
+      failingItemIds: evaluation.failingItemIds,
+      failedCriticalItemIds: evaluation.failedCriticalItemIds,
       failureReasons: evaluation.outcomes.flatMap(({ itemId, reasons }) =>
         reasons.map((reason) => ({ itemId, reason })),
       ),
@@ -96,7 +97,7 @@ export function createInspectionWriter({ db, clock }: DatabaseContext) {
       voidReason: null,
       notifiesAdmins,
     };
-    const [outcome] = await getWriteLimiter(user.orgId)(insertInspection, row);
+    const [outcome] = await runWrite(user.orgId, () => insertInspection(row));
     if (!outcome) rejectLocation(body);
     if (!outcome.isInserted) {
       const stored = await getInspection(db, createOrganisationScope(user.orgId), id);
@@ -107,6 +108,6 @@ export function createInspectionWriter({ db, clock }: DatabaseContext) {
     const recipients = listPendingRecipients(outcome.recipientEmails);
     const summaryRecipients = listPendingRecipients(outcome.summaryEmails);
     if (outcome.queuedCount > 0) emitAfterCommit(db, 'emailQueued');
-    return toInspection({ recipients, summaryRecipients, ...row, ...template });
+    return toInspection(Object.assign(row, template, { recipients, summaryRecipients }));
   };
 }

@@ -16,6 +16,7 @@ import {
 import omitBy from 'lodash/omitBy.js';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
+import { createWriteQueue } from '../../db/writeQueue';
 import { getInspection } from '../inspections/inspectionQueries';
 import { listItemFixes } from './itemFixes';
 import { markWorkOrderSeen } from './markSeen';
@@ -34,6 +35,8 @@ function addWriteId(body: WorkOrderPutBody): WorkOrderPutBody {
 }
 
 export function registerWorkOrderRoutes(app: App, context: AppContext): void {
+  const runWrite = createWriteQueue();
+
   app.put(
     '/workorders/:id',
     {
@@ -50,7 +53,7 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
     },
     async ({ user, params: { id }, body }) => {
       const write = { workOrderId: id, sender: user, body: addWriteId(body) };
-      const { workOrder, isNewAtRevokedSite } = await saveWorkOrder(context, write);
+      const { workOrder, isNewAtRevokedSite } = await runWrite(user.orgId, () => saveWorkOrder(context, write));
       if (!user.active || isNewAtRevokedSite || !canReadWorkOrder(user, workOrder)) return { id };
       await addDerivedFields(context.db, user, [workOrder]);
       return workOrder;
