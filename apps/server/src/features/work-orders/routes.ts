@@ -53,7 +53,9 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
     },
     async ({ user, params: { id }, body }) => {
       const write = { workOrderId: id, sender: user, body: addWriteId(body) };
-      const { workOrder, isNewAtRevokedSite } = await runWrite(user.orgId, () => saveWorkOrder(context, write));
+      const { workOrder, isNewAtRevokedSite } = await runWrite(user.orgId, () =>
+        saveWorkOrder(context, write),
+      );
       if (!user.active || isNewAtRevokedSite || !canReadWorkOrder(user, workOrder)) return { id };
       await addDerivedFields(context.db, user, [workOrder]);
       return workOrder;
