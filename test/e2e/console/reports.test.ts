@@ -92,6 +92,13 @@ test('shows which site is declining, why, and the records behind each metric', a
   await chart.click();
   await expect(getBodyRows(page, 'Inspections')).toHaveText([/60\.0/]);
   await page.goBack();
+  await page.mouse.move(0, 0);
+  await chart.focus();
+  await page.keyboard.press('ArrowRight');
+  await expect(page.getByRole('status').getByText('2 inspections, 100.0% passed')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(getBodyRows(page, 'Inspections')).toHaveText([/100\.0/, /80\.0/]);
+  await page.goBack();
   await page.getByRole('button', { name: 'Show as table' }).click();
   await expect(getBodyRows(page, 'Average score by day')).toHaveText([/290\.0/, /160\.0/]);
 });

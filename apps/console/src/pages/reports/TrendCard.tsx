@@ -1,19 +1,15 @@
 import { Box } from '@mantine/core';
 import { type DateRange, formatScore, type ReportOverview } from '@tallywalk/core';
-import { lazy, Suspense } from 'react';
 import { useNavigate } from 'react-router';
 import { ChartTableToggle } from '../../components/ChartTableToggle';
 import { type Column, RowLink } from '../../components/DataTable';
-import { LoadingState } from '../../components/LoadingState';
 import { PagedTable } from '../../components/PagedTable';
 import { SectionCard } from '../../components/SectionCard';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useI18n } from '../../hooks/useI18n';
 import { formatAverage, formatPassRate } from './metricFormatting';
-
-// The chart library is the largest dependency, so the metrics do not wait for it.
-const TrendChart = lazy(() => import('./TrendChart'));
+import { TrendChart } from './TrendChart';
 
 interface TrendCardProps {
   report: ReportOverview;
@@ -76,13 +72,11 @@ export function TrendCard({ report, range, filters }: TrendCardProps) {
         />
       ) : (
         <Box pos="relative" flex={1} mih="14rem">
-          <Suspense fallback={<LoadingState />}>
             <TrendChart
               report={report}
               range={range}
               onSelectDay={(date) => void navigate(getDayUrl(date))}
             />
-          </Suspense>
         </Box>
       )}
     </SectionCard>
