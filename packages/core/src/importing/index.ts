@@ -1,6 +1,7 @@
 export * from './areas/planAreaImport';
 export * from './areas/similarSites';
 export * from './plans';
+export * from './sheets/corrections';
 export * from './sheets/delimitedText';
 export * from './sheets/headings';
 export * from './sheets/importFields';

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 /** Folds letter case, white space and apostrophes. Accents and leading zeros stay significant. */
 export function getMatchKey(text: string): string {
   return text.replace(/\s+/g, ' ').replace(/[‘’]/g, "'").trim().normalize().toUpperCase();
@@ -25,5 +27,6 @@ export function createSpellingResolver(knownNames: readonly (string | null)[]) {
     return spelling;
   }
   for (const name of new Set(knownNames)) if (name) resolveSpelling(name);
-  return resolveSpelling;
+  // An import resolves the same few names for each of its rows.
+  return memoize(resolveSpelling);
 }

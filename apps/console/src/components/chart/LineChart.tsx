@@ -25,7 +25,12 @@ export function LineChart<Point extends { x: number; y: number }>(props: LineCha
   const { points, xAxis, yAxis, referenceLines } = props;
   const gradientId = useId();
   const { ref, width, height } = useElementSize();
-  const { gridLeft, top, bottom, xScale, yScale, xTicks } = createChartLayout(width, height, xAxis, yAxis);
+  const { gridLeft, top, bottom, xScale, yScale, xTicks } = createChartLayout(
+    width,
+    height,
+    xAxis,
+    yAxis,
+  );
   const getX = (point: Point) => xScale(point.x);
   const getY = (point: Point) => yScale(point.y);
   const { activePoint, eventHandlers } = useActivePoint(points, getX, props.onSelect);
@@ -33,7 +38,13 @@ export function LineChart<Point extends { x: number; y: number }>(props: LineCha
 
   function renderMarker(point: Point, index: number) {
     const marker = props.renderMarker(point);
-    return marker && <g key={index} transform={`translate(${getX(point)} ${getY(point)})`}>{marker}</g>;
+    return (
+      marker && (
+        <g key={index} transform={`translate(${getX(point)} ${getY(point)})`}>
+          {marker}
+        </g>
+      )
+    );
   }
 
   return (
@@ -50,16 +61,22 @@ export function LineChart<Point extends { x: number; y: number }>(props: LineCha
           {yAxis.ticks.map(({ value, label }) => (
             <g key={value} transform={`translate(${gridLeft} ${yScale(value)})`}>
               <line x2={width - gridLeft} stroke={PALETTE.border} shapeRendering="crispEdges" />
-              <text x={-LABEL_GAP} textAnchor="end" dominantBaseline="central">{label}</text>
+              <text x={-LABEL_GAP} textAnchor="end" dominantBaseline="central">
+                {label}
+              </text>
             </g>
           ))}
           {xTicks.map(({ value, label }) => (
-            <text key={value} x={xScale(value)} y={height - LABEL_GAP} textAnchor="middle">{label}</text>
+            <text key={value} x={xScale(value)} y={height - LABEL_GAP} textAnchor="middle">
+              {label}
+            </text>
           ))}
           {referenceLines.map(({ y, colour, label }, index) => (
             <g key={index} transform={`translate(${gridLeft} ${yScale(y)})`}>
               <line x2={width - gridLeft} stroke={colour} strokeDasharray="5 5" />
-              <text x={LABEL_GAP} y={-6} fill={colour}>{label}</text>
+              <text x={LABEL_GAP} y={-6} fill={colour}>
+                {label}
+              </text>
             </g>
           ))}
           <linearGradient id={gradientId} x2="0" y2="1">
@@ -67,14 +84,33 @@ export function LineChart<Point extends { x: number; y: number }>(props: LineCha
             <stop offset="1" stopColor={PALETTE.primary} stopOpacity={0} />
           </linearGradient>
           {props.isFilled && (
-            <AreaClosed data={points} x={getX} y={getY} yScale={yScale} fill={`url(#${gradientId})`} />
+            <AreaClosed
+              data={points}
+              x={getX}
+              y={getY}
+              yScale={yScale}
+              fill={`url(#${gradientId})`}
+            />
           )}
-          <LinePath data={points} x={getX} y={getY} stroke={PALETTE.primary} strokeWidth={2.5} strokeLinejoin="round" />
+          <LinePath
+            data={points}
+            x={getX}
+            y={getY}
+            stroke={PALETTE.primary}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
           {points.map(renderMarker)}
           {activePoint && (
             <g transform={`translate(${activeX})`} data-print="hidden">
               <line y1={top} y2={bottom} stroke={PALETTE.controlBorder} />
-              <circle cy={getY(activePoint)} r={6} fill={PALETTE.primary} stroke="white" strokeWidth={2} />
+              <circle
+                cy={getY(activePoint)}
+                r={6}
+                fill={PALETTE.primary}
+                stroke="white"
+                strokeWidth={2}
+              />
             </g>
           )}
         </svg>

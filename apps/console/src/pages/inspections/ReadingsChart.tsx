@@ -66,7 +66,10 @@ export default function ReadingsChart({ series }: { series: ReadingSeries }) {
         domain: [getTickMs(0), getTickMs(dayCount)],
         ticks: getDayTicks(dayCount).map((dayIndex) => ({
           value: getTickMs(dayIndex),
-          label: formatShortDate(addDays(firstDate, dayIndex), dayCount > 300 ? lastDate : undefined),
+          label: formatShortDate(
+            addDays(firstDate, dayIndex),
+            dayCount > 300 ? lastDate : undefined,
+          ),
         })),
       }}
       yAxis={{

@@ -72,11 +72,11 @@ export function TrendCard({ report, range, filters }: TrendCardProps) {
         />
       ) : (
         <Box pos="relative" flex={1} mih="14rem">
-            <TrendChart
-              report={report}
-              range={range}
-              onSelectDay={(date) => void navigate(getDayUrl(date))}
-            />
+          <TrendChart
+            report={report}
+            range={range}
+            onSelectDay={(date) => void navigate(getDayUrl(date))}
+          />
         </Box>
       )}
     </SectionCard>

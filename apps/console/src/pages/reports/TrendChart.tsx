@@ -1,5 +1,11 @@
 import { Text } from '@mantine/core';
-import { addDays, type DateRange, getDayDifference, PALETTE, type ReportOverview } from '@tallywalk/core';
+import {
+  addDays,
+  type DateRange,
+  getDayDifference,
+  PALETTE,
+  type ReportOverview,
+} from '@tallywalk/core';
 import min from 'lodash/min.js';
 import { LineChart } from '../../components/chart/LineChart';
 import { useI18n } from '../../hooks/useI18n';
@@ -53,14 +59,19 @@ export function TrendChart({ report, range, onSelectDay }: TrendChartProps) {
         domain: [0, lastDayIndex],
         ticks: getDayTicks(lastDayIndex + 1).map((value) => ({
           value,
-          label: formatShortDate(addDays(range.from, value), lastDayIndex > 300 ? range.to : undefined),
+          label: formatShortDate(
+            addDays(range.from, value),
+            lastDayIndex > 300 ? range.to : undefined,
+          ),
         })),
       }}
       yAxis={{
         domain: [scoreTicks[0] ?? 0, 100],
         ticks: scoreTicks.map((value) => ({ value, label: String(value) })),
       }}
-      referenceLines={previousAverage === null ? [] : [{ y: previousAverage, colour: PALETTE.controlBorder }]}
+      referenceLines={
+        previousAverage === null ? [] : [{ y: previousAverage, colour: PALETTE.controlBorder }]
+      }
       isFilled
       renderMarker={() => points.length <= MAX_DOT_COUNT && <circle r={3} fill={PALETTE.primary} />}
       renderTooltip={({ day }) => <DayTooltip day={day} />}

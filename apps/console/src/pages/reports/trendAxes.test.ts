@@ -18,9 +18,18 @@ test('labels each day of a week, each week of a month, and at most 7 days of any
 });
 
 test.each([
-  [[38, 43, 47.5], [38, 40, 42, 44, 46, 48]],
-  [[-21, -18.5], [-21, -20.5, -20, -19.5, -19, -18.5]],
-  [[0.1, 0.3], [0.1, 0.15, 0.2, 0.25, 0.3]],
+  [
+    [38, 43, 47.5],
+    [38, 40, 42, 44, 46, 48],
+  ],
+  [
+    [-21, -18.5],
+    [-21, -20.5, -20, -19.5, -19, -18.5],
+  ],
+  [
+    [0.1, 0.3],
+    [0.1, 0.15, 0.2, 0.25, 0.3],
+  ],
   [[5], [4, 4.5, 5, 5.5, 6]],
 ])('encloses the readings %j in round ticks', (values, expectedTicks) => {
   expect(getReadingTicks(values)).toEqual(expectedTicks);

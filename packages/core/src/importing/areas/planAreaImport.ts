@@ -1,6 +1,8 @@
 import compact from 'lodash/compact.js';
+import flatten from 'lodash/flatten.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { createMessage } from '../../common';
 import { createSpellingResolver, getAreaLabel, getMatchKey, type LocationBatch } from '../../setup';
 import {
@@ -33,8 +35,14 @@ export interface AreaImportPlan extends ImportPlan, LocationBatch {
   hasNumericNames: boolean;
 }
 
+type SitePlan = Pick<AreaImportPlan, 'rows' | 'sites' | 'areas'>;
+
+interface StoredLocations {
+  sites: StoredSite[];
+  areas: StoredArea[];
+}
+
 interface PlanContext {
-  plan: AreaImportPlan;
   createId: () => string;
   resolveClient: (name: string) => string;
   resolveType: (name: string) => string;
@@ -54,11 +62,12 @@ function listChanges({ record, stored }: AreaMatch): FieldChange[] {
 }
 
 function planSite(
-  { plan, createId, resolveClient, resolveType }: PlanContext,
+  { createId, resolveClient, resolveType }: PlanContext,
   records: SourceRecord[],
   storedSite: StoredSite | undefined,
   storedAreas: StoredArea[],
-): void {
+): SitePlan {
+  const plan: SitePlan = { rows: [], sites: [], areas: [] };
   const site = storedSite ?? {
     id: createId(),
     name: records[0]?.values.site ?? '',
@@ -119,22 +128,20 @@ function planSite(
   }
 
   const { fields, changes } = siteFields.getChangedFields();
-  if (storedSite ? changes.length === 0 : rowByMatch.size === 0) return;
+  if (storedSite ? changes.length === 0 : rowByMatch.size === 0) return plan;
   plan.sites.push({ id: site.id, name: site.name, ...fields });
-  if (!storedSite) plan.createdSiteCount++;
   // A change to a stored site shows in the first row that asks for it.
   for (const change of storedSite ? changes : []) {
     const [, row] = [...rowByMatch].find(([{ record }]) => record.values[change.field]) ?? [];
     row?.changes.push(change);
     if (row?.outcome === 'unchanged') row.outcome = 'updated';
   }
+  return plan;
 }
 
 /** A whole number can be a room's number, unless the row has another as its code. */
 function hasNumericNames(rows: PlannedAreaRow[]): boolean {
-  const newAreas = rows.flatMap(({ outcome, match }) =>
-    outcome === 'created' && match ? match : [],
-  );
+  const newAreas = compact(rows.map(({ outcome, match }) => outcome === 'created' && match));
   const numericAreas = newAreas.filter(({ areaName }) => MEASUREMENT.test(areaName));
   return (
     numericAreas.length * 2 > newAreas.length &&
@@ -144,63 +151,106 @@ function hasNumericNames(rows: PlannedAreaRow[]): boolean {
   );
 }
 
-/** Matches a site by its name, and an area by its code or else by its group and name. */
-export function planAreaImport(
-  table: SourceTable,
-  { sites, areas }: { sites: StoredSite[]; areas: StoredArea[] },
-  createId: () => string,
-): AreaImportPlan {
-  const plan: AreaImportPlan = {
-    rows: [],
-    sites: [],
-    areas: [],
-    createdSiteCount: 0,
-    similarSites: [],
-    hasNumericNames: false,
-  };
-  const context: PlanContext = {
-    plan,
-    createId,
-    resolveClient: createSpellingResolver(sites.map(({ clientName }) => clientName)),
-    resolveType: createSpellingResolver(areas.map(({ typeName }) => typeName)),
-  };
-  const validRecords: SourceRecord[] = [];
-  for (const record of table.records) {
-    const skippedRow = findSkippedRow(table, record, ['site', 'area']);
-    if (skippedRow) plan.rows.push(skippedRow);
-    else validRecords.push(record);
-  }
+/** Returns `planSite` with a cache of each site's last plan. The stored records must not change. */
+function createSitePlanner() {
+  const lastPlanBySiteKey = new Map<string, { inputs: unknown[]; plan: SitePlan }>();
 
+  return (siteKey: string, ...parameters: Parameters<typeof planSite>): SitePlan => {
+    const [{ resolveClient, resolveType }, records] = parameters;
+    const listValues = (field: 'client' | 'type') =>
+      compact(uniq(records.map(({ values }) => values[field])));
+    // The spellings are the only inputs that depend on the rows of other sites.
+    const inputs = [
+      ...records,
+      ...listValues('client').map((name) => resolveClient(name)),
+      ...listValues('type').map((name) => resolveType(name)),
+    ];
+    const last = lastPlanBySiteKey.get(siteKey);
+    const isUnchanged =
+      last?.inputs.length === inputs.length &&
+      inputs.every((input, index) => input === last.inputs[index]);
+    if (isUnchanged) return last.plan;
+    const plan = planSite(...parameters);
+    lastPlanBySiteKey.set(siteKey, { inputs, plan });
+    return plan;
+  };
+}
+
+/**
+ * Returns a function that plans a table. It matches a site by its name, and an area by its code or
+ * else by its group and name. A further call plans only the sites whose records were corrected.
+ */
+export function createAreaPlanner({ sites, areas }: StoredLocations, createId: () => string) {
   const getSiteKey = memoize(getMatchKey);
-  const recordsBySiteKey = groupEntries(validRecords, ({ values }) =>
-    getSiteKey(values.site ?? ''),
-  );
   const sitesByKey = groupEntries(sortBy(sites, 'archived'), ({ name }) => getSiteKey(name));
   const areasBySiteId = groupEntries(areas, ({ siteId }) => siteId);
-  const newSites = [];
-  for (const [siteKey, records] of recordsBySiteKey) {
-    const [site, duplicateSite] = sitesByKey.get(siteKey) ?? [];
-    if (site && duplicateSite?.archived === site.archived) {
-      const problem = createMessage('common.importing.ambiguousSite', { name: site.name });
-      for (const record of records) plan.rows.push(createSkippedRow(record, 'problem', problem));
-      continue;
-    }
-    planSite(context, records, site, areasBySiteId.get(site?.id ?? '') ?? []);
-    if (site) continue;
-    const areaNames = records.map(({ values }) => values.area ?? '');
-    newSites.push({ name: records[0]?.values.site ?? '', areaNames });
-  }
+  const getSitePlan = createSitePlanner();
 
-  const unlistedSites = sites
-    .filter(({ name }) => !recordsBySiteKey.has(getSiteKey(name)))
-    .map(({ id, name }) => ({
-      name,
-      areaNames: areasBySiteId.get(id)?.map((area) => area.name) ?? [],
-    }));
-  plan.rows.sort((first, second) => first.row - second.row);
-  return {
-    ...plan,
-    similarSites: findSimilarSites(newSites, unlistedSites),
-    hasNumericNames: hasNumericNames(plan.rows),
+  return (table: SourceTable): AreaImportPlan => {
+    const context: PlanContext = {
+      createId,
+      resolveClient: createSpellingResolver(sites.map(({ clientName }) => clientName)),
+      resolveType: createSpellingResolver(areas.map(({ typeName }) => typeName)),
+    };
+    const skippedRows: PlannedAreaRow[] = [];
+    const validRecords: SourceRecord[] = [];
+    for (const record of table.records) {
+      const skippedRow = findSkippedRow(table, record, ['site', 'area']);
+      if (skippedRow) skippedRows.push(skippedRow);
+      else validRecords.push(record);
+    }
+
+    const recordsBySiteKey = groupEntries(validRecords, ({ values }) =>
+      getSiteKey(values.site ?? ''),
+    );
+    const sitePlans: SitePlan[] = [];
+    const newSites = [];
+    let createdSiteCount = 0;
+    for (const [siteKey, records] of recordsBySiteKey) {
+      const [site, duplicateSite] = sitesByKey.get(siteKey) ?? [];
+      if (site && duplicateSite?.archived === site.archived) {
+        const problem = createMessage('common.importing.ambiguousSite', { name: site.name });
+        for (const record of records)
+          skippedRows.push(createSkippedRow(record, 'problem', problem));
+        continue;
+      }
+      const sitePlan = getSitePlan(
+        siteKey,
+        context,
+        records,
+        site,
+        areasBySiteId.get(site?.id ?? '') ?? [],
+      );
+      sitePlans.push(sitePlan);
+      if (site) continue;
+      createdSiteCount += sitePlan.sites.length;
+      const areaNames = records.map(({ values }) => values.area ?? '');
+      newSites.push({ name: records[0]?.values.site ?? '', areaNames });
+    }
+
+    const unlistedSites = sites
+      .filter(({ name }) => !recordsBySiteKey.has(getSiteKey(name)))
+      .map(({ id, name }) => ({
+        name,
+        areaNames: areasBySiteId.get(id)?.map((area) => area.name) ?? [],
+      }));
+    const rows = flatten([skippedRows, ...sitePlans.map((plan) => plan.rows)]);
+    rows.sort((first, second) => first.row - second.row);
+    return {
+      rows,
+      sites: flatten(sitePlans.map((plan) => plan.sites)),
+      areas: flatten(sitePlans.map((plan) => plan.areas)),
+      createdSiteCount,
+      similarSites: findSimilarSites(newSites, unlistedSites),
+      hasNumericNames: hasNumericNames(rows),
+    };
   };
+}
+
+export function planAreaImport(
+  table: SourceTable,
+  stored: StoredLocations,
+  createId: () => string,
+) {
+  return createAreaPlanner(stored, createId)(table);
 }

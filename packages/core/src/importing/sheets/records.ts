@@ -104,13 +104,7 @@ function findValueProblem(field: ImportField, value: string, column: string): Me
     : undefined;
 }
 
-/** `inclusionByRow` has the rows that the admin included or left out. */
-export function readTable(
-  kind: ImportKind,
-  sheet: Sheet,
-  layout: Layout,
-  inclusionByRow: ReadonlyMap<number, boolean> = new Map(),
-): SourceTable {
+export function readTable(kind: ImportKind, sheet: Sheet, layout: Layout): SourceTable {
   const { fields, mainField } = KIND_DEFINITIONS[kind];
   const { headerRow, columns, sharedValues } = layout;
   const headerCells = getHeaderCells(sheet, headerRow).map(collapseWhiteSpace);
@@ -151,7 +145,6 @@ export function readTable(
     }
 
     function findExclusionReason() {
-      if (inclusionByRow.has(row)) return inclusionByRow.get(row) ? undefined : 'chosen';
       if (row < headerRow) return 'aboveHeader';
       // An unclosed quote hides the rows that it encloses, so its row stays a problem.
       if (syntaxError) return undefined;
@@ -161,7 +154,7 @@ export function readTable(
     }
     const reason = findExclusionReason();
     const exclusion = reason && createMessage(`common.importing.exclusions.${reason}`);
-    return { row, cells, values, exclusion, isForced: inclusionByRow.get(row) === true, problem };
+    return { row, cells, values, exclusion, isForced: false, problem };
   }
 
   const records = sheet.rows.map(readRecord).filter(({ row }) => row !== headerRow);

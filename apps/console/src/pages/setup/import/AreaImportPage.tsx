@@ -1,6 +1,6 @@
 import { Button, Group } from '@mantine/core';
 import type { LocationBatch } from '@tallywalk/core';
-import { type AreaImportPlan, planAreaImport } from '@tallywalk/core/importing';
+import { type AreaImportPlan, createAreaPlanner } from '@tallywalk/core/importing';
 import chunk from 'lodash/chunk.js';
 import compact from 'lodash/compact.js';
 import countBy from 'lodash/countBy.js';
@@ -46,10 +46,11 @@ function AreaPreview({ reading, table, onImport }: PreviewProps) {
   const { t } = useI18n();
   const { sites } = useSetupData();
   const { areas } = useAreas();
-  const plan = useMemo(
-    () => planAreaImport(table, { sites, areas }, createRecordId),
-    [table, sites, areas],
+  const planTable = useMemo(
+    () => createAreaPlanner({ sites, areas }, createRecordId),
+    [sites, areas],
   );
+  const plan = useMemo(() => planTable(table), [planTable, table]);
   const summary = compact([describePlan(t, plan)]);
   return (
     <PreviewCard

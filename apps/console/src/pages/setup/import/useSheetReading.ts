@@ -1,5 +1,5 @@
-import { getMatchKey } from '@tallywalk/core';
 import {
+  correctTable,
   exceedsRowLimit,
   type FieldValues,
   FIELD_DEFINITIONS,
@@ -9,17 +9,11 @@ import {
   listMissingFields,
   proposeLayout,
   readTable,
+  type Replacement,
   type Sheet,
 } from '@tallywalk/core/importing';
 import omit from 'lodash/omit.js';
 import { useMemo, useState } from 'react';
-
-/** A value of the sheet that the admin has said to read as another. */
-export interface Replacement {
-  field: ImportField;
-  from: string;
-  to: string;
-}
 
 /** A required field with no column asks for one value, which `defaultValues` can suggest. */
 function createLayout(
@@ -52,17 +46,14 @@ export function useSheetReading(kind: ImportKind, sheet: Sheet, defaultValues: F
     setState((current) => ({ ...current, ...changes }));
 
   const isOverLimit = exceedsRowLimit(sheet, layout);
-  const table = useMemo(() => {
+  const sourceTable = useMemo(() => {
     if (isOverLimit || listMissingFields(kind, layout).length > 0) return null;
-    const sourceTable = readTable(kind, sheet, layout, inclusionByRow);
-    for (const { values } of sourceTable.records) {
-      const replacement = replacements.findLast(
-        ({ field, from }) => getMatchKey(values[field] ?? '') === getMatchKey(from),
-      );
-      if (replacement) values[replacement.field] = replacement.to;
-    }
-    return sourceTable;
-  }, [kind, sheet, layout, inclusionByRow, replacements, isOverLimit]);
+    return readTable(kind, sheet, layout);
+  }, [kind, sheet, layout, isOverLimit]);
+  const table = useMemo(
+    () => sourceTable && correctTable(sourceTable, inclusionByRow, replacements),
+    [sourceTable, inclusionByRow, replacements],
+  );
 
   /** `source` is a column's index, one value for all rows, or `undefined` for neither. */
   function setFieldSource(field: ImportField, source: number | string | undefined): void {
