@@ -1,4 +1,5 @@
 import { createTestOrganisation } from '../../support/factories';
+import { createSiteScenario } from '../../support/siteScenario';
 import { expect, expectAccessible, restartPhone, setSwitches, test } from '../support';
 import { getButton, getRating, getRow, getVisibleText } from '../support/inspectionActions';
 import {
@@ -66,9 +67,15 @@ test('resumes a round after a restart, then chooses another area and stops', asy
   await getRow(phone, 'Continue your round at Room 3').tap();
   await expect(getVisibleText(phone, /^Area 3 of 5/)).toBeVisible();
   await expect(getRating(phone, 1, 1)).toBeChecked();
-  await submitCleanArea(phone, 'Submit and next: Room 4');
-  await chooseRoundOption(phone, 'Choose another area');
+  await submitCleanArea(phone, 'Submit');
+  await getButton(phone, 'Next area here').tap();
+  await expect(getVisibleText(phone, /^Area 4 of 5/)).toBeVisible();
+  await getButton(phone, 'Round options').tap();
+  await getRow(phone, 'Choose another area').waitFor();
+  await expectAccessible(phone);
+  await getRow(phone, 'Choose another area').tap();
   await expect(getButton(phone, /^Room/)).toHaveText([/^Room 1/, /^Room 5/]);
+  await expectAccessible(phone);
   await getRow(phone, 'Room 5').tap();
   await submitCleanArea(phone, 'Submit and next: Room 4');
   await chooseRoundOption(phone, 'Stop the round');
@@ -79,6 +86,23 @@ test('resumes a round after a restart, then chooses another area and stops', asy
   await expect(getVisibleText(phone, '2 areas left · Test schedule')).toBeVisible();
   await getRow(phone, 'Room 1').tap();
   await expect(getVisibleText(phone, /^Area 1 of 2/)).toBeVisible();
+});
+
+test('says why a round ended when its site is taken away', async ({ openPhone, server }) => {
+  const { org, updateUser } = await createSiteScenario(server);
+  await scheduleRooms(server, org, 3);
+  const phone = await openPhone(org.inspector);
+  await disconnectAfterSync(phone);
+  await getRow(phone, 'Test site').tap();
+  await getRating(phone, 1, 5).tap();
+  await updateUser(org.inspector, { siteIds: [] });
+  await setSwitches(phone, { airplaneMode: false });
+  await expect(getVisibleText(phone, /^Area 1 of 1/)).toBeVisible();
+  await submitCleanArea(phone, 'Submit and finish');
+
+  await expect(getVisibleText(phone, /^You no longer have this site, so its round/)).toBeVisible();
+  await expect(getRow(phone, 'Room 1')).toBeHidden();
+  await expect(getVisibleText(phone, /^You inspected no areas/)).toBeHidden();
 });
 
 test('covers every control of the next area when it appears', async ({

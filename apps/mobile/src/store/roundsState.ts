@@ -35,6 +35,8 @@ export interface RoundsState {
   startRound: (work: DueWork, areaId?: string) => RoundResult;
   /** Returns `null` unless an inspection of `target` is part of the round, however it was started. */
   getStep: (target: InspectionTarget, today: string) => RoundStep | null;
+  /** Whether the inspection was submitted on the round that is under way. */
+  hasInspection: (inspectionId: string) => boolean;
   /** Submits a draft for which `getStep` returns a step. */
   submitDraft: DraftsState['submitDraft'];
   /** Ends the round if no area is left. */

@@ -128,7 +128,7 @@ export function createRoundsStore(
       return round ? applyChange(round) : UNAVAILABLE;
     });
 
-  const actions: Omit<RoundsState, 'previewRound' | 'getStep'> = {
+  const actions: Omit<RoundsState, 'previewRound' | 'getStep' | 'hasInspection'> = {
     startRound: (work, chosenAreaId) =>
       runWrite<RoundResult>(context, () => {
         const { round, area } = prepareRound(work);
@@ -161,6 +161,7 @@ export function createRoundsStore(
     ...actions,
     previewRound: (work) => prepareRound(work),
     getStep: (target, today) => getStep(target, today),
+    hasInspection: (id) => getActiveRound()?.inspectionIds.includes(id) ?? false,
   });
   const getDependencies = () => [storedRound.getValue(), due.getState()];
   return createDerivedStore(context, memoiseByDependencies(getDependencies, deriveState));

@@ -9,9 +9,10 @@ interface InspectionRowProps {
   inspection: InspectionSummary;
   /** Also says "Synced". An unsent inspection always shows its status. */
   showsSyncedStatus?: boolean;
+  hidesSite?: boolean;
 }
 
-export function InspectionRow({ inspection, showsSyncedStatus = false }: InspectionRowProps) {
+export function InspectionRow({ inspection, showsSyncedStatus, hidesSite }: InspectionRowProps) {
   const { t, formatRelativeTime } = useI18n();
   const navigation = useAppNavigation();
   const { nowMs } = useCurrentTime();
@@ -19,11 +20,11 @@ export function InspectionRow({ inspection, showsSyncedStatus = false }: Inspect
   const syncState = useRecordSyncState(inspection.id);
   const status =
     (syncState !== 'sent' || showsSyncedStatus) && t(`phone.syncStates.labels.${syncState}`);
-  const time = formatRelativeTime(inspection.submittedAt, nowMs);
+  const timeLine = joinDetails(formatRelativeTime(inspection.submittedAt, nowMs), status);
   return (
     <ListRow
       title={areaName}
-      subtitle={status ? `${siteName}\n${joinDetails(time, status)}` : joinDetails(siteName, time)}
+      subtitle={hidesSite ? timeLine : `${siteName}\n${timeLine}`}
       trailing={<ScoreChip {...inspection} />}
       onPress={() => navigation.navigate('InspectionDetail', { inspectionId: inspection.id })}
     />

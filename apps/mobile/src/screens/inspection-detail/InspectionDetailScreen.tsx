@@ -1,3 +1,4 @@
+import type { InspectionSummary } from '@tallywalk/core';
 import { useState } from 'react';
 import { Button, EmptyState, Screen } from '../../components';
 import {
@@ -7,8 +8,10 @@ import {
   useInspections,
   useIsCompactWindow,
   useSetup,
+  useUserStores,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { useRoundNavigation } from '../rounds/useRoundNavigation';
 import { InspectionReport } from './InspectionReport';
 import { ResultsLoader } from './ResultsLoader';
 import { SummaryCard } from './SummaryCard';
@@ -25,6 +28,17 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
   if (summary && summary.siteId !== lastSiteId) setLastSiteId(summary.siteId);
   const isFormerSite = !useHasSite(lastSiteId) && lastSiteId !== undefined;
   const canContinueRound = useCanStartInspection() && !isFormerSite && site?.archived === false;
+  const { rounds } = useUserStores();
+  const runRoundAction = useRoundNavigation();
+
+  function openNextArea({ siteId, templateId }: InspectionSummary) {
+    if (rounds.getState().hasInspection(inspectionId)) {
+      runRoundAction((state) => state.openNextArea());
+    } else {
+      const previousTemplateId = route.params.roundTemplateId ?? templateId;
+      navigation.navigate('NewInspection', { siteId, previousTemplateId });
+    }
+  }
 
   return (
     <Screen
@@ -41,12 +55,7 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
             <Button
               trailingIcon={isCompact ? undefined : 'arrow-right'}
               label={t('phone.inspectionDetail.nextArea')}
-              onPress={() =>
-                navigation.navigate('NewInspection', {
-                  siteId: summary.siteId,
-                  previousTemplateId: route.params.roundTemplateId ?? summary.templateId,
-                })
-              }
+              onPress={() => openNextArea(summary)}
             />
           )}
         </>

@@ -1,23 +1,24 @@
 import { type DueWork, getAreaLabel } from '@tallywalk/core';
 import { useMemo } from 'react';
-import { AppText, Chip, ChipRow, joinDetails, ListRow, ProgressBar } from '../../components';
+import { View } from 'react-native';
+import { AppText, Chip, joinDetails, ListRow, ProgressBar } from '../../components';
 import {
   useCurrentTime,
   useDue,
   useI18n,
-  useIsCompactWindow,
   useRounds,
   useSetup,
   useToday,
 } from '../../hooks';
 import { describeDeadline, describeDueCount } from './dueText';
+import { useStyles } from './roundStyles';
 import { useRoundNavigation } from './useRoundNavigation';
 
 /** Starts or continues the round of `work`. */
 export function DueRow({ work }: { work: DueWork }) {
   const i18n = useI18n();
   const { t } = i18n;
-  const isCompact = useIsCompactWindow();
+  const styles = useStyles();
   const today = useToday();
   const { nowMs } = useCurrentTime();
   const runRoundAction = useRoundNavigation();
@@ -41,22 +42,22 @@ export function DueRow({ work }: { work: DueWork }) {
       : t('phone.due.next', { areaName });
   }
 
-  const deadlineChip = (
-    <Chip
-      tone={lastDay === today ? 'warning' : 'primary'}
-      label={describeDeadline(i18n, lastDay, today)}
-    />
-  );
   return (
     <ListRow
       icon="map-marker-path"
       title={siteName ?? t('phone.inspections.unknownSite')}
       subtitle={joinDetails(describeDueCount(i18n, work), work.schedule.name)}
-      trailing={!isCompact && deadlineChip}
       onPress={() => runRoundAction((state) => state.startRound(work))}
     >
-      {isCompact && <ChipRow>{deadlineChip}</ChipRow>}
-      <ProgressBar fraction={work.completedCount / work.requiredCount} />
+      <View style={styles.progressRow}>
+        <View style={styles.progressBar}>
+          <ProgressBar fraction={work.completedCount / work.requiredCount} />
+        </View>
+        <Chip
+          tone={lastDay === today ? 'warning' : 'primary'}
+          label={describeDeadline(i18n, lastDay, today)}
+        />
+      </View>
       <AppText
         variant={isStarted ? 'captionStrong' : 'caption'}
         color={isStarted ? 'primary' : 'mutedText'}

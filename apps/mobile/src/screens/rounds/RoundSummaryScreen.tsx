@@ -19,7 +19,7 @@ import {
   Screen,
   SectionHeading,
 } from '../../components';
-import { useDue, useI18n, useInspections, useSetup, useToday } from '../../hooks';
+import { useDue, useHasSite, useI18n, useInspections, useSetup, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { HomeSection } from '../home/HomeSection';
 import { DueRow } from './DueRow';
@@ -30,6 +30,7 @@ export function RoundSummaryScreen({ navigation, route }: ScreenProps<'RoundSumm
   const { scheduleId, siteId, inspectionIds, skippedAreaIds } = route.params;
   const runRoundAction = useRoundNavigation();
   const { siteById, scheduleById, areaById } = useSetup((state) => state);
+  const hasSite = useHasSite(siteId);
   const getSummary = useInspections((state) => state.getSummary);
   const getSiteWork = useDue((state) => state.getSiteWork);
   const work = getSiteWork(siteId, useToday()).find(({ schedule }) => schedule.id === scheduleId);
@@ -58,9 +59,11 @@ export function RoundSummaryScreen({ navigation, route }: ScreenProps<'RoundSumm
             title={t('phone.rounds.summary.complete')}
           />
         )}
-        {averageScore === null ? (
+        {!hasSite && <Notice tone="warning" message={t('phone.access.formerSiteRound')} />}
+        {inspectionIds.length === 0 && (
           <AppText color="mutedText">{t('phone.rounds.summary.empty')}</AppText>
-        ) : (
+        )}
+        {averageScore !== null && (
           <MetricTiles
             tiles={[
               { label: t('phone.reports.inspections'), metric: formatNumber(inspections.length) },
@@ -98,7 +101,7 @@ export function RoundSummaryScreen({ navigation, route }: ScreenProps<'RoundSumm
           entries={sortBy(inspections, 'passed')}
           initialRowCount={20}
           renderRow={(inspection) => (
-            <InspectionRow key={inspection.id} inspection={inspection} showsSyncedStatus />
+            <InspectionRow key={inspection.id} inspection={inspection} showsSyncedStatus hidesSite />
           )}
         />
       </Screen>

@@ -10,6 +10,8 @@ export const access = {
   otherStaff: 'Not at this site',
   formerSiteDraft:
     'You no longer have this site. This inspection is still sent, and then leaves your phone.',
+  formerSiteRound:
+    'You no longer have this site, so its round has ended. What you submitted is still sent, and then leaves your phone.',
   formerSiteInspection:
     "This inspection is saved on the server. You no longer have its site, so it isn't on your phone.",
 } as const;

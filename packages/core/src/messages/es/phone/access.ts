@@ -16,6 +16,8 @@ export const access: Translation<typeof english.access> = {
   otherStaff: 'No es de este sitio',
   formerSiteDraft:
     'Usted ya no tiene este sitio. Esta inspección se envía de todos modos y luego se quita de su teléfono.',
+  formerSiteRound:
+    'Usted ya no tiene este sitio, así que su ronda terminó. Sus inspecciones se envían de todos modos y luego se quitan de su teléfono.',
   formerSiteInspection:
     'Esta inspección está guardada en el servidor. Como usted ya no tiene su sitio, no está en su teléfono.',
 };
