@@ -26,6 +26,9 @@ export function AppDialog({ title, actions, onDismiss, children }: AppDialogProp
   const window = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const [viewportHeight, setViewportHeight] = useState(window.height);
+  const [scrollViewHeight, setScrollViewHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - scrollViewHeight > 1;
   // Percentages do not work here: on iOS, Paper splits the style between two nested views.
   const size = {
     width: Math.min(window.width - 2 * SCREEN_MARGIN, MAX_DIALOG_WIDTH),
@@ -43,13 +46,15 @@ export function AppDialog({ title, actions, onDismiss, children }: AppDialogProp
             tabIndex={0}
             style={styles.scrollView}
             contentContainerStyle={styles.content}
+            onLayout={(event) => setScrollViewHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             <AppText role="heading" aria-level={2} variant="title">
               {title}
             </AppText>
             <FieldBackgroundContext value="dialog">{children}</FieldBackgroundContext>
           </FormScrollView>
-          <ButtonRow style={styles.actions}>
+          <ButtonRow style={[styles.actions, isOverflowing && styles.dividedActions]}>
             <PinnedBarTheme>{actions}</PinnedBarTheme>
           </ButtonRow>
         </Dialog>
@@ -58,7 +63,7 @@ export function AppDialog({ title, actions, onDismiss, children }: AppDialogProp
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   viewport: { flex: 1 },
   dialog: {
     alignSelf: 'center',
@@ -71,7 +76,8 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   actions: {
     padding: 20,
     paddingTop: 12,
-    borderTopWidth: isLargeText ? 1 : 0,
-    borderColor: colors.border,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
   },
+  dividedActions: { borderColor: colors.border },
 }));

@@ -80,7 +80,7 @@ export function ReasonChips({ draftId, item, chosenReasons, onAddNote }: ReasonC
             </>
           }
         >
-          <AppText>{item.label}</AppText>
+          <AppText variant="label">{item.label}</AppText>
           <ChipRow>{chips}</ChipRow>
         </AppDialog>
       )}

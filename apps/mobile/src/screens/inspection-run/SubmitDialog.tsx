@@ -7,7 +7,6 @@ import {
   Button,
   Card,
   Chip,
-  ChipRow,
   joinDetails,
   ResultNotices,
 } from '../../components';
@@ -45,20 +44,19 @@ export function SubmitDialog({ draft, score, onShowUnrated, ...buttonProps }: Su
         <View style={styles.summaryScoreRow}>
           <AppText variant="display">{formatScore(score.scorePercent)}</AppText>
           <BandChip {...draft.progress} passed={score.passed} />
-        </View>
-        <ChipRow>
-          <Chip label={formatProgress({ t }, answeredCount, itemCount)} />
-          <Chip
-            tone={failingCount > 0 ? 'error' : 'primary'}
-            label={t('phone.inspectionRun.failingCount', { count: failingCount })}
-          />
-          {unratedCount > 0 && (
+          {failingCount > 0 && (
             <Chip
-              tone="warning"
-              label={t('phone.inspectionRun.unratedCount', { count: unratedCount })}
+              tone="error"
+              label={t('phone.inspectionRun.failingCount', { count: failingCount })}
             />
           )}
-        </ChipRow>
+          {answeredCount < itemCount && (
+            <Chip
+              tone={unratedCount > 0 ? 'warning' : 'primary'}
+              label={formatProgress({ t }, answeredCount, itemCount)}
+            />
+          )}
+        </View>
       </Card>
       <ResultNotices evaluation={evaluateInspection(draft.template, draft.results)} />
       {unratedCount > 0 && (

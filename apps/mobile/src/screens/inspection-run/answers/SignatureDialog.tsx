@@ -64,7 +64,7 @@ function SignatureDialog({
         </>
       }
     >
-      <AppText>{item.label}</AppText>
+      <AppText variant="label">{item.label}</AppText>
       <TextField
         label={t('phone.items.signature.name')}
         defaultValue={stored.value}

@@ -26,10 +26,10 @@ export const inspectionRun: Translation<typeof english.inspectionRun> = {
   closeFilter: 'Cerrar el filtro',
   filters: {
     all: 'Todos {{itemCount}}',
-    unrated: 'Sin calificar {{itemCount}}',
+    unrated: 'Sin responder {{itemCount}}',
     failing: 'Con fallas {{itemCount}}',
   },
-  noUnratedItems: 'Todos los puntos tienen calificación o N/A.',
+  noUnratedItems: 'Todos los puntos tienen respuesta o N/A.',
   noFailingItems: 'Ningún punto tiene fallas.',
   showAll: 'Mostrar todos los puntos',
   changeTemplate: 'Cambiar plantilla',
@@ -41,9 +41,7 @@ export const inspectionRun: Translation<typeof english.inspectionRun> = {
   submitTitle: '¿Enviar esta inspección?',
   failingCount_one: '{{count}} con fallas',
   failingCount_other: '{{count}} con fallas',
-  unratedCount_one: '{{count}} sin calificar',
-  unratedCount_other: '{{count}} sin calificar',
-  goToUnrated: 'Ir al primer punto sin calificar',
+  goToUnrated: 'Ir a lo que falta',
   recipients: 'La puntuación, las notas y las fotos se envían a {{emails}}.',
   recipientsAndOthers_one:
     'La puntuación, las notas y las fotos se envían a {{emails}} y a {{count}} destinatario más.',
