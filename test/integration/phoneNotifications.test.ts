@@ -147,6 +147,7 @@ test('announces a job from a background pull once, without its text, and again b
   const [notification] = phone.notifications.getShown();
   expect(parseAppLink(notification.url).target).toEqual({ route: 'workOrder', id });
   expect(JSON.stringify(notification)).not.toContain('Zebra');
+  expect(notification.body).toMatch(/^#3 · Staff kitchen · Harbour Office\nDue /);
   expect(await takeTitlesAfter(0)).toEqual(['Assigned to you: Leak']);
 
   phone.killApp();

@@ -29,5 +29,5 @@ test('counts working time overdue, and calls an offline completion late', async 
   await phone.getByRole('textbox', { name: 'What was done' }).fill('Closer replaced');
   await getDialogButton(phone, 'Complete').tap();
   await expect(getVisibleText(phone, 'Completed late')).toBeVisible();
-  await expect(getVisibleText(phone, /^5 working days.* late$/)).toBeVisible();
+  await expect(getVisibleText(phone, /^Due .* · 5 working days.* late$/)).toBeVisible();
 });

@@ -19,7 +19,7 @@ const INITIAL_SETTINGS = { hasBaseline: false, isPromptDismissed: false };
 
 export function createNotificationsStore(
   context: StoreContext,
-  { workOrders, sync }: Pick<UserStores, 'workOrders' | 'sync'>,
+  { setup, workOrders, sync }: Pick<UserStores, 'setup' | 'workOrders' | 'sync'>,
   getI18n: (locale: Locale | null) => I18n<'phone'>,
 ) {
   const { work, cache } = context;
@@ -50,7 +50,7 @@ export function createNotificationsStore(
     const hasBaseline = !!settings.getValue()?.hasBaseline;
     const plan = [
       ...planUnsentReminders(i18n, work.queue.getPendingItems()),
-      ...planWorkOrderNotifications(i18n, workOrders.getState().myOpenWorkOrders, nowMs),
+      ...planWorkOrderNotifications(i18n, workOrders.getState().myOpenWorkOrders, setup.getState(), nowMs),
     ];
     const planContext = {
       notifications,

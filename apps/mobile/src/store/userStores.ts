@@ -40,7 +40,7 @@ export function createUserStores(userSession: UserSession) {
     photos: createPhotosStore(context, { drafts, formDrafts }),
     reports: createReportsStore(context),
     sync,
-    notifications: createNotificationsStore(context, { workOrders, sync }, (locale) =>
+    notifications: createNotificationsStore(context, { setup, workOrders, sync }, (locale) =>
       getSessionI18n(context.adapters, { locale, userStores }),
     ),
   };

@@ -3,13 +3,13 @@ import type { WorkOrderFormatters } from './labels';
 import { isActiveStatus } from './permissions';
 import type { WorkOrder } from './workOrderSchemas';
 
-type Assignment = Pick<WorkOrder, 'status' | 'assigneeId' | 'failedAssignmentEmail'>;
+type Assignment = Pick<WorkOrder, 'status' | 'assigneeId' | 'seenAt' | 'failedAssignmentEmail'>;
 type Assignee = Pick<User, 'hasEmail' | 'active'>;
 type FailureState = 'retrying' | 'failed' | 'noAddress';
 
 function getFailureState(order: Assignment, assignee?: Assignee): FailureState | null {
   if (assignee?.hasEmail === false) {
-    return assignee.active && order.status === 'open' ? 'noAddress' : null;
+    return assignee.active && order.status === 'open' && !order.seenAt ? 'noAddress' : null;
   }
   const failure = order.failedAssignmentEmail;
   // A phone can hold a reassignment that the server has not seen yet.

@@ -38,7 +38,7 @@ const NO_BREAK_SPACE = '\u00A0';
 export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
   const { t } = useI18n();
   const formatters = useWorkOrderFormatters();
-  const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
+  const { fullLocation, otherAssigneeName, due, lateness, isOverdue } = useWorkOrderText(workOrder);
   const users = useSetup((state) => state.activeUsers);
   const isAssigneeInactive = useSetup((state) => needsReassignment(workOrder, state.userById));
   const serviceLevel = useServiceLevel(workOrder.siteId);
@@ -57,12 +57,12 @@ export function WorkOrderDetailsCard({ workOrder }: { workOrder: WorkOrder }) {
           message={t('phone.workOrders.reassignment.advice', { name: otherAssigneeName })}
         />
       )}
-      {overdue ? <Notice tone="warning" title={overdue} message={nextEscalation} /> : null}
+      {isOverdue && <Notice tone="warning" title={lateness} message={nextEscalation} />}
       <Card>
-        <DetailRow icon="map-marker-outline" text={location} />
+        <DetailRow icon="map-marker-outline" text={fullLocation} />
         <DetailRow icon="account-outline" text={assignee} />
-        <DetailRow icon="clock-outline" text={due} />
-        {!overdue && nextEscalation ? (
+        <DetailRow icon="clock-outline" text={joinDetails(due, !isOverdue && lateness)} />
+        {!isOverdue && nextEscalation ? (
           <DetailRow icon="arrow-up-bold-outline" text={nextEscalation} />
         ) : null}
         <RequesterRow workOrder={workOrder} />
@@ -121,13 +121,15 @@ function SourceRow({ inspectionId, workOrder }: { inspectionId: string; workOrde
 
 /** The item's reasons, notes and photos, except those that the order repeats. */
 function SourceFindings({ outcome, workOrder }: { outcome: ItemOutcome; workOrder: WorkOrder }) {
+  const styles = useStyles();
+  const orderText = `${workOrder.title}\n${workOrder.description}`.toLowerCase();
   const texts = [...outcome.reasons, outcome.note, outcome.staffNote].filter(
-    (text) => !workOrder.description.includes(text),
+    (text) => !orderText.includes(text.toLowerCase()),
   );
   return (
     <>
       {texts.length > 0 && (
-        <AppText selectable color="mutedText">
+        <AppText selectable color="mutedText" style={styles.findingText}>
           {texts.join('\n')}
         </AppText>
       )}

@@ -8,15 +8,15 @@ import { WorkOrderChips } from './WorkOrderChips';
 
 export function WorkOrderRow({ workOrder }: { workOrder: LocalWorkOrder }) {
   const navigation = useAppNavigation();
-  const { location, otherAssigneeName, due, overdue } = useWorkOrderText(workOrder);
+  const { location, otherAssigneeName, due, lateness, isOverdue } = useWorkOrderText(workOrder);
   const number = workOrder.number !== null && formatOrderNumber(workOrder.number);
   return (
     <Card onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId: workOrder.id })}>
       <View>
         <AppText variant="label">{workOrder.title}</AppText>
         <AppText variant="caption">{joinDetails(number, location, otherAssigneeName)}</AppText>
-        <AppText variant="caption" color={overdue ? 'error' : 'mutedText'}>
-          {joinDetails(due, overdue)}
+        <AppText variant="caption" color={isOverdue ? 'error' : 'mutedText'}>
+          {joinDetails(due, lateness)}
         </AppText>
       </View>
       <WorkOrderChips workOrder={workOrder} />

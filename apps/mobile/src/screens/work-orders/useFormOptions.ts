@@ -24,7 +24,9 @@ export function useFormOptions({ siteId, areaId, assigneeId }: WorkOrderFields) 
       setup.areaById,
       areaId,
     );
-    const isOtherStaff = (user: User) => siteId !== null && !hasSite(user, siteId);
+    const defaultAssigneeId = siteId && setup.siteById.get(siteId)?.defaultAssigneeId;
+    const isOtherStaff = (user: User) =>
+      siteId !== null && !hasSite(user, siteId) && user.id !== defaultAssigneeId;
     // Colleagues' `siteIds` name only the sites that the user has too.
     const knowsSitePeople = siteId !== null && hasSite(setup.currentUser, siteId);
     const users = includeSelected(

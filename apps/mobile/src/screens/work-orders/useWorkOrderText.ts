@@ -1,4 +1,4 @@
-import { describeLateness, type WorkOrder } from '@tallywalk/core';
+import { describeLateness, isOverdue, type WorkOrder } from '@tallywalk/core';
 import upperFirst from 'lodash/upperFirst.js';
 import { joinDetails } from '../../components';
 import { useCurrentTime, useI18n, useLocationNames, useServiceLevel, useSetup } from '../../hooks';
@@ -21,14 +21,17 @@ export function useWorkOrderText(workOrder: WorkOrder) {
   const { t, nowMs, formatTime, getUserName } = useWorkOrderFormatters();
   const { siteId, areaId, assigneeId, dueAt } = workOrder;
   const { siteName, areaName } = useLocationNames({ siteId, areaId: areaId ?? '' });
+  const groupName = useSetup((state) => state.areaById.get(areaId ?? '')?.groupName);
   const serviceLevel = useServiceLevel(siteId);
   const isAssignedToUser = useSetup((state) => state.currentUser.id === assigneeId);
   return {
     location: joinDetails(siteName, areaId && areaName),
+    fullLocation: joinDetails(siteName, groupName, areaId && areaName),
     /** `null` when the order is assigned to the signed-in user. */
     otherAssigneeName: isAssignedToUser ? null : getUserName(assigneeId),
     due: t('common.workOrders.dueTime', { time: formatTime(dueAt) }),
     /** Empty unless the order is overdue, or was completed late. */
-    overdue: upperFirst(describeLateness(workOrder, nowMs, serviceLevel, i18n) ?? ''),
+    lateness: upperFirst(describeLateness(workOrder, nowMs, serviceLevel, i18n) ?? ''),
+    isOverdue: isOverdue(workOrder, nowMs),
   };
 }

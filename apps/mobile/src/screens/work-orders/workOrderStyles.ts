@@ -19,6 +19,7 @@ export const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   form: { gap: 12 },
   detailRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   detailText: { flex: 1 },
+  findingText: { marginLeft: 32 },
   historyEntry: { flexDirection: 'row', gap: 12 },
   historyRail: { width: 12, alignItems: 'center', gap: 4, paddingTop: 10 * fontScale - 6 },
   historyMarker: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.primary },

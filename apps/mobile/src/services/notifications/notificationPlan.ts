@@ -1,11 +1,15 @@
 import {
   type AppLinkTarget,
+  type Area,
   formatOrderNumber,
+  getAreaLabel,
   HOUR_MS,
   type I18n,
   MINUTE_MS,
+  type Site,
   type WorkOrder,
 } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import partition from 'lodash/partition.js';
 import type { SyncItem } from '../../database/syncItem';
 import { getHeadItems, isRefused } from '../sync/retryPolicy';
@@ -60,22 +64,34 @@ export function planUnsentReminders(
   });
 }
 
+interface Locations {
+  siteById: ReadonlyMap<string, Site>;
+  areaById: ReadonlyMap<string, Area>;
+}
+
 export const isWorkOrderNotificationId = (id: string) => /^(assigned|due)\./.test(id);
 
 /** `openOrders` are the user's own, soonest due first. */
 export function planWorkOrderNotifications(
   { t, formatDateTime }: I18n<'phone'>,
-  openOrders: readonly Pick<WorkOrder, 'id' | 'number' | 'title' | 'dueAt'>[],
+  openOrders: readonly Pick<WorkOrder, 'id' | 'number' | 'title' | 'dueAt' | 'siteId' | 'areaId'>[],
+  { siteById, areaById }: Locations,
   nowMs: number,
 ): PlannedNotification[] {
   const overdueCount = openOrders.filter((order) => Date.parse(order.dueAt) <= nowMs).length;
-  return openOrders.flatMap(({ id, number, title, dueAt }, orderIndex) => {
-    const dueText = t('phone.notifications.dueTime', { time: formatDateTime(dueAt) });
+  return openOrders.flatMap(({ id, number, title, dueAt, siteId, areaId }, orderIndex) => {
+    const area = areaById.get(areaId ?? '');
+    const locationText = compact([
+      number && formatOrderNumber(number),
+      area && getAreaLabel(area),
+      siteById.get(siteId)?.name,
+    ]).join(' · ');
+    const dueText = t('common.workOrders.dueTime', { time: formatDateTime(dueAt) });
     const assignment: PlannedNotification = {
       id: `assigned.${id}`,
       timeMs: 0,
       title: t('phone.notifications.assigned', { title }),
-      body: number ? `${formatOrderNumber(number)} · ${dueText}` : dueText,
+      body: `${locationText}\n${dueText}`,
       target: { route: 'workOrder', id },
     };
     if (orderIndex >= overdueCount + MAX_DUE_REMINDER_COUNT) return [assignment];

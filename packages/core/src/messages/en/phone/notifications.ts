@@ -3,7 +3,6 @@ export const notifications = {
   assigned: 'Assigned to you: {{title}}',
   dueSoon: 'Due soon: {{title}}',
   overdue: 'Overdue: {{title}}',
-  dueTime: 'Due {{time}}',
   unsent: {
     title: 'Your work has not been sent',
     oneRecord: '{{name}} is still on this phone. Open Tallywalk where there is a signal.',

@@ -45,7 +45,7 @@ export const workOrders = {
     close: {
       title: 'Close this work order for good?',
       noteLabel: 'Note (optional)',
-      confirm: 'Close',
+      confirm: 'Close work order',
     },
     reopen: {
       title: 'Reopen this work order?',

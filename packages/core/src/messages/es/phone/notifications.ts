@@ -6,7 +6,6 @@ export const notifications: Translation<typeof english.notifications> = {
   assigned: 'Asignada a usted: {{title}}',
   dueSoon: 'Vence pronto: {{title}}',
   overdue: 'Vencida: {{title}}',
-  dueTime: 'Vencimiento: {{time}}',
   unsent: {
     title: 'Su trabajo no se ha enviado',
     oneRecord: '{{name}} sigue en este teléfono. Abra Tallywalk donde haya señal.',

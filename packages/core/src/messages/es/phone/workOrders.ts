@@ -48,7 +48,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
     close: {
       title: '¿Cerrar esta orden de forma definitiva?',
       noteLabel: 'Nota (opcional)',
-      confirm: 'Cerrar',
+      confirm: 'Cerrar la orden',
     },
     reopen: {
       title: '¿Reabrir esta orden de trabajo?',
