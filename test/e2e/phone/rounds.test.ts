@@ -1,5 +1,6 @@
 import { createTestOrganisation } from '../../support/factories';
 import { createSiteScenario } from '../../support/siteScenario';
+import { createWorkOrderScenario } from '../../support/workOrderScenario';
 import { expect, expectAccessible, restartPhone, setSwitches, test } from '../support';
 import { getButton, getRating, getRow, getVisibleText } from '../support/inspectionActions';
 import {
@@ -103,6 +104,19 @@ test('says why a round ended when its site is taken away', async ({ openPhone, s
   await expect(getVisibleText(phone, /^You no longer have this site, so its round/)).toBeVisible();
   await expect(getRow(phone, 'Room 1')).toBeHidden();
   await expect(getVisibleText(phone, /^You inspected no areas/)).toBeHidden();
+});
+
+test("puts a supervisor's overdue orders before Due, with both in view", async ({
+  openPhone,
+  server,
+}) => {
+  const { org, supervisor, createOverdueOrder } = await createWorkOrderScenario(server);
+  await scheduleRooms(server, org, 1);
+  for (const minuteCount of [1, 2, 3]) await createOverdueOrder(minuteCount);
+  const phone = await openPhone(supervisor);
+
+  await expect(phone.getByRole('heading')).toContainText(['Overdue at your sites (3)', /^Due$/]);
+  await expect(getRow(phone, 'Next: Room 1')).toBeInViewport();
 });
 
 test('covers every control of the next area when it appears', async ({

@@ -19,12 +19,12 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import { WorkOrderRow } from '../work-orders/WorkOrderRow';
 import { ClockNotice } from './ClockNotice';
-import { FollowUpSections } from './FollowUpSections';
 import { FormDraftSection } from './FormDraftSection';
 import { HomeHero } from './HomeHero';
 import { HomeSection } from './HomeSection';
 import { InspectionShortcuts } from './InspectionShortcuts';
 import { NotificationPrompt } from './NotificationPrompt';
+import { OverdueSection } from './OverdueSection';
 import { WriteConflictNotices } from './WriteConflictNotices';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -35,6 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   // Someone who only receives work orders needs no site.
   const needsSites = !hasSites && (hasReports || canStartInspection);
   const openWorkOrders = useWorkOrders((state) => state.myOpenWorkOrders);
+  const ordersToClose = useWorkOrders((state) => state.ordersToClose);
   const recentInspections = useInspections((state) => state.recentInspections);
   const isDownloadComplete = useSync((state) => state.isDownloadComplete);
   const getEmptyText = (text: string) =>
@@ -70,6 +71,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onPress={() => navigation.navigate('WorkOrders')}
         />
       </ButtonRow>
+      <OverdueSection />
       <FormDraftSection />
       {canStartInspection && <InspectionShortcuts />}
       <WriteConflictNotices />
@@ -85,7 +87,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           )
         }
       />
-      <FollowUpSections />
+      <HomeSection
+        title={t('phone.workOrders.waitingToClose', { orderCount: ordersToClose.length })}
+        entries={ordersToClose}
+        renderRow={(workOrder) => <WorkOrderRow key={workOrder.id} workOrder={workOrder} />}
+      />
       <HomeSection
         title={t('phone.home.recentInspections')}
         entries={recentInspections}
