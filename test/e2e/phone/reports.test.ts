@@ -58,6 +58,7 @@ test('counts an unsent inspection offline, by template and for a custom range', 
   await getButton(phone, 'Reports').tap();
   await expectTotals(phone, '80.0', 2);
 
+  await phone.getByRole('tab', { name: 'Custom' }).tap();
   await phone.getByRole('tab', { name: 'This month' }).tap();
   await expect(getRow(phone, '100.0 Pass')).toBeVisible();
   await phone.getByRole('tab', { name: 'Last month' }).tap();

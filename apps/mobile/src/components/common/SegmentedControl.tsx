@@ -1,5 +1,4 @@
 import { RADII } from '@tallywalk/core';
-import { Fragment } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
@@ -8,8 +7,8 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; startsRow?: boolean }[];
-  value: Value;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 
@@ -25,9 +24,8 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Fragment key={option.value}>
-            {option.startsRow && <View style={styles.rowDivider} />}
             <Touchable
+ key={option.value}
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
@@ -37,7 +35,6 @@ export function SegmentedControl<Value extends string | number>({
                 {option.label}
               </AppText>
             </Touchable>
-          </Fragment>
         );
       })}
     </View>
@@ -53,7 +50,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.control,
     borderColor: colors.primary,
   },
-  rowDivider: { width: '100%', height: 1, backgroundColor: colors.border },
-  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 6 },
+  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
   selectedSegment: { backgroundColor: colors.primary },
 }));

@@ -50,23 +50,14 @@ export function ReportFilters({
     ],
     [t, templateById],
   );
-  const periodOptions: {
-    value: number | CalendarPeriod | 'custom';
-    label: string;
-    startsRow?: boolean;
-  }[] = [
+  const rangeOptions: { value: number | 'custom'; label: string }[] = [
     ...REPORT_DAY_COUNTS.map((count) => ({
       value: count,
       label: t('common.time.days', { count }),
     })),
     { value: 'custom', label: t('phone.reports.customRange') },
-    ...CALENDAR_PERIODS.map((value, index) => ({
-      value,
-      label: t(`common.time.periods.${value}`),
-      startsRow: index === 0,
-    })),
   ];
-  const isCustom = typeof period === 'object';
+  const isCustom = typeof period !== 'number';
 
   // A day picked beyond the other end moves that end too, so the range is never reversed.
   const changeFrom = (date: string) => onPeriodChange({ from: date, to: date > to ? date : to });
@@ -76,12 +67,21 @@ export function ReportFilters({
     <>
       <SegmentedControl
         label={t('phone.reports.range')}
-        options={periodOptions}
+        options={rangeOptions}
         value={isCustom ? 'custom' : period}
         onChange={(value) => onPeriodChange(value === 'custom' ? { from, to } : value)}
       />
       {isCustom && (
         <>
+          <SegmentedControl
+            label={t('phone.reports.calendarPeriod')}
+            options={CALENDAR_PERIODS.map((value) => ({
+              value,
+              label: t(`common.time.periods.${value}`),
+            }))}
+            value={typeof period === 'string' ? period : null}
+            onChange={onPeriodChange}
+          />
           <DateField label={t('phone.reports.from')} value={from} onChange={changeFrom} />
           <DateField label={t('phone.reports.to')} value={to} onChange={changeTo} />
         </>

@@ -2,6 +2,7 @@ export const reports = {
   title: 'Reports',
   range: 'Date range',
   customRange: 'Custom',
+  calendarPeriod: 'Month or quarter',
   from: 'From',
   to: 'To',
   site: 'Site',

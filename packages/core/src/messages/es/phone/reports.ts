@@ -5,6 +5,7 @@ export const reports: Translation<typeof english.reports> = {
   title: 'Informes',
   range: 'Periodo',
   customRange: 'Otro',
+  calendarPeriod: 'Mes o trimestre',
   from: 'Desde',
   to: 'Hasta',
   site: 'Sitio',
