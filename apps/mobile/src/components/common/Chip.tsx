@@ -13,6 +13,7 @@ import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, TONE_COLORS, useTheme, type Tone } from '../../theme';
 import { useI18n } from '../../hooks/i18n';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -37,7 +38,7 @@ export const Chip = memo(function Chip({
       variant="captionStrong"
       color={foreground}
       numberOfLines={numberOfLines}
-      style={icon ? styles.label : chipStyle}
+      style={icon ? styles.label : [chipStyle, styles.textChip]}
     >
       {label}
     </AppText>
@@ -58,16 +59,20 @@ function VoidedChip() {
   return <Chip tone="neutral" icon="cancel" label={t('common.voiding.voided')} />;
 }
 
-/** For a list row. "Critical" and "Partial" go below the score, so that the row's title keeps its width. */
+/**
+ * For a list row. "Critical" and "Partial" go below the score, as does the band on a narrow phone,
+ * so that the row's title keeps its width.
+ */
 export function ScoreChip(result: ChipResult & { scorePercent: number }) {
   const { t } = useI18n();
   const { isLargeText } = useTheme();
+  const isNarrow = useIsCompactWindow() && !isLargeText;
   if (isVoided(result)) return <VoidedChip />;
   const { scorePercent, passed, isPartial } = result;
   const isCritical = hasCriticalFailure(result);
   const scoreChip = (
     <Chip
-      label={`${formatScore(scorePercent)} ${formatBand({ t }, passed)}`}
+      label={[formatScore(scorePercent), formatBand({ t }, passed)].join(isNarrow ? '\n' : ' ')}
       tone={passed ? 'success' : 'error'}
     />
   );
@@ -78,7 +83,7 @@ export function ScoreChip(result: ChipResult & { scorePercent: number }) {
       {isCritical && (
         <Chip
           tone="error"
-          icon="alert-octagon-outline"
+          icon={isNarrow ? undefined : 'alert-octagon-outline'}
           label={t('phone.inspections.resultFlags.critical')}
         />
       )}
@@ -116,6 +121,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADII.chip,
   },
+  textChip: { textAlign: 'center' },
   iconChip: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flexShrink: 1 },
   column: { alignItems: 'flex-end', gap: 4 },

@@ -19,6 +19,7 @@ import {
 import {
   useCurrentTime,
   useI18n,
+  useIsCompactWindow,
   useLocationNames,
   useRecordSyncState,
   useSetup,
@@ -35,6 +36,13 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
   const inspectorName = useSetup((state) => state.getUserLabels(t).get(inspection.inspectorId));
   const syncState = useRecordSyncState(inspection.id);
   const submittedAt = formatRelativeTime(inspection.submittedAt, nowMs);
+  const isCompact = useIsCompactWindow();
+  const chips = (
+    <ChipRow>
+      <BandChip {...inspection} />
+      <SyncStateChip state={syncState} />
+    </ChipRow>
+  );
 
   return (
     <Card>
@@ -47,12 +55,10 @@ export function SummaryCard({ inspection }: { inspection: InspectionSummary | In
             </AppText>
             <AppText variant="caption">{siteName}</AppText>
           </View>
-          <ChipRow>
-            <BandChip {...inspection} />
-            <SyncStateChip state={syncState} />
-          </ChipRow>
+          {!isCompact && chips}
         </View>
       </View>
+      {isCompact && chips}
       <VoidNotice {...inspection} />
       <View style={styles.details}>
         <DetailLine icon="account-outline" text={joinDetails(inspectorName, submittedAt)} />

@@ -11,6 +11,6 @@ export const labels: Translation<typeof english.labels> = {
     archived: '{{areaName}} ya no está en uso.',
   },
   alreadyOpen: 'Ya está inspeccionando esta área. Termine primero esta orden de trabajo.',
-  openPage: 'Reportar un problema en línea',
+  openPage: 'Reportar un problema',
   noBrowser: 'Este teléfono no tiene un navegador para abrir la página.',
 };
