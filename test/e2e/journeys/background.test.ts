@@ -34,7 +34,7 @@ test('a user shares diagnostics with no personal text, and an admin sees their p
   await getButton(phone, /Sync and settings/).tap();
   const [download] = await Promise.all([
     phone.waitForEvent('download'),
-    getButton(phone, 'Share diagnostics').tap(),
+    getButton(phone, /^Share diagnostics/).tap(),
   ]);
   const report = await readFile(await download.path(), 'utf8');
   expect(report).toMatch(/^Tallywalk \d+\.\d+\.\d+[^]*Pending records: 0/);

@@ -27,6 +27,8 @@ test('signs in with a username, and changes the password once there is a signal'
   const password = randomUUID();
   const currentPasswordField = phone.getByLabel('Current password');
   await tapButton(phone, /Sync and settings/);
+  await phone.getByRole('button', { name: /^Language, / }).waitFor();
+  await expect(phone.getByText(/your e-mails/i)).toBeHidden();
   await tapButton(phone, 'Change password');
   await currentPasswordField.fill(randomUUID());
   await phone.getByLabel('New password').fill(password);

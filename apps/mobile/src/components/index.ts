@@ -44,7 +44,7 @@ export { CameraButton } from './photos/CameraButton';
 export { PhotoStrip } from './photos/PhotoStrip';
 export { PhotoThumbnails } from './photos/PhotoThumbnails';
 export { RetainedWorkNotice } from './sync/RetainedWorkNotice';
-export { ShareDiagnosticsButton } from './sync/ShareDiagnosticsButton';
+export { useDiagnosticsSharing } from './sync/useDiagnosticsSharing';
 export { SyncStateChip } from './sync/SyncStateChip';
 export { formatUnsentCounts } from './sync/unsentCounts';
 export { UnsentNotice } from './sync/UnsentNotice';

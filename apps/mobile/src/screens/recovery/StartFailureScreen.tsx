@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, ConfirmDialog, ShareDiagnosticsButton, useSnackbar } from '../../components';
+import { Button, ConfirmDialog, useDiagnosticsSharing, useSnackbar } from '../../components';
 import { useAppDependencies, useI18n } from '../../hooks';
 import type { StartErrorCode } from '../../store/sessionState';
 import { RecoveryLayout } from './RecoveryLayout';
@@ -8,6 +8,7 @@ import { RecoveryLayout } from './RecoveryLayout';
 export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode }) {
   const { t } = useI18n();
   const { sessionStore } = useAppDependencies();
+  const shareDiagnostics = useDiagnosticsSharing();
   const showSnackbar = useSnackbar();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
@@ -45,7 +46,7 @@ export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode })
       ) : (
         <Button variant="text" label={t('phone.sync.signOut')} onPress={() => void signOut()} />
       )}
-      <ShareDiagnosticsButton variant="text" />
+      <Button variant="text" label={t('phone.diagnostics.share')} onPress={shareDiagnostics} />
       {isConfirmingReset && (
         <ConfirmDialog
           isDestructive

@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
-import { Button, ListRow, SectionHeading, ShareDiagnosticsButton } from '../../components';
+import { ListRow, SectionHeading, useDiagnosticsSharing } from '../../components';
 import { useI18n, useNotifications } from '../../hooks';
 
 export function DeviceSection() {
   const { t } = useI18n();
+  const shareDiagnostics = useDiagnosticsSharing();
   const { permission, requestPermission } = useNotifications((state) => state);
   const isGranted = permission === 'granted';
   return (
@@ -11,17 +12,10 @@ export function DeviceSection() {
       <SectionHeading title={t('phone.device.heading')} />
       <ListRow
         icon={isGranted ? 'bell-outline' : 'bell-off-outline'}
-        title={t(`phone.notifications.${isGranted ? 'areOn' : 'areOff'}`)}
+        title={t(`phone.notifications.permissions.${permission ?? 'requestable'}`)}
         subtitle={t('phone.notifications.summary')}
-      >
-        {!isGranted && (
-          <Button
-            variant="inline"
-            label={t(`phone.notifications.${permission === 'blocked' ? 'openSettings' : 'turnOn'}`)}
-            onPress={() => void requestPermission()}
-          />
-        )}
-      </ListRow>
+        onPress={isGranted ? undefined : () => void requestPermission()}
+      />
       <ListRow
         icon="cloud-sync-outline"
         title={t('phone.device.backgroundSync')}
@@ -29,11 +23,10 @@ export function DeviceSection() {
       />
       <ListRow
         icon="stethoscope"
-        title={t('phone.diagnostics.title')}
+        title={t('phone.diagnostics.share')}
         subtitle={t('phone.diagnostics.summary')}
-      >
-        <ShareDiagnosticsButton variant="inline" />
-      </ListRow>
+        onPress={shareDiagnostics}
+      />
     </>
   );
 }

@@ -8,6 +8,7 @@ export function LanguageField() {
   const { t, language } = useI18n();
   const showSnackbar = useSnackbar();
   const isChosen = useSession((state) => state.locale !== null);
+  const hasEmail = useSetup((state) => state.currentUser.email !== '');
   const savePreferences = useSetup((state) => state.savePreferences);
 
   function chooseLanguage(choice: LanguageChoice) {
@@ -22,7 +23,7 @@ export function LanguageField() {
   return (
     <SelectField<LanguageChoice>
       label={t('phone.language.label')}
-      hint={isChosen ? t('phone.language.chosenHint') : t('phone.language.automaticHint')}
+      hint={hasEmail ? t(`phone.language.${isChosen ? 'chosenHint' : 'automaticHint'}`) : undefined}
       options={[
         { value: 'automatic', label: t('phone.language.automatic') },
         ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),

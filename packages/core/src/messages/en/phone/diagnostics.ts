@@ -1,5 +1,4 @@
 export const diagnostics = {
-  title: 'Diagnostics',
   summary: 'The app’s version and recent errors, for your admin. No names, notes or photos.',
   share: 'Share diagnostics',
   shareFailed: 'Sharing didn’t start. Try again.',

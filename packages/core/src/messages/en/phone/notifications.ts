@@ -24,8 +24,10 @@ export const notifications = {
   },
   turnOn: 'Turn on',
   notNow: 'Not now',
-  openSettings: 'Turn on in the phone’s settings',
-  areOn: 'Notifications are on',
-  areOff: 'Notifications are off',
+  permissions: {
+    granted: 'Notifications are on',
+    requestable: 'Turn on notifications',
+    blocked: 'Turn on notifications in settings',
+  },
   summary: 'For unsent work, and for your new and nearly due work orders.',
 } as const;

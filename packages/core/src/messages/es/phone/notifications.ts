@@ -27,8 +27,10 @@ export const notifications: Translation<typeof english.notifications> = {
   },
   turnOn: 'Activar',
   notNow: 'Ahora no',
-  openSettings: 'Activar en los ajustes del teléfono',
-  areOn: 'Notificaciones activadas',
-  areOff: 'Notificaciones desactivadas',
+  permissions: {
+    granted: 'Notificaciones activadas',
+    requestable: 'Activar notificaciones',
+    blocked: 'Activar notificaciones en los ajustes',
+  },
   summary: 'Para el trabajo sin enviar y sus órdenes de trabajo nuevas o por vencer.',
 };

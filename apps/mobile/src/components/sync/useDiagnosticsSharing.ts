@@ -1,9 +1,9 @@
 import { useAppDependencies, useI18n } from '../../hooks';
 import { createDiagnosticsReport } from '../../store/diagnosticsReport';
-import { Button, type ButtonProps } from '../common/Button';
 import { useSnackbar } from '../common/SnackbarProvider';
 
-export function ShareDiagnosticsButton({ variant }: Pick<ButtonProps, 'variant'>) {
+/** Returns a function that opens the share sheet with the diagnostics report. */
+export function useDiagnosticsSharing(): () => void {
   const { t } = useI18n();
   const showSnackbar = useSnackbar();
   const { adapters, sessionStore } = useAppDependencies();
@@ -17,11 +17,5 @@ export function ShareDiagnosticsButton({ variant }: Pick<ButtonProps, 'variant'>
     }
   }
 
-  return (
-    <Button
-      variant={variant}
-      label={t('phone.diagnostics.share')}
-      onPress={() => void shareReport()}
-    />
-  );
+  return () => void shareReport();
 }
