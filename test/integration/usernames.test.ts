@@ -149,12 +149,14 @@ describe('work orders', () => {
     getUserName: (userId) => [cleaner, ...scenario.users].find(({ id }) => id === userId).name,
   });
 
-  it('queues nothing for an assignee without e-mail, and says so until they start', async () => {
+  it('queues nothing for an assignee without e-mail, and says so until they see it', async () => {
     const order = await scenario.createOrder({ assigneeId: cleaner.id });
     expect(await countDeliveries(cleaner)).toBe(0);
     expect(describeAssignmentEmailFailure(order, getFormatters(), cleaner).title).toBe(
       'No e-mail address for Rosa',
     );
+    const seenOrder = { ...order, seenAt: order.createdAt };
+    expect(describeAssignmentEmailFailure(seenOrder, getFormatters(), cleaner)).toBeNull();
     const startedOrder = await scenario.applyTransitions(cleaner, order, 'start');
     expect(describeAssignmentEmailFailure(startedOrder, getFormatters(), cleaner)).toBeNull();
   });

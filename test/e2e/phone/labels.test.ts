@@ -66,19 +66,20 @@ test("gives an assignee the area's fault form, with the site's default assignee"
   organisation,
   server,
 }) => {
-  const site = await organisation.createSite({
-    name: 'Depot',
-    defaultAssigneeId: organisation.supervisor.id,
-  });
+  const plumber = await organisation.createUser({ role: 'assignee', name: 'Pat', siteIds: [] });
+  const site = await organisation.createSite({ name: 'Depot', defaultAssigneeId: plumber.id });
   const area = await organisation.createArea({ siteId: site.id, name: 'Yard' });
   const phone = await openPhone(
     await organisation.createUser({ role: 'assignee', siteIds: [site.id] }),
   );
 
   await scanLabel(phone, server, area);
-  for (const name of ['Site, Depot', 'Area, Yard', 'Assignee, Test supervisor']) {
+  for (const name of ['Site, Depot', 'Area, Yard', 'Assignee, Pat']) {
     await expect(getButton(phone, name)).toBeVisible();
   }
+  await getButton(phone, 'Assignee, Pat').tap();
+  await expect(phone.getByRole('radio').first()).toHaveAccessibleName('Pat');
+  await getButton(phone, 'Close').tap();
   await scanLabel(phone, server, organisation.area);
   await expect(
     getVisibleText(phone, /^This label is for a site that you don’t have/),

@@ -189,7 +189,15 @@ test('reopening an order that is past its due time offers a new one', async ({
   await getRow(phone, workOrder.title).tap();
   await getButton(phone, 'Reopen').tap();
   await expect(getButton(phone, /^New due time, /)).toBeVisible();
+  await getField(phone, 'Note (optional)').fill('It still sticks');
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Reopen').tap();
+  await phone.getByRole('dialog').waitFor({ state: 'hidden' });
+  await expect(getVisibleText(phone, /^(Reopened by Sara|It still sticks|History)$/)).toContainText([
+    'Reopened by Sara',
+    'It still sticks',
+    'History',
+  ]);
 
   await expect.poll(async () => (await scenario.getOrder(workOrder)).status).toBe('in_progress');
   expect(Date.parse((await scenario.getOrder(workOrder)).dueAt)).toBeGreaterThan(Date.now());

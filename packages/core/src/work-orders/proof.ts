@@ -1,9 +1,11 @@
+import difference from 'lodash/difference.js';
 import findLast from 'lodash/findLast.js';
 import max from 'lodash/max.js';
 import partition from 'lodash/partition.js';
 import { z } from 'zod';
 import type { I18n } from '../i18n';
 import { getCalendarDay } from '../reports/calendarDays';
+import { findTransition } from './permissions';
 import { isRequest, type RequestProgress } from './requests';
 import type { WorkOrder, WorkOrderEvent } from './workOrderSchemas';
 
@@ -81,7 +83,13 @@ export function describeProofAudience(
   return { text: t(`common.proof.audiences.${audience}`), isProof: audience !== 'staff' };
 }
 
-/** Splits the photos that staff see at the completion that stands. */
+/** Returns the reopening of an order that has kept its status since. */
+export function findReopening({ events }: Pick<WorkOrder, 'events'>): WorkOrderEvent | undefined {
+  const event = findLast(events, ({ type, hasEffect }) => type === 'status' && hasEffect !== false);
+  return event && findTransition(event.fromStatus, event.toStatus) === 'reopen' ? event : undefined;
+}
+
+/** Splits the photos that staff see at the completion that stands. Other completions' are left out. */
 export function splitOrderPhotos({ photoIds, completedAt, events, writes }: WorkOrder) {
   const laterPhotoIds = new Set(
     completedAt === null
@@ -90,6 +98,9 @@ export function splitOrderPhotos({ photoIds, completedAt, events, writes }: Work
           (entry) => entry?.photoIds ?? [],
         ),
   );
-  const [afterPhotoIds, beforePhotoIds] = partition(photoIds, (id) => laterPhotoIds.has(id));
-  return { beforePhotoIds, afterPhotoIds };
+  const [afterPhotoIds, earlierPhotoIds] = partition(photoIds, (id) => laterPhotoIds.has(id));
+  const completionPhotoIds = events
+    .filter((event) => (event.attemptedStatus ?? event.toStatus) === 'completed')
+    .flatMap((event) => event.photoIds ?? []);
+  return { beforePhotoIds: difference(earlierPhotoIds, completionPhotoIds), afterPhotoIds };
 }

@@ -27,6 +27,7 @@ import { ActionDialog, type DialogRequest } from './ActionDialog';
 import { AssignmentEmailNotice } from './AssignmentEmailNotice';
 import { IgnoredTransitionNotice } from './IgnoredTransitionNotice';
 import { describeSaveFailure } from '../../components/sync/saveErrorText';
+import { ReopeningNotice } from './ReopeningNotice';
 import { WorkOrderChips } from './WorkOrderChips';
 import { WorkOrderDetailsCard } from './WorkOrderDetailsCard';
 import { WorkOrderHistory } from './WorkOrderHistory';
@@ -158,6 +159,7 @@ function WorkOrderDetail({ workOrder, onOpenDialog }: WorkOrderDetailProps) {
       <WorkOrderChips workOrder={workOrder} showsDuration />
       <UnsentNotice recordId={workOrder.id} isOnServer={!workOrder.isUnsent} />
       <IgnoredTransitionNotice workOrder={workOrder} />
+      <ReopeningNotice workOrder={workOrder} />
       <AssignmentEmailNotice workOrder={workOrder} />
       {workOrder.description ? <AppText selectable>{workOrder.description}</AppText> : null}
       <BeforeAfterPhotos {...splitOrderPhotos(workOrder)} />
