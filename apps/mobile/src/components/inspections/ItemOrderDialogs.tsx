@@ -80,7 +80,7 @@ export function ColleagueOrderDialog({
     <AppDialog
       title={t('common.workOrders.detailTitle')}
       onDismiss={onClose}
-      actions={<Button variant="outlined" label={t('phone.actions.back')} onPress={onClose} />}
+      actions={<Button variant="outlined" label={t('phone.actions.close')} onPress={onClose} />}
     >
       <ItemOrderRow order={order} />
       <AppText color="mutedText">{t('phone.itemOrders.colleagueOrder')}</AppText>

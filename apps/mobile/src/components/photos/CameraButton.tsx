@@ -52,7 +52,7 @@ export function CameraButton({ capturePhoto, accessibilityLabel, style }: Camera
       >
         <Icon name="camera-outline" size={24} />
         {!accessibilityLabel && (
-          <AppText variant="label" color="primary">
+          <AppText variant="label" color="primary" style={styles.label}>
             {t('phone.photos.addPhoto')}
           </AppText>
         )}
@@ -74,4 +74,5 @@ export function CameraButton({ capturePhoto, accessibilityLabel, style }: Camera
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  label: { flexShrink: 1 },
 });

@@ -31,6 +31,7 @@ export function PhotoStrip({ capturePhoto, ...photoSet }: PhotoStripProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   addButton: {
+    maxWidth: '100%',
     minHeight: THUMBNAIL_SIZE,
     paddingHorizontal: 16,
     borderWidth: 1,

@@ -18,11 +18,11 @@ export const inspectionDetail = {
   home: 'Home',
   nextArea: 'Next area here',
   loadErrors: {
-    offline: "These ratings aren't on your phone yet. Open them when you have a signal.",
-    unreachable: "These ratings aren't on your phone yet, and the server isn't answering.",
-    storage_full: 'This phone is full. Free up some space to see these ratings.',
-    unexpected: 'Something went wrong while opening these ratings.',
-    needs_sign_in: 'Sign in again to see these ratings.',
+    offline: "These answers aren't on your phone yet. Open them when you have a signal.",
+    unreachable: "These answers aren't on your phone yet, and the server isn't answering.",
+    storage_full: 'This phone is full. Free up some space to see these answers.',
+    unexpected: 'Something went wrong while opening these answers.',
+    needs_sign_in: 'Sign in again to see these answers.',
     unavailable: "This inspection isn't available. It may not have been submitted yet.",
   },
 } as const;

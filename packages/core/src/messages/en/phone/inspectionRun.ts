@@ -34,7 +34,7 @@ export const inspectionRun = {
   deleteDraft: 'Delete draft',
   deleteTitle: 'Delete this draft?',
   deleteMessage:
-    'Its ratings, notes and photos will be deleted. Work orders made from it are kept.',
+    'Its answers, notes and photos will be deleted. Work orders made from it are kept.',
   confirmDelete: 'Delete',
   submitTitle: 'Submit this inspection?',
   failingCount_one: '{{count}} failing',

@@ -21,11 +21,11 @@ export const inspectionDetail: Translation<typeof english.inspectionDetail> = {
   home: 'Inicio',
   nextArea: 'Siguiente área',
   loadErrors: {
-    offline: 'Estas calificaciones aún no están en su teléfono. Ábralas cuando tenga señal.',
-    unreachable: 'Estas calificaciones aún no están en su teléfono y el servidor no responde.',
-    storage_full: 'Este teléfono está lleno. Libere espacio para ver estas calificaciones.',
-    unexpected: 'Algo falló al abrir estas calificaciones.',
-    needs_sign_in: 'Vuelva a iniciar sesión para ver estas calificaciones.',
+    offline: 'Estas respuestas aún no están en su teléfono. Ábralas cuando tenga señal.',
+    unreachable: 'Estas respuestas aún no están en su teléfono y el servidor no responde.',
+    storage_full: 'Este teléfono está lleno. Libere espacio para ver estas respuestas.',
+    unexpected: 'Algo falló al abrir estas respuestas.',
+    needs_sign_in: 'Vuelva a iniciar sesión para ver estas respuestas.',
     unavailable: 'Esta inspección no está disponible. Puede que aún no se haya enviado.',
   },
 };

@@ -26,7 +26,7 @@ export const inspectionRun: Translation<typeof english.inspectionRun> = {
   closeFilter: 'Cerrar el filtro',
   filters: {
     all: 'Todos {{itemCount}}',
-    unrated: 'Sin responder {{itemCount}}',
+    unrated: 'Faltan {{itemCount}}',
     failing: 'Con fallas {{itemCount}}',
   },
   noUnratedItems: 'Todos los puntos tienen respuesta o N/A.',
@@ -36,7 +36,7 @@ export const inspectionRun: Translation<typeof english.inspectionRun> = {
   deleteDraft: 'Eliminar borrador',
   deleteTitle: '¿Eliminar este borrador?',
   deleteMessage:
-    'Se eliminarán sus calificaciones, notas y fotos. Las órdenes de trabajo creadas desde él se conservan.',
+    'Se eliminarán sus respuestas, notas y fotos. Las órdenes de trabajo creadas desde él se conservan.',
   confirmDelete: 'Eliminar',
   submitTitle: '¿Enviar esta inspección?',
   failingCount_one: '{{count}} con fallas',
