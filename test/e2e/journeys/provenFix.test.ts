@@ -50,7 +50,10 @@ test('a failing item is reported once, fixed offline, and shown as fixed to the 
   await getButton(colleaguePhone, 'Create work order for Item 1').tap();
   await expectAccessible(colleaguePhone);
   await getDialogButton(colleaguePhone, 'Add my finding').tap();
-  await expect(getButton(colleaguePhone, '#1 Open: Item 1')).toBeVisible();
+  await getButton(colleaguePhone, '#1 Open: Item 1').tap();
+  await expect(colleaguePhone.getByRole('dialog')).toContainText('A colleague created it.');
+  await expectAccessible(colleaguePhone);
+  await getDialogButton(colleaguePhone, 'Close').tap();
   await setSwitches(colleaguePhone, { airplaneMode: false });
   expect((await waitForEmail(org.assignee.email, /^New note/)).text).toContain('Now it runs');
 

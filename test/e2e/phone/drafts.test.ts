@@ -141,6 +141,7 @@ test('asks before it continues a draft that is over 12 hours old', async ({
 
   await startInspection(phone, organisation);
   await expect(phone.getByRole('dialog')).toContainText(expectedContents);
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Start again').tap();
   await getDialogButton(phone, 'Cancel').tap();
   await getDialogButton(phone, 'Continue').tap();

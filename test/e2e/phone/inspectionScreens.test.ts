@@ -38,6 +38,7 @@ for (const { name, width, height, colorScheme, largeText } of DISPLAY_MODES) {
     }
 
     await getButton(phone, 'New inspection').tap();
+    await checkScreen('Step 1 of 3: choose a site');
     await getRow(phone, organisation.site.name).tap();
     await getRow(phone, organisation.area.name).tap();
     await checkScreen(organisation.template.name);
@@ -80,6 +81,7 @@ test('finds an area by name or code, and shows the result of its latest inspecti
     /^Test area/,
   ]);
   await expect(searchField).not.toBeFocused();
+  await expectAccessible(phone);
   for (const query of ['CAFE', 'b.02']) {
     await searchField.fill('attic');
     await expect(getVisibleText(phone, /^No area matches/)).toBeVisible();

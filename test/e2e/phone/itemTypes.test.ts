@@ -74,6 +74,7 @@ test('answers every type offline, without moving a card, and says critical', asy
   ]) {
     await expect(getVisibleText(phone, text)).toBeVisible();
   }
+  await expectAccessible(phone);
   await getButton(phone, 'Home').tap();
   await expect(getRow(phone, '25.0 Fail')).toContainText('Critical');
 });
@@ -113,6 +114,7 @@ test('five long rating labels and their reasons are usable at 320 pt and 200% te
     (await getVisibleText(phone, '1. Floors').locator('..').boundingBox()).height;
   await getButton(phone, 'Guidance for Floors').tap();
   await expect(phone.getByRole('dialog')).toContainText('Look behind the door.');
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Close').tap();
   const expectedHeight = await getCardHeight();
 
@@ -128,6 +130,7 @@ test('five long rating labels and their reasons are usable at 320 pt and 200% te
 
   await getButton(phone, 'All reasons for Floors').tap();
   await getControl(phone.getByRole('dialog'), 'checkbox', 'Floors, Standing water').tap();
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Done').tap();
   await getButton(phone, 'Create work order for Floors').tap();
   await expect(getControl(phone, 'textbox', 'Title')).toHaveValue('Floors: standing water');

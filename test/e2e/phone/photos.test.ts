@@ -35,6 +35,7 @@ test('acceptance check 5: Camera denied', async ({ openPhone, organisation }) =>
 
   await expect(getVisibleText(phone, 'Camera access is off; enable it in settings')).toBeVisible();
   await expect(getDialogButton(phone, 'Open settings')).toBeVisible();
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Not now').tap();
   await rateItems(phone, [5, 5]);
   await submitInspection(phone);
@@ -85,6 +86,8 @@ test('limits an item to 3 photos, and removes one after a confirmation', async (
   await getDialogButton(phone, 'Next photo').tap();
   await expect(phone.getByRole('dialog', { name: 'Photo 2 of 3' })).toBeVisible();
   await getDialogButton(phone, 'Remove photo').tap();
+  await getDialogButton(phone, 'Remove').waitFor();
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Remove').tap();
   await expect(getButton(phone, /^Photo \d/)).toHaveCount(2);
   await expect(getCameraButton(phone)).toBeVisible();

@@ -117,6 +117,7 @@ test("puts a supervisor's overdue orders before Due, with both in view", async (
 
   await expect(phone.getByRole('heading')).toContainText(['Overdue at your sites (3)', /^Due$/]);
   await expect(getRow(phone, 'Next: Room 1')).toBeInViewport();
+  await expectAccessible(phone);
 });
 
 test('covers every control of the next area when it appears', async ({

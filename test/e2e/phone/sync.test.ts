@@ -43,6 +43,7 @@ test('acceptance check 10: Sign-out warning', async ({ openPhone, organisation }
   await expectAccessible(phone);
   await getButton(phone, 'Sign out').tap();
   await expect(phone.getByRole('dialog')).toContainText(/2 unsynced items.*Lobby.*Kitchen/);
+  await expectAccessible(phone);
 
   await getDialogButton(phone, 'Sign out').tap();
   await getButton(phone, 'Sign in').waitFor();
@@ -52,6 +53,7 @@ test('acceptance check 10: Sign-out warning', async ({ openPhone, organisation }
   await expect(getVisibleText(phone, 'Nothing of yours is waiting to be sent.')).toBeVisible();
   await phone.getByRole('tab', { name: 'History' }).tap();
   await expect(getRow(phone, 'Synced')).toHaveCount(2);
+  await expectAccessible(phone);
 });
 
 test('explains a refused record, and lets the user discard it or retry', async ({
@@ -76,6 +78,7 @@ test('explains a refused record, and lets the user discard it or retry', async (
 
   await getButton(phone, 'Discard Lobby').tap();
   await expect(phone.getByRole('dialog')).toContainText('Discard “Lobby”?');
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Discard').tap();
   await phone.unrouteAll();
   await getButton(phone, 'Retry Kitchen').tap();

@@ -41,9 +41,13 @@ test('a new work order keeps its text and photo over a kill, and is sent once', 
   await getButton(phone, 'Create work order for Item 1').tap();
   await expect(getField(phone, 'Description')).toHaveValue('Under the left basin');
   await getButton(phone, 'Back').tap();
+  await getDialogButton(phone, 'Keep as draft').waitFor();
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Keep as draft').tap();
   await getButton(phone, 'Dismiss').tap();
   await getButton(phone, 'Delete draft').tap();
+  await getDialogButton(phone, 'Delete').waitFor();
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Delete').tap();
 
   await getDraftRow(phone).waitFor();

@@ -154,6 +154,8 @@ test('a supervisor creates, edits and cancels an order, and is asked before losi
   await selectOption(phone, 'Assignee', `Omar (${scenario.otherAssignee.email})`);
   await getButton(phone, 'Save').tap();
   await getButton(phone, 'Cancel work order').tap();
+  await getDialogButton(phone, 'Cancel work order').waitFor();
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Cancel work order').tap();
 
   await expect(phone.getByRole('listitem')).toHaveText([

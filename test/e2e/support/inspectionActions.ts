@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './accessibility';
 
 export function getButton(phone: Page, name: string | RegExp) {
   return phone.getByRole('button', { name, exact: true });
@@ -60,6 +61,7 @@ export async function signItem(phone: Page, itemLabel: string, signerName: strin
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Done').tap();
   await getButton(phone, `${itemLabel}, signed by ${signerName}`).waitFor();
 }
