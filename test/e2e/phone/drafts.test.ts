@@ -88,12 +88,7 @@ test('applies and undoes full marks, filters items and jumps to the first unrate
   await expect(itemHeadings).toHaveText(['1. Item 1']);
 
   await getButton(phone, 'Submit').tap();
-  for (const text of [
-    '98.9',
-    '19 of 20 answered',
-    'Pass (partial)',
-    ...recipientEmails,
-  ]) {
+  for (const text of ['98.9', '19 of 20 answered', 'Pass (partial)', ...recipientEmails]) {
     await expect(phone.getByRole('dialog')).toContainText(text);
   }
   await expect(phone.getByRole('dialog')).not.toContainText('failing');

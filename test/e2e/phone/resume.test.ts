@@ -100,7 +100,7 @@ test('goes to an unrated item far into 500 items with mixed heights', async ({
     }).toPass();
     await getButton(phone, `Clear the answer for ${getLabel(itemNumber)}`).tap();
     await getButton(phone, 'Submit').tap();
-    await getDialogButton(phone, 'Go to the first unrated item').tap();
+    await getDialogButton(phone, 'Go to the first missing answer').tap();
     await expectListAt(phone, itemNumber);
   }
 });

@@ -195,11 +195,9 @@ test('reopening an order that is past its due time offers a new one', async ({
   await expectAccessible(phone);
   await getDialogButton(phone, 'Reopen').tap();
   await phone.getByRole('dialog').waitFor({ state: 'hidden' });
-  await expect(getVisibleText(phone, /^(Reopened by Sara|It still sticks|History)$/)).toContainText([
-    'Reopened by Sara',
-    'It still sticks',
-    'History',
-  ]);
+  await expect(getVisibleText(phone, /^(Reopened by Sara|It still sticks|History)$/)).toContainText(
+    ['Reopened by Sara', 'It still sticks', 'History'],
+  );
 
   await expect.poll(async () => (await scenario.getOrder(workOrder)).status).toBe('in_progress');
   expect(Date.parse((await scenario.getOrder(workOrder)).dueAt)).toBeGreaterThan(Date.now());

@@ -50,7 +50,12 @@ export function createNotificationsStore(
     const hasBaseline = !!settings.getValue()?.hasBaseline;
     const plan = [
       ...planUnsentReminders(i18n, work.queue.getPendingItems()),
-      ...planWorkOrderNotifications(i18n, workOrders.getState().myOpenWorkOrders, setup.getState(), nowMs),
+      ...planWorkOrderNotifications(
+        i18n,
+        workOrders.getState().myOpenWorkOrders,
+        setup.getState(),
+        nowMs,
+      ),
     ];
     const planContext = {
       notifications,

@@ -24,17 +24,17 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-            <Touchable
- key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && styles.selectedSegment]}
-            >
-              <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'primary'}>
-                {option.label}
-              </AppText>
-            </Touchable>
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'primary'}>
+              {option.label}
+            </AppText>
+          </Touchable>
         );
       })}
     </View>

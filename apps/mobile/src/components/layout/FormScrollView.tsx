@@ -3,7 +3,11 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useFocusedFieldScrolling } from '../../hooks/useFocusedFieldScrolling';
 
 /** A scroll view that stays usable while the keyboard is open. */
-export function FormScrollView({ onLayout, onContentSizeChange, ...scrollViewProps }: ScrollViewProps) {
+export function FormScrollView({
+  onLayout,
+  onContentSizeChange,
+  ...scrollViewProps
+}: ScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const focusProps = useFocusedFieldScrolling(useCallback(() => scrollViewRef.current, []));
   return (

@@ -22,7 +22,9 @@ export const GuidanceButton = memo(function GuidanceButton({ item }: { item: Tem
         <AppDialog
           title={t('phone.items.guidanceTitle')}
           onDismiss={closeDialog}
-          actions={<Button variant="outlined" label={t('phone.actions.close')} onPress={closeDialog} />}
+          actions={
+            <Button variant="outlined" label={t('phone.actions.close')} onPress={closeDialog} />
+          }
         >
           <AppText variant="label">{item.label}</AppText>
           <AppText selectable>{item.guidance}</AppText>

@@ -2,14 +2,7 @@ import { type DueWork, getAreaLabel } from '@tallywalk/core';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText, Chip, joinDetails, ListRow, ProgressBar } from '../../components';
-import {
-  useCurrentTime,
-  useDue,
-  useI18n,
-  useRounds,
-  useSetup,
-  useToday,
-} from '../../hooks';
+import { useCurrentTime, useDue, useI18n, useRounds, useSetup, useToday } from '../../hooks';
 import { describeDeadline, describeDueCount } from './dueText';
 import { useStyles } from './roundStyles';
 import { useRoundNavigation } from './useRoundNavigation';

@@ -101,7 +101,12 @@ export function RoundSummaryScreen({ navigation, route }: ScreenProps<'RoundSumm
           entries={sortBy(inspections, 'passed')}
           initialRowCount={20}
           renderRow={(inspection) => (
-            <InspectionRow key={inspection.id} inspection={inspection} showsSyncedStatus hidesSite />
+            <InspectionRow
+              key={inspection.id}
+              inspection={inspection}
+              showsSyncedStatus
+              hidesSite
+            />
           )}
         />
       </Screen>
