@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { type AppContext } from '../../apps/server/src/context';
 import { createDatabase, type Database, type Transaction } from '../../apps/server/src/db/database';
-import { organisations, users } from '../../apps/server/src/db/schema';
+import { organisations, recipientEmailRuns, users } from '../../apps/server/src/db/schema';
 import { EMAIL_RENDERERS } from '../../apps/server/src/emailRenderers';
 import { sendDueDeliveries } from '../../apps/server/src/features/email/outboxWorker';
 import { createLogger } from '../../apps/server/src/logger';
@@ -34,6 +34,12 @@ async function replayHistory(db: Database, logger: AppContext['logger'], timeZon
   }
 }
 
+/** The mail viewer is empty at each start, so the server must send the latest review again. */
+async function resetReviewRun(db: Database, orgId: string): Promise<void> {
+  const runs = recipientEmailRuns;
+  await db.delete(runs).where(and(eq(runs.orgId, orgId), eq(runs.kind, 'monthly_review')));
+}
+
 /**
  * Loads the demo organisation through the server's own write functions, in one transaction,
  * unless the database already has an organisation. Resolves to whether the demo logins exist.
@@ -49,7 +55,9 @@ export async function loadDemoData(databaseUrl: string, timeZone: string): Promi
     await db.execute('begin; lock table organisations in exclusive mode');
     if ((await db.$count(organisations)) === 0) await replayHistory(db, logger, timeZone);
     await db.execute('commit');
-    return (await db.$count(users, eq(users.email, DEMO_USERS.admin.email))) > 0;
+    const [admin] = await db.select().from(users).where(eq(users.email, DEMO_USERS.admin.email));
+    if (admin) await resetReviewRun(db, admin.orgId);
+    return admin !== undefined;
   } finally {
     await db.$client.end();
   }

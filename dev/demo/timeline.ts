@@ -4,6 +4,7 @@ import {
   buildNoteWrite,
   buildTransitionWrite,
   getDefaultDueAt,
+  getLatestReviewTimeMs,
   getNextEscalation,
   HOUR_MS,
   MINUTE_MS,
@@ -52,14 +53,14 @@ async function submitFinding(
   { finding, creator, title }: DemoWorkOrder,
 ) {
   if (!finding) return { photoIds: [] };
-  const { itemIndex, drawing } = finding;
+  const { itemIndex, drawing, answer = { rating: 1 } } = finding;
   const inspectionId = randomUUID();
   const photoIds = [await uploadDrawing(context, users[creator], drawing)];
   const timeMs = context.clock.getTimeMs();
   const body = buildInspection({ location, timeMs, faultProbability: 0.1, seed: title });
   const note = location.demoItems[itemIndex]?.faultNote ?? '';
   const results = body.results.map((result, index) =>
-    index === itemIndex ? { ...result, rating: 1, note, photoIds } : result,
+    index === itemIndex ? { ...result, ...answer, note, photoIds } : result,
   );
   await createInspectionWriter(context)(users[creator], inspectionId, { ...body, results });
   return { inspectionId, itemId: results[itemIndex]?.itemId, photoIds };
@@ -75,7 +76,8 @@ function planWorkOrder(
   const location = setup.locations.find((candidate) => candidate.areaCode === areaCode);
   if (!location) throw new Error(`areaCode ${areaCode} is not in DEMO_SITES`);
   const { siteId, areaId, serviceLevel } = location;
-  const createdAtMs = nowMs - Math.round(order.createdHoursAgo * HOUR_MS);
+  const originMs = order.isBeforeReview ? getLatestReviewTimeMs(nowMs, setup.timeZone) : nowMs;
+  const createdAtMs = originMs - Math.round(order.createdHoursAgo * HOUR_MS);
   const dueAt = getDefaultDueAt(priority, createdAtMs, serviceLevel);
   const assigneeId = setup.users[order.assignee].id;
   const form = { title, description, priority, siteId, areaId, assigneeId, dueAt };

@@ -1,4 +1,4 @@
-import type { Priority, WorkOrderTransition } from '@tallywalk/core';
+import type { ItemResult, Priority, WorkOrderTransition } from '@tallywalk/core';
 import type { DrawingName } from './photoDrawings';
 import type { UserKey } from './users';
 
@@ -11,8 +11,10 @@ export interface DemoWorkOrder {
   assignee: UserKey;
   /** The due time is the priority's default. */
   createdHoursAgo: number;
-  /** The failing item of an inspection that is submitted with the order. */
-  finding?: { itemIndex: number; drawing: DrawingName };
+  /** Counts `createdHoursAgo` from the latest monthly review's due time, instead of the present. */
+  isBeforeReview?: boolean;
+  /** The failing item of an inspection that is submitted with the order. `answer` defaults to a low rating. */
+  finding?: { itemIndex: number; drawing: DrawingName; answer?: Partial<ItemResult> };
   updates?: {
     hoursLater: number;
     user: UserKey;
@@ -67,7 +69,60 @@ function createPastOrder(pastOrder: PastOrder): DemoWorkOrder {
   };
 }
 
+/** The fixes that the client's review shows, with their Before and After photos. */
+const REVIEWED_ORDERS: DemoWorkOrder[] = [
+  {
+    title: 'Fridge is too warm',
+    description: 'The door seal has come away.',
+    areaCode: 'HO-104',
+    priority: 'urgent',
+    creator: 'inspector',
+    assignee: 'assignee',
+    createdHoursAgo: 21 * 24 - 3,
+    isBeforeReview: true,
+    finding: {
+      itemIndex: 2,
+      drawing: 'warm-fridge',
+      answer: { value: 8, reasons: ['Damaged seal'] },
+    },
+    updates: [
+      { hoursLater: 1, user: 'assignee', transition: 'start' },
+      {
+        hoursLater: 3,
+        user: 'assignee',
+        transition: 'complete',
+        note: 'Fitted a new seal.',
+        drawing: 'cold-fridge',
+      },
+      { hoursLater: 24, user: 'inspector', transition: 'close' },
+    ],
+  },
+  {
+    title: 'Spill in reception',
+    description: 'Coffee, by the planter.',
+    areaCode: 'HO-001',
+    priority: 'high',
+    creator: 'inspector',
+    assignee: 'cleaner',
+    createdHoursAgo: 16 * 24 - 2,
+    isBeforeReview: true,
+    finding: { itemIndex: 0, drawing: 'spill' },
+    updates: [
+      { hoursLater: 0.5, user: 'cleaner', transition: 'start' },
+      {
+        hoursLater: 1,
+        user: 'cleaner',
+        transition: 'complete',
+        note: 'Mopped and dried.',
+        drawing: 'clean-floor',
+      },
+      { hoursLater: 24, user: 'inspector', transition: 'close' },
+    ],
+  },
+];
+
 export const DEMO_WORK_ORDERS: DemoWorkOrder[] = [
+  ...REVIEWED_ORDERS,
   ...PAST_ORDERS.map(createPastOrder),
   {
     title: 'Fire door won’t close',
@@ -84,10 +139,11 @@ export const DEMO_WORK_ORDERS: DemoWorkOrder[] = [
     title: 'Leak under the basin',
     description: 'The tap drips and the trap leaks. A wet floor sign is out.',
     areaCode: 'NS-C1',
-    priority: 'high',
+    // An urgent order ignores working hours, so this one has escalated on any day of the week.
+    priority: 'urgent',
     creator: 'secondInspector',
     assignee: 'assignee',
-    createdHoursAgo: 50,
+    createdHoursAgo: 28,
     finding: { itemIndex: 1, drawing: 'sink' },
     updates: [
       { hoursLater: 2, user: 'assignee', transition: 'start' },

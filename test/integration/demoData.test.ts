@@ -5,6 +5,7 @@ import {
   MINUTE_MS,
   WORK_ORDER_STATUSES,
 } from '@tallywalk/core';
+import { extractText } from 'unpdf';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import {
   areas,
@@ -29,7 +30,12 @@ afterEach(() => server.close());
 
 const loadDemo = () => loadDemoData(server.database.url, 'America/Toronto');
 
-test('loads once, with a login for each role, no unsent e-mail, an order about to escalate and a review due', async () => {
+async function sendReviews() {
+  await runRecipientEmailJob(server.context);
+  return (await sendDueEmails(server)).filter(({ attachments }) => attachments);
+}
+
+test('loads once, with a login for each role, no unsent e-mail, an order about to escalate and a review at each start', async () => {
   const startTimeMs = Date.now();
   expect([await loadDemo(), await loadDemo()]).toEqual([true, true]);
 
@@ -42,6 +48,7 @@ test('loads once, with a login for each role, no unsent e-mail, an order about t
   }
   const orders = await server.db.select().from(workOrders);
   expect(new Set(orders.map(({ status }) => status))).toEqual(new Set(WORK_ORDER_STATUSES));
+  expect(orders.find(({ status }) => status === 'in_progress').escalationLevel).toBe(2);
 
   const admin = (await server.request('POST', '/auth/login', { body: getDemoLogin('admin') })).body;
   const canteen = (await server.db.select().from(areas)).find(({ name }) => name === 'Canteen');
@@ -70,10 +77,15 @@ test('loads once, with a login for each role, no unsent e-mail, an order about t
   expect(await sendDueEmails(server)).toEqual([]);
   expect(await runEscalations(server.context)).toBe(1);
 
-  await runRecipientEmailJob(server.context);
-  expect((await sendDueEmails(server)).filter(({ attachments }) => attachments)).toMatchObject([
+  const reviews = await sendReviews();
+  expect(reviews).toMatchObject([
     { to: 'facilities@harbour.example', attachments: [{ contentType: 'application/pdf' }] },
   ]);
+  const pdf = new Uint8Array(reviews[0].attachments[0].content);
+  expect((await extractText(pdf)).text.join()).toMatch(/Fridge temperature[^]*Before[^]*After/);
+
+  await loadDemo();
+  expect(await sendReviews()).toHaveLength(1);
 });
 
 test('adds nothing to a database that has an organisation', async () => {
