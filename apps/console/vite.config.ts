@@ -9,6 +9,7 @@ import { defineConfig, type Plugin } from 'vite';
 const brotliPlugin: Plugin = {
   name: 'brotli',
   async writeBundle({ dir = '' }, bundle) {
+    if (this.meta.watchMode) return;
     const files = Object.values(bundle).filter(({ fileName }) => /\.(css|js)$/.test(fileName));
     await Promise.all(
       files.map(async (file) => {
