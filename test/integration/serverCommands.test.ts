@@ -3,10 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it, onTestFailed } from 'vitest';
-import { createEmail } from '../support/factories';
+import { createEmail, createTestOrganisation } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
+import { getRecipientLinkPath } from '../support/outbox';
 import { createServerBuild } from '../support/serverProcess';
+import { createTestClock } from '../support/testClock';
 import { createTestDatabase } from '../support/testDatabase';
+import { uploadPhoto } from '../support/testImages';
 import { waitUntil } from '../support/waitUntil';
 
 let database;
@@ -138,5 +141,33 @@ describe('admin commands', () => {
       exitCode: 1,
       stderr: expect.stringContaining(expectedMessage),
     });
+  });
+});
+
+describe('bundle', () => {
+  it('loads each library and file that the server imports on demand', async () => {
+    const recipientEmail = createEmail('recipient');
+    const organisation = await createTestOrganisation(
+      { db: database.db, clock: createTestClock() },
+      { recipientEmails: [recipientEmail] },
+    );
+    const user = organisation.admin;
+    const photoId = await uploadPhoto(server, user);
+    const body = organisation.createInspectionBody();
+    await server.request('PUT', `/inspections/${randomUUID()}`, { user, body });
+    const message = await build.smtpListener.waitForMessage(({ to }) => to === recipientEmail);
+
+    for (const [path, expectedType] of [
+      [`/photos/${photoId}?size=thumbnail`, 'image/jpeg'],
+      [`${getRecipientLinkPath(message)}/pdf`, 'application/pdf'],
+      [`/sites/${organisation.site.id}/labels`, 'application/pdf'],
+      ['/r/fonts/latin', 'font/woff2'],
+      ['/reports/export?format=xlsx', 'spreadsheetml'],
+      ['/openapi.json', 'application/json'],
+    ]) {
+      const { status, headers } = await server.request('GET', path, { user });
+      expect(status, path).toBe(200);
+      expect(headers.get('content-type'), path).toContain(expectedType);
+    }
   });
 });
