@@ -1,61 +1,26 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { buildCreateWrite, buildNoteWrite, buildTransitionWrite, HOUR_MS } from '@tallywalk/core';
 import mapKeys from 'lodash/mapKeys.js';
 import omit from 'lodash/omit.js';
 import snakeCase from 'lodash/snakeCase.js';
-import sortBy from 'lodash/sortBy.js';
 import sharp from 'sharp';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { workOrders } from '../../apps/server/src/db/schema';
 import { runEscalations } from '../../apps/server/src/features/escalation/escalationJob';
-import { runStatement } from '../../dev/postgres';
 import { createWriteContext, signIn } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
 import { sendDueEmails } from '../support/outbox';
-import { createTestClock } from '../support/testClock';
-import { createTestDatabase } from '../support/testDatabase';
-import { createTestServer } from '../support/testServer';
+import { expectNoCredentials, expectStoredReplies, restoreFixture } from '../support/storedFixtures';
 import { HISTORY_CASES, replayHistory } from '../support/timelinessCases';
 
-/** Serves a release's migrated dump. `replies` has that release's reply for each path. */
-async function restoreFixture(version, statementBeforeMigration = '') {
-  const readFixture = (extension) =>
-    readFile(new URL(`../fixtures/database-${version}.${extension}`, import.meta.url), 'utf8');
-  const { dumpedAt, replies } = JSON.parse(await readFixture('json'));
-  const database = await createTestDatabase({ migrate: false });
-  onTestFinished(database.drop);
-  await runStatement(database.url, (await readFixture('sql')) + statementBeforeMigration);
-  await database.applyMigrations();
-  const server = await createTestServer({ database, clock: createTestClock(dumpedAt) });
-  onTestFinished(server.close);
-  return { server, replies };
-}
-
-/** Bootstrap's cursor is opaque, and its users are in no fixed order. */
-const normaliseReply = ({ cursor, ...body }) => ({ ...body, users: sortBy(body.users, 'id') });
-
-test.each(['1.0.0'])('reads and continues a database written by release %s', async (version) => {
-  const { server, replies } = await restoreFixture(version);
-  const credentials = await server.db.$client.query(`
-    select from users where password_hash is not null
-    union all select from email_link_tokens
-    union all select from sessions
-    union all select from password_tokens`);
-  expect(credentials.rowCount).toBe(0);
+test('reads and continues a database written by release 1.0.0', async () => {
+  const { server, replies } = await restoreFixture('1.0.0');
+  await expectNoCredentials(server);
 
   const admin = replies['/sync/bootstrap'].users.find(({ role }) => role === 'admin');
   const user = await signIn(server, { ...admin });
-  const getReply = (path) => server.request('GET', path, { user });
-  for (const [path, expectedBody] of Object.entries(replies)) {
-    expect(normaliseReply((await getReply(path)).body), path).toMatchObject(
-      normaliseReply(expectedBody),
-    );
-  }
+  await expectStoredReplies(server, user, replies);
 
-  expect((await getReply(`/sync/changes?since=${replies['/sync/bootstrap'].cursor}`)).status).toBe(
-    200,
-  );
   const pages = await (await createFeedReader(server, user)).readPages();
   const [order] = pages.flatMap((page) => page.workOrders);
   expect(order).toMatchObject({ status: 'in_progress', escalationLevel: 1 });
@@ -63,7 +28,7 @@ test.each(['1.0.0'])('reads and continues a database written by release %s', asy
     { scorePercent: 80, passed: true },
   ]);
   for (const query of ['', '?size=thumbnail']) {
-    const { bytes } = await getReply(`/photos/${order.photoIds[0]}${query}`);
+    const { bytes } = await server.request('GET', `/photos/${order.photoIds[0]}${query}`, { user });
     expect(await sharp(bytes).metadata()).toMatchObject({ width: 64, height: 48 });
   }
 

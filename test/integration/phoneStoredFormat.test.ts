@@ -1,15 +1,13 @@
-import { readFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import { getTarget, signInPhone } from '../support/phoneFixtures';
-import { sendOverHttp } from '../support/phoneTransport';
-import { createTestPhone } from '../support/testPhone';
+import { launchStoredPhone, readFixture } from '../support/storedFixtures';
 import { createTestServer } from '../support/testServer';
 
-/** Writes a fixture to `disk` with the set-up ids of `organisation`, and returns its record ids. */
-async function loadFixture(version, disk, organisation) {
-  let text = await readFile(new URL(`../fixtures/phone-${version}.json`, import.meta.url), 'utf8');
+/** Returns the fixture with the set-up ids of `organisation`. */
+async function loadFixture(organisation) {
+  let text = await readFixture('phone-1.0.0.json');
   const { ids } = JSON.parse(text);
   const setupIds = {
     ...getTarget(organisation),
@@ -21,32 +19,18 @@ async function loadFixture(version, disk, organisation) {
   for (const [index, { id }] of organisation.template.items.entries()) {
     text = text.replaceAll(ids.itemIds[index], id);
   }
-
-  const { secrets, stores, files } = JSON.parse(text);
-  disk.secrets = new Map(Object.entries(secrets));
-  for (const [storeId, { encryptionKey, values }] of Object.entries(stores)) {
-    disk.stores.set(storeId, { encryptionKey, values: new Map(Object.entries(values)) });
-  }
-  for (const [path, base64] of Object.entries(files)) {
-    disk.files.set(path, Buffer.from(base64, 'base64'));
-  }
-  return ids;
+  return JSON.parse(text);
 }
 
 // A fixture is never edited. If this test fails after a change of format, add a migration.
-test.each(['1.0.0'])('opens and sends the work that version %s stored', async (version) => {
+test('opens and sends the work that version 1.0.0 stored', async () => {
   const clock = createFakeClock(Date.UTC(2026, 2, 11));
   const server = await createTestServer({ clock });
   onTestFinished(server.close);
   const organisation = await createTestOrganisation(server, { itemCount: 3 });
-  const handleRequest = (request) =>
-    sendOverHttp({ ...request, url: request.url.replace(new URL(request.url).origin, server.url) });
-  const phone = createTestPhone({ clock, handleRequest });
-  onTestFinished(phone.killApp);
-  const ids = await loadFixture(version, phone.disk, organisation);
+  const { ids, ...storage } = await loadFixture(organisation);
 
-  phone.setAirplaneMode(true);
-  await phone.launchApp();
+  const phone = await launchStoredPhone(server, storage);
   const { currentUser, siteById, templateById } = phone.getSetup();
   expect(currentUser).toMatchObject({ hasAllSites: true, siteIds: [], locale: null });
   expect(siteById.get(organisation.site.id).clientName).toBeNull();
