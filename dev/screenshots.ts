@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import { runEntryPoint } from '../apps/server/src/entryPoint';
 import { runDemoSession, type DemoSession } from './browser/demoSession';
 import { setSwitches, takePhoto } from './browser/pageActions';
+import { drawPhoto } from './demo/photoDrawings';
 import { ROOT_DIRECTORY } from './paths';
 import { getConsoleBuild, getPhoneBuild } from './webBuilds';
 
@@ -37,13 +38,16 @@ async function capturePhoneScreens({ openPhone }: DemoSession): Promise<Buffer[]
     await getButton(name).click();
   await setSwitches(phone, { airplaneMode: true });
   await phone.getByRole('radio', { name: 'Worktops sanitised, 5 of 5' }).click();
-  await phone.getByRole('radio', { name: 'Waste removed, 2 of 5' }).click();
-  await phone.getByLabel('Note for Waste removed').fill('Still not emptied');
-  await takePhoto(getButton('Take a photo of Waste removed'));
+  await phone.getByRole('radio', { name: 'Waste removed, 4 of 5' }).click();
+  await phone.getByRole('textbox', { name: 'Fridge temperature', exact: true }).fill('8');
+  await phone.getByText('Damaged seal').click();
+  await takePhoto(getButton('Take a photo of Fridge temperature'), await drawPhoto('warm-fridge'));
   await getButton('Photo 1 of 1').waitFor();
+  await phone
+    .getByRole('heading', { name: 'Fridge', exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
   const run = await captureStablePage(phone);
 
-  await phone.getByRole('textbox', { name: 'Fridge temperature', exact: true }).fill('3.5');
   await getButton(/^Full marks for/).click();
   await getButton('Submit').click();
   await phone.getByRole('button', { name: 'Submit' }).last().click();

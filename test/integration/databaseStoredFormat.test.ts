@@ -10,7 +10,11 @@ import { runEscalations } from '../../apps/server/src/features/escalation/escala
 import { createWriteContext, signIn } from '../support/factories';
 import { createFeedReader } from '../support/feedReader';
 import { sendDueEmails } from '../support/outbox';
-import { expectNoCredentials, expectStoredReplies, restoreFixture } from '../support/storedFixtures';
+import {
+  expectNoCredentials,
+  expectStoredReplies,
+  restoreFixture,
+} from '../support/storedFixtures';
 import { HISTORY_CASES, replayHistory } from '../support/timelinessCases';
 
 test('reads and continues a database written by release 1.0.0', async () => {
