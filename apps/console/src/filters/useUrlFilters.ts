@@ -2,7 +2,10 @@ import { useNavigate, useSearchParams } from 'react-router';
 import { buildUrl, type QueryParameters } from '../api/client';
 import { type SetupData, useSetupData } from '../api/bootstrap';
 
-type FilterParser<Filters> = (parameters: Record<string, string>, setupData: SetupData) => Filters;
+export type FilterParser<Filters> = (
+  parameters: Record<string, string>,
+  setupData: SetupData,
+) => Filters;
 
 export interface UrlFilters<Filters> {
   filters: Filters;

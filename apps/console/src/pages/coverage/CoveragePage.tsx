@@ -15,15 +15,11 @@ import { Pager } from '../../components/Pager';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
 import { parseCoverageFilters } from '../../filters/coverageFilters';
-import { FilterBar } from '../../filters/FilterBar';
-import { RangeControl } from '../../filters/RangeControl';
-import { addDefaultRange, resolveDateRange } from '../../filters/rangeFilter';
-import { useLocationSelects } from '../../filters/useLocationSelects';
-import { useUrlFilters } from '../../filters/useUrlFilters';
+import { ReportFilterBar } from '../../filters/ReportFilterBar';
+import { useReportFilters } from '../../filters/useReportFilters';
 import { useDownload } from '../../hooks/useDownload';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useI18n } from '../../hooks/useI18n';
-import { useNowMs } from '../../hooks/useNowMs';
 import { useOwnSites } from '../../hooks/useOwnSites';
 import { usePage } from '../../hooks/usePage';
 import { NoSitesPage } from '../reports/NoSitesPage';
@@ -58,19 +54,14 @@ function ScheduleGrids({
 }
 
 export function CoveragePage() {
-  const { t, formatDateRange, formatTimeZone } = useI18n();
-  const { organisation, schedules, templates } = useSetupData();
+  const { t } = useI18n();
+  const { schedules } = useSetupData();
   const sites = useOwnSites();
   const canManageSchedules = usePermission('manageSchedules');
   const download = useDownload();
-  const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseCoverageFilters);
-  const filters = addDefaultRange(urlFilters);
-  const locationSelects = useLocationSelects(sites, filters);
-  const { days, ...recordFilters } = filters;
-  const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);
-  const query = { ...recordFilters, ...range };
+  const { filters, query, rangeText, filterBarProps } = useReportFilters(parseCoverageFilters);
   const coverageQuery = useQuery(createCoverageQuery(query));
-  const previousQuery = useQuery(createCoverageQuery({ ...query, ...getPreviousDateRange(range) }));
+  const previousQuery = useQuery(createCoverageQuery({ ...query, ...getPreviousDateRange(query) }));
   const { data } = coverageQuery;
   useReferencedRecords(data ? [...data.schedules, ...data.sites] : []);
 
@@ -80,7 +71,7 @@ export function CoveragePage() {
     <>
       <PageHeader
         title={t('console.navigation.coverage')}
-        subtitle={`${formatDateRange(range)} · ${formatTimeZone()}`}
+        subtitle={rangeText}
         actions={
           <>
             {canManageSchedules && (
@@ -105,29 +96,12 @@ export function CoveragePage() {
           </>
         }
       />
-      <FilterBar
-        filters={filters}
-        hasFilters={hasFilters}
-        updateFilters={updateFilters}
-        selects={[
-          ...locationSelects,
-          {
-            name: 'scheduleId',
-            label: t('console.schedules.schedule'),
-            placeholder: t('console.coverage.allSchedules'),
-            options: schedules,
-          },
-          {
-            name: 'templateId',
-            label: t('console.fields.template'),
-            placeholder: t('console.filters.allTemplates'),
-            // Only a link from Reports sets this filter.
-            options: filters.templateId ? templates : undefined,
-          },
-        ]}
-      >
-        <RangeControl value={filters} initialCustomRange={range} onChange={updateFilters} />
-      </FilterBar>
+      <ReportFilterBar
+        {...filterBarProps}
+        showsSchedules
+        // Only a link from Reports sets this filter.
+        showsTemplates={!!filters.templateId}
+      />
       <QueryContent query={coverageQuery}>
         {(coverage) =>
           coverage.schedules.length > 0 ? (

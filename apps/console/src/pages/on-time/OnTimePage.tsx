@@ -9,15 +9,11 @@ import { PageHeader } from '../../components/PageHeader';
 import { PrintButton } from '../../components/PrintButton';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
-import { FilterBar } from '../../filters/FilterBar';
 import { parseReportFilters, type ReportFilters } from '../../filters/inspectionFilters';
-import { RangeControl } from '../../filters/RangeControl';
-import { addDefaultRange } from '../../filters/rangeFilter';
-import { useLocationSelects } from '../../filters/useLocationSelects';
-import { useUrlFilters } from '../../filters/useUrlFilters';
+import { ReportFilterBar } from '../../filters/ReportFilterBar';
+import { useReportFilters } from '../../filters/useReportFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
-import { useOwnSites } from '../../hooks/useOwnSites';
 import { KeyMetric, KeyMetricGrid } from '../reports/KeyMetric';
 import { formatMedianTime } from '../reports/metricFormatting';
 import { LateOrdersCard } from './LateOrdersCard';
@@ -84,19 +80,16 @@ function OnTimeMetricCards({ report, filters }: { report: OnTimeReport; filters:
 }
 
 export function OnTimePage() {
-  const { t, formatDateRange, formatTimeZone } = useI18n();
-  const sites = useOwnSites();
+  const { t } = useI18n();
   const showsWorkOrders = usePermission('manageAllWorkOrders');
-  const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
-  const filters = addDefaultRange(urlFilters);
-  const locationSelects = useLocationSelects(sites, filters);
+  const { filters, urlFilters, rangeText, filterBarProps } = useReportFilters(parseReportFilters);
   const { query, reportQuery } = useOnTimeReport(filters);
 
   return (
     <>
       <PageHeader
         title={t('console.onTime.title')}
-        subtitle={`${formatDateRange(query)} · ${formatTimeZone()}`}
+        subtitle={rangeText}
         backLink={{ to: buildUrl('/reports', urlFilters), label: t('console.navigation.reports') }}
         actions={
           <PrintButton
@@ -105,18 +98,7 @@ export function OnTimePage() {
           />
         }
       />
-      <FilterBar
-        filters={filters}
-        hasFilters={hasFilters}
-        updateFilters={updateFilters}
-        selects={[...locationSelects]}
-      >
-        <RangeControl
-          value={filters}
-          initialCustomRange={{ from: query.from, to: query.to }}
-          onChange={updateFilters}
-        />
-      </FilterBar>
+      <ReportFilterBar {...filterBarProps} />
       <QueryContent query={reportQuery}>
         {(report) =>
           report.onTimePercent === null ? (

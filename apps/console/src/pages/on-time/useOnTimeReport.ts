@@ -1,10 +1,8 @@
 import type { OnTimeReport } from '@tallywalk/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useSetupData } from '../../api/bootstrap';
 import { buildUrl, requestJson } from '../../api/client';
 import type { ReportFilters } from '../../filters/inspectionFilters';
-import { resolveDateRange } from '../../filters/rangeFilter';
-import { useNowMs } from '../../hooks/useNowMs';
+import { useRangeQuery } from '../../filters/useReportFilters';
 
 // The template filter does not apply to work orders.
 
@@ -12,10 +10,8 @@ export function getOnTimeUrl({ templateId, ...filters }: ReportFilters): string 
   return buildUrl('/reports/on-time', filters);
 }
 
-export function useOnTimeReport(filters: ReportFilters) {
-  const { days, templateId, ...recordFilters } = filters;
-  const range = resolveDateRange(filters, useNowMs(), useSetupData().organisation.timeZone);
-  const query = { ...recordFilters, ...range };
+export function useOnTimeReport({ templateId, ...filters }: ReportFilters) {
+  const query = useRangeQuery(filters);
   const reportQuery = useQuery({
     queryKey: ['workOrders', 'onTime', query],
     queryFn: ({ signal }) => requestJson<OnTimeReport>('/reports/workorders', { query, signal }),

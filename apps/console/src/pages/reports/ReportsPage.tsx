@@ -2,7 +2,6 @@ import { useDidUpdate } from '@mantine/hooks';
 import { mdiCalendarSearchOutline } from '@mdi/js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useSetupData } from '../../api/bootstrap';
 import { createFailingItemsQuery, createReportQuery, type LoadedReport } from '../../api/reports';
 import { usePermission } from '../../api/session';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
@@ -12,14 +11,10 @@ import { PageHeader } from '../../components/PageHeader';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
 import { SplitLayout } from '../../components/SplitLayout';
-import { FilterBar } from '../../filters/FilterBar';
 import { parseReportFilters } from '../../filters/inspectionFilters';
-import { RangeControl } from '../../filters/RangeControl';
-import { addDefaultRange, resolveDateRange } from '../../filters/rangeFilter';
-import { useLocationSelects } from '../../filters/useLocationSelects';
-import { useUrlFilters } from '../../filters/useUrlFilters';
+import { ReportFilterBar } from '../../filters/ReportFilterBar';
+import { useReportFilters } from '../../filters/useReportFilters';
 import { useI18n } from '../../hooks/useI18n';
-import { useNowMs } from '../../hooks/useNowMs';
 import { useOwnSites } from '../../hooks/useOwnSites';
 import { ExportMenu } from '../inspections/ExportMenu';
 import { useOnTimeReport } from '../on-time/useOnTimeReport';
@@ -39,16 +34,12 @@ import { useReportCoverage } from './useReportCoverage';
 const MAX_PRELOADED_AREA_COUNT = 500;
 
 export function ReportsPage() {
-  const { t, formatDateRange, formatTimeZone } = useI18n();
-  const { organisation, templates } = useSetupData();
+  const { t } = useI18n();
   const sites = useOwnSites();
   const showsWorkOrders = usePermission('manageAllWorkOrders');
-  const { filters: urlFilters, hasFilters, updateFilters } = useUrlFilters(parseReportFilters);
-  const filters = addDefaultRange(urlFilters);
-  const locationSelects = useLocationSelects(sites, filters);
-  const { clientName, siteId, templateId } = filters;
-  const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);
-  const query = { ...range, clientName, siteId, templateId };
+  const { filters, urlFilters, query, rangeText, filterBarProps } =
+    useReportFilters(parseReportFilters);
+  const { clientName, siteId } = filters;
 
   const reportQuery = useQuery({
     ...createReportQuery(query, MAX_PRELOADED_AREA_COUNT),
@@ -75,7 +66,7 @@ export function ReportsPage() {
     <>
       <PageHeader
         title={t('console.navigation.reports')}
-        subtitle={`${formatDateRange(range)} · ${formatTimeZone()}`}
+        subtitle={rangeText}
         actions={
           <>
             <ExportMenu filter={query} />
@@ -88,22 +79,7 @@ export function ReportsPage() {
         }
       />
       <SetupChecklist reportedAreaCount={reportQuery.data?.areaCount} />
-      <FilterBar
-        filters={filters}
-        hasFilters={hasFilters}
-        updateFilters={updateFilters}
-        selects={[
-          ...locationSelects,
-          {
-            name: 'templateId',
-            label: t('console.fields.template'),
-            placeholder: t('console.filters.allTemplates'),
-            options: templates,
-          },
-        ]}
-      >
-        <RangeControl value={filters} initialCustomRange={range} onChange={updateFilters} />
-      </FilterBar>
+      <ReportFilterBar {...filterBarProps} showsTemplates />
       <QueryContent query={{ ...reportQuery, data: printedReport ?? reportQuery.data }}>
         {(report) => (
           <>

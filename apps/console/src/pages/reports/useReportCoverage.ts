@@ -2,16 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createCoverageQuery } from '../../api/coverage';
 import type { ReportFilters } from '../../filters/inspectionFilters';
-import { resolveDateRange } from '../../filters/rangeFilter';
-import { useNowMs } from '../../hooks/useNowMs';
+import { useRangeQuery } from '../../filters/useReportFilters';
 
 /** The query is disabled while none of the reader's sites has a schedule. */
 export function useReportCoverage(filters: ReportFilters) {
-  const { organisation, schedules } = useSetupData();
-  const { days, ...recordFilters } = filters;
-  const range = resolveDateRange(filters, useNowMs(), organisation.timeZone);
-  return useQuery({
-    ...createCoverageQuery({ ...recordFilters, ...range }),
-    enabled: schedules.length > 0,
-  });
+  const { schedules } = useSetupData();
+  const query = useRangeQuery(filters);
+  return useQuery({ ...createCoverageQuery(query), enabled: schedules.length > 0 });
 }
