@@ -6,7 +6,7 @@ export function formatAverage(averageScore: number | null): string {
   return averageScore === null ? NO_VALUE : formatScore(averageScore);
 }
 
-export function formatPassRate(percent: number | null): string {
+export function formatPercent(percent: number | null): string {
   return percent === null ? NO_VALUE : `${formatScore(percent)}%`;
 }
 

@@ -1,17 +1,17 @@
 import { VisuallyHidden } from '@mantine/core';
 import { mdiCheck, mdiClose } from '@mdi/js';
 import {
-  type AreaCell,
-  type CoverageGrid,
   formatResult,
   formatScore,
   isQualifiedResult,
+  NO_VALUE,
+  type AreaCell,
+  type CoverageGrid,
 } from '@tallywalk/core';
 import { Link } from 'react-router';
 import { Icon } from '../../components/Icon';
 import { getInspectionsUrl } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
-import { NO_VALUE } from '../reports/metricFormatting';
 import classes from './GridTable.module.css';
 
 interface AreaCellContentProps {

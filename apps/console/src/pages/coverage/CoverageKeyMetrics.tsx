@@ -2,6 +2,7 @@ import {
   countEndedPeriods,
   describeExcusals,
   describeProgress,
+  formatPercent,
   type Coverage,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
@@ -12,7 +13,6 @@ import { useI18n } from '../../hooks/useI18n';
 import { useToday } from '../../hooks/useToday';
 import { ChangeChip } from '../reports/ChangeChip';
 import { KeyMetric, KeyMetricGrid } from '../reports/KeyMetric';
-import { formatPassRate } from '../reports/metricFormatting';
 
 /** Counts what is due first. */
 function DueChip({ schedules }: Pick<Coverage, 'schedules'>) {
@@ -49,14 +49,14 @@ export function CoverageKeyMetrics({ coverage, previous }: CoverageKeyMetricsPro
     if (!previous) return '';
     return previousPercent === null
       ? t('console.reports.metrics.noPrevious')
-      : t('console.reports.metrics.previous', { value: formatPassRate(previousPercent) });
+      : t('console.reports.metrics.previous', { value: formatPercent(previousPercent) });
   }
 
   return (
     <KeyMetricGrid>
       <KeyMetric
         label={t('console.navigation.coverage')}
-        value={formatPassRate(coveragePercent)}
+        value={formatPercent(coveragePercent)}
         chip={<ChangeChip value={coveragePercent} previousValue={previousPercent} />}
         caption={describePrevious()}
       />

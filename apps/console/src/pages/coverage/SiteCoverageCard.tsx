@@ -1,4 +1,4 @@
-import { describeProgress, type Coverage } from '@tallywalk/core';
+import { describeProgress, formatPercent, NO_VALUE, type Coverage } from '@tallywalk/core';
 import sortBy from 'lodash/sortBy.js';
 import { type Column, RowLink } from '../../components/DataTable';
 import { PagedTable } from '../../components/PagedTable';
@@ -6,7 +6,6 @@ import { SectionCard } from '../../components/SectionCard';
 import { type CoverageFilters, getCoverageUrl } from '../../filters/coverageFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
-import { formatPassRate, NO_VALUE } from '../reports/metricFormatting';
 
 const PAGE_SIZE = 6;
 
@@ -27,7 +26,7 @@ export function SiteCoverageCard({ sites, filters }: SiteCoverageCardProps) {
     {
       header: t('console.navigation.coverage'),
       align: 'right',
-      renderCell: ({ coveragePercent }) => <b>{formatPassRate(coveragePercent)}</b>,
+      renderCell: ({ coveragePercent }) => <b>{formatPercent(coveragePercent)}</b>,
     },
     {
       header: t('console.coverage.counts.missed'),

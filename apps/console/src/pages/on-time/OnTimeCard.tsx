@@ -1,11 +1,11 @@
 import { Box } from '@mantine/core';
-import type { OnTimeMetrics } from '@tallywalk/core';
+import { formatPercent, type OnTimeMetrics } from '@tallywalk/core';
 import { CellDetail, type Column, RowLink } from '../../components/DataTable';
 import { PagedTable } from '../../components/PagedTable';
 import { ScoreBar } from '../../components/ScoreBar';
 import { SectionCard } from '../../components/SectionCard';
 import { useI18n } from '../../hooks/useI18n';
-import { formatMedianTime, formatPassRate } from '../reports/metricFormatting';
+import { formatMedianTime } from './formatMedianTime';
 
 const PAGE_SIZE = 10;
 
@@ -55,7 +55,7 @@ export function OnTimeCard({ title, nameHeader, rows }: OnTimeCardProps) {
       renderCell: ({ onTimePercent }) => (
         <>
           <Box mb={2} fw={700}>
-            {formatPassRate(onTimePercent)}
+            {formatPercent(onTimePercent)}
           </Box>
           <ScoreBar percent={onTimePercent ?? 0} />
         </>

@@ -1,9 +1,8 @@
-import type { OnTimeMetrics } from '@tallywalk/core';
+import { formatPercent, NO_VALUE, type OnTimeMetrics } from '@tallywalk/core';
 import { StatusChip } from '../../components/StatusChip';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { KeyMetric } from '../reports/KeyMetric';
-import { formatPassRate, NO_VALUE } from '../reports/metricFormatting';
 import { getOnTimeUrl, useOnTimeReport } from './useOnTimeReport';
 
 export function OnTimeMetric({ metrics, to }: { metrics: OnTimeMetrics; to?: string }) {
@@ -12,7 +11,7 @@ export function OnTimeMetric({ metrics, to }: { metrics: OnTimeMetrics; to?: str
   return (
     <KeyMetric
       label={t('console.onTime.onTime')}
-      value={formatPassRate(onTimePercent)}
+      value={formatPercent(onTimePercent)}
       chip={
         lateCount > 0 && (
           <StatusChip tone="warning">

@@ -15,7 +15,7 @@ import { useReportFilters } from '../../filters/useReportFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { KeyMetric, KeyMetricGrid } from '../reports/KeyMetric';
-import { formatMedianTime } from '../reports/metricFormatting';
+import { formatMedianTime } from './formatMedianTime';
 import { LateOrdersCard } from './LateOrdersCard';
 import { OnTimeCard } from './OnTimeCard';
 import { OnTimeMetric } from './OnTimeMetric';

@@ -1,5 +1,5 @@
 import { SimpleGrid } from '@mantine/core';
-import type { RankedArea } from '@tallywalk/core';
+import { formatAverage, type RankedArea } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { createReportQuery, type LoadedReport } from '../../api/reports';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
@@ -11,7 +11,6 @@ import { useHistoryState } from '../../hooks/useHistoryState';
 import { useI18n } from '../../hooks/useI18n';
 import { useIsPrinting } from '../../hooks/useIsPrinting';
 import { usePageRange } from '../../hooks/usePage';
-import { formatAverage } from './metricFormatting';
 
 const PAGE_SIZE = 5;
 

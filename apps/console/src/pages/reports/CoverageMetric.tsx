@@ -1,11 +1,10 @@
-import { describeExcusals, describeProgress } from '@tallywalk/core';
+import { describeExcusals, describeProgress, formatPercent } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import truncate from 'lodash/truncate.js';
 import { getCoverageUrl } from '../../filters/coverageFilters';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { useI18n } from '../../hooks/useI18n';
 import { KeyMetric } from './KeyMetric';
-import { formatPassRate } from './metricFormatting';
 import { useReportCoverage } from './useReportCoverage';
 
 /** The Coverage page has every reason in full. */
@@ -30,7 +29,7 @@ export function CoverageMetric({ filters }: { filters: ReportFilters }) {
   return (
     <KeyMetric
       label={t('console.navigation.coverage')}
-      value={formatPassRate(coverage?.coveragePercent ?? null)}
+      value={formatPercent(coverage?.coveragePercent ?? null)}
       caption={truncate(describeMisses(), { length: MAX_CAPTION_LENGTH, omission: '…' })}
       note={coverage && describeProgress(t, coverage)}
       to={getCoverageUrl(filters)}

@@ -7,11 +7,12 @@ import {
   mdiMapMarkerOutline,
   mdiWrenchOutline,
 } from '@mdi/js';
-import type {
-  ReportOverview,
-  ReportQuery,
-  SiteOverview,
-  WorkOrderCountsReply,
+import {
+  formatAverage,
+  type ReportOverview,
+  type ReportQuery,
+  type SiteOverview,
+  type WorkOrderCountsReply,
 } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { buildUrl } from '../../api/client';
@@ -29,7 +30,6 @@ import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionF
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { ChangeChip } from './ChangeChip';
-import { formatAverage } from './metricFormatting';
 import { findDecliningSites } from './siteAnalysis';
 
 // Each site shown makes one call for its failing items.

@@ -1,4 +1,10 @@
-import type { ReportOverview, WorkOrderCountsReply } from '@tallywalk/core';
+import {
+  formatAverage,
+  formatPercent,
+  NO_VALUE,
+  type ReportOverview,
+  type WorkOrderCountsReply,
+} from '@tallywalk/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { StatusChip } from '../../components/StatusChip';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
@@ -9,7 +15,6 @@ import { OnTimeReportLink } from '../on-time/OnTimeMetric';
 import { ChangeChip } from './ChangeChip';
 import { CoverageMetric } from './CoverageMetric';
 import { KeyMetric, KeyMetricGrid } from './KeyMetric';
-import { formatAverage, formatPassRate, NO_VALUE } from './metricFormatting';
 
 interface KeyMetricsProps {
   report: ReportOverview;
@@ -52,9 +57,9 @@ export function KeyMetrics({ report, filters, countsQuery }: KeyMetricsProps) {
       <CoverageMetric filters={filters} />
       <KeyMetric
         label={t('console.reports.passRate')}
-        value={formatPassRate(report.passRate)}
+        value={formatPercent(report.passRate)}
         chip={<ChangeChip value={report.passRate} previousValue={previous.passRate} />}
-        caption={describePrevious(formatPassRate(previous.passRate))}
+        caption={describePrevious(formatPercent(previous.passRate))}
         to={getInspectionsUrl({ ...filters, band: report.passRate === 100 ? undefined : 'fail' })}
       />
       <KeyMetric

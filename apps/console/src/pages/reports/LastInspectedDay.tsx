@@ -1,11 +1,10 @@
-import type { AreaOverview, SiteOverview } from '@tallywalk/core';
+import { NO_VALUE, type AreaOverview, type SiteOverview } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSetupData } from '../../api/bootstrap';
 import { createLastInspectedQuery } from '../../api/reports';
 import type { ReportFilters } from '../../filters/inspectionFilters';
 import { resolveDateRange } from '../../filters/rangeFilter';
 import { useI18n } from '../../hooks/useI18n';
-import { NO_VALUE } from './metricFormatting';
 
 interface LastInspectedDayProps {
   site: SiteOverview;

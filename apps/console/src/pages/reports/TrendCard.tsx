@@ -1,5 +1,11 @@
 import { Box } from '@mantine/core';
-import { type DateRange, formatScore, type ReportOverview } from '@tallywalk/core';
+import {
+  formatAverage,
+  formatPercent,
+  formatScore,
+  type DateRange,
+  type ReportOverview,
+} from '@tallywalk/core';
 import { useNavigate } from 'react-router';
 import { ChartTableToggle } from '../../components/ChartTableToggle';
 import { type Column, RowLink } from '../../components/DataTable';
@@ -8,7 +14,6 @@ import { SectionCard } from '../../components/SectionCard';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { useHistoryState } from '../../hooks/useHistoryState';
 import { useI18n } from '../../hooks/useI18n';
-import { formatAverage, formatPassRate } from './metricFormatting';
 import { TrendChart } from './TrendChart';
 
 interface TrendCardProps {
@@ -48,7 +53,7 @@ export function TrendCard({ report, range, filters }: TrendCardProps) {
       header: t('console.reports.passRate'),
       align: 'right',
       visibleFrom: 'sm',
-      renderCell: (day) => formatPassRate(day.passRate),
+      renderCell: (day) => formatPercent(day.passRate),
     },
   ];
 

@@ -1,15 +1,16 @@
 import { Text } from '@mantine/core';
 import {
   addDays,
-  type DateRange,
+  formatAverage,
+  formatPercent,
   getDayDifference,
   PALETTE,
+  type DateRange,
   type ReportOverview,
 } from '@tallywalk/core';
 import min from 'lodash/min.js';
 import { LineChart } from '../../components/chart/LineChart';
 import { useI18n } from '../../hooks/useI18n';
-import { formatAverage, formatPassRate } from './metricFormatting';
 import { getDayTicks, getScoreTicks } from './trendAxes';
 
 const MAX_DOT_COUNT = 45;
@@ -27,7 +28,7 @@ function DayTooltip({ day }: { day: ReportOverview['days'][number] }) {
       <Text size="xs">
         {t('console.reports.trend.daySummary', {
           count: day.inspectionCount,
-          passRate: formatPassRate(day.passRate),
+          passRate: formatPercent(day.passRate),
         })}
       </Text>
     </>

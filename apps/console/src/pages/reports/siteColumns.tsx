@@ -1,6 +1,10 @@
 import {
-  type AreaOverview,
   calculateChange,
+  formatAverage,
+  formatPercent,
+  formatSignedChange,
+  NO_VALUE,
+  type AreaOverview,
   type GroupReport,
   type SiteOverview,
 } from '@tallywalk/core';
@@ -12,7 +16,6 @@ import { TextLink } from '../../components/TextLink';
 import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionFilters';
 import { getWorkOrdersUrl } from '../../filters/workOrderFilters';
 import { useI18n } from '../../hooks/useI18n';
-import { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from './metricFormatting';
 import { LastInspectedDay } from './LastInspectedDay';
 import classes from './SitesTable.module.css';
 
@@ -101,7 +104,7 @@ export function useMetricColumns(filters: ReportFilters, nowMs: number): Column<
       header: t('console.reports.passRate'),
       align: 'right',
       visibleFrom: 'sm',
-      renderCell: ({ site, group, area }) => formatPassRate((area ?? group ?? site).passRate),
+      renderCell: ({ site, group, area }) => formatPercent((area ?? group ?? site).passRate),
     },
     {
       header: t('console.navigation.inspections'),

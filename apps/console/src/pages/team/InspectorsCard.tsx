@@ -1,5 +1,5 @@
 import { Box } from '@mantine/core';
-import { type InspectorReport, SECOND_MS } from '@tallywalk/core';
+import { formatAverage, formatPercent, SECOND_MS, type InspectorReport } from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, RowLink } from '../../components/DataTable';
 import { PagedTable } from '../../components/PagedTable';
@@ -9,7 +9,6 @@ import { getInspectionsUrl, type ReportFilters } from '../../filters/inspectionF
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { useNowMs } from '../../hooks/useNowMs';
-import { formatAverage, formatPassRate } from '../reports/metricFormatting';
 
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
@@ -80,7 +79,7 @@ export function InspectorsCard({ inspectors, filters }: InspectorsCardProps) {
         </>
       ),
     },
-    createFigureColumn(t('console.reports.passRate'), (row) => formatPassRate(row.passRate)),
+    createFigureColumn(t('console.reports.passRate'), (row) => formatPercent(row.passRate)),
     createFigureColumn(t('console.team.median'), formatMedian),
     createFigureColumn(t('console.reports.sites.latest'), (row) =>
       formatRelativeDay(row.lastInspectedAt, nowMs),

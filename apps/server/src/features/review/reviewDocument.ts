@@ -2,7 +2,7 @@ import {
   countEndedPeriods,
   countWholeMonths,
   formatAverage,
-  formatPassRate,
+  formatPercent,
   MINUTE_MS,
 } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
@@ -65,12 +65,12 @@ function createTiles(i18n: ServerI18n, data: ReviewData) {
       captions: compact([
         describePreviousScore(i18n, data),
         report.passRate !== null &&
-          t('server.review.tiles.passRate', { percent: formatPassRate(report.passRate) }),
+          t('server.review.tiles.passRate', { percent: formatPercent(report.passRate) }),
       ]),
     },
     {
       label: t('server.review.tiles.coverage'),
-      value: formatPassRate(coverage.coveragePercent),
+      value: formatPercent(coverage.coveragePercent),
       captions: [
         scheduledCount > 0
           ? t('server.review.tiles.scheduled', {
@@ -91,7 +91,7 @@ function createTiles(i18n: ServerI18n, data: ReviewData) {
     },
     {
       label: t('server.review.tiles.onTime'),
-      value: formatPassRate(onTime.onTimePercent),
+      value: formatPercent(onTime.onTimePercent),
       captions: compact([
         orderCount > 0
           ? t('server.review.tiles.orders', {

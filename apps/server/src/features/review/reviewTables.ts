@@ -2,7 +2,7 @@ import {
   calculateChange,
   formatAverage,
   formatFixStatus,
-  formatPassRate,
+  formatPercent,
   formatSignedChange,
   getAreaLabel,
   getCalendarDay,
@@ -80,7 +80,7 @@ export function createSiteTable(
             ? NO_VALUE
             : { text: formatSignedChange(change), tone: change < 0 ? 'error' : undefined },
           formatRatio(site.inspectedAreaCount, site.areaCount),
-          hasCoverage && formatPassRate(coverageBySiteId[site.siteId]?.coveragePercent ?? null),
+          hasCoverage && formatPercent(coverageBySiteId[site.siteId]?.coveragePercent ?? null),
           hasOrders && formatRatio(onTimeCount, onTimeCount + lateCount),
         ]),
       };
@@ -113,7 +113,7 @@ export function createAreaTables(
     return [
       i18n.formatNumber(metrics.inspectionCount),
       formatAverage(metrics.averageScore),
-      formatPassRate(metrics.passRate),
+      formatPercent(metrics.passRate),
       lastDay ? i18n.formatShortDate(lastDay, range.to) : '',
     ];
   }

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import omitBy from 'lodash/omitBy.js';
 import { useState } from 'react';
 import { flushSync } from 'react-dom';
-import { v4 as createRecordId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import type { z } from 'zod';
 import { useRefreshSetupData } from '../../../api/bootstrap';
 import type { MessageByCode } from '../../../api/errorMessages';
@@ -41,7 +41,7 @@ export function useSetupForm<
 >(options: SetupFormOptions<Values, Saved>) {
   const { t } = useI18n();
   const { createValues, bodySchema, buildBody, fieldMergers, validateValues, saveRecord } = options;
-  const [id] = useState(() => options.record?.id ?? createRecordId());
+  const [id] = useState(() => options.record?.id ?? createId());
   // A refetch changes `options.record` but not the form, so it must not change the precondition.
   const [base, setBase] = useState(options.record);
   const [mergedEdits, setMergedEdits] = useState<Edits<Values> | null>(null);

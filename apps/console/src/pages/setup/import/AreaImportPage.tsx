@@ -6,7 +6,7 @@ import compact from 'lodash/compact.js';
 import countBy from 'lodash/countBy.js';
 import { useMemo } from 'react';
 import { useSearchParams } from 'react-router';
-import { v4 as createRecordId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { useAreas } from '../../../api/areas';
 import { useSetupData } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
@@ -46,10 +46,7 @@ function AreaPreview({ reading, table, onImport }: PreviewProps) {
   const { t } = useI18n();
   const { sites } = useSetupData();
   const { areas } = useAreas();
-  const planTable = useMemo(
-    () => createAreaPlanner({ sites, areas }, createRecordId),
-    [sites, areas],
-  );
+  const planTable = useMemo(() => createAreaPlanner({ sites, areas }, createId), [sites, areas]);
   const plan = useMemo(() => planTable(table), [planTable, table]);
   const summary = compact([describePlan(t, plan)]);
   return (

@@ -2,7 +2,7 @@ import { Textarea } from '@mantine/core';
 import { LIMITS, type TemplateItem } from '@tallywalk/core';
 import { type Layout, parseDelimitedText, planTemplateImport } from '@tallywalk/core/importing';
 import { useMemo, useState } from 'react';
-import { v4 as createRecordId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { FormDialog } from '../../../forms/FormDialog';
 import { useI18n } from '../../../hooks/useI18n';
 import type { ItemFields } from '../templates/itemValues';
@@ -42,7 +42,7 @@ export function PasteItemsDialog({ maxItemCount, onAdd, onClose }: PasteItemsDia
   const reading = useSheetReading('templates', sheet, { template: t('console.fields.template') });
   const { table, headingByRow, layout } = reading;
   const plan = useMemo(
-    () => table && planTemplateImport(table, { templates: [], headingByRow }, createRecordId),
+    () => table && planTemplateImport(table, { templates: [], headingByRow }, createId),
     [table, headingByRow],
   );
   const items = plan?.templates.flatMap(({ body }) => body.items) ?? [];

@@ -4,7 +4,7 @@ import { type PlannedTemplate, planTemplateImport } from '@tallywalk/core/import
 import compact from 'lodash/compact.js';
 import sumBy from 'lodash/sumBy.js';
 import { useMemo } from 'react';
-import { v4 as createRecordId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { useSetupData } from '../../../api/bootstrap';
 import { requestJson } from '../../../api/client';
 import { type ConsoleTranslate, useI18n } from '../../../hooks/useI18n';
@@ -98,7 +98,7 @@ function TemplatePreview({ reading, table, onImport }: PreviewProps) {
   const { templates } = useSetupData();
   const { headingByRow } = reading;
   const plan = useMemo(
-    () => planTemplateImport(table, { templates, headingByRow }, createRecordId),
+    () => planTemplateImport(table, { templates, headingByRow }, createId),
     [table, templates, headingByRow],
   );
   const changedTemplates = plan.templates.filter(({ isChanged }) => isChanged);

@@ -5,7 +5,7 @@ import { parseRole, type PlannedUser, planUserImport } from '@tallywalk/core/imp
 import compact from 'lodash/compact.js';
 import partition from 'lodash/partition.js';
 import { useMemo } from 'react';
-import { v4 as createRecordId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { useSetupData } from '../../../api/bootstrap';
 import { useCurrentUser } from '../../../api/session';
 import { FormDialog } from '../../../forms/FormDialog';
@@ -79,7 +79,7 @@ function UserPreview({ reading, table, onImport }: PreviewProps) {
   const currentUserId = useCurrentUser().id;
   const [isConfirming, confirmation] = useDisclosure();
   const plan = useMemo(
-    () => planUserImport(table, { users, sites, currentUserId }, createRecordId),
+    () => planUserImport(table, { users, sites, currentUserId }, createId),
     [table, users, sites, currentUserId],
   );
   const [updatedUsers, createdUsers] = partition(plan.users, ({ stored }) => stored);

@@ -1,6 +1,6 @@
 import { Menu } from '@mantine/core';
 import { mdiDoorOpen } from '@mdi/js';
-import { type Area, getAreaLabel } from '@tallywalk/core';
+import { getAreaLabel, NO_VALUE, type Area } from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { useState } from 'react';
 import { useAreas } from '../../../api/areas';
@@ -45,12 +45,12 @@ export function AreasCard({ siteId }: { siteId: string }) {
         </>
       ),
     },
-    { header: t('console.fields.code'), width: '30%', renderCell: (area) => area.code ?? '–' },
+    { header: t('console.fields.code'), width: '30%', renderCell: (area) => area.code ?? NO_VALUE },
     ...detailFields.map((field): Column<Area> => ({
       header: t(`console.areas.${field}.heading`),
       width: '18%',
       visibleFrom: 'sm',
-      renderCell: (area) => area[field] ?? '–',
+      renderCell: (area) => area[field] ?? NO_VALUE,
     })),
     {
       header: t('console.fields.actions'),

@@ -9,7 +9,7 @@ import {
   type TemplateItem,
 } from '@tallywalk/core';
 import clamp from 'lodash/clamp.js';
-import { v4 as createRecordId } from 'uuid';
+import { v4 as createId } from 'uuid';
 
 /**
  * An item as the form holds it: numbers as typed, and lists with one entry on each line. It has the
@@ -43,7 +43,7 @@ export type RatingScale = Pick<RatingItem, 'maxRating' | 'ratingLabels' | 'minPa
 
 export function createItemValues(fields: ItemFields): ItemValues {
   return {
-    id: fields.id ?? createRecordId(),
+    id: fields.id ?? createId(),
     type: fields.type ?? 'rating',
     label: fields.label,
     guidance: fields.guidance ?? '',

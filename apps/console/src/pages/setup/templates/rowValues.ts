@@ -1,7 +1,7 @@
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import partition from 'lodash/partition.js';
 import takeWhile from 'lodash/takeWhile.js';
-import { v4 as createRecordId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { createItemValues, getRatingScale, type ItemFields, type ItemValues } from './itemValues';
 
 /** Starts a section. With an empty `label`, the items that follow are in none. */
@@ -15,7 +15,7 @@ export type RowValues = ItemValues | HeadingValues;
 
 export const isItemRow = (row: RowValues): row is ItemValues => row.type !== 'heading';
 
-export function createHeadingValues(label = '', id: string = createRecordId()): HeadingValues {
+export function createHeadingValues(label = '', id: string = createId()): HeadingValues {
   return { id, type: 'heading', label };
 }
 

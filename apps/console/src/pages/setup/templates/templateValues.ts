@@ -7,7 +7,7 @@ import {
   type TemplateItem,
 } from '@tallywalk/core';
 import dropRightWhile from 'lodash/dropRightWhile.js';
-import { v4 as createRecordId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import type { ConsoleTranslate } from '../../../hooks/useI18n';
 import { buildItem } from './itemValues';
 import { createRows, isBlankItem, isItemRow, type RowValues } from './rowValues';
@@ -31,7 +31,7 @@ export function createTemplateValues(template: Template | undefined): TemplateVa
 }
 
 export function createTemplateCopy(t: ConsoleTranslate, template: Template): Template {
-  const items = template.items.map((item) => ({ ...item, id: createRecordId() }));
+  const items = template.items.map((item) => ({ ...item, id: createId() }));
   return {
     ...template,
     name: t('console.templateEditor.copyName', { name: template.name }),

@@ -1,7 +1,5 @@
 import { type I18n, MINUTE_MS, NO_VALUE, type OnTimeMetrics } from '@tallywalk/core';
 
-export { formatAverage, formatPassRate, formatSignedChange, NO_VALUE } from '@tallywalk/core';
-
 export function formatMedianTime(
   { medianMinutesToComplete }: OnTimeMetrics,
   { formatDuration }: I18n,
