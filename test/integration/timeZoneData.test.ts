@@ -24,3 +24,21 @@ test('every zone has the clock changes of the full database from 2000 to 2099', 
     );
   }
 });
+
+test('every link has the clock changes of its zone', () => {
+  for (const link of packedData.links) {
+    const [zoneName, linkName] = link.split('|');
+    expect(listOffsets(moment.tz.zone(linkName)), linkName).toEqual(
+      listOffsets(moment.tz.zone(zoneName)),
+    );
+  }
+});
+
+test('every zone and link is listed under its own name', () => {
+  const expectedNames = [
+    ...packedData.zones.map((zone) => zone.split('|')[0]),
+    ...packedData.links.map((link) => link.split('|')[1]),
+  ].sort();
+
+  expect(moment.tz.names().map((name) => moment.tz.zone(name).name)).toEqual(expectedNames);
+});
