@@ -1,8 +1,8 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
-// The plural polyfill is published as ES modules only, so it joins the preset's transformed packages.
+// The plural polyfill has only ES modules and the icon font is an asset, so both need a transform.
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
-  pattern.replace('(?!(', '(?!(@formatjs|'),
+  pattern.replace('(?!(', '(?!(@formatjs|@mdi|'),
 );
 
 function defineProject(platform, otherPlatform) {

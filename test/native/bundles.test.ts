@@ -72,6 +72,13 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(sourcePaths.filter((path) => unusedPattern.test(path))).toEqual([]);
   });
 
+  test('holds neither the whole of lodash nor the names of unused icons', () => {
+    expect(sourcePaths).toContain('/node_modules/lodash/debounce.js');
+    expect(sourcePaths).not.toContain('/node_modules/lodash/lodash.js');
+    expect(bundle.includes('wrench-outline')).toBe(true);
+    expect(bundle.includes('zodiac-aquarius')).toBe(false);
+  });
+
   test('holds no development tool, stand-in, test or demo login', () => {
     const ownPaths = sourcePaths.filter((path) => !path.includes('/node_modules/'));
 
