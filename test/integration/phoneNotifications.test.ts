@@ -142,12 +142,14 @@ test('announces a job from a background pull once, without its text, and again b
   await clock.waitUntilIdle();
   phone.killApp();
   await createOrder("Omar's", 3 * HOUR_MS, { assigneeId: scenario.otherAssignee.id });
-  const { id } = await createOrder('Leak', 3 * HOUR_MS, { description: 'The door code is Zebra' });
+  const { id, number } = await createOrder('Leak', 3 * HOUR_MS, {
+    description: 'The door code is Zebra',
+  });
   await phone.wakeApp();
   const [notification] = phone.notifications.getShown();
   expect(parseAppLink(notification.url).target).toEqual({ route: 'workOrder', id });
   expect(JSON.stringify(notification)).not.toContain('Zebra');
-  expect(notification.body).toMatch(/^#3 · Staff kitchen · Harbour Office\nDue /);
+  expect(notification.body).toContain(`#${number} · Staff kitchen · Harbour Office\nDue `);
   expect(await takeTitlesAfter(0)).toEqual(['Assigned to you: Leak']);
 
   phone.killApp();
