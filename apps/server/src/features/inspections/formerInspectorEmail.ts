@@ -1,5 +1,5 @@
 import { formatResult, formatScore } from '@tallywalk/core';
-import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { findAdminRecipient } from '../users/userRecipients';
 import { renderEmail } from '../email/layout';
 import type { EmailRenderer } from '../email/outbox';

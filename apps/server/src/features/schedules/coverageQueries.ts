@@ -10,7 +10,7 @@ import {
   type Schedule,
   type SchedulePeriods,
 } from '@tallywalk/core';
-import { and, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import uniq from 'lodash/uniq.js';
 import type { DatabaseContext } from '../../context';
 import { matchAnyId } from '../../db/conditions';
