@@ -13,6 +13,7 @@ import { getConsoleBuild, getPhoneBuild } from './webBuilds';
 
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'docs', 'images');
 const PAGE_OPTIONS = { deviceScaleFactor: 1.5, reducedMotion: 'reduce' } as const;
+const CONSOLE_OPTIONS = { ...PAGE_OPTIONS, viewport: { width: 1480, height: 925 } };
 const PNG_OPTIONS = { palette: true, dither: 0 };
 const PHONE_GAP_PX = 36;
 const STABLE_DURATION_MS = 500;
@@ -40,7 +41,7 @@ async function capturePhoneScreens({ openPhone }: DemoSession): Promise<Buffer[]
   await phone.getByRole('radio', { name: 'Worktops sanitised, 5 of 5' }).click();
   await phone.getByRole('radio', { name: 'Waste removed, 4 of 5' }).click();
   await phone.getByRole('textbox', { name: 'Fridge temperature', exact: true }).fill('8');
-  await phone.getByText('Damaged seal').click();
+  await phone.getByText('Door left open').click();
   await takePhoto(getButton('Take a photo of Fridge temperature'), await drawPhoto('warm-fridge'));
   await getButton('Photo 1 of 1').waitFor();
   await phone
@@ -72,7 +73,7 @@ async function writeScreenshots(session: DemoSession): Promise<void> {
     .png(PNG_OPTIONS)
     .toFile(join(OUTPUT_DIRECTORY, 'phone.png'));
 
-  const consolePage = await session.openConsole('supervisor', PAGE_OPTIONS);
+  const consolePage = await session.openConsole('supervisor', CONSOLE_OPTIONS);
   await consolePage.getByRole('link', { name: 'Northgate School' }).first().waitFor();
   await sharp(await captureStablePage(consolePage))
     .png(PNG_OPTIONS)

@@ -52,6 +52,7 @@ export interface DemoSite {
 export const DEMO_SITES: DemoSite[] = [
   {
     name: 'Harbour Office',
+    defaultAssignee: 'assignee',
     clientName: 'Harbour Insurance',
     recipientEmails: ['facilities@harbour.example', 'reception@harbour.example'],
     reviewRecipientEmail: 'facilities@harbour.example',

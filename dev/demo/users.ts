@@ -25,7 +25,7 @@ export const DEMO_USERS = {
     name: 'Owen Pritchard',
     email: 'client@example.org',
     role: 'client',
-    siteNames: ['Northgate School', 'Riverside Library'],
+    siteNames: ['Harbour Office'],
   },
   siteSupervisor: {
     name: 'Samir Haddad',
