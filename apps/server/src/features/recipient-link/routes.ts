@@ -87,17 +87,15 @@ function registerLinkRoutes(app: App, context: AppContext): void {
         tags,
         summary: 'Download the inspection of a score e-mail as a PDF',
         params: tokenParamsSchema,
-        response: {
-          ...createFileResponseSchema('application/pdf'),
-          410: createFileResponseSchema('text/html')[200],
-        },
+        response: createFileResponseSchema('application/pdf'),
       },
     },
     async (request, reply) => {
       const view = await loadLinkedView(request, request.params.token);
       const withdrawal = describeWithdrawal(view);
-      if (withdrawal) return sendPage(reply.code(410), createWithdrawnPage(withdrawal));
-      return sendInspectionPdf(db, reply, view);
+      if (!withdrawal) return sendInspectionPdf(db, reply, view);
+      reply.statusCode = 410;
+      return sendPage(reply, createWithdrawnPage(withdrawal));
     },
   );
 
