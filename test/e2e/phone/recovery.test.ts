@@ -61,6 +61,8 @@ test('the recovery screens are accessible, and keep a readable draft', async ({
   await expect(getVisibleText(phone, "Your saved work can't be opened")).toBeVisible();
   await expectAccessible(phone);
   await getButton(phone, 'Reset the app').tap();
+  await phone.getByRole('dialog').waitFor();
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Delete and reset').tap();
   await signIn(phone, organisation.inspector);
   await expect(getButton(phone, /^Continue/)).toContainText('1 of 2 answered');
