@@ -33,7 +33,7 @@ export function evaluateSubmission(
       'results must contain at least one rating or scored number',
     );
   }
-  return { ...evaluation, ...evaluation.score };
+  return Object.assign(evaluation, evaluation.score);
 }
 
 /**

@@ -22,7 +22,7 @@ export const accountColumns = {
   ...pick(users, 'id', 'orgId', 'name', 'email', 'username', 'role', 'hasAllSites', 'siteIds'),
   ...pick(users, 'locale', 'deactivatedAt', 'inspectorRoleEndedAt', 'staffRoleEndedAt'),
 };
-type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns>;
+type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns> & Pick<AuthenticatedUser, 'sessionId'>;
 
 export const SESSION_USER_JOIN = matchKey(users, sessions.orgId, sessions.userId);
 
@@ -35,19 +35,27 @@ function getInspectionRightEnd(account: Account, graceCutoff: string): string | 
 
 /** Throws `user_inactive` once a deactivated account's grace period has ended. */
 export function getAuthenticatedUser(account: Account, clock: Clock): AuthenticatedUser {
-  const { email, deactivatedAt, inspectorRoleEndedAt, staffRoleEndedAt, ...user } = account;
+  const { email, role, deactivatedAt, staffRoleEndedAt } = account;
   const graceCutoff = getGraceCutoff(clock);
   if (deactivatedAt !== null && deactivatedAt <= graceCutoff) {
     throw new ApiError('user_inactive', 'The account is deactivated');
   }
   return {
-    ...user,
+    id: account.id,
+    orgId: account.orgId,
+    name: account.name,
+    username: account.username,
+    role,
+    hasAllSites: account.hasAllSites,
+    siteIds: account.siteIds,
+    locale: account.locale,
+    sessionId: account.sessionId,
     email: email ?? '',
     hasEmail: email !== null,
     active: deactivatedAt === null,
     inspectionRightEndedAt: getInspectionRightEnd(account, graceCutoff),
     isFormerStaff:
-      !isStaff(user.role) && staffRoleEndedAt !== null && staffRoleEndedAt > graceCutoff,
+      !isStaff(role) && staffRoleEndedAt !== null && staffRoleEndedAt > graceCutoff,
   };
 }
 

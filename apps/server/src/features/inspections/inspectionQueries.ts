@@ -99,7 +99,7 @@ export function toInspection(row: DetailRow): Inspection {
     isInSummary: true,
   }));
   const recipients = sortBy(unionBy(row.recipients, summaryRecipients, 'email'), 'email');
-  return { ...toInspectionSummary(row), results, items, passThreshold, recipients };
+  return Object.assign(toInspectionSummary(row), { results, items, passThreshold, recipients });
 }
 
 export async function listInspectionSummaries(db: Queryable, scope: AccessScope, ids: string[]) {

@@ -11,9 +11,11 @@ import {
 } from '@tallywalk/core';
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
+import { sendJson } from '../../http/serialisedJson';
 import { getInspection } from './inspectionQueries';
 import { createInspectionWriter } from './inspectionWriter';
 import { sendScore } from './sendScore';
+import { createUploadSerialiser } from './uploadReply';
 import { voidInspection } from './voidInspection';
 
 const tags = ['Inspections'];
@@ -22,6 +24,7 @@ const MIN_COMPRESSED_REPLY_BYTE_COUNT = 32 * 1024;
 
 export function registerInspectionRoutes(app: App, context: AppContext): void {
   const storeInspection = createInspectionWriter(context);
+  const serialiseUpload = createUploadSerialiser();
 
   app.put(
     '/inspections/:id',
@@ -36,10 +39,11 @@ export function registerInspectionRoutes(app: App, context: AppContext): void {
         response: { 200: z.union([inspectionSchema, acknowledgementSchema]) },
       },
     },
-    async ({ user, params: { id }, body }) => {
+    async ({ user, params: { id }, body }, reply) => {
       const inspection = await storeInspection(user, id, body);
       const isReadable = isActiveStaff(user) && hasSite(user, inspection.siteId);
-      return isReadable ? projectInspection(user, inspection) : { id };
+      if (!isReadable) return { id };
+      return sendJson(reply, serialiseUpload(projectInspection(user, inspection)));
     },
   );
 

@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import {
   ApiError,
   APP_VERSION_HEADER,
@@ -10,20 +9,16 @@ import {
   MIN_APP_VERSION,
   timeReplySchema,
 } from '@tallywalk/core';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { getTimestamp } from '../../clock';
 import type { App, AppContext } from '../../context';
+import { sendJson } from '../../http/serialisedJson';
 import { recordPhoneStatus } from '../phones/phoneStatuses';
 import { createBootstrapReader } from './bootstrap';
 import { createChangeFeed } from './changeFeed';
 import { decodeCursor } from './cursor';
 
 const tags = ['Sync'];
-
-/** Sends JSON that is already serialised, to which Fastify applies no response schema. */
-function sendJson(reply: FastifyReply, json: string | Readable) {
-  return reply.type('application/json; charset=utf-8').send(json);
-}
 
 function assertAppIsSupported(headers: FastifyRequest['headers']): void {
   const version = headers[APP_VERSION_HEADER];
