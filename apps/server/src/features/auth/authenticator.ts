@@ -22,7 +22,8 @@ export const accountColumns = {
   ...pick(users, 'id', 'orgId', 'name', 'email', 'username', 'role', 'hasAllSites', 'siteIds'),
   ...pick(users, 'locale', 'deactivatedAt', 'inspectorRoleEndedAt', 'staffRoleEndedAt'),
 };
-type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns> & Pick<AuthenticatedUser, 'sessionId'>;
+type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns> &
+  Pick<AuthenticatedUser, 'sessionId'>;
 
 export const SESSION_USER_JOIN = matchKey(users, sessions.orgId, sessions.userId);
 
@@ -54,8 +55,7 @@ export function getAuthenticatedUser(account: Account, clock: Clock): Authentica
     hasEmail: email !== null,
     active: deactivatedAt === null,
     inspectionRightEndedAt: getInspectionRightEnd(account, graceCutoff),
-    isFormerStaff:
-      !isStaff(role) && staffRoleEndedAt !== null && staffRoleEndedAt > graceCutoff,
+    isFormerStaff: !isStaff(role) && staffRoleEndedAt !== null && staffRoleEndedAt > graceCutoff,
   };
 }
 

@@ -13,6 +13,9 @@ function describeScale(item: TemplateItem): string {
 
 const getColumnKey = (item: TemplateItem) => `${item.id} ${describeScale(item)}`;
 
+const hasText = ({ reasons, note, staffNote }: ItemOutcome) =>
+  reasons.length + note.length + staffNote.length > 0;
+
 /** Returns a heading for each item that differs from the others, and from `reservedHeaders`. */
 function createHeaders(items: TemplateItem[], reservedHeaders: string[]): string[] {
   const countById = countBy(items, 'id');
@@ -72,7 +75,7 @@ export function createAnswerColumns(
         cells[getColumnIndex(outcome.item)] =
           outcome.answer.type === 'not_applicable' ? 'N/A' : getAnswerCell(outcome);
       }
-      return cells.concat(getCells(noteColumns, outcomes));
+      return cells.concat(getCells(noteColumns, outcomes.filter(hasText)));
     },
   };
 }

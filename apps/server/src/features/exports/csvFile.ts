@@ -32,10 +32,18 @@ function formatText(text: string): string {
   return Papa.unparse([[escapeInnerFormulas(text)]], { escapeFormulae: FORMULA_AT_START });
 }
 
+const padNumber = (value: number, length = 2) => String(value).padStart(length, '0');
+
+/** `2026-03-01 09:30:00`. It takes a fraction of the time of `toISOString`. */
+function formatTime(time: Date): string {
+  const date = `${padNumber(time.getUTCFullYear(), 4)}-${padNumber(time.getUTCMonth() + 1)}-${padNumber(time.getUTCDate())}`;
+  return `${date} ${padNumber(time.getUTCHours())}:${padNumber(time.getUTCMinutes())}:${padNumber(time.getUTCSeconds())}`;
+}
+
 function formatCell(cell: Cell, { kind }: Column): string {
   if (typeof cell === 'string') return SPECIAL_TEXT.test(cell) ? formatText(cell) : cell;
   if (typeof cell === 'number') return kind === 'score' ? formatScore(cell) : String(cell);
-  return cell ? cell.toISOString().slice(0, 19).replace('T', ' ') : '';
+  return cell ? formatTime(cell) : '';
 }
 
 /** Keeps the text of the last cell, since most cells of an export by item equal the one above. */
