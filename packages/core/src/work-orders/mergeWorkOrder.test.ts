@@ -18,6 +18,7 @@ import {
   workOrderId,
 } from '../../../../test/support/workOrderFixtures';
 import { applyPendingWrites } from './mergeWorkOrder';
+import { canEditWorkOrder, getWorkOrderTransitions } from './permissions';
 import { workOrderBodySchema } from './workOrderSchemas';
 
 const matchCode = (code) => expect.objectContaining({ code });
@@ -179,6 +180,14 @@ it('restores the creator when the assignee re-sends first after a database resto
   const order = applyWrite(applyWrite(null, assignee, start), creator, creation);
   expect(order).toMatchObject({ createdById: creator.id, status: 'in_progress' });
   expect(order.events.map((event) => event.type)).toEqual(['created', 'status']);
+});
+
+it("offers none of a creator's actions to an assignee whose write rebuilt the order", () => {
+  const order = applyWrite(null, assignee, buildTransition(createOrder(), 'start', 5));
+  expect(getWorkOrderTransitions(assignee, order)).toEqual(['complete']);
+  expect(canEditWorkOrder(assignee, order)).toBe(false);
+  expect(getWorkOrderTransitions(supervisor, order)).toEqual(['complete', 'cancel']);
+  expect(canEditWorkOrder(supervisor, order)).toBe(true);
 });
 
 it.each([[null], [[]], [['title', 'siteId', 'assigneeId']]])(

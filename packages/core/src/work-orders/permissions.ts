@@ -3,6 +3,7 @@ import type { WorkOrder, WorkOrderStatus } from './workOrderSchemas';
 
 type PartyField = 'assigneeId' | 'createdById';
 type WorkOrderParties = Pick<WorkOrder, PartyField | 'siteId' | 'escalatedToIds'>;
+type DisplayedOrder = WorkOrderParties & Pick<WorkOrder, 'status'> & Partial<Pick<WorkOrder, 'writes'>>;
 
 export type WorkOrderTransition = 'start' | 'complete' | 'close' | 'reopen' | 'cancel';
 export type WorkOrderAction = WorkOrderTransition | 'edit' | 'note';
@@ -71,22 +72,32 @@ export function canReadWorkOrder(user: UserAccess, order: WorkOrderParties): boo
   return isStaff(user.role) && hasWorkOrderRight(user, order, 'note');
 }
 
+/**
+ * After a restore, the first sender stands in as the creator until the creation arrives again. An
+ * action that relies on that would be refused from then on, so none is offered.
+ */
+function isActionOffered(user: WorkOrderUser, order: DisplayedOrder, action: WorkOrderAction): boolean {
+  const { writes = [] } = order;
+  const isCreatorProvisional = writes.length > 0 && !writes.some((write) => write.isCreation);
+  return hasWorkOrderRight(user, isCreatorProvisional ? { ...order, createdById: '' } : order, action);
+}
+
 /** Returns the transitions that role and status allow, the main one first. */
 export function getWorkOrderTransitions(
   user: UserAccess,
-  order: WorkOrderParties & Pick<WorkOrder, 'status'>,
+  order: DisplayedOrder,
 ): WorkOrderTransition[] {
   return TRANSITION_NAMES.filter(
     (name) =>
       WORK_ORDER_TRANSITIONS[name].fromStatuses.includes(order.status) &&
-      hasWorkOrderRight(user, order, name),
+      isActionOffered(user, order, name),
   );
 }
 
 /** Editing includes reassigning and moving the due time. */
 export function canEditWorkOrder(
   user: UserAccess,
-  order: WorkOrderParties & Pick<WorkOrder, 'status'>,
+  order: DisplayedOrder,
 ): boolean {
-  return !isFinalStatus(order.status) && hasWorkOrderRight(user, order, 'edit');
+  return !isFinalStatus(order.status) && isActionOffered(user, order, 'edit');
 }
