@@ -67,12 +67,17 @@ async function editDraft({ random, organisation }, actor, editKind) {
   );
 }
 
+function listOfferedAreas(phone) {
+  if (phone.getSession().isDeactivated) return [];
+  const { searchSites, searchAreas } = phone.getSetup();
+  return searchSites('').flatMap((site) => searchAreas(site.id, ''));
+}
+
 /** Returns the area of the open draft, even at a lost site, or else one that the phone offers. */
 function pickArea({ random, areas }, { phone, draft }) {
-  const { searchSites, searchAreas } = phone.getSetup();
   return draft
     ? areas.find(({ id }) => id === phone.getDrafts().draftById.get(draft.id).areaId)
-    : random.pickElement(searchSites('').flatMap((site) => searchAreas(site.id, '')));
+    : random.pickElement(listOfferedAreas(phone));
 }
 
 /** Starts or continues a draft, and usually submits it. */
@@ -83,6 +88,8 @@ export async function runInspection(simulation, actor) {
   if (!area) return;
   const started = phone.getDrafts().startDraft(getTarget({ ...organisation, area }));
   if (!phone.isAlive()) return;
+  // Screens follow a running pull with a short delay, which the refused tap ends.
+  if (!started.ok && !listOfferedAreas(phone).some(({ id }) => id === area.id)) return;
   assert(started.ok, `an offered area cannot be inspected: ${JSON.stringify(started)}`);
   actor.draft ??= {
     id: started.draftId,

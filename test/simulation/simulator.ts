@@ -50,7 +50,11 @@ async function resumeActor(simulation, actor) {
   const isSignedOut = phase === 'signed_out';
   if ((needsSignIn || isSignedOut) && user !== simulation.inactiveUser) void signIn(user);
   if (isSignedOut) return false;
-  if (actor.hasRestarted) checkDraftAfterRestart(simulation, actor);
+  if (actor.hasRestarted) {
+    // The navigator does this when it mounts.
+    await phone.getPhotos().recoverCapture();
+    checkDraftAfterRestart(simulation, actor);
+  }
   actor.hasRestarted = false;
   return !isDeactivated;
 }
