@@ -87,6 +87,24 @@ test("sends a deactivated user's 50 items, then signs out", async () => {
   expect(phone.getSession()).toMatchObject({ phase: 'signed_out', signOutReason: 'deactivated' });
 });
 
+test('shows a deactivation at once, although another run follows', async () => {
+  const organisation = await createTestOrganisation(server);
+  const phone = await openPhone(server, organisation.inspector);
+  await updateUser(organisation, organisation.inspector, { active: false });
+  let sessionAtUpload;
+  injectFault(phone, /^PUT /, (request, forward) => {
+    sessionAtUpload = phone.getSession();
+    return forward(request);
+  });
+  const removeFault = injectFault(phone, /sync\/changes/, async (request, forward) => {
+    removeFault();
+    await submitInspection(phone, getTarget(organisation));
+    return forward(request);
+  });
+  await phone.getSync().syncNow();
+  expect(sessionAtUpload.isDeactivated).toBe(true);
+});
+
 test("sends today's work again, with its photos, after a restore", async () => {
   const organisation = await createTestOrganisation(server);
   const target = getTarget(organisation);

@@ -68,7 +68,6 @@ async function editDraft({ random, organisation }, actor, editKind) {
 }
 
 function listOfferedAreas(phone) {
-  if (phone.getSession().isDeactivated) return [];
   const { searchSites, searchAreas } = phone.getSetup();
   return searchSites('').flatMap((site) => searchAreas(site.id, ''));
 }

@@ -53,6 +53,7 @@ export function createUserSession(options: UserSessionOptions) {
     // A failed write is harmless: the next run reports the deactivation again.
     attempt(work.account.setValue, { organisation, user: { ...user, active: false } });
     if (isQueueFinished && !isClosed) options.onRevoked();
+    else reportStatus();
   }
 
   const client = createHttpClient(options.adapters, session.serverUrl);

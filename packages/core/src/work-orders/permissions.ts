@@ -3,7 +3,9 @@ import type { WorkOrder, WorkOrderStatus } from './workOrderSchemas';
 
 type PartyField = 'assigneeId' | 'createdById';
 type WorkOrderParties = Pick<WorkOrder, PartyField | 'siteId' | 'escalatedToIds'>;
-type DisplayedOrder = WorkOrderParties & Pick<WorkOrder, 'status'> & Partial<Pick<WorkOrder, 'writes'>>;
+type DisplayedOrder = WorkOrderParties &
+  Pick<WorkOrder, 'status'> &
+  Partial<Pick<WorkOrder, 'writes'>>;
 
 export type WorkOrderTransition = 'start' | 'complete' | 'close' | 'reopen' | 'cancel';
 export type WorkOrderAction = WorkOrderTransition | 'edit' | 'note';
@@ -76,10 +78,18 @@ export function canReadWorkOrder(user: UserAccess, order: WorkOrderParties): boo
  * After a restore, the first sender stands in as the creator until the creation arrives again. An
  * action that relies on that would be refused from then on, so none is offered.
  */
-function isActionOffered(user: WorkOrderUser, order: DisplayedOrder, action: WorkOrderAction): boolean {
+function isActionOffered(
+  user: WorkOrderUser,
+  order: DisplayedOrder,
+  action: WorkOrderAction,
+): boolean {
   const { writes = [] } = order;
   const isCreatorProvisional = writes.length > 0 && !writes.some((write) => write.isCreation);
-  return hasWorkOrderRight(user, isCreatorProvisional ? { ...order, createdById: '' } : order, action);
+  return hasWorkOrderRight(
+    user,
+    isCreatorProvisional ? { ...order, createdById: '' } : order,
+    action,
+  );
 }
 
 /** Returns the transitions that role and status allow, the main one first. */
@@ -95,9 +105,6 @@ export function getWorkOrderTransitions(
 }
 
 /** Editing includes reassigning and moving the due time. */
-export function canEditWorkOrder(
-  user: UserAccess,
-  order: DisplayedOrder,
-): boolean {
+export function canEditWorkOrder(user: UserAccess, order: DisplayedOrder): boolean {
   return !isFinalStatus(order.status) && isActionOffered(user, order, 'edit');
 }
