@@ -79,7 +79,7 @@ export function canReadWorkOrder(user: UserAccess, order: WorkOrderParties): boo
  * action that relies on that would be refused from then on, so none is offered.
  */
 function isActionOffered(
-  user: WorkOrderUser,
+  user: UserAccess,
   order: DisplayedOrder,
   action: WorkOrderAction,
 ): boolean {
