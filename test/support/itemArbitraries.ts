@@ -17,18 +17,16 @@ const signaturePath = fc
 
 /** For each type: the item's own fields, and the fields of an answer to it. */
 const FIELDS_BY_TYPE = {
-  rating: fc
-    .integer({ min: 1, max: 5 })
-    .chain((maxRating) =>
-      fc.tuple(
-        fc.record({
-          maxRating: fc.constant(maxRating),
-          weight,
-          minPassingRating: fc.option(fc.nat(maxRating)),
-        }),
-        fc.record({ rating: fc.nat(maxRating) }),
-      ),
+  rating: fc.integer({ min: 1, max: 5 }).chain((maxRating) =>
+    fc.tuple(
+      fc.record({
+        maxRating: fc.constant(maxRating),
+        weight,
+        minPassingRating: fc.option(fc.nat(maxRating)),
+      }),
+      fc.record({ rating: fc.nat(maxRating) }),
     ),
+  ),
   number: fc.tuple(
     fc.record({
       weight,

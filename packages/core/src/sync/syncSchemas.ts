@@ -1,4 +1,3 @@
-import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { createParameterSchema } from '../common';
 import { organisationSchema } from '../setup';
@@ -12,7 +11,8 @@ import {
 } from './recordKinds';
 
 function createListShape<Kinds extends Record<string, KindDefinition>>(kinds: Kinds) {
-  return mapValues(kinds, ({ schema }) => z.array(schema)) as {
+  const entries = Object.entries(kinds).map(([kind, { schema }]) => [kind, z.array(schema)]);
+  return Object.fromEntries(entries) as {
     -readonly [Kind in keyof Kinds]: z.ZodArray<Kinds[Kind]['schema']>;
   };
 }

@@ -28,15 +28,13 @@ export async function insertRequest(
   const [workOrderId, photoId] = [randomUUID(), randomUUID()];
   const sender = { ...createOrganisationScope(orgId), id: REQUEST_AUTHOR_ID, active: true };
   if (photo) {
-    await transaction
-      .insert(photos)
-      .values({
-        ...photo,
-        orgId,
-        id: photoId,
-        uploaderId: sender.id,
-        takenAt: getTimestamp(clock),
-      });
+    await transaction.insert(photos).values({
+      ...photo,
+      orgId,
+      id: photoId,
+      uploaderId: sender.id,
+      takenAt: getTimestamp(clock),
+    });
   }
   await transaction.insert(requests).values({ ...request, workOrderId });
 
