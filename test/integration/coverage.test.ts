@@ -73,6 +73,9 @@ it('excuses ended periods at one site with a reason, until that is withdrawn', a
     coveragePercent: 20,
     excusals: [{ ...excusal, excusedCount: 1 }],
   });
+  const gridQuery = { scheduleId: scenario.scheduleId, search: 'Yard', limit: 1 };
+  const { periods } = await getCoverage(gridQuery, undefined, '/reports/coverage/grid');
+  expect(periods.map(({ missedCount }) => missedCount)).toEqual([3, 1, 0]);
   await sendRequest('DELETE', `${path}/${excusals[0].id}`);
   expect(await getCoverage()).toMatchObject({ missedCount: 5, excusals: [] });
 });

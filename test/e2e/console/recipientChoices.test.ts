@@ -6,7 +6,7 @@ import {
   getPreferencesPath,
   RATINGS,
 } from '../../support/recipientScenario';
-import { expect } from '../support';
+import { expect, expectAccessible } from '../support';
 import { getBodyRows, test } from './consoleFixtures';
 import {
   clickButton,
@@ -55,6 +55,9 @@ test('an admin gives a recipient the daily summary, and the recipient changes it
     ]),
   );
 
+  await page.goto(`${getPreferencesPath(summary)}/unsubscribe`);
+  await expect(page.getByRole('button', { name: 'Unsubscribe' })).toBeVisible();
+  await expectAccessible(page);
   await page.goto(getPreferencesPath(summary));
   await expect(page.getByRole('radio', { name: /^Daily summary/ })).toBeChecked();
   await expectUsablePage(page);
@@ -66,6 +69,7 @@ test('an admin gives a recipient the daily summary, and the recipient changes it
   await expect(page.getByRole('checkbox')).toBeChecked();
   await clickButton(page, 'Cancelar la suscripción');
   await expect(page.getByRole('heading')).toHaveText('Canceló su suscripción');
+  await expectAccessible(page);
 
   await openConsole(scenario.admin, sitePath);
   await expect(row).toContainText('Unsubscribed');
@@ -88,12 +92,15 @@ test('a supervisor voids an inspection, and its recipient is told', async ({
   await clickButton(page, 'Void');
   await clickButton(page, 'Void inspection');
   await expectFieldError(getField(page, 'Reason'), /Say why it is voided/);
+  await expectAccessible(page);
   await submitDialog(page, { Reason: reason }, 'Void inspection');
 
   await expect(page.getByRole('note', { name: /^Voided by Test supervisor/ })).toContainText(
     reason,
   );
-  await expect(page.getByRole('button', { name: /^(Void|Send the score)$/ })).toHaveCount(0);
+  await expect(
+    page.getByRole('button', { name: /^(Void|Send the score|Create work order.*)$/ }),
+  ).toHaveCount(0);
   await expectUsablePage(page);
   await page.goto('/console/inspections');
   await expect(getBodyRows(page, 'Inspections')).toContainText('Voided');

@@ -28,8 +28,14 @@ test('a recipient opens the report from a score e-mail on a small phone', async 
 });
 
 test('an unknown link says what to do next', async ({ page, server }) => {
-  await page.goto(`${server.url}/r/unknown`);
-
-  await expect(page.getByRole('main')).toContainText('ask the people who sent the e-mail');
-  await expectAccessible(page);
+  for (const [path, advice] of [
+    ['r', 'ask the people who sent the e-mail'],
+    ['preferences', 'use the link at the end of your latest e-mail'],
+    ['a', 'tell the building’s staff'],
+    ['s', 'check that you have all of it'],
+  ]) {
+    await page.goto(`${server.url}/${path}/unknown`);
+    await expect(page.getByRole('main')).toContainText(advice);
+    await expectAccessible(page);
+  }
 });

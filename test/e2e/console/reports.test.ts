@@ -123,6 +123,7 @@ test('keeps filters in the URL, exports what they select, and ignores invalid on
   await expect(averageScore).toContainText('100.0');
 
   await page.getByRole('button', { name: 'Custom' }).click();
+  await expectAccessible(page);
   await page.getByLabel('Last day').fill('2020-03-31');
   await page.getByRole('button', { name: 'Apply' }).click();
   await expect(page.getByText('The last day must not be before the first day')).toBeVisible();

@@ -1,7 +1,7 @@
 import { getCalendarDateRange } from '@tallywalk/core';
 import { readPdf, uploadInspection } from '../../support/reportFixtures';
 import { createImage } from '../../support/testImages';
-import { expect } from '../support';
+import { expect, expectAccessible } from '../support';
 import { downloadFile, getSelect, selectOption, test } from './consoleFixtures';
 import { expectUsablePage } from './setup/setupActions';
 
@@ -40,6 +40,7 @@ test("filters by client and month, and downloads that client's review with the l
   await getButton('Client review').click();
   await getButton('Download PDF').click();
   await expect(page.getByText('Choose a client or a site')).toBeVisible();
+  await expectAccessible(page);
   await getButton('Cancel').click();
 
   await getButton('Last month').click();

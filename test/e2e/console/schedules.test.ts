@@ -53,6 +53,7 @@ test('makes a schedule that reads back as a sentence, with its misses and its pa
   await expect(getBodyRows(page, 'Schedules')).toHaveText([
     /Theatres.*About 9 inspections a month/,
   ]);
+  await expectAccessible(page);
 
   await clickLink(page, 'Theatres');
   await fillFields(page, { 'Inspections of each area': '2' });
@@ -67,6 +68,7 @@ test('makes a schedule that reads back as a sentence, with its misses and its pa
   await expect(page.getByText('The morning e-mail is off')).toBeVisible();
   await page.reload();
   await expect(morningEmailCheckbox).not.toBeChecked();
+  await expectAccessible(page);
 });
 
 test('shows coverage beside the average and as a grid, with what an admin excused', async ({
@@ -102,9 +104,11 @@ test('shows coverage beside the average and as a grid, with what an admin excuse
   );
   await expect(getBodyRows(page, 'Areas left out')).toHaveText([/Room 3.*80\.0/]);
   await expect(getBodyRows(page, 'Lowest areas')).toHaveText([/Room 1.*70\.0/, /Room 2.*100\.0/]);
-  await main.getByRole('link', { name: /^Coverage 7\.1% 26 missed 1 of 14 so far/ }).click();
+  await main.getByRole('link', { name: /^Coverage 7\.1% 26 missed Now: 1 of 14 so far/ }).click();
 
   await clickButton(page, 'Excuse misses');
+  await expect(page.getByText('This excuses 13 missed inspections.')).toBeVisible();
+  await expectAccessible(page);
   await submitDialog(page, { Reason: 'Closed for repairs' }, 'Excuse');
   await expect(page.getByRole('group', { name: 'Missed' })).toHaveText(/^Missed1313 excused/);
   await clickLink(page, 'Reports');
@@ -136,6 +140,44 @@ test('shows coverage beside the average and as a grid, with what an admin excuse
 
   await openConsole(organisation.admin, '/schedules');
   await chooseRowAction(page, 'Weekly audit', 'Delete');
+  await expectAccessible(page);
   await submitDialog(page, {}, 'Delete');
   await expect(page.getByText('No schedules yet')).toBeVisible();
+});
+
+test('offers to excuse only periods with a miss, and refuses a site that missed nothing', async ({
+  server,
+  openConsole,
+  organisation,
+  uploader,
+}) => {
+  const depot = await organisation.createSite({ name: 'Depot' });
+  const yard = await organisation.createArea({ siteId: depot.id });
+  await uploader.uploadInspection({ ageDays: 3 });
+  for (const ageDays of [3, 10]) await uploader.uploadInspection({ area: yard, ageDays });
+  const body = organisation.createScheduleBody({
+    siteIds: [organisation.site.id, depot.id],
+    periodUnit: 'week',
+    startDate: getDate(-14),
+  });
+  await server.request('PUT', `/schedules/${randomUUID()}`, { user: organisation.admin, body });
+  const page = await openConsole(organisation.admin, '/coverage');
+  const dialog = page.getByRole('dialog');
+  async function selectSite(name) {
+    await dialog.getByRole('combobox', { name: 'Site' }).click();
+    await page.getByRole('option', { name }).click();
+  }
+
+  await clickButton(page, 'Excuse misses');
+  await selectSite('Depot');
+  await expect(dialog.getByRole('status')).toHaveText('This excuses 0 missed inspections.');
+  await fillFields(dialog, { Reason: 'Flood' });
+  await clickButton(dialog, 'Excuse');
+  await expect(dialog).toContainText('Nothing was missed there');
+  await selectSite('Test site');
+  await expect(dialog.getByRole('status')).toHaveText('This excuses 1 missed inspection.');
+  await expect(dialog).not.toContainText('Nothing was missed there');
+  await submitDialog(page, {}, 'Excuse');
+
+  await expect(page.getByRole('group', { name: 'Missed' })).toHaveText(/^Missed01 excused/);
 });

@@ -25,6 +25,7 @@ test('explains an unknown address, and keeps set-up from a supervisor', async ({
 }) => {
   const page = await openConsole(organisation.supervisor, '/sites');
   await expect(page.getByText('This page is for admins')).toBeVisible();
+  await expectAccessible(page);
   await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
     'Reports',
     'Inspections',
@@ -71,6 +72,7 @@ test('recovers from a failed call and from a failed script', async ({
   await page.route('**/assets/*.js', (route) => route.abort());
   await getBodyRows(page, 'Inspections').click();
   await expect(page.getByText('This page couldn’t be shown')).toBeVisible();
+  await expectAccessible(page);
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Reload the page' }).click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Test area');
@@ -121,4 +123,18 @@ test('shows markup as text, and fits long names on a 360 px screen', async ({
   await page.getByRole('link', { name: 'Reports' }).click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Reports');
   await expect(page.getByRole('navigation')).toBeHidden();
+});
+
+test('says so when a link names a record that is not there', async ({
+  openConsole,
+  organisation,
+  browserErrors,
+}) => {
+  browserErrors.allowError(/404/);
+  const page = await openConsole(organisation.admin, '/account');
+  for (const path of ['inspections', 'work-orders', 'sites']) {
+    await page.goto(`/console/${path}/${organisation.id}`);
+    await expect(page.getByRole('main')).toContainText(/isn’t here|wasn’t found/);
+    await expectAccessible(page);
+  }
 });

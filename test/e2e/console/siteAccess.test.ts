@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from '../support';
+import { expect, expectAccessible } from '../support';
 import { downloadFile, getBodyRows, getSelect, test } from './consoleFixtures';
 import {
   clickButton,
@@ -79,6 +79,7 @@ test('shows a client the reports, inspections and downloads of their sites, and 
     await page.goto(`/console/${path}`);
     await expect(page.getByText('There is no page at this address')).toBeVisible();
   }
+  await expectAccessible(page);
   expect(refusedUrls).toEqual([]);
 });
 
@@ -104,6 +105,7 @@ test('shows a supervisor without sites their own order, with its item in place o
 
   await openConsole(supervisor);
   await expect(page.getByText('You have no sites yet')).toBeVisible();
+  await expectAccessible(page);
   await clickLink(page, 'Go to Work orders');
   await page.getByRole('link', { name: 'Fix the tap' }).click();
   await expect(page.getByText(item.label)).toBeVisible();

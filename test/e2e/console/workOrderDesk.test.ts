@@ -80,10 +80,12 @@ test('reassigns and closes several orders, and reports one that changed meanwhil
   await expectAccessible(page);
   await clickButton(page, 'Reassign (2)');
   await selectDialogOption(page, 'Assignee', 'Sara');
+  await expectAccessible(page);
   await clickButton(dialog, 'Reassign');
   await expect(getBodyRows(page, 'Work orders').filter({ hasText: 'Sara' })).toHaveCount(2);
 
   await clickButton(page, 'Close (2)');
+  await expectAccessible(page);
   await applyTransitions(supervisor, reopenedOrder, 'reopen');
   await clickButton(dialog, 'Close (2)');
   await expect(page.getByText('1 work order closed')).toBeVisible();
@@ -114,6 +116,7 @@ test('creates an order from a failing item, and adds a later finding to it', asy
   await page.goto(`/console/inspections/${laterInspection.id}`);
   await clickButton(page, 'Create work order: Item 1');
   await expect(dialog.getByText('#1 Item 1')).toBeVisible();
+  await expectAccessible(page);
   await clickButton(dialog, 'Add my finding');
   await expect(page.getByText('Being fixed')).toBeVisible();
   await page.getByRole('link', { name: '#1 Item 1' }).click();

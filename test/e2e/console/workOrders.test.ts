@@ -97,6 +97,7 @@ test('reassigns, reschedules and cancels an order from the escalation e-mail', a
   await clickButton(page, 'Save changes');
   await expect(getHistory(page).last()).toContainText('Priority set to Low');
   await clickButton(page, 'Cancel work order');
+  await expectAccessible(page);
   await clickButton(page.getByRole('dialog'), 'Cancel work order');
   await expect(getHistory(page).last()).toContainText('Cancelled');
 });

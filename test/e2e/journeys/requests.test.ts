@@ -17,6 +17,10 @@ test("a request goes from a label's page, through the assignee's phone offline, 
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto(`/a/${org.area.labelToken}`);
   await page.getByLabel('What needs attention?').fill('The tap drips');
+  await page.getByLabel('Your e-mail').fill('ana@example');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await expectAccessible(page);
   const buffer = await createImage(4032, 3024).jpeg().toBuffer();
   await page.getByLabel('Photo').setInputFiles({ name: 'tap.jpg', mimeType: 'image/jpeg', buffer });
   await page.getByLabel('Your e-mail').fill(email);
@@ -24,6 +28,7 @@ test("a request goes from a label's page, through the assignee's phone offline, 
   await expectNoHorizontalOverflow(page);
   await page.getByRole('button', { name: 'Send request' }).click();
   await expect(page.getByRole('status')).toContainText('Received');
+  await expectAccessible(page);
 
   const phone = await openPhone(org.assignee);
   await getRow(phone, 'The tap drips').tap();
@@ -60,17 +65,22 @@ test("a request goes from a label's page, through the assignee's phone offline, 
 
 test('an admin turns requests on and replaces a label, and a client makes and follows a request', async ({
   openConsole,
+  page,
   server,
 }) => {
   const scenario = await createRequestScenario(server);
   const { admin, assignee, site, area, createUser } = scenario.org;
   await scenario.updateSite({ acceptsRequests: false, defaultAssigneeId: null });
-  const page = await openConsole(admin, `/sites/${site.id}`);
+  await page.goto(`/a/${area.labelToken}`);
+  await expect(page.getByText('This label is for the staff')).toBeVisible();
+  await expectAccessible(page);
+  await openConsole(admin, `/sites/${site.id}`);
   const dialog = page.getByRole('dialog');
   await page.getByRole('button', { name: 'Set up requests' }).click();
   await dialog.getByLabel('Accept requests').check();
   await dialog.getByRole('button', { name: 'Save' }).click();
   await expect(dialog).toContainText('Choose who gets this site’s requests');
+  await expectAccessible(page);
   await selectOption(page, 'Default assignee', assignee.name);
   await dialog.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('region', { name: 'Requests' })).toContainText(
@@ -79,6 +89,7 @@ test('an admin turns requests on and replaces a label, and a client makes and fo
 
   await page.getByRole('row', { name: area.name }).getByRole('button').last().click();
   await page.getByRole('menuitem', { name: 'Replace label' }).click();
+  await expectAccessible(page);
   await dialog.getByRole('button', { name: 'Replace label' }).click();
   await expect(dialog).toContainText('You need 1 sheet');
   await expectAccessible(page);
@@ -99,4 +110,5 @@ test('an admin turns requests on and replaces a label, and a client makes and fo
   await page.reload();
   await expect(page.getByRole('listitem')).toContainText('Fixed on');
   await expect(page.getByRole('listitem').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await expectAccessible(page);
 });

@@ -1,11 +1,18 @@
-.bar {
+.bar,
+.selects {
   display: flex;
   flex-wrap: wrap;
   gap: 10px;
 }
 
+/* They move to the next row together. */
+.selects {
+  flex: auto;
+}
+
 .select {
-  flex: 1 1 9.5rem;
+  flex: auto;
+  width: 9.5rem;
   max-width: 17rem;
 
   input {
@@ -19,7 +26,8 @@
 }
 
 .select:has(.activeInput) {
-  flex-basis: 16rem;
+  flex-basis: auto;
+  width: 16rem;
 }
 
 .activeInput {

@@ -67,12 +67,14 @@ export function FilterBar<Filters extends QueryParameters>(props: FilterBarProps
         data-print="hidden"
       >
         {children}
-        {selects.map(renderSelect)}
-        {hasFilters && (
-          <Button component={Link} to={{ search: '' }} variant="subtle" px="xs">
-            {t('console.filters.clearAll')}
-          </Button>
-        )}
+        <div className={classes.selects}>
+          {selects.map(renderSelect)}
+          {hasFilters && (
+            <Button component={Link} to={{ search: '' }} variant="subtle" px="xs">
+              {t('console.filters.clearAll')}
+            </Button>
+          )}
+        </div>
       </div>
     </>
   );

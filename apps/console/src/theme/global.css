@@ -19,6 +19,14 @@ button:focus-visible,
   --input-height-md: 2.75rem;
 }
 
+.mantine-Select-input {
+  text-overflow: ellipsis;
+}
+
+.mantine-MultiSelect-input {
+  align-content: center;
+}
+
 .mantine-Input-input:focus-within {
   box-shadow: 0 0 0 1px var(--input-bd);
 }

@@ -53,6 +53,8 @@ export const coverageGridReplySchema = z.object({
       templateId: z.string(),
       isRunning: z.boolean(),
       isSample: z.boolean(),
+      /** On all pages, whatever `search` and `missedOnly` select. */
+      missedCount: z.number(),
     }),
   ),
   /** The range has more than `MAX_GRID_PERIOD_COUNT` periods, and the oldest are left out. */

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../common';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common';
 import type { I18n } from '../i18n';
 import { addWorkingMs, countWorkingMs, getWorkingDayMs, type WorkingHours } from '../setup';
 import { isActiveStatus } from './permissions';
@@ -46,6 +46,9 @@ function formatWorkingDuration(durationMs: number, workingHours: WorkingHours, {
   return next?.count ? `${text} ${t(`common.time.${next.unit}s`, { count: next.count })}` : text;
 }
 
+/** From this many days, `formatTimeOverdue` omits the hours. */
+const MIN_ROUNDED_DAY_COUNT = 5;
+
 /** Formats the time that counts from `dueAt` to `timeMs`. `null` is less than a working minute. */
 export function formatTimeOverdue(
   { priority, dueAt }: Pick<WorkOrder, 'priority' | 'dueAt'>,
@@ -54,7 +57,10 @@ export function formatTimeOverdue(
   i18n: I18n,
 ): string | null {
   const calendar = getWorkingCalendar(priority, serviceLevel);
-  const durationMs = countWorkingMs(Date.parse(dueAt), timeMs, calendar);
+  const exactMs = countWorkingMs(Date.parse(dueAt), timeMs, calendar);
+  const dayMs = calendar.workingHours ? getWorkingDayMs(calendar.workingHours) : DAY_MS;
+  const durationMs =
+    exactMs < MIN_ROUNDED_DAY_COUNT * dayMs ? exactMs : exactMs - (exactMs % dayMs);
   return calendar.workingHours
     ? formatWorkingDuration(durationMs, calendar.workingHours, i18n)
     : i18n.formatDuration(durationMs);

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@tallywalk/core';
 import { createEmail } from '../../../support/factories';
-import { expect } from '../../support';
+import { expect, expectAccessible } from '../../support';
 import { getBodyRows, getSelect, selectOption, test } from '../consoleFixtures';
 import {
   chooseRowAction,
@@ -66,6 +66,7 @@ test('marks and filters the orders of a deactivated user, until they are handed 
   await clickLink(page, 'Users');
   await chooseRowAction(page, assignee.name, 'Hand over');
   await selectOption(page, 'Reassign to', supervisor.name);
+  await expectAccessible(page);
   await submitDialog(page, {}, 'Hand over');
   await clickLink(page, 'Work orders');
   await expect(rows).toContainText([supervisor.name, supervisor.name]);
@@ -121,6 +122,7 @@ test('asks before archiving a site that has open work orders', async ({
   await clickButton(page, 'Archive site');
   await expect(page.getByRole('dialog')).toContainText('It has 1 open work order.');
   expect((await fetchSetupData(server, organisation)).sites).toMatchObject([{ archived: false }]);
+  await expectAccessible(page);
   await submitDialog(page, {}, 'Archive');
   await expect(page.getByText('This site is archived')).toBeVisible();
 });

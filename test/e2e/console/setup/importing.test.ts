@@ -3,7 +3,7 @@ import { writeWorkbook } from '@tallywalk/core/importing/files';
 import times from 'lodash/times.js';
 import { createOrganisation } from '../../../../apps/server/src/features/auth/createOrganisation';
 import { createEmptyOrganisation, signIn } from '../../../support/factories';
-import { expect } from '../../support';
+import { expect, expectAccessible } from '../../support';
 import { downloadFile, getBodyRows, test } from '../consoleFixtures';
 import {
   clickButton,
@@ -104,6 +104,7 @@ test('sets up 40 sites, 400 areas, 3 templates and 150 users in at most 30 click
   await expect(page.getByText('10 people would get all sites: Person 0,')).toBeVisible();
   await clickButton(page, 'Import');
   await expect(page.getByRole('dialog', { name: 'Send 10 invitations?' })).toBeVisible();
+  await expectAccessible(page);
   expect((await fetchSetupData(server, organisation)).users).toHaveLength(1);
   await clickButton(page, 'Import and invite');
   await expectImported(page);
@@ -121,6 +122,7 @@ test('sets up 40 sites, 400 areas, 3 templates and 150 users in at most 30 click
   ).toMatchObject({ name: 'Person 149', role: 'assignee', hasAllSites: false });
   await waitForEmail('p9@example.org');
   await clickButton(page, 'Done');
+  await expectAccessible(page);
   await clickButton(page, 'Continue');
   await clickLink(page, 'Reports');
   await expect(page.getByText('4 of 5 done')).toBeVisible();
@@ -143,6 +145,7 @@ test('explains a bad file, then imports the good rows of a corrected reading', a
   await expect(page.getByRole('alert')).toContainText('over 20 MB');
   await chooseFile(page, 'rooms.xlsx', Buffer.from(writeWorkbook([['Site']])).subarray(0, 900));
   await expect(page.getByRole('alert')).toContainText('may be damaged');
+  await expectAccessible(page);
 
   await chooseFile(
     page,
@@ -219,6 +222,7 @@ test('exports a template to a file that changes nothing when it is imported', as
   await expect(getBodyRows(page, 'Preview')).toHaveText(
     organisation.template.items.map(() => /Unchanged/),
   );
+  await expectAccessible(page);
 });
 
 test('changes the selected sites, and the selected areas', async ({
@@ -234,6 +238,7 @@ test('changes the selected sites, and the selected areas', async ({
   await getField(page, 'Select Depot').check();
   await getField(page, 'Select Hall').check();
   await clickButton(page, 'Change 2 sites');
+  await expectAccessible(page);
   await submitDialog(page, { Recipients: 'Ana <ana@example.org>; ben@example.org' });
   await expect(getBodyRows(page, 'Sites')).toHaveText([
     /2 recipients/,
@@ -245,6 +250,7 @@ test('changes the selected sites, and the selected areas', async ({
   await getField(page, 'Select all 2').check();
   await clickButton(page, 'Change 2 areas');
   await getField(page, 'What to change').selectOption('typeName');
+  await expectAccessible(page);
   await submitDialog(page, { Type: 'Outdoor' });
   expect((await fetchSetupData(server, organisation)).areas).toMatchObject(
     Array(2).fill({ typeName: 'Outdoor' }),

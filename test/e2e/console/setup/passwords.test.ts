@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createEmail } from '../../../support/factories';
-import { expect, signIn } from '../../support';
+import { expect, expectAccessible, signIn } from '../../support';
 import { test } from '../consoleFixtures';
 import {
   choosePassword,
@@ -29,6 +29,7 @@ test('resets a forgotten password once, and sends field staff to the phone app',
   await fillFields(page, { 'E-mail or username': body.email });
   await clickButton(page, 'Send the link');
   await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
+  await expectAccessible(page);
 
   const link = findPasswordLink((await waitForEmail(body.email)).text);
   await page.goto(link);
@@ -44,6 +45,7 @@ test('resets a forgotten password once, and sends field staff to the phone app',
 
   await page.reload();
   await expect(page.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
+  await expectAccessible(page);
   await clickLink(page, 'Get a new link');
   await expect(page).toHaveURL(/forgot-password$/);
 });

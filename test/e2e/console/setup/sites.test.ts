@@ -1,5 +1,5 @@
 import { createEmptyOrganisation } from '../../../support/factories';
-import { expect } from '../../support';
+import { expect, expectAccessible } from '../../support';
 import { getBodyRows, test } from '../consoleFixtures';
 import {
   chooseRowAction,
@@ -59,6 +59,7 @@ test('edits areas, and archives and restores them and their site', async ({
   const page = await openConsole(organisation.admin, `/sites/${organisation.site.id}`);
   const rows = getBodyRows(page, 'Areas');
   await chooseRowAction(page, 'Test area', 'Edit');
+  await expectAccessible(page);
   await submitDialog(page, { Name: 'Room 10', 'Code (optional)': 'a1' });
   await clickButton(page, 'Add area');
   await fillFields(page, { Name: 'Room 2', 'Code (optional)': 'A1' });

@@ -1,5 +1,5 @@
 import { createEmptyOrganisation } from '../../../support/factories';
-import { expect } from '../../support';
+import { expect, expectAccessible } from '../../support';
 import { getBodyRows, test } from '../consoleFixtures';
 import {
   clickButton,
@@ -75,6 +75,7 @@ test('drags an item, and changes, removes and restores a section in bulk', async
   await getField(page, 'Select item 3').click({ modifiers: ['Shift'] });
   await chooseBulkAction(page, 'Change answer and options');
   await getField(page.getByRole('dialog'), 'Answer').selectOption('Pass / Fail');
+  await expectAccessible(page);
   await submitDialog(page, { 'Reasons for failing': 'Dust\nSoap, dried' }, 'Apply');
   await getField(page, 'Select section 1').click();
   await chooseBulkAction(page, 'Remove');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createEmptyOrganisation } from '../../../support/factories';
-import { expect } from '../../support';
+import { expect, expectAccessible } from '../../support';
 import { getBodyRows, test } from '../consoleFixtures';
 import {
   chooseRowAction,
@@ -24,6 +24,7 @@ test('builds a template from a pasted list, with order and weights', async ({
   const page = await openConsole(organisation.admin, '/templates');
   await clickButton(page, 'Add template');
   await clickButton(page, 'Paste a list');
+  await expectAccessible(page);
   await submitDialog(page, { Items: '1. Floors\n\n2. Bins\n3. Taps' }, 'Add 3 items');
   await clickButton(page, 'Add item');
   await page.keyboard.type('Mirrors\n');
@@ -39,6 +40,7 @@ test('builds a template from a pasted list, with order and weights', async ({
   await expectUsablePage(page);
 
   await clickLink(page, 'Users');
+  await expectAccessible(page);
   await submitDialog(page, {}, 'Keep editing');
   await clickButton(page, 'Remove item 3');
   await expect(getField(page, 'Remove item 3')).toBeFocused();
@@ -76,6 +78,7 @@ test('pages a long list, and turns to the page of a new, moved or invalid item',
   await getField(page, 'Select item 51').check();
   await chooseBulkAction(page, 'Move');
   await getField(page, 'Where to').selectOption('After 49. Floors');
+  await expectAccessible(page);
   await submitDialog(page, {}, 'Move');
   await expect(getField(page, 'Label of item 50')).toBeFocused();
   await expect(getField(page, 'Label of item 50')).toHaveValue('Bins');

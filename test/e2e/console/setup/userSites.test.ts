@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sites } from '../../../../apps/server/src/db/schema';
-import { expect } from '../../support';
+import { expect, expectAccessible } from '../../support';
 import { getBodyRows, test } from '../consoleFixtures';
 import {
   chooseRowAction,
@@ -82,6 +82,7 @@ test("edits a site's client and people, and keeps a site that another admin gave
     ...cleaner,
     siteIds: [otherSite.id],
   });
+  await expectAccessible(page);
   await submitDialog(page, {}, 'Add');
   await expect(getBodyRows(page, 'People')).toHaveText([/Owen.*Client/, /Rosa.*Assignee/]);
   await expectUsablePage(page);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from '../../support';
+import { expect, expectAccessible } from '../../support';
 import { getBodyRows, test } from '../consoleFixtures';
 import {
   chooseRowAction,
@@ -57,6 +57,7 @@ test('signs a user out, and shows what their deactivation leaves open', async ({
   const page = await openConsole(organisation.admin, '/users');
   const row = getUserRow(page, assignee.name);
   await chooseRowAction(page, assignee.name, 'Sign out everywhere');
+  await expectAccessible(page);
   await submitDialog(page, {}, 'Sign out everywhere');
   expect((await server.request('GET', '/sync/bootstrap', { user: assignee })).status).toBe(401);
 

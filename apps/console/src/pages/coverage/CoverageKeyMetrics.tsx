@@ -14,18 +14,21 @@ import { useToday } from '../../hooks/useToday';
 import { ChangeChip } from '../reports/ChangeChip';
 import { KeyMetric, KeyMetricGrid } from '../reports/KeyMetric';
 
-/** Counts what is due first. */
-function DueChip({ schedules }: Pick<Coverage, 'schedules'>) {
+/** Gives the first deadline, with a count if some inspections are due later. */
+function DueChip({ coverage: { schedules, dueCount } }: { coverage: Coverage }) {
   const { t, formatShortDate } = useI18n();
   const today = useToday();
   const dueOn = min(compact(schedules.map((entry) => entry.dueOn)));
   if (!dueOn) return null;
   const count = sumBy(schedules, (entry) => (entry.dueOn === dueOn ? entry.dueCount : 0));
+  const share = count === dueCount ? 'all' : 'some';
   return dueOn === today ? (
-    <StatusChip tone="warning">{t('console.coverage.metrics.dueToday', { count })}</StatusChip>
+    <StatusChip tone="warning">
+      {t(`console.coverage.metrics.dueToday.${share}`, { count })}
+    </StatusChip>
   ) : (
     <StatusChip tone="info">
-      {t('console.coverage.metrics.dueBy', { count, date: formatShortDate(dueOn, today) })}
+      {t(`console.coverage.metrics.dueBy.${share}`, { count, date: formatShortDate(dueOn, today) })}
     </StatusChip>
   );
 }
@@ -75,7 +78,7 @@ export function CoverageKeyMetrics({ coverage, previous }: CoverageKeyMetricsPro
       <KeyMetric
         label={t('console.coverage.counts.due')}
         value={formatNumber(coverage.dueCount)}
-        chip={<DueChip schedules={coverage.schedules} />}
+        chip={<DueChip coverage={coverage} />}
         caption={describeProgress(t, coverage) ?? t('console.coverage.metrics.noRunningPeriod')}
       />
     </KeyMetricGrid>

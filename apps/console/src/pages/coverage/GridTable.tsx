@@ -1,4 +1,4 @@
-import { type CoverageGrid, groupAreas } from '@tallywalk/core';
+import { countWholeMonths, type CoverageGrid, groupAreas } from '@tallywalk/core';
 import { Fragment, useLayoutEffect, useRef } from 'react';
 import { useAreas } from '../../api/areas';
 import { useI18n } from '../../hooks/useI18n';
@@ -60,7 +60,7 @@ function SiteRows({ site, periods }: SiteRowsProps) {
 
 /** Areas against periods. It scrolls sideways, and opens at the latest period. */
 export function GridTable({ label, grid }: { label: string; grid: CoverageGrid }) {
-  const { t, formatShortDate, formatDateRange } = useI18n();
+  const { t, formatShortDate, formatDateRange, getMonthName } = useI18n();
   const { periods, sites } = grid;
   const scrollerRef = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
@@ -85,7 +85,9 @@ export function GridTable({ label, grid }: { label: string; grid: CoverageGrid }
                 {period.isRunning && (
                   <div className={classes.running}>{t('console.coverage.grid.now')}</div>
                 )}
-                {formatShortDate(period.from)}
+                {countWholeMonths(period) === 1
+                  ? getMonthName(period.from, 'short')
+                  : formatShortDate(period.from)}
               </th>
             ))}
           </tr>

@@ -37,7 +37,7 @@ export function ScheduleGridCard({ coverage, query, isOnlyGrid }: ScheduleGridCa
   const { t } = i18n;
   const { scheduleId, name } = coverage;
   const schedule = useSetupData().scheduleById.get(scheduleId);
-  const canExcuse = usePermission('manageSetup') && coverage.missedCount > 0;
+  const canExcuse = usePermission('manageSetup');
   const [isExcusing, excuseDialog] = useDisclosure();
   const [savedView, saveView] = useHistoryState(`gridView:${scheduleId}`, INITIAL_VIEW);
   // History state updates asynchronously, so the inputs are controlled by a local copy.
@@ -57,6 +57,7 @@ export function ScheduleGridCard({ coverage, query, isOnlyGrid }: ScheduleGridCa
   }
 
   const areaCount = gridQuery.data?.areaCount ?? 0;
+  const missedPeriods = gridQuery.data?.periods.filter(({ missedCount }) => missedCount > 0) ?? [];
   const isFiltered = missedOnly || view.search !== '';
   // Once used, the controls stay, so that clearing the search does not take the focus away.
   const hasControls = areaCount > SHORT_PAGE_SIZE || view !== INITIAL_VIEW;
@@ -67,7 +68,7 @@ export function ScheduleGridCard({ coverage, query, isOnlyGrid }: ScheduleGridCa
       actions={
         <>
           <Text fw={700}>{describeCoverage(t, coverage)}</Text>
-          {canExcuse && (
+          {canExcuse && missedPeriods.length > 0 && (
             <Button variant="subtle" px="xs" onClick={excuseDialog.open}>
               {t('console.excusals.open')}
             </Button>
@@ -125,7 +126,12 @@ export function ScheduleGridCard({ coverage, query, isOnlyGrid }: ScheduleGridCa
         )}
       </QueryContent>
       {isExcusing && schedule && (
-        <ExcuseDialog schedule={schedule} query={query} onClose={excuseDialog.close} />
+        <ExcuseDialog
+          schedule={schedule}
+          query={query}
+          missedPeriods={missedPeriods}
+          onClose={excuseDialog.close}
+        />
       )}
     </SectionCard>
   );

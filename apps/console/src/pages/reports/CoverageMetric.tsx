@@ -26,12 +26,13 @@ export function CoverageMetric({ filters }: { filters: ReportFilters }) {
     return compact([missedText, excusalText]).join(' · ');
   }
 
+  const progress = coverage && describeProgress(t, coverage);
   return (
     <KeyMetric
       label={t('console.navigation.coverage')}
       value={formatPercent(coverage?.coveragePercent ?? null)}
       caption={truncate(describeMisses(), { length: MAX_CAPTION_LENGTH, omission: '…' })}
-      note={coverage && describeProgress(t, coverage)}
+      note={progress && t('console.coverage.metrics.running', { progress })}
       to={getCoverageUrl(filters)}
     />
   );

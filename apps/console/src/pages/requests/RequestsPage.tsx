@@ -1,4 +1,4 @@
-import { Box, Button, Group, Stack, Text } from '@mantine/core';
+import { Box, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiMessageAlertOutline } from '@mdi/js';
 import { formatRequestStatus, type RequestListReply, type RequestProgress } from '@tallywalk/core';
@@ -19,6 +19,7 @@ import { useCursorPaging } from '../../hooks/useCursorPaging';
 import { useI18n } from '../../hooks/useI18n';
 import { useOwnSites } from '../../hooks/useOwnSites';
 import { NotFoundPage } from '../../shell/NotFoundPage';
+import { AddButton } from '../setup/common/AddButton';
 import { RequestDialog } from './RequestDialog';
 
 const REFETCH_INTERVAL_MS = 60_000;
@@ -78,7 +79,9 @@ function RequestList() {
         title={t('console.navigation.requests')}
         subtitle={sites.length === 0 && t('console.requests.notAccepted')}
         actions={
-          sites.length > 0 && <Button onClick={dialog.open}>{t('console.requests.add')}</Button>
+          sites.length > 0 && (
+            <AddButton onClick={dialog.open}>{t('console.requests.add')}</AddButton>
+          )
         }
       />
       <SectionCard title={t('console.requests.listTitle')}>

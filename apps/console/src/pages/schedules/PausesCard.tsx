@@ -1,5 +1,5 @@
 import { ActionIcon, Button, Group, Stack, Text, TextInput } from '@mantine/core';
-import { mdiDeleteOutline } from '@mdi/js';
+import { mdiTrashCanOutline } from '@mdi/js';
 import {
   type DateRange,
   getEnclosingRange,
@@ -70,10 +70,11 @@ export function PausesCard({ form, isNew }: { form: ScheduleForm; isNew: boolean
               ))}
               <ActionIcon
                 aria-label={t('console.scheduleForm.pauses.remove', { number: index + 1 })}
+                color="red"
                 mt={26}
                 onClick={() => form.removeListItem('pauses', index)}
               >
-                <Icon path={mdiDeleteOutline} />
+                <Icon path={mdiTrashCanOutline} />
               </ActionIcon>
             </Group>
             <Text size="sm" c="dimmed" mt={4} aria-live="polite">

@@ -18,15 +18,15 @@ import { NewWorkOrderDialog } from './NewWorkOrderDialog';
 import { ProofPhotos } from './ProofPhotos';
 
 interface ItemFixProps {
-  inspection: Pick<Inspection, 'id' | 'siteId' | 'areaId'>;
+  inspection: Pick<Inspection, 'id' | 'siteId' | 'areaId' | 'voidedAt'>;
   outcome: ItemOutcome;
   /** The item's own photos, which become Before once a fix has After photos. */
   children: ReactNode;
 }
 
-/** Says how far the work on a failing item is. Where there is none, staff can create an order. */
+/** Says how far the work on a failing item is. Without any, staff can create an order, unless it is voided. */
 export function ItemFix({
-  inspection: { id: inspectionId, siteId, areaId },
+  inspection: { id: inspectionId, siteId, areaId, voidedAt },
   outcome,
   children,
 }: ItemFixProps) {
@@ -59,7 +59,7 @@ export function ItemFix({
       ) : (
         children
       )}
-      {fixes && !fix && isStaff(role) && (
+      {fixes && !fix && !voidedAt && isStaff(role) && (
         <div data-print="hidden">
           <Button
             variant="outline"

@@ -1,6 +1,12 @@
 import { Button, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { buildNoteWrite, createIssueText, noteSchema, type WorkOrder } from '@tallywalk/core';
+import {
+  buildNoteWrite,
+  createIssueText,
+  isRequest,
+  noteSchema,
+  type WorkOrder,
+} from '@tallywalk/core';
 import { z } from 'zod';
 import { useWorkOrderWrite } from '../../api/workOrders';
 import { showError, showSuccess } from '../../components/notifications';
@@ -39,7 +45,11 @@ export function NoteForm({ order, onDirtyChange }: NoteFormProps) {
     <form onSubmit={handleSubmit} data-print="hidden">
       <Textarea
         label={t('console.workOrders.note.label')}
-        description={t('console.workOrders.note.description')}
+        description={
+          isRequest(order)
+            ? t('console.workOrders.note.requestDescription')
+            : t('console.workOrders.note.description')
+        }
         rows={3}
         resize="vertical"
         mt="lg"

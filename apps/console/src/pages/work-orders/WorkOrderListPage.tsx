@@ -77,8 +77,8 @@ export function WorkOrderListPage() {
         }
         actions={
           <>
-            <PrintButton {...printButtonProps} />
             <WorkOrderExportMenu filter={filter} />
+            <PrintButton {...printButtonProps} />
             <Button leftSection={<Icon path={mdiPlus} />} onClick={() => setIsCreating(true)}>
               {t('console.newWorkOrder.title')}
             </Button>

@@ -1,5 +1,6 @@
 import {
   calculateChange,
+  DAY_MS,
   formatAverage,
   formatFixStatus,
   formatPercent,
@@ -182,8 +183,10 @@ export function createFaultTable(
   const { t } = i18n;
   const { faults, totalCount }: FaultList = data.faults[listName];
   const count = totalCount - faults.length;
+  const formatAge = (ageMs: number) =>
+    i18n.formatDuration(ageMs < DAY_MS ? ageMs : ageMs - (ageMs % DAY_MS));
   const createAgeCell = ({ foundAt, isCritical }: Fault): ReviewCell => ({
-    text: i18n.formatDuration(data.nowMs - Date.parse(foundAt)),
+    text: formatAge(data.nowMs - Date.parse(foundAt)),
     ...(isCritical && { tone: 'error', detail: t('server.review.faults.critical') }),
   });
   return {

@@ -1,4 +1,5 @@
 import {
+  calculateCoverageMetrics,
   createAreaCell,
   createSearch,
   createSiteCell,
@@ -156,13 +157,16 @@ export async function loadCoverageGrid(
   const allRows = await loadGridRows(db, scope, { ...selected, periods }, today);
   const rows = createSearch(missedOnly ? allRows.filter(hasMiss) : allRows, getSearchText)(search);
   const pageRows = await loadGridCells(db, scope, periods, rows.slice(offset, offset + limit));
+  const allSites = uniq(allRows.map(({ site }) => site));
   return {
-    periods: periods.map(({ from, to, terms }) => ({
+    periods: periods.map(({ from, to, terms }, index) => ({
       from,
       to,
       templateId: terms.templateId,
       isRunning: to >= today,
       isSample: terms.sampleSize !== null,
+      missedCount: calculateCoverageMetrics(allSites.flatMap((site) => site.periods[index] ?? []))
+        .missedCount,
     })),
     isTruncated: periods.length < selected.periods.length,
     areaCount: rows.length,

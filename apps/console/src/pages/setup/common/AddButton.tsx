@@ -1,8 +1,8 @@
-import { Button } from '@mantine/core';
+import { Button, type ButtonProps } from '@mantine/core';
 import { mdiPlus } from '@mdi/js';
 import { Icon } from '../../../components/Icon';
 
-interface AddButtonProps {
+interface AddButtonProps extends Pick<ButtonProps, 'mt'> {
   variant?: 'outline';
   onClick: () => void;
   children: string;

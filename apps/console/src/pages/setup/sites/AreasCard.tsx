@@ -45,10 +45,10 @@ export function AreasCard({ siteId }: { siteId: string }) {
         </>
       ),
     },
-    { header: t('console.fields.code'), width: '30%', renderCell: (area) => area.code ?? NO_VALUE },
+    { header: t('console.fields.code'), width: '16%', renderCell: (area) => area.code ?? NO_VALUE },
     ...detailFields.map((field): Column<Area> => ({
       header: t(`console.areas.${field}.heading`),
-      width: '18%',
+      width: '19%',
       visibleFrom: 'sm',
       renderCell: (area) => area[field] ?? NO_VALUE,
     })),

@@ -51,14 +51,11 @@ export function PeopleCard({ site }: { site: Site }) {
       renderCell: (user) => (
         <>
           <Text fw={600}>{user.name}</Text>
-          <CellDetail>{getSignInName(user)}</CellDetail>
+          <CellDetail>
+            {t(`common.roles.${user.role}`)} · {getSignInName(user)}
+          </CellDetail>
         </>
       ),
-    },
-    {
-      header: t('console.users.role'),
-      width: '30%',
-      renderCell: (user) => t(`common.roles.${user.role}`),
     },
     {
       header: t('console.fields.actions'),
@@ -81,11 +78,6 @@ export function PeopleCard({ site }: { site: Site }) {
     <SectionCard
       title={t('console.siteAccess.people.title')}
       description={t('console.siteAccess.people.description')}
-      actions={
-        <AddButton variant="outline" onClick={() => setDialog({ action: 'add' })}>
-          {t('console.siteAccess.people.add')}
-        </AddButton>
-      }
     >
       {members.length > 0 && (
         <PagedTable
@@ -102,6 +94,9 @@ export function PeopleCard({ site }: { site: Site }) {
           names: formatNameSample(i18n, allSitesNames, LISTED_NAME_COUNT),
         })}
       </Text>
+      <AddButton variant="outline" mt="sm" onClick={() => setDialog({ action: 'add' })}>
+        {t('console.siteAccess.people.add')}
+      </AddButton>
       {dialog?.action === 'add' && <AddPeopleDialog site={site} onClose={closeDialog} />}
       {dialog?.action === 'edit' && (
         <UserDialog

@@ -28,15 +28,11 @@ export function RequestsCard({ site }: { site: Site }) {
   const { t } = useI18n();
   const [isDialogOpen, dialog] = useDisclosure();
   return (
-    <SectionCard
-      title={t('console.navigation.requests')}
-      actions={
-        <Button variant="outline" onClick={dialog.open}>
-          {t('console.requestSettings.title')}
-        </Button>
-      }
-    >
+    <SectionCard title={t('console.navigation.requests')}>
       <RequestSettingsSummary site={site} />
+      <Button variant="outline" mt="sm" onClick={dialog.open}>
+        {t('console.requestSettings.title')}
+      </Button>
       {isDialogOpen && <RequestSettingsDialog site={site} onClose={dialog.close} />}
     </SectionCard>
   );

@@ -1,4 +1,4 @@
-import { Alert, Button, Group, SimpleGrid, Text } from '@mantine/core';
+import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiOfficeBuildingOutline } from '@mdi/js';
 import { findSiteRule } from '@tallywalk/core';
@@ -7,6 +7,7 @@ import { useSetupData } from '../../../api/bootstrap';
 import { MessagePage } from '../../../components/MessagePage';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionCard } from '../../../components/SectionCard';
+import { SplitLayout } from '../../../components/SplitLayout';
 import { useI18n } from '../../../hooks/useI18n';
 import { NextStepNotice } from '../common/NextStepNotice';
 import { describeRule } from '../escalation-rules/describeRule';
@@ -60,20 +61,22 @@ export function SitePage() {
       ) : (
         <NextStepNotice />
       )}
-      <SimpleGrid cols={{ base: 1, md: 2 }}>
-        <SiteRecipientsCard site={site} />
-        <SectionCard title={t('console.sites.escalation')}>
-          <Group gap="xs" style={{ rowGap: 2 }}>
-            <Text fw={600}>
-              <SiteRuleName site={site} />
-            </Text>
-            <Text c="dimmed">{describeRule(rule, userById, i18n)}</Text>
-          </Group>
-        </SectionCard>
-      </SimpleGrid>
-      <RequestsCard site={site} />
-      <PeopleCard site={site} />
-      <AreasCard key={site.id} siteId={site.id} />
+      <SplitLayout>
+        <AreasCard key={site.id} siteId={site.id} />
+        <Stack>
+          <SiteRecipientsCard site={site} />
+          <PeopleCard site={site} />
+          <RequestsCard site={site} />
+          <SectionCard title={t('console.sites.escalation')}>
+            <Group gap="xs" style={{ rowGap: 2 }}>
+              <Text fw={600}>
+                <SiteRuleName site={site} />
+              </Text>
+              <Text c="dimmed">{describeRule(rule, userById, i18n)}</Text>
+            </Group>
+          </SectionCard>
+        </Stack>
+      </SplitLayout>
       {isDialogOpen && <SiteDialog site={site} onSaved={dialog.close} onClose={dialog.close} />}
     </>
   );

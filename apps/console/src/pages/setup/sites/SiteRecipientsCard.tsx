@@ -1,4 +1,5 @@
-import { Button, Group, Text } from '@mantine/core';
+import { ActionIcon, Group, Text } from '@mantine/core';
+import { mdiPencilOutline } from '@mdi/js';
 import {
   LANGUAGE_NAMES,
   listRecipientSettings,
@@ -9,6 +10,7 @@ import {
 import compact from 'lodash/compact.js';
 import { useState } from 'react';
 import { CellDetail, type Column } from '../../../components/DataTable';
+import { Icon } from '../../../components/Icon';
 import { PagedTable } from '../../../components/PagedTable';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusChip } from '../../../components/StatusChip';
@@ -52,16 +54,14 @@ export function SiteRecipientsCard({ site }: { site: Site }) {
       header: t('console.fields.actions'),
       isHeaderHidden: true,
       align: 'right',
-      width: 104,
+      width: 52,
       renderCell: (setting) => (
-        <Button
-          variant="subtle"
-          px="xs"
+        <ActionIcon
           aria-label={t('console.recipientSettings.changeFor', { email: setting.email })}
           onClick={() => setEditedSetting(setting)}
         >
-          {t('console.recipientSettings.change')}
-        </Button>
+          <Icon path={mdiPencilOutline} />
+        </ActionIcon>
       ),
     },
   ];

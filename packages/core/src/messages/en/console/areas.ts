@@ -8,7 +8,7 @@ export const areas = {
   },
   edit: 'Edit area',
   code: 'Code (optional)',
-  codeHint: 'A room number or door label that inspectors can search for',
+  codeHint: 'A room number that inspectors can search for',
   duplicate: {
     name: {
       active: 'Another area of this site has this name',

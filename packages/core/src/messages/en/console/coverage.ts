@@ -23,10 +23,11 @@ export const coverage = {
   metrics: {
     noEndedPeriod: 'No ended period to count',
     noRunningPeriod: 'No period is running',
+    running: 'Now: {{progress}}',
     required_one: 'Of {{count, number}} required in ended periods',
     required_other: 'Of {{count, number}} required in ended periods',
-    dueToday: '{{count, number}} today',
-    dueBy: '{{count, number}} by {{date}}',
+    dueToday: { all: 'Today', some: '{{count, number}} today' },
+    dueBy: { all: 'By {{date}}', some: '{{count, number}} by {{date}}' },
   },
   sites: {
     title: 'By site',

@@ -1,6 +1,5 @@
 export const recipientSettings = {
   recipient: 'Recipient',
-  change: 'Change',
   changeFor: 'Change the e-mails for {{email}}',
   title: 'What this recipient gets',
   scores: 'Scores',

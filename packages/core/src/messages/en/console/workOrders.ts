@@ -11,7 +11,7 @@ export const workOrders = {
   },
   filters: {
     allAssignees: 'All assignees',
-    anyDate: 'Any',
+    anyDate: 'Any date',
     anyPriority: 'Any priority',
   },
   noMatches: {
@@ -54,6 +54,8 @@ export const workOrders = {
     label: 'New note',
     description:
       'It is e-mailed to the assignee and to whoever created the work order, if they have e-mail.',
+    requestDescription:
+      'It is e-mailed to the assignee and the site’s supervisors. The person who asked doesn’t see it.',
     required: 'Write a note first',
     added: 'Note added',
   },

@@ -11,7 +11,7 @@ export const areas: Translation<typeof english.areas> = {
   },
   edit: 'Editar área',
   code: 'Código (opcional)',
-  codeHint: 'Un número de sala o rótulo de puerta que los inspectores pueden buscar',
+  codeHint: 'Un número de sala que los inspectores pueden buscar',
   duplicate: {
     name: {
       active: 'Otra área de este sitio tiene este nombre',

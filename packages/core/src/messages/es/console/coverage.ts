@@ -27,10 +27,11 @@ export const coverage: Translation<typeof english.coverage> = {
   metrics: {
     noEndedPeriod: 'No hay periodos terminados que contar',
     noRunningPeriod: 'No hay un periodo en curso',
+    running: 'En curso: {{progress}}',
     required_one: 'De {{count, number}} requerida en periodos terminados',
     required_other: 'De {{count, number}} requeridas en periodos terminados',
-    dueToday: '{{count, number}} para hoy',
-    dueBy: '{{count, number}} para el {{date}}',
+    dueToday: { all: 'Para hoy', some: '{{count, number}} para hoy' },
+    dueBy: { all: 'Para el {{date}}', some: '{{count, number}} para el {{date}}' },
   },
   sites: {
     title: 'Por sitio',

@@ -14,7 +14,7 @@ export const errors: Translation<typeof english.errors> = {
   validation_failed: 'Parte de lo que escribió no es válido. Revíselo y vuelva a intentarlo.',
   payload_too_large: 'Es demasiado para enviarlo de una vez. Divídalo en partes más pequeñas.',
   too_many_rows:
-    'Son más filas de las que caben en una hoja de Excel. Elija un período más corto o expórtelo como CSV.',
+    'Son más filas de las que caben en una hoja de Excel. Elija un periodo más corto o expórtelo como CSV.',
   rate_limited: 'Demasiados intentos. Espere unos minutos y vuelva a intentarlo.',
   unknown: 'Algo salió mal. Vuelva a intentarlo en un momento.',
 };

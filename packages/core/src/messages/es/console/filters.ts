@@ -12,7 +12,7 @@ export const filters: Translation<typeof english.filters> = {
   range: {
     label: 'Fechas',
     all: 'Todo',
-    periods: 'Períodos del calendario',
+    periods: 'Periodos del calendario',
     custom: 'Otro',
     from: 'Primer día',
     to: 'Último día',

@@ -11,5 +11,5 @@ export const readings: Translation<typeof english.readings> = {
   minValue: 'Mín. {{limit}}',
   maxValue: 'Máx. {{limit}}',
   chartLabel: 'Historial de {{label}}. Use las flechas para pasar de una lectura a otra.',
-  truncated: 'Se omiten las lecturas más antiguas. Elija un período más corto para verlas.',
+  truncated: 'Se omiten las lecturas más antiguas. Elija un periodo más corto para verlas.',
 };

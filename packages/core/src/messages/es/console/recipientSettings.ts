@@ -3,7 +3,6 @@ import type * as english from '../../en/console/recipientSettings';
 
 export const recipientSettings: Translation<typeof english.recipientSettings> = {
   recipient: 'Destinatario',
-  change: 'Cambiar',
   changeFor: 'Cambiar los correos de {{email}}',
   title: 'Qué recibe este destinatario',
   scores: 'Puntuaciones',

@@ -11,7 +11,7 @@ export const review: Translation<typeof english.review> = {
   subjectRequired: 'Elija un cliente o un sitio',
   allSites: 'Todos los sitios',
   severalClients: 'Abarca a varios clientes, así que no lo envíe a ninguno de ellos.',
-  period: 'Período',
+  period: 'Periodo',
   periodHint: 'Para otras fechas, elíjalas antes en Informes.',
   download: 'Descargar PDF',
   logo: {

@@ -57,6 +57,8 @@ export const workOrders: Translation<typeof english.workOrders> = {
   note: {
     label: 'Nueva nota',
     description: 'Se envía al responsable y a quien creó la orden de trabajo, si tienen correo.',
+    requestDescription:
+      'Se envía al responsable y a los supervisores del sitio. Quien hizo la solicitud no la ve.',
     required: 'Primero escriba una nota',
     added: 'Se agregó la nota',
   },

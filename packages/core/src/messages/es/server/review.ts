@@ -14,9 +14,9 @@ export const review: Translation<typeof english.review> = {
   noFailingItems: 'Ningún punto falló',
   nothingInspected: 'No se inspeccionó nada',
   method:
-    'Una falla es un punto que no aprobó en una inspección, o un punto crítico sin respuesta. La cobertura es la parte de las inspecciones programadas que se hizo, una vez cumplido su plazo. «A tiempo» abarca todas las órdenes de trabajo que vencían en el período, también las que no salieron de una inspección. Su mediana es el tiempo desde que se crea una orden hasta que se completa.',
+    'Una falla es un punto que no aprobó en una inspección, o un punto crítico sin respuesta. La cobertura es la parte de las inspecciones programadas que se hizo, una vez cumplido su plazo. «A tiempo» abarca todas las órdenes de trabajo que vencían en el periodo, también las que no salieron de una inspección. Su mediana es el tiempo desde que se crea una orden hasta que se completa.',
   summary: {
-    noInspections: 'No se registraron inspecciones en este período.',
+    noInspections: 'No se registraron inspecciones en este periodo.',
     score_one: 'La puntuación promedio fue {{score}}, en {{count, number}} inspección.',
     score_other: 'La puntuación promedio fue {{score}}, en {{count, number}} inspecciones.',
     unchanged_one:
@@ -46,7 +46,7 @@ export const review: Translation<typeof english.review> = {
   tiles: {
     average: 'Puntuación promedio',
     previousMonth: '{{score}} en {{month}}',
-    previousPeriod: '{{score}} el período anterior',
+    previousPeriod: '{{score}} el periodo anterior',
     noPrevious: 'Sin puntuación anterior',
     passRate: '{{percent}} aprobadas',
     coverage: 'Cobertura',
@@ -101,7 +101,7 @@ export const review: Translation<typeof english.review> = {
     all: 'Todo el sitio',
     ungrouped: 'Otras áreas',
     notInspected: 'Sin inspeccionar',
-    skipped: 'Sin inspeccionar; {{score}} el período anterior',
+    skipped: 'Sin inspeccionar; {{score}} el periodo anterior',
   },
   faults: {
     critical: 'Crítica',
@@ -110,7 +110,7 @@ export const review: Translation<typeof english.review> = {
     noPhoto: 'Sin foto',
     foundAt: 'Encontrada: {{time}}',
     fixedAfter: 'Resuelta {{duration}} después',
-    openNote: 'Fallas de este período o de antes que seguían en reparación el {{date}}.',
+    openNote: 'Fallas de este periodo o de antes que seguían en reparación el {{date}}.',
     unlisted_one: 'Hay {{count, number}} más que no aparece en la lista.',
     unlisted_other: 'Hay {{count, number}} más que no aparecen en la lista.',
     unpictured_one:
@@ -119,11 +119,11 @@ export const review: Translation<typeof english.review> = {
       'Se muestran primero las fallas críticas y las recientes. Hay {{count, number}} más con fotos en los informes de sus inspecciones.',
   },
   omissions: {
-    running: 'El período aún no termina.',
+    running: 'El periodo aún no termina.',
     areas_one: 'Quedó {{count, number}} área sin inspeccionar.',
     areas_other: 'Quedaron {{count, number}} áreas sin inspeccionar.',
-    skippedArea_one: 'Queda fuera {{location}}, que promedió {{score}} el período anterior.',
-    skippedArea_other: 'Una de ellas es {{location}}, que promedió {{score}} el período anterior.',
+    skippedArea_one: 'Queda fuera {{location}}, que promedió {{score}} el periodo anterior.',
+    skippedArea_other: 'Una de ellas es {{location}}, que promedió {{score}} el periodo anterior.',
     noneVoided: 'No se anuló ninguna inspección.',
     voided_one: 'Se anuló {{count, number}} inspección.',
     voided_other: 'Se anularon {{count, number}} inspecciones.',
