@@ -183,7 +183,7 @@
     let columns = (1fr, 68pt, 56pt, 62pt, 86pt)
     let name-byte-count = source.rows.map(row => row.cells.first().len()).sum()
     block(
-      above: if index == 0 { gap } else { 2 * gap },
+      above: if index == 0 { gap } else { 1.25 * gap },
       breakable: source.rows.len() > max-unbroken-row-count or name-byte-count > max-unbroken-byte-count,
       render-table(source, columns, padding: 2pt, is-titled: true),
     )

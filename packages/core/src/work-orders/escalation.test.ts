@@ -59,6 +59,8 @@ it.each([
   [{}, 100, '40 working minutes overdue', '40 minutos hábiles de retraso'],
   [{}, 900, '7 working hours overdue', '7 horas hábiles de retraso'],
   [{}, 1690, '1 working day 3 hours overdue', '1 día hábil 3 horas de retraso'],
+  [{}, 11_770, '6 working days overdue', '6 días hábiles de retraso'],
+  [{ priority: 'urgent' }, 11_770, '8 days overdue', '8 días de retraso'],
   [{ dueAt: getTime(480) }, 900, 'Overdue', 'Vencida'],
   [{ priority: 'urgent' }, 900, '14 hours overdue', '14 horas de retraso'],
   [{ status: 'closed', completedAt: getTime(60) }, 900, null, null],

@@ -126,3 +126,26 @@ test('asks before archiving a site that has open work orders', async ({
   await submitDialog(page, {}, 'Archive');
   await expect(page.getByText('This site is archived')).toBeVisible();
 });
+
+test("hands a site's requests over from a default assignee who has no open work", async ({
+  openConsole,
+  organisation,
+  server,
+}) => {
+  const { admin, assignee, supervisor, createSite } = organisation;
+  const { id } = await createSite({
+    name: 'Depot',
+    acceptsRequests: true,
+    defaultAssigneeId: assignee.id,
+  });
+  const page = await openConsole(admin, '/users');
+
+  await chooseRowAction(page, assignee.name, 'Deactivate');
+  await expect(page.getByRole('dialog')).toContainText('Gets the requests of 1 siteDepot');
+  await selectOption(page, 'Reassign to', supervisor.name);
+  await submitDialog(page, {}, 'Deactivate');
+
+  expect((await fetchSetupData(server, organisation)).sites).toContainEqual(
+    expect.objectContaining({ id, defaultAssigneeId: supervisor.id }),
+  );
+});

@@ -10,8 +10,10 @@ import { SearchableSelect } from '../../../components/SearchableSelect';
 import { TextLink } from '../../../components/TextLink';
 import { getWorkOrdersUrl } from '../../../filters/workOrderFilters';
 import { useI18n } from '../../../hooks/useI18n';
+import { formatNameSample } from '../common/formatNameSample';
 
 const LISTED_WORK_ORDER_COUNT = 3;
+const LISTED_SITE_COUNT = 5;
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -36,10 +38,15 @@ export function ResponsibilityFields({
   values,
   onChange,
 }: ResponsibilityFieldsProps) {
-  const { t } = useI18n();
-  const { staff } = useSetupData();
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { staff, sites } = useSetupData();
   const { openWorkOrderCount, openWorkOrders, recipientSites, escalationLevels } = responsibilities;
-  if (openWorkOrderCount + recipientSites.length + escalationLevels.length === 0) {
+  const requestSiteNames = sites
+    .filter((site) => site.acceptsRequests && !site.archived && site.defaultAssigneeId === userId)
+    .map(({ name }) => name);
+  const hasWork = openWorkOrderCount + requestSiteNames.length > 0;
+  if (!hasWork && recipientSites.length + escalationLevels.length === 0) {
     return <Text c="dimmed">{t('console.deactivation.noResponsibilities')}</Text>;
   }
   const assigneeOptions = staff
@@ -60,18 +67,27 @@ export function ResponsibilityFields({
               {t('console.deactivation.workOrders.link', { count: openWorkOrderCount })}
             </TextLink>
           )}
-          <SearchableSelect
-            label={t('console.deactivation.workOrders.reassignTo')}
-            placeholder={t('console.deactivation.workOrders.nobody')}
-            description={t('console.deactivation.workOrders.hint')}
-            inputWrapperOrder={['label', 'input', 'description']}
-            clearable
-            clearButtonProps={{ 'aria-label': t('console.deactivation.workOrders.clear') }}
-            data={assigneeOptions}
-            value={values.reassignToId ?? null}
-            onChange={(id) => onChange({ reassignToId: id ?? undefined })}
-          />
         </Section>
+      )}
+      {requestSiteNames.length > 0 && (
+        <Section
+          title={t('console.deactivation.requestSiteCount', { count: requestSiteNames.length })}
+        >
+          <Text>{formatNameSample(i18n, requestSiteNames, LISTED_SITE_COUNT)}</Text>
+        </Section>
+      )}
+      {hasWork && (
+        <SearchableSelect
+          label={t('console.deactivation.workOrders.reassignTo')}
+          placeholder={t('console.deactivation.workOrders.nobody')}
+          description={t('console.deactivation.workOrders.hint')}
+          inputWrapperOrder={['label', 'input', 'description']}
+          clearable
+          clearButtonProps={{ 'aria-label': t('console.deactivation.workOrders.clear') }}
+          data={assigneeOptions}
+          value={values.reassignToId ?? null}
+          onChange={(id) => onChange({ reassignToId: id ?? undefined })}
+        />
       )}
       {recipientSites.length > 0 && (
         <Section

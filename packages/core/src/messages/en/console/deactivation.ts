@@ -30,6 +30,8 @@ export const deactivation = {
     hint: 'Work that stays with them is marked “Needs reassigning”.',
     clear: 'Reassign to nobody',
   },
+  requestSiteCount_one: 'Gets the requests of {{count, number}} site',
+  requestSiteCount_other: 'Gets the requests of {{count, number}} sites',
   scores: {
     siteCount_one: 'Gets the scores of {{count, number}} site',
     siteCount_other: 'Gets the scores of {{count, number}} sites',

@@ -35,6 +35,8 @@ export const deactivation: Translation<typeof english.deactivation> = {
     hint: 'El trabajo que no se reasigne queda marcado como “Por reasignar”.',
     clear: 'No reasignar',
   },
+  requestSiteCount_one: 'Recibe las solicitudes de {{count, number}} sitio',
+  requestSiteCount_other: 'Recibe las solicitudes de {{count, number}} sitios',
   scores: {
     siteCount_one: 'Recibe las puntuaciones de {{count, number}} sitio',
     siteCount_other: 'Recibe las puntuaciones de {{count, number}} sitios',
