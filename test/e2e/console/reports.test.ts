@@ -55,7 +55,7 @@ test('shows which site is declining, why, and the records behind each metric', a
   const page = await openConsole(organisation.supervisor);
   const decliningSites = page.getByRole('region', { name: 'slipping' }).getByRole('listitem');
   await expect(decliningSites).toHaveText([
-    /Harbour70\.020\.0 down.*Kitchen \(60\.0\).*Item 2.*2 to do, 1 overdue/,
+    /Harbour70\.020\.0 down.*Kitchen · 60\.0.*Item 2.*2 to do, 1 overdue/,
   ]);
   await expect(getKeyMetric(page, 'Average score')).toHaveText(
     /80\.010\.0 downPeriod before: 90\.0/,
@@ -210,7 +210,7 @@ test('loads the areas of a large report only as they are opened', async ({
   await openConsole(organisation.admin);
   const rows = getLocationRows(page);
   await expect(rows).toHaveText([/Tower.*1 of 500 areas.*40\.0/, /Test site.*Not inspected/]);
-  await expect(page.getByRole('region', { name: 'slipping' })).toContainText('Room (R1) (40.0)');
+  await expect(page.getByRole('region', { name: 'slipping' })).toContainText('Room (R1) · 40.0');
   const replyText = (await Promise.all(responses.map((response) => response.text()))).join();
   expect(rooms.filter(({ id }) => replyText.includes(id))).toHaveLength(21);
 

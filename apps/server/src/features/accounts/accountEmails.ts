@@ -1,4 +1,5 @@
 import { hasPermission, isStaff, type User } from '@tallywalk/core';
+import compact from 'lodash/compact.js';
 import type { AppContext } from '../../context';
 import type { EmailDeliveryRow } from '../../db/schema';
 import { createReaderI18n, type ServerI18n } from '../../i18n';
@@ -29,7 +30,10 @@ function getAccountEmailText(
     : {
         subject: t('server.accountEmail.reset.subject'),
         heading: t('server.accountEmail.reset.heading'),
-        introduction: t('server.accountEmail.reset.introduction', { name: user.name }),
+        introduction: compact([
+          t('server.accountEmail.reset.introduction', { name: user.name }),
+          isStaff(user.role) && t('server.accountEmail.reset.phoneNote'),
+        ]).join(' '),
         buttonLabel: t('server.accountEmail.reset.button'),
         footer: t('server.accountEmail.reset.footer'),
       };

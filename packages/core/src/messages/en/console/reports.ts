@@ -41,7 +41,7 @@ export const reports = {
   declining: {
     title: 'Sites that are slipping',
     description: 'Largest fall on the period before',
-    lowestArea: 'Lowest: {{name}} ({{score}})',
+    lowestArea: 'Lowest: {{name}} · {{score}}',
     failingItem: 'Fails most: {{label}}',
     noComparison: {
       title: 'Nothing to compare yet',

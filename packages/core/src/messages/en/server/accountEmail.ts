@@ -11,8 +11,8 @@ export const accountEmail = {
   reset: {
     subject: 'Reset your Tallywalk password',
     heading: 'Reset your password',
-    introduction:
-      'Hello {{name}}. A new password signs you out on every device. Work saved on your phone stays there, and is sent when you sign in again.',
+    introduction: 'Hello {{name}}. A new password signs you out on every device.',
+    phoneNote: 'Work saved on your phone stays there, and is sent when you sign in again.',
     button: 'Choose a new password',
     footer: 'If you didn’t ask for this, ignore it. Your password stays as it is.',
   },

@@ -45,7 +45,7 @@ export const reports: Translation<typeof english.reports> = {
   declining: {
     title: 'Sitios que van a la baja',
     description: 'Mayor caída frente al periodo anterior',
-    lowestArea: 'Más baja: {{name}} ({{score}})',
+    lowestArea: 'Más baja: {{name}} · {{score}}',
     failingItem: 'Falla más: {{label}}',
     noComparison: {
       title: 'Aún no hay con qué comparar',

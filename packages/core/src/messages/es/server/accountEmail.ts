@@ -15,7 +15,9 @@ export const accountEmail: Translation<typeof english.accountEmail> = {
     subject: 'Restablezca su contraseña de Tallywalk',
     heading: 'Restablezca su contraseña',
     introduction:
-      'Hola, {{name}}. Una contraseña nueva cierra su sesión en todos los dispositivos. El trabajo guardado en su teléfono se conserva y se envía cuando vuelva a iniciar sesión.',
+      'Hola, {{name}}. Una contraseña nueva cierra su sesión en todos los dispositivos.',
+    phoneNote:
+      'El trabajo guardado en su teléfono se conserva y se envía cuando vuelva a iniciar sesión.',
     button: 'Elegir una contraseña nueva',
     footer: 'Si no pidió este correo, ignórelo. Su contraseña no cambia.',
   },
