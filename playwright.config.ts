@@ -1,4 +1,6 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
+import clamp from 'lodash/clamp.js';
 import { CONSOLE_CONTEXT_OPTIONS } from './dev/browser/pageActions';
 import { loadEnvFile } from './dev/postgres';
 
@@ -10,7 +12,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/checkPrerequisites.ts',
   fullyParallel: true,
-  workers: 2,
+  // A worker runs a server and a browser, and so takes more than one core.
+  workers: clamp(availableParallelism() - 1, 2, 4),
   retries: 0,
   forbidOnly: true,
   timeout: 120_000,
