@@ -1,5 +1,6 @@
 import {
   createEmptyResult,
+  getDistinctLabels,
   isAnswerRequired,
   readAnswer,
   scoreAnswer,
@@ -17,6 +18,8 @@ export interface ItemOutcome extends Pick<
 > {
   item: TemplateItem;
   label: string;
+  /** See `getDistinctLabels`. */
+  distinctLabel: string;
   answer: Answer;
   /** `null` for N/A, for no answer, and for an item that is not scored. */
   score: ItemScore | null;
@@ -47,6 +50,7 @@ export function getItemOutcome(
   item: TemplateItem,
   result: ItemResult,
   passThreshold: number,
+  distinctLabel = item.label,
 ): ItemOutcome {
   const answer = readAnswer(item, result);
   const score = scoreAnswer(item, answer, passThreshold);
@@ -55,6 +59,7 @@ export function getItemOutcome(
     itemId: item.id,
     item,
     label: item.label,
+    distinctLabel,
     answer,
     score,
     isFailing,
@@ -82,9 +87,11 @@ export function getItemOutcomes(
   results: readonly ItemResult[],
 ): ItemOutcome[] {
   const alignedResults = alignResults(items, results);
-  return items.map((item, index) =>
-    getItemOutcome(item, alignedResults[index] ?? createEmptyResult(item.id), passThreshold),
-  );
+  const distinctLabels = getDistinctLabels(items);
+  return items.map((item, index) => {
+    const result = alignedResults[index] ?? createEmptyResult(item.id);
+    return getItemOutcome(item, result, passThreshold, distinctLabels[index]);
+  });
 }
 
 export function needsAttention({ isFailing, isCriticalFailure }: ItemOutcome): boolean {

@@ -65,7 +65,7 @@ export function getResultNotices(
     tone: ResultNotice['tone'],
     predicate: (outcome: ItemOutcome) => boolean,
   ): ResultNotice | null {
-    const allLabels = outcomes.filter(predicate).map(({ label }) => label);
+    const allLabels = outcomes.filter(predicate).map(({ distinctLabel }) => distinctLabel);
     const count = allLabels.length;
     if (count === 0) return null;
     // Semicolons, because a label often has a comma or an "and" of its own.

@@ -1,4 +1,5 @@
 export * from './answers';
+export * from './distinctLabels';
 export * from './itemFieldSchemas';
 export * from './itemResults';
 export * from './itemRules';

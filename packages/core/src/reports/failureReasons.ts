@@ -16,11 +16,11 @@ export function countFailureReasons(
   inspections: readonly Pick<Inspection, 'templateId' | 'items' | 'passThreshold' | 'results'>[],
 ): FailureReasonCount[] {
   const failures = inspections.flatMap(({ templateId, results, ...template }) =>
-    getItemOutcomes(template, results).flatMap(({ itemId, label, reasons }) =>
+    getItemOutcomes(template, results).flatMap(({ itemId, distinctLabel, reasons }) =>
       reasons.map((reason) => ({
         key: `${templateId}/${itemId}/${reason}`,
         templateId,
-        label,
+        label: distinctLabel,
         reason,
       })),
     ),

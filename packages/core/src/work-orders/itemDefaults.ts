@@ -31,7 +31,7 @@ function shortenText(text: string, maxLength: number): string {
 export function getItemWorkOrderDefaults(
   outcome: ItemOutcome,
 ): Pick<WorkOrder, 'title' | 'description' | 'priority' | 'photoIds'> {
-  const { item, label, note, photoIds } = outcome;
+  const { item, distinctLabel: label, note, photoIds } = outcome;
   const fault = describeFault(outcome);
   const suffix = fault ? `: ${fault}` : '';
   const maxLabelLength = Math.max(LIMITS.nameLength - suffix.length, LIMITS.nameLength / 2);

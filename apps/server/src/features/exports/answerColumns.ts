@@ -1,4 +1,4 @@
-import type { ItemOutcome, ScoringTemplate, TemplateItem } from '@tallywalk/core';
+import { getDistinctLabels, type ItemOutcome, type ScoringTemplate, type TemplateItem } from '@tallywalk/core';
 import countBy from 'lodash/countBy.js';
 import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -19,12 +19,11 @@ const hasText = ({ reasons, note, staffNote }: ItemOutcome) =>
 /** Returns a heading for each item that differs from the others, and from `reservedHeaders`. */
 function createHeaders(items: TemplateItem[], reservedHeaders: string[]): string[] {
   const countById = countBy(items, 'id');
-  const countByLabel = countBy(uniqBy(items, 'id'), 'label');
+  const labels = getDistinctLabels(items);
   const usedHeaders = new Set(reservedHeaders);
-  return items.map((item) => {
-    const { id, label, section } = item;
-    const name = section && countByLabel[label] !== 1 ? `${section}: ${label}` : label;
-    const showsScale = countById[id] !== 1 || (item.type === 'number' && item.unit);
+  return items.map((item, index) => {
+    const name = labels[index] ?? item.label;
+    const showsScale = countById[item.id] !== 1 || (item.type === 'number' && item.unit);
     const baseHeader = showsScale ? `${name} (${describeScale(item)})` : name;
     let header = baseHeader;
     for (let ordinal = 2; usedHeaders.has(header); ordinal++) header = `${baseHeader} (${ordinal})`;

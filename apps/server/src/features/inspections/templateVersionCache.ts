@@ -1,7 +1,7 @@
 import { ApiError, TEMPLATE_VERSION_MISSING, type ScoringTemplate } from '@tallywalk/core';
 import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import type { Database } from '../../db/database';
+import type { Queryable } from '../../db/database';
 import { templateVersions } from '../../db/schema';
 
 const MAX_CACHED_ITEM_COUNT = 20_000;
@@ -13,7 +13,7 @@ type VersionKey = Pick<VersionRow, 'orgId' | 'templateId' | 'version'>;
 type VersionContent = Pick<VersionRow, keyof ScoringTemplate | 'isInternal'>;
 
 async function loadVersion(
-  db: Database,
+  db: Queryable,
   { orgId, templateId, version }: VersionKey,
 ): Promise<VersionContent> {
   const { items, passThreshold, isInternal } = templateVersions;
@@ -36,7 +36,7 @@ async function loadVersion(
 }
 
 /** Returns a getter of template versions, from memory where possible. */
-export function createTemplateVersionCache(db: Database) {
+export function createTemplateVersionCache(db: Queryable) {
   const cache = new LRUCache<string, VersionContent>({
     ttl: CACHE_TTL_MS,
     maxSize: MAX_CACHED_ITEM_COUNT,

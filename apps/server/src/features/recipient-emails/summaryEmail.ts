@@ -60,7 +60,7 @@ function describeInspection(i18n: ServerI18n, row: SummaryRow, showsSite: boolea
 
 export const renderSummaryEmail: EmailRenderer = async (context, delivery) => {
   const { db } = context;
-  const rows = await listSummaryRows(db, delivery.id);
+  const rows = await listSummaryRows(db, delivery);
   if (!delivery.summary || rows.length === 0) return 'obsolete';
 
   const organisation = await getOrganisation(db, delivery.orgId);

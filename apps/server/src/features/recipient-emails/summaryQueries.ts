@@ -1,31 +1,24 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import { NOT_VOIDED_CONDITION, RELEASED_CONDITION } from '../../access/scopeConditions';
 import { matchKey } from '../../db/conditions';
 import type { Queryable } from '../../db/database';
 import { areas, inspections, sites, summaryEntries, templates } from '../../db/schema';
 import { selectSkipReason } from '../email/recipientState';
-
-const FAILING_LABELS = sql<string[]>`array(
-  select item ->> 'label' from template_versions, jsonb_array_elements(items) as item
-  where inspections.failing_item_ids || inspections.failed_critical_item_ids <> '{}'
-    and (org_id, template_id, version)
-      = (inspections.org_id, inspections.template_id, inspections.template_version)
-    and (item ->> 'id')::uuid = any(inspections.failing_item_ids || inspections.failed_critical_item_ids))`;
+import { createItemLabelLoader } from '../inspections/itemLabels';
 
 export type SummaryRow = Awaited<ReturnType<typeof listSummaryRows>>[number];
 
-/** Returns the inspections of a summary that its recipient may still get, lowest score first. */
-export function listSummaryRows(db: Queryable, deliveryId: string) {
+function selectInspections(db: Queryable, deliveryId: string) {
   const { orgId } = summaryEntries;
   return db
     .select({
       ...pick(inspections, 'id', 'siteId', 'submittedAt', 'scoreTenths'),
       ...pick(inspections, 'passed', 'isPartial', 'failedCriticalItemIds'),
+      ...pick(inspections, 'templateId', 'templateVersion', 'failingItemIds'),
       siteName: sites.name,
       area: pick(areas, 'name', 'code', 'groupName'),
       templateName: templates.name,
-      failingLabels: FAILING_LABELS,
     })
     .from(summaryEntries)
     .innerJoin(inspections, matchKey(inspections, orgId, summaryEntries.inspectionId))
@@ -41,4 +34,15 @@ export function listSummaryRows(db: Queryable, deliveryId: string) {
       ),
     )
     .orderBy(inspections.scoreTenths, inspections.submittedAt, inspections.id);
+}
+
+/** Returns the inspections of a summary that its recipient may still get, lowest score first. */
+export async function listSummaryRows(db: Queryable, delivery: { id: string; orgId: string }) {
+  const loadLabels = createItemLabelLoader(db, delivery.orgId);
+  const rows = [];
+  for (const row of await selectInspections(db, delivery.id)) {
+    const itemIds = [...row.failingItemIds, ...row.failedCriticalItemIds];
+    rows.push({ ...row, failingLabels: await loadLabels(row, itemIds) });
+  }
+  return rows;
 }

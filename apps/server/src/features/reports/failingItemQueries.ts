@@ -2,6 +2,7 @@ import type { FailingItem, ReportQuery } from '@tallywalk/core';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
+import { createItemLabelLoader, type VersionReference } from '../inspections/itemLabels';
 
 /** An item has the label of the latest template version that the matching inspections used. */
 export async function loadFailingItems(
@@ -12,7 +13,7 @@ export async function loadFailingItems(
 ): Promise<FailingItem[]> {
   // The appended null counts each version's inspections in the same scan as its failures.
   // Items are grouped by template too, because a copied template can keep the original's item ids.
-  const { rows } = await db.execute<FailingItem>(sql`
+  const { rows } = await db.execute<FailingItem & VersionReference>(sql`
     with counts as (
       select template_id, template_version as version, item_id, count(*)
       from (
@@ -35,6 +36,7 @@ export async function loadFailingItems(
     select
       template_id as "templateId",
       (select name from templates where org_id = ${scope.orgId} and id = template_id) as "templateName",
+      max(version) as "templateVersion",
       item_id as "itemId",
       (array_agg(label order by version desc))[1] as label,
       sum(count)::int as "failedCount",
@@ -50,5 +52,11 @@ export async function loadFailingItems(
     having sum(count) > 0
     order by "failedCount" desc, "inspectionCount", label, "itemId"
     limit ${limit}`);
-  return rows;
+  const loadLabels = createItemLabelLoader(db, scope.orgId);
+  const items: FailingItem[] = [];
+  for (const { templateVersion, ...item } of rows) {
+    const [label = item.label] = await loadLabels({ ...item, templateVersion }, [item.itemId]);
+    items.push({ ...item, label });
+  }
+  return items;
 }

@@ -44,14 +44,14 @@ export async function loadReadings(
   const seriesByKey = new Map<string, ReadingSeries>();
   for (const row of rows.slice(0, MAX_INSPECTION_COUNT)) {
     const { inspectionId, templateId, submittedAt } = row;
-    for (const { item, answer, isFailing } of getItemOutcomes(row, row.results)) {
+    for (const { item, distinctLabel, answer, isFailing } of getItemOutcomes(row, row.results)) {
       if (item.type !== 'number' || answer.type !== 'number') continue;
-      const { id: itemId, label, unit, minValue, maxValue } = item;
+      const { id: itemId, unit, minValue, maxValue } = item;
       const key = [templateId, itemId, unit].join();
       const series = seriesByKey.get(key) ?? {
         templateId,
         itemId,
-        label,
+        label: distinctLabel,
         unit,
         minValue,
         maxValue,

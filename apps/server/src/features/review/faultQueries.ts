@@ -12,6 +12,7 @@ import type { Queryable } from '../../db/database';
 import { workOrders } from '../../db/schema';
 import { matchInspections, type ReportScope } from '../inspections/inspectionFilters';
 import { TEMPLATE_VERSION_JOIN } from '../inspections/inspectionQueries';
+import { createItemLabelLoader, type VersionReference } from '../inspections/itemLabels';
 
 const MAX_LISTED_FAULT_COUNT = 500;
 /** With two photos each, this keeps the file under 10 MB whatever the photos show. */
@@ -42,7 +43,8 @@ export interface FaultList {
   earlierCount: number;
 }
 
-type FaultRow = Omit<Fault, 'fix'> & {
+type FaultRow = Omit<Fault, 'fix' | 'label'> & VersionReference & {
+  itemId: string;
   totalCount: number;
   earlierCount: number;
   orders: Parameters<typeof getFixStatus>[0] | null;
@@ -117,9 +119,10 @@ async function listFaults(
   const startsAt = new Date(getDayStartMs(range.from, scope.timeZone)).toISOString();
   const { rows } = await db.execute<FaultRow>(sql`
     select total_count as "totalCount", earlier_count as "earlierCount",
+      inspections.template_id as "templateId", template_version as "templateVersion", item_id as "itemId",
       site_id as "siteId", listed.area_id as "areaId",
       to_json(found_at) as "foundAt", is_critical as "isCritical", orders,
-      item_id <> all(failing_item_ids) as "isUnanswered", item->>'label' as label, item->>'unit' as unit,
+      item_id <> all(failing_item_ids) as "isUnanswered", item->>'unit' as unit,
       jsonb_path_query_array(failure_reasons, '$[*] ? (@.itemId == $id).reason', variables) as reasons,
       jsonb_path_query_first(result, '$.value ? (@.type() == "number")') as reading,
       result->>'note' as note, result->'photoIds'->>0 as "photoId"
@@ -138,11 +141,15 @@ async function listFaults(
     cross join jsonb_path_query_first(items, '$[*] ? (@.id == $id)', variables) as item
     cross join jsonb_path_query_first(results, '$[*] ? (@.itemId == $id)', variables) as result
     order by ${order}`);
+  const loadLabels = createItemLabelLoader(db, scope.orgId);
+  const faults: Fault[] = [];
+  for (const row of rows) {
+    const { totalCount, earlierCount, orders, templateId, templateVersion, itemId, ...fault } = row;
+    const [label = ''] = await loadLabels(row, [itemId]);
+    faults.push({ ...fault, label, fix: getFixStatus(orders ?? []) });
+  }
   return {
-    faults: rows.map(({ totalCount, earlierCount, orders, ...fault }) => ({
-      ...fault,
-      fix: getFixStatus(orders ?? []),
-    })),
+    faults,
     totalCount: rows[0]?.totalCount ?? 0,
     earlierCount: rows[0]?.earlierCount ?? 0,
   };
