@@ -39,6 +39,18 @@ it("finds nothing at a site that is not the client's", async () => {
   expect(await readContent('/reports/last-inspected', query)).toEqual({ areas: [] });
 });
 
+it("gives the last inspections of a client's areas without siteId, but needs one of the two", async () => {
+  const path = '/reports/last-inspected';
+  const listAreas = async (query) => (await readContent(path, query)).areas;
+  const expected = [
+    ...(await listAreas({ siteId: scenario.clinic.id })),
+    ...(await listAreas({ siteId: scenario.surgery.id })),
+  ];
+  expect(expected).not.toEqual([]);
+  expect(new Set(await listAreas({ clientName: CLIENT_NAME }))).toEqual(new Set(expected));
+  await expect(scenario.readPath(path)).rejects.toThrow(/400.*siteId or clientName is required/);
+});
+
 it('compares December with November, without 31 October', async () => {
   const { previous } = await readContent('/reports', { clientName: CLIENT_NAME });
   expect(previous).toMatchObject({ from: '2026-11-01', to: '2026-11-30', inspectionCount: 3 });

@@ -68,6 +68,15 @@ describe('PUT /inspections/:id', () => {
   });
 
   it.each([
+    [true, 'Must be a number, a string or an array of strings'],
+    ['x'.repeat(2001), 'Use at most 2000 characters'],
+  ])('names the cause for a value that no item type takes (%#)', async (value, message) => {
+    const reply = await putInspection({ remarks: { value } });
+    expectError(reply, 400, 'validation_failed');
+    expect(reply.body.error.details).toMatchObject([{ message }]);
+  });
+
+  it.each([
     ['invalid_value', { water: { value: 'warm' } }],
     ['invalid_value', { mirrors: { rating: 1, value: 1 } }],
     ['invalid_value', { mirrors: { rating: 1, reasons: ['Cracked'] } }],

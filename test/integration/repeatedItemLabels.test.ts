@@ -36,7 +36,9 @@ it('adds the section to a repeated label only, among the items that fail most', 
 });
 
 it('adds the section to each series of readings', async () => {
-  const { series } = await scenario.getJson(`/reports/readings?${RANGE}&areaId=${inspection.areaId}`);
+  const { series } = await scenario.getJson(
+    `/reports/readings?${RANGE}&areaId=${inspection.areaId}`,
+  );
   expect(listLabels(series)).toEqual(['Freezer: Temperature', 'Fridge: Temperature']);
 });
 

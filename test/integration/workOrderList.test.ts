@@ -77,6 +77,11 @@ it('pages newest first through orders that share a creation time', async () => {
   expect((await getPath('/workorders?cursor=invalid')).status).toBe(400);
 });
 
+it.each(['/workorders', '/workorders/export'])('refuses a reversed range for %s', async (path) => {
+  const { status, body } = await getPath(`${path}?from=2027-01-09&to=2027-01-01`);
+  expect([status, body.error.details[0].path]).toEqual([400, 'to']);
+});
+
 it('pages by due time, soonest first', async () => {
   const firstPage = (await getPath('/workorders?sort=due&limit=2')).body;
   const lastPage = (await getPath(`/workorders?sort=due&cursor=${firstPage.nextCursor}`)).body;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createIssueText } from './messages';
 
 const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
@@ -7,6 +8,11 @@ export const MAX_PAGE_SIZE = 200;
 export function createParameterSchema<Schema extends z.ZodType>(schema: Schema) {
   return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
 }
+
+export const rangeOrderCheck = z.refine<{ from?: string; to?: string }>(
+  ({ from, to }) => !from || !to || from <= to,
+  { path: ['to'], error: createIssueText('common.validation.rangeOrder') },
+);
 
 export const limitParameterSchema = createParameterSchema(
   z.coerce.number().int().min(1).max(MAX_PAGE_SIZE),

@@ -44,7 +44,12 @@ export const itemResultBodySchema = z
         createIssueText('common.items.issues.photoCount', { max: LIMITS.itemPhotoCount }),
       )
       .nullish(),
-    value: z.union([z.number(), noteSchema, labelsSchema]).nullish(),
+    value: z
+      .union(
+        [z.number(), noteSchema, labelsSchema],
+        'Must be a number, a string or an array of strings',
+      )
+      .nullish(),
     signaturePath: z.string().max(LIMITS.signaturePathLength).nullish(),
     reasons: labelsSchema.nullish(),
     staffNote: noteSchema.nullish(),

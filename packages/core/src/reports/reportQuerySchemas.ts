@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  createIssueText,
   createParameterSchema,
   createTextSchema,
   dateSchema,
@@ -8,12 +7,8 @@ import {
   idSchema,
   limitParameterSchema,
   LIMITS,
+  rangeOrderCheck,
 } from '../common';
-
-const rangeOrderCheck = z.refine<{ from?: string; to?: string }>(
-  ({ from, to }) => !from || !to || from <= to,
-  { path: ['to'], error: createIssueText('common.validation.rangeOrder') },
-);
 
 /** A custom range, as the phone's and the console's forms take it. */
 export const dateRangeSchema = z
@@ -53,12 +48,16 @@ export const failingItemsQuerySchema = reportQuerySchema.safeExtend({
 export const readingsQuerySchema = reportQuerySchema.safeExtend({ areaId: idSchema });
 export type ReadingsQuery = z.infer<typeof readingsQuerySchema>;
 
-export const lastInspectedQuerySchema = z.object({
-  ...siteFilterShape,
-  siteId: idSchema,
-  to: dateSchema,
-  templateId: idParameterSchema,
-});
+export const lastInspectedQuerySchema = z
+  .object({
+    ...siteFilterShape,
+    to: dateSchema,
+    templateId: idParameterSchema,
+  })
+  .refine(({ siteId, clientName }) => siteId ?? clientName, {
+    path: ['siteId'],
+    error: 'siteId or clientName is required',
+  });
 export type LastInspectedQuery = z.infer<typeof lastInspectedQuerySchema>;
 
 const inspectionFilterSchema = z

@@ -7,10 +7,11 @@ import {
   idSchema,
   LIMITS,
   pageQueryShape,
+  rangeOrderCheck,
 } from '../common';
 import { PRIORITIES, WORK_ORDER_STATUSES, workOrderSummarySchema } from './workOrderSchemas';
 
-export const workOrderFilterSchema = z.object({
+const workOrderFilterSchema = z.object({
   /** A number, or words of the title, description, location or requester's name. */
   search: createParameterSchema(createTextSchema(LIMITS.nameLength)),
   /** The first and the last day of creation, in the organisation's time zone. */
@@ -39,11 +40,13 @@ export const workOrderFilterSchema = z.object({
 });
 export type WorkOrderFilter = z.infer<typeof workOrderFilterSchema>;
 
-export const workOrderExportQuerySchema = workOrderFilterSchema.extend({
-  format: formatParameterSchema,
-});
+export const workOrderExportQuerySchema = workOrderFilterSchema
+  .extend({ format: formatParameterSchema })
+  .check(rangeOrderCheck);
 
-export const workOrderListQuerySchema = workOrderFilterSchema.extend(pageQueryShape);
+export const workOrderListQuerySchema = workOrderFilterSchema
+  .extend(pageQueryShape)
+  .check(rangeOrderCheck);
 export type WorkOrderListQuery = z.infer<typeof workOrderListQuerySchema>;
 
 export const workOrderListReplySchema = z.object({
@@ -52,7 +55,7 @@ export const workOrderListReplySchema = z.object({
 });
 export type WorkOrderListReply = z.infer<typeof workOrderListReplySchema>;
 
-export const workOrderCountsQuerySchema = workOrderListQuerySchema.pick({
+export const workOrderCountsQuerySchema = workOrderFilterSchema.pick({
   siteId: true,
   clientName: true,
   assigneeId: true,

@@ -1,4 +1,9 @@
-import { getDistinctLabels, type ItemOutcome, type ScoringTemplate, type TemplateItem } from '@tallywalk/core';
+import {
+  getDistinctLabels,
+  type ItemOutcome,
+  type ScoringTemplate,
+  type TemplateItem,
+} from '@tallywalk/core';
 import countBy from 'lodash/countBy.js';
 import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';

@@ -123,7 +123,7 @@ export function registerReportRoutes(app: App, { db, clock }: AppContext): void 
       config: { access: 'useConsole', isReport: true },
       schema: {
         tags: ['Reports'],
-        summary: 'Get the time at which each area of a site was last inspected',
+        summary: 'Get the time at which each area of a site or a client was last inspected',
         querystring: lastInspectedQuerySchema,
         response: { 200: lastInspectedReplySchema },
       },

@@ -43,12 +43,13 @@ export interface FaultList {
   earlierCount: number;
 }
 
-type FaultRow = Omit<Fault, 'fix' | 'label'> & VersionReference & {
-  itemId: string;
-  totalCount: number;
-  earlierCount: number;
-  orders: Parameters<typeof getFixStatus>[0] | null;
-};
+type FaultRow = Omit<Fault, 'fix' | 'label'> &
+  VersionReference & {
+    itemId: string;
+    totalCount: number;
+    earlierCount: number;
+    orders: Parameters<typeof getFixStatus>[0] | null;
+  };
 
 type FaultCounts = Record<
   'faultCount' | 'criticalCount' | 'fixedCriticalCount' | 'withoutOrderCount',
