@@ -200,3 +200,11 @@ test('numbers the work orders of release 1.0.0 by age, and takes none of their p
   const reply = await server.request('PUT', `/workorders/${crypto.randomUUID()}`, { user, body });
   expect(reply.body.number).toBe(3);
 });
+
+test('gives the planner statistics for the columns that it adds to release 1.0.0', async () => {
+  const { server } = await restoreFixture('1.0.0');
+  const { rows } = await server.db.execute(
+    "select null_frac from pg_stats where (tablename, attname) = ('inspections', 'voided_at')",
+  );
+  expect(rows).toEqual([{ null_frac: 1 }]);
+});

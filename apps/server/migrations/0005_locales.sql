@@ -1,2 +1,0 @@
-ALTER TABLE "organisations" ADD COLUMN "locale" text DEFAULT 'en-GB' NOT NULL;--> statement-breakpoint
-ALTER TABLE "users" ADD COLUMN "locale" text;
