@@ -80,8 +80,8 @@ test('an admin turns requests on and replaces a label, and a client makes and fo
   await dialog.getByLabel('Accept requests').check();
   await dialog.getByRole('button', { name: 'Save' }).click();
   await expect(dialog).toContainText('Choose who gets this site’s requests');
-  await expectAccessible(page);
   await selectOption(page, 'Default assignee', assignee.name);
+  await expectAccessible(page);
   await dialog.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('region', { name: 'Requests' })).toContainText(
     `work order for ${assignee.name}`,
