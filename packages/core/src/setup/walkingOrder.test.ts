@@ -20,3 +20,23 @@ it('orders by group, then code, then name, with numbers in order and missing val
     [null, 'Yard'],
   ]);
 });
+
+it.each([
+  [['Basement', 'Lower ground', 'Ground floor', 'First floor', 'Third floor', 'Fourth floor']],
+  [['GROUND', '1st floor', 'Second floor', 'Floor 3', 'Grounds', 'Roof', null]],
+  [
+    [
+      'Sótano',
+      'Planta baja',
+      'Primera planta',
+      'Tercer piso',
+      'Cuarta planta',
+      'Azotea',
+      'Cuarto frío',
+    ],
+  ],
+])('orders the floors %j from the lowest up', (groupNames) => {
+  const areas = groupNames.map((groupName) => ({ groupName, code: null, name: 'Hall' })).reverse();
+
+  expect(groupAreas(areas).map(({ groupName }) => groupName)).toEqual(groupNames);
+});
