@@ -19,6 +19,9 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
     outdir: outputDirectory,
     bundle: true,
     splitting: true,
+    // Less text compiles sooner. Stack traces keep their function names.
+    minifyWhitespace: true,
+    lineLimit: 200,
     platform: 'node',
     target: 'node20',
     format: 'esm',

@@ -11,7 +11,6 @@ import {
 import type { FastifyReply } from 'fastify';
 import chunk from 'lodash/chunk.js';
 import compact from 'lodash/compact.js';
-import QRCode from 'qrcode';
 import { setAttachmentName } from '../../http/downloads';
 import type { ServerI18n } from '../../i18n';
 
@@ -26,6 +25,7 @@ interface LabelJob extends Pick<LabelsQuery, 'sheet' | 'usedCount'> {
 
 async function createLabels({ publicUrl, site, areas }: LabelJob) {
   const labels = [];
+  const { default: QRCode } = await import('qrcode');
   for (const { name, code, groupName, labelToken } of sortInWalkingOrder(areas)) {
     // Encoding is synchronous, so a large site would otherwise block the event loop.
     await setImmediate();

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { changesReplySchema, type ChangesReply } from '@tallywalk/core';
 import mapValues from 'lodash/mapValues.js';
+import once from 'lodash/once.js';
 import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import type { Cursor } from './cursor';
@@ -17,12 +18,12 @@ const HEADER_FIELDS = {
   hasMore: true,
 } as const;
 const headerSchema = changesReplySchema.pick(HEADER_FIELDS);
-const itemSchemas = mapValues(changesReplySchema.omit(HEADER_FIELDS).shape, ({ element }) =>
-  z.compile<z.ZodType>(element),
+const itemSchemaGetters = mapValues(changesReplySchema.omit(HEADER_FIELDS).shape, ({ element }) =>
+  once(() => z.compile<z.ZodType>(element)),
 );
 
 type PageHeader = z.input<typeof headerSchema>;
-type FeedField = keyof typeof itemSchemas;
+type FeedField = keyof typeof itemSchemaGetters;
 type SerialisedItems = Record<FeedField, string[]>;
 
 /** One element for one of the reply's arrays. It is serialised, so that many pages can reuse it. */
@@ -47,7 +48,7 @@ export function createFeedItem<Field extends FeedField>(
   value: ChangesReply[Field][number],
 ): FeedItem {
   const id = typeof value === 'string' ? value : value.id;
-  const json = JSON.stringify(itemSchemas[field].parse(value));
+  const json = JSON.stringify(itemSchemaGetters[field]().parse(value));
   return { field, id, json, byteCount: Buffer.byteLength(json) };
 }
 
@@ -56,7 +57,7 @@ export async function fillPage(
   startCursor: Cursor,
   entries: AsyncIterable<FeedEntry> | FeedEntry[],
 ): Promise<{ items: SerialisedItems; cursor: Cursor; hasMore: boolean }> {
-  const items = mapValues(itemSchemas, (): string[] => []);
+  const items = mapValues(itemSchemaGetters, (): string[] => []);
   const cursor = { ...startCursor };
   const itemKeys = new Set<string>();
   let rowCount = 0;
