@@ -74,12 +74,13 @@ export function createPhotoWriter({ db, clock }: DatabaseContext) {
   }
 
   return async (user: Uploader, upload: PhotoUpload): Promise<void> => {
-    const storedSha256 = await findSha256(user.orgId, upload.id);
-    if (storedSha256 !== undefined) return assertIsResend(upload, storedSha256);
-
     const userKey = user.orgId + user.id;
     const runEncoding = await runCheck(userKey, () => storeWithoutEncoding(user, upload));
-    await runEncoding?.(userKey, async () =>
+    if (!runEncoding) return;
+
+    const storedSha256 = await findSha256(user.orgId, upload.id);
+    if (storedSha256 !== undefined) return assertIsResend(upload, storedSha256);
+    await runEncoding(userKey, async () =>
       insertPhoto(user, upload, await encodePhoto(await upload.readBytes())),
     );
   };
