@@ -34,7 +34,7 @@ import {
   type RowSelection,
 } from './inspectionRows';
 
-const ANSWER_BATCH_CELL_COUNT = 10_000;
+const ANSWER_BATCH_CELL_COUNT = 5000;
 
 /** What a granularity puts between the leading and the trailing columns of an inspection. */
 interface Layout extends RowSelection {
