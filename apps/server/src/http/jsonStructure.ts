@@ -2,11 +2,17 @@ const MAX_DEPTH = 32;
 const MAX_ARRAY_ELEMENT_COUNT = 20_000;
 const MAX_FIELD_COUNT = 100_000;
 
+function isEscaped(json: string, index: number): boolean {
+  let backslashCount = 0;
+  while (json[index - backslashCount - 1] === '\\') backslashCount++;
+  return backslashCount % 2 === 1;
+}
+
 /** Returns the index of the quote that ends the string which starts at `startIndex`. */
 function findStringEnd(json: string, startIndex: number): number {
-  let index = startIndex + 1;
-  while (index < json.length && json[index] !== '"') index += json[index] === '\\' ? 2 : 1;
-  return index;
+  let index = json.indexOf('"', startIndex + 1);
+  while (index >= 0 && isEscaped(json, index)) index = json.indexOf('"', index + 1);
+  return index < 0 ? json.length : index;
 }
 
 /**

@@ -6,6 +6,7 @@ import { getGraceCutoff } from '../../access/siteRevocations';
 import { getTimestamp, type Clock } from '../../clock';
 import type { AppContext } from '../../context';
 import { matchKey } from '../../db/conditions';
+import { selectJsonRow } from '../../db/jsonRow';
 import { accessTokens, sessions, users } from '../../db/schema';
 import { hashToken } from './tokens';
 
@@ -62,7 +63,7 @@ export function getAuthenticatedUser(account: Account, clock: Clock): Authentica
 /** Returns a function that reads an access token's user, with their current role, sites and state. */
 export function createAuthenticator({ db, clock }: AppContext) {
   const accountQuery = db
-    .select({ ...accountColumns, sessionId: sessions.id })
+    .select({ account: selectJsonRow({ ...accountColumns, sessionId: sessions.id }) })
     .from(accessTokens)
     .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
     .innerJoin(users, SESSION_USER_JOIN)
@@ -75,12 +76,12 @@ export function createAuthenticator({ db, clock }: AppContext) {
     .prepare('authenticate_token');
 
   return async (accessToken: string | undefined): Promise<AuthenticatedUser> => {
-    const [account] = accessToken
+    const [row] = accessToken
       ? await accountQuery.execute({ tokenHash: hashToken(accessToken), now: getTimestamp(clock) })
       : [];
-    if (!account) {
+    if (!row) {
       throw new ApiError('unauthenticated', 'The access token is missing, expired or revoked');
     }
-    return getAuthenticatedUser(account, clock);
+    return getAuthenticatedUser(row.account, clock);
   };
 }

@@ -6,16 +6,17 @@ import { z } from 'zod';
  * Returns a function that gives the JSON of `inspectionSchema`. `items` is over half of it, and is
  * serialised once for each cached template version.
  */
-export function createUploadSerialiser(): (inspection: Inspection) => string {
+export function createUploadSerialiser(): (inspection: Inspection) => Buffer {
   const getFieldsSchema = once(() => z.compile(inspectionSchema.omit({ items: true })));
-  const jsonByItems = new WeakMap<Inspection['items'], string>();
+  const suffixByItems = new WeakMap<Inspection['items'], Buffer>();
 
   return (inspection) => {
     const { items } = inspection;
-    const itemsJson =
-      jsonByItems.get(items) ?? JSON.stringify(inspectionSchema.shape.items.parse(items));
-    jsonByItems.set(items, itemsJson);
+    const suffix =
+      suffixByItems.get(items) ??
+      Buffer.from(`,"items":${JSON.stringify(inspectionSchema.shape.items.parse(items))}}`);
+    suffixByItems.set(items, suffix);
     const fieldsJson = JSON.stringify(getFieldsSchema().parse(inspection));
-    return `${fieldsJson.slice(0, -1)},"items":${itemsJson}}`;
+    return Buffer.concat([Buffer.from(fieldsJson.slice(0, -1)), suffix]);
   };
 }
