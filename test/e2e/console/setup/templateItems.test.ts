@@ -65,6 +65,13 @@ test('drags an item, and changes, removes and restores a section in bulk', async
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 5 });
   await expect(page.getByText('After “Item 3”')).toBeAttached();
   await page.mouse.up();
+  // For 50 ms after a drop, dnd-kit stops every click at the document.
+  await page.waitForFunction(() => {
+    let hasPropagated = false;
+    document.body.addEventListener('click', () => (hasPropagated = true), { once: true });
+    document.body.click();
+    return hasPropagated;
+  });
   await expectItemLabels(page, ['Item 2', 'Item 3', 'Item 1', 'Item 4']);
 
   await getField(page, 'Select item 2').press('Space');
