@@ -5,6 +5,19 @@ import { registerScheduleScenario } from '../support/scheduleScenario';
 const scenario = registerScheduleScenario();
 const { sendRequest, putSchedule, uploadInspection, getCoverage, createOtherSite } = scenario;
 
+async function readScheduleText(role, siteIds) {
+  const user = await scenario.org.createUser({ role, siteIds });
+  const query = '?from=2027-01-01&to=2027-01-31';
+  const paths = [
+    '/sync/bootstrap',
+    `/reports/coverage${query}`,
+    `/reports/coverage/export${query}`,
+  ];
+  const replies = await Promise.all(paths.map((path) => sendRequest('GET', path, undefined, user)));
+  expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
+  return replies.map(({ bytes }) => bytes.toString()).join();
+}
+
 it('fills in the defaults, keeps an omitted field, and restores a default for null', async () => {
   const defaults = {
     periodLength: 1,
@@ -120,7 +133,7 @@ it("leaves a former site's areas and excusals out of a supervisor's stale_record
   expect(bytes.toString()).not.toMatch(new RegExp(`Strike|${depot.id}|${depot.area.id}`));
 });
 
-it('shows each client only their own name and excusals of a schedule that moved between them', async () => {
+it('shows each site only its own name and excusals of a schedule that moved between clients', async () => {
   const { org, scheduleId, server } = scenario;
   const depot = await createOtherSite();
   await putSchedule({ name: 'Acme weekly' });
@@ -135,12 +148,41 @@ it('shows each client only their own name and excusals of a schedule that moved 
     [org.site, 'Acme', 'Borealis'],
     [depot, 'Borealis', 'Acme'],
   ]) {
-    const client = await org.createUser({ role: 'client', siteIds: [site.id] });
-    const { body } = await sendRequest('GET', '/sync/bootstrap', undefined, client);
-    const text = JSON.stringify([body, await getCoverage({}, client)]);
-    expect(text).toContain(`${ownName} weekly`);
-    expect(text).not.toContain(otherName);
+    const supervisorText = await readScheduleText('supervisor', [site.id]);
+    expect(supervisorText).toContain(`${ownName} weekly`);
+    expect(supervisorText).not.toContain(otherName);
+    expect(await readScheduleText('client', [site.id])).not.toContain(otherName);
   }
+});
+
+it("shows a client a schedule's name only if all of its past and present sites are theirs", async () => {
+  const { org } = scenario;
+  const depot = await createOtherSite();
+  const name = 'Acme and Borealis weekly';
+  await putSchedule({ name, siteIds: [org.site.id, depot.id] });
+  expect(await readScheduleText('client', [org.site.id, depot.id])).toContain(name);
+  expect(await readScheduleText('supervisor', [depot.id])).toContain(name);
+
+  for (const siteIds of [[org.site.id, depot.id], [org.site.id]]) {
+    await putSchedule({ name, siteIds });
+    for (const site of [org.site, depot]) {
+      expect(await readScheduleText('client', [site.id])).not.toContain(name);
+    }
+  }
+});
+
+it('names a shared schedule after its template once the client may read that', async () => {
+  const { org } = scenario;
+  const depot = await createOtherSite();
+  await putSchedule({ siteIds: [org.site.id, depot.id] });
+  const client = await org.createUser({ role: 'client', siteIds: [depot.id] });
+  expect((await getCoverage({}, client)).schedules).toMatchObject([
+    { name: 'Scheduled inspections' },
+  ]);
+
+  await uploadInspection(depot.area, '2027-01-19');
+
+  expect((await getCoverage({}, client)).schedules).toMatchObject([{ name: org.template.name }]);
 });
 
 it("does not grow a schedule with each of one day's edits", async () => {

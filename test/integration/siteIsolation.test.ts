@@ -36,7 +36,7 @@ const RECORD_NAMES = [
   'client',
 ];
 const MARKED_IDS = Object.fromEntries(RECORD_NAMES.map((name) => [`${name}Id`, randomUUID()]));
-/** Covers the outsiders' site, and later the marked one too. */
+/** Covers the outsiders' site and a third one, which the marked site later replaces. */
 const SHARED_SCHEDULE_ID = randomUUID();
 
 /** The signed-in reads that hold no text or id of a site, even for an admin. */
@@ -233,7 +233,8 @@ beforeAll(async () => {
     user.cursor = (await scenario.getBody(user, '/sync/bootstrap')).cursor;
   }
 
-  await putSchedule(SHARED_SCHEDULE_ID, { areaIds: [org.area.id] });
+  const siteIds = [org.site.id, (await org.createSite()).id];
+  await putSchedule(SHARED_SCHEDULE_ID, { siteIds, areaIds: [org.area.id] });
   secrets = [MARKER, ...Object.values(MARKED_IDS)];
   repliesBefore = await readAsOutsiders();
   await createMarkedSite(outsiders[0]);

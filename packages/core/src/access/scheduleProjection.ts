@@ -25,8 +25,21 @@ function hideLaterText(ownPart: Schedule): Schedule {
   return { ...ownPart, name: formerName, excusals };
 }
 
-/** A reader sees their own sites of a schedule. */
+/** The name of a schedule that has, or had, a site of another client may name that client. */
+function hideSharedName(client: UserAccess, schedule: Schedule): Schedule {
+  const siteIds = [...schedule.siteIds, ...schedule.memberships.map(({ siteId }) => siteId)];
+  if (siteIds.every((siteId) => hasSite(client, siteId))) return schedule;
+  const memberships = schedule.memberships.map(({ formerName, ...membership }) => membership);
+  return { ...schedule, name: '', memberships };
+}
+
+function projectOwnSites(reader: UserAccess, schedule: Schedule): Schedule {
+  return hideLaterText(filterScheduleSites(schedule, (siteId) => hasSite(reader, siteId)));
+}
+
+/** A reader sees their own sites of a schedule. A `name` that they may not see is empty. */
 export function projectSchedule(reader: UserAccess, schedule: Schedule): Schedule {
-  const ownPart = hideLaterText(filterScheduleSites(schedule, (siteId) => hasSite(reader, siteId)));
-  return isStaff(reader.role) ? ownPart : { ...hideInternalTerms(ownPart), inspectorId: null };
+  if (isStaff(reader.role)) return projectOwnSites(reader, schedule);
+  const ownPart = projectOwnSites(reader, hideSharedName(reader, schedule));
+  return { ...hideInternalTerms(ownPart), inspectorId: null };
 }

@@ -1,6 +1,7 @@
 import {
   applySetupChange,
   getCalendarDay,
+  indexById,
   projectSchedule,
   type Schedule,
   type ScheduleSetup,
@@ -15,11 +16,23 @@ import type { Change } from '../../db/changeLog';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
 import { areas, schedules, sites, templates } from '../../db/schema';
-import { getOrganisation } from './setupQueries';
+import { getOrganisation, listTemplates, loadReaderI18n } from './setupQueries';
 
 async function selectSchedules(db: Queryable, condition: SQL | undefined): Promise<Schedule[]> {
   const { reportedSiteIds, feedSiteIds, isDeleted, ...columns } = getTableColumns(schedules);
   return db.select(columns).from(schedules).where(condition).orderBy(schedules.name, schedules.id);
+}
+
+/** Replaces each hidden name with the template's, or a generic one if `scope` cannot read that. */
+async function replaceHiddenNames(db: Queryable, scope: AccessScope, projected: Schedule[]) {
+  const templateIds = projected.filter(({ name }) => !name).map(({ templateId }) => templateId);
+  if (templateIds.length === 0) return projected;
+  const templateById = indexById(await listTemplates(db, scope, uniq(templateIds)));
+  const genericName = (await loadReaderI18n(db, scope)).t('common.schedules.genericName');
+  return projected.map((schedule) => ({
+    ...schedule,
+    name: schedule.name || (templateById.get(schedule.templateId)?.name ?? genericName),
+  }));
 }
 
 export async function listSchedules(
@@ -28,7 +41,8 @@ export async function listSchedules(
   ids?: string[],
 ): Promise<Schedule[]> {
   const rows = await selectSchedules(db, matchRecords(schedules, scope, ids));
-  return rows.map((schedule) => projectSchedule(scope, schedule));
+  const projected = rows.map((schedule) => projectSchedule(scope, schedule));
+  return replaceHiddenNames(db, scope, projected);
 }
 
 export async function loadToday(db: Queryable, clock: Clock, orgId: string): Promise<string> {

@@ -1,4 +1,5 @@
 export const schedules = {
+  genericName: 'Scheduled inspections',
   intervals: {
     day_one: 'a day',
     day_other: 'every {{count}} days',

@@ -2,6 +2,7 @@ import type { Translation } from '../../catalogueTypes';
 import type * as english from '../../en/common/schedules';
 
 export const schedules: Translation<typeof english.schedules> = {
+  genericName: 'Inspecciones programadas',
   intervals: {
     day_one: 'al día',
     day_other: 'cada {{count}} días',
