@@ -4,23 +4,22 @@ import {
   LANGUAGE_NAMES,
   LANGUAGES,
   type RecipientChoice,
+  type RecipientSetting,
 } from '@tallywalk/core';
 import uniq from 'lodash/uniq.js';
 import { html, type Html } from '../../html';
 import type { ServerI18n } from '../../i18n';
-import type { Subscription } from '../setup/siteRecipients';
 import { createMessagePage, type Page } from './pages';
 
-const LISTED_SITE_COUNT = 5;
-
+/** It names no site, because a forwarded e-mail carries its link to people of other clients. */
 export interface PreferencesView {
   i18n: ServerI18n;
   organisationName: string;
   email: string;
   /** The page's own path, with its token. */
   path: string;
-  /** At the sites that are not archived. */
-  subscriptions: Subscription[];
+  /** One for each site that lists the address and is not archived. */
+  settings: RecipientSetting[];
   choice: RecipientChoice | undefined;
   summaryTimeMs: number;
 }
@@ -41,30 +40,13 @@ function renderOption({ type, name, value, isChecked, label, hint }: FormOption)
   </label>`;
 }
 
-function formatSiteNames({ t, formatList }: ServerI18n, subscriptions: Subscription[]): string {
-  const names = subscriptions.slice(0, LISTED_SITE_COUNT).map(({ site }) => site.name);
-  const otherCount = subscriptions.length - names.length;
-  return otherCount > 0
-    ? t('server.preferencesPage.namesAndMore', { names: names.join(', '), otherCount })
-    : formatList(names);
-}
-
-function renderModeField({ i18n, subscriptions, choice, summaryTimeMs }: PreferencesView): Html {
+function renderModeField({ i18n, settings, choice, summaryTimeMs }: PreferencesView): Html {
   const { t } = i18n;
-  const modes = uniq(subscriptions.map(({ setting }) => setting.deliveryMode));
+  const modes = uniq(settings.map(({ deliveryMode }) => deliveryMode));
   const currentValue =
     modes.length > 1 ? 'unchanged' : (modes[0] ?? choice?.deliveryMode ?? 'immediate');
   const time = `${i18n.formatClockTime(summaryTimeMs)} (${i18n.formatTimeZone()})`;
-  const siteSentences = modes.map((mode) =>
-    t('server.preferencesPage.modeAtSites', {
-      mode: t(`common.deliveryModes.${mode}.label`),
-      names: formatSiteNames(
-        i18n,
-        subscriptions.filter(({ setting }) => setting.deliveryMode === mode),
-      ),
-    }),
-  );
-  const renderMode = (value: string, label: string, hint: string) =>
+  const renderMode = (value: string, label: string, hint?: string) =>
     renderOption({
       type: 'radio',
       name: 'deliveryMode',
@@ -75,7 +57,7 @@ function renderModeField({ i18n, subscriptions, choice, summaryTimeMs }: Prefere
     });
   return html`<fieldset>
     <legend>${t('server.preferencesPage.scores')}</legend>
-    ${modes.length > 1 && renderMode('unchanged', t('server.preferencesPage.unchanged'), siteSentences.join(' '))}
+    ${modes.length > 1 && renderMode('unchanged', t('server.preferencesPage.unchanged'))}
     ${DELIVERY_MODES.map((mode) =>
       renderMode(
         mode,
@@ -90,19 +72,15 @@ function renderModeField({ i18n, subscriptions, choice, summaryTimeMs }: Prefere
 function renderReviewField({
   i18n,
   organisationName,
-  subscriptions,
+  settings,
   choice,
 }: PreferencesView): Html | false {
   const { t } = i18n;
-  const reviewed = subscriptions.filter(({ setting }) => setting.receivesMonthlyReport);
-  const isOn = reviewed.length > 0;
+  const isOn = settings.some(({ receivesMonthlyReport }) => receivesMonthlyReport);
   if (!isOn && !choice?.declinesMonthlyReport) return false;
   const state = isOn ? 'on' : 'declined';
   const name = 'allowsMonthlyReport';
-  const hint = t(`server.preferencesPage.review.${state}.hint`, {
-    organisationName,
-    names: formatSiteNames(i18n, reviewed),
-  });
+  const hint = t(`server.preferencesPage.review.${state}.hint`, { organisationName });
   return html`<fieldset>
     <legend>${t('server.preferencesPage.review.legend')}</legend>
     <input type="hidden" name="${name}" value="false" />
@@ -168,12 +146,9 @@ export function createPreferencesPage(
   view: PreferencesView,
   { isSaved }: { isSaved: boolean },
 ): Page {
-  const { i18n, path, subscriptions, choice } = view;
+  const { i18n, path, settings, choice } = view;
   const { t } = i18n;
-  const sitesText =
-    subscriptions.length > 0
-      ? t('server.preferencesPage.sites', { names: formatSiteNames(i18n, subscriptions) })
-      : t('server.preferencesPage.noSites');
+  const sitesText = t(`server.preferencesPage.${settings.length > 0 ? 'sites' : 'noSites'}`);
   const savedNotice = html`<div class="notices" role="status">
     <p class="success">${t('server.preferencesPage.saved')}</p>
   </div>`;

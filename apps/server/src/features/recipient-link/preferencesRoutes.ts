@@ -74,7 +74,7 @@ function registerPages(app: App, context: AppContext): void {
       organisationName: organisation.name,
       email,
       path: `${PREFIX}/${token}`,
-      subscriptions: subscriptions.filter(({ site }) => !site.archived),
+      settings: subscriptions.filter(({ site }) => !site.archived).map(({ setting }) => setting),
       choice: findChoice(email),
       summaryTimeMs: getLatestSummaryTimeMs(clock.getTimeMs(), organisation.timeZone),
     };

@@ -22,7 +22,6 @@ interface Recipient {
 }
 
 type SiteRow = typeof sites.$inferSelect;
-export type Subscription = Awaited<ReturnType<typeof listSubscriptions>>[number];
 
 /** Returns each site that lists an address, in name order, with the address's setting there. */
 export async function listSubscriptions(db: Queryable, { orgId, email }: Recipient) {

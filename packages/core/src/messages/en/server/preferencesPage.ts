@@ -1,17 +1,15 @@
 export const preferencesPage = {
   header: 'Your e-mails',
   title: 'Choose what you get',
-  sites: 'On the list for {{names}}.',
-  namesAndMore: '{{names}} and {{otherCount}} more',
+  sites: 'Your choice applies at every site that has you on its list.',
   noSites: 'On no site’s list at present. Your choice applies if you are added to one.',
   scores: 'Inspection scores',
   unchanged: 'As now, different for each site',
-  modeAtSites: '{{mode}}: {{names}}.',
   review: {
     legend: 'Monthly review',
     on: {
       label: 'Send me the monthly review',
-      hint: 'A PDF on the third of each month, for {{names}}.',
+      hint: 'A PDF on the third of each month.',
     },
     declined: {
       label: 'Allow the monthly review',

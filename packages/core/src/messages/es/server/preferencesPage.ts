@@ -4,18 +4,16 @@ import type * as english from '../../en/server/preferencesPage';
 export const preferencesPage: Translation<typeof english.preferencesPage> = {
   header: 'Sus correos',
   title: 'Elija qué recibe',
-  sites: 'En la lista de {{names}}.',
-  namesAndMore: '{{names}} y {{otherCount}} más',
+  sites: 'Su elección se aplica en todos los sitios en cuya lista está.',
   noSites:
     'Por ahora no está en la lista de ningún sitio. Su elección se aplicará si se le agrega a una.',
   scores: 'Puntuaciones de las inspecciones',
   unchanged: 'Como ahora, según el sitio',
-  modeAtSites: '{{mode}}: {{names}}.',
   review: {
     legend: 'Revisión mensual',
     on: {
       label: 'Recibir la revisión mensual',
-      hint: 'Un PDF el día 3 de cada mes, sobre {{names}}.',
+      hint: 'Un PDF el día 3 de cada mes.',
     },
     declined: {
       label: 'Permitir la revisión mensual',
