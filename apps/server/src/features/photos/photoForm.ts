@@ -1,69 +1,39 @@
-import { ApiError, LIMITS, photoFieldsSchema } from '@tallywalk/core';
+import type { MultipartFile } from '@fastify/multipart';
+import { LIMITS, photoFieldsSchema } from '@tallywalk/core';
 import type { FastifyRequest } from 'fastify';
 import {
   createPayloadTooLargeError,
   createValidationError,
   parseInput,
 } from '../../http/errorHandler';
+import { receiveMultipartForm, type FormFields } from './multipartForm';
 import type { PhotoUpload } from './photoWriter';
 import type { UploadFile } from './uploadFile';
 
-const FORM_LIMITS = { fileSize: LIMITS.photoByteCount, files: 1, fields: 20, fieldSize: 1024 };
+const FORM_LIMITS = { fileSize: LIMITS.photoByteCount, fieldSize: 1024 };
 const MAX_FORM_OVERHEAD_BYTE_COUNT = 64 * 1024;
 
-type PhotoForm = Omit<PhotoUpload, 'id'>;
+const createTooLargeError = () => createPayloadTooLargeError('file', LIMITS.photoByteCount);
 
-function createFileTooLargeError(): ApiError {
-  return createPayloadTooLargeError('file', LIMITS.photoByteCount);
+async function readFile(part: MultipartFile, { writeStream, readBytes }: UploadFile) {
+  const sha256 = await writeStream(part.file);
+  return part.fieldname === 'file' ? { sha256, readBytes } : null;
 }
 
-async function readParts(request: FastifyRequest, file: UploadFile) {
-  const { RequestFileTooLargeError } = request.server.multipartErrors;
-  const parts: { sha256?: string; takenAt: unknown } = { takenAt: null };
-  try {
-    for await (const part of request.parts({ limits: FORM_LIMITS })) {
-      if (part.type === 'file') {
-        // The parser would report the limit only at the end of the body, however long that is.
-        part.file.once('limit', () => part.file.destroy(new RequestFileTooLargeError()));
-        const sha256 = await file.writeStream(part.file);
-        if (part.fieldname === 'file') parts.sha256 = sha256;
-      } else if (part.fieldname === 'takenAt') {
-        parts.takenAt = part.value || null;
-      }
-    }
-    return parts;
-  } catch (error) {
-    if (error instanceof RequestFileTooLargeError) {
-      throw createFileTooLargeError();
-    }
-    // A file system error, such as a full disk, is not the sender's fault.
-    if (!(error instanceof Error) || 'syscall' in error) throw error;
-    throw createValidationError([
-      { path: '', message: `The body must be a whole form with one file (${error.message})` },
-    ]);
-  }
-}
-
-/** Streams the upload to an `UploadFile`, which exists until `handleForm` has settled. */
+/** The upload's bytes can be read until `handleForm` has settled. */
 export async function receivePhotoForm<Result>(
   request: FastifyRequest,
-  handleForm: (form: PhotoForm) => Promise<Result>,
+  handleForm: (form: Omit<PhotoUpload, 'id'>) => Promise<Result>,
 ): Promise<Result> {
-  if (!request.isMultipart()) {
-    throw new ApiError('unsupported_media_type', 'Content-Type must be multipart/form-data');
-  }
   const declaredByteCount = Number(request.headers['content-length']);
   if (declaredByteCount > LIMITS.photoByteCount + MAX_FORM_OVERHEAD_BYTE_COUNT) {
-    throw createFileTooLargeError();
+    throw createTooLargeError();
   }
-
-  const file = request.server.createUploadFile();
-  try {
-    const { sha256, takenAt } = await readParts(request, file);
-    if (!sha256) throw createValidationError([{ path: 'file', message: 'The part is required' }]);
-    const fields = parseInput(photoFieldsSchema, { takenAt });
-    return await handleForm({ sha256, readBytes: file.readBytes, takenAt: fields.takenAt });
-  } finally {
-    await file.close();
-  }
+  const fields: FormFields = {};
+  const reader = { limits: FORM_LIMITS, createTooLargeError, fields, readFile };
+  return receiveMultipartForm(request, reader, (photo) => {
+    if (!photo) throw createValidationError([{ path: 'file', message: 'The part is required' }]);
+    const { takenAt } = parseInput(photoFieldsSchema, { takenAt: fields.takenAt || null });
+    return handleForm({ ...photo, takenAt });
+  });
 }

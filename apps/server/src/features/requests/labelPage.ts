@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@tallywalk/core';
 import { html, type Html } from '../../html';
 import type { ServerI18n } from '../../i18n';
+import type { FormFields } from '../photos/multipartForm';
 import type { RequestPage } from './pageSender';
-import type { FormFields } from './requestForm';
 import type { Label } from './requestQueries';
 
 export interface FormState {
