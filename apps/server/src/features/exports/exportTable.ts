@@ -22,8 +22,8 @@ export interface ExportTable {
   name: string;
   columns: Column[];
   rowBatches: AsyncIterable<Cell[][]>;
-  /** Returns the number of rows, or any number above `maxCount` where there are more. */
-  countRows: (maxCount: number) => Promise<number>;
+  /** For xlsx: returns the number of rows, or any number above `maxCount` where there are more. */
+  countRows?: (maxCount: number) => Promise<number>;
 }
 
 type ColumnDefinition<Source> =

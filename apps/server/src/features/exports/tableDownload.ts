@@ -21,7 +21,8 @@ interface DownloadOptions {
 }
 
 async function assertTableFitsSheet(table: ExportTable): Promise<void> {
-  if ((await table.countRows(MAX_XLSX_ROW_COUNT)) <= MAX_XLSX_ROW_COUNT) return;
+  const rowCount = (await table.countRows?.(MAX_XLSX_ROW_COUNT)) ?? 0;
+  if (rowCount <= MAX_XLSX_ROW_COUNT) return;
   throw new ApiError(
     'too_many_rows',
     `format=xlsx holds at most ${MAX_XLSX_ROW_COUNT} rows; narrow the filter, or use format=csv`,

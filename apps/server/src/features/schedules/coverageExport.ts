@@ -12,8 +12,7 @@ import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
 import type { DatabaseContext } from '../../context';
 import type { Queryable } from '../../db/database';
-import { generateCsv } from '../exports/csvFile';
-import { defineColumns, getCells, type Cell } from '../exports/exportTable';
+import { defineColumns, getCells, type Cell, type ExportTable } from '../exports/exportTable';
 import type { ReportScope } from '../inspections/inspectionFilters';
 import { loadGridCells, loadGridRows, type GridRow } from './coverageGrid';
 import { loadSchedulePeriods } from './coverageQueries';
@@ -81,16 +80,14 @@ async function* generateRowBatches(
   }
 }
 
-/** Returns CSV chunks with a row for each area and period. Its columns add up to the coverage report. */
-export async function loadCoverageCsv(
+/** Returns a table with a row for each area and period. Its columns add up to the coverage report. */
+export async function loadCoverageTable(
   { db, clock }: DatabaseContext,
   scope: ReportScope,
   query: CoverageQuery,
-): Promise<AsyncGenerator<string>> {
+): Promise<ExportTable> {
   const today = getCalendarDay(clock.getTimeMs(), scope.timeZone);
   const selection = await loadSchedulePeriods(db, scope, query, today);
-  return generateCsv({
-    columns: COLUMNS,
-    rowBatches: generateRowBatches(db, scope, selection, today),
-  });
+  const rowBatches = generateRowBatches(db, scope, selection, today);
+  return { name: 'Coverage', columns: COLUMNS, rowBatches };
 }

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import {
   coverageGridQuerySchema,
   coverageGridReplySchema,
@@ -6,14 +5,16 @@ import {
   coverageReplySchema,
 } from '@tallywalk/core';
 import type { App, AppContext } from '../../context';
-import { createFileResponseSchema, setAttachmentName } from '../../http/downloads';
+import { createFileResponseSchema } from '../../http/downloads';
+import { createTableSender } from '../exports/tableDownload';
 import { loadReportScope } from '../inspections/inspectionFilters';
-import { loadCoverageCsv } from './coverageExport';
+import { loadCoverageTable } from './coverageExport';
 import { loadCoverageGrid } from './coverageGrid';
 import { loadCoverage } from './coverageQueries';
 
 export function registerCoverageRoutes(app: App, context: AppContext): void {
   const { db } = context;
+  const sendTable = createTableSender();
 
   app.get(
     '/reports/coverage',
@@ -46,7 +47,7 @@ export function registerCoverageRoutes(app: App, context: AppContext): void {
   app.get(
     '/reports/coverage/export',
     {
-      config: { access: 'useConsole' },
+      config: { access: 'useConsole', isReport: true },
       // Fastify answers HEAD by generating the whole body.
       exposeHeadRoute: false,
       schema: {
@@ -57,10 +58,8 @@ export function registerCoverageRoutes(app: App, context: AppContext): void {
       },
     },
     async ({ user, query }, reply) => {
-      const chunks = await loadCoverageCsv(context, await loadReportScope(db, user), query);
-      return setAttachmentName(reply, `Coverage from ${query.from} to ${query.to}.csv`)
-        .type('text/csv; charset=utf-8')
-        .send(Readable.from(chunks, { objectMode: false }));
+      const table = await loadCoverageTable(context, await loadReportScope(db, user), query);
+      return sendTable(reply, table, { from: query.from, to: query.to });
     },
   );
 }
