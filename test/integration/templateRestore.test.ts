@@ -6,7 +6,12 @@ import { createBackup } from '../support/databaseBackup';
 import { createEmail, createTestOrganisation, signIn } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import { sendDueEmails } from '../support/outbox';
-import { createSignedInPhone, getTarget, submitInspection } from '../support/phoneFixtures';
+import {
+  createSignedInPhone,
+  getTarget,
+  signInPhone,
+  submitInspection,
+} from '../support/phoneFixtures';
 import { createTestServer } from '../support/testServer';
 
 const clock = createFakeClock();
@@ -94,6 +99,50 @@ test("takes a version's content only for a lost version, and only from current s
   expect(await getStoredThreshold(inspector, 2, 30)).toBe(20);
   const { body } = await server.request('GET', '/sync/bootstrap', { user: inspector });
   expect(body.templates).toMatchObject([{ passThreshold: template.passThreshold }]);
+});
+
+test('takes the work on set-up that a restore lost, once that is created with its former ids', async () => {
+  const organisation = await createTestOrganisation(server);
+  const restoreBackup = await createBackup(server);
+  const inspector = await organisation.createUser();
+  const site = await organisation.createSite();
+  const area = await organisation.createArea({ siteId: site.id });
+  const template = await organisation.createTemplate();
+  const phone = await createSignedInPhone({ clock, serverUrl: server.url }, inspector);
+  onTestFinished(phone.killApp);
+  const id = await submitInspection(phone, getTarget({ area, template }), { ratings: [5, 3] });
+  await clock.waitUntilIdle();
+  await restoreServer(restoreBackup);
+  const user = await signIn(server, organisation.admin);
+  async function putRecord(path, body) {
+    expect((await server.request('PUT', `/admin/${path}`, { user, body })).status).toBe(200);
+  }
+  const getRefusalDetail = () => phone.getSync().getPendingRecords()[0].lastError.detail;
+
+  await phone.getSync().syncNow();
+  const { name, email, role, password } = inspector;
+  await putRecord(`users/${inspector.id}`, { name, email, role, password, active: true });
+  await signInPhone(phone, inspector);
+  expect(getRefusalDetail()).toContain(`templateId ${template.id} has no version 1`);
+
+  await putRecord(`templates/${template.id}`, {
+    name: 'Recreated',
+    passThreshold: 90,
+    items: [{ id: randomUUID(), label: 'Floor', maxRating: 1, weight: 1, order: 0 }],
+    firstVersion: 100,
+  });
+  await phone.getSync().retryRecord(id);
+  expect(getRefusalDetail()).toContain(`siteId ${site.id} has no areaId ${area.id}`);
+
+  await putRecord(`sites/${site.id}`, { name: 'Depot', recipientEmails: [] });
+  await putRecord(`areas/${area.id}`, { name: 'Yard', siteId: site.id });
+  await phone.getSync().retryRecord(id);
+  expect(phone.getSync().pendingCount).toBe(0);
+  expect((await server.request('GET', `/inspections/${id}`, { user })).body).toMatchObject({
+    scorePercent: 80,
+    passed: true,
+    inspectorId: inspector.id,
+  });
 });
 
 test('raises versions by 1, and repeats none when one backup is restored twice', async () => {

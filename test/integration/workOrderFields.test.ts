@@ -78,6 +78,19 @@ describe('number', () => {
     }
     expect(new Set(numbers).size).toBe(numbers.length);
   });
+
+  it('is not reused when a second restore at the same instant resets the epoch twice', async () => {
+    await scenario.createOrder();
+    const restoreBackup = await createBackup(server);
+    await resetSyncEpochs(server.context);
+    const { number } = await scenario.createOrder();
+
+    await restoreBackup();
+    await resetSyncEpochs(server.context);
+    await resetSyncEpochs(server.context);
+
+    expect((await scenario.createOrder()).number).toBeGreaterThan(number);
+  });
 });
 
 describe('requester', () => {

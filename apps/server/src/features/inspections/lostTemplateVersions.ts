@@ -5,7 +5,8 @@ import { templates, templateVersions } from '../../db/schema';
 
 /**
  * Stores `row` if a restore lost its version, and otherwise does nothing. Versions rise by 1 except
- * at `reset-sync-epoch`, so only a restore leaves a number unused below the latest.
+ * at `reset-sync-epoch` and at a template's `firstVersion`, so only a restore leaves a number unused
+ * below the latest.
  */
 export async function recoverTemplateVersion(
   db: Queryable,

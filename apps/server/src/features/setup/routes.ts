@@ -26,6 +26,8 @@ import { saveTemplate } from './templateWrites';
 
 const config = { access: 'manageSetup' } as const;
 const tags = ['Set-up'];
+/** Leaves room for later versions in a 32-bit integer. */
+const MAX_FIRST_VERSION = 2_000_000_000;
 
 function createPutOptions<Shape extends z.ZodRawShape, Reply extends z.ZodObject>(
   summary: string,
@@ -101,7 +103,11 @@ export function registerSetupRoutes(app: App, context: AppContext): void {
 
   app.put(
     '/admin/templates/:id',
-    createPutOptions('Create a template or its next version', templateWriteSchema, templateSchema),
+    createPutOptions(
+      'Create a template or its next version',
+      templateWriteSchema.extend({ firstVersion: z.int().min(1).max(MAX_FIRST_VERSION).nullish() }),
+      templateSchema,
+    ),
     ({ user, params, body }) => saveTemplate(context, { ...body, ...params, orgId: user.orgId }),
   );
 

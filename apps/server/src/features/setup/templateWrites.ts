@@ -15,6 +15,13 @@ import { assertNoLostUpdate, type Precondition } from './preconditions';
 import { updateScheduledAreas } from './scheduleRecords';
 import { listTemplates, runSetupTransaction } from './setupQueries';
 
+type TemplatePut = TemplateWrite &
+  Pick<Template, 'orgId' | 'id'> &
+  Precondition & {
+    /** For a template that a restore lost: `recoverTemplateVersion` can fill the versions below it. */
+    firstVersion?: number | null;
+  };
+
 /** Fields that depend on each other can only be checked once the stored values are filled in. */
 function resolveTemplateWrite(stored: Template | undefined, write: TemplateWrite) {
   const body = parseInput(templateBodySchema, mergeTemplateWrite(stored, write));
@@ -24,7 +31,7 @@ function resolveTemplateWrite(stored: Template | undefined, write: TemplateWrite
 /** A change to `items`, `passThreshold` or `isInternal` creates a version. Stored versions never change. */
 export function saveTemplate(
   { db, clock }: DatabaseContext,
-  { expected, orgId, id, ...write }: TemplateWrite & Pick<Template, 'orgId' | 'id'> & Precondition,
+  { expected, firstVersion, orgId, id, ...write }: TemplatePut,
 ): Promise<Template> {
   return runSetupTransaction(db, orgId, async (transaction) => {
     const [stored] = await listTemplates(transaction, createOrganisationScope(orgId), [id]);
@@ -33,7 +40,7 @@ export function saveTemplate(
     const { passThreshold, items, isInternal, ...unversionedFields } = input;
     const content = { passThreshold, items, isInternal };
     const isSameContent = isDeepStrictEqual(stored, { ...stored, ...content });
-    const version = (stored?.version ?? 0) + (isSameContent ? 0 : 1);
+    const version = stored ? stored.version + (isSameContent ? 0 : 1) : (firstVersion ?? 1);
 
     const row = { ...unversionedFields, orgId, id, version };
     await transaction
