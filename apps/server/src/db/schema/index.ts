@@ -5,6 +5,7 @@ export * from './inspections';
 export * from './jobRuns';
 export * from './organisationLogos';
 export * from './phoneStatuses';
+export * from './rateLimitHits';
 export * from './recipients';
 export * from './requests';
 export * from './schedules';

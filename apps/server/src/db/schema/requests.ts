@@ -1,6 +1,5 @@
 import type { Language } from '@tallywalk/core';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from './columnTypes';
 
 /** A request as it was sent, which is what its sender sees however its work order is edited. */
 export const requests = pgTable(
@@ -22,16 +21,4 @@ export const requests = pgTable(
     primaryKey({ columns: [table.orgId, table.workOrderId] }),
     index('requests_client').on(table.orgId, table.clientId),
   ],
-);
-
-/** One row for each use of a rate limit, until it leaves the limit's window. */
-export const rateLimitHits = pgTable(
-  'rate_limit_hits',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    /** Digest of the limit's name and subject. */
-    limitKey: text().notNull(),
-    expiresAt: isoTimestamp().notNull(),
-  },
-  (table) => [index('rate_limit_hits_limit_key').on(table.limitKey, table.expiresAt)],
 );

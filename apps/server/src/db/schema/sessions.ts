@@ -34,14 +34,3 @@ export const accessTokens = pgTable(
   },
   (table) => [index('access_tokens_session').on(table.sessionId)],
 );
-
-export const signInFailures = pgTable(
-  'sign_in_failures',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    /** Digest of the account, the client's device or network, and the current password hash. */
-    attemptKey: text().notNull(),
-    expiresAt: isoTimestamp().notNull(),
-  },
-  (table) => [index('sign_in_failures_attempt_key').on(table.attemptKey)],
-);

@@ -3,7 +3,7 @@ import { ApiError, DAY_MS, hasPermission, MINUTE_MS, type LoginReply } from '@ta
 import { and, eq, gt, inArray, lte, ne, or } from 'drizzle-orm';
 import { getTimestamp, type Clock } from '../../clock';
 import type { Queryable, Transaction } from '../../db/database';
-import { accessTokens, sessions, signInFailures, users } from '../../db/schema';
+import { accessTokens, sessions, users } from '../../db/schema';
 import {
   accountColumns,
   getAuthenticatedUser,
@@ -143,7 +143,7 @@ export async function revokeUserSessions(
 }
 
 export async function deleteExpiredSignInRecords({ db, clock }: SessionContext): Promise<void> {
-  for (const table of [accessTokens, sessions, signInFailures]) {
+  for (const table of [accessTokens, sessions]) {
     await db.delete(table).where(lte(table.expiresAt, getTimestamp(clock)));
   }
 }
