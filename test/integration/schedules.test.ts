@@ -185,6 +185,18 @@ it('names a shared schedule after its template once the client may read that', a
   expect((await getCoverage({}, client)).schedules).toMatchObject([{ name: org.template.name }]);
 });
 
+it('shows a client the reason of an excusal of all sites only if it excused a miss of theirs', async () => {
+  const { org, scheduleId } = scenario;
+  const depot = await createOtherSite();
+  await putSchedule({ siteIds: [org.site.id, depot.id] });
+  await uploadInspection(depot.area, '2027-01-05');
+  const excusal = { from: '2027-01-10', to: '2027-01-10', reason: 'Strike at Acme' };
+  await sendRequest('POST', `/schedules/${scheduleId}/excusals`, excusal);
+
+  expect(await readScheduleText('client', [org.site.id])).toContain(excusal.reason);
+  expect(await readScheduleText('client', [depot.id])).not.toContain(excusal.reason);
+});
+
 it("does not grow a schedule with each of one day's edits", async () => {
   const membershipCounts = [];
   for (let index = 0; index < 8; index++) {

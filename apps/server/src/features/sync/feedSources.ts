@@ -1,6 +1,7 @@
 import {
   hasPermission,
   hasSite,
+  isStaff,
   type FeedKind,
   type FeedRecord,
   type SetupKind,
@@ -65,11 +66,17 @@ function matchChangedOrders(scope: AccessScope) {
   );
 }
 
+/** An excusal of all sites may be about another client. Reports give a client those that applied. */
+async function listFeedSchedules(db: Queryable, scope: AccessScope, ids: string[]) {
+  const records = await listSchedules(db, scope, ids);
+  return isStaff(scope.role) ? records : records.map((record) => ({ ...record, excusals: [] }));
+}
+
 /** How the server reads each of core's `FEED_KINDS`. */
 export const FEED_SOURCES = {
   schedules: {
     table: schedules,
-    listRecords: listSchedules,
+    listRecords: listFeedSchedules,
     batchSize: 10,
     storedByteCount: sql<number>`pg_column_size(${schedules.memberships})`,
     matchChanged: (scope) => matchAnySite(scope, schedules.feedSiteIds),
