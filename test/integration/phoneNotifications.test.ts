@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, parseAppLink } from '@tallywalk/core';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { getTimestamp } from '../../apps/server/src/clock';
 import { createFakeClock } from '../support/fakeClock';
 import {
@@ -55,6 +55,21 @@ test('reminds of work unsent for an hour, until a background run in a new proces
     200,
   );
   expect([phone.notifications.getCount(), phone.loggedErrors]).toEqual([0, []]);
+});
+
+test('plans once for all the changes made while the system answers an earlier call', async () => {
+  const { phone, target } = await createFixture('creator');
+  phone.setAirplaneMode(true);
+  let answerPermission;
+  const permission = new Promise((resolve) => (answerPermission = resolve));
+  const getPermission = vi.spyOn(phone.notifications, 'getPermission').mockReturnValue(permission);
+  for (let index = 0; index < 20; index++) await submitInspection(phone, target);
+  answerPermission('granted');
+  await clock.waitUntilIdle();
+  expect(getPermission).toHaveBeenCalledTimes(2);
+
+  await clock.advanceTime(HOUR_MS);
+  expect(phone.notifications.getShown()).toMatchObject([{ body: expect.stringContaining('19') }]);
 });
 
 /** Queues three inspections offline, and dismisses the reminder of the first. */

@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy.js';
 import { type RecordStore, UnreadableRecordError } from './recordStore';
 import { getPayloadPhotoIds, type SyncItem, type SyncPayload } from './syncItem';
 
@@ -61,7 +60,8 @@ export function createSyncQueue(records: RecordStore) {
     updateItem,
     requeueItem,
     /** Oldest first. */
-    getPendingItems: () => sortBy([...pendingItemById.values()], 'sequence'),
+    getPendingItems: () =>
+      [...pendingItemById.values()].sort((left, right) => left.sequence - right.sequence),
     getRevision: (entity: SyncItem['entity']) => revisionByEntity[entity],
 
     enqueueItem(item: NewSyncItem, payload: SyncPayload): void {

@@ -26,6 +26,7 @@ export function createNotificationsStore(
   const { notifications, isForeground, clock, errorLog } = context.adapters;
   const settings = cache.notificationSettings;
   const runInSequence = createOperationQueue();
+  let waitingUpdate: Promise<void> | null = null;
 
   function saveSettings(changes: Partial<NotificationSettings>): void {
     settings.setValue({ ...INITIAL_SETTINGS, ...settings.getValue(), ...changes });
@@ -72,7 +73,14 @@ export function createNotificationsStore(
     if (isDownloadComplete && !hasBaseline) saveSettings({ hasBaseline: true });
   }
 
-  const updateNotifications = () => runInSequence(applyPlan).catch(logFailure);
+  /** Calls share an update that has not started, since it will read the newest state. */
+  function updateNotifications(): Promise<void> {
+    waitingUpdate ??= runInSequence(() => {
+      waitingUpdate = null;
+      return applyPlan();
+    }).catch(logFailure);
+    return waitingUpdate;
+  }
 
   function dismissPrompt(): void {
     tryWrite(context, () => saveSettings({ isPromptDismissed: true }));

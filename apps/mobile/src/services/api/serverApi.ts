@@ -17,7 +17,13 @@ import type { HttpClient } from './httpClient';
 import { getFailure, SyncError } from './syncError';
 
 const healthReplySchema = z.object({ status: z.literal('ok') });
-const inspectionReplySchema = z.union([inspectionSchema, acknowledgementSchema]);
+/** The phone has the rest already, and it is most of the reply. */
+const inspectionHeaderSchema = inspectionSchema.omit({
+  results: true,
+  items: true,
+  passThreshold: true,
+});
+const inspectionReplySchema = z.union([inspectionHeaderSchema, acknowledgementSchema]);
 const workOrderReplySchema = z.union([workOrderSchema, acknowledgementSchema]);
 
 export type PhotoSize = 'thumbnail' | 'full';
@@ -60,8 +66,6 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
     return reply;
   }
 
-  const getInspection = (id: string) => getJson(`/inspections/${id}`, inspectionSchema);
-
   /** After a change of role the server refuses a repeat too, so its stored copy acknowledges that. */
   async function putInspection(
     id: string,
@@ -71,7 +75,7 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
       return await putRecord('/inspections', id, body, inspectionReplySchema);
     } catch (error) {
       if (getFailure(error).code !== 'forbidden') throw error;
-      return getInspection(id).catch((lookupError: unknown) => {
+      return getJson(`/inspections/${id}`, inspectionHeaderSchema).catch((lookupError: unknown) => {
         throw getFailure(lookupError).kind === 'refused' ? error : lookupError;
       });
     }
@@ -87,7 +91,7 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
       ),
     getScheduleProgress: (id: string) =>
       getJson(`/schedules/${id}/progress`, scheduleProgressReplySchema),
-    getInspection,
+    getInspection: (id: string) => getJson(`/inspections/${id}`, inspectionSchema),
     putInspection,
     putWorkOrder: (id: string, body: WorkOrderBody) =>
       putRecord('/workorders', id, body, workOrderReplySchema),

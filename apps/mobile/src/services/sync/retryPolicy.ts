@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@tallywalk/core';
-import uniqBy from 'lodash/uniqBy.js';
 import type { SyncFailure, SyncItem } from '../../database/syncItem';
 import { isConnectionFailure } from '../api/syncError';
 
@@ -35,7 +34,8 @@ export function isCountedAttempt(failure: SyncFailure, isServerHealthy: boolean)
 
 /** Returns each record's oldest item. Its later items depend on that one. */
 export function getHeadItems(pendingItems: readonly SyncItem[]): SyncItem[] {
-  return uniqBy(pendingItems, 'entityId');
+  const entityIds = new Set<string>();
+  return pendingItems.filter(({ entityId }) => !entityIds.has(entityId) && entityIds.add(entityId));
 }
 
 /** A write that a full history refused must not delay the completion of its order. */

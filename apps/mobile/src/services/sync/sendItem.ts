@@ -5,7 +5,7 @@ import {
   type WorkOrderBody,
 } from '@tallywalk/core';
 import max from 'lodash/max.js';
-import { type InspectionPayload, type SyncItem, toInspectionHeader } from '../../database/syncItem';
+import type { InspectionPayload, SyncItem } from '../../database/syncItem';
 import { getFailure, SyncError } from '../api/syncError';
 import { getTimestamp } from '../timestamps';
 import type { SyncContext } from './syncContext';
@@ -64,7 +64,7 @@ async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: S
   let conflict: SyncItem['conflict'];
   if (payload.entity === 'inspection') {
     const reply = await uploadInspection(api, item, payload);
-    if ('results' in reply) inspection = toInspectionHeader(reply);
+    if ('recipients' in reply) inspection = reply;
     else inspection &&= { ...inspection, status: 'synced' };
   } else {
     const reply = await api.putWorkOrder(item.entityId, payload.body);
