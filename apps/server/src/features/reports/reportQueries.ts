@@ -8,12 +8,12 @@ import {
   listSkippedAreas,
   sumTotals,
   type Area,
+  type AreaAverage,
   type AreaTotals,
   type DayTotals,
   type InspectionTotals,
   type LastInspectedQuery,
   type LastInspectedReply,
-  type ReportedArea,
   type ReportOverview,
   type ReportOverviewQuery,
   type ReportQuery,
@@ -22,7 +22,9 @@ import {
 import { and, desc, eq, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
+import partition from 'lodash/partition.js';
 import { matchSiteFilter } from '../../access/siteFilter';
+import { matchAnyId } from '../../db/conditions';
 import type { Database, Queryable } from '../../db/database';
 import { areas, inspections, sites } from '../../db/schema';
 import { selectEpochDay } from '../inspections/epochDay';
@@ -36,15 +38,32 @@ export const TOTALS = sql`
 export const LAST_INSPECTED_AT = sql`
   to_char(max(submitted_at), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastInspectedAt"`;
 
-async function loadAreaTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
+/** The totals are 0, and `lastInspectedAt` is empty, for an area with no matching inspection. */
+type AreaRow = AreaTotals & Pick<Area, 'typeName' | 'archived'>;
+
+const toArea = ({ areaId, siteId, name, code, groupName, typeName, archived }: AreaRow) => ({
+  id: areaId,
+  siteId,
+  name,
+  code,
+  groupName,
+  typeName,
+  archived,
+});
+
+async function loadAreaRows(db: Queryable, scope: ReportScope, query: ReportQuery) {
   // Plain SQL, because the query builder takes longer to map 10,000 rows than this query takes to run.
-  const { rows } = await db.execute<AreaTotals>(sql`
-    select totals.*, areas.site_id as "siteId", areas.name, areas.code, areas.group_name as "groupName"
-    from (
-      select area_id as "areaId", ${TOTALS}, ${LAST_INSPECTED_AT}
+  // Every total has its area. The join is full, so that stale statistics cannot make it a nested loop.
+  const { rows } = await db.execute<AreaRow>(sql`
+    select id as "areaId", site_id as "siteId", name, code, group_name as "groupName",
+      type_name as "typeName", archived, coalesce("inspectionCount", 0) as "inspectionCount",
+      coalesce("scoreTenthsSum", 0) as "scoreTenthsSum", coalesce("passedCount", 0) as "passedCount",
+      coalesce("lastInspectedAt", '') as "lastInspectedAt"
+    from (select * from areas where ${matchSiteFilter(areas, scope, query)}) as selected
+    full join (
+      select area_id, ${TOTALS}, ${LAST_INSPECTED_AT}
       from inspections where ${matchInspections(scope, query)} group by 1
-    ) as totals
-    join areas on areas.org_id = ${scope.orgId} and areas.id = "areaId"`);
+    ) as totals on area_id = id`);
   return rows;
 }
 
@@ -60,34 +79,41 @@ export async function loadDayTotals(db: Queryable, scope: ReportScope, query: Re
  * If an upload or a void between them changes the totals, both run again in one snapshot.
  */
 async function loadRangeTotals(db: Database, scope: ReportScope, query: ReportQuery) {
-  const [areaTotals, dayTotals] = await Promise.all([
-    loadAreaTotals(db, scope, query),
+  const [areaRows, dayTotals] = await Promise.all([
+    loadAreaRows(db, scope, query),
     loadDayTotals(db, scope, query),
   ]);
-  if (isEqual(sumTotals(areaTotals), sumTotals(dayTotals))) {
-    return { areaTotals, dayTotals };
+  if (isEqual(sumTotals(areaRows), sumTotals(dayTotals))) {
+    return { areaRows, dayTotals };
   }
   return db.transaction(
     async (transaction) => ({
-      areaTotals: await loadAreaTotals(transaction, scope, query),
+      areaRows: await loadAreaRows(transaction, scope, query),
       dayTotals: await loadDayTotals(transaction, scope, query),
     }),
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
 }
 
-async function loadPreviousTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
-  const { rows } = await db.execute<InspectionTotals & { siteId: string; areaId: string }>(sql`
-    select site_id as "siteId", area_id as "areaId", ${TOTALS}
-    from inspections where ${matchInspections(scope, query)} group by 1, 2`);
+async function loadSiteTotals(db: Queryable, scope: ReportScope, query: ReportQuery) {
+  const { rows } = await db.execute<InspectionTotals & { siteId: string }>(sql`
+    select site_id as "siteId", ${TOTALS}
+    from inspections where ${matchInspections(scope, query)} group by 1`);
   return rows;
 }
 
-async function loadReportAreas(db: Queryable, scope: ReportScope, query: ReportQuery) {
-  const condition = matchSiteFilter(areas, scope, query);
-  const { rows } = await db.execute<Pick<Area, 'id' | 'siteId' | 'typeName' | 'archived'>>(sql`
-    select id, site_id as "siteId", type_name as "typeName", archived from areas where ${condition}`);
-  return rows;
+async function loadAreaAverages(
+  db: Queryable,
+  scope: ReportScope,
+  query: ReportQuery,
+  areaIds: string[],
+): Promise<AreaAverage[]> {
+  if (areaIds.length === 0) return [];
+  const { rows } = await db.execute<InspectionTotals & { siteId: string; areaId: string }>(sql`
+    select site_id as "siteId", area_id as "areaId", ${TOTALS} from inspections
+    where ${matchInspections(scope, query)} and ${matchAnyId(inspections.areaId, areaIds)}
+    group by 1, 2`);
+  return rows.map((row) => ({ siteId: row.siteId, areaId: row.areaId, ...calculateMetrics(row) }));
 }
 
 function loadReportSites(db: Queryable, scope: ReportScope, query: ReportQuery) {
@@ -113,38 +139,40 @@ function loadReportSites(db: Queryable, scope: ReportScope, query: ReportQuery) 
     .where(matchOwnSites(scope, query));
 }
 
-export async function loadReport(
-  db: Database,
-  scope: ReportScope,
-  query: ReportQuery,
-): Promise<ReportReply> {
+async function loadReportWithAreas(db: Database, scope: ReportScope, query: ReportQuery) {
   const previousRange = getPreviousDateRange(query);
-  const [{ areaTotals, dayTotals }, previousTotals, reportSites, reportAreas, [template]] =
-    await Promise.all([
-      loadRangeTotals(db, scope, query),
-      loadPreviousTotals(db, scope, { ...query, ...previousRange }),
-      loadReportSites(db, scope, query),
-      loadReportAreas(db, scope, query),
-      query.templateId ? listTemplates(db, scope, [query.templateId]) : [],
-    ]);
-  const activeAreas = listActiveAreas(reportAreas, reportSites, template);
-  const report = assembleReport(reportSites, areaTotals, dayTotals, activeAreas);
+  const previousQuery = { ...query, ...previousRange };
+  const [{ areaRows, dayTotals }, previousTotals, reportSites, [template]] = await Promise.all([
+    loadRangeTotals(db, scope, query),
+    loadSiteTotals(db, scope, previousQuery),
+    loadReportSites(db, scope, query),
+    query.templateId ? listTemplates(db, scope, [query.templateId]) : [],
+  ]);
+  const [inspectedRows, otherRows] = partition(areaRows, (row) => row.inspectionCount > 0);
+  const uninspectedAreas = listActiveAreas(otherRows.map(toArea), reportSites, template);
+  const uninspectedIds = uninspectedAreas.map(({ id }) => id);
+  const previousAreas = await loadAreaAverages(db, scope, previousQuery, uninspectedIds);
+  const rangeReport = assembleReport(reportSites, inspectedRows, dayTotals, uninspectedAreas);
   const previousTotalsBySiteId = groupBy(previousTotals, 'siteId');
-  const previousAreas = previousTotals.map((totals) => ({
-    siteId: totals.siteId,
-    areaId: totals.areaId,
-    ...calculateMetrics(totals),
-  }));
-  return {
-    ...report,
-    sites: report.sites.map((site) => ({
+  const report: ReportReply = {
+    ...rangeReport,
+    sites: rangeReport.sites.map((site) => ({
       ...site,
       previousAverageScore: calculateMetrics(sumTotals(previousTotalsBySiteId[site.siteId] ?? []))
         .averageScore,
     })),
     previous: { ...previousRange, ...calculateMetrics(sumTotals(previousTotals)) },
-    skippedAreas: listSkippedAreas(report, previousAreas, activeAreas),
+    skippedAreas: listSkippedAreas(rangeReport, previousAreas, uninspectedAreas),
   };
+  return { report, areaRows };
+}
+
+export async function loadReport(
+  db: Database,
+  scope: ReportScope,
+  query: ReportQuery,
+): Promise<ReportReply> {
+  return (await loadReportWithAreas(db, scope, query)).report;
 }
 
 export async function loadReportOverview(
@@ -152,12 +180,8 @@ export async function loadReportOverview(
   scope: ReportScope,
   { maxAreaCount, ...query }: ReportOverviewQuery,
 ): Promise<ReportOverview> {
-  const report = await loadReport(db, scope, query);
-  // Read after the report, so that it has every area that the report refers to.
-  const { rows } = await db.execute<ReportedArea>(sql`
-    select id, site_id as "siteId", name, code, group_name as "groupName", archived
-    from areas where ${matchSiteFilter(areas, scope, query)}`);
-  return createReportOverview(report, rows, maxAreaCount);
+  const { report, areaRows } = await loadReportWithAreas(db, scope, query);
+  return createReportOverview(report, areaRows.map(toArea), maxAreaCount);
 }
 
 /** Separate from the report, because it scans the site's whole history. */
