@@ -46,14 +46,16 @@ function formatCell(cell: Cell, { kind }: Column): string {
   return cell ? formatTime(cell) : '';
 }
 
-/** Keeps the text of the last cell, since most cells of an export by item equal the one above. */
-function createColumnFormatter(column: Column): (cell: Cell) => string {
-  let lastCell: Cell;
-  let lastText = '';
-  return (cell) => {
-    if (cell !== lastCell) lastText = formatCell(cell, column);
-    lastCell = cell;
-    return lastText;
+/** Keeps the texts of the last line, since most cells of an export equal the one above. */
+function createLineFormatter(columns: Column[]): (cells: Cell[]) => string {
+  const texts = columns.map(() => '');
+  let lastCells: Cell[] = [];
+  return (cells) => {
+    columns.forEach((column, index) => {
+      if (cells[index] !== lastCells[index]) texts[index] = formatCell(cells[index], column);
+    });
+    lastCells = cells;
+    return texts.join(',') + LINE_END;
   };
 }
 
@@ -61,9 +63,7 @@ export async function* generateCsv({
   columns,
   rowBatches,
 }: Pick<ExportTable, 'columns' | 'rowBatches'>): AsyncGenerator<string> {
-  const formatters = columns.map(createColumnFormatter);
-  const formatLine = (cells: Cell[]) =>
-    formatters.map((format, index) => format(cells[index])).join(',') + LINE_END;
+  const formatLine = createLineFormatter(columns);
   yield Papa.BYTE_ORDER_MARK + formatLine(columns.map(({ header }) => header));
   for await (const rows of rowBatches) yield rows.map(formatLine).join('');
 }

@@ -6,7 +6,6 @@ import {
   type InspectionFilter,
   type ItemOutcome,
   type ItemResult,
-  type StoredItemResult,
 } from '@tallywalk/core';
 import { and, inArray, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -90,7 +89,7 @@ const LAYOUT_FACTORIES = {
 };
 
 function parseResults(json: string): ItemResult[] {
-  return (JSON.parse(json) as StoredItemResult[]).map(applyResultDefaults);
+  return (JSON.parse(json) as Parameters<typeof applyResultDefaults>[0][]).map(applyResultDefaults);
 }
 
 /** Returns the table of the matching inspections, newest first. */
