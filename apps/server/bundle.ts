@@ -3,6 +3,8 @@ import { build } from 'esbuild';
 
 /** These load a binary from their own directory. */
 const NATIVE_PACKAGES = ['@myriaddreamin/typst-ts-node-compiler', '@node-rs/argon2', 'sharp'];
+/** Fastify requires these only where `SCHEMA_CONTROLLER` is not set. */
+const UNUSED_PACKAGES = ['@fastify/ajv-compiler', '@fastify/fast-json-stringify-compiler'];
 /** Bundled CommonJS packages call `require` for Node's own modules. */
 const REQUIRE_DEFINITION =
   "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);";
@@ -25,7 +27,7 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    external: NATIVE_PACKAGES,
+    external: [...NATIVE_PACKAGES, ...UNUSED_PACKAGES],
     banner: { js: REQUIRE_DEFINITION },
   });
 }

@@ -1,9 +1,7 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import { fastify, type FastifyBaseLogger } from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import once from 'lodash/once.js';
-import { z } from 'zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { App, AppContext } from './context';
 import { registerOwnAccountRoutes } from './features/accounts/ownAccountRoutes';
 import { registerAccountRoutes } from './features/accounts/routes';
@@ -36,6 +34,7 @@ import { handleClientError, handleError, handleUnknownRoute } from './http/error
 import { registerReportQueue } from './http/reportQueue';
 import { registerRequestLimit } from './http/requestLimit';
 import { RequestLogController } from './http/requestLog';
+import { SCHEMA_CONTROLLER, setSchemaCompilers } from './http/schemaCompilers';
 import { createSecurityHeaders } from './http/securityHeaders';
 
 /** Closes the socket of a client that stopped sending or reading, as a phone out of range does. */
@@ -93,20 +92,10 @@ export async function createApp(context: AppContext, options: AppOptions = {}): 
       handleError(error, request, reply.headers(securityHeaders)),
     clientErrorHandler: (error, socket) => handleClientError(error, socket, securityHeaders),
     return503OnClosing: false,
+    schemaController: SCHEMA_CONTROLLER,
   }).withTypeProvider<ZodTypeProvider>();
 
-  // A schema is compiled at its first use. Compiling all of them would delay the start.
-  app.setValidatorCompiler<z.ZodType>((route) => {
-    const getValidator = once(() =>
-      validatorCompiler({ ...route, schema: z.compile(route.schema) }),
-    );
-    return (input) => getValidator()(input);
-  });
-  // The type provider's serialiser encodes, and zod compiles only the parsing direction.
-  app.setSerializerCompiler<z.ZodType>((route) => {
-    const getSchema = once(() => z.compile(route.schema));
-    return (payload) => JSON.stringify(getSchema().parse(payload));
-  });
+  setSchemaCompilers(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.removeContentTypeParser('text/plain');

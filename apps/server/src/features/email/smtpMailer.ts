@@ -1,6 +1,7 @@
 import { isIPv4 } from 'node:net';
 import { MINUTE_MS } from '@tallywalk/core';
-import { createTransport } from 'nodemailer';
+import once from 'lodash/once.js';
+import type { Transporter } from 'nodemailer';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import type { Settings } from '../../settings';
 import { MailThrottleError, type Mailer } from './mailer';
@@ -62,7 +63,7 @@ export function createSmtpMailer(
 ): Mailer {
   const { searchParams } = new URL(smtpUrl);
   const maxConnectionCount = Number(searchParams.get('maxConnections') ?? DEFAULT_CONNECTION_COUNT);
-  const transport = createTransport({
+  const transportOptions = {
     url: smtpUrl,
     name: searchParams.get('name') ?? getGreetingName(publicUrl),
     requireTLS: isTlsRequired(smtpUrl),
@@ -77,12 +78,21 @@ export function createSmtpMailer(
     socketTimeout: replyTimeoutMs,
     disableFileAccess: true,
     disableUrlAccess: true,
+  };
+  let transport: Transporter | undefined;
+  // Loaded at the first message, so that it does not delay the start.
+  const loadTransport = once(async () => {
+    const { createTransport } = await import('nodemailer');
+    transport = createTransport(transportOptions);
+    return transport;
   });
 
   return {
     maxConnectionCount,
     async sendMessage({ to, subject, ...message }) {
-      await transport
+      await (
+        await loadTransport()
+      )
         .sendMail({
           ...message,
           subject: encodeSubject(subject),
@@ -96,6 +106,6 @@ export function createSmtpMailer(
           throw isThrottlingReply(error) ? new MailThrottleError(error.message) : error;
         });
     },
-    close: () => transport.close(),
+    close: () => transport?.close(),
   };
 }
