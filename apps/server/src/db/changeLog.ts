@@ -33,15 +33,10 @@ export function buildChangeLogCtes(
     )`;
 }
 
-/** Adds records to the change feed. It locks the counter, so it must be the last statement. */
-export async function recordChanges(
-  transaction: Transaction,
-  orgId: string,
-  changes: readonly Change[],
-): Promise<void> {
-  if (changes.length === 0) return;
-  await transaction.execute(sql`
-    with changed (entity, entity_id) as (
+/** `buildChangeLogCtes` for a list of changes, in which a record may repeat. */
+export function buildChangeListCtes(orgId: string, changes: readonly Change[]): SQL {
+  return sql`
+    changed (entity, entity_id) as (
       select entity, entity_id
       from unnest(
         ${sql.param(changes.map((change) => change.entity))}::text[],
@@ -50,6 +45,15 @@ export async function recordChanges(
       group by entity, entity_id
       order by min(position)
     ),
-    ${buildChangeLogCtes(orgId)}
-    select`);
+    ${buildChangeLogCtes(orgId)}`;
+}
+
+/** Adds records to the change feed. It locks the counter, so it must be the last statement. */
+export async function recordChanges(
+  transaction: Transaction,
+  orgId: string,
+  changes: readonly Change[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  await transaction.execute(sql`with ${buildChangeListCtes(orgId, changes)} select`);
 }

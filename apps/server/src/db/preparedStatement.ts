@@ -2,7 +2,7 @@ import { fillPlaceholders, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { PgDialect, type PgTable } from 'drizzle-orm/pg-core';
 import type { QueryResultRow } from 'pg';
-import type { Database } from './database';
+import type { Database, Queryable } from './database';
 
 type PreparedStatement<Values, Row> = (placeholderValues: Values) => Promise<Row[]>;
 
@@ -23,5 +23,17 @@ export function prepareStatement<
   return async (placeholderValues) => {
     const values = fillPlaceholders(params, placeholderValues);
     return (await db.$client.query<Row>({ name, text, values })).rows;
+  };
+}
+
+/** Caches the statement of each pool or transaction, for a query whose callers hold no state. */
+export function cacheStatement<Connection extends Queryable, Statement>(
+  prepare: (db: Connection) => Statement,
+): (db: Connection) => Statement {
+  const statementByConnection = new WeakMap<Connection, Statement>();
+  return (db) => {
+    const statement = statementByConnection.get(db) ?? prepare(db);
+    statementByConnection.set(db, statement);
+    return statement;
   };
 }

@@ -1,14 +1,16 @@
-import { and, eq, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { getTimestamp } from '../../clock';
 import type { DatabaseContext } from '../../context';
-import { recordChanges } from '../../db/changeLog';
+import { buildChangeListCtes } from '../../db/changeLog';
 import type { Database } from '../../db/database';
+import { cacheStatement } from '../../db/preparedStatement';
 import { emailDeliveries, type EmailDeliveryRow } from '../../db/schema';
 import type { DeliveryUpdate } from './deliveryAttempt';
 import { getStatusChanges } from './outbox';
 
 /** The highest `queueRank` of account e-mails and escalations. */
 const MAX_URGENT_QUEUE_RANK = 1;
+const MAX_SMALLINT = 32_767;
 
 interface ClaimOptions {
   leaseDurationMs: number;
@@ -21,7 +23,7 @@ export function isUrgentDelivery({ queueRank }: EmailDeliveryRow): boolean {
 }
 
 /** Leases use PostgreSQL's clock, because the clocks of two server hosts can differ. */
-function buildLeaseExpiry(leaseDurationMs: number): SQL {
+function buildLeaseExpiry(leaseDurationMs: number | Placeholder): SQL {
   return sql`now() + ${leaseDurationMs} * interval '1 millisecond'`;
 }
 
@@ -29,11 +31,7 @@ function matchLease({ leaseId }: EmailDeliveryRow): SQL {
   return sql`${emailDeliveries.leaseId} = ${leaseId}`;
 }
 
-/** Leases the first due delivery. No transaction or connection is held while it is being sent. */
-export async function claimDelivery(
-  { db, clock }: DatabaseContext,
-  { leaseDurationMs, isUrgentOnly, skipsExpiredLeases }: ClaimOptions,
-): Promise<EmailDeliveryRow | undefined> {
+const getClaimStatement = cacheStatement((db: Database) => {
   const { id, queueRank, nextAttemptAt, leaseExpiresAt } = emailDeliveries;
   const firstDueId = db
     .select({ id })
@@ -41,19 +39,37 @@ export async function claimDelivery(
     .where(
       and(
         sql`status = 'pending'`,
-        lte(nextAttemptAt, getTimestamp(clock)),
-        isUrgentOnly ? lte(queueRank, MAX_URGENT_QUEUE_RANK) : undefined,
-        or(isNull(leaseExpiresAt), skipsExpiredLeases ? undefined : lt(leaseExpiresAt, sql`now()`)),
+        lte(nextAttemptAt, sql.placeholder('now')),
+        lte(queueRank, sql.placeholder('maxQueueRank')),
+        sql`(${leaseExpiresAt} is null
+          or (${leaseExpiresAt} < now() and not ${sql.placeholder('skipsExpiredLeases')}))`,
       ),
     )
     .orderBy(queueRank, nextAttemptAt)
     .limit(1)
     .for('update', { skipLocked: true });
-  const [delivery] = await db
+  return db
     .update(emailDeliveries)
-    .set({ leaseId: sql`gen_random_uuid()`, leaseExpiresAt: buildLeaseExpiry(leaseDurationMs) })
+    .set({
+      leaseId: sql`gen_random_uuid()`,
+      leaseExpiresAt: buildLeaseExpiry(sql.placeholder('leaseDurationMs')),
+    })
     .where(eq(id, firstDueId))
-    .returning();
+    .returning()
+    .prepare('claim_delivery');
+});
+
+/** Leases the first due delivery. No transaction or connection is held while it is being sent. */
+export async function claimDelivery(
+  { db, clock }: DatabaseContext,
+  { leaseDurationMs, isUrgentOnly, skipsExpiredLeases = false }: ClaimOptions,
+): Promise<EmailDeliveryRow | undefined> {
+  const [delivery] = await getClaimStatement(db).execute({
+    now: getTimestamp(clock),
+    maxQueueRank: isUrgentOnly ? MAX_URGENT_QUEUE_RANK : MAX_SMALLINT,
+    skipsExpiredLeases,
+    leaseDurationMs,
+  });
   return delivery;
 }
 
@@ -69,20 +85,21 @@ export async function renewLease(
 }
 
 /** Stores `update` and ends the lease. Once a lease is lost, only an acceptance is still stored. */
-export function releaseDelivery(
+export async function releaseDelivery(
   db: Database,
   delivery: EmailDeliveryRow,
   update: DeliveryUpdate,
 ): Promise<void> {
   const leaseCondition = update.status === 'sent' ? undefined : matchLease(delivery);
   const isFirstError = update.errorCode && !delivery.errorCode;
-  return db.transaction(async (transaction) => {
-    await transaction
-      .update(emailDeliveries)
-      .set({ ...update, leaseId: null, leaseExpiresAt: null })
-      .where(and(eq(emailDeliveries.id, delivery.id), leaseCondition));
-    if (update.status || isFirstError) {
-      await recordChanges(transaction, delivery.orgId, getStatusChanges(delivery));
-    }
-  });
+  const changes = update.status || isFirstError ? getStatusChanges(delivery) : [];
+  const release = db
+    .update(emailDeliveries)
+    .set({ ...update, leaseId: null, leaseExpiresAt: null })
+    .where(and(eq(emailDeliveries.id, delivery.id), leaseCondition))
+    .returning({ id: emailDeliveries.id });
+  // The count makes the update run before the counter is locked.
+  await db.execute(sql`
+    with released as (${release.getSQL()}), ${buildChangeListCtes(delivery.orgId, changes)}
+    select count(*) from released`);
 }

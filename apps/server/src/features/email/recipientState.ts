@@ -1,19 +1,20 @@
 import type { EmailSkipReason, RecipientSetting } from '@tallywalk/core';
-import { sql, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { cacheStatement, prepareStatement } from '../../db/preparedStatement';
 import { emailDeliveries, type summaryEntries } from '../../db/schema';
 
 const NO_SCORES = { deliveryMode: 'none' } as const;
 
 /**
  * Selects why the address of a row gets nothing about its inspection: it has left the site's list,
- * or its setting there contains `excludedSetting`. Otherwise the value is `null`.
+ * or its setting there contains `excludedSettingJson`. Otherwise the value is `null`.
  */
 export function selectSkipReason(
   { orgId, inspectionId, recipientEmail }: typeof emailDeliveries | typeof summaryEntries,
-  excludedSetting: Partial<RecipientSetting> = NO_SCORES,
+  excludedSettingJson: string | Placeholder = JSON.stringify(NO_SCORES),
 ): SQL<EmailSkipReason | null> {
-  const entry = sql`jsonb_build_object('email', ${recipientEmail}) || ${JSON.stringify(excludedSetting)}::jsonb`;
+  const entry = sql`jsonb_build_object('email', ${recipientEmail}) || ${excludedSettingJson}::jsonb`;
   return sql`(
     select case
       when ${recipientEmail} <> all (sites.recipient_emails) then 'recipient_removed'
@@ -24,13 +25,21 @@ export function selectSkipReason(
     where inspections.org_id = ${orgId} and inspections.id = ${inspectionId})`;
 }
 
+const getSkipReasonStatement = cacheStatement((db: Database) =>
+  prepareStatement<{ deliveryId: string; settingJson: string }, { reason: EmailSkipReason | null }>(
+    db,
+    'select_skip_reason',
+    sql`select ${selectSkipReason(emailDeliveries, sql.placeholder('settingJson'))} as reason
+      from email_deliveries where id = ${sql.placeholder('deliveryId')}`,
+  ),
+);
+
 export async function findSkipReason(
-  db: Queryable,
+  db: Database,
   deliveryId: string,
-  excludedSetting?: Partial<RecipientSetting>,
+  excludedSetting: Partial<RecipientSetting> = NO_SCORES,
 ): Promise<EmailSkipReason | null> {
-  const { rows } = await db.execute<{ reason: EmailSkipReason | null }>(sql`
-    select ${selectSkipReason(emailDeliveries, excludedSetting)} as reason
-    from email_deliveries where id = ${deliveryId}`);
-  return rows[0]?.reason ?? null;
+  const settingJson = JSON.stringify(excludedSetting);
+  const [row] = await getSkipReasonStatement(db)({ deliveryId, settingJson });
+  return row?.reason ?? null;
 }

@@ -13,6 +13,7 @@ import { createRecipientScope, type AccessScope } from '../../access/accessScope
 import { RELEASED_CONDITION } from '../../access/scopeConditions';
 import { matchKey } from '../../db/conditions';
 import type { Database } from '../../db/database';
+import { cacheStatement } from '../../db/preparedStatement';
 import {
   areas,
   inspections,
@@ -48,10 +49,8 @@ export interface InspectionView {
   voiding: { voidedAt: string; authorName: string; reason: string } | null;
 }
 
-// Prepared once for each pool, because planning the joins takes longer than running them.
-const statementByDatabase = new WeakMap<Database, ReturnType<typeof prepareViewStatement>>();
-
-function prepareViewStatement(db: Database) {
+// Planning the joins takes longer than running them.
+const getViewStatement = cacheStatement((db: Database) => {
   const orgId = sql.placeholder('orgId');
   return db
     .select({
@@ -78,7 +77,7 @@ function prepareViewStatement(db: Database) {
     .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
     .where(and(eq(inspections.orgId, orgId), eq(inspections.id, sql.placeholder('inspectionId'))))
     .prepare('select_inspection_view');
-}
+});
 
 /** Returns `null` unless `scope` may read the inspection. Every reader gets a recipient's view of it. */
 export async function loadInspectionView(
@@ -88,9 +87,7 @@ export async function loadInspectionView(
   reader: ReaderPreferences,
 ): Promise<InspectionView | null> {
   const { orgId } = scope;
-  const statement = statementByDatabase.get(db) ?? prepareViewStatement(db);
-  statementByDatabase.set(db, statement);
-  const [row] = await statement.execute({ orgId, inspectionId });
+  const [row] = await getViewStatement(db).execute({ orgId, inspectionId });
   if (!row) return null;
 
   const {

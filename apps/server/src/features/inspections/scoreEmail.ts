@@ -23,9 +23,12 @@ import {
 export const renderScoreEmail: EmailRenderer = async (context, delivery) => {
   const { db } = context;
   const { orgId, inspectionId } = delivery;
-  const skipReason = await findSkipReason(db, delivery.id);
+  const [skipReason, readerLocale] = await Promise.all([
+    findSkipReason(db, delivery.id),
+    findRecipientLocale(db, delivery),
+  ]);
   if (skipReason) return skipReason;
-  const reader = { readerLocale: await findRecipientLocale(db, delivery) };
+  const reader = { readerLocale };
   const scope = createRecipientScope(orgId);
   const view = inspectionId && (await loadInspectionView(db, scope, inspectionId, reader));
   if (!view || view.voiding) return 'obsolete';

@@ -7,6 +7,7 @@ import { matchRequestedProof } from '../../access/requestConditions';
 import { matchRecords } from '../../access/scopeConditions';
 import { matchAnyId } from '../../db/conditions';
 import type { Queryable, Transaction } from '../../db/database';
+import { cacheStatement } from '../../db/preparedStatement';
 import { inspections, photoAttachments, photos, workOrders } from '../../db/schema';
 import { matchProofPhoto, matchSourceItemPhoto } from '../../access/sourceItemConditions';
 import { buildAttachmentInsert } from './photoAttachments';
@@ -83,6 +84,20 @@ export async function assertPhotoReadable(
   if (forbiddenId) throw createForbiddenError(forbiddenId);
 }
 
+const getOwnPhotosStatement = cacheStatement((db: Queryable) =>
+  db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(
+      and(
+        eq(photos.orgId, sql.placeholder('orgId')),
+        sql`${photos.id} = any(${sql.placeholder('photoIds')}::uuid[])`,
+        eq(photos.uploaderId, sql.placeholder('uploaderId')),
+      ),
+    )
+    .prepare('select_own_photos'),
+);
+
 /** A write may attach only photos that its sender uploaded or may read. */
 export async function assertPhotosAttachable(
   db: Queryable,
@@ -90,10 +105,8 @@ export async function assertPhotosAttachable(
   photoIds: string[],
 ): Promise<void> {
   if (photoIds.length === 0) return;
-  const ownPhotos = await db
-    .select({ id: photos.id })
-    .from(photos)
-    .where(and(matchPhotos(scope, photoIds), eq(photos.uploaderId, scope.id)));
+  const values = { orgId: scope.orgId, uploaderId: scope.id, photoIds };
+  const ownPhotos = await getOwnPhotosStatement(db).execute(values);
   const otherIds = difference(photoIds, map(ownPhotos, 'id'));
   if (otherIds.length === 0) return;
 
