@@ -7,7 +7,10 @@ import type { HttpResponse, JsonRequest } from './network';
  */
 const NATIVE_TIMEOUT_MS = HOUR_MS;
 
-/** Uses `XMLHttpRequest`, because `fetch` reports no upload progress. */
+/**
+ * Uses `XMLHttpRequest`, because `fetch` reports no upload progress. On a device it keeps cookies by
+ * default, and the server's device cookie gives this phone its own limit on failed sign-ins.
+ */
 export function sendJsonRequest(request: JsonRequest): Promise<HttpResponse> {
   const { url, method, headers, body, signal } = request;
   return new Promise((resolve, reject) => {
@@ -15,7 +18,6 @@ export function sendJsonRequest(request: JsonRequest): Promise<HttpResponse> {
     const xhr = new XMLHttpRequest();
     xhr.open(method, url);
     xhr.timeout = NATIVE_TIMEOUT_MS;
-    xhr.withCredentials = false;
     for (const [name, value] of Object.entries(headers)) xhr.setRequestHeader(name, value);
     // React Native on Android counts each byte twice in `loaded`.
     xhr.upload.onprogress = ({ total }) => request.onProgress(total);

@@ -22,7 +22,7 @@ function startRequest() {
   return { controller, request, response, ...acceptNativeRequest() };
 }
 
-test('sends the request without cookies, and asks for the reply in chunks', () => {
+test('sends the request with cookies, and asks for the reply in chunks', () => {
   const { request, nativeRequest } = startRequest();
 
   expect(nativeRequest).toMatchObject({
@@ -32,7 +32,7 @@ test('sends the request without cookies, and asks for the reply in chunks', () =
     data: { string: request.body },
     incrementalUpdates: true,
     timeout: 3_600_000,
-    withCredentials: false,
+    withCredentials: true,
   });
 });
 
