@@ -25,7 +25,8 @@ function findScanEnd(jpeg: Buffer, startOffset: number): number {
 
 /**
  * Returns `jpeg` without its metadata segments and without any bytes after the image. Returns `null`
- * unless it is a whole baseline JPEG with one scan.
+ * unless it is a whole baseline JPEG with one scan. The result is a view of `jpeg`, whose header is
+ * overwritten: each copy of a photo brings the next full garbage collection nearer.
  */
 export function removeJpegMetadata(jpeg: Buffer): Buffer | null {
   let offset = 2;
@@ -39,7 +40,9 @@ export function removeJpegMetadata(jpeg: Buffer): Buffer | null {
     if (marker === START_OF_SCAN) {
       const scanEndOffset = findScanEnd(jpeg, endOffset);
       if (scanEndOffset === -1 || jpeg[scanEndOffset + 1] !== END_OF_IMAGE) return null;
-      return Buffer.concat([...keptParts, jpeg.subarray(offset, scanEndOffset + 2)]);
+      const header = Buffer.concat(keptParts);
+      header.copy(jpeg, offset - header.length);
+      return jpeg.subarray(offset - header.length, scanEndOffset + 2);
     }
     if (CODING_MARKERS.includes(marker)) keptParts.push(jpeg.subarray(offset, endOffset));
     else if (!isMetadataMarker(marker)) return null;
