@@ -17,6 +17,6 @@ export function createI18n<Section extends CatalogueSection>(
   { locale, timeZone }: RegionalSettings = { locale: DEFAULT_LOCALE, timeZone: 'UTC' },
 ): I18n<Section> {
   const translator = getTranslator(catalogue as Catalogue<CatalogueSection>);
-  const timeFormatter = createTimeFormatter(translator.t, { locale, timeZone });
+  const timeFormatter = createTimeFormatter(translator, { locale, timeZone });
   return { ...translator, ...timeFormatter, locale, timeZone };
 }

@@ -1,2 +1,3 @@
+export * from './cityNames';
 export * from './i18n';
 export * from './translator';

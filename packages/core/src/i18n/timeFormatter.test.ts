@@ -26,6 +26,18 @@ describe('time formatting', () => {
   });
 
   it.each([
+    ['Europe/London', 'hora de Londres'],
+    ['America/Mexico_City', 'hora de Ciudad de México'],
+    ['America/New_York', 'hora de Nueva York'],
+    ['Asia/Kolkata', 'hora de Calcuta'],
+    ['America/Argentina/Buenos_Aires', 'hora de Buenos Aires'],
+    ['UTC', 'UTC'],
+  ])('names the zone %s in Spanish, in an English-speaking region too', (timeZone, expected) => {
+    const { formatTimeZone } = createI18n(SERVER_CATALOGUES.es, { locale: 'en-GB', timeZone });
+    expect(formatTimeZone()).toBe(expected);
+  });
+
+  it.each([
     ['2027-01-07T00:00', 'Today 00:00', 'today 00:00', 'Today'],
     ['2027-01-06T23:59', 'Yesterday 23:59', 'yesterday 23:59', 'Yesterday'],
     ['2027-01-08T00:10', 'Tomorrow 00:10', 'tomorrow 00:10', 'Tomorrow'],

@@ -7,7 +7,8 @@ import {
   type DateRange,
 } from '../reports/calendarDays';
 import { moment } from '../time-zones/moment';
-import type { Translate } from './translator';
+import { findCityName } from './cityNames';
+import type { Translator } from './translator';
 
 /** An ISO 8601 time or epoch milliseconds. */
 type Time = string | number;
@@ -32,7 +33,10 @@ function isSameYear(date: string, otherDate: string): boolean {
 }
 
 /** The examples are for `en-GB`. A `date` is a calendar day as `YYYY-MM-DD`. */
-export function createTimeFormatter(t: Translate, { locale, timeZone }: RegionalSettings) {
+export function createTimeFormatter(
+  { t, language }: Translator,
+  { locale, timeZone }: RegionalSettings,
+) {
   const { dateOrder, hourCycle } = LOCALE_SETTINGS[locale];
 
   function getMonthName(date: string, width: 'short' | 'long'): string {
@@ -80,7 +84,7 @@ export function createTimeFormatter(t: Translate, { locale, timeZone }: Regional
 
   /** `Toronto time`. A zone that is not named after a city, such as `UTC`, keeps its name. */
   function formatTimeZone(): string {
-    const cityName = /^(?!Etc\/).+\/(.+)$/.exec(timeZone)?.[1]?.replaceAll('_', ' ');
+    const cityName = findCityName(timeZone, language);
     return cityName ? t('common.time.cityTime', { cityName }) : timeZone;
   }
 

@@ -51,6 +51,8 @@ test.describe('in a browser in London', () => {
     await page.getByRole('option', { name: 'Europe/London' }).click();
     await expect(field).toHaveValue('Europe/London');
 
+    await field.fill('estocolmo');
+    await expect(page.getByRole('listbox').getByRole('option')).toHaveText(['Europe/Stockholm']);
     await field.fill('united states');
     await page.getByRole('option', { name: 'America/New York' }).click();
     await clickButton(page, 'Use this browser’s time zone, Europe/London');

@@ -1,5 +1,5 @@
 import { Anchor, type OptionsFilter } from '@mantine/core';
-import { LANGUAGES, listTimeZoneCountries, listTimeZones } from '@tallywalk/core';
+import { findCityName, LANGUAGES, listTimeZoneCountries, listTimeZones } from '@tallywalk/core';
 import memoize from 'lodash/memoize.js';
 import type { ReactNode } from 'react';
 import { createOptionsFilter } from '../../../components/optionsFilter';
@@ -16,6 +16,7 @@ const COUNTRY_NAMES = LANGUAGES.map(
 const getSearchText = memoize((timeZone: string) =>
   [
     timeZone.replace(/[/_]/g, ' '),
+    ...LANGUAGES.map((language) => findCityName(timeZone, language)),
     ...listTimeZoneCountries(timeZone).flatMap((code) =>
       COUNTRY_NAMES.map((names) => names.of(code)),
     ),
