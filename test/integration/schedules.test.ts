@@ -82,6 +82,15 @@ it('shows a supervisor their own sites of a schedule, and needs them all for an 
 
   const { body } = await sendRequest('GET', '/sync/bootstrap', undefined, supervisor);
   expect(body.schedules).toMatchObject([{ siteIds: [depot.id], areaIds: [depot.area.id] }]);
+  const otherReaders = [
+    org.supervisor,
+    await org.createUser({ role: 'client', siteIds: [depot.id] }),
+  ];
+  expect(body.schedules[0].isReadOnly).toBe(true);
+  for (const reader of otherReaders) {
+    const { schedules } = (await sendRequest('GET', '/sync/bootstrap', undefined, reader)).body;
+    expect(schedules[0]).not.toHaveProperty('isReadOnly');
+  }
   expect(await getCoverage({}, supervisor)).toMatchObject({ missedCount: 0, dueCount: 1 });
 });
 

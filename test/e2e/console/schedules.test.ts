@@ -71,6 +71,39 @@ test('makes a schedule that reads back as a sentence, with its misses and its pa
   await expectAccessible(page);
 });
 
+test('shows a schedule without its form to a supervisor who lacks one of its sites', async ({
+  server,
+  openConsole,
+  organisation,
+}) => {
+  const depot = await organisation.createSite({ name: 'Depot' });
+  const siteIds = [organisation.site.id];
+  for (const fields of [
+    { name: 'Own', siteIds },
+    { name: 'Shared', siteIds: [...siteIds, depot.id] },
+  ]) {
+    const body = organisation.createScheduleBody({ startDate: getDate(0), ...fields });
+    await server.request('PUT', `/schedules/${randomUUID()}`, { user: organisation.admin, body });
+  }
+  const supervisor = await organisation.createUser({ role: 'supervisor', siteIds });
+  const page = await openConsole(supervisor, '/schedules');
+  const main = page.getByRole('main');
+
+  await clickButton(page, 'Actions for Shared');
+  await expect(page.getByRole('menuitem')).toHaveText(['Show coverage']);
+  await page.keyboard.press('Escape');
+  await clickLink(page, 'Shared');
+  await expect(page.getByRole('note')).toContainText('also covers sites that you don’t have');
+  await expect(main).toContainText('Your sitesTest site');
+  await expect(main).not.toContainText('Depot');
+  await expect(main.getByRole('textbox')).toHaveCount(0);
+  await expectUsablePage(page);
+
+  await clickLink(page, 'All schedules');
+  await clickLink(page, 'Own');
+  await expect(getField(page, 'Name')).toHaveValue('Own');
+});
+
 test('shows coverage beside the average and as a grid, with what an admin excused', async ({
   server,
   openConsole,

@@ -1,6 +1,6 @@
 import findLast from 'lodash/findLast.js';
 import maxBy from 'lodash/maxBy.js';
-import { hasSite, isStaff, type UserAccess } from '../accounts';
+import { hasPermission, hasSite, isStaff, type UserAccess } from '../accounts';
 import {
   filterScheduleSites,
   scheduleTermsSchema,
@@ -37,9 +37,17 @@ function projectOwnSites(reader: UserAccess, schedule: Schedule): Schedule {
   return hideLaterText(filterScheduleSites(schedule, (siteId) => hasSite(reader, siteId)));
 }
 
+function projectForStaff(reader: UserAccess, schedule: Schedule): Schedule {
+  const ownPart = projectOwnSites(reader, schedule);
+  const isReadOnly =
+    hasPermission(reader.role, 'manageSchedules') &&
+    ownPart.siteIds.length < schedule.siteIds.length;
+  return isReadOnly ? { ...ownPart, isReadOnly } : ownPart;
+}
+
 /** A reader sees their own sites of a schedule. A `name` that they may not see is empty. */
 export function projectSchedule(reader: UserAccess, schedule: Schedule): Schedule {
-  if (isStaff(reader.role)) return projectOwnSites(reader, schedule);
+  if (isStaff(reader.role)) return projectForStaff(reader, schedule);
   const ownPart = projectOwnSites(reader, hideSharedName(reader, schedule));
   return { ...hideInternalTerms(ownPart), inspectorId: null };
 }

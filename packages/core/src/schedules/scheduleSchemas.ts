@@ -156,6 +156,8 @@ export const scheduleSchema = scheduleTermsSchema.extend({
   pastTerms: z.array(scheduleTermsSchema.extend({ replacedOn: z.string() })),
   memberships: z.array(membershipSchema),
   excusals: z.array(excusalSchema),
+  /** `true` for a supervisor who lacks some of its sites. It is not stored. */
+  isReadOnly: z.boolean().optional(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 

@@ -4,9 +4,7 @@ import { type Schedule, scheduleBodySchema } from '@tallywalk/core';
 import { useNavigate, useParams } from 'react-router';
 import { useSetupData } from '../../api/bootstrap';
 import { MessagePage } from '../../components/MessagePage';
-import { PageHeader } from '../../components/PageHeader';
 import { SplitLayout } from '../../components/SplitLayout';
-import { getCoverageUrl } from '../../filters/coverageFilters';
 import { SaveBar } from '../../forms/SaveBar';
 import { useUnsavedChanges } from '../../forms/useUnsavedChanges';
 import { useI18n } from '../../hooks/useI18n';
@@ -16,6 +14,8 @@ import { MergeNotice } from '../setup/common/MergeNotice';
 import { useSetupForm } from '../setup/common/useSetupForm';
 import { FrequencyCard } from './FrequencyCard';
 import { PausesCard } from './PausesCard';
+import { ReadOnlySchedule } from './ReadOnlySchedule';
+import { SchedulePageHeader } from './SchedulePageHeader';
 import { ScheduleSummaryCard } from './ScheduleSummaryCard';
 import { buildScheduleBody, createScheduleValues, useScheduleMergers } from './scheduleValues';
 import { useSaveSchedule } from './scheduleWrites';
@@ -60,20 +60,9 @@ function ScheduleEditor({ schedule }: { schedule: Schedule | undefined }) {
 
   return (
     <>
-      <PageHeader
-        title={schedule?.name ?? t('console.scheduleForm.newTitle')}
+      <SchedulePageHeader
+        schedule={schedule}
         subtitle={schedule && t('console.scheduleForm.editNote')}
-        backLink={{ to: '/schedules', label: t('console.scheduleForm.back') }}
-        actions={
-          schedule && (
-            <Button
-              variant="outline"
-              onClick={() => void navigate(getCoverageUrl({ scheduleId: schedule.id }))}
-            >
-              {t('console.schedules.showCoverage')}
-            </Button>
-          )
-        }
       />
       <form onSubmit={handleSubmit} noValidate>
         <Stack>
@@ -101,6 +90,7 @@ export function SchedulePage() {
   const { t } = useI18n();
   const { scheduleId = '' } = useParams();
   const schedule = useSetupData().scheduleById.get(scheduleId);
+  if (schedule?.isReadOnly) return <ReadOnlySchedule schedule={schedule} />;
   if (schedule || scheduleId === 'new')
     return <ScheduleEditor key={scheduleId} schedule={schedule} />;
   return (

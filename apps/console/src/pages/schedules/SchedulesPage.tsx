@@ -41,9 +41,11 @@ function ScheduleMenu({ schedule, onDelete }: { schedule: Schedule; onDelete: ()
       <Menu.Item component={Link} to={getCoverageUrl({ scheduleId: schedule.id })}>
         {t('console.schedules.showCoverage')}
       </Menu.Item>
-      <Menu.Item onClick={() => toggleArchived.mutate()}>
-        {schedule.archived ? t('console.actions.restore') : t('console.actions.archive')}
-      </Menu.Item>
+      {!schedule.isReadOnly && (
+        <Menu.Item onClick={() => toggleArchived.mutate()}>
+          {schedule.archived ? t('console.actions.restore') : t('console.actions.archive')}
+        </Menu.Item>
+      )}
       {canDelete && (
         <Menu.Item color="red" onClick={onDelete}>
           {t('console.schedules.deletion.action')}

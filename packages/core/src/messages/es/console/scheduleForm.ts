@@ -10,8 +10,9 @@ export const scheduleForm: Translation<typeof english.scheduleForm> = {
     'Un cambio rige desde el periodo en curso. Los periodos terminados quedan como estaban.',
   needsAllSites:
     'Esta programación también cubre sitios que usted no tiene. Pida a un administrador que la cambie.',
+  ownSites: 'Sus sitios',
   scopeTitle: 'Qué y dónde',
-  nameHint: 'Lo ven los clientes de estos sitios',
+  nameHint: 'Lo ve el cliente que tiene todos sus sitios',
   templateHint: 'Solo cuentan las inspecciones con ella',
   areas: 'Áreas',
   allAreas: 'Todas a las que aplica la plantilla',
