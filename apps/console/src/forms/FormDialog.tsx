@@ -1,6 +1,14 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ComponentProps,
+  type CSSProperties,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
+import { DropdownContainer } from '../components/DropdownContainer';
 import { useI18n } from '../hooks/useI18n';
+import classes from './FormDialog.module.css';
 import { useUnsavedChanges } from './useUnsavedChanges';
 
 interface FormDialogProps {
@@ -14,6 +22,15 @@ interface FormDialogProps {
   onSubmit: NonNullable<ComponentProps<'form'>['onSubmit']>;
   onClose: () => void;
   children: ReactNode;
+}
+
+/** Scrolls in place of the dialog's own element, which therefore does not clip its dropdowns. */
+function DialogScrollArea(props: { style: CSSProperties; children: ReactNode }) {
+  return (
+    <DropdownContainer>
+      <div className={classes.scrollArea} {...props} />
+    </DropdownContainer>
+  );
 }
 
 /** Open for as long as it is mounted, so that each opening starts with fresh state. */
@@ -45,8 +62,8 @@ export function FormDialog({
       opened
       title={title}
       size="34rem"
-      // Keeps a focused field clear of the sticky header and buttons.
-      styles={{ content: { scrollPaddingBlock: '6rem' } }}
+      classNames={{ content: classes.content }}
+      scrollAreaComponent={DialogScrollArea}
       onClose={onClose}
       closeOnClickOutside={!isDirty}
       closeOnEscape={!isDirty}

@@ -6,6 +6,7 @@ import { ScrollRestoration, useLocation } from 'react-router';
 import { AreaDataContext } from '../api/areas';
 import { SetupDataContext } from '../api/bootstrap';
 import { useCurrentUser } from '../api/session';
+import { DropdownContainer } from '../components/DropdownContainer';
 import { Logo } from '../components/Logo';
 import { QueryContent } from '../components/QueryContent';
 import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
@@ -61,19 +62,21 @@ export function ConsoleLayout() {
         </div>
       </header>
       <main id="content" ref={mainRef} tabIndex={-1} className={classes.main}>
-        <QueryContent query={setupQuery}>
-          {({ setupData, areaData }) => (
-            <SetupDataContext value={setupData}>
-              {hasPermission(user.role, 'manageSetup') && <FailedEmailBanner />}
-              <PrintTime />
-              <UnsavedChangesGuard>
-                <AreaDataContext value={areaData}>
-                  <UrlRecordsGate />
-                </AreaDataContext>
-              </UnsavedChangesGuard>
-            </SetupDataContext>
-          )}
-        </QueryContent>
+        <DropdownContainer>
+          <QueryContent query={setupQuery}>
+            {({ setupData, areaData }) => (
+              <SetupDataContext value={setupData}>
+                {hasPermission(user.role, 'manageSetup') && <FailedEmailBanner />}
+                <PrintTime />
+                <UnsavedChangesGuard>
+                  <AreaDataContext value={areaData}>
+                    <UrlRecordsGate />
+                  </AreaDataContext>
+                </UnsavedChangesGuard>
+              </SetupDataContext>
+            )}
+          </QueryContent>
+        </DropdownContainer>
       </main>
       <ScrollRestoration />
     </div>

@@ -11,6 +11,12 @@ function createShades(tint: string, colour: string, hoverColour = colour): Manti
 
 const FONT_FAMILY = "'Montserrat Variable', system-ui, sans-serif";
 
+/** The listbox scrolls itself. A scroll area inside it would be a region that no key can focus. */
+const LIST_INPUT_THEME = {
+  defaultProps: { withScrollArea: false },
+  styles: { options: { maxHeight: '13.75rem', overflowY: 'auto' } },
+};
+
 export const theme = createTheme({
   fontFamily: FONT_FAMILY,
   black: PALETTE.text,
@@ -36,9 +42,13 @@ export const theme = createTheme({
   respectReducedMotion: true,
   components: {
     ActionIcon: { defaultProps: { size: 44, variant: 'subtle' } },
+    Autocomplete: LIST_INPUT_THEME,
     Button: { defaultProps: { size: 'md' } },
     Checkbox: { defaultProps: { radius: 4 } },
-    Combobox: { defaultProps: { keepMounted: false, shadow: 'md' } },
+    // With `keepMounted: false`, an input would lack `aria-expanded` and `aria-controls` as it opens.
+    Combobox: { defaultProps: { shadow: 'md' } },
+    // A listbox may contain only options.
+    ComboboxEmpty: { defaultProps: { role: 'option', 'aria-disabled': true } },
     Fieldset: { defaultProps: { mx: 0, miw: 0, p: 'sm', pt: 4 } },
     Input: { defaultProps: { size: 'md' } },
     InputWrapper: { defaultProps: { size: 'md' } },
@@ -49,6 +59,8 @@ export const theme = createTheme({
     Modal: { defaultProps: { centered: true, padding: 'lg', closeButtonProps: { size: 44 } } },
     // Its default, a header element, would be the page's second banner landmark.
     ModalHeader: { defaultProps: { component: 'div' } },
+    MultiSelect: LIST_INPUT_THEME,
+    Select: LIST_INPUT_THEME,
   },
 });
 

@@ -4,7 +4,9 @@ import { expectNoHorizontalOverflow } from '../consoleFixtures';
 
 type Scope = Page | Locator;
 
-export const getField = (scope: Scope, label: string) => scope.getByLabel(label, { exact: true });
+/** A select's label also names its list. */
+export const getField = (scope: Scope, label: string) =>
+  scope.getByLabel(label, { exact: true }).and(scope.locator(':not([role=listbox])'));
 
 export const clickButton = (scope: Scope, name: string) =>
   scope.getByRole('button', { name, exact: true }).click();
