@@ -8,6 +8,9 @@ test('shows the next step on each page of a new organisation', async ({ openCons
   const page = await openConsole((await createEmptyOrganisation(server)).admin);
   await expect(page.getByText('No sites yet')).toBeVisible();
   await expectAccessible(page);
+  await page.getByRole('link', { name: 'Set up schedules' }).click();
+  await expect(page.getByText('No schedules yet')).toBeVisible();
+  await page.goBack();
   await page.getByRole('link', { name: 'Add by hand' }).first().click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sites and areas');
 
@@ -42,6 +45,7 @@ test('explains an unknown address, and keeps set-up from a supervisor', async ({
     await page.goto(`/console/${path}`);
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(expectedTitle);
   }
+  await expectAccessible(page);
 
   await page.keyboard.press('Tab');
   await expect(page.getByRole('link', { name: 'Skip to content' })).toBeInViewport();
@@ -76,6 +80,11 @@ test('recovers from a failed call and from a failed script', async ({
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Reload the page' }).click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Test area');
+
+  await page.route('**/assets/ForgotPasswordPage-*.js', (route) => route.abort());
+  await page.goto('/console/forgot-password');
+  await expect(page.getByText('This page couldn’t be shown')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('shows markup as text, and fits long names on a 360 px screen', async ({
@@ -125,6 +134,29 @@ test('shows markup as text, and fits long names on a 360 px screen', async ({
   await expect(page.getByRole('navigation')).toBeHidden();
 });
 
+test('keeps Sign out and every page of an admin in reach in a low window', async ({
+  page,
+  server,
+  openConsole,
+  organisation,
+}) => {
+  const body = organisation.createScheduleBody();
+  await server.request('PUT', `/schedules/${randomUUID()}`, { user: organisation.admin, body });
+  await page.setViewportSize({ width: 1280, height: 760 });
+  await openConsole(organisation.admin, '/account');
+  const links = page.getByRole('navigation').getByRole('link');
+  const signOutButton = page.getByRole('button', { name: 'Sign out', exact: true });
+
+  await expect(links).toHaveCount(12);
+  await expect(links.last()).toBeInViewport({ ratio: 1 });
+  await expect(signOutButton).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 1280, height: 480 });
+  await expect(signOutButton).toBeInViewport({ ratio: 1 });
+  await links.last().click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Organisation');
+});
+
 test('says so when a link names a record that is not there', async ({
   openConsole,
   organisation,
@@ -132,9 +164,9 @@ test('says so when a link names a record that is not there', async ({
 }) => {
   browserErrors.allowError(/404/);
   const page = await openConsole(organisation.admin, '/account');
-  for (const path of ['inspections', 'work-orders', 'sites']) {
+  for (const path of ['inspections', 'work-orders', 'sites', 'templates', 'schedules']) {
     await page.goto(`/console/${path}/${organisation.id}`);
-    await expect(page.getByRole('main')).toContainText(/isn’t here|wasn’t found/);
+    await expect(page.getByRole('main')).toContainText(/isn’t here|wasn’t found|doesn’t exist/);
     await expectAccessible(page);
   }
 });

@@ -73,7 +73,6 @@
     position: sticky;
     top: 0;
     height: 100dvh;
-    overflow-y: auto;
   }
 
   .brand {
@@ -86,6 +85,7 @@
 
   .menu {
     display: flex;
+    min-height: 0;
   }
 
   .main {

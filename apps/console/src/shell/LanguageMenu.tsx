@@ -31,14 +31,14 @@ export function LanguageMenu() {
   });
 
   return (
-    <Menu position="top-start">
+    <Menu position="top-start" width="target" withinPortal={false}>
       <Menu.Target>
         <button type="button" className={classes.entry}>
           <Icon path={mdiTranslate} size={22} />
           {t('console.language.label')}
         </button>
       </Menu.Target>
-      <Menu.Dropdown>
+      <Menu.Dropdown className={classes.dropdown}>
         <Menu.RadioGroup
           value={getLanguageOptionValue(currentUser)}
           onChange={(value) => saveLocale.mutate(getOptionLocale(value))}

@@ -1,3 +1,12 @@
+/* Where the window is too low, this scrolls and the account's entries stay in view. */
+.navigation {
+  margin: -4px;
+  padding: 4px;
+  overflow-y: auto;
+  scrollbar-color: var(--colour-on-primary) transparent;
+  scrollbar-width: thin;
+}
+
 .entry {
   display: flex;
   align-items: center;
@@ -34,4 +43,14 @@
 .account {
   padding-top: 8px;
   border-top: 1px solid rgb(255 255 255 / 25%);
+}
+
+.dropdown {
+  --focus-colour: var(--colour-primary);
+}
+
+@media (pointer: fine) and (width >= 62em) and (height < 54em) {
+  .entry {
+    min-height: 2.25rem;
+  }
 }

@@ -34,7 +34,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
 
   return (
     <>
-      <nav aria-label={t('console.shell.mainNavigation')}>
+      <nav className={classes.navigation} aria-label={t('console.shell.mainNavigation')}>
         {MAIN_NAVIGATION.map(renderLink)}
         {setupEntries.length > 0 && (
           <div role="group" aria-label={t('console.shell.setup')}>

@@ -125,7 +125,7 @@ test('sets up 40 sites, 400 areas, 3 templates and 150 users in at most 30 click
   await expectAccessible(page);
   await clickButton(page, 'Continue');
   await clickLink(page, 'Reports');
-  await expect(page.getByText('4 of 5 done')).toBeVisible();
+  await expect(page.getByText('4 of 6 done')).toBeVisible();
   await clickButton(page, 'Hide');
   await expect(page.getByRole('region', { name: 'Set up Tallywalk' })).toBeHidden();
 

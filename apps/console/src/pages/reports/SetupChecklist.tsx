@@ -32,7 +32,9 @@ export function SetupChecklist({ reportedAreaCount }: { reportedAreaCount?: numb
   });
   const openSteps = steps.filter(({ isDone }) => !isDone);
   const canHide = !openSteps.some(({ isRequired }) => isRequired);
-  if (!isAdmin || openSteps.length === 0 || (isHidden && canHide)) return null;
+  // An organisation that inspects without schedules lacks nothing.
+  const isComplete = openSteps.every(({ name }) => name === 'schedules');
+  if (!isAdmin || isComplete || (isHidden && canHide)) return null;
 
   return (
     <div data-print="hidden">

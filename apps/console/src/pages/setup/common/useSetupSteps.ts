@@ -2,7 +2,7 @@ import { useSetupData } from '../../../api/bootstrap';
 
 /** Returns what a new organisation sets up, in order. An inspection needs the required steps. */
 export function useSetupSteps(hasAreas: boolean) {
-  const { organisation, sites, templates, users } = useSetupData();
+  const { organisation, schedules, sites, templates, users } = useSetupData();
   const hasRecipients = sites.some(({ recipientEmails }) => recipientEmails.length > 0);
   const hasRule =
     organisation.defaultEscalationRuleId !== null ||
@@ -13,5 +13,6 @@ export function useSetupSteps(hasAreas: boolean) {
     { name: 'users', path: '/users', isRequired: true, isDone: users.length > 1 },
     { name: 'recipients', path: '/sites', isRequired: false, isDone: hasRecipients },
     { name: 'escalation', path: '/escalation-rules', isRequired: false, isDone: hasRule },
+    { name: 'schedules', path: '/schedules', isRequired: false, isDone: schedules.length > 0 },
   ] as const;
 }

@@ -29,4 +29,9 @@ export const setupChecklist = {
     description: 'No site has an escalation rule yet.',
     action: 'Set up escalation',
   },
+  schedules: {
+    title: 'Plan regular inspections',
+    description: 'Optional. Phones then show what is due, and reports what was missed.',
+    action: 'Set up schedules',
+  },
 } as const;

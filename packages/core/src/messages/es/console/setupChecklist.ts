@@ -33,4 +33,9 @@ export const setupChecklist: Translation<typeof english.setupChecklist> = {
     description: 'Ningún sitio tiene una regla de escalamiento aún.',
     action: 'Configurar escalamiento',
   },
+  schedules: {
+    title: 'Planifique inspecciones periódicas',
+    description: 'Opcional. Los teléfonos mostrarán lo pendiente, y los informes, lo omitido.',
+    action: 'Programar inspecciones',
+  },
 };
