@@ -24,6 +24,14 @@ test('builds a template from a pasted list, with order and weights', async ({
   const page = await openConsole(organisation.admin, '/templates');
   await clickButton(page, 'Add template');
   await clickButton(page, 'Paste a list');
+  const pasteDialog = page.getByRole('dialog');
+  await fillFields(pasteDialog, { Items: 'Task\tWeight\nFloors\t2\nBins\tlots\nTaps\t1' });
+  await clickButton(pasteDialog, 'Actions for Taps');
+  await expect(pasteDialog.getByRole('menu')).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await clickButton(pasteDialog, 'Add 2 items');
+  await expect(pasteDialog.getByText('Correct or leave out the rows')).toBeInViewport();
   await expectAccessible(page);
   await submitDialog(page, { Items: '1. Floors\n\n2. Bins\n3. Taps' }, 'Add 3 items');
   await clickButton(page, 'Add item');

@@ -18,7 +18,7 @@ export function RowCheckbox({ label, isChecked, onChange, children }: RowCheckbo
       mih={44}
       miw={44}
       my={-6}
-      mr={-12}
+      mr={children ? 0 : -12}
       pos="relative"
       style={{ zIndex: 1, cursor: 'pointer', whiteSpace: 'nowrap' }}
       data-repeatable

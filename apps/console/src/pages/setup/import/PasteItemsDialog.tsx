@@ -1,7 +1,7 @@
 import { Textarea } from '@mantine/core';
 import { LIMITS, type TemplateItem } from '@tallywalk/core';
 import { type Layout, parseDelimitedText, planTemplateImport } from '@tallywalk/core/importing';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { v4 as createId } from 'uuid';
 import { FormDialog } from '../../../forms/FormDialog';
 import { useI18n } from '../../../hooks/useI18n';
@@ -38,6 +38,7 @@ export function PasteItemsDialog({ maxItemCount, onAdd, onClose }: PasteItemsDia
   const { t } = useI18n();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const textareaRef = useRef<HTMLTextAreaElement>(null);
   const sheet = useMemo(() => parseDelimitedText('templates', text), [text]);
   const reading = useSheetReading('templates', sheet, { template: t('console.fields.template') });
   const { table, headingByRow, layout } = reading;
@@ -61,7 +62,8 @@ export function PasteItemsDialog({ maxItemCount, onAdd, onClose }: PasteItemsDia
 
   function handleSubmit() {
     setIsSubmitted(true);
-    if (!findError()) onAdd(items.map((item) => convertToItemFields(item, layout)));
+    if (findError()) textareaRef.current?.focus();
+    else onAdd(items.map((item) => convertToItemFields(item, layout)));
   }
 
   return (
@@ -77,6 +79,7 @@ export function PasteItemsDialog({ maxItemCount, onAdd, onClose }: PasteItemsDia
       onClose={onClose}
     >
       <Textarea
+        ref={textareaRef}
         label={t('console.templates.items')}
         description={t('console.templateEditor.paste.description')}
         placeholder={t('console.importing.templates.example')}
