@@ -89,6 +89,7 @@ test('a supervisor voids an inspection, and its recipient is told', async ({
   const reason = 'Recorded against the <wrong> room';
   const page = await openConsole(scenario.supervisor, `/inspections/${id}`);
 
+  await expect(page.getByRole('button', { name: /^Create work order/ }).first()).toBeVisible();
   await clickButton(page, 'Void');
   await clickButton(page, 'Void inspection');
   await expectFieldError(getField(page, 'Reason'), /Say why it is voided/);

@@ -114,6 +114,7 @@ test('takes an order through each status, and updates the list', async ({
 
   async function confirmTransition(name, note) {
     await dialog.locator('textarea').fill(note);
+    await expectAccessible(page);
     await clickButton(dialog, `${name} work order`);
     await expect(dialog).toBeHidden();
   }
