@@ -10,14 +10,17 @@ import { RootErrorPage, RouteErrorPage } from './shell/RouteErrorPage';
 import { SessionGate } from './shell/SessionGate';
 import { StaffGate } from './shell/StaffGate';
 
-const staffRoutes: RouteObject[] = [
+const staffRoutes = createLazyRoutes({
+  team: async () => (await import('./pages/team/TeamPage')).TeamPage,
+  'work-orders': async () =>
+    (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
+});
+
+const staffRoutesWithAreas: RouteObject[] = [
   ...createLazyRoutes({
     schedules: async () => (await import('./pages/schedules/SchedulesPage')).SchedulesPage,
     'schedules/:scheduleId': async () =>
       (await import('./pages/schedules/SchedulePage')).SchedulePage,
-    team: async () => (await import('./pages/team/TeamPage')).TeamPage,
-    'work-orders': async () =>
-      (await import('./pages/work-orders/WorkOrderListPage')).WorkOrderListPage,
     'work-orders/:id': async () =>
       (await import('./pages/work-orders/WorkOrderDetailPage')).WorkOrderDetailPage,
   }),
@@ -26,23 +29,24 @@ const staffRoutes: RouteObject[] = [
 
 const routesWithAreas: RouteObject[] = [
   ...createLazyRoutes({
-    'reports/on-time': async () => (await import('./pages/on-time/OnTimePage')).OnTimePage,
     coverage: async () => (await import('./pages/coverage/CoveragePage')).CoveragePage,
-    inspections: async () =>
-      (await import('./pages/inspections/InspectionListPage')).InspectionListPage,
     'inspections/:id': async () =>
       (await import('./pages/inspections/InspectionDetailPage')).InspectionDetailPage,
     requests: async () => (await import('./pages/requests/RequestsPage')).RequestsPage,
   }),
-  { Component: StaffGate, children: staffRoutes },
+  { Component: StaffGate, children: staffRoutesWithAreas },
 ];
 
 const signedInRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/reports" replace /> },
   ...createLazyRoutes({
     reports: async () => (await import('./pages/reports/ReportsPage')).ReportsPage,
+    'reports/on-time': async () => (await import('./pages/on-time/OnTimePage')).OnTimePage,
+    inspections: async () =>
+      (await import('./pages/inspections/InspectionListPage')).InspectionListPage,
     account: async () => (await import('./pages/account/OwnAccountPage')).OwnAccountPage,
   }),
+  { Component: StaffGate, children: staffRoutes },
   { id: AREAS_ROUTE_ID, children: routesWithAreas },
   { path: '*', Component: NotFoundPage },
 ];

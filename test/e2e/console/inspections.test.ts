@@ -1,5 +1,5 @@
 import { expect, expectAccessible } from '../support';
-import { downloadFile, getBodyRows, selectOption, test } from './consoleFixtures';
+import { downloadFile, getBodyRows, getSelect, selectOption, test } from './consoleFixtures';
 
 test('pages and filters inspections, and returns to the same page', async ({
   openConsole,
@@ -30,6 +30,34 @@ test('pages and filters inspections, and returns to the same page', async ({
   await expect(page.getByText('No inspections match')).toBeVisible();
   await page.getByRole('button', { name: 'Clear site' }).press('Enter');
   await expect(rows).toHaveCount(50);
+});
+
+test('lists inspections and work orders without the areas, and loads those for a choice of area', async ({
+  page,
+  openConsole,
+  organisation,
+  uploader,
+  browserErrors,
+}) => {
+  browserErrors.allowError(/ERR_FAILED/);
+  const siteId = organisation.site.id;
+  const area = await organisation.createArea({ siteId, name: 'Kitchen', code: 'K1' });
+  await uploader.uploadInspection({ area });
+  await uploader.uploadWorkOrder({ areaId: area.id });
+  await page.route('/sync/bootstrap?kinds=areas', (route) => route.abort());
+
+  await openConsole(organisation.supervisor, '/inspections');
+  await expect(getBodyRows(page, 'Inspections')).toHaveText([/^Kitchen \(K1\)Test site/]);
+  await page.getByRole('link', { name: 'Work orders' }).click();
+  await expect(getBodyRows(page, 'Work orders')).toHaveText([/Test site · Kitchen \(K1\)/]);
+  await page.getByRole('button', { name: 'New work order' }).click();
+  await expect(getSelect(page, 'Area')).toHaveAccessibleDescription(/can’t be reached/);
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'New work order' }).click();
+  await selectOption(page, 'Area', 'Kitchen (K1)');
+  await expect(getSelect(page, 'Area')).toHaveValue('Kitchen (K1)');
 });
 
 test('shows an inspection with its photos, work orders, recipients and PDF', async ({

@@ -2,10 +2,10 @@ import { type BootstrapReply, getAreaLabel, indexById, sortInWalkingOrder } from
 import { useQuery } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy.js';
 import { createContext, use } from 'react';
-import { useMatches } from 'react-router';
+import { useMatches, useSearchParams } from 'react-router';
 import { createBootstrapQuery } from './bootstrap';
 
-/** Only the pages below the route with this `id` load the areas. */
+/** The pages below the route with this `id` wait for the areas, as does one with an area filter. */
 export const AREAS_ROUTE_ID = 'areas';
 
 /** Sorts and indexes the areas, and gives each a `label`. */
@@ -26,8 +26,20 @@ export type AreaData = ReturnType<typeof createAreaData>;
 export const areasQuery = createBootstrapQuery(['areas']);
 
 export function useAreaDataQuery() {
-  const enabled = useMatches().some(({ id }) => id === AREAS_ROUTE_ID);
+  const [searchParams] = useSearchParams();
+  const enabled =
+    useMatches().some(({ id }) => id === AREAS_ROUTE_ID) || searchParams.has('areaId');
   return useQuery({ ...areasQuery, select: createAreaData, enabled });
+}
+
+/** For a control on a page that does not wait for the areas. It loads them once it has a `siteId`. */
+export function useSiteAreas(siteId: string | undefined) {
+  const { data, error, isLoading } = useQuery({
+    ...areasQuery,
+    select: createAreaData,
+    enabled: Boolean(siteId),
+  });
+  return { areas: data?.areasBySiteId.get(siteId ?? ''), error: data ? null : error, isLoading };
 }
 
 export const AreaDataContext = createContext<AreaData | null>(null);

@@ -19,8 +19,9 @@ export type ReportFilters = ReturnType<typeof parseReportFilters>;
 export function parseInspectionFilters(
   parameters: Record<string, string>,
   setupData: SetupData,
-  { areaById }: AreaData,
+  areaData: AreaData | null,
 ) {
+  const areaById = areaData?.areaById ?? new Map<string, never>();
   const schema = z.object({
     areaId: createKnownIdSchema(areaById),
     inspectorId: createKnownIdSchema(setupData.userById),

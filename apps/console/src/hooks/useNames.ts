@@ -1,4 +1,3 @@
-import { useAreas } from '../api/areas';
 import { useSetupData } from '../api/bootstrap';
 import { useI18n } from './useI18n';
 
@@ -6,18 +5,14 @@ import { useI18n } from './useI18n';
 export function useNames() {
   const { t } = useI18n();
   const { siteById, templateById, userById } = useSetupData();
-  const { areaById } = useAreas();
   const getSiteName = (siteId: string) =>
     siteById.get(siteId)?.name ?? t('console.content.newSite');
-  const getAreaName = (areaId: string) =>
-    areaById.get(areaId)?.label ?? t('console.content.newArea');
   return {
     getSiteName,
-    getAreaName,
     getTemplateName: (templateId: string) =>
       templateById.get(templateId)?.name ?? t('console.content.newTemplate'),
     getUserName: (userId: string) => userById.get(userId)?.label ?? t('console.content.newUser'),
-    getLocationName: ({ siteId, areaId }: { siteId: string; areaId: string | null }) =>
-      areaId ? `${getSiteName(siteId)} · ${getAreaName(areaId)}` : getSiteName(siteId),
+    getLocationName: (siteId: string, areaLabel: string | null) =>
+      areaLabel ? `${getSiteName(siteId)} · ${areaLabel}` : getSiteName(siteId),
   };
 }

@@ -159,6 +159,7 @@ export const readingsReplySchema = z.object({
 export type ReadingsReply = z.infer<typeof readingsReplySchema>;
 
 const inspectionListEntrySchema = inspectionSummarySchema.extend({
+  areaLabel: z.string().nullable(),
   itemCount: z.number(),
   answeredCount: z.number(),
   failingItemCount: z.number(),

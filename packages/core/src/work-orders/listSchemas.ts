@@ -49,8 +49,13 @@ export const workOrderListQuerySchema = workOrderFilterSchema
   .check(rangeOrderCheck);
 export type WorkOrderListQuery = z.infer<typeof workOrderListQuerySchema>;
 
+const workOrderListEntrySchema = workOrderSummarySchema.extend({
+  areaLabel: z.string().nullable(),
+});
+export type WorkOrderListEntry = z.infer<typeof workOrderListEntrySchema>;
+
 export const workOrderListReplySchema = z.object({
-  workOrders: z.array(workOrderSummarySchema),
+  workOrders: z.array(workOrderListEntrySchema),
   nextCursor: z.string().nullable(),
 });
 export type WorkOrderListReply = z.infer<typeof workOrderListReplySchema>;

@@ -1,6 +1,7 @@
 import { countWholeMonths, type CoverageGrid, groupAreas } from '@tallywalk/core';
 import { Fragment, useLayoutEffect, useRef } from 'react';
 import { useAreas } from '../../api/areas';
+import { useAreaNames } from '../../hooks/useAreaNames';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { AreaCellContent } from './AreaCellContent';
@@ -13,7 +14,8 @@ interface SiteRowsProps extends Pick<CoverageGrid, 'periods'> {
 function SiteRows({ site, periods }: SiteRowsProps) {
   const { t } = useI18n();
   const { areaById } = useAreas();
-  const { getSiteName, getAreaName } = useNames();
+  const { getSiteName } = useNames();
+  const { getAreaName } = useAreaNames();
   const groups = groupAreas(
     site.areas.map((row) => ({
       groupName: null,

@@ -13,6 +13,7 @@ import { RecordContent } from '../../components/RecordContent';
 import { SplitLayout } from '../../components/SplitLayout';
 import { TextLink } from '../../components/TextLink';
 import { getInspectionsUrl } from '../../filters/inspectionFilters';
+import { useAreaNames } from '../../hooks/useAreaNames';
 import { useDownload } from '../../hooks/useDownload';
 import { type ConsoleTranslate, useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
@@ -29,7 +30,8 @@ function createListLink(t: ConsoleTranslate) {
 
 function InspectionDetail({ inspection }: { inspection: Inspection }) {
   const { t } = useI18n();
-  const { getSiteName, getAreaName } = useNames();
+  const { getSiteName } = useNames();
+  const { getAreaName } = useAreaNames();
   const { role } = useCurrentUser();
   const download = useDownload();
   const [isVoidDialogOpen, voidDialog] = useDisclosure();

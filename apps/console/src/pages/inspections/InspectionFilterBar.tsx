@@ -1,6 +1,6 @@
 import { type DateRange, formatBand, isStaff } from '@tallywalk/core';
 import { useMemo } from 'react';
-import { useAreas } from '../../api/areas';
+import { useSiteAreas } from '../../api/areas';
 import { useSetupData } from '../../api/bootstrap';
 import { useCurrentUser } from '../../api/session';
 import { FilterBar } from '../../filters/FilterBar';
@@ -21,7 +21,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
   const { filters, updateFilters, range } = props;
   const { siteId, templateId, failingItemId } = filters;
   const { templates, currentAndFormerStaff, templateById } = useSetupData();
-  const { areasBySiteId } = useAreas();
+  const { areas } = useSiteAreas(siteId);
   const sites = useOwnSites();
   const locationSelects = useLocationSelects(sites, filters);
   const { role } = useCurrentUser();
@@ -50,7 +50,7 @@ export function InspectionFilterBar(props: UrlFilters<InspectionFilters> & { ran
           name: 'areaId',
           label: t('console.fields.area'),
           placeholder: t('console.inspections.filters.allAreas'),
-          options: areasBySiteId.get(siteId ?? ''),
+          options: areas,
         },
         {
           name: 'templateId',

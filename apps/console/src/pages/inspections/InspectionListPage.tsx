@@ -1,7 +1,8 @@
 import { mdiClipboardCheckOutline } from '@mdi/js';
 import { isStaff } from '@tallywalk/core';
 import { useQuery } from '@tanstack/react-query';
-import { useAreas } from '../../api/areas';
+import { use } from 'react';
+import { AreaDataContext } from '../../api/areas';
 import { useSetupData } from '../../api/bootstrap';
 import { createInspectionListQuery, fetchInspections } from '../../api/inspections';
 import { useCurrentUser } from '../../api/session';
@@ -34,7 +35,7 @@ export function InspectionListPage() {
   const { timeZone } = useSetupData().organisation;
   const { role, hasAllSites } = useCurrentUser();
   const sites = useOwnSites();
-  const areaData = useAreas();
+  const areaData = use(AreaDataContext);
   const urlFilters = useUrlFilters((parameters, setupData) =>
     parseInspectionFilters(parameters, setupData, areaData),
   );

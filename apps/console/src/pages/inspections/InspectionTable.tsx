@@ -19,7 +19,7 @@ import { ResultChip } from './ResultChip';
 export function InspectionTable({ inspections }: { inspections: InspectionListEntry[] }) {
   const i18n = useI18n();
   const { t, formatRelativeTime } = i18n;
-  const { getSiteName, getAreaName, getTemplateName, getUserName } = useNames();
+  const { getSiteName, getTemplateName, getUserName } = useNames();
   const nowMs = useNowMs();
   useReferencedRecords(inspections);
 
@@ -27,9 +27,9 @@ export function InspectionTable({ inspections }: { inspections: InspectionListEn
     {
       header: t('console.inspections.location'),
       width: '30%',
-      renderCell: ({ id, siteId, areaId, submittedAt, isInternal }) => (
+      renderCell: ({ id, siteId, areaLabel, submittedAt, isInternal }) => (
         <>
-          <RowLink to={`/inspections/${id}`}>{getAreaName(areaId)}</RowLink>
+          <RowLink to={`/inspections/${id}`}>{areaLabel}</RowLink>
           {isInternal && <InternalChip />}
           <CellDetail>{getSiteName(siteId)}</CellDetail>
           <CellDetail hiddenFrom="sm">{formatRelativeTime(submittedAt, nowMs)}</CellDetail>

@@ -1,6 +1,7 @@
 import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { formatOrderNumber } from '@tallywalk/core';
-import { useAreas } from '../../api/areas';
+import { useSiteAreas } from '../../api/areas';
+import { getErrorMessage } from '../../api/errorMessages';
 import { showSuccess } from '../../components/notifications';
 import { SearchableSelect } from '../../components/SearchableSelect';
 import { FormDialog } from '../../forms/FormDialog';
@@ -23,7 +24,6 @@ interface NewWorkOrderDialogProps {
 
 export function NewWorkOrderDialog({ defaults, onClose }: NewWorkOrderDialogProps) {
   const { t } = useI18n();
-  const { areasBySiteId } = useAreas();
   const sites = useOwnSites().filter((site) => !site.archived || site.id === defaults.siteId);
   const onlySiteId = sites.length === 1 ? sites[0]?.id : undefined;
   const { form, write, dueText, selectSite } = useNewOrderForm({
@@ -33,9 +33,8 @@ export function NewWorkOrderDialog({ defaults, onClose }: NewWorkOrderDialogProp
   const uploads = usePhotoUploads(defaults.photoIds);
   const input = { ...form.values, photoIds: uploads.photoIds };
   const { inspectionId, itemId, areaId } = defaults;
-  const areas = (areasBySiteId.get(input.siteId) ?? []).filter(
-    (area) => !area.archived || area.id === areaId,
-  );
+  const siteAreas = useSiteAreas(itemId ? undefined : input.siteId);
+  const areas = (siteAreas.areas ?? []).filter((area) => !area.archived || area.id === areaId);
   const isBusy = write.isPending || uploads.isUploading;
 
   function saveOrder() {
@@ -91,7 +90,9 @@ export function NewWorkOrderDialog({ defaults, onClose }: NewWorkOrderDialogProp
               placeholder={t('console.newWorkOrder.wholeSite')}
               allowDeselect
               data={areas.map(({ id, label }) => ({ value: id, label }))}
+              loading={siteAreas.isLoading}
               {...form.getInputProps('areaId')}
+              error={siteAreas.error ? getErrorMessage(t, siteAreas.error) : form.errors.areaId}
             />
           </>
         )}

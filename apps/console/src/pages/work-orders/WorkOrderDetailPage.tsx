@@ -9,6 +9,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { RecordContent } from '../../components/RecordContent';
 import { SplitLayout } from '../../components/SplitLayout';
 import { useUnsavedChanges } from '../../forms/useUnsavedChanges';
+import { useAreaNames } from '../../hooks/useAreaNames';
 import { useI18n } from '../../hooks/useI18n';
 import { useNames } from '../../hooks/useNames';
 import { AssignmentEmailNotice } from './AssignmentEmailNotice';
@@ -28,6 +29,7 @@ const createListLink = (t: Translate) => ({
 function WorkOrderDetail({ order }: { order: WorkOrder }) {
   const { t } = useI18n();
   const { getLocationName } = useNames();
+  const { getAreaName } = useAreaNames();
   useReferencedRecords([order]);
   useSeenReceipt(order);
   const [edits, setEdits] = useState<Partial<AssignmentValues>>({});
@@ -41,7 +43,7 @@ function WorkOrderDetail({ order }: { order: WorkOrder }) {
         subtitle={
           <Group gap="xs" mt={4} style={{ overflowWrap: 'anywhere' }}>
             <WorkOrderChips order={order} />
-            {getLocationName(order)}
+            {getLocationName(order.siteId, order.areaId && getAreaName(order.areaId))}
           </Group>
         }
         backLink={createListLink(t)}

@@ -1,6 +1,6 @@
 import { Checkbox, Group, Text } from '@mantine/core';
 import { mdiAlertCircle, mdiChevronDown, mdiChevronUp, mdiMinus } from '@mdi/js';
-import { getWorkOrderLabel, type Priority, type WorkOrderSummary } from '@tallywalk/core';
+import { getWorkOrderLabel, type Priority, type WorkOrderListEntry } from '@tallywalk/core';
 import { useReferencedRecords } from '../../api/useReferencedRecords';
 import { CellDetail, type Column, DataTable, RowLink } from '../../components/DataTable';
 import { Icon } from '../../components/Icon';
@@ -29,7 +29,13 @@ function PriorityLabel({ priority }: { priority: Priority }) {
   );
 }
 
-function RowCheckbox({ order, selection }: { order: WorkOrderSummary; selection: OrderSelection }) {
+function RowCheckbox({
+  order,
+  selection,
+}: {
+  order: WorkOrderListEntry;
+  selection: OrderSelection;
+}) {
   const { t } = useI18n();
   if (!selection.selectableOrders.includes(order)) return null;
   return (
@@ -54,7 +60,7 @@ function RowCheckbox({ order, selection }: { order: WorkOrderSummary; selection:
 }
 
 interface WorkOrderTableProps {
-  workOrders: WorkOrderSummary[];
+  workOrders: WorkOrderListEntry[];
   selection?: OrderSelection;
 }
 
@@ -65,7 +71,7 @@ export function WorkOrderTable({ workOrders, selection }: WorkOrderTableProps) {
   const nowMs = useNowMs();
   useReferencedRecords(workOrders);
 
-  function renderDueTime(order: WorkOrderSummary) {
+  function renderDueTime(order: WorkOrderListEntry) {
     return (
       <>
         {formatRelativeTime(order.dueAt, nowMs)}
@@ -76,13 +82,13 @@ export function WorkOrderTable({ workOrders, selection }: WorkOrderTableProps) {
     );
   }
 
-  const columns: Column<WorkOrderSummary>[] = [
+  const columns: Column<WorkOrderListEntry>[] = [
     {
       header: t('common.workOrders.detailTitle'),
       renderCell: (order) => (
         <>
           <RowLink to={`/work-orders/${order.id}`}>{getWorkOrderLabel(order)}</RowLink>
-          <CellDetail>{getLocationName(order)}</CellDetail>
+          <CellDetail>{getLocationName(order.siteId, order.areaLabel)}</CellDetail>
           <CellDetail hiddenFrom="md">
             {getUserName(order.assigneeId)} · {renderDueTime(order)}
             <Group gap="xs" my={4}>

@@ -7,6 +7,7 @@ import { and, desc, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { matchAfterCursor, splitPage } from '../../db/keysetPages';
 import { inspections } from '../../db/schema';
+import { addAreaLabels } from '../setup/areaLabels';
 import { summaryColumns, toInspectionSummary } from './inspectionQueries';
 import { matchFilter, type ReportScope } from './inspectionFilters';
 import { addInspectorNames } from './inspectorNames';
@@ -49,5 +50,6 @@ export async function listInspections(
     answeredCount: row.answeredCount,
     failingItemCount: row.failingItemCount,
   }));
-  return { inspections: await addInspectorNames(db, scope, entries), nextCursor };
+  const namedEntries = await addInspectorNames(db, scope, entries);
+  return { inspections: await addAreaLabels(db, scope, namedEntries), nextCursor };
 }

@@ -18,6 +18,7 @@ import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { createWriteQueue } from '../../db/writeQueue';
 import { getInspection } from '../inspections/inspectionQueries';
+import { addAreaLabels } from '../setup/areaLabels';
 import { listItemFixes } from './itemFixes';
 import { markWorkOrderSeen } from './markSeen';
 import { saveWorkOrder } from './saveWorkOrder';
@@ -123,7 +124,10 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
         response: { 200: workOrderListReplySchema },
       },
     },
-    ({ user, query }) => listWorkOrders(context, user, query),
+    async ({ user, query }) => {
+      const { workOrders, nextCursor } = await listWorkOrders(context, user, query);
+      return { workOrders: await addAreaLabels(context.db, user, workOrders), nextCursor };
+    },
   );
 
   app.get(

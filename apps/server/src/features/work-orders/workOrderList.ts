@@ -4,7 +4,7 @@ import {
   type WorkOrderCountsReply,
   type WorkOrderFilter,
   type WorkOrderListQuery,
-  type WorkOrderListReply,
+  type WorkOrderSummary,
 } from '@tallywalk/core';
 import { and, arrayContains, asc, count, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 import sumBy from 'lodash/sumBy.js';
@@ -73,7 +73,7 @@ export async function listWorkOrders(
   { db, clock }: AppContext,
   scope: AccessScope,
   { cursor, limit, ...filter }: WorkOrderListQuery,
-): Promise<WorkOrderListReply> {
+): Promise<{ workOrders: WorkOrderSummary[]; nextCursor: string | null }> {
   const reportScope = await loadReportScope(db, scope);
   const isAscending = filter.sort === 'due';
   const sortField = isAscending ? 'dueAt' : 'createdAt';
