@@ -28,7 +28,13 @@ export function DownloadMenu({ groups }: { groups: DownloadOption[][] }) {
           <Fragment key={groupIndex}>
             {groupIndex > 0 && <Menu.Divider />}
             {options.map(({ label, description, url }) => (
-              <Menu.Item key={label} disabled={!url} onClick={() => url && download.mutate(url)}>
+              <Menu.Item
+                key={label}
+                disabled={!url}
+                // A disabled option's description says how to enable it, so it must stay legible.
+                opacity={1}
+                onClick={() => url && download.mutate(url)}
+              >
                 <Text fw={description ? 600 : undefined}>{label}</Text>
                 {description && (
                   <Text size="xs" c="dimmed">

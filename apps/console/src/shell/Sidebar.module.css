@@ -49,7 +49,7 @@
   --focus-colour: var(--colour-primary);
 }
 
-@media (pointer: fine) and (width >= 62em) and (height < 54em) {
+@media (pointer: fine) and (width >= 62em) and (height < 52em) {
   .entry {
     min-height: 2.25rem;
   }
