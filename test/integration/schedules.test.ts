@@ -180,6 +180,17 @@ it("shows a client a schedule's name only if all of its past and present sites a
   }
 });
 
+it("hides a schedule's name after another client's site left it without a scheduled area", async () => {
+  const { org } = scenario;
+  const depot = await createOtherSite();
+  const fields = { name: 'Acme and Borealis weekly', areaIds: [depot.area.id] };
+  await putSchedule({ ...fields, siteIds: [org.site.id, depot.id] });
+  await putSchedule({ ...fields, siteIds: [depot.id] });
+
+  expect(await readScheduleText('client', [depot.id])).not.toContain(fields.name);
+  expect(await readScheduleText('client', [org.site.id, depot.id])).toContain(fields.name);
+});
+
 it('names a shared schedule after its template once the client may read that', async () => {
   const { org } = scenario;
   const depot = await createOtherSite();

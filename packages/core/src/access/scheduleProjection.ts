@@ -26,9 +26,8 @@ function hideLaterText(ownPart: Schedule): Schedule {
 }
 
 /** The name of a schedule that has, or had, a site of another client may name that client. */
-function hideSharedName(client: UserAccess, schedule: Schedule): Schedule {
-  const siteIds = [...schedule.siteIds, ...schedule.memberships.map(({ siteId }) => siteId)];
-  if (siteIds.every((siteId) => hasSite(client, siteId))) return schedule;
+function hideSharedName(client: UserAccess, schedule: Schedule, allSiteIds: string[]): Schedule {
+  if (allSiteIds.every((siteId) => hasSite(client, siteId))) return schedule;
   const memberships = schedule.memberships.map(({ formerName, ...membership }) => membership);
   return { ...schedule, name: '', memberships };
 }
@@ -37,7 +36,7 @@ function projectOwnSites(reader: UserAccess, schedule: Schedule): Schedule {
   return hideLaterText(filterScheduleSites(schedule, (siteId) => hasSite(reader, siteId)));
 }
 
-function projectForStaff(reader: UserAccess, schedule: Schedule): Schedule {
+export function projectStaffSchedule(reader: UserAccess, schedule: Schedule): Schedule {
   const ownPart = projectOwnSites(reader, schedule);
   const isReadOnly =
     hasPermission(reader.role, 'manageSchedules') &&
@@ -45,9 +44,16 @@ function projectForStaff(reader: UserAccess, schedule: Schedule): Schedule {
   return isReadOnly ? { ...ownPart, isReadOnly } : ownPart;
 }
 
-/** A reader sees their own sites of a schedule. A `name` that they may not see is empty. */
-export function projectSchedule(reader: UserAccess, schedule: Schedule): Schedule {
-  if (isStaff(reader.role)) return projectForStaff(reader, schedule);
-  const ownPart = projectOwnSites(reader, hideSharedName(reader, schedule));
+/**
+ * A reader sees their own sites of a schedule. A `name` that they may not see is empty. `allSiteIds`
+ * has every site that it has had: `memberships` lacks those that had no scheduled area.
+ */
+export function projectSchedule(
+  reader: UserAccess,
+  schedule: Schedule,
+  allSiteIds: string[],
+): Schedule {
+  if (isStaff(reader.role)) return projectStaffSchedule(reader, schedule);
+  const ownPart = projectOwnSites(reader, hideSharedName(reader, schedule, allSiteIds));
   return { ...hideInternalTerms(ownPart), inspectorId: null };
 }

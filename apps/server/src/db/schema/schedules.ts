@@ -40,7 +40,7 @@ export const schedules = pgTable(
     excusals: jsonb().$type<Schedule['excusals']>().notNull(),
     /** The result of `listReportedSiteIds`. A user with one of them may read the schedule. */
     reportedSiteIds: uuid().array().notNull(),
-    /** Every site that it has had, and so whose phones the feed must tell of a removal. */
+    /** Every site that it has had. The feed tells them of a removal, and its name may refer to them. */
     feedSiteIds: uuid().array().notNull(),
     /** The row stays for the feed alone. */
     isDeleted: boolean().notNull().default(false),

@@ -5,7 +5,7 @@ import {
   hasSite,
   listEndedPeriods,
   listReportedSiteIds,
-  projectSchedule,
+  projectStaffSchedule,
   scheduleBodySchema,
   type CoverageMetrics,
   type Schedule,
@@ -76,7 +76,7 @@ export function saveSchedule(
     }
     const setup = await loadScheduleSetup(transaction, orgId, write.siteIds);
     const body = resolveScheduleWrite(stored, write, setup);
-    assertNoLostUpdate(stored && projectSchedule(scope, stored), body, expected);
+    assertNoLostUpdate(stored && projectStaffSchedule(scope, stored), body, expected);
     assertSetupReferences(scope, body, setup);
     if (!stored) await assertScheduleCanBeAdded(transaction, orgId);
     if (body.inspectorId && body.inspectorId !== stored?.inspectorId) {
@@ -96,7 +96,7 @@ export function saveSchedule(
         set: { ...row, feedSiteIds, isDeleted: false },
       });
     await recordChanges(transaction, orgId, [{ entity: 'schedule', entityId: id }]);
-    return projectSchedule(scope, schedule);
+    return projectStaffSchedule(scope, schedule);
   });
 }
 

@@ -18,8 +18,8 @@ import type { Queryable, Transaction } from '../../db/database';
 import { areas, schedules, sites, templates } from '../../db/schema';
 import { getOrganisation, listTemplates, loadReaderI18n } from './setupQueries';
 
-async function selectSchedules(db: Queryable, condition: SQL | undefined): Promise<Schedule[]> {
-  const { reportedSiteIds, feedSiteIds, isDeleted, ...columns } = getTableColumns(schedules);
+function selectSchedules(db: Queryable, condition: SQL | undefined) {
+  const { reportedSiteIds, isDeleted, ...columns } = getTableColumns(schedules);
   return db.select(columns).from(schedules).where(condition).orderBy(schedules.name, schedules.id);
 }
 
@@ -41,7 +41,9 @@ export async function listSchedules(
   ids?: string[],
 ): Promise<Schedule[]> {
   const rows = await selectSchedules(db, matchRecords(schedules, scope, ids));
-  const projected = rows.map((schedule) => projectSchedule(scope, schedule));
+  const projected = rows.map(({ feedSiteIds, ...schedule }) =>
+    projectSchedule(scope, schedule, feedSiteIds),
+  );
   return replaceHiddenNames(db, scope, projected);
 }
 
@@ -102,7 +104,7 @@ export async function updateScheduledAreas(
   const setup = await loadScheduleSetup(transaction, orgId, siteIds);
   const today = await loadToday(transaction, clock, orgId);
   const changes: Change[] = [];
-  for (const schedule of affected) {
+  for (const { feedSiteIds, ...schedule } of affected) {
     const updated = applySetupChange(schedule, setup, today);
     if (isEqual(updated, schedule)) continue;
     const { memberships, pastTerms, isInternal } = updated;
