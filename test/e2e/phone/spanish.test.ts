@@ -6,7 +6,10 @@ const SPANISH_PHONE_OPTIONS = { locale: 'es-MX', viewport: { width: 320, height:
 
 async function chooseLanguage(phone, optionLabel) {
   await getButton(phone, /^(Language|Idioma), /).tap();
-  await phone.getByRole('radio', { name: optionLabel }).tap();
+  const option = phone.getByRole('radio', { name: optionLabel });
+  await option.waitFor();
+  await expectAccessible(phone);
+  await option.tap();
 }
 
 test('inspects offline in Spanish, and each recipient gets the score in their own language', async ({

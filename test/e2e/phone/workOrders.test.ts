@@ -134,13 +134,16 @@ test('a supervisor creates, edits and cancels an order, and is asked before losi
   expect(await getButton(phone, 'Dismiss').count()).toBe(0);
   await selectOption(phone, 'Site', 'Harbour Office');
   await getButton(phone, 'Assignee, Choose').tap();
-  // The dropdown library passes no label to its Modal, which react-native-web makes a dialog.
-  await expectAccessible(phone, ['aria-dialog-name']);
+  await expect(phone.getByRole('dialog')).toHaveAccessibleName('Assignee');
+  await expectAccessible(phone);
   await getField(phone, 'Search').fill('nobody');
+  await expect(phone.getByRole('radio')).toHaveCount(0);
+  await expectAccessible(phone);
   await getButton(phone, 'Close').tap();
   await getButton(phone, 'Assignee, Choose').tap();
   await expect(phone.getByRole('radio', { name: 'Dora' })).toBeVisible();
   await getField(phone, 'Search').fill('ABE');
+  await expect(phone.getByRole('radio')).toHaveCount(1);
   await phone.getByRole('radio').tap();
   await getButton(phone, /^Due, /).tap();
   await pickDate(phone, '2040-03-01T10:00');
@@ -235,6 +238,7 @@ test('a completion is saved as a note when the order is cancelled or reassigned 
     await setSwitches(phone, { airplaneMode: false });
 
     await expect(getVisibleText(phone, expectedText)).toBeVisible();
+    await expectAccessible(phone);
     await getDialogButton(phone, 'Save').tap();
     await expect
       .poll(async () => (await scenario.getOrder(order)).events.at(-1))
