@@ -48,14 +48,19 @@ test('a failing item is reported once, fixed offline, and shown as fixed to the 
   await rateItems(colleaguePhone, [0]);
   await getNote(colleaguePhone, 1).fill('Now it runs');
   await getButton(colleaguePhone, 'Create work order for Item 1').tap();
+  await getDialogButton(colleaguePhone, 'Add my finding').waitFor();
   await expectAccessible(colleaguePhone);
   await getDialogButton(colleaguePhone, 'Add my finding').tap();
   await getButton(colleaguePhone, '#1 Open: Item 1').tap();
   await expect(colleaguePhone.getByRole('dialog')).toContainText('A colleague created it.');
   await expectAccessible(colleaguePhone);
   await getDialogButton(colleaguePhone, 'Close').tap();
+  await takePhoto(getButton(colleaguePhone, 'Take a photo of Item 1'));
+  await getButton(colleaguePhone, /Photo 1 of 1/).waitFor();
   await setSwitches(colleaguePhone, { airplaneMode: false });
   expect((await waitForEmail(org.assignee.email, /^New note/)).text).toContain('Now it runs');
+  await getButton(colleaguePhone, 'Back').tap();
+  await getVisibleText(colleaguePhone, '0 pending').waitFor();
 
   const assigneePhone = await openPhone(org.assignee);
   await getRow(assigneePhone, 'Not seen yet').waitFor();
@@ -73,7 +78,8 @@ test('a failing item is reported once, fixed offline, and shown as fixed to the 
   await takePhoto(getDialogButton(assigneePhone, 'Add photo'));
   await getDialogButton(assigneePhone, 'Photo 1 of 1').waitFor();
   await getDialogButton(assigneePhone, 'Complete').tap();
-  await expect(getButton(assigneePhone, /^(Before|After): 1 photo$/)).toHaveCount(2);
+  await expect(getButton(assigneePhone, 'Before: 2 photos')).toBeVisible();
+  await expect(getButton(assigneePhone, 'After: 1 photo')).toBeVisible();
   await expectAccessible(assigneePhone);
   await setSwitches(assigneePhone, { airplaneMode: false });
   await waitForEmail(org.inspector.email, /^Completed: Item 1 \(#1\)$/);

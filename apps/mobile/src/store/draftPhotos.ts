@@ -4,6 +4,10 @@ import type { DeviceErrorCode } from '../services/deviceErrors';
 import type { AddPhotoResult } from './draftsState';
 import { capturePhoto } from './photoCapture';
 import type { StoreContext } from './storeContext';
+import type { InspectionItemReference } from './workOrdersState';
+
+/** Returns `false` if the item has an active work order that could not take the photo. */
+export type AddPhotoToOrder = (source: InspectionItemReference, photoId: string) => boolean;
 
 interface ResultAccess {
   getResult: (draftId: string, itemId: string) => ItemResult | undefined;
@@ -18,6 +22,7 @@ interface ResultAccess {
 export function createDraftPhotoActions(
   context: StoreContext,
   { getResult, updateResult }: ResultAccess,
+  addPhotoToOrder: AddPhotoToOrder,
 ) {
   let isCameraOpen = false;
 
@@ -27,7 +32,10 @@ export function createDraftPhotoActions(
     const photoIds = [...result.photoIds, photoId];
     if (photoIds.length > LIMITS.itemPhotoCount) return { ok: false, errorCode: 'photo_limit' };
     const errorCode = updateResult(draftId, itemId, { photoIds });
-    return errorCode ? { ok: false, errorCode } : { ok: true };
+    // A draft keeps the photo in memory after a failed write, so its order gets it in either case.
+    const isOrderCurrent = addPhotoToOrder({ inspectionId: draftId, itemId }, photoId);
+    if (errorCode) return { ok: false, errorCode };
+    return isOrderCurrent ? { ok: true } : { ok: false, errorCode: 'order_not_updated' };
   }
 
   async function addPhoto(draftId: string, itemId: string): Promise<AddPhotoResult> {

@@ -27,7 +27,7 @@ export type StartDraftResult = ActionResult<
   { draftId: string; isStale: boolean }
 >;
 
-export type AddPhotoResult = ActionResult<CaptureErrorCode | 'photo_limit'>;
+export type AddPhotoResult = ActionResult<CaptureErrorCode | 'photo_limit' | 'order_not_updated'>;
 
 /** Why a draft cannot be submitted yet. */
 export interface SubmitProblem {
@@ -60,7 +60,7 @@ export interface DraftsState {
   setStaffNote: (draftId: string, itemId: string, staffNote: string) => void;
   toggleReason: (draftId: string, itemId: string, reason: string) => void;
   addPhoto: (draftId: string, itemId: string) => Promise<AddPhotoResult>;
-  /** Adds a photo that the phone already holds. */
+  /** Adds a photo that the phone already holds, to the item and to its active work order. */
   attachPhoto: (draftId: string, itemId: string, photoId: string) => AddPhotoResult;
   removePhoto: (draftId: string, itemId: string, photoId: string) => void;
   /** Without `sectionIndex`, these two act on the whole draft. */

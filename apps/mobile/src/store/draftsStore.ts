@@ -16,7 +16,7 @@ import type { DraftRecord } from '../database/draftRepository';
 import { createId } from '../services/identifiers';
 import { getTimestamp } from '../services/timestamps';
 import { applyBulkAction, undoBulkAction } from './draftBulkActions';
-import { createDraftPhotoActions } from './draftPhotos';
+import { type AddPhotoToOrder, createDraftPhotoActions } from './draftPhotos';
 import { selectSections } from './draftProgress';
 import {
   buildSubmission,
@@ -30,7 +30,7 @@ import type { Draft, DraftsState, InspectionTarget, StartDraftResult } from './d
 import { memoiseByDependencies, runWrite, type StoreContext, tryWrite } from './storeContext';
 
 /** Unlike the other stores this one owns its data, so that a failed write loses nothing entered. */
-export function createDraftsStore(context: StoreContext) {
+export function createDraftsStore(context: StoreContext, addPhotoToOrder: AddPhotoToOrder) {
   const { adapters, work, cache, engine, getAccount } = context;
   const drafts = new Map<string, Draft>();
   for (const record of work.drafts.getDrafts()) {
@@ -156,10 +156,11 @@ export function createDraftsStore(context: StoreContext) {
       return { ok: true };
     });
 
-  const photoActions = createDraftPhotoActions(context, {
-    getResult,
-    updateResult,
-  });
+  const photoActions = createDraftPhotoActions(
+    context,
+    { getResult, updateResult },
+    addPhotoToOrder,
+  );
 
   const store = createStore<DraftsState>(() => ({
     draftById: new Map(),

@@ -23,7 +23,10 @@ export function createUserStores(userSession: UserSession) {
   };
 
   const setup = createSetupStore(context);
-  const drafts = createDraftsStore(context);
+  const drafts: UserStores['drafts'] = createDraftsStore(
+    context,
+    (source, photoId) => workOrders.getState().addItemPhoto(source, photoId).ok,
+  );
   const formDrafts = createFormDraftsStore(context);
   const inspections = createInspectionsStore(context);
   const due = createDueStore(context, { setup });

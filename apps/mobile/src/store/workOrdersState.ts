@@ -61,6 +61,8 @@ export interface WorkOrdersState {
   getDuplicateOrders: (source: InspectionItemReference) => readonly ItemOrder[];
   /** Adds the item's reasons, note and photos to one of those, and links the item to it. */
   addFinding: (order: ItemOrder, source: InspectionItemReference) => WorkOrderResult;
+  /** Adds a photo of the item to its order. Does nothing unless that order is active. */
+  addItemPhoto: (source: InspectionItemReference, photoId: string) => WorkOrderResult;
   /** Does nothing unless the user is the order's assignee, and has not opened it before. */
   markSeen: (workOrderId: string) => void;
   /** The site's default assignee, else that of the user's newest order there, else of anyone's. Active users only. */

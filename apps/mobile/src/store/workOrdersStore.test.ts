@@ -31,6 +31,29 @@ test('prefills an order from a draft item, and keeps its photos when the draft i
   expect(phone.getWorkOrders().getDefaultAssigneeId(target.siteId)).toBeNull();
 });
 
+test('adds a later photo of an item to its order, unless the order is finished', async () => {
+  const fixture = await createPhoneFixture();
+  const { phone, clock, server, target, template, user } = fixture;
+  phone.setAirplaneMode(true);
+  const inspectionId = await fillDraft(phone, target, { ratings: [1, 1], photoCount: 1 });
+  const [itemId, otherItemId] = template.items.map((item) => item.id);
+  const input = phone.getWorkOrders().prepareWorkOrder({ inspectionId, itemId });
+  phone.getWorkOrders().createWorkOrder({ ...input, assigneeId: user.id });
+  const { addPhoto } = phone.getDrafts();
+
+  expect(await addPhoto(inspectionId, itemId)).toEqual({ ok: true });
+  const expectedPhotoIds = phone.getDrafts().draftById.get(inspectionId).results[0].photoIds;
+  await addPhoto(inspectionId, otherItemId);
+  phone.getWorkOrders().changeStatus(input.id, 'in_progress');
+  phone.getWorkOrders().changeStatus(input.id, 'completed', { note: 'Wiped' });
+  expect(await addPhoto(inspectionId, itemId)).toEqual({ ok: true });
+
+  phone.setAirplaneMode(false);
+  await clock.waitUntilIdle();
+  expect(expectedPhotoIds).toHaveLength(2);
+  expect(server.records.workOrders.get(input.id).photoIds).toEqual(expectedPhotoIds);
+});
+
 test('gives each field its error and queues nothing', async () => {
   const { phone } = await createPhoneFixture();
   const { prepareWorkOrder, createWorkOrder: saveOrder } = phone.getWorkOrders();

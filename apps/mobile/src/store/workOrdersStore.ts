@@ -80,6 +80,20 @@ export function createWorkOrdersStore(context: StoreContext, sourceStores: Sourc
       if (!item) return { ok: false, errorCode: 'unavailable' };
       return enqueueFinding(order, { ...getItemWorkOrderDefaults(item), inspectionId });
     },
+
+    addItemPhoto(source: InspectionItemReference, photoId: string): WorkOrderResult {
+      const { inspectionId, itemId } = source;
+      const order = getViews().getItemWorkOrder(inspectionId, itemId);
+      if (!order || !isActiveStatus(order.status)) return { ok: true };
+      const photoIds = [photoId];
+      if (store.getState().workOrderById.has(order.id))
+        return writeActions.addNote(order.id, '', photoIds);
+      // A finding is the only write that a colleague's order accepts.
+      const item = findSourceItem(sourceStores, source);
+      if (!item) return { ok: false, errorCode: 'unavailable' };
+      const defaults = getItemWorkOrderDefaults(item);
+      return enqueueFinding(order, { ...defaults, description: '', photoIds, inspectionId });
+    },
   };
 
   function prepareWorkOrder(source?: InspectionItemReference): NewWorkOrder {

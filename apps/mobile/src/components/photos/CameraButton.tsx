@@ -2,8 +2,7 @@ import { LIMITS } from '@tallywalk/core';
 import { useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useI18n, useUserStores } from '../../hooks';
-import type { ActionResult } from '../../store/actionResult';
-import type { CaptureErrorCode } from '../../store/photosState';
+import type { AddPhotoResult } from '../../store/draftsState';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { useSnackbar } from '../common/SnackbarProvider';
@@ -12,7 +11,7 @@ import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { CaptureOverlay } from './CaptureOverlay';
 
 interface CameraButtonProps {
-  capturePhoto: () => Promise<ActionResult<CaptureErrorCode | 'photo_limit'>>;
+  capturePhoto: () => Promise<AddPhotoResult>;
   /** Replaces the visible label, leaving the icon alone. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;

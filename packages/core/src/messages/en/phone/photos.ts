@@ -23,6 +23,8 @@ export const photos = {
   captureErrors: {
     camera_failed: "The camera didn't open. Try again.",
     photo_limit: 'You can add up to {{maxCount}} photos here.',
+    order_not_updated:
+      "The photo is saved with this item, but couldn't be added to its work order.",
     ...saveErrors,
   },
   loadErrors: {

@@ -25,6 +25,8 @@ export const photos: Translation<typeof english.photos> = {
   captureErrors: {
     camera_failed: 'La cámara no se abrió. Intente de nuevo.',
     photo_limit: 'Puede agregar hasta {{maxCount}} fotos aquí.',
+    order_not_updated:
+      'La foto se guardó con este punto, pero no se pudo agregar a su orden de trabajo.',
     ...saveErrors,
   },
   loadErrors: {
