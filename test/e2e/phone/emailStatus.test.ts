@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@tallywalk/core';
 import { emailDeliveries } from '../../../apps/server/src/db/schema';
 import { createTestOrganisation } from '../../support/factories';
 import { createRecipientScenario } from '../../support/recipientScenario';
-import { expect, setSwitches, test } from '../support';
+import { expect, expectAccessible, setSwitches, test } from '../support';
 import {
   getButton,
   getDialogButton,
@@ -84,11 +84,14 @@ test('says who gets a score and when, and marks it once it is voided', async ({
   await getDialogButton(phone, 'Submit').tap();
   await expect(getVisibleText(phone, 'Sent')).toBeVisible();
   await expect(getVisibleText(phone, 'Next daily summary')).toBeVisible();
+  await expect(getButton(phone, /^Create work order/)).toHaveCount(2);
 
   await setSwitches(phone, { airplaneMode: true });
   await scenario.voidInspection((await scenario.getJson('/inspections')).inspections[0]);
   await setSwitches(phone, { airplaneMode: false });
   await expect(getVisibleText(phone, /^Voided by Test supervisor/)).toBeVisible();
+  await expect(getButton(phone, /^Create work order/)).toHaveCount(0);
+  await expectAccessible(phone);
   await getButton(phone, 'Home').tap();
   await expect(getVisibleText(phone, 'Voided')).toBeVisible();
 

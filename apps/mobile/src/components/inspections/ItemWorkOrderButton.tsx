@@ -9,17 +9,17 @@ import { ColleagueOrderDialog, DuplicateDialog } from './ItemOrderDialogs';
 
 interface ItemWorkOrderButtonProps extends InspectionItemReference, Pick<ButtonProps, 'style'> {
   itemLabel: string;
-  isFailing: boolean;
+  canCreate: boolean;
   isIconOnly?: boolean;
 }
 
-/** Opens the item's work order, or offers to create one for a failing item. */
+/** Opens the item's work order, or offers to create one. */
 export function ItemWorkOrderButton(props: ItemWorkOrderButtonProps) {
-  const { inspectionId, itemId, isFailing } = props;
+  const { inspectionId, itemId, canCreate } = props;
   const order = useWorkOrders((state) => state.getItemWorkOrder(inspectionId, itemId));
   const isDeactivated = useSession((state) => state.isDeactivated);
   if (order) return <OpenOrderButton {...props} order={order} />;
-  return isFailing && !isDeactivated ? <CreateOrderButton {...props} /> : null;
+  return canCreate && !isDeactivated ? <CreateOrderButton {...props} /> : null;
 }
 
 function OpenOrderButton(props: ItemWorkOrderButtonProps & { order: ItemOrder }) {

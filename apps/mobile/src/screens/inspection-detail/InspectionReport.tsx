@@ -97,7 +97,7 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
           case 'outcome':
             return (
               <OutcomeCard
-                inspectionId={inspection.id}
+                inspection={inspection}
                 outcome={row.outcome}
                 showsSection={isFailingOrIncomplete(row.outcome)}
               />

@@ -1,4 +1,10 @@
-import { formatAnswer, formatLimits, type ItemOutcome } from '@tallywalk/core';
+import {
+  formatAnswer,
+  formatLimits,
+  type InspectionSummary,
+  isVoided,
+  type ItemOutcome,
+} from '@tallywalk/core';
 import compact from 'lodash/compact.js';
 import { View } from 'react-native';
 import {
@@ -19,13 +25,13 @@ import { useStyles } from './inspectionDetailStyles';
 const MAX_CHIP_LENGTH = 16;
 
 interface OutcomeCardProps {
-  inspectionId: string;
+  inspection: InspectionSummary;
   outcome: ItemOutcome;
   /** Set where the card is not under its section's heading. */
   showsSection: boolean;
 }
 
-export function OutcomeCard({ inspectionId, outcome, showsSection }: OutcomeCardProps) {
+export function OutcomeCard({ inspection, outcome, showsSection }: OutcomeCardProps) {
   const { t } = useI18n();
   const styles = useStyles();
   const { item, label, answer, score, isFailing, missing, note, staffNote } = outcome;
@@ -86,10 +92,10 @@ export function OutcomeCard({ inspectionId, outcome, showsSection }: OutcomeCard
       )}
       <PhotoStrip photoIds={outcome.photoIds} />
       <ItemWorkOrderButton
-        inspectionId={inspectionId}
+        inspectionId={inspection.id}
         itemId={item.id}
         itemLabel={label}
-        isFailing={isFailing}
+        canCreate={isFailing && !isVoided(inspection)}
       />
     </Card>
   );

@@ -31,7 +31,7 @@ export const ItemActions = memo(function ItemActions({
         inspectionId={draftId}
         itemId={item.id}
         itemLabel={item.label}
-        isFailing={isFailing}
+        canCreate={isFailing}
         isIconOnly={isCompact}
         style={styles.workOrderButton}
       />
