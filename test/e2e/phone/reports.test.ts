@@ -33,6 +33,7 @@ test('acceptance check 9: Reports', async ({ openPhone, organisation, server }) 
 
   await phone.getByRole('tab', { name: '90 days' }).tap();
   await expectTotals(phone, '65.0', 4);
+  await expect(phone.getByRole('group', { name: 'Pass rate, 50.0%' })).toBeVisible();
   await getRow(phone, '90.0 Pass').tap();
   await expect(getVisibleText(phone, '4 / 5')).toBeVisible();
 });
@@ -73,6 +74,36 @@ test('counts an unsent inspection offline, by template and for a custom range', 
   await getButton(phone, /^From, /).tap();
   await pickDate(phone, addDays(getCalendarDay(Date.now(), 'UTC'), -5));
   await expect(getVisibleText(phone, /^No inspections on these days/)).toBeVisible();
+  await expectAccessible(phone);
+});
+
+test('"Show more" lists the remaining inspections on Home, and the remaining areas in Reports', async ({
+  openPhone,
+  organisation,
+  server,
+}) => {
+  const { uploadInspection } = createUploader(server, organisation);
+  for (let number = 1; number <= 7; number++) {
+    const area = await organisation.createArea({
+      siteId: organisation.site.id,
+      name: `Room ${number}`,
+    });
+    await uploadInspection({ area, ratings: [5, 5], ageDays: number });
+  }
+  const phone = await openPhone(organisation.inspector);
+  await expect(getRow(phone, '100.0 Pass')).toHaveCount(5);
+  await getButton(phone, 'Show 2 more: Recent inspections').tap();
+  await expect(getRow(phone, '100.0 Pass')).toHaveCount(7);
+  await expect(getButton(phone, /more: Recent inspections$/)).toBeHidden();
+
+  await getButton(phone, 'Reports').tap();
+  const siteCard = getRow(phone, organisation.site.name)
+    .and(phone.getByRole('button', { expanded: true }))
+    .locator('..');
+  await expect(siteCard.getByText(/^Room \d$/)).toHaveCount(5);
+  await getButton(phone, 'Show 2 more').tap();
+  await expect(siteCard.getByText(/^Room \d$/)).toHaveCount(7);
+  await expect(getButton(phone, /^Show \d+ more$/)).toBeHidden();
   await expectAccessible(phone);
 });
 

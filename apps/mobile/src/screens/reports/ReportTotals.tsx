@@ -1,4 +1,4 @@
-import { formatScore } from '@tallywalk/core';
+import { formatPercent, formatScore } from '@tallywalk/core';
 import { View } from 'react-native';
 import { AppText, Icon, MetricTiles, Notice } from '../../components';
 import { useI18n } from '../../hooks';
@@ -31,7 +31,7 @@ export function ReportTotals({ report, coverage, scheduleCoverage }: LocalReport
         <MetricTiles
           tiles={[
             { label: t('phone.reports.averageScore'), metric: formatScore(averageScore) },
-            { label: t('phone.reports.passRate'), metric: `${passRate}%` },
+            { label: t('phone.reports.passRate'), metric: formatPercent(passRate) },
             { label: t('phone.reports.inspections'), metric: formatNumber(inspectionCount) },
           ]}
         />
