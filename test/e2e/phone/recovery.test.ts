@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { DEVICE_DATABASE } from '../../../dev/phone/contract';
 import { expect, expectAccessible, restartPhone, signIn, test } from '../support';
@@ -55,6 +56,11 @@ test('the recovery screens are accessible, and keep a readable draft', async ({
   await expect(getVisibleText(phone, 'Something went wrong')).toBeVisible();
   await removeError();
   await expectAccessible(phone);
+  const [download] = await Promise.all([
+    phone.waitForEvent('download'),
+    getButton(phone, 'Share diagnostics').tap(),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain('x unexpected: Error');
 
   await overwriteStoredValues(phone, 'secrets/session', '{');
   await restartPhone(phone);

@@ -87,5 +87,6 @@ test('asks for an update when the server needs a later app', async ({
   );
   await restartPhone(phone);
   await expect(getVisibleText(phone, /^Update Tallywalk/)).toBeVisible();
+  await expectAccessible(phone);
   await expect(getButton(phone, 'New inspection')).toBeEnabled();
 });

@@ -84,6 +84,7 @@ test('names the refused change before discarding it, and sends the later one', a
   await expect(phone.getByRole('dialog')).toContainText(
     /Discard one change to “#1 Leak”\?.*Part ordered.*later change will then be sent.*Marked in progress/,
   );
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Discard').tap();
   await expect(getVisibleText(phone, '0 pending')).toBeVisible();
   await getButton(phone, 'Back').tap();
@@ -104,6 +105,7 @@ test('lists the draft that a deactivated user leaves on the phone', async ({
   await getButton(phone, 'Sync and settings').tap();
   await getButton(phone, 'Sign out').tap();
   await expect(phone.getByRole('dialog')).toContainText('Sign out with 1 draft?');
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Stay signed in').tap();
 
   await server.request('PUT', `/admin/users/${inspector.id}`, {
@@ -111,9 +113,56 @@ test('lists the draft that a deactivated user leaves on the phone', async ({
     body: { ...inspector, active: false },
   });
   await getButton(phone, 'Sync now').tap();
+  await expect(getVisibleText(phone, /was deactivated\. Not sent: 1 draft\.$/)).toBeInViewport();
+  await expect(getButton(phone, 'Sign in')).toBeInViewport();
   await expect(getVisibleText(phone, /^This work was not sent/)).toBeVisible();
   await expect(getVisibleText(phone, organisation.area.name)).toBeVisible();
   await expectAccessible(phone);
+});
+
+test('lets a deactivated user submit a draft, and sends their work before signing them out', async ({
+  browserErrors,
+  openPhone,
+  organisation,
+  server,
+}) => {
+  const { password, ...inspector } = organisation.inspector;
+  const phone = await openPhone(organisation.inspector);
+  await setSwitches(phone, { airplaneMode: true });
+  await startInspection(phone, organisation);
+  await rateItems(phone, [5, 5]);
+  await submitInspection(phone);
+  await getButton(phone, 'Home').tap();
+  await getButton(phone, /^Inspect again/).tap();
+  await rateItems(phone, [4, 4]);
+  await getButton(phone, 'Back').tap();
+  await server.request('PUT', `/admin/users/${inspector.id}`, {
+    user: organisation.admin,
+    body: { ...inspector, active: false },
+  });
+  browserErrors.allowError(/status of 500/);
+  await phone.route('**/inspections/*', (route) =>
+    route.fulfill({
+      status: 500,
+      headers: CORS_HEADERS,
+      json: { error: { code: 'internal', message: 'injected by the test' } },
+    }),
+  );
+  await setSwitches(phone, { airplaneMode: false });
+  await expect(getVisibleText(phone, /^Your account was deactivated. You will be/)).toBeVisible();
+  await expect(getButton(phone, 'New inspection')).toBeHidden();
+  await expectAccessible(phone);
+
+  await setSwitches(phone, { airplaneMode: true });
+  await phone.unrouteAll();
+  await getButton(phone, /^Continue/).tap();
+  await getButton(phone, 'Submit').tap();
+  await getDialogButton(phone, 'Submit').tap();
+  await getButton(phone, 'Home').waitFor();
+  await setSwitches(phone, { airplaneMode: false });
+  await getButton(phone, 'Sign in').waitFor();
+  const { body } = await server.request('GET', '/inspections', { user: organisation.admin });
+  expect(body.inspections).toHaveLength(2);
 });
 
 test('calls no area uninspected before the history has downloaded', async ({

@@ -35,6 +35,8 @@ export function StatusBanner() {
     [...state.draftById.values()].some((draft) => draft.saveErrorCode !== null),
   );
   const length = useIsCompactWindow() || hasUnsavedDraft ? 'short' : 'full';
+  // The Sync screen has the full sentence as its last error.
+  const isUpdateShort = length === 'short' || routeName === 'Sync';
   const isSigningIn = routeName === 'Reauthenticate' || routeName === 'ForgotPassword';
 
   return (
@@ -49,7 +51,7 @@ export function StatusBanner() {
       {needsUpdate && connection === 'online' && (
         <Banner
           icon="cellphone-arrow-down"
-          message={t(length === 'full' ? 'phone.update.required' : 'phone.update.requiredShort')}
+          message={t(isUpdateShort ? 'phone.update.requiredShort' : 'phone.update.required')}
         />
       )}
       {hasSkippedRecords && !needsUpdate && routeName === 'Home' && (

@@ -16,7 +16,7 @@ import { getUnsentWork } from '../../store/unsentWork';
 import { AccountFields } from './AccountFields';
 import { styles } from './authStyles';
 import { ClientNotice } from './ClientNotice';
-import { DeactivationNotice } from './DeactivationNotice';
+import { DeactivatedWorkList, DeactivationNotice } from './DeactivationNotice';
 import { FormError } from './FormError';
 import { LinkedServerDialog } from './LinkedServerDialog';
 import { SwitchUserDialog } from './SwitchUserDialog';
@@ -121,6 +121,7 @@ export function SignInScreen() {
       {signOutReason === 'deactivated' && <DeactivationNotice />}
       {signOutReason === 'console_only' && <ClientNotice />}
       {form}
+      {signOutReason === 'deactivated' && <DeactivatedWorkList />}
       {signOutReason === null && <RetainedWorkNotice />}
       <AppText variant="caption" style={styles.footer}>
         {t('phone.auth.noAccount')}

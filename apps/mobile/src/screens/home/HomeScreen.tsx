@@ -12,6 +12,7 @@ import {
   useHasAnySite,
   useI18n,
   useInspections,
+  usePermission,
   useSetup,
   useSync,
   useWorkOrders,
@@ -30,6 +31,7 @@ import { WriteConflictNotices } from './WriteConflictNotices';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useI18n();
   const canStartInspection = useCanStartInspection();
+  const isInspector = usePermission('runInspections');
   const hasSites = useSetup((state) => state.searchSites('').length > 0);
   const hasReports = useHasAnySite();
   // Someone who only receives work orders needs no site.
@@ -73,7 +75,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       </ButtonRow>
       <OverdueSection />
       <FormDraftSection />
-      {canStartInspection && <InspectionShortcuts />}
+      {isInspector && <InspectionShortcuts />}
       <WriteConflictNotices />
       <NotificationPrompt />
       <HomeSection

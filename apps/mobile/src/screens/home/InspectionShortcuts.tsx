@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { joinDetails, ListRow, useDraftLauncher } from '../../components';
 import {
+  useCanStartInspection,
   useDue,
   useI18n,
   useInspections,
@@ -28,9 +29,13 @@ function useResumableDrafts(): Draft[] {
   return resumableDraftIds.flatMap((draftId) => draftById.get(draftId) ?? []);
 }
 
-/** The rows that open the run screen in one tap: "Continue", then Due or, with nothing due, "Inspect again". */
+/**
+ * The rows that open the run screen in one tap: "Continue", then Due or, with nothing due,
+ * "Inspect again". A deactivated user can still submit a draft, so they get "Continue" only.
+ */
 export function InspectionShortcuts() {
   const { t } = useI18n();
+  const canStartInspection = useCanStartInspection();
   const { launchDraft, staleDraftDialog } = useDraftLauncher();
   const resumableDrafts = useResumableDrafts();
   const getDueWork = useDue((state) => state.getDueWork);
@@ -55,10 +60,10 @@ export function InspectionShortcuts() {
           />
         )}
       />
-      <DueSection dueWork={dueWork} />
+      {canStartInspection && <DueSection dueWork={dueWork} />}
       <HomeSection
         title={t('phone.home.inspectAgain')}
-        entries={dueWork.length > 0 ? [] : targets}
+        entries={canStartInspection && dueWork.length === 0 ? targets : []}
         renderRow={(target) => (
           <TargetRow
             key={`${target.areaId}/${target.templateId}`}

@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
-import { Button } from '../../components';
+import { Button, useDiagnosticsSharing } from '../../components';
+import { SnackbarProvider } from '../../components/common/SnackbarProvider';
 import { useI18n } from '../../hooks';
 import type { ErrorLog } from '../../platform/system';
 import { RecoveryLayout } from './RecoveryLayout';
@@ -27,18 +28,24 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   override render() {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onRestart={() => this.restartApp()} />;
+    return (
+      <SnackbarProvider>
+        <CrashScreen onRestart={() => this.restartApp()} />
+      </SnackbarProvider>
+    );
   }
 }
 
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useI18n();
+  const shareDiagnostics = useDiagnosticsSharing();
   return (
     <RecoveryLayout
       title={t('phone.recovery.crashTitle')}
       message={t('phone.recovery.crashMessage')}
     >
       <Button icon="restart" label={t('phone.recovery.restart')} onPress={onRestart} />
+      <Button variant="text" label={t('phone.diagnostics.share')} onPress={shareDiagnostics} />
     </RecoveryLayout>
   );
 }

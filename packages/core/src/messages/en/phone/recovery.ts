@@ -7,12 +7,12 @@ export const recovery = {
     newer_version: {
       title: 'Update Tallywalk',
       message:
-        "Your work was saved by a newer version of the app. It is safe, and opens once you update. Don't uninstall the app: that deletes it.",
+        "Your work was saved by a newer version of the app. It is safe, and opens once you update. Don't uninstall the app: that deletes unsent work.",
     },
     migration_failed: {
       title: "This update couldn't open your work",
       message:
-        "Your work is still on this phone. Tell your admin, and install the next update. Don't uninstall the app: that deletes it.",
+        "Your work is still on this phone. Tell your admin, and install the next update. Don't uninstall the app: that deletes unsent work.",
     },
     storage_full: {
       title: 'This phone is full',

@@ -18,6 +18,7 @@ export const unsentWork = {
   switchUserMessage:
     'This work stays on this phone. Nobody gets it until {{userName}} signs in here again.',
   deactivatedDrafts: "Drafts that you haven't submitted by then stay on this phone, unsent.",
+  deactivatedCounts: 'Not sent: {{counts}}.',
   deactivatedMessage:
     'This work was not sent. It stays on this phone, and you can send it if your admin reactivates your account.',
   retainedTitle: 'Unsent work on this phone',

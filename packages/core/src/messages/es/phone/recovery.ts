@@ -10,12 +10,12 @@ export const recovery: Translation<typeof english.recovery> = {
     newer_version: {
       title: 'Actualice Tallywalk',
       message:
-        'Su trabajo se guardó con una versión más nueva de la aplicación. Está a salvo y se abrirá cuando actualice. No desinstale la aplicación: eso lo elimina.',
+        'Su trabajo se guardó con una versión más nueva de la aplicación. Está a salvo y se abrirá cuando actualice. No desinstale la aplicación: eso elimina el trabajo sin enviar.',
     },
     migration_failed: {
       title: 'Esta actualización no pudo abrir su trabajo',
       message:
-        'Su trabajo sigue en este teléfono. Avise a su administrador e instale la próxima actualización. No desinstale la aplicación: eso lo elimina.',
+        'Su trabajo sigue en este teléfono. Avise a su administrador e instale la próxima actualización. No desinstale la aplicación: eso elimina el trabajo sin enviar.',
     },
     storage_full: {
       title: 'Este teléfono está lleno',

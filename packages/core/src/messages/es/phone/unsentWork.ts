@@ -22,6 +22,7 @@ export const unsentWork: Translation<typeof english.unsentWork> = {
   switchUserMessage:
     'Este trabajo queda en este teléfono. Nadie lo recibe hasta que {{userName}} vuelva a iniciar sesión aquí.',
   deactivatedDrafts: 'Los borradores que no haya enviado para entonces quedan en este teléfono.',
+  deactivatedCounts: 'Sin enviar: {{counts}}.',
   deactivatedMessage:
     'Este trabajo no se envió. Queda en este teléfono y podrá enviarlo si su administrador reactiva su cuenta.',
   retainedTitle: 'Trabajo sin enviar en este teléfono',
