@@ -30,6 +30,7 @@ test("a work order's e-mail opens it after the server is confirmed, and a later 
 
   await getButton(phone, /^Add (a )?note/).tap();
   await expect(phone.getByRole('dialog')).toBeVisible();
+  await expectAccessible(phone);
   await openLink(phone, `${server.url}/app/sync`);
   await expect(getButton(phone, 'Sign out')).toBeHidden();
   await getDialogButton(phone, 'Back').tap();

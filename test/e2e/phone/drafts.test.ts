@@ -138,6 +138,8 @@ test('asks before it continues a draft that is over 12 hours old', async ({
   await expect(phone.getByRole('dialog')).toContainText(expectedContents);
   await expectAccessible(phone);
   await getDialogButton(phone, 'Start again').tap();
+  await getDialogButton(phone, 'Delete draft').waitFor();
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Cancel').tap();
   await getDialogButton(phone, 'Continue').tap();
   await expect(getNote(phone, 1)).toHaveValue('Left tap drips');

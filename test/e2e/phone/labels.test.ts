@@ -53,6 +53,7 @@ test('says why a label opens nothing, and opens a new one once it has synced', a
   await expectAccessible(phone);
   await scanLabel(phone, server, archivedArea);
   await expect(getVisibleText(phone, 'Annex is no longer in use.')).toBeVisible();
+  await expectAccessible(phone);
 
   await setSwitches(phone, { airplaneMode: true });
   await scanLabel(phone, server, await organisation.createArea({ siteId, name: 'New wing' }));
@@ -85,4 +86,5 @@ test("gives an assignee the area's fault form, with the site's default assignee"
     getVisibleText(phone, /^This label is for a site that you don’t have/),
   ).toBeVisible();
   await expect(getButton(phone, 'Report a problem online')).toBeVisible();
+  await expectAccessible(phone);
 });

@@ -133,6 +133,7 @@ test('covers every control of the next area when it appears', async ({
   await getButton(phone, 'Submit').tap();
   const nextButton = getButton(phone, /^Submit and next/);
   await nextButton.tap({ trial: true });
+  await expectAccessible(phone);
   const buttonBox = await nextButton.boundingBox();
   // Suspends the timers that end the block, so that the result does not depend on the machine's speed.
   await phone.evaluate(() => {

@@ -71,6 +71,8 @@ test('sends a reset link from "Forgot password?"', async ({
   await getButton(phone, 'Send link').tap();
 
   expect((await waitForEmail(email)).text).toContain('/console/set-password#token=');
+  await getButton(phone, 'Back to sign-in').waitFor();
+  await expectAccessible(phone);
   await getButton(phone, 'Back to sign-in').tap();
   await expect(getButton(phone, 'Sign in')).toBeVisible();
 });

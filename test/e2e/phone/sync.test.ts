@@ -101,6 +101,8 @@ test('reopens a form after a kill behind the camera, and asks before dropping it
   await takePhoto(getButton(phone, 'Add photo'));
   await getButton(phone, /Photo 1 of 1/).waitFor();
   await Promise.all([phone.waitForEvent('filechooser'), getButton(phone, 'Add photo').click()]);
+  await phone.getByRole('dialog', { name: 'Adding your photo' }).waitFor();
+  await expectAccessible(phone);
   await restartPhone(phone);
   await expect(titleField).toHaveValue('Leak');
 
@@ -111,6 +113,7 @@ test('reopens a form after a kill behind the camera, and asks before dropping it
   await getButton(phone, 'Sync and settings').tap();
   await getButton(phone, 'Send without this photo').tap();
   await expect(phone.getByRole('dialog')).toContainText('Send “Leak” without this photo?');
+  await expectAccessible(phone);
   await getDialogButton(phone, 'Send').tap();
   await expect(getVisibleText(phone, '0 pending')).toBeVisible();
 });

@@ -107,6 +107,7 @@ test("a restored edit keeps a colleague's later change, and Discard deletes a dr
   await getRow(phone, workOrder.title).tap();
   await getButton(phone, 'Edit work order').tap();
   await getField(phone, 'Description').fill('Bring a ladder');
+  await expectAccessible(phone);
   await scenario.editOrder(scenario.supervisor, workOrder, { priority: 'urgent' });
 
   await restartPhone(phone);
