@@ -22,6 +22,20 @@ test('shows the next step on each page of a new organisation', async ({ openCons
   await expect(page.getByRole('main')).toBeFocused();
 });
 
+test('lists no set-up steps for an organisation that lacks only schedules', async ({
+  openConsole,
+  organisation,
+}) => {
+  const rule = await organisation.createEscalationRule();
+  await organisation.createSite({
+    recipientEmails: ['client@example.org'],
+    escalationRuleId: rule.id,
+  });
+  const page = await openConsole(organisation.admin);
+  await expect(page.getByText('No inspections in this period')).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Set up Tallywalk' })).toBeHidden();
+});
+
 test('explains an unknown address, and keeps set-up from a supervisor', async ({
   openConsole,
   organisation,
