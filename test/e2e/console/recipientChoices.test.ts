@@ -59,6 +59,13 @@ test('an admin gives a recipient the daily summary, and the recipient changes it
   await expect(page.getByRole('button', { name: 'Unsubscribe' })).toBeVisible();
   await expectAccessible(page);
   await page.goto(getPreferencesPath(summary));
+  await page
+    .getByRole('radio', { name: /^Daily summary/ })
+    .evaluate((radio) => (radio.value = 'hourly'));
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('main')).toContainText('Nothing was changed');
+  await expectAccessible(page);
+  await page.goto(getPreferencesPath(summary));
   await expect(page.getByRole('radio', { name: /^Daily summary/ })).toBeChecked();
   await expectUsablePage(page);
   await page.getByRole('radio', { name: /^Failures only/ }).check();

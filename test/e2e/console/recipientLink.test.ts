@@ -39,3 +39,25 @@ test('an unknown link says what to do next', async ({ page, server }) => {
     await expectAccessible(page);
   }
 });
+
+test('a link says to try again while the database fails', async ({
+  browserErrors,
+  page,
+  server,
+}) => {
+  browserErrors.allowError(/status of 503/);
+  const { logger } = server.context;
+  const logLevel = logger.level;
+  logger.level = 'silent';
+  server.db.$client.query = () => Promise.reject(new Error('injected by the test'));
+  try {
+    for (const path of ['r', 'preferences', 'a', 's']) {
+      await page.goto(`${server.url}/${path}/${'a'.repeat(43)}`);
+      await expect(page.getByRole('main')).toContainText(/try again in a minute/i);
+      await expectAccessible(page);
+    }
+  } finally {
+    delete server.db.$client.query;
+    logger.level = logLevel;
+  }
+});

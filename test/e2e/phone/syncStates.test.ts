@@ -12,6 +12,17 @@ import {
 
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 
+async function failInspectionUploads(phone, browserErrors) {
+  browserErrors.allowError(/status of 500/);
+  await phone.route('**/inspections/*', (route) =>
+    route.fulfill({
+      status: 500,
+      headers: CORS_HEADERS,
+      json: { error: { code: 'internal', message: 'injected by the test' } },
+    }),
+  );
+}
+
 /** A proxy answers in place of the server. */
 const interceptWithHtml = (phone, pattern) =>
   phone.route(pattern, (route) => route.fulfill({ headers: CORS_HEADERS, body: '<html></html>' }));
@@ -140,14 +151,7 @@ test('lets a deactivated user submit a draft, and sends their work before signin
     user: organisation.admin,
     body: { ...inspector, active: false },
   });
-  browserErrors.allowError(/status of 500/);
-  await phone.route('**/inspections/*', (route) =>
-    route.fulfill({
-      status: 500,
-      headers: CORS_HEADERS,
-      json: { error: { code: 'internal', message: 'injected by the test' } },
-    }),
-  );
+  await failInspectionUploads(phone, browserErrors);
   await setSwitches(phone, { airplaneMode: false });
   await expect(getVisibleText(phone, /^Your account was deactivated. You will be/)).toBeVisible();
   await expect(getButton(phone, 'New inspection')).toBeHidden();
@@ -163,6 +167,29 @@ test('lets a deactivated user submit a draft, and sends their work before signin
   await getButton(phone, 'Sign in').waitFor();
   const { body } = await server.request('GET', '/inspections', { user: organisation.admin });
   expect(body.inspections).toHaveLength(2);
+});
+
+test('tells a user who became a client that their work is still being sent', async ({
+  browserErrors,
+  openPhone,
+  organisation,
+  server,
+}) => {
+  const { password, ...inspector } = organisation.inspector;
+  const phone = await openPhone(organisation.inspector);
+  await setSwitches(phone, { airplaneMode: true });
+  await startInspection(phone, organisation);
+  await rateItems(phone, [5, 5]);
+  await submitInspection(phone);
+  await getButton(phone, 'Home').tap();
+  await server.request('PUT', `/admin/users/${inspector.id}`, {
+    user: organisation.admin,
+    body: { ...inspector, role: 'client', hasAllSites: false, siteIds: [organisation.site.id] },
+  });
+  await failInspectionUploads(phone, browserErrors);
+  await setSwitches(phone, { airplaneMode: false });
+  await expect(getVisibleText(phone, /^You now have a client account/)).toBeVisible();
+  await expectAccessible(phone);
 });
 
 test('calls no area uninspected before the history has downloaded', async ({
