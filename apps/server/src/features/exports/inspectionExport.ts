@@ -6,6 +6,7 @@ import {
   type InspectionFilter,
   type ItemOutcome,
   type ItemResult,
+  type StoredItemResult,
 } from '@tallywalk/core';
 import { and, inArray, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -89,7 +90,7 @@ const LAYOUT_FACTORIES = {
 };
 
 function parseResults(json: string): ItemResult[] {
-  return (JSON.parse(json) as Parameters<typeof applyResultDefaults>[0][]).map(applyResultDefaults);
+  return (JSON.parse(json) as StoredItemResult[]).map(applyResultDefaults);
 }
 
 /** Returns the table of the matching inspections, newest first. */

@@ -31,12 +31,6 @@ export interface RowSelection {
   includesResults: boolean;
 }
 
-/**
- * Leaves out the empty notes and photo lists, which `applyResultDefaults` restores, since parsing is
- * an export's largest cost. No text value can match, because its quotes are escaped.
- */
-const RESULTS_JSON = sql`replace(replace(results::text, '"note": "", ', ''), ', "photoIds": []', '')`;
-
 async function loadBatch(db: Queryable, selection: RowSelection, cursor?: string) {
   const { condition, batchSize, includesResults } = selection;
   const { rows } = await db.execute<ExportRow>(sql`
@@ -47,7 +41,7 @@ async function loadBatch(db: Queryable, selection: RowSelection, cursor?: string
       score_tenths as "scoreTenths", passed, answered_count as "answeredCount",
       cardinality(failing_item_ids) as "failingItemCount",
       cardinality(failed_critical_item_ids) as "failedCriticalItemCount", is_partial as "isPartial",
-      ${includesResults ? RESULTS_JSON : sql`null`} as "resultsJson"
+      ${includesResults ? inspections.results : sql`null`}::text as "resultsJson"
     from inspections
     where ${and(condition, matchAfterCursor(inspections.submittedAt, inspections.id, cursor))}
     order by submitted_at desc, id desc
