@@ -124,6 +124,15 @@ describe('live changes', () => {
     );
   });
 
+  it('gives each inspection of a page the items of its own template', async () => {
+    const templates = [organisation.template, await organisation.createTemplate({ itemCount: 3 })];
+    const usedTemplates = [...templates, ...templates];
+    const reader = await createCaughtUpReader();
+    for (const template of usedTemplates) await putInspection({ template });
+    const [{ inspections }] = await reader.readPages();
+    expect(inspections.map(({ items }) => items)).toEqual(usedTemplates.map(({ items }) => items));
+  });
+
   it("includes results for the user's own inspections and the newest 500 only", async () => {
     await insertHistory(500);
     const reader = await createCaughtUpReader();

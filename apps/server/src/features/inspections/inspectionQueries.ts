@@ -6,7 +6,8 @@ import {
   type Inspection,
   type InspectionSummary,
 } from '@tallywalk/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
@@ -58,6 +59,11 @@ const DAILY_SUMMARY_RECIPIENTS = sql<Recipients>`(
       and delivery.status is distinct from 'skipped'
   ) recipient
 )`;
+
+/** `null` in all but one row of each template version, since the items are most of a row. */
+const FIRST_ROW_ITEMS: SQL<Inspection['items'] | null> = sql`
+  case when row_number() over (partition by inspections.template_id, inspections.template_version) = 1
+  then ${templateVersions.items} end`.mapWith(templateVersions.items);
 
 type SummaryRow = Pick<
   typeof inspections.$inferSelect & { recipients: Recipients },
@@ -114,19 +120,28 @@ export async function listInspectionSummaries(db: Queryable, scope: AccessScope,
 
 export async function listInspectionDetails(db: Queryable, scope: AccessScope, ids: string[]) {
   if (ids.length === 0) return [];
-  const { items, passThreshold } = templateVersions;
   const rows = await db
     .select({
       ...summaryColumns,
       results: inspections.results,
-      items,
-      passThreshold,
+      items: FIRST_ROW_ITEMS,
+      passThreshold: templateVersions.passThreshold,
       summaryRecipients: DAILY_SUMMARY_RECIPIENTS,
     })
     .from(inspections)
     .innerJoin(templateVersions, TEMPLATE_VERSION_JOIN)
     .where(matchRecords(inspections, scope, ids));
-  const details = rows.map((row) => projectInspection(scope, toInspection(row)));
+  const getVersionKey = (row: SummaryRow) => `${row.templateId} ${row.templateVersion}`;
+  const firstRowByVersion = keyBy(
+    rows.filter(({ items }) => items),
+    getVersionKey,
+  );
+  const details = rows.map((row) => {
+    const items = firstRowByVersion[getVersionKey(row)]?.items;
+    if (!items)
+      throw new Error(`No row has the items of the template version ${getVersionKey(row)}`);
+    return projectInspection(scope, toInspection({ ...row, items }));
+  });
   return addInspectorNames(db, scope, details);
 }
 

@@ -12,10 +12,10 @@ import {
 import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { sendJson } from '../../http/serialisedJson';
+import { createInspectionSerialiser } from './inspectionJson';
 import { getInspection } from './inspectionQueries';
 import { createInspectionWriter } from './inspectionWriter';
 import { sendScore } from './sendScore';
-import { createUploadSerialiser } from './uploadReply';
 import { voidInspection } from './voidInspection';
 
 const tags = ['Inspections'];
@@ -24,7 +24,7 @@ const MIN_COMPRESSED_REPLY_BYTE_COUNT = 32 * 1024;
 
 export function registerInspectionRoutes(app: App, context: AppContext): void {
   const storeInspection = createInspectionWriter(context);
-  const serialiseUpload = createUploadSerialiser();
+  const serialiseUpload = createInspectionSerialiser();
 
   app.put(
     '/inspections/:id',

@@ -6,6 +6,7 @@ import type { AccessScope } from '../../access/accessScope';
 import type { Queryable } from '../../db/database';
 import { inspections } from '../../db/schema';
 import { hashToken } from '../auth/tokens';
+import { createInspectionSerialiser } from '../inspections/inspectionJson';
 import { listInspectionDetails, listInspectionSummaries } from '../inspections/inspectionQueries';
 import { matchNewestInspections } from '../inspections/newestInspections';
 import { createFeedItem, type FeedItem } from './feedPage';
@@ -26,7 +27,10 @@ export interface RecordChange {
  * Each change of a record has a new sequence, so an item with the requested one is current. The role
  * decides an item's fields, so readers of one role share it if they have its site.
  */
-function createItemCache(listRecords: typeof listInspectionSummaries) {
+function createItemCache<Entry extends InspectionSummary>(
+  listRecords: (db: Queryable, scope: AccessScope, ids: string[]) => Promise<Entry[]>,
+  createItem: (record: Entry) => FeedItem,
+) {
   const cache = new LRUCache<string, InspectionItem & { sequence?: number }>({
     maxSize: MAX_CACHE_BYTE_COUNT,
     sizeCalculation: (item) => item.byteCount,
@@ -49,7 +53,7 @@ function createItemCache(listRecords: typeof listInspectionSummaries) {
       const { id, siteId, inspectorId, submittedAt } = record;
       const sequence = missingSequenceById.get(id);
       const item = {
-        ...createFeedItem('inspections', record),
+        ...createItem(record),
         siteId,
         inspectorId,
         submittedAt,
@@ -64,9 +68,20 @@ function createItemCache(listRecords: typeof listInspectionSummaries) {
 
 /** Every phone of a site pulls each new inspection, which these load and serialise once. */
 export function createInspectionCaches() {
+  const serialiseInspection = createInspectionSerialiser();
   return {
-    loadSummaries: createItemCache(listInspectionSummaries),
-    loadDetails: createItemCache(listInspectionDetails),
+    loadSummaries: createItemCache(listInspectionSummaries, (summary) =>
+      createFeedItem('inspections', summary),
+    ),
+    loadDetails: createItemCache(listInspectionDetails, (inspection) => {
+      const bytes = serialiseInspection(inspection);
+      return {
+        field: 'inspections',
+        id: inspection.id,
+        json: bytes.toString(),
+        byteCount: bytes.length,
+      };
+    }),
   };
 }
 

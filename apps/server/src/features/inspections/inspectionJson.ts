@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 /**
  * Returns a function that gives the JSON of `inspectionSchema`. `items` is over half of it, and is
- * serialised once for each cached template version.
+ * serialised once for the inspections that share that array.
  */
-export function createUploadSerialiser(): (inspection: Inspection) => Buffer {
+export function createInspectionSerialiser(): (inspection: Inspection) => Buffer {
   const getFieldsSchema = once(() => z.compile(inspectionSchema.omit({ items: true })));
   const suffixByItems = new WeakMap<Inspection['items'], Buffer>();
 
