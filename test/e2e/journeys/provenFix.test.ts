@@ -18,6 +18,7 @@ test('a failing item is reported once, fixed offline, and shown as fixed to the 
   openConsole,
   page,
   server,
+  smtp,
   waitForEmail,
 }) => {
   const recipientEmail = createEmail('recipient');
@@ -58,7 +59,13 @@ test('a failing item is reported once, fixed offline, and shown as fixed to the 
   await takePhoto(getButton(colleaguePhone, 'Take a photo of Item 1'));
   await getButton(colleaguePhone, /Photo 1 of 1/).waitFor();
   await setSwitches(colleaguePhone, { airplaneMode: false });
-  expect((await waitForEmail(org.assignee.email, /^New note/)).text).toContain('Now it runs');
+  // The finding and its later photo are two e-mails, which arrive in either order.
+  for (const expectedText of ['Now it runs', '1 photo added']) {
+    await smtp.waitForMessage(
+      ({ to, subject, text }) =>
+        to === org.assignee.email && subject.startsWith('New note') && text.includes(expectedText),
+    );
+  }
   await getButton(colleaguePhone, 'Back').tap();
   await getVisibleText(colleaguePhone, '0 pending').waitFor();
 
