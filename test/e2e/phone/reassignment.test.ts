@@ -1,5 +1,5 @@
 import { createWorkOrderScenario } from '../../support/workOrderScenario';
-import { expect, expectAccessible, test } from '../support';
+import { expect, expectAccessible, signIn, test } from '../support';
 import { selectOption } from '../support/fieldActions';
 import { getButton, getRow, getVisibleText } from '../support/inspectionActions';
 
@@ -28,4 +28,22 @@ test('marks and filters the orders of a deactivated user, until they are reassig
   await getButton(phone, 'Back').tap();
   await expect(getRow(phone, 'Paint the door')).toBeVisible();
   await expect(getRow(phone, 'Fix the tap')).not.toContainText('Needs reassigning');
+});
+
+test('shows the tab with orders when the first download ends after the list opened', async ({
+  openPhone,
+  server,
+}) => {
+  const scenario = await createWorkOrderScenario(server);
+  await scenario.createOrder({ title: 'Fix the tap' });
+  const phone = await openPhone();
+  let releaseDownload;
+  const downloadRelease = new Promise((resolve) => (releaseDownload = resolve));
+  await phone.route('**/sync/changes*', (route) => downloadRelease.then(() => route.continue()));
+  await signIn(phone, scenario.supervisor);
+  await getButton(phone, 'Work orders').tap();
+  await expect(phone.getByRole('tab', { selected: true })).toHaveText('Assigned to me');
+  releaseDownload();
+  await expect(phone.getByRole('tab', { selected: true })).toHaveText('All');
+  await expect(getRow(phone, 'Fix the tap')).toBeVisible();
 });

@@ -52,7 +52,11 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
     getOrderList('allWorkOrders').some((order) => order.escalatedToIds?.includes(userId));
   const tabs = TABS.filter((tab) => tab !== 'allWorkOrders' || hasAllTab);
   const hasOrders = (name: Tab) => getOrderList(name).length > 0;
-  const [tab, setTab] = useState<Tab>(() => tabs.find(hasOrders) ?? 'assignedToMe');
+  // Unset until a tab has orders, which a first download can bring after the screen has opened.
+  const [selectedTab, setTab] = useState(() => tabs.find(hasOrders));
+  const firstTabWithOrders = selectedTab ? undefined : tabs.find(hasOrders);
+  if (firstTabWithOrders) setTab(firstTabWithOrders);
+  const tab = selectedTab ?? 'assignedToMe';
 
   const userById = useSetup((state) => state.userById);
   const tabOrders = getOrderList(tab);
@@ -69,7 +73,7 @@ export function WorkOrdersScreen({ navigation }: ScreenProps<'WorkOrders'>) {
   if (createdCount !== createdByMe.length) {
     setCreatedCount(createdByMe.length);
     setIsFiltered(false);
-    if (createdCount < createdByMe.length && tab === 'assignedToMe') setTab('createdByMe');
+    if (createdCount < createdByMe.length && selectedTab === 'assignedToMe') setTab('createdByMe');
   }
 
   const [query, setQuery] = useState('');
