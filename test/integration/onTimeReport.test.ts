@@ -180,6 +180,12 @@ it('judges a reopened order by its last completion, and counts it as reopened on
   });
 });
 
+it('counts a reopened order before it is due, as neither on time nor late', async () => {
+  await applyTransitions(await createStartedOrder(), 'complete', 'reopen');
+  const expectedMetrics = { onTimeCount: 0, lateCount: 0, onTimePercent: null, reopenedCount: 1 };
+  expect(await getReport()).toMatchObject({ ...expectedMetrics, sites: [expectedMetrics] });
+});
+
 it("gives a client their sites' figures, without assignees or the orders of a withheld inspection", async () => {
   const { org, site, area } = scenario;
   const inspectionId = randomUUID();

@@ -42,3 +42,14 @@ test('leads a supervisor from Reports to the late work, and shows a client the f
   await expect(page.getByRole('table')).toHaveCount(2);
   await expectUsablePage(page);
 });
+
+test('shows a reopened order while none is due yet', async ({ server, openConsole }) => {
+  const { supervisor, createOrder, applyTransitions } = await createWorkOrderScenario(server);
+  const order = await createOrder({ dueAt: getTimestamp(server.clock, DAY_MS) });
+  await applyTransitions(supervisor, order, 'start', 'complete', 'reopen');
+
+  const dueDay = order.dueAt.slice(0, 10);
+  const page = await openConsole(supervisor, `/reports/on-time?from=${dueDay}&to=${dueDay}`);
+  await expect(getBodyRows(page, 'By site')).toHaveText([/Late: 0 of 0 .* Reopened: 1/]);
+  await expectUsablePage(page);
+});

@@ -101,7 +101,7 @@ export function OnTimePage() {
       <ReportFilterBar {...filterBarProps} />
       <QueryContent query={reportQuery}>
         {(report) =>
-          report.onTimePercent === null ? (
+          report.onTimePercent === null && report.reopenedCount === 0 ? (
             <SectionCard>
               <EmptyState
                 icon={mdiCalendarSearchOutline}

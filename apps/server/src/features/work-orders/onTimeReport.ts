@@ -49,7 +49,7 @@ function loadTotals({ db, clock }: DatabaseContext, scope: ReportScope, query: O
         matchSiteFilter(workOrders, scope, query),
         isStaff(scope.role) ? undefined : RELEASED_ORDER_CONDITION,
         matchDays(countedDueAt, query, scope.timeZone),
-        sql`(${ON_TIME_CONDITION} or ${lateCondition})`,
+        sql`(${ON_TIME_CONDITION} or ${lateCondition} or ${workOrders.wasReopened})`,
       ),
     )
     .groupBy(
