@@ -22,7 +22,7 @@ test('keeps an order completed when it is cancelled from an outdated page', asyn
     page.getByText('Somebody else changed the status first. The work order is completed.'),
   ).toBeVisible();
   await expect(page.getByRole('listitem').filter({ hasText: 'tried to cancel it' })).toContainText(
-    'No effect: it was already completed.Reported twice',
+    'No effect: it was already completed when this arrived.Reported twice',
   );
   await expectAccessible(page);
 });

@@ -21,7 +21,9 @@ test('tells the assignee and the creator of work done offline on a cancelled ord
   await getButton(phone, 'Back').tap();
   await setSwitches(phone, { airplaneMode: false });
 
-  await expect(getVisibleText(phone, 'No effect: it was already cancelled.')).toBeVisible();
+  await expect(
+    getVisibleText(phone, 'No effect: it was already cancelled when this arrived.'),
+  ).toBeVisible();
   await expectAccessible(phone);
   const email = await waitForEmail(scenario.creator.email, /^Work done on a cancelled order/);
   expect(email.text).toContain('Closer arm replaced');

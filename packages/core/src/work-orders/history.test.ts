@@ -49,7 +49,11 @@ it('describes events and edits, oldest first', () => {
       'Hinge replaced',
     ],
     ['Cancelled by Ines', 'Duplicate'],
-    ['Omar tried to complete it', 'No effect: it was already cancelled.', 'Hinge replaced'],
+    [
+      'Omar tried to complete it',
+      'No effect: it was already cancelled when this arrived.',
+      'Hinge replaced',
+    ],
   ]);
 });
 
@@ -66,9 +70,10 @@ it('lists the photos that an edit added', () => {
 
 it.each([
   ['start', ['start'], 'it was already in progress'],
-  ['cancel', ['start', 'complete'], 'it was already completed'],
+  ['cancel', ['start', 'complete'], 'it was already completed when this arrived'],
+  ['start', ['start', 'complete'], 'it was already completed'],
   ['close', ['start', 'complete', 'reopen'], 'it had been reopened'],
-  ['reopen', ['start', 'complete', 'close'], 'it was already closed'],
+  ['reopen', ['start', 'complete', 'close'], 'it was already closed when this arrived'],
 ])('says why a %s after %j had no effect', (transition, history, expectedCause) => {
   const order = createOrder(...history);
   const [status] = WORK_ORDER_TRANSITIONS[transition].fromStatuses;
@@ -100,7 +105,11 @@ it('marks a transition that release 1.0 stored after the final one', () => {
   expect(listHistory({ ...order, events }).slice(1)).toEqual([
     ['Started by Sara', ''],
     ['Cancelled by Ines', ''],
-    ['Abel tried to complete it', 'No effect: it was already cancelled.', 'Hinge replaced'],
+    [
+      'Abel tried to complete it',
+      'No effect: it was already cancelled when this arrived.',
+      'Hinge replaced',
+    ],
   ]);
 });
 

@@ -9,7 +9,10 @@ export function isIgnoredTransition(event: WorkOrderEvent): boolean {
 }
 
 /** Whether `order`, the reply to the write `body`, ignored one of that write's transitions. */
-export function hasIgnoredTransition(order: WorkOrder, body: WorkOrderBody): boolean {
+export function hasIgnoredTransition(
+  order: WorkOrder,
+  body: Pick<WorkOrderBody, 'events'>,
+): boolean {
   const sentEventIds = new Set(body.events.map((event) => event.id));
   return order.events.some((event) => sentEventIds.has(event.id) && isIgnoredTransition(event));
 }
@@ -26,8 +29,10 @@ export function findIgnoredTransition(
   return latestEvent && isIgnoredTransition(latestEvent) ? latestEvent : undefined;
 }
 
-function getIgnoredCause({ isSenderInactive, fromStatus, statusBefore }: WorkOrderEvent) {
+function getIgnoredCause({ isSenderInactive, fromStatus, toStatus, statusBefore }: WorkOrderEvent) {
   if (isSenderInactive) return 'inactiveSender';
+  // A cancellation is judged on arrival, so the completion can have a later date.
+  if (toStatus === 'cancelled' && statusBefore === 'completed') return 'completedBeforeArrival';
   if (fromStatus === 'completed' && statusBefore === 'in_progress') return 'reopened';
   return statusBefore ?? 'reassigned';
 }
