@@ -62,10 +62,23 @@ test('gives the number of an order in the pending list and the history', async (
 test('tells a former assignee that their start reached a reassigned order', async () => {
   const phone = await openPhone(server, scenario.assignee);
   await scenario.editOrder(scenario.creator, order, { assigneeId: scenario.otherAssignee.id });
+  await clock.advanceTime(1000);
   await changeStatuses(phone, 'in_progress');
+  expect((await scenario.getOrder(order)).status).toBe('open');
   expect(phone.getWorkOrders().writeConflicts).toEqual([
     { workOrderId: order.id, title: order.title, ignoredEvent: null },
   ]);
+});
+
+test('reports no conflict for a completion that was made offline before a reassignment', async () => {
+  const phone = await openPhone(server, scenario.assignee);
+  phone.setAirplaneMode(true);
+  await changeStatuses(phone, 'in_progress', 'completed');
+  await scenario.editOrder(scenario.creator, order, { assigneeId: scenario.otherAssignee.id });
+  phone.setAirplaneMode(false);
+  await clock.waitUntilIdle();
+  expect((await scenario.getOrder(order)).status).toBe('completed');
+  expect(phone.getWorkOrders().writeConflicts).toEqual([]);
 });
 
 test('reports no conflict when the order gets the status that the user chose', async () => {

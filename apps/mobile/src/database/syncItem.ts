@@ -58,8 +58,8 @@ export interface SyncItem {
   /** `null` until the server has acknowledged the item. */
   sentAt: string | null;
   /**
-   * Set on a sent status change until the user has seen the outcome: the server ignored it, or no
-   * longer lets the user read the order.
+   * Set on a status change that the server ignored, until the user has seen that. It is `unreadable`
+   * if the user may no longer read the order.
    */
   conflict?: 'ignored' | 'unreadable';
   /** For an inspection: the phone's own score and status, then the server's latest. */

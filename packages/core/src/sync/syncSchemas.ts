@@ -67,5 +67,10 @@ export interface CursorExpiry {
 /** The whole reply to an upload whose sender may not read the record. */
 export const acknowledgementSchema = z.object({ id: z.string() });
 
+export const workOrderAcknowledgementSchema = acknowledgementSchema.extend({
+  hasIgnoredTransition: z.boolean().optional(),
+});
+export type WorkOrderAcknowledgement = z.infer<typeof workOrderAcknowledgementSchema>;
+
 export const timeReplySchema = z.object({ time: z.iso.datetime() });
 export type TimeReply = z.infer<typeof timeReplySchema>;

@@ -113,6 +113,11 @@ export const workOrderPutBodySchema = workOrderBodySchema.extend({
 });
 export type WorkOrderPutBody = z.infer<typeof workOrderPutBodySchema>;
 
+export const workOrderRequestBodySchema = workOrderPutBodySchema.extend({
+  /** Adds `hasIgnoredTransition` to a reply that would be the id alone. It is not part of the write. */
+  includesOutcome: z.boolean().optional(),
+});
+
 const workOrderEventSchema = z.object({
   id: z.string(),
   workOrderId: z.string(),

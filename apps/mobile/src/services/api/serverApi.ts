@@ -8,6 +8,7 @@ import {
   scheduleProgressReplySchema,
   timeReplySchema,
   userSchema,
+  workOrderAcknowledgementSchema,
   type WorkOrderBody,
   workOrderSchema,
 } from '@tallywalk/core';
@@ -24,7 +25,7 @@ const inspectionHeaderSchema = inspectionSchema.omit({
   passThreshold: true,
 });
 const inspectionReplySchema = z.union([inspectionHeaderSchema, acknowledgementSchema]);
-const workOrderReplySchema = z.union([workOrderSchema, acknowledgementSchema]);
+const workOrderReplySchema = z.union([workOrderSchema, workOrderAcknowledgementSchema]);
 
 export type PhotoSize = 'thumbnail' | 'full';
 
@@ -94,7 +95,7 @@ export function createServerApi(client: HttpClient, authoriseCall: Authoriser) {
     getInspection: (id: string) => getJson(`/inspections/${id}`, inspectionSchema),
     putInspection,
     putWorkOrder: (id: string, body: WorkOrderBody) =>
-      putRecord('/workorders', id, body, workOrderReplySchema),
+      putRecord('/workorders', id, { ...body, includesOutcome: true }, workOrderReplySchema),
     markWorkOrderSeen: (id: string, seenAt: string) =>
       authoriseCall((accessToken) =>
         client.sendJson(

@@ -2,6 +2,7 @@ import {
   hasIgnoredTransition,
   TEMPLATE_VERSION_MISSING,
   type WorkOrder,
+  type WorkOrderAcknowledgement,
   type WorkOrderBody,
 } from '@tallywalk/core';
 import max from 'lodash/max.js';
@@ -42,9 +43,12 @@ async function uploadPhotos(context: SyncContext, item: SyncItem): Promise<void>
   }
 }
 
-function getConflict(body: WorkOrderBody, reply: WorkOrder | { id: string }): SyncItem['conflict'] {
+function getConflict(
+  body: WorkOrderBody,
+  reply: WorkOrder | WorkOrderAcknowledgement,
+): SyncItem['conflict'] {
   if ('events' in reply) return hasIgnoredTransition(reply, body) ? 'ignored' : undefined;
-  return body.events.some((event) => event.type === 'status') ? 'unreadable' : undefined;
+  return reply.hasIgnoredTransition ? 'unreadable' : undefined;
 }
 
 /** Adds the template version's content only if the server lacks it, as after a restore. */

@@ -1,16 +1,17 @@
 import { hash } from 'node:crypto';
 import {
-  acknowledgementSchema,
   canReadWorkOrder,
+  hasIgnoredTransition,
   idParamsSchema,
   itemFixesReplySchema,
   seenBodySchema,
+  workOrderAcknowledgementSchema,
   workOrderCountsQuerySchema,
   workOrderCountsReplySchema,
   workOrderListQuerySchema,
   workOrderListReplySchema,
   type WorkOrderPutBody,
-  workOrderPutBodySchema,
+  workOrderRequestBodySchema,
   workOrderSchema,
 } from '@tallywalk/core';
 import omitBy from 'lodash/omitBy.js';
@@ -46,18 +47,22 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
         tags,
         summary: 'Create a work order, or merge one write into it',
         description:
-          'The reply is the id alone for a sender who may no longer read the order, and for a new order at a site that was taken from them.',
+          'The reply is the id alone for a sender who may no longer read the order, and for a new order at a site that was taken from them. `includesOutcome` adds `hasIgnoredTransition` to it.',
         params: idParamsSchema,
-        body: workOrderPutBodySchema,
-        response: { 200: z.union([workOrderSchema, acknowledgementSchema.strict()]) },
+        body: workOrderRequestBodySchema,
+        response: { 200: z.union([workOrderSchema, workOrderAcknowledgementSchema.strict()]) },
       },
     },
-    async ({ user, params: { id }, body }) => {
+    async ({ user, params: { id }, body: { includesOutcome, ...body } }) => {
       const write = { workOrderId: id, sender: user, body: addWriteId(body) };
       const { workOrder, isNewAtRevokedSite } = await runWrite(user.orgId, () =>
         saveWorkOrder(context, write),
       );
-      if (!user.active || isNewAtRevokedSite || !canReadWorkOrder(user, workOrder)) return { id };
+      if (!user.active || isNewAtRevokedSite || !canReadWorkOrder(user, workOrder)) {
+        return includesOutcome
+          ? { id, hasIgnoredTransition: hasIgnoredTransition(workOrder, body) }
+          : { id };
+      }
       await addDerivedFields(context.db, user, [workOrder]);
       return workOrder;
     },

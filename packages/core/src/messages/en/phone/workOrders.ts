@@ -70,7 +70,7 @@ export const workOrders = {
     title: 'Your change to “{{title}}”',
     lastChange: 'Your last status change',
     reassigned:
-      'It had been given to someone else. What you did after that had no effect, but is in its history.',
+      'It has been given to someone else. Your change had no effect, but is in its history.',
     open: 'See the work order',
     dismiss: 'Dismiss',
   },

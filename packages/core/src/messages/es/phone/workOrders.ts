@@ -72,8 +72,7 @@ export const workOrders: Translation<typeof english.workOrders> = {
   conflict: {
     title: 'Su cambio en “{{title}}”',
     lastChange: 'Su último cambio de estado',
-    reassigned:
-      'Se había asignado a otra persona. Lo que usted hizo después no tuvo efecto, pero queda en el historial.',
+    reassigned: 'Se asignó a otra persona. Su cambio no tuvo efecto, pero queda en el historial.',
     open: 'Ver la orden de trabajo',
     dismiss: 'Entendido',
   },
