@@ -90,4 +90,11 @@ test('asks for an update, and offers no reset, for work from a later release', a
     'Share diagnostics',
   ]);
   await expectAccessible(phone);
+
+  await getButton(phone, 'Sign out').tap();
+  await expect(phone.getByRole('dialog')).toContainText('Any unsent work stays on this phone.');
+  await expectAccessible(phone);
+  await getDialogButton(phone, 'Sign out').tap();
+  await expect(getVisibleText(phone, /^Test inspector may have some\./)).toBeVisible();
+  await expectAccessible(phone);
 });

@@ -115,9 +115,13 @@ function deleteDamagedRecords(store: KeyValueStore, files: DocumentFiles, direct
 
 /**
  * Deletes the damaged records alone where the rest can be read, and else the whole partition.
- * Rejects, and keeps the partition, on any error that does not show it to be unreadable.
+ * Resolves to whether it deleted the whole. Rejects, and keeps the partition, on any error that does
+ * not show it to be unreadable.
  */
-export async function resetPartition(adapters: StorageAdapters, key: PartitionKey): Promise<void> {
+export async function resetPartition(
+  adapters: StorageAdapters,
+  key: PartitionKey,
+): Promise<boolean> {
   const { keyValueStorage, documentFiles, secretStorage } = adapters;
   const { secretKey, workStoreId, mirrorStoreId, photoDirectory } = getLocations(key);
   // Rejects while the whole secure store fails, which does not show that the key is lost.
@@ -128,6 +132,7 @@ export async function resetPartition(adapters: StorageAdapters, key: PartitionKe
     encryptionKey = await loadEncryptionKey(adapters, secretKey, workStoreId);
     const workStore = openWorkStore(adapters, key, encryptionKey);
     deleteDamagedRecords(workStore, documentFiles, photoDirectory);
+    return false;
   } catch (error) {
     if (!(error instanceof StorageError && error.code === 'unreadable')) throw error;
     deleteCache(adapters, key);
@@ -136,5 +141,6 @@ export async function resetPartition(adapters: StorageAdapters, key: PartitionKe
     deleteFiles(documentFiles, photoDirectory);
     // A readable key stays: MMKV keeps the emptied file of an open store, which needs it.
     if (encryptionKey === undefined) await secretStorage.deleteSecret(secretKey);
+    return true;
   }
 }

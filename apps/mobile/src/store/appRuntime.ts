@@ -5,10 +5,8 @@ import {
   loginBodySchema,
   passwordResetBodySchema,
 } from '@tallywalk/core';
-import attempt from 'lodash/attempt.js';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
-  deleteCache,
   getPartitionId,
   hasPartition,
   openPartition,
@@ -16,7 +14,7 @@ import {
   type PartitionKey,
   resetPartition,
 } from '../database/partition';
-import { createRetainedWorkIndex, type RetainedWork } from '../database/retainedWorkIndex';
+import { createRetainedWorkIndex, UNCOUNTED_WORK } from '../database/retainedWorkIndex';
 import type { BuildSettings, PlatformAdapters } from '../platform/adapters';
 import { createConsoleOnlyError } from '../services/api/syncError';
 import {
@@ -25,7 +23,6 @@ import {
   type DeviceErrorCode,
 } from '../services/deviceErrors';
 import { applyBootstrap } from '../services/sync/pull';
-import { saveWorkLocations } from '../services/sync/workLocations';
 import { parseServerAddress } from '../session/serverAddress';
 import { createSessionRepository, type StoredSession } from '../session/sessionRepository';
 import {
@@ -40,8 +37,8 @@ import { submitAuthForm } from './authForm';
 import { connectBackgroundWork } from './backgroundWork';
 import { createLinkStore, type LinkState } from './linkStore';
 import { getChosenLocale } from './preferences';
+import { endUserSession, releaseSession } from './sessionEnd';
 import type { AuthResult, SessionState } from './sessionState';
-import { getUnsentWork } from './unsentWork';
 import { createUserStores } from './userStores';
 
 const NO_USER_STATE = {
@@ -92,17 +89,11 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     );
   }
 
-  /** Never rejects: the index only informs, so its failure must not block a sign-in or sign-out. */
-  async function updateRetainedWork(newEntry?: RetainedWork): Promise<void> {
-    try {
-      if (newEntry) await retainedWorkIndex.saveEntry(newEntry);
-      const entries = await retainedWorkIndex.loadEntries();
-      const activeId = activeSession && getPartitionId(activeSession.tokens.getSession());
-      const retainedWork = entries.filter((entry) => entry.partitionId !== activeId);
-      sessionStore.setState({ retainedWork });
-    } catch (error) {
-      adapters.errorLog.logError('retained_work_index_failed', error);
-    }
+  async function loadRetainedWork(): Promise<void> {
+    const entries = await retainedWorkIndex.loadEntries();
+    const activeId = activeSession && getPartitionId(activeSession.tokens.getSession());
+    const retainedWork = entries.filter((entry) => entry.partitionId !== activeId);
+    sessionStore.setState({ retainedWork });
   }
 
   function enterPhase(phase: SessionState['phase'], fields?: Partial<SessionState>): void {
@@ -135,6 +126,9 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     }
 
     activeSession = userSession;
+    // Saved now, because the user's name is unreadable if a later start cannot open the partition.
+    const owner = { partitionId: getPartitionId(session), userName: account.user.name };
+    void retainedWorkIndex.saveEntry({ ...owner, ...UNCOUNTED_WORK });
     enterPhase('signed_in', { userStores, ...getUserState() });
     userSession.engine.startEngine();
   }
@@ -143,21 +137,11 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
   function endActiveSession() {
     const { userStores } = sessionStore.getState();
     if (!activeSession || !userStores) return null;
-    const session = activeSession.tokens.getSession();
-    const unsentWork = getUnsentWork(userStores);
-    const indexEntry = {
-      partitionId: getPartitionId(session),
-      userName: userStores.setup.getState().currentUser.name,
-      draftCount: unsentWork.draftCount,
-      pendingCount: unsentWork.pendingCount,
-    };
-    // A failure costs only the names of sites that the user loses before their next sign-in.
-    attempt(saveWorkLocations, activeSession);
+    const { unsentWork, indexEntry } = endUserSession(adapters, activeSession, userStores);
+    activeSession = null;
     stopRuntime();
-    revokeSession(adapters, session);
-    // A cache that cannot be deleted stays encrypted, and the user's next sign-in replaces it.
-    attempt(deleteCache, adapters, session);
-    return { unsentWork, indexEntry };
+    void retainedWorkIndex.saveEntry(indexEntry);
+    return unsentWork;
   }
 
   function reportStartError(error: unknown, partitionKey: PartitionKey | null): void {
@@ -183,7 +167,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
       if (generation !== startGeneration) return;
       if (session && partition) activateSession(session, partition);
       else enterPhase('signed_out');
-      await updateRetainedWork();
+      await loadRetainedWork();
     } catch (error) {
       if (generation === startGeneration) reportStartError(error, session);
     }
@@ -211,7 +195,7 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     // A client who was staff is let in until their queue has drained.
     const { retainedWork } = sessionStore.getState();
     const ownWork = retainedWork.find((entry) => entry.partitionId === getPartitionId(session));
-    if (!hasPermission(user.role, 'usePhone') && !ownWork?.pendingCount) {
+    if (!hasPermission(user.role, 'usePhone') && !ownWork?.pendingCount && !ownWork?.isUncounted) {
       revokeSession(adapters, session);
       sessionStore.setState({
         serverUrl,
@@ -231,24 +215,29 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     applyBootstrap({ adapters, ...partition, getUser: () => user }, bootstrap);
     await repository.saveServerUrl(serverUrl);
     await repository.saveSession(session);
-    const ended = endActiveSession();
+    endActiveSession();
     sessionStore.setState({ serverUrl });
     activateSession(session, partition);
-    await updateRetainedWork(ended?.indexEntry);
+    await loadRetainedWork();
   }
 
   async function signOut(signOutReason: SessionState['signOutReason']): Promise<void> {
+    const unopenedSession = activeSession ? null : await repository.loadSession().catch(() => null);
     await repository.deleteSession();
-    const ended = endActiveSession();
-    const unsentWorkAtSignOut = signOutReason && ended && ended.unsentWork;
+    if (unopenedSession) releaseSession(adapters, unopenedSession);
+    const unsentWork = endActiveSession();
+    const unsentWorkAtSignOut = signOutReason && unsentWork;
     const locale = signOutReason && sessionStore.getState().locale;
     enterPhase('signed_out', { signOutReason, unsentWorkAtSignOut, locale });
-    await updateRetainedWork(ended?.indexEntry);
+    await loadRetainedWork();
   }
 
   async function resetStorage(): Promise<void> {
     if (sessionStore.getState().startErrorCode !== 'unreadable') return;
-    if (failedPartition) await resetPartition(adapters, failedPartition);
+    if (failedPartition) {
+      const isEmpty = await resetPartition(adapters, failedPartition);
+      await retainedWorkIndex.discardCounts(getPartitionId(failedPartition), isEmpty);
+    }
     await startRuntime();
     if (!activeSession) await signOut(null);
   }

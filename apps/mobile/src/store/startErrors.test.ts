@@ -54,6 +54,42 @@ test.each(Object.entries(FAULT_BY_ERROR_CODE))(
   },
 );
 
+test.each(Object.entries(FAULT_BY_ERROR_CODE))(
+  'a sign-out after %s deletes the cache, revokes the tokens and names the owner of the work',
+  async (_, injectFault) => {
+    const { phone, clock, server, user, draftId } = await createDraftFixture();
+    const removeFault = injectFault(phone);
+    await phone.launchApp();
+    await phone.getSession().signOut();
+    await clock.waitUntilIdle();
+    expect(phone.getSession().retainedWork).toMatchObject([
+      { userName: user.name, isUncounted: true },
+    ]);
+    expect([...phone.disk.stores.keys()].filter((id) => id.startsWith('cache.'))).toEqual([]);
+    expect(server.requestLog).toContain('POST /auth/logout');
+
+    removeFault();
+    await signInPhone(phone, user);
+    expect(phone.getDrafts().resumableDraftIds).toEqual([draftId]);
+  },
+);
+
+test.each([
+  ['state/schemaVersion', () => []],
+  ['state/epoch', (user) => [{ userName: user.name, isUncounted: true }]],
+])(
+  'reports no outdated counts after the reset of a damaged %s',
+  async (key, getExpectedEntries) => {
+    const { phone, user } = await createDraftFixture();
+    await phone.getSession().signOut();
+    phone.setWorkValue(key, '"damaged');
+    await phone.getSession().signIn(user);
+    await phone.getSession().resetStorage();
+    await phone.launchApp();
+    expect(phone.getSession().retainedWork).toMatchObject(getExpectedEntries(user));
+  },
+);
+
 test('keeps the partition when an unexpected error interrupts the reset of one record', async () => {
   const { phone, draftId } = await createDraftFixture();
   phone.setWorkValue('state/epoch', '"damaged');

@@ -16,9 +16,11 @@ export function RetainedWorkNotice() {
       title={t('phone.unsentWork.retainedTitle')}
       message={t('phone.unsentWork.retainedMessage')}
     >
-      {retainedWork.map(({ partitionId, userName, ...counts }) => (
+      {retainedWork.map(({ partitionId, userName, isUncounted, ...counts }) => (
         <AppText key={partitionId} variant="captionStrong" color="warning">
-          {`${userName}: ${formatUnsentCounts(i18n, counts)}`}
+          {isUncounted
+            ? t('phone.unsentWork.uncounted', { userName })
+            : `${userName}: ${formatUnsentCounts(i18n, counts)}`}
         </AppText>
       ))}
     </Notice>

@@ -11,6 +11,7 @@ export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode })
   const shareDiagnostics = useDiagnosticsSharing();
   const showSnackbar = useSnackbar();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   async function retryStorage() {
     await sessionStore.getState().retryStorage();
@@ -26,6 +27,7 @@ export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode })
   }
 
   async function signOut() {
+    setIsConfirmingSignOut(false);
     const result = await sessionStore.getState().signOut();
     if (!result.ok) showSnackbar({ tone: 'error', message: t('phone.sync.signOutFailed') });
   }
@@ -44,7 +46,11 @@ export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode })
           onPress={() => setIsConfirmingReset(true)}
         />
       ) : (
-        <Button variant="text" label={t('phone.sync.signOut')} onPress={() => void signOut()} />
+        <Button
+          variant="text"
+          label={t('phone.sync.signOut')}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
       )}
       <Button variant="text" label={t('phone.diagnostics.share')} onPress={shareDiagnostics} />
       {isConfirmingReset && (
@@ -55,6 +61,17 @@ export function StartFailureScreen({ errorCode }: { errorCode: StartErrorCode })
           confirmLabel={t('phone.recovery.confirmReset')}
           onConfirm={() => void resetStorage()}
           onCancel={() => setIsConfirmingReset(false)}
+        />
+      )}
+      {isConfirmingSignOut && (
+        <ConfirmDialog
+          isDestructive
+          title={t('phone.sync.signOutTitle')}
+          message={t('phone.recovery.signOutMessage')}
+          confirmLabel={t('phone.sync.signOut')}
+          cancelLabel={t('phone.sync.staySignedIn')}
+          onConfirm={() => void signOut()}
+          onCancel={() => setIsConfirmingSignOut(false)}
         />
       )}
     </RecoveryLayout>

@@ -28,6 +28,8 @@ export const recovery = {
   crashMessage: 'Your drafts and unsent work are still on this phone. Restart to carry on.',
   restart: 'Restart',
   retryFailed: "It still can't be opened.",
+  signOutMessage:
+    'Any unsent work stays on this phone. Nobody gets it until you sign in here again.',
   reset: 'Reset the app',
   resetTitle: "Delete what can't be opened?",
   resetMessage:

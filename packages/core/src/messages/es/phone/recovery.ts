@@ -33,6 +33,8 @@ export const recovery: Translation<typeof english.recovery> = {
     'Sus borradores y su trabajo sin enviar siguen en este teléfono. Reinicie para continuar.',
   restart: 'Reiniciar',
   retryFailed: 'Aún no se puede abrir.',
+  signOutMessage:
+    'El trabajo sin enviar queda en este teléfono. Nadie lo recibe hasta que usted vuelva a iniciar sesión aquí.',
   reset: 'Restablecer la aplicación',
   resetTitle: '¿Eliminar lo que no se puede abrir?',
   resetMessage:
