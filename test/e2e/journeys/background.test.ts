@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect, setSwitches, signIn, test } from '../support';
-import { getButton } from '../support/inspectionActions';
+import { getButton, waitForFirstSync } from '../support/inspectionActions';
 
 test('an assignee turns notifications on, and opens a job that a background run brought', async ({
   openPhone,
@@ -13,6 +13,7 @@ test('an assignee turns notifications on, and opens a job that a background run 
   const backgroundSwitch = page.getByRole('switch', { name: 'App in the background' });
   await setSwitches(page, { notificationPermission: false });
   await signIn(phone, organisation.assignee);
+  await waitForFirstSync(phone);
   await phone.getByRole('button', { name: 'Turn on' }).click();
   await expect(page.getByRole('switch', { name: 'Notification permission' })).toBeChecked();
 

@@ -1,11 +1,6 @@
 import { expect, expectAccessible, openLink, setSwitches, test } from '../support';
 import { getButton, getRating, getVisibleText } from '../support/inspectionActions';
-import {
-  disconnectAfterSync,
-  expectHeading,
-  scheduleRooms,
-  submitCleanArea,
-} from '../support/roundActions';
+import { expectHeading, scheduleRooms, submitCleanArea } from '../support/roundActions';
 import { createTapCounter } from '../support/tapCounter';
 
 const scanLabel = (phone, server, { labelToken }) =>
@@ -19,7 +14,7 @@ test('opens a label offline with its due template, above an open draft', async (
   await organisation.createTemplate({ name: 'Another template' });
   const rooms = await scheduleRooms(server, organisation, 2);
   const phone = await openPhone(organisation.inspector);
-  await disconnectAfterSync(phone);
+  await setSwitches(phone, { airplaneMode: true });
   await scanLabel(phone, server, rooms[0]);
   await getRating(phone, 1, 2).tap();
   const countTaps = await createTapCounter(phone);

@@ -3,12 +3,7 @@ import { createSiteScenario } from '../../support/siteScenario';
 import { createWorkOrderScenario } from '../../support/workOrderScenario';
 import { expect, expectAccessible, restartPhone, setSwitches, test } from '../support';
 import { getButton, getRating, getRow, getVisibleText } from '../support/inspectionActions';
-import {
-  disconnectAfterSync,
-  expectHeading,
-  scheduleRooms,
-  submitCleanArea,
-} from '../support/roundActions';
+import { expectHeading, scheduleRooms, submitCleanArea } from '../support/roundActions';
 import { createTapCounter } from '../support/tapCounter';
 
 async function chooseRoundOption(phone, title) {
@@ -21,7 +16,7 @@ test('does a round of ten clean areas offline in 31 taps', async ({ openPhone, s
   const organisation = await createTestOrganisation(server, { itemCount: 20 });
   const rooms = await scheduleRooms(server, organisation, 10);
   const phone = await openPhone(organisation.inspector);
-  await disconnectAfterSync(phone);
+  await setSwitches(phone, { airplaneMode: true });
   await expect(getRow(phone, 'Test site')).toContainText(/10 areas left.*Next: Room 1$/);
   await expectAccessible(phone);
   const countTaps = await createTapCounter(phone);
@@ -54,7 +49,7 @@ test('resumes a round after a restart, then chooses another area and stops', asy
 }) => {
   await scheduleRooms(server, organisation, 5);
   const phone = await openPhone(organisation.inspector);
-  await disconnectAfterSync(phone);
+  await setSwitches(phone, { airplaneMode: true });
   await getRow(phone, 'Test site').tap();
   await chooseRoundOption(phone, 'Skip this area');
   await expectHeading(phone, 'Room 2');
@@ -93,7 +88,7 @@ test('says why a round ended when its site is taken away', async ({ openPhone, s
   const { org, updateUser } = await createSiteScenario(server);
   await scheduleRooms(server, org, 3);
   const phone = await openPhone(org.inspector);
-  await disconnectAfterSync(phone);
+  await setSwitches(phone, { airplaneMode: true });
   await getRow(phone, 'Test site').tap();
   await getRating(phone, 1, 5).tap();
   await updateUser(org.inspector, { siteIds: [] });

@@ -14,7 +14,6 @@ test('submits 20 items offline in 7 taps, then in 4, 6 and 5', async ({ openPhon
   const organisation = await createTestOrganisation(server, { itemCount: 20 });
   const nextArea = await organisation.createArea({ siteId: organisation.site.id, name: 'Lobby' });
   const phone = await openPhone(organisation.inspector);
-  await phone.getByText(/Last sync/).waitFor();
   await setSwitches(phone, { airplaneMode: true });
   const countTaps = await createTapCounter(phone);
 
@@ -69,7 +68,6 @@ test('adds a failing item, its reason and its work order in 4 taps', async ({
     body: organisation.createWorkOrderBody(),
   });
   const phone = await openPhone(organisation.inspector);
-  await phone.getByText(/Last sync/).waitFor();
   await startInspection(phone, { ...organisation, template });
   await setSwitches(phone, { airplaneMode: true });
   const countTaps = await createTapCounter(phone);

@@ -25,6 +25,7 @@ import {
 } from '../../support/smtpListener';
 import { createTestServer } from '../../support/testServer';
 import { createBrowserErrorLog } from './browserErrors';
+import { waitForFirstSync } from './inspectionActions';
 
 /** Runs with the browser's clock, until a test moves it ahead. */
 function createRunningClock() {
@@ -55,7 +56,10 @@ interface TestFixtures {
   server: Awaited<ReturnType<typeof startServer>>;
   organisation: Awaited<ReturnType<typeof createTestOrganisation>>;
   browserErrors: ReturnType<typeof createBrowserErrorLog>;
-  /** Each call opens another phone, with its own storage. Without `user` it stays on Sign-in. */
+  /**
+   * Each call opens another phone, with its own storage, and waits for the first sync of `user`.
+   * Without `user` it stays on Sign-in.
+   */
   openPhone(user?: Credentials | null, options?: PhoneOptions): Promise<Page>;
   /** Opens `/console<path>` in the test's `page`, signed in as `user` if one is given. */
   openConsole(user?: Credentials | null, path?: string): Promise<Page>;
@@ -116,7 +120,10 @@ export const test = baseTest.extend<TestFixtures, { phoneHostUrl: string | null 
       browserErrors.watchContext(context);
       const phone = await context.newPage();
       await phone.goto(getPhoneUrl(phoneHostUrl, serverUrl));
-      if (user) await signIn(phone, user);
+      if (user) {
+        await signIn(phone, user);
+        await waitForFirstSync(phone);
+      }
       return phone;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FrameLocator, Page } from '@playwright/test';
 import { expectAccessible } from './accessibility';
 
 export function getButton(phone: Page, name: string | RegExp) {
@@ -26,6 +26,11 @@ export function getRating(phone: Page, itemNumber: number, rating: number | 'N/A
 
 export function getNote(phone: Page, itemNumber: number) {
   return phone.getByRole('textbox', { name: `Note for Item ${itemNumber}`, exact: true });
+}
+
+/** Waits on Home, in either language. */
+export function waitForFirstSync(phone: Page | FrameLocator) {
+  return phone.getByText(/^(Last sync|Sincronizado:) /).waitFor();
 }
 
 /** Goes from Home to the run screen. */

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { setSwitches } from '../../../dev/browser/pageActions';
 import { getButton } from './inspectionActions';
 
 /** Creates `Room 1` and so on, with a weekly schedule that has only those areas. */
@@ -19,11 +18,6 @@ export async function scheduleRooms(server, organisation, roomCount: number) {
     }),
   });
   return rooms;
-}
-
-export async function disconnectAfterSync(phone: Page) {
-  await phone.getByText(/Last sync/).waitFor();
-  await setSwitches(phone, { airplaneMode: true });
 }
 
 export function expectHeading(phone: Page, name: string) {
