@@ -99,6 +99,20 @@ it('says in an escalation what, where, who has it, how late it is and why the re
   expect(assigneeMessage.html).not.toContain('/console/');
 });
 
+it('does not say in an escalation that a new assignee started the order', async () => {
+  const { supervisor, assignee, otherAssignee } = scenario;
+  const order = await scenario.applyTransitions(
+    assignee,
+    await scenario.createOverdueOrder(90),
+    'start',
+  );
+  await scenario.editOrder(supervisor, order, { assigneeId: otherAssignee.id });
+  await runEscalations(server.context);
+  expectInBothParts(await receiveMessage(supervisor.email), [
+    'It is in progress, and Omar has not completed it.',
+  ]);
+});
+
 it("gives the area's code, because areas can share a name", async () => {
   const { org, creator, assignee } = scenario;
   const recipientEmail = createEmail();

@@ -1,12 +1,13 @@
 export const escalationEmail = {
   toAssignee: {
     notStarted: 'This work order is {{duration}} overdue. You have not started it.',
-    started: 'This work order is {{duration}} overdue. You have started it, but not completed it.',
+    started:
+      'This work order is {{duration}} overdue. It is in progress, and you have not completed it.',
   },
   toOthers: {
     notStarted: 'This work order is {{duration}} overdue. {{name}} has not started it.',
     started:
-      'This work order is {{duration}} overdue. {{name}} has started it, but not completed it.',
+      'This work order is {{duration}} overdue. It is in progress, and {{name}} has not completed it.',
   },
   outdated: {
     completed: 'This work order was overdue, and has since been completed.',

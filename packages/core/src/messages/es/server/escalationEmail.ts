@@ -5,12 +5,12 @@ export const escalationEmail: Translation<typeof english.escalationEmail> = {
   toAssignee: {
     notStarted: 'Esta orden de trabajo lleva {{duration}} de retraso. Usted no la ha iniciado.',
     started:
-      'Esta orden de trabajo lleva {{duration}} de retraso. Usted la inició, pero no la ha completado.',
+      'Esta orden de trabajo lleva {{duration}} de retraso. Está en curso, y usted no la ha completado.',
   },
   toOthers: {
     notStarted: 'Esta orden de trabajo lleva {{duration}} de retraso. {{name}} no la ha iniciado.',
     started:
-      'Esta orden de trabajo lleva {{duration}} de retraso. {{name}} la inició, pero no la ha completado.',
+      'Esta orden de trabajo lleva {{duration}} de retraso. Está en curso, y {{name}} no la ha completado.',
   },
   outdated: {
     completed: 'Esta orden de trabajo estaba vencida, y después se completó.',
