@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import {
   applyWrite,
+  assignee,
   buildCreation,
   buildTransition,
+  createOrder,
   creator,
+  getTime,
   supervisor,
 } from '../../../../test/support/workOrderFixtures';
 import { findReopening, splitOrderPhotos } from './proof';
@@ -29,4 +32,28 @@ it("shows a withdrawn completion's photo as neither Before nor After", () => {
     afterPhotoIds: [secondPhotoId],
   });
   expect(findReopening(order)).toBeUndefined();
+});
+
+it('keeps the proof of a completion when an earlier one without photos arrives later', () => {
+  const photoIds = [randomUUID()];
+  const copy = createOrder('start');
+  const proven = applyWrite(
+    copy,
+    supervisor,
+    buildTransition(copy, 'complete', 20, { photoIds, isProof: true }),
+  );
+  const order = applyWrite(
+    proven,
+    assignee,
+    buildTransition(copy, 'complete', 10, { isProof: true }),
+  );
+  expect(order).toMatchObject({ completedAt: getTime(10), proofPhotoIds: photoIds });
+
+  const reopened = applyWrite(order, supervisor, buildTransition(order, 'reopen', 30));
+  const completed = applyWrite(
+    reopened,
+    assignee,
+    buildTransition(reopened, 'complete', 40, { isProof: true }),
+  );
+  expect(completed.proofPhotoIds).toEqual([]);
 });

@@ -2,6 +2,7 @@ import difference from 'lodash/difference.js';
 import findLast from 'lodash/findLast.js';
 import max from 'lodash/max.js';
 import partition from 'lodash/partition.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
 import { z } from 'zod';
 import type { I18n } from '../i18n';
 import { getCalendarDay } from '../reports/calendarDays';
@@ -40,8 +41,16 @@ export function getCompletionState({
 }: Pick<WorkOrder, 'status' | 'events' | 'updatedAt'>): CompletionState {
   if (status !== 'completed' && status !== 'closed')
     return { completedAt: null, proofPhotoIds: [] };
-  const { at = updatedAt, isProof, photoIds = [] } = findCompletion(events) ?? {};
-  return { completedAt: at, proofPhotoIds: isProof ? photoIds : [] };
+  const completion = findCompletion(events);
+  // A completion that syncs late turns a later one into a duplicate, whose proof is still valid.
+  const duplicates = takeRightWhile(events, (event) => event !== completion).filter(
+    ({ toStatus, statusBefore, isSenderInactive }) =>
+      toStatus === 'completed' && statusBefore === 'completed' && !isSenderInactive,
+  );
+  const proof = [completion, ...duplicates].find(
+    (event) => event?.isProof && event.photoIds?.length,
+  );
+  return { completedAt: completion?.at ?? updatedAt, proofPhotoIds: proof?.photoIds ?? [] };
 }
 
 /** A fault is fixed once all of its `orders` are completed. Cancelled ones do not count. */
