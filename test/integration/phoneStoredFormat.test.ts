@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { WORK_MIGRATIONS } from '../../apps/mobile/src/database/migrations';
 import { createTestOrganisation } from '../support/factories';
 import { createFakeClock } from '../support/fakeClock';
 import { getTarget, signInPhone } from '../support/phoneFixtures';
@@ -66,4 +67,18 @@ test('opens and sends the work that version 1.0.0 stored', async () => {
     title: 'Fix the door',
     events: [{ type: 'created' }, { text: 'Part ordered' }],
   });
+});
+
+test('lists the work of version 1.0.0 after a failed migration and a sign-out', async () => {
+  const server = await createTestServer({ clock: createFakeClock(Date.UTC(2026, 2, 11)) });
+  onTestFinished(server.close);
+  WORK_MIGRATIONS.push(() => {
+    throw new TypeError('injected by the test');
+  });
+  onTestFinished(() => void WORK_MIGRATIONS.pop());
+
+  const phone = await launchStoredPhone(server, JSON.parse(await readFixture('phone-1.0.0.json')));
+  expect(phone.getSession().startErrorCode).toBe('migration_failed');
+  await phone.getSession().signOut();
+  expect(phone.getSession().retainedWork).toMatchObject([{ userName: '', isUncounted: true }]);
 });

@@ -60,6 +60,14 @@ export function createRetainedWorkIndex(
         else table.deleteRecord(entry.partitionId);
       }),
 
+    /** For a session of release 1.0, which saved no entry when it began. Its user's name is unknown. */
+    ensureEntry: (partitionId: string) =>
+      runOperation(async () => {
+        const table = await openTable();
+        if (table.getRecord(partitionId)) return;
+        table.putRecord(partitionId, { partitionId, userName: '', ...UNCOUNTED_WORK });
+      }),
+
     /** For after a reset, which deleted some of the partition's records or, with `isEmpty`, all. */
     discardCounts: (partitionId: string, isEmpty: boolean) =>
       runOperation(async () => {

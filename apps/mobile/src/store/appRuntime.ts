@@ -225,6 +225,9 @@ export function createAppRuntime(adapters: PlatformAdapters, settings: BuildSett
     const unopenedSession = activeSession ? null : await repository.loadSession().catch(() => null);
     await repository.deleteSession();
     if (unopenedSession) releaseSession(adapters, unopenedSession);
+    if (unopenedSession && sessionStore.getState().phase === 'start_failed') {
+      void retainedWorkIndex.ensureEntry(getPartitionId(unopenedSession));
+    }
     const unsentWork = endActiveSession();
     const unsentWorkAtSignOut = signOutReason && unsentWork;
     const locale = signOutReason && sessionStore.getState().locale;

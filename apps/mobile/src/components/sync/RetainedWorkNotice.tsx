@@ -19,7 +19,9 @@ export function RetainedWorkNotice() {
       {retainedWork.map(({ partitionId, userName, isUncounted, ...counts }) => (
         <AppText key={partitionId} variant="captionStrong" color="warning">
           {isUncounted
-            ? t('phone.unsentWork.uncounted', { userName })
+            ? t('phone.unsentWork.uncounted', {
+                userName: userName || t('phone.unsentWork.unknownUser'),
+              })
             : `${userName}: ${formatUnsentCounts(i18n, counts)}`}
         </AppText>
       ))}

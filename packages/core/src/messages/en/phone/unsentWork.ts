@@ -24,6 +24,7 @@ export const unsentWork = {
   retainedTitle: 'Unsent work on this phone',
   retainedMessage: 'Only its owner can open or send it, by signing in here.',
   uncounted: "{{userName}} may have some. This phone couldn't check.",
+  unknownUser: 'An earlier user',
   ownDrafts_one: "You have {{count}} draft. A draft isn't sent until you finish it.",
   ownDrafts_other: "You have {{count}} drafts. A draft isn't sent until you finish it.",
 } as const;

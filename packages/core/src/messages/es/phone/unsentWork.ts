@@ -28,6 +28,7 @@ export const unsentWork: Translation<typeof english.unsentWork> = {
   retainedTitle: 'Trabajo sin enviar en este teléfono',
   retainedMessage: 'Solo quien lo hizo puede abrirlo o enviarlo, si inicia sesión aquí.',
   uncounted: '{{userName}} puede tener trabajo sin enviar. Este teléfono no pudo comprobarlo.',
+  unknownUser: 'Un usuario anterior',
   ownDrafts_one: 'Tiene {{count}} borrador. Un borrador no se envía hasta que lo termine.',
   ownDrafts_other: 'Tiene {{count}} borradores. Un borrador no se envía hasta que lo termine.',
 };
