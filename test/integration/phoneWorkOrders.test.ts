@@ -70,16 +70,24 @@ test('tells a former assignee that their start reached a reassigned order', asyn
   ]);
 });
 
-test('reports no conflict for a completion that was made offline before a reassignment', async () => {
-  const phone = await openPhone(server, scenario.assignee);
-  phone.setAirplaneMode(true);
-  await changeStatuses(phone, 'in_progress', 'completed');
-  await scenario.editOrder(scenario.creator, order, { assigneeId: scenario.otherAssignee.id });
-  phone.setAirplaneMode(false);
-  await clock.waitUntilIdle();
-  expect((await scenario.getOrder(order)).status).toBe('completed');
-  expect(phone.getWorkOrders().writeConflicts).toEqual([]);
-});
+test.each([
+  ['an effective', []],
+  ['a redundant', ['start']],
+])(
+  'reports no conflict for %s start and a completion before a reassignment',
+  async (_, earlierTransitions) => {
+    const phone = await openPhone(server, scenario.assignee);
+    phone.setAirplaneMode(true);
+    await scenario.applyTransitions(scenario.supervisor, order, ...earlierTransitions);
+    await clock.advanceTime(1000);
+    await changeStatuses(phone, 'in_progress', 'completed');
+    await scenario.editOrder(scenario.creator, order, { assigneeId: scenario.otherAssignee.id });
+    phone.setAirplaneMode(false);
+    await clock.waitUntilIdle();
+    expect((await scenario.getOrder(order)).status).toBe('completed');
+    expect(phone.getWorkOrders().writeConflicts).toEqual([]);
+  },
+);
 
 test('reports no conflict when the order gets the status that the user chose', async () => {
   const phone = await openPhone(server, scenario.assignee);

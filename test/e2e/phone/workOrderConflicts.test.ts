@@ -1,6 +1,14 @@
 import { createWorkOrderScenario } from '../../support/workOrderScenario';
 import { expect, expectAccessible, setSwitches, test } from '../support';
-import { getButton, getDialogButton, getRow, getVisibleText } from '../support/inspectionActions';
+import {
+  getButton,
+  getDialogButton,
+  getRow,
+  getVisibleText,
+  rateItems,
+  startInspection,
+  submitInspection,
+} from '../support/inspectionActions';
 
 test('tells the assignee and the creator of work done offline on a cancelled order', async ({
   openPhone,
@@ -37,4 +45,29 @@ test('tells the assignee and the creator of work done offline on a cancelled ord
   await getButton(phone, 'Back').tap();
   await getButton(phone, 'Work orders').waitFor();
   await expect(getButton(phone, /^See the work order/)).toHaveCount(0);
+});
+
+test('leads from a finding on a cancelled order to its inspection', async ({
+  openPhone,
+  server,
+}) => {
+  const scenario = await createWorkOrderScenario(server);
+  const { org, site, area } = scenario;
+  const itemId = org.template.items[0].id;
+  const workOrder = await scenario.createOrder({ inspectionId: crypto.randomUUID(), itemId });
+  const phone = await openPhone(org.inspector);
+  await setSwitches(phone, { airplaneMode: true });
+  await scenario.applyTransitions(scenario.creator, workOrder, 'cancel');
+  await startInspection(phone, { ...org, site, area });
+  await rateItems(phone, [0, 5]);
+  await getButton(phone, 'Create work order for Item 1').tap();
+  await getDialogButton(phone, 'Add my finding').tap();
+  await submitInspection(phone);
+  await getButton(phone, 'Home').tap();
+  await setSwitches(phone, { airplaneMode: false });
+
+  await expect(getVisibleText(phone, /nobody is fixing what you found/)).toBeVisible();
+  await expectAccessible(phone);
+  await getButton(phone, /^See the inspection/).tap();
+  await expect(getButton(phone, 'Create work order for Item 1')).toBeVisible();
 });

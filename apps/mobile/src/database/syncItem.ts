@@ -59,9 +59,9 @@ export interface SyncItem {
   sentAt: string | null;
   /**
    * Set on a status change that the server ignored, until the user has seen that. It is `unreadable`
-   * if the user may no longer read the order.
+   * if the user may no longer read the order. `unlinked` is set on a finding whose order had ended.
    */
-  conflict?: 'ignored' | 'unreadable';
+  conflict?: 'ignored' | 'unreadable' | 'unlinked';
   /** For an inspection: the phone's own score and status, then the server's latest. */
   inspection: InspectionHeader | null;
 }

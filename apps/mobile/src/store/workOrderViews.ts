@@ -53,13 +53,14 @@ export function deriveWorkOrderViews(
     return (maxBy(ownOrders, 'createdAt') ?? maxBy(orders, 'createdAt'))?.assigneeId ?? null;
   }
 
+  const itemOrderIndex = createItemOrderIndex(context, localOrders);
   return {
     workOrderById: { get: getOrder, has: (id: string) => getOrder(id) !== undefined },
     getOrderList,
     myOpenWorkOrders: getOrderList('myOpenWorkOrders'),
     ordersToClose: getOrderList('ordersToClose'),
-    writeConflicts: getWriteConflicts(context, getOrder),
-    ...createItemOrderIndex(context, localOrders),
+    writeConflicts: getWriteConflicts(context, getOrder, itemOrderIndex.getItemWorkOrder),
+    ...itemOrderIndex,
     searchWorkOrders: (query: string) => getSearch()(query),
     getOverdueAtMySites: (nowMs: number) => listOverdueAtOwnSites(context, localOrders, nowMs),
     getDefaultAssigneeId,

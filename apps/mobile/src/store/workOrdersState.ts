@@ -25,8 +25,10 @@ export interface InspectionItemReference {
 export interface WriteConflict {
   workOrderId: string;
   title: string;
-  /** `null` when the order was reassigned, so that the user can no longer read the outcome. */
+  /** `null` for a finding, and for an order that was reassigned, which the user can no longer read. */
   ignoredEvent: WorkOrderEvent | null;
+  /** Set for a finding whose order had ended, while its item has no other. */
+  findingInspectionId?: string;
 }
 
 export type WorkOrderResult = FormResult<

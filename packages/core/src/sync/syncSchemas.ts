@@ -69,6 +69,7 @@ export const acknowledgementSchema = z.object({ id: z.string() });
 
 export const workOrderAcknowledgementSchema = acknowledgementSchema.extend({
   hasIgnoredTransition: z.boolean().optional(),
+  hasUnlinkedFinding: z.boolean().optional(),
 });
 export type WorkOrderAcknowledgement = z.infer<typeof workOrderAcknowledgementSchema>;
 

@@ -17,6 +17,20 @@ export function hasIgnoredTransition(
   return order.events.some((event) => sentEventIds.has(event.id) && isIgnoredTransition(event));
 }
 
+/** Whether the write `body` has a finding for which `order` will bring no fix. */
+function hasUnlinkedFinding(order: WorkOrder, body: Pick<WorkOrderBody, 'events'>): boolean {
+  const linkedIds = order.status === 'cancelled' ? [] : order.linkedInspectionIds;
+  return body.events.some(({ findingInspectionId: id }) => id && !linkedIds.includes(id));
+}
+
+/** Returns what the sender of the write `body` must be told, also where they may not read `order`. */
+export function getWriteOutcome(order: WorkOrder, body: Pick<WorkOrderBody, 'events'>) {
+  return {
+    hasIgnoredTransition: hasIgnoredTransition(order, body),
+    hasUnlinkedFinding: hasUnlinkedFinding(order, body),
+  };
+}
+
 /** Returns the latest transition of `userId`, if it was ignored. */
 export function findIgnoredTransition(
   order: WorkOrder,

@@ -114,7 +114,7 @@ export const workOrderPutBodySchema = workOrderBodySchema.extend({
 export type WorkOrderPutBody = z.infer<typeof workOrderPutBodySchema>;
 
 export const workOrderRequestBodySchema = workOrderPutBodySchema.extend({
-  /** Adds `hasIgnoredTransition` to a reply that would be the id alone. It is not part of the write. */
+  /** Adds the write's outcome to a reply that would be the id alone. It is not part of the write. */
   includesOutcome: z.boolean().optional(),
 });
 

@@ -1,5 +1,5 @@
 import {
-  hasIgnoredTransition,
+  getWriteOutcome,
   TEMPLATE_VERSION_MISSING,
   type WorkOrder,
   type WorkOrderAcknowledgement,
@@ -47,8 +47,18 @@ function getConflict(
   body: WorkOrderBody,
   reply: WorkOrder | WorkOrderAcknowledgement,
 ): SyncItem['conflict'] {
-  if ('events' in reply) return hasIgnoredTransition(reply, body) ? 'ignored' : undefined;
-  return reply.hasIgnoredTransition ? 'unreadable' : undefined;
+  const outcome = 'events' in reply ? getWriteOutcome(reply, body) : reply;
+  if (outcome.hasUnlinkedFinding) return 'unlinked';
+  if (!outcome.hasIgnoredTransition) return undefined;
+  return 'events' in reply ? 'ignored' : 'unreadable';
+}
+
+/** Only the latest status change of an order is reported, as for an order that can be read. */
+function clearUnreadableConflicts({ queue }: SyncContext['work'], workOrderId: string): void {
+  for (const { id, entityId, conflict } of queue.getAllItems()) {
+    if (entityId === workOrderId && conflict === 'unreadable')
+      queue.updateItem(id, { conflict: undefined });
+  }
 }
 
 /** Adds the template version's content only if the server lacks it, as after a restore. */
@@ -73,6 +83,9 @@ async function uploadRecord({ api, work, cache, adapters }: SyncContext, item: S
   } else {
     const reply = await api.putWorkOrder(item.entityId, payload.body);
     if ('events' in reply) cache.workOrders.putRecord(reply.id, reply);
+    else if (payload.body.events.some((event) => event.type === 'status')) {
+      clearUnreadableConflicts(work, reply.id);
+    }
     conflict = getConflict(payload.body, reply);
   }
   // Retention counts from sentAt, so a clock that is behind must not date it before a server time.

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import {
   canReadWorkOrder,
-  hasIgnoredTransition,
+  getWriteOutcome,
   idParamsSchema,
   itemFixesReplySchema,
   seenBodySchema,
@@ -47,7 +47,7 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
         tags,
         summary: 'Create a work order, or merge one write into it',
         description:
-          'The reply is the id alone for a sender who may no longer read the order, and for a new order at a site that was taken from them. `includesOutcome` adds `hasIgnoredTransition` to it.',
+          'The reply is the id alone for a sender who may no longer read the order, and for a new order at a site that was taken from them. `includesOutcome` adds `hasIgnoredTransition` and `hasUnlinkedFinding` to it.',
         params: idParamsSchema,
         body: workOrderRequestBodySchema,
         response: { 200: z.union([workOrderSchema, workOrderAcknowledgementSchema.strict()]) },
@@ -59,9 +59,7 @@ export function registerWorkOrderRoutes(app: App, context: AppContext): void {
         saveWorkOrder(context, write),
       );
       if (!user.active || isNewAtRevokedSite || !canReadWorkOrder(user, workOrder)) {
-        return includesOutcome
-          ? { id, hasIgnoredTransition: hasIgnoredTransition(workOrder, body) }
-          : { id };
+        return { id, ...(includesOutcome && getWriteOutcome(workOrder, body)) };
       }
       await addDerivedFields(context.db, user, [workOrder]);
       return workOrder;

@@ -71,7 +71,10 @@ export const workOrders = {
     lastChange: 'Your last status change',
     reassigned:
       'It has been given to someone else. Your change had no effect, but is in its history.',
+    unlinkedFinding:
+      'That work order has ended, so nobody is fixing what you found. Create a new one from the inspection.',
     open: 'See the work order',
+    openInspection: 'See the inspection',
     dismiss: 'Dismiss',
   },
 } as const;

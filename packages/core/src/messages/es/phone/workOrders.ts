@@ -73,7 +73,10 @@ export const workOrders: Translation<typeof english.workOrders> = {
     title: 'Su cambio en “{{title}}”',
     lastChange: 'Su último cambio de estado',
     reassigned: 'Se asignó a otra persona. Su cambio no tuvo efecto, pero queda en el historial.',
+    unlinkedFinding:
+      'Esa orden de trabajo ya terminó, así que nadie está arreglando lo que usted encontró. Cree otra desde la inspección.',
     open: 'Ver la orden de trabajo',
+    openInspection: 'Ver la inspección',
     dismiss: 'Entendido',
   },
 };
