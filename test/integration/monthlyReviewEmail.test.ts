@@ -19,7 +19,9 @@ afterAll(() => server.close());
 beforeEach(async () => {
   server.mailer.isOffline = false;
   server.clock.setTime('2027-03-10T10:00-05:00');
-  await server.db.$client.query('delete from email_deliveries; update sites set archived = true');
+  await server.db.$client.query(
+    `delete from email_deliveries; update sites set recipient_settings = '[]'`,
+  );
   scenario = await createRecipientScenario(server);
 });
 
@@ -33,7 +35,9 @@ it("sends one review on the third, with the client's figures for the sites where
   for (const [name, settings, archived] of siteOptions) {
     const site = await scenario.createSite({ name });
     await scenario.saveSite(settings, { site, archived });
-    await scenario.uploadInspection({ area: await scenario.createArea({ siteId: site.id }) });
+    const area = await scenario.createArea({ siteId: site.id });
+    const submittedAt = archived ? '2027-01-10T10:00-05:00' : '2027-03-10T10:00-05:00';
+    await scenario.uploadInspection({ area, submittedAt });
   }
   await scenario.saveSite(REVIEW_ONLY);
   await scenario.voidInspection(await scenario.uploadInspection());
@@ -90,6 +94,48 @@ it("names the client, and shows a skipped site's misses in the message and on th
     /The lowest of 5 sites [A-Za-z ]+ Coverage Skipped site /,
   );
 });
+
+it('covers a site that was archived after the month, as the download does', async () => {
+  const site = await scenario.createSite({ name: 'Cedar' });
+  const area = await scenario.createArea({ siteId: site.id });
+  await scenario.saveSite(REVIEW_ONLY);
+  await scenario.uploadInspection();
+  await scenario.uploadInspection({ area, ratings: RATINGS.critical });
+  server.clock.setTime('2027-04-01T10:00-04:00');
+  await scenario.saveSite(REVIEW_ONLY, { site, archived: true });
+
+  const [{ text, attachments }] = await scenario.runJobAt(DUE_TIME);
+
+  expect(text).toContain('There was 1 critical fault.');
+  const { bytes } = await scenario.request('GET', '/reports/pdf?from=2027-03-01&to=2027-03-31');
+  expect(await readPdf(attachments[0].content)).toEqual(await readPdf(bytes));
+  const [aprilReview] = await scenario.runJobAt('2027-05-03T07:00-04:00');
+  expect(aprilReview.text).toContain('83.4 in March');
+});
+
+it.each([
+  { activity: 'an inspection', isScheduled: false, isInternal: false, expectedCount: 1 },
+  { activity: 'a missed inspection', isScheduled: true, isInternal: false, expectedCount: 1 },
+  { activity: 'an internal inspection', isScheduled: false, isInternal: true, expectedCount: 0 },
+  { activity: 'an internal schedule', isScheduled: true, isInternal: true, expectedCount: 0 },
+])(
+  'sends $expectedCount review of an only site that had $activity and was then archived',
+  async ({ isScheduled, isInternal, expectedCount }) => {
+    const template = await scenario.createTemplate({ isInternal });
+    await scenario.uploadInspection({ submittedAt: '2027-02-10T10:00-05:00' });
+    if (isScheduled) {
+      const body = scenario.createScheduleBody({ templateId: template.id });
+      await scenario.putRecord(`/schedules/${randomUUID()}`, body);
+    } else {
+      await scenario.uploadInspection({ template });
+    }
+    server.clock.setTime('2027-04-01T10:00-04:00');
+    await scenario.saveSite(REVIEW_ONLY, { archived: true });
+
+    expect(await scenario.runJobAt(DUE_TIME)).toHaveLength(expectedCount);
+    expect(await scenario.runJobAt('2027-05-03T07:00-04:00')).toEqual([]);
+  },
+);
 
 it('sends it once after the server is down for two days', async () => {
   await scenario.saveSite(REVIEW_ONLY);

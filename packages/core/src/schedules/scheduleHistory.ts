@@ -48,6 +48,18 @@ export function isMemberInPeriod(
   return addedOn === null || (isDeferred ? addedOn < period.from : addedOn <= period.to);
 }
 
+/** Returns the memberships that apply to an ended period whose last day is in `range`. */
+export function listEndedMemberships(
+  schedule: Schedule,
+  today: string,
+  range: DateRange,
+): Membership[] {
+  const periods = listEndedPeriods(schedule, today, range);
+  return schedule.memberships.filter((membership) =>
+    periods.some((period) => isMemberInPeriod(membership, period)),
+  );
+}
+
 function createMemberships(
   areas: readonly ScheduleArea[],
   start: Pick<Membership, 'addedOn' | 'isDeferred'>,

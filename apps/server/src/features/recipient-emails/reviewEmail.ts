@@ -5,14 +5,15 @@ import { findRecipientLocale } from '../email/recipientLocale';
 import { createRecipientLinks } from '../inspections/recipientLinks';
 import { renderReviewPdf } from '../review/reviewPdf';
 import { getOrganisation } from '../setup/setupQueries';
-import { listReviewedSites } from './reviewQueue';
+import { listReviewedSites } from './reviewedSites';
 
 /** Repeats the summary and the figures of the attached PDF's first page. */
 export const renderReviewEmail: EmailRenderer = async (context, delivery) => {
   const { db } = context;
   const { orgId, recipientEmail, reviewRange } = delivery;
-  const sites = await listReviewedSites(db, orgId, recipientEmail);
-  if (!reviewRange || sites.length === 0) return 'unsubscribed';
+  if (!reviewRange) return 'unsubscribed';
+  const sites = await listReviewedSites(db, orgId, reviewRange, recipientEmail);
+  if (!sites.some((site) => site.isReviewDue)) return 'unsubscribed';
 
   const organisation = await getOrganisation(db, orgId);
   const organisationName = organisation.name;

@@ -1,27 +1,12 @@
 import { listReviewedMonths } from '@tallywalk/core';
-import { and, eq, lt, not, sql } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import uniq from 'lodash/uniq.js';
 import type { Clock } from '../../clock';
 import type { Queryable, Transaction } from '../../db/database';
-import { inspections, sites } from '../../db/schema';
+import { inspections } from '../../db/schema';
 import { queueEmails } from '../email/outbox';
 import type { PeriodicRun } from '../email/periodicRuns';
-
-/** Returns the active sites whose review is on for `email`, or for anyone where that is omitted. */
-export function listReviewedSites(db: Queryable, orgId: string, email?: string) {
-  const { id, name, recipientSettings } = sites;
-  const entries = JSON.stringify([{ email, receivesMonthlyReport: true }]);
-  return db
-    .select({ id, name, recipientSettings })
-    .from(sites)
-    .where(
-      and(
-        eq(sites.orgId, orgId),
-        not(sites.archived),
-        sql`${recipientSettings} @> ${entries}::jsonb`,
-      ),
-    );
-}
+import { listReviewedSites } from './reviewedSites';
 
 async function wasInUse(db: Queryable, { orgId, dueTimeMs }: PeriodicRun): Promise<boolean> {
   const rows = await db
@@ -46,10 +31,11 @@ export async function queueReviews(
   const { orgId, date, lastRunDate } = run;
   // An organisation's first run can be for a month before it existed.
   if (lastRunDate === null && !(await wasInUse(transaction, run))) return;
-  const emails = (await listReviewedSites(transaction, orgId))
-    .flatMap((site) => site.recipientSettings)
-    .flatMap(({ email, receivesMonthlyReport }) => (receivesMonthlyReport ? email : []));
   for (const reviewRange of listReviewedMonths(date, lastRunDate)) {
+    const emails = (await listReviewedSites(transaction, orgId, reviewRange))
+      .filter((site) => site.isReviewDue)
+      .flatMap((site) => site.recipientSettings)
+      .flatMap(({ email, receivesMonthlyReport }) => (receivesMonthlyReport ? email : []));
     await queueEmails(
       transaction,
       clock,
