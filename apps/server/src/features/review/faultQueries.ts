@@ -31,23 +31,26 @@ export type Fault = {
   photoId: string | null;
   isCritical: boolean;
   isUnanswered: boolean;
+  /** The later faults that share this one's row of a list. */
+  repeatCount: number;
   /** `null` with no work order. */
   fix: FixStatus | null;
 };
 
 export interface FaultList {
   faults: Fault[];
-  /** Includes those past the list's limit. */
+  /** The list's rows, including those past its limit. */
   totalCount: number;
-  /** The part of `totalCount` that was first found before the review's range. */
+  /** The faults found in the review's range, including repeats. */
+  inRangeCount: number;
+  /** The faults found before the review's range, including repeats. */
   earlierCount: number;
 }
 
 type FaultRow = Omit<Fault, 'fix' | 'label'> &
+  Omit<FaultList, 'faults'> &
   VersionReference & {
     itemId: string;
-    totalCount: number;
-    earlierCount: number;
     orders: Parameters<typeof getFixStatus>[0] | null;
   };
 
@@ -119,7 +122,8 @@ async function listFaults(
   const order = sql`is_critical desc, found_at ${isNewestFirst ? sql`desc` : sql`asc`}, inspection_id, item_id`;
   const startsAt = new Date(getDayStartMs(range.from, scope.timeZone)).toISOString();
   const { rows } = await db.execute<FaultRow>(sql`
-    select total_count as "totalCount", earlier_count as "earlierCount",
+    select total_count as "totalCount", in_range_count as "inRangeCount",
+      earlier_count as "earlierCount", repeat_count as "repeatCount",
       inspections.template_id as "templateId", template_version as "templateVersion", item_id as "itemId",
       site_id as "siteId", listed.area_id as "areaId",
       to_json(found_at) as "foundAt", is_critical as "isCritical", orders,
@@ -128,10 +132,13 @@ async function listFaults(
       jsonb_path_query_first(result, '$.value ? (@.type() == "number")') as reading,
       result->>'note' as note, result->'photoIds'->>0 as "photoId"
     from (
-      select *, (count(*) over ())::int as total_count,
-        (count(*) filter (where found_at < ${startsAt}) over ())::int as earlier_count
+      select *, (count(*) over ())::int as total_count
       from (
-        select distinct on (${distinctColumns}) * from (${selectFaults(scope, filter)}) as faults
+        select distinct on (${distinctColumns}) *,
+          (count(*) over (partition by ${distinctColumns}))::int - 1 as repeat_count,
+          (count(*) filter (where found_at >= ${startsAt}) over ())::int as in_range_count,
+          (count(*) filter (where found_at < ${startsAt}) over ())::int as earlier_count
+        from (${selectFaults(scope, filter)}) as faults
         where ${condition} order by ${distinctColumns}, found_at, inspection_id
       ) as distinct_faults
       order by ${order} limit ${limit}
@@ -145,13 +152,23 @@ async function listFaults(
   const loadLabels = createItemLabelLoader(db, scope.orgId);
   const faults: Fault[] = [];
   for (const row of rows) {
-    const { totalCount, earlierCount, orders, templateId, templateVersion, itemId, ...fault } = row;
+    const {
+      totalCount,
+      inRangeCount,
+      earlierCount,
+      orders,
+      templateId,
+      templateVersion,
+      itemId,
+      ...fault
+    } = row;
     const [label = ''] = await loadLabels(row, [itemId]);
     faults.push({ ...fault, label, fix: getFixStatus(orders ?? []) });
   }
   return {
     faults,
     totalCount: rows[0]?.totalCount ?? 0,
+    inRangeCount: rows[0]?.inRangeCount ?? 0,
     earlierCount: rows[0]?.earlierCount ?? 0,
   };
 }

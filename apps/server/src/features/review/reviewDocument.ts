@@ -85,7 +85,7 @@ function createTiles(i18n: ServerI18n, data: ReviewData) {
       value: formatNumber(faults.faultCount),
       captions: compact([
         t('server.review.tiles.critical', { count: faults.criticalCount }),
-        t('server.review.tiles.open', { count: open.totalCount - open.earlierCount }),
+        t('server.review.tiles.open', { count: open.inRangeCount }),
         open.earlierCount > 0 && t('server.review.tiles.earlier', { count: open.earlierCount }),
       ]),
     },

@@ -185,6 +185,10 @@ export function createFaultTable(
   const count = totalCount - faults.length;
   const formatAge = (ageMs: number) =>
     i18n.formatDuration(ageMs < DAY_MS ? ageMs : ageMs - (ageMs % DAY_MS));
+  const createFoundCell = ({ foundAt, repeatCount }: Fault): ReviewCell => ({
+    text: i18n.formatShortDate(getCalendarDay(foundAt, i18n.timeZone), data.range.to),
+    ...(repeatCount > 0 && { detail: t('server.review.faults.repeats', { count: repeatCount }) }),
+  });
   const createAgeCell = ({ foundAt, isCritical }: Fault): ReviewCell => ({
     text: formatAge(data.nowMs - Date.parse(foundAt)),
     ...(isCritical && { tone: 'error', detail: t('server.review.faults.critical') }),
@@ -200,7 +204,7 @@ export function createFaultTable(
       cells: [
         { text: fault.label, detail: describeCause(i18n, fault) },
         formatLocation(data, fault.areaId),
-        i18n.formatShortDate(getCalendarDay(fault.foundAt, i18n.timeZone), data.range.to),
+        createFoundCell(fault),
         listName === 'open' ? createAgeCell(fault) : createFixCell(i18n, fault),
       ],
     })),

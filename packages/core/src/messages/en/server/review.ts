@@ -105,6 +105,8 @@ export const review = {
     noOrder: 'No work order',
     noPhoto: 'No photo',
     foundAt: 'Found {{time}}',
+    repeats_one: 'and {{count, number}} more time',
+    repeats_other: 'and {{count, number}} more times',
     fixedAfter: 'Fixed {{duration}} later',
     openNote: 'Faults from this period or earlier that were still being fixed on {{date}}.',
     unlisted_one: '{{count, number}} more is not listed.',

@@ -109,6 +109,8 @@ export const review: Translation<typeof english.review> = {
     noOrder: 'Sin orden de trabajo',
     noPhoto: 'Sin foto',
     foundAt: 'Encontrada: {{time}}',
+    repeats_one: 'y {{count, number}} vez más',
+    repeats_other: 'y {{count, number}} veces más',
     fixedAfter: 'Resuelta {{duration}} después',
     openNote: 'Fallas de este periodo o de antes que seguían en reparación el {{date}}.',
     unlisted_one: 'Hay {{count, number}} más que no aparece en la lista.',
