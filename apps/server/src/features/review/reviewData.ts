@@ -6,6 +6,7 @@ import {
   getDayStartMs,
   getPreviousDateRange,
   indexById,
+  listEndedMemberships,
   sumTotals,
   type DateRange,
 } from '@tallywalk/core';
@@ -20,6 +21,7 @@ import { TEMPLATE_VERSION_JOIN } from '../inspections/inspectionQueries';
 import { loadFailingItems } from '../reports/failingItemQueries';
 import { loadDayTotals, loadReport } from '../reports/reportQueries';
 import { loadCoverage } from '../schedules/coverageQueries';
+import { listSchedules } from '../setup/scheduleRecords';
 import { getOrganisation, listAreas, listSites } from '../setup/setupQueries';
 import { loadOnTimeReport } from '../work-orders/onTimeReport';
 import { loadFaults } from './faultQueries';
@@ -54,6 +56,18 @@ async function loadTrend(db: Queryable, scope: ReportScope, lastDay: string) {
   };
 }
 
+async function loadScheduledAreaIds(
+  db: Queryable,
+  scope: ReportScope,
+  range: DateRange,
+  today: string,
+) {
+  const memberships = (await listSchedules(db, scope)).flatMap((schedule) =>
+    listEndedMemberships(schedule, today, range),
+  );
+  return new Set(memberships.flatMap(({ areaIds }) => areaIds));
+}
+
 /** Runs the console's own queries, one at a time, so that a review leaves the pool to uploads. */
 export async function loadReviewData(
   context: DatabaseContext,
@@ -77,6 +91,7 @@ export async function loadReviewData(
     trend: await loadTrend(db, scope, range.to < today ? range.to : today),
     failingItems: await loadFailingItems(db, scope, range, FAILING_ITEM_COUNT),
     coverage: await loadCoverage(context, scope, range),
+    scheduledAreaIds: await loadScheduledAreaIds(db, scope, range, today),
     onTime: await loadOnTimeReport(context, scope, range),
     faults: await loadFaults(db, scope, range),
     voidedCount: await db.$count(inspections, voidedCondition),

@@ -49,18 +49,32 @@ export function describePeriod(i18n: ServerI18n, data: ReviewData): string {
   return compact(describers.map((describe) => describe(i18n, data))).join(' ');
 }
 
+/** Counts the areas that a schedule had in the range, and that `report.areaCount` omits. */
+function countArchivedAreas({ report, scheduledAreaIds, areaById, siteById }: ReviewData): number {
+  const inspectedIds = new Set(
+    report.sites.flatMap(({ areas }) => areas.map(({ areaId }) => areaId)),
+  );
+  return [...areaById.values()].filter(
+    ({ id, siteId, archived }) =>
+      (archived || siteById.get(siteId)?.archived) &&
+      scheduledAreaIds.has(id) &&
+      !inspectedIds.has(id),
+  ).length;
+}
+
 /** Says what the figures leave out. */
 export function describeOmissions(i18n: ServerI18n, data: ReviewData): string {
   const { t } = i18n;
   const { report, coverage, faults, voidedCount } = data;
   const [skippedArea] = report.skippedAreas;
   const uninspectedCount = report.areaCount - report.inspectedAreaCount;
+  const hasEnded = data.range.to < data.today;
   const describeCount = (
-    name: 'areas' | 'voided' | 'excused' | 'due' | 'withoutOrder',
+    name: 'areas' | 'archivedAreas' | 'voided' | 'excused' | 'due' | 'withoutOrder',
     count: number,
   ) => count > 0 && t(`server.review.omissions.${name}`, { count });
   return compact([
-    data.range.to >= data.today && t('server.review.omissions.running'),
+    !hasEnded && t('server.review.omissions.running'),
     describeCount('areas', uninspectedCount),
     skippedArea &&
       t('server.review.omissions.skippedArea', {
@@ -68,6 +82,9 @@ export function describeOmissions(i18n: ServerI18n, data: ReviewData): string {
         location: formatLocation(data, skippedArea.areaId),
         score: formatAverage(skippedArea.averageScore),
       }),
+    // An area has no creation time, so one that was added later can't be told from a neglected one.
+    hasEnded && uninspectedCount > 0 && t('server.review.omissions.laterAreas'),
+    describeCount('archivedAreas', countArchivedAreas(data)),
     describeCount('voided', voidedCount) || t('server.review.omissions.noneVoided'),
     describeCount('excused', coverage.excusedCount),
     describeCount('due', coverage.dueCount),

@@ -118,11 +118,16 @@ export const review = {
   },
   omissions: {
     running: 'The period has not ended.',
-    areas_one: '{{count, number}} area was not inspected.',
-    areas_other: '{{count, number}} areas were not inspected.',
+    areas_one: 'Of those now in use, {{count, number}} area was not inspected.',
+    areas_other: 'Of those now in use, {{count, number}} areas were not inspected.',
     skippedArea_one: 'That leaves out {{location}}, which averaged {{score}} in the period before.',
     skippedArea_other:
       'One of them is {{location}}, which averaged {{score}} in the period before.',
+    laterAreas: 'Areas added since the period ended count as not inspected.',
+    archivedAreas_one:
+      '{{count, number}} scheduled area, since archived, had no inspection and is not in the area counts.',
+    archivedAreas_other:
+      '{{count, number}} scheduled areas, since archived, had no inspection and are not in the area counts.',
     noneVoided: 'No inspection was voided.',
     voided_one: '{{count, number}} inspection was voided.',
     voided_other: '{{count, number}} inspections were voided.',

@@ -122,10 +122,15 @@ export const review: Translation<typeof english.review> = {
   },
   omissions: {
     running: 'El periodo aún no termina.',
-    areas_one: 'Quedó {{count, number}} área sin inspeccionar.',
-    areas_other: 'Quedaron {{count, number}} áreas sin inspeccionar.',
+    areas_one: 'De las áreas hoy en uso, quedó {{count, number}} sin inspeccionar.',
+    areas_other: 'De las áreas hoy en uso, quedaron {{count, number}} sin inspeccionar.',
     skippedArea_one: 'Queda fuera {{location}}, que promedió {{score}} el periodo anterior.',
     skippedArea_other: 'Una de ellas es {{location}}, que promedió {{score}} el periodo anterior.',
+    laterAreas: 'Las áreas agregadas después del periodo cuentan como no inspeccionadas.',
+    archivedAreas_one:
+      '{{count, number}} área programada, ya archivada, no se inspeccionó y no figura en el total de áreas.',
+    archivedAreas_other:
+      '{{count, number}} áreas programadas, ya archivadas, no se inspeccionaron y no figuran en el total de áreas.',
     noneVoided: 'No se anuló ninguna inspección.',
     voided_one: 'Se anuló {{count, number}} inspección.',
     voided_other: 'Se anularon {{count, number}} inspecciones.',
