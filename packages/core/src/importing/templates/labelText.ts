@@ -8,7 +8,7 @@ export const LIST_MARKER = new RegExp(
 );
 
 /**
- * `1`, `1 -`, `1:`, `Q1.`, `a.` or `iv.`. It is numbering only where most rows of a list have it,
+ * `1`, `1 -`, `1:`, `Q1.`, `a.` or `iv.`. It is numbering only as part of a sequence,
  * since `E. coli swab` and `1.5 m clearance` match too.
  */
 export const AMBIGUOUS_NUMBERING =

@@ -10,6 +10,7 @@ import {
   MARKDOWN_HEADING,
   removeFormatting,
 } from './labelText';
+import { findSequenceIndexes } from './numbering';
 
 const LEADING_NUMBER = /^(\d+(?:\.\d+)*)[.)]?(?: |$)/;
 const LEADING_CAPITAL = /^(?:[A-Z]|[IVX]+)[.)] /;
@@ -45,15 +46,12 @@ function readLines(
   { layout: { columns, headerRow } }: SourceTable,
 ): Line[] {
   const labelIndex = columns.label ?? 0;
-  const isNumbered =
-    records.length > 2 &&
-    isMajority(records, ({ values }) => AMBIGUOUS_NUMBERING.test(values.label ?? ''));
   // Where no row says No under Critical, a blank cell there means No.
   const hasExplicitFlags = records.some(
     ({ values }) => parseBoolean(values.critical ?? '') === false,
   );
   const optionalIndexes = [columns.guidance, hasExplicitFlags ? undefined : columns.critical];
-  return records.map((record) => {
+  const sources = records.map((record) => {
     const { cells, values } = record;
     const otherCells = cells.filter(
       (cell, index) => cell && index !== labelIndex && index !== columns.template,
@@ -64,12 +62,26 @@ function readLines(
     const marker = values.label === 'o' ? '◦' : values.label;
     const isSplit = headerRow === 0 && marker?.replace(LIST_MARKER, '') === '';
     const sourceText = isSplit ? `${marker} ${otherText}` : (values.label ?? otherText);
-    const numberedCell = [...cells.slice(0, labelIndex), sourceText].find((cell) =>
-      LEADING_NUMBER.test(cell),
-    );
+    return { record, otherCells, otherTexts, sourceText };
+  });
+  const sourceTexts = sources.map(({ sourceText }) => sourceText);
+  const sequenceIndexes = findSequenceIndexes(sourceTexts);
+  const isNumberedList =
+    records.length > 1 && isMajority(sourceTexts, (text) => AMBIGUOUS_NUMBERING.test(text));
+
+  return sources.map(({ record, otherCells, otherTexts, sourceText }, lineIndex) => {
+    const { cells, values } = record;
     const unmarkedText = sourceText.replace(MARKDOWN_HEADING, '').replace(LIST_MARKER, '');
     const isBare = unmarkedText === sourceText;
-    const text = isNumbered && isBare ? sourceText.replace(AMBIGUOUS_NUMBERING, '') : unmarkedText;
+    const isInSequence = sequenceIndexes.has(lineIndex);
+    const text =
+      isNumberedList && isBare && isInSequence
+        ? sourceText.replace(AMBIGUOUS_NUMBERING, '')
+        : unmarkedText;
+    const numberedCell = [
+      ...cells.slice(0, labelIndex),
+      isBare && !isInSequence ? '' : sourceText,
+    ].find((cell) => LEADING_NUMBER.test(cell));
     const plainText = removeFormatting(text);
     const isEmphasised = MARKDOWN_EMPHASIS.test(text);
     const hasItemField = ITEM_ONLY_FIELDS.some(
