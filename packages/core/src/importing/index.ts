@@ -12,4 +12,4 @@ export * from './sheets/sourceFile';
 export * from './templates/planTemplateImport';
 export * from './templates/templateRows';
 export * from './users/planUserImport';
-export { parseRole } from './users/userValues';
+export { parseRole } from './users/roleNames';

@@ -155,7 +155,8 @@ const USER_FIELDS = {
   },
   role: {
     isShareable: true,
-    headings: 'role, user role, rol, función',
+    headings: `role, user role, rol, función, user type, account type, access level, tipo de usuario,
+      tipo de cuenta, nivel de acceso`,
     weakHeadings: 'job title, position, job, puesto, cargo',
   },
   sites: {

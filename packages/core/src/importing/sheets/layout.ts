@@ -1,6 +1,8 @@
+import difference from 'lodash/difference.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
+import { findRoleColumn } from '../users/roleNames';
 import { hasWord, isMajority, MEASUREMENT, normaliseWords } from './cellText';
 import { findHeader, getHeadingKey, matchHeadings, type HeadingMatch } from './headings';
 import {
@@ -60,7 +62,7 @@ function findTextColumn(rows: SheetRow[], takenIndexes: number[]): number | unde
   return index < 0 ? undefined : index;
 }
 
-/** Proposes what each column means, from its heading and, where headings compete, its values. */
+/** Proposes what each column means, from its heading and, where headings don't decide, its values. */
 export function proposeColumns(
   kind: ImportKind,
   sheet: Sheet,
@@ -122,6 +124,13 @@ export function proposeColumns(
     mainMatch?.columnIndex ??
     columns.code ??
     (isList ? findTextColumn(rows, Object.values(columns)) : undefined);
+  if (kind === 'users' && !filledMatches.some(({ field }) => field === 'role')) {
+    const { role, ...otherColumns } = columns;
+    const bodyRows = sheet.rows.filter(({ row }) => row > headerRow);
+    const freeIndexes = difference(range(countColumns(rows)), Object.values(otherColumns));
+    const roleIndex = findRoleColumn(bodyRows, headerCells, freeIndexes) ?? role;
+    if (roleIndex !== undefined) columns.role = roleIndex;
+  }
   return columns;
 }
 

@@ -76,6 +76,34 @@ it('finds the address under a longer heading, and reads "no email" as none', () 
   expect(plan.users.map(({ profile }) => profile.email)).toEqual(['ana@example.org', '']);
 });
 
+it.each(['User type', 'Type', 'Access level', 'Account type', 'Perfil', 'Category', ''])(
+  'reads role names under the heading %j',
+  (heading) => {
+    expect(
+      planText(`Name,Email,${heading},Sites\nAna,ana@example.org,Client,`).users,
+    ).toMatchObject([{ profile: { role: 'client', hasAllSites: false, siteIds: [] } }]);
+  },
+);
+
+it.each([
+  ['Job title,Type', 'Supervisor,Client', 'client'],
+  ['Role,Type', ',Client', 'client'],
+  ['Role,Type', 'Supervisor,Client', 'supervisor'],
+  ['Job title,Type', 'Cleaner,Part-time', 'assignee'],
+  ['Department,Reports to', 'Admin,Supervisor', 'inspector'],
+])('reads the columns %s with %s as the role %s', (headings, cells, role) => {
+  expect(planText(`Name,Email,${headings}\nAna,ana@example.org,${cells}`).users).toMatchObject([
+    { profile: { role } },
+  ]);
+});
+
+it('asks about the other values of a column whose only role name is in a late row', () => {
+  const rows = Array.from({ length: 250 }, (_, index) => `Ben,ben${index}@example.org,Staff`);
+  const plan = planText(['Name,Email,Type', ...rows, 'Ana,ana@example.org,Client'].join('\n'));
+  expect(plan.lines[0]).toContain('Choose a role for “Staff”');
+  expect(plan.users).toMatchObject([{ profile: { name: 'Ana', role: 'client' } }]);
+});
+
 it('joins the sites of a person who has several rows', () => {
   const plan = planRows('Ana||ana|Assignee|Hall', 'Ana||ANA||Depot');
   expect(plan.users).toMatchObject([{ profile: { siteIds: ['Hall', 'Depot'] } }]);

@@ -13,15 +13,7 @@ import { getMatchKey, parseRecipientList, type Site } from '../../setup';
 import { groupEntries } from '../plans';
 import { createWordParser, quoteCell } from '../sheets/cellText';
 import type { FieldValues } from '../sheets/layout';
-
-export const parseRole = createWordParser<Role>({
-  inspector: 'inspector, inspectors, auditor, inspectora, auditora',
-  assignee: `assignee, assignees, cleaner, cleaners, janitor, custodian, housekeeper, technician,
-    maintenance, responsable, limpiador, limpiadora, conserje, técnico, técnica, mantenimiento`,
-  supervisor: 'supervisor, supervisors, supervisora',
-  admin: 'admin, administrator, administrador, administradora',
-  client: 'client, customer, cliente',
-});
+import { parseRole } from './roleNames';
 
 const parseLanguage = createWordParser<Language>({
   en: 'en, eng, en-GB, en-US, English, inglés',
