@@ -25,7 +25,11 @@ function mergeValues(first: UserValues, second: UserValues): UserValues | undefi
   );
   if (hasConflict || getMatchKey(first.name) !== getMatchKey(second.name)) return undefined;
   if (first.sites === 'all' || second.sites === 'all') return { ...first, sites: 'all' };
-  return { ...first, sites: (first.sites ?? second.sites) && union(first.sites, second.sites) };
+  const siteLists = [first.sites, second.sites].filter((sites) => Array.isArray(sites));
+  return {
+    ...first,
+    sites: siteLists.length > 0 ? union(...siteLists) : (first.sites ?? second.sites),
+  };
 }
 
 /** Matches a row by its e-mail address or username, or where it has neither by its name. */

@@ -64,6 +64,8 @@ it.each([
   ['Depot, Leeds; hall;', { siteIds: ['Depot, Leeds', 'Hall'] }],
   ['none', { hasAllSites: false, siteIds: [] }],
   ['-', { hasAllSites: false, siteIds: [] }],
+  ['n/a', { hasAllSites: false, siteIds: [] }],
+  [';', { hasAllSites: false, siteIds: [] }],
   ['', { hasAllSites: true }],
 ])('reads the sites %j', (cell, expectedAccess) => {
   expect(planRows(`Ana||ana|Inspector|${cell}`).users).toMatchObject([{ profile: expectedAccess }]);
@@ -123,6 +125,26 @@ it('changes nothing for a blank cell, and activates nobody', () => {
     'unchanged: Li Wu',
     expect.stringContaining('deactivated'),
   ]);
+});
+
+it.each(['n/a', 'N/A', 'N/D', 'Not applicable', '-', '—'])('changes no field for %j', (mark) => {
+  const plan = planRows(['Sam', mark, 'sam', mark, mark, mark].join('|'));
+  expect(plan.lines).toEqual(['unchanged: Sam']);
+});
+
+it.each([
+  [[';'], []],
+  [['n/a', ''], []],
+  [['n/a', 'Depot'], [['Depot']]],
+  [['None'], [[]]],
+])('reads the sites %j of a stored user as the writes %j', (cells, expectedSiteIds) => {
+  const plan = planRows(...cells.map((cell) => `Sam||sam||${cell}`));
+  expect(plan.users.map(({ profile }) => profile.siteIds)).toEqual(expectedSiteIds);
+});
+
+it.each(['', 'n/a', '-'])('keeps a stored name for the last name %j', (cell) => {
+  const plan = planText(`First name,Last name,Username\nLi,${cell},li.wu`);
+  expect(plan.lines).toEqual(['unchanged: Li Wu']);
 });
 
 it.each([

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
-import { findSignInIssue, resolveSiteAccess, type User } from '../../accounts';
+import { findSignInIssue, resolveSiteAccess, type SiteAccess, type User } from '../../accounts';
 import {
   createMessage,
   getLanguageLocale,
@@ -66,14 +66,25 @@ function createUsernameGenerator(takenUsernames: (string | null | undefined)[]) 
   };
 }
 
+/** Returns no field where the stored sites, or a new user's default, apply. */
+function getRequestedAccess({ values: { sites }, stored }: UserMatch): Partial<SiteAccess> {
+  if (sites === 'all') return { hasAllSites: true };
+  if (sites === 'unspecified') return stored ? {} : { siteIds: [] };
+  return { siteIds: sites };
+}
+
 /** A blank cell keeps the stored value. */
-function buildProfile({ values, stored }: UserMatch): Profile {
-  const { sites, language } = values;
+function buildProfile(match: UserMatch, hasLastNameColumn: boolean): Profile {
+  const { records, values, stored } = match;
+  const { language } = values;
   const role = values.role ?? stored?.role ?? 'inspector';
-  const access = sites === 'all' ? { hasAllSites: true } : { siteIds: sites };
+  const access = getRequestedAccess(match);
+  const isLastNameBlank = hasLastNameColumn && !records[0].values.lastName;
   return {
     name:
-      stored && getMatchKey(stored.name) === getMatchKey(values.name) ? stored.name : values.name,
+      stored && (isLastNameBlank || getMatchKey(stored.name) === getMatchKey(values.name))
+        ? stored.name
+        : values.name,
     email: values.email ?? stored?.email ?? '',
     username: values.username ?? stored?.username ?? null,
     role,
@@ -151,10 +162,11 @@ export function planUserImport(
   const generateUsername = createUsernameGenerator(
     [...users, ...matches.map(({ values }) => values)].map(({ username }) => username),
   );
+  const hasLastNameColumn = table.layout.columns.lastName !== undefined;
   for (const match of matches) {
     const { records, stored } = match;
     const isInactive = stored?.active === false;
-    const profile = isInactive ? stored : buildProfile(match);
+    const profile = isInactive ? stored : buildProfile(match, hasLastNameColumn);
     const isUsernameGenerated = !profile.email && !profile.username;
     if (isUsernameGenerated) profile.username = generateUsername(profile.name);
     const problem = findProfileProblem(match, profile, currentUserId);

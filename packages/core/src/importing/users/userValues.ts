@@ -22,7 +22,8 @@ const parseLanguage = createWordParser<Language>({
 
 const parseSiteKeyword = createWordParser({
   all: '*, all, all sites, every site, todos, todas, todos los sitios',
-  none: '-, –, —, n/a, none, no sites, ninguno, ninguna, sin sitios',
+  none: 'none, no sites, ninguno, ninguna, sin sitios',
+  unspecified: '-, --, –, —, n/a, na, n/d, not applicable, no aplica',
 });
 
 const MAX_SITE_NAME_PART_COUNT = 6;
@@ -34,7 +35,8 @@ export interface UserValues {
   username?: string;
   role?: Role;
   language?: Language;
-  sites?: 'all' | string[];
+  /** `unspecified` keeps a stored user's sites, and unlike a blank gives a new user none. */
+  sites?: 'all' | 'unspecified' | string[];
 }
 
 type SitesByKey = Map<string, Pick<Site, 'id' | 'name' | 'archived'>[]>;
@@ -42,7 +44,7 @@ type Parsed<Value> = Value | { problem: Message };
 
 function parseSites(text: string, sitesByKey: SitesByKey): Parsed<Pick<UserValues, 'sites'>> {
   const keyword = sitesByKey.has(getMatchKey(text)) ? undefined : parseSiteKeyword(text);
-  if (keyword) return { sites: keyword === 'all' ? 'all' : [] };
+  if (keyword) return { sites: keyword === 'none' ? [] : keyword };
   // A site's name can contain a separator, so the longest run of parts that names a site wins.
   const parts = text.split(/(?=[,;|/\n])/);
   const joinParts = (startIndex: number, count: number) =>
@@ -64,7 +66,7 @@ function parseSites(text: string, sitesByKey: SitesByKey): Parsed<Pick<UserValue
       return { problem: createMessage('console.userImport.unknownSite', quoteCell(name)) };
     index += count;
   }
-  return { sites: [...siteIds] };
+  return { sites: siteIds.size > 0 ? [...siteIds] : 'unspecified' };
 }
 
 function parseSignInNames(values: FieldValues): Parsed<Pick<UserValues, 'email' | 'username'>> {
