@@ -75,6 +75,11 @@ export function findSkippedRow(
   return problem && createSkippedRow(record, 'problem', problem);
 }
 
+/** Whether the row is a title, a heading or a total, and not data that the admin left out. */
+export function isLeftOutByDefault({ exclusion }: SourceRecord): boolean {
+  return exclusion !== undefined && exclusion.code !== 'common.importing.exclusions.chosen';
+}
+
 export function appendToGroup<Key, Entry>(groups: Map<Key, Entry[]>, key: Key, entry: Entry): void {
   const group = groups.get(key);
   if (group) group.push(entry);

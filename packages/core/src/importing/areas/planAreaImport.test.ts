@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { planImport } from '../../../../../test/support/importPlans';
 
 const SITE = {
@@ -46,7 +46,7 @@ it('does not guess which of several areas a row changes', () => {
 it("collects a site's recipients from its rows, and shows the change", () => {
   const plan = planImport(
     'areas',
-    'Area,Client,Recipients\nGym,ACME,Ben <Ben@example.org>\nPool,,cat@example.org\nSpa,Other,\nBar,,ben@',
+    'Area,Client,Recipients\nGym,ACME,Ben <Ben@example.org>\nPool,,cat@example.org\nSpa,Other,',
     SETUP,
   );
   expect(plan.sites).toEqual([
@@ -59,8 +59,45 @@ it("collects a site's recipients from its rows, and shows the change", () => {
     },
     { outcome: 'created' },
     { outcome: 'problem', note: { code: 'common.importing.differentClient' } },
-    { outcome: 'problem', note: { code: 'common.importing.invalidEmail' } },
   ]);
+});
+
+describe('a skipped row', () => {
+  const HEADER = 'Site,Area,Code,Recipients';
+  const planRows = (row, inclusionByRow = new Map()) =>
+    planImport('areas', `${HEADER}\nHall,Gym,G,ben@example.org\n${row}`, {
+      ...SETUP,
+      inclusionByRow,
+    });
+  const EXTENDED_SITES = [{ recipientEmails: ['ana@example.org', 'ben@example.org'] }];
+
+  it.each([
+    ['Hall,Bar,,ben@', 'invalidEmail'],
+    ['Hall,Bar,,ana@example.org; bad@', 'invalidEmail'],
+    ['Hall,Bar,G,ana@example.org', 'repeatedCode'],
+    ['Hall,,,ana@example.org', 'empty'],
+    [',Bar,,ana@example.org', 'empty'],
+    ['Hall,Bar,,#REF!', 'formulaError'],
+  ])('removes no recipient: %s', (row, code) => {
+    const plan = planRows(row);
+    expect(plan.rows[1]).toMatchObject({
+      outcome: 'problem',
+      note: { code: `common.importing.${code}` },
+    });
+    expect(plan.sites).toMatchObject(EXTENDED_SITES);
+  });
+
+  it('removes no recipient where the admin left it out', () => {
+    const plan = planRows('Hall,Bar,,ana@example.org', new Map([[3, false]]));
+    expect(plan.sites).toMatchObject(EXTENDED_SITES);
+  });
+
+  it.each(['Depot,,,ana@example.org', 'Hall,,1,', HEADER])(
+    "does not stop a replacement where it has none of the site's recipients: %s",
+    (row) => {
+      expect(planRows(row).sites).toMatchObject([{ recipientEmails: ['ben@example.org'] }]);
+    },
+  );
 });
 
 it('lets the admin include a total and leave out any other row', () => {

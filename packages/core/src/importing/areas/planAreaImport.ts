@@ -9,6 +9,7 @@ import {
   createSkippedRow,
   findSkippedRow,
   groupEntries,
+  isLeftOutByDefault,
   type FieldChange,
   type ImportPlan,
   type PlannedRow,
@@ -66,6 +67,7 @@ function planSite(
   records: SourceRecord[],
   storedSite: StoredSite | undefined,
   storedAreas: StoredArea[],
+  hasSkippedRecipients: boolean,
 ): SitePlan {
   const plan: SitePlan = { rows: [], sites: [], areas: [] };
   const site = storedSite ?? {
@@ -75,6 +77,7 @@ function planSite(
   };
   const siteFields = createSiteFieldCollector(storedSite, resolveClient);
   const resolveGroup = createSpellingResolver(storedAreas.map(({ groupName }) => groupName));
+  let hasRejectedRecipients = false;
   const rowByMatch = new Map<AreaMatch, PlannedAreaRow>();
 
   function buildArea({
@@ -101,6 +104,7 @@ function planSite(
     match.problem ??= original?.problem ?? siteFields.addValues(record.values);
     if (match.problem) {
       plan.rows.push(createSkippedRow(record, 'problem', match.problem));
+      if (record.values.recipients) hasRejectedRecipients = true;
       continue;
     }
 
@@ -127,7 +131,9 @@ function planSite(
     plan.rows.push(row);
   }
 
-  const { fields, changes } = siteFields.getChangedFields();
+  const { fields, changes } = siteFields.getChangedFields(
+    hasSkippedRecipients || hasRejectedRecipients,
+  );
   if (storedSite ? changes.length === 0 : rowByMatch.size === 0) return plan;
   plan.sites.push({ id: site.id, name: site.name, ...fields });
   // A change to a stored site shows in the first row that asks for it.
@@ -156,11 +162,12 @@ function createSitePlanner() {
   const lastPlanBySiteKey = new Map<string, { inputs: unknown[]; plan: SitePlan }>();
 
   return (siteKey: string, ...parameters: Parameters<typeof planSite>): SitePlan => {
-    const [{ resolveClient, resolveType }, records] = parameters;
+    const [{ resolveClient, resolveType }, records, , , hasSkippedRecipients] = parameters;
     const listValues = (field: 'client' | 'type') =>
       compact(uniq(records.map(({ values }) => values[field])));
     // The spellings are the only inputs that depend on the rows of other sites.
     const inputs = [
+      hasSkippedRecipients,
       ...records,
       ...listValues('client').map((name) => resolveClient(name)),
       ...listValues('type').map((name) => resolveType(name)),
@@ -194,10 +201,14 @@ export function createAreaPlanner({ sites, areas }: StoredLocations, createId: (
     };
     const skippedRows: PlannedAreaRow[] = [];
     const validRecords: SourceRecord[] = [];
+    /** Has the empty key for a row with no site, which could belong to any. */
+    const skippedRecipientSiteKeys = new Set<string>();
     for (const record of table.records) {
       const skippedRow = findSkippedRow(table, record, ['site', 'area']);
       if (skippedRow) skippedRows.push(skippedRow);
       else validRecords.push(record);
+      if (skippedRow && record.values.recipients && !isLeftOutByDefault(record))
+        skippedRecipientSiteKeys.add(getSiteKey(record.values.site ?? ''));
     }
 
     const recordsBySiteKey = groupEntries(validRecords, ({ values }) =>
@@ -220,6 +231,7 @@ export function createAreaPlanner({ sites, areas }: StoredLocations, createId: (
         records,
         site,
         areasBySiteId.get(site?.id ?? '') ?? [],
+        skippedRecipientSiteKeys.has(siteKey) || skippedRecipientSiteKeys.has(''),
       );
       sitePlans.push(sitePlan);
       if (site) continue;

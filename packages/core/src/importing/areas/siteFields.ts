@@ -51,8 +51,11 @@ export function createSiteFieldCollector(
     return undefined;
   }
 
-  /** Returns the fields that differ from the stored site's. */
-  function getChangedFields() {
+  /**
+   * Returns the fields that differ from the stored site's. With `hasSkippedRecipients` the
+   * collected list is incomplete, so it extends the stored one as far as the limit allows.
+   */
+  function getChangedFields(hasSkippedRecipients: boolean) {
     const fields: { clientName?: string; recipientEmails?: string[] } = {};
     const changes: FieldChange[] = [];
     const storedClientName = stored?.clientName ?? '';
@@ -61,12 +64,15 @@ export function createSiteFieldCollector(
       fields.clientName = clientName;
       changes.push({ field: 'client', from: storedClientName, to: clientName });
     }
-    if (recipientEmails && xor(recipientEmails, storedEmails).length > 0) {
-      fields.recipientEmails = recipientEmails;
+    const emails = hasSkippedRecipients
+      ? union(storedEmails, recipientEmails).slice(0, LIMITS.siteRecipientCount)
+      : recipientEmails;
+    if (emails && xor(emails, storedEmails).length > 0) {
+      fields.recipientEmails = emails;
       changes.push({
         field: 'recipients',
         from: storedEmails.join(', '),
-        to: recipientEmails.join(', '),
+        to: emails.join(', '),
       });
     }
     return { fields, changes };

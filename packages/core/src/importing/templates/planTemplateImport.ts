@@ -10,6 +10,7 @@ import {
   createSkippedRow,
   findSkippedRow,
   groupEntries,
+  isLeftOutByDefault,
   type FieldChange,
   type ImportPlan,
   type PlannedRow,
@@ -233,8 +234,6 @@ export function planTemplateImport(
     getMatchKey(name),
   );
   const records = readOutline(table, headingByRow);
-  const isLeftOutByDefault = ({ exclusion }: OutlineRecord) =>
-    exclusion !== undefined && exclusion.code !== 'common.importing.exclusions.chosen';
   const groups = groupEntries(
     records.filter((record) => !isLeftOutByDefault(record)),
     ({ values }) => getMatchKey(values.template ?? ''),

@@ -32,6 +32,17 @@ function mergeValues(first: UserValues, second: UserValues): UserValues | undefi
   };
 }
 
+/** Returns a function that tells whether one of `records`, which may be invalid, names a user. */
+export function createMentionDetector(records: SourceRecord[]) {
+  const keys = new Set(
+    records.flatMap(({ values: { name, lastName, email, username } }) =>
+      compact([email, username, compact([name, lastName]).join(' ')]).map(getMatchKey),
+    ),
+  );
+  return (user: User): boolean =>
+    [user.name, ...listSignInNames(user)].some((text) => keys.has(getMatchKey(text)));
+}
+
 /** Matches a row by its e-mail address or username, or where it has neither by its name. */
 export function createUserMatcher(users: User[]) {
   const userBySignInName = new Map(

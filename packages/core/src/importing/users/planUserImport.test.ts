@@ -112,6 +112,32 @@ it('joins the sites of a person who has several rows', () => {
   expect(plan.rows.map(({ outcome }) => outcome)).toEqual(['created', 'repeated']);
 });
 
+it.each([
+  ['Sam||sam||Hall; Dept', ['Hall', 'Depot']],
+  ['Sam|sam@|||Hall', ['Hall', 'Depot']],
+  ['|SAM@example.org|||Hall', ['Hall', 'Depot']],
+  ['Ana||ana||Dept', ['Depot']],
+])('gives a stored user who is listed with the skipped row %s the sites %j', (row, siteIds) => {
+  const plan = planRows('Sam||sam||Depot', row);
+  expect(plan.rows[1].outcome).toBe('problem');
+  expect(plan.users).toMatchObject([{ profile: { siteIds } }]);
+});
+
+it.each([
+  ['inspector', []],
+  ['admin', [{ profile: { hasAllSites: false, siteIds: ['Depot'] } }]],
+])('keeps all sites beside a skipped row only while the role stays: %s', (role, expectedUsers) => {
+  const stored = createUser('Eva', {
+    email: 'eva@example.org',
+    role,
+    hasAllSites: true,
+    siteIds: [],
+  });
+  const text =
+    'Name,Email,Role,Sites\nEva,eva@example.org,Inspector,Depot\nEva,eva@example.org,,Hal';
+  expect(planImport('users', text, { sites, users: [stored] }).users).toMatchObject(expectedUsers);
+});
+
 it('gives no account to a footnote or a code fence', () => {
   const plan = planRows('Ana||ana|Assignee', 'Ben||ben|Assignee', 'Printed in January', '```');
   expect(plan.rows.map(({ outcome }) => outcome)).toEqual(['created', 'created', 'excluded']);

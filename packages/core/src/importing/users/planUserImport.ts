@@ -1,6 +1,7 @@
 import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
+import union from 'lodash/union.js';
 import { findSignInIssue, resolveSiteAccess, type SiteAccess, type User } from '../../accounts';
 import {
   createMessage,
@@ -15,6 +16,7 @@ import { getMatchKey, type Site } from '../../setup';
 import {
   createSkippedRow,
   findSkippedRow,
+  isLeftOutByDefault,
   type FieldChange,
   type ImportPlan,
   type PlannedRow,
@@ -22,7 +24,7 @@ import {
 } from '../plans';
 import { isMajority, normaliseWords } from '../sheets/cellText';
 import type { SourceRecord, SourceTable } from '../sheets/records';
-import { createUserMatcher, type UserMatch } from './matchUsers';
+import { createMentionDetector, createUserMatcher, type UserMatch } from './matchUsers';
 import { createUserParser } from './userValues';
 
 const MAX_USERNAME_STEM_LENGTH = 40;
@@ -66,19 +68,33 @@ function createUsernameGenerator(takenUsernames: (string | null | undefined)[]) 
   };
 }
 
-/** Returns no field where the stored sites, or a new user's default, apply. */
-function getRequestedAccess({ values: { sites }, stored }: UserMatch): Partial<SiteAccess> {
+/**
+ * Returns no field where the stored sites, or a new user's default, apply. With `hasSkippedSites`
+ * the listed sites are incomplete, so they extend the stored ones.
+ */
+function getRequestedAccess(
+  { values, stored }: UserMatch,
+  hasSkippedSites: boolean,
+): Partial<SiteAccess> {
+  const { sites, role = stored?.role } = values;
   if (sites === 'all') return { hasAllSites: true };
   if (sites === 'unspecified') return stored ? {} : { siteIds: [] };
-  return { siteIds: sites };
+  if (!sites || !stored || !hasSkippedSites) return { siteIds: sites };
+  // All sites are not carried into another role, so a former admin gets only those listed.
+  return stored.hasAllSites && role === stored.role
+    ? {}
+    : { siteIds: union(stored.siteIds, sites) };
 }
 
 /** A blank cell keeps the stored value. */
-function buildProfile(match: UserMatch, hasLastNameColumn: boolean): Profile {
+function buildProfile(
+  match: UserMatch,
+  { hasLastNameColumn, hasSkippedSites }: Record<'hasLastNameColumn' | 'hasSkippedSites', boolean>,
+): Profile {
   const { records, values, stored } = match;
   const { language } = values;
   const role = values.role ?? stored?.role ?? 'inspector';
-  const access = getRequestedAccess(match);
+  const access = getRequestedAccess(match, hasSkippedSites);
   const isLastNameBlank = hasLastNameColumn && !records[0].values.lastName;
   return {
     name:
@@ -158,6 +174,13 @@ export function planUserImport(
     if (problem) rows.push(createSkippedRow(record, 'problem', problem));
   }
 
+  const skippedRowNumbers = new Set(rows.map(({ row }) => row));
+  const isInSkippedRow = createMentionDetector(
+    table.records.filter(
+      (record) =>
+        skippedRowNumbers.has(record.row) && record.values.sites && !isLeftOutByDefault(record),
+    ),
+  );
   const siteNameById = new Map(sites.map(({ id, name }) => [id, name]));
   const generateUsername = createUsernameGenerator(
     [...users, ...matches.map(({ values }) => values)].map(({ username }) => username),
@@ -166,7 +189,10 @@ export function planUserImport(
   for (const match of matches) {
     const { records, stored } = match;
     const isInactive = stored?.active === false;
-    const profile = isInactive ? stored : buildProfile(match, hasLastNameColumn);
+    const hasSkippedSites = stored !== undefined && isInSkippedRow(stored);
+    const profile = isInactive
+      ? stored
+      : buildProfile(match, { hasLastNameColumn, hasSkippedSites });
     const isUsernameGenerated = !profile.email && !profile.username;
     if (isUsernameGenerated) profile.username = generateUsername(profile.name);
     const problem = findProfileProblem(match, profile, currentUserId);
