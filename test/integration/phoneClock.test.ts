@@ -191,3 +191,22 @@ test('sends an inspection with no request before it while the clock has not chan
   await clock.waitUntilIdle();
   expect(methods[0]).toBe('PUT');
 });
+
+test("corrects the copy of a new order's times that its later writes carry", async () => {
+  const { scenario, deviceClock, phone, reconnectPhone } = await createFixture();
+  phone.setAirplaneMode(true);
+  deviceClock.offsetMs = YEAR_MS;
+  const expectedTimes = getExpectedOrderTimes();
+  const id = createWorkOrder(phone, scenario);
+  await clock.advanceTime(MINUTE_MS);
+  phone.getWorkOrders().addNote(id, 'Part ordered', []);
+  const sentBodies = [];
+  injectFault(phone, /^PUT .*workorders/, (request, forward) => {
+    sentBodies.push(JSON.parse(request.body));
+    return forward(request);
+  });
+  await reconnectPhone();
+
+  // A restored server rebuilds the order from whichever of them arrives first.
+  expect(sentBodies).toMatchObject([expectedTimes, expectedTimes]);
+});

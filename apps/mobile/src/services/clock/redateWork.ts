@@ -1,4 +1,5 @@
 import { HOUR_MS, type WorkOrderBody } from '@tallywalk/core';
+import isEqual from 'lodash/isEqual.js';
 import type { Databases } from '../../database/partition';
 import type { InspectionPayload, SyncItem } from '../../database/syncItem';
 import { calculateDueAt } from '../dueTimes';
@@ -41,6 +42,16 @@ function redateWrite(
   };
 }
 
+/**
+ * Every write carries a copy of the whole order, from which a restored server can rebuild it. So
+ * the times that `body` does not set must be those of the corrected `previous` write.
+ */
+function inheritTimes(body: WorkOrderBody, previous: WorkOrderBody | undefined): WorkOrderBody {
+  if (!previous || !body.changedFields) return body;
+  const dueAt = body.changedFields.includes('dueAt') ? body.dueAt : previous.dueAt;
+  return { ...body, createdAt: previous.createdAt, dueAt };
+}
+
 function redateInspection(item: SyncItem, payload: InspectionPayload, interval: CheckInterval) {
   const submittedAt = new Date(interval.endMs).toISOString();
   const startedAt = correctTimestamp(payload.body.startedAt, interval);
@@ -59,7 +70,7 @@ function redateQueue(databases: Databases, interval: CheckInterval): void {
   const recordedTimesMs = uncheckedItems.map((item) => Date.parse(item.createdAt));
   const estimatesMs = estimateActionTimesMs(recordedTimesMs, interval);
   const estimateMsByItem = new Map(uncheckedItems.map((item, index) => [item, estimatesMs[index]]));
-  const lastWriteMsByOrderId = new Map<string, number>();
+  const lastBodyByOrderId = new Map<string, WorkOrderBody>();
 
   for (const item of pendingItems) {
     const payload = queue.getPayload(item.id);
@@ -68,17 +79,20 @@ function redateQueue(databases: Databases, interval: CheckInterval): void {
     let { inspection } = item;
 
     if (payload.entity === 'workOrder') {
+      let { body } = payload;
+      const previous = lastBodyByOrderId.get(item.entityId);
       // A write is dated after the order's previous one, so it can inherit that one's error.
-      const earliestMs = (lastWriteMsByOrderId.get(item.entityId) ?? -Infinity) + 1;
-      let writeMs = Date.parse(payload.body.updatedAt);
+      const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : -Infinity;
+      const writeMs = Date.parse(body.updatedAt);
       const isPossible = writeMs >= earliestMs && isWithinInterval(writeMs, timeMs, interval.endMs);
       if (item.isTimeUnchecked && (timeMs !== recordedMs || !isPossible)) {
         const stored = databases.cache.workOrders.getRecord(item.entityId);
-        writeMs = Math.max(timeMs, earliestMs, stored ? Date.parse(stored.updatedAt) + 1 : 0);
-        const body = redateWrite(databases, payload.body, recordedMs, writeMs);
-        queue.putPayload(item.id, { ...payload, body });
+        const newMs = Math.max(timeMs, earliestMs, stored ? Date.parse(stored.updatedAt) + 1 : 0);
+        body = redateWrite(databases, body, recordedMs, newMs);
       }
-      lastWriteMsByOrderId.set(item.entityId, writeMs);
+      if (item.isTimeUnchecked) body = inheritTimes(body, previous);
+      if (!isEqual(body, payload.body)) queue.putPayload(item.id, { ...payload, body });
+      lastBodyByOrderId.set(item.entityId, body);
     } else if (timeMs !== recordedMs) {
       const runInterval = { ...interval, endMs: timeMs, shiftMs: timeMs - recordedMs };
       const redated = redateInspection(item, payload, runInterval);
